@@ -1,0 +1,23 @@
+import { config } from 'dotenv';
+import { connectDatabase } from './database/connect';
+import { gatewaysFromSettings } from './gateways/fromSettings';
+import { createLog } from './log';
+import { browserAppFolder } from './paths';
+import { serveBrowserApp } from './plugins/browserApp';
+import { runUntilStopped, startServer } from './server';
+import { readSettings } from './settings';
+
+config({ quiet: true });
+
+await runUntilStopped(() => {
+  const settings = readSettings(process.env);
+  const log = createLog(settings.LOG_LEVEL);
+  const context = {
+    settings,
+    log,
+    db: connectDatabase(settings.DATABASE_URL, log),
+    clock: { now: () => new Date() },
+    gateways: gatewaysFromSettings(settings),
+  };
+  return startServer(context, (app) => serveBrowserApp(app, settings, browserAppFolder));
+});

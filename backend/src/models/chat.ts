@@ -1,0 +1,44 @@
+import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId, tsvector } from './columns';
+import { profiles } from './groups';
+import { polls } from './polls';
+import { users } from './users';
+
+export const chatMessages = pgTable(
+  'chat_messages',
+  {
+    id: primaryId(),
+    /** Orders messages that share a millisecond. */
+    sequence: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
+    pollId: uuid()
+      .notNull()
+      .references(() => polls.id, { onDelete: 'cascade' }),
+    /** The poll's group, repeated for search. */
+    groupId: uuid().notNull(),
+    profileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    text: text().notNull(),
+    searchWords: tsvector().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.pollId, table.sequence),
+    index().on(table.groupId, table.sentAt, table.id),
+    index().on(table.profileId),
+    index().using('gin', table.searchWords),
+  ],
+);
+
+/** How far a member has read a poll's chat. No row means that they have not opened the poll. */
+export const pollReads = pgTable(
+  'poll_reads',
+  {
+    pollId: uuid()
+      .notNull()
+      .references(() => polls.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    lastSequence: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.pollId, table.userId] }), index().on(table.userId)],
+);

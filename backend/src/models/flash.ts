@@ -1,0 +1,57 @@
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from './columns';
+import { groups, profiles } from './groups';
+import { media } from './media';
+import { users } from './users';
+
+export const flashPhotos = pgTable(
+  'flash_photos',
+  {
+    id: primaryId(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    uploaderProfileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    mediaId: uuid()
+      .notNull()
+      .unique('flash_photos_media_id_unique')
+      .references(() => media.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.groupId, table.expiresAt, table.id),
+    index().on(table.expiresAt),
+    index().on(table.uploaderProfileId),
+  ],
+);
+
+export const monthlyQuotas = pgTable(
+  'monthly_quotas',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** YYYY-MM, in UTC. */
+    month: text().notNull(),
+    count: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.month] })],
+);
+
+/** When a member last looked at a group's flash photos. */
+export const flashReads = pgTable(
+  'flash_reads',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    seenAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);

@@ -1,0 +1,64 @@
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from './columns';
+import { users } from './users';
+
+export const groups = pgTable(
+  'groups',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    inviteCode: text().notNull().unique('groups_invite_code_unique'),
+    colour: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
+
+/** A profile outlives its membership, so that what it wrote keeps its name. It goes with the account. */
+export const profiles = pgTable(
+  'profiles',
+  {
+    id: primaryId(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    nickname: text().notNull(),
+    avatarMediaId: uuid(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId, table.groupId), index().on(table.groupId)],
+);
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    role: text({ enum: ['owner', 'member'] }).notNull(),
+    /** Stands in for the active profile while the user has no premium. */
+    firstProfileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    activeProfileId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    muted: boolean().notNull().default(false),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId] }),
+    index().on(table.userId),
+    index().on(table.firstProfileId),
+    index().on(table.activeProfileId),
+  ],
+);

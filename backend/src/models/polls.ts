@@ -1,0 +1,66 @@
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId, tsvector } from './columns';
+import { groups, profiles } from './groups';
+import { users } from './users';
+
+export const polls = pgTable(
+  'polls',
+  {
+    id: primaryId(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    creatorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    title: text().notNull(),
+    state: text({ enum: ['open', 'confirmed', 'cancelled'] })
+      .notNull()
+      .default('open'),
+    confirmedOptionId: uuid(),
+    deadline: instant(),
+    searchWords: tsvector().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.groupId, table.createdAt, table.id),
+    index().on(table.creatorProfileId),
+    index().using('gin', table.searchWords),
+  ],
+);
+
+export const pollOptions = pgTable(
+  'poll_options',
+  {
+    id: primaryId(),
+    pollId: uuid()
+      .notNull()
+      .references(() => polls.id, { onDelete: 'cascade' }),
+    /** The poll's group, repeated so that one index finds a group's meetups by date. */
+    groupId: uuid().notNull(),
+    start: instant().notNull(),
+    durationMin: integer().notNull(),
+    place: text().notNull(),
+  },
+  (table) => [index().on(table.pollId), index().on(table.groupId, table.start)],
+);
+
+export const votes = pgTable(
+  'votes',
+  {
+    pollId: uuid()
+      .notNull()
+      .references(() => polls.id, { onDelete: 'cascade' }),
+    optionId: uuid()
+      .notNull()
+      .references(() => pollOptions.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    answer: text({ enum: ['yes', 'maybe', 'no'] }).notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.optionId, table.userId] }),
+    index().on(table.pollId),
+    index().on(table.userId, table.pollId),
+  ],
+);

@@ -1,0 +1,69 @@
+import type { Look } from '@porchlight/common/contracts/look';
+import { date, index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId, tsvector } from './columns';
+import { groups, profiles } from './groups';
+import { media } from './media';
+import { users } from './users';
+
+export const posts = pgTable(
+  'posts',
+  {
+    id: primaryId(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    authorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    title: text().notNull(),
+    /** The day that the post is about. */
+    date: date().notNull(),
+    body: json().notNull(),
+    themeId: text().notNull(),
+    look: json().$type<Look>().notNull(),
+    linkedEntryType: text({ enum: ['meetup', 'personal'] }),
+    linkedEntryId: uuid(),
+    linkedOccurrenceStart: text(),
+    version: integer().notNull().default(1),
+    /** The body's text and captions, for search snippets. */
+    plainText: text().notNull(),
+    searchWords: tsvector().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.groupId, table.date, table.createdAt, table.id),
+    index().on(table.groupId, table.createdAt, table.id),
+    index().on(table.authorProfileId),
+    index().on(table.linkedEntryId),
+    index().using('gin', table.searchWords),
+  ],
+);
+
+export const postPhotos = pgTable(
+  'post_photos',
+  {
+    id: primaryId(),
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id, { onDelete: 'cascade' }),
+    mediaId: uuid()
+      .notNull()
+      .references(() => media.id, { onDelete: 'cascade' }),
+    size: text({ enum: ['small', 'medium', 'full'] }).notNull(),
+    cornerRadius: integer().notNull(),
+    order: integer().notNull(),
+  },
+  (table) => [unique('post_photos_once_per_post').on(table.postId, table.mediaId), index().on(table.mediaId)],
+);
+
+export const postReads = pgTable(
+  'post_reads',
+  {
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
+);

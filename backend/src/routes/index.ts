@@ -1,0 +1,3 @@
+export { groupRoutes } from './groups';
+export { healthRoutes } from './health';
+export { meRoutes } from './me';

@@ -1,0 +1,33 @@
+import type { Endpoint, Parsed, Reply } from '@porchlight/common/contracts/endpoint';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Outgoing } from '../services/outgoing';
+import type { Viewer } from '../services/sessions';
+
+type Call<E extends Endpoint> = Parsed<E> & { viewer: E extends { open: true } ? null : Viewer };
+
+type Handler<E extends Endpoint> = (
+  call: Call<E>,
+  reply: FastifyReply,
+  request: FastifyRequest,
+) => Promise<E extends { response: unknown } ? Outgoing<Reply<E>> : unknown>;
+
+/** Serves a contract: its schemas check what comes in, and type what goes out. */
+export function serve<E extends Endpoint>(app: FastifyInstance, endpoint: E, handler: Handler<E>): void {
+  const { method, path, summary, open, params, query, body, response, bodyLimit } = endpoint;
+  const status = endpoint.status ?? (response ? 200 : 204);
+  app.route({
+    method,
+    url: path,
+    bodyLimit,
+    config: { open },
+    schema: {
+      summary,
+      ...(open && { security: [] }),
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      ...(response && { response: { [status]: response } }),
+    },
+    handler: (request, reply) => handler(request as unknown as Call<E>, reply.code(status), request),
+  });
+}

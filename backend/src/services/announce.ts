@@ -1,0 +1,24 @@
+import type { ServerFrame, Topic } from '@porchlight/common/contracts/realtime';
+import { sql } from 'drizzle-orm';
+import type { Queries } from '../database/connect';
+
+export const ANNOUNCEMENT_CHANNEL = 'porchlight';
+
+export type Audience = { groupId: string } | { userId: string };
+
+/** Crosses between servers by NOTIFY, which holds under 8,000 bytes: send ids, not users' text. */
+export type Announcement =
+  | { kind: 'frame'; to: Audience; frame: ServerFrame }
+  /** Closes the sockets of one session, or of all the user's. */
+  | { kind: 'signedOut'; userId: string; sessionId?: string };
+
+/** Inside a transaction, nobody hears of it until the commit. */
+export async function announce(queries: Queries, announcement: Announcement): Promise<void> {
+  await queries.execute(sql`select pg_notify(${ANNOUNCEMENT_CHANNEL}, ${JSON.stringify(announcement)})`);
+}
+
+/** Tells open apps to fetch these kinds of data again. */
+export function announceChange(queries: Queries, to: Audience, ...topics: Topic[]): Promise<void> {
+  const groupId = 'groupId' in to ? to.groupId : undefined;
+  return announce(queries, { kind: 'frame', to, frame: { type: 'changed', topics, groupId } });
+}

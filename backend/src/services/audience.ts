@@ -1,0 +1,19 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import { memberships } from '../models/groups';
+import type { Audience } from './announce';
+
+const membersOf = prepared((db) =>
+  db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(eq(memberships.groupId, sql.placeholder('groupId')))
+    .prepare('audience_members'),
+);
+
+/** Read for every event, so that a removed member hears nothing more. */
+export async function userIdsOf({ db }: Context, audience: Audience): Promise<string[]> {
+  if ('userId' in audience) return [audience.userId];
+  return (await membersOf(db).execute(audience)).map(({ userId }) => userId);
+}

@@ -1,0 +1,29 @@
+import { fieldFault } from '@porchlight/common/contracts/errors';
+import type { Page } from '@porchlight/common/contracts/paging';
+import type { z } from 'zod';
+import { Refusal } from './refusal';
+
+const SEPARATOR = '_';
+
+/** Makes a page of `size` from up to `size + 1` rows. The cursor is the last row's sort key. */
+export function toPage<Row>(
+  rows: Row[],
+  size: number,
+  sortKey: (row: Row) => (string | number | Date)[],
+): Page<Row> {
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  if (last === undefined) return { items: rows, nextCursor: null };
+  const parts = sortKey(last).map((part) => (part instanceof Date ? part.toISOString() : part));
+  return { items: rows.slice(0, size), nextCursor: Buffer.from(parts.join(SEPARATOR)).toString('base64url') };
+}
+
+/** Reads a sort key back. Its parts arrive as strings. */
+export function readCursor<Key extends z.ZodTuple>(
+  key: Key,
+  cursor: string | undefined,
+): z.output<Key> | undefined {
+  if (!cursor) return undefined;
+  const parsed = key.safeParse(Buffer.from(cursor, 'base64url').toString().split(SEPARATOR));
+  if (!parsed.success) throw new Refusal(400, 'invalid', { fields: { cursor: fieldFault('badValue') } });
+  return parsed.data;
+}

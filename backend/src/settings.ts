@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+const loopbackHosts = ['localhost', '127.0.0.1', '[::1]'];
+
+const publicUrl = z
+  .url({ protocol: /^https?$/, abort: true, error: 'must be the address that people reach this server at' })
+  .transform((value) => new URL(value))
+  .refine((url) => url.protocol === 'https:' || loopbackHosts.includes(url.hostname), {
+    error: 'must use https, unless it is a loopback address',
+  })
+  .refine((url) => url.pathname === '/', { error: 'must have no path' })
+  .transform((url) => url.origin);
+
+const count = (fallback: number): z.ZodDefault<z.ZodCoercedNumber> =>
+  z.coerce.number('must be a whole number above 0').int().positive().default(fallback);
+
+const schema = z.object({
+  DATABASE_URL: z
+    .string('must be an address such as postgres://user:password@host:5432/porchlight')
+    .regex(/^postgres(ql)?:\/\//),
+  PUBLIC_URL: publicUrl,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address such as smtps://user:password@host' }),
+  MAIL_FROM: z.string('must be a sender such as Porchlight <hello@example.com>').regex(/\S@\S/),
+  MEDIA_DIR: z.string('must name the folder for photos'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')))
+    .optional(),
+  READS_PER_MINUTE: count(60_000),
+  WRITES_PER_MINUTE: count(3000),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
+    .default('info'),
+});
+
+export type Settings = z.infer<typeof schema>;
+
+/** Stops the server from starting, with words for the operator and no stack. */
+export class StartupError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value);
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new StartupError(
+    result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'),
+  );
+}

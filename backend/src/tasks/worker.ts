@@ -1,0 +1,42 @@
+import {
+  Logger,
+  parseCronItems,
+  run,
+  runOnce,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import type { Context } from '../context';
+import * as dueWork from './dueWork';
+
+function workerOptions(context: Context): RunnerOptions {
+  const taskList: TaskList = {};
+  for (const [name, work] of Object.entries(dueWork)) taskList[name] = () => work(context);
+  return {
+    pgPool: context.db.$client,
+    taskList,
+    noHandleSignals: true,
+    // The library's own lines quote error messages, which may hold users' text.
+    logger: new Logger(({ taskIdentifier }) => (level, _, meta) => {
+      if (level === 'error') context.log.error({ task: taskIdentifier, err: meta?.error }, 'A job failed');
+    }),
+  };
+}
+
+/** Runs queued jobs as they come, and the due work each minute on one of the servers. */
+export function startWorker(context: Context): Promise<Runner> {
+  const everyMinute = Object.keys(dueWork).map((task) => ({
+    task,
+    match: '* * * * *',
+    options: { maxAttempts: 1, jobKey: task },
+  }));
+  return run({ ...workerOptions(context), concurrency: 3, parsedCronItems: parseCronItems(everyMinute) });
+}
+
+/** Does at once all that the worker would get to within a minute. */
+export async function catchUp(context: Context): Promise<void> {
+  await runOnce(workerOptions(context));
+  for (const work of Object.values(dueWork)) await work(context);
+  await runOnce(workerOptions(context));
+}

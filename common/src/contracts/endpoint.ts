@@ -1,0 +1,34 @@
+import type { z } from 'zod';
+
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Callable without a session. */
+  open?: true;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** The JSON reply. Left out when the reply is empty or a file. */
+  response?: z.ZodType;
+  /** 200 when there is a `response`, otherwise 204. */
+  status?: 200 | 201 | 202;
+  bodyLimit?: number;
+}
+
+/** Describes one call, for the route that serves it, the client that makes it and OpenAPI. */
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller hands over. */
+export type Input<E extends Endpoint> = { [P in Part & keyof E]: z.input<E[P]> };
+
+/** The same after validation. */
+export type Parsed<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]> };
+
+export type Reply<E extends Endpoint> = E extends { response: infer R } ? z.output<R> : undefined;
+
+export function pathOf({ path }: Endpoint, params: Record<string, string> = {}): string {
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+}

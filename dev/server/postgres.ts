@@ -1,0 +1,47 @@
+import { StartupError } from '@porchlight/backend/settings';
+import { config } from 'dotenv';
+import pg from 'pg';
+
+config({ quiet: true });
+
+export const databaseUrl =
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/porchlight';
+
+/** The address of another database on the same server. */
+export function urlOfDatabase(name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+const advice = (cause: string): string =>
+  `PostgreSQL cannot be used (${cause}).
+Start it, and set DATABASE_URL in the environment or in .env to a role that may create databases:
+  sudo -u postgres psql -c "CREATE ROLE porchlight LOGIN CREATEDB PASSWORD 'porchlight'"
+  DATABASE_URL=postgres://porchlight:porchlight@localhost:5432/porchlight`;
+
+async function onServer(work: (client: pg.Client) => Promise<unknown>): Promise<void> {
+  let client: pg.Client | undefined;
+  try {
+    client = new pg.Client({ connectionString: urlOfDatabase('postgres'), connectionTimeoutMillis: 20_000 });
+    await client.connect();
+    await work(client);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(advice(message || String(code)));
+  } finally {
+    await client?.end();
+  }
+}
+
+export const ensureDatabase = (name: string, template = 'template0'): Promise<void> =>
+  onServer(async (client) => {
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount) return;
+    await client.query(
+      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template ${pg.escapeIdentifier(template)}`,
+    );
+  });
+
+export const dropDatabase = (name: string): Promise<void> =>
+  onServer((client) => client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`));
