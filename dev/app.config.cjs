@@ -1,0 +1,1 @@
+module.exports = require('@porchlight/frontend/appConfig')(process.env.EXPO_PUBLIC_DEV_SERVER_URL);

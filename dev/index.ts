@@ -1,0 +1,9 @@
+import { phoneDevice } from '@porchlight/frontend/src/device/phone';
+import { launch } from '@porchlight/frontend/src/launch';
+import { withStandIns } from './app/withStandIns';
+
+const device = withStandIns(phoneDevice());
+
+launch({
+  ...device,
+});

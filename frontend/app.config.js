@@ -1,0 +1,1 @@
+module.exports = require('./appConfig')(process.env.PUBLIC_URL);

@@ -1,0 +1,4 @@
+import { phoneDevice } from './src/device/phone';
+import { launch } from './src/launch';
+
+launch(phoneDevice());

@@ -1,0 +1,4 @@
+import { browserDevice } from './src/device/browser';
+import { launch } from './src/launch';
+
+launch(browserDevice(location.origin));

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../contexts/palette';
+import { radius, space, TOUCH_SIZE } from '../theme/scales';
+import { Icon, type Glyph } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const tones = {
+  filled: 'onAccent',
+  quiet: 'text',
+  outlined: 'accent',
+  plain: 'accent',
+  danger: 'danger',
+} as const;
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  look?: keyof typeof tones;
+  glyph?: Glyph;
+  busy?: boolean;
+  /** Lower and narrower, for headers and rows. */
+  compact?: boolean;
+}
+
+export function Button({
+  label,
+  look = 'filled',
+  glyph,
+  busy,
+  compact,
+  style,
+  onPress,
+  ...rest
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...rest}
+      label={rest['aria-label'] ?? label}
+      aria-busy={busy}
+      onPress={busy ? undefined : onPress}
+      style={[styles.button, compact && styles.compact, styles[look], style]}
+    >
+      {glyph && !busy && <Icon glyph={glyph} size={20} tone={tones[look]} />}
+      <Text kind="strong" tone={tones[look]} centred style={[styles.label, busy && styles.hidden]}>
+        {label}
+      </Text>
+      {busy && (
+        <View style={[StyleSheet.absoluteFill, styles.spinner]}>
+          <Spinner tone={tones[look]} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+  },
+  compact: { minHeight: TOUCH_SIZE, paddingHorizontal: 14 },
+  filled: { backgroundColor: palette.accent },
+  quiet: { backgroundColor: palette.fill },
+  outlined: { borderWidth: 1, borderColor: palette.accent },
+  plain: { paddingHorizontal: space.sm },
+  danger: { backgroundColor: palette.dangerWash },
+  label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
+  spinner: { alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '../contexts/palette';
+import { space, TOUCH_SIZE } from '../theme/scales';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  /** Drawn on the border. Left out while the label is still inside an empty field. */
+  label?: string;
+  error?: string;
+  glyph?: Glyph;
+  focused?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The pill around an input, with room below for its error. */
+export function FieldFrame({ label, error, glyph, focused, style, children }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      <View style={[styles.pill, focused && styles.focused, !!error && styles.wrong]}>
+        {glyph && <Icon glyph={glyph} size={18} tone="muted" />}
+        {children}
+      </View>
+      {label !== undefined && (
+        <Text
+          aria-hidden
+          kind="meta"
+          tone={error ? 'danger' : focused ? 'accent' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
+      <View style={styles.below}>
+        {!!error && (
+          <Text role="alert" kind="meta" tone="danger">
+            {error}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  field: { paddingTop: space.sm },
+  pill: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: TOUCH_SIZE / 2 + 1,
+  },
+  focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
+  wrong: { borderColor: palette.danger, boxShadow: `0 0 0 1px ${palette.danger}` },
+  label: {
+    position: 'absolute',
+    top: 0,
+    left: 14,
+    maxWidth: '85%',
+    paddingHorizontal: space.xs,
+    fontSize: 12,
+    lineHeight: 16,
+    backgroundColor: palette.ground,
+    pointerEvents: 'none',
+  },
+  below: { minHeight: 20, paddingTop: 2, paddingHorizontal: space.md + 2 },
+}));

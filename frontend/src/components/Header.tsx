@@ -1,0 +1,65 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/scales';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  subtitle?: string;
+  /** A tab's header has none, and takes the large title. */
+  onBack?(): void;
+  /** Draws a cross in place of the arrow, as editors do. */
+  closes?: boolean;
+  /** Actions, at the far end. */
+  children?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack, closes, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          glyph={closes ? X : ArrowLeft}
+          label={t(closes ? 'general.close' : 'general.back')}
+          onPress={() => onBack()}
+        />
+      )}
+      <View style={[styles.titles, !onBack && styles.first]}>
+        {!!title && (
+          <Text
+            role="heading"
+            kind={onBack ? 'heading' : 'title'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        )}
+        {!!subtitle && (
+          <Text kind="meta" numberOfLines={title ? 1 : 2} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+// An icon sits 10 inside its target, so this padding lines icons up with the screen's gutter.
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: space.sm,
+  },
+  titles: { flex: 1, paddingHorizontal: space.xs },
+  first: { paddingLeft: 10 },
+});

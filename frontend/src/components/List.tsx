@@ -1,0 +1,44 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/scales';
+import { Spinner } from './Spinner';
+
+interface Pages {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(): unknown;
+}
+
+interface Props<Item> extends FlashListProps<Item> {
+  /** An infinite query, asked for more as the end comes near. */
+  pages?: Pages;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const staysAtTop = { disabled: true };
+
+export function List<Item>({ pages, contentContainerStyle, ...rest }: Props<Item>): ReactNode {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={staysAtTop}
+      onEndReachedThreshold={1.5}
+      onEndReached={() => pages?.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}
+      ListFooterComponent={
+        pages?.isFetchingNextPage ? (
+          <View style={styles.footer}>
+            <Spinner />
+          </View>
+        ) : null
+      }
+      {...rest}
+      contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.lg },
+  footer: { padding: space.md },
+});

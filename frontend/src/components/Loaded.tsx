@@ -1,0 +1,32 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFault, statusOf } from '../utils/faults';
+import { useOnline } from '../utils/online';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+interface Props<Data> {
+  query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  /** The heights of the blocks shown while loading. */
+  skeleton?: number[];
+  children(data: Data): ReactNode;
+}
+
+/** Draws a query's data, cached or fresh, or else its loading, error or offline state. */
+export function Loaded<Data>({
+  query: { data, error, refetch },
+  skeleton,
+  children,
+}: Props<Data>): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const retry = { label: t('general.retry'), onPress: refetch };
+  if (statusOf(error) === 404) return <EmptyState glyph={DoorClosed} text={describeFault(error)} />;
+  if (data !== undefined) return children(data);
+  if (!online) return <EmptyState glyph={CloudOff} text={t('general.offlineEmpty')} />;
+  if (error) return <EmptyState glyph={TriangleAlert} text={describeFault(error)} action={retry} />;
+  return <Skeleton heights={skeleton} />;
+}

@@ -1,0 +1,49 @@
+import { useRef, type ReactNode } from 'react';
+import { SettingsCard } from './SettingsCard';
+import { SettingsRow, type SettingsRowProps } from './SettingsRow';
+import { Sheet } from './Sheet';
+
+export type MenuItem = SettingsRowProps & { onPress(): void };
+
+interface Props {
+  open: boolean;
+  onClose(): void;
+  title: string;
+  /** False leaves an item out. Items with `chosen` make it a picker. */
+  items: (MenuItem | false | undefined)[];
+}
+
+/** A choice applies at once. An action waits until the sheet has gone, so that it may open another. */
+export function MenuSheet({ items, ...sheet }: Props): ReactNode {
+  const waiting = useRef<MenuItem>(undefined);
+
+  function pick(item: MenuItem): void {
+    if (item.chosen === undefined) waiting.current = item;
+    else item.onPress();
+    sheet.onClose();
+  }
+
+  function act(): void {
+    const item = waiting.current;
+    waiting.current = undefined;
+    item?.onPress();
+  }
+
+  return (
+    <Sheet {...sheet} onGone={act}>
+      <SettingsCard>
+        {items.map(
+          (item, index) =>
+            item && (
+              <SettingsRow
+                key={index}
+                trailing={item.chosen === undefined ? null : undefined}
+                {...item}
+                onPress={() => pick(item)}
+              />
+            ),
+        )}
+      </SettingsCard>
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { use, useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles, usePalette } from '../contexts/palette';
+import { COLUMN_WIDTH } from '../theme/scales';
+import { OfflineBar } from './OfflineBar';
+
+/** Like `useIsFocused`, but it also works before sign-in, where there is no navigator. */
+function useIsOnTop(): boolean {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+function TopBars(): ReactNode {
+  const { isDark } = usePalette();
+  if (!useIsOnTop()) return null;
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <OfflineBar />
+    </>
+  );
+}
+
+/** Every screen's frame: ground, status bar, Offline bar, safe areas, keyboard room and a centred column. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.ground}>
+      <View role="main" style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
+        <TopBars />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  ground: { flex: 1, alignItems: 'center', backgroundColor: palette.ground },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+}));

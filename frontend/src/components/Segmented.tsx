@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '../contexts/palette';
+import { radius, space, TOUCH_SIZE } from '../theme/scales';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Tabs switch what is shown below; radios set a value. */
+  as?: 'tab' | 'radio';
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segmented<Value extends string>({
+  options,
+  value,
+  onChange,
+  as = 'tab',
+  label,
+  style,
+}: Props<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={as === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={as}
+            {...{ [as === 'tab' ? 'aria-selected' : 'aria-checked']: chosen }}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, chosen && styles.chosen]}>
+              <Text
+                kind="label"
+                tone={chosen ? 'ground' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: palette.fill,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_SIZE,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+  },
+  chosen: { backgroundColor: palette.text },
+}));

@@ -1,0 +1,83 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/scales';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SettingsRowProps {
+  label: string;
+  /** A second line. */
+  detail?: string;
+  /** The present setting, at the far end. */
+  value?: string;
+  glyph?: Glyph;
+  leading?: ReactNode;
+  /** Replaces the chevron; null leaves it out. */
+  trailing?: ReactNode;
+  /** Makes the row one of several choices. */
+  chosen?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+}
+
+export function SettingsRow({
+  label,
+  detail,
+  value,
+  glyph,
+  leading,
+  trailing,
+  chosen,
+  danger,
+  disabled,
+  onPress,
+}: SettingsRowProps): ReactNode {
+  const isChoice = chosen !== undefined;
+  const mark = isChoice
+    ? chosen && <Icon glyph={Check} size={20} tone="accent" />
+    : onPress && !danger && <Icon glyph={ChevronRight} size={18} tone="muted" />;
+  const content = (
+    <>
+      {glyph && <Icon glyph={glyph} size={20} tone={danger ? 'danger' : 'muted'} />}
+      {leading}
+      <View style={styles.words}>
+        <Text tone={danger ? 'danger' : 'text'}>{label}</Text>
+        {!!detail && <Text kind="meta">{detail}</Text>}
+      </View>
+      {!!value && (
+        <Text tone="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing === undefined ? mark : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    paddingVertical: 14,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '40%' },
+});

@@ -1,0 +1,89 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { COLUMN_WIDTH } from '../theme/scales';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { SHEET_MOTION, SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+interface Props extends Omit<SheetPanelProps, 'ref' | 'onClose'> {
+  open: boolean;
+  /** The user wants it closed: set `open` to false. */
+  onClose(): void;
+  /** It is off the screen. An iPhone can present another sheet or a picker only from now on. */
+  onGone?(): void;
+}
+
+/** A modal bottom sheet. Its content is mounted only while it shows. */
+export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useRef<BottomSheet>(null);
+  const [stage, setStage] = useState<'gone' | 'showing' | 'dismissing'>('gone');
+  if (open && stage !== 'showing') setStage('showing');
+
+  const finish = (): void => {
+    setStage('gone');
+    onGone?.();
+  };
+  // Only iOS takes time to dismiss a modal.
+  const dismiss = useEffectEvent(() => (Platform.OS === 'ios' ? setStage('dismissing') : finish()));
+  const leaving = !open && stage === 'showing';
+  useEffect(() => {
+    if (!leaving) return;
+    const panelNow = sheet.current;
+    panelNow?.close();
+    let slidAway = false;
+    const timer = setTimeout(() => {
+      slidAway = true;
+      dismiss();
+    }, SHEET_MOTION.duration);
+    return () => {
+      clearTimeout(timer);
+      if (!slidAway) panelNow?.expand();
+    };
+  }, [leaving]);
+
+  if (stage === 'gone') return null;
+  return (
+    <Overlay
+      label={panel.title}
+      visible={stage === 'showing'}
+      onRequestClose={onClose}
+      onDismiss={stage === 'dismissing' ? finish : undefined}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, open && styles.scrim]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View style={styles.column}>
+          <SheetPanel
+            {...panel}
+            ref={sheet}
+            onClose={() => open && onClose()}
+            actions={
+              <>
+                {actions}
+                <IconButton
+                  glyph={X}
+                  label={t('general.close')}
+                  tone="muted"
+                  size={22}
+                  onPress={() => onClose()}
+                />
+              </>
+            }
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: '#00000073' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
+});

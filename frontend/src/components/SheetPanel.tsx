@@ -1,0 +1,98 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PaletteProvider, themedStyles, useAppPalette } from '../contexts/palette';
+import { radius, space, TOUCH_SIZE } from '../theme/scales';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export const SHEET_MOTION = { duration: 180, easing: Easing.out(Easing.cubic) };
+
+export interface SheetPanelProps {
+  title: string;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** Called once the panel has slid away. */
+  onClose(): void;
+  /** The height of the panel's content, for keeping something in view above it. */
+  onHeight?(height: number): void;
+  gap?: number;
+  ref?: Ref<BottomSheet>;
+  children: ReactNode;
+}
+
+// The library's own handle and background announce themselves as sliders, in English.
+function Handle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+/** A panel as high as its content, at the foot of its parent. `Sheet` makes it modal. */
+export function SheetPanel({
+  title,
+  actions,
+  onClose,
+  onHeight,
+  gap = 12,
+  ref,
+  children,
+}: SheetPanelProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <PaletteProvider value={useAppPalette()}>
+      <BottomSheet
+        ref={ref}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        topInset={insets.top + space.lg}
+        animationConfigs={SHEET_MOTION}
+        handleComponent={Handle}
+        backgroundComponent={Ground}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
+            style={[styles.content, { gap, paddingBottom: insets.bottom + space.gutter }]}
+          >
+            <Row gap={0} style={styles.head}>
+              <Text role="heading" aria-level={2} kind="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {actions}
+            </Row>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </PaletteProvider>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  ground: {
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    backgroundColor: palette.ground,
+    boxShadow: palette.isDark ? `0 -1px 0 ${palette.outline}` : '0 -4px 20px #00000024',
+  },
+  handle: { alignItems: 'center', paddingVertical: space.sm },
+  grip: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: palette.hairline },
+  content: { paddingHorizontal: space.gutter },
+  head: { minHeight: TOUCH_SIZE, marginRight: -10, marginBottom: -space.xs },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+
+export interface Choice<Answer> {
+  answer: Answer;
+  label: string;
+  look?: 'filled' | 'quiet' | 'danger';
+}
+
+export interface Question<Answer> {
+  title: string;
+  message?: string;
+  choices: Choice<Answer>[];
+  /** Replaces "Cancel". */
+  cancelLabel?: string;
+}
+
+export interface Toast {
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+interface Feedback {
+  question?: Question<unknown> & { settle(answer: unknown): void };
+  toast?: Toast;
+  /** The mounted hosts. The last is inside the topmost modal, so it draws. */
+  hosts: string[];
+}
+
+export const useFeedback = create<Feedback>(() => ({ hosts: [] }));
+
+/** Shows a dialog. Cancelling gives undefined. */
+export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
+  useFeedback.getState().question?.settle(undefined);
+  return new Promise((resolve) => {
+    const settle = (answer: unknown): void => {
+      useFeedback.setState({ question: undefined });
+      resolve(answer as Answer | undefined);
+    };
+    useFeedback.setState({ question: { ...question, settle } });
+  });
+}
+
+type Confirmation = Omit<Question<true>, 'choices'> & { action: string; danger?: boolean };
+
+export async function confirm({ action, danger, ...question }: Confirmation): Promise<boolean> {
+  return (
+    (await ask({
+      ...question,
+      choices: [{ answer: true, label: action, look: danger ? 'danger' : 'filled' }],
+    })) ?? false
+  );
+}
+
+export const showToast = (text: string, action?: Toast['action']): void =>
+  useFeedback.setState({ toast: { text, action } });

@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
+import type { TokenVault } from '../device/tokenVault';
+import { useDevice } from './device';
+import { useRequired } from './required';
+
+const SIGNED_IN_USER = 'signedInUser';
+
+export interface Session {
+  token: string;
+  userId: string;
+}
+
+interface SessionState {
+  session: Session | null;
+  /** The server ended the last session, not the user. */
+  wasRefused: boolean;
+  begin(session: Session): Promise<void>;
+  end(how: 'refused' | 'signedOut'): Promise<void>;
+}
+
+/** An iPhone's keychain outlives a reinstall and AsyncStorage does not, so a session needs both. */
+export async function readStoredSession(vault: TokenVault): Promise<Session | null> {
+  const [token, userId] = await Promise.all([vault.read(), AsyncStorage.getItem(SIGNED_IN_USER)]);
+  return token && userId ? { token, userId } : null;
+}
+
+const Sessions = createContext<SessionState | null>(null);
+
+export function SessionProvider({
+  initial,
+  children,
+}: {
+  initial: Session | null;
+  children: ReactNode;
+}): ReactNode {
+  const { tokenVault } = useDevice();
+  const [state, setState] = useState({ session: initial, wasRefused: false });
+  const value = useMemo<SessionState>(
+    () => ({
+      ...state,
+      async begin(session) {
+        await Promise.all([
+          tokenVault.write(session.token),
+          AsyncStorage.setItem(SIGNED_IN_USER, session.userId),
+        ]);
+        setState({ session, wasRefused: false });
+      },
+      async end(how) {
+        setState({ session: null, wasRefused: how === 'refused' });
+        await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(SIGNED_IN_USER)]);
+      },
+    }),
+    [state, tokenVault],
+  );
+  return <Sessions value={value}>{children}</Sessions>;
+}
+
+export const useSessionState = (): SessionState => useRequired(Sessions, 'SessionProvider');
+
+/** For the screens that only a signed-in user sees. */
+export function useSession(): Session {
+  const { session } = useSessionState();
+  if (!session) throw new Error('This component needs a signed-in user.');
+  return session;
+}

@@ -1,0 +1,51 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { Touchable } from '../../components/Touchable';
+import { useAppPalette } from '../../contexts/palette';
+import { momentOfInput, type DateTimeInputProps } from '../dateTimeInput';
+
+export function PhoneDateTimeInput({ mode, value, label, onChange }: DateTimeInputProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const palette = useAppPalette();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const choose = (date: Date): void => onChange(dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'));
+  const current = dayjs(momentOfInput(mode, value)).toDate();
+
+  return (
+    <>
+      <Touchable label={label} style={StyleSheet.absoluteFill} onPress={() => setOpen(true)} />
+      {Platform.OS === 'ios' ? (
+        <Sheet open={open} onClose={close} title={label}>
+          <DateTimePicker
+            mode={mode}
+            value={current}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            locale={mode === 'date' ? i18n.language : undefined}
+            themeVariant={palette.isDark ? 'dark' : 'light'}
+            accentColor={palette.accent}
+            onValueChange={(_, date) => choose(date)}
+          />
+          <Button label={t('general.done')} onPress={close} />
+        </Sheet>
+      ) : (
+        open && (
+          <DateTimePicker
+            mode={mode}
+            value={current}
+            onDismiss={close}
+            onValueChange={(_, date) => {
+              close();
+              choose(date);
+            }}
+          />
+        )
+      )}
+    </>
+  );
+}

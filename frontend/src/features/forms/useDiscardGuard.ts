@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../components/feedback';
+
+/** Asks before Back drops what was typed. Call the function it returns before leaving after a save. */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const leave =
+      saved.current ||
+      (await confirm({
+        title: t('general.discard.title'),
+        message: t('general.discard.message'),
+        action: t('general.discard.leave'),
+        cancelLabel: t('general.discard.stay'),
+        danger: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+  return () => {
+    saved.current = true;
+  };
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useLiveUpdates } from '../services/socket/useLiveUpdates';
+
+/** What runs for a signed-in user, whichever screen is open. */
+export function BackgroundWork(): ReactNode {
+  useLiveUpdates();
+  return null;
+}

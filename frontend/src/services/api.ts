@@ -1,0 +1,70 @@
+import { pathOf, type Endpoint, type Input, type Reply } from '@porchlight/common/contracts/endpoint';
+import type { ErrorBody } from '@porchlight/common/contracts/errors';
+import { SECOND } from '@porchlight/common/durations';
+import { onlineManager } from '@tanstack/react-query';
+import axios, { isCancel, type AxiosRequestConfig } from 'axios';
+import { Fault } from '../utils/faults';
+
+interface Connection {
+  serverUrl: string;
+  token?: string;
+  onRefused(): void;
+}
+
+/** What a proxy answers when the server behind it is down. */
+const UNREACHABLE_STATUSES = [0, 502, 503, 504];
+
+const http = axios.create({ timeout: 20 * SECOND, validateStatus: null });
+let connection: Connection | undefined;
+
+export function connectApi(next: Connection): void {
+  connection = next;
+}
+
+/** Gives a reply's data or throws its Fault. Status 0 stands for no answer. */
+export function settle<Data>(status: number, data: unknown, token = connection?.token): Data {
+  const refusal = status >= 400 ? (data as Partial<ErrorBody> | undefined)?.error : undefined;
+  const unreachable = UNREACHABLE_STATUSES.includes(status) && !refusal?.code;
+  onlineManager.setOnline(!unreachable);
+  if (unreachable) throw new Fault('unreachable');
+  if (status < 400) return data as Data;
+  // A late refusal of an earlier session must not end the present one.
+  if (status === 401 && token && token === connection?.token) connection.onRefused();
+  throw new Fault(refusal?.code ?? (status === 413 ? 'tooLarge' : 'serverFault'), status, refusal);
+}
+
+type CallArguments<E extends Endpoint> = [keyof Input<E>] extends [never]
+  ? [input?: Input<E>, options?: AxiosRequestConfig]
+  : [input: Input<E>, options?: AxiosRequestConfig];
+
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  ...[input, options]: CallArguments<E>
+): Promise<Reply<E>> {
+  const { params, query, body } = (input ?? {}) as {
+    params?: Record<string, string>;
+    query?: object;
+    body?: object;
+  };
+  const token = connection?.token;
+  const { status, data } = await http
+    .request<unknown>({
+      baseURL: connection?.serverUrl,
+      method: endpoint.method,
+      url: pathOf(endpoint, params),
+      params: query,
+      data: body,
+      ...options,
+      headers: {
+        authorization: token && `Bearer ${token}`,
+        // axios would otherwise label an empty body as a form.
+        'content-type': body !== undefined && 'application/json',
+        ...options?.headers,
+      },
+    })
+    .catch((error: unknown) => {
+      if (isCancel(error)) throw error;
+      return { status: 0, data: undefined };
+    });
+  return settle(status, data, token);
+}

@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { statusOf } from '../utils/faults';
+import { userKey } from '../utils/userStorage';
+
+/** The cache shares a small quota with drafts and the outbox, and Android reads no entry past 2 MB. */
+const MOST_BYTES = 1_900_000;
+const MOST_PAGES = 3;
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  data instanceof Object && 'pageParams' in data;
+
+const firstPages = (data: unknown): unknown =>
+  isPaged(data)
+    ? { pages: data.pages.slice(0, MOST_PAGES), pageParams: data.pageParams.slice(0, MOST_PAGES) }
+    : data;
+
+/** Keeps the most recently fetched queries that fit. */
+export function serializeWithinCap({ buster, timestamp, clientState }: PersistedClient): string {
+  const newestFirst = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const encoder = new TextEncoder();
+  const kept: string[] = [];
+  let bytes = 0;
+  for (const { queryKey, queryHash, state } of newestFirst) {
+    // A failed refetch leaves good data, which should come back as such.
+    const settled = {
+      ...state,
+      data: firstPages(state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    };
+    const text = JSON.stringify({ queryKey, queryHash, state: settled });
+    const size = encoder.encode(text).length + 1;
+    if (bytes + size > MOST_BYTES) continue;
+    bytes += size;
+    kept.push(text);
+  }
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${kept.join()}]}}`;
+}
+
+/** `isInUse` stops a throttled write from landing after its user has signed out. */
+export function storedCacheOf(
+  userId: string,
+  isInUse: () => boolean,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    maxAge: Infinity,
+    buster: Constants.expoConfig?.version ?? '',
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && statusOf(state.error) !== 404 && !meta?.memoryOnly,
+    },
+    persister: createAsyncStoragePersister({
+      key: userKey(userId, 'cache'),
+      serialize: serializeWithinCap,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        setItem: (key, value) => isInUse() && AsyncStorage.setItem(key, value),
+      },
+    }),
+  };
+}

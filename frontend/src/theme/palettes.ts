@@ -1,0 +1,54 @@
+import type { ThemeColours } from '@porchlight/common/contracts/look';
+import { derivePalette, type Palette } from '@porchlight/common/rules/palette';
+
+export type { Palette };
+
+/** The palette's colours that text and icons may take. */
+export type Tone = keyof Pick<
+  Palette,
+  'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'good' | 'ground'
+>;
+
+export const lightPalette: Palette = {
+  isDark: false,
+  ground: '#FFFFFF',
+  text: '#161412',
+  muted: '#66625D',
+  fill: '#F6F5F3',
+  hairline: '#E6E3DF',
+  outline: '#8C8781',
+  accent: '#B25400',
+  onAccent: '#FFFFFF',
+  danger: '#B3172E',
+  good: '#14703F',
+  accentWash: '#FFF3E6',
+  dangerWash: '#FDEBED',
+  goodWash: '#E4F4EA',
+};
+
+export const darkPalette: Palette = {
+  isDark: true,
+  ground: '#000000',
+  text: '#FFFFFF',
+  muted: '#A6A29C',
+  fill: '#1B1A18',
+  hairline: '#2C2A27',
+  outline: '#77726B',
+  accent: '#FFA640',
+  onAccent: '#1A0F00',
+  danger: '#FF8A96',
+  good: '#6FD79B',
+  accentWash: '#2B1B08',
+  dangerWash: '#33141A',
+  goodWash: '#0F2A1B',
+};
+
+const derived = new Map<string, Palette>();
+
+/** Equal colours give the same object, so that stylesheets made for it are reused. */
+export function paletteOf(colours: ThemeColours): Palette {
+  const key = colours.bg + colours.text + colours.accent;
+  let palette = derived.get(key);
+  if (!palette) derived.set(key, (palette = derivePalette(colours)));
+  return palette;
+}

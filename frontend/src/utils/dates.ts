@@ -1,0 +1,111 @@
+import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
+import dayjs, { type Dayjs } from 'dayjs';
+import { getCalendars, getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { translator } from './language';
+import { serverNow } from './serverClock';
+
+/** An instant, or a YYYY-MM-DD date, which is read as that day here. */
+export type Moment = string | number | Date | Dayjs;
+
+export const deviceZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+
+export const dayOf = (moment: Moment): string => dayjs(moment).format('YYYY-MM-DD');
+
+const shapes = {
+  /** 19:00 */
+  time: { hour: 'numeric', minute: '2-digit' },
+  /** 3 Jan */
+  date: { day: 'numeric', month: 'short' },
+  /** Sat 16 Jan */
+  day: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Saturday 16 January */
+  longDay: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  weekdayLetter: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Dates in the app's language and the device's habits. A date in another year shows its year. */
+export type DateWords = Record<keyof typeof shapes, (moment: Moment) => string> & {
+  /** 19:00–22:00 */
+  hours(start: Moment, end: Moment): string;
+  /** Sat 16 Jan, 19:00–22:00 */
+  when(start: Moment, end?: Moment): string;
+  /** Today, Tomorrow, Yesterday or Sat 16 Jan */
+  nearDay(moment: Moment): string;
+  /** 5 min ago, 3 h ago or 3 Jan */
+  ago(moment: Moment): string;
+  /** 1 h 30 min */
+  length(minutes: number): string;
+};
+
+function createDateWords(language: string): DateWords {
+  const t = translator.getFixedT(language);
+  const [deviceLocale] = getLocales();
+  const locale = deviceLocale.languageCode === language ? deviceLocale.languageTag : language;
+  const usesWholeDayClock =
+    getCalendars()[0].uses24hourClock ??
+    !new Intl.DateTimeFormat(deviceLocale.languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+
+  function formatterOf(shape: Intl.DateTimeFormatOptions): (moment: Moment) => string {
+    // Formatters are slow to make, so each waits until it is needed.
+    const formats = new Map<string, Intl.DateTimeFormat>();
+    return (moment) => {
+      const date = dayjs(moment).toDate();
+      const year =
+        shape.day && date.getFullYear() !== new Date(serverNow()).getFullYear() ? 'numeric' : shape.year;
+      // A formatter keeps the zone that it was made in, and a phone may travel.
+      const key = `${year} ${date.getTimezoneOffset()}`;
+      let format = formats.get(key);
+      if (!format) {
+        format = new Intl.DateTimeFormat(locale, {
+          ...shape,
+          year,
+          hourCycle: usesWholeDayClock ? 'h23' : 'h12',
+        });
+        formats.set(key, format);
+      }
+      return format.format(date);
+    };
+  }
+
+  const plain = Object.fromEntries(
+    Object.entries(shapes).map(([name, shape]) => [name, formatterOf(shape)]),
+  ) as Pick<DateWords, keyof typeof shapes>;
+  const hours: DateWords['hours'] = (start, end) => `${plain.time(start)}–${plain.time(end)}`;
+
+  return {
+    ...plain,
+    hours,
+    when: (start, end) => `${plain.day(start)}, ${end === undefined ? plain.time(start) : hours(start, end)}`,
+    nearDay(moment) {
+      const daysAway = dayjs(moment).startOf('day').diff(dayjs(serverNow()).startOf('day'), 'day');
+      return (
+        [t('general.yesterday'), t('general.today'), t('general.tomorrow')][daysAway + 1] ?? plain.day(moment)
+      );
+    },
+    ago(moment) {
+      const age = serverNow() - dayjs(moment).valueOf();
+      if (age < MINUTE) return t('general.justNow');
+      if (age < HOUR) return t('general.minutesAgo', { count: Math.floor(age / MINUTE) });
+      return age < DAY ? t('general.hoursAgo', { count: Math.floor(age / HOUR) }) : plain.date(moment);
+    },
+    length(minutes) {
+      const whole = minutes >= 60 ? t('general.hours', { count: Math.floor(minutes / 60) }) : '';
+      return minutes % 60 || !whole
+        ? `${whole} ${t('general.minutes', { count: minutes % 60 })}`.trim()
+        : whole;
+    },
+  };
+}
+
+const byLanguage: Record<string, DateWords> = {};
+
+export const dateWords = (language = translator.language): DateWords =>
+  (byLanguage[language] ??= createDateWords(language));
+
+export const useDates = (): DateWords => dateWords(useTranslation().i18n.language);

@@ -1,0 +1,30 @@
+import { readFieldFault, type ErrorBody, type ErrorCode } from '@porchlight/common/contracts/errors';
+import { translator } from './language';
+
+/** A failure that has words for the user. `status` is the server's, or 0 when it gave no answer. */
+export class Fault extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly status = 0,
+    readonly details: Pick<ErrorBody['error'], 'limit' | 'fields'> = {},
+  ) {
+    super(code);
+  }
+}
+
+export const statusOf = (error: unknown): number => (error instanceof Fault ? error.status : 0);
+
+// A newer server may send a code that this app has no words for.
+const wordsOf = (code: ErrorCode, limit?: number): string =>
+  translator.t([`errors.${code}`, 'errors.invalid'], { limit });
+
+export function describeFieldFault(packed: string): string {
+  const { code, limit } = readFieldFault(packed);
+  return wordsOf(code, limit);
+}
+
+export function describeFault(error: unknown): string {
+  if (!(error instanceof Fault)) return wordsOf('deviceFault');
+  const [firstField] = Object.values(error.details.fields ?? {});
+  return firstField ? describeFieldFault(firstField) : wordsOf(error.code, error.details.limit);
+}

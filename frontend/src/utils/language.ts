@@ -1,0 +1,39 @@
+import 'intl-pluralrules';
+import { translatorOptions } from '@porchlight/common/locales/catalogue';
+import english from '@porchlight/common/locales/en/index';
+import { nearestLanguage, type Language } from '@porchlight/common/locales/languages';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+const STORED_LANGUAGE = 'language';
+
+const loaders: Record<Language, () => Promise<{ default: object }>> = {
+  en: async () => ({ default: english }),
+  es: () => import('@porchlight/common/locales/es/index'),
+  pl: () => import('@porchlight/common/locales/pl/index'),
+  ja: () => import('@porchlight/common/locales/ja/index'),
+  ko: () => import('@porchlight/common/locales/ko/index'),
+};
+
+/** For code outside components. Components use `useTranslation`. */
+export const translator = createInstance().use(initReactI18next);
+void translator.init({ ...translatorOptions, lng: 'en', resources: { en: { translation: english } } });
+
+let wanted: Language = 'en';
+
+export async function speak(tag: string): Promise<void> {
+  const language = (wanted = nearestLanguage(tag));
+  translator.addResourceBundle(language, 'translation', (await loaders[language]()).default);
+  // Another language may have been chosen while this one loaded.
+  if (language !== wanted) return;
+  if (translator.language !== language) await translator.changeLanguage(language);
+  await AsyncStorage.setItem(STORED_LANGUAGE, language);
+}
+
+/** Starts in the language last used here, or else the device's. */
+export async function restoreLanguage(): Promise<void> {
+  const deviceTags = getLocales().map(({ languageTag }) => languageTag);
+  await speak((await AsyncStorage.getItem(STORED_LANGUAGE)) ?? nearestLanguage(...deviceTags));
+}

@@ -1,0 +1,61 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export const groupSections = ['meetups', 'flash', 'blog', 'members'] as const;
+export type GroupSection = (typeof groupSections)[number];
+
+export type GroupsTabRoutes = {
+  Groups: undefined;
+  Group: { groupId: string; section?: GroupSection };
+};
+
+export type TabRoutes = {
+  GroupsTab: NavigatorScreenParams<GroupsTabRoutes> | undefined;
+  Calendar: { date?: string } | undefined;
+  Search: undefined;
+  Settings: undefined;
+};
+
+/** Names one occurrence of a calendar entry. A meetup's `entryId` is its poll's id. */
+export type EntryParams = { kind: 'meetup' | 'personal'; entryId: string; occurrenceStart: string };
+
+/** Params are ids and dates only, since each screen also has an address that survives a reload. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Inbox: undefined;
+  Poll: { groupId: string; pollId: string; messageId?: string };
+  PollEditor: { groupId: string; pollId?: string; againPollId?: string };
+  Post: { groupId: string; postId: string; photoId?: string };
+  PostEditor: { groupId: string; draftId?: string; postId?: string } & Partial<EntryParams>;
+  Entry: EntryParams;
+  EventEditor:
+    | { eventId?: string; occurrenceStart?: string; copyOf?: string; date?: string; start?: string }
+    | undefined;
+  OtherCalendars: undefined;
+  ThemeEditor: { scope: 'blog' | 'app'; themeId?: string; copyOf?: string };
+  Profiles: undefined;
+  NotificationSettings: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` this way.
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
+
+/** Use as `navigation.navigate(...toGroup(id, 'blog'))`. */
+export const toGroup = (groupId: string, section?: GroupSection): ['Tabs', Routes['Tabs'], { pop: true }] => [
+  'Tabs',
+  { screen: 'GroupsTab', params: { screen: 'Group', params: { groupId, section }, initial: false } },
+  { pop: true },
+];
+
+export const toGroups = (): ['Tabs', Routes['Tabs'], { pop: true }] => [
+  'Tabs',
+  { screen: 'GroupsTab', params: { screen: 'Groups', pop: true } },
+  { pop: true },
+];

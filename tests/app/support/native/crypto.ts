@@ -1,0 +1,1 @@
+jest.mock('expo-crypto/build/ExpoCrypto', () => require('node:crypto').webcrypto);
