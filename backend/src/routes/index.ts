@@ -1,3 +1,4 @@
 export { groupRoutes } from './groups';
 export { healthRoutes } from './health';
 export { meRoutes } from './me';
+export { memberRoutes } from './members';

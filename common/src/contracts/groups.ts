@@ -2,6 +2,15 @@ import { z } from 'zod';
 import { author } from './author';
 import { endpoint } from './endpoint';
 import { byId, hexColour, id, instant, line } from './fields';
+import { cursor, pageOf } from './paging';
+
+export const groupLimits = {
+  groupsPerUser: 500,
+  membersPerGroup: 250,
+  groupsPerPage: 50,
+  /** A badge counts no higher. */
+  unread: 100,
+} as const;
 
 /** Each carries white text at AA contrast. */
 export const coverColours = [
@@ -14,8 +23,11 @@ export const coverColours = [
   '#B3261E',
   '#6B6400',
 ] as const;
+export type CoverColour = (typeof coverColours)[number];
 
 export const personalColour = '#52606D';
+
+export const role = z.enum(['owner', 'member']);
 
 export const group = z.object({
   id,
@@ -24,12 +36,30 @@ export const group = z.object({
   inviteCode: z.string(),
   colour: hexColour,
   createdAt: instant,
-  role: z.enum(['owner', 'member']),
+  role,
   memberCount: z.int(),
   /** The profile that my writing carries here. */
   activeProfile: author,
 });
 export type Group = z.infer<typeof group>;
+
+/** A group with what its card shows. */
+export const groupSummary = group.extend({
+  joinedAt: instant,
+  /** The first few members. */
+  faces: z.array(author),
+  /** Posts, polls, messages and flash photos by others, since I joined, that I have not seen. */
+  unread: z.int(),
+  /** The next confirmed meetup that has not ended. */
+  nextMeetup: z.object({ pollId: id, title: z.string(), start: instant, end: instant }).nullable(),
+  /** Open polls that I have not voted in, those that close soonest first. */
+  needsVote: z.array(z.object({ pollId: id, title: z.string(), deadline: instant.nullable() })),
+  /** Live flash photos, and when the first of them goes. */
+  flash: z.object({ count: z.int(), expiresAt: instant }).nullable(),
+  lastPostAt: instant.nullable(),
+  lastMetAt: instant.nullable(),
+});
+export type GroupSummary = z.infer<typeof groupSummary>;
 
 export const newGroup = z.object({
   id: id.optional(),
@@ -39,6 +69,13 @@ export const newGroup = z.object({
 export type NewGroup = z.infer<typeof newGroup>;
 
 export const groupsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/groups',
+    summary: 'My groups, in the order I joined them',
+    query: z.object({ cursor }),
+    response: pageOf(groupSummary),
+  }),
   create: endpoint({
     method: 'POST',
     path: '/groups',

@@ -1,0 +1,126 @@
+import { id, instant } from '@porchlight/common/contracts/fields';
+import { groupLimits, type GroupSummary } from '@porchlight/common/contracts/groups';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { flashPhotos } from '../../models/flash';
+import { groups, memberships, profiles } from '../../models/groups';
+import { pollOptions, polls, votes } from '../../models/polls';
+import { posts } from '../../models/posts';
+import { users } from '../../models/users';
+import { authorColumns } from '../authors';
+import type { Outgoing } from '../outgoing';
+import { readCursor, toPage } from '../paging';
+import type { Viewer } from '../sessions';
+import { profileInUse } from './profileInUse';
+import { unreadCount } from './unread';
+
+const now = sql`${sql.placeholder('now')}::timestamptz`;
+
+/** Inside JSON, PostgreSQL would write an instant in its own zone. */
+const iso = (moment: SQLWrapper): SQL =>
+  sql`to_char(${moment} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const optionEnd = sql`(${pollOptions.start} + ${pollOptions.durationMin} * interval '1 minute')`;
+
+const confirmedOptions = sql`${pollOptions}
+  join ${polls} on ${polls.id} = ${pollOptions.pollId} and ${polls.confirmedOptionId} = ${pollOptions.id}
+  where ${pollOptions.groupId} = ${groups.id} and ${polls.state} = 'confirmed'`;
+
+export const memberCount = sql<number>`(select count(*)::int from ${memberships} where ${memberships.groupId} = ${groups.id})`;
+
+const faces = sql<GroupSummary['faces']>`to_json(array(
+  select json_build_object(
+    'id', ${profiles.id}, 'userId', ${profiles.userId},
+    'nickname', ${profiles.nickname}, 'avatarMediaId', ${profiles.avatarMediaId})
+  from ${memberships}
+  join ${users} on ${users.id} = ${memberships.userId}
+  join ${profiles} on ${profiles.id} = ${profileInUse}
+  where ${memberships.groupId} = ${groups.id}
+  order by ${memberships.joinedAt}, ${memberships.userId} limit 5))`;
+
+// No option lasts over a day, which bounds the index scan.
+const nextMeetup = sql<GroupSummary['nextMeetup']>`(
+  select json_build_object(
+    'pollId', ${polls.id}, 'title', ${polls.title}, 'start', ${iso(pollOptions.start)}, 'end', ${iso(optionEnd)})
+  from ${confirmedOptions} and ${pollOptions.start} > ${now} - interval '24 hours' and ${optionEnd} > ${now}
+  order by ${pollOptions.start} limit 1)`;
+
+const lastMetAt = sql<string | null>`(
+  select ${iso(pollOptions.start)}
+  from ${confirmedOptions} and ${pollOptions.start} < ${now} and ${optionEnd} <= ${now}
+  order by ${pollOptions.start} desc limit 1)`;
+
+const needsVote = sql<GroupSummary['needsVote']>`to_json(array(
+  select json_build_object('pollId', ${polls.id}, 'title', ${polls.title}, 'deadline', ${iso(polls.deadline)})
+  from ${polls}
+  where ${polls.id} in (
+      select ${pollOptions.pollId} from ${pollOptions}
+      where ${pollOptions.groupId} = ${groups.id} and ${pollOptions.start} > ${now})
+    and ${polls.state} = 'open' and (${polls.deadline} is null or ${polls.deadline} > ${now})
+    and not exists (select from ${votes} where ${votes.userId} = ${memberships.userId} and ${votes.pollId} = ${polls.id})
+  order by ${polls.deadline}, ${polls.createdAt} limit 20))`;
+
+const flash = sql<GroupSummary['flash']>`(
+  select json_build_object('count', count(*), 'expiresAt', ${iso(sql`min(${flashPhotos.expiresAt})`)})
+  from ${flashPhotos} where ${flashPhotos.groupId} = ${groups.id} and ${flashPhotos.expiresAt} > ${now}
+  having count(*) > 0)`;
+
+const lastPostAt = sql<string | null>`(
+  select ${iso(sql`max(${posts.createdAt})`)} from ${posts} where ${posts.groupId} = ${groups.id})`;
+
+/** A group as one member sees it, over a join of memberships, groups and that member's profile. */
+export const groupColumns = {
+  ...getTableColumns(groups),
+  role: memberships.role,
+  memberCount,
+  activeProfile: authorColumns,
+};
+
+const summariesAfter = prepared((db) =>
+  db
+    .select({
+      ...groupColumns,
+      joinedAt: memberships.joinedAt,
+      unread: unreadCount,
+      faces,
+      nextMeetup,
+      needsVote,
+      flash,
+      lastPostAt,
+      lastMetAt,
+    })
+    .from(memberships)
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(profiles, eq(profiles.id, profileInUse))
+    .where(
+      and(
+        eq(memberships.userId, sql.placeholder('userId')),
+        sql`(${memberships.joinedAt}, ${memberships.groupId}) > (${sql.placeholder('joinedAt')}, ${sql.placeholder('groupId')})`,
+      ),
+    )
+    .orderBy(memberships.joinedAt, memberships.groupId)
+    .limit(groupLimits.groupsPerPage + 1)
+    .prepare('group_summaries'),
+);
+
+const sortKey = z.tuple([instant, id]);
+const beforeAll = ['-infinity', '00000000-0000-0000-0000-000000000000'];
+
+export async function listGroups(
+  { db, clock }: Context,
+  viewer: Viewer,
+  cursor?: string,
+): Promise<Outgoing<Page<GroupSummary>>> {
+  const [joinedAt, groupId] = readCursor(sortKey, cursor) ?? beforeAll;
+  const rows = await summariesAfter(db).execute({
+    userId: viewer.id,
+    now: clock.now().toISOString(),
+    joinedAt,
+    groupId,
+  });
+  return toPage(rows, groupLimits.groupsPerPage, (group) => [group.joinedAt, group.id]);
+}
