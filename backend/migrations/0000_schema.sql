@@ -178,6 +178,17 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "themes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_user_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"name" text NOT NULL,
+	"colours" json NOT NULL,
+	"font" text NOT NULL,
+	"corner_style" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
@@ -229,6 +240,7 @@ ALTER TABLE "post_reads" ADD CONSTRAINT "post_reads_user_id_users_id_fk" FOREIGN
 ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_profile_id_profiles_id_fk" FOREIGN KEY ("author_profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "themes" ADD CONSTRAINT "themes_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "chat_messages_poll_id_sequence_index" ON "chat_messages" USING btree ("poll_id","sequence");--> statement-breakpoint
 CREATE INDEX "chat_messages_group_id_sent_at_id_index" ON "chat_messages" USING btree ("group_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "chat_messages_profile_id_index" ON "chat_messages" USING btree ("profile_id");--> statement-breakpoint
@@ -265,4 +277,5 @@ CREATE INDEX "posts_author_profile_id_index" ON "posts" USING btree ("author_pro
 CREATE INDEX "posts_linked_entry_id_index" ON "posts" USING btree ("linked_entry_id");--> statement-breakpoint
 CREATE INDEX "posts_search_words_index" ON "posts" USING gin ("search_words");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "themes_owner_user_id_created_at_id_index" ON "themes" USING btree ("owner_user_id","created_at","id");

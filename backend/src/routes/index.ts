@@ -2,3 +2,4 @@ export { groupRoutes } from './groups';
 export { healthRoutes } from './health';
 export { meRoutes } from './me';
 export { memberRoutes } from './members';
+export { themeRoutes } from './themes';

@@ -1,0 +1,36 @@
+import type { CornerStyle, Look, ThemeFont } from '../contracts/look';
+
+const look = (
+  bg: string,
+  text: string,
+  accent: string,
+  font: ThemeFont = 'roboto',
+  cornerStyle: CornerStyle = 'soft',
+): Look => ({ colours: { bg, text, accent }, font, cornerStyle });
+
+// Posts, drafts and users store these ids, so none may be renamed.
+export const blogLooks = {
+  sunrise: look('#FBF3E4', '#3A2A1E', '#9A481C', 'lora', 'soft'),
+  midnight: look('#16213A', '#F2F4FA', '#FFC978', 'roboto', 'soft'),
+  gallery: look('#FFFFFF', '#111111', '#C0122C', 'playfair', 'square'),
+  meadow: look('#E4F1DE', '#1C3322', '#256230', 'nunito', 'round'),
+  scrapbook: look('#FFE9EE', '#4A1F2E', '#AD1A4F', 'caveat', 'round'),
+  velvet: look('#2E1233', '#F8ECF6', '#F4A9D9', 'playfair', 'soft'),
+  campfire: look('#211711', '#F7E9DA', '#FF9655', 'caveat', 'soft'),
+  lagoon: look('#D8F1F4', '#0C3440', '#055F73', 'roboto', 'round'),
+  typewriter: look('#EBEAE4', '#22211F', '#1F4FB5', 'spaceMono', 'square'),
+};
+
+export const appLooks = {
+  light: look('#FFFFFF', '#161412', '#B25400'),
+  dark: look('#000000', '#FFFFFF', '#FFA640'),
+  linen: look('#FAF4E8', '#33281C', '#96421A'),
+  sage: look('#EFF5EC', '#1B2A1E', '#27663A'),
+  blossom: look('#FFF2F5', '#33161F', '#AE1C55'),
+  harbour: look('#EDF4FC', '#12233A', '#1A57B0'),
+  dusk: look('#191A33', '#F1F0FB', '#B9AEFF'),
+  pine: look('#0E1F19', '#EAF5EE', '#8BDDAA'),
+};
+
+export const defaultBlogThemeId = 'sunrise' satisfies keyof typeof blogLooks;
+export const defaultBlogLook = blogLooks[defaultBlogThemeId];

@@ -1,0 +1,73 @@
+import {
+  themesApi,
+  type Theme,
+  type ThemeFields,
+  type ThemeScope,
+} from '@porchlight/common/contracts/themes';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
+import { call } from './api';
+import { refresh, type DataKey } from './queries';
+
+const themesKey: DataKey = ['themes', null];
+
+async function fetchMyThemes(): Promise<Theme[]> {
+  const mine: Theme[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await call(themesApi.list, { query: { cursor } });
+    mine.push(...page.items.filter(({ ownerUserId }) => ownerUserId));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return mine;
+}
+
+/** My custom themes, for the blog and for the app, oldest first. */
+export const useMyThemes = (): UseQueryResult<Theme[]> =>
+  useQuery({ queryKey: themesKey, queryFn: fetchMyThemes });
+
+interface ThemeToSave {
+  id: string;
+  scope: ThemeScope;
+  fields: ThemeFields;
+  isNew: boolean;
+}
+
+async function saveTheme({ id, scope, fields, isNew }: ThemeToSave): Promise<Theme> {
+  if (isNew) {
+    const created = await call(themesApi.create, { body: { ...fields, id, scope } });
+    // After a lost reply the server gives back the first try, without what was changed since.
+    if (isEqual(created, { ...created, ...fields })) return created;
+  }
+  return call(themesApi.update, { params: { id }, body: fields });
+}
+
+export function useSaveTheme(): UseMutationResult<Theme, Error, ThemeToSave> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: saveTheme,
+    onSuccess: (saved) =>
+      client.setQueryData<Theme[]>(themesKey, (mine = []) =>
+        mine.some(({ id }) => id === saved.id)
+          ? mine.map((theme) => (theme.id === saved.id ? saved : theme))
+          : [...mine, saved],
+      ),
+  });
+}
+
+export function useDeleteTheme(): UseMutationResult<undefined, Error, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => call(themesApi.remove, { params: { id } }),
+    onSuccess(_, deletedId) {
+      client.setQueryData<Theme[]>(themesKey, (mine) => mine?.filter(({ id }) => id !== deletedId));
+      void refresh(client, ['me']);
+    },
+  });
+}
