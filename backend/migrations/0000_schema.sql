@@ -128,12 +128,21 @@ CREATE TABLE "votes" (
 	CONSTRAINT "votes_option_id_user_id_pk" PRIMARY KEY("option_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "post_hearts" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_hearts_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "post_photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"post_id" uuid NOT NULL,
 	"media_id" uuid NOT NULL,
 	"size" text NOT NULL,
 	"corner_radius" integer NOT NULL,
+	"caption" text DEFAULT '' NOT NULL,
 	"order" integer NOT NULL,
 	CONSTRAINT "post_photos_once_per_post" UNIQUE("post_id","media_id")
 );
@@ -156,7 +165,11 @@ CREATE TABLE "posts" (
 	"linked_entry_type" text,
 	"linked_entry_id" uuid,
 	"linked_occurrence_start" text,
+	"link" json,
 	"version" integer DEFAULT 1 NOT NULL,
+	"excerpt" text DEFAULT '' NOT NULL,
+	"cover" json,
+	"photo_count" integer DEFAULT 0 NOT NULL,
 	"plain_text" text NOT NULL,
 	"search_words" "tsvector" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -233,6 +246,8 @@ ALTER TABLE "polls" ADD CONSTRAINT "polls_creator_profile_id_profiles_id_fk" FOR
 ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_option_id_poll_options_id_fk" FOREIGN KEY ("option_id") REFERENCES "public"."poll_options"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_hearts" ADD CONSTRAINT "post_hearts_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_hearts" ADD CONSTRAINT "post_hearts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_photos" ADD CONSTRAINT "post_photos_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_photos" ADD CONSTRAINT "post_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_reads" ADD CONSTRAINT "post_reads_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -269,11 +284,13 @@ CREATE INDEX "polls_creator_profile_id_index" ON "polls" USING btree ("creator_p
 CREATE INDEX "polls_search_words_index" ON "polls" USING gin ("search_words");--> statement-breakpoint
 CREATE INDEX "votes_poll_id_index" ON "votes" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "votes_user_id_poll_id_index" ON "votes" USING btree ("user_id","poll_id");--> statement-breakpoint
+CREATE INDEX "post_hearts_profile_id_index" ON "post_hearts" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "post_photos_media_id_index" ON "post_photos" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "post_reads_user_id_index" ON "post_reads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "posts_group_id_date_created_at_id_index" ON "posts" USING btree ("group_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_with_photos" ON "posts" USING btree ("group_id","date","created_at","id") WHERE "posts"."photo_count" > 0;--> statement-breakpoint
 CREATE INDEX "posts_group_id_created_at_id_index" ON "posts" USING btree ("group_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "posts_author_profile_id_index" ON "posts" USING btree ("author_profile_id");--> statement-breakpoint
+CREATE INDEX "posts_author_profile_id_date_created_at_id_index" ON "posts" USING btree ("author_profile_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_linked_entry_id_index" ON "posts" USING btree ("linked_entry_id");--> statement-breakpoint
 CREATE INDEX "posts_search_words_index" ON "posts" USING gin ("search_words");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

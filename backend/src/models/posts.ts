@@ -1,4 +1,7 @@
 import type { Look } from '@porchlight/common/contracts/look';
+import type { PostBody } from '@porchlight/common/contracts/postBody';
+import type { PostLink, PostSummary } from '@porchlight/common/contracts/posts';
+import { sql } from 'drizzle-orm';
 import { date, index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, tsvector } from './columns';
 import { groups, profiles } from './groups';
@@ -16,13 +19,19 @@ export const posts = pgTable(
     title: text().notNull(),
     /** The day that the post is about. */
     date: date().notNull(),
-    body: json().notNull(),
+    body: json().$type<PostBody>().notNull(),
     themeId: text().notNull(),
+    /** A copy, so that the post outlives its theme. */
     look: json().$type<Look>().notNull(),
     linkedEntryType: text({ enum: ['meetup', 'personal'] }),
     linkedEntryId: uuid(),
     linkedOccurrenceStart: text(),
+    link: json().$type<PostLink>(),
     version: integer().notNull().default(1),
+    /** With `cover` and `photoCount`, worked out on saving so that a list never opens a body. */
+    excerpt: text().notNull().default(''),
+    cover: json().$type<PostSummary['cover']>(),
+    photoCount: integer().notNull().default(0),
     /** The body's text and captions, for search snippets. */
     plainText: text().notNull(),
     searchWords: tsvector().notNull(),
@@ -31,8 +40,11 @@ export const posts = pgTable(
   },
   (table) => [
     index().on(table.groupId, table.date, table.createdAt, table.id),
+    index('posts_with_photos')
+      .on(table.groupId, table.date, table.createdAt, table.id)
+      .where(sql`${table.photoCount} > 0`),
     index().on(table.groupId, table.createdAt, table.id),
-    index().on(table.authorProfileId),
+    index().on(table.authorProfileId, table.date, table.createdAt, table.id),
     index().on(table.linkedEntryId),
     index().using('gin', table.searchWords),
   ],
@@ -50,6 +62,7 @@ export const postPhotos = pgTable(
       .references(() => media.id, { onDelete: 'cascade' }),
     size: text({ enum: ['small', 'medium', 'full'] }).notNull(),
     cornerRadius: integer().notNull(),
+    caption: text().notNull().default(''),
     order: integer().notNull(),
   },
   (table) => [unique('post_photos_once_per_post').on(table.postId, table.mediaId), index().on(table.mediaId)],
@@ -66,4 +79,20 @@ export const postReads = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
   },
   (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
+);
+
+/** One for each person, however many profiles they have. */
+export const postHearts = pgTable(
+  'post_hearts',
+  {
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id, { onDelete: 'cascade' }),
+    userId: uuid().notNull(),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.profileId)],
 );

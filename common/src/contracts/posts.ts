@@ -1,0 +1,204 @@
+import { z } from 'zod';
+import { author } from './author';
+import { endpoint } from './endpoint';
+import { fieldFault } from './errors';
+import { byId, day, id, instant, line } from './fields';
+import { look } from './look';
+import { cursor, pageOf } from './paging';
+import { picture } from './picture';
+import { bodyLimits, photoSize, postBody } from './postBody';
+import { themeId } from './themes';
+
+export const POST_TITLE_LENGTH = 120;
+
+const entryType = z.enum(['meetup', 'personal']);
+
+/** An instant, or a date for an all-day entry. */
+const occurrenceStart = z.union([instant, day]);
+
+const month = z
+  .string()
+  .refine((value) => day.safeParse(`${value}-01`).success, fieldFault('badDate'))
+  .meta({ description: 'YYYY-MM' });
+
+/** A calendar entry as the author saw it on publishing. */
+const postLink = z.object({ title: z.string(), date: day });
+export type PostLink = z.infer<typeof postLink>;
+
+const postPhoto = picture.extend({
+  id,
+  size: photoSize,
+  cornerRadius: z.int(),
+  order: z.int(),
+  caption: z.string(),
+  commentCount: z.int(),
+});
+export type PostPhoto = z.infer<typeof postPhoto>;
+
+const postHead = z.object({
+  id,
+  groupId: id,
+  authorProfileId: id.nullable(),
+  author: author.nullable(),
+  title: z.string(),
+  /** The day that the post is about. */
+  date: day,
+  themeId: z.string(),
+  look,
+  linkedEntryType: entryType.nullable(),
+  /** A personal entry's is given to the author only. */
+  linkedEntryId: id.nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+const postSummary = postHead.extend({
+  excerpt: z.string(),
+  cover: picture.extend({ cornerRadius: z.int() }).nullable(),
+  photoCount: z.int(),
+  commentCount: z.int(),
+  heartCount: z.int(),
+  unread: z.boolean(),
+});
+export type PostSummary = z.infer<typeof postSummary>;
+
+const post = postHead.extend({
+  version: z.int(),
+  body: postBody,
+  /** A personal entry's is given to the author only. */
+  linkedOccurrenceStart: z.string().nullable(),
+  link: postLink.nullable(),
+  photos: z.array(postPhoto),
+  /** Who gave one, earliest first. */
+  hearts: z.array(author),
+});
+export type Post = z.infer<typeof post>;
+
+const blogPhoto = postPhoto.extend({
+  postId: id,
+  postTitle: z.string(),
+  date: day,
+  author: author.nullable(),
+});
+export type BlogPhoto = z.infer<typeof blogPhoto>;
+
+export const postContent = z.object({
+  title: line(1, POST_TITLE_LENGTH),
+  body: postBody,
+  /** Left out of a new post, it is the linked entry's date, or else today. */
+  date: day.optional(),
+  themeId: themeId.optional(),
+  /** Null in an edit takes the link away. */
+  linkedEntryType: entryType.nullish(),
+  linkedEntryId: id.nullish(),
+  /** Which occurrence of a repeating event. Left out, it is the first. */
+  linkedOccurrenceStart: occurrenceStart.nullish(),
+  /** The author's IANA zone, in which today and the linked entry's date are read. */
+  zone: z.string().max(64).optional(),
+});
+export type PostContent = z.infer<typeof postContent>;
+
+const newPost = postContent.extend({ id: id.optional(), groupId: id });
+export type NewPost = z.infer<typeof newPost>;
+
+const postChanges = postContent.partial().extend({ version: z.int32().min(1) });
+export type PostChanges = z.infer<typeof postChanges>;
+
+const blogQuery = z.object({
+  groupId: id,
+  authorProfileId: id.optional(),
+  /** Starts the list at the end of this month. */
+  month: month.optional(),
+  cursor,
+});
+export type BlogQuery = z.infer<typeof blogQuery>;
+
+const entryQuery = z.object({
+  kind: entryType,
+  entryId: id,
+  occurrenceStart: occurrenceStart.optional(),
+  cursor,
+});
+export type EntryPostsQuery = z.infer<typeof entryQuery>;
+
+const blogOutline = z.object({ months: z.array(month), authors: z.array(author) });
+export type BlogOutline = z.infer<typeof blogOutline>;
+
+const memory = z.object({ yearsAgo: z.int(), post: postSummary });
+export type Memory = z.infer<typeof memory>;
+
+export const postsApi = {
+  create: endpoint({
+    method: 'POST',
+    path: '/posts',
+    summary: 'Publish a post',
+    body: newPost,
+    bodyLimit: bodyLimits.bytes,
+    response: post,
+    status: 201,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/posts',
+    summary: "A group's posts, latest date first",
+    query: blogQuery,
+    response: pageOf(postSummary),
+  }),
+  photos: endpoint({
+    method: 'GET',
+    path: '/posts/photos',
+    summary: "All the photos of a group's posts",
+    query: blogQuery,
+    response: pageOf(blogPhoto),
+  }),
+  outline: endpoint({
+    method: 'GET',
+    path: '/posts/outline',
+    summary: 'The months that have posts, and the profiles that wrote them',
+    query: blogQuery.pick({ groupId: true, authorProfileId: true }),
+    response: blogOutline,
+  }),
+  memory: endpoint({
+    method: 'GET',
+    path: '/posts/memory',
+    summary: 'A post from about this day in an earlier year',
+    query: z.object({ groupId: id, today: day }),
+    response: z.object({ memory: memory.nullable() }),
+  }),
+  ofEntry: endpoint({
+    method: 'GET',
+    path: '/posts/linked',
+    summary: 'The posts that link to a calendar entry',
+    query: entryQuery,
+    response: pageOf(postSummary),
+  }),
+  get: endpoint({ method: 'GET', path: '/posts/:id', summary: 'One post', params: byId, response: post }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/posts/:id',
+    summary: 'Edit my post, from the version that I last saw',
+    params: byId,
+    body: postChanges,
+    bodyLimit: bodyLimits.bytes,
+    response: post,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/posts/:id',
+    summary: 'Delete a post with its photos and comments',
+    params: byId,
+  }),
+  markRead: endpoint({
+    method: 'PUT',
+    path: '/posts/:id/read',
+    summary: 'Mark a post as read',
+    params: byId,
+  }),
+  giveHeart: endpoint({ method: 'PUT', path: '/posts/:id/heart', summary: 'Give a heart', params: byId }),
+  takeHeartBack: endpoint({
+    method: 'DELETE',
+    path: '/posts/:id/heart',
+    summary: 'Take my heart back',
+    params: byId,
+  }),
+};

@@ -1,0 +1,107 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { postsApi, type Post, type PostSummary } from '@porchlight/common/contracts/posts';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { EntryParams } from '../utils/routes';
+import { call } from './api';
+import { allItems, byCursor, refresh, type DataKey } from './queries';
+
+export const postKey = (groupId: string, postId: string): DataKey => ['posts', groupId, 'one', postId];
+
+/** Starts the key of every list of a group's posts. */
+export const postListsKey = (groupId: string): DataKey => ['posts', groupId, 'list'];
+
+export const usePost = (groupId: string, id: string): UseQueryResult<Post> =>
+  useQuery({ queryKey: postKey(groupId, id), queryFn: () => call(postsApi.get, { params: { id } }) });
+
+export const usePostsOfEntry = ({
+  kind,
+  entryId,
+  occurrenceStart,
+}: EntryParams): UseInfiniteQueryResult<PostSummary[]> =>
+  useInfiniteQuery({
+    ...byCursor,
+    queryKey: ['posts', null, 'ofEntry', kind, entryId, occurrenceStart] satisfies DataKey,
+    queryFn: ({ pageParam: cursor }) =>
+      call(postsApi.ofEntry, { query: { kind, entryId, occurrenceStart, cursor } }),
+    select: allItems,
+  });
+
+/** Shows a post that was just published or edited, wherever it appears. */
+export function notePostSaved(client: QueryClient, post: Post): void {
+  void refresh(client, ['posts', 'calendar'], post.groupId);
+  client.setQueryData(postKey(post.groupId, post.id), post);
+}
+
+function changeLists(
+  client: QueryClient,
+  groupId: string,
+  change: (items: PostSummary[]) => PostSummary[],
+): void {
+  for (const query of client.getQueryCache().findAll({ queryKey: postListsKey(groupId) })) {
+    const { isInvalidated } = query.state;
+    client.setQueryData<InfiniteData<Page<PostSummary>>>(
+      query.queryKey,
+      (list) =>
+        list && { ...list, pages: list.pages.map((page) => ({ ...page, items: change(page.items) })) },
+    );
+    // Writing to a query marks it fresh, which a list that awaits other news is not.
+    if (isInvalidated) query.invalidate();
+  }
+}
+
+export function useMarkPostRead(groupId: string): UseMutationResult<undefined, Error, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => call(postsApi.markRead, { params: { id } }),
+    onSuccess: (_, id) =>
+      changeLists(client, groupId, (items) =>
+        items.map((item) => (item.id === id ? { ...item, unread: false } : item)),
+      ),
+  });
+}
+
+export function useDeletePost(groupId: string): UseMutationResult<undefined, Error, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => call(postsApi.remove, { params: { id } }),
+    onSuccess(_, id) {
+      changeLists(client, groupId, (items) => items.filter((item) => item.id !== id));
+      void refresh(client, ['posts', 'calendar', 'search'], groupId);
+    },
+  });
+}
+
+/** Takes whether my heart should be there. It shows at once, and quick taps reach the server in order. */
+export function useHeart(
+  { groupId, id }: Pick<Post, 'groupId' | 'id'>,
+  me: Author,
+): UseMutationResult<undefined, Error, boolean> {
+  const client = useQueryClient();
+  const queryKey = postKey(groupId, id);
+  function show(given: boolean): void {
+    client.setQueryData<Post>(queryKey, (post) => {
+      const others = post?.hearts.filter(({ userId }) => userId !== me.userId) ?? [];
+      return post && { ...post, hearts: given ? [...others, me] : others };
+    });
+  }
+  return useMutation({
+    scope: { id: `heart ${id}` },
+    mutationFn: (given) => call(given ? postsApi.giveHeart : postsApi.takeHeartBack, { params: { id } }),
+    async onMutate(given) {
+      await client.cancelQueries({ queryKey });
+      show(given);
+    },
+    onError: (_, given) => show(!given),
+  });
+}
