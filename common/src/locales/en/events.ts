@@ -1,3 +1,7 @@
 export const words = {};
 
-export const errors = {};
+export const errors = {
+  badZone: "That time zone isn't known.",
+  endBeforeStart: "The end can't be before the start.",
+  windowTooLong: 'Ask for at most {{limit, number}} days at a time.',
+};

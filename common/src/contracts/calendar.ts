@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { DAY } from '../durations';
+import { endpoint } from './endpoint';
+import { fieldFault } from './errors';
+import { day, hexColour, id, instant } from './fields';
+import { cursor, pageOf } from './paging';
+import { repeat } from './repeat';
+import { zone } from './zone';
+
+export const calendarLimits = { windowDays: 100, entriesPerPage: 5000, reminders: 60 } as const;
+
+/** An instant, or a date for what lasts all day. */
+export const moment = z.union([instant, day]);
+
+export const entry = z.object({
+  /** The event's id, or the poll's for a meetup or an option. */
+  id,
+  /** With `id`, names one occurrence. It differs from `start` when that occurrence alone was moved. */
+  occurrenceStart: moment,
+  /** An option belongs to an open poll, and has my yes or maybe. */
+  kind: z.enum(['personal', 'meetup', 'option']),
+  title: z.string(),
+  start: moment,
+  /** Exclusive. */
+  end: moment,
+  allDay: z.boolean(),
+  busy: z.boolean(),
+  place: z.string(),
+  colour: hexColour,
+  /** A post that I can read links to it. */
+  hasStory: z.boolean(),
+
+  repeats: z.boolean().optional(),
+  /** Minutes before the start. An all-day event starts at midnight, so -540 is 9:00 on the day. */
+  reminderMin: z.int().nullable().optional(),
+
+  groupId: id.optional(),
+  groupName: z.string().optional(),
+  optionId: id.optional(),
+  goingCount: z.int().optional(),
+  myAnswer: z.enum(['yes', 'maybe', 'no']).nullable().optional(),
+});
+export type Entry = z.infer<typeof entry>;
+
+/** An entry with what only a personal event's own page and editor need. */
+export const entryDetail = entry.extend({
+  note: z.string().optional(),
+  zone: z.string().optional(),
+  /** Null while `repeats` is true means an imported rule that the editor cannot express. */
+  repeat: repeat.nullable().optional(),
+  /** The day that the rule gives this occurrence, in the event's zone. */
+  repeatDay: day.optional(),
+});
+export type EntryDetail = z.infer<typeof entryDetail>;
+
+export const reminder = entry.extend({ remindAt: instant });
+export type Reminder = z.infer<typeof reminder>;
+
+const calendarWindow = z
+  .object({ from: instant, to: instant, zone, cursor })
+  .refine(({ from, to }) => !(Date.parse(to) < Date.parse(from)), {
+    path: ['to'],
+    error: fieldFault('endBeforeStart'),
+  })
+  .refine(({ from, to }) => !(Date.parse(to) - Date.parse(from) > calendarLimits.windowDays * DAY), {
+    path: ['to'],
+    error: fieldFault('windowTooLong', calendarLimits.windowDays),
+  });
+export type CalendarWindow = z.infer<typeof calendarWindow>;
+
+export const calendarApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/calendar',
+    summary: 'My events, meetups and open options that overlap a span of time',
+    query: calendarWindow,
+    response: pageOf(entry),
+  }),
+  entry: endpoint({
+    method: 'GET',
+    path: '/calendar/entries/:kind/:id',
+    summary: 'One occurrence, also by the name that it had before its series was edited',
+    params: z.object({ kind: z.enum(['personal', 'meetup']), id }),
+    query: z.object({ occurrenceStart: moment.optional() }),
+    response: entryDetail,
+  }),
+  reminders: endpoint({
+    method: 'GET',
+    path: '/calendar/reminders',
+    summary: 'My next 60 reminders, soonest first',
+    query: z.object({ zone }),
+    response: pageOf(reminder),
+  }),
+};

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { byId, id, instant, line } from './fields';
+import { cursor, pageOf } from './paging';
+import { zone } from './zone';
+
+export const CALENDAR_TYPE = 'text/calendar';
+
+export const importLimits = { megabytes: 10, events: 20_000, name: 120, perHour: 120 } as const;
+export const MOST_IMPORT_BYTES = importLimits.megabytes * 1024 * 1024;
+
+const skipReason = z.enum([
+  'unchanged',
+  'ownMeetup',
+  'duplicate',
+  'cancelled',
+  'notAnEvent',
+  'badDates',
+  'unknownZone',
+  'tooFrequent',
+  'badRepeat',
+]);
+export type SkipReason = z.infer<typeof skipReason>;
+
+const importReport = z.object({
+  /** The import that holds the added events. Null when none was added. */
+  importId: id.nullable(),
+  added: z.int(),
+  updated: z.int(),
+  skipped: z.int(),
+  /** `titles` holds the first few. */
+  reasons: z.array(z.object({ reason: skipReason, count: z.int(), titles: z.array(z.string()) })),
+  /** Events whose title, place or note was cut to the length that an event may have. */
+  shortened: z.int(),
+});
+export type ImportReport = z.infer<typeof importReport>;
+
+const calendarImport = z.object({ id, name: z.string(), eventCount: z.int(), createdAt: instant });
+export type CalendarImport = z.infer<typeof calendarImport>;
+
+export const calendarFilesApi = {
+  import: endpoint({
+    method: 'POST',
+    path: '/calendar/import',
+    summary: 'Import the .ics file in the body; times without a zone are read in `zone`',
+    query: z.object({ zone, name: line(0, 255).optional() }),
+    response: importReport,
+    bodyLimit: MOST_IMPORT_BYTES,
+  }),
+  imports: endpoint({
+    method: 'GET',
+    path: '/calendar/imports',
+    summary: 'My imports, newest first',
+    query: z.object({ cursor }),
+    response: pageOf(calendarImport),
+  }),
+  removeImport: endpoint({
+    method: 'DELETE',
+    path: '/calendar/imports/:id',
+    summary: 'Remove an import with all its events',
+    params: byId,
+  }),
+  export: endpoint({ method: 'GET', path: '/calendar/export', summary: 'My events and meetups as .ics' }),
+  exportMeetup: endpoint({
+    method: 'GET',
+    path: '/calendar/meetups/:id/export',
+    summary: 'One confirmed meetup as .ics',
+    params: byId,
+  }),
+};
+
+export const subscriptionApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/calendar/subscription',
+    summary: 'When my subscription address was made; null while it is off',
+    response: z.object({ createdAt: instant.nullable() }),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/calendar/subscription',
+    summary: 'Make a subscription address, in place of any earlier one; it is given only here',
+    response: z.object({ url: z.string(), createdAt: instant }),
+    status: 201,
+  }),
+  revoke: endpoint({ method: 'DELETE', path: '/calendar/subscription', summary: 'Turn my address off' }),
+  feed: endpoint({
+    method: 'GET',
+    path: '/calendar/feeds/:secret/meetups.ics',
+    summary: "The confirmed meetups of the address's owner, for calendar apps",
+    open: true,
+    params: z.object({ secret: z.string().max(64) }),
+  }),
+};

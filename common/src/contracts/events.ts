@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { entryDetail, moment } from './calendar';
+import { endpoint } from './endpoint';
+import { fieldFault } from './errors';
+import { byId, day, id, line, prose } from './fields';
+import { repeat } from './repeat';
+import { zone } from './zone';
+
+export const eventLimits = {
+  title: 200,
+  place: 300,
+  note: 10_000,
+  earliestReminderMin: 28 * 24 * 60,
+  latestReminderMin: -24 * 60,
+  perUser: 50_000,
+  seriesPerUser: 3000,
+  /** Occurrences of one series that were changed or deleted singly. */
+  exceptionsPerSeries: 3000,
+  copiesAtOnce: 62,
+} as const;
+
+export const eventFields = z.object({
+  title: line(1, eventLimits.title),
+  place: line(0, eventLimits.place),
+  note: prose(0, eventLimits.note),
+  /** False shows the time as free. */
+  busy: z.boolean(),
+  reminderMin: z.int().min(eventLimits.latestReminderMin).max(eventLimits.earliestReminderMin).nullable(),
+  allDay: z.boolean(),
+  /** Dates when `allDay`, otherwise instants. The end is exclusive. */
+  start: moment,
+  end: moment,
+  /** Repeats keep their hour on this zone's clock. */
+  zone,
+  repeat: repeat
+    .refine(({ until, count }) => !(until && count), { path: ['count'], error: fieldFault('badValue') })
+    .nullable(),
+});
+export type EventFields = z.infer<typeof eventFields>;
+
+export const newEvent = eventFields
+  .partial({ place: true, note: true, busy: true, reminderMin: true, allDay: true, repeat: true })
+  .extend({ id: id.optional() });
+export type NewEvent = z.infer<typeof newEvent>;
+
+const scope = z.enum(['this', 'following', 'all']);
+export type Scope = z.infer<typeof scope>;
+
+/** Without these, a call means the whole event, from its first occurrence. */
+const target = z.object({ occurrenceStart: moment.optional(), scope: scope.optional() });
+export type EventTarget = z.infer<typeof target>;
+
+const eventChanges = eventFields.partial().extend(target.shape);
+export type EventChanges = z.infer<typeof eventChanges>;
+
+const eventCopies = z.object({
+  occurrenceStart: moment.optional(),
+  /** The copies keep the hours that the original has in this zone. */
+  zone,
+  copies: z
+    .array(z.object({ id: id.optional(), day }))
+    .min(1)
+    .max(eventLimits.copiesAtOnce),
+});
+export type EventCopies = z.infer<typeof eventCopies>;
+
+export const eventsApi = {
+  create: endpoint({
+    method: 'POST',
+    path: '/events',
+    summary: 'Add a personal event; gives its first occurrence',
+    body: newEvent,
+    response: entryDetail,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/events/:id',
+    summary: 'Change one occurrence, it and those after it, or all; gives that occurrence by its new name',
+    params: byId,
+    body: eventChanges,
+    response: entryDetail,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/events/:id',
+    summary: 'Delete one occurrence, it and those after it, or all',
+    params: byId,
+    query: target,
+    response: z.object({ deletionId: id }),
+  }),
+  restore: endpoint({
+    method: 'POST',
+    path: '/event-deletions/:id/undo',
+    summary: 'Undo a deletion, within an hour of it',
+    params: byId,
+  }),
+  copy: endpoint({
+    method: 'POST',
+    path: '/events/:id/copies',
+    summary: 'Copy one occurrence to several days',
+    params: byId,
+    body: eventCopies,
+    response: z.object({ ids: z.array(id) }),
+    status: 201,
+  }),
+};

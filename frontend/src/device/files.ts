@@ -1,0 +1,28 @@
+export interface PickedFile {
+  name: string;
+  size: number;
+  read(): Promise<ArrayBuffer>;
+}
+
+export interface Download {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mimeType: string;
+  /** `total` is missing when the server streams a file of unknown length. */
+  onProgress?(received: number, total?: number): void;
+  signal?: AbortSignal;
+}
+
+/** The server's answer to a download. Status 0 stands for none, and `data` is a refusal's body. */
+export interface DownloadAnswer {
+  status: number;
+  data?: unknown;
+}
+
+export interface Files {
+  /** Null when the user picks nothing. `extensions` is a hint, such as `['.ics']`. */
+  pick(extensions: string[]): Promise<PickedFile | null>;
+  /** Fetches a file, and hands it to the share sheet or the browser's downloads. */
+  save(download: Download): Promise<DownloadAnswer>;
+}
