@@ -3,3 +3,5 @@ export { healthRoutes } from './health';
 export { meRoutes } from './me';
 export { memberRoutes } from './members';
 export { themeRoutes } from './themes';
+export { notificationRoutes } from './notifications';
+export { searchRoutes } from './search';

@@ -1,4 +1,6 @@
+import { later, MINUTE } from '@porchlight/common/durations';
 import { sql } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 
 export const HAPPENING_JOB = 'happening';
@@ -15,7 +17,16 @@ export type Happening = { groupId: string; actorProfileId: string } & (
 
 /** Call it in the write's own transaction, so that the job exists exactly when the write does. */
 export async function recordHappening(queries: Queries, happening: Happening): Promise<void> {
+  // A queue runs its jobs in order. The worker wants few queues, so groups share sixteen.
+  const queue = `happenings ${happening.groupId[0]}`;
   await queries.execute(
-    sql`select 1 from graphile_worker.add_job(${HAPPENING_JOB}, ${JSON.stringify(happening)}::json)`,
+    sql`select 1 from graphile_worker.add_job(${HAPPENING_JOB}, ${JSON.stringify(happening)}::json, ${queue})`,
   );
+}
+
+/** Frees the jobs of a server that died holding them, which the worker itself does only after four hours. */
+export async function releaseAbandonedHappenings({ db, clock }: Context): Promise<void> {
+  await db.execute(sql`select graphile_worker.force_unlock_workers(array(
+    select locked_by from graphile_worker.jobs
+    where task_identifier = ${HAPPENING_JOB} and locked_at < ${later(clock.now(), -MINUTE)}))`);
 }

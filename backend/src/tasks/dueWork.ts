@@ -1,2 +1,4 @@
 // Each export does what is due now, by the context's clock, and is safe to repeat or to run on two servers.
 export { forgetOldAttempts } from '../services/attempts';
+export { forgetOldNotifications } from '../notifications/inbox';
+export { notifyOfWhatIsDue } from './notify';

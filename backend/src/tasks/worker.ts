@@ -8,10 +8,23 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import type { Context } from '../context';
+import { deliverDuePushes } from '../notifications/delivery';
+import { hearHappening } from '../notifications/hearHappening';
+import { HAPPENING_JOB, type Happening } from '../services/happenings';
 import * as dueWork from './dueWork';
 
+const pushedAtOnce: Happening['kind'][] = ['pollCreated', 'pollConfirmed', 'pollCancelled', 'postPublished'];
+
 function workerOptions(context: Context): RunnerOptions {
-  const taskList: TaskList = {};
+  const taskList: TaskList = {
+    async [HAPPENING_JOB](payload, { addJob }) {
+      const happening = payload as Happening;
+      await hearHappening(context, happening);
+      // Bursts wait for the minute's work. A job of its own keeps a slow gateway from holding up the inbox.
+      if (pushedAtOnce.includes(happening.kind)) await addJob('push', {}, { maxAttempts: 1 });
+    },
+    push: () => deliverDuePushes(context),
+  };
   for (const [name, work] of Object.entries(dueWork)) taskList[name] = () => work(context);
   return {
     pgPool: context.db.$client,

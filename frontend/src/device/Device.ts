@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimeInputProps } from './dateTimeInput';
+import type { PushReceiver } from './pushReceiver';
 import type { TokenVault } from './tokenVault';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
@@ -9,4 +10,5 @@ export interface Device {
   tokenVault: TokenVault;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   crashReporter?: CrashReporter;
+  push?: PushReceiver;
 }

@@ -1,6 +1,10 @@
 import type { ComponentType } from 'react';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { NotificationSettingsScreen } from '../screens/inbox/NotificationSettingsScreen';
 import type { Routes, ScreenProps } from '../utils/routes';
 
 export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: ComponentType<ScreenProps<Name>> } = {
   // Screens that cover the tabs.
+  Inbox: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
 };

@@ -1,3 +1,43 @@
-export const words = {};
+export const words = {
+  title: 'お知らせ',
+  bellUnread: 'お知らせ（未読あり）',
+  unread: '未読',
+  empty: 'まだ何もありません。新しい予定や写真、コメントがここに届きます。',
+  toGroups: 'グループを見る',
+  news: {
+    newPoll: '{{name}}さんが「{{title}}」の日程を募集しています',
+    deadlineNear: '「{{title}}」の投票がまもなく締め切られます。まだ投票していません',
+    deadlinePassed: '「{{title}}」の投票が締め切られました。日程を決めましょう',
+    confirmed: '「{{title}}」の日程が決まりました',
+    cancelled: '「{{title}}」は中止になりました',
+    chat_other: '「{{title}}」に新しいメッセージが{{count}}件あります',
+    newPost: '{{name}}さんが「{{title}}」を投稿しました',
+    comments_other: '{{name}}さんが「{{title}}」に{{count}}件コメントしました',
+    flash_other: '{{name}}さんがフラッシュ写真を{{count}}枚共有しました',
+    flashExpiring_other: '{{group}}のフラッシュ写真{{count}}枚がまもなく消えます',
+    newMember_other: '{{group}}に{{count}}人が参加しました',
+  },
+  settings: {
+    title: '通知',
+    open: '通知の設定',
+    inboxOnly: 'この端末では、通知はベルのお知らせに届きます。',
+    mute: 'グループをミュート',
+    muteGroup: '{{group}}をミュート',
+    muteNote: 'ミュート中のグループからは通知が届きません。未読バッジは表示されます。',
+  },
+  kinds: {
+    newPoll: '新しい投票',
+    deadlineNear: '投票のリマインダー',
+    deadlinePassed: '投票の締め切り',
+    confirmed: '予定の確定',
+    cancelled: '予定の中止',
+    chat: 'チャットのメッセージ',
+    newPost: '新しい投稿',
+    comments: '写真へのコメント',
+    flash: '新しいフラッシュ写真',
+    flashExpiring: 'まもなく消える写真',
+    newMember: '新しいメンバー',
+  },
+};
 
 export const errors = {};

@@ -1,3 +1,43 @@
-export const words = {};
+export const words = {
+  title: '알림함',
+  bellUnread: '알림함, 읽지 않은 알림 있음',
+  unread: '읽지 않음',
+  empty: '아직 조용하네요. 새 모임, 사진, 댓글이 여기에 표시돼요.',
+  toGroups: '내 그룹 보기',
+  news: {
+    newPoll: '{{name}}님이 ‘{{title}}’ 날짜 투표를 열었어요',
+    deadlineNear: '‘{{title}}’ 투표가 곧 마감돼요. 아직 투표하지 않았어요',
+    deadlinePassed: '‘{{title}}’ 투표가 마감됐어요. 날짜를 정해 주세요',
+    confirmed: '‘{{title}}’ 모임이 확정됐어요',
+    cancelled: '‘{{title}}’ 모임이 취소됐어요',
+    chat_other: '‘{{title}}’에 새 메시지가 {{count}}개 있어요',
+    newPost: '{{name}}님이 ‘{{title}}’ 글을 올렸어요',
+    comments_other: '{{name}}님이 ‘{{title}}’에 댓글 {{count}}개를 남겼어요',
+    flash_other: '{{name}}님이 플래시 사진 {{count}}장을 올렸어요',
+    flashExpiring_other: '{{group}}의 플래시 사진 {{count}}장이 곧 사라져요',
+    newMember_other: '{{group}}에 {{count}}명이 들어왔어요',
+  },
+  settings: {
+    title: '알림',
+    open: '알림 설정',
+    inboxOnly: '이 기기에서는 종 모양의 알림함으로 소식이 와요.',
+    mute: '그룹 알림 끄기',
+    muteGroup: '{{group}} 알림 끄기',
+    muteNote: '알림을 끈 그룹에서는 소식이 오지 않아요. 안 읽은 배지는 계속 보여요.',
+  },
+  kinds: {
+    newPoll: '새 투표',
+    deadlineNear: '투표 알림',
+    deadlinePassed: '투표 마감',
+    confirmed: '모임 확정',
+    cancelled: '모임 취소',
+    chat: '채팅 메시지',
+    newPost: '새 글',
+    comments: '사진 댓글',
+    flash: '새 플래시 사진',
+    flashExpiring: '곧 사라질 사진',
+    newMember: '새 멤버',
+  },
+};
 
 export const errors = {};

@@ -1,0 +1,99 @@
+import type { NotificationKind } from '@porchlight/common/contracts/notifications';
+import { later, MINUTE } from '@porchlight/common/durations';
+import { and, eq, gte, inArray, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../context';
+import { memberships } from '../models/groups';
+import { kindsOff, notificationBatches as batches } from '../models/notifications';
+import { announceChange } from '../services/announce';
+
+/** News joins a burst when it comes within this long of the last. */
+const BURST_GAP = 10 * MINUTE;
+
+/** How long each kind of burst gathers before its push. Comments wait anew after each one. */
+const gatherFor: Partial<Record<NotificationKind, number>> = {
+  comments: BURST_GAP,
+  chat: MINUTE,
+  flash: 2 * MINUTE,
+  newMember: 2 * MINUTE,
+};
+
+export interface News {
+  kind: NotificationKind;
+  groupId: string;
+  /** Tells this news from other news of its kind. */
+  about: string;
+  at: Date;
+  /** Narrows the group's memberships to those who should hear. */
+  audience: SQL | undefined;
+  actorProfileId?: string;
+  pollId?: string;
+  postId?: string;
+}
+
+/** Whether the selected membership's user takes this kind from this group. */
+export const wantsKind = (kind: NotificationKind | SQLWrapper): SQL<boolean> =>
+  sql`(not ${memberships.muted} and not exists (
+    select from ${kindsOff} where ${kindsOff.userId} = ${memberships.userId} and ${kindsOff.kind} = ${kind}))`;
+
+/** Puts news in each hearer's inbox, in a row of its own or in a running burst. Telling twice changes nothing. */
+export async function tell({ db }: Context, { about, at, audience, ...news }: News): Promise<void> {
+  const { kind, groupId } = news;
+  const subject = `${kind} ${about}`;
+  const wait = gatherFor[kind];
+  const deliverAt = later(at, wait ?? 0);
+
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${kind + groupId}))`);
+    const hearers = await tx
+      .select({
+        recipientId: memberships.userId,
+        batch: { id: batches.id, lastAt: batches.lastAt, read: batches.read },
+      })
+      .from(memberships)
+      .leftJoin(
+        batches,
+        and(
+          eq(batches.subject, subject),
+          eq(batches.recipientId, memberships.userId),
+          wait === undefined ? undefined : gte(batches.lastAt, later(at, -BURST_GAP)),
+          kind === 'comments' ? sql`(${not(batches.sent)} or ${gte(batches.lastAt, at)})` : undefined,
+        ),
+      )
+      .where(and(eq(memberships.groupId, groupId), wantsKind(kind), audience))
+      .for('key share', { of: memberships });
+
+    const fresh = hearers.filter(({ batch }) => !batch);
+    const running = hearers.flatMap(({ batch }) =>
+      batch && wait !== undefined && batch.lastAt < at ? [batch] : [],
+    );
+    if (fresh.length > 0) {
+      await tx
+        .insert(batches)
+        .values(
+          fresh.map(({ recipientId }) => ({
+            ...news,
+            subject,
+            recipientId,
+            firstAt: at,
+            lastAt: at,
+            deliverAt,
+          })),
+        );
+    }
+    if (running.length > 0) {
+      await tx
+        .update(batches)
+        .set({ lastAt: at, read: false, ...(kind === 'comments' && { deliverAt }) })
+        .where(
+          inArray(
+            batches.id,
+            running.map(({ id }) => id),
+          ),
+        );
+    }
+    // A lively chat would otherwise have every member fetch their inbox for each message.
+    if (fresh.length > 0 || running.some(({ read }) => read || kind !== 'chat')) {
+      await announceChange(tx, { groupId }, 'notifications');
+    }
+  });
+}

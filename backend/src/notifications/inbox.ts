@@ -1,0 +1,80 @@
+import { id, instant } from '@porchlight/common/contracts/fields';
+import type { Notification } from '@porchlight/common/contracts/notifications';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { DAY, later } from '@porchlight/common/durations';
+import { limits } from '@porchlight/common/limits';
+import { and, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import { groups } from '../models/groups';
+import { notificationBatches as batches } from '../models/notifications';
+import { announceChange } from '../services/announce';
+import type { Outgoing } from '../services/outgoing';
+import { readCursor, toPage } from '../services/paging';
+import type { Viewer } from '../services/sessions';
+import { batchCount, batchIsRead } from './counts';
+import { factColumns, pathOf, textOf } from './wording';
+
+const KEPT_FOR = 90 * DAY;
+
+const sortKey = z.tuple([instant, id]);
+const count = batchCount(sql.placeholder('now'));
+const isMine = eq(batches.recipientId, sql.placeholder('userId'));
+
+const inboxPage = prepared((db) =>
+  db
+    .select({ ...factColumns, count, lastAt: batches.lastAt, read: batchIsRead })
+    .from(batches)
+    .innerJoin(groups, eq(groups.id, batches.groupId))
+    .where(
+      and(
+        isMine,
+        sql`(${batches.lastAt}, ${batches.id}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
+        gt(count, 0),
+      ),
+    )
+    .orderBy(desc(batches.lastAt), desc(batches.id))
+    .limit(limits.pageSize + 1)
+    .prepare('inbox_page'),
+);
+
+const newestUnread = prepared((db) =>
+  db
+    .select({ id: batches.id })
+    .from(batches)
+    .where(and(isMine, not(batchIsRead), gt(count, 0)))
+    .orderBy(desc(batches.lastAt))
+    .limit(1)
+    .prepare('inbox_newest_unread'),
+);
+
+export async function listInbox(
+  { db, clock }: Context,
+  viewer: Viewer,
+  cursor?: string,
+): Promise<Page<Outgoing<Notification>>> {
+  const [beforeAt, beforeId] = readCursor(sortKey, cursor) ?? ['infinity', viewer.id];
+  const rows = await inboxPage(db).execute({ userId: viewer.id, now: clock.now(), beforeAt, beforeId });
+  const items = rows.map((row) => {
+    const { actorName, title, pollId, postId, ...shown } = row;
+    return { ...shown, text: textOf(row, viewer.language), path: pathOf(row) };
+  });
+  return toPage(items, limits.pageSize, (item) => [item.lastAt, item.id]);
+}
+
+export async function checkUnread({ db, clock }: Context, viewer: Viewer): Promise<{ hasUnread: boolean }> {
+  return { hasUnread: (await newestUnread(db).execute({ userId: viewer.id, now: clock.now() })).length > 0 };
+}
+
+export async function markInboxRead({ db }: Context, viewer: Viewer, upTo: string): Promise<void> {
+  const { rowCount } = await db
+    .update(batches)
+    .set({ read: true })
+    .where(and(eq(batches.recipientId, viewer.id), not(batches.read), lte(batches.lastAt, new Date(upTo))));
+  if (rowCount) await announceChange(db, { userId: viewer.id }, 'notifications');
+}
+
+export async function forgetOldNotifications({ db, clock }: Context): Promise<void> {
+  await db.delete(batches).where(lt(batches.lastAt, later(clock.now(), -KEPT_FOR)));
+}

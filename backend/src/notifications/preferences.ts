@@ -1,0 +1,63 @@
+import type { NotificationKind, NotificationSettings } from '@porchlight/common/contracts/notifications';
+import { and, eq, or } from 'drizzle-orm';
+import type { Context } from '../context';
+import { memberships } from '../models/groups';
+import { kindsOff, pushTokens } from '../models/notifications';
+import { admit } from '../services/access';
+import { announceChange } from '../services/announce';
+import { Refusal } from '../services/refusal';
+import type { Viewer } from '../services/sessions';
+
+export async function getNotificationSettings(
+  { db }: Context,
+  viewer: Viewer,
+): Promise<NotificationSettings> {
+  const [off, muted] = await Promise.all([
+    db.select({ kind: kindsOff.kind }).from(kindsOff).where(eq(kindsOff.userId, viewer.id)),
+    db
+      .select({ id: memberships.groupId })
+      .from(memberships)
+      .where(and(eq(memberships.userId, viewer.id), memberships.muted)),
+  ]);
+  return { kindsOff: off.map(({ kind }) => kind), mutedGroupIds: muted.map(({ id }) => id) };
+}
+
+export async function switchKind(
+  { db }: Context,
+  { id: userId }: Viewer,
+  kind: NotificationKind,
+  on: boolean,
+): Promise<void> {
+  if (on) await db.delete(kindsOff).where(and(eq(kindsOff.userId, userId), eq(kindsOff.kind, kind)));
+  else await db.insert(kindsOff).values({ userId, kind }).onConflictDoNothing();
+  await announceChange(db, { userId }, 'notifications');
+}
+
+export async function muteGroup(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+  muted: boolean,
+): Promise<void> {
+  await admit(context, viewer, { groupId });
+  await context.db
+    .update(memberships)
+    .set({ muted })
+    .where(and(eq(memberships.groupId, groupId), eq(memberships.userId, viewer.id)));
+  await announceChange(context.db, { userId: viewer.id }, 'notifications', 'groups');
+}
+
+/** A token moves to whoever signed in on its device last. */
+export async function registerDevice(
+  { db, gateways }: Context,
+  { sessionId }: Viewer,
+  token: string,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx.delete(pushTokens).where(or(eq(pushTokens.token, token), eq(pushTokens.sessionId, sessionId)));
+    await tx.insert(pushTokens).values({ sessionId, token }).onConflictDoNothing();
+  });
+  await gateways.push?.register(token).catch(() => {
+    throw new Refusal(503, 'serverFault');
+  });
+}

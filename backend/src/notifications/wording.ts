@@ -1,0 +1,50 @@
+import type { NotificationKind } from '@porchlight/common/contracts/notifications';
+import type { Language } from '@porchlight/common/locales/languages';
+import { sql } from 'drizzle-orm';
+import { groups, profiles } from '../models/groups';
+import { notificationBatches as batches } from '../models/notifications';
+import { polls } from '../models/polls';
+import { posts } from '../models/posts';
+import { wordsIn } from '../services/translator';
+
+interface Facts {
+  kind: NotificationKind;
+  count: number;
+  groupId: string;
+  groupName: string;
+  actorName: string | null;
+  title: string | null;
+  pollId: string | null;
+  postId: string | null;
+}
+
+/** Select over batches joined to groups. */
+export const factColumns = {
+  id: batches.id,
+  kind: batches.kind,
+  groupId: batches.groupId,
+  pollId: batches.pollId,
+  postId: batches.postId,
+  groupName: groups.name,
+  actorName: sql<
+    string | null
+  >`(select ${profiles.nickname} from ${profiles} where ${profiles.id} = ${batches.actorProfileId})`,
+  title: sql<string | null>`coalesce(
+    (select ${polls.title} from ${polls} where ${polls.id} = ${batches.pollId}),
+    (select ${posts.title} from ${posts} where ${posts.id} = ${batches.postId}))`,
+};
+
+export function textOf({ kind, count, groupName, actorName, title }: Facts, language: Language): string {
+  const t = wordsIn(language);
+  return t(`inbox.news.${kind}`, {
+    count,
+    title,
+    group: groupName,
+    name: actorName ?? t('general.formerMember'),
+  });
+}
+
+export function pathOf({ kind, groupId, pollId, postId }: Facts): string {
+  const section = kind === 'newMember' ? 'members' : 'flash';
+  return `groups/${groupId}/${pollId ? `polls/${pollId}` : postId ? `posts/${postId}` : section}`;
+}

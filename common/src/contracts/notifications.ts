@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { byId, id, instant, line } from './fields';
+import { cursor, pageOf } from './paging';
+
+export const notificationKind = z.enum([
+  'newPoll',
+  'deadlineNear',
+  'deadlinePassed',
+  'confirmed',
+  'cancelled',
+  'chat',
+  'newPost',
+  'comments',
+  'flash',
+  'flashExpiring',
+  'newMember',
+]);
+export type NotificationKind = z.infer<typeof notificationKind>;
+
+export const notification = z.object({
+  id,
+  kind: notificationKind,
+  /** In the user's language. */
+  text: z.string(),
+  count: z.int(),
+  groupId: id,
+  groupName: z.string(),
+  /** The screen to open, below /app/. */
+  path: z.string(),
+  lastAt: instant,
+  read: z.boolean(),
+});
+export type Notification = z.infer<typeof notification>;
+
+export const notificationSettings = z.object({
+  kindsOff: z.array(notificationKind),
+  mutedGroupIds: z.array(id),
+});
+export type NotificationSettings = z.infer<typeof notificationSettings>;
+
+export const notificationsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/notifications',
+    summary: 'My inbox, newest first',
+    query: z.object({ cursor }),
+    response: pageOf(notification),
+  }),
+  unread: endpoint({
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: 'Whether my inbox holds anything unread',
+    response: z.object({ hasUnread: z.boolean() }),
+  }),
+  markRead: endpoint({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark my inbox read up to a moment',
+    body: z.object({ upTo: instant }),
+  }),
+  settings: endpoint({
+    method: 'GET',
+    path: '/notifications/settings',
+    summary: 'What I have switched off or muted',
+    response: notificationSettings,
+  }),
+  switchKind: endpoint({
+    method: 'PUT',
+    path: '/notifications/kinds/:kind',
+    summary: 'Switch a kind of notification on or off',
+    params: z.object({ kind: notificationKind }),
+    body: z.object({ on: z.boolean() }),
+  }),
+  muteGroup: endpoint({
+    method: 'PUT',
+    path: '/groups/:id/mute',
+    summary: 'Mute or unmute a group',
+    params: byId,
+    body: z.object({ muted: z.boolean() }),
+  }),
+  registerDevice: endpoint({
+    method: 'PUT',
+    path: '/me/push-token',
+    summary: "Register this device's push token, for as long as its session lasts",
+    body: z.object({ token: line(1, 512) }),
+  }),
+};

@@ -1,0 +1,70 @@
+import type { NotificationKind } from '@porchlight/common/contracts/notifications';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Header } from '../../components/Header';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SettingsCard } from '../../components/SettingsCard';
+import { useDevice } from '../../contexts/device';
+import { useGroups } from '../../services/groups';
+import { useNotificationSettings } from '../../services/notifications';
+import { space } from '../../theme/scales';
+import { groupSections, type GroupSection, type ScreenProps } from '../../utils/routes';
+import { kindGlyphs } from './kindGlyphs';
+import { SilenceSwitch } from './SilenceSwitch';
+
+const kindsBySection: Record<GroupSection, NotificationKind[]> = {
+  meetups: ['newPoll', 'deadlineNear', 'deadlinePassed', 'confirmed', 'cancelled', 'chat'],
+  flash: ['flash', 'flashExpiring'],
+  blog: ['newPost', 'comments'],
+  members: ['newMember'],
+};
+
+export function NotificationSettingsScreen({ navigation }: ScreenProps<'NotificationSettings'>): ReactNode {
+  const { t } = useTranslation();
+  const { push } = useDevice();
+  const settings = useNotificationSettings();
+  const groups = useGroups().data ?? [];
+  return (
+    <Screen>
+      <Header title={t('inbox.settings.title')} onBack={navigation.goBack} />
+      <Loaded query={settings} skeleton={[300, 100, 100]}>
+        {({ kindsOff, mutedGroupIds }) => (
+          <ScrollBody gap={space.lg}>
+            {!push && <Banner glyph={Bell} text={t('inbox.settings.inboxOnly')} />}
+            {groupSections.map((section) => (
+              <SettingsCard key={section} caption={t(`general.sections.${section}`)}>
+                {kindsBySection[section].map((kind) => (
+                  <SilenceSwitch
+                    key={kind}
+                    what={{ kind }}
+                    glyph={kindGlyphs[kind]}
+                    label={t(`inbox.kinds.${kind}`)}
+                    silent={kindsOff.includes(kind)}
+                  />
+                ))}
+              </SettingsCard>
+            ))}
+            {groups.length > 0 && (
+              <SettingsCard caption={t('inbox.settings.mute')} footnote={t('inbox.settings.muteNote')}>
+                {groups.map(({ id, name, colour }) => (
+                  <SilenceSwitch
+                    key={id}
+                    what={{ groupId: id }}
+                    leading={<Avatar name={name} colour={colour} size={24} />}
+                    label={t('inbox.settings.muteGroup', { group: name })}
+                    silent={mutedGroupIds.includes(id)}
+                  />
+                ))}
+              </SettingsCard>
+            )}
+          </ScrollBody>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

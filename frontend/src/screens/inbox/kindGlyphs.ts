@@ -1,0 +1,27 @@
+import type { NotificationKind } from '@porchlight/common/contracts/notifications';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Vote from 'lucide-react-native/icons/vote';
+import Zap from 'lucide-react-native/icons/zap';
+import type { Glyph } from '../../components/Icon';
+
+export const kindGlyphs: Record<NotificationKind, Glyph> = {
+  newPoll: Vote,
+  deadlineNear: AlarmClock,
+  deadlinePassed: Flag,
+  confirmed: CalendarCheck,
+  cancelled: CalendarX,
+  chat: MessagesSquare,
+  newPost: BookOpen,
+  comments: MessageCircle,
+  flash: Zap,
+  flashExpiring: Hourglass,
+  newMember: UserPlus,
+};

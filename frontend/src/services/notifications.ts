@@ -1,0 +1,65 @@
+import {
+  notificationsApi,
+  type Notification,
+  type NotificationKind,
+  type NotificationSettings,
+} from '@porchlight/common/contracts/notifications';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { call } from './api';
+import { allItems, byCursor, type DataKey } from './queries';
+
+const keys = {
+  inbox: ['notifications', null, 'inbox'],
+  unread: ['notifications', null, 'unread'],
+  settings: ['notifications', null, 'settings'],
+} satisfies Record<string, DataKey>;
+
+export const useInbox = (): UseInfiniteQueryResult<Notification[]> =>
+  useInfiniteQuery({
+    ...byCursor,
+    queryKey: keys.inbox,
+    queryFn: ({ pageParam }) => call(notificationsApi.list, { query: { cursor: pageParam } }),
+    select: allItems,
+    // The counts of running chats and expiring photos change with no report.
+    refetchOnMount: 'always',
+  });
+
+export const useUnread = (): UseQueryResult<{ hasUnread: boolean }> =>
+  useQuery({ queryKey: keys.unread, queryFn: () => call(notificationsApi.unread) });
+
+export function useMarkInboxRead(): UseMutationResult<undefined, Error, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (upTo) => call(notificationsApi.markRead, { body: { upTo } }),
+    onSuccess: () => client.invalidateQueries({ queryKey: keys.unread }),
+  });
+}
+
+export const useNotificationSettings = (): UseQueryResult<NotificationSettings> =>
+  useQuery({ queryKey: keys.settings, queryFn: () => call(notificationsApi.settings) });
+
+export type Silenceable = { kind: NotificationKind } | { groupId: string };
+
+/** Takes whether the kind or group should be silent. It stays pending until the settings show the change. */
+export function useSilence(what: Silenceable): UseMutationResult<undefined, Error, boolean> {
+  const client = useQueryClient();
+  return useMutation({
+    scope: { id: 'notification settings' },
+    mutationFn: (silent) =>
+      'kind' in what
+        ? call(notificationsApi.switchKind, { params: what, body: { on: !silent } })
+        : call(notificationsApi.muteGroup, { params: { id: what.groupId }, body: { muted: silent } }),
+    onSuccess: () => client.invalidateQueries({ queryKey: keys.settings }),
+  });
+}
+
+export const registerPushToken = (token: string): Promise<undefined> =>
+  call(notificationsApi.registerDevice, { body: { token } });
