@@ -98,6 +98,36 @@ CREATE TABLE "media" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_kinds_off" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "notification_kinds_off_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"subject" text NOT NULL,
+	"actor_profile_id" uuid,
+	"poll_id" uuid,
+	"post_id" uuid,
+	"first_at" timestamp (3) with time zone NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"sent" boolean DEFAULT false NOT NULL,
+	"deliver_at" timestamp (3) with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "notification_batches_once" UNIQUE("subject","recipient_id","first_at")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "poll_options" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"poll_id" uuid NOT NULL,
@@ -240,6 +270,12 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_group_id_groups_id_fk" FOREIGN K
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_kinds_off" ADD CONSTRAINT "notification_kinds_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_batches" ADD CONSTRAINT "notification_batches_actor_profile_id_profiles_id_fk" FOREIGN KEY ("actor_profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_batches" ADD CONSTRAINT "notification_batches_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_batches" ADD CONSTRAINT "notification_batches_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_batches" ADD CONSTRAINT "notification_batches_membership_fk" FOREIGN KEY ("group_id","recipient_id") REFERENCES "public"."memberships"("group_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "polls" ADD CONSTRAINT "polls_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "polls" ADD CONSTRAINT "polls_creator_profile_id_profiles_id_fk" FOREIGN KEY ("creator_profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -277,6 +313,13 @@ CREATE INDEX "profiles_user_id_group_id_index" ON "profiles" USING btree ("user_
 CREATE INDEX "profiles_group_id_index" ON "profiles" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "media_group_id_index" ON "media" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "notification_batches_recipient_id_last_at_id_index" ON "notification_batches" USING btree ("recipient_id","last_at","id");--> statement-breakpoint
+CREATE INDEX "notification_batches_unread" ON "notification_batches" USING btree ("recipient_id","last_at") WHERE not "notification_batches"."read";--> statement-breakpoint
+CREATE INDEX "notification_batches_deliver_at_index" ON "notification_batches" USING btree ("deliver_at") WHERE not "notification_batches"."sent";--> statement-breakpoint
+CREATE INDEX "notification_batches_last_at_index" ON "notification_batches" USING btree ("last_at");--> statement-breakpoint
+CREATE INDEX "notification_batches_actor_profile_id_index" ON "notification_batches" USING btree ("actor_profile_id");--> statement-breakpoint
+CREATE INDEX "notification_batches_poll_id_index" ON "notification_batches" USING btree ("poll_id");--> statement-breakpoint
+CREATE INDEX "notification_batches_post_id_index" ON "notification_batches" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "poll_options_poll_id_index" ON "poll_options" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "poll_options_group_id_start_index" ON "poll_options" USING btree ("group_id","start");--> statement-breakpoint
 CREATE INDEX "polls_group_id_created_at_id_index" ON "polls" USING btree ("group_id","created_at","id");--> statement-breakpoint

@@ -67,18 +67,16 @@ export async function tell({ db }: Context, { about, at, audience, ...news }: Ne
       batch && wait !== undefined && batch.lastAt < at ? [batch] : [],
     );
     if (fresh.length > 0) {
-      await tx
-        .insert(batches)
-        .values(
-          fresh.map(({ recipientId }) => ({
-            ...news,
-            subject,
-            recipientId,
-            firstAt: at,
-            lastAt: at,
-            deliverAt,
-          })),
-        );
+      await tx.insert(batches).values(
+        fresh.map(({ recipientId }) => ({
+          ...news,
+          subject,
+          recipientId,
+          firstAt: at,
+          lastAt: at,
+          deliverAt,
+        })),
+      );
     }
     if (running.length > 0) {
       await tx

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
+import { SearchScreen } from '../screens/search/SearchScreen';
 
 export const tabScreens: Partial<Record<'Groups' | 'Calendar' | 'Search' | 'Settings', ComponentType>> = {
   // The first screen of each tab.
+  Search: SearchScreen,
 };

@@ -15,18 +15,22 @@ const plainLetters: Record<string, string> = {
 };
 const oddLetter = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g');
 
-/** Drops case, accents and width, so that Café, CAFE and ｃａｆｅ are one word. */
+/** Drops case, accents, width and invisible characters, so that Café, CAFE and ｃａｆｅ are one word. */
 export const fold = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|\ufe0f/g, '')
+    .replace(/[\u0300-\u036f]|\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(oddLetter, (letter) => plainLetters[letter] ?? letter)
     .normalize();
 
 const CJK = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー`;
-const piece = new RegExp(String.raw`([${CJK}]+)|((?:(?![${CJK}])[\p{L}\p{N}\p{M}])+)|[^\s\p{C}]`, 'gu');
+const WORD_CHARACTER = String.raw`(?![${CJK}])[\p{L}\p{N}\p{M}]`;
+const piece = new RegExp(String.raw`([${CJK}]+)|((?:${WORD_CHARACTER})+)|[^\s\p{C}]`, 'gu');
+const wordEnd = new RegExp(`${WORD_CHARACTER}$`, 'u');
 const LONGEST_WORD = 40;
+
+export const endsInsideWord = (text: string): boolean => wordEnd.test(text);
 
 export interface Lexeme {
   text: string;

@@ -1,3 +1,24 @@
-export const words = {};
+export const words = {
+  box: 'Szukaj we wpisach i rozmowach',
+  clear: 'Wyczyść wyszukiwanie',
+  invitation: 'Tamta kawiarnia, tamten żart, tamten dzień nad jeziorem. Wszystko tu jest.',
+  nothing: 'Nic nie pasuje do „{{query}}”. Spróbuj krótszych słów.',
+  everywhere: 'Szukaj wszędzie',
+  allGroups: 'Wszystkie grupy',
+  pickGroup: 'Szukaj w',
+  kinds: {
+    post: 'Wpisy',
+    message: 'Czat',
+    meetup: 'Spotkania',
+  },
+  locked: {
+    title: 'Znajdź wszystko, co padło w Twoich grupach',
+    text: 'Wyszukiwanie jest częścią Premium. Jedno pole przeszukuje wszystkie Twoje grupy.',
+    action: 'Zobacz Premium',
+    post: 'Tytuły, treści i podpisy zdjęć',
+    message: 'Prosto do wiadomości, którą pamiętasz',
+    meetup: 'Po nazwie albo po miejscu',
+  },
+};
 
 export const errors = {};

@@ -1,0 +1,76 @@
+import { id, instant } from '@porchlight/common/contracts/fields';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { hitKind, type Hit, type SearchRequest } from '@porchlight/common/contracts/search';
+import { limits } from '@porchlight/common/limits';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { memberships } from '../../models/groups';
+import { admit, requirePremium } from '../access';
+import type { Outgoing } from '../outgoing';
+import { readCursor, toPage } from '../paging';
+import type { Viewer } from '../sessions';
+import { findCandidates, type Candidate } from './candidates';
+import { findTerm, parseQuery, type SearchQuery } from './query';
+import { markMatches, snippetOf } from './snippets';
+import { fold } from './words';
+
+/** Bounds one request's work when candidates keep failing the exact check. The cursor carries on from there. */
+const MOST_ROUNDS = 10;
+
+const sortKey = z.tuple([instant, id]);
+
+function asHit({ text, at, ...candidate }: Candidate, query: SearchQuery): Outgoing<Hit> | undefined {
+  // A message shows its meetup's title, but is not found by it.
+  const ownTitle = candidate.kind !== 'message';
+  const folded = fold(text);
+  const foldedTitle = ownTitle ? fold(candidate.title) : '';
+  if (!query.terms.every((term) => findTerm(foldedTitle, term) >= 0 || findTerm(folded, term) >= 0))
+    return undefined;
+  const snippet = snippetOf(text, folded, query);
+  return {
+    ...candidate,
+    snippet,
+    markedTitle: ownTitle ? markMatches(candidate.title, query) : [{ text: candidate.title, matches: false }],
+    markedSnippet: markMatches(snippet, query),
+    createdAt: new Date(at),
+  };
+}
+
+async function groupsToSearch(context: Context, viewer: Viewer, groupId?: string): Promise<string[]> {
+  if (groupId) return [(await admit(context, viewer, { groupId })).record.groupId];
+  const mine = await context.db
+    .select({ groupId: memberships.groupId })
+    .from(memberships)
+    .where(eq(memberships.userId, viewer.id));
+  return mine.map((membership) => membership.groupId);
+}
+
+export async function search(
+  context: Context,
+  viewer: Viewer,
+  request: SearchRequest,
+  cursor?: string,
+): Promise<Page<Outgoing<Hit>>> {
+  requirePremium(viewer);
+  const query = parseQuery(request.query);
+  const groupIds = await groupsToSearch(context, viewer, request.groupId);
+  const kinds = request.kind ? [request.kind] : hitKind.options;
+  const page: Page<Outgoing<Hit>> = { items: [], nextCursor: null };
+  if (query.terms.length === 0 || groupIds.length === 0) return page;
+
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    const before = readCursor(sortKey, page.nextCursor ?? cursor) ?? ['infinity', viewer.id];
+    const rows = await findCandidates(context.db, kinds, {
+      tsquery: query.tsquery,
+      groupIds,
+      before,
+      count: limits.pageSize + 1,
+    });
+    const candidates = toPage(rows, limits.pageSize, (row) => [new Date(row.at), row.id]);
+    page.items.push(...candidates.items.flatMap((candidate) => asHit(candidate, query) ?? []));
+    page.nextCursor = candidates.nextCursor;
+    if (!page.nextCursor || page.items.length >= limits.pageSize / 2) break;
+  }
+  return page;
+}

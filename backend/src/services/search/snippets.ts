@@ -1,0 +1,54 @@
+import type { MarkedText } from '@porchlight/common/contracts/search';
+import { findTerm, type SearchQuery } from './query';
+import { fold } from './words';
+
+const LEAD = 30;
+const LENGTH = 140;
+
+/** The place in `text` that a place in its folded form came from. */
+function unfoldedIndex(text: string, folded: string, foldedIndex: number): number {
+  if (text.length === folded.length) return foldedIndex;
+  let [low, high] = [0, text.length];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (fold(text.slice(0, middle)).length <= foldedIndex) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** A line's worth of the text, from just before its first match. */
+export function snippetOf(text: string, folded: string, { terms }: SearchQuery): string {
+  const places = terms.map((term) => findTerm(folded, term)).filter((place) => place >= 0);
+  const first = places.length > 0 ? unfoldedIndex(text, folded, Math.min(...places)) : 0;
+  const start = first < 2 * LEAD ? 0 : first - LEAD + text.slice(first - LEAD, first).search(/\s/) + 1;
+  const end = start + LENGTH;
+  // A cut may fall inside an emoji.
+  const cut = text
+    .slice(start, end)
+    .replace(/[\uD800-\uDFFF]/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return `${start > 0 ? '…' : ''}${cut}${end < text.length ? '…' : ''}`;
+}
+
+export function markMatches(text: string, { terms }: SearchQuery): MarkedText {
+  const folded = fold(text);
+  const spans: [number, number][] = [];
+  for (const term of terms) {
+    for (let at = findTerm(folded, term); at >= 0; at = findTerm(folded, term, at + term.text.length)) {
+      spans.push([unfoldedIndex(text, folded, at), unfoldedIndex(text, folded, at + term.text.length)]);
+    }
+  }
+  const runs: MarkedText = [];
+  let done = 0;
+  const takeUpTo = (end: number, matches: boolean): void => {
+    if (end > done) runs.push({ text: text.slice(done, (done = end)), matches });
+  };
+  for (const [start, end] of spans.sort(([a], [b]) => a - b)) {
+    takeUpTo(start, false);
+    takeUpTo(end, true);
+  }
+  takeUpTo(text.length, false);
+  return runs;
+}

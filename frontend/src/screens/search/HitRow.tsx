@@ -1,0 +1,61 @@
+import type { Hit, MarkedText } from '@porchlight/common/contracts/search';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconDisc } from '../../components/IconDisc';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { themedStyles } from '../../contexts/palette';
+import { space } from '../../theme/scales';
+import { useDates } from '../../utils/dates';
+import { nameOf } from '../../utils/nameOf';
+import { hitGlyphs } from './hitGlyphs';
+
+interface Props {
+  hit: Hit;
+  groupName?: string;
+}
+
+export const HitRow = memo(function HitRow({ hit, groupName }: Props): ReactNode {
+  const { kind, id, groupId, pollId } = hit;
+  const styles = useStyles();
+  const dates = useDates();
+  const navigation = useNavigation();
+
+  function open(): void {
+    if (!pollId) navigation.navigate('Post', { groupId, postId: id });
+    else navigation.navigate('Poll', { groupId, pollId, ...(kind === 'message' && { messageId: id }) });
+  }
+
+  const drawRuns = (runs: MarkedText): ReactNode =>
+    runs.map(({ text, matches }, index) =>
+      matches ? (
+        <Text key={index} kind="strong" tone="accent" style={styles.match}>
+          {text}
+        </Text>
+      ) : (
+        text
+      ),
+    );
+
+  return (
+    <Touchable onPress={open} style={styles.row}>
+      <IconDisc glyph={hitGlyphs[kind]} />
+      <View style={styles.words}>
+        <Text kind="strong" numberOfLines={2}>
+          {drawRuns(hit.markedTitle)}
+        </Text>
+        {hit.snippet !== '' && <Text numberOfLines={3}>{drawRuns(hit.markedSnippet)}</Text>}
+        <Text kind="meta">
+          {[nameOf(hit.author), groupName, dates.date(hit.createdAt)].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', gap: space.md, paddingVertical: 12 },
+  words: { flex: 1, gap: 2 },
+  match: { backgroundColor: palette.accentWash },
+}));

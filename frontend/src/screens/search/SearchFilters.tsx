@@ -1,0 +1,49 @@
+import { hitKind, type SearchRequest } from '@porchlight/common/contracts/search';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { MenuSheet } from '../../components/MenuSheet';
+import { Row } from '../../components/Row';
+import { useGroups } from '../../services/groups';
+
+export type Filters = Omit<SearchRequest, 'query'>;
+
+interface Props {
+  filters: Filters;
+  onChange(filters: Filters): void;
+}
+
+export function SearchFilters({ filters, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(false);
+  const places = [{ id: undefined, name: t('search.allGroups') }, ...(useGroups().data ?? [])];
+  return (
+    <Row wrap>
+      {hitKind.options.map((kind) => (
+        <Chip
+          key={kind}
+          label={t(`search.kinds.${kind}`)}
+          chosen={filters.kind === kind}
+          onPress={() => onChange({ ...filters, kind: filters.kind === kind ? undefined : kind })}
+        />
+      ))}
+      <Chip
+        label={places.find(({ id }) => id === filters.groupId)?.name ?? ''}
+        leading={<Icon glyph={ChevronDown} size={14} />}
+        onPress={() => setPicking(true)}
+      />
+      <MenuSheet
+        open={picking}
+        onClose={() => setPicking(false)}
+        title={t('search.pickGroup')}
+        items={places.map(({ id, name }) => ({
+          label: name,
+          chosen: id === filters.groupId,
+          onPress: () => onChange({ ...filters, groupId: id }),
+        }))}
+      />
+    </Row>
+  );
+}

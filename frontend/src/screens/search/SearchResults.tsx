@@ -1,0 +1,64 @@
+import type { SearchRequest } from '@porchlight/common/contracts/search';
+import { useIsFocused } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Loaded } from '../../components/Loaded';
+import { Skeleton } from '../../components/Skeleton';
+import { useGroups } from '../../services/groups';
+import { useSearch } from '../../services/search';
+import { HitRow } from './HitRow';
+import type { Filters } from './SearchFilters';
+
+interface Props extends SearchRequest {
+  onFilter(filters: Filters): void;
+}
+
+const skeleton = [72, 72, 72, 72];
+
+export const SearchResults = memo(function SearchResults({ onFilter, ...request }: Props): ReactNode {
+  const { t } = useTranslation();
+  const groups = useGroups().data;
+  const results = useSearch(request, useIsFocused());
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = results;
+
+  // The server bounds each request's work, so a page can be empty while more follow.
+  const stillLooking = data?.length === 0 && hasNextPage && !isError;
+  useEffect(() => {
+    if (stillLooking && !isFetching) void fetchNextPage();
+  }, [stillLooking, isFetching, fetchNextPage]);
+
+  if (results.isPaused && (!data || results.isPlaceholderData))
+    return <EmptyState glyph={CloudOff} text={t('errors.unreachable')} />;
+  if (stillLooking || (results.isPlaceholderData && data?.length === 0))
+    return <Skeleton heights={skeleton} />;
+  return (
+    <Loaded query={results} skeleton={skeleton}>
+      {(hits) =>
+        hits.length === 0 ? (
+          <EmptyState
+            glyph={SearchX}
+            text={t('search.nothing', { query: request.query })}
+            action={
+              request.kind || request.groupId
+                ? { label: t('search.everywhere'), onPress: () => onFilter({}) }
+                : undefined
+            }
+          />
+        ) : (
+          <List
+            data={hits}
+            pages={results}
+            keyExtractor={({ kind, id }) => kind + id}
+            renderItem={({ item }) => (
+              <HitRow hit={item} groupName={groups?.find(({ id }) => id === item.groupId)?.name} />
+            )}
+          />
+        )
+      }
+    </Loaded>
+  );
+});

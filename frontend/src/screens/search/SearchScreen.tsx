@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Bell } from '../../features/inbox/Bell';
+import { useMe } from '../../services/me';
+import { SearchBox } from './SearchBox';
+import { SearchOffer } from './SearchOffer';
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t('general.tabs.search')}>
+        <Bell />
+      </Header>
+      {useMe().data?.isPremium ? <SearchBox /> : <SearchOffer />}
+    </Screen>
+  );
+}
