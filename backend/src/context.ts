@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/connect';
+import type { AppleGateway } from './gateways/apple';
 import type { Entitlements } from './gateways/entitlements';
 import type { Mailer } from './gateways/mailer';
 import type { MediaStorage } from './gateways/mediaStorage';
@@ -13,6 +14,8 @@ export interface Clock {
 export interface Gateways {
   mailer: Mailer;
   storage: MediaStorage;
+  /** Without one, Apple sign-in is refused. */
+  apple?: AppleGateway;
   /** Without one, notifications reach the inbox only. */
   push?: PushGateway;
   /** Without one, premium comes from the operator's command only. */

@@ -1,5 +1,6 @@
 import { config } from 'dotenv';
 import { connectDatabase } from './database/connect';
+import { appleGateway } from './gateways/apple';
 import { gatewaysFromSettings } from './gateways/fromSettings';
 import { createLog } from './log';
 import { browserAppFolder } from './paths';
@@ -17,7 +18,7 @@ await runUntilStopped(() => {
     log,
     db: connectDatabase(settings.DATABASE_URL, log),
     clock: { now: () => new Date() },
-    gateways: gatewaysFromSettings(settings),
+    gateways: { ...gatewaysFromSettings(settings), apple: appleGateway(settings.APP_ID) },
   };
   return startServer(context, (app) => serveBrowserApp(app, settings, browserAppFolder));
 });

@@ -29,6 +29,16 @@ const schema = z.object({
     .transform((list) => list.split(',').map((address) => address.trim()))
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')))
     .optional(),
+  APP_ID: z.string().default('app.porchlight'),
+  APPLE_TEAM_ID: z
+    .string("must be the ten characters of Apple's team id")
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string('must be a fingerprint such as 14:6D:E9:…')
+    .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)
+    .optional(),
+  SENTRY_DSN: z.url({ protocol: /^https?$/, error: "must be a Sentry project's DSN" }).optional(),
   READS_PER_MINUTE: count(60_000),
   WRITES_PER_MINUTE: count(3000),
   LOG_LEVEL: z

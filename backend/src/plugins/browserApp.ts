@@ -10,6 +10,7 @@ const hashedFile = /[\\/](_expo|assets)[\\/]/;
 /** Serves the exported browser app under /app/. Any path that is no file is one of its screens. */
 export async function serveBrowserApp(app: FastifyInstance, settings: Settings, root: string): Promise<void> {
   const secure = settings.PUBLIC_URL.startsWith('https:');
+  const crashReports = settings.SENTRY_DSN ? [new URL(settings.SENTRY_DSN).origin] : [];
   await app.register(async (pages) => {
     pages.addHook('onRoute', (route) => {
       route.config = { ...route.config, open: true };
@@ -28,7 +29,7 @@ export async function serveBrowserApp(app: FastifyInstance, settings: Settings, 
           styleSrc: ["'self'", "'unsafe-inline'"],
           imgSrc: ["'self'", 'blob:', 'data:'],
           fontSrc: ["'self'", 'data:'],
-          connectSrc: ["'self'", 'blob:', settings.PUBLIC_URL.replace(/^http/, 'ws')],
+          connectSrc: ["'self'", 'blob:', settings.PUBLIC_URL.replace(/^http/, 'ws'), ...crashReports],
           baseUri: ["'none'"],
           formAction: ["'self'"],
           frameAncestors: ["'none'"],

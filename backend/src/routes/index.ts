@@ -5,3 +5,4 @@ export { memberRoutes } from './members';
 export { themeRoutes } from './themes';
 export { notificationRoutes } from './notifications';
 export { searchRoutes } from './search';
+export { appLinkRoutes } from './appLinks';

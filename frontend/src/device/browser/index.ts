@@ -1,4 +1,5 @@
 import type { Device } from '../Device';
+import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { webTokenVault } from './webTokenVault';
 
@@ -6,6 +7,7 @@ export function browserDevice(serverUrl: string): Device {
   return {
     serverUrl,
     tokenVault: webTokenVault,
+    crashReporter: sentryReporter(),
     DateTimeInput: BrowserDateTimeInput,
   };
 }

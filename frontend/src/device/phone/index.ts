@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import type { Device } from '../Device';
+import { sentryReporter } from '../sentryReporter';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { secureTokenVault } from './secureTokenVault';
 
@@ -9,6 +10,7 @@ export function phoneDevice(): Device {
   return {
     serverUrl,
     tokenVault: secureTokenVault,
+    crashReporter: sentryReporter(),
     DateTimeInput: PhoneDateTimeInput,
   };
 }
