@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaletteProvider, themedStyles, useAppPalette } from '../contexts/palette';
@@ -9,6 +9,8 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 export const SHEET_MOTION = { duration: 180, easing: Easing.out(Easing.cubic) };
+
+const HANDLE_HEIGHT = 20;
 
 export interface SheetPanelProps {
   title: string;
@@ -48,37 +50,50 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + space.lg;
+  const [room, setRoom] = useState<number>();
   const styles = useStyles();
   return (
     <PaletteProvider value={useAppPalette()}>
-      <BottomSheet
-        ref={ref}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose
-        enableContentPanningGesture={false}
-        topInset={insets.top + space.lg}
-        animationConfigs={SHEET_MOTION}
-        handleComponent={Handle}
-        backgroundComponent={Ground}
-        onClose={onClose}
+      <View
+        style={[StyleSheet.absoluteFill, styles.room]}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
-            style={[styles.content, { gap, paddingBottom: insets.bottom + space.gutter }]}
-          >
-            <Row gap={0} style={styles.head}>
-              <Text role="heading" aria-level={2} kind="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              {actions}
-            </Row>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+        <BottomSheet
+          ref={ref}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          topInset={topInset}
+          animationConfigs={SHEET_MOTION}
+          handleComponent={Handle}
+          backgroundComponent={Ground}
+          onClose={onClose}
+        >
+          {/* The library's own scroll view mismeasures its content in browsers. */}
+          <BottomSheetView>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={{ maxHeight: room && room - topInset - HANDLE_HEIGHT }}
+            >
+              <View
+                onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
+                style={[styles.content, { gap, paddingBottom: insets.bottom + space.gutter }]}
+              >
+                <Row gap={0} style={styles.head}>
+                  <Text role="heading" aria-level={2} kind="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </Text>
+                  {actions}
+                </Row>
+                {children}
+              </View>
+            </ScrollView>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
     </PaletteProvider>
   );
 }
@@ -90,7 +105,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.ground,
     boxShadow: palette.isDark ? `0 -1px 0 ${palette.outline}` : '0 -4px 20px #00000024',
   },
-  handle: { alignItems: 'center', paddingVertical: space.sm },
+  room: { pointerEvents: 'box-none' },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: palette.hairline },
   content: { paddingHorizontal: space.gutter },
   head: { minHeight: TOUCH_SIZE, marginRight: -10, marginBottom: -space.xs },
