@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, tsvector } from './columns';
 import { groups, profiles } from './groups';
@@ -17,12 +18,16 @@ export const polls = pgTable(
       .default('open'),
     confirmedOptionId: uuid(),
     deadline: instant(),
+    version: integer().notNull().default(1),
     searchWords: tsvector().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [
     index().on(table.groupId, table.createdAt, table.id),
     index().on(table.creatorProfileId),
+    index()
+      .on(table.deadline)
+      .where(sql`${table.state} = 'open'`),
     index().using('gin', table.searchWords),
   ],
 );

@@ -1,26 +1,16 @@
-import type { ServerFrame } from '@porchlight/common/contracts/realtime';
-import type { WebSocket } from 'ws';
+import { closeCodes, type ServerFrame } from '@porchlight/common/contracts/realtime';
+import type { Outgoing } from '../services/outgoing';
+import { encodeFrame, type Connection } from './connection';
 
-/** A client this far behind has stopped reading. It catches up by fetching when it reconnects. */
-const MOST_UNSENT_BYTES = 256 * 1024;
-
-export interface Connection {
-  socket: WebSocket;
-  userId: string;
-  sessionId: string;
-}
-
-function sendText(socket: WebSocket, text: string): void {
-  if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
-  else socket.send(text);
-}
-
-export const sendFrame = (socket: WebSocket, frame: ServerFrame): void =>
-  sendText(socket, JSON.stringify(frame));
+const MOST_PER_USER = 200;
 
 /** The sockets open on this server. */
 export class Connections {
   private readonly byUser = new Map<string, Set<Connection>>();
+
+  hasRoomFor(userId: string): boolean {
+    return (this.byUser.get(userId)?.size ?? 0) < MOST_PER_USER;
+  }
 
   add(connection: Connection): void {
     const own = this.byUser.get(connection.userId) ?? new Set();
@@ -43,8 +33,13 @@ export class Connections {
     for (const own of this.byUser.values()) yield* own;
   }
 
-  send(userIds: string[], frame: ServerFrame): void {
-    const text = JSON.stringify(frame);
-    for (const userId of userIds) for (const { socket } of this.of(userId)) sendText(socket, text);
+  send(userIds: string[], frame: Outgoing<ServerFrame>): void {
+    const encoded = encodeFrame(frame);
+    for (const userId of userIds) for (const connection of this.of(userId)) connection.sendEncoded(encoded);
+  }
+
+  /** For when an event may have been lost: a client that reconnects fetches everything again. */
+  makeAllCatchUp(): void {
+    for (const { socket } of this.all()) socket.close(closeCodes.tryAgain);
   }
 }

@@ -1,21 +1,75 @@
-import { closeCodes } from '@porchlight/common/contracts/realtime';
+import { closeCodes, type ServerFrame } from '@porchlight/common/contracts/realtime';
+import { SECOND } from '@porchlight/common/durations';
 import type { Context } from '../context';
 import type { Announcement } from '../services/announce';
 import { userIdsOf } from '../services/audience';
+import { findMessage } from '../services/chat/history';
+import type { Outgoing } from '../services/outgoing';
+import { findSharedPoll } from '../services/polls/reading';
 import type { Connections } from './connections';
 
-/** Passes an announcement on to the sockets on this server that may hear it. */
-export async function fanOut(
+const MOST_WAITING = 10_000;
+const LONGEST_WAIT = 15 * SECOND;
+
+type News = Exclude<Announcement, { kind: 'signedOut' }>;
+
+async function frameOf(context: Context, news: News): Promise<Outgoing<ServerFrame> | undefined> {
+  if (news.kind === 'frame') return news.frame;
+  if (news.kind === 'message') {
+    const message = await findMessage(context, news.id);
+    return message && { type: 'chat:new', message };
+  }
+  const poll = await findSharedPoll(context, news.id);
+  return poll && { type: 'poll:state', groupId: poll.groupId, pollId: poll.id, state: poll.state, poll };
+}
+
+/**
+ * Passes announcements on to the sockets on this server that may hear them. Their reads overlap, but frames
+ * leave in the order of the commits, which is the same on every server.
+ */
+export function createFanOut(
   context: Context,
   connections: Connections,
-  announcement: Announcement,
-): Promise<void> {
-  if (connections.isEmpty) return;
-  if (announcement.kind === 'frame') {
-    connections.send(await userIdsOf(context, announcement.to), announcement.frame);
-    return;
+): (announcement: Announcement) => void {
+  const emptyLine = () => ({ last: Promise.resolve(), waiting: 0 });
+  let line = emptyLine();
+
+  function abandonLine(error: unknown): void {
+    context.log.warn({ err: error }, 'Events could not be passed on, so clients will catch up');
+    line = emptyLine();
+    connections.makeAllCatchUp();
   }
-  for (const { socket, sessionId } of connections.of(announcement.userId)) {
-    if (sessionId === (announcement.sessionId ?? sessionId)) socket.close(closeCodes.signedOut);
+
+  async function deliver(news: News): Promise<void> {
+    const joined = line;
+    const fail = (error?: unknown): void => void (line === joined && abandonLine(error));
+    const timer = setTimeout(fail, LONGEST_WAIT).unref();
+    joined.waiting += 1;
+    try {
+      const [userIds, frame] = await Promise.all([
+        userIdsOf(context, news.to),
+        frameOf(context, news),
+        joined.last,
+      ]);
+      if (frame && line === joined) connections.send(userIds, frame);
+    } catch (error) {
+      fail(error);
+    } finally {
+      joined.waiting -= 1;
+      clearTimeout(timer);
+    }
   }
+
+  return (announcement) => {
+    if (connections.isEmpty) return;
+    if (announcement.kind === 'signedOut') {
+      for (const { socket, sessionId } of connections.of(announcement.userId)) {
+        if (sessionId === (announcement.sessionId ?? sessionId)) socket.close(closeCodes.signedOut);
+      }
+    } else if (line.waiting < MOST_WAITING) {
+      line.last = deliver(announcement);
+    } else {
+      abandonLine(new RangeError('Too many events are waiting.'));
+    }
+  };
 }

@@ -3,30 +3,39 @@ import { closeCodes, realtimePath, realtimeProtocol } from '@porchlight/common/c
 import { limits } from '@porchlight/common/limits';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { Connections, sendFrame } from './connections';
-import { fanOut } from './fanOut';
+import { sessionTokenOf } from '../plugins/signedIn';
+import { Connection } from './connection';
+import { Connections } from './connections';
+import { converse } from './conversation';
+import { createFanOut } from './fanOut';
+import { startHeartbeat } from './heartbeat';
 import { listenForAnnouncements } from './listener';
 
 export async function serveSockets(app: FastifyInstance, context: Context): Promise<void> {
   const connections = new Connections();
-  const makeClientsCatchUp = (): void => {
-    for (const { socket } of connections.all()) socket.close(closeCodes.tryAgain);
-  };
   const listener = await listenForAnnouncements(context, {
-    onAnnouncement: (announcement) =>
-      void fanOut(context, connections, announcement).catch(makeClientsCatchUp),
-    onBreak: makeClientsCatchUp,
+    onAnnouncement: createFanOut(context, connections),
+    onBreak: () => connections.makeAllCatchUp(),
   });
-  app.addHook('onClose', () => listener.stop());
+  const stopHeartbeat = startHeartbeat(context, connections);
+  app.addHook('onClose', async () => {
+    stopHeartbeat();
+    await listener.stop();
+  });
 
   await app.register(websocket, {
     options: { maxPayload: limits.socketFrameBytes, handleProtocols: () => realtimeProtocol },
+    // An oversized or broken frame is the client's fault, and the library has already named it in a close code.
+    errorHandler: (_, socket) => socket.close(closeCodes.tryAgain),
   });
-  app.get(realtimePath, { websocket: true, schema: { hide: true } }, (socket, { viewer }) => {
-    if (!viewer || !listener.isListening()) return socket.close(closeCodes.tryAgain);
-    connections.add({ socket, userId: viewer.id, sessionId: viewer.sessionId });
-    const serverTime = (): string => context.clock.now().toISOString();
-    socket.on('message', () => sendFrame(socket, { type: 'pong', serverTime: serverTime() }));
-    sendFrame(socket, { type: 'hello', serverTime: serverTime() });
+  app.get(realtimePath, { websocket: true, schema: { hide: true } }, (socket, request) => {
+    const { viewer } = request;
+    const token = sessionTokenOf(request);
+    if (!viewer || !token) return socket.close(closeCodes.signedOut);
+    if (!listener.isListening()) return socket.close(closeCodes.tryAgain);
+    if (!connections.hasRoomFor(viewer.id)) return socket.close(closeCodes.tooMany);
+    const connection = new Connection(socket, viewer.id, viewer.sessionId, context.clock);
+    connections.add(connection);
+    converse(context, connection, token);
   });
 }

@@ -6,3 +6,5 @@ export { themeRoutes } from './themes';
 export { notificationRoutes } from './notifications';
 export { searchRoutes } from './search';
 export { appLinkRoutes } from './appLinks';
+export { chatRoutes } from './chat';
+export { pollRoutes } from './polls';

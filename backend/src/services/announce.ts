@@ -1,5 +1,5 @@
 import type { ServerFrame, Topic } from '@porchlight/common/contracts/realtime';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
 
 export const ANNOUNCEMENT_CHANNEL = 'porchlight';
@@ -9,12 +9,18 @@ export type Audience = { groupId: string } | { userId: string };
 /** Crosses between servers by NOTIFY, which holds under 8,000 bytes: send ids, not users' text. */
 export type Announcement =
   | { kind: 'frame'; to: Audience; frame: ServerFrame }
+  /** Each server reads the record, and sends it whole to the group. */
+  | { kind: 'message' | 'poll'; to: { groupId: string }; id: string }
   /** Closes the sockets of one session, or of all the user's. */
   | { kind: 'signedOut'; userId: string; sessionId?: string };
 
+/** Announces from within a statement, for a write that must take one round trip. */
+export const announcing = (announcementJson: SQLWrapper | string): SQL =>
+  sql`pg_notify(${ANNOUNCEMENT_CHANNEL}, (${announcementJson})::text)`;
+
 /** Inside a transaction, nobody hears of it until the commit. */
 export async function announce(queries: Queries, announcement: Announcement): Promise<void> {
-  await queries.execute(sql`select pg_notify(${ANNOUNCEMENT_CHANNEL}, ${JSON.stringify(announcement)})`);
+  await queries.execute(sql`select ${announcing(JSON.stringify(announcement))}`);
 }
 
 /** Tells open apps to fetch these kinds of data again. */

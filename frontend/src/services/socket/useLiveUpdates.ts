@@ -6,6 +6,7 @@ import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
 import { noteServerTime } from '../../utils/serverClock';
 import { refresh } from '../queries';
+import { spreadFrame } from './frames';
 
 /** Keeps the socket open, and the cache in step with it. */
 export function useLiveUpdates(): void {
@@ -20,6 +21,7 @@ export function useLiveUpdates(): void {
       socket.onclose = () => (retry = setTimeout(connect, SECOND));
       socket.onmessage = ({ data }) => {
         const frame = JSON.parse(String(data)) as ServerFrame;
+        spreadFrame(frame);
         if (frame.type === 'changed') void refresh(client, frame.topics, frame.groupId);
         if (frame.type !== 'hello') return;
         noteServerTime(frame.serverTime);

@@ -1,0 +1,63 @@
+import { clientFrame, type ServerFrame } from '@porchlight/common/contracts/realtime';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { errorBodyOf } from '../plugins/errors';
+import { sendMessage } from '../services/chat/sending';
+import type { Outgoing } from '../services/outgoing';
+import { Refusal } from '../services/refusal';
+import { findViewer } from '../services/sessions';
+
+type Answer = Outgoing<ServerFrame>;
+
+/** Enough of a frame to say which one is being answered, however wrong the rest is. */
+const addressed = z.object({ clientId: z.string().max(100) });
+
+function readJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function refusalFrame(
+  refusal: Pick<Refusal, 'code' | 'details'> & { status: number },
+  sent: unknown,
+): Answer {
+  const clientId = addressed.safeParse(sent).data?.clientId;
+  const body = errorBodyOf(refusal);
+  return clientId === undefined
+    ? { type: 'error', ...body }
+    : { type: 'chat:refused', clientId, status: refusal.status, ...body };
+}
+
+async function obey(context: Context, token: string, sent: unknown): Promise<Answer> {
+  if (sent === undefined) throw new Refusal(400, 'unreadable');
+  const { data: frame, error } = clientFrame.safeParse(sent);
+  if (error) {
+    const faults = error.issues.map(({ path, message }) => [path.join('.') || 'frame', message] as const);
+    throw new Refusal(400, 'invalid', { fields: Object.fromEntries(faults.reverse()) });
+  }
+  if (frame.type === 'ping') return { type: 'pong', serverTime: context.clock.now().toISOString() };
+
+  // Read for each message, since premium decides which profile it carries.
+  const viewer = await findViewer(context, token);
+  if (!viewer) throw new Refusal(401, 'signedOut');
+  const message = await sendMessage(context, viewer, frame.pollId, { id: frame.clientId, text: frame.text });
+  return { type: 'chat:ack', ...addressed.parse(sent), message };
+}
+
+export const refuseAsTooFast = (text: string): Answer =>
+  refusalFrame(new Refusal(429, 'tooFast'), readJson(text));
+
+/** Every frame gets exactly one answer. It never throws. */
+export async function answerFrame(context: Context, token: string, text: string): Promise<Answer> {
+  const sent = readJson(text);
+  try {
+    return await obey(context, token, sent);
+  } catch (error) {
+    if (error instanceof Refusal) return refusalFrame(error, sent);
+    context.log.error({ err: error }, 'A socket frame failed');
+    return refusalFrame({ status: 500, code: 'serverFault', details: {} }, sent);
+  }
+}

@@ -1,0 +1,25 @@
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { createPoll, updatePoll } from '../services/polls/editing';
+import { listMeetups, listOpenOptions } from '../services/polls/meetups';
+import { getPoll, listPolls } from '../services/polls/reading';
+import { settlePoll } from '../services/polls/settling';
+import { castVote } from '../services/polls/voting';
+import { serve } from './serve';
+
+export function pollRoutes(app: FastifyInstance, context: Context): void {
+  serve(app, pollsApi.create, ({ viewer, body }) => createPoll(context, viewer, body));
+  serve(app, pollsApi.list, ({ viewer, query }) => listPolls(context, viewer, query));
+  serve(app, pollsApi.get, ({ viewer, params }) => getPoll(context, viewer, params.id));
+  serve(app, pollsApi.update, ({ viewer, params, body }) => updatePoll(context, viewer, params.id, body));
+  serve(app, pollsApi.vote, ({ viewer, params, body }) => castVote(context, viewer, params.id, body));
+  serve(app, pollsApi.confirm, ({ viewer, params, body }) =>
+    settlePoll(context, viewer, params.id, { state: 'confirmed', confirmedOptionId: body.optionId }),
+  );
+  serve(app, pollsApi.cancel, ({ viewer, params }) =>
+    settlePoll(context, viewer, params.id, { state: 'cancelled' }),
+  );
+  serve(app, pollsApi.meetups, ({ viewer, query }) => listMeetups(context, viewer, query.cursor));
+  serve(app, pollsApi.openOptions, ({ viewer, query }) => listOpenOptions(context, viewer, query.cursor));
+}

@@ -1,0 +1,103 @@
+import { chatLimits, type Message, type MessagePage } from '@porchlight/common/contracts/chat';
+import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connect';
+import { prepared } from '../../database/prepared';
+import { chatMessages } from '../../models/chat';
+import { profiles } from '../../models/groups';
+import { authorColumns } from '../authors';
+import type { Outgoing } from '../outgoing';
+import { readCursor, toPage } from '../paging';
+import { admitToPoll } from '../polls/reading';
+import { found } from '../refusal';
+import type { Viewer } from '../sessions';
+
+const { pageSize } = chatLimits;
+
+const messagesWhere = (db: Database, ...conditions: SQL[]) =>
+  db
+    .select({
+      id: chatMessages.id,
+      sequence: chatMessages.sequence,
+      pollId: chatMessages.pollId,
+      groupId: chatMessages.groupId,
+      profileId: chatMessages.profileId,
+      author: authorColumns,
+      text: chatMessages.text,
+      sentAt: chatMessages.sentAt,
+    })
+    .from(chatMessages)
+    .leftJoin(profiles, eq(profiles.id, chatMessages.profileId))
+    .where(and(...conditions));
+
+const inThePoll = eq(chatMessages.pollId, sql.placeholder('pollId'));
+
+const messageById = prepared((db) =>
+  messagesWhere(db, eq(chatMessages.id, sql.placeholder('id'))).prepare('message_by_id'),
+);
+
+const messagesBefore = prepared((db) =>
+  messagesWhere(db, inThePoll, lt(chatMessages.sequence, sql.placeholder('sequence')))
+    .orderBy(desc(chatMessages.sequence))
+    .limit(pageSize + 1)
+    .prepare('messages_before'),
+);
+
+const messagesAfter = prepared((db) =>
+  messagesWhere(db, inThePoll, gt(chatMessages.sequence, sql.placeholder('sequence')))
+    .orderBy(chatMessages.sequence)
+    .limit(pageSize + 1)
+    .prepare('messages_after'),
+);
+
+export async function findMessage({ db }: Context, id: string): Promise<Outgoing<Message> | undefined> {
+  const [message] = await messageById(db).execute({ id });
+  return message;
+}
+
+type Reader = (
+  db: Database,
+  pollId: string,
+  sequence: number,
+  size: number,
+) => Promise<Outgoing<MessagePage>>;
+
+const read: Record<'before' | 'after', Reader> = {
+  async before(db, pollId, sequence, size) {
+    const rows = await messagesBefore(db).execute({ pollId, sequence });
+    return toPage(rows, size, (last) => ['before', last.sequence]);
+  },
+  async after(db, pollId, sequence, size) {
+    const rows = await messagesAfter(db).execute({ pollId, sequence });
+    const { items, nextCursor } = toPage(rows, size, (last) => ['after', last.sequence]);
+    return {
+      items: items.reverse(),
+      nextCursor: Buffer.from(`before_${sequence + 1}`).toString('base64url'),
+      newerCursor: nextCursor ?? undefined,
+    };
+  },
+};
+
+const position = z.tuple([z.enum(['before', 'after']), z.coerce.number().int().min(0)]);
+
+export async function listMessages(
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+  { cursor, around }: { cursor?: string; around?: string },
+): Promise<Outgoing<MessagePage>> {
+  const { db } = context;
+  await admitToPoll(context, viewer, pollId);
+  if (cursor || !around) {
+    const [side, sequence] = readCursor(position, cursor) ?? ['before', Number.MAX_SAFE_INTEGER];
+    return read[side](db, pollId, sequence, pageSize);
+  }
+  const middle = await findMessage(context, around);
+  const { sequence } = found(middle?.pollId === pollId ? middle : undefined);
+  const [newer, older] = await Promise.all([
+    read.after(db, pollId, sequence, pageSize / 2),
+    read.before(db, pollId, sequence + 1, pageSize / 2),
+  ]);
+  return { ...newer, items: [...newer.items, ...older.items], nextCursor: older.nextCursor };
+}

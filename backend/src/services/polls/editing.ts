@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { fieldFault } from '@porchlight/common/contracts/errors';
+import {
+  pollLimits,
+  type NewOption,
+  type NewPoll,
+  type Poll,
+  type PollChanges,
+} from '@porchlight/common/contracts/polls';
+import { hasPassed, optionFaults } from '@porchlight/common/rules/polls';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { pollReads } from '../../models/chat';
+import { profiles } from '../../models/groups';
+import { pollOptions, polls } from '../../models/polls';
+import { admit } from '../access';
+import { recordHappening } from '../happenings';
+import type { Outgoing } from '../outgoing';
+import { found, Refusal } from '../refusal';
+import { searchWordsOf } from '../search/words';
+import type { Viewer } from '../sessions';
+import { announcePoll } from './announcePoll';
+import { admitToPoll, readPoll } from './reading';
+
+interface Proposal {
+  field: 'options' | 'addOptions';
+  added: NewOption[];
+  existing: NewOption[];
+  deadline: string | null | undefined;
+}
+
+function checkProposal({ field, added, existing, deadline }: Proposal, now: Date): void {
+  const fields: Record<string, string> = {};
+  optionFaults(added, existing, now.getTime()).forEach((fault, index) => {
+    if (fault) fields[`${field}.${index}.start`] = fieldFault(fault);
+  });
+  if (added.length + existing.length > pollLimits.options)
+    fields[field] = fieldFault('tooMany', pollLimits.options);
+  if (hasPassed(deadline, now.getTime())) fields.deadline = fieldFault('timePassed');
+  if (Object.keys(fields).length > 0) throw new Refusal(400, 'invalid', { fields });
+}
+
+const wordsOf = (title: string, options: NewOption[]): string =>
+  searchWordsOf(title, ...options.map(({ place }) => place));
+
+const dateOrNull = (moment: string | null | undefined): Date | null => (moment ? new Date(moment) : null);
+
+async function insertOptions(
+  tx: Queries,
+  groupId: string,
+  pollId: string,
+  options: NewOption[],
+): Promise<void> {
+  if (options.length === 0) return;
+  const inserted = await tx
+    .insert(pollOptions)
+    .values(options.map((option) => ({ ...option, pollId, groupId, start: new Date(option.start) })))
+    .onConflictDoNothing()
+    .returning({ id: pollOptions.id });
+  if (inserted.length < options.length) throw new Refusal(409, 'idTaken');
+}
+
+async function checkIsRetry(tx: Queries, viewer: Viewer, groupId: string, pollId: string): Promise<void> {
+  const [creator] = await tx
+    .select({ userId: profiles.userId, groupId: profiles.groupId })
+    .from(polls)
+    .innerJoin(profiles, eq(profiles.id, polls.creatorProfileId))
+    .where(eq(polls.id, pollId));
+  if (creator?.userId !== viewer.id || creator.groupId !== groupId) throw new Refusal(409, 'idTaken');
+}
+
+export async function createPoll(context: Context, viewer: Viewer, input: NewPoll): Promise<Outgoing<Poll>> {
+  const { id: pollId = randomUUID(), groupId, title, options, deadline } = input;
+  const { profileId } = await admit(context, viewer, { groupId });
+  const now = context.clock.now();
+  await context.db.transaction(async (tx) => {
+    const [created] = await tx
+      .insert(polls)
+      .values({
+        id: pollId,
+        groupId,
+        creatorProfileId: profileId,
+        title,
+        deadline: dateOrNull(deadline),
+        searchWords: wordsOf(title, options),
+        createdAt: now,
+      })
+      .onConflictDoNothing()
+      .returning({ id: polls.id });
+    if (!created) return checkIsRetry(tx, viewer, groupId, pollId);
+    // Checked only now, since a late retry's options may have passed meanwhile.
+    checkProposal({ field: 'options', added: options, existing: [], deadline }, now);
+    await insertOptions(tx, groupId, pollId, options);
+    await tx.insert(pollReads).values({ pollId, userId: viewer.id, lastSequence: 0 });
+    await recordHappening(tx, { kind: 'pollCreated', groupId, pollId, actorProfileId: profileId });
+    await announcePoll(tx, groupId, pollId);
+  });
+  return readPoll(context, viewer, pollId);
+}
+
+export async function updatePoll(
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+  changes: PollChanges,
+): Promise<Outgoing<Poll>> {
+  await admitToPoll(context, viewer, pollId, 'authorOrOwner');
+  await context.db.transaction(async (tx) => {
+    const [locked] = await tx.select().from(polls).where(eq(polls.id, pollId)).for('no key update');
+    const poll = found(locked);
+    if (poll.state !== 'open') throw new Refusal(409, 'pollSettled');
+
+    const stored = await tx.select().from(pollOptions).where(eq(pollOptions.pollId, pollId));
+    const existing = stored.map((option) => ({ ...option, start: option.start.toISOString() }));
+    const { title = poll.title, addOptions = [] } = changes;
+    const added = addOptions.filter(({ id }) => !existing.some((option) => option.id === id));
+    const deadline = changes.deadline === undefined ? poll.deadline : dateOrNull(changes.deadline);
+    const isMoved = deadline?.getTime() !== poll.deadline?.getTime();
+    checkProposal(
+      { field: 'addOptions', added, existing, deadline: isMoved ? changes.deadline : null },
+      context.clock.now(),
+    );
+
+    await insertOptions(tx, poll.groupId, pollId, added);
+    await tx
+      .update(polls)
+      .set({
+        title,
+        deadline,
+        version: poll.version + 1,
+        searchWords: wordsOf(title, [...existing, ...added]),
+      })
+      .where(eq(polls.id, pollId));
+    await announcePoll(tx, poll.groupId, pollId);
+  });
+  return readPoll(context, viewer, pollId);
+}

@@ -1,0 +1,158 @@
+import { id, instant } from '@porchlight/common/contracts/fields';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { pollLimits, type Poll, type PollOption, type SharedPoll } from '@porchlight/common/contracts/polls';
+import { limits } from '@porchlight/common/limits';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connect';
+import { prepared } from '../../database/prepared';
+import { chatMessages, pollReads } from '../../models/chat';
+import { memberships, profiles } from '../../models/groups';
+import { pollOptions, polls, votes } from '../../models/polls';
+import { admit, type Admission, type Right } from '../access';
+import { authorColumns } from '../authors';
+import type { Outgoing } from '../outgoing';
+import { readCursor, toPage } from '../paging';
+import { found } from '../refusal';
+import type { Viewer } from '../sessions';
+
+const isThePoll = eq(polls.id, sql.placeholder('pollId'));
+const viewerId = sql.placeholder('userId');
+
+// The votes of someone who has left are kept, and count again if they come back.
+const options = sql<PollOption[]>`(
+  select json_agg(json_build_object(
+    'id', ${pollOptions.id},
+    'start', to_char(${pollOptions.start} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'durationMin', ${pollOptions.durationMin},
+    'place', ${pollOptions.place},
+    'counts', tally.counts,
+    'answers', tally.answers
+  ) order by ${pollOptions.start}, ${pollOptions.place}, ${pollOptions.durationMin})
+  from ${pollOptions}, lateral (
+    select
+      json_build_object(
+        'yes', count(*) filter (where ${votes.answer} = 'yes'),
+        'maybe', count(*) filter (where ${votes.answer} = 'maybe'),
+        'no', count(*) filter (where ${votes.answer} = 'no')
+      ) as counts,
+      coalesce(json_object_agg(${votes.userId}, ${votes.answer}), '{}') as answers
+    from ${votes}
+    join ${memberships} on ${memberships.groupId} = ${polls.groupId} and ${memberships.userId} = ${votes.userId}
+    where ${votes.optionId} = ${pollOptions.id}
+  ) tally
+  where ${pollOptions.pollId} = ${polls.id}
+)`;
+
+const unreadCount = sql<number>`(
+  select count(*)::int from (
+    select ${chatMessages.profileId}, ${chatMessages.sentAt} from ${chatMessages}
+    where ${chatMessages.pollId} = ${polls.id} and ${chatMessages.sequence} > coalesce(${pollReads.lastSequence}, 0)
+    order by ${chatMessages.sequence} desc limit ${sql.raw(String(pollLimits.unread))}
+  ) unread
+  where unread.sent_at >= (
+    select ${memberships.joinedAt} from ${memberships}
+    where ${memberships.groupId} = ${polls.groupId} and ${memberships.userId} = ${viewerId}
+  ) and not exists (select from ${profiles} mine where mine.id = unread.profile_id and mine.user_id = ${viewerId})
+)`;
+
+const sharedColumns = {
+  id: polls.id,
+  groupId: polls.groupId,
+  creatorProfileId: polls.creatorProfileId,
+  creator: authorColumns,
+  title: polls.title,
+  state: polls.state,
+  confirmedOptionId: polls.confirmedOptionId,
+  deadline: polls.deadline,
+  createdAt: polls.createdAt,
+  version: polls.version,
+  options,
+};
+
+const byCreator = eq(profiles.id, polls.creatorProfileId);
+
+const pollsAsSeen = (db: Database, where: SQL | undefined) =>
+  db
+    .select({ ...sharedColumns, readUpTo: pollReads.lastSequence, unreadCount })
+    .from(polls)
+    .leftJoin(profiles, byCreator)
+    .leftJoin(pollReads, and(eq(pollReads.pollId, polls.id), eq(pollReads.userId, viewerId)))
+    .where(where);
+
+const pollAsSeen = prepared((db) => pollsAsSeen(db, isThePoll).prepare('poll_as_seen'));
+
+const pollsOfGroup = prepared((db) =>
+  pollsAsSeen(
+    db,
+    and(
+      eq(polls.groupId, sql.placeholder('groupId')),
+      sql`(${polls.createdAt}, ${polls.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('pollId')})`,
+    ),
+  )
+    .orderBy(desc(polls.createdAt), desc(polls.id))
+    .limit(limits.pageSize + 1)
+    .prepare('polls_of_group'),
+);
+
+const pollAsShared = prepared((db) =>
+  db
+    .select(sharedColumns)
+    .from(polls)
+    .leftJoin(profiles, byCreator)
+    .where(isThePoll)
+    .prepare('poll_as_shared'),
+);
+
+const pollOwnership = prepared((db) =>
+  db
+    .select({ groupId: polls.groupId, authorUserId: profiles.userId })
+    .from(polls)
+    .leftJoin(profiles, byCreator)
+    .where(isThePoll)
+    .prepare('poll_ownership'),
+);
+
+export async function admitToPoll(
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+  right?: Right,
+): Promise<Admission<{ groupId: string }>> {
+  const [poll] = await pollOwnership(context.db).execute({ pollId });
+  return admit(context, viewer, poll, right);
+}
+
+export async function findSharedPoll(
+  { db }: Context,
+  pollId: string,
+): Promise<Outgoing<SharedPoll> | undefined> {
+  const [poll] = await pollAsShared(db).execute({ pollId });
+  return poll;
+}
+
+/** For a viewer who has already been admitted. */
+export async function readPoll({ db }: Context, viewer: Viewer, pollId: string): Promise<Outgoing<Poll>> {
+  const [poll] = await pollAsSeen(db).execute({ pollId, userId: viewer.id });
+  return found(poll);
+}
+
+export async function getPoll(context: Context, viewer: Viewer, pollId: string): Promise<Outgoing<Poll>> {
+  const [poll] = await pollAsSeen(context.db).execute({ pollId, userId: viewer.id });
+  return (await admit(context, viewer, poll)).record;
+}
+
+const sortKey = z.tuple([instant, id]);
+
+export async function listPolls(
+  context: Context,
+  viewer: Viewer,
+  { groupId, cursor }: { groupId: string; cursor?: string },
+): Promise<Page<Outgoing<Poll>>> {
+  await admit(context, viewer, { groupId });
+  const [before, pollId = null] = readCursor(sortKey, cursor) ?? [];
+  const createdAt = before ? new Date(before).toISOString() : 'infinity';
+  const rows = await pollsOfGroup(context.db).execute({ groupId, userId: viewer.id, createdAt, pollId });
+  return toPage(rows, limits.pageSize, (poll) => [poll.createdAt, poll.id]);
+}

@@ -1,0 +1,48 @@
+import type { Poll } from '@porchlight/common/contracts/polls';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { pollOptions, polls } from '../../models/polls';
+import { recordHappening } from '../happenings';
+import type { Outgoing } from '../outgoing';
+import { Refusal } from '../refusal';
+import type { Viewer } from '../sessions';
+import { announcePoll } from './announcePoll';
+import { admitToPoll, readPoll } from './reading';
+
+const moves = {
+  confirmed: { from: ['open'], kind: 'pollConfirmed' },
+  cancelled: { from: ['open', 'confirmed'], kind: 'pollCancelled' },
+} as const;
+
+type Outcome = { state: 'confirmed'; confirmedOptionId: string } | { state: 'cancelled' };
+
+export async function checkOptionOf({ db }: Context, pollId: string, optionId: string): Promise<void> {
+  const matches = await db.$count(
+    pollOptions,
+    and(eq(pollOptions.id, optionId), eq(pollOptions.pollId, pollId)),
+  );
+  if (matches === 0) throw new Refusal(404, 'notFound');
+}
+
+/** Confirms or cancels. The update is conditional, so of two that race, one wins. */
+export async function settlePoll(
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+  outcome: Outcome,
+): Promise<Outgoing<Poll>> {
+  const { record, profileId } = await admitToPoll(context, viewer, pollId, 'owner');
+  if (outcome.state === 'confirmed') await checkOptionOf(context, pollId, outcome.confirmedOptionId);
+  const { from, kind } = moves[outcome.state];
+  await context.db.transaction(async (tx) => {
+    const [moved] = await tx
+      .update(polls)
+      .set({ ...outcome, version: sql`${polls.version} + 1` })
+      .where(and(eq(polls.id, pollId), inArray(polls.state, from)))
+      .returning({ id: polls.id });
+    if (!moved) throw new Refusal(409, 'pollSettled');
+    await recordHappening(tx, { kind, groupId: record.groupId, pollId, actorProfileId: profileId });
+    await announcePoll(tx, record.groupId, pollId);
+  });
+  return readPoll(context, viewer, pollId);
+}

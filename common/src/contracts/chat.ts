@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { author } from './author';
+import { endpoint } from './endpoint';
+import { byId, id, instant, prose } from './fields';
+import { cursor, pageOf } from './paging';
+
+export const chatLimits = { text: 2000, pageSize: 50 } as const;
+
+export const messageText = prose(1, chatLimits.text);
+
+export const message = z.object({
+  /** The `clientId` that it was sent with. */
+  id,
+  /** Rises in the order that a poll's messages were saved. */
+  sequence: z.int(),
+  pollId: id,
+  groupId: id,
+  profileId: id.nullable(),
+  author: author.nullable(),
+  text: z.string(),
+  sentAt: instant,
+});
+export type Message = z.infer<typeof message>;
+
+export const newMessage = z.object({ id: id.optional(), text: messageText });
+export type NewMessage = z.infer<typeof newMessage>;
+
+/** `nextCursor` leads to older messages, and `newerCursor`, where there is one, back towards the newest. */
+export const messagePage = pageOf(message).extend({ newerCursor: z.string().optional() });
+export type MessagePage = z.infer<typeof messagePage>;
+
+export const chatApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/polls/:id/messages',
+    summary: "A poll's chat, newest first, from its end or around one message",
+    params: byId,
+    query: z.object({ cursor, around: id.optional() }),
+    response: messagePage,
+  }),
+  send: endpoint({
+    method: 'POST',
+    path: '/polls/:id/messages',
+    summary: 'Send a message without a socket',
+    params: byId,
+    body: newMessage,
+    response: message,
+    status: 201,
+  }),
+  markRead: endpoint({
+    method: 'PUT',
+    path: '/polls/:id/read',
+    summary: 'Note that I opened a poll, and how far I read its chat',
+    params: byId,
+    body: z.object({ sequence: z.int().min(0) }),
+  }),
+};

@@ -1,0 +1,35 @@
+import { tokenize } from 'linkifyjs';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { Linking, Text as NativeText, StyleSheet } from 'react-native';
+import { describeFault } from '../utils/faults';
+import { showToast } from './feedback';
+import { Text } from './Text';
+
+interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
+  text: string;
+}
+
+const safeAddress = /^(https?:\/\/|mailto:)/i;
+
+const open = (address: string): void =>
+  void Linking.openURL(address).catch((error: unknown) => showToast(describeFault(error)));
+
+/** What someone typed, with its web and mail addresses made tappable. */
+export function LinkedText({ text, ...rest }: Props): ReactNode {
+  const parts = useMemo(
+    () =>
+      tokenize(text).map((token, index) => {
+        const address = token.toHref('https');
+        if (!token.isLink || !safeAddress.test(address)) return token.v;
+        return (
+          <NativeText key={index} role="link" onPress={() => open(address)} style={styles.link}>
+            {token.v}
+          </NativeText>
+        );
+      }),
+    [text],
+  );
+  return <Text {...rest}>{parts}</Text>;
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,71 @@
+import {
+  pollsApi,
+  type Meetup,
+  type NewPoll,
+  type Poll,
+  type PollChanges,
+} from '@porchlight/common/contracts/polls';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { call } from './api';
+import { acceptPoll, listedPoll, pollKeys } from './pollCache';
+import { allItems, byCursor, refresh } from './queries';
+
+export const usePolls = (groupId: string): UseInfiniteQueryResult<Poll[]> =>
+  useInfiniteQuery({
+    queryKey: pollKeys.list(groupId),
+    queryFn: ({ pageParam }) => call(pollsApi.list, { query: { groupId, cursor: pageParam } }),
+    ...byCursor,
+    select: allItems<Poll>,
+  });
+
+/** Starts from the list's copy, so that a poll opens at once, and offline too. */
+export function usePoll(groupId: string, pollId: string): UseQueryResult<Poll> {
+  const client = useQueryClient();
+  return useQuery({
+    queryKey: pollKeys.one(groupId, pollId),
+    queryFn: () => call(pollsApi.get, { params: { id: pollId } }),
+    initialData: () => listedPoll(client, groupId, pollId),
+    // Stale, so that it is checked with the server.
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** The nearest options that my groups are voting on. */
+export const useOpenOptions = (): UseQueryResult<Meetup[]> =>
+  useQuery({
+    queryKey: pollKeys.openOptions,
+    queryFn: async () => (await call(pollsApi.openOptions, { query: {} })).items,
+  });
+
+type PollWrite<Input> = UseMutationResult<Poll, Error, Input>;
+
+function usePollWrite<Input>(mutationFn: (input: Input) => Promise<Poll>): PollWrite<Input> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess(poll) {
+      acceptPoll(client, poll);
+      void refresh(client, ['groups', 'calendar'], poll.groupId);
+    },
+  });
+}
+
+export const useCreatePoll = (): PollWrite<NewPoll> =>
+  usePollWrite((body) => call(pollsApi.create, { body }));
+
+export const useUpdatePoll = (id: string): PollWrite<PollChanges> =>
+  usePollWrite((body) => call(pollsApi.update, { params: { id }, body }));
+
+export const useConfirmPoll = (id: string): PollWrite<string> =>
+  usePollWrite((optionId) => call(pollsApi.confirm, { params: { id }, body: { optionId } }));
+
+export const useCancelPoll = (id: string): PollWrite<void> =>
+  usePollWrite(() => call(pollsApi.cancel, { params: { id } }));
