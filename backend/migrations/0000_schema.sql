@@ -145,6 +145,7 @@ CREATE TABLE "polls" (
 	"state" text DEFAULT 'open' NOT NULL,
 	"confirmed_option_id" uuid,
 	"deadline" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
 	"search_words" "tsvector" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -324,6 +325,7 @@ CREATE INDEX "poll_options_poll_id_index" ON "poll_options" USING btree ("poll_i
 CREATE INDEX "poll_options_group_id_start_index" ON "poll_options" USING btree ("group_id","start");--> statement-breakpoint
 CREATE INDEX "polls_group_id_created_at_id_index" ON "polls" USING btree ("group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "polls_creator_profile_id_index" ON "polls" USING btree ("creator_profile_id");--> statement-breakpoint
+CREATE INDEX "polls_deadline_index" ON "polls" USING btree ("deadline") WHERE "polls"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "polls_search_words_index" ON "polls" USING gin ("search_words");--> statement-breakpoint
 CREATE INDEX "votes_poll_id_index" ON "votes" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "votes_user_id_poll_id_index" ON "votes" USING btree ("user_id","poll_id");--> statement-breakpoint

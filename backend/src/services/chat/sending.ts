@@ -6,7 +6,7 @@ import { prepared } from '../../database/prepared';
 import { chatMessages } from '../../models/chat';
 import { polls } from '../../models/polls';
 import { announcing, type Announcement } from '../announce';
-import { HAPPENING_JOB, type Happening } from '../happenings';
+import { jobOf, queueing, type Happening } from '../happenings';
 import type { Outgoing } from '../outgoing';
 import { admitToPoll } from '../polls/reading';
 import { Refusal } from '../refusal';
@@ -34,7 +34,7 @@ const saveMessage = prepared((db) => {
   return db
     .with(saved)
     .select({
-      job: sql`(graphile_worker.add_job(${HAPPENING_JOB}, ${given('happening')}::json)).id`,
+      job: queueing({ payload: given('payload'), queue: given('queue') }),
       announced: announcing(given('announcement')),
     })
     .from(saved)
@@ -64,7 +64,7 @@ export async function sendMessage(
     text,
     searchWords: searchWordsOf(text),
     sentAt: context.clock.now().toISOString(),
-    happening: JSON.stringify(happening),
+    ...jobOf(happening),
     announcement: JSON.stringify(announcement),
   });
   const message = await findMessage(context, id);
