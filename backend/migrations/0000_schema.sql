@@ -78,6 +78,7 @@ CREATE TABLE "profiles" (
 	"user_id" uuid NOT NULL,
 	"nickname" text NOT NULL,
 	"avatar_media_id" uuid,
+	"retired" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -218,8 +219,19 @@ CREATE TABLE "sessions" (
 	"token_hash" text NOT NULL,
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"renewed_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"codes_tried" integer DEFAULT 0 NOT NULL,
+	"email" text NOT NULL,
+	"language" text NOT NULL,
+	"invite_code" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "themes" (
@@ -307,11 +319,13 @@ CREATE INDEX "flash_photos_expires_at_index" ON "flash_photos" USING btree ("exp
 CREATE INDEX "flash_photos_uploader_profile_id_index" ON "flash_photos" USING btree ("uploader_profile_id");--> statement-breakpoint
 CREATE INDEX "flash_reads_user_id_index" ON "flash_reads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_joined_at_group_id_index" ON "memberships" USING btree ("user_id","joined_at","group_id");--> statement-breakpoint
+CREATE INDEX "memberships_with_extra_profile" ON "memberships" USING btree ("user_id") WHERE "memberships"."active_profile_id" <> "memberships"."first_profile_id";--> statement-breakpoint
 CREATE INDEX "memberships_first_profile_id_index" ON "memberships" USING btree ("first_profile_id");--> statement-breakpoint
 CREATE INDEX "memberships_active_profile_id_index" ON "memberships" USING btree ("active_profile_id");--> statement-breakpoint
 CREATE INDEX "profiles_user_id_group_id_index" ON "profiles" USING btree ("user_id","group_id");--> statement-breakpoint
 CREATE INDEX "profiles_group_id_index" ON "profiles" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "profiles_avatar_media_id_index" ON "profiles" USING btree ("avatar_media_id");--> statement-breakpoint
 CREATE INDEX "media_group_id_index" ON "media" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "notification_batches_recipient_id_last_at_id_index" ON "notification_batches" USING btree ("recipient_id","last_at","id");--> statement-breakpoint
@@ -340,4 +354,6 @@ CREATE INDEX "posts_linked_entry_id_index" ON "posts" USING btree ("linked_entry
 CREATE INDEX "posts_search_words_index" ON "posts" USING gin ("search_words");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "sign_in_links_expires_at_index" ON "sign_in_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "themes_owner_user_id_created_at_id_index" ON "themes" USING btree ("owner_user_id","created_at","id");

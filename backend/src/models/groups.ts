@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 import { users } from './users';
@@ -30,9 +31,15 @@ export const profiles = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     nickname: text().notNull(),
     avatarMediaId: uuid(),
+    /** Its user removed it. What it wrote keeps its name. */
+    retired: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.groupId), index().on(table.groupId)],
+  (table) => [
+    index().on(table.userId, table.groupId),
+    index().on(table.groupId),
+    index().on(table.avatarMediaId),
+  ],
 );
 
 export const memberships = pgTable(
@@ -57,7 +64,10 @@ export const memberships = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
-    index().on(table.userId),
+    index().on(table.userId, table.joinedAt, table.groupId),
+    index('memberships_with_extra_profile')
+      .on(table.userId)
+      .where(sql`${table.activeProfileId} <> ${table.firstProfileId}`),
     index().on(table.firstProfileId),
     index().on(table.activeProfileId),
   ],

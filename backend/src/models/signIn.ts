@@ -1,6 +1,22 @@
+import type { Language } from '@porchlight/common/locales/languages';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 import { users } from './users';
+
+/** One mail's link and code. Using either removes the row. */
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    tokenHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    codesTried: integer().notNull().default(0),
+    email: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    inviteCode: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.email), index().on(table.expiresAt)],
+);
 
 export const sessions = pgTable(
   'sessions',
@@ -11,6 +27,7 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
+    renewedAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],

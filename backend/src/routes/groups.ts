@@ -1,13 +1,23 @@
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { createGroup, getGroup, joinGroup } from '../services/groups/groups';
+import { createGroup, deleteGroup, getGroup, updateGroup } from '../services/groups/groups';
+import { joinGroup, previewInvite, resetInvite } from '../services/groups/invites';
 import { listGroups } from '../services/groups/summaries';
+import { networkOf } from './networkOf';
 import { serve } from './serve';
 
 export function groupRoutes(app: FastifyInstance, context: Context): void {
   serve(app, groupsApi.list, ({ viewer, query }) => listGroups(context, viewer, query.cursor));
   serve(app, groupsApi.create, ({ viewer, body }) => createGroup(context, viewer, body));
   serve(app, groupsApi.get, ({ viewer, params }) => getGroup(context, viewer, params.id));
-  serve(app, groupsApi.join, ({ viewer, body }) => joinGroup(context, viewer, body.inviteCode));
+  serve(app, groupsApi.update, ({ viewer, params, body }) => updateGroup(context, viewer, params.id, body));
+  serve(app, groupsApi.delete, ({ viewer, params }) => deleteGroup(context, viewer, params.id));
+  serve(app, groupsApi.resetInvite, ({ viewer, params }) => resetInvite(context, viewer, params.id));
+  serve(app, groupsApi.previewInvite, ({ viewer, body }, _, request) =>
+    previewInvite(context, viewer, networkOf(request), body.inviteCode),
+  );
+  serve(app, groupsApi.join, ({ viewer, body }, _, request) =>
+    joinGroup(context, viewer, networkOf(request), body.inviteCode),
+  );
 }

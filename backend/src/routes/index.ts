@@ -8,3 +8,5 @@ export { searchRoutes } from './search';
 export { appLinkRoutes } from './appLinks';
 export { chatRoutes } from './chat';
 export { pollRoutes } from './polls';
+export { profileRoutes } from './profiles';
+export { signInRoutes } from './signIn';

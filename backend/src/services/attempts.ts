@@ -1,5 +1,5 @@
 import { later } from '@porchlight/common/durations';
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { rateWindows } from '../models/signIn';
 import { found, Refusal } from './refusal';
@@ -12,6 +12,8 @@ export interface Allowance {
   within: number;
 }
 
+const keyOf = (allowance: Allowance, who: string): string => fingerprint(`${allowance.name} ${who}`);
+
 /** Counts one attempt against an allowance that all servers share, and refuses it when that is spent. */
 export async function spendAttempt({ db, clock }: Context, allowance: Allowance, who: string): Promise<void> {
   const now = clock.now();
@@ -19,7 +21,7 @@ export async function spendAttempt({ db, clock }: Context, allowance: Allowance,
   const ended = lte(rateWindows.endsAt, now);
   const [window] = await db
     .insert(rateWindows)
-    .values({ keyHash: fingerprint(`${allowance.name} ${who}`), count: 1, endsAt })
+    .values({ keyHash: keyOf(allowance, who), count: 1, endsAt })
     .onConflictDoUpdate({
       target: rateWindows.keyHash,
       set: {
@@ -29,6 +31,14 @@ export async function spendAttempt({ db, clock }: Context, allowance: Allowance,
     })
     .returning({ count: rateWindows.count });
   if (found(window).count > allowance.attempts) throw new Refusal(429, 'tooFast');
+}
+
+/** Takes back an attempt that should not count. Counting first keeps parallel guesses within the allowance. */
+export async function refundAttempt({ db }: Context, allowance: Allowance, who: string): Promise<void> {
+  await db
+    .update(rateWindows)
+    .set({ count: sql`greatest(least(${rateWindows.count}, ${allowance.attempts}) - 1, 0)` })
+    .where(eq(rateWindows.keyHash, keyOf(allowance, who)));
 }
 
 export async function forgetOldAttempts({ db, clock }: Context): Promise<void> {

@@ -1,13 +1,16 @@
+import type { SignOutScope } from '@porchlight/common/contracts/signIn';
 import { DAY, later } from '@porchlight/common/durations';
 import type { Language } from '@porchlight/common/locales/languages';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
+import { announce } from './announce';
 import { premiumAt } from './premiumAt';
 import { fingerprint, newSecret } from './secrets';
 
+/** Counted from a session's last use. */
 const SESSION_LIFETIME = 90 * DAY;
 
 /** The signed-in user behind a request or socket. */
@@ -21,10 +24,14 @@ export interface Viewer {
 const viewerByToken = prepared((db) =>
   db
     .select({
-      id: users.id,
-      sessionId: sessions.id,
-      language: users.language,
-      isPremium: premiumAt(sql.placeholder('now')),
+      viewer: {
+        id: users.id,
+        sessionId: sessions.id,
+        language: users.language,
+        isPremium: premiumAt(sql.placeholder('now')),
+      },
+      // Renewing once a day keeps every other request to this one read.
+      needsRenewal: sql<boolean>`${sessions.renewedAt} + interval '24 hours' < ${sql.placeholder('now')}`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
@@ -37,12 +44,21 @@ const viewerByToken = prepared((db) =>
     .prepare('viewer_by_token'),
 );
 
+const termFrom = (now: Date): { renewedAt: Date; expiresAt: Date } => ({
+  renewedAt: now,
+  expiresAt: later(now, SESSION_LIFETIME),
+});
+
 export async function findViewer({ db, clock }: Context, token: string): Promise<Viewer | undefined> {
-  const [viewer] = await viewerByToken(db).execute({
+  const now = clock.now();
+  const [session] = await viewerByToken(db).execute({
     tokenHash: fingerprint(token),
-    now: clock.now().toISOString(),
+    now: now.toISOString(),
   });
-  return viewer;
+  if (session?.needsRenewal) {
+    await db.update(sessions).set(termFrom(now)).where(eq(sessions.id, session.viewer.sessionId));
+  }
+  return session?.viewer;
 }
 
 export async function openSession({ db, clock }: Context, userId: string): Promise<string> {
@@ -50,11 +66,18 @@ export async function openSession({ db, clock }: Context, userId: string): Promi
   const now = clock.now();
   await db
     .insert(sessions)
-    .values({
-      userId,
-      tokenHash: fingerprint(token),
-      createdAt: now,
-      expiresAt: later(now, SESSION_LIFETIME),
-    });
+    .values({ userId, tokenHash: fingerprint(token), createdAt: now, ...termFrom(now) });
   return token;
+}
+
+export async function signOut({ db }: Context, viewer: Viewer, where: SignOutScope): Promise<void> {
+  const sessionId = where === 'here' ? viewer.sessionId : undefined;
+  await db.transaction(async (tx) => {
+    await tx.delete(sessions).where(sessionId ? eq(sessions.id, sessionId) : eq(sessions.userId, viewer.id));
+    await announce(tx, { kind: 'signedOut', userId: viewer.id, sessionId });
+  });
+}
+
+export async function forgetOldSessions({ db, clock }: Context): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }

@@ -2,3 +2,6 @@
 export { forgetOldAttempts } from '../services/attempts';
 export { forgetOldNotifications } from '../notifications/inbox';
 export { notifyOfWhatIsDue } from './notify';
+export { returnToFirstProfiles } from '../services/groups/lapsedProfiles';
+export { forgetOldSessions } from '../services/sessions';
+export { forgetOldSignInLinks } from '../services/signIn/links';

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { bareCode, INVITE_CODE_LENGTH, inviteCodeIn } from '../rules/links';
 import { author } from './author';
 import { endpoint } from './endpoint';
+import { fieldFault } from './errors';
 import { byId, hexColour, id, instant, line } from './fields';
 import { cursor, pageOf } from './paging';
 
@@ -68,6 +70,24 @@ export const newGroup = z.object({
 });
 export type NewGroup = z.infer<typeof newGroup>;
 
+const groupChanges = newGroup.omit({ id: true }).partial();
+export type GroupChanges = z.infer<typeof groupChanges>;
+
+/** As it is typed, or pasted with its link and the message around it. */
+export const inviteCode = z
+  .string()
+  .max(1000, { abort: true })
+  .overwrite((typed) => inviteCodeIn(typed) ?? bareCode(typed))
+  .regex(new RegExp(`^[A-Z\\d]{${INVITE_CODE_LENGTH}}$`), fieldFault('badInviteCode', INVITE_CODE_LENGTH));
+
+export const invite = z.object({ inviteCode });
+
+const invitePreview = group.pick({ id: true, name: true, colour: true, memberCount: true }).extend({
+  ownerName: z.string(),
+  isMember: z.boolean(),
+});
+export type InvitePreview = z.infer<typeof invitePreview>;
+
 export const groupsApi = {
   list: endpoint({
     method: 'GET',
@@ -89,7 +109,35 @@ export const groupsApi = {
     method: 'POST',
     path: '/groups/join',
     summary: 'Join by invite code',
-    body: z.object({ inviteCode: line(1, 8) }),
+    body: invite,
     response: group,
+  }),
+  previewInvite: endpoint({
+    method: 'POST',
+    path: '/groups/join/preview',
+    summary: 'See what an invite code leads to, without joining',
+    body: invite,
+    response: invitePreview,
+  }),
+  resetInvite: endpoint({
+    method: 'POST',
+    path: '/groups/:id/reset-invite',
+    summary: "Replace my group's invite code",
+    params: byId,
+    response: group,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/groups/:id',
+    summary: 'Rename or recolour my group',
+    params: byId,
+    body: groupChanges,
+    response: group,
+  }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/groups/:id',
+    summary: 'Delete my group and everything in it',
+    params: byId,
   }),
 };

@@ -1,55 +1,67 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { coverColours, type Group, type NewGroup } from '@porchlight/common/contracts/groups';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import {
+  coverColours,
+  type Group,
+  type GroupChanges,
+  type NewGroup,
+} from '@porchlight/common/contracts/groups';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { prepared } from '../../database/prepared';
 import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
 import { admit } from '../access';
 import { announceChange } from '../announce';
-import { authorColumns } from '../authors';
-import { recordHappening } from '../happenings';
 import type { Outgoing } from '../outgoing';
-import { found } from '../refusal';
+import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
+import { newInviteCode } from './inviteCodes';
+import { addMembership, announceDeparture, lockGroup, lockUser } from './membership';
+import { profileInUse } from './profileInUse';
+import { groupColumns } from './summaries';
 
-const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+const groupOfMember = prepared((db) =>
+  db
+    .select(groupColumns)
+    .from(memberships)
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(profiles, eq(profiles.id, profileInUse))
+    .where(
+      and(
+        eq(memberships.groupId, sql.placeholder('groupId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('group_of_member'),
+);
 
-const newInviteCode = (): string =>
-  Array.from({ length: 8 }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join('');
-
-async function addMember(
-  tx: Queries,
+export async function getGroup(
+  { db, clock }: Context,
+  viewer: Viewer,
   groupId: string,
-  userId: string,
-  role: Group['role'],
-  now: Date,
-): Promise<string> {
-  const [user] = await tx.select({ name: users.displayName }).from(users).where(eq(users.id, userId));
-  const profileId = randomUUID();
-  await tx
-    .insert(profiles)
-    .values({ id: profileId, groupId, userId, nickname: found(user).name, createdAt: now });
-  await tx
-    .insert(memberships)
-    .values({ groupId, userId, role, firstProfileId: profileId, activeProfileId: profileId, joinedAt: now });
-  await announceChange(tx, { groupId }, 'groups', 'members');
-  return profileId;
+): Promise<Outgoing<Group>> {
+  const [group] = await groupOfMember(db).execute({
+    groupId,
+    userId: viewer.id,
+    now: clock.now().toISOString(),
+  });
+  return found(group);
 }
 
-export async function getGroup(context: Context, viewer: Viewer, groupId: string): Promise<Outgoing<Group>> {
-  const { db } = context;
-  const { role, profileId } = await admit(context, viewer, { groupId });
-  const [group] = await db
-    .select({
-      ...getTableColumns(groups),
-      memberCount: db.$count(memberships, eq(memberships.groupId, groupId)),
-      activeProfile: authorColumns,
-    })
-    .from(groups)
-    .innerJoin(profiles, eq(profiles.id, profileId))
-    .where(eq(groups.id, groupId));
-  return { ...found(group), role };
+/** Runs an owner's change in a transaction, during which nobody else can become the owner. */
+export async function asOwner(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+  change: (tx: Queries) => Promise<void>,
+): Promise<void> {
+  await admit(context, viewer, { groupId }, 'owner');
+  await context.db.transaction(async (tx) => {
+    if (found(await lockGroup(tx, groupId)).ownerId !== viewer.id) throw new Refusal(403, 'ownerOnly');
+    await change(tx);
+  });
 }
 
 export async function createGroup(
@@ -60,29 +72,39 @@ export async function createGroup(
   const { id = randomUUID(), name, colour = coverColours[0] } = input;
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
+    const user = await lockUser(tx, viewer.id);
     const [created] = await tx
       .insert(groups)
       .values({ id, name, colour, ownerId: viewer.id, inviteCode: newInviteCode(), createdAt: now })
       .onConflictDoNothing({ target: groups.id })
       .returning({ id: groups.id });
-    if (created) await addMember(tx, id, viewer.id, 'owner', now);
+    if (created) await addMembership(tx, id, user, 'owner', now);
+    else if ((await lockGroup(tx, id))?.ownerId !== viewer.id) throw new Refusal(409, 'idTaken');
   });
   return getGroup(context, viewer, id);
 }
 
-export async function joinGroup(
+export async function updateGroup(
   context: Context,
   viewer: Viewer,
-  inviteCode: string,
+  groupId: string,
+  changes: GroupChanges | Pick<Group, 'inviteCode'>,
 ): Promise<Outgoing<Group>> {
-  const [group] = await context.db
-    .select({ id: groups.id })
-    .from(groups)
-    .where(eq(groups.inviteCode, inviteCode));
-  const groupId = found(group).id;
-  await context.db.transaction(async (tx) => {
-    const actorProfileId = await addMember(tx, groupId, viewer.id, 'member', context.clock.now());
-    await recordHappening(tx, { kind: 'memberJoined', groupId, actorProfileId });
+  await asOwner(context, viewer, groupId, async (tx) => {
+    if (Object.keys(changes).length === 0) return;
+    await tx.update(groups).set(changes).where(eq(groups.id, groupId));
+    await announceChange(tx, { groupId }, 'groups', 'calendar', 'notifications', 'search');
   });
   return getGroup(context, viewer, groupId);
+}
+
+export async function deleteGroup(context: Context, viewer: Viewer, groupId: string): Promise<void> {
+  await asOwner(context, viewer, groupId, async (tx) => {
+    const members = await tx
+      .delete(memberships)
+      .where(eq(memberships.groupId, groupId))
+      .returning({ userId: memberships.userId });
+    await tx.delete(groups).where(eq(groups.id, groupId));
+    for (const { userId } of members) await announceDeparture(tx, userId);
+  });
 }

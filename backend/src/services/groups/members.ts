@@ -1,14 +1,20 @@
+import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
-import { memberships, profiles } from '../../models/groups';
+import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
 import { admit } from '../access';
+import { announceChange } from '../announce';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
+import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
+import { asOwner, getGroup } from './groups';
+import { newInviteCode } from './inviteCodes';
+import { dropMembership, membershipOf } from './membership';
 import { profileInUse } from './profileInUse';
 
 const membersOf = prepared((db) =>
@@ -35,4 +41,45 @@ export async function listMembers(
   await admit(context, viewer, { groupId });
   const items = await membersOf(context.db).execute({ groupId, now: context.clock.now().toISOString() });
   return { items, nextCursor: null };
+}
+
+export async function removeMember(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  if (userId === viewer.id) return leaveGroup(context, viewer, groupId);
+  await asOwner(context, viewer, groupId, async (tx) => {
+    if (!(await dropMembership(tx, groupId, userId))) throw new Refusal(404, 'notFound');
+    // They know the old code.
+    await tx.update(groups).set({ inviteCode: newInviteCode() }).where(eq(groups.id, groupId));
+  });
+}
+
+async function leaveGroup(context: Context, viewer: Viewer, groupId: string): Promise<void> {
+  await admit(context, viewer, { groupId });
+  await context.db.transaction((tx) => dropMembership(tx, groupId, viewer.id));
+}
+
+export async function makeOwner(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+  userId: string,
+): Promise<Outgoing<Group>> {
+  await asOwner(context, viewer, groupId, async (tx) => {
+    await tx.update(memberships).set({ role: 'member' }).where(membershipOf(groupId, viewer.id));
+    const [heir] = await tx
+      .update(memberships)
+      .set({ role: 'owner' })
+      .where(membershipOf(groupId, userId))
+      .returning();
+    await tx
+      .update(groups)
+      .set({ ownerId: found(heir).userId })
+      .where(eq(groups.id, groupId));
+    await announceChange(tx, { groupId }, 'groups', 'members', 'polls');
+  });
+  return getGroup(context, viewer, groupId);
 }

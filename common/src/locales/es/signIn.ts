@@ -1,3 +1,69 @@
-export const words = {};
+export const words = {
+  tagline: 'Planea el próximo encuentro y guarda los que ya vivisteis. Solo para tus amigos.',
+  email: 'Correo electrónico',
+  sendLink: 'Envíame un enlace',
+  noPassword: 'Sea tu primera vez o no, no hay contraseña que recordar.',
+  invited: 'Te han invitado a un grupo. Inicia sesión para verlo y unirte.',
+  signIn: 'Iniciar sesión',
+  continue: 'Continuar',
+  code: {
+    title: 'Revisa tu correo',
+    sent: 'Abre el enlace o escribe el código que enviamos a {{email}}',
+    label: 'Código del correo',
+    again: 'Enviar otro correo',
+    sentAgain: 'Ya va de camino otro correo.',
+    otherAddress: 'Usar otra dirección',
+  },
+  link: {
+    title: 'Adelante, pasa',
+    as: 'Vas a iniciar sesión como {{email}}',
+    already: 'Ya tienes la sesión iniciada aquí como {{email}}',
+    switches: 'Aquí hay otra cuenta con la sesión iniciada. Si sigues, se cerrará.',
+    inBrowser: 'Continuar en este navegador',
+    inApp: 'Abrir en la app',
+    getNew: 'Pedir otro enlace',
+  },
+  name: {
+    title: '¿Cómo te llaman tus amigos?',
+    hint: 'Más adelante podrás usar un nombre distinto en cada grupo.',
+    label: 'Tu nombre',
+    otherAccount: 'Usar otra cuenta',
+  },
+  out: {
+    title: {
+      here: '¿Cerrar sesión?',
+      everywhere: '¿Cerrar sesión en todas partes?',
+    },
+    message: {
+      here: 'Tus datos se borrarán de este dispositivo. Tus grupos seguirán aquí cuando vuelvas.',
+      everywhere: 'Se cerrará la sesión en todos tus teléfonos y navegadores, también en este.',
+    },
+    drafts_one: 'Se perderá {{count}} borrador de este dispositivo.',
+    drafts_many: 'Se perderán {{count}} borradores de este dispositivo.',
+    drafts_other: 'Se perderán {{count}} borradores de este dispositivo.',
+    unsent_one: 'Se perderá {{count}} mensaje o voto sin enviar.',
+    unsent_many: 'Se perderán {{count}} mensajes o votos sin enviar.',
+    unsent_other: 'Se perderán {{count}} mensajes o votos sin enviar.',
+    action: 'Cerrar sesión',
+    anyway: 'Cerrar sesión igualmente',
+  },
+  mail: {
+    subject: 'Inicia sesión en Porchlight',
+    heading: 'Te dejamos la luz encendida',
+    intro: 'Entra con este enlace. No hace falta contraseña.',
+    orCode: 'O escribe este código en la app:',
+    lasts: 'El enlace o el código sirve una sola vez, durante {{minutes}} minutos. No los compartas.',
+    ignore: '¿No lo has pedido? Puedes ignorarlo. Nadie entra sin este correo.',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  badEmail: 'Escribe una dirección como nombre@example.com.',
+  badCode: 'El código tiene {{limit, number}} cifras.',
+  wrongCode: 'Ese no es el código. Revisa el correo y prueba otra vez.',
+  codeEnded: 'A este código se le acabó el tiempo o los intentos. Pide otro correo.',
+  linkEnded: 'Este enlace ha caducado o ya se usó.',
+  mailFailed: 'No pudimos enviar el correo. Revisa la dirección o prueba en un momento.',
+  appleRefused: 'No se pudo iniciar sesión con Apple. Prueba otra vez o usa tu correo.',
+  appleUnreachable: 'Ahora no se puede contactar con Apple. Prueba más tarde o usa tu correo.',
+};

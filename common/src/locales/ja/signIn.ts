@@ -1,3 +1,65 @@
-export const words = {};
+export const words = {
+  tagline: '次の集まりを決めて、思い出を残そう。友だちだけの場所です。',
+  email: 'メールアドレス',
+  sendLink: 'リンクをメールで受け取る',
+  noPassword: 'はじめての方も、パスワードは必要ありません。',
+  invited: 'グループに招待されています。ログインして確認し、参加しましょう。',
+  signIn: 'ログイン',
+  continue: '続ける',
+  code: {
+    title: 'メールを確認してください',
+    sent: '{{email}} に送ったリンクを開くか、コードを入力してください。',
+    label: 'メールのコード',
+    again: 'メールを再送する',
+    sentAgain: '新しいメールを送りました。',
+    otherAddress: '別のアドレスを使う',
+  },
+  link: {
+    title: 'ようこそ',
+    as: '{{email}} でログインします。',
+    already: 'すでに {{email}} でログインしています。',
+    switches: '別のアカウントでログイン中です。続けると、そのアカウントからログアウトします。',
+    inBrowser: 'このブラウザで続ける',
+    inApp: 'アプリで開く',
+    getNew: '新しいリンクを受け取る',
+  },
+  name: {
+    title: '友だちには何と呼ばれていますか？',
+    hint: 'あとでグループごとに別の名前にできます。',
+    label: '名前',
+    otherAccount: '別のアカウントを使う',
+  },
+  out: {
+    title: {
+      here: 'ログアウトしますか？',
+      everywhere: 'すべての端末からログアウトしますか？',
+    },
+    message: {
+      here: 'この端末からデータが消去されます。再ログインすれば、グループはそのまま使えます。',
+      everywhere: 'この端末を含む、すべてのスマートフォンとブラウザからログアウトします。',
+    },
+    drafts_other: 'この端末の下書き{{count}}件が失われます。',
+    unsent_other: '未送信のメッセージや投票{{count}}件が失われます。',
+    action: 'ログアウト',
+    anyway: 'このままログアウト',
+  },
+  mail: {
+    subject: 'Porchlight にログイン',
+    heading: '明かりをつけて待っています',
+    intro: 'このリンクからどうぞ。パスワードは不要です。',
+    orCode: 'または、このコードをアプリに入力してください：',
+    lasts: 'リンクまたはコードは{{minutes}}分以内に1回だけ使えます。他の人には教えないでください。',
+    ignore: '心当たりがない場合は無視してください。このメールがなければ誰もログインできません。',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  badEmail: 'name@example.com の形式で入力してください。',
+  badCode: 'コードは{{limit, number}}桁の数字です。',
+  wrongCode: 'コードが違います。メールを確認して、もう一度お試しください。',
+  codeEnded: 'コードの有効期限が切れたか、入力回数の上限に達しました。メールを再送してください。',
+  linkEnded: 'このリンクは期限切れか、すでに使用されています。',
+  mailFailed: 'メールを送信できませんでした。アドレスを確認するか、少し待ってからお試しください。',
+  appleRefused: 'Apple でサインインできませんでした。もう一度試すか、メールをお使いください。',
+  appleUnreachable: '現在 Apple に接続できません。あとで試すか、メールをお使いください。',
+};

@@ -1,3 +1,65 @@
-export const words = {};
+export const words = {
+  tagline: '다음 모임을 정하고, 지난 추억을 간직하세요. 친구들만의 공간이에요.',
+  email: '이메일 주소',
+  sendLink: '이메일로 링크 받기',
+  noPassword: '처음이든 아니든, 비밀번호는 필요 없어요.',
+  invited: '그룹에 초대받았어요. 로그인해서 확인하고 참여하세요.',
+  signIn: '로그인',
+  continue: '계속',
+  code: {
+    title: '메일함을 확인하세요',
+    sent: '{{email}} 주소로 보낸 링크를 열거나 코드를 입력하세요.',
+    label: '메일로 받은 코드',
+    again: '메일 다시 보내기',
+    sentAgain: '새 메일을 보냈어요.',
+    otherAddress: '다른 주소 사용',
+  },
+  link: {
+    title: '어서 오세요',
+    as: '{{email}} 계정으로 로그인해요.',
+    already: '이미 {{email}} 계정으로 로그인되어 있어요.',
+    switches: '다른 계정이 로그인되어 있어요. 계속하면 그 계정은 로그아웃돼요.',
+    inBrowser: '이 브라우저에서 계속',
+    inApp: '앱에서 열기',
+    getNew: '새 링크 받기',
+  },
+  name: {
+    title: '친구들이 뭐라고 부르나요?',
+    hint: '나중에 그룹마다 다른 이름을 쓸 수 있어요.',
+    label: '이름',
+    otherAccount: '다른 계정 사용',
+  },
+  out: {
+    title: {
+      here: '로그아웃할까요?',
+      everywhere: '모든 기기에서 로그아웃할까요?',
+    },
+    message: {
+      here: '이 기기에서 내 데이터가 지워져요. 다시 로그인하면 그룹은 그대로 있어요.',
+      everywhere: '이 기기를 포함한 모든 휴대폰과 브라우저에서 로그아웃돼요.',
+    },
+    drafts_other: '이 기기의 임시 글 {{count}}개가 사라져요.',
+    unsent_other: '보내지 않은 메시지나 투표 {{count}}개가 사라져요.',
+    action: '로그아웃',
+    anyway: '그래도 로그아웃',
+  },
+  mail: {
+    subject: 'Porchlight 로그인',
+    heading: '불을 켜 두고 기다렸어요',
+    intro: '이 링크로 들어오세요. 비밀번호는 필요 없어요.',
+    orCode: '또는 앱에 이 코드를 입력하세요:',
+    lasts: '링크나 코드는 {{minutes}}분 안에 한 번만 쓸 수 있어요. 다른 사람에게 알려 주지 마세요.',
+    ignore: '요청한 적이 없다면 무시하세요. 이 메일 없이는 아무도 로그인할 수 없어요.',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  badEmail: 'name@example.com 형식으로 입력하세요.',
+  badCode: '코드는 숫자 {{limit, number}}자리예요.',
+  wrongCode: '코드가 맞지 않아요. 메일을 확인하고 다시 입력하세요.',
+  codeEnded: '코드의 유효 시간이나 시도 횟수가 끝났어요. 메일을 다시 받으세요.',
+  linkEnded: '만료되었거나 이미 사용한 링크예요.',
+  mailFailed: '메일을 보내지 못했어요. 주소를 확인하거나 잠시 후 다시 시도하세요.',
+  appleRefused: 'Apple로 로그인하지 못했어요. 다시 시도하거나 이메일을 사용하세요.',
+  appleUnreachable: '지금은 Apple에 연결할 수 없어요. 잠시 후 다시 시도하거나 이메일을 사용하세요.',
+};

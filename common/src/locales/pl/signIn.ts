@@ -1,3 +1,71 @@
-export const words = {};
+export const words = {
+  tagline: 'Planuj kolejne spotkania i zachowuj te minione. Tylko w gronie znajomych.',
+  email: 'Adres e-mail',
+  sendLink: 'Wyślij mi link',
+  noPassword: 'Pierwszy raz czy kolejny, nie musisz pamiętać hasła.',
+  invited: 'Masz zaproszenie do grupy. Zaloguj się, aby ją zobaczyć i dołączyć.',
+  signIn: 'Zaloguj się',
+  continue: 'Dalej',
+  code: {
+    title: 'Sprawdź pocztę',
+    sent: 'Otwórz link albo wpisz kod wysłany na adres {{email}}',
+    label: 'Kod z wiadomości',
+    again: 'Wyślij nową wiadomość',
+    sentAgain: 'Nowa wiadomość jest w drodze.',
+    otherAddress: 'Użyj innego adresu',
+  },
+  link: {
+    title: 'Zapraszamy',
+    as: 'Logujesz się jako {{email}}',
+    already: 'To urządzenie jest już zalogowane jako {{email}}',
+    switches: 'Zalogowane jest tu inne konto. Jeśli przejdziesz dalej, zostanie wylogowane.',
+    inBrowser: 'Kontynuuj w przeglądarce',
+    inApp: 'Otwórz w aplikacji',
+    getNew: 'Poproś o nowy link',
+  },
+  name: {
+    title: 'Jak mówią na Ciebie znajomi?',
+    hint: 'Później w każdej grupie ustawisz inny pseudonim, jeśli zechcesz.',
+    label: 'Twoje imię',
+    otherAccount: 'Użyj innego konta',
+  },
+  out: {
+    title: {
+      here: 'Wylogować się?',
+      everywhere: 'Wylogować się wszędzie?',
+    },
+    message: {
+      here: 'Twoje dane znikną z tego urządzenia. Grupy poczekają, aż znów się zalogujesz.',
+      everywhere: 'Wylogujemy wszystkie Twoje telefony i przeglądarki, także to urządzenie.',
+    },
+    drafts_one: 'Stracisz {{count}} szkic z tego urządzenia.',
+    drafts_few: 'Stracisz {{count}} szkice z tego urządzenia.',
+    drafts_many: 'Stracisz {{count}} szkiców z tego urządzenia.',
+    drafts_other: 'Stracisz {{count}} szkice z tego urządzenia.',
+    unsent_one: 'Stracisz {{count}} niewysłaną wiadomość lub głos.',
+    unsent_few: 'Stracisz {{count}} niewysłane wiadomości lub głosy.',
+    unsent_many: 'Stracisz {{count}} niewysłanych wiadomości lub głosów.',
+    unsent_other: 'Stracisz {{count}} niewysłane wiadomości lub głosy.',
+    action: 'Wyloguj się',
+    anyway: 'Wyloguj mimo to',
+  },
+  mail: {
+    subject: 'Zaloguj się do Porchlight',
+    heading: 'Światło już się pali',
+    intro: 'Wejdź przez ten link. Hasło nie jest potrzebne.',
+    orCode: 'Albo wpisz ten kod w aplikacji:',
+    lasts: 'Link lub kod zadziała raz, w ciągu {{minutes}} minut. Nikomu ich nie przekazuj.',
+    ignore: 'To nie Twoja prośba? Zignoruj tę wiadomość. Bez niej nikt się nie zaloguje.',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  badEmail: 'Wpisz adres, np. imie@example.com.',
+  badCode: 'Kod ma {{limit, number}} cyfr.',
+  wrongCode: 'To nie ten kod. Sprawdź wiadomość i spróbuj ponownie.',
+  codeEnded: 'Ten kod wygasł albo skończyły się próby. Poproś o nową wiadomość.',
+  linkEnded: 'Ten link wygasł albo został już użyty.',
+  mailFailed: 'Nie udało się wysłać wiadomości. Sprawdź adres albo spróbuj za chwilę.',
+  appleRefused: 'Logowanie przez Apple się nie udało. Spróbuj ponownie albo użyj adresu e-mail.',
+  appleUnreachable: 'Nie można teraz połączyć się z Apple. Spróbuj później albo użyj adresu e-mail.',
+};

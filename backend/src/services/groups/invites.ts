@@ -1,0 +1,77 @@
+import type { Group, InvitePreview } from '@porchlight/common/contracts/groups';
+import { MINUTE } from '@porchlight/common/durations';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { groups, memberships, profiles } from '../../models/groups';
+import { users } from '../../models/users';
+import { refundAttempt, spendAttempt, type Allowance } from '../attempts';
+import { recordHappening } from '../happenings';
+import type { Outgoing } from '../outgoing';
+import { Refusal } from '../refusal';
+import type { Viewer } from '../sessions';
+import { getGroup, updateGroup } from './groups';
+import { newInviteCode } from './inviteCodes';
+import { addMembership, lockGroup, lockUser, membershipOf } from './membership';
+import { profileInUse } from './profileInUse';
+import { memberCount } from './summaries';
+
+const missesPerUser: Allowance = { name: 'invite user', attempts: 20, within: 15 * MINUTE };
+const missesPerNetwork: Allowance = { name: 'invite network', attempts: 500, within: 15 * MINUTE };
+
+const groupByCode = prepared((db) =>
+  db
+    .select({
+      id: groups.id,
+      name: groups.name,
+      colour: groups.colour,
+      memberCount,
+      ownerName: profiles.nickname,
+      isMember: sql<boolean>`exists (select from ${memberships}
+        where ${memberships.groupId} = ${groups.id} and ${memberships.userId} = ${sql.placeholder('userId')})`,
+    })
+    .from(groups)
+    .innerJoin(users, eq(users.id, groups.ownerId))
+    .innerJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)))
+    .innerJoin(profiles, eq(profiles.id, profileInUse))
+    .where(eq(groups.inviteCode, sql.placeholder('inviteCode')))
+    .prepare('group_by_invite_code'),
+);
+
+/** Only codes that lead nowhere count against the caller. */
+export async function previewInvite(
+  context: Context,
+  viewer: Viewer,
+  network: string,
+  inviteCode: string,
+): Promise<InvitePreview> {
+  await spendAttempt(context, missesPerUser, viewer.id);
+  await spendAttempt(context, missesPerNetwork, network);
+  const now = context.clock.now().toISOString();
+  const [group] = await groupByCode(context.db).execute({ inviteCode, userId: viewer.id, now });
+  if (!group) throw new Refusal(404, 'inviteUnknown');
+  await refundAttempt(context, missesPerUser, viewer.id);
+  await refundAttempt(context, missesPerNetwork, network);
+  return group;
+}
+
+export async function joinGroup(
+  context: Context,
+  viewer: Viewer,
+  network: string,
+  inviteCode: string,
+): Promise<Outgoing<Group>> {
+  const { id: groupId } = await previewInvite(context, viewer, network, inviteCode);
+  await context.db.transaction(async (tx) => {
+    const user = await lockUser(tx, viewer.id);
+    // A removal may have changed the code since it was looked up.
+    if ((await lockGroup(tx, groupId))?.inviteCode !== inviteCode) throw new Refusal(404, 'inviteUnknown');
+    if (await tx.$count(memberships, membershipOf(groupId, viewer.id))) return;
+    const actorProfileId = await addMembership(tx, groupId, user, 'member', context.clock.now());
+    await recordHappening(tx, { kind: 'memberJoined', groupId, actorProfileId });
+  });
+  return getGroup(context, viewer, groupId);
+}
+
+export const resetInvite = (context: Context, viewer: Viewer, groupId: string): Promise<Outgoing<Group>> =>
+  updateGroup(context, viewer, groupId, { inviteCode: newInviteCode() });

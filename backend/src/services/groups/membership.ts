@@ -1,0 +1,100 @@
+import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { Queries } from '../../database/connect';
+import { groups, memberships, profiles } from '../../models/groups';
+import { polls, votes } from '../../models/polls';
+import { users } from '../../models/users';
+import { announceChange } from '../announce';
+import { found, Refusal } from '../refusal';
+import { wordsIn } from '../translator';
+
+type UserRow = typeof users.$inferSelect;
+type GroupRow = typeof groups.$inferSelect;
+
+export const membershipOf = (groupId: string, userId: string): SQL | undefined =>
+  and(eq(memberships.groupId, groupId), eq(memberships.userId, userId));
+
+/** Makes one user's joins take turns. Take it before a group's lock. */
+export async function lockUser(tx: Queries, userId: string): Promise<UserRow> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return found(user);
+}
+
+/** Makes changes to a group's members, owner and code take turns. Posts and chat do not wait for it. */
+export async function lockGroup(tx: Queries, groupId: string): Promise<GroupRow | undefined> {
+  const [group] = await tx.select().from(groups).where(eq(groups.id, groupId)).for('no key update');
+  return group;
+}
+
+/** Someone who comes back gets the profile that they had. */
+async function firstProfileOf(
+  tx: Queries,
+  groupId: string,
+  user: UserRow,
+  seat: number,
+  now: Date,
+): Promise<string> {
+  const [former] = await tx
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(and(eq(profiles.userId, user.id), eq(profiles.groupId, groupId)))
+    .orderBy(profiles.createdAt)
+    .limit(1);
+  if (former) return former.id;
+  const nickname = user.displayName || wordsIn(user.language)('groups.unnamed', { number: seat });
+  const [made] = await tx
+    .insert(profiles)
+    .values({ groupId, userId: user.id, nickname, createdAt: now })
+    .returning({ id: profiles.id });
+  return found(made).id;
+}
+
+/** Gives the new member's profile id. The caller holds the locks of the user and the group. */
+export async function addMembership(
+  tx: Queries,
+  groupId: string,
+  user: UserRow,
+  role: Group['role'],
+  now: Date,
+): Promise<string> {
+  const { groupsPerUser, membersPerGroup } = groupLimits;
+  if ((await tx.$count(memberships, eq(memberships.userId, user.id))) >= groupsPerUser) {
+    throw new Refusal(409, 'tooManyGroups', { limit: groupsPerUser });
+  }
+  const seat = (await tx.$count(memberships, eq(memberships.groupId, groupId))) + 1;
+  if (seat > membersPerGroup) throw new Refusal(409, 'groupFull', { limit: membersPerGroup });
+
+  const profileId = await firstProfileOf(tx, groupId, user, seat, now);
+  await tx
+    .insert(memberships)
+    .values({
+      groupId,
+      userId: user.id,
+      role,
+      firstProfileId: profileId,
+      activeProfileId: profileId,
+      joinedAt: now,
+    });
+  await announceChange(tx, { groupId }, 'groups', 'members', 'polls', 'calendar', 'search');
+  return profileId;
+}
+
+/** For someone whom the group's own announcements no longer reach. */
+export const announceDeparture = (tx: Queries, userId: string): Promise<void> =>
+  announceChange(tx, { userId }, 'groups', 'polls', 'calendar', 'notifications', 'search');
+
+/** Ends a membership and withdraws its votes from open polls. Says whether there was one to end. */
+export async function dropMembership(tx: Queries, groupId: string, userId: string): Promise<boolean> {
+  if ((await lockGroup(tx, groupId))?.ownerId === userId) throw new Refusal(409, 'ownerMustHandOver');
+  const [dropped] = await tx.delete(memberships).where(membershipOf(groupId, userId)).returning();
+  if (!dropped) return false;
+
+  const openPolls = tx
+    .select({ id: polls.id })
+    .from(polls)
+    .where(and(eq(polls.groupId, groupId), eq(polls.state, 'open')));
+  await tx.delete(votes).where(and(eq(votes.userId, userId), inArray(votes.pollId, openPolls)));
+  await announceChange(tx, { groupId }, 'groups', 'members', 'polls', 'calendar');
+  await announceDeparture(tx, userId);
+  return true;
+}

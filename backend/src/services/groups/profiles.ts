@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@porchlight/common/contracts/paging';
+import {
+  profileLimits,
+  type NewProfile,
+  type Profile,
+  type ProfileFields,
+} from '@porchlight/common/contracts/profiles';
+import { and, eq, not, notExists, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { prepared } from '../../database/prepared';
+import { memberships, profiles } from '../../models/groups';
+import { media } from '../../models/media';
+import { admit, admitToOwn, requirePremium } from '../access';
+import { announceChange } from '../announce';
+import { authorColumns } from '../authors';
+import { found, Refusal } from '../refusal';
+import type { Viewer } from '../sessions';
+import { membershipOf } from './membership';
+
+type ProfileRow = typeof profiles.$inferSelect & { isFirst: boolean };
+
+const isFirst = sql<boolean>`(${profiles.id} = ${memberships.firstProfileId})`;
+
+const myProfiles = prepared((db) =>
+  db
+    .select({
+      ...authorColumns,
+      groupId: profiles.groupId,
+      avatarUrl: sql<string | null>`'/media/' || ${profiles.avatarMediaId}`,
+      isFirst,
+      isActive: sql<boolean>`${profiles.id} = ${sql.placeholder('activeId')}`,
+      isReadOnly: sql<boolean>`not (${isFirst} or ${sql.placeholder('isPremium')})`,
+    })
+    .from(profiles)
+    .innerJoin(
+      memberships,
+      and(eq(memberships.groupId, profiles.groupId), eq(memberships.userId, profiles.userId)),
+    )
+    .where(
+      and(
+        eq(profiles.userId, sql.placeholder('userId')),
+        eq(profiles.groupId, sql.placeholder('groupId')),
+        not(profiles.retired),
+      ),
+    )
+    .orderBy(profiles.createdAt, profiles.id)
+    .prepare('my_profiles'),
+);
+
+export async function listProfiles(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+): Promise<Page<Profile>> {
+  const { profileId: activeId } = await admit(context, viewer, { groupId });
+  const { id: userId, isPremium } = viewer;
+  return {
+    items: await myProfiles(context.db).execute({ groupId, userId, activeId, isPremium }),
+    nextCursor: null,
+  };
+}
+
+const getProfile = async (context: Context, viewer: Viewer, groupId: string, id: string): Promise<Profile> =>
+  found((await listProfiles(context, viewer, groupId)).items.find((profile) => profile.id === id));
+
+const findProfile = async (queries: Queries, id: string): Promise<typeof profiles.$inferSelect | undefined> =>
+  (await queries.select().from(profiles).where(eq(profiles.id, id)))[0];
+
+/** Makes one member's profile changes take turns, and gives their first profile's id. */
+async function lockMembership(tx: Queries, groupId: string, userId: string): Promise<string> {
+  const [membership] = await tx
+    .select()
+    .from(memberships)
+    .where(membershipOf(groupId, userId))
+    .for('no key update');
+  return found(membership).firstProfileId;
+}
+
+async function checkAvatar(
+  tx: Queries,
+  viewer: Viewer,
+  groupId: string,
+  mediaId?: string | null,
+): Promise<void> {
+  if (!mediaId) return;
+  const [photo] = await tx.select().from(media).where(eq(media.id, mediaId)).for('key share');
+  const usable = photo?.purpose === 'avatar' && photo.groupId === groupId && photo.uploaderId === viewer.id;
+  if (!usable) throw new Refusal(404, 'notFound');
+}
+
+export const announceProfiles = (tx: Queries, groupId: string): Promise<void> =>
+  announceChange(tx, { groupId }, 'profiles', 'groups', 'members', 'polls');
+
+/** Changes one of my profiles, and gives its group's id. */
+async function changeProfile(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  change: (tx: Queries, profile: ProfileRow) => Promise<void>,
+): Promise<string> {
+  const { groupId } = admitToOwn(viewer, await findProfile(context.db, id));
+  await context.db.transaction(async (tx) => {
+    const firstId = await lockMembership(tx, groupId, viewer.id);
+    const profile = found(await findProfile(tx, id));
+    if (profile.retired) throw new Refusal(404, 'notFound');
+    await change(tx, { ...profile, isFirst: id === firstId });
+    await announceProfiles(tx, groupId);
+  });
+  return groupId;
+}
+
+export async function createProfile(context: Context, viewer: Viewer, input: NewProfile): Promise<Profile> {
+  const { id = randomUUID(), groupId } = input;
+  await admit(context, viewer, { groupId });
+  requirePremium(viewer);
+  await context.db.transaction(async (tx) => {
+    await lockMembership(tx, groupId, viewer.id);
+    await checkAvatar(tx, viewer, groupId, input.avatarMediaId);
+    await tx
+      .insert(profiles)
+      .values({ ...input, id, userId: viewer.id, createdAt: context.clock.now() })
+      .onConflictDoNothing();
+    const mine = await tx
+      .select({ id: profiles.id })
+      .from(profiles)
+      .where(and(eq(profiles.userId, viewer.id), eq(profiles.groupId, groupId), not(profiles.retired)));
+    if (!mine.some((profile) => profile.id === id)) throw new Refusal(409, 'idTaken');
+    const limit = profileLimits.perGroup;
+    if (mine.length > limit) throw new Refusal(409, 'tooManyProfiles', { limit });
+    await announceChange(tx, { userId: viewer.id }, 'profiles');
+  });
+  return getProfile(context, viewer, groupId, id);
+}
+
+export async function updateProfile(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  changes: Partial<ProfileFields>,
+): Promise<Profile> {
+  const groupId = await changeProfile(context, viewer, id, async (tx, before) => {
+    if (!before.isFirst) requirePremium(viewer);
+    await checkAvatar(tx, viewer, before.groupId, changes.avatarMediaId);
+    await tx
+      .update(profiles)
+      .set({ nickname: before.nickname, ...changes })
+      .where(eq(profiles.id, id));
+    if (before.avatarMediaId) {
+      const wearers = tx.select().from(profiles).where(eq(profiles.avatarMediaId, before.avatarMediaId));
+      await tx.delete(media).where(and(eq(media.id, before.avatarMediaId), notExists(wearers)));
+    }
+    await announceChange(tx, { groupId: before.groupId }, 'messages', 'posts', 'comments', 'flash');
+  });
+  return getProfile(context, viewer, groupId, id);
+}
+
+export async function activateProfile(context: Context, viewer: Viewer, id: string): Promise<Profile> {
+  const groupId = await changeProfile(context, viewer, id, async (tx, profile) => {
+    if (!profile.isFirst) requirePremium(viewer);
+    await tx.update(memberships).set({ activeProfileId: id }).where(membershipOf(profile.groupId, viewer.id));
+  });
+  return getProfile(context, viewer, groupId, id);
+}
+
+export async function retireProfile(context: Context, viewer: Viewer, id: string): Promise<void> {
+  await changeProfile(context, viewer, id, async (tx, profile) => {
+    if (profile.isFirst) throw new Refusal(409, 'firstProfileStays');
+    await tx.update(profiles).set({ retired: true }).where(eq(profiles.id, id));
+    await tx
+      .update(memberships)
+      .set({ activeProfileId: memberships.firstProfileId })
+      .where(eq(memberships.activeProfileId, id));
+  });
+}
