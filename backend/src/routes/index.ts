@@ -10,3 +10,4 @@ export { chatRoutes } from './chat';
 export { pollRoutes } from './polls';
 export { profileRoutes } from './profiles';
 export { signInRoutes } from './signIn';
+export { premiumRoutes } from './premium';

@@ -1,29 +1,35 @@
 import type { User, UserChanges } from '@porchlight/common/contracts/me';
 import { nearestLanguage } from '@porchlight/common/locales/languages';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import { users } from '../models/users';
 import { announceChange } from './announce';
 import type { Outgoing } from './outgoing';
 import { premiumAt } from './premiumAt';
 import { found } from './refusal';
 import type { Viewer } from './sessions';
+import { lookOfTheme } from './themes';
 
-export async function getUser({ db, clock }: Context, userId: string): Promise<Outgoing<User>> {
-  const { id, email, displayName, language, appThemeId, calendarSync, createdAt } = users;
-  const [user] = await db
+const userById = prepared((db) =>
+  db
     .select({
-      id,
-      email,
-      displayName,
-      language,
-      appThemeId,
-      calendarSync,
-      createdAt,
-      isPremium: premiumAt(clock.now()),
+      id: users.id,
+      email: users.email,
+      displayName: users.displayName,
+      language: users.language,
+      appThemeId: users.appThemeId,
+      calendarSync: users.calendarSync,
+      createdAt: users.createdAt,
+      isPremium: premiumAt(sql.placeholder('now')),
     })
     .from(users)
-    .where(eq(id, userId));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('user_by_id'),
+);
+
+export async function getUser({ db, clock }: Context, userId: string): Promise<Outgoing<User>> {
+  const [user] = await userById(db).execute({ userId, now: clock.now().toISOString() });
   return found(user);
 }
 
@@ -32,6 +38,7 @@ export async function updateUser(
   viewer: Viewer,
   changes: UserChanges,
 ): Promise<Outgoing<User>> {
+  if (changes.appThemeId) await lookOfTheme(context, viewer, changes.appThemeId, 'app');
   await context.db.transaction(async (tx) => {
     const language = nearestLanguage(changes.language ?? viewer.language);
     await tx

@@ -5,3 +5,4 @@ export { notifyOfWhatIsDue } from './notify';
 export { returnToFirstProfiles } from '../services/groups/lapsedProfiles';
 export { forgetOldSessions } from '../services/sessions';
 export { forgetOldSignInLinks } from '../services/signIn/links';
+export { reviewSubscriptions } from '../services/premium/plans';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { nearestLanguage } from '../locales/languages';
 import { endpoint } from './endpoint';
 import { id, instant, line } from './fields';
+import { themeId } from './themes';
 
 export const displayName = line(1, 30);
 
@@ -14,6 +15,7 @@ export const user = z.object({
   /** Empty until a new user gives a name. */
   displayName: z.string(),
   language: z.string(),
+  /** Null follows the device between light and dark. */
   appThemeId: z.string().nullable(),
   isPremium: z.boolean(),
   calendarSync: z.boolean(),
@@ -22,7 +24,7 @@ export const user = z.object({
 export type User = z.infer<typeof user>;
 
 export const userChanges = z
-  .object({ displayName, language: languageTag, calendarSync: z.boolean() })
+  .object({ displayName, language: languageTag, appThemeId: themeId.nullable(), calendarSync: z.boolean() })
   .partial();
 export type UserChanges = z.infer<typeof userChanges>;
 

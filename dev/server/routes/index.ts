@@ -1,1 +1,2 @@
 export { clockRoutes } from './clock';
+export { storeRoutes } from './store';

@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { PushReceiver } from './pushReceiver';
+import type { TintSystem } from './tintSystem';
 import type { TokenVault } from './tokenVault';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
@@ -9,6 +11,9 @@ export interface Device {
   serverUrl: string;
   tokenVault: TokenVault;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  tintSystem: TintSystem;
+  /** Without it, the paywall says that purchases are not available. */
+  billingFor?(userId: string): Billing;
   crashReporter?: CrashReporter;
   push?: PushReceiver;
 }

@@ -1,6 +1,7 @@
 import { meApi, type User, type UserChanges } from '@porchlight/common/contracts/me';
 import {
   useMutation,
+  useMutationState,
   useQuery,
   useQueryClient,
   type UseMutationResult,
@@ -17,7 +18,23 @@ export const useMe = (): UseQueryResult<User> =>
 export function useUpdateMe(): UseMutationResult<User, Error, UserChanges> {
   const client = useQueryClient();
   return useMutation({
+    mutationKey: meKey,
+    // Quick changes reach the server in the order that they were made.
+    scope: { id: 'me' },
     mutationFn: (body) => call(meApi.update, { body }),
-    onSuccess: (user) => client.setQueryData(meKey, user),
+    async onSuccess(user) {
+      await client.cancelQueries({ queryKey: meKey, exact: true });
+      client.setQueryData(meKey, user);
+    },
   });
+}
+
+/** Me with the changes that are still on their way, so that a setting answers at once and a failure undoes it. */
+export function useMeAsChanged(): User | undefined {
+  const me = useMe().data;
+  const unsaved = useMutationState({
+    filters: { mutationKey: meKey, status: 'pending' },
+    select: ({ state }) => state.variables as UserChanges,
+  });
+  return me && unsaved.reduce<User>((user, changes) => ({ ...user, ...changes }), me);
 }

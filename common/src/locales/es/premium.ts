@@ -1,3 +1,56 @@
-export const words = {};
+export const words = {
+  title: 'Porchlight Premium',
+  name: 'Premium',
+  free: 'Gratis',
+  compare: 'Qué incluye',
+  reasons: {
+    themes: 'El plan gratuito incluye un tema propio. Con Premium, crea todos los que quieras.',
+    search: 'Con Premium, encuentra cualquier entrada, mensaje o quedada en todos tus grupos.',
+    profiles: 'Con Premium, ten más de un nombre y una foto en cada grupo.',
+    flash: '¿Tienes más que compartir? Premium te da diez veces más fotos flash al mes.',
+    settings: 'Más espacio para tus fotos, tu estilo y tus recuerdos.',
+  },
+  perks: {
+    themes: 'Temas propios',
+    search: 'Búsqueda',
+    profiles: 'Perfiles por grupo',
+    flash: 'Fotos flash al mes',
+  },
+  unlimited: 'Sin límite',
+  several: 'Varios',
+  yes: 'Sí',
+  no: 'No',
+  startTrial: 'Probar {{days}} días gratis',
+  trialEnds: 'Gratis hasta el {{date}}. Termina sola.',
+  trialThen: 'Gratis hasta el {{date}}; después, {{price}}. Cancela cuando quieras.',
+  per: {
+    month: '{{price}} al mes',
+    year: '{{price}} al año',
+  },
+  subscribe: 'Suscribirme',
+  subscribeFor: 'Suscribirme por {{price}}',
+  restore: 'Restaurar compras',
+  restored: 'Tu plan está al día',
+  offline: 'No tienes conexión. Conéctate para probar, suscribirte o restaurar.',
+  noStore:
+    'Las compras no están disponibles en esta versión de Porchlight. Quien administra tu Porchlight puede activarte Premium.',
+  welcome: 'Premium activado. ¡Disfrútalo!',
+  plans: {
+    free: 'Plan gratuito',
+    trial: 'Prueba de Premium',
+    paid: 'Premium',
+  },
+  seeWhatItAdds: 'Mira qué añade Premium',
+  noEnd: 'Sin fecha de fin',
+  daysLeft_one: 'Queda {{count}} día',
+  daysLeft_many: 'Quedan {{count}} días',
+  daysLeft_other: 'Quedan {{count}} días',
+  endsOn: 'termina el {{date}}',
+  renewsOn: 'se renueva el {{date}}',
+};
 
-export const errors = {};
+export const errors = {
+  storeUnreachable: 'La tienda no ha respondido. Inténtalo de nuevo.',
+  nothingToRestore: 'La tienda no tiene ninguna compra de esta cuenta.',
+  purchasePending: 'La tienda aún no lo ha confirmado. Prueba Restaurar compras en un momento.',
+};

@@ -1,3 +1,53 @@
-export const words = {};
+export const words = {
+  title: 'Porchlight プレミアム',
+  name: 'プレミアム',
+  free: '無料',
+  compare: 'できること',
+  reasons: {
+    themes: '無料プランで作れるテーマは1つです。プレミアムなら好きなだけ作れます。',
+    search: 'プレミアムなら、すべてのグループの投稿、メッセージ、集まりを検索できます。',
+    profiles: 'プレミアムなら、グループごとに複数の名前と写真を使い分けられます。',
+    flash: 'もっと共有しませんか？プレミアムなら毎月10倍のフラッシュ写真を送れます。',
+    settings: '写真も、デザインも、思い出も、もっとたっぷり。',
+  },
+  perks: {
+    themes: 'カスタムテーマ',
+    search: '検索',
+    profiles: 'グループごとのプロフィール',
+    flash: '月間のフラッシュ写真',
+  },
+  unlimited: '無制限',
+  several: '複数',
+  yes: 'あり',
+  no: 'なし',
+  startTrial: '{{days}}日間の無料体験を始める',
+  trialEnds: '{{date}}まで無料。自動的に終了します。',
+  trialThen: '{{date}}まで無料、その後は{{price}}。いつでも解約できます。',
+  per: {
+    month: '月額{{price}}',
+    year: '年額{{price}}',
+  },
+  subscribe: '登録する',
+  subscribeFor: '{{price}}で登録',
+  restore: '購入を復元',
+  restored: 'プランを更新しました',
+  offline: 'オフラインです。体験の開始、登録、復元には接続が必要です。',
+  noStore: 'このバージョンのPorchlightでは購入できません。Porchlightの運営者がプレミアムを有効にできます。',
+  welcome: 'プレミアムが有効になりました',
+  plans: {
+    free: '無料プラン',
+    trial: 'プレミアム体験中',
+    paid: 'プレミアム',
+  },
+  seeWhatItAdds: 'プレミアムの内容を見る',
+  noEnd: '期限なし',
+  daysLeft_other: '残り{{count}}日',
+  endsOn: '{{date}}に終了',
+  renewsOn: '{{date}}に更新',
+};
 
-export const errors = {};
+export const errors = {
+  storeUnreachable: 'ストアから応答がありません。もう一度お試しください。',
+  nothingToRestore: 'このアカウントの購入は見つかりませんでした。',
+  purchasePending: 'ストアの確認がまだです。少し待って「購入を復元」をお試しください。',
+};

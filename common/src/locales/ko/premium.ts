@@ -1,3 +1,53 @@
-export const words = {};
+export const words = {
+  title: 'Porchlight 프리미엄',
+  name: '프리미엄',
+  free: '무료',
+  compare: '혜택',
+  reasons: {
+    themes: '무료 플랜에서는 테마를 하나만 만들 수 있어요. 프리미엄으로 마음껏 만들어 보세요.',
+    search: '프리미엄으로 모든 그룹의 글, 메시지, 모임을 찾아보세요.',
+    profiles: '프리미엄으로 그룹마다 여러 이름과 사진을 써 보세요.',
+    flash: '더 나누고 싶나요? 프리미엄은 매달 플래시 사진을 열 배 더 올릴 수 있어요.',
+    settings: '사진도, 스타일도, 추억도 더 넉넉하게.',
+  },
+  perks: {
+    themes: '나만의 테마',
+    search: '검색',
+    profiles: '그룹별 프로필',
+    flash: '월간 플래시 사진',
+  },
+  unlimited: '무제한',
+  several: '여러 개',
+  yes: '가능',
+  no: '불가',
+  startTrial: '{{days}}일 무료 체험 시작',
+  trialEnds: '{{date}}까지 무료이고, 자동으로 끝나요.',
+  trialThen: '{{date}}까지 무료, 이후 {{price}}. 언제든 해지할 수 있어요.',
+  per: {
+    month: '월 {{price}}',
+    year: '연 {{price}}',
+  },
+  subscribe: '구독하기',
+  subscribeFor: '{{price}}에 구독하기',
+  restore: '구매 복원',
+  restored: '플랜을 최신 상태로 확인했어요',
+  offline: '오프라인 상태예요. 체험, 구독, 복원을 하려면 연결이 필요해요.',
+  noStore: '이 버전의 Porchlight에서는 구매할 수 없어요. Porchlight 운영자가 프리미엄을 켜 줄 수 있어요.',
+  welcome: '프리미엄이 켜졌어요!',
+  plans: {
+    free: '무료 플랜',
+    trial: '프리미엄 체험 중',
+    paid: '프리미엄',
+  },
+  seeWhatItAdds: '프리미엄 혜택 보기',
+  noEnd: '기한 없음',
+  daysLeft_other: '{{count}}일 남음',
+  endsOn: '{{date}} 종료',
+  renewsOn: '{{date}} 갱신',
+};
 
-export const errors = {};
+export const errors = {
+  storeUnreachable: '스토어가 응답하지 않아요. 다시 시도해 주세요.',
+  nothingToRestore: '이 계정의 구매 내역이 없어요.',
+  purchasePending: '스토어에서 아직 확인되지 않았어요. 잠시 후 구매 복원을 눌러 보세요.',
+};

@@ -3,12 +3,14 @@ import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { secureTokenVault } from './secureTokenVault';
+import { tintPhone } from './tintPhone';
 
 export function phoneDevice(): Device {
   const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
   if (typeof serverUrl !== 'string') throw new Error('Set PUBLIC_URL when building the phone app.');
   return {
     serverUrl,
+    tintSystem: tintPhone,
     tokenVault: secureTokenVault,
     crashReporter: sentryReporter(),
     DateTimeInput: PhoneDateTimeInput,

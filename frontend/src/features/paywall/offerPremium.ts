@@ -4,12 +4,12 @@ import { create } from 'zustand';
 export type PremiumReason = 'themes' | 'search' | 'profiles' | 'flash' | 'settings';
 
 interface PaywallState {
+  open: boolean;
   reason: PremiumReason;
-  /** Set while the paywall is open. */
   settle?(isPremium: boolean): void;
 }
 
-export const usePaywall = create<PaywallState>(() => ({ reason: 'settings' }));
+export const usePaywall = create<PaywallState>(() => ({ open: false, reason: 'settings' }));
 
 /**
  * Opens the paywall. Once it has gone, gives true if the user has premium, so the caller can carry on.
@@ -17,5 +17,5 @@ export const usePaywall = create<PaywallState>(() => ({ reason: 'settings' }));
  */
 export function offerPremium(reason: PremiumReason): Promise<boolean> {
   usePaywall.getState().settle?.(false);
-  return new Promise((settle) => usePaywall.setState({ reason, settle }));
+  return new Promise((settle) => usePaywall.setState({ open: true, reason, settle }));
 }

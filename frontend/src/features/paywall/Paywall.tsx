@@ -1,0 +1,79 @@
+import { useQueryClient } from '@tanstack/react-query';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { showToast } from '../../components/feedback';
+import { Lantern } from '../../components/Lantern';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../contexts/palette';
+import { useMe } from '../../services/me';
+import { useBilling, usePlan } from '../../services/premium';
+import { refresh } from '../../services/queries';
+import { radius, space } from '../../theme/scales';
+import { usePaywall } from './offerPremium';
+import { PlanBanner } from './PlanBanner';
+import { PlanComparison } from './PlanComparison';
+import { PurchaseOptions } from './PurchaseOptions';
+
+const close = (): void => usePaywall.setState({ open: false });
+
+/** Draws what `offerPremium` asks for. It closes by itself when the plan improves, from here or elsewhere. */
+export function Paywall(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { open, reason, settle } = usePaywall();
+  const client = useQueryClient();
+  const billing = useBilling();
+  const plan = usePlan().data;
+  const isPremium = useMe().data?.isPremium ?? false;
+
+  const held = isPremium ? plan?.kind : 'free';
+  const heldBefore = useRef(held);
+  useEffect(() => {
+    if (open && held && held !== 'free' && held !== heldBefore.current) {
+      close();
+      showToast(t('premium.welcome'));
+    }
+    heldBefore.current = held;
+  }, [open, held, t]);
+  useEffect(() => close, []);
+  // A refusal from the server may be the first news of a lapse.
+  useEffect(() => {
+    if (open) void refresh(client, ['me']);
+  }, [open, client]);
+
+  const canBuy = !plan || plan.kind === 'free' || (plan.kind === 'trial' && !plan.renews);
+  return (
+    <Sheet
+      open={open}
+      onClose={close}
+      onGone={() => settle?.(isPremium)}
+      title={t('premium.title')}
+      gap={space.md}
+    >
+      <Row gap={14}>
+        <View style={styles.halo}>
+          <Lantern size={48} />
+        </View>
+        <Text style={styles.pitch}>{t(`premium.reasons.${reason}`)}</Text>
+      </Row>
+      <PlanComparison reason={reason} />
+      {plan && plan.kind !== 'free' && <PlanBanner plan={plan} />}
+      {canBuy &&
+        (billing ? (
+          <PurchaseOptions billing={billing} />
+        ) : (
+          <Banner glyph={Info} text={t('premium.noStore')} />
+        ))}
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  halo: { padding: 10, borderRadius: radius.pill, backgroundColor: palette.accentWash },
+  pitch: { flex: 1 },
+}));

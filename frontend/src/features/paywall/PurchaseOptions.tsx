@@ -1,0 +1,72 @@
+import { DAY } from '@porchlight/common/durations';
+import { plans } from '@porchlight/common/limits';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
+import { Text } from '../../components/Text';
+import type { Billing } from '../../device/billing';
+import { useOffer, usePlan, useStoreAction, type StoreAction } from '../../services/premium';
+import { space } from '../../theme/scales';
+import { useDates } from '../../utils/dates';
+import { useOnline } from '../../utils/online';
+import { useNow } from '../../utils/serverClock';
+
+export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const plan = usePlan();
+  const offer = useOffer(billing);
+  const store = useStoreAction(billing);
+  const { trialDays } = plans.premium;
+  const date = useDates().longDay(useNow() + trialDays * DAY);
+
+  const price = offer.data && t(`premium.per.${offer.data.period}`, { price: offer.data.price });
+  const hasTrial = !plan.data?.trialUsed;
+  const loadError = online && (offer.error ?? plan.error);
+
+  const doing = (action: StoreAction): Omit<ComponentProps<typeof Button>, 'label'> => {
+    const busy = store.isPending && store.variables === action;
+    const known = action === 'restore' || (price !== undefined && plan.data !== undefined);
+    return {
+      busy,
+      disabled: !online || !known || (store.isPending && !busy),
+      onPress: () => store.mutate(action),
+    };
+  };
+
+  return (
+    <View style={styles.options}>
+      {!online && <Banner glyph={WifiOff} text={t('premium.offline')} />}
+      <InlineError error={online && (store.error ?? loadError)} />
+      {!!loadError && (
+        <Button
+          look="quiet"
+          label={t('general.retry')}
+          onPress={() => Promise.all([offer.refetch(), plan.refetch()])}
+        />
+      )}
+      {hasTrial && (
+        <>
+          <Button label={t('premium.startTrial', { days: trialDays })} {...doing('startTrial')} />
+          <Text kind="meta" centred style={styles.terms}>
+            {offer.data?.trialRenews
+              ? t('premium.trialThen', { date, price })
+              : t('premium.trialEnds', { date })}
+          </Text>
+        </>
+      )}
+      <Button
+        look={hasTrial ? 'outlined' : 'filled'}
+        label={price ? t('premium.subscribeFor', { price }) : t('premium.subscribe')}
+        {...doing('purchase')}
+      />
+      <Button look="plain" compact label={t('premium.restore')} {...doing('restore')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: space.sm }, terms: { marginBottom: space.xs } });
