@@ -234,6 +234,17 @@ CREATE TABLE "sign_in_links" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"store_kind" text,
+	"store_ends_at" timestamp (3) with time zone,
+	"renews" boolean DEFAULT false NOT NULL,
+	"trial_ends_at" timestamp (3) with time zone,
+	"granted" boolean DEFAULT false NOT NULL,
+	"granted_until" timestamp (3) with time zone,
+	"review_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "themes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_user_id" uuid NOT NULL,
@@ -304,6 +315,7 @@ ALTER TABLE "post_reads" ADD CONSTRAINT "post_reads_user_id_users_id_fk" FOREIGN
 ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_profile_id_profiles_id_fk" FOREIGN KEY ("author_profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "themes" ADD CONSTRAINT "themes_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "chat_messages_poll_id_sequence_index" ON "chat_messages" USING btree ("poll_id","sequence");--> statement-breakpoint
 CREATE INDEX "chat_messages_group_id_sent_at_id_index" ON "chat_messages" USING btree ("group_id","sent_at","id");--> statement-breakpoint
@@ -356,4 +368,5 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_in_links_expires_at_index" ON "sign_in_links" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_review_at_index" ON "subscriptions" USING btree ("review_at");--> statement-breakpoint
 CREATE INDEX "themes_owner_user_id_created_at_id_index" ON "themes" USING btree ("owner_user_id","created_at","id");

@@ -1,0 +1,3 @@
+export const mockNavigationBar = { setStyle: jest.fn() };
+
+Object.assign(globalThis.expo.modules, { ExpoNavigationBar: mockNavigationBar });
