@@ -11,6 +11,5 @@ export function BackgroundWork(): ReactNode {
   usePurchaseCatchUp();
   useLiveUpdates();
   usePush();
-  return null;
   return <Paywall />;
 }
