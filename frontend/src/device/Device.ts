@@ -5,11 +5,15 @@ import type { DateTimeInputProps } from './dateTimeInput';
 import type { PushReceiver } from './pushReceiver';
 import type { TintSystem } from './tintSystem';
 import type { TokenVault } from './tokenVault';
+import type { DeviceCalendar } from './deviceCalendar';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
 export interface Device {
   serverUrl: string;
   tokenVault: TokenVault;
+  /** The day that weeks start on here, from 0 for Sunday. */
+  firstWeekday(): number;
+  calendar?: DeviceCalendar;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   tintSystem: TintSystem;
   /** Without it, the paywall says that purchases are not available. */

@@ -3,12 +3,14 @@ import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { tintBrowser } from './tintBrowser';
 import { webTokenVault } from './webTokenVault';
+import { browserFirstWeekday } from './firstWeekday';
 
 export function browserDevice(serverUrl: string): Device {
   return {
     serverUrl,
     tintSystem: tintBrowser,
     tokenVault: webTokenVault,
+    firstWeekday: browserFirstWeekday,
     crashReporter: sentryReporter(),
     DateTimeInput: BrowserDateTimeInput,
   };

@@ -4,6 +4,7 @@ import { sentryReporter } from '../sentryReporter';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { secureTokenVault } from './secureTokenVault';
 import { tintPhone } from './tintPhone';
+import { phoneFirstWeekday } from './firstWeekday';
 
 export function phoneDevice(): Device {
   const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
@@ -12,6 +13,7 @@ export function phoneDevice(): Device {
     serverUrl,
     tintSystem: tintPhone,
     tokenVault: secureTokenVault,
+    firstWeekday: phoneFirstWeekday,
     crashReporter: sentryReporter(),
     DateTimeInput: PhoneDateTimeInput,
   };

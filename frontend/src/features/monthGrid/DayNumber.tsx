@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { themedStyles } from '../../contexts/palette';
+import { faces } from '../../theme/scales';
+import { numberOf } from '../../utils/days';
+
+interface Props {
+  day: string;
+  size: number;
+  chosen?: boolean;
+  isToday: boolean;
+  faint?: boolean;
+}
+
+const RING = 1.5;
+
+/** A day's number: ringed for today, and on a disc when chosen. It is a single view, as a grid has up to 42. */
+export function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text
+      allowFontScaling={false}
+      selectable={false}
+      style={[
+        styles.number,
+        faint && styles.faint,
+        isToday && styles.today,
+        chosen && (isToday ? styles.chosenToday : styles.chosen),
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          lineHeight: size - 2 * RING,
+          fontSize: 8 + size / 4,
+        },
+      ]}
+    >
+      {numberOf(day)}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  number: {
+    fontFamily: faces.regular,
+    color: palette.text,
+    textAlign: 'center',
+    borderWidth: RING,
+    borderColor: 'transparent',
+    overflow: 'hidden',
+  },
+  faint: { color: palette.muted },
+  today: { fontFamily: faces.bold, color: palette.accent, borderColor: palette.accent },
+  chosen: { fontFamily: faces.bold, color: palette.ground, backgroundColor: palette.text },
+  chosenToday: { color: palette.onAccent, backgroundColor: palette.accent },
+}));

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../contexts/device';
+import { useMonths, useMonthsKeptAround } from '../../services/calendar';
+import { monthOf, onDay, useToday, weeksOf } from '../../utils/days';
+import { useOnline } from '../../utils/online';
+import { DottedDay } from './DottedDay';
+import { MonthStepper } from './MonthStepper';
+import { WeekdayLetters } from './WeekdayLetters';
+
+interface Props {
+  chosen: string[];
+  onToggle(day: string): void;
+  /** Days before this one cannot be picked. */
+  earliest?: string;
+  /** Its month shows first. Otherwise the first chosen day's does, or today's. */
+  openAt?: string;
+}
+
+/** A month on which to pick several days. Dots mark those on which I am busy. */
+export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): ReactNode {
+  const { t } = useTranslation();
+  const firstWeekday = useDevice().firstWeekday();
+  const today = useToday();
+  const online = useOnline();
+  const [month, setMonth] = useState(monthOf(openAt ?? chosen[0] ?? today));
+  const [mine] = useMonths([month]);
+  useMonthsKeptAround(month);
+  const busy = mine?.entries.filter((entry) => entry.busy && entry.kind !== 'option') ?? [];
+
+  return (
+    <View>
+      <MonthStepper month={month} earliest={monthOf(earliest)} onChange={setMonth} />
+      <View style={styles.grid}>
+        <WeekdayLetters firstWeekday={firstWeekday} />
+        {weeksOf(month, firstWeekday).map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map((day, column) =>
+              monthOf(day) === month ? (
+                <DottedDay
+                  key={column}
+                  role="checkbox"
+                  day={day}
+                  entries={onDay(busy, day)}
+                  chosen={chosen.includes(day)}
+                  isToday={day === today}
+                  disabled={day < earliest && !chosen.includes(day)}
+                  onPress={onToggle}
+                />
+              ) : (
+                <View key={column} style={styles.blank} />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+      {!mine?.known && (!online || !!mine?.error) && <Text kind="meta">{t('calendar.busyDaysUnknown')}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the gutters, so that days are 44 wide on the narrowest phone.
+  grid: { marginHorizontal: -14 },
+  week: { flexDirection: 'row' },
+  blank: { flex: 1 },
+});

@@ -1,0 +1,160 @@
+import { calendarApi, type Entry, type EntryDetail } from '@porchlight/common/contracts/calendar';
+import {
+  skipToken,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { useMemo } from 'react';
+import { useDevice } from '../contexts/device';
+import { useSession } from '../contexts/session';
+import { deviceZone } from '../utils/dates';
+import { addMonths, canShow, firstDayOf, monthOf, onDay } from '../utils/days';
+import type { EntryParams } from '../utils/routes';
+import { byStart, toShown, type AnyEntry, type ShownEntry } from '../utils/shownEntry';
+import { call } from './api';
+import { useCalendarChoice } from './calendarChoices';
+import { readPhoneEntries } from './deviceCalendar/phoneEntries';
+import type { DataKey } from './queries';
+
+/** Covers the neighbouring days in a month's grid, wherever weeks start and wherever the phone travels. */
+const MARGIN_DAYS = 8;
+
+const monthsKey: DataKey = ['calendar', null, 'month'];
+
+/** Starts the key of all that is read from the device's own calendars. None of it is stored or sent. */
+export const deviceCalendarKey: DataKey = ['calendar', null, 'device'];
+export const readFromDevice = { networkMode: 'always', retry: false, meta: { memoryOnly: true } } as const;
+
+function windowOf(month: string): [Date, Date] {
+  const first = dayjs(firstDayOf(month));
+  return [
+    first.subtract(MARGIN_DAYS, 'day').toDate(),
+    first.add(1, 'month').add(MARGIN_DAYS, 'day').toDate(),
+  ];
+}
+
+async function fetchMonth(month: string, cursor?: string): Promise<Entry[]> {
+  const [from, to] = windowOf(month);
+  const query = { from: from.toISOString(), to: to.toISOString(), zone: deviceZone(), cursor };
+  const { items, nextCursor } = await call(calendarApi.list, { query });
+  return nextCursor ? [...items, ...(await fetchMonth(month, nextCursor))] : items;
+}
+
+const monthQuery = (month: string): { queryKey: DataKey; queryFn(): Promise<Entry[]> } => ({
+  queryKey: [...monthsKey, month],
+  queryFn: () => fetchMonth(month),
+});
+
+/** Keeps a month and those either side up to date, for quick steps and for offline use. */
+export function useMonthsKeptAround(month: string): void {
+  const months = [0, 1, -1].map((step) => addMonths(month, step)).filter(canShow);
+  useQueries({ queries: months.map((one) => ({ ...monthQuery(one), notifyOnChangeProps: [] })) });
+}
+
+export interface CalendarMonth {
+  /** By start, with those of the weeks before and after. */
+  entries: ShownEntry[];
+  /** False until the server's entries are on this device. */
+  known: boolean;
+  error: unknown;
+}
+
+type Outcome = Pick<UseQueryResult<AnyEntry[]>, 'data' | 'error'>;
+const outcomes = (results: Outcome[]): Outcome[] => results.map(({ data, error }) => ({ data, error }));
+
+/** Everything on my calendar in each of these months, the phone's chosen calendars included. */
+export function useMonths(months: string[]): CalendarMonth[] {
+  const { calendar, serverUrl } = useDevice();
+  const { userId } = useSession();
+  const [showsPhone] = useCalendarChoice('showsPhoneCalendars');
+  const [hidden] = useCalendarChoice('hiddenPhoneCalendars');
+  const fromServer = useQueries({ queries: months.map(monthQuery), combine: outcomes });
+  const fromPhone = useQueries({
+    queries: (showsPhone ? months : []).map((month) => ({
+      ...readFromDevice,
+      queryKey: [...deviceCalendarKey, month, hidden],
+      queryFn: calendar
+        ? () => readPhoneEntries(calendar, { serverUrl, userId }, hidden, windowOf(month))
+        : skipToken,
+    })),
+    combine: outcomes,
+  });
+  return useMemo(
+    () =>
+      fromServer.map(({ data, error }, index) => ({
+        entries: [...(data ?? []), ...(fromPhone[index]?.data ?? [])].map(toShown).sort(byStart),
+        known: data !== undefined,
+        error,
+      })),
+    [fromServer, fromPhone],
+  );
+}
+
+interface EntriesOnDays {
+  /** By start, each once. The calendar's filters do not apply. */
+  entries: ShownEntry[];
+  /** The days that could be checked. Any other may only look free. */
+  knownDays: Set<string>;
+}
+
+export function useEntriesOn(days: string[]): EntriesOnDays {
+  // Callers build the list as they draw, so it is compared as text.
+  const listed = [...new Set(days)].sort().join();
+  const asked = useMemo(() => {
+    const unique = listed ? listed.split(',') : [];
+    return { days: unique, months: [...new Set(unique.map(monthOf))] };
+  }, [listed]);
+  const months = useMonths(asked.months);
+  return useMemo(() => {
+    const entries = new Map<string, ShownEntry>();
+    const knownDays = new Set<string>();
+    for (const day of asked.days) {
+      const month = months[asked.months.indexOf(monthOf(day))];
+      if (month?.known) knownDays.add(day);
+      for (const entry of onDay(month?.entries ?? [], day)) entries.set(entry.key, entry);
+    }
+    return { entries: [...entries.values()].sort(byStart), knownDays };
+  }, [asked, months]);
+}
+
+function findInMonths(
+  client: QueryClient,
+  { kind, entryId, occurrenceStart }: EntryParams,
+): Entry | undefined {
+  return client
+    .getQueriesData<Entry[]>({ queryKey: monthsKey })
+    .flatMap(([, entries]) => entries ?? [])
+    .find(
+      (entry) =>
+        entry.id === entryId &&
+        entry.kind === kind &&
+        (kind === 'meetup' || entry.occurrenceStart === occurrenceStart),
+    );
+}
+
+/** One occurrence. Until it arrives, and offline, what the months hold of it is its placeholder. */
+export function useEntry(params: EntryParams | undefined): UseQueryResult<EntryDetail> {
+  const client = useQueryClient();
+  return useQuery<EntryDetail>({
+    queryKey: [
+      'calendar',
+      null,
+      'entry',
+      params?.kind,
+      params?.entryId,
+      params?.occurrenceStart,
+    ] satisfies DataKey,
+    queryFn: params
+      ? () =>
+          call(calendarApi.entry, {
+            params: { kind: params.kind, id: params.entryId },
+            query: { occurrenceStart: params.occurrenceStart },
+          })
+      : skipToken,
+    placeholderData: () => params && findInMonths(client, params),
+  });
+}

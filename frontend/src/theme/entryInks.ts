@@ -1,0 +1,38 @@
+import { blend, inkOn, readableOn } from '@porchlight/common/rules/palette';
+import type { Palette } from './palettes';
+
+interface Paint {
+  backgroundColor: string;
+  borderColor: string;
+  color: string;
+}
+
+export interface EntryInks {
+  /** For dots and stripes on the ground. */
+  mark: string;
+  solid: Paint;
+  past: Paint;
+  /** For an option that is still being voted on. */
+  open: Paint;
+}
+
+const MARK_CONTRAST = 3;
+const known = new Map<string, EntryInks>();
+
+/** A group's or calendar's colour, shifted as far as this theme needs for it to be seen and read. */
+export function entryInks({ ground, isDark }: Palette, colour: string): EntryInks {
+  let inks = known.get(ground + colour);
+  if (!inks) {
+    const mark = readableOn(ground, colour, MARK_CONTRAST);
+    const wash = blend(ground, mark, isDark ? 0.36 : 0.16);
+    const ink = readableOn(ground, colour, isDark ? 7 : undefined);
+    inks = {
+      mark,
+      solid: { backgroundColor: mark, borderColor: mark, color: inkOn(mark) },
+      past: { backgroundColor: wash, borderColor: wash, color: readableOn(wash, ink) },
+      open: { backgroundColor: ground, borderColor: ink, color: ink },
+    };
+    known.set(ground + colour, inks);
+  }
+  return inks;
+}

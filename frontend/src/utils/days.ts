@@ -1,0 +1,55 @@
+// Days are YYYY-MM-DD and months YYYY-MM, so both compare as text. Sums run in UTC, where every day is as long.
+import { DAY } from '@porchlight/common/durations';
+import { limits } from '@porchlight/common/limits';
+import type { Span } from '@porchlight/common/rules/clash';
+import type { DayRange } from '@porchlight/common/rules/weekBars';
+import { dayOf } from './dates';
+import { useNow } from './serverClock';
+
+/** A month is fetched with a margin, which must also lie in the years that the server takes. */
+export const shownYears = { first: limits.firstYear + 1, last: limits.lastYear - 1 };
+
+export const yearOf = (dayOrMonth: string): number => Number(dayOrMonth.slice(0, 4));
+export const monthOf = (day: string): string => day.slice(0, 7);
+export const numberOf = (day: string): number => Number(day.slice(8));
+export const firstDayOf = (month: string): string => `${month}-01`;
+
+export const canShow = (dayOrMonth: string): boolean =>
+  yearOf(dayOrMonth) >= shownYears.first && yearOf(dayOrMonth) <= shownYears.last;
+
+export const addDays = (day: string, count: number): string =>
+  new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
+
+export const addMonths = (month: string, count: number): string =>
+  monthOf(new Date(Date.UTC(yearOf(month), Number(month.slice(5)) - 1 + count)).toISOString());
+
+/** Weekdays count from 0 for Sunday. */
+export function weekOf(day: string, firstWeekday: number): string[] {
+  const place = (new Date(day).getUTCDay() - firstWeekday + 7) % 7;
+  return Array.from({ length: 7 }, (_, index) => addDays(day, index - place));
+}
+
+export function weeksOf(month: string, firstWeekday: number): string[][] {
+  return Array.from({ length: 6 }, (_, row) =>
+    weekOf(addDays(firstDayOf(month), row * 7), firstWeekday),
+  ).filter((week) => week.some((day) => monthOf(day) === month));
+}
+
+/** The days here that a span touches. One that ends at midnight leaves the next day alone. */
+export const dayRangeOf = ({ from, to }: Span): DayRange => ({
+  firstDay: dayOf(from),
+  lastDay: dayOf(Math.max(from, to - 1)),
+});
+
+export function daysIn({ firstDay, lastDay }: DayRange): string[] {
+  const length = (Date.parse(lastDay) - Date.parse(firstDay)) / DAY + 1;
+  return Array.from({ length }, (_, index) => addDays(firstDay, index));
+}
+
+export const daysOfMonth = (month: string): string[] =>
+  daysIn({ firstDay: firstDayOf(month), lastDay: addDays(firstDayOf(addMonths(month, 1)), -1) });
+
+export const onDay = <Item extends DayRange>(items: Item[], day: string): Item[] =>
+  items.filter(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+
+export const useToday = (): string => dayOf(useNow());
