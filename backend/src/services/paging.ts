@@ -5,6 +5,11 @@ import { Refusal } from './refusal';
 
 const SEPARATOR = '_';
 
+export function cursorOf(sortKey: (string | number | Date)[]): string {
+  const parts = sortKey.map((part) => (part instanceof Date ? part.toISOString() : part));
+  return Buffer.from(parts.join(SEPARATOR)).toString('base64url');
+}
+
 /** Makes a page of `size` from up to `size + 1` rows. The cursor is the last row's sort key. */
 export function toPage<Row>(
   rows: Row[],
@@ -13,8 +18,7 @@ export function toPage<Row>(
 ): Page<Row> {
   const last = rows.length > size ? rows[size - 1] : undefined;
   if (last === undefined) return { items: rows, nextCursor: null };
-  const parts = sortKey(last).map((part) => (part instanceof Date ? part.toISOString() : part));
-  return { items: rows.slice(0, size), nextCursor: Buffer.from(parts.join(SEPARATOR)).toString('base64url') };
+  return { items: rows.slice(0, size), nextCursor: cursorOf(sortKey(last)) };
 }
 
 /** Reads a sort key back. Its parts arrive as strings. */

@@ -52,6 +52,8 @@ export const poll = sharedPoll.extend({
   /** The `sequence` of the last message that I read; null until I open the poll. */
   readUpTo: z.int().nullable(),
   unreadCount: z.int(),
+  /** The `sequence` of the newest message, or 0. */
+  lastSequence: z.int(),
 });
 export type Poll = z.infer<typeof poll>;
 

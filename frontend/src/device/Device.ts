@@ -4,12 +4,14 @@ import type { CrashReporter } from './crashReporter';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { PushReceiver } from './pushReceiver';
 import type { TintSystem } from './tintSystem';
+import type { OpenSocket } from './socket';
 import type { TokenVault } from './tokenVault';
 import type { DeviceCalendar } from './deviceCalendar';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
 export interface Device {
   serverUrl: string;
+  openSocket: OpenSocket;
   tokenVault: TokenVault;
   /** The day that weeks start on here, from 0 for Sunday. */
   firstWeekday(): number;

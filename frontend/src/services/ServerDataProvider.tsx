@@ -5,6 +5,7 @@ import { useDevice } from '../contexts/device';
 import { useSessionState } from '../contexts/session';
 import { connectApi } from './api';
 import { createQueryClient } from './queries';
+import { useReachability } from './socket/useReachability';
 import { storedCacheOf } from './storedCache';
 
 let signedInUserId: string | undefined;
@@ -28,6 +29,7 @@ export function ServerDataProvider({ children }: { children: ReactNode }): React
     signedInUserId = session?.userId;
     connectApi({ serverUrl, token: session?.token, onRefused: () => void end('refused') });
   }, [serverUrl, session, end]);
+  useReachability();
   return (
     <UserCache key={session?.userId} userId={session?.userId}>
       {children}

@@ -50,7 +50,7 @@ export function acceptPoll(client: QueryClient, poll: SharedPoll | Poll): void {
     known.version > poll.version ? known : { ...known, ...poll },
   );
   patchCache<PollPages>(client, pollKeys.list(poll.groupId), (list) =>
-    withNewPoll(list, { readUpTo: null, unreadCount: 0, ...poll }),
+    withNewPoll(list, { readUpTo: null, unreadCount: 0, lastSequence: 0, ...poll }),
   );
 }
 

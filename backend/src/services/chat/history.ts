@@ -8,7 +8,7 @@ import { chatMessages } from '../../models/chat';
 import { profiles } from '../../models/groups';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { cursorOf, readCursor, toPage } from '../paging';
 import { admitToPoll } from '../polls/reading';
 import { found } from '../refusal';
 import type { Viewer } from '../sessions';
@@ -73,7 +73,7 @@ const read: Record<'before' | 'after', Reader> = {
     const { items, nextCursor } = toPage(rows, size, (last) => ['after', last.sequence]);
     return {
       items: items.reverse(),
-      nextCursor: Buffer.from(`before_${sequence + 1}`).toString('base64url'),
+      nextCursor: cursorOf(['before', sequence + 1]),
       newerCursor: nextCursor ?? undefined,
     };
   },

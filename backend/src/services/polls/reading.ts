@@ -57,6 +57,11 @@ const unreadCount = sql<number>`(
   ) and not exists (select from ${profiles} mine where mine.id = unread.profile_id and mine.user_id = ${viewerId})
 )`;
 
+const lastSequence = sql`coalesce((
+  select ${chatMessages.sequence} from ${chatMessages}
+  where ${chatMessages.pollId} = ${polls.id} order by ${chatMessages.sequence} desc limit 1
+), 0)`.mapWith(Number);
+
 const sharedColumns = {
   id: polls.id,
   groupId: polls.groupId,
@@ -75,7 +80,7 @@ const byCreator = eq(profiles.id, polls.creatorProfileId);
 
 const pollsAsSeen = (db: Database, where: SQL | undefined) =>
   db
-    .select({ ...sharedColumns, readUpTo: pollReads.lastSequence, unreadCount })
+    .select({ ...sharedColumns, readUpTo: pollReads.lastSequence, unreadCount, lastSequence })
     .from(polls)
     .leftJoin(profiles, byCreator)
     .leftJoin(pollReads, and(eq(pollReads.pollId, polls.id), eq(pollReads.userId, viewerId)))

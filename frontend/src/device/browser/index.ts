@@ -2,6 +2,7 @@ import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { tintBrowser } from './tintBrowser';
+import { openBrowserSocket } from './openBrowserSocket';
 import { webTokenVault } from './webTokenVault';
 import { browserFirstWeekday } from './firstWeekday';
 
@@ -9,6 +10,7 @@ export function browserDevice(serverUrl: string): Device {
   return {
     serverUrl,
     tintSystem: tintBrowser,
+    openSocket: openBrowserSocket,
     tokenVault: webTokenVault,
     firstWeekday: browserFirstWeekday,
     crashReporter: sentryReporter(),

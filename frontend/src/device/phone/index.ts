@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
+import { openPhoneSocket } from './openPhoneSocket';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { secureTokenVault } from './secureTokenVault';
 import { tintPhone } from './tintPhone';
@@ -12,6 +13,7 @@ export function phoneDevice(): Device {
   return {
     serverUrl,
     tintSystem: tintPhone,
+    openSocket: openPhoneSocket,
     tokenVault: secureTokenVault,
     firstWeekday: phoneFirstWeekday,
     crashReporter: sentryReporter(),

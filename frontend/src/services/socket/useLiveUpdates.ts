@@ -1,39 +1,47 @@
-import { realtimePath, realtimeProtocol, type ServerFrame } from '@porchlight/common/contracts/realtime';
-import { SECOND } from '@porchlight/common/durations';
+import { meApi } from '@porchlight/common/contracts/me';
+import { realtimePath } from '@porchlight/common/contracts/realtime';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
-import { noteServerTime } from '../../utils/serverClock';
-import { refresh } from '../queries';
+import { call } from '../api';
+import { deliver } from '../outbox/deliver';
+import { useOutbox } from '../outbox/useOutbox';
+import { applyFrame } from './applyFrame';
 import { spreadFrame } from './frames';
+import { LiveSocket } from './LiveSocket';
+import { onChanceToConnect } from './onChanceToConnect';
 
-/** Keeps the socket open, and the cache in step with it. */
+/** While online, keeps the socket open, the cache in step with it, and the outbox moving. */
 export function useLiveUpdates(): void {
-  const { serverUrl } = useDevice();
-  const { token } = useSession();
+  const { serverUrl, openSocket } = useDevice();
+  const { token, userId } = useSession();
   const client = useQueryClient();
+  const outbox = useOutbox();
   useEffect(() => {
-    let socket: WebSocket;
-    let retry: ReturnType<typeof setTimeout>;
-    function connect(): void {
-      socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + realtimePath, [realtimeProtocol, token]);
-      socket.onclose = () => (retry = setTimeout(connect, SECOND));
-      socket.onmessage = ({ data }) => {
-        const frame = JSON.parse(String(data)) as ServerFrame;
+    const socket = new LiveSocket({
+      open: () => openSocket(serverUrl.replace(/^http/, 'ws') + realtimePath, token),
+      onFrame(frame) {
+        applyFrame(client, userId, frame);
+        if (frame.type === 'hello') outbox.nudge();
         spreadFrame(frame);
-        if (frame.type === 'changed') void refresh(client, frame.topics, frame.groupId);
-        if (frame.type !== 'hello') return;
-        noteServerTime(frame.serverTime);
-        onlineManager.setOnline(true);
-        void client.invalidateQueries();
-      };
+      },
+      onSilent: () => onlineManager.setOnline(false),
+      // The answer shows the Offline bar or returns to Sign in, as any call's does.
+      onTurnedAway: () => void call(meApi.get).catch(() => undefined),
+    });
+    function follow(): void {
+      if (onlineManager.isOnline()) socket.wake();
+      else socket.stop();
+      outbox.nudge();
     }
-    connect();
-    return () => {
-      clearTimeout(retry);
-      socket.onclose = null;
-      socket.close();
-    };
-  }, [serverUrl, token, client]);
+    const stops = [
+      outbox.start((unsent) => deliver(client, socket, unsent)),
+      onlineManager.subscribe(follow),
+      onChanceToConnect(follow),
+      () => socket.stop(),
+    ];
+    follow();
+    return () => stops.forEach((stop) => stop());
+  }, [serverUrl, openSocket, token, userId, client, outbox]);
 }

@@ -1,0 +1,11 @@
+import type { OpenSocket } from '../socket';
+
+/** React Native's socket takes a third argument, which the DOM's types do not know. */
+type PhoneSocket = new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => WebSocket;
+
+export const openPhoneSocket: OpenSocket = (url, token) =>
+  new (WebSocket as PhoneSocket)(url, undefined, { headers: { Authorization: `Bearer ${token}` } });

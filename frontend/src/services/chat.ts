@@ -1,0 +1,75 @@
+import { chatApi, type Message, type MessagePage } from '@porchlight/common/contracts/chat';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { call } from './api';
+import { patchCache } from './patchCache';
+import { patchPoll } from './pollCache';
+import { allItems, byCursor, type DataKey } from './queries';
+
+type History = InfiniteData<MessagePage>;
+
+const chatKey = (groupId: string, pollId: string): DataKey => ['messages', groupId, pollId];
+
+const oldestFirst = (history: History): Message[] => allItems(history).reverse();
+
+/** A chat from its end, or around one message. The next page is older and the previous one newer. */
+export const useMessages = (
+  groupId: string,
+  pollId: string,
+  around?: string,
+): UseInfiniteQueryResult<Message[]> =>
+  useInfiniteQuery({
+    queryKey: [...chatKey(groupId, pollId), around ?? 'end'],
+    queryFn: ({ pageParam }) =>
+      call(chatApi.list, { params: { id: pollId }, query: { cursor: pageParam, around } }),
+    ...byCursor,
+    getPreviousPageParam: ({ newerCursor }: MessagePage) => newerCursor,
+    select: oldestFirst,
+    ...(around && { gcTime: 0, meta: { memoryOnly: true } }),
+  });
+
+function withMessage(history: History, message: Message): History {
+  const [newest, ...older] = history.pages;
+  if (!newest || newest.newerCursor || newest.items.some(({ id }) => id === message.id)) return history;
+  const items = [message, ...newest.items].sort((a, b) => b.sequence - a.sequence);
+  // A late receipt may name a message that an older page holds.
+  if (newest.nextCursor && items.at(-1) === message) return history;
+  return { ...history, pages: [{ ...newest, items }, ...older] };
+}
+
+export function acceptMessage(client: QueryClient, myId: string, message: Message): void {
+  const { groupId, pollId, sequence, author } = message;
+  patchCache<History>(client, chatKey(groupId, pollId), (history) => withMessage(history, message));
+  patchPoll(client, groupId, pollId, (poll) =>
+    sequence <= poll.lastSequence
+      ? poll
+      : {
+          ...poll,
+          lastSequence: sequence,
+          unreadCount: poll.unreadCount + (author?.userId === myId ? 0 : 1),
+        },
+  );
+}
+
+interface ReadMarker {
+  groupId: string;
+  pollId: string;
+  readUpTo: number;
+}
+
+export function acceptReadMarker(client: QueryClient, { groupId, pollId, readUpTo }: ReadMarker): void {
+  patchPoll(client, groupId, pollId, (poll) => ({
+    ...poll,
+    readUpTo: Math.max(readUpTo, poll.readUpTo ?? 0),
+    unreadCount: readUpTo >= poll.lastSequence ? 0 : poll.unreadCount,
+  }));
+}
+
+export async function markRead(client: QueryClient, marker: ReadMarker): Promise<void> {
+  await call(chatApi.markRead, { params: { id: marker.pollId }, body: { sequence: marker.readUpTo } });
+  acceptReadMarker(client, marker);
+}

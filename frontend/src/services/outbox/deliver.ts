@@ -1,0 +1,38 @@
+import type { ErrorCode } from '@porchlight/common/contracts/errors';
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import { Fault } from '../../utils/faults';
+import { call } from '../api';
+import { acceptPoll } from '../pollCache';
+import type { LiveSocket } from '../socket/LiveSocket';
+import type { Unsent } from './format';
+import type { Outcome } from './Outbox';
+
+/** An ended session and too fast a pace pass; these do not. */
+const FINAL_STATUSES = [400, 403, 404, 409, 413];
+
+// A proxy's own error page has a status but no code, which reads as a server fault.
+const outcomeOf = (status: number, code: ErrorCode): Outcome =>
+  FINAL_STATUSES.includes(status) && code !== 'serverFault' ? { refusal: code } : 'tryLater';
+
+/** The cache has the server's record before this resolves, so nothing blinks as the pending copy goes. */
+export async function deliver(client: QueryClient, socket: LiveSocket, item: Unsent): Promise<Outcome> {
+  if (!onlineManager.isOnline()) return 'tryLater';
+  if (item.kind === 'message') {
+    const receipt = await socket.sendChat({
+      type: 'chat:send',
+      pollId: item.pollId,
+      clientId: item.id,
+      text: item.text,
+    });
+    if (!receipt) return 'tryLater';
+    return receipt.type === 'chat:ack' ? 'delivered' : outcomeOf(receipt.status, receipt.error.code);
+  }
+  try {
+    const body = { optionId: item.optionId, answer: item.answer, votedAt: item.madeAt };
+    acceptPoll(client, await call(pollsApi.vote, { params: { id: item.pollId }, body }));
+    return 'delivered';
+  } catch (error) {
+    return error instanceof Fault ? outcomeOf(error.status, error.code) : 'tryLater';
+  }
+}
