@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { author } from './author';
+import { moment } from './calendar';
 import { endpoint } from './endpoint';
 import { fieldFault } from './errors';
 import { byId, day, id, instant, line } from './fields';
@@ -8,13 +9,11 @@ import { cursor, pageOf } from './paging';
 import { picture } from './picture';
 import { bodyLimits, photoSize, postBody } from './postBody';
 import { themeId } from './themes';
+import { zone } from './zone';
 
 export const POST_TITLE_LENGTH = 120;
 
 const entryType = z.enum(['meetup', 'personal']);
-
-/** An instant, or a date for an all-day entry. */
-const occurrenceStart = z.union([instant, day]);
 
 const month = z
   .string()
@@ -92,16 +91,20 @@ export const postContent = z.object({
   linkedEntryType: entryType.nullish(),
   linkedEntryId: id.nullish(),
   /** Which occurrence of a repeating event. Left out, it is the first. */
-  linkedOccurrenceStart: occurrenceStart.nullish(),
+  linkedOccurrenceStart: moment.nullish(),
   /** The author's IANA zone, in which today and the linked entry's date are read. */
-  zone: z.string().max(64).optional(),
+  zone: zone.optional(),
 });
 export type PostContent = z.infer<typeof postContent>;
 
 const newPost = postContent.extend({ id: id.optional(), groupId: id });
 export type NewPost = z.infer<typeof newPost>;
 
-const postChanges = postContent.partial().extend({ version: z.int32().min(1) });
+const postChanges = postContent.partial().extend({
+  version: z.int32(),
+  /** Copies the theme afresh. Without this, an edit that keeps the theme keeps the post's old copy of it. */
+  refreshTheme: z.boolean().optional(),
+});
 export type PostChanges = z.infer<typeof postChanges>;
 
 const blogQuery = z.object({
@@ -116,7 +119,7 @@ export type BlogQuery = z.infer<typeof blogQuery>;
 const entryQuery = z.object({
   kind: entryType,
   entryId: id,
-  occurrenceStart: occurrenceStart.optional(),
+  occurrenceStart: moment.optional(),
   cursor,
 });
 export type EntryPostsQuery = z.infer<typeof entryQuery>;

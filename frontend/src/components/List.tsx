@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/scales';
 import { Spinner } from './Spinner';
 
-interface Pages {
+export interface Pages {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;

@@ -1,3 +1,64 @@
-export const words = {};
+export const words = {
+  newPost: 'New post',
+  empty: 'No posts yet — write the first.',
+  noPhotos: 'Photos from your posts will gather here.',
+  noMatch: 'Nothing here with these filters.',
+  showAll: 'Show everything',
+  unread: 'New',
+  filter: {
+    author: 'Written by',
+    everyone: 'Everyone',
+    month: 'Jump to a month',
+    latest: 'Latest',
+    photos: 'Show all photos',
+    posts: 'Show posts',
+  },
+  yearsAgo_one: 'A year ago',
+  yearsAgo_other: '{{count}} years ago',
+  photos_one: '{{count}} photo',
+  photos_other: '{{count}} photos',
+  comments_one: '{{count}} comment',
+  comments_other: '{{count}} comments',
+  hearts_one: '{{count}} heart',
+  hearts_other: '{{count}} hearts',
+  photoNumber: 'Photo {{number}}',
+  post: {
+    edit: 'Edit post',
+    delete: 'Delete post',
+    deleteTitle: 'Delete this post?',
+    deleteMessage: "Its photos and comments go with it, for everyone. This can't be undone.",
+    deleted: 'Post deleted',
+  },
+  heart: {
+    give: 'Give a heart',
+    takeBack: 'Take my heart back',
+    none: 'Be the first to give a heart.',
+  },
+  viewer: {
+    name: 'Photo viewer',
+    position: 'Photo {{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    download: 'Download',
+    openPost: 'Open the post',
+  },
+  thread: {
+    title: 'Comments',
+    empty: 'No comments yet. Say something about this photo.',
+    write: 'Add a comment',
+    earlier: 'Show earlier comments',
+    delete: 'Delete comment',
+    deleteTitle: 'Delete this comment?',
+    unsentTitle: 'Leave without sending your comment?',
+    discard: 'Discard comment',
+    sending: 'Sending…',
+    notSent: "Your comment wasn't sent.",
+  },
+};
 
-export const errors = {};
+export const errors = {
+  postChanged: 'This post was changed somewhere else after you opened it.',
+  photosMissing: 'A photo in this post needs to be uploaded again.',
+  entryGone:
+    'The linked calendar entry is gone, or belongs to another group. Remove the link or choose another.',
+};

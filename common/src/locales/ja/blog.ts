@@ -1,3 +1,60 @@
-export const words = {};
+export const words = {
+  newPost: '新しい投稿',
+  empty: 'まだ投稿がありません。最初の投稿を書いてみましょう。',
+  noPhotos: '投稿の写真がここに集まります。',
+  noMatch: 'この条件に合うものはありません。',
+  showAll: 'すべて表示',
+  unread: '新着',
+  filter: {
+    author: '書いた人',
+    everyone: '全員',
+    month: '月へ移動',
+    latest: '最新',
+    photos: 'すべての写真を表示',
+    posts: '投稿を表示',
+  },
+  yearsAgo_other: '{{count}}年前',
+  photos_other: '写真{{count}}枚',
+  comments_other: 'コメント{{count}}件',
+  hearts_other: 'ハート{{count}}個',
+  photoNumber: '写真{{number}}',
+  post: {
+    edit: '投稿を編集',
+    delete: '投稿を削除',
+    deleteTitle: 'この投稿を削除しますか？',
+    deleteMessage: '写真とコメントも全員の画面から消えます。元には戻せません。',
+    deleted: '投稿を削除しました',
+  },
+  heart: {
+    give: 'ハートを送る',
+    takeBack: 'ハートを取り消す',
+    none: '最初のハートを送りましょう。',
+  },
+  viewer: {
+    name: '写真ビューア',
+    position: '写真 {{number}} / {{total}}',
+    previous: '前の写真',
+    next: '次の写真',
+    download: 'ダウンロード',
+    openPost: '投稿を開く',
+  },
+  thread: {
+    title: 'コメント',
+    empty: 'まだコメントはありません。この写真にひとことどうぞ。',
+    write: 'コメントを追加',
+    earlier: '以前のコメントを表示',
+    delete: 'コメントを削除',
+    deleteTitle: 'このコメントを削除しますか？',
+    unsentTitle: 'コメントを送らずに閉じますか？',
+    discard: 'コメントを破棄',
+    sending: '送信中…',
+    notSent: 'コメントを送信できませんでした。',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  postChanged: 'この投稿は、開いたあとに別の場所で変更されました。',
+  photosMissing: 'この投稿には、アップロードし直す必要のある写真があります。',
+  entryGone:
+    'リンクした予定は削除されたか、別のグループのものです。リンクを外すか、別の予定を選んでください。',
+};

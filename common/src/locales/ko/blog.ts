@@ -1,3 +1,59 @@
-export const words = {};
+export const words = {
+  newPost: '새 글',
+  empty: '아직 글이 없어요. 첫 글을 써 보세요.',
+  noPhotos: '글에 올린 사진이 여기에 모여요.',
+  noMatch: '이 조건에 맞는 내용이 없어요.',
+  showAll: '모두 보기',
+  unread: '새 글',
+  filter: {
+    author: '글쓴이',
+    everyone: '모두',
+    month: '월로 이동',
+    latest: '최신',
+    photos: '사진 모두 보기',
+    posts: '글 보기',
+  },
+  yearsAgo_other: '{{count}}년 전',
+  photos_other: '사진 {{count}}장',
+  comments_other: '댓글 {{count}}개',
+  hearts_other: '하트 {{count}}개',
+  photoNumber: '사진 {{number}}',
+  post: {
+    edit: '글 수정',
+    delete: '글 삭제',
+    deleteTitle: '이 글을 삭제할까요?',
+    deleteMessage: '사진과 댓글도 모두에게서 사라져요. 되돌릴 수 없어요.',
+    deleted: '글을 삭제했어요',
+  },
+  heart: {
+    give: '하트 보내기',
+    takeBack: '하트 취소',
+    none: '첫 하트를 보내 보세요.',
+  },
+  viewer: {
+    name: '사진 보기',
+    position: '사진 {{number}} / {{total}}',
+    previous: '이전 사진',
+    next: '다음 사진',
+    download: '다운로드',
+    openPost: '글 열기',
+  },
+  thread: {
+    title: '댓글',
+    empty: '아직 댓글이 없어요. 이 사진에 한마디 남겨 보세요.',
+    write: '댓글 달기',
+    earlier: '이전 댓글 보기',
+    delete: '댓글 삭제',
+    deleteTitle: '이 댓글을 삭제할까요?',
+    unsentTitle: '댓글을 보내지 않고 나갈까요?',
+    discard: '댓글 버리기',
+    sending: '보내는 중…',
+    notSent: '댓글을 보내지 못했어요.',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  postChanged: '이 글을 연 뒤에 다른 곳에서 수정되었어요.',
+  photosMissing: '이 글에 다시 올려야 하는 사진이 있어요.',
+  entryGone: '연결한 일정이 없어졌거나 다른 그룹의 일정이에요. 연결을 해제하거나 다른 일정을 골라 주세요.',
+};

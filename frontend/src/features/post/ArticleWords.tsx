@@ -1,0 +1,72 @@
+import { headingType, postSpacing, postType } from '@porchlight/common/rules/postType';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../contexts/palette';
+import type { ThemeFaces } from '../../theme/fonts';
+import { space } from '../../theme/scales';
+import type { WordsRow } from './articleRows';
+import { InlineRuns } from './InlineRuns';
+
+interface Props {
+  row: WordsRow;
+  faces: ThemeFaces;
+}
+
+const NO_BREAK_SPACE = '\u00A0';
+/** Deeper nesting stops indenting, so that the words keep room on a small phone. */
+const MOST_GUTTERS = 6;
+
+function Block({ row: { block }, faces }: Props): ReactNode {
+  const styles = useStyles();
+  if (block.type === 'horizontalRule') return <View role="separator" style={styles.divider} />;
+  const nodes = block.content ?? [];
+  const level = block.type === 'heading' ? block.attrs.level : undefined;
+  const inks = level
+    ? { ...faces, regular: faces.title, bold: faces.title, italic: faces.boldItalic }
+    : faces;
+  return (
+    <Text
+      selectable
+      {...(level !== undefined && { role: 'heading', 'aria-level': Math.max(level, 2) })}
+      style={[level ? headingType(level) : postType.text, { fontFamily: inks.regular }]}
+    >
+      <InlineRuns nodes={nodes} faces={inks} />
+      {/* An empty last line keeps its height, as it does in the editor. */}
+      {nodes.at(-1)?.type !== 'text' && NO_BREAK_SPACE}
+    </Text>
+  );
+}
+
+export const ArticleWords = memo(function ArticleWords({ row, faces }: Props): ReactNode {
+  const styles = useStyles();
+  const below = { marginBottom: row.continues ? postSpacing.inner : postSpacing.block };
+  return (
+    <View style={styles.row}>
+      {row.gutters.slice(-MOST_GUTTERS).map((gutter, depth) =>
+        gutter.type === 'quote' ? (
+          <View key={depth} style={[styles.quote, gutter.ends && below]} />
+        ) : (
+          <Text key={depth} selectable={false} style={[styles.marker, { fontFamily: faces.regular }]}>
+            {gutter.marker}
+          </Text>
+        ),
+      )}
+      <View style={[styles.words, below]}>
+        <Block row={row} faces={faces} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row' },
+  words: { flex: 1 },
+  quote: {
+    width: postSpacing.quoteBar + postSpacing.quoteIndent,
+    borderLeftWidth: postSpacing.quoteBar,
+    borderColor: palette.accent,
+  },
+  marker: { ...postType.text, minWidth: postSpacing.listIndent, paddingRight: space.sm, textAlign: 'right' },
+  divider: { height: 1, marginVertical: postSpacing.divider, backgroundColor: palette.hairline },
+}));
