@@ -1,0 +1,71 @@
+import type { EventFields, Scope } from '@porchlight/common/contracts/events';
+
+// Times are epoch milliseconds. A wall time is what a zone's clocks read, counted as though it were UTC.
+// A slot is the wall time at which a series starts one of its occurrences.
+
+export type Details = Pick<EventFields, 'title' | 'place' | 'note' | 'busy' | 'reminderMin'>;
+
+/** Two instants, or the UTC midnights of two dates. */
+export interface Timing {
+  allDay: boolean;
+  start: number;
+  end: number;
+}
+
+export interface Recurrence {
+  /** An RRULE without COUNT or UNTIL. Empty when only exceptions add to the first slot. */
+  rule: string;
+  /** UTC for an all-day series. */
+  zone: string;
+  first: number;
+  /** On the wall clock, so that a night shift keeps its hours when the clocks change. */
+  length: number;
+  /** No slot comes after this wall time. A count is turned into it on saving, so that reading never counts. */
+  last: number | null;
+  count: number | null;
+}
+
+/** How one occurrence differs from its series. */
+export type Changes = Partial<Details> & { timing?: Timing };
+
+/** Null changes delete the occurrence. At a slot that the rule lacks, changes add one. */
+export interface Exception {
+  slot: number;
+  changes: Changes | null;
+}
+
+export interface EventContent extends Details, Timing {
+  zone: string;
+  recurrence: Recurrence | null;
+  exceptions: Exception[];
+}
+
+/** An edit that renamed occurrences: the one at `fromSlot` became the one at `toSlot` of event `toId`. */
+export interface Move {
+  before: Recurrence;
+  after: Recurrence;
+  fromSlot: number;
+  toSlot: number;
+  toId: string;
+}
+
+export interface StoredEvent extends EventContent {
+  id: string;
+  userId: string;
+  /** Its identity in .ics files. */
+  uid: string;
+  /** Shared by the parts of a series that was split. */
+  familyId: string | null;
+  importId: string | null;
+  /** Of the version last imported, so that importing it again keeps edits made since. */
+  sourceHash: string | null;
+  /** The latest few, so that a draft or an open page can still find an occurrence by its old name. */
+  moves: Move[];
+}
+
+export interface Deletion {
+  scope: Scope;
+  slot: number;
+  /** With only the exceptions that the deletion took. */
+  before: StoredEvent;
+}

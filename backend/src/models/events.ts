@@ -1,0 +1,97 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId } from './columns';
+import type { Changes, Deletion, Move, Recurrence } from './eventShapes';
+import { users } from './users';
+
+const milliseconds = () => bigint({ mode: 'number' }).notNull();
+
+const owner = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const calendarImports = pgTable(
+  'calendar_imports',
+  { id: primaryId(), userId: owner(), name: text().notNull(), createdAt: instant().notNull() },
+  (table) => [index().on(table.userId, table.createdAt, table.id)],
+);
+
+export const personalEvents = pgTable(
+  'personal_events',
+  {
+    id: primaryId(),
+    userId: owner(),
+    uid: text().notNull(),
+    familyId: uuid(),
+    importId: uuid().references(() => calendarImports.id, { onDelete: 'cascade' }),
+    sourceHash: text(),
+    title: text().notNull(),
+    place: text().notNull(),
+    note: text().notNull(),
+    busy: boolean().notNull(),
+    reminderMin: integer(),
+    allDay: boolean().notNull(),
+    start: milliseconds(),
+    end: milliseconds(),
+    zone: text().notNull(),
+    recurrence: jsonb().$type<Recurrence>(),
+    moves: jsonb().$type<Move[]>().notNull(),
+    /** Every occurrence lies between these, in any viewer's zone. */
+    reachFrom: milliseconds(),
+    reachTo: milliseconds(),
+    /** A short event ends soon after any window that it touches, which bounds the index scan on both sides. */
+    isLong: boolean().notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.isLong, table.reachTo),
+    unique('personal_events_uid_once').on(table.uid, table.userId),
+    index().on(table.importId),
+    index()
+      .on(table.familyId)
+      .where(sql`family_id is not null`),
+  ],
+);
+
+export const eventExceptions = pgTable(
+  'event_exceptions',
+  {
+    eventId: uuid()
+      .notNull()
+      .references(() => personalEvents.id, { onDelete: 'cascade' }),
+    slot: milliseconds(),
+    changes: jsonb().$type<Changes>(),
+    /** Covers both where the occurrence would have been and where it went. */
+    reachFrom: milliseconds(),
+    reachTo: milliseconds(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.slot] }), index().on(table.eventId, table.reachTo)],
+);
+
+export const eventDeletions = pgTable(
+  'event_deletions',
+  {
+    id: primaryId(),
+    userId: owner(),
+    deletion: jsonb().$type<Deletion>().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+export const calendarSubscriptions = pgTable('calendar_subscriptions', {
+  userId: owner().primaryKey(),
+  secretHash: text().notNull().unique('calendar_subscriptions_secret_unique'),
+  createdAt: instant().notNull(),
+});

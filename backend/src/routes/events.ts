@@ -1,0 +1,15 @@
+import { eventsApi } from '@porchlight/common/contracts/events';
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { copyEvent, createEvent } from '../services/events/create';
+import { editEvent } from '../services/events/edit';
+import { deleteEvent, undoDeletion } from '../services/events/remove';
+import { serve } from './serve';
+
+export function eventRoutes(app: FastifyInstance, context: Context): void {
+  serve(app, eventsApi.create, ({ viewer, body }) => createEvent(context, viewer, body));
+  serve(app, eventsApi.update, ({ viewer, params, body }) => editEvent(context, viewer, params.id, body));
+  serve(app, eventsApi.remove, ({ viewer, params, query }) => deleteEvent(context, viewer, params.id, query));
+  serve(app, eventsApi.restore, ({ viewer, params }) => undoDeletion(context, viewer, params.id));
+  serve(app, eventsApi.copy, ({ viewer, params, body }) => copyEvent(context, viewer, params.id, body));
+}

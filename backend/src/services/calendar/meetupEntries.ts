@@ -1,0 +1,95 @@
+import type { Entry } from '@porchlight/common/contracts/calendar';
+import { DAY, MINUTE } from '@porchlight/common/durations';
+import { and, eq, gt, inArray, lt, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Database } from '../../database/connect';
+import { prepared } from '../../database/prepared';
+import { groups, memberships } from '../../models/groups';
+import { pollOptions, polls, votes } from '../../models/polls';
+import { posts } from '../../models/posts';
+import type { Window } from '../repeats/occurrences';
+
+const LONGEST_OPTION = DAY;
+
+const myVote = alias(votes, 'my_vote');
+const isConfirmed = and(eq(polls.state, 'confirmed'), eq(polls.confirmedOptionId, pollOptions.id));
+const isMyOpenOption = and(eq(polls.state, 'open'), inArray(myVote.answer, ['yes', 'maybe']));
+
+/** Starts from the user's memberships, so that it can give nothing of any other group. */
+const myOptions = (db: Database) =>
+  db
+    .select({
+      id: polls.id,
+      state: polls.state,
+      title: polls.title,
+      optionId: pollOptions.id,
+      start: pollOptions.start,
+      durationMin: pollOptions.durationMin,
+      place: pollOptions.place,
+      groupId: groups.id,
+      groupName: groups.name,
+      colour: groups.colour,
+      myAnswer: myVote.answer,
+      goingCount: db.$count(votes, and(eq(votes.optionId, pollOptions.id), eq(votes.answer, 'yes'))),
+      storyCount: db.$count(posts, and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))),
+    })
+    .from(memberships)
+    .innerJoin(pollOptions, eq(pollOptions.groupId, memberships.groupId))
+    .innerJoin(polls, eq(polls.id, pollOptions.pollId))
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .leftJoin(myVote, and(eq(myVote.optionId, pollOptions.id), eq(myVote.userId, memberships.userId)));
+
+const isMine = eq(memberships.userId, sql.placeholder('userId'));
+
+const optionsInWindow = prepared((db) =>
+  myOptions(db)
+    .where(
+      and(
+        isMine,
+        gt(pollOptions.start, sql.placeholder('from')),
+        lt(pollOptions.start, sql.placeholder('to')),
+        or(isConfirmed, isMyOpenOption),
+      ),
+    )
+    .prepare('calendar_options'),
+);
+
+function entryOf({
+  state,
+  durationMin,
+  storyCount,
+  ...option
+}: Awaited<ReturnType<typeof myOptions>>[number]): Entry {
+  const start = option.start.toISOString();
+  const confirmed = state === 'confirmed';
+  return {
+    ...option,
+    kind: confirmed ? 'meetup' : 'option',
+    occurrenceStart: start,
+    start,
+    end: new Date(option.start.getTime() + durationMin * MINUTE).toISOString(),
+    allDay: false,
+    busy: confirmed,
+    hasStory: storyCount > 0,
+  };
+}
+
+export async function meetupEntriesIn(db: Database, userId: string, { from, to }: Window): Promise<Entry[]> {
+  const options = await optionsInWindow(db).execute({
+    userId,
+    from: new Date(from - LONGEST_OPTION).toISOString(),
+    to: new Date(to).toISOString(),
+  });
+  return options
+    .filter(({ start, durationMin }) => start.getTime() + durationMin * MINUTE > from)
+    .map(entryOf);
+}
+
+/** All of a user's confirmed meetups, or the one of a poll. */
+export async function confirmedMeetups(db: Database, userId: string, pollId?: string): Promise<Entry[]> {
+  const options = await myOptions(db)
+    .where(and(isMine, isConfirmed, pollId ? eq(polls.id, pollId) : undefined))
+    .orderBy(pollOptions.start, polls.id)
+    .execute({ userId });
+  return options.map(entryOf);
+}

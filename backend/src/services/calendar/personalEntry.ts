@@ -1,0 +1,48 @@
+import type { Entry, EntryDetail } from '@porchlight/common/contracts/calendar';
+import { personalColour } from '@porchlight/common/contracts/groups';
+import type { Details } from '../../models/eventShapes';
+import type { Located } from '../events/locate';
+import { currentAt, ruleSlotOf, type Occurrence, type Schedule } from '../repeats/occurrences';
+import { repeatOf } from '../repeats/ruleText';
+import { dateOf, momentOf } from '../repeats/wallClock';
+
+export type ListedEvent = Schedule & Omit<Details, 'note'> & { id: string };
+
+/** `stories` names the occurrences that posts link to. */
+export function entryOf(
+  event: ListedEvent,
+  { name, timing, changes }: Occurrence,
+  stories: string[] | null,
+): Entry {
+  const { title, place, busy, reminderMin } = changes ? { ...event, ...changes } : event;
+  const start = momentOf(timing.start, timing.allDay);
+  const occurrenceStart = changes ? momentOf(name, event.allDay) : start;
+  return {
+    id: event.id,
+    occurrenceStart,
+    kind: 'personal',
+    title,
+    start,
+    end: momentOf(timing.end, timing.allDay),
+    allDay: timing.allDay,
+    busy,
+    place,
+    colour: personalColour,
+    hasStory: stories?.includes(occurrenceStart) ?? false,
+    repeats: event.recurrence !== null,
+    reminderMin,
+  };
+}
+
+export function detailOf({ event, slot }: Located, stories: string[] | null = null): EntryDetail {
+  const { recurrence } = event;
+  const occurrence = currentAt(event, slot);
+  const repeatDay = dateOf(recurrence ? ruleSlotOf(recurrence, slot) : slot);
+  return {
+    ...entryOf(event, occurrence, stories),
+    note: occurrence.changes?.note ?? event.note,
+    zone: event.zone,
+    repeat: recurrence && repeatOf(recurrence, repeatDay),
+    repeatDay,
+  };
+}

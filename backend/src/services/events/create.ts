@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import type { EventCopies, NewEvent } from '@porchlight/common/contracts/events';
+import { eq, inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { personalEvents } from '../../models/events';
+import { detailOf } from '../calendar/personalEntry';
+import { recurrenceOf, timingAt } from '../repeats/occurrences';
+import { readTiming } from '../repeats/planning';
+import { timeOfDay } from '../repeats/wallClock';
+import type { Viewer } from '../sessions';
+import { loneEvent, standingAlone } from './details';
+import { locate } from './locate';
+import { reschedule } from './reschedule';
+import { changeCalendar, freshEvent, holdToCaps, loadEvents, saveEvents } from './store';
+
+export async function createEvent(context: Context, viewer: Viewer, input: NewEvent): Promise<EntryDetail> {
+  const { id = randomUUID(), title, place = '', note = '', busy = true, reminderMin = null, repeat } = input;
+  const timing = readTiming({ allDay: false, ...input });
+  const once = loneEvent({ title, place, note, busy, reminderMin }, timing, input.zone);
+  const { schedule } = reschedule(once, recurrenceOf(once).first, { timing, repeat });
+
+  const event = await changeCalendar(context, viewer.id, async (tx) => {
+    const [saved] = await loadEvents(tx, viewer.id, eq(personalEvents.id, id));
+    if (saved) return saved;
+    const created = freshEvent({ ...once, ...schedule }, viewer.id, id);
+    await saveEvents(tx, [created]);
+    await holdToCaps(tx, viewer.id);
+    return created;
+  });
+  return detailOf({ event, slot: recurrenceOf(event).first });
+}
+
+export function copyEvent(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  { occurrenceStart, zone, copies }: EventCopies,
+): Promise<{ ids: string[] }> {
+  const days = new Map(copies.map((copy) => [copy.id ?? randomUUID(), Date.parse(copy.day)]));
+  const ids = [...days.keys()];
+  return changeCalendar(context, viewer.id, async (tx) => {
+    const { event, slot } = await locate(tx, viewer.id, id, occurrenceStart);
+    const occurrence = standingAlone(event, slot);
+    const original = loneEvent(occurrence, occurrence, zone);
+    const hours = recurrenceOf(original);
+    const onDay = (day: number): typeof original => ({
+      ...original,
+      ...timingAt(hours, original.allDay, day + timeOfDay(hours.first)),
+    });
+
+    for (const saved of await loadEvents(tx, viewer.id, inArray(personalEvents.id, ids)))
+      days.delete(saved.id);
+    await saveEvents(
+      tx,
+      [...days].map(([copyId, day]) => freshEvent(onDay(day), viewer.id, copyId)),
+    );
+    await holdToCaps(tx, viewer.id);
+    return { ids };
+  });
+}

@@ -1,0 +1,45 @@
+import type { EventTarget, Scope } from '@porchlight/common/contracts/events';
+import type { Queries } from '../../database/connect';
+import type { StoredEvent } from '../../models/eventShapes';
+import { found, Refusal } from '../refusal';
+import { counterpartOf } from '../repeats/moves';
+import { recurrenceOf, slotNamed } from '../repeats/occurrences';
+import { slotAt } from '../repeats/slots';
+import { instantOf } from '../repeats/wallClock';
+import { loadEvent } from './store';
+
+export const MOVES_KEPT = 10;
+
+export interface Located {
+  event: StoredEvent;
+  slot: number;
+}
+
+/** Finds one of a user's occurrences, by its present name or by one that edits have since replaced. */
+export async function locate(
+  queries: Queries,
+  userId: string,
+  id: string,
+  occurrenceStart?: string,
+): Promise<Located> {
+  let event = await loadEvent(queries, userId, id);
+  if (!occurrenceStart) return { event, slot: recurrenceOf(event).first };
+  let name = Date.parse(occurrenceStart);
+  for (let hop = 0; hop <= MOVES_KEPT; hop++) {
+    const slot = slotNamed(event, name);
+    if (slot !== undefined) return { event, slot };
+    const move = event.moves.findLast(({ before }) => slotAt(before, name) !== undefined);
+    if (!move && !event.recurrence) return { event, slot: recurrenceOf(event).first };
+    const wasDeleted = event.recurrence && slotAt(event.recurrence, name) !== undefined;
+    if (!move || wasDeleted) break;
+    name = instantOf(found(counterpartOf(move, found(slotAt(move.before, name)))), move.after.zone);
+    if (move.toId !== event.id) event = await loadEvent(queries, userId, move.toId);
+  }
+  throw new Refusal(404, 'notFound');
+}
+
+/** An event that does not repeat has only itself, and "following" from the first occurrence is all of them. */
+export function scopeOf({ event, slot }: Located, { scope, occurrenceStart }: EventTarget): Scope {
+  if (!event.recurrence || (scope === 'following' && slot <= event.recurrence.first)) return 'all';
+  return scope ?? (occurrenceStart ? 'this' : 'all');
+}

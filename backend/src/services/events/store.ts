@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { eventLimits } from '@porchlight/common/contracts/events';
+import { DAY } from '@porchlight/common/durations';
+import { and, count, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { eventExceptions, personalEvents } from '../../models/events';
+import type { EventContent, Exception, StoredEvent } from '../../models/eventShapes';
+import { announceChange } from '../announce';
+import { found, Refusal } from '../refusal';
+import { END_OF_TIME } from '../repeats/wallClock';
+
+export const SHORT_REACH = 10 * DAY;
+const EXCEPTIONS_PER_INSERT = 500;
+
+const { reachFrom: _from, reachTo: _to, isLong: _long, ...storedColumns } = getTableColumns(personalEvents);
+
+const everyColumnReplaced = Object.fromEntries(
+  Object.keys(getTableColumns(personalEvents)).map((name) => [
+    name,
+    sql`excluded.${sql.identifier(toSnakeCase(name))}`,
+  ]),
+);
+
+/** A column for a query on `personalEvents`. */
+export const exceptionsWhere = (condition?: SQL): SQL<Exception[]> => sql`
+  case when ${personalEvents.recurrence} is null then '[]' else (
+    select coalesce(json_agg(json_build_object('slot', slot, 'changes', changes) order by slot), '[]')
+    from ${eventExceptions} where ${and(eq(eventExceptions.eventId, personalEvents.id), condition)}
+  ) end`;
+
+/** One user's writes take turns, so that none works from a stale series or slips past a cap. */
+export function changeCalendar<Result>(
+  { db }: Context,
+  userId: string,
+  change: (tx: Queries) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`calendar ${userId}`}, 0))`);
+    const result = await change(tx);
+    await announceChange(tx, { userId }, 'calendar');
+    return result;
+  });
+}
+
+export function loadEvents(queries: Queries, userId: string, which: SQL): Promise<StoredEvent[]> {
+  return queries
+    .select({ ...storedColumns, exceptions: exceptionsWhere() })
+    .from(personalEvents)
+    .where(and(eq(personalEvents.userId, userId), which));
+}
+
+/** Another user's event looks the same as a missing one. */
+export async function loadEvent(queries: Queries, userId: string, id: string): Promise<StoredEvent> {
+  const [event] = await loadEvents(queries, userId, eq(personalEvents.id, id));
+  return found(event);
+}
+
+export const freshEvent = (
+  content: EventContent,
+  userId: string,
+  id: string = randomUUID(),
+): StoredEvent => ({
+  ...content,
+  id,
+  userId,
+  uid: randomUUID(),
+  familyId: null,
+  importId: null,
+  sourceHash: null,
+  moves: [],
+});
+
+function rowsOf({ exceptions, ...event }: StoredEvent): {
+  row: typeof personalEvents.$inferInsert;
+  exceptionRows: (typeof eventExceptions.$inferInsert)[];
+} {
+  const { recurrence } = event;
+  const length = recurrence?.length ?? 0;
+  const exceptionRows = exceptions.map(({ slot, changes }) => ({
+    eventId: event.id,
+    slot,
+    changes,
+    reachFrom: Math.min(slot, changes?.timing?.start ?? slot) - DAY,
+    reachTo: Math.max(slot + length, changes?.timing?.end ?? slot) + DAY,
+  }));
+  const end = recurrence ? (recurrence.last ?? END_OF_TIME) + length : event.end;
+  const reachFrom = Math.min(event.start - DAY, ...exceptionRows.map((row) => row.reachFrom));
+  const reachTo = Math.max(end + DAY, ...exceptionRows.map((row) => row.reachTo));
+  return { row: { ...event, reachFrom, reachTo, isLong: reachTo - reachFrom > SHORT_REACH }, exceptionRows };
+}
+
+/** Adds or replaces whole events. An id that another user holds is refused. */
+export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  if (events.some(({ exceptions }) => exceptions.length > eventLimits.exceptionsPerSeries)) {
+    throw new Refusal(409, 'tooManyExceptions', { limit: eventLimits.exceptionsPerSeries });
+  }
+  const parts = events.map(rowsOf);
+  const { rowCount } = await tx
+    .insert(personalEvents)
+    .values(parts.map(({ row }) => row))
+    .onConflictDoUpdate({
+      target: personalEvents.id,
+      set: everyColumnReplaced,
+      setWhere: sql`${personalEvents.userId} = excluded.user_id`,
+    });
+  if (rowCount !== events.length) throw new Refusal(409, 'idTaken');
+
+  const ids = events.map(({ id }) => id);
+  await tx.delete(eventExceptions).where(inArray(eventExceptions.eventId, ids));
+  const exceptions = parts.flatMap(({ exceptionRows }) => exceptionRows);
+  while (exceptions.length > 0)
+    await tx.insert(eventExceptions).values(exceptions.splice(-EXCEPTIONS_PER_INSERT));
+}
+
+/** Call after adding events: its refusal rolls them back. */
+export async function holdToCaps(tx: Queries, userId: string): Promise<void> {
+  const [counts] = await tx
+    .select({ events: count(), series: count(personalEvents.recurrence) })
+    .from(personalEvents)
+    .where(eq(personalEvents.userId, userId));
+  const { events, series } = found(counts);
+  const { perUser, seriesPerUser } = eventLimits;
+  if (events > perUser) throw new Refusal(409, 'calendarFull', { limit: perUser });
+  if (series > seriesPerUser) throw new Refusal(409, 'tooManySeries', { limit: seriesPerUser });
+}

@@ -1,0 +1,35 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Files } from '../files';
+
+export const phoneFiles: Files = {
+  async pick() {
+    // No filter: mail apps and drives label the same file with different types.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, size: asset.size ?? file.size, read: () => file.arrayBuffer() };
+  },
+
+  async save({ url, headers, fileName, mimeType, onProgress, signal }) {
+    // Another app may still read a file after the share sheet closes, so it stays until the next one.
+    const folder = new Directory(Paths.cache, 'shared-files');
+    if (folder.exists) folder.delete();
+    folder.create();
+    const file = new File(folder, fileName);
+    try {
+      await File.downloadFileAsync(url, file, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress?.(bytesWritten, totalBytes > 0 ? totalBytes : undefined),
+      });
+    } catch (error) {
+      // Both platforms give a refusal's status only in the message.
+      return { status: Number(String(error).match(/has status:? (\d{3})/)?.[1] ?? 0) };
+    }
+    await shareAsync(file.uri, { mimeType });
+    return { status: 200 };
+  },
+};
