@@ -27,6 +27,60 @@ CREATE TABLE "photo_comments" (
 	CONSTRAINT "photo_comments_one_photo" CHECK (num_nonnulls("photo_comments"."post_photo_id", "photo_comments"."flash_photo_id") = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "calendar_subscriptions_secret_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "event_deletions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"deletion" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_exceptions" (
+	"event_id" uuid NOT NULL,
+	"slot" bigint NOT NULL,
+	"changes" jsonb,
+	"reach_from" bigint NOT NULL,
+	"reach_to" bigint NOT NULL,
+	CONSTRAINT "event_exceptions_event_id_slot_pk" PRIMARY KEY("event_id","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "personal_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"uid" text NOT NULL,
+	"family_id" uuid,
+	"import_id" uuid,
+	"source_hash" text,
+	"title" text NOT NULL,
+	"place" text NOT NULL,
+	"note" text NOT NULL,
+	"busy" boolean NOT NULL,
+	"reminder_min" integer,
+	"all_day" boolean NOT NULL,
+	"start" bigint NOT NULL,
+	"end" bigint NOT NULL,
+	"zone" text NOT NULL,
+	"recurrence" jsonb,
+	"moves" jsonb NOT NULL,
+	"reach_from" bigint NOT NULL,
+	"reach_to" bigint NOT NULL,
+	"is_long" boolean NOT NULL,
+	CONSTRAINT "personal_events_uid_once" UNIQUE("uid","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "flash_photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -279,6 +333,12 @@ ALTER TABLE "photo_comments" ADD CONSTRAINT "photo_comments_post_photo_id_post_p
 ALTER TABLE "photo_comments" ADD CONSTRAINT "photo_comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_comments" ADD CONSTRAINT "photo_comments_flash_photo_id_flash_photos_id_fk" FOREIGN KEY ("flash_photo_id") REFERENCES "public"."flash_photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_comments" ADD CONSTRAINT "photo_comments_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_imports" ADD CONSTRAINT "calendar_imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_subscriptions" ADD CONSTRAINT "calendar_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_deletions" ADD CONSTRAINT "event_deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_exceptions" ADD CONSTRAINT "event_exceptions_event_id_personal_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."personal_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "personal_events" ADD CONSTRAINT "personal_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "personal_events" ADD CONSTRAINT "personal_events_import_id_calendar_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."calendar_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_photos" ADD CONSTRAINT "flash_photos_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_photos" ADD CONSTRAINT "flash_photos_uploader_profile_id_profiles_id_fk" FOREIGN KEY ("uploader_profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_photos" ADD CONSTRAINT "flash_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -326,6 +386,13 @@ CREATE INDEX "photo_comments_post_photo_id_created_at_id_index" ON "photo_commen
 CREATE INDEX "photo_comments_flash_photo_id_created_at_id_index" ON "photo_comments" USING btree ("flash_photo_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "photo_comments_post_id_index" ON "photo_comments" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "photo_comments_profile_id_index" ON "photo_comments" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "calendar_imports_user_id_created_at_id_index" ON "calendar_imports" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "event_deletions_user_id_index" ON "event_deletions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "event_deletions_expires_at_index" ON "event_deletions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "event_exceptions_event_id_reach_to_index" ON "event_exceptions" USING btree ("event_id","reach_to");--> statement-breakpoint
+CREATE INDEX "personal_events_user_id_is_long_reach_to_index" ON "personal_events" USING btree ("user_id","is_long","reach_to");--> statement-breakpoint
+CREATE INDEX "personal_events_import_id_index" ON "personal_events" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "personal_events_family_id_index" ON "personal_events" USING btree ("family_id") WHERE family_id is not null;--> statement-breakpoint
 CREATE INDEX "flash_photos_group_id_expires_at_id_index" ON "flash_photos" USING btree ("group_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "flash_photos_expires_at_index" ON "flash_photos" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "flash_photos_uploader_profile_id_index" ON "flash_photos" USING btree ("uploader_profile_id");--> statement-breakpoint

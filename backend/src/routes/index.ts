@@ -11,3 +11,5 @@ export { pollRoutes } from './polls';
 export { profileRoutes } from './profiles';
 export { signInRoutes } from './signIn';
 export { premiumRoutes } from './premium';
+export { calendarRoutes } from './calendar';
+export { eventRoutes } from './events';

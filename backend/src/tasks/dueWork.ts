@@ -6,3 +6,4 @@ export { returnToFirstProfiles } from '../services/groups/lapsedProfiles';
 export { forgetOldSessions } from '../services/sessions';
 export { forgetOldSignInLinks } from '../services/signIn/links';
 export { reviewSubscriptions } from '../services/premium/plans';
+export { forgetDeletedEvents } from '../services/events/remove';

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimeInputProps } from './dateTimeInput';
+import type { Files } from './files';
 import type { PushReceiver } from './pushReceiver';
 import type { TintSystem } from './tintSystem';
 import type { OpenSocket } from './socket';
@@ -16,6 +17,7 @@ export interface Device {
   /** The day that weeks start on here, from 0 for Sunday. */
   firstWeekday(): number;
   calendar?: DeviceCalendar;
+  files: Files;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   tintSystem: TintSystem;
   /** Without it, the paywall says that purchases are not available. */

@@ -1,6 +1,7 @@
 import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserFiles } from './browserFiles';
 import { tintBrowser } from './tintBrowser';
 import { openBrowserSocket } from './openBrowserSocket';
 import { webTokenVault } from './webTokenVault';
@@ -13,6 +14,7 @@ export function browserDevice(serverUrl: string): Device {
     openSocket: openBrowserSocket,
     tokenVault: webTokenVault,
     firstWeekday: browserFirstWeekday,
+    files: browserFiles,
     crashReporter: sentryReporter(),
     DateTimeInput: BrowserDateTimeInput,
   };

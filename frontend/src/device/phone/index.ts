@@ -3,6 +3,7 @@ import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { openPhoneSocket } from './openPhoneSocket';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
+import { phoneFiles } from './phoneFiles';
 import { secureTokenVault } from './secureTokenVault';
 import { tintPhone } from './tintPhone';
 import { phoneFirstWeekday } from './firstWeekday';
@@ -16,6 +17,7 @@ export function phoneDevice(): Device {
     openSocket: openPhoneSocket,
     tokenVault: secureTokenVault,
     firstWeekday: phoneFirstWeekday,
+    files: phoneFiles,
     crashReporter: sentryReporter(),
     DateTimeInput: PhoneDateTimeInput,
   };

@@ -1,0 +1,45 @@
+import { calendarApi, type Entry } from '@porchlight/common/contracts/calendar';
+import { eventsApi, type EventChanges, type NewEvent, type Scope } from '@porchlight/common/contracts/events';
+import type { Person } from './person';
+
+export const BERLIN = 'Europe/Berlin';
+
+const asInstant = (moment: string) => new Date(moment).toISOString();
+
+/** An hour of swimming in Berlin, unless told otherwise. */
+export const addEvent = (person: Person, fields: Partial<NewEvent> & { start: string }) =>
+  person.call(eventsApi.create, {
+    body: {
+      title: 'Swim',
+      zone: BERLIN,
+      end: new Date(Date.parse(fields.start) + 3_600_000).toISOString(),
+      ...fields,
+    },
+  });
+
+export const editEntry = (
+  person: Person,
+  { id, occurrenceStart }: Entry,
+  scope: Scope,
+  changes: EventChanges,
+) => person.call(eventsApi.update, { params: { id }, body: { occurrenceStart, scope, ...changes } });
+
+export const deleteEntry = (person: Person, { id, occurrenceStart }: Entry, scope: Scope) =>
+  person.call(eventsApi.remove, { params: { id }, query: { occurrenceStart, scope } });
+
+export async function entriesOf(person: Person, from: string, to: string, zone = BERLIN) {
+  const entries: Entry[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await person.call(calendarApi.list, {
+      query: { from: asInstant(from), to: asInstant(to), zone, cursor },
+    });
+    entries.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return entries;
+}
+
+/** To the minute, in UTC. */
+export const startsOf = async (...window: Parameters<typeof entriesOf>) =>
+  (await entriesOf(...window)).map(({ start }) => start.slice(0, 16));
