@@ -26,7 +26,7 @@ export const isLinkAddress = (address: string): boolean =>
   isStorable(address) &&
   /^(https?:\/\/[^\s/]|mailto:\S)\S*$/i.test(address);
 
-const photoAttrs = z.strictObject({
+export const photoAttrs = z.strictObject({
   mediaId: id,
   size: photoSize,
   cornerRadius,

@@ -36,6 +36,12 @@ export const photoSpaceOf = (screenWidth: number, screenHeight: number): PhotoSp
   maxHeight: Math.max(LEAST_HEIGHT, screenHeight - SCREEN_FURNITURE),
 });
 
+/** A photo that the device cannot decode takes a camera's usual shape until the server has measured it. */
+export const withShape = (photo: PhotoAttrs): PhotoAttrs & PhotoToPlace =>
+  photo.width && photo.height
+    ? { ...photo, width: photo.width, height: photo.height }
+    : { ...photo, width: 4, height: 3 };
+
 /** Puts blocks on lines: each has its own, except that two small photos in a row share one. */
 export function intoLines<Block>(
   blocks: readonly Block[],
