@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { Files } from './files';
+import type { EditorHost } from './editor';
 import type { PushReceiver } from './pushReceiver';
 import type { TintSystem } from './tintSystem';
 import type { OpenSocket } from './socket';
@@ -22,6 +23,7 @@ export interface Device {
   tintSystem: TintSystem;
   /** Without it, the paywall says that purchases are not available. */
   billingFor?(userId: string): Billing;
+  editor: EditorHost;
   crashReporter?: CrashReporter;
   push?: PushReceiver;
 }

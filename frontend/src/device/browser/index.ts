@@ -4,6 +4,7 @@ import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFiles } from './browserFiles';
 import { tintBrowser } from './tintBrowser';
 import { openBrowserSocket } from './openBrowserSocket';
+import { browserEditor } from './editor';
 import { webTokenVault } from './webTokenVault';
 import { browserFirstWeekday } from './firstWeekday';
 
@@ -16,6 +17,7 @@ export function browserDevice(serverUrl: string): Device {
     firstWeekday: browserFirstWeekday,
     files: browserFiles,
     crashReporter: sentryReporter(),
+    editor: browserEditor,
     DateTimeInput: BrowserDateTimeInput,
   };
 }

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { openPhoneSocket } from './openPhoneSocket';
+import { phoneEditor } from './editor';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { phoneFiles } from './phoneFiles';
 import { secureTokenVault } from './secureTokenVault';
@@ -19,6 +20,7 @@ export function phoneDevice(): Device {
     firstWeekday: phoneFirstWeekday,
     files: phoneFiles,
     crashReporter: sentryReporter(),
+    editor: phoneEditor,
     DateTimeInput: PhoneDateTimeInput,
   };
 }

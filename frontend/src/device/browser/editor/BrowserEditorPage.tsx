@@ -1,0 +1,53 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Skeleton } from '../../../components/Skeleton';
+import type * as Core from '../../../features/editor/core';
+import type { EditorPageProps } from '../../editor';
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+/** Tiptap is large, so it stays out of the first load. */
+export const loadCore = (): Promise<typeof Core> => import('../../../features/editor/core');
+
+const column: CSSProperties = {
+  position: 'relative',
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 1,
+  minHeight: 0,
+};
+
+export function BrowserEditorPage({ onReady, onEvent, children }: EditorPageProps): ReactNode {
+  const { t } = useTranslation();
+  const root = useRef<HTMLDivElement>(null);
+  const [core, setCore] = useState<typeof Core | 'loading' | 'failed'>('loading');
+  const announce = useEffectEvent(onReady);
+  const pass = useEffectEvent(onEvent);
+
+  useEffect(() => {
+    if (core === 'loading') loadCore().then(setCore, () => setCore('failed'));
+    if (typeof core === 'string' || !root.current) return;
+    const { send, close } = core.mountEditor(root.current, (event) => pass(event));
+    announce(send);
+    return close;
+  }, [core]);
+
+  return (
+    <div style={{ ...column, paddingBottom: useKeyboardHeight() }}>
+      <div style={column}>
+        {core === 'loading' && <Skeleton heights={[38, 28, 120]} />}
+        {core === 'failed' && (
+          <EmptyState
+            glyph={CloudOff}
+            text={t('errors.unreachable')}
+            action={{ label: t('general.retry'), onPress: () => setCore('loading') }}
+          />
+        )}
+        <div ref={root} />
+      </div>
+      {/* A press on the toolbar must leave the caret, and so the keyboard, where it is. */}
+      <div onMouseDown={(event) => event.preventDefault()}>{children}</div>
+    </div>
+  );
+}

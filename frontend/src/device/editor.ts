@@ -1,0 +1,131 @@
+import type { PhotoAttrs, PostBody, TextStyleName } from '@porchlight/common/contracts/postBody';
+import type { Palette } from '@porchlight/common/rules/palette';
+import type { PhotoSpace } from '@porchlight/common/rules/photoLayout';
+import type { PhotoLook } from '@porchlight/common/rules/photoLooks';
+import type { ComponentType, ReactNode } from 'react';
+
+export type Format = TextStyleName | 'heading' | 'subheading' | 'bulletList' | 'orderedList' | 'blockquote';
+export type EditorAction = Format | 'divider' | 'indent' | 'outdent' | 'undo' | 'redo';
+
+export type PhotoStyle = Pick<PhotoAttrs, 'size' | 'cornerRadius' | 'themeCorners'>;
+export type PhotoShape = Pick<PhotoAttrs, 'mediaId' | 'width' | 'height'>;
+
+export interface Writing {
+  title: string;
+  body: PostBody;
+  /** The setting that was used last, which new photos start from. */
+  photoStyle?: PhotoStyle;
+}
+
+/** What holds where the caret is. */
+export interface Caret {
+  formats: Format[];
+  link?: string;
+  hasSelectedText: boolean;
+  canUndo: boolean;
+  canRedo: boolean;
+}
+
+export interface ChosenPhoto extends PhotoAttrs {
+  /** How many blocks stand above it. */
+  place: number;
+  canMoveUp: boolean;
+  canMoveDown: boolean;
+}
+
+export interface PageDress {
+  palette: Palette;
+  families: { title: string; text: string; plain: string };
+  fontScale: number;
+  space: PhotoSpace;
+}
+
+export interface PageFont {
+  family: string;
+  weight: '400' | '700';
+  style: 'normal' | 'italic';
+  address: string;
+}
+
+export type PageWords = Record<
+  'language' | 'title' | 'body' | 'bodyHint' | 'photo' | 'cover' | 'cancelUpload' | 'retry' | 'remove',
+  string
+>;
+
+/** The chips below the title. */
+export interface PageDetails {
+  date: { text: string; label: string };
+  entry: { text: string; label: string; linked: boolean };
+}
+
+export interface UploadNote {
+  text: string;
+  /** From 0 to 1. Left out once the upload has failed. */
+  progress?: number;
+  canRetry?: boolean;
+}
+
+export type PhotoCommand =
+  | { type: 'addPhotos'; photos: (PhotoShape | PhotoAttrs)[] }
+  | { type: 'stylePhoto'; mediaId: string; style: Partial<PhotoStyle> }
+  | { type: 'captionPhoto'; mediaId: string; caption: string }
+  | { type: 'movePhoto'; mediaId: string; step: -1 | 1 }
+  | { type: 'removePhoto' | 'makeCover' | 'applyToAll'; mediaId: string }
+  | { type: 'applyLook'; look: PhotoLook };
+
+export type EditorCommand =
+  | PhotoCommand
+  | { type: 'open'; writing: Writing; themeRadius: number }
+  | { type: 'dress'; dress: PageDress }
+  | { type: 'addFont'; font: PageFont }
+  | { type: 'setWords'; words: PageWords }
+  | { type: 'setDetails'; details: PageDetails }
+  | { type: 'setThemeRadius'; radius: number }
+  /** Taken only while the title is empty. */
+  | { type: 'suggestTitle'; title: string }
+  /** A hidden page keeps its scroll and its undo history. */
+  | { type: 'setHidden'; hidden: boolean }
+  | { type: 'faultTitle'; fault: string }
+  | { type: 'act'; action: EditorAction }
+  /** Null takes the link away. `text` is written when nothing is selected. */
+  | { type: 'setLink'; href: string | null; text?: string }
+  /** Draws these corners without changing the post. */
+  | { type: 'tryCorners'; mediaId: string; radius: number }
+  | { type: 'showPicture'; mediaId: string; address: string }
+  | { type: 'setShape'; shape: PhotoShape }
+  | { type: 'noteUploads'; notes: Record<string, UploadNote> }
+  /** Scrolls a photo into the part of the page that a sheet of this height leaves free. */
+  | { type: 'revealPhoto'; mediaId: string; coveredHeight: number }
+  | { type: 'leavePhoto' | 'blur' | 'report' };
+
+export type EditorEvent =
+  /** Something changed, and `written` will follow shortly. */
+  | { type: 'changing' }
+  | { type: 'written'; changes: Partial<Writing> }
+  /** Answers `report`, after any `written` that was due. */
+  | { type: 'reported' }
+  | { type: 'caret'; caret: Caret }
+  | { type: 'photoChosen'; photo: ChosenPhoto | null }
+  | { type: 'pictureWanted'; mediaId: string }
+  | { type: 'retryWanted'; mediaId: string }
+  | { type: 'detailPressed'; detail: keyof PageDetails }
+  | { type: 'pasteRefused' };
+
+export type SendCommand = (command: EditorCommand) => void;
+
+export interface EditorPageProps {
+  /** The page is blank and takes commands. A phone may load it again at any time, and then says so again. */
+  onReady(send: SendCommand): void;
+  onEvent(event: EditorEvent): void;
+  /** The toolbar, which stays below the page and above the keyboard. */
+  children?: ReactNode;
+}
+
+/** Where the editor's DOM core runs: in a div, or in a WebView. */
+export interface EditorHost {
+  Page: ComponentType<EditorPageProps>;
+  /** An address at which the page can read a bundled font. */
+  fontAddress(asset: number): Promise<string>;
+  /** Where the editor must be downloaded, gets it now, in case the network is gone when it is needed. */
+  fetchAhead?(): void;
+}

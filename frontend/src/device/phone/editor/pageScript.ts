@@ -1,0 +1,31 @@
+// Runs inside the WebView. frontend/buildEditorPage.js bundles it into page.generated.ts.
+import { mountEditor } from '../../../features/editor/core';
+import type { BridgeMessage } from './messages';
+
+declare const ReactNativeWebView: { postMessage(message: string): void };
+
+const post = (message: BridgeMessage): void => ReactNativeWebView.postMessage(JSON.stringify(message));
+
+const editor = mountEditor(document.body, (payload) => post({ type: 'post-event', payload }));
+
+let lastMessage: string | undefined;
+
+function receive(event: Event): void {
+  const { data } = event as MessageEvent<string>;
+  const { id, payload: message } = JSON.parse(data) as { id?: string; payload: BridgeMessage };
+  // Android delivers each message twice, and TenTap gives it an id there for that reason.
+  if (id !== undefined && data === lastMessage) return;
+  lastMessage = data;
+  if (message.type === 'post-command') editor.send(message.payload);
+}
+
+// iOS delivers to the window, and Android to the document.
+window.addEventListener('message', receive);
+document.addEventListener('message', receive);
+
+// On Android, TenTap's start-up script may run after this one.
+const waiting = setInterval(() => {
+  if (!('contentInjected' in window)) return;
+  clearInterval(waiting);
+  post({ type: 'editor-ready' });
+}, 5);

@@ -1,0 +1,168 @@
+import type { Editor } from '@tiptap/core';
+import type { EditorCommand, EditorEvent } from '../../../device/editor';
+import { element } from './dom';
+import { act, caretOf, setLink } from './formats';
+import { PageHead } from './PageHead';
+import { dressPage, pageStyles } from './pageStyles';
+import { PhotoBoard } from './PhotoBoard';
+import { PhotoDesk } from './PhotoDesk';
+import { photoNode } from './photoNode';
+import { photoRules, type PhotoFacts } from './photoRules';
+import { Reporter } from './Reporter';
+import { bodyOf, createTextEditor } from './textEditor';
+import { textRules } from './textRules';
+
+type Opening = Extract<EditorCommand, { type: 'open' }>;
+
+/** One open post: joins the page's parts, and hands each command to the part that it is for. */
+export class EditorPage {
+  private readonly dom = element('div', 'post-page', element('style', '', pageStyles));
+  private readonly closing = new AbortController();
+  private readonly facts: PhotoFacts;
+  private readonly reporter: Reporter;
+  private readonly head: PageHead;
+  private readonly board: PhotoBoard;
+  private readonly desk: PhotoDesk;
+  private readonly editor: Editor;
+
+  constructor(
+    root: HTMLElement,
+    { writing, themeRadius }: Opening,
+    private readonly emit: (event: EditorEvent) => void,
+  ) {
+    this.facts = { themeRadius, shapes: new Map() };
+    this.reporter = new Reporter(emit, {
+      title: () => this.head.title,
+      body: () => bodyOf(this.editor),
+      photoStyle: () => this.desk.lastStyle,
+    });
+    this.head = new PageHead({
+      onTitle: () => this.reporter.noteChange('title'),
+      onFocus: () => this.desk.leave(),
+      onEnter: () => this.editor.view.focus(),
+      onDetail: (detail) => emit({ type: 'detailPressed', detail }),
+    });
+    this.head.title = writing.title;
+    this.board = new PhotoBoard(this.dom, {
+      onChoose: (mediaId, byMouse) => {
+        this.head.blur();
+        this.desk.choose(mediaId, byMouse);
+      },
+      onRemove: (mediaId) => this.desk.run({ type: 'removePhoto', mediaId }),
+      onRetry: (mediaId) => emit({ type: 'retryWanted', mediaId }),
+      onNear: (mediaId) => emit({ type: 'pictureWanted', mediaId }),
+    });
+    const text = element('div', 'text');
+    this.dom.append(this.head.dom, text);
+    root.append(this.dom);
+    this.editor = createTextEditor(text, writing.body, [
+      photoNode((attrs) => this.board.createView(attrs)),
+      photoRules(this.facts),
+      textRules(() => emit({ type: 'pasteRefused' })),
+    ]);
+    this.desk = new PhotoDesk(
+      this.editor,
+      (photo) => {
+        this.board.ring(photo?.mediaId);
+        this.reporter.tellIfNew({ type: 'photoChosen', photo });
+      },
+      writing.photoStyle,
+    );
+    this.listen();
+  }
+
+  private listen(): void {
+    const { editor, reporter } = this;
+    const { signal } = this.closing;
+    editor.on('update', () => {
+      this.board.layOut(editor.state.doc);
+      reporter.noteChange('body');
+      reporter.noteChange('photoStyle');
+    });
+    editor.on('transaction', () => {
+      this.desk.follow();
+      reporter.tellIfNew({ type: 'caret', caret: caretOf(editor) });
+    });
+    window.addEventListener('pagehide', reporter.flush, { signal });
+    document.addEventListener('visibilitychange', reporter.flush, { signal });
+    // The page shrinks when the keyboard rises, which could leave the caret behind it.
+    const resizes = new ResizeObserver(() => {
+      if (editor.view.hasFocus() && editor.state.selection.empty) editor.commands.scrollIntoView();
+    });
+    resizes.observe(this.dom);
+    signal.addEventListener('abort', () => resizes.disconnect());
+  }
+
+  /** Has the photo rules look again, outside the undo history. */
+  private applyFacts(): void {
+    this.editor.view.dispatch(this.editor.state.tr.setMeta('addToHistory', false));
+  }
+
+  run(command: Exclude<EditorCommand, Opening>): void {
+    const { editor, board, head } = this;
+    switch (command.type) {
+      case 'dress':
+        dressPage(this.dom, command.dress);
+        board.space = command.dress.space;
+        return board.layOut(editor.state.doc);
+      case 'addFont': {
+        const { family, address, ...cut } = command.font;
+        const face = new FontFace(family, `url("${address}")`, { ...cut, display: 'swap' });
+        document.fonts.add(face);
+        return this.closing.signal.addEventListener('abort', () => document.fonts.delete(face));
+      }
+      case 'setWords':
+        this.dom.lang = command.words.language;
+        this.dom.style.setProperty('--hint', JSON.stringify(command.words.bodyHint));
+        editor.view.dom.ariaLabel = command.words.body;
+        head.setWords(command.words);
+        return board.setWords(command.words);
+      case 'setDetails':
+        return head.setDetails(command.details);
+      case 'setHidden':
+        return void this.dom.classList.toggle('unseen', command.hidden);
+      case 'suggestTitle':
+        head.title ||= command.title;
+        return this.reporter.noteChange('title');
+      case 'faultTitle':
+        return head.showFault(command.fault);
+      case 'setThemeRadius':
+        this.facts.themeRadius = command.radius;
+        return this.applyFacts();
+      case 'setShape':
+        this.facts.shapes.set(command.shape.mediaId, command.shape);
+        return this.applyFacts();
+      case 'act':
+        return act(editor, command.action);
+      case 'setLink':
+        return setLink(editor, command.href, command.text);
+      case 'tryCorners':
+        return board.layOut(editor.state.doc, { mediaId: command.mediaId, cornerRadius: command.radius });
+      case 'showPicture':
+        return board.showPicture(command.mediaId, command.address);
+      case 'noteUploads':
+        return board.noteUploads(command.notes);
+      case 'revealPhoto':
+        return board.reveal(command.mediaId, command.coveredHeight);
+      case 'leavePhoto':
+        return this.desk.leave();
+      case 'blur':
+        head.blur();
+        editor.view.dom.blur();
+        return this.desk.leave();
+      case 'report':
+        this.reporter.flush();
+        return this.emit({ type: 'reported' });
+      default:
+        return this.desk.run(command);
+    }
+  }
+
+  close(): void {
+    this.reporter.flush();
+    this.closing.abort();
+    this.editor.destroy();
+    this.board.destroy();
+    this.dom.remove();
+  }
+}

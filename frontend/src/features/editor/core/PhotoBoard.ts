@@ -1,0 +1,122 @@
+import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
+import {
+  intoLines,
+  PHOTO_GAP,
+  placeLine,
+  withShape,
+  type PhotoSpace,
+} from '@porchlight/common/rules/photoLayout';
+import type { Node } from '@tiptap/pm/model';
+import type { PageWords, UploadNote } from '../../../device/editor';
+
+import { isPhoto } from './photoNode';
+import { PhotoView } from './PhotoView';
+
+interface Listener {
+  onChoose(mediaId: string, byMouse: boolean): void;
+  onRetry(mediaId: string): void;
+  onRemove(mediaId: string): void;
+  /** A photo that has no picture yet has come near the screen. */
+  onNear(mediaId: string): void;
+}
+
+/** Keeps the ring around a revealed photo in view. */
+const REVEAL_MARGIN = 12;
+
+/** All the photos on the page, with what is known of them beside the post itself. */
+export class PhotoBoard {
+  private readonly views = new Map<string, PhotoView>();
+  private readonly addresses = new Map<string, string>();
+  private readonly nearness: IntersectionObserver;
+  private notes: Record<string, UploadNote> = {};
+  private words?: PageWords;
+  space?: PhotoSpace;
+
+  constructor(
+    private readonly scroller: HTMLElement,
+    private readonly listener: Listener,
+  ) {
+    this.nearness = new IntersectionObserver(
+      (sightings) => {
+        for (const { target, isIntersecting } of sightings) {
+          const { mediaId } = (target as HTMLElement).dataset;
+          if (isIntersecting && mediaId && !this.addresses.has(mediaId)) listener.onNear(mediaId);
+        }
+      },
+      { root: scroller, rootMargin: '100% 0px' },
+    );
+  }
+
+  createView(attrs: PhotoAttrs): PhotoView {
+    const { mediaId } = attrs;
+    const view: PhotoView = new PhotoView(attrs, {
+      onChoose: (byMouse) => this.listener.onChoose(mediaId, byMouse),
+      onRetry: () => this.listener.onRetry(mediaId),
+      onRemove: () => this.listener.onRemove(mediaId),
+      onDestroy: () => {
+        this.nearness.unobserve(view.dom);
+        // A photo that moves gets its new view before it loses the old one.
+        if (this.views.get(mediaId) === view) this.views.delete(mediaId);
+      },
+    });
+    view.setWords(this.words);
+    view.showPicture(this.addresses.get(mediaId));
+    view.showUpload(this.notes[mediaId]);
+    this.views.set(mediaId, view);
+    this.nearness.observe(view.dom);
+    return view;
+  }
+
+  /** `trial` is drawn in place of that photo's own corners. */
+  layOut(doc: Node, trial?: Pick<PhotoAttrs, 'mediaId' | 'cornerRadius'>): void {
+    if (!this.space) return;
+    for (const line of intoLines(doc.children, (node) => node.attrs.size === 'small')) {
+      const photos = line
+        .filter(isPhoto)
+        .map(({ attrs }) =>
+          withShape({ ...(attrs as PhotoAttrs), ...(attrs.mediaId === trial?.mediaId && trial) }),
+        );
+      placeLine(photos, this.space).forEach(({ photo, box }, index) =>
+        this.views.get(photo.mediaId)?.place(box, index ? PHOTO_GAP : box.left, photos.length > 1),
+      );
+    }
+  }
+
+  setWords(words: PageWords): void {
+    this.words = words;
+    this.views.forEach((view) => view.setWords(words));
+  }
+
+  showPicture(mediaId: string, address: string): void {
+    this.addresses.set(mediaId, address);
+    this.views.get(mediaId)?.showPicture(address);
+  }
+
+  noteUploads(notes: Record<string, UploadNote>): void {
+    this.notes = notes;
+    this.views.forEach((view, mediaId) => view.showUpload(notes[mediaId]));
+  }
+
+  ring(chosenId: string | undefined): void {
+    this.views.forEach((view, mediaId) => view.dom.classList.toggle('chosen', mediaId === chosenId));
+    if (!chosenId) this.scroller.style.removeProperty('--covered');
+  }
+
+  reveal(mediaId: string, coveredHeight: number): void {
+    const { scroller } = this;
+    scroller.style.setProperty('--covered', `${coveredHeight}px`);
+    const print = this.views.get(mediaId)?.print.getBoundingClientRect();
+    if (!print) return;
+    const room = scroller.clientHeight - coveredHeight;
+    const top = print.top - scroller.getBoundingClientRect().top;
+    if (top >= REVEAL_MARGIN && top + print.height + 3 * REVEAL_MARGIN <= room) return;
+    scroller.scrollBy({
+      top: top - Math.max(REVEAL_MARGIN, (room - print.height) / 2 - REVEAL_MARGIN),
+      behavior: matchMedia('(prefers-reduced-motion: reduce)').matches ? 'instant' : 'smooth',
+    });
+  }
+
+  destroy(): void {
+    this.nearness.disconnect();
+  }
+}

@@ -1,0 +1,73 @@
+import type { Editor } from '@tiptap/core';
+import { closeHistory } from '@tiptap/pm/history';
+import { NodeSelection } from '@tiptap/pm/state';
+import type { ChosenPhoto, PhotoCommand, PhotoStyle } from '../../../device/editor';
+import { editPhotos } from './photoEdits';
+import { findPhoto, photosIn } from './photoNode';
+
+/** The photo rules give it the theme's radius. */
+const themeStyle: PhotoStyle = { size: 'full', cornerRadius: 0, themeCorners: true };
+
+const styleOf = ({ size, cornerRadius, themeCorners }: PhotoStyle): PhotoStyle => ({
+  size,
+  cornerRadius,
+  themeCorners,
+});
+
+/** Which photo is being adjusted, and the commands that adjust photos. */
+export class PhotoDesk {
+  private chosenId?: string;
+
+  constructor(
+    private readonly editor: Editor,
+    private readonly onChosen: (photo: ChosenPhoto | null) => void,
+    public lastStyle: PhotoStyle | undefined,
+  ) {}
+
+  /** A mouse also gives the photo the keyboard, for cutting it. A finger must not raise one. */
+  choose(mediaId: string, byMouse: boolean): void {
+    const { state, view } = this.editor;
+    const photo = findPhoto(state.doc, mediaId);
+    if (!photo) return;
+    if (!byMouse) view.dom.blur();
+    this.chosenId = mediaId;
+    view.dispatch(state.tr.setSelection(NodeSelection.create(state.doc, photo.position)));
+    if (byMouse) view.focus();
+  }
+
+  leave(): void {
+    this.chosenId = undefined;
+    this.onChosen(null);
+  }
+
+  /** Follows the chosen photo through a change, and lets go once it is gone or the caret is back in the text. */
+  follow(): void {
+    if (!this.chosenId) return;
+    const { doc, selection } = this.editor.state;
+    const photo = findPhoto(doc, this.chosenId);
+    if (!photo || (this.editor.view.hasFocus() && selection.from !== photo.position)) return this.leave();
+    const place = doc.resolve(photo.position).index();
+    const below = doc.children.slice(place + 1);
+    this.onChosen({
+      ...photo.attrs,
+      place,
+      canMoveUp: photo.position > 0,
+      canMoveDown: below.some((block) => !block.isTextblock || block.content.size > 0),
+    });
+  }
+
+  run(command: PhotoCommand): void {
+    const { view, state } = this.editor;
+    const { tr } = state;
+    editPhotos(tr, command, styleOf(this.lastStyle ?? photosIn(state.doc).at(-1)?.attrs ?? themeStyle));
+    if (!tr.docChanged) return;
+    const chosen = findPhoto(tr.doc, this.chosenId);
+    if (chosen) tr.setSelection(NodeSelection.create(tr.doc, chosen.position));
+    const styles = ['stylePhoto', 'applyToAll', 'applyLook'].includes(command.type);
+    if (chosen && styles) this.lastStyle = styleOf(chosen.attrs);
+    // A caption's letters are undone in runs, as other typing is. Everything else is a step of its own.
+    if (command.type === 'captionPhoto') return view.dispatch(tr);
+    view.dispatch(closeHistory(tr));
+    view.dispatch(closeHistory(view.state.tr));
+  }
+}

@@ -1,0 +1,24 @@
+import type { EditorEvent, SendCommand } from '../../../device/editor';
+import { EditorPage } from './EditorPage';
+
+export interface MountedEditor {
+  send: SendCommand;
+  close(): void;
+}
+
+/** The whole editor, on nothing but the DOM. It stays blank until it is sent `open`. */
+export function mountEditor(root: HTMLElement, emit: (event: EditorEvent) => void): MountedEditor {
+  let page: EditorPage | undefined;
+  function close(): void {
+    page?.close();
+    page = undefined;
+  }
+  return {
+    close,
+    send(command) {
+      if (command.type !== 'open') return page?.run(command);
+      close();
+      page = new EditorPage(root, command, emit);
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { combineTransactionSteps, Extension } from '@tiptap/core';
+import { NodeSelection, Plugin, TextSelection, type EditorState, type Transaction } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
+import type { PhotoShape } from '../../../device/editor';
+import { COMPOSING_KEY } from './PageHead';
+import { isPhoto, photosIn } from './photoNode';
+
+/** What photos must agree with, also when an undo or a paste brings them back as they once were. */
+export interface PhotoFacts {
+  themeRadius: number;
+  shapes: Map<string, PhotoShape>;
+}
+
+/** A photo appears once, so pasting a copy of it moves it. */
+function dropOriginals(tr: Transaction, edits: readonly Transaction[], before: EditorState): void {
+  const ids = photosIn(tr.doc).map(({ attrs }) => attrs.mediaId);
+  if (new Set(ids).size === ids.length) return;
+  const { mapping } = combineTransactionSteps(before.doc, [...edits]);
+  const originals = new Set(photosIn(before.doc).map(({ position }) => mapping.map(position)));
+  const kept = new Map<string, number>();
+  for (const { attrs, position } of photosIn(tr.doc)) {
+    if (!kept.has(attrs.mediaId) || !originals.has(position)) kept.set(attrs.mediaId, position);
+  }
+  for (const { attrs, position } of photosIn(tr.doc).reverse()) {
+    if (kept.get(attrs.mediaId) !== position) tr.delete(position, position + 1);
+  }
+}
+
+function agreeWith(tr: Transaction, { themeRadius, shapes }: PhotoFacts): void {
+  let hasCover = false;
+  for (const { attrs, position } of photosIn(tr.doc)) {
+    if (attrs.themeCorners && attrs.cornerRadius !== themeRadius) {
+      tr.setNodeAttribute(position, 'cornerRadius', themeRadius);
+    }
+    if (attrs.cover && hasCover) tr.setNodeAttribute(position, 'cover', false);
+    hasCover ||= !!attrs.cover;
+    const shape = shapes.get(attrs.mediaId);
+    if (shape && (shape.width !== attrs.width || shape.height !== attrs.height)) {
+      tr.setNodeAttribute(position, 'width', shape.width).setNodeAttribute(position, 'height', shape.height);
+    }
+  }
+}
+
+/** Typing while a photo is selected starts a paragraph below it, and does not replace it. */
+function typeBelowPhoto(view: EditorView, event: KeyboardEvent): void {
+  const { selection, schema, tr } = view.state;
+  const types =
+    (event.key.length === 1 && !event.ctrlKey && !event.metaKey) || event.keyCode === COMPOSING_KEY;
+  if (!types || !(selection instanceof NodeSelection) || !isPhoto(selection.node)) return;
+  const next = selection.$to.nodeAfter;
+  if (!next?.isTextblock || next.content.size) tr.insert(selection.to, schema.node('paragraph'));
+  view.dispatch(tr.setSelection(TextSelection.create(tr.doc, selection.to + 1)));
+}
+
+export const photoRules = (facts: PhotoFacts): Extension =>
+  Extension.create({
+    name: 'photoRules',
+    addProseMirrorPlugins: () => [
+      new Plugin({
+        props: { handleDOMEvents: { keydown: typeBelowPhoto } },
+        appendTransaction(edits, before, { tr }) {
+          dropOriginals(tr, edits, before);
+          agreeWith(tr, facts);
+          return tr.docChanged ? tr : null;
+        },
+      }),
+    ],
+  });

@@ -1,0 +1,43 @@
+import type { PostBody } from '@porchlight/common/contracts/postBody';
+import { Editor, Node, type AnyExtension } from '@tiptap/core';
+import Highlight from '@tiptap/extension-highlight';
+import { Selection } from '@tiptap/pm/state';
+import StarterKit from '@tiptap/starter-kit';
+
+const postDocument = Node.create({ name: 'doc', topNode: true, content: '(block | photo)+' });
+
+/** Tiptap with exactly the nodes and marks that a post can have, and the caret at the end. */
+export function createTextEditor(element: HTMLElement, body: PostBody, ours: AnyExtension[]): Editor {
+  const editor = new Editor({
+    element,
+    content: body.content.length ? body : null,
+    editorProps: {
+      attributes: { role: 'textbox', 'aria-multiline': 'true' },
+      scrollMargin: 32,
+      scrollThreshold: 16,
+    },
+    extensions: [
+      postDocument,
+      StarterKit.configure({
+        document: false,
+        code: false,
+        codeBlock: false,
+        link: { openOnClick: false, defaultProtocol: 'https' },
+        trailingNode: { node: 'paragraph' },
+      }),
+      Highlight,
+      ...ours,
+    ],
+  });
+  // The first transaction adds a paragraph after a last photo, and the second can then reach it.
+  editor.view.dispatch(editor.state.tr.setMeta('addToHistory', false));
+  editor.view.dispatch(editor.state.tr.setSelection(Selection.atEnd(editor.state.doc)));
+  return editor;
+}
+
+/** The body without the empty paragraphs that give the caret a place at its end. */
+export function bodyOf(editor: Editor): PostBody {
+  const { content } = editor.state.doc.toJSON() as PostBody;
+  const last = content.findLastIndex((block) => block.type !== 'paragraph' || block.content);
+  return { type: 'doc', content: content.slice(0, last + 1) };
+}

@@ -1,0 +1,131 @@
+import { photoRadiusOf } from '@porchlight/common/contracts/look';
+import { SECOND } from '@porchlight/common/durations';
+import { createStore, type StoreApi } from 'zustand';
+import type { Caret, ChosenPhoto, EditorEvent, SendCommand } from '../../device/editor';
+import { deleteDraft, saveDraft, type Draft } from '../../services/drafts';
+import { Fault } from '../../utils/faults';
+
+const PAGE_PATIENCE = 3 * SECOND;
+
+export interface SessionState {
+  draft: Draft;
+  saving: 'untouched' | 'writing' | 'saved' | 'failed';
+  caret: Caret;
+  photo: ChosenPhoto | null;
+  /** New each time the page loads, so that effects which depend on it send their part again. */
+  page?: { send: SendCommand };
+}
+
+const freshPage = {
+  caret: { formats: [], hasSelectedText: false, canUndo: false, canRedo: false },
+  photo: null,
+};
+
+const isBlank = ({ version, title, body }: Draft): boolean =>
+  !version && !title.trim() && !body.content.length;
+
+/** A draft that is open in the editor. It lives outside React, so that typing draws nothing again. */
+export class DraftSession {
+  readonly store: StoreApi<SessionState>;
+  private readonly listeners = new Set<(event: EditorEvent) => void>();
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  private pageIsAhead = false;
+  private ended = false;
+
+  constructor(
+    readonly userId: string,
+    draft: Draft,
+    wasStored: boolean,
+  ) {
+    this.store = createStore<SessionState>(() => ({
+      ...freshPage,
+      draft,
+      saving: wasStored ? 'saved' : 'untouched',
+    }));
+  }
+
+  get draft(): Draft {
+    return this.store.getState().draft;
+  }
+
+  /** Nothing would be lost if the editor closed now. */
+  get isSafe(): boolean {
+    return this.ended || (!this.pageIsAhead && this.store.getState().saving !== 'failed');
+  }
+
+  readonly send: SendCommand = (command) => this.store.getState().page?.send(command);
+
+  readonly attach = (send: SendCommand): void => {
+    const { title, body, photoStyle, look } = this.draft;
+    this.pageIsAhead = false;
+    send({
+      type: 'open',
+      writing: { title, body, photoStyle },
+      themeRadius: photoRadiusOf[look.cornerStyle],
+    });
+    this.store.setState({ ...freshPage, page: { send } });
+  };
+
+  readonly handle = (event: EditorEvent): void => {
+    if (event.type === 'changing') {
+      this.pageIsAhead = true;
+      this.showWriting();
+    } else if (event.type === 'written') {
+      this.pageIsAhead = false;
+      void this.change(event.changes);
+    } else if (event.type === 'caret') this.store.setState({ caret: event.caret });
+    else if (event.type === 'photoChosen') this.store.setState({ photo: event.photo });
+    for (const listener of [...this.listeners]) listener(event);
+  };
+
+  listen(listener: (event: EditorEvent) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private showWriting(): void {
+    this.store.setState(({ saving }) => ({ saving: saving === 'failed' ? saving : 'writing' }));
+  }
+
+  async change(changes: Partial<Draft>): Promise<void> {
+    if (this.ended) return;
+    const draft = { ...this.draft, ...changes };
+    this.store.setState({ draft });
+    this.showWriting();
+    const write = (isBlank(draft) ? deleteDraft : saveDraft)(this.userId, draft).then(
+      (): SessionState['saving'] => (isBlank(draft) ? 'untouched' : 'saved'),
+      () => 'failed' as const,
+    );
+    this.lastWrite = write;
+    const saving = await write;
+    const overtaken = write !== this.lastWrite || (this.pageIsAhead && saving !== 'failed');
+    if (!overtaken) this.store.setState({ saving });
+  }
+
+  /** Gives the draft once it holds all that is on the page, and its write has finished. */
+  async collect(): Promise<Draft> {
+    if (this.store.getState().page) {
+      await new Promise<void>((resolve, reject) => {
+        const timer = setTimeout(() => {
+          stop();
+          if (this.pageIsAhead) reject(new Fault('deviceFault'));
+          else resolve();
+        }, PAGE_PATIENCE);
+        const stop = this.listen(({ type }) => {
+          if (type !== 'reported') return;
+          stop();
+          clearTimeout(timer);
+          resolve();
+        });
+        this.send({ type: 'report' });
+      });
+    }
+    await this.lastWrite;
+    return this.draft;
+  }
+
+  /** Stops saving, because the draft is about to be deleted. */
+  end(): void {
+    this.ended = true;
+  }
+}

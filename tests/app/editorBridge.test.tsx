@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { photosOf, plainTextOf, postBody } from '@porchlight/common/contracts/postBody';
+import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
+import { PaletteProvider } from '@porchlight/frontend/src/contexts/palette';
+import { PhoneEditorPage } from '@porchlight/frontend/src/device/phone/editor/PhoneEditorPage';
+import { DraftSession } from '@porchlight/frontend/src/screens/editor/DraftSession';
+import {
+  DraftSessionProvider,
+  useDraftSession,
+  useStandingCommand,
+} from '@porchlight/frontend/src/screens/editor/sessionContext';
+import { blankDraft, listDrafts } from '@porchlight/frontend/src/services/drafts';
+import { lightPalette } from '@porchlight/frontend/src/theme/palettes';
+import { act, configure, render, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { runWebViewsInChromium } from './support/chromiumWebView';
+
+configure({ asyncUtilTimeout: 60_000 });
+
+const webView = runWebViewsInChromium();
+afterAll(webView.stop);
+
+function Editor() {
+  const session = useDraftSession();
+  const families = { title: 'serif', text: 'serif', plain: 'serif' };
+  useStandingCommand({
+    type: 'dress',
+    dress: { palette: lightPalette, families, fontScale: 1, space: photoSpaceOf(390, 844) },
+  });
+  return <PhoneEditorPage onReady={session.attach} onEvent={session.handle} />;
+}
+
+test("what is written in the phone's editor reaches the draft, and outlives the WebView", async () => {
+  // TenTap knows the new architecture by this global, and gives Android's messages their ids only there.
+  Object.assign(globalThis, { nativeFabricUIManager: {} });
+  const words = `We'll bring "snacks" \\ tea </script>`;
+  const draft = blankDraft(randomUUID());
+  draft.body.content = [{ type: 'paragraph', content: [{ type: 'text', text: words }] }];
+  const session = new DraftSession('ana', draft, true);
+  const wanted: string[] = [];
+  session.listen((event) => event.type === 'pictureWanted' && wanted.push(event.mediaId));
+  render(
+    <PaletteProvider value={lightPalette}>
+      <DraftSessionProvider value={session}>
+        <Editor />
+      </DraftSessionProvider>
+    </PaletteProvider>,
+  );
+  const expectOnPage = (script: string, value: unknown) =>
+    waitFor(async () => expect(await webView.read(script)).toEqual(value));
+  const expectOpened = async (times: number, text: string) => {
+    await waitFor(() => expect(webView.loads()).toBe(Platform.OS === 'ios' ? 2 * times : times));
+    await expectOnPage(
+      `[...document.querySelectorAll('.dressed p')].map((p) => p.textContent).join('|')`,
+      text,
+    );
+  };
+  const corners = `getComputedStyle(document.querySelector('.print')).borderRadius`;
+  await expectOpened(1, words);
+
+  await webView.tap('textarea');
+  await webView.type('Picnic');
+  expect(await session.collect()).toMatchObject({ title: 'Picnic', body: draft.body });
+
+  const mediaId = randomUUID();
+  session.send({ type: 'addPhotos', photos: [{ mediaId, width: 800, height: 600 }] });
+  await waitFor(() => expect(wanted).toContain(mediaId));
+  const address = `data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="8" height="6"/>`;
+  session.send({ type: 'showPicture', mediaId, address });
+  await expectOnPage(`document.querySelector('.print img').naturalWidth`, 8);
+
+  await webView.tap('.tiptap p');
+  session.send({ type: 'act', action: 'bold' });
+  await waitFor(() => expect(session.store.getState().caret.formats).toEqual(['bold']));
+  await webView.type('바다 🌊');
+
+  await webView.tap('.print');
+  await waitFor(() =>
+    expect(session.store.getState().photo).toMatchObject({ mediaId, size: 'full', cornerRadius: 12 }),
+  );
+  await expectOnPage('document.activeElement.isContentEditable', false);
+  session.send({ type: 'tryCorners', mediaId, radius: 30 });
+  await expectOnPage(corners, '30px');
+  session.send({
+    type: 'stylePhoto',
+    mediaId,
+    style: { size: 'small', cornerRadius: 24, themeCorners: false },
+  });
+  await session.collect();
+
+  const body = postBody.parse((await listDrafts('ana', draft.groupId))[0]!.body);
+  expect(plainTextOf(body)).toBe(`${words}\n바다 🌊`);
+  expect(body.content[2]).toMatchObject({ content: [{ marks: [{ type: 'bold' }] }] });
+  expect(photosOf(body)).toMatchObject([{ mediaId, size: 'small', cornerRadius: 24 }]);
+
+  const endProcess = Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone';
+  act(() => webView.props()[endProcess]!({} as any));
+  await expectOpened(2, `${words}|바다 🌊`);
+  await expectOnPage(corners, '24px');
+  // On Android, TenTap writes to the page once more, 200 ms after it renders.
+  await new Promise((resolve) => setTimeout(resolve, 250));
+  await expectOnPage(`getComputedStyle(document.querySelector('.tiptap')).paddingBottom`, '96px');
+  expect(webView.complaints).toEqual([]);
+});
