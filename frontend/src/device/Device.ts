@@ -9,6 +9,7 @@ import type { TintSystem } from './tintSystem';
 import type { OpenSocket } from './socket';
 import type { TokenVault } from './tokenVault';
 import type { DeviceCalendar } from './deviceCalendar';
+import type { Reminders } from './reminders';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
 export interface Device {
@@ -19,6 +20,7 @@ export interface Device {
   firstWeekday(): number;
   calendar?: DeviceCalendar;
   files: Files;
+  reminders?: Reminders;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   tintSystem: TintSystem;
   /** Without it, the paywall says that purchases are not available. */

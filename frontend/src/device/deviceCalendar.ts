@@ -21,7 +21,6 @@ export interface DeviceEvent extends DeviceEventFields {
   calendarId: string;
   allDay: boolean;
   busy: boolean;
-  change(fields: DeviceEventFields): Promise<void>;
   remove(): Promise<void>;
 }
 

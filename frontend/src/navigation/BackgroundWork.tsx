@@ -4,12 +4,18 @@ import { useAppThemeSync } from '../features/appTheme/useAppThemeSync';
 import { Paywall } from '../features/paywall/Paywall';
 import { usePurchaseCatchUp } from '../services/premium';
 import { useLiveUpdates } from '../services/socket/useLiveUpdates';
+import { useReminders } from '../features/reminders/useReminders';
+import { useCalendarUpkeep } from '../services/calendarUpkeep';
+import { useCalendarSync } from '../services/deviceCalendar/useCalendarSync';
 
 /** What runs for a signed-in user, whichever screen is open. */
 export function BackgroundWork(): ReactNode {
   useAppThemeSync();
   usePurchaseCatchUp();
   useLiveUpdates();
+  useCalendarUpkeep();
+  useCalendarSync();
+  useReminders();
   usePush();
   return <Paywall />;
 }

@@ -23,7 +23,7 @@ import type { DataKey } from './queries';
 /** Covers the neighbouring days in a month's grid, wherever weeks start and wherever the phone travels. */
 const MARGIN_DAYS = 8;
 
-const monthsKey: DataKey = ['calendar', null, 'month'];
+export const monthsKey: DataKey = ['calendar', null, 'month'];
 
 /** Starts the key of all that is read from the device's own calendars. None of it is stored or sent. */
 export const deviceCalendarKey: DataKey = ['calendar', null, 'device'];
@@ -93,6 +93,8 @@ export function useMonths(months: string[]): CalendarMonth[] {
     [fromServer, fromPhone],
   );
 }
+
+export const useMonth = (month: string): CalendarMonth => useMonths([month])[0] as CalendarMonth;
 
 interface EntriesOnDays {
   /** By start, each once. The calendar's filters do not apply. */

@@ -4,6 +4,7 @@ import type { Palette } from './palettes';
 interface Paint {
   backgroundColor: string;
   borderColor: string;
+  borderStyle?: 'dashed';
   color: string;
 }
 
@@ -30,9 +31,20 @@ export function entryInks({ ground, isDark }: Palette, colour: string): EntryInk
       mark,
       solid: { backgroundColor: mark, borderColor: mark, color: inkOn(mark) },
       past: { backgroundColor: wash, borderColor: wash, color: readableOn(wash, ink) },
-      open: { backgroundColor: ground, borderColor: ink, color: ink },
+      open: { backgroundColor: ground, borderColor: ink, borderStyle: 'dashed', color: ink },
     };
     known.set(ground + colour, inks);
   }
   return inks;
+}
+
+/** How an entry's bar or block is painted: dashed while it is only an option, and tinted once it is over. */
+export function paintOf(
+  palette: Palette,
+  entry: { kind: string; colour: string; to: number },
+  now: number,
+): Paint {
+  const inks = entryInks(palette, entry.colour);
+  if (entry.kind === 'option') return inks.open;
+  return entry.to <= now ? inks.past : inks.solid;
 }

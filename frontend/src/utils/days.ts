@@ -1,7 +1,7 @@
 // Days are YYYY-MM-DD and months YYYY-MM, so both compare as text. Sums run in UTC, where every day is as long.
 import { DAY } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
-import type { Span } from '@porchlight/common/rules/clash';
+import { spanOf, type Span } from '@porchlight/common/rules/clash';
 import type { DayRange } from '@porchlight/common/rules/weekBars';
 import { dayOf } from './dates';
 import { useNow } from './serverClock';
@@ -41,10 +41,14 @@ export const dayRangeOf = ({ from, to }: Span): DayRange => ({
   lastDay: dayOf(Math.max(from, to - 1)),
 });
 
-export function daysIn({ firstDay, lastDay }: DayRange): string[] {
-  const length = (Date.parse(lastDay) - Date.parse(firstDay)) / DAY + 1;
-  return Array.from({ length }, (_, index) => addDays(firstDay, index));
-}
+/** From midnight to midnight here, which a clock change makes 23 or 25 hours. */
+export const spanOfDay = (day: string): Span => spanOf({ start: day, end: addDays(day, 1) });
+
+export const lengthOf = ({ firstDay, lastDay }: DayRange): number =>
+  (Date.parse(lastDay) - Date.parse(firstDay)) / DAY + 1;
+
+export const daysIn = (range: DayRange): string[] =>
+  Array.from({ length: lengthOf(range) }, (_, index) => addDays(range.firstDay, index));
 
 export const daysOfMonth = (month: string): string[] =>
   daysIn({ firstDay: firstDayOf(month), lastDay: addDays(firstDayOf(addMonths(month, 1)), -1) });

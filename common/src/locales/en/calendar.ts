@@ -48,8 +48,6 @@ export const words = {
   busyDaysUnknown: "Calendar not checked, so your busy days aren't marked.",
   agenda: {
     earlier: 'Show earlier',
-    later: 'Look further ahead',
-    empty: 'Nothing is planned through {{month}}.',
   },
   write: {
     action: 'Write blog post',
@@ -83,6 +81,7 @@ export const words = {
   picker: {
     title: 'Link a calendar entry',
     empty: 'No meetups or personal events in this month. Try another.',
+    privacy: 'Of a personal event, readers see only the title and date.',
   },
   access: {
     off: 'Calendar access off',
@@ -107,11 +106,13 @@ export const words = {
     footnote: 'They are read-only here, count for clashes, and never leave this device.',
     none: 'This phone has no calendars yet.',
     readOnly: "From “{{calendar}}” on your phone. Change it in your phone's calendar app.",
+    needsAccess: 'Allow access in the settings to see them here.',
   },
   reminders: {
     channel: 'Event reminders',
     off: 'Notifications are off',
     offDetail: "This reminder can't ring until you allow them in the settings.",
+    failed: "Your reminders couldn't be set on this phone.",
   },
 };
 

@@ -51,8 +51,6 @@ export const words = {
   busyDaysUnknown: 'No se pudo consultar el calendario, así que tus días ocupados no aparecen.',
   agenda: {
     earlier: 'Ver anteriores',
-    later: 'Ver más adelante',
-    empty: 'No hay nada planeado hasta el final de {{month}}.',
   },
   write: {
     action: 'Escribir en el blog',
@@ -87,6 +85,7 @@ export const words = {
   picker: {
     title: 'Vincular un evento',
     empty: 'No hay quedadas ni eventos personales en este mes. Prueba con otro.',
+    privacy: 'De un evento personal, quien lea solo verá el título y la fecha.',
   },
   access: {
     off: 'Acceso al calendario desactivado',
@@ -111,11 +110,13 @@ export const words = {
     footnote: 'Aquí son de solo lectura, cuentan para los choques y nunca salen de este dispositivo.',
     none: 'Este teléfono aún no tiene calendarios.',
     readOnly: 'De «{{calendar}}», en tu teléfono. Cámbialo en su app de calendario.',
+    needsAccess: 'Permite el acceso en los ajustes para verlos aquí.',
   },
   reminders: {
     channel: 'Recordatorios de eventos',
     off: 'Las notificaciones están desactivadas',
     offDetail: 'Este recordatorio no sonará hasta que las permitas en los ajustes.',
+    failed: 'No se pudieron programar tus recordatorios en este teléfono.',
   },
 };
 

@@ -45,8 +45,6 @@ export const words = {
   busyDaysUnknown: 'カレンダーを確認できないため、予定のある日は表示されません。',
   agenda: {
     earlier: '前の予定を表示',
-    later: 'さらに先を見る',
-    empty: '{{month}}まで予定はありません。',
   },
   write: {
     action: 'ブログを書く',
@@ -79,6 +77,7 @@ export const words = {
   picker: {
     title: '予定をリンク',
     empty: 'この月には集まりも個人の予定もありません。ほかの月を見てみましょう。',
+    privacy: '個人の予定は、タイトルと日付だけが読む人に見えます。',
   },
   access: {
     off: 'カレンダーへのアクセスがオフです',
@@ -103,11 +102,13 @@ export const words = {
     footnote: '表示と重なりの確認にだけ使われ、端末の外には送られません。',
     none: 'この端末にはまだカレンダーがありません。',
     readOnly: '端末の「{{calendar}}」の予定です。変更は端末のカレンダーアプリで行えます。',
+    needsAccess: '表示するには、設定でアクセスを許可してください。',
   },
   reminders: {
     channel: '予定のリマインダー',
     off: '通知がオフです',
     offDetail: '設定で許可するまで、このリマインダーは鳴りません。',
+    failed: 'この端末にリマインダーを設定できませんでした。',
   },
 };
 

@@ -45,8 +45,6 @@ export const words = {
   busyDaysUnknown: '캘린더를 확인하지 못해 바쁜 날이 표시되지 않아요.',
   agenda: {
     earlier: '이전 일정 보기',
-    later: '이후 일정 더 보기',
-    empty: '{{month}}까지 일정이 없어요.',
   },
   write: {
     action: '블로그 글 쓰기',
@@ -79,6 +77,7 @@ export const words = {
   picker: {
     title: '일정 연결',
     empty: '이 달에는 모임이나 개인 일정이 없어요. 다른 달을 살펴보세요.',
+    privacy: '개인 일정은 제목과 날짜만 읽는 사람에게 보여요.',
   },
   access: {
     off: '캘린더 접근 꺼짐',
@@ -103,11 +102,13 @@ export const words = {
     footnote: '보기와 일정 겹침 확인에만 쓰이고, 이 기기 밖으로 나가지 않아요.',
     none: '이 휴대폰에는 아직 캘린더가 없어요.',
     readOnly: '휴대폰의 ‘{{calendar}}’ 일정이에요. 휴대폰 캘린더 앱에서 바꿀 수 있어요.',
+    needsAccess: '여기서 보려면 설정에서 접근을 허용해 주세요.',
   },
   reminders: {
     channel: '일정 알림',
     off: '알림이 꺼져 있어요',
     offDetail: '설정에서 허용해야 이 알림이 울려요.',
+    failed: '이 휴대폰에 알림을 설정하지 못했어요.',
   },
 };
 

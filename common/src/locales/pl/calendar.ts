@@ -54,8 +54,6 @@ export const words = {
   busyDaysUnknown: 'Nie sprawdzono kalendarza, więc zajęte dni nie są oznaczone.',
   agenda: {
     earlier: 'Pokaż wcześniejsze',
-    later: 'Pokaż dalsze miesiące',
-    empty: 'Na razie pusto. Ostatni sprawdzony miesiąc: {{month}}.',
   },
   write: {
     action: 'Napisz wpis na blogu',
@@ -91,6 +89,7 @@ export const words = {
   picker: {
     title: 'Połącz z wydarzeniem',
     empty: 'W tym miesiącu nie ma spotkań ani osobistych wydarzeń. Sprawdź inny.',
+    privacy: 'Z osobistego wydarzenia czytający zobaczą tylko tytuł i datę.',
   },
   access: {
     off: 'Brak dostępu do kalendarza',
@@ -115,11 +114,13 @@ export const words = {
     footnote: 'Są tu tylko do odczytu, liczą się przy kolizjach i nigdy nie opuszczają urządzenia.',
     none: 'Na tym telefonie nie ma jeszcze kalendarzy.',
     readOnly: 'Z kalendarza „{{calendar}}” w telefonie. Zmienisz je w aplikacji kalendarza.',
+    needsAccess: 'Zezwól na dostęp w ustawieniach, aby je tu zobaczyć.',
   },
   reminders: {
     channel: 'Przypomnienia o wydarzeniach',
     off: 'Powiadomienia są wyłączone',
     offDetail: 'To przypomnienie zadziała, gdy zezwolisz na nie w ustawieniach.',
+    failed: 'Nie udało się ustawić przypomnień na tym telefonie.',
   },
 };
 

@@ -8,6 +8,8 @@ import { phoneFiles } from './phoneFiles';
 import { secureTokenVault } from './secureTokenVault';
 import { tintPhone } from './tintPhone';
 import { phoneFirstWeekday } from './firstWeekday';
+import { phoneReminders } from './notices';
+import { phoneCalendar } from './phoneCalendar';
 
 export function phoneDevice(): Device {
   const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
@@ -19,6 +21,8 @@ export function phoneDevice(): Device {
     tokenVault: secureTokenVault,
     firstWeekday: phoneFirstWeekday,
     files: phoneFiles,
+    calendar: phoneCalendar,
+    reminders: phoneReminders,
     crashReporter: sentryReporter(),
     editor: phoneEditor,
     DateTimeInput: PhoneDateTimeInput,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
-import { useMonths, useMonthsKeptAround } from '../../services/calendar';
+import { useMonth, useMonthsKeptAround } from '../../services/calendar';
 import { monthOf, onDay, useToday, weeksOf } from '../../utils/days';
 import { useOnline } from '../../utils/online';
 import { DottedDay } from './DottedDay';
@@ -26,9 +26,9 @@ export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): R
   const today = useToday();
   const online = useOnline();
   const [month, setMonth] = useState(monthOf(openAt ?? chosen[0] ?? today));
-  const [mine] = useMonths([month]);
+  const mine = useMonth(month);
   useMonthsKeptAround(month);
-  const busy = mine?.entries.filter((entry) => entry.busy && entry.kind !== 'option') ?? [];
+  const busy = mine.entries.filter((entry) => entry.busy && entry.kind !== 'option');
 
   return (
     <View>
@@ -56,7 +56,7 @@ export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): R
           </View>
         ))}
       </View>
-      {!mine?.known && (!online || !!mine?.error) && <Text kind="meta">{t('calendar.busyDaysUnknown')}</Text>}
+      {!mine.known && (!online || !!mine.error) && <Text kind="meta">{t('calendar.busyDaysUnknown')}</Text>}
     </View>
   );
 }

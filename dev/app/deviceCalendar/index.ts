@@ -1,0 +1,55 @@
+import { spanOf } from '@porchlight/common/rules/clash';
+import type { CalendarAccess, DeviceCalendar } from '@porchlight/frontend/src/device/deviceCalendar';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { calendarState, standInCalendars, type KeptEvent } from './calendarState';
+import { openSettingsPanel } from './settingsPanel';
+
+const listeners = new Set<() => void>();
+const announceReturn = (): void => listeners.forEach((listener) => listener());
+AppState.addEventListener('change', (state) => state === 'active' && announceReturn());
+
+function accessNow(): CalendarAccess {
+  const { allowed, asked } = calendarState.getState();
+  if (!allowed) return 'denied';
+  return asked ? 'granted' : 'unasked';
+}
+
+function allowedEvents(): KeptEvent[] {
+  if (accessNow() !== 'granted') throw new Error('Calendar access has not been granted.');
+  return calendarState.getState().events;
+}
+
+/** A device calendar for the browser, which has none. */
+export const standInCalendar: DeviceCalendar = {
+  access: async () => accessNow(),
+  async requestAccess() {
+    calendarState.setState({ asked: true });
+    return accessNow();
+  },
+  openSettings: () => openSettingsPanel(announceReturn),
+  onReturn(listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+  calendars: async () => [...standInCalendars],
+  events: async (from, to) =>
+    allowedEvents()
+      .filter((event) => spanOf(event).from < to.getTime() && spanOf(event).to > from.getTime())
+      .map((event) => ({
+        ...event,
+        remove: async () =>
+          void calendarState.setState({ events: allowedEvents().filter(({ id }) => id !== event.id) }),
+      })),
+  async add(fields) {
+    const event = {
+      ...fields,
+      id: randomUUID(),
+      calendarId: standInCalendars[0].id,
+      allDay: false,
+      busy: true,
+    };
+    calendarState.setState({ events: [...allowedEvents(), event] });
+    return event.id;
+  },
+};

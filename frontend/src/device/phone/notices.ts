@@ -1,0 +1,104 @@
+// notifee is no longer kept up, so no other file touches it.
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { SECOND } from '@porchlight/common/durations';
+import pLimit from 'p-limit';
+import { Platform } from 'react-native';
+import type { Notice, Reminders, TimedNotice } from '../reminders';
+
+const inTurn = pLimit(1);
+let permissionAsked: Promise<unknown> | undefined;
+let openPath: ((path: string) => void) | undefined;
+let pathWaiting: string | undefined;
+
+// Asking pauses the app on Android and returning schedules again, so asking each time would never end.
+const askOnce = (): Promise<unknown> => (permissionAsked ??= notifee.requestPermission());
+
+/** Android reads a notification's words as HTML. */
+const asPlainText = (text: string): string =>
+  Platform.OS === 'android' ? text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`) : text;
+
+async function notificationOf({ title, body, path, channel }: Notice): Promise<Notification> {
+  const channelId = await notifee.createChannel({
+    ...channel,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  return {
+    title: asPlainText(title),
+    body: asPlainText(body),
+    data: { path },
+    ...Platform.select({
+      android: { android: { channelId, pressAction: { id: 'default' } } },
+      default: { ios: { sound: 'default' } } as Notification,
+    }),
+  };
+}
+
+function follow(notification: Notification | undefined): void {
+  const path = notification?.data?.path;
+  if (typeof path !== 'string') return;
+  if (openPath) openPath(path);
+  else pathWaiting = path;
+}
+
+async function hear({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) follow(detail.notification);
+}
+
+// The tap that starts the app comes before any screen does.
+notifee.onForegroundEvent(hear);
+notifee.onBackgroundEvent(hear);
+if (Platform.OS === 'android')
+  void notifee.getInitialNotification().then((first) => follow(first?.notification));
+
+async function schedule(notices: TimedNotice[]): Promise<void> {
+  const waiting = await notifee.getTriggerNotificationIds();
+  const unwanted = waiting.filter((id) => !notices.some((notice) => notice.id === id));
+  if (unwanted.length) await notifee.cancelTriggerNotifications(unwanted);
+  if (!notices.length) return;
+
+  await askOnce();
+  const mayBeExact =
+    (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
+  const type = mayBeExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  for (const notice of notices) {
+    const notification = { ...(await notificationOf(notice)), id: notice.id };
+    // notifee refuses a time that has passed.
+    if (notice.at < Date.now() + SECOND) continue;
+    await notifee.createTriggerNotification(notification, {
+      type: TriggerType.TIMESTAMP,
+      timestamp: notice.at,
+      alarmManager: { type },
+    });
+  }
+}
+
+export async function showNotice(notice: Notice): Promise<void> {
+  await askOnce();
+  await notifee.displayNotification(await notificationOf(notice));
+}
+
+export const phoneReminders: Reminders = {
+  schedule: (notices) => inTurn(schedule, notices),
+  clear: () => inTurn(() => notifee.cancelAllNotifications()),
+  areBlocked: () =>
+    inTurn(
+      async () =>
+        (await notifee.getNotificationSettings()).authorizationStatus === AuthorizationStatus.DENIED,
+    ),
+  onOpen(listener) {
+    openPath = listener;
+    if (pathWaiting) listener(pathWaiting);
+    pathWaiting = undefined;
+    return () => (openPath = undefined);
+  },
+};

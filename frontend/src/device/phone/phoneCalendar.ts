@@ -1,0 +1,109 @@
+import { personalColour } from '@porchlight/common/contracts/groups';
+import {
+  Availability,
+  CalendarAccessLevel,
+  createCalendar,
+  EntityTypes,
+  EventStatus,
+  getCalendarPermissions,
+  getCalendars,
+  getDefaultCalendarSync,
+  listEvents,
+  requestCalendarPermissions,
+  SourceType,
+  type ExpoCalendar,
+  type ExpoCalendarEvent,
+  type PermissionResponse,
+} from 'expo-calendar';
+import { AppState, Linking, Platform } from 'react-native';
+import { lightPalette } from '../../theme/palettes';
+import { deviceZone } from '../../utils/dates';
+import { addDays, dayRangeOf } from '../../utils/days';
+import type { CalendarAccess, DeviceCalendar, DeviceEvent } from '../deviceCalendar';
+
+const OWN_CALENDAR = 'Porchlight';
+
+const accessOf = ({ granted, status }: PermissionResponse): CalendarAccess =>
+  granted ? 'granted' : status === 'undetermined' ? 'unasked' : 'denied';
+
+/** Android lists no events from a calendar that is hidden. iOS has no such flag. */
+const isShown = (calendar: ExpoCalendar): boolean => calendar.isVisible !== false;
+
+async function calendarToWriteIn(): Promise<ExpoCalendar> {
+  if (Platform.OS === 'ios') return getDefaultCalendarSync();
+  // Android has no default. Any calendar but an account's main one may be shared with other people.
+  const writable = (await getCalendars(EntityTypes.EVENT)).filter((one) => one.allowsModifications);
+  const main = writable.filter((one) => one.isPrimary && isShown(one));
+  return (
+    main.find((one) => !one.source?.isLocalAccount) ??
+    main[0] ??
+    writable.find((one) => one.name === OWN_CALENDAR) ??
+    createCalendar({
+      title: OWN_CALENDAR,
+      name: OWN_CALENDAR,
+      ownerAccount: OWN_CALENDAR,
+      color: lightPalette.accent,
+      accessLevel: CalendarAccessLevel.OWNER,
+      source: { name: OWN_CALENDAR, type: SourceType.LOCAL, isLocalAccount: true },
+    })
+  );
+}
+
+/** An all-day event runs between UTC midnights on Android, and to the last second of a local day on iOS. */
+function timesOf({ startDate, endDate, allDay }: ExpoCalendarEvent): Pick<DeviceEvent, 'start' | 'end'> {
+  const [start, end] = [new Date(startDate).toISOString(), new Date(endDate).toISOString()];
+  if (!allDay) return { start, end };
+  if (Platform.OS === 'android') return { start: start.slice(0, 10), end: end.slice(0, 10) };
+  const { firstDay, lastDay } = dayRangeOf({ from: Date.parse(start), to: Date.parse(end) });
+  return { start: firstDay, end: addDays(lastDay, 1) };
+}
+
+/** An iPhone's birthdays and subscribed holidays have no availability, and keep nobody busy. */
+const isBusy = ({ availability, allDay }: ExpoCalendarEvent): boolean =>
+  availability === Availability.NOT_SUPPORTED ? !allDay : availability !== Availability.FREE;
+
+const toDeviceEvent = (event: ExpoCalendarEvent): DeviceEvent => ({
+  ...timesOf(event),
+  id: event.id,
+  calendarId: event.calendarId,
+  // The native side gives null for any text that was left empty.
+  title: event.title ?? '',
+  place: event.location ?? '',
+  notes: event.notes ?? '',
+  allDay: event.allDay,
+  busy: isBusy(event),
+  remove: () => event.delete(),
+});
+
+export const phoneCalendar: DeviceCalendar = {
+  // Finding and removing an event needs full access, which these ask for by default.
+  access: async () => accessOf(await getCalendarPermissions()),
+  requestAccess: async () => accessOf(await requestCalendarPermissions()),
+  openSettings: () => void Linking.openSettings(),
+
+  onReturn(listener) {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+    return () => subscription.remove();
+  },
+
+  async calendars() {
+    return (await getCalendars(EntityTypes.EVENT)).filter(isShown).map(({ id, title, source, color }) => ({
+      id,
+      title: title ?? '',
+      account: source?.name ?? '',
+      colour: color ?? personalColour,
+    }));
+  },
+
+  async events(from, to) {
+    const calendars = await getCalendars(EntityTypes.EVENT);
+    const events = await listEvents(calendars, from, to);
+    return events.filter((event) => event.status !== EventStatus.CANCELED).map(toDeviceEvent);
+  },
+
+  async add({ title, place, notes, start, end }) {
+    const calendar = await calendarToWriteIn();
+    const times = { startDate: new Date(start), endDate: new Date(end), timeZone: deviceZone() };
+    return (await calendar.createEvent({ ...times, title, location: place, notes })).id;
+  },
+};

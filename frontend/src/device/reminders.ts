@@ -1,0 +1,25 @@
+export interface Notice {
+  title: string;
+  body: string;
+  /** The address in the app that a tap opens, such as `/app/calendar`. */
+  path: string;
+  /** Android lists notifications under this name in its settings. */
+  channel: { id: string; name: string };
+}
+
+export interface TimedNotice extends Notice {
+  id: string;
+  /** Milliseconds since 1970. */
+  at: number;
+}
+
+/** Notifications that the device shows by itself, with the app closed or offline. */
+export interface Reminders {
+  /** Makes these the only ones waiting. The first time that there are any, it asks for permission. */
+  schedule(notices: TimedNotice[]): Promise<void>;
+  /** Removes those waiting and those on show. */
+  clear(): Promise<void>;
+  areBlocked(): Promise<boolean>;
+  /** Hears taps, also the one that opened the app. Gives a way to stop. */
+  onOpen(listener: (path: string) => void): () => void;
+}

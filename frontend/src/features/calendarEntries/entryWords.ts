@@ -1,0 +1,52 @@
+import { DAY } from '@porchlight/common/durations';
+import { dateWords } from '../../utils/dates';
+import { lengthOf, spanOfDay } from '../../utils/days';
+import { translator } from '../../utils/language';
+import type { ShownEntry } from '../../utils/shownEntry';
+
+export const joinFacts = (...facts: (string | false | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');
+
+export function fillsDay(entry: ShownEntry, day: string): boolean {
+  const { from, to } = spanOfDay(day);
+  return entry.allDay || (entry.from <= from && entry.to >= to);
+}
+
+export const hoursOf = ({ from, to }: ShownEntry): string =>
+  from === to ? dateWords().time(from) : dateWords().hours(from, to);
+
+/** The entry's time as it bears on one of its days: 18:00–20:00, Until 06:00, All day · day 2 of 3. */
+export function timeOnDay(entry: ShownEntry, day: string): string {
+  const { from, to, firstDay } = entry;
+  if (fillsDay(entry, day)) {
+    const count = { day: lengthOf({ firstDay, lastDay: day }), days: lengthOf(entry) };
+    return joinFacts(
+      translator.t('calendar.allDay'),
+      count.days > 1 && translator.t('calendar.dayOfDays', count),
+    );
+  }
+  if (day > firstDay) return translator.t('calendar.until', { time: dateWords().time(to) });
+  return to - from < DAY ? hoursOf(entry) : translator.t('calendar.from', { time: dateWords().time(from) });
+}
+
+/** Its days and times in full. */
+export function whenOf(entry: ShownEntry): string {
+  const dates = dateWords();
+  const { from, to, firstDay, lastDay } = entry;
+  if (entry.allDay)
+    return firstDay === lastDay ? dates.day(firstDay) : `${dates.day(firstDay)} – ${dates.day(lastDay)}`;
+  return to - from < DAY
+    ? `${dates.day(from)}, ${hoursOf(entry)}`
+    : `${dates.when(from)} – ${dates.when(to)}`;
+}
+
+/** Where it comes from, so that colour is not the only sign: Lake crew · 5 going. */
+export const originOf = ({ kind, groupName, calendarName, goingCount }: ShownEntry): string =>
+  joinFacts(
+    groupName ?? calendarName,
+    kind === 'option' && translator.t('calendar.stillVoting'),
+    kind === 'meetup' && !!goingCount && translator.t('calendar.going', { count: goingCount }),
+  );
+
+export const factsOnDay = (entry: ShownEntry, day: string): string =>
+  joinFacts(timeOnDay(entry, day), entry.place, originOf(entry));

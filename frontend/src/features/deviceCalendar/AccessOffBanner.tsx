@@ -1,0 +1,25 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { useDevice } from '../../contexts/device';
+
+interface Props {
+  text: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function AccessOffBanner({ text, style }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { calendar } = useDevice();
+  return (
+    <Banner
+      glyph={CalendarOff}
+      title={t('calendar.access.off')}
+      text={text}
+      onPress={() => calendar?.openSettings()}
+      style={style}
+    />
+  );
+}

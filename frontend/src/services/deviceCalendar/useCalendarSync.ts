@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { useDevice } from '../../contexts/device';
+import { useSession } from '../../contexts/session';
+import { Fault } from '../../utils/faults';
+import { useGroupIds } from '../calendarUpkeep';
+import { useMe } from '../me';
+import { onFrame } from '../socket/frames';
+import { readDeviceAgain, useCalendarAccess } from './access';
+import { forgetLinks } from './links';
+import { reconcile } from './reconcile';
+
+/** `retry` is there while the last attempt stands failed. */
+export const useSyncFailure = create<{ retry?(): void }>(() => ({}));
+
+/** Reconciles on opening, on returning, on reconnecting, and when a poll is settled or my groups change. */
+export function useCalendarSync(): void {
+  const { calendar, serverUrl } = useDevice();
+  const { userId } = useSession();
+  const client = useQueryClient();
+  const switchedOn = useMe().data?.calendarSync;
+  const access = useCalendarAccess();
+  const groupIds = useGroupIds();
+
+  useEffect(() => calendar?.onReturn(() => void readDeviceAgain(client)), [calendar, client]);
+
+  useEffect(() => {
+    // So that switching it on again brings back any meetup that was deleted by hand.
+    if (switchedOn === false) void forgetLinks(userId);
+  }, [switchedOn, userId]);
+
+  useEffect(() => {
+    if (!calendar || !switchedOn || !access || access === 'denied') return;
+    const stop = new AbortController();
+    const run = (): void =>
+      void reconcile(calendar, { serverUrl, userId }, stop.signal)
+        .then(
+          () => useSyncFailure.setState({ retry: undefined }),
+          (error: unknown) => {
+            const awaitsConnection = error instanceof Fault && error.code === 'unreachable';
+            if (!awaitsConnection && !stop.signal.aborted) useSyncFailure.setState({ retry: run });
+          },
+        )
+        .finally(() => access === 'unasked' && void readDeviceAgain(client));
+
+    run();
+    const listeners = [
+      calendar.onReturn(run),
+      onFrame(({ type }) => (type === 'poll:state' || type === 'hello') && run()),
+    ];
+    return () => {
+      stop.abort();
+      listeners.forEach((stopListening) => stopListening());
+      useSyncFailure.setState({ retry: undefined });
+    };
+  }, [calendar, switchedOn, access, groupIds, serverUrl, userId, client]);
+}
