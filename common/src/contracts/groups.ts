@@ -10,7 +10,7 @@ export const groupLimits = {
   groupsPerUser: 500,
   membersPerGroup: 250,
   groupsPerPage: 50,
-  /** A badge counts no higher. */
+  /** Each section's unread count stops here. */
   unread: 100,
 } as const;
 
@@ -51,7 +51,7 @@ export const groupSummary = group.extend({
   /** The first few members. */
   faces: z.array(author),
   /** Posts, polls, messages and flash photos by others, since I joined, that I have not seen. */
-  unread: z.int(),
+  unread: z.object({ meetups: z.int(), flash: z.int(), blog: z.int() }),
   /** The next confirmed meetup that has not ended. */
   nextMeetup: z.object({ pollId: id, title: z.string(), start: instant, end: instant }).nullable(),
   /** Open polls that I have not voted in, those that close soonest first. */

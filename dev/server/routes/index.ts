@@ -1,2 +1,3 @@
 export { clockRoutes } from './clock';
 export { storeRoutes } from './store';
+export { demoLoginRoutes } from './demoLogins';

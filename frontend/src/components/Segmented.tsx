@@ -6,7 +6,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
-  options: readonly { value: Value; label: string }[];
+  /** `news` puts a dot on a segment, and is read out after its label. */
+  options: readonly { value: Value; label: string; news?: string }[];
   value: Value;
   onChange(value: Value): void;
   /** Tabs switch what is shown below; radios set a value. */
@@ -32,6 +33,7 @@ export function Segmented<Value extends string>({
           <Touchable
             key={option.value}
             role={as}
+            accessibilityHint={option.news}
             {...{ [as === 'tab' ? 'aria-selected' : 'aria-checked']: chosen }}
             onPress={() => onChange(option.value)}
             style={styles.target}
@@ -42,9 +44,11 @@ export function Segmented<Value extends string>({
                 tone={chosen ? 'ground' : 'muted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
+                style={styles.label}
               >
                 {option.label}
               </Text>
+              {!!option.news && !chosen && <View style={styles.dot} />}
             </View>
           </Touchable>
         );
@@ -69,10 +73,22 @@ const useStyles = themedStyles((palette) => ({
   },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
   chosen: { backgroundColor: palette.text },
+  label: { flexShrink: 1 },
+  // It takes no room, so that labels stay put as it comes and goes.
+  dot: {
+    width: 6,
+    height: 6,
+    marginRight: -6,
+    left: 2,
+    top: -6,
+    borderRadius: radius.pill,
+    backgroundColor: palette.accent,
+  },
 }));

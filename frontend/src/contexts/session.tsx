@@ -47,7 +47,14 @@ export function SessionProvider({
         setState({ session, wasRefused: false });
       },
       async end(how) {
-        setState({ session: null, wasRefused: how === 'refused' });
+        // The server also closes the socket of a session that its user has just ended.
+        setState((present) =>
+          how === 'refused' && present.session !== state.session
+            ? present
+            : { session: null, wasRefused: how === 'refused' },
+        );
+        // Another browser tab may have signed in afresh.
+        if ((await tokenVault.read()) !== state.session?.token) return;
         await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(SIGNED_IN_USER)]);
       },
     }),

@@ -1,3 +1,4 @@
+import type { SignedIn } from '@porchlight/common/contracts/signIn';
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
@@ -10,12 +11,20 @@ import type { OpenSocket } from './socket';
 import type { TokenVault } from './tokenVault';
 import type { DeviceCalendar } from './deviceCalendar';
 import type { Reminders } from './reminders';
+import type { AppleSignIn } from './appleSignIn';
+import type { Links } from './links';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
 export interface Device {
   serverUrl: string;
   openSocket: OpenSocket;
   tokenVault: TokenVault;
+  links: Links;
+  /** Opens the system's share sheet. Some browsers have none. */
+  share?(text: string): Promise<void>;
+  appleSignIn?: AppleSignIn;
+  /** Further ways in, drawn below the sign-in form. */
+  OtherSignIn?: ComponentType<{ onSignedIn(signedIn: SignedIn): Promise<void> }>;
   /** The day that weeks start on here, from 0 for Sunday. */
   firstWeekday(): number;
   calendar?: DeviceCalendar;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { usePurgeOfLeftGroups } from './usePurgeOfLeftGroups';
 import { usePush } from '../features/inbox/usePush';
 import { useAppThemeSync } from '../features/appTheme/useAppThemeSync';
 import { Paywall } from '../features/paywall/Paywall';
@@ -16,6 +17,7 @@ export function BackgroundWork(): ReactNode {
   useCalendarUpkeep();
   useCalendarSync();
   useReminders();
+  usePurgeOfLeftGroups();
   usePush();
   return <Paywall />;
 }

@@ -1,14 +1,23 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { FeedbackHost } from '../components/FeedbackHost';
+import { useDevice } from '../contexts/device';
 import { useSessionState } from '../contexts/session';
+import { LinkScreen } from '../screens/signIn/LinkScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { noteLink, useArrival } from '../services/arrival';
 import { SignedInApp } from './SignedInApp';
 
 /** Sign-in stands outside the navigator, so the address that someone came for is still there afterwards. */
 export function FrontDoor(): ReactNode {
+  const { links } = useDevice();
   const { session } = useSessionState();
+  const token = useArrival((arrival) => arrival.signInToken);
+  // Runs before the navigator rewrites a browser's address.
+  useLayoutEffect(() => links.listen(noteLink), [links]);
+  const wayIn = token ? <LinkScreen key={token} token={token} /> : <SignInScreen />;
   return (
     <>
-      {session && <SignedInApp />}
+      {session ? <SignedInApp /> : wayIn}
       <FeedbackHost />
     </>
   );

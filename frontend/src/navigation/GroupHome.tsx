@@ -1,13 +1,14 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Header } from '../components/Header';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
-import { Segmented } from '../components/Segmented';
+import { headcountOf } from '../screens/groups/groupWords';
+import { SectionTabs } from '../screens/groups/SectionTabs';
+import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
 import { useGroup } from '../services/groups';
-import { space } from '../theme/scales';
+import { statusOf } from '../utils/faults';
 import { groupSections, type GroupsTabRoutes } from '../utils/routes';
 import { sectionParts } from './sectionParts';
 
@@ -20,19 +21,22 @@ export function GroupHome({
   const query = useGroup(params.groupId);
   const section = groupSections.find((name) => name === params.section) ?? 'meetups';
   const parts = sectionParts[section];
+  const shown = statusOf(query.error) === 404 ? undefined : query.data;
+  const subtitle =
+    shown && `${headcountOf(shown, t)} · ${t('groups.youAre', { name: shown.activeProfile.nickname })}`;
   return (
     <Screen>
-      <Header title={query.data?.name} onBack={() => navigation.popTo('Groups')}>
-        {query.data && parts && <parts.Action group={query.data} />}
+      <Header title={shown?.name} subtitle={subtitle} onBack={() => navigation.popTo('Groups')}>
+        {shown && parts && <parts.Action group={shown} />}
+        {shown && <ProfileSwitcher key={shown.id} group={shown} />}
       </Header>
       <Loaded query={query}>
         {(group) => (
           <>
-            <Segmented
-              options={groupSections.map((value) => ({ value, label: t(`general.sections.${value}`) }))}
-              value={section}
+            <SectionTabs
+              groupId={group.id}
+              section={section}
               onChange={(chosen) => navigation.setParams({ section: chosen })}
-              style={styles.sections}
             />
             {parts && <parts.Body key={group.id} group={group} />}
           </>
@@ -41,5 +45,3 @@ export function GroupHome({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ sections: { marginHorizontal: space.gutter, marginBottom: space.sm } });

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { usePalette } from '../contexts/palette';
+import { WaitingInvite } from '../screens/groups/WaitingInvite';
+import { LinkOverApp } from '../screens/signIn/LinkOverApp';
+import { NameStep } from '../screens/signIn/NameStep';
 import { useMe } from '../services/me';
 import { speak } from '../utils/language';
 import { useOnline } from '../utils/online';
@@ -47,13 +50,21 @@ export function SignedInApp(): ReactNode {
     );
   }
   return (
-    <NavigationContainer
-      theme={theme}
-      linking={linking}
-      documentTitle={{ formatter: () => t('general.appName') }}
-    >
-      <RootStack />
-      <BackgroundWork />
-    </NavigationContainer>
+    <>
+      {me.data.displayName ? (
+        <NavigationContainer
+          theme={theme}
+          linking={linking}
+          documentTitle={{ formatter: () => t('general.appName') }}
+        >
+          <RootStack />
+          <BackgroundWork />
+          <WaitingInvite />
+        </NavigationContainer>
+      ) : (
+        <NameStep />
+      )}
+      <LinkOverApp user={me.data} />
+    </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 
 export const tabScreens: Partial<Record<'Groups' | 'Calendar' | 'Search' | 'Settings', ComponentType>> = {
   // The first screen of each tab.
+  Groups: GroupsScreen,
   Search: SearchScreen,
 };

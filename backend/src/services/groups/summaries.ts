@@ -15,7 +15,7 @@ import type { Outgoing } from '../outgoing';
 import { readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 import { profileInUse } from './profileInUse';
-import { unreadCount } from './unread';
+import { unread } from './unread';
 
 const now = sql`${sql.placeholder('now')}::timestamptz`;
 
@@ -84,7 +84,7 @@ const summariesAfter = prepared((db) =>
     .select({
       ...groupColumns,
       joinedAt: memberships.joinedAt,
-      unread: unreadCount,
+      unread,
       faces,
       nextMeetup,
       needsVote,

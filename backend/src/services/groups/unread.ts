@@ -43,7 +43,12 @@ const unseenFlash = sql`
       where ${flashReads.groupId} = ${groupId} and ${flashReads.userId} = ${userId}
     ), '-infinity')`;
 
-/** What the selected membership's user has not seen in its group. */
-export const unreadCount = sql<number>`(select count(*)::int from (
-  ${sql.join([unreadPosts, unopenedPolls, unseenFlash, unreadMessages], sql` union all `)} limit ${most}
-) as unread)`;
+const countOf = (rows: SQL): SQL<number> =>
+  sql<number>`(select count(*)::int from (${rows} limit ${most}) as unread)`;
+
+/** What the selected membership's user has not seen in each section of its group. */
+export const unread = {
+  meetups: countOf(sql`${unopenedPolls} union all ${unreadMessages}`),
+  flash: countOf(unseenFlash),
+  blog: countOf(unreadPosts),
+};

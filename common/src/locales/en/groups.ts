@@ -82,7 +82,7 @@ export const words = {
     leave: 'Leave group',
     leaveTitle: 'Leave {{name}}?',
     leaveMessage:
-      "Your posts and messages stay. Your drafts and your votes in open polls go. You'll need an invite to come back.",
+      "Your posts and messages stay. Your votes in open polls stop counting. You'll need an invite to come back.",
     pickHeir: 'Who takes over?',
     heir: '{{name}} becomes the owner.',
     delete: 'Delete group',

@@ -87,7 +87,7 @@ export const words = {
     leave: 'Salir del grupo',
     leaveTitle: '¿Salir de {{name}}?',
     leaveMessage:
-      'Tus entradas y mensajes se quedan. Se borran tus borradores y tus votos en votaciones abiertas. Para volver necesitarás una invitación.',
+      'Tus entradas y mensajes se quedan. Tus votos en votaciones abiertas dejan de contar. Para volver necesitarás una invitación.',
     pickHeir: '¿Quién se queda a cargo?',
     heir: '{{name}} pasará a ser admin.',
     delete: 'Eliminar grupo',

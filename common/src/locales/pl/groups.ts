@@ -90,7 +90,7 @@ export const words = {
     leave: 'Opuść grupę',
     leaveTitle: 'Opuścić grupę {{name}}?',
     leaveMessage:
-      'Twoje wpisy i wiadomości zostaną. Szkice i głosy w otwartych głosowaniach znikną. Do powrotu potrzebne będzie zaproszenie.',
+      'Twoje wpisy i wiadomości zostaną. Głosy w otwartych głosowaniach przestaną się liczyć. Do powrotu potrzebne będzie zaproszenie.',
     pickHeir: 'Kto przejmie grupę?',
     heir: 'Grupę przejmie {{name}}.',
     delete: 'Usuń grupę',

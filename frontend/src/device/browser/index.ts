@@ -7,6 +7,8 @@ import { openBrowserSocket } from './openBrowserSocket';
 import { browserEditor } from './editor';
 import { webTokenVault } from './webTokenVault';
 import { browserFirstWeekday } from './firstWeekday';
+import { browserLinks } from './browserLinks';
+import { browserShare } from './browserShare';
 
 export function browserDevice(serverUrl: string): Device {
   return {
@@ -14,6 +16,8 @@ export function browserDevice(serverUrl: string): Device {
     tintSystem: tintBrowser,
     openSocket: openBrowserSocket,
     tokenVault: webTokenVault,
+    links: browserLinks,
+    share: browserShare,
     firstWeekday: browserFirstWeekday,
     files: browserFiles,
     crashReporter: sentryReporter(),

@@ -10,6 +10,9 @@ import { tintPhone } from './tintPhone';
 import { phoneFirstWeekday } from './firstWeekday';
 import { phoneReminders } from './notices';
 import { phoneCalendar } from './phoneCalendar';
+import { phoneAppleSignIn } from './phoneAppleSignIn';
+import { phoneLinks } from './phoneLinks';
+import { phoneShare } from './phoneShare';
 
 export function phoneDevice(): Device {
   const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
@@ -19,6 +22,9 @@ export function phoneDevice(): Device {
     tintSystem: tintPhone,
     openSocket: openPhoneSocket,
     tokenVault: secureTokenVault,
+    links: phoneLinks,
+    share: phoneShare,
+    appleSignIn: phoneAppleSignIn,
     firstWeekday: phoneFirstWeekday,
     files: phoneFiles,
     calendar: phoneCalendar,

@@ -1,0 +1,15 @@
+import Constants from 'expo-constants';
+import type { Links } from '../links';
+
+export const browserLinks: Links = {
+  listen(onLink) {
+    const report = (): void => onLink(location.href);
+    report();
+    addEventListener('hashchange', report);
+    return () => removeEventListener('hashchange', report);
+  },
+  clearAddress() {
+    if (location.hash) history.replaceState(history.state, '', '/app/');
+  },
+  openInApp: (path) => location.assign(`${Constants.expoConfig?.scheme}:/${path}`),
+};

@@ -1,0 +1,45 @@
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+  AppleAuthenticationScope,
+  signInAsync,
+} from 'expo-apple-authentication';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { usePalette } from '../../contexts/palette';
+import { radius } from '../../theme/scales';
+import { Fault } from '../../utils/faults';
+import type { AppleSignIn } from '../appleSignIn';
+
+function Button({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <AppleAuthenticationButton
+      buttonType={AppleAuthenticationButtonType.CONTINUE}
+      buttonStyle={AppleAuthenticationButtonStyle[usePalette().isDark ? 'WHITE' : 'BLACK']}
+      cornerRadius={radius.sm}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+}
+
+const identify: AppleSignIn['identify'] = async () => {
+  const nonce = randomUUID();
+  try {
+    const { identityToken, fullName } = await signInAsync({
+      nonce,
+      requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
+    });
+    if (identityToken) return { idToken: identityToken, nonce, name: fullName?.givenName ?? undefined };
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
+  }
+  throw new Fault('appleRefused');
+};
+
+export const phoneAppleSignIn: AppleSignIn | undefined =
+  Platform.OS === 'ios' ? { Button, identify } : undefined;
+
+const styles = StyleSheet.create({ button: { height: 48 } });

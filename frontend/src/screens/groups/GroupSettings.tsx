@@ -1,0 +1,118 @@
+import type { Group } from '@porchlight/common/contracts/groups';
+import type { Member } from '@porchlight/common/contracts/members';
+import { useMutation } from '@tanstack/react-query';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Palette from 'lucide-react-native/icons/palette';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { confirm, showToast } from '../../components/feedback';
+import { InlineError } from '../../components/InlineError';
+import { MenuSheet } from '../../components/MenuSheet';
+import { SettingsCard } from '../../components/SettingsCard';
+import { SettingsRow } from '../../components/SettingsRow';
+import { ProfileAvatar } from '../../features/people/ProfileAvatar';
+import { useDeleteGroup, useResetInvite } from '../../services/groups';
+import { useMakeOwner, useRemoveMember } from '../../services/members';
+import { space } from '../../theme/scales';
+import { EditGroupSheet } from './EditGroupSheet';
+
+interface Props {
+  group: Group;
+  others: Member[];
+}
+
+export function GroupSettings({ group, others }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { id, name } = group;
+  const isOwner = group.role === 'owner';
+  const [sheet, setSheet] = useState<'edit' | 'heir'>();
+  const closeSheet = (): void => setSheet(undefined);
+  const resetInvite = useResetInvite(id).mutateAsync;
+  const makeOwner = useMakeOwner(id).mutateAsync;
+  const removeMember = useRemoveMember(id).mutateAsync;
+  const deleteGroup = useDeleteGroup(id).mutateAsync;
+  const {
+    mutate: run,
+    error,
+    isPending,
+  } = useMutation({ mutationFn: (deed: () => Promise<void>) => deed() });
+
+  async function reset(): Promise<void> {
+    const question = { title: t('groups.invite.resetTitle'), message: t('groups.invite.resetMessage') };
+    if (!(await confirm({ ...question, action: t('groups.invite.reset') }))) return;
+    await resetInvite();
+    showToast(t('groups.invite.resetDone'));
+  }
+
+  async function leave(heir?: Member): Promise<void> {
+    const handOver = heir ? `${t('groups.manage.heir', { name: heir.profile.nickname })}\n\n` : '';
+    const question = {
+      title: t('groups.manage.leaveTitle', { name }),
+      message: handOver + t('groups.manage.leaveMessage'),
+    };
+    if (!(await confirm({ ...question, action: t('groups.manage.leave'), danger: true }))) return;
+    if (heir) await makeOwner(heir.userId);
+    await removeMember(group.activeProfile.userId);
+  }
+
+  async function destroy(): Promise<void> {
+    const question = {
+      title: t('groups.manage.deleteTitle', { name }),
+      message: t('groups.manage.deleteMessage'),
+    };
+    if (await confirm({ ...question, action: t('groups.manage.delete'), danger: true })) await deleteGroup();
+  }
+
+  return (
+    <View style={styles.settings}>
+      <InlineError error={error} />
+      <SettingsCard caption={t('groups.manage.caption')}>
+        {isOwner && (
+          <SettingsRow glyph={Palette} label={t('groups.manage.edit')} onPress={() => setSheet('edit')} />
+        )}
+        {isOwner && (
+          <SettingsRow
+            glyph={RotateCcw}
+            label={t('groups.invite.reset')}
+            disabled={isPending}
+            onPress={() => run(reset)}
+          />
+        )}
+        {others.length > 0 && (
+          <SettingsRow
+            danger
+            glyph={DoorOpen}
+            label={t('groups.manage.leave')}
+            disabled={isPending}
+            onPress={() => (isOwner ? setSheet('heir') : run(leave))}
+          />
+        )}
+        {isOwner && (
+          <SettingsRow
+            danger
+            glyph={Trash}
+            label={t('groups.manage.delete')}
+            disabled={isPending}
+            onPress={() => run(destroy)}
+          />
+        )}
+      </SettingsCard>
+      <EditGroupSheet group={group} open={sheet === 'edit'} onClose={closeSheet} />
+      <MenuSheet
+        title={t('groups.manage.pickHeir')}
+        open={sheet === 'heir'}
+        onClose={closeSheet}
+        items={others.map((member) => ({
+          label: member.profile.nickname,
+          leading: <ProfileAvatar author={member.profile} />,
+          onPress: () => run(() => leave(member)),
+        }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ settings: { gap: space.md, marginTop: space.md } });

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { coverColours, newGroup } from '@porchlight/common/contracts/groups';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
+import { Sheet } from '../../components/Sheet';
+import { useCreateGroup, useGroups } from '../../services/groups';
+import { toGroup } from '../../utils/routes';
+import { GroupFields } from './GroupFields';
+
+interface Props {
+  open: boolean;
+  onClose(): void;
+}
+
+/** The form outlives the sheet, so closing it loses nothing. */
+export function NewGroupSheet({ open, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const create = useCreateGroup();
+  const [id, setId] = useState(randomUUID);
+  const mine = useGroups().data;
+  const unusedColour = coverColours.find((colour) => !mine?.some((group) => group.colour === colour));
+  const form = useForm({
+    resolver: zodResolver(newGroup),
+    values: { id, name: '', colour: unusedColour ?? coverColours[0] },
+  });
+  const submit = form.handleSubmit((fields) =>
+    create.mutate(fields, {
+      onSuccess(group) {
+        onClose();
+        setId(randomUUID());
+        // A group of one needs friends before anything else.
+        navigation.navigate(...toGroup(group.id, 'members'));
+      },
+    }),
+  );
+  return (
+    <Sheet title={t('groups.new')} open={open} onClose={onClose}>
+      <GroupFields control={form.control} onSubmit={submit} />
+      <InlineError error={create.error} />
+      <Button label={t('groups.create')} busy={create.isPending} onPress={() => submit()} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
+import { useArrival, useDropArrival } from '../../services/arrival';
+import { useLookUpInvite } from '../../services/groups';
+import { describeFault, statusOf } from '../../utils/faults';
+import { Invitation } from './Invitation';
+
+/** Offers the invite that a link brought, once its user is signed in. */
+export function WaitingInvite(): ReactNode {
+  const { t } = useTranslation();
+  const inviteCode = useArrival((arrival) => (arrival.signInToken ? undefined : arrival.inviteCode));
+  const drop = useDropArrival('inviteCode');
+  const lookUp = useLookUpInvite();
+  const { mutate } = lookUp;
+  useEffect(() => {
+    if (inviteCode) mutate(inviteCode);
+  }, [inviteCode, mutate]);
+
+  return (
+    <Sheet title={t('groups.join.invited')} open={!!inviteCode} onClose={drop}>
+      {lookUp.isSuccess && <Invitation inviteCode={lookUp.variables} group={lookUp.data} onEntered={drop} />}
+      {lookUp.isError && (
+        <EmptyState
+          glyph={TicketX}
+          text={describeFault(lookUp.error)}
+          action={
+            [400, 404].includes(statusOf(lookUp.error))
+              ? undefined
+              : { label: t('general.retry'), onPress: () => mutate(lookUp.variables) }
+          }
+        />
+      )}
+      {lookUp.isPending && (
+        <View style={styles.waiting}>
+          <Spinner />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { height: 214, justifyContent: 'center' } });

@@ -1,0 +1,42 @@
+import { groupLimits, type Group, type GroupSummary } from '@porchlight/common/contracts/groups';
+import { HOUR, MINUTE } from '@porchlight/common/durations';
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+import { dateWords } from '../../utils/dates';
+
+const daysAway = (moment: string, now: number): number =>
+  dayjs(moment).startOf('day').diff(dayjs(now).startOf('day'), 'day');
+
+export const headcountOf = ({ memberCount: count }: Group, t: TFunction): string =>
+  count === 1 ? t('groups.justYou') : t('groups.friends', { count });
+
+export function newsOf(count: number, t: TFunction): string | undefined {
+  if (count >= groupLimits.unread) return t('groups.card.manyUnread', { most: groupLimits.unread - 1 });
+  return count ? t('groups.card.unread', { count }) : undefined;
+}
+
+/** Flash photos come first, since they will not wait. Then a post or a meetup, whichever was last. */
+export function activityOf(group: GroupSummary, now: number, t: TFunction): string {
+  const { flash, lastPostAt, lastMetAt } = group;
+  const left = flash ? Date.parse(flash.expiresAt) - now : 0;
+  if (flash && left > 0) {
+    const time = dateWords().length(left < HOUR ? Math.ceil(left / MINUTE) : Math.floor(left / HOUR) * 60);
+    return `${t('groups.card.flash', { count: flash.count })} · ${t('groups.card.left', { time })}`;
+  }
+  if (lastPostAt && lastPostAt > (lastMetAt ?? '')) {
+    const recent = [t('groups.card.postToday'), t('groups.card.postYesterday')];
+    return (
+      recent[Math.abs(daysAway(lastPostAt, now))] ??
+      t('groups.card.lastPost', { date: dateWords().date(lastPostAt) })
+    );
+  }
+  return lastMetAt ? t('groups.card.lastMet', { date: dateWords().date(lastMetAt) }) : headcountOf(group, t);
+}
+
+export function closingOf(deadline: string, now: number, t: TFunction): string {
+  const days = daysAway(deadline, now);
+  if (days === 0) return t('groups.vote.closesToday', { time: dateWords().time(deadline) });
+  return days === 1
+    ? t('groups.vote.closesTomorrow')
+    : t('groups.vote.closesOn', { date: dateWords().date(deadline) });
+}

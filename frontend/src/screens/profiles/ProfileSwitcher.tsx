@@ -1,0 +1,63 @@
+import type { Group } from '@porchlight/common/contracts/groups';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { ProfileAvatar } from '../../features/people/ProfileAvatar';
+import { radius, TOUCH_SIZE } from '../../theme/scales';
+import { ProfileList } from './ProfileList';
+import { useProfileChoices, type ProfileChoices } from './useProfileChoices';
+
+export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const [choices, editor] = useProfileChoices(id, close);
+
+  // The editor and the paywall are sheets too, so they wait until this one has gone.
+  const next = useRef<() => void>(undefined);
+  const closeThen = (step: () => void): void => {
+    next.current = step;
+    close();
+  };
+  const takeNextStep = (): void => {
+    next.current?.();
+    next.current = undefined;
+  };
+  const patientChoices: ProfileChoices = {
+    ...choices,
+    edit: (profile) => closeThen(() => choices.edit(profile)),
+    activate: (profile) =>
+      profile.isReadOnly ? closeThen(() => choices.activate(profile)) : choices.activate(profile),
+  };
+
+  return (
+    <>
+      <Touchable
+        label={t('groups.profiles.mine', { name: activeProfile.nickname })}
+        onPress={() => setOpen(true)}
+        style={styles.button}
+      >
+        <ProfileAvatar author={activeProfile} />
+      </Touchable>
+      <Sheet title={t('groups.profiles.here')} open={open} onClose={close} onGone={takeNextStep}>
+        <ProfileList groupId={id} choices={patientChoices} />
+        <Text kind="meta">{t('groups.profiles.oneVote')}</Text>
+      </Sheet>
+      {editor}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    marginRight: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
+import type { AppleSignIn } from '../../device/appleSignIn';
+import { signIn } from '../../services/signIn';
+import { useEnter } from './useEnter';
+
+export function AppleStep({ apple }: { apple: AppleSignIn }): ReactNode {
+  const { t } = useTranslation();
+  const enter = useEnter();
+  const attempt = useMutation({
+    async mutationFn() {
+      const identity = await apple.identify();
+      if (identity) await enter(await signIn.appleSignIn(identity));
+    },
+  });
+  if (attempt.isPending) return <Button look="quiet" label={t('signIn.signIn')} busy />;
+  return (
+    <>
+      <apple.Button onPress={() => attempt.mutate()} />
+      <InlineError error={attempt.error} />
+    </>
+  );
+}

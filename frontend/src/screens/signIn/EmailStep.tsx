@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { linkRequest } from '@porchlight/common/contracts/signIn';
+import { invitePath } from '@porchlight/common/rules/links';
+import { useMutation } from '@tanstack/react-query';
+import Mail from 'lucide-react-native/icons/mail';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { InlineError } from '../../components/InlineError';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../contexts/device';
+import { useSessionState } from '../../contexts/session';
+import { useArrival } from '../../services/arrival';
+import { signIn } from '../../services/signIn';
+import { Fault } from '../../utils/faults';
+import { AppleStep } from './AppleStep';
+import { Porch } from './Porch';
+import { useEnter } from './useEnter';
+
+interface Props {
+  email: string;
+  onSent(email: string): void;
+}
+
+export function EmailStep({ email, onSent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { links, appleSignIn, OtherSignIn } = useDevice();
+  const { wasRefused } = useSessionState();
+  const { inviteCode } = useArrival();
+  const enter = useEnter();
+  const form = useForm({ resolver: zodResolver(linkRequest), defaultValues: { email } });
+  const request = useMutation({ mutationFn: signIn.requestLink, onSuccess: (_, address) => onSent(address) });
+  const submit = form.handleSubmit((values) => request.isPending || request.mutate(values.email));
+  return (
+    <Porch title={t('general.appName')} text={t('signIn.tagline')}>
+      {wasRefused && request.isIdle && <InlineError error={new Fault('signedOut')} />}
+      {!!inviteCode && <Banner glyph={MailOpen} text={t('signIn.invited')} />}
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        glyph={Mail}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submit()}
+      />
+      <InlineError error={request.error} />
+      <Button label={t('signIn.sendLink')} busy={request.isPending} onPress={() => submit()} />
+      {appleSignIn && <AppleStep apple={appleSignIn} />}
+      <Text kind="meta" centred>
+        {t('signIn.noPassword')}
+      </Text>
+      {!!inviteCode && links.openInApp && (
+        <Button
+          look="plain"
+          label={t('signIn.link.inApp')}
+          onPress={() => links.openInApp?.(invitePath(inviteCode))}
+        />
+      )}
+      {OtherSignIn && <OtherSignIn onSignedIn={enter} />}
+    </Porch>
+  );
+}

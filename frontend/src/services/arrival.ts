@@ -1,0 +1,36 @@
+import { inviteCodeIn, signInTokenIn } from '@porchlight/common/rules/links';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useCallback } from 'react';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { useDevice } from '../contexts/device';
+
+interface Arrival {
+  signInToken?: string;
+  inviteCode?: string;
+}
+
+/** What a link brought that has not been dealt with. An invite waits through sign-in and restarts. */
+export const useArrival = create<Arrival>()(
+  persist((): Arrival => ({}), {
+    name: 'waitingInvite',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ inviteCode }) => ({ inviteCode }),
+    merge: (stored, present) => ({ ...(stored as Arrival), ...present }),
+  }),
+);
+
+export function noteLink(link: string): void {
+  const [signInToken, inviteCode] = [signInTokenIn(link), inviteCodeIn(link)];
+  if (signInToken) useArrival.setState({ signInToken });
+  if (inviteCode) useArrival.setState({ inviteCode });
+}
+
+export function useDropArrival(part: keyof Arrival): () => void {
+  const { links } = useDevice();
+  return useCallback(() => {
+    if (!useArrival.getState()[part]) return;
+    links.clearAddress?.();
+    useArrival.setState({ [part]: undefined });
+  }, [links, part]);
+}

@@ -1,0 +1,50 @@
+import {
+  profilesApi,
+  type NewProfile,
+  type Profile,
+  type ProfileFields,
+} from '@porchlight/common/contracts/profiles';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { call } from './api';
+import { refresh, type DataKey } from './queries';
+
+const profilesKey = (groupId: string): DataKey => ['profiles', groupId];
+
+export const useProfiles = (groupId: string): UseQueryResult<Profile[]> =>
+  useQuery({
+    queryKey: profilesKey(groupId),
+    queryFn: async () => (await call(profilesApi.list, { query: { groupId } })).items,
+  });
+
+function useProfileWrite<Input>(
+  groupId: string,
+  write: (input: Input) => Promise<unknown>,
+): UseMutationResult<unknown, Error, Input> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: write,
+    onSuccess: () => refresh(client, ['profiles', 'groups', 'members'], groupId),
+  });
+}
+
+export const useCreateProfile = (
+  groupId: string,
+): UseMutationResult<unknown, Error, Omit<NewProfile, 'groupId'>> =>
+  useProfileWrite(groupId, (fields) => call(profilesApi.create, { body: { ...fields, groupId } }));
+
+export const useUpdateProfile = (
+  groupId: string,
+): UseMutationResult<unknown, Error, ProfileFields & { id: string }> =>
+  useProfileWrite(groupId, ({ id, ...body }) => call(profilesApi.update, { params: { id }, body }));
+
+export const useActivateProfile = (groupId: string): UseMutationResult<unknown, Error, string> =>
+  useProfileWrite(groupId, (id) => call(profilesApi.activate, { params: { id } }));
+
+export const useRetireProfile = (groupId: string): UseMutationResult<unknown, Error, string> =>
+  useProfileWrite(groupId, (id) => call(profilesApi.retire, { params: { id } }));

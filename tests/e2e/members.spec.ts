@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+
+const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
+
+test('a friend joins by code and is removed, and the owner hands the group over', async ({
+  server,
+  open,
+}) => {
+  const [mo, ana, kai] = [await server.signUp('Mo'), await server.signUp('Ana'), await server.signUp('Kai')];
+  const { id, inviteCode } = await mo.gather('Lake crew', kai);
+  const owner = await open(mo, `groups/${id}/members`, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await tap(owner, 'Copy link');
+  await expect(owner.getByText('Invite link copied.')).toBeVisible();
+  const link = await owner.evaluate(() => navigator.clipboard.readText());
+  expect(link).toBe(`${server.url}/app/join#code=${inviteCode}`);
+
+  const friend = await open(ana);
+  async function lookUp() {
+    await tap(friend, 'Join with a code');
+    await friend.getByLabel('Invite code').fill(link);
+    await tap(friend, 'Find group');
+  }
+  await lookUp();
+  await tap(friend, 'Join group');
+  await friend.getByRole('tab', { name: 'Members' }).click();
+
+  await tap(owner, 'Name and colour');
+  await owner.getByLabel('Group name').fill('Pier people');
+  await tap(owner, 'Save');
+  await expect(friend.getByRole('heading', { name: 'Pier people' })).toBeVisible();
+  const stored = () => friend.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain(id);
+
+  await tap(owner, 'Options for Ana');
+  await tap(owner, 'Remove from group');
+  await expect(owner.getByRole('heading', { name: 'Remove Ana?' })).toBeVisible();
+  await tap(owner, 'Remove from group');
+  await expect(friend.getByText("You're no longer in Pier people.")).toBeVisible();
+  await expect.poll(stored).not.toContain(id);
+  await lookUp();
+  await expect(friend.getByRole('alert')).toContainText('No group has this code');
+
+  await tap(owner, 'Leave group');
+  await tap(owner, 'Kai');
+  await expect(owner.getByText('Kai becomes the owner.')).toBeVisible();
+  await tap(owner, 'Leave group');
+  await expect(owner.getByRole('button', { name: 'Create group' })).toBeVisible();
+});
+
+test('a second profile leads through the paywall, and the header switches to it', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const page = await open(mo, `groups/${(await mo.gather('Lake crew')).id}/members`);
+  await tap(page, 'Your profile: Mo');
+  await page.getByRole('button', { name: 'Add a profile' }).click();
+  await page.getByRole('button', { name: /free/i }).click();
+  await page.getByLabel('Nickname').fill('The Captain');
+  await tap(page, 'Save');
+
+  await tap(page, 'Your profile: Mo');
+  await page.getByRole('radio', { name: 'The Captain' }).click();
+  await expect(page.getByText('Just you · you are The Captain')).toBeVisible();
+});
