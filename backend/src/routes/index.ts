@@ -13,3 +13,5 @@ export { signInRoutes } from './signIn';
 export { premiumRoutes } from './premium';
 export { calendarRoutes } from './calendar';
 export { eventRoutes } from './events';
+export { commentRoutes } from './comments';
+export { postRoutes } from './posts';

@@ -1,5 +1,11 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import { PHOTO_GAP, photoSpaceOf, placeLine, type PhotoBox } from '@porchlight/common/rules/photoLayout';
+import {
+  PHOTO_GAP,
+  photoSpaceOf,
+  placeLine,
+  withShape,
+  type PhotoBox,
+} from '@porchlight/common/rules/photoLayout';
 import { postSpacing, postType } from '@porchlight/common/rules/postType';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -26,10 +32,7 @@ const captionOf = (photo?: PhotoAttrs): ReactNode =>
 /** One photo, or a pair of small ones, with captions. */
 export const ArticlePhotos = memo(function ArticlePhotos({ photos, shapeOf, drawPhoto }: Props): ReactNode {
   const room = photoSpaceOf(useColumnWidth(), useWindowDimensions().height);
-  const shaped = photos.map((photo) => {
-    const { width, height } = shapeOf?.(photo) ?? photo;
-    return { ...photo, ...(width && height ? { width, height } : { width: 4, height: 3 }) };
-  });
+  const shaped = photos.map((photo) => withShape({ ...photo, ...shapeOf?.(photo) }));
   const paired = photos.length > 1;
   return (
     <View style={styles.block}>

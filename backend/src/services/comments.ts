@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import type { CommentedPhoto, NewComment, PhotoComment } from '@porchlight/common/contracts/comments';
+import { id as idField, instant } from '@porchlight/common/contracts/fields';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { limits } from '@porchlight/common/limits';
+import { and, desc, eq, getTableColumns, gt, sql, type Column } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Queries } from '../database/connect';
+import { prepared } from '../database/prepared';
+import { photoComments } from '../models/comments';
+import { flashPhotos } from '../models/flash';
+import { profiles } from '../models/groups';
+import { postPhotos, posts } from '../models/posts';
+import { admit } from './access';
+import { announceChange } from './announce';
+import { authorColumns } from './authors';
+import { recordHappening } from './happenings';
+import type { Outgoing } from './outgoing';
+import { readCursor, toPage } from './paging';
+import { found, Refusal } from './refusal';
+import type { Viewer } from './sessions';
+
+const given = sql.placeholder;
+const commentKey = z.tuple([instant.transform((value) => new Date(value)), idField]);
+const beforeAll = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+interface PhotoHome {
+  groupId: string;
+  /** Left out for a flash photo. */
+  postId?: string;
+}
+
+const postPhotoHome = prepared((db) =>
+  db
+    .select({ groupId: posts.groupId, postId: posts.id })
+    .from(postPhotos)
+    .innerJoin(posts, eq(posts.id, postPhotos.postId))
+    .where(eq(postPhotos.id, given('postPhotoId')))
+    .prepare('post_photo_home'),
+);
+
+const flashPhotoHome = prepared((db) =>
+  db
+    .select({ groupId: flashPhotos.groupId })
+    .from(flashPhotos)
+    .where(and(eq(flashPhotos.id, given('flashPhotoId')), gt(flashPhotos.expiresAt, given('now'))))
+    .prepare('flash_photo_home'),
+);
+
+async function homeOf(
+  { db, clock }: Context,
+  { postPhotoId, flashPhotoId }: { postPhotoId?: string | null; flashPhotoId?: string | null },
+): Promise<PhotoHome | undefined> {
+  const [home] = await (postPhotoId
+    ? postPhotoHome(db).execute({ postPhotoId })
+    : flashPhotoHome(db).execute({ flashPhotoId, now: clock.now() }));
+  return home;
+}
+
+const withAuthors = (queries: Queries) =>
+  queries
+    .select({ ...getTableColumns(photoComments), author: authorColumns })
+    .from(photoComments)
+    .leftJoin(profiles, eq(profiles.id, photoComments.profileId));
+
+const announceComments = (tx: Queries, { groupId, postId }: PhotoHome): Promise<void> =>
+  announceChange(tx, { groupId }, 'comments', postId ? 'posts' : 'flash');
+
+const threadBy = (name: string, photoId: Column) =>
+  prepared((db) =>
+    withAuthors(db)
+      .where(
+        and(
+          eq(photoId, given('photoId')),
+          sql`(${photoComments.createdAt}, ${photoComments.id}) < (${given('createdAt')}, ${given('id')})`,
+        ),
+      )
+      .orderBy(desc(photoComments.createdAt), desc(photoComments.id))
+      .limit(limits.pageSize + 1)
+      .prepare(name),
+  );
+
+const postPhotoThread = threadBy('post_photo_thread', photoComments.postPhotoId);
+const flashPhotoThread = threadBy('flash_photo_thread', photoComments.flashPhotoId);
+
+export async function listComments(
+  context: Context,
+  viewer: Viewer,
+  { cursor, ...photo }: CommentedPhoto & { cursor?: string },
+): Promise<Page<Outgoing<PhotoComment>>> {
+  await admit(context, viewer, await homeOf(context, photo));
+  const [createdAt, id] = readCursor(commentKey, cursor) ?? beforeAll;
+  const thread = (photo.postPhotoId ? postPhotoThread : flashPhotoThread)(context.db);
+  const rows = await thread.execute({ photoId: photo.postPhotoId ?? photo.flashPhotoId, createdAt, id });
+  return toPage(rows, limits.pageSize, (comment) => [comment.createdAt, comment.id]);
+}
+
+export async function addComment(
+  context: Context,
+  viewer: Viewer,
+  { id = randomUUID(), text, postPhotoId, flashPhotoId }: NewComment,
+): Promise<Outgoing<PhotoComment>> {
+  const photo = { postPhotoId, flashPhotoId };
+  const { record: home, profileId } = await admit(context, viewer, await homeOf(context, photo));
+  const { groupId, postId } = home;
+  return context.db.transaction(async (tx) => {
+    const { rowCount } = await tx
+      .insert(photoComments)
+      .values({ id, ...photo, postId, profileId, text, createdAt: context.clock.now() })
+      .onConflictDoNothing();
+    if (rowCount) {
+      await recordHappening(tx, {
+        kind: 'photoCommented',
+        commentId: id,
+        groupId,
+        actorProfileId: profileId,
+      });
+      await announceComments(tx, home);
+    }
+    const [comment] = await withAuthors(tx).where(eq(photoComments.id, id));
+    const isOnThisPhoto = (comment?.postPhotoId ?? comment?.flashPhotoId) === (postPhotoId ?? flashPhotoId);
+    if (comment?.author?.userId !== viewer.id || !isOnThisPhoto) throw new Refusal(409, 'idTaken');
+    return comment;
+  });
+}
+
+export async function removeComment(context: Context, viewer: Viewer, id: string): Promise<void> {
+  const comment = found((await withAuthors(context.db).where(eq(photoComments.id, id)))[0]);
+  const home = found(await homeOf(context, comment));
+  await admit(context, viewer, { ...home, authorUserId: comment.author?.userId }, 'authorOrOwner');
+  await context.db.transaction(async (tx) => {
+    await tx.delete(photoComments).where(eq(photoComments.id, id));
+    await announceComments(tx, home);
+    await announceChange(tx, { groupId: home.groupId }, 'notifications');
+  });
+}

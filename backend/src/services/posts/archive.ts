@@ -1,0 +1,87 @@
+import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contracts/posts';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { profiles } from '../../models/groups';
+import { posts } from '../../models/posts';
+import { admit } from '../access';
+import { authorColumns } from '../authors';
+import type { Outgoing } from '../outgoing';
+import type { Viewer } from '../sessions';
+import { summaryColumns } from './columns';
+
+const MEMORY_YEARS = 20;
+const MEMORY_DAYS_EITHER_SIDE = 7;
+
+export async function outlineBlog(
+  context: Context,
+  viewer: Viewer,
+  { groupId, authorProfileId }: BlogQuery,
+): Promise<BlogOutline> {
+  const { db } = context;
+  await admit(context, viewer, { groupId });
+  const chosen = and(
+    eq(posts.groupId, groupId),
+    authorProfileId ? eq(posts.authorProfileId, authorProfileId) : undefined,
+  );
+  // Hops down the index a month at a time, so that the cost follows the months and not the posts.
+  const months = await db.execute<{ month: string }>(sql`
+    with recursive hops(latest) as (
+      select 'infinity'::date
+      union all
+      select (
+        select ${posts.date} from ${posts}
+        where ${chosen} and ${posts.date} < date_trunc('month', latest::timestamp)::date
+        order by ${posts.date} desc limit 1
+      ) from hops where latest is not null
+    )
+    select to_char(latest::timestamp, 'YYYY-MM') as month from hops where isfinite(latest) order by latest desc`);
+  const authors = await db
+    .select(authorColumns)
+    .from(profiles)
+    .where(
+      and(
+        eq(profiles.groupId, groupId),
+        sql`(select max(${posts.date}) from ${posts} where ${posts.authorProfileId} = ${profiles.id}) is not null`,
+      ),
+    )
+    .orderBy(profiles.nickname, profiles.id);
+  return { months: months.rows.map(({ month }) => month), authors };
+}
+
+const thatDay = sql`(${sql.placeholder('today')}::date - make_interval(years => years_ago))::date`;
+
+const memoryOf = prepared((db) =>
+  db
+    .select({ yearsAgo: sql<number>`nearest.years_ago`, ...summaryColumns })
+    .from(posts)
+    .innerJoin(
+      sql`(
+        select years_ago, near.id from generate_series(1, ${MEMORY_YEARS}) as years_ago cross join lateral (
+          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and date <= ${thatDay}
+            order by date desc, created_at desc limit 1)
+          union all
+          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and date > ${thatDay}
+            order by date, created_at limit 1)
+        ) as near
+        where abs(near.date - ${thatDay}) <= ${MEMORY_DAYS_EITHER_SIDE}
+        order by years_ago, abs(near.date - ${thatDay}), near.date limit 1
+      ) as nearest`,
+      sql`nearest.id = ${posts.id}`,
+    )
+    .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
+    .prepare('blog_memory'),
+);
+
+/** The post nearest to this day last year, or else in the latest earlier year that has one. */
+export async function findMemory(
+  context: Context,
+  viewer: Viewer,
+  { groupId, today }: { groupId: string; today: string },
+): Promise<{ memory: Outgoing<Memory> | null }> {
+  await admit(context, viewer, { groupId });
+  const [row] = await memoryOf(context.db).execute({ groupId, today, viewerId: viewer.id });
+  if (!row) return { memory: null };
+  const { yearsAgo, ...post } = row;
+  return { memory: { yearsAgo, post } };
+}

@@ -1,0 +1,68 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { photoComments } from '../../models/comments';
+import { memberships, profiles } from '../../models/groups';
+import { media } from '../../models/media';
+import { postHearts, postPhotos, postReads, posts } from '../../models/posts';
+import { authorColumns } from '../authors';
+
+// These go over a left join of the author's profile, in a query that is given `viewerId`.
+const viewerId = sql.placeholder('viewerId');
+
+const countWhere = (column: Column, value: Column): SQL<number> =>
+  sql`(select count(*)::int from ${column.table} where ${column} = ${value})`;
+
+/** Which personal event a post is about, and at what hour, is for its author alone. */
+export const unlessPersonal = (column: Column): SQL<string | null> =>
+  sql`case when ${posts.linkedEntryType} = 'meetup' or ${profiles.userId} = ${viewerId} then ${column} end`;
+
+export const headColumns = {
+  id: posts.id,
+  groupId: posts.groupId,
+  authorProfileId: posts.authorProfileId,
+  author: authorColumns,
+  title: posts.title,
+  date: posts.date,
+  themeId: posts.themeId,
+  look: posts.look,
+  linkedEntryType: posts.linkedEntryType,
+  linkedEntryId: unlessPersonal(posts.linkedEntryId),
+  createdAt: posts.createdAt,
+  updatedAt: posts.updatedAt,
+};
+
+// With NOT EXISTS, the planner may hash every post that the viewer ever read.
+const unread = sql<boolean>`(
+  ${profiles.userId} is distinct from ${viewerId}
+  and (select true from ${postReads} where ${postReads.postId} = ${posts.id} and ${postReads.userId} = ${viewerId}) is null
+  and ${posts.createdAt} >= (
+    select ${memberships.joinedAt} from ${memberships}
+    where ${memberships.groupId} = ${posts.groupId} and ${memberships.userId} = ${viewerId}
+  )
+) is true`;
+
+export const summaryColumns = {
+  ...headColumns,
+  excerpt: posts.excerpt,
+  cover: posts.cover,
+  photoCount: posts.photoCount,
+  commentCount: countWhere(photoComments.postId, posts.id),
+  heartCount: countWhere(postHearts.postId, posts.id),
+  unread,
+};
+
+export const pictureColumns = {
+  mediaId: media.id,
+  width: media.width,
+  height: media.height,
+  placeholder: media.placeholder,
+};
+
+export const photoColumns = {
+  id: postPhotos.id,
+  ...pictureColumns,
+  size: postPhotos.size,
+  cornerRadius: postPhotos.cornerRadius,
+  order: postPhotos.order,
+  caption: postPhotos.caption,
+  commentCount: countWhere(photoComments.postPhotoId, postPhotos.id),
+};

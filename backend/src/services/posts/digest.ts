@@ -1,0 +1,41 @@
+import type { Picture } from '@porchlight/common/contracts/picture';
+import { coverOf, photosOf, plainTextOf, type PostBody } from '@porchlight/common/contracts/postBody';
+import type { posts } from '../../models/posts';
+import { Refusal } from '../refusal';
+import { searchWordsOf } from '../search/words';
+
+type Columns<Name extends keyof typeof posts.$inferSelect> = Pick<typeof posts.$inferSelect, Name>;
+
+const EXCERPT_LENGTH = 200;
+/** The most that PostgreSQL holds in one tsvector. */
+const SEARCH_BYTES = 2 ** 20 - 1;
+
+const graphemes = new Intl.Segmenter();
+
+function excerptOf(body: PostBody): string {
+  const text = plainTextOf(body, { captions: false }).replace(/\s+/g, ' ').trim();
+  const firstLeftOut = graphemes.segment(text).containing(EXCERPT_LENGTH);
+  return firstLeftOut ? `${text.slice(0, firstLeftOut.index).trimEnd()}…` : text;
+}
+
+export function digestWords(
+  title: string,
+  body: PostBody,
+): Columns<'title' | 'body' | 'excerpt' | 'plainText' | 'searchWords'> {
+  const plainText = plainTextOf(body);
+  const searchWords = searchWordsOf(title, plainText);
+  if (Buffer.byteLength(searchWords.replaceAll("' '", '')) > SEARCH_BYTES) throw new Refusal(413, 'tooLarge');
+  return { title, body, excerpt: excerptOf(body), plainText, searchWords };
+}
+
+export function digestPhotos(
+  body: PostBody,
+  pictures: Map<string, Picture>,
+): Columns<'cover' | 'photoCount'> {
+  const chosen = coverOf(body);
+  const picture = chosen && pictures.get(chosen.mediaId);
+  return {
+    cover: picture ? { ...picture, cornerRadius: chosen.cornerRadius } : null,
+    photoCount: photosOf(body).length,
+  };
+}

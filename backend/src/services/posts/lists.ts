@@ -1,0 +1,152 @@
+import { day, id, instant } from '@porchlight/common/contracts/fields';
+import type { Page } from '@porchlight/common/contracts/paging';
+import type { BlogPhoto, BlogQuery, EntryPostsQuery, PostSummary } from '@porchlight/common/contracts/posts';
+import { limits } from '@porchlight/common/limits';
+import { and, desc, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
+import { Temporal } from 'temporal-polyfill';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { memberships, profiles } from '../../models/groups';
+import { media } from '../../models/media';
+import { postPhotos, posts } from '../../models/posts';
+import { admit } from '../access';
+import { authorColumns } from '../authors';
+import type { Outgoing } from '../outgoing';
+import { readCursor, toPage } from '../paging';
+import type { Viewer } from '../sessions';
+import { photoColumns, summaryColumns } from './columns';
+import { occurrenceKey } from './links';
+
+const PHOTOS_PER_PAGE = 60;
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
+const given = sql.placeholder;
+const moment = instant.transform((value) => new Date(value));
+const postKey = z.tuple([day, moment, id]);
+const photoKey = z.tuple([day, moment, id, z.coerce.number().pipe(z.int32())]);
+
+const latestFirst = [desc(posts.date), desc(posts.createdAt), desc(posts.id)];
+const position = sql`(${posts.date}, ${posts.createdAt}, ${posts.id})`;
+const start = sql`(${given('date')}, ${given('createdAt')}, ${given('postId')})`;
+const inGroup = eq(posts.groupId, given('groupId'));
+const byAuthor = and(inGroup, eq(posts.authorProfileId, given('authorProfileId')));
+
+/** Where a page begins: at its cursor, or just past the chosen month, or past every post. */
+function startOf(
+  key: [string, Date, string, ...unknown[]] | undefined,
+  month?: string,
+): { date: string; createdAt: Date | string; postId: string } {
+  if (key) return { date: key[0], createdAt: key[1], postId: key[2] };
+  const date = month ? Temporal.PlainDate.from(`${month}-01`).add({ months: 1 }).toString() : 'infinity';
+  return { date, createdAt: '-infinity', postId: LOWEST_ID };
+}
+
+const summariesWhere = (name: string, filter: typeof byAuthor) =>
+  prepared((db) =>
+    db
+      .select(summaryColumns)
+      .from(posts)
+      .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
+      .where(and(filter, sql`${position} < ${start}`))
+      .orderBy(...latestFirst)
+      .limit(limits.pageSize + 1)
+      .prepare(name),
+  );
+
+const pageOfSummaries = (rows: Outgoing<PostSummary>[]): Page<Outgoing<PostSummary>> =>
+  toPage(rows, limits.pageSize, (post) => [post.date, post.createdAt, post.id]);
+
+const groupPosts = summariesWhere('group_posts', inGroup);
+const authorPosts = summariesWhere('author_posts', byAuthor);
+
+export async function listPosts(
+  context: Context,
+  viewer: Viewer,
+  { groupId, authorProfileId, month, cursor }: BlogQuery,
+): Promise<Page<Outgoing<PostSummary>>> {
+  await admit(context, viewer, { groupId });
+  const query = (authorProfileId ? authorPosts : groupPosts)(context.db);
+  const from = startOf(readCursor(postKey, cursor), month);
+  return pageOfSummaries(await query.execute({ groupId, authorProfileId, viewerId: viewer.id, ...from }));
+}
+
+const entryPosts = summariesWhere(
+  'entry_posts',
+  and(
+    eq(posts.linkedEntryId, given('entryId')),
+    eq(posts.linkedEntryType, given('kind')),
+    inArray(
+      posts.groupId,
+      sql`(select ${memberships.groupId} from ${memberships} where ${memberships.userId} = ${given('viewerId')})`,
+    ),
+    or(
+      eq(posts.linkedEntryType, 'meetup'),
+      and(
+        eq(profiles.userId, given('viewerId')),
+        sql`(${posts.linkedOccurrenceStart} = ${given('occurrence')}) is not false`,
+      ),
+    ),
+  ),
+);
+
+/** Only posts in the viewer's groups, and of a personal event only the viewer's own. */
+export async function listPostsOfEntry(
+  { db }: Context,
+  viewer: Viewer,
+  { kind, entryId, occurrenceStart, cursor }: EntryPostsQuery,
+): Promise<Page<Outgoing<PostSummary>>> {
+  const occurrence = occurrenceStart ? occurrenceKey(occurrenceStart) : null;
+  const from = startOf(readCursor(postKey, cursor));
+  return pageOfSummaries(
+    await entryPosts(db).execute({ kind, entryId, occurrence, viewerId: viewer.id, ...from }),
+  );
+}
+
+const photosWhere = (name: string, filter: typeof byAuthor) =>
+  prepared((db) =>
+    db
+      .select({
+        ...photoColumns,
+        postId: posts.id,
+        postTitle: posts.title,
+        date: posts.date,
+        createdAt: posts.createdAt,
+        author: authorColumns,
+      })
+      .from(posts)
+      .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
+      .innerJoin(postPhotos, eq(postPhotos.postId, posts.id))
+      .innerJoin(media, eq(media.id, postPhotos.mediaId))
+      .where(
+        and(
+          filter,
+          sql`${posts.photoCount} > 0 and ${position} <= ${start}`,
+          or(ne(posts.id, given('postId')), gt(postPhotos.order, given('order'))),
+        ),
+      )
+      .orderBy(...latestFirst, postPhotos.order)
+      .limit(PHOTOS_PER_PAGE + 1)
+      .prepare(name),
+  );
+
+const groupPhotos = photosWhere('group_post_photos', inGroup);
+const authorPhotos = photosWhere('author_post_photos', byAuthor);
+
+export async function listBlogPhotos(
+  context: Context,
+  viewer: Viewer,
+  { groupId, authorProfileId, month, cursor }: BlogQuery,
+): Promise<Page<BlogPhoto>> {
+  await admit(context, viewer, { groupId });
+  const key = readCursor(photoKey, cursor);
+  const query = (authorProfileId ? authorPhotos : groupPhotos)(context.db);
+  const rows = await query.execute({
+    groupId,
+    authorProfileId,
+    order: key?.[3] ?? 0,
+    ...startOf(key, month),
+  });
+  const page = toPage(rows, PHOTOS_PER_PAGE, (row) => [row.date, row.createdAt, row.postId, row.order]);
+  return { ...page, items: page.items.map(({ createdAt, ...photo }) => photo) };
+}

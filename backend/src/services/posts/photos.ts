@@ -1,0 +1,91 @@
+import type { Picture } from '@porchlight/common/contracts/picture';
+import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
+import { and, eq, inArray, notExists, notInArray, sql } from 'drizzle-orm';
+import type { Queries } from '../../database/connect';
+import { media } from '../../models/media';
+import { postPhotos } from '../../models/posts';
+import { Refusal } from '../refusal';
+import { pictureColumns } from './columns';
+
+interface Upload {
+  picture: Picture;
+  groupId: string;
+  uploaderId: string | null;
+  purpose: string;
+}
+
+/** Writes that share an upload take turns, so that none deletes what another is starting to use. */
+export const lockUploads = (tx: Queries, mediaIds: string[]): Promise<Upload[]> =>
+  tx
+    .select({
+      picture: pictureColumns,
+      groupId: media.groupId,
+      uploaderId: media.uploaderId,
+      purpose: media.purpose,
+    })
+    .from(media)
+    .where(inArray(media.id, mediaIds))
+    .orderBy(media.id)
+    .for('update');
+
+/** The pictures of these photos. An upload that is not the author's own for this group counts as missing. */
+export function ownPictures(
+  uploads: Upload[],
+  photos: PhotoAttrs[],
+  groupId: string,
+  userId: string,
+): Map<string, Picture> {
+  const pictures = new Map(
+    uploads
+      .filter((upload) => upload.groupId === groupId && upload.uploaderId === userId)
+      .filter(({ purpose }) => purpose === 'post')
+      .map(({ picture }) => [picture.mediaId, picture]),
+  );
+  const missing = photos.filter(({ mediaId }) => !pictures.has(mediaId));
+  if (!missing.length) return pictures;
+  const fields = Object.fromEntries(missing.map(({ mediaId }) => [mediaId, 'photosMissing']));
+  throw new Refusal(400, 'photosMissing', { fields });
+}
+
+export const mediaIdsOf = (photos: { mediaId: string }[]): string[] => photos.map(({ mediaId }) => mediaId);
+
+export async function mediaIdsOfPost(tx: Queries, postId: string): Promise<string[]> {
+  return mediaIdsOf(
+    await tx.select({ mediaId: postPhotos.mediaId }).from(postPhotos).where(eq(postPhotos.postId, postId)),
+  );
+}
+
+/** Makes the post's photo rows match its body. A photo that stays keeps its id, and so its comments. */
+export async function storePhotos(tx: Queries, postId: string, photos: PhotoAttrs[]): Promise<void> {
+  await tx
+    .delete(postPhotos)
+    .where(and(eq(postPhotos.postId, postId), notInArray(postPhotos.mediaId, mediaIdsOf(photos))));
+  if (!photos.length) return;
+  await tx
+    .insert(postPhotos)
+    .values(
+      photos.map(({ mediaId, size, cornerRadius, caption }, order) => ({
+        postId,
+        mediaId,
+        size,
+        cornerRadius,
+        caption: caption ?? '',
+        order,
+      })),
+    )
+    .onConflictDoUpdate({
+      target: [postPhotos.postId, postPhotos.mediaId],
+      set: {
+        size: sql`excluded.size`,
+        cornerRadius: sql`excluded.corner_radius`,
+        caption: sql`excluded.caption`,
+        order: sql`excluded.order`,
+      },
+    });
+}
+
+/** Deletes those of these locked uploads that no post shows any more. Their files follow. */
+export async function dropUnusedUploads(tx: Queries, mediaIds: string[]): Promise<void> {
+  const uses = tx.select({ id: postPhotos.id }).from(postPhotos).where(eq(postPhotos.mediaId, media.id));
+  await tx.delete(media).where(and(inArray(media.id, mediaIds), notExists(uses)));
+}

@@ -1,0 +1,70 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { profiles } from '../../models/groups';
+import { media } from '../../models/media';
+import { postHearts, postPhotos, posts } from '../../models/posts';
+import { admit, type Admission, type Right } from '../access';
+import { authorColumns } from '../authors';
+import type { Outgoing } from '../outgoing';
+import type { Viewer } from '../sessions';
+import { headColumns, photoColumns, unlessPersonal } from './columns';
+
+function jsonOf(columns: Record<string, SQLWrapper>): SQL {
+  const pairs = Object.entries(columns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+const postById = prepared((db) =>
+  db
+    .select({
+      ...headColumns,
+      version: posts.version,
+      body: posts.body,
+      linkedOccurrenceStart: unlessPersonal(posts.linkedOccurrenceStart),
+      link: posts.link,
+      photos: sql<PostPhoto[]>`to_json(array(
+        select ${jsonOf(photoColumns)} from ${postPhotos} join ${media} on ${media.id} = ${postPhotos.mediaId}
+        where ${postPhotos.postId} = ${posts.id} order by ${postPhotos.order}
+      ))`,
+      hearts: sql<Author[]>`to_json(array(
+        select ${jsonOf(authorColumns)} from ${postHearts} join ${profiles} on ${profiles.id} = ${postHearts.profileId}
+        where ${postHearts.postId} = ${posts.id} order by ${postHearts.createdAt}
+      ))`,
+    })
+    .from(posts)
+    .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
+    .where(eq(posts.id, sql.placeholder('id')))
+    .prepare('post_by_id'),
+);
+
+export async function getPost(context: Context, viewer: Viewer, id: string): Promise<Outgoing<Post>> {
+  const [post] = await postById(context.db).execute({ id, viewerId: viewer.id });
+  return (await admit(context, viewer, post)).record;
+}
+
+const ownershipOf = prepared((db) =>
+  db
+    .select({ groupId: posts.groupId, authorUserId: profiles.userId })
+    .from(posts)
+    .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
+    .where(eq(posts.id, sql.placeholder('id')))
+    .prepare('post_ownership'),
+);
+
+interface Ownership {
+  groupId: string;
+  authorUserId: string | null;
+}
+
+export const findOwnership = async ({ db }: Context, id: string): Promise<Ownership | undefined> =>
+  (await ownershipOf(db).execute({ id }))[0];
+
+export const admitToPost = async (
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  right?: Right,
+): Promise<Admission<Ownership>> => admit(context, viewer, await findOwnership(context, id), right);
