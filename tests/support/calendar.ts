@@ -1,4 +1,5 @@
 import { calendarApi, type Entry } from '@porchlight/common/contracts/calendar';
+import { calendarFilesApi } from '@porchlight/common/contracts/calendarFiles';
 import { eventsApi, type EventChanges, type NewEvent, type Scope } from '@porchlight/common/contracts/events';
 import type { Person } from './person';
 
@@ -43,3 +44,12 @@ export async function entriesOf(person: Person, from: string, to: string, zone =
 /** To the minute, in UTC. */
 export const startsOf = async (...window: Parameters<typeof entriesOf>) =>
   (await entriesOf(...window)).map(({ start }) => start.slice(0, 16));
+
+/** Lines may be separated by " / " as well as by line breaks. */
+export const calendarFile = (...parts: string[]) =>
+  ['BEGIN:VCALENDAR', 'VERSION:2.0', ...parts, 'END:VCALENDAR', ''].join('\n').replace(/ \/ |\n/g, '\r\n');
+
+export const vevent = (...lines: string[]) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT'].join('\n');
+
+export const importFile = (person: Person, file: string | Buffer, zone = BERLIN, type = 'text/calendar') =>
+  person.call(calendarFilesApi.import, { query: { zone }, body: new Blob([file], { type }) });

@@ -15,3 +15,4 @@ export { calendarRoutes } from './calendar';
 export { eventRoutes } from './events';
 export { commentRoutes } from './comments';
 export { postRoutes } from './posts';
+export { calendarFileRoutes, calendarImportRoute } from './calendarFiles';

@@ -6,8 +6,10 @@ import { zone } from './zone';
 
 export const CALENDAR_TYPE = 'text/calendar';
 
-export const importLimits = { megabytes: 10, events: 20_000, name: 120, perHour: 120 } as const;
+export const importLimits = { megabytes: 10, events: 20_000, perHour: 120 } as const;
 export const MOST_IMPORT_BYTES = importLimits.megabytes * 1024 * 1024;
+
+export const importName = line(0, 255);
 
 const skipReason = z.enum([
   'unchanged',
@@ -43,7 +45,7 @@ export const calendarFilesApi = {
     method: 'POST',
     path: '/calendar/import',
     summary: 'Import the .ics file in the body; times without a zone are read in `zone`',
-    query: z.object({ zone, name: line(0, 255).optional() }),
+    query: z.object({ zone, name: importName.optional() }),
     response: importReport,
     bodyLimit: MOST_IMPORT_BYTES,
   }),

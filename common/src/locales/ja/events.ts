@@ -1,4 +1,9 @@
-export const words = {};
+export const words = {
+  untitled: '無題の予定',
+  imports: {
+    unnamed: '読み込んだカレンダー',
+  },
+};
 
 export const errors = {
   badZone: 'このタイムゾーンは認識できません。',
@@ -12,4 +17,13 @@ export const errors = {
   calendarFull: '予定は{{limit, number}}件までです。読み込んだカレンダーや古い予定を削除してください。',
   tooManySeries: '繰り返しの予定は{{limit, number}}件までです。先にいくつか削除してください。',
   cannotUndoDeletion: 'その後に予定が変更されたため、元に戻せません。',
+  notACalendar: 'カレンダーのファイルではありません。.ics ファイルを選んでください。',
+  calendarZipped: 'zip ファイルです。展開して、中の .ics ファイルを選んでください。',
+  calendarEncoding:
+    '文字コードが UTF-8 ではないため、文字化けします。書き出し直すか、UTF-8 で保存してください。',
+  calendarCutShort: 'ファイルが途中で切れているか壊れています。もう一度書き出すかダウンロードしてください。',
+  calendarTooOld: '古い vCalendar 形式です。iCalendar（.ics）形式で書き出してください。',
+  calendarTooLarge: 'ファイルが {{limit, number}} MB を超えています。期間を分けて書き出してください。',
+  tooManyToImport: '予定が{{limit, number}}件を超えています。期間を分けて書き出してください。',
+  calendarTooComplex: '読み込みに時間がかかりすぎました。範囲を小さくして書き出してください。',
 };

@@ -1,0 +1,57 @@
+import type { Readable } from 'node:stream';
+import {
+  CALENDAR_TYPE,
+  calendarFilesApi,
+  importLimits,
+  subscriptionApi,
+} from '@porchlight/common/contracts/calendarFiles';
+import { errorCodes, type FastifyInstance, type FastifyReply } from 'fastify';
+import type { Context } from '../context';
+import { exportCalendar, exportMeetup } from '../services/ics/exportCalendar';
+import { importCalendar } from '../services/ics/importCalendar';
+import { listImports, removeImport } from '../services/ics/imports';
+import {
+  createSubscription,
+  getSubscription,
+  readFeed,
+  revokeSubscription,
+} from '../services/ics/subscription';
+import { Refusal } from '../services/refusal';
+import { serve } from './serve';
+
+const sendCalendar = (reply: FastifyReply, name: string, file: string | Readable): FastifyReply =>
+  reply
+    .type(`${CALENDAR_TYPE}; charset=utf-8`)
+    .header('content-disposition', `attachment; filename="${name}.ics"`)
+    .send(file);
+
+export function calendarImportRoute(app: FastifyInstance, context: Context): void {
+  // Pickers and tools label a calendar file with all sorts of types, so only its bytes count.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, file, done) => done(null, file));
+  app.setErrorHandler((error) => {
+    const tooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
+    throw tooLarge ? new Refusal(413, 'calendarTooLarge', { limit: importLimits.megabytes }) : error;
+  });
+  serve(app, calendarFilesApi.import, ({ viewer, query }, _, { body }) =>
+    importCalendar(context, viewer, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query),
+  );
+}
+
+export function calendarFileRoutes(app: FastifyInstance, context: Context): void {
+  serve(app, calendarFilesApi.imports, ({ viewer, query }) => listImports(context, viewer, query.cursor));
+  serve(app, calendarFilesApi.removeImport, ({ viewer, params }) => removeImport(context, viewer, params.id));
+  serve(app, calendarFilesApi.export, async ({ viewer }, reply) =>
+    sendCalendar(reply, 'porchlight', exportCalendar(context, viewer.id)),
+  );
+  serve(app, calendarFilesApi.exportMeetup, async ({ viewer, params }, reply) =>
+    sendCalendar(reply, 'meetup', await exportMeetup(context, viewer, params.id)),
+  );
+
+  serve(app, subscriptionApi.get, ({ viewer }) => getSubscription(context, viewer));
+  serve(app, subscriptionApi.create, ({ viewer }) => createSubscription(context, viewer));
+  serve(app, subscriptionApi.revoke, ({ viewer }) => revokeSubscription(context, viewer));
+  serve(app, subscriptionApi.feed, async ({ params }, reply) =>
+    sendCalendar(reply, 'meetups', await readFeed(context, params.secret)),
+  );
+}

@@ -1,0 +1,123 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { importLimits, type SkipReason } from '@porchlight/common/contracts/calendarFiles';
+import ICAL from 'ical.js';
+import { Refusal } from '../refusal';
+
+export interface Property {
+  value: string;
+  parameters: Record<string, string | undefined>;
+}
+
+export class Component {
+  readonly children: Component[] = [];
+  readonly #properties = new Map<string, Property[]>();
+
+  constructor(readonly name: string) {}
+
+  add(name: string, property: Property): void {
+    if (!this.#properties.get(name)?.push(property)) this.#properties.set(name, [property]);
+  }
+
+  all(name: string): Property[] {
+    return this.#properties.get(name) ?? [];
+  }
+
+  text(name: string): string {
+    return this.all(name)[0]?.value ?? '';
+  }
+
+  is(name: string, keyword: string): boolean {
+    return this.text(name).toUpperCase() === keyword;
+  }
+}
+
+/** One item of a file is left out, and the rest goes on. */
+export class Skip extends Error {
+  constructor(readonly reason: SkipReason) {
+    super(reason);
+  }
+}
+
+const textProperties = ['summary', 'description', 'location', 'uid', 'tzid', 'x-wr-calname'];
+
+/** Only text is decoded. Dates and rules stay as written, since ical.js throws on forms that real apps use. */
+const textOnly = {
+  ...ICAL.design.icalendar,
+  value: { text: ICAL.design.icalendar.value.text },
+  param: {},
+  property: Object.fromEntries(textProperties.map((name) => [name, { defaultType: 'text' }])),
+};
+
+function textOf(file: Buffer): string {
+  const raw = file.toString('latin1');
+  if (raw.startsWith('PK\x03\x04')) throw new Refusal(400, 'calendarZipped');
+  const encoding = getBOMEncoding(file) ?? 'utf-8';
+  // RFC 5545 lets a line be folded in the middle of a UTF-8 character.
+  const whole =
+    encoding === 'utf-8' ? Buffer.from(raw.replace(/\r?\n[ \t](?=[\x80-\xBF])/g, ''), 'latin1') : file;
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(whole);
+  } catch {
+    throw new Refusal(400, /BEGIN:VCALENDAR/i.test(raw) ? 'calendarEncoding' : 'notACalendar');
+  }
+}
+
+function unfold(text: string): string[] {
+  const lines: string[] = [];
+  for (const [line] of text.matchAll(/[^\r\n]+/g)) {
+    if (/^[ \t]/.test(line) && lines.length > 0) lines[lines.length - 1] += line.slice(1);
+    else lines.push(line.trimStart());
+  }
+  return lines;
+}
+
+function readLine(line: string): [string, Property] | undefined {
+  try {
+    const [name, parameters, , value] = ICAL.parse.property(line, textOnly) as [
+      string,
+      Property['parameters'],
+      string,
+      string,
+    ];
+    return [name, { value: value.trim(), parameters }];
+  } catch {
+    return undefined;
+  }
+}
+
+/** The calendars in a file. Lines are parsed singly, so that one bad line does not cost the whole file. */
+export function readCalendars(file: Buffer): Component[] {
+  const root = new Component('');
+  const open = [root];
+  let events = 0;
+  let lastText: Property | undefined;
+
+  for (const line of unfold(textOf(file))) {
+    const [, edge, name = ''] =
+      line.match(/^(BEGIN|END): ?([\w-]+)\W*$/i)?.map((part) => part.toUpperCase()) ?? [];
+    const current = open.at(-1) ?? root;
+    if (edge === 'BEGIN') {
+      if (name === 'VEVENT' && ++events > importLimits.events) {
+        throw new Refusal(413, 'tooManyToImport', { limit: importLimits.events });
+      }
+      const child = new Component(name);
+      current.children.push(child);
+      open.push(child);
+    } else if (edge === 'END') {
+      if (name === current.name) open.pop();
+    } else {
+      const read = readLine(line);
+      // Some apps leave a text's own line breaks unescaped.
+      if (!read && lastText) lastText.value += `\n${line}`;
+      if (read?.[1].value) current.add(...read);
+      if (read) lastText = read[0] === 'description' || read[0] === 'location' ? read[1] : undefined;
+    }
+    if (edge) lastText = undefined;
+  }
+
+  const calendars = root.children.filter(({ name }) => name === 'VCALENDAR');
+  if (calendars.length === 0) throw new Refusal(400, 'notACalendar');
+  if (open.length > 1) throw new Refusal(400, 'calendarCutShort');
+  if (calendars.some((calendar) => calendar.is('version', '1.0'))) throw new Refusal(400, 'calendarTooOld');
+  return calendars;
+}

@@ -1,0 +1,38 @@
+import { Readable } from 'node:stream';
+import { eq, inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { personalEvents } from '../../models/events';
+import { confirmedMeetups } from '../calendar/meetupEntries';
+import { getEntry } from '../calendar/oneEntry';
+import { loadEvents } from '../events/store';
+import type { Viewer } from '../sessions';
+import { CALENDAR_NAME, FILE_END, FILE_START, writeEvent, writeMeetup, writeZone } from './writeFile';
+
+const EVENTS_AT_ONCE = 100;
+
+async function* calendarText({ db, clock }: Context, userId: string): AsyncGenerator<string> {
+  const now = clock.now();
+  const events = await db
+    .select({ id: personalEvents.id, zone: personalEvents.zone })
+    .from(personalEvents)
+    .where(eq(personalEvents.userId, userId))
+    .orderBy(personalEvents.start);
+  yield FILE_START + CALENDAR_NAME + [...new Set(events.map(({ zone }) => zone))].map(writeZone).join('');
+
+  for (let from = 0; from < events.length; from += EVENTS_AT_ONCE) {
+    const ids = events.slice(from, from + EVENTS_AT_ONCE).map(({ id }) => id);
+    for (const event of await loadEvents(db, userId, inArray(personalEvents.id, ids)))
+      yield* writeEvent(event, now);
+  }
+  for (const meetup of await confirmedMeetups(db, userId)) yield writeMeetup(meetup, now);
+  yield FILE_END;
+}
+
+/** A user's events and confirmed meetups, read from the database only as fast as they are sent. */
+export const exportCalendar = (context: Context, userId: string): Readable =>
+  Readable.from(calendarText(context, userId), { objectMode: false });
+
+export async function exportMeetup(context: Context, viewer: Viewer, id: string): Promise<string> {
+  const meetup = await getEntry(context, viewer, { kind: 'meetup', id });
+  return FILE_START + writeMeetup(meetup, context.clock.now()) + FILE_END;
+}

@@ -1,0 +1,53 @@
+import { eventFields, eventLimits } from '@porchlight/common/contracts/events';
+import { characterCount } from '@porchlight/common/contracts/fields';
+import { DAY, MINUTE } from '@porchlight/common/durations';
+import type { Details, Timing } from '../../models/eventShapes';
+import type { Component } from './components';
+import { readDuration } from './stamps';
+
+const sources = { title: 'summary', place: 'location', note: 'description' } as const;
+type TextField = keyof typeof sources;
+
+const wholeText = (event: Component, field: TextField): string =>
+  event.text(sources[field]).replaceAll('\0', '').normalize();
+
+const isTooLong = (text: string, field: TextField): boolean =>
+  text.length > eventLimits[field] && characterCount(text) > eventLimits[field];
+
+export const needsShortening = (event: Component): boolean =>
+  (Object.keys(sources) as TextField[]).some((field) => isTooLong(wholeText(event, field), field));
+
+function textOf(event: Component, field: TextField): string {
+  const text = wholeText(event, field);
+  const kept = isTooLong(text, field)
+    ? `${Array.from(text)
+        .slice(0, eventLimits[field] - 1)
+        .join('')}…`
+    : text;
+  return eventFields.shape[field].parse(kept);
+}
+
+function reminderOf(alarm: Component, { start, end }: Timing): number | undefined {
+  const [trigger] = alarm.all('trigger');
+  // Apple marks "no alert" with an alarm whose action is NONE.
+  if (alarm.name !== 'VALARM' || !trigger || alarm.is('action', 'NONE')) return undefined;
+  const offset = readDuration(trigger.value);
+  const at = offset
+    ? (trigger.parameters.related?.toUpperCase() === 'END' ? end : start) +
+      offset.days * DAY +
+      offset.milliseconds
+    : Date.parse(trigger.value.replace(/^(\d{4})(\d\d)(\d\dT\d\d)(\d\d)(\d\d)Z?$/, '$1-$2-$3:$4:$5Z'));
+  return eventFields.shape.reminderMin.safeParse(Math.round((start - at) / MINUTE)).data ?? undefined;
+}
+
+export function readDetails(event: Component, timing: Timing, fallbackTitle: string): Details {
+  return {
+    title: textOf(event, 'title') || fallbackTitle,
+    place: textOf(event, 'place'),
+    note: textOf(event, 'note'),
+    busy: !event.is('transp', 'TRANSPARENT') && !event.is('x-microsoft-cdo-busystatus', 'FREE'),
+    reminderMin:
+      event.children.map((alarm) => reminderOf(alarm, timing)).find((minutes) => minutes !== undefined) ??
+      null,
+  };
+}

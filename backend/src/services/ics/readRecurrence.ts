@@ -1,0 +1,111 @@
+import { repeatLimits } from '@porchlight/common/contracts/repeat';
+import { DAY, HOUR, MINUTE, SECOND } from '@porchlight/common/durations';
+import type { Recurrence } from '../../models/eventShapes';
+import { LONGEST_REPEATED } from '../repeats/planning';
+import { readRule, writeRule, type RuleParts } from '../repeats/ruleText';
+import { expandRule, lastOfCount } from '../repeats/slots';
+import { END_OF_TIME, instantOf, midnightOf } from '../repeats/wallClock';
+import { Skip, type Component } from './components';
+import { wallIn, type Clocks, type Times } from './readTimes';
+import { readStamp, type Stamp } from './stamps';
+
+const MOST_A_DAY = 24;
+const LONGEST_RULE = 500;
+/** A hundred years of days. Apps write larger counts for "forever". */
+const MOST_COUNTED = 36_500;
+
+const listOf = (item: string): RegExp => new RegExp(`^(${item})(,(${item}))*$`);
+const weekday = '(SU|MO|TU|WE|TH|FR|SA)';
+const positions = listOf('-?[1-9]\\d{0,2}');
+const partForms: Record<string, RegExp> = {
+  FREQ: /^(SECOND|MINUTE|HOUR|DAI|WEEK|MONTH|YEAR)LY$/,
+  INTERVAL: /^[1-9]\d{0,4}$/,
+  COUNT: /^[1-9]\d*$/,
+  BYSECOND: listOf('[0-5]?\\d'),
+  BYMINUTE: listOf('[0-5]?\\d'),
+  BYHOUR: listOf('[01]?\\d|2[0-3]'),
+  BYDAY: listOf(`(-?[1-9]\\d?)?${weekday}`),
+  BYMONTHDAY: positions,
+  BYYEARDAY: positions,
+  BYWEEKNO: positions,
+  BYSETPOS: positions,
+  BYMONTH: listOf('([1-9]|1[0-3])L?'),
+  WKST: new RegExp(`^${weekday}$`),
+  RSCALE: /^[A-Z-]+$/,
+  SKIP: /^(OMIT|BACKWARD|FORWARD)$/,
+};
+
+const shortPeriods: Record<string, number> = { HOURLY: HOUR, MINUTELY: MINUTE, SECONDLY: SECOND };
+
+function timesADay({ FREQ = '', INTERVAL = '1', BYHOUR, BYMINUTE, BYSECOND }: RuleParts): number {
+  const periods = Math.ceil(DAY / (shortPeriods[FREQ] ?? DAY) / Number(INTERVAL));
+  return [BYHOUR, BYMINUTE, BYSECOND].reduce(
+    (times, list) => times * (list?.split(',').length ?? 1),
+    periods,
+  );
+}
+
+function partsOf(written: string): RuleParts {
+  if (written.length > LONGEST_RULE) throw new Skip('badRepeat');
+  // Spaces, plus signs, escapes and leading zeros change no meaning.
+  const tidy = written.toUpperCase().replace(/[\s+\\]|(?<=[=,])0+(?=\d)/g, '');
+  const parts = Object.entries(readRule(tidy)).filter(([name, value]) => value && !name.startsWith('X-'));
+  const wellFormed = parts.every(([name, value]) => name === 'UNTIL' || partForms[name]?.test(value ?? ''));
+  const read = Object.fromEntries(parts);
+  // Lunar calendars are slow to work out, and are used for yearly and monthly dates only.
+  if (
+    !wellFormed ||
+    !read.FREQ ||
+    (read.RSCALE && read.RSCALE !== 'GREGORIAN' && !/YEAR|MONTH/.test(read.FREQ))
+  )
+    throw new Skip('badRepeat');
+  return read;
+}
+
+export const nearestMidnight = (wall: number): number => midnightOf(wall + DAY / 2 - 1);
+
+function lastOfUntil(until: Stamp, series: Recurrence, allDay: boolean, clocks: Clocks): number | null {
+  if (until.wall >= END_OF_TIME) return null;
+  if (until.isDate) return until.wall + DAY - SECOND;
+  if (allDay) {
+    // In UTC, Outlook gives the last day's local midnight, and Google the second before the next one.
+    if (!until.tzid) return until.wall;
+    return nearestMidnight(until.wall) - (until.wall % (15 * MINUTE) === 0 ? 0 : SECOND);
+  }
+  const wall = wallIn(series.zone, until, clocks);
+  const followsSkippedHour = until.tzid && instantOf(wall - HOUR, series.zone) >= until.wall;
+  const tooLate = (followsSkippedHour ? expandRule(series, wall - HOUR, wall) : []).find(
+    (slot) => instantOf(slot, series.zone) > until.wall,
+  );
+  return tooLate === undefined ? wall : tooLate - SECOND;
+}
+
+/** Lets through only rules that are cheap to expand for any month, however old they grow. */
+export function readRecurrence(
+  event: Component,
+  { zone, first, length, timing }: Times,
+  clocks: Clocks,
+): Recurrence {
+  const once: Recurrence = { rule: '', zone: zone.name, first, length, last: first, count: null };
+  const [written, another] = new Set(event.all('rrule').map(({ value }) => value));
+  if (another || event.text('exrule')) throw new Skip('badRepeat');
+  if (!written) return once;
+  if (!zone.lasts) throw new Skip('unknownZone');
+
+  const { COUNT, UNTIL, ...parts } = partsOf(written);
+  const count = Number(COUNT ?? 0);
+  const frequent = timesADay(parts) > 1;
+  if (timesADay(parts) > MOST_A_DAY || (frequent && count > MOST_COUNTED)) throw new Skip('tooFrequent');
+  if (length > (frequent ? DAY : LONGEST_REPEATED)) throw new Skip('badRepeat');
+
+  const series = { ...once, rule: writeRule(parts) };
+  try {
+    expandRule(series, first, first + DAY);
+    const last = UNTIL ? lastOfUntil(readStamp(UNTIL), series, timing.allDay, clocks) : null;
+    const counted = count > 0 && count <= MOST_COUNTED ? lastOfCount(series, count) : null;
+    if (counted === null || (last !== null && last < counted)) return { ...series, last };
+    return { ...series, last: counted, count: count <= repeatLimits.count ? count : null };
+  } catch {
+    throw new Skip('badRepeat');
+  }
+}
