@@ -75,7 +75,6 @@ export const words = {
     saveFileDetail: 'An .ics file that any calendar opens',
     stories: 'Stories',
     noStories: 'No story yet. Posts written from here will be listed here.',
-    storiesOffline: "Its stories will show once you're back online.",
     moreStories: 'Show more',
   },
   picker: {

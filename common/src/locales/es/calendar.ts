@@ -79,7 +79,6 @@ export const words = {
     saveFileDetail: 'Un archivo .ics que abre cualquier calendario',
     stories: 'Historias',
     noStories: 'Aún no hay historia. Aquí aparecerán las entradas que se escriban sobre esto.',
-    storiesOffline: 'Sus historias aparecerán cuando vuelvas a tener conexión.',
     moreStories: 'Ver más',
   },
   picker: {

@@ -71,7 +71,6 @@ export const words = {
     saveFileDetail: 'どのカレンダーでも開ける .ics ファイル',
     stories: '記事',
     noStories: 'まだ記事はありません。書いた記事はここに並びます。',
-    storiesOffline: 'オンラインに戻ると記事が表示されます。',
     moreStories: 'もっと見る',
   },
   picker: {

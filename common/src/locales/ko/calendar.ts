@@ -71,7 +71,6 @@ export const words = {
     saveFileDetail: '어떤 캘린더에서도 열 수 있는 .ics 파일',
     stories: '이야기',
     noStories: '아직 이야기가 없어요. 여기서 쓴 글이 이곳에 모여요.',
-    storiesOffline: '다시 연결되면 이야기가 표시돼요.',
     moreStories: '더 보기',
   },
   picker: {

@@ -83,7 +83,6 @@ export const words = {
     saveFileDetail: 'Plik .ics, który otworzy każdy kalendarz',
     stories: 'Wpisy',
     noStories: 'Nie ma jeszcze wpisu. Gdy powstanie, pojawi się tutaj.',
-    storiesOffline: 'Wpisy pojawią się po odzyskaniu połączenia.',
     moreStories: 'Pokaż więcej',
   },
   picker: {

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { useMonthsKeptAround } from '../../services/calendar';
+import { useCalendarChoice } from '../../services/calendarChoices';
+import { monthOf, useToday } from '../../utils/days';
+import { AgendaView } from './agenda/AgendaView';
+import { CalendarHeader } from './CalendarHeader';
+import { CalendarToolbar } from './CalendarToolbar';
+import { DayView } from './day/DayView';
+import { GroupPickerSheet } from './GroupPickerSheet';
+import { MonthView } from './month/MonthView';
+import { TodayButton } from './TodayButton';
+import { useChosenDay } from './useChosenDay';
+import { useWritePost } from './useWritePost';
+
+export function CalendarScreen(): ReactNode {
+  const today = useToday();
+  const [view] = useCalendarChoice('view');
+  const { day, jumps, goToDay, goToMonth, stepDays, stepMonths, followMonth } = useChosenDay(today);
+  const [write, groupQuestion] = useWritePost();
+  useMonthsKeptAround(monthOf(day));
+  const isAway = view === 'month' ? monthOf(day) !== monthOf(today) : day !== today;
+
+  return (
+    <Screen>
+      <CalendarHeader day={day} names={view === 'day' ? 'day' : 'month'} onJump={goToMonth} />
+      <CalendarToolbar onStep={view === 'day' ? stepDays : stepMonths} />
+      <View style={styles.view}>
+        {view === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
+        {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} />}
+        {view === 'agenda' && (
+          <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
+        )}
+        {isAway && <TodayButton todayIsAhead={today > day} onPress={() => goToDay(today)} />}
+      </View>
+      <GroupPickerSheet {...groupQuestion} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ view: { flex: 1, overflow: 'hidden' } });

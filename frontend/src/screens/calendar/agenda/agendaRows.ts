@@ -1,0 +1,43 @@
+import type { CalendarMonth } from '../../../services/calendar';
+import { daysOfMonth, firstDayOf, onDay } from '../../../utils/days';
+import type { ShownEntry } from '../../../utils/shownEntry';
+
+export type AgendaRow = { key: string; day: string } & (
+  | { type: 'heading' | 'freeMonth' | 'freeToday' }
+  | { type: 'unknown'; error: unknown }
+  | { type: 'entry'; entry: ShownEntry; opensDay: boolean }
+);
+
+interface Outlook {
+  from: string;
+  today: string;
+  passes(entry: ShownEntry): boolean;
+}
+
+/** A month's heading, and its entries day by day. Free days are left out, except for today. */
+export function rowsOfMonth(
+  month: string,
+  { entries, known, error }: CalendarMonth,
+  outlook: Outlook,
+): AgendaRow[] {
+  const days = daysOfMonth(month).filter((day) => day >= outlook.from);
+  const [first = firstDayOf(month)] = days;
+  const heading: AgendaRow = { type: 'heading', key: month, day: first };
+  if (!known) return [heading, { type: 'unknown', key: `${month} unknown`, day: first, error }];
+
+  const shown = entries.filter(outlook.passes);
+  const rows = days.flatMap((day): AgendaRow[] => {
+    const own = onDay(shown, day);
+    if (!own.length && day === outlook.today) return [{ type: 'freeToday', key: day, day }];
+    return own.map((entry, index) => ({
+      type: 'entry',
+      key: `${day} ${entry.key}`,
+      day,
+      entry,
+      opensDay: !index,
+    }));
+  });
+  return rows.length
+    ? [heading, ...rows]
+    : [heading, { type: 'freeMonth', key: `${month} free`, day: first }];
+}

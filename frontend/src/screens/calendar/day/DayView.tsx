@@ -1,0 +1,78 @@
+import { HOUR } from '@porchlight/common/durations';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { themedStyles } from '../../../contexts/palette';
+import { fillsDay } from '../../../features/calendarEntries/entryWords';
+import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
+import { useMonth } from '../../../services/calendar';
+import { space } from '../../../theme/scales';
+import { dayOf } from '../../../utils/dates';
+import { monthOf, onDay, spanOfDay } from '../../../utils/days';
+import { useNow } from '../../../utils/serverClock';
+import type { ShownEntry } from '../../../utils/shownEntry';
+import { HiddenByFilters } from '../HiddenByFilters';
+import { Swipeable } from '../Swipeable';
+import { TODAY_BUTTON_ROOM } from '../TodayButton';
+import { useFilters } from '../useFilters';
+import { AllDayRow } from './AllDayRow';
+import { HourGrid } from './HourGrid';
+import { heightOf } from './hourScale';
+import { WeekStrip } from './WeekStrip';
+
+interface Props {
+  day: string;
+  onChoose(day: string): void;
+  onStep(days: number): void;
+}
+
+/** A day opens an hour before now, or before its first entry, or else in the morning. */
+function openingOffset(day: string, timed: ShownEntry[], now: number): number {
+  const { from } = spanOfDay(day);
+  const first = timed.find(({ firstDay }) => firstDay === day) ?? timed[0];
+  const focus = day === dayOf(now) ? now : (first?.from ?? from + 9 * HOUR);
+  return heightOf(Math.max(0, Math.floor((focus - from) / HOUR) - 1) * HOUR);
+}
+
+export function DayView({ day, onChoose, onStep }: Props): ReactNode {
+  const styles = useStyles();
+  const now = useNow();
+  const month = useMonth(monthOf(day));
+  const filtered = month.entries.filter(useFilters());
+  const shown = onDay(filtered, day);
+  const timed = shown.filter((entry) => !fillsDay(entry, day));
+
+  const scroller = useRef<ScrollView>(null);
+  const [measured, setMeasured] = useState(false);
+  const scrollToOpening = useEffectEvent(() =>
+    scroller.current?.scrollTo({ y: openingOffset(day, timed, now), animated: false }),
+  );
+  useLayoutEffect(() => void scrollToOpening(), [day, month.known, measured]);
+
+  return (
+    <>
+      <View style={styles.top}>
+        <WeekStrip day={day} entries={filtered} onChoose={onChoose} onStep={onStep} />
+        <AllDayRow day={day} entries={shown.filter((entry) => !timed.includes(entry))} now={now} />
+        <View style={styles.notices}>
+          {!month.known && <UnknownMonth error={month.error} skeleton={[28]} />}
+          <HiddenByFilters count={onDay(month.entries, day).length - shown.length} />
+        </View>
+      </View>
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={() => setMeasured(true)}
+        contentContainerStyle={styles.hours}
+      >
+        <Swipeable onSwipe={onStep}>
+          <HourGrid day={day} entries={timed} now={now} />
+        </Swipeable>
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  top: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },
+  notices: { paddingHorizontal: space.gutter },
+  hours: { paddingTop: space.md, paddingBottom: TODAY_BUTTON_ROOM },
+}));

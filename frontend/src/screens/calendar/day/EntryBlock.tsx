@@ -1,0 +1,71 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { usePalette } from '../../../contexts/palette';
+import { factsOnDay, joinFacts, originOf, timeOnDay } from '../../../features/calendarEntries/entryWords';
+import { paintOf } from '../../../theme/entryInks';
+import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
+import type { ShownEntry } from '../../../utils/shownEntry';
+
+interface Props {
+  entry: ShownEntry;
+  day: string;
+  now: number;
+  box: { top: number; left: number; width: number; height: number };
+  onPress(entry: ShownEntry): void;
+}
+
+const LINE_HEIGHT = 19;
+const LARGEST_TEXT = 1.3;
+const NARROW = 72;
+
+/** Says as much about an entry as its block has lines for. */
+export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode {
+  const { color, ...frame } = paintOf(usePalette(), entry, now);
+  const { fontScale } = useWindowDimensions();
+  const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, LARGEST_TEXT)));
+  const facts = factsOnDay(entry, day);
+  const details = lines > 2 ? [joinFacts(timeOnDay(entry, day), entry.place), originOf(entry)] : [facts];
+  const words = { maxFontSizeMultiplier: LARGEST_TEXT, style: [styles.words, { color }] };
+  const reach = Math.max(0, (TOUCH_SIZE - box.height) / 2);
+  return (
+    <Touchable
+      label={joinFacts(entry.title, facts)}
+      hitSlop={{ top: reach, bottom: reach }}
+      onPress={() => onPress(entry)}
+      style={[styles.block, lines < 2 && styles.low, box.width < NARROW && styles.narrow, frame, box]}
+    >
+      <View style={styles.titleLine}>
+        <Text kind="label" numberOfLines={lines > 3 ? 2 : 1} {...words}>
+          {entry.title}
+        </Text>
+        {entry.hasStory && <Icon glyph={BookOpen} size={14} colour={color} />}
+      </View>
+      {lines > 1 &&
+        details.filter(Boolean).map((detail, index) => (
+          <Text key={index} kind="meta" numberOfLines={lines > 5 ? 2 : 1} {...words}>
+            {detail}
+          </Text>
+        ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    position: 'absolute',
+    gap: 1,
+    paddingHorizontal: 9,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+  low: { justifyContent: 'center', paddingVertical: 0 },
+  narrow: { paddingHorizontal: space.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,122 @@
+import { HOUR } from '@porchlight/common/durations';
+import { layOutOverlaps } from '@porchlight/common/rules/overlapLayout';
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../contexts/palette';
+import { radius, space } from '../../../theme/scales';
+import { useColumnWidth } from '../../../utils/columnWidth';
+import { useDates } from '../../../utils/dates';
+import { spanOfDay } from '../../../utils/days';
+import type { ShownEntry } from '../../../utils/shownEntry';
+import { useOpenEntry } from '../useOpenEntry';
+import { EntryBlock } from './EntryBlock';
+import { heightOf, HOUR_HEIGHT, LABEL_WIDTH, SHORTEST_BLOCK } from './hourScale';
+
+interface Props {
+  day: string;
+  entries: ShownEntry[];
+  now: number;
+}
+
+const GAP = 3;
+
+/** Heights are elapsed time, so a day on which the clocks change has 23 or 25 rows. */
+export function HourGrid({ day, entries, now }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const open = useOpenEntry();
+  const room = useColumnWidth() - LABEL_WIDTH - space.gutter + GAP;
+  const whole = spanOfDay(day);
+  const hours = Array.from(
+    { length: Math.ceil((whole.to - whole.from) / HOUR) },
+    (_, index) => whole.from + index * HOUR,
+  );
+  const blocks = layOutOverlaps(
+    entries.map((entry) => {
+      const from = Math.min(Math.max(entry.from, whole.from), whole.to - SHORTEST_BLOCK);
+      return { entry, from, to: Math.max(Math.min(entry.to, whole.to), from + SHORTEST_BLOCK) };
+    }),
+  );
+
+  return (
+    <View>
+      {hours.map((hour, index) => (
+        <Pressable
+          key={index}
+          role="button"
+          aria-label={t('calendar.addAt', { time: dates.time(hour) })}
+          onPress={() =>
+            navigation.navigate('EventEditor', { date: day, start: dayjs(hour).format('HH:mm') })
+          }
+          style={({ pressed }) => [styles.hour, pressed && styles.pressed]}
+        >
+          <Text kind="meta" numberOfLines={1} allowFontScaling={false} style={styles.label}>
+            {dates.time(hour)}
+          </Text>
+        </Pressable>
+      ))}
+      {blocks.map(({ item: { entry, from, to }, left, width }) => (
+        <EntryBlock
+          key={entry.key}
+          entry={entry}
+          day={day}
+          now={now}
+          box={{
+            top: heightOf(from - whole.from) + 1,
+            height: heightOf(to - from) - 2,
+            left: LABEL_WIDTH + left * room,
+            width: Math.max(GAP, width * room - GAP),
+          }}
+          onPress={open}
+        />
+      ))}
+      {whole.from <= now && now < whole.to && (
+        <View style={[styles.now, { top: heightOf(now - whole.from) }]}>
+          <View style={styles.nowDot} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  hour: {
+    height: HOUR_HEIGHT,
+    marginLeft: LABEL_WIDTH - space.xs,
+    marginRight: space.gutter,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+  pressed: { backgroundColor: palette.accentWash },
+  label: {
+    position: 'absolute',
+    top: -10,
+    left: space.xs - LABEL_WIDTH,
+    width: LABEL_WIDTH - space.sm,
+    fontSize: 12,
+    letterSpacing: -0.1,
+    textAlign: 'right',
+  },
+  now: {
+    position: 'absolute',
+    left: LABEL_WIDTH,
+    right: space.gutter,
+    height: 2,
+    backgroundColor: palette.accent,
+    pointerEvents: 'none',
+  },
+  nowDot: {
+    width: 10,
+    height: 10,
+    marginTop: -4,
+    marginLeft: -6,
+    borderRadius: radius.pill,
+    backgroundColor: palette.accent,
+  },
+}));

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../contexts/palette';
+import { EntryRow } from '../../../features/calendarEntries/EntryRow';
+import { factsOnDay, joinFacts } from '../../../features/calendarEntries/entryWords';
+import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
+import type { CalendarMonth } from '../../../services/calendar';
+import { space } from '../../../theme/scales';
+import { dayOf, useDates } from '../../../utils/dates';
+import { onDay } from '../../../utils/days';
+import type { ShownEntry } from '../../../utils/shownEntry';
+import { HiddenByFilters } from '../HiddenByFilters';
+import { NothingPlanned } from '../NothingPlanned';
+import { useFilters } from '../useFilters';
+import { useOpenEntry } from '../useOpenEntry';
+
+interface Props {
+  day: string;
+  month: CalendarMonth;
+  now: number;
+  onWrite(entry: ShownEntry): void;
+}
+
+export function ChosenDayEntries({ day, month, now, onWrite }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dates = useDates();
+  const open = useOpenEntry();
+  const all = onDay(month.entries, day);
+  const shown = all.filter(useFilters());
+  return (
+    <View style={styles.list}>
+      <Text role="heading" aria-level={2} kind="caption" style={styles.caption}>
+        {joinFacts(day === dayOf(now) && t('general.today'), dates.longDay(day))}
+      </Text>
+      {shown.map((entry) => (
+        <EntryRow
+          key={entry.key}
+          entry={entry}
+          facts={factsOnDay(entry, day)}
+          isOver={entry.to <= now}
+          onPress={open}
+          onWrite={onWrite}
+        />
+      ))}
+      {!month.known && <UnknownMonth error={month.error} />}
+      {month.known && !all.length && <NothingPlanned day={day} />}
+      <HiddenByFilters count={all.length - shown.length} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  list: { paddingHorizontal: space.gutter, borderTopWidth: 1, borderColor: palette.hairline },
+  caption: { marginTop: 14, marginBottom: space.xs },
+}));

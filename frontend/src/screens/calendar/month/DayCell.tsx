@@ -1,0 +1,66 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { DayNumber } from '../../../features/monthGrid/DayNumber';
+import { dateWords } from '../../../utils/dates';
+
+interface Props {
+  day: string;
+  count: number;
+  /** How many of its entries have no bar. */
+  leftOut: number;
+  hasStory: boolean;
+  chosen: boolean;
+  isToday: boolean;
+  /** It belongs to the month before or after. */
+  outside: boolean;
+  onPress(day: string): void;
+}
+
+export const DayCell = memo(function DayCell({
+  day,
+  count,
+  leftOut,
+  hasStory,
+  chosen,
+  isToday,
+  outside,
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const date = dateWords().longDay(day);
+  const label = count ? t('calendar.dayWithEntries', { date, count }) : date;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      label={[isToday && t('general.today'), label, hasStory && t('calendar.hasStory')]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(day)}
+      style={styles.cell}
+    >
+      <DayNumber day={day} size={26} chosen={chosen} isToday={isToday} faint={outside} />
+      {hasStory && (
+        <View style={styles.story}>
+          <Icon glyph={BookOpen} size={11} tone="accent" />
+        </View>
+      )}
+      {leftOut > 0 && (
+        <Text kind="tag" tone="muted" allowFontScaling={false} style={styles.more}>
+          +{leftOut}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'space-between', paddingTop: 3 },
+  story: { position: 'absolute', top: 11, left: '50%', marginLeft: 14 },
+  more: { fontSize: 10, lineHeight: 12 },
+});

@@ -1,0 +1,51 @@
+import { day as dayField } from '@porchlight/common/contracts/fields';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { addDays, addMonths, canShow, firstDayOf, monthOf } from '../../utils/days';
+import type { TabRoutes } from '../../utils/routes';
+
+interface Moves {
+  goToDay(day: string): void;
+  goToMonth(month: string): void;
+  stepDays(by: number): void;
+  stepMonths(by: number): void;
+  /** Notes the month that the agenda has scrolled to, which is no jump. */
+  followMonth(month: string): void;
+}
+
+interface ChosenDay extends Moves {
+  day: string;
+  /** Counts the moves that the user asked for. */
+  jumps: number;
+}
+
+/** The day that all three views share. It is today until the user, or a link, names another. */
+export function useChosenDay(today: string): ChosenDay {
+  const { params } = useRoute<RouteProp<TabRoutes, 'Calendar'>>();
+  const [chosen, setChosen] = useState<{ day?: string; jumps: number }>({ jumps: 0 });
+  const [followedLink, setFollowedLink] = useState<typeof params>();
+
+  const moves = useMemo((): Moves => {
+    const dayIn = (month: string): string => (month === monthOf(today) ? today : firstDayOf(month));
+    const move = (to: (day: string) => string, jump = 1): void =>
+      setChosen((before) => {
+        const day = to(before.day ?? today);
+        if (!canShow(day) || (!jump && day === (before.day ?? today))) return before;
+        return { day: day === today ? undefined : day, jumps: before.jumps + jump };
+      });
+    return {
+      goToDay: (day) => move(() => day),
+      goToMonth: (month) => move(() => dayIn(month)),
+      stepDays: (by) => move((day) => addDays(day, by)),
+      stepMonths: (by) => move((day) => dayIn(addMonths(monthOf(day), by))),
+      followMonth: (month) => move((day) => (monthOf(day) === month ? day : dayIn(month)), 0),
+    };
+  }, [today]);
+
+  if (params !== followedLink) {
+    setFollowedLink(params);
+    const linked = dayField.safeParse(params?.date).data;
+    if (linked) moves.goToDay(linked);
+  }
+  return { ...moves, day: chosen.day ?? today, jumps: chosen.jumps };
+}
