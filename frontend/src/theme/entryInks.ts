@@ -1,4 +1,4 @@
-import { blend, inkOn, readableOn } from '@porchlight/common/rules/palette';
+import { AA_CONTRAST, blend, inkOn, readableOn } from '@porchlight/common/rules/palette';
 import type { Palette } from './palettes';
 
 interface Paint {
@@ -26,11 +26,13 @@ export function entryInks({ ground, isDark }: Palette, colour: string): EntryInk
   if (!inks) {
     const mark = readableOn(ground, colour, MARK_CONTRAST);
     const wash = blend(ground, mark, isDark ? 0.36 : 0.16);
-    const ink = readableOn(ground, colour, isDark ? 7 : undefined);
+    // Thin coloured letters need more than AA to look clear on a dark ground.
+    const textContrast = isDark ? 7 : AA_CONTRAST;
+    const ink = readableOn(ground, colour, textContrast);
     inks = {
       mark,
       solid: { backgroundColor: mark, borderColor: mark, color: inkOn(mark) },
-      past: { backgroundColor: wash, borderColor: wash, color: readableOn(wash, ink) },
+      past: { backgroundColor: wash, borderColor: wash, color: readableOn(wash, ink, textContrast) },
       open: { backgroundColor: ground, borderColor: ink, borderStyle: 'dashed', color: ink },
     };
     known.set(ground + colour, inks);

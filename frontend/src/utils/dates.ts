@@ -31,6 +31,8 @@ const shapes = {
 
 /** Dates in the app's language and the device's habits. A date in another year shows its year. */
 export type DateWords = Record<keyof typeof shapes, (moment: Moment) => string> & {
+  /** A whole hour, briefly: 19:00 or 7 PM */
+  hour(moment: Moment): string;
   /** 19:00–22:00 */
   hours(start: Moment, end: Moment): string;
   /** Sat 16 Jan, 19:00–22:00 */
@@ -80,6 +82,7 @@ function createDateWords(language: string): DateWords {
 
   return {
     ...plain,
+    hour: usesWholeDayClock ? plain.time : formatterOf({ hour: 'numeric' }),
     hours,
     when: (start, end) => `${plain.day(start)}, ${end === undefined ? plain.time(start) : hours(start, end)}`,
     nearDay(moment) {

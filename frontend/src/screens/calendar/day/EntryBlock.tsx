@@ -46,7 +46,7 @@ export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode 
       </View>
       {lines > 1 &&
         details.filter(Boolean).map((detail, index) => (
-          <Text key={index} kind="meta" numberOfLines={lines > 5 ? 2 : 1} {...words}>
+          <Text key={index} kind="meta" numberOfLines={lines > 4 + index ? 2 : 1} {...words}>
             {detail}
           </Text>
         ))}

@@ -57,7 +57,7 @@ export function HourGrid({ day, entries, now }: Props): ReactNode {
           style={({ pressed }) => [styles.hour, pressed && styles.pressed]}
         >
           <Text kind="meta" numberOfLines={1} allowFontScaling={false} style={styles.label}>
-            {dates.time(hour)}
+            {dates.hour(hour)}
           </Text>
         </Pressable>
       ))}
@@ -107,14 +107,14 @@ const useStyles = themedStyles((palette) => ({
     position: 'absolute',
     left: LABEL_WIDTH,
     right: space.gutter,
-    height: 2,
+    height: 1,
     backgroundColor: palette.accent,
     pointerEvents: 'none',
   },
   nowDot: {
     width: 10,
     height: 10,
-    marginTop: -4,
+    marginTop: -4.5,
     marginLeft: -6,
     borderRadius: radius.pill,
     backgroundColor: palette.accent,

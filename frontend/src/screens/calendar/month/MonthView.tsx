@@ -20,8 +20,8 @@ interface Props {
   onWrite(entry: ShownEntry): void;
 }
 
-/** From this height on, a third lane still leaves room for the chosen day below. */
-const TALL_WINDOW = 920;
+/** The window heights from which one more lane of bars still leaves room for the chosen day below. */
+const LANE_THRESHOLDS = [0, 700, 920];
 
 export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
@@ -45,7 +45,7 @@ export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode 
               week={week}
               month={month}
               entries={entries}
-              lanes={height >= TALL_WINDOW ? 3 : 2}
+              lanes={LANE_THRESHOLDS.filter((least) => height >= least).length}
               chosen={week.includes(day) ? day : undefined}
               now={now}
               onChoose={onChoose}

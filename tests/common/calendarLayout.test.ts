@@ -1,0 +1,119 @@
+import type { Span } from '@porchlight/common/rules/clash';
+import { layOutOverlaps } from '@porchlight/common/rules/overlapLayout';
+import { layOutWeek } from '@porchlight/common/rules/weekBars';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+const holdsFor = <Value>(values: fc.Arbitrary<Value>, check: (value: Value) => void) =>
+  fc.assert(fc.property(values, check), { seed: 20270116, numRuns: 300 });
+
+describe("a day's blocks", () => {
+  const ROUNDING = 1e-9;
+  const spans = fc.array(
+    fc
+      .tuple(fc.nat(47), fc.integer({ min: 1, max: 12 }))
+      .map(([from, length]) => ({ from, to: from + length })),
+    { maxLength: 25, size: 'max' },
+  );
+  const overlap = (a: Span, b: Span) => a !== b && a.from < b.to && b.from < a.to;
+
+  test('every entry is drawn once, inside the day', () => {
+    holdsFor(spans, (items) => {
+      const blocks = layOutOverlaps(items);
+      expect(blocks).toHaveLength(items.length);
+      expect(new Set(blocks.map(({ item }) => item)).size).toBe(items.length);
+      expect(
+        blocks.filter(({ left, width }) => left < 0 || width <= 0 || left + width > 1 + ROUNDING),
+      ).toEqual([]);
+    });
+  });
+
+  test('entries at the same time never cover each other', () => {
+    holdsFor(spans, (items) => {
+      const blocks = layOutOverlaps(items);
+      const covered = blocks.filter((a) =>
+        blocks.some(
+          (b) => overlap(a.item, b.item) && a.left <= b.left && b.left < a.left + a.width - ROUNDING,
+        ),
+      );
+      expect(covered).toEqual([]);
+    });
+  });
+
+  test('no entry is narrower than the busiest moment makes it, and one on its own takes the whole width', () => {
+    holdsFor(spans, (items) => {
+      const busiest = Math.max(
+        ...items.map((at) => items.filter(({ from, to }) => from <= at.from && at.from < to).length),
+      );
+      for (const { item, width } of layOutOverlaps(items)) {
+        const isAlone = !items.some((other) => overlap(item, other));
+        expect(width).toBeGreaterThanOrEqual(isAlone ? 1 : 1 / busiest - ROUNDING);
+      }
+    });
+  });
+
+  test('an entry widens once the ones beside it are over', () => {
+    const blocks = layOutOverlaps([
+      { from: 9, to: 17 },
+      { from: 9, to: 10 },
+      { from: 9, to: 10 },
+      { from: 12, to: 13 },
+    ]);
+    expect(blocks.at(-1)).toMatchObject({ left: 1 / 3, width: 2 / 3 });
+  });
+});
+
+describe("a week's bars", () => {
+  const january = (date: number) => `2027-01-${String(date).padStart(2, '0')}`;
+  const week = [11, 12, 13, 14, 15, 16, 17].map(january);
+  const range = (first: number, extraDays = 0) => ({
+    firstDay: january(first),
+    lastDay: january(first + extraDays),
+  });
+  const weeks = fc.record({
+    lanes: fc.integer({ min: 1, max: 3 }),
+    items: fc.array(
+      fc
+        .tuple(fc.integer({ min: 6, max: 20 }), fc.oneof(fc.constant(0), fc.nat(10)))
+        .map((pair) => range(...pair)),
+      { maxLength: 20, size: 'max' },
+    ),
+  });
+
+  test("each day's bars are its own entries, one to a lane, and +n counts the rest", () => {
+    holdsFor(weeks, ({ items, lanes }) => {
+      const { bars, leftOut } = layOutWeek(week, items, lanes);
+      expect(new Set(bars.map(({ item }) => item)).size).toBe(bars.length);
+      expect(bars.filter(({ lane }) => lane < 0 || lane >= lanes)).toEqual([]);
+      week.forEach((day, place) => {
+        const own = items.filter(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+        const drawn = bars.filter(({ column, length }) => column <= place && place < column + length);
+        expect(drawn).toEqual(bars.filter(({ item }) => own.includes(item)));
+        expect(new Set(drawn.map(({ lane }) => lane)).size).toBe(drawn.length);
+        expect(leftOut[place]).toBe(own.length - drawn.length);
+      });
+    });
+  });
+
+  test('an entry is left out only when no lane is free on all its days', () => {
+    holdsFor(weeks, ({ items, lanes }) => {
+      const { bars } = layOutWeek(week, items, lanes);
+      const inWeek = items.filter(
+        ({ firstDay, lastDay }) => firstDay <= january(17) && lastDay >= january(11),
+      );
+      for (const left of inWeek.filter((one) => !bars.some(({ item }) => item === one))) {
+        const inTheWay = bars.filter(
+          ({ item }) => item.firstDay <= left.lastDay && left.firstDay <= item.lastDay,
+        );
+        expect(new Set(inTheWay.map(({ lane }) => lane)).size).toBe(lanes);
+      }
+    });
+  });
+
+  test('a trip stays one bar across a full day', () => {
+    const trip = range(9, 4);
+    const { bars, leftOut } = layOutWeek(week, [range(12), range(12), range(12), trip], 2);
+    expect(bars[0]).toEqual({ item: trip, lane: 0, column: 0, length: 3 });
+    expect(leftOut).toEqual([0, 2, 0, 0, 0, 0, 0]);
+  });
+});
