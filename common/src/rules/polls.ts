@@ -1,10 +1,6 @@
 import type { NewOption, PollOption, SharedPoll } from '../contracts/polls';
-import { MINUTE } from '../durations';
 
 type Slot = Pick<NewOption, 'start' | 'durationMin' | 'place'>;
-
-export const endOf = ({ start, durationMin }: Omit<Slot, 'place'>): number =>
-  Date.parse(start) + durationMin * MINUTE;
 
 export const hasPassed = (moment: string | null | undefined, now: number): boolean =>
   !!moment && Date.parse(moment) <= now;

@@ -1,8 +1,7 @@
 import { tokenize } from 'linkifyjs';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { Linking, Text as NativeText, StyleSheet } from 'react-native';
-import { describeFault } from '../utils/faults';
-import { showToast } from './feedback';
+import { openAddress } from './openAddress';
 import { Text } from './Text';
 
 interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
@@ -10,9 +9,6 @@ interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
 }
 
 const safeAddress = /^(https?:\/\/|mailto:)/i;
-
-const open = (address: string): void =>
-  void Linking.openURL(address).catch((error: unknown) => showToast(describeFault(error)));
 
 /** What someone typed, with its web and mail addresses made tappable. */
 export function LinkedText({ text, ...rest }: Props): ReactNode {
@@ -22,7 +18,7 @@ export function LinkedText({ text, ...rest }: Props): ReactNode {
         const address = token.toHref('https');
         if (!token.isLink || !safeAddress.test(address)) return token.v;
         return (
-          <NativeText key={index} role="link" onPress={() => open(address)} style={styles.link}>
+          <NativeText key={index} role="link" onPress={() => openAddress(address)} style={styles.link}>
             {token.v}
           </NativeText>
         );

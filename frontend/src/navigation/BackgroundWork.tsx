@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { usePurgeOfLeftGroups } from './usePurgeOfLeftGroups';
 import { usePush } from '../features/inbox/usePush';
 import { useAppThemeSync } from '../features/appTheme/useAppThemeSync';
+import { useRefusalNotices } from '../features/meetups/refusals';
+import { useOpenPollDaysKept } from '../features/meetups/useMySchedule';
 import { Paywall } from '../features/paywall/Paywall';
 import { usePurchaseCatchUp } from '../services/premium';
 import { useLiveUpdates } from '../services/socket/useLiveUpdates';
@@ -14,6 +16,8 @@ export function BackgroundWork(): ReactNode {
   useAppThemeSync();
   usePurchaseCatchUp();
   useLiveUpdates();
+  useRefusalNotices();
+  useOpenPollDaysKept();
   useCalendarUpkeep();
   useCalendarSync();
   useReminders();

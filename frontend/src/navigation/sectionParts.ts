@@ -2,11 +2,14 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import type { ComponentType } from 'react';
 import { InviteButton } from '../screens/groups/InviteButton';
 import { MembersSection } from '../screens/groups/MembersSection';
+import { MeetupsSection } from '../screens/meetups/list/MeetupsSection';
+import { NewPollButton } from '../screens/meetups/list/NewPollButton';
 import type { GroupSection } from '../utils/routes';
 
 type Part = ComponentType<{ group: Group }>;
 
 export const sectionParts: Partial<Record<GroupSection, { Body: Part; Action: Part }>> = {
   // Each section's body, and its button in the header.
+  meetups: { Body: MeetupsSection, Action: NewPollButton },
   members: { Body: MembersSection, Action: InviteButton },
 };

@@ -1,0 +1,62 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useEffect } from 'react';
+import { ask, showToast, useFeedback } from '../../components/feedback';
+import type { Unsent } from '../../services/outbox/format';
+import type { Outbox } from '../../services/outbox/Outbox';
+import { useOutbox } from '../../services/outbox/useOutbox';
+import { describeFault, Fault } from '../../utils/faults';
+import { translator } from '../../utils/language';
+
+const refusedWith = (outbox: Outbox, { kind, pollId }: Unsent): Unsent[] =>
+  outbox.items.getState().filter((item) => item.refusal && item.kind === kind && item.pollId === pollId);
+
+/** Says why a poll's votes or messages were turned down. Text stays until its writer deletes it. */
+export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<void> {
+  const { t } = translator;
+  const items = refusedWith(outbox, refused);
+  const discard = (): void => items.forEach(({ id }) => outbox.discard(id));
+  const title = t(`chat.refused.${refused.kind}`, { title: refused.pollTitle });
+  const reason =
+    refused.refusal === 'notFound'
+      ? t('chat.refused.removed')
+      : describeFault(new Fault(refused.refusal ?? 'invalid'));
+  if (refused.kind === 'vote') {
+    await ask({ title, message: reason, choices: [], cancelLabel: t('chat.refused.ok') });
+    return discard();
+  }
+  const text = items.flatMap((item) => (item.kind === 'message' ? item.text : [])).join('\n');
+  const answer = await ask({
+    title,
+    message: `${reason}\n\n${text}`,
+    choices: [
+      { answer: 'copy', label: t('chat.refused.copy') },
+      { answer: 'delete', label: t('general.delete'), look: 'danger' },
+    ],
+    cancelLabel: t('chat.refused.keep'),
+  });
+  if (answer === 'delete') discard();
+  if (answer !== 'copy') return;
+  if (await setStringAsync(text))
+    showToast(t('chat.refused.copied'), { label: t('general.delete'), onPress: discard });
+  else showToast(t('errors.deviceFault'));
+}
+
+/** Reports each refusal once in a run of the app, on any screen: its poll may no longer open. */
+export function useRefusalNotices(): void {
+  const outbox = useOutbox();
+  useEffect(() => {
+    const told = new Set<string>();
+    function tellNext(): void {
+      const items = outbox.items.getState();
+      const next = items.find(({ id }) => !told.has(id));
+      // Waiting for the queue to empty lets one notice cover all that failed for one reason.
+      if (!next || items.some(({ refusal }) => !refusal) || useFeedback.getState().question) return;
+      for (const { id } of refusedWith(outbox, next)) told.add(id);
+      void explainRefusal(outbox, next);
+    }
+    // Deferred, since a question that replaces another clears the old one first.
+    const soon = (): void => queueMicrotask(tellNext);
+    const stops = [outbox.items.subscribe(soon), useFeedback.subscribe(soon)];
+    return () => stops.forEach((stop) => stop());
+  }, [outbox]);
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../utils/routes';
+import { PlanFields } from './editor/PlanFields';
+import { PlanFromPoll } from './editor/PlanFromPoll';
+
+export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { groupId, pollId, againPollId } = route.params;
+  const sourceId = pollId ?? againPollId;
+  return (
+    <Screen>
+      <Header closes title={t(pollId ? 'meetups.editPoll' : 'meetups.newPoll')} onBack={navigation.goBack} />
+      {sourceId ? (
+        <PlanFromPoll groupId={groupId} pollId={sourceId} as={pollId ? 'edited' : 'model'} />
+      ) : (
+        <PlanFields groupId={groupId} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LinkedText } from '../../../components/LinkedText';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../contexts/palette';
+import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
+import { radius, space } from '../../../theme/scales';
+import { useDates } from '../../../utils/dates';
+import { nameOf } from '../../../utils/nameOf';
+import type { ChatLine } from './chatLines';
+import { UnsentNote } from './UnsentNote';
+
+const AVATAR = 32;
+
+interface Props {
+  line: ChatLine;
+  /** It is the message that a search led to. */
+  isSought: boolean;
+}
+
+export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dates = useDates();
+  const { isMine, unsent } = line;
+  const look = unsent?.refusal ? 'refused' : isMine ? 'mine' : 'theirs';
+  return (
+    <View>
+      {line.startsDay && (
+        <Text kind="tag" tone="muted" centred style={styles.divider}>
+          {dates.nearDay(line.at)}
+        </Text>
+      )}
+      {line.startsUnread && (
+        <Row style={styles.divider}>
+          <View style={styles.rule} />
+          <Text kind="tag" tone="accent">
+            {t('chat.newMessages')}
+          </Text>
+          <View style={styles.rule} />
+        </Row>
+      )}
+      <View style={[styles.message, line.startsRun && styles.firstOfRun, isSought && styles.sought]}>
+        {!isMine && line.startsRun && (
+          <Row gap={6} style={styles.byline}>
+            <Text kind="tag" tone="muted" numberOfLines={1} style={styles.name}>
+              {nameOf(line.author)}
+            </Text>
+            <Text kind="meta" style={styles.time}>
+              {dates.time(line.at)}
+            </Text>
+          </Row>
+        )}
+        <View style={[styles.sides, isMine && styles.mySide]}>
+          {!isMine && (
+            <View style={styles.avatar}>
+              {line.startsRun && <ProfileAvatar author={line.author} size={AVATAR} />}
+            </View>
+          )}
+          <View role="article" style={[styles.bubble, styles[look]]}>
+            <LinkedText selectable text={line.text} tone={look === 'mine' ? 'onAccent' : 'text'} />
+          </View>
+        </View>
+        {isMine && line.endsRun && (
+          <View style={styles.status}>
+            {unsent ? (
+              <UnsentNote unsent={unsent} />
+            ) : (
+              <Text kind="meta" style={styles.time}>
+                {dates.time(line.at)}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}, isEqual);
+
+const useStyles = themedStyles((palette) => ({
+  divider: { paddingTop: space.sm, paddingHorizontal: space.gutter },
+  rule: { flex: 1, height: 1, backgroundColor: palette.accent, opacity: 0.4 },
+  message: { paddingHorizontal: space.gutter, paddingTop: 3 },
+  firstOfRun: { paddingTop: space.sm },
+  sought: {
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
+    marginTop: 3,
+    backgroundColor: palette.accentWash,
+  },
+  byline: { marginLeft: AVATAR + space.sm + 12, marginBottom: 1 },
+  name: { flexShrink: 1 },
+  time: { fontSize: 12 },
+  sides: { flexDirection: 'row', gap: space.sm, paddingRight: space.sm },
+  mySide: { justifyContent: 'flex-end', paddingRight: 0, paddingLeft: AVATAR + space.lg },
+  avatar: { width: AVATAR, paddingTop: 3 },
+  bubble: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: space.sm, borderRadius: radius.lg },
+  theirs: { backgroundColor: palette.fill },
+  mine: { backgroundColor: palette.accent },
+  refused: { backgroundColor: palette.dangerWash },
+  status: { alignItems: 'flex-end' },
+}));

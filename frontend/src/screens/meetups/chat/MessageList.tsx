@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { themedStyles } from '../../../contexts/palette';
+import { space } from '../../../theme/scales';
+import type { ChatLine } from './chatLines';
+import { ChatRow } from './ChatRow';
+
+const NEAR_THE_END = 48;
+const fromTheBottom = { startRenderingFromBottom: true };
+
+interface Props {
+  lines: ChatLine[];
+  soughtId?: string;
+  onNearOldest(): void;
+  /** Given while there are newer messages than these. */
+  newer?: { fetchMore(): void; skipToEnd(): void };
+}
+
+/** Follows the newest message, until the reader scrolls back. */
+export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const list = useRef<FlashListRef<ChatLine>>(null);
+  const lastOffset = useRef(0);
+  const [soughtIndex] = useState(() => lines.findIndex(({ id }) => id === soughtId));
+  const [isFollowing, setFollowing] = useState(soughtIndex < 0);
+  const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  const keepUp = (): void => void (isFollowing && toEnd());
+
+  const justWritten = lines.at(-1)?.unsent?.id;
+  useEffect(() => {
+    if (justWritten) toEnd();
+  }, [justWritten]);
+
+  // Growing content and a shrinking panel also move the end away, but only the reader scrolls upwards.
+  function noteScroll({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    if (contentSize.height - layoutMeasurement.height - y < NEAR_THE_END) setFollowing(!newer);
+    else if (y < lastOffset.current) setFollowing(false);
+    lastOffset.current = y;
+  }
+
+  return (
+    <View onLayout={keepUp} style={styles.frame}>
+      <FlashList
+        ref={list}
+        data={lines}
+        keyExtractor={({ id }) => id}
+        getItemType={({ isMine, startsRun }) => `${isMine} ${startsRun}`}
+        renderItem={({ item }) => <ChatRow line={item} isSought={item.id === soughtId} />}
+        initialScrollIndex={soughtIndex < 0 ? undefined : Math.max(0, soughtIndex - 1)}
+        maintainVisibleContentPosition={fromTheBottom}
+        onStartReached={onNearOldest}
+        onStartReachedThreshold={1}
+        onEndReached={newer?.fetchMore}
+        onContentSizeChange={keepUp}
+        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isFollowing && (
+        <IconButton
+          glyph={ArrowDown}
+          size={20}
+          label={t('chat.toNewest')}
+          onPress={newer?.skipToEnd ?? toEnd}
+          style={styles.toNewest}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flex: 1 },
+  toNewest: {
+    position: 'absolute',
+    right: 10,
+    bottom: space.xs,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.ground,
+  },
+}));

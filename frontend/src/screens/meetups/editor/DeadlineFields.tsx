@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DateTimeField } from '../../../components/DateTimeField';
+import { Row } from '../../../components/Row';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { describeFieldFault } from '../../../utils/faults';
+import { suggestDeadline, type Plan } from './plan';
+
+interface Props {
+  deadline: Plan['deadline'];
+  /** When the options start. */
+  starts: string[];
+  fault?: string;
+  onChange(deadline: Plan['deadline']): void;
+}
+
+export function DeadlineFields({ deadline, starts, fault, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SettingsCard>
+        <SwitchRow
+          label={t('meetups.editor.deadline')}
+          detail={t('meetups.editor.deadlineHint')}
+          on={!!deadline}
+          onChange={(on) => onChange(on ? suggestDeadline(starts) : null)}
+        />
+      </SettingsCard>
+      {deadline && (
+        <Row style={styles.fields}>
+          <DateTimeField
+            mode="date"
+            label={t('meetups.editor.deadlineDay')}
+            value={deadline.day}
+            onChange={(day) => onChange({ ...deadline, day })}
+            error={fault && describeFieldFault(fault)}
+            style={styles.day}
+          />
+          <DateTimeField
+            mode="time"
+            label={t('meetups.editor.deadlineTime')}
+            value={deadline.time}
+            onChange={(time) => onChange({ ...deadline, time })}
+            style={styles.time}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  day: { flex: 6 },
+  time: { flex: 5 },
+});

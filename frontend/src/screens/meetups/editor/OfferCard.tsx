@@ -1,0 +1,118 @@
+import { clashesOf } from '@porchlight/common/rules/clash';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { DateTimeField } from '../../../components/DateTimeField';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { themedStyles } from '../../../contexts/palette';
+import { radius, space } from '../../../theme/scales';
+import { useDates } from '../../../utils/dates';
+import { describeFieldFault } from '../../../utils/faults';
+import type { ShownEntry } from '../../../utils/shownEntry';
+import { OptionWords } from '../OptionWords';
+import { titlesOf } from '../pollStatus';
+import { optionOf, type Offer, type Setting } from './plan';
+import { SettingFields } from './SettingFields';
+
+interface Props {
+  offer: Offer;
+  usual: Setting;
+  myEntries: ShownEntry[];
+  fault?: string;
+  isOpen: boolean;
+  onToggle(): void;
+  onChange(changes: Partial<Offer>): void;
+  onRepeat(): void;
+  onRemove(): void;
+}
+
+/** An option being added. It opens in place to be adjusted. */
+export function OfferCard({
+  offer,
+  usual,
+  myEntries,
+  fault,
+  isOpen,
+  onToggle,
+  onChange,
+  onRepeat,
+  onRemove,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const option = optionOf(offer, usual);
+  const when = useDates().when(option.start);
+  const titles = titlesOf(clashesOf(option, myEntries));
+  return (
+    <View role="group" aria-label={when} style={[styles.card, !!fault && styles.wrong]}>
+      <Row gap={0}>
+        <Touchable
+          label={t('meetups.editor.adjust', { when })}
+          aria-expanded={isOpen}
+          onPress={onToggle}
+          style={styles.summary}
+        >
+          <View style={styles.words}>
+            <OptionWords option={option} />
+            {!!titles && (
+              <Text kind="meta" tone="accent">
+                {t('meetups.overlaps', { titles })}
+              </Text>
+            )}
+          </View>
+          <Icon glyph={isOpen ? ChevronUp : Pencil} size={18} tone="muted" />
+        </Touchable>
+        <IconButton
+          glyph={X}
+          size={20}
+          tone="muted"
+          label={t('meetups.editor.remove', { when })}
+          onPress={onRemove}
+        />
+      </Row>
+      {!!fault && (
+        <Text role="alert" kind="meta" tone="danger" style={styles.fault}>
+          {describeFieldFault(fault)}
+        </Text>
+      )}
+      {isOpen && (
+        <View style={styles.fields}>
+          <DateTimeField
+            mode="date"
+            label={t('meetups.editor.day')}
+            value={offer.day}
+            onChange={(day) => onChange({ day })}
+          />
+          <SettingFields setting={{ ...usual, ...offer }} onChange={onChange} />
+          <Button compact look="quiet" glyph={Plus} label={t('meetups.editor.another')} onPress={onRepeat} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { borderRadius: radius.md, borderWidth: 1, borderColor: palette.hairline },
+  wrong: { borderColor: palette.danger },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: 12,
+    paddingRight: space.sm,
+    borderRadius: radius.md,
+  },
+  words: { flex: 1 },
+  fault: { marginTop: -space.sm, paddingHorizontal: 12, paddingBottom: 10 },
+  fields: { paddingHorizontal: 12, paddingBottom: 12 },
+}));

@@ -1,0 +1,82 @@
+import type { Group } from '@porchlight/common/contracts/groups';
+import type { Poll } from '@porchlight/common/contracts/polls';
+import { clashesOf } from '@porchlight/common/rules/clash';
+import { hasPassed } from '@porchlight/common/rules/polls';
+import { useNavigation } from '@react-navigation/native';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
+import { Loaded } from '../../../components/Loaded';
+import { useSession } from '../../../contexts/session';
+import { useMySchedule } from '../../../features/meetups/useMySchedule';
+import { useMembers } from '../../../services/members';
+import { usePolls } from '../../../services/polls';
+import { useDates } from '../../../utils/dates';
+import { useNow } from '../../../utils/serverClock';
+import { titlesOf } from '../pollStatus';
+import { MeetupCard } from './MeetupCard';
+
+/** The options that I said yes to, and that may still happen. */
+const promisedIn = (
+  { state, options, confirmedOptionId }: Poll,
+  userId: string,
+  now: number,
+): Poll['options'] =>
+  options.filter(
+    ({ id, answers, start }) =>
+      state !== 'cancelled' &&
+      id === (confirmedOptionId ?? id) &&
+      answers[userId] === 'yes' &&
+      !hasPassed(start, now),
+  );
+
+export function MeetupsSection({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const now = useNow();
+  const { userId } = useSession();
+  const query = usePolls(group.id);
+  const { entries } = useMySchedule(query.data?.flatMap((poll) => promisedIn(poll, userId, now)) ?? []);
+  // Fetched from here, so that a poll opened offline can name its voters.
+  const memberCount = useMembers(group.id).data?.length ?? group.memberCount;
+
+  const describeClashes = (poll: Poll): string =>
+    promisedIn(poll, userId, now)
+      .flatMap((option) => {
+        const titles = titlesOf(clashesOf(option, entries, poll.id));
+        return titles ? t('meetups.yesClashes', { day: dates.day(option.start), titles }) : [];
+      })
+      .join('\n');
+
+  const startPoll = {
+    label: t('meetups.planFirst'),
+    onPress: () => navigation.navigate('PollEditor', { groupId: group.id }),
+  };
+  return (
+    <Loaded query={query} skeleton={[112, 112, 112]}>
+      {(polls) =>
+        polls.length === 0 ? (
+          <EmptyState glyph={CalendarHeart} text={t('meetups.empty')} action={startPoll} />
+        ) : (
+          <List
+            data={polls}
+            pages={query}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <MeetupCard
+                saved={item}
+                colour={group.colour}
+                memberCount={memberCount}
+                clashes={describeClashes(item)}
+                now={now}
+              />
+            )}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Poll } from '@porchlight/common/contracts/polls';
+import { spanOfOption } from '@porchlight/common/rules/clash';
+import { confirmedOption, takesVotes, voterIds } from '@porchlight/common/rules/polls';
+import { dateWords, dayOf } from '../../utils/dates';
+import { addDays } from '../../utils/days';
+import { translator } from '../../utils/language';
+
+/** A poll's state, refined by the time. */
+export type Stage = 'voting' | 'closed' | 'confirmed' | 'past' | 'cancelled';
+
+export function stageOf(poll: Poll, now: number): Stage {
+  if (poll.state === 'cancelled') return 'cancelled';
+  const chosen = confirmedOption(poll);
+  if ((chosen ? [chosen] : poll.options).every((option) => spanOfOption(option).to <= now)) return 'past';
+  if (chosen) return 'confirmed';
+  return takesVotes(poll, now) ? 'voting' : 'closed';
+}
+
+function describeDeadline(deadline: string, now: number): string {
+  const { t } = translator;
+  if (dayOf(deadline) === dayOf(now)) return t('meetups.closesAt', { time: dateWords().time(deadline) });
+  if (dayOf(deadline) === addDays(dayOf(now), 1)) return t('meetups.closesTomorrow');
+  return t('meetups.closesOn', { date: dateWords().date(deadline) });
+}
+
+/** "5 of 6 voted · closes tomorrow", or "4 going". */
+export function describeTurnout(poll: Poll, members: number, now: number): string {
+  const { t } = translator;
+  const chosen = confirmedOption(poll);
+  if (chosen) return t('meetups.going', { count: chosen.counts.yes });
+  const voted = t('meetups.voted', { voted: voterIds(poll).size, members });
+  return poll.deadline && takesVotes(poll, now)
+    ? `${voted} · ${describeDeadline(poll.deadline, now)}`
+    : voted;
+}
+
+export const titlesOf = (entries: { title: string }[]): string =>
+  [...new Set(entries.map(({ title }) => title))].join(', ');

@@ -1,0 +1,81 @@
+import { answer, type Answer, type PollOption } from '@porchlight/common/contracts/polls';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { themedStyles } from '../../../contexts/palette';
+import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
+import { answerGlyphs } from './answerGlyphs';
+
+interface Props {
+  label: string;
+  counts: PollOption['counts'];
+  mine?: Answer;
+  isPending: boolean;
+  /** Left out once voting is locked, which leaves the counts. */
+  onAnswer?(answer: Answer): void;
+}
+
+export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [myTone, otherTone] = onAnswer ? (['onAccent', 'text'] as const) : (['accent', 'muted'] as const);
+  return (
+    <View role={onAnswer && 'radiogroup'} aria-label={onAnswer && label} style={styles.row}>
+      {answer.options.map((one) => {
+        const isMine = one === mine;
+        const isWaiting = isMine && isPending;
+        const words = `${t(`meetups.answers.${one}`)} ${counts[one]}`;
+        const content = (
+          <>
+            <Icon
+              glyph={isWaiting ? Clock : answerGlyphs[one]}
+              size={16}
+              tone={isMine ? myTone : otherTone}
+            />
+            <Text kind="label" tone={isMine ? myTone : otherTone} maxFontSizeMultiplier={1.5}>
+              {words}
+            </Text>
+          </>
+        );
+        return onAnswer ? (
+          <Touchable
+            key={one}
+            role="radio"
+            label={isWaiting ? `${words}, ${t('meetups.voteSending')}` : words}
+            aria-checked={isMine}
+            onPress={() => onAnswer(one)}
+            style={[styles.answer, styles.button, isMine && styles.chosen]}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View key={one} style={[styles.answer, isMine && styles.wasChosen]}>
+            {content}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  answer: {
+    flexGrow: 1,
+    minWidth: '28%',
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+  },
+  button: { minHeight: TOUCH_SIZE, backgroundColor: palette.fill },
+  chosen: { backgroundColor: palette.accent },
+  wasChosen: { backgroundColor: palette.accentWash },
+}));

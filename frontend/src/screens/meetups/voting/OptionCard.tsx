@@ -1,0 +1,104 @@
+import type { Answer, PollOption } from '@porchlight/common/contracts/polls';
+import { spanOfOption } from '@porchlight/common/rules/clash';
+import Check from 'lucide-react-native/icons/check';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { themedStyles } from '../../../contexts/palette';
+import { useSession } from '../../../contexts/session';
+import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
+import { useColumnWidth } from '../../../utils/columnWidth';
+import { useDates } from '../../../utils/dates';
+import { AnswerButtons } from './AnswerButtons';
+import { roughWidthOf } from './roughWidth';
+
+/** The gutters, the card's padding and the widest badge. */
+const BESIDE_THE_DATE = 180;
+
+interface Props {
+  option: PollOption;
+  standing?: 'best' | 'tied' | 'confirmed';
+  /** The titles of what it overlaps on my calendar; empty when I am free. */
+  clashes: string;
+  isUnchecked: boolean;
+  isFocused: boolean;
+  isPending: boolean;
+  onFocus(optionId: string): void;
+  onVote?(optionId: string, answer: Answer): void;
+}
+
+export const OptionCard = memo(function OptionCard({
+  option,
+  standing,
+  clashes,
+  isUnchecked,
+  isFocused,
+  isPending,
+  onFocus,
+  onVote,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { userId } = useSession();
+  const when = useDates().when(option.start, spanOfOption(option).to);
+  // Decided without the badges, so that buttons stay under the thumb when a vote moves one.
+  const needsOwnLine = roughWidthOf(when, typeScale.strong.fontSize) > useColumnWidth() - BESIDE_THE_DATE;
+  const date = <Text kind="strong">{when}</Text>;
+  return (
+    <View role="group" aria-label={when} style={[styles.card, isFocused && styles.focused]}>
+      <Touchable onPress={() => onFocus(option.id)} style={styles.about}>
+        {needsOwnLine && date}
+        <View style={styles.columns}>
+          <View style={styles.words}>
+            {!needsOwnLine && date}
+            {!!option.place && <Text kind="meta">{option.place}</Text>}
+          </View>
+          {standing ? (
+            <Tag
+              label={t(`meetups.${standing}`)}
+              glyph={standing === 'confirmed' ? Check : Star}
+              tone="good"
+            />
+          ) : (
+            !!clashes && <Tag label={t('meetups.clash')} glyph={TriangleAlert} tone="danger" />
+          )}
+        </View>
+        {!!clashes && (
+          <View style={styles.columns}>
+            <Text kind="meta" tone="danger" numberOfLines={2} style={styles.words}>
+              {t('meetups.overlaps', { titles: clashes })}
+            </Text>
+            {standing && <Tag label={t('meetups.clash')} glyph={TriangleAlert} tone="danger" />}
+          </View>
+        )}
+        {isUnchecked && <Text kind="meta">{t('meetups.notChecked')}</Text>}
+      </Touchable>
+      <AnswerButtons
+        label={when}
+        counts={option.counts}
+        mine={option.answers[userId]}
+        isPending={isPending}
+        onAnswer={onVote && ((answer) => onVote(option.id, answer))}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    paddingHorizontal: 11,
+    paddingBottom: 11,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  focused: { borderColor: palette.accent, boxShadow: `inset 0 0 0 1px ${palette.accent}` },
+  about: { minHeight: TOUCH_SIZE, paddingTop: 10, paddingBottom: space.sm, borderRadius: radius.sm },
+  columns: { minHeight: 26, flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  words: { flex: 1, alignSelf: 'center' },
+}));

@@ -1,0 +1,116 @@
+import type { Poll } from '@porchlight/common/contracts/polls';
+import { confirmedOption } from '@porchlight/common/rules/polls';
+import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { confirm } from '../../../components/feedback';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { InlineError } from '../../../components/InlineError';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { useSession } from '../../../contexts/session';
+import { useMembers } from '../../../services/members';
+import { useCancelPoll } from '../../../services/polls';
+import { space } from '../../../theme/scales';
+import { useNow } from '../../../utils/serverClock';
+import { describeTurnout, stageOf } from '../pollStatus';
+import { ConfirmSheet } from './ConfirmSheet';
+
+export function PollHeader({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { userId } = useSession();
+  const { id: pollId, groupId, title, state } = poll;
+  const members = useMembers(groupId).data;
+  const cancelling = useCancelPoll(pollId);
+  const [sheet, setSheet] = useState<'menu' | 'confirm'>();
+  const closeSheet = (): void => setSheet(undefined);
+
+  const isOwner = members?.find((member) => member.userId === userId)?.role === 'owner';
+  const meetup = state === 'confirmed' ? confirmedOption(poll) : undefined;
+  const subject = meetup ? 'meetup' : 'poll';
+  const stage = stageOf(poll, now);
+  const subtitle = [
+    stage !== 'voting' && t(`meetups.${stage}`),
+    stage !== 'past' && stage !== 'cancelled' && members && describeTurnout(poll, members.length, now),
+  ];
+
+  async function cancel(): Promise<void> {
+    const isSure = await confirm({
+      title: t('meetups.cancel.title', { title }),
+      message: t(`meetups.cancel.${subject}Note`),
+      action: t(`meetups.cancel.${subject}`),
+      cancelLabel: t('meetups.cancel.keep'),
+      danger: true,
+    });
+    if (isSure) cancelling.mutate();
+  }
+
+  return (
+    <>
+      <Header title={title} subtitle={subtitle.filter(Boolean).join(' · ')} onBack={navigation.goBack}>
+        {isOwner && state === 'open' && (
+          <Button
+            compact
+            look="plain"
+            label={t('meetups.confirm.open')}
+            onPress={() => setSheet('confirm')}
+            style={styles.confirm}
+          />
+        )}
+        <IconButton glyph={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
+      </Header>
+      <InlineError error={state !== 'cancelled' && cancelling.error} style={styles.error} />
+      <ConfirmSheet poll={poll} open={sheet === 'confirm' && state === 'open'} onClose={closeSheet} />
+      <MenuSheet
+        open={sheet === 'menu'}
+        onClose={closeSheet}
+        title={title}
+        items={[
+          state === 'open' &&
+            (isOwner || poll.creator?.userId === userId) && {
+              label: t('meetups.editPoll'),
+              glyph: Pencil,
+              onPress: () => navigation.navigate('PollEditor', { groupId, pollId }),
+            },
+          meetup && {
+            label: t('meetups.writePost'),
+            glyph: SquarePen,
+            onPress: () =>
+              navigation.navigate('PostEditor', {
+                groupId,
+                kind: 'meetup',
+                entryId: pollId,
+                occurrenceStart: meetup.start,
+              }),
+          },
+          {
+            label: t('meetups.planAgain'),
+            glyph: Repeat,
+            onPress: () => navigation.navigate('PollEditor', { groupId, againPollId: pollId }),
+          },
+          isOwner &&
+            state !== 'cancelled' && {
+              label: t(`meetups.cancel.${subject}`),
+              glyph: CalendarX,
+              danger: true,
+              onPress: cancel,
+            },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  confirm: { maxWidth: '40%', paddingHorizontal: space.xs },
+  error: { marginHorizontal: space.gutter, marginBottom: space.sm },
+});

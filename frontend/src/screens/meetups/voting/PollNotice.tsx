@@ -1,0 +1,20 @@
+import type { Poll } from '@porchlight/common/contracts/polls';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { useGroup } from '../../../services/groups';
+import type { Stage } from '../pollStatus';
+
+/** Says why voting has stopped, or what keeps a confirmed meetup off the device's calendar. */
+export function PollNotice({ poll, stage }: { poll: Poll; stage: Stage }): ReactNode {
+  const { t } = useTranslation();
+  const isOwner = useGroup(poll.groupId).data?.role === 'owner';
+  if (stage === 'cancelled') return <Banner glyph={CalendarX} text={t('meetups.notice.cancelled')} />;
+  return (
+    stage === 'closed' && (
+      <Banner glyph={Lock} text={t(isOwner ? 'meetups.notice.closedOwner' : 'meetups.notice.closed')} />
+    )
+  );
+}

@@ -1,0 +1,52 @@
+import type { Poll } from '@porchlight/common/contracts/polls';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '../../../theme/scales';
+import { Chat } from '../chat/Chat';
+import { ChatDrawer } from '../chat/ChatDrawer';
+import { OptionsPane } from './OptionsPane';
+
+/** Heights, at the usual text size, from which all three parts fit, and one option fits above the chat. */
+const ROOM_FOR_ALL = 450;
+const ROOM_FOR_AN_OPTION = 360;
+
+const CHAT_SHARE = 0.3;
+const LOWEST_CHAT = 136;
+
+interface Props {
+  saved: Poll;
+  /** Opens the chat, pulled up, at this message. */
+  messageId?: string;
+}
+
+/** Shares the height that the keyboard leaves between the options, my day and the chat. */
+export function VotingBoard({ saved, messageId }: Props): ReactNode {
+  const screen = useWindowDimensions();
+  const [height, setHeight] = useState(screen.height);
+  const [chat, setChat] = useState<'low' | 'typing' | 'raised'>(messageId ? 'raised' : 'low');
+  const room = height / Math.max(1, screen.fontScale);
+  const isRaised = chat === 'raised' || (chat === 'typing' && room < ROOM_FOR_ALL);
+  const underChat = room < ROOM_FOR_AN_OPTION ? 'none' : 'oneOption';
+  const aboveChat = room < ROOM_FOR_ALL ? 'tight' : 'roomy';
+
+  function toggle(): void {
+    if (isRaised) Keyboard.dismiss();
+    setChat(isRaised ? 'low' : 'raised');
+  }
+
+  return (
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.board}>
+      <OptionsPane saved={saved} fit={isRaised ? underChat : aboveChat} />
+      <ChatDrawer
+        isRaised={isRaised}
+        minHeight={Math.max(LOWEST_CHAT, height * CHAT_SHARE)}
+        onToggle={toggle}
+      >
+        <Chat poll={saved} messageId={messageId} onTyping={() => chat === 'low' && setChat('typing')} />
+      </ChatDrawer>
+    </View>
+  );
+}
+
+// The first line is a tall touch target, so it can tuck into the header's padding.
+const styles = StyleSheet.create({ board: { flex: 1, marginTop: -space.sm, overflow: 'hidden' } });

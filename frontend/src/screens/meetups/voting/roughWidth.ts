@@ -1,0 +1,12 @@
+import { Dimensions } from 'react-native';
+
+const FIRST_WIDE_CHARACTER = '\u2e80';
+
+/** About how wide a line of text is, for choosing a layout before anything is drawn. */
+export function roughWidthOf(text: string, fontSize: number): number {
+  const ems = Array.from(text).reduce(
+    (sum, character) => sum + (character < FIRST_WIDE_CHARACTER ? 0.52 : 1),
+    0,
+  );
+  return ems * fontSize * Dimensions.get('window').fontScale;
+}
