@@ -86,7 +86,8 @@ test("another account's link warns of unsent work, then clears the first user fr
   await expect.poll(stored).toContain('Lake crew');
 
   await tap(page, 'Continue in this browser');
-  await tap(page, 'Sign out');
+  await expect(page.getByText('1 draft on this device will be lost.')).toBeVisible();
+  await tap(page, 'Sign out anyway');
   await expect(page.getByRole('button', { name: 'Choir friends' })).toBeVisible();
   await expect.poll(stored).toContain('Choir friends');
   expect(await stored()).not.toContain(mo.id);
