@@ -54,6 +54,8 @@ export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): Reac
       onDismiss={stage === 'dismissing' ? finish : undefined}
     >
       <View
+        // Takes the first focus. A browser would scroll the sheet out of place to reach a button sliding in.
+        tabIndex={-1}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
         style={[StyleSheet.absoluteFill, open && styles.scrim]}
