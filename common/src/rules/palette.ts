@@ -34,36 +34,43 @@ export const blend = (base: string, other: string, share: number): string =>
 export const inkOn = (ground: string): string =>
   contrastOf('#FFFFFF', ground) >= contrastOf('#000000', ground) ? '#FFFFFF' : '#000000';
 
-/** The colour itself, or else the nearest darker or lighter shade that can be read on this ground. */
-export function readableOn(ground: string, colour: string, contrast = AA_CONTRAST): string {
-  const ink = inkOn(ground);
+function shadeTowards(ink: string, grounds: string[], colour: string, contrast: number): string {
   for (let share = 0; share < 1; share += 0.04) {
     const shade = share ? blend(colour, ink, share) : colour;
-    if (contrastOf(shade, ground) >= contrast) return shade;
+    if (grounds.every((ground) => contrastOf(shade, ground) >= contrast)) return shade;
   }
   return ink;
 }
 
+/** The colour itself, or else the nearest darker or lighter shade that can be read on this ground. */
+export const readableOn = (ground: string, colour: string, contrast = AA_CONTRAST): string =>
+  shadeTowards(inkOn(ground), [ground], colour, contrast);
+
 export function derivePalette({ bg: ground, text, accent }: ThemeColours): Palette {
-  const isDark = inkOn(ground) === '#FFFFFF';
-  const wash = (colour: string): string => blend(ground, colour, isDark ? 0.18 : 0.1);
-  const fill = blend(ground, text, isDark ? 0.1 : 0.05);
-  const legible = (colour: string): string => readableOn(fill, readableOn(wash(colour), colour));
+  const ink = inkOn(ground);
+  const isDark = ink === '#FFFFFF';
   const [danger, good] = isDark ? ['#FF8A96', '#6FD79B'] : ['#B3172E', '#14703F'];
-  return {
-    isDark,
+  // On a mid-tone ground, a tint is held back to where the strongest ink can still be read on it.
+  const tint = (colour: string, share: number): string => readableOn(ink, blend(ground, colour, share));
+  const wash = (colour: string): string => tint(colour, isDark ? 0.18 : 0.1);
+  const surfaces = {
     ground,
-    fill,
-    text: readableOn(fill, text),
+    fill: tint(text, isDark ? 0.1 : 0.05),
+    accentWash: wash(accent),
+    dangerWash: wash(danger),
+    goodWash: wash(good),
+  };
+  const legible = (colour: string): string => shadeTowards(ink, Object.values(surfaces), colour, AA_CONTRAST);
+  return {
+    ...surfaces,
+    isDark,
+    text: legible(text),
     muted: legible(blend(text, ground, 0.35)),
-    hairline: blend(ground, text, isDark ? 0.18 : 0.13),
+    hairline: blend(ground, legible(text), isDark ? 0.18 : 0.13),
     outline: readableOn(ground, blend(text, ground, 0.55), 3),
     accent: legible(accent),
     onAccent: inkOn(legible(accent)),
     danger: legible(danger),
     good: legible(good),
-    accentWash: wash(accent),
-    dangerWash: wash(danger),
-    goodWash: wash(good),
   };
 }
