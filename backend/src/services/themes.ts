@@ -20,6 +20,7 @@ import { themes } from '../models/themes';
 import { users } from '../models/users';
 import { requirePremium } from './access';
 import { announceChange } from './announce';
+import { lockUser } from './groups/membership';
 import { readCursor, toPage } from './paging';
 import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
@@ -74,7 +75,7 @@ export function createTheme({ db, clock }: Context, viewer: Viewer, input: NewTh
   const { id = randomUUID(), ...fields } = input;
   return db.transaction(async (tx) => {
     // One user's requests take turns, so two cannot both count as the first theme.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, viewer.id)).for('no key update');
+    await lockUser(tx, viewer.id);
     const [repeated] = await tx.select(themeColumns).from(themes).where(ownTheme(viewer, id));
     if (repeated) return repeated;
     const owned = await tx.$count(themes, eq(themes.ownerUserId, viewer.id));

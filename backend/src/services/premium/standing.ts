@@ -1,10 +1,11 @@
 import type { Plan } from '@porchlight/common/contracts/premium';
-import { DAY, later } from '@porchlight/common/durations';
+import { DAY, later, MINUTE } from '@porchlight/common/durations';
 import type { Entitlement } from '../../gateways/entitlements';
 import type { Subscription } from '../../models/subscriptions';
 
 /** How long a renewing subscription outlasts its end while the store cannot be asked. */
 const RENEWAL_GRACE = DAY;
+const RENEWAL_RETRY = 10 * MINUTE;
 
 export interface Standing {
   kind: Plan['kind'];
@@ -37,4 +38,14 @@ export function withEntitlement(known: Subscription, entitlement: Entitlement | 
   return endsAt > trialEndsAt
     ? { ...answered, storeEndsAt: trialEndsAt, renews: false }
     : { ...answered, trialEndsAt };
+}
+
+/** At the plan's end; daily while a store is involved, for refunds; and often while a renewal is overdue. */
+export function nextReview(subscription: Subscription, now: Date): Date | null {
+  const { storeEndsAt, renews } = subscription;
+  if (renews && storeEndsAt && storeEndsAt <= now) return later(now, RENEWAL_RETRY);
+  const { kind, endsAt } = standingOf(subscription, now);
+  if (kind === 'free') return null;
+  const tomorrow = later(now, DAY);
+  return storeEndsAt && (!endsAt || endsAt > tomorrow) ? tomorrow : endsAt;
 }
