@@ -37,4 +37,10 @@ export const meApi = {
     body: userChanges,
     response: user,
   }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete my account, once I own no group',
+    query: z.object({ posts: z.enum(['keep', 'delete']).default('keep') }),
+  }),
 };

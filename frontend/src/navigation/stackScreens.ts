@@ -4,6 +4,10 @@ import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { NotificationSettingsScreen } from '../screens/inbox/NotificationSettingsScreen';
 import { PollEditorScreen } from '../screens/meetups/PollEditorScreen';
 import { PollScreen } from '../screens/meetups/PollScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { ExportBlogsScreen } from '../screens/settings/ExportBlogsScreen';
+import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
+import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import type { Routes, ScreenProps } from '../utils/routes';
 
 export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: ComponentType<ScreenProps<Name>> } = {
@@ -11,6 +15,10 @@ export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Component
   Poll: PollScreen,
   PollEditor: PollEditorScreen,
   Profiles: ProfilesScreen,
+  DeleteAccount: DeleteAccountScreen,
+  ExportBlogs: ExportBlogsScreen,
+  MyThemes: MyThemesScreen,
+  ThemeEditor: ThemeEditorScreen,
   Inbox: InboxScreen,
   NotificationSettings: NotificationSettingsScreen,
 };

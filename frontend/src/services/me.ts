@@ -38,3 +38,8 @@ export function useMeAsChanged(): User | undefined {
   });
   return me && unsaved.reduce<User>((user, changes) => ({ ...user, ...changes }), me);
 }
+
+export const useDeleteMe = (
+  onDeleted: () => Promise<void>,
+): UseMutationResult<undefined, Error, 'keep' | 'delete'> =>
+  useMutation({ mutationFn: (posts) => call(meApi.delete, { query: { posts } }), onSuccess: onDeleted });

@@ -21,6 +21,7 @@ import { SpaceMono_400Regular_Italic } from '@expo-google-fonts/space-mono/400Re
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import { SpaceMono_700Bold_Italic } from '@expo-google-fonts/space-mono/700Bold_Italic';
 import type { ThemeFont } from '@porchlight/common/contracts/look';
+import { facesOfFont, type FaceRole } from '@porchlight/common/themes/faces';
 
 export const interfaceFonts = { Prompt_600SemiBold, Roboto_400Regular, Roboto_700Bold };
 
@@ -51,30 +52,6 @@ export const fontFiles = {
 export type Face = keyof typeof fontFiles;
 
 /** The families that a theme's font draws with. */
-export interface ThemeFaces {
-  title: Face;
-  regular: Face;
-  bold: Face;
-  italic: Face;
-  boldItalic: Face;
-}
+export type ThemeFaces = Record<FaceRole, Face>;
 
-type Upright = { [Name in Face]: `${Name}_Italic` extends Face ? Name : never }[Face];
-
-const family = (regular: Upright, bold: Upright, title: Face = bold): ThemeFaces => ({
-  title,
-  regular,
-  bold,
-  italic: `${regular}_Italic`,
-  boldItalic: `${bold}_Italic`,
-});
-
-export const themeFaces: Record<ThemeFont, ThemeFaces> = {
-  roboto: family('Roboto_400Regular', 'Roboto_700Bold', 'Prompt_600SemiBold'),
-  lora: family('Lora_400Regular', 'Lora_700Bold'),
-  nunito: family('Nunito_400Regular', 'Nunito_800ExtraBold'),
-  playfair: family('PlayfairDisplay_400Regular', 'PlayfairDisplay_700Bold'),
-  spaceMono: family('SpaceMono_400Regular', 'SpaceMono_700Bold'),
-  // Handwriting is hard to read at length, so it takes the titles only.
-  caveat: family('Nunito_400Regular', 'Nunito_800ExtraBold', 'Caveat_700Bold'),
-};
+export const themeFaces: Record<ThemeFont, ThemeFaces> = facesOfFont;

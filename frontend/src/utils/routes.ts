@@ -32,9 +32,11 @@ export type Routes = {
     | { eventId?: string; occurrenceStart?: string; copyOf?: string; date?: string; start?: string }
     | undefined;
   OtherCalendars: undefined;
-  ThemeEditor: { scope: 'blog' | 'app'; themeId?: string; copyOf?: string };
+  MyThemes: undefined;
+  ThemeEditor: { scope: 'blog' | 'app'; themeId?: string; startFrom?: string };
   Profiles: undefined;
   NotificationSettings: undefined;
+  ExportBlogs: undefined;
   DeleteAccount: undefined;
 };
 

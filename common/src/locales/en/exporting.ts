@@ -1,3 +1,31 @@
-export const words = {};
+export const words = {
+  blog: {
+    action: 'Export the blog',
+    pick: 'Export a blog',
+    detail: 'Every post and photo, to read offline',
+    intro:
+      'You get a zip with every post in its theme, with photos and comments. Unpack it and open index.html in any browser.',
+    file: '{{name}} blog',
+    noGroups: "Once you're in a group, you can keep a copy of its blog.",
+    toGroups: 'Go to Groups',
+  },
+  mine: {
+    action: 'Export my data',
+    detail: 'Your writing, photos, votes and calendar',
+    file: 'My Porchlight data',
+    readMe:
+      'This is your own data from Porchlight: your account, and what you added to the groups that you are in. The .json files open in any text editor, and their times are in UTC. calendar.ics opens in any calendar app. Your pictures are in the photos folder, named by their mediaId.',
+  },
+  progress: 'Exporting… {{percent}}%',
+  done: 'Your export is ready',
+  offline: 'Needs a connection',
+  page: {
+    saved: 'Saved from Porchlight on {{date}}',
+    posts_one: '{{count}} post',
+    posts_other: '{{count}} posts',
+    photo: 'Photo {{number}}',
+    hearts: 'Loved by {{names}}',
+  },
+};
 
 export const errors = {};

@@ -73,7 +73,7 @@ export const words = {
     label: 'Sample',
     short: 'Our day',
     title: 'A day in the hills',
-    text: 'We took the long way home.',
+    text: 'We took the long way.',
     link: 'See the route',
     meetup: 'Picnic by the lake',
     when: 'Saturday at noon',

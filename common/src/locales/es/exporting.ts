@@ -1,3 +1,32 @@
-export const words = {};
+export const words = {
+  blog: {
+    action: 'Exportar el blog',
+    pick: 'Exportar un blog',
+    detail: 'Todas las entradas y fotos, para leer sin conexión',
+    intro:
+      'Recibirás un zip con cada entrada en su tema, con fotos y comentarios. Descomprímelo y abre index.html en cualquier navegador.',
+    file: 'Blog de {{name}}',
+    noGroups: 'Cuando estés en un grupo, podrás guardar una copia de su blog.',
+    toGroups: 'Ir a Grupos',
+  },
+  mine: {
+    action: 'Exportar mis datos',
+    detail: 'Tus textos, fotos, votos y calendario',
+    file: 'Mis datos de Porchlight',
+    readMe:
+      'Estos son tus datos de Porchlight: tu cuenta y lo que añadiste a los grupos en los que estás. Los archivos .json se abren con cualquier editor de texto y sus horas están en UTC. calendar.ics se abre con cualquier app de calendario. Tus imágenes están en la carpeta photos, con su mediaId como nombre.',
+  },
+  progress: 'Exportando… {{percent}} %',
+  done: 'Tu exportación está lista',
+  offline: 'Necesita conexión',
+  page: {
+    saved: 'Guardado de Porchlight el {{date}}',
+    posts_one: '{{count}} entrada',
+    posts_many: '{{count}} entradas',
+    posts_other: '{{count}} entradas',
+    photo: 'Foto {{number}}',
+    hearts: 'Con corazones de {{names}}',
+  },
+};
 
 export const errors = {};

@@ -73,7 +73,7 @@ export const words = {
     label: 'Muestra',
     short: 'Ese día',
     title: 'Un día en el monte',
-    text: 'Volvimos por el camino largo.',
+    text: 'Por el camino largo.',
     link: 'Ver la ruta',
     meetup: 'Pícnic en el lago',
     when: 'El sábado a mediodía',

@@ -1,3 +1,33 @@
-export const words = {};
+export const words = {
+  blog: {
+    action: 'Eksportuj blog',
+    pick: 'Eksportuj blog',
+    detail: 'Wszystkie wpisy i zdjęcia, do czytania offline',
+    intro:
+      'Dostaniesz plik zip ze wszystkimi wpisami w ich motywach, ze zdjęciami i komentarzami. Rozpakuj go i otwórz index.html w dowolnej przeglądarce.',
+    file: 'Blog {{name}}',
+    noGroups: 'Gdy dołączysz do grupy, zapiszesz tu kopię jej bloga.',
+    toGroups: 'Przejdź do grup',
+  },
+  mine: {
+    action: 'Eksportuj moje dane',
+    detail: 'Twoje teksty, zdjęcia, głosy i kalendarz',
+    file: 'Moje dane z Porchlight',
+    readMe:
+      'To Twoje dane z Porchlight: konto oraz Twój wkład w grupy, do których należysz. Pliki .json otworzysz w dowolnym edytorze tekstu; godziny są w UTC. calendar.ics otworzysz w dowolnym kalendarzu. Zdjęcia są w folderze photos, nazwane według mediaId.',
+  },
+  progress: 'Eksportowanie… {{percent}}%',
+  done: 'Eksport jest gotowy',
+  offline: 'Wymaga połączenia',
+  page: {
+    saved: 'Zapisano z Porchlight: {{date}}',
+    posts_one: '{{count}} wpis',
+    posts_few: '{{count}} wpisy',
+    posts_many: '{{count}} wpisów',
+    posts_other: '{{count}} wpisy',
+    photo: 'Zdjęcie {{number}}',
+    hearts: 'Serduszka od: {{names}}',
+  },
+};
 
 export const errors = {};

@@ -73,7 +73,7 @@ export const words = {
     label: 'Próbka',
     short: 'Ten dzień',
     title: 'Dzień w górach',
-    text: 'Powrót był dłuższą drogą.',
+    text: 'Dłuższą drogą do domu.',
     link: 'Zobacz trasę',
     meetup: 'Piknik nad jeziorem',
     when: 'Sobota w południe',

@@ -2,18 +2,17 @@ import { useQueryClient } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { showToast } from '../../components/feedback';
 import { Lantern } from '../../components/Lantern';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { themedStyles } from '../../contexts/palette';
 import { useMe } from '../../services/me';
 import { useBilling, usePlan } from '../../services/premium';
 import { refresh } from '../../services/queries';
-import { radius, space } from '../../theme/scales';
+import { space } from '../../theme/scales';
 import { usePaywall } from './offerPremium';
 import { PlanBanner } from './PlanBanner';
 import { PlanComparison } from './PlanComparison';
@@ -24,7 +23,6 @@ const close = (): void => usePaywall.setState({ open: false });
 /** Draws what `offerPremium` asks for. It closes by itself when the plan improves, from here or elsewhere. */
 export function Paywall(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { open, reason, settle } = usePaywall();
   const client = useQueryClient();
   const billing = useBilling();
@@ -56,9 +54,7 @@ export function Paywall(): ReactNode {
       gap={space.md}
     >
       <Row gap={14}>
-        <View style={styles.halo}>
-          <Lantern size={48} />
-        </View>
+        <Lantern size={64} />
         <Text style={styles.pitch}>{t(`premium.reasons.${reason}`)}</Text>
       </Row>
       <PlanComparison reason={reason} />
@@ -73,7 +69,4 @@ export function Paywall(): ReactNode {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  halo: { padding: 10, borderRadius: radius.pill, backgroundColor: palette.accentWash },
-  pitch: { flex: 1 },
-}));
+const styles = StyleSheet.create({ pitch: { flex: 1 } });

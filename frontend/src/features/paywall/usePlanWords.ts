@@ -5,11 +5,13 @@ import { useDates } from '../../utils/dates';
 import { useNow } from '../../utils/serverClock';
 
 /** A plan's name, and a line on how long it lasts. */
-export function usePlanWords({ kind, endsAt, renews }: Plan): { name: string; term: string } {
+export function usePlanWords(plan: Plan | undefined): { name: string; term: string } {
   const { t } = useTranslation();
   const dates = useDates();
   // useNow rounds down, which would make a new 7-day trial a little over seven days long.
   const now = useNow() + 2 * MINUTE;
+  if (!plan) return { name: t('premium.title'), term: t('premium.seeWhatItAdds') };
+  const { kind, endsAt, renews } = plan;
   const name = t(`premium.plans.${kind === 'granted' ? 'paid' : kind}`);
   if (kind === 'free') return { name, term: t('premium.seeWhatItAdds') };
   if (!endsAt) return { name, term: t('premium.noEnd') };

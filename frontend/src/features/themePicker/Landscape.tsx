@@ -16,7 +16,7 @@ export function Landscape({ colours: { accent }, height, radius }: Props): React
     <View aria-hidden style={[styles.frame, { height, borderRadius: radius }]}>
       <Svg width="100%" height="100%" viewBox="0 0 300 110" preserveAspectRatio="xMidYMid slice">
         <Rect width={300} height={110} fill={blend(accent, '#FFFFFF', 0.55)} />
-        <Circle cx={142} cy={36} r={17} fill="#FFFFFF" opacity={0.85} />
+        <Circle cx={142} cy={43} r={15} fill="#FFFFFF" opacity={0.85} />
         <Path d="M0 74 82 32l58 36 66-30 94 36v36H0z" fill={blend(accent, '#3A3A48', 0.3)} />
         <Path d="M0 92c60-22 110-8 160 0s100 4 140-8v26H0z" fill={blend(accent, '#101018', 0.62)} />
       </Svg>

@@ -1,21 +1,24 @@
 import type { Theme, ThemeScope } from '@porchlight/common/contracts/themes';
 import { builtInThemes } from '@porchlight/common/themes/readyMade';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { useMyThemes } from '../../services/themes';
+import type { Routes } from '../../utils/routes';
 import { NewThemeTile } from './NewThemeTile';
 import { systemTheme } from './systemTheme';
 import { ThemeTile } from './ThemeTile';
 import { TileGrid } from './TileGrid';
-import { useNewTheme } from './useNewTheme';
+import { useThemeEditor } from './useThemeEditor';
 
 interface Props {
   scope: ThemeScope;
   open: boolean;
   chosenId: string;
-  /** Also called with a theme made from here, so keep the sheet mounted while it is closed. */
+  /** Also called with a theme made or edited from here, so keep the sheet mounted while it is closed. */
   onChoose(theme: Theme): void;
   onClose(): void;
 }
@@ -23,8 +26,8 @@ interface Props {
 export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const mine = useMyThemes();
-  const makeTheme = useNewTheme();
-  const wantsNew = useRef(false);
+  const openEditor = useThemeEditor();
+  const editorToOpen = useRef<Routes['ThemeEditor']>(undefined);
   const [made, setMade] = useState<Theme>();
   const chooseMade = useEffectEvent(onChoose);
   useEffect(() => {
@@ -37,23 +40,37 @@ export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: P
     if (scope === 'blog') onClose();
   }
 
-  function askForNew(): void {
-    wantsNew.current = true;
+  function leaveForEditor(params: Omit<Routes['ThemeEditor'], 'scope'>): void {
+    editorToOpen.current = { ...params, scope };
     onClose();
   }
 
   function afterLeaving(): void {
-    if (wantsNew.current) void makeTheme(scope, chosenId).then(setMade);
-    wantsNew.current = false;
+    if (editorToOpen.current) void openEditor(editorToOpen.current).then(setMade);
+    editorToOpen.current = undefined;
   }
 
+  const editButton = mine.data?.some(({ id }) => id === chosenId) && (
+    <IconButton
+      glyph={Pencil}
+      size={20}
+      label={t('themes.edit')}
+      onPress={() => leaveForEditor({ themeId: chosenId })}
+    />
+  );
   const tileOf = (theme: Theme): ReactNode => (
     <ThemeTile key={theme.id} theme={theme} chosen={theme.id === chosenId} onPress={choose} />
   );
   return (
-    <Sheet open={open} onClose={onClose} onGone={afterLeaving} title={t(`themes.pick.${scope}`)}>
+    <Sheet
+      open={open}
+      onClose={onClose}
+      onGone={afterLeaving}
+      actions={editButton}
+      title={t(`themes.pick.${scope}`)}
+    >
       <TileGrid caption={t('themes.mine')}>
-        <NewThemeTile onPress={askForNew} />
+        <NewThemeTile onPress={() => leaveForEditor({ startFrom: chosenId })} />
         {mine.data?.filter((theme) => theme.scope === scope).map(tileOf)}
       </TileGrid>
       <InlineError error={!mine.data && mine.error} />

@@ -3,13 +3,14 @@ import { plans } from '@porchlight/common/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../services/me';
 import { useMyThemes } from '../../services/themes';
+import type { Routes } from '../../utils/routes';
 import { offerPremium } from '../paywall/offerPremium';
 
-let waiting: ((made?: Theme) => void) | undefined;
+let waiting: ((saved?: Theme) => void) | undefined;
 
-/** The theme editor tells whoever opened it what was made, or that nothing was. */
-export function handOverTheme(made?: Theme): void {
-  waiting?.(made);
+/** The theme editor tells whoever opened it what was saved, or that nothing was. */
+export function handOverTheme(saved?: Theme): void {
+  waiting?.(saved);
   waiting = undefined;
 }
 
@@ -20,13 +21,15 @@ export function useRoomForTheme(): () => Promise<boolean> {
   return async () => isPremium || owned < plans.free.customThemes || offerPremium('themes');
 }
 
-/** Opens the editor on a new theme, and gives that theme once it is saved. */
-export function useNewTheme(): (scope: ThemeScope, copyOf?: string) => Promise<Theme | undefined> {
+type OpenEditor = (params: Routes['ThemeEditor']) => Promise<Theme | undefined>;
+
+/** Opens the editor on a theme of mine or on a new one, and gives the theme once it is saved. */
+export function useThemeEditor(): OpenEditor {
   const navigation = useNavigation();
   const findRoom = useRoomForTheme();
-  return async (scope, copyOf) => {
-    if (!(await findRoom())) return undefined;
-    navigation.navigate('ThemeEditor', { scope, ...(copyOf && { copyOf }) });
+  return async (params) => {
+    if (!params.themeId && !(await findRoom())) return undefined;
+    navigation.navigate('ThemeEditor', params);
     return new Promise((resolve) => (waiting = resolve));
   };
 }

@@ -1,0 +1,50 @@
+import { and, eq, inArray, notExists } from 'drizzle-orm';
+import type { Context } from '../context';
+import { groups, profiles } from '../models/groups';
+import { media } from '../models/media';
+import { postPhotos, posts } from '../models/posts';
+import { users } from '../models/users';
+import { announce, announceChange } from './announce';
+import { dropMembership, lockUser } from './groups/membership';
+import { Refusal } from './refusal';
+import type { Viewer } from './sessions';
+import { forgetSignInLinks } from './signIn/links';
+
+/** Foreign keys do the rest: what was the user's alone goes, and what they wrote loses its author. */
+export function deleteAccount(
+  { db }: Context,
+  viewer: Viewer,
+  choice: { posts: 'keep' | 'delete' },
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    const { id: userId, email } = await lockUser(tx, viewer.id);
+    if (await tx.$count(groups, eq(groups.ownerId, userId))) throw new Refusal(409, 'ownsGroups');
+
+    // Groups that they left still show their name. A fixed order keeps two deletions from deadlocking.
+    const own = await tx.select().from(profiles).where(eq(profiles.userId, userId)).orderBy(profiles.groupId);
+    for (const groupId of new Set(own.map((profile) => profile.groupId))) {
+      await dropMembership(tx, groupId, userId);
+      await announceChange(
+        tx,
+        { groupId },
+        'polls',
+        'messages',
+        'posts',
+        'comments',
+        'flash',
+        'calendar',
+        'notifications',
+        'search',
+      );
+    }
+
+    const profileIds = own.map(({ id }) => id);
+    if (choice.posts === 'delete') await tx.delete(posts).where(inArray(posts.authorProfileId, profileIds));
+    const inAPost = tx.select().from(postPhotos).where(eq(postPhotos.mediaId, media.id));
+    await tx.delete(media).where(and(eq(media.uploaderId, userId), notExists(inAPost)));
+
+    if (email) await forgetSignInLinks(tx, email);
+    await tx.delete(users).where(eq(users.id, userId));
+    await announce(tx, { kind: 'signedOut', userId });
+  });
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { byId } from './fields';
+import { zone } from './zone';
+
+/** A zip is made as it is sent, so progress is measured against this estimate. */
+const exportSize = z.object({ bytes: z.int() });
+
+export const exportsApi = {
+  blog: endpoint({
+    method: 'GET',
+    path: '/groups/:id/export',
+    summary: "A group's blog as a zip of web pages with their photos",
+    params: byId,
+    query: z.object({ zone: zone.default('UTC') }),
+  }),
+  blogSize: endpoint({
+    method: 'GET',
+    path: '/groups/:id/export/size',
+    summary: "About how large a group's blog export is",
+    params: byId,
+    response: exportSize,
+  }),
+  mine: endpoint({ method: 'GET', path: '/me/export', summary: 'My own data as a zip' }),
+  mineSize: endpoint({
+    method: 'GET',
+    path: '/me/export/size',
+    summary: 'About how large the export of my own data is',
+    response: exportSize,
+  }),
+};

@@ -1,0 +1,21 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Lantern } from '../../components/Lantern';
+import { Text } from '../../components/Text';
+import { space } from '../../theme/scales';
+
+export function Colophon(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.colophon}>
+      <Lantern size={36} />
+      <Text kind="meta">
+        {t('general.appName')} {Constants.expoConfig?.version}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ colophon: { alignItems: 'center', gap: space.xs } });

@@ -1,0 +1,47 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SettingsCard } from '../../components/SettingsCard';
+import { Text } from '../../components/Text';
+import { ExportBlogRow } from '../../features/exports/ExportBlogRow';
+import { useGroups } from '../../services/groups';
+import { toGroups, type ScreenProps } from '../../utils/routes';
+
+export function ExportBlogsScreen({ navigation }: ScreenProps<'ExportBlogs'>): ReactNode {
+  const { t } = useTranslation();
+  const toMyGroups = {
+    label: t('exporting.blog.toGroups'),
+    onPress: () => navigation.navigate(...toGroups()),
+  };
+  return (
+    <Screen>
+      <Header title={t('exporting.blog.pick')} onBack={navigation.goBack} />
+      <Loaded query={useGroups()} skeleton={[66, 180]}>
+        {(groups) =>
+          groups.length === 0 ? (
+            <EmptyState glyph={BookOpen} text={t('exporting.blog.noGroups')} action={toMyGroups} />
+          ) : (
+            <ScrollBody>
+              <Text tone="muted">{t('exporting.blog.intro')}</Text>
+              <SettingsCard>
+                {groups.map((group) => (
+                  <ExportBlogRow
+                    key={group.id}
+                    group={group}
+                    look={{ label: group.name, leading: <Avatar name={group.name} colour={group.colour} /> }}
+                  />
+                ))}
+              </SettingsCard>
+            </ScrollBody>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
