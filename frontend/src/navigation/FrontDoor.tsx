@@ -2,6 +2,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { FeedbackHost } from '../components/FeedbackHost';
 import { useDevice } from '../contexts/device';
 import { useSessionState } from '../contexts/session';
+import { useRemindersEndWithSession } from '../features/reminders/useReminders';
 import { LinkScreen } from '../screens/signIn/LinkScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { noteLink, useArrival } from '../services/arrival';
@@ -14,6 +15,7 @@ export function FrontDoor(): ReactNode {
   const token = useArrival((arrival) => arrival.signInToken);
   // Runs before the navigator rewrites a browser's address.
   useLayoutEffect(() => links.listen(noteLink), [links]);
+  useRemindersEndWithSession();
   const wayIn = token ? <LinkScreen key={token} token={token} /> : <SignInScreen />;
   return (
     <>
