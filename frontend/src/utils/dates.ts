@@ -21,6 +21,9 @@ const shapes = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Saturday 16 January */
   longDay: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 16 January, whatever the year */
+  dayOfYear: { day: 'numeric', month: 'long', year: undefined },
+  monthName: { month: 'long' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
   shortMonth: { month: 'short' },
@@ -59,7 +62,9 @@ function createDateWords(language: string): DateWords {
     return (moment) => {
       const date = dayjs(moment).toDate();
       const year =
-        shape.day && date.getFullYear() !== new Date(serverNow()).getFullYear() ? 'numeric' : shape.year;
+        shape.day && !('year' in shape) && date.getFullYear() !== new Date(serverNow()).getFullYear()
+          ? 'numeric'
+          : shape.year;
       // A formatter keeps the zone that it was made in, and a phone may travel.
       const key = `${year} ${date.getTimezoneOffset()}`;
       let format = formats.get(key);

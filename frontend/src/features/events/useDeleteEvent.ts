@@ -1,0 +1,41 @@
+import type { Entry } from '@porchlight/common/contracts/calendar';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/feedback';
+import { useEventWrites, type OccurrenceName } from '../../services/events';
+import { describeFault, statusOf } from '../../utils/faults';
+import { askScope } from './askScope';
+
+/** Deletes a personal entry, asking how much of a series, and offers to undo. True once it is gone. */
+export function useDeleteEvent(): (entry: OccurrenceName & Pick<Entry, 'repeats'>) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { remove, restore } = useEventWrites();
+
+  async function undo(deletionId: string): Promise<void> {
+    try {
+      await restore(deletionId);
+      showToast(t('events.restored'));
+    } catch (error) {
+      const isFinal = [404, 409].includes(statusOf(error));
+      showToast(
+        describeFault(error),
+        isFinal ? undefined : { label: t('general.retry'), onPress: () => undo(deletionId) },
+      );
+    }
+  }
+
+  return async (entry) => {
+    const scope = entry.repeats ? await askScope({ title: t('events.scope.deleteTitle') }, 'danger') : 'this';
+    if (!scope) return false;
+    try {
+      const { deletionId } = await remove(entry, scope);
+      showToast(t(scope === 'this' ? 'events.deletedOne' : 'events.deletedSeveral'), {
+        label: t('general.undo'),
+        onPress: () => undo(deletionId),
+      });
+      return true;
+    } catch (error) {
+      showToast(describeFault(error));
+      return false;
+    }
+  };
+}

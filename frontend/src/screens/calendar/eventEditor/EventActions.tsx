@@ -1,0 +1,52 @@
+import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { CopyToDaysSheet } from '../../../features/events/CopyToDaysSheet';
+import { useDeleteEvent } from '../../../features/events/useDeleteEvent';
+
+interface Props {
+  entry: EntryDetail;
+  /** Copies are made from the saved event, so they wait until changes are saved. */
+  hasChanges: boolean;
+  onDeleted(): void;
+}
+
+export function EventActions({ entry, hasChanges, onDeleted }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteEvent = useDeleteEvent();
+  const [copying, setCopying] = useState(false);
+  const duplicate = StackActions.replace('EventEditor', {
+    copyOf: entry.id,
+    occurrenceStart: entry.occurrenceStart,
+  });
+  return (
+    <>
+      <SettingsCard>
+        {!hasChanges && (
+          <SettingsRow
+            glyph={Copy}
+            label={t('events.duplicate')}
+            onPress={() => navigation.dispatch(duplicate)}
+          />
+        )}
+        {!hasChanges && (
+          <SettingsRow glyph={CalendarPlus} label={t('events.copy.title')} onPress={() => setCopying(true)} />
+        )}
+        <SettingsRow
+          danger
+          glyph={Trash}
+          label={t('events.delete')}
+          onPress={async () => (await deleteEvent(entry)) && onDeleted()}
+        />
+      </SettingsCard>
+      <CopyToDaysSheet entry={entry} open={copying} onClose={() => setCopying(false)} />
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FormField } from '../../../components/FormField';
+import { Header } from '../../../components/Header';
+import { InlineError } from '../../../components/InlineError';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
+import { space } from '../../../theme/scales';
+import { EventActions } from './EventActions';
+import { EventOptions } from './EventOptions';
+import { eventValues, type EventValues } from './eventValues';
+import { nearestReminder } from './reminderChoices';
+import { useSaveEvent } from './useSaveEvent';
+import { withAllDay } from './when';
+import { WhenFields } from './WhenFields';
+
+interface Props {
+  title: string;
+  initial: EventValues;
+  /** Left out for a new event. */
+  edited?: EntryDetail;
+  onClose(): void;
+  onSaved(entry: EntryDetail): void;
+  onDeleted(): void;
+}
+
+export function EventEditor({ title, initial, edited, onClose, onSaved, onDeleted }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, getValues, setValue } = useForm<EventValues>({
+    resolver: zodResolver(eventValues),
+    defaultValues: initial,
+  });
+  const { field: when } = useController({ control, name: 'when' });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const { save, isPending, error } = useSaveEvent(initial, edited, (entry) => {
+    allowLeaving();
+    onSaved(entry);
+  });
+
+  function setAllDay(allDay: boolean): void {
+    when.onChange(withAllDay(when.value, allDay));
+    const reminder = getValues('reminderMin');
+    if (reminder !== null) setValue('reminderMin', nearestReminder(allDay, reminder), { shouldDirty: true });
+  }
+
+  function leaveDeleted(): void {
+    allowLeaving();
+    onDeleted();
+  }
+
+  return (
+    <>
+      <Header closes title={title} subtitle={t('events.private')} onBack={onClose}>
+        <Button
+          compact
+          label={t('general.save')}
+          busy={isPending}
+          onPress={() => handleSubmit(save)()}
+          style={styles.save}
+        />
+      </Header>
+      <InlineError error={error} style={styles.error} />
+      <ScrollBody gap={space.xs}>
+        <FormField
+          control={control}
+          name="title"
+          label={t('events.title')}
+          autoFocus={!initial.title}
+          enterKeyHint="done"
+        />
+        <View style={styles.card}>
+          <SettingsCard>
+            <SwitchRow glyph={Sun} label={t('events.allDay')} on={when.value.allDay} onChange={setAllDay} />
+          </SettingsCard>
+        </View>
+        <WhenFields value={when.value} onChange={when.onChange} />
+        <View style={styles.card}>
+          <EventOptions control={control} />
+        </View>
+        <View>
+          <FormField
+            control={control}
+            name="place"
+            label={t('events.place')}
+            glyph={MapPin}
+            enterKeyHint="done"
+          />
+          <FormField control={control} name="note" label={t('events.note')} multiline />
+        </View>
+        {edited && <EventActions entry={edited} hasChanges={formState.isDirty} onDeleted={leaveDeleted} />}
+      </ScrollBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { marginRight: 10 },
+  error: { marginHorizontal: space.gutter, marginBottom: space.sm },
+  card: { marginBottom: 12 },
+});

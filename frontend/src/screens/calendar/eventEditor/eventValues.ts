@@ -1,0 +1,90 @@
+import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import { fieldFault } from '@porchlight/common/contracts/errors';
+import { eventFields, type EventChanges, type EventFields } from '@porchlight/common/contracts/events';
+import type { Repeat } from '@porchlight/common/contracts/repeat';
+import { followDay } from '@porchlight/common/rules/repeatDays';
+import { hashKey } from '@tanstack/react-query';
+import { z } from 'zod';
+import { deviceZone } from '../../../utils/dates';
+import { daysBetween, daysLater, endsBeforeStart, timesOf, when, whenOf, type When } from './when';
+
+const details = eventFields.pick({ title: true, place: true, note: true, busy: true, reminderMin: true });
+
+export const eventValues = details.extend({
+  when: when.refine((value) => !endsBeforeStart(value), fieldFault('endBeforeStart')),
+  repeating: z.object({
+    /** `imported` is a rule that the editor can keep or replace, but not show. */
+    rule: z.union([eventFields.shape.repeat, z.literal('imported')]),
+    /** The rule's day when it was chosen. From there it follows the start. */
+    chosenOn: z.string(),
+    zone: z.string(),
+    /** From the start to the rule's day, which differ in another zone or when one occurrence was moved. */
+    daysAhead: z.number(),
+  }),
+});
+export type EventValues = z.infer<typeof eventValues>;
+
+type Schedule = Pick<EventValues, 'when' | 'repeating'>;
+
+export const blankValues = (value: When): EventValues => ({
+  title: '',
+  place: '',
+  note: '',
+  busy: true,
+  reminderMin: null,
+  when: value,
+  repeating: { rule: null, chosenOn: value.startDay, zone: deviceZone(), daysAhead: 0 },
+});
+
+export function valuesOf(entry: EntryDetail): EventValues {
+  const {
+    title,
+    place,
+    note = '',
+    busy,
+    reminderMin = null,
+    repeat,
+    repeatDay,
+    zone,
+    occurrenceStart,
+  } = entry;
+  const values = { ...blankValues(whenOf(entry)), title, place, note, busy, reminderMin };
+  if (!entry.repeats || !repeatDay || !zone) return values;
+  const repeating = {
+    rule: repeat ?? ('imported' as const),
+    chosenOn: repeatDay,
+    zone: occurrenceStart.includes('T') ? zone : deviceZone(),
+    daysAhead: daysBetween(values.when.startDay, repeatDay),
+  };
+  return { ...values, repeating };
+}
+
+/** A duplicate is one new event, here, with the details and times of the occurrence that it was made from. */
+export const duplicateOf = (entry: EntryDetail): EventValues => valuesOf({ ...entry, repeats: false });
+
+export const ruleDayOf = ({ when: { startDay }, repeating }: Schedule): string =>
+  daysLater(startDay, repeating.daysAhead);
+
+export function repeatOf(values: Schedule): Repeat | null {
+  const { rule, chosenOn } = values.repeating;
+  return rule && rule !== 'imported' ? followDay(rule, chosenOn, ruleDayOf(values)) : null;
+}
+
+export const fieldsOf = (values: EventValues): EventFields => ({
+  ...details.parse(values),
+  ...timesOf(values.when),
+  zone: values.repeating.zone,
+  repeat: repeatOf(values),
+});
+
+/** Only what was changed is sent, so that an edit made meanwhile on another device stays. */
+export function changesOf(values: EventValues, initial: EventValues): EventChanges {
+  const fields = fieldsOf(values);
+  const changed: (keyof EventFields)[] = details
+    .keyof()
+    .options.filter((name) => values[name] !== initial[name]);
+  if (when.keyof().options.some((name) => values.when[name] !== initial.when[name]))
+    changed.push('allDay', 'start', 'end', 'zone');
+  if (hashKey([values.repeating.rule]) !== hashKey([initial.repeating.rule])) changed.push('repeat', 'zone');
+  return Object.fromEntries(changed.map((name) => [name, fields[name]]));
+}

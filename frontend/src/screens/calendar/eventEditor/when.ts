@@ -1,0 +1,85 @@
+import type { Entry } from '@porchlight/common/contracts/calendar';
+import { day } from '@porchlight/common/contracts/fields';
+import { DAY, HOUR } from '@porchlight/common/durations';
+import dayjs from 'dayjs';
+import { z } from 'zod';
+import { dayOf } from '../../../utils/dates';
+import { serverNow } from '../../../utils/serverClock';
+
+/** An event's times as its fields show them: on this device's clock, and with the last day included. */
+export const when = z.object({
+  allDay: z.boolean(),
+  startDay: day,
+  startTime: z.string(),
+  endDay: day,
+  endTime: z.string(),
+});
+export type When = z.infer<typeof when>;
+
+type Times = Pick<Entry, 'allDay' | 'start' | 'end'>;
+
+const USUAL_START = '09:00';
+
+// Sums on the clock's face are done in UTC, where no hour is skipped.
+const onFace = (date: string, time = '00:00'): number => Date.parse(`${date}T${time}:00Z`);
+
+export const daysBetween = (from: string, to: string): number => (onFace(to) - onFace(from)) / DAY;
+export const daysLater = (date: string, days: number): string => dayOf(dayjs(date).add(days, 'day'));
+
+function lasting(startDay: string, startTime: string, length: number, allDay: boolean): When {
+  const end = new Date(onFace(startDay, startTime) + length).toISOString();
+  return { allDay, startDay, startTime, endDay: end.slice(0, 10), endTime: end.slice(11, 16) };
+}
+
+/** An hour, from the given time or else the next full one. Both come from an address, so either may be nonsense. */
+export function firstWhen(date?: string, time?: string): When {
+  const nextHour = dayjs(serverNow()).add(1, 'hour').startOf('hour');
+  const startDay = day.safeParse(date).data ?? dayOf(nextHour);
+  const usual = startDay === dayOf(nextHour) ? nextHour.format('HH:mm') : USUAL_START;
+  return lasting(startDay, z.iso.time({ precision: -1 }).safeParse(time).data ?? usual, HOUR, false);
+}
+
+export function whenOf({ allDay, start, end }: Times): When {
+  if (allDay) return { ...lasting(start, USUAL_START, HOUR, true), endDay: daysLater(end, -1) };
+  const timeOf = (instant: string): string => dayjs(instant).format('HH:mm');
+  return {
+    allDay,
+    startDay: dayOf(start),
+    startTime: timeOf(start),
+    endDay: dayOf(end),
+    endTime: timeOf(end),
+  };
+}
+
+const lengthOf = ({ startDay, startTime, endDay, endTime }: When): number =>
+  onFace(endDay, endTime) - onFace(startDay, startTime);
+
+export const endsBeforeStart = (value: When): boolean =>
+  value.allDay ? value.endDay < value.startDay : lengthOf(value) < 0;
+
+export function timesOf(value: When): Times {
+  const { allDay, startDay, startTime, endDay, endTime } = value;
+  if (allDay) return { allDay, start: startDay, end: daysLater(endDay, 1) };
+  const start = dayjs(`${startDay}T${startTime}`);
+  const end = dayjs(`${endDay}T${endTime}`);
+  // A start that the clocks skip moves on, and may pass the end.
+  return {
+    allDay,
+    start: start.toISOString(),
+    end: (end.isAfter(start) ? end : start.add(lengthOf(value))).toISOString(),
+  };
+}
+
+/** The end moves along, so that the event keeps its length. */
+export function startingAt(value: When, start: Partial<Pick<When, 'startDay' | 'startTime'>>): When {
+  const moved = { ...value, ...start };
+  // Moving the start is also a way to mend an end that was put too early.
+  return endsBeforeStart(value)
+    ? moved
+    : lasting(moved.startDay, moved.startTime, lengthOf(value), value.allDay);
+}
+
+export function withAllDay(value: When, allDay: boolean): When {
+  const next = { ...value, allDay };
+  return endsBeforeStart(next) ? lasting(value.startDay, value.startTime, HOUR, allDay) : next;
+}

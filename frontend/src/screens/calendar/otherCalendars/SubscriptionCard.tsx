@@ -1,0 +1,93 @@
+import { setStringAsync } from 'expo-clipboard';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Copy from 'lucide-react-native/icons/copy';
+import Link from 'lucide-react-native/icons/link';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { confirm, showToast } from '../../../components/feedback';
+import { openAddress } from '../../../components/openAddress';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { Text } from '../../../components/Text';
+import { useSubscription, useSwitchSubscription } from '../../../services/calendarFiles';
+import { space } from '../../../theme/scales';
+import { useDates } from '../../../utils/dates';
+import { describeFault } from '../../../utils/faults';
+
+export function SubscriptionCard(): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { data, error, refetch } = useSubscription();
+  const { data: address, mutate, isPending } = useSwitchSubscription();
+  const since = data?.createdAt;
+
+  const turn = (on: boolean): void => mutate(on, { onError: (fault) => showToast(describeFault(fault)) });
+
+  async function revoke(then: 'off' | 'renew'): Promise<void> {
+    const agreed = await confirm({
+      title: t(`events.subscription.${then}Title`),
+      message: t('events.subscription.revokeMessage'),
+      action: t(`events.subscription.${then}`),
+      danger: true,
+    });
+    if (agreed) turn(then === 'renew');
+  }
+
+  async function copy(text: string): Promise<void> {
+    const copied = await setStringAsync(text).catch(() => false);
+    showToast(t(copied ? 'events.subscription.copied' : 'errors.deviceFault'));
+  }
+
+  const shown = since ? address : undefined;
+  return (
+    <SettingsCard
+      caption={t('events.subscription.caption')}
+      footnote={t(shown ? 'events.subscription.shownOnce' : 'events.subscription.help')}
+    >
+      <SwitchRow
+        glyph={Link}
+        label={t('events.subscription.label')}
+        detail={since ? t('events.subscription.since', { date: dates.date(since) }) : undefined}
+        on={!!since}
+        disabled={!data || isPending}
+        onChange={(on) => (on ? turn(true) : revoke('off'))}
+      />
+      {shown && (
+        <Text selectable kind="meta" tone="text" style={styles.address}>
+          {shown}
+        </Text>
+      )}
+      {shown && (
+        <SettingsRow
+          glyph={Copy}
+          label={t('events.subscription.copy')}
+          trailing={null}
+          onPress={() => copy(shown)}
+        />
+      )}
+      {shown && (
+        <SettingsRow
+          glyph={CalendarPlus}
+          label={t('events.subscription.open')}
+          onPress={() => openAddress(shown.replace(/^https?/, 'webcal'))}
+        />
+      )}
+      {since && !shown && (
+        <SettingsRow
+          glyph={RefreshCw}
+          label={t('events.subscription.renew')}
+          disabled={isPending}
+          onPress={() => revoke('renew')}
+        />
+      )}
+      {error && !data && (
+        <SettingsRow label={t('general.retry')} detail={describeFault(error)} onPress={refetch} />
+      )}
+    </SettingsCard>
+  );
+}
+
+const styles = StyleSheet.create({ address: { paddingHorizontal: space.md, paddingVertical: 14 } });

@@ -1,0 +1,76 @@
+import {
+  CALENDAR_TYPE,
+  calendarFilesApi,
+  importLimits,
+  MOST_IMPORT_BYTES,
+  subscriptionApi,
+  type CalendarImport,
+  type ImportReport,
+} from '@porchlight/common/contracts/calendarFiles';
+import type { Reply } from '@porchlight/common/contracts/endpoint';
+import { MINUTE } from '@porchlight/common/durations';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { PickedFile } from '../device/files';
+import { deviceZone } from '../utils/dates';
+import { Fault } from '../utils/faults';
+import { call } from './api';
+import { allItems, byCursor, refresh, type DataKey } from './queries';
+
+const importsKey: DataKey = ['calendar', null, 'imports'];
+const subscriptionKey: DataKey = ['calendar', null, 'subscription'];
+
+/** Enough to send the largest file over a weak connection. */
+const IMPORT_TIMEOUT = 10 * MINUTE;
+
+function useCalendarMutation<Result, Input>(
+  mutationFn: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const client = useQueryClient();
+  return useMutation({ mutationFn, onSuccess: () => void refresh(client, ['calendar']) });
+}
+
+async function sendFile({ name, size, read }: PickedFile): Promise<ImportReport> {
+  if (size > MOST_IMPORT_BYTES) throw new Fault('calendarTooLarge', 413, { limit: importLimits.megabytes });
+  return call(
+    calendarFilesApi.import,
+    { query: { zone: deviceZone(), name: name.replace(/\.\w+$/, '') } },
+    { data: await read(), headers: { 'content-type': CALENDAR_TYPE }, timeout: IMPORT_TIMEOUT },
+  );
+}
+
+export const useImportCalendar = (): UseMutationResult<ImportReport, Error, PickedFile> =>
+  useCalendarMutation(sendFile);
+
+export const useImports = (): UseInfiniteQueryResult<CalendarImport[]> =>
+  useInfiniteQuery({
+    queryKey: importsKey,
+    queryFn: ({ pageParam }) => call(calendarFilesApi.imports, { query: { cursor: pageParam } }),
+    select: allItems<CalendarImport>,
+    ...byCursor,
+  });
+
+export const useRemoveImport = (): UseMutationResult<undefined, Error, string> =>
+  useCalendarMutation((id: string) => call(calendarFilesApi.removeImport, { params: { id } }));
+
+export const useSubscription = (): UseQueryResult<Reply<typeof subscriptionApi.get>> =>
+  useQuery({ queryKey: subscriptionKey, queryFn: () => call(subscriptionApi.get) });
+
+/** Turning it on gives a new address, which is never stored on the device. */
+export function useSwitchSubscription(): UseMutationResult<string | undefined, Error, boolean> {
+  const client = useQueryClient();
+  return useMutation({
+    async mutationFn(on) {
+      const made = await (on ? call(subscriptionApi.create) : call(subscriptionApi.revoke));
+      client.setQueryData(subscriptionKey, { createdAt: made?.createdAt ?? null });
+      return made?.url;
+    },
+  });
+}
