@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { EventEditorScreen } from '../screens/calendar/eventEditor/EventEditorScreen';
+import { OtherCalendarsScreen } from '../screens/calendar/otherCalendars/OtherCalendarsScreen';
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { NotificationSettingsScreen } from '../screens/inbox/NotificationSettingsScreen';
@@ -19,6 +21,8 @@ export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Component
   ExportBlogs: ExportBlogsScreen,
   MyThemes: MyThemesScreen,
   ThemeEditor: ThemeEditorScreen,
+  EventEditor: EventEditorScreen,
+  OtherCalendars: OtherCalendarsScreen,
   Inbox: InboxScreen,
   NotificationSettings: NotificationSettingsScreen,
 };

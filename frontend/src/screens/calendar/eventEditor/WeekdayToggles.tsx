@@ -7,7 +7,7 @@ import { useDevice } from '../../../contexts/device';
 import { themedStyles } from '../../../contexts/palette';
 import { radius, TOUCH_SIZE } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
-import { daysLater } from './when';
+import { addDays } from '../../../utils/days';
 
 const A_SUNDAY = '2024-01-07';
 
@@ -25,7 +25,7 @@ export function WeekdayToggles({ chosen, onChange }: Props): ReactNode {
     <Row gap={0} style={styles.week}>
       {Array.from({ length: 7 }, (_, column) => {
         const weekday = (firstWeekday + column) % 7;
-        const sample = daysLater(A_SUNDAY, weekday);
+        const sample = addDays(A_SUNDAY, weekday);
         const on = chosen.includes(weekday);
         const next = on ? chosen.filter((other) => other !== weekday) : [...chosen, weekday];
         return (

@@ -5,9 +5,10 @@ import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
 import { space } from '../../../theme/scales';
+import { addDays } from '../../../utils/days';
 import { describeFieldFault } from '../../../utils/faults';
 import { eventValues } from './eventValues';
-import { daysLater, startingAt, type When } from './when';
+import { startingAt, type When } from './when';
 
 interface Props {
   value: When;
@@ -63,7 +64,7 @@ export function WhenFields({ value, onChange }: Props): ReactNode {
           look="outlined"
           label={t('events.endNextDay')}
           style={styles.mend}
-          onPress={() => onChange({ ...value, endDay: daysLater(endDay, 1) })}
+          onPress={() => onChange({ ...value, endDay: addDays(endDay, 1) })}
         />
       )}
     </View>

@@ -6,7 +6,8 @@ import { followDay } from '@porchlight/common/rules/repeatDays';
 import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { deviceZone } from '../../../utils/dates';
-import { daysBetween, daysLater, endsBeforeStart, timesOf, when, whenOf, type When } from './when';
+import { addDays } from '../../../utils/days';
+import { daysBetween, endsBeforeStart, timesOf, when, whenOf, type When } from './when';
 
 const details = eventFields.pick({ title: true, place: true, note: true, busy: true, reminderMin: true });
 
@@ -63,7 +64,7 @@ export function valuesOf(entry: EntryDetail): EventValues {
 export const duplicateOf = (entry: EntryDetail): EventValues => valuesOf({ ...entry, repeats: false });
 
 export const ruleDayOf = ({ when: { startDay }, repeating }: Schedule): string =>
-  daysLater(startDay, repeating.daysAhead);
+  addDays(startDay, repeating.daysAhead);
 
 export function repeatOf(values: Schedule): Repeat | null {
   const { rule, chosenOn } = values.repeating;

@@ -4,6 +4,7 @@ import { DAY, HOUR } from '@porchlight/common/durations';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { dayOf } from '../../../utils/dates';
+import { addDays } from '../../../utils/days';
 import { serverNow } from '../../../utils/serverClock';
 
 /** An event's times as its fields show them: on this device's clock, and with the last day included. */
@@ -24,7 +25,6 @@ const USUAL_START = '09:00';
 const onFace = (date: string, time = '00:00'): number => Date.parse(`${date}T${time}:00Z`);
 
 export const daysBetween = (from: string, to: string): number => (onFace(to) - onFace(from)) / DAY;
-export const daysLater = (date: string, days: number): string => dayOf(dayjs(date).add(days, 'day'));
 
 function lasting(startDay: string, startTime: string, length: number, allDay: boolean): When {
   const end = new Date(onFace(startDay, startTime) + length).toISOString();
@@ -40,7 +40,7 @@ export function firstWhen(date?: string, time?: string): When {
 }
 
 export function whenOf({ allDay, start, end }: Times): When {
-  if (allDay) return { ...lasting(start, USUAL_START, HOUR, true), endDay: daysLater(end, -1) };
+  if (allDay) return { ...lasting(start, USUAL_START, HOUR, true), endDay: addDays(end, -1) };
   const timeOf = (instant: string): string => dayjs(instant).format('HH:mm');
   return {
     allDay,
@@ -59,7 +59,7 @@ export const endsBeforeStart = (value: When): boolean =>
 
 export function timesOf(value: When): Times {
   const { allDay, startDay, startTime, endDay, endTime } = value;
-  if (allDay) return { allDay, start: startDay, end: daysLater(endDay, 1) };
+  if (allDay) return { allDay, start: startDay, end: addDays(endDay, 1) };
   const start = dayjs(`${startDay}T${startTime}`);
   const end = dayjs(`${endDay}T${endTime}`);
   // A start that the clocks skip moves on, and may pass the end.
