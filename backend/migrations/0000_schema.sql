@@ -147,10 +147,12 @@ CREATE TABLE "media" (
 	"uploader_id" uuid,
 	"purpose" text NOT NULL,
 	"storage_key" uuid NOT NULL,
+	"format" text DEFAULT 'jpeg' NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"placeholder" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"in_use_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "notification_kinds_off" (
@@ -395,7 +397,7 @@ CREATE INDEX "personal_events_import_id_index" ON "personal_events" USING btree 
 CREATE INDEX "personal_events_family_id_index" ON "personal_events" USING btree ("family_id") WHERE family_id is not null;--> statement-breakpoint
 CREATE INDEX "flash_photos_group_id_expires_at_id_index" ON "flash_photos" USING btree ("group_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "flash_photos_expires_at_index" ON "flash_photos" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "flash_photos_uploader_profile_id_index" ON "flash_photos" USING btree ("uploader_profile_id");--> statement-breakpoint
+CREATE INDEX "flash_photos_uploader_profile_id_expires_at_id_index" ON "flash_photos" USING btree ("uploader_profile_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "flash_reads_user_id_index" ON "flash_reads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_joined_at_group_id_index" ON "memberships" USING btree ("user_id","joined_at","group_id");--> statement-breakpoint
@@ -407,6 +409,7 @@ CREATE INDEX "profiles_group_id_index" ON "profiles" USING btree ("group_id");--
 CREATE INDEX "profiles_avatar_media_id_index" ON "profiles" USING btree ("avatar_media_id");--> statement-breakpoint
 CREATE INDEX "media_group_id_index" ON "media" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "media_by_last_use" ON "media" USING btree (coalesce("in_use_at", "created_at"));--> statement-breakpoint
 CREATE INDEX "notification_batches_recipient_id_last_at_id_index" ON "notification_batches" USING btree ("recipient_id","last_at","id");--> statement-breakpoint
 CREATE INDEX "notification_batches_unread" ON "notification_batches" USING btree ("recipient_id","last_at") WHERE not "notification_batches"."read";--> statement-breakpoint
 CREATE INDEX "notification_batches_deliver_at_index" ON "notification_batches" USING btree ("deliver_at") WHERE not "notification_batches"."sent";--> statement-breakpoint

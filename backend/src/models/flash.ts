@@ -24,7 +24,7 @@ export const flashPhotos = pgTable(
   (table) => [
     index().on(table.groupId, table.expiresAt, table.id),
     index().on(table.expiresAt),
-    index().on(table.uploaderProfileId),
+    index().on(table.uploaderProfileId, table.expiresAt, table.id),
   ],
 );
 

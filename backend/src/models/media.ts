@@ -1,3 +1,5 @@
+import { mediaPurposes } from '@porchlight/common/contracts/media';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 import { groups } from './groups';
@@ -11,15 +13,25 @@ export const media = pgTable(
       .notNull()
       .references(() => groups.id, { onDelete: 'cascade' }),
     uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    purpose: text({ enum: ['post', 'flash', 'avatar'] }).notNull(),
+    purpose: text({ enum: mediaPurposes }).notNull(),
     /** Names this photo's files. The server makes it, so no client-made id can reach another's files. */
     storageKey: uuid().notNull(),
+    /** Of the full size. Only a photo with transparency is a PNG. */
+    format: text({ enum: ['jpeg', 'png'] })
+      .notNull()
+      .default('jpeg'),
     width: integer().notNull(),
     height: integer().notNull(),
     placeholder: text().notNull(),
     createdAt: instant().notNull(),
+    /** When the sweep last found it in use, so that it need not look at every photo every time. */
+    inUseAt: instant(),
   },
-  (table) => [index().on(table.groupId), index().on(table.uploaderId)],
+  (table) => [
+    index().on(table.groupId),
+    index().on(table.uploaderId),
+    index('media_by_last_use').on(sql`coalesce(${table.inUseAt}, ${table.createdAt})`),
+  ],
 );
 
 /** Files that no record points to. A trigger adds a row whenever a media row goes, by cascade too. */

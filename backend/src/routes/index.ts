@@ -16,3 +16,5 @@ export { eventRoutes } from './events';
 export { commentRoutes } from './comments';
 export { postRoutes } from './posts';
 export { calendarFileRoutes, calendarImportRoute } from './calendarFiles';
+export { flashRoutes } from './flash';
+export { mediaRoutes } from './media';

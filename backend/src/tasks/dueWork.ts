@@ -7,3 +7,4 @@ export { forgetOldSessions } from '../services/sessions';
 export { forgetOldSignInLinks } from '../services/signIn/links';
 export { reviewSubscriptions } from '../services/premium/plans';
 export { forgetDeletedEvents } from '../services/events/remove';
+export { sweepPhotos } from '../services/media/sweep';

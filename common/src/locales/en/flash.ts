@@ -1,3 +1,5 @@
 export const words = {};
 
-export const errors = {};
+export const errors = {
+  flashQuotaSpent: "You've shared all {{limit, number}} of this month's flash photos.",
+};

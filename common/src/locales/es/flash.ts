@@ -1,3 +1,5 @@
 export const words = {};
 
-export const errors = {};
+export const errors = {
+  flashQuotaSpent: 'Ya has compartido las {{limit, number}} fotos flash de este mes.',
+};

@@ -1,3 +1,26 @@
-export const words = {};
+export const words = {
+  firstOnly_one: 'Solo cabe una foto, así que se tomó la primera.',
+  firstOnly_many: 'Puedes añadir {{count}} fotos a la vez, así que se tomaron las {{count}} primeras.',
+  firstOnly_other: 'Puedes añadir {{count}} fotos a la vez, así que se tomaron las {{count}} primeras.',
+  notKept_one: 'No se pudo guardar una foto en este dispositivo. Libera espacio y añádela de nuevo.',
+  notKept_many:
+    'No se pudieron guardar {{count}} fotos en este dispositivo. Libera espacio y añádelas de nuevo.',
+  notKept_other:
+    'No se pudieron guardar {{count}} fotos en este dispositivo. Libera espacio y añádelas de nuevo.',
+  saved_one: 'Foto guardada',
+  saved_many: '{{count}} fotos guardadas',
+  saved_other: '{{count}} fotos guardadas',
+  savedSome: 'Guardadas: {{done, number}} de {{total, number}}. {{reason}}',
+  accessOff: {
+    title: 'El acceso a las fotos está desactivado',
+    message: 'Para guardar fotos, permite en Ajustes que Porchlight las añada a tu fototeca.',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  notAPhoto: 'Ese archivo no es una foto. Usa JPEG, PNG, WebP, AVIF, HEIC o GIF.',
+  photoDamaged: 'Esa foto está dañada o incompleta y no se puede abrir.',
+  photoTooLarge: 'Esa foto pesa más de {{limit, number}} MB.',
+  photoTooManyPixels: 'Esa foto supera los {{limit, number}} megapíxeles, el máximo para su formato.',
+  photoNotOnDevice: 'Esta foto ya no está en este dispositivo. Quítala y añádela de nuevo.',
+};

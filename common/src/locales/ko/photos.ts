@@ -1,3 +1,18 @@
-export const words = {};
+export const words = {
+  firstOnly_other: '한 번에 {{count}}장까지 추가할 수 있어 처음 {{count}}장만 골랐어요.',
+  notKept_other: '사진 {{count}}장을 기기에 보관하지 못했어요. 공간을 비운 뒤 다시 추가해 주세요.',
+  saved_other: '사진 {{count}}장을 저장했어요',
+  savedSome: '{{total, number}}장 중 {{done, number}}장을 저장했어요. {{reason}}',
+  accessOff: {
+    title: '사진 접근이 꺼져 있어요',
+    message: '사진을 저장하려면 설정에서 Porchlight가 사진 보관함에 추가하도록 허용해 주세요.',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  notAPhoto: '사진 파일이 아니에요. JPEG, PNG, WebP, AVIF, HEIC, GIF를 사용해 주세요.',
+  photoDamaged: '사진이 손상되었거나 중간에 잘려서 열 수 없어요.',
+  photoTooLarge: '사진이 {{limit, number}}MB를 넘어요.',
+  photoTooManyPixels: '사진이 이 형식의 한도인 {{limit, number}}메가픽셀을 넘어요.',
+  photoNotOnDevice: '이 사진은 더 이상 기기에 없어요. 삭제한 뒤 다시 추가해 주세요.',
+};

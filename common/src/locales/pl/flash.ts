@@ -1,3 +1,5 @@
 export const words = {};
 
-export const errors = {};
+export const errors = {
+  flashQuotaSpent: 'Limit {{limit, number}} zdjęć flash na ten miesiąc został wykorzystany.',
+};

@@ -1,0 +1,144 @@
+import type { Parsed } from '@porchlight/common/contracts/endpoint';
+import { id, instant } from '@porchlight/common/contracts/fields';
+import {
+  flashLimits,
+  type flashApi,
+  type FlashPhoto,
+  type GridPage,
+} from '@porchlight/common/contracts/flash';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { and, count, desc, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { photoComments } from '../../models/comments';
+import { flashPhotos } from '../../models/flash';
+import { profiles } from '../../models/groups';
+import { media } from '../../models/media';
+import { admit } from '../access';
+import { authorColumns } from '../authors';
+import type { Outgoing } from '../outgoing';
+import { readCursor, toPage } from '../paging';
+import type { Viewer } from '../sessions';
+
+const { pageSize } = flashLimits;
+const { placeholder } = sql;
+const NO_ID = '00000000-0000-0000-0000-000000000000';
+
+const listKey = z.tuple([instant, id]);
+/** A photo's place in its roll, then the roll's place among the others. */
+const gridKey = z.tuple([instant, id, instant, id]);
+
+const photoColumns = {
+  ...getTableColumns(flashPhotos),
+  width: media.width,
+  height: media.height,
+  placeholder: media.placeholder,
+  commentCount: sql<number>`(select count(*)::int from ${photoComments}
+    where ${photoComments.flashPhotoId} = ${flashPhotos.id})`,
+};
+
+const inGroup = eq(flashPhotos.groupId, placeholder('groupId'));
+const isLive = gt(flashPhotos.expiresAt, placeholder('now'));
+const pastCursor = sql`(${flashPhotos.expiresAt}, ${flashPhotos.id}) < (${placeholder('expiresAt')}, ${placeholder('id')})`;
+const newestFirst = sql`${flashPhotos.expiresAt} desc, ${flashPhotos.id} desc`;
+
+const newestWhere = (name: string, condition?: SQL) =>
+  prepared((db) =>
+    db
+      .select(photoColumns)
+      .from(flashPhotos)
+      .innerJoin(media, eq(media.id, flashPhotos.mediaId))
+      .where(and(inGroup, isLive, pastCursor, condition))
+      .orderBy(newestFirst)
+      .limit(pageSize + 1)
+      .prepare(name),
+  );
+
+const photosOfGroup = newestWhere('flash_of_group');
+const photosOfProfile = newestWhere(
+  'flash_of_profile',
+  eq(flashPhotos.uploaderProfileId, placeholder('profileId')),
+);
+
+const rollsOfGroup = prepared((db) => {
+  const live = db
+    .select({
+      profileId: flashPhotos.uploaderProfileId,
+      count: count().as('count'),
+      endsAt: sql`max(${flashPhotos.expiresAt})`.mapWith(flashPhotos.expiresAt).as('ends_at'),
+    })
+    .from(flashPhotos)
+    .where(and(inGroup, isLive))
+    .groupBy(flashPhotos.uploaderProfileId)
+    .as('live');
+  return db
+    .select({ uploader: authorColumns, count: live.count, endsAt: live.endsAt })
+    .from(live)
+    .innerJoin(profiles, eq(profiles.id, live.profileId))
+    .orderBy(desc(live.endsAt), desc(profiles.id))
+    .prepare('flash_rolls');
+});
+
+/** Reads at most a page of each roll, however long the rolls are. */
+const photosOfRolls = prepared((db) => {
+  const profileIds = sql`${placeholder('profileIds')}::uuid[]`;
+  const most = sql.raw(String(pageSize + 1));
+  const onPage = sql`${flashPhotos.id} = any(array(
+    select head.id from unnest(${profileIds}) with ordinality as roll (profile_id, place), lateral (
+      select ${flashPhotos.id}, ${flashPhotos.expiresAt} from ${flashPhotos}
+      where ${flashPhotos.uploaderProfileId} = roll.profile_id and ${isLive}
+        and (${flashPhotos.expiresAt}, ${flashPhotos.id}) < (
+          case roll.profile_id when ${placeholder('profileId')} then ${placeholder('expiresAt')}::timestamptz
+            else 'infinity' end,
+          ${placeholder('id')})
+      order by ${newestFirst} limit ${most}
+    ) as head order by roll.place, head.expires_at desc, head.id desc limit ${most}))`;
+  return db
+    .select(photoColumns)
+    .from(flashPhotos)
+    .innerJoin(media, eq(media.id, flashPhotos.mediaId))
+    .where(onPage)
+    .orderBy(sql`array_position(${profileIds}, ${flashPhotos.uploaderProfileId})`, newestFirst)
+    .prepare('flash_of_rolls');
+});
+
+export async function listFlashPhotos(
+  context: Context,
+  viewer: Viewer,
+  { groupId, profileId, cursor }: Parsed<typeof flashApi.list>['query'],
+): Promise<Page<Outgoing<FlashPhoto>>> {
+  await admit(context, viewer, { groupId });
+  const [expiresAt, lastId] = readCursor(listKey, cursor) ?? ['infinity', NO_ID];
+  const query = (profileId ? photosOfProfile : photosOfGroup)(context.db);
+  const rows = await query.execute({ groupId, profileId, expiresAt, id: lastId, now: context.clock.now() });
+  return toPage(rows, pageSize, (last) => [last.expiresAt, last.id]);
+}
+
+export async function listFlashByUploader(
+  context: Context,
+  viewer: Viewer,
+  { groupId, cursor }: Parsed<typeof flashApi.grid>['query'],
+): Promise<Outgoing<GridPage>> {
+  await admit(context, viewer, { groupId });
+  const now = context.clock.now();
+  const [expiresAt, lastId = NO_ID, rollEndsAt, profileId = NO_ID] = readCursor(gridKey, cursor) ?? [];
+  const reached = rollEndsAt ? Date.parse(rollEndsAt) : Infinity;
+  const ahead = (await rollsOfGroup(context.db).execute({ groupId, now }))
+    .filter(({ uploader, endsAt }) => +endsAt < reached || (+endsAt === reached && uploader.id <= profileId))
+    // The first roll may be used up, and every other has a photo at least.
+    .slice(0, pageSize + 2);
+  const profileIds = ahead.map(({ uploader }) => uploader.id);
+  const rows = await photosOfRolls(context.db).execute({ profileIds, profileId, expiresAt, id: lastId, now });
+  const page = toPage(rows, pageSize, (last) => [
+    last.expiresAt,
+    last.id,
+    ahead[profileIds.indexOf(last.uploaderProfileId)]?.endsAt ?? last.expiresAt,
+    last.uploaderProfileId,
+  ]);
+  return {
+    ...page,
+    rolls: ahead.map((roll) => ({ uploader: roll.uploader, count: roll.count })),
+    serverTime: now,
+  };
+}

@@ -1,0 +1,55 @@
+import type { Quota } from '@porchlight/common/contracts/flash';
+import { plans } from '@porchlight/common/limits';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { prepared } from '../../database/prepared';
+import { monthlyQuotas } from '../../models/flash';
+import type { Outgoing } from '../outgoing';
+import { Refusal } from '../refusal';
+import type { Viewer } from '../sessions';
+
+const monthOf = (moment: Date): string => moment.toISOString().slice(0, 7);
+
+const limitOf = ({ isPremium }: Viewer): number => plans[isPremium ? 'premium' : 'free'].flashPhotosPerMonth;
+
+const countOfMonth = prepared((db) =>
+  db
+    .select({ count: monthlyQuotas.count })
+    .from(monthlyQuotas)
+    .where(
+      and(
+        eq(monthlyQuotas.userId, sql.placeholder('userId')),
+        eq(monthlyQuotas.month, sql.placeholder('month')),
+      ),
+    )
+    .prepare('flash_count_of_month'),
+);
+
+export async function getQuota({ db, clock }: Context, viewer: Viewer): Promise<Outgoing<Quota>> {
+  const now = clock.now();
+  const [month] = await countOfMonth(db).execute({ userId: viewer.id, month: monthOf(now) });
+  const resetsAt = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1));
+  return { used: month?.count ?? 0, limit: limitOf(viewer), resetsAt };
+}
+
+export async function hasQuotaLeft(context: Context, viewer: Viewer): Promise<boolean> {
+  const { used, limit } = await getQuota(context, viewer);
+  return used < limit;
+}
+
+export const quotaRefusal = (viewer: Viewer): Refusal =>
+  new Refusal(viewer.isPremium ? 429 : 402, 'flashQuotaSpent', { limit: limitOf(viewer) });
+
+/** Checks and counts in one statement, which holds the limit under parallel uploads. */
+export async function spendQuota(tx: Queries, viewer: Viewer, now: Date): Promise<void> {
+  const { rowCount } = await tx
+    .insert(monthlyQuotas)
+    .values({ userId: viewer.id, month: monthOf(now), count: 1 })
+    .onConflictDoUpdate({
+      target: [monthlyQuotas.userId, monthlyQuotas.month],
+      set: { count: sql`${monthlyQuotas.count} + 1` },
+      setWhere: lt(monthlyQuotas.count, limitOf(viewer)),
+    });
+  if (!rowCount) throw quotaRefusal(viewer);
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { flashLimits } from '@porchlight/common/contracts/flash';
+import type { StoredMedia } from '@porchlight/common/contracts/media';
+import { later } from '@porchlight/common/durations';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { flashPhotos } from '../../models/flash';
+import { media } from '../../models/media';
+import { admit, type Right } from '../access';
+import { announceChange } from '../announce';
+import { recordHappening } from '../happenings';
+import { fileName, widthsOf } from '../media/files';
+import { findRepeat, storePhoto, type Destination } from '../media/store';
+import { inTurn } from '../media/turns';
+import { found } from '../refusal';
+import type { Viewer } from '../sessions';
+import { spendQuota } from './quota';
+
+/** Call it in the transaction that records the upload. The flash photo takes the upload's id. */
+export async function shareAsFlash(
+  tx: Queries,
+  viewer: Viewer,
+  { id, groupId, profileId }: Record<'id' | 'groupId' | 'profileId', string>,
+  now: Date,
+): Promise<void> {
+  await spendQuota(tx, viewer, now);
+  await tx.insert(flashPhotos).values({
+    id,
+    groupId,
+    mediaId: id,
+    uploaderProfileId: profileId,
+    createdAt: now,
+    expiresAt: later(now, flashLimits.lifetime),
+  });
+  await recordHappening(tx, { kind: 'flashUploaded', groupId, actorProfileId: profileId, flashPhotoId: id });
+  await announceChange(tx, { groupId }, 'flash');
+}
+
+async function mediaOfLiveFlash(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  right: Right,
+): Promise<typeof media.$inferSelect> {
+  const [candidate] = await context.db
+    .select({ ...getTableColumns(media), authorUserId: media.uploaderId })
+    .from(flashPhotos)
+    .innerJoin(media, eq(media.id, flashPhotos.mediaId))
+    .where(and(eq(flashPhotos.id, id), gt(flashPhotos.expiresAt, context.clock.now())));
+  return (await admit(context, viewer, candidate, right)).record;
+}
+
+/** The photo still counts towards its month. */
+export async function removeFlashPhoto(context: Context, viewer: Viewer, id: string): Promise<void> {
+  const { id: mediaId, groupId } = await mediaOfLiveFlash(context, viewer, id, 'authorOrOwner');
+  await context.db.transaction(async (tx) => {
+    await tx.delete(media).where(eq(media.id, mediaId));
+    await announceChange(tx, { groupId }, 'flash', 'notifications');
+  });
+}
+
+/** The copy has files of its own, so it outlives the flash. */
+export async function keepFlashPhoto(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  copyId: string = randomUUID(),
+): Promise<StoredMedia> {
+  const original = await mediaOfLiveFlash(context, viewer, id, 'author');
+  const { groupId, storageKey, format, width, height, placeholder } = original;
+  const destination: Destination = { id: copyId, groupId, uploaderId: viewer.id, purpose: 'post' };
+  return inTurn(viewer.id, async () => {
+    const repeat = await findRepeat(context.db, destination);
+    if (repeat) return repeat;
+    const files = await Promise.all(
+      (['full', ...widthsOf(width)] as const).map(async (size) => ({
+        size,
+        bytes: await buffer(found(await context.gateways.storage.open(fileName(storageKey, size)))),
+      })),
+    );
+    return storePhoto(context, destination, { format, width, height, placeholder, files });
+  });
+}

@@ -1,0 +1,55 @@
+import type { Readable } from 'node:stream';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
+import { flashPhotos } from '../../models/flash';
+import { media } from '../../models/media';
+import { admit } from '../access';
+import { found, Refusal } from '../refusal';
+import type { Viewer } from '../sessions';
+import { fileName, sizeToServe } from './files';
+import { isInUse } from './uses';
+
+interface ServedPhoto {
+  type: string;
+  isFleeting: boolean;
+  content: Readable;
+}
+
+const mediaById = prepared((db) =>
+  db
+    .select({
+      groupId: media.groupId,
+      uploaderId: media.uploaderId,
+      purpose: media.purpose,
+      storageKey: media.storageKey,
+      format: media.format,
+      width: media.width,
+      expiresAt: flashPhotos.expiresAt,
+      isInUse,
+    })
+    .from(media)
+    .leftJoin(flashPhotos, eq(flashPhotos.mediaId, media.id))
+    .where(eq(media.id, sql.placeholder('id')))
+    .prepare('media_by_id'),
+);
+
+/** Until something shows an upload to the group, it is its uploader's alone. */
+export async function fetchPhoto(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  width: number | undefined,
+): Promise<ServedPhoto> {
+  const [candidate] = await mediaById(context.db).execute({ id });
+  const { record } = await admit(context, viewer, candidate);
+  const isFleeting = record.purpose === 'flash';
+  const isVisible = isFleeting
+    ? record.expiresAt !== null && record.expiresAt > context.clock.now()
+    : record.isInUse || record.uploaderId === viewer.id;
+  if (!isVisible) throw new Refusal(404, 'notFound');
+
+  const size = sizeToServe(record.width, width);
+  const content = found(await context.gateways.storage.open(fileName(record.storageKey, size)));
+  return { type: `image/${size === 'full' ? record.format : 'webp'}`, isFleeting, content };
+}

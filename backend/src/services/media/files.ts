@@ -1,0 +1,21 @@
+import { photoWidths } from '@porchlight/common/contracts/media';
+import type { MediaStorage } from '../../gateways/mediaStorage';
+
+export type Size = 'full' | (typeof photoWidths)[number];
+
+export const fileName = (storageKey: string, size: Size): string => `${storageKey}-${size}`;
+
+export const fullSizeName = (storageKey: string): string => fileName(storageKey, 'full');
+
+/** The smaller sizes that a photo has. It is never enlarged, so the first that holds it whole is the last. */
+export const widthsOf = (photoWidth: number): Exclude<Size, 'full'>[] =>
+  photoWidths.filter((_, index) => (photoWidths[index - 1] ?? 0) < photoWidth);
+
+export function sizeToServe(photoWidth: number, wanted: number | undefined): Size {
+  if (wanted === undefined) return 'full';
+  return photoWidths.find((width) => width >= Math.min(wanted, photoWidth)) ?? 'full';
+}
+
+export async function removeFiles(storage: MediaStorage, storageKey: string): Promise<void> {
+  for (const size of ['full', ...photoWidths] as const) await storage.remove(fileName(storageKey, size));
+}

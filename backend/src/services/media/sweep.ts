@@ -1,0 +1,79 @@
+import { mediaLimits } from '@porchlight/common/contracts/media';
+import { DAY, later } from '@porchlight/common/durations';
+import { and, inArray, isNull, lte, not, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import type { Context } from '../../context';
+import { flashPhotos } from '../../models/flash';
+import { discardedFiles, media } from '../../models/media';
+import { announceChange } from '../announce';
+import { removeFiles } from './files';
+import { isInUse } from './uses';
+
+const BATCH = 200;
+const removals = pLimit(3);
+
+/** Each step does one batch and tells its size, so that memory is flat however much is due. */
+type Step = (context: Context) => Promise<number>;
+
+const deleteExpiredFlash: Step = ({ db, clock }) =>
+  db.transaction(async (tx) => {
+    const expired = tx
+      .select({ id: flashPhotos.mediaId })
+      .from(flashPhotos)
+      .where(lte(flashPhotos.expiresAt, clock.now()))
+      .orderBy(flashPhotos.expiresAt)
+      .limit(BATCH);
+    const free = tx
+      .select({ id: media.id })
+      .from(media)
+      .where(inArray(media.id, expired))
+      .for('update', { skipLocked: true });
+    const gone = await tx.delete(media).where(inArray(media.id, free)).returning({ groupId: media.groupId });
+    for (const groupId of new Set(gone.map((photo) => photo.groupId)))
+      await announceChange(tx, { groupId }, 'flash');
+    return gone.length;
+  });
+
+const deleteUnusedUploads: Step = ({ db, clock }) =>
+  db.transaction(async (tx) => {
+    const now = clock.now();
+    const old = await tx
+      .select({ id: media.id })
+      .from(media)
+      .where(
+        lte(sql`coalesce(${media.inUseAt}, ${media.createdAt})`, later(now, -mediaLimits.unusedDays * DAY)),
+      )
+      .limit(BATCH)
+      .for('update', { skipLocked: true });
+    // Asking about use only after locking means that a post published meanwhile keeps its photos.
+    const locked = inArray(
+      media.id,
+      old.map(({ id }) => id),
+    );
+    await tx.delete(media).where(and(locked, not(isInUse)));
+    await tx.update(media).set({ inUseAt: now }).where(locked);
+    return old.length;
+  });
+
+const removeDiscardedFiles: Step = async ({ db, clock, gateways, log }) => {
+  // From here on, an upload that is very late cannot claim its files.
+  await db.update(discardedFiles).set({ keepUntil: null }).where(lte(discardedFiles.keepUntil, clock.now()));
+  const due = await db.select().from(discardedFiles).where(isNull(discardedFiles.keepUntil)).limit(BATCH);
+  const outcomes = await Promise.allSettled(
+    due.map(({ storageKey }) => removals(removeFiles, gateways.storage, storageKey).then(() => storageKey)),
+  );
+  const removed = outcomes.flatMap((outcome) => (outcome.status === 'fulfilled' ? [outcome.value] : []));
+  await db.delete(discardedFiles).where(inArray(discardedFiles.storageKey, removed));
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (failure) log.error({ err: failure.reason }, 'Some discarded files could not be removed yet');
+  return removed.length;
+};
+
+/** Deletes expired flash photos and uploads that nothing uses, then every file that no record points to. */
+export async function sweepPhotos(context: Context): Promise<void> {
+  for (const step of [deleteExpiredFlash, deleteUnusedUploads, removeDiscardedFiles]) {
+    let handled: number;
+    do handled = await step(context);
+    while (handled > 0);
+  }
+}

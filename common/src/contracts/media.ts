@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { byId, id } from './fields';
+import { picture, type Picture } from './picture';
+
+export const mediaLimits = {
+  megabytes: 40,
+  bytes: 40 * 1024 * 1024,
+  megapixels: 220,
+  heicMegapixels: 64,
+  /** Of the stored full size, in pixels. */
+  longSide: 2560,
+  uploadsAtOnce: 200,
+  unusedDays: 30,
+} as const;
+
+/** At 3x on a phone these suit an avatar, a tile or small photo, a medium photo and a full one. */
+export const photoWidths = [180, 480, 720, 1080] as const;
+
+export const mediaPurposes = ['post', 'flash', 'avatar'] as const;
+export type MediaPurpose = (typeof mediaPurposes)[number];
+
+export const storedMedia = picture.omit({ mediaId: true }).extend({ id });
+export type StoredMedia = z.infer<typeof storedMedia>;
+
+export const pictureOf = ({ id: mediaId, ...shape }: StoredMedia): Picture => ({ mediaId, ...shape });
+
+export const mediaApi = {
+  upload: endpoint({
+    method: 'POST',
+    path: '/media',
+    summary: 'Upload a photo as the multipart field `file`; the purpose `flash` also shares it',
+    query: z.object({ groupId: id, purpose: z.enum(mediaPurposes), id: id.optional() }),
+    response: storedMedia,
+    status: 201,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/media/:id',
+    summary: 'Fetch a photo: the full size as JPEG or PNG, or the narrowest WebP that fills `width` pixels',
+    params: byId,
+    query: z.object({ width: z.coerce.number<number>().int().min(1).max(100_000).optional() }),
+    status: 200,
+  }),
+};
