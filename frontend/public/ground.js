@@ -4,5 +4,5 @@
   const { style } = document.documentElement;
   style.colorScheme = 'light dark';
   style.backgroundColor =
-    JSON.parse(localStorage.getItem('appTheme'))?.state.colours?.bg ?? 'light-dark(#fff, #000)';
+    JSON.parse(localStorage.getItem('appTheme'))?.state.look?.colours.bg ?? 'light-dark(#fff, #000)';
 }

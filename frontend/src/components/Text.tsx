@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { usePalette } from '../contexts/palette';
+import { TitleFaceProvider } from '../contexts/titleFace';
 import type { Tone } from '../theme/palettes';
 import { typeScale, type TextKind } from '../theme/scales';
 
@@ -13,11 +14,12 @@ interface Props extends TextProps {
 
 export function Text({ kind = 'body', tone, centred, style, ...rest }: Props): ReactNode {
   const color = usePalette()[tone ?? (kind === 'meta' || kind === 'caption' ? 'muted' : 'text')];
+  const titleFace = (kind === 'title' || kind === 'heading') && { fontFamily: use(TitleFaceProvider) };
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[styles[kind], centred && styles.centred, { color }, style]}
+      style={[styles[kind], titleFace, centred && styles.centred, { color }, style]}
     />
   );
 }

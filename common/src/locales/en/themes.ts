@@ -54,6 +54,7 @@ export const words = {
   readable: 'Easy to read',
   fix: 'Fix it',
   font: 'Font',
+  titleFont: 'Title font',
   corners: 'Corners',
   cornerStyles: {
     square: 'Square',

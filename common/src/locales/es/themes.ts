@@ -54,6 +54,7 @@ export const words = {
   readable: 'Se lee bien',
   fix: 'Corregir',
   font: 'Fuente',
+  titleFont: 'Fuente de los títulos',
   corners: 'Esquinas',
   cornerStyles: {
     square: 'Rectas',

@@ -54,6 +54,7 @@ export const words = {
   readable: '読みやすい配色です',
   fix: '直す',
   font: 'フォント',
+  titleFont: '見出しのフォント',
   corners: '角',
   cornerStyles: {
     square: '直角',

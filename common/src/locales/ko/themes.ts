@@ -54,6 +54,7 @@ export const words = {
   readable: '읽기 편한 색이에요',
   fix: '고치기',
   font: '글꼴',
+  titleFont: '제목 글꼴',
   corners: '모서리',
   cornerStyles: {
     square: '각지게',

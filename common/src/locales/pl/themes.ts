@@ -54,6 +54,7 @@ export const words = {
   readable: 'Dobrze się czyta',
   fix: 'Popraw',
   font: 'Czcionka',
+  titleFont: 'Czcionka tytułów',
   corners: 'Narożniki',
   cornerStyles: {
     square: 'Proste',

@@ -1,3 +1,4 @@
+import { lookOf } from '@porchlight/common/contracts/themes';
 import { builtInLook } from '@porchlight/common/themes/readyMade';
 import { useLayoutEffect } from 'react';
 import { useMeAsChanged } from '../../services/me';
@@ -8,9 +9,8 @@ import { useWornTheme } from './wornTheme';
 export function useAppThemeSync(): void {
   const themeId = useMeAsChanged()?.appThemeId;
   const mine = useMyThemes().data;
-  const look = themeId ? (builtInLook('app', themeId) ?? mine?.find(({ id }) => id === themeId)) : undefined;
-  const colours = themeId === null ? null : look?.colours;
+  const theme = themeId && (builtInLook('app', themeId) ?? mine?.find(({ id }) => id === themeId));
   useLayoutEffect(() => {
-    if (colours !== undefined) useWornTheme.setState({ colours });
-  }, [colours]);
+    if (theme !== undefined) useWornTheme.setState({ look: theme ? lookOf(theme) : null });
+  }, [theme]);
 }

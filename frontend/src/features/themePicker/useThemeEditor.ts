@@ -1,4 +1,4 @@
-import type { Theme, ThemeScope } from '@porchlight/common/contracts/themes';
+import type { Theme } from '@porchlight/common/contracts/themes';
 import { plans } from '@porchlight/common/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../services/me';

@@ -32,7 +32,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const forgetUser = useForgetUser();
   const deletion = useDeleteMe(async () => {
     await forgetUser();
-    useWornTheme.setState({ colours: null });
+    useWornTheme.setState({ look: null });
     showToast(t('account.deleted'));
   });
 

@@ -1,3 +1,4 @@
+import type { ThemeFont } from '@porchlight/common/contracts/look';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
@@ -8,15 +9,17 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { usePalette } from '../../contexts/palette';
 import { radius } from '../../theme/scales';
+import { useThemeFaces } from '../../theme/useThemeFaces';
 
-export function SampleScreen(): ReactNode {
+export function SampleScreen({ font }: { font: ThemeFont }): ReactNode {
   const { t } = useTranslation();
   const { fill, accent } = usePalette();
+  const fontFamily = useThemeFaces(font).title;
   const oneLine = { allowFontScaling: false, numberOfLines: 1 };
   return (
     <>
       <Row spread>
-        <Text kind="title" {...oneLine}>
+        <Text kind="title" {...oneLine} style={{ fontFamily }}>
           {t('general.tabs.groups')}
         </Text>
         <Icon glyph={Bell} />

@@ -61,10 +61,11 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
           {!pinned && sample}
           <FormField control={form.control} name="name" label={t('themes.name')} returnKeyType="done" />
           <ColourEditor form={form} colours={fields.colours} />
+          <Text kind="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
+          <FontChoice value={fields.font} onChange={(font) => form.setValue('font', font)} />
+          {/* Corners shape a post's photos. */}
           {theme.scope === 'blog' && (
             <>
-              <Text kind="caption">{t('themes.font')}</Text>
-              <FontChoice value={fields.font} onChange={(font) => form.setValue('font', font)} />
               <Text kind="caption" style={styles.apart}>
                 {t('themes.corners')}
               </Text>

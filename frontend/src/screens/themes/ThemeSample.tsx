@@ -26,7 +26,7 @@ export function ThemeSample({ scope, look }: { scope: ThemeScope; look: Look }):
       style={[styles.sample, { backgroundColor: bg, borderColor: hairline }]}
     >
       <PaletteProvider value={palette}>
-        {scope === 'blog' ? <SamplePost look={look} /> : <SampleScreen />}
+        {scope === 'blog' ? <SamplePost look={look} /> : <SampleScreen font={look.font} />}
       </PaletteProvider>
     </View>
   );

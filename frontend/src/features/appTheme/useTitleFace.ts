@@ -1,0 +1,26 @@
+import type { ThemeFont } from '@porchlight/common/contracts/look';
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { fontFiles, interfaceFonts, themeFaces, type Face } from '../../theme/fonts';
+import { faces } from '../../theme/scales';
+
+async function loadFace(face: Face): Promise<Face> {
+  if (!(face in interfaceFonts)) await loadAsync({ [face]: fontFiles[face] });
+  return face;
+}
+
+/** A font's title face. It is undefined at first, and later the last one stays until the next has loaded. */
+export function useTitleFace(font: ThemeFont | undefined): Face | undefined {
+  const [face, setFace] = useState<Face>();
+  useEffect(() => {
+    if (!font) return;
+    let wanted = true;
+    void loadFace(themeFaces[font].title)
+      .catch(() => faces.title)
+      .then((loaded) => wanted && setFace(loaded));
+    return () => {
+      wanted = false;
+    };
+  }, [font]);
+  return face;
+}

@@ -1,3 +1,0 @@
-export const mockNavigationBar = { setStyle: jest.fn() };
-
-Object.assign(globalThis.expo.modules, { ExpoNavigationBar: mockNavigationBar });

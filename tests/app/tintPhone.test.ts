@@ -1,0 +1,29 @@
+import { tintPhone } from '@porchlight/frontend/src/device/phone/tintPhone';
+import { Platform } from 'react-native';
+import nativeBar from '../../node_modules/expo-navigation-bar/src/ExpoNavigationBar.android';
+
+const mockAppearance = { forced: 'unspecified' };
+
+jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => ({
+  __esModule: true,
+  default: {
+    setColorScheme: (scheme) => (mockAppearance.forced = scheme),
+    getColorScheme: () => (mockAppearance.forced === 'unspecified' ? 'light' : mockAppearance.forced),
+    addListener() {},
+    removeListeners() {},
+  },
+}));
+
+test("the system's own bars and dialogs follow a dark app theme, and then the phone again", () => {
+  const paintRoot = jest.spyOn(
+    require('expo-system-ui/build/ExpoSystemUI').default,
+    'setBackgroundColorAsync',
+  );
+  tintPhone('#191A33', 'dark');
+  expect(mockAppearance.forced).toBe('dark');
+  expect(paintRoot.mock.lastCall[0] >>> 0).toBe(0xff191a33);
+
+  tintPhone('#FFFFFF');
+  expect(mockAppearance.forced).toBe('unspecified');
+  expect(nativeBar.setStyle.mock.calls.flat()).toEqual(Platform.OS === 'android' ? ['light', 'dark'] : []);
+});
