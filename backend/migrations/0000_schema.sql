@@ -148,6 +148,7 @@ CREATE TABLE "media" (
 	"purpose" text NOT NULL,
 	"storage_key" uuid NOT NULL,
 	"format" text DEFAULT 'jpeg' NOT NULL,
+	"bytes" integer DEFAULT 0 NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"placeholder" text NOT NULL,

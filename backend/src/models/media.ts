@@ -16,10 +16,11 @@ export const media = pgTable(
     purpose: text({ enum: mediaPurposes }).notNull(),
     /** Names this photo's files. The server makes it, so no client-made id can reach another's files. */
     storageKey: uuid().notNull(),
-    /** Of the full size. Only a photo with transparency is a PNG. */
+    /** This and the next three are the full size's. Only a photo with transparency is a PNG. */
     format: text({ enum: ['jpeg', 'png'] })
       .notNull()
       .default('jpeg'),
+    bytes: integer().notNull().default(0),
     width: integer().notNull(),
     height: integer().notNull(),
     placeholder: text().notNull(),

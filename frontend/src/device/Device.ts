@@ -5,6 +5,7 @@ import type { CrashReporter } from './crashReporter';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { Files } from './files';
 import type { EditorHost } from './editor';
+import type { Photos } from './photos';
 import type { PushReceiver } from './pushReceiver';
 import type { TintSystem } from './tintSystem';
 import type { OpenSocket } from './socket';
@@ -19,6 +20,7 @@ export interface Device {
   serverUrl: string;
   openSocket: OpenSocket;
   tokenVault: TokenVault;
+  photos: Photos;
   links: Links;
   /** Opens the system's share sheet. Some browsers have none. */
   share?(text: string): Promise<void>;

@@ -62,12 +62,13 @@ export async function storePhoto(
 ): Promise<StoredMedia> {
   const { db, clock, gateways } = context;
   const storageKey = randomUUID();
+  const fullSize = files.find(({ size }) => size === 'full');
 
   async function record(tx: Queries): Promise<StoredMedia | undefined> {
     const createdAt = clock.now();
     const { rowCount } = await tx
       .insert(media)
-      .values({ ...destination, ...shape, format, storageKey, createdAt })
+      .values({ ...destination, ...shape, format, bytes: fullSize?.bytes.length, storageKey, createdAt })
       .onConflictDoNothing();
     if (!rowCount) return found(await findRepeat(tx, destination));
     // An upload takes long enough for its sender to be removed meanwhile.

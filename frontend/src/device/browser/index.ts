@@ -2,6 +2,7 @@ import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFiles } from './browserFiles';
+import { browserPhotos } from './browserPhotos';
 import { tintBrowser } from './tintBrowser';
 import { openBrowserSocket } from './openBrowserSocket';
 import { browserEditor } from './editor';
@@ -16,6 +17,7 @@ export function browserDevice(serverUrl: string): Device {
     tintSystem: tintBrowser,
     openSocket: openBrowserSocket,
     tokenVault: webTokenVault,
+    photos: browserPhotos,
     links: browserLinks,
     share: browserShare,
     firstWeekday: browserFirstWeekday,

@@ -5,6 +5,7 @@ import { openPhoneSocket } from './openPhoneSocket';
 import { phoneEditor } from './editor';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { phoneFiles } from './phoneFiles';
+import { phonePhotos } from './phonePhotos';
 import { secureTokenVault } from './secureTokenVault';
 import { tintPhone } from './tintPhone';
 import { phoneFirstWeekday } from './firstWeekday';
@@ -22,6 +23,7 @@ export function phoneDevice(): Device {
     tintSystem: tintPhone,
     openSocket: openPhoneSocket,
     tokenVault: secureTokenVault,
+    photos: phonePhotos,
     links: phoneLinks,
     share: phoneShare,
     appleSignIn: phoneAppleSignIn,

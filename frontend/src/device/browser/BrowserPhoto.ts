@@ -1,0 +1,73 @@
+import { mediaLimits } from '@porchlight/common/contracts/media';
+import axios from 'axios';
+import type { PhotoAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import { downloadBlob } from './downloadBlob';
+import { keepBlob } from './keptBlobs';
+import { shrinkBlob } from './shrinkBlob';
+
+/** Chromium drops downloads that start faster than ten a second. */
+const PAUSE_BETWEEN_DOWNLOADS = 150;
+
+export class BrowserPhoto implements PhotoFile {
+  private address?: string;
+
+  constructor(private readonly blob: Blob) {}
+
+  get uri(): string {
+    // Pictures are decoded by their bytes, except SVG, which is drawn only when its type says so.
+    return (this.address ??= URL.createObjectURL(this.blob.slice(0, this.blob.size, 'image/jpeg')));
+  }
+
+  get bytes(): number {
+    return this.blob.size;
+  }
+
+  measure(): Promise<Shape | undefined> {
+    return new Promise((resolve) => {
+      const image = new Image();
+      image.onload = () => resolve({ width: image.naturalWidth, height: image.naturalHeight });
+      image.onerror = () => resolve(undefined);
+      image.src = this.uri;
+    });
+  }
+
+  async shrink(): Promise<PhotoFile | undefined> {
+    const { width = 0, height = 0 } = (await this.measure()) ?? {};
+    const scale = mediaLimits.longSide / Math.max(width, height);
+    if (scale >= 1) return undefined;
+    const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+    const shrunk = await shrinkBlob(this.blob, { width: scaled(width), height: scaled(height) });
+    return shrunk && new BrowserPhoto(shrunk);
+  }
+
+  async pageAddress(): Promise<string | undefined> {
+    return (await this.measure()) && this.uri;
+  }
+
+  keep(userId: string, mediaId: string): Promise<void> {
+    return keepBlob(userId, mediaId, this.blob);
+  }
+
+  upload({ uri, headers }: PhotoRequest, { signal, onProgress }: Sending): Promise<PhotoAnswer> {
+    const form = new FormData();
+    form.append('file', this.blob, 'photo');
+    return axios
+      .post(uri, form, {
+        headers,
+        signal,
+        validateStatus: null,
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      })
+      .catch(() => ({ status: 0 }));
+  }
+
+  async save(name: string): Promise<void> {
+    downloadBlob(this.blob, `${name}.${this.blob.type === 'image/png' ? 'png' : 'jpg'}`);
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_DOWNLOADS));
+  }
+
+  release(): void {
+    if (this.address) URL.revokeObjectURL(this.address);
+    this.address = undefined;
+  }
+}

@@ -1,0 +1,28 @@
+import type { PhotoAnswer, PhotoRequest, Photos } from '../photos';
+import { BrowserImage } from './BrowserImage';
+import { BrowserPhoto } from './BrowserPhoto';
+import { chooseFiles } from './chooseFiles';
+import { findBlob, forgetBlobs } from './keptBlobs';
+import { fetchOrRecall, forgetFleeting, forgetSeen } from './seenPhotos';
+
+async function download(request: PhotoRequest): Promise<PhotoAnswer> {
+  const response = await fetchOrRecall(request, false);
+  const data: unknown = response.ok ? new BrowserPhoto(await response.blob()) : await response.json();
+  return { status: response.status, data };
+}
+
+export const browserPhotos: Photos = {
+  // Not every system counts HEIC among its image types.
+  pick: async (most) =>
+    (await chooseFiles('image/*,.heic,.heif', most > 1)).map((file) => new BrowserPhoto(file)),
+  download: (request) => download(request).catch(() => ({ status: 0 })),
+  askToSave: async () => true,
+  async findCopy(userId, mediaId) {
+    const blob = await findBlob(userId, mediaId);
+    return blob && new BrowserPhoto(blob);
+  },
+  forgetCopies: forgetBlobs,
+  ServerImage: BrowserImage,
+  forgetFleeting,
+  forgetSeen,
+};

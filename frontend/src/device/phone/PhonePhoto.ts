@@ -1,0 +1,97 @@
+import { mediaLimits } from '@porchlight/common/contracts/media';
+import { File, UploadType } from 'expo-file-system';
+import { Asset } from 'expo-media-library';
+import { Image } from 'react-native';
+import { Image as Compressor } from 'react-native-compressor';
+import type { PhotoAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import { copiesFolder, copyFile, deleteIfThere } from './photoFolders';
+import { kindOf } from './photoKind';
+
+/** Pictures cross into the editor's WebView as text, so they must be small. */
+const PREVIEW = { side: 960, quality: 0.7, mostBytes: 300_000 };
+const UPLOAD_QUALITY = 0.9;
+
+const dataUriOf = async (file: File): Promise<string> =>
+  `data:image/${kindOf(file).format ?? 'jpeg'};base64,${await file.base64()}`;
+
+export class PhonePhoto implements PhotoFile {
+  constructor(
+    private readonly file: File,
+    private readonly isKeptCopy = false,
+  ) {}
+
+  get uri(): string {
+    return this.file.uri;
+  }
+
+  get bytes(): number {
+    return this.file.size;
+  }
+
+  async measure(): Promise<Shape | undefined> {
+    const shape = await Image.getSize(this.uri).catch(() => undefined);
+    return shape && shape.width > 0 ? shape : undefined;
+  }
+
+  /** Measure first: on iOS, the compressor crashes the app on a file that it cannot decode. */
+  private async compress(side: number, quality: number, output: 'jpg' | 'png'): Promise<File | undefined> {
+    const options = { maxWidth: side, maxHeight: side, quality, output };
+    const uri = await Compressor.compress(this.uri, options).catch(() => undefined);
+    const result = uri ? new File(uri) : undefined;
+    // It hands back the original when its own work came out larger.
+    return result?.name === this.file.name ? undefined : result;
+  }
+
+  async shrink(): Promise<PhotoFile | undefined> {
+    const { width = 0, height = 0 } = (await this.measure()) ?? {};
+    if (Math.max(width, height) <= mediaLimits.longSide || !kindOf(this.file).isOpaque) return undefined;
+    const shrunk = await this.compress(mediaLimits.longSide, UPLOAD_QUALITY, 'jpg');
+    return shrunk && new PhonePhoto(shrunk);
+  }
+
+  async pageAddress(): Promise<string | undefined> {
+    if (!(await this.measure())) return undefined;
+    const { format, isOpaque } = kindOf(this.file);
+    if (format && this.bytes <= PREVIEW.mostBytes) return dataUriOf(this.file);
+    const preview = await this.compress(PREVIEW.side, PREVIEW.quality, isOpaque ? 'jpg' : 'png');
+    return dataUriOf(preview ?? this.file).finally(() => preview?.delete());
+  }
+
+  async keep(userId: string, mediaId: string): Promise<void> {
+    const folder = copiesFolder(userId);
+    folder.create({ intermediates: true, idempotent: true });
+    // An app that is killed while copying must not leave half a photo in place of a whole one.
+    const unfinished = new File(folder, `${mediaId}.part`);
+    await this.file.copy(unfinished, { overwrite: true });
+    await unfinished.move(copyFile(userId, mediaId), { overwrite: true });
+  }
+
+  async upload({ uri, headers }: PhotoRequest, { signal, onProgress }: Sending): Promise<PhotoAnswer> {
+    const { status, body } = await this.file
+      .upload(uri, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        mimeType: 'application/octet-stream',
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
+      })
+      .catch(() => ({ status: 0, body: '' }));
+    // A proxy's refusal is a web page.
+    return { status, data: body.startsWith('{') ? JSON.parse(body) : undefined };
+  }
+
+  async save(name: string): Promise<void> {
+    // The library tells a photo from a video by its extension.
+    const named = new File(
+      this.file.parentDirectory,
+      `${name}.${kindOf(this.file).format === 'png' ? 'png' : 'jpg'}`,
+    );
+    await this.file.move(named, { overwrite: true });
+    await Asset.create(named.uri);
+  }
+
+  release(): void {
+    if (!this.isKeptCopy) deleteIfThere(this.file);
+  }
+}

@@ -1,0 +1,14 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+export const copiesFolder = (userId: string): Directory =>
+  new Directory(Paths.document, 'draft-photos', userId);
+
+/** iOS would take a file with no extension for a PNG in the app's bundle. */
+export const copyFile = (userId: string, mediaId: string): File =>
+  new File(copiesFolder(userId), `${mediaId}.photo`);
+
+export const downloadsFolder = (): Directory => new Directory(Paths.cache, 'photo-downloads');
+
+export function deleteIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}

@@ -1,0 +1,112 @@
+import type { Picture } from '@porchlight/common/contracts/picture';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import type { PhotoFile } from '../device/photos';
+import { Fault } from '../utils/faults';
+import { uploadPhoto, type MediaAccess, type UploadTarget } from './media';
+
+const AT_ONCE = 3;
+/** Past this many broken tries, the fault is not the network's. */
+const MOST_INTERRUPTIONS = 5;
+
+export interface Upload extends UploadTarget {
+  /** `waiting` is for its turn, or for the network. */
+  state: 'waiting' | 'sending' | 'failed' | 'done';
+  /** From 0 to 1. */
+  progress: number;
+  /** Where expo-image finds the picked file, for an upload that has no kept copy. */
+  previewUri?: string;
+  fault?: unknown;
+  picture?: Picture;
+}
+
+interface Order {
+  access: MediaAccess;
+  open(): Promise<PhotoFile>;
+  onDone?(): void;
+  /** Called once, when the upload leaves the queue. */
+  onGone?(): void;
+}
+
+interface Job extends Order {
+  interruptions: number;
+  stopper: AbortController;
+}
+
+/** This session's uploads by media id, oldest first. They go on when their screen closes. */
+export const useUploads = create<Record<string, Upload>>(() => ({}));
+
+const jobs = new Map<string, Job>();
+
+function update(mediaId: string, change: Partial<Upload>): void {
+  const upload = useUploads.getState()[mediaId];
+  if (upload) useUploads.setState({ [mediaId]: { ...upload, ...change } });
+}
+
+async function send(upload: Upload, job: Job): Promise<void> {
+  const { signal } = job.stopper;
+  const report = (change: Partial<Upload>): void => {
+    if (!signal.aborted) update(upload.mediaId, change);
+  };
+  report({ state: 'sending' });
+  try {
+    const onProgress = (progress: number): void => report({ progress });
+    const picture = await uploadPhoto(job.access, await job.open(), upload, { signal, onProgress });
+    report({ state: 'done', progress: 1, picture });
+    job.onDone?.();
+  } catch (fault) {
+    const isInterrupted = fault instanceof Fault && fault.code === 'unreachable';
+    const waits = isInterrupted && (job.interruptions += 1) < MOST_INTERRUPTIONS;
+    report(waits ? { state: 'waiting', progress: 0 } : { state: 'failed', progress: 0, fault });
+  }
+  sendNext();
+}
+
+function sendNext(): void {
+  if (!onlineManager.isOnline()) return;
+  const uploads = Object.values(useUploads.getState());
+  const room = AT_ONCE - uploads.filter(({ state }) => state === 'sending').length;
+  for (const upload of uploads.filter(({ state }) => state === 'waiting').slice(0, Math.max(room, 0))) {
+    const job = jobs.get(upload.mediaId);
+    if (job) void send(upload, job);
+  }
+}
+
+/** Does nothing for a photo that is already on its way. The server takes a repeat of a stored one for free. */
+export function queueUpload(target: UploadTarget & Pick<Upload, 'previewUri'>, order: Order): void {
+  const state = useUploads.getState()[target.mediaId]?.state;
+  if (state === 'waiting' || state === 'sending') return;
+  jobs.set(target.mediaId, { ...order, interruptions: 0, stopper: new AbortController() });
+  useUploads.setState({ [target.mediaId]: { ...target, state: 'waiting', progress: 0, fault: undefined } });
+  sendNext();
+}
+
+export function retryUpload(mediaId: string): void {
+  const [upload, job] = [useUploads.getState()[mediaId], jobs.get(mediaId)];
+  if (upload && job) queueUpload(upload, job);
+}
+
+/** Takes uploads off the queue, and stops those that are on their way. */
+export function cancelUpload(...mediaIds: string[]): void {
+  const staying = Object.entries(useUploads.getState()).filter(([mediaId]) => !mediaIds.includes(mediaId));
+  useUploads.setState(Object.fromEntries(staying), true);
+  for (const mediaId of mediaIds) {
+    const job = jobs.get(mediaId);
+    jobs.delete(mediaId);
+    job?.stopper.abort();
+    job?.onGone?.();
+  }
+  sendNext();
+}
+
+/** Resumes uploads when the network returns, and ends them with the session. */
+export function useUploadQueue(): void {
+  useEffect(() => {
+    const stopListening = onlineManager.subscribe(sendNext);
+    return () => {
+      stopListening();
+      cancelUpload(...jobs.keys());
+    };
+  }, []);
+}
