@@ -1,9 +1,11 @@
 import { phoneDevice } from '@porchlight/frontend/src/device/phone';
 import { launch } from '@porchlight/frontend/src/launch';
+import { localPush } from './app/localPush';
 import { withStandIns } from './app/withStandIns';
 
 const device = withStandIns(phoneDevice());
 
 launch({
   ...device,
+  push: localPush,
 });

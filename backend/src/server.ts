@@ -29,12 +29,13 @@ export async function startServer(context: Context, extend: Extension): Promise<
 
 /** Runs an entry point until a signal stops it. A wrong setting ends it with plain words. */
 export async function runUntilStopped(start: () => Promise<() => Promise<void>>): Promise<void> {
+  let stop = async (): Promise<void> => undefined;
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (stopping ??= stop().then(() => process.exit(0))));
+  }
   try {
-    const stop = await start();
-    let stopping: Promise<void> | undefined;
-    for (const signal of ['SIGINT', 'SIGTERM']) {
-      process.on(signal, () => void (stopping ??= stop().then(() => process.exit(0))));
-    }
+    stop = await start();
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
     console.error(error.message);

@@ -45,3 +45,11 @@ export const ensureDatabase = (name: string, template = 'template0'): Promise<vo
 
 export const dropDatabase = (name: string): Promise<void> =>
   onServer((client) => client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`));
+
+/** Creates the database that DATABASE_URL names, if it is missing, and gives its name. */
+export async function ensureOwnDatabase(): Promise<string> {
+  if (!URL.canParse(databaseUrl)) throw new StartupError(advice('DATABASE_URL is no address'));
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  await ensureDatabase(name);
+  return name;
+}

@@ -47,9 +47,11 @@ export function startWorker(context: Context): Promise<Runner> {
   return run({ ...workerOptions(context), concurrency: 3, parsedCronItems: parseCronItems(everyMinute) });
 }
 
+export const runQueuedJobs = (context: Context): Promise<void> => runOnce(workerOptions(context));
+
 /** Does at once all that the worker would get to within a minute. */
 export async function catchUp(context: Context): Promise<void> {
-  await runOnce(workerOptions(context));
+  await runQueuedJobs(context);
   for (const work of Object.values(dueWork)) await work(context);
-  await runOnce(workerOptions(context));
+  await runQueuedJobs(context);
 }

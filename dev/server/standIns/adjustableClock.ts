@@ -2,7 +2,8 @@ import type { Clock } from '@porchlight/backend/context';
 
 /** Runs at real speed, some way ahead of or behind real time. */
 export class AdjustableClock implements Clock {
-  constructor(public offset = 0) {}
+  offset = 0;
+  onChange?: () => void;
 
   now(): Date {
     return new Date(Date.now() + this.offset);
@@ -10,9 +11,14 @@ export class AdjustableClock implements Clock {
 
   advance(milliseconds: number): void {
     this.offset += milliseconds;
+    this.onChange?.();
   }
 
   set(moment: Date | string): void {
-    this.offset = new Date(moment).getTime() - Date.now();
+    this.advance(new Date(moment).getTime() - this.now().getTime());
+  }
+
+  reset(): void {
+    this.advance(-this.offset);
   }
 }

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { buildApp } from '@porchlight/backend/app';
+import type { Context } from '@porchlight/backend/context';
+import { users } from '@porchlight/backend/models/users';
+import { openSession } from '@porchlight/backend/services/sessions';
+import { catchUp, runQueuedJobs } from '@porchlight/backend/tasks/worker';
+import { groupsApi } from '@porchlight/common/contracts/groups';
+import { notificationsApi } from '@porchlight/common/contracts/notifications';
+import { MINUTE } from '@porchlight/common/durations';
+import { DEMO_DOMAIN } from '../../demoLogins';
+import { ApiClient } from '../apiClient';
+import { AdjustableClock } from '../standIns/adjustableClock';
+import { actOutPlan, actOutStory, keepAppointment } from './acts';
+import { appointments, circles, friends, plans, type Circle } from './script';
+import { Stage } from './Stage';
+import { flashRolls, stories } from './stories';
+
+/** Fills the database by using the API as its friends would have, on a server whose clock runs through their year. */
+export async function seedDemo(
+  present: Context,
+  zone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Promise<Stage> {
+  const clock = new AdjustableClock();
+  clock.set(present.clock.now());
+  const context = { ...present, clock, gateways: { ...present.gateways, push: undefined } };
+  const app = await buildApp(context);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const stage = new Stage(clock, zone, () => runQueuedJobs(context));
+
+  clock.set(stage.instant(-400, 12));
+  for (const name of friends) {
+    const id = randomUUID();
+    clock.advance(MINUTE);
+    await context.db
+      .insert(users)
+      .values({
+        id,
+        displayName: name,
+        email: `${name.toLowerCase()}@${DEMO_DOMAIN}`,
+        createdAt: clock.now(),
+      });
+    stage.cast[name] = new ApiClient(url, await openSession(present, id));
+  }
+  for (const [
+    circle,
+    {
+      members: [owner, ...others],
+      ...body
+    },
+  ] of Object.entries(circles)) {
+    const group = (stage.groups[circle as Circle] = await stage.cast[owner].call(groupsApi.create, { body }));
+    for (const friend of others)
+      await stage.cast[friend].call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
+  }
+  for (const plan of plans) await actOutPlan(stage, plan);
+  for (const story of stories) await actOutStory(stage, story);
+  for (const appointment of appointments) await keepAppointment(stage, appointment);
+  for (const { by, hoursAgo, shots } of flashRolls) {
+    stage.goBackHours(hoursAgo);
+    await Promise.all(shots.map((shot) => stage.upload(by, 'lake', 'flash', shot, true)));
+  }
+
+  stage.goBackHours(0);
+  await catchUp(context);
+  for (const name of friends)
+    await stage.cast[name].call(notificationsApi.markRead, { body: { upTo: stage.instant(-2, 0) } });
+  await app.close();
+  return stage;
+}
