@@ -31,14 +31,12 @@ export async function seedDemo(
   for (const name of friends) {
     const id = randomUUID();
     clock.advance(MINUTE);
-    await context.db
-      .insert(users)
-      .values({
-        id,
-        displayName: name,
-        email: `${name.toLowerCase()}@${DEMO_DOMAIN}`,
-        createdAt: clock.now(),
-      });
+    await context.db.insert(users).values({
+      id,
+      displayName: name,
+      email: `${name.toLowerCase()}@${DEMO_DOMAIN}`,
+      createdAt: clock.now(),
+    });
     stage.cast[name] = new ApiClient(url, await openSession(present, id));
   }
   for (const [

@@ -25,13 +25,11 @@ export interface Story {
 /** Text between stars is bold. */
 const text = (line: string): TextBlock => ({
   type: 'paragraph',
-  content: line
-    .split('*')
-    .map((run, index) => ({
-      type: 'text',
-      text: run,
-      ...(index % 2 === 1 && { marks: [{ type: 'bold' }] }),
-    })),
+  content: line.split('*').map((run, index) => ({
+    type: 'text',
+    text: run,
+    ...(index % 2 === 1 && { marks: [{ type: 'bold' }] }),
+  })),
 });
 const heading = (line: string): TextBlock => ({
   type: 'heading',

@@ -1,0 +1,231 @@
+import { chatApi } from '@porchlight/common/contracts/chat';
+import { commentsApi } from '@porchlight/common/contracts/comments';
+import { meApi } from '@porchlight/common/contracts/me';
+import { membersApi } from '@porchlight/common/contracts/members';
+import { notificationsApi, type NotificationKind } from '@porchlight/common/contracts/notifications';
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import { DAY, HOUR, later, MINUTE } from '@porchlight/common/durations';
+import { beforeEach, expect, test, vi } from 'vitest';
+import type { Person } from '../support/person';
+import { uploadPhoto } from '../support/photos';
+import { startPoll } from '../support/polls';
+import { bodyOf, photoNode, publish } from '../support/posts';
+import { startTestServer } from '../support/server';
+import { serverPerFile } from './serverPerFile';
+
+const server = await serverPerFile();
+beforeEach(() => server.clock.reset());
+
+const pushesTo = (person: Person) => server.push.pushes.filter(({ userId }) => userId === person.id);
+const inboxOf = async (person: Person, kind?: NotificationKind) =>
+  (await person.call(notificationsApi.list)).items.filter((item) => item.kind === (kind ?? item.kind));
+const textsOf = async (person: Person, kind: NotificationKind) =>
+  (await inboxOf(person, kind)).map(({ text }) => text);
+
+async function pass(milliseconds: number) {
+  server.clock.advance(milliseconds);
+  await server.catchUp();
+}
+
+async function friends(name = 'Ben') {
+  const [ana, ben, kai] = [await server.signUp('Ana'), await server.signUp(name), await server.signUp('Kai')];
+  const group = await ana.gather('Lake crew', ben, kai);
+  const photos = [await uploadPhoto(ana, group.id, 'post'), await uploadPhoto(ana, group.id, 'post')];
+  const post = await publish(ana, group.id, {
+    title: 'Sunrise',
+    body: bodyOf(...photos.map(({ id }) => photoNode(id))),
+  });
+  await pass(11 * MINUTE);
+  server.push.pushes.length = 0;
+  const comment = (person: Person, photo = 0) =>
+    person.call(commentsApi.create, { body: { postPhotoId: post.photos[photo].id, text: 'Lovely' } });
+  return { ana, ben, kai, group, post, comment };
+}
+
+test("check 10: three comments in five minutes arrive as one notification, in the author's language", async () => {
+  const { ana, ben, kai, group, post, comment } = await friends();
+  await comment(ben);
+  await pass(2 * MINUTE);
+  expect(await textsOf(ana, 'comments')).toEqual(['Ben left 1 comment on Sunrise']);
+  await comment(ben, 1);
+  await pass(3 * MINUTE);
+  await comment(ben);
+  await pass(9 * MINUTE);
+  expect(await inboxOf(ana, 'comments')).toMatchObject([
+    { text: 'Ben left 3 comments on Sunrise', count: 3 },
+  ]);
+  expect(pushesTo(ana)).toEqual([]);
+
+  await ana.call(meApi.update, { body: { language: 'es' } });
+  await pass(MINUTE);
+  await pass(HOUR);
+  expect(pushesTo(ana)).toMatchObject([
+    {
+      text: 'Ben dejó 3 comentarios en Sunrise',
+      batch: { count: 3, path: `groups/${group.id}/posts/${post.id}` },
+    },
+  ]);
+  expect([...pushesTo(ben), ...pushesTo(kai)]).toEqual([]);
+
+  await comment(ben);
+  await pass(10 * MINUTE);
+  expect(pushesTo(ana).map(({ batch }) => batch.count)).toEqual([3, 1]);
+});
+
+test('those who commented on a photo hear only of that photo, and deleted comments do not count', async () => {
+  const { ana, ben, kai, comment } = await friends();
+  const kais = await comment(kai);
+  const regretted = await comment(ben);
+  await comment(ben);
+  await comment(ben, 1);
+  await pass(MINUTE);
+  await ben.call(commentsApi.remove, { params: regretted });
+  await pass(10 * MINUTE);
+  expect(pushesTo(kai).map(({ text }) => text)).toEqual(['Ben left 1 comment on Sunrise']);
+  expect(pushesTo(ben)).toEqual([]);
+  await kai.call(commentsApi.remove, { params: kais });
+  expect(await textsOf(ana, 'comments')).toEqual(['Ben left 2 comments on Sunrise']);
+});
+
+test('Polish counts take their plural forms', async () => {
+  const { ana, ben, comment } = await friends();
+  await ana.call(meApi.update, { body: { language: 'pl' } });
+  const seen = [];
+  for (let count = 1; count <= 22; count++) {
+    await comment(ben);
+    if (![1, 3, 5, 21, 22].includes(count)) continue;
+    await pass(0);
+    seen.push((await textsOf(ana, 'comments'))[0].match(/\d+ \S+/)![0]);
+  }
+  expect(seen).toEqual(['1 komentarz', '3 komentarze', '5 komentarzy', '21 komentarzy', '22 komentarze']);
+});
+
+test.each(['Tom & "Jo" <3', '{{title}} $t(general.you) $&'])(
+  'the name %s is shown as typed',
+  async (name) => {
+    const { ana, ben, comment } = await friends(name);
+    await comment(ben);
+    await pass(10 * MINUTE);
+    expect([pushesTo(ana)[0].text, ...(await textsOf(ana, 'comments'))]).toEqual(
+      Array(2).fill(`${name} left 1 comment on Sunrise`),
+    );
+  },
+);
+
+test('two servers push once, to every device, and a retry carries the same id', async () => {
+  const { ana, ben, comment } = await friends();
+  await pass(0);
+  const second = await startTestServer({
+    settings: { DATABASE_URL: server.context.settings.DATABASE_URL },
+    gateways: { push: server.push },
+  });
+  await ana.call(notificationsApi.registerDevice, { body: { token: 'phone' } });
+  await (await server.signInAgain(ana)).call(notificationsApi.registerDevice, { body: { token: 'tablet' } });
+  const onBoth = async (milliseconds: number) => {
+    server.clock.advance(milliseconds);
+    second.clock.set(server.clock.now());
+    await Promise.all([server.catchUp(), second.catchUp()]);
+  };
+
+  const failing = vi.spyOn(server.push, 'deliver').mockRejectedValue(new Error('The gateway is down'));
+  await comment(ben);
+  await onBoth(10 * MINUTE);
+  const tried = failing.mock.calls.filter(([userId]) => userId === ana.id).map(([, , batch]) => batch.id);
+  failing.mockRestore();
+  await onBoth(3 * MINUTE);
+  await onBoth(HOUR);
+  await second.stop();
+
+  expect(tried).toHaveLength(1);
+  expect(pushesTo(ana).map(({ batch }) => [batch.id, batch.tokens.sort()])).toEqual([
+    [tried[0], ['phone', 'tablet']],
+  ]);
+});
+
+test("a poll's life is told to the right people, once", async () => {
+  const { ana, ben, kai, group } = await friends();
+  const poll = await startPoll(ben, group.id, {
+    title: 'Games',
+    deadline: later(server.clock.now(), 3 * DAY).toISOString(),
+  });
+  const body = { optionId: poll.options[0].id };
+  await ben.call(pollsApi.vote, { params: poll, body: { ...body, answer: 'yes' } });
+  for (const wait of [0, 2 * DAY + HOUR, HOUR, DAY, HOUR]) await pass(wait);
+  await ana.call(pollsApi.confirm, { params: poll, body });
+  await pass(MINUTE);
+  await ana.call(pollsApi.cancel, { params: poll });
+  await pass(MINUTE);
+
+  const heard = async (person: Person) =>
+    (await inboxOf(person))
+      .filter(({ path }) => path.endsWith(poll.id))
+      .map(({ kind }) => kind)
+      .reverse();
+  expect(await heard(ana)).toEqual(['newPoll', 'deadlineNear', 'deadlinePassed']);
+  expect(await heard(ben)).toEqual(['confirmed', 'cancelled']);
+  expect(await heard(kai)).toEqual(['newPoll', 'deadlineNear', 'confirmed', 'cancelled']);
+  expect(pushesTo(kai)).toHaveLength(4);
+});
+
+test('bursts of chat, photos and new members are grouped, and a chat that was read is not pushed', async () => {
+  const { ana, ben, kai, group } = await friends();
+  expect(await textsOf(ana, 'newMember')).toEqual(['2 friends joined Lake crew']);
+  expect(await textsOf(ben, 'newMember')).toEqual(['Kai joined Lake crew']);
+  expect(await textsOf(kai, 'newPost')).toEqual(['Ana posted Sunrise']);
+
+  const poll = await startPoll(ben, group.id, { title: 'Games' });
+  for (const text of ['1', '2', '3']) {
+    const { sequence } = await ben.call(chatApi.send, { params: poll, body: { text } });
+    await kai.call(chatApi.markRead, { params: poll, body: { sequence } });
+    await uploadPhoto(ben, group.id, 'flash');
+  }
+  await pass(3 * MINUTE);
+  expect(
+    pushesTo(ana)
+      .map(({ text }) => text)
+      .slice(1),
+  ).toEqual(['3 new messages in Games', 'Ben shared 3 flash photos']);
+  expect(pushesTo(kai)).toHaveLength(2);
+
+  await pass(22 * HOUR);
+  await pass(HOUR);
+  expect(await textsOf(ana, 'flashExpiring')).toEqual(['3 flash photos in Lake crew disappear soon']);
+  expect(await textsOf(ben, 'flashExpiring')).toEqual([]);
+  await pass(HOUR);
+  expect([...(await textsOf(ana, 'flash')), ...(await textsOf(ana, 'flashExpiring'))]).toEqual([]);
+});
+
+test('a switched-off kind and a muted group stay silent', async () => {
+  const { ana, ben, kai, group } = await friends();
+  await ben.call(notificationsApi.switchKind, { params: { kind: 'newPoll' }, body: { on: false } });
+  await kai.call(notificationsApi.muteGroup, { params: group, body: { muted: true } });
+  expect(await kai.call(notificationsApi.settings)).toEqual({ kindsOff: [], mutedGroupIds: [group.id] });
+  await startPoll(ana, group.id);
+  await publish(ana, group.id, { title: 'Cabin' });
+  await pass(MINUTE);
+  expect(pushesTo(ben).map(({ text }) => text)).toEqual(['Ana posted Cabin']);
+  expect(pushesTo(kai)).toEqual([]);
+});
+
+test('nothing reaches, or stays readable by, someone who has left', async () => {
+  const { ana, ben, kai, group, comment } = await friends();
+  await comment(kai);
+  await comment(ben);
+  await pass(MINUTE);
+  expect(await inboxOf(kai, 'comments')).toHaveLength(1);
+  await ana.call(membersApi.remove, { params: { id: group.id, userId: kai.id } });
+  await pass(HOUR);
+  expect([...(await inboxOf(kai)), ...pushesTo(kai)]).toEqual([]);
+});
+
+test('the bell clears once the inbox is read, and the inbox pages without gaps', async () => {
+  const { ana, ben, group } = await friends();
+  for (let index = 0; index < 22; index++) await publish(ana, group.id);
+  await pass(0);
+  const first = await ben.call(notificationsApi.list);
+  const second = await ben.call(notificationsApi.list, { query: { cursor: first.nextCursor! } });
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(24);
+  expect(await ben.call(notificationsApi.unread)).toEqual({ hasUnread: true });
+  await ben.call(notificationsApi.markRead, { body: { upTo: first.items[0].lastAt } });
+  expect(await ben.call(notificationsApi.unread)).toEqual({ hasUnread: false });
+});

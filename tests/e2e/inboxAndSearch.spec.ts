@@ -1,0 +1,51 @@
+import { chatApi } from '@porchlight/common/contracts/chat';
+import { notificationsApi } from '@porchlight/common/contracts/notifications';
+import { startPoll } from '../support/polls';
+import { expect, test } from './support/fixtures';
+
+test('the bell lights up, the inbox opens the poll, and a kind can be switched off', async ({
+  server,
+  open,
+}) => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  const group = await ana.gather('Lake crew', mo);
+  const page = await open(mo);
+  await expect(page.getByRole('button', { name: 'Inbox', exact: true })).toBeVisible();
+
+  const poll = await startPoll(ana, group.id);
+  await server.catchUp();
+  await page.getByRole('button', { name: 'Inbox, with unread news' }).click();
+  await page.getByRole('button', { name: /Ana asks when to meet for Board game night/ }).click();
+  await expect(page).toHaveURL(new RegExp(poll.id));
+  await expect.poll(() => mo.call(notificationsApi.unread)).toEqual({ hasUnread: false });
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Notification settings' }).click();
+  await page.getByRole('switch', { name: 'New polls' }).click();
+  await page.getByRole('switch', { name: 'Mute Lake crew' }).click();
+  await expect
+    .poll(() => mo.call(notificationsApi.settings))
+    .toEqual({ kindsOff: ['newPoll'], mutedGroupIds: [group.id] });
+  await expect(page.getByRole('switch', { name: 'New polls' })).not.toBeChecked();
+});
+
+test('search offers premium, and after the trial a hit opens the very message', async ({ server, open }) => {
+  const mo = await server.signUp('Mo');
+  const poll = await startPoll(mo, (await mo.gather('Lake crew')).id);
+  for (const text of [
+    'The key is under the flowerpot',
+    ...Array.from({ length: 70 }, (_, index) => `Later ${index}`),
+  ]) {
+    await mo.call(chatApi.send, { params: poll, body: { text } });
+  }
+  const page = await open(mo, 'search');
+  await page.getByRole('button', { name: 'See Premium' }).click();
+  await page.getByRole('button', { name: /free trial/i }).click();
+  await page.getByRole('textbox', { name: /Search posts/ }).fill('FLOWER');
+  await page.getByRole('button', { name: /under the flower/ }).click();
+  await expect(page.getByText('Later 0', { exact: true })).toBeInViewport();
+
+  await page.goBack();
+  await page.getByRole('checkbox', { name: 'Posts' }).click();
+  await expect(page.getByText('Nothing matches “FLOWER”')).toBeVisible();
+});
