@@ -1,1 +1,1 @@
-module.exports = require('@porchlight/frontend/appConfig')(process.env.EXPO_PUBLIC_DEV_SERVER_URL);
+module.exports = require('@porchlight/frontend/appConfig')(process.env.EXPO_PUBLIC_DEV_SERVER_URL, __dirname);

@@ -1,8 +1,37 @@
+const { dirname, join, relative } = require('node:path');
+const prompts = require('./permissionPrompts.json');
+
+const iosPrompts = ({ calendar, photos }) => ({
+  NSCalendarsUsageDescription: calendar,
+  NSCalendarsFullAccessUsageDescription: calendar,
+  NSPhotoLibraryAddUsageDescription: photos,
+  // Never shown, but App Store review wants it of any app that links PhotoKit.
+  NSPhotoLibraryUsageDescription: photos,
+});
+
+const unusedAndroidPermissions = [
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
+
 /**
  * @param {string | undefined} serverUrl The server's PUBLIC_URL. The browser app needs none.
+ * @param {string} projectRoot The folder of the entry point that is being built.
  * @returns {import('expo/config').ExpoConfig}
  */
-module.exports = function appConfig(serverUrl) {
+module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
+  const asset = (name) => `./${relative(projectRoot, join(__dirname, 'assets', name))}`;
+  const appId = process.env.APP_ID || 'app.porchlight';
+  const server = serverUrl ? new URL(serverUrl) : undefined;
+  const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+  const notifeeLibraries = join(
+    dirname(require.resolve('@notifee/react-native/package.json')),
+    'android/libs',
+  );
+
   return {
     name: 'Porchlight',
     slug: 'porchlight',
@@ -10,10 +39,58 @@ module.exports = function appConfig(serverUrl) {
     version: '1.0.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: 'app.porchlight' },
-    android: { package: 'app.porchlight' },
-    web: { bundler: 'metro', output: 'single' },
+    icon: asset('icon.png'),
+    locales: Object.fromEntries(
+      Object.entries(prompts).map(([language, words]) => [language, { ios: iosPrompts(words) }]),
+    ),
+    ios: {
+      bundleIdentifier: appId,
+      usesAppleSignIn: true,
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: appId,
+      adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: '#1F1308' },
+      blockedPermissions: unusedAndroidPermissions.map((name) => `android.permission.${name}`),
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/app/' }],
+      })),
+    },
+    web: { bundler: 'metro', output: 'single', favicon: asset('favicon.png') },
+    plugins: [
+      'expo-apple-authentication',
+      ['expo-build-properties', { android: { extraMavenRepos: [notifeeLibraries] } }],
+      ['expo-calendar', { calendarPermission: prompts.en.calendar, remindersPermission: false }],
+      [
+        'expo-image-picker',
+        { photosPermission: prompts.en.photos, cameraPermission: false, microphonePermission: false },
+      ],
+      ['expo-localization', { supportedLocales: Object.keys(prompts) }],
+      [
+        'expo-media-library',
+        {
+          photosPermission: prompts.en.photos,
+          savePhotosPermission: prompts.en.photos,
+          granularPermissions: [],
+        },
+      ],
+      ['expo-navigation-bar', { enforceContrast: false }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: asset('splash.png'),
+          imageWidth: 128,
+          backgroundColor: '#FFFFFF',
+          dark: { backgroundColor: '#000000' },
+        },
+      ],
+    ],
     experiments: { baseUrl: '/app' },
-    extra: { serverUrl, sentryDsn: process.env.SENTRY_DSN },
+    extra: { serverUrl: server?.origin, sentryDsn: process.env.SENTRY_DSN },
   };
 };

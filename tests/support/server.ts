@@ -67,6 +67,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
       await db.insert(users).values({ id, email, displayName: name, createdAt: clock.now(), ...fields });
       return new Person(url, await openSession(context, id), id, name, email);
     },
+    /** The same person on another device. */
+    async signInAgain({ id, name, email }: Person) {
+      return new Person(url, await openSession(context, id), id, name, email);
+    },
     async stop() {
       const closing = app.close();
       app.server.closeAllConnections();
