@@ -1,3 +1,4 @@
+import { hearHappening } from '@porchlight/backend/notifications/hearHappening';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { meApi } from '@porchlight/common/contracts/me';
@@ -85,6 +86,25 @@ test('those who commented on a photo hear only of that photo, and deleted commen
   expect(pushesTo(ben)).toEqual([]);
   await kai.call(commentsApi.remove, { params: kais });
   expect(await textsOf(ana, 'comments')).toEqual(['Ben left 2 comments on Sunrise']);
+});
+
+test('comments heard of out of order, or twice, still make one batch', async () => {
+  const { ana, ben, group, comment } = await friends();
+  const comments = [];
+  for (let index = 0; index < 3; index++) {
+    comments.push(await comment(ben));
+    server.clock.advance(8 * MINUTE);
+  }
+  for (const { id, profileId } of [comments[2], comments[0], comments[1]]) {
+    await hearHappening(server.context, {
+      kind: 'photoCommented',
+      groupId: group.id,
+      actorProfileId: profileId!,
+      commentId: id,
+    });
+  }
+  await pass(HOUR);
+  expect(pushesTo(ana).map(({ batch }) => batch.count)).toEqual([3]);
 });
 
 test('Polish counts take their plural forms', async () => {

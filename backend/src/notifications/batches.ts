@@ -1,7 +1,8 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import { later, MINUTE } from '@porchlight/common/durations';
-import { and, eq, gte, inArray, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Queries } from '../database/connect';
 import { memberships } from '../models/groups';
 import { kindsOff, notificationBatches as batches } from '../models/notifications';
 import { announceChange } from '../services/announce';
@@ -35,6 +36,18 @@ export const wantsKind = (kind: NotificationKind | SQLWrapper): SQL<boolean> =>
   sql`(not ${memberships.muted} and not exists (
     select from ${kindsOff} where ${kindsOff.userId} = ${memberships.userId} and ${kindsOff.kind} = ${kind}))`;
 
+/** Jobs may run out of order, so news can turn out to link two bursts. */
+async function joinBursts(tx: Queries, subject: string, at: Date): Promise<void> {
+  await tx.execute(sql`
+    with absorbed as (
+      delete from ${batches} second using ${batches} first
+      where first.subject = ${subject} and second.subject = ${subject} and first.recipient_id = second.recipient_id
+        and first.last_at = ${at} and second.first_at = ${at} and first.first_at < second.first_at
+      returning first.id, second.last_at, second.deliver_at)
+    update ${batches} set last_at = absorbed.last_at, deliver_at = absorbed.deliver_at
+    from absorbed where ${batches.id} = absorbed.id`);
+}
+
 /** Puts news in each hearer's inbox, in a row of its own or in a running burst. Telling twice changes nothing. */
 export async function tell({ db }: Context, { about, at, audience, ...news }: News): Promise<void> {
   const { kind, groupId } = news;
@@ -47,7 +60,7 @@ export async function tell({ db }: Context, { about, at, audience, ...news }: Ne
     const hearers = await tx
       .select({
         recipientId: memberships.userId,
-        batch: { id: batches.id, lastAt: batches.lastAt, read: batches.read },
+        batch: { id: batches.id, firstAt: batches.firstAt, lastAt: batches.lastAt, read: batches.read },
       })
       .from(memberships)
       .leftJoin(
@@ -55,7 +68,9 @@ export async function tell({ db }: Context, { about, at, audience, ...news }: Ne
         and(
           eq(batches.subject, subject),
           eq(batches.recipientId, memberships.userId),
-          wait === undefined ? undefined : gte(batches.lastAt, later(at, -BURST_GAP)),
+          wait === undefined
+            ? undefined
+            : and(gte(batches.lastAt, later(at, -BURST_GAP)), lte(batches.firstAt, later(at, BURST_GAP))),
           kind === 'comments' ? sql`(${not(batches.sent)} or ${gte(batches.lastAt, at)})` : undefined,
         ),
       )
@@ -64,7 +79,7 @@ export async function tell({ db }: Context, { about, at, audience, ...news }: Ne
 
     const fresh = hearers.filter(({ batch }) => !batch);
     const running = hearers.flatMap(({ batch }) =>
-      batch && wait !== undefined && batch.lastAt < at ? [batch] : [],
+      batch && wait !== undefined && (at > batch.lastAt || at < batch.firstAt) ? [batch] : [],
     );
     if (fresh.length > 0) {
       await tx.insert(batches).values(
@@ -81,7 +96,12 @@ export async function tell({ db }: Context, { about, at, audience, ...news }: Ne
     if (running.length > 0) {
       await tx
         .update(batches)
-        .set({ lastAt: at, read: false, ...(kind === 'comments' && { deliverAt }) })
+        .set({
+          firstAt: sql`least(${batches.firstAt}, ${at})`,
+          lastAt: sql`greatest(${batches.lastAt}, ${at})`,
+          read: false,
+          ...(kind === 'comments' && { deliverAt: sql`greatest(${batches.deliverAt}, ${deliverAt})` }),
+        })
         .where(
           inArray(
             batches.id,
@@ -89,6 +109,8 @@ export async function tell({ db }: Context, { about, at, audience, ...news }: Ne
           ),
         );
     }
+    if (new Set(hearers.map(({ recipientId }) => recipientId)).size < hearers.length)
+      await joinBursts(tx, subject, at);
     // A lively chat would otherwise have every member fetch their inbox for each message.
     if (fresh.length > 0 || running.some(({ read }) => read || kind !== 'chat')) {
       await announceChange(tx, { groupId }, 'notifications');

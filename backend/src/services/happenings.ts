@@ -15,21 +15,13 @@ export type Happening = { groupId: string; actorProfileId: string } & (
   | { kind: 'memberJoined' }
 );
 
-type Job<Part> = Record<'payload' | 'queue', Part>;
-
-export const jobOf = (happening: Happening): Job<string> => ({
-  payload: JSON.stringify(happening),
-  // A queue runs its jobs in order. The worker wants few queues, so groups share sixteen.
-  queue: `happenings ${happening.groupId[0]}`,
-});
-
 /** Queues from within a statement, for a write that must take one round trip. */
-export const queueing = ({ payload, queue }: Job<string | Placeholder>): SQL =>
-  sql`(graphile_worker.add_job(${HAPPENING_JOB}, ${payload}::json, ${queue})).id`;
+export const queueing = (happeningJson: string | Placeholder): SQL =>
+  sql`(graphile_worker.add_job(${HAPPENING_JOB}, ${happeningJson}::json)).id`;
 
 /** Call it in the write's own transaction, so that the job exists exactly when the write does. */
 export async function recordHappening(queries: Queries, happening: Happening): Promise<void> {
-  await queries.execute(sql`select ${queueing(jobOf(happening))}`);
+  await queries.execute(sql`select ${queueing(JSON.stringify(happening))}`);
 }
 
 /** Frees the jobs of a server that died holding them, which the worker itself does only after four hours. */

@@ -6,7 +6,7 @@ import { prepared } from '../../database/prepared';
 import { chatMessages } from '../../models/chat';
 import { polls } from '../../models/polls';
 import { announcing, type Announcement } from '../announce';
-import { jobOf, queueing, type Happening } from '../happenings';
+import { queueing, type Happening } from '../happenings';
 import type { Outgoing } from '../outgoing';
 import { admitToPoll } from '../polls/reading';
 import { Refusal } from '../refusal';
@@ -34,7 +34,7 @@ const saveMessage = prepared((db) => {
   return db
     .with(saved)
     .select({
-      job: queueing({ payload: given('payload'), queue: given('queue') }),
+      job: queueing(given('happening')),
       announced: announcing(given('announcement')),
     })
     .from(saved)
@@ -64,7 +64,7 @@ export async function sendMessage(
     text,
     searchWords: searchWordsOf(text),
     sentAt: context.clock.now().toISOString(),
-    ...jobOf(happening),
+    happening: JSON.stringify(happening),
     announcement: JSON.stringify(announcement),
   });
   const message = await findMessage(context, id);
