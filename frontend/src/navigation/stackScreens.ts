@@ -10,11 +10,13 @@ import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { ExportBlogsScreen } from '../screens/settings/ExportBlogsScreen';
 import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
 import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
+import { PostEditorScreen } from '../screens/editor/PostEditorScreen';
 import type { Routes, ScreenProps } from '../utils/routes';
 
 export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: ComponentType<ScreenProps<Name>> } = {
   // Screens that cover the tabs.
   Poll: PollScreen,
+  PostEditor: PostEditorScreen,
   PollEditor: PollEditorScreen,
   Profiles: ProfilesScreen,
   DeleteAccount: DeleteAccountScreen,

@@ -36,8 +36,8 @@ export interface Draft extends Writing {
   themeId: string;
   look: Look;
   link: DraftLink | null;
-  /** The photos that have a copy on this device, with the time of their upload once they have had one. */
-  copies: Record<string, { uploadedAt?: number }>;
+  /** The photos that have a copy on this device, by media id. Removed ones stay, since an undo may want them. */
+  copies: Record<string, 'unsent' | 'sent'>;
   savedAt: number;
 }
 

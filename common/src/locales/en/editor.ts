@@ -75,7 +75,6 @@ export const words = {
     uploading: 'Uploading',
     waiting: 'Waiting for a connection',
     cancelUpload: 'Cancel this upload',
-    gone: 'This photo is no longer available.',
   },
   looks: {
     name: 'Looks for the whole post',

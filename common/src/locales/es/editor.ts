@@ -75,7 +75,6 @@ export const words = {
     uploading: 'Subiendo',
     waiting: 'Esperando conexión',
     cancelUpload: 'Cancelar esta subida',
-    gone: 'Esta foto ya no está disponible.',
   },
   looks: {
     name: 'Estilos para toda la publicación',

@@ -75,7 +75,6 @@ export const words = {
     uploading: 'アップロード中',
     waiting: '接続を待っています',
     cancelUpload: 'アップロードを中止',
-    gone: 'この写真はもう使えません。',
   },
   looks: {
     name: '記事全体のスタイル',

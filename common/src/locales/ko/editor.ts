@@ -75,7 +75,6 @@ export const words = {
     uploading: '올리는 중',
     waiting: '연결을 기다리는 중',
     cancelUpload: '올리기 취소',
-    gone: '더 이상 쓸 수 없는 사진이에요.',
   },
   looks: {
     name: '글 전체 스타일',

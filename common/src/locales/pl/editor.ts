@@ -75,7 +75,6 @@ export const words = {
     uploading: 'Przesyłanie',
     waiting: 'Czeka na połączenie',
     cancelUpload: 'Anuluj przesyłanie',
-    gone: 'To zdjęcie nie jest już dostępne.',
   },
   looks: {
     name: 'Style całego wpisu',

@@ -1,0 +1,82 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DateTimeField } from '../../components/DateTimeField';
+import { MenuSheet } from '../../components/MenuSheet';
+import { Sheet } from '../../components/Sheet';
+import { EntryPickerSheet } from '../../features/calendarEntries/EntryPickerSheet';
+import type { DraftLink } from '../../services/drafts';
+import { useDates } from '../../utils/dates';
+import { linkTo } from './draftLink';
+import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
+
+/** Words the chips below the title, and opens what they stand for: the post's date and its calendar entry. */
+export function DetailSheets(): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const session = useDraftSession();
+  const date = useEditing((state) => state.draft.date);
+  const link = useEditing((state) => state.draft.link);
+  const [open, setOpen] = useState<'date' | 'linked' | 'entry'>();
+  const close = (): void => setOpen(undefined);
+
+  const entry = link && `${link.title} · ${dates.day(link.date)}`;
+  useStandingCommand({
+    type: 'setDetails',
+    details: {
+      date: { text: dates.date(date), label: t('editor.date.change', { date: dates.date(date) }) },
+      entry: {
+        text: entry ?? t('editor.entry.add'),
+        label: entry ? t('editor.entry.linked', { entry }) : t('editor.entry.add'),
+        linked: !!link,
+      },
+    },
+  });
+
+  usePageEvents((event) => {
+    if (event.type !== 'detailPressed') return;
+    session.send({ type: 'blur' });
+    setOpen(event.detail === 'entry' && link ? 'linked' : event.detail);
+  });
+
+  function choose(chosen: DraftLink): void {
+    void session.change({ link: chosen, date: chosen.date });
+    session.send({ type: 'suggestTitle', title: chosen.title });
+    close();
+  }
+
+  return (
+    <>
+      <Sheet open={open === 'date'} onClose={close} title={t('editor.date.title')}>
+        <DateTimeField
+          mode="date"
+          label={t('editor.date.field')}
+          value={date}
+          onChange={(day) => void session.change({ date: day })}
+        />
+        <Button label={t('general.done')} onPress={close} />
+      </Sheet>
+      <MenuSheet
+        open={open === 'linked'}
+        onClose={close}
+        title={link?.title ?? ''}
+        items={[
+          { glyph: CalendarDays, label: t('editor.entry.change'), onPress: () => setOpen('entry') },
+          {
+            glyph: Unlink,
+            label: t('editor.entry.remove'),
+            onPress: () => void session.change({ link: null }),
+          },
+        ]}
+      />
+      <EntryPickerSheet
+        groupId={session.draft.groupId}
+        open={open === 'entry'}
+        onClose={close}
+        onChoose={(chosen, name) => choose(linkTo(chosen, name))}
+      />
+    </>
+  );
+}

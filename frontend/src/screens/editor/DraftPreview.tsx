@@ -1,0 +1,48 @@
+import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
+import type { Post } from '@porchlight/common/contracts/posts';
+import type { PhotoBox } from '@porchlight/common/rules/photoLayout';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../contexts/palette';
+import { DraftPhoto } from '../../features/photos/DraftPhoto';
+import { PostArticle } from '../../features/post/PostArticle';
+import { useGroup } from '../../services/groups';
+import { postKey } from '../../services/posts';
+import { useEditing } from './sessionContext';
+import { useAndroidBack } from './useAndroidBack';
+
+/** The real post view, laid over the page. */
+export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { groupId, postId, title, date, look, body, link } = useEditing((state) => state.draft);
+  const activeProfile = useGroup(groupId).data?.activeProfile;
+  const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));
+  useAndroidBack(onClose);
+  const drawPhoto = useCallback(
+    ({ mediaId, caption }: PhotoAttrs, { width, height, radius }: PhotoBox) => (
+      <DraftPhoto
+        mediaId={mediaId}
+        width={width}
+        height={height}
+        radius={radius}
+        label={caption || t('editor.photo.name')}
+      />
+    ),
+    [t],
+  );
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().ground }]}>
+      <PostArticle
+        title={title.trim() || t('editor.drafts.untitled')}
+        date={date}
+        author={published?.author ?? activeProfile ?? null}
+        look={look}
+        body={body}
+        link={link}
+        drawPhoto={drawPhoto}
+      />
+    </View>
+  );
+}

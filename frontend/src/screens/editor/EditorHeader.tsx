@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import Palette from 'lucide-react-native/icons/palette';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { useDraftUploads } from './photo/useDraftUploads';
+import { PublishNotice } from './publish/PublishNotice';
+import { usePublishing } from './publish/usePublishing';
+import { useEditing } from './sessionContext';
+
+interface Props {
+  previewing: boolean;
+  onPreview(shown: boolean): void;
+  onTheme(): void;
+}
+
+export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saving = useEditing((state) => state.saving);
+  const isEdit = useEditing((state) => !!state.draft.version);
+  const uploads = useDraftUploads();
+  const publishing = usePublishing(uploads);
+  const status = saving === 'untouched' ? undefined : t(`editor.saving.${saving}`);
+
+  function publish(): void {
+    onPreview(false);
+    publishing.start();
+  }
+
+  return (
+    <>
+      <Header
+        closes={!previewing}
+        onBack={previewing ? () => onPreview(false) : navigation.goBack}
+        subtitle={previewing ? t('editor.preview') : status}
+      >
+        <IconButton glyph={Palette} label={t('editor.theme')} onPress={onTheme} />
+        <IconButton
+          glyph={previewing ? Pencil : Eye}
+          label={t(previewing ? 'editor.backToWriting' : 'editor.preview')}
+          onPress={() => onPreview(!previewing)}
+        />
+        <Button
+          compact
+          label={t(isEdit ? 'general.save' : 'editor.publish')}
+          busy={publishing.stage !== 'idle'}
+          onPress={publish}
+          style={styles.publish}
+        />
+      </Header>
+      <PublishNotice publishing={publishing} pendingUploads={uploads.pending} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ publish: { flexShrink: 1, marginLeft: 6, marginRight: 10 } });

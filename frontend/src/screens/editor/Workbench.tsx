@@ -1,0 +1,79 @@
+import { bodyLimits } from '@porchlight/common/contracts/postBody';
+import { lookOf } from '@porchlight/common/contracts/themes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { showToast } from '../../components/feedback';
+import { Screen } from '../../components/Screen';
+import { useDevice } from '../../contexts/device';
+import { PaletteProvider } from '../../contexts/palette';
+import { ThemePickerSheet } from '../../features/themePicker/ThemePickerSheet';
+import { paletteOf } from '../../theme/palettes';
+import { DetailSheets } from './DetailSheets';
+import { DraftPreview } from './DraftPreview';
+import { EditorHeader } from './EditorHeader';
+import { PhotoSheet } from './photo/PhotoSheet';
+import { useAddPhotos } from './photo/useAddPhotos';
+import { usePagePictures } from './photo/usePagePictures';
+import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
+import { LinkSheet } from './tools/LinkSheet';
+import { Toolbar } from './tools/Toolbar';
+import { usePageDress } from './usePageDress';
+import { useSaveOnLeaving } from './useSaveOnLeaving';
+
+/** The open draft's screen, in the post's own theme. */
+export function Workbench(): ReactNode {
+  const { t } = useTranslation();
+  const { Page } = useDevice().editor;
+  const session = useDraftSession();
+  const look = useEditing((state) => state.draft.look);
+  const themeId = useEditing((state) => state.draft.themeId);
+  const adjusting = useEditing((state) => !!state.photo);
+  const [sheet, setSheet] = useState<'theme' | 'link'>();
+  const [previewing, setPreviewing] = useState(false);
+  const addPhotos = useAddPhotos();
+  usePageDress();
+  usePagePictures();
+  useSaveOnLeaving();
+  useStandingCommand({ type: 'setHidden', hidden: previewing });
+  usePageEvents(({ type }) => {
+    if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
+  });
+
+  function open(next: typeof sheet): void {
+    session.send({ type: 'blur' });
+    setSheet(next);
+  }
+
+  function preview(shown: boolean): void {
+    session.send({ type: 'blur' });
+    session.send({ type: 'report' });
+    setPreviewing(shown);
+  }
+
+  return (
+    <PaletteProvider value={paletteOf(look.colours)}>
+      <Screen>
+        <EditorHeader previewing={previewing} onPreview={preview} onTheme={() => open('theme')} />
+        <View style={styles.page}>
+          <Page onReady={session.attach} onEvent={session.handle}>
+            {!previewing && !adjusting && <Toolbar onPhotos={addPhotos} onLink={() => open('link')} />}
+          </Page>
+          {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
+        </View>
+        {adjusting && <PhotoSheet />}
+        <DetailSheets />
+        <LinkSheet open={sheet === 'link'} onClose={() => setSheet(undefined)} />
+        <ThemePickerSheet
+          scope="blog"
+          open={sheet === 'theme'}
+          chosenId={themeId}
+          onChoose={(theme) => void session.change({ themeId: theme.id, look: lookOf(theme) })}
+          onClose={() => setSheet(undefined)}
+        />
+      </Screen>
+    </PaletteProvider>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -1,0 +1,74 @@
+import { photoSizes } from '@porchlight/common/contracts/postBody';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { Segmented } from '../../../components/Segmented';
+import { Text } from '../../../components/Text';
+import type { ChosenPhoto } from '../../../device/editor';
+import { space } from '../../../theme/scales';
+import { CaptionField } from './CaptionField';
+import { CornerControl } from './CornerControl';
+import { LookChoices } from './LookChoices';
+import { runAndOfferUndo } from './offerUndo';
+import { useDraftSession } from '../sessionContext';
+import { useKeyboardShown } from '../useKeyboardShown';
+
+export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
+  const { t } = useTranslation();
+  const session = useDraftSession();
+  // Above a keyboard there is room only for the caption and its photo.
+  const roomy = !useKeyboardShown();
+  const { mediaId } = photo;
+  return (
+    <View>
+      {roomy && (
+        <>
+          <Text kind="caption" aria-hidden style={styles.caption}>
+            {t('editor.photo.size')}
+          </Text>
+          <Segmented
+            as="radio"
+            label={t('editor.photo.size')}
+            options={photoSizes.map((value) => ({ value, label: t(`editor.photo.${value}`) }))}
+            value={photo.size}
+            onChange={(size) => session.send({ type: 'stylePhoto', mediaId, style: { size } })}
+          />
+          <CornerControl photo={photo} />
+        </>
+      )}
+      <CaptionField key={mediaId} photo={photo} />
+      {roomy && (
+        <>
+          <Row style={styles.buttons}>
+            <Button
+              look="quiet"
+              glyph={photo.cover ? Check : undefined}
+              label={t(photo.cover ? 'editor.photo.cover' : 'editor.photo.useAsCover')}
+              disabled={photo.cover}
+              onPress={() => session.send({ type: 'makeCover', mediaId })}
+              style={styles.button}
+            />
+            <Button
+              look="quiet"
+              label={t('editor.photo.applyToAll')}
+              onPress={() =>
+                void runAndOfferUndo(session, { type: 'applyToAll', mediaId }, t('editor.photo.restyled'))
+              }
+              style={styles.button}
+            />
+          </Row>
+          <LookChoices />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { marginBottom: space.sm },
+  buttons: { alignItems: 'stretch' },
+  button: { flex: 1, paddingHorizontal: space.sm },
+});

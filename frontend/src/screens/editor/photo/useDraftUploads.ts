@@ -1,0 +1,75 @@
+import { photosOf } from '@porchlight/common/contracts/postBody';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import type { UploadNote } from '../../../device/editor';
+import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
+import { cancelUpload, useUploads, type Upload } from '../../../services/uploads';
+import { describeFault, Fault } from '../../../utils/faults';
+import { useOnline } from '../../../utils/online';
+import type { DraftSession } from '../DraftSession';
+import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from '../sessionContext';
+
+export interface DraftUploads {
+  pending: number;
+  firstFailedId?: string;
+  /** For photos that the server has swept since they were sent. */
+  sendAgain(mediaIds: string[]): void;
+}
+
+const isFinal = (fault: unknown): boolean =>
+  fault instanceof Fault && ([413, 415].includes(fault.status) || fault.code === 'photoNotOnDevice');
+
+/** Records finished uploads in the draft, with the shape that the server measured. */
+function noteFinished(session: DraftSession): void {
+  const pictures = Object.entries(session.draft.copies).flatMap(
+    ([mediaId, copy]) => (copy === 'unsent' && useUploads.getState()[mediaId]?.picture) || [],
+  );
+  if (!pictures.length) return;
+  for (const { mediaId, width, height } of pictures)
+    session.send({ type: 'setShape', shape: { mediaId, width, height } });
+  const sent = Object.fromEntries(pictures.map(({ mediaId }) => [mediaId, 'sent' as const]));
+  void session.change({ copies: { ...session.draft.copies, ...sent } });
+}
+
+/** Keeps the upload queue in step with the photos in the draft, and shows each upload on its photo. */
+export function useDraftUploads(): DraftUploads {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const session = useDraftSession();
+  const { send } = useDraftPhotos(session.draft.groupId);
+  const page = useEditing((state) => state.page);
+  const mediaIds = useEditing(useShallow(({ draft }) => photosOf(draft.body).map(({ mediaId }) => mediaId)));
+  const unfinished = useUploads(
+    useShallow((uploads) =>
+      mediaIds.flatMap((mediaId) => uploads[mediaId] ?? []).filter(({ state }) => state !== 'done'),
+    ),
+  );
+
+  // Removing a photo stops its upload, and undoing that starts it again.
+  useEffect(() => {
+    const { copies } = session.draft;
+    const unsent = Object.keys(copies).filter((mediaId) => copies[mediaId] === 'unsent');
+    cancelUpload(...unsent.filter((mediaId) => !mediaIds.includes(mediaId)));
+    send(unsent.filter((mediaId) => mediaIds.includes(mediaId) && !useUploads.getState()[mediaId]));
+  }, [session, send, mediaIds]);
+
+  useEffect(() => {
+    if (!page) return;
+    noteFinished(session);
+    return useUploads.subscribe(() => noteFinished(session));
+  }, [session, page]);
+
+  const noteOf = ({ state, progress, fault }: Upload): UploadNote =>
+    state === 'failed'
+      ? { text: describeFault(fault), canRetry: !isFinal(fault) }
+      : { text: t(online ? 'editor.photo.uploading' : 'editor.photo.waiting'), progress };
+  useStandingCommand({
+    type: 'noteUploads',
+    notes: Object.fromEntries(unfinished.map((upload) => [upload.mediaId, noteOf(upload)])),
+  });
+  usePageEvents((event) => event.type === 'retryWanted' && send([event.mediaId]));
+
+  const failed = unfinished.filter(({ state }) => state === 'failed');
+  return { pending: unfinished.length - failed.length, firstFailedId: failed[0]?.mediaId, sendAgain: send };
+}

@@ -1,0 +1,31 @@
+import { bodyLimits } from '@porchlight/common/contracts/postBody';
+import { postContent, type PostContent } from '@porchlight/common/contracts/posts';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import type { Draft } from '../../../services/drafts';
+import { Fault } from '../../../utils/faults';
+
+/** A draft as the server would store it, so that the two can be compared. Throws what the server would refuse. */
+export function contentOf({ title, body, date, themeId, link }: Draft): PostContent {
+  const content = body.content.map((block) => {
+    if (block.type !== 'photo') return block;
+    const { width, height, ...attrs } = block.attrs;
+    return { ...block, attrs };
+  });
+  const { data, error } = postContent.safeParse({
+    title,
+    body: { ...body, content },
+    date,
+    themeId,
+    linkedEntryType: link?.kind ?? null,
+    linkedEntryId: link?.entryId ?? null,
+    linkedOccurrenceStart: link?.kind === 'personal' ? link.occurrenceStart : null,
+  });
+  if (data) return data;
+  if (error.issues[0]?.path.includes('caption'))
+    throw new Fault('captionTooLong', 400, { limit: bodyLimits.caption });
+  const fields = Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message]));
+  throw new Fault('invalid', 400, { fields });
+}
+
+export const digestOf = (content: PostContent): Promise<string> =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(content));

@@ -1,0 +1,54 @@
+import { postsApi } from '@porchlight/common/contracts/posts';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useSession } from '../../contexts/session';
+import { useDrafts } from '../../features/drafts/useDrafts';
+import { call } from '../../services/api';
+import { useEntry } from '../../services/calendar';
+import { blankDraft, draftOfPost, type Draft } from '../../services/drafts';
+import { postKey } from '../../services/posts';
+import type { ScreenProps } from '../../utils/routes';
+import { linkTo } from './draftLink';
+import { DraftSession } from './DraftSession';
+
+interface Opening {
+  data: DraftSession | undefined;
+  error: unknown;
+  refetch(): unknown;
+}
+
+/** Opens the stored draft that the address names, or else starts one: blank, from a post, or from a calendar entry. */
+export function useOpenedSession({ route, navigation }: ScreenProps<'PostEditor'>): Opening {
+  const { groupId, draftId, postId = '', kind, entryId, occurrenceStart } = route.params;
+  const { userId } = useSession();
+  const [session, setSession] = useState<DraftSession>();
+  const drafts = useDrafts(groupId, !session);
+  const stored =
+    drafts.data?.find(({ id }) => id === draftId) ?? drafts.data?.find((draft) => draft.postId === postId);
+  const starting = !session && !!drafts.data && !stored;
+  const entryName = kind && entryId && occurrenceStart ? { kind, entryId, occurrenceStart } : undefined;
+  const entry = useEntry(starting ? entryName : undefined);
+  const post = useQuery({
+    queryKey: postKey(groupId, postId),
+    queryFn: () => call(postsApi.get, { params: { id: postId } }),
+    enabled: starting && !!postId,
+  });
+
+  function started(): Draft | undefined {
+    if (postId) return post.data && draftOfPost(post.data, draftId);
+    if (!entryName) return blankDraft(groupId, draftId);
+    const link = entry.data && linkTo(entry.data, entryName);
+    return link && { ...blankDraft(groupId, draftId), title: link.title, date: link.date, link };
+  }
+
+  const draft = starting ? started() : stored;
+  if (draft && !session) setSession(new DraftSession(userId, draft, !!stored));
+
+  // With the draft's id in the address, a reload comes back to it.
+  useEffect(() => {
+    if (session) navigation.setParams({ draftId: session.draft.id });
+  }, [navigation, session]);
+
+  const { error, refetch } = drafts.data ? (postId ? post : entry) : drafts;
+  return { data: session, error, refetch };
+}

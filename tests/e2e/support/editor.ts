@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+import { postsApi } from '@porchlight/common/contracts/posts';
+import type { Person } from '../../support/person';
+
+/** The editor's parts, as a writer finds them. */
+export function editorOn(page: Page) {
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const text = page.getByRole('textbox', { name: 'Post text' });
+  return {
+    button,
+    text,
+    title: page.getByRole('textbox', { name: 'Title' }),
+    photos: page.locator('.post-page .print'),
+    saved: page.getByText('Draft saved'),
+    corners: page.getByRole('slider', { name: 'Corners' }),
+    format: (name: string) => page.getByRole('checkbox', { name, exact: true }),
+
+    async addPhotos(...pictures: Buffer[]) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button('Add photos').click()]);
+      await chooser.setFiles(
+        pictures.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+      );
+    },
+
+    paste: (content: string, type = 'text/html') =>
+      text.evaluate(
+        (target, [content, type]) => {
+          const clipboardData = new DataTransfer();
+          clipboardData.setData(type!, content!);
+          target.dispatchEvent(
+            new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }),
+          );
+        },
+        [content, type],
+      ),
+
+    /** Waits for the post view, and gives the post as the server has it. */
+    async published(author: Person) {
+      await expect(page).toHaveURL(/\/posts\//);
+      const id = /posts\/([\w-]+)/.exec(page.url())![1]!;
+      return author.call(postsApi.get, { params: { id } });
+    },
+  };
+}
