@@ -18,3 +18,4 @@ export { postRoutes } from './posts';
 export { calendarFileRoutes, calendarImportRoute } from './calendarFiles';
 export { flashRoutes } from './flash';
 export { mediaRoutes } from './media';
+export { exportRoutes } from './exports';

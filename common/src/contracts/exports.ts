@@ -13,6 +13,7 @@ export const exportsApi = {
     summary: "A group's blog as a zip of web pages with their photos",
     params: byId,
     query: z.object({ zone: zone.default('UTC') }),
+    status: 200,
   }),
   blogSize: endpoint({
     method: 'GET',
@@ -21,7 +22,7 @@ export const exportsApi = {
     params: byId,
     response: exportSize,
   }),
-  mine: endpoint({ method: 'GET', path: '/me/export', summary: 'My own data as a zip' }),
+  mine: endpoint({ method: 'GET', path: '/me/export', summary: 'My own data as a zip', status: 200 }),
   mineSize: endpoint({
     method: 'GET',
     path: '/me/export/size',

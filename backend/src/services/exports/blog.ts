@@ -1,0 +1,88 @@
+import type { Readable } from 'node:stream';
+import type { ThemeFont } from '@porchlight/common/contracts/look';
+import { count, countDistinct, desc, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { media } from '../../models/media';
+import { postPhotos, posts } from '../../models/posts';
+import { admit } from '../access';
+import { getGroup } from '../groups/groups';
+import { found } from '../refusal';
+import type { Viewer } from '../sessions';
+import { fontEntries } from './fonts';
+import { frontPage, listingOf, type Listing } from './frontPage';
+import { readerOf } from './page';
+import { photoBytes, photoEntry } from './photoEntry';
+import { postPage } from './postPage';
+import { readSavedPost } from './savedPost';
+import { startExport } from './startExport';
+import { stylesheetFor } from './stylesheet';
+import type { ZipEntry } from './zip';
+
+/** Usual sizes once compressed, for the estimate. */
+const PAGE_BYTES = 2_000;
+const FONT_BYTES = 300_000;
+
+async function* blogEntries(
+  context: Context,
+  viewer: Viewer,
+  group: { id: string; name: string },
+  zone: string,
+): AsyncGenerator<ZipEntry> {
+  const reader = readerOf(viewer.language, zone);
+  const fonts = new Set<ThemeFont>(['roboto']);
+  const listings: Listing[] = [];
+  const newestFirst = await context.db
+    .select({ id: posts.id })
+    .from(posts)
+    .where(eq(posts.groupId, group.id))
+    .orderBy(desc(posts.date), desc(posts.createdAt), desc(posts.id));
+
+  for (const [index, { id }] of newestFirst.entries()) {
+    // Someone who is removed during a long download gets no more of it.
+    await admit(context, viewer, { groupId: group.id });
+    const post = await readSavedPost(context.db, id);
+    if (!post) continue;
+    const folder = `posts/${post.date}-${newestFirst.length - index}`;
+    fonts.add(post.look.font);
+    listings.push(listingOf(post, folder, reader));
+    yield { path: `${folder}/index.html`, content: postPage(post, group.name, reader) };
+    for (const { file, picture } of post.photos) yield* photoEntry(context, `${folder}/${file}`, picture);
+  }
+  yield { path: 'index.html', content: frontPage(group.name, listings, context.clock.now(), reader) };
+  yield { path: 'style.css', content: stylesheetFor(fonts) };
+  yield* fontEntries(fonts);
+}
+
+export async function exportBlog(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+  zone: string,
+): Promise<Readable> {
+  const { name } = await getGroup(context, viewer, groupId);
+  return startExport(
+    context,
+    viewer,
+    blogEntries(context, viewer, { id: groupId, name: String(name) }, zone),
+  );
+}
+
+export async function measureBlog(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+): Promise<{ bytes: number }> {
+  await admit(context, viewer, { groupId });
+  const [pages] = await context.db
+    .select({ count: count(), otherFonts: countDistinct(sql`nullif(${posts.look} ->> 'font', 'roboto')`) })
+    .from(posts)
+    .where(eq(posts.groupId, groupId));
+  const [photos] = await context.db
+    .select({ bytes: photoBytes })
+    .from(posts)
+    .innerJoin(postPhotos, eq(postPhotos.postId, posts.id))
+    .innerJoin(media, eq(media.id, postPhotos.mediaId))
+    .where(eq(posts.groupId, groupId));
+  const { count: pageCount, otherFonts } = found(pages);
+  return { bytes: found(photos).bytes + pageCount * PAGE_BYTES + (1 + otherFonts) * FONT_BYTES };
+}

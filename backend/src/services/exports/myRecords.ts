@@ -1,0 +1,127 @@
+import { Readable } from 'node:stream';
+import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { chatMessages } from '../../models/chat';
+import { photoComments } from '../../models/comments';
+import { flashPhotos } from '../../models/flash';
+import { memberships, profiles } from '../../models/groups';
+import { pollOptions, polls, votes } from '../../models/polls';
+import { postHearts, posts } from '../../models/posts';
+import { themes } from '../../models/themes';
+import type { ZipEntry } from './zip';
+
+const ROWS_AT_ONCE = 100;
+
+/** One JSON file: some fields of some of a table's rows. */
+interface RecordFile {
+  table: PgTable;
+  /** Tells the chosen rows apart. */
+  key: PgColumn;
+  order: PgColumn;
+  fields: Record<string, PgColumn>;
+  chosen: SQL | undefined;
+}
+
+/** Fields are listed one by one, so that a new column never reaches an export unasked. */
+function recordFile<Name extends string>(
+  table: PgTable & Record<NoInfer<Name>, PgColumn>,
+  names: [key: Name, order: Name, ...others: Name[]],
+  chosen: SQL | undefined,
+): RecordFile {
+  const fields = Object.fromEntries(names.map((name) => [name, table[name]]));
+  return { table, key: table[names[0]], order: table[names[1]], fields, chosen };
+}
+
+async function* jsonOf(
+  db: Queries,
+  { table, key, order, fields, chosen }: RecordFile,
+): AsyncGenerator<string> {
+  const keys = (await db.select({ key }).from(table).where(chosen).orderBy(order, key)).map((row) => row.key);
+  let separator = '';
+  yield '[';
+  for (let from = 0; from < keys.length; from += ROWS_AT_ONCE) {
+    const batch = inArray(key, keys.slice(from, from + ROWS_AT_ONCE));
+    const rows = await db.select(fields).from(table).where(and(batch, chosen)).orderBy(order, key);
+    if (rows.length === 0) continue;
+    yield separator + rows.map((row) => `\n${JSON.stringify(row)}`).join();
+    separator = ',';
+  }
+  yield '\n]\n';
+}
+
+/** A group that the user has left gives up nothing here, as by every other route. */
+export const inGroupsOf = (userId: string, groupId: PgColumn): SQL =>
+  sql`${groupId} in (select ${memberships.groupId} from ${memberships} where ${memberships.userId} = ${userId})`;
+
+export function* recordEntries({ db, clock }: Context, userId: string): Generator<ZipEntry> {
+  const ownProfile = and(eq(profiles.userId, userId), inGroupsOf(userId, profiles.groupId));
+  const byMe = (profileId: PgColumn): SQL =>
+    inArray(profileId, db.select({ id: profiles.id }).from(profiles).where(ownProfile));
+  const votedIn = inArray(
+    polls.id,
+    db.select({ id: votes.pollId }).from(votes).where(eq(votes.userId, userId)),
+  );
+  const tookPart = and(inGroupsOf(userId, polls.groupId), or(byMe(polls.creatorProfileId), votedIn));
+
+  const files = {
+    profiles: recordFile(
+      profiles,
+      ['id', 'createdAt', 'groupId', 'nickname', 'avatarMediaId'],
+      eq(profiles.userId, userId),
+    ),
+    themes: recordFile(
+      themes,
+      ['id', 'createdAt', 'name', 'scope', 'colours', 'font', 'cornerStyle'],
+      eq(themes.ownerUserId, userId),
+    ),
+    polls: recordFile(
+      polls,
+      ['id', 'createdAt', 'groupId', 'creatorProfileId', 'title', 'state', 'confirmedOptionId', 'deadline'],
+      tookPart,
+    ),
+    'poll-options': recordFile(
+      pollOptions,
+      ['id', 'start', 'pollId', 'durationMin', 'place'],
+      inArray(pollOptions.pollId, db.select({ id: polls.id }).from(polls).where(tookPart)),
+    ),
+    votes: recordFile(votes, ['optionId', 'updatedAt', 'pollId', 'answer'], eq(votes.userId, userId)),
+    messages: recordFile(
+      chatMessages,
+      ['id', 'sentAt', 'groupId', 'pollId', 'profileId', 'text'],
+      byMe(chatMessages.profileId),
+    ),
+    posts: recordFile(
+      posts,
+      [
+        'id',
+        'createdAt',
+        'updatedAt',
+        'groupId',
+        'authorProfileId',
+        'title',
+        'date',
+        'plainText',
+        'body',
+        'look',
+        'link',
+      ],
+      byMe(posts.authorProfileId),
+    ),
+    comments: recordFile(
+      photoComments,
+      ['id', 'createdAt', 'postId', 'postPhotoId', 'flashPhotoId', 'profileId', 'text'],
+      byMe(photoComments.profileId),
+    ),
+    hearts: recordFile(postHearts, ['postId', 'createdAt'], byMe(postHearts.profileId)),
+    'flash-photos': recordFile(
+      flashPhotos,
+      ['id', 'createdAt', 'expiresAt', 'groupId', 'mediaId'],
+      and(byMe(flashPhotos.uploaderProfileId), gt(flashPhotos.expiresAt, clock.now())),
+    ),
+  };
+  for (const [name, file] of Object.entries(files)) {
+    yield { path: `${name}.json`, content: Readable.from(jsonOf(db, file), { objectMode: false }) };
+  }
+}

@@ -1,0 +1,23 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { media } from '../../models/media';
+import { fullSizeName } from '../media/files';
+import type { ZipEntry } from './zip';
+
+type Picture = Pick<typeof media.$inferSelect, 'storageKey' | 'format'>;
+
+/** About how much the selected photos weigh: a JPEG takes a byte for every five pixels. */
+export const photoBytes = sql`coalesce(sum(${media.width} * ${media.height} / 5), 0)`.mapWith(Number);
+
+export const photoFileName = (stem: string, { format }: Picture): string =>
+  `${stem}.${format === 'jpeg' ? 'jpg' : format}`;
+
+/** A photo at full size, or nothing if it was deleted while the export ran. */
+export async function* photoEntry(
+  { gateways }: Context,
+  path: string,
+  picture: Picture,
+): AsyncGenerator<ZipEntry> {
+  const content = await gateways.storage.open(fullSizeName(picture.storageKey));
+  if (content) yield { path, content, compress: false };
+}

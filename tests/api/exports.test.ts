@@ -1,0 +1,187 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { pageSpace } from '@porchlight/backend/services/exports/stylesheet';
+import { zipOf } from '@porchlight/backend/services/exports/zip';
+import { chatApi } from '@porchlight/common/contracts/chat';
+import { commentsApi } from '@porchlight/common/contracts/comments';
+import { exportsApi } from '@porchlight/common/contracts/exports';
+import { membersApi } from '@porchlight/common/contracts/members';
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import { DAY } from '@porchlight/common/durations';
+import { placeLine } from '@porchlight/common/rules/photoLayout';
+import { strFromU8, unzipSync } from 'fflate';
+import { afterEach, expect, test, vi } from 'vitest';
+import { addEvent } from '../support/calendar';
+import { uploadPhoto } from '../support/photos';
+import { startPoll } from '../support/polls';
+import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
+import { makeTheme } from '../support/themes';
+import { serverPerFile } from './serverPerFile';
+
+const server = await serverPerFile();
+const { storage } = server.context.gateways;
+
+async function download(person, path: string) {
+  const response = await person.fetch(path);
+  expect(response.headers.get('content-type')).toBe('application/zip');
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const files = unzipSync(bytes);
+  const text = (name: string) => strFromU8(files[name]);
+  return {
+    size: bytes.length,
+    names: Object.keys(files),
+    files,
+    text,
+    json: (name: string) => JSON.parse(text(name)),
+  };
+}
+
+async function blogWithPhotos(count: number) {
+  const mo = await server.signUp('Mo');
+  const group = await mo.gather('Lake crew');
+  const photos = await Promise.all(Array.from({ length: count }, () => uploadPhoto(mo, group.id, 'post')));
+  const body = bodyOf(...photos.map(({ id }) => photoNode(id, { size: 'small', cornerRadius: 24 })));
+  const post = await publish(mo, group.id, { body, date: '2026-01-03', themeId: 'velvet' });
+  return { mo, group, post, path: `/groups/${group.id}/export` };
+}
+
+afterEach(() => {
+  vi.restoreAllMocks();
+  server.clock.offset = 0;
+});
+
+test('a blog comes as themed pages, with every photo and font that they need', async () => {
+  const { mo, group, post, path } = await blogWithPhotos(2);
+  for (const themeId of ['sunrise', 'scrapbook', 'typewriter']) await publish(mo, group.id, { themeId });
+  const zip = await download(mo, path);
+
+  const page = zip.text('posts/2026-01-03-1/index.html');
+  const [{ box }] = placeLine(post.photos, pageSpace);
+  expect(page).toContain(`--ground:${post.look.colours.bg}`);
+  expect(page).toContain(`width:${((100 * box.width) / pageSpace.columnWidth).toFixed(2)}%`);
+  expect(page).toContain('border-radius:24px');
+  const served = await (await mo.fetch(`/media/${post.photos[0].mediaId}`)).arrayBuffer();
+  expect(Buffer.from(served).equals(zip.files['posts/2026-01-03-1/photo-1.jpg'])).toBe(true);
+
+  const linked = zip.names
+    .filter((name) => /\.(html|css)$/.test(name))
+    .flatMap((name) =>
+      Array.from(
+        zip.text(name).matchAll(/(?:src="|href="|url\()([^")]+)/g),
+        ([, to]) => new URL(to, `file:///${name}`).href,
+      ),
+    );
+  expect(new Set(linked)).toEqual(
+    new Set(zip.names.filter((name) => !name.endsWith('licence.txt')).map((name) => `file:///${name}`)),
+  );
+
+  const { bytes } = await mo.call(exportsApi.blogSize, { params: group });
+  expect(bytes / zip.size).toBeCloseTo(1, 0);
+});
+
+test("users' text stays text on every page", async () => {
+  const sly = '"><img src=x onerror=a()>&lt;';
+  const tom = await server.signUp(sly);
+  const group = await tom.gather(sly);
+  const photo = await uploadPhoto(tom, group.id, 'post');
+  const link = {
+    type: 'text',
+    text: sly,
+    marks: [{ type: 'link', attrs: { href: 'https://example.com/"onfocus="a()' } }],
+  };
+  const body = bodyOf(
+    paragraph(sly),
+    { type: 'paragraph', content: [link] },
+    photoNode(photo.id, { caption: sly }),
+  );
+  const post = await publish(tom, group.id, { title: `../${sly}`, body });
+  await tom.call(commentsApi.create, { body: { postPhotoId: post.photos[0].id, text: sly } });
+
+  const zip = await download(tom, `/groups/${group.id}/export`);
+  for (const name of ['index.html', `posts/${post.date}-1/index.html`]) {
+    expect(zip.text(name)).toContain('&quot;&gt;&lt;img src=x onerror=a()&gt;&amp;lt;');
+    expect(zip.text(name)).not.toMatch(/<img src=x|"onfocus/);
+  }
+});
+
+test('only a present member can export a blog', async () => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana', { language: 'pl' })];
+  const group = await mo.gather('Lake crew', ana);
+  expect((await download(ana, `/groups/${group.id}/export`)).text('index.html')).toContain('0 wpisów');
+  await mo.call(membersApi.remove, { params: { id: group.id, userId: ana.id } });
+  for (const endpoint of [exportsApi.blog, exportsApi.blogSize]) {
+    expect((await ana.attempt(endpoint, { params: group })).status).toBe(404);
+  }
+});
+
+test('my data holds what I added, and nothing of my friends, of a group I left or that has expired', async () => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  const [group, left] = [await ana.gather('Lake crew', mo), await ana.gather('Flat 4B', mo)];
+  await publish(mo, left.id, {
+    title: 'Secret',
+    body: bodyOf(photoNode((await uploadPhoto(mo, left.id, 'post')).id)),
+  });
+  await mo.call(membersApi.remove, { params: { id: left.id, userId: mo.id } });
+  await uploadPhoto(mo, group.id, 'flash');
+  server.clock.advance(DAY);
+
+  const [flash, photo] = [await uploadPhoto(mo, group.id, 'flash'), await uploadPhoto(mo, group.id, 'post')];
+  const post = await publish(mo, group.id, { body: bodyOf(photoNode(photo.id)) });
+  const poll = await startPoll(ana, group.id);
+  await mo.call(pollsApi.vote, { params: poll, body: { optionId: poll.options[0].id, answer: 'maybe' } });
+  const said = Array.from({ length: 105 }, (_, index) => `"${index}" \\ 좋아`);
+  for (const text of said) await mo.call(chatApi.send, { params: poll, body: { text } });
+  await ana.call(chatApi.send, { params: poll, body: { text: 'Secret' } });
+  await ana.call(commentsApi.create, { body: { postPhotoId: post.photos[0].id, text: 'Secret' } });
+  await addEvent(mo, { start: poll.options[0].start, title: 'Dentist' });
+  await makeTheme(mo);
+
+  const zip = await download(mo, '/me/export');
+  expect(zip.json('account.json')).toMatchObject({ email: mo.email, groups: [{ name: 'Lake crew' }] });
+  expect(zip.json('messages.json').map(({ text }) => text)).toEqual(said);
+  expect(zip.json('posts.json')).toMatchObject([{ title: post.title, body: post.body }]);
+  expect(zip.json('votes.json')).toMatchObject([{ answer: 'maybe' }]);
+  expect(zip.json('polls.json')).toMatchObject([{ title: poll.title }]);
+  expect(zip.json('themes.json')).toMatchObject([{ name: 'Lemonade' }]);
+  expect(zip.json('comments.json')).toEqual([]);
+  expect(zip.text('calendar.ics')).toContain('SUMMARY:Dentist');
+  expect(zip.names.filter((name) => name.startsWith('photos/')).sort()).toEqual(
+    [flash, photo].map(({ id }) => `photos/${id}.jpg`).sort(),
+  );
+  expect(zip.names.map(zip.text).join()).not.toMatch(new RegExp(`Secret|${ana.email}`));
+});
+
+test('a zip of 2,000 photos reads no further ahead than its reader', async () => {
+  const photo = Buffer.alloc(32 * 1024);
+  let opened = 0;
+  async function* entries() {
+    while (opened < 2000) yield { path: `${opened++}.jpg`, content: Readable.from(photo), compress: false };
+  }
+  let [received, mostAhead] = [0, 0];
+  for await (const chunk of zipOf(entries(), new Date())) {
+    await setImmediate();
+    received += chunk.length;
+    mostAhead = Math.max(mostAhead, opened - received / photo.length);
+  }
+  expect(received).toBeGreaterThan(2000 * photo.length);
+  expect(mostAhead).toBeLessThan(20);
+});
+
+test('a client that hangs up frees the open photo, and no other is opened', async () => {
+  const { mo, path } = await blogWithPhotos(2);
+  const stalled = new Readable({ read() {} });
+  const open = vi.spyOn(storage, 'open').mockResolvedValue(stalled);
+  const hangUp = new AbortController();
+  await mo.fetch(path, { signal: hangUp.signal });
+  await expect.poll(() => open.mock.calls).toHaveLength(1);
+  hangUp.abort();
+  await expect(once(stalled, 'close')).rejects.toThrow('aborted');
+  expect(open).toHaveBeenCalledOnce();
+});
+
+test('failing storage breaks the download, so a partial zip cannot pass for a whole one', async () => {
+  const { mo, path } = await blogWithPhotos(1);
+  vi.spyOn(storage, 'open').mockRejectedValue(new Error('The disk is gone'));
+  await expect(mo.fetch(path).then((response) => response.arrayBuffer())).rejects.toThrow();
+});
