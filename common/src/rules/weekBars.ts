@@ -23,13 +23,14 @@ export function layOutWeek<Item extends DayRange>(
   items: Item[],
   lanes: number,
 ): WeekBars<Item> {
+  const [opening = '', closing = ''] = [week[0], week.at(-1)];
   const stretches = items
+    .filter(({ firstDay, lastDay }) => firstDay <= closing && opening <= lastDay)
     .map((item) => ({
       item,
       column: week.findIndex((day) => day >= item.firstDay),
       length: week.filter((day) => day >= item.firstDay && day <= item.lastDay).length,
     }))
-    .filter(({ length }) => length > 0)
     .sort((a, b) => b.length - a.length);
 
   const bars: Bar<Item>[] = [];

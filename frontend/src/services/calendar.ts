@@ -63,8 +63,27 @@ export interface CalendarMonth {
   error: unknown;
 }
 
-type Outcome = Pick<UseQueryResult<AnyEntry[]>, 'data' | 'error'>;
-const outcomes = (results: Outcome[]): Outcome[] => results.map(({ data, error }) => ({ data, error }));
+const noEntries: AnyEntry[] = [];
+const placed = new WeakMap<AnyEntry[], { offset: number; entries: ShownEntry[] }>();
+
+/** Worked out once for each reply, and again only if the phone has moved to another zone. */
+function placeAll(raw = noEntries): ShownEntry[] {
+  const offset = new Date().getTimezoneOffset();
+  let known = placed.get(raw);
+  if (known?.offset !== offset)
+    placed.set(raw, (known = { offset, entries: raw.map(toShown).sort(byStart) }));
+  return known.entries;
+}
+
+/** Gives a function, since TanStack Query would copy plain data, entry by entry, at every change of month. */
+function asMonths(results: UseQueryResult<AnyEntry[]>[]): () => CalendarMonth[] {
+  const months = results.map(({ data, error }) => ({
+    entries: placeAll(data),
+    known: data !== undefined,
+    error,
+  }));
+  return () => months;
+}
 
 /** Everything on my calendar in each of these months, the phone's chosen calendars included. */
 export function useMonths(months: string[]): CalendarMonth[] {
@@ -72,7 +91,7 @@ export function useMonths(months: string[]): CalendarMonth[] {
   const { userId } = useSession();
   const [showsPhone] = useCalendarChoice('showsPhoneCalendars');
   const [hidden] = useCalendarChoice('hiddenPhoneCalendars');
-  const fromServer = useQueries({ queries: months.map(monthQuery), combine: outcomes });
+  const fromServer = useQueries({ queries: months.map(monthQuery), combine: asMonths });
   const fromPhone = useQueries({
     queries: (showsPhone ? months : []).map((month) => ({
       ...readFromDevice,
@@ -81,17 +100,15 @@ export function useMonths(months: string[]): CalendarMonth[] {
         ? () => readPhoneEntries(calendar, { serverUrl, userId }, hidden, windowOf(month))
         : skipToken,
     })),
-    combine: outcomes,
+    combine: asMonths,
   });
-  return useMemo(
-    () =>
-      fromServer.map(({ data, error }, index) => ({
-        entries: [...(data ?? []), ...(fromPhone[index]?.data ?? [])].map(toShown).sort(byStart),
-        known: data !== undefined,
-        error,
-      })),
-    [fromServer, fromPhone],
-  );
+  return useMemo(() => {
+    const onPhone = fromPhone();
+    return fromServer().map((month, index) => {
+      const extra = onPhone[index]?.entries;
+      return extra?.length ? { ...month, entries: [...month.entries, ...extra].sort(byStart) } : month;
+    });
+  }, [fromServer, fromPhone]);
 }
 
 export const useMonth = (month: string): CalendarMonth => useMonths([month])[0] as CalendarMonth;

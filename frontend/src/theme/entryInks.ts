@@ -1,4 +1,5 @@
 import { AA_CONTRAST, blend, inkOn, readableOn } from '@porchlight/common/rules/palette';
+import { StyleSheet } from 'react-native';
 import type { Palette } from './palettes';
 
 interface Paint {
@@ -31,9 +32,11 @@ export function entryInks({ ground, isDark }: Palette, colour: string): EntryInk
     const ink = readableOn(ground, colour, textContrast);
     inks = {
       mark,
-      solid: { backgroundColor: mark, borderColor: mark, color: inkOn(mark) },
-      past: { backgroundColor: wash, borderColor: wash, color: readableOn(wash, ink, textContrast) },
-      open: { backgroundColor: ground, borderColor: ink, borderStyle: 'dashed', color: ink },
+      ...StyleSheet.create({
+        solid: { backgroundColor: mark, borderColor: mark, color: inkOn(mark) },
+        past: { backgroundColor: wash, borderColor: wash, color: readableOn(wash, ink, textContrast) },
+        open: { backgroundColor: ground, borderColor: ink, borderStyle: 'dashed', color: ink },
+      }),
     };
     known.set(ground + colour, inks);
   }

@@ -31,7 +31,7 @@ export const words = {
     hidden_other: 'フィルターで{{count}}件を非表示中',
     showAll: 'すべて表示',
   },
-  dayWithEntries_other: '{{date}}、予定{{count}}件',
+  entries_other: '予定{{count}}件',
   hasStory: '記事あり',
   untitled: '無題の予定',
   allDay: '終日',

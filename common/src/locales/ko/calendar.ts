@@ -31,7 +31,7 @@ export const words = {
     hidden_other: '필터로 {{count}}개 숨김',
     showAll: '모두 보기',
   },
-  dayWithEntries_other: '{{date}}, 일정 {{count}}개',
+  entries_other: '일정 {{count}}개',
   hasStory: '글 있음',
   untitled: '제목 없는 일정',
   allDay: '종일',

@@ -1,18 +1,27 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { themedStyles } from '../../contexts/palette';
 import { faces } from '../../theme/scales';
 import { numberOf } from '../../utils/days';
 
 interface Props {
   day: string;
-  size: number;
+  size: keyof typeof sizes;
   chosen?: boolean;
   isToday: boolean;
   faint?: boolean;
 }
 
 const RING = 1.5;
+
+const disc = (width: number, fontSize: number): TextStyle => ({
+  width,
+  height: width,
+  borderRadius: width / 2,
+  lineHeight: width - 2 * RING,
+  fontSize,
+});
+const sizes = StyleSheet.create({ small: disc(26, 14.5), large: disc(32, 16) });
 
 /** A day's number: ringed for today, and on a disc when chosen. It is a single view, as a grid has up to 42. */
 export function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNode {
@@ -26,13 +35,7 @@ export function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNo
         faint && styles.faint,
         isToday && styles.today,
         chosen && (isToday ? styles.chosenToday : styles.chosen),
-        {
-          width: size,
-          height: size,
-          borderRadius: size / 2,
-          lineHeight: size - 2 * RING,
-          fontSize: 8 + size / 4,
-        },
+        sizes[size],
       ]}
     >
       {numberOf(day)}

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
-import { useDates } from '../../utils/dates';
 import type { ShownEntry } from '../../utils/shownEntry';
+import { dayLabel } from './dayLabel';
 import { DayNumber } from './DayNumber';
 
 interface Props {
@@ -23,19 +22,17 @@ const MOST_DOTS = 3;
 
 /** A day to choose, with a dot for each of its first few entries. */
 export function DottedDay({ day, entries, role, chosen, isToday, disabled, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
   const palette = usePalette();
-  const date = useDates().longDay(day);
   return (
     <Touchable
       role={role}
-      label={entries.length ? t('calendar.dayWithEntries', { date, count: entries.length }) : date}
+      label={dayLabel(day, entries.length)}
       aria-checked={chosen}
       disabled={disabled}
       onPress={() => onPress(day)}
       style={styles.day}
     >
-      <DayNumber day={day} size={32} chosen={chosen} isToday={isToday} />
+      <DayNumber day={day} size="large" chosen={chosen} isToday={isToday} />
       <View style={styles.dots}>
         {entries.slice(0, MOST_DOTS).map(({ key, colour }) => (
           <View key={key} style={[styles.dot, { backgroundColor: entryInks(palette, colour).mark }]} />

@@ -53,7 +53,13 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
           >
             {dates.shortWeekday(day)}
           </Text>
-          <DayNumber day={day} size={30} isToday={day === today} chosen={day === today} faint={day < today} />
+          <DayNumber
+            day={day}
+            size="large"
+            isToday={day === today}
+            chosen={day === today}
+            faint={day < today}
+          />
         </View>
       )}
       {row.type === 'entry' ? (

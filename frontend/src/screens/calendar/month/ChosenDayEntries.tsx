@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
@@ -23,7 +23,12 @@ interface Props {
   onWrite(entry: ShownEntry): void;
 }
 
-export function ChosenDayEntries({ day, month, now, onWrite }: Props): ReactNode {
+export const ChosenDayEntries = memo(function ChosenDayEntries({
+  day,
+  month,
+  now,
+  onWrite,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
@@ -35,9 +40,9 @@ export function ChosenDayEntries({ day, month, now, onWrite }: Props): ReactNode
       <Text role="heading" aria-level={2} kind="caption" style={styles.caption}>
         {joinFacts(day === dayOf(now) && t('general.today'), dates.longDay(day))}
       </Text>
-      {shown.map((entry) => (
+      {shown.map((entry, place) => (
         <EntryRow
-          key={entry.key}
+          key={place}
           entry={entry}
           facts={factsOnDay(entry, day)}
           isOver={entry.to <= now}
@@ -50,7 +55,7 @@ export function ChosenDayEntries({ day, month, now, onWrite }: Props): ReactNode
       <HiddenByFilters count={all.length - shown.length} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   list: { paddingHorizontal: space.gutter, borderTopWidth: 1, borderColor: palette.hairline },

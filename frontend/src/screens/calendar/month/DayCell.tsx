@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { DayNumber } from '../../../features/monthGrid/DayNumber';
-import { dateWords } from '../../../utils/dates';
+import { dayLabel } from '../../../features/monthGrid/dayLabel';
 
 interface Props {
   day: string;
@@ -32,19 +32,16 @@ export const DayCell = memo(function DayCell({
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const date = dateWords().longDay(day);
-  const label = count ? t('calendar.dayWithEntries', { date, count }) : date;
+  const label = [isToday && t('general.today'), dayLabel(day, count), hasStory && t('calendar.hasStory')];
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
-      label={[isToday && t('general.today'), label, hasStory && t('calendar.hasStory')]
-        .filter(Boolean)
-        .join(', ')}
+      label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(day)}
       style={styles.cell}
     >
-      <DayNumber day={day} size={26} chosen={chosen} isToday={isToday} faint={outside} />
+      <DayNumber day={day} size="small" chosen={chosen} isToday={isToday} faint={outside} />
       {hasStory && (
         <View style={styles.story}>
           <Icon glyph={BookOpen} size={11} tone="accent" />

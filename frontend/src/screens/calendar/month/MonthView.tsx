@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../../contexts/device';
 import { WeekdayLetters } from '../../../features/monthGrid/WeekdayLetters';
@@ -32,6 +32,8 @@ export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode 
   const passes = useFilters();
   const entries = useMemo(() => mine.entries.filter(passes), [mine.entries, passes]);
   const weeks = useMemo(() => weeksOf(month, firstWeekday), [month, firstWeekday]);
+  // The grid answers first, and the list below follows it.
+  const listed = useDeferredValue(useMemo(() => ({ day, month: mine }), [day, mine]));
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -53,7 +55,7 @@ export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode 
           ))}
         </View>
       </Swipeable>
-      <ChosenDayEntries day={day} month={mine} now={now} onWrite={onWrite} />
+      <ChosenDayEntries {...listed} now={now} onWrite={onWrite} />
     </ScrollView>
   );
 }

@@ -1,13 +1,13 @@
 import { layOutWeek } from '@porchlight/common/rules/weekBars';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { themedStyles, usePalette } from '../../../contexts/palette';
 import { paintOf } from '../../../theme/entryInks';
-import { faces, radius } from '../../../theme/scales';
 import { dayOf } from '../../../utils/dates';
 import { monthOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { DayCell } from './DayCell';
+import { EntryBar, topOfLane } from './EntryBar';
 
 interface Props {
   week: string[];
@@ -19,7 +19,8 @@ interface Props {
   onChoose(day: string): void;
 }
 
-const heights = { number: 31, lane: 17, more: 13 };
+/** For a day's "+n", below its bars. */
+const MORE_HEIGHT = 13;
 
 export const WeekRow = memo(function WeekRow({
   week,
@@ -35,7 +36,7 @@ export const WeekRow = memo(function WeekRow({
   const today = dayOf(now);
   const { bars, leftOut } = layOutWeek(week, entries, lanes);
   return (
-    <View style={[styles.week, { height: heights.number + lanes * heights.lane + heights.more }]}>
+    <View style={[styles.week, { height: topOfLane(lanes) + MORE_HEIGHT }]}>
       {week.map((day, column) => {
         const own = onDay(entries, day);
         return (
@@ -53,25 +54,15 @@ export const WeekRow = memo(function WeekRow({
         );
       })}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.bars]}>
-        {bars.map(({ item, lane, column, length }, index) => (
-          <Text
-            key={index}
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={[
-              styles.bar,
-              !week.includes(item.firstDay) && styles.begunBefore,
-              !week.includes(item.lastDay) && styles.goesOn,
-              paintOf(palette, item, now),
-              {
-                top: heights.number + lane * heights.lane,
-                left: `${(column * 100) / 7}%`,
-                right: `${((7 - column - length) * 100) / 7}%`,
-              },
-            ]}
-          >
-            {item.title}
-          </Text>
+        {bars.map(({ item, ...place }) => (
+          <EntryBar
+            key={`${place.lane} ${place.column}`}
+            {...place}
+            title={item.title}
+            paint={paintOf(palette, item, now)}
+            begunBefore={!week.includes(item.firstDay)}
+            goesOn={!week.includes(item.lastDay)}
+          />
         ))}
       </View>
     </View>
@@ -81,17 +72,4 @@ export const WeekRow = memo(function WeekRow({
 const useStyles = themedStyles((palette) => ({
   week: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.hairline },
   bars: { pointerEvents: 'none' },
-  bar: {
-    position: 'absolute',
-    marginHorizontal: 1,
-    paddingLeft: 3,
-    borderWidth: 1,
-    borderRadius: radius.xs,
-    overflow: 'hidden',
-    fontFamily: faces.regular,
-    fontSize: 11,
-    lineHeight: heights.lane - 3,
-  },
-  begunBefore: { marginLeft: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
-  goesOn: { marginRight: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
 }));
