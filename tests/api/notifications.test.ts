@@ -191,7 +191,7 @@ test('bursts of chat, photos and new members are grouped, and a chat that was re
   const { ana, ben, kai, group } = await friends();
   expect(await textsOf(ana, 'newMember')).toEqual(['2 friends joined Lake crew']);
   expect(await textsOf(ben, 'newMember')).toEqual(['Kai joined Lake crew']);
-  expect(await textsOf(kai, 'newPost')).toEqual(['Ana posted Sunrise']);
+  expect(await textsOf(kai, 'newPost')).toEqual(['Ana posted “Sunrise”']);
 
   const poll = await startPoll(ben, group.id, { title: 'Games' });
   for (const text of ['1', '2', '3']) {
@@ -204,7 +204,7 @@ test('bursts of chat, photos and new members are grouped, and a chat that was re
     pushesTo(ana)
       .map(({ text }) => text)
       .slice(1),
-  ).toEqual(['3 new messages in Games', 'Ben shared 3 flash photos']);
+  ).toEqual(['3 new messages in “Games”', 'Ben shared 3 flash photos']);
   expect(pushesTo(kai)).toHaveLength(2);
 
   await pass(22 * HOUR);
@@ -223,7 +223,7 @@ test('a switched-off kind and a muted group stay silent', async () => {
   await startPoll(ana, group.id);
   await publish(ana, group.id, { title: 'Cabin' });
   await pass(MINUTE);
-  expect(pushesTo(ben).map(({ text }) => text)).toEqual(['Ana posted Cabin']);
+  expect(pushesTo(ben).map(({ text }) => text)).toEqual(['Ana posted “Cabin”']);
   expect(pushesTo(kai)).toEqual([]);
 });
 

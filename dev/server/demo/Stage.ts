@@ -10,6 +10,7 @@ import type { Circle, Friend } from './script';
 /** What the demo is acted out on: each friend's client, and a clock that can be turned back. */
 export class Stage {
   readonly cast = {} as Record<Friend, ApiClient>;
+  readonly accounts = {} as Record<Friend, { id: string; token: string }>;
   readonly groups = {} as Record<Circle, Group>;
   readonly pollIds: Record<string, string> = {};
   readonly postIds: Record<string, string> = {};

@@ -37,7 +37,9 @@ export async function seedDemo(
       email: `${name.toLowerCase()}@${DEMO_DOMAIN}`,
       createdAt: clock.now(),
     });
-    stage.cast[name] = new ApiClient(url, await openSession(present, id));
+    const token = await openSession(present, id);
+    stage.accounts[name] = { id, token };
+    stage.cast[name] = new ApiClient(url, token);
   }
   for (const [
     circle,

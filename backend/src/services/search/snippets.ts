@@ -27,8 +27,8 @@ export function snippetOf(text: string, folded: string, { terms }: SearchQuery):
   const cut = text
     .slice(start, end)
     .replace(/[\uD800-\uDFFF]/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' '));
   return `${start > 0 ? '…' : ''}${cut}${end < text.length ? '…' : ''}`;
 }
 
