@@ -41,6 +41,7 @@ export const words = {
     next: 'Next photo',
     download: 'Download',
     openPost: 'Open the post',
+    downloadAgain: 'Download again',
   },
   thread: {
     title: 'Comments',

@@ -45,6 +45,7 @@ export const words = {
     next: 'Foto siguiente',
     download: 'Descargar',
     openPost: 'Abrir la entrada',
+    downloadAgain: 'Volver a descargar',
   },
   thread: {
     title: 'Comentarios',

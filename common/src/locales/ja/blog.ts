@@ -37,6 +37,7 @@ export const words = {
     next: '次の写真',
     download: 'ダウンロード',
     openPost: '投稿を開く',
+    downloadAgain: 'もう一度ダウンロード',
   },
   thread: {
     title: 'コメント',

@@ -37,6 +37,7 @@ export const words = {
     next: '다음 사진',
     download: '다운로드',
     openPost: '글 열기',
+    downloadAgain: '다시 다운로드',
   },
   thread: {
     title: '댓글',

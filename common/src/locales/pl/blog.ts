@@ -49,6 +49,7 @@ export const words = {
     next: 'Następne zdjęcie',
     download: 'Pobierz',
     openPost: 'Otwórz wpis',
+    downloadAgain: 'Pobierz ponownie',
   },
   thread: {
     title: 'Komentarze',

@@ -1,0 +1,107 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery, type GalleryRefType, type Size, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+import { IconButton } from '../../components/IconButton';
+import { darkPalette } from '../../theme/palettes';
+import { space, TOUCH_SIZE } from '../../theme/scales';
+import { Slide } from './Slide';
+import type { ViewerPhoto } from './viewerPhoto';
+
+const MOST_ZOOM = 4;
+const PULL_TO_CLOSE = 120;
+
+interface Props {
+  photos: ViewerPhoto[];
+  index: number;
+  fleeting: boolean;
+  onShow(index: number): void;
+  onTap(): void;
+  onPullAway(): void;
+}
+
+/** The photo itself: swipe, pinch, double tap, or pull it away. */
+export function PhotoStage({ photos, index, fleeting, onShow, onTap, onPullAway }: Props): ReactNode {
+  const { t } = useTranslation();
+  const gallery = useRef<GalleryRefType>(null);
+  const [stage, setStage] = useState<Size<number>>();
+  const [zoomedAt, setZoomedAt] = useState<number>();
+
+  // The gallery keeps an index of its own, and only ever calls the first `onIndexChange` that it is given.
+  const [galleryIndex, setGalleryIndex] = useState(index);
+  const followGallery = useEffectEvent((to: number) => to !== index && onShow(to));
+  const leadGallery = useEffectEvent((to: number) => to !== galleryIndex && gallery.current?.setIndex(to));
+  useEffect(() => void followGallery(galleryIndex), [galleryIndex]);
+  useEffect(() => void leadGallery(index), [index]);
+
+  // A released pull is reported on every frame of its way back.
+  const [pulledAway, setPulledAway] = useState(false);
+  const pull = useCallback(({ translateY, released }: VerticalPullOptions) => {
+    'worklet';
+    if (!released || Math.abs(translateY) > PULL_TO_CLOSE) scheduleOnRN(setPulledAway, released);
+  }, []);
+  const leave = useEffectEvent(onPullAway);
+  useEffect(() => void (pulledAway && leave()), [pulledAway]);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={styles.stage}>
+      {stage && (
+        <Gallery
+          ref={gallery}
+          data={photos}
+          keyExtractor={({ id }) => id}
+          initialIndex={index}
+          windowSize={3}
+          gap={space.md}
+          maxScale={MOST_ZOOM}
+          tapOnEdgeToItem={false}
+          onIndexChange={setGalleryIndex}
+          onZoomBegin={setZoomedAt}
+          onTap={onTap}
+          onVerticalPull={pull}
+          renderItem={(photo, at) => (
+            <Slide
+              photo={photo}
+              label={photo.caption || t('blog.photoNumber', { number: at + 1 })}
+              stage={stage}
+              fleeting={fleeting}
+              current={at === index}
+              zoomed={at === zoomedAt}
+            />
+          )}
+        />
+      )}
+      {index > 0 && (
+        <IconButton
+          glyph={ChevronLeft}
+          label={t('blog.viewer.previous')}
+          onPress={() => onShow(index - 1)}
+          style={[styles.step, styles.previous]}
+        />
+      )}
+      {index < photos.length - 1 && (
+        <IconButton
+          glyph={ChevronRight}
+          label={t('blog.viewer.next')}
+          onPress={() => onShow(index + 1)}
+          style={[styles.step, styles.next]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  step: {
+    position: 'absolute',
+    top: '50%',
+    marginTop: -TOUCH_SIZE / 2,
+    backgroundColor: `${darkPalette.ground}73`,
+  },
+  previous: { left: space.sm },
+  next: { right: space.sm },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fitContainer, type Size } from 'react-native-zoom-toolkit';
+import { Photo } from '../photos/Photo';
+import type { ViewerPhoto } from './viewerPhoto';
+
+/** A zoomed photo is drawn again this much larger, so that it asks for more pixels. */
+const DETAIL = 4;
+
+interface Props {
+  photo: ViewerPhoto;
+  label: string;
+  stage: Size<number>;
+  fleeting: boolean;
+  current: boolean;
+  zoomed: boolean;
+}
+
+export function Slide({ photo, label, stage, fleeting, current, zoomed }: Props): ReactNode {
+  const { width, height } = fitContainer(photo.width / photo.height, stage);
+  const source = { mediaId: photo.mediaId, fleeting };
+  return (
+    <View aria-hidden={!current} style={[styles.slide, { width, height }]}>
+      <Photo {...source} placeholder={photo.placeholder} label={label} width={width} height={height} />
+      {zoomed && (
+        <View style={styles.detail}>
+          <Photo {...source} width={width * DETAIL} height={height * DETAIL} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slide: { alignItems: 'center', justifyContent: 'center' },
+  detail: { position: 'absolute', transform: [{ scale: 1 / DETAIL }] },
+});

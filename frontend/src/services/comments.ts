@@ -1,0 +1,66 @@
+import {
+  commentsApi,
+  type CommentedPhoto,
+  type NewComment,
+  type PhotoComment,
+} from '@porchlight/common/contracts/comments';
+import type { Page } from '@porchlight/common/contracts/paging';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { call } from './api';
+import { allItems, byCursor, refresh, type DataKey } from './queries';
+
+type Thread = InfiniteData<Page<PhotoComment>>;
+
+const threadKey = (groupId: string, photo: CommentedPhoto | PhotoComment): DataKey => [
+  'comments',
+  groupId,
+  photo.postPhotoId ?? photo.flashPhotoId,
+];
+
+const oldestFirst = (thread: Thread): PhotoComment[] => allItems(thread).reverse();
+
+/** The latest comments, oldest first. Each further page adds earlier ones. */
+export const useComments = (groupId: string, photo: CommentedPhoto): UseInfiniteQueryResult<PhotoComment[]> =>
+  useInfiniteQuery({
+    ...byCursor,
+    queryKey: threadKey(groupId, photo),
+    queryFn: ({ pageParam: cursor }) => call(commentsApi.list, { query: { ...photo, cursor } }),
+    select: oldestFirst,
+    // A flash photo's comments must not outlive it on the device.
+    meta: { memoryOnly: !!photo.flashPhotoId },
+  });
+
+function showChange(client: QueryClient, groupId: string, comment: PhotoComment, stays: boolean): void {
+  client.setQueryData<Thread>(threadKey(groupId, comment), (thread) => {
+    const pages = thread?.pages.map((page, index) => {
+      const others = page.items.filter(({ id }) => id !== comment.id);
+      return { ...page, items: stays && index === 0 ? [comment, ...others] : others };
+    });
+    return thread && pages && { ...thread, pages };
+  });
+  void refresh(client, ['comments', comment.postId ? 'posts' : 'flash'], groupId);
+}
+
+export function useAddComment(groupId: string): UseMutationResult<PhotoComment, Error, NewComment> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => call(commentsApi.create, { body }),
+    onSuccess: (comment) => showChange(client, groupId, comment, true),
+  });
+}
+
+export function useDeleteComment(groupId: string): UseMutationResult<undefined, Error, PhotoComment> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ id }) => call(commentsApi.remove, { params: { id } }),
+    onSuccess: (_, comment) => showChange(client, groupId, comment, false),
+  });
+}
