@@ -1,5 +1,7 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { ComponentType } from 'react';
+import { BlogSection } from '../screens/blog/BlogSection';
+import { NewPostButton } from '../screens/blog/NewPostButton';
 import { InviteButton } from '../screens/groups/InviteButton';
 import { MembersSection } from '../screens/groups/MembersSection';
 import { MeetupsSection } from '../screens/meetups/list/MeetupsSection';
@@ -11,5 +13,6 @@ type Part = ComponentType<{ group: Group }>;
 export const sectionParts: Partial<Record<GroupSection, { Body: Part; Action: Part }>> = {
   // Each section's body, and its button in the header.
   meetups: { Body: MeetupsSection, Action: NewPollButton },
+  blog: { Body: BlogSection, Action: NewPostButton },
   members: { Body: MembersSection, Action: InviteButton },
 };

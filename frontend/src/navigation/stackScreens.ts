@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { PostScreen } from '../screens/blog/PostScreen';
 import { EventEditorScreen } from '../screens/calendar/eventEditor/EventEditorScreen';
 import { OtherCalendarsScreen } from '../screens/calendar/otherCalendars/OtherCalendarsScreen';
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
@@ -15,6 +16,7 @@ import type { Routes, ScreenProps } from '../utils/routes';
 
 export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: ComponentType<ScreenProps<Name>> } = {
   // Screens that cover the tabs.
+  Post: PostScreen,
   Poll: PollScreen,
   PostEditor: PostEditorScreen,
   PollEditor: PollEditorScreen,

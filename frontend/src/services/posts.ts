@@ -16,6 +16,8 @@ import type { EntryParams } from '../utils/routes';
 import { call } from './api';
 import { allItems, byCursor, refresh, type DataKey } from './queries';
 
+type PostList = InfiniteData<Page<PostSummary>>;
+
 export const postKey = (groupId: string, postId: string): DataKey => ['posts', groupId, 'one', postId];
 
 /** Starts the key of every list of a group's posts. */
@@ -43,6 +45,13 @@ export function notePostSaved(client: QueryClient, post: Post): void {
   client.setQueryData(postKey(post.groupId, post.id), post);
 }
 
+/** What a list that is already on the device says of a post. */
+export const listedPost = (client: QueryClient, groupId: string, postId: string): PostSummary | undefined =>
+  client
+    .getQueriesData<PostList>({ queryKey: postListsKey(groupId) })
+    .flatMap(([, list]) => (list ? allItems(list) : []))
+    .find(({ id }) => id === postId);
+
 function changeLists(
   client: QueryClient,
   groupId: string,
@@ -50,7 +59,7 @@ function changeLists(
 ): void {
   for (const query of client.getQueryCache().findAll({ queryKey: postListsKey(groupId) })) {
     const { isInvalidated } = query.state;
-    client.setQueryData<InfiniteData<Page<PostSummary>>>(
+    client.setQueryData<PostList>(
       query.queryKey,
       (list) =>
         list && { ...list, pages: list.pages.map((page) => ({ ...page, items: change(page.items) })) },

@@ -1,0 +1,104 @@
+import type { CornerStyle } from '@porchlight/common/contracts/look';
+import type { PostSummary } from '@porchlight/common/contracts/posts';
+import { contrastOf } from '@porchlight/common/rules/palette';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { PaletteProvider, usePalette } from '../../contexts/palette';
+import { paletteOf } from '../../theme/palettes';
+import { radius, space } from '../../theme/scales';
+import { useThemeFaces } from '../../theme/useThemeFaces';
+import { useColumnWidth } from '../../utils/columnWidth';
+import { useDates } from '../../utils/dates';
+import { nameOf } from '../../utils/nameOf';
+import { ProfileAvatar } from '../people/ProfileAvatar';
+import { Photo } from '../photos/Photo';
+import { PostCounts } from './PostCounts';
+
+const INSET = 12;
+const COVER_SHAPE = 1.9;
+/** Below this contrast with the page, a card needs an edge. */
+const STANDS_OUT = 1.09;
+const cardRadius: Record<CornerStyle, number> = { square: radius.xs, soft: radius.lg, round: 28 };
+
+/** A post in a list, in its own theme. It is as wide as the screen between its gutters, and opens the post. */
+export const PostCard = memo(function PostCard({ post }: { post: PostSummary }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const { look, cover } = post;
+  const palette = paletteOf(look.colours);
+  const faces = useThemeFaces(look.font);
+  const coverWidth = useColumnWidth() - 2 * (space.gutter + INSET);
+  const frame = {
+    backgroundColor: palette.ground,
+    borderColor:
+      contrastOf(palette.ground, usePalette().ground) < STANDS_OUT ? palette.hairline : palette.ground,
+    borderRadius: cardRadius[look.cornerStyle],
+  };
+  return (
+    <PaletteProvider value={palette}>
+      <Touchable
+        onPress={() => navigation.navigate('Post', { groupId: post.groupId, postId: post.id })}
+        style={[styles.card, frame]}
+      >
+        {cover && (
+          <Photo
+            mediaId={cover.mediaId}
+            placeholder={cover.placeholder}
+            width={coverWidth}
+            height={Math.round(coverWidth / COVER_SHAPE)}
+            radius={cover.cornerRadius}
+          />
+        )}
+        <View style={styles.words}>
+          <Row style={styles.top}>
+            <Text kind="heading" numberOfLines={3} style={[styles.grows, { fontFamily: faces.title }]}>
+              {post.title}
+            </Text>
+            {post.unread && (
+              <View style={[styles.unread, { backgroundColor: palette.accent }]}>
+                <Text kind="tag" tone="onAccent">
+                  {t('blog.unread')}
+                </Text>
+              </View>
+            )}
+          </Row>
+          {!!post.excerpt && (
+            <Text numberOfLines={cover ? 2 : 4} style={[styles.excerpt, { fontFamily: faces.regular }]}>
+              {post.excerpt}
+            </Text>
+          )}
+          <Row style={styles.byline}>
+            <ProfileAvatar author={post.author} size={24} />
+            <Row gap={space.xs} style={styles.grows}>
+              <Text kind="meta" tone="text" numberOfLines={1} style={styles.name}>
+                {nameOf(post.author)}
+              </Text>
+              <Text kind="meta" tone="text" numberOfLines={1} style={styles.date}>
+                · {dates.date(post.date)}
+              </Text>
+            </Row>
+            <PostCounts post={post} />
+          </Row>
+        </View>
+      </Touchable>
+    </PaletteProvider>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: INSET, padding: INSET - 1, borderWidth: 1 },
+  words: { gap: space.xs, paddingHorizontal: space.xs, paddingVertical: 2 },
+  top: { alignItems: 'flex-start' },
+  grows: { flex: 1 },
+  unread: { marginTop: 2, paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.pill },
+  excerpt: { fontSize: 15 },
+  byline: { marginTop: space.xs },
+  name: { flexShrink: 1 },
+  date: { flexShrink: 0, maxWidth: '100%' },
+});

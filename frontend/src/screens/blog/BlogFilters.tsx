@@ -1,0 +1,91 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet } from '../../components/MenuSheet';
+import { Row } from '../../components/Row';
+import { ProfileAvatar } from '../../features/people/ProfileAvatar';
+import { useBlogOutline } from '../../services/blog';
+import { space } from '../../theme/scales';
+import { useDates } from '../../utils/dates';
+import { narrows, type Filtered } from './filtered';
+import { MonthSheet } from './MonthSheet';
+
+interface Props extends Filtered {
+  showsPhotos: boolean;
+  onShowsPhotos(showsPhotos: boolean): void;
+}
+
+export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPhotos }: Props): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const [sheet, setSheet] = useState<'author' | 'month'>();
+  const { data: outline } = useBlogOutline(groupId, filter.authorProfileId);
+  if (outline?.months.length === 0 && !narrows(filter) && !showsPhotos) return null;
+
+  const { authors = [], months = [] } = outline ?? {};
+  const chosenAuthor = authors.find(({ id }) => id === filter.authorProfileId);
+  const close = (): void => setSheet(undefined);
+  return (
+    <Row style={styles.bar}>
+      <View style={styles.chip}>
+        <Chip
+          label={chosenAuthor?.nickname ?? t('blog.filter.everyone')}
+          leading={
+            chosenAuthor ? (
+              <ProfileAvatar author={chosenAuthor} size={24} style={styles.face} />
+            ) : (
+              <Icon glyph={Users} size={16} />
+            )
+          }
+          onPress={() => setSheet('author')}
+        />
+      </View>
+      <View style={styles.chip}>
+        <Chip
+          label={filter.month ? dates.month(`${filter.month}-01`) : t('blog.filter.latest')}
+          leading={<Icon glyph={CalendarDays} size={16} tone={filter.month ? 'accent' : 'text'} />}
+          onPress={() => setSheet('month')}
+        />
+      </View>
+      <IconButton
+        glyph={showsPhotos ? Rows2 : LayoutGrid}
+        size={22}
+        label={t(showsPhotos ? 'blog.filter.posts' : 'blog.filter.photos')}
+        onPress={() => onShowsPhotos(!showsPhotos)}
+        style={styles.view}
+      />
+      <MenuSheet
+        open={sheet === 'author'}
+        onClose={close}
+        title={t('blog.filter.author')}
+        items={[undefined, ...authors].map((author) => ({
+          label: author?.nickname ?? t('blog.filter.everyone'),
+          leading: author ? <ProfileAvatar author={author} size={24} /> : <Icon glyph={Users} />,
+          chosen: author?.id === filter.authorProfileId,
+          onPress: () => onFilter({ ...filter, authorProfileId: author?.id }),
+        }))}
+      />
+      <MonthSheet
+        open={sheet === 'month'}
+        onClose={close}
+        months={months}
+        chosen={filter.month}
+        onChoose={(month) => onFilter({ ...filter, month })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingLeft: space.gutter, paddingRight: 10 },
+  chip: { flexShrink: 1 },
+  face: { marginLeft: -space.sm },
+  view: { marginLeft: 'auto' },
+});

@@ -1,0 +1,86 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import type { Post } from '@porchlight/common/contracts/posts';
+import Heart from 'lucide-react-native/icons/heart';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { InlineError } from '../../components/InlineError';
+import { Row } from '../../components/Row';
+import { SettingsCard } from '../../components/SettingsCard';
+import { SettingsRow } from '../../components/SettingsRow';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { themedStyles } from '../../contexts/palette';
+import { ProfileAvatar } from '../../features/people/ProfileAvatar';
+import { useHeart } from '../../services/posts';
+import { radius, space, TOUCH_SIZE } from '../../theme/scales';
+
+const MOST_FACES = 3;
+
+/** The end of a post: my heart, and who else gave one. */
+export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const heart = useHeart(post, me);
+  const [listed, setListed] = useState(false);
+  const { hearts } = post;
+  const given = hearts.some(({ userId }) => userId === me.userId);
+  const count = t('blog.hearts', { count: hearts.length });
+  return (
+    <View style={styles.end}>
+      <Row gap={12}>
+        <Touchable
+          label={t(given ? 'blog.heart.takeBack' : 'blog.heart.give')}
+          onPress={() => heart.mutate(!given)}
+          style={[styles.heart, given && styles.given]}
+        >
+          <Icon glyph={Heart} tone={given ? 'onAccent' : 'accent'} filled={given} />
+        </Touchable>
+        {hearts.length ? (
+          <Touchable onPress={() => setListed(true)} style={styles.givers}>
+            <View style={styles.words}>
+              <Text kind="label">{count}</Text>
+              <Text kind="meta" numberOfLines={2}>
+                {hearts.map(({ nickname }) => nickname).join(', ')}
+              </Text>
+            </View>
+            <Row gap={0}>
+              {hearts.slice(-MOST_FACES).map((author) => (
+                <View key={author.id} style={styles.face}>
+                  <ProfileAvatar author={author} size={32} />
+                </View>
+              ))}
+            </Row>
+          </Touchable>
+        ) : (
+          <Text kind="meta" style={styles.words}>
+            {t('blog.heart.none')}
+          </Text>
+        )}
+      </Row>
+      <InlineError error={heart.error} />
+      <Sheet open={listed} onClose={() => setListed(false)} title={count}>
+        <SettingsCard>
+          {hearts.map((author) => (
+            <SettingsRow
+              key={author.id}
+              label={author.nickname}
+              leading={<ProfileAvatar author={author} size={32} />}
+            />
+          ))}
+        </SettingsCard>
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  end: { gap: 12, marginTop: 10, paddingTop: space.md, borderTopWidth: 1, borderColor: palette.hairline },
+  heart: { padding: 12, borderRadius: radius.pill, backgroundColor: palette.accentWash },
+  given: { backgroundColor: palette.accent },
+  givers: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  face: { marginLeft: -10, padding: 2, borderRadius: radius.pill, backgroundColor: palette.ground },
+}));

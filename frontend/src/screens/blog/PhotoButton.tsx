@@ -1,0 +1,57 @@
+import type { PostPhoto } from '@porchlight/common/contracts/posts';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { Photo } from '../../features/photos/Photo';
+import { darkPalette } from '../../theme/palettes';
+import { radius as radii, space } from '../../theme/scales';
+
+interface Props {
+  photo: PostPhoto;
+  width: number;
+  height: number;
+  radius: number;
+  /** Shows the comment bubble before there is any comment. */
+  invites?: boolean;
+  onOpen(photoId: string): void;
+}
+
+/** A post's photo with its comment count. */
+export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, ...box }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { commentCount: count } = photo;
+  const name = photo.caption || t('blog.photoNumber', { number: photo.order + 1 });
+  return (
+    <Touchable label={`${name}, ${t('blog.comments', { count })}`} onPress={() => onOpen(photo.id)}>
+      <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} label={name} {...box} />
+      {(count > 0 || invites) && (
+        <Row gap={space.xs} style={styles.badge}>
+          <Icon glyph={MessageCircle} size={14} colour={darkPalette.text} />
+          {count > 0 && (
+            <Text kind="tag" selectable={false} style={styles.count}>
+              {count}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    minHeight: 26,
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+    backgroundColor: `${darkPalette.ground}A6`,
+  },
+  count: { paddingRight: 3, color: darkPalette.text },
+});

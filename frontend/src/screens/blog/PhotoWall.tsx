@@ -1,0 +1,101 @@
+import type { BlogPhoto } from '@porchlight/common/contracts/posts';
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Images from 'lucide-react-native/icons/images';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { Loaded } from '../../components/Loaded';
+import { Row } from '../../components/Row';
+import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
+import { useBlogPhotos } from '../../services/blog';
+import { radius, space } from '../../theme/scales';
+import { useColumnWidth } from '../../utils/columnWidth';
+import { useDates } from '../../utils/dates';
+import { nameOf } from '../../utils/nameOf';
+import type { Filtered } from './filtered';
+import { MonthHeading } from './MonthHeading';
+import { NothingYet } from './NothingYet';
+import { PhotoButton } from './PhotoButton';
+import { byMonth, runsOf } from './runsOf';
+
+const ACROSS = 3;
+
+/** A month's heading, or a line of photos. */
+type WallRow = string | BlogPhoto[];
+
+const wallRows = (photos: BlogPhoto[]): WallRow[] =>
+  byMonth(photos).flatMap(({ key, items }) => [
+    key,
+    ...runsOf(items, (_, index) => String(Math.floor(index / ACROSS))).map((line) => line.items),
+  ]);
+
+/** Every photo of the blog, month by month. */
+export function PhotoWall(props: Filtered): ReactNode {
+  const { groupId, filter } = props;
+  const { t } = useTranslation();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const query = useBlogPhotos(groupId, filter);
+  const rows = useMemo(() => wallRows(query.data ?? []), [query.data]);
+  const [openId, setOpenId] = useState<string>();
+  const side = (useColumnWidth() - 2 * space.gutter - (ACROSS - 1) * space.xs) / ACROSS;
+
+  if (!query.data?.length) {
+    return (
+      <Loaded query={query} skeleton={[side, side, side, side]}>
+        {() => <NothingYet {...props} glyph={Images} text={t('blog.noPhotos')} />}
+      </Loaded>
+    );
+  }
+  return (
+    <>
+      <List
+        data={rows}
+        pages={query}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <MonthHeading month={item} />
+          ) : (
+            <Row gap={space.xs} style={styles.line}>
+              {item.map((photo, place) => (
+                <PhotoButton
+                  key={place}
+                  photo={photo}
+                  width={side}
+                  height={side}
+                  radius={radius.sm}
+                  onOpen={setOpenId}
+                />
+              ))}
+            </Row>
+          )
+        }
+      />
+      <PhotoViewer
+        groupId={groupId}
+        kind="post"
+        photos={query.data}
+        pages={query}
+        openId={openId}
+        onClose={() => setOpenId(undefined)}
+        describe={({ postTitle, author, date }) => ({
+          title: postTitle,
+          subtitle: `${nameOf(author)} · ${dates.date(date)}`,
+        })}
+        actions={({ postId }, leave) => (
+          <IconButton
+            glyph={BookOpen}
+            label={t('blog.viewer.openPost')}
+            onPress={() => leave(() => navigation.navigate('Post', { groupId, postId }))}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ line: { paddingBottom: space.xs } });

@@ -1,0 +1,53 @@
+import type { Post } from '@porchlight/common/contracts/posts';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
+import type { PhotoDrawing } from '../../features/post/ArticlePhotos';
+import { PostArticle } from '../../features/post/PostArticle';
+import { useGroup } from '../../services/groups';
+import { useMarkPostRead } from '../../services/posts';
+import { useOnline } from '../../utils/online';
+import { Hearts } from './Hearts';
+import { PhotoButton } from './PhotoButton';
+
+interface Props {
+  post: Post;
+  onOpenPhoto(photoId: string): void;
+}
+
+export const PostReader = memo(function PostReader({ post, onOpenPhoto }: Props): ReactNode {
+  const navigation = useNavigation();
+  const me = useGroup(post.groupId).data?.activeProfile;
+
+  const online = useOnline();
+  const { mutate: markRead } = useMarkPostRead(post.groupId);
+  useEffect(() => {
+    if (online) markRead(post.id);
+  }, [online, markRead, post.id]);
+
+  const drawing = useMemo((): PhotoDrawing => {
+    const stored = new Map(post.photos.map((photo) => [photo.mediaId, photo]));
+    return {
+      shapeOf: ({ mediaId }) => stored.get(mediaId),
+      drawPhoto({ mediaId }, { left, ...box }) {
+        const photo = stored.get(mediaId);
+        return photo && <PhotoButton photo={photo} {...box} invites onOpen={onOpenPhoto} />;
+      },
+    };
+  }, [post.photos, onOpenPhoto]);
+
+  const { linkedEntryType: kind, linkedEntryId: entryId, linkedOccurrenceStart: occurrenceStart } = post;
+  const entry = kind && entryId && occurrenceStart ? { kind, entryId, occurrenceStart } : undefined;
+  return (
+    <PostArticle
+      {...drawing}
+      title={post.title}
+      date={post.date}
+      author={post.author}
+      look={post.look}
+      body={post.body}
+      link={post.link}
+      onLinkPress={entry && (() => navigation.navigate('Entry', entry))}
+      footer={me && <Hearts post={post} me={me} />}
+    />
+  );
+});
