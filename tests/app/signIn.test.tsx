@@ -1,0 +1,69 @@
+import { PaletteProvider } from '@porchlight/frontend/src/contexts/palette';
+import { phoneAppleSignIn } from '@porchlight/frontend/src/device/phone/phoneAppleSignIn';
+import { phoneLinks } from '@porchlight/frontend/src/device/phone/phoneLinks';
+import { phoneShare } from '@porchlight/frontend/src/device/phone/phoneShare';
+import { darkPalette } from '@porchlight/frontend/src/theme/palettes';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppleAuthenticationButtonStyle } from 'expo-apple-authentication';
+import { Linking, Platform, Share } from 'react-native';
+import { mockAppleSheet } from './support/native/appleAuthentication';
+
+test('the link that opened the app counts once, and later links each time', async () => {
+  const [opening, later] = ['porchlight://app/sign-in#token=abc', 'porchlight://app/join#code=ABCD2345'];
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(opening);
+  const heard: string[] = [];
+  phoneLinks.listen((link) => heard.push(link))();
+  phoneLinks.listen((link) => heard.push(link));
+  await waitFor(() => expect(heard).toContain(opening));
+
+  const [, report] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  report({ url: later });
+  report({ url: later });
+  expect(heard).toEqual([opening, later, later]);
+});
+
+test('an invite goes to the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+  await phoneShare('Join Lake crew');
+  expect(share).toHaveBeenCalledWith({ message: 'Join Lake crew' });
+});
+
+test('only an iPhone offers Apple sign-in', () => {
+  expect(!!phoneAppleSignIn).toBe(Platform.OS === 'ios');
+});
+
+if (phoneAppleSignIn) {
+  const { Button, identify } = phoneAppleSignIn;
+
+  test("Apple's own button is white in the dark, and takes a tap", () => {
+    const onPress = jest.fn();
+    render(
+      <PaletteProvider value={darkPalette}>
+        <Button onPress={onPress} />
+      </PaletteProvider>,
+    );
+    expect(screen.root).toHaveProp('buttonStyle', AppleAuthenticationButtonStyle.WHITE);
+    fireEvent(screen.root, 'buttonPress');
+    expect(onPress).toHaveBeenCalled();
+  });
+
+  test('each Apple sign-in has a new nonce, and only the first has a name', async () => {
+    const credential = { user: 'kai', authorizationCode: 'code', identityToken: 'signed' };
+    mockAppleSheet.mockResolvedValueOnce({ ...credential, fullName: { givenName: 'Kai' } });
+    mockAppleSheet.mockResolvedValueOnce({ ...credential, fullName: { givenName: null } });
+    const identities = [await identify(), await identify()];
+    const [first, second] = mockAppleSheet.mock.calls.map(([{ nonce }]) => nonce);
+    expect(first).not.toBe(second);
+    expect(identities).toEqual([
+      { idToken: 'signed', nonce: first, name: 'Kai' },
+      { idToken: 'signed', nonce: second },
+    ]);
+  });
+
+  test("closing Apple's sheet is no error, and a failure has words", async () => {
+    mockAppleSheet.mockRejectedValueOnce({ code: 'ERR_REQUEST_CANCELED' });
+    expect(await identify()).toBeNull();
+    mockAppleSheet.mockRejectedValueOnce({ code: 'ERR_REQUEST_UNKNOWN' });
+    await expect(identify()).rejects.toMatchObject({ code: 'appleRefused' });
+  });
+}
