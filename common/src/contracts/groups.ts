@@ -10,8 +10,8 @@ export const groupLimits = {
   groupsPerUser: 500,
   membersPerGroup: 250,
   groupsPerPage: 50,
-  /** Each section's unread count stops here. */
-  unread: 100,
+  /** Each section's unread count stops here, and looks back over this many posts and polls. */
+  unread: 50,
 } as const;
 
 /** Each carries white text at AA contrast. */

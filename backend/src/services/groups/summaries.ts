@@ -17,7 +17,8 @@ import type { Viewer } from '../sessions';
 import { profileInUse } from './profileInUse';
 import { unread } from './unread';
 
-const now = sql`${sql.placeholder('now')}::timestamptz`;
+// Inside a subquery the value cannot sway the planner, so PostgreSQL plans this long query only once.
+const now = sql`(select ${sql.placeholder('now')}::timestamptz)`;
 
 /** Inside JSON, PostgreSQL would write an instant in its own zone. */
 const iso = (moment: SQLWrapper): SQL =>
@@ -25,9 +26,12 @@ const iso = (moment: SQLWrapper): SQL =>
 
 const optionEnd = sql`(${pollOptions.start} + ${pollOptions.durationMin} * interval '1 minute')`;
 
-const confirmedOptions = sql`${pollOptions}
-  join ${polls} on ${polls.id} = ${pollOptions.pollId} and ${polls.confirmedOptionId} = ${pollOptions.id}
-  where ${pollOptions.groupId} = ${groups.id} and ${polls.state} = 'confirmed'`;
+/** A look-up for each option in date order, where a join would read every poll. */
+const ofItsPoll = (value: SQLWrapper): SQL =>
+  sql`(select ${value} from ${polls} where ${polls.id} = ${pollOptions.pollId})`;
+
+const confirmedOptions = sql`${pollOptions} where ${pollOptions.groupId} = ${groups.id}
+  and ${ofItsPoll(sql`${polls.state} = 'confirmed' and ${polls.confirmedOptionId} = ${pollOptions.id}`)}`;
 
 export const memberCount = sql<number>`(select count(*)::int from ${memberships} where ${memberships.groupId} = ${groups.id})`;
 
@@ -44,7 +48,8 @@ const faces = sql<GroupSummary['faces']>`to_json(array(
 // No option lasts over a day, which bounds the index scan.
 const nextMeetup = sql<GroupSummary['nextMeetup']>`(
   select json_build_object(
-    'pollId', ${polls.id}, 'title', ${polls.title}, 'start', ${iso(pollOptions.start)}, 'end', ${iso(optionEnd)})
+    'pollId', ${pollOptions.pollId}, 'title', ${ofItsPoll(polls.title)},
+    'start', ${iso(pollOptions.start)}, 'end', ${iso(optionEnd)})
   from ${confirmedOptions} and ${pollOptions.start} > ${now} - interval '24 hours' and ${optionEnd} > ${now}
   order by ${pollOptions.start} limit 1)`;
 
@@ -56,11 +61,13 @@ const lastMetAt = sql<string | null>`(
 const needsVote = sql<GroupSummary['needsVote']>`to_json(array(
   select json_build_object('pollId', ${polls.id}, 'title', ${polls.title}, 'deadline', ${iso(polls.deadline)})
   from ${polls}
-  where ${polls.id} in (
+  where ${polls.id} = any(array(
       select ${pollOptions.pollId} from ${pollOptions}
-      where ${pollOptions.groupId} = ${groups.id} and ${pollOptions.start} > ${now})
+      where ${pollOptions.groupId} = ${groups.id} and ${pollOptions.start} > ${now}))
     and ${polls.state} = 'open' and (${polls.deadline} is null or ${polls.deadline} > ${now})
-    and not exists (select from ${votes} where ${votes.userId} = ${memberships.userId} and ${votes.pollId} = ${polls.id})
+    and (
+      select true from ${votes}
+      where ${votes.userId} = ${memberships.userId} and ${votes.pollId} = ${polls.id} limit 1) is null
   order by ${polls.deadline}, ${polls.createdAt} limit 20))`;
 
 const flash = sql<GroupSummary['flash']>`(

@@ -28,7 +28,7 @@ export function signInMail(to: string, language: Language, link: string, code: s
 <body style="margin:0;background:#F6F5F3">
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="background:#F6F5F3"><tr>
 <td align="center" style="padding:32px 16px">
-  <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:440px">
+  <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:440px;word-break:${language === 'ko' ? 'keep-all' : 'normal'}">
   <tr><td align="center" style="${FONT};font-size:16px;line-height:22px;color:#1B1A18;background:#FFFFFF;border-radius:16px;padding:32px 24px">
     <img src="cid:${LANTERN_ID}" width="72" height="72" alt="${escape(t('general.appName'))}">
     <h1 style="margin:16px 0 8px;font-size:24px;line-height:32px">${escape(heading)}</h1>
