@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { groups, profiles } from '@porchlight/backend/models/groups';
+import { readdir } from 'node:fs/promises';
+import { profiles } from '@porchlight/backend/models/groups';
 import { groupLimits, groupsApi } from '@porchlight/common/contracts/groups';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
@@ -7,7 +8,9 @@ import { MINUTE } from '@porchlight/common/durations';
 import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Person } from '../support/person';
+import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
+import { bodyOf, photoNode, publish } from '../support/posts';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
@@ -199,15 +202,19 @@ describe('managing', () => {
     expect(items.filter(({ role }) => role === 'owner')).toMatchObject([{ userId: ownerId }]);
   });
 
-  test('deleting a group tells its members', async () => {
+  test('deleting a group tells its members, and takes its photos with it', async () => {
     const { mo, ana, id, params } = await lakeCrew();
     await startPoll(ana, id);
+    await publish(ana, id, { body: bodyOf(photoNode((await uploadPhoto(ana, id)).id)) });
+    await uploadPhoto(ana, id, 'flash');
     const socket = await ana.socket();
     await mo.call(groupsApi.delete, { params });
     await expect
       .poll(() => socket.frames)
       .toContainEqual({ type: 'changed', topics: expect.arrayContaining(['groups']) });
     expect((await ana.call(groupsApi.list)).items).toEqual([]);
-    expect(await server.db.$count(groups, eq(groups.id, id))).toBe(0);
+    await server.catchUp();
+    const left = await readdir(server.context.settings.MEDIA_DIR!, { recursive: true, withFileTypes: true });
+    expect(left.filter((entry) => entry.isFile())).toEqual([]);
   });
 });

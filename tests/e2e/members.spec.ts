@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { makePhoto } from '../support/photos';
 import { expect, test } from './support/fixtures';
 
 const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
@@ -60,9 +61,14 @@ test('a second profile leads through the paywall, and the header switches to it'
   await page.getByRole('button', { name: 'Add a profile' }).click();
   await page.getByRole('button', { name: /free/i }).click();
   await page.getByLabel('Nickname').fill('The Captain');
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose a picture');
+  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await makePhoto() });
+  await expect(page.getByRole('button', { name: 'Remove picture' })).toBeVisible();
   await tap(page, 'Save');
 
   await tap(page, 'Your profile: Mo');
   await page.getByRole('radio', { name: 'The Captain' }).click();
   await expect(page.getByText('Just you · you are The Captain')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Your profile: The Captain' }).locator('img')).toBeVisible();
 });

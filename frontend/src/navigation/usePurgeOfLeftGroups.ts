@@ -1,8 +1,8 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient, type Query } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { use, useEffect, useRef } from 'react';
 import { showToast } from '../components/feedback';
+import { useDevice } from '../contexts/device';
 import { useGroups } from '../services/groups';
 import { translator } from '../utils/language';
 import { toGroups } from '../utils/routes';
@@ -11,6 +11,7 @@ import { toGroups } from '../utils/routes';
 export function usePurgeOfLeftGroups(): void {
   const client = useQueryClient();
   const navigation = use(NavigationContainerRefContext);
+  const { photos } = useDevice();
   const groups = useGroups().data;
   const before = useRef(groups);
   useEffect(() => {
@@ -29,7 +30,6 @@ export function usePurgeOfLeftGroups(): void {
     if (gone.length === 0) return;
     // These mix several groups' words, and the image cache cannot drop single pictures.
     for (const topic of ['search', 'notifications']) void client.resetQueries({ queryKey: [topic] });
-    void Image.clearMemoryCache();
-    void Image.clearDiskCache();
-  }, [groups, client, navigation]);
+    void photos.forgetSeen();
+  }, [groups, client, navigation, photos]);
 }

@@ -3,6 +3,7 @@ import { personalColour } from '@porchlight/common/contracts/groups';
 import { memo, type ComponentProps, type ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { nameOf } from '../../utils/nameOf';
+import { Photo } from '../photos/Photo';
 
 interface Props extends Pick<ComponentProps<typeof Avatar>, 'size' | 'style'> {
   /** Null for a deleted account. */
@@ -11,6 +12,8 @@ interface Props extends Pick<ComponentProps<typeof Avatar>, 'size' | 'style'> {
 
 export const ProfileAvatar = memo(function ProfileAvatar({ author, size = 32, style }: Props): ReactNode {
   return (
-    <Avatar name={nameOf(author)} size={size} colour={author ? undefined : personalColour} style={style} />
+    <Avatar name={nameOf(author)} size={size} colour={author ? undefined : personalColour} style={style}>
+      {!!author?.avatarMediaId && <Photo mediaId={author.avatarMediaId} width={size} height={size} />}
+    </Avatar>
   );
 });

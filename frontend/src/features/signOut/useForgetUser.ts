@@ -1,14 +1,15 @@
-import { Image } from 'expo-image';
+import { useDevice } from '../../contexts/device';
 import { useSession, useSessionState } from '../../contexts/session';
 import { clearUserStorage } from '../../utils/userStorage';
 
 /** Ends the session on this device, and wipes all that it holds of the user. */
 export function useForgetUser(): () => Promise<void> {
   const { userId } = useSession();
+  const { photos } = useDevice();
   const { end } = useSessionState();
   return async () => {
     // The screens go first, so that none of them writes after the wipe.
     await end('signedOut');
-    await Promise.all([clearUserStorage(userId), Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await Promise.all([clearUserStorage(userId), photos.forgetCopies(userId), photos.forgetSeen()]);
   };
 }

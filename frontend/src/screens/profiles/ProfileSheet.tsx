@@ -11,7 +11,9 @@ import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
+import { usePickAvatar } from '../../features/photos/usePickAvatar';
 import { useCreateProfile, useRetireProfile, useUpdateProfile } from '../../services/profiles';
+import { AvatarField } from './AvatarField';
 
 interface Props {
   groupId: string;
@@ -30,12 +32,15 @@ export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props)
   const create = useCreateProfile(groupId);
   const update = useUpdateProfile(groupId);
   const retire = useRetireProfile(groupId);
+  const picking = usePickAvatar(groupId);
   const save = profile ? update : create;
   const form = useForm({
     resolver: zodResolver(profileFields),
     defaultValues: { nickname: profile?.nickname ?? '', avatarMediaId: profile?.avatarMediaId ?? null },
   });
-  const submit = form.handleSubmit((fields) => save.mutate({ ...fields, id }, { onSuccess: onClose }));
+  const submit = form.handleSubmit(
+    (fields) => picking.isPending || save.mutate({ ...fields, id }, { onSuccess: onClose }),
+  );
 
   async function remove(): Promise<void> {
     const agreed = await confirm({
@@ -65,6 +70,7 @@ export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props)
         )
       }
     >
+      <AvatarField control={form.control} picking={picking} />
       <FormField
         control={form.control}
         name="nickname"
@@ -73,8 +79,13 @@ export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props)
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
-      <InlineError error={save.error ?? retire.error} />
-      <Button label={t('general.save')} busy={save.isPending} onPress={() => submit()} />
+      <InlineError error={save.error ?? retire.error ?? picking.error} />
+      <Button
+        label={t('general.save')}
+        busy={save.isPending}
+        disabled={picking.isPending}
+        onPress={() => submit()}
+      />
     </Sheet>
   );
 }
