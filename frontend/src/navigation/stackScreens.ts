@@ -13,10 +13,12 @@ import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
 import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import { PostEditorScreen } from '../screens/editor/PostEditorScreen';
 import type { Routes, ScreenProps } from '../utils/routes';
+import { EntryScreen } from '../screens/calendar/entry/EntryScreen';
 
 export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: ComponentType<ScreenProps<Name>> } = {
   // Screens that cover the tabs.
   Post: PostScreen,
+  Entry: EntryScreen,
   Poll: PollScreen,
   PostEditor: PostEditorScreen,
   PollEditor: PollEditorScreen,

@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { NotHereYet } from '../../../features/calendarEntries/NotHereYet';
+import { space } from '../../../theme/scales';
+
+interface Props {
+  caption: string;
+  query: Pick<UseQueryResult, 'data' | 'error'> & { refetch(): unknown };
+  children: ReactNode;
+}
+
+/** A part of an entry's page that has data of its own to wait for. */
+export function EntrySection({ caption, query, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={2} kind="caption">
+        {caption}
+      </Text>
+      {query.data === undefined ? (
+        <NotHereYet
+          error={query.error}
+          offline={t('general.offlineEmpty')}
+          skeleton={[32]}
+          onRetry={query.refetch}
+        />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.sm } });

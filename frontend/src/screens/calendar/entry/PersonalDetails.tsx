@@ -1,0 +1,63 @@
+import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { LinkedText } from '../../../components/LinkedText';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { useDevice } from '../../../contexts/device';
+import { describeReminder } from '../../../features/events/describeReminder';
+import { describeRepeat } from '../../../features/events/describeRepeat';
+import { useRemindersBlocked } from '../../../services/reminders';
+
+export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { reminders } = useDevice();
+  const blocked = useRemindersBlocked();
+  const repeat = describeRepeat(entry);
+  const reminder = typeof entry.reminderMin === 'number' && describeReminder(entry.reminderMin, entry.allDay);
+  return (
+    <>
+      {(!!repeat || !!reminder || !entry.busy) && (
+        <SettingsCard>
+          {!!repeat && <SettingsRow glyph={Repeat} label={repeat} />}
+          {!!reminder && (
+            <SettingsRow
+              glyph={Bell}
+              label={reminder}
+              detail={reminders ? undefined : t('calendar.entry.remindsOnPhone')}
+            />
+          )}
+          {!entry.busy && (
+            <SettingsRow
+              glyph={CircleDashed}
+              label={t('calendar.entry.free')}
+              detail={t('calendar.entry.freeDetail')}
+            />
+          )}
+        </SettingsCard>
+      )}
+      {!!reminder && blocked && (
+        <Banner
+          glyph={BellOff}
+          title={t('calendar.reminders.off')}
+          text={t('calendar.reminders.offDetail')}
+          onPress={() => void Linking.openSettings()}
+        />
+      )}
+      {!!entry.note && (
+        <SettingsCard caption={t('calendar.entry.note')}>
+          <Card>
+            <LinkedText text={entry.note} selectable />
+          </Card>
+        </SettingsCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,160 @@
+import type { Locator, Page } from '@playwright/test';
+import { membersApi } from '@porchlight/common/contracts/members';
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import { addEvent } from '../support/calendar';
+import { startPoll } from '../support/polls';
+import { expect, test } from './support/fixtures';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true, level: 1 });
+const day = (page: Page, name: RegExp) => page.getByRole('radio', { name });
+const showView = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+const boxOf = async (locator: Locator) => (await locator.boundingBox())!;
+
+async function swipe(page: Page, from: Locator, by: number) {
+  const { x, y, width, height } = await boxOf(from);
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + by, y + height / 2, { steps: 6 });
+  await page.mouse.up();
+}
+
+// The server runs in this process, and so in none of the browsers' zones.
+const usualZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+test.beforeEach(() => void (process.env.TZ = 'America/Los_Angeles'));
+test.afterEach(() => void (process.env.TZ = usualZone));
+
+test('in New York, a meetup planned in Seoul goes from dashed to confirmed to gone, behind remembered filters', async ({
+  server,
+  open,
+}) => {
+  server.clock.set('2027-06-01T12:00:00Z');
+  const [jin, mo] = [await server.signUp('Jin'), await server.signUp('Mo')];
+  const group = await jin.gather('Lake crew', mo);
+  const offer = (title: string, start: string) =>
+    startPoll(jin, group.id, { title, options: [{ start, durationMin: 60, place: 'Online' }] });
+  const [call, quiz] = [
+    await offer('Long call', '2027-06-12T10:00:00+09:00'),
+    await offer('Quiz', '2027-06-12T08:00:00+09:00'),
+  ];
+  const confirm = ({ id, options }: typeof call) =>
+    jin.call(pollsApi.confirm, { params: { id }, body: { optionId: options[0]!.id } });
+  await mo.call(pollsApi.vote, {
+    params: { id: call.id },
+    body: { optionId: call.options[0]!.id, answer: 'yes' },
+  });
+  await addEvent(mo, {
+    title: 'Day off',
+    allDay: true,
+    start: '2027-06-11',
+    end: '2027-06-12',
+    zone: 'Asia/Seoul',
+  });
+
+  const page = await open(mo, 'calendar', { timezoneId: 'America/New_York', locale: 'en-US' });
+  await expect(page.getByRole('radio').first()).toHaveAccessibleName('Sunday, May 30');
+  await expect(day(page, /entr/)).toHaveAccessibleName('Friday, June 11, 2 entries');
+  await expect(page.getByText('Long call')).toHaveCSS('border-style', 'dashed');
+  await day(page, /June 11/).click();
+  await expect(
+    button(page, /^Long call · 9:00\sPM–10:00\sPM · Online · Lake crew · still voting/),
+  ).toBeVisible();
+
+  await Promise.all([confirm(call), confirm(quiz)]);
+  await expect(button(page, /^Long call .* 1 going/)).toBeVisible();
+  await expect(day(page, /June 11/)).toContainText('+1');
+  await jin.call(pollsApi.cancel, { params: { id: quiz.id } });
+  await expect(page.getByText('Quiz')).toHaveCount(0);
+
+  await page.getByRole('checkbox', { name: 'Personal' }).click();
+  await showView(page, 'Agenda');
+  await page.reload();
+  await expect(button(page, /^Long call/)).toBeVisible();
+  await expect(page.getByText('Day off')).toHaveCount(0);
+
+  await jin.call(membersApi.remove, { params: { id: group.id, userId: mo.id } });
+  await expect(page.getByText('Long call')).toHaveCount(0);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Long call');
+});
+
+test('in Berlin, days of 25 and 23 hours hold a night shift and overlaps, and an empty hour adds an event', async ({
+  server,
+  open,
+}) => {
+  server.clock.set('2027-10-20T12:00:00Z');
+  const mo = await server.signUp('Mo');
+  const weekly = { frequency: 'weekly' } as const;
+  await addEvent(mo, {
+    title: 'Shift',
+    start: '2027-10-23T22:00:00+02:00',
+    end: '2027-10-24T06:00:00+02:00',
+    repeat: weekly,
+  });
+  await addEvent(mo, { title: 'Brunch', start: '2027-10-31T11:00:00+01:00' });
+  await addEvent(mo, { title: 'Parcel', start: '2027-10-31T11:30:00+01:00' });
+
+  const page = await open(mo, 'calendar?date=2027-10-30');
+  await showView(page, 'Day');
+  const hours = button(page, /^Add an event at/);
+  await expect(hours).toHaveCount(24);
+  await swipe(page, button(page, /^Shift · 22:00–0?6:00/), -150);
+
+  await expect(heading(page, 'Sun 31 Oct')).toBeVisible();
+  await expect(hours).toHaveCount(25);
+  const hour = await boxOf(button(page, 'Add an event at 11:00'));
+  const shift = await boxOf(button(page, /^Shift · Until 0?6:00/));
+  expect(shift.height / hour.height).toBeCloseTo(7, 1);
+  await expect(async () => {
+    const [brunch, parcel] = [await boxOf(button(page, /^Brunch/)), await boxOf(button(page, /^Parcel/))];
+    expect(brunch.y).toBeCloseTo(hour.y, -1);
+    expect(brunch.x + brunch.width).toBeLessThan(parcel.x);
+  }).toPass();
+
+  await button(page, /Go to a month/).click();
+  await button(page, 'Next year').click();
+  await button(page, 'April 2028').click();
+  await day(page, /27 March/).click();
+  await button(page, 'Previous day').click();
+  await expect(hours).toHaveCount(23);
+
+  await button(page, 'Go to today').click();
+  await button(page, 'Add an event at 16:00').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Haircut');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Haircut · 16:00–17:00')).toBeVisible();
+  await expect(heading(page, 'Wed 20 Oct')).toBeVisible();
+});
+
+test('the months either side work offline, others say that they are missing, and the agenda has no end', async ({
+  server,
+  open,
+}) => {
+  server.clock.set('2027-01-07T12:00:00Z');
+  const mo = await server.signUp('Mo');
+  await addEvent(mo, { title: 'Rent', start: '2026-01-15T10:00:00+01:00', repeat: { frequency: 'monthly' } });
+  const page = await open(mo, 'calendar');
+  await expect(heading(page, 'January 2027')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain('"month","2027-02"');
+
+  await page.context().setOffline(true);
+  await swipe(page, day(page, /22 January/), -150);
+  await day(page, /15 February, 1 entry/).click();
+  await button(page, /^Rent/).click();
+  await expect(heading(page, 'Rent')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Next month').click();
+  await expect(page.getByText("this month isn't saved on your device yet")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(day(page, /15 March, 1 entry/)).toBeVisible();
+
+  await showView(page, 'Agenda');
+  await button(page, /^Rent/).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(page.getByRole('heading', { level: 1 })).toContainText('2028', { timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await button(page, 'Go to today').click();
+  await expect(page.getByRole('heading', { name: 'Friday 15 January' })).toBeVisible();
+});
