@@ -6,6 +6,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { noteSwipeEnd } from './swipeGuard';
 
 interface Props {
   /** 1 for the next period, -1 for the one before. Keep it stable. */
@@ -28,6 +29,7 @@ export function Swipeable({ onSwipe, children }: Props): ReactNode {
         .failOffsetY([-14, 14])
         .onUpdate(({ translationX }) => shift.set(translationX / 2))
         .onEnd(({ translationX, velocityX }, completed) => {
+          noteSwipeEnd();
           const thrown = translationX + velocityX * FLICK_SECONDS;
           const by = completed && Math.abs(thrown) > TURNING_DISTANCE ? -Math.sign(thrown) : 0;
           if (by) onSwipe(by);

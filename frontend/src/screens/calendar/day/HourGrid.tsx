@@ -12,6 +12,7 @@ import { useColumnWidth } from '../../../utils/columnWidth';
 import { useDates } from '../../../utils/dates';
 import { spanOfDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
+import { unlessSwiped } from '../swipeGuard';
 import { useOpenEntry } from '../useOpenEntry';
 import { EntryBlock } from './EntryBlock';
 import { heightOf, HOUR_HEIGHT, LABEL_WIDTH, SHORTEST_BLOCK } from './hourScale';
@@ -30,7 +31,10 @@ export function HourGrid({ day, entries, now }: Props): ReactNode {
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();
-  const open = useOpenEntry();
+  const open = unlessSwiped(useOpenEntry());
+  const addAt = unlessSwiped((hour: number) =>
+    navigation.navigate('EventEditor', { date: day, start: dayjs(hour).format('HH:mm') }),
+  );
   const room = useColumnWidth() - LABEL_WIDTH - space.gutter + GAP;
   const whole = spanOfDay(day);
   const hours = Array.from(
@@ -51,9 +55,7 @@ export function HourGrid({ day, entries, now }: Props): ReactNode {
           key={index}
           role="button"
           aria-label={t('calendar.addAt', { time: dates.time(hour) })}
-          onPress={() =>
-            navigation.navigate('EventEditor', { date: day, start: dayjs(hour).format('HH:mm') })
-          }
+          onPress={() => addAt(hour)}
           style={({ pressed }) => [styles.hour, pressed && styles.pressed]}
         >
           <Text kind="meta" numberOfLines={1} allowFontScaling={false} style={styles.label}>

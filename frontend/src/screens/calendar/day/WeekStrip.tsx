@@ -6,6 +6,7 @@ import { WeekdayLetters } from '../../../features/monthGrid/WeekdayLetters';
 import { onDay, useToday, weekOf } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { Swipeable } from '../Swipeable';
+import { unlessSwiped } from '../swipeGuard';
 
 interface Props {
   day: string;
@@ -31,7 +32,7 @@ export function WeekStrip({ day: chosen, entries, onChoose, onStep }: Props): Re
               entries={onDay(entries, day)}
               chosen={day === chosen}
               isToday={day === today}
-              onPress={onChoose}
+              onPress={unlessSwiped(onChoose)}
             />
           ))}
         </View>

@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { DayNumber } from '../../../features/monthGrid/DayNumber';
 import { dayLabel } from '../../../features/monthGrid/dayLabel';
+import { unlessSwiped } from '../swipeGuard';
 
 interface Props {
   day: string;
@@ -38,7 +39,7 @@ export const DayCell = memo(function DayCell({
       role="radio"
       aria-checked={chosen}
       label={label.filter(Boolean).join(', ')}
-      onPress={() => onPress(day)}
+      onPress={unlessSwiped(() => onPress(day))}
       style={styles.cell}
     >
       <DayNumber day={day} size="small" chosen={chosen} isToday={isToday} faint={outside} />
