@@ -98,10 +98,12 @@ describe('publishing', () => {
     );
   });
 
-  test('an excerpt never cuts an emoji in two', async () => {
-    await publish(ana, choir.id, { body: bodyOf(paragraph(`${'a'.repeat(197)}👨‍👩‍👧 and more`)) });
+  test('an excerpt keeps lines apart, and never cuts an emoji in two', async () => {
+    await publish(ana, choir.id, {
+      body: bodyOf(...['Boots', 'Go.', `${'a'.repeat(185)}👨‍👩‍👧 and more`].map(paragraph)),
+    });
     const { items } = await ana.call(postsApi.list, { query: { groupId: choir.id } });
-    expect(items[0]?.excerpt).toBe(`${'a'.repeat(197)}…`);
+    expect(items[0]?.excerpt).toBe(`Boots · Go. ${'a'.repeat(185)}…`);
   });
 });
 

@@ -13,7 +13,12 @@ const SEARCH_BYTES = 2 ** 20 - 1;
 const graphemes = new Intl.Segmenter();
 
 function excerptOf(body: PostBody): string {
-  const text = plainTextOf(body, { captions: false }).replace(/\s+/g, ' ').trim();
+  const text = plainTextOf(body, { captions: false })
+    .trim()
+    .replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '))
+    // A heading or a list item has no full stop to part it from the next line.
+    .replace(/(?<!\p{P})\n/gu, ' · ')
+    .replaceAll('\n', ' ');
   const firstLeftOut = graphemes.segment(text).containing(EXCERPT_LENGTH);
   return firstLeftOut ? `${text.slice(0, firstLeftOut.index).trimEnd()}…` : text;
 }

@@ -1,6 +1,6 @@
 import type { PhotoComment } from '@porchlight/common/contracts/comments';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Button } from '../../components/Button';
@@ -57,7 +57,14 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
 
   const comments = thread.data ?? [];
   const sending = outbound.filter(({ id }) => !comments.some((comment) => comment.id === id));
-  if (!comments.length && !sending.length) return <NoComments thread={thread} />;
+  const isSending = sending.length > 0;
+  const latestId = comments.at(-1)?.id;
+  const showLatest = useCallback(() => {
+    if (followsLatest.current || isSending) scroller.current?.scrollToEnd({ animated: false });
+  }, [isSending]);
+  // A new comment may push the earliest off the page, which leaves the size as it was.
+  useEffect(showLatest, [showLatest, latestId]);
+  if (!comments.length && !isSending) return <NoComments thread={thread} />;
 
   async function remove(comment: PhotoComment): Promise<void> {
     const question = { title: t('blog.thread.deleteTitle'), message: comment.text };
@@ -78,10 +85,8 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (followsLatest.current = isAtEnd(nativeEvent))}
-      onLayout={() => followsLatest.current && scroller.current?.scrollToEnd({ animated: false })}
-      onContentSizeChange={() =>
-        (followsLatest.current || sending.length > 0) && scroller.current?.scrollToEnd({ animated: false })
-      }
+      onLayout={showLatest}
+      onContentSizeChange={showLatest}
     >
       {thread.hasNextPage && (
         <Button

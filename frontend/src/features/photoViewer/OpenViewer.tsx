@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,8 @@ export function OpenViewer<Photo extends ViewerPhoto>(
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const appPalette = useAppPalette();
+  // A notification may open another screen, which a modal would hide.
+  const isOnTop = useIsFocused();
   const frame = useRef<View>(null);
   const [showsComments, setShowsComments] = useState(true);
   const [unsent] = useState<Record<string, Unsent>>({});
@@ -94,7 +97,7 @@ export function OpenViewer<Photo extends ViewerPhoto>(
   const total = `${photos.length}${pages?.hasNextPage ? '+' : ''}`;
 
   return (
-    <Overlay label={t('blog.viewer.name')} onRequestClose={() => void leave()}>
+    <Overlay label={t('blog.viewer.name')} visible={isOnTop} onRequestClose={() => void leave()}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.ground}>
         <View {...keys} ref={frame} tabIndex={-1} style={[styles.frame, { paddingTop: insets.top }]}>
           <PaletteProvider value={darkPalette}>

@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type Size, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../components/IconButton';
@@ -37,14 +38,13 @@ export function PhotoStage({ photos, index, fleeting, onShow, onTap, onPullAway 
   useEffect(() => void followGallery(galleryIndex), [galleryIndex]);
   useEffect(() => void leadGallery(index), [index]);
 
-  // A released pull is reported on every frame of its way back.
-  const [pulledAway, setPulledAway] = useState(false);
-  const pull = useCallback(({ translateY, released }: VerticalPullOptions) => {
+  // A release is reported again on every frame of the photo's way back.
+  const pulledFar = useSharedValue(false);
+  const pull = ({ translateY, released }: VerticalPullOptions): void => {
     'worklet';
-    if (!released || Math.abs(translateY) > PULL_TO_CLOSE) scheduleOnRN(setPulledAway, released);
-  }, []);
-  const leave = useEffectEvent(onPullAway);
-  useEffect(() => void (pulledAway && leave()), [pulledAway]);
+    if (released && pulledFar.get()) scheduleOnRN(onPullAway);
+    pulledFar.set(!released && Math.abs(translateY) > PULL_TO_CLOSE);
+  };
 
   return (
     <View onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={styles.stage}>

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Rows2 from 'lucide-react-native/icons/rows-2';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
   const close = (): void => setSheet(undefined);
   return (
     <Row style={styles.bar}>
-      <View style={styles.chip}>
+      <View style={styles.author}>
         <Chip
           label={chosenAuthor?.nickname ?? t('blog.filter.everyone')}
           leading={
@@ -47,7 +47,7 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
           onPress={() => setSheet('author')}
         />
       </View>
-      <View style={styles.chip}>
+      <View style={styles.month}>
         <Chip
           label={filter.month ? dates.month(`${filter.month}-01`) : t('blog.filter.latest')}
           leading={<Icon glyph={CalendarDays} size={16} tone={filter.month ? 'accent' : 'text'} />}
@@ -55,7 +55,7 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
         />
       </View>
       <IconButton
-        glyph={showsPhotos ? Rows2 : LayoutGrid}
+        glyph={showsPhotos ? LayoutList : LayoutGrid}
         size={22}
         label={t(showsPhotos ? 'blog.filter.posts' : 'blog.filter.photos')}
         onPress={() => onShowsPhotos(!showsPhotos)}
@@ -85,7 +85,8 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: space.gutter, paddingRight: 10 },
-  chip: { flexShrink: 1 },
+  author: { flexShrink: 1 },
+  month: { maxWidth: '52%' },
   face: { marginLeft: -space.sm },
   view: { marginLeft: 'auto' },
 });

@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+import { commentsApi } from '@porchlight/common/contracts/comments';
+import { uploadPhoto } from '../support/photos';
+import { bodyOf, photoNode, publish } from '../support/posts';
+import type { TestServer } from '../support/server';
+import { expect, test } from './support/fixtures';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const viewerOf = (page: Page) => page.getByRole('dialog', { name: 'Photo viewer' });
+
+async function postOfThreePhotos(server: TestServer) {
+  const [ana, kai] = [await server.signUp('Ana'), await server.signUp('Kai')];
+  const { id: groupId } = await (await server.signUp('Mo')).gather('Lake crew', ana, kai);
+  const nodes = [];
+  for (const caption of ['Ridge', 'Lake', 'Cabin']) {
+    nodes.push(photoNode((await uploadPhoto(ana, groupId, 'post')).id, { caption }));
+  }
+  const post = await publish(ana, groupId, { body: bodyOf(...nodes) });
+  return { ana, kai, post, path: `groups/${groupId}/posts/${post.id}` };
+}
+
+test('comments are live for everyone, survive a lost reply, and are deleted by their writer', async ({
+  server,
+  open,
+}) => {
+  const { ana, kai, post, path } = await postOfThreePhotos(server);
+  const postPhotoId = post.photos[0]!.id;
+  for (let count = 1; count <= 21; count += 1) {
+    await ana.call(commentsApi.create, { body: { postPhotoId, text: `Note ${count}.` } });
+  }
+  const page = await open(kai, path);
+  const box = page.getByRole('textbox', { name: 'Add a comment' });
+  const comment = (text: string) => page.getByRole('listitem').filter({ hasText: text });
+
+  await button(page, 'Ridge, 21 comments').click();
+  await expect(comment('Note 21.')).toBeInViewport();
+  await ana.call(commentsApi.create, { body: { postPhotoId, text: 'Tom & "Jo" <3' } });
+  await expect(comment('Tom & "Jo" <3')).toBeInViewport();
+  await button(page, 'Show earlier comments').click();
+  await expect(comment('Note 1.')).toBeVisible();
+
+  await box.fill('x'.repeat(501));
+  await expect(page.getByRole('alert')).toContainText('500');
+  await box.fill('Worth the climb');
+  await button(page, 'Next photo').click();
+  await expect(box).toHaveValue('');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Previous photo').click();
+
+  await page.route('**/photo-comments', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Send').click();
+  await expect(page.getByRole('alert')).toContainText("can't be reached");
+  await expect(box).toHaveValue('Worth the climb');
+  await Promise.all([page.waitForResponse('**/photo-comments'), button(page, 'Send').click()]);
+  await expect(comment('Worth the climb')).toBeInViewport();
+  await expect(button(page, /^23 comments$/)).toBeVisible();
+
+  await button(page, 'Delete comment').click();
+  await button(page, /^Delete$/).click();
+  await expect(comment('Worth the climb')).toBeHidden();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Ridge, 22 comments')).toBeVisible();
+});
+
+test('the viewer opens at a linked photo, and takes swipes, keys, pinches and double taps', async ({
+  server,
+  open,
+}) => {
+  const { kai, post, path } = await postOfThreePhotos(server);
+  const page = await open(kai, `${path}?photoId=${post.photos[1]!.id}`, { hasTouch: true });
+  const screen = await page.context().newCDPSession(page);
+  const boxOf = (name: string) => viewerOf(page).getByRole('img', { name }).boundingBox();
+  const expectOnStage = (name: string) => expect.poll(() => boxOf(name)).toMatchObject({ x: 0, width: 390 });
+
+  /** Each finger is [from x, from y, to x, to y], and gathers speed as a real one does. */
+  async function drag(...fingers: [number, number, number, number][]) {
+    for (let step = 0; step <= 10; step += 1) {
+      const touchPoints = fingers.map(([x, y, toX, toY]) => ({
+        x: x + (toX - x) * (step / 10) ** 3,
+        y: y + (toY - y) * (step / 10) ** 3,
+      }));
+      await screen.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+    }
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  await expectOnStage('Lake');
+  await drag([370, 200, 20, 200]);
+  await expectOnStage('Cabin');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.press('ArrowLeft');
+  await expectOnStage('Ridge');
+  await expect(page.getByText('Photo 1 of 3')).toBeVisible();
+
+  await drag([160, 200, 70, 200], [230, 200, 320, 200]);
+  await expect.poll(async () => (await boxOf('Ridge'))?.width).toBeGreaterThan(600);
+  await expect(async () => {
+    await page.mouse.dblclick(195, 200);
+    await expect.poll(() => boxOf('Ridge'), { timeout: 2000 }).toMatchObject({ width: 390 });
+  }).toPass();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  expect(download.suggestedFilename()).toMatch(/\.jpe?g$/);
+  await drag([195, 150, 195, 420]);
+  await expect(viewerOf(page)).toBeHidden();
+});
