@@ -10,6 +10,7 @@ import { unzipSync } from 'fflate';
 import { uploadPhoto } from '../support/photos';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
 import { makeTheme, ownThemesOf } from '../support/themes';
+import { editorOn } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -67,12 +68,17 @@ test('check 9: a second theme opens the paywall, saves on trial, and is kept aft
   await expect(paywall).not.toContainText('free trial');
 });
 
-test('a save that meets the limit goes through after a purchase, which waits for a connection', async ({
+test('a theme made while writing is saved and chosen after a purchase, which waits for a connection', async ({
   open,
   server,
 }) => {
   const mo = await server.signUp('Mo');
-  const page = await open(mo, 'themes/blog/edit');
+  const group = await mo.gather('Lake crew');
+  const page = await open(mo, `groups/${group.id}/write`);
+  const editor = editorOn(page);
+  await editor.title.fill('Jam day');
+  await button(page, 'Theme').click();
+  await button(page, 'New theme').click();
   await page.getByRole('textbox', { name: 'Theme name' }).fill('Plum');
   await page.getByRole('radio', { name: 'Colour #FFE9EE' }).click();
   await makeTheme(mo);
@@ -85,6 +91,9 @@ test('a save that meets the limit goes through after a purchase, which waits for
   await page.context().setOffline(false);
   await button(page, /^Subscribe for/).click();
   await expect.poll(() => ownThemesOf(mo)).toMatchObject([{}, { name: 'Plum', colours: { bg: '#FFE9EE' } }]);
+  await expect(editor.title).toHaveValue('Jam day');
+  await button(page, 'Theme').click();
+  await expect(page.getByRole('radio', { name: 'Plum' })).toBeChecked();
 });
 
 test('my name, language and app theme change at once, and the app starts in that theme', async ({

@@ -8,6 +8,7 @@ import { Paywall } from '../features/paywall/Paywall';
 import { useSavingEndsWithSession } from '../features/photos/useSavePhotos';
 import { useStoredSavedMarks } from '../services/savedPhotos';
 import { useUploadQueue } from '../services/uploads';
+import { useEndExportsWithSession } from '../services/exports';
 import { usePurchaseCatchUp } from '../services/premium';
 import { useLiveUpdates } from '../services/socket/useLiveUpdates';
 import { useReminders } from '../features/reminders/useReminders';
@@ -18,6 +19,7 @@ import { useCalendarSync } from '../services/deviceCalendar/useCalendarSync';
 export function BackgroundWork(): ReactNode {
   useAppThemeSync();
   usePurchaseCatchUp();
+  useEndExportsWithSession();
   useLiveUpdates();
   useUploadQueue();
   useStoredSavedMarks();

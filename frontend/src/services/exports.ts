@@ -1,7 +1,7 @@
 import { pathOf } from '@porchlight/common/contracts/endpoint';
 import { exportsApi } from '@porchlight/common/contracts/exports';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { deviceZone } from '../utils/dates';
 import { call } from './api';
 import { useSaveDownload } from './downloads';
@@ -21,35 +21,58 @@ export const blogExport = (id: string): ExportSource => ({
   measure: () => call(exportsApi.blogSize, { params: { id } }),
 });
 
-interface Exporting {
-  /** Set while it runs. */
-  percent?: number;
-  error: unknown;
-  start(): void;
-  cancel(): void;
+interface ExportState {
+  running?: { percent: number; stopper: AbortController };
+  error?: unknown;
 }
 
-export function useExport({ path, measure }: ExportSource, fileName: string, onSaved: () => void): Exporting {
+/** By path, and outside any screen, so that a long export goes on while the user does other things. */
+const useExports = create<Record<string, ExportState>>(() => ({}));
+
+/** `start` gives true once the file is saved and false when it was stopped, and rejects on a failure. */
+export function useExport(
+  { path, measure }: ExportSource,
+  fileName: string,
+): ExportState & { start(): Promise<boolean> } {
   const save = useSaveDownload();
-  const running = useRef<AbortController>(undefined);
-  const [percent, setPercent] = useState(0);
-  useEffect(() => () => running.current?.abort(), []);
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn() {
-      const { signal } = (running.current = new AbortController());
-      setPercent(0);
+  const report = (state: ExportState): void => useExports.setState({ [path]: state });
+
+  async function start(): Promise<boolean> {
+    const stopper = new AbortController();
+    const { signal } = stopper;
+    // The size is an estimate, so the bar waits short of the end.
+    const show = (share: number): void => {
+      if (!signal.aborted) report({ running: { stopper, percent: Math.min(99, Math.floor(share * 100)) } });
+    };
+    show(0);
+    try {
       const { bytes } = await measure();
-      // The size is an estimate, so the bar waits short of the end.
-      const onProgress = (received: number): void =>
-        setPercent(Math.min(99, Math.floor((100 * received) / bytes)));
-      await save({ path, fileName, mimeType: 'application/zip', signal, onProgress });
-      if (!signal.aborted) onSaved();
-    },
-  });
-  return {
-    percent: isPending ? percent : undefined,
-    error,
-    start: mutate,
-    cancel: () => running.current?.abort(),
-  };
+      await save({
+        path,
+        fileName,
+        mimeType: 'application/zip',
+        signal,
+        onProgress: (got) => show(got / bytes),
+      });
+      report({});
+      return !signal.aborted;
+    } catch (error) {
+      report({ error });
+      throw error;
+    } finally {
+      // Silences any progress that is reported late.
+      stopper.abort();
+    }
+  }
+
+  return { ...useExports((all) => all[path]), start };
+}
+
+function forgetExports(): void {
+  for (const { running } of Object.values(useExports.getState())) running?.stopper.abort();
+  useExports.setState({}, true);
+}
+
+export function useEndExportsWithSession(): void {
+  useEffect(() => forgetExports, []);
 }

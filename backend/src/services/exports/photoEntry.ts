@@ -6,8 +6,8 @@ import type { ZipEntry } from './zip';
 
 type Picture = Pick<typeof media.$inferSelect, 'storageKey' | 'format'>;
 
-/** About how much the selected photos weigh: a JPEG takes a byte for every five pixels. */
-export const photoBytes = sql`coalesce(sum(${media.width} * ${media.height} / 5), 0)`.mapWith(Number);
+/** The full-size files of the selected photos, together. */
+export const photoBytes = sql`coalesce(sum(${media.bytes}), 0)`.mapWith(Number);
 
 export const photoFileName = (stem: string, { format }: Picture): string =>
   `${stem}.${format === 'jpeg' ? 'jpg' : format}`;

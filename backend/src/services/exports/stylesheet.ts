@@ -49,6 +49,7 @@ footer { margin-top: 32px; padding-top: 16px; border-top: 1px solid var(--hairli
 figcaption { margin-top: ${aboveCaption}px; text-align: center; }
 aside { display: flex; gap: 12px; padding: 12px; border-radius: 12px; background: var(--fill); font: 15px/21px roboto-text, system-ui, sans-serif; }
 aside img { flex: none; width: 40px; height: 40px; border-radius: 8px; object-fit: cover; }
+aside b { margin-right: 4px; }
 aside ul { padding: 0; list-style: none; }
 aside li + li { margin-top: 10px; }
 .month { margin: 28px 0 12px; font-weight: bold; letter-spacing: 0.4px; text-transform: uppercase; }

@@ -9,7 +9,7 @@ export const words = {
   whatHappens: 'What will happen',
   goes: {
     title: 'Deleted for good',
-    text: 'Your name, email address, profiles and their pictures, votes, personal events, themes and flash photos.',
+    text: 'Your name, email address, profiles and their pictures, votes, personal events, themes, flash photos, and the drafts on this device.',
   },
   stays: {
     title: 'Stays with your groups',

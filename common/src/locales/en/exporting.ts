@@ -18,6 +18,7 @@ export const words = {
   },
   progress: 'Exporting… {{percent}}%',
   done: 'Your export is ready',
+  failed: "The export didn't finish",
   offline: 'Needs a connection',
   page: {
     saved: 'Saved from Porchlight on {{date}}',

@@ -9,7 +9,7 @@ export const words = {
   whatHappens: 'Qué pasará',
   goes: {
     title: 'Se elimina para siempre',
-    text: 'Tu nombre, tu correo, tus perfiles y sus fotos, tus votos, eventos personales, temas y fotos flash.',
+    text: 'Tu nombre, tu correo, tus perfiles y sus fotos, tus votos, eventos personales, temas, fotos flash y los borradores de este dispositivo.',
   },
   stays: {
     title: 'Se queda en tus grupos',

@@ -18,6 +18,7 @@ export const words = {
   },
   progress: 'Exportando… {{percent}} %',
   done: 'Tu exportación está lista',
+  failed: 'La exportación no se completó',
   offline: 'Necesita conexión',
   page: {
     saved: 'Guardado de Porchlight el {{date}}',

@@ -5,7 +5,7 @@ export const words = {
   compare: 'Qué incluye',
   reasons: {
     themes: 'El plan gratuito incluye un tema propio. Con Premium, crea todos los que quieras.',
-    search: 'Con Premium, encuentra cualquier entrada, mensaje o quedada en todos tus grupos.',
+    search: 'Con Premium, encuentra cualquier entrada, mensaje o plan en todos tus grupos.',
     profiles: 'Con Premium, ten más de un nombre y una foto en cada grupo.',
     flash: '¿Tienes más que compartir? Premium te da diez veces más fotos flash al mes.',
     settings: 'Más espacio para tus fotos, tu estilo y tus recuerdos.',

@@ -18,6 +18,7 @@ export const words = {
   },
   progress: '書き出し中… {{percent}}%',
   done: '書き出しが完了しました',
+  failed: '書き出しを完了できませんでした',
   offline: '接続が必要です',
   page: {
     saved: '{{date}}にPorchlightから保存',

@@ -18,6 +18,7 @@ export const words = {
   },
   progress: '내보내는 중… {{percent}}%',
   done: '내보내기를 마쳤어요',
+  failed: '내보내기를 마치지 못했어요',
   offline: '연결이 필요해요',
   page: {
     saved: '{{date}} Porchlight에서 저장함',

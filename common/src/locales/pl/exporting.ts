@@ -18,6 +18,7 @@ export const words = {
   },
   progress: 'Eksportowanie… {{percent}}%',
   done: 'Eksport jest gotowy',
+  failed: 'Eksport się nie udał',
   offline: 'Wymaga połączenia',
   page: {
     saved: 'Zapisano z Porchlight: {{date}}',

@@ -4,8 +4,8 @@ import { useColorScheme } from 'react-native';
 import { useDevice } from '../../contexts/device';
 import { AppPaletteProvider, PaletteProvider } from '../../contexts/palette';
 import { TitleFaceProvider } from '../../contexts/titleFace';
+import { useTitleFace } from '../../theme/useTitleFace';
 import { appPaletteOf } from './appPalette';
-import { useTitleFace } from './useTitleFace';
 import { useWornTheme } from './wornTheme';
 
 /** Draws nothing, and so keeps the splash up, until the stored theme and its font have been read. */

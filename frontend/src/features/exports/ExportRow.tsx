@@ -24,10 +24,15 @@ interface Props extends ExportRowLook {
 export function ExportRow({ source, fileName, ...row }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { percent, error, start, cancel } = useExport(source, `${fileName}.zip`, () =>
-    showToast(t('exporting.done')),
-  );
-  if (percent === undefined) {
+  const { running, error, start } = useExport(source, `${fileName}.zip`);
+  // The row may be off the screen by the end.
+  const begin = (): Promise<unknown> =>
+    start().then(
+      (saved) => saved && showToast(t('exporting.done')),
+      () => showToast(t('exporting.failed')),
+    );
+
+  if (!running) {
     return (
       <>
         <SettingsRow
@@ -35,18 +40,19 @@ export function ExportRow({ source, fileName, ...row }: Props): ReactNode {
           detail={online ? row.detail : t('exporting.offline')}
           disabled={!online}
           trailing={<Icon glyph={Download} size={18} tone="muted" />}
-          onPress={start}
+          onPress={begin}
         />
         <InlineError error={error} style={styles.below} />
       </>
     );
   }
+  const { percent, stopper } = running;
   return (
     <>
       <SettingsRow
         {...row}
         detail={t('exporting.progress', { percent })}
-        trailing={<Button compact look="plain" label={t('general.cancel')} onPress={() => cancel()} />}
+        trailing={<Button compact look="plain" label={t('general.cancel')} onPress={() => stopper.abort()} />}
       />
       <View style={styles.below}>
         <ProgressBar share={percent / 100} label={row.label} />

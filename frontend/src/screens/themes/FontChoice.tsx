@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
-import { radius, space } from '../../theme/scales';
-import { useThemeFaces } from '../../theme/useThemeFaces';
+import { faces, radius, space } from '../../theme/scales';
+import { useTitleFace } from '../../theme/useTitleFace';
 
 /** A typeface's name is the same in every language. */
 const fontNames: Record<ThemeFont, string> = {
@@ -25,7 +25,7 @@ interface Props {
 
 function FontOption({ font, value, onChange }: Props & { font: ThemeFont }): ReactNode {
   const styles = useStyles();
-  const fontFamily = useThemeFaces(font).title;
+  const fontFamily = useTitleFace(font) ?? faces.title;
   const chosen = font === value;
   return (
     <Touchable

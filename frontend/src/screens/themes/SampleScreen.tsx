@@ -8,13 +8,13 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { usePalette } from '../../contexts/palette';
-import { radius } from '../../theme/scales';
-import { useThemeFaces } from '../../theme/useThemeFaces';
+import { faces, radius } from '../../theme/scales';
+import { useTitleFace } from '../../theme/useTitleFace';
 
 export function SampleScreen({ font }: { font: ThemeFont }): ReactNode {
   const { t } = useTranslation();
   const { fill, accent } = usePalette();
-  const fontFamily = useThemeFaces(font).title;
+  const fontFamily = useTitleFace(font) ?? faces.title;
   const oneLine = { allowFontScaling: false, numberOfLines: 1 };
   return (
     <>

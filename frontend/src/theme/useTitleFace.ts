@@ -1,8 +1,8 @@
 import type { ThemeFont } from '@porchlight/common/contracts/look';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
-import { fontFiles, interfaceFonts, themeFaces, type Face } from '../../theme/fonts';
-import { faces } from '../../theme/scales';
+import { fontFiles, interfaceFonts, themeFaces, type Face } from './fonts';
+import { faces } from './scales';
 
 async function loadFace(face: Face): Promise<Face> {
   if (!(face in interfaceFonts)) await loadAsync({ [face]: fontFiles[face] });
