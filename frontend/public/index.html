@@ -13,6 +13,7 @@
       }
       body {
         overflow: hidden;
+        font-synthesis-weight: none;
       }
       #root {
         display: flex;

@@ -13,16 +13,23 @@ export const faces = {
   bold: 'Roboto_700Bold',
 } as const;
 
+/**
+ * Goes with every bold face, so that Korean and Japanese, which a browser draws in its own fonts, are bold too.
+ * From 700 up, Android would look for a second file in the family and fall back to its system font.
+ */
+export const heavy = { fontWeight: '600' } as const;
+
 export const typeScale = {
-  title: { fontFamily: faces.title, fontSize: 26, lineHeight: 34 },
-  heading: { fontFamily: faces.title, fontSize: 20, lineHeight: 26 },
+  title: { fontFamily: faces.title, ...heavy, fontSize: 26, lineHeight: 34 },
+  heading: { fontFamily: faces.title, ...heavy, fontSize: 20, lineHeight: 26 },
   body: { fontFamily: faces.regular, fontSize: 16, lineHeight: 22 },
-  strong: { fontFamily: faces.bold, fontSize: 16, lineHeight: 22 },
-  label: { fontFamily: faces.bold, fontSize: 14, lineHeight: 20 },
+  strong: { fontFamily: faces.bold, ...heavy, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: faces.bold, ...heavy, fontSize: 14, lineHeight: 20 },
   meta: { fontFamily: faces.regular, fontSize: 13, lineHeight: 18 },
-  tag: { fontFamily: faces.bold, fontSize: 12, lineHeight: 16 },
+  tag: { fontFamily: faces.bold, ...heavy, fontSize: 12, lineHeight: 16 },
   caption: {
     fontFamily: faces.bold,
+    ...heavy,
     fontSize: 13,
     lineHeight: 18,
     letterSpacing: 0.4,

@@ -9,7 +9,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Face } from '../../theme/fonts';
-import { radius, space, TOUCH_SIZE } from '../../theme/scales';
+import { heavy, radius, space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { nameOf } from '../../utils/nameOf';
 import { ProfileAvatar } from '../people/ProfileAvatar';
@@ -35,7 +35,7 @@ export function ArticleHead({
   const chip = link && <Tag glyph={CalendarDays} label={`${link.title} · ${dates.day(link.date)}`} />;
   return (
     <View style={chip ? styles.aboveChip : styles.head}>
-      <Text role="heading" selectable style={[postType.title, { fontFamily: titleFace }]}>
+      <Text role="heading" selectable style={[postType.title, heavy, { fontFamily: titleFace }]}>
         {title}
       </Text>
       <Row style={styles.byline}>

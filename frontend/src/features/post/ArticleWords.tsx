@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../contexts/palette';
 import type { ThemeFaces } from '../../theme/fonts';
-import { space } from '../../theme/scales';
+import { heavy, space } from '../../theme/scales';
 import type { WordsRow } from './articleRows';
 import { InlineRuns } from './InlineRuns';
 
@@ -29,7 +29,7 @@ function Block({ row: { block }, faces }: Props): ReactNode {
     <Text
       selectable
       {...(level !== undefined && { role: 'heading', 'aria-level': Math.max(level, 2) })}
-      style={[level ? headingType(level) : postType.text, { fontFamily: inks.regular }]}
+      style={[level ? [headingType(level), heavy] : postType.text, { fontFamily: inks.regular }]}
     >
       <InlineRuns nodes={nodes} faces={inks} />
       {/* An empty last line keeps its height, as it does in the editor. */}

@@ -7,6 +7,7 @@ import { openAddress } from '../../components/openAddress';
 import { usePalette } from '../../contexts/palette';
 import type { ThemeFaces } from '../../theme/fonts';
 import type { Palette } from '../../theme/palettes';
+import { heavy } from '../../theme/scales';
 
 interface Props {
   nodes: InlineNode[];
@@ -18,7 +19,11 @@ function styleOf(marks: TextMark[], faces: ThemeFaces, palette: Palette): TextSt
   const [upright, slanted] = has('bold') ? [faces.bold, faces.boldItalic] : [faces.regular, faces.italic];
   const underlined = has('underline') || has('link');
   const ink = has('link') ? palette.accent : palette.text;
-  const style: TextStyle = { fontFamily: has('italic') ? slanted : upright, color: ink };
+  const style: TextStyle = {
+    fontFamily: has('italic') ? slanted : upright,
+    color: ink,
+    ...(has('bold') && heavy),
+  };
   if (has('strike')) style.textDecorationLine = underlined ? 'underline line-through' : 'line-through';
   else if (underlined) style.textDecorationLine = 'underline';
   if (!has('highlight')) return style;

@@ -73,9 +73,9 @@ export const PostCard = memo(function PostCard({ post }: { post: PostSummary }):
               {post.excerpt}
             </Text>
           )}
-          <Row style={styles.byline}>
-            <ProfileAvatar author={post.author} size={24} />
-            <Row gap={space.xs} style={styles.grows}>
+          <Row wrap spread style={styles.byline}>
+            <Row gap={space.xs} style={styles.author}>
+              <ProfileAvatar author={post.author} size={24} />
               <Text kind="meta" tone="text" numberOfLines={1} style={styles.name}>
                 {nameOf(post.author)}
               </Text>
@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
   grows: { flex: 1 },
   unread: { marginTop: 2, paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.pill },
   excerpt: { fontSize: 15 },
-  byline: { marginTop: space.xs },
-  name: { flexShrink: 1 },
-  date: { flexShrink: 0, maxWidth: '100%' },
+  byline: { marginTop: space.xs, rowGap: 6 },
+  author: { maxWidth: '100%' },
+  name: { flexShrink: 1, marginLeft: space.xs },
+  date: { flexShrink: 0 },
 });
