@@ -21,7 +21,6 @@ const schema = z.object({
   PUBLIC_URL: publicUrl,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address such as smtps://user:password@host' }),
   MAIL_FROM: z.string('must be a sender such as Porchlight <hello@example.com>').regex(/\S@\S/),
-  MEDIA_DIR: z.string('must name the folder for photos'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   TRUST_PROXY: z
@@ -46,14 +45,27 @@ const schema = z.object({
     .default('info'),
 });
 
-export type Settings = z.infer<typeof schema>;
+const withFolder = schema.extend({
+  MEDIA_DIR: z.string('must name the folder for photos, unless the S3_* settings are given'),
+});
+
+const withBucket = schema.extend({
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an address such as https://s3.example.com' }),
+  S3_BUCKET: z.string('must name the bucket for photos').regex(/^[\w.-]+$/),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string('must be given with the other S3_* settings'),
+  S3_SECRET_ACCESS_KEY: z.string('must be given with the other S3_* settings'),
+});
+
+export type Settings = z.infer<typeof withFolder> | (z.infer<typeof withBucket> & { MEDIA_DIR?: undefined });
 
 /** Stops the server from starting, with words for the operator and no stack. */
 export class StartupError extends Error {}
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).filter(([, value]) => value);
-  const result = schema.safeParse(Object.fromEntries(given));
+  const namesBucket = given.some(([name]) => name.startsWith('S3_') && name in withBucket.shape);
+  const result = (namesBucket ? withBucket : withFolder).safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   throw new StartupError(
     result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'),

@@ -6,6 +6,7 @@ import { useRefusalNotices } from '../features/meetups/refusals';
 import { useOpenPollDaysKept } from '../features/meetups/useMySchedule';
 import { Paywall } from '../features/paywall/Paywall';
 import { useSavingEndsWithSession } from '../features/photos/useSavePhotos';
+import { useFlashExpiry } from '../services/flash';
 import { useStoredSavedMarks } from '../services/savedPhotos';
 import { useUploadQueue } from '../services/uploads';
 import { useEndExportsWithSession } from '../services/exports';
@@ -22,6 +23,7 @@ export function BackgroundWork(): ReactNode {
   useEndExportsWithSession();
   useLiveUpdates();
   useUploadQueue();
+  useFlashExpiry();
   useStoredSavedMarks();
   useSavingEndsWithSession();
   useRefusalNotices();

@@ -2,6 +2,8 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import type { ComponentType } from 'react';
 import { BlogSection } from '../screens/blog/BlogSection';
 import { NewPostButton } from '../screens/blog/NewPostButton';
+import { AddFlashButton } from '../screens/flash/AddFlashButton';
+import { FlashSection } from '../screens/flash/FlashSection';
 import { InviteButton } from '../screens/groups/InviteButton';
 import { MembersSection } from '../screens/groups/MembersSection';
 import { MeetupsSection } from '../screens/meetups/list/MeetupsSection';
@@ -14,5 +16,6 @@ export const sectionParts: Partial<Record<GroupSection, { Body: Part; Action: Pa
   // Each section's body, and its button in the header.
   meetups: { Body: MeetupsSection, Action: NewPollButton },
   blog: { Body: BlogSection, Action: NewPostButton },
+  flash: { Body: FlashSection, Action: AddFlashButton },
   members: { Body: MembersSection, Action: InviteButton },
 };

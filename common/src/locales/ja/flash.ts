@@ -1,4 +1,47 @@
-export const words = {};
+export const words = {
+  empty: 'この前の集まりの写真をシェアしましょう。24時間たつと消えます。',
+  lifetime: '写真は24時間表示されます',
+  add: 'フラッシュ写真を追加',
+  upload: 'アップロード',
+  offline: 'アップロードには接続が必要です',
+  quota: '今月 {{used, number}} / {{limit, number}}枚',
+  resets: '{{day}} {{time}}にリセット',
+  roll_other: '{{name}} · {{count, number}}枚',
+  timeLeft: '残り{{time}}',
+  photoBy: '{{name}}さんの写真',
+  comments_other: 'コメント{{count}}件',
+  saved: '保存済み',
+  saveAll: 'すべて保存',
+  saveAllFrom: '{{name}}さんの写真をすべて保存',
+  allSaved: 'すべて保存済み',
+  saving: '保存中 {{number, number}} / {{total, number}}',
+  stop: '中止',
+  select: '選択',
+  tapToSelect: '写真をタップして選択',
+  selected_other: '{{count}}枚を選択中',
+  keep: '投稿に残す',
+  keeping: '下書きを作成しています…',
+  remove: {
+    title_other: '写真を{{count}}枚削除しますか？',
+    message_other: 'コメントと一緒に、全員の画面からすぐに消えます。',
+  },
+  uploads: {
+    sending_other: '{{count}}枚をアップロード中',
+    waiting_other: '{{count}}枚が接続を待っています',
+    failed_other: '{{count}}枚をシェアできませんでした',
+    progress: '写真を送信中',
+    refused: 'シェア不可',
+    cancel: 'この写真をキャンセル',
+    dismiss: 'この写真を外す',
+  },
+  overLimit: {
+    title: '今月の上限を超えています',
+    picked: '{{picked, number}}枚選びましたが、残りは{{left, number}}枚のため、アップロードしていません。',
+    resets: '{{when}}にリセットされます。',
+    offer: 'プレミアムなら毎月{{limit, number}}枚までシェアできます。',
+    upgrade: 'プレミアムにアップグレード',
+  },
+};
 
 export const errors = {
   flashQuotaSpent: '今月のフラッシュ写真{{limit, number}}枚をすべて使いました。',

@@ -1,4 +1,47 @@
-export const words = {};
+export const words = {
+  empty: '지난 모임 사진을 공유해 보세요. 24시간이 지나면 사라져요.',
+  lifetime: '사진은 24시간 동안 남아요',
+  add: '플래시 사진 추가',
+  upload: '올리기',
+  offline: '올리려면 인터넷 연결이 필요해요',
+  quota: '이번 달 {{limit, number}}장 중 {{used, number}}장',
+  resets: '{{day}} {{time}}에 초기화',
+  roll_other: '{{name}} · {{count, number}}장',
+  timeLeft: '{{time}} 남음',
+  photoBy: '{{name}} 님의 사진',
+  comments_other: '댓글 {{count}}개',
+  saved: '저장됨',
+  saveAll: '모두 저장',
+  saveAllFrom: '{{name}} 님의 사진 모두 저장',
+  allSaved: '모두 저장됨',
+  saving: '저장 중 {{number, number}} / {{total, number}}',
+  stop: '중지',
+  select: '선택',
+  tapToSelect: '사진을 눌러 선택하세요',
+  selected_other: '{{count}}장 선택됨',
+  keep: '글로 남기기',
+  keeping: '글을 준비하고 있어요…',
+  remove: {
+    title_other: '사진 {{count}}장을 삭제할까요?',
+    message_other: '댓글과 함께 모두에게서 바로 사라져요.',
+  },
+  uploads: {
+    sending_other: '{{count}}장 올리는 중',
+    waiting_other: '{{count}}장이 연결을 기다리고 있어요',
+    failed_other: '{{count}}장을 공유하지 못했어요',
+    progress: '사진 보내는 중',
+    refused: '공유 불가',
+    cancel: '이 사진 취소',
+    dismiss: '이 사진 빼기',
+  },
+  overLimit: {
+    title: '이번 달 한도를 넘어요',
+    picked: '{{picked, number}}장을 골랐지만 {{left, number}}장만 남아 있어 올리지 않았어요.',
+    resets: '{{when}}에 초기화돼요.',
+    offer: '프리미엄은 매달 {{limit, number}}장까지 올릴 수 있어요.',
+    upgrade: '프리미엄으로 업그레이드',
+  },
+};
 
 export const errors = {
   flashQuotaSpent: '이번 달 플래시 사진 {{limit, number}}장을 모두 사용했어요.',

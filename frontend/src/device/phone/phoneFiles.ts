@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from '../files';
+import { statusOfDownload } from './statusOfDownload';
 
 export const phoneFiles: Files = {
   async pick() {
@@ -26,8 +27,7 @@ export const phoneFiles: Files = {
           onProgress?.(bytesWritten, totalBytes > 0 ? totalBytes : undefined),
       });
     } catch (error) {
-      // Both platforms give a refusal's status only in the message.
-      return { status: Number(String(error).match(/has status:? (\d{3})/)?.[1] ?? 0) };
+      return { status: statusOfDownload(error) };
     }
     await shareAsync(file.uri, { mimeType });
     return { status: 200 };

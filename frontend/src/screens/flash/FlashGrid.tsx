@@ -1,0 +1,68 @@
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { List, type Pages } from '../../components/List';
+import { Row } from '../../components/Row';
+import type { LoadedRoll } from '../../services/flash';
+import { useColumnWidth } from '../../utils/columnWidth';
+import { useNow } from '../../utils/serverClock';
+import { FlashTile } from './FlashTile';
+import { linesOf, TILE_GAP, tilingOf, type GridLine } from './gridLines';
+import { RollHeading } from './RollHeading';
+import { describeTimeLeft } from './timeLeft';
+import { UploadsHeading } from './UploadsHeading';
+import { UploadTile } from './UploadTile';
+
+interface Props extends Pages {
+  groupId: string;
+  rolls: LoadedRoll[];
+  uploadIds: string[];
+  /** Undefined while no selection is being made. */
+  selectedIds?: ReadonlySet<string>;
+  onOpen(id: string): void;
+  onToggle(id: string): void;
+}
+
+export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
+  const { groupId, rolls, uploadIds, selectedIds, onOpen, onToggle, ...pages } = props;
+  const { t } = useTranslation();
+  const minute = useNow();
+  const { columns, ...size } = tilingOf(useColumnWidth());
+  const lines = useMemo(() => linesOf(uploadIds, rolls, columns), [uploadIds, rolls, columns]);
+
+  function drawLine({ item: line }: { item: GridLine }): ReactElement {
+    if (line.type === 'uploadsHeading') return <UploadsHeading mediaIds={uploadIds} />;
+    if (line.type === 'rollHeading') return <RollHeading groupId={groupId} roll={line.roll} />;
+    return (
+      <Row gap={TILE_GAP} style={styles.row}>
+        {line.type === 'uploads'
+          ? line.mediaIds.map((mediaId) => <UploadTile key={mediaId} mediaId={mediaId} {...size} />)
+          : line.photos.map((photo, column) => (
+              <FlashTile
+                // By column, so that a recycled row keeps its views.
+                key={column}
+                photo={photo}
+                nickname={line.nickname}
+                timeLeft={describeTimeLeft(photo.expiresAt, minute, t)}
+                selected={selectedIds?.has(photo.id)}
+                onOpen={onOpen}
+                onToggle={onToggle}
+                {...size}
+              />
+            ))}
+      </Row>
+    );
+  }
+
+  return (
+    <List
+      data={lines}
+      pages={pages}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={drawLine}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingBottom: TILE_GAP } });

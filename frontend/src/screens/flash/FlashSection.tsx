@@ -1,0 +1,120 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import type { FlashPhoto } from '@porchlight/common/contracts/flash';
+import type { Group } from '@porchlight/common/contracts/groups';
+import Camera from 'lucide-react-native/icons/camera';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { useSession } from '../../contexts/session';
+import { useFlashRolls } from '../../services/flash';
+import { useUploads } from '../../services/uploads';
+import { space } from '../../theme/scales';
+import { FlashGrid } from './FlashGrid';
+import { FlashViewer } from './FlashViewer';
+import { SelectionBar } from './SelectionBar';
+import { UploadBar } from './UploadBar';
+import { useFlashActions } from './useFlashActions';
+import { useMarkSeen } from './useMarkSeen';
+import { useSelection } from './useSelection';
+
+const SKELETON = [32, 136, 136];
+
+export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const query = useFlashRolls(groupId);
+  const { data: rolls, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const pages = { hasNextPage, isFetchingNextPage, fetchNextPage };
+  const photos = useMemo(() => rolls?.flatMap((roll) => roll.photos) ?? [], [rolls]);
+  const uploadIds = useUploads(
+    useShallow((uploads) =>
+      Object.values(uploads)
+        .filter((upload) => upload.purpose === 'flash' && upload.groupId === groupId)
+        .map(({ mediaId }) => mediaId)
+        .filter((mediaId) => !photos.some((photo) => photo.mediaId === mediaId)),
+    ),
+  );
+  const [openId, setOpenId] = useState<string>();
+  const selection = useSelection();
+  const actions = useFlashActions(groupId, selection.end);
+  useMarkSeen(groupId, photos[0]?.createdAt);
+
+  const uploaderOf = (photo: FlashPhoto): Author | null =>
+    rolls?.find(({ uploader }) => uploader.id === photo.uploaderProfileId)?.uploader ?? null;
+  const isMine = (photo: FlashPhoto): boolean => uploaderOf(photo)?.userId === userId;
+  const canRemove = (photo: FlashPhoto): boolean => ownerId === userId || isMine(photo);
+
+  function drawFooter(): ReactNode {
+    if (actions.keep.isPending) {
+      return (
+        <Row style={styles.keeping}>
+          <Spinner />
+          <Text tone="muted">{t('flash.keeping')}</Text>
+        </Row>
+      );
+    }
+    if (!selection.ids || !photos.length)
+      return <UploadBar groupId={groupId} onSelect={photos.length ? selection.begin : undefined} />;
+    const selected = photos.filter(({ id }) => selection.ids?.has(id));
+    return (
+      <SelectionBar
+        photos={selected}
+        actions={actions}
+        canKeep={selected.every(isMine)}
+        canRemove={selected.every(canRemove)}
+        onEnd={selection.end}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.body}>
+        <Loaded query={query} skeleton={SKELETON}>
+          {(loaded) =>
+            loaded.length || uploadIds.length ? (
+              <FlashGrid
+                {...pages}
+                groupId={groupId}
+                rolls={loaded}
+                uploadIds={uploadIds}
+                selectedIds={selection.ids}
+                onOpen={setOpenId}
+                onToggle={selection.toggle}
+              />
+            ) : (
+              <ScrollView contentContainerStyle={styles.empty}>
+                <EmptyState glyph={Camera} text={t('flash.empty')} />
+              </ScrollView>
+            )
+          }
+        </Loaded>
+      </View>
+      <View style={styles.footer}>{drawFooter()}</View>
+      <FlashViewer
+        groupId={groupId}
+        photos={photos}
+        pages={pages}
+        openId={openId}
+        actions={actions}
+        uploaderOf={uploaderOf}
+        canKeep={isMine}
+        canRemove={canRemove}
+        onClose={() => setOpenId(undefined)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  empty: { flexGrow: 1 },
+  footer: { gap: space.xs, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: 14 },
+  keeping: { minHeight: 96, justifyContent: 'center' },
+});

@@ -1,0 +1,60 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import type { FlashPhoto } from '@porchlight/common/contracts/flash';
+import BookPlus from 'lucide-react-native/icons/book-plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import type { Pages } from '../../components/List';
+import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
+import { nameOf } from '../../utils/nameOf';
+import { useNow } from '../../utils/serverClock';
+import { describeTimeLeft } from './timeLeft';
+import type { FlashActions } from './useFlashActions';
+
+interface Props {
+  groupId: string;
+  photos: FlashPhoto[];
+  pages: Pages;
+  openId: string | undefined;
+  actions: FlashActions;
+  uploaderOf(photo: FlashPhoto): Author | null;
+  canKeep(photo: FlashPhoto): boolean;
+  canRemove(photo: FlashPhoto): boolean;
+  onClose(): void;
+}
+
+export function FlashViewer({
+  actions: { keep, remove },
+  uploaderOf,
+  canKeep,
+  canRemove,
+  ...viewer
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const minute = useNow();
+  return (
+    <PhotoViewer
+      {...viewer}
+      kind="flash"
+      describe={(photo) => ({
+        title: nameOf(uploaderOf(photo)),
+        subtitle: describeTimeLeft(photo.expiresAt, minute, t),
+      })}
+      actions={(photo, leave) => (
+        <>
+          {canRemove(photo) && (
+            <IconButton glyph={Trash} label={t('general.remove')} onPress={() => remove.mutate([photo])} />
+          )}
+          {canKeep(photo) && (
+            <IconButton
+              glyph={BookPlus}
+              label={t('flash.keep')}
+              onPress={() => leave(() => keep.mutate([photo]))}
+            />
+          )}
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { FlashPhoto } from '@porchlight/common/contracts/flash';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useSavePhotos } from '../../features/photos/useSavePhotos';
+import { space } from '../../theme/scales';
+import type { FlashActions } from './useFlashActions';
+
+interface Props {
+  photos: FlashPhoto[];
+  actions: FlashActions;
+  canKeep: boolean;
+  canRemove: boolean;
+  onEnd(): void;
+}
+
+export function SelectionBar({
+  photos,
+  actions: { keep, remove },
+  canKeep,
+  canRemove,
+  onEnd,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { save } = useSavePhotos();
+  const count = photos.length;
+
+  function saveSelected(): void {
+    void save(photos.map(({ mediaId }) => mediaId).reverse());
+    onEnd();
+  }
+
+  return (
+    <>
+      <Row gap={0}>
+        <Text kind="strong" aria-live="polite" style={styles.count}>
+          {count ? t('flash.selected', { count }) : t('flash.tapToSelect')}
+        </Text>
+        {count > 0 && canRemove && (
+          <IconButton
+            glyph={Trash}
+            tone="danger"
+            label={t('general.remove')}
+            disabled={remove.isPending}
+            onPress={() => remove.mutate(photos)}
+          />
+        )}
+        <Button compact look="plain" label={t('general.cancel')} onPress={onEnd} style={styles.end} />
+      </Row>
+      <Row wrap style={styles.actions}>
+        {count > 0 && canKeep && (
+          <Button
+            look="quiet"
+            label={t('flash.keep')}
+            onPress={() => keep.mutate(photos)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          glyph={Download}
+          label={t('general.save')}
+          disabled={!count}
+          onPress={saveSelected}
+          style={styles.action}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flex: 1 },
+  end: { marginRight: -space.sm },
+  actions: { rowGap: space.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

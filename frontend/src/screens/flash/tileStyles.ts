@@ -1,0 +1,51 @@
+import { themedStyles } from '../../contexts/palette';
+import { radius, space } from '../../theme/scales';
+
+/** Marks lie on photos, so they keep these colours in every theme. White on the shade is AA over any photo. */
+export const ON_SHADE = '#FFFFFF';
+const SHADE = '#000000A6';
+const INSET = 6;
+const DISC = 24;
+
+export const useTileStyles = themedStyles((palette) => ({
+  tile: { borderRadius: radius.sm, backgroundColor: palette.fill, overflow: 'hidden' },
+  top: { position: 'absolute', top: INSET, left: INSET, right: INSET },
+  bottom: { position: 'absolute', bottom: INSET, left: INSET, right: INSET },
+  pill: {
+    minHeight: DISC,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    paddingHorizontal: 7,
+    borderRadius: radius.md,
+    backgroundColor: SHADE,
+  },
+  pillText: { color: ON_SHADE, flexShrink: 1 },
+  disc: {
+    width: DISC,
+    height: DISC,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: SHADE,
+  },
+  tick: { marginLeft: 'auto', borderWidth: 2, borderColor: ON_SHADE, backgroundColor: '#00000040' },
+  ticked: { backgroundColor: palette.accent },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.sm,
+    borderWidth: 3,
+    borderColor: palette.accent,
+  },
+  veil: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    paddingTop: space.md,
+    backgroundColor: SHADE,
+  },
+  corner: { position: 'absolute', top: 0, right: 0, paddingTop: INSET, paddingRight: INSET, padding: 14 },
+}));

@@ -1,0 +1,73 @@
+import { flashApi, type FlashPhoto } from '@porchlight/common/contracts/flash';
+import { pictureOf } from '@porchlight/common/contracts/media';
+import type { Picture } from '@porchlight/common/contracts/picture';
+import { bodyLimits } from '@porchlight/common/contracts/postBody';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { useTranslation } from 'react-i18next';
+import { confirm, showToast } from '../../components/feedback';
+import { call } from '../../services/api';
+import { createDraftFromPhotos } from '../../services/drafts';
+import { removeFlashPhoto } from '../../services/flash';
+import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
+import { describeFault, Fault } from '../../utils/faults';
+
+type Action = UseMutationResult<void, Error, FlashPhoto[]>;
+
+export interface FlashActions {
+  /** Copies my photos into a new draft, and opens it. */
+  keep: Action;
+  /** Asks first. */
+  remove: Action;
+}
+
+const requests = pLimit(3);
+const downloads = pLimit(1);
+
+async function copyForPost({ id }: FlashPhoto): Promise<Picture> {
+  return pictureOf(await call(flashApi.keep, { params: { id }, body: {} }));
+}
+
+/** The server sweeps what no post uses, so a draft that waits for long needs copies of its own. */
+async function keepOnDevice(access: MediaAccess, mediaId: string): Promise<void> {
+  const file = await downloadPhoto(access, mediaId);
+  await file.keep(access.userId, mediaId).finally(() => file.release());
+}
+
+const onError = (fault: Error): void => showToast(describeFault(fault));
+
+export function useFlashActions(groupId: string, onDone: () => void): FlashActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const access = useMediaAccess();
+
+  async function keep(photos: FlashPhoto[]): Promise<void> {
+    if (photos.length > bodyLimits.photos) throw new Fault('tooMany', 0, { limit: bodyLimits.photos });
+    const oldestFirst = [...photos].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+    const pictures = await requests.map(oldestFirst, copyForPost);
+    const draft = await createDraftFromPhotos(access.userId, groupId, pictures);
+    void Promise.allSettled(pictures.map(({ mediaId }) => downloads(keepOnDevice, access, mediaId)));
+    onDone();
+    navigation.navigate('PostEditor', { groupId, draftId: draft.id });
+  }
+
+  async function remove(photos: FlashPhoto[]): Promise<void> {
+    const count = photos.length;
+    const isSure = await confirm({
+      title: t('flash.remove.title', { count }),
+      message: t('flash.remove.message', { count }),
+      action: t('general.remove'),
+      danger: true,
+    });
+    if (!isSure) return;
+    await requests.map(photos, (photo) => removeFlashPhoto(client, photo));
+    onDone();
+  }
+
+  return {
+    keep: useMutation({ mutationFn: keep, onError }),
+    remove: useMutation({ mutationFn: remove, onError }),
+  };
+}

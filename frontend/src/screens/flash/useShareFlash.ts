@@ -1,0 +1,75 @@
+import { flashApi } from '@porchlight/common/contracts/flash';
+import { plans } from '@porchlight/common/limits';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { ask, showToast } from '../../components/feedback';
+import type { PhotoFile } from '../../device/photos';
+import { offerPremium } from '../../features/paywall/offerPremium';
+import { pickPhotos } from '../../features/photos/pickPhotos';
+import { call } from '../../services/api';
+import { useMediaAccess, type MediaAccess } from '../../services/media';
+import { refresh } from '../../services/queries';
+import { cancelUpload, queueUpload, useUploads } from '../../services/uploads';
+import { dateWords } from '../../utils/dates';
+import { describeFault } from '../../utils/faults';
+import { translator } from '../../utils/language';
+
+const countOnTheirWay = (): number =>
+  Object.values(useUploads.getState()).filter(
+    ({ purpose, state }) => purpose === 'flash' && (state === 'waiting' || state === 'sending'),
+  ).length;
+
+/** Whether this many photos fit the month. If not, it says why, and offers a free user the upgrade. */
+async function fitsQuota(count: number): Promise<boolean> {
+  const { used, limit, resetsAt } = await call(flashApi.quota);
+  const left = Math.max(limit - used - countOnTheirWay(), 0);
+  if (count <= left) return true;
+
+  const { t } = translator;
+  const premiumLimit = plans.premium.flashPhotosPerMonth;
+  const canUpgrade = limit < premiumLimit;
+  const sentences = [
+    left ? t('flash.overLimit.picked', { picked: count, left }) : t('errors.flashQuotaSpent', { limit }),
+    t('flash.overLimit.resets', { when: dateWords().when(resetsAt) }),
+    canUpgrade && t('flash.overLimit.offer', { limit: premiumLimit }),
+  ];
+  const wantsPremium = await ask({
+    title: t('flash.overLimit.title'),
+    message: sentences.filter(Boolean).join(' '),
+    choices: canUpgrade ? [{ answer: true, label: t('flash.overLimit.upgrade') }] : [],
+    cancelLabel: t('general.close'),
+  });
+  return !!wantsPremium && (await offerPremium('flash')) && fitsQuota(count);
+}
+
+function share(access: MediaAccess, client: QueryClient, groupId: string, file: PhotoFile): void {
+  const mediaId = randomUUID();
+  queueUpload(
+    { mediaId, groupId, purpose: 'flash', previewUri: file.uri },
+    {
+      access,
+      open: async () => file,
+      // Its tile stays until the grid has the photo itself.
+      onDone: () => void refresh(client, ['flash'], groupId).then(() => cancelUpload(mediaId)),
+      onGone: () => file.release(),
+    },
+  );
+}
+
+/** Picks photos and shares them: all of them, or none when they would pass the month's limit. */
+export function useShareFlash(groupId: string): () => void {
+  const access = useMediaAccess();
+  const client = useQueryClient();
+
+  async function pickAndShare(): Promise<void> {
+    const unshared = await pickPhotos(access.photos);
+    try {
+      if (!unshared.length || !(await fitsQuota(unshared.length))) return;
+      for (const file of unshared.splice(0)) share(access, client, groupId, file);
+    } finally {
+      for (const file of unshared) file.release();
+    }
+  }
+
+  return () => void pickAndShare().catch((fault: unknown) => showToast(describeFault(fault)));
+}

@@ -1,0 +1,141 @@
+import {
+  flashApi,
+  type FlashPhoto,
+  type GridPage,
+  type Quota,
+  type Roll,
+} from '@porchlight/common/contracts/flash';
+import { SECOND } from '@porchlight/common/durations';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '../contexts/device';
+import { statusOf } from '../utils/faults';
+import { noteServerTime, serverNow } from '../utils/serverClock';
+import { call } from './api';
+import { patchCache } from './patchCache';
+import { byCursor, type DataKey } from './queries';
+
+/** `photos` holds what has been fetched so far, newest first. */
+export type LoadedRoll = Roll & { photos: FlashPhoto[] };
+
+type GridPages = InfiniteData<GridPage>;
+
+const gridKey = (groupId: string): DataKey => ['flash', groupId, 'grid'];
+
+/** Each photo that this app has been told of, until it expires. */
+const known = new Map<string, { groupId: string; expiresAt: number }>();
+
+async function fetchGridPage(groupId: string, cursor: string | undefined): Promise<GridPage> {
+  const page = await call(flashApi.grid, { query: { groupId, cursor } });
+  // A slow answer carries an old time, which must not keep a photo longer.
+  if (Date.parse(page.serverTime) > serverNow()) noteServerTime(page.serverTime);
+  for (const { id, expiresAt } of page.items) known.set(id, { groupId, expiresAt: Date.parse(expiresAt) });
+  return page;
+}
+
+function rollsOf({ pages }: GridPages): LoadedRoll[] {
+  const rolls = new Map<string, LoadedRoll>();
+  for (const page of pages) {
+    for (const roll of page.rolls)
+      if (!rolls.has(roll.uploader.id)) rolls.set(roll.uploader.id, { ...roll, photos: [] });
+  }
+  // A roll that changes place between two pages may be sent twice.
+  const photos = new Map(pages.flatMap(({ items }) => items.map((photo) => [photo.id, photo] as const)));
+  for (const photo of photos.values()) rolls.get(photo.uploaderProfileId)?.photos.push(photo);
+  return [...rolls.values()].filter((roll) => roll.photos.length);
+}
+
+export function useFlashRolls(groupId: string): UseInfiniteQueryResult<LoadedRoll[]> {
+  const client = useQueryClient();
+  // Opening the grid again fetches one page, however far it was scrolled.
+  useEffect(
+    () => () =>
+      patchCache<GridPages>(client, gridKey(groupId), ({ pages, pageParams }) => ({
+        pages: pages.slice(0, 1),
+        pageParams: pageParams.slice(0, 1),
+      })),
+    [client, groupId],
+  );
+  return useInfiniteQuery({
+    ...byCursor,
+    queryKey: gridKey(groupId),
+    queryFn: ({ pageParam }) => fetchGridPage(groupId, pageParam),
+    select: rollsOf,
+    meta: { memoryOnly: true },
+  });
+}
+
+export async function fetchWholeRoll(
+  groupId: string,
+  profileId: string,
+  cursor?: string,
+): Promise<FlashPhoto[]> {
+  const { items, nextCursor } = await call(flashApi.list, { query: { groupId, profileId, cursor } });
+  return nextCursor ? [...items, ...(await fetchWholeRoll(groupId, profileId, nextCursor))] : items;
+}
+
+const quotaQuery = queryOptions({ queryKey: ['flash', null, 'quota'], queryFn: () => call(flashApi.quota) });
+
+export const useFlashQuota = (): UseQueryResult<Quota> => useQuery(quotaQuery);
+
+function withoutPhotos(grid: GridPages, ids: string[]): GridPages {
+  const gone = grid.pages.flatMap(({ items }) => items.filter(({ id }) => ids.includes(id)));
+  const pages = grid.pages.map((page) => ({
+    ...page,
+    items: page.items.filter((photo) => !gone.includes(photo)),
+    rolls: page.rolls.map(({ uploader, count }) => ({
+      uploader,
+      count: count - gone.filter((photo) => photo.uploaderProfileId === uploader.id).length,
+    })),
+  }));
+  return { ...grid, pages };
+}
+
+function dropPhotos(client: QueryClient, groupId: string, ids: string[]): void {
+  patchCache<GridPages>(client, gridKey(groupId), (grid) => withoutPhotos(grid, ids));
+  client.removeQueries({
+    queryKey: ['comments', groupId],
+    predicate: ({ queryKey }) => ids.some((id) => queryKey.includes(id)),
+  });
+}
+
+export async function removeFlashPhoto(client: QueryClient, { id, groupId }: FlashPhoto): Promise<void> {
+  await call(flashApi.remove, { params: { id } }).catch((fault: unknown) => {
+    if (statusOf(fault) !== 404) throw fault;
+  });
+  dropPhotos(client, groupId, [id]);
+}
+
+/** Takes each photo off every screen and out of every cache as it expires, with no need of the network. */
+export function useFlashExpiry(): void {
+  const client = useQueryClient();
+  const { photos } = useDevice();
+  useEffect(() => {
+    function dropExpired(): void {
+      const now = serverNow();
+      const expired = [...known].filter(([, { expiresAt }]) => expiresAt <= now);
+      if (!expired.length) return;
+      const ids = expired.map(([id]) => id);
+      for (const id of ids) known.delete(id);
+      for (const groupId of new Set(expired.map(([, photo]) => photo.groupId)))
+        dropPhotos(client, groupId, ids);
+      void photos.forgetFleeting();
+    }
+    const timer = setInterval(dropExpired, SECOND);
+    const waking = AppState.addEventListener('change', dropExpired);
+    return () => {
+      clearInterval(timer);
+      waking.remove();
+    };
+  }, [client, photos]);
+}
