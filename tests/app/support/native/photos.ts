@@ -14,7 +14,7 @@ jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => ({ image_compress: mockPhotoNatives.compress }) },
 }));
 
-jest.mock('../../../../node_modules/expo-media-library/build/ExpoMediaLibraryNext', () => ({
+jest.mock('../../../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => ({
   Asset: Object.assign(class {}, { create: mockPhotoNatives.createAsset }),
   Album: class {},
   Query: class {},
