@@ -1,6 +1,6 @@
 import { tokenize } from 'linkifyjs';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
-import { Linking, Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { openAddress } from './openAddress';
 import { Text } from './Text';
 

@@ -5,6 +5,7 @@ import {
   type QueryClient,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { call } from './api';
 import { patchCache } from './patchCache';
 import { patchPoll } from './pollCache';
@@ -16,13 +17,23 @@ const chatKey = (groupId: string, pollId: string): DataKey => ['messages', group
 
 const oldestFirst = (history: History): Message[] => allItems(history).reverse();
 
+const PAGES_KEPT = 2;
+
+const newestPages = ({ pages, pageParams }: History): History => ({
+  pages: pages.slice(0, PAGES_KEPT),
+  pageParams: pageParams.slice(0, PAGES_KEPT),
+});
+
 /** A chat from its end, or around one message. The next page is older and the previous one newer. */
-export const useMessages = (
+export function useMessages(
   groupId: string,
   pollId: string,
   around?: string,
-): UseInfiniteQueryResult<Message[]> =>
-  useInfiniteQuery({
+): UseInfiniteQueryResult<Message[]> {
+  const client = useQueryClient();
+  // However far back it was read, a chat opens and catches up as fast the next time.
+  useEffect(() => () => patchCache(client, chatKey(groupId, pollId), newestPages), [client, groupId, pollId]);
+  return useInfiniteQuery({
     queryKey: [...chatKey(groupId, pollId), around ?? 'end'],
     queryFn: ({ pageParam }) =>
       call(chatApi.list, { params: { id: pollId }, query: { cursor: pageParam, around } }),
@@ -31,6 +42,7 @@ export const useMessages = (
     select: oldestFirst,
     ...(around && { gcTime: 0, meta: { memoryOnly: true } }),
   });
+}
 
 function withMessage(history: History, message: Message): History {
   const [newest, ...older] = history.pages;

@@ -81,7 +81,7 @@ export const words = {
     remove: 'Remove {{when}}',
     another: 'Add another that day',
     deadline: 'Set a deadline',
-    deadlineHint: 'Voting locks then.',
+    deadlineHint: 'Nobody can vote after it.',
     deadlineDay: 'Closing day',
     deadlineTime: 'Closing time',
     start: 'Start poll',

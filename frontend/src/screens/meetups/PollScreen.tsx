@@ -13,7 +13,7 @@ export function PollScreen({ navigation, route: { params } }: ScreenProps<'Poll'
   return (
     <Screen>
       {query.data && statusOf(query.error) !== 404 ? (
-        <PollHeader key={query.data.id} poll={query.data} />
+        <PollHeader key={query.data.id} saved={query.data} />
       ) : (
         <Header onBack={navigation.goBack} />
       )}

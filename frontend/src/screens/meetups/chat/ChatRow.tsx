@@ -28,7 +28,7 @@ export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNo
   const { isMine, unsent } = line;
   const look = unsent?.refusal ? 'refused' : isMine ? 'mine' : 'theirs';
   return (
-    <View>
+    <View id={line.id}>
       {line.startsDay && (
         <Text kind="tag" tone="muted" centred style={styles.divider}>
           {dates.nearDay(line.at)}

@@ -44,7 +44,8 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
   }
 
   return (
-    <View onLayout={keepUp} style={styles.frame}>
+    // Recycled rows sit in any order in a page, so a browser's screen reader is given the true one.
+    <View aria-owns={lines.map(({ id }) => id).join(' ')} onLayout={keepUp} style={styles.frame}>
       <FlashList
         ref={list}
         data={lines}

@@ -29,21 +29,21 @@ export function DeadlineFields({ deadline, starts, fault, onChange }: Props): Re
         />
       </SettingsCard>
       {deadline && (
-        <Row style={styles.fields}>
+        <Row wrap style={styles.fields}>
           <DateTimeField
             mode="date"
             label={t('meetups.editor.deadlineDay')}
             value={deadline.day}
             onChange={(day) => onChange({ ...deadline, day })}
             error={fault && describeFieldFault(fault)}
-            style={styles.day}
+            style={styles.field}
           />
           <DateTimeField
             mode="time"
             label={t('meetups.editor.deadlineTime')}
             value={deadline.time}
             onChange={(time) => onChange({ ...deadline, time })}
-            style={styles.time}
+            style={styles.field}
           />
         </Row>
       )}
@@ -53,6 +53,5 @@ export function DeadlineFields({ deadline, starts, fault, onChange }: Props): Re
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  day: { flex: 6 },
-  time: { flex: 5 },
+  field: { flexGrow: 1 },
 });

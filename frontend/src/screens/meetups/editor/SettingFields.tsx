@@ -23,7 +23,7 @@ export function SettingFields({ setting, onChange }: Props): ReactNode {
     (minuteOfDay(time) - minuteOfDay(setting.time) + MINUTES_A_DAY) % MINUTES_A_DAY || MINUTES_A_DAY;
   return (
     <View>
-      <Row style={styles.times}>
+      <Row wrap style={styles.times}>
         <DateTimeField
           mode="time"
           label={t('meetups.editor.starts')}
@@ -56,4 +56,4 @@ export function SettingFields({ setting, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, time: { flex: 1 } });
+const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, time: { flexGrow: 1 } });

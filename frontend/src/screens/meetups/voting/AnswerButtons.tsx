@@ -36,7 +36,7 @@ export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Prop
               size={16}
               tone={isMine ? myTone : otherTone}
             />
-            <Text kind="label" tone={isMine ? myTone : otherTone} maxFontSizeMultiplier={1.5}>
+            <Text kind="label" tone={isMine ? myTone : otherTone} centred maxFontSizeMultiplier={1.5}>
               {words}
             </Text>
           </>
@@ -63,16 +63,16 @@ export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Prop
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
   answer: {
-    flexGrow: 1,
-    minWidth: '28%',
+    flex: 1,
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
-    paddingHorizontal: space.xs,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.xs,
     borderRadius: radius.sm,
   },
   button: { minHeight: TOUCH_SIZE, backgroundColor: palette.fill },

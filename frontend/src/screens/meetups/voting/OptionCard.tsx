@@ -1,11 +1,13 @@
 import type { Answer, PollOption } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -58,25 +60,27 @@ export const OptionCard = memo(function OptionCard({
             {!needsOwnLine && date}
             {!!option.place && <Text kind="meta">{option.place}</Text>}
           </View>
-          {standing ? (
+          {standing && (
             <Tag
               label={t(`meetups.${standing}`)}
               glyph={standing === 'confirmed' ? Check : Star}
               tone="good"
             />
-          ) : (
-            !!clashes && <Tag label={t('meetups.clash')} glyph={TriangleAlert} tone="danger" />
           )}
         </View>
         {!!clashes && (
-          <View style={styles.columns}>
+          <Row style={styles.clash}>
+            <Tag label={t('meetups.clash')} glyph={TriangleAlert} tone="danger" />
             <Text kind="meta" tone="danger" numberOfLines={2} style={styles.words}>
-              {t('meetups.overlaps', { titles: clashes })}
+              {clashes}
             </Text>
-            {standing && <Tag label={t('meetups.clash')} glyph={TriangleAlert} tone="danger" />}
-          </View>
+          </Row>
         )}
-        {isUnchecked && <Text kind="meta">{t('meetups.notChecked')}</Text>}
+        {isUnchecked && (
+          <Row style={styles.clash}>
+            <Tag label={t('meetups.notChecked')} glyph={CalendarOff} tone="muted" />
+          </Row>
+        )}
       </Touchable>
       <AnswerButtons
         label={when}
@@ -100,5 +104,6 @@ const useStyles = themedStyles((palette) => ({
   focused: { borderColor: palette.accent, boxShadow: `inset 0 0 0 1px ${palette.accent}` },
   about: { minHeight: TOUCH_SIZE, paddingTop: 10, paddingBottom: space.sm, borderRadius: radius.sm },
   columns: { minHeight: 26, flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  clash: { marginTop: space.xs },
   words: { flex: 1, alignSelf: 'center' },
 }));

@@ -85,7 +85,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
         key={poll.state}
         keyboardShouldPersistTaps="handled"
         style={[styles.options, (fit === 'oneOption' || fit === 'none') && styles.away]}
-        contentContainerStyle={styles.part}
+        contentContainerStyle={[styles.part, fit === 'tight' && styles.last]}
       >
         <PollNotice poll={poll} stage={stage} />
         <Voters poll={poll} />
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
   options: { flexGrow: 0, flexShrink: 1 },
   away: { display: 'none' },
   part: { gap: space.sm, paddingHorizontal: space.gutter },
+  last: { paddingBottom: 12 },
   pinned: { paddingTop: space.sm, paddingBottom: 12 },
 });

@@ -21,9 +21,11 @@ import { useCancelPoll } from '../../../services/polls';
 import { space } from '../../../theme/scales';
 import { useNow } from '../../../utils/serverClock';
 import { describeTurnout, stageOf } from '../pollStatus';
+import { useWithMyVotes } from '../useWithMyVotes';
 import { ConfirmSheet } from './ConfirmSheet';
 
-export function PollHeader({ poll }: { poll: Poll }): ReactNode {
+export function PollHeader({ saved }: { saved: Poll }): ReactNode {
+  const { poll } = useWithMyVotes(saved);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();

@@ -31,7 +31,7 @@ export function TimelineLane({
   const left = shareOf(span.from, timeline) * width;
   const length = Math.max(INSET, shareOf(span.to, timeline) * width - left);
   const right = width - left - length;
-  const isInside = length >= Math.min(roughWidthOf(label, FONT_SIZE) + INSET, Math.max(left, right));
+  const isInside = length >= Math.min(roughWidthOf(label, FONT_SIZE) * 0.95, Math.max(left, right));
   const beside =
     right >= left
       ? { marginLeft: left + length, width: right }

@@ -7,7 +7,7 @@ import { ChatDrawer } from '../chat/ChatDrawer';
 import { OptionsPane } from './OptionsPane';
 
 /** Heights, at the usual text size, from which all three parts fit, and one option fits above the chat. */
-const ROOM_FOR_ALL = 450;
+const ROOM_FOR_ALL = 540;
 const ROOM_FOR_AN_OPTION = 360;
 
 const CHAT_SHARE = 0.3;

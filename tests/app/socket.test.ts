@@ -1,0 +1,17 @@
+import { openPhoneSocket } from '@porchlight/frontend/src/device/phone/openPhoneSocket';
+import axios from 'axios';
+
+const baseURL = process.env.TEST_SERVER_URL!;
+
+test('a phone signs in to the socket by header, with no token in its address or subprotocol', async () => {
+  const { token } = (await axios.post('/test/people', { name: 'Mo' }, { baseURL })).data;
+  const socket = openPhoneSocket(`${baseURL.replace('http', 'ws')}/realtime`, token);
+  const greeting = await new Promise<MessageEvent>((resolve, reject) => {
+    socket.onmessage = resolve;
+    socket.onerror = reject;
+  });
+  expect(JSON.parse(greeting.data)).toMatchObject({ type: 'hello' });
+  expect(socket.url).not.toContain(token);
+  expect(socket.protocol).toBe('');
+  socket.close();
+});
