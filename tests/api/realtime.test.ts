@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { memberships } from '@porchlight/backend/models/groups';
 import { sessions } from '@porchlight/backend/models/signIn';
 import { BEAT_EVERY } from '@porchlight/backend/realtime/heartbeat';
-import { announce } from '@porchlight/backend/services/announce';
+import { announce, announcing } from '@porchlight/backend/services/announce';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { closeCodes, realtimeProtocol } from '@porchlight/common/contracts/realtime';
@@ -210,6 +210,20 @@ describe('the socket', () => {
     for (const text of numbers(50)) socket.send(chat(text));
     expect(await socket.closed).toBe(closeCodes.tooMany);
     expect(textsOf(await history())).toEqual(numbers(3));
+  });
+
+  test('a client that stops reading is dropped, instead of filling the memory', async () => {
+    const { ana, group, say } = await meet();
+    const { id } = await say('🏕'.repeat(2000));
+    const before = new Set(server.app.websocketServer.clients);
+    const stalled = await ana.socket();
+    const serverEnd = [...server.app.websocketServer.clients].find((client) => !before.has(client))!;
+    stalled.ws.pause();
+    onTestFinished(() => stalled.ws.terminate());
+    const news = JSON.stringify({ kind: 'message', to: { groupId: group.id }, id });
+    // PostgreSQL drops equal payloads, so each gets its own padding.
+    const flood = sql`select ${announcing(sql`${news} || repeat(' ', n)`)} from generate_series(1, 100) n`;
+    await expect.poll(() => server.db.execute(flood).then(() => serverEnd.readyState)).toBe(WebSocket.CLOSED);
   });
 
   test('closes, unheard, once its session has expired or been signed out', async () => {

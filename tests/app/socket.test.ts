@@ -1,10 +1,10 @@
 import { openPhoneSocket } from '@porchlight/frontend/src/device/phone/openPhoneSocket';
-import axios from 'axios';
+import { signUp } from './support/signUp';
 
 const baseURL = process.env.TEST_SERVER_URL!;
 
 test('a phone signs in to the socket by header, with no token in its address or subprotocol', async () => {
-  const { token } = (await axios.post('/test/people', { name: 'Mo' }, { baseURL })).data;
+  const { token } = await signUp('Mo');
   const socket = openPhoneSocket(`${baseURL.replace('http', 'ws')}/realtime`, token);
   const greeting = await new Promise<MessageEvent>((resolve, reject) => {
     socket.onmessage = resolve;

@@ -1,6 +1,7 @@
 import { chatApi, type Message, type MessagePage } from '@porchlight/common/contracts/chat';
 import {
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,

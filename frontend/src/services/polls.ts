@@ -38,11 +38,14 @@ export function usePoll(groupId: string, pollId: string): UseQueryResult<Poll> {
   });
 }
 
-/** The nearest options that my groups are voting on. */
-export const useOpenOptions = (): UseQueryResult<Meetup[]> =>
+/** When the nearest options of my groups' open polls are. Only times are kept, since I may leave a group. */
+export const useOpenOptions = (): UseQueryResult<Pick<Meetup, 'start' | 'durationMin'>[]> =>
   useQuery({
     queryKey: pollKeys.openOptions,
-    queryFn: async () => (await call(pollsApi.openOptions, { query: {} })).items,
+    async queryFn() {
+      const { items } = await call(pollsApi.openOptions, { query: {} });
+      return items.map(({ start, durationMin }) => ({ start, durationMin }));
+    },
   });
 
 type PollWrite<Input> = UseMutationResult<Poll, Error, Input>;

@@ -42,6 +42,7 @@ export const words = {
     missing: 'Not voted',
     none: 'No answers',
     saidYes: 'Yes from {{names}}',
+    noVoteFrom: 'No vote from {{names}}',
   },
   notice: {
     closedOwner: 'Voting has closed. Confirm an option, or move the deadline.',
@@ -87,6 +88,7 @@ export const words = {
     start: 'Start poll',
   },
   planFirst: 'Plan a meetup',
+  noPlace: 'No place set',
 };
 
 export const errors = {

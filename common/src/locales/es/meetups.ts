@@ -44,6 +44,7 @@ export const words = {
     missing: 'Sin votar',
     none: 'Sin respuestas',
     saidYes: 'Dijeron sí: {{names}}',
+    noVoteFrom: 'Sin votar: {{names}}',
   },
   notice: {
     closedOwner: 'La votación se ha cerrado. Confirma una opción o cambia la fecha límite.',
@@ -89,6 +90,7 @@ export const words = {
     start: 'Crear encuesta',
   },
   planFirst: 'Organizar un plan',
+  noPlace: 'Sin lugar',
 };
 
 export const errors = {

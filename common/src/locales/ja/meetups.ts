@@ -40,6 +40,7 @@ export const words = {
     missing: '未回答',
     none: '回答なし',
     saidYes: '参加：{{names}}',
+    noVoteFrom: '未回答：{{names}}',
   },
   notice: {
     closedOwner: '投票は締め切られました。候補を確定するか、締切を延ばしてください。',
@@ -85,6 +86,7 @@ export const words = {
     start: '投票を開始',
   },
   planFirst: '集まりを計画する',
+  noPlace: '場所未定',
 };
 
 export const errors = {

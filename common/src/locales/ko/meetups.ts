@@ -40,6 +40,7 @@ export const words = {
     missing: '미투표',
     none: '응답 없음',
     saidYes: '참석: {{names}}',
+    noVoteFrom: '미투표: {{names}}',
   },
   notice: {
     closedOwner: '투표가 마감됐어요. 후보를 확정하거나 마감을 늦춰 주세요.',
@@ -85,6 +86,7 @@ export const words = {
     start: '투표 시작',
   },
   planFirst: '모임 계획하기',
+  noPlace: '장소 미정',
 };
 
 export const errors = {

@@ -46,6 +46,7 @@ export const words = {
     missing: 'Bez głosu',
     none: 'Brak odpowiedzi',
     saidYes: 'Na tak: {{names}}',
+    noVoteFrom: 'Bez głosu: {{names}}',
   },
   notice: {
     closedOwner: 'Głosowanie zamknięte. Potwierdź termin albo przedłuż głosowanie.',
@@ -91,6 +92,7 @@ export const words = {
     start: 'Utwórz ankietę',
   },
   planFirst: 'Zaplanuj spotkanie',
+  noPlace: 'Miejsce nieustalone',
 };
 
 export const errors = {

@@ -93,7 +93,7 @@ const useStyles = themedStyles((palette) => ({
   },
   byline: { marginLeft: AVATAR + space.sm + 12, marginBottom: 1 },
   name: { flexShrink: 1 },
-  time: { fontSize: 12 },
+  time: { flexShrink: 0, fontSize: 12 },
   sides: { flexDirection: 'row', gap: space.sm, paddingRight: space.sm },
   mySide: { justifyContent: 'flex-end', paddingRight: 0, paddingLeft: AVATAR + space.lg },
   avatar: { width: AVATAR, paddingTop: 3 },

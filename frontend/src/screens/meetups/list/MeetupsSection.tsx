@@ -6,13 +6,16 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
 import { useSession } from '../../../contexts/session';
+import { CalendarAccessBanner } from '../../../features/deviceCalendar/CalendarAccessBanner';
 import { useMySchedule } from '../../../features/meetups/useMySchedule';
 import { useMembers } from '../../../services/members';
 import { usePolls } from '../../../services/polls';
+import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { useNow } from '../../../utils/serverClock';
 import { titlesOf } from '../pollStatus';
@@ -64,6 +67,7 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
           <List
             data={polls}
             pages={query}
+            ListHeaderComponent={<CalendarAccessBanner style={styles.banner} />}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <MeetupCard
@@ -80,3 +84,5 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginTop: space.sm } });

@@ -44,7 +44,7 @@ export const DayStrip = memo(function DayStrip({
   const dates = useDates();
   const width = useColumnWidth() - 2 * (space.gutter + PADDING);
   const span = spanOfOption(option);
-  const tickWidth = roughWidthOf(dates.time(span.from), TICK_SIZE) + 10;
+  const tickWidth = roughWidthOf(dates.hour(span.from), TICK_SIZE) + 10;
   const timeline = timelineAround(span, Math.max(3, Math.min(6, Math.floor(width / tickWidth))));
 
   const days = daysOfOption(option);
@@ -120,7 +120,7 @@ export const DayStrip = memo(function DayStrip({
               maxFontSizeMultiplier={1.4}
               style={styles.tick}
             >
-              {dates.time(tick)}
+              {dates.hour(tick)}
             </Text>
           ))}
         </Row>

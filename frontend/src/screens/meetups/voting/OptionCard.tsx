@@ -58,7 +58,7 @@ export const OptionCard = memo(function OptionCard({
         <View style={styles.columns}>
           <View style={styles.words}>
             {!needsOwnLine && date}
-            {!!option.place && <Text kind="meta">{option.place}</Text>}
+            <Text kind="meta">{option.place || t('meetups.noPlace')}</Text>
           </View>
           {standing && (
             <Tag

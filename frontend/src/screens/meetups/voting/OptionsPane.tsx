@@ -42,10 +42,11 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   const focusOn = useCallback((optionId: string) => setFocus(({ state }) => ({ state, optionId })), []);
   const vote = useCallback(
     (optionId: string, answer: Answer) => {
-      focusOn(optionId);
+      // Where my day scrolls with the options, moving it would pull the buttons from under the thumb.
+      if (fit !== 'tight') focusOn(optionId);
       send({ kind: 'vote', optionId, answer });
     },
-    [focusOn, send],
+    [fit, focusOn, send],
   );
   if (!focused) return null;
 
@@ -88,7 +89,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
         contentContainerStyle={[styles.part, fit === 'tight' && styles.last]}
       >
         <PollNotice poll={poll} stage={stage} />
-        <Voters poll={poll} />
+        <Voters poll={poll} isVoting={stage === 'voting'} />
         {options.map((option) => (
           <Fragment key={option.id}>
             {cardOf(option)}

@@ -15,7 +15,7 @@ import { Ballots } from './Ballots';
 import { PeopleLine } from './PeopleLine';
 
 /** A line on who is missing or going, which opens every answer. */
-export function Voters({ poll }: { poll: Poll }): ReactNode {
+export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): ReactNode {
   const { t } = useTranslation();
   const members = useMembers(poll.groupId).data ?? [];
   const [open, setOpen] = useState(false);
@@ -25,13 +25,15 @@ export function Voters({ poll }: { poll: Poll }): ReactNode {
     people.map(({ profile }) => profile.nickname).join(', ');
 
   function summary(): string {
-    if (members.length === 0 || poll.state === 'cancelled') return '';
-    if (poll.state === 'open')
-      return missing.length > 0
-        ? t('meetups.voters.waitingFor', { names: namesOf(missing) })
-        : t('meetups.voters.everyone');
-    const names = namesOf(members.filter(({ userId }) => confirmedOption(poll)?.answers[userId] === 'yes'));
-    return names && t('meetups.voters.saidYes', { names });
+    const chosen = confirmedOption(poll);
+    if (chosen) {
+      const names = namesOf(members.filter(({ userId }) => chosen.answers[userId] === 'yes'));
+      return names && t('meetups.voters.saidYes', { names });
+    }
+    if (missing.length === 0) return members.length > 0 ? t('meetups.voters.everyone') : '';
+    return t(isVoting ? 'meetups.voters.waitingFor' : 'meetups.voters.noVoteFrom', {
+      names: namesOf(missing),
+    });
   }
 
   return (
