@@ -29,6 +29,8 @@ export interface Caret {
 export interface ChosenPhoto extends PhotoAttrs {
   /** How many blocks stand above it. */
   place: number;
+  /** It was chosen by keyboard or screen reader, so the focus should follow to its controls. */
+  byKey: boolean;
   canMoveUp: boolean;
   canMoveDown: boolean;
 }

@@ -2,7 +2,7 @@ import { photoRadiusOf } from '@porchlight/common/contracts/look';
 import { SECOND } from '@porchlight/common/durations';
 import { createStore, type StoreApi } from 'zustand';
 import type { Caret, ChosenPhoto, EditorEvent, SendCommand } from '../../device/editor';
-import { deleteDraft, saveDraft, type Draft } from '../../services/drafts';
+import { deleteDraft, listDrafts, saveDraft, type Draft } from '../../services/drafts';
 import { Fault } from '../../utils/faults';
 
 const PAGE_PATIENCE = 3 * SECOND;
@@ -21,7 +21,7 @@ const freshPage = {
   photo: null,
 };
 
-const isBlank = ({ version, title, body }: Draft): boolean =>
+export const isBlank = ({ version, title, body }: Draft): boolean =>
   !version && !title.trim() && !body.content.length;
 
 /** A draft that is open in the editor. It lives outside React, so that typing draws nothing again. */
@@ -122,6 +122,22 @@ export class DraftSession {
     }
     await this.lastWrite;
     return this.draft;
+  }
+
+  async readStored(): Promise<Draft | undefined> {
+    return (await listDrafts(this.userId, this.draft.groupId)).find(({ id }) => id === this.draft.id);
+  }
+
+  /** Takes up what another browser tab has written to this draft, which typing here would otherwise replace. */
+  async catchUp(): Promise<void> {
+    const before = this.store.getState();
+    const stored = await this.readStored().catch(() => undefined);
+    const { draft, saving, page } = this.store.getState();
+    const settled = [before.saving, saving].every((state) => state === 'saved' || state === 'untouched');
+    if (!stored || !settled || draft !== before.draft) return;
+    if (JSON.stringify({ ...stored, savedAt: draft.savedAt }) === JSON.stringify(draft)) return;
+    this.store.setState({ draft: stored, saving: 'saved' });
+    if (page) this.attach(page.send);
   }
 
   /** Stops saving, because the draft is about to be deleted. */

@@ -59,4 +59,6 @@ export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ publish: { flexShrink: 1, marginLeft: 6, marginRight: 10 } });
+const styles = StyleSheet.create({
+  publish: { flexShrink: 1, marginLeft: 2, marginRight: 10, paddingHorizontal: 12 },
+});

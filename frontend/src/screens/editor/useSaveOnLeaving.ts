@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { confirm } from '../../components/feedback';
+import { useDiscardDraft } from '../../features/drafts/useDiscardDraft';
+import { isBlank } from './DraftSession';
 import { useDraftSession } from './sessionContext';
 
 /** Saves the last keystrokes on Back and on backgrounding, and asks before leaving only if that fails. */
@@ -12,9 +14,22 @@ export function useSaveOnLeaving(): void {
   const navigation = useNavigation();
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => session.send({ type: 'report' }));
+    const subscription = AppState.addEventListener('change', (state) => {
+      session.send({ type: 'report' });
+      if (state === 'active') void session.catchUp();
+    });
     return () => subscription.remove();
   }, [session]);
+
+  useEffect(() => navigation.addListener('focus', () => void session.catchUp()), [navigation, session]);
+
+  // A blank draft is not stored, so nothing else would free the photos that were added to it and removed.
+  const discardDraft = useDiscardDraft(session.draft.groupId);
+  const tidyUp = useEffectEvent(() => {
+    const { draft } = session;
+    if (isBlank(draft) && Object.keys(draft.copies).length) void discardDraft(draft);
+  });
+  useEffect(() => () => tidyUp(), []);
 
   useEffect(() => {
     let released = false;

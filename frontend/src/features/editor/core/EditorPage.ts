@@ -44,9 +44,9 @@ export class EditorPage {
     });
     this.head.title = writing.title;
     this.board = new PhotoBoard(this.dom, {
-      onChoose: (mediaId, byMouse) => {
+      onChoose: (mediaId, means) => {
         this.head.blur();
-        this.desk.choose(mediaId, byMouse);
+        this.desk.choose(mediaId, means);
       },
       onRemove: (mediaId) => this.desk.run({ type: 'removePhoto', mediaId }),
       onRetry: (mediaId) => emit({ type: 'retryWanted', mediaId }),
@@ -85,12 +85,22 @@ export class EditorPage {
     });
     window.addEventListener('pagehide', reporter.flush, { signal });
     document.addEventListener('visibilitychange', reporter.flush, { signal });
+    document.addEventListener(
+      'keydown',
+      ({ key, isComposing }) => key === 'Escape' && !isComposing && this.leavePhoto(),
+      { signal, capture: true },
+    );
     // The page shrinks when the keyboard rises, which could leave the caret behind it.
     const resizes = new ResizeObserver(() => {
       if (editor.view.hasFocus() && editor.state.selection.empty) editor.commands.scrollIntoView();
     });
     resizes.observe(this.dom);
     signal.addEventListener('abort', () => resizes.disconnect());
+  }
+
+  private leavePhoto(): void {
+    if (this.desk.keyedId) this.board.focus(this.desk.keyedId);
+    this.desk.leave();
   }
 
   /** Has the photo rules look again, outside the undo history. */
@@ -145,7 +155,7 @@ export class EditorPage {
       case 'revealPhoto':
         return board.reveal(command.mediaId, command.coveredHeight);
       case 'leavePhoto':
-        return this.desk.leave();
+        return this.leavePhoto();
       case 'blur':
         head.blur();
         editor.view.dom.blur();

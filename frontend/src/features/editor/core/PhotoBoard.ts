@@ -10,10 +10,10 @@ import type { Node } from '@tiptap/pm/model';
 import type { PageWords, UploadNote } from '../../../device/editor';
 
 import { isPhoto } from './photoNode';
-import { PhotoView } from './PhotoView';
+import { PhotoView, type Means } from './PhotoView';
 
 interface Listener {
-  onChoose(mediaId: string, byMouse: boolean): void;
+  onChoose(mediaId: string, means: Means): void;
   onRetry(mediaId: string): void;
   onRemove(mediaId: string): void;
   /** A photo that has no picture yet has come near the screen. */
@@ -50,7 +50,7 @@ export class PhotoBoard {
   createView(attrs: PhotoAttrs): PhotoView {
     const { mediaId } = attrs;
     const view: PhotoView = new PhotoView(attrs, {
-      onChoose: (byMouse) => this.listener.onChoose(mediaId, byMouse),
+      onChoose: (means) => this.listener.onChoose(mediaId, means),
       onRetry: () => this.listener.onRetry(mediaId),
       onRemove: () => this.listener.onRemove(mediaId),
       onDestroy: () => {
@@ -102,16 +102,20 @@ export class PhotoBoard {
     if (!chosenId) this.scroller.style.removeProperty('--covered');
   }
 
+  focus(mediaId: string): void {
+    this.views.get(mediaId)?.print.focus({ preventScroll: true });
+  }
+
   reveal(mediaId: string, coveredHeight: number): void {
     const { scroller } = this;
     scroller.style.setProperty('--covered', `${coveredHeight}px`);
-    const print = this.views.get(mediaId)?.print.getBoundingClientRect();
-    if (!print) return;
+    const figure = this.views.get(mediaId)?.dom.getBoundingClientRect();
+    if (!figure) return;
     const room = scroller.clientHeight - coveredHeight;
-    const top = print.top - scroller.getBoundingClientRect().top;
-    if (top >= REVEAL_MARGIN && top + print.height + 3 * REVEAL_MARGIN <= room) return;
+    const top = figure.top - scroller.getBoundingClientRect().top;
+    if (top >= REVEAL_MARGIN && top + figure.height + 3 * REVEAL_MARGIN <= room) return;
     scroller.scrollBy({
-      top: top - Math.max(REVEAL_MARGIN, (room - print.height) / 2 - REVEAL_MARGIN),
+      top: top - Math.max(REVEAL_MARGIN, (room - figure.height) / 2 - REVEAL_MARGIN),
       behavior: matchMedia('(prefers-reduced-motion: reduce)').matches ? 'instant' : 'smooth',
     });
   }

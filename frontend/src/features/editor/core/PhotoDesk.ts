@@ -4,6 +4,7 @@ import { NodeSelection } from '@tiptap/pm/state';
 import type { ChosenPhoto, PhotoCommand, PhotoStyle } from '../../../device/editor';
 import { editPhotos } from './photoEdits';
 import { findPhoto, photosIn } from './photoNode';
+import type { Means } from './PhotoView';
 
 /** The photo rules give it the theme's radius. */
 const themeStyle: PhotoStyle = { size: 'full', cornerRadius: 0, themeCorners: true };
@@ -17,6 +18,7 @@ const styleOf = ({ size, cornerRadius, themeCorners }: PhotoStyle): PhotoStyle =
 /** Which photo is being adjusted, and the commands that adjust photos. */
 export class PhotoDesk {
   private chosenId?: string;
+  private byKey = false;
 
   constructor(
     private readonly editor: Editor,
@@ -25,14 +27,20 @@ export class PhotoDesk {
   ) {}
 
   /** A mouse also gives the photo the keyboard, for cutting it. A finger must not raise one. */
-  choose(mediaId: string, byMouse: boolean): void {
+  choose(mediaId: string, means: Means): void {
     const { state, view } = this.editor;
     const photo = findPhoto(state.doc, mediaId);
     if (!photo) return;
-    if (!byMouse) view.dom.blur();
+    if (means !== 'mouse') view.dom.blur();
+    this.byKey = means === 'key';
     this.chosenId = mediaId;
     view.dispatch(state.tr.setSelection(NodeSelection.create(state.doc, photo.position)));
-    if (byMouse) view.focus();
+    if (means === 'mouse') view.focus();
+  }
+
+  /** The photo that a keyboard's focus should go back to. */
+  get keyedId(): string | undefined {
+    return this.byKey ? this.chosenId : undefined;
   }
 
   leave(): void {
@@ -51,6 +59,7 @@ export class PhotoDesk {
     this.onChosen({
       ...photo.attrs,
       place,
+      byKey: this.byKey,
       canMoveUp: photo.position > 0,
       canMoveDown: below.some((block) => !block.isTextblock || block.content.size > 0),
     });

@@ -5,8 +5,11 @@ import type { NodeView } from '@tiptap/pm/view';
 import type { PageWords, UploadNote } from '../../../device/editor';
 import { button, element, icon } from './dom';
 
+/** A screen reader's press counts as a key. */
+export type Means = 'mouse' | 'finger' | 'key';
+
 interface Listener {
-  onChoose(byMouse: boolean): void;
+  onChoose(means: Means): void;
   onRetry(): void;
   onRemove(): void;
   onDestroy(): void;
@@ -33,14 +36,17 @@ export class PhotoView implements NodeView {
     private attrs: PhotoAttrs,
     private readonly listener: Listener,
   ) {
-    let byMouse = false;
+    let pointer: Means = 'finger';
     this.print = button(
       'print',
-      ({ detail }) => listener.onChoose(byMouse && detail > 0),
+      ({ detail }) => listener.onChoose(detail ? pointer : 'key'),
       this.image,
       this.badge,
     );
-    this.print.addEventListener('pointerdown', ({ pointerType }) => (byMouse = pointerType === 'mouse'));
+    this.print.addEventListener(
+      'pointerdown',
+      ({ pointerType }) => (pointer = pointerType === 'mouse' ? 'mouse' : 'finger'),
+    );
     this.cancel = button('cancel', listener.onRemove, icon('cross'));
     this.retry = button('choice', listener.onRetry);
     this.remove = button('choice', listener.onRemove);
@@ -89,13 +95,16 @@ export class PhotoView implements NodeView {
   }
 
   showPicture(address: string | undefined): void {
-    if (address) this.image.src = address;
+    if (!address) return;
+    this.image.src = address;
+    this.dom.classList.add('pictured');
   }
 
   showUpload(note: UploadNote | undefined): void {
     const progress = note?.progress;
     this.sending.hidden = progress === undefined;
     this.failed.hidden = !note || progress !== undefined;
+    this.dom.classList.toggle('refused', !this.failed.hidden);
     if (!note) return;
     this.retry.hidden = !note.canRetry;
     this.cause.textContent = progress === undefined ? note.text : '';

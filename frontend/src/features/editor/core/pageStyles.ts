@@ -94,7 +94,8 @@ const photoRules = {
     -webkit-mask: radial-gradient(closest-side, transparent 80%, #000 84%);`,
   '.failed': `display: flex; flex-wrap: wrap; justify-content: center; margin-top: ${postSpacing.aboveCaption}px;
     padding: 10px ${space.sm}px 0; border-radius: ${radius.md}px; background: var(--dangerWash);`,
-  '.cause': 'width: 100%; text-align: center;',
+  '.refused:not(.pictured) .mount': 'display: none;',
+  '.cause': 'width: 100%; text-align: center; text-wrap: balance;',
   '.choice': `min-height: ${TOUCH_SIZE}px; padding: 0 12px; color: var(--danger); ${font(700, typeScale.label, 'plain')}`,
 };
 
@@ -103,6 +104,7 @@ const pageRules = {
     overflow: hidden auto; overscroll-behavior: contain; scrollbar-width: none; overflow-wrap: anywhere;
     color: var(--text); background: var(--ground); caret-color: var(--accent);
     -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: none;`,
+  ':lang(ko)': 'word-break: keep-all;',
   '[hidden]': 'display: none !important;',
   button: 'margin: 0; padding: 0; border: 0; background: none; cursor: pointer;',
   ':where(button):active': 'opacity: 0.6;',

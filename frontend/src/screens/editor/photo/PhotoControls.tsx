@@ -1,6 +1,6 @@
 import { photoSizes } from '@porchlight/common/contracts/postBody';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -15,15 +15,24 @@ import { LookChoices } from './LookChoices';
 import { runAndOfferUndo } from './offerUndo';
 import { useDraftSession } from '../sessionContext';
 import { useKeyboardShown } from '../useKeyboardShown';
+import { useOnceSheetIsUp } from '../useOnceSheetIsUp';
 
 export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
   const { t } = useTranslation();
   const session = useDraftSession();
   // Above a keyboard there is room only for the caption and its photo.
   const roomy = !useKeyboardShown();
-  const { mediaId } = photo;
+  const { mediaId, byKey } = photo;
+  const controls = useRef<View>(null);
+  useOnceSheetIsUp(() => byKey && controls.current?.focus(), mediaId);
   return (
-    <View>
+    <View
+      ref={controls}
+      tabIndex={-1}
+      role="group"
+      aria-label={photo.caption || t('editor.photo.name')}
+      style={styles.controls}
+    >
       {roomy && (
         <>
           <Text kind="caption" aria-hidden style={styles.caption}>
@@ -68,6 +77,7 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  controls: { outlineStyle: 'solid', outlineWidth: 0 },
   caption: { marginBottom: space.sm },
   buttons: { alignItems: 'stretch' },
   button: { flex: 1, paddingHorizontal: space.sm },

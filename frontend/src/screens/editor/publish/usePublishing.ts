@@ -5,7 +5,7 @@ import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardDraft } from '../../../features/drafts/useDiscardDraft';
-import { listDrafts, type Draft } from '../../../services/drafts';
+import type { Draft } from '../../../services/drafts';
 import { notePostSaved } from '../../../services/posts';
 import { describeFieldFault, Fault } from '../../../utils/faults';
 import { useOnline } from '../../../utils/online';
@@ -36,9 +36,7 @@ export function usePublishing(uploads: DraftUploads): Publishing {
 
   /** The writer may have typed on, or even left and opened the draft again, while a request was out. */
   async function latestDraft(): Promise<Draft> {
-    if (navigation.isFocused()) return session.collect();
-    const stored = await listDrafts(session.userId, session.draft.groupId);
-    return stored.find(({ id }) => id === session.draft.id) ?? session.draft;
+    return navigation.isFocused() ? session.collect() : ((await session.readStored()) ?? session.draft);
   }
 
   async function finish({ id: postId, groupId }: Post): Promise<Stage> {
@@ -104,5 +102,11 @@ export function usePublishing(uploads: DraftUploads): Publishing {
     if (due) sendNow();
   }, [due]);
 
-  return { stage, error, start: () => run(check), stopWaiting: () => setState({ stage: 'idle' }) };
+  const mended = error instanceof Fault && error.code === 'photosNotSent' && !uploads.firstFailedId;
+  return {
+    stage,
+    error: mended ? undefined : error,
+    start: () => run(check),
+    stopWaiting: () => setState({ stage: 'idle' }),
+  };
 }

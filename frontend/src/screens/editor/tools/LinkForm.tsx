@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
+import { useOnceSheetIsUp } from '../useOnceSheetIsUp';
 import { linkAddress } from './linkAddress';
 import { useDraftSession } from '../sessionContext';
 
@@ -21,10 +22,11 @@ export interface LinkChoice {
 export function LinkForm({ onDone }: { onDone(choice: LinkChoice): void }): ReactNode {
   const { t } = useTranslation();
   const [{ link, hasSelectedText }] = useState(useDraftSession().store.getState().caret);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(linkFields),
     defaultValues: { href: link ?? '', text: '' },
   });
+  useOnceSheetIsUp(() => getValues('href') || setFocus('href'));
   const submit = (): void => void handleSubmit((choice) => onDone(choice))();
   return (
     <>
@@ -36,7 +38,6 @@ export function LinkForm({ onDone }: { onDone(choice: LinkChoice): void }): Reac
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          autoFocus
           onSubmitEditing={submit}
         />
         {!link && !hasSelectedText && (
