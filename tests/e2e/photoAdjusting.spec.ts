@@ -93,6 +93,13 @@ test('check 12: a photo set to small with radius 24 is small and rounded in the 
   await expectPhotos('171 24px', '171 24px', '171 24px');
   await editor.button('Undo').click();
 
+  await editor.button('Done').click();
+  await expect(editor.corners).toBeHidden();
+  await named(page, 'At the top').press('Enter');
+  await expect(page.getByRole('group', { name: 'At the top' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(named(page, 'At the top')).toBeFocused();
+
   await named(page, 'At the top').click();
   await page.keyboard.press('ControlOrMeta+x');
   await expectPhotos('350 0px', '350 0px');

@@ -182,7 +182,7 @@ test('a post written offline goes out once, with what was typed after each lost 
   }
   await editor.text.locator('p').click({ position: { x: 340, y: 10 } });
   await page.keyboard.type('No signal.');
-  await editor.button('Publish').click();
+  await editor.button('Save').click();
 
   const post = await editor.published(ana);
   expect(plainTextOf(post.body)).toBe('One stove. Two days. No signal.');
@@ -239,7 +239,7 @@ test('an edit leaves untouched words alone, and asks before it loses comments or
   });
 });
 
-test('a draft that the device cannot store is never called saved, and Close asks first', async ({
+test('a draft follows a second tab, and is never called saved when the device is full', async ({
   server,
   open,
 }) => {
@@ -247,8 +247,17 @@ test('a draft that the device cannot store is never called saved, and Close asks
   const group = await ana.gather('Lake crew');
   const page = await open(ana, `groups/${group.id}/write`);
   const editor = editorOn(page);
-  await editor.title.fill('Full');
+  await editor.title.fill('First tab');
   await expect(editor.saved).toBeVisible();
+
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(page.url());
+  await editorOn(secondTab).title.fill('Second tab');
+  await secondTab.goto('about:blank');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Second tab'));
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(editor.title).toHaveValue('Second tab');
+
   await page.evaluate(() => {
     for (let size = 2 ** 23; size >= 1; size /= 2) {
       try {

@@ -114,7 +114,7 @@ export class PhotoView implements NodeView {
   }
 
   stopEvent({ target, type }: Event): boolean {
-    return target instanceof Element && !!target.closest('button') && !/^(drag|drop)/.test(type);
+    return target instanceof Element && !!target.closest('button') && /^(mouse|touch|key)/.test(type);
   }
 
   ignoreMutation({ type }: { type: string }): boolean {

@@ -103,7 +103,7 @@ const pageRules = {
   '': `position: absolute; inset: 0; display: flex; flex-direction: column; padding: 0 ${postSpacing.margin}px;
     overflow: hidden auto; overscroll-behavior: contain; scrollbar-width: none; overflow-wrap: anywhere;
     color: var(--text); background: var(--ground); caret-color: var(--accent);
-    -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: none;`,
+    -webkit-user-select: text; -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: none;`,
   ':lang(ko)': 'word-break: keep-all;',
   '[hidden]': 'display: none !important;',
   button: 'margin: 0; padding: 0; border: 0; background: none; cursor: pointer;',

@@ -44,7 +44,7 @@ export function editPhotos(tr: Transaction, command: PhotoCommand, startingStyle
   if (command.type === 'addPhotos') {
     return add(
       tr,
-      command.photos.map((photo) => ({ ...startingStyle, ...photo })),
+      command.photos.map((photo) => ('size' in photo ? photo : { ...photo, ...startingStyle })),
     );
   }
   if (command.type === 'applyLook') {

@@ -1,5 +1,12 @@
 import { combineTransactionSteps, Extension } from '@tiptap/core';
-import { NodeSelection, Plugin, TextSelection, type EditorState, type Transaction } from '@tiptap/pm/state';
+import {
+  NodeSelection,
+  Plugin,
+  TextSelection,
+  type EditorState,
+  type PluginView,
+  type Transaction,
+} from '@tiptap/pm/state';
 import type { EditorView } from '@tiptap/pm/view';
 import type { PhotoShape } from '../../../device/editor';
 import { COMPOSING_KEY } from './PageHead';
@@ -52,11 +59,26 @@ function typeBelowPhoto(view: EditorView, event: KeyboardEvent): void {
   view.dispatch(tr.setSelection(TextSelection.create(tr.doc, selection.to + 1)));
 }
 
+/** With only photos around the selection, Chromium sends the clipboard's events to the document's body. */
+function catchStrayClipboard(view: EditorView): PluginView {
+  const listening = new AbortController();
+  function forward(event: ClipboardEvent): void {
+    if (event.target !== document.body || !view.hasFocus()) return;
+    event.preventDefault();
+    view.dom.dispatchEvent(new ClipboardEvent(event.type, { clipboardData: event.clipboardData }));
+  }
+  for (const type of ['cut', 'copy', 'paste'] as const) {
+    document.addEventListener(type, forward, { signal: listening.signal });
+  }
+  return { destroy: () => listening.abort() };
+}
+
 export const photoRules = (facts: PhotoFacts): Extension =>
   Extension.create({
     name: 'photoRules',
     addProseMirrorPlugins: () => [
       new Plugin({
+        view: catchStrayClipboard,
         props: { handleDOMEvents: { keydown: typeBelowPhoto } },
         appendTransaction(edits, before, { tr }) {
           dropOriginals(tr, edits, before);

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/Sheet';
 import { LinkForm, type LinkChoice } from './LinkForm';
@@ -20,13 +20,13 @@ export function LinkSheet({ open, onClose }: Props): ReactNode {
   }
 
   // The page can take the focus back only once the sheet has let go of it.
-  function apply(): void {
-    if (chosen.current) send({ type: 'setLink', ...chosen.current });
-    chosen.current = undefined;
-  }
+  const [due, setDue] = useState<LinkChoice>();
+  useEffect(() => {
+    if (due) send({ type: 'setLink', ...due });
+  }, [send, due]);
 
   return (
-    <Sheet open={open} onClose={onClose} onGone={apply} title={t('editor.tools.link')}>
+    <Sheet open={open} onClose={onClose} onGone={() => setDue(chosen.current)} title={t('editor.tools.link')}>
       <LinkForm onDone={choose} />
     </Sheet>
   );
