@@ -16,10 +16,15 @@
       }
       body {
         overflow: hidden;
-        font-synthesis-weight: none;
       }
       #root {
         display: flex;
+      }
+      /* Firefox would thicken a face that is bold already. */
+      @supports (-moz-appearance: none) {
+        body {
+          font-synthesis-weight: none;
+        }
       }
     </style>
   </head>

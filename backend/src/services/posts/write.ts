@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { day } from '@porchlight/common/contracts/fields';
 import { photosOf } from '@porchlight/common/contracts/postBody';
 import type { NewPost, Post, PostChanges } from '@porchlight/common/contracts/posts';
 import { defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
@@ -35,7 +36,7 @@ async function insertPost(
   const now = context.clock.now();
   const look = await lookOfTheme(context, viewer, themeId);
   const linked = await resolveLink(context, viewer, groupId, input);
-  const date = input.date ?? linked.link?.date ?? dateIn(input.zone, now);
+  const date = input.date ?? day.safeParse(linked.link?.date).data ?? dateIn(input.zone, now);
   const words = digestWords(title, body);
   const photos = photosOf(body);
   await context.db.transaction(async (tx) => {

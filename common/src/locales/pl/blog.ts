@@ -8,7 +8,7 @@ export const words = {
   filter: {
     author: 'Autor',
     everyone: 'Wszyscy',
-    month: 'Przejdź do miesiąca',
+    month: 'Wybierz miesiąc',
     latest: 'Najnowsze',
     photos: 'Pokaż wszystkie zdjęcia',
     posts: 'Pokaż wpisy',

@@ -57,7 +57,15 @@ export const PostCard = memo(function PostCard({ post }: { post: PostSummary }):
         )}
         <View style={styles.words}>
           <Row style={styles.top}>
-            <Text kind="heading" numberOfLines={3} style={[styles.grows, { fontFamily: faces.title }]}>
+            <Text
+              kind="heading"
+              numberOfLines={3}
+              style={[
+                styles.title,
+                faces.title === 'Caveat_700Bold' && styles.handwritten,
+                { fontFamily: faces.title },
+              ]}
+            >
               {post.title}
             </Text>
             {post.unread && (
@@ -95,7 +103,9 @@ const styles = StyleSheet.create({
   card: { gap: INSET, padding: INSET - 1, borderWidth: 1 },
   words: { gap: space.xs, paddingHorizontal: space.xs, paddingVertical: 2 },
   top: { alignItems: 'flex-start' },
-  grows: { flex: 1 },
+  title: { flex: 1 },
+  // Handwriting runs small.
+  handwritten: { fontSize: 27, lineHeight: 30 },
   unread: { marginTop: 2, paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.pill },
   excerpt: { fontSize: 15 },
   byline: { marginTop: space.xs, rowGap: 6 },
