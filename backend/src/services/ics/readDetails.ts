@@ -24,7 +24,7 @@ function textOf(event: Component, field: TextField): string {
         .slice(0, eventLimits[field] - 1)
         .join('')}…`
     : text;
-  return eventFields.shape[field].parse(kept);
+  return eventFields.shape[field].safeParse(kept).data ?? '';
 }
 
 function reminderOf(alarm: Component, { start, end }: Timing): number | undefined {

@@ -31,7 +31,8 @@ const partForms: Record<string, RegExp> = {
   BYSETPOS: positions,
   BYMONTH: listOf('([1-9]|1[0-3])L?'),
   WKST: new RegExp(`^${weekday}$`),
-  RSCALE: /^[A-Z-]+$/,
+  // The library would read any other calendar as the Gregorian one.
+  RSCALE: /^(GREGORIAN|CHINESE|HEBREW|INDIAN|COPTIC|ISLAMIC(-UMALQURA|-CIVIL|-TBLA)?)$/,
   SKIP: /^(OMIT|BACKWARD|FORWARD)$/,
 };
 
