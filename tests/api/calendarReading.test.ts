@@ -71,6 +71,17 @@ describe('times', () => {
       'DTSTART;TZID=Asia/Seoul:20270310T000000 / DTEND;TZID=Asia/Seoul:20270311T000000 / X-MICROSOFT-CDO-ALLDAYEVENT:TRUE',
       '03-10 03-11',
     ],
+    ['a lunar birthday', 'DTSTART;VALUE=DATE:20260319 / RRULE:RSCALE=CHINESE;FREQ=YEARLY', '03-08 03-09'],
+    [
+      'a leap day that moves forward',
+      'DTSTART:20240229 / RRULE:RSCALE=GREGORIAN;FREQ=YEARLY;SKIP=FORWARD',
+      '03-01 03-02',
+    ],
+    [
+      'a 31st that moves back',
+      'DTSTART:20270131 / RRULE:RSCALE=GREGORIAN;FREQ=MONTHLY;INTERVAL=3;SKIP=BACKWARD',
+      '04-30 05-01',
+    ],
     ['a birthday of unknown year', 'DTSTART;VALUE=DATE:16040310 / RRULE:FREQ=YEARLY', '03-10 03-11'],
   ])('%s', (_, lines, expected) => {
     expect(spring(vevent(lines))).toEqual([expected]);

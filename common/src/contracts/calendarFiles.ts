@@ -62,12 +62,18 @@ export const calendarFilesApi = {
     summary: 'Remove an import with all its events',
     params: byId,
   }),
-  export: endpoint({ method: 'GET', path: '/calendar/export', summary: 'My events and meetups as .ics' }),
+  export: endpoint({
+    method: 'GET',
+    path: '/calendar/export',
+    summary: 'My events and meetups as .ics',
+    status: 200,
+  }),
   exportMeetup: endpoint({
     method: 'GET',
     path: '/calendar/meetups/:id/export',
     summary: 'One confirmed meetup as .ics',
     params: byId,
+    status: 200,
   }),
 };
 
@@ -92,5 +98,6 @@ export const subscriptionApi = {
     summary: "The confirmed meetups of the address's owner, for calendar apps",
     open: true,
     params: z.object({ secret: z.string().max(64) }),
+    status: 200,
   }),
 };

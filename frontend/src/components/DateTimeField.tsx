@@ -10,15 +10,18 @@ import { Text } from './Text';
 
 interface Props extends DateTimeInputProps {
   error?: string;
+  /** Leaves the icon out, for fields that share a narrow row. */
+  bare?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function DateTimeField({ error, style, ...input }: Props): ReactNode {
+export function DateTimeField({ error, bare, style, ...input }: Props): ReactNode {
   const { DateTimeInput } = useDevice();
   const dates = useDates();
   const isDate = input.mode === 'date';
+  const glyph = isDate ? CalendarDays : Clock;
   return (
-    <FieldFrame label={input.label} error={error} glyph={isDate ? CalendarDays : Clock} style={style}>
+    <FieldFrame label={input.label} error={error} glyph={bare ? undefined : glyph} style={style}>
       <Text style={styles.value}>
         {(isDate ? dates.day : dates.time)(momentOfInput(input.mode, input.value))}
       </Text>

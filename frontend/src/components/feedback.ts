@@ -3,7 +3,7 @@ import { create } from 'zustand';
 export interface Choice<Answer> {
   answer: Answer;
   label: string;
-  look?: 'filled' | 'quiet' | 'danger';
+  look?: 'filled' | 'quiet' | 'outlined' | 'danger';
 }
 
 export interface Question<Answer> {

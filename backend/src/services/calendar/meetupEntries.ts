@@ -1,6 +1,6 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { DAY, MINUTE } from '@porchlight/common/durations';
-import { and, eq, gt, inArray, lt, or, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
 import { prepared } from '../../database/prepared';
@@ -12,6 +12,8 @@ import type { Window } from '../repeats/occurrences';
 const LONGEST_OPTION = DAY;
 
 const myVote = alias(votes, 'my_vote');
+const voter = alias(memberships, 'voter');
+const isVoterOf = and(eq(voter.groupId, polls.groupId), eq(voter.userId, votes.userId));
 const isConfirmed = and(eq(polls.state, 'confirmed'), eq(polls.confirmedOptionId, pollOptions.id));
 const isMyOpenOption = and(eq(polls.state, 'open'), inArray(myVote.answer, ['yes', 'maybe']));
 
@@ -30,7 +32,14 @@ const myOptions = (db: Database) =>
       groupName: groups.name,
       colour: groups.colour,
       myAnswer: myVote.answer,
-      goingCount: db.$count(votes, and(eq(votes.optionId, pollOptions.id), eq(votes.answer, 'yes'))),
+      goingCount: db.$count(
+        votes,
+        and(
+          eq(votes.optionId, pollOptions.id),
+          eq(votes.answer, 'yes'),
+          exists(db.select({ userId: voter.userId }).from(voter).where(isVoterOf)),
+        ),
+      ),
       storyCount: db.$count(posts, and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))),
     })
     .from(memberships)

@@ -3,6 +3,7 @@ import { eventLimits } from '@porchlight/common/contracts/events';
 import { DAY } from '@porchlight/common/durations';
 import { and, count, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { eventExceptions, personalEvents } from '../../models/events';
@@ -12,7 +13,6 @@ import { found, Refusal } from '../refusal';
 import { END_OF_TIME } from '../repeats/wallClock';
 
 export const SHORT_REACH = 10 * DAY;
-const EXCEPTIONS_PER_INSERT = 500;
 
 const { reachFrom: _from, reachTo: _to, isLong: _long, ...storedColumns } = getTableColumns(personalEvents);
 
@@ -72,6 +72,14 @@ export const freshEvent = (
   moves: [],
 });
 
+/** Whole rows as one JSON parameter: building one parameter for each value would hold up the server in an import. */
+function asRows<Table extends PgTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(
+    ([name, column]) => `"${name}" ${column.getSQLType()}`,
+  );
+  return sql`select * from jsonb_to_recordset(${JSON.stringify(rows)}) as given(${sql.raw(columns.join())})`;
+}
+
 function rowsOf({ exceptions, ...event }: StoredEvent): {
   row: typeof personalEvents.$inferInsert;
   exceptionRows: (typeof eventExceptions.$inferInsert)[];
@@ -100,7 +108,12 @@ export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<vo
   const parts = events.map(rowsOf);
   const { rowCount } = await tx
     .insert(personalEvents)
-    .values(parts.map(({ row }) => row))
+    .select(
+      asRows(
+        personalEvents,
+        parts.map(({ row }) => row),
+      ),
+    )
     .onConflictDoUpdate({
       target: personalEvents.id,
       set: everyColumnReplaced,
@@ -111,8 +124,7 @@ export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<vo
   const ids = events.map(({ id }) => id);
   await tx.delete(eventExceptions).where(inArray(eventExceptions.eventId, ids));
   const exceptions = parts.flatMap(({ exceptionRows }) => exceptionRows);
-  while (exceptions.length > 0)
-    await tx.insert(eventExceptions).values(exceptions.splice(-EXCEPTIONS_PER_INSERT));
+  if (exceptions.length > 0) await tx.insert(eventExceptions).select(asRows(eventExceptions, exceptions));
 }
 
 /** Call after adding events: its refusal rolls them back. */

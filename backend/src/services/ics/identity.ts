@@ -1,4 +1,7 @@
-import type { EventContent } from '../../models/eventShapes';
+import type { EventContent, Exception } from '../../models/eventShapes';
+import { changesFrom } from '../events/details';
+import { occurrenceAt, recurrenceOf } from '../repeats/occurrences';
+import { hasSlot } from '../repeats/slots';
 import { fingerprint } from '../secrets';
 
 export const meetupUid = (pollId: string): string => `meetup-${pollId}@porchlight`;
@@ -12,5 +15,17 @@ const contentKeys = [
   ...['recurrence', 'rule', 'first', 'length', 'last', 'exceptions', 'slot', 'changes', 'timing'],
 ];
 
+/** Edits can leave an exception that says no more than its series does. */
+function tellingExceptions(content: EventContent): Exception[] {
+  return content.exceptions.flatMap(({ slot, changes }): Exception[] => {
+    if (!changes) return [{ slot, changes }];
+    const { timing } = occurrenceAt(content, slot, changes);
+    const telling = changesFrom(content, slot, { ...content, ...changes, ...timing });
+    return Object.keys(telling).length === 0 && hasSlot(recurrenceOf(content), slot)
+      ? []
+      : [{ slot, changes: telling }];
+  });
+}
+
 export const contentHash = (content: EventContent): string =>
-  fingerprint(JSON.stringify(content, contentKeys));
+  fingerprint(JSON.stringify({ ...content, exceptions: tellingExceptions(content) }, contentKeys));

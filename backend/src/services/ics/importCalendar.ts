@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { importLimits, importName, type ImportReport } from '@porchlight/common/contracts/calendarFiles';
+import {
+  importLimits,
+  importName,
+  MOST_IMPORT_BYTES,
+  type ImportReport,
+} from '@porchlight/common/contracts/calendarFiles';
 import { HOUR, SECOND } from '@porchlight/common/durations';
 import { and, eq, inArray } from 'drizzle-orm';
 import pLimit from 'p-limit';
@@ -21,7 +26,15 @@ const reading = { beside: import.meta.url, name: 'readCalendar', timeout: 30 * S
 const allowance = { name: 'calendar import', attempts: importLimits.perHour, within: HOUR };
 
 /** Each import holds a process and then a database connection, so only two run at once. */
-const inTurn = pLimit(2);
+const twoAtOnce = pLimit(2);
+const MOST_BYTES_WAITING = 10 * MOST_IMPORT_BYTES;
+let bytesWaiting = 0;
+
+function inTurn(file: Buffer, work: () => Promise<ImportReport>): Promise<ImportReport> {
+  if (bytesWaiting + file.length > MOST_BYTES_WAITING) throw new Refusal(429, 'tooFast');
+  bytesWaiting += file.length;
+  return twoAtOnce(work).finally(() => (bytesWaiting -= file.length));
+}
 
 async function read(input: FileToRead): Promise<Exclude<ReadAnswer, { refusal: unknown }>> {
   const answer = await runInChildProcess<ReadAnswer>(reading, input).catch((error: unknown) => {
@@ -51,7 +64,7 @@ export async function importCalendar(
   const t = wordsIn(viewer.language);
   const userId = viewer.id;
 
-  return inTurn(async () => {
+  return inTurn(file, async () => {
     const { batches, report, ...calendar } = await read({ file, zone, untitled: t('events.untitled') });
     const name = importName.safeParse(calendar.name).data || fileName || t('events.imports.unnamed');
     const meetups = await confirmedMeetups(context.db, userId);

@@ -2,66 +2,17 @@ import { repeatLimits } from '@porchlight/common/contracts/repeat';
 import { DAY, HOUR, MINUTE, SECOND } from '@porchlight/common/durations';
 import type { Recurrence } from '../../models/eventShapes';
 import { LONGEST_REPEATED } from '../repeats/planning';
-import { readRule, writeRule, type RuleParts } from '../repeats/ruleText';
+import { writeRule } from '../repeats/ruleText';
 import { expandRule, lastOfCount } from '../repeats/slots';
 import { END_OF_TIME, instantOf, midnightOf } from '../repeats/wallClock';
 import { Skip, type Component } from './components';
 import { wallIn, type Clocks, type Times } from './readTimes';
+import { partsOf, timesADay } from './ruleParts';
 import { readStamp, type Stamp } from './stamps';
 
 const MOST_A_DAY = 24;
-const LONGEST_RULE = 500;
 /** A hundred years of days. Apps write larger counts for "forever". */
 const MOST_COUNTED = 36_500;
-
-const listOf = (item: string): RegExp => new RegExp(`^(${item})(,(${item}))*$`);
-const weekday = '(SU|MO|TU|WE|TH|FR|SA)';
-const positions = listOf('-?[1-9]\\d{0,2}');
-const partForms: Record<string, RegExp> = {
-  FREQ: /^(SECOND|MINUTE|HOUR|DAI|WEEK|MONTH|YEAR)LY$/,
-  INTERVAL: /^[1-9]\d{0,4}$/,
-  COUNT: /^[1-9]\d*$/,
-  BYSECOND: listOf('[0-5]?\\d'),
-  BYMINUTE: listOf('[0-5]?\\d'),
-  BYHOUR: listOf('[01]?\\d|2[0-3]'),
-  BYDAY: listOf(`(-?[1-9]\\d?)?${weekday}`),
-  BYMONTHDAY: positions,
-  BYYEARDAY: positions,
-  BYWEEKNO: positions,
-  BYSETPOS: positions,
-  BYMONTH: listOf('([1-9]|1[0-3])L?'),
-  WKST: new RegExp(`^${weekday}$`),
-  // The library would read any other calendar as the Gregorian one.
-  RSCALE: /^(GREGORIAN|CHINESE|HEBREW|INDIAN|COPTIC|ISLAMIC(-UMALQURA|-CIVIL|-TBLA)?)$/,
-  SKIP: /^(OMIT|BACKWARD|FORWARD)$/,
-};
-
-const shortPeriods: Record<string, number> = { HOURLY: HOUR, MINUTELY: MINUTE, SECONDLY: SECOND };
-
-function timesADay({ FREQ = '', INTERVAL = '1', BYHOUR, BYMINUTE, BYSECOND }: RuleParts): number {
-  const periods = Math.ceil(DAY / (shortPeriods[FREQ] ?? DAY) / Number(INTERVAL));
-  return [BYHOUR, BYMINUTE, BYSECOND].reduce(
-    (times, list) => times * (list?.split(',').length ?? 1),
-    periods,
-  );
-}
-
-function partsOf(written: string): RuleParts {
-  if (written.length > LONGEST_RULE) throw new Skip('badRepeat');
-  // Spaces, plus signs, escapes and leading zeros change no meaning.
-  const tidy = written.toUpperCase().replace(/[\s+\\]|(?<=[=,])0+(?=\d)/g, '');
-  const parts = Object.entries(readRule(tidy)).filter(([name, value]) => value && !name.startsWith('X-'));
-  const wellFormed = parts.every(([name, value]) => name === 'UNTIL' || partForms[name]?.test(value ?? ''));
-  const read = Object.fromEntries(parts);
-  // Lunar calendars are slow to work out, and are used for yearly and monthly dates only.
-  if (
-    !wellFormed ||
-    !read.FREQ ||
-    (read.RSCALE && read.RSCALE !== 'GREGORIAN' && !/YEAR|MONTH/.test(read.FREQ))
-  )
-    throw new Skip('badRepeat');
-  return read;
-}
 
 export const nearestMidnight = (wall: number): number => midnightOf(wall + DAY / 2 - 1);
 
@@ -93,7 +44,7 @@ export function readRecurrence(
   if (!written) return once;
   if (!zone.lasts) throw new Skip('unknownZone');
 
-  const { COUNT, UNTIL, ...parts } = partsOf(written);
+  const { COUNT, UNTIL, ...parts } = partsOf(written, first);
   const count = Number(COUNT ?? 0);
   const frequent = timesADay(parts) > 1;
   if (timesADay(parts) > MOST_A_DAY || (frequent && count > MOST_COUNTED)) throw new Skip('tooFrequent');

@@ -52,7 +52,7 @@ const vevent = (uid: string, now: Date, schedule: string, details: Details): str
     text('summary', details.title),
     text('location', details.place),
     text('description', details.note),
-    plain(`TRANSP:${details.busy ? 'OPAQUE' : 'TRANSPARENT'}`),
+    details.busy ? '' : plain('TRANSP:TRANSPARENT'),
     alarm(details),
     plain('END:VEVENT'),
   ].join('');

@@ -51,13 +51,6 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
             : t(ringsHere ? 'events.reminder.onPhone' : 'events.reminder.inBrowser')
         }
       >
-        <SwitchRow
-          glyph={CircleDashed}
-          label={t('events.free')}
-          detail={t('events.freeDetail')}
-          on={!busy.value}
-          onChange={(free) => busy.onChange(!free)}
-        />
         <SettingsRow
           glyph={Repeat}
           label={t('events.repeat.title')}
@@ -69,6 +62,13 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
           label={t('events.reminder.title')}
           detail={reminderWords(reminder.value)}
           onPress={() => setSheet('reminder')}
+        />
+        <SwitchRow
+          glyph={CircleDashed}
+          label={t('events.free')}
+          detail={t('events.freeDetail')}
+          on={!busy.value}
+          onChange={(free) => busy.onChange(!free)}
         />
       </SettingsCard>
       <RepeatSheet

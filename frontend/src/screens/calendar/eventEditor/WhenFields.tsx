@@ -1,14 +1,18 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
-import { space } from '../../../theme/scales';
+import { useColumnWidth } from '../../../utils/columnWidth';
 import { addDays } from '../../../utils/days';
 import { describeFieldFault } from '../../../utils/faults';
 import { eventValues } from './eventValues';
 import { startingAt, type When } from './when';
+
+const ROOM_FOR_ICONS = 390;
 
 interface Props {
   value: When;
@@ -18,11 +22,13 @@ interface Props {
 export function WhenFields({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { allDay, startDay, startTime, endDay, endTime } = value;
+  const bare = useColumnWidth() < ROOM_FOR_ICONS;
   const fault = eventValues.shape.when.safeParse(value).error?.issues[0]?.message;
   return (
     <View>
-      <Row wrap style={styles.pair}>
+      <Row wrap>
         <DateTimeField
+          bare={bare}
           mode="date"
           label={t('events.startDay')}
           value={startDay}
@@ -31,6 +37,7 @@ export function WhenFields({ value, onChange }: Props): ReactNode {
         />
         {!allDay && (
           <DateTimeField
+            bare={bare}
             mode="time"
             label={t('events.startTime')}
             value={startTime}
@@ -39,17 +46,18 @@ export function WhenFields({ value, onChange }: Props): ReactNode {
           />
         )}
       </Row>
-      <Row wrap style={styles.pair}>
+      <Row wrap>
         <DateTimeField
+          bare={bare}
           mode="date"
           label={t('events.endDay')}
           value={endDay}
           style={styles.day}
-          error={fault && describeFieldFault(fault)}
           onChange={(next) => onChange({ ...value, endDay: next })}
         />
         {!allDay && (
           <DateTimeField
+            bare={bare}
             mode="time"
             label={t('events.endTime')}
             value={endTime}
@@ -58,12 +66,15 @@ export function WhenFields({ value, onChange }: Props): ReactNode {
           />
         )}
       </Row>
+      {!!fault && (
+        <Banner tone="danger" glyph={CircleAlert} text={describeFieldFault(fault)} style={styles.below} />
+      )}
       {!!fault && endDay === startDay && (
         <Button
           compact
           look="outlined"
           label={t('events.endNextDay')}
-          style={styles.mend}
+          style={styles.below}
           onPress={() => onChange({ ...value, endDay: addDays(endDay, 1) })}
         />
       )}
@@ -72,8 +83,8 @@ export function WhenFields({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-start' },
-  day: { flexGrow: 3, flexBasis: 144 },
-  time: { flexGrow: 1, flexBasis: 128 },
-  mend: { marginTop: space.sm, marginBottom: space.md },
+  // The date takes nearly all spare room, so that both rows line up. Large text wraps the time below it.
+  day: { flexGrow: 100, maxWidth: '100%' },
+  time: { flexGrow: 1, minWidth: '39%' },
+  below: { marginBottom: 12 },
 });

@@ -37,8 +37,8 @@ export function useSaveEvent(
 
   function scopeFor({ repeat }: EventChanges): Promise<Scope | undefined> {
     const title = t('events.scope.editTitle');
-    if (repeat === undefined) return askScope({ title }, 'quiet');
-    return askScope({ title, message: repeat ? undefined : t('events.scope.endsRepeat') }, 'quiet', [
+    if (repeat === undefined) return askScope({ title }, 'outlined');
+    return askScope({ title, message: repeat ? undefined : t('events.scope.endsRepeat') }, 'outlined', [
       'following',
       'all',
     ]);

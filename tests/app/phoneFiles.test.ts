@@ -1,0 +1,58 @@
+import { phoneFiles } from '@porchlight/frontend/src/device/phone/phoneFiles';
+import { File, Paths } from 'expo-file-system';
+import { mockDocumentNatives } from './support/native/documents';
+
+const { getDocumentAsync, shareAsync } = mockDocumentNatives;
+const download = {
+  url: 'https://porchlight.test/calendar/export',
+  headers: { authorization: 'Bearer token' },
+  fileName: 'Porchlight.ics',
+  mimeType: 'text/calendar',
+};
+const fetching = jest.spyOn(File, 'downloadFileAsync');
+
+beforeEach(() => void shareAsync.mockClear());
+
+test('a picked file of any type gives its bytes, and cancelling gives nothing', async () => {
+  expect(await phoneFiles.pick(['.ics'])).toBeNull();
+
+  const file = new File(Paths.cache, 'picked');
+  file.write(new Uint8Array([0xff, 0xfe, 0x42, 0]));
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri, name: 'Work.ics' }] });
+  const picked = await phoneFiles.pick(['.ics']);
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ type: ['*/*'], copyToCacheDirectory: true }),
+  );
+  expect(picked).toMatchObject({ name: 'Work.ics', size: 4 });
+  expect([...new Uint8Array(await picked!.read())]).toEqual([0xff, 0xfe, 0x42, 0]);
+  expect(file.exists).toBe(false);
+});
+
+test('a download carries the session, shows progress, reaches the share sheet and replaces the last one', async () => {
+  const onProgress = jest.fn();
+  expect(await phoneFiles.save({ ...download, onProgress })).toEqual({ status: 200 });
+
+  expect(fetching).toHaveBeenLastCalledWith(
+    download.url,
+    expect.anything(),
+    expect.objectContaining({ headers: download.headers }),
+  );
+  const [uri, options] = shareAsync.mock.calls[0];
+  const shared = new File(uri);
+  expect([shared.name, options]).toEqual(['Porchlight.ics', { mimeType: 'text/calendar' }]);
+  expect(onProgress).toHaveBeenLastCalledWith(shared.size, shared.size);
+
+  await phoneFiles.save({ ...download, fileName: 'Walk.ics' });
+  expect(shared.exists).toBe(false);
+});
+
+test.each([
+  ['response has status 404', 404],
+  ['response has status: 401', 401],
+  ['The Internet connection appears to be offline.', 0],
+])('"%s" shares nothing and gives status %i', async (message, status) => {
+  fetching.mockRejectedValueOnce(new Error(`Unable to download a file: ${message}`));
+  expect(await phoneFiles.save(download)).toEqual({ status });
+  expect(shareAsync).not.toHaveBeenCalled();
+});

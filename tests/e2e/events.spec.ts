@@ -1,0 +1,145 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { addEvent, calendarFile, entriesOf, startsOf, vevent } from '../support/calendar';
+import { expect, test } from './support/fixtures';
+
+const inSeoul = { timezoneId: 'Asia/Seoul', locale: 'en-GB' };
+
+const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+
+test('a night shift on the last day of each month is added once, even when the first reply is lost', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const page = await open(mo, 'calendar/event?date=2027-01-31&start=22:00', inSeoul);
+
+  await field(page, 'End time').fill('06:00');
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText(['Fill this in.', "The end can't be before the start."]);
+  await tap(page, 'End on the next day');
+  await field(page, 'Title').fill('Stocktake');
+
+  await tap(page, /^Repeat/);
+  await page.getByRole('checkbox', { name: 'Monthly' }).click();
+  await expect(page.getByRole('radio', { name: 'On the 31st' })).toBeChecked();
+  await page.getByRole('radio', { name: 'On the last day' }).click();
+  await page.getByRole('radio', { name: 'After a count' }).click();
+  await field(page, 'Number of times').fill('4');
+  await tap(page, 'Done');
+  await expect(page.getByRole('button', { name: 'Every month on the last day, 4 times' })).toBeVisible();
+  await tap(page, /^Reminder/);
+  await page.getByRole('radio', { name: '30 min before' }).click();
+  await expect(page.getByText('Reminders ring in the phone app')).toBeVisible();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await tap(page, 'Close');
+  await tap(page, 'Keep editing');
+  await page.route('**/events', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await tap(page, 'Save');
+  await expect(page.getByText("Porchlight can't be reached")).toBeVisible();
+  await field(page, 'Place').fill('Depot');
+  await tap(page, 'Save');
+  await expect(page.getByText(/^Added on/)).toBeVisible();
+
+  expect(await entriesOf(mo, '2027-02-02', '2027-05-10')).toMatchObject(
+    ['02-28', '03-31', '04-30'].map((day) => ({
+      start: `2027-${day}T13:00:00.000Z`,
+      end: `2027-${day}T21:00:00.000Z`,
+      place: 'Depot',
+      reminderMin: 30,
+    })),
+  );
+});
+
+test('a Berlin series is edited from Seoul, copied, duplicated, and deleted with undo', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const { id } = await addEvent(mo, {
+    start: '2027-03-18T18:00:00Z',
+    repeat: { frequency: 'weekly', count: 3 },
+  });
+  const page = await open(mo, `calendar/personal/${id}?occurrenceStart=2027-03-25T18:00:00.000Z`, inSeoul);
+  const starts = () =>
+    expect.poll(async () =>
+      (await startsOf(mo, '2027-03-01', '2027-05-01')).map((start) => start.slice(5, 13)),
+    );
+
+  await tap(page, /^Edit/);
+  await expect(page.getByText('Every week on Thursday, 3 times (Berlin time)')).toBeVisible();
+  await field(page, 'Start time').fill('04:00');
+  await expect(field(page, 'End time')).toHaveValue('05:00');
+  await tap(page, 'Save');
+  await tap(page, 'This and following');
+  await expect(field(page, 'Title')).toHaveCount(0);
+  await starts().toEqual(['03-18T18', '03-25T19', '04-01T18']);
+
+  await tap(page, /^Edit/);
+  await expect(field(page, 'Start time')).toHaveValue('04:00');
+  await tap(page, 'Copy to other days');
+  await page.getByRole('checkbox', { name: '10 March' }).click();
+  await tap(page, 'Copy to 1 day');
+  await expect(page.getByText('Copied to 1 day')).toBeVisible();
+
+  await tap(page, 'Duplicate');
+  await expect(page.getByRole('heading', { name: 'Edit event', includeHidden: true })).toHaveCount(0);
+  await page.getByRole('switch', { name: 'All day' }).click();
+  await tap(page, 'Save');
+  await expect(field(page, 'Title')).toHaveCount(0);
+  await starts().toEqual(['03-09T19', '03-18T18', '03-25T19', '03-26', '04-01T18']);
+
+  await tap(page, /^Edit/);
+  await expect(page.getByRole('switch', { name: 'All day' })).toBeChecked();
+  await tap(page, 'Delete event');
+  await starts().not.toContain('03-26');
+  await tap(page, 'Undo');
+  await starts().toContain('03-26');
+});
+
+test('a calendar is imported, exported and removed, and a subscription is turned on and off', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const page = await open(mo, 'calendar/other', inSeoul);
+  async function pick(name: string, text: string) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Import a file')]);
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+  }
+
+  await pick('Shopping.ics', 'milk, eggs');
+  await expect(page.getByRole('alert')).toContainText("That file isn't a calendar");
+  await pick(
+    'Work.ics',
+    calendarFile(
+      vevent('SUMMARY:회의 / DTSTART:20270310T090000'),
+      'BEGIN:VTODO / SUMMARY:Buy milk / END:VTODO',
+    ),
+  );
+  await expect(page.getByRole('status').filter({ hasText: 'Your calendar is in' })).toContainText(
+    /1Added.*1Skipped.*To-dos.*Buy milk/,
+  );
+  expect(await startsOf(mo, '2027-03-01', '2027-04-01')).toEqual(['2027-03-10T00:00']);
+
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, /^Export my calendar/)]);
+  expect(download.suggestedFilename()).toBe('Porchlight.ics');
+  expect(await readFile(await download.path(), 'utf8')).toContain('SUMMARY:회의');
+
+  await tap(page, 'Remove Work');
+  await tap(page, 'Remove');
+  await expect(page.getByRole('heading', { name: 'Imported' })).toHaveCount(0);
+  expect(await startsOf(mo, '2027-03-01', '2027-04-01')).toEqual([]);
+
+  const subscription = page.getByRole('switch', { name: 'Subscription address' });
+  await subscription.click();
+  const address = await page.getByText(/meetups\.ics$/).innerText();
+  expect((await fetch(address)).status).toBe(200);
+  await subscription.click();
+  await tap(page, 'Turn off');
+  await expect(subscription).not.toBeChecked();
+  expect((await fetch(address)).status).toBe(404);
+});
