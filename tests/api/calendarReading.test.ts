@@ -196,9 +196,14 @@ test.each([
     'tooFrequent',
     vevent(`SUMMARY:Odd / DTSTART:20270310T090000 / RRULE:${rule}`),
   ]),
-  ...['FREQ=SOMETIMES', 'FREQ=DAILY;INTERVAL=0', 'FREQ=WEEKLY;BYDAY=XX', 'RSCALE=MARTIAN;FREQ=YEARLY'].map(
-    (rule) => ['badRepeat', vevent(`SUMMARY:Odd / DTSTART:20270310T090000 / RRULE:${rule}`)],
-  ),
+  ...[
+    'FREQ=SOMETIMES',
+    'FREQ=MONTHLY;BYWEEKNO=10',
+    'RSCALE=CHINESE;FREQ=DAILY',
+    'FREQ=DAILY;INTERVAL=0',
+    'FREQ=WEEKLY;BYDAY=XX',
+    'RSCALE=MARTIAN;FREQ=YEARLY',
+  ].map((rule) => ['badRepeat', vevent(`SUMMARY:Odd / DTSTART:20270310T090000 / RRULE:${rule}`)]),
 ])('skipped as %s, with the rest kept: %j', (reason, part) => {
   const { events, report } = read(calendarFile(part, vevent('SUMMARY:Fine / DTSTART:20270311')));
   expect(report.reasons).toEqual([{ reason, count: 1, titles: ['Odd'] }]);
@@ -245,6 +250,7 @@ describe('text', () => {
     ['Unix line ends', clean.replaceAll('\r\n', '\n')],
     ['old Mac line ends', clean.replaceAll('\r\n', '\r')],
     ['blank lines and trailing spaces', `\n  ${clean.replaceAll('\r\n', ' \r\n\r\n')}`],
+    ['spaces between names and their folded values', clean.replaceAll(':', ' \r\n :')],
     ['no last line end', clean.trim()],
     ['decomposed letters', clean.normalize('NFD')],
     ['folds with tabs, before each colon', clean.replaceAll(':', '\r\n\t:')],
@@ -263,7 +269,7 @@ describe('text', () => {
   });
 
   test.each([
-    ['notACalendar', ''],
+    ['calendarEmpty', ''],
     ['notACalendar', '<html>Please sign in</html>'],
     ['notACalendar', 'BEGIN:VCARD\r\nEND:VCARD'],
     ['notACalendar', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0xff])],

@@ -1,6 +1,7 @@
 export interface PickedFile {
   name: string;
   size: number;
+  /** Works once. */
   read(): Promise<ArrayBuffer>;
 }
 

@@ -50,6 +50,7 @@ const textOnly = {
 
 function textOf(file: Buffer): string {
   const raw = file.toString('latin1');
+  if (!raw) throw new Refusal(400, 'calendarEmpty');
   if (raw.startsWith('PK\x03\x04')) throw new Refusal(400, 'calendarZipped');
   const encoding = getBOMEncoding(file) ?? 'utf-8';
   // RFC 5545 lets a line be folded in the middle of a UTF-8 character.
@@ -79,7 +80,7 @@ function readLine(line: string): [string, Property] | undefined {
       string,
       string,
     ];
-    return [name, { value: value.trim(), parameters }];
+    return [name.trim(), { value: value.trim(), parameters }];
   } catch {
     return undefined;
   }
@@ -94,7 +95,7 @@ export function readCalendars(file: Buffer): Component[] {
 
   for (const line of unfold(textOf(file))) {
     const [, edge, name = ''] =
-      line.match(/^(BEGIN|END): ?([\w-]+)\W*$/i)?.map((part) => part.toUpperCase()) ?? [];
+      line.match(/^(BEGIN|END)\s*:\s*([\w-]+)\W*$/i)?.map((part) => part.toUpperCase()) ?? [];
     const current = open.at(-1) ?? root;
     if (edge === 'BEGIN') {
       if (name === 'VEVENT' && ++events > importLimits.events) {

@@ -5,6 +5,9 @@ import { Skip, type Component } from './components';
 import { readDuration, stampsOf, type Stamp } from './stamps';
 import type { FileZone, ZoneReader } from './zones';
 
+/** Apple gives a birthday of unknown year the year 1604. */
+const EARLIEST_SERIES = Date.UTC(1600, 0);
+
 export interface Clocks {
   zoneOf: ZoneReader;
   /** Where a time without a zone is read. */
@@ -67,8 +70,7 @@ export function readTimes(event: Component, clocks: Clocks): Times {
   const [start] = stampsOf(event, 'dtstart');
   const [end] = stampsOf(event, 'dtend');
   if (!start) throw new Skip('badDates');
-  // Apple gives a birthday of unknown year the year 1604.
-  if (start.wall < START_OF_TIME && !event.text('rrule')) throw new Skip('badDates');
+  if (start.wall < (event.text('rrule') ? EARLIEST_SERIES : START_OF_TIME)) throw new Skip('badDates');
   // Outlook writes a whole day as midnight to midnight in its zone.
   const allDay =
     start.isDate || (event.is('x-microsoft-cdo-alldayevent', 'TRUE') && timeOfDay(start.wall) === 0);

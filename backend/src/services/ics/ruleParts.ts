@@ -77,5 +77,7 @@ export function partsOf(written: string, first: number): RuleParts {
   const wellFormed = parts.every(([name, value]) => name === 'UNTIL' || partForms[name]?.test(value ?? ''));
   const read = Object.fromEntries(parts);
   if (!wellFormed || !read.FREQ) throw new Skip('badRepeat');
+  // These belong in yearly rules. In others, the library would walk from the first day.
+  if ((read.BYWEEKNO || read.BYYEARDAY) && read.FREQ !== 'YEARLY') throw new Skip('badRepeat');
   return read.RSCALE ? scaledParts(read, first) : read;
 }

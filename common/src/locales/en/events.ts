@@ -229,4 +229,5 @@ export const errors = {
   calendarTooLarge: 'That file is larger than {{limit, number}} MB. Export fewer years at a time.',
   tooManyToImport: 'That file has more than {{limit, number}} events. Export fewer years at a time.',
   calendarTooComplex: 'That calendar took too long to read. Export a smaller part of it.',
+  calendarEmpty: 'That file is empty. Export or download it again.',
 };

@@ -241,4 +241,5 @@ export const errors = {
   calendarTooLarge: 'El archivo supera los {{limit, number}} MB. Exporta menos años cada vez.',
   tooManyToImport: 'El archivo tiene más de {{limit, number}} eventos. Exporta menos años cada vez.',
   calendarTooComplex: 'Leer ese calendario tardó demasiado. Exporta una parte más pequeña.',
+  calendarEmpty: 'El archivo está vacío. Vuelve a exportarlo o descargarlo.',
 };

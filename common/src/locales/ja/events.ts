@@ -215,4 +215,5 @@ export const errors = {
   calendarTooLarge: 'ファイルが {{limit, number}} MB を超えています。期間を分けて書き出してください。',
   tooManyToImport: '予定が{{limit, number}}件を超えています。期間を分けて書き出してください。',
   calendarTooComplex: '読み込みに時間がかかりすぎました。範囲を小さくして書き出してください。',
+  calendarEmpty: 'ファイルが空です。もう一度書き出すかダウンロードしてください。',
 };

@@ -213,4 +213,5 @@ export const errors = {
   calendarTooLarge: '파일이 {{limit, number}}MB를 넘어요. 기간을 나눠서 내보내 주세요.',
   tooManyToImport: '일정이 {{limit, number}}개를 넘어요. 기간을 나눠서 내보내 주세요.',
   calendarTooComplex: '읽는 데 너무 오래 걸렸어요. 더 작은 범위로 내보내 주세요.',
+  calendarEmpty: '빈 파일이에요. 다시 내보내거나 내려받아 주세요.',
 };

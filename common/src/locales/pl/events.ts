@@ -253,4 +253,5 @@ export const errors = {
   calendarTooLarge: 'Plik ma ponad {{limit, number}} MB. Wyeksportuj mniej lat naraz.',
   tooManyToImport: 'Plik ma ponad {{limit, number}} wydarzeń. Wyeksportuj mniej lat naraz.',
   calendarTooComplex: 'Odczyt tego kalendarza trwał zbyt długo. Wyeksportuj mniejszą część.',
+  calendarEmpty: 'Ten plik jest pusty. Wyeksportuj lub pobierz go ponownie.',
 };

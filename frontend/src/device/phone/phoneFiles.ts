@@ -10,7 +10,9 @@ export const phoneFiles: Files = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, size: asset.size ?? file.size, read: () => file.arrayBuffer() };
+    // The picker made this copy for us, and it may be private.
+    const read = (): Promise<ArrayBuffer> => file.arrayBuffer().finally(() => file.delete());
+    return { name: asset.name, size: asset.size ?? file.size, read };
   },
 
   async save({ url, headers, fileName, mimeType, onProgress, signal }) {

@@ -80,6 +80,8 @@ export function startingAt(value: When, start: Partial<Pick<When, 'startDay' | '
 }
 
 export function withAllDay(value: When, allDay: boolean): When {
-  const next = { ...value, allDay };
+  // An end at midnight leaves the next day alone.
+  const endDay = allDay && value.endTime === '00:00' ? addDays(value.endDay, -1) : value.endDay;
+  const next = { ...value, allDay, endDay };
   return endsBeforeStart(next) ? lasting(value.startDay, value.startTime, HOUR, allDay) : next;
 }
