@@ -1,10 +1,12 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
+import type { SharedPoll } from '@porchlight/common/contracts/polls';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { monthOf, useToday } from '../utils/days';
 import { monthsKey, useMonthsKeptAround } from './calendar';
 import { useCalendarChoice } from './calendarChoices';
 import { useGroups } from './groups';
+import { onFrame } from './socket/frames';
 
 /** The ids of my groups as one text, which changes only when I join or leave one. */
 export const useGroupIds = (): string | undefined =>
@@ -13,19 +15,28 @@ export const useGroupIds = (): string | undefined =>
     .sort()
     .join();
 
-/** A month mixes all my groups, so one that I left is picked out of it. */
-function keepOnlyGroups(client: QueryClient, groupIds: string): void {
-  const isMine = ({ groupId }: Partial<Entry> = {}): boolean => !groupId || groupIds.includes(groupId);
+/** Reaches the months that are not on screen too, which may next be opened offline. */
+function keepInMonths(client: QueryClient, stays: (entry: Entry) => boolean): void {
   for (const [queryKey, entries = []] of client.getQueriesData<Entry[]>({ queryKey: monthsKey })) {
-    if (entries.every(isMine)) continue;
-    client.setQueryData(queryKey, entries.filter(isMine));
+    if (entries.every(stays)) continue;
+    client.setQueryData(queryKey, entries.filter(stays));
     void client.invalidateQueries({ queryKey });
   }
+}
+
+function dropSettled(client: QueryClient, { id, state }: SharedPoll): void {
+  if (state === 'open') return;
+  keepInMonths(client, (entry) => entry.id !== id || (entry.kind === 'meetup' && state === 'confirmed'));
+}
+
+function keepOnlyGroups(client: QueryClient, groupIds: string): void {
+  const isMine = ({ groupId }: Partial<Entry> = {}): boolean => !groupId || groupIds.includes(groupId);
+  keepInMonths(client, isMine);
   for (const [queryKey, entry] of client.getQueriesData<Entry>({ queryKey: ['calendar', null, 'entry'] }))
     if (!isMine(entry)) void client.resetQueries({ queryKey });
 }
 
-/** Has the calendar ready before its tab is opened, and free of groups that I have left. */
+/** Has the calendar ready before its tab is opened, and free of cancelled meetups and of groups that I left. */
 export function useCalendarUpkeep(): void {
   const client = useQueryClient();
   const groupIds = useGroupIds();
@@ -35,4 +46,8 @@ export function useCalendarUpkeep(): void {
   useEffect(() => {
     if (groupIds !== undefined) keepOnlyGroups(client, groupIds);
   }, [client, groupIds]);
+  useEffect(
+    () => onFrame((frame) => frame.type === 'poll:state' && dropSettled(client, frame.poll)),
+    [client],
+  );
 }

@@ -52,7 +52,7 @@ async function gainAccess(device: DeviceCalendar, signal?: AbortSignal): Promise
 }
 
 async function reconcileNow(device: DeviceCalendar, account: Account, signal?: AbortSignal): Promise<void> {
-  if (!(await gainAccess(device, signal))) return;
+  if (signal?.aborted || !(await gainAccess(device, signal))) return;
   const stored = await readLinks(account.userId);
   const horizon = serverNow() + reach.ahead;
   const since = serverNow() - (stored ? reach.back : reach.backWithoutLinks);

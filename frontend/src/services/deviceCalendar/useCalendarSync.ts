@@ -47,7 +47,9 @@ export function useCalendarSync(): void {
     run();
     const listeners = [
       calendar.onReturn(run),
-      onFrame(({ type }) => (type === 'poll:state' || type === 'hello') && run()),
+      onFrame((frame) => {
+        if (frame.type === 'hello' || (frame.type === 'poll:state' && frame.poll.state !== 'open')) run();
+      }),
     ];
     return () => {
       stop.abort();

@@ -38,7 +38,10 @@ export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Swipeable onSwipe={onStep}>
-        <View style={{ paddingHorizontal: Math.max(0, Math.min(12, (width - 7 * TOUCH_SIZE) / 2)) }}>
+        <View
+          role="radiogroup"
+          style={{ paddingHorizontal: Math.max(0, Math.min(12, (width - 7 * TOUCH_SIZE) / 2)) }}
+        >
           <WeekdayLetters firstWeekday={firstWeekday} />
           {weeks.map((week, row) => (
             // Keys are places, so another month redraws these views instead of making new ones.
