@@ -1,4 +1,5 @@
-import { AA_CONTRAST, blend, inkOn, readableOn } from '@porchlight/common/rules/palette';
+import { AA_CONTRAST, blend, contrastOf, inkOn } from '@porchlight/common/rules/palette';
+import { colord } from 'colord';
 import { StyleSheet } from 'react-native';
 import type { Palette } from './palettes';
 
@@ -21,20 +22,32 @@ export interface EntryInks {
 const MARK_CONTRAST = 3;
 const known = new Map<string, EntryInks>();
 
+/** Changes only lightness: mixing in white or black would turn different groups the same grey. */
+function shadeOn(ground: string, colour: string, contrast: number): string {
+  const direction = inkOn(ground) === '#FFFFFF' ? 1 : -1;
+  for (let amount = 0; amount < 1; amount += 0.02) {
+    const shade = colord(colour)
+      .lighten(direction * amount)
+      .toHex();
+    if (contrastOf(shade, ground) >= contrast) return shade;
+  }
+  return inkOn(ground);
+}
+
 /** A group's or calendar's colour, shifted as far as this theme needs for it to be seen and read. */
 export function entryInks({ ground, isDark }: Palette, colour: string): EntryInks {
   let inks = known.get(ground + colour);
   if (!inks) {
-    const mark = readableOn(ground, colour, MARK_CONTRAST);
+    const mark = shadeOn(ground, colour, MARK_CONTRAST);
     const wash = blend(ground, mark, isDark ? 0.36 : 0.16);
     // Thin coloured letters need more than AA to look clear on a dark ground.
     const textContrast = isDark ? 7 : AA_CONTRAST;
-    const ink = readableOn(ground, colour, textContrast);
+    const ink = shadeOn(ground, colour, textContrast);
     inks = {
       mark,
       ...StyleSheet.create({
         solid: { backgroundColor: mark, borderColor: mark, color: inkOn(mark) },
-        past: { backgroundColor: wash, borderColor: wash, color: readableOn(wash, ink, textContrast) },
+        past: { backgroundColor: wash, borderColor: wash, color: shadeOn(wash, ink, textContrast) },
         open: { backgroundColor: ground, borderColor: ink, borderStyle: 'dashed', color: ink },
       }),
     };

@@ -48,6 +48,7 @@ export const words = {
   busyDaysUnknown: "Calendar not checked, so your busy days aren't marked.",
   agenda: {
     earlier: 'Show earlier',
+    empty: "Your own events and your groups' meetups will line up here.",
   },
   write: {
     action: 'Write blog post',
@@ -112,6 +113,10 @@ export const words = {
     off: 'Notifications are off',
     offDetail: "This reminder can't ring until you allow them in the settings.",
     failed: "Your reminders couldn't be set on this phone.",
+  },
+  bring: {
+    title: 'Already keep a calendar?',
+    text: 'Bring it along, and see it beside your meetups.',
   },
 };
 

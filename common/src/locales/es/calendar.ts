@@ -51,6 +51,7 @@ export const words = {
   busyDaysUnknown: 'No se pudo consultar el calendario, así que tus días ocupados no aparecen.',
   agenda: {
     earlier: 'Ver anteriores',
+    empty: 'Aquí irán apareciendo tus eventos y las quedadas de tus grupos.',
   },
   write: {
     action: 'Escribir en el blog',
@@ -116,6 +117,10 @@ export const words = {
     off: 'Las notificaciones están desactivadas',
     offDetail: 'Este recordatorio no sonará hasta que las permitas en los ajustes.',
     failed: 'No se pudieron programar tus recordatorios en este teléfono.',
+  },
+  bring: {
+    title: '¿Ya usas un calendario?',
+    text: 'Tráelo y míralo junto a tus quedadas.',
   },
 };
 

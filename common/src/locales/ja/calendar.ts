@@ -45,6 +45,7 @@ export const words = {
   busyDaysUnknown: 'カレンダーを確認できないため、予定のある日は表示されません。',
   agenda: {
     earlier: '前の予定を表示',
+    empty: '自分の予定とグループの集まりがここに並びます。',
   },
   write: {
     action: 'ブログを書く',
@@ -108,6 +109,10 @@ export const words = {
     off: '通知がオフです',
     offDetail: '設定で許可するまで、このリマインダーは鳴りません。',
     failed: 'この端末にリマインダーを設定できませんでした。',
+  },
+  bring: {
+    title: 'ほかのカレンダーを使っていますか？',
+    text: '取り込むと、集まりと並べて見られます。',
   },
 };
 

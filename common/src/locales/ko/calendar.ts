@@ -45,6 +45,7 @@ export const words = {
   busyDaysUnknown: '캘린더를 확인하지 못해 바쁜 날이 표시되지 않아요.',
   agenda: {
     earlier: '이전 일정 보기',
+    empty: '내 일정과 그룹 모임이 여기에 차례로 표시돼요.',
   },
   write: {
     action: '블로그 글 쓰기',
@@ -108,6 +109,10 @@ export const words = {
     off: '알림이 꺼져 있어요',
     offDetail: '설정에서 허용해야 이 알림이 울려요.',
     failed: '이 휴대폰에 알림을 설정하지 못했어요.',
+  },
+  bring: {
+    title: '이미 쓰는 캘린더가 있나요?',
+    text: '가져오면 모임과 나란히 볼 수 있어요.',
   },
 };
 

@@ -54,6 +54,7 @@ export const words = {
   busyDaysUnknown: 'Nie sprawdzono kalendarza, więc zajęte dni nie są oznaczone.',
   agenda: {
     earlier: 'Pokaż wcześniejsze',
+    empty: 'Tu pojawią się Twoje wydarzenia i spotkania Twoich grup.',
   },
   write: {
     action: 'Napisz wpis na blogu',
@@ -120,6 +121,10 @@ export const words = {
     off: 'Powiadomienia są wyłączone',
     offDetail: 'To przypomnienie zadziała, gdy zezwolisz na nie w ustawieniach.',
     failed: 'Nie udało się ustawić przypomnień na tym telefonie.',
+  },
+  bring: {
+    title: 'Masz już kalendarz?',
+    text: 'Przenieś go tutaj i oglądaj obok spotkań.',
   },
 };
 

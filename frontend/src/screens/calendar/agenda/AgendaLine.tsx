@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
@@ -11,6 +12,7 @@ import { dayOf, useDates } from '../../../utils/dates';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { NothingPlanned } from '../NothingPlanned';
 import type { AgendaRow } from './agendaRows';
+import { EmptyAgenda } from './EmptyAgenda';
 
 interface Props {
   row: AgendaRow;
@@ -20,14 +22,16 @@ interface Props {
 }
 
 export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const { day } = row;
   if (row.type === 'unknown') return <UnknownMonth error={row.error} />;
+  if (row.type === 'welcome') return <EmptyAgenda />;
   if (row.type === 'freeMonth') {
     return (
-      <View style={styles.ruled}>
-        <NothingPlanned day={day} />
+      <View style={[styles.ruled, styles.free]}>
+        <Text tone="muted">{t('calendar.nothingPlanned')}</Text>
       </View>
     );
   }
@@ -80,6 +84,7 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
 const useStyles = themedStyles((palette) => ({
   heading: { paddingTop: space.md, paddingBottom: space.sm },
   ruled: { borderTopWidth: 1, borderColor: palette.hairline },
+  free: { paddingVertical: space.md },
   line: { paddingLeft: 48 },
   date: { position: 'absolute', top: 6, left: -2, width: 40, alignItems: 'center' },
   weekday: { fontSize: 12, lineHeight: 15 },

@@ -3,7 +3,7 @@ import { daysOfMonth, firstDayOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 
 export type AgendaRow = { key: string; day: string } & (
-  | { type: 'heading' | 'freeMonth' | 'freeToday' }
+  | { type: 'heading' | 'freeMonth' | 'freeToday' | 'welcome' }
   | { type: 'unknown'; error: unknown }
   | { type: 'entry'; entry: ShownEntry; opensDay: boolean }
 );
@@ -24,6 +24,7 @@ export function rowsOfMonth(
   const [first = firstDayOf(month)] = days;
   const heading: AgendaRow = { type: 'heading', key: month, day: first };
   if (!known) return [heading, { type: 'unknown', key: `${month} unknown`, day: first, error }];
+  if (!entries.length && first === outlook.today) return [{ type: 'welcome', key: 'welcome', day: first }];
 
   const shown = entries.filter(outlook.passes);
   const rows = days.flatMap((day): AgendaRow[] => {

@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
 import { EntryRow } from '../../../features/calendarEntries/EntryRow';
@@ -32,6 +35,7 @@ export const ChosenDayEntries = memo(function ChosenDayEntries({
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
+  const navigation = useNavigation();
   const open = useOpenEntry();
   const all = onDay(month.entries, day);
   const shown = all.filter(useFilters());
@@ -52,6 +56,14 @@ export const ChosenDayEntries = memo(function ChosenDayEntries({
       ))}
       {!month.known && <UnknownMonth error={month.error} />}
       {month.known && !all.length && <NothingPlanned day={day} />}
+      {month.known && !month.entries.length && day === dayOf(now) && (
+        <Banner
+          glyph={CalendarArrowDown}
+          title={t('calendar.bring.title')}
+          text={t('calendar.bring.text')}
+          onPress={() => navigation.navigate('OtherCalendars')}
+        />
+      )}
       <HiddenByFilters count={all.length - shown.length} />
     </View>
   );
