@@ -25,7 +25,6 @@ export const coverColours = [
   '#B3261E',
   '#6B6400',
 ] as const;
-export type CoverColour = (typeof coverColours)[number];
 
 export const personalColour = '#52606D';
 

@@ -87,6 +87,6 @@ export const signInApi = {
     method: 'POST',
     path: '/auth/sign-out',
     summary: 'End this session, or all of mine',
-    body: z.object({ where: signOutScope.default('here') }),
+    body: z.object({ where: signOutScope.optional() }).nullish(),
   }),
 };

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { coverColours, newGroup } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -22,18 +22,26 @@ export function NewGroupSheet({ open, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const create = useCreateGroup();
-  const [id, setId] = useState(randomUUID);
   const mine = useGroups().data;
-  const unusedColour = coverColours.find((colour) => !mine?.some((group) => group.colour === colour));
   const form = useForm({
     resolver: zodResolver(newGroup),
-    values: { id, name: '', colour: unusedColour ?? coverColours[0] },
+    defaultValues: { name: '' },
   });
+
+  const startAfresh = useEffectEvent(() => {
+    if (form.getValues('name') && !create.isSuccess) return;
+    const unusedColour = coverColours.find((colour) => !mine?.some((group) => group.colour === colour));
+    form.reset({ id: randomUUID(), name: '', colour: unusedColour ?? coverColours[0] });
+    create.reset();
+  });
+  useEffect(() => {
+    if (open) startAfresh();
+  }, [open]);
+
   const submit = form.handleSubmit((fields) =>
     create.mutate(fields, {
       onSuccess(group) {
         onClose();
-        setId(randomUUID());
         // A group of one needs friends before anything else.
         navigation.navigate(...toGroup(group.id, 'members'));
       },
