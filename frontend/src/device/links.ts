@@ -2,7 +2,7 @@
 export interface Links {
   /** Reports the link that opened the app, and each later one. Gives a function that stops. */
   listen(onLink: (link: string) => void): () => void;
-  /** Takes a link that has been dealt with out of the address bar. */
+  /** Puts the app's own address back in the address bar. */
   clearAddress?(): void;
   /** Hands a path over to the installed app. */
   openInApp?(path: string): void;

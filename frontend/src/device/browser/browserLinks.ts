@@ -8,8 +8,6 @@ export const browserLinks: Links = {
     addEventListener('hashchange', report);
     return () => removeEventListener('hashchange', report);
   },
-  clearAddress() {
-    if (location.hash) history.replaceState(history.state, '', '/app/');
-  },
+  clearAddress: () => history.replaceState(history.state, '', '/app/'),
   openInApp: (path) => location.assign(`${Constants.expoConfig?.scheme}:/${path}`),
 };

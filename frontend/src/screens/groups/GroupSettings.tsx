@@ -13,6 +13,7 @@ import { InlineError } from '../../components/InlineError';
 import { MenuSheet } from '../../components/MenuSheet';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
+import { ExportBlogRow } from '../../features/exports/ExportBlogRow';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { useDeleteGroup, useResetInvite } from '../../services/groups';
 import { useMakeOwner, useRemoveMember } from '../../services/members';
@@ -81,6 +82,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
             onPress={() => run(reset)}
           />
         )}
+        <ExportBlogRow group={group} />
         {others.length > 0 && (
           <SettingsRow
             danger

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     width: '100%',
     maxWidth: 340,
+    paddingTop: 12,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: space.sm,
