@@ -116,6 +116,17 @@ describe('import', () => {
     expect(await titles()).toEqual(['Choir', 'Gala', 'Choir']);
   });
 
+  test('what a newer file calls off leaves the calendar, and retitling keeps a start that is off the rule', async () => {
+    const walks = vevent('UID:walks / SUMMARY:Walk / DTSTART:20270323 / RRULE:FREQ=WEEKLY;BYDAY=FR;COUNT=2');
+    await importFile(mo, calendarFile(choir(), walks));
+    await editEntry(mo, (await march())[4], 'all', { title: 'Hike' });
+    expect((await march()).slice(3)).toMatchObject([{ start: '2027-03-23' }, { start: '2027-03-26' }]);
+
+    const calledOff = ['UID:walks', 'UID:choir / RECURRENCE-ID:20270308T180000Z'];
+    await importFile(mo, calendarFile(...calledOff.map((name) => vevent(name, 'STATUS:CANCELLED'))));
+    expect(await titles()).toEqual(['Choir', 'Choir']);
+  });
+
   test('no rule breaks the calendar, now or in a century', async () => {
     const rules = [
       'FREQ=SECONDLY',

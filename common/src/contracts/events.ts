@@ -38,7 +38,7 @@ export const eventFields = z.object({
 });
 export type EventFields = z.infer<typeof eventFields>;
 
-export const newEvent = eventFields
+const newEvent = eventFields
   .partial({ place: true, note: true, busy: true, reminderMin: true, allDay: true, repeat: true })
   .extend({ id: id.optional() });
 export type NewEvent = z.infer<typeof newEvent>;

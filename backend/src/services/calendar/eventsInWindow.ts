@@ -10,7 +10,7 @@ import { exceptionsWhere, SHORT_REACH } from '../events/store';
 import type { Window } from '../repeats/occurrences';
 import type { ListedEvent } from './personalEntry';
 
-export type EventKey = [reachFrom: number, id: string];
+type EventKey = [reachFrom: number, id: string];
 export type EventInWindow = ListedEvent & { reachFrom: number; stories: string[] | null };
 
 const BEFORE_ALL: EventKey = [Number.MIN_SAFE_INTEGER, '00000000-0000-0000-0000-000000000000'];

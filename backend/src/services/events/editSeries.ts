@@ -11,7 +11,7 @@ import { splitAt } from './split';
 import { freshEvent, holdToCaps, saveEvents } from './store';
 import { relink, storyLinksOf } from './storyLinks';
 
-export interface SeriesEdit extends Wish {
+interface SeriesEdit extends Wish {
   /** Only those that differ from the edited occurrence. */
   details: Partial<Details>;
 }

@@ -58,6 +58,8 @@ function shiftImportedRule(before: Recurrence, ruleSlot: number, { zone, slot, l
 
 function planOf(event: EventContent, ruleSlot: number, place: Place, wanted?: Repeat): Plan {
   const before = recurrenceOf(event);
+  const staysPut = place.slot === ruleSlot && place.zone === before.zone && place.length === before.length;
+  if (staysPut && !wanted) return { recurrence: before, slot: ruleSlot };
   const [oldDay, newDay] = [dateOf(ruleSlot), dateOf(place.slot)];
   const current = event.recurrence && repeatOf(before, oldDay);
   const repeat = wanted ?? (current && followDay(current, oldDay, newDay));

@@ -30,18 +30,31 @@ export const exceptionsWhere = (condition?: SQL): SQL<Exception[]> => sql`
     from ${eventExceptions} where ${and(eq(eventExceptions.eventId, personalEvents.id), condition)}
   ) end`;
 
-/** One user's writes take turns, so that none works from a stale series or slips past a cap. */
+const queues = new Map<string, Promise<unknown>>();
+
+/**
+ * One user's writes take turns, so that none works from a stale series or slips past a cap.
+ * On one server they wait before taking a connection, or a long import could leave none for other users.
+ */
 export function changeCalendar<Result>(
   { db }: Context,
   userId: string,
   change: (tx: Queries) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`calendar ${userId}`}, 0))`);
-    const result = await change(tx);
-    await announceChange(tx, { userId }, 'calendar');
-    return result;
-  });
+  const write = (): Promise<Result> =>
+    db.transaction(async (tx) => {
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`calendar ${userId}`}, 0))`);
+      const result = await change(tx);
+      await announceChange(tx, { userId }, 'calendar');
+      return result;
+    });
+  const turn: Promise<Result> = Promise.resolve(queues.get(userId))
+    .then(write, write)
+    .finally(() => {
+      if (queues.get(userId) === turn) queues.delete(userId);
+    });
+  queues.set(userId, turn);
+  return turn;
 }
 
 export function loadEvents(queries: Queries, userId: string, which: SQL): Promise<StoredEvent[]> {

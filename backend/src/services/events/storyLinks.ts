@@ -7,7 +7,7 @@ import { occurrenceAt } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
 import type { Located } from './locate';
 
-export interface StoryLink {
+interface StoryLink {
   postId: string;
   groupId: string;
   eventId: string | null;

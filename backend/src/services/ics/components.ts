@@ -3,7 +3,7 @@ import { importLimits, type SkipReason } from '@porchlight/common/contracts/cale
 import ICAL from 'ical.js';
 import { Refusal } from '../refusal';
 
-export interface Property {
+interface Property {
   value: string;
   parameters: Record<string, string | undefined>;
 }

@@ -17,6 +17,7 @@ import { changeCalendar, holdToCaps } from '../events/store';
 import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { wordsIn } from '../translator';
+import { dropCancelled } from './dropCancelled';
 import { meetupUid } from './identity';
 import { dropSplitParts, mergeEvents, type Merge } from './mergeEvents';
 import type { ReadAnswer } from './readCalendar.process';
@@ -65,7 +66,11 @@ export async function importCalendar(
   const userId = viewer.id;
 
   return inTurn(file, async () => {
-    const { batches, report, ...calendar } = await read({ file, zone, untitled: t('events.untitled') });
+    const { batches, cancelled, report, ...calendar } = await read({
+      file,
+      zone,
+      untitled: t('events.untitled'),
+    });
     const name = importName.safeParse(calendar.name).data || fileName || t('events.imports.unnamed');
     const meetups = await confirmedMeetups(context.db, userId);
 
@@ -81,6 +86,7 @@ export async function importCalendar(
       };
       for (const batch of batches) await mergeEvents(merge, JSON.parse(batch));
       await dropSplitParts(merge);
+      await dropCancelled(tx, userId, cancelled);
       await holdToCaps(tx, userId);
 
       if (report.added === 0) {

@@ -17,17 +17,21 @@ export interface FileToRead {
   untitled: string;
 }
 
-export interface FileEvent {
+export interface NameInFile {
   uid: string;
-  hash: string;
-  content: EventContent;
   /** Set when the file holds this occurrence without its series. */
   partOf?: { uid: string; name: number };
+}
+
+export interface FileEvent extends NameInFile {
+  hash: string;
+  content: EventContent;
 }
 
 export interface ReadFile {
   name: string;
   events: FileEvent[];
+  cancelled: NameInFile[];
   report: ImportReport;
 }
 
@@ -52,7 +56,7 @@ function readNamesakes(
   namesakes: Component[],
   clocks: Clocks,
   untitled: string,
-  report: ImportReport,
+  { report, cancelled }: Pick<ReadFile, 'report' | 'cancelled'>,
 ): FileEvent[] {
   namesakes.sort((a, b) => revisionOf(a).localeCompare(revisionOf(b)));
   const overrides = namesakes.filter((event) => event.text('recurrence-id'));
@@ -62,18 +66,20 @@ function readNamesakes(
   const sharesUid = new Set(rivals.map(sketchOf)).size > 1;
 
   return (newest ? mains : overrides).reverse().flatMap((event) => {
+    let name: NameInFile = { uid: sharesUid ? fingerprint(uid + sketchOf(event)) : uid };
     try {
-      const [named] = stampsOf(event, 'recurrence-id');
-      const partOf = named && { uid, name: place(named, clocks).instant };
-      let ownUid = partOf ? occurrenceUid(uid, partOf.name) : uid;
-      if (sharesUid) ownUid = fingerprint(uid + sketchOf(event));
-      else if (newest && event !== newest) throw new Skip('duplicate');
+      if (newest && event !== newest && !sharesUid) throw new Skip('duplicate');
+      const [stamp] = stampsOf(event, 'recurrence-id');
+      const partOf = stamp && { uid, name: place(stamp, clocks).instant };
+      if (partOf) name = { uid: occurrenceUid(uid, partOf.name), partOf };
       const own = event === newest ? overrides : [];
       const content = readEvent(event, own, clocks, untitled);
       if ([event, ...own].some(needsShortening)) report.shortened++;
-      return { uid: ownUid, hash: contentHash(content), content, partOf };
+      return { ...name, hash: contentHash(content), content };
     } catch (error) {
-      noteSkipped(report, error instanceof Skip ? error.reason : 'badDates', event.text('summary'));
+      const reason = error instanceof Skip ? error.reason : 'badDates';
+      if (reason === 'cancelled') cancelled.push(name);
+      noteSkipped(report, reason, event.text('summary'));
       return [];
     }
   });
@@ -84,6 +90,7 @@ export function readFile({ file, zone, untitled }: FileToRead): ReadFile {
   const components = calendars.flatMap(({ children }) => children);
   const clocks = { zoneOf: zoneReaderOf(components, zone), floating: zone };
   const report = emptyReport();
+  const cancelled: NameInFile[] = [];
 
   const byUid = new Map<string, Component[]>();
   for (const component of components) {
@@ -97,10 +104,10 @@ export function readFile({ file, zone, untitled }: FileToRead): ReadFile {
 
   const events = new Map<string, FileEvent>();
   for (const [uid, namesakes] of byUid) {
-    for (const event of readNamesakes(uid, namesakes, clocks, untitled, report)) {
+    for (const event of readNamesakes(uid, namesakes, clocks, untitled, { report, cancelled })) {
       if (events.has(event.uid)) noteSkipped(report, 'duplicate', event.content.title);
       else events.set(event.uid, event);
     }
   }
-  return { name: calendars[0]?.text('x-wr-calname') ?? '', events: [...events.values()], report };
+  return { name: calendars[0]?.text('x-wr-calname') ?? '', events: [...events.values()], cancelled, report };
 }
