@@ -11,7 +11,7 @@ import { bodyLimits, photoSize, postBody } from './postBody';
 import { themeId } from './themes';
 import { zone } from './zone';
 
-export const POST_TITLE_LENGTH = 120;
+const POST_TITLE_LENGTH = 120;
 
 const entryType = z.enum(['meetup', 'personal']);
 

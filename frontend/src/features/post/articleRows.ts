@@ -2,7 +2,7 @@ import type { PhotoAttrs, PostBody, TextBlock } from '@porchlight/common/contrac
 import { rowsOf } from '@porchlight/common/rules/photoLayout';
 
 /** What stands to the left of a nested block: a quote's bar, or a list's indent and marker. */
-export type Gutter = { type: 'quote'; ends: boolean } | { type: 'item'; marker: string };
+type Gutter = { type: 'quote'; ends: boolean } | { type: 'item'; marker: string };
 
 export interface WordsRow {
   type: 'words';
@@ -13,7 +13,7 @@ export interface WordsRow {
   continues: boolean;
 }
 
-export type ArticleRow = WordsRow | { type: 'photos'; photos: PhotoAttrs[] };
+type ArticleRow = WordsRow | { type: 'photos'; photos: PhotoAttrs[] };
 
 function nest(blocks: TextBlock[], gutterAt: (isFirst: boolean, isLast: boolean) => Gutter): WordsRow[] {
   return blocks.flatMap(flatten).map((row, index, rows) => ({
