@@ -1,7 +1,7 @@
 import type { Span } from './clash';
 
 /** `left` and `width` are shares of the day's width. */
-export interface Block<Item> {
+interface Block<Item> {
   item: Item;
   left: number;
   width: number;

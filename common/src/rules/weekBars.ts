@@ -4,7 +4,7 @@ export interface DayRange {
   lastDay: string;
 }
 
-export interface Bar<Item> {
+interface Bar<Item> {
   item: Item;
   lane: number;
   column: number;

@@ -5,7 +5,7 @@ import { useSession, type Session } from '../contexts/session';
 import { userKey } from '../utils/userStorage';
 
 export const calendarViews = ['month', 'day', 'agenda'] as const;
-export type CalendarView = (typeof calendarViews)[number];
+type CalendarView = (typeof calendarViews)[number];
 
 interface Choices {
   view: CalendarView;

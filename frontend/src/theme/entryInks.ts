@@ -10,7 +10,7 @@ interface Paint {
   color: string;
 }
 
-export interface EntryInks {
+interface EntryInks {
   /** For dots and stripes on the ground. */
   mark: string;
   solid: Paint;
