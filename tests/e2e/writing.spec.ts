@@ -14,9 +14,8 @@ test('check 11: a post from a calendar entry comes back after a reload and after
   const ana = await server.signUp('Ana');
   const group = await ana.gather('Lake crew');
   const start = '2025-01-01T08:00:00.000Z';
-  const hike = await ana.call(eventsApi.create, {
-    body: { title: 'New Year hike', start, end: '2025-01-01T12:00:00.000Z', zone: 'Europe/Berlin' },
-  });
+  const plan = { title: 'New Year hike', start, end: '2025-01-01T12:00:00.000Z', zone: 'Europe/Berlin' };
+  const hike = await ana.call(eventsApi.create, { body: plan });
   const page = await open(ana, `calendar/personal/${hike.id}?occurrenceStart=${start}`);
   const editor = editorOn(page);
   await editor.button('Write blog post').click();
@@ -51,13 +50,16 @@ test('check 11: a post from a calendar entry comes back after a reload and after
   await editor.button(/^New Year hike.*Draft/).click();
   await expectAllOfIt('The flask was warm.');
 
+  await ana.call(eventsApi.update, { params: { id: hike.id }, body: { ...plan, title: 'Dawn hike' } });
+  await expect(editor.button(/^Linked to Dawn hike/)).toBeVisible();
+
   await editor.button('Publish').click();
   expect(await editor.published(ana)).toMatchObject({
     date: '2025-01-01',
     linkedEntryId: hike.id,
     version: 1,
   });
-  await expect(editor.button(/^New Year hike · Wed/)).toBeVisible();
+  await expect(editor.button(/^Dawn hike · Wed/)).toBeVisible();
   await editor.button('Back').click();
   await expect(page.getByText('January 2025')).toBeVisible();
   await expect(page.getByText('Your drafts')).toBeHidden();

@@ -19,6 +19,8 @@ export interface DraftLink extends PostLink {
   kind: EntryParams['kind'] | null;
   entryId: string | null;
   occurrenceStart: string | null;
+  /** The post has it already, and keeps the title and date that it was published with. */
+  published?: true;
 }
 
 /** Stored as JSON, one key each. A release that changes this must still read every earlier `format`. */
@@ -102,6 +104,7 @@ export function draftOfPost(post: Post, id?: string): Draft {
     kind: post.linkedEntryType,
     entryId: post.linkedEntryId,
     occurrenceStart: post.linkedOccurrenceStart,
+    published: true as const,
   };
   const body = { ...post.body, content };
   return {

@@ -11,6 +11,7 @@ import type { DraftLink } from '../../services/drafts';
 import { useDates } from '../../utils/dates';
 import { linkTo } from './draftLink';
 import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
+import { useFreshLink } from './useFreshLink';
 
 /** Words the chips below the title, and opens what they stand for: the post's date and its calendar entry. */
 export function DetailSheets(): ReactNode {
@@ -22,6 +23,7 @@ export function DetailSheets(): ReactNode {
   const [open, setOpen] = useState<'date' | 'linked' | 'entry'>();
   const close = (): void => setOpen(undefined);
 
+  useFreshLink();
   const entry = link && `${link.title} · ${dates.day(link.date)}`;
   useStandingCommand({
     type: 'setDetails',

@@ -6,7 +6,12 @@ import type { ChosenPhoto } from '../../../device/editor';
 import { describeFieldFault } from '../../../utils/faults';
 import { useDraftSession } from '../sessionContext';
 
-export function CaptionField({ photo }: { photo: ChosenPhoto }): ReactNode {
+interface Props {
+  photo: ChosenPhoto;
+  onFocus(): void;
+}
+
+export function CaptionField({ photo, onFocus }: Props): ReactNode {
   const { t } = useTranslation();
   const { send } = useDraftSession();
   // A phone's page answers a moment late, which would upset typing, so the field leads while it has the focus.
@@ -24,6 +29,7 @@ export function CaptionField({ photo }: { photo: ChosenPhoto }): ReactNode {
         setTyped(caption);
         send({ type: 'captionPhoto', mediaId: photo.mediaId, caption });
       }}
+      onFocus={onFocus}
       onBlur={() => setTyped(undefined)}
     />
   );

@@ -1,6 +1,6 @@
 import { photoSizes } from '@porchlight/common/contracts/postBody';
 import Check from 'lucide-react-native/icons/check';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -20,8 +20,9 @@ import { useOnceSheetIsUp } from '../useOnceSheetIsUp';
 export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
   const { t } = useTranslation();
   const session = useDraftSession();
-  // Above a keyboard there is room only for the caption and its photo.
-  const roomy = !useKeyboardShown();
+  const [captioning, setCaptioning] = useState(false);
+  // Above the caption's keyboard there is room only for the caption and its photo.
+  const roomy = !useKeyboardShown() || !captioning;
   const { mediaId, byKey } = photo;
   const controls = useRef<View>(null);
   useOnceSheetIsUp(() => byKey && controls.current?.focus(), mediaId);
@@ -48,7 +49,7 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
           <CornerControl photo={photo} />
         </>
       )}
-      <CaptionField key={mediaId} photo={photo} />
+      <CaptionField key={mediaId} photo={photo} onFocus={() => setCaptioning(true)} />
       {roomy && (
         <>
           <Row style={styles.buttons}>
