@@ -111,6 +111,11 @@ test('check 12: a photo set to small with radius 24 is small and rounded in the 
   await editor.addPhotos(picture);
   await expectPhotos('350 0px', '350 0px', '171 24px', '171 24px');
 
+  await editor.photos.nth(1).click();
+  await editor.button('Add text').click();
+  await page.keyboard.type('Between two prints');
+  await expect(editor.text.locator('> :nth-child(2)')).toHaveText('Between two prints');
+
   // The server sweeps the uploads of a draft this old, so the draft sends its own copies again.
   await expect(page.getByRole('progressbar', { name: 'Uploading' })).toHaveCount(0);
   server.clock.offset = 31 * DAY;

@@ -158,13 +158,17 @@ test('a post written offline goes out once, with what was typed after each lost 
   await editor.title.fill('The cabin');
 
   await page.context().setOffline(true);
-  await editor.addPhotos(await makePhoto(600, 800), Buffer.from('This is no photo.'));
+  await editor.addPhotos(await makePhoto(600, 800), Buffer.from('This is no photo.'), await makePhoto());
+  await editor.button('Cancel this upload').nth(2).click();
   await expect(editor.photos.first().locator('img')).toBeVisible();
   await editor.button('Publish').click();
   await expect(page.getByText('Waiting for a connection.')).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByText("Some photos couldn't be uploaded.")).toBeVisible();
   await editor.button('Remove').click();
+  await page.route(/\/media\?/, (route) => route.fulfill({ status: 500, json: {} }), { times: 1 });
+  await editor.addPhotos(await makePhoto());
+  await editor.button('Retry').click();
 
   const repliesToLose = ['POST', 'PATCH'];
   await page.route(/\/posts(\/[\w-]{36})?$/, async (route) => {
@@ -188,7 +192,7 @@ test('a post written offline goes out once, with what was typed after each lost 
 
   const post = await editor.published(ana);
   expect(plainTextOf(post.body)).toBe('One stove. Two days. No signal.');
-  expect(post.photos).toHaveLength(1);
+  expect(post.photos).toHaveLength(2);
   expect((await ana.call(postsApi.list, { query: { groupId: group.id } })).items).toHaveLength(1);
 });
 

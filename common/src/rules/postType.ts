@@ -32,4 +32,7 @@ export const postSpacing = {
 /** The share of the accent that is blended into the ground behind highlighted words. */
 export const HIGHLIGHT_SHARE = 0.25;
 
+/** Lies under a transparent picture on a dark ground, where black ink would vanish. White ink shows on it too. */
+export const PHOTO_PAPER = '#B9B5AE';
+
 export const headingType = (level: number): TypeSize => (level <= 2 ? postType.heading : postType.subheading);

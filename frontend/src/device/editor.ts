@@ -50,7 +50,16 @@ export interface PageFont {
 }
 
 export type PageWords = Record<
-  'language' | 'title' | 'body' | 'bodyHint' | 'photo' | 'cover' | 'cancelUpload' | 'retry' | 'remove',
+  | 'language'
+  | 'title'
+  | 'body'
+  | 'bodyHint'
+  | 'photo'
+  | 'cover'
+  | 'addText'
+  | 'cancelUpload'
+  | 'retry'
+  | 'remove',
   string
 >;
 

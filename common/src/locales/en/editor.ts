@@ -75,6 +75,7 @@ export const words = {
     uploading: 'Uploading',
     waiting: 'Waiting for a connection',
     cancelUpload: 'Cancel this upload',
+    addText: 'Add text',
   },
   looks: {
     name: 'Looks for the whole post',

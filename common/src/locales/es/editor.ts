@@ -75,6 +75,7 @@ export const words = {
     uploading: 'Subiendo',
     waiting: 'Esperando conexión',
     cancelUpload: 'Cancelar esta subida',
+    addText: 'Añadir texto',
   },
   looks: {
     name: 'Estilos para toda la publicación',

@@ -75,6 +75,7 @@ export const words = {
     uploading: 'アップロード中',
     waiting: '接続を待っています',
     cancelUpload: 'アップロードを中止',
+    addText: '文章を追加',
   },
   looks: {
     name: '記事全体のスタイル',

@@ -75,6 +75,7 @@ export const words = {
     uploading: '올리는 중',
     waiting: '연결을 기다리는 중',
     cancelUpload: '올리기 취소',
+    addText: '글 추가',
   },
   looks: {
     name: '글 전체 스타일',

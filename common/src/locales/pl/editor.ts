@@ -75,6 +75,7 @@ export const words = {
     uploading: 'Przesyłanie',
     waiting: 'Czeka na połączenie',
     cancelUpload: 'Anuluj przesyłanie',
+    addText: 'Dodaj tekst',
   },
   looks: {
     name: 'Style całego wpisu',

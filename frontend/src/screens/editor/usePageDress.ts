@@ -60,6 +60,7 @@ export function usePageDress(): void {
       bodyHint: t('editor.bodyHint'),
       photo: t('editor.photo.name'),
       cover: t('editor.photo.cover'),
+      addText: t('editor.photo.addText'),
       cancelUpload: t('editor.photo.cancelUpload'),
       retry: t('general.retry'),
       remove: t('general.remove'),

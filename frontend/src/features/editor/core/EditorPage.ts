@@ -49,6 +49,7 @@ export class EditorPage {
         this.desk.choose(mediaId, means);
       },
       onRemove: (mediaId) => this.desk.run({ type: 'removePhoto', mediaId }),
+      onAddText: (mediaId) => this.desk.writeAbove(mediaId),
       onRetry: (mediaId) => emit({ type: 'retryWanted', mediaId }),
       onNear: (mediaId) => emit({ type: 'pictureWanted', mediaId }),
     });

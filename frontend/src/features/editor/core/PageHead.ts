@@ -52,6 +52,7 @@ export class PageHead {
 
   set title(title: string) {
     this.field.value = this.frame.dataset.copy = title;
+    this.showFault('');
   }
 
   setWords({ title }: PageWords): void {

@@ -14,6 +14,7 @@ import { PhotoView, type Means } from './PhotoView';
 
 interface Listener {
   onChoose(mediaId: string, means: Means): void;
+  onAddText(mediaId: string): void;
   onRetry(mediaId: string): void;
   onRemove(mediaId: string): void;
   /** A photo that has no picture yet has come near the screen. */
@@ -21,7 +22,7 @@ interface Listener {
 }
 
 /** Keeps the ring around a revealed photo in view. */
-const REVEAL_MARGIN = 12;
+const REVEAL_MARGIN = 20;
 
 /** All the photos on the page, with what is known of them beside the post itself. */
 export class PhotoBoard {
@@ -51,6 +52,7 @@ export class PhotoBoard {
     const { mediaId } = attrs;
     const view: PhotoView = new PhotoView(attrs, {
       onChoose: (means) => this.listener.onChoose(mediaId, means),
+      onAddText: () => this.listener.onAddText(mediaId),
       onRetry: () => this.listener.onRetry(mediaId),
       onRemove: () => this.listener.onRemove(mediaId),
       onDestroy: () => {
@@ -113,9 +115,9 @@ export class PhotoBoard {
     if (!figure) return;
     const room = scroller.clientHeight - coveredHeight;
     const top = figure.top - scroller.getBoundingClientRect().top;
-    if (top >= REVEAL_MARGIN && top + figure.height + 3 * REVEAL_MARGIN <= room) return;
+    if (top >= REVEAL_MARGIN && top + figure.height + REVEAL_MARGIN <= room) return;
     scroller.scrollBy({
-      top: top - Math.max(REVEAL_MARGIN, (room - figure.height) / 2 - REVEAL_MARGIN),
+      top: top - Math.max(REVEAL_MARGIN, (room - figure.height) / 2),
       behavior: matchMedia('(prefers-reduced-motion: reduce)').matches ? 'instant' : 'smooth',
     });
   }

@@ -65,6 +65,15 @@ export class PhotoDesk {
     });
   }
 
+  /** The gap between two photos is too thin for a finger to put the caret in. */
+  writeAbove(mediaId: string): void {
+    const photo = findPhoto(this.editor.state.doc, mediaId);
+    if (!photo) return;
+    this.leave();
+    this.editor.commands.insertContentAt(photo.position, { type: 'paragraph' });
+    this.editor.view.focus();
+  }
+
   run(command: PhotoCommand): void {
     const { view, state } = this.editor;
     const { tr } = state;

@@ -10,6 +10,7 @@ export type Means = 'mouse' | 'finger' | 'key';
 
 interface Listener {
   onChoose(means: Means): void;
+  onAddText(): void;
   onRetry(): void;
   onRemove(): void;
   onDestroy(): void;
@@ -20,6 +21,7 @@ export class PhotoView implements NodeView {
   private readonly image = element('img', '');
   private readonly badge = element('span', 'badge');
   private readonly caption = element('figcaption', '');
+  private readonly addText = element('span', '');
   private readonly meter = element('span', 'meter');
   private readonly cause = element('span', 'cause');
   private readonly cancel: HTMLButtonElement;
@@ -52,10 +54,11 @@ export class PhotoView implements NodeView {
     this.remove = button('choice', listener.onRemove);
     this.sending = element('div', 'sending', this.meter, this.cancel);
     this.failed = element('div', 'failed', this.cause, this.retry, this.remove);
+    const above = button('above', listener.onAddText, element('span', 'pill', icon('plus'), this.addText));
     this.dom = element(
       'figure',
       '',
-      element('div', 'mount', this.print, this.sending),
+      element('div', 'mount', this.print, above, this.sending),
       this.failed,
       this.caption,
     );
@@ -80,6 +83,7 @@ export class PhotoView implements NodeView {
     this.print.ariaLabel = this.attrs.caption || words.photo;
     this.caption.textContent = this.attrs.caption ?? '';
     this.badge.textContent = this.attrs.cover ? words.cover : '';
+    this.addText.textContent = words.addText;
     this.cancel.ariaLabel = words.cancelUpload;
     this.retry.textContent = words.retry;
     this.remove.textContent = words.remove;

@@ -27,6 +27,7 @@ const SVG = 'http://www.w3.org/2000/svg';
 const outlines = {
   calendar: 'M6 5h12a2 2 0 0 1 2 2v12a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 10h16M8 3v4M16 3v4',
   chevron: 'M7 10l5 5 5-5',
+  plus: 'M12 5v14M5 12h14',
   cross: 'M7 7l10 10M17 7L7 17',
 };
 

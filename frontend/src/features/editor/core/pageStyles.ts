@@ -1,5 +1,11 @@
 import { blend } from '@porchlight/common/rules/palette';
-import { HIGHLIGHT_SHARE, postSpacing, postType, type TypeSize } from '@porchlight/common/rules/postType';
+import {
+  HIGHLIGHT_SHARE,
+  PHOTO_PAPER,
+  postSpacing,
+  postType,
+  type TypeSize,
+} from '@porchlight/common/rules/postType';
 import type { PageDress } from '../../../device/editor';
 import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
 
@@ -8,6 +14,7 @@ export function dressPage(page: HTMLElement, { palette, families, fontScale, spa
   const variables = {
     ...colours,
     highlight: blend(palette.ground, palette.accent, HIGHLIGHT_SHARE),
+    paper: isDark ? PHOTO_PAPER : palette.ground,
     titleFamily: families.title,
     textFamily: families.text,
     plainFamily: families.plain,
@@ -78,10 +85,15 @@ const photoRules = {
   '.print':
     'display: block; width: 100%; height: 100%; border-radius: var(--radius); background: var(--fill);',
   '.print:active': 'opacity: 0.85;',
-  '.print img': 'display: block; width: 100%; height: 100%; border-radius: inherit; pointer-events: none;',
+  '.print img':
+    'display: block; width: 100%; height: 100%; border-radius: inherit; background: var(--paper); pointer-events: none;',
   '.print img:not([src])': 'visibility: hidden;',
   ':is(.chosen, .ProseMirror-focused .ProseMirror-selectednode) .print':
     'box-shadow: 0 0 0 3px var(--ground), 0 0 0 6px var(--accent);',
+  '.above': `display: none; position: absolute; top: -4px; left: 50%; translate: -50% -50%; white-space: nowrap;
+    min-height: ${TOUCH_SIZE}px; border-radius: ${radius.pill}px; ${font(700, typeScale.tag, 'plain')}`,
+  '.above .pill': 'color: var(--onAccent); background: var(--accent);',
+  '.chosen:not(p + *) .above': 'display: block;',
   figcaption: `margin-top: ${postSpacing.aboveCaption}px; text-align: center; color: var(--muted);`,
   '.badge': `position: absolute; left: 10px; bottom: 10px; padding: 4px 10px; border-radius: ${radius.pill}px;
     white-space: nowrap; ${ON_PHOTO} ${font(700, typeScale.tag, 'plain')}`,

@@ -73,13 +73,18 @@ function catchStrayClipboard(view: EditorView): PluginView {
   return { destroy: () => listening.abort() };
 }
 
+/** In a post that starts with a photo, Chromium gives the focus without a caret, and would drop the next keys. */
+function restoreCaret(view: EditorView): void {
+  if (view.hasFocus() && !getSelection()?.anchorNode) view.focus();
+}
+
 export const photoRules = (facts: PhotoFacts): Extension =>
   Extension.create({
     name: 'photoRules',
     addProseMirrorPlugins: () => [
       new Plugin({
         view: catchStrayClipboard,
-        props: { handleDOMEvents: { keydown: typeBelowPhoto } },
+        props: { handleDOMEvents: { keydown: typeBelowPhoto, click: restoreCaret } },
         appendTransaction(edits, before, { tr }) {
           dropOriginals(tr, edits, before);
           agreeWith(tr, facts);
