@@ -1,6 +1,9 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { mediaApi, type MediaPurpose } from '@porchlight/common/contracts/media';
 import sharp from 'sharp';
 import type { ApiClient } from '../../dev/server/apiClient';
+import type { TestServer } from './server';
 
 /** Red, green, blue and yellow quarters, in reading order, so that any turn or mirroring shows. */
 export const quarters = (width: number, height: number) =>
@@ -24,4 +27,12 @@ export async function uploadPhoto(
 ) {
   const body = photoForm(bytes ?? (await makePhoto()));
   return person.call(mediaApi.upload, { query: { groupId, purpose }, body });
+}
+
+export async function storedFiles({ context }: TestServer) {
+  const all = await readdir(context.settings.MEDIA_DIR!, { recursive: true, withFileTypes: true });
+  return all
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .sort();
 }

@@ -4,9 +4,15 @@ const CACHE_NAME = 'porchlight-seen-photos';
 const MOST_IN_MEMORY = 300;
 const MOST_ON_DISK = 1000;
 
+interface Load {
+  address: Promise<string>;
+  stopper: AbortController;
+  wantedBy: number;
+}
+
 /** Object URLs by request address, oldest first. */
 const inMemory = new Map<string, { address: string; isLasting: boolean }>();
-const underWay = new Map<string, Promise<string>>();
+const underWay = new Map<string, Load>();
 let onDisk: Promise<Cache | undefined> | undefined;
 
 async function openTrimmed(): Promise<Cache> {
@@ -16,12 +22,16 @@ async function openTrimmed(): Promise<Cache> {
 }
 
 /** Fetches a photo, unless it was stored for offline use. A browser that refuses storage still shows photos. */
-export async function fetchOrRecall({ uri, headers }: PhotoRequest, stores: boolean): Promise<Response> {
+export async function fetchOrRecall(
+  { uri, headers }: PhotoRequest,
+  stores: boolean,
+  signal?: AbortSignal,
+): Promise<Response> {
   const cache = await (onDisk ??= openTrimmed().catch(() => undefined));
   const stored = await cache?.match(uri);
   if (stored) return stored;
   // The browser's own cache could not be emptied on signing out.
-  const response = await fetch(uri, { headers, cache: 'no-store' });
+  const response = await fetch(uri, { headers, signal, cache: 'no-store' });
   if (stores && response.ok) cache?.put(uri, response.clone()).catch(() => undefined);
   return response;
 }
@@ -31,10 +41,12 @@ function forget(uri: string): void {
   inMemory.delete(uri);
 }
 
-async function load(request: PhotoRequest, isLasting: boolean): Promise<string> {
-  const response = await fetchOrRecall(request, isLasting);
+async function load(request: PhotoRequest, isLasting: boolean, signal: AbortSignal): Promise<string> {
+  const response = await fetchOrRecall(request, isLasting, signal);
   if (!response.ok) throw new Error(`A photo was refused with ${response.status}.`);
-  const address = URL.createObjectURL(await response.blob());
+  const blob = await response.blob();
+  signal.throwIfAborted();
+  const address = addressAtHand(request) ?? URL.createObjectURL(blob);
   inMemory.set(request.uri, { address, isLasting });
   const [oldest] = inMemory.keys();
   if (oldest && inMemory.size > MOST_IN_MEMORY) forget(oldest);
@@ -43,13 +55,31 @@ async function load(request: PhotoRequest, isLasting: boolean): Promise<string> 
 
 export const addressAtHand = ({ uri }: PhotoRequest): string | undefined => inMemory.get(uri)?.address;
 
-export async function loadAddress(request: PhotoRequest, isLasting: boolean): Promise<string> {
-  const { uri } = request;
-  const known = addressAtHand(request) ?? underWay.get(uri);
-  if (known) return known;
-  const loading = load(request, isLasting).finally(() => underWay.delete(uri));
-  underWay.set(uri, loading);
-  return loading;
+/** Views of one photo share its fetch. It stops when the last has left, so a fling leaves no queue behind. */
+export function joinLoad(
+  request: PhotoRequest,
+  isLasting: boolean,
+): { address: Promise<string>; leave(): void } {
+  const stopper = new AbortController();
+  const shared = underWay.get(request.uri) ?? {
+    address: load(request, isLasting, stopper.signal),
+    stopper,
+    wantedBy: 0,
+  };
+  underWay.set(request.uri, shared);
+  shared.wantedBy += 1;
+  function end(): void {
+    if (underWay.get(request.uri) === shared) underWay.delete(request.uri);
+  }
+  return {
+    address: shared.address.finally(end),
+    leave() {
+      shared.wantedBy -= 1;
+      if (shared.wantedBy || inMemory.has(request.uri)) return;
+      end();
+      shared.stopper.abort();
+    },
+  };
 }
 
 export async function forgetFleeting(): Promise<void> {

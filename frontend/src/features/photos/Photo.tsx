@@ -2,6 +2,8 @@ import { photoWidths } from '@porchlight/common/contracts/media';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { usePalette } from '../../contexts/palette';
+import type { Shape } from '../../device/photos';
 import { photoRequest, useMediaAccess } from '../../services/media';
 import { useOnline } from '../../utils/online';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
@@ -9,27 +11,50 @@ import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 /** Stretching this little cannot be seen, and spares a download several times as large. */
 const MOST_STRETCH = 1.2;
 const FADE_IN = 120;
+/** Lies under a transparent picture on a dark ground, where black ink would vanish. White ink shows on it too. */
+const PAPER = '#B9B5AE';
 
 interface Props extends PhotoFrameProps {
   mediaId: string;
   placeholder?: string;
+  /** The photo's own size, where the box crops it, so that a wide one is fetched wide enough. */
+  shape?: Shape;
   /** For flash photos, which are cached in memory only. */
   fleeting?: boolean;
 }
 
+/** A ThumbHash says so in the top bit of its third byte. */
+const isTransparent = (thumbhash = ''): boolean =>
+  atob(thumbhash.slice(0, 4).padEnd(4, 'A')).charCodeAt(2) > 127;
+
+const storedWidthFor = (points: number): number | undefined =>
+  photoWidths.find((stored) => stored * MOST_STRETCH >= points * PixelRatio.get());
+
+/** Undefined stands for the full size, which cropping alone never calls for. */
+function widthToFetch({ width, height }: Shape, shape: Shape = { width, height }): number | undefined {
+  const uncropped = Math.max(width, (height * shape.width) / shape.height);
+  return storedWidthFor(width) && (storedWidthFor(uncropped) ?? photoWidths.at(-1));
+}
+
 /** A stored photo that fills a box given in points. It asks the server for the width that it draws. */
-export const Photo = memo(function Photo({ mediaId, placeholder, fleeting, ...frame }: Props): ReactNode {
+export const Photo = memo(function Photo({
+  mediaId,
+  placeholder,
+  shape,
+  fleeting,
+  ...frame
+}: Props): ReactNode {
   const access = useMediaAccess();
   const isOnline = useOnline();
   const isStill = useReducedMotion();
+  const backgroundColor = usePalette().isDark && isTransparent(placeholder) ? PAPER : undefined;
   const { ServerImage } = access.photos;
 
   // Offline, a size that was seen before beats a blur. Back online, a photo that failed gets another try.
   const [failed, setFailed] = useState({ mediaId, isOnline, times: 0 });
   const hasFailed = failed.mediaId === mediaId && failed.times > 0;
   const misses = hasFailed && failed.isOnline === isOnline ? failed.times : 0;
-  const fitting = photoWidths.find((stored) => stored * MOST_STRETCH >= frame.width * PixelRatio.get());
-  const width = misses && !isOnline ? photoWidths.at(-misses) : fitting;
+  const width = misses && !isOnline ? photoWidths.at(-misses) : widthToFetch(frame, shape);
   const source = useMemo(() => photoRequest(access, mediaId, width), [access, mediaId, width]);
 
   return (
@@ -44,7 +69,7 @@ export const Photo = memo(function Photo({ mediaId, placeholder, fleeting, ...fr
         transition={isStill ? 0 : FADE_IN}
         onError={() => setFailed({ mediaId, isOnline, times: Math.min(misses + 1, photoWidths.length) })}
         alt=""
-        style={{ width: frame.width, height: frame.height }}
+        style={{ width: frame.width, height: frame.height, backgroundColor }}
       />
     </PhotoFrame>
   );

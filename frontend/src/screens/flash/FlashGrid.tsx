@@ -1,4 +1,5 @@
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { List, type Pages } from '../../components/List';
@@ -30,6 +31,14 @@ export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
   const { columns, ...size } = tilingOf(useColumnWidth());
   const lines = useMemo(() => linesOf(uploadIds, rolls, columns), [uploadIds, rolls, columns]);
 
+  // New uploads head the grid, wherever it was scrolled to.
+  const list = useRef<FlashListRef<GridLine>>(null);
+  const uploadsBefore = useRef(uploadIds.length);
+  useEffect(() => {
+    if (uploadIds.length > uploadsBefore.current) list.current?.scrollToTop();
+    uploadsBefore.current = uploadIds.length;
+  }, [uploadIds.length]);
+
   function drawLine({ item: line }: { item: GridLine }): ReactElement {
     if (line.type === 'uploadsHeading') return <UploadsHeading mediaIds={uploadIds} />;
     if (line.type === 'rollHeading') return <RollHeading groupId={groupId} roll={line.roll} />;
@@ -56,6 +65,7 @@ export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
 
   return (
     <List
+      ref={list}
       data={lines}
       pages={pages}
       keyExtractor={({ key }) => key}

@@ -2,16 +2,19 @@ import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import type { LoadedRoll } from '../../services/flash';
 import { useSavedPhotos } from '../../services/savedPhotos';
 import { space, TOUCH_SIZE } from '../../theme/scales';
 import { useSaveRoll } from './useSaveRoll';
+
+/** Below this width, or with large text, the name needs the room that the action's words would take. */
+const ROOMY_WIDTH = 350;
 
 export const RollHeading = memo(function RollHeading({
   groupId,
@@ -22,6 +25,8 @@ export const RollHeading = memo(function RollHeading({
 }): ReactNode {
   const { t } = useTranslation();
   const saveRoll = useSaveRoll(groupId);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= ROOMY_WIDTH;
   const { uploader, count, photos } = roll;
   const isAllSaved = useSavedPhotos(
     ({ ids }) => photos.length >= count && photos.every(({ mediaId }) => ids.has(mediaId)),
@@ -29,27 +34,35 @@ export const RollHeading = memo(function RollHeading({
   return (
     <Row style={styles.heading}>
       <ProfileAvatar author={uploader} size={32} />
-      <Text role="heading" aria-level={2} kind="strong" style={styles.title}>
-        {t('flash.roll', { name: uploader.nickname, count })}
-      </Text>
+      <Row accessible role="heading" aria-level={2} gap={0} style={styles.title}>
+        <Text kind="strong" numberOfLines={1} style={styles.name}>
+          {uploader.nickname}
+        </Text>
+        <Text kind="strong" style={styles.count}>{` · ${t('flash.photos', { count })}`}</Text>
+      </Row>
       {isAllSaved ? (
-        <Row gap={space.xs}>
-          <Icon glyph={Check} size={18} tone="good" />
-          <Text kind="label" tone="good">
-            {t('flash.allSaved')}
-          </Text>
+        <Row role="img" accessible aria-label={t('flash.allSaved')} gap={space.xs}>
+          <Icon glyph={Check} size={20} tone="good" />
+          {hasRoom && (
+            <Text kind="strong" tone="good">
+              {t('flash.allSaved')}
+            </Text>
+          )}
         </Row>
       ) : (
-        <Button
-          compact
-          look="plain"
-          glyph={Download}
-          label={t('flash.saveAll')}
-          aria-label={t('flash.saveAllFrom', { name: uploader.nickname })}
-          busy={saveRoll.isPending && saveRoll.variables.uploader.id === uploader.id}
+        <Touchable
+          label={t('flash.saveAllFrom', { name: uploader.nickname })}
+          disabled={saveRoll.isPending && saveRoll.variables.uploader.id === uploader.id}
           onPress={() => saveRoll.mutate(roll)}
           style={styles.save}
-        />
+        >
+          <Icon glyph={Download} size={hasRoom ? 20 : 24} tone="accent" />
+          {hasRoom && (
+            <Text kind="strong" tone="accent">
+              {t('flash.saveAll')}
+            </Text>
+          )}
+        </Touchable>
       )}
     </Row>
   );
@@ -58,5 +71,14 @@ export const RollHeading = memo(function RollHeading({
 const styles = StyleSheet.create({
   heading: { minHeight: TOUCH_SIZE + space.xs, paddingBottom: space.xs },
   title: { flex: 1 },
-  save: { maxWidth: '50%', marginRight: -space.sm },
+  name: { flexShrink: 1, minWidth: 0 },
+  count: { flexShrink: 0 },
+  save: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
 });

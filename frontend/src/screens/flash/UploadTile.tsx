@@ -31,10 +31,12 @@ export const UploadTile = memo(function UploadTile({
   const isRefused = FINAL_STATUSES.includes(statusOf(upload.fault));
   return (
     <View style={styles.tile}>
-      <LocalPhoto uri={upload.previewUri} {...size} />
+      <View style={styles.unsent}>
+        <LocalPhoto uri={upload.previewUri} {...size} />
+      </View>
       <PaletteProvider value={darkPalette}>
         {!hasFailed && (
-          <View style={styles.bottom}>
+          <View style={styles.progress}>
             <ProgressBar share={upload.progress} label={t('flash.uploads.progress')} />
           </View>
         )}

@@ -10,7 +10,17 @@ const DISC = 24;
 export const useTileStyles = themedStyles((palette) => ({
   tile: { borderRadius: radius.sm, backgroundColor: palette.fill, overflow: 'hidden' },
   top: { position: 'absolute', top: INSET, left: INSET, right: INSET },
-  bottom: { position: 'absolute', bottom: INSET, left: INSET, right: INSET },
+  bottom: { position: 'absolute', bottom: INSET, left: INSET, right: 0 },
+  progress: {
+    position: 'absolute',
+    bottom: INSET,
+    left: INSET,
+    right: INSET,
+    padding: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: SHADE,
+  },
+  unsent: { opacity: 0.6 },
   pill: {
     minHeight: DISC,
     maxWidth: '100%',

@@ -4,9 +4,6 @@ import type { TFunction } from 'i18next';
 /** Rounds down, so that it never promises more time than there is. `minute` is the start of the present one. */
 export function describeTimeLeft(expiresAt: string, minute: number, t: TFunction): string {
   const left = Date.parse(expiresAt) - (minute + MINUTE);
-  const time =
-    left >= HOUR
-      ? t('general.hours', { count: Math.floor(left / HOUR) })
-      : t('general.minutes', { count: Math.max(1, Math.floor(left / MINUTE)) });
-  return t('flash.timeLeft', { time });
+  if (left >= HOUR) return t('flash.hoursLeft', { hours: Math.floor(left / HOUR) });
+  return t('flash.minutesLeft', { minutes: Math.max(1, Math.floor(left / MINUTE)) });
 }
