@@ -1,10 +1,10 @@
-import { fork, type Serializable } from 'node:child_process';
+import { fork, type ChildProcess, type Serializable } from 'node:child_process';
 import { extname } from 'node:path';
 
 /** The child ran out of time or memory, or crashed. */
 export class ChildProcessGaveUp extends Error {}
 
-interface Job {
+export interface Job {
   /** The caller's `import.meta.url`. `<name>.process.ts` sits beside it, in the source and in the bundle. */
   beside: string;
   name: string;
@@ -12,27 +12,32 @@ interface Job {
   heapMegabytes: number;
 }
 
-/** Runs heavy work off the event loop, in a process that can be stopped and whose memory all comes back. */
-export function runInChildProcess<Result>(
-  { beside, name, timeout, heapMegabytes }: Job,
-  input: Serializable,
-): Promise<Result> {
-  const child = fork(new URL(`./${name}.process${extname(beside)}`, beside), {
+export const startChild = ({ beside, name, heapMegabytes }: Job): ChildProcess =>
+  fork(new URL(`./${name}.process${extname(beside)}`, beside), {
     execArgv: [`--max-old-space-size=${heapMegabytes}`],
     serialization: 'advanced',
     stdio: 'ignore',
-    killSignal: 'SIGKILL',
-    timeout,
   });
-  return new Promise((resolve, reject) => {
-    child.once('message', (result) => {
-      resolve(result as Result);
-      child.kill();
-    });
+
+export function askChild<Result>(
+  child: ChildProcess,
+  { name, timeout }: Job,
+  input: Serializable,
+): Promise<Result> {
+  const deadline = setTimeout(() => child.kill('SIGKILL'), timeout);
+  return new Promise<Result>((resolve, reject) => {
+    for (const event of ['error', 'exit']) child.removeAllListeners(event);
+    child.once('message', (result) => resolve(result as Result));
     child.on('error', reject);
     child.once('exit', () => reject(new ChildProcessGaveUp(name)));
     child.send(input);
-  });
+  }).finally(() => clearTimeout(deadline));
+}
+
+/** Runs heavy work off the event loop, in a process that can be stopped and whose memory all comes back. */
+export function runInChildProcess<Result>(job: Job, input: Serializable): Promise<Result> {
+  const child = startChild(job);
+  return askChild<Result>(child, job, input).finally(() => child.kill());
 }
 
 /** The other end: a `*.process.ts` file calls this once. */

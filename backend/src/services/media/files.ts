@@ -3,6 +3,15 @@ import type { MediaStorage } from '../../gateways/mediaStorage';
 
 export type Size = 'full' | (typeof photoWidths)[number];
 
+/** A photo as it is stored. */
+export interface Prints {
+  format: 'jpeg' | 'png';
+  width: number;
+  height: number;
+  placeholder: string;
+  files: { size: Size; bytes: Uint8Array }[];
+}
+
 export const fileName = (storageKey: string, size: Size): string => `${storageKey}-${size}`;
 
 export const fullSizeName = (storageKey: string): string => fileName(storageKey, 'full');

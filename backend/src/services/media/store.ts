@@ -8,8 +8,7 @@ import { memberships } from '../../models/groups';
 import { discardedFiles, media } from '../../models/media';
 import { membershipOf } from '../groups/membership';
 import { found, Refusal } from '../refusal';
-import type { Prints } from './develop';
-import { fileName, removeFiles } from './files';
+import { fileName, removeFiles, type Prints } from './files';
 
 const TIME_TO_CLAIM = 30 * MINUTE;
 

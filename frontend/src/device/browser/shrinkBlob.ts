@@ -1,11 +1,7 @@
+import { hasTransparency } from '@porchlight/common/rules/transparency';
 import type { Shape } from '../photos';
 
 const QUALITY = 0.9;
-
-function hasTransparency({ data }: ImageData): boolean {
-  for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha] !== 255) return true;
-  return false;
-}
 
 /** Gives an upright sRGB JPEG, or undefined for a picture that is transparent or does not decode whole. */
 export async function shrinkBlob(blob: Blob, { width, height }: Shape): Promise<Blob | undefined> {
@@ -16,6 +12,6 @@ export async function shrinkBlob(blob: Blob, { width, height }: Shape): Promise<
   pen.imageSmoothingQuality = 'high';
   pen.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  if (hasTransparency(pen.getImageData(0, 0, width, height))) return undefined;
+  if (hasTransparency(pen.getImageData(0, 0, width, height).data)) return undefined;
   return canvas.convertToBlob({ type: 'image/jpeg', quality: QUALITY });
 }

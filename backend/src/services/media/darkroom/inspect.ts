@@ -1,19 +1,16 @@
 import { mediaLimits } from '@porchlight/common/contracts/media';
-import type { Metadata } from 'sharp';
-import { Refusal } from '../refusal';
-import { withImage } from './imaging';
+import sharp, { type Metadata } from 'sharp';
+import { Refusal } from '../../refusal';
 
 /** JPEG, PNG, GIF, WebP, then HEIC and AVIF. Nothing else reaches a decoder: sharp would also draw SVG. */
 const photoSignature = /^(\xFF\xD8\xFF|\x89PNG|GIF8[79]a|RIFF.{4}WEBP|.{4}ftyp(he[iv][cx]|m[is]f1|avi[fs]))/s;
 
 const MOST_DECODER_MEGABYTES = 660;
-const LIGHT_DECODER_MEGABYTES = 80;
 
-export interface Inspection {
+interface Inspection {
   header: Metadata;
-  isHeic: boolean;
-  /** Needs so much memory that only one such photo may be decoded at a time. */
-  isHeavy: boolean;
+  /** About how much memory its decoder will hold. */
+  heldBytes: number;
 }
 
 export function refuseAsDamaged(): never {
@@ -32,13 +29,12 @@ function heldBytesPerPixel({ format, isProgressive, chromaSubsampling, channels,
 /** Judges a file by its first bytes and its header, before any pixel is decoded. */
 export async function inspectPhoto(data: Buffer): Promise<Inspection> {
   if (!photoSignature.test(data.toString('latin1', 0, 12))) throw new Refusal(415, 'notAPhoto');
-  const header = await withImage({ data, limitInputPixels: false, failOn: 'error' }, (image) =>
-    image.metadata().catch(refuseAsDamaged),
-  );
+  const header = await sharp(data, { limitInputPixels: false, failOn: 'error' })
+    .metadata()
+    .catch(refuseAsDamaged);
   const megapixels = (header.width * header.height) / 1e6;
   const held = heldBytesPerPixel(header);
   const limit = Math.min(mediaLimits.megapixels, Math.round(MOST_DECODER_MEGABYTES / held));
   if (megapixels > limit) throw new Refusal(413, 'photoTooManyPixels', { limit });
-  const isHeic = header.compression === 'hevc';
-  return { header, isHeic, isHeavy: isHeic || megapixels * held > LIGHT_DECODER_MEGABYTES };
+  return { header, heldBytes: megapixels * held * 1e6 };
 }

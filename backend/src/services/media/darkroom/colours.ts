@@ -1,5 +1,6 @@
 import { crc32, deflateSync } from 'node:zlib';
-import { toPixels, withImage, type Pixels } from './imaging';
+import sharp from 'sharp';
+import { imageOf, toPixels, type Pixels } from './imaging';
 
 /** A HEIF colour box that names the Display P3 primaries (12) in place of carrying a profile. */
 const DISPLAY_P3_BOX = Buffer.from('colrnclx\x00\x0C', 'latin1');
@@ -10,8 +11,8 @@ const PNG_HEADER_BYTES = 33;
 export async function namedProfileOf(file: Buffer): Promise<Buffer | undefined> {
   if (!file.subarray(0, HEIF_HEADER_BYTES).includes(DISPLAY_P3_BOX)) return undefined;
   const dot: Pixels = { data: Buffer.alloc(3), raw: { width: 1, height: 1, channels: 3 } };
-  const data = await withImage(dot, (image) => image.withIccProfile('p3').png().toBuffer());
-  return (await withImage({ data }, (image) => image.metadata())).icc;
+  const data = await imageOf(dot).withIccProfile('p3').png().toBuffer();
+  return (await sharp(data).metadata()).icc;
 }
 
 function profileChunk(profile: Buffer): Buffer {
@@ -24,11 +25,11 @@ function profileChunk(profile: Buffer): Buffer {
 
 /** sharp takes a source profile only from inside a file, so the pixels pass through a PNG that has it. */
 export async function convertToSrgb(pixels: Pixels, profile: Buffer): Promise<Pixels> {
-  const png = await withImage(pixels, (image) => image.png({ compressionLevel: 0 }).toBuffer());
+  const png = await imageOf(pixels).png({ compressionLevel: 0 }).toBuffer();
   const data = Buffer.concat([
     png.subarray(0, PNG_HEADER_BYTES),
     profileChunk(profile),
     png.subarray(PNG_HEADER_BYTES),
   ]);
-  return withImage({ data, failOn: 'error' }, toPixels);
+  return toPixels(sharp(data, { failOn: 'error' }));
 }
