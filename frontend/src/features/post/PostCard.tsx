@@ -50,6 +50,7 @@ export const PostCard = memo(function PostCard({ post }: { post: PostSummary }):
           <Photo
             mediaId={cover.mediaId}
             placeholder={cover.placeholder}
+            shape={cover}
             width={coverWidth}
             height={Math.round(coverWidth / COVER_SHAPE)}
             radius={cover.cornerRadius}

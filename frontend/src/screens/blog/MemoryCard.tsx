@@ -31,6 +31,7 @@ export function MemoryCard({ groupId }: { groupId: string }): ReactNode {
           <Photo
             mediaId={cover.mediaId}
             placeholder={cover.placeholder}
+            shape={cover}
             width={THUMBNAIL}
             height={THUMBNAIL}
             radius={radius.sm}

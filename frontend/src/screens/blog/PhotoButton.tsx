@@ -28,7 +28,7 @@ export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, .
   const name = photo.caption || t('blog.photoNumber', { number: photo.order + 1 });
   return (
     <Touchable label={`${name}, ${t('blog.comments', { count })}`} onPress={() => onOpen(photo.id)}>
-      <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} label={name} {...box} />
+      <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} label={name} {...box} />
       {(count > 0 || invites) && (
         <Row gap={space.xs} style={styles.badge}>
           <Icon glyph={MessageCircle} size={14} colour={darkPalette.text} />
