@@ -1,45 +1,48 @@
-import type {} from '@fastify/swagger';
 import { limits } from '@porchlight/common/limits';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from './context';
-import { answerErrors } from './plugins/errors';
+import { FaultsOnly } from './log';
+import { answerBrokenRequest, answerError, answerErrors } from './plugins/errors';
+import { securityHeaders } from './plugins/headers';
+import { readInput } from './plugins/input';
 import { limitPace } from './plugins/pace';
 import { requireSessions } from './plugins/signedIn';
+import { limitSlowClients, patience } from './plugins/slowClients';
 import { serveSockets } from './realtime/socketRoute';
 import * as routes from './routes';
-
-const apiHeaders = {
-  'cache-control': 'no-store',
-  'x-content-type-options': 'nosniff',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-};
 
 /** Adds an entry point's own pages or hooks, ahead of the API's routes. */
 export type Extension = (app: FastifyInstance) => Promise<void> | void;
 
 export async function buildApp(context: Context, extend?: Extension): Promise<FastifyInstance> {
   const log: FastifyBaseLogger = context.log;
+  const headers = securityHeaders(context.settings);
   const app = Fastify({
     loggerInstance: log,
     childLoggerFactory: () => log,
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new FaultsOnly(),
     exposeHeadRoutes: false,
     bodyLimit: limits.jsonBodyBytes,
     trustProxy: context.settings.TRUST_PROXY ?? false,
+    http: { headersTimeout: patience.headers },
+    connectionTimeout: patience.silence,
+    requestTimeout: patience.wholeRequest,
+    frameworkErrors: (error, request, reply) => answerError(error, request, reply.headers(headers)),
+    clientErrorHandler: answerBrokenRequest,
   });
-  app.setValidatorCompiler(validatorCompiler);
   // Services select exactly the contract's fields, and the tests hold every reply to its contract.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.addHook('onRequest', (_, reply, done) => {
-    reply.headers(apiHeaders);
+    reply.headers(headers);
     done();
   });
   answerErrors(app);
+  readInput(app);
+  limitSlowClients(app);
   await extend?.(app);
+  await limitPace(app, context);
   await serveSockets(app, context);
   requireSessions(app, context);
-  await limitPace(app, context.settings);
 
   for (const addRoutes of Object.values(routes))
     await app.register(async (scope) => addRoutes(scope, context));

@@ -2,7 +2,7 @@ import { config } from 'dotenv';
 import { connectDatabase } from './database/connect';
 import { appleGateway } from './gateways/apple';
 import { gatewaysFromSettings } from './gateways/fromSettings';
-import { createLog } from './log';
+import { createLog, logCrashes } from './log';
 import { browserAppFolder } from './paths';
 import { serveBrowserApp } from './plugins/browserApp';
 import { runUntilStopped, startServer } from './server';
@@ -10,7 +10,7 @@ import { readSettings } from './settings';
 
 config({ quiet: true });
 
-await runUntilStopped(() => {
+await runUntilStopped(async () => {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
   const context = {
@@ -20,5 +20,7 @@ await runUntilStopped(() => {
     clock: { now: () => new Date() },
     gateways: { ...gatewaysFromSettings(settings), apple: appleGateway(settings.APP_ID) },
   };
-  return startServer(context, (app) => serveBrowserApp(app, settings, browserAppFolder));
+  const stop = await startServer(context, (app) => serveBrowserApp(app, settings, browserAppFolder));
+  logCrashes(log);
+  return stop;
 });

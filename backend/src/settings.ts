@@ -27,6 +27,7 @@ const schema = z.object({
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')))
+    .refine((list) => !list.some((range) => range.endsWith('/0')), 'must not cover every address')
     .optional(),
   APP_ID: z.string().default('app.porchlight'),
   APPLE_TEAM_ID: z

@@ -98,7 +98,7 @@ test('a deleted account leaves its name and address nowhere in the database', as
   expect(files()).not.toEqual([]);
   const socket = await leaver.socket();
 
-  expect((await leaver.fetch('/me', { method: 'DELETE' })).status).toBe(204);
+  expect((await leaver.fetch('/me', { method: 'DELETE' })).status).toBe(200);
 
   for (const trace of ['zephyrine', leaver.email]) expect(await tablesHolding(trace)).toEqual([]);
   // Friends' notifications stay grouped by the id, which now leads nowhere. No row of the user's own is left.
@@ -159,7 +159,7 @@ test('an owner must first hand over or delete each group', async () => {
   await mo.call(membersApi.makeOwner, { params: shared, body: { userId: ana.id } });
   expect(await mo.attempt(meApi.delete)).toMatchObject(refusal);
   await mo.call(groupsApi.delete, { params: solo });
-  expect((await mo.attempt(meApi.delete)).status).toBe(204);
+  expect((await mo.attempt(meApi.delete)).status).toBe(200);
   expect(await ana.call(groupsApi.get, { params: shared })).toMatchObject({ memberCount: 1, role: 'owner' });
 });
 
@@ -173,7 +173,7 @@ test('a group handed to someone just as they leave for good still has an owner',
     ]);
     expect([
       [200, 409],
-      [404, 204],
+      [404, 200],
     ]).toContainEqual(answers.map(({ status }) => status));
   }
 });

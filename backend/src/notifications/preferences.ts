@@ -49,7 +49,7 @@ export async function muteGroup(
 
 /** A token moves to whoever signed in on its device last. */
 export async function registerDevice(
-  { db, gateways }: Context,
+  { db, gateways, log }: Context,
   { sessionId }: Viewer,
   token: string,
 ): Promise<void> {
@@ -57,7 +57,8 @@ export async function registerDevice(
     await tx.delete(pushTokens).where(or(eq(pushTokens.token, token), eq(pushTokens.sessionId, sessionId)));
     await tx.insert(pushTokens).values({ sessionId, token }).onConflictDoNothing();
   });
-  await gateways.push?.register(token).catch(() => {
+  await gateways.push?.register(token).catch((error: unknown) => {
+    log.error({ err: error }, 'A device was not registered for pushes');
     throw new Refusal(503, 'serverFault');
   });
 }

@@ -9,17 +9,15 @@ const hashedFile = /[\\/](_expo|assets)[\\/]/;
 
 /** Serves the exported browser app under /app/. Any path that is no file is one of its screens. */
 export async function serveBrowserApp(app: FastifyInstance, settings: Settings, root: string): Promise<void> {
-  const secure = settings.PUBLIC_URL.startsWith('https:');
   const crashReports = settings.SENTRY_DSN ? [new URL(settings.SENTRY_DSN).origin] : [];
   await app.register(async (pages) => {
     pages.addHook('onRoute', (route) => {
       route.config = { ...route.config, open: true };
-      route.schema = { hide: true };
     });
     // The API's policy allows nothing, and would win over helmet's.
     pages.addHook('onRequest', async (_, reply) => void reply.removeHeader('content-security-policy'));
     await pages.register(helmet, {
-      hsts: secure,
+      hsts: false,
       contentSecurityPolicy: {
         useDefaults: false,
         directives: {
@@ -47,6 +45,7 @@ export async function serveBrowserApp(app: FastifyInstance, settings: Settings, 
     pages.addHook('onSend', async (request, reply) => {
       const lasting = reply.statusCode < 400 && hashedFile.test(request.url);
       reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+      reply.header('permissions-policy', 'camera=(), microphone=(), geolocation=()');
     });
     pages.get('/', (_, reply) => reply.redirect('/app/'));
     pages.get('/app', (_, reply) => reply.redirect('/app/'));

@@ -1,21 +1,16 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { readFieldFault, type ErrorBody } from '@porchlight/common/contracts/errors';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { routeOf } from '../log';
 import { Refusal } from '../services/refusal';
 import { wordsIn } from '../services/translator';
 
-const MOST_FIELDS_REPORTED = 20;
 const FOREIGN_KEY_VIOLATION = '23503';
 
 function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (error.validation) {
-    const fields = error.validation
-      .slice(0, MOST_FIELDS_REPORTED)
-      .reverse()
-      .map(({ instancePath, message }) => [instancePath.slice(1).replaceAll('/', '.') || 'body', message]);
-    return new Refusal(400, 'invalid', { fields: Object.fromEntries(fields) as Record<string, string> });
-  }
   if (error.statusCode === 413) return new Refusal(413, 'tooLarge');
   if (error.statusCode && error.statusCode < 500) return new Refusal(400, 'unreadable');
   // What a write points to was deleted while the write ran.
@@ -35,18 +30,42 @@ export function errorBodyOf({ code, details }: Pick<Refusal, 'code' | 'details'>
   return { error: { code, message, ...details } };
 }
 
+export function answerError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const refusal = asRefusal(error);
+  reply.type('application/json');
+  if (refusal) return reply.code(refusal.status).send(errorBodyOf(refusal));
+  request.log.error({ err: error, route: routeOf(request) }, 'A request failed');
+  return reply.code(500).send(errorBodyOf({ code: 'serverFault', details: {} }));
+}
+
+function refusalOfBroken(code: string | undefined): Refusal {
+  if (code === 'ERR_HTTP_REQUEST_TIMEOUT') return new Refusal(408, 'tooSlow');
+  return code === 'HPE_HEADER_OVERFLOW' ? new Refusal(431, 'tooLarge') : new Refusal(400, 'unreadable');
+}
+
+/** For what Node could not read as a request, so that there is only a socket to answer on. */
+export function answerBrokenRequest({ code }: NodeJS.ErrnoException, socket: Socket): void {
+  if (socket.writable) {
+    const refusal = refusalOfBroken(code);
+    const body = JSON.stringify(errorBodyOf(refusal));
+    const head = [
+      `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}`,
+      'connection: close',
+      'content-type: application/json; charset=utf-8',
+      `content-length: ${Buffer.byteLength(body)}`,
+    ];
+    socket.write([...head, '', body].join('\r\n'));
+  }
+  socket.destroy();
+}
+
 export function answerErrors(app: FastifyInstance): void {
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'notFound');
   });
-  app.setErrorHandler<FastifyError | Refusal>((error, request, reply) => {
-    const refusal = asRefusal(error);
-    reply.type('application/json');
-    if (refusal) return reply.code(refusal.status).send(errorBodyOf(refusal));
-    request.log.error(
-      { err: error, route: `${request.method} ${request.routeOptions.url}` },
-      'A request failed',
-    );
-    return reply.code(500).send(errorBodyOf({ code: 'serverFault', details: {} }));
-  });
+  app.setErrorHandler(answerError);
 }

@@ -1,8 +1,11 @@
 import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
+import { networkOf } from '../routes/networkOf';
 import { Refusal } from '../services/refusal';
 import { findViewer, type Viewer } from '../services/sessions';
+import { MinuteTally } from './tally';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -14,20 +17,40 @@ declare module 'fastify' {
   }
 }
 
+const MOST_DOUBTFUL_WAITING = 200;
+
 const offeredToken = new RegExp(`^${realtimeProtocol}, *(\\S+)$`);
 
 export const sessionTokenOf = ({ headers }: FastifyRequest): string | undefined =>
   headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ??
   headers['sec-websocket-protocol']?.match(offeredToken)?.[1];
 
+/**
+ * Networks that keep sending bad tokens have theirs looked up one at a time, which leaves the database to
+ * everyone else. They are not shut out, since friends with good tokens may share the network.
+ */
+function tokenChecker(context: Context): (request: FastifyRequest, token: string) => Promise<Viewer> {
+  const badTokens = new MinuteTally();
+  const oneAtATime = pLimit(1);
+  return async (request, token) => {
+    const isDoubtful =
+      !badTokens.isEmpty && badTokens.of(networkOf(request)) >= context.settings.WRITES_PER_MINUTE;
+    if (isDoubtful && oneAtATime.pendingCount >= MOST_DOUBTFUL_WAITING) throw new Refusal(429, 'tooFast');
+    const viewer = await (isDoubtful ? oneAtATime(findViewer, context, token) : findViewer(context, token));
+    if (viewer) return viewer;
+    badTokens.add(networkOf(request));
+    throw isDoubtful ? new Refusal(429, 'tooFast') : new Refusal(401, 'signedOut');
+  };
+}
+
 /** Every route needs a session, unless its config says `open`. */
 export function requireSessions(app: FastifyInstance, context: Context): void {
+  const viewerOf = tokenChecker(context);
   app.decorateRequest('viewer', null);
   app.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.open) return;
     const token = sessionTokenOf(request);
-    const viewer = token && (await findViewer(context, token));
-    if (!viewer) throw new Refusal(401, 'signedOut');
-    request.viewer = viewer;
+    if (!token) throw new Refusal(401, 'signedOut');
+    request.viewer = await viewerOf(request, token);
   });
 }

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { errorBodyOf } from '../plugins/errors';
 import { sendMessage } from '../services/chat/sending';
 import type { Outgoing } from '../services/outgoing';
-import { Refusal } from '../services/refusal';
+import { Refusal, refusalOfInput } from '../services/refusal';
 import { findViewer } from '../services/sessions';
 
 type Answer = Outgoing<ServerFrame>;
@@ -34,10 +34,7 @@ function refusalFrame(
 async function obey(context: Context, token: string, sent: unknown): Promise<Answer> {
   if (sent === undefined) throw new Refusal(400, 'unreadable');
   const { data: frame, error } = clientFrame.safeParse(sent);
-  if (error) {
-    const faults = error.issues.map(({ path, message }) => [path.join('.') || 'frame', message] as const);
-    throw new Refusal(400, 'invalid', { fields: Object.fromEntries(faults.reverse()) });
-  }
+  if (error) throw refusalOfInput(error.issues, 'frame');
   if (frame.type === 'ping') return { type: 'pong', serverTime: context.clock.now().toISOString() };
 
   // Read for each message, since premium decides which profile it carries.

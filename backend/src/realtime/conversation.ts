@@ -1,6 +1,6 @@
 import { closeCodes } from '@porchlight/common/contracts/realtime';
-import { MINUTE } from '@porchlight/common/durations';
 import type { Context } from '../context';
+import type { MinuteTally } from '../plugins/tally';
 import { answerFrame, refuseAsTooFast } from './answerFrame';
 import type { Connection } from './connection';
 import { checkSessions } from './heartbeat';
@@ -8,13 +8,12 @@ import { checkSessions } from './heartbeat';
 /** With this many frames unanswered the socket is not read, so the rest wait on the client's side. */
 const MOST_UNANSWERED = 16;
 
-/** Says hello, then answers a socket's frames one at a time, in the order they came. */
-export function converse(context: Context, connection: Connection, token: string): void {
+/** Says hello, then answers a socket's frames one at a time, in order. A user's sockets share one pace. */
+export function converse(context: Context, connection: Connection, token: string, frames: MinuteTally): void {
   const { socket } = connection;
   const { clock, settings } = context;
   let turn = Promise.resolve();
   let unanswered = 0;
-  let minute = { startedAt: performance.now(), frames: 0 };
 
   function inTurn(step: () => Promise<void>): void {
     if (++unanswered === MOST_UNANSWERED) socket.pause();
@@ -33,8 +32,7 @@ export function converse(context: Context, connection: Connection, token: string
   });
 
   socket.on('message', (data) => {
-    if (performance.now() - minute.startedAt >= MINUTE) minute = { startedAt: performance.now(), frames: 0 };
-    const excess = ++minute.frames - settings.WRITES_PER_MINUTE;
+    const excess = frames.add(connection.userId) - settings.WRITES_PER_MINUTE;
     if (excess > settings.WRITES_PER_MINUTE) return socket.close(closeCodes.tooMany);
     inTurn(async () => {
       const text = String(data);

@@ -13,7 +13,7 @@ type Handler<E extends Endpoint> = (
 
 /** Serves a contract: its schemas check what comes in, and type what goes out. */
 export function serve<E extends Endpoint>(app: FastifyInstance, endpoint: E, handler: Handler<E>): void {
-  const { method, path, summary, open, params, query, body, response, bodyLimit } = endpoint;
+  const { method, path, open, params, query, body, response, bodyLimit } = endpoint;
   const status = endpoint.status ?? (response ? 200 : 204);
   app.route({
     method,
@@ -21,8 +21,6 @@ export function serve<E extends Endpoint>(app: FastifyInstance, endpoint: E, han
     bodyLimit,
     config: { open },
     schema: {
-      summary,
-      ...(open && { security: [] }),
       ...(params && { params }),
       ...(query && { querystring: query }),
       ...(body && { body }),

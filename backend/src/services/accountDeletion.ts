@@ -1,3 +1,4 @@
+import type { User } from '@porchlight/common/contracts/me';
 import { and, eq, inArray, notExists } from 'drizzle-orm';
 import type { Context } from '../context';
 import { groups, profiles } from '../models/groups';
@@ -6,17 +7,20 @@ import { postPhotos, posts } from '../models/posts';
 import { users } from '../models/users';
 import { announce, announceChange } from './announce';
 import { dropMembership, lockUser } from './groups/membership';
+import type { Outgoing } from './outgoing';
 import { Refusal } from './refusal';
 import type { Viewer } from './sessions';
 import { forgetSignInLinks } from './signIn/links';
+import { getUser } from './users';
 
 /** Foreign keys do the rest: what was the user's alone goes, and what they wrote loses its author. */
-export function deleteAccount(
-  { db }: Context,
+export async function deleteAccount(
+  context: Context,
   viewer: Viewer,
   choice: { posts: 'keep' | 'delete' },
-): Promise<void> {
-  return db.transaction(async (tx) => {
+): Promise<Outgoing<User>> {
+  const user = await getUser(context, viewer.id);
+  await context.db.transaction(async (tx) => {
     const { id: userId, email } = await lockUser(tx, viewer.id);
     if (await tx.$count(groups, eq(groups.ownerId, userId))) throw new Refusal(409, 'ownsGroups');
 
@@ -47,4 +51,5 @@ export function deleteAccount(
     await tx.delete(users).where(eq(users.id, userId));
     await announce(tx, { kind: 'signedOut', userId });
   });
+  return user;
 }

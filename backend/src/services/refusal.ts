@@ -1,6 +1,9 @@
 import type { ErrorBody, ErrorCode } from '@porchlight/common/contracts/errors';
+import type { z } from 'zod';
 
-type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 409 | 413 | 415 | 429 | 503;
+const MOST_FIELDS_REPORTED = 20;
+
+type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 408 | 409 | 413 | 415 | 429 | 431 | 503;
 
 /** A request that the rules turn down. The caller gets the code and its words. */
 export class Refusal extends Error {
@@ -11,6 +14,14 @@ export class Refusal extends Error {
   ) {
     super(code);
   }
+}
+
+/** Names each field's first fault. `whole` is the name for the input itself. */
+export function refusalOfInput(issues: z.core.$ZodIssue[], whole: string): Refusal {
+  const faults = issues
+    .slice(0, MOST_FIELDS_REPORTED)
+    .map(({ path, message }) => [path.join('.') || whole, message] as const);
+  return new Refusal(400, 'invalid', { fields: Object.fromEntries(faults.reverse()) });
 }
 
 export function found<Value>(value: Value | null | undefined): Value {

@@ -11,6 +11,10 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The JSON reply. Left out when the reply is empty or a file. */
   response?: z.ZodType;
+  /** The media type of a body that is a file. */
+  takes?: string;
+  /** The media types of a reply that is a file. */
+  gives?: readonly string[];
   /** 200 when there is a `response`, otherwise 204. */
   status?: 200 | 201 | 202;
   bodyLimit?: number;

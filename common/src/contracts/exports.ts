@@ -13,6 +13,7 @@ export const exportsApi = {
     summary: "A group's blog as a zip of web pages with their photos",
     params: byId,
     query: z.object({ zone: zone.default('UTC') }),
+    gives: ['application/zip'],
     status: 200,
   }),
   blogSize: endpoint({
@@ -22,7 +23,13 @@ export const exportsApi = {
     params: byId,
     response: exportSize,
   }),
-  mine: endpoint({ method: 'GET', path: '/me/export', summary: 'My own data as a zip', status: 200 }),
+  mine: endpoint({
+    method: 'GET',
+    path: '/me/export',
+    summary: 'My own data as a zip',
+    gives: ['application/zip'],
+    status: 200,
+  }),
   mineSize: endpoint({
     method: 'GET',
     path: '/me/export/size',

@@ -13,13 +13,23 @@ export const isStorable = (value: string): boolean => !unstorable.test(value);
 /** Counts as people do: an emoji is one character, not two. */
 export const characterCount = (value: string): number => Array.from(value).length;
 
+// Half-width voicing signs become marks when they are decomposed.
+const pileOfMarks = /[\uFF9E\uFF9F\p{M}]{31}/u;
+
+/** Leaves alone a text with more marks on one letter than any language has: sorting those takes quadratic time. */
+export const normalized = (text: string, form: 'NFC' | 'NFKD' = 'NFC'): string =>
+  pileOfMarks.test(text) ? text : text.normalize(form);
+
+const fitsIn = (max: number, text: string): boolean =>
+  text.length <= max || (text.length <= 2 * max && characterCount(text) <= max);
+
 function boundedText(min: number, max: number, tidy: (value: string) => string): z.ZodString {
   return z
     .string()
-    .overwrite((value) => tidy(value.normalize()).trim())
+    .overwrite((value) => tidy(normalized(value)).trim())
     .refine(isStorable, fieldFault('badCharacters'))
     .refine((value) => value.length >= min, fieldFault('required'))
-    .refine((value) => value.length <= max || characterCount(value) <= max, fieldFault('tooLong', max))
+    .refine((value) => fitsIn(max, value), fieldFault('tooLong', max))
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -36,9 +46,16 @@ const inSupportedYears = (value: string): boolean => {
   return year >= limits.firstYear && year <= limits.lastYear;
 };
 
+// No zone is further from UTC, and PostgreSQL refuses such offsets.
+const impossibleOffset = /[+-](1[5-9]|2\d):\d\d$/;
+
 export const id = z.uuid().toLowerCase();
 export const byId = z.object({ id });
-export const instant = z.iso.datetime({ offset: true }).refine(inSupportedYears, fieldFault('badDate'));
+export const instant = z.iso
+  .datetime({ offset: true })
+  .max(40)
+  .refine(inSupportedYears, fieldFault('badDate'))
+  .refine((value) => !impossibleOffset.test(value), fieldFault('badValue'));
 /** A calendar date, YYYY-MM-DD, the same in every zone. */
 export const day = z.iso.date().refine(inSupportedYears, fieldFault('badDate'));
 export const hexColour = z

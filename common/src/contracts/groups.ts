@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import { z } from 'zod';
 import { bareCode, INVITE_CODE_LENGTH, inviteCodeIn } from '../rules/links';
 import { author } from './author';
@@ -27,6 +28,15 @@ export const coverColours = [
 ] as const;
 
 export const personalColour = '#52606D';
+
+function nearestCover(colour: string): string {
+  const wanted = colord(colour).toRgb();
+  const distanceTo = (cover: string): number => {
+    const { r, g, b } = colord(cover).toRgb();
+    return Math.hypot(r - wanted.r, g - wanted.g, b - wanted.b);
+  };
+  return coverColours.reduce((best, cover) => (distanceTo(cover) < distanceTo(best) ? cover : best));
+}
 
 export const role = z.enum(['owner', 'member']);
 
@@ -65,7 +75,10 @@ export type GroupSummary = z.infer<typeof groupSummary>;
 export const newGroup = z.object({
   id: id.optional(),
   name: line(1, 40),
-  colour: hexColour.pipe(z.enum(coverColours)).optional(),
+  colour: hexColour
+    .overwrite(nearestCover)
+    .describe(`Stands for the nearest of ${coverColours.join(', ')}`)
+    .optional(),
 });
 export type NewGroup = z.infer<typeof newGroup>;
 

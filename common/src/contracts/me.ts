@@ -40,7 +40,8 @@ export const meApi = {
   delete: endpoint({
     method: 'DELETE',
     path: '/me',
-    summary: 'Delete my account, once I own no group',
+    summary: 'Delete my account, once I own no group; gives it as it was',
     query: z.object({ posts: z.enum(['keep', 'delete']).default('keep') }),
+    response: user,
   }),
 };

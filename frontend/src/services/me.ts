@@ -41,5 +41,5 @@ export function useMeAsChanged(): User | undefined {
 
 export const useDeleteMe = (
   onDeleted: () => Promise<void>,
-): UseMutationResult<undefined, Error, 'keep' | 'delete'> =>
+): UseMutationResult<User, Error, 'keep' | 'delete'> =>
   useMutation({ mutationFn: (posts) => call(meApi.delete, { query: { posts } }), onSuccess: onDeleted });

@@ -1,3 +1,5 @@
+import { normalized } from '@porchlight/common/contracts/fields';
+
 /** Letters that Unicode does not split into a base and an accent. */
 const plainLetters: Record<string, string> = {
   ł: 'l',
@@ -17,12 +19,12 @@ const oddLetter = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g');
 
 /** Drops case, accents, width and invisible characters, so that Café, CAFE and ｃａｆｅ are one word. */
 export const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(oddLetter, (letter) => plainLetters[letter] ?? letter)
-    .normalize();
+  normalized(
+    normalized(text, 'NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]|\p{Default_Ignorable_Code_Point}/gu, '')
+      .replace(oddLetter, (letter) => plainLetters[letter] ?? letter),
+  );
 
 const CJK = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー`;
 const WORD_CHARACTER = String.raw`(?![${CJK}])[\p{L}\p{N}\p{M}]`;

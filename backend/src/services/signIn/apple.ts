@@ -21,7 +21,7 @@ const appleClaims = z.object({
 });
 
 async function verifiedClaims(
-  { gateways: { apple }, clock }: Context,
+  { gateways: { apple }, clock, log }: Context,
   idToken: string,
 ): Promise<z.infer<typeof appleClaims>> {
   if (!apple) throw new Refusal(400, 'appleRefused');
@@ -31,6 +31,7 @@ async function verifiedClaims(
     } catch (error) {
       if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys)
         throw error;
+      log.error({ err: error }, "Apple's keys could not be fetched");
       throw new Refusal(503, 'appleUnreachable');
     }
   };

@@ -72,6 +72,7 @@ export const errors = {
   idTaken: "That couldn't be saved. Please start it again.",
   tooLarge: "That's too large to send.",
   tooFast: "That's a lot of tries. Wait a little, then try again.",
+  tooSlow: 'That took too long to send. Check your connection and try again.',
   serverFault: 'Something went wrong on our side. Please try again.',
   unreachable: "Porchlight can't be reached. Check your connection and try again.",
   deviceFault: "That didn't work on this device. Please try again.",

@@ -76,6 +76,7 @@ export const errors = {
   idTaken: 'No se pudo guardar. Vuelve a empezar.',
   tooLarge: 'Es demasiado grande para enviarlo.',
   tooFast: 'Son muchos intentos. Espera un poco y vuelve a probar.',
+  tooSlow: 'El envío tardó demasiado. Revisa tu conexión e inténtalo de nuevo.',
   serverFault: 'Algo falló por nuestra parte. Vuelve a intentarlo.',
   unreachable: 'No se puede conectar con Porchlight. Revisa tu conexión y vuelve a probar.',
   deviceFault: 'No funcionó en este dispositivo. Vuelve a intentarlo.',

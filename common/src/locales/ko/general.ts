@@ -68,6 +68,7 @@ export const errors = {
   idTaken: '저장하지 못했어요. 처음부터 다시 해 주세요.',
   tooLarge: '너무 커서 보낼 수 없어요.',
   tooFast: '시도가 너무 많아요. 잠시 후 다시 해 주세요.',
+  tooSlow: '보내는 데 시간이 너무 오래 걸렸어요. 연결을 확인하고 다시 시도해 주세요.',
   serverFault: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
   unreachable: 'Porchlight에 연결할 수 없어요. 연결을 확인하고 다시 시도해 주세요.',
   deviceFault: '이 기기에서 완료하지 못했어요. 다시 시도해 주세요.',

@@ -80,6 +80,7 @@ export const errors = {
   idTaken: 'Nie udało się zapisać. Zacznij od nowa.',
   tooLarge: 'To jest za duże, aby wysłać.',
   tooFast: 'Za dużo prób. Odczekaj chwilę i spróbuj ponownie.',
+  tooSlow: 'Wysyłanie trwało zbyt długo. Sprawdź połączenie i spróbuj ponownie.',
   serverFault: 'Coś poszło nie tak po naszej stronie. Spróbuj ponownie.',
   unreachable: 'Brak połączenia z Porchlight. Sprawdź sieć i spróbuj ponownie.',
   deviceFault: 'Nie udało się na tym urządzeniu. Spróbuj ponownie.',

@@ -1,0 +1,27 @@
+import { isUtf8 } from 'node:buffer';
+import { fieldFault } from '@porchlight/common/contracts/errors';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { Refusal, refusalOfInput } from '../services/refusal';
+
+export const hasBody = ({ headers }: FastifyRequest): boolean =>
+  headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
+
+/** Bodies are JSON in UTF-8, held to their contracts. An empty one is none, whatever type it is labelled with. */
+export function readInput(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (bytes.length === 0) done(null);
+    else if (isUtf8(bytes)) void parseJson(request, bytes.toString(), done);
+    else done(new Refusal(400, 'unreadable'));
+  });
+  app.addContentTypeParser('*', (request, _, done) => {
+    if (request.is404 || !hasBody(request)) done(null);
+    else done(new Refusal(400, 'invalid', { fields: { 'content-type': fieldFault('badValue') } }));
+  });
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error: refusalOfInput(error.issues, 'body') } : { value: data };
+  });
+}
