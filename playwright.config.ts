@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './tests/support/chromium';
+import { chromiumPath } from './dev/server/chromium';
 
 export default defineConfig({
   testDir: 'tests/e2e',

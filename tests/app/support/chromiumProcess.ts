@@ -1,6 +1,6 @@
 // Playwright cannot load inside Jest's React Native environment, so it runs here and takes orders by IPC.
 import { chromium, type Page } from '@playwright/test';
-import { chromiumPath } from '../../support/chromium';
+import { chromiumPath } from '../../../dev/server/chromium';
 
 const launching = chromium.launch({ executablePath: chromiumPath(), args: ['--disable-gpu'] });
 const pages = new Map<number, Page>();

@@ -1,6 +1,6 @@
 import which from 'which';
 
-export function chromiumPath() {
+export function chromiumPath(): string {
   const found =
     process.env.CHROMIUM_PATH ||
     ['chromium', 'chromium-browser', 'google-chrome']
