@@ -3,9 +3,9 @@ import { rgbaToThumbHash } from 'thumbhash';
 import { widthsOf, type Prints, type Size } from '../files';
 import { fitWithin, imageOf, toPixels, type Pixels } from './imaging';
 
-const FULL_SIZE_JPEG = { quality: 86 };
-const SMALLER_WEBP = { quality: 70, effort: 2 };
-const PLACEHOLDER_SIDE = 32;
+export const FULL_SIZE_JPEG = { quality: 86 };
+export const SMALLER_WEBP = { quality: 70, effort: 2 };
+export const PLACEHOLDER_SIDE = 32;
 
 async function placeholderOf(pixels: Pixels): Promise<string> {
   const { data, raw } = await toPixels(fitWithin(imageOf(pixels), PLACEHOLDER_SIDE).ensureAlpha());
