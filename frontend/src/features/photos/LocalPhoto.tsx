@@ -1,5 +1,7 @@
+import { PHOTO_PAPER } from '@porchlight/common/rules/postType';
 import { Image } from 'expo-image';
 import { memo, useState, type ReactNode } from 'react';
+import { usePalette } from '../../contexts/palette';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 
 /** A file on this device. Its space stays empty when the device cannot decode it. */
@@ -8,6 +10,7 @@ export const LocalPhoto = memo(function LocalPhoto({
   ...frame
 }: PhotoFrameProps & { uri?: string }): ReactNode {
   const [undecodable, setUndecodable] = useState<string>();
+  const backgroundColor = usePalette().isDark ? PHOTO_PAPER : undefined;
   return (
     <PhotoFrame {...frame}>
       {!!uri && uri !== undecodable && (
@@ -18,7 +21,7 @@ export const LocalPhoto = memo(function LocalPhoto({
           loading="eager"
           onError={() => setUndecodable(uri)}
           alt=""
-          style={{ width: frame.width, height: frame.height }}
+          style={{ width: frame.width, height: frame.height, backgroundColor }}
         />
       )}
     </PhotoFrame>

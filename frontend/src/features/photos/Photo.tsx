@@ -1,4 +1,5 @@
 import { photoWidths } from '@porchlight/common/contracts/media';
+import { PHOTO_PAPER } from '@porchlight/common/rules/postType';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -11,8 +12,6 @@ import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 /** Stretching this little cannot be seen, and spares a download several times as large. */
 const MOST_STRETCH = 1.2;
 const FADE_IN = 120;
-/** Lies under a transparent picture on a dark ground, where black ink would vanish. White ink shows on it too. */
-const PAPER = '#B9B5AE';
 
 interface Props extends PhotoFrameProps {
   mediaId: string;
@@ -47,7 +46,7 @@ export const Photo = memo(function Photo({
   const access = useMediaAccess();
   const isOnline = useOnline();
   const isStill = useReducedMotion();
-  const backgroundColor = usePalette().isDark && isTransparent(placeholder) ? PAPER : undefined;
+  const backgroundColor = usePalette().isDark && isTransparent(placeholder) ? PHOTO_PAPER : undefined;
   const { ServerImage } = access.photos;
 
   // Offline, a size that was seen before beats a blur. Back online, a photo that failed gets another try.

@@ -10,7 +10,7 @@ const DISC = 24;
 export const useTileStyles = themedStyles((palette) => ({
   tile: { borderRadius: radius.sm, backgroundColor: palette.fill, overflow: 'hidden' },
   top: { position: 'absolute', top: INSET, left: INSET, right: INSET },
-  bottom: { position: 'absolute', bottom: INSET, left: INSET, right: 0 },
+  bottom: { position: 'absolute', bottom: INSET, left: INSET, right: 3 },
   progress: {
     position: 'absolute',
     bottom: INSET,
