@@ -20,6 +20,19 @@
       #root {
         display: flex;
       }
+      html:lang(ko) {
+        word-break: keep-all;
+      }
+      /* A ring in two tones shows on any theme. Text fields draw their own. */
+      :is(button, [role]):focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+        box-shadow: 0 0 0 2px Canvas;
+      }
+      :is([tabindex='-1'], [role='textbox']):focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
       /* Firefox would thicken a face that is bold already. */
       @supports (-moz-appearance: none) {
         body {

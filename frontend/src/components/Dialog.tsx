@@ -6,6 +6,7 @@ import { radius, space } from '../theme/scales';
 import { Button } from './Button';
 import type { Question } from './feedback';
 import { Text } from './Text';
+import { useBrowserBack } from './useWebPage';
 
 interface Props {
   question: Question<unknown>;
@@ -16,6 +17,7 @@ export function Dialog({ question: { title, message, choices, cancelLabel }, onA
   const { t } = useTranslation();
   const styles = useStyles();
   const cancel = (): void => onAnswer(undefined);
+  useBrowserBack(cancel);
   return (
     <Modal
       transparent
@@ -25,7 +27,8 @@ export function Dialog({ question: { title, message, choices, cancelLabel }, onA
       onRequestClose={cancel}
     >
       <ScrollView contentContainerStyle={styles.scrim}>
-        <View style={styles.card}>
+        {/* Takes the first focus, so that a second Enter cannot agree to something unread. */}
+        <View tabIndex={-1} style={styles.card}>
           <Text role="heading" aria-level={2} kind="heading">
             {title}
           </Text>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/scales';
 import { IconButton } from './IconButton';
+import { ScreenTitle } from './ScreenTitle';
 import { Text } from './Text';
 
 interface Props {
@@ -31,14 +32,9 @@ export function Header({ title, subtitle, onBack, closes, children }: Props): Re
       )}
       <View style={[styles.titles, !onBack && styles.first]}>
         {!!title && (
-          <Text
-            role="heading"
-            kind={onBack ? 'heading' : 'title'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
+          <ScreenTitle kind={onBack ? 'heading' : 'title'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
-          </Text>
+          </ScreenTitle>
         )}
         {!!subtitle && (
           <Text kind="meta" numberOfLines={title ? 1 : 2} maxFontSizeMultiplier={1.4}>

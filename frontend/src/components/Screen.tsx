@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, usePalette } from '../contexts/palette';
 import { COLUMN_WIDTH } from '../theme/scales';
 import { OfflineBar } from './OfflineBar';
+import { useCoverable } from './useWebPage';
 
 /** Like `useIsFocused`, but it also works before sign-in, where there is no navigator. */
 function useIsOnTop(): boolean {
@@ -36,10 +37,11 @@ function TopBars(): ReactNode {
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const column = useCoverable();
   const paddingBottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.ground}>
-      <View role="main" style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
+      <View ref={column} role="main" style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
         <TopBars />
         {children}
       </View>

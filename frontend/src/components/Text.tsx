@@ -18,6 +18,7 @@ export function Text({ kind = 'body', tone, centred, style, ...rest }: Props): R
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       {...rest}
       style={[styles[kind], titleFace, centred && styles.centred, { color }, style]}
     />

@@ -14,6 +14,7 @@ import type { DeviceCalendar } from './deviceCalendar';
 import type { Reminders } from './reminders';
 import type { AppleSignIn } from './appleSignIn';
 import type { Links } from './links';
+import type { WebPage } from './webPage';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
 export interface Device {
@@ -22,6 +23,7 @@ export interface Device {
   tokenVault: TokenVault;
   photos: Photos;
   links: Links;
+  webPage?: WebPage;
   /** Opens the system's share sheet. Some browsers have none. */
   share?(text: string): Promise<void>;
   appleSignIn?: AppleSignIn;

@@ -1,5 +1,6 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { FeedbackHost } from '../components/FeedbackHost';
+import { usePageLanguage } from '../components/useWebPage';
 import { useDevice } from '../contexts/device';
 import { useSessionState } from '../contexts/session';
 import { useRemindersEndWithSession } from '../features/reminders/useReminders';
@@ -16,6 +17,7 @@ export function FrontDoor(): ReactNode {
   // Runs before the navigator rewrites a browser's address.
   useLayoutEffect(() => links.listen(noteLink), [links]);
   useRemindersEndWithSession();
+  usePageLanguage();
   const wayIn = token ? <LinkScreen key={token} token={token} /> : <SignInScreen />;
   return (
     <>

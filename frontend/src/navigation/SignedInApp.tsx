@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { usePalette } from '../contexts/palette';
@@ -15,7 +14,6 @@ import { linking } from './linking';
 import { RootStack } from './RootStack';
 
 export function SignedInApp(): ReactNode {
-  const { t } = useTranslation();
   const me = useMe();
   const { isDark, ground, text, accent, hairline } = usePalette();
   const theme = useMemo(
@@ -52,11 +50,7 @@ export function SignedInApp(): ReactNode {
   return (
     <>
       {me.data.displayName ? (
-        <NavigationContainer
-          theme={theme}
-          linking={linking}
-          documentTitle={{ formatter: () => t('general.appName') }}
-        >
+        <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
           <RootStack />
           <BackgroundWork />
           <WaitingInvite />

@@ -14,6 +14,7 @@ import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import { PostEditorScreen } from '../screens/editor/PostEditorScreen';
 import type { Routes, ScreenProps } from '../utils/routes';
 import { EntryScreen } from '../screens/calendar/entry/EntryScreen';
+import { NotFoundScreen } from './NotFoundScreen';
 
 export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: ComponentType<ScreenProps<Name>> } = {
   // Screens that cover the tabs.
@@ -29,6 +30,7 @@ export const stackScreens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Component
   ThemeEditor: ThemeEditorScreen,
   EventEditor: EventEditorScreen,
   OtherCalendars: OtherCalendarsScreen,
+  NotFound: NotFoundScreen,
   Inbox: InboxScreen,
   NotificationSettings: NotificationSettingsScreen,
 };

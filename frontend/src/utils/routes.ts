@@ -38,6 +38,7 @@ export type Routes = {
   NotificationSettings: undefined;
   ExportBlogs: undefined;
   DeleteAccount: undefined;
+  NotFound: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

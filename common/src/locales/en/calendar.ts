@@ -56,7 +56,6 @@ export const words = {
     pickGroup: "Which group's blog?",
     privacy: "Readers will see only this event's title and date.",
     noGroups: "Posts live in a group's blog. Create or join a group first.",
-    toGroups: 'Go to Groups',
   },
   entry: {
     personal: 'Personal · only you see it',

@@ -7,7 +7,6 @@ export const words = {
       'You get a zip with every post in its theme, with photos and comments. Unpack it and open index.html in any browser.',
     file: '{{name}} blog',
     noGroups: "Once you're in a group, you can keep a copy of its blog.",
-    toGroups: 'Go to Groups',
   },
   mine: {
     action: 'Export my data',

@@ -49,6 +49,11 @@ export const words = {
     blog: 'Blog',
     members: 'Members',
   },
+  toGroups: 'Go to Groups',
+  lost: {
+    title: 'Nothing here',
+    text: "This link doesn't lead anywhere. It may have been cut short.",
+  },
 };
 
 export const errors = {

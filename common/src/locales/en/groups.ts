@@ -93,7 +93,6 @@ export const words = {
     title: 'Profiles',
     intro: 'Choose the name and picture that each group knows you by.',
     empty: 'You get a profile in each group that you join.',
-    toGroups: 'Go to Groups',
     mine: 'Your profile: {{name}}',
     here: 'You in this group',
     active: 'Writing as this profile',

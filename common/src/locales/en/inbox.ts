@@ -3,7 +3,6 @@ export const words = {
   bellUnread: 'Inbox, with unread news',
   unread: 'Unread',
   empty: 'All quiet. New plans, photos and comments will show up here.',
-  toGroups: 'See your groups',
   news: {
     newPoll: '{{name}} asks when to meet for “{{title}}”',
     deadlineNear: 'Voting on “{{title}}” closes soon, and it needs your vote',

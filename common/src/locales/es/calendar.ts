@@ -59,7 +59,6 @@ export const words = {
     pickGroup: '¿En el blog de qué grupo?',
     privacy: 'Quien lo lea solo verá el título y la fecha de este evento.',
     noGroups: 'Las entradas viven en el blog de un grupo. Crea uno o únete primero.',
-    toGroups: 'Ir a Grupos',
   },
   entry: {
     personal: 'Personal · solo lo ves tú',

@@ -7,7 +7,6 @@ export const words = {
       'Recibirás un zip con cada entrada en su tema, con fotos y comentarios. Descomprímelo y abre index.html en cualquier navegador.',
     file: 'Blog de {{name}}',
     noGroups: 'Cuando estés en un grupo, podrás guardar una copia de su blog.',
-    toGroups: 'Ir a Grupos',
   },
   mine: {
     action: 'Exportar mis datos',

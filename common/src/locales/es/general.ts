@@ -53,6 +53,11 @@ export const words = {
     blog: 'Blog',
     members: 'Miembros',
   },
+  toGroups: 'Ir a Grupos',
+  lost: {
+    title: 'Aquí no hay nada',
+    text: 'Este enlace no lleva a ninguna parte. Puede que esté incompleto.',
+  },
 };
 
 export const errors = {

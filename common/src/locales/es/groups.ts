@@ -98,7 +98,6 @@ export const words = {
     title: 'Perfiles',
     intro: 'Elige el nombre y la foto con los que te conoce cada grupo.',
     empty: 'Tendrás un perfil en cada grupo al que te unas.',
-    toGroups: 'Ir a Grupos',
     mine: 'Tu perfil: {{name}}',
     here: 'Tú en este grupo',
     active: 'Escribes con este perfil',

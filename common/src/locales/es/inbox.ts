@@ -3,7 +3,6 @@ export const words = {
   bellUnread: 'Bandeja, con novedades sin leer',
   unread: 'Sin leer',
   empty: 'Todo tranquilo. Aquí verás los nuevos planes, fotos y comentarios.',
-  toGroups: 'Ver tus grupos',
   news: {
     newPoll: '{{name}} pregunta cuándo quedar para «{{title}}»',
     deadlineNear: 'La votación de «{{title}}» cierra pronto y falta tu voto',

@@ -53,7 +53,6 @@ export const words = {
     pickGroup: 'どのグループのブログに書きますか？',
     privacy: '読む人に見えるのは、この予定のタイトルと日付だけです。',
     noGroups: '記事はグループのブログに載ります。まずグループを作るか参加しましょう。',
-    toGroups: 'グループへ',
   },
   entry: {
     personal: '個人 · 自分だけに表示',

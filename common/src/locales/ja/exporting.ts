@@ -7,7 +7,6 @@ export const words = {
       'すべての投稿を、テーマ、写真、コメントごとzipにまとめます。展開して、index.htmlをブラウザで開いてください。',
     file: '{{name}}のブログ',
     noGroups: 'グループに参加すると、ブログのコピーを保存できます。',
-    toGroups: 'グループへ',
   },
   mine: {
     action: '自分のデータを書き出す',

@@ -45,6 +45,11 @@ export const words = {
     blog: 'ブログ',
     members: 'メンバー',
   },
+  toGroups: 'グループへ',
+  lost: {
+    title: 'ページが見つかりません',
+    text: 'このリンクは開けません。途中で切れている可能性があります。',
+  },
 };
 
 export const errors = {

@@ -3,7 +3,6 @@ export const words = {
   bellUnread: 'お知らせ（未読あり）',
   unread: '未読',
   empty: 'まだ何もありません。新しい予定や写真、コメントがここに届きます。',
-  toGroups: 'グループを見る',
   news: {
     newPoll: '{{name}}さんが「{{title}}」の日程を募集しています',
     deadlineNear: '「{{title}}」の投票がまもなく締め切られます。まだ投票していません',

@@ -53,7 +53,6 @@ export const words = {
     pickGroup: '어느 그룹 블로그에 쓸까요?',
     privacy: '읽는 사람에게는 이 일정의 제목과 날짜만 보여요.',
     noGroups: '글은 그룹 블로그에 올라가요. 먼저 그룹을 만들거나 참여해 주세요.',
-    toGroups: '그룹으로 가기',
   },
   entry: {
     personal: '개인 · 나만 볼 수 있어요',

@@ -7,7 +7,6 @@ export const words = {
       '모든 글을 테마, 사진, 댓글과 함께 zip 파일로 받아요. 압축을 풀고 브라우저에서 index.html을 여세요.',
     file: '{{name}} 블로그',
     noGroups: '그룹에 참여하면 블로그 사본을 보관할 수 있어요.',
-    toGroups: '그룹으로 가기',
   },
   mine: {
     action: '내 데이터 내보내기',

@@ -45,6 +45,11 @@ export const words = {
     blog: '블로그',
     members: '멤버',
   },
+  toGroups: '그룹으로 가기',
+  lost: {
+    title: '찾을 수 없어요',
+    text: '열 수 없는 링크예요. 주소가 중간에 잘렸을 수 있어요.',
+  },
 };
 
 export const errors = {

@@ -88,7 +88,6 @@ export const words = {
     title: '프로필',
     intro: '그룹마다 쓸 이름과 사진을 고르세요.',
     empty: '그룹에 참여하면 프로필이 생겨요.',
-    toGroups: '그룹으로 이동',
     mine: '내 프로필: {{name}}',
     here: '이 그룹에서의 나',
     active: '이 프로필로 작성 중',

@@ -3,7 +3,6 @@ export const words = {
   bellUnread: '알림함, 읽지 않은 알림 있음',
   unread: '읽지 않음',
   empty: '아직 조용하네요. 새 모임, 사진, 댓글이 여기에 표시돼요.',
-  toGroups: '내 그룹 보기',
   news: {
     newPoll: '{{name}}님이 ‘{{title}}’ 날짜 투표를 열었어요',
     deadlineNear: '‘{{title}}’ 투표가 곧 마감돼요. 아직 투표하지 않았어요',

@@ -62,7 +62,6 @@ export const words = {
     pickGroup: 'Na blogu której grupy?',
     privacy: 'Czytający zobaczą tylko tytuł i datę tego wydarzenia.',
     noGroups: 'Wpisy trafiają na blog grupy. Najpierw załóż grupę lub do niej dołącz.',
-    toGroups: 'Przejdź do grup',
   },
   entry: {
     personal: 'Osobiste · widzisz je tylko Ty',

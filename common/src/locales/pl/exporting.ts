@@ -7,7 +7,6 @@ export const words = {
       'Dostaniesz plik zip ze wszystkimi wpisami w ich motywach, ze zdjęciami i komentarzami. Rozpakuj go i otwórz index.html w dowolnej przeglądarce.',
     file: 'Blog {{name}}',
     noGroups: 'Gdy dołączysz do grupy, zapiszesz tu kopię jej bloga.',
-    toGroups: 'Przejdź do grup',
   },
   mine: {
     action: 'Eksportuj moje dane',

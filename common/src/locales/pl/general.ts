@@ -57,6 +57,11 @@ export const words = {
     blog: 'Blog',
     members: 'Osoby',
   },
+  toGroups: 'Przejdź do grup',
+  lost: {
+    title: 'Nic tu nie ma',
+    text: 'Ten link donikąd nie prowadzi. Może jest niepełny.',
+  },
 };
 
 export const errors = {

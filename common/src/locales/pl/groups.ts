@@ -101,7 +101,6 @@ export const words = {
     title: 'Profile',
     intro: 'Wybierz pseudonim i zdjęcie dla każdej grupy.',
     empty: 'W każdej grupie, do której dołączysz, dostaniesz profil.',
-    toGroups: 'Przejdź do grup',
     mine: 'Twój profil: {{name}}',
     here: 'Ty w tej grupie',
     active: 'Piszesz z tego profilu',

@@ -3,7 +3,6 @@ export const words = {
   bellUnread: 'Skrzynka, są nieprzeczytane',
   unread: 'Nieprzeczytane',
   empty: 'Na razie cisza. Tu pojawią się nowe plany, zdjęcia i komentarze.',
-  toGroups: 'Zobacz swoje grupy',
   news: {
     newPoll: '{{name}} pyta o termin: {{title}}',
     deadlineNear: 'Głosowanie „{{title}}” wkrótce się kończy i brakuje Twojego głosu',

@@ -9,9 +9,12 @@ import { browserEditor } from './editor';
 import { webTokenVault } from './webTokenVault';
 import { browserFirstWeekday } from './firstWeekday';
 import { browserLinks } from './browserLinks';
+import { browserPage } from './browserPage';
+import { answerChoiceKey } from './choiceKeys';
 import { browserShare } from './browserShare';
 
 export function browserDevice(serverUrl: string): Device {
+  document.addEventListener('keydown', answerChoiceKey);
   return {
     serverUrl,
     tintSystem: tintBrowser,
@@ -19,6 +22,7 @@ export function browserDevice(serverUrl: string): Device {
     tokenVault: webTokenVault,
     photos: browserPhotos,
     links: browserLinks,
+    webPage: browserPage,
     share: browserShare,
     firstWeekday: browserFirstWeekday,
     files: browserFiles,

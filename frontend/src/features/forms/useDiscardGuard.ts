@@ -2,12 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../components/feedback';
+import { useUnloadGuard } from '../../components/useWebPage';
 
-/** Asks before Back drops what was typed. Call the function it returns before leaving after a save. */
+/** Asks before Back or a reload drops what was typed. Call the function it returns before leaving after a save. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saved = useRef(false);
+  useUnloadGuard(() => hasChanges && !saved.current);
   usePreventRemove(hasChanges, async ({ data }) => {
     const leave =
       saved.current ||

@@ -10,6 +10,7 @@ import type { Pages } from '../../components/List';
 import { OfflineBar } from '../../components/OfflineBar';
 import { Overlay } from '../../components/Overlay';
 import { Text } from '../../components/Text';
+import { useUnloadGuard } from '../../components/useWebPage';
 import { PaletteProvider, useAppPalette } from '../../contexts/palette';
 import { darkPalette } from '../../theme/palettes';
 import { space } from '../../theme/scales';
@@ -46,6 +47,8 @@ export function OpenViewer<Photo extends ViewerPhoto>(
   const frame = useRef<View>(null);
   const [showsComments, setShowsComments] = useState(true);
   const [unsent] = useState<Record<string, Unsent>>({});
+  const hasUnsent = (): boolean => Object.values(unsent).some(({ text }) => text.trim());
+  useUnloadGuard(hasUnsent);
 
   // The list is live: the photo stays while others come and go, and its neighbour takes over when it goes.
   const [shown, setShown] = useState({ id: firstId, index: -1 });
@@ -77,7 +80,7 @@ export function OpenViewer<Photo extends ViewerPhoto>(
       cancelLabel: t('general.discard.stay'),
       danger: true,
     };
-    if (Object.values(unsent).some(({ text }) => text.trim()) && !(await confirm(question))) return;
+    if (hasUnsent() && !(await confirm(question))) return;
     onClose();
     next?.();
   }

@@ -5,6 +5,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
+import { ScreenTitle } from '../../components/ScreenTitle';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -35,9 +36,9 @@ export function ArticleHead({
   const chip = link && <Tag glyph={CalendarDays} label={`${link.title} · ${dates.day(link.date)}`} />;
   return (
     <View style={chip ? styles.aboveChip : styles.head}>
-      <Text role="heading" selectable style={[postType.title, heavy, { fontFamily: titleFace }]}>
+      <ScreenTitle selectable style={[postType.title, heavy, { fontFamily: titleFace }]}>
         {title}
-      </Text>
+      </ScreenTitle>
       <Row style={styles.byline}>
         <ProfileAvatar author={author} size={32} />
         <Text kind="label" numberOfLines={1} style={styles.name}>

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { usePageTitle } from '../../components/useWebPage';
 import { Bell } from '../../features/inbox/Bell';
 import { space, TOUCH_SIZE, typeScale } from '../../theme/scales';
 import { useColumnWidth } from '../../utils/columnWidth';
@@ -41,6 +42,7 @@ export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
       : [dates.month(day), t('calendar.shortMonth', { month: dates.shortMonth(day), year: yearOf(day) })];
   const fitting = full.length * LETTER_WIDTH_EM * typeScale[kind].fontSize <= room ? full : short;
   const title = fitting.charAt(0).toUpperCase() + fitting.slice(1);
+  usePageTitle(t('general.tabs.calendar'));
 
   function jump(month: string): void {
     setJumping(false);
@@ -49,7 +51,7 @@ export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
 
   return (
     <View style={styles.header}>
-      <View role="heading" aria-label={title} aria-live="polite" style={styles.heading}>
+      <View role="heading" aria-level={1} aria-label={title} aria-live="polite" style={styles.heading}>
         <Touchable
           label={`${title}. ${t('calendar.jump')}`}
           onPress={() => setJumping(true)}

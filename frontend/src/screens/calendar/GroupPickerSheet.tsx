@@ -41,7 +41,7 @@ export function GroupPickerSheet({ open, onClose, onChoose }: GroupQuestion): Re
             <EmptyState
               glyph={Users}
               text={t('calendar.write.noGroups')}
-              action={{ label: t('calendar.write.toGroups'), onPress: leaveForGroups }}
+              action={{ label: t('general.toGroups'), onPress: leaveForGroups }}
             />
           )
         }

@@ -11,7 +11,7 @@ import { PostArticle } from '../../features/post/PostArticle';
 import { useGroup } from '../../services/groups';
 import { postKey } from '../../services/posts';
 import { useEditing } from './sessionContext';
-import { useAndroidBack } from './useAndroidBack';
+import { useBackToClose } from './useBackToClose';
 
 /** The real post view, laid over the page. */
 export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
@@ -19,7 +19,7 @@ export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
   const { groupId, postId, title, date, look, body, link } = useEditing((state) => state.draft);
   const activeProfile = useGroup(groupId).data?.activeProfile;
   const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));
-  useAndroidBack(onClose);
+  useBackToClose(onClose);
   const drawPhoto = useCallback(
     ({ mediaId, caption }: PhotoAttrs, { width, height, radius }: PhotoBox) => (
       <DraftPhoto

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { ScreenTitle } from '../../components/ScreenTitle';
 import { useDraftUploads } from './photo/useDraftUploads';
 import { PublishNotice } from './publish/PublishNotice';
 import { usePublishing } from './publish/usePublishing';
@@ -35,6 +36,7 @@ export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNo
 
   return (
     <>
+      <ScreenTitle style={styles.unseen}>{t(isEdit ? 'blog.post.edit' : 'blog.newPost')}</ScreenTitle>
       <Header
         closes={!previewing}
         onBack={previewing ? () => onPreview(false) : navigation.goBack}
@@ -60,5 +62,6 @@ export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   publish: { flexShrink: 1, marginLeft: 2, marginRight: 10, paddingHorizontal: 12 },
 });

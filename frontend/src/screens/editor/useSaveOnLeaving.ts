@@ -3,15 +3,17 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { confirm } from '../../components/feedback';
+import { useUnloadGuard } from '../../components/useWebPage';
 import { useDiscardDraft } from '../../features/drafts/useDiscardDraft';
 import { isBlank } from './DraftSession';
-import { useDraftSession } from './sessionContext';
+import { useDraftSession, useEditing } from './sessionContext';
 
 /** Saves the last keystrokes on Back and on backgrounding, and asks before leaving only if that fails. */
 export function useSaveOnLeaving(): void {
   const { t } = useTranslation();
   const session = useDraftSession();
   const navigation = useNavigation();
+  const failed = useEditing((state) => state.saving === 'failed');
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -20,6 +22,8 @@ export function useSaveOnLeaving(): void {
     });
     return () => subscription.remove();
   }, [session]);
+
+  useUnloadGuard(() => failed);
 
   useEffect(() => navigation.addListener('focus', () => void session.catchUp()), [navigation, session]);
 

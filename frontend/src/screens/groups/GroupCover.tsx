@@ -26,6 +26,7 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
   const navigation = useNavigation();
   const { unread, nextMeetup } = group;
   const news = newsOf(unread.meetups + unread.flash + unread.blog, t);
+  const others = group.memberCount - group.faces.length;
   const next = nextMeetup && Date.parse(nextMeetup.end) > now ? nextMeetup : undefined;
   return (
     <Touchable
@@ -62,6 +63,16 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
           {group.faces.map((face) => (
             <ProfileAvatar key={face.id} author={face} style={styles.face} />
           ))}
+          {others > 0 && (
+            <Text
+              aria-hidden
+              kind="label"
+              maxFontSizeMultiplier={1.3}
+              style={[coverStyles.ink, styles.others]}
+            >
+              {`+${others}`}
+            </Text>
+          )}
         </Row>
         <Text kind="meta" style={[coverStyles.ink, styles.activity]}>
           {activityOf(group, now, t)}
@@ -86,5 +97,6 @@ const styles = StyleSheet.create({
   foot: { marginTop: 10 },
   faces: { paddingLeft: 6 },
   face: { marginLeft: -space.sm, borderWidth: 2, borderColor: COVER_INK },
+  others: { marginLeft: 6 },
   activity: { textAlign: 'right' },
 });

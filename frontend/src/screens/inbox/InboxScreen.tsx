@@ -44,7 +44,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
             <EmptyState
               glyph={Bell}
               text={t('inbox.empty')}
-              action={{ label: t('inbox.toGroups'), onPress: () => navigation.navigate(...toGroups()) }}
+              action={{ label: t('general.toGroups'), onPress: () => navigation.navigate(...toGroups()) }}
             />
           ) : (
             <List

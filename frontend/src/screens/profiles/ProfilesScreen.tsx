@@ -14,7 +14,7 @@ import { GroupProfiles } from './GroupProfiles';
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNode {
   const { t } = useTranslation();
   const toGroupsAction = {
-    label: t('groups.profiles.toGroups'),
+    label: t('general.toGroups'),
     onPress: () => navigation.navigate(...toGroups()),
   };
   return (

@@ -16,7 +16,7 @@ import { toGroups, type ScreenProps } from '../../utils/routes';
 export function ExportBlogsScreen({ navigation }: ScreenProps<'ExportBlogs'>): ReactNode {
   const { t } = useTranslation();
   const toMyGroups = {
-    label: t('exporting.blog.toGroups'),
+    label: t('general.toGroups'),
     onPress: () => navigation.navigate(...toGroups()),
   };
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { Lantern } from '../../components/Lantern';
 import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { darkPalette } from '../../theme/palettes';
@@ -42,9 +43,9 @@ export function Porch({ title, text, children }: Props): ReactNode {
                 </View>
               </View>
             )}
-            <Text role="heading" kind="title" centred>
+            <ScreenTitle kind="title" centred>
               {title}
-            </Text>
+            </ScreenTitle>
             {!!text && (
               <Text tone="muted" centred>
                 {text}

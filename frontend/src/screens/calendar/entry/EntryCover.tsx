@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../../../components/Icon';
 import { LinkedText } from '../../../components/LinkedText';
+import { ScreenTitle } from '../../../components/ScreenTitle';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../contexts/palette';
 import { hoursOf, originOf, whenOf } from '../../../features/calendarEntries/entryWords';
@@ -42,9 +43,9 @@ export function EntryCover({ entry }: { entry: ShownEntry }): ReactNode {
       <Text kind="label" style={{ color }}>
         {originOf(entry) || t('calendar.entry.personal')}
       </Text>
-      <Text role="heading" kind="title" selectable style={{ color }}>
+      <ScreenTitle kind="title" selectable style={{ color }}>
         {entry.title}
-      </Text>
+      </ScreenTitle>
       <View style={styles.facts}>
         {facts.map(
           ([glyph, text], index) =>

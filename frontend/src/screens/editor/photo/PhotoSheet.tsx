@@ -13,7 +13,7 @@ import { space } from '../../../theme/scales';
 import { runAndOfferUndo } from './offerUndo';
 import { PhotoControls } from './PhotoControls';
 import { useDraftSession, useEditing } from '../sessionContext';
-import { useAndroidBack } from '../useAndroidBack';
+import { useBackToClose } from '../useBackToClose';
 
 const HANDLE_HEIGHT = 20;
 
@@ -34,7 +34,7 @@ export function PhotoSheet(): ReactNode {
     if (coveredHeight) session.send({ type: 'revealPhoto', mediaId, coveredHeight });
   }, [session, mediaId, size, place, coveredHeight]);
 
-  useAndroidBack(() => sheet.current?.close());
+  useBackToClose(() => sheet.current?.close());
 
   if (!photo) return null;
   const move = (step: -1 | 1): void => session.send({ type: 'movePhoto', mediaId, step });

@@ -1,0 +1,55 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { useDevice } from '../contexts/device';
+import type { WebPage } from '../device/webPage';
+
+/** Like `useFocusEffect`, but it also works before sign-in, where there is no navigator. */
+function useWhileOnTop(start: (page: WebPage) => (() => void) | null): void {
+  const { webPage } = useDevice();
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (!webPage) return;
+    let undo = (navigation?.isFocused() ?? true) ? start(webPage) : null;
+    const stop = (): void => {
+      undo?.();
+      undo = null;
+    };
+    const ends = [
+      navigation?.addListener('focus', () => (undo ??= start(webPage))),
+      navigation?.addListener('blur', stop),
+      stop,
+    ];
+    return () => ends.forEach((end) => end?.());
+  }, [webPage, navigation, start]);
+}
+
+/** A ref for a view that the keyboard may enter only while its screen is on top. */
+export function useCoverable(): RefObject<View | null> {
+  const view = useRef<View>(null);
+  useWhileOnTop(useCallback((page) => view.current && page.uncover(view.current), []));
+  return view;
+}
+
+export function usePageTitle(title: string): void {
+  useWhileOnTop(useCallback((page) => page.entitle(title), [title]));
+}
+
+export function usePageLanguage(): void {
+  const { webPage } = useDevice();
+  const { language } = useTranslation().i18n;
+  useEffect(() => webPage?.setLanguage(language), [webPage, language]);
+}
+
+export function useBrowserBack(onBack: () => void, wanted = true): void {
+  const { webPage } = useDevice();
+  const goBack = useEffectEvent(onBack);
+  useEffect(() => (wanted ? webPage?.catchBack(() => goBack()) : undefined), [webPage, wanted]);
+}
+
+export function useUnloadGuard(wouldLose: () => boolean): void {
+  const { webPage } = useDevice();
+  const check = useEffectEvent(wouldLose);
+  useEffect(() => webPage?.guardUnload(() => check()), [webPage]);
+}

@@ -1,0 +1,29 @@
+const arrowSteps: Record<string, number | undefined> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+function moveFocus(from: HTMLElement, step: number): void {
+  const set = from.closest('[role=tablist], [role=radiogroup], [role=dialog], main');
+  const peers = Array.from(
+    set?.querySelectorAll<HTMLElement>(`[role=${from.role}]:not([aria-disabled])`) ?? [],
+  );
+  peers.at((peers.indexOf(from) + step) % peers.length)?.focus();
+}
+
+/** react-native-web gives tabs, radios and checkboxes only Enter. This adds Space and the arrows. */
+export function answerChoiceKey(event: KeyboardEvent): void {
+  const { target, key } = event;
+  if (!(target instanceof HTMLElement) || event.altKey || event.ctrlKey || event.metaKey) return;
+  if (!target.matches('div:is([role=tab], [role=radio], [role=checkbox])')) return;
+  const step = arrowSteps[key];
+  if (key === ' ') {
+    event.preventDefault();
+    if (!event.repeat) target.click();
+  } else if (step && target.role !== 'checkbox') {
+    event.preventDefault();
+    moveFocus(target, step);
+  }
+}

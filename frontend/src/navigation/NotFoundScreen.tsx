@@ -1,0 +1,21 @@
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+import { Header } from '../components/Header';
+import { Screen } from '../components/Screen';
+import { toGroups, type ScreenProps } from '../utils/routes';
+
+export function NotFoundScreen({ navigation }: ScreenProps<'NotFound'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t('general.lost.title')} onBack={navigation.goBack} />
+      <EmptyState
+        glyph={Signpost}
+        text={t('general.lost.text')}
+        action={{ label: t('general.toGroups'), onPress: () => navigation.navigate(...toGroups()) }}
+      />
+    </Screen>
+  );
+}

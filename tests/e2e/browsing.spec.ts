@@ -1,0 +1,108 @@
+import type { Locator, Page } from '@playwright/test';
+import { uploadPhoto } from '../support/photos';
+import { startPoll } from '../support/polls';
+import { bodyOf, photoNode, publish } from '../support/posts';
+import { expect, test } from './support/fixtures';
+
+async function tabTo(control: Locator) {
+  await control.waitFor();
+  for (let presses = 0; presses < 30; presses++) {
+    await control.page().keyboard.press('Tab');
+    if (await control.evaluate((element) => element.matches(':focus'))) break;
+  }
+  await expect(control).toBeFocused();
+  await expect(control).toHaveCSS('outline-width', '2px');
+}
+
+/** The browser's own button. `goBack` would wait for a navigation that the app may call off. */
+async function pressBack(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+}
+
+test('the keyboard, Back, reload and deep links work as on any site', async ({ server, open }) => {
+  const mo = await server.signUp('Mo');
+  const { id } = await mo.gather('Lake crew');
+  await startPoll(mo, id);
+  const photo = photoNode((await uploadPhoto(mo, id, 'post')).id, { caption: 'Ridge' });
+  const post = await publish(mo, id, { title: 'Sunrise', body: bodyOf(photo) });
+  const page = await open(mo);
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const dialog = page.getByRole('dialog');
+  const press = (key: string) => page.keyboard.press(key);
+
+  await test.step('a sheet takes the focus and gives it back', async () => {
+    await tabTo(button('New group'));
+    await press('Space');
+    await tabTo(dialog.getByRole('radio', { name: 'Teal' }));
+    await press('ArrowRight');
+    await press('ArrowRight');
+    await press('Space');
+    await expect(dialog.getByRole('radio', { name: 'Raspberry' })).toBeChecked();
+    await press('Escape');
+    await expect(button('New group')).toBeFocused();
+  });
+
+  await test.step('so does a screen, and those beneath it are out of reach', async () => {
+    await tabTo(button(/^Lake crew/));
+    await press('Enter');
+    await expect(page).toHaveTitle('Lake crew · Porchlight');
+    await tabTo(button(/^Board game night/));
+    await press('Enter');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Board game night');
+    await expect(page.locator(':is(main, nav):not([inert])')).toBeFocused();
+    await tabTo(page.getByRole('radio', { name: 'Maybe' }).first());
+    await press('Space');
+    await expect(page.getByRole('radio', { name: 'Maybe 1' })).toBeChecked();
+    await pressBack(page);
+    await expect(button(/^Board game night/)).toBeFocused();
+  });
+
+  await test.step('Back and reload ask before they drop typing', async () => {
+    await button('New poll').click();
+    const title = page.getByRole('textbox', { name: 'Title' });
+    await title.fill('Brunch');
+    await pressBack(page);
+    await button('Keep editing').click();
+    await expect(page).toHaveURL(/\/plan$/);
+    const asking = page.waitForEvent('dialog').then((question) => question.dismiss());
+    await page.evaluate(() => location.reload());
+    await asking;
+    await expect(title).toHaveValue('Brunch');
+    await pressBack(page);
+    await button('Discard changes').click();
+    await expect(page).toHaveURL(new RegExp(`${id}$`));
+  });
+
+  await test.step('Back closes what lies on top, and a reload keeps the place', async () => {
+    await page.getByRole('tab', { name: 'Blog' }).press('Space');
+    await button(/Sunrise/).click();
+    for (const opener of ['More', /^Ridge/]) {
+      await button(opener).click();
+      await dialog.waitFor();
+      await pressBack(page);
+      await expect(dialog).toBeHidden();
+      await expect(page).toHaveURL(new RegExp(`${post.id}$`));
+    }
+    await page.reload();
+    await expect(page).toHaveTitle('Sunrise · Porchlight');
+    await pressBack(page);
+    await expect(page.getByRole('tab', { name: 'Blog', selected: true })).toBeVisible();
+  });
+
+  await test.step("a deep link's Back leads into the app", async () => {
+    await page.goto(`./groups/${id}/posts/${post.id}`);
+    await button('Back').click();
+    await expect(page).toHaveTitle('Groups · Porchlight');
+  });
+
+  await test.step('a broken link says so, and leads home', async () => {
+    for (const path of ['nowhere/at/all', `groups/${id}/posts/${post.id.slice(0, 20)}`]) {
+      await page.goto(`./${path}`);
+      await expect(page).toHaveTitle('Nothing here · Porchlight');
+    }
+    await button('Go to Groups').click();
+    await expect(page).toHaveURL(/\/app\/?$/);
+  });
+});
