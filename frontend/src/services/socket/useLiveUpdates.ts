@@ -27,7 +27,7 @@ export function useLiveUpdates(): void {
         spreadFrame(frame);
       },
       onSilent: () => onlineManager.setOnline(false),
-      // The answer shows the Offline bar or returns to Sign in, as any call's does.
+      // The answer shows the Offline bar or returns to Sign in, like every call's.
       onTurnedAway: () => void call(meApi.get).catch(() => undefined),
     });
     function follow(): void {
