@@ -1,0 +1,1 @@
+module.exports = require('@porchlight/frontend/babel.config');
