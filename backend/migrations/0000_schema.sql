@@ -202,6 +202,7 @@ CREATE TABLE "polls" (
 	"title" text NOT NULL,
 	"state" text DEFAULT 'open' NOT NULL,
 	"confirmed_option_id" uuid,
+	"confirmed_start" timestamp (3) with time zone,
 	"deadline" timestamp (3) with time zone,
 	"version" integer DEFAULT 1 NOT NULL,
 	"search_words" "tsvector" NOT NULL,
@@ -383,7 +384,7 @@ ALTER TABLE "themes" ADD CONSTRAINT "themes_owner_user_id_users_id_fk" FOREIGN K
 CREATE INDEX "chat_messages_poll_id_sequence_index" ON "chat_messages" USING btree ("poll_id","sequence");--> statement-breakpoint
 CREATE INDEX "chat_messages_group_id_sent_at_id_index" ON "chat_messages" USING btree ("group_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "chat_messages_profile_id_index" ON "chat_messages" USING btree ("profile_id");--> statement-breakpoint
-CREATE INDEX "chat_messages_search_words_index" ON "chat_messages" USING gin ("search_words");--> statement-breakpoint
+CREATE INDEX "chat_messages_by_words" ON "chat_messages" USING gin (("search_words" || array_to_tsvector(array[(' ' || "group_id"::text || extract(year from "sent_at" at time zone 'UTC')::int::text)])));--> statement-breakpoint
 CREATE INDEX "poll_reads_user_id_index" ON "poll_reads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photo_comments_post_photo_id_created_at_id_index" ON "photo_comments" USING btree ("post_photo_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "photo_comments_flash_photo_id_created_at_id_index" ON "photo_comments" USING btree ("flash_photo_id","created_at","id");--> statement-breakpoint
@@ -423,7 +424,8 @@ CREATE INDEX "poll_options_group_id_start_index" ON "poll_options" USING btree (
 CREATE INDEX "polls_group_id_created_at_id_index" ON "polls" USING btree ("group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "polls_creator_profile_id_index" ON "polls" USING btree ("creator_profile_id");--> statement-breakpoint
 CREATE INDEX "polls_deadline_index" ON "polls" USING btree ("deadline") WHERE "polls"."state" = 'open';--> statement-breakpoint
-CREATE INDEX "polls_search_words_index" ON "polls" USING gin ("search_words");--> statement-breakpoint
+CREATE INDEX "polls_group_id_confirmed_start_confirmed_option_id_index" ON "polls" USING btree ("group_id","confirmed_start","confirmed_option_id") WHERE "polls"."state" = 'confirmed';--> statement-breakpoint
+CREATE INDEX "polls_by_words" ON "polls" USING gin (("search_words" || array_to_tsvector(array[(' ' || "group_id"::text || extract(year from "created_at" at time zone 'UTC')::int::text)])));--> statement-breakpoint
 CREATE INDEX "votes_poll_id_index" ON "votes" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "votes_user_id_poll_id_index" ON "votes" USING btree ("user_id","poll_id");--> statement-breakpoint
 CREATE INDEX "post_hearts_profile_id_index" ON "post_hearts" USING btree ("profile_id");--> statement-breakpoint
@@ -434,7 +436,7 @@ CREATE INDEX "posts_with_photos" ON "posts" USING btree ("group_id","date","crea
 CREATE INDEX "posts_group_id_created_at_id_index" ON "posts" USING btree ("group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_author_profile_id_date_created_at_id_index" ON "posts" USING btree ("author_profile_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_linked_entry_id_index" ON "posts" USING btree ("linked_entry_id");--> statement-breakpoint
-CREATE INDEX "posts_search_words_index" ON "posts" USING gin ("search_words");--> statement-breakpoint
+CREATE INDEX "posts_by_words" ON "posts" USING gin (("search_words" || array_to_tsvector(array[(' ' || "group_id"::text || extract(year from "created_at" at time zone 'UTC')::int::text)])));--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint

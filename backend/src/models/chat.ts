@@ -1,5 +1,5 @@
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, tsvector } from './columns';
+import { instant, primaryId, shelvedWords, tsvector } from './columns';
 import { profiles } from './groups';
 import { polls } from './polls';
 import { users } from './users';
@@ -24,7 +24,7 @@ export const chatMessages = pgTable(
     index().on(table.pollId, table.sequence),
     index().on(table.groupId, table.sentAt, table.id),
     index().on(table.profileId),
-    index().using('gin', table.searchWords),
+    index('chat_messages_by_words').using('gin', shelvedWords(table, table.sentAt)),
   ],
 );
 

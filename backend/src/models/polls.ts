@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, tsvector } from './columns';
+import { instant, primaryId, shelvedWords, tsvector } from './columns';
 import { groups, profiles } from './groups';
 import { users } from './users';
 
@@ -17,6 +17,8 @@ export const polls = pgTable(
       .notNull()
       .default('open'),
     confirmedOptionId: uuid(),
+    /** That option's start, repeated so that one index pages through a group's confirmed meetups. */
+    confirmedStart: instant(),
     deadline: instant(),
     version: integer().notNull().default(1),
     searchWords: tsvector().notNull(),
@@ -28,7 +30,10 @@ export const polls = pgTable(
     index()
       .on(table.deadline)
       .where(sql`${table.state} = 'open'`),
-    index().using('gin', table.searchWords),
+    index()
+      .on(table.groupId, table.confirmedStart, table.confirmedOptionId)
+      .where(sql`${table.state} = 'confirmed'`),
+    index('polls_by_words').using('gin', shelvedWords(table, table.createdAt)),
   ],
 );
 

@@ -12,10 +12,12 @@ import {
   type ThemeScope,
 } from '@porchlight/common/contracts/themes';
 import { plans } from '@porchlight/common/limits';
+import type { Language } from '@porchlight/common/locales/languages';
 import { builtInLook, builtInThemes } from '@porchlight/common/themes/readyMade';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import { themes } from '../models/themes';
 import { users } from '../models/users';
 import { requirePremium } from './access';
@@ -47,27 +49,39 @@ export async function lookOfTheme(
   return lookOf(found(own));
 }
 
+const builtIns: Partial<Record<`${ThemeScope} ${Language}`, Theme[]>> = {};
+const namedBuiltIns = (scope: ThemeScope, language: Language): Theme[] =>
+  (builtIns[`${scope} ${language}`] ??= builtInThemes(scope, wordsIn(language)));
+
+const sortKey = z.tuple([instant.transform((at) => new Date(at)), uuid]);
+
+const themesAfter = prepared((db) =>
+  db
+    .select({ theme: themeColumns, createdAt })
+    .from(themes)
+    .where(
+      and(
+        eq(themes.ownerUserId, sql.placeholder('userId')),
+        sql`${themes.scope} = any(${sql.placeholder('scopes')})`,
+        sql`(${createdAt}, ${themes.id}) > (${sql.placeholder('afterAt')}, ${sql.placeholder('afterId')})`,
+      ),
+    )
+    .orderBy(createdAt, themes.id)
+    .limit(themeLimits.pageSize + 1)
+    .prepare('themes_of_user'),
+);
+
 export async function listThemes(
   { db }: Context,
   viewer: Viewer,
   { scope, cursor }: { scope?: ThemeScope; cursor?: string },
 ): Promise<Page<Theme>> {
-  const after = readCursor(z.tuple([instant, uuid]), cursor);
-  const rows = await db
-    .select({ theme: themeColumns, createdAt })
-    .from(themes)
-    .where(
-      and(
-        eq(themes.ownerUserId, viewer.id),
-        scope && eq(themes.scope, scope),
-        after && sql`(${createdAt}, ${themes.id}) > (${new Date(after[0])}, ${after[1]})`,
-      ),
-    )
-    .orderBy(createdAt, themes.id)
-    .limit(themeLimits.pageSize + 1);
-  const { items, nextCursor } = toPage(rows, themeLimits.pageSize, (row) => [row.createdAt, row.theme.id]);
+  const after = readCursor(sortKey, cursor);
+  const [afterAt, afterId] = after ?? ['-infinity', viewer.id];
   const scopes = scope ? [scope] : themeScope.options;
-  const builtIn = after ? [] : scopes.flatMap((each) => builtInThemes(each, wordsIn(viewer.language)));
+  const rows = await themesAfter(db).execute({ userId: viewer.id, scopes, afterAt, afterId });
+  const { items, nextCursor } = toPage(rows, themeLimits.pageSize, (row) => [row.createdAt, row.theme.id]);
+  const builtIn = after ? [] : scopes.flatMap((each) => namedBuiltIns(each, viewer.language));
   return { items: [...builtIn, ...items.map((row) => row.theme)], nextCursor };
 }
 

@@ -92,7 +92,15 @@ export async function visitEvents(
   if (last) await visitEvents(db, ownerId, window, visit, [last.reachFrom, last.id]);
 }
 
+const storiesOfEvent = prepared((queries: Queries) =>
+  queries
+    .select({ stories })
+    .from(personalEvents)
+    .where(eq(id, sql.placeholder('eventId')))
+    .prepare('stories_of_event'),
+);
+
 export async function storiesOf(queries: Queries, eventId: string): Promise<string[] | null> {
-  const [event] = await queries.select({ stories }).from(personalEvents).where(eq(id, eventId));
+  const [event] = await storiesOfEvent(queries).execute({ eventId });
   return event?.stories ?? null;
 }

@@ -6,6 +6,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { prepared } from '../../database/prepared';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { EventContent, Exception, StoredEvent } from '../../models/eventShapes';
 import { announceChange } from '../announce';
@@ -57,16 +58,28 @@ export function changeCalendar<Result>(
   return turn;
 }
 
+const wholeEvent = { ...storedColumns, exceptions: exceptionsWhere() };
+
 export function loadEvents(queries: Queries, userId: string, which: SQL): Promise<StoredEvent[]> {
   return queries
-    .select({ ...storedColumns, exceptions: exceptionsWhere() })
+    .select(wholeEvent)
     .from(personalEvents)
     .where(and(eq(personalEvents.userId, userId), which));
 }
 
+const ownEvent = prepared((queries: Queries) =>
+  queries
+    .select(wholeEvent)
+    .from(personalEvents)
+    .where(
+      and(eq(personalEvents.userId, sql.placeholder('userId')), eq(personalEvents.id, sql.placeholder('id'))),
+    )
+    .prepare('own_event'),
+);
+
 /** Another user's event looks the same as a missing one. */
 export async function loadEvent(queries: Queries, userId: string, id: string): Promise<StoredEvent> {
-  const [event] = await loadEvents(queries, userId, eq(personalEvents.id, id));
+  const [event] = await ownEvent(queries).execute({ userId, id });
   return found(event);
 }
 

@@ -42,8 +42,9 @@ async function* jsonOf(
   let separator = '';
   yield '[';
   for (let from = 0; from < keys.length; from += ROWS_AT_ONCE) {
-    const batch = inArray(key, keys.slice(from, from + ROWS_AT_ONCE));
-    const rows = await db.select(fields).from(table).where(and(batch, chosen)).orderBy(order, key);
+    // Without "is true", the planner may walk all the chosen rows for every batch.
+    const batch = and(inArray(key, keys.slice(from, from + ROWS_AT_ONCE)), sql`(${chosen}) is true`);
+    const rows = await db.select(fields).from(table).where(batch).orderBy(order, key);
     if (rows.length === 0) continue;
     yield separator + rows.map((row) => `\n${JSON.stringify(row)}`).join();
     separator = ',';

@@ -61,21 +61,22 @@ const photosOfProfile = newestWhere(
   eq(flashPhotos.uploaderProfileId, placeholder('profileId')),
 );
 
+/** Counts profile by profile, which the index can do without reading the photos' rows. */
 const rollsOfGroup = prepared((db) => {
   const live = db
     .select({
-      profileId: flashPhotos.uploaderProfileId,
       count: count().as('count'),
       endsAt: sql`max(${flashPhotos.expiresAt})`.mapWith(flashPhotos.expiresAt).as('ends_at'),
     })
     .from(flashPhotos)
-    .where(and(inGroup, isLive))
-    .groupBy(flashPhotos.uploaderProfileId)
+    .where(and(eq(flashPhotos.uploaderProfileId, profiles.id), isLive))
+    .having(sql`count(*) > 0`)
     .as('live');
   return db
     .select({ uploader: authorColumns, count: live.count, endsAt: live.endsAt })
-    .from(live)
-    .innerJoin(profiles, eq(profiles.id, live.profileId))
+    .from(profiles)
+    .crossJoinLateral(live)
+    .where(eq(profiles.groupId, placeholder('groupId')))
     .orderBy(desc(live.endsAt), desc(profiles.id))
     .prepare('flash_rolls');
 });

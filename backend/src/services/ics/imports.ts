@@ -5,6 +5,7 @@ import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
 import { calendarImports, personalEvents } from '../../models/events';
 import { changeCalendar } from '../events/store';
 import type { Outgoing } from '../outgoing';
@@ -14,13 +15,8 @@ import type { Viewer } from '../sessions';
 
 const importKey = z.tuple([instant.transform((at) => new Date(at).toISOString()), id]);
 
-export async function listImports(
-  { db }: Context,
-  viewer: Viewer,
-  cursor?: string,
-): Promise<Page<Outgoing<CalendarImport>>> {
-  const after = readCursor(importKey, cursor);
-  const rows = await db
+const importsBefore = prepared((db) =>
+  db
     .select({
       id: calendarImports.id,
       name: calendarImports.name,
@@ -30,12 +26,22 @@ export async function listImports(
     .from(calendarImports)
     .where(
       and(
-        eq(calendarImports.userId, viewer.id),
-        after && sql`(${calendarImports.createdAt}, ${calendarImports.id}) < (${after[0]}, ${after[1]})`,
+        eq(calendarImports.userId, sql.placeholder('userId')),
+        sql`(${calendarImports.createdAt}, ${calendarImports.id}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
       ),
     )
     .orderBy(desc(calendarImports.createdAt), desc(calendarImports.id))
-    .limit(limits.pageSize + 1);
+    .limit(limits.pageSize + 1)
+    .prepare('imports_of_user'),
+);
+
+export async function listImports(
+  { db }: Context,
+  viewer: Viewer,
+  cursor?: string,
+): Promise<Page<Outgoing<CalendarImport>>> {
+  const [beforeAt, beforeId] = readCursor(importKey, cursor) ?? ['infinity', viewer.id];
+  const rows = await importsBefore(db).execute({ userId: viewer.id, beforeAt, beforeId });
   return toPage(rows, limits.pageSize, (row) => [row.createdAt, row.id]);
 }
 

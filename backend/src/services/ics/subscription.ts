@@ -1,7 +1,8 @@
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { pathOf } from '@porchlight/common/contracts/endpoint';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
 import { calendarSubscriptions } from '../../models/events';
 import { confirmedMeetups } from '../calendar/meetupEntries';
 import { changeCalendar } from '../events/store';
@@ -10,11 +11,16 @@ import { fingerprint, newSecret } from '../secrets';
 import type { Viewer } from '../sessions';
 import { CALENDAR_NAME, FILE_END, FILE_START, REFRESH_HOURLY, writeMeetup } from './writeFile';
 
-export async function getSubscription({ db }: Context, viewer: Viewer): Promise<{ createdAt: Date | null }> {
-  const [subscription] = await db
+const subscriptionOfUser = prepared((db) =>
+  db
     .select({ createdAt: calendarSubscriptions.createdAt })
     .from(calendarSubscriptions)
-    .where(eq(calendarSubscriptions.userId, viewer.id));
+    .where(eq(calendarSubscriptions.userId, sql.placeholder('userId')))
+    .prepare('calendar_subscription'),
+);
+
+export async function getSubscription({ db }: Context, viewer: Viewer): Promise<{ createdAt: Date | null }> {
+  const [subscription] = await subscriptionOfUser(db).execute({ userId: viewer.id });
   return subscription ?? { createdAt: null };
 }
 

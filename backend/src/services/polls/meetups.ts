@@ -1,7 +1,7 @@
 import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { pollLimits, type Meetup } from '@porchlight/common/contracts/polls';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
@@ -15,8 +15,26 @@ type Listing = (context: Context, viewer: Viewer, cursor?: string) => Promise<Pa
 
 const sortKey = z.tuple([instant, id]);
 
-/** Lists the options that meet these conditions, across the viewer's groups. */
-function listingOf(name: string, ...conditions: SQL[]): Listing {
+const most = sql.raw(String(pollLimits.meetupsPerPage + 1));
+
+interface Choice {
+  from: SQLWrapper;
+  /** Of the selected membership's group. */
+  where: SQL | undefined;
+  /** An option's start and id. */
+  key: SQL;
+}
+
+/** Lists some options across the viewer's groups, reading at most a page of each group. */
+function listingOf(name: string, { from, where, key }: Choice): Listing {
+  const onPage = sql`${pollOptions.id} = any(array(
+    select head.id from ${memberships}, lateral (
+      select ${key} from ${from}
+      where ${where} and (${key}) > (${sql.placeholder('start')}, ${sql.placeholder('optionId')})
+      order by ${key} limit ${most}
+    ) as head (start, id)
+    where ${memberships.userId} = ${sql.placeholder('userId')}
+    order by head.start, head.id limit ${most}))`;
   const query = prepared((db) =>
     db
       .select({
@@ -29,19 +47,11 @@ function listingOf(name: string, ...conditions: SQL[]): Listing {
         durationMin: pollOptions.durationMin,
         place: pollOptions.place,
       })
-      .from(memberships)
-      .innerJoin(groups, eq(groups.id, memberships.groupId))
-      .innerJoin(pollOptions, eq(pollOptions.groupId, memberships.groupId))
+      .from(pollOptions)
       .innerJoin(polls, eq(polls.id, pollOptions.pollId))
-      .where(
-        and(
-          eq(memberships.userId, sql.placeholder('userId')),
-          sql`(${pollOptions.start}, ${pollOptions.id}) > (${sql.placeholder('start')}, ${sql.placeholder('optionId')})`,
-          ...conditions,
-        ),
-      )
+      .innerJoin(groups, eq(groups.id, pollOptions.groupId))
+      .where(onPage)
       .orderBy(pollOptions.start, pollOptions.id)
-      .limit(pollLimits.meetupsPerPage + 1)
       .prepare(name),
   );
   return async ({ db, clock }, viewer, cursor) => {
@@ -57,14 +67,18 @@ function listingOf(name: string, ...conditions: SQL[]): Listing {
   };
 }
 
-export const listMeetups = listingOf(
-  'my_confirmed_meetups',
-  eq(polls.state, 'confirmed'),
-  eq(polls.confirmedOptionId, pollOptions.id),
-);
+export const listMeetups = listingOf('my_confirmed_meetups', {
+  from: polls,
+  where: sql`${polls.groupId} = ${memberships.groupId} and ${polls.state} = 'confirmed'`,
+  key: sql`${polls.confirmedStart}, ${polls.confirmedOptionId}`,
+});
 
-export const listOpenOptions = listingOf(
-  'my_open_options',
-  eq(polls.state, 'open'),
-  gt(pollOptions.start, sql.placeholder('now')),
-);
+export const listOpenOptions = listingOf('my_open_options', {
+  from: pollOptions,
+  where: and(
+    eq(pollOptions.groupId, memberships.groupId),
+    gt(pollOptions.start, sql`(select ${sql.placeholder('now')}::timestamptz)`),
+    sql`(select ${polls.state} from ${polls} where ${polls.id} = ${pollOptions.pollId}) = 'open'`,
+  ),
+  key: sql`${pollOptions.start}, ${pollOptions.id}`,
+});

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { pollOptions, polls } from '../../models/polls';
 import { recordHappening } from '../happenings';
 import type { Outgoing } from '../outgoing';
-import { Refusal } from '../refusal';
+import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { announcePoll } from './announcePoll';
 import { admitToPoll, readPoll } from './reading';
@@ -16,12 +16,16 @@ const moves = {
 
 type Outcome = { state: 'confirmed'; confirmedOptionId: string } | { state: 'cancelled' };
 
-export async function checkOptionOf({ db }: Context, pollId: string, optionId: string): Promise<void> {
-  const matches = await db.$count(
-    pollOptions,
-    and(eq(pollOptions.id, optionId), eq(pollOptions.pollId, pollId)),
-  );
-  if (matches === 0) throw new Refusal(404, 'notFound');
+export async function checkOptionOf(
+  { db }: Context,
+  pollId: string,
+  optionId: string,
+): Promise<{ start: Date }> {
+  const [option] = await db
+    .select({ start: pollOptions.start })
+    .from(pollOptions)
+    .where(and(eq(pollOptions.id, optionId), eq(pollOptions.pollId, pollId)));
+  return found(option);
 }
 
 /** Confirms or cancels. The update is conditional, so of two that race, one wins. */
@@ -32,12 +36,15 @@ export async function settlePoll(
   outcome: Outcome,
 ): Promise<Outgoing<Poll>> {
   const { record, profileId } = await admitToPoll(context, viewer, pollId, 'owner');
-  if (outcome.state === 'confirmed') await checkOptionOf(context, pollId, outcome.confirmedOptionId);
+  const option =
+    outcome.state === 'confirmed'
+      ? await checkOptionOf(context, pollId, outcome.confirmedOptionId)
+      : undefined;
   const { from, kind } = moves[outcome.state];
   await context.db.transaction(async (tx) => {
     const [moved] = await tx
       .update(polls)
-      .set({ ...outcome, version: sql`${polls.version} + 1` })
+      .set({ ...outcome, confirmedStart: option?.start, version: sql`${polls.version} + 1` })
       .where(and(eq(polls.id, pollId), inArray(polls.state, from)))
       .returning({ id: polls.id });
     if (!moved) throw new Refusal(409, 'pollSettled');

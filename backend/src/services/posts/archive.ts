@@ -1,5 +1,5 @@
 import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contracts/posts';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import { profiles } from '../../models/groups';
@@ -13,6 +13,50 @@ import { summaryColumns } from './columns';
 const MEMORY_YEARS = 20;
 const MEMORY_DAYS_EITHER_SIDE = 7;
 
+const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
+
+/** Hops down the index a month at a time, so that the cost follows the months and not the posts. */
+const monthsWhere = (name: string, chosen: SQL | undefined) =>
+  prepared((db) =>
+    db
+      .select({ month: sql<string>`to_char(latest::timestamp, 'YYYY-MM')` })
+      .from(
+        sql`(
+          with recursive hops(latest) as (
+            select 'infinity'::date
+            union all
+            select (
+              select ${posts.date} from ${posts}
+              where ${chosen} and ${posts.date} < date_trunc('month', latest::timestamp)::date
+              order by ${posts.date} desc limit 1
+            ) from hops where latest is not null
+          )
+          select latest from hops where isfinite(latest)) as months`,
+      )
+      .orderBy(sql`latest desc`)
+      .prepare(name),
+  );
+
+const groupMonths = monthsWhere('group_post_months', inGroup);
+const authorMonths = monthsWhere(
+  'author_post_months',
+  and(inGroup, eq(posts.authorProfileId, sql.placeholder('authorProfileId'))),
+);
+
+const authorsOfBlog = prepared((db) =>
+  db
+    .select(authorColumns)
+    .from(profiles)
+    .where(
+      and(
+        eq(profiles.groupId, sql.placeholder('groupId')),
+        sql`(select max(${posts.date}) from ${posts} where ${posts.authorProfileId} = ${profiles.id}) is not null`,
+      ),
+    )
+    .orderBy(profiles.nickname, profiles.id)
+    .prepare('blog_authors'),
+);
+
 export async function outlineBlog(
   context: Context,
   viewer: Viewer,
@@ -20,33 +64,11 @@ export async function outlineBlog(
 ): Promise<BlogOutline> {
   const { db } = context;
   await admit(context, viewer, { groupId });
-  const chosen = and(
-    eq(posts.groupId, groupId),
-    authorProfileId ? eq(posts.authorProfileId, authorProfileId) : undefined,
-  );
-  // Hops down the index a month at a time, so that the cost follows the months and not the posts.
-  const months = await db.execute<{ month: string }>(sql`
-    with recursive hops(latest) as (
-      select 'infinity'::date
-      union all
-      select (
-        select ${posts.date} from ${posts}
-        where ${chosen} and ${posts.date} < date_trunc('month', latest::timestamp)::date
-        order by ${posts.date} desc limit 1
-      ) from hops where latest is not null
-    )
-    select to_char(latest::timestamp, 'YYYY-MM') as month from hops where isfinite(latest) order by latest desc`);
-  const authors = await db
-    .select(authorColumns)
-    .from(profiles)
-    .where(
-      and(
-        eq(profiles.groupId, groupId),
-        sql`(select max(${posts.date}) from ${posts} where ${posts.authorProfileId} = ${profiles.id}) is not null`,
-      ),
-    )
-    .orderBy(profiles.nickname, profiles.id);
-  return { months: months.rows.map(({ month }) => month), authors };
+  const months = await (authorProfileId ? authorMonths : groupMonths)(db).execute({
+    groupId,
+    authorProfileId,
+  });
+  return { months: months.map(({ month }) => month), authors: await authorsOfBlog(db).execute({ groupId }) };
 }
 
 const thatDay = sql`(${sql.placeholder('today')}::date - make_interval(years => years_ago))::date`;
@@ -57,7 +79,7 @@ const memoryOf = prepared((db) =>
     .from(posts)
     .innerJoin(
       sql`(
-        select years_ago, near.id from generate_series(1, ${MEMORY_YEARS}) as years_ago cross join lateral (
+        select years_ago, near.id from generate_series(1, ${sql.raw(String(MEMORY_YEARS))}) as years_ago cross join lateral (
           (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and date <= ${thatDay}
             order by date desc, created_at desc limit 1)
           union all

@@ -1,7 +1,8 @@
 import { premiumTopics } from '@porchlight/common/contracts/premium';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { prepared } from '../../database/prepared';
 import { subscriptions, type Subscription } from '../../models/subscriptions';
 import { users } from '../../models/users';
 import { announceChange } from '../announce';
@@ -9,13 +10,18 @@ import { lockUser } from '../groups/membership';
 import { found } from '../refusal';
 import { nextReview, standingOf, type Standing } from './standing';
 
-/** Without a record of its source, premium that is set on the user counts as a grant. */
-export async function subscriptionOf(queries: Queries, userId: string): Promise<Subscription> {
-  const [row] = await queries
+const premiumOfUser = prepared((queries: Queries) =>
+  queries
     .select({ recorded: subscriptions, granted: users.isPremium, grantedUntil: users.premiumUntil })
     .from(users)
     .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('premium_of_user'),
+);
+
+/** Without a record of its source, premium that is set on the user counts as a grant. */
+export async function subscriptionOf(queries: Queries, userId: string): Promise<Subscription> {
+  const [row] = await premiumOfUser(queries).execute({ userId });
   const { recorded, ...grant } = found(row);
   return recorded ?? { userId, ...grant };
 }

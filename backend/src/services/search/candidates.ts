@@ -1,12 +1,16 @@
 import type { Author } from '@porchlight/common/contracts/author';
-import type { HitKind } from '@porchlight/common/contracts/search';
+import { hitKind, type HitKind } from '@porchlight/common/contracts/search';
+import { limits } from '@porchlight/common/limits';
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
+import { prepared } from '../../database/prepared';
 import { chatMessages } from '../../models/chat';
+import { shelfOf, shelvedWords, yearOf } from '../../models/columns';
 import { profiles } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
+import { authorColumns } from '../authors';
 
 interface Source {
   table: PgTable & Record<'id' | 'groupId' | 'searchWords', PgColumn>;
@@ -61,60 +65,100 @@ export type Candidate = {
   at: number;
 };
 
-export interface Hunt {
+type Hunt = {
   tsquery: string;
   groupIds: string[];
-  before: [at: string, id: string];
-  count: number;
-}
+  beforeAt: string;
+  beforeId: string;
+};
+
+const literal = (value: number | HitKind): SQL =>
+  sql.raw(typeof value === 'number' ? String(value) : `'${value}'`);
+const count = literal(limits.pageSize + 1);
+
+// Inside a subquery a value cannot sway the planner, so PostgreSQL plans this long query only once.
+const given = (name: keyof Hunt, type: string): SQL =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
 /**
  * The newest rows that hold the query's pieces. A common word fills the page from recent rows, where the
- * index would list most of the table. A rare one does not, and only then is the index read.
+ * index would list most of the table. A rare one does not, and only then is the index read, a year at a time.
  */
-function newestMatches({ table, at, recentRows }: Source, { tsquery, groupIds, before, count }: Hunt): SQL {
-  const mine = sql`${sql.param(groupIds)}::uuid[]`;
-  const matches = sql`${table.searchWords} @@ ${tsquery}::tsquery`;
-  const unseen = sql`(${at}, ${table.id}) < (${before[0]}::timestamptz, ${before[1]}::uuid)`;
+function newestMatches({ table, at, recentRows }: Source): SQL {
+  const mine = sql`${given('groupIds', 'uuid[]')}::uuid[]`;
+  const wanted = given('tsquery', 'tsquery');
+  const shelves = sql`(
+    select string_agg(quote_literal(${shelfOf(sql`mine.id`, sql`year`)}), '|')::tsquery from unnest(${mine}) mine (id))`;
+  const unseen = sql`(${at}, ${table.id}) < (${given('beforeAt', 'timestamptz')}, ${given('beforeId', 'uuid')})`;
   const ofGroup = sql`from ${table} where ${table.groupId} = mine.id and ${unseen}`;
   const newestFirst = sql`order by ${at} desc, ${table.id} desc`;
-  // "is true" keeps the planner off the word index in `recent`.
+  // "is true" leaves the planner no index for `older` but that of words.
   return sql`
     with horizon as (
       select max(edge.at) as at from unnest(${mine}) mine (id), lateral (
-        select ${at} as at ${ofGroup} ${newestFirst} offset ${Math.ceil(recentRows / groupIds.length)} limit 1) edge),
+        select ${at} as at ${ofGroup} ${newestFirst} offset 1 + ${literal(recentRows)} / cardinality(${mine}) limit 1) edge),
     recent as (
       select found.* from unnest(${mine}) mine (id), lateral (
         select ${table.id}, ${at} as at ${ofGroup}
-          and ${at} > coalesce((select at from horizon), '-infinity') and (${matches}) is true
+          and ${at} > coalesce((select at from horizon), '-infinity') and ${table.searchWords} @@ ${wanted}
         ${newestFirst} limit ${count}) found),
-    indexed as materialized (select ${table.id}, ${at} as at, ${table.groupId} from ${table} where ${matches} and (${unseen}) is true)
-    select id, at from recent
-    union all
-    select id, at from indexed
-    where (select count(*) from recent) < ${count} and (select at from horizon) is not null
-      and at <= (select at from horizon) and group_id = any(${mine})
-    order by at desc, id desc limit ${count}`;
+    older as (
+      select found.* from generate_series(
+        (select ${yearOf(sql`horizon.at`)} from horizon),
+        (select ${yearOf(sql`min((select min(${at}) ${ofGroup}))`)} from unnest(${mine}) mine (id)),
+        -1
+      ) as year, lateral (
+        select ${table.id}, ${at} as at from ${table}
+        where ${shelvedWords(table, at)} @@ (${wanted} && ${shelves})
+          and (${unseen} and ${at} <= (select at from horizon)) is true
+        ${newestFirst} limit ${count}) found
+      where (select count(*) from recent) < ${count}
+      limit ${count})
+    select * from recent union all select * from older order by at desc, id desc limit ${count}`;
 }
 
-export async function findCandidates(db: Database, kinds: HitKind[], hunt: Hunt): Promise<Candidate[]> {
-  const each = (select: (source: Source, kind: HitKind) => SQL): SQL =>
+function pageOf(kinds: readonly HitKind[]): SQL {
+  const each = (select: (source: Source, kind: SQL) => SQL): SQL =>
     sql.join(
-      kinds.map((kind) => select(sources[kind], kind)),
+      kinds.map((kind) => select(sources[kind], literal(kind))),
       sql` union all `,
     );
-  const { rows } = await db.execute<Candidate>(sql`
+  return sql`(
     with page as materialized (
-      ${each((source, kind) => sql`select ${kind}::text as kind, id, at from (${newestMatches(source, hunt)}) newest`)}
-      order by at desc, id desc limit ${hunt.count})
+      ${each((source, kind) => sql`select ${kind} as kind, id, at from (${newestMatches(source)}) newest`)}
+      order by at desc, id desc limit ${count})
     ${each(
       ({ table, writer, pollId, title, text }, kind) => sql`
-        select page.kind, page.id, (extract(epoch from page.at) * 1000)::float8 as at, ${table.groupId} as "groupId",
-          ${pollId} as "pollId", ${title} as title, ${text} as text,
-          (select json_build_object('id', ${profiles.id}, 'userId', ${profiles.userId}, 'nickname', ${profiles.nickname},
-            'avatarMediaId', ${profiles.avatarMediaId}) from ${profiles} where ${profiles.id} = ${writer}) as author
+        select page.*, ${table.groupId}, ${pollId} as poll_id, ${title} as title, ${text} as text, ${writer} as writer
         from page join ${table} on ${table.id} = page.id where page.kind = ${kind}`,
-    )}
-    order by at desc, id desc`);
-  return rows;
+    )}) as hit`;
 }
+
+const candidatesOf = (...kinds: HitKind[]) =>
+  prepared((db) =>
+    db
+      .select({
+        kind: sql<HitKind>`hit.kind`,
+        id: sql<string>`hit.id`,
+        at: sql<number>`(extract(epoch from hit.at) * 1000)::float8`,
+        groupId: sql<string>`hit.group_id`,
+        pollId: sql<string | null>`hit.poll_id`,
+        title: sql<string>`hit.title`,
+        text: sql<string>`hit.text`,
+        author: authorColumns,
+      })
+      .from(pageOf(kinds))
+      .leftJoin(profiles, sql`${profiles.id} = hit.writer`)
+      .orderBy(sql`hit.at desc, hit.id desc`)
+      .prepare(`search_${kinds.join('_')}`),
+  );
+
+const queries = {
+  all: candidatesOf(...hitKind.options),
+  post: candidatesOf('post'),
+  message: candidatesOf('message'),
+  meetup: candidatesOf('meetup'),
+};
+
+export const findCandidates = (db: Database, kind: HitKind | 'all', hunt: Hunt): Promise<Candidate[]> =>
+  queries[kind](db).execute(hunt);

@@ -1,10 +1,11 @@
 import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { hitKind, type Hit, type SearchRequest } from '@porchlight/common/contracts/search';
+import type { Hit, SearchRequest } from '@porchlight/common/contracts/search';
 import { limits } from '@porchlight/common/limits';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
 import { memberships } from '../../models/groups';
 import { admit, requirePremium } from '../access';
 import type { Outgoing } from '../outgoing';
@@ -37,12 +38,17 @@ function asHit({ text, at, ...candidate }: Candidate, query: SearchQuery): Outgo
   };
 }
 
-async function groupsToSearch(context: Context, viewer: Viewer, groupId?: string): Promise<string[]> {
-  if (groupId) return [(await admit(context, viewer, { groupId })).record.groupId];
-  const mine = await context.db
+const groupsOfUser = prepared((db) =>
+  db
     .select({ groupId: memberships.groupId })
     .from(memberships)
-    .where(eq(memberships.userId, viewer.id));
+    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .prepare('groups_to_search'),
+);
+
+async function groupsToSearch(context: Context, viewer: Viewer, groupId?: string): Promise<string[]> {
+  if (groupId) return [(await admit(context, viewer, { groupId })).record.groupId];
+  const mine = await groupsOfUser(context.db).execute({ userId: viewer.id });
   return mine.map((membership) => membership.groupId);
 }
 
@@ -55,17 +61,16 @@ export async function search(
   requirePremium(viewer);
   const query = parseQuery(request.query);
   const groupIds = await groupsToSearch(context, viewer, request.groupId);
-  const kinds = request.kind ? [request.kind] : hitKind.options;
   const page: Page<Outgoing<Hit>> = { items: [], nextCursor: null };
   if (query.terms.length === 0 || groupIds.length === 0) return page;
 
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const before = readCursor(sortKey, page.nextCursor ?? cursor) ?? ['infinity', viewer.id];
-    const rows = await findCandidates(context.db, kinds, {
+    const [beforeAt, beforeId] = readCursor(sortKey, page.nextCursor ?? cursor) ?? ['infinity', viewer.id];
+    const rows = await findCandidates(context.db, request.kind ?? 'all', {
       tsquery: query.tsquery,
       groupIds,
-      before,
-      count: limits.pageSize + 1,
+      beforeAt,
+      beforeId,
     });
     const candidates = toPage(rows, limits.pageSize, (row) => [new Date(row.at), row.id]);
     page.items.push(...candidates.items.flatMap((candidate) => asHit(candidate, query) ?? []));
