@@ -8,7 +8,7 @@ export const bodyLimits = {
   characters: 100_000,
   /** Blocks inside blocks. A paragraph on its own is 1 deep. */
   depth: 20,
-  /** Blocks, line breaks and runs of text together. */
+  /** Blocks, line breaks, runs of text and their styles together. */
   parts: 50_000,
   caption: 300,
   address: 2_000,
@@ -88,19 +88,19 @@ const marks = z
   .max(mark.options.length * 2)
   .overwrite((all) => all.filter(({ type }) => type !== 'code'));
 
-const inline = z
-  .array(
-    z.discriminatedUnion('type', [
-      z.strictObject({ type: z.literal('text'), text: storable.min(1), marks: marks.optional() }),
-      z.strictObject({ type: z.literal('hardBreak'), marks: marks.optional() }),
-    ]),
-  )
-  .optional();
+/** Any fault in a node counts as fatal, so that `validate` looks no further. */
+const nodes = <Node extends z.ZodType>(node: Node): z.ZodArray<Node> =>
+  z.array(node.check(({ issues }) => issues.forEach((issue) => Object.assign(issue, { continue: false }))));
 
-const nested: z.ZodType = z.lazy(() => z.array(z.discriminatedUnion('type', textBlocks)).min(1));
-const items = z
-  .array(z.strictObject({ type: z.literal('listItem'), attrs: noAttrs, content: nested }))
-  .min(1);
+const inline = nodes(
+  z.discriminatedUnion('type', [
+    z.strictObject({ type: z.literal('text'), text: storable.min(1), marks: marks.optional() }),
+    z.strictObject({ type: z.literal('hardBreak'), marks: marks.optional() }),
+  ]),
+).optional();
+
+const nested: z.ZodType = z.lazy(() => nodes(z.discriminatedUnion('type', textBlocks)).min(1));
+const items = nodes(z.strictObject({ type: z.literal('listItem'), attrs: noAttrs, content: nested })).min(1);
 
 const textBlocks = [
   z
@@ -132,15 +132,15 @@ const textBlocks = [
 
 const shapedBody = z.strictObject({
   type: z.literal('doc'),
-  content: z
-    .array(
-      z.discriminatedUnion('type', [
-        ...textBlocks,
-        z.strictObject({ type: z.literal('photo'), attrs: photoAttrs }),
-      ]),
-    )
-    .default([]),
+  content: nodes(
+    z.discriminatedUnion('type', [
+      ...textBlocks,
+      z.strictObject({ type: z.literal('photo'), attrs: photoAttrs }),
+    ]),
+  ).default([]),
 }) as z.ZodType<PostBody>;
+
+const MOST_PARTS_EXPLAINED = 2000;
 
 /** Walks level by level, so that no nesting can overflow the stack, and stops at the first limit passed. */
 function limitPassedBy(body: unknown): string | undefined {
@@ -148,7 +148,7 @@ function limitPassedBy(body: unknown): string | undefined {
   for (let depth = 0, level = [body]; level.length; depth += 1) {
     const next: unknown[] = [];
     for (const node of level) {
-      const { type, text, content } = (node ?? {}) as Record<string, unknown>;
+      const { type, text, content, marks } = (node ?? {}) as Record<string, unknown>;
       const deepest = bodyLimits.depth + (type === 'text' || type === 'hardBreak' ? 1 : 0);
       if (depth > deepest) return fieldFault('postTooDeep', bodyLimits.depth);
       if (type === 'photo') photos += 1;
@@ -156,14 +156,15 @@ function limitPassedBy(body: unknown): string | undefined {
       if (typeof text === 'string')
         characters += characterCount(text.slice(0, bodyLimits.characters * 2 + 2));
       if (characters > bodyLimits.characters) return fieldFault('postTooLong', bodyLimits.characters);
-      if (!Array.isArray(content)) continue;
-      parts += content.length;
+      const children: unknown[] = Array.isArray(content) ? content : [];
+      parts += children.length + (Array.isArray(marks) ? marks.length : 0);
       if (parts > bodyLimits.parts) return fieldFault('postTooIntricate');
-      for (const child of content) next.push(child);
+      for (const child of children) next.push(child);
     }
     level = next;
   }
-  return undefined;
+  // Naming every fault of a huge body takes seconds, while `validate` stops at the first.
+  return parts > MOST_PARTS_EXPLAINED && !z.validate(shapedBody, body) ? fieldFault('badValue') : undefined;
 }
 
 export const photosOf = (body: PostBody): PhotoAttrs[] =>

@@ -17,6 +17,7 @@ const entryType = z.enum(['meetup', 'personal']);
 
 const month = z
   .string()
+  .max(7)
   .refine((value) => day.safeParse(`${value}-01`).success, fieldFault('badDate'))
   .meta({ description: 'YYYY-MM' });
 

@@ -61,6 +61,7 @@ export async function importCalendar(
   file: Buffer,
   { zone, name: fileName }: { zone: string; name?: string },
 ): Promise<ImportReport> {
+  if (file.length === 0) throw new Refusal(400, 'calendarEmpty');
   await spendAttempt(context, allowance, viewer.id);
   const t = wordsIn(viewer.language);
   const userId = viewer.id;
