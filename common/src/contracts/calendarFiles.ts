@@ -46,6 +46,7 @@ export const calendarFilesApi = {
     path: '/calendar/import',
     summary: 'Import the .ics file in the body; times without a zone are read in `zone`',
     query: z.object({ zone, name: importName.optional() }),
+    takes: CALENDAR_TYPE,
     response: importReport,
     bodyLimit: MOST_IMPORT_BYTES,
   }),
@@ -66,6 +67,7 @@ export const calendarFilesApi = {
     method: 'GET',
     path: '/calendar/export',
     summary: 'My events and meetups as .ics',
+    gives: [CALENDAR_TYPE],
     status: 200,
   }),
   exportMeetup: endpoint({
@@ -73,6 +75,7 @@ export const calendarFilesApi = {
     path: '/calendar/meetups/:id/export',
     summary: 'One confirmed meetup as .ics',
     params: byId,
+    gives: [CALENDAR_TYPE],
     status: 200,
   }),
 };
@@ -98,6 +101,7 @@ export const subscriptionApi = {
     summary: "The confirmed meetups of the address's owner, for calendar apps",
     open: true,
     params: z.object({ secret: z.string().max(64) }),
+    gives: [CALENDAR_TYPE],
     status: 200,
   }),
 };

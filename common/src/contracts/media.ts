@@ -31,6 +31,7 @@ export const mediaApi = {
     path: '/media',
     summary: 'Upload a photo as the multipart field `file`; the purpose `flash` also shares it',
     query: z.object({ groupId: id, purpose: z.enum(mediaPurposes), id: id.optional() }),
+    takes: 'multipart/form-data',
     response: storedMedia,
     status: 201,
   }),
@@ -40,6 +41,7 @@ export const mediaApi = {
     summary: 'Fetch a photo: the full size as JPEG or PNG, or the narrowest WebP that fills `width` pixels',
     params: byId,
     query: z.object({ width: z.coerce.number<number>().int().min(1).max(100_000).optional() }),
+    gives: ['image/jpeg', 'image/png', 'image/webp'],
     status: 200,
   }),
 };
