@@ -4,17 +4,14 @@ import { meApi } from '@porchlight/common/contracts/me';
 import { closeCodes } from '@porchlight/common/contracts/realtime';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { DAY, MINUTE } from '@porchlight/common/durations';
-import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { generateKeyPair } from 'jose';
 import { describe, expect, test, vi } from 'vitest';
+import { makeApple } from '../support/apple';
 import { signInMailTo } from '../support/mail';
 import { Person } from '../support/person';
 import { serverPerFile } from './serverPerFile';
 
-const appleKey = await generateKeyPair('RS256');
-const apple = {
-  bundleId: 'app.porchlight',
-  keys: createLocalJWKSet({ keys: [{ ...(await exportJWK(appleKey.publicKey)), kid: 'one' }] }),
-};
+const { gateway: apple, identity } = await makeApple(() => clock.now());
 const server = await serverPerFile({ gateways: { apple } });
 const { signedOut, clock } = server;
 
@@ -161,15 +158,6 @@ describe('by mail', () => {
 });
 
 describe('with Apple', () => {
-  async function identity(claims: object = {}, key = appleKey.privateKey) {
-    const nonce = randomUUID();
-    const exp = Math.floor(clock.now().getTime() / 1000) + 600;
-    const usual = { iss: 'https://appleid.apple.com', aud: 'app.porchlight', sub: randomUUID(), exp, nonce };
-    const idToken = await new SignJWT({ ...usual, ...claims })
-      .setProtectedHeader({ alg: 'RS256', kid: 'one' })
-      .sign(key);
-    return { idToken, nonce };
-  }
   const userOf = async (claims: object, name?: string) =>
     (await signedOut.call(signInApi.apple, { body: { ...(await identity(claims)), name } })).user;
 

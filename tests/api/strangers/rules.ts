@@ -1,0 +1,202 @@
+import { BERLIN as zone } from '../../support/calendar';
+import { photoForm } from '../../support/photos';
+import { optionIn } from '../../support/polls';
+import { themeBody } from '../../support/themes';
+import type { Parts } from './requests';
+import { eventStart, words, type World } from './world';
+
+const outsiders = { signedOut: 401, stranger: 404, removed: 404 };
+
+/** Who is refused, and how. Everyone else is let through. */
+export const refusalsOf = {
+  anyone: {},
+  signedIn: { signedOut: 401 },
+  members: outsiders,
+  owner: { ...outsiders, member: 403, author: 403 },
+  author: { ...outsiders, member: 403, owner: 403 },
+  authorOrOwner: { ...outsiders, member: 403 },
+  /** Nobody else even learns that it exists. */
+  authorAlone: { ...outsiders, member: 404, owner: 404 },
+  whoOwnsNoGroup: { signedOut: 401, stranger: 409, author: 409, owner: 409 },
+  /** Reading a calendar takes a process, so these callers pass the gate with an empty one. */
+  signedInWithAFile: { signedOut: 401, stranger: 400, removed: 400, member: 400, author: 400, owner: 400 },
+};
+
+export type Rule = [route: string, openTo: keyof typeof refusalsOf, request?: Parts];
+
+/** For every route: who may call it, and a valid request that fills its fields. */
+export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
+  const { groupId, optionId, postPhotoId, flashPhotoId, profileId, userId } = ids;
+  const { email, token, code, inviteCode, idToken, nonce } = secrets;
+  const at = (id: string, body?: object, query?: Parts['query']): Parts => ({ params: { id }, body, query });
+  const inGroup = (query = {}): Parts => ({ query: { groupId, ...query } });
+
+  const [title, text, language, today] = ['Picnic', 'Bring boots', 'en', eventStart.slice(0, 10)];
+  const option = { id: fresh.optionId, ...optionIn(20) };
+  const deadline = optionIn(5).start;
+  const occurrence = { occurrenceStart: eventStart };
+  const event = {
+    ...{ title, place: title, note: text, busy: true, reminderMin: 10, allDay: false },
+    ...{ start: eventStart, end: optionIn(4).start, zone },
+  };
+  const weekly = { frequency: 'weekly', interval: 2, weekdays: [1, 4], weekStart: 0, count: 5 };
+  const monthly = { frequency: 'monthly', monthlyBy: 'lastDay', until: optionIn(400).start.slice(0, 10) };
+  const link = { type: 'text', text, marks: [{ type: 'link', attrs: { href: 'https://example.com' } }] };
+  const picture = { mediaId: ids.unpublishedId, size: 'small', cornerRadius: 24, caption: text, width: 16 };
+  const post = {
+    ...{ title, date: today, themeId: ids.themeId, zone },
+    body: {
+      type: 'doc',
+      content: [
+        { type: 'heading', attrs: { level: 2 }, content: [link] },
+        { type: 'photo', attrs: picture },
+      ],
+    },
+  };
+  const toMeetup = { linkedEntryType: 'meetup', linkedEntryId: ids.meetupId };
+  const toEvent = {
+    linkedEntryType: 'personal',
+    linkedEntryId: ids.eventId,
+    linkedOccurrenceStart: eventStart,
+  };
+  const plainPost = { title, body: { type: 'doc', content: [] }, ...toMeetup };
+  const blogFilter = { authorProfileId: profileId, month: '2199-12' };
+  const theme = themeBody({ font: 'lora', cornerStyle: 'round' });
+  const upload = (purpose: string, id: string): Parts => ({
+    ...inGroup({ purpose, id }),
+    body: photoForm(photo),
+  });
+
+  return [
+    ['GET /health', 'anyone'],
+    ['GET /.well-known/apple-app-site-association', 'anyone'],
+    ['GET /.well-known/assetlinks.json', 'anyone'],
+    ['POST /auth/link', 'anyone', { body: { email, language, inviteCode } }],
+    ['POST /auth/link/preview', 'anyone', { body: { token } }],
+    ['POST /auth/verify', 'anyone', { body: { token } }],
+    ['POST /auth/verify', 'anyone', { body: { email, code } }],
+    ['POST /auth/apple', 'anyone', { body: { idToken, nonce, name: title, language } }],
+    ['POST /auth/sign-out', 'signedIn', { body: { where: 'everywhere' } }],
+
+    ['GET /me', 'signedIn'],
+    ['PATCH /me', 'signedIn', { body: { displayName: title, language, calendarSync: true } }],
+    ['PATCH /me', 'authorAlone', { body: { appThemeId: ids.appThemeId } }],
+    ['DELETE /me', 'whoOwnsNoGroup', { query: { posts: 'delete' } }],
+    ['GET /me/export', 'signedIn'],
+    ['GET /me/export/size', 'signedIn'],
+    ['PUT /me/push-token', 'signedIn', { body: { token } }],
+    ['GET /premium', 'signedIn'],
+    ['POST /premium/refresh', 'signedIn'],
+
+    ['GET /groups', 'signedIn'],
+    ['POST /groups', 'signedIn', { body: { id: fresh.groupId, name: title, colour: '#7B3FB5' } }],
+    ['POST /groups/join', 'signedIn', { body: { inviteCode } }],
+    ['POST /groups/join/preview', 'signedIn', { body: { inviteCode } }],
+    ['GET /groups/:id', 'members', at(groupId)],
+    ['PATCH /groups/:id', 'owner', at(groupId, { name: title, colour: '#7B3FB5' })],
+    ['DELETE /groups/:id', 'owner', at(groupId)],
+    ['POST /groups/:id/reset-invite', 'owner', at(groupId)],
+    ['GET /groups/:id/members', 'members', at(groupId)],
+    ['DELETE /groups/:id/members/:userId', 'authorOrOwner', { params: { id: groupId, userId } }],
+    ['PUT /groups/:id/owner', 'owner', at(groupId, { userId })],
+    ['PUT /groups/:id/mute', 'members', at(groupId, { muted: true })],
+    ['GET /groups/:id/export', 'members', at(groupId, undefined, { zone })],
+    ['GET /groups/:id/export/size', 'members', at(groupId)],
+
+    ['GET /profiles', 'members', inGroup()],
+    ['POST /profiles', 'members', { body: { groupId, id: fresh.profileId, nickname: title } }],
+    ['POST /profiles', 'authorAlone', { body: { groupId, nickname: title, avatarMediaId: ids.avatarId } }],
+    ['PATCH /profiles/:id', 'authorAlone', at(profileId, { nickname: title, avatarMediaId: ids.avatarId })],
+    ['POST /profiles/:id/activate', 'authorAlone', at(ids.extraProfileId)],
+    ['DELETE /profiles/:id', 'authorAlone', at(ids.extraProfileId)],
+
+    ['POST /polls', 'members', { body: { groupId, id: fresh.pollId, title, options: [option], deadline } }],
+    ['GET /polls', 'members', inGroup()],
+    ['GET /polls/:id', 'members', at(ids.pollId)],
+    ['PATCH /polls/:id', 'authorOrOwner', at(ids.pollId, { title, deadline, addOptions: [option] })],
+    ['PUT /polls/:id/vote', 'members', at(ids.pollId, { optionId, answer: 'yes', votedAt: deadline })],
+    ['POST /polls/:id/confirm', 'owner', at(ids.pollId, { optionId })],
+    ['POST /polls/:id/cancel', 'owner', at(ids.pollId)],
+    ['GET /polls/:id/messages', 'members', at(ids.pollId, undefined, { around: ids.messageId })],
+    ['POST /polls/:id/messages', 'members', at(ids.pollId, { id: fresh.messageId, text })],
+    ['PUT /polls/:id/read', 'members', at(ids.pollId, { sequence: 1 })],
+    ['GET /meetups', 'signedIn'],
+    ['GET /open-options', 'signedIn'],
+
+    ['POST /media', 'members', upload('post', fresh.mediaId)],
+    ['POST /media', 'members', upload('flash', fresh.flashPhotoId)],
+    ['GET /media/:id', 'members', at(ids.mediaId, undefined, { width: 180 })],
+    ['GET /media/:id', 'members', at(flashPhotoId)],
+    ['GET /media/:id', 'authorAlone', at(ids.unpublishedId)],
+    ['GET /flash-photos', 'members', inGroup({ profileId })],
+    ['GET /flash-photos/by-uploader', 'members', inGroup()],
+    ['GET /flash-photos/quota', 'signedIn'],
+    ['PUT /flash-photos/seen', 'members', { body: { groupId, upTo: deadline } }],
+    ['POST /flash-photos/:id/keep', 'author', at(flashPhotoId, { id: fresh.mediaId })],
+    ['DELETE /flash-photos/:id', 'authorOrOwner', at(flashPhotoId)],
+
+    ['POST /posts', 'members', { body: { groupId, id: fresh.postId, ...plainPost } }],
+    ['POST /posts', 'authorAlone', { body: { groupId, ...post, ...toEvent } }],
+    ['GET /posts', 'members', inGroup(blogFilter)],
+    ['GET /posts/photos', 'members', inGroup(blogFilter)],
+    ['GET /posts/outline', 'members', inGroup({ authorProfileId: profileId })],
+    ['GET /posts/memory', 'members', inGroup({ today })],
+    ['GET /posts/linked', 'signedIn', { query: { kind: 'meetup', entryId: ids.meetupId, ...occurrence } }],
+    ['GET /posts/:id', 'members', at(ids.postId)],
+    ['PATCH /posts/:id', 'author', at(ids.postId, { version: 1, refreshTheme: true, ...post, ...toEvent })],
+    ['PATCH /posts/:id', 'author', at(ids.postId, { version: 1, ...toMeetup })],
+    ['DELETE /posts/:id', 'authorOrOwner', at(ids.postId)],
+    ['PUT /posts/:id/read', 'members', at(ids.postId)],
+    ['PUT /posts/:id/heart', 'members', at(ids.postId)],
+    ['DELETE /posts/:id/heart', 'members', at(ids.postId)],
+    ['POST /photo-comments', 'members', { body: { postPhotoId, id: fresh.commentId, text } }],
+    ['POST /photo-comments', 'members', { body: { flashPhotoId, text } }],
+    ['GET /photo-comments', 'members', { query: { postPhotoId } }],
+    ['GET /photo-comments', 'members', { query: { flashPhotoId } }],
+    ['DELETE /photo-comments/:id', 'authorOrOwner', at(ids.commentId)],
+
+    ['GET /themes', 'signedIn', { query: { scope: 'blog' } }],
+    ['POST /themes', 'signedIn', { body: { id: fresh.themeId, ...theme } }],
+    ['PATCH /themes/:id', 'authorAlone', at(ids.themeId, theme)],
+    ['DELETE /themes/:id', 'authorAlone', at(ids.themeId)],
+
+    ['GET /calendar', 'signedIn', { query: { from: optionIn(0).start, to: optionIn(30).start, zone } }],
+    ['GET /calendar/entries/:kind/:id', 'members', { params: { kind: 'meetup', id: ids.meetupId } }],
+    [
+      'GET /calendar/entries/:kind/:id',
+      'authorAlone',
+      { params: { kind: 'personal', id: ids.eventId }, query: occurrence },
+    ],
+    ['GET /calendar/reminders', 'signedIn', { query: { zone } }],
+    ['POST /events', 'signedIn', { body: { id: fresh.eventId, ...event, repeat: weekly } }],
+    [
+      'PATCH /events/:id',
+      'authorAlone',
+      at(ids.eventId, { ...event, repeat: monthly, ...occurrence, scope: 'all' }),
+    ],
+    ['DELETE /events/:id', 'authorAlone', at(ids.eventId, undefined, { ...occurrence, scope: 'this' })],
+    ['POST /event-deletions/:id/undo', 'authorAlone', at(ids.deletionId)],
+    [
+      'POST /events/:id/copies',
+      'authorAlone',
+      at(ids.eventId, { ...occurrence, zone, copies: [{ id: fresh.eventId, day: today }] }),
+    ],
+    ['POST /calendar/import', 'signedInWithAFile', { query: { zone, name: title } }],
+    ['GET /calendar/imports', 'signedIn'],
+    ['DELETE /calendar/imports/:id', 'authorAlone', at(ids.importId)],
+    ['GET /calendar/export', 'signedIn'],
+    ['GET /calendar/meetups/:id/export', 'members', at(ids.meetupId)],
+    ['GET /calendar/subscription', 'signedIn'],
+    ['POST /calendar/subscription', 'signedIn'],
+    ['DELETE /calendar/subscription', 'signedIn'],
+    ['GET /calendar/feeds/:secret/meetups.ics', 'anyone', { params: { secret: secrets.feedSecret } }],
+
+    ['GET /notifications', 'signedIn'],
+    ['GET /notifications/unread', 'signedIn'],
+    ['POST /notifications/read', 'signedIn', { body: { upTo: deadline } }],
+    ['GET /notifications/settings', 'signedIn'],
+    ['PUT /notifications/kinds/:kind', 'signedIn', { params: { kind: 'chat' }, body: { on: false } }],
+    ['POST /search', 'signedIn', { body: { query: words.group } }],
+    ['POST /search', 'members', { body: { groupId, query: words.group, kind: 'post' } }],
+  ];
+}
