@@ -3,9 +3,4 @@ import { launch } from '@porchlight/frontend/src/launch';
 import { localPush } from './app/localPush';
 import { withStandIns } from './app/withStandIns';
 
-const device = withStandIns(phoneDevice());
-
-launch({
-  ...device,
-  push: localPush,
-});
+launch({ ...withStandIns(phoneDevice()), push: localPush });

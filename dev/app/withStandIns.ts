@@ -4,9 +4,5 @@ import { localBilling } from './localBilling';
 
 /** The stand-ins that phones and browsers share. */
 export function withStandIns(device: Device): Device {
-  return {
-    ...device,
-    OtherSignIn: DemoLogins,
-    billingFor: () => localBilling,
-  };
+  return { ...device, OtherSignIn: DemoLogins, billingFor: () => localBilling };
 }

@@ -20,14 +20,14 @@ export function GroupHome({
   const { t } = useTranslation();
   const query = useGroup(params.groupId);
   const section = groupSections.find((name) => name === params.section) ?? 'meetups';
-  const parts = sectionParts[section];
+  const { Body, Action } = sectionParts[section];
   const shown = statusOf(query.error) === 404 ? undefined : query.data;
   const subtitle =
     shown && `${headcountOf(shown, t)} · ${t('groups.youAre', { name: shown.activeProfile.nickname })}`;
   return (
     <Screen>
       <Header title={shown?.name} subtitle={subtitle} onBack={() => navigation.popTo('Groups')}>
-        {shown && parts && <parts.Action group={shown} />}
+        {shown && <Action group={shown} />}
         {shown && <ProfileSwitcher key={shown.id} group={shown} />}
       </Header>
       <Loaded query={query}>
@@ -38,7 +38,7 @@ export function GroupHome({
               section={section}
               onChange={(chosen) => navigation.setParams({ section: chosen })}
             />
-            {parts && <parts.Body key={group.id} group={group} />}
+            <Body key={group.id} group={group} />
           </>
         )}
       </Loaded>

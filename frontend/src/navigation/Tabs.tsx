@@ -1,21 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { GroupsTabRoutes, TabRoutes } from '../utils/routes';
 import { GroupHome } from './GroupHome';
 import { stackOptions } from './stackOptions';
 import { TabBar } from './TabBar';
-import { tabScreens } from './tabScreens';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createStackNavigator<GroupsTabRoutes>();
-const Blank = (): ReactNode => <View />;
 
 function GroupsTab(): ReactNode {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Groups" component={tabScreens.Groups ?? Blank} />
+      <Stack.Screen name="Groups" component={GroupsScreen} />
       <Stack.Screen name="Group" component={GroupHome} />
     </Stack.Navigator>
   );
@@ -29,9 +30,9 @@ export function Tabs(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="GroupsTab" component={GroupsTab} />
-      <Tab.Screen name="Calendar" component={tabScreens.Calendar ?? Blank} />
-      <Tab.Screen name="Search" component={tabScreens.Search ?? Blank} />
-      <Tab.Screen name="Settings" component={tabScreens.Settings ?? Blank} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

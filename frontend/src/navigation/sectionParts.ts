@@ -12,10 +12,10 @@ import type { GroupSection } from '../utils/routes';
 
 type Part = ComponentType<{ group: Group }>;
 
-export const sectionParts: Partial<Record<GroupSection, { Body: Part; Action: Part }>> = {
-  // Each section's body, and its button in the header.
+/** Each section's body, and its button in the header. */
+export const sectionParts: Record<GroupSection, { Body: Part; Action: Part }> = {
   meetups: { Body: MeetupsSection, Action: NewPollButton },
-  blog: { Body: BlogSection, Action: NewPostButton },
   flash: { Body: FlashSection, Action: AddFlashButton },
+  blog: { Body: BlogSection, Action: NewPostButton },
   members: { Body: MembersSection, Action: InviteButton },
 };

@@ -73,6 +73,6 @@ function forgetExports(): void {
   useExports.setState({}, true);
 }
 
-export function useEndExportsWithSession(): void {
+export function useExportsEndWithSession(): void {
   useEffect(() => forgetExports, []);
 }
