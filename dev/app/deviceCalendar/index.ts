@@ -1,13 +1,13 @@
 import { spanOf } from '@porchlight/common/rules/clash';
 import type { CalendarAccess, DeviceCalendar } from '@porchlight/frontend/src/device/deviceCalendar';
+import { onAppReturn } from '@porchlight/frontend/src/utils/appState';
+import { Listeners } from '@porchlight/frontend/src/utils/listeners';
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
 import { calendarState, standInCalendars, type KeptEvent } from './calendarState';
 import { openSettingsPanel } from './settingsPanel';
 
-const listeners = new Set<() => void>();
-const announceReturn = (): void => listeners.forEach((listener) => listener());
-AppState.addEventListener('change', (state) => state === 'active' && announceReturn());
+const returns = new Listeners();
+onAppReturn(returns.tell);
 
 function accessNow(): CalendarAccess {
   const { allowed, asked } = calendarState.getState();
@@ -27,11 +27,8 @@ export const standInCalendar: DeviceCalendar = {
     calendarState.setState({ asked: true });
     return accessNow();
   },
-  openSettings: () => openSettingsPanel(announceReturn),
-  onReturn(listener) {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  },
+  openSettings: () => openSettingsPanel(returns.tell),
+  onReturn: returns.add,
   calendars: async () => [...standInCalendars],
   events: async (from, to) =>
     allowedEvents()

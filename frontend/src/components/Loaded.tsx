@@ -3,7 +3,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFault, statusOf } from '../utils/faults';
+import { describeFault, isMissing } from '../utils/faults';
 import { useOnline } from '../utils/online';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
@@ -24,7 +24,7 @@ export function Loaded<Data>({
   const { t } = useTranslation();
   const online = useOnline();
   const retry = { label: t('general.retry'), onPress: refetch };
-  if (statusOf(error) === 404) return <EmptyState glyph={DoorClosed} text={describeFault(error)} />;
+  if (isMissing(error)) return <EmptyState glyph={DoorClosed} text={describeFault(error)} />;
   if (data !== undefined) return children(data);
   if (!online) return <EmptyState glyph={CloudOff} text={t('general.offlineEmpty')} />;
   if (error) return <EmptyState glyph={TriangleAlert} text={describeFault(error)} action={retry} />;

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, usePalette } from '../contexts/palette';
 import { COLUMN_WIDTH } from '../theme/scales';
+import { stopAll } from '../utils/listeners';
 import { OfflineBar } from './OfflineBar';
 import { useCoverable } from './useWebPage';
 
@@ -15,7 +16,7 @@ function useIsOnTop(): boolean {
   const subscribe = useCallback(
     (notify: () => void) => {
       const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
-      return () => stops.forEach((stop) => stop?.());
+      return stopAll(stops);
     },
     [navigation],
   );

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { describeFault } from '../utils/faults';
 
 export interface Choice<Answer> {
   answer: Answer;
@@ -53,3 +54,5 @@ export async function confirm({ action, danger, ...question }: Confirmation): Pr
 
 export const showToast = (text: string, action?: Toast['action']): void =>
   useFeedback.setState({ toast: { text, action } });
+
+export const showFault = (error: unknown): void => showToast(describeFault(error));

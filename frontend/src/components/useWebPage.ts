@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useDevice } from '../contexts/device';
 import type { WebPage } from '../device/webPage';
+import { stopAll } from '../utils/listeners';
 
 /** Like `useFocusEffect`, but it also works before sign-in, where there is no navigator. */
 function useWhileOnTop(start: (page: WebPage) => (() => void) | null): void {
@@ -21,7 +22,7 @@ function useWhileOnTop(start: (page: WebPage) => (() => void) | null): void {
       navigation?.addListener('blur', stop),
       stop,
     ];
-    return () => ends.forEach((end) => end?.());
+    return stopAll(ends);
   }, [webPage, navigation, start]);
 }
 

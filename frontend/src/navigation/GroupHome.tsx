@@ -8,7 +8,7 @@ import { headcountOf } from '../screens/groups/groupWords';
 import { SectionTabs } from '../screens/groups/SectionTabs';
 import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
 import { useGroup } from '../services/groups';
-import { statusOf } from '../utils/faults';
+import { isMissing } from '../utils/faults';
 import { groupSections, type GroupsTabRoutes } from '../utils/routes';
 import { sectionParts } from './sectionParts';
 
@@ -21,7 +21,7 @@ export function GroupHome({
   const query = useGroup(params.groupId);
   const section = groupSections.find((name) => name === params.section) ?? 'meetups';
   const { Body, Action } = sectionParts[section];
-  const shown = statusOf(query.error) === 404 ? undefined : query.data;
+  const shown = isMissing(query.error) ? undefined : query.data;
   const subtitle =
     shown && `${headcountOf(shown, t)} · ${t('groups.youAre', { name: shown.activeProfile.nickname })}`;
   return (

@@ -18,7 +18,7 @@ import { byStart, toShown, type AnyEntry, type ShownEntry } from '../utils/shown
 import { call } from './api';
 import { useCalendarChoice } from './calendarChoices';
 import { readPhoneEntries } from './deviceCalendar/phoneEntries';
-import type { DataKey } from './queries';
+import { fetchAllPages, type DataKey } from './queries';
 
 /** Covers the neighbouring days in a month's grid, wherever weeks start and wherever the phone travels. */
 const MARGIN_DAYS = 8;
@@ -37,11 +37,10 @@ function windowOf(month: string): [Date, Date] {
   ];
 }
 
-async function fetchMonth(month: string, cursor?: string): Promise<Entry[]> {
+function fetchMonth(month: string): Promise<Entry[]> {
   const [from, to] = windowOf(month);
-  const query = { from: from.toISOString(), to: to.toISOString(), zone: deviceZone(), cursor };
-  const { items, nextCursor } = await call(calendarApi.list, { query });
-  return nextCursor ? [...items, ...(await fetchMonth(month, nextCursor))] : items;
+  const query = { from: from.toISOString(), to: to.toISOString(), zone: deviceZone() };
+  return fetchAllPages((cursor) => call(calendarApi.list, { query: { ...query, cursor } }));
 }
 
 const monthQuery = (month: string): { queryKey: DataKey; queryFn(): Promise<Entry[]> } => ({

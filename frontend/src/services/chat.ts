@@ -10,20 +10,15 @@ import { useEffect } from 'react';
 import { call } from './api';
 import { patchCache } from './patchCache';
 import { patchPoll } from './pollCache';
-import { allItems, byCursor, type DataKey } from './queries';
+import { byCursor, firstPages, oldestFirst, type DataKey } from './queries';
 
 type History = InfiniteData<MessagePage>;
 
 const chatKey = (groupId: string, pollId: string): DataKey => ['messages', groupId, pollId];
 
-const oldestFirst = (history: History): Message[] => allItems(history).reverse();
-
 const PAGES_KEPT = 2;
 
-const newestPages = ({ pages, pageParams }: History): History => ({
-  pages: pages.slice(0, PAGES_KEPT),
-  pageParams: pageParams.slice(0, PAGES_KEPT),
-});
+const newestPages = (history: History): History => firstPages(history, PAGES_KEPT);
 
 /** A chat from its end, or around one message. The next page is older and the previous one newer. */
 export function useMessages(
@@ -40,7 +35,7 @@ export function useMessages(
       call(chatApi.list, { params: { id: pollId }, query: { cursor: pageParam, around } }),
     ...byCursor,
     getPreviousPageParam: ({ newerCursor }: MessagePage) => newerCursor,
-    select: oldestFirst,
+    select: oldestFirst<Message>,
     ...(around && { gcTime: 0, meta: { memoryOnly: true } }),
   });
 }

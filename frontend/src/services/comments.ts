@@ -15,7 +15,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { call } from './api';
-import { allItems, byCursor, refresh, type DataKey } from './queries';
+import { byCursor, oldestFirst, refresh, type DataKey } from './queries';
 
 type Thread = InfiniteData<Page<PhotoComment>>;
 
@@ -24,8 +24,6 @@ const threadKey = (groupId: string, photo: CommentedPhoto | PhotoComment): DataK
   groupId,
   photo.postPhotoId ?? photo.flashPhotoId,
 ];
-
-const oldestFirst = (thread: Thread): PhotoComment[] => allItems(thread).reverse();
 
 /** The latest comments, oldest first. Each further page adds earlier ones. */
 export const useComments = (groupId: string, photo: CommentedPhoto): UseInfiniteQueryResult<PhotoComment[]> =>

@@ -7,6 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Writing } from '../device/editor';
 import { dayOf } from '../utils/dates';
 import { Fault } from '../utils/faults';
+import { Listeners } from '../utils/listeners';
 import type { EntryParams } from '../utils/routes';
 import { serverNow } from '../utils/serverClock';
 import { userKey, userKeys } from '../utils/userStorage';
@@ -43,13 +44,8 @@ export interface Draft extends Writing {
   savedAt: number;
 }
 
-const watchers = new Set<() => void>();
-const tellWatchers = (): void => watchers.forEach((notify) => notify());
-
-export function watchDrafts(notify: () => void): () => void {
-  watchers.add(notify);
-  return () => watchers.delete(notify);
-}
+const watchers = new Listeners();
+export const watchDrafts = watchers.add;
 
 const keyOf = (userId: string, { groupId, id }: Draft): string => userKey(userId, `draft/${groupId}/${id}`);
 
@@ -69,12 +65,12 @@ export async function saveDraft(userId: string, draft: Draft): Promise<void> {
   const text = JSON.stringify({ ...draft, savedAt: serverNow() });
   if (new TextEncoder().encode(text).length > LARGEST_ENTRY_BYTES) throw new Fault('postTooIntricate');
   await AsyncStorage.setItem(keyOf(userId, draft), text);
-  tellWatchers();
+  watchers.tell();
 }
 
 export async function deleteDraft(userId: string, draft: Draft): Promise<void> {
   await AsyncStorage.removeItem(keyOf(userId, draft));
-  tellWatchers();
+  watchers.tell();
 }
 
 export const blankDraft = (groupId: string, id: string = randomUUID()): Draft => ({

@@ -17,13 +17,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../contexts/device';
-import { statusOf } from '../utils/faults';
+import { onAppState } from '../utils/appState';
+import { isMissing } from '../utils/faults';
+import { stopAll } from '../utils/listeners';
 import { noteServerTime, serverNow } from '../utils/serverClock';
 import { call } from './api';
 import { patchCache } from './patchCache';
-import { byCursor, type DataKey } from './queries';
+import { byCursor, fetchAllPages, firstPages, type DataKey } from './queries';
 
 /** `photos` holds what has been fetched so far, newest first. */
 export type LoadedRoll = Roll & { photos: FlashPhoto[] };
@@ -59,11 +60,7 @@ export function useFlashRolls(groupId: string): UseInfiniteQueryResult<LoadedRol
   const client = useQueryClient();
   // Opening the grid again fetches one page, however far it was scrolled.
   useEffect(
-    () => () =>
-      patchCache<GridPages>(client, gridKey(groupId), ({ pages, pageParams }) => ({
-        pages: pages.slice(0, 1),
-        pageParams: pageParams.slice(0, 1),
-      })),
+    () => () => patchCache<GridPages>(client, gridKey(groupId), (grid) => firstPages(grid, 1)),
     [client, groupId],
   );
   return useInfiniteQuery({
@@ -75,14 +72,8 @@ export function useFlashRolls(groupId: string): UseInfiniteQueryResult<LoadedRol
   });
 }
 
-export async function fetchWholeRoll(
-  groupId: string,
-  profileId: string,
-  cursor?: string,
-): Promise<FlashPhoto[]> {
-  const { items, nextCursor } = await call(flashApi.list, { query: { groupId, profileId, cursor } });
-  return nextCursor ? [...items, ...(await fetchWholeRoll(groupId, profileId, nextCursor))] : items;
-}
+export const fetchWholeRoll = (groupId: string, profileId: string): Promise<FlashPhoto[]> =>
+  fetchAllPages((cursor) => call(flashApi.list, { query: { groupId, profileId, cursor } }));
 
 const quotaQuery = queryOptions({ queryKey: ['flash', null, 'quota'], queryFn: () => call(flashApi.quota) });
 
@@ -111,7 +102,7 @@ function dropPhotos(client: QueryClient, groupId: string, ids: string[]): void {
 
 export async function removeFlashPhoto(client: QueryClient, { id, groupId }: FlashPhoto): Promise<void> {
   await call(flashApi.remove, { params: { id } }).catch((fault: unknown) => {
-    if (statusOf(fault) !== 404) throw fault;
+    if (!isMissing(fault)) throw fault;
   });
   dropPhotos(client, groupId, [id]);
 }
@@ -132,10 +123,6 @@ export function useFlashExpiry(): void {
       void photos.forgetFleeting();
     }
     const timer = setInterval(dropExpired, SECOND);
-    const waking = AppState.addEventListener('change', dropExpired);
-    return () => {
-      clearInterval(timer);
-      waking.remove();
-    };
+    return stopAll([() => clearInterval(timer), onAppState(dropExpired)]);
   }, [client, photos]);
 }

@@ -14,18 +14,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { call } from './api';
-import { refresh, type DataKey } from './queries';
+import { fetchAllPages, type DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 const groupsKey: DataKey = ['groups', null];
 const groupKey = (id: string): DataKey => ['groups', id];
 
-async function fetchAllGroups(cursor?: string): Promise<GroupSummary[]> {
-  const { items, nextCursor } = await call(groupsApi.list, { query: { cursor } });
-  return nextCursor ? [...items, ...(await fetchAllGroups(nextCursor))] : items;
-}
-
 export const useGroups = (): UseQueryResult<GroupSummary[]> =>
-  useQuery({ queryKey: groupsKey, queryFn: () => fetchAllGroups() });
+  useQuery({
+    queryKey: groupsKey,
+    queryFn: () => fetchAllPages((cursor) => call(groupsApi.list, { query: { cursor } })),
+  });
 
 /** Opens at once from the list's copy. */
 export function useGroup(id: string): UseQueryResult<Group> {
@@ -37,13 +36,9 @@ export function useGroup(id: string): UseQueryResult<Group> {
   });
 }
 
-/** A write that settles once my groups and their members show it. */
-export function useGroupWrite<Result, Input = void>(
+export const useGroupWrite = <Result, Input = void>(
   write: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
-  const client = useQueryClient();
-  return useMutation({ mutationFn: write, onSuccess: () => refresh(client, ['groups', 'members']) });
-}
+): UseMutationResult<Result, Error, Input> => useWrite(['groups', 'members'], write);
 
 export const useCreateGroup = (): UseMutationResult<Group, Error, NewGroup> =>
   useGroupWrite((body) => call(groupsApi.create, { body }));

@@ -4,7 +4,7 @@ import type { VoteFrame } from '@porchlight/common/contracts/realtime';
 import { withVote } from '@porchlight/common/rules/polls';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { patchCache } from './patchCache';
-import { allItems, type DataKey } from './queries';
+import { allItems, onEachPage, type DataKey } from './queries';
 
 type PollPages = InfiniteData<Page<Poll>>;
 
@@ -27,13 +27,11 @@ export function patchPoll(
   change: (poll: Poll) => Poll,
 ): void {
   patchCache(client, pollKeys.one(groupId, pollId), change);
-  patchCache<PollPages>(client, pollKeys.list(groupId), (list) => ({
-    ...list,
-    pages: list.pages.map((page) => ({
-      ...page,
-      items: page.items.map((poll) => (poll.id === pollId ? change(poll) : poll)),
-    })),
-  }));
+  patchCache(
+    client,
+    pollKeys.list(groupId),
+    onEachPage<Poll>((polls) => polls.map((poll) => (poll.id === pollId ? change(poll) : poll))),
+  );
 }
 
 function withNewPoll(list: PollPages, poll: Poll): PollPages {

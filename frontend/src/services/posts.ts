@@ -14,7 +14,8 @@ import {
 } from '@tanstack/react-query';
 import type { EntryParams } from '../utils/routes';
 import { call } from './api';
-import { allItems, byCursor, refresh, type DataKey } from './queries';
+import { patchCache } from './patchCache';
+import { allItems, byCursor, onEachPage, refresh, type DataKey } from './queries';
 
 type PostList = InfiniteData<Page<PostSummary>>;
 
@@ -23,8 +24,12 @@ export const postKey = (groupId: string, postId: string): DataKey => ['posts', g
 /** Starts the key of every list of a group's posts. */
 export const postListsKey = (groupId: string): DataKey => ['posts', groupId, 'list'];
 
-export const usePost = (groupId: string, id: string): UseQueryResult<Post> =>
-  useQuery({ queryKey: postKey(groupId, id), queryFn: () => call(postsApi.get, { params: { id } }) });
+export const usePost = (groupId: string, id: string, enabled = true): UseQueryResult<Post> =>
+  useQuery({
+    queryKey: postKey(groupId, id),
+    queryFn: () => call(postsApi.get, { params: { id } }),
+    enabled,
+  });
 
 export const usePostsOfEntry = ({
   kind,
@@ -57,16 +62,7 @@ function changeLists(
   groupId: string,
   change: (items: PostSummary[]) => PostSummary[],
 ): void {
-  for (const query of client.getQueryCache().findAll({ queryKey: postListsKey(groupId) })) {
-    const { isInvalidated } = query.state;
-    client.setQueryData<PostList>(
-      query.queryKey,
-      (list) =>
-        list && { ...list, pages: list.pages.map((page) => ({ ...page, items: change(page.items) })) },
-    );
-    // Writing to a query marks it fresh, which a list that awaits other news is not.
-    if (isInvalidated) query.invalidate();
-  }
+  patchCache(client, postListsKey(groupId), onEachPage(change));
 }
 
 export function useMarkPostRead(groupId: string): UseMutationResult<undefined, Error, string> {

@@ -4,15 +4,10 @@ import {
   type Profile,
   type ProfileFields,
 } from '@porchlight/common/contracts/profiles';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
-import { refresh, type DataKey } from './queries';
+import type { DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 const profilesKey = (groupId: string): DataKey => ['profiles', groupId];
 
@@ -22,16 +17,10 @@ export const useProfiles = (groupId: string): UseQueryResult<Profile[]> =>
     queryFn: async () => (await call(profilesApi.list, { query: { groupId } })).items,
   });
 
-function useProfileWrite<Input>(
+const useProfileWrite = <Input>(
   groupId: string,
   write: (input: Input) => Promise<unknown>,
-): UseMutationResult<unknown, Error, Input> {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: write,
-    onSuccess: () => refresh(client, ['profiles', 'groups', 'members'], groupId),
-  });
-}
+): UseMutationResult<unknown, Error, Input> => useWrite(['profiles', 'groups', 'members'], write, groupId);
 
 export const useCreateProfile = (
   groupId: string,

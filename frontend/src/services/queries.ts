@@ -52,3 +52,30 @@ export const byCursor = {
 
 export const allItems = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] =>
   pages.flatMap(({ items }) => items);
+
+/** For a list that is paged from its newest item. */
+export const oldestFirst = <Item>(list: InfiniteData<Page<Item>>): Item[] => allItems(list).reverse();
+
+export const firstPages = <Part>(
+  { pages, pageParams }: InfiniteData<Part>,
+  count: number,
+): InfiniteData<Part> => ({
+  pages: pages.slice(0, count),
+  pageParams: pageParams.slice(0, count),
+});
+
+/** Makes a change for `patchCache` out of a change to each page's items. */
+export const onEachPage =
+  <Item>(change: (items: Item[]) => Item[]) =>
+  (list: InfiniteData<Page<Item>>): InfiniteData<Page<Item>> => ({
+    ...list,
+    pages: list.pages.map((page) => ({ ...page, items: change(page.items) })),
+  });
+
+export async function fetchAllPages<Item>(
+  fetchPage: (cursor?: string) => Promise<Page<Item>>,
+  cursor?: string,
+): Promise<Item[]> {
+  const { items, nextCursor } = await fetchPage(cursor);
+  return nextCursor ? [...items, ...(await fetchAllPages(fetchPage, nextCursor))] : items;
+}

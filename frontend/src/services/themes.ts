@@ -13,19 +13,13 @@ import {
 } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { call } from './api';
-import { refresh, type DataKey } from './queries';
+import { fetchAllPages, refresh, type DataKey } from './queries';
 
 const themesKey: DataKey = ['themes', null];
 
 async function fetchMyThemes(): Promise<Theme[]> {
-  const mine: Theme[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await call(themesApi.list, { query: { cursor } });
-    mine.push(...page.items.filter(({ ownerUserId }) => ownerUserId));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return mine;
+  const all = await fetchAllPages((cursor) => call(themesApi.list, { query: { cursor } }));
+  return all.filter(({ ownerUserId }) => ownerUserId);
 }
 
 /** My custom themes, for the blog and for the app, oldest first. */

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { PhotoFile } from '../device/photos';
-import { Fault } from '../utils/faults';
+import { codeOf, statusOf } from '../utils/faults';
 import { uploadPhoto, type MediaAccess, type UploadTarget } from './media';
 
 const AT_ONCE = 3;
@@ -56,7 +56,7 @@ async function send(upload: Upload, job: Job): Promise<void> {
     report({ state: 'done', progress: 1, picture });
     job.onDone?.();
   } catch (fault) {
-    const isInterrupted = fault instanceof Fault && fault.code === 'unreachable';
+    const isInterrupted = codeOf(fault) === 'unreachable';
     const waits = isInterrupted && (job.interruptions += 1) < MOST_INTERRUPTIONS;
     report(waits ? { state: 'waiting', progress: 0 } : { state: 'failed', progress: 0, fault });
   }
@@ -110,3 +110,9 @@ export function useUploadQueue(): void {
     };
   }, []);
 }
+
+/** The file itself is at fault, so another try would end the same way. */
+export const isHopeless = (fault: unknown): boolean =>
+  [413, 415].includes(statusOf(fault)) || codeOf(fault) === 'photoNotOnDevice';
+
+export const isUnfinished = (upload: Upload | undefined): boolean => !!upload && upload.state !== 'done';

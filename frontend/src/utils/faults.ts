@@ -13,6 +13,11 @@ export class Fault extends Error {
 }
 
 export const statusOf = (error: unknown): number => (error instanceof Fault ? error.status : 0);
+export const codeOf = (error: unknown): ErrorCode | undefined =>
+  error instanceof Fault ? error.code : undefined;
+
+/** The record is gone, or is no longer mine to see. */
+export const isMissing = (error: unknown): boolean => statusOf(error) === 404;
 
 // A newer server may send a code that this app has no words for.
 const wordsOf = (code: ErrorCode, limit?: number): string =>

@@ -15,8 +15,9 @@ import {
   type ExpoCalendarEvent,
   type PermissionResponse,
 } from 'expo-calendar';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { lightPalette } from '../../theme/palettes';
+import { onAppReturn } from '../../utils/appState';
 import { deviceZone } from '../../utils/dates';
 import { addDays, dayRangeOf } from '../../utils/days';
 import type { CalendarAccess, DeviceCalendar, DeviceEvent } from '../deviceCalendar';
@@ -81,10 +82,7 @@ export const phoneCalendar: DeviceCalendar = {
   requestAccess: async () => accessOf(await requestCalendarPermissions()),
   openSettings: () => void Linking.openSettings(),
 
-  onReturn(listener) {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
-    return () => subscription.remove();
-  },
+  onReturn: onAppReturn,
 
   async calendars() {
     return (await getCalendars(EntityTypes.EVENT)).filter(isShown).map(({ id, title, source, color }) => ({

@@ -9,7 +9,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useDevice } from '../../contexts/device';
 import { themedStyles } from '../../contexts/palette';
 import { useAskForAccess, useCalendarAccess } from '../../services/deviceCalendar/access';
-import { useMe, useUpdateMe } from '../../services/me';
+import { useMeAsChanged, useUpdateMe } from '../../services/me';
 import { space } from '../../theme/scales';
 
 /** The account's sync switch and, where the device has a calendar, whether we may use it. */
@@ -17,11 +17,10 @@ export function CalendarSyncRow(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { calendar } = useDevice();
-  const saved = useMe().data?.calendarSync;
+  const on = !!useMeAsChanged()?.calendarSync;
   const update = useUpdateMe();
   const access = useCalendarAccess();
   const ask = useAskForAccess();
-  const on = !!(update.isPending ? update.variables.calendarSync : saved);
   return (
     <>
       <SwitchRow

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { confirm, showToast } from '../../components/feedback';
+import { confirm, showFault } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -16,7 +16,6 @@ import type { Draft } from '../../services/drafts';
 import { paletteOf } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
-import { describeFault } from '../../utils/faults';
 import { useDiscardDraft } from './useDiscardDraft';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactNode {
@@ -42,7 +41,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
       action: t('editor.drafts.discard'),
       danger: true,
     });
-    if (sure) await discardDraft(draft).catch((error: unknown) => showToast(describeFault(error)));
+    if (sure) await discardDraft(draft).catch(showFault);
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/feedback';
+import { showFault, showToast } from '../../components/feedback';
 import { useEventWrites, type OccurrenceName } from '../../services/events';
 import { describeFault, statusOf } from '../../utils/faults';
 import { askScope } from './askScope';
@@ -34,7 +34,7 @@ export function useDeleteEvent(): (entry: OccurrenceName & Pick<Entry, 'repeats'
       });
       return true;
     } catch (error) {
-      showToast(describeFault(error));
+      showFault(error);
       return false;
     }
   };

@@ -1,8 +1,7 @@
 import { CALENDAR_TYPE, calendarFilesApi } from '@porchlight/common/contracts/calendarFiles';
 import { pathOf } from '@porchlight/common/contracts/endpoint';
-import { showToast } from '../../components/feedback';
+import { showFault } from '../../components/feedback';
 import { useSaveDownload } from '../../services/downloads';
-import { describeFault } from '../../utils/faults';
 
 /** Hands over a confirmed meetup as an .ics file. `id` is its poll's. */
 export function useSaveMeetupFile(): (meetup: { id: string; title: string }) => Promise<void> {
@@ -12,5 +11,5 @@ export function useSaveMeetupFile(): (meetup: { id: string; title: string }) => 
       path: pathOf(calendarFilesApi.exportMeetup, { id }),
       fileName: `${title}.ics`,
       mimeType: CALENDAR_TYPE,
-    }).catch((error: unknown) => showToast(describeFault(error)));
+    }).catch(showFault);
 }

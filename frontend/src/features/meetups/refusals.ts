@@ -6,6 +6,7 @@ import type { Outbox } from '../../services/outbox/Outbox';
 import { useOutbox } from '../../services/outbox/useOutbox';
 import { describeFault, Fault } from '../../utils/faults';
 import { translator } from '../../utils/language';
+import { stopAll } from '../../utils/listeners';
 
 const refusedWith = (outbox: Outbox, { kind, pollId }: Unsent): Unsent[] =>
   outbox.items.getState().filter((item) => item.refusal && item.kind === kind && item.pollId === pollId);
@@ -57,6 +58,6 @@ export function useRefusalNotices(): void {
     // Deferred, since a question that replaces another clears the old one first.
     const soon = (): void => queueMicrotask(tellNext);
     const stops = [outbox.items.subscribe(soon), useFeedback.subscribe(soon)];
-    return () => stops.forEach((stop) => stop());
+    return stopAll(stops);
   }, [outbox]);
 }

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Button } from '../../components/Button';
-import { confirm, showToast } from '../../components/feedback';
+import { confirm, showFault } from '../../components/feedback';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/session';
@@ -69,7 +69,7 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
   async function remove(comment: PhotoComment): Promise<void> {
     const question = { title: t('blog.thread.deleteTitle'), message: comment.text };
     if (!(await confirm({ ...question, action: t('general.delete'), danger: true }))) return;
-    await deletion.mutateAsync(comment).catch((error: unknown) => showToast(describeFault(error)));
+    await deletion.mutateAsync(comment).catch(showFault);
   }
 
   function showEarlier(): void {

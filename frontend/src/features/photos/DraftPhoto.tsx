@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useMediaAccess } from '../../services/media';
-import { useUploads } from '../../services/uploads';
+import { isUnfinished, useUploads } from '../../services/uploads';
 import { LocalPhoto } from './LocalPhoto';
 import { Photo } from './Photo';
 import type { PhotoFrameProps } from './PhotoFrame';
@@ -8,7 +8,7 @@ import type { PhotoFrameProps } from './PhotoFrame';
 /** A draft's photo: the copy on this device where there is one that it can draw, or else the server's. */
 export function DraftPhoto({ mediaId, ...frame }: PhotoFrameProps & { mediaId: string }): ReactNode {
   const { photos, userId } = useMediaAccess();
-  const isUnsent = useUploads((uploads) => (uploads[mediaId]?.state ?? 'done') !== 'done');
+  const isUnsent = useUploads((uploads) => isUnfinished(uploads[mediaId]));
   const [found, setFound] = useState<{ mediaId: string; uri?: string }>();
 
   useEffect(() => {

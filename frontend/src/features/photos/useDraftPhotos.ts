@@ -5,7 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { showToast } from '../../components/feedback';
 import type { PhotoFile, Shape } from '../../device/photos';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
-import { cancelUpload, queueUpload, useUploads } from '../../services/uploads';
+import { cancelUpload, isUnfinished, queueUpload, useUploads } from '../../services/uploads';
 import { Fault } from '../../utils/faults';
 import { translator } from '../../utils/language';
 import { pickPhotos } from './pickPhotos';
@@ -61,7 +61,7 @@ function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos & { re
   async function findAddress(mediaId: string): Promise<string | undefined> {
     const copy = await photos.findCopy(userId, mediaId);
     const address = copy && (await show(copy));
-    if (address || (useUploads.getState()[mediaId]?.state ?? 'done') !== 'done') return address;
+    if (address || isUnfinished(useUploads.getState()[mediaId])) return address;
     return show(await downloadPhoto(access, mediaId, photoWidths.at(-1)));
   }
 

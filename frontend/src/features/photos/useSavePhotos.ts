@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { confirm, showToast } from '../../components/feedback';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
 import { noteSaved } from '../../services/savedPhotos';
-import { describeFault, statusOf } from '../../utils/faults';
+import { describeFault, isMissing } from '../../utils/faults';
 import { translator } from '../../utils/language';
 
 interface Progress {
@@ -54,7 +54,7 @@ async function saveLine(access: MediaAccess): Promise<void> {
     } catch (fault) {
       faults.push(fault);
       // One photo that has just gone is no reason to give up on the rest.
-      if (statusOf(fault) !== 404) break;
+      if (!isMissing(fault)) break;
     } finally {
       line.delete(mediaId);
     }

@@ -2,12 +2,12 @@ import type { Reminder } from '@porchlight/common/contracts/calendar';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { showToast } from '../../components/feedback';
 import { useDevice } from '../../contexts/device';
 import { useSessionState } from '../../contexts/session';
 import type { TimedNotice } from '../../device/reminders';
 import { useComingReminders } from '../../services/reminders';
+import { onAppReturn } from '../../utils/appState';
 import { translator } from '../../utils/language';
 import { toShown } from '../../utils/shownEntry';
 import { joinFacts, whenOf } from '../calendarEntries/entryWords';
@@ -33,11 +33,7 @@ export function useReminders(): void {
 
   useEffect(() => reminders?.onOpen(linkTo), [reminders, linkTo]);
 
-  useEffect(() => {
-    if (!reminders) return;
-    const returns = AppState.addEventListener('change', (state) => state === 'active' && void refetch());
-    return () => returns.remove();
-  }, [reminders, refetch]);
+  useEffect(() => reminders && onAppReturn(() => void refetch()), [reminders, refetch]);
 
   useEffect(() => {
     if (data) reminders?.schedule(data.map(noticeOf)).catch(() => showToast(t('calendar.reminders.failed')));

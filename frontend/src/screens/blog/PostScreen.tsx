@@ -7,7 +7,7 @@ import { PaletteProvider, useAppPalette } from '../../contexts/palette';
 import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
 import { listedPost, usePost } from '../../services/posts';
 import { paletteOf } from '../../theme/palettes';
-import { statusOf } from '../../utils/faults';
+import { isMissing } from '../../utils/faults';
 import { toGroup, type ScreenProps } from '../../utils/routes';
 import { PostMenu } from './PostMenu';
 import { PostReader } from './PostReader';
@@ -17,7 +17,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
   const client = useQueryClient();
   const appPalette = useAppPalette();
   const query = usePost(groupId, postId);
-  const post = statusOf(query.error) === 404 ? undefined : query.data;
+  const post = isMissing(query.error) ? undefined : query.data;
   // The card that was tapped knows the look, so the screen wears it while the post loads.
   const look = (post ?? listedPost(client, groupId, postId))?.look;
 

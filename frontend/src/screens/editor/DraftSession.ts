@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Caret, ChosenPhoto, EditorEvent, SendCommand } from '../../device/editor';
 import { deleteDraft, listDrafts, saveDraft, type Draft } from '../../services/drafts';
 import { Fault } from '../../utils/faults';
+import { Listeners } from '../../utils/listeners';
 
 const PAGE_PATIENCE = 3 * SECOND;
 
@@ -27,7 +28,7 @@ export const isBlank = ({ version, title, body }: Draft): boolean =>
 /** A draft that is open in the editor. It lives outside React, so that typing draws nothing again. */
 export class DraftSession {
   readonly store: StoreApi<SessionState>;
-  private readonly listeners = new Set<(event: EditorEvent) => void>();
+  private readonly listeners = new Listeners<EditorEvent>();
   private lastWrite: Promise<unknown> = Promise.resolve();
   private pageIsAhead = false;
   private ended = false;
@@ -75,13 +76,10 @@ export class DraftSession {
       void this.change(event.changes);
     } else if (event.type === 'caret') this.store.setState({ caret: event.caret });
     else if (event.type === 'photoChosen') this.store.setState({ photo: event.photo });
-    for (const listener of [...this.listeners]) listener(event);
+    this.listeners.tell(event);
   };
 
-  listen(listener: (event: EditorEvent) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
+  readonly listen = this.listeners.add;
 
   private showWriting(): void {
     this.store.setState(({ saving }) => ({ saving: saving === 'failed' ? saving : 'writing' }));

@@ -1,12 +1,9 @@
-import { postsApi } from '@porchlight/common/contracts/posts';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../contexts/session';
 import { useDrafts } from '../../features/drafts/useDrafts';
-import { call } from '../../services/api';
 import { useEntry } from '../../services/calendar';
 import { blankDraft, draftOfPost, type Draft } from '../../services/drafts';
-import { postKey } from '../../services/posts';
+import { usePost } from '../../services/posts';
 import type { ScreenProps } from '../../utils/routes';
 import { linkTo } from './draftLink';
 import { DraftSession } from './DraftSession';
@@ -28,11 +25,7 @@ export function useOpenedSession({ route, navigation }: ScreenProps<'PostEditor'
   const starting = !session && !!drafts.data && !stored;
   const entryName = kind && entryId && occurrenceStart ? { kind, entryId, occurrenceStart } : undefined;
   const entry = useEntry(starting ? entryName : undefined);
-  const post = useQuery({
-    queryKey: postKey(groupId, postId),
-    queryFn: () => call(postsApi.get, { params: { id: postId } }),
-    enabled: starting && !!postId,
-  });
+  const post = usePost(groupId, postId, starting && !!postId);
 
   function started(): Draft | undefined {
     if (postId) return post.data && draftOfPost(post.data, draftId);

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { confirm } from '../../components/feedback';
 import { useUnloadGuard } from '../../components/useWebPage';
 import { useDiscardDraft } from '../../features/drafts/useDiscardDraft';
+import { onAppState } from '../../utils/appState';
 import { isBlank } from './DraftSession';
 import { useDraftSession, useEditing } from './sessionContext';
 
@@ -15,13 +15,14 @@ export function useSaveOnLeaving(): void {
   const navigation = useNavigation();
   const failed = useEditing((state) => state.saving === 'failed');
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      session.send({ type: 'report' });
-      if (state === 'active') void session.catchUp();
-    });
-    return () => subscription.remove();
-  }, [session]);
+  useEffect(
+    () =>
+      onAppState((state) => {
+        session.send({ type: 'report' });
+        if (state === 'active') void session.catchUp();
+      }),
+    [session],
+  );
 
   useUnloadGuard(() => failed);
 

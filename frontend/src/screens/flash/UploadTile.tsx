@@ -11,13 +11,9 @@ import { Touchable } from '../../components/Touchable';
 import { PaletteProvider } from '../../contexts/palette';
 import type { Shape } from '../../device/photos';
 import { LocalPhoto } from '../../features/photos/LocalPhoto';
-import { cancelUpload, retryUpload, useUploads } from '../../services/uploads';
+import { cancelUpload, isHopeless, retryUpload, useUploads } from '../../services/uploads';
 import { darkPalette } from '../../theme/palettes';
-import { statusOf } from '../../utils/faults';
 import { useTileStyles } from './tileStyles';
-
-/** The file itself is at fault, so another try would end the same way. */
-const FINAL_STATUSES = [413, 415];
 
 export const UploadTile = memo(function UploadTile({
   mediaId,
@@ -28,7 +24,7 @@ export const UploadTile = memo(function UploadTile({
   const upload = useUploads((uploads) => uploads[mediaId]);
   if (!upload) return null;
   const hasFailed = upload.state === 'failed';
-  const isRefused = FINAL_STATUSES.includes(statusOf(upload.fault));
+  const isRefused = isHopeless(upload.fault);
   return (
     <View style={styles.tile}>
       <View style={styles.unsent}>

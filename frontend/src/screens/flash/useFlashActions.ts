@@ -6,12 +6,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../components/feedback';
+import { confirm, showFault } from '../../components/feedback';
 import { call } from '../../services/api';
 import { createDraftFromPhotos } from '../../services/drafts';
 import { removeFlashPhoto } from '../../services/flash';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
-import { describeFault, Fault } from '../../utils/faults';
+import { Fault } from '../../utils/faults';
 
 type Action = UseMutationResult<void, Error, FlashPhoto[]>;
 
@@ -34,8 +34,6 @@ async function keepOnDevice(access: MediaAccess, mediaId: string): Promise<void>
   const file = await downloadPhoto(access, mediaId);
   await file.keep(access.userId, mediaId).finally(() => file.release());
 }
-
-const onError = (fault: Error): void => showToast(describeFault(fault));
 
 export function useFlashActions(groupId: string, onDone: () => void): FlashActions {
   const { t } = useTranslation();
@@ -67,7 +65,7 @@ export function useFlashActions(groupId: string, onDone: () => void): FlashActio
   }
 
   return {
-    keep: useMutation({ mutationFn: keep, onError }),
-    remove: useMutation({ mutationFn: remove, onError }),
+    keep: useMutation({ mutationFn: keep, onError: (fault) => showFault(fault) }),
+    remove: useMutation({ mutationFn: remove, onError: (fault) => showFault(fault) }),
   };
 }

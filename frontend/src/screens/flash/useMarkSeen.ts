@@ -1,8 +1,8 @@
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { call } from '../../services/api';
+import { whenAppInView } from '../../utils/appState';
 import { useOnline } from '../../utils/online';
 
 /** Moves my read marker to the newest photo while the grid is in view. A marker that fails is sent next time. */
@@ -11,12 +11,8 @@ export function useMarkSeen(groupId: string, upTo: string | undefined): void {
   const isOnline = useOnline();
   useEffect(() => {
     if (!upTo || !isOnTop || !isOnline) return;
-    const markIfSeen = (): void => {
-      if (AppState.currentState !== 'background')
-        call(flashApi.markSeen, { body: { groupId, upTo } }).catch(() => undefined);
-    };
-    markIfSeen();
-    const waking = AppState.addEventListener('change', markIfSeen);
-    return () => waking.remove();
+    return whenAppInView(
+      () => void call(flashApi.markSeen, { body: { groupId, upTo } }).catch(() => undefined),
+    );
   }, [groupId, upTo, isOnTop, isOnline]);
 }

@@ -1,9 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { showToast } from '../../components/feedback';
+import { showFault, showToast } from '../../components/feedback';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { fetchWholeRoll, type LoadedRoll } from '../../services/flash';
 import { useSavedPhotos } from '../../services/savedPhotos';
-import { describeFault } from '../../utils/faults';
 import { translator } from '../../utils/language';
 
 /** Saves what is not yet saved of one uploader's photos, oldest first, whether or not the grid has reached them. */
@@ -17,6 +16,6 @@ export function useSaveRoll(groupId: string): UseMutationResult<void, Error, Loa
       if (unsaved.length) await save(unsaved.reverse());
       else showToast(translator.t('flash.allSaved'));
     },
-    onError: (fault) => showToast(describeFault(fault)),
+    onError: (fault) => showFault(fault),
   });
 }

@@ -2,7 +2,7 @@ import { flashApi } from '@porchlight/common/contracts/flash';
 import { plans } from '@porchlight/common/limits';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { ask, showToast } from '../../components/feedback';
+import { ask, showFault } from '../../components/feedback';
 import type { PhotoFile } from '../../device/photos';
 import { offerPremium } from '../../features/paywall/offerPremium';
 import { pickPhotos } from '../../features/photos/pickPhotos';
@@ -11,7 +11,6 @@ import { useMediaAccess, type MediaAccess } from '../../services/media';
 import { refresh } from '../../services/queries';
 import { cancelUpload, queueUpload, useUploads } from '../../services/uploads';
 import { dateWords } from '../../utils/dates';
-import { describeFault } from '../../utils/faults';
 import { translator } from '../../utils/language';
 
 const countOnTheirWay = (): number =>
@@ -71,5 +70,5 @@ export function useShareFlash(groupId: string): () => void {
     }
   }
 
-  return () => void pickAndShare().catch((fault: unknown) => showToast(describeFault(fault)));
+  return () => void pickAndShare().catch(showFault);
 }

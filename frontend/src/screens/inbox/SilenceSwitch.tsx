@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { showToast } from '../../components/feedback';
+import { showFault } from '../../components/feedback';
 import type { SettingsRowProps } from '../../components/SettingsRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSilence, type Silenceable } from '../../services/notifications';
-import { describeFault } from '../../utils/faults';
 
 interface Props extends Pick<SettingsRowProps, 'label' | 'glyph' | 'leading'> {
   what: Silenceable;
@@ -18,9 +17,7 @@ export function SilenceSwitch({ what, silent, ...row }: Props): ReactNode {
     <SwitchRow
       {...row}
       on={(silence.isPending ? silence.variables : silent) === onMeansSilent}
-      onChange={(on) =>
-        silence.mutate(on === onMeansSilent, { onError: (error) => showToast(describeFault(error)) })
-      }
+      onChange={(on) => silence.mutate(on === onMeansSilent, { onError: showFault })}
     />
   );
 }

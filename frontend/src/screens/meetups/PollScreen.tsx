@@ -3,7 +3,7 @@ import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { usePoll } from '../../services/polls';
-import { statusOf } from '../../utils/faults';
+import { isMissing } from '../../utils/faults';
 import type { ScreenProps } from '../../utils/routes';
 import { PollHeader } from './voting/PollHeader';
 import { VotingBoard } from './voting/VotingBoard';
@@ -12,7 +12,7 @@ export function PollScreen({ navigation, route: { params } }: ScreenProps<'Poll'
   const query = usePoll(params.groupId, params.pollId);
   return (
     <Screen>
-      {query.data && statusOf(query.error) !== 404 ? (
+      {query.data && !isMissing(query.error) ? (
         <PollHeader key={query.data.id} saved={query.data} />
       ) : (
         <Header onBack={navigation.goBack} />

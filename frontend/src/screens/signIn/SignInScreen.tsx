@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../../contexts/device';
 import { readStoredSession, useSessionState } from '../../contexts/session';
+import { onAppReturn } from '../../utils/appState';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
@@ -11,13 +11,14 @@ export function SignInScreen(): ReactNode {
   const [{ email, isSent }, setMail] = useState({ email: '', isSent: false });
 
   // In a browser the mailed link opens another tab. This one follows when its user comes back.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', async (state) => {
-      const session = state === 'active' && (await readStoredSession(tokenVault));
-      if (session) await begin(session);
-    });
-    return () => subscription.remove();
-  }, [tokenVault, begin]);
+  useEffect(
+    () =>
+      onAppReturn(async () => {
+        const session = await readStoredSession(tokenVault).catch(() => null);
+        if (session) await begin(session);
+      }),
+    [tokenVault, begin],
+  );
 
   if (isSent) return <CodeStep email={email} onBack={() => setMail({ email, isSent: false })} />;
   return <EmailStep email={email} onSent={(address) => setMail({ email: address, isSent: true })} />;

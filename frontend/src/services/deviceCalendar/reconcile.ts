@@ -6,6 +6,7 @@ import type { DeviceCalendar, DeviceEvent, DeviceEventFields } from '../../devic
 import { translator } from '../../utils/language';
 import { serverNow } from '../../utils/serverClock';
 import { call } from '../api';
+import { fetchAllPages } from '../queries';
 import { readLinks, writeLinks, type LinksByPoll } from './links';
 import { newMarker, readMarker, type Account } from './markers';
 
@@ -14,10 +15,8 @@ const reach = { back: 31 * DAY, backWithoutLinks: 1000 * DAY, ahead: 366 * DAY }
 
 type Written = DeviceEvent & { pollId: string };
 
-async function fetchAllMeetups(signal?: AbortSignal, cursor?: string): Promise<Meetup[]> {
-  const { items, nextCursor } = await call(pollsApi.meetups, { query: { cursor } }, { signal });
-  return nextCursor ? [...items, ...(await fetchAllMeetups(signal, nextCursor))] : items;
-}
+const fetchAllMeetups = (signal?: AbortSignal): Promise<Meetup[]> =>
+  fetchAllPages((cursor) => call(pollsApi.meetups, { query: { cursor } }, { signal }));
 
 const isAhead = (meetup: Meetup): boolean => spanOfOption(meetup).to > serverNow();
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
-import { Fault } from '../../utils/faults';
+import { codeOf } from '../../utils/faults';
 import { useGroupIds } from '../calendarUpkeep';
 import { useMe } from '../me';
 import { onFrame } from '../socket/frames';
@@ -38,7 +38,7 @@ export function useCalendarSync(): void {
         .then(
           () => useSyncFailure.setState({ retry: undefined }),
           (error: unknown) => {
-            const awaitsConnection = error instanceof Fault && error.code === 'unreachable';
+            const awaitsConnection = codeOf(error) === 'unreachable';
             if (!awaitsConnection && !stop.signal.aborted) useSyncFailure.setState({ retry: run });
           },
         )

@@ -4,6 +4,7 @@ import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
+import { stopAll } from '../../utils/listeners';
 import { call } from '../api';
 import { deliver } from '../outbox/deliver';
 import { useOutbox } from '../outbox/useOutbox';
@@ -42,6 +43,6 @@ export function useLiveUpdates(): void {
       () => socket.stop(),
     ];
     follow();
-    return () => stops.forEach((stop) => stop());
+    return stopAll(stops);
   }, [serverUrl, openSocket, token, userId, client, outbox]);
 }

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { useEntry } from '../../../services/calendar';
 import { space } from '../../../theme/scales';
-import { statusOf } from '../../../utils/faults';
+import { isMissing } from '../../../utils/faults';
 import type { ScreenProps } from '../../../utils/routes';
 import { toShown } from '../../../utils/shownEntry';
 import { GroupPickerSheet } from '../GroupPickerSheet';
@@ -27,9 +27,7 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
   return (
     <Screen>
       <Header onBack={navigation.goBack}>
-        {query.data?.kind === 'personal' && statusOf(query.error) !== 404 && (
-          <PersonalActions entry={query.data} />
-        )}
+        {query.data?.kind === 'personal' && !isMissing(query.error) && <PersonalActions entry={query.data} />}
       </Header>
       <Loaded query={query} skeleton={[160, 56, 100]}>
         {(entry) => (

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { showToast } from '../../../components/feedback';
+import { showFault } from '../../../components/feedback';
 import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
 import { useImportCalendar } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
-import { describeFault } from '../../../utils/faults';
 import { useOnline } from '../../../utils/online';
 import { ImportReportCard } from './ImportReportCard';
 
@@ -21,10 +20,9 @@ export function ImportCard(): ReactNode {
   const importing = useImportCalendar();
 
   const pick = (): Promise<void> =>
-    files.pick(['.ics', '.ical', '.icalendar']).then(
-      (file) => void (file && importing.mutate(file)),
-      (error: unknown) => showToast(describeFault(error)),
-    );
+    files
+      .pick(['.ics', '.ical', '.icalendar'])
+      .then((file) => void (file && importing.mutate(file)), showFault);
 
   return (
     <View style={styles.section}>

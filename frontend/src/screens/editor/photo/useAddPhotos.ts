@@ -1,8 +1,8 @@
 import { bodyLimits, photosOf } from '@porchlight/common/contracts/postBody';
 import { limits } from '@porchlight/common/limits';
-import { showToast } from '../../../components/feedback';
+import { showFault } from '../../../components/feedback';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
-import { describeFault, Fault } from '../../../utils/faults';
+import { Fault } from '../../../utils/faults';
 import { useDraftSession } from '../sessionContext';
 
 export function useAddPhotos(): () => void {
@@ -23,5 +23,5 @@ export function useAddPhotos(): () => void {
     session.send({ type: 'report' });
   }
 
-  return () => void addPhotos().catch((fault: unknown) => showToast(describeFault(fault)));
+  return () => void addPhotos().catch(showFault);
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import type { UploadNote } from '../../../device/editor';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
-import { cancelUpload, useUploads, type Upload } from '../../../services/uploads';
-import { describeFault, Fault } from '../../../utils/faults';
+import { cancelUpload, isHopeless, isUnfinished, useUploads, type Upload } from '../../../services/uploads';
+import { describeFault } from '../../../utils/faults';
 import { useOnline } from '../../../utils/online';
 import type { DraftSession } from '../DraftSession';
 import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from '../sessionContext';
@@ -16,9 +16,6 @@ export interface DraftUploads {
   /** For photos that the server has swept since they were sent. */
   sendAgain(mediaIds: string[]): void;
 }
-
-const isFinal = (fault: unknown): boolean =>
-  fault instanceof Fault && ([413, 415].includes(fault.status) || fault.code === 'photoNotOnDevice');
 
 /** Records finished uploads in the draft, with the shape that the server measured. */
 function noteFinished(session: DraftSession): void {
@@ -41,9 +38,7 @@ export function useDraftUploads(): DraftUploads {
   const page = useEditing((state) => state.page);
   const mediaIds = useEditing(useShallow(({ draft }) => photosOf(draft.body).map(({ mediaId }) => mediaId)));
   const unfinished = useUploads(
-    useShallow((uploads) =>
-      mediaIds.flatMap((mediaId) => uploads[mediaId] ?? []).filter(({ state }) => state !== 'done'),
-    ),
+    useShallow((uploads) => mediaIds.flatMap((mediaId) => uploads[mediaId] ?? []).filter(isUnfinished)),
   );
 
   // Removing a photo stops its upload, and undoing that starts it again.
@@ -62,7 +57,7 @@ export function useDraftUploads(): DraftUploads {
 
   const noteOf = ({ state, progress, fault }: Upload): UploadNote =>
     state === 'failed'
-      ? { text: describeFault(fault), canRetry: !isFinal(fault) }
+      ? { text: describeFault(fault), canRetry: !isHopeless(fault) }
       : { text: t(online ? 'editor.photo.uploading' : 'editor.photo.waiting'), progress };
   useStandingCommand({
     type: 'noteUploads',

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
 import { useUploads } from '../../../services/uploads';
+import { stopAll } from '../../../utils/listeners';
 import { useDraftSession } from '../sessionContext';
 
 /** Gives the page each picture that it asks for. One that cannot be had yet follows its upload or the network. */
@@ -23,6 +24,6 @@ export function usePagePictures(): void {
           if (uploads[mediaId]?.picture !== before[mediaId]?.picture) void supply(mediaId);
       }),
     ];
-    return () => stops.forEach((stop) => stop());
+    return stopAll(stops);
   }, [session, draftPhotos]);
 }

@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { call } from '../../../services/api';
 import { draftOfPost, type Draft } from '../../../services/drafts';
 import { deviceZone } from '../../../utils/dates';
-import { Fault, statusOf } from '../../../utils/faults';
+import { Fault, isMissing, statusOf } from '../../../utils/faults';
 import type { DraftSession } from '../DraftSession';
 import { contentOf, digestOf } from './content';
 import { askAboutComments, askAboutDeletedPost, askAboutOtherVersion } from './questions';
@@ -21,7 +21,7 @@ const FIRST_VERSION = 1;
 const blameTheme =
   ({ themeId }: Draft) =>
   (error: unknown): never => {
-    throw statusOf(error) === 404 && !(themeId in blogLooks) ? new Fault('postThemeGone', 400) : error;
+    throw isMissing(error) && !(themeId in blogLooks) ? new Fault('postThemeGone', 400) : error;
   };
 
 /** A repeated create gives the stored post, so this is safe after a lost reply. */
@@ -33,7 +33,7 @@ function createOrFetch(draft: Draft): Promise<Post | undefined> {
     );
   }
   return call(postsApi.get, { params: { id } }).catch((error: unknown) => {
-    if (statusOf(error) === 404) return undefined;
+    if (isMissing(error)) return undefined;
     throw error;
   });
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardDraft } from '../../../features/drafts/useDiscardDraft';
 import type { Draft } from '../../../services/drafts';
 import { notePostSaved } from '../../../services/posts';
-import { describeFieldFault, Fault } from '../../../utils/faults';
+import { codeOf, describeFieldFault, Fault } from '../../../utils/faults';
 import { useOnline } from '../../../utils/online';
 import type { ScreenProps } from '../../../utils/routes';
 import type { DraftUploads } from '../photo/useDraftUploads';
@@ -85,7 +85,7 @@ export function usePublishing(uploads: DraftUploads): Publishing {
         fault: fields.title === 'required' ? t('editor.needsTitle') : describeFieldFault(fields.title),
       });
       setState({ stage: 'idle' });
-    } else if (fault instanceof Fault && fault.code === 'photosMissing') {
+    } else if (codeOf(fault) === 'photosMissing') {
       uploads.sendAgain(Object.keys(fields));
       setState({ stage: 'waiting' });
     } else setState({ stage: 'idle', error: fault });
@@ -102,7 +102,7 @@ export function usePublishing(uploads: DraftUploads): Publishing {
     if (due) sendNow();
   }, [due]);
 
-  const mended = error instanceof Fault && error.code === 'photosNotSent' && !uploads.firstFailedId;
+  const mended = codeOf(error) === 'photosNotSent' && !uploads.firstFailedId;
   return {
     stage,
     error: mended ? undefined : error,

@@ -3,9 +3,9 @@ import { SECOND } from '@porchlight/common/durations';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useThrottledCallback } from 'use-debounce';
 import { markRead } from '../../../services/chat';
+import { whenAppInView } from '../../../utils/appState';
 import { useOnline } from '../../../utils/online';
 
 /** Tells the server how far I have read, while this chat is really in front of me. */
@@ -22,10 +22,7 @@ export function useReadMarker({ id: pollId, groupId, readUpTo }: Poll, shownUpTo
   useEffect(() => {
     if (!isInFront) return void report.flush();
     if (!online || shownUpTo === undefined || shownUpTo <= (readUpTo ?? -1)) return;
-    const reportIfSeen = (): void => void (AppState.currentState !== 'background' && report(shownUpTo));
-    reportIfSeen();
-    const appState = AppState.addEventListener('change', reportIfSeen);
-    return () => appState.remove();
+    return whenAppInView(() => void report(shownUpTo));
   }, [isInFront, online, shownUpTo, readUpTo, report]);
   useEffect(() => () => void report.flush(), [report]);
 }

@@ -1,0 +1,13 @@
+import type { Topic } from '@porchlight/common/contracts/realtime';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { refresh } from './queries';
+
+/** A write that settles once these topics show it, in one group or in all. */
+export function useWrite<Result, Input = void>(
+  topics: Topic[],
+  write: (input: Input) => Promise<Result>,
+  groupId?: string,
+): UseMutationResult<Result, Error, Input> {
+  const client = useQueryClient();
+  return useMutation({ mutationFn: write, onSuccess: () => refresh(client, topics, groupId) });
+}
