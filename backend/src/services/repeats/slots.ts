@@ -16,7 +16,9 @@ const MOST_STEPS = 200_000;
 export function expandRule({ rule, first }: Pattern, from: number, to: number): number[] {
   if (!rule || to <= from) return [];
   const rruleString = `DTSTART:${compactTime(first)}Z\nRRULE:${rule}`;
-  return new RRuleTemporal({ rruleString, maxIterations: MOST_STEPS, maxCandidateEvaluations: MOST_STEPS })
+  // This cap makes the library several times slower, and only a rule that lists times of day can reach it.
+  const cap = /BY(HOUR|MINUTE|SECOND)/.test(rule) && { maxCandidateEvaluations: MOST_STEPS };
+  return new RRuleTemporal({ rruleString, maxIterations: MOST_STEPS, ...cap })
     .between(new Date(from), new Date(to - 1), true)
     .map((slot) => slot.epochMilliseconds);
 }
