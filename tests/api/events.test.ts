@@ -3,7 +3,17 @@ import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { HOUR } from '@porchlight/common/durations';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addEvent, BERLIN, deleteEntry, editEntry, entriesOf, startsOf } from '../support/calendar';
+import {
+  addEvent,
+  BERLIN,
+  calendarFile,
+  deleteEntry,
+  editEntry,
+  entriesOf,
+  importFile,
+  startsOf,
+  vevent,
+} from '../support/calendar';
 import type { Person } from '../support/person';
 import { serverPerFile } from './serverPerFile';
 
@@ -259,4 +269,19 @@ test('nobody else can read, change, copy, delete, restore or overwrite my event'
   await expect(addEvent(ana, { id, start: '2027-07-05T17:00:00Z' })).rejects.toThrow('idTaken');
   expect(await entriesOf(ana, '2027-07-01', '2027-09-01')).toEqual([]);
   expect(await summer()).toEqual(before);
+});
+
+test('a duplicate keeps an imported rule that the editor has no words for, from its own day on', async () => {
+  const rule = 'RRULE:FREQ=MONTHLY;BYMONTHDAY=1,15;COUNT=3';
+  await importFile(mo, calendarFile(vevent('DTSTART:20270701T090000Z / DURATION:PT1H', rule)));
+  const { id, occurrenceStart } = (await summer())[1];
+  const body = {
+    title: 'Copy',
+    zone: 'UTC',
+    ...hourAt('2027-07-15T11:00:00Z'),
+    repeatLike: { id, occurrenceStart },
+  };
+  await mo.call(eventsApi.create, { body });
+  expect(await summerStarts()).toEqual(['07-01T09', '07-15T09', '07-15T11', '08-01T09', '08-01T11']);
+  expect((await (await server.signUp('Ana')).attempt(eventsApi.create, { body })).status).toBe(404);
 });

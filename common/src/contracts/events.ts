@@ -38,9 +38,13 @@ export const eventFields = z.object({
 });
 export type EventFields = z.infer<typeof eventFields>;
 
-const newEvent = eventFields
+export const newEvent = eventFields
   .partial({ place: true, note: true, busy: true, reminderMin: true, allDay: true, repeat: true })
-  .extend({ id: id.optional() });
+  .extend({
+    id: id.optional(),
+    /** In place of `repeat`: takes the rule of this occurrence's series, which may be one that `repeat` cannot express. */
+    repeatLike: z.object({ id, occurrenceStart: moment }).optional(),
+  });
 export type NewEvent = z.infer<typeof newEvent>;
 
 const scope = z.enum(['this', 'following', 'all']);

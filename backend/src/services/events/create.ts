@@ -3,7 +3,9 @@ import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import type { EventCopies, NewEvent } from '@porchlight/common/contracts/events';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
 import { personalEvents } from '../../models/events';
+import type { EventContent } from '../../models/eventShapes';
 import { detailOf } from '../calendar/personalEntry';
 import { recurrenceOf, timingAt } from '../repeats/occurrences';
 import { readTiming } from '../repeats/planning';
@@ -12,17 +14,33 @@ import type { Viewer } from '../sessions';
 import { loneEvent, standingAlone } from './details';
 import { locate } from './locate';
 import { reschedule } from './reschedule';
+import { splitAt } from './split';
 import { changeCalendar, freshEvent, holdToCaps, loadEvents, saveEvents } from './store';
+
+/** A series from one occurrence on, as its rule alone gives it. */
+async function seriesFrom(
+  tx: Queries,
+  userId: string,
+  { id, occurrenceStart }: NonNullable<NewEvent['repeatLike']>,
+): Promise<EventContent> {
+  const { event, slot } = await locate(tx, userId, id, occurrenceStart);
+  return event.recurrence ? { ...splitAt(event, slot)[1], exceptions: [] } : event;
+}
 
 export async function createEvent(context: Context, viewer: Viewer, input: NewEvent): Promise<EntryDetail> {
   const { id = randomUUID(), title, place = '', note = '', busy = true, reminderMin = null, repeat } = input;
   const timing = readTiming({ allDay: false, ...input });
   const once = loneEvent({ title, place, note, busy, reminderMin }, timing, input.zone);
-  const { schedule } = reschedule(once, recurrenceOf(once).first, { timing, repeat });
 
   const event = await changeCalendar(context, viewer.id, async (tx) => {
     const [saved] = await loadEvents(tx, viewer.id, eq(personalEvents.id, id));
     if (saved) return saved;
+    const pattern = input.repeatLike ? await seriesFrom(tx, viewer.id, input.repeatLike) : once;
+    const { schedule } = reschedule(pattern, recurrenceOf(pattern).first, {
+      timing,
+      repeat,
+      zone: input.zone,
+    });
     const created = freshEvent({ ...once, ...schedule }, viewer.id, id);
     await saveEvents(tx, [created]);
     await holdToCaps(tx, viewer.id);

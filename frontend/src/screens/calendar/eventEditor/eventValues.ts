@@ -1,6 +1,12 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import { fieldFault } from '@porchlight/common/contracts/errors';
-import { eventFields, type EventChanges, type EventFields } from '@porchlight/common/contracts/events';
+import {
+  eventFields,
+  newEvent,
+  type EventChanges,
+  type EventFields,
+  type NewEvent,
+} from '@porchlight/common/contracts/events';
 import type { Repeat } from '@porchlight/common/contracts/repeat';
 import { followDay } from '@porchlight/common/rules/repeatDays';
 import { hashKey } from '@tanstack/react-query';
@@ -21,6 +27,8 @@ export const eventValues = details.extend({
     zone: z.string(),
     /** From the start to the rule's day, which differ in another zone or when one occurrence was moved. */
     daysAhead: z.number(),
+    /** Where a duplicate gets an imported rule from. */
+    original: newEvent.shape.repeatLike,
   }),
 });
 export type EventValues = z.infer<typeof eventValues>;
@@ -60,8 +68,13 @@ export function valuesOf(entry: EntryDetail): EventValues {
   return { ...values, repeating };
 }
 
-/** A duplicate is one new event, here, with the details and times of the occurrence that it was made from. */
-export const duplicateOf = (entry: EntryDetail): EventValues => valuesOf({ ...entry, repeats: false });
+/** A duplicate starts at the occurrence that it was made from, even one that was moved, and repeats from there. */
+export function duplicateOf(entry: EntryDetail): EventValues {
+  const { id, start, occurrenceStart } = entry;
+  const values = valuesOf(entry);
+  const moved = start !== occurrenceStart && { zone: deviceZone(), daysAhead: 0 };
+  return { ...values, repeating: { ...values.repeating, ...moved, original: { id, occurrenceStart } } };
+}
 
 export const ruleDayOf = ({ when: { startDay }, repeating }: Schedule): string =>
   addDays(startDay, repeating.daysAhead);
@@ -71,12 +84,11 @@ export function repeatOf(values: Schedule): Repeat | null {
   return rule && rule !== 'imported' ? followDay(rule, chosenOn, ruleDayOf(values)) : null;
 }
 
-export const fieldsOf = (values: EventValues): EventFields => ({
-  ...details.parse(values),
-  ...timesOf(values.when),
-  zone: values.repeating.zone,
-  repeat: repeatOf(values),
-});
+export function fieldsOf(values: EventValues): NewEvent {
+  const { rule, zone, original } = values.repeating;
+  const repeating = rule === 'imported' ? { repeatLike: original } : { repeat: repeatOf(values) };
+  return { ...details.parse(values), ...timesOf(values.when), zone, ...repeating };
+}
 
 /** Only what was changed is sent, so that an edit made meanwhile on another device stays. */
 export function changesOf(values: EventValues, initial: EventValues): EventChanges {
