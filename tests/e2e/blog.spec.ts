@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { media } from '@porchlight/backend/models/media';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import dayjs from 'dayjs';
+import { eq } from 'drizzle-orm';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
@@ -119,9 +122,12 @@ test('a long post mounts only what is near the screen, and the owner can remove 
 }) => {
   const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
   const { id: groupId } = await mo.gather('Lake crew', ana);
-  const photos = [];
-  for (let count = 0; count < 30; count += 1)
-    photos.push(photoNode((await uploadPhoto(ana, groupId, 'post')).id));
+  // One upload's files serve all hundred, which spares the suite as many conversions.
+  const { id } = await uploadPhoto(ana, groupId, 'post');
+  const [stored] = await server.db.select().from(media).where(eq(media.id, id));
+  const copies = Array.from({ length: 100 }, () => ({ ...stored!, id: randomUUID() }));
+  await server.db.insert(media).values(copies);
+  const photos = copies.map((copy) => photoNode(copy.id));
   const post = await publish(ana, groupId, { body: bodyOf(...photos) });
   const page = await open(mo, `groups/${groupId}/posts/${post.id}`);
   const mounted = button(page, /^Photo \d+,/);
@@ -130,7 +136,7 @@ test('a long post mounts only what is near the screen, and the owner can remove 
   expect(await mounted.count()).toBeLessThan(6);
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
-    await expect(button(page, 'Photo 30,')).toBeInViewport({ timeout: 500 });
+    await expect(button(page, 'Photo 100,')).toBeInViewport({ timeout: 500 });
   }).toPass();
   expect(await mounted.count()).toBeLessThan(15);
 
