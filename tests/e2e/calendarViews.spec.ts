@@ -91,7 +91,11 @@ test('in Berlin, days of 25 and 23 hours hold a night shift and overlaps, and an
     repeat: weekly,
   });
   await addEvent(mo, { title: 'Brunch', start: '2027-10-31T11:00:00+01:00' });
-  await addEvent(mo, { title: 'Parcel', start: '2027-10-31T11:30:00+01:00' });
+  await addEvent(mo, {
+    title: 'Parcel',
+    start: '2027-10-31T11:30:00+01:00',
+    end: '2027-10-31T11:40:00+01:00',
+  });
 
   const page = await open(mo, 'calendar?date=2027-10-30');
   await showView(page, 'Day');
@@ -108,6 +112,7 @@ test('in Berlin, days of 25 and 23 hours hold a night shift and overlaps, and an
     const [brunch, parcel] = [await boxOf(button(page, /^Brunch/)), await boxOf(button(page, /^Parcel/))];
     expect(brunch.y).toBeCloseTo(hour.y, -1);
     expect(brunch.x + brunch.width).toBeLessThan(parcel.x);
+    expect(parcel.height).toBeCloseTo(44);
   }).toPass();
 
   await button(page, /Go to a month/).click();

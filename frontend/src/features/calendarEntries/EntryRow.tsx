@@ -11,7 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
 import { radius, space } from '../../theme/scales';
-import { paramsOf, type ShownEntry } from '../../utils/shownEntry';
+import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from './entryWords';
 
 interface Props {
@@ -50,7 +50,7 @@ export const EntryRow = memo(function EntryRow({ entry, facts, isOver, onPress, 
           </Text>
         </View>
       </Touchable>
-      {onWrite && paramsOf(entry) && (
+      {onWrite && entry.kind !== 'option' && (
         <IconButton
           glyph={SquarePen}
           size={20}

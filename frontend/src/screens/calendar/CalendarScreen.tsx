@@ -28,7 +28,7 @@ export function CalendarScreen(): ReactNode {
       <CalendarToolbar onStep={view === 'day' ? stepDays : stepMonths} />
       <View style={styles.view}>
         {view === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
-        {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} />}
+        {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
         {view === 'agenda' && (
           <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
         )}

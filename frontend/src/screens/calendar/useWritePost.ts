@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { EntryParams } from '../../utils/routes';
+import { showToast } from '../../components/feedback';
+import { useSession } from '../../contexts/session';
+import { blankDraft, saveDraft } from '../../services/drafts';
+import { dayOf } from '../../utils/dates';
+import { describeFault } from '../../utils/faults';
 import { paramsOf, type AnyEntry } from '../../utils/shownEntry';
 
 export interface GroupQuestion {
@@ -12,12 +16,12 @@ export interface GroupQuestion {
 /** Opens the post editor on an entry. A personal one belongs to no group, so `GroupPickerSheet` asks first. */
 export function useWritePost(): [write: (entry: AnyEntry) => void, question: GroupQuestion] {
   const navigation = useNavigation();
-  const [waiting, setWaiting] = useState<EntryParams>();
+  const { userId } = useSession();
+  const [waiting, setWaiting] = useState<AnyEntry>();
   const write = useCallback(
     (entry: AnyEntry) => {
-      const params = paramsOf(entry);
-      if (entry.groupId) navigation.navigate('PostEditor', { groupId: entry.groupId, ...params });
-      else setWaiting(params);
+      if (entry.groupId) navigation.navigate('PostEditor', { groupId: entry.groupId, ...paramsOf(entry) });
+      else setWaiting(entry);
     },
     [navigation],
   );
@@ -25,7 +29,15 @@ export function useWritePost(): [write: (entry: AnyEntry) => void, question: Gro
 
   function onChoose(groupId: string): void {
     onClose();
-    if (waiting) navigation.navigate('PostEditor', { groupId, ...waiting });
+    if (!waiting) return;
+    const params = paramsOf(waiting);
+    if (params) return navigation.navigate('PostEditor', { groupId, ...params });
+    // The server knows nothing of the phone's own events, so their posts get a title and a date but no link.
+    const draft = { ...blankDraft(groupId), title: waiting.title, date: dayOf(waiting.start) };
+    saveDraft(userId, draft).then(
+      () => navigation.navigate('PostEditor', { groupId, draftId: draft.id }),
+      (error: unknown) => showToast(describeFault(error)),
+    );
   }
 
   return [write, { open: !!waiting, onClose, onChoose }];

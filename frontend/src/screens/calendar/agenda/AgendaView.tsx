@@ -32,7 +32,7 @@ export function AgendaView({ startDay, onJump, onReach, onWrite }: Props): React
   const now = useNow();
   const today = dayOf(now);
   const passes = useFilters();
-  const open = useOpenEntry();
+  const open = useOpenEntry(onWrite);
   const [from] = useState(startDay);
   const [count, setCount] = useState(2);
   const months = useMonths(

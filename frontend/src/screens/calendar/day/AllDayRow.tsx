@@ -8,19 +8,18 @@ import { factsOnDay, joinFacts } from '../../../features/calendarEntries/entryWo
 import { paintOf } from '../../../theme/entryInks';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { useOpenEntry } from '../useOpenEntry';
 import { LABEL_WIDTH } from './hourScale';
 
 interface Props {
   day: string;
   entries: ShownEntry[];
   now: number;
+  onOpen(entry: ShownEntry): void;
 }
 
-export function AllDayRow({ day, entries, now }: Props): ReactNode {
+export function AllDayRow({ day, entries, now, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const open = useOpenEntry();
   if (!entries.length) return null;
   return (
     <View style={styles.row}>
@@ -34,7 +33,7 @@ export function AllDayRow({ day, entries, now }: Props): ReactNode {
           <Touchable
             key={entry.key}
             label={joinFacts(entry.title, factsOnDay(entry, day))}
-            onPress={() => open(entry)}
+            onPress={() => onOpen(entry)}
             style={styles.target}
           >
             <Text

@@ -14,45 +14,55 @@ import { HiddenByFilters } from '../HiddenByFilters';
 import { Swipeable } from '../Swipeable';
 import { TODAY_BUTTON_ROOM } from '../TodayButton';
 import { useFilters } from '../useFilters';
+import { useOpenEntry } from '../useOpenEntry';
 import { AllDayRow } from './AllDayRow';
 import { HourGrid } from './HourGrid';
-import { heightOf } from './hourScale';
+import { blocksOn, hourHeightFor } from './hourScale';
 import { WeekStrip } from './WeekStrip';
 
 interface Props {
   day: string;
   onChoose(day: string): void;
   onStep(days: number): void;
+  onWrite(entry: ShownEntry): void;
 }
 
 /** A day opens an hour before now, or before its first entry, or else in the morning. */
-function openingOffset(day: string, timed: ShownEntry[], now: number): number {
+function openingHour(day: string, timed: ShownEntry[], now: number): number {
   const { from } = spanOfDay(day);
   const first = timed.find(({ firstDay }) => firstDay === day) ?? timed[0];
   const focus = day === dayOf(now) ? now : (first?.from ?? from + 9 * HOUR);
-  return heightOf(Math.max(0, Math.floor((focus - from) / HOUR) - 1) * HOUR);
+  return Math.max(0, Math.floor((focus - from) / HOUR) - 1);
 }
 
-export function DayView({ day, onChoose, onStep }: Props): ReactNode {
+export function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const month = useMonth(monthOf(day));
   const filtered = month.entries.filter(useFilters());
   const shown = onDay(filtered, day);
   const timed = shown.filter((entry) => !fillsDay(entry, day));
+  const blocks = blocksOn(day, timed);
+  const hourHeight = hourHeightFor(blocks);
+  const open = useOpenEntry(onWrite);
 
   const scroller = useRef<ScrollView>(null);
-  const [measured, setMeasured] = useState(false);
+  const [gridHeight, setGridHeight] = useState(0);
   const scrollToOpening = useEffectEvent(() =>
-    scroller.current?.scrollTo({ y: openingOffset(day, timed, now), animated: false }),
+    scroller.current?.scrollTo({ y: openingHour(day, timed, now) * hourHeight, animated: false }),
   );
-  useLayoutEffect(() => void scrollToOpening(), [day, month.known, measured]);
+  useLayoutEffect(() => void scrollToOpening(), [day, month.known, gridHeight]);
 
   return (
     <>
       <View style={styles.top}>
         <WeekStrip day={day} entries={filtered} onChoose={onChoose} onStep={onStep} />
-        <AllDayRow day={day} entries={shown.filter((entry) => !timed.includes(entry))} now={now} />
+        <AllDayRow
+          day={day}
+          entries={shown.filter((entry) => !timed.includes(entry))}
+          now={now}
+          onOpen={open}
+        />
         <View style={styles.notices}>
           {!month.known && <UnknownMonth error={month.error} skeleton={[28]} />}
           <HiddenByFilters count={onDay(month.entries, day).length - shown.length} />
@@ -60,11 +70,11 @@ export function DayView({ day, onChoose, onStep }: Props): ReactNode {
       </View>
       <ScrollView
         ref={scroller}
-        onContentSizeChange={() => setMeasured(true)}
+        onContentSizeChange={(_, height) => height > 0 && setGridHeight(Math.round(height))}
         contentContainerStyle={styles.hours}
       >
         <Swipeable onSwipe={onStep}>
-          <HourGrid day={day} entries={timed} now={now} />
+          <HourGrid day={day} blocks={blocks} hourHeight={hourHeight} now={now} onOpen={open} />
         </Swipeable>
       </ScrollView>
     </>

@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
 import { factsOnDay, joinFacts, originOf, timeOnDay } from '../../../features/calendarEntries/entryWords';
 import { paintOf } from '../../../theme/entryInks';
-import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
+import { radius, space } from '../../../theme/scales';
 import type { ShownEntry } from '../../../utils/shownEntry';
 
 interface Props {
@@ -30,11 +30,9 @@ export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode 
   const facts = factsOnDay(entry, day);
   const details = lines > 2 ? [joinFacts(timeOnDay(entry, day), entry.place), originOf(entry)] : [facts];
   const words = { maxFontSizeMultiplier: LARGEST_TEXT, style: [styles.words, { color }] };
-  const reach = Math.max(0, (TOUCH_SIZE - box.height) / 2);
   return (
     <Touchable
       label={joinFacts(entry.title, facts)}
-      hitSlop={{ top: reach, bottom: reach }}
       onPress={() => onPress(entry)}
       style={[styles.block, lines < 2 && styles.low, box.width < NARROW && styles.narrow, frame, box]}
     >

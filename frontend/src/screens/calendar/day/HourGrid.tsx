@@ -13,25 +13,26 @@ import { useDates } from '../../../utils/dates';
 import { spanOfDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { unlessSwiped } from '../swipeGuard';
-import { useOpenEntry } from '../useOpenEntry';
 import { EntryBlock } from './EntryBlock';
-import { heightOf, HOUR_HEIGHT, LABEL_WIDTH, SHORTEST_BLOCK } from './hourScale';
+import { LABEL_WIDTH, SEAM, type Block } from './hourScale';
 
 interface Props {
   day: string;
-  entries: ShownEntry[];
+  blocks: Block[];
+  hourHeight: number;
   now: number;
+  onOpen(entry: ShownEntry): void;
 }
 
 const GAP = 3;
 
 /** Heights are elapsed time, so a day on which the clocks change has 23 or 25 rows. */
-export function HourGrid({ day, entries, now }: Props): ReactNode {
+export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();
-  const open = unlessSwiped(useOpenEntry());
+  const open = unlessSwiped(onOpen);
   const addAt = unlessSwiped((hour: number) =>
     navigation.navigate('EventEditor', { date: day, start: dayjs(hour).format('HH:mm') }),
   );
@@ -41,12 +42,7 @@ export function HourGrid({ day, entries, now }: Props): ReactNode {
     { length: Math.ceil((whole.to - whole.from) / HOUR) },
     (_, index) => whole.from + index * HOUR,
   );
-  const blocks = layOutOverlaps(
-    entries.map((entry) => {
-      const from = Math.min(Math.max(entry.from, whole.from), whole.to - SHORTEST_BLOCK);
-      return { entry, from, to: Math.max(Math.min(entry.to, whole.to), from + SHORTEST_BLOCK) };
-    }),
-  );
+  const heightOf = (milliseconds: number): number => (milliseconds / HOUR) * hourHeight;
 
   return (
     <View>
@@ -56,22 +52,22 @@ export function HourGrid({ day, entries, now }: Props): ReactNode {
           role="button"
           aria-label={t('calendar.addAt', { time: dates.time(hour) })}
           onPress={() => addAt(hour)}
-          style={({ pressed }) => [styles.hour, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.hour, { height: hourHeight }, pressed && styles.pressed]}
         >
           <Text kind="meta" numberOfLines={1} allowFontScaling={false} style={styles.label}>
             {dates.hour(hour)}
           </Text>
         </Pressable>
       ))}
-      {blocks.map(({ item: { entry, from, to }, left, width }) => (
+      {layOutOverlaps(blocks).map(({ item: { entry, from, to }, left, width }) => (
         <EntryBlock
           key={entry.key}
           entry={entry}
           day={day}
           now={now}
           box={{
-            top: heightOf(from - whole.from) + 1,
-            height: heightOf(to - from) - 2,
+            top: heightOf(from - whole.from) + SEAM / 2,
+            height: heightOf(to - from) - SEAM,
             left: LABEL_WIDTH + left * room,
             width: Math.max(GAP, width * room - GAP),
           }}
@@ -89,7 +85,6 @@ export function HourGrid({ day, entries, now }: Props): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   hour: {
-    height: HOUR_HEIGHT,
     marginLeft: LABEL_WIDTH - space.xs,
     marginRight: space.gutter,
     borderTopWidth: 1,

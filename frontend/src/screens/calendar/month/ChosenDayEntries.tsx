@@ -36,7 +36,7 @@ export const ChosenDayEntries = memo(function ChosenDayEntries({
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();
-  const open = useOpenEntry();
+  const open = useOpenEntry(onWrite);
   const all = onDay(month.entries, day);
   const shown = all.filter(useFilters());
   return (
