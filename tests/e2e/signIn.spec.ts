@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { meApi } from '@porchlight/common/contracts/me';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { signInMailTo } from '../support/mail';
+import { CheckedClient } from '../support/person';
 import { expect, test } from './support/fixtures';
 
 const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
@@ -41,9 +42,12 @@ test('check 1: a new user signs in by code, sees the empty Groups tab and create
     'rgb(123, 63, 181)',
   );
 
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain('Lake crew');
   const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
   await page.request.post('/auth/sign-out', { headers: { authorization: `Bearer ${token}` }, data: {} });
   await expect(page.getByRole('alert')).toHaveText('Your session has ended. Please sign in again.');
+  expect(await stored()).not.toContain('Lake crew');
 });
 
 test('an invite survives signing in by a link that a scanner opened first, in another browser', async ({
@@ -92,5 +96,21 @@ test("another account's link warns of unsent work, then clears the first user fr
   await expect.poll(stored).toContain('Choir friends');
   expect(await stored()).not.toContain(mo.id);
   expect(page.url()).not.toContain('#');
-  expect((await mo.attempt(meApi.get)).status).toBe(401);
+  await expect.poll(async () => (await mo.attempt(meApi.get)).status).toBe(401);
+
+  await test.step('signing out offline keeps no token, and ends the session once the server can be reached', async () => {
+    const token = (await page.evaluate(() => localStorage.getItem('sessionToken')))!;
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await tap(page, 'Sign out');
+    await page.context().setOffline(true);
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect(page.getByLabel('Email address')).toBeVisible();
+    await expect.poll(stored).toContain('endedSession');
+    expect(await stored()).not.toContain(token);
+    await page.context().setOffline(false);
+    await expect
+      .poll(async () => (await new CheckedClient(server.url, token).attempt(meApi.get)).status)
+      .toBe(401);
+    await expect.poll(stored).not.toContain('endedSession');
+  });
 });

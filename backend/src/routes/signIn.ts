@@ -1,7 +1,7 @@
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { signOut } from '../services/sessions';
+import { endSession, signOut } from '../services/sessions';
 import { signInWithApple } from '../services/signIn/apple';
 import { previewLink, requestLink, verify } from '../services/signIn/links';
 import { networkOf } from './networkOf';
@@ -13,4 +13,5 @@ export function signInRoutes(app: FastifyInstance, context: Context): void {
   serve(app, signInApi.verify, ({ body }, _, request) => verify(context, networkOf(request), body));
   serve(app, signInApi.apple, ({ body }) => signInWithApple(context, body));
   serve(app, signInApi.signOut, ({ viewer, body }) => signOut(context, viewer, body?.where ?? 'here'));
+  serve(app, signInApi.endSession, ({ body }) => endSession(context, body.tokenHash));
 }

@@ -70,12 +70,25 @@ export async function openSession({ db, clock }: Context, userId: string): Promi
   return token;
 }
 
-export async function signOut({ db }: Context, viewer: Viewer, where: SignOutScope): Promise<void> {
+export async function signOut(
+  { db }: Context,
+  viewer: Pick<Viewer, 'id' | 'sessionId'>,
+  where: SignOutScope,
+): Promise<void> {
   const sessionId = where === 'here' ? viewer.sessionId : undefined;
   await db.transaction(async (tx) => {
     await tx.delete(sessions).where(sessionId ? eq(sessions.id, sessionId) : eq(sessions.userId, viewer.id));
     await announce(tx, { kind: 'signedOut', userId: viewer.id, sessionId });
   });
+}
+
+/** The hash, in hex, opens nothing: ending its session is all that it can do. */
+export async function endSession(context: Context, tokenHash: string): Promise<void> {
+  const [holder] = await context.db
+    .select({ id: sessions.userId, sessionId: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, Buffer.from(tokenHash, 'hex').toString('base64url')));
+  if (holder) await signOut(context, holder, 'here');
 }
 
 export async function forgetOldSessions({ db, clock }: Context): Promise<void> {

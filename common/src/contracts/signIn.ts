@@ -89,4 +89,11 @@ export const signInApi = {
     summary: 'End this session, or all of mine',
     body: z.object({ where: signOutScope.optional() }).nullish(),
   }),
+  endSession: endpoint({
+    method: 'POST',
+    path: '/auth/ended-sessions',
+    summary: "End a session by its token's SHA-256, for a device that has already destroyed the token",
+    open: true,
+    body: z.object({ tokenHash: z.hash('sha256') }),
+  }),
 };

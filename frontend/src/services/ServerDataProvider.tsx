@@ -5,8 +5,9 @@ import { useDevice } from '../contexts/device';
 import { useSessionState } from '../contexts/session';
 import { connectApi } from './api';
 import { createQueryClient } from './queries';
+import { useSignOutCatchUp } from './signOut';
 import { useReachability } from './socket/useReachability';
-import { storedCacheOf } from './storedCache';
+import { forgetStoredCache, storedCacheOf } from './storedCache';
 
 let signedInUserId: string | undefined;
 
@@ -23,13 +24,23 @@ function UserCache({ userId, children }: { userId?: string; children: ReactNode 
 
 /** Points the API client at the session, and gives each user a cache of their own. */
 export function ServerDataProvider({ children }: { children: ReactNode }): ReactNode {
-  const { serverUrl } = useDevice();
+  const { serverUrl, photos } = useDevice();
   const { session, end } = useSessionState();
   useLayoutEffect(() => {
     signedInUserId = session?.userId;
-    connectApi({ serverUrl, token: session?.token, onRefused: () => void end('refused') });
-  }, [serverUrl, session, end]);
+    // This may be a lost phone, so what the groups shared goes. Unsent work waits for its writer to sign in again.
+    function onRefused(): void {
+      signedInUserId = undefined;
+      void Promise.allSettled([
+        end('refused'),
+        session && forgetStoredCache(session.userId),
+        photos.forgetSeen(),
+      ]);
+    }
+    connectApi({ serverUrl, token: session?.token, onRefused });
+  }, [serverUrl, photos, session, end]);
   useReachability();
+  useSignOutCatchUp();
   return (
     <UserCache key={session?.userId} userId={session?.userId}>
       {children}

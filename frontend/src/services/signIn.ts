@@ -4,7 +4,6 @@ import {
   type AppleIdentity,
   type Proof,
   type SignedIn,
-  type SignOutScope,
 } from '@porchlight/common/contracts/signIn';
 import { MINUTE } from '@porchlight/common/durations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -30,9 +29,6 @@ export const signIn: SignIn = {
   verify: (body) => call(signInApi.verify, { body }),
   appleSignIn: (identity) => call(signInApi.apple, { body: { ...identity, language: translator.language } }),
 };
-
-export const revokeSessions = (where: SignOutScope): Promise<void> =>
-  call(signInApi.signOut, { body: { where } });
 
 export const useLinkPreview = (token: string): UseQueryResult<{ email: string }> =>
   useQuery({

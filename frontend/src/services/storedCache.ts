@@ -42,6 +42,10 @@ export function serializeWithinCap({ buster, timestamp, clientState }: Persisted
   return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${kept.join()}]}}`;
 }
 
+const cacheKey = (userId: string): string => userKey(userId, 'cache');
+
+export const forgetStoredCache = (userId: string): Promise<void> => AsyncStorage.removeItem(cacheKey(userId));
+
 /** `isInUse` stops a throttled write from landing after its user has signed out. */
 export function storedCacheOf(
   userId: string,
@@ -55,7 +59,7 @@ export function storedCacheOf(
         state.data !== undefined && statusOf(state.error) !== 404 && !meta?.memoryOnly,
     },
     persister: createAsyncStoragePersister({
-      key: userKey(userId, 'cache'),
+      key: cacheKey(userId),
       serialize: serializeWithinCap,
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),

@@ -2,18 +2,16 @@ import type { SignOutScope } from '@porchlight/common/contracts/signIn';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
-import { revokeSessions } from '../../services/signIn';
+import { endAllSessions, endSession } from '../../services/signOut';
 import { describeFault } from '../../utils/faults';
 import { confirmSignOut } from './confirmSignOut';
 import { useForgetUser } from './useForgetUser';
 
-/** Signs out here without asking. It works offline too, since the token is destroyed either way. */
+/** Signs out here without asking. It does not wait for the server, so it works offline too. */
 export function useLeaveDevice(): () => Promise<void> {
+  const { token } = useSession();
   const forgetUser = useForgetUser();
-  return () => {
-    revokeSessions('here').catch(() => undefined);
-    return forgetUser();
-  };
+  return () => forgetUser().finally(() => void endSession(token).catch(() => undefined));
 }
 
 /** Asks first, and shows its own failure. */
@@ -26,7 +24,7 @@ export function useSignOut(): (where: SignOutScope) => Promise<void> {
     try {
       if (!(await confirmSignOut(userId, t(`signIn.out.title.${where}`), t(`signIn.out.message.${where}`))))
         return;
-      await (where === 'here' ? leaveDevice() : revokeSessions(where).then(forgetUser));
+      await (where === 'here' ? leaveDevice() : endAllSessions().then(forgetUser));
     } catch (error) {
       showToast(describeFault(error));
     }
