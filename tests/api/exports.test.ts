@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { pageSpace } from '@porchlight/backend/services/exports/stylesheet';
 import { zipOf } from '@porchlight/backend/services/exports/zip';
+import { loadEvent, saveEvents } from '@porchlight/backend/services/events/store';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { exportsApi } from '@porchlight/common/contracts/exports';
@@ -12,7 +13,7 @@ import { DAY } from '@porchlight/common/durations';
 import { placeLine } from '@porchlight/common/rules/photoLayout';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addEvent } from '../support/calendar';
+import { addEvent, entriesOf, importFile } from '../support/calendar';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
@@ -184,4 +185,29 @@ test('failing storage breaks the download, so a partial zip cannot pass for a wh
   const { mo, path } = await blogWithPhotos(1);
   vi.spyOn(storage, 'open').mockRejectedValue(new Error('The disk is gone'));
   await expect(mo.fetch(path).then((response) => response.arrayBuffer())).rejects.toThrow();
+});
+
+test('a calendar too large for one import comes in parts, which together give the same calendar', async () => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  async function keepDiary(title: string) {
+    const repeat = { frequency: 'daily', count: 200 } as const;
+    const { id } = await addEvent(mo, { title, start: '2027-01-01T09:00:00Z', zone: 'UTC', repeat });
+    const exceptions = Array.from({ length: 180 }, (_, day) => ({
+      slot: Date.UTC(2027, 0, 1 + day, 9),
+      changes: { title: `${title} ${day}`, note: '가'.repeat(10_000) },
+    }));
+    await saveEvents(server.db, [{ ...(await loadEvent(server.db, mo.id, id)), exceptions }]);
+  }
+  await keepDiary('Garden');
+  expect(await mo.call(exportsApi.calendarSize)).toEqual({ fitsOneFile: true });
+  await keepDiary('Kitchen');
+  expect(await mo.call(exportsApi.calendarSize)).toEqual({ fitsOneFile: false });
+
+  const zip = await download(mo, exportsApi.calendar.path);
+  expect(zip.names).toEqual(['calendar.ics', 'calendar-2.ics']);
+  for (const name of zip.names) await importFile(ana, zip.text(name));
+  const aroundTheCut = async (person) =>
+    (await entriesOf(person, '2027-05-01', '2027-08-01')).map(({ title, start }) => `${title} ${start}`);
+  expect(await aroundTheCut(mo)).toHaveLength(160);
+  expect(await aroundTheCut(ana)).toEqual(await aroundTheCut(mo));
 });

@@ -4,6 +4,7 @@ import { MINUTE } from '@porchlight/common/durations';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { exportBlog, measureBlog } from '../services/exports/blog';
+import { exportCalendarInParts, measureCalendar } from '../services/exports/calendar';
 import { exportMyData, measureMyData } from '../services/exports/myData';
 import { serve } from './serve';
 
@@ -23,6 +24,10 @@ export function exportRoutes(app: FastifyInstance, context: Context): void {
     sendZip(reply, 'porchlight-blog.zip', await exportBlog(context, viewer, params.id, query.zone)),
   );
   serve(app, exportsApi.blogSize, ({ viewer, params }) => measureBlog(context, viewer, params.id));
+  serve(app, exportsApi.calendar, async ({ viewer }, reply) =>
+    sendZip(reply, 'porchlight-calendar.zip', await exportCalendarInParts(context, viewer)),
+  );
+  serve(app, exportsApi.calendarSize, ({ viewer }) => measureCalendar(context, viewer));
   serve(app, exportsApi.mine, async ({ viewer }, reply) =>
     sendZip(reply, 'porchlight-data.zip', await exportMyData(context, viewer)),
   );

@@ -23,6 +23,19 @@ export const exportsApi = {
     params: byId,
     response: exportSize,
   }),
+  calendar: endpoint({
+    method: 'GET',
+    path: '/calendar/export/parts',
+    summary: 'My calendar as a zip of .ics files, each small enough to import',
+    gives: ['application/zip'],
+    status: 200,
+  }),
+  calendarSize: endpoint({
+    method: 'GET',
+    path: '/calendar/export/size',
+    summary: 'Whether my calendar is small enough to import from one .ics file',
+    response: z.object({ fitsOneFile: z.boolean() }),
+  }),
   mine: endpoint({
     method: 'GET',
     path: '/me/export',

@@ -8,6 +8,7 @@ import {
   type ImportReport,
 } from '@porchlight/common/contracts/calendarFiles';
 import type { Reply } from '@porchlight/common/contracts/endpoint';
+import { exportsApi } from '@porchlight/common/contracts/exports';
 import { MINUTE } from '@porchlight/common/durations';
 import {
   useInfiniteQuery,
@@ -22,6 +23,7 @@ import type { PickedFile } from '../device/files';
 import { deviceZone } from '../utils/dates';
 import { Fault } from '../utils/faults';
 import { call } from './api';
+import { useSaveDownload } from './downloads';
 import { allItems, byCursor, refresh, type DataKey } from './queries';
 
 const importsKey: DataKey = ['calendar', null, 'imports'];
@@ -48,6 +50,21 @@ async function sendFile({ name, size, read }: PickedFile): Promise<ImportReport>
 
 export const useImportCalendar = (): UseMutationResult<ImportReport, Error, PickedFile> =>
   useCalendarMutation(sendFile);
+
+export function useExportCalendar(): UseMutationResult<{ fitsOneFile: boolean }, Error, void> {
+  const save = useSaveDownload();
+  return useMutation({
+    async mutationFn() {
+      const size = await call(exportsApi.calendarSize, undefined, { timeout: MINUTE });
+      await save(
+        size.fitsOneFile
+          ? { path: calendarFilesApi.export.path, fileName: 'Porchlight.ics', mimeType: CALENDAR_TYPE }
+          : { path: exportsApi.calendar.path, fileName: 'Porchlight.zip', mimeType: 'application/zip' },
+      );
+      return size;
+    },
+  });
+}
 
 export const useImports = (): UseInfiniteQueryResult<CalendarImport[]> =>
   useInfiniteQuery({

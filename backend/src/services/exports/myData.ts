@@ -5,12 +5,12 @@ import { flashPhotos } from '../../models/flash';
 import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
 import { kindsOff } from '../../models/notifications';
-import { exportCalendar } from '../ics/exportCalendar';
 import { getPlan } from '../premium/plans';
 import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 import { wordsIn } from '../translator';
 import { getUser } from '../users';
+import { calendarEntries } from './calendar';
 import { inGroupsOf, recordEntries } from './myRecords';
 import { photoBytes, photoEntry, photoFileName } from './photoEntry';
 import { startExport } from './startExport';
@@ -47,7 +47,7 @@ async function accountOf(context: Context, userId: string): Promise<object> {
 async function* myEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipEntry> {
   yield { path: 'README.txt', content: wordsIn(viewer.language)('exporting.mine.readMe') };
   yield { path: 'account.json', content: JSON.stringify(await accountOf(context, viewer.id), null, 2) };
-  yield { path: 'calendar.ics', content: exportCalendar(context, viewer.id) };
+  yield* calendarEntries(context, viewer.id);
   yield* recordEntries(context, viewer.id);
   const photos = await context.db.select().from(media).where(myPhotos(context, viewer.id));
   for (const photo of photos) yield* photoEntry(context, photoFileName(`photos/${photo.id}`, photo), photo);

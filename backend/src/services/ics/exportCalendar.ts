@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { importLimits, MOST_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { personalEvents } from '../../models/events';
@@ -10,7 +11,8 @@ import { CALENDAR_NAME, FILE_END, FILE_START, writeEvent, writeMeetup, writeZone
 
 const EVENTS_AT_ONCE = 100;
 
-async function* calendarText({ db, clock }: Context, userId: string): AsyncGenerator<string> {
+/** The file's head, and then one VEVENT at a time. */
+async function* calendarPieces({ db, clock }: Context, userId: string): AsyncGenerator<string> {
   const now = clock.now();
   const events = await db
     .select({ id: personalEvents.id, zone: personalEvents.zone })
@@ -25,7 +27,28 @@ async function* calendarText({ db, clock }: Context, userId: string): AsyncGener
       yield* writeEvent(event, now);
   }
   for (const meetup of await confirmedMeetups(db, userId)) yield writeMeetup(meetup, now);
+}
+
+async function* calendarText(context: Context, userId: string): AsyncGenerator<string> {
+  yield* calendarPieces(context, userId);
   yield FILE_END;
+}
+
+/** The same calendar in as few files as can each be imported again. */
+export async function* importableFiles(context: Context, userId: string): AsyncGenerator<string> {
+  const pieces = calendarPieces(context, userId);
+  const head: string = (await pieces.next()).value;
+  const blank = { text: head, events: 0, bytes: Buffer.byteLength(head + FILE_END) };
+  let file = blank;
+  for await (const event of pieces) {
+    const bytes = Buffer.byteLength(event);
+    if (file.events === importLimits.events || file.bytes + bytes > MOST_IMPORT_BYTES) {
+      yield file.text + FILE_END;
+      file = blank;
+    }
+    file = { text: file.text + event, events: file.events + 1, bytes: file.bytes + bytes };
+  }
+  yield file.text + FILE_END;
 }
 
 /** A user's events and confirmed meetups, read from the database only as fast as they are sent. */

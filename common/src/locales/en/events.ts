@@ -188,6 +188,7 @@ export const words = {
     caption: 'Export',
     action: 'Export my calendar',
     detail: 'Your events and meetups in one .ics file',
+    inParts: 'Your calendar is too large for one file, so it came as a zip. Import each .ics file inside.',
   },
   subscription: {
     caption: 'Meetups in another app',

@@ -199,6 +199,8 @@ export const words = {
     caption: 'Exportar',
     action: 'Exportar mi calendario',
     detail: 'Tus eventos y quedadas en un archivo .ics',
+    inParts:
+      'Tu calendario no cabe en un solo archivo, así que va en un zip. Importa cada archivo .ics que contiene.',
   },
   subscription: {
     caption: 'Quedadas en otra app',

@@ -175,6 +175,8 @@ export const words = {
     caption: '書き出し',
     action: 'カレンダーを書き出す',
     detail: '予定と集まりを1つの .ics ファイルに',
+    inParts:
+      'カレンダーが1つのファイルに収まらないため、zip にまとめました。中の .ics ファイルを1つずつ読み込んでください。',
   },
   subscription: {
     caption: 'ほかのアプリで集まりを見る',

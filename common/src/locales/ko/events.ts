@@ -174,6 +174,7 @@ export const words = {
     caption: '내보내기',
     action: '내 캘린더 내보내기',
     detail: '일정과 모임을 .ics 파일 하나로',
+    inParts: '캘린더가 파일 하나에 담기지 않아 zip으로 묶었어요. 안에 있는 .ics 파일을 하나씩 가져오세요.',
   },
   subscription: {
     caption: '다른 앱에서 모임 보기',

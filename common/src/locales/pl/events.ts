@@ -212,6 +212,8 @@ export const words = {
     caption: 'Eksport',
     action: 'Eksportuj mój kalendarz',
     detail: 'Wydarzenia i spotkania w jednym pliku .ics',
+    inParts:
+      'Twój kalendarz nie mieści się w jednym pliku, więc jest w archiwum zip. Zaimportuj każdy plik .ics ze środka.',
   },
   subscription: {
     caption: 'Spotkania w innej aplikacji',

@@ -1,5 +1,3 @@
-import { CALENDAR_TYPE, calendarFilesApi } from '@porchlight/common/contracts/calendarFiles';
-import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,26 +5,24 @@ import { showToast } from '../../../components/feedback';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
-import { useSaveDownload } from '../../../services/downloads';
+import { useExportCalendar } from '../../../services/calendarFiles';
 import { describeFault } from '../../../utils/faults';
 
 export function ExportCard(): ReactNode {
   const { t } = useTranslation();
-  const save = useSaveDownload();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      save({ path: calendarFilesApi.export.path, fileName: 'Porchlight.ics', mimeType: CALENDAR_TYPE }),
-    onError: (error) => showToast(describeFault(error)),
-  });
+  const { mutate, isPending, data } = useExportCalendar();
   return (
-    <SettingsCard caption={t('events.export.caption')}>
+    <SettingsCard
+      caption={t('events.export.caption')}
+      footnote={data?.fitsOneFile === false ? t('events.export.inParts') : undefined}
+    >
       <SettingsRow
         glyph={Download}
         label={t('events.export.action')}
         detail={t('events.export.detail')}
         trailing={isPending ? <Spinner /> : null}
         disabled={isPending}
-        onPress={mutate}
+        onPress={() => mutate(undefined, { onError: (error) => showToast(describeFault(error)) })}
       />
     </SettingsCard>
   );
