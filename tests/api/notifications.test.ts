@@ -1,6 +1,7 @@
 import { hearHappening } from '@porchlight/backend/notifications/hearHappening';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
+import { flashApi } from '@porchlight/common/contracts/flash';
 import { meApi } from '@porchlight/common/contracts/me';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { notificationsApi, type NotificationKind } from '@porchlight/common/contracts/notifications';
@@ -63,7 +64,7 @@ test("check 10: three comments in five minutes arrive as one notification, in th
   expect(pushesTo(ana)).toMatchObject([
     {
       text: 'Ben dejó 3 comentarios en Sunrise',
-      batch: { count: 3, path: `groups/${group.id}/posts/${post.id}` },
+      batch: { count: 3, path: `groups/${group.id}/posts/${post.id}?photoId=${post.photos[0].id}` },
     },
   ]);
   expect([...pushesTo(ben), ...pushesTo(kai)]).toEqual([]);
@@ -236,6 +237,23 @@ test('nothing reaches, or stays readable by, someone who has left', async () => 
   await ana.call(membersApi.remove, { params: { id: group.id, userId: kai.id } });
   await pass(HOUR);
   expect([...(await inboxOf(kai)), ...pushesTo(kai)]).toEqual([]);
+});
+
+test('a poll that I have opened and flash photos that I have seen are no longer news', async () => {
+  const { ana, ben, group } = await friends();
+  const unread = async () => (await inboxOf(ben)).filter(({ read }) => !read).map(({ kind }) => kind);
+  await ben.call(notificationsApi.markRead, { body: { upTo: server.clock.now().toISOString() } });
+  const { id } = await startPoll(ana, group.id);
+  await uploadPhoto(ana, group.id, 'flash');
+  await pass(0);
+  expect(await unread()).toEqual(['flash', 'newPoll']);
+
+  await ben.call(chatApi.markRead, { params: { id }, body: { sequence: 0 } });
+  await ben.call(flashApi.markSeen, { body: { groupId: group.id, upTo: server.clock.now().toISOString() } });
+  expect(await ben.call(notificationsApi.unread)).toEqual({ hasUnread: false });
+  await uploadPhoto(ana, group.id, 'flash');
+  await pass(0);
+  expect(await unread()).toEqual(['flash']);
 });
 
 test('the bell clears once the inbox is read, and the inbox pages without gaps', async () => {

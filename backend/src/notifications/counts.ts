@@ -1,9 +1,10 @@
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { chatMessages, pollReads } from '../models/chat';
 import { photoComments } from '../models/comments';
-import { flashPhotos } from '../models/flash';
+import { flashPhotos, flashReads } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
+import { polls, votes } from '../models/polls';
 import { postReads, posts } from '../models/posts';
 
 /** The warning comes this long before the first photo goes, and counts those that follow within as long again. */
@@ -31,13 +32,15 @@ const burstMessages = sql`${chatMessages}
     and ${chatMessages.pollId} = ${batches.pollId}
     and ${personBehind(chatMessages.profileId)} is distinct from ${batches.recipientId}`;
 
+export const burstComments = sql`${photoComments}
+  where ${photoComments.postId} = ${batches.postId} and ${inBurst(photoComments.createdAt)}
+    and ${byActor(photoComments.profileId)} and ${followsComment(batches.recipientId)}`;
+
 /** How many things the selected batch stands for now. At 0 it is neither shown nor sent. */
 export function batchCount(now: Date | Placeholder): SQL<number> {
   const livePhotos = sql`${flashPhotos} where ${flashPhotos.groupId} = ${batches.groupId} and ${flashPhotos.expiresAt} > ${now}`;
   return sql`(case ${batches.kind}
-    when 'comments' then (select count(*) from ${photoComments}
-      where ${photoComments.postId} = ${batches.postId} and ${inBurst(photoComments.createdAt)}
-        and ${byActor(photoComments.profileId)} and ${followsComment(batches.recipientId)})
+    when 'comments' then (select count(*) from ${burstComments})
     when 'chat' then (select count(*) from ${burstMessages})
     when 'flash' then (select count(*) from ${livePhotos}
       and ${inBurst(flashPhotos.createdAt)} and ${byActor(flashPhotos.uploaderProfileId)})
@@ -57,4 +60,13 @@ export const batchIsRead: SQL<boolean> = sql`(${batches.read} or case ${batches.
       where ${pollReads.pollId} = ${batches.pollId} and ${pollReads.userId} = ${batches.recipientId}), 0))
   when 'newPost' then exists (select from ${postReads}
     where ${postReads.postId} = ${batches.postId} and ${postReads.userId} = ${batches.recipientId})
+  when 'newPoll' then exists (select from ${pollReads}
+    where ${pollReads.pollId} = ${batches.pollId} and ${pollReads.userId} = ${batches.recipientId})
+  when 'deadlineNear' then exists (select from ${votes}
+    where ${votes.pollId} = ${batches.pollId} and ${votes.userId} = ${batches.recipientId})
+  when 'deadlinePassed' then exists (select from ${polls}
+    where ${polls.id} = ${batches.pollId} and ${polls.state} <> 'open')
+  when 'flash' then exists (select from ${flashReads}
+    where ${flashReads.groupId} = ${batches.groupId} and ${flashReads.userId} = ${batches.recipientId}
+      and ${flashReads.seenAt} >= ${batches.lastAt})
   else false end)`;

@@ -57,7 +57,7 @@ export async function listInbox(
   const [beforeAt, beforeId] = readCursor(sortKey, cursor) ?? ['infinity', viewer.id];
   const rows = await inboxPage(db).execute({ userId: viewer.id, now: clock.now(), beforeAt, beforeId });
   const items = rows.map((row) => {
-    const { actorName, title, pollId, postId, ...shown } = row;
+    const { actorName, title, pollId, postId, photoId, ...shown } = row;
     return { ...shown, text: textOf(row, viewer.language), path: pathOf(row) };
   });
   return toPage(items, limits.pageSize, (item) => [item.lastAt, item.id]);

@@ -1,11 +1,13 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import type { Language } from '@porchlight/common/locales/languages';
 import { sql } from 'drizzle-orm';
+import { photoComments } from '../models/comments';
 import { groups, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { polls } from '../models/polls';
 import { posts } from '../models/posts';
 import { wordsIn } from '../services/translator';
+import { burstComments } from './counts';
 
 interface Facts {
   kind: NotificationKind;
@@ -16,6 +18,8 @@ interface Facts {
   title: string | null;
   pollId: string | null;
   postId: string | null;
+  /** Where a batch of comments begins. */
+  photoId: string | null;
 }
 
 /** Select over batches joined to groups. */
@@ -25,6 +29,8 @@ export const factColumns = {
   groupId: batches.groupId,
   pollId: batches.pollId,
   postId: batches.postId,
+  photoId: sql<string | null>`(select ${photoComments.postPhotoId} from ${burstComments}
+    and ${batches.kind} = 'comments' order by ${photoComments.createdAt} limit 1)`,
   groupName: groups.name,
   actorName: sql<
     string | null
@@ -44,7 +50,8 @@ export function textOf({ kind, count, groupName, actorName, title }: Facts, lang
   });
 }
 
-export function pathOf({ kind, groupId, pollId, postId }: Facts): string {
+export function pathOf({ kind, groupId, pollId, postId, photoId }: Facts): string {
+  if (postId) return `groups/${groupId}/posts/${postId}${photoId ? `?photoId=${photoId}` : ''}`;
   const section = kind === 'newMember' ? 'members' : 'flash';
-  return `groups/${groupId}/${pollId ? `polls/${pollId}` : postId ? `posts/${postId}` : section}`;
+  return `groups/${groupId}/${pollId ? `polls/${pollId}` : section}`;
 }
