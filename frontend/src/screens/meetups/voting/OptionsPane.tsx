@@ -10,6 +10,7 @@ import { useNow } from '../../../utils/serverClock';
 import { stageOf, titlesOf } from '../pollStatus';
 import { useSend } from '../useSend';
 import { useWithMyVotes } from '../useWithMyVotes';
+import { Afterwards } from './Afterwards';
 import { DayStrip } from './DayStrip';
 import { OptionCard } from './OptionCard';
 import { PollNotice } from './PollNotice';
@@ -32,21 +33,19 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
 
   const stage = stageOf(poll, now);
   const chosen = confirmedOption(poll);
-  const options = chosen ? [chosen, ...poll.options.filter((option) => option !== chosen)] : poll.options;
+  // The options that lost make room for the chat. "Who said what" still lists them.
+  const options = chosen ? [chosen] : poll.options;
   const leaders = poll.state === 'open' ? leadingOptions(options) : [];
 
-  const [focus, setFocus] = useState({ state: poll.state, optionId: '' });
-  // Confirming brings the chosen option into focus.
-  if (focus.state !== poll.state) setFocus({ state: poll.state, optionId: '' });
-  const focused = options.find(({ id }) => id === focus.optionId) ?? options[0];
-  const focusOn = useCallback((optionId: string) => setFocus(({ state }) => ({ state, optionId })), []);
+  const [focusedId, focusOn] = useState('');
+  const focused = options.find(({ id }) => id === focusedId) ?? options[0];
   const vote = useCallback(
     (optionId: string, answer: Answer) => {
       // Where my day scrolls with the options, moving it would pull the buttons from under the thumb.
       if (fit !== 'tight') focusOn(optionId);
       send({ kind: 'vote', optionId, answer });
     },
-    [fit, focusOn, send],
+    [fit, send],
   );
   if (!focused) return null;
 
@@ -70,16 +69,19 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
     );
   }
 
-  const myDay = (
-    <DayStrip
-      pollId={poll.id}
-      start={focused.start}
-      durationMin={focused.durationMin}
-      isConfirmed={isConfirmed(focused)}
-      schedule={schedule}
-      isChecking={isChecking}
-    />
-  );
+  const myDay =
+    stage === 'past' && isConfirmed(focused) ? (
+      <Afterwards poll={poll} start={focused.start} />
+    ) : (
+      <DayStrip
+        pollId={poll.id}
+        start={focused.start}
+        durationMin={focused.durationMin}
+        isConfirmed={isConfirmed(focused)}
+        schedule={schedule}
+        isChecking={isChecking}
+      />
+    );
   return (
     <>
       <ScrollView

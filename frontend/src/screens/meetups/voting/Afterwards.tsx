@@ -1,0 +1,31 @@
+import type { Poll } from '@porchlight/common/contracts/polls';
+import { useNavigation } from '@react-navigation/native';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { toGroup } from '../../../utils/routes';
+
+/** What comes after a meetup: its photos and its story. */
+export function Afterwards({ poll: { id, groupId }, start }: { poll: Poll; start: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SettingsCard>
+      <SettingsRow
+        glyph={Zap}
+        label={t('flash.add')}
+        onPress={() => navigation.navigate(...toGroup(groupId, 'flash'))}
+      />
+      <SettingsRow
+        glyph={SquarePen}
+        label={t('meetups.writePost')}
+        onPress={() =>
+          navigation.navigate('PostEditor', { groupId, kind: 'meetup', entryId: id, occurrenceStart: start })
+        }
+      />
+    </SettingsCard>
+  );
+}
