@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { List, type Pages } from '../../components/List';
 import { Row } from '../../components/Row';
+import { describeTimeLeft } from '../../features/photos/timeLeft';
 import type { LoadedRoll } from '../../services/flash';
 import { useColumnWidth } from '../../utils/columnWidth';
 import { useNow } from '../../utils/serverClock';
 import { FlashTile } from './FlashTile';
 import { linesOf, TILE_GAP, tilingOf, type GridLine } from './gridLines';
 import { RollHeading } from './RollHeading';
-import { describeTimeLeft } from './timeLeft';
 import { UploadsHeading } from './UploadsHeading';
 import { UploadTile } from './UploadTile';
 

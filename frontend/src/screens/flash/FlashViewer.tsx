@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import type { Pages } from '../../components/List';
 import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
+import { describeTimeLeft } from '../../features/photos/timeLeft';
 import { nameOf } from '../../utils/nameOf';
 import { useNow } from '../../utils/serverClock';
-import { describeTimeLeft } from './timeLeft';
 import type { FlashActions } from './useFlashActions';
 
 interface Props {

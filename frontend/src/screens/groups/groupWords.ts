@@ -1,7 +1,7 @@
 import { groupLimits, type Group, type GroupSummary } from '@porchlight/common/contracts/groups';
-import { HOUR, MINUTE } from '@porchlight/common/durations';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
+import { describeTimeLeft } from '../../features/photos/timeLeft';
 import { dateWords } from '../../utils/dates';
 
 const daysAway = (moment: string, now: number): number =>
@@ -18,11 +18,8 @@ export function newsOf(count: number, t: TFunction): string | undefined {
 /** Flash photos come first, since they will not wait. Then a post or a meetup, whichever was last. */
 export function activityOf(group: GroupSummary, now: number, t: TFunction): string {
   const { flash, lastPostAt, lastMetAt } = group;
-  const left = flash ? Date.parse(flash.expiresAt) - now : 0;
-  if (flash && left > 0) {
-    const time = dateWords().length(left < HOUR ? Math.ceil(left / MINUTE) : Math.floor(left / HOUR) * 60);
-    return `${t('groups.card.flash', { count: flash.count })} · ${t('groups.card.left', { time })}`;
-  }
+  if (flash && Date.parse(flash.expiresAt) > now)
+    return `${t('groups.card.flash', { count: flash.count })} · ${describeTimeLeft(flash.expiresAt, now, t)}`;
   if (lastPostAt && lastPostAt > (lastMetAt ?? '')) {
     const recent = [t('groups.card.postToday'), t('groups.card.postYesterday')];
     return (
