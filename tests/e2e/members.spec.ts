@@ -41,12 +41,30 @@ test('a friend joins by code and is removed, and the owner hands the group over'
   await tap(owner, 'Remove from group');
   await expect(friend.getByText("You're no longer in Pier people.")).toBeVisible();
   await expect.poll(stored).not.toContain(id);
+  await test.step('what an app killed in mid-purge left behind goes at the next start', async () => {
+    const cacheKey = `user/${ana.id}/cache`;
+    const cache = JSON.parse((await friend.evaluate((key) => localStorage.getItem(key), cacheKey))!);
+    const queryKey = ['posts', id, 'left behind'];
+    cache.clientState.queries.push({
+      ...cache.clientState.queries[0],
+      queryKey,
+      queryHash: JSON.stringify(queryKey),
+    });
+    await friend.addInitScript(
+      ([key, text]) => localStorage.setItem(key!, text!),
+      [cacheKey, JSON.stringify(cache)],
+    );
+    await friend.reload();
+    await expect.poll(stored).not.toContain(id);
+  });
   await lookUp();
   await expect(friend.getByRole('alert')).toContainText('No group has this code');
 
+  await owner.evaluate((key) => localStorage.setItem(key, '{}'), `user/${mo.id}/draft/${id}/one`);
+  await owner.reload();
   await tap(owner, 'Leave group');
   await tap(owner, 'Kai');
-  await expect(owner.getByText('Kai becomes the owner.')).toBeVisible();
+  await expect(owner.getByText('Kai becomes the owner.')).toContainText('1 unpublished draft');
   await tap(owner, 'Leave group');
   await expect(owner.getByRole('button', { name: 'Create group' })).toBeVisible();
 });
@@ -67,7 +85,6 @@ test('a second profile leads through the paywall, and the header switches to it'
   await expect(page.getByRole('button', { name: 'Remove picture' })).toBeVisible();
   await tap(page, 'Save');
 
-  await tap(page, 'Your profile: Mo');
   await page.getByRole('radio', { name: 'The Captain' }).click();
   await expect(page.getByText('Just you · you are The Captain')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Your profile: The Captain' }).locator('img')).toBeVisible();

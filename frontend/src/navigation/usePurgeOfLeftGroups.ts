@@ -4,8 +4,15 @@ import { use, useEffect, useRef } from 'react';
 import { showToast } from '../components/feedback';
 import { useDevice } from '../contexts/device';
 import { useGroups } from '../services/groups';
+import type { DataKey } from '../services/queries';
 import { translator } from '../utils/language';
 import { toGroups } from '../utils/routes';
+
+/** A meetup's calendar entry is asked for without its group, so only its data tells. */
+function groupOf({ queryKey, state }: Query): string | null | undefined {
+  const [topic, groupId] = queryKey as DataKey;
+  return topic === 'calendar' ? (state.data as { groupId?: string } | undefined)?.groupId : groupId;
+}
 
 /** When a group leaves my list, drops what the app held of it. My own drafts and unsent words stay. */
 export function usePurgeOfLeftGroups(): void {
@@ -20,14 +27,20 @@ export function usePurgeOfLeftGroups(): void {
     const gone = before.current?.filter(({ id }) => !present.has(id)) ?? [];
     before.current = groups;
     for (const { id, name } of gone) {
-      const predicate = ({ queryKey }: Query): boolean => queryKey[1] === id;
-      client.removeQueries({ predicate, type: 'inactive' });
-      void client.resetQueries({ predicate });
       const params: { groupId?: string } | undefined = navigation?.getCurrentRoute()?.params;
       if (params?.groupId === id) navigation?.navigate(...toGroups());
       showToast(translator.t('groups.gone', { name }));
     }
-    if (gone.length === 0) return;
+
+    // This goes by what is held, since the app may have closed between storing the shorter list and the purge.
+    const predicate = (query: Query): boolean => {
+      const groupId = groupOf(query);
+      return !!groupId && !present.has(groupId) && query.state.data !== undefined;
+    };
+    if (gone.length === 0 && client.getQueryCache().findAll({ predicate }).length === 0) return;
+    client.removeQueries({ predicate, type: 'inactive' });
+    for (const { queryKey } of client.getQueryCache().findAll({ predicate }))
+      void client.resetQueries({ queryKey, exact: true });
     // These mix several groups' words, and the image cache cannot drop single pictures.
     for (const topic of ['search', 'notifications']) void client.resetQueries({ queryKey: [topic] });
     void photos.forgetSeen();

@@ -27,7 +27,6 @@ export const words = {
     nothingPlanned: 'Nothing planned yet',
     flash_one: '{{count}} flash photo',
     flash_other: '{{count}} flash photos',
-    left: '{{time}} left',
     postToday: 'New post today',
     postYesterday: 'New post yesterday',
     lastPost: 'Last post {{date}}',
@@ -83,6 +82,8 @@ export const words = {
     leaveTitle: 'Leave {{name}}?',
     leaveMessage:
       "Your posts and messages stay. Your votes in open polls stop counting. You'll need an invite to come back.",
+    draftsLeft_one: "You have {{count}} unpublished draft here, which you won't be able to open.",
+    draftsLeft_other: "You have {{count}} unpublished drafts here, which you won't be able to open.",
     pickHeir: 'Who takes over?',
     heir: '{{name}} becomes the owner.',
     delete: 'Delete group',

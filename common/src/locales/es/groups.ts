@@ -30,7 +30,6 @@ export const words = {
     flash_one: '{{count}} foto flash',
     flash_many: '{{count}} fotos flash',
     flash_other: '{{count}} fotos flash',
-    left: 'aún {{time}}',
     postToday: 'Nueva entrada hoy',
     postYesterday: 'Nueva entrada ayer',
     lastPost: 'Última entrada: {{date}}',
@@ -88,6 +87,9 @@ export const words = {
     leaveTitle: '¿Salir de {{name}}?',
     leaveMessage:
       'Tus entradas y mensajes se quedan. Tus votos en votaciones abiertas dejan de contar. Para volver necesitarás una invitación.',
+    draftsLeft_one: 'Tienes aquí {{count}} borrador sin publicar que ya no podrás abrir.',
+    draftsLeft_many: 'Tienes aquí {{count}} borradores sin publicar que ya no podrás abrir.',
+    draftsLeft_other: 'Tienes aquí {{count}} borradores sin publicar que ya no podrás abrir.',
     pickHeir: '¿Quién se queda a cargo?',
     heir: '{{name}} pasará a ser admin.',
     delete: 'Eliminar grupo',

@@ -24,7 +24,6 @@ export const words = {
     manyUnread: '新着{{most}}+件',
     nothingPlanned: 'まだ予定はありません',
     flash_other: 'フラッシュ写真{{count}}枚',
-    left: '残り{{time}}',
     postToday: '今日、新しい投稿',
     postYesterday: '昨日、新しい投稿',
     lastPost: '最新の投稿 {{date}}',
@@ -79,6 +78,7 @@ export const words = {
     leaveTitle: '「{{name}}」を退出しますか？',
     leaveMessage:
       '投稿とメッセージは残ります。受付中の投票への回答は取り消されます。戻るには招待が必要です。',
+    draftsLeft_other: 'このグループの未公開の下書き{{count}}件は開けなくなります。',
     pickHeir: '誰に引き継ぎますか？',
     heir: '{{name}} がオーナーになります。',
     delete: 'グループを削除',

@@ -33,7 +33,6 @@ export const words = {
     flash_few: '{{count}} zdjęcia flash',
     flash_many: '{{count}} zdjęć flash',
     flash_other: '{{count}} zdjęcia flash',
-    left: 'jeszcze {{time}}',
     postToday: 'Nowy wpis dzisiaj',
     postYesterday: 'Nowy wpis wczoraj',
     lastPost: 'Ostatni wpis {{date}}',
@@ -91,6 +90,10 @@ export const words = {
     leaveTitle: 'Opuścić grupę {{name}}?',
     leaveMessage:
       'Twoje wpisy i wiadomości zostaną. Głosy w otwartych głosowaniach przestaną się liczyć. Do powrotu potrzebne będzie zaproszenie.',
+    draftsLeft_one: 'Masz tu {{count}} nieopublikowany szkic, którego już nie otworzysz.',
+    draftsLeft_few: 'Masz tu {{count}} nieopublikowane szkice, których już nie otworzysz.',
+    draftsLeft_many: 'Masz tu {{count}} nieopublikowanych szkiców, których już nie otworzysz.',
+    draftsLeft_other: 'Masz tu {{count}} nieopublikowane szkice, których już nie otworzysz.',
     pickHeir: 'Kto przejmie grupę?',
     heir: 'Grupę przejmie {{name}}.',
     delete: 'Usuń grupę',

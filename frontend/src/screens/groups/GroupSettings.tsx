@@ -1,5 +1,6 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Palette from 'lucide-react-native/icons/palette';
@@ -13,6 +14,7 @@ import { InlineError } from '../../components/InlineError';
 import { MenuSheet } from '../../components/MenuSheet';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useDrafts } from '../../features/drafts/useDrafts';
 import { ExportBlogRow } from '../../features/exports/ExportBlogRow';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { useDeleteGroup, useResetInvite } from '../../services/groups';
@@ -30,6 +32,8 @@ export function GroupSettings({ group, others }: Props): ReactNode {
   const { id, name } = group;
   const isOwner = group.role === 'owner';
   const [sheet, setSheet] = useState<'edit' | 'heir'>();
+  const count = useDrafts(id, useIsFocused()).data?.length;
+  const draftWarning = count ? `${t('groups.manage.draftsLeft', { count })}\n\n` : '';
   const closeSheet = (): void => setSheet(undefined);
   const resetInvite = useResetInvite(id).mutateAsync;
   const makeOwner = useMakeOwner(id).mutateAsync;
@@ -52,7 +56,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
     const handOver = heir ? `${t('groups.manage.heir', { name: heir.profile.nickname })}\n\n` : '';
     const question = {
       title: t('groups.manage.leaveTitle', { name }),
-      message: handOver + t('groups.manage.leaveMessage'),
+      message: handOver + draftWarning + t('groups.manage.leaveMessage'),
     };
     if (!(await confirm({ ...question, action: t('groups.manage.leave'), danger: true }))) return;
     if (heir) await makeOwner(heir.userId);
@@ -62,7 +66,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
   async function destroy(): Promise<void> {
     const question = {
       title: t('groups.manage.deleteTitle', { name }),
-      message: t('groups.manage.deleteMessage'),
+      message: draftWarning + t('groups.manage.deleteMessage'),
     };
     if (await confirm({ ...question, action: t('groups.manage.delete'), danger: true })) await deleteGroup();
   }

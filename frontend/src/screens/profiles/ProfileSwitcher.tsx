@@ -14,7 +14,7 @@ export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
-  const [choices, editor] = useProfileChoices(id, close);
+  const [choices, editor] = useProfileChoices(id, { onSwitched: close, onAdded: () => setOpen(true) });
 
   // The editor and the paywall are sheets too, so they wait until this one has gone.
   const next = useRef<() => void>(undefined);

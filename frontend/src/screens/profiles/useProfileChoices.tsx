@@ -14,8 +14,16 @@ export interface ProfileChoices {
   error: unknown;
 }
 
+interface Outcomes {
+  onSwitched?(): void;
+  onAdded?(): void;
+}
+
 /** Switching and editing, each by way of the paywall where needed. Draw the sheet that it gives. */
-export function useProfileChoices(groupId: string, onSwitched?: () => void): [ProfileChoices, ReactNode] {
+export function useProfileChoices(
+  groupId: string,
+  { onSwitched, onAdded }: Outcomes = {},
+): [ProfileChoices, ReactNode] {
   const isPremium = useMe().data?.isPremium;
   const switching = useActivateProfile(groupId);
   const [editing, setEditing] = useState<{ profile?: Profile; open: boolean }>();
@@ -35,7 +43,10 @@ export function useProfileChoices(groupId: string, onSwitched?: () => void): [Pr
         groupId={groupId}
         {...editing}
         onClose={() => setEditing({ ...editing, open: false })}
-        onDone={() => setEditing(undefined)}
+        onDone={() => {
+          setEditing(undefined);
+          if (!editing.profile) onAdded?.();
+        }}
       />
     ),
   ];
