@@ -94,6 +94,6 @@ export const signInApi = {
     path: '/auth/ended-sessions',
     summary: "End a session by its token's SHA-256, for a device that has already destroyed the token",
     open: true,
-    body: z.object({ tokenHash: z.hash('sha256') }),
+    body: z.object({ tokenHash: z.hex().length(64) }),
   }),
 };

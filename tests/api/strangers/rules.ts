@@ -172,6 +172,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ],
     ['GET /calendar/reminders', 'signedIn', { query: { zone } }],
     ['POST /events', 'signedIn', { body: { id: fresh.eventId, ...event, repeat: weekly } }],
+    ['POST /events', 'authorAlone', { body: { ...event, repeatLike: { id: ids.eventId, ...occurrence } } }],
     [
       'PATCH /events/:id',
       'authorAlone',
