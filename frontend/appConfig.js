@@ -9,12 +9,21 @@ const iosPrompts = ({ calendar, photos }) => ({
   NSPhotoLibraryUsageDescription: photos,
 });
 
+const androidPermission = (name) => `android.permission.${name}`;
+
+const reminderPermissions = ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'];
+
+/** Libraries declare these for features that the app leaves alone. */
 const unusedAndroidPermissions = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_DATA_SYNC',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_VISUAL_USER_SELECTED',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
+  'USE_FULL_SCREEN_INTENT',
 ];
 
 /**
@@ -23,8 +32,10 @@ const unusedAndroidPermissions = [
  * @returns {import('expo/config').ExpoConfig}
  */
 module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
-  const asset = (name) => `./${relative(projectRoot, join(__dirname, 'assets', name))}`;
+  const local = (path) => `./${relative(projectRoot, join(__dirname, path))}`;
+  const asset = (name) => local(`assets/${name}`);
   const appId = process.env.APP_ID || 'app.porchlight';
+  const buildNumber = process.env.BUILD_NUMBER || '1';
   const server = serverUrl ? new URL(serverUrl) : undefined;
   const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
   const notifeeLibraries = join(
@@ -45,14 +56,17 @@ module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
     ),
     ios: {
       bundleIdentifier: appId,
+      buildNumber,
       usesAppleSignIn: true,
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: appId,
+      versionCode: Number(buildNumber),
       adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: '#1F1308' },
-      blockedPermissions: unusedAndroidPermissions.map((name) => `android.permission.${name}`),
+      permissions: reminderPermissions.map(androidPermission),
+      blockedPermissions: unusedAndroidPermissions.map(androidPermission),
       intentFilters: linkHosts.map((host) => ({
         action: 'VIEW',
         autoVerify: true,
@@ -62,6 +76,7 @@ module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
     },
     web: { bundler: 'metro', output: 'single', favicon: asset('favicon.png') },
     plugins: [
+      local('withAndroidLook.js'),
       'expo-apple-authentication',
       ['expo-build-properties', { android: { extraMavenRepos: [notifeeLibraries] } }],
       ['expo-calendar', { calendarPermission: prompts.en.calendar, remindersPermission: false }],
@@ -69,7 +84,7 @@ module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
         'expo-image-picker',
         { photosPermission: prompts.en.photos, cameraPermission: false, microphonePermission: false },
       ],
-      ['expo-localization', { supportedLocales: Object.keys(prompts) }],
+      ['expo-localization', { supportedLocales: Object.keys(prompts), supportsRTL: false }],
       [
         'expo-media-library',
         {

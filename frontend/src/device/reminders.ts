@@ -13,13 +13,18 @@ export interface TimedNotice extends Notice {
   at: number;
 }
 
+/** Notifications are off, or Android may hold them back because it allows no exact alarms. */
+export type Hindrance = 'off' | 'late';
+
 /** Notifications that the device shows by itself, with the app closed or offline. */
 export interface Reminders {
   /** Makes these the only ones waiting. The first time that there are any, it asks for permission. */
   schedule(notices: TimedNotice[]): Promise<void>;
   /** Removes those waiting and those on show. */
   clear(): Promise<void>;
-  areBlocked(): Promise<boolean>;
+  hindrance(): Promise<Hindrance | null>;
+  /** Opens the setting that removes it. */
+  openSettings(hindrance: Hindrance): void;
   /** Hears taps, also the one that opened the app. Gives a way to stop. */
   onOpen(listener: (path: string) => void): () => void;
 }

@@ -1,6 +1,7 @@
 import { calendarApi, type Reminder } from '@porchlight/common/contracts/calendar';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '../contexts/device';
+import type { Hindrance } from '../device/reminders';
 import { deviceZone } from '../utils/dates';
 import { call } from './api';
 import { deviceCalendarKey, readFromDevice } from './calendar';
@@ -15,12 +16,12 @@ export const useComingReminders = (): UseQueryResult<Reminder[]> =>
     meta: { memoryOnly: true },
   });
 
-export function useRemindersBlocked(): boolean {
+export function useReminderHindrance(): Hindrance | null | undefined {
   const { reminders } = useDevice();
-  return !!useQuery({
+  return useQuery({
     ...readFromDevice,
     staleTime: 0,
-    queryKey: [...deviceCalendarKey, 'remindersBlocked'],
-    queryFn: reminders ? () => reminders.areBlocked() : skipToken,
+    queryKey: [...deviceCalendarKey, 'reminderHindrance'],
+    queryFn: reminders ? () => reminders.hindrance() : skipToken,
   }).data;
 }

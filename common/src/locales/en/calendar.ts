@@ -111,6 +111,8 @@ export const words = {
     channel: 'Event reminders',
     off: 'Notifications are off',
     offDetail: "This reminder can't ring until you allow them in the settings.",
+    late: 'This reminder may ring late',
+    lateDetail: 'Allow alarms and reminders in the settings, and it will be on time.',
     failed: "Your reminders couldn't be set on this phone.",
   },
   bring: {

@@ -115,6 +115,8 @@ export const words = {
     channel: 'Recordatorios de eventos',
     off: 'Las notificaciones están desactivadas',
     offDetail: 'Este recordatorio no sonará hasta que las permitas en los ajustes.',
+    late: 'Este recordatorio puede sonar tarde',
+    lateDetail: 'Permite las alarmas y los recordatorios en los ajustes y sonará a su hora.',
     failed: 'No se pudieron programar tus recordatorios en este teléfono.',
   },
   bring: {

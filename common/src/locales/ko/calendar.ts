@@ -107,6 +107,8 @@ export const words = {
     channel: '일정 알림',
     off: '알림이 꺼져 있어요',
     offDetail: '설정에서 허용해야 이 알림이 울려요.',
+    late: '알림이 늦게 울릴 수 있어요',
+    lateDetail: '설정에서 알람 및 리마인더를 허용하면 제시간에 울려요.',
     failed: '이 휴대폰에 알림을 설정하지 못했어요.',
   },
   bring: {

@@ -119,6 +119,8 @@ export const words = {
     channel: 'Przypomnienia o wydarzeniach',
     off: 'Powiadomienia są wyłączone',
     offDetail: 'To przypomnienie zadziała, gdy zezwolisz na nie w ustawieniach.',
+    late: 'To przypomnienie może się spóźnić',
+    lateDetail: 'Zezwól w ustawieniach na alarmy i przypomnienia, a zadziała na czas.',
     failed: 'Nie udało się ustawić przypomnień na tym telefonie.',
   },
   bring: {

@@ -8,11 +8,13 @@ import notifee, {
   TriggerType,
   type Event,
   type Notification,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { SECOND } from '@porchlight/common/durations';
 import pLimit from 'p-limit';
-import { Platform } from 'react-native';
-import type { Notice, Reminders, TimedNotice } from '../reminders';
+import { Linking, Platform } from 'react-native';
+import { lightPalette } from '../../theme/palettes';
+import type { Hindrance, Notice, Reminders, TimedNotice } from '../reminders';
 
 const inTurn = pLimit(1);
 let permissionAsked: Promise<unknown> | undefined;
@@ -37,7 +39,14 @@ async function notificationOf({ title, body, path, channel }: Notice): Promise<N
     body: asPlainText(body),
     data: { path },
     ...Platform.select({
-      android: { android: { channelId, pressAction: { id: 'default' } } },
+      android: {
+        android: {
+          channelId,
+          smallIcon: 'notice_icon',
+          color: lightPalette.accent,
+          pressAction: { id: 'default' },
+        },
+      },
       default: { ios: { sound: 'default' } } as Notification,
     }),
   };
@@ -60,6 +69,15 @@ notifee.onBackgroundEvent(hear);
 if (Platform.OS === 'android')
   void notifee.getInitialNotification().then((first) => follow(first?.notification));
 
+const mayBeExact = ({ android }: NotificationSettings): boolean =>
+  android.alarm !== AndroidNotificationSetting.DISABLED;
+
+async function hindrance(): Promise<Hindrance | null> {
+  const settings = await notifee.getNotificationSettings();
+  if (settings.authorizationStatus === AuthorizationStatus.DENIED) return 'off';
+  return mayBeExact(settings) ? null : 'late';
+}
+
 async function schedule(notices: TimedNotice[]): Promise<void> {
   const waiting = await notifee.getTriggerNotificationIds();
   const unwanted = waiting.filter((id) => !notices.some((notice) => notice.id === id));
@@ -67,9 +85,9 @@ async function schedule(notices: TimedNotice[]): Promise<void> {
   if (!notices.length) return;
 
   await askOnce();
-  const mayBeExact =
-    (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
-  const type = mayBeExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const type = mayBeExact(await notifee.getNotificationSettings())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   for (const notice of notices) {
     const notification = { ...(await notificationOf(notice)), id: notice.id };
     // notifee refuses a time that has passed.
@@ -90,11 +108,9 @@ export async function showNotice(notice: Notice): Promise<void> {
 export const phoneReminders: Reminders = {
   schedule: (notices) => inTurn(schedule, notices),
   clear: () => inTurn(() => notifee.cancelAllNotifications()),
-  areBlocked: () =>
-    inTurn(
-      async () =>
-        (await notifee.getNotificationSettings()).authorizationStatus === AuthorizationStatus.DENIED,
-    ),
+  hindrance: () => inTurn(hindrance),
+  openSettings: (which) =>
+    void (which === 'late' ? notifee.openAlarmPermissionSettings() : Linking.openSettings()),
   onOpen(listener) {
     openPath = listener;
     if (pathWaiting) listener(pathWaiting);

@@ -5,7 +5,6 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { LinkedText } from '../../../components/LinkedText';
@@ -14,12 +13,12 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { useDevice } from '../../../contexts/device';
 import { describeReminder } from '../../../features/events/describeReminder';
 import { describeRepeat } from '../../../features/events/describeRepeat';
-import { useRemindersBlocked } from '../../../services/reminders';
+import { useReminderHindrance } from '../../../services/reminders';
 
 export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
   const { t } = useTranslation();
   const { reminders } = useDevice();
-  const blocked = useRemindersBlocked();
+  const hindrance = useReminderHindrance();
   const repeat = describeRepeat(entry);
   const reminder = typeof entry.reminderMin === 'number' && describeReminder(entry.reminderMin, entry.allDay);
   return (
@@ -43,12 +42,12 @@ export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
           )}
         </SettingsCard>
       )}
-      {!!reminder && blocked && (
+      {!!reminder && hindrance && (
         <Banner
           glyph={BellOff}
-          title={t('calendar.reminders.off')}
-          text={t('calendar.reminders.offDetail')}
-          onPress={() => void Linking.openSettings()}
+          title={t(`calendar.reminders.${hindrance}`)}
+          text={t(`calendar.reminders.${hindrance}Detail`)}
+          onPress={() => reminders?.openSettings(hindrance)}
         />
       )}
       {!!entry.note && (
