@@ -16,7 +16,12 @@ export const localPush: PushReceiver = {
       from = next;
       const channel = { id: 'news', name: translator.t('inbox.settings.title') };
       for (const { text, path } of pushes)
-        await showNotice({ title: translator.t('general.appName'), body: text, path, channel });
+        await showNotice({
+          title: translator.t('general.appName'),
+          body: text,
+          path: `/app/${path}`,
+          channel,
+        });
     }
     const timer = setInterval(() => showNewPushes().catch(() => undefined), 3 * SECOND);
     return () => clearInterval(timer);
