@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,35 +17,35 @@ export function PhoneDateTimeInput({ mode, value, label, onChange }: DateTimeInp
   const choose = (date: Date): void => onChange(dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'));
   const current = dayjs(momentOfInput(mode, value)).toDate();
 
+  function show(): void {
+    if (Platform.OS === 'ios') return setOpen(true);
+    // As a component, Android's dialog jumps back to `value` whenever the form draws again.
+    DateTimePickerAndroid.open({
+      mode,
+      value: current,
+      onValueChange: (_, date) => choose(date),
+    });
+  }
+
   return (
     <>
-      <Touchable label={label} style={StyleSheet.absoluteFill} onPress={() => setOpen(true)} />
-      {Platform.OS === 'ios' ? (
-        <Sheet open={open} onClose={close} title={label}>
-          <DateTimePicker
-            mode={mode}
-            value={current}
-            display={mode === 'date' ? 'inline' : 'spinner'}
-            locale={mode === 'date' ? i18n.language : undefined}
-            themeVariant={palette.isDark ? 'dark' : 'light'}
-            accentColor={palette.accent}
-            onValueChange={(_, date) => choose(date)}
-          />
-          <Button label={t('general.done')} onPress={close} />
-        </Sheet>
-      ) : (
-        open && (
-          <DateTimePicker
-            mode={mode}
-            value={current}
-            onDismiss={close}
-            onValueChange={(_, date) => {
-              close();
-              choose(date);
-            }}
-          />
-        )
-      )}
+      <Touchable label={label} style={StyleSheet.absoluteFill} onPress={show} />
+      <Sheet open={open} onClose={close} title={label}>
+        <DateTimePicker
+          mode={mode}
+          value={current}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          locale={mode === 'date' ? i18n.language : undefined}
+          themeVariant={palette.isDark ? 'dark' : 'light'}
+          accentColor={palette.accent}
+          onValueChange={(_, date) => choose(date)}
+          style={styles.picker}
+        />
+        <Button label={t('general.done')} onPress={close} />
+      </Sheet>
     </>
   );
 }
+
+// An iPhone's picker keeps a width of its own.
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
