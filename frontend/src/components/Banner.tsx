@@ -6,6 +6,7 @@ import { radius, space, TOUCH_SIZE } from '../theme/scales';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   glyph: Glyph;
@@ -18,6 +19,7 @@ interface Props {
 
 /** A tinted notice. With `onPress` it leads somewhere. */
 export function Banner({ glyph, title, text, tone = 'accent', onPress, style }: Props): ReactNode {
+  useAnnouncement(tone === 'danger' && text);
   const frame = [styles.banner, { backgroundColor: usePalette()[`${tone}Wash`] }, style];
   const content = (
     <>

@@ -15,6 +15,7 @@ import { space, TOUCH_SIZE, typeScale } from '../theme/scales';
 import { describeFault } from '../utils/faults';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TALLEST = 100;
 /** What a browser reports for a key that an input method has taken. */
@@ -54,6 +55,7 @@ export function Composer({
   const isTooLong = (value: string): boolean =>
     value.length > maxLength && characterCount(value.normalize().trim()) > maxLength;
   const problem = isTooLong(text) ? t('errors.tooLong', { limit: maxLength }) : failure;
+  useAnnouncement(problem);
 
   function change(value: string): void {
     latest.current = value;

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../contexts/palette';
 import { radius, space } from '../theme/scales';
+import { useKeyboardHeight } from '../utils/keyboard';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import type { Question } from './feedback';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useBrowserBack } from './useWebPage';
 
 interface Props {
@@ -16,19 +20,17 @@ interface Props {
 export function Dialog({ question: { title, message, choices, cancelLabel }, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The editor's WebView keeps its keyboard up.
+  const margins = { marginTop: insets.top, marginBottom: Math.max(insets.bottom, useKeyboardHeight()) };
   const cancel = (): void => onAnswer(undefined);
   useBrowserBack(cancel);
+  useAnnouncement(title);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
-      <ScrollView contentContainerStyle={styles.scrim}>
+    <DialogLayer label={title} onRequestClose={cancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.scrim}>
         {/* Takes the first focus, so that a second Enter cannot agree to something unread. */}
-        <View tabIndex={-1} style={styles.card}>
+        <View tabIndex={-1} style={[styles.card, margins]}>
           <Text role="heading" aria-level={2} kind="heading">
             {title}
           </Text>
@@ -41,7 +43,7 @@ export function Dialog({ question: { title, message, choices, cancelLabel }, onA
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

@@ -4,6 +4,7 @@ import { themedStyles } from '../contexts/palette';
 import { space, TOUCH_SIZE } from '../theme/scales';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   /** Drawn on the border. Left out while the label is still inside an empty field. */
@@ -18,6 +19,7 @@ interface Props {
 /** The pill around an input, with room below for its error. */
 export function FieldFrame({ label, error, glyph, focused, style, children }: Props): ReactNode {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <View style={[styles.pill, focused && styles.focused, !!error && styles.wrong]}>

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FeedbackHost } from './FeedbackHost';
+import { QueuedModal } from './QueuedModal';
 import { useBrowserBack } from './useWebPage';
+
+const Layer = Platform.OS === 'ios' ? QueuedModal : Modal;
 
 interface Props {
   label: string;
@@ -18,11 +21,19 @@ interface Props {
 export function Overlay({ label, children, ...modal }: Props): ReactNode {
   useBrowserBack(modal.onRequestClose, modal.visible);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} {...modal}>
-      <GestureHandlerRootView>
+    <Layer
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      // What is inside makes room only for a keyboard that it saw rise.
+      onShow={() => Keyboard.isVisible() && Keyboard.dismiss()}
+      {...modal}
+    >
+      <GestureHandlerRootView onAccessibilityEscape={modal.onRequestClose}>
         {children}
         <FeedbackHost />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }

@@ -9,7 +9,7 @@ export function Skeleton({ heights = [96, 96, 96] }: { heights?: number[] }): Re
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={t('general.loading')} style={styles.stack}>
+    <View accessible role="progressbar" aria-label={t('general.loading')} style={styles.stack}>
       {heights.map((height, index) => (
         <View key={index} style={[styles.block, { height, opacity: 1 - (0.6 * index) / heights.length }]} />
       ))}

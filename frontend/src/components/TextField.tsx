@@ -42,6 +42,8 @@ export function TextField({
         cursorColor={palette.accent}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
+        // An iPhone keeps the caret above the keyboard only when the form scrolls, and not the field.
+        scrollEnabled={false}
         {...input}
         onFocus={(event) => {
           setFocused(true);

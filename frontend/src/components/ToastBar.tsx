@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../theme/scales';
+import { useKeyboardHeight } from '../utils/keyboard';
 import { useFeedback, type Toast } from './feedback';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +15,7 @@ const dismiss = (): void => useFeedback.setState({ toast: undefined });
 
 export function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + ABOVE_TAB_BAR;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(dismiss, (toast.action ? 8 : 4) * SECOND);

@@ -1,4 +1,5 @@
 import type { FlashPhoto } from '@porchlight/common/contracts/flash';
+import { useIsFocused } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { space } from '../../theme/scales';
 import type { FlashActions } from './useFlashActions';
@@ -30,6 +32,7 @@ export function SelectionBar({
   const { t } = useTranslation();
   const { save } = useSavePhotos();
   const count = photos.length;
+  useAndroidBack(onEnd, useIsFocused());
 
   function saveSelected(): void {
     void save(photos.map(({ mediaId }) => mediaId).reverse());

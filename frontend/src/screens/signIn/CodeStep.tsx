@@ -10,6 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { InlineError } from '../../components/InlineError';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { signIn } from '../../services/signIn';
 import { describeFault } from '../../utils/faults';
 import { Porch } from './Porch';
@@ -23,6 +24,7 @@ interface Props {
 export function CodeStep({ email, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const enter = useEnter();
+  useAndroidBack(onBack);
   const form = useForm({
     resolver: zodResolver(typedCode),
     defaultValues: { email, code: '' },

@@ -14,7 +14,7 @@ import { CornerControl } from './CornerControl';
 import { LookChoices } from './LookChoices';
 import { runAndOfferUndo } from './offerUndo';
 import { useDraftSession } from '../sessionContext';
-import { useKeyboardShown } from '../useKeyboardShown';
+import { useKeyboardShown } from '../../../utils/keyboard';
 import { useOnceSheetIsUp } from '../useOnceSheetIsUp';
 
 export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {

@@ -25,7 +25,7 @@ import type { EditorAction, Format } from '../../../device/editor';
 import { space, TOUCH_SIZE } from '../../../theme/scales';
 import { useDraftSession, useEditing } from '../sessionContext';
 import { ToolButton } from './ToolButton';
-import { useKeyboardShown } from '../useKeyboardShown';
+import { useKeyboardShown } from '../../../utils/keyboard';
 
 interface Props {
   onPhotos(): void;
