@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { memberships } from '../models/groups';
 import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
@@ -20,7 +20,7 @@ export interface Admission<Guarded> {
   profileId: string;
 }
 
-const membershipOf = prepared((db) =>
+const membershipOf = preparedRows('membership_of', (db) =>
   db
     .select({
       role: memberships.role,
@@ -33,8 +33,7 @@ const membershipOf = prepared((db) =>
         eq(memberships.groupId, sql.placeholder('groupId')),
         eq(memberships.userId, sql.placeholder('userId')),
       ),
-    )
-    .prepare('membership_of'),
+    ),
 );
 
 /**

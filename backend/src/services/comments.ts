@@ -8,6 +8,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { profiles } from '../models/groups';
@@ -68,7 +69,7 @@ const announceComments = (tx: Queries, { groupId, postId }: PhotoHome): Promise<
   announceChange(tx, { groupId }, 'comments', postId ? 'posts' : 'flash');
 
 const threadBy = (name: string, photoId: Column) =>
-  prepared((db) =>
+  preparedRows(name, (db) =>
     withAuthors(db)
       .where(
         and(
@@ -77,8 +78,7 @@ const threadBy = (name: string, photoId: Column) =>
         ),
       )
       .orderBy(desc(photoComments.createdAt), desc(photoComments.id))
-      .limit(limits.pageSize + 1)
-      .prepare(name),
+      .limit(limits.pageSize + 1),
   );
 
 const postPhotoThread = threadBy('post_photo_thread', photoComments.postPhotoId);

@@ -2,7 +2,7 @@ import type { User, UserChanges } from '@porchlight/common/contracts/me';
 import { nearestLanguage } from '@porchlight/common/locales/languages';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { users } from '../models/users';
 import { announceChange } from './announce';
 import type { Outgoing } from './outgoing';
@@ -11,7 +11,7 @@ import { found } from './refusal';
 import type { Viewer } from './sessions';
 import { lookOfTheme } from './themes';
 
-const userById = prepared((db) =>
+const userById = preparedRows('user_by_id', (db) =>
   db
     .select({
       id: users.id,
@@ -24,8 +24,7 @@ const userById = prepared((db) =>
       isPremium: premiumAt(sql.placeholder('now')),
     })
     .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('user_by_id'),
+    .where(eq(users.id, sql.placeholder('userId'))),
 );
 
 export async function getUser({ db, clock }: Context, userId: string): Promise<Outgoing<User>> {

@@ -3,6 +3,7 @@ import { calendarLimits } from '@porchlight/common/contracts/calendar';
 import { and, eq, gt, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Database, Queries } from '../../database/connect';
 import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { eventExceptions, personalEvents } from '../../models/events';
 import { memberships } from '../../models/groups';
 import { posts } from '../../models/posts';
@@ -40,7 +41,7 @@ const stories: SQL<string[] | null> = sql`(
     eq(memberships.userId, userId),
   )})`;
 
-const eventsQuery = prepared((db) =>
+const eventsQuery = preparedRows('events_in_window', (db) =>
   db
     .select({
       ...{ id, title, place, busy, reminderMin, allDay, start, end, recurrence, reachFrom, stories },
@@ -57,8 +58,7 @@ const eventsQuery = prepared((db) =>
       ),
     )
     .orderBy(reachFrom, id)
-    .limit(calendarLimits.entriesPerPage)
-    .prepare('events_in_window'),
+    .limit(calendarLimits.entriesPerPage),
 );
 
 /**

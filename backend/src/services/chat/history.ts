@@ -3,7 +3,7 @@ import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { chatMessages } from '../../models/chat';
 import { profiles } from '../../models/groups';
 import { authorColumns } from '../authors';
@@ -33,22 +33,20 @@ const messagesWhere = (db: Database, ...conditions: SQL[]) =>
 
 const inThePoll = eq(chatMessages.pollId, sql.placeholder('pollId'));
 
-const messageById = prepared((db) =>
-  messagesWhere(db, eq(chatMessages.id, sql.placeholder('id'))).prepare('message_by_id'),
+const messageById = preparedRows('message_by_id', (db) =>
+  messagesWhere(db, eq(chatMessages.id, sql.placeholder('id'))),
 );
 
-const messagesBefore = prepared((db) =>
+const messagesBefore = preparedRows('messages_before', (db) =>
   messagesWhere(db, inThePoll, lt(chatMessages.sequence, sql.placeholder('sequence')))
     .orderBy(desc(chatMessages.sequence))
-    .limit(pageSize + 1)
-    .prepare('messages_before'),
+    .limit(pageSize + 1),
 );
 
-const messagesAfter = prepared((db) =>
+const messagesAfter = preparedRows('messages_after', (db) =>
   messagesWhere(db, inThePoll, gt(chatMessages.sequence, sql.placeholder('sequence')))
     .orderBy(chatMessages.sequence)
-    .limit(pageSize + 1)
-    .prepare('messages_after'),
+    .limit(pageSize + 1),
 );
 
 export async function findMessage({ db }: Context, id: string): Promise<Outgoing<Message> | undefined> {

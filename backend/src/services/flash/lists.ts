@@ -11,6 +11,7 @@ import { and, count, desc, eq, getTableColumns, gt, sql, type SQL } from 'drizzl
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { photoComments } from '../../models/comments';
 import { flashPhotos } from '../../models/flash';
 import { profiles } from '../../models/groups';
@@ -44,15 +45,14 @@ const pastCursor = sql`(${flashPhotos.expiresAt}, ${flashPhotos.id}) < (${placeh
 const newestFirst = sql`${flashPhotos.expiresAt} desc, ${flashPhotos.id} desc`;
 
 const newestWhere = (name: string, condition?: SQL) =>
-  prepared((db) =>
+  preparedRows(name, (db) =>
     db
       .select(photoColumns)
       .from(flashPhotos)
       .innerJoin(media, eq(media.id, flashPhotos.mediaId))
       .where(and(inGroup, isLive, pastCursor, condition))
       .orderBy(newestFirst)
-      .limit(pageSize + 1)
-      .prepare(name),
+      .limit(pageSize + 1),
   );
 
 const photosOfGroup = newestWhere('flash_of_group');
@@ -82,7 +82,7 @@ const rollsOfGroup = prepared((db) => {
 });
 
 /** Reads at most a page of each roll, however long the rolls are. */
-const photosOfRolls = prepared((db) => {
+const photosOfRolls = preparedRows('flash_of_rolls', (db) => {
   const profileIds = sql`${placeholder('profileIds')}::uuid[]`;
   const most = sql.raw(String(pageSize + 1));
   const onPage = sql`${flashPhotos.id} = any(array(
@@ -100,8 +100,7 @@ const photosOfRolls = prepared((db) => {
     .from(flashPhotos)
     .innerJoin(media, eq(media.id, flashPhotos.mediaId))
     .where(onPage)
-    .orderBy(sql`array_position(${profileIds}, ${flashPhotos.uploaderProfileId})`, newestFirst)
-    .prepare('flash_of_rolls');
+    .orderBy(sql`array_position(${profileIds}, ${flashPhotos.uploaderProfileId})`, newestFirst);
 });
 
 export async function listFlashPhotos(

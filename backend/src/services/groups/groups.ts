@@ -8,7 +8,7 @@ import {
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
 import { admit } from '../access';
@@ -21,7 +21,7 @@ import { addMembership, announceDeparture, lockGroup, lockUser } from './members
 import { profileInUse } from './profileInUse';
 import { groupColumns } from './summaries';
 
-const groupOfMember = prepared((db) =>
+const groupOfMember = preparedRows('group_of_member', (db) =>
   db
     .select(groupColumns)
     .from(memberships)
@@ -33,8 +33,7 @@ const groupOfMember = prepared((db) =>
         eq(memberships.groupId, sql.placeholder('groupId')),
         eq(memberships.userId, sql.placeholder('userId')),
       ),
-    )
-    .prepare('group_of_member'),
+    ),
 );
 
 export async function getGroup(

@@ -3,7 +3,7 @@ import type { Member } from '@porchlight/common/contracts/members';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
 import { admit } from '../access';
@@ -17,7 +17,7 @@ import { newInviteCode } from './inviteCodes';
 import { dropMembership, membershipOf } from './membership';
 import { profileInUse } from './profileInUse';
 
-const membersOf = prepared((db) =>
+const membersOf = preparedRows('members_of_group', (db) =>
   db
     .select({
       userId: memberships.userId,
@@ -29,8 +29,7 @@ const membersOf = prepared((db) =>
     .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(profiles, eq(profiles.id, profileInUse))
     .where(eq(memberships.groupId, sql.placeholder('groupId')))
-    .orderBy(memberships.joinedAt, memberships.userId)
-    .prepare('members_of_group'),
+    .orderBy(memberships.joinedAt, memberships.userId),
 );
 
 export async function listMembers(

@@ -4,7 +4,7 @@ import { pollLimits, type Meetup } from '@porchlight/common/contracts/polls';
 import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { groups, memberships } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import type { Outgoing } from '../outgoing';
@@ -35,7 +35,7 @@ function listingOf(name: string, { from, where, key }: Choice): Listing {
     ) as head (start, id)
     where ${memberships.userId} = ${sql.placeholder('userId')}
     order by head.start, head.id limit ${most}))`;
-  const query = prepared((db) =>
+  const query = preparedRows(name, (db) =>
     db
       .select({
         pollId: polls.id,
@@ -51,8 +51,7 @@ function listingOf(name: string, { from, where, key }: Choice): Listing {
       .innerJoin(polls, eq(polls.id, pollOptions.pollId))
       .innerJoin(groups, eq(groups.id, pollOptions.groupId))
       .where(onPage)
-      .orderBy(pollOptions.start, pollOptions.id)
-      .prepare(name),
+      .orderBy(pollOptions.start, pollOptions.id),
   );
   return async ({ db, clock }, viewer, cursor) => {
     const [after, optionId = null] = readCursor(sortKey, cursor) ?? [];

@@ -6,7 +6,7 @@ import { and, desc, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
@@ -43,15 +43,14 @@ function startOf(
 }
 
 const summariesWhere = (name: string, filter: typeof byAuthor) =>
-  prepared((db) =>
+  preparedRows(name, (db) =>
     db
       .select(summaryColumns)
       .from(posts)
       .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
       .where(and(filter, sql`${position} < ${start}`))
       .orderBy(...latestFirst)
-      .limit(limits.pageSize + 1)
-      .prepare(name),
+      .limit(limits.pageSize + 1),
   );
 
 const pageOfSummaries = (rows: Outgoing<PostSummary>[]): Page<Outgoing<PostSummary>> =>
@@ -104,7 +103,7 @@ export async function listPostsOfEntry(
 }
 
 const photosWhere = (name: string, filter: typeof byAuthor) =>
-  prepared((db) =>
+  preparedRows(name, (db) =>
     db
       .select({
         ...photoColumns,
@@ -126,8 +125,7 @@ const photosWhere = (name: string, filter: typeof byAuthor) =>
         ),
       )
       .orderBy(...latestFirst, postPhotos.order)
-      .limit(PHOTOS_PER_PAGE + 1)
-      .prepare(name),
+      .limit(PHOTOS_PER_PAGE + 1),
   );
 
 const groupPhotos = photosWhere('group_post_photos', inGroup);
@@ -148,5 +146,6 @@ export async function listBlogPhotos(
     ...startOf(key, month),
   });
   const page = toPage(rows, PHOTOS_PER_PAGE, (row) => [row.date, row.createdAt, row.postId, row.order]);
-  return { ...page, items: page.items.map(({ createdAt, ...photo }) => photo) };
+  // The time was only for the cursor, and JSON leaves out what is undefined.
+  return { ...page, items: page.items.map((photo) => ({ ...photo, createdAt: undefined })) };
 }

@@ -3,6 +3,7 @@ import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
@@ -17,7 +18,7 @@ function jsonOf(columns: Record<string, SQLWrapper>): SQL {
   return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
 }
 
-const postById = prepared((db) =>
+const postById = preparedRows('post_by_id', (db) =>
   db
     .select({
       ...headColumns,
@@ -36,8 +37,7 @@ const postById = prepared((db) =>
     })
     .from(posts)
     .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
-    .where(eq(posts.id, sql.placeholder('id')))
-    .prepare('post_by_id'),
+    .where(eq(posts.id, sql.placeholder('id'))),
 );
 
 export async function getPost(context: Context, viewer: Viewer, id: string): Promise<Outgoing<Post>> {

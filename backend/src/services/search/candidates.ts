@@ -4,7 +4,7 @@ import { limits } from '@porchlight/common/limits';
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { chatMessages } from '../../models/chat';
 import { shelfOf, shelvedWords, yearOf } from '../../models/columns';
 import { profiles } from '../../models/groups';
@@ -135,7 +135,7 @@ function pageOf(kinds: readonly HitKind[]): SQL {
 }
 
 const candidatesOf = (...kinds: HitKind[]) =>
-  prepared((db) =>
+  preparedRows(`search_${kinds.join('_')}`, (db) =>
     db
       .select({
         kind: sql<HitKind>`hit.kind`,
@@ -149,8 +149,7 @@ const candidatesOf = (...kinds: HitKind[]) =>
       })
       .from(pageOf(kinds))
       .leftJoin(profiles, sql`${profiles.id} = hit.writer`)
-      .orderBy(sql`hit.at desc, hit.id desc`)
-      .prepare(`search_${kinds.join('_')}`),
+      .orderBy(sql`hit.at desc, hit.id desc`),
   );
 
 const queries = {

@@ -21,18 +21,24 @@ const MOST_ROUNDS = 10;
 
 const sortKey = z.tuple([instant, id]);
 
-function asHit({ text, at, ...candidate }: Candidate, query: SearchQuery): Outgoing<Hit> | undefined {
+function asHit(candidate: Candidate, query: SearchQuery): Outgoing<Hit> | undefined {
+  const { kind, id, groupId, pollId, title, text, author, at } = candidate;
   // A message shows its meetup's title, but is not found by it.
-  const ownTitle = candidate.kind !== 'message';
+  const ownTitle = kind !== 'message';
   const folded = fold(text);
-  const foldedTitle = ownTitle ? fold(candidate.title) : '';
+  const foldedTitle = ownTitle ? fold(title) : '';
   if (!query.terms.every((term) => findTerm(foldedTitle, term) >= 0 || findTerm(folded, term) >= 0))
     return undefined;
   const snippet = snippetOf(text, folded, query);
   return {
-    ...candidate,
+    kind,
+    id,
+    groupId,
+    pollId,
+    title,
+    author,
     snippet,
-    markedTitle: ownTitle ? markMatches(candidate.title, query) : [{ text: candidate.title, matches: false }],
+    markedTitle: ownTitle ? markMatches(title, query) : [{ text: title, matches: false }],
     markedSnippet: markMatches(snippet, query),
     createdAt: new Date(at),
   };

@@ -17,14 +17,18 @@ const plainLetters: Record<string, string> = {
 };
 const oddLetter = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g');
 
+const plainAscii = /^[\n -~]*$/;
+
 /** Drops case, accents, width and invisible characters, so that Café, CAFE and ｃａｆｅ are one word. */
 export const fold = (text: string): string =>
-  normalized(
-    normalized(text, 'NFKD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f]|\p{Default_Ignorable_Code_Point}/gu, '')
-      .replace(oddLetter, (letter) => plainLetters[letter] ?? letter),
-  );
+  plainAscii.test(text)
+    ? text.toLowerCase()
+    : normalized(
+        normalized(text, 'NFKD')
+          .toLowerCase()
+          .replace(/[\u0300-\u036f]|\p{Default_Ignorable_Code_Point}/gu, '')
+          .replace(oddLetter, (letter) => plainLetters[letter] ?? letter),
+      );
 
 const CJK = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー`;
 const WORD_CHARACTER = String.raw`(?![${CJK}])[\p{L}\p{N}\p{M}]`;
