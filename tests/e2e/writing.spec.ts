@@ -120,10 +120,10 @@ test('typing, composing, pasting and the toolbar give the post that the preview 
   await editor.button('Divider').click();
   await editor.format('Quote').click();
   await editor.format('Link').click();
-  await page.getByLabel('Web or e-mail address').fill('not an address');
+  await page.getByLabel('Web or email address').fill('not an address');
   await editor.button('Save link').click();
-  await expect(page.getByText('Use a web or e-mail address.')).toBeVisible();
-  await page.getByLabel('Web or e-mail address').fill(' example.com/hut ');
+  await expect(page.getByText('Use a web or email address.')).toBeVisible();
+  await page.getByLabel('Web or email address').fill(' example.com/hut ');
   await page.getByLabel('Words to show').fill('the hut');
   await editor.button('Save link').click();
   await expect(editor.text.locator('blockquote a')).toHaveAttribute('href', 'https://example.com/hut');

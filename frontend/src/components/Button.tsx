@@ -44,7 +44,13 @@ export function Button({
       style={[styles.button, compact && styles.compact, styles[look], style]}
     >
       {glyph && !busy && <Icon glyph={glyph} size={20} tone={tones[look]} />}
-      <Text kind="strong" tone={tones[look]} centred style={[styles.label, busy && styles.hidden]}>
+      <Text
+        kind="strong"
+        tone={tones[look]}
+        centred
+        maxFontSizeMultiplier={compact ? 1.4 : 2}
+        style={[styles.label, busy && styles.hidden]}
+      >
         {label}
       </Text>
       {busy && (

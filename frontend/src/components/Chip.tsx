@@ -36,6 +36,7 @@ export function Chip({ label, chosen, dot, leading, onPress }: Props): ReactNode
           kind="label"
           tone={solid ? 'ground' : chosen === false ? 'muted' : 'text'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

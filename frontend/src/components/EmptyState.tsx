@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../theme/scales';
 import { Button } from './Button';
 import { Drawing } from './Drawing';
@@ -14,13 +14,17 @@ interface Props {
 
 export function EmptyState({ glyph, text, action }: Props): ReactNode {
   return (
-    <View style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <Drawing glyph={glyph} />
       <Text tone="muted" centred style={styles.text}>
         {text}
       </Text>
       {action && <Button label={action.label} onPress={() => action.onPress()} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }
 

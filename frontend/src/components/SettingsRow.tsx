@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme/scales';
+import { radius, space } from '../theme/scales';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -77,6 +77,9 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: space.md,
     paddingVertical: 14,
+    // The card clips what lies outside it, so the focus ring goes inside.
+    borderRadius: radius.md,
+    outlineOffset: -2,
   },
   words: { flex: 1 },
   value: { maxWidth: '40%' },

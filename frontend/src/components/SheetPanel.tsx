@@ -56,6 +56,8 @@ export function SheetPanel({
   return (
     <PaletteProvider value={useAppPalette()}>
       <View
+        // For a rule in index.html. React Native's types lack this prop.
+        {...{ dataSet: { sheetRoom: '' } }}
         style={[StyleSheet.absoluteFill, styles.room]}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
@@ -83,7 +85,14 @@ export function SheetPanel({
                 style={[styles.content, { gap, paddingBottom: insets.bottom + space.gutter }]}
               >
                 <Row gap={0} style={styles.head}>
-                  <Text role="heading" aria-level={2} kind="heading" numberOfLines={2} style={styles.title}>
+                  <Text
+                    role="heading"
+                    aria-level={2}
+                    kind="heading"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.4}
+                    style={styles.title}
+                  >
                     {title}
                   </Text>
                   {actions}

@@ -1,7 +1,6 @@
-import { Switch } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { usePalette } from '../contexts/palette';
+import { useDevice } from '../contexts/device';
 import { space } from '../theme/scales';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 
@@ -12,13 +11,7 @@ interface Props extends Pick<SettingsRowProps, 'label' | 'detail' | 'glyph' | 'l
 
 /** A finger can also tap the words. Keyboards and screen readers get the switch alone. */
 export function SwitchRow({ on, onChange, disabled, ...row }: Props): ReactNode {
-  const { accent, outline } = usePalette();
-  const colours = {
-    trackColor: { false: outline, true: accent },
-    thumbColor: '#FFFFFF',
-    activeThumbColor: '#FFFFFF',
-    ios_backgroundColor: outline,
-  };
+  const { Switch } = useDevice();
   return (
     <View style={styles.row}>
       <Pressable
@@ -30,7 +23,7 @@ export function SwitchRow({ on, onChange, disabled, ...row }: Props): ReactNode 
       >
         <SettingsRow {...row} />
       </Pressable>
-      <Switch aria-label={row.label} value={on} isDisabled={disabled} onValueChange={onChange} {...colours} />
+      <Switch label={row.label} on={on} disabled={disabled} onChange={onChange} />
     </View>
   );
 }

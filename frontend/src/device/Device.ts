@@ -14,6 +14,7 @@ import type { DeviceCalendar } from './deviceCalendar';
 import type { Reminders } from './reminders';
 import type { AppleSignIn } from './appleSignIn';
 import type { Links } from './links';
+import type { SwitchProps } from './switch';
 import type { WebPage } from './webPage';
 
 /** What the app needs from outside. An entry point builds it and hands it in. */
@@ -35,6 +36,7 @@ export interface Device {
   files: Files;
   reminders?: Reminders;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  Switch: ComponentType<SwitchProps>;
   tintSystem: TintSystem;
   /** Without it, the paywall says that purchases are not available. */
   billingFor?(userId: string): Billing;

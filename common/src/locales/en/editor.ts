@@ -47,7 +47,7 @@ export const words = {
     hideKeyboard: 'Hide the keyboard',
   },
   link: {
-    address: 'Web or e-mail address',
+    address: 'Web or email address',
     text: 'Words to show (optional)',
     save: 'Save link',
     remove: 'Remove link',
@@ -126,7 +126,7 @@ export const words = {
 };
 
 export const errors = {
-  badLink: 'Use a web or e-mail address.',
+  badLink: 'Use a web or email address.',
   postTooDeep: 'Lists and quotes can be nested {{limit, number}} levels deep at most.',
   postTooManyPhotos: 'A post holds up to {{limit, number}} photos.',
   postTooLong: 'A post holds up to {{limit, number}} characters. Move some of it to a second post.',

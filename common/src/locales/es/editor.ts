@@ -1,7 +1,7 @@
 export const words = {
   title: 'Título',
-  needsTitle: 'Ponle un título a tu publicación.',
-  body: 'Texto de la publicación',
+  needsTitle: 'Ponle un título a tu entrada.',
+  body: 'Texto de la entrada',
   bodyHint: '¿Qué tal fue?',
   publish: 'Publicar',
   theme: 'Tema',
@@ -13,7 +13,7 @@ export const words = {
     failed: 'Sin guardar',
   },
   notSaved: 'No se ha podido guardar el borrador en tu dispositivo. Libera espacio o publícalo ahora.',
-  pasteRefused: 'Es demasiado texto. Una publicación admite hasta {{limit, number}} caracteres.',
+  pasteRefused: 'Es demasiado texto. Una entrada admite hasta {{limit, number}} caracteres.',
   date: {
     title: 'El día del que trata',
     field: 'Fecha',
@@ -78,7 +78,7 @@ export const words = {
     addText: 'Añadir texto',
   },
   looks: {
-    name: 'Estilos para toda la publicación',
+    name: 'Estilos para toda la entrada',
     fullSquare: 'Todas completas',
     softPairs: 'Parejas suaves',
     leadThenPairs: 'Una grande y parejas',
@@ -101,7 +101,7 @@ export const words = {
     restore: 'Volver a poner las fotos',
   },
   changed: {
-    title: 'La publicación cambió mientras la editabas',
+    title: 'La entrada cambió mientras la editabas',
     message: 'Se guardó desde otro lugar. Tu versión sigue a salvo en este borrador.',
     replace: 'Sustituirla por la mía',
     look: 'Ver la otra versión',
@@ -109,7 +109,7 @@ export const words = {
     discard: 'Descartar la mía',
   },
   gone: {
-    title: 'Esta publicación se ha eliminado',
+    title: 'Esta entrada se ha eliminado',
     message: 'Tu versión sigue a salvo en este borrador.',
   },
   drafts: {
@@ -124,7 +124,7 @@ export const words = {
     discardNamed: 'Descartar el borrador {{title}}',
     discardTitle: '¿Descartar este borrador?',
     discardNew: 'Solo está en este dispositivo, así que no se podrá recuperar.',
-    discardEdit: 'La publicación se queda como está.',
+    discardEdit: 'La entrada se queda como está.',
     discard: 'Descartar borrador',
   },
 };
@@ -132,11 +132,11 @@ export const words = {
 export const errors = {
   badLink: 'Usa una dirección web o de correo.',
   postTooDeep: 'Las listas y citas admiten {{limit, number}} niveles como máximo.',
-  postTooManyPhotos: 'Una publicación admite hasta {{limit, number}} fotos.',
-  postTooLong: 'Una publicación admite hasta {{limit, number}} caracteres. Pasa una parte a otra.',
-  postTooIntricate: 'Esta publicación tiene demasiadas líneas y cambios de estilo. Pasa una parte a otra.',
-  photoTwice: 'Una foto solo puede aparecer una vez en una publicación.',
+  postTooManyPhotos: 'Una entrada admite hasta {{limit, number}} fotos.',
+  postTooLong: 'Una entrada admite hasta {{limit, number}} caracteres. Pasa una parte a otra.',
+  postTooIntricate: 'Esta entrada tiene demasiadas líneas y cambios de estilo. Pasa una parte a otra.',
+  photoTwice: 'Una foto solo puede aparecer una vez en una entrada.',
   captionTooLong: 'El pie de una foto es demasiado largo. El límite es de {{limit, number}} caracteres.',
   photosNotSent: 'Algunas fotos no se han subido. Reinténtalo o quítalas y publica después.',
-  postThemeGone: 'El tema de esta publicación se ha eliminado. Elige otro.',
+  postThemeGone: 'El tema de esta entrada se ha eliminado. Elige otro.',
 };

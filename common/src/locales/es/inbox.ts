@@ -35,7 +35,7 @@ export const words = {
     muteNote: 'Un grupo silenciado no te avisa de nada. Su contador sigue visible.',
   },
   kinds: {
-    newPoll: 'Nuevas votaciones',
+    newPoll: 'Nuevas encuestas',
     deadlineNear: 'Recordatorios para votar',
     deadlinePassed: 'Votación cerrada',
     confirmed: 'Planes confirmados',

@@ -1,5 +1,5 @@
 export const words = {
-  tagline: 'Planea el próximo encuentro y guarda los que ya vivisteis. Solo para tus amigos.',
+  tagline: 'Planea la próxima quedada y guarda las que ya vivisteis. Solo para tus amigos.',
   email: 'Correo electrónico',
   sendLink: 'Envíame un enlace',
   noPassword: 'Sea tu primera vez o no, no hay contraseña que recordar.',

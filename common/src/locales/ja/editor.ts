@@ -13,7 +13,7 @@ export const words = {
     failed: '未保存',
   },
   notSaved: '下書きを端末に保存できませんでした。空き容量を増やすか、今すぐ公開してください。',
-  pasteRefused: '長すぎて追加できません。1つの記事は{{limit, number}}文字までです。',
+  pasteRefused: '長すぎて追加できません。1つの投稿は{{limit, number}}文字までです。',
   date: {
     title: 'いつの出来事ですか',
     field: '日付',
@@ -78,7 +78,7 @@ export const words = {
     addText: '文章を追加',
   },
   looks: {
-    name: '記事全体のスタイル',
+    name: '投稿全体のスタイル',
     fullSquare: 'すべて全幅',
     softPairs: 'やわらかいペア',
     leadThenPairs: 'メインとペア',
@@ -95,15 +95,15 @@ export const words = {
     restore: '写真を戻す',
   },
   changed: {
-    title: '編集中に記事が更新されました',
+    title: '編集中に投稿が更新されました',
     message: '別の場所から保存されています。あなたの編集は下書きに残っています。',
     replace: 'この内容で上書き',
     look: 'もう一方を見る',
-    asNew: '新しい記事として公開',
+    asNew: '新しい投稿として公開',
     discard: 'この編集を破棄',
   },
   gone: {
-    title: 'この記事は削除されました',
+    title: 'この投稿は削除されました',
     message: 'あなたの編集は下書きに残っています。',
   },
   drafts: {
@@ -116,7 +116,7 @@ export const words = {
     discardNamed: '下書き「{{title}}」を破棄',
     discardTitle: 'この下書きを破棄しますか？',
     discardNew: 'この端末にしかないため、元に戻せません。',
-    discardEdit: '公開済みの記事はそのまま残ります。',
+    discardEdit: '公開済みの投稿はそのまま残ります。',
     discard: '下書きを破棄',
   },
 };
@@ -124,11 +124,11 @@ export const words = {
 export const errors = {
   badLink: 'ウェブまたはメールのアドレスを入力してください。',
   postTooDeep: 'リストと引用の入れ子は{{limit, number}}段までです。',
-  postTooManyPhotos: '1つの記事に入れられる写真は{{limit, number}}枚までです。',
-  postTooLong: '1つの記事は{{limit, number}}文字までです。一部を別の記事に移してください。',
-  postTooIntricate: '行や書式の切り替えが多すぎます。一部を別の記事に移してください。',
-  photoTwice: '同じ写真は1つの記事に1回だけ使えます。',
+  postTooManyPhotos: '1つの投稿に入れられる写真は{{limit, number}}枚までです。',
+  postTooLong: '1つの投稿は{{limit, number}}文字までです。一部を別の投稿に移してください。',
+  postTooIntricate: '行や書式の切り替えが多すぎます。一部を別の投稿に移してください。',
+  photoTwice: '同じ写真は1つの投稿に1回だけ使えます。',
   captionTooLong: '写真の説明が長すぎます。{{limit, number}}文字までです。',
   photosNotSent: 'アップロードできなかった写真があります。再試行するか削除してから公開してください。',
-  postThemeGone: 'この記事のテーマは削除されました。別のテーマを選んでください。',
+  postThemeGone: 'この投稿のテーマは削除されました。別のテーマを選んでください。',
 };

@@ -11,7 +11,7 @@ export const words = {
   confirmed: '確定',
   cancelled: '中止',
   past: '終了',
-  needsVote: '未投票',
+  needsVote: '投票待ち',
   voteSending: '投票を送信中…',
   yesClashes: '参加と答えた{{day}}は「{{titles}}」と重なります',
   answers: {

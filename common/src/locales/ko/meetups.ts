@@ -11,7 +11,7 @@ export const words = {
   confirmed: '확정',
   cancelled: '취소됨',
   past: '지난 모임',
-  needsVote: '투표해 주세요',
+  needsVote: '투표가 필요해요',
   voteSending: '투표 보내는 중…',
   yesClashes: '참석하기로 한 {{day}}에 겹치는 일정: {{titles}}',
   answers: {

@@ -40,7 +40,7 @@ export const words = {
     muteNote: 'Wyciszona grupa nic nie wysyła. Jej licznik nowości nadal widać.',
   },
   kinds: {
-    newPoll: 'Nowe głosowania',
+    newPoll: 'Nowe ankiety',
     deadlineNear: 'Przypomnienia o głosowaniu',
     deadlinePassed: 'Koniec głosowania',
     confirmed: 'Potwierdzone spotkania',

@@ -1,5 +1,5 @@
 export const words = {
-  box: 'Szukaj we wpisach i rozmowach',
+  box: 'Wpisy, czat i spotkania',
   clear: 'Wyczyść wyszukiwanie',
   invitation: 'Tamta kawiarnia, tamten żart, tamten dzień nad jeziorem. Wszystko tu jest.',
   nothing: 'Nic nie pasuje do „{{query}}”. Spróbuj krótszych słów.',

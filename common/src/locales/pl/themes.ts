@@ -31,7 +31,7 @@ export const words = {
   readyMade: 'Gotowe',
   new: 'Nowy motyw',
   edit: 'Edytuj motyw',
-  intro: 'Stwórz własny styl. Dotknij motywu, aby go edytować, powielić lub usunąć.',
+  intro: 'Stwórz własny styl. Dotknij motywu, aby go edytować, zduplikować lub usunąć.',
   freeLimit: 'Plan darmowy obejmuje jeden własny motyw. W Premium nie ma limitu.',
   name: 'Nazwa motywu',
   copyName: '{{name}} (kopia)',
@@ -61,7 +61,7 @@ export const words = {
     soft: 'Łagodne',
     round: 'Okrągłe',
   },
-  duplicate: 'Powiel',
+  duplicate: 'Duplikuj',
   delete: {
     action: 'Usuń motyw',
     title: 'Usunąć „{{name}}”?',

@@ -1,6 +1,7 @@
 import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { BrowserSwitch } from './BrowserSwitch';
 import { browserFiles } from './browserFiles';
 import { browserPhotos } from './browserPhotos';
 import { tintBrowser } from './tintBrowser';
@@ -28,6 +29,7 @@ export function browserDevice(serverUrl: string): Device {
     files: browserFiles,
     crashReporter: sentryReporter(),
     editor: browserEditor,
+    Switch: BrowserSwitch,
     DateTimeInput: BrowserDateTimeInput,
   };
 }

@@ -4,6 +4,7 @@ import { sentryReporter } from '../sentryReporter';
 import { openPhoneSocket } from './openPhoneSocket';
 import { phoneEditor } from './editor';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
+import { PhoneSwitch } from './PhoneSwitch';
 import { phoneFiles } from './phoneFiles';
 import { phonePhotos } from './phonePhotos';
 import { secureTokenVault } from './secureTokenVault';
@@ -33,6 +34,7 @@ export function phoneDevice(): Device {
     reminders: phoneReminders,
     crashReporter: sentryReporter(),
     editor: phoneEditor,
+    Switch: PhoneSwitch,
     DateTimeInput: PhoneDateTimeInput,
   };
 }

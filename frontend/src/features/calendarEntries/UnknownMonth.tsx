@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refresh } from '../../services/queries';
-import { NotHereYet } from './NotHereYet';
+import { NotHereYet } from '../../components/NotHereYet';
 
 interface Props {
   error: unknown;

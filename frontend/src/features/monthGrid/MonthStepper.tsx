@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { capitalised } from '../../utils/capitalised';
 import { useDates } from '../../utils/dates';
 import { addMonths, canShow, firstDayOf } from '../../utils/days';
 
@@ -22,7 +23,7 @@ export function MonthStepper({ month, earliest = '', onChange }: Props): ReactNo
   return (
     <Row gap={0}>
       <Text kind="strong" aria-live="polite" style={styles.name}>
-        {dates.month(firstDayOf(month))}
+        {capitalised(dates.month(firstDayOf(month)))}
       </Text>
       <IconButton
         glyph={ChevronLeft}

@@ -15,6 +15,8 @@ import { useColumnWidth } from '../../utils/columnWidth';
 import type { PremiumReason } from './offerPremium';
 
 const ROOM_FOR_ICONS = 360;
+/** Any larger, and words would break inside their columns. */
+const snug = { maxFontSizeMultiplier: 1.25 };
 
 /** What premium gives beside the free limits. The limit that the user just met stands out. */
 export function PlanComparison({ reason }: { reason: PremiumReason }): ReactNode {
@@ -31,13 +33,13 @@ export function PlanComparison({ reason }: { reason: PremiumReason }): ReactNode
   return (
     <View role="table" aria-label={t('premium.compare')} style={styles.table}>
       <Row role="row" gap={space.xs} style={styles.row}>
-        <Text role="columnheader" kind="tag" tone="muted" style={styles.perk}>
+        <Text {...snug} role="columnheader" kind="tag" tone="muted" style={styles.perk}>
           {t('premium.compare')}
         </Text>
-        <Text role="columnheader" kind="tag" tone="muted" centred style={styles.free}>
+        <Text {...snug} role="columnheader" kind="tag" tone="muted" centred style={styles.free}>
           {t('premium.free')}
         </Text>
-        <Text role="columnheader" kind="tag" tone="accent" centred style={styles.premium}>
+        <Text {...snug} role="columnheader" kind="tag" tone="accent" centred style={styles.premium}>
           {t('premium.name')}
         </Text>
       </Row>
@@ -50,12 +52,14 @@ export function PlanComparison({ reason }: { reason: PremiumReason }): ReactNode
         >
           <Row role="rowheader" gap={10} style={styles.perk}>
             {showsIcons && <Icon glyph={glyph} size={20} tone={perk === reason ? 'accent' : 'muted'} />}
-            <Text style={styles.words}>{t(`premium.perks.${perk}`)}</Text>
+            <Text {...snug} style={styles.words}>
+              {t(`premium.perks.${perk}`)}
+            </Text>
           </Row>
-          <Text role="cell" centred style={[styles.words, styles.free]}>
+          <Text {...snug} role="cell" centred style={[styles.words, styles.free]}>
             {inFree}
           </Text>
-          <Text role="cell" kind="label" tone="accent" centred style={styles.premium}>
+          <Text {...snug} role="cell" kind="label" tone="accent" centred style={styles.premium}>
             {inPremium}
           </Text>
         </Row>

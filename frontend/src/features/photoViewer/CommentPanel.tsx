@@ -45,10 +45,12 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
     <View style={[styles.panel, { paddingBottom }, open && { height }]}>
       <Touchable label={title} aria-expanded={open} onPress={() => onToggle()} style={styles.bar}>
         <Icon glyph={MessageCircle} size={20} />
-        <Text kind="strong" numberOfLines={1} style={styles.title}>
+        <Text kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
-        <Text kind="meta">{position}</Text>
+        <Text kind="meta" maxFontSizeMultiplier={1.4}>
+          {position}
+        </Text>
         <Icon glyph={open ? ChevronDown : ChevronUp} size={22} tone="muted" />
       </Touchable>
       <View style={open ? styles.thread : styles.folded}>

@@ -17,7 +17,7 @@ export function NewThemeTile({ onPress }: { onPress(): void }): ReactNode {
           <Icon glyph={Plus} size={28} tone="accent" />
         </View>
       </View>
-      <Text kind="label" tone="accent" centred style={styles.name}>
+      <Text kind="label" tone="accent" centred maxFontSizeMultiplier={1.25} style={styles.name}>
         {t('themes.new')}
       </Text>
     </Touchable>

@@ -39,7 +39,14 @@ export function ThemeTile({ theme, chosen, onPress }: Props): ReactNode {
           </View>
         )}
       </View>
-      <Text kind={chosen ? 'label' : 'meta'} tone="text" centred numberOfLines={2} style={styles.name}>
+      <Text
+        kind={chosen ? 'label' : 'meta'}
+        tone="text"
+        centred
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.25}
+        style={styles.name}
+      >
         {theme.name}
       </Text>
     </Touchable>

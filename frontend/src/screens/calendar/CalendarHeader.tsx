@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { usePageTitle } from '../../components/useWebPage';
 import { Bell } from '../../features/inbox/Bell';
 import { space, TOUCH_SIZE, typeScale } from '../../theme/scales';
+import { capitalised } from '../../utils/capitalised';
 import { useColumnWidth } from '../../utils/columnWidth';
 import { useDates } from '../../utils/dates';
 import { yearOf } from '../../utils/days';
@@ -41,7 +42,7 @@ export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
       ? [dates.day(day), dates.date(day)]
       : [dates.month(day), t('calendar.shortMonth', { month: dates.shortMonth(day), year: yearOf(day) })];
   const fitting = full.length * LETTER_WIDTH_EM * typeScale[kind].fontSize <= room ? full : short;
-  const title = fitting.charAt(0).toUpperCase() + fitting.slice(1);
+  const title = capitalised(fitting);
   usePageTitle(t('general.tabs.calendar'));
 
   function jump(month: string): void {

@@ -29,7 +29,7 @@ export const CalendarToolbar = memo(function CalendarToolbar({
       />
       <View style={styles.row}>
         <FilterChips />
-        <View style={styles.divider} />
+        <View style={styles.fade} />
         <IconButton
           glyph={ChevronLeft}
           size={22}
@@ -56,5 +56,6 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.xs,
     paddingBottom: 2,
   },
-  divider: { width: 1, height: 32, backgroundColor: palette.hairline },
+  // The chips fade out as they run under the arrows.
+  fade: { width: 1, height: 20, boxShadow: `-4px 0 8px 10px ${palette.ground}` },
 }));

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
-import { ColourDot } from '../../features/calendarEntries/ColourDot';
 import { useGroups } from '../../services/groups';
 import { toGroups } from '../../utils/routes';
 import type { GroupQuestion } from './useWritePost';
@@ -31,7 +31,7 @@ export function GroupPickerSheet({ open, onClose, onChoose }: GroupQuestion): Re
               {groups.map(({ id, name, colour }) => (
                 <SettingsRow
                   key={id}
-                  leading={<ColourDot colour={colour} />}
+                  leading={<Avatar name={name} colour={colour} />}
                   label={name}
                   onPress={() => onChoose(id)}
                 />

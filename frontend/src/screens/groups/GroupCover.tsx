@@ -58,7 +58,7 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
           )}
         </Row>
       </Row>
-      <Row spread style={styles.foot}>
+      <Row spread wrap style={styles.foot}>
         <Row gap={0} style={styles.faces}>
           {group.faces.map((face) => (
             <ProfileAvatar key={face.id} author={face} style={styles.face} />
@@ -74,7 +74,7 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
             </Text>
           )}
         </Row>
-        <Text kind="meta" style={[coverStyles.ink, styles.activity]}>
+        <Text kind="meta" style={coverStyles.ink}>
           {activityOf(group, now, t)}
         </Text>
       </Row>
@@ -94,9 +94,8 @@ const styles = StyleSheet.create({
   },
   plan: { flex: 1 },
   planText: { maxWidth: '100%', fontSize: 15 },
-  foot: { marginTop: 10 },
+  foot: { marginTop: 10, rowGap: space.sm },
   faces: { paddingLeft: 6 },
   face: { marginLeft: -space.sm, borderWidth: 2, borderColor: COVER_INK },
   others: { marginLeft: 6 },
-  activity: { textAlign: 'right' },
 });

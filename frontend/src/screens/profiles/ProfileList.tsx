@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
-import { Loaded } from '../../components/Loaded';
+import { NotHereYet } from '../../components/NotHereYet';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Tag } from '../../components/Tag';
@@ -18,30 +18,30 @@ import type { ProfileChoices } from './useProfileChoices';
 export function ProfileList({ groupId, choices }: { groupId: string; choices: ProfileChoices }): ReactNode {
   const { t } = useTranslation();
   const isPremium = useMe().data?.isPremium;
-  const query = useProfiles(groupId);
+  const { data: profiles, error, refetch } = useProfiles(groupId);
+  if (!profiles)
+    return (
+      <NotHereYet error={error} offline={t('general.offlineEmpty')} skeleton={[100]} onRetry={refetch} />
+    );
   return (
-    <View style={query.data ? styles.list : styles.unloaded}>
-      <Loaded query={query} skeleton={[116]}>
-        {(profiles) => (
-          <SettingsCard>
-            {profiles.map((profile) => (
-              <ProfileRow key={profile.id} profile={profile} choices={choices} />
-            ))}
-            {profiles.length < profileLimits.perGroup && (
-              <SettingsRow
-                label={t('groups.profiles.add')}
-                leading={
-                  <View style={styles.plus}>
-                    <Icon glyph={Plus} tone="accent" />
-                  </View>
-                }
-                trailing={isPremium ? null : <Tag label={t('groups.profiles.premium')} />}
-                onPress={() => choices.edit()}
-              />
-            )}
-          </SettingsCard>
+    <View style={styles.list}>
+      <SettingsCard>
+        {profiles.map((profile) => (
+          <ProfileRow key={profile.id} profile={profile} choices={choices} />
+        ))}
+        {profiles.length < profileLimits.perGroup && (
+          <SettingsRow
+            label={t('groups.profiles.add')}
+            leading={
+              <View style={styles.plus}>
+                <Icon glyph={Plus} tone="accent" />
+              </View>
+            }
+            trailing={isPremium ? null : <Tag label={t('groups.profiles.premium')} />}
+            onPress={() => choices.edit()}
+          />
         )}
-      </Loaded>
+      </SettingsCard>
       <InlineError error={choices.error} />
     </View>
   );
@@ -49,7 +49,5 @@ export function ProfileList({ groupId, choices }: { groupId: string; choices: Pr
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  // The skeleton brings its own gutter.
-  unloaded: { marginHorizontal: -space.gutter, marginVertical: -space.sm },
   plus: { width: 40, alignItems: 'center' },
 });

@@ -1,7 +1,9 @@
 import { hitKind, type SearchRequest } from '@porchlight/common/contracts/search';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { MenuSheet } from '../../components/MenuSheet';
@@ -18,7 +20,10 @@ interface Props {
 export function SearchFilters({ filters, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
-  const places = [{ id: undefined, name: t('search.allGroups') }, ...(useGroups().data ?? [])];
+  const places = [
+    { id: undefined, colour: undefined, name: t('search.allGroups') },
+    ...(useGroups().data ?? []),
+  ];
   return (
     <Row wrap>
       {hitKind.options.map((kind) => (
@@ -38,8 +43,9 @@ export function SearchFilters({ filters, onChange }: Props): ReactNode {
         open={picking}
         onClose={() => setPicking(false)}
         title={t('search.pickGroup')}
-        items={places.map(({ id, name }) => ({
+        items={places.map(({ id, name, colour }) => ({
           label: name,
+          leading: colour ? <Avatar name={name} colour={colour} size={24} /> : <Icon glyph={Users} />,
           chosen: id === filters.groupId,
           onPress: () => onChange({ ...filters, groupId: id }),
         }))}

@@ -37,7 +37,7 @@ export function ColourMixer({
     <View>
       {channels.map(({ key, word, max, stops }) => (
         <Row key={key}>
-          <Text aria-hidden kind="meta" style={styles.name}>
+          <Text aria-hidden kind="meta" maxFontSizeMultiplier={1.2} style={styles.name}>
             {t(`themes.${word}`)}
           </Text>
           <Slider

@@ -17,7 +17,7 @@ export function ContrastNote({ colours, onFix }: { colours: ThemeColours; onFix(
   return (
     <Row style={styles.note}>
       <Icon glyph={first ? TriangleAlert : CircleCheck} size={18} tone={tone} />
-      <Text aria-live="polite" kind="meta" tone={tone} style={styles.words}>
+      <Text aria-live="polite" kind="meta" maxFontSizeMultiplier={1.3} tone={tone} style={styles.words}>
         {first ? t(`themes.unreadable.${second ? 'both' : first}`) : t('themes.readable')}
       </Text>
       {first && <Button compact look="plain" label={t('themes.fix')} onPress={() => onFix()} />}

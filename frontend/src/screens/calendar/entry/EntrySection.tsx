@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { NotHereYet } from '../../../features/calendarEntries/NotHereYet';
+import { NotHereYet } from '../../../components/NotHereYet';
 import { space } from '../../../theme/scales';
 
 interface Props {

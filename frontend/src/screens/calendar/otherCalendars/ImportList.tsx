@@ -11,6 +11,7 @@ import { Spinner } from '../../../components/Spinner';
 import { useImports, useRemoveImport } from '../../../services/calendarFiles';
 import { useDates } from '../../../utils/dates';
 import { describeFault } from '../../../utils/faults';
+import { RetryRow } from './RetryRow';
 
 const atTheEdge = { margin: -10 };
 
@@ -60,7 +61,7 @@ export function ImportList(): ReactNode {
         />
       ))}
       {hasNextPage && <SettingsRow label={t('general.more')} onPress={fetchNextPage} />}
-      {error && <SettingsRow label={t('general.retry')} detail={describeFault(error)} onPress={refetch} />}
+      {error && <RetryRow error={error} onRetry={refetch} />}
     </SettingsCard>
   );
 }

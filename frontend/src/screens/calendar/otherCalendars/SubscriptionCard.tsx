@@ -16,6 +16,7 @@ import { useSubscription, useSwitchSubscription } from '../../../services/calend
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { describeFault } from '../../../utils/faults';
+import { RetryRow } from './RetryRow';
 
 export function SubscriptionCard(): ReactNode {
   const { t } = useTranslation();
@@ -83,9 +84,7 @@ export function SubscriptionCard(): ReactNode {
           onPress={() => revoke('renew')}
         />
       )}
-      {error && !data && (
-        <SettingsRow label={t('general.retry')} detail={describeFault(error)} onPress={refetch} />
-      )}
+      {error && !data && <RetryRow error={error} onRetry={refetch} />}
     </SettingsCard>
   );
 }

@@ -13,7 +13,12 @@ export function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const online = useOnline();
-  if (!unsent.refusal) return <Text kind="meta">{t(online ? 'chat.sending' : 'chat.waiting')}</Text>;
+  if (!unsent.refusal)
+    return (
+      <Text kind="meta" maxFontSizeMultiplier={1.4}>
+        {t(online ? 'chat.sending' : 'chat.waiting')}
+      </Text>
+    );
   return (
     <Touchable onPress={() => explainRefusal(outbox, unsent)} style={styles.target}>
       <Text kind="meta" tone="danger">

@@ -73,7 +73,7 @@ export function PlanFields(source: PlanSource): ReactNode {
           placeholder={t('meetups.editor.titleHint')}
           returnKeyType="done"
         />
-        <View>
+        <View style={styles.days}>
           <Text role="heading" aria-level={2} kind="caption">
             {t('meetups.editor.days')}
           </Text>
@@ -124,6 +124,7 @@ export function PlanFields(source: PlanSource): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   fields: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.md },
+  days: { marginBottom: space.sm },
   options: { gap: space.sm, marginBottom: space.sm },
   foot: {
     gap: space.sm,

@@ -78,7 +78,7 @@ export const DayStrip = memo(function DayStrip({
           <Text kind="caption" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
-          <Text kind="meta" maxFontSizeMultiplier={1.4}>
+          <Text kind="meta" maxFontSizeMultiplier={1.4} style={styles.date}>
             {dates.date(span.from)}
           </Text>
         </Row>
@@ -137,6 +137,7 @@ export const DayStrip = memo(function DayStrip({
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingHorizontal: PADDING, paddingVertical: 10 },
   title: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   note: { lineHeight: LANE_HEIGHT },
   tick: { flex: 1, fontSize: TICK_SIZE },
 });

@@ -39,7 +39,7 @@ export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): R
   return (
     <>
       <Touchable disabled={members.length === 0} onPress={() => setOpen(true)} style={styles.line}>
-        <Text kind="meta" numberOfLines={1} style={styles.summary}>
+        <Text kind="meta" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.summary}>
           {summary()}
         </Text>
         <Icon glyph={Users} size={16} tone="accent" />

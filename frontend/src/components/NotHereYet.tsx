@@ -2,12 +2,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { InlineError } from '../../components/InlineError';
-import { Skeleton } from '../../components/Skeleton';
-import { space } from '../../theme/scales';
-import { useOnline } from '../../utils/online';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { InlineError } from './InlineError';
+import { Skeleton } from './Skeleton';
+import { space } from '../theme/scales';
+import { useOnline } from '../utils/online';
 
 interface Props {
   error: unknown;

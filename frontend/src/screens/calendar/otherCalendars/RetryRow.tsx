@@ -1,0 +1,18 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { describeFault } from '../../../utils/faults';
+
+export function RetryRow({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SettingsRow
+      danger
+      glyph={CircleAlert}
+      label={t('general.retry')}
+      detail={describeFault(error)}
+      onPress={onRetry}
+    />
+  );
+}
