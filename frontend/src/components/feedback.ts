@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { describeFault } from '../utils/faults';
 
@@ -56,3 +57,15 @@ export const showToast = (text: string, action?: Toast['action']): void =>
   useFeedback.setState({ toast: { text, action } });
 
 export const showFault = (error: unknown): void => showToast(describeFault(error));
+
+/** A question may quote its user's words, and a toast's action would run as whoever signs in next. */
+export function useFeedbackEndsWithSession(): void {
+  useEffect(
+    () => () => {
+      const { question, toast } = useFeedback.getState();
+      question?.settle(undefined);
+      if (toast?.action) useFeedback.setState({ toast: undefined });
+    },
+    [],
+  );
+}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFeedbackEndsWithSession } from '../components/feedback';
 import { useAppThemeSync } from '../features/appTheme/useAppThemeSync';
 import { usePush } from '../features/inbox/usePush';
 import { useRefusalNotices } from '../features/meetups/refusals';
@@ -36,5 +37,6 @@ export function BackgroundWork(): ReactNode {
   usePurgeOfLeftGroups();
   useSavingEndsWithSession();
   useExportsEndWithSession();
+  useFeedbackEndsWithSession();
   return <Paywall />;
 }

@@ -15,7 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { call } from './api';
 import { fetchAllPages, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { isFirstTry, useWrite } from './useWrite';
 
 const groupsKey: DataKey = ['groups', null];
 const groupKey = (id: string): DataKey => ['groups', id];
@@ -41,7 +41,12 @@ export const useGroupWrite = <Result, Input = void>(
 ): UseMutationResult<Result, Error, Input> => useWrite(['groups', 'members'], write);
 
 export const useCreateGroup = (): UseMutationResult<Group, Error, NewGroup> =>
-  useGroupWrite((body) => call(groupsApi.create, { body }));
+  useGroupWrite(async ({ id, ...fields }) => {
+    const created = await call(groupsApi.create, { body: { ...fields, id } });
+    return isFirstTry(created, fields)
+      ? call(groupsApi.update, { params: { id: created.id }, body: fields })
+      : created;
+  });
 
 export const useUpdateGroup = (id: string): UseMutationResult<Group, Error, GroupChanges> =>
   useGroupWrite((body) => call(groupsApi.update, { params: { id }, body }));

@@ -5,6 +5,7 @@ import {
   type Poll,
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
+import { optionFaults } from '@porchlight/common/rules/polls';
 import {
   useInfiniteQuery,
   useMutation,
@@ -14,9 +15,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { serverNow } from '../utils/serverClock';
 import { call } from './api';
 import { acceptPoll, listedPoll, pollKeys } from './pollCache';
 import { allItems, byCursor, refresh } from './queries';
+import { isFirstTry } from './useWrite';
 
 export const usePolls = (groupId: string): UseInfiniteQueryResult<Poll[]> =>
   useInfiniteQuery({
@@ -61,8 +64,17 @@ function usePollWrite<Input>(mutationFn: (input: Input) => Promise<Poll>): PollW
   });
 }
 
-export const useCreatePoll = (): PollWrite<NewPoll> =>
-  usePollWrite((body) => call(pollsApi.create, { body }));
+/** People may have voted on the options of a first try, so those stay. */
+async function createPoll(body: NewPoll): Promise<Poll> {
+  const created = await call(pollsApi.create, { body });
+  const { title, options, deadline = null } = body;
+  const faults = optionFaults(options, created.options, serverNow());
+  const addOptions = options.filter((_, index) => !faults[index]).map(({ id, ...option }) => option);
+  if (!addOptions.length && !isFirstTry(created, { title, deadline })) return created;
+  return call(pollsApi.update, { params: { id: created.id }, body: { title, deadline, addOptions } });
+}
+
+export const useCreatePoll = (): PollWrite<NewPoll> => usePollWrite(createPoll);
 
 export const useUpdatePoll = (id: string): PollWrite<PollChanges> =>
   usePollWrite((body) => call(pollsApi.update, { params: { id }, body }));

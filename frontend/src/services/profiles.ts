@@ -7,7 +7,7 @@ import {
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
 import type { DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { isFirstTry, useWrite } from './useWrite';
 
 const profilesKey = (groupId: string): DataKey => ['profiles', groupId];
 
@@ -25,7 +25,11 @@ const useProfileWrite = <Input>(
 export const useCreateProfile = (
   groupId: string,
 ): UseMutationResult<unknown, Error, Omit<NewProfile, 'groupId'>> =>
-  useProfileWrite(groupId, (fields) => call(profilesApi.create, { body: { ...fields, groupId } }));
+  useProfileWrite(groupId, async ({ id, ...fields }) => {
+    const created = await call(profilesApi.create, { body: { ...fields, id, groupId } });
+    if (isFirstTry(created, fields))
+      await call(profilesApi.update, { params: { id: created.id }, body: fields });
+  });
 
 export const useUpdateProfile = (
   groupId: string,

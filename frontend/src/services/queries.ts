@@ -3,6 +3,7 @@ import type { Topic } from '@porchlight/common/contracts/realtime';
 import { MINUTE } from '@porchlight/common/durations';
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import { statusOf } from '../utils/faults';
+import { keepPagedListsFresh, markStale } from './staleness';
 
 /** A topic, then the group that the data belongs to or null, then whatever else names it. */
 export type DataKey = readonly [Topic, string | null, ...unknown[]];
@@ -19,8 +20,8 @@ const STALE_WHILE_LIVE = 5 * MINUTE;
 
 const isRefusal = (error: unknown): boolean => statusOf(error) >= 400 && statusOf(error) < 500;
 
-export const createQueryClient = (): QueryClient =>
-  new QueryClient({
+export function createQueryClient(): QueryClient {
+  const client = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_WHILE_LIVE,
@@ -32,10 +33,13 @@ export const createQueryClient = (): QueryClient =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  keepPagedListsFresh(client);
+  return client;
+}
 
 /** Marks these topics stale, in one group or in all, and fetches again what is on screen. */
 export function refresh(client: QueryClient, topics: Topic[], groupId?: string): Promise<void> {
-  return client.invalidateQueries({
+  return markStale(client, {
     predicate: ({ queryKey }) => {
       const [topic, group] = queryKey as DataKey;
       return topics.includes(topic) && (!groupId || !group || group === groupId);

@@ -20,8 +20,9 @@ export function useStoredSavedMarks(): void {
   const key = userKey(useSession().userId, 'savedPhotos');
   useEffect(() => {
     let isSignedIn = true;
+    // On a full device, the marks last until the app closes.
     const stopStoring = useSavedPhotos.subscribe(
-      ({ ids }) => void AsyncStorage.setItem(key, [...ids].join()),
+      ({ ids }) => void AsyncStorage.setItem(key, [...ids].join()).catch(() => undefined),
     );
     void AsyncStorage.getItem(key).then((stored) => {
       if (stored && isSignedIn) useSavedPhotos.setState({ ids: new Set(stored.split(',')) });

@@ -11,9 +11,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import isEqual from 'fast-deep-equal';
 import { call } from './api';
 import { fetchAllPages, refresh, type DataKey } from './queries';
+import { isFirstTry } from './useWrite';
 
 const themesKey: DataKey = ['themes', null];
 
@@ -36,8 +36,7 @@ interface ThemeToSave {
 async function saveTheme({ id, scope, fields, isNew }: ThemeToSave): Promise<Theme> {
   if (isNew) {
     const created = await call(themesApi.create, { body: { ...fields, id, scope } });
-    // After a lost reply the server gives back the first try, without what was changed since.
-    if (isEqual(created, { ...created, ...fields })) return created;
+    if (!isFirstTry(created, fields)) return created;
   }
   return call(themesApi.update, { params: { id }, body: fields });
 }

@@ -18,7 +18,8 @@ export const browserPhotos: Photos = {
   download: (request) => download(request).catch(() => ({ status: 0 })),
   askToSave: async () => true,
   async findCopy(userId, mediaId) {
-    const blob = await findBlob(userId, mediaId);
+    // A browser that refuses storage has kept nothing.
+    const blob = await findBlob(userId, mediaId).catch(() => undefined);
     return blob && new BrowserPhoto(blob);
   },
   forgetCopies: forgetBlobs,

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from '../files';
+import { deleteIfThere, downloadsFolder } from './photoFolders';
 import { statusOfDownload } from './statusOfDownload';
 
 export const phoneFiles: Files = {
@@ -17,9 +18,9 @@ export const phoneFiles: Files = {
 
   async save({ url, headers, fileName, mimeType, onProgress, signal }) {
     // Another app may still read a file after the share sheet closes, so it stays until the next one.
-    const folder = new Directory(Paths.cache, 'shared-files');
-    if (folder.exists) folder.delete();
-    folder.create();
+    const folder = new Directory(downloadsFolder(), 'shared');
+    deleteIfThere(folder);
+    folder.create({ intermediates: true });
     const file = new File(folder, fileName);
     try {
       await File.downloadFileAsync(url, file, {

@@ -7,6 +7,7 @@ export const copiesFolder = (userId: string): Directory =>
 export const copyFile = (userId: string, mediaId: string): File =>
   new File(copiesFolder(userId), `${mediaId}.photo`);
 
+/** Emptied on signing out and on leaving a group. */
 export const downloadsFolder = (): Directory => new Directory(Paths.cache, 'photo-downloads');
 
 export function deleteIfThere(entry: File | Directory): void {

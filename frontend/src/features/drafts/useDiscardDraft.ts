@@ -15,6 +15,9 @@ export function useDiscardDraft(groupId: string): (draft: Draft) => Promise<void
   return async (draft) => {
     await deleteDraft(userId, draft);
     const stillHeld = new Set((await listDrafts(userId, groupId)).flatMap(mediaIdsOf));
-    await photos.forget(mediaIdsOf(draft).filter((mediaId) => !stillHeld.has(mediaId)));
+    // The draft is gone, so a copy that stays behind is no reason to report a failure.
+    await photos
+      .forget(mediaIdsOf(draft).filter((mediaId) => !stillHeld.has(mediaId)))
+      .catch(() => undefined);
   };
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-import { confirm, showToast } from '../../components/feedback';
+import { confirm, showFault, showToast } from '../../components/feedback';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
 import { noteSaved } from '../../services/savedPhotos';
 import { describeFault, isMissing } from '../../utils/faults';
@@ -76,7 +76,7 @@ async function savePhotos(access: MediaAccess, mediaIds: string[]): Promise<void
 
 export function useSavePhotos(): PhotoSaver {
   const access = useMediaAccess();
-  const save = useCallback((mediaIds: string[]) => savePhotos(access, mediaIds), [access]);
+  const save = useCallback((mediaIds: string[]) => savePhotos(access, mediaIds).catch(showFault), [access]);
   return { save, stop, progress: useProgress(({ progress }) => progress) };
 }
 

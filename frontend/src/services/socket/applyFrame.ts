@@ -4,22 +4,14 @@ import { noteServerTime } from '../../utils/serverClock';
 import { acceptMessage, acceptReadMarker } from '../chat';
 import { acceptPoll, acceptVote, pollKeys } from '../pollCache';
 import { refresh } from '../queries';
-
-function catchUp(client: QueryClient): void {
-  // Invalidating does not restart a first load, whose answer may be older than the socket.
-  for (const { state, promise, queryKey } of client.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
-    const fetchAgain = (): Promise<void> => client.invalidateQueries({ queryKey, exact: true });
-    if (state.data === undefined) promise?.then(fetchAgain, () => undefined);
-  }
-  void client.invalidateQueries();
-}
+import { markStale } from '../staleness';
 
 /** Keeps the cache in step with one frame. */
 export function applyFrame(client: QueryClient, myId: string, frame: ServerFrame): void {
   switch (frame.type) {
     case 'hello':
       noteServerTime(frame.serverTime);
-      return catchUp(client);
+      return void markStale(client);
     case 'pong':
       return noteServerTime(frame.serverTime);
     case 'changed':
