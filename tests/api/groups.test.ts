@@ -11,10 +11,10 @@ import type { Person } from '../support/person';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, photoNode, publish } from '../support/posts';
+import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
-const refused = (status: number, code: string) => ({ status, body: { error: { code } } });
 const join = (person: Person, inviteCode: string) => person.attempt(groupsApi.join, { body: { inviteCode } });
 const statusesOf = async (answers: Promise<{ status: number }>[]) =>
   (await Promise.all(answers)).map(({ status }) => status).sort();
@@ -38,7 +38,7 @@ describe('creating', () => {
     const [first, second] = await Promise.all([1, 2].map(() => mo.call(groupsApi.create, { body })));
     expect(first).toMatchObject({ id: body.id, colour: '#7B3FB5', role: 'owner', memberCount: 1 });
     expect(second).toEqual(first);
-    expect(await ana.attempt(groupsApi.create, { body })).toMatchObject(refused(409, 'idTaken'));
+    expect(await ana.attempt(groupsApi.create, { body })).toMatchObject(refusal(409, 'idTaken'));
   });
 
   test('someone with no name yet gets a nickname that hides their address', async () => {
@@ -114,7 +114,7 @@ describe('joining', () => {
       429,
     ]);
     expect(await guesser.attempt(groupsApi.previewInvite, { body: { inviteCode } })).toMatchObject(
-      refused(429, 'tooFast'),
+      refusal(429, 'tooFast'),
     );
     server.clock.advance(15 * MINUTE);
     expect((await join(guesser, inviteCode)).status).toBe(200);
@@ -133,8 +133,8 @@ describe('managing', () => {
       membersApi.makeOwner,
     ]) {
       const input = { params: { id, userId: mo.id }, body: { name: 'Mine', userId: ana.id } };
-      expect(await ana.attempt(endpoint, input)).toMatchObject(refused(403, 'ownerOnly'));
-      expect(await stranger.attempt(endpoint, input)).toMatchObject(refused(404, 'notFound'));
+      expect(await ana.attempt(endpoint, input)).toMatchObject(refusal(403, 'ownerOnly'));
+      expect(await stranger.attempt(endpoint, input)).toMatchObject(refusal(404, 'notFound'));
     }
   });
 
@@ -147,7 +147,7 @@ describe('managing', () => {
       colour: '#C2255C',
       inviteCode: reset.inviteCode,
     });
-    expect(await join(await server.signUp('Kai'), inviteCode)).toMatchObject(refused(404, 'inviteUnknown'));
+    expect(await join(await server.signUp('Kai'), inviteCode)).toMatchObject(refusal(404, 'inviteUnknown'));
   });
 
   test('a removed member loses access, news, open votes and the code, until invited again', async () => {
@@ -164,7 +164,7 @@ describe('managing', () => {
     await mo.call(membersApi.remove, { params: { id, userId: ana.id } });
     expect((await ana.attempt(groupsApi.get, { params })).status).toBe(404);
     expect((await ana.call(groupsApi.list)).items).toMatchObject([{ id: elsewhere.id }]);
-    expect(await join(ana, inviteCode)).toMatchObject(refused(404, 'inviteUnknown'));
+    expect(await join(ana, inviteCode)).toMatchObject(refusal(404, 'inviteUnknown'));
     await startPoll(mo, id);
     await startPoll(mo, elsewhere.id);
     expect(await socket.next('poll:state')).toMatchObject({ groupId: elsewhere.id });
@@ -178,7 +178,7 @@ describe('managing', () => {
   test('an owner leaves only after handing the group to a member', async () => {
     const { mo, ana, id, params } = await lakeCrew();
     const leave = () => mo.attempt(membersApi.remove, { params: { id, userId: mo.id } });
-    expect(await leave()).toMatchObject(refused(409, 'ownerMustHandOver'));
+    expect(await leave()).toMatchObject(refusal(409, 'ownerMustHandOver'));
     expect(
       (await mo.attempt(membersApi.makeOwner, { params, body: { userId: (await server.signUp('Rex')).id } }))
         .status,

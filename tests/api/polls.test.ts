@@ -7,6 +7,7 @@ import { and, eq } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
 import type { Person } from '../support/person';
 import { optionIn, startPoll } from '../support/polls';
+import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
@@ -17,7 +18,6 @@ const group = await mo.gather('Lake crew', ana, kai);
 afterEach(() => void (server.clock.offset = 0));
 
 const fromNow = (milliseconds: number) => new Date(Date.now() + milliseconds).toISOString();
-const refusal = (status: number, code: string) => ({ status, body: { error: { code } } });
 const faultAt = (fields: object) => ({ status: 400, body: { error: { fields } } });
 const read = ({ id }: Poll) => mo.call(pollsApi.get, { params: { id } });
 const vote = (person: Person, { id, options }: Poll, answer: Answer, more: object = {}) =>

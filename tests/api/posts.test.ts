@@ -3,14 +3,14 @@ import { readdir } from 'node:fs/promises';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { membersApi } from '@porchlight/common/contracts/members';
-import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi, type Post, type PostChanges } from '@porchlight/common/contracts/posts';
 import { themesApi } from '@porchlight/common/contracts/themes';
 import { blogLooks } from '@porchlight/common/themes/builtIn';
 import { describe, expect, test } from 'vitest';
 import { uploadPhoto } from '../support/photos';
-import { startPoll } from '../support/polls';
+import { confirmFirstOption, startPoll } from '../support/polls';
 import { bodyOf, draftOf, paragraph, photoNode, publish } from '../support/posts';
+import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
@@ -25,10 +25,6 @@ const upload = async () => (await uploadPhoto(ana, groupId, 'post')).id;
 const tryPublishing = (fields: object) => ana.attempt(postsApi.create, { body: draftOf(groupId, fields) });
 const edit = ({ id, version }: Post, changes: Partial<PostChanges>) =>
   ana.call(postsApi.update, { params: { id }, body: { version, ...changes } });
-const refusal = (status: number, code: string, fields?: object) => ({
-  status,
-  body: { error: { code, ...(fields && { fields }) } },
-});
 const mediaStatus = async (id: string) => (await ana.fetch(`/media/${id}`)).status;
 
 describe('publishing', () => {
@@ -240,7 +236,7 @@ describe('linking to the calendar', () => {
 
   test('a meetup of the same group lists the post, until the link is taken away', async () => {
     const poll = await startPoll(mo, groupId);
-    await mo.call(pollsApi.confirm, { params: { id: poll.id }, body: { optionId: poll.options[0]!.id } });
+    await confirmFirstOption(mo, poll);
     const linked = { linkedEntryType: 'meetup', linkedEntryId: poll.id } as const;
     expect(await tryPublishing({ ...linked, groupId: choir.id })).toMatchObject(refusal(400, 'entryGone'));
     expect(await tryPublishing({ linkedEntryId: poll.id })).toMatchObject(

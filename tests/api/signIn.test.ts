@@ -9,6 +9,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { makeApple } from '../support/apple';
 import { signInMailTo } from '../support/mail';
 import { Person } from '../support/person';
+import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
 const { gateway: apple, identity } = await makeApple(() => clock.now());
@@ -16,7 +17,6 @@ const server = await serverPerFile({ gateways: { apple } });
 const { signedOut, clock } = server;
 
 const newAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
-const refused = (status: number, code: string) => ({ status, body: { error: { code } } });
 const verify = (body: object) => signedOut.attempt(signInApi.verify, { body });
 const otherThan = (code: string) => (code === '000000' ? '111111' : '000000');
 
@@ -42,17 +42,17 @@ describe('by mail', () => {
     const answers = await Promise.all([1, 2, 3].map(() => verify({ token })));
     expect(answers.sort((a, b) => a.status - b.status)).toMatchObject([
       { status: 200, body: { user: { email, displayName: '' } } },
-      refused(400, 'linkEnded'),
-      refused(400, 'linkEnded'),
+      refusal(400, 'linkEnded'),
+      refusal(400, 'linkEnded'),
     ]);
-    expect(await verify({ email, code })).toMatchObject(refused(400, 'codeEnded'));
+    expect(await verify({ email, code })).toMatchObject(refusal(400, 'codeEnded'));
   });
 
   test('a code works as people type it, and spends its link', async () => {
     const { email, token, code } = await mailed();
     const fullWidth = code.replace(/\d/g, (digit) => '０１２３４５６７８９'[Number(digit)]!);
     expect((await verify({ email, code: ` ${fullWidth.slice(0, 3)} ${code.slice(3)}\n` })).status).toBe(200);
-    expect(await verify({ token })).toMatchObject(refused(400, 'linkEnded'));
+    expect(await verify({ token })).toMatchObject(refusal(400, 'linkEnded'));
   });
 
   test('an address is the same account however it is typed', async () => {
@@ -80,8 +80,8 @@ describe('by mail', () => {
     clock.advance(14 * MINUTE);
     expect((await verify({ token: earlier.token })).status).toBe(200);
     clock.advance(MINUTE);
-    expect(await verify({ token })).toMatchObject(refused(400, 'linkEnded'));
-    expect(await verify({ email, code })).toMatchObject(refused(400, 'codeEnded'));
+    expect(await verify({ token })).toMatchObject(refusal(400, 'linkEnded'));
+    expect(await verify({ email, code })).toMatchObject(refusal(400, 'codeEnded'));
   });
 
   test.each([
@@ -98,7 +98,7 @@ describe('by mail', () => {
     const email = newAddress();
     await Promise.all(Array.from({ length: 30 }, () => verify({ email, code: '000000' })));
     const { code, token } = await mailed(email);
-    expect(await verify({ email, code })).toMatchObject(refused(429, 'tooFast'));
+    expect(await verify({ email, code })).toMatchObject(refusal(429, 'tooFast'));
     expect((await verify({ token })).status).toBe(200);
   });
 
@@ -109,7 +109,7 @@ describe('by mail', () => {
       );
       expect(answers.sort((a, b) => a.status - b.status)).toMatchObject([
         ...Array(5).fill({ status: 202, body: '' }),
-        refused(429, 'tooFast'),
+        refusal(429, 'tooFast'),
       ]);
     }
   });
@@ -138,7 +138,7 @@ describe('by mail', () => {
     const send = vi.spyOn(server.context.gateways.mailer, 'send').mockRejectedValue(new Error('down'));
     for (let tries = 0; tries < 6; tries++) {
       expect(await signedOut.attempt(signInApi.requestLink, { body: { email } })).toMatchObject(
-        refused(503, 'mailFailed'),
+        refusal(503, 'mailFailed'),
       );
     }
     send.mockRestore();
@@ -188,14 +188,14 @@ describe('with Apple', () => {
       await identity({ nonce: 'another' }),
       { idToken: 'nonsense', nonce: 'x' },
     ]) {
-      expect(await signedOut.attempt(signInApi.apple, { body })).toMatchObject(refused(400, 'appleRefused'));
+      expect(await signedOut.attempt(signInApi.apple, { body })).toMatchObject(refusal(400, 'appleRefused'));
     }
   });
 
   test("an outage at Apple is not taken for the user's fault", async () => {
     vi.spyOn(apple, 'keys').mockRejectedValueOnce(new TypeError('fetch failed'));
     expect(await signedOut.attempt(signInApi.apple, { body: await identity() })).toMatchObject(
-      refused(503, 'appleUnreachable'),
+      refusal(503, 'appleUnreachable'),
     );
   });
 });

@@ -4,7 +4,7 @@ import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi, type Poll } from '@porchlight/common/contracts/polls';
 import { DAY, SECOND } from '@porchlight/common/durations';
 import type { Person } from '../support/person';
-import { optionIn, startPoll } from '../support/polls';
+import { confirmFirstOption, optionIn, startPoll } from '../support/polls';
 import type { TestServer } from '../support/server';
 import { expect, test } from './support/fixtures';
 
@@ -127,7 +127,7 @@ test('the app gets over a lost ack and a silent socket, and a refused session re
   line.silence();
   await say(ana, poll, 'Hello?');
   await voteYes(ana, poll);
-  await ana.call(pollsApi.confirm, { params: { id: poll.id }, body: { optionId: poll.options[0].id } });
+  await confirmFirstOption(ana, poll);
   for (const wait of [12, 8]) await page.clock.fastForward(wait * SECOND);
   await expect.poll(() => chatOn(page)).toEqual(['On my way', 'On my way', 'Hello?']);
   await expect(page.getByText('Confirmed · 1 going')).toBeVisible();

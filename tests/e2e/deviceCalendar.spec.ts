@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { optionIn, startPoll } from '../support/polls';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const permission = (page: Page) => page.getByRole('switch', { name: 'Allow calendar access' });
 
 /** Listed in the stand-in's panel, which plays the phone's settings and calendar app. */

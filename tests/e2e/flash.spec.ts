@@ -6,18 +6,12 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { makePhoto, quarters, uploadPhoto } from '../support/photos';
 import { bodyOf, photoNode, publish } from '../support/posts';
+import { button, pickPhotos } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const tiles = (page: Page) => page.getByLabel(/^Photo by/);
 
-async function pick(page: Page, ...files: Buffer[]) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Upload').click();
-  await (
-    await choosing
-  ).setFiles(files.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
-}
+const pick = (page: Page, ...files: Buffer[]) => pickPhotos(page, 'Upload', ...files);
 
 const cachedPhotos = (page: Page) =>
   page.evaluate(async () => (await (await caches.open('porchlight-seen-photos')).keys()).length);

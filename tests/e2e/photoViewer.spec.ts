@@ -3,6 +3,7 @@ import { commentsApi } from '@porchlight/common/contracts/comments';
 import { uploadPhoto } from '../support/photos';
 import { bodyOf, photoNode, publish } from '../support/posts';
 import type { TestServer } from '../support/server';
+import { loseNextReply } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -48,7 +49,7 @@ test('comments are live for everyone, survive a lost reply, and are deleted by t
   await button(page, 'Keep editing').click();
   await button(page, 'Previous photo').click();
 
-  await page.route('**/photo-comments', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, '**/photo-comments');
   await button(page, 'Send').click();
   await expect(page.getByRole('alert')).toContainText("can't be reached");
   await expect(box).toHaveValue('Worth the climb');

@@ -10,10 +10,10 @@ import { unzipSync } from 'fflate';
 import { uploadPhoto } from '../support/photos';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
 import { makeTheme, ownThemesOf } from '../support/themes';
+import { button } from './support/controls';
 import { editorOn } from './support/editor';
 import { expect, test } from './support/fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const paywallOf = (page: Page) => page.getByRole('dialog', { name: 'Porchlight Premium' });
 
 test('check 9: a second theme opens the paywall, saves on trial, and is kept after the lapse', async ({

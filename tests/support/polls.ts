@@ -1,4 +1,4 @@
-import { pollsApi, type NewPoll } from '@porchlight/common/contracts/polls';
+import { pollsApi, type NewPoll, type Poll } from '@porchlight/common/contracts/polls';
 import { DAY } from '@porchlight/common/durations';
 import type { Person } from './person';
 
@@ -13,3 +13,6 @@ export function startPoll(creator: Person, groupId: string, fields: Partial<NewP
   const options = [optionIn(8), optionIn(9, 'The corner café')];
   return creator.call(pollsApi.create, { body: { groupId, title: 'Board game night', options, ...fields } });
 }
+
+export const confirmFirstOption = (owner: Person, { id, options }: Poll) =>
+  owner.call(pollsApi.confirm, { params: { id }, body: { optionId: options[0]!.id } });

@@ -14,7 +14,7 @@ import { addEvent, deleteEntry } from '../../support/calendar';
 import { signInMailTo } from '../../support/mail';
 import type { Person } from '../../support/person';
 import { makePhoto, uploadPhoto } from '../../support/photos';
-import { optionIn, startPoll } from '../../support/polls';
+import { confirmFirstOption, optionIn, startPoll } from '../../support/polls';
 import { bodyOf, paragraph, photoNode, publish } from '../../support/posts';
 import type { TestServer } from '../../support/server';
 import { makeTheme } from '../../support/themes';
@@ -41,7 +41,7 @@ async function furnish(
     await startPoll(author, groupId, { title }),
     await startPoll(author, groupId, { title }),
   ];
-  await owner.call(pollsApi.confirm, { params: meetup, body: { optionId: meetup.options[0]!.id } });
+  await confirmFirstOption(owner, meetup);
   const event = await addEvent(author, { title: own, start: eventStart, repeat: { frequency: 'weekly' } });
   const mediaId = await upload('post');
   const post = await publish(author, groupId, {

@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import type { Person } from '../../support/person';
+import { button, pickPhotos } from './controls';
 
 /** The editor's parts, as a writer finds them. */
 export function editorOn(page: Page) {
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   const text = page.getByRole('textbox', { name: 'Post text' });
   return {
-    button,
+    button: (name: string | RegExp) => button(page, name),
     text,
     title: page.getByRole('textbox', { name: 'Title' }),
     photos: page.locator('.post-page .print'),
@@ -15,12 +15,7 @@ export function editorOn(page: Page) {
     corners: page.getByRole('slider', { name: 'Corners' }),
     format: (name: string) => page.getByRole('checkbox', { name, exact: true }),
 
-    async addPhotos(...pictures: Buffer[]) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button('Add photos').click()]);
-      await chooser.setFiles(
-        pictures.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
-      );
-    },
+    addPhotos: (...pictures: Buffer[]) => pickPhotos(page, 'Add photos', ...pictures),
 
     paste: (content: string, type = 'text/html') =>
       text.evaluate(
