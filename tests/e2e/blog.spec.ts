@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { media } from '@porchlight/backend/models/media';
-import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import dayjs from 'dayjs';
 import { eq } from 'drizzle-orm';
 import { uploadPhoto } from '../support/photos';
-import { startPoll } from '../support/polls';
+import { confirmFirstOption, startPoll } from '../support/polls';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
 import { expect, test } from './support/fixtures';
 
@@ -22,7 +21,7 @@ test('a member finds a post, reads it, gives a heart, and reads it again offline
   await expect(page.getByText('No posts yet — write the first.')).toBeVisible();
 
   const poll = await startPoll(mo, groupId, { title: 'New Year hike' });
-  await mo.call(pollsApi.confirm, { params: { id: poll.id }, body: { optionId: poll.options[0]!.id } });
+  await confirmFirstOption(mo, poll);
   const { id: mediaId } = await uploadPhoto(ana, groupId, 'post');
   await publish(mo, groupId, { title: 'The cabin', date: '2001-05-20' });
   await publish(mo, groupId, { title: 'Dumplings', date: dayjs().subtract(1, 'year').format('YYYY-MM-DD') });

@@ -3,9 +3,9 @@ import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { addEvent } from '../support/calendar';
 import { startPoll } from '../support/polls';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true, level: 1 });
 const day = (page: Page, name: RegExp) => page.getByRole('radio', { name });
 const showView = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();

@@ -1,12 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { addEvent, calendarFile, entriesOf, startsOf, vevent } from '../support/calendar';
+import { loseNextReply, tap } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const inSeoul = { timezoneId: 'Asia/Seoul', locale: 'en-GB' };
 
-const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 
 test('a night shift on the last day of each month is added once, even when the first reply is lost', async ({
@@ -37,7 +36,7 @@ test('a night shift on the last day of each month is added once, even when the f
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await tap(page, 'Close');
   await tap(page, 'Keep editing');
-  await page.route('**/events', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, '**/events');
   await tap(page, 'Save');
   await expect(page.getByText("Porchlight can't be reached")).toBeVisible();
   await field(page, 'Place').fill('Depot');

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { addEvent } from '../support/calendar';
 import { startPoll } from '../support/polls';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const option = (page: Page, name: string) => page.getByRole('group', { name });
 
 test('check 2: a poll made across a clock change is seen live, voted on, edited, confirmed and cancelled', async ({

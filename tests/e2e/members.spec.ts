@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
 import { makePhoto } from '../support/photos';
+import { tap } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
 
 test('a friend joins by code and is removed, and the owner hands the group over', async ({
   server,

@@ -3,9 +3,8 @@ import { meApi } from '@porchlight/common/contracts/me';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { signInMailTo } from '../support/mail';
 import { CheckedClient } from '../support/person';
+import { tap } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
 
 async function askForMail(page: Page, email: string) {
   await page.getByLabel('Email address').fill(email);

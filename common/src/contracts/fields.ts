@@ -63,3 +63,7 @@ export const hexColour = z
   .trim()
   .regex(/^#[0-9a-fA-F]{6}$/, fieldFault('badColour'))
   .toUpperCase();
+
+/** Cuts by the same count as `characterCount`, so no surrogate pair is split. */
+export const firstCharacters = (text: string, count: number): string =>
+  Array.from(text).slice(0, count).join('');

@@ -19,7 +19,7 @@ export const bodyLimits = {
 
 export const photoSizes = ['small', 'medium', 'full'] as const;
 export const photoSize = z.enum(photoSizes);
-export const cornerRadius = z.int().min(0).max(limits.maxCornerRadius);
+const cornerRadius = z.int().min(0).max(limits.maxCornerRadius);
 
 export const isLinkAddress = (address: string): boolean =>
   address.length <= bodyLimits.address &&

@@ -11,7 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { themedStyles, usePalette } from '../contexts/palette';
-import { space, TOUCH_SIZE, typeScale } from '../theme/scales';
+import { noFocusRing, space, TOUCH_SIZE, typeScale } from '../theme/scales';
 import { describeFault } from '../utils/faults';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -148,5 +148,5 @@ const useStyles = themedStyles((palette) => ({
   wrong: { borderColor: palette.danger },
   words: { ...typeScale.body, paddingHorizontal: space.md, paddingTop: 11, paddingBottom: 11 },
   unseen: { opacity: 0 },
-  input: { color: palette.text, textAlignVertical: 'top', outlineStyle: 'solid', outlineWidth: 0 },
+  input: { color: palette.text, textAlignVertical: 'top', ...noFocusRing },
 }));

@@ -1,9 +1,10 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SettingsCard } from './SettingsCard';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 import { Sheet } from './Sheet';
+import { useAfterSheet } from './useAfterSheet';
 
-export type MenuItem = SettingsRowProps & { onPress(): void };
+type MenuItem = SettingsRowProps & { onPress(): void };
 
 interface Props {
   open: boolean;
@@ -15,22 +16,16 @@ interface Props {
 
 /** A choice applies at once. An action waits until the sheet has gone, so that it may open another. */
 export function MenuSheet({ items, ...sheet }: Props): ReactNode {
-  const waiting = useRef<MenuItem>(undefined);
+  const { closeThen, onGone } = useAfterSheet(sheet.onClose);
 
-  function pick(item: MenuItem): void {
-    if (item.chosen === undefined) waiting.current = item;
-    else item.onPress();
+  function pick({ chosen, onPress }: MenuItem): void {
+    if (chosen === undefined) return closeThen(onPress);
+    onPress();
     sheet.onClose();
   }
 
-  function act(): void {
-    const item = waiting.current;
-    waiting.current = undefined;
-    item?.onPress();
-  }
-
   return (
-    <Sheet {...sheet} onGone={act}>
+    <Sheet {...sheet} onGone={onGone}>
       <SettingsCard>
         {items.map(
           (item, index) =>

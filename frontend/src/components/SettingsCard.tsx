@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../contexts/palette';
 import { radius, space } from '../theme/scales';
+import { Caption } from './Caption';
 import { Text } from './Text';
 
 interface Props {
@@ -14,11 +15,7 @@ export function SettingsCard({ caption, footnote, children }: Props): ReactNode 
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      {caption !== undefined && (
-        <Text role="heading" aria-level={2} kind="caption">
-          {caption}
-        </Text>
-      )}
+      {caption !== undefined && <Caption>{caption}</Caption>}
       <View style={styles.card}>
         {Children.map(children, (row) => row && <View style={styles.row}>{row}</View>)}
       </View>

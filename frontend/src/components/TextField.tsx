@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { usePalette } from '../contexts/palette';
-import { faces, TOUCH_SIZE } from '../theme/scales';
+import { faces, noFocusRing, TOUCH_SIZE } from '../theme/scales';
 import { FieldFrame } from './FieldFrame';
 import type { Glyph } from './Icon';
 
@@ -69,8 +69,7 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: faces.regular,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...noFocusRing,
   },
   lines: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
 });

@@ -1,3 +1,5 @@
+import type { ServerAnswer } from './serverAnswer';
+
 export interface PickedFile {
   name: string;
   size: number;
@@ -15,15 +17,9 @@ export interface Download {
   signal?: AbortSignal;
 }
 
-/** The server's answer to a download. Status 0 stands for none, and `data` is a refusal's body. */
-export interface DownloadAnswer {
-  status: number;
-  data?: unknown;
-}
-
 export interface Files {
   /** Null when the user picks nothing. `extensions` is a hint, such as `['.ics']`. */
   pick(extensions: string[]): Promise<PickedFile | null>;
   /** Fetches a file, and hands it to the share sheet or the browser's downloads. */
-  save(download: Download): Promise<DownloadAnswer>;
+  save(download: Download): Promise<ServerAnswer>;
 }

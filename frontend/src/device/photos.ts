@@ -1,5 +1,6 @@
 import type { ImageProps } from 'expo-image';
 import type { ComponentType } from 'react';
+import type { ServerAnswer } from './serverAnswer';
 
 export interface Shape {
   width: number;
@@ -17,12 +18,6 @@ export interface Sending {
   onProgress?(fraction: number): void;
 }
 
-/** The server's answer. Status 0 stands for none. */
-export interface PhotoAnswer {
-  status: number;
-  data?: unknown;
-}
-
 /** A file on this device that should be a photo. Only the server's judgement is final. */
 export interface PhotoFile {
   /** Where expo-image finds it. */
@@ -36,7 +31,7 @@ export interface PhotoFile {
   pageAddress(): Promise<string | undefined>;
   /** Stores a copy that outlives the app, in place of any earlier one. */
   keep(userId: string, mediaId: string): Promise<void>;
-  upload(request: PhotoRequest, sending: Sending): Promise<PhotoAnswer>;
+  upload(request: PhotoRequest, sending: Sending): Promise<ServerAnswer>;
   /** Adds it to the photo library or the browser's downloads. `name` has no extension. */
   save(name: string): Promise<void>;
   /** Frees what a picked, shrunk or downloaded file holds. Kept copies stay. */
@@ -53,7 +48,7 @@ export interface Photos {
   /** Empty when the user picks nothing. Not every picker can hold the user to `most`. */
   pick(most: number): Promise<PhotoFile[]>;
   /** On success, `data` is a PhotoFile. */
-  download(request: PhotoRequest): Promise<PhotoAnswer>;
+  download(request: PhotoRequest): Promise<ServerAnswer>;
   /** Whether photos may be saved, asking the user if need be. */
   askToSave(): Promise<boolean>;
   findCopy(userId: string, mediaId: string): Promise<PhotoFile | undefined>;

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
-import { toGroups, type ScreenProps } from '../utils/routes';
+import { useWayToGroups } from '../components/useWayToGroups';
+import type { ScreenProps } from '../utils/routes';
 
 export function NotFoundScreen({ navigation }: ScreenProps<'NotFound'>): ReactNode {
   const { t } = useTranslation();
+  const wayToGroups = useWayToGroups();
   return (
     <Screen>
       <Header title={t('general.lost.title')} onBack={navigation.goBack} />
-      <EmptyState
-        glyph={Signpost}
-        text={t('general.lost.text')}
-        action={{ label: t('general.toGroups'), onPress: () => navigation.navigate(...toGroups()) }}
-      />
+      <EmptyState glyph={Signpost} text={t('general.lost.text')} action={wayToGroups} />
     </Screen>
   );
 }

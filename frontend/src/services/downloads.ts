@@ -1,3 +1,4 @@
+import { firstCharacters } from '@porchlight/common/contracts/fields';
 import { useCallback } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession } from '../contexts/session';
@@ -13,7 +14,7 @@ const LONGEST_STEM = 60;
 function safeFileName(fileName: string): string {
   const dot = fileName.lastIndexOf('.');
   const stem = fileName.slice(0, dot).replace(/[\s\\/:*?"<>|%#.]+/g, ' ');
-  return (Array.from(stem).slice(0, LONGEST_STEM).join('').trim() || 'Porchlight') + fileName.slice(dot);
+  return (firstCharacters(stem, LONGEST_STEM).trim() || 'Porchlight') + fileName.slice(dot);
 }
 
 /** Saves or shares a file from the API. A download that its signal stopped ends quietly. */

@@ -10,7 +10,7 @@ import {
 import { call } from './api';
 import type { DataKey } from './queries';
 
-export const meKey: DataKey = ['me', null];
+const meKey: DataKey = ['me', null];
 
 export const useMe = (): UseQueryResult<User> =>
   useQuery({ queryKey: meKey, queryFn: () => call(meApi.get) });

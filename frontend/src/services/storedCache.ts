@@ -5,6 +5,7 @@ import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react
 import Constants from 'expo-constants';
 import { statusOf } from '../utils/faults';
 import { userKey } from '../utils/userStorage';
+import { firstPages } from './queries';
 
 /** The cache shares a small quota with drafts and the outbox, and Android reads no entry past 2 MB. */
 const MOST_BYTES = 1_900_000;
@@ -13,13 +14,8 @@ const MOST_PAGES = 3;
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   data instanceof Object && 'pageParams' in data;
 
-const firstPages = (data: unknown): unknown =>
-  isPaged(data)
-    ? { pages: data.pages.slice(0, MOST_PAGES), pageParams: data.pageParams.slice(0, MOST_PAGES) }
-    : data;
-
 /** Keeps the most recently fetched queries that fit. */
-export function serializeWithinCap({ buster, timestamp, clientState }: PersistedClient): string {
+function serializeWithinCap({ buster, timestamp, clientState }: PersistedClient): string {
   const newestFirst = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   const encoder = new TextEncoder();
   const kept: string[] = [];
@@ -28,7 +24,7 @@ export function serializeWithinCap({ buster, timestamp, clientState }: Persisted
     // A failed refetch leaves good data, which should come back as such.
     const settled = {
       ...state,
-      data: firstPages(state.data),
+      data: isPaged(state.data) ? firstPages(state.data, MOST_PAGES) : state.data,
       status: 'success',
       error: null,
       fetchFailureReason: null,

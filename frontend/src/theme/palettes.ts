@@ -52,3 +52,6 @@ export function paletteOf(colours: ThemeColours): Palette {
   if (!palette) derived.set(key, (palette = derivePalette(colours)));
   return palette;
 }
+
+/** Marks on photos keep these colours in every theme. The ink on the shade is AA over any photo. */
+export const overPhoto = { shade: '#000000A6', ink: '#FFFFFF' } as const;

@@ -38,3 +38,6 @@ export const typeScale = {
 } satisfies Record<string, TextStyle>;
 
 export type TextKind = keyof typeof typeScale;
+
+/** Turns a browser's focus ring off, where something else shows the focus or only code gives it. */
+export const noFocusRing = { outlineStyle: 'solid', outlineWidth: 0 } as const;

@@ -62,3 +62,11 @@ export const toGroups = (): ['Tabs', Routes['Tabs'], { pop: true }] => [
   { screen: 'GroupsTab', params: { screen: 'Groups', pop: true } },
   { pop: true },
 ];
+
+/** A link names an entry only while it has all three parts. */
+export const namedEntry = ({
+  kind,
+  entryId,
+  occurrenceStart,
+}: { [Part in keyof EntryParams]?: EntryParams[Part] | null }): EntryParams | undefined =>
+  kind && entryId && occurrenceStart ? { kind, entryId, occurrenceStart } : undefined;

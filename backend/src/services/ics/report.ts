@@ -1,4 +1,5 @@
 import type { ImportReport, SkipReason } from '@porchlight/common/contracts/calendarFiles';
+import { firstCharacters } from '@porchlight/common/contracts/fields';
 
 const TITLES_SHOWN = 3;
 const TITLE_LENGTH = 80;
@@ -17,6 +18,5 @@ export function noteSkipped(report: ImportReport, reason: SkipReason, title: str
   if (!line) report.reasons.push((line = { reason, count: 0, titles: [] }));
   report.skipped++;
   line.count++;
-  if (title && line.titles.length < TITLES_SHOWN)
-    line.titles.push(Array.from(title).slice(0, TITLE_LENGTH).join(''));
+  if (title && line.titles.length < TITLES_SHOWN) line.titles.push(firstCharacters(title, TITLE_LENGTH));
 }

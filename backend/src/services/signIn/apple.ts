@@ -1,3 +1,4 @@
+import { firstCharacters } from '@porchlight/common/contracts/fields';
 import { profileLimits } from '@porchlight/common/contracts/profiles';
 import type { AppleIdentity, SignedIn } from '@porchlight/common/contracts/signIn';
 import { SECOND } from '@porchlight/common/durations';
@@ -64,10 +65,7 @@ export async function signInWithApple(
   return signInAs(context, {
     appleSubject: sub,
     email: email_verified ? email : undefined,
-    displayName: Array.from(identity.name ?? '')
-      .slice(0, profileLimits.nickname)
-      .join('')
-      .trim(),
+    displayName: firstCharacters(identity.name ?? '', profileLimits.nickname).trim(),
     language: nearestLanguage(identity.language ?? ''),
   });
 }

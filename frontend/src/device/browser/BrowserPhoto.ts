@@ -1,6 +1,6 @@
 import { mediaLimits } from '@porchlight/common/contracts/media';
 import axios from 'axios';
-import type { PhotoAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import type { ServerAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
 import { downloadBlob } from './downloadBlob';
 import { keepBlob } from './keptBlobs';
 import { shrinkBlob } from './shrinkBlob';
@@ -48,7 +48,7 @@ export class BrowserPhoto implements PhotoFile {
     return keepBlob(userId, mediaId, this.blob);
   }
 
-  upload({ uri, headers }: PhotoRequest, { signal, onProgress }: Sending): Promise<PhotoAnswer> {
+  upload({ uri, headers }: PhotoRequest, { signal, onProgress }: Sending): Promise<ServerAnswer> {
     const form = new FormData();
     form.append('file', this.blob, 'photo');
     return axios

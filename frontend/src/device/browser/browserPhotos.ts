@@ -1,11 +1,11 @@
-import type { PhotoAnswer, PhotoRequest, Photos } from '../photos';
+import type { ServerAnswer, PhotoRequest, Photos } from '../photos';
 import { BrowserImage } from './BrowserImage';
 import { BrowserPhoto } from './BrowserPhoto';
 import { chooseFiles } from './chooseFiles';
 import { findBlob, forgetBlobs } from './keptBlobs';
 import { fetchOrRecall, forgetFleeting, forgetSeen } from './seenPhotos';
 
-async function download(request: PhotoRequest): Promise<PhotoAnswer> {
+async function download(request: PhotoRequest): Promise<ServerAnswer> {
   const response = await fetchOrRecall(request, false);
   const data: unknown = response.ok ? new BrowserPhoto(await response.blob()) : await response.json();
   return { status: response.status, data };

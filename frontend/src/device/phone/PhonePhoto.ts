@@ -3,7 +3,7 @@ import { File, UploadType } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { Image } from 'react-native';
 import { Image as Compressor } from 'react-native-compressor';
-import type { PhotoAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import type { ServerAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
 import { copiesFolder, copyFile, deleteIfThere } from './photoFolders';
 import { kindOf } from './photoKind';
 
@@ -66,7 +66,7 @@ export class PhonePhoto implements PhotoFile {
     await unfinished.move(copyFile(userId, mediaId), { overwrite: true });
   }
 
-  async upload({ uri, headers }: PhotoRequest, { signal, onProgress }: Sending): Promise<PhotoAnswer> {
+  async upload({ uri, headers }: PhotoRequest, { signal, onProgress }: Sending): Promise<ServerAnswer> {
     const { status, body } = await this.file
       .upload(uri, {
         uploadType: UploadType.MULTIPART,

@@ -8,9 +8,10 @@ import { useMonth } from '../../services/calendar';
 import { space } from '../../theme/scales';
 import { monthOf, useToday } from '../../utils/days';
 import type { ShownEntry } from '../../utils/shownEntry';
+import { joinFacts } from '../../utils/words';
 import { MonthStepper } from '../monthGrid/MonthStepper';
 import { EntryRow } from './EntryRow';
-import { joinFacts, whenOf } from './entryWords';
+import { whenOf } from './entryWords';
 import { UnknownMonth } from './UnknownMonth';
 
 interface Props {

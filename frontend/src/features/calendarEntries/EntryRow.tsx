@@ -12,7 +12,7 @@ import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
 import { radius, space } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
-import { joinFacts } from './entryWords';
+import { joinFacts } from '../../utils/words';
 
 interface Props {
   entry: ShownEntry;

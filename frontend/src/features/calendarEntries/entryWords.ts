@@ -3,9 +3,7 @@ import { dateWords } from '../../utils/dates';
 import { lengthOf, spanOfDay } from '../../utils/days';
 import { translator } from '../../utils/language';
 import type { ShownEntry } from '../../utils/shownEntry';
-
-export const joinFacts = (...facts: (string | false | undefined)[]): string =>
-  facts.filter(Boolean).join(' · ');
+import { joinFacts } from '../../utils/words';
 
 export function fillsDay(entry: ShownEntry, day: string): boolean {
   const { from, to } = spanOfDay(day);

@@ -4,8 +4,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Caption } from '../../components/Caption';
 import { InlineError } from '../../components/InlineError';
-import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
 import { space } from '../../theme/scales';
 import { DraftRow } from './DraftRow';
@@ -29,9 +29,7 @@ export function DraftList({ groupId }: { groupId: string }): ReactNode {
   const shown = showsAll ? drafts : drafts.slice(0, SHOWN_AT_FIRST);
   return (
     <View style={styles.list}>
-      <Text role="heading" aria-level={2} kind="caption">
-        {t('editor.drafts.heading')}
-      </Text>
+      <Caption>{t('editor.drafts.heading')}</Caption>
       {shown.map((draft) => (
         <DraftRow key={draft.id} draft={draft} />
       ))}

@@ -16,6 +16,7 @@ import type { Draft } from '../../services/drafts';
 import { paletteOf } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
+import { joinFacts } from '../../utils/words';
 import { useDiscardDraft } from './useDiscardDraft';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactNode {
@@ -57,7 +58,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
           <Text kind="strong" numberOfLines={1}>
             {title}
           </Text>
-          <Text kind="meta">{facts.filter(Boolean).join(' · ')}</Text>
+          <Text kind="meta">{joinFacts(...facts)}</Text>
         </View>
       </Touchable>
       <IconButton

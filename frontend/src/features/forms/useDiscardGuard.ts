@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../components/feedback';
 import { useUnloadGuard } from '../../components/useWebPage';
+import { confirmDiscard } from './confirmDiscard';
 
 /** Asks before Back or a reload drops what was typed. Call the function it returns before leaving after a save. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
@@ -11,15 +11,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const saved = useRef(false);
   useUnloadGuard(() => hasChanges && !saved.current);
   usePreventRemove(hasChanges, async ({ data }) => {
-    const leave =
-      saved.current ||
-      (await confirm({
-        title: t('general.discard.title'),
-        message: t('general.discard.message'),
-        action: t('general.discard.leave'),
-        cancelLabel: t('general.discard.stay'),
-        danger: true,
-      }));
+    const leave = saved.current || (await confirmDiscard(t('general.discard.message')));
     if (leave) navigation.dispatch(data.action);
   });
   return () => {

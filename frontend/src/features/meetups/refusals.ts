@@ -1,6 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect } from 'react';
-import { ask, showToast, useFeedback } from '../../components/feedback';
+import { copyText } from '../../components/copyText';
+import { ask, useFeedback } from '../../components/feedback';
 import type { Unsent } from '../../services/outbox/format';
 import type { Outbox } from '../../services/outbox/Outbox';
 import { useOutbox } from '../../services/outbox/useOutbox';
@@ -36,10 +36,8 @@ export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<v
     cancelLabel: t('chat.refused.keep'),
   });
   if (answer === 'delete') discard();
-  if (answer !== 'copy') return;
-  if (await setStringAsync(text))
-    showToast(t('chat.refused.copied'), { label: t('general.delete'), onPress: discard });
-  else showToast(t('errors.deviceFault'));
+  if (answer === 'copy')
+    await copyText(text, t('chat.refused.copied'), { label: t('general.delete'), onPress: discard });
 }
 
 /** Reports each refusal once in a run of the app, on any screen: its poll may no longer open. */

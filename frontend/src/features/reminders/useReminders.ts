@@ -10,7 +10,8 @@ import { useComingReminders } from '../../services/reminders';
 import { onAppReturn } from '../../utils/appState';
 import { translator } from '../../utils/language';
 import { toShown } from '../../utils/shownEntry';
-import { joinFacts, whenOf } from '../calendarEntries/entryWords';
+import { joinFacts } from '../../utils/words';
+import { whenOf } from '../calendarEntries/entryWords';
 
 export function noticeOf(reminder: Reminder): TimedNotice {
   const entry = toShown(reminder);

@@ -1,9 +1,8 @@
 import type { SignOutScope } from '@porchlight/common/contracts/signIn';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/feedback';
+import { showFault } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
 import { endAllSessions, endSession } from '../../services/signOut';
-import { describeFault } from '../../utils/faults';
 import { confirmSignOut } from './confirmSignOut';
 import { useForgetUser } from './useForgetUser';
 
@@ -26,7 +25,7 @@ export function useSignOut(): (where: SignOutScope) => Promise<void> {
         return;
       await (where === 'here' ? leaveDevice() : endAllSessions().then(forgetUser));
     } catch (error) {
-      showToast(describeFault(error));
+      showFault(error);
     }
   };
 }

@@ -1,11 +1,12 @@
 import type { Theme, ThemeScope } from '@porchlight/common/contracts/themes';
 import { builtInThemes } from '@porchlight/common/themes/readyMade';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
+import { useAfterSheet } from '../../components/useAfterSheet';
 import { useMyThemes } from '../../services/themes';
 import type { Routes } from '../../utils/routes';
 import { NewThemeTile } from './NewThemeTile';
@@ -27,7 +28,7 @@ export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: P
   const { t } = useTranslation();
   const mine = useMyThemes();
   const openEditor = useThemeEditor();
-  const editorToOpen = useRef<Routes['ThemeEditor']>(undefined);
+  const { closeThen, onGone } = useAfterSheet(onClose);
   const [made, setMade] = useState<Theme>();
   const chooseMade = useEffectEvent(onChoose);
   useEffect(() => {
@@ -41,13 +42,7 @@ export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: P
   }
 
   function leaveForEditor(params: Omit<Routes['ThemeEditor'], 'scope'>): void {
-    editorToOpen.current = { ...params, scope };
-    onClose();
-  }
-
-  function afterLeaving(): void {
-    if (editorToOpen.current) void openEditor(editorToOpen.current).then(setMade);
-    editorToOpen.current = undefined;
+    closeThen(() => void openEditor({ ...params, scope }).then(setMade));
   }
 
   const editButton = mine.data?.some(({ id }) => id === chosenId) && (
@@ -65,7 +60,7 @@ export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: P
     <Sheet
       open={open}
       onClose={onClose}
-      onGone={afterLeaving}
+      onGone={onGone}
       actions={editButton}
       title={t(`themes.pick.${scope}`)}
     >

@@ -14,6 +14,7 @@ import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { useBlogOutline } from '../../services/blog';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
+import { firstDayOf } from '../../utils/days';
 import { narrows, type Filtered } from './filtered';
 import { MonthSheet } from './MonthSheet';
 
@@ -49,7 +50,7 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
       </View>
       <View style={styles.month}>
         <Chip
-          label={filter.month ? dates.month(`${filter.month}-01`) : t('blog.filter.latest')}
+          label={filter.month ? dates.month(firstDayOf(filter.month)) : t('blog.filter.latest')}
           leading={<Icon glyph={CalendarDays} size={16} tone={filter.month ? 'accent' : 'text'} />}
           onPress={() => setSheet('month')}
         />

@@ -11,8 +11,7 @@ import { themedStyles } from '../../contexts/palette';
 import { Photo } from '../../features/photos/Photo';
 import { useMemory } from '../../services/blog';
 import { radius, space } from '../../theme/scales';
-import { dayOf } from '../../utils/dates';
-import { useNow } from '../../utils/serverClock';
+import { useToday } from '../../utils/days';
 
 const THUMBNAIL = 52;
 
@@ -21,7 +20,7 @@ export function MemoryCard({ groupId }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { data: memory } = useMemory(groupId, dayOf(useNow()));
+  const { data: memory } = useMemory(groupId, useToday());
   if (!memory) return null;
   const { id: postId, title, cover } = memory.post;
   return (

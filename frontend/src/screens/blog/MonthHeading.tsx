@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Caption';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
+import { firstDayOf } from '../../utils/days';
 
 export function MonthHeading({ month }: { month: string }): ReactNode {
-  return (
-    <Text role="heading" aria-level={2} kind="caption" style={styles.heading}>
-      {useDates().month(`${month}-01`)}
-    </Text>
-  );
+  return <Caption style={styles.heading}>{useDates().month(firstDayOf(month))}</Caption>;
 }
 
 const styles = StyleSheet.create({ heading: { paddingTop: space.sm, paddingBottom: 12 } });

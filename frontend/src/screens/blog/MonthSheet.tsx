@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
+import { firstDayOf } from '../../utils/days';
 
 interface Props {
   open: boolean;
@@ -33,7 +34,7 @@ function Years({ months, chosen, onChoose }: Omit<Props, 'open' | 'onClose'>): R
           <Touchable
             key={month}
             role="radio"
-            label={dates.month(`${month}-01`)}
+            label={dates.month(firstDayOf(month))}
             aria-checked={month === chosen}
             disabled={!months.includes(month)}
             onPress={() => onChoose(month)}
@@ -52,7 +53,7 @@ function Years({ months, chosen, onChoose }: Omit<Props, 'open' | 'onClose'>): R
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
               >
-                {dates.shortMonth(`${month}-01`)}
+                {dates.shortMonth(firstDayOf(month))}
               </Text>
             </View>
           </Touchable>

@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { Photo } from '../../features/photos/Photo';
-import { darkPalette } from '../../theme/palettes';
+import { overPhoto } from '../../theme/palettes';
 import { radius as radii, space } from '../../theme/scales';
 
 interface Props {
@@ -31,7 +31,7 @@ export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, .
       <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} label={name} {...box} />
       {(count > 0 || invites) && (
         <Row gap={space.xs} style={styles.badge}>
-          <Icon glyph={MessageCircle} size={14} colour={darkPalette.text} />
+          <Icon glyph={MessageCircle} size={14} colour={overPhoto.ink} />
           {count > 0 && (
             <Text kind="tag" selectable={false} style={styles.count}>
               {count}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     minHeight: 26,
     paddingHorizontal: 6,
     borderRadius: radii.pill,
-    backgroundColor: `${darkPalette.ground}A6`,
+    backgroundColor: overPhoto.shade,
   },
-  count: { paddingRight: 3, color: darkPalette.text },
+  count: { paddingRight: 3, color: overPhoto.ink },
 });

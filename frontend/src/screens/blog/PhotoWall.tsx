@@ -14,12 +14,13 @@ import { useBlogPhotos } from '../../services/blog';
 import { radius, space } from '../../theme/scales';
 import { useColumnWidth } from '../../utils/columnWidth';
 import { useDates } from '../../utils/dates';
+import { inRows } from '../../utils/inRows';
 import { nameOf } from '../../utils/nameOf';
 import type { Filtered } from './filtered';
 import { MonthHeading } from './MonthHeading';
 import { NothingYet } from './NothingYet';
 import { PhotoButton } from './PhotoButton';
-import { byMonth, runsOf } from './runsOf';
+import { byMonth } from './runsOf';
 
 const ACROSS = 3;
 
@@ -27,10 +28,7 @@ const ACROSS = 3;
 type WallRow = string | BlogPhoto[];
 
 const wallRows = (photos: BlogPhoto[]): WallRow[] =>
-  byMonth(photos).flatMap(({ key, items }) => [
-    key,
-    ...runsOf(items, (_, index) => String(Math.floor(index / ACROSS))).map((line) => line.items),
-  ]);
+  byMonth(photos).flatMap(({ key, items }) => [key, ...inRows(items, ACROSS)]);
 
 /** Every photo of the blog, month by month. */
 export function PhotoWall(props: Filtered): ReactNode {

@@ -6,6 +6,7 @@ import { PostArticle } from '../../features/post/PostArticle';
 import { useGroup } from '../../services/groups';
 import { useMarkPostRead } from '../../services/posts';
 import { useOnline } from '../../utils/online';
+import { namedEntry } from '../../utils/routes';
 import { Hearts } from './Hearts';
 import { PhotoButton } from './PhotoButton';
 
@@ -36,7 +37,7 @@ export const PostReader = memo(function PostReader({ post, onOpenPhoto }: Props)
   }, [post.photos, onOpenPhoto]);
 
   const { linkedEntryType: kind, linkedEntryId: entryId, linkedOccurrenceStart: occurrenceStart } = post;
-  const entry = kind && entryId && occurrenceStart ? { kind, entryId, occurrenceStart } : undefined;
+  const entry = namedEntry({ kind, entryId, occurrenceStart });
   return (
     <PostArticle
       {...drawing}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { confirm } from '../../components/feedback';
-import { joinFacts, whenOf } from '../../features/calendarEntries/entryWords';
+import { whenOf } from '../../features/calendarEntries/entryWords';
 import { translator } from '../../utils/language';
 import { paramsOf, type ShownEntry } from '../../utils/shownEntry';
+import { joinFacts } from '../../utils/words';
 
 /** True when the user wants to write about it. */
 function showPhoneEntry(entry: ShownEntry): Promise<boolean> {

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { showToast } from '../../components/feedback';
+import { showFault } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
 import { blankDraft, saveDraft } from '../../services/drafts';
 import { dayOf } from '../../utils/dates';
-import { describeFault } from '../../utils/faults';
 import { paramsOf, type AnyEntry } from '../../utils/shownEntry';
 
 export interface GroupQuestion {
@@ -36,7 +35,7 @@ export function useWritePost(): [write: (entry: AnyEntry) => void, question: Gro
     const draft = { ...blankDraft(groupId), title: waiting.title, date: dayOf(waiting.start) };
     saveDraft(userId, draft).then(
       () => navigation.navigate('PostEditor', { groupId, draftId: draft.id }),
-      (error: unknown) => showToast(describeFault(error)),
+      showFault,
     );
   }
 

@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
 import { useEntry } from '../../services/calendar';
 import { dayOf } from '../../utils/dates';
+import { namedEntry } from '../../utils/routes';
 import { useDraftSession, useEditing } from './sessionContext';
 
 /** Readers get the entry's title as it is on publishing, so the writer must see that one and not an older. */
 export function useFreshLink(): void {
   const session = useDraftSession();
   const link = useEditing((state) => state.draft.link);
-  const { kind, entryId, occurrenceStart, published } = link ?? {};
-  const name =
-    kind && entryId && occurrenceStart && !published ? { kind, entryId, occurrenceStart } : undefined;
-  const entry = useEntry(name).data;
+  const entry = useEntry(link && !link.published ? namedEntry(link) : undefined).data;
   useEffect(() => {
     if (!link || !entry) return;
     const [title, date] = [entry.title, dayOf(entry.start)];

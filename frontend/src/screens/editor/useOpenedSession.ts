@@ -4,7 +4,7 @@ import { useDrafts } from '../../features/drafts/useDrafts';
 import { useEntry } from '../../services/calendar';
 import { blankDraft, draftOfPost, type Draft } from '../../services/drafts';
 import { usePost } from '../../services/posts';
-import type { ScreenProps } from '../../utils/routes';
+import { namedEntry, type ScreenProps } from '../../utils/routes';
 import { linkTo } from './draftLink';
 import { DraftSession } from './DraftSession';
 
@@ -16,14 +16,14 @@ interface Opening {
 
 /** Opens the stored draft that the address names, or else starts one: blank, from a post, or from a calendar entry. */
 export function useOpenedSession({ route, navigation }: ScreenProps<'PostEditor'>): Opening {
-  const { groupId, draftId, postId = '', kind, entryId, occurrenceStart } = route.params;
+  const { groupId, draftId, postId = '' } = route.params;
   const { userId } = useSession();
   const [session, setSession] = useState<DraftSession>();
   const drafts = useDrafts(groupId, !session);
   const stored =
     drafts.data?.find(({ id }) => id === draftId) ?? drafts.data?.find((draft) => draft.postId === postId);
   const starting = !session && !!drafts.data && !stored;
-  const entryName = kind && entryId && occurrenceStart ? { kind, entryId, occurrenceStart } : undefined;
+  const entryName = namedEntry(route.params);
   const entry = useEntry(starting ? entryName : undefined);
   const post = usePost(groupId, postId, starting && !!postId);
 

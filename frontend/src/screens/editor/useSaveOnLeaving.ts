@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../components/feedback';
 import { useUnloadGuard } from '../../components/useWebPage';
 import { useDiscardDraft } from '../../features/drafts/useDiscardDraft';
+import { confirmDiscard } from '../../features/forms/confirmDiscard';
 import { onAppState } from '../../utils/appState';
 import { isBlank } from './DraftSession';
 import { useDraftSession, useEditing } from './sessionContext';
@@ -41,14 +41,7 @@ export function useSaveOnLeaving(): void {
     async function mayLeave(): Promise<boolean> {
       await session.collect().catch(() => undefined);
       if (!session.isSafe) await session.change({});
-      if (session.isSafe) return true;
-      return confirm({
-        title: t('general.discard.title'),
-        message: t('editor.notSaved'),
-        action: t('general.discard.leave'),
-        cancelLabel: t('general.discard.stay'),
-        danger: true,
-      });
+      return session.isSafe || confirmDiscard(t('editor.notSaved'));
     }
     return navigation.addListener('beforeRemove', async (event) => {
       // A browser's page answers at once. A phone's takes a moment, and the screen waits for it.

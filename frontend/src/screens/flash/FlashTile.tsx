@@ -12,7 +12,8 @@ import { Touchable } from '../../components/Touchable';
 import type { Shape } from '../../device/photos';
 import { Photo } from '../../features/photos/Photo';
 import { useIsSaved } from '../../services/savedPhotos';
-import { ON_SHADE, useTileStyles } from './tileStyles';
+import { overPhoto } from '../../theme/palettes';
+import { useTileStyles } from './tileStyles';
 
 interface Props extends Shape {
   photo: FlashPhoto;
@@ -50,13 +51,13 @@ export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
       <Row gap={4} style={styles.top}>
         {isSaved && (
           <Row gap={2} style={styles.pill}>
-            <Icon glyph={Download} size={13} colour={ON_SHADE} />
-            <Icon glyph={Check} size={13} colour={ON_SHADE} />
+            <Icon glyph={Download} size={13} colour={overPhoto.ink} />
+            <Icon glyph={Check} size={13} colour={overPhoto.ink} />
           </Row>
         )}
         {photo.commentCount > 0 && !isSelecting && (
           <Row gap={3} style={styles.pill}>
-            <Icon glyph={MessageCircle} size={13} colour={ON_SHADE} />
+            <Icon glyph={MessageCircle} size={13} colour={overPhoto.ink} />
             <Text kind="tag" style={styles.pillText}>
               {photo.commentCount}
             </Text>

@@ -2,6 +2,7 @@ import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import type { Shape } from '../../device/photos';
 import type { LoadedRoll } from '../../services/flash';
 import { space } from '../../theme/scales';
+import { inRows } from '../../utils/inRows';
 
 export const TILE_GAP = space.xs;
 const WIDEST_TILE = 150;
@@ -20,11 +21,6 @@ export function tilingOf(columnWidth: number): Shape & { columns: number } {
   const width = (room - (columns - 1) * TILE_GAP) / columns;
   return { columns, width, height: Math.round(width / TILE_SHAPE) };
 }
-
-const inRows = <Item>(items: Item[], columns: number): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns),
-  );
 
 export function linesOf(uploadIds: string[], rolls: LoadedRoll[], columns: number): GridLine[] {
   const lines: GridLine[] = uploadIds.length ? [{ type: 'uploadsHeading', key: 'uploads' }] : [];

@@ -1,9 +1,7 @@
 import { themedStyles } from '../../contexts/palette';
+import { overPhoto } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 
-/** Marks lie on photos, so they keep these colours in every theme. White on the shade is AA over any photo. */
-export const ON_SHADE = '#FFFFFF';
-const SHADE = '#000000A6';
 const INSET = 6;
 const DISC = 24;
 
@@ -18,7 +16,7 @@ export const useTileStyles = themedStyles((palette) => ({
     right: INSET,
     padding: space.sm,
     borderRadius: radius.pill,
-    backgroundColor: SHADE,
+    backgroundColor: overPhoto.shade,
   },
   unsent: { opacity: 0.6 },
   pill: {
@@ -27,18 +25,18 @@ export const useTileStyles = themedStyles((palette) => ({
     alignSelf: 'flex-start',
     paddingHorizontal: 7,
     borderRadius: radius.md,
-    backgroundColor: SHADE,
+    backgroundColor: overPhoto.shade,
   },
-  pillText: { color: ON_SHADE, flexShrink: 1 },
+  pillText: { color: overPhoto.ink, flexShrink: 1 },
   disc: {
     width: DISC,
     height: DISC,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
-    backgroundColor: SHADE,
+    backgroundColor: overPhoto.shade,
   },
-  tick: { marginLeft: 'auto', borderWidth: 2, borderColor: ON_SHADE, backgroundColor: '#00000040' },
+  tick: { marginLeft: 'auto', borderWidth: 2, borderColor: overPhoto.ink, backgroundColor: '#00000040' },
   ticked: { backgroundColor: palette.accent },
   ring: {
     position: 'absolute',
@@ -55,7 +53,7 @@ export const useTileStyles = themedStyles((palette) => ({
     gap: space.xs,
     padding: space.xs,
     paddingTop: space.md,
-    backgroundColor: SHADE,
+    backgroundColor: overPhoto.shade,
   },
   corner: { position: 'absolute', top: 0, right: 0, paddingTop: INSET, paddingRight: INSET, padding: 14 },
 }));

@@ -3,9 +3,9 @@ import type { Member } from '@porchlight/common/contracts/members';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/Caption';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
-import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/session';
 import { useMembers } from '../../services/members';
 import { space } from '../../theme/scales';
@@ -38,9 +38,7 @@ export function MembersSection({ group }: { group: Group }): ReactNode {
             ListHeaderComponent={
               <View style={styles.head}>
                 <InviteCard group={group} />
-                <Text role="heading" aria-level={2} kind="caption">
-                  {t('general.sections.members')}
-                </Text>
+                <Caption>{t('general.sections.members')}</Caption>
               </View>
             }
             ListFooterComponent={

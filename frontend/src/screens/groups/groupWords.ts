@@ -29,11 +29,3 @@ export function activityOf(group: GroupSummary, now: number, t: TFunction): stri
   }
   return lastMetAt ? t('groups.card.lastMet', { date: dateWords().date(lastMetAt) }) : headcountOf(group, t);
 }
-
-export function closingOf(deadline: string, now: number, t: TFunction): string {
-  const days = daysAway(deadline, now);
-  if (days === 0) return t('groups.vote.closesToday', { time: dateWords().time(deadline) });
-  return days === 1
-    ? t('groups.vote.closesTomorrow')
-    : t('groups.vote.closesOn', { date: dateWords().date(deadline) });
-}

@@ -1,8 +1,8 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import { invitePath } from '@porchlight/common/rules/links';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/feedback';
+import { copyText } from '../../components/copyText';
+import { showFault } from '../../components/feedback';
 import { useDevice } from '../../contexts/device';
 
 interface InviteSharing {
@@ -15,13 +15,8 @@ export function useInviteSharing({ name, inviteCode }: Group): InviteSharing {
   const { t } = useTranslation();
   const { serverUrl, share } = useDevice();
   const link = serverUrl + invitePath(inviteCode);
-  const reportFailure = (): void => showToast(t('errors.deviceFault'));
   return {
-    copy: () =>
-      setStringAsync(link).then(
-        (copied) => (copied ? showToast(t('groups.invite.copied')) : reportFailure()),
-        reportFailure,
-      ),
-    share: share && (() => share(t('groups.invite.message', { name, link })).catch(reportFailure)),
+    copy: () => copyText(link, t('groups.invite.copied')),
+    share: share && (() => share(t('groups.invite.message', { name, link })).catch(showFault)),
   };
 }

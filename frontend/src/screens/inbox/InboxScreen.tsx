@@ -9,12 +9,14 @@ import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { useWayToGroups } from '../../components/useWayToGroups';
 import { useInbox, useMarkInboxRead } from '../../services/notifications';
-import { toGroups, type ScreenProps } from '../../utils/routes';
+import type { ScreenProps } from '../../utils/routes';
 import { InboxRow } from './InboxRow';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const { t } = useTranslation();
+  const wayToGroups = useWayToGroups();
   const inbox = useInbox();
   const { mutate: markRead } = useMarkInboxRead();
 
@@ -41,11 +43,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
       <Loaded query={inbox} skeleton={[56, 56, 56, 56, 56]}>
         {(notifications) =>
           notifications.length === 0 ? (
-            <EmptyState
-              glyph={Bell}
-              text={t('inbox.empty')}
-              action={{ label: t('general.toGroups'), onPress: () => navigation.navigate(...toGroups()) }}
-            />
+            <EmptyState glyph={Bell} text={t('inbox.empty')} action={wayToGroups} />
           ) : (
             <List
               data={notifications}

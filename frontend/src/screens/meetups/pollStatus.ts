@@ -1,8 +1,7 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import { confirmedOption, takesVotes, voterIds } from '@porchlight/common/rules/polls';
-import { dateWords, dayOf } from '../../utils/dates';
-import { addDays } from '../../utils/days';
+import { describeDeadline } from '../../features/meetups/describeDeadline';
 import { translator } from '../../utils/language';
 
 /** A poll's state, refined by the time. */
@@ -14,13 +13,6 @@ export function stageOf(poll: Poll, now: number): Stage {
   if ((chosen ? [chosen] : poll.options).every((option) => spanOfOption(option).to <= now)) return 'past';
   if (chosen) return 'confirmed';
   return takesVotes(poll, now) ? 'voting' : 'closed';
-}
-
-function describeDeadline(deadline: string, now: number): string {
-  const { t } = translator;
-  if (dayOf(deadline) === dayOf(now)) return t('meetups.closesAt', { time: dateWords().time(deadline) });
-  if (dayOf(deadline) === addDays(dayOf(now), 1)) return t('meetups.closesTomorrow');
-  return t('meetups.closesOn', { date: dateWords().date(deadline) });
 }
 
 /** "5 of 6 voted · closes tomorrow", or "4 going". */

@@ -1,8 +1,8 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/Caption';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
 import { radius, space } from '../../theme/scales';
 import { ProfileList } from './ProfileList';
 import { useProfileChoices } from './useProfileChoices';
@@ -13,9 +13,9 @@ export function GroupProfiles({ group }: { group: Group }): ReactNode {
     <View role="group" aria-label={group.name} style={styles.section}>
       <Row>
         <View style={[styles.dot, { backgroundColor: group.colour }]} />
-        <Text role="heading" aria-level={2} kind="caption" numberOfLines={1} style={styles.name}>
+        <Caption numberOfLines={1} style={styles.name}>
           {group.name}
-        </Text>
+        </Caption>
       </Row>
       <ProfileList groupId={group.id} choices={choices} />
       {editor}

@@ -1,10 +1,11 @@
 import type { Group } from '@porchlight/common/contracts/groups';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAfterSheet } from '../../components/useAfterSheet';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
 import { ProfileList } from './ProfileList';
@@ -16,16 +17,7 @@ export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group
   const close = (): void => setOpen(false);
   const [choices, editor] = useProfileChoices(id, { onSwitched: close, onAdded: () => setOpen(true) });
 
-  // The editor and the paywall are sheets too, so they wait until this one has gone.
-  const next = useRef<() => void>(undefined);
-  const closeThen = (step: () => void): void => {
-    next.current = step;
-    close();
-  };
-  const takeNextStep = (): void => {
-    next.current?.();
-    next.current = undefined;
-  };
+  const { closeThen, onGone } = useAfterSheet(close);
   const patientChoices: ProfileChoices = {
     ...choices,
     edit: (profile) => closeThen(() => choices.edit(profile)),
@@ -42,7 +34,7 @@ export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group
       >
         <ProfileAvatar author={activeProfile} />
       </Touchable>
-      <Sheet title={t('groups.profiles.here')} open={open} onClose={close} onGone={takeNextStep}>
+      <Sheet title={t('groups.profiles.here')} open={open} onClose={close} onGone={onGone}>
         <ProfileList groupId={id} choices={patientChoices} />
         <Text kind="meta">{t('groups.profiles.oneVote')}</Text>
       </Sheet>

@@ -7,16 +7,14 @@ import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useWayToGroups } from '../../components/useWayToGroups';
 import { useGroups } from '../../services/groups';
-import { toGroups, type ScreenProps } from '../../utils/routes';
+import type { ScreenProps } from '../../utils/routes';
 import { GroupProfiles } from './GroupProfiles';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNode {
   const { t } = useTranslation();
-  const toGroupsAction = {
-    label: t('general.toGroups'),
-    onPress: () => navigation.navigate(...toGroups()),
-  };
+  const wayToGroups = useWayToGroups();
   return (
     <Screen>
       <Header title={t('groups.profiles.title')} onBack={navigation.goBack} />
@@ -30,7 +28,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
               ListHeaderComponent={<Text tone="muted">{t('groups.profiles.intro')}</Text>}
             />
           ) : (
-            <EmptyState glyph={UserRound} text={t('groups.profiles.empty')} action={toGroupsAction} />
+            <EmptyState glyph={UserRound} text={t('groups.profiles.empty')} action={wayToGroups} />
           )
         }
       </Loaded>

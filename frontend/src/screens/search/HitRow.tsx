@@ -9,6 +9,7 @@ import { themedStyles } from '../../contexts/palette';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { nameOf } from '../../utils/nameOf';
+import { joinFacts } from '../../utils/words';
 import { hitGlyphs } from './hitGlyphs';
 
 interface Props {
@@ -46,9 +47,7 @@ export const HitRow = memo(function HitRow({ hit, groupName }: Props): ReactNode
           {drawRuns(hit.markedTitle)}
         </Text>
         {hit.snippet !== '' && <Text numberOfLines={3}>{drawRuns(hit.markedSnippet)}</Text>}
-        <Text kind="meta">
-          {[nameOf(hit.author), groupName, dates.date(hit.createdAt)].filter(Boolean).join(' · ')}
-        </Text>
+        <Text kind="meta">{joinFacts(nameOf(hit.author), groupName, dates.date(hit.createdAt))}</Text>
       </View>
     </Touchable>
   );

@@ -9,23 +9,21 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SettingsCard } from '../../components/SettingsCard';
 import { Text } from '../../components/Text';
+import { useWayToGroups } from '../../components/useWayToGroups';
 import { ExportBlogRow } from '../../features/exports/ExportBlogRow';
 import { useGroups } from '../../services/groups';
-import { toGroups, type ScreenProps } from '../../utils/routes';
+import type { ScreenProps } from '../../utils/routes';
 
 export function ExportBlogsScreen({ navigation }: ScreenProps<'ExportBlogs'>): ReactNode {
   const { t } = useTranslation();
-  const toMyGroups = {
-    label: t('general.toGroups'),
-    onPress: () => navigation.navigate(...toGroups()),
-  };
+  const wayToGroups = useWayToGroups();
   return (
     <Screen>
       <Header title={t('exporting.blog.pick')} onBack={navigation.goBack} />
       <Loaded query={useGroups()} skeleton={[66, 180]}>
         {(groups) =>
           groups.length === 0 ? (
-            <EmptyState glyph={BookOpen} text={t('exporting.blog.noGroups')} action={toMyGroups} />
+            <EmptyState glyph={BookOpen} text={t('exporting.blog.noGroups')} action={wayToGroups} />
           ) : (
             <ScrollBody>
               <Text tone="muted">{t('exporting.blog.intro')}</Text>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fieldFault } from '@porchlight/common/contracts/errors';
+import { firstCharacters } from '@porchlight/common/contracts/fields';
 import {
   themeFields,
   themeLimits,
@@ -81,8 +82,8 @@ export function useThemeForm({ scope, themeId, start }: ThemeToEdit): ThemeEditi
   async function duplicate(): Promise<void> {
     if (!(await findRoom())) return;
     setTarget({ id: randomUUID(), isNew: true });
-    const name = Array.from(t('themes.copyName', { name: fields.name }));
-    form.setValue('name', name.slice(0, themeLimits.nameLength).join(''));
+    const name = t('themes.copyName', { name: fields.name });
+    form.setValue('name', firstCharacters(name, themeLimits.nameLength));
   }
 
   async function remove(): Promise<void> {

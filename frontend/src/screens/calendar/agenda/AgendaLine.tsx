@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Caption } from '../../../components/Caption';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
 import { EntryRow } from '../../../features/calendarEntries/EntryRow';
@@ -36,11 +37,7 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
     );
   }
   if (row.type === 'heading') {
-    return (
-      <Text role="heading" aria-level={2} kind="caption" style={styles.heading}>
-        {dates.month(day)}
-      </Text>
-    );
+    return <Caption style={styles.heading}>{dates.month(day)}</Caption>;
   }
 
   const today = dayOf(now);

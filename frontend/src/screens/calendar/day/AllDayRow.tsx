@@ -4,10 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
-import { factsOnDay, joinFacts } from '../../../features/calendarEntries/entryWords';
+import { factsOnDay } from '../../../features/calendarEntries/entryWords';
 import { paintOf } from '../../../theme/entryInks';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import type { ShownEntry } from '../../../utils/shownEntry';
+import { joinFacts } from '../../../utils/words';
 import { LABEL_WIDTH } from './hourScale';
 
 interface Props {

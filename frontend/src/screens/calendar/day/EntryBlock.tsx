@@ -5,10 +5,11 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
-import { factsOnDay, joinFacts, originOf, timeOnDay } from '../../../features/calendarEntries/entryWords';
+import { factsOnDay, originOf, timeOnDay } from '../../../features/calendarEntries/entryWords';
 import { paintOf } from '../../../theme/entryInks';
 import { radius, space } from '../../../theme/scales';
 import type { ShownEntry } from '../../../utils/shownEntry';
+import { joinFacts } from '../../../utils/words';
 
 interface Props {
   entry: ShownEntry;

@@ -12,6 +12,8 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { Sheet } from '../../../components/Sheet';
 import { useDevice } from '../../../contexts/device';
 import { describeDayOfMonth, describeInterval } from '../../../features/events/describeRepeat';
+import { numberOf } from '../../../utils/days';
+import { capitalised } from '../../../utils/words';
 import { RepeatEnding } from './RepeatEnding';
 import { Stepper } from './Stepper';
 import { WeekdayToggles } from './WeekdayToggles';
@@ -30,8 +32,6 @@ interface Props {
 
 const SHORTEST_MONTH = 28;
 
-const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
-
 export function RepeatSheet({ repeat, isImported, day, words, onChange, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const weekStart = useDevice().firstWeekday();
@@ -43,7 +43,7 @@ export function RepeatSheet({ repeat, isImported, day, words, onChange, ...sheet
 
   function gapsOfDate({ frequency }: Repeat): string | undefined {
     if (frequency === 'yearly') return day.endsWith('-02-29') ? t('events.repeat.leapYearsOnly') : undefined;
-    return Number(day.slice(-2)) > SHORTEST_MONTH ? t('events.repeat.skipsShortMonths') : undefined;
+    return numberOf(day) > SHORTEST_MONTH ? t('events.repeat.skipsShortMonths') : undefined;
   }
 
   return (

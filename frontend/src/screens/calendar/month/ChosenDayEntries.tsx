@@ -4,16 +4,17 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
-import { Text } from '../../../components/Text';
+import { Caption } from '../../../components/Caption';
 import { themedStyles } from '../../../contexts/palette';
 import { EntryRow } from '../../../features/calendarEntries/EntryRow';
-import { factsOnDay, joinFacts } from '../../../features/calendarEntries/entryWords';
+import { factsOnDay } from '../../../features/calendarEntries/entryWords';
 import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
 import type { CalendarMonth } from '../../../services/calendar';
 import { space } from '../../../theme/scales';
 import { dayOf, useDates } from '../../../utils/dates';
 import { onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
+import { joinFacts } from '../../../utils/words';
 import { HiddenByFilters } from '../HiddenByFilters';
 import { NothingPlanned } from '../NothingPlanned';
 import { useFilters } from '../useFilters';
@@ -41,9 +42,9 @@ export const ChosenDayEntries = memo(function ChosenDayEntries({
   const shown = all.filter(useFilters());
   return (
     <View style={styles.list}>
-      <Text role="heading" aria-level={2} kind="caption" style={styles.caption}>
+      <Caption style={styles.caption}>
         {joinFacts(day === dayOf(now) && t('general.today'), dates.longDay(day))}
-      </Text>
+      </Caption>
       {shown.map((entry, place) => (
         <EntryRow
           key={place}

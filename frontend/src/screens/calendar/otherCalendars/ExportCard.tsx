@@ -1,12 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/feedback';
+import { showFault } from '../../../components/feedback';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
 import { useExportCalendar } from '../../../services/calendarFiles';
-import { describeFault } from '../../../utils/faults';
 
 export function ExportCard(): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function ExportCard(): ReactNode {
         detail={t('events.export.detail')}
         trailing={isPending ? <Spinner /> : null}
         disabled={isPending}
-        onPress={() => mutate(undefined, { onError: (error) => showToast(describeFault(error)) })}
+        onPress={() => mutate(undefined, { onError: showFault })}
       />
     </SettingsCard>
   );

@@ -8,7 +8,7 @@ import { Row } from '../../../components/Row';
 import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
 import type { ChosenPhoto } from '../../../device/editor';
-import { space } from '../../../theme/scales';
+import { noFocusRing, space } from '../../../theme/scales';
 import { CaptionField } from './CaptionField';
 import { CornerControl } from './CornerControl';
 import { LookChoices } from './LookChoices';
@@ -78,7 +78,7 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { outlineStyle: 'solid', outlineWidth: 0 },
+  controls: { ...noFocusRing },
   caption: { marginBottom: space.sm },
   buttons: { alignItems: 'stretch' },
   button: { flex: 1, paddingHorizontal: space.sm },

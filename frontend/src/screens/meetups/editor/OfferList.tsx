@@ -4,8 +4,8 @@ import { optionFaults } from '@porchlight/common/rules/polls';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
 import { useMySchedule } from '../../../features/meetups/useMySchedule';
 import { useNow } from '../../../utils/serverClock';
 import { OptionWords } from '../OptionWords';
@@ -37,9 +37,7 @@ export function OfferList({ existing, offers, usual, onChange, onAdd }: Props): 
   if (used === 0) return null;
   return (
     <>
-      <Text role="heading" aria-level={2} kind="caption">
-        {t('meetups.editor.options', { used, most: pollLimits.options })}
-      </Text>
+      <Caption>{t('meetups.editor.options', { used, most: pollLimits.options })}</Caption>
       {existing.map((option) => (
         <Card key={option.id} style={styles.existing}>
           <OptionWords option={option} />

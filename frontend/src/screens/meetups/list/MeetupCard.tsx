@@ -17,6 +17,7 @@ import { Text } from '../../../components/Text';
 import { useSession } from '../../../contexts/session';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
+import { joinFacts } from '../../../utils/words';
 import { describeTurnout, stageOf } from '../pollStatus';
 import { useWithMyVotes } from '../useWithMyVotes';
 import { MeetupTile } from './MeetupTile';
@@ -80,7 +81,7 @@ export const MeetupCard = memo(function MeetupCard({
           {poll.title}
         </Text>
         <Text kind="meta" tone={isOver ? 'muted' : 'text'} numberOfLines={2}>
-          {summary.filter(Boolean).join(' · ')}
+          {joinFacts(...summary)}
         </Text>
         <Text kind="meta">{isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now)}</Text>
         {tags.length > 0 && (

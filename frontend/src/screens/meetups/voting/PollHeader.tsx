@@ -20,6 +20,7 @@ import { useMembers } from '../../../services/members';
 import { useCancelPoll } from '../../../services/polls';
 import { space } from '../../../theme/scales';
 import { useNow } from '../../../utils/serverClock';
+import { joinFacts } from '../../../utils/words';
 import { describeTurnout, stageOf } from '../pollStatus';
 import { useWithMyVotes } from '../useWithMyVotes';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -58,7 +59,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
 
   return (
     <>
-      <Header title={title} subtitle={subtitle.filter(Boolean).join(' · ')} onBack={navigation.goBack}>
+      <Header title={title} subtitle={joinFacts(...subtitle)} onBack={navigation.goBack}>
         {isOwner && state === 'open' && (
           <Button
             compact
