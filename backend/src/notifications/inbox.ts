@@ -1,24 +1,21 @@
-import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Notification } from '@porchlight/common/contracts/notifications';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { DAY, later } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import { groups } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { announceChange } from '../services/announce';
 import type { Outgoing } from '../services/outgoing';
-import { readCursor, toPage } from '../services/paging';
+import { byTimeAndId, readCursor, toPage } from '../services/paging';
 import type { Viewer } from '../services/sessions';
 import { batchCount, batchIsRead } from './counts';
 import { factColumns, pathOf, textOf } from './wording';
 
 const KEPT_FOR = 90 * DAY;
 
-const sortKey = z.tuple([instant, id]);
 const count = batchCount(sql.placeholder('now'));
 const isMine = eq(batches.recipientId, sql.placeholder('userId'));
 
@@ -54,7 +51,7 @@ export async function listInbox(
   viewer: Viewer,
   cursor?: string,
 ): Promise<Page<Outgoing<Notification>>> {
-  const [beforeAt, beforeId] = readCursor(sortKey, cursor) ?? ['infinity', viewer.id];
+  const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? ['infinity', viewer.id];
   const rows = await inboxPage(db).execute({ userId: viewer.id, now: clock.now(), beforeAt, beforeId });
   const items = rows.map((row) => {
     const { actorName, title, pollId, postId, photoId, ...shown } = row;

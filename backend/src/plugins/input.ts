@@ -1,8 +1,7 @@
 import { isUtf8 } from 'node:buffer';
-import { fieldFault } from '@porchlight/common/contracts/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { Refusal, refusalOfInput } from '../services/refusal';
+import { Refusal, refusalOfInput, refusedField } from '../services/refusal';
 
 export const hasBody = ({ headers }: FastifyRequest): boolean =>
   headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
@@ -18,7 +17,7 @@ export function readInput(app: FastifyInstance): void {
   });
   app.addContentTypeParser('*', (request, _, done) => {
     if (request.is404 || !hasBody(request)) done(null);
-    else done(new Refusal(400, 'invalid', { fields: { 'content-type': fieldFault('badValue') } }));
+    else done(refusedField('content-type', 'badValue'));
   });
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);

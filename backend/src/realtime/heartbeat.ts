@@ -1,6 +1,6 @@
 import { SECOND } from '@porchlight/common/durations';
 import type { Context } from '../context';
-import { endsOfSessions } from '../services/liveSessions';
+import { endsOfSessions } from '../services/sessions';
 import type { Connection } from './connection';
 import type { Connections } from './connections';
 

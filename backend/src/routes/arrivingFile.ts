@@ -1,9 +1,8 @@
-import { fieldFault } from '@porchlight/common/contracts/errors';
 import { mediaLimits } from '@porchlight/common/contracts/media';
 import { MINUTE } from '@porchlight/common/durations';
 import type { FastifyRequest } from 'fastify';
 import type { ArrivingFile } from '../services/media/upload';
-import { Refusal } from '../services/refusal';
+import { Refusal, refusedField } from '../services/refusal';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const LONGEST_SILENCE = MINUTE;
@@ -25,8 +24,7 @@ export function arrivingFile(request: FastifyRequest): ArrivingFile {
     const silence = setTimeout(() => socket.destroy(), LONGEST_SILENCE);
     try {
       const part = await request.file({ limits: formLimits });
-      if (part?.fieldname !== 'file')
-        throw new Refusal(400, 'invalid', { fields: { file: fieldFault('required') } });
+      if (part?.fieldname !== 'file') throw refusedField('file', 'required');
       part.file.once('limit', () => part.file.destroy(tooLarge()));
       for await (const chunk of part.file) {
         silence.refresh();

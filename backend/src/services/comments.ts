@@ -18,13 +18,13 @@ import { announceChange } from './announce';
 import { authorColumns } from './authors';
 import { recordHappening } from './happenings';
 import type { Outgoing } from './outgoing';
-import { readCursor, toPage } from './paging';
+import { LOWEST_ID, readCursor, toPage } from './paging';
 import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
 
 const given = sql.placeholder;
 const commentKey = z.tuple([instant.transform((value) => new Date(value)), idField]);
-const beforeAll = ['infinity', '00000000-0000-0000-0000-000000000000'];
+const beforeAll = ['infinity', LOWEST_ID];
 
 interface PhotoHome {
   groupId: string;

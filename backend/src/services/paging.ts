@@ -1,7 +1,7 @@
-import { fieldFault } from '@porchlight/common/contracts/errors';
+import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
-import type { z } from 'zod';
-import { Refusal } from './refusal';
+import { z } from 'zod';
+import { refusedField } from './refusal';
 
 const SEPARATOR = '_';
 
@@ -28,6 +28,12 @@ export function readCursor<Key extends z.ZodTuple>(
 ): z.output<Key> | undefined {
   if (!cursor) return undefined;
   const parsed = key.safeParse(Buffer.from(cursor, 'base64url').toString().split(SEPARATOR));
-  if (!parsed.success) throw new Refusal(400, 'invalid', { fields: { cursor: fieldFault('badValue') } });
+  if (!parsed.success) throw refusedField('cursor', 'badValue');
   return parsed.data;
 }
+
+/** Fills the id's place in the sort key that a first page starts from. */
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
+/** The sort key of most lists. */
+export const byTimeAndId = z.tuple([instant, id]);

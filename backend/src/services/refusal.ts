@@ -1,4 +1,4 @@
-import type { ErrorBody, ErrorCode } from '@porchlight/common/contracts/errors';
+import { fieldFault, type ErrorBody, type ErrorCode } from '@porchlight/common/contracts/errors';
 import type { z } from 'zod';
 
 const MOST_FIELDS_REPORTED = 20;
@@ -28,3 +28,6 @@ export function found<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined) throw new Refusal(404, 'notFound');
   return value;
 }
+
+export const refusedField = (field: string, code: ErrorCode): Refusal =>
+  new Refusal(400, 'invalid', { fields: { [field]: fieldFault(code) } });

@@ -94,3 +94,17 @@ export async function endSession(context: Context, tokenHash: string): Promise<v
 export async function forgetOldSessions({ db, clock }: Context): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }
+
+const sessionEnds = prepared((db) =>
+  db
+    .select({ id: sessions.id, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
+    .prepare('session_ends'),
+);
+
+/** When each of these sessions ends, in milliseconds. A revoked one is left out. */
+export async function endsOfSessions({ db }: Context, sessionIds: string[]): Promise<Map<string, number>> {
+  const rows = await sessionEnds(db).execute({ sessionIds });
+  return new Map(rows.map(({ id, expiresAt }) => [id, expiresAt.getTime()]));
+}

@@ -8,13 +8,14 @@ import { eventExceptions, personalEvents } from '../../models/events';
 import { memberships } from '../../models/groups';
 import { posts } from '../../models/posts';
 import { exceptionsWhere, SHORT_REACH } from '../events/store';
+import { LOWEST_ID } from '../paging';
 import type { Window } from '../repeats/occurrences';
 import type { ListedEvent } from './personalEntry';
 
 type EventKey = [reachFrom: number, id: string];
 export type EventInWindow = ListedEvent & { reachFrom: number; stories: string[] | null };
 
-const BEFORE_ALL: EventKey = [Number.MIN_SAFE_INTEGER, '00000000-0000-0000-0000-000000000000'];
+const BEFORE_ALL: EventKey = [Number.MIN_SAFE_INTEGER, LOWEST_ID];
 const LONGEST_TURN_MS = 10;
 
 const {

@@ -12,6 +12,7 @@ import type { EventContent, Exception, StoredEvent } from '../../models/eventSha
 import { announceChange } from '../announce';
 import { found, Refusal } from '../refusal';
 import { END_OF_TIME } from '../repeats/wallClock';
+import { UserQueues } from '../UserQueues';
 
 export const SHORT_REACH = 10 * DAY;
 
@@ -31,7 +32,7 @@ export const exceptionsWhere = (condition?: SQL): SQL<Exception[]> => sql`
     from ${eventExceptions} where ${and(eq(eventExceptions.eventId, personalEvents.id), condition)}
   ) end`;
 
-const queues = new Map<string, Promise<unknown>>();
+const writes = new UserQueues(1);
 
 /**
  * One user's writes take turns, so that none works from a stale series or slips past a cap.
@@ -42,20 +43,14 @@ export function changeCalendar<Result>(
   userId: string,
   change: (tx: Queries) => Promise<Result>,
 ): Promise<Result> {
-  const write = (): Promise<Result> =>
+  return writes.run(userId, () =>
     db.transaction(async (tx) => {
       await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`calendar ${userId}`}, 0))`);
       const result = await change(tx);
       await announceChange(tx, { userId }, 'calendar');
       return result;
-    });
-  const turn: Promise<Result> = Promise.resolve(queues.get(userId))
-    .then(write, write)
-    .finally(() => {
-      if (queues.get(userId) === turn) queues.delete(userId);
-    });
-  queues.set(userId, turn);
-  return turn;
+    }),
+  );
 }
 
 const wholeEvent = { ...storedColumns, exceptions: exceptionsWhere() };

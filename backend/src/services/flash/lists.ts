@@ -19,14 +19,12 @@ import { media } from '../../models/media';
 import { admit } from '../access';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { byTimeAndId, LOWEST_ID, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 
 const { pageSize } = flashLimits;
 const { placeholder } = sql;
-const NO_ID = '00000000-0000-0000-0000-000000000000';
 
-const listKey = z.tuple([instant, id]);
 /** A photo's place in its roll, then the roll's place among the others. */
 const gridKey = z.tuple([instant, id, instant, id]);
 
@@ -109,7 +107,7 @@ export async function listFlashPhotos(
   { groupId, profileId, cursor }: Parsed<typeof flashApi.list>['query'],
 ): Promise<Page<Outgoing<FlashPhoto>>> {
   await admit(context, viewer, { groupId });
-  const [expiresAt, lastId] = readCursor(listKey, cursor) ?? ['infinity', NO_ID];
+  const [expiresAt, lastId] = readCursor(byTimeAndId, cursor) ?? ['infinity', LOWEST_ID];
   const query = (profileId ? photosOfProfile : photosOfGroup)(context.db);
   const rows = await query.execute({ groupId, profileId, expiresAt, id: lastId, now: context.clock.now() });
   return toPage(rows, pageSize, (last) => [last.expiresAt, last.id]);
@@ -122,7 +120,8 @@ export async function listFlashByUploader(
 ): Promise<Outgoing<GridPage>> {
   await admit(context, viewer, { groupId });
   const now = context.clock.now();
-  const [expiresAt, lastId = NO_ID, rollEndsAt, profileId = NO_ID] = readCursor(gridKey, cursor) ?? [];
+  const [expiresAt, lastId = LOWEST_ID, rollEndsAt, profileId = LOWEST_ID] =
+    readCursor(gridKey, cursor) ?? [];
   const reached = rollEndsAt ? Date.parse(rollEndsAt) : Infinity;
   const ahead = (await rollsOfGroup(context.db).execute({ groupId, now }))
     .filter(({ uploader, endsAt }) => +endsAt < reached || (+endsAt === reached && uploader.id <= profileId))

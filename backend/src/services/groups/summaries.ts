@@ -1,9 +1,8 @@
-import { id, instant } from '@porchlight/common/contracts/fields';
 import { groupLimits, type GroupSummary } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../../context';
+import { iso, jsonOf } from '../../database/json';
 import { prepared } from '../../database/prepared';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships, profiles } from '../../models/groups';
@@ -12,17 +11,13 @@ import { posts } from '../../models/posts';
 import { users } from '../../models/users';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { byTimeAndId, LOWEST_ID, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 import { profileInUse } from './profileInUse';
 import { unread } from './unread';
 
 // Inside a subquery the value cannot sway the planner, so PostgreSQL plans this long query only once.
 const now = sql`(select ${sql.placeholder('now')}::timestamptz)`;
-
-/** Inside JSON, PostgreSQL would write an instant in its own zone. */
-const iso = (moment: SQLWrapper): SQL =>
-  sql`to_char(${moment} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 const optionEnd = sql`(${pollOptions.start} + ${pollOptions.durationMin} * interval '1 minute')`;
 
@@ -36,9 +31,7 @@ const confirmedOptions = sql`${pollOptions} where ${pollOptions.groupId} = ${gro
 export const memberCount = sql<number>`(select count(*)::int from ${memberships} where ${memberships.groupId} = ${groups.id})`;
 
 const faces = sql<GroupSummary['faces']>`to_json(array(
-  select json_build_object(
-    'id', ${profiles.id}, 'userId', ${profiles.userId},
-    'nickname', ${profiles.nickname}, 'avatarMediaId', ${profiles.avatarMediaId})
+  select ${jsonOf(authorColumns)}
   from ${memberships}
   join ${users} on ${users.id} = ${memberships.userId}
   join ${profiles} on ${profiles.id} = ${profileInUse}
@@ -114,15 +107,14 @@ const summariesAfter = prepared((db) =>
     .prepare('group_summaries'),
 );
 
-const sortKey = z.tuple([instant, id]);
-const beforeAll = ['-infinity', '00000000-0000-0000-0000-000000000000'];
+const beforeAll = ['-infinity', LOWEST_ID];
 
 export async function listGroups(
   { db, clock }: Context,
   viewer: Viewer,
   cursor?: string,
 ): Promise<Outgoing<Page<GroupSummary>>> {
-  const [joinedAt, groupId] = readCursor(sortKey, cursor) ?? beforeAll;
+  const [joinedAt, groupId] = readCursor(byTimeAndId, cursor) ?? beforeAll;
   const rows = await summariesAfter(db).execute({
     userId: viewer.id,
     now: clock.now().toISOString(),

@@ -1,19 +1,15 @@
-import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { pollLimits, type Meetup } from '@porchlight/common/contracts/polls';
 import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
 import { groups, memberships } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { byTimeAndId, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 
 type Listing = (context: Context, viewer: Viewer, cursor?: string) => Promise<Page<Outgoing<Meetup>>>;
-
-const sortKey = z.tuple([instant, id]);
 
 const most = sql.raw(String(pollLimits.meetupsPerPage + 1));
 
@@ -54,7 +50,7 @@ function listingOf(name: string, { from, where, key }: Choice): Listing {
       .orderBy(pollOptions.start, pollOptions.id),
   );
   return async ({ db, clock }, viewer, cursor) => {
-    const [after, optionId = null] = readCursor(sortKey, cursor) ?? [];
+    const [after, optionId = null] = readCursor(byTimeAndId, cursor) ?? [];
     const start = after ? new Date(after).toISOString() : '-infinity';
     const rows = await query(db).execute({
       userId: viewer.id,

@@ -1,11 +1,10 @@
-import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { pollLimits, type Poll, type PollOption, type SharedPoll } from '@porchlight/common/contracts/polls';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
+import { iso } from '../../database/json';
 import { prepared } from '../../database/prepared';
 import { chatMessages, pollReads } from '../../models/chat';
 import { memberships, profiles } from '../../models/groups';
@@ -13,7 +12,7 @@ import { pollOptions, polls, votes } from '../../models/polls';
 import { admit, type Admission, type Right } from '../access';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { byTimeAndId, readCursor, toPage } from '../paging';
 import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 
@@ -24,7 +23,7 @@ const viewerId = sql.placeholder('userId');
 const options = sql<PollOption[]>`(
   select json_agg(json_build_object(
     'id', ${pollOptions.id},
-    'start', to_char(${pollOptions.start} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'start', ${iso(pollOptions.start)},
     'durationMin', ${pollOptions.durationMin},
     'place', ${pollOptions.place},
     'counts', tally.counts,
@@ -148,15 +147,13 @@ export async function getPoll(context: Context, viewer: Viewer, pollId: string):
   return (await admit(context, viewer, poll)).record;
 }
 
-const sortKey = z.tuple([instant, id]);
-
 export async function listPolls(
   context: Context,
   viewer: Viewer,
   { groupId, cursor }: { groupId: string; cursor?: string },
 ): Promise<Page<Outgoing<Poll>>> {
   await admit(context, viewer, { groupId });
-  const [before, pollId = null] = readCursor(sortKey, cursor) ?? [];
+  const [before, pollId = null] = readCursor(byTimeAndId, cursor) ?? [];
   const createdAt = before ? new Date(before).toISOString() : 'infinity';
   const rows = await pollsOfGroup(context.db).execute({ groupId, userId: viewer.id, createdAt, pollId });
   return toPage(rows, limits.pageSize, (poll) => [poll.createdAt, poll.id]);

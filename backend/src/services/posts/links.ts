@@ -1,9 +1,8 @@
-import { fieldFault } from '@porchlight/common/contracts/errors';
 import type { PostContent } from '@porchlight/common/contracts/posts';
 import type { Context } from '../../context';
 import type { posts } from '../../models/posts';
 import { getEntry } from '../calendar/oneEntry';
-import { Refusal } from '../refusal';
+import { Refusal, refusedField } from '../refusal';
 import { dateOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 
@@ -46,7 +45,7 @@ export async function resolveLink(
   if (!kind && !id && !linkedOccurrenceStart) return noLink;
   if (!kind || !id) {
     const missing = kind ? 'linkedEntryId' : 'linkedEntryType';
-    throw new Refusal(400, 'invalid', { fields: { [missing]: fieldFault('required') } });
+    throw refusedField(missing, 'required');
   }
   const name = { kind, id, occurrenceStart: linkedOccurrenceStart ?? undefined };
   const entry = await getEntry(context, viewer, name).catch((error: unknown) => {

@@ -13,13 +13,12 @@ import { postPhotos, posts } from '../../models/posts';
 import { admit } from '../access';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { LOWEST_ID, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 import { photoColumns, summaryColumns } from './columns';
 import { occurrenceKey } from './links';
 
 const PHOTOS_PER_PAGE = 60;
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 const given = sql.placeholder;
 const moment = instant.transform((value) => new Date(value));

@@ -1,7 +1,8 @@
 import type { Author } from '@porchlight/common/contracts/author';
 import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { jsonOf } from '../../database/json';
 import { prepared } from '../../database/prepared';
 import { preparedRows } from '../../database/preparedRows';
 import { profiles } from '../../models/groups';
@@ -12,11 +13,6 @@ import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
 import type { Viewer } from '../sessions';
 import { headColumns, photoColumns, unlessPersonal } from './columns';
-
-function jsonOf(columns: Record<string, SQLWrapper>): SQL {
-  const pairs = Object.entries(columns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-}
 
 const postById = preparedRows('post_by_id', (db) =>
   db

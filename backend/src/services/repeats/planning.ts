@@ -1,9 +1,8 @@
-import { fieldFault, type ErrorCode } from '@porchlight/common/contracts/errors';
 import type { EventFields } from '@porchlight/common/contracts/events';
 import type { Frequency, Repeat } from '@porchlight/common/contracts/repeat';
 import { DAY, SECOND } from '@porchlight/common/durations';
 import type { Recurrence, Timing } from '../../models/eventShapes';
-import { Refusal } from '../refusal';
+import { refusedField } from '../refusal';
 import { ruleOf } from './ruleText';
 import { expandRule, lastOfCount, seekSlots } from './slots';
 import { dateOf, midnightOf, timeOfDay } from './wallClock';
@@ -12,9 +11,6 @@ import { dateOf, midnightOf, timeOfDay } from './wallClock';
 export const LONGEST_REPEATED = 366 * DAY;
 
 const periodDays: Record<Frequency, number> = { daily: 1, weekly: 7, monthly: 31, yearly: 366 };
-
-export const refusedField = (field: string, code: ErrorCode): Refusal =>
-  new Refusal(400, 'invalid', { fields: { [field]: fieldFault(code) } });
 
 /** Times are kept to the second, as calendar files hold them. */
 export function readTiming({ allDay, ...moments }: Pick<EventFields, keyof Timing>): Timing {

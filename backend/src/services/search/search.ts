@@ -1,15 +1,13 @@
-import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import type { Hit, SearchRequest } from '@porchlight/common/contracts/search';
 import { limits } from '@porchlight/common/limits';
 import { eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import { memberships } from '../../models/groups';
 import { admit, requirePremium } from '../access';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { byTimeAndId, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 import { findCandidates, type Candidate } from './candidates';
 import { findTerm, parseQuery, type SearchQuery } from './query';
@@ -18,8 +16,6 @@ import { fold } from './words';
 
 /** Bounds one request's work when candidates keep failing the exact check. The cursor carries on from there. */
 const MOST_ROUNDS = 10;
-
-const sortKey = z.tuple([instant, id]);
 
 function asHit(candidate: Candidate, query: SearchQuery): Outgoing<Hit> | undefined {
   const { kind, id, groupId, pollId, title, text, author, at } = candidate;
@@ -71,7 +67,10 @@ export async function search(
   if (query.terms.length === 0 || groupIds.length === 0) return page;
 
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const [beforeAt, beforeId] = readCursor(sortKey, page.nextCursor ?? cursor) ?? ['infinity', viewer.id];
+    const [beforeAt, beforeId] = readCursor(byTimeAndId, page.nextCursor ?? cursor) ?? [
+      'infinity',
+      viewer.id,
+    ];
     const rows = await findCandidates(context.db, request.kind ?? 'all', {
       tsquery: query.tsquery,
       groupIds,

@@ -1,6 +1,7 @@
 import { mediaLimits } from '@porchlight/common/contracts/media';
 import axios from 'axios';
-import type { ServerAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import type { PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import type { ServerAnswer } from '../serverAnswer';
 import { downloadBlob } from './downloadBlob';
 import { keepBlob } from './keptBlobs';
 import { shrinkBlob } from './shrinkBlob';

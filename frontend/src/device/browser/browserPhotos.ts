@@ -1,4 +1,5 @@
-import type { ServerAnswer, PhotoRequest, Photos } from '../photos';
+import type { PhotoRequest, Photos } from '../photos';
+import type { ServerAnswer } from '../serverAnswer';
 import { BrowserImage } from './BrowserImage';
 import { BrowserPhoto } from './BrowserPhoto';
 import { chooseFiles } from './chooseFiles';

@@ -3,7 +3,8 @@ import { File, UploadType } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { Image } from 'react-native';
 import { Image as Compressor } from 'react-native-compressor';
-import type { ServerAnswer, PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import type { PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
+import type { ServerAnswer } from '../serverAnswer';
 import { copiesFolder, copyFile, deleteIfThere } from './photoFolders';
 import { kindOf } from './photoKind';
 
