@@ -3,6 +3,7 @@ import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { addEvent } from '../support/calendar';
 import { startPoll } from '../support/polls';
+import { publish } from '../support/posts';
 import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 
@@ -71,6 +72,15 @@ test('in New York, a meetup planned in Seoul goes from dashed to confirmed to go
   await page.reload();
   await expect(button(page, /^Long call/)).toBeVisible();
   await expect(page.getByText('Day off')).toHaveCount(0);
+
+  await publish(jin, group.id, {
+    title: 'Long call, retold',
+    linkedEntryType: 'meetup',
+    linkedEntryId: call.id,
+  });
+  await button(page, /^Long call/).click();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('retold');
+  await button(page, 'Back').click();
 
   await jin.call(membersApi.remove, { params: { id: group.id, userId: mo.id } });
   await expect(page.getByText('Long call')).toHaveCount(0);

@@ -42,7 +42,8 @@ export function usePurgeOfLeftGroups(): void {
     for (const { queryKey } of client.getQueryCache().findAll({ predicate }))
       void client.resetQueries({ queryKey, exact: true });
     // These mix several groups' words, and the image cache cannot drop single pictures.
-    for (const topic of ['search', 'notifications']) void client.resetQueries({ queryKey: [topic] });
+    for (const topic of ['search', 'notifications', 'posts'])
+      void client.resetQueries({ queryKey: [topic, null] });
     void photos.forgetSeen();
   }, [groups, client, navigation, photos]);
 }
