@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 export const SHEET_MOTION = { duration: 180, easing: Easing.out(Easing.cubic) };
 
-const HANDLE_HEIGHT = 20;
+export const HANDLE_HEIGHT = 20;
 
 export interface SheetPanelProps {
   title: string;

@@ -1,4 +1,4 @@
-import { normalized } from '@porchlight/common/contracts/fields';
+import { firstCharacters, normalized } from '@porchlight/common/contracts/fields';
 
 /** Letters that Unicode does not split into a base and an accent. */
 const plainLetters: Record<string, string> = {
@@ -48,7 +48,7 @@ export interface Lexeme {
 export function* lexemesOf(folded: string): Generator<Lexeme> {
   for (const [text, cjkRun, word] of folded.matchAll(piece)) {
     if (!cjkRun) {
-      yield { text: Array.from(text).slice(0, LONGEST_WORD).join(''), isWord: word !== undefined };
+      yield { text: firstCharacters(text, LONGEST_WORD), isWord: word !== undefined };
       continue;
     }
     let previous = '';

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text';
+import { Caption } from '../../../components/Caption';
 import { NotHereYet } from '../../../components/NotHereYet';
 import { space } from '../../../theme/scales';
 
@@ -17,9 +17,7 @@ export function EntrySection({ caption, query, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.section}>
-      <Text role="heading" aria-level={2} kind="caption">
-        {caption}
-      </Text>
+      <Caption>{caption}</Caption>
       {query.data === undefined ? (
         <NotHereYet
           error={query.error}

@@ -3,14 +3,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../../components/feedback';
+import { confirm, showFault, showToast } from '../../../components/feedback';
 import { IconButton } from '../../../components/IconButton';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
 import { useImports, useRemoveImport } from '../../../services/calendarFiles';
 import { useDates } from '../../../utils/dates';
-import { describeFault } from '../../../utils/faults';
 import { RetryRow } from './RetryRow';
 
 const atTheEdge = { margin: -10 };
@@ -31,7 +30,7 @@ export function ImportList(): ReactNode {
     if (!agreed) return;
     removal.mutate(id, {
       onSuccess: () => showToast(t('events.imports.removed')),
-      onError: (fault) => showToast(describeFault(fault)),
+      onError: showFault,
     });
   }
 

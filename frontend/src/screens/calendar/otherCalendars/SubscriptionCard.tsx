@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
@@ -6,7 +5,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { confirm, showToast } from '../../../components/feedback';
+import { copyText } from '../../../components/copyText';
+import { confirm, showFault } from '../../../components/feedback';
 import { openAddress } from '../../../components/openAddress';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
@@ -15,7 +15,6 @@ import { Text } from '../../../components/Text';
 import { useSubscription, useSwitchSubscription } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
-import { describeFault } from '../../../utils/faults';
 import { RetryRow } from './RetryRow';
 
 export function SubscriptionCard(): ReactNode {
@@ -25,7 +24,7 @@ export function SubscriptionCard(): ReactNode {
   const { data: address, mutate, isPending } = useSwitchSubscription();
   const since = data?.createdAt;
 
-  const turn = (on: boolean): void => mutate(on, { onError: (fault) => showToast(describeFault(fault)) });
+  const turn = (on: boolean): void => mutate(on, { onError: showFault });
 
   async function revoke(then: 'off' | 'renew'): Promise<void> {
     const agreed = await confirm({
@@ -35,11 +34,6 @@ export function SubscriptionCard(): ReactNode {
       danger: true,
     });
     if (agreed) turn(then === 'renew');
-  }
-
-  async function copy(text: string): Promise<void> {
-    const copied = await setStringAsync(text).catch(() => false);
-    showToast(t(copied ? 'events.subscription.copied' : 'errors.deviceFault'));
   }
 
   const shown = since ? address : undefined;
@@ -66,7 +60,7 @@ export function SubscriptionCard(): ReactNode {
           glyph={Copy}
           label={t('events.subscription.copy')}
           trailing={null}
-          onPress={() => copy(shown)}
+          onPress={() => copyText(shown, t('events.subscription.copied'))}
         />
       )}
       {shown && (

@@ -8,14 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
-import { SheetPanel } from '../../../components/SheetPanel';
+import { HANDLE_HEIGHT, SheetPanel } from '../../../components/SheetPanel';
 import { space } from '../../../theme/scales';
 import { runAndOfferUndo } from './offerUndo';
 import { PhotoControls } from './PhotoControls';
 import { useDraftSession, useEditing } from '../sessionContext';
 import { useBackToClose } from '../useBackToClose';
-
-const HANDLE_HEIGHT = 20;
 
 /** It is not modal: the page above it still scrolls, and a tap there picks another photo or goes back to writing. */
 export function PhotoSheet(): ReactNode {

@@ -5,6 +5,7 @@ import { useController, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Caption } from '../../../components/Caption';
 import { showToast } from '../../../components/feedback';
 import { FormField } from '../../../components/FormField';
 import { InlineError } from '../../../components/InlineError';
@@ -74,9 +75,7 @@ export function PlanFields(source: PlanSource): ReactNode {
           returnKeyType="done"
         />
         <View style={styles.days}>
-          <Text role="heading" aria-level={2} kind="caption">
-            {t('meetups.editor.days')}
-          </Text>
+          <Caption>{t('meetups.editor.days')}</Caption>
           <Text role={lacksDays ? 'alert' : undefined} kind="meta" tone={lacksDays ? 'danger' : 'muted'}>
             {t(lacksDays ? 'errors.noDayPicked' : 'meetups.editor.daysHint')}
           </Text>
@@ -87,9 +86,7 @@ export function PlanFields(source: PlanSource): ReactNode {
             onToggle={toggleDay}
           />
         </View>
-        <Text role="heading" aria-level={2} kind="caption">
-          {t('meetups.editor.timeAndPlace')}
-        </Text>
+        <Caption>{t('meetups.editor.timeAndPlace')}</Caption>
         <SettingFields setting={usual} onChange={(changes) => setUsual({ ...usual, ...changes })} />
         <View
           onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.y)}
