@@ -1,46 +1,57 @@
 import type { SignedIn } from '@porchlight/common/contracts/signIn';
 import type { ComponentType } from 'react';
+import type { AppleSignIn } from './appleSignIn';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimeInputProps } from './dateTimeInput';
-import type { Files } from './files';
+import type { DeviceCalendar } from './deviceCalendar';
 import type { EditorHost } from './editor';
+import type { Files } from './files';
+import type { Links } from './links';
 import type { Photos } from './photos';
 import type { PushReceiver } from './pushReceiver';
-import type { TintSystem } from './tintSystem';
-import type { OpenSocket } from './socket';
-import type { TokenVault } from './tokenVault';
-import type { DeviceCalendar } from './deviceCalendar';
 import type { Reminders } from './reminders';
-import type { AppleSignIn } from './appleSignIn';
-import type { Links } from './links';
+import type { OpenSocket } from './socket';
 import type { SwitchProps } from './switch';
+import type { TintSystem } from './tintSystem';
+import type { TokenVault } from './tokenVault';
 import type { WebPage } from './webPage';
 
-/** What the app needs from outside. An entry point builds it and hands it in. */
-export interface Device {
+/** Phones and browsers both have these. */
+interface Essentials {
   serverUrl: string;
   openSocket: OpenSocket;
   tokenVault: TokenVault;
-  photos: Photos;
   links: Links;
-  webPage?: WebPage;
-  /** Opens the system's share sheet. Some browsers have none. */
-  share?(text: string): Promise<void>;
-  appleSignIn?: AppleSignIn;
-  /** Further ways in, drawn below the sign-in form. */
-  OtherSignIn?: ComponentType<{ onSignedIn(signedIn: SignedIn): Promise<void> }>;
-  /** The day that weeks start on here, from 0 for Sunday. */
-  firstWeekday(): number;
-  calendar?: DeviceCalendar;
+  photos: Photos;
   files: Files;
-  reminders?: Reminders;
+  editor: EditorHost;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   Switch: ComponentType<SwitchProps>;
+  /** The day that weeks start on here, from 0 for Sunday. */
+  firstWeekday(): number;
   tintSystem: TintSystem;
-  /** Without it, the paywall says that purchases are not available. */
-  billingFor?(userId: string): Billing;
-  editor: EditorHost;
+}
+
+/** Where one is missing, the screen says so or leaves its control out. */
+interface PlatformExtras {
+  /** Opens the system's share sheet. */
+  share?(text: string): Promise<void>;
+  appleSignIn?: AppleSignIn;
+  calendar?: DeviceCalendar;
+  reminders?: Reminders;
+  webPage?: WebPage;
+}
+
+/** A build has these only when it is given them. */
+interface BuildServices {
   crashReporter?: CrashReporter;
   push?: PushReceiver;
+  /** Without it, the paywall says that purchases are not available. */
+  billingFor?(userId: string): Billing;
+  /** Further ways in, drawn below the sign-in form. */
+  OtherSignIn?: ComponentType<{ onSignedIn(signedIn: SignedIn): Promise<void> }>;
 }
+
+/** What the app needs from outside. An entry point builds it and hands it in. */
+export type Device = Essentials & PlatformExtras & BuildServices;

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { statusOf } from '../utils/faults';
+import { isMissing } from '../utils/faults';
 import { userKey } from '../utils/userStorage';
 import { firstPages } from './queries';
 
@@ -52,7 +52,7 @@ export function storedCacheOf(
     buster: Constants.expoConfig?.version ?? '',
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && statusOf(state.error) !== 404 && !meta?.memoryOnly,
+        state.data !== undefined && !isMissing(state.error) && !meta?.memoryOnly,
     },
     persister: createAsyncStoragePersister({
       key: cacheKey(userId),

@@ -1,35 +1,35 @@
 import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
-import { BrowserSwitch } from './BrowserSwitch';
 import { browserFiles } from './browserFiles';
-import { browserPhotos } from './browserPhotos';
-import { tintBrowser } from './tintBrowser';
-import { openBrowserSocket } from './openBrowserSocket';
-import { browserEditor } from './editor';
-import { webTokenVault } from './webTokenVault';
-import { browserFirstWeekday } from './firstWeekday';
 import { browserLinks } from './browserLinks';
 import { browserPage } from './browserPage';
-import { answerChoiceKey } from './choiceKeys';
+import { browserPhotos } from './browserPhotos';
 import { browserShare } from './browserShare';
+import { BrowserSwitch } from './BrowserSwitch';
+import { answerChoiceKey } from './choiceKeys';
+import { browserEditor } from './editor';
+import { browserFirstWeekday } from './firstWeekday';
+import { openBrowserSocket } from './openBrowserSocket';
+import { tintBrowser } from './tintBrowser';
+import { webTokenVault } from './webTokenVault';
 
 export function browserDevice(serverUrl: string): Device {
   document.addEventListener('keydown', answerChoiceKey);
   return {
     serverUrl,
-    tintSystem: tintBrowser,
     openSocket: openBrowserSocket,
     tokenVault: webTokenVault,
-    photos: browserPhotos,
     links: browserLinks,
-    webPage: browserPage,
-    share: browserShare,
-    firstWeekday: browserFirstWeekday,
+    photos: browserPhotos,
     files: browserFiles,
-    crashReporter: sentryReporter(),
     editor: browserEditor,
-    Switch: BrowserSwitch,
     DateTimeInput: BrowserDateTimeInput,
+    Switch: BrowserSwitch,
+    firstWeekday: browserFirstWeekday,
+    tintSystem: tintBrowser,
+    share: browserShare,
+    webPage: browserPage,
+    crashReporter: sentryReporter(),
   };
 }
