@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { capitalised } from '../../utils/capitalised';
 import { useDates } from '../../utils/dates';
 import { addMonths, canShow, firstDayOf } from '../../utils/days';
+import { capitalised } from '../../utils/words';
 
 interface Props {
   month: string;

@@ -13,10 +13,10 @@ import { Touchable } from '../../components/Touchable';
 import { usePageTitle } from '../../components/useWebPage';
 import { Bell } from '../../features/inbox/Bell';
 import { space, TOUCH_SIZE, typeScale } from '../../theme/scales';
-import { capitalised } from '../../utils/capitalised';
 import { useColumnWidth } from '../../utils/columnWidth';
 import { useDates } from '../../utils/dates';
 import { yearOf } from '../../utils/days';
+import { capitalised } from '../../utils/words';
 import { MonthJumper } from './MonthJumper';
 
 interface Props {

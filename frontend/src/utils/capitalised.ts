@@ -1,2 +1,0 @@
-/** For a date that stands alone, since Polish and Spanish write months and weekdays in lower case. */
-export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
