@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo, type ReactNode } from 'react';
-import { PostScreen } from '../screens/blog/PostScreen';
+import { PostScreen } from '../screens/blog/post/PostScreen';
 import { EntryScreen } from '../screens/calendar/entry/EntryScreen';
 import { EventEditorScreen } from '../screens/calendar/eventEditor/EventEditorScreen';
 import { OtherCalendarsScreen } from '../screens/calendar/otherCalendars/OtherCalendarsScreen';

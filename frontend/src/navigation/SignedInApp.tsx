@@ -3,7 +3,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { usePalette } from '../contexts/palette';
-import { WaitingInvite } from '../screens/groups/WaitingInvite';
+import { WaitingInvite } from '../screens/groups/joining/WaitingInvite';
 import { LinkOverApp } from '../screens/signIn/LinkOverApp';
 import { NameStep } from '../screens/signIn/NameStep';
 import { useMe } from '../services/me';

@@ -16,7 +16,7 @@ import { Bell } from '../../features/inbox/Bell';
 import { space } from '../../theme/scales';
 import { useNow } from '../../utils/serverClock';
 import { GroupCover } from './GroupCover';
-import { JoinSheet } from './JoinSheet';
+import { JoinSheet } from './joining/JoinSheet';
 import { NewGroupSheet } from './NewGroupSheet';
 import { useLiveGroups } from './useLiveGroups';
 import { VoteBanners } from './VoteBanners';

@@ -1,9 +1,9 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import { invitePath } from '@porchlight/common/rules/links';
 import { useTranslation } from 'react-i18next';
-import { copyText } from '../../components/copyText';
-import { showFault } from '../../components/feedback';
-import { useDevice } from '../../contexts/device';
+import { copyText } from '../../../components/copyText';
+import { showFault } from '../../../components/feedback';
+import { useDevice } from '../../../contexts/device';
 
 interface InviteSharing {
   copy(): void;

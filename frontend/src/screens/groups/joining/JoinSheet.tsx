@@ -4,12 +4,12 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useLookUpInvite } from '../../services/groups';
-import { describeFault } from '../../utils/faults';
+import { Button } from '../../../components/Button';
+import { FormField } from '../../../components/FormField';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useLookUpInvite } from '../../../services/groups';
+import { describeFault } from '../../../utils/faults';
 import { Invitation } from './Invitation';
 
 interface Props {

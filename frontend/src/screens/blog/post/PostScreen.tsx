@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, type ReactNode } from 'react';
-import { Header } from '../../components/Header';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { PaletteProvider, useAppPalette } from '../../contexts/palette';
-import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
-import { listedPost, usePost } from '../../services/posts';
-import { paletteOf } from '../../theme/palettes';
-import { isMissing } from '../../utils/faults';
-import { toGroup, type ScreenProps } from '../../utils/routes';
+import { Header } from '../../../components/Header';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { PaletteProvider, useAppPalette } from '../../../contexts/palette';
+import { PhotoViewer } from '../../../features/photoViewer/PhotoViewer';
+import { listedPost, usePost } from '../../../services/posts';
+import { paletteOf } from '../../../theme/palettes';
+import { isMissing } from '../../../utils/faults';
+import { toGroup, type ScreenProps } from '../../../utils/routes';
 import { PostMenu } from './PostMenu';
 import { PostReader } from './PostReader';
 

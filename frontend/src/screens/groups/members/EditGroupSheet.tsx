@@ -3,11 +3,11 @@ import { newGroup, type Group } from '@porchlight/common/contracts/groups';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { InlineError } from '../../components/InlineError';
-import { Sheet } from '../../components/Sheet';
-import { useUpdateGroup } from '../../services/groups';
-import { GroupFields } from './GroupFields';
+import { Button } from '../../../components/Button';
+import { InlineError } from '../../../components/InlineError';
+import { Sheet } from '../../../components/Sheet';
+import { useUpdateGroup } from '../../../services/groups';
+import { GroupFields } from '../GroupFields';
 
 interface Props {
   group: Group;

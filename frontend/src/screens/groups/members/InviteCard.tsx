@@ -4,13 +4,13 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { PaletteProvider } from '../../contexts/palette';
-import { darkPalette } from '../../theme/palettes';
-import { space } from '../../theme/scales';
-import { COVER_INK, coverStyles } from './coverStyles';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { PaletteProvider } from '../../../contexts/palette';
+import { darkPalette } from '../../../theme/palettes';
+import { space } from '../../../theme/scales';
+import { COVER_INK, coverStyles } from '../coverStyles';
 import { useInviteSharing } from './useInviteSharing';
 
 export function InviteCard({ group }: { group: Group }): ReactNode {

@@ -4,14 +4,14 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { InlineError } from '../../components/InlineError';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { useJoinGroup } from '../../services/groups';
-import { toGroup } from '../../utils/routes';
-import { COVER_INK, coverStyles } from './coverStyles';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { InlineError } from '../../../components/InlineError';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useJoinGroup } from '../../../services/groups';
+import { toGroup } from '../../../utils/routes';
+import { COVER_INK, coverStyles } from '../coverStyles';
 
 interface Props {
   inviteCode: string;

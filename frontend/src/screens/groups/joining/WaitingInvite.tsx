@@ -2,12 +2,12 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { Sheet } from '../../components/Sheet';
-import { Spinner } from '../../components/Spinner';
-import { useArrival, useDropArrival } from '../../services/arrival';
-import { useLookUpInvite } from '../../services/groups';
-import { describeFault, statusOf } from '../../utils/faults';
+import { EmptyState } from '../../../components/EmptyState';
+import { Sheet } from '../../../components/Sheet';
+import { Spinner } from '../../../components/Spinner';
+import { useArrival, useDropArrival } from '../../../services/arrival';
+import { useLookUpInvite } from '../../../services/groups';
+import { describeFault, statusOf } from '../../../utils/faults';
 import { Invitation } from './Invitation';
 
 /** Offers the invite that a link brought, once its user is signed in. */

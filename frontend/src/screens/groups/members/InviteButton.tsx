@@ -2,7 +2,7 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../../components/IconButton';
 import { useInviteSharing } from './useInviteSharing';
 
 export function InviteButton({ group }: { group: Group }): ReactNode {

@@ -9,17 +9,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { confirm, showToast } from '../../components/feedback';
-import { InlineError } from '../../components/InlineError';
-import { MenuSheet } from '../../components/MenuSheet';
-import { SettingsCard } from '../../components/SettingsCard';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useDrafts } from '../../features/drafts/useDrafts';
-import { ExportBlogRow } from '../../features/exports/ExportBlogRow';
-import { ProfileAvatar } from '../../features/people/ProfileAvatar';
-import { useDeleteGroup, useResetInvite } from '../../services/groups';
-import { useMakeOwner, useRemoveMember } from '../../services/members';
-import { space } from '../../theme/scales';
+import { confirm, showToast } from '../../../components/feedback';
+import { InlineError } from '../../../components/InlineError';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { useDrafts } from '../../../features/drafts/useDrafts';
+import { ExportBlogRow } from '../../../features/exports/ExportBlogRow';
+import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
+import { useDeleteGroup, useResetInvite } from '../../../services/groups';
+import { useMakeOwner, useRemoveMember } from '../../../services/members';
+import { space } from '../../../theme/scales';
 import { EditGroupSheet } from './EditGroupSheet';
 
 interface Props {

@@ -5,12 +5,12 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, showFault, showToast } from '../../components/feedback';
-import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
-import { useSession } from '../../contexts/session';
-import { useGroup } from '../../services/groups';
-import { useDeletePost } from '../../services/posts';
+import { confirm, showFault, showToast } from '../../../components/feedback';
+import { IconButton } from '../../../components/IconButton';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { useSession } from '../../../contexts/session';
+import { useGroup } from '../../../services/groups';
+import { useDeletePost } from '../../../services/posts';
 
 /** The author edits and deletes, and the group's owner deletes. Other readers get no menu. */
 export function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void }): ReactNode {

@@ -1,14 +1,14 @@
 import type { Post } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useMemo, type ReactNode } from 'react';
-import type { PhotoDrawing } from '../../features/post/ArticlePhotos';
-import { PostArticle } from '../../features/post/PostArticle';
-import { useGroup } from '../../services/groups';
-import { useMarkPostRead } from '../../services/posts';
-import { useOnline } from '../../utils/online';
-import { namedEntry } from '../../utils/routes';
+import type { PhotoDrawing } from '../../../features/post/ArticlePhotos';
+import { PostArticle } from '../../../features/post/PostArticle';
+import { useGroup } from '../../../services/groups';
+import { useMarkPostRead } from '../../../services/posts';
+import { useOnline } from '../../../utils/online';
+import { namedEntry } from '../../../utils/routes';
+import { PhotoButton } from '../PhotoButton';
 import { Hearts } from './Hearts';
-import { PhotoButton } from './PhotoButton';
 
 interface Props {
   post: Post;

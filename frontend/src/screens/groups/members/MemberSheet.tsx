@@ -3,13 +3,13 @@ import Crown from 'lucide-react-native/icons/crown';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../components/feedback';
-import { InlineError } from '../../components/InlineError';
-import { SettingsCard } from '../../components/SettingsCard';
-import { SettingsRow } from '../../components/SettingsRow';
-import { Sheet } from '../../components/Sheet';
-import { Spinner } from '../../components/Spinner';
-import { useMakeOwner, useRemoveMember } from '../../services/members';
+import { confirm } from '../../../components/feedback';
+import { InlineError } from '../../../components/InlineError';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { Sheet } from '../../../components/Sheet';
+import { Spinner } from '../../../components/Spinner';
+import { useMakeOwner, useRemoveMember } from '../../../services/members';
 
 interface Props {
   groupId: string;

@@ -4,12 +4,12 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { ProfileAvatar } from '../../features/people/ProfileAvatar';
-import { useDates } from '../../utils/dates';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
+import { useDates } from '../../../utils/dates';
 
 interface Props {
   member: Member;
