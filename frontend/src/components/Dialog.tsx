@@ -62,7 +62,7 @@ const useStyles = themedStyles((palette) => ({
     padding: space.gutter,
     borderRadius: radius.lg,
     borderWidth: 1,
-    borderColor: palette.hairline,
+    borderColor: palette.isDark ? palette.outline : palette.hairline,
     backgroundColor: palette.ground,
   },
   choices: { gap: space.sm, marginTop: 12 },

@@ -65,7 +65,8 @@ const useStyles = themedStyles((palette) => ({
   wrong: { borderColor: palette.danger, boxShadow: `0 0 0 1px ${palette.danger}` },
   label: {
     position: 'absolute',
-    top: 0,
+    top: space.sm,
+    transform: [{ translateY: '-50%' }],
     left: 14,
     maxWidth: '85%',
     paddingHorizontal: space.xs,

@@ -74,7 +74,7 @@ export const words = {
     saveFile: 'Save as a calendar file',
     saveFileDetail: 'An .ics file that any calendar opens',
     stories: 'Stories',
-    noStories: 'No story yet. Posts written from here will be listed here.',
+    noStories: 'No story yet. Write about it, and your post will show up here.',
     moreStories: 'Show more',
   },
   picker: {

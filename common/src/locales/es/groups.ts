@@ -33,16 +33,16 @@ export const words = {
     postToday: 'Nueva entrada hoy',
     postYesterday: 'Nueva entrada ayer',
     lastPost: 'Última entrada: {{date}}',
-    lastMet: 'Último encuentro: {{date}}',
+    lastMet: 'Última quedada: {{date}}',
   },
   vote: {
     needed: 'Falta tu voto',
     closesToday: 'cierra hoy, {{time}}',
     closesTomorrow: 'cierra mañana',
     closesOn: 'cierra el {{date}}',
-    more_one: 'Falta tu voto en {{count}} votación más',
-    more_many: 'Falta tu voto en {{count}} votaciones más',
-    more_other: 'Falta tu voto en {{count}} votaciones más',
+    more_one: 'Falta tu voto en {{count}} encuesta más',
+    more_many: 'Falta tu voto en {{count}} encuestas más',
+    more_other: 'Falta tu voto en {{count}} encuestas más',
   },
   join: {
     withCode: 'Unirse con un código',
@@ -74,7 +74,7 @@ export const words = {
     optionsFor: 'Opciones para {{name}}',
     makeOwner: 'Hacer admin',
     makeOwnerTitle: '¿Hacer admin a {{name}}?',
-    makeOwnerMessage: 'Confirmará los encuentros y gestionará el grupo. Tú sigues como miembro.',
+    makeOwnerMessage: 'Confirmará las quedadas y gestionará el grupo. Tú sigues como miembro.',
     remove: 'Quitar del grupo',
     removeTitle: '¿Quitar a {{name}}?',
     removeMessage:
@@ -86,7 +86,7 @@ export const words = {
     leave: 'Salir del grupo',
     leaveTitle: '¿Salir de {{name}}?',
     leaveMessage:
-      'Tus entradas y mensajes se quedan. Tus votos en votaciones abiertas dejan de contar. Para volver necesitarás una invitación.',
+      'Tus entradas y mensajes se quedan. Tus votos en encuestas abiertas dejan de contar. Para volver necesitarás una invitación.',
     draftsLeft_one: 'Tienes aquí {{count}} borrador sin publicar que ya no podrás abrir.',
     draftsLeft_many: 'Tienes aquí {{count}} borradores sin publicar que ya no podrás abrir.',
     draftsLeft_other: 'Tienes aquí {{count}} borradores sin publicar que ya no podrás abrir.',
@@ -94,7 +94,7 @@ export const words = {
     heir: '{{name}} pasará a ser admin.',
     delete: 'Eliminar grupo',
     deleteTitle: '¿Eliminar {{name}}?',
-    deleteMessage: 'Sus encuentros, chat, fotos y blog se eliminarán para todos. No se puede deshacer.',
+    deleteMessage: 'Sus quedadas, chat, fotos y blog se eliminarán para todos. No se puede deshacer.',
   },
   profiles: {
     title: 'Perfiles',

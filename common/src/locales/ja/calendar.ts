@@ -32,7 +32,7 @@ export const words = {
     showAll: 'すべて表示',
   },
   entries_other: '予定{{count}}件',
-  hasStory: '記事あり',
+  hasStory: '投稿あり',
   untitled: '無題の予定',
   allDay: '終日',
   from: '{{time}}から',
@@ -52,7 +52,7 @@ export const words = {
     about: '「{{title}}」のブログを書く',
     pickGroup: 'どのグループのブログに書きますか？',
     privacy: '読む人に見えるのは、この予定のタイトルと日付だけです。',
-    noGroups: '記事はグループのブログに載ります。まずグループを作るか参加しましょう。',
+    noGroups: '投稿はグループのブログに載ります。まずグループを作るか参加しましょう。',
   },
   entry: {
     personal: '個人 · 自分だけに表示',
@@ -69,8 +69,8 @@ export const words = {
     votesAndChat: '投票とチャット',
     saveFile: 'カレンダーファイルとして保存',
     saveFileDetail: 'どのカレンダーでも開ける .ics ファイル',
-    stories: '記事',
-    noStories: 'まだ記事はありません。書いた記事はここに並びます。',
+    stories: '投稿',
+    noStories: 'まだ投稿はありません。書いた投稿はここに並びます。',
     moreStories: 'もっと見る',
   },
   picker: {

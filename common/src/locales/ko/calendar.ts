@@ -57,7 +57,7 @@ export const words = {
   entry: {
     personal: '개인 · 나만 볼 수 있어요',
     duplicate: '복제',
-    copyToDays: '다른 날짜에 복사',
+    copyToDays: '다른 날로 복사',
     free: '한가함으로 표시',
     freeDetail: '모임과 겹쳐도 표시되지 않아요.',
     days_other: '{{count}}일',

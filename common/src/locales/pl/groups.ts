@@ -43,10 +43,10 @@ export const words = {
     closesToday: 'do dziś, {{time}}',
     closesTomorrow: 'do jutra',
     closesOn: 'do {{date}}',
-    more_one: 'Jeszcze {{count}} głosowanie czeka',
-    more_few: 'Jeszcze {{count}} głosowania czekają',
-    more_many: 'Jeszcze {{count}} głosowań czeka',
-    more_other: 'Jeszcze {{count}} głosowania czekają',
+    more_one: 'Jeszcze {{count}} ankieta czeka',
+    more_few: 'Jeszcze {{count}} ankiety czekają',
+    more_many: 'Jeszcze {{count}} ankiet czeka',
+    more_other: 'Jeszcze {{count}} ankiety czekają',
   },
   join: {
     withCode: 'Dołącz z kodem',
@@ -89,7 +89,7 @@ export const words = {
     leave: 'Opuść grupę',
     leaveTitle: 'Opuścić grupę {{name}}?',
     leaveMessage:
-      'Twoje wpisy i wiadomości zostaną. Głosy w otwartych głosowaniach przestaną się liczyć. Do powrotu potrzebne będzie zaproszenie.',
+      'Twoje wpisy i wiadomości zostaną. Głosy w otwartych ankietach przestaną się liczyć. Do powrotu potrzebne będzie zaproszenie.',
     draftsLeft_one: 'Masz tu {{count}} nieopublikowany szkic, którego już nie otworzysz.',
     draftsLeft_few: 'Masz tu {{count}} nieopublikowane szkice, których już nie otworzysz.',
     draftsLeft_many: 'Masz tu {{count}} nieopublikowanych szkiców, których już nie otworzysz.',

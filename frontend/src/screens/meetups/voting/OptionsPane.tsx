@@ -14,6 +14,7 @@ import { Afterwards } from './Afterwards';
 import { DayStrip } from './DayStrip';
 import { OptionCard } from './OptionCard';
 import { PollNotice } from './PollNotice';
+import { useKeptInView } from './useKeptInView';
 import { Voters } from './Voters';
 
 interface Props {
@@ -39,6 +40,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
 
   const [focusedId, focusOn] = useState('');
   const focused = options.find(({ id }) => id === focusedId) ?? options[0];
+  const { scroller, item } = useKeptInView(focusedId);
   const vote = useCallback(
     (optionId: string, answer: Answer) => {
       // Where my day scrolls with the options, moving it would pull the buttons from under the thumb.
@@ -86,6 +88,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
     <>
       <ScrollView
         key={poll.state}
+        {...scroller}
         keyboardShouldPersistTaps="handled"
         style={[styles.options, (fit === 'oneOption' || fit === 'none') && styles.away]}
         contentContainerStyle={[styles.part, fit === 'tight' && styles.last]}
@@ -94,7 +97,9 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
         <Voters poll={poll} isVoting={stage === 'voting'} />
         {options.map((option) => (
           <Fragment key={option.id}>
-            {cardOf(option)}
+            <View ref={option === focused ? item : undefined} collapsable={false}>
+              {cardOf(option)}
+            </View>
             {fit === 'tight' && option === focused && myDay}
           </Fragment>
         ))}
