@@ -80,41 +80,44 @@ const count = literal(limits.pageSize + 1);
 const given = (name: keyof Hunt, type: string): SQL =>
   sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
-/**
- * The newest rows that hold the query's pieces. A common word fills the page from recent rows, where the
- * index would list most of the table. A rare one does not, and only then is the index read, a year at a time.
- */
-function newestMatches({ table, at, recentRows }: Source): SQL {
-  const mine = sql`${given('groupIds', 'uuid[]')}::uuid[]`;
-  const wanted = given('tsquery', 'tsquery');
-  const shelves = sql`(
-    select string_agg(quote_literal(${shelfOf(sql`mine.id`, sql`year`)}), '|')::tsquery from unnest(${mine}) mine (id))`;
-  const unseen = sql`(${at}, ${table.id}) < (${given('beforeAt', 'timestamptz')}, ${given('beforeId', 'uuid')})`;
-  const ofGroup = sql`from ${table} where ${table.groupId} = mine.id and ${unseen}`;
-  const newestFirst = sql`order by ${at} desc, ${table.id} desc`;
-  // "is true" leaves the planner no index for `older` but that of words.
-  return sql`
-    with horizon as (
-      select max(edge.at) as at from unnest(${mine}) mine (id), lateral (
-        select ${at} as at ${ofGroup} ${newestFirst} offset 1 + ${literal(recentRows)} / cardinality(${mine}) limit 1) edge),
-    recent as (
-      select found.* from unnest(${mine}) mine (id), lateral (
-        select ${table.id}, ${at} as at ${ofGroup}
-          and ${at} > coalesce((select at from horizon), '-infinity') and ${table.searchWords} @@ ${wanted}
-        ${newestFirst} limit ${count}) found),
-    older as (
-      select found.* from generate_series(
-        (select ${yearOf(sql`horizon.at`)} from horizon),
-        (select ${yearOf(sql`min((select min(${at}) ${ofGroup}))`)} from unnest(${mine}) mine (id)),
-        -1
-      ) as year, lateral (
-        select ${table.id}, ${at} as at from ${table}
-        where ${shelvedWords(table, at)} @@ (${wanted} && ${shelves})
-          and (${unseen} and ${at} <= (select at from horizon)) is true
-        ${newestFirst} limit ${count}) found
-      where (select count(*) from recent) < ${count}
-      limit ${count})
-    select * from recent union all select * from older order by at desc, id desc limit ${count}`;
+const mine = sql`${given('groupIds', 'uuid[]')}::uuid[]`;
+const myGroups = sql`unnest(${mine}) mine (id)`;
+const wanted = given('tsquery', 'tsquery');
+
+const unseen = ({ table, at }: Source): SQL =>
+  sql`(${at}, ${table.id}) < (${given('beforeAt', 'timestamptz')}, ${given('beforeId', 'uuid')})`;
+const ofGroup = (source: Source): SQL =>
+  sql`from ${source.table} where ${source.table.groupId} = mine.id and ${unseen(source)}`;
+const newestFirst = ({ table, at }: Source): SQL => sql`order by ${at} desc, ${table.id} desc`;
+const horizonOf = (kind: SQL): SQL => sql`(select at from horizons where kind = ${kind})`;
+
+/** Where a source's recent rows end. Null when it has no others. */
+const findHorizon = (source: Source, kind: SQL): SQL => sql`
+  select ${kind} as kind, max(edge.at) as at from ${myGroups}, lateral (
+    select ${source.at} as at ${ofGroup(source)} ${newestFirst(source)}
+    offset 1 + ${literal(source.recentRows)} / cardinality(${mine}) limit 1) edge`;
+
+/** A common word fills the page from recent rows, where the index would list most of the table. */
+const recentMatches = (source: Source, kind: SQL): SQL => sql`
+  select ${kind} as kind, found.* from ${myGroups}, lateral (
+    select ${source.table.id}, ${source.at} as at ${ofGroup(source)}
+      and ${source.at} > coalesce(${horizonOf(kind)}, '-infinity') and ${source.table.searchWords} @@ ${wanted}
+    ${newestFirst(source)} limit ${count}) found`;
+
+/** A rare word does not, and only then is the index read, a year at a time. */
+function olderMatches(source: Source, kind: SQL): SQL {
+  const { table, at } = source;
+  const horizon = horizonOf(kind);
+  const earliest = sql`(select min((select min(${at}) ${ofGroup(source)})) from ${myGroups})`;
+  const shelves = sql`(select string_agg(quote_literal(${shelfOf(sql`mine.id`, sql`year`)}), '|')::tsquery from ${myGroups})`;
+  // "is true" leaves the planner no index but that of words.
+  return sql`(
+    select ${kind} as kind, found.* from generate_series(${yearOf(horizon)}, ${yearOf(earliest)}, -1) as year, lateral (
+      select ${table.id}, ${at} as at from ${table}
+      where ${shelvedWords(table, at)} @@ (${wanted} && ${shelves}) and (${unseen(source)} and ${at} <= ${horizon}) is true
+      ${newestFirst(source)} limit ${count}) found
+    where (select count(*) from recent where recent.at > ${horizon}) < ${count}
+    limit ${count})`;
 }
 
 function pageOf(kinds: readonly HitKind[]): SQL {
@@ -124,9 +127,10 @@ function pageOf(kinds: readonly HitKind[]): SQL {
       sql` union all `,
     );
   return sql`(
-    with page as materialized (
-      ${each((source, kind) => sql`select ${kind} as kind, id, at from (${newestMatches(source)}) newest`)}
-      order by at desc, id desc limit ${count})
+    with horizons as materialized (${each(findHorizon)}),
+    recent as materialized (${each(recentMatches)}),
+    page as materialized (
+      select * from recent union all ${each(olderMatches)} order by at desc, id desc limit ${count})
     ${each(
       ({ table, writer, pollId, title, text }, kind) => sql`
         select page.*, ${table.groupId}, ${pollId} as poll_id, ${title} as title, ${text} as text, ${writer} as writer
