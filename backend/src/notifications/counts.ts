@@ -30,7 +30,8 @@ const byActor = (profileId: SQLWrapper): SQL =>
 const burstMessages = sql`${chatMessages}
   where ${chatMessages.groupId} = ${batches.groupId} and ${inBurst(chatMessages.sentAt)}
     and ${chatMessages.pollId} = ${batches.pollId}
-    and ${personBehind(chatMessages.profileId)} is distinct from ${batches.recipientId}`;
+    and (${chatMessages.profileId} = any(array(select own.id from ${profiles} own
+      where own.user_id = ${batches.recipientId} and own.group_id = ${batches.groupId}))) is not true`;
 
 export const burstComments = sql`${photoComments}
   where ${photoComments.postId} = ${batches.postId} and ${inBurst(photoComments.createdAt)}

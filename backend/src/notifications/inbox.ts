@@ -5,6 +5,7 @@ import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { groups } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { announceChange } from '../services/announce';
@@ -16,14 +17,17 @@ import { factColumns, pathOf, textOf } from './wording';
 
 const KEPT_FOR = 90 * DAY;
 
-const count = batchCount(sql.placeholder('now'));
+// "offset 0" has each batch counted once, instead of once to choose it and again to show it.
+const tally = sql`(select ${batchCount(sql.placeholder('now'))} as count offset 0) as tally`;
+const count = sql<number>`tally.count`;
 const isMine = eq(batches.recipientId, sql.placeholder('userId'));
 
-const inboxPage = prepared((db) =>
+const inboxPage = preparedRows('inbox_page', (db) =>
   db
     .select({ ...factColumns, count, lastAt: batches.lastAt, read: batchIsRead })
     .from(batches)
     .innerJoin(groups, eq(groups.id, batches.groupId))
+    .crossJoinLateral(tally)
     .where(
       and(
         isMine,
@@ -32,14 +36,14 @@ const inboxPage = prepared((db) =>
       ),
     )
     .orderBy(desc(batches.lastAt), desc(batches.id))
-    .limit(limits.pageSize + 1)
-    .prepare('inbox_page'),
+    .limit(limits.pageSize + 1),
 );
 
 const newestUnread = prepared((db) =>
   db
     .select({ id: batches.id })
     .from(batches)
+    .crossJoinLateral(tally)
     .where(and(isMine, not(batchIsRead), gt(count, 0)))
     .orderBy(desc(batches.lastAt))
     .limit(1)
@@ -54,8 +58,18 @@ export async function listInbox(
   const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? ['infinity', viewer.id];
   const rows = await inboxPage(db).execute({ userId: viewer.id, now: clock.now(), beforeAt, beforeId });
   const items = rows.map((row) => {
-    const { actorName, title, pollId, postId, photoId, ...shown } = row;
-    return { ...shown, text: textOf(row, viewer.language), path: pathOf(row) };
+    const { id, kind, groupId, groupName, count, lastAt, read } = row;
+    return {
+      id,
+      kind,
+      groupId,
+      groupName,
+      count,
+      lastAt,
+      read,
+      text: textOf(row, viewer.language),
+      path: pathOf(row),
+    };
   });
   return toPage(items, limits.pageSize, (item) => [item.lastAt, item.id]);
 }

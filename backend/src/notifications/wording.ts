@@ -6,7 +6,7 @@ import { groups, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { polls } from '../models/polls';
 import { posts } from '../models/posts';
-import { wordsIn } from '../services/translator';
+import { countedWords, wordsIn } from '../services/translator';
 import { burstComments } from './counts';
 
 interface Facts {
@@ -41,13 +41,9 @@ export const factColumns = {
 };
 
 export function textOf({ kind, count, groupName, actorName, title }: Facts, language: Language): string {
-  const t = wordsIn(language);
-  return t(`inbox.news.${kind}`, {
-    count,
-    title,
-    group: groupName,
-    name: actorName ?? t('general.formerMember'),
-  });
+  const name = actorName ?? wordsIn(language)('general.formerMember');
+  const values = { count, title, name, group: groupName };
+  return countedWords(language, `inbox.news.${kind}`, values);
 }
 
 export function pathOf({ kind, groupId, pollId, postId, photoId }: Facts): string {

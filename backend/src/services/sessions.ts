@@ -4,6 +4,7 @@ import type { Language } from '@porchlight/common/locales/languages';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
 import { announce } from './announce';
@@ -21,7 +22,7 @@ export interface Viewer {
   isPremium: boolean;
 }
 
-const viewerByToken = prepared((db) =>
+const viewerByToken = preparedRows('viewer_by_token', (db) =>
   db
     .select({
       viewer: {
@@ -40,8 +41,7 @@ const viewerByToken = prepared((db) =>
         eq(sessions.tokenHash, sql.placeholder('tokenHash')),
         gt(sessions.expiresAt, sql.placeholder('now')),
       ),
-    )
-    .prepare('viewer_by_token'),
+    ),
 );
 
 const termFrom = (now: Date): { renewedAt: Date; expiresAt: Date } => ({

@@ -63,16 +63,21 @@ const optionsInWindow = prepared((db) =>
     .prepare('calendar_options'),
 );
 
-function entryOf({
-  state,
-  durationMin,
-  storyCount,
-  ...option
-}: Awaited<ReturnType<typeof myOptions>>[number]): Entry {
+function entryOf(option: Awaited<ReturnType<typeof myOptions>>[number]): Entry {
+  const { id, title, optionId, place, groupId, groupName, colour, myAnswer, goingCount } = option;
+  const { state, durationMin, storyCount } = option;
   const start = option.start.toISOString();
   const confirmed = state === 'confirmed';
   return {
-    ...option,
+    id,
+    title,
+    optionId,
+    place,
+    groupId,
+    groupName,
+    colour,
+    myAnswer,
+    goingCount,
     kind: confirmed ? 'meetup' : 'option',
     occurrenceStart: start,
     start,

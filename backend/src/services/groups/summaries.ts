@@ -51,13 +51,14 @@ const lastMetAt = sql<string | null>`(
   from ${confirmedOptions} and ${pollOptions.start} < ${now} and ${optionEnd} <= ${now}
   order by ${pollOptions.start} desc limit 1)`;
 
+// "is true" keeps the planner off the index of every open poll on the server.
 const needsVote = sql<GroupSummary['needsVote']>`to_json(array(
   select json_build_object('pollId', ${polls.id}, 'title', ${polls.title}, 'deadline', ${iso(polls.deadline)})
   from ${polls}
   where ${polls.id} = any(array(
       select ${pollOptions.pollId} from ${pollOptions}
       where ${pollOptions.groupId} = ${groups.id} and ${pollOptions.start} > ${now}))
-    and ${polls.state} = 'open' and (${polls.deadline} is null or ${polls.deadline} > ${now})
+    and (${polls.state} = 'open') is true and (${polls.deadline} is null or ${polls.deadline} > ${now})
     and (
       select true from ${votes}
       where ${votes.userId} = ${memberships.userId} and ${votes.pollId} = ${polls.id} limit 1) is null
