@@ -1,12 +1,8 @@
 import { config } from 'dotenv';
 import { connectDatabase } from './database/connect';
+import { fail } from './failures';
 import { createLog } from './log';
 import { runPremiumCommand } from './services/premium/command';
-
-function fail(reason: string): never {
-  console.error(reason);
-  process.exit(1);
-}
 
 config({ quiet: true });
 

@@ -1,44 +1,77 @@
+import { SECOND } from '@porchlight/common/durations';
+import type { FastifyInstance } from 'fastify';
 import { buildApp, type Extension } from './app';
 import type { Context } from './context';
 import { migrateDatabase } from './database/migrate';
+import { causeOf, fail } from './failures';
+import type { MediaStorage } from './gateways/mediaStorage';
 import { StartupError } from './settings';
 import { startWorker } from './tasks/worker';
 
-const causeOf = (error: unknown): string => {
-  const { message, code } = error as NodeJS.ErrnoException;
-  return message || String(code);
-};
+const LONGEST_DRAIN = 25 * SECOND;
+const LONGEST_GOODBYE = 2 * SECOND;
+
+function blame(setting: string): (error: unknown) => never {
+  return (error) => {
+    throw new StartupError(`${setting} that cannot be used: ${causeOf(error)}`);
+  };
+}
+
+async function tryStorage(storage: MediaStorage): Promise<void> {
+  const name = '00-write-check';
+  await storage.put(name, Buffer.from(name));
+  await storage.remove(name);
+}
+
+/** Closing alone would wait for sleeping phones, and for connections that are kept alive after their last answer. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const timers = [
+    setInterval(() => app.server.closeIdleConnections(), 100),
+    setInterval(() => app.websocketServer.clients.forEach((socket) => socket.terminate()), LONGEST_GOODBYE),
+  ];
+  await app.close();
+  timers.forEach(clearInterval);
+}
 
 /** Migrates, listens and starts the worker. Gives back a function that drains and stops it all. */
 export async function startServer(context: Context, extend: Extension): Promise<() => Promise<void>> {
-  const { db, settings } = context;
-  await db.$client.query('select 1').catch((error: unknown) => {
-    throw new StartupError(`DATABASE_URL names a database that cannot be used: ${causeOf(error)}.`);
-  });
-  await migrateDatabase(db);
+  const { db, settings, gateways, log } = context;
+  // graphile-worker records a job's outcome without awaiting it, so a lost connection would end the process.
+  process.on('unhandledRejection', (error) => log.error({ err: error }, 'Work in the background failed'));
+
+  await migrateDatabase(db).catch(blame('DATABASE_URL names a database'));
+  await tryStorage(gateways.storage).catch(
+    blame(settings.MEDIA_DIR ? 'MEDIA_DIR names a folder' : 'The S3_* settings name a bucket'),
+  );
   const app = await buildApp(context, extend);
-  await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: unknown) => {
-    throw new StartupError(`HOST and PORT name an address that cannot be used: ${causeOf(error)}.`);
-  });
-  const worker = await startWorker(context);
+  await app.ready();
+  await app
+    .listen({ host: settings.HOST, port: settings.PORT })
+    .catch(blame('HOST and PORT name an address'));
+  const stopWorker = await startWorker(context).catch(blame('DATABASE_URL names a database'));
   return async () => {
-    await Promise.all([app.close(), worker.stop()]);
+    await Promise.all([drain(app), stopWorker()]);
     await db.$client.end();
   };
 }
 
 /** Runs an entry point until a signal stops it. A wrong setting ends it with plain words. */
-export async function runUntilStopped(start: () => Promise<() => Promise<void>>): Promise<void> {
+export async function runUntilStopped(
+  start: () => Promise<() => Promise<void>>,
+  longestDrain = LONGEST_DRAIN,
+): Promise<void> {
   let stop = async (): Promise<void> => undefined;
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (stopping ??= stop().then(() => process.exit(0))));
+    process.on(signal, () => {
+      setTimeout(fail, longestDrain, 'The server stopped with work unfinished.');
+      stopping ??= stop().then(() => process.exit(0));
+    });
   }
   try {
     stop = await start();
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
-    process.exit(1);
+    fail(error.message);
   }
 }

@@ -4,6 +4,7 @@ import { groups, memberships } from '../models/groups';
 import { notificationBatches as batches, pushTokens } from '../models/notifications';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
+import { inTime } from '../services/inTime';
 import { wantsKind } from './batches';
 import { batchCount, batchIsRead } from './counts';
 import { factColumns, pathOf, textOf } from './wording';
@@ -60,13 +61,10 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
       const { id, count, tokens } = row;
       const worthSending = row.wanted && count > 0 && !(row.kind === 'chat' && row.read);
       try {
-        if (worthSending)
-          await gateways.push?.deliver(row.userId, textOf(row, row.language), {
-            id,
-            count,
-            tokens,
-            path: pathOf(row),
-          });
+        if (worthSending && gateways.push) {
+          const batch = { id, count, tokens, path: pathOf(row) };
+          await inTime(gateways.push.deliver(row.userId, textOf(row, row.language), batch));
+        }
         await db.update(batches).set({ sent: true }).where(eq(batches.id, id));
       } catch (error) {
         log.warn({ err: error }, 'A push failed');

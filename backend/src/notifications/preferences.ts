@@ -5,6 +5,7 @@ import { memberships } from '../models/groups';
 import { kindsOff, pushTokens } from '../models/notifications';
 import { admit } from '../services/access';
 import { announceChange } from '../services/announce';
+import { inTime } from '../services/inTime';
 import { Refusal } from '../services/refusal';
 import type { Viewer } from '../services/sessions';
 
@@ -57,7 +58,8 @@ export async function registerDevice(
     await tx.delete(pushTokens).where(or(eq(pushTokens.token, token), eq(pushTokens.sessionId, sessionId)));
     await tx.insert(pushTokens).values({ sessionId, token }).onConflictDoNothing();
   });
-  await gateways.push?.register(token).catch((error: unknown) => {
+  if (!gateways.push) return;
+  await inTime(gateways.push.register(token)).catch((error: unknown) => {
     log.error({ err: error }, 'A device was not registered for pushes');
     throw new Refusal(503, 'serverFault');
   });

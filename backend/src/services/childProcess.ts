@@ -37,10 +37,12 @@ export function askChild<Result>(
 /** Runs heavy work off the event loop, in a process that can be stopped and whose memory all comes back. */
 export function runInChildProcess<Result>(job: Job, input: Serializable): Promise<Result> {
   const child = startChild(job);
-  return askChild<Result>(child, job, input).finally(() => child.kill());
+  return askChild<Result>(child, job, input).finally(() => child.kill('SIGKILL'));
 }
 
 /** The other end: a `*.process.ts` file calls this once. */
 export function answerParent<Input>(work: (input: Input) => Serializable | Promise<Serializable>): void {
+  // A signal to the whole process group must leave a draining server its children. They end with it.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
   process.on('message', async (input) => process.send?.(await work(input as Input)));
 }

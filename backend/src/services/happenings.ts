@@ -1,6 +1,4 @@
-import { later, MINUTE } from '@porchlight/common/durations';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 
 export const HAPPENING_JOB = 'happening';
@@ -22,11 +20,4 @@ export const queueing = (happeningJson: string | Placeholder): SQL =>
 /** Call it in the write's own transaction, so that the job exists exactly when the write does. */
 export async function recordHappening(queries: Queries, happening: Happening): Promise<void> {
   await queries.execute(sql`select ${queueing(JSON.stringify(happening))}`);
-}
-
-/** Frees the jobs of a server that died holding them, which the worker itself does only after four hours. */
-export async function releaseAbandonedHappenings({ db, clock }: Context): Promise<void> {
-  await db.execute(sql`select graphile_worker.force_unlock_workers(array(
-    select locked_by from graphile_worker.jobs
-    where task_identifier = ${HAPPENING_JOB} and locked_at < ${later(clock.now(), -MINUTE)}))`);
 }

@@ -1,7 +1,9 @@
 // Each export does what is due now, by the context's clock, and is safe to repeat or to run on two servers.
 export { forgetOldAttempts } from '../services/attempts';
 export { forgetOldNotifications } from '../notifications/inbox';
-export { notifyOfWhatIsDue } from './notify';
+export { recoverJobs } from './recoverJobs';
+export { tellOfDeadlines, tellOfExpiringFlash } from '../notifications/timely';
+export { deliverDuePushes } from '../notifications/delivery';
 export { returnToFirstProfiles } from '../services/groups/lapsedProfiles';
 export { forgetOldSessions } from '../services/sessions';
 export { forgetOldSignInLinks } from '../services/signIn/links';

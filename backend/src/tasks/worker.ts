@@ -1,57 +1,78 @@
-import {
-  Logger,
-  parseCronItems,
-  run,
-  runOnce,
-  type Runner,
-  type RunnerOptions,
-  type TaskList,
-} from 'graphile-worker';
+import { setTimeout as pause } from 'node:timers/promises';
+import { SECOND } from '@porchlight/common/durations';
+import { Logger, parseCronItems, run, runOnce, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
-import { deliverDuePushes } from '../notifications/delivery';
 import { hearHappening } from '../notifications/hearHappening';
 import { HAPPENING_JOB, type Happening } from '../services/happenings';
+import { Chore } from './Chore';
 import * as dueWork from './dueWork';
 
+const PUSH_JOB: keyof typeof dueWork = 'deliverDuePushes';
 const pushedAtOnce: Happening['kind'][] = ['pollCreated', 'pollConfirmed', 'pollCancelled', 'postPublished'];
+const tellers = [dueWork.tellOfDeadlines, dueWork.tellOfExpiringFlash];
 
-function workerOptions(context: Context): RunnerOptions {
-  const taskList: TaskList = {
-    async [HAPPENING_JOB](payload, { addJob }) {
-      const happening = payload as Happening;
-      await hearHappening(context, happening);
-      // Bursts wait for the minute's work. A job of its own keeps a slow gateway from holding up the inbox.
-      if (pushedAtOnce.includes(happening.kind)) await addJob('push', {}, { maxAttempts: 1 });
-    },
-    push: () => deliverDuePushes(context),
-  };
-  for (const [name, work] of Object.entries(dueWork)) taskList[name] = () => work(context);
+/** After this, due work goes on without its worker, so that slow storage or push cannot hold up the inbox. */
+const LONGEST_TURN = 2 * SECOND;
+
+const report = ({ log }: Context, task: string | undefined, error: unknown): void =>
+  log.error({ task, err: error }, 'A job failed');
+
+function workerOptions(context: Context, tasks: TaskList): RunnerOptions {
   return {
     pgPool: context.db.$client,
-    taskList,
+    taskList: {
+      ...tasks,
+      async [HAPPENING_JOB](payload, { addJob }) {
+        const happening = payload as Happening;
+        await hearHappening(context, happening);
+        // Bursts wait for the minute's work.
+        if (pushedAtOnce.includes(happening.kind)) await addJob(PUSH_JOB, {}, { maxAttempts: 1 });
+      },
+    },
     noHandleSignals: true,
     // The library's own lines quote error messages, which may hold users' text.
     logger: new Logger(({ taskIdentifier }) => (level, _, meta) => {
-      if (level === 'error') context.log.error({ task: taskIdentifier, err: meta?.error }, 'A job failed');
+      const job = meta?.job as { task_identifier: string } | undefined;
+      if (level === 'error') report(context, taskIdentifier ?? job?.task_identifier, meta?.error);
     }),
   };
 }
 
-/** Runs queued jobs as they come, and the due work each minute on one of the servers. */
-export function startWorker(context: Context): Promise<Runner> {
-  const everyMinute = Object.keys(dueWork).map((task) => ({
-    task,
-    match: '* * * * *',
-    options: { maxAttempts: 1, jobKey: task },
-  }));
-  return run({ ...workerOptions(context), concurrency: 3, parsedCronItems: parseCronItems(everyMinute) });
+/** Runs queued jobs as they come, and the due work each minute on one of the servers. Gives back its stop. */
+export async function startWorker(context: Context): Promise<() => Promise<void>> {
+  const chores = new Map<string, Chore>();
+  const tasks: TaskList = {};
+  for (const [task, work] of Object.entries(dueWork)) {
+    async function workAndPush(): Promise<void> {
+      await work(context);
+      if (tellers.includes(work)) void chores.get(PUSH_JOB)?.run();
+    }
+    const chore = new Chore(workAndPush, (error) => report(context, task, error));
+    chores.set(task, chore);
+    tasks[task] = () => Promise.race([chore.run(), pause(LONGEST_TURN)]);
+  }
+  const parsedCronItems = parseCronItems(
+    Object.keys(tasks).map((task) => ({
+      task,
+      match: '* * * * *',
+      options: { maxAttempts: 1, jobKey: task },
+    })),
+  );
+  const runner = await run({ ...workerOptions(context, tasks), concurrency: 3, parsedCronItems });
+  return async () => {
+    await runner.stop();
+    for (const chore of chores.values()) await chore.running;
+    await chores.get(PUSH_JOB)?.running;
+  };
 }
 
-export const runQueuedJobs = (context: Context): Promise<void> => runOnce(workerOptions(context));
+export const runQueuedJobs = (context: Context): Promise<void> =>
+  runOnce(workerOptions(context, { [PUSH_JOB]: () => dueWork.deliverDuePushes(context) }));
 
-/** Does at once all that the worker would get to within a minute. */
+/** Does at once all that the worker would get to within minutes. */
 export async function catchUp(context: Context): Promise<void> {
   await runQueuedJobs(context);
   for (const work of Object.values(dueWork)) await work(context);
   await runQueuedJobs(context);
+  await dueWork.deliverDuePushes(context);
 }

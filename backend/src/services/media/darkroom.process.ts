@@ -35,6 +35,3 @@ answerParent(async (file: Buffer): Promise<DarkroomAnswer> => ({
   outcome: await outcomeOf(file),
   restingBytes: process.memoryUsage.rss(),
 }));
-
-// A signal to the whole process group must leave a draining server its photos.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

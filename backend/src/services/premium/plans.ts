@@ -4,6 +4,7 @@ import { lte } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { subscriptions } from '../../models/subscriptions';
 import { spendAttempt, type Allowance } from '../attempts';
+import { inTime } from '../inTime';
 import type { Outgoing } from '../outgoing';
 import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
@@ -23,7 +24,7 @@ export async function getPlan({ db, clock }: Context, userId: string): Promise<O
 export async function consultStore(context: Context, userId: string): Promise<boolean> {
   const { entitlements } = context.gateways;
   const answer = entitlements
-    ? await entitlements.entitlementOf(userId).catch((err: unknown) => {
+    ? await inTime(entitlements.entitlementOf(userId)).catch((err: unknown) => {
         context.log.warn({ err }, 'The store did not answer');
         return undefined;
       })
