@@ -9,7 +9,7 @@ const childProcesses = readdirSync('src', { recursive: true, encoding: 'utf8' })
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/premium.ts', ...childProcesses],
+  entryPoints: ['src/main.ts', 'src/premium.ts', 'src/backup.ts', ...childProcesses],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -2,9 +2,11 @@ import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { MediaStorage } from './mediaStorage';
 
+/** Subfolders keep any one listing short. */
+export const pathInFolder = (folder: string, name: string): string => join(folder, name.slice(0, 2), name);
+
 export function folderStorage(folder: string): MediaStorage {
-  // Subfolders keep any one listing short.
-  const pathOf = (name: string): string => join(folder, name.slice(0, 2), name);
+  const pathOf = (name: string): string => pathInFolder(folder, name);
   return {
     async put(name, bytes) {
       await mkdir(dirname(pathOf(name)), { recursive: true, mode: 0o700 });

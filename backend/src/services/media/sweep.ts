@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { flashPhotos } from '../../models/flash';
 import { discardedFiles, media } from '../../models/media';
 import { announceChange } from '../announce';
+import { noBackupIsRunning } from '../backup/lock';
 import { removeFiles } from './files';
 import { isInUse } from './uses';
 
@@ -58,7 +59,11 @@ const deleteUnusedUploads: Step = ({ db, clock }) =>
 const removeDiscardedFiles: Step = async ({ db, clock, gateways, log }) => {
   // From here on, an upload that is very late cannot claim its files.
   await db.update(discardedFiles).set({ keepUntil: null }).where(lte(discardedFiles.keepUntil, clock.now()));
-  const due = await db.select().from(discardedFiles).where(isNull(discardedFiles.keepUntil)).limit(BATCH);
+  const due = await db
+    .select()
+    .from(discardedFiles)
+    .where(and(isNull(discardedFiles.keepUntil), noBackupIsRunning))
+    .limit(BATCH);
   const outcomes = await Promise.allSettled(
     due.map(({ storageKey }) => removals(removeFiles, gateways.storage, storageKey).then(() => storageKey)),
   );
