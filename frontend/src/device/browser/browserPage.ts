@@ -1,3 +1,4 @@
+import './page.css';
 import type { WebPage } from '../webPage';
 import { uncover } from './focus';
 
