@@ -1,5 +1,5 @@
+import type { WebSocket } from '@fastify/websocket';
 import { closeCodes, type ServerFrame } from '@porchlight/common/contracts/realtime';
-import type { WebSocket } from 'ws';
 import type { Clock } from '../context';
 import type { Outgoing } from '../services/outgoing';
 
