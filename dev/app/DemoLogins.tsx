@@ -27,7 +27,6 @@ export function DemoLogins({ onSignedIn }: { onSignedIn(signedIn: SignedIn): Pro
         {accounts.map(({ id, name }) => (
           <Touchable
             key={id}
-            label={`Sign in as ${name}`}
             disabled={login.isPending}
             onPress={() => login.mutate(id)}
             style={styles.person}

@@ -127,7 +127,7 @@ test('in Berlin, days of 25 and 23 hours hold a night shift and overlaps, and an
 
   await button(page, /Go to a month/).click();
   await button(page, 'Next year').click();
-  await button(page, 'April 2028').click();
+  await button(page, 'Apr 2028').click();
   await day(page, /27 March/).click();
   await button(page, 'Previous day').click();
   await expect(hours).toHaveCount(23);

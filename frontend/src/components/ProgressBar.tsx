@@ -8,10 +8,19 @@ interface Props {
   label: string;
 }
 
+// The library gives it an orientation, which ARIA does not allow on a progress bar.
+const unoriented = { 'aria-orientation': undefined };
+
 export function ProgressBar({ share, label }: Props): ReactNode {
   const palette = usePalette();
   return (
-    <Progress aria-label={label} value={Math.round(Math.min(share, 1) * 100)} size="xs" bg={palette.hairline}>
+    <Progress
+      {...unoriented}
+      aria-label={label}
+      value={Math.round(Math.min(share, 1) * 100)}
+      size="xs"
+      bg={palette.hairline}
+    >
       <ProgressFilledTrack bg={palette.accent} />
     </Progress>
   );

@@ -28,7 +28,13 @@ function useWhileOnTop(start: (page: WebPage) => (() => void) | null): void {
 
 /** A ref for a view that the keyboard may enter only while its screen is on top. */
 export function useCoverable(): RefObject<View | null> {
+  const { webPage } = useDevice();
+  const navigation = use(NavigationContext);
   const view = useRef<View>(null);
+  // A deep link mounts screens beneath its own.
+  useEffect(() => {
+    if (view.current && navigation?.isFocused() === false) webPage?.cover(view.current);
+  }, [webPage, navigation]);
   useWhileOnTop(useCallback((page) => view.current && page.uncover(view.current), []));
   return view;
 }

@@ -7,7 +7,8 @@ export interface WebPage {
   setLanguage(language: string): void;
   /** Names the tab. The latest name holds. */
   entitle(title: string): Undo;
-  /** Lets the keyboard into a part of the screen. Once undone, that part is covered and out of reach. */
+  /** Puts a part of a screen out of the keyboard's reach. */
+  cover(part: View): void;
   uncover(part: View): Undo;
   /** Hands the browser's Back to the latest caller, in place of leaving the screen. */
   catchBack(onBack: () => void): Undo;

@@ -1,6 +1,6 @@
 import './page.css';
 import type { WebPage } from '../webPage';
-import { uncover } from './focus';
+import { cover, uncover } from './focus';
 
 const plainTitle = document.title;
 const titles = new Set<{ title: string }>();
@@ -21,6 +21,7 @@ function divertBack(event: NavigateEvent): void {
 }
 
 export const browserPage: WebPage = {
+  cover,
   uncover,
   setLanguage(language) {
     document.documentElement.lang = language;

@@ -1,4 +1,7 @@
-import type { WebPage } from '../webPage';
+import type { View } from 'react-native';
+
+// In a browser, a view's ref is its element.
+const elementOf = (view: View): HTMLElement => view as unknown as HTMLElement;
 
 const lastFocused = new WeakMap<HTMLElement, HTMLElement>();
 
@@ -11,15 +14,19 @@ function takeStrayFocus(screen: HTMLElement): void {
   (before?.isConnected ? before : screen).focus({ preventScroll: true });
 }
 
-export const uncover: WebPage['uncover'] = (view) => {
-  // In a browser, a view's ref is its element.
-  const part = view as unknown as HTMLElement;
+export function cover(view: View): void {
+  const part = elementOf(view);
+  const holder = document.activeElement;
+  if (holder instanceof HTMLElement && part.contains(holder)) lastFocused.set(part, holder);
+  part.inert = true;
+}
+
+export function uncover(view: View): () => void {
+  const part = elementOf(view);
   part.inert = false;
   const frame = requestAnimationFrame(() => part.matches('main') && takeStrayFocus(part));
   return () => {
     cancelAnimationFrame(frame);
-    const holder = document.activeElement;
-    if (holder instanceof HTMLElement && part.contains(holder)) lastFocused.set(part, holder);
-    part.inert = true;
+    cover(view);
   };
-};
+}

@@ -81,6 +81,7 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
     author?.userId === userId || group?.role === 'owner';
   return (
     <ScrollView
+      tabIndex={0}
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}

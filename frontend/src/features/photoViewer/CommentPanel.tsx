@@ -43,7 +43,7 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
   const title = count ? t('blog.comments', { count }) : t('blog.thread.title');
   return (
     <View style={[styles.panel, { paddingBottom }, open && { height }]}>
-      <Touchable label={title} aria-expanded={open} onPress={() => onToggle()} style={styles.bar}>
+      <Touchable aria-expanded={open} onPress={() => onToggle()} style={styles.bar}>
         <Icon glyph={MessageCircle} size={20} />
         <Text kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}

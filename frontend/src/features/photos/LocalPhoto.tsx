@@ -20,7 +20,7 @@ export const LocalPhoto = memo(function LocalPhoto({
           cachePolicy="none"
           loading="eager"
           onError={() => setUndecodable(uri)}
-          alt=""
+          accessibilityLabel=""
           style={{ width: frame.width, height: frame.height, backgroundColor }}
         />
       )}

@@ -67,7 +67,7 @@ export const Photo = memo(function Photo({
         cachePolicy={fleeting ? 'memory' : 'memory-disk'}
         transition={isStill ? 0 : FADE_IN}
         onError={() => setFailed({ mediaId, isOnline, times: Math.min(misses + 1, photoWidths.length) })}
-        alt=""
+        accessibilityLabel=""
         style={{ width: frame.width, height: frame.height, backgroundColor }}
       />
     </PhotoFrame>

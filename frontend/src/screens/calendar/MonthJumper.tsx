@@ -53,7 +53,7 @@ export function MonthJumper({ day, onChoose }: Props): ReactNode {
     .map((place) => addMonths(`${year}-01`, place))
     .map((month) => ({
       label: dates.shortMonth(firstDayOf(month)),
-      'aria-label': dates.month(firstDayOf(month)),
+      'aria-label': t('calendar.shortMonth', { month: dates.shortMonth(firstDayOf(month)), year }),
       look: lookOf(month, monthOf(day), monthOf(today)),
       onPress: () => onChoose(month),
     }));

@@ -1,7 +1,9 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFault } from '../../../components/feedback';
+import { Icon } from '../../../components/Icon';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
@@ -16,10 +18,10 @@ export function ExportCard(): ReactNode {
       footnote={data?.fitsOneFile === false ? t('events.export.inParts') : undefined}
     >
       <SettingsRow
-        glyph={Download}
+        glyph={CalendarDays}
         label={t('events.export.action')}
         detail={t('events.export.detail')}
-        trailing={isPending ? <Spinner /> : null}
+        trailing={isPending ? <Spinner /> : <Icon glyph={Download} size={18} tone="muted" />}
         disabled={isPending}
         onPress={() => mutate(undefined, { onError: showFault })}
       />

@@ -47,6 +47,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
     // Recycled rows sit in any order in a page, so a browser's screen reader is given the true one.
     <View aria-owns={lines.map(({ id }) => id).join(' ')} onLayout={keepUp} style={styles.frame}>
       <FlashList
+        tabIndex={0}
         ref={list}
         data={lines}
         keyExtractor={({ id }) => id}

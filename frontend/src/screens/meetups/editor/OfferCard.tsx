@@ -1,4 +1,4 @@
-import { clashesOf } from '@porchlight/common/rules/clash';
+import { clashesOf, spanOfOption } from '@porchlight/common/rules/clash';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -50,22 +50,25 @@ export function OfferCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const option = optionOf(offer, usual);
-  const when = useDates().when(option.start);
+  const dates = useDates();
+  const when = dates.when(option.start);
   const titles = titlesOf(clashesOf(option, myEntries));
+  const overlaps = titles && t('meetups.overlaps', { titles });
+  const summary = [dates.when(option.start, spanOfOption(option).to), option.place, overlaps];
   return (
     <View role="group" aria-label={when} style={[styles.card, !!fault && styles.wrong]}>
       <Row gap={0}>
         <Touchable
-          label={t('meetups.editor.adjust', { when })}
+          label={t('meetups.editor.adjust', { when: summary.filter(Boolean).join(', ') })}
           aria-expanded={isOpen}
           onPress={onToggle}
           style={styles.summary}
         >
           <View style={styles.words}>
             <OptionWords option={option} />
-            {!!titles && (
+            {!!overlaps && (
               <Text kind="meta" tone="accent">
-                {t('meetups.overlaps', { titles })}
+                {overlaps}
               </Text>
             )}
           </View>

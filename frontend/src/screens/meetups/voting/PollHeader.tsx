@@ -1,6 +1,7 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { confirmedOption } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -19,17 +20,21 @@ import { useSession } from '../../../contexts/session';
 import { useMembers } from '../../../services/members';
 import { useCancelPoll } from '../../../services/polls';
 import { space } from '../../../theme/scales';
+import { useColumnWidth } from '../../../utils/columnWidth';
 import { useNow } from '../../../utils/serverClock';
 import { joinFacts } from '../../../utils/words';
 import { describeTurnout, stageOf } from '../pollStatus';
 import { useWithMyVotes } from '../useWithMyVotes';
 import { ConfirmSheet } from './ConfirmSheet';
 
+const ROOM_FOR_TITLE_AND_WORD = 350;
+
 export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const { poll } = useWithMyVotes(saved);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const isNarrow = useColumnWidth() < ROOM_FOR_TITLE_AND_WORD;
   const { userId } = useSession();
   const { id: pollId, groupId, title, state } = poll;
   const members = useMembers(groupId).data;
@@ -60,15 +65,24 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   return (
     <>
       <Header title={title} subtitle={joinFacts(...subtitle)} onBack={navigation.goBack}>
-        {isOwner && state === 'open' && (
-          <Button
-            compact
-            look="plain"
-            label={t('meetups.confirm.open')}
-            onPress={() => setSheet('confirm')}
-            style={styles.confirm}
-          />
-        )}
+        {isOwner &&
+          state === 'open' &&
+          (isNarrow ? (
+            <IconButton
+              glyph={CalendarCheck}
+              tone="accent"
+              label={t('meetups.confirm.open')}
+              onPress={() => setSheet('confirm')}
+            />
+          ) : (
+            <Button
+              compact
+              look="plain"
+              label={t('meetups.confirm.open')}
+              onPress={() => setSheet('confirm')}
+              style={styles.confirm}
+            />
+          ))}
         <IconButton glyph={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
       </Header>
       <InlineError error={state !== 'cancelled' && cancelling.error} style={styles.error} />
