@@ -11,7 +11,7 @@ import type { Person } from '../../support/person';
 import { startTestServer, type TestServer } from '../../support/server';
 
 /** Opens a path below /app/ in a browser of its own, signed in as this person or, with null, signed out. */
-type OpenApp = (
+export type OpenApp = (
   person: Pick<Person, 'id' | 'token'> | null,
   path?: string,
   options?: BrowserContextOptions,

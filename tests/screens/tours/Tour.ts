@@ -1,0 +1,23 @@
+import type { Friend } from '../../../dev/server/demo/script';
+import type { Stage } from '../../../dev/server/demo/Stage';
+import type { TestServer } from '../../support/server';
+import type { Visitor } from '../Visitor';
+
+export const placesOn = ({ groups, pollIds, postIds }: Stage) => {
+  const lake = `groups/${groups.lake.id}`;
+  return {
+    lake,
+    poll: (title = 'Board game night') => `${lake}/polls/${pollIds[title]}`,
+    post: (title = 'First light on the ridge') => `${lake}/posts/${postIds[title]}`,
+  };
+};
+
+type World = ReturnType<typeof placesOn> & { stage: Stage; server: TestServer };
+
+export type Reach = (app: Visitor, world: World) => Promise<unknown>;
+
+/** One visit to the app. Each scene is reached from the one before it. */
+export interface Tour {
+  as: Friend | 'signedOut';
+  scenes: Record<string, Reach>;
+}

@@ -1,0 +1,59 @@
+import { signInMailTo } from '../../support/mail';
+import type { Tour } from './Tour';
+
+const EMAIL = 'robin@example.com';
+
+export const arriving: Tour = {
+  as: 'signedOut',
+  scenes: {
+    'sign-in': (app) => app.find('signIn.sendLink').waitFor(),
+    async 'sign-in-error'(app) {
+      await app.type('signIn.email', 'robin@example');
+      await app.tap('signIn.sendLink');
+    },
+    async 'sign-in-code'(app) {
+      await app.type('signIn.email', EMAIL);
+      await app.tap('signIn.sendLink');
+      await app.find('signIn.code.again').waitFor();
+    },
+    async 'sign-in-link'(app, { server }) {
+      await app.page.goto(signInMailTo(server.inbox, EMAIL).link);
+      await app.find('signIn.link.inBrowser').waitFor();
+    },
+    async 'sign-in-name'(app) {
+      await app.tap('signIn.link.inBrowser');
+      await app.type('signIn.name.label', 'Robin');
+    },
+    async 'groups-empty'(app) {
+      await app.tap('signIn.continue');
+      await app.find('groups.create').waitFor();
+    },
+    'inbox-empty': (app) => app.go('inbox'),
+    'profiles-empty': (app) => app.go('settings/profiles'),
+    'export-empty': (app) => app.go('settings/export'),
+    'unknown-address': (app) => app.go('nowhere'),
+    'month-empty': (app) => app.go('calendar'),
+    'agenda-empty': (app) => app.tap('calendar.views.agenda', 'tab'),
+    async 'join-sheet'(app) {
+      await app.go('');
+      await app.tap('groups.join.withCode');
+    },
+    async 'join-invitation'(app, { stage }) {
+      await app.type('groups.invite.code', stage.groups.lake.inviteCode);
+      await app.page.keyboard.press('Enter');
+      await app.find('groups.join.action').waitFor();
+    },
+    async 'new-group-sheet'(app) {
+      await app.dismiss();
+      await app.tap('groups.create');
+      await app.type('groups.name', 'Sunday walkers');
+    },
+    async 'members-alone'(app) {
+      await app.tap('groups.create');
+      await app.tap('general.sections.members', 'tab');
+    },
+    'meetups-empty': (app) => app.tap('general.sections.meetups', 'tab'),
+    'flash-empty': (app) => app.tap('general.sections.flash', 'tab'),
+    'blog-empty': (app) => app.tap('general.sections.blog', 'tab'),
+  },
+};

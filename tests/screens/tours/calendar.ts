@@ -1,0 +1,69 @@
+import { calendarFile, vevent } from '../../support/calendar';
+import type { Tour } from './Tour';
+
+const lessons = calendarFile(
+  'X-WR-CALNAME:Lessons',
+  vevent('UID:pottery', 'SUMMARY:Pottery', 'DTSTART:20200106T170000Z', 'DTEND:20200106T180000Z'),
+  vevent('UID:undated', 'SUMMARY:Some day'),
+);
+
+export const calendar: Tour = {
+  as: 'Mo',
+  scenes: {
+    month: (app, { stage }) => app.go(`calendar?date=${stage.date(9)}`),
+    'month-jumper': (app) => app.tap('calendar.jump'),
+    async agenda(app) {
+      await app.dismiss();
+      await app.tap('calendar.views.agenda', 'tab');
+    },
+    day: (app) => app.tap('calendar.views.day', 'tab'),
+    'entry-meetup': (app) => app.tap(/^Walk round the lake/),
+    async 'entry-personal'(app) {
+      await app.tap('general.back');
+      await app.tap(/^Call the bank/);
+    },
+    'entry-group-sheet': (app) => app.tap('calendar.write.action'),
+    async 'entry-menu'(app) {
+      await app.dismiss();
+      await app.tap('general.more');
+    },
+    async 'copy-to-days-sheet'(app) {
+      await app.tap('calendar.entry.copyToDays');
+      await app.find('calendar.next.month').waitFor();
+    },
+    async 'entry-repeating'(app, { stage }) {
+      await app.go(`calendar?date=${stage.date(5)}`);
+      await app.tap(/^Swim/);
+    },
+    async 'delete-scope-dialog'(app) {
+      await app.tap('general.more');
+      await app.tap('general.delete');
+      await app.find('events.scope.all').waitFor();
+    },
+    'other-calendars': (app) => app.go('calendar/other'),
+    async 'import-report'(app) {
+      await app.choose('events.imports.action', 'lessons.ics', 'text/calendar', Buffer.from(lessons));
+      await app.find('events.imports.remove').waitFor();
+    },
+    async 'calendar-subscription'(app) {
+      await app.tap('events.subscription.label', 'switch');
+      await app.scrollTo('events.subscription.copy');
+    },
+    'event-editor': (app) => app.go('calendar/event'),
+    'reminder-sheet': (app) => app.tap('events.reminder.title'),
+    async 'repeat-sheet'(app) {
+      await app.dismiss();
+      await app.tap('events.repeat.title');
+      await app.tap('events.repeat.frequency.weekly', 'checkbox');
+      await app.tap('events.repeat.ending.count', 'radio');
+    },
+    async 'event-editor-error'(app) {
+      await app.dismiss();
+      await app.tap('general.save');
+    },
+    async 'discard-dialog'(app) {
+      await app.type('events.title', 'Pottery');
+      await app.tap('general.close');
+    },
+  },
+};

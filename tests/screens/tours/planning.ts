@@ -1,0 +1,104 @@
+import { monthlyQuotas } from '@porchlight/backend/models/flash';
+import { eq } from 'drizzle-orm';
+import { drawPicture } from '../../../dev/server/demo/pictures';
+import type { Visitor } from '../Visitor';
+import type { Tour } from './Tour';
+
+const upload = async (app: Visitor) =>
+  app.choose('flash.upload', 'lake.jpg', 'image/jpeg', await drawPicture('lake noon', 1, 300, 400));
+
+export const planning: Tour = {
+  as: 'Mo',
+  scenes: {
+    groups: (app) => app.find(/^Lake crew/).waitFor(),
+    meetups: (app) => app.tap(/^Lake crew/),
+    voting: (app, { poll }) => app.go(poll()),
+    async 'voting-clash'(app) {
+      await app.tap('meetups.answers.yes', 'radio');
+      await app.page
+        .getByRole('group')
+        .filter({ hasText: 'The corner café' })
+        .getByRole('button')
+        .click({ position: { x: 20, y: 20 } });
+    },
+    'voters-sheet': (app) => app.tap('meetups.voters.title'),
+    async 'confirm-sheet'(app) {
+      await app.dismiss();
+      await app.tap('meetups.confirm.open');
+    },
+    async 'poll-menu'(app) {
+      await app.dismiss();
+      await app.tap('general.more');
+    },
+    async 'cancel-poll-dialog'(app) {
+      await app.tap('meetups.cancel.poll');
+      await app.find('meetups.cancel.keep').waitFor();
+    },
+    async chat(app) {
+      await app.dismiss();
+      await app.tap('chat.raise');
+    },
+    'poll-confirmed': (app, { poll }) => app.go(poll('Walk round the lake')),
+    'poll-cancelled': (app, { poll }) => app.go(poll('Ice skating')),
+    'poll-editor': (app, { lake }) => app.go(`${lake}/plan`),
+    'poll-editor-error': (app) => app.tap('meetups.editor.start'),
+    async 'poll-editor-options'(app, { lake, stage }) {
+      await app.go(`${lake}/plan?pollId=${stage.pollIds['Board game night']}`);
+      await app.page.getByRole('checkbox').last().click();
+      await app.tap('meetups.editor.adjust');
+      await app.scrollTo('meetups.editor.another');
+    },
+    async flash(app, { lake }) {
+      await app.discardChanges();
+      await app.go(`${lake}/flash`);
+    },
+    'flash-viewer': (app) => app.tap('flash.photoBy'),
+    async 'flash-selecting'(app) {
+      await app.dismiss();
+      await app.tap('flash.select');
+      await app.tap('flash.photoBy', 'checkbox');
+    },
+    'flash-remove-dialog': (app) => app.tap('general.remove'),
+    async 'flash-not-shared'(app) {
+      await app.dismiss();
+      await app.tap('general.cancel');
+      await app.page.route('**/media?*', (route) => route.fulfill({ status: 500, json: {} }));
+      await upload(app);
+      await app.find('flash.uploads.dismiss').waitFor();
+    },
+    async 'flash-limit-dialog'(app, { server, stage }) {
+      await server.db
+        .update(monthlyQuotas)
+        .set({ count: 100 })
+        .where(eq(monthlyQuotas.userId, stage.accounts.Mo.id));
+      await upload(app);
+      await app.find('flash.overLimit.upgrade').waitFor();
+    },
+    members: (app, { lake }) => app.go(`${lake}/members`),
+    'member-sheet': (app) => app.tap('groups.members.optionsFor'),
+    async 'edit-group-sheet'(app) {
+      await app.dismiss();
+      await app.tap('groups.manage.edit');
+    },
+    async 'group-settings'(app) {
+      await app.dismiss();
+      await app.scrollTo('groups.manage.delete');
+    },
+    'heir-sheet': (app) => app.tap('groups.manage.leave'),
+    async 'delete-group-dialog'(app) {
+      await app.dismiss();
+      await app.tap('groups.manage.delete');
+    },
+    async 'profile-switcher'(app) {
+      await app.dismiss();
+      await app.tap('groups.profiles.mine');
+    },
+    async 'chat-pending'(app, { poll }) {
+      await app.go(poll());
+      await app.page.context().setOffline(true);
+      await app.type('chat.message', 'Friday works for me');
+      await app.tap('general.send');
+    },
+    'groups-offline': (app) => app.go(''),
+  },
+};
