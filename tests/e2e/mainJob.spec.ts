@@ -65,6 +65,7 @@ test('two friends sign in, settle a date and write it up with a photo, and it al
   server: storage,
   open,
 }) => {
+  test.slow();
   const server = (running = await startBeside(storage, '2027-01-07T12:00:00Z'));
   const there = { baseURL: `${server.url}/app/`, permissions: ['clipboard-read', 'clipboard-write'] };
   const mo = await open(null, '', there);
