@@ -1,3 +1,4 @@
+const { statSync } = require('node:fs');
 const { resolve } = require('node:path');
 
 const shippedAsModules = [
@@ -19,6 +20,10 @@ const shippedAsModules = [
   'yocto-queue',
 ];
 
+const transformer = require.resolve('./support/transform.cjs');
+// Jest's cache follows the options, so the date renews it when the transformer changes.
+const transformFor = (platform) => [transformer, { platform, changedAt: statSync(transformer).mtimeMs }];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -28,8 +33,8 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/app/support/nativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/eachTest.ts'],
   transform: {
-    '\\.[jt]sx?$': babelFor(platform),
-    '\\.mjs$': babelFor(platform),
+    '\\.[jt]sx?$': transformFor(platform),
+    '\\.mjs$': transformFor(platform),
   },
   transformIgnorePatterns: [`/node_modules/(?!${shippedAsModules.join('|')})`],
   moduleNameMapper: {
@@ -41,23 +46,13 @@ const project = (platform) => ({
   },
 });
 
-function babelFor(platform) {
-  return [
-    'babel-jest',
-    {
-      presets: ['babel-preset-expo'],
-      plugins: ['@babel/plugin-transform-dynamic-import'],
-      caller: { name: 'metro', bundler: 'metro', platform },
-    },
-  ];
-}
-
 process.env.TZ = 'Europe/Berlin';
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: './support/startServer.cjs',
   globalTeardown: './support/stopServer.cjs',
-  maxWorkers: '100%',
+  // In one process, the platforms share their transformed files.
+  maxWorkers: 1,
   testTimeout: 180_000,
 };

@@ -1,6 +1,9 @@
 // Stands in for the native halves that the whole app needs. Each adapter's own is a file in ./native.
 import { readdirSync } from 'node:fs';
 
+// React reads this clock millions of times, and the preset's mock of it records each call.
+performance.now = Date.now;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',

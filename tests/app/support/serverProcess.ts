@@ -1,8 +1,11 @@
 import { addDevRoutes } from '../../../dev/server/addDevRoutes';
+import { seedDemo } from '../../../dev/server/demo/seedDemo';
+import { signInMailTo } from '../../support/mail';
 import { startTestServer } from '../../support/server';
 import makeTemplateDatabase from '../../support/templateDatabase';
 
 const dropTemplate = await makeTemplateDatabase();
+let demo: ReturnType<typeof seedDemo> | undefined;
 const server = await startTestServer({
   extend(app, context, standIns) {
     addDevRoutes(app, context, standIns);
@@ -10,6 +13,14 @@ const server = await startTestServer({
       const { name, ...fields } = body as { name: string };
       return server.signUp(name, fields);
     });
+    app.post('/test/demo', { config: { open: true } }, async () => {
+      const { accounts, groups, pollIds, postIds } = await (demo ??= seedDemo(context, 'Europe/Berlin'));
+      return { accounts, groups, pollIds, postIds };
+    });
+    app.post('/test/sign-in-mail', { config: { open: true } }, ({ body }) =>
+      signInMailTo(standIns.inbox, (body as { email: string }).email),
+    );
+    app.post('/test/catch-up', { config: { open: true } }, () => server.catchUp().then(() => ({})));
   },
 });
 

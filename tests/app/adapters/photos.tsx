@@ -9,7 +9,7 @@ import { Image, Linking } from 'react-native';
 import { DeviceProvider } from '@porchlight/frontend/src/contexts/device';
 import { SessionProvider } from '@porchlight/frontend/src/contexts/session';
 import type { Device } from '@porchlight/frontend/src/device/Device';
-import { mockPhotoNatives as natives } from './support/native/photos';
+import { mockPhotoNatives as natives } from '../support/native/photos';
 
 const JPEG = '\xFF\xD8\xFF\xE0 camera';
 const HEIC = '\0\0\0\x18ftypheic camera';
@@ -17,7 +17,7 @@ const png = (colourType: number, chunks = '') =>
   `${'\x89PNG'.padEnd(25, '\0')}${String.fromCharCode(colourType)}${chunks}IDAT`;
 const request = { uri: 'http://127.0.0.1/media', headers: { authorization: 'Bearer token' } };
 
-const nativeFiles = jest.requireActual('../../node_modules/expo-file-system/src/ExpoFileSystem').default;
+const nativeFiles = jest.requireActual('../../../node_modules/expo-file-system/src/ExpoFileSystem').default;
 const getSize = jest.spyOn(Image, 'getSize') as jest.SpyInstance;
 let lastFile = 0;
 

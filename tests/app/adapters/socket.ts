@@ -1,5 +1,5 @@
 import { openPhoneSocket } from '@porchlight/frontend/src/device/phone/openPhoneSocket';
-import { signUp } from './support/signUp';
+import { signUp } from '../support/signUp';
 
 const baseURL = process.env.TEST_SERVER_URL!;
 

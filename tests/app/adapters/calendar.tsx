@@ -20,11 +20,11 @@ import { reconcile } from '@porchlight/frontend/src/services/deviceCalendar/reco
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { optionIn } from '../support/polls';
-import { mockPhone, newPhoneCalendar } from './support/native/calendar';
-import { mockCalendar } from './support/native/localization';
-import { mockNotices } from './support/native/notifee';
-import { signUp } from './support/signUp';
+import { optionIn } from '../../support/polls';
+import { mockPhone, newPhoneCalendar } from '../support/native/calendar';
+import { mockCalendar } from '../support/native/localization';
+import { mockNotices } from '../support/native/notifee';
+import { signUp } from '../support/signUp';
 
 type Person = Awaited<ReturnType<typeof signUp>>;
 
@@ -230,7 +230,7 @@ test('reminders: the next 60 are set, a tap names the entry, a deleted one goes,
   }
   renderHook(useApp, { wrapper }).unmount();
   const { result } = renderHook(useApp, { wrapper });
-  expect(await phoneReminders.areBlocked()).toBe(false);
+  expect(await phoneReminders.hindrance()).toBe(Platform.OS === 'android' ? 'late' : null);
   expect(mockNotices.waiting.size).toBe(60);
   await act(() => result.current.end('signedOut'));
   expect(mockNotices.waiting.size).toBe(0);

@@ -11,11 +11,9 @@ import {
 } from '@porchlight/frontend/src/screens/editor/sessionContext';
 import { blankDraft, listDrafts } from '@porchlight/frontend/src/services/drafts';
 import { lightPalette } from '@porchlight/frontend/src/theme/palettes';
-import { act, configure, render, waitFor } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { runWebViewsInChromium } from './support/chromiumWebView';
-
-configure({ asyncUtilTimeout: 60_000 });
+import { runWebViewsInChromium } from '../support/chromiumWebView';
 
 const webView = runWebViewsInChromium();
 afterAll(webView.stop);

@@ -6,7 +6,7 @@ import { darkPalette } from '@porchlight/frontend/src/theme/palettes';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppleAuthenticationButtonStyle } from 'expo-apple-authentication';
 import { Linking, Platform, Share } from 'react-native';
-import { mockAppleSheet } from './support/native/appleAuthentication';
+import { mockAppleSheet } from '../support/native/appleAuthentication';
 
 test('the link that opened the app counts once, and later links each time', async () => {
   const [opening, later] = ['porchlight://app/sign-in#token=abc', 'porchlight://app/join#code=ABCD2345'];

@@ -1,6 +1,6 @@
 import { phoneFiles } from '@porchlight/frontend/src/device/phone/phoneFiles';
 import { File, Paths } from 'expo-file-system';
-import { mockDocumentNatives } from './support/native/documents';
+import { mockDocumentNatives } from '../support/native/documents';
 
 const { getDocumentAsync, shareAsync } = mockDocumentNatives;
 const download = {

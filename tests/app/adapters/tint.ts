@@ -1,18 +1,7 @@
 import { tintPhone } from '@porchlight/frontend/src/device/phone/tintPhone';
 import { Platform } from 'react-native';
-import nativeBar from '../../node_modules/expo-navigation-bar/src/ExpoNavigationBar.android';
-
-const mockAppearance = { forced: 'unspecified' };
-
-jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => ({
-  __esModule: true,
-  default: {
-    setColorScheme: (scheme) => (mockAppearance.forced = scheme),
-    getColorScheme: () => (mockAppearance.forced === 'unspecified' ? 'light' : mockAppearance.forced),
-    addListener() {},
-    removeListeners() {},
-  },
-}));
+import nativeBar from '../../../node_modules/expo-navigation-bar/src/ExpoNavigationBar.android';
+import { mockAppearance } from '../support/native/appearance';
 
 test("the system's own bars and dialogs follow a dark app theme, and then the phone again", () => {
   const paintRoot = jest.spyOn(

@@ -1,0 +1,186 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { calendarApi } from '@porchlight/common/contracts/calendar';
+import { groupsApi } from '@porchlight/common/contracts/groups';
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import { DAY } from '@porchlight/common/durations';
+import { linking } from '@porchlight/frontend/src/navigation/linking';
+import { getStateFromPath } from '@react-navigation/native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { optionIn } from '../support/polls';
+import { closeSheet, layOut, openPhone, pageSays, peek, see, tap } from './support/phone';
+import { askServer, clientOf, signUp } from './support/signUp';
+
+let demo: any;
+let ids: Record<string, string>;
+
+beforeAll(async () => {
+  demo = await askServer('demo');
+  const [from, to] = [0, 12].map((days) => new Date(Date.now() + days * DAY).toISOString());
+  const { items } = await clientOf(demo.accounts.Mo).call(calendarApi.list, {
+    query: { from: from!, to: to!, zone: 'Europe/Berlin' },
+  });
+  const entry = (title: string) => {
+    const { id, occurrenceStart } = items.find((item) => item.title === title)!;
+    return `${id}?occurrenceStart=${occurrenceStart}`;
+  };
+  ids = {
+    lake: demo.groups.lake.id,
+    games: demo.pollIds['Board game night'],
+    ridge: demo.postIds['First light on the ridge'],
+    swim: entry('Swim'),
+    walk: entry('Walk round the lake'),
+  };
+});
+
+/** Each is opened by its link, as the demo's Mo. */
+const visits: Record<string, () => Promise<unknown>> = {
+  async ''() {
+    await see('Lake crew', 'Flat 4B', 'Board game night');
+    await peek('New group', 'Cover colour');
+    await peek('Join with a code', 'Find group');
+  },
+  async 'groups/:lake/meetups'() {
+    await see('Walk round the lake', 'Needs your vote');
+    await tap('Your profile: Mo');
+    await peek('Edit Mo', 'Choose a picture');
+  },
+  async 'groups/:lake/flash'() {
+    await see('Save all from Jo', 'Upload');
+    await tap(/^Photo by Mo/);
+    await see('Keep in a post', /^Photo \d of 8$/);
+  },
+  async 'groups/:lake/blog'() {
+    await see('First light on the ridge');
+    await peek('Everyone', 'Written by');
+    await peek('Latest', 'Jump to a month');
+    await tap('Show all photos');
+    await see('Ten minutes before the top, 3 comments');
+  },
+  async 'groups/:lake/members'() {
+    await see('Priya', 'Owner');
+    await peek('Options for Kai', 'Make owner');
+    await peek('Name and colour', 'Cover colour');
+    await tap('Delete group');
+    await see('Delete Lake crew?');
+    await tap('Cancel');
+  },
+  async 'groups/:lake/polls/:games'() {
+    await see("Kai's place", 'Clash', 'Dinner with family', 'Two folding ones here');
+    await peek('Who said what', 'Not voted');
+    await peek('Confirm', 'Confirm meetup');
+    await peek('More', 'Plan again');
+  },
+  async 'groups/:lake/plan?pollId=:games'() {
+    await see('Which days?', 'The corner café', 'Closing day');
+  },
+  async 'groups/:lake/posts/:ridge'() {
+    await see("We said five o'clock and, for once, everyone meant it.");
+    await peek('More', 'Delete post');
+    await tap('Ten minutes before the top, 3 comments');
+    await see('Worth every step');
+    layOut();
+    await see('Next photo', 'Photo 1 of 4');
+    await tap('Next photo');
+    await see('Where we lost the path');
+  },
+  async 'groups/:lake/write?postId=:ridge'() {
+    await peek('Theme', 'Scrapbook');
+    await peek('Link', 'Save link');
+    pageSays({ type: 'detailPressed', detail: 'entry' });
+    await peek('Choose another entry', 'Swim');
+    pageSays({ type: 'detailPressed', detail: 'date' });
+    await see("The day it's about");
+    await closeSheet();
+    await tap('Preview');
+    await see('First light on the ridge', 'Ten minutes before the top');
+    await tap('Back to writing');
+    const place = { place: 1, byKey: false, canMoveUp: true, canMoveDown: true };
+    pageSays({
+      type: 'photoChosen',
+      photo: { ...place, mediaId: randomUUID(), size: 'small', cornerRadius: 24 },
+    });
+    await see('Medium', 'Soft pairs');
+    expect(screen.getByLabelText('Corners')).toHaveAccessibilityValue({ now: 24 });
+  },
+  async calendar() {
+    await see('Lunch with Dad');
+    await peek(/Go to a month$/, 'Next year');
+    await tap('Day');
+    await see('Lunch with Dad', 'Add an event at 15:00');
+    await tap('Agenda');
+    await peek('Write blog post about Dentist', "Which group's blog?");
+  },
+  async 'calendar/personal/:swim'() {
+    await see('Town baths', /^Every week on /);
+    await tap('More');
+    await peek('Copy to other days', 'Pick the days');
+  },
+  'calendar/meetup/:walk': () => see('North pier', 'Said yes', 'Sam'),
+  async 'calendar/event?date=2031-03-22'() {
+    await peek('Reminder', 'At the start');
+    await tap('Repeat');
+    await tap('Monthly');
+    await see('On the 22nd');
+  },
+  'calendar/other': () => see('Import a file', "Show my phone's calendars"),
+  inbox: () => see(/posted “First light on the ridge”/),
+  search: () => peek('See Premium', 'Flash photos a month'),
+  async settings() {
+    await see('Free plan', 'Calendar sync');
+    await peek(/^mo@/, 'Your name');
+    await peek('Language', '한국어');
+    await peek('App theme', 'Harbour');
+  },
+  'settings/profiles': () => see('Choir friends', 'Writing as this profile'),
+  'settings/notifications': () => see('Photo comments', 'Mute Flat 4B'),
+  'settings/export': () => see('Export a blog', 'Choir friends'),
+  'settings/delete-account': () => see('Lake crew', 'Hand it over or delete it'),
+  themes: () => see('For posts', 'New theme'),
+  'themes/blog/edit': () => see('A day in the hills', 'Easy to read', 'Hue'),
+  'no/such/place': () => see('Nothing here'),
+};
+
+test.each(Object.keys(visits))('/app/%s', async (path) => {
+  await openPhone(
+    demo.accounts.Mo,
+    path.replace(/:(\w+)/g, (_, name) => ids[name]!),
+  );
+  await visits[path]!();
+});
+
+test('every route has a visit', () => {
+  const source = readFileSync(require.resolve('@porchlight/frontend/src/utils/routes'), 'utf8');
+  const namesIn = (state: any): string[] =>
+    state?.routes.flatMap((route: any) => [route.name, ...namesIn(route.state)]) ?? [];
+  const visited = Object.keys(visits).flatMap((path) =>
+    namesIn(getStateFromPath(`/app/${path}`, linking.config)),
+  );
+  expect(new Set(visited)).toEqual(new Set(source.match(/(?<=^ {2})[A-Z]\w+(?=\??:)/gm)));
+});
+
+test('an invited newcomer signs in by code, gives a name and joins', async () => {
+  const { inviteCode } = await (await signUp('Ana')).call(groupsApi.create, { body: { name: 'Book club' } });
+  const email = `${randomUUID()}@example.com`;
+  await openPhone(null, `join#code=${inviteCode}`);
+  fireEvent.changeText(await see('Email address'), email);
+  await tap('Email me a link');
+  const codeField = await see('Code from the email');
+  fireEvent.changeText(codeField, (await askServer('sign-in-mail', { email })).code);
+  fireEvent.changeText(await see('Your name'), 'Noor');
+  await tap('Continue');
+  await tap('Join group');
+  await see('Book club', 'Plan a meetup');
+});
+
+test('a premium member searches, in their own language', async () => {
+  const ola = await signUp('Ola', { language: 'pl', isPremium: true });
+  const group = await ola.call(groupsApi.create, { body: { name: 'Lake crew' } });
+  await ola.call(pollsApi.create, {
+    body: { groupId: group.id, title: 'Łódki na jeziorze', options: [optionIn(3)] },
+  });
+  await openPhone(ola, 'search');
+  await see('Kalendarz');
+  fireEvent.changeText(screen.getByDisplayValue(''), 'lodki');
+  await see('Łódki na jeziorze');
+});
