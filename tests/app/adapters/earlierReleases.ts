@@ -1,6 +1,6 @@
 import { phonePhotos } from '@porchlight/frontend/src/device/phone/phonePhotos';
 import { Directory, File, Paths } from 'expo-file-system';
-import { releases } from '../support/releases';
+import { releases } from '../../support/releases';
 
 // Phones read drafts and the outbox with the same code as browsers, whose tests open those.
 test.each(releases)(
