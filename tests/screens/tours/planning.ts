@@ -69,7 +69,7 @@ export const planning: Tour = {
     async 'flash-limit-dialog'(app, { server, stage }) {
       await server.db
         .update(monthlyQuotas)
-        .set({ count: 100 })
+        .set({ count: 100, month: server.clock.now().toISOString().slice(0, 7) })
         .where(eq(monthlyQuotas.userId, stage.accounts.Mo.id));
       await upload(app);
       await app.find('flash.overLimit.upgrade').waitFor();
