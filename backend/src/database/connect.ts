@@ -41,7 +41,8 @@ export function connectDatabase(connectionString: string, log: Logger): Database
     statement_timeout: MINUTE,
     idle_in_transaction_session_timeout: 30 * SECOND,
     // Compiling a query with many subqueries takes far longer than running it.
-    options: '-c jit=off',
+    // Priced for spinning disks, a cached plan would sort a big group's whole history to find one page.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // Without listeners a broken connection ends the process. The pool replaces it by itself.
   const report = (error: Error): void => log.warn({ err: error }, 'A database connection broke');

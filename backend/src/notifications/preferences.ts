@@ -1,6 +1,7 @@
 import type { NotificationKind, NotificationSettings } from '@porchlight/common/contracts/notifications';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import { memberships } from '../models/groups';
 import { kindsOff, pushTokens } from '../models/notifications';
 import { admit } from '../services/access';
@@ -9,17 +10,28 @@ import { inTime } from '../services/inTime';
 import { Refusal } from '../services/refusal';
 import type { Viewer } from '../services/sessions';
 
+const kindsOffOf = prepared((db) =>
+  db
+    .select({ kind: kindsOff.kind })
+    .from(kindsOff)
+    .where(eq(kindsOff.userId, sql.placeholder('userId')))
+    .prepare('kinds_off'),
+);
+
+const mutedGroupsOf = prepared((db) =>
+  db
+    .select({ id: memberships.groupId })
+    .from(memberships)
+    .where(and(eq(memberships.userId, sql.placeholder('userId')), memberships.muted))
+    .prepare('muted_groups'),
+);
+
 export async function getNotificationSettings(
   { db }: Context,
   viewer: Viewer,
 ): Promise<NotificationSettings> {
-  const [off, muted] = await Promise.all([
-    db.select({ kind: kindsOff.kind }).from(kindsOff).where(eq(kindsOff.userId, viewer.id)),
-    db
-      .select({ id: memberships.groupId })
-      .from(memberships)
-      .where(and(eq(memberships.userId, viewer.id), memberships.muted)),
-  ]);
+  const mine = { userId: viewer.id };
+  const [off, muted] = await Promise.all([kindsOffOf(db).execute(mine), mutedGroupsOf(db).execute(mine)]);
   return { kindsOff: off.map(({ kind }) => kind), mutedGroupIds: muted.map(({ id }) => id) };
 }
 
