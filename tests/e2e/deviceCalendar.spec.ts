@@ -33,6 +33,15 @@ test('check 4: a confirmed meetup reaches the device calendar once, and cancelli
   await expect(button(page, /^Budget review .* Work$/)).toBeVisible();
   await expect(button(page, /^Winter walk/)).toHaveCount(1);
 
+  await test.step("a post about one of the phone's own events gets its title, and no link", async () => {
+    await button(page, /^Budget review/).click();
+    await button(page, 'Write blog post').click();
+    await button(page, 'Lake crew').click();
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Budget review');
+    await expect(button(page, 'Link a calendar entry')).toBeVisible();
+    await page.getByRole('main').getByRole('button', { name: 'Close' }).click();
+  });
+
   await page.getByRole('tab', { name: 'Settings' }).click();
   await button(page, /^Calendar access/).click();
   await expect(deviceEvents(page)).toHaveCount(1);
