@@ -1,5 +1,7 @@
 import { phoneFiles } from '@porchlight/frontend/src/device/phone/phoneFiles';
+import { phonePhotos } from '@porchlight/frontend/src/device/phone/phonePhotos';
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { mockDocumentNatives } from '../support/native/documents';
 
 const { getDocumentAsync, shareAsync } = mockDocumentNatives;
@@ -44,6 +46,16 @@ test('a download carries the session, shows progress, reaches the share sheet an
   expect(onProgress).toHaveBeenLastCalledWith(shared.size, shared.size);
 
   await phoneFiles.save({ ...download, fileName: 'Walk.ics' });
+  expect(shared.exists).toBe(false);
+});
+
+test('the last export goes with the photos, on signing out or leaving a group', async () => {
+  for (const cache of ['clearMemoryCache', 'clearDiskCache'])
+    jest.spyOn(Image, cache).mockResolvedValueOnce(true);
+  await phoneFiles.save(download);
+  const shared = new File(shareAsync.mock.calls[0][0]);
+  expect(shared.exists).toBe(true);
+  await phonePhotos.forgetSeen();
   expect(shared.exists).toBe(false);
 });
 
