@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/scales';
 import { Spinner } from './Spinner';
+import { useDrawAhead } from './useDrawAhead';
 
 export interface Pages {
   hasNextPage: boolean;
@@ -21,6 +22,7 @@ const staysAtTop = { disabled: true };
 export function List<Item>({ pages, contentContainerStyle, ...rest }: Props<Item>): ReactNode {
   return (
     <FlashList
+      {...useDrawAhead()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={staysAtTop}
       onEndReachedThreshold={1.5}

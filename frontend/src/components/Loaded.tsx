@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFault, isMissing } from '../utils/faults';
 import { useOnline } from '../utils/online';
+import { useHasAnswered } from './Deferred';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
@@ -12,6 +13,8 @@ interface Props<Data> {
   query: { data: Data | undefined; error: unknown; refetch(): unknown };
   /** The heights of the blocks shown while loading. */
   skeleton?: number[];
+  /** For a row of a list, which is measured as it is first drawn. Other content follows its screen's frame. */
+  atOnce?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -19,13 +22,15 @@ interface Props<Data> {
 export function Loaded<Data>({
   query: { data, error, refetch },
   skeleton,
+  atOnce,
   children,
 }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
+  const isDue = useHasAnswered() || atOnce;
   const retry = { label: t('general.retry'), onPress: refetch };
   if (isMissing(error)) return <EmptyState glyph={DoorClosed} text={describeFault(error)} />;
-  if (data !== undefined) return children(data);
+  if (data !== undefined) return isDue && children(data);
   if (!online) return <EmptyState glyph={CloudOff} text={t('general.offlineEmpty')} />;
   if (error) return <EmptyState glyph={TriangleAlert} text={describeFault(error)} action={retry} />;
   return <Skeleton heights={skeleton} />;

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH } from '../theme/scales';
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SHEET_MOTION, SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -60,27 +61,29 @@ export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): Reac
         onResponderRelease={() => onClose()}
         style={[StyleSheet.absoluteFill, open && styles.scrim]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={styles.column}>
-          <SheetPanel
-            {...panel}
-            ref={sheet}
-            onClose={() => open && onClose()}
-            actions={
-              <>
-                {actions}
-                <IconButton
-                  glyph={X}
-                  label={t('general.close')}
-                  tone="muted"
-                  size={22}
-                  onPress={() => onClose()}
-                />
-              </>
-            }
-          />
-        </View>
-      </KeyboardAvoidingView>
+      <Deferred>
+        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <View style={styles.column}>
+            <SheetPanel
+              {...panel}
+              ref={sheet}
+              onClose={() => open && onClose()}
+              actions={
+                <>
+                  {actions}
+                  <IconButton
+                    glyph={X}
+                    label={t('general.close')}
+                    tone="muted"
+                    size={22}
+                    onPress={() => onClose()}
+                  />
+                </>
+              }
+            />
+          </View>
+        </KeyboardAvoidingView>
+      </Deferred>
     </Overlay>
   );
 }

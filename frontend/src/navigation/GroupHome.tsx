@@ -1,6 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
@@ -38,7 +39,9 @@ export function GroupHome({
               section={section}
               onChange={(chosen) => navigation.setParams({ section: chosen })}
             />
-            <Body key={group.id} group={group} />
+            <Deferred key={`${group.id} ${section}`}>
+              <Body group={group} />
+            </Deferred>
           </>
         )}
       </Loaded>

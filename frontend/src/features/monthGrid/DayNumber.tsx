@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { themedStyles } from '../../contexts/palette';
 import { faces } from '../../theme/scales';
@@ -24,7 +24,7 @@ const disc = (width: number, fontSize: number): TextStyle => ({
 const sizes = StyleSheet.create({ small: disc(26, 14.5), large: disc(32, 16) });
 
 /** A day's number: ringed for today, and on a disc when chosen. It is a single view, as a grid has up to 42. */
-export function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNode {
+export const DayNumber = memo(function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Text
@@ -41,7 +41,7 @@ export function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNo
       {numberOf(day)}
     </Text>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   number: {

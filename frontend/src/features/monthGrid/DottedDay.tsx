@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/Touchable';
-import { usePalette } from '../../contexts/palette';
-import { entryInks } from '../../theme/entryInks';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
+import { DayDots } from './DayDots';
 import { dayLabel } from './dayLabel';
 import { DayNumber } from './DayNumber';
 
@@ -22,7 +21,6 @@ const MOST_DOTS = 3;
 
 /** A day to choose, with a dot for each of its first few entries. */
 export function DottedDay({ day, entries, role, chosen, isToday, disabled, onPress }: Props): ReactNode {
-  const palette = usePalette();
   return (
     <Touchable
       role={role}
@@ -33,17 +31,11 @@ export function DottedDay({ day, entries, role, chosen, isToday, disabled, onPre
       style={styles.day}
     >
       <DayNumber day={day} size="large" chosen={chosen} isToday={isToday} />
-      <View style={styles.dots}>
-        {entries.slice(0, MOST_DOTS).map(({ key, colour }) => (
-          <View key={key} style={[styles.dot, { backgroundColor: entryInks(palette, colour).mark }]} />
-        ))}
-      </View>
+      <DayDots colours={entries.slice(0, MOST_DOTS).map(({ colour }) => colour)} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   day: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', paddingTop: 1, borderRadius: radius.sm },
-  dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
-  dot: { width: 5, height: 5, borderRadius: radius.pill },
 });

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../../components/Deferred';
 import { confirm } from '../../components/feedback';
 import { Header } from '../../components/Header';
 import type { Pages } from '../../components/List';
@@ -111,14 +112,16 @@ export function OpenViewer<Photo extends ViewerPhoto>(
               <DownloadButton mediaId={photo.mediaId} />
             </Header>
             <View style={styles.frame}>
-              <PhotoStage
-                photos={photos}
-                index={index}
-                fleeting={kind === 'flash'}
-                onShow={show}
-                onTap={() => (Keyboard.isVisible() ? Keyboard.dismiss() : toggleComments())}
-                onPullAway={() => void leave()}
-              />
+              <Deferred>
+                <PhotoStage
+                  photos={photos}
+                  index={index}
+                  fleeting={kind === 'flash'}
+                  onShow={show}
+                  onTap={() => (Keyboard.isVisible() ? Keyboard.dismiss() : toggleComments())}
+                  onPullAway={() => void leave()}
+                />
+              </Deferred>
               {showsComments && !!photo.caption && (
                 <Text kind="meta" tone="text" centred numberOfLines={3} style={styles.caption}>
                   {photo.caption}
@@ -127,18 +130,20 @@ export function OpenViewer<Photo extends ViewerPhoto>(
             </View>
           </PaletteProvider>
           <PaletteProvider value={appPalette}>
-            <CommentPanel
-              key={photo.id}
-              groupId={groupId}
-              kind={kind}
-              photo={photo}
-              position={
-                photos.length > 1 ? t('blog.viewer.position', { number: index + 1, total }) : undefined
-              }
-              unsent={(unsent[photo.id] ??= { text: '' })}
-              open={showsComments}
-              onToggle={toggleComments}
-            />
+            <Deferred>
+              <CommentPanel
+                key={photo.id}
+                groupId={groupId}
+                kind={kind}
+                photo={photo}
+                position={
+                  photos.length > 1 ? t('blog.viewer.position', { number: index + 1, total }) : undefined
+                }
+                unsent={(unsent[photo.id] ??= { text: '' })}
+                open={showsComments}
+                onToggle={toggleComments}
+              />
+            </Deferred>
           </PaletteProvider>
         </View>
       </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import { useState, type ReactNode } from 'react';
+import { Deferred } from '../../components/Deferred';
 import type { BlogFilter } from '../../services/blog';
 import { BlogFilters } from './BlogFilters';
 import { PhotoWall } from './PhotoWall';
@@ -19,7 +20,9 @@ export function BlogSection({ group }: { group: Group }): ReactNode {
         onShowsPhotos={setShowsPhotos}
       />
       {/* The key starts each choice of filters at the top. */}
-      <Body key={JSON.stringify(filter)} groupId={group.id} filter={filter} onFilter={setFilter} />
+      <Deferred key={JSON.stringify([showsPhotos, filter])}>
+        <Body groupId={group.id} filter={filter} onFilter={setFilter} />
+      </Deferred>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { useMonthsKeptAround } from '../../services/calendar';
 import { useCalendarChoice } from '../../services/calendarChoices';
@@ -27,11 +28,13 @@ export function CalendarScreen(): ReactNode {
       <CalendarHeader day={day} names={view === 'day' ? 'day' : 'month'} onJump={goToMonth} />
       <CalendarToolbar onStep={view === 'day' ? stepDays : stepMonths} />
       <View style={styles.view}>
-        {view === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
-        {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
-        {view === 'agenda' && (
-          <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
-        )}
+        <Deferred key={view}>
+          {view === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
+          {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
+          {view === 'agenda' && (
+            <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
+          )}
+        </Deferred>
         {isAway && <TodayButton todayIsAhead={today > day} onPress={() => goToDay(today)} />}
       </View>
       <GroupPickerSheet {...groupQuestion} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -9,9 +9,11 @@ import { Workbench } from './Workbench';
 
 export function PostEditorScreen(props: ScreenProps<'PostEditor'>): ReactNode {
   const opening = useOpenedSession(props);
-  if (opening.data) {
+  // The header answers the tap, and the editor follows it.
+  const session = useDeferredValue(opening.data ?? null, null);
+  if (session) {
     return (
-      <DraftSessionProvider value={opening.data}>
+      <DraftSessionProvider value={session}>
         <Workbench />
       </DraftSessionProvider>
     );

@@ -2,7 +2,7 @@ import type { Author } from '@porchlight/common/contracts/author';
 import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import type { Group } from '@porchlight/common/contracts/groups';
 import Camera from 'lucide-react-native/icons/camera';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -42,6 +42,8 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
   );
   const [openId, setOpenId] = useState<string>();
   const selection = useSelection();
+  // Starting a selection redraws every tile, so the bar below answers first.
+  const tickedIds = useDeferredValue(selection.ids);
   const actions = useFlashActions(groupId, selection.end);
   useMarkSeen(groupId, photos[0]?.createdAt);
 
@@ -84,7 +86,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
                 groupId={groupId}
                 rolls={loaded}
                 uploadIds={uploadIds}
-                selectedIds={selection.ids}
+                selectedIds={tickedIds}
                 onOpen={setOpenId}
                 onToggle={selection.toggle}
               />

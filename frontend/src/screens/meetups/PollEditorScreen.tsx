@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../utils/routes';
@@ -16,7 +17,9 @@ export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'
       {sourceId ? (
         <PlanFromPoll groupId={groupId} pollId={sourceId} as={pollId ? 'edited' : 'model'} />
       ) : (
-        <PlanFields groupId={groupId} />
+        <Deferred>
+          <PlanFields groupId={groupId} />
+        </Deferred>
       )}
     </Screen>
   );

@@ -5,6 +5,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -28,42 +29,44 @@ export function SettingsScreen(): ReactNode {
       <Header title={t('general.tabs.settings')}>
         <Bell />
       </Header>
-      <ScrollBody gap={space.lg}>
-        <MyProfile />
-        <SettingsCard caption={t('settings.inGroups')}>
-          <SettingsRow
-            glyph={UsersRound}
-            label={t('settings.profiles')}
-            onPress={() => navigate('Profiles')}
-          />
-          <SettingsRow
-            glyph={BellRing}
-            label={t('settings.notifications')}
-            onPress={() => navigate('NotificationSettings')}
-          />
-        </SettingsCard>
-        <AppearanceCard />
-        <SettingsCard caption={t('general.tabs.calendar')}>
-          <CalendarSyncRow />
-          <SettingsRow
-            glyph={CalendarPlus}
-            label={t('settings.otherCalendars')}
-            onPress={() => navigate('OtherCalendars')}
-          />
-        </SettingsCard>
-        <SubscriptionCard />
-        <SettingsCard caption={t('settings.yourData')}>
-          <SettingsRow
-            glyph={BookOpen}
-            label={t('exporting.blog.pick')}
-            detail={t('exporting.blog.detail')}
-            onPress={() => navigate('ExportBlogs')}
-          />
-          <ExportMyDataRow />
-        </SettingsCard>
-        <AccountCard />
-        <Colophon />
-      </ScrollBody>
+      <Deferred>
+        <ScrollBody gap={space.lg}>
+          <MyProfile />
+          <SettingsCard caption={t('settings.inGroups')}>
+            <SettingsRow
+              glyph={UsersRound}
+              label={t('settings.profiles')}
+              onPress={() => navigate('Profiles')}
+            />
+            <SettingsRow
+              glyph={BellRing}
+              label={t('settings.notifications')}
+              onPress={() => navigate('NotificationSettings')}
+            />
+          </SettingsCard>
+          <AppearanceCard />
+          <SettingsCard caption={t('general.tabs.calendar')}>
+            <CalendarSyncRow />
+            <SettingsRow
+              glyph={CalendarPlus}
+              label={t('settings.otherCalendars')}
+              onPress={() => navigate('OtherCalendars')}
+            />
+          </SettingsCard>
+          <SubscriptionCard />
+          <SettingsCard caption={t('settings.yourData')}>
+            <SettingsRow
+              glyph={BookOpen}
+              label={t('exporting.blog.pick')}
+              detail={t('exporting.blog.detail')}
+              onPress={() => navigate('ExportBlogs')}
+            />
+            <ExportMyDataRow />
+          </SettingsCard>
+          <AccountCard />
+          <Colophon />
+        </ScrollBody>
+      </Deferred>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { FormField } from '../../components/FormField';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -56,32 +57,34 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
         style={styles.body}
         onLayout={({ nativeEvent }) => setPinned(nativeEvent.layout.height >= ROOM_TO_PIN_SAMPLE)}
       >
-        {pinned && sample}
-        <ScrollBody gap={space.sm}>
-          {!pinned && sample}
-          <FormField control={form.control} name="name" label={t('themes.name')} returnKeyType="done" />
-          <ColourEditor form={form} colours={fields.colours} />
-          <Text kind="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
-          <FontChoice value={fields.font} onChange={(font) => form.setValue('font', font)} />
-          {/* Corners shape a post's photos. */}
-          {theme.scope === 'blog' && (
-            <>
-              <Text kind="caption" style={styles.apart}>
-                {t('themes.corners')}
-              </Text>
-              <Segmented
-                as="radio"
-                label={t('themes.corners')}
-                options={cornerStyle.options.map((value) => ({
-                  value,
-                  label: t(`themes.cornerStyles.${value}`),
-                }))}
-                value={fields.cornerStyle}
-                onChange={(value) => form.setValue('cornerStyle', value)}
-              />
-            </>
-          )}
-        </ScrollBody>
+        <Deferred>
+          {pinned && sample}
+          <ScrollBody gap={space.sm}>
+            {!pinned && sample}
+            <FormField control={form.control} name="name" label={t('themes.name')} returnKeyType="done" />
+            <ColourEditor form={form} colours={fields.colours} />
+            <Text kind="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
+            <FontChoice value={fields.font} onChange={(font) => form.setValue('font', font)} />
+            {/* Corners shape a post's photos. */}
+            {theme.scope === 'blog' && (
+              <>
+                <Text kind="caption" style={styles.apart}>
+                  {t('themes.corners')}
+                </Text>
+                <Segmented
+                  as="radio"
+                  label={t('themes.corners')}
+                  options={cornerStyle.options.map((value) => ({
+                    value,
+                    label: t(`themes.cornerStyles.${value}`),
+                  }))}
+                  value={fields.cornerStyle}
+                  onChange={(value) => form.setValue('cornerStyle', value)}
+                />
+              </>
+            )}
+          </ScrollBody>
+        </Deferred>
       </View>
       <MenuSheet
         open={menuOpen}

@@ -7,6 +7,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Deferred } from '../../../components/Deferred';
 import { FormField } from '../../../components/FormField';
 import { Header } from '../../../components/Header';
 import { InlineError } from '../../../components/InlineError';
@@ -77,26 +78,28 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
           autoFocus={!initial.title}
           enterKeyHint="done"
         />
-        <View style={styles.card}>
-          <SettingsCard>
-            <SwitchRow glyph={Sun} label={t('events.allDay')} on={when.value.allDay} onChange={setAllDay} />
-          </SettingsCard>
-        </View>
-        <WhenFields value={when.value} onChange={when.onChange} />
-        <View style={styles.card}>
-          <EventOptions control={control} />
-        </View>
-        <View>
-          <FormField
-            control={control}
-            name="place"
-            label={t('events.place')}
-            glyph={MapPin}
-            enterKeyHint="done"
-          />
-          <FormField control={control} name="note" label={t('events.note')} multiline />
-        </View>
-        {edited && <EventActions entry={edited} hasChanges={formState.isDirty} onDeleted={leaveDeleted} />}
+        <Deferred>
+          <View style={styles.card}>
+            <SettingsCard>
+              <SwitchRow glyph={Sun} label={t('events.allDay')} on={when.value.allDay} onChange={setAllDay} />
+            </SettingsCard>
+          </View>
+          <WhenFields value={when.value} onChange={when.onChange} />
+          <View style={styles.card}>
+            <EventOptions control={control} />
+          </View>
+          <View>
+            <FormField
+              control={control}
+              name="place"
+              label={t('events.place')}
+              glyph={MapPin}
+              enterKeyHint="done"
+            />
+            <FormField control={control} name="note" label={t('events.note')} multiline />
+          </View>
+          {edited && <EventActions entry={edited} hasChanges={formState.isDirty} onDeleted={leaveDeleted} />}
+        </Deferred>
       </ScrollBody>
     </>
   );

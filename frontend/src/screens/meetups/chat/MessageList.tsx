@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { useDrawAhead } from '../../../components/useDrawAhead';
 import { themedStyles } from '../../../contexts/palette';
 import { space } from '../../../theme/scales';
 import type { ChatLine } from './chatLines';
@@ -28,6 +29,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
   const lastOffset = useRef(0);
   const [soughtIndex] = useState(() => lines.findIndex(({ id }) => id === soughtId));
   const [isFollowing, setFollowing] = useState(soughtIndex < 0);
+  const drawAhead = useDrawAhead();
   const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   const keepUp = (): void => void (isFollowing && toEnd());
 
@@ -48,6 +50,8 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
     <View aria-owns={lines.map(({ id }) => id).join(' ')} onLayout={keepUp} style={styles.frame}>
       <FlashList
         tabIndex={0}
+        // Rows that were measured later would push a sought message out of place.
+        {...(soughtIndex < 0 && drawAhead)}
         ref={list}
         data={lines}
         keyExtractor={({ id }) => id}

@@ -1,0 +1,9 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+/** False in the render that answers a tap, and true straight after it. */
+export const useHasAnswered = (): boolean => useDeferredValue(true, false);
+
+/** Mounts a heavy part after what is around it, so that the tap which asked for both is answered at once. */
+export function Deferred({ children }: { children: ReactNode }): ReactNode {
+  return useHasAnswered() && children;
+}
