@@ -13,8 +13,6 @@ interface Props<Data> {
   query: { data: Data | undefined; error: unknown; refetch(): unknown };
   /** The heights of the blocks shown while loading. */
   skeleton?: number[];
-  /** For a row of a list, which is measured as it is first drawn. Other content follows its screen's frame. */
-  atOnce?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -22,15 +20,14 @@ interface Props<Data> {
 export function Loaded<Data>({
   query: { data, error, refetch },
   skeleton,
-  atOnce,
   children,
 }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const isDue = useHasAnswered() || atOnce;
+  const hasAnswered = useHasAnswered();
   const retry = { label: t('general.retry'), onPress: refetch };
   if (isMissing(error)) return <EmptyState glyph={DoorClosed} text={describeFault(error)} />;
-  if (data !== undefined) return isDue && children(data);
+  if (data !== undefined) return hasAnswered && children(data);
   if (!online) return <EmptyState glyph={CloudOff} text={t('general.offlineEmpty')} />;
   if (error) return <EmptyState glyph={TriangleAlert} text={describeFault(error)} action={retry} />;
   return <Skeleton heights={skeleton} />;

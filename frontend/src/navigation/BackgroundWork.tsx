@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFeedbackEndsWithSession } from '../components/feedback';
 import { useAppThemeSync } from '../features/appTheme/useAppThemeSync';
+import { useEditorFetchedAhead } from '../features/editor/useEditorFetchedAhead';
 import { usePush } from '../features/inbox/usePush';
 import { useRefusalNotices } from '../features/meetups/refusals';
 import { useOpenPollDaysKept } from '../features/meetups/useMySchedule';
@@ -30,6 +31,7 @@ export function BackgroundWork(): ReactNode {
   useCalendarSync();
   useReminders();
 
+  useEditorFetchedAhead();
   useUploadQueue();
   useFlashExpiry();
   useStoredSavedMarks();

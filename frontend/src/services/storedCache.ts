@@ -10,6 +10,8 @@ import { firstPages } from './queries';
 /** The cache shares a small quota with drafts and the outbox, and Android reads no entry past 2 MB. */
 const MOST_BYTES = 1_900_000;
 const MOST_PAGES = 3;
+/** The cache mostly changes because of a tap, whose screen should be painted first. */
+const AFTER_THE_PAINT = 300;
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   data instanceof Object && 'pageParams' in data;
@@ -56,7 +58,10 @@ export function storedCacheOf(
     },
     persister: createAsyncStoragePersister({
       key: cacheKey(userId),
-      serialize: serializeWithinCap,
+      async serialize(client) {
+        await new Promise((resolve) => setTimeout(resolve, AFTER_THE_PAINT));
+        return serializeWithinCap(client);
+      },
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),
         removeItem: (key) => AsyncStorage.removeItem(key),

@@ -10,7 +10,13 @@ export type Moment = string | number | Date | Dayjs;
 
 export const deviceZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 
-export const dayOf = (moment: Moment): string => dayjs(moment).format('YYYY-MM-DD');
+const twoDigits = (count: number): string => String(count).padStart(2, '0');
+
+/** A month of the calendar asks this hundreds of times, for which `format` is too slow. */
+export function dayOf(moment: Moment): string {
+  const date = dayjs(moment);
+  return `${String(date.year()).padStart(4, '0')}-${twoDigits(date.month() + 1)}-${twoDigits(date.date())}`;
+}
 
 const shapes = {
   /** 19:00 */

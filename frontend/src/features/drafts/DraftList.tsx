@@ -1,12 +1,10 @@
-import { SECOND } from '@porchlight/common/durations';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
 import { InlineError } from '../../components/InlineError';
-import { useDevice } from '../../contexts/device';
 import { space } from '../../theme/scales';
 import { DraftRow } from './DraftRow';
 import { useDrafts } from './useDrafts';
@@ -16,14 +14,8 @@ const SHOWN_AT_FIRST = 3;
 /** Heads a group's blog with my drafts, and draws nothing when there are none. */
 export function DraftList({ groupId }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useDevice();
   const { data: drafts = [], error } = useDrafts(groupId, useIsFocused());
   const [showsAll, setShowsAll] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => editor.fetchAhead?.(), SECOND);
-    return () => clearTimeout(timer);
-  }, [editor]);
 
   if (!drafts.length) return <InlineError error={error} />;
   const shown = showsAll ? drafts : drafts.slice(0, SHOWN_AT_FIRST);

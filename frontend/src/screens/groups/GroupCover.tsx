@@ -1,5 +1,5 @@
 import type { GroupSummary } from '@porchlight/common/contracts/groups';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
-import { toGroup } from '../../utils/routes';
+import type { GroupsTabRoutes } from '../../utils/routes';
 import { COVER_INK, coverStyles } from './coverStyles';
 import { activityOf, newsOf } from './groupWords';
 
@@ -23,14 +23,14 @@ interface Props {
 export const GroupCover = memo(function GroupCover({ group, now }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<GroupsTabRoutes>>();
   const { unread, nextMeetup } = group;
   const news = newsOf(unread.meetups + unread.flash + unread.blog, t);
   const others = group.memberCount - group.faces.length;
   const next = nextMeetup && Date.parse(nextMeetup.end) > now ? nextMeetup : undefined;
   return (
     <Touchable
-      onPress={() => navigation.navigate(...toGroup(group.id))}
+      onPress={() => navigation.navigate('Group', { groupId: group.id })}
       style={[coverStyles.cover, styles.card, { backgroundColor: group.colour }]}
     >
       <Row spread style={styles.top}>

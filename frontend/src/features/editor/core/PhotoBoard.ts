@@ -73,6 +73,7 @@ export class PhotoBoard {
   layOut(doc: Node, trial?: Pick<PhotoAttrs, 'mediaId' | 'cornerRadius'>): void {
     if (!this.space) return;
     for (const line of intoLines(doc.children, (node) => node.attrs.size === 'small')) {
+      if (trial && !line.some(({ attrs }) => attrs.mediaId === trial.mediaId)) continue;
       const photos = line
         .filter(isPhoto)
         .map(({ attrs }) =>

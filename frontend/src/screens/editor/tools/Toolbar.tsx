@@ -16,26 +16,21 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { Glyph } from '../../../components/Icon';
 import { themedStyles } from '../../../contexts/palette';
 import type { EditorAction, Format } from '../../../device/editor';
-import { space, TOUCH_SIZE } from '../../../theme/scales';
+import { space } from '../../../theme/scales';
 import { useDraftSession, useEditing } from '../sessionContext';
 import { ToolButton } from './ToolButton';
 import { useKeyboardShown } from '../../../utils/keyboard';
+import { ToolRow } from './ToolRow';
 
 interface Props {
   onPhotos(): void;
   onLink(): void;
-}
-
-/** A tool that is cut in half shows that the row scrolls. */
-function gapToHalveLastTool(width: number): number {
-  const room = Math.max(TOUCH_SIZE, width - TOUCH_SIZE / 2);
-  return room / Math.floor(room / TOUCH_SIZE) - TOUCH_SIZE;
 }
 
 export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
@@ -45,7 +40,6 @@ export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
   const { formats, link, canUndo, canRedo } = useEditing((state) => state.caret);
   const keyboardShown = useKeyboardShown();
   const inList = formats.includes('bulletList') || formats.includes('orderedList');
-  const [gap, setGap] = useState(0);
 
   const tool = (
     action: EditorAction,
@@ -66,12 +60,7 @@ export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
     <View role="toolbar" aria-label={t('editor.tools.name')} style={styles.bar}>
       <ToolButton glyph={ImagePlus} label={t('editor.tools.photos')} tone="accent" onPress={onPhotos} />
       <View style={styles.rule} />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        onLayout={({ nativeEvent }) => setGap(gapToHalveLastTool(nativeEvent.layout.width))}
-        contentContainerStyle={{ gap }}
-      >
+      <ToolRow>
         {format('bold', Bold)}
         {format('italic', Italic)}
         {format('heading', Heading1)}
@@ -86,7 +75,7 @@ export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
         {inList && tool('indent', ListIndentIncrease)}
         {inList && tool('outdent', ListIndentDecrease)}
         {tool('divider', Minus)}
-      </ScrollView>
+      </ToolRow>
       <View style={styles.rule} />
       {tool('undo', Undo2, { disabled: !canUndo })}
       {tool('redo', Redo2, { disabled: !canRedo })}

@@ -34,20 +34,22 @@ export function ConfirmSheet({ poll, open, onClose }: Props): ReactNode {
   return (
     <Sheet open={open} onClose={onClose} onGone={forget} title={t('meetups.confirm.title')}>
       <SettingsCard footnote={t('meetups.confirm.note')}>
-        {poll.options.map((option) => {
-          const tally = answer.options
-            .map((one) => `${t(`meetups.answers.${one}`)} ${option.counts[one]}`)
-            .join(' · ');
-          return (
-            <SettingsRow
-              key={option.id}
-              label={dates.when(option.start, spanOfOption(option).to)}
-              detail={[option.place, tally].filter(Boolean).join('\n')}
-              chosen={option.id === pickedId}
-              onPress={() => setPickedId(option.id)}
-            />
-          );
-        })}
+        {/* While the sheet is gone, a vote need not word these rows. */}
+        {pickedId &&
+          poll.options.map((option) => {
+            const tally = answer.options
+              .map((one) => `${t(`meetups.answers.${one}`)} ${option.counts[one]}`)
+              .join(' · ');
+            return (
+              <SettingsRow
+                key={option.id}
+                label={dates.when(option.start, spanOfOption(option).to)}
+                detail={[option.place, tally].filter(Boolean).join('\n')}
+                chosen={option.id === pickedId}
+                onPress={() => setPickedId(option.id)}
+              />
+            );
+          })}
       </SettingsCard>
       <InlineError error={confirming.error} />
       <Button

@@ -1,0 +1,23 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { TOUCH_SIZE } from '../../../theme/scales';
+
+/** A tool that is cut in half shows that the row scrolls. */
+function gapToHalveLastTool(width: number): number {
+  const room = Math.max(TOUCH_SIZE, width - TOUCH_SIZE / 2);
+  return room / Math.floor(room / TOUCH_SIZE) - TOUCH_SIZE;
+}
+
+export function ToolRow({ children }: { children: ReactNode }): ReactNode {
+  const [gap, setGap] = useState(0);
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      onLayout={({ nativeEvent }) => setGap(gapToHalveLastTool(nativeEvent.layout.width))}
+      contentContainerStyle={{ gap }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
