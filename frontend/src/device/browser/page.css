@@ -26,3 +26,7 @@ input {
     font-synthesis-weight: none;
   }
 }
+/* Covered screens and other tabs keep their place, but are not styled and painted again at each move. */
+[aria-hidden='true'] main {
+  content-visibility: hidden;
+}
