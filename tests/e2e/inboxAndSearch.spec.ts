@@ -15,7 +15,7 @@ test('the bell lights up, the inbox opens the poll, and a kind can be switched o
   const poll = await startPoll(ana, group.id);
   await server.catchUp();
   await page.getByRole('button', { name: 'Inbox, with unread news' }).click();
-  await page.getByRole('button', { name: /Ana asks when to meet for Board game night/ }).click();
+  await page.getByRole('button', { name: /Ana asks when to meet for “Board game night”/ }).click();
   await expect(page).toHaveURL(new RegExp(poll.id));
   await expect.poll(() => mo.call(notificationsApi.unread)).toEqual({ hasUnread: false });
 

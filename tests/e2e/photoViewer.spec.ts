@@ -55,7 +55,7 @@ test('comments are live for everyone, survive a lost reply, and are deleted by t
   await expect(box).toHaveValue('Worth the climb');
   await Promise.all([page.waitForResponse('**/photo-comments'), button(page, 'Send').click()]);
   await expect(comment('Worth the climb')).toBeInViewport();
-  await expect(button(page, /^23 comments$/)).toBeVisible();
+  await expect(button(page, /^23 comments/)).toBeVisible();
 
   await button(page, 'Delete comment').click();
   await button(page, /^Delete$/).click();

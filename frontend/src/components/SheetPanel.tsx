@@ -119,5 +119,5 @@ const useStyles = themedStyles((palette) => ({
   grip: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: palette.hairline },
   content: { paddingHorizontal: space.gutter },
   head: { minHeight: TOUCH_SIZE, marginRight: -10, marginBottom: -space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));
