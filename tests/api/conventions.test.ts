@@ -1,3 +1,5 @@
+import { findViewer } from '@porchlight/backend/services/sessions';
+import { updateUser } from '@porchlight/backend/services/users';
 import { readSettings } from '@porchlight/backend/settings';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { getHealth } from '@porchlight/common/contracts/health';
@@ -37,6 +39,16 @@ test('a name is kept as it reads, and an emoji counts as one character', async (
 
 test('a regional language falls back to its base', async () => {
   expect((await mo.call(meApi.update, { body: { language: 'es-MX' } })).language).toBe('es');
+});
+
+test('a change that began before a change of language does not undo it', async () => {
+  const ola = await server.signUp('Ola');
+  const viewerBefore = await findViewer(server.context, ola.token);
+  await ola.call(meApi.update, { body: { language: 'pl' } });
+  expect(await updateUser(server.context, viewerBefore!, { displayName: 'Aleksandra' })).toMatchObject({
+    displayName: 'Aleksandra',
+    language: 'pl',
+  });
 });
 
 test('members hear of a change in their group', async () => {

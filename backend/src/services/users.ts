@@ -39,7 +39,7 @@ export async function updateUser(
 ): Promise<Outgoing<User>> {
   if (changes.appThemeId) await lookOfTheme(context, viewer, changes.appThemeId, 'app');
   await context.db.transaction(async (tx) => {
-    const language = nearestLanguage(changes.language ?? viewer.language);
+    const language = changes.language ? nearestLanguage(changes.language) : users.language;
     await tx
       .update(users)
       .set({ ...changes, language })
