@@ -1,14 +1,21 @@
 import { defineConfig } from 'vitest/config';
 
+const shared = {
+  // Far from UTC and from the users in the tests, so that a date read in the host's zone shows.
+  env: { TZ: 'America/Los_Angeles' },
+  testTimeout: 90_000,
+  hookTimeout: 90_000,
+  expect: { poll: { timeout: 20_000 } },
+};
+
 export default defineConfig({
   test: {
-    include: ['tests/{api,common}/**/*.test.ts'],
-    globalSetup: 'tests/support/templateDatabase.ts',
-    // Far from UTC and from the users in the tests, so that a date read in the host's zone shows.
-    env: { TZ: 'America/Los_Angeles' },
     maxWorkers: '100%',
-    testTimeout: 90_000,
-    hookTimeout: 90_000,
-    expect: { poll: { timeout: 20_000 } },
+    globalSetup: 'tests/support/templateDatabase.ts',
+    projects: [
+      // Each file has a server and a database of its own, so the files can share loaded modules.
+      { test: { ...shared, name: 'api', include: ['tests/api/**/*.test.ts'], isolate: false } },
+      { test: { ...shared, name: 'common', include: ['tests/common/**/*.test.ts'] } },
+    ],
   },
 });
