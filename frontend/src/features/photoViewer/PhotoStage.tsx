@@ -38,12 +38,15 @@ export function PhotoStage({ photos, index, fleeting, onShow, onTap, onPullAway 
   useEffect(() => void followGallery(galleryIndex), [galleryIndex]);
   useEffect(() => void leadGallery(index), [index]);
 
-  // A release is reported again on every frame of the photo's way back.
-  const pulledFar = useSharedValue(false);
+  // A release is reported on every frame of the photo's way back, and a slow frame can skip the pull itself.
+  const pulled = useSharedValue<'near' | 'far' | 'away'>('near');
   const pull = ({ translateY, released }: VerticalPullOptions): void => {
     'worklet';
-    if (released && pulledFar.get()) scheduleOnRN(onPullAway);
-    pulledFar.set(!released && Math.abs(translateY) > PULL_TO_CLOSE);
+    const far = Math.abs(translateY) > PULL_TO_CLOSE;
+    if (!released) return pulled.set(far ? 'far' : 'near');
+    if (pulled.get() === 'away' || (pulled.get() === 'near' && !far)) return;
+    pulled.set('away');
+    scheduleOnRN(onPullAway);
   };
 
   return (
