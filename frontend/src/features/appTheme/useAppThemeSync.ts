@@ -1,16 +1,26 @@
 import { lookOf } from '@porchlight/common/contracts/themes';
 import { builtInLook } from '@porchlight/common/themes/readyMade';
-import { useLayoutEffect } from 'react';
-import { useMeAsChanged } from '../../services/me';
+import { useLayoutEffect, useState } from 'react';
+import { useMe, useMeAsChanged } from '../../services/me';
 import { useMyThemes } from '../../services/themes';
 import { useWornTheme } from './wornTheme';
+
+const startedAt = Date.now();
 
 /** Makes the app wear the account's theme. While a custom one is still loading, the stored one stays. */
 export function useAppThemeSync(): void {
   const themeId = useMeAsChanged()?.appThemeId;
-  const mine = useMyThemes().data;
-  const theme = themeId && (builtInLook('app', themeId) ?? mine?.find(({ id }) => id === themeId));
+  const [firstThemeId] = useState(themeId);
+  const me = useMe();
+  const mine = useMyThemes();
+  const custom = mine.data?.find(({ id }) => id === themeId);
+  const theme = themeId && (custom ?? builtInLook('app', themeId));
+  // The cache is saved later than the worn theme, so what it brings back may be the older of the two.
+  const isFetched = me.dataUpdatedAt >= startedAt && (!custom || mine.dataUpdatedAt >= startedAt);
+  const isCurrent = isFetched || themeId !== firstThemeId;
+  const [follows, setFollows] = useState(isCurrent);
+  if (isCurrent && !follows) setFollows(true);
   useLayoutEffect(() => {
-    if (theme !== undefined) useWornTheme.setState({ look: theme ? lookOf(theme) : null });
-  }, [theme]);
+    if (follows && theme !== undefined) useWornTheme.setState({ look: theme ? lookOf(theme) : null });
+  }, [follows, theme]);
 }
