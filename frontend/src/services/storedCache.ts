@@ -16,23 +16,34 @@ const AFTER_THE_PAINT = 300;
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   data instanceof Object && 'pageParams' in data;
 
+interface Written {
+  text: string;
+  size: number;
+}
+
+const written = new WeakMap<object, Written>();
+
+/** Done once for each reply, so that a change to one query does not serialise them all again. */
+function write(value: unknown): Written {
+  const known = value instanceof Object && written.get(value);
+  if (known) return known;
+  const text = JSON.stringify(isPaged(value) ? firstPages(value, MOST_PAGES) : value);
+  const result = { text, size: new TextEncoder().encode(text).length };
+  if (value instanceof Object) written.set(value, result);
+  return result;
+}
+
 /** Keeps the most recently fetched queries that fit. */
 function serializeWithinCap({ buster, timestamp, clientState }: PersistedClient): string {
   const newestFirst = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const encoder = new TextEncoder();
   const kept: string[] = [];
   let bytes = 0;
   for (const { queryKey, queryHash, state } of newestFirst) {
     // A failed refetch leaves good data, which should come back as such.
-    const settled = {
-      ...state,
-      data: isPaged(state.data) ? firstPages(state.data, MOST_PAGES) : state.data,
-      status: 'success',
-      error: null,
-      fetchFailureReason: null,
-    };
-    const text = JSON.stringify({ queryKey, queryHash, state: settled });
-    const size = encoder.encode(text).length + 1;
+    const settled = { ...state, data: undefined, status: 'success', error: null, fetchFailureReason: null };
+    const [frame, data] = [write({ queryKey, queryHash, state: settled }), write(state.data)];
+    const text = `${frame.text.slice(0, -'}}'.length)},"data":${data.text}}}`;
+    const size = frame.size + data.size + ',"data":,'.length;
     if (bytes + size > MOST_BYTES) continue;
     bytes += size;
     kept.push(text);
