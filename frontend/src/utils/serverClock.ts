@@ -11,6 +11,14 @@ const drift = create(
 /** The time by the server's clock, in milliseconds, whatever the device's own says. */
 export const serverNow = (): number => Date.now() + drift.getState().offset;
 
+let lastStamp = 0;
+
+/** The time of something that I do. It never runs backwards when the clock is corrected, so my later vote wins. */
+export function stampNow(): string {
+  lastStamp = Math.max(lastStamp + 1, serverNow());
+  return new Date(lastStamp).toISOString();
+}
+
 export function noteServerTime(serverTime: string): void {
   const offset = Date.parse(serverTime) - Date.now();
   if (Math.abs(offset - drift.getState().offset) > SECOND) drift.setState({ offset });

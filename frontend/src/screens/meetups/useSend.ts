@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { showToast } from '../../components/feedback';
 import { useOutbox } from '../../services/outbox/useOutbox';
 import { translator } from '../../utils/language';
-import { serverNow } from '../../utils/serverClock';
+import { stampNow } from '../../utils/serverClock';
 
 type Content = { kind: 'message'; text: string } | { kind: 'vote'; optionId: string; answer: Answer };
 
@@ -13,9 +13,8 @@ export function useSend({ id: pollId, groupId, title: pollTitle }: Poll): (conte
   const outbox = useOutbox();
   return useCallback(
     (content) => {
-      const madeAt = new Date(serverNow()).toISOString();
       void outbox
-        .add({ ...content, id: randomUUID(), groupId, pollId, pollTitle, madeAt })
+        .add({ ...content, id: randomUUID(), groupId, pollId, pollTitle, madeAt: stampNow() })
         .then((isStored) => isStored || showToast(translator.t('chat.notStored')));
     },
     [outbox, groupId, pollId, pollTitle],

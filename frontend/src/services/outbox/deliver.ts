@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@porchlight/common/contracts/errors';
 import { pollsApi } from '@porchlight/common/contracts/polls';
-import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import { notifyManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { Fault } from '../../utils/faults';
 import { call } from '../api';
 import { acceptPoll } from '../pollCache';
@@ -15,6 +15,10 @@ const FINAL_STATUSES = [400, 403, 404, 409, 413];
 const outcomeOf = (status: number, code: ErrorCode): Outcome =>
   FINAL_STATUSES.includes(status) && code !== 'serverFault' ? { refusal: code } : 'tryLater';
 
+/** Screens hear of a change to the cache a moment after it is made. */
+const delivered = (): Promise<Outcome> =>
+  new Promise((resolve) => notifyManager.schedule(() => resolve('delivered')));
+
 /** The cache has the server's record before this resolves, so nothing blinks as the pending copy goes. */
 export async function deliver(client: QueryClient, socket: LiveSocket, item: Unsent): Promise<Outcome> {
   if (!onlineManager.isOnline()) return 'tryLater';
@@ -26,12 +30,12 @@ export async function deliver(client: QueryClient, socket: LiveSocket, item: Uns
       text: item.text,
     });
     if (!receipt) return 'tryLater';
-    return receipt.type === 'chat:ack' ? 'delivered' : outcomeOf(receipt.status, receipt.error.code);
+    return receipt.type === 'chat:ack' ? delivered() : outcomeOf(receipt.status, receipt.error.code);
   }
   try {
     const body = { optionId: item.optionId, answer: item.answer, votedAt: item.madeAt };
     acceptPoll(client, await call(pollsApi.vote, { params: { id: item.pollId }, body }));
-    return 'delivered';
+    return delivered();
   } catch (error) {
     return error instanceof Fault ? outcomeOf(error.status, error.code) : 'tryLater';
   }
