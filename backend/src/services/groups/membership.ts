@@ -65,16 +65,14 @@ export async function addMembership(
   if (seat > membersPerGroup) throw new Refusal(409, 'groupFull', { limit: membersPerGroup });
 
   const profileId = await firstProfileOf(tx, groupId, user, seat, now);
-  await tx
-    .insert(memberships)
-    .values({
-      groupId,
-      userId: user.id,
-      role,
-      firstProfileId: profileId,
-      activeProfileId: profileId,
-      joinedAt: now,
-    });
+  await tx.insert(memberships).values({
+    groupId,
+    userId: user.id,
+    role,
+    firstProfileId: profileId,
+    activeProfileId: profileId,
+    joinedAt: now,
+  });
   await announceChange(tx, { groupId }, 'groups', 'members', 'polls', 'calendar', 'search');
   return profileId;
 }
