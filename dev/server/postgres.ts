@@ -34,17 +34,29 @@ async function onServer(work: (client: pg.Client) => Promise<unknown>): Promise<
   }
 }
 
+const hasDatabase = async (client: pg.Client, name: string): Promise<boolean> =>
+  (await client.query('select from pg_database where datname = $1', [name])).rowCount === 1;
+
 export const ensureDatabase = (name: string, template = 'template0'): Promise<void> =>
   onServer(async (client) => {
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
-    if (rowCount) return;
+    if (await hasDatabase(client, name)) return;
     await client.query(
       `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template ${pg.escapeIdentifier(template)}`,
     );
   });
 
+/** Does without `with (force)`, which a plain role is refused whenever autovacuum is in the database. */
 export const dropDatabase = (name: string): Promise<void> =>
-  onServer((client) => client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`));
+  onServer(async (client) => {
+    if (!(await hasDatabase(client, name))) return;
+    const database = pg.escapeIdentifier(name);
+    await client.query(`alter database ${database} allow_connections false`);
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [name],
+    );
+    await client.query(`drop database ${database}`);
+  });
 
 /** Creates the database that DATABASE_URL names, if it is missing, and gives its name. */
 export async function ensureOwnDatabase(): Promise<string> {
