@@ -1,3 +1,4 @@
+import { tell } from '@porchlight/backend/notifications/batches';
 import { hearHappening } from '@porchlight/backend/notifications/hearHappening';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
@@ -6,6 +7,7 @@ import { meApi } from '@porchlight/common/contracts/me';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { notificationsApi, type NotificationKind } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
+import { postsApi } from '@porchlight/common/contracts/posts';
 import { DAY, HOUR, later, MINUTE } from '@porchlight/common/durations';
 import { beforeEach, expect, test, vi } from 'vitest';
 import type { Person } from '../support/person';
@@ -106,6 +108,14 @@ test('comments heard of out of order, or twice, still make one batch', async () 
   }
   await pass(HOUR);
   expect(pushesTo(ana).map(({ batch }) => batch.count)).toEqual([3]);
+});
+
+test('news of a post that was deleted meanwhile is dropped without a fault', async () => {
+  const { ana, ben, group, post } = await friends();
+  await ana.call(postsApi.remove, { params: post });
+  const news = { groupId: group.id, postId: post.id, about: post.id, at: server.clock.now() };
+  await tell(server.context, { ...news, kind: 'newPost', audience: undefined });
+  expect(await inboxOf(ben, 'newPost')).toEqual([]);
 });
 
 test('Polish counts take their plural forms', async () => {

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import { memberships } from '../models/groups';
 import { kindsOff, notificationBatches as batches } from '../models/notifications';
+import { posts } from '../models/posts';
 import { announceChange } from '../services/announce';
 
 /** News joins a burst when it comes within this long of the last. */
@@ -57,6 +58,15 @@ export async function tell({ db }: Context, { about, at, audience, ...news }: Ne
 
   await db.transaction(async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${kind + groupId}))`);
+    if (news.postId) {
+      // The post may have gone since the job looked, and must not go before its rows are in.
+      const held = await tx
+        .select({ id: posts.id })
+        .from(posts)
+        .where(eq(posts.id, news.postId))
+        .for('key share');
+      if (held.length === 0) return;
+    }
     const hearers = await tx
       .select({
         recipientId: memberships.userId,
