@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/server/chromium';
+import { workers } from './tests/support/workers';
 
 export default defineConfig({
   testDir: 'tests/e2e',
   globalSetup: ['./tests/support/templateDatabase.ts', './tests/e2e/support/exportApp.ts'],
   fullyParallel: true,
-  workers: '100%',
+  workers,
   forbidOnly: !!process.env.CI,
   timeout: 150_000,
   expect: { timeout: 20_000 },

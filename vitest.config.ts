@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { workers } from './tests/support/workers';
 
 const shared = {
   // Far from UTC and from the users in the tests, so that a date read in the host's zone shows.
@@ -10,7 +11,7 @@ const shared = {
 
 export default defineConfig({
   test: {
-    maxWorkers: '100%',
+    maxWorkers: workers,
     globalSetup: 'tests/support/templateDatabase.ts',
     projects: [
       // Each file has a server and a database of its own, so the files can share loaded modules.
