@@ -76,14 +76,25 @@ test('the viewer opens at a linked photo, and takes swipes, keys, pinches and do
 
   /** Each finger is [from x, from y, to x, to y], and gathers speed as a real one does. */
   async function drag(...fingers: [number, number, number, number][]) {
+    // The touches carry their own times, or a busy machine would make the finger seem to stand still.
+    const began = Date.now();
+    const timeOf = (step: number) => (began + step * 10) / 1000;
     for (let step = 0; step <= 10; step += 1) {
       const touchPoints = fingers.map(([x, y, toX, toY]) => ({
         x: x + (toX - x) * (step / 10) ** 3,
         y: y + (toY - y) * (step / 10) ** 3,
       }));
-      await screen.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+      await screen.send('Input.dispatchTouchEvent', {
+        type: step ? 'touchMove' : 'touchStart',
+        touchPoints,
+        timestamp: timeOf(step),
+      });
     }
-    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timeOf(11),
+    });
   }
 
   await expectOnStage('Lake');
