@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary } from './components/CrashBoundary';
 import { DeviceProvider } from './contexts/device';
 import { SessionProvider } from './contexts/session';
+import { WordsProvider } from './contexts/words';
 import type { Device } from './device/Device';
 import { AppThemeProvider } from './features/appTheme/AppThemeProvider';
 import { Startup } from './features/startup/Startup';
@@ -21,13 +22,15 @@ export function App({ device }: { device: Device }): ReactNode {
             <AppThemeProvider>
               <Startup>
                 {(storedSession) => (
-                  <SessionProvider initial={storedSession}>
-                    <ServerDataProvider>
-                      <CrashBoundary>
-                        <FrontDoor />
-                      </CrashBoundary>
-                    </ServerDataProvider>
-                  </SessionProvider>
+                  <WordsProvider>
+                    <SessionProvider initial={storedSession}>
+                      <ServerDataProvider>
+                        <CrashBoundary>
+                          <FrontDoor />
+                        </CrashBoundary>
+                      </ServerDataProvider>
+                    </SessionProvider>
+                  </WordsProvider>
                 )}
               </Startup>
             </AppThemeProvider>

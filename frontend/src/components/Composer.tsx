@@ -1,7 +1,6 @@
 import { characterCount } from '@porchlight/common/contracts/fields';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
@@ -11,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { themedStyles, usePalette } from '../contexts/palette';
+import { useWords } from '../contexts/words';
 import { noFocusRing, space, TOUCH_SIZE, typeScale } from '../theme/scales';
 import { describeFault } from '../utils/faults';
 import { IconButton } from './IconButton';
@@ -43,7 +43,7 @@ export function Composer({
   onFocus,
   style,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const palette = usePalette();
   const input = useRef<TextInput>(null);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../contexts/palette';
+import { useWords } from '../contexts/words';
 import { radius, space } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
 import { Button } from './Button';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function Dialog({ question: { title, message, choices, cancelLabel }, onAnswer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The editor's WebView keeps its keyboard up.

@@ -1,8 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWords } from '../contexts/words';
 import { space } from '../theme/scales';
 import { IconButton } from './IconButton';
 import { ScreenTitle } from './ScreenTitle';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function Header({ title, subtitle, onBack, closes, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.header}>
       {onBack && (

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../contexts/words';
 import { describeFault, isMissing } from '../utils/faults';
 import { useOnline } from '../utils/online';
 import { useHasAnswered } from './Deferred';
@@ -22,7 +22,7 @@ export function Loaded<Data>({
   skeleton,
   children,
 }: Props<Data>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   const hasAnswered = useHasAnswered();
   const retry = { label: t('general.retry'), onPress: refetch };

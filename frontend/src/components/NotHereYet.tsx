@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWords } from '../contexts/words';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
@@ -19,7 +19,7 @@ interface Props {
 
 /** The loading, offline or error state of one part of a screen whose other parts still work. */
 export function NotHereYet({ error, offline, skeleton, onRetry }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!useOnline()) return <Banner glyph={CloudOff} text={offline} style={styles.notice} />;
   if (!error) {
     return (

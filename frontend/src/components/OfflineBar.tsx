@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../contexts/palette';
+import { useWords } from '../contexts/words';
 import { space } from '../theme/scales';
 import { useOnline } from '../utils/online';
 import { Icon } from './Icon';
@@ -9,7 +9,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 export function OfflineBar(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   if (useOnline()) return null;
   return (

@@ -1,8 +1,8 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { useWords } from '../contexts/words';
 import { COLUMN_WIDTH } from '../theme/scales';
 import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
@@ -19,7 +19,7 @@ interface Props extends Omit<SheetPanelProps, 'ref' | 'onClose'> {
 
 /** A modal bottom sheet. Its content is mounted only while it shows. */
 export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const sheet = useRef<BottomSheet>(null);
   const [stage, setStage] = useState<'gone' | 'showing' | 'dismissing'>('gone');
   if (open && stage !== 'showing') setStage('showing');

@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useDevice } from '../contexts/device';
+import { useWords } from '../contexts/words';
 import type { WebPage } from '../device/webPage';
 import { stopAll } from '../utils/listeners';
 
@@ -45,7 +45,7 @@ export function usePageTitle(title: string): void {
 
 export function usePageLanguage(): void {
   const { webPage } = useDevice();
-  const { language } = useTranslation().i18n;
+  const { language } = useWords();
   useEffect(() => webPage?.setLanguage(language), [webPage, language]);
 }
 

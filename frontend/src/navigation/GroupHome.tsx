@@ -1,10 +1,10 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Deferred } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
+import { useWords } from '../contexts/words';
 import { headcountOf } from '../screens/groups/groupWords';
 import { SectionTabs } from '../screens/groups/SectionTabs';
 import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
@@ -18,7 +18,7 @@ export function GroupHome({
   navigation,
   route: { params },
 }: StackScreenProps<GroupsTabRoutes, 'Group'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const query = useGroup(params.groupId);
   const section = groupSections.find((name) => name === params.section) ?? 'meetups';
   const { Body, Action } = sectionParts[section];

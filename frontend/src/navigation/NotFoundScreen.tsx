@@ -1,14 +1,14 @@
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { useWayToGroups } from '../components/useWayToGroups';
+import { useWords } from '../contexts/words';
 import type { ScreenProps } from '../utils/routes';
 
 export function NotFoundScreen({ navigation }: ScreenProps<'NotFound'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const wayToGroups = useWayToGroups();
   return (
     <Screen>

@@ -3,13 +3,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useCoverable } from '../components/useWebPage';
 import { themedStyles } from '../contexts/palette';
+import { useWords } from '../contexts/words';
 import { useMe } from '../services/me';
 import { COLUMN_WIDTH, radius } from '../theme/scales';
 import type { TabRoutes } from '../utils/routes';
@@ -22,7 +22,7 @@ const tabs = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const bar = useCoverable();
   const myName = useMe().data?.displayName ?? '';

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import dayjs, { type Dayjs } from 'dayjs';
 import { getCalendars, getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../contexts/words';
 import { translator } from './language';
 import { serverNow } from './serverClock';
 
@@ -122,4 +122,4 @@ const byLanguage: Record<string, DateWords> = {};
 export const dateWords = (language = translator.language): DateWords =>
   (byLanguage[language] ??= createDateWords(language));
 
-export const useDates = (): DateWords => dateWords(useTranslation().i18n.language);
+export const useDates = (): DateWords => dateWords(useWords().language);

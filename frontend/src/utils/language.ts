@@ -4,8 +4,7 @@ import english from '@porchlight/common/locales/en/index';
 import { nearestLanguage, type Language } from '@porchlight/common/locales/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { createInstance, type TFunction } from 'i18next';
 
 const STORED_LANGUAGE = 'language';
 
@@ -17,9 +16,26 @@ const loaders: Record<Language, () => Promise<{ default: object }>> = {
   ko: () => import('@porchlight/common/locales/ko/index'),
 };
 
-/** For code outside components. Components use `useTranslation`. */
-export const translator = createInstance().use(initReactI18next);
+/** For code outside components. Components use `useWords`. */
+export const translator = createInstance();
 void translator.init({ ...translatorOptions, lng: 'en', resources: { en: { translation: english } } });
+
+export interface Words {
+  t: TFunction;
+  language: string;
+}
+
+/** A look-up is slow beside drawing its text, so a phrase without blanks is looked up only once. */
+function wordsIn(language: string): Words {
+  const lookUp = translator.getFixedT(language) as (key: string, values?: object) => string;
+  const phrases: Record<string, string> = {};
+  const t: typeof lookUp = (key, values) => (values ? lookUp(key, values) : (phrases[key] ??= lookUp(key)));
+  return { t: t as TFunction, language };
+}
+
+const spoken: Record<string, Words> = {};
+
+export const presentWords = (): Words => (spoken[translator.language] ??= wordsIn(translator.language));
 
 let wanted: Language = 'en';
 

@@ -1,16 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { useAppPalette } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { momentOfInput, type DateTimeInputProps } from '../dateTimeInput';
 
 export function PhoneDateTimeInput({ mode, value, label, onChange }: DateTimeInputProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const palette = useAppPalette();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
@@ -35,7 +35,7 @@ export function PhoneDateTimeInput({ mode, value, label, onChange }: DateTimeInp
           mode={mode}
           value={current}
           display={mode === 'date' ? 'inline' : 'spinner'}
-          locale={mode === 'date' ? i18n.language : undefined}
+          locale={mode === 'date' ? language : undefined}
           themeVariant={palette.isDark ? 'dark' : 'light'}
           accentColor={palette.accent}
           onValueChange={(_, date) => choose(date)}

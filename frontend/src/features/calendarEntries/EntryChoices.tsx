@@ -1,9 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
+import { useWords } from '../../contexts/words';
 import { useMonth } from '../../services/calendar';
 import { space } from '../../theme/scales';
 import { monthOf, useToday } from '../../utils/days';
@@ -21,7 +21,7 @@ interface Props {
 
 /** A month of this group's meetups and then my own events, since a post is most often about a meetup. */
 export function EntryChoices({ groupId, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [month, setMonth] = useState(monthOf(useToday()));
   const { entries, known, error } = useMonth(month);
   const height = useWindowDimensions().height * 0.48;

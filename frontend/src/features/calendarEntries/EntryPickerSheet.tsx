@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import type { EntryParams } from '../../utils/routes';
 import { paramsOf, type ShownEntry } from '../../utils/shownEntry';
 import { EntryChoices } from './EntryChoices';
@@ -15,7 +15,7 @@ interface Props {
 
 /** Picks the entry that a post in this group is about. It closes itself on a choice. */
 export function EntryPickerSheet({ groupId, open, onClose, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   function choose(entry: ShownEntry): void {
     const params = paramsOf(entry);

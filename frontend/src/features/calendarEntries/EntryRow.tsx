@@ -2,13 +2,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { entryInks } from '../../theme/entryInks';
 import { radius, space } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export const EntryRow = memo(function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const inks = entryInks(usePalette(), entry.colour);
   const stripe =
     entry.kind === 'option'

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../contexts/words';
 import { refresh } from '../../services/queries';
 import { NotHereYet } from '../../components/NotHereYet';
 
@@ -11,7 +11,7 @@ interface Props {
 
 /** Stands where a month's entries would be, so that a month that is not here never looks free. */
 export function UnknownMonth({ error, skeleton = [44, 44] }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const client = useQueryClient();
   return (
     <NotHereYet

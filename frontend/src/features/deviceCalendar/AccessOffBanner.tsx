@@ -1,9 +1,9 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useDevice } from '../../contexts/device';
+import { useWords } from '../../contexts/words';
 
 interface Props {
   text: string;
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function AccessOffBanner({ text, style }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { calendar } = useDevice();
   return (
     <Banner

@@ -1,10 +1,10 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useDevice } from '../../contexts/device';
+import { useWords } from '../../contexts/words';
 import { useCalendarAccess } from '../../services/deviceCalendar/access';
 import { useSyncFailure } from '../../services/deviceCalendar/useCalendarSync';
 import { useMe } from '../../services/me';
@@ -19,7 +19,7 @@ interface Props {
 
 /** Says why meetups do not reach the device's calendar. While they do, it draws nothing. */
 export function CalendarAccessBanner({ meetup, style }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { calendar } = useDevice();
   const access = useCalendarAccess();
   const switchedOn = useMe().data?.calendarSync;

@@ -1,20 +1,20 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InlineError } from '../../components/InlineError';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useDevice } from '../../contexts/device';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { useAskForAccess, useCalendarAccess } from '../../services/deviceCalendar/access';
 import { useMeAsChanged, useUpdateMe } from '../../services/me';
 import { space } from '../../theme/scales';
 
 /** The account's sync switch and, where the device has a calendar, whether we may use it. */
 export function CalendarSyncRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { calendar } = useDevice();
   const on = !!useMeAsChanged()?.calendarSync;

@@ -1,18 +1,18 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InlineError } from '../../components/InlineError';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useDevice } from '../../contexts/device';
+import { useWords } from '../../contexts/words';
 import { toggled, useCalendarChoice } from '../../services/calendarChoices';
 import { useAskForAccess, useCalendarAccess, usePhoneCalendars } from '../../services/deviceCalendar/access';
 import { ColourDot } from '../calendarEntries/ColourDot';
 import { AccessOffBanner } from './AccessOffBanner';
 
 export function PhoneCalendarsCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { calendar } = useDevice();
   const [on, setOn] = useCalendarChoice('showsPhoneCalendars');
   const [hidden, setHidden] = useCalendarChoice('hiddenPhoneCalendars');

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
 import { InlineError } from '../../components/InlineError';
+import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { DraftRow } from './DraftRow';
 import { useDrafts } from './useDrafts';
@@ -13,7 +13,7 @@ const SHOWN_AT_FIRST = 3;
 
 /** Heads a group's blog with my drafts, and draws nothing when there are none. */
 export function DraftList({ groupId }: { groupId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { data: drafts = [], error } = useDrafts(groupId, useIsFocused());
   const [showsAll, setShowsAll] = useState(false);
 

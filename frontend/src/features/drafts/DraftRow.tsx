@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { confirm, showFault } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
@@ -12,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import type { Draft } from '../../services/drafts';
 import { paletteOf } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
@@ -20,7 +20,7 @@ import { joinFacts } from '../../utils/words';
 import { useDiscardDraft } from './useDiscardDraft';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();

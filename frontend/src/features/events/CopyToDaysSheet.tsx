@@ -3,12 +3,12 @@ import { eventLimits } from '@porchlight/common/contracts/events';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/feedback';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { useEventWrites, type OccurrenceName } from '../../services/events';
 import { dayOf, useDates } from '../../utils/dates';
 import { Fault } from '../../utils/faults';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function CopyToDaysSheet({ entry, open, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const { copy } = useEventWrites();
   // Each day gets its id when it is picked, so that a retry copies nothing twice.

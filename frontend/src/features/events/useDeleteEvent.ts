@@ -1,13 +1,13 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { useTranslation } from 'react-i18next';
 import { showFault, showToast } from '../../components/feedback';
+import { useWords } from '../../contexts/words';
 import { useEventWrites, type OccurrenceName } from '../../services/events';
 import { describeFault, statusOf } from '../../utils/faults';
 import { askScope } from './askScope';
 
 /** Deletes a personal entry, asking how much of a series, and offers to undo. True once it is gone. */
 export function useDeleteEvent(): (entry: OccurrenceName & Pick<Entry, 'repeats'>) => Promise<boolean> {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { remove, restore } = useEventWrites();
 
   async function undo(deletionId: string): Promise<void> {

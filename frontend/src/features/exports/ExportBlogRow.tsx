@@ -1,7 +1,7 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../contexts/words';
 import { blogExport } from '../../services/exports';
 import { ExportRow, type ExportRowLook } from './ExportRow';
 
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function ExportBlogRow({ group: { id, name }, look }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <ExportRow
       {...(look ?? {

@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/feedback';
@@ -8,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SettingsRow, type SettingsRowProps } from '../../components/SettingsRow';
+import { useWords } from '../../contexts/words';
 import { useExport, type ExportSource } from '../../services/exports';
 import { space } from '../../theme/scales';
 import { useOnline } from '../../utils/online';
@@ -22,7 +22,7 @@ interface Props extends ExportRowLook {
 
 /** A row of a SettingsCard that downloads a zip, and shows its progress in place. */
 export function ExportRow({ source, fileName, ...row }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   const { running, error, start } = useExport(source, `${fileName}.zip`);
   // The row may be off the screen by the end.

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import BellGlyph from 'lucide-react-native/icons/bell';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { useUnread } from '../../services/notifications';
 import { radius } from '../../theme/scales';
 
 export function Bell(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const navigation = useNavigation();
   const { data, refetch } = useUnread();

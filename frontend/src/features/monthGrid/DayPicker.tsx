@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
+import { useWords } from '../../contexts/words';
 import { useMonth, useMonthsKeptAround } from '../../services/calendar';
 import { monthOf, onDay, useToday, weeksOf } from '../../utils/days';
 import { useOnline } from '../../utils/online';
@@ -21,7 +21,7 @@ interface Props {
 
 /** A month on which to pick several days. Dots mark those on which I am busy. */
 export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const firstWeekday = useDevice().firstWeekday();
   const today = useToday();
   const online = useOnline();

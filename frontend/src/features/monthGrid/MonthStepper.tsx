@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { useDates } from '../../utils/dates';
 import { addMonths, canShow, firstDayOf } from '../../utils/days';
 import { capitalised } from '../../utils/words';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function MonthStepper({ month, earliest = '', onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const [before, after] = [addMonths(month, -1), addMonths(month, 1)];
   return (

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { showToast } from '../../components/feedback';
@@ -9,6 +8,7 @@ import { Lantern } from '../../components/Lantern';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { useMe } from '../../services/me';
 import { useBilling, usePlan } from '../../services/premium';
 import { refresh } from '../../services/queries';
@@ -22,7 +22,7 @@ const close = (): void => usePaywall.setState({ open: false });
 
 /** Draws what `offerPremium` asks for. It closes by itself when the plan improves, from here or elsewhere. */
 export function Paywall(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { open, reason, settle } = usePaywall();
   const client = useQueryClient();
   const billing = useBilling();

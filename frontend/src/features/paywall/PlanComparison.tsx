@@ -4,12 +4,12 @@ import Search from 'lucide-react-native/icons/search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { radius, space } from '../../theme/scales';
 import { useColumnWidth } from '../../utils/columnWidth';
 import type { PremiumReason } from './offerPremium';
@@ -20,7 +20,7 @@ const snug = { maxFontSizeMultiplier: 1.25 };
 
 /** What premium gives beside the free limits. The limit that the user just met stands out. */
 export function PlanComparison({ reason }: { reason: PremiumReason }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const styles = useStyles();
   const showsIcons = useColumnWidth() >= ROOM_FOR_ICONS;
   const { free, premium } = plans;
@@ -28,7 +28,7 @@ export function PlanComparison({ reason }: { reason: PremiumReason }): ReactNode
     ['themes', Palette, free.customThemes, t('premium.unlimited')],
     ['search', Search, t('premium.no'), t('premium.yes')],
     ['profiles', UsersRound, free.profilesPerGroup, t('premium.several')],
-    ['flash', Zap, free.flashPhotosPerMonth, premium.flashPhotosPerMonth.toLocaleString(i18n.language)],
+    ['flash', Zap, free.flashPhotosPerMonth, premium.flashPhotosPerMonth.toLocaleString(language)],
   ] as const;
   return (
     <View role="table" aria-label={t('premium.compare')} style={styles.table}>

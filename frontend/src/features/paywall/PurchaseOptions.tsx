@@ -2,12 +2,12 @@ import { DAY } from '@porchlight/common/durations';
 import { plans } from '@porchlight/common/limits';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import type { Billing } from '../../device/billing';
 import { useOffer, usePlan, useStoreAction, type StoreAction } from '../../services/premium';
 import { space } from '../../theme/scales';
@@ -16,7 +16,7 @@ import { useOnline } from '../../utils/online';
 import { useNow } from '../../utils/serverClock';
 
 export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   const plan = usePlan();
   const offer = useOffer(billing);

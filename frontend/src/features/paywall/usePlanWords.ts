@@ -1,12 +1,12 @@
 import type { Plan } from '@porchlight/common/contracts/premium';
 import { DAY, MINUTE } from '@porchlight/common/durations';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../contexts/words';
 import { useDates } from '../../utils/dates';
 import { useNow } from '../../utils/serverClock';
 
 /** A plan's name, and a line on how long it lasts. */
 export function usePlanWords(plan: Plan | undefined): { name: string; term: string } {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   // useNow rounds down, which would make a new 7-day trial a little over seven days long.
   const now = useNow() + 2 * MINUTE;

@@ -1,13 +1,13 @@
 import type { PhotoComment } from '@porchlight/common/contracts/comments';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Button } from '../../components/Button';
 import { confirm, showFault } from '../../components/feedback';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/session';
+import { useWords } from '../../contexts/words';
 import { useDeleteComment } from '../../services/comments';
 import { useGroup } from '../../services/groups';
 import { space } from '../../theme/scales';
@@ -28,7 +28,7 @@ const isAtEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScroll
   contentSize.height - contentOffset.y - layoutMeasurement.height < space.xxl;
 
 function NoComments({ thread: { data, error, refetch } }: Pick<Props, 'thread'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   if (!data && !error && online) return <Skeleton heights={[44, 44]} />;
   const why = online ? describeFault(error) : t('general.offlineEmpty');
@@ -45,7 +45,7 @@ function NoComments({ thread: { data, error, refetch } }: Pick<Props, 'thread'>)
 }
 
 export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const { userId } = useSession();
   const { data: group } = useGroup(groupId);

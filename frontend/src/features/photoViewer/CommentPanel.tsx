@@ -3,7 +3,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Composer } from '../../components/Composer';
@@ -11,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { useComments } from '../../services/comments';
 import { COLUMN_WIDTH, space } from '../../theme/scales';
 import { CommentList } from './CommentList';
@@ -32,7 +32,7 @@ interface Props {
 }
 
 export function CommentPanel({ groupId, kind, photo, position, unsent, open, onToggle }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
   const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);

@@ -1,12 +1,12 @@
 import type { PhotoComment } from '@porchlight/common/contracts/comments';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { LinkedText } from '../../components/LinkedText';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { nameOf } from '../../utils/nameOf';
 import { ProfileAvatar } from '../people/ProfileAvatar';
@@ -18,7 +18,7 @@ interface Props extends Pick<PhotoComment, 'author' | 'text'> {
 }
 
 export function CommentRow({ author, text, note, onDelete }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View role="listitem" style={styles.row}>
       <ProfileAvatar author={author} size={32} style={styles.face} />

@@ -1,18 +1,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Spinner';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { useIsSaved } from '../../services/savedPhotos';
 import { radius, space } from '../../theme/scales';
 import { useSavePhotos } from '../photos/useSavePhotos';
 
 export function DownloadButton({ mediaId }: { mediaId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { save, progress } = useSavePhotos();
   const saved = useIsSaved(mediaId);

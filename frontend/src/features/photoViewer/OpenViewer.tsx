@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../../components/Deferred';
@@ -13,6 +12,7 @@ import { Overlay } from '../../components/Overlay';
 import { Text } from '../../components/Text';
 import { useUnloadGuard } from '../../components/useWebPage';
 import { PaletteProvider, useAppPalette } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { darkPalette } from '../../theme/palettes';
 import { space } from '../../theme/scales';
 import { CommentPanel } from './CommentPanel';
@@ -40,7 +40,7 @@ export function OpenViewer<Photo extends ViewerPhoto>(
   props: ViewerProps<Photo> & { firstId: string },
 ): ReactNode {
   const { groupId, kind, photos, pages, firstId, onClose, describe, actions } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const insets = useSafeAreaInsets();
   const appPalette = useAppPalette();
   // A notification may open another screen, which a modal would hide.

@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type Size, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../components/IconButton';
+import { useWords } from '../../contexts/words';
 import { darkPalette } from '../../theme/palettes';
 import { space, TOUCH_SIZE } from '../../theme/scales';
 import { Slide } from './Slide';
@@ -26,7 +26,7 @@ interface Props {
 
 /** The photo itself: swipe, pinch, double tap, or pull it away. */
 export function PhotoStage({ photos, index, fleeting, onShow, onTap, onPullAway }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const gallery = useRef<GalleryRefType>(null);
   const [stage, setStage] = useState<Size<number>>();
   const [zoomedAt, setZoomedAt] = useState<number>();

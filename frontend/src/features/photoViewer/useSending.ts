@@ -1,8 +1,8 @@
 import type { CommentedPhoto } from '@porchlight/common/contracts/comments';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback';
+import { useWords } from '../../contexts/words';
 import { useAddComment } from '../../services/comments';
 
 export interface Outbound {
@@ -23,7 +23,7 @@ interface Sending {
 }
 
 export function useSending(groupId: string, photo: CommentedPhoto, unsent: Unsent): Sending {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { mutateAsync: add } = useAddComment(groupId);
   const [outbound, setOutbound] = useState<Outbound[]>([]);
   const inView = useRef(false);

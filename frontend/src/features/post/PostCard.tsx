@@ -3,12 +3,12 @@ import type { PostSummary } from '@porchlight/common/contracts/posts';
 import { contrastOf } from '@porchlight/common/rules/palette';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { PaletteProvider, usePalette } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { paletteOf } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 import { useThemeFaces } from '../../theme/useThemeFaces';
@@ -27,7 +27,7 @@ const cardRadius: Record<CornerStyle, number> = { square: radius.xs, soft: radiu
 
 /** A post in a list, in its own theme. It is as wide as the screen between its gutters, and opens the post. */
 export const PostCard = memo(function PostCard({ post }: { post: PostSummary }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const navigation = useNavigation();
   const { look, cover } = post;

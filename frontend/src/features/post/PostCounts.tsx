@@ -3,10 +3,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import Image from 'lucide-react-native/icons/image';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 
 const counted = [
@@ -16,7 +16,7 @@ const counted = [
 ] as const;
 
 export function PostCounts({ post }: { post: PostSummary }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Row gap={10}>
       {counted.map(

@@ -1,10 +1,10 @@
 import type { Reminder } from '@porchlight/common/contracts/calendar';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback';
 import { useDevice } from '../../contexts/device';
 import { useSessionState } from '../../contexts/session';
+import { useWords } from '../../contexts/words';
 import type { TimedNotice } from '../../device/reminders';
 import { useComingReminders } from '../../services/reminders';
 import { onAppReturn } from '../../utils/appState';
@@ -27,7 +27,7 @@ export function noticeOf(reminder: Reminder): TimedNotice {
 
 /** Schedules the coming reminders on each opening and each change, and opens what a notification names. */
 export function useReminders(): void {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { reminders } = useDevice();
   const { data, dataUpdatedAt, refetch } = useComingReminders();
   const linkTo = useLinkTo();

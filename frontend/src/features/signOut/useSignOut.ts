@@ -1,7 +1,7 @@
 import type { SignOutScope } from '@porchlight/common/contracts/signIn';
-import { useTranslation } from 'react-i18next';
 import { showFault } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
+import { useWords } from '../../contexts/words';
 import { endAllSessions, endSession } from '../../services/signOut';
 import { confirmSignOut } from './confirmSignOut';
 import { useForgetUser } from './useForgetUser';
@@ -15,7 +15,7 @@ export function useLeaveDevice(): () => Promise<void> {
 
 /** Asks first, and shows its own failure. */
 export function useSignOut(): (where: SignOutScope) => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { userId } = useSession();
   const forgetUser = useForgetUser();
   const leaveDevice = useLeaveDevice();

@@ -1,14 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { useTileStyles } from './tileStyles';
 
 export function NewThemeTile({ onPress }: { onPress(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useTileStyles();
   return (
     <Touchable onPress={() => onPress()} style={styles.tile}>

@@ -1,14 +1,14 @@
 import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
+import { useWords } from '../../contexts/words';
 import { faces, radius, space } from '../../theme/scales';
 import { useTitleFace } from '../../theme/useTitleFace';
 import { Landscape } from './Landscape';
 
 /** A tiny post in a theme's colours, type and corners. */
 export function PostMiniature({ look: { colours, font, cornerStyle } }: { look: Look }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const fontFamily = useTitleFace(font) ?? faces.title;
   return (
     <View style={[styles.page, { backgroundColor: colours.bg }]}>

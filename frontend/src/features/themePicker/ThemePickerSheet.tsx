@@ -2,11 +2,11 @@ import type { Theme, ThemeScope } from '@porchlight/common/contracts/themes';
 import { builtInThemes } from '@porchlight/common/themes/readyMade';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { useAfterSheet } from '../../components/useAfterSheet';
+import { useWords } from '../../contexts/words';
 import { useMyThemes } from '../../services/themes';
 import type { Routes } from '../../utils/routes';
 import { NewThemeTile } from './NewThemeTile';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const mine = useMyThemes();
   const openEditor = useThemeEditor();
   const { closeThen, onGone } = useAfterSheet(onClose);

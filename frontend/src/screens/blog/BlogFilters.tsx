@@ -3,13 +3,13 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Row } from '../../components/Row';
+import { useWords } from '../../contexts/words';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { useBlogOutline } from '../../services/blog';
 import { space } from '../../theme/scales';
@@ -24,7 +24,7 @@ interface Props extends Filtered {
 }
 
 export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPhotos }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const [sheet, setSheet] = useState<'author' | 'month'>();
   const { data: outline } = useBlogOutline(groupId, filter.authorProfileId);

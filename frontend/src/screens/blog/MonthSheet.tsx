@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
@@ -7,6 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { firstDayOf } from '../../utils/days';
@@ -64,7 +64,7 @@ function Years({ months, chosen, onChoose }: Omit<Props, 'open' | 'onClose'>): R
 }
 
 export function MonthSheet({ open, onClose, months, chosen, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   function choose(month?: string): void {
     onChoose(month);

@@ -2,11 +2,11 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { useWords } from '../../contexts/words';
 
 export function NewPostButton({ group }: { group: Group }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   return (
     <IconButton

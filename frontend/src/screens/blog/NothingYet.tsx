@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import type { Glyph } from '../../components/Icon';
+import { useWords } from '../../contexts/words';
 import { narrows, type Filtered } from './filtered';
 
 interface Props extends Filtered {
@@ -12,7 +12,7 @@ interface Props extends Filtered {
 }
 
 export function NothingYet({ groupId, filter, onFilter, glyph, text }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   if (narrows(filter)) {
     const showAll = { label: t('blog.showAll'), onPress: () => onFilter({}) };

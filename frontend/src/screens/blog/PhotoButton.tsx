@@ -1,12 +1,12 @@
 import type { PostPhoto } from '@porchlight/common/contracts/posts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { Photo } from '../../features/photos/Photo';
 import { overPhoto } from '../../theme/palettes';
 import { radius as radii, space } from '../../theme/scales';
@@ -23,7 +23,7 @@ interface Props {
 
 /** A post's photo with its comment count. */
 export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, ...box }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { commentCount: count } = photo;
   const name = photo.caption || t('blog.photoNumber', { number: photo.order + 1 });
   return (

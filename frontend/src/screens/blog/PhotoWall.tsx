@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
+import { useWords } from '../../contexts/words';
 import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
 import { useBlogPhotos } from '../../services/blog';
 import { radius, space } from '../../theme/scales';
@@ -33,7 +33,7 @@ const wallRows = (photos: BlogPhoto[]): WallRow[] =>
 /** Every photo of the blog, month by month. */
 export function PhotoWall(props: Filtered): ReactNode {
   const { groupId, filter } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const navigation = useNavigation();
   const query = useBlogPhotos(groupId, filter);

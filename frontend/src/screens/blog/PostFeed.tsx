@@ -1,10 +1,10 @@
 import type { PostSummary } from '@porchlight/common/contracts/posts';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
+import { useWords } from '../../contexts/words';
 import { DraftList } from '../../features/drafts/DraftList';
 import { PostCard } from '../../features/post/PostCard';
 import { useBlogPosts } from '../../services/blog';
@@ -33,7 +33,7 @@ const drawRow = ({ item }: { item: FeedRow }): ReactElement =>
 
 export function PostFeed(props: Filtered): ReactNode {
   const { groupId, filter } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const query = useBlogPosts(groupId, filter);
   const rows = useMemo(
     () => byMonth(query.data ?? []).flatMap<FeedRow>(({ key, items }) => [key, ...items]),

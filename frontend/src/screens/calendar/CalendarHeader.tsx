@@ -3,7 +3,6 @@ import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -11,6 +10,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePageTitle } from '../../components/useWebPage';
+import { useWords } from '../../contexts/words';
 import { Bell } from '../../features/inbox/Bell';
 import { space, TOUCH_SIZE, typeScale } from '../../theme/scales';
 import { useColumnWidth } from '../../utils/columnWidth';
@@ -31,7 +31,7 @@ const LETTER_WIDTH_EM = 0.56;
 
 /** The title is a button, which leads to any month. It shortens rather than lose its end. */
 export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const dates = useDates();
   const [jumping, setJumping] = useState(false);

@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Segmented } from '../../components/Segmented';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { calendarViews, useCalendarChoice } from '../../services/calendarChoices';
 import { space } from '../../theme/scales';
 import { FilterChips } from './FilterChips';
@@ -15,7 +15,7 @@ export const CalendarToolbar = memo(function CalendarToolbar({
 }: {
   onStep(by: number): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [view, setView] = useCalendarChoice('view');
   const period = view === 'day' ? 'day' : 'month';

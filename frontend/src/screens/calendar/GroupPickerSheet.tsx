@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
+import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import { toGroups } from '../../utils/routes';
 import type { GroupQuestion } from './useWritePost';
 
 export function GroupPickerSheet({ open, onClose, onChoose }: GroupQuestion): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const query = useGroups();
 

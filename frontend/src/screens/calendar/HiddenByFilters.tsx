@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { useCalendarChoice } from '../../services/calendarChoices';
 
 /** Filters are remembered, so a day says when it only looks free. */
 export function HiddenByFilters({ count }: { count: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [, setHidden] = useCalendarChoice('hiddenSources');
   if (!count) return null;
   return (

@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -11,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { addMonths, firstDayOf, monthOf, shownYears, useToday, yearOf } from '../../utils/days';
@@ -32,7 +32,7 @@ function lookOf<Value>(value: Value, shown: Value, present: Value): 'filled' | '
 
 /** A year's months. Tapping the year swaps them for twelve years, to go far quickly. */
 export function MonthJumper({ day, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const today = useToday();
   const [year, setYear] = useState(yearOf(day));

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 
 /** A free day, which a tap fills. */
 export function NothingPlanned({ day }: { day: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('EventEditor', { date: day })} style={styles.row}>

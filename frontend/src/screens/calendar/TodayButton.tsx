@@ -1,11 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../theme/scales';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 export const TODAY_BUTTON_ROOM = TOUCH_SIZE + space.lg;
 
 export function TodayButton({ todayIsAhead, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   return (
     <Touchable

@@ -1,11 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Sheet } from '../../components/Sheet';
+import { useWords } from '../../contexts/words';
 import { EntryPickerSheet } from '../../features/calendarEntries/EntryPickerSheet';
 import type { DraftLink } from '../../services/drafts';
 import { useDates } from '../../utils/dates';
@@ -15,7 +15,7 @@ import { useFreshLink } from './useFreshLink';
 
 /** Words the chips below the title, and opens what they stand for: the post's date and its calendar entry. */
 export function DetailSheets(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const session = useDraftSession();
   const date = useEditing((state) => state.draft.date);

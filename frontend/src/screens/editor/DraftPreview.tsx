@@ -3,9 +3,9 @@ import type { Post } from '@porchlight/common/contracts/posts';
 import type { PhotoBox } from '@porchlight/common/rules/photoLayout';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { DraftPhoto } from '../../features/photos/DraftPhoto';
 import { PostArticle } from '../../features/post/PostArticle';
 import { useGroup } from '../../services/groups';
@@ -15,7 +15,7 @@ import { useBackToClose } from './useBackToClose';
 
 /** The real post view, laid over the page. */
 export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { groupId, postId, title, date, look, body, link } = useEditing((state) => state.draft);
   const activeProfile = useGroup(groupId).data?.activeProfile;
   const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));

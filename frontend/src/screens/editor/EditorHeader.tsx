@@ -3,12 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { ScreenTitle } from '../../components/ScreenTitle';
+import { useWords } from '../../contexts/words';
 import { useDraftUploads } from './photo/useDraftUploads';
 import { PublishNotice } from './publish/PublishNotice';
 import { usePublishing } from './publish/usePublishing';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const saving = useEditing((state) => state.saving);
   const isEdit = useEditing((state) => !!state.draft.version);

@@ -1,12 +1,12 @@
 import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { lookOf } from '@porchlight/common/contracts/themes';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showToast } from '../../components/feedback';
 import { Screen } from '../../components/Screen';
 import { useDevice } from '../../contexts/device';
 import { PaletteProvider } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { ThemePickerSheet } from '../../features/themePicker/ThemePickerSheet';
 import { paletteOf } from '../../theme/palettes';
 import { DetailSheets } from './DetailSheets';
@@ -23,7 +23,7 @@ import { useSaveOnLeaving } from './useSaveOnLeaving';
 
 /** The open draft's screen, in the post's own theme. */
 export function Workbench(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { Page } = useDevice().editor;
   const session = useDraftSession();
   const look = useEditing((state) => state.draft.look);

@@ -1,10 +1,10 @@
 import { photoRadiusOf } from '@porchlight/common/contracts/look';
 import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useDevice } from '../../contexts/device';
 
+import { useWords } from '../../contexts/words';
 import type { PageFont } from '../../device/editor';
 import { fontFiles, themeFaces, type Face, type ThemeFaces } from '../../theme/fonts';
 import { paletteOf } from '../../theme/palettes';
@@ -45,7 +45,7 @@ function usePageFont(name: string, family: Partial<ThemeFaces>): void {
 
 /** Keeps the page in the post's theme, the reader's language and the window's size. */
 export function usePageDress(): void {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const { height, fontScale } = useWindowDimensions();
   const { colours, font, cornerStyle } = useEditing((state) => state.draft.look);
   usePageFont(font, themeFaces[font]);
@@ -54,7 +54,7 @@ export function usePageDress(): void {
   useStandingCommand({
     type: 'setWords',
     words: {
-      language: i18n.language,
+      language,
       title: t('editor.title'),
       body: t('editor.body'),
       bodyHint: t('editor.bodyHint'),

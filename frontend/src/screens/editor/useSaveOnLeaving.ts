@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUnloadGuard } from '../../components/useWebPage';
+import { useWords } from '../../contexts/words';
 import { useDiscardDraft } from '../../features/drafts/useDiscardDraft';
 import { confirmDiscard } from '../../features/forms/confirmDiscard';
 import { onAppState } from '../../utils/appState';
@@ -10,7 +10,7 @@ import { useDraftSession, useEditing } from './sessionContext';
 
 /** Saves the last keystrokes on Back and on backgrounding, and asks before leaving only if that fails. */
 export function useSaveOnLeaving(): void {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const session = useDraftSession();
   const navigation = useNavigation();
   const failed = useEditing((state) => state.saving === 'failed');

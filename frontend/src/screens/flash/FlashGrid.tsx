@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { List, type Pages } from '../../components/List';
 import { Row } from '../../components/Row';
+import { useWords } from '../../contexts/words';
 import { describeTimeLeft } from '../../features/photos/timeLeft';
 import type { LoadedRoll } from '../../services/flash';
 import { useColumnWidth } from '../../utils/columnWidth';
@@ -26,7 +26,7 @@ interface Props extends Pages {
 
 export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
   const { groupId, rolls, uploadIds, selectedIds, onOpen, onToggle, ...pages } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const minute = useNow();
   const { columns, ...size } = tilingOf(useColumnWidth());
   const lines = useMemo(() => linesOf(uploadIds, rolls, columns), [uploadIds, rolls, columns]);

@@ -3,7 +3,6 @@ import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import type { Group } from '@porchlight/common/contracts/groups';
 import Camera from 'lucide-react-native/icons/camera';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/session';
+import { useWords } from '../../contexts/words';
 import { useFlashRolls } from '../../services/flash';
 import { useUploads } from '../../services/uploads';
 import { space } from '../../theme/scales';
@@ -26,7 +26,7 @@ import { useSelection } from './useSelection';
 const SKELETON = [32, 136, 136];
 
 export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { userId } = useSession();
   const query = useFlashRolls(groupId);
   const { data: rolls, hasNextPage, isFetchingNextPage, fetchNextPage } = query;

@@ -3,12 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import type { Shape } from '../../device/photos';
 import { Photo } from '../../features/photos/Photo';
 import { useIsSaved } from '../../services/savedPhotos';
@@ -27,7 +27,7 @@ interface Props extends Shape {
 
 export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
   const { photo, nickname, timeLeft, selected, width, height, onOpen, onToggle } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useTileStyles();
   const isSaved = useIsSaved(photo.mediaId);
   const isSelecting = selected !== undefined;

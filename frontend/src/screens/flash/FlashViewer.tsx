@@ -3,9 +3,9 @@ import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import type { Pages } from '../../components/List';
+import { useWords } from '../../contexts/words';
 import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
 import { describeTimeLeft } from '../../features/photos/timeLeft';
 import { nameOf } from '../../utils/nameOf';
@@ -31,7 +31,7 @@ export function FlashViewer({
   canRemove,
   ...viewer
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const minute = useNow();
   return (
     <PhotoViewer

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import type { LoadedRoll } from '../../services/flash';
 import { useSavedPhotos } from '../../services/savedPhotos';
@@ -23,7 +23,7 @@ export const RollHeading = memo(function RollHeading({
   groupId: string;
   roll: LoadedRoll;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const saveRoll = useSaveRoll(groupId);
   const { width, fontScale } = useWindowDimensions();
   const hasRoom = width / fontScale >= ROOMY_WIDTH;

@@ -3,13 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAndroidBack } from '../../components/useAndroidBack';
+import { useWords } from '../../contexts/words';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { space } from '../../theme/scales';
 import type { FlashActions } from './useFlashActions';
@@ -29,7 +29,7 @@ export function SelectionBar({
   canRemove,
   onEnd,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { save } = useSavePhotos();
   const count = photos.length;
   useAndroidBack(onEnd, useIsFocused());

@@ -1,9 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { useWords } from '../../contexts/words';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { useFlashQuota } from '../../services/flash';
 import { space } from '../../theme/scales';
@@ -20,7 +20,7 @@ interface Props {
 
 /** The month's quota, or the progress of a save while one runs, over the Upload button. */
 export function UploadBar({ groupId, onSelect }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const isOnline = useOnline();
   const quota = useFlashQuota().data;

@@ -2,13 +2,13 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { PaletteProvider } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import type { Shape } from '../../device/photos';
 import { LocalPhoto } from '../../features/photos/LocalPhoto';
 import { cancelUpload, isHopeless, retryUpload, useUploads } from '../../services/uploads';
@@ -19,7 +19,7 @@ export const UploadTile = memo(function UploadTile({
   mediaId,
   ...size
 }: Shape & { mediaId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useTileStyles();
   const upload = useUploads((uploads) => uploads[mediaId]);
   if (!upload) return null;

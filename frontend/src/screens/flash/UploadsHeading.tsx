@@ -1,17 +1,17 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { useUploads } from '../../services/uploads';
 import { space } from '../../theme/scales';
 import { describeFault } from '../../utils/faults';
 import { useOnline } from '../../utils/online';
 
 export function UploadsHeading({ mediaIds }: { mediaIds: string[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isOnline = useOnline();
   const faults = useUploads(useShallow((uploads) => mediaIds.flatMap((id) => uploads[id]?.fault ?? [])));
   const count = mediaIds.length - faults.length;

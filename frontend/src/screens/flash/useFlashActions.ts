@@ -5,8 +5,8 @@ import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { useTranslation } from 'react-i18next';
 import { confirm, showFault } from '../../components/feedback';
+import { useWords } from '../../contexts/words';
 import { call } from '../../services/api';
 import { createDraftFromPhotos } from '../../services/drafts';
 import { removeFlashPhoto } from '../../services/flash';
@@ -36,7 +36,7 @@ async function keepOnDevice(access: MediaAccess, mediaId: string): Promise<void>
 }
 
 export function useFlashActions(groupId: string, onDone: () => void): FlashActions {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const client = useQueryClient();
   const access = useMediaAccess();

@@ -2,12 +2,12 @@ import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export const GroupCover = memo(function GroupCover({ group, now }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const navigation = useNavigation<NavigationProp<GroupsTabRoutes>>();
   const { unread, nextMeetup } = group;

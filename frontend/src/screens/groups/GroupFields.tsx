@@ -2,7 +2,6 @@ import { coverColours, type NewGroup, type newGroup } from '@porchlight/common/c
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 import { FormField } from '../../components/FormField';
@@ -10,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { radius, space } from '../../theme/scales';
 import { COVER_INK } from './coverStyles';
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function GroupFields({ control, onSubmit }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { field } = useController({ control, name: 'colour' });
   return (
     <View>

@@ -2,7 +2,6 @@ import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,6 +11,7 @@ import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useWords } from '../../contexts/words';
 import { Bell } from '../../features/inbox/Bell';
 import { space } from '../../theme/scales';
 import { useNow } from '../../utils/serverClock';
@@ -25,7 +25,7 @@ const isOutdated = ({ nextMeetup, flash }: GroupSummary, now: number): boolean =
   [nextMeetup?.end, flash?.expiresAt].some((moment) => moment && Date.parse(moment) <= now);
 
 export function GroupsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const query = useLiveGroups();
   const now = useNow();
   const [sheet, setSheet] = useState<'create' | 'join'>();

@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
+import { useWords } from '../../contexts/words';
 import { useCreateGroup, useGroups } from '../../services/groups';
 import { toGroup } from '../../utils/routes';
 import { GroupFields } from './GroupFields';
@@ -19,7 +19,7 @@ interface Props {
 
 /** The form outlives the sheet, so closing it loses nothing. */
 export function NewGroupSheet({ open, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const create = useCreateGroup();
   const mine = useGroups().data;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Segmented } from '../../components/Segmented';
+import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { groupSections, type GroupSection } from '../../utils/routes';
 import { newsOf } from './groupWords';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function SectionTabs({ groupId, section, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const unread = useLiveGroups().data?.find(({ id }) => id === groupId)?.unread;
   const options = groupSections.map((value) => ({
     value,

@@ -2,11 +2,11 @@ import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
 import Vote from 'lucide-react-native/icons/vote';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { describeDeadline } from '../../features/meetups/describeDeadline';
 import { space, TOUCH_SIZE } from '../../theme/scales';
 
@@ -16,7 +16,7 @@ const closesAt = ({ deadline }: { deadline: string | null }): number =>
   deadline ? Date.parse(deadline) : Number.MAX_SAFE_INTEGER;
 
 export function VoteBanners({ groups, now }: { groups: GroupSummary[]; now: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const waiting = groups

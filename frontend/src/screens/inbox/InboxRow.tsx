@@ -1,12 +1,12 @@
 import type { Notification } from '@porchlight/common/contracts/notifications';
 import { useLinkTo } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconDisc } from '../../components/IconDisc';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { kindGlyphs } from './kindGlyphs';
@@ -18,7 +18,7 @@ interface Props {
 
 export const InboxRow = memo(function InboxRow({ notification, unread }: Props): ReactNode {
   const { kind, text, count, groupName, lastAt, path } = notification;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const dates = useDates();
   const linkTo = useLinkTo();

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -10,12 +9,13 @@ import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useWayToGroups } from '../../components/useWayToGroups';
+import { useWords } from '../../contexts/words';
 import { useInbox, useMarkInboxRead } from '../../services/notifications';
 import type { ScreenProps } from '../../utils/routes';
 import { InboxRow } from './InboxRow';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const wayToGroups = useWayToGroups();
   const inbox = useInbox();
   const { mutate: markRead } = useMarkInboxRead();

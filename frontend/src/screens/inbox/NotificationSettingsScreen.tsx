@@ -1,7 +1,6 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Header } from '../../components/Header';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SettingsCard } from '../../components/SettingsCard';
 import { useDevice } from '../../contexts/device';
+import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import { useNotificationSettings } from '../../services/notifications';
 import { space } from '../../theme/scales';
@@ -25,7 +25,7 @@ const kindsBySection: Record<GroupSection, NotificationKind[]> = {
 };
 
 export function NotificationSettingsScreen({ navigation }: ScreenProps<'NotificationSettings'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { push } = useDevice();
   const settings = useNotificationSettings();
   const groups = useGroups().data ?? [];

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Deferred } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useWords } from '../../contexts/words';
 import type { ScreenProps } from '../../utils/routes';
 import { PlanFields } from './editor/PlanFields';
 import { PlanFromPoll } from './editor/PlanFromPoll';
 
 export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { groupId, pollId, againPollId } = route.params;
   const sourceId = pollId ?? againPollId;
   return (

@@ -3,10 +3,10 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
+import { useWords } from '../../contexts/words';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { space } from '../../theme/scales';
 import { useOnline } from '../../utils/online';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function AvatarField({ control, picking }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   const nickname = useWatch({ control, name: 'nickname' }).trim() || '?';
   const { value, onChange } = useController({ control, name: 'avatarMediaId' }).field;

@@ -1,7 +1,6 @@
 import { profileLimits } from '@porchlight/common/contracts/profiles';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
@@ -9,6 +8,7 @@ import { NotHereYet } from '../../components/NotHereYet';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Tag } from '../../components/Tag';
+import { useWords } from '../../contexts/words';
 import { useMe } from '../../services/me';
 import { useProfiles } from '../../services/profiles';
 import { space } from '../../theme/scales';
@@ -16,7 +16,7 @@ import { ProfileRow } from './ProfileRow';
 import type { ProfileChoices } from './useProfileChoices';
 
 export function ProfileList({ groupId, choices }: { groupId: string; choices: ProfileChoices }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isPremium = useMe().data?.isPremium;
   const { data: profiles, error, refetch } = useProfiles(groupId);
   if (!profiles)

@@ -3,19 +3,19 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWords } from '../../contexts/words';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { space } from '../../theme/scales';
 import type { ProfileChoices } from './useProfileChoices';
 
 export function ProfileRow({ profile, choices }: { profile: Profile; choices: ProfileChoices }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isActive = choices.comingId ? choices.comingId === profile.id : profile.isActive;
   return (
     <Row gap={0} style={styles.row}>

@@ -4,13 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/feedback';
 import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
+import { useWords } from '../../contexts/words';
 import { usePickAvatar } from '../../features/photos/usePickAvatar';
 import { useCreateProfile, useRetireProfile, useUpdateProfile } from '../../services/profiles';
 import { AvatarField } from './AvatarField';
@@ -27,7 +27,7 @@ interface Props {
 
 /** The form outlives the sheet, so closing it loses nothing. */
 export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [id] = useState(() => profile?.id ?? randomUUID());
   const create = useCreateProfile(groupId);
   const update = useUpdateProfile(groupId);

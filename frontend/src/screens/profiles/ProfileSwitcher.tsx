@@ -1,18 +1,18 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAfterSheet } from '../../components/useAfterSheet';
+import { useWords } from '../../contexts/words';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
 import { ProfileList } from './ProfileList';
 import { useProfileChoices, type ProfileChoices } from './useProfileChoices';
 
 export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const [choices, editor] = useProfileChoices(id, { onSwitched: close, onAdded: () => setOpen(true) });

@@ -1,6 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { List } from '../../components/List';
@@ -8,12 +7,13 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useWayToGroups } from '../../components/useWayToGroups';
+import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import type { ScreenProps } from '../../utils/routes';
 import { GroupProfiles } from './GroupProfiles';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const wayToGroups = useWayToGroups();
   return (
     <Screen>

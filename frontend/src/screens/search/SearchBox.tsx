@@ -2,12 +2,12 @@ import { LONGEST_QUERY } from '@porchlight/common/contracts/search';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
+import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import { space } from '../../theme/scales';
 import { SearchFilters, type Filters } from './SearchFilters';
@@ -16,7 +16,7 @@ import { SearchResults } from './SearchResults';
 const TYPING_PAUSE = 120;
 
 export function SearchBox(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [typed, setTyped] = useState('');
   const [query] = useDebounce(typed.trim(), TYPING_PAUSE);
   const [chosen, setChosen] = useState<Filters>({});

@@ -2,12 +2,12 @@ import { hitKind, type SearchRequest } from '@porchlight/common/contracts/search
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Row } from '../../components/Row';
+import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 
 export type Filters = Omit<SearchRequest, 'query'>;
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function SearchFilters({ filters, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [picking, setPicking] = useState(false);
   const places = [
     { id: undefined, colour: undefined, name: t('search.allGroups') },

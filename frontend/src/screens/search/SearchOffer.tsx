@@ -2,7 +2,6 @@ import { hitKind } from '@porchlight/common/contracts/search';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Drawing } from '../../components/Drawing';
 import { IconDisc } from '../../components/IconDisc';
@@ -10,11 +9,12 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { offerPremium } from '../../features/paywall/offerPremium';
 import { hitGlyphs } from './hitGlyphs';
 
 export function SearchOffer(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <ScrollBody>
       <Drawing glyph={Search} />

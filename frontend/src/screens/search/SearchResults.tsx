@@ -3,11 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Skeleton } from '../../components/Skeleton';
+import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import { useSearch } from '../../services/search';
 import { HitRow } from './HitRow';
@@ -20,7 +20,7 @@ interface Props extends SearchRequest {
 const skeleton = [72, 72, 72, 72];
 
 export const SearchResults = memo(function SearchResults({ onFilter, ...request }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const groups = useGroups().data;
   const results = useSearch(request, useIsFocused());
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = results;

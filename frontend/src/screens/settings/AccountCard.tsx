@@ -3,13 +3,13 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useWords } from '../../contexts/words';
 import { useSignOut } from '../../features/signOut/useSignOut';
 
 export function AccountCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const signOut = useSignOut();
   return (

@@ -6,12 +6,12 @@ import Languages from 'lucide-react-native/icons/languages';
 import Palette from 'lucide-react-native/icons/palette';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InlineError } from '../../components/InlineError';
 import { MenuSheet } from '../../components/MenuSheet';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useWords } from '../../contexts/words';
 import { SYSTEM_THEME_ID, systemTheme } from '../../features/themePicker/systemTheme';
 import { ThemePickerSheet } from '../../features/themePicker/ThemePickerSheet';
 import { useMeAsChanged, useUpdateMe } from '../../services/me';
@@ -19,7 +19,7 @@ import { useMyThemes } from '../../services/themes';
 import { space } from '../../theme/scales';
 
 export function AppearanceCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const me = useMeAsChanged();
   const mine = useMyThemes().data ?? [];

@@ -1,13 +1,13 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Lantern } from '../../components/Lantern';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 
 export function Colophon(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.colophon}>
       <Lantern size={36} />

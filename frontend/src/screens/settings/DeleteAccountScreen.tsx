@@ -3,7 +3,6 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Eraser from 'lucide-react-native/icons/eraser';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -16,6 +15,7 @@ import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { useWornTheme } from '../../features/appTheme/wornTheme';
 import { useForgetUser } from '../../features/signOut/useForgetUser';
 import { useGroups } from '../../services/groups';
@@ -25,7 +25,7 @@ import { toGroup, type ScreenProps } from '../../utils/routes';
 import { ExportMyDataRow } from './ExportMyDataRow';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const owned = useGroups().data?.filter(({ role }) => role === 'owner') ?? [];
   const renews = usePlan().data?.renews;
   const [posts, setPosts] = useState<'keep' | 'delete'>('keep');

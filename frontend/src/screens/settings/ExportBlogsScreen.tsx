@@ -1,6 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -10,12 +9,13 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SettingsCard } from '../../components/SettingsCard';
 import { Text } from '../../components/Text';
 import { useWayToGroups } from '../../components/useWayToGroups';
+import { useWords } from '../../contexts/words';
 import { ExportBlogRow } from '../../features/exports/ExportBlogRow';
 import { useGroups } from '../../services/groups';
 import type { ScreenProps } from '../../utils/routes';
 
 export function ExportBlogsScreen({ navigation }: ScreenProps<'ExportBlogs'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const wayToGroups = useWayToGroups();
   return (
     <Screen>

@@ -1,11 +1,11 @@
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../contexts/words';
 import { ExportRow } from '../../features/exports/ExportRow';
 import { myDataExport } from '../../services/exports';
 
 export function ExportMyDataRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <ExportRow
       glyph={FolderArchive}

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { displayName } from '@porchlight/common/contracts/me';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { useUpdateMe } from '../../services/me';
 
 const resolver = zodResolver(z.object({ displayName }));
@@ -21,7 +21,7 @@ interface Props {
 
 /** The form outlives the sheet, so what was typed is still there after a stray swipe closes it. */
 export function NameSheet({ name, open, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const update = useUpdateMe();
   const { control, handleSubmit } = useForm({ resolver, values: { displayName: name } });
   const save = (): void =>

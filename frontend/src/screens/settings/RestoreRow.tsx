@@ -1,16 +1,16 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Spinner } from '../../components/Spinner';
+import { useWords } from '../../contexts/words';
 import type { Billing } from '../../device/billing';
 import { useStoreAction } from '../../services/premium';
 import { describeFault } from '../../utils/faults';
 import { useOnline } from '../../utils/online';
 
 export function RestoreRow({ billing }: { billing: Billing }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   const store = useStoreAction(billing);
   const restore = (): void =>

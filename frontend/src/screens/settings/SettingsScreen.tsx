@@ -4,13 +4,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Deferred } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useWords } from '../../contexts/words';
 import { CalendarSyncRow } from '../../features/deviceCalendar/CalendarSyncRow';
 import { Bell } from '../../features/inbox/Bell';
 import { space } from '../../theme/scales';
@@ -22,7 +22,7 @@ import { MyProfile } from './MyProfile';
 import { SubscriptionCard } from './SubscriptionCard';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   return (
     <Screen>

@@ -1,15 +1,15 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useWords } from '../../contexts/words';
 import { offerPremium } from '../../features/paywall/offerPremium';
 import { usePlanWords } from '../../features/paywall/usePlanWords';
 import { useBilling, usePlan } from '../../services/premium';
 import { RestoreRow } from './RestoreRow';
 
 export function SubscriptionCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const billing = useBilling();
   const plan = usePlan().data;
   const { name, term } = usePlanWords(plan);

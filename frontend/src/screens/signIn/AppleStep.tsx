@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
+import { useWords } from '../../contexts/words';
 import type { AppleSignIn } from '../../device/appleSignIn';
 import { signIn } from '../../services/signIn';
 import { useEnter } from './useEnter';
 
 export function AppleStep({ apple }: { apple: AppleSignIn }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const enter = useEnter();
   const attempt = useMutation({
     async mutationFn() {

@@ -5,12 +5,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { InlineError } from '../../components/InlineError';
 import { useAndroidBack } from '../../components/useAndroidBack';
+import { useWords } from '../../contexts/words';
 import { signIn } from '../../services/signIn';
 import { describeFault } from '../../utils/faults';
 import { Porch } from './Porch';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function CodeStep({ email, onBack }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const enter = useEnter();
   useAndroidBack(onBack);
   const form = useForm({

@@ -6,7 +6,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
@@ -14,6 +13,7 @@ import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
 import { useSessionState } from '../../contexts/session';
+import { useWords } from '../../contexts/words';
 import { useArrival } from '../../services/arrival';
 import { signIn } from '../../services/signIn';
 import { Fault } from '../../utils/faults';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function EmailStep({ email, onSent }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { links, appleSignIn, OtherSignIn } = useDevice();
   const { wasRefused } = useSessionState();
   const { inviteCode } = useArrival();

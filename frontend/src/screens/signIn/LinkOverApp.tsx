@@ -1,7 +1,7 @@
 import type { User } from '@porchlight/common/contracts/me';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Overlay } from '../../components/Overlay';
+import { useWords } from '../../contexts/words';
 import { confirmSignOut } from '../../features/signOut/confirmSignOut';
 import { useLeaveDevice } from '../../features/signOut/useSignOut';
 import { useArrival, useDropArrival } from '../../services/arrival';
@@ -9,7 +9,7 @@ import { LinkScreen } from './LinkScreen';
 
 /** A sign-in link opened while someone is signed in. What they were doing stays as it was beneath. */
 export function LinkOverApp({ user }: { user: User }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { signInToken } = useArrival();
   const drop = useDropArrival('signInToken');
   const leave = useLeaveDevice();

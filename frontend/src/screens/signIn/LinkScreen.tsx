@@ -2,11 +2,11 @@ import type { User } from '@porchlight/common/contracts/me';
 import { signInPath } from '@porchlight/common/rules/links';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Spinner } from '../../components/Spinner';
 import { useDevice } from '../../contexts/device';
+import { useWords } from '../../contexts/words';
 import { useDropArrival } from '../../services/arrival';
 import { signIn, useLinkPreview } from '../../services/signIn';
 import { statusOf } from '../../utils/faults';
@@ -21,7 +21,7 @@ interface Props {
 
 /** Spends nothing until a tap, since mail scanners open links too. */
 export function LinkScreen({ token, occupant }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { openInApp } = useDevice().links;
   const enter = useEnter();
   const drop = useDropArrival('signInToken');

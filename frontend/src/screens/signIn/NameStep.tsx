@@ -3,16 +3,16 @@ import { userChanges } from '@porchlight/common/contracts/me';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { InlineError } from '../../components/InlineError';
+import { useWords } from '../../contexts/words';
 import { useLeaveDevice } from '../../features/signOut/useSignOut';
 import { useUpdateMe } from '../../services/me';
 import { Porch } from './Porch';
 
 export function NameStep(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const update = useUpdateMe();
   const leave = useLeaveDevice();
   const form = useForm({ resolver: zodResolver(userChanges), defaultValues: { displayName: '' } });

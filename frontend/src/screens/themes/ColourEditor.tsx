@@ -1,12 +1,12 @@
 import type { ThemeColours } from '@porchlight/common/contracts/look';
 import { readHex } from '@porchlight/common/rules/themeColours';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormField } from '../../components/FormField';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { radius } from '../../theme/scales';
 import { ColourMixer } from './ColourMixer';
 import { Swatches } from './Swatches';
@@ -16,7 +16,7 @@ const parts = ['bg', 'text', 'accent'] as const;
 
 /** Sets one of a theme's three colours at a time: by swatch, by mixing or by its hex code. */
 export function ColourEditor({ form, colours }: { form: ThemeFormHandle; colours: ThemeColours }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [part, setPart] = useState<keyof ThemeColours>('bg');
   const { control, getValues, setValue, subscribe } = form;

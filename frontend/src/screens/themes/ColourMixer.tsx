@@ -1,10 +1,10 @@
 import { colord, type HslColor } from 'colord';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { GradientTrack } from './GradientTrack';
 
 const channels = [
@@ -22,7 +22,7 @@ export function ColourMixer({
   value: string;
   onChange(colour: string): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   // White, black and greys have no hue of their own, so the sliders remember where they were.
   const [mixed, setMixed] = useState<HslColor>();
   const hsl = mixed && hexOf(mixed) === value ? mixed : colord(value).toHsl();

@@ -3,15 +3,15 @@ import { unreadableInks } from '@porchlight/common/rules/themeColours';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 
 export function ContrastNote({ colours, onFix }: { colours: ThemeColours; onFix(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [first, second] = unreadableInks(colours);
   const tone = first ? 'danger' : 'good';
   return (

@@ -1,13 +1,13 @@
 import { themeScope, type Theme } from '@porchlight/common/contracts/themes';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { offerPremium } from '../../features/paywall/offerPremium';
 import { NewThemeTile } from '../../features/themePicker/NewThemeTile';
 import { ThemeTile } from '../../features/themePicker/ThemeTile';
@@ -18,7 +18,7 @@ import { useMyThemes } from '../../services/themes';
 import type { ScreenProps } from '../../utils/routes';
 
 export function MyThemesScreen({ navigation }: ScreenProps<'MyThemes'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const mine = useMyThemes();
   const isPremium = useMe().data?.isPremium;
   const openEditor = useThemeEditor();

@@ -1,9 +1,9 @@
 import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import { postType } from '@porchlight/common/rules/postType';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { Landscape } from '../../features/themePicker/Landscape';
 import { useThemeFaces } from '../../theme/useThemeFaces';
 
@@ -11,7 +11,7 @@ import { useThemeFaces } from '../../theme/useThemeFaces';
 const oneLine = { allowFontScaling: false, numberOfLines: 1 };
 
 export function SamplePost({ look: { colours, font, cornerStyle } }: { look: Look }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const faces = useThemeFaces(font);
   return (
     <>

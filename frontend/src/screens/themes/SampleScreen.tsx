@@ -2,17 +2,17 @@ import type { ThemeFont } from '@porchlight/common/contracts/look';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { usePalette } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { faces, radius } from '../../theme/scales';
 import { useTitleFace } from '../../theme/useTitleFace';
 
 export function SampleScreen({ font }: { font: ThemeFont }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { fill, accent } = usePalette();
   const fontFamily = useTitleFace(font) ?? faces.title;
   const oneLine = { allowFontScaling: false, numberOfLines: 1 };

@@ -2,12 +2,12 @@ import type { ThemeColours } from '@porchlight/common/contracts/look';
 import { inkOn } from '@porchlight/common/rules/palette';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { radius } from '../../theme/scales';
 
 // Each first row goes with the others' first rows for a light theme, and the second rows make a dark one.
@@ -33,7 +33,7 @@ interface Props {
 }
 
 export function Swatches({ part, value, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   return (
     <Row wrap gap={0} role="radiogroup" aria-label={t(`themes.parts.${part}`)}>

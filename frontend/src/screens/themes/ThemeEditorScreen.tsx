@@ -3,11 +3,11 @@ import { appLooks, defaultBlogLook } from '@porchlight/common/themes/builtIn';
 import { builtInLook } from '@porchlight/common/themes/readyMade';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { useWords } from '../../contexts/words';
 import { useMyThemes } from '../../services/themes';
 import type { ScreenProps } from '../../utils/routes';
 import { ThemeForm } from './ThemeForm';
@@ -18,7 +18,7 @@ const blankTheme = (scope: ThemeScope, startFrom = ''): ThemeFields => ({
 });
 
 export function ThemeEditorScreen({ navigation, route: { params } }: ScreenProps<'ThemeEditor'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const mine = useMyThemes();
   // Once found it is held, so that deleting it does not swap the form for "gone" on the way out.
   const [theme, holdTheme] = useState<Theme>();

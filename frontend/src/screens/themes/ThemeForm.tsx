@@ -5,7 +5,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
@@ -18,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
+import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { ColourEditor } from './ColourEditor';
 import { ContrastNote } from './ContrastNote';
@@ -29,7 +29,7 @@ import { useThemeForm, type ThemeToEdit } from './useThemeForm';
 const ROOM_TO_PIN_SAMPLE = 520;
 
 export function ThemeForm(theme: ThemeToEdit): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { form, fields, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
   const [menuOpen, setMenuOpen] = useState(false);

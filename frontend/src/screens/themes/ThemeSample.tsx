@@ -2,16 +2,16 @@ import type { Look } from '@porchlight/common/contracts/look';
 import type { ThemeScope } from '@porchlight/common/contracts/themes';
 import { derivePalette, inkOn } from '@porchlight/common/rules/palette';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PaletteProvider, usePalette } from '../../contexts/palette';
+import { useWords } from '../../contexts/words';
 import { radius, space } from '../../theme/scales';
 import { SamplePost } from './SamplePost';
 import { SampleScreen } from './SampleScreen';
 
 /** The theme at work, with its inks exactly as chosen, so that a poor pair looks poor. */
 export function ThemeSample({ scope, look }: { scope: ThemeScope; look: Look }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { hairline } = usePalette();
   const { bg, text, accent } = look.colours;
   const palette = useMemo(

@@ -13,10 +13,10 @@ import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { confirm, showToast } from '../../components/feedback';
+import { useWords } from '../../contexts/words';
 import { useDiscardGuard } from '../../features/forms/useDiscardGuard';
 import { offerPremium } from '../../features/paywall/offerPremium';
 import { handOverTheme, useRoomForTheme } from '../../features/themePicker/useThemeEditor';
@@ -46,7 +46,7 @@ interface ThemeEditing {
 }
 
 export function useThemeForm({ scope, themeId, start }: ThemeToEdit): ThemeEditing {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const [target, setTarget] = useState(() => ({ id: themeId ?? randomUUID(), isNew: !themeId }));
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { ...start, hex: start.colours.bg } });

@@ -1,8 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { Skeleton } from '../../../components/Skeleton';
+import { useWords } from '../../../contexts/words';
 import type * as Core from '../../../features/editor/core';
 import type { EditorPageProps } from '../../editor';
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -19,7 +19,7 @@ const column: CSSProperties = {
 };
 
 export function BrowserEditorPage({ onReady, onEvent, children }: EditorPageProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const root = useRef<HTMLDivElement>(null);
   const [core, setCore] = useState<typeof Core | 'loading' | 'failed'>('loading');
   const announce = useEffectEvent(onReady);

@@ -2,7 +2,6 @@ import type { Author } from '@porchlight/common/contracts/author';
 import type { Post } from '@porchlight/common/contracts/posts';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { InlineError } from '../../../components/InlineError';
@@ -13,6 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
 import { useHeart } from '../../../services/posts';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
@@ -21,7 +21,7 @@ const MOST_FACES = 3;
 
 /** The end of a post: my heart, and who else gave one. */
 export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const heart = useHeart(post, me);
   const [listed, setListed] = useState(false);

@@ -4,17 +4,17 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm, showFault, showToast } from '../../../components/feedback';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useSession } from '../../../contexts/session';
+import { useWords } from '../../../contexts/words';
 import { useGroup } from '../../../services/groups';
 import { useDeletePost } from '../../../services/posts';
 
 /** The author edits and deletes, and the group's owner deletes. Other readers get no menu. */
 export function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { groupId, id: postId } = post;
   const isAuthor = useSession().userId === post.author?.userId;

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../../../components/Caption';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { EntryRow } from '../../../features/calendarEntries/EntryRow';
 import { factsOnDay } from '../../../features/calendarEntries/entryWords';
 import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const dates = useDates();
   const { day } = row;

@@ -1,9 +1,9 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { List } from '../../../components/List';
+import { useWords } from '../../../contexts/words';
 import { useMonths } from '../../../services/calendar';
 import { space } from '../../../theme/scales';
 import { dayOf } from '../../../utils/dates';
@@ -28,7 +28,7 @@ interface Props {
 const viewability = { minimumViewTime: 50, itemVisiblePercentThreshold: 50 };
 
 export function AgendaView({ startDay, onJump, onReach, onWrite }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = useNow();
   const today = dayOf(now);
   const passes = useFilters();

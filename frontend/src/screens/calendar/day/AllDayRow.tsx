@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { factsOnDay } from '../../../features/calendarEntries/entryWords';
 import { paintOf } from '../../../theme/entryInks';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function AllDayRow({ day, entries, now, onOpen }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const palette = usePalette();
   if (!entries.length) return null;
   return (

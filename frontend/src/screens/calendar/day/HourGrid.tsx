@@ -3,10 +3,10 @@ import { layOutOverlaps } from '@porchlight/common/rules/overlapLayout';
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { radius, space } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/columnWidth';
 import { useDates } from '../../../utils/dates';
@@ -28,7 +28,7 @@ const GAP = 3;
 
 /** Heights are elapsed time, so a day on which the clocks change has 23 or 25 rows. */
 export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();

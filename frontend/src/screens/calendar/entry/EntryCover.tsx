@@ -3,13 +3,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../../../components/Icon';
 import { LinkedText } from '../../../components/LinkedText';
 import { ScreenTitle } from '../../../components/ScreenTitle';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { hoursOf, originOf, whenOf } from '../../../features/calendarEntries/entryWords';
 import { paintOf } from '../../../theme/entryInks';
 import { radius, space } from '../../../theme/scales';
@@ -30,7 +30,7 @@ function dateAndTimeOf(entry: ShownEntry): [date: string, time: string] {
 
 /** What, when and where, in the entry's colour. */
 export function EntryCover({ entry }: { entry: ShownEntry }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { backgroundColor, color } = paintOf(usePalette(), entry, useNow());
   const [date, time] = dateAndTimeOf(entry);
   const facts: [Glyph, string][] = [

@@ -1,12 +1,12 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { useWords } from '../../../contexts/words';
 import { useEntry } from '../../../services/calendar';
 import { space } from '../../../theme/scales';
 import { isMissing } from '../../../utils/faults';
@@ -21,7 +21,7 @@ import { PersonalDetails } from './PersonalDetails';
 import { Stories } from './Stories';
 
 export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entry'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const query = useEntry(params);
   const [write, groupQuestion] = useWritePost();
   return (

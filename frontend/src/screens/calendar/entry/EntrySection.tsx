@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../components/Caption';
 import { NotHereYet } from '../../../components/NotHereYet';
+import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 /** A part of an entry's page that has data of its own to wait for. */
 export function EntrySection({ caption, query, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.section}>
       <Caption>{caption}</Caption>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
 import { useMembers } from '../../../services/members';
 import { usePoll } from '../../../services/polls';
@@ -19,7 +19,7 @@ interface Props {
 
 /** The members who gave this answer to the time that was confirmed. */
 export function Guests({ groupId, pollId, answer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const poll = usePoll(groupId, pollId);
   const members = useMembers(groupId);

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useWords } from '../../../contexts/words';
 import { CalendarAccessBanner } from '../../../features/deviceCalendar/CalendarAccessBanner';
 import { useSaveMeetupFile } from '../../../features/events/useSaveMeetupFile';
 import { Guests } from './Guests';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function MeetupDetails({ groupId, pollId, title }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const saveFile = useSaveMeetupFile();
   return (

@@ -6,14 +6,14 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
+import { useWords } from '../../../contexts/words';
 import { CopyToDaysSheet } from '../../../features/events/CopyToDaysSheet';
 import { useDeleteEvent } from '../../../features/events/useDeleteEvent';
 
 export function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const deleteEvent = useDeleteEvent();
   const [sheet, setSheet] = useState<'menu' | 'copy'>();

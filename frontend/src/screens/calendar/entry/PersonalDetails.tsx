@@ -4,19 +4,19 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { LinkedText } from '../../../components/LinkedText';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { useDevice } from '../../../contexts/device';
+import { useWords } from '../../../contexts/words';
 import { describeReminder } from '../../../features/events/describeReminder';
 import { describeRepeat } from '../../../features/events/describeRepeat';
 import { useReminderHindrance } from '../../../services/reminders';
 
 export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { reminders } = useDevice();
   const hindrance = useReminderHindrance();
   const repeat = describeRepeat(entry);

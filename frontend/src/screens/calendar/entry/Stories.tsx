@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { PostCard } from '../../../features/post/PostCard';
 import { usePostsOfEntry } from '../../../services/posts';
 import type { EntryParams } from '../../../utils/routes';
 import { EntrySection } from './EntrySection';
 
 export function Stories(entry: EntryParams): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const posts = usePostsOfEntry(entry);
   return (
     <EntrySection caption={t('calendar.entry.stories')} query={posts}>

@@ -4,9 +4,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useWords } from '../../../contexts/words';
 import { CopyToDaysSheet } from '../../../features/events/CopyToDaysSheet';
 import { useDeleteEvent } from '../../../features/events/useDeleteEvent';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function EventActions({ entry, hasChanges, onDeleted }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const deleteEvent = useDeleteEvent();
   const [copying, setCopying] = useState(false);

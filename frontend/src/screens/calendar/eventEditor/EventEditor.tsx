@@ -4,7 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Deferred } from '../../../components/Deferred';
@@ -14,6 +13,7 @@ import { InlineError } from '../../../components/InlineError';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useWords } from '../../../contexts/words';
 import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
 import { space } from '../../../theme/scales';
 import { EventActions } from './EventActions';
@@ -35,7 +35,7 @@ interface Props {
 }
 
 export function EventEditor({ title, initial, edited, onClose, onSaved, onDeleted }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { control, formState, handleSubmit, getValues, setValue } = useForm<EventValues>({
     resolver: zodResolver(eventValues),
     defaultValues: initial,

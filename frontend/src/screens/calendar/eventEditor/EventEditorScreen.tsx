@@ -1,10 +1,10 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
+import { useWords } from '../../../contexts/words';
 import { useEntry } from '../../../services/calendar';
 import { useDates } from '../../../utils/dates';
 import type { ScreenProps } from '../../../utils/routes';
@@ -14,7 +14,7 @@ import { firstWhen } from './when';
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>): ReactNode {
   const { eventId, copyOf, occurrenceStart = '', date, start } = route.params ?? {};
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const entryId = eventId ?? copyOf;
   const query = useEntry(entryId ? { kind: 'personal', entryId, occurrenceStart } : undefined);

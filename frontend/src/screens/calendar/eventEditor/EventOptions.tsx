@@ -4,12 +4,12 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useDevice } from '../../../contexts/device';
+import { useWords } from '../../../contexts/words';
 import { describeReminder } from '../../../features/events/describeReminder';
 import { describeRule } from '../../../features/events/describeRepeat';
 import { deviceZone } from '../../../utils/dates';
@@ -20,7 +20,7 @@ import { RepeatSheet } from './RepeatSheet';
 const cityOf = (zone: string): string => zone.replace(/.*\//, '').replace(/_/g, ' ');
 
 export function EventOptions({ control }: { control: Control<EventValues> }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const ringsHere = !!useDevice().reminders;
   const [sheet, setSheet] = useState<'repeat' | 'reminder'>();
   const close = (): void => setSheet(undefined);

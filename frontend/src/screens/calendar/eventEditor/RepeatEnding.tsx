@@ -1,10 +1,10 @@
 import { repeatLimits, type Repeat } from '@porchlight/common/contracts/repeat';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { dayOf } from '../../../utils/dates';
 import { Stepper } from './Stepper';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function RepeatEnding({ repeat, day, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { until, count, ...endless } = repeat;
   const usual = {
     never: {},

@@ -2,7 +2,6 @@ import { frequencies, repeatLimits, type Frequency, type Repeat } from '@porchli
 import { monthlyByOf, monthlyChoices, weekdaysOf } from '@porchlight/common/rules/repeatDays';
 import RepeatGlyph from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -11,6 +10,7 @@ import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Sheet } from '../../../components/Sheet';
 import { useDevice } from '../../../contexts/device';
+import { useWords } from '../../../contexts/words';
 import { describeDayOfMonth, describeInterval } from '../../../features/events/describeRepeat';
 import { numberOf } from '../../../utils/days';
 import { capitalised } from '../../../utils/words';
@@ -33,7 +33,7 @@ interface Props {
 const SHORTEST_MONTH = 28;
 
 export function RepeatSheet({ repeat, isImported, day, words, onChange, ...sheet }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const weekStart = useDevice().firstWeekday();
 
   function choose(frequency: Frequency): void {

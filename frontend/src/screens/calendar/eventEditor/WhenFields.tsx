@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
+import { useWords } from '../../../contexts/words';
 import { useColumnWidth } from '../../../utils/columnWidth';
 import { addDays } from '../../../utils/days';
 import { describeFieldFault } from '../../../utils/faults';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function WhenFields({ value, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { allDay, startDay, startTime, endDay, endTime } = value;
   const bare = useColumnWidth() < ROOM_FOR_ICONS;
   const fault = eventValues.shape.when.safeParse(value).error?.issues[0]?.message;

@@ -3,7 +3,7 @@ import type { EventChanges, Scope } from '@porchlight/common/contracts/events';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../../contexts/words';
 import { askScope } from '../../../features/events/askScope';
 import { useEventWrites } from '../../../services/events';
 import { changesOf, fieldsOf, type EventValues } from './eventValues';
@@ -19,7 +19,7 @@ export function useSaveEvent(
   edited: EntryDetail | undefined,
   onSaved: (entry: EntryDetail) => void,
 ): Saving {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const writes = useEventWrites();
   const sentId = useRef<string>(undefined);
   const { mutate, isPending, error } = useMutation({

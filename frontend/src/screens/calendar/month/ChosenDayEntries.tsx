@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Caption } from '../../../components/Caption';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { EntryRow } from '../../../features/calendarEntries/EntryRow';
 import { factsOnDay } from '../../../features/calendarEntries/entryWords';
 import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
@@ -33,7 +33,7 @@ export const ChosenDayEntries = memo(function ChosenDayEntries({
   now,
   onWrite,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useWords } from '../../../contexts/words';
 import { DayNumber } from '../../../features/monthGrid/DayNumber';
 import { dayLabel } from '../../../features/monthGrid/dayLabel';
 import { unlessSwiped } from '../swipeGuard';
@@ -32,7 +32,7 @@ export const DayCell = memo(function DayCell({
   outside,
   onPress,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const label = [isToday && t('general.today'), dayLabel(day, count), hasStory && t('calendar.hasStory')];
   return (
     <Touchable

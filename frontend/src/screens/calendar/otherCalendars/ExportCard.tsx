@@ -1,16 +1,16 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showFault } from '../../../components/feedback';
 import { Icon } from '../../../components/Icon';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
+import { useWords } from '../../../contexts/words';
 import { useExportCalendar } from '../../../services/calendarFiles';
 
 export function ExportCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { mutate, isPending, data } = useExportCalendar();
   return (
     <SettingsCard

@@ -1,6 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -8,13 +7,14 @@ import { showFault } from '../../../components/feedback';
 import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
+import { useWords } from '../../../contexts/words';
 import { useImportCalendar } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
 import { useOnline } from '../../../utils/online';
 import { ImportReportCard } from './ImportReportCard';
 
 export function ImportCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { files } = useDevice();
   const online = useOnline();
   const importing = useImportCalendar();

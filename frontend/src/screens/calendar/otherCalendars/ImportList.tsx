@@ -2,12 +2,12 @@ import type { CalendarImport } from '@porchlight/common/contracts/calendarFiles'
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm, showFault, showToast } from '../../../components/feedback';
 import { IconButton } from '../../../components/IconButton';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
+import { useWords } from '../../../contexts/words';
 import { useImports, useRemoveImport } from '../../../services/calendarFiles';
 import { useDates } from '../../../utils/dates';
 import { RetryRow } from './RetryRow';
@@ -15,7 +15,7 @@ import { RetryRow } from './RetryRow';
 const atTheEdge = { margin: -10 };
 
 export function ImportList(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const { data: imports = [], error, refetch, hasNextPage, fetchNextPage } = useImports();
   const removal = useRemoveImport();

@@ -2,19 +2,19 @@ import type { ImportReport } from '@porchlight/common/contracts/calendarFiles';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { radius, space } from '../../../theme/scales';
 
 const tallies = ['added', 'updated', 'skipped'] as const;
 
 export function ImportReportCard({ report }: { report: ImportReport }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const styles = useStyles();
   const changed = report.added + report.updated > 0;
   const heading = changed ? 'done' : report.skipped ? 'nothingNew' : 'empty';
@@ -31,7 +31,7 @@ export function ImportReportCard({ report }: { report: ImportReport }): ReactNod
           {tallies.map((tally) => (
             <View key={tally} accessible style={styles.tally}>
               <Text kind="heading" tone={report[tally] ? 'text' : 'muted'}>
-                {report[tally].toLocaleString(i18n.language)}
+                {report[tally].toLocaleString(language)}
               </Text>
               <Text kind="meta">{t(`events.report.${tally}`)}</Text>
             </View>
@@ -48,7 +48,7 @@ export function ImportReportCard({ report }: { report: ImportReport }): ReactNod
               )}
             </View>
             <Text kind="label" tone="muted">
-              {count.toLocaleString(i18n.language)}
+              {count.toLocaleString(language)}
             </Text>
           </Row>
         ))}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { useWords } from '../../../contexts/words';
 import { PhoneCalendarsCard } from '../../../features/deviceCalendar/PhoneCalendarsCard';
 import { space } from '../../../theme/scales';
 import type { ScreenProps } from '../../../utils/routes';
@@ -12,7 +12,7 @@ import { ImportList } from './ImportList';
 import { SubscriptionCard } from './SubscriptionCard';
 
 export function OtherCalendarsScreen({ navigation }: ScreenProps<'OtherCalendars'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Screen>
       <Header title={t('events.otherCalendars')} onBack={navigation.goBack} />

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useWords } from '../../../contexts/words';
 import { describeFault } from '../../../utils/faults';
 
 export function RetryRow({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <SettingsRow
       danger

@@ -3,7 +3,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { copyText } from '../../../components/copyText';
 import { confirm, showFault } from '../../../components/feedback';
@@ -12,13 +11,14 @@ import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { useSubscription, useSwitchSubscription } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { RetryRow } from './RetryRow';
 
 export function SubscriptionCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const { data, error, refetch } = useSubscription();
   const { data: address, mutate, isPending } = useSwitchSubscription();

@@ -1,7 +1,7 @@
 import { photoAttrs } from '@porchlight/common/contracts/postBody';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/TextField';
+import { useWords } from '../../../contexts/words';
 import type { ChosenPhoto } from '../../../device/editor';
 import { describeFieldFault } from '../../../utils/faults';
 import { useDraftSession } from '../sessionContext';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function CaptionField({ photo, onFocus }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { send } = useDraftSession();
   // A phone's page answers a moment late, which would upset typing, so the field leads while it has the focus.
   const [typed, setTyped] = useState<string>();

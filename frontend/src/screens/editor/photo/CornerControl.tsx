@@ -2,19 +2,19 @@ import { limits } from '@porchlight/common/limits';
 import Square from 'lucide-react-native/icons/square';
 import Squircle from 'lucide-react-native/icons/squircle';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Slider } from '../../../components/Slider';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import type { ChosenPhoto } from '../../../device/editor';
 import { space } from '../../../theme/scales';
 import { useDraftSession } from '../sessionContext';
 
 /** A drag only redraws the one photo. The post changes when the finger lifts, as one undo step. */
 export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { send } = useDraftSession();
   const [trial, setTrial] = useState<{ of: ChosenPhoto; radius: number }>();
   const trying = trial?.of === photo;

@@ -1,15 +1,15 @@
 import { photoLooks, type PhotoLook } from '@porchlight/common/rules/photoLooks';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 import { LookMiniature } from './LookMiniature';
 import { runAndOfferUndo } from './offerUndo';
 import { useDraftSession } from '../sessionContext';
 
 export const LookChoices = memo(function LookChoices(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const session = useDraftSession();
   return (
     <ScrollView

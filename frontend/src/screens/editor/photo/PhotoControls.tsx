@@ -1,12 +1,12 @@
 import { photoSizes } from '@porchlight/common/contracts/postBody';
 import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import type { ChosenPhoto } from '../../../device/editor';
 import { noFocusRing, space } from '../../../theme/scales';
 import { CaptionField } from './CaptionField';
@@ -18,7 +18,7 @@ import { useKeyboardShown } from '../../../utils/keyboard';
 import { useOnceSheetIsUp } from '../useOnceSheetIsUp';
 
 export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const session = useDraftSession();
   const [captioning, setCaptioning] = useState(false);
   // Above the caption's keyboard there is room only for the caption and its photo.

@@ -4,11 +4,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
 import { HANDLE_HEIGHT, SheetPanel } from '../../../components/SheetPanel';
+import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 import { runAndOfferUndo } from './offerUndo';
 import { PhotoControls } from './PhotoControls';
@@ -17,7 +17,7 @@ import { useBackToClose } from '../useBackToClose';
 
 /** It is not modal: the page above it still scrolls, and a tap there picks another photo or goes back to writing. */
 export function PhotoSheet(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const session = useDraftSession();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);

@@ -1,7 +1,7 @@
 import { photosOf } from '@porchlight/common/contracts/postBody';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { useWords } from '../../../contexts/words';
 import type { UploadNote } from '../../../device/editor';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
 import { cancelUpload, isHopeless, isUnfinished, useUploads, type Upload } from '../../../services/uploads';
@@ -31,7 +31,7 @@ function noteFinished(session: DraftSession): void {
 
 /** Keeps the upload queue in step with the photos in the draft, and shows each upload on its photo. */
 export function useDraftUploads(): DraftUploads {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   const session = useDraftSession();
   const { send } = useDraftPhotos(session.draft.groupId);

@@ -1,12 +1,12 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { radius, space } from '../../../theme/scales';
 import { useOnline } from '../../../utils/online';
 import { useEditing } from '../sessionContext';
@@ -19,7 +19,7 @@ interface Props {
 
 /** Says why Publish is waiting or what stopped it, and warns when the draft cannot be saved. */
 export function PublishNotice({ publishing, pendingUploads }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const online = useOnline();
   const unsaved = useEditing((state) => state.saving === 'failed');

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../../contexts/words';
 import { useDiscardDraft } from '../../../features/drafts/useDiscardDraft';
 import type { Draft } from '../../../services/drafts';
 import { notePostSaved } from '../../../services/posts';
@@ -26,7 +26,7 @@ export interface Publishing {
 
 /** Publish waits for the network and the uploads, and deletes the draft only once the server's copy matches it. */
 export function usePublishing(uploads: DraftUploads): Publishing {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const session = useDraftSession();
   const navigation = useNavigation<ScreenProps<'PostEditor'>['navigation']>();
   const client = useQueryClient();

@@ -3,11 +3,11 @@ import { line } from '@porchlight/common/contracts/fields';
 import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
+import { useWords } from '../../../contexts/words';
 import { useOnceSheetIsUp } from '../useOnceSheetIsUp';
 import { linkAddress } from './linkAddress';
 import { useDraftSession } from '../sessionContext';
@@ -20,7 +20,7 @@ export interface LinkChoice {
 }
 
 export function LinkForm({ onDone }: { onDone(choice: LinkChoice): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [{ link, hasSelectedText }] = useState(useDraftSession().store.getState().caret);
   const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(linkFields),

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/Sheet';
+import { useWords } from '../../../contexts/words';
 import { LinkForm, type LinkChoice } from './LinkForm';
 import { useDraftSession } from '../sessionContext';
 
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function LinkSheet({ open, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { send } = useDraftSession();
   const chosen = useRef<LinkChoice>(undefined);
 

@@ -17,10 +17,10 @@ import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Glyph } from '../../../components/Icon';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import type { EditorAction, Format } from '../../../device/editor';
 import { space } from '../../../theme/scales';
 import { useDraftSession, useEditing } from '../sessionContext';
@@ -34,7 +34,7 @@ interface Props {
 }
 
 export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { send } = useDraftSession();
   const { formats, link, canUndo, canRedo } = useEditing((state) => state.caret);

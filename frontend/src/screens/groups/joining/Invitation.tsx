@@ -2,13 +2,13 @@ import type { InvitePreview } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { InlineError } from '../../../components/InlineError';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { useJoinGroup } from '../../../services/groups';
 import { toGroup } from '../../../utils/routes';
 import { COVER_INK, coverStyles } from '../coverStyles';
@@ -21,7 +21,7 @@ interface Props {
 
 /** Shows what a code leads to. Nobody joins a group unawares. */
 export function Invitation({ inviteCode, group, onEntered }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const join = useJoinGroup();
   const enter = (): void => {

@@ -3,11 +3,11 @@ import { invite } from '@porchlight/common/contracts/groups';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { useLookUpInvite } from '../../../services/groups';
 import { describeFault } from '../../../utils/faults';
 import { Invitation } from './Invitation';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function JoinSheet({ open, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lookUp = useLookUpInvite();
   const form = useForm({ resolver: zodResolver(invite), defaultValues: { inviteCode: '' } });
   const submit = form.handleSubmit(({ inviteCode }) => lookUp.mutate(inviteCode));

@@ -1,10 +1,10 @@
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
+import { useWords } from '../../../contexts/words';
 import { useArrival, useDropArrival } from '../../../services/arrival';
 import { useLookUpInvite } from '../../../services/groups';
 import { describeFault, statusOf } from '../../../utils/faults';
@@ -12,7 +12,7 @@ import { Invitation } from './Invitation';
 
 /** Offers the invite that a link brought, once its user is signed in. */
 export function WaitingInvite(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const inviteCode = useArrival((arrival) => (arrival.signInToken ? undefined : arrival.inviteCode));
   const drop = useDropArrival('inviteCode');
   const lookUp = useLookUpInvite();

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newGroup, type Group } from '@porchlight/common/contracts/groups';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { Sheet } from '../../../components/Sheet';
+import { useWords } from '../../../contexts/words';
 import { useUpdateGroup } from '../../../services/groups';
 import { GroupFields } from '../GroupFields';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function EditGroupSheet({ group: { id, name, colour }, open, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const update = useUpdateGroup(id);
   const form = useForm({ resolver: zodResolver(newGroup), values: { name, colour } });
   const submit = form.handleSubmit((changes) => update.mutate(changes, { onSuccess: onClose }));

@@ -7,13 +7,13 @@ import Palette from 'lucide-react-native/icons/palette';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { confirm, showToast } from '../../../components/feedback';
 import { InlineError } from '../../../components/InlineError';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useWords } from '../../../contexts/words';
 import { useDrafts } from '../../../features/drafts/useDrafts';
 import { ExportBlogRow } from '../../../features/exports/ExportBlogRow';
 import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function GroupSettings({ group, others }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { id, name } = group;
   const isOwner = group.role === 'owner';
   const [sheet, setSheet] = useState<'edit' | 'heir'>();

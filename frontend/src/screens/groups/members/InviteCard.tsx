@@ -2,19 +2,19 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import Link from 'lucide-react-native/icons/link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { PaletteProvider } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { darkPalette } from '../../../theme/palettes';
 import { space } from '../../../theme/scales';
 import { COVER_INK, coverStyles } from '../coverStyles';
 import { useInviteSharing } from './useInviteSharing';
 
 export function InviteCard({ group }: { group: Group }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { share, copy } = useInviteSharing(group);
   const { colour, inviteCode } = group;
   const palette = useMemo(

@@ -2,12 +2,12 @@ import type { Member } from '@porchlight/common/contracts/members';
 import Crown from 'lucide-react-native/icons/crown';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
 import { useDates } from '../../../utils/dates';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const MemberRow = memo(function MemberRow({ member, isMe, onManage }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const joined = t('groups.members.joined', { date: useDates().date(member.joinedAt) });
   const name = member.profile.nickname;
   return (

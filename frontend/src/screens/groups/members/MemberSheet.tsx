@@ -2,13 +2,13 @@ import type { Member } from '@porchlight/common/contracts/members';
 import Crown from 'lucide-react-native/icons/crown';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm } from '../../../components/feedback';
 import { InlineError } from '../../../components/InlineError';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
+import { useWords } from '../../../contexts/words';
 import { useMakeOwner, useRemoveMember } from '../../../services/members';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
 
 /** What the owner can do about one member. */
 export function MemberSheet({ groupId, member, ...sheet }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const writes = { makeOwner: useMakeOwner(groupId), remove: useRemoveMember(groupId) };
   const name = member.profile.nickname;
 

@@ -1,12 +1,12 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../components/Caption';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
 import { useSession } from '../../../contexts/session';
+import { useWords } from '../../../contexts/words';
 import { useMembers } from '../../../services/members';
 import { space } from '../../../theme/scales';
 import { GroupSettings } from './GroupSettings';
@@ -15,7 +15,7 @@ import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 
 export function MembersSection({ group }: { group: Group }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { userId } = useSession();
   const query = useMembers(group.id);
   const [managed, setManaged] = useState<{ member: Member; open: boolean }>();

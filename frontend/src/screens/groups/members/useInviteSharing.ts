@@ -1,9 +1,9 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import { invitePath } from '@porchlight/common/rules/links';
-import { useTranslation } from 'react-i18next';
 import { copyText } from '../../../components/copyText';
 import { showFault } from '../../../components/feedback';
 import { useDevice } from '../../../contexts/device';
+import { useWords } from '../../../contexts/words';
 
 interface InviteSharing {
   copy(): void;
@@ -12,7 +12,7 @@ interface InviteSharing {
 }
 
 export function useInviteSharing({ name, inviteCode }: Group): InviteSharing {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { serverUrl, share } = useDevice();
   const link = serverUrl + invitePath(inviteCode);
   return {

@@ -1,9 +1,9 @@
 import { chatLimits } from '@porchlight/common/contracts/chat';
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Composer } from '../../../components/Composer';
 import { useSession } from '../../../contexts/session';
+import { useWords } from '../../../contexts/words';
 import { useMessages } from '../../../services/chat';
 import { useUnsent } from '../../../services/outbox/useOutbox';
 import { statusOf } from '../../../utils/faults';
@@ -24,7 +24,7 @@ interface Props {
 const politely = { cancelRefetch: false };
 
 export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { userId } = useSession();
   const [soughtId, setSoughtId] = useState(messageId);
   const history = useMessages(poll.groupId, poll.id, soughtId);

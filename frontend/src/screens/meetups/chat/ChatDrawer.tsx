@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,6 +13,7 @@ import { SHEET_MOTION } from '../../../components/SheetPanel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 
 const PULL_TO_TOGGLE = 32;
@@ -30,7 +30,7 @@ interface Props {
 
 /** The panel at the foot of the voting screen. Its handle is pulled or tapped. */
 export function ChatDrawer({ isRaised, minHeight, onToggle, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const pull = useSharedValue(0);
   const pulled = useAnimatedStyle(() => ({ marginTop: pull.get() }), [pull]);

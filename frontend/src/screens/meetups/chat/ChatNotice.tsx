@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 import { describeFault } from '../../../utils/faults';
 import { useOnline } from '../../../utils/online';
@@ -16,7 +16,7 @@ interface Props {
 
 /** The loading, offline, error and empty states, low enough for the panel at its smallest. */
 export function ChatNotice({ history: { data, error, refetch }, fills }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const online = useOnline();
   const hasFailed = !data && online && !!error;
   const text = data ? t('chat.empty') : online ? hasFailed && describeFault(error) : t('chat.notSaved');

@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkedText } from '../../../components/LinkedText';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
 import { radius, space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const dates = useDates();
   const { isMine, unsent } = line;

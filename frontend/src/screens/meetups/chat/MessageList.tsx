@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { useDrawAhead } from '../../../components/useDrawAhead';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 import type { ChatLine } from './chatLines';
 import { ChatRow } from './ChatRow';
@@ -23,7 +23,7 @@ interface Props {
 
 /** Follows the newest message, until the reader scrolls back. */
 export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const list = useRef<FlashListRef<ChatLine>>(null);
   const lastOffset = useRef(0);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useWords } from '../../../contexts/words';
 import { explainRefusal } from '../../../features/meetups/refusals';
 import type { UnsentMessage } from '../../../services/outbox/format';
 import { useOutbox } from '../../../services/outbox/useOutbox';
@@ -10,7 +10,7 @@ import { TOUCH_SIZE } from '../../../theme/scales';
 import { useOnline } from '../../../utils/online';
 
 export function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const outbox = useOutbox();
   const online = useOnline();
   if (!unsent.refusal)

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useWords } from '../../../contexts/words';
 import { describeFieldFault } from '../../../utils/faults';
 import { suggestDeadline, type Plan } from './plan';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function DeadlineFields({ deadline, starts, fault, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <>
       <SettingsCard>

@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
@@ -14,6 +13,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { radius, space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { describeFieldFault } from '../../../utils/faults';
@@ -47,7 +47,7 @@ export function OfferCard({
   onRepeat,
   onRemove,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const option = optionOf(offer, usual);
   const dates = useDates();

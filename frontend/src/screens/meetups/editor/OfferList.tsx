@@ -2,10 +2,10 @@ import { fieldFault } from '@porchlight/common/contracts/errors';
 import { newOption, pollLimits, type PollOption } from '@porchlight/common/contracts/polls';
 import { optionFaults } from '@porchlight/common/rules/polls';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
+import { useWords } from '../../../contexts/words';
 import { useMySchedule } from '../../../features/meetups/useMySchedule';
 import { useNow } from '../../../utils/serverClock';
 import { OptionWords } from '../OptionWords';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function OfferList({ existing, offers, usual, onChange, onAdd }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [openId, setOpenId] = useState<string>();
   const options = offers.map((offer) => optionOf(offer, usual));
   const { entries } = useMySchedule(options);

@@ -2,7 +2,6 @@ import { pollLimits } from '@porchlight/common/contracts/polls';
 import { randomUUID } from 'expo-crypto';
 import { useRef, type ReactNode } from 'react';
 import { useController, type FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Caption } from '../../../components/Caption';
@@ -11,6 +10,7 @@ import { FormField } from '../../../components/FormField';
 import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { DayPicker } from '../../../features/monthGrid/DayPicker';
 import { space } from '../../../theme/scales';
 import { dayOf } from '../../../utils/dates';
@@ -22,7 +22,7 @@ import { SettingFields } from './SettingFields';
 import { usePlanForm, type PlanSource } from './usePlanForm';
 
 export function PlanFields(source: PlanSource): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const today = useToday();
   const scroller = useRef<ScrollView>(null);

@@ -1,11 +1,11 @@
 import { newOption, pollLimits } from '@porchlight/common/contracts/polls';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
+import { useWords } from '../../../contexts/words';
 import { describeFieldFault } from '../../../utils/faults';
 import { endOf, minuteOfDay, MINUTES_A_DAY, type Setting } from './plan';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function SettingFields({ setting, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const end = endOf(setting);
   const placeFault = newOption.shape.place.safeParse(setting.place).error?.issues[0]?.message;
   // An end that is not after the start is on the next day.

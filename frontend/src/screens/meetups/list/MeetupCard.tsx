@@ -7,7 +7,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -15,6 +14,7 @@ import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../contexts/session';
+import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/words';
@@ -38,7 +38,7 @@ export const MeetupCard = memo(function MeetupCard({
   clashes,
   now,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const dates = useDates();
   const { userId } = useSession();

@@ -5,12 +5,12 @@ import { hasPassed } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
 import { useSession } from '../../../contexts/session';
+import { useWords } from '../../../contexts/words';
 import { CalendarAccessBanner } from '../../../features/deviceCalendar/CalendarAccessBanner';
 import { useMySchedule } from '../../../features/meetups/useMySchedule';
 import { useMembers } from '../../../services/members';
@@ -36,7 +36,7 @@ const promisedIn = (
   );
 
 export function MeetupsSection({ group }: { group: Group }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const dates = useDates();
   const now = useNow();

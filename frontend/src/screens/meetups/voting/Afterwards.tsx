@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useWords } from '../../../contexts/words';
 import { toGroup } from '../../../utils/routes';
 
 /** What comes after a meetup: its photos and its story. */
 export function Afterwards({ poll: { id, groupId }, start }: { poll: Poll; start: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   return (
     <SettingsCard>

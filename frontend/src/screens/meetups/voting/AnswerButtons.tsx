@@ -1,12 +1,12 @@
 import { answer, type Answer, type PollOption } from '@porchlight/common/contracts/polls';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import { answerGlyphs } from './answerGlyphs';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [myTone, otherTone] = onAnswer ? (['onAccent', 'text'] as const) : (['accent', 'muted'] as const);
   return (

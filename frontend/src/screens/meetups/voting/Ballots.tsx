@@ -1,12 +1,12 @@
 import type { Member } from '@porchlight/common/contracts/members';
 import { answer, type PollOption } from '@porchlight/common/contracts/polls';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 import { OptionWords } from '../OptionWords';
 import { answerGlyphs } from './answerGlyphs';
@@ -16,7 +16,7 @@ const tones = { yes: 'good', maybe: 'muted', no: 'danger' } as const;
 
 /** Who said what to one option. */
 export function Ballots({ option, members }: { option: PollOption; members: Member[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const camps = answer.options
     .map((given) => ({ given, people: members.filter(({ userId }) => option.answers[userId] === given) }))
     .filter(({ people }) => people.length > 0);

@@ -1,11 +1,11 @@
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../contexts/palette';
+import { useWords } from '../../../contexts/words';
 import { daysOfOption, type Schedule } from '../../../features/meetups/useMySchedule';
 import { entryInks } from '../../../theme/entryInks';
 import { space } from '../../../theme/scales';
@@ -39,7 +39,7 @@ export const DayStrip = memo(function DayStrip({
   isChecking,
   ...option
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const palette = usePalette();
   const dates = useDates();
   const width = useColumnWidth() - 2 * (space.gutter + PADDING);

@@ -5,7 +5,6 @@ import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
@@ -13,6 +12,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
 import { useSession } from '../../../contexts/session';
+import { useWords } from '../../../contexts/words';
 import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/columnWidth';
 import { useDates } from '../../../utils/dates';
@@ -44,7 +44,7 @@ export const OptionCard = memo(function OptionCard({
   onFocus,
   onVote,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { userId } = useSession();
   const when = useDates().when(option.start, spanOfOption(option).to);

@@ -8,7 +8,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/feedback';
@@ -17,6 +16,7 @@ import { IconButton } from '../../../components/IconButton';
 import { InlineError } from '../../../components/InlineError';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useSession } from '../../../contexts/session';
+import { useWords } from '../../../contexts/words';
 import { useMembers } from '../../../services/members';
 import { useCancelPoll } from '../../../services/polls';
 import { space } from '../../../theme/scales';
@@ -31,7 +31,7 @@ const ROOM_FOR_TITLE_AND_WORD = 350;
 
 export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const { poll } = useWithMyVotes(saved);
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const now = useNow();
   const isNarrow = useColumnWidth() < ROOM_FOR_TITLE_AND_WORD;

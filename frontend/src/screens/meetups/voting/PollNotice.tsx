@@ -2,9 +2,9 @@ import type { Poll } from '@porchlight/common/contracts/polls';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { useWords } from '../../../contexts/words';
 import { CalendarAccessBanner } from '../../../features/deviceCalendar/CalendarAccessBanner';
 import { useGroup } from '../../../services/groups';
 import { space } from '../../../theme/scales';
@@ -12,7 +12,7 @@ import type { Stage } from '../pollStatus';
 
 /** Says why voting has stopped, or what keeps a confirmed meetup off the device's calendar. */
 export function PollNotice({ poll, stage }: { poll: Poll; stage: Stage }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isOwner = useGroup(poll.groupId).data?.role === 'owner';
   if (stage === 'confirmed') return <CalendarAccessBanner meetup={poll} style={styles.notice} />;
   if (stage === 'cancelled')

@@ -2,13 +2,13 @@ import type { Poll } from '@porchlight/common/contracts/polls';
 import { confirmedOption, voterIds } from '@porchlight/common/rules/polls';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useWords } from '../../../contexts/words';
 import { useMembers } from '../../../services/members';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import { Ballots } from './Ballots';
@@ -16,7 +16,7 @@ import { PeopleLine } from './PeopleLine';
 
 /** A line on who is missing or going, which opens every answer. */
 export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const members = useMembers(poll.groupId).data ?? [];
   const [open, setOpen] = useState(false);
   const voted = voterIds(poll);
