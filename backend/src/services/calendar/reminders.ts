@@ -4,7 +4,7 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import { DAY, MINUTE } from '@porchlight/common/durations';
 import type { Context } from '../../context';
 import { occurrencesIn, windowOf, type Occurrence, type Window } from '../repeats/occurrences';
-import { instantOf } from '../repeats/wallClock';
+import { instantOf, momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { visitEvents, type EventInWindow } from './eventsInWindow';
 import { entryOf } from './personalEntry';
@@ -56,7 +56,7 @@ export async function listReminders(
 
   const items = soonest.map(({ at, event, occurrence }) => ({
     ...entryOf(event, occurrence, event.stories),
-    remindAt: new Date(at).toISOString(),
+    remindAt: momentOf(at),
   }));
   return { items, nextCursor: null };
 }

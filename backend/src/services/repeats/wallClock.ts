@@ -1,50 +1,57 @@
 import { DAY } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
-import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
+import { remembered } from '../remembered';
 
 export const START_OF_TIME = Date.UTC(limits.firstYear, 0);
 export const END_OF_TIME = Date.UTC(limits.lastYear + 1, 0);
 
-export const midnightOf = (wall: number): number => Math.floor(wall / DAY) * DAY;
+const dayNumberOf = (time: number): number => Math.floor(time / DAY);
+export const midnightOf = (wall: number): number => dayNumberOf(wall) * DAY;
 export const timeOfDay = (wall: number): number => wall - midnightOf(wall);
-export const dateOf = (wall: number): string => new Date(wall).toISOString().slice(0, 10);
+
+// A month has hundreds of times to write, which `toISOString` is slow at. Everyone's share the same halves.
+const dateText = remembered(2000, (day: number) => new Date(day * DAY).toISOString().slice(0, 10));
+const timeText = remembered(2000, (time: number) => new Date(time).toISOString().slice(10));
+
+export const dateOf = (wall: number): string => dateText(dayNumberOf(wall));
 
 /** As the API writes it: a date for what lasts all day, otherwise an instant. */
-export const momentOf = (time: number, allDay: boolean): string =>
-  allDay ? dateOf(time) : new Date(time).toISOString();
+export const momentOf = (time: number, allDay = false): string =>
+  allDay ? dateOf(time) : dateOf(time) + timeText(timeOfDay(time));
 
 /** 20270318T190000 */
-export const compactTime = (time: number): string =>
-  new Date(time).toISOString().slice(0, 19).replace(/[-:]/g, '');
+export const compactTime = (time: number): string => momentOf(time).slice(0, 19).replace(/[-:]/g, '');
 
-const exactOffset = (time: number, zone: string): number =>
-  Temporal.Instant.fromEpochMilliseconds(time).toZonedDateTimeISO(zone).offsetNanoseconds / 1e6;
-
-const midnightOffsets = new LRUCache<string, number>({ max: 20_000 });
-
-function offsetOnDay(dayNumber: number, zone: string): number {
-  const key = `${dayNumber} ${zone}`;
-  let offset = midnightOffsets.get(key);
-  if (offset === undefined) midnightOffsets.set(key, (offset = exactOffset(dayNumber * DAY, zone)));
-  return offset;
+/** A zone's offsets before and after its clock change on or next to one day. */
+interface Offsets {
+  before: number;
+  after: number;
+  changeAt: number;
 }
 
-/** Temporal is slow, so it is asked about single times only near a clock change. */
-function steadyOffset(time: number, zone: string): number | undefined {
-  if (zone === 'UTC') return 0;
-  const dayNumber = Math.floor(time / DAY);
-  const offset = offsetOnDay(dayNumber - 1, zone);
-  return offset === offsetOnDay(dayNumber + 2, zone) ? offset : undefined;
+function offsetsAround(day: number, zone: string): Offsets {
+  const at = (edge: number) => Temporal.Instant.fromEpochMilliseconds(edge * DAY).toZonedDateTimeISO(zone);
+  const start = at(day - 1);
+  const [before, after] = [start.offsetNanoseconds / 1e6, at(day + 2).offsetNanoseconds / 1e6];
+  const change = before === after ? null : start.getTimeZoneTransition('next');
+  return { before, after, changeAt: change?.epochMilliseconds ?? Infinity };
 }
 
-export const wallOf = (instant: number, zone: string): number =>
-  instant + (steadyOffset(instant, zone) ?? exactOffset(instant, zone));
+// Temporal is slow, so it is asked about each day of a zone only once.
+const offsetsIn = remembered(100, (zone: string) =>
+  remembered(2000, (day: number) => offsetsAround(day, zone)),
+);
+
+export function wallOf(instant: number, zone: string): number {
+  if (zone === 'UTC') return instant;
+  const { before, after, changeAt } = offsetsIn(zone)(dayNumberOf(instant));
+  return instant + (instant < changeAt ? before : after);
+}
 
 /** As RFC 5545 reads them: a skipped time moves on with the clocks, and a doubled time is the first. */
 export function instantOf(wall: number, zone: string): number {
-  const offset = steadyOffset(wall, zone);
-  if (offset !== undefined) return wall - offset;
-  return Temporal.PlainDateTime.from(new Date(wall).toISOString().slice(0, -1)).toZonedDateTime(zone)
-    .epochMilliseconds;
+  if (zone === 'UTC') return wall;
+  const { before, after, changeAt } = offsetsIn(zone)(dayNumberOf(wall));
+  return wall - (wall < changeAt + Math.max(before, after) ? before : after);
 }
