@@ -1,5 +1,4 @@
-import { Column, fillPlaceholders, is, isSQLWrapper, type Query } from 'drizzle-orm';
-import { PgTimestamp } from 'drizzle-orm/pg-core';
+import { fillPlaceholders, isSQLWrapper, type Query } from 'drizzle-orm';
 import pg from 'pg';
 import type { Database } from './connect';
 import { prepared } from './prepared';
@@ -19,11 +18,13 @@ interface PreparedRows<Row> {
   execute(values: Record<string, unknown>): Promise<InstantsAsText<Row>[]>;
 }
 
-type Reader = (cells: unknown[]) => unknown;
+export type RowOf<Prepared> = Prepared extends (db: Database) => {
+  execute(values: never): Promise<(infer Row)[]>;
+}
+  ? Row
+  : never;
 
-const { DATE, TIMESTAMPTZ } = pg.types.builtins;
-const types = new pg.TypeOverrides();
-for (const type of [DATE, TIMESTAMPTZ]) types.setTypeParser(type, (text: string) => text);
+type Reader = (cells: unknown[]) => unknown;
 
 /** PostgreSQL writes `2027-03-18 19:00:00.5+00` when its zone is UTC, which needs no Date to put right. */
 const isoOf = (text: string): string =>
@@ -31,13 +32,16 @@ const isoOf = (text: string): string =>
     ? `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`
     : new Date(text).toISOString();
 
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, String);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(TIMESTAMPTZ, isoOf);
+
 function readerOf(field: unknown, next: { place: number }, isNested = false): Reader {
   const { place } = next;
   if (isSQLWrapper(field)) {
     next.place += 1;
-    if (is(field, PgTimestamp)) return (cells) => cells[place] && isoOf(cells[place] as string);
-    if (is(field, Column) && field.dataType === 'number')
-      return (cells) => (cells[place] === null ? null : Number(cells[place]));
     return (cells) => cells[place];
   }
   const parts = Object.entries(field as object).map(([key, part]) => ({
@@ -54,7 +58,7 @@ function readerOf(field: unknown, next: { place: number }, isNested = false): Re
 }
 
 /**
- * A prepared select for the busiest reads. Drizzle works out anew how to read every cell, and makes Dates that a
+ * A prepared select, outside any transaction. Drizzle works out anew how to read every cell, and makes Dates that a
  * reply only turns back into text; this does neither. A nested object is null when its first field is, and
  * `mapWith` has no effect.
  */

@@ -4,13 +4,12 @@ import { DAY, later } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
 import { preparedRows } from '../database/preparedRows';
 import { groups } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { announceChange } from '../services/announce';
 import type { Outgoing } from '../services/outgoing';
-import { byTimeAndId, readCursor, toPage } from '../services/paging';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../services/paging';
 import type { Viewer } from '../services/sessions';
 import { batchCount, batchIsRead } from './counts';
 import { factColumns, pathOf, textOf } from './wording';
@@ -39,15 +38,14 @@ const inboxPage = preparedRows('inbox_page', (db) =>
     .limit(limits.pageSize + 1),
 );
 
-const newestUnread = prepared((db) =>
+const newestUnread = preparedRows('inbox_newest_unread', (db) =>
   db
     .select({ id: batches.id })
     .from(batches)
     .crossJoinLateral(tally)
     .where(and(isMine, not(batchIsRead), gt(count, 0)))
     .orderBy(desc(batches.lastAt))
-    .limit(1)
-    .prepare('inbox_newest_unread'),
+    .limit(1),
 );
 
 export async function listInbox(
@@ -55,7 +53,7 @@ export async function listInbox(
   viewer: Viewer,
   cursor?: string,
 ): Promise<Page<Outgoing<Notification>>> {
-  const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? ['infinity', viewer.id];
+  const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const rows = await inboxPage(db).execute({ userId: viewer.id, now: clock.now(), beforeAt, beforeId });
   const items = rows.map((row) => {
     const { id, kind, groupId, groupName, count, lastAt, read } = row;

@@ -1,38 +1,34 @@
 import type { NotificationKind, NotificationSettings } from '@porchlight/common/contracts/notifications';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { memberships } from '../models/groups';
 import { kindsOff, pushTokens } from '../models/notifications';
 import { admit } from '../services/access';
 import { announceChange } from '../services/announce';
 import { inTime } from '../services/inTime';
-import { Refusal } from '../services/refusal';
+import { found, Refusal } from '../services/refusal';
 import type { Viewer } from '../services/sessions';
 
-const kindsOffOf = prepared((db) =>
+const settingsOf = preparedRows('notification_settings', (db) =>
   db
-    .select({ kind: kindsOff.kind })
+    .select({
+      kindsOff: sql<NotificationKind[]>`coalesce(json_agg(${kindsOff.kind}), '[]')`,
+      mutedGroupIds: sql<string[]>`to_json(array(${db
+        .select({ id: memberships.groupId })
+        .from(memberships)
+        .where(and(eq(memberships.userId, sql.placeholder('userId')), memberships.muted))}))`,
+    })
     .from(kindsOff)
-    .where(eq(kindsOff.userId, sql.placeholder('userId')))
-    .prepare('kinds_off'),
-);
-
-const mutedGroupsOf = prepared((db) =>
-  db
-    .select({ id: memberships.groupId })
-    .from(memberships)
-    .where(and(eq(memberships.userId, sql.placeholder('userId')), memberships.muted))
-    .prepare('muted_groups'),
+    .where(eq(kindsOff.userId, sql.placeholder('userId'))),
 );
 
 export async function getNotificationSettings(
   { db }: Context,
   viewer: Viewer,
 ): Promise<NotificationSettings> {
-  const mine = { userId: viewer.id };
-  const [off, muted] = await Promise.all([kindsOffOf(db).execute(mine), mutedGroupsOf(db).execute(mine)]);
-  return { kindsOff: off.map(({ kind }) => kind), mutedGroupIds: muted.map(({ id }) => id) };
+  const [settings] = await settingsOf(db).execute({ userId: viewer.id });
+  return found(settings);
 }
 
 export async function switchKind(

@@ -2,9 +2,10 @@ import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
+import { batched } from '../database/batched';
 import { networkOf } from '../routes/networkOf';
 import { Refusal } from '../services/refusal';
-import { findViewer, type Viewer } from '../services/sessions';
+import { findViewer, findViewers, type Viewer } from '../services/sessions';
 import { MinuteTally } from './tally';
 
 declare module 'fastify' {
@@ -32,11 +33,12 @@ export const sessionTokenOf = ({ headers }: FastifyRequest): string | undefined 
 function tokenChecker(context: Context): (request: FastifyRequest, token: string) => Promise<Viewer> {
   const badTokens = new MinuteTally();
   const oneAtATime = pLimit(1);
+  const together = batched((tokens: string[]) => findViewers(context, tokens));
   return async (request, token) => {
     const isDoubtful =
       !badTokens.isEmpty && badTokens.of(networkOf(request)) >= context.settings.WRITES_PER_MINUTE;
     if (isDoubtful && oneAtATime.pendingCount >= MOST_DOUBTFUL_WAITING) throw new Refusal(429, 'tooFast');
-    const viewer = await (isDoubtful ? oneAtATime(findViewer, context, token) : findViewer(context, token));
+    const viewer = await (isDoubtful ? oneAtATime(findViewer, context, token) : together(token));
     if (viewer) return viewer;
     badTokens.add(networkOf(request));
     throw isDoubtful ? new Refusal(429, 'tooFast') : new Refusal(401, 'signedOut');

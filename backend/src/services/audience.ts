@@ -1,15 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { memberships } from '../models/groups';
 import type { Audience } from './announce';
 
-const membersOf = prepared((db) =>
+const membersOf = preparedRows('audience_members', (db) =>
   db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(eq(memberships.groupId, sql.placeholder('groupId')))
-    .prepare('audience_members'),
+    .where(eq(memberships.groupId, sql.placeholder('groupId'))),
 );
 
 /** Read for every event, so that a removed member hears nothing more. */

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { CommentedPhoto, NewComment, PhotoComment } from '@porchlight/common/contracts/comments';
-import { id as idField, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, getTableColumns, gt, sql, type Column } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
-import { prepared } from '../database/prepared';
 import { preparedRows } from '../database/preparedRows';
 import { photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
@@ -18,13 +15,11 @@ import { announceChange } from './announce';
 import { authorColumns } from './authors';
 import { recordHappening } from './happenings';
 import type { Outgoing } from './outgoing';
-import { LOWEST_ID, readCursor, toPage } from './paging';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from './paging';
 import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
 
 const given = sql.placeholder;
-const commentKey = z.tuple([instant.transform((value) => new Date(value)), idField]);
-const beforeAll = ['infinity', LOWEST_ID];
 
 interface PhotoHome {
   groupId: string;
@@ -32,21 +27,19 @@ interface PhotoHome {
   postId?: string;
 }
 
-const postPhotoHome = prepared((db) =>
+const postPhotoHome = preparedRows('post_photo_home', (db) =>
   db
     .select({ groupId: posts.groupId, postId: posts.id })
     .from(postPhotos)
     .innerJoin(posts, eq(posts.id, postPhotos.postId))
-    .where(eq(postPhotos.id, given('postPhotoId')))
-    .prepare('post_photo_home'),
+    .where(eq(postPhotos.id, given('postPhotoId'))),
 );
 
-const flashPhotoHome = prepared((db) =>
+const flashPhotoHome = preparedRows('flash_photo_home', (db) =>
   db
     .select({ groupId: flashPhotos.groupId })
     .from(flashPhotos)
-    .where(and(eq(flashPhotos.id, given('flashPhotoId')), gt(flashPhotos.expiresAt, given('now'))))
-    .prepare('flash_photo_home'),
+    .where(and(eq(flashPhotos.id, given('flashPhotoId')), gt(flashPhotos.expiresAt, given('now')))),
 );
 
 async function homeOf(
@@ -90,7 +83,7 @@ export async function listComments(
   { cursor, ...photo }: CommentedPhoto & { cursor?: string },
 ): Promise<Page<Outgoing<PhotoComment>>> {
   await admit(context, viewer, await homeOf(context, photo));
-  const [createdAt, id] = readCursor(commentKey, cursor) ?? beforeAll;
+  const [createdAt, id] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const thread = (photo.postPhotoId ? postPhotoThread : flashPhotoThread)(context.db);
   const rows = await thread.execute({ photoId: photo.postPhotoId ?? photo.flashPhotoId, createdAt, id });
   return toPage(rows, limits.pageSize, (comment) => [comment.createdAt, comment.id]);

@@ -1,11 +1,17 @@
-import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { batched } from '../database/batched';
 import { Refusal } from './refusal';
 
-export async function checkHealth({ db, log }: Context): Promise<{ ok: true }> {
-  await db.execute(sql`select 1`).catch((error: unknown) => {
-    log.error({ err: error }, 'The database failed a health check');
-    throw new Refusal(503, 'serverFault');
-  });
-  return { ok: true };
+/** Anyone may ask, so those who ask at the same moment share one query. */
+export function healthCheck({ db, log }: Context): () => Promise<{ ok: true }> {
+  const ping = batched<void, unknown>(async () => (await db.$client.query('select 1')).rows);
+  return async () => {
+    try {
+      await ping();
+      return { ok: true };
+    } catch (error) {
+      log.error({ err: error }, 'The database failed a health check');
+      throw new Refusal(503, 'serverFault');
+    }
+  };
 }

@@ -37,3 +37,7 @@ export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 /** The sort key of most lists. */
 export const byTimeAndId = z.tuple([instant, id]);
+
+/** Where a first page of such a list starts: oldest first, and newest first. */
+export const BEFORE_ALL = ['-infinity', LOWEST_ID] as const;
+export const AFTER_ALL = ['infinity', LOWEST_ID] as const;

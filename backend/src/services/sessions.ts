@@ -3,7 +3,6 @@ import { DAY, later } from '@porchlight/common/durations';
 import type { Language } from '@porchlight/common/locales/languages';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
 import { preparedRows } from '../database/preparedRows';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
@@ -22,44 +21,53 @@ export interface Viewer {
   isPremium: boolean;
 }
 
-const viewerByToken = preparedRows('viewer_by_token', (db) =>
-  db
+/** One row for each token, in their order. */
+const viewersByToken = preparedRows('viewers_by_token', (db) => {
+  const session = db
     .select({
-      viewer: {
-        id: users.id,
-        sessionId: sessions.id,
-        language: users.language,
-        isPremium: premiumAt(sql.placeholder('now')),
-      },
+      userId: sessions.userId,
+      id: sessions.id,
+      language: users.language,
+      isPremium: premiumAt(sql.placeholder('now')).as('is_premium'),
       // Renewing once a day keeps every other request to this one read.
-      needsRenewal: sql<boolean>`${sessions.renewedAt} + interval '24 hours' < ${sql.placeholder('now')}`,
+      needsRenewal: sql<boolean>`${sessions.renewedAt} + interval '24 hours' < ${sql.placeholder('now')}`.as(
+        'needs_renewal',
+      ),
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    ),
-);
+    .where(and(eq(sessions.tokenHash, sql`asked.hash`), gt(sessions.expiresAt, sql.placeholder('now'))))
+    .limit(1)
+    .as('session');
+  const { userId: id, id: sessionId, language, isPremium, needsRenewal } = session;
+  // Inside a subquery their number cannot sway the planner, so PostgreSQL plans this only once.
+  const hashes = sql`(select ${sql.placeholder('tokenHashes')}::text[])`;
+  return db
+    .select({ viewer: { id, sessionId, language, isPremium }, needsRenewal })
+    .from(sql`unnest(${hashes}) with ordinality as asked (hash, place)`)
+    .leftJoinLateral(session, sql`true`)
+    .orderBy(sql`asked.place`);
+});
 
 const termFrom = (now: Date): { renewedAt: Date; expiresAt: Date } => ({
   renewedAt: now,
   expiresAt: later(now, SESSION_LIFETIME),
 });
 
-export async function findViewer({ db, clock }: Context, token: string): Promise<Viewer | undefined> {
+/** The user behind each token, or null where it has no live session. */
+export async function findViewers({ db, clock }: Context, tokens: string[]): Promise<(Viewer | null)[]> {
   const now = clock.now();
-  const [session] = await viewerByToken(db).execute({
-    tokenHash: fingerprint(token),
+  const rows = await viewersByToken(db).execute({
+    tokenHashes: tokens.map(fingerprint),
     now: now.toISOString(),
   });
-  if (session?.needsRenewal) {
-    await db.update(sessions).set(termFrom(now)).where(eq(sessions.id, session.viewer.sessionId));
-  }
-  return session?.viewer;
+  const due = rows.flatMap(({ viewer, needsRenewal }) => (viewer && needsRenewal ? viewer.sessionId : []));
+  for (const id of new Set(due)) await db.update(sessions).set(termFrom(now)).where(eq(sessions.id, id));
+  return rows.map(({ viewer }) => viewer);
 }
+
+export const findViewer = async (context: Context, token: string): Promise<Viewer | null | undefined> =>
+  (await findViewers(context, [token]))[0];
 
 export async function openSession({ db, clock }: Context, userId: string): Promise<string> {
   const token = newSecret();
@@ -95,16 +103,15 @@ export async function forgetOldSessions({ db, clock }: Context): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }
 
-const sessionEnds = prepared((db) =>
+const sessionEnds = preparedRows('session_ends', (db) =>
   db
     .select({ id: sessions.id, expiresAt: sessions.expiresAt })
     .from(sessions)
-    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
-    .prepare('session_ends'),
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`),
 );
 
 /** When each of these sessions ends, in milliseconds. A revoked one is left out. */
 export async function endsOfSessions({ db }: Context, sessionIds: string[]): Promise<Map<string, number>> {
   const rows = await sessionEnds(db).execute({ sessionIds });
-  return new Map(rows.map(({ id, expiresAt }) => [id, expiresAt.getTime()]));
+  return new Map(rows.map(({ id, expiresAt }) => [id, Date.parse(expiresAt)]));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { id as uuid, instant } from '@porchlight/common/contracts/fields';
+import { id as uuid } from '@porchlight/common/contracts/fields';
 import type { Look } from '@porchlight/common/contracts/look';
 import type { Page } from '@porchlight/common/contracts/paging';
 import {
@@ -15,15 +15,14 @@ import { plans } from '@porchlight/common/limits';
 import type { Language } from '@porchlight/common/locales/languages';
 import { builtInLook, builtInThemes } from '@porchlight/common/themes/readyMade';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
+import { preparedRows } from '../database/preparedRows';
 import { themes } from '../models/themes';
 import { users } from '../models/users';
 import { requirePremium } from './access';
 import { announceChange } from './announce';
 import { lockUser } from './groups/membership';
-import { readCursor, toPage } from './paging';
+import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from './paging';
 import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
 import { wordsIn } from './translator';
@@ -53,22 +52,19 @@ const builtIns: Partial<Record<`${ThemeScope} ${Language}`, Theme[]>> = {};
 const namedBuiltIns = (scope: ThemeScope, language: Language): Theme[] =>
   (builtIns[`${scope} ${language}`] ??= builtInThemes(scope, wordsIn(language)));
 
-const sortKey = z.tuple([instant.transform((at) => new Date(at)), uuid]);
-
-const themesAfter = prepared((db) =>
+const themesAfter = preparedRows('themes_of_user', (db) =>
   db
     .select({ theme: themeColumns, createdAt })
     .from(themes)
     .where(
       and(
         eq(themes.ownerUserId, sql.placeholder('userId')),
-        sql`${themes.scope} = any(${sql.placeholder('scopes')})`,
+        sql`(${themes.scope} = ${sql.placeholder('scope')}) is not false`,
         sql`(${createdAt}, ${themes.id}) > (${sql.placeholder('afterAt')}, ${sql.placeholder('afterId')})`,
       ),
     )
     .orderBy(createdAt, themes.id)
-    .limit(themeLimits.pageSize + 1)
-    .prepare('themes_of_user'),
+    .limit(themeLimits.pageSize + 1),
 );
 
 export async function listThemes(
@@ -76,10 +72,10 @@ export async function listThemes(
   viewer: Viewer,
   { scope, cursor }: { scope?: ThemeScope; cursor?: string },
 ): Promise<Page<Theme>> {
-  const after = readCursor(sortKey, cursor);
-  const [afterAt, afterId] = after ?? ['-infinity', viewer.id];
+  const after = readCursor(byTimeAndId, cursor);
+  const [afterAt, afterId] = after ?? BEFORE_ALL;
   const scopes = scope ? [scope] : themeScope.options;
-  const rows = await themesAfter(db).execute({ userId: viewer.id, scopes, afterAt, afterId });
+  const rows = await themesAfter(db).execute({ userId: viewer.id, scope, afterAt, afterId });
   const { items, nextCursor } = toPage(rows, themeLimits.pageSize, (row) => [row.createdAt, row.theme.id]);
   const builtIn = after ? [] : scopes.flatMap((each) => namedBuiltIns(each, viewer.language));
   return { items: [...builtIn, ...items.map((row) => row.theme)], nextCursor };

@@ -3,11 +3,12 @@ import { DAY, MINUTE } from '@porchlight/common/durations';
 import { and, eq, exists, gt, inArray, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
-import { prepared } from '../../database/prepared';
+import { preparedRows, type RowOf } from '../../database/preparedRows';
 import { groups, memberships } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
 import type { Window } from '../repeats/occurrences';
+import { momentOf } from '../repeats/wallClock';
 
 const LONGEST_OPTION = DAY;
 
@@ -50,23 +51,28 @@ const myOptions = (db: Database) =>
 
 const isMine = eq(memberships.userId, sql.placeholder('userId'));
 
-const optionsInWindow = prepared((db) =>
-  myOptions(db)
-    .where(
-      and(
-        isMine,
-        gt(pollOptions.start, sql.placeholder('from')),
-        lt(pollOptions.start, sql.placeholder('to')),
-        or(isConfirmed, isMyOpenOption),
-      ),
-    )
-    .prepare('calendar_options'),
+const optionsInWindow = preparedRows('calendar_options', (db) =>
+  myOptions(db).where(
+    and(
+      isMine,
+      gt(pollOptions.start, sql.placeholder('from')),
+      lt(pollOptions.start, sql.placeholder('to')),
+      or(isConfirmed, isMyOpenOption),
+    ),
+  ),
 );
 
-function entryOf(option: Awaited<ReturnType<typeof myOptions>>[number]): Entry {
+const everyMeetup = preparedRows('calendar_meetups', (db) =>
+  myOptions(db).where(and(isMine, isConfirmed)).orderBy(pollOptions.start, polls.id),
+);
+
+const meetupOfPoll = preparedRows('calendar_meetup', (db) =>
+  myOptions(db).where(and(isMine, isConfirmed, eq(polls.id, sql.placeholder('pollId')))),
+);
+
+function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
   const { id, title, optionId, place, groupId, groupName, colour, myAnswer, goingCount } = option;
-  const { state, durationMin, storyCount } = option;
-  const start = option.start.toISOString();
+  const { state, start, durationMin, storyCount } = option;
   const confirmed = state === 'confirmed';
   return {
     id,
@@ -81,7 +87,7 @@ function entryOf(option: Awaited<ReturnType<typeof myOptions>>[number]): Entry {
     kind: confirmed ? 'meetup' : 'option',
     occurrenceStart: start,
     start,
-    end: new Date(option.start.getTime() + durationMin * MINUTE).toISOString(),
+    end: momentOf(Date.parse(start) + durationMin * MINUTE),
     allDay: false,
     busy: confirmed,
     hasStory: storyCount > 0,
@@ -94,16 +100,11 @@ export async function meetupEntriesIn(db: Database, userId: string, { from, to }
     from: new Date(from - LONGEST_OPTION).toISOString(),
     to: new Date(to).toISOString(),
   });
-  return options
-    .filter(({ start, durationMin }) => start.getTime() + durationMin * MINUTE > from)
-    .map(entryOf);
+  return options.map(entryOf).filter(({ end }) => Date.parse(end) > from);
 }
 
 /** All of a user's confirmed meetups, or the one of a poll. */
 export async function confirmedMeetups(db: Database, userId: string, pollId?: string): Promise<Entry[]> {
-  const options = await myOptions(db)
-    .where(and(isMine, isConfirmed, pollId ? eq(polls.id, pollId) : undefined))
-    .orderBy(pollOptions.start, polls.id)
-    .execute({ userId });
+  const options = await (pollId ? meetupOfPoll : everyMeetup)(db).execute({ userId, pollId });
   return options.map(entryOf);
 }

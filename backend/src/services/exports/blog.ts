@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import type { ThemeFont } from '@porchlight/common/contracts/look';
 import { count, countDistinct, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { preparedRows } from '../../database/preparedRows';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
 import { admit } from '../access';
@@ -67,22 +68,31 @@ export async function exportBlog(
   );
 }
 
+const extentOfBlog = preparedRows('extent_of_blog', (db) => {
+  const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
+  const photos = db
+    .select({ photoBytes })
+    .from(posts)
+    .innerJoin(postPhotos, eq(postPhotos.postId, posts.id))
+    .innerJoin(media, eq(media.id, postPhotos.mediaId))
+    .where(inGroup);
+  return db
+    .select({
+      pages: count(),
+      otherFonts: countDistinct(sql`nullif(${posts.look} ->> 'font', 'roboto')`),
+      photos: sql<number>`${photos}`,
+    })
+    .from(posts)
+    .where(inGroup);
+});
+
 export async function measureBlog(
   context: Context,
   viewer: Viewer,
   groupId: string,
 ): Promise<{ bytes: number }> {
   await admit(context, viewer, { groupId });
-  const [pages] = await context.db
-    .select({ count: count(), otherFonts: countDistinct(sql`nullif(${posts.look} ->> 'font', 'roboto')`) })
-    .from(posts)
-    .where(eq(posts.groupId, groupId));
-  const [photos] = await context.db
-    .select({ bytes: photoBytes })
-    .from(posts)
-    .innerJoin(postPhotos, eq(postPhotos.postId, posts.id))
-    .innerJoin(media, eq(media.id, postPhotos.mediaId))
-    .where(eq(posts.groupId, groupId));
-  const { count: pageCount, otherFonts } = found(pages);
-  return { bytes: found(photos).bytes + pageCount * PAGE_BYTES + (1 + otherFonts) * FONT_BYTES };
+  const [extent] = await extentOfBlog(context.db).execute({ groupId });
+  const { pages, otherFonts, photos } = found(extent);
+  return { bytes: photos + pages * PAGE_BYTES + (1 + otherFonts) * FONT_BYTES };
 }

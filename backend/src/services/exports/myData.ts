@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
-import { and, eq, lte, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { preparedRows } from '../../database/preparedRows';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
@@ -19,13 +20,25 @@ import type { ZipEntry } from './zip';
 /** The usual size of all but the photos once compressed, for the estimate. */
 const TEXT_BYTES = 50_000;
 
-function myPhotos({ db, clock }: Context, userId: string): SQL | undefined {
-  const expired = db
-    .select()
-    .from(flashPhotos)
-    .where(and(eq(flashPhotos.mediaId, media.id), lte(flashPhotos.expiresAt, clock.now())));
-  return and(eq(media.uploaderId, userId), inGroupsOf(userId, media.groupId), notExists(expired));
-}
+const me = sql.placeholder('userId');
+
+const isMyPhoto = and(
+  eq(media.uploaderId, me),
+  inGroupsOf(me, media.groupId),
+  sql`(${media.purpose} <> 'flash' or ${sql.placeholder('now')} < (
+    select ${flashPhotos.expiresAt} from ${flashPhotos} where ${flashPhotos.mediaId} = ${media.id}))`,
+);
+
+const myPhotos = preparedRows('my_photos', (db) =>
+  db
+    .select({ id: media.id, storageKey: media.storageKey, format: media.format })
+    .from(media)
+    .where(isMyPhoto),
+);
+
+const bytesOfMyPhotos = preparedRows('bytes_of_my_photos', (db) =>
+  db.select({ photoBytes }).from(media).where(isMyPhoto),
+);
 
 async function accountOf(context: Context, userId: string): Promise<object> {
   const { db } = context;
@@ -49,7 +62,7 @@ async function* myEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipE
   yield { path: 'account.json', content: JSON.stringify(await accountOf(context, viewer.id), null, 2) };
   yield* calendarEntries(context, viewer.id);
   yield* recordEntries(context, viewer.id);
-  const photos = await context.db.select().from(media).where(myPhotos(context, viewer.id));
+  const photos = await myPhotos(context.db).execute({ userId: viewer.id, now: context.clock.now() });
   for (const photo of photos) yield* photoEntry(context, photoFileName(`photos/${photo.id}`, photo), photo);
 }
 
@@ -57,9 +70,6 @@ export const exportMyData = (context: Context, viewer: Viewer): Promise<Readable
   startExport(context, viewer, myEntries(context, viewer));
 
 export async function measureMyData(context: Context, viewer: Viewer): Promise<{ bytes: number }> {
-  const [photos] = await context.db
-    .select({ bytes: photoBytes })
-    .from(media)
-    .where(myPhotos(context, viewer.id));
-  return { bytes: found(photos).bytes + TEXT_BYTES };
+  const [photos] = await bytesOfMyPhotos(context.db).execute({ userId: viewer.id, now: context.clock.now() });
+  return { bytes: found(photos).photoBytes + TEXT_BYTES };
 }

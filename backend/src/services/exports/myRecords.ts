@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
@@ -53,7 +53,7 @@ async function* jsonOf(
 }
 
 /** A group that the user has left gives up nothing here, as by every other route. */
-export const inGroupsOf = (userId: string, groupId: PgColumn): SQL =>
+export const inGroupsOf = (userId: string | Placeholder, groupId: PgColumn): SQL =>
   sql`${groupId} in (select ${memberships.groupId} from ${memberships} where ${memberships.userId} = ${userId})`;
 
 export function* recordEntries({ db, clock }: Context, userId: string): Generator<ZipEntry> {

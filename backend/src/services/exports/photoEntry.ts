@@ -7,7 +7,7 @@ import type { ZipEntry } from './zip';
 type Picture = Pick<typeof media.$inferSelect, 'storageKey' | 'format'>;
 
 /** The full-size files of the selected photos, together. */
-export const photoBytes = sql`coalesce(sum(${media.bytes}), 0)`.mapWith(Number);
+export const photoBytes = sql<number>`coalesce(sum(${media.bytes}), 0)`;
 
 export const photoFileName = (stem: string, { format }: Picture): string =>
   `${stem}.${format === 'jpeg' ? 'jpg' : format}`;

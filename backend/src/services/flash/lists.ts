@@ -10,7 +10,6 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import { and, count, desc, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
 import { preparedRows } from '../../database/preparedRows';
 import { photoComments } from '../../models/comments';
 import { flashPhotos } from '../../models/flash';
@@ -19,7 +18,7 @@ import { media } from '../../models/media';
 import { admit } from '../access';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { byTimeAndId, LOWEST_ID, readCursor, toPage } from '../paging';
+import { AFTER_ALL, byTimeAndId, LOWEST_ID, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 
 const { pageSize } = flashLimits;
@@ -60,11 +59,11 @@ const photosOfProfile = newestWhere(
 );
 
 /** Counts profile by profile, which the index can do without reading the photos' rows. */
-const rollsOfGroup = prepared((db) => {
+const rollsOfGroup = preparedRows('flash_rolls', (db) => {
   const live = db
     .select({
       count: count().as('count'),
-      endsAt: sql`max(${flashPhotos.expiresAt})`.mapWith(flashPhotos.expiresAt).as('ends_at'),
+      endsAt: sql<string>`max(${flashPhotos.expiresAt})`.as('ends_at'),
     })
     .from(flashPhotos)
     .where(and(eq(flashPhotos.uploaderProfileId, profiles.id), isLive))
@@ -75,8 +74,7 @@ const rollsOfGroup = prepared((db) => {
     .from(profiles)
     .crossJoinLateral(live)
     .where(eq(profiles.groupId, placeholder('groupId')))
-    .orderBy(desc(live.endsAt), desc(profiles.id))
-    .prepare('flash_rolls');
+    .orderBy(desc(live.endsAt), desc(profiles.id));
 });
 
 /** Reads at most a page of each roll, however long the rolls are. */
@@ -107,7 +105,7 @@ export async function listFlashPhotos(
   { groupId, profileId, cursor }: Parsed<typeof flashApi.list>['query'],
 ): Promise<Page<Outgoing<FlashPhoto>>> {
   await admit(context, viewer, { groupId });
-  const [expiresAt, lastId] = readCursor(byTimeAndId, cursor) ?? ['infinity', LOWEST_ID];
+  const [expiresAt, lastId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const query = (profileId ? photosOfProfile : photosOfGroup)(context.db);
   const rows = await query.execute({ groupId, profileId, expiresAt, id: lastId, now: context.clock.now() });
   return toPage(rows, pageSize, (last) => [last.expiresAt, last.id]);
@@ -124,7 +122,10 @@ export async function listFlashByUploader(
     readCursor(gridKey, cursor) ?? [];
   const reached = rollEndsAt ? Date.parse(rollEndsAt) : Infinity;
   const ahead = (await rollsOfGroup(context.db).execute({ groupId, now }))
-    .filter(({ uploader, endsAt }) => +endsAt < reached || (+endsAt === reached && uploader.id <= profileId))
+    .filter(({ uploader, endsAt }) => {
+      const end = Date.parse(endsAt);
+      return end < reached || (end === reached && uploader.id <= profileId);
+    })
     // The first roll may be used up, and every other has a photo at least.
     .slice(0, pageSize + 2);
   const profileIds = ahead.map(({ uploader }) => uploader.id);

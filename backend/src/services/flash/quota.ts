@@ -3,7 +3,7 @@ import { plans } from '@porchlight/common/limits';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { monthlyQuotas } from '../../models/flash';
 import type { Outgoing } from '../outgoing';
 import { Refusal } from '../refusal';
@@ -13,7 +13,7 @@ const monthOf = (moment: Date): string => moment.toISOString().slice(0, 7);
 
 const limitOf = ({ isPremium }: Viewer): number => plans[isPremium ? 'premium' : 'free'].flashPhotosPerMonth;
 
-const countOfMonth = prepared((db) =>
+const countOfMonth = preparedRows('flash_count_of_month', (db) =>
   db
     .select({ count: monthlyQuotas.count })
     .from(monthlyQuotas)
@@ -22,8 +22,7 @@ const countOfMonth = prepared((db) =>
         eq(monthlyQuotas.userId, sql.placeholder('userId')),
         eq(monthlyQuotas.month, sql.placeholder('month')),
       ),
-    )
-    .prepare('flash_count_of_month'),
+    ),
 );
 
 export async function getQuota({ db, clock }: Context, viewer: Viewer): Promise<Outgoing<Quota>> {

@@ -5,35 +5,25 @@ import {
   type GroupChanges,
   type NewGroup,
 } from '@porchlight/common/contracts/groups';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
-import { groups, memberships, profiles } from '../../models/groups';
-import { users } from '../../models/users';
+import { groups, memberships } from '../../models/groups';
 import { admit } from '../access';
 import { announceChange } from '../announce';
 import type { Outgoing } from '../outgoing';
 import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
+import { asMember, groupColumns } from './asMember';
 import { newInviteCode } from './inviteCodes';
 import { addMembership, announceDeparture, lockGroup, lockUser } from './membership';
-import { profileInUse } from './profileInUse';
-import { groupColumns } from './summaries';
 
 const groupOfMember = preparedRows('group_of_member', (db) =>
-  db
-    .select(groupColumns)
-    .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(profiles, eq(profiles.id, profileInUse))
-    .where(
-      and(
-        eq(memberships.groupId, sql.placeholder('groupId')),
-        eq(memberships.userId, sql.placeholder('userId')),
-      ),
-    ),
+  asMember(
+    db.select(groupColumns).from(memberships).$dynamic(),
+    eq(memberships.groupId, sql.placeholder('groupId')),
+  ),
 );
 
 export async function getGroup(

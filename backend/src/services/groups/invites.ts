@@ -2,7 +2,7 @@ import type { Group, InvitePreview } from '@porchlight/common/contracts/groups';
 import { MINUTE } from '@porchlight/common/durations';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
 import { refundAttempt, spendAttempt, type Allowance } from '../attempts';
@@ -10,16 +10,16 @@ import { recordHappening } from '../happenings';
 import type { Outgoing } from '../outgoing';
 import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
+import { memberCount } from './asMember';
 import { getGroup, updateGroup } from './groups';
 import { newInviteCode } from './inviteCodes';
 import { addMembership, lockGroup, lockUser, membershipOf } from './membership';
 import { profileInUse } from './profileInUse';
-import { memberCount } from './summaries';
 
 const missesPerUser: Allowance = { name: 'invite user', attempts: 20, within: 15 * MINUTE };
 const missesPerNetwork: Allowance = { name: 'invite network', attempts: 500, within: 15 * MINUTE };
 
-const groupByCode = prepared((db) =>
+const groupByCode = preparedRows('group_by_invite_code', (db) =>
   db
     .select({
       id: groups.id,
@@ -34,8 +34,7 @@ const groupByCode = prepared((db) =>
     .innerJoin(users, eq(users.id, groups.ownerId))
     .innerJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)))
     .innerJoin(profiles, eq(profiles.id, profileInUse))
-    .where(eq(groups.inviteCode, sql.placeholder('inviteCode')))
-    .prepare('group_by_invite_code'),
+    .where(eq(groups.inviteCode, sql.placeholder('inviteCode'))),
 );
 
 /** Only codes that lead nowhere count against the caller. */

@@ -9,7 +9,7 @@ import {
 import { and, eq, not, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { admit, admitToOwn, requirePremium } from '../access';
@@ -23,7 +23,7 @@ type ProfileRow = typeof profiles.$inferSelect & { isFirst: boolean };
 
 const isFirst = sql<boolean>`(${profiles.id} = ${memberships.firstProfileId})`;
 
-const myProfiles = prepared((db) =>
+const myProfiles = preparedRows('my_profiles', (db) =>
   db
     .select({
       ...authorColumns,
@@ -45,8 +45,7 @@ const myProfiles = prepared((db) =>
         not(profiles.retired),
       ),
     )
-    .orderBy(profiles.createdAt, profiles.id)
-    .prepare('my_profiles'),
+    .orderBy(profiles.createdAt, profiles.id),
 );
 
 export async function listProfiles(

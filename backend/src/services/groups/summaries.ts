@@ -1,9 +1,9 @@
 import { groupLimits, type GroupSummary } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { iso, jsonOf } from '../../database/json';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships, profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
@@ -11,8 +11,9 @@ import { posts } from '../../models/posts';
 import { users } from '../../models/users';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { byTimeAndId, LOWEST_ID, readCursor, toPage } from '../paging';
+import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
+import { asMember, groupColumns } from './asMember';
 import { profileInUse } from './profileInUse';
 import { unread } from './unread';
 
@@ -27,8 +28,6 @@ const ofItsPoll = (value: SQLWrapper): SQL =>
 
 const confirmedOptions = sql`${pollOptions} where ${pollOptions.groupId} = ${groups.id}
   and ${ofItsPoll(sql`${polls.state} = 'confirmed' and ${polls.confirmedOptionId} = ${pollOptions.id}`)}`;
-
-export const memberCount = sql<number>`(select count(*)::int from ${memberships} where ${memberships.groupId} = ${groups.id})`;
 
 const faces = sql<GroupSummary['faces']>`to_json(array(
   select ${jsonOf(authorColumns)}
@@ -72,50 +71,26 @@ const flash = sql<GroupSummary['flash']>`(
 const lastPostAt = sql<string | null>`(
   select ${iso(sql`max(${posts.createdAt})`)} from ${posts} where ${posts.groupId} = ${groups.id})`;
 
-/** A group as one member sees it, over a join of memberships, groups and that member's profile. */
-export const groupColumns = {
-  ...getTableColumns(groups),
-  role: memberships.role,
-  memberCount,
-  activeProfile: authorColumns,
-};
-
-const summariesAfter = prepared((db) =>
-  db
-    .select({
-      ...groupColumns,
-      joinedAt: memberships.joinedAt,
-      unread,
-      faces,
-      nextMeetup,
-      needsVote,
-      flash,
-      lastPostAt,
-      lastMetAt,
-    })
-    .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(profiles, eq(profiles.id, profileInUse))
-    .where(
-      and(
-        eq(memberships.userId, sql.placeholder('userId')),
-        sql`(${memberships.joinedAt}, ${memberships.groupId}) > (${sql.placeholder('joinedAt')}, ${sql.placeholder('groupId')})`,
-      ),
-    )
-    .orderBy(memberships.joinedAt, memberships.groupId)
-    .limit(groupLimits.groupsPerPage + 1)
-    .prepare('group_summaries'),
-);
-
-const beforeAll = ['-infinity', LOWEST_ID];
+const summariesAfter = preparedRows('group_summaries', (db) => {
+  const { joinedAt, groupId } = memberships;
+  const card = { joinedAt, unread, faces, nextMeetup, needsVote, flash, lastPostAt, lastMetAt };
+  return asMember(
+    db
+      .select({ ...groupColumns, ...card })
+      .from(memberships)
+      .$dynamic(),
+    sql`(${joinedAt}, ${groupId}) > (${sql.placeholder('joinedAt')}, ${sql.placeholder('groupId')})`,
+  )
+    .orderBy(joinedAt, groupId)
+    .limit(groupLimits.groupsPerPage + 1);
+});
 
 export async function listGroups(
   { db, clock }: Context,
   viewer: Viewer,
   cursor?: string,
 ): Promise<Outgoing<Page<GroupSummary>>> {
-  const [joinedAt, groupId] = readCursor(byTimeAndId, cursor) ?? beforeAll;
+  const [joinedAt, groupId] = readCursor(byTimeAndId, cursor) ?? BEFORE_ALL;
   const rows = await summariesAfter(db).execute({
     userId: viewer.id,
     now: clock.now().toISOString(),

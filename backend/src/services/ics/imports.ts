@@ -1,21 +1,17 @@
 import type { CalendarImport } from '@porchlight/common/contracts/calendarFiles';
-import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { calendarImports, personalEvents } from '../../models/events';
 import { changeCalendar } from '../events/store';
 import type { Outgoing } from '../outgoing';
-import { readCursor, toPage } from '../paging';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
 import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 
-const importKey = z.tuple([instant.transform((at) => new Date(at).toISOString()), id]);
-
-const importsBefore = prepared((db) =>
+const importsBefore = preparedRows('imports_of_user', (db) =>
   db
     .select({
       id: calendarImports.id,
@@ -31,8 +27,7 @@ const importsBefore = prepared((db) =>
       ),
     )
     .orderBy(desc(calendarImports.createdAt), desc(calendarImports.id))
-    .limit(limits.pageSize + 1)
-    .prepare('imports_of_user'),
+    .limit(limits.pageSize + 1),
 );
 
 export async function listImports(
@@ -40,7 +35,7 @@ export async function listImports(
   viewer: Viewer,
   cursor?: string,
 ): Promise<Page<Outgoing<CalendarImport>>> {
-  const [beforeAt, beforeId] = readCursor(importKey, cursor) ?? ['infinity', viewer.id];
+  const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const rows = await importsBefore(db).execute({ userId: viewer.id, beforeAt, beforeId });
   return toPage(rows, limits.pageSize, (row) => [row.createdAt, row.id]);
 }

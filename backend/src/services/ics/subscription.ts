@@ -2,7 +2,7 @@ import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { pathOf } from '@porchlight/common/contracts/endpoint';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { calendarSubscriptions } from '../../models/events';
 import { confirmedMeetups } from '../calendar/meetupEntries';
 import { changeCalendar } from '../events/store';
@@ -11,15 +11,17 @@ import { fingerprint, newSecret } from '../secrets';
 import type { Viewer } from '../sessions';
 import { CALENDAR_NAME, FILE_END, FILE_START, REFRESH_HOURLY, writeMeetup } from './writeFile';
 
-const subscriptionOfUser = prepared((db) =>
+const subscriptionOfUser = preparedRows('calendar_subscription', (db) =>
   db
     .select({ createdAt: calendarSubscriptions.createdAt })
     .from(calendarSubscriptions)
-    .where(eq(calendarSubscriptions.userId, sql.placeholder('userId')))
-    .prepare('calendar_subscription'),
+    .where(eq(calendarSubscriptions.userId, sql.placeholder('userId'))),
 );
 
-export async function getSubscription({ db }: Context, viewer: Viewer): Promise<{ createdAt: Date | null }> {
+export async function getSubscription(
+  { db }: Context,
+  viewer: Viewer,
+): Promise<{ createdAt: string | null }> {
   const [subscription] = await subscriptionOfUser(db).execute({ userId: viewer.id });
   return subscription ?? { createdAt: null };
 }

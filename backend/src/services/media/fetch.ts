@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { flashPhotos } from '../../models/flash';
 import { media } from '../../models/media';
 import { admit } from '../access';
@@ -16,7 +16,7 @@ interface ServedPhoto {
   content: Readable;
 }
 
-const mediaById = prepared((db) =>
+const mediaById = preparedRows('media_by_id', (db) =>
   db
     .select({
       groupId: media.groupId,
@@ -30,8 +30,7 @@ const mediaById = prepared((db) =>
     })
     .from(media)
     .leftJoin(flashPhotos, eq(flashPhotos.mediaId, media.id))
-    .where(eq(media.id, sql.placeholder('id')))
-    .prepare('media_by_id'),
+    .where(eq(media.id, sql.placeholder('id'))),
 );
 
 /** Until something shows an upload to the group, it is its uploader's alone. */
@@ -45,7 +44,7 @@ export async function fetchPhoto(
   const { record } = await admit(context, viewer, candidate);
   const isFleeting = record.purpose === 'flash';
   const isVisible = isFleeting
-    ? record.expiresAt !== null && record.expiresAt > context.clock.now()
+    ? record.expiresAt !== null && new Date(record.expiresAt) > context.clock.now()
     : record.isInUse || record.uploaderId === viewer.id;
   if (!isVisible) throw new Refusal(404, 'notFound');
 

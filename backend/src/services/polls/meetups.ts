@@ -6,7 +6,7 @@ import { preparedRows } from '../../database/preparedRows';
 import { groups, memberships } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import type { Outgoing } from '../outgoing';
-import { byTimeAndId, readCursor, toPage } from '../paging';
+import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 
 type Listing = (context: Context, viewer: Viewer, cursor?: string) => Promise<Page<Outgoing<Meetup>>>;
@@ -50,8 +50,7 @@ function listingOf(name: string, { from, where, key }: Choice): Listing {
       .orderBy(pollOptions.start, pollOptions.id),
   );
   return async ({ db, clock }, viewer, cursor) => {
-    const [after, optionId = null] = readCursor(byTimeAndId, cursor) ?? [];
-    const start = after ? new Date(after).toISOString() : '-infinity';
+    const [start, optionId] = readCursor(byTimeAndId, cursor) ?? BEFORE_ALL;
     const rows = await query(db).execute({
       userId: viewer.id,
       start,

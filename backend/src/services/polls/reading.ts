@@ -5,14 +5,14 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
 import { iso } from '../../database/json';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { chatMessages, pollReads } from '../../models/chat';
 import { memberships, profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { admit, type Admission, type Right } from '../access';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
-import { byTimeAndId, readCursor, toPage } from '../paging';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
 import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 
@@ -56,10 +56,10 @@ const unreadCount = sql<number>`(
   ) and not exists (select from ${profiles} mine where mine.id = unread.profile_id and mine.user_id = ${viewerId})
 )`;
 
-const lastSequence = sql`coalesce((
+const lastSequence = sql<number>`coalesce((
   select ${chatMessages.sequence} from ${chatMessages}
   where ${chatMessages.pollId} = ${polls.id} order by ${chatMessages.sequence} desc limit 1
-), 0)`.mapWith(Number);
+), 0)`;
 
 const sharedColumns = {
   id: polls.id,
@@ -85,9 +85,9 @@ const pollsAsSeen = (db: Database, where: SQL | undefined) =>
     .leftJoin(pollReads, and(eq(pollReads.pollId, polls.id), eq(pollReads.userId, viewerId)))
     .where(where);
 
-const pollAsSeen = prepared((db) => pollsAsSeen(db, isThePoll).prepare('poll_as_seen'));
+const pollAsSeen = preparedRows('poll_as_seen', (db) => pollsAsSeen(db, isThePoll));
 
-const pollsOfGroup = prepared((db) =>
+const pollsOfGroup = preparedRows('polls_of_group', (db) =>
   pollsAsSeen(
     db,
     and(
@@ -96,26 +96,19 @@ const pollsOfGroup = prepared((db) =>
     ),
   )
     .orderBy(desc(polls.createdAt), desc(polls.id))
-    .limit(limits.pageSize + 1)
-    .prepare('polls_of_group'),
+    .limit(limits.pageSize + 1),
 );
 
-const pollAsShared = prepared((db) =>
-  db
-    .select(sharedColumns)
-    .from(polls)
-    .leftJoin(profiles, byCreator)
-    .where(isThePoll)
-    .prepare('poll_as_shared'),
+const pollAsShared = preparedRows('poll_as_shared', (db) =>
+  db.select(sharedColumns).from(polls).leftJoin(profiles, byCreator).where(isThePoll),
 );
 
-const pollOwnership = prepared((db) =>
+const pollOwnership = preparedRows('poll_ownership', (db) =>
   db
     .select({ groupId: polls.groupId, authorUserId: profiles.userId })
     .from(polls)
     .leftJoin(profiles, byCreator)
-    .where(isThePoll)
-    .prepare('poll_ownership'),
+    .where(isThePoll),
 );
 
 export async function admitToPoll(
@@ -153,8 +146,7 @@ export async function listPolls(
   { groupId, cursor }: { groupId: string; cursor?: string },
 ): Promise<Page<Outgoing<Poll>>> {
   await admit(context, viewer, { groupId });
-  const [before, pollId = null] = readCursor(byTimeAndId, cursor) ?? [];
-  const createdAt = before ? new Date(before).toISOString() : 'infinity';
+  const [createdAt, pollId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const rows = await pollsOfGroup(context.db).execute({ groupId, userId: viewer.id, createdAt, pollId });
   return toPage(rows, limits.pageSize, (poll) => [poll.createdAt, poll.id]);
 }

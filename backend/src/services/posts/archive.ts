@@ -1,7 +1,7 @@
 import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contracts/posts';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { profiles } from '../../models/groups';
 import { posts } from '../../models/posts';
 import { admit } from '../access';
@@ -17,7 +17,7 @@ const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
 
 /** Hops down the index a month at a time, so that the cost follows the months and not the posts. */
 const monthsWhere = (name: string, chosen: SQL | undefined) =>
-  prepared((db) =>
+  preparedRows(name, (db) =>
     db
       .select({ month: sql<string>`to_char(latest::timestamp, 'YYYY-MM')` })
       .from(
@@ -33,8 +33,7 @@ const monthsWhere = (name: string, chosen: SQL | undefined) =>
           )
           select latest from hops where isfinite(latest)) as months`,
       )
-      .orderBy(sql`latest desc`)
-      .prepare(name),
+      .orderBy(sql`latest desc`),
   );
 
 const groupMonths = monthsWhere('group_post_months', inGroup);
@@ -43,7 +42,7 @@ const authorMonths = monthsWhere(
   and(inGroup, eq(posts.authorProfileId, sql.placeholder('authorProfileId'))),
 );
 
-const authorsOfBlog = prepared((db) =>
+const authorsOfBlog = preparedRows('blog_authors', (db) =>
   db
     .select(authorColumns)
     .from(profiles)
@@ -53,8 +52,7 @@ const authorsOfBlog = prepared((db) =>
         sql`(select max(${posts.date}) from ${posts} where ${posts.authorProfileId} = ${profiles.id}) is not null`,
       ),
     )
-    .orderBy(profiles.nickname, profiles.id)
-    .prepare('blog_authors'),
+    .orderBy(profiles.nickname, profiles.id),
 );
 
 export async function outlineBlog(
@@ -73,7 +71,7 @@ export async function outlineBlog(
 
 const thatDay = sql`(${sql.placeholder('today')}::date - make_interval(years => years_ago))::date`;
 
-const memoryOf = prepared((db) =>
+const memoryOf = preparedRows('blog_memory', (db) =>
   db
     .select({ yearsAgo: sql<number>`nearest.years_ago`, ...summaryColumns })
     .from(posts)
@@ -91,8 +89,7 @@ const memoryOf = prepared((db) =>
       ) as nearest`,
       sql`nearest.id = ${posts.id}`,
     )
-    .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
-    .prepare('blog_memory'),
+    .leftJoin(profiles, eq(profiles.id, posts.authorProfileId)),
 );
 
 /** The post nearest to this day last year, or else in the latest earlier year that has one. */

@@ -3,7 +3,6 @@ import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { jsonOf } from '../../database/json';
-import { prepared } from '../../database/prepared';
 import { preparedRows } from '../../database/preparedRows';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
@@ -41,13 +40,12 @@ export async function getPost(context: Context, viewer: Viewer, id: string): Pro
   return (await admit(context, viewer, post)).record;
 }
 
-const ownershipOf = prepared((db) =>
+const ownershipOf = preparedRows('post_ownership', (db) =>
   db
     .select({ groupId: posts.groupId, authorUserId: profiles.userId })
     .from(posts)
     .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
-    .where(eq(posts.id, sql.placeholder('id')))
-    .prepare('post_ownership'),
+    .where(eq(posts.id, sql.placeholder('id'))),
 );
 
 interface Ownership {

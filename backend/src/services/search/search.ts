@@ -3,11 +3,11 @@ import type { Hit, SearchRequest } from '@porchlight/common/contracts/search';
 import { limits } from '@porchlight/common/limits';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { preparedRows } from '../../database/preparedRows';
 import { memberships } from '../../models/groups';
 import { admit, requirePremium } from '../access';
 import type { Outgoing } from '../outgoing';
-import { byTimeAndId, readCursor, toPage } from '../paging';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 import { findCandidates, type Candidate } from './candidates';
 import { findTerm, parseQuery, type SearchQuery } from './query';
@@ -40,12 +40,11 @@ function asHit(candidate: Candidate, query: SearchQuery): Outgoing<Hit> | undefi
   };
 }
 
-const groupsOfUser = prepared((db) =>
+const groupsOfUser = preparedRows('groups_to_search', (db) =>
   db
     .select({ groupId: memberships.groupId })
     .from(memberships)
-    .where(eq(memberships.userId, sql.placeholder('userId')))
-    .prepare('groups_to_search'),
+    .where(eq(memberships.userId, sql.placeholder('userId'))),
 );
 
 async function groupsToSearch(context: Context, viewer: Viewer, groupId?: string): Promise<string[]> {
@@ -67,10 +66,7 @@ export async function search(
   if (query.terms.length === 0 || groupIds.length === 0) return page;
 
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const [beforeAt, beforeId] = readCursor(byTimeAndId, page.nextCursor ?? cursor) ?? [
-      'infinity',
-      viewer.id,
-    ];
+    const [beforeAt, beforeId] = readCursor(byTimeAndId, page.nextCursor ?? cursor) ?? AFTER_ALL;
     const rows = await findCandidates(context.db, request.kind ?? 'all', {
       tsquery: query.tsquery,
       groupIds,

@@ -1,0 +1,26 @@
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
+import { groups, memberships, profiles } from '../../models/groups';
+import { users } from '../../models/users';
+import { authorColumns } from '../authors';
+import { profileInUse } from './profileInUse';
+
+export const memberCount = sql<number>`(select count(*)::int from ${memberships} where ${memberships.groupId} = ${groups.id})`;
+
+/** A group as one member sees it. Select them from memberships, and pass that through `asMember`. */
+export const groupColumns = {
+  ...getTableColumns(groups),
+  role: memberships.role,
+  memberCount,
+  activeProfile: authorColumns,
+};
+
+/** Joins what `groupColumns` need, for the chosen groups of the `userId` placeholder. */
+export function asMember<Select extends PgSelect>(select: Select, chosen: SQL): Select {
+  select
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(profiles, eq(profiles.id, profileInUse))
+    .where(sql`${memberships.userId} = ${sql.placeholder('userId')} and ${chosen}`);
+  return select;
+}
