@@ -1,5 +1,6 @@
 import { defineConfig } from 'vitest/config';
-import { workers } from './tests/support/workers';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
+import { waitingWorkers } from './tests/support/workers.ts';
 
 const shared = {
   // Far from UTC and from the users in the tests, so that a date read in the host's zone shows.
@@ -9,9 +10,18 @@ const shared = {
   expect: { poll: { timeout: 20_000 } },
 };
 
+/** Some files wait for real time limits and for the turn of a real minute. The others can run meanwhile. */
+class WaitersFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const waits = ({ moduleId }: TestSpecification) => Number(/severalServers|outages/.test(moduleId));
+    return (await super.sort(files)).sort((a, b) => waits(b) - waits(a));
+  }
+}
+
 export default defineConfig({
   test: {
-    maxWorkers: workers,
+    maxWorkers: waitingWorkers,
+    sequence: { sequencer: WaitersFirst },
     globalSetup: 'tests/support/templateDatabase.ts',
     projects: [
       // Each file has a server and a database of its own, so the files can share loaded modules.

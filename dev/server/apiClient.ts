@@ -30,7 +30,7 @@ export class ApiClient {
     const raw = body === undefined || body instanceof Blob || body instanceof FormData;
     const response = await this.fetch(`${pathOf(endpoint, params)}?${search}`, {
       method: endpoint.method,
-      body: raw ? body : new Blob([JSON.stringify(body)], { type: 'application/json' }),
+      ...(raw ? { body } : { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } }),
     });
     const isJson = response.headers.get('content-type')?.includes('json');
     return { status: response.status, body: await (isJson ? response.json() : response.text()) };

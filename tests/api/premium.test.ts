@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { runPremiumCommand } from '@porchlight/backend/services/premium/command';
 import { meApi } from '@porchlight/common/contracts/me';
 import { premiumApi } from '@porchlight/common/contracts/premium';
@@ -134,18 +132,3 @@ test.each([[[]], [['grant']], [['grant', 'mo@example.com', '0']], [['end', 'mo@e
     expect(await command(...words)).toEqual({ done: false, report: expect.stringContaining('Usage') });
   },
 );
-
-test('the command runs with only the address of the database', async () => {
-  const mo = await server.signUp('Mo');
-  const env = { DATABASE_URL: server.context.settings.DATABASE_URL };
-  const run = (...words) =>
-    promisify(execFile)(process.execPath, ['--import', 'tsx', 'backend/src/premium.ts', ...words], {
-      env: { ...process.env, ...env },
-    });
-  await run('grant', mo.email);
-  expect(await isPremium(mo)).toBe(true);
-  await expect(run('grant', 'nobody@example.com')).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining('No account'),
-  });
-});

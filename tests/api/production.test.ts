@@ -7,6 +7,7 @@ import { pathInFolder } from '@porchlight/backend/gateways/folderStorage';
 import { fullSizeName } from '@porchlight/backend/services/media/files';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { flashApi } from '@porchlight/common/contracts/flash';
+import { meApi } from '@porchlight/common/contracts/me';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { afterAll, describe, expect, test } from 'vitest';
 import { calendarFile, importFile, startsOf, vevent } from '../support/calendar';
@@ -16,11 +17,14 @@ import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, photoNode, publish } from '../support/posts';
 import { auditFiles, IN_STEP } from '../support/processes/files';
+import { launch } from '../support/processes/launch';
 import { COMMIT, linkToDatabase } from '../support/processes/link';
 import { startSite } from '../support/processes/site';
 
 const run = promisify(execFile);
-const [MAIN, BACKUP] = [resolve('backend/dist/main.js'), resolve('backend/dist/backup.js')];
+const [MAIN, BACKUP, PREMIUM] = ['main', 'backup', 'premium'].map((name) =>
+  resolve(`backend/dist/${name}.js`),
+);
 await run(process.execPath, ['--import', 'tsx', 'build.ts'], { cwd: 'backend' });
 
 const site = await startSite({ isMigrated: false });
@@ -56,6 +60,17 @@ test('the built server finds its mail picture, its child processes and its fonts
   );
   expect(await startsOf(mo, '2027-03-01', '2027-03-02')).toEqual(['2027-03-01T17:00']);
   expect(String(await bytesOf(mo, '/calendar/export'))).toContain('SUMMARY:Swim');
+});
+
+test('the premium command runs with only the address of the database', async () => {
+  const { DATABASE_URL } = site.settings;
+  const grantTo = (email: string) => launch(PREMIUM, { DATABASE_URL }, ['grant', email]).exited;
+  expect(await grantTo(mo.email)).toMatchObject({ code: 0 });
+  expect(await mo.call(meApi.get)).toMatchObject({ isPremium: true });
+  expect(await grantTo('nobody@example.com')).toEqual({
+    code: 1,
+    output: expect.stringContaining('No account'),
+  });
 });
 
 describe('it stops at the start, with plain words and no stack, for', () => {

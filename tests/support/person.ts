@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Endpoint } from '@porchlight/common/contracts/endpoint';
 import { groupsApi } from '@porchlight/common/contracts/groups';
+import { meApi } from '@porchlight/common/contracts/me';
 import { ApiClient } from '../../dev/server/apiClient';
 import { openSocket } from './socket';
 
@@ -30,8 +31,14 @@ export class Person extends CheckedClient {
     return new Person(serverUrl, this.token, this.id, this.name, this.email);
   }
 
-  socket() {
-    return openSocket(this.serverUrl, this.token);
+  /** A socket that has heard nothing yet. News of what the test did before may have been on its way. */
+  async socket() {
+    const socket = await openSocket(this.serverUrl, this.token);
+    // Events keep their order, so all of that has passed once this one has come.
+    await this.call(meApi.update, { body: {} });
+    while (String((await socket.next('changed')).topics) !== 'me,notifications');
+    socket.frames.length = 0;
+    return socket;
   }
 
   /** Creates a group that this person owns, and has the friends join it. */

@@ -14,6 +14,7 @@ import { catchUp } from '@porchlight/backend/tasks/worker';
 import type { FastifyInstance } from 'fastify';
 import { startStandIns, type StandIns } from '../../dev/server/standIns';
 import { CheckedClient, Person } from './person';
+import { bundleChildProcesses } from './processes/bundle';
 import { cloneDatabase } from './templateDatabase';
 
 export interface TestServerOptions {
@@ -28,6 +29,7 @@ export interface TestServerOptions {
 export async function startTestServer(options: TestServerOptions = {}) {
   const database = options.settings?.DATABASE_URL ? undefined : await cloneDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'porchlight-media-'));
+  await bundleChildProcesses();
   const standIns = await startStandIns();
   const { clock, inbox, push, store } = standIns;
   const settings = readSettings({

@@ -1,4 +1,9 @@
 import { availableParallelism } from 'node:os';
 
 /** Each worker runs servers with pools of their own, and PostgreSQL allows 100 connections by default. */
-export const workers = Math.min(4, availableParallelism());
+const MOST_WORKERS = 4;
+
+export const workers = Math.min(MOST_WORKERS, availableParallelism());
+
+/** For tests that leave a core idle while they wait. */
+export const waitingWorkers = Math.min(MOST_WORKERS, availableParallelism() + 1);

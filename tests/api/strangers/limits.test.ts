@@ -9,6 +9,7 @@ import { limits } from '@porchlight/common/limits';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startPoll } from '../../support/polls';
 import { startTestServer } from '../../support/server';
+import { openSocket } from '../../support/socket';
 import { serverPerFile } from '../serverPerFile';
 import { contracts, fieldsTakenBy } from './requests';
 
@@ -197,7 +198,7 @@ describe('the pace', () => {
     await expect(hasty.socket()).rejects.toThrow('429');
 
     for (const answer of ['pong', 'pong', 'error'] as const) {
-      const socket = await ana.socket();
+      const socket = await openSocket(url, ana.token);
       socket.send({ type: 'ping' });
       await socket.next(answer);
     }

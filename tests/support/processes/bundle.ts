@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { access, readFile, rename } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { build, type Plugin } from 'esbuild';
 import { folderOfRun } from '../templateDatabase';
@@ -21,15 +21,13 @@ const keepPaths: Plugin = {
     })),
 };
 
-/** Bundles entry.ts once in a test run. With its libraries inside, it starts quicker than the source. */
-export async function bundleEntry() {
-  const entry = join(folderOfRun(), 'server', 'entry.mjs');
-  if (existsSync(entry)) return entry;
+/** Bundles once in a test run, and gives the folder. With its libraries inside, a program starts far quicker. */
+async function bundleOnce(name: string, ...programs: string[]) {
+  const folder = join(folderOfRun(), name);
+  if (existsSync(folder)) return folder;
   const outdir = join(folderOfRun(), randomUUID());
   await build({
-    entryPoints: ['tests/support/processes/entry.ts', 'backend/src/services/media/darkroom.process.ts'].map(
-      fromRoot,
-    ),
+    entryPoints: [...programs, 'backend/src/**/*.process.ts'].map(fromRoot),
     entryNames: '[name]',
     outExtension: { '.js': '.mjs' },
     outdir,
@@ -43,6 +41,15 @@ export async function bundleEntry() {
     logLevel: 'error',
   });
   // Another test file may have got there first.
-  await rename(outdir, dirname(entry)).catch(() => access(entry));
-  return entry;
+  await rename(outdir, folder).catch(() => access(folder));
+  return folder;
+}
+
+export const bundleEntry = async () =>
+  join(await bundleOnce('server', 'tests/support/processes/entry.ts'), 'entry.mjs');
+
+/** Has a server that runs from its source in this process start its child processes from bundles, not through tsx. */
+export async function bundleChildProcesses() {
+  process.env.PORCHLIGHT_CHILDREN = await bundleOnce('children');
+  process.env.NODE_OPTIONS = `--import ${new URL('bundledChildren.js', import.meta.url)}`;
 }
