@@ -9,15 +9,13 @@
     <title>Porchlight</title>
     <script src="/app/ground.js"></script>
     <style>
-      html,
-      body,
-      #root {
-        height: 100%;
-      }
       body {
         overflow: hidden;
       }
+      /* Where the body fills the window, the navigator rewrites a stylesheet for each screen that it opens. */
       #root {
+        position: absolute;
+        inset: 0;
         display: flex;
       }
     </style>

@@ -51,7 +51,11 @@ test('the keyboard, Back, reload and deep links work as on any site', async ({ s
     await tabTo(button(/^Board game night/));
     await press('Enter');
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('Board game night');
-    await expect(page.locator(':is(main, nav):not([inert])')).toBeFocused();
+    await expect(page.getByRole('main')).toBeFocused();
+    const reachable = await page.locator('[aria-hidden=true] [tabindex="0"]').evaluateAll((controls) =>
+      controls.map((control) => (control.focus(), control === document.activeElement)),
+    );
+    expect(new Set(reachable)).toEqual(new Set([false]));
     await tabTo(page.getByRole('radio', { name: 'Maybe' }).first());
     await press('Space');
     await expect(page.getByRole('radio', { name: 'Maybe 1' })).toBeChecked();

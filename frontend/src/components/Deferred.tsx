@@ -7,3 +7,8 @@ export const useHasAnswered = (): boolean => useDeferredValue(true, false);
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
   return useHasAnswered() && children;
 }
+
+/** Like `Deferred`, for every change: what is there stays until the next is ready. Keep text fields out of it. */
+export function Following({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(children, null);
+}

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/scales';
 import { Spinner } from './Spinner';
-import { useDrawAhead } from './useDrawAhead';
+import { useQuickStart } from './useQuickStart';
 
 export interface Pages {
   hasNextPage: boolean;
@@ -22,7 +22,7 @@ const staysAtTop = { disabled: true };
 export function List<Item>({ pages, contentContainerStyle, ...rest }: Props<Item>): ReactNode {
   return (
     <FlashList
-      {...useDrawAhead()}
+      {...useQuickStart()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={staysAtTop}
       onEndReachedThreshold={1.5}

@@ -8,7 +8,7 @@ import { themedStyles, usePalette } from '../contexts/palette';
 import { COLUMN_WIDTH } from '../theme/scales';
 import { stopAll } from '../utils/listeners';
 import { OfflineBar } from './OfflineBar';
-import { useCoverable } from './useWebPage';
+import { useFocusHolder } from './useWebPage';
 
 /** Like `useIsFocused`, but it also works before sign-in, where there is no navigator. */
 function useIsOnTop(): boolean {
@@ -38,7 +38,7 @@ function TopBars(): ReactNode {
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const column = useCoverable();
+  const column = useFocusHolder();
   const paddingBottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.ground}>

@@ -26,16 +26,10 @@ function useWhileOnTop(start: (page: WebPage) => (() => void) | null): void {
   }, [webPage, navigation, start]);
 }
 
-/** A ref for a view that the keyboard may enter only while its screen is on top. */
-export function useCoverable(): RefObject<View | null> {
-  const { webPage } = useDevice();
-  const navigation = use(NavigationContext);
+/** A ref for the view that takes the keyboard's focus when its screen comes to the top. */
+export function useFocusHolder(): RefObject<View | null> {
   const view = useRef<View>(null);
-  // A deep link mounts screens beneath its own.
-  useEffect(() => {
-    if (view.current && navigation?.isFocused() === false) webPage?.cover(view.current);
-  }, [webPage, navigation]);
-  useWhileOnTop(useCallback((page) => view.current && page.uncover(view.current), []));
+  useWhileOnTop(useCallback((page) => view.current && page.holdFocus(view.current), []));
   return view;
 }
 

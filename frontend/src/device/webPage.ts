@@ -7,9 +7,8 @@ export interface WebPage {
   setLanguage(language: string): void;
   /** Names the tab. The latest name holds. */
   entitle(title: string): Undo;
-  /** Puts a part of a screen out of the keyboard's reach. */
-  cover(part: View): void;
-  uncover(part: View): Undo;
+  /** Gives the keyboard's focus to the screen on top. Undoing notes where in it the focus was. */
+  holdFocus(screen: View): Undo;
   /** Hands the browser's Back to the latest caller, in place of leaving the screen. */
   catchBack(onBack: () => void): Undo;
   /** Has the browser ask before a reload, or closing the tab, would lose something. */

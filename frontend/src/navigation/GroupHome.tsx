@@ -1,6 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { Deferred } from '../components/Deferred';
+import { Following } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
@@ -39,9 +39,9 @@ export function GroupHome({
               section={section}
               onChange={(chosen) => navigation.setParams({ section: chosen })}
             />
-            <Deferred key={`${group.id} ${section}`}>
-              <Body group={group} />
-            </Deferred>
+            <Following>
+              <Body key={group.id} group={group} />
+            </Following>
           </>
         )}
       </Loaded>

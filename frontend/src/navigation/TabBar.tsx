@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { useCoverable } from '../components/useWebPage';
 import { themedStyles } from '../contexts/palette';
 import { useWords } from '../contexts/words';
 import { useMe } from '../services/me';
@@ -24,10 +23,9 @@ const tabs = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
-  const bar = useCoverable();
   const myName = useMe().data?.displayName ?? '';
   return (
-    <View ref={bar} role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const { word, glyph } = tabs[name as keyof TabRoutes];

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -26,6 +27,8 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
+      // A browser would lay a detached tab out anew on each return.
+      detachInactiveScreens={Platform.OS !== 'web'}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

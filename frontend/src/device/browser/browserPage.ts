@@ -1,6 +1,6 @@
 import './page.css';
 import type { WebPage } from '../webPage';
-import { cover, uncover } from './focus';
+import { holdFocus } from './focus';
 
 const plainTitle = document.title;
 const titles = new Set<{ title: string }>();
@@ -21,8 +21,7 @@ function divertBack(event: NavigateEvent): void {
 }
 
 export const browserPage: WebPage = {
-  cover,
-  uncover,
+  holdFocus,
   setLanguage(language) {
     document.documentElement.lang = language;
   },

@@ -26,7 +26,20 @@ input {
     font-synthesis-weight: none;
   }
 }
-/* Covered screens and other tabs keep their place, but are not styled and painted again at each move. */
+/* A tap would leave an unseen caret, whose place is then worked out again in every frame. */
+:is(button, [role='tab'], [role='radio'], [role='checkbox']) {
+  -webkit-user-select: none;
+  user-select: none;
+}
+/* Covered screens are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
 [aria-hidden='true'] main {
   content-visibility: hidden;
+}
+[aria-hidden='true'] nav {
+  visibility: hidden;
+}
+@supports not (content-visibility: hidden) {
+  [aria-hidden='true'] main {
+    visibility: hidden;
+  }
 }

@@ -1,6 +1,6 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import { useState, type ReactNode } from 'react';
-import { Deferred } from '../../components/Deferred';
+import { Following } from '../../components/Deferred';
 import type { BlogFilter } from '../../services/blog';
 import { BlogFilters } from './BlogFilters';
 import { PhotoWall } from './PhotoWall';
@@ -19,10 +19,10 @@ export function BlogSection({ group }: { group: Group }): ReactNode {
         showsPhotos={showsPhotos}
         onShowsPhotos={setShowsPhotos}
       />
+      <Following>
       {/* The key starts each choice of filters at the top. */}
-      <Deferred key={JSON.stringify([showsPhotos, filter])}>
-        <Body groupId={group.id} filter={filter} onFilter={setFilter} />
-      </Deferred>
+        <Body key={JSON.stringify(filter)} groupId={group.id} filter={filter} onFilter={setFilter} />
+      </Following>
     </>
   );
 }

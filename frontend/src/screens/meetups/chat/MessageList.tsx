@@ -3,7 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { useDrawAhead } from '../../../components/useDrawAhead';
+import { useQuickStart } from '../../../components/useQuickStart';
 import { themedStyles } from '../../../contexts/palette';
 import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
@@ -29,7 +29,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
   const lastOffset = useRef(0);
   const [soughtIndex] = useState(() => lines.findIndex(({ id }) => id === soughtId));
   const [isFollowing, setFollowing] = useState(soughtIndex < 0);
-  const drawAhead = useDrawAhead();
+  const quickStart = useQuickStart();
   const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   const keepUp = (): void => void (isFollowing && toEnd());
 
@@ -51,7 +51,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
       <FlashList
         tabIndex={0}
         // Rows that were measured later would push a sought message out of place.
-        {...(soughtIndex < 0 && drawAhead)}
+        {...(soughtIndex < 0 && quickStart)}
         ref={list}
         data={lines}
         keyExtractor={({ id }) => id}
