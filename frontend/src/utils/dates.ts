@@ -10,13 +10,20 @@ export type Moment = string | number | Date | Dayjs;
 
 export const deviceZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 
-const twoDigits = (count: number): string => String(count).padStart(2, '0');
+export const twoDigits = (count: number): string => String(count).padStart(2, '0');
 
 /** A month of the calendar asks this hundreds of times, for which `format` is too slow. */
 export function dayOf(moment: Moment): string {
   const date = dayjs(moment);
   return `${String(date.year()).padStart(4, '0')}-${twoDigits(date.month() + 1)}-${twoDigits(date.date())}`;
 }
+
+/** HH:mm on this device's clock, as fields and addresses hold a time. */
+export const timeOf = (moment: Moment): string => dayjs(moment).format('HH:mm');
+
+/** Counts midnights here, so 23:59 and the next 00:01 are a day apart. */
+export const daysBetween = (from: Moment, to: Moment): number =>
+  (Date.parse(dayOf(to)) - Date.parse(dayOf(from))) / DAY;
 
 const shapes = {
   /** 19:00 */
@@ -97,7 +104,7 @@ function createDateWords(language: string): DateWords {
     hours,
     when: (start, end) => `${plain.day(start)}, ${end === undefined ? plain.time(start) : hours(start, end)}`,
     nearDay(moment) {
-      const daysAway = dayjs(moment).startOf('day').diff(dayjs(serverNow()).startOf('day'), 'day');
+      const daysAway = daysBetween(serverNow(), moment);
       return (
         [t('general.yesterday'), t('general.today'), t('general.tomorrow')][daysAway + 1] ?? plain.day(moment)
       );

@@ -3,7 +3,7 @@ import { DAY } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import { spanOf, type Span } from '@porchlight/common/rules/clash';
 import type { DayRange } from '@porchlight/common/rules/weekBars';
-import { dayOf } from './dates';
+import { dayOf, daysBetween } from './dates';
 import { useNow } from './serverClock';
 
 /** A month is fetched with a margin, which must also lie in the years that the server takes. */
@@ -44,8 +44,7 @@ export const dayRangeOf = ({ from, to }: Span): DayRange => ({
 /** From midnight to midnight here, which a clock change makes 23 or 25 hours. */
 export const spanOfDay = (day: string): Span => spanOf({ start: day, end: addDays(day, 1) });
 
-export const lengthOf = ({ firstDay, lastDay }: DayRange): number =>
-  (Date.parse(lastDay) - Date.parse(firstDay)) / DAY + 1;
+export const lengthOf = ({ firstDay, lastDay }: DayRange): number => daysBetween(firstDay, lastDay) + 1;
 
 export const daysIn = (range: DayRange): string[] =>
   Array.from({ length: lengthOf(range) }, (_, index) => addDays(range.firstDay, index));

@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { useAppPalette } from '../../contexts/palette';
 import { useWords } from '../../contexts/words';
+import { dayOf, timeOf } from '../../utils/dates';
 import { momentOfInput, type DateTimeInputProps } from '../dateTimeInput';
 
 export function PhoneDateTimeInput({ mode, value, label, onChange }: DateTimeInputProps): ReactNode {
@@ -14,7 +15,7 @@ export function PhoneDateTimeInput({ mode, value, label, onChange }: DateTimeInp
   const palette = useAppPalette();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
-  const choose = (date: Date): void => onChange(dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'));
+  const choose = (date: Date): void => onChange(mode === 'date' ? dayOf(date) : timeOf(date));
   const current = dayjs(momentOfInput(mode, value)).toDate();
 
   function show(): void {

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
 import { useWords } from '../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../theme/scales';
-import { useDates } from '../../utils/dates';
+import { twoDigits, useDates } from '../../utils/dates';
 import { firstDayOf } from '../../utils/days';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
 }
 
 const monthsOf = (year: string): string[] =>
-  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+  Array.from({ length: 12 }, (_, index) => `${year}-${twoDigits(index + 1)}`);
 
 function Years({ months, chosen, onChoose }: Omit<Props, 'open' | 'onClose'>): ReactNode {
   const dates = useDates();

@@ -1,11 +1,7 @@
 import { groupLimits, type Group, type GroupSummary } from '@porchlight/common/contracts/groups';
-import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 import { describeTimeLeft } from '../../features/photos/timeLeft';
-import { dateWords } from '../../utils/dates';
-
-const daysAway = (moment: string, now: number): number =>
-  dayjs(moment).startOf('day').diff(dayjs(now).startOf('day'), 'day');
+import { dateWords, daysBetween } from '../../utils/dates';
 
 export const headcountOf = ({ memberCount: count }: Group, t: TFunction): string =>
   count === 1 ? t('groups.justYou') : t('groups.friends', { count });
@@ -23,7 +19,7 @@ export function activityOf(group: GroupSummary, now: number, t: TFunction): stri
   if (lastPostAt && lastPostAt > (lastMetAt ?? '')) {
     const recent = [t('groups.card.postToday'), t('groups.card.postYesterday')];
     return (
-      recent[Math.abs(daysAway(lastPostAt, now))] ??
+      recent[Math.abs(daysBetween(lastPostAt, now))] ??
       t('groups.card.lastPost', { date: dateWords().date(lastPostAt) })
     );
   }

@@ -11,9 +11,9 @@ import type { Repeat } from '@porchlight/common/contracts/repeat';
 import { followDay } from '@porchlight/common/rules/repeatDays';
 import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
-import { deviceZone } from '../../../utils/dates';
+import { daysBetween, deviceZone } from '../../../utils/dates';
 import { addDays } from '../../../utils/days';
-import { daysBetween, endsBeforeStart, timesOf, when, whenOf, type When } from './when';
+import { endsBeforeStart, timesOf, when, whenOf, type When } from './when';
 
 const details = eventFields.pick({ title: true, place: true, note: true, busy: true, reminderMin: true });
 

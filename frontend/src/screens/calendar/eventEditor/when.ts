@@ -1,9 +1,9 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { day } from '@porchlight/common/contracts/fields';
-import { DAY, HOUR } from '@porchlight/common/durations';
+import { HOUR } from '@porchlight/common/durations';
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import { dayOf } from '../../../utils/dates';
+import { dayOf, timeOf } from '../../../utils/dates';
 import { addDays } from '../../../utils/days';
 import { serverNow } from '../../../utils/serverClock';
 
@@ -24,8 +24,6 @@ const USUAL_START = '09:00';
 // Sums on the clock's face are done in UTC, where no hour is skipped.
 const onFace = (date: string, time = '00:00'): number => Date.parse(`${date}T${time}:00Z`);
 
-export const daysBetween = (from: string, to: string): number => (onFace(to) - onFace(from)) / DAY;
-
 function lasting(startDay: string, startTime: string, length: number, allDay: boolean): When {
   const end = new Date(onFace(startDay, startTime) + length).toISOString();
   return { allDay, startDay, startTime, endDay: end.slice(0, 10), endTime: end.slice(11, 16) };
@@ -35,13 +33,12 @@ function lasting(startDay: string, startTime: string, length: number, allDay: bo
 export function firstWhen(date?: string, time?: string): When {
   const nextHour = dayjs(serverNow()).add(1, 'hour').startOf('hour');
   const startDay = day.safeParse(date).data ?? dayOf(nextHour);
-  const usual = startDay === dayOf(nextHour) ? nextHour.format('HH:mm') : USUAL_START;
+  const usual = startDay === dayOf(nextHour) ? timeOf(nextHour) : USUAL_START;
   return lasting(startDay, z.iso.time({ precision: -1 }).safeParse(time).data ?? usual, HOUR, false);
 }
 
 export function whenOf({ allDay, start, end }: Times): When {
   if (allDay) return { ...lasting(start, USUAL_START, HOUR, true), endDay: addDays(end, -1) };
-  const timeOf = (instant: string): string => dayjs(instant).format('HH:mm');
   return {
     allDay,
     startDay: dayOf(start),

@@ -9,7 +9,7 @@ import {
 import { confirmedOption, hasPassed, optionFaults } from '@porchlight/common/rules/polls';
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import { dayOf } from '../../../utils/dates';
+import { dayOf, timeOf, twoDigits } from '../../../utils/dates';
 import { addDays } from '../../../utils/days';
 import { serverNow } from '../../../utils/serverClock';
 
@@ -42,7 +42,7 @@ export function endOf({ time, minutes }: Setting): { time: string; daysLater: nu
   const end = minuteOfDay(time) + minutes;
   const parts = [Math.floor(end / 60) % 24, end % 60];
   return {
-    time: parts.map((part) => String(part).padStart(2, '0')).join(':'),
+    time: parts.map(twoDigits).join(':'),
     daysLater: Math.floor(end / MINUTES_A_DAY),
   };
 }
@@ -60,8 +60,6 @@ export function optionOf(offer: Offer, usual: Setting): NewOption {
     place: setting.place,
   };
 }
-
-const timeOf = (moment: string): string => dayjs(moment).format('HH:mm');
 
 /** Starts from a poll's title, time and place, or from an evening. */
 export function planFrom(poll: Poll | undefined, deadline?: string | null): Plan {
