@@ -17,24 +17,28 @@ describe("a day's blocks", () => {
   );
   const overlap = (a: Span, b: Span) => a !== b && a.from < b.to && b.from < a.to;
 
-  test('every entry is drawn once, inside the day', () => {
-    holdsFor(spans, (items) => {
-      const blocks = layOutOverlaps(items);
-      expect(blocks).toHaveLength(items.length);
-      expect(new Set(blocks.map(({ item }) => item)).size).toBe(items.length);
+  const days = fc.tuple(spans, fc.integer({ min: 1, max: 9 }));
+
+  test('every entry is in one block, inside the day and at least a column wide', () => {
+    holdsFor(days, ([items, columns]) => {
+      const blocks = layOutOverlaps(items, columns);
+      const drawn = blocks.flatMap((block) =>
+        block.items.filter(({ from, to }) => block.from <= from && to <= block.to),
+      );
+      expect([drawn.length, new Set(drawn).size]).toEqual([items.length, items.length]);
       expect(
-        blocks.filter(({ left, width }) => left < 0 || width <= 0 || left + width > 1 + ROUNDING),
+        blocks.filter(
+          ({ left, width }) => left < 0 || width < 1 / columns - ROUNDING || left + width > 1 + ROUNDING,
+        ),
       ).toEqual([]);
     });
   });
 
-  test('entries at the same time never cover each other', () => {
-    holdsFor(spans, (items) => {
-      const blocks = layOutOverlaps(items);
+  test('blocks at the same time never cover each other', () => {
+    holdsFor(days, ([items, columns]) => {
+      const blocks = layOutOverlaps(items, columns);
       const covered = blocks.filter((a) =>
-        blocks.some(
-          (b) => overlap(a.item, b.item) && a.left <= b.left && b.left < a.left + a.width - ROUNDING,
-        ),
+        blocks.some((b) => overlap(a, b) && a.left <= b.left && b.left < a.left + a.width - ROUNDING),
       );
       expect(covered).toEqual([]);
     });
@@ -45,7 +49,11 @@ describe("a day's blocks", () => {
       const busiest = Math.max(
         ...items.map((at) => items.filter(({ from, to }) => from <= at.from && at.from < to).length),
       );
-      for (const { item, width } of layOutOverlaps(items)) {
+      for (const {
+        items: [item, ...piledOn],
+        width,
+      } of layOutOverlaps(items, busiest)) {
+        expect(piledOn).toEqual([]);
         const isAlone = !items.some((other) => overlap(item, other));
         expect(width).toBeGreaterThanOrEqual(isAlone ? 1 : 1 / busiest - ROUNDING);
       }
@@ -53,12 +61,15 @@ describe("a day's blocks", () => {
   });
 
   test('an entry widens once the ones beside it are over', () => {
-    const blocks = layOutOverlaps([
-      { from: 9, to: 17 },
-      { from: 9, to: 10 },
-      { from: 9, to: 10 },
-      { from: 12, to: 13 },
-    ]);
+    const blocks = layOutOverlaps(
+      [
+        { from: 9, to: 17 },
+        { from: 9, to: 10 },
+        { from: 9, to: 10 },
+        { from: 12, to: 13 },
+      ],
+      5,
+    );
     expect(blocks.at(-1)).toMatchObject({ left: 1 / 3, width: 2 / 3 });
   });
 });

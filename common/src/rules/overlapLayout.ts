@@ -1,8 +1,12 @@
 import type { Span } from './clash';
 
+/** One item, or several that had no room to stand side by side. */
+interface Pile<Item> extends Span {
+  items: Item[];
+}
+
 /** `left` and `width` are shares of the day's width. */
-interface Block<Item> {
-  item: Item;
+interface Block<Item> extends Pile<Item> {
   left: number;
   width: number;
 }
@@ -22,20 +26,34 @@ function clustersOf<Item extends Span>(items: Item[]): Item[][][] {
   return clusters;
 }
 
+const pileOf = <Item extends Span>(items: Item[]): Pile<Item> => ({
+  items: items.sort((a, b) => a.from - b.from),
+  from: Math.min(...items.map(({ from }) => from)),
+  to: Math.max(...items.map(({ to }) => to)),
+});
+
+/** The last column that fits also takes those beyond it, piling up whatever overlaps there. */
+function narrowedTo<Item extends Span>(most: number, columns: Item[][]): Pile<Item>[][] {
+  const singles = columns.slice(0, most - 1).map((column) => column.map((item) => pileOf([item])));
+  const piles = clustersOf(columns.slice(most - 1).flat()).map((cluster) => pileOf(cluster.flat()));
+  return piles.length ? [...singles, piles] : singles;
+}
+
 /** Sets overlapping spans side by side. Each widens over the columns beside it that are free for its whole time. */
-export function layOutOverlaps<Item extends Span>(items: Item[]): Block<Item>[] {
+export function layOutOverlaps<Item extends Span>(items: Item[], mostColumns: number): Block<Item>[] {
   return clustersOf(items)
+    .map((columns) => narrowedTo(mostColumns, columns))
     .flatMap((columns) =>
       columns.flatMap((column, place) =>
-        column.map((item) => {
+        column.map((pile) => {
           const blocked = columns.findIndex(
             (others, index) =>
-              index > place && others.some(({ from, to }) => from < item.to && item.from < to),
+              index > place && others.some(({ from, to }) => from < pile.to && pile.from < to),
           );
           const reach = blocked < 0 ? columns.length : blocked;
-          return { item, left: place / columns.length, width: (reach - place) / columns.length };
+          return { ...pile, left: place / columns.length, width: (reach - place) / columns.length };
         }),
       ),
     )
-    .sort((a, b) => a.item.from - b.item.from);
+    .sort((a, b) => a.from - b.from);
 }

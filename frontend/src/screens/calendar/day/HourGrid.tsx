@@ -1,7 +1,6 @@
 import { HOUR } from '@porchlight/common/durations';
 import { layOutOverlaps } from '@porchlight/common/rules/overlapLayout';
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
@@ -9,12 +8,13 @@ import { themedStyles } from '../../../contexts/palette';
 import { useWords } from '../../../contexts/words';
 import { radius, space } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/columnWidth';
-import { useDates } from '../../../utils/dates';
+import { timeOf, useDates } from '../../../utils/dates';
 import { spanOfDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { unlessSwiped } from '../swipeGuard';
 import { EntryBlock } from './EntryBlock';
 import { LABEL_WIDTH, SEAM, type Block } from './hourScale';
+import { PileBlock } from './PileBlock';
 
 interface Props {
   day: string;
@@ -25,6 +25,8 @@ interface Props {
 }
 
 const GAP = 3;
+/** Enough for a thumb, and for the start of a title. */
+const NARROWEST_BLOCK = 56;
 
 /** Heights are elapsed time, so a day on which the clocks change has 23 or 25 rows. */
 export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): ReactNode {
@@ -34,9 +36,10 @@ export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): React
   const navigation = useNavigation();
   const open = unlessSwiped(onOpen);
   const addAt = unlessSwiped((hour: number) =>
-    navigation.navigate('EventEditor', { date: day, start: dayjs(hour).format('HH:mm') }),
+    navigation.navigate('EventEditor', { date: day, start: timeOf(hour) }),
   );
   const room = useColumnWidth() - LABEL_WIDTH - space.gutter + GAP;
+  const columns = Math.max(1, Math.floor(room / (NARROWEST_BLOCK + GAP)));
   const whole = spanOfDay(day);
   const hours = Array.from(
     { length: Math.ceil((whole.to - whole.from) / HOUR) },
@@ -59,21 +62,28 @@ export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): React
           </Text>
         </Pressable>
       ))}
-      {layOutOverlaps(blocks).map(({ item: { entry, from, to }, left, width }) => (
-        <EntryBlock
-          key={entry.key}
-          entry={entry}
-          day={day}
-          now={now}
-          box={{
-            top: heightOf(from - whole.from) + SEAM / 2,
-            height: heightOf(to - from) - SEAM,
-            left: LABEL_WIDTH + left * room,
-            width: Math.max(GAP, width * room - GAP),
-          }}
-          onPress={open}
-        />
-      ))}
+      {layOutOverlaps(blocks, columns).map(({ items, from, to, left, width }) => {
+        const entries = items.map(({ entry }) => entry);
+        const [first] = entries;
+        const box = {
+          top: heightOf(from - whole.from) + SEAM / 2,
+          height: heightOf(to - from) - SEAM,
+          left: LABEL_WIDTH + left * room,
+          width: width * room - GAP,
+        };
+        return first && entries.length === 1 ? (
+          <EntryBlock key={first.key} entry={first} day={day} now={now} box={box} onPress={open} />
+        ) : (
+          <PileBlock
+            key={first?.key}
+            entries={entries}
+            day={day}
+            hours={dates.hours(from, to)}
+            box={box}
+            onOpen={onOpen}
+          />
+        );
+      })}
       {whole.from <= now && now < whole.to && (
         <View style={[styles.now, { top: heightOf(now - whole.from) }]}>
           <View style={styles.nowDot} />
