@@ -1,3 +1,4 @@
+import { Alert } from '@gluestack-ui/themed';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -20,9 +21,15 @@ interface Props {
 /** A tinted notice. With `onPress` it leads somewhere. */
 export function Banner({ glyph, title, text, tone = 'accent', onPress, style }: Props): ReactNode {
   useAnnouncement(tone === 'danger' && text);
-  const frame = [styles.banner, { backgroundColor: usePalette()[`${tone}Wash`] }, style];
-  const content = (
-    <>
+  const notice = (
+    <Alert
+      role={tone === 'danger' && !onPress ? 'alert' : undefined}
+      minHeight={TOUCH_SIZE}
+      gap={14}
+      px={space.md}
+      borderRadius={radius.md}
+      bg={usePalette()[`${tone}Wash`]}
+    >
       <Icon glyph={glyph} tone={tone} size={title ? 24 : 20} />
       <View style={styles.words}>
         {title !== undefined && <Text kind="strong">{title}</Text>}
@@ -30,32 +37,16 @@ export function Banner({ glyph, title, text, tone = 'accent', onPress, style }: 
           {text}
         </Text>
       </View>
-    </>
+      {onPress && <Icon glyph={ChevronRight} size={20} />}
+    </Alert>
   );
-  if (!onPress) {
-    return (
-      <View role={tone === 'danger' ? 'alert' : undefined} style={frame}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable onPress={onPress} style={frame}>
-      {content}
-      <Icon glyph={ChevronRight} size={20} />
+  return onPress ? (
+    <Touchable onPress={onPress} style={[styles.target, style]}>
+      {notice}
     </Touchable>
+  ) : (
+    <View style={style}>{notice}</View>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    paddingHorizontal: space.md,
-    paddingVertical: 12,
-    borderRadius: radius.md,
-  },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ target: { borderRadius: radius.md }, words: { flex: 1 } });

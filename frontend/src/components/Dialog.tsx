@@ -1,7 +1,8 @@
+import { Card, VStack } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles } from '../contexts/palette';
+import { usePalette } from '../contexts/palette';
 import { useWords } from '../contexts/words';
 import { radius, space } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
@@ -19,7 +20,7 @@ interface Props {
 
 export function Dialog({ question: { title, message, choices, cancelLabel }, onAnswer }: Props): ReactNode {
   const { t } = useWords();
-  const styles = useStyles();
+  const palette = usePalette();
   const insets = useSafeAreaInsets();
   // The editor's WebView keeps its keyboard up.
   const margins = { marginTop: insets.top, marginBottom: Math.max(insets.bottom, useKeyboardHeight()) };
@@ -30,24 +31,35 @@ export function Dialog({ question: { title, message, choices, cancelLabel }, onA
     <DialogLayer label={title} onRequestClose={cancel}>
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.scrim}>
         {/* Takes the first focus, so that a second Enter cannot agree to something unread. */}
-        <View tabIndex={-1} style={[styles.card, margins]}>
+        <Card
+          tabIndex={-1}
+          variant="outline"
+          w="100%"
+          maxWidth={360}
+          gap={space.sm}
+          p={space.gutter}
+          borderRadius={radius.lg}
+          borderColor={palette.isDark ? palette.outline : palette.hairline}
+          bg={palette.ground}
+          style={margins}
+        >
           <Text role="heading" aria-level={2} kind="heading">
             {title}
           </Text>
           {!!message && <Text tone="muted">{message}</Text>}
-          <View style={styles.choices}>
+          <VStack gap={space.sm} mt={12}>
             {choices.map(({ answer, label, look }) => (
               <Button key={label} label={label} look={look} onPress={() => onAnswer(answer)} />
             ))}
             <Button label={cancelLabel ?? t('general.cancel')} look="quiet" onPress={cancel} />
-          </View>
-        </View>
+          </VStack>
+        </Card>
       </ScrollView>
     </DialogLayer>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   scrim: {
     flexGrow: 1,
     alignItems: 'center',
@@ -55,15 +67,4 @@ const useStyles = themedStyles((palette) => ({
     padding: space.lg,
     backgroundColor: '#00000080',
   },
-  card: {
-    width: '100%',
-    maxWidth: 360,
-    gap: space.sm,
-    padding: space.gutter,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: palette.isDark ? palette.outline : palette.hairline,
-    backgroundColor: palette.ground,
-  },
-  choices: { gap: space.sm, marginTop: 12 },
-}));
+});

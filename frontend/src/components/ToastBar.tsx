@@ -1,8 +1,9 @@
+import { Toast as BaseToast } from '@gluestack-ui/themed';
 import { SECOND } from '@porchlight/common/durations';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles } from '../contexts/palette';
+import { usePalette } from '../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
 import { useFeedback, type Toast } from './feedback';
@@ -14,7 +15,7 @@ const ABOVE_TAB_BAR = 76;
 const dismiss = (): void => useFeedback.setState({ toast: undefined });
 
 export function ToastBar({ toast }: { toast: Toast }): ReactNode {
-  const styles = useStyles();
+  const palette = usePalette();
   const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + ABOVE_TAB_BAR;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
@@ -23,7 +24,19 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
   }, [toast]);
   return (
     <View style={[styles.lane, { bottom }]}>
-      <View role="status" style={styles.toast}>
+      <BaseToast
+        role="status"
+        maxWidth="100%"
+        alignItems="center"
+        gap={space.md}
+        m={0}
+        py={0}
+        borderRadius={radius.md}
+        bg={palette.text}
+        shadowColor="transparent"
+        elevation={0}
+        style={styles.toast}
+      >
         <Text tone="ground" style={styles.text}>
           {toast.text}
         </Text>
@@ -40,12 +53,12 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
             </Text>
           </Touchable>
         )}
-      </View>
+      </BaseToast>
     </View>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   lane: {
     position: 'absolute',
     left: space.gutter,
@@ -53,17 +66,8 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    borderRadius: radius.md,
-    backgroundColor: palette.text,
-    pointerEvents: 'box-none',
-  },
+  toast: { pointerEvents: 'box-none' },
   text: { flexShrink: 1, paddingVertical: 12, pointerEvents: 'none' },
   action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
-}));
+});
