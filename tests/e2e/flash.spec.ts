@@ -16,6 +16,15 @@ const pick = (page: Page, ...files: Buffer[]) => pickPhotos(page, 'Upload', ...f
 const cachedPhotos = (page: Page) =>
   page.evaluate(async () => (await (await caches.open('porchlight-seen-photos')).keys()).length);
 
+const keptCopies = (page: Page) =>
+  page.evaluate(async () => {
+    const done = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const [{ name } = {}] = await indexedDB.databases();
+    if (!name) return 0;
+    return done((await done(indexedDB.open(name))).transaction('copies').objectStore('copies').count());
+  });
+
 test('a picked batch reaches a friend live, past a bad file, a failure and a cancel', async ({
   server,
   open,
@@ -65,6 +74,39 @@ test('a picked batch reaches a friend live, past a bad file, a failure and a can
   await expect
     .poll(async () => (await mo.call(groupsApi.list, { query: {} })).items[0]!.unread.flash)
     .toBe(0);
+});
+
+test('unsent photos go on after a reload, wait for a tap after a day, and leave nothing behind', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const { id: groupId } = await mo.gather('Lake crew');
+  const page = await open(mo, `groups/${groupId}/flash`);
+  let toHold = 0;
+  await page.route('**/media?*', (route) => (toHold ? void toHold-- : route.continue()));
+  async function pickOnDeadLine(count: number) {
+    toHold = count;
+    await pick(page, ...Array<Buffer>(count).fill(await makePhoto()));
+    await expect.poll(async () => [toHold, await keptCopies(page)]).toEqual([0, count]);
+  }
+
+  await pickOnDeadLine(3);
+  await button(page, 'Cancel this photo').first().click();
+  await expect.poll(() => keptCopies(page)).toBe(2);
+  await page.reload();
+  await expect(page.getByText('Mo · 2 photos')).toBeVisible();
+  await expect.poll(() => keptCopies(page)).toBe(0);
+
+  await pickOnDeadLine(1);
+  server.clock.advance(25 * HOUR);
+  await page.clock.setSystemTime(server.clock.now());
+  await page.reload();
+  await expect(page.getByText(/picked more than a day ago/)).toBeVisible();
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Mo · 1 photo')).toBeVisible();
+  await expect.poll(() => keptCopies(page)).toBe(0);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('unsentFlash');
 });
 
 test('check 7: photos leave the grid and the viewer after 24 hours, offline too, and were never stored', async ({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFeedbackEndsWithSession } from '../components/feedback';
+import { useUnloadGuard } from '../components/useWebPage';
 import { useAppThemeSync } from '../features/appTheme/useAppThemeSync';
 import { useEditorFetchedAhead } from '../features/editor/useEditorFetchedAhead';
 import { usePush } from '../features/inbox/usePush';
@@ -12,6 +13,7 @@ import { useCalendarUpkeep } from '../services/calendarUpkeep';
 import { useCalendarSync } from '../services/deviceCalendar/useCalendarSync';
 import { useExportsEndWithSession } from '../services/exports';
 import { useFlashExpiry } from '../services/flash';
+import { countFlashOnItsWay, useUnsentFlashResumed } from '../services/flashUploads';
 import { usePurchaseCatchUp } from '../services/premium';
 import { useStoredSavedMarks } from '../services/savedPhotos';
 import { useLiveUpdates } from '../services/socket/useLiveUpdates';
@@ -33,6 +35,9 @@ export function BackgroundWork(): ReactNode {
 
   useEditorFetchedAhead();
   useUploadQueue();
+  useUnsentFlashResumed();
+  // With the tab closed, friends would get nothing until the next visit.
+  useUnloadGuard(() => countFlashOnItsWay() > 0);
   useFlashExpiry();
   useStoredSavedMarks();
 

@@ -10,7 +10,7 @@ import { Fault } from '../utils/faults';
 import { Listeners } from '../utils/listeners';
 import type { EntryParams } from '../utils/routes';
 import { serverNow } from '../utils/serverClock';
-import { userKey, userKeys } from '../utils/userStorage';
+import { readUserEntries, userKey, userKeys } from '../utils/userStorage';
 
 /** Android can write a larger entry, but cannot read it back. */
 const LARGEST_ENTRY_BYTES = 2_000_000;
@@ -51,10 +51,8 @@ const keyOf = (userId: string, { groupId, id }: Draft): string => userKey(userId
 
 /** Latest first. */
 export async function listDrafts(userId: string, groupId: string): Promise<Draft[]> {
-  const entries = await AsyncStorage.multiGet(await userKeys(userId, `draft/${groupId}/`));
-  return entries
-    .flatMap(([, text]) => (text ? [JSON.parse(text) as Draft] : []))
-    .sort((one, other) => other.savedAt - one.savedAt);
+  const drafts = await readUserEntries<Draft>(userId, `draft/${groupId}/`);
+  return drafts.sort((one, other) => other.savedAt - one.savedAt);
 }
 
 export const countDrafts = async (userId: string): Promise<number> =>

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { PhotoFile } from '../device/photos';
-import { codeOf, statusOf } from '../utils/faults';
+import { codeOf, isMissing, statusOf } from '../utils/faults';
 import { uploadPhoto, type MediaAccess, type UploadTarget } from './media';
 
 const AT_ONCE = 3;
@@ -15,7 +15,7 @@ export interface Upload extends UploadTarget {
   state: 'waiting' | 'sending' | 'failed' | 'done';
   /** From 0 to 1. */
   progress: number;
-  /** Where expo-image finds the picked file, for an upload that has no kept copy. */
+  /** Where expo-image finds the file, for an upload that is drawn as a tile. */
   previewUri?: string;
   fault?: unknown;
   picture?: Picture;
@@ -25,6 +25,8 @@ interface Order {
   access: MediaAccess;
   open(): Promise<PhotoFile>;
   onDone?(): void;
+  /** It has arrived, been refused for good or been cancelled. The end of a session is none of these. */
+  onSettled?(): void;
   /** Called once, when the upload leaves the queue. */
   onGone?(): void;
 }
@@ -54,11 +56,13 @@ async function send(upload: Upload, job: Job): Promise<void> {
     const onProgress = (progress: number): void => report({ progress });
     const picture = await uploadPhoto(job.access, await job.open(), upload, { signal, onProgress });
     report({ state: 'done', progress: 1, picture });
+    job.onSettled?.();
     job.onDone?.();
   } catch (fault) {
     const isInterrupted = codeOf(fault) === 'unreachable';
     const waits = isInterrupted && (job.interruptions += 1) < MOST_INTERRUPTIONS;
     report(waits ? { state: 'waiting', progress: 0 } : { state: 'failed', progress: 0, fault });
+    if (isHopeless(fault) || isMissing(fault)) job.onSettled?.();
   }
   sendNext();
 }
@@ -73,12 +77,20 @@ function sendNext(): void {
   }
 }
 
-/** Does nothing for a photo that is already on its way. The server takes a repeat of a stored one for free. */
-export function queueUpload(target: UploadTarget & Pick<Upload, 'previewUri'>, order: Order): void {
-  const state = useUploads.getState()[target.mediaId]?.state;
-  if (state === 'waiting' || state === 'sending') return;
+/**
+ * Does nothing for a photo that is already on its way. The server takes a repeat of a stored one for free.
+ * Given a fault, the upload waits for `retryUpload`.
+ */
+export function queueUpload(
+  target: UploadTarget & Pick<Upload, 'previewUri'>,
+  order: Order,
+  fault?: unknown,
+): void {
+  if (isOnItsWay(useUploads.getState()[target.mediaId])) return;
   jobs.set(target.mediaId, { ...order, interruptions: 0, stopper: new AbortController() });
-  useUploads.setState({ [target.mediaId]: { ...target, state: 'waiting', progress: 0, fault: undefined } });
+  useUploads.setState({
+    [target.mediaId]: { ...target, state: fault ? 'failed' : 'waiting', progress: 0, fault },
+  });
   sendNext();
 }
 
@@ -87,8 +99,7 @@ export function retryUpload(mediaId: string): void {
   if (upload && job) queueUpload(upload, job);
 }
 
-/** Takes uploads off the queue, and stops those that are on their way. */
-export function cancelUpload(...mediaIds: string[]): void {
+function takeOffQueue(mediaIds: string[]): void {
   const staying = Object.entries(useUploads.getState()).filter(([mediaId]) => !mediaIds.includes(mediaId));
   useUploads.setState(Object.fromEntries(staying), true);
   for (const mediaId of mediaIds) {
@@ -100,13 +111,19 @@ export function cancelUpload(...mediaIds: string[]): void {
   sendNext();
 }
 
+/** Takes uploads off the queue for good, and stops those that are on their way. */
+export function cancelUpload(...mediaIds: string[]): void {
+  for (const mediaId of mediaIds) jobs.get(mediaId)?.onSettled?.();
+  takeOffQueue(mediaIds);
+}
+
 /** Resumes uploads when the network returns, and ends them with the session. */
 export function useUploadQueue(): void {
   useEffect(() => {
     const stopListening = onlineManager.subscribe(sendNext);
     return () => {
       stopListening();
-      cancelUpload(...jobs.keys());
+      takeOffQueue([...jobs.keys()]);
     };
   }, []);
 }
@@ -114,5 +131,8 @@ export function useUploadQueue(): void {
 /** The file itself is at fault, so another try would end the same way. */
 export const isHopeless = (fault: unknown): boolean =>
   [413, 415].includes(statusOf(fault)) || codeOf(fault) === 'photoNotOnDevice';
+
+export const isOnItsWay = (upload: Upload | undefined): boolean =>
+  upload?.state === 'waiting' || upload?.state === 'sending';
 
 export const isUnfinished = (upload: Upload | undefined): boolean => !!upload && upload.state !== 'done';

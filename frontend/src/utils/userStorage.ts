@@ -7,6 +7,12 @@ export async function userKeys(userId: string, namePrefix = ''): Promise<string[
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(userKey(userId, namePrefix)));
 }
 
+/** What is stored as JSON under the names that start so. */
+export async function readUserEntries<Entry>(userId: string, namePrefix: string): Promise<Entry[]> {
+  const entries = await AsyncStorage.multiGet(await userKeys(userId, namePrefix));
+  return entries.flatMap(([, text]) => (text ? [JSON.parse(text) as Entry] : []));
+}
+
 export async function clearUserStorage(userId: string): Promise<void> {
   await AsyncStorage.multiRemove(await userKeys(userId));
 }

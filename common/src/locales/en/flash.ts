@@ -53,5 +53,7 @@ export const words = {
 };
 
 export const errors = {
+  flashPickedLongAgo:
+    "Photos picked more than a day ago aren't sent on their own. Tap Retry to share them now.",
   flashQuotaSpent: "You've shared all {{limit, number}} of this month's flash photos.",
 };

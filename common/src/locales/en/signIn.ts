@@ -42,6 +42,8 @@ export const words = {
     drafts_other: '{{count}} drafts on this device will be lost.',
     unsent_one: '{{count}} unsent message or vote will be lost.',
     unsent_other: '{{count}} unsent messages or votes will be lost.',
+    photos_one: "{{count}} waiting flash photo won't be shared.",
+    photos_other: "{{count}} waiting flash photos won't be shared.",
     action: 'Sign out',
     anyway: 'Sign out anyway',
   },

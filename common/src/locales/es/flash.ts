@@ -61,5 +61,7 @@ export const words = {
 };
 
 export const errors = {
+  flashPickedLongAgo:
+    'Las fotos que elegiste hace más de un día no se envían solas. Toca Reintentar para compartirlas ahora.',
   flashQuotaSpent: 'Ya has compartido las {{limit, number}} fotos flash de este mes.',
 };

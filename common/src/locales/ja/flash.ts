@@ -45,5 +45,7 @@ export const words = {
 };
 
 export const errors = {
+  flashPickedLongAgo:
+    '選んでから1日以上たった写真は自動では送信されません。「再試行」をタップすると共有できます。',
   flashQuotaSpent: '今月のフラッシュ写真{{limit, number}}枚をすべて使いました。',
 };

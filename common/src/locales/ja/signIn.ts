@@ -40,6 +40,7 @@ export const words = {
     },
     drafts_other: 'この端末の下書き{{count}}件が失われます。',
     unsent_other: '未送信のメッセージや投票{{count}}件が失われます。',
+    photos_other: '未共有のフラッシュ写真{{count}}枚は送信されません。',
     action: 'ログアウト',
     anyway: 'このままログアウト',
   },

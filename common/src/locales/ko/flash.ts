@@ -45,5 +45,7 @@ export const words = {
 };
 
 export const errors = {
+  flashPickedLongAgo:
+    '고른 지 하루가 지난 사진은 자동으로 전송되지 않아요. 지금 공유하려면 ‘다시 시도’를 누르세요.',
   flashQuotaSpent: '이번 달 플래시 사진 {{limit, number}}장을 모두 사용했어요.',
 };

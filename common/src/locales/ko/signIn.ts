@@ -40,6 +40,7 @@ export const words = {
     },
     drafts_other: '이 기기의 임시 글 {{count}}개가 사라져요.',
     unsent_other: '보내지 않은 메시지나 투표 {{count}}개가 사라져요.',
+    photos_other: '아직 공유하지 않은 플래시 사진 {{count}}장은 전송되지 않아요.',
     action: '로그아웃',
     anyway: '그래도 로그아웃',
   },

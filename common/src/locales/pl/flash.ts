@@ -69,5 +69,7 @@ export const words = {
 };
 
 export const errors = {
+  flashPickedLongAgo:
+    'Zdjęcia wybrane ponad dobę temu nie wyślą się same. Dotknij „Ponów”, aby udostępnić je teraz.',
   flashQuotaSpent: 'Limit {{limit, number}} zdjęć flash na ten miesiąc został wykorzystany.',
 };

@@ -1,27 +1,19 @@
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { plans } from '@porchlight/common/limits';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { useQueryClient } from '@tanstack/react-query';
 import { ask, showFault } from '../../components/feedback';
-import type { PhotoFile } from '../../device/photos';
 import { offerPremium } from '../../features/paywall/offerPremium';
 import { pickPhotos } from '../../features/photos/pickPhotos';
 import { call } from '../../services/api';
-import { useMediaAccess, type MediaAccess } from '../../services/media';
-import { refresh } from '../../services/queries';
-import { cancelUpload, queueUpload, useUploads } from '../../services/uploads';
+import { countFlashOnItsWay, shareFlash } from '../../services/flashUploads';
+import { useMediaAccess } from '../../services/media';
 import { dateWords } from '../../utils/dates';
 import { translator } from '../../utils/language';
-
-const countOnTheirWay = (): number =>
-  Object.values(useUploads.getState()).filter(
-    ({ purpose, state }) => purpose === 'flash' && (state === 'waiting' || state === 'sending'),
-  ).length;
 
 /** Whether this many photos fit the month. If not, it says why, and offers a free user the upgrade. */
 async function fitsQuota(count: number): Promise<boolean> {
   const { used, limit, resetsAt } = await call(flashApi.quota);
-  const left = Math.max(limit - used - countOnTheirWay(), 0);
+  const left = Math.max(limit - used - countFlashOnItsWay(), 0);
   if (count <= left) return true;
 
   const { t } = translator;
@@ -41,20 +33,6 @@ async function fitsQuota(count: number): Promise<boolean> {
   return !!wantsPremium && (await offerPremium('flash')) && fitsQuota(count);
 }
 
-function share(access: MediaAccess, client: QueryClient, groupId: string, file: PhotoFile): void {
-  const mediaId = randomUUID();
-  queueUpload(
-    { mediaId, groupId, purpose: 'flash', previewUri: file.uri },
-    {
-      access,
-      open: async () => file,
-      // Its tile stays until the grid has the photo itself.
-      onDone: () => void refresh(client, ['flash'], groupId).then(() => cancelUpload(mediaId)),
-      onGone: () => file.release(),
-    },
-  );
-}
-
 /** Picks photos and shares them: all of them, or none when they would pass the month's limit. */
 export function useShareFlash(groupId: string): () => void {
   const access = useMediaAccess();
@@ -64,7 +42,7 @@ export function useShareFlash(groupId: string): () => void {
     const unshared = await pickPhotos(access.photos);
     try {
       if (!unshared.length || !(await fitsQuota(unshared.length))) return;
-      for (const file of unshared.splice(0)) share(access, client, groupId, file);
+      for (const file of unshared.splice(0)) shareFlash(access, client, groupId, file);
     } finally {
       for (const file of unshared) file.release();
     }

@@ -1,0 +1,94 @@
+import { flashLimits } from '@porchlight/common/contracts/flash';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
+import { useEffect } from 'react';
+import type { PhotoFile } from '../device/photos';
+import { Fault } from '../utils/faults';
+import { serverNow } from '../utils/serverClock';
+import { readUserEntries, userKey, userKeys } from '../utils/userStorage';
+import { useMediaAccess, type MediaAccess } from './media';
+import { refresh } from './queries';
+import { cancelUpload, isOnItsWay, isUnfinished, queueUpload, useUploads } from './uploads';
+
+/** Stored as JSON, one key each, beside a kept copy. A release that changes this must still read every earlier `format`. */
+interface UnsentFlash {
+  format: 1;
+  mediaId: string;
+  groupId: string;
+  pickedAt: number;
+}
+
+const SHELF = 'unsentFlash/';
+
+/** Copies are made one at a time, and none is deleted or released before it is made. */
+const inTurn = pLimit(1);
+
+/** On a full device the upload goes on all the same, from the picked file. */
+const ignore = (): void => undefined;
+
+export const countUnsentFlash = async (userId: string): Promise<number> =>
+  (await userKeys(userId, SHELF)).length;
+
+export const countFlashOnItsWay = (): number =>
+  Object.values(useUploads.getState()).filter((upload) => upload.purpose === 'flash' && isOnItsWay(upload))
+    .length;
+
+/** A day later its owner may think better of it. It may also have arrived unanswered, and expired since. */
+function hindranceOf({ pickedAt }: UnsentFlash, file: PhotoFile | undefined): Fault | undefined {
+  if (!file) return new Fault('photoNotOnDevice');
+  return serverNow() - pickedAt < flashLimits.lifetime ? undefined : new Fault('flashPickedLongAgo');
+}
+
+function queue(access: MediaAccess, client: QueryClient, unsent: UnsentFlash, file?: PhotoFile): void {
+  const { userId, photos } = access;
+  const { mediaId, groupId } = unsent;
+  const hindrance = hindranceOf(unsent, file);
+  queueUpload(
+    { mediaId, groupId, purpose: 'flash', previewUri: file?.uri },
+    {
+      access,
+      open: async () => file ?? Promise.reject(hindrance),
+      // Its tile stays until the grid has the photo itself.
+      onDone: () => void refresh(client, ['flash'], groupId).then(() => cancelUpload(mediaId)),
+      onSettled() {
+        AsyncStorage.removeItem(userKey(userId, SHELF + mediaId)).catch(ignore);
+        inTurn(() => photos.forgetCopies(userId, [mediaId])).catch(ignore);
+      },
+      onGone: () => void inTurn(() => file?.release()),
+    },
+    hindrance,
+  );
+}
+
+/** Starts a photo's upload, and keeps it on the device until it has arrived. */
+export function shareFlash(access: MediaAccess, client: QueryClient, groupId: string, file: PhotoFile): void {
+  const { userId } = access;
+  const mediaId = randomUUID();
+  const unsent: UnsentFlash = { format: 1, mediaId, groupId, pickedAt: serverNow() };
+  // The note goes first, so that a photo whose copy was never made is reported.
+  AsyncStorage.setItem(userKey(userId, SHELF + mediaId), JSON.stringify(unsent)).catch(ignore);
+  queue(access, client, unsent, file);
+  inTurn(async () => {
+    if (isUnfinished(useUploads.getState()[mediaId])) await file.keep(userId, mediaId);
+  }).catch(ignore);
+}
+
+/** Takes up the flash photos that were still unsent when the app closed. */
+export function useUnsentFlashResumed(): void {
+  const access = useMediaAccess();
+  const client = useQueryClient();
+  useEffect(() => {
+    let isSignedIn = true;
+    async function resume(): Promise<void> {
+      const waiting = await readUserEntries<UnsentFlash>(access.userId, SHELF);
+      for (const unsent of waiting.sort((one, other) => one.pickedAt - other.pickedAt)) {
+        const copy = await access.photos.findCopy(access.userId, unsent.mediaId);
+        if (isSignedIn) queue(access, client, unsent, copy);
+      }
+    }
+    void resume();
+    return () => void (isSignedIn = false);
+  }, [access, client]);
+}
