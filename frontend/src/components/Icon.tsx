@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
+import { useDevice } from '../contexts/device';
 import { usePalette } from '../contexts/palette';
 import type { Tone } from '../theme/palettes';
 
@@ -25,6 +26,12 @@ export const Icon = memo(function Icon({
   filled,
 }: Props): ReactNode {
   const palette = usePalette();
-  const ink = colour ?? palette[tone];
-  return <Shape aria-hidden size={size} color={ink} fill={filled ? ink : 'none'} style={steady} />;
+  const { quickParts } = useDevice();
+  const color = colour ?? palette[tone];
+  const look = { size, color, fill: filled ? color : 'none' };
+  return quickParts ? (
+    <quickParts.Glyph glyph={Shape} {...look} />
+  ) : (
+    <Shape aria-hidden {...look} style={steady} />
+  );
 });

@@ -19,21 +19,27 @@ interface Props<Item> extends FlashListProps<Item> {
 
 const staysAtTop = { disabled: true };
 
-export function List<Item>({ pages, contentContainerStyle, ...rest }: Props<Item>): ReactNode {
+export function List<Item>({
+  pages,
+  contentContainerStyle,
+  ListFooterComponent: footer,
+  ...rest
+}: Props<Item>): ReactNode {
+  const quickStart = useQuickStart();
+  const isPainted = !!quickStart.drawDistance;
+  const spinner = pages?.isFetchingNextPage ? (
+    <View style={styles.footer}>
+      <Spinner />
+    </View>
+  ) : null;
   return (
     <FlashList
-      {...useQuickStart()}
+      {...quickStart}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={staysAtTop}
       onEndReachedThreshold={1.5}
       onEndReached={() => pages?.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}
-      ListFooterComponent={
-        pages?.isFetchingNextPage ? (
-          <View style={styles.footer}>
-            <Spinner />
-          </View>
-        ) : null
-      }
+      ListFooterComponent={isPainted ? (footer ?? spinner) : null}
       {...rest}
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
     />

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaletteProvider, themedStyles, useAppPalette } from '../contexts/palette';
@@ -51,7 +51,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.lg;
-  const [room, setRoom] = useState<number>();
+  const [room, setRoom] = useState(useWindowDimensions().height);
   const styles = useStyles();
   return (
     <PaletteProvider value={useAppPalette()}>
@@ -78,7 +78,7 @@ export function SheetPanel({
           <BottomSheetView>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              style={{ maxHeight: room && room - topInset - HANDLE_HEIGHT }}
+              style={{ maxHeight: room - topInset - HANDLE_HEIGHT }}
             >
               <View
                 onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}

@@ -10,6 +10,7 @@ import type { Files } from './files';
 import type { Links } from './links';
 import type { Photos } from './photos';
 import type { PushReceiver } from './pushReceiver';
+import type { QuickParts } from './quickParts';
 import type { Reminders } from './reminders';
 import type { OpenSocket } from './socket';
 import type { SwitchProps } from './switch';
@@ -41,6 +42,7 @@ interface PlatformExtras {
   calendar?: DeviceCalendar;
   reminders?: Reminders;
   webPage?: WebPage;
+  quickParts?: QuickParts;
 }
 
 /** A build has these only when it is given them. */

@@ -5,6 +5,7 @@ import { Header } from '../components/Header';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { useWords } from '../contexts/words';
+import { useParamState } from '../components/useParamState';
 import { headcountOf } from '../screens/groups/groupWords';
 import { SectionTabs } from '../screens/groups/SectionTabs';
 import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
@@ -20,7 +21,10 @@ export function GroupHome({
 }: StackScreenProps<GroupsTabRoutes, 'Group'>): ReactNode {
   const { t } = useWords();
   const query = useGroup(params.groupId);
-  const section = groupSections.find((name) => name === params.section) ?? 'meetups';
+  const [section, setSection] = useParamState(
+    groupSections.find((name) => name === params.section) ?? 'meetups',
+    (chosen) => navigation.setParams({ section: chosen }),
+  );
   const { Body, Action } = sectionParts[section];
   const shown = isMissing(query.error) ? undefined : query.data;
   const subtitle =
@@ -34,11 +38,7 @@ export function GroupHome({
       <Loaded query={query}>
         {(group) => (
           <>
-            <SectionTabs
-              groupId={group.id}
-              section={section}
-              onChange={(chosen) => navigation.setParams({ section: chosen })}
-            />
+            <SectionTabs groupId={group.id} section={section} onChange={setSection} />
             <Following>
               <Body key={group.id} group={group} />
             </Following>

@@ -13,13 +13,13 @@ function moveFocus(from: HTMLElement, step: number): void {
   peers.at((peers.indexOf(from) + step) % peers.length)?.focus();
 }
 
-/** react-native-web gives tabs, radios and checkboxes only Enter. This adds Space and the arrows. */
+/** Tabs, radios and checkboxes are plain elements, which take no keys by themselves. */
 export function answerChoiceKey(event: KeyboardEvent): void {
   const { target, key } = event;
   if (!(target instanceof HTMLElement) || event.altKey || event.ctrlKey || event.metaKey) return;
   if (!target.matches('div:is([role=tab], [role=radio], [role=checkbox])')) return;
   const step = arrowSteps[key];
-  if (key === ' ') {
+  if (key === ' ' || key === 'Enter') {
     event.preventDefault();
     if (!event.repeat) target.click();
   } else if (step && target.role !== 'checkbox') {

@@ -8,7 +8,7 @@ interface WeekFacts {
 
 const MONDAY = 1;
 
-export function browserFirstWeekday(): number {
-  const locale = new Intl.Locale(getLocales()[0].languageTag) as WeekFacts;
-  return ((locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? MONDAY) % 7;
-}
+const locale = new Intl.Locale(getLocales()[0].languageTag) as WeekFacts;
+const firstDay = (locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? MONDAY;
+
+export const browserFirstWeekday = (): number => firstDay % 7;

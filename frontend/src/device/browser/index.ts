@@ -2,11 +2,13 @@ import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFiles } from './browserFiles';
+import { BrowserGlyph } from './BrowserGlyph';
 import { browserLinks } from './browserLinks';
 import { browserPage } from './browserPage';
 import { browserPhotos } from './browserPhotos';
 import { browserShare } from './browserShare';
 import { BrowserSwitch } from './BrowserSwitch';
+import { BrowserTapTarget } from './BrowserTapTarget';
 import { answerChoiceKey } from './choiceKeys';
 import { browserEditor } from './editor';
 import { browserFirstWeekday } from './firstWeekday';
@@ -30,6 +32,7 @@ export function browserDevice(serverUrl: string): Device {
     tintSystem: tintBrowser,
     share: browserShare,
     webPage: browserPage,
+    quickParts: { TapTarget: BrowserTapTarget, Glyph: BrowserGlyph },
     crashReporter: sentryReporter(),
   };
 }

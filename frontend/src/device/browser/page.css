@@ -26,10 +26,18 @@ input {
     font-synthesis-weight: none;
   }
 }
-/* A tap would leave an unseen caret, whose place is then worked out again in every frame. */
-:is(button, [role='tab'], [role='radio'], [role='checkbox']) {
+:where([role='button'], [role='tab'], [role='radio'], [role='checkbox']) {
+  cursor: pointer;
+  touch-action: manipulation;
+  /* A tap would leave an unseen caret, whose place is then worked out again in every frame. */
   -webkit-user-select: none;
   user-select: none;
+}
+:where([role='button'], [role='tab'], [role='radio'], [role='checkbox']):active:not([aria-disabled]) {
+  opacity: 0.6;
+}
+[aria-disabled='true'] {
+  cursor: default;
 }
 /* Covered screens are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
 [aria-hidden='true'] main {

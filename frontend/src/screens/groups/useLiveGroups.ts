@@ -7,6 +7,8 @@ import { useCallback } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useGroups } from '../../services/groups';
 import { onFrame } from '../../services/socket/frames';
+import { afterPaint } from '../../utils/afterPaint';
+import { stopAll } from '../../utils/listeners';
 
 const summarisedTopics: Topic[] = ['polls', 'messages', 'posts', 'flash'];
 const summarisedFrames: ServerFrame['type'][] = ['chat:new', 'chat:read', 'poll:state', 'vote:update'];
@@ -22,10 +24,14 @@ export function useLiveGroups(): UseQueryResult<GroupSummary[]> {
   const { refetch } = query;
   const refetchSoon = useThrottledCallback(() => void refetch(), SECOND);
   useFocusEffect(
-    useCallback(() => {
-      void refetch({ cancelRefetch: false });
-      return onFrame((frame) => changesSummary(frame) && refetchSoon());
-    }, [refetch, refetchSoon]),
+    useCallback(
+      () =>
+        stopAll([
+          afterPaint(() => refetch({ cancelRefetch: false })),
+          onFrame((frame) => changesSummary(frame) && refetchSoon()),
+        ]),
+      [refetch, refetchSoon],
+    ),
   );
   return query;
 }

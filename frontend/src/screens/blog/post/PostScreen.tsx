@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Header } from '../../../components/Header';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
+import { useParamState } from '../../../components/useParamState';
 import { PaletteProvider, useAppPalette } from '../../../contexts/palette';
 import { PhotoViewer } from '../../../features/photoViewer/PhotoViewer';
 import { listedPost, usePost } from '../../../services/posts';
@@ -13,7 +14,7 @@ import { PostMenu } from './PostMenu';
 import { PostReader } from './PostReader';
 
 export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNode {
-  const { groupId, postId, photoId } = route.params;
+  const { groupId, postId } = route.params;
   const client = useQueryClient();
   const appPalette = useAppPalette();
   const query = usePost(groupId, postId);
@@ -21,7 +22,9 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
   // The card that was tapped knows the look, so the screen wears it while the post loads.
   const look = (post ?? listedPost(client, groupId, postId))?.look;
 
-  const showPhoto = useCallback((id?: string) => navigation.setParams({ photoId: id }), [navigation]);
+  const [photoId, showPhoto] = useParamState(route.params.photoId, (id) =>
+    navigation.setParams({ photoId: id }),
+  );
   const leave = (): void =>
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate(...toGroup(groupId, 'blog'));
 
@@ -38,7 +41,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
             kind="post"
             photos={post.photos}
             openId={photoId}
-            onClose={() => showPhoto()}
+            onClose={() => showPhoto(undefined)}
             describe={() => ({ title: post.title })}
           />
         )}

@@ -39,7 +39,7 @@ export const DayCell = memo(function DayCell({
       role="radio"
       aria-checked={chosen}
       label={label.filter(Boolean).join(', ')}
-      onPress={unlessSwiped(() => onPress(day))}
+      onPress={() => unlessSwiped(onPress)(day)}
       style={styles.cell}
     >
       <DayNumber day={day} size="small" chosen={chosen} isToday={isToday} faint={outside} />
