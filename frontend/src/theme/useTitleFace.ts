@@ -1,5 +1,5 @@
 import type { ThemeFont } from '@porchlight/common/contracts/look';
-import { loadAsync } from 'expo-font';
+import { isLoaded, loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { fontFiles, interfaceFonts, themeFaces, type Face } from './fonts';
 import { faces } from './scales';
@@ -9,9 +9,11 @@ async function loadFace(face: Face): Promise<Face> {
   return face;
 }
 
-/** A font's title face. It is undefined at first, and later the last one stays until the next has loaded. */
+/** A font's title face. It is undefined until one has loaded, and later the last one stays until the next has. */
 export function useTitleFace(font: ThemeFont | undefined): Face | undefined {
-  const [face, setFace] = useState<Face>();
+  const [face, setFace] = useState(() =>
+    font && isLoaded(themeFaces[font].title) ? themeFaces[font].title : undefined,
+  );
   useEffect(() => {
     if (!font) return;
     let wanted = true;

@@ -1,13 +1,11 @@
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
 import { radius } from '../../theme/scales';
 
-export const DayDots = memo(function DayDots({ colours }: { colours: string[] }): ReactNode {
+export function DayDots({ colours }: { colours: string[] }): ReactNode {
   const palette = usePalette();
-  if (colours.length === 0) return null;
   return (
     <View style={styles.dots}>
       {colours.map((colour, place) => (
@@ -15,7 +13,7 @@ export const DayDots = memo(function DayDots({ colours }: { colours: string[] })
       ))}
     </View>
   );
-}, isEqual);
+}
 
 const styles = StyleSheet.create({
   dots: { flexDirection: 'row', gap: 3, marginTop: 2 },

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
 import { useWords } from '../../contexts/words';
@@ -28,6 +29,7 @@ export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): R
   const [month, setMonth] = useState(monthOf(openAt ?? chosen[0] ?? today));
   const mine = useMonth(month);
   useMonthsKeptAround(month);
+  const toggle = useLatestCallback(onToggle);
   const busy = mine.entries.filter((entry) => entry.busy && entry.kind !== 'option');
 
   return (
@@ -47,7 +49,7 @@ export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): R
                   chosen={chosen.includes(day)}
                   isToday={day === today}
                   disabled={day < earliest && !chosen.includes(day)}
-                  onPress={onToggle}
+                  onPress={toggle}
                 />
               ) : (
                 <View key={column} style={styles.blank} />

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
@@ -20,7 +21,15 @@ interface Props {
 const MOST_DOTS = 3;
 
 /** A day to choose, with a dot for each of its first few entries. */
-export function DottedDay({ day, entries, role, chosen, isToday, disabled, onPress }: Props): ReactNode {
+export const DottedDay = memo(function DottedDay({
+  day,
+  entries,
+  role,
+  chosen,
+  isToday,
+  disabled,
+  onPress,
+}: Props): ReactNode {
   return (
     <Touchable
       role={role}
@@ -31,10 +40,10 @@ export function DottedDay({ day, entries, role, chosen, isToday, disabled, onPre
       style={styles.day}
     >
       <DayNumber day={day} size="large" chosen={chosen} isToday={isToday} />
-      <DayDots colours={entries.slice(0, MOST_DOTS).map(({ colour }) => colour)} />
+      {entries.length > 0 && <DayDots colours={entries.slice(0, MOST_DOTS).map(({ colour }) => colour)} />}
     </Touchable>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   day: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', paddingTop: 1, borderRadius: radius.sm },

@@ -1,5 +1,6 @@
 import { photoRadiusOf } from '@porchlight/common/contracts/look';
 import { SECOND } from '@porchlight/common/durations';
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand';
 import type { Caret, ChosenPhoto, EditorEvent, SendCommand } from '../../device/editor';
 import { deleteDraft, listDrafts, saveDraft, type Draft } from '../../services/drafts';
@@ -74,7 +75,8 @@ export class DraftSession {
     } else if (event.type === 'written') {
       this.pageIsAhead = false;
       void this.change(event.changes);
-    } else if (event.type === 'caret') this.store.setState({ caret: event.caret });
+    } else if (event.type === 'caret' && !isEqual(event.caret, this.store.getState().caret))
+      this.store.setState({ caret: event.caret });
     else if (event.type === 'photoChosen') this.store.setState({ photo: event.photo });
     this.listeners.tell(event);
   };

@@ -1,6 +1,6 @@
 import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { lookOf } from '@porchlight/common/contracts/themes';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showToast } from '../../components/feedback';
 import { Screen } from '../../components/Screen';
@@ -21,9 +21,21 @@ import { Toolbar } from './tools/Toolbar';
 import { usePageDress } from './usePageDress';
 import { useSaveOnLeaving } from './useSaveOnLeaving';
 
-/** The open draft's screen, in the post's own theme. */
-export function Workbench(): ReactNode {
+/** Keeps the page informed. It follows the page's every load, which need not draw the screen again. */
+function PageUpkeep({ hidden }: { hidden: boolean }): ReactNode {
   const { t } = useWords();
+  usePageDress();
+  usePagePictures();
+  useSaveOnLeaving();
+  useStandingCommand({ type: 'setHidden', hidden });
+  usePageEvents(({ type }) => {
+    if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
+  });
+  return null;
+}
+
+/** The open draft's screen, in the post's own theme. */
+export const Workbench = memo(function Workbench(): ReactNode {
   const { Page } = useDevice().editor;
   const session = useDraftSession();
   const look = useEditing((state) => state.draft.look);
@@ -32,13 +44,6 @@ export function Workbench(): ReactNode {
   const [sheet, setSheet] = useState<'theme' | 'link'>();
   const [previewing, setPreviewing] = useState(false);
   const addPhotos = useAddPhotos();
-  usePageDress();
-  usePagePictures();
-  useSaveOnLeaving();
-  useStandingCommand({ type: 'setHidden', hidden: previewing });
-  usePageEvents(({ type }) => {
-    if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
-  });
 
   function open(next: typeof sheet): void {
     session.send({ type: 'blur' });
@@ -62,6 +67,7 @@ export function Workbench(): ReactNode {
           {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
         </View>
         {adjusting && <PhotoSheet />}
+        <PageUpkeep hidden={previewing} />
         <DetailSheets />
         <LinkSheet open={sheet === 'link'} onClose={() => setSheet(undefined)} />
         <ThemePickerSheet
@@ -74,6 +80,6 @@ export function Workbench(): ReactNode {
       </Screen>
     </PaletteProvider>
   );
-}
+});
 
 const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useSession } from '../../contexts/session';
 import { useDrafts } from '../../features/drafts/useDrafts';
 import { useEntry } from '../../services/calendar';
@@ -15,7 +15,7 @@ interface Opening {
 }
 
 /** Opens the stored draft that the address names, or else starts one: blank, from a post, or from a calendar entry. */
-export function useOpenedSession({ route, navigation }: ScreenProps<'PostEditor'>): Opening {
+export function useOpenedSession({ route }: ScreenProps<'PostEditor'>): Opening {
   const { groupId, draftId, postId = '' } = route.params;
   const { userId } = useSession();
   const [session, setSession] = useState<DraftSession>();
@@ -36,11 +36,6 @@ export function useOpenedSession({ route, navigation }: ScreenProps<'PostEditor'
 
   const draft = starting ? started() : stored;
   if (draft && !session) setSession(new DraftSession(userId, draft, !!stored));
-
-  // With the draft's id in the address, a reload comes back to it.
-  useEffect(() => {
-    if (session) navigation.setParams({ draftId: session.draft.id });
-  }, [navigation, session]);
 
   const { error, refetch } = drafts.data ? (postId ? post : entry) : drafts;
   return { data: session, error, refetch };

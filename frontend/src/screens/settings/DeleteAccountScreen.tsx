@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { confirm, showToast } from '../../components/feedback';
 import { Header } from '../../components/Header';
 import { InlineError } from '../../components/InlineError';
@@ -45,49 +46,51 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   return (
     <Screen>
       <Header title={t('account.title')} onBack={navigation.goBack} />
-      <ScrollBody>
-        <Text>{t('account.intro')}</Text>
-        {owned.length > 0 && (
-          <SettingsCard caption={t('account.owned.caption')} footnote={t('account.owned.note')}>
-            {owned.map(({ id, name, colour }) => (
-              <SettingsRow
-                key={id}
-                leading={<Avatar name={name} colour={colour} />}
-                label={name}
-                detail={t('account.owned.action')}
-                onPress={() => navigation.navigate(...toGroup(id, 'members'))}
-              />
-            ))}
+      <Deferred>
+        <ScrollBody>
+          <Text>{t('account.intro')}</Text>
+          {owned.length > 0 && (
+            <SettingsCard caption={t('account.owned.caption')} footnote={t('account.owned.note')}>
+              {owned.map(({ id, name, colour }) => (
+                <SettingsRow
+                  key={id}
+                  leading={<Avatar name={name} colour={colour} />}
+                  label={name}
+                  detail={t('account.owned.action')}
+                  onPress={() => navigation.navigate(...toGroup(id, 'members'))}
+                />
+              ))}
+            </SettingsCard>
+          )}
+          <SettingsCard caption={t('account.whatHappens')}>
+            <SettingsRow glyph={Eraser} label={t('account.goes.title')} detail={t('account.goes.text')} />
+            <SettingsRow
+              glyph={MessagesSquare}
+              label={t('account.stays.title')}
+              detail={t(`account.stays.${posts}`, { name: t('general.formerMember') })}
+            />
           </SettingsCard>
-        )}
-        <SettingsCard caption={t('account.whatHappens')}>
-          <SettingsRow glyph={Eraser} label={t('account.goes.title')} detail={t('account.goes.text')} />
-          <SettingsRow
-            glyph={MessagesSquare}
-            label={t('account.stays.title')}
-            detail={t(`account.stays.${posts}`, { name: t('general.formerMember') })}
+          <SettingsCard caption={t('account.before')}>
+            <ExportMyDataRow />
+            <SwitchRow
+              glyph={BookX}
+              label={t('account.postsToo.title')}
+              detail={t('account.postsToo.text')}
+              on={posts === 'delete'}
+              onChange={(on) => setPosts(on ? 'delete' : 'keep')}
+            />
+          </SettingsCard>
+          {renews && <Banner glyph={CreditCard} text={t('account.subscription')} />}
+          <InlineError error={deletion.error} />
+          <Button
+            look="danger"
+            label={t('account.action')}
+            disabled={owned.length > 0}
+            busy={deletion.isPending}
+            onPress={deleteIfSure}
           />
-        </SettingsCard>
-        <SettingsCard caption={t('account.before')}>
-          <ExportMyDataRow />
-          <SwitchRow
-            glyph={BookX}
-            label={t('account.postsToo.title')}
-            detail={t('account.postsToo.text')}
-            on={posts === 'delete'}
-            onChange={(on) => setPosts(on ? 'delete' : 'keep')}
-          />
-        </SettingsCard>
-        {renews && <Banner glyph={CreditCard} text={t('account.subscription')} />}
-        <InlineError error={deletion.error} />
-        <Button
-          look="danger"
-          label={t('account.action')}
-          disabled={owned.length > 0}
-          busy={deletion.isPending}
-          onPress={deleteIfSure}
-        />
-      </ScrollBody>
+        </ScrollBody>
+      </Deferred>
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ const ROOM_TO_PIN_SAMPLE = 520;
 export function ThemeForm(theme: ThemeToEdit): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
-  const { form, fields, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
+  const { form, fields, guard, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
   const [menuOpen, setMenuOpen] = useState(false);
   const [pinned, setPinned] = useState(true);
 
@@ -86,6 +86,7 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
           </ScrollBody>
         </Deferred>
       </View>
+      {guard}
       <MenuSheet
         open={menuOpen}
         onClose={() => setMenuOpen(false)}

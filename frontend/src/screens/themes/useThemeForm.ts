@@ -11,7 +11,7 @@ import { readHex } from '@porchlight/common/rules/themeColours';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -37,6 +37,7 @@ export interface ThemeToEdit {
 interface ThemeEditing {
   form: ThemeFormHandle;
   fields: ThemeFields;
+  guard: ReactNode;
   isNew: boolean;
   busy: boolean;
   error: unknown;
@@ -51,7 +52,7 @@ export function useThemeForm({ scope, themeId, start }: ThemeToEdit): ThemeEditi
   const [target, setTarget] = useState(() => ({ id: themeId ?? randomUUID(), isNew: !themeId }));
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { ...start, hex: start.colours.bg } });
   const { hex, ...fields } = form.watch();
-  const allowLeaving = useDiscardGuard(!isEqual(fields, start));
+  const [guard, allowLeaving] = useDiscardGuard(!isEqual(fields, start));
   const findRoom = useRoomForTheme();
   const saving = useSaveTheme();
   const deleting = useDeleteTheme();
@@ -99,6 +100,7 @@ export function useThemeForm({ scope, themeId, start }: ThemeToEdit): ThemeEditi
   return {
     form,
     fields,
+    guard,
     isNew: target.isNew,
     busy: saving.isPending || deleting.isPending,
     error: saving.error ?? deleting.error,

@@ -7,8 +7,11 @@ import type * as Core from '../../../features/editor/core';
 import type { EditorPageProps } from '../../editor';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
+let loadedCore: typeof Core | undefined;
+
 /** Tiptap is large, so it stays out of the first load. */
-export const loadCore = (): Promise<typeof Core> => import('../../../features/editor/core');
+export const loadCore = async (): Promise<typeof Core> =>
+  (loadedCore = await import('../../../features/editor/core'));
 
 const column: CSSProperties = {
   position: 'relative',
@@ -21,7 +24,7 @@ const column: CSSProperties = {
 export function BrowserEditorPage({ onReady, onEvent, children }: EditorPageProps): ReactNode {
   const { t } = useWords();
   const root = useRef<HTMLDivElement>(null);
-  const [core, setCore] = useState<typeof Core | 'loading' | 'failed'>('loading');
+  const [core, setCore] = useState<typeof Core | 'loading' | 'failed'>(loadedCore ?? 'loading');
   const announce = useEffectEvent(onReady);
   const pass = useEffectEvent(onEvent);
 

@@ -3,7 +3,8 @@ import type { EditorCommand, EditorEvent } from '../../../device/editor';
 import { element } from './dom';
 import { act, caretOf, setLink } from './formats';
 import { PageHead } from './PageHead';
-import { dressPage, pageStyles } from './pageStyles';
+import { addFont } from './pageFonts';
+import { dressPage } from './pageStyles';
 import { PhotoBoard } from './PhotoBoard';
 import { PhotoDesk } from './PhotoDesk';
 import { photoNode } from './photoNode';
@@ -16,7 +17,7 @@ type Opening = Extract<EditorCommand, { type: 'open' }>;
 
 /** One open post: joins the page's parts, and hands each command to the part that it is for. */
 export class EditorPage {
-  private readonly dom = element('div', 'post-page', element('style', '', pageStyles));
+  private readonly dom = element('div', 'post-page');
   private readonly closing = new AbortController();
   private readonly facts: PhotoFacts;
   private readonly reporter: Reporter;
@@ -116,12 +117,8 @@ export class EditorPage {
         dressPage(this.dom, command.dress);
         board.space = command.dress.space;
         return board.layOut(editor.state.doc);
-      case 'addFont': {
-        const { family, address, ...cut } = command.font;
-        const face = new FontFace(family, `url("${address}")`, { ...cut, display: 'swap' });
-        document.fonts.add(face);
-        return this.closing.signal.addEventListener('abort', () => document.fonts.delete(face));
-      }
+      case 'addFont':
+        return addFont(command.font);
       case 'setWords':
         this.dom.lang = command.words.language;
         this.dom.style.setProperty('--hint', JSON.stringify(command.words.bodyHint));

@@ -1,5 +1,9 @@
 import type { EditorEvent, SendCommand } from '../../../device/editor';
+import { element } from './dom';
 import { EditorPage } from './EditorPage';
+import { pageStyles } from './pageStyles';
+
+document.head.append(element('style', '', pageStyles));
 
 export interface MountedEditor {
   send: SendCommand;

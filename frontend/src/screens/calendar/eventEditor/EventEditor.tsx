@@ -41,7 +41,7 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
     defaultValues: initial,
   });
   const { field: when } = useController({ control, name: 'when' });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const [guard, allowLeaving] = useDiscardGuard(formState.isDirty);
   const { save, isPending, error } = useSaveEvent(initial, edited, (entry) => {
     allowLeaving();
     onSaved(entry);
@@ -101,6 +101,7 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
           {edited && <EventActions entry={edited} hasChanges={formState.isDirty} onDeleted={leaveDeleted} />}
         </Deferred>
       </ScrollBody>
+      {guard}
     </>
   );
 }

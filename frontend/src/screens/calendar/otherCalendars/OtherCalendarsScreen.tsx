@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Deferred } from '../../../components/Deferred';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -16,13 +17,15 @@ export function OtherCalendarsScreen({ navigation }: ScreenProps<'OtherCalendars
   return (
     <Screen>
       <Header title={t('events.otherCalendars')} onBack={navigation.goBack} />
-      <ScrollBody gap={space.lg}>
-        <ImportCard />
-        <ImportList />
-        <PhoneCalendarsCard />
-        <SubscriptionCard />
-        <ExportCard />
-      </ScrollBody>
+      <Deferred>
+        <ScrollBody gap={space.lg}>
+          <ImportCard />
+          <ImportList />
+          <PhoneCalendarsCard />
+          <SubscriptionCard />
+          <ExportCard />
+        </ScrollBody>
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { chatLimits } from '@porchlight/common/contracts/chat';
 import type { Poll } from '@porchlight/common/contracts/polls';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { Composer } from '../../../components/Composer';
 import { useSession } from '../../../contexts/session';
 import { useWords } from '../../../contexts/words';
@@ -23,7 +23,7 @@ interface Props {
 
 const politely = { cancelRefetch: false };
 
-export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
+export const Chat = memo(function Chat({ poll, messageId, onTyping }: Props): ReactNode {
   const { t } = useWords();
   const { userId } = useSession();
   const [soughtId, setSoughtId] = useState(messageId);
@@ -73,4 +73,4 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
       />
     </>
   );
-}
+});

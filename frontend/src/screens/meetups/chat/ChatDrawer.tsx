@@ -33,12 +33,18 @@ export function ChatDrawer({ isRaised, minHeight, onToggle, children }: Props): 
   const { t } = useWords();
   const styles = useStyles();
   const pull = useSharedValue(0);
-  const pulled = useAnimatedStyle(() => ({ marginTop: pull.get() }), [pull]);
+  // Sliding, unlike stretching, does not have the messages measured again in every frame.
+  const slide = useSharedValue(0);
+  const pulled = useAnimatedStyle(
+    () => ({ marginTop: pull.get(), transform: [{ translateY: slide.get() }] }),
+    [pull, slide],
+  );
   const draggedAt = useRef(0);
 
   function toggle(): void {
     const lastStretch = isRaised ? -PULL_TO_TOGGLE : PULL_TO_TOGGLE;
-    pull.set(withSequence(withTiming(lastStretch, { duration: 0 }), withTiming(0, SHEET_MOTION)));
+    pull.set(0);
+    slide.set(withSequence(withTiming(lastStretch, { duration: 0 }), withTiming(0, SHEET_MOTION)));
     onToggle();
   }
 

@@ -30,6 +30,7 @@ export function PlanFields(source: PlanSource): ReactNode {
   const {
     form: { control, formState },
     plan,
+    guard,
     saving,
     save,
   } = usePlanForm(source);
@@ -115,6 +116,7 @@ export function PlanFields(source: PlanSource): ReactNode {
           onPress={() => save(showFirst)}
         />
       </View>
+      {guard}
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { Poll } from '@porchlight/common/contracts/polls';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
 import { useCreatePoll, useUpdatePoll } from '../../../services/polls';
@@ -20,6 +20,7 @@ export interface PlanSource {
 interface PlanForm {
   form: UseFormReturn<Plan, unknown, Proposal>;
   plan: Plan;
+  guard: ReactNode;
   saving: { isPending: boolean; error: unknown };
   save(onFaults: (faults: FieldErrors<Plan>) => void): void;
 }
@@ -33,7 +34,7 @@ export function usePlanForm({ groupId, edited, model }: PlanSource): PlanForm {
     resolver: zodResolver(planSchema(edited)),
   });
   const plan = form.watch();
-  const allowLeaving = useDiscardGuard(!isEqual(plan, initial));
+  const [guard, allowLeaving] = useDiscardGuard(!isEqual(plan, initial));
   const creating = useCreatePoll();
   const updating = useUpdatePoll(pollId);
 
@@ -56,6 +57,7 @@ export function usePlanForm({ groupId, edited, model }: PlanSource): PlanForm {
   return {
     form,
     plan,
+    guard,
     saving: edited ? updating : creating,
     save: (onFaults) => void form.handleSubmit(submit, onFaults)(),
   };

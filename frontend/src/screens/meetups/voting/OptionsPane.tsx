@@ -2,7 +2,7 @@ import type { Answer, Poll, PollOption } from '@porchlight/common/contracts/poll
 import { clashesOf } from '@porchlight/common/rules/clash';
 import { confirmedOption, leadingOptions, takesVotes } from '@porchlight/common/rules/polls';
 import { useIsFetching } from '@tanstack/react-query';
-import { Fragment, useCallback, useState, type ReactNode } from 'react';
+import { Fragment, memo, useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { daysOfOption, useMySchedule } from '../../../features/meetups/useMySchedule';
 import { space } from '../../../theme/scales';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** The options, and my day around the focused one. */
-export function OptionsPane({ saved, fit }: Props): ReactNode {
+export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): ReactNode {
   const now = useNow();
   const { poll, pendingOptionIds } = useWithMyVotes(saved);
   const send = useSend(poll);
@@ -41,13 +41,14 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   const [focusedId, focusOn] = useState('');
   const focused = options.find(({ id }) => id === focusedId) ?? options[0];
   const { scroller, item } = useKeptInView(focusedId);
+  const isTight = fit === 'tight';
   const vote = useCallback(
     (optionId: string, answer: Answer) => {
       // Where my day scrolls with the options, moving it would pull the buttons from under the thumb.
-      if (fit !== 'tight') focusOn(optionId);
+      if (!isTight) focusOn(optionId);
       send({ kind: 'vote', optionId, answer });
     },
-    [fit, send],
+    [isTight, send],
   );
   if (!focused) return null;
 
@@ -91,7 +92,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
         {...scroller}
         keyboardShouldPersistTaps="handled"
         style={[styles.options, (fit === 'oneOption' || fit === 'none') && styles.away]}
-        contentContainerStyle={[styles.part, fit === 'tight' && styles.last]}
+        contentContainerStyle={[styles.part, isTight && styles.last]}
       >
         <PollNotice poll={poll} stage={stage} />
         <Voters poll={poll} isVoting={stage === 'voting'} />
@@ -100,7 +101,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
             <View ref={option === focused ? item : undefined} collapsable={false}>
               {cardOf(option)}
             </View>
-            {fit === 'tight' && option === focused && myDay}
+            {isTight && option === focused && myDay}
           </Fragment>
         ))}
       </ScrollView>
@@ -108,7 +109,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
       {fit === 'oneOption' && <View style={[styles.part, styles.pinned]}>{cardOf(focused)}</View>}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   options: { flexGrow: 0, flexShrink: 1 },
