@@ -8,9 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from './api';
-import { patchCache } from './patchCache';
+import { firstPages, patchCache } from './patchCache';
 import { patchPoll } from './pollCache';
-import { byCursor, firstPages, oldestFirst, type DataKey } from './queries';
+import { byCursor, oldestFirst, type DataKey } from './queries';
 
 type History = InfiniteData<MessagePage>;
 

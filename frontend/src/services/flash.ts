@@ -23,8 +23,8 @@ import { isMissing } from '../utils/faults';
 import { stopAll } from '../utils/listeners';
 import { noteServerTime, serverNow } from '../utils/serverClock';
 import { call } from './api';
-import { patchCache } from './patchCache';
-import { byCursor, fetchAllPages, firstPages, type DataKey } from './queries';
+import { firstPages, patchCache } from './patchCache';
+import { byCursor, fetchAllPages, type DataKey } from './queries';
 
 /** `photos` holds what has been fetched so far, newest first. */
 export type LoadedRoll = Roll & { photos: FlashPhoto[] };

@@ -1,6 +1,6 @@
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { firstPages } from './queries';
+import { firstPages } from './patchCache';
 
 /** The cache shares a small quota with drafts and the outbox, and Android reads no entry past 2 MB. */
 const MOST_BYTES = 1_900_000;

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { DataKey } from './queries';
 
 /**
@@ -18,3 +18,11 @@ export function patchCache<Data>(client: QueryClient, queryKey: DataKey, change:
     if (query.state.fetchStatus !== 'idle') query.promise?.then(apply, () => undefined);
   }
 }
+
+export const firstPages = <Part>(
+  { pages, pageParams }: InfiniteData<Part>,
+  count: number,
+): InfiniteData<Part> => ({
+  pages: pages.slice(0, count),
+  pageParams: pageParams.slice(0, count),
+});

@@ -60,14 +60,6 @@ export const allItems = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] =>
 /** For a list that is paged from its newest item. */
 export const oldestFirst = <Item>(list: InfiniteData<Page<Item>>): Item[] => allItems(list).reverse();
 
-export const firstPages = <Part>(
-  { pages, pageParams }: InfiniteData<Part>,
-  count: number,
-): InfiniteData<Part> => ({
-  pages: pages.slice(0, count),
-  pageParams: pageParams.slice(0, count),
-});
-
 /** Makes a change for `patchCache` out of a change to each page's items. */
 export const onEachPage =
   <Item>(change: (items: Item[]) => Item[]) =>
