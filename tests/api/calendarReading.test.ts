@@ -106,6 +106,22 @@ describe('times', () => {
   });
 });
 
+test.each([
+  ['no-break spaces', (file: string) => file.replaceAll(' ', '\u00A0')],
+  ['spaces at the ends of lines', (file: string) => file.replaceAll('\r\n', '  \r\n')],
+  ["a terminal's colour codes", (file: string) => file.replace(/SUMMARY.*/, '\x1B[31m$&\x1B[0m')],
+])('a copied file reads the same with %s', (_, spoil) => {
+  const file = calendarFile(
+    vevent(
+      'UID:a / SUMMARY:Choir / DTSTART;TZID=Pacific Standard Time:20270320T090000 / RRULE:FREQ=WEEKLY;COUNT=3',
+      'EXDATE:20270327T160000Z',
+    ),
+  ).replace(/;COUNT|0327T/g, '\r\n $&');
+  const { events } = read(file);
+  expect(events).toMatchObject([{ content: { title: 'Choir', recurrence: { count: 3 }, exceptions: [{}] } }]);
+  expect(read(spoil(file)).events).toEqual(events);
+});
+
 describe('series', () => {
   const mondays = (...more: string[]) =>
     vevent(

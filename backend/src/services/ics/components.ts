@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { importLimits, type SkipReason } from '@porchlight/common/contracts/calendarFiles';
 import ICAL from 'ical.js';
@@ -62,10 +63,11 @@ function textOf(file: Buffer): string {
   }
 }
 
+/** A file that was copied from a mail or a web page has no-break spaces at its folds. */
 function unfold(text: string): string[] {
   const lines: string[] = [];
   for (const [line] of text.matchAll(/[^\r\n]+/g)) {
-    if (/^[ \t]/.test(line) && lines.length > 0) lines[lines.length - 1] += line.slice(1);
+    if (/^[ \t\u00A0]/.test(line) && lines.length > 0) lines[lines.length - 1] += line.slice(1);
     else lines.push(line.trimStart());
   }
   return lines;
@@ -92,7 +94,7 @@ export function readCalendars(file: Buffer): Component[] {
   let events = 0;
   let lastText: Property | undefined;
 
-  for (const line of unfold(textOf(file))) {
+  for (const line of unfold(stripVTControlCharacters(textOf(file)))) {
     const [, edge, name = ''] =
       line.match(/^(BEGIN|END)\s*:\s*([\w-]+)\W*$/i)?.map((part) => part.toUpperCase()) ?? [];
     const current = open.at(-1) ?? root;

@@ -16,7 +16,8 @@ const stampForm = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d))?(?:\.\
 
 /** The value's own form says whether it is a date, since files often leave VALUE=DATE out. */
 export function readStamp(value: string, tzid?: string): Stamp {
-  const [start = '', periodEnd] = value.trim().split('/');
+  // A stray space before a fold lands in the middle of a date.
+  const [start = '', periodEnd] = value.replace(/\s/g, '').split('/');
   const [, year, month, day, hour, minute = '00', second = '00', utc] = start.match(stampForm) ?? [];
   const date = `${year}-${month}-${day}`;
   const wall = Date.parse(`${date}T${hour ?? '00'}:${minute}:${second}Z`);

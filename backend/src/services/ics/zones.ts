@@ -22,7 +22,8 @@ interface ClockChange {
   offset: number;
 }
 
-function zoneNamed(tzid: string): string | undefined {
+function zoneNamed(written: string): string | undefined {
+  const tzid = written.replace(/\s+/g, ' ');
   // Thunderbird and Evolution put a path before the name.
   const segments = tzid.split('/');
   const names = [
