@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { importLimits, MOST_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -47,6 +48,8 @@ export async function* importableFiles(context: Context, userId: string): AsyncG
       file = blank;
     }
     file = { text: file.text + event, events: file.events + 1, bytes: file.bytes + bytes };
+    // No reader sets the pace here, and one series can take seconds to write.
+    await setImmediate();
   }
   yield file.text + FILE_END;
 }

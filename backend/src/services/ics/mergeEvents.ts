@@ -62,20 +62,21 @@ async function supersede(merge: Merge, replacements: Replacement[]): Promise<voi
   );
 }
 
-/** An occurrence that comes alone changes the series that an earlier file brought, if there is one. */
-async function joinedItsSeries(
-  { tx, userId, report }: Merge,
+/** An occurrence that comes alone changes its series in `byUid`, if an earlier file brought that. */
+function joinedItsSeries(
+  byUid: Map<string, StoredEvent>,
   { partOf, content }: FileEvent,
-): Promise<boolean> {
+  report: ImportReport,
+): boolean {
   if (!partOf) return false;
-  const [series] = await loadEvents(tx, userId, eq(personalEvents.uid, partOf.uid));
+  const series = byUid.get(partOf.uid);
   const slot = series?.recurrence ? slotNamed(series, partOf.name) : undefined;
   if (!series || slot === undefined) return false;
   const changes = changesFrom(series, slot, content);
   if (isDeepStrictEqual(changes, currentAt(series, slot).changes ?? {})) {
     noteSkipped(report, 'unchanged', content.title);
   } else {
-    await saveEvents(tx, [withException(series, slot, changes)]);
+    byUid.set(series.uid, withException(series, slot, changes));
     report.updated++;
   }
   return true;
@@ -109,7 +110,7 @@ export async function mergeEvents(merge: Merge, incoming: FileEvent[]): Promise<
     userId,
     inArray(
       personalEvents.uid,
-      incoming.map(({ uid }) => uid),
+      incoming.flatMap(({ uid, partOf }) => (partOf ? [uid, partOf.uid] : uid)),
     ),
   );
   const byUid = new Map(existing.map((event) => [event.uid, event]));
@@ -130,13 +131,14 @@ export async function mergeEvents(merge: Merge, incoming: FileEvent[]): Promise<
       const next = { ...old, ...content, sourceHash: old.importId && hash, moves: [] };
       updated.push([old, next]);
       if (old.familyId) merge.replacedFamilies.set(old.familyId, next);
-    } else if (!(await joinedItsSeries(merge, event))) {
+    } else if (!joinedItsSeries(byUid, event, report)) {
       added.push({ ...freshEvent(content, userId), uid, importId, sourceHash: hash });
     }
   }
 
   const saved = [...added, ...updated.map(([, next]) => next)];
-  await saveEvents(tx, saved);
+  const joined = [...byUid.values()].filter((series) => !existing.includes(series));
+  await saveEvents(tx, [...saved, ...joined]);
   await carryLinks(merge, updated);
   await absorbOccurrences(merge, saved);
   report.added += added.length;
