@@ -14,9 +14,15 @@ async function feed(
   mtime: Date,
   closed: AbortSignal,
 ): Promise<void> {
+  // The library keeps what each entry was added with until the end, so that must not be the entry's own stream.
+  let source: Readable;
+  const current = (give: (error: null, stream: Readable) => void): void => give(null, source);
   for await (const { path, content, compress } of entries) {
-    const source = typeof content === 'string' ? Readable.from(Buffer.from(content)) : content;
-    zip.addReadStream(addAbortSignal(closed, source), path, { mtime, compress });
+    source = addAbortSignal(
+      closed,
+      typeof content === 'string' ? Readable.from(Buffer.from(content)) : content,
+    );
+    zip.addReadStreamLazy(path, { mtime, compress }, current);
     await finished(source);
   }
   zip.end();

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile } from 'node:fs/promises';
+import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
+
+/** With one chunk for each turn of the event loop, many uploads at once leave it and the thread pool to others. */
+const oneAtATime = pLimit(1);
 
 /** Parks arriving bytes on disk while `work` runs. The file has no name, so not even a crash leaves it behind. */
 export async function withSpooled<Result>(
@@ -12,7 +16,7 @@ export async function withSpooled<Result>(
   const file = await open(path, 'wx+', 0o600);
   try {
     await unlink(path);
-    await writeFile(file, chunks);
+    for await (const chunk of chunks) await oneAtATime(() => file.appendFile(chunk));
     return await work(async () => {
       const { size } = await file.stat();
       return (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
