@@ -41,6 +41,7 @@ const schema = z.object({
   SENTRY_DSN: z.url({ protocol: /^https?$/, error: "must be a Sentry project's DSN" }).optional(),
   READS_PER_MINUTE: count(60_000),
   WRITES_PER_MINUTE: count(3000),
+  PHOTO_GB_PER_USER: z.coerce.number('must be a number above 0').positive().default(20),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
     .default('info'),

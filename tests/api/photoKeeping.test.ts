@@ -3,11 +3,13 @@ import { createLog } from '@porchlight/backend/log';
 import { readSettings } from '@porchlight/backend/settings';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { mediaApi } from '@porchlight/common/contracts/media';
+import { postsApi } from '@porchlight/common/contracts/posts';
 import { DAY, HOUR } from '@porchlight/common/durations';
 import { afterEach, expect, test, vi } from 'vitest';
 import type { Person } from '../support/person';
 import { makePhoto, photoForm, storedFiles, uploadPhoto } from '../support/photos';
 import { bodyOf, photoNode, publish } from '../support/posts';
+import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile({ log: createLog('silent') });
@@ -140,6 +142,27 @@ test('uploads that nothing uses go after 30 days, and an old draft can send its 
   expect(await statuses()).toEqual([200, 404, 404]);
   await send(mo, { id: unused.id });
   expect(await statuses()).toEqual([200, 200, 404]);
+});
+
+test("lasting photos stop at one person's allowance, also in a rush, until room is made", async () => {
+  vi.spyOn(server.context.settings, 'PHOTO_GB_PER_USER', 'get').mockReturnValue(0.0005);
+  const jo = await server.signUp('Jo');
+  const { id: groupId } = await jo.gather('Darkroom', stranger);
+  const before = await storedFiles(server);
+  const ids = Array.from({ length: 4 }, () => randomUUID());
+  const statuses = await Promise.all(ids.map(async (id) => (await send(jo, { groupId, id })).status));
+  expect(statuses.toSorted()).toEqual([201, 201, 409, 409]);
+  expect(await storedFiles(server)).toHaveLength(before.length + 4);
+
+  const flash = await uploadPhoto(jo, groupId, 'flash');
+  const full = refusal(409, 'photoStorageFull');
+  expect(await jo.attempt(flashApi.keep, { params: { id: flash.id }, body: {} })).toMatchObject(full);
+  expect(await send(jo, { groupId, purpose: 'avatar' })).toMatchObject(full);
+  expect((await send(stranger, { groupId })).status).toBe(201);
+
+  const post = await publish(jo, groupId, { body: bodyOf(photoNode(ids[statuses.indexOf(201)])) });
+  await jo.call(postsApi.remove, { params: post });
+  expect((await send(jo, { groupId })).status).toBe(201);
 });
 
 test('photos need a folder, or all of the S3 settings', () => {

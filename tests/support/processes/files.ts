@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { fileName, widthsOf } from '@porchlight/backend/services/media/files';
+import { fileName, sizesOf } from '@porchlight/backend/services/media/files';
 import type { Site } from './site';
 
 export const IN_STEP = { missing: [], orphaned: [] };
@@ -8,7 +8,7 @@ export const IN_STEP = { missing: [], orphaned: [] };
 export async function auditFiles({ db, settings }: Site) {
   const { rows } = await db.query('select storage_key, width from media');
   const recorded = rows.flatMap(({ storage_key, width }) =>
-    (['full', ...widthsOf(width)] as const).map((size) => fileName(storage_key, size)),
+    sizesOf(width).map((size) => fileName(storage_key, size)),
   );
   const entries = await readdir(settings.MEDIA_DIR, { recursive: true, withFileTypes: true });
   const stored = entries.filter((entry) => entry.isFile()).map(({ name }) => name);

@@ -7,7 +7,7 @@ import { withOwnConnection, type Queries } from '../../database/connect';
 import { pathInFolder } from '../../gateways/folderStorage';
 import type { MediaStorage } from '../../gateways/mediaStorage';
 import { media } from '../../models/media';
-import { fileName, widthsOf } from '../media/files';
+import { fileName, sizesOf } from '../media/files';
 import { takeBackupLock } from './lock';
 import { pgDump } from './pgDump';
 
@@ -26,9 +26,7 @@ const dumpRecords = (db: Queries, databaseUrl: string, file: string): Promise<st
       const { rows } = await tx.execute<{ snapshot: string }>(sql`select pg_export_snapshot() as snapshot`);
       await pgDump(databaseUrl, ['--format=custom', `--snapshot=${rows[0]?.snapshot}`, `--file=${file}`]);
       const photos = await tx.select({ key: media.storageKey, width: media.width }).from(media);
-      return photos.flatMap(({ key, width }) =>
-        (['full', ...widthsOf(width)] as const).map((size) => fileName(key, size)),
-      );
+      return photos.flatMap(({ key, width }) => sizesOf(width).map((size) => fileName(key, size)));
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

@@ -11,7 +11,7 @@ import { media } from '../../models/media';
 import { admit, type Right } from '../access';
 import { announceChange } from '../announce';
 import { recordHappening } from '../happenings';
-import { fileName, widthsOf } from '../media/files';
+import { fileName, sizesOf } from '../media/files';
 import { findRepeat, storePhoto, type Destination } from '../media/store';
 import { inTurn } from '../media/turns';
 import { found } from '../refusal';
@@ -75,7 +75,7 @@ export async function keepFlashPhoto(
     const repeat = await findRepeat(context.db, destination);
     if (repeat) return repeat;
     const files = await Promise.all(
-      (['full', ...widthsOf(width)] as const).map(async (size) => ({
+      sizesOf(width).map(async (size) => ({
         size,
         bytes: await buffer(found(await context.gateways.storage.open(fileName(storageKey, size)))),
       })),

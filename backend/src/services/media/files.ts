@@ -20,6 +20,8 @@ export const fullSizeName = (storageKey: string): string => fileName(storageKey,
 export const widthsOf = (photoWidth: number): Exclude<Size, 'full'>[] =>
   photoWidths.filter((_, index) => (photoWidths[index - 1] ?? 0) < photoWidth);
 
+export const sizesOf = (photoWidth: number): Size[] => ['full', ...widthsOf(photoWidth)];
+
 export function sizeToServe(photoWidth: number, wanted: number | undefined): Size {
   if (wanted === undefined) return 'full';
   return photoWidths.find((width) => width >= Math.min(wanted, photoWidth)) ?? 'full';

@@ -6,8 +6,9 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { memberships } from '../../models/groups';
 import { discardedFiles, media } from '../../models/media';
-import { membershipOf } from '../groups/membership';
+import { lockUser, membershipOf } from '../groups/membership';
 import { found, Refusal } from '../refusal';
+import { holdToAllowance } from './allowance';
 import { fileName, removeFiles, type Prints } from './files';
 
 const TIME_TO_CLAIM = 30 * MINUTE;
@@ -59,11 +60,13 @@ export async function storePhoto(
   { files, format, ...shape }: Prints,
   alongside?: (tx: Queries, now: Date) => Promise<void>,
 ): Promise<StoredMedia> {
-  const { db, clock, gateways } = context;
+  const { db, clock, gateways, settings } = context;
+  const { groupId, uploaderId, purpose } = destination;
   const storageKey = randomUUID();
   const fullSize = files.find(({ size }) => size === 'full');
 
   async function record(tx: Queries): Promise<StoredMedia | undefined> {
+    await lockUser(tx, uploaderId);
     const createdAt = clock.now();
     const { rowCount } = await tx
       .insert(media)
@@ -71,8 +74,9 @@ export async function storePhoto(
       .onConflictDoNothing();
     if (!rowCount) return found(await findRepeat(tx, destination));
     // An upload takes long enough for its sender to be removed meanwhile.
-    const isMember = await tx.$count(memberships, membershipOf(destination.groupId, destination.uploaderId));
+    const isMember = await tx.$count(memberships, membershipOf(groupId, uploaderId));
     if (!isMember) throw new Refusal(404, 'notFound');
+    if (purpose !== 'flash') await holdToAllowance(tx, uploaderId, settings.PHOTO_GB_PER_USER);
     await claimFiles(tx, storageKey);
     await alongside?.(tx, createdAt);
     return undefined;

@@ -17,5 +17,6 @@ export const errors = {
   photoDamaged: "That photo is damaged or cut short, so it can't be opened.",
   photoTooLarge: 'That photo is larger than {{limit, number}} MB.',
   photoTooManyPixels: 'That photo has more than {{limit, number}} megapixels, the most for its format.',
+  photoStorageFull: 'Your photos fill your {{limit, number}} GB. Remove some from your posts to make room.',
   photoNotOnDevice: 'This photo is no longer on this device. Remove it and add it again.',
 };

@@ -22,5 +22,7 @@ export const errors = {
   photoDamaged: 'Esa foto está dañada o incompleta y no se puede abrir.',
   photoTooLarge: 'Esa foto pesa más de {{limit, number}} MB.',
   photoTooManyPixels: 'Esa foto supera los {{limit, number}} megapíxeles, el máximo para su formato.',
+  photoStorageFull:
+    'Tus fotos ya ocupan tus {{limit, number}} GB. Quita algunas de tus entradas para hacer sitio.',
   photoNotOnDevice: 'Esta foto ya no está en este dispositivo. Quítala y añádela de nuevo.',
 };

@@ -15,5 +15,7 @@ export const errors = {
   photoDamaged: 'この写真は壊れているか途中で切れているため、開けません。',
   photoTooLarge: 'この写真は{{limit, number}} MBを超えています。',
   photoTooManyPixels: 'この写真は、この形式の上限である{{limit, number}}メガピクセルを超えています。',
+  photoStorageFull:
+    '写真が上限の{{limit, number}} GBに達しました。投稿から写真を削除して、空きを作ってください。',
   photoNotOnDevice: 'この写真はもうこの端末にありません。削除して、もう一度追加してください。',
 };

@@ -14,5 +14,7 @@ export const errors = {
   photoDamaged: '사진이 손상되었거나 중간에 잘려서 열 수 없어요.',
   photoTooLarge: '사진이 {{limit, number}}MB를 넘어요.',
   photoTooManyPixels: '사진이 이 형식의 한도인 {{limit, number}}메가픽셀을 넘어요.',
+  photoStorageFull:
+    '사진이 한도인 {{limit, number}}GB를 모두 채웠어요. 글에서 사진을 일부 삭제해 공간을 확보해 주세요.',
   photoNotOnDevice: '이 사진은 더 이상 기기에 없어요. 삭제한 뒤 다시 추가해 주세요.',
 };

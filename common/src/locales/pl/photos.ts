@@ -24,5 +24,7 @@ export const errors = {
   photoDamaged: 'To zdjęcie jest uszkodzone lub niepełne i nie da się go otworzyć.',
   photoTooLarge: 'To zdjęcie ma ponad {{limit, number}} MB.',
   photoTooManyPixels: 'To zdjęcie ma ponad {{limit, number}} Mpx, a to limit dla tego formatu.',
+  photoStorageFull:
+    'Twoje zdjęcia zajmują już całe {{limit, number}} GB. Usuń kilka ze swoich wpisów, aby zwolnić miejsce.',
   photoNotOnDevice: 'Tego zdjęcia nie ma już na urządzeniu. Usuń je i dodaj ponownie.',
 };
