@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../theme/scales';
+import { stylePer } from '../theme/stylePer';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -9,12 +10,11 @@ interface Props extends ViewProps {
   spread?: boolean;
 }
 
+const gapOf = stylePer((columnGap: number) => ({ columnGap }));
+
 export function Row({ gap = space.sm, wrap, spread, style, ...rest }: Props): ReactNode {
   return (
-    <View
-      {...rest}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, { columnGap: gap }, style]}
-    />
+    <View {...rest} style={[styles.row, wrap && styles.wrap, spread && styles.spread, gapOf(gap), style]} />
   );
 }
 

@@ -39,15 +39,20 @@ input {
 [aria-disabled='true'] {
   cursor: default;
 }
-/* Covered screens are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
+/* Covered screens and months are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
 [aria-hidden='true'] main {
   content-visibility: hidden;
 }
-[aria-hidden='true'] nav {
+[aria-hidden='true'] nav,
+[aria-hidden='true'][role='radiogroup'] {
   visibility: hidden;
 }
 @supports not (content-visibility: hidden) {
   [aria-hidden='true'] main {
     visibility: hidden;
   }
+}
+/* Hiding its overflow would make a scrolling box of each bar in a month, which doubles the painting. */
+[role='radiogroup'] [aria-hidden='true'] > [dir='auto'] {
+  overflow: clip;
 }

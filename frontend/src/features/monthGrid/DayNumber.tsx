@@ -50,10 +50,14 @@ const useStyles = themedStyles((palette) => ({
     textAlign: 'center',
     borderWidth: RING,
     borderColor: 'transparent',
-    overflow: 'hidden',
   },
   faint: { color: palette.muted },
   today: { fontFamily: faces.bold, color: palette.accent, borderColor: palette.accent },
-  chosen: { fontFamily: faces.bold, color: palette.ground, backgroundColor: palette.text },
-  chosenToday: { color: palette.onAccent, backgroundColor: palette.accent },
+  chosen: {
+    fontFamily: faces.bold,
+    color: palette.ground,
+    backgroundColor: palette.text,
+    overflow: 'hidden',
+  },
+  chosenToday: { color: palette.onAccent, backgroundColor: palette.accent, overflow: 'hidden' },
 }));

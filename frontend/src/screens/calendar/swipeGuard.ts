@@ -8,7 +8,7 @@ export function noteSwipeEnd(): void {
 
 /** Wraps what a tap does inside a `Swipeable`. */
 export const unlessSwiped =
-  <Value>(act: (value: Value) => void) =>
+  <Value = void>(act: (value: Value) => void) =>
   (value: Value): void => {
     if (!swipeIsEnding) act(value);
   };

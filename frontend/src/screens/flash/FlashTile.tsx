@@ -48,27 +48,29 @@ export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
     >
       <Photo fleeting mediaId={photo.mediaId} placeholder={photo.placeholder} width={width} height={height} />
       {selected && <View style={styles.ring} />}
-      <Row gap={4} style={styles.top}>
-        {isSaved && (
-          <Row gap={2} style={styles.pill}>
-            <Icon glyph={Download} size={13} colour={overPhoto.ink} />
-            <Icon glyph={Check} size={13} colour={overPhoto.ink} />
-          </Row>
-        )}
-        {photo.commentCount > 0 && !isSelecting && (
-          <Row gap={3} style={styles.pill}>
-            <Icon glyph={MessageCircle} size={13} colour={overPhoto.ink} />
-            <Text kind="tag" style={styles.pillText}>
-              {photo.commentCount}
-            </Text>
-          </Row>
-        )}
-        {isSelecting && (
-          <View style={[styles.disc, styles.tick, selected && styles.ticked]}>
-            {selected && <Icon glyph={Check} size={15} tone="onAccent" />}
-          </View>
-        )}
-      </Row>
+      {(isSaved || isSelecting || photo.commentCount > 0) && (
+        <Row gap={4} style={styles.top}>
+          {isSaved && (
+            <Row gap={2} style={styles.pill}>
+              <Icon glyph={Download} size={13} colour={overPhoto.ink} />
+              <Icon glyph={Check} size={13} colour={overPhoto.ink} />
+            </Row>
+          )}
+          {photo.commentCount > 0 && !isSelecting && (
+            <Row gap={3} style={styles.pill}>
+              <Icon glyph={MessageCircle} size={13} colour={overPhoto.ink} />
+              <Text kind="tag" style={styles.pillText}>
+                {photo.commentCount}
+              </Text>
+            </Row>
+          )}
+          {isSelecting && (
+            <View style={[styles.disc, styles.tick, selected && styles.ticked]}>
+              {selected && <Icon glyph={Check} size={15} tone="onAccent" />}
+            </View>
+          )}
+        </Row>
+      )}
       <View style={styles.bottom}>
         <Row style={styles.pill}>
           <Text kind="tag" selectable={false} style={styles.pillText}>

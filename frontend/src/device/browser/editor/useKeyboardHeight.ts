@@ -1,11 +1,4 @@
-import { useSyncExternalStore } from 'react';
-
-function subscribe(notify: () => void): () => void {
-  const stop = new AbortController();
-  visualViewport?.addEventListener('resize', notify, { signal: stop.signal });
-  visualViewport?.addEventListener('scroll', notify, { signal: stop.signal });
-  return () => stop.abort();
-}
+import { useEffect, useState } from 'react';
 
 function coveredHeight(): number {
   if (visualViewport?.scale !== 1) return 0;
@@ -13,4 +6,14 @@ function coveredHeight(): number {
 }
 
 /** A phone's browser lays its keyboard over the page, and tells only the visual viewport. */
-export const useKeyboardHeight = (): number => useSyncExternalStore(subscribe, coveredHeight);
+export function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const stop = new AbortController();
+    // Asking has the page laid out, so it is done only when the viewport moves.
+    for (const type of ['resize', 'scroll'])
+      visualViewport?.addEventListener(type, () => setHeight(coveredHeight()), { signal: stop.signal });
+    return () => stop.abort();
+  }, []);
+  return height;
+}

@@ -1,6 +1,7 @@
 import { HOUR } from '@porchlight/common/durations';
-import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { themedStyles } from '../../../contexts/palette';
 import { fillsDay } from '../../../features/calendarEntries/entryWords';
 import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
@@ -47,11 +48,17 @@ export function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const open = useOpenEntry(onWrite);
 
   const scroller = useRef<ScrollView>(null);
-  const [gridHeight, setGridHeight] = useState(0);
-  const scrollToOpening = useEffectEvent(() =>
+  const gridHeight = useRef(0);
+  const scrollToOpening = useLatestCallback(() =>
     scroller.current?.scrollTo({ y: openingHour(day, timed, now) * hourHeight, animated: false }),
   );
-  useLayoutEffect(() => void scrollToOpening(), [day, month.known, gridHeight]);
+  useLayoutEffect(() => void scrollToOpening(), [scrollToOpening, day, month.known]);
+
+  function noteHeight(height: number): void {
+    if (!height || height === gridHeight.current) return;
+    gridHeight.current = height;
+    scrollToOpening();
+  }
 
   return (
     <>
@@ -70,7 +77,7 @@ export function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
       </View>
       <ScrollView
         ref={scroller}
-        onContentSizeChange={(_, height) => height > 0 && setGridHeight(Math.round(height))}
+        onContentSizeChange={(_, height) => noteHeight(Math.round(height))}
         contentContainerStyle={styles.hours}
       >
         <Swipeable onSwipe={onStep}>

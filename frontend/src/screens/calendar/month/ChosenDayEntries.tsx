@@ -9,10 +9,11 @@ import { useWords } from '../../../contexts/words';
 import { EntryRow } from '../../../features/calendarEntries/EntryRow';
 import { factsOnDay } from '../../../features/calendarEntries/entryWords';
 import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
-import type { CalendarMonth } from '../../../services/calendar';
+import { useMonth } from '../../../services/calendar';
 import { space } from '../../../theme/scales';
+import { usePainted } from '../../../utils/afterPaint';
 import { dayOf, useDates } from '../../../utils/dates';
-import { onDay } from '../../../utils/days';
+import { monthOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/words';
 import { HiddenByFilters } from '../HiddenByFilters';
@@ -22,22 +23,21 @@ import { useOpenEntry } from '../useOpenEntry';
 
 interface Props {
   day: string;
-  month: CalendarMonth;
   now: number;
   onWrite(entry: ShownEntry): void;
 }
 
-export const ChosenDayEntries = memo(function ChosenDayEntries({
-  day,
-  month,
-  now,
-  onWrite,
-}: Props): ReactNode {
+/** As many as show below the grid on a phone. */
+const FIRST_ROWS = 4;
+
+export const ChosenDayEntries = memo(function ChosenDayEntries({ day, now, onWrite }: Props): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();
   const open = useOpenEntry(onWrite);
+  const month = useMonth(monthOf(day));
+  const isPainted = usePainted(day) === day;
   const all = onDay(month.entries, day);
   const shown = all.filter(useFilters());
   return (
@@ -45,7 +45,7 @@ export const ChosenDayEntries = memo(function ChosenDayEntries({
       <Caption style={styles.caption}>
         {joinFacts(day === dayOf(now) && t('general.today'), dates.longDay(day))}
       </Caption>
-      {shown.map((entry, place) => (
+      {(isPainted ? shown : shown.slice(0, FIRST_ROWS)).map((entry, place) => (
         <EntryRow
           key={place}
           entry={entry}

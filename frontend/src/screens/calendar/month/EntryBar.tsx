@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { faces, radius } from '../../../theme/scales';
+import { stylePer } from '../../../theme/stylePer';
 
 interface Props {
   title: string;
@@ -27,7 +28,7 @@ export const EntryBar = memo(function EntryBar({
   begunBefore,
   goesOn,
 }: Props): ReactNode {
-  const place = [tops[lane], lefts[column], rights[7 - column - length]];
+  const place = [inLane(lane), daysBefore(column), daysAfter(7 - column - length)];
   return (
     <Text
       numberOfLines={1}
@@ -39,12 +40,9 @@ export const EntryBar = memo(function EntryBar({
   );
 });
 
-// A month has dozens of bars, and styles made ahead cost far less to apply than inline ones.
-const scaleOf = (styleAt: (step: number) => TextStyle): TextStyle[] =>
-  Array.from({ length: 7 }, (_, step) => StyleSheet.create({ style: styleAt(step) }).style);
-const tops = scaleOf((lane) => ({ top: topOfLane(lane) }));
-const lefts = scaleOf((days) => ({ left: `${(days * 100) / 7}%` }));
-const rights = scaleOf((days) => ({ right: `${(days * 100) / 7}%` }));
+const inLane = stylePer((lane: number) => ({ top: topOfLane(lane) }));
+const daysBefore = stylePer((days: number): TextStyle => ({ left: `${(days * 100) / 7}%` }));
+const daysAfter = stylePer((days: number): TextStyle => ({ right: `${(days * 100) / 7}%` }));
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,17 +1,17 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../../contexts/device';
 import { WeekdayLetters } from '../../../features/monthGrid/WeekdayLetters';
-import { useMonth } from '../../../services/calendar';
 import { TOUCH_SIZE } from '../../../theme/scales';
-import { monthOf, weeksOf } from '../../../utils/days';
+import { usePainted } from '../../../utils/afterPaint';
+import { addMonths, canShow, monthOf } from '../../../utils/days';
 import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { Swipeable } from '../Swipeable';
 import { TODAY_BUTTON_ROOM } from '../TodayButton';
-import { useFilters } from '../useFilters';
 import { ChosenDayEntries } from './ChosenDayEntries';
-import { WeekRow } from './WeekRow';
+import { MonthGrid } from './MonthGrid';
 
 interface Props {
   day: string;
@@ -23,42 +23,43 @@ interface Props {
 /** The window heights from which one more lane of bars still leaves room for the chosen day below. */
 const LANE_THRESHOLDS = [0, 700, 920];
 
+/** Three grids take the months in turn. Those either side are drawn ahead, so a step has only to show one. */
+function useGrids(month: string): [grid: number, month: string][] {
+  // A browser styles all of a screen again on coming back to it.
+  const painted = usePainted(useIsFocused() && month);
+  const ready = painted ? [-1, 0, 1].map((step) => addMonths(painted, step)).filter(canShow) : [];
+  return [...new Map([...ready, month].map((one) => [Number(one.slice(5)) % 3, one]))].sort(
+    ([a], [b]) => a - b,
+  );
+}
+
 export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
   const { width, height } = useWindowDimensions();
   const now = useNow();
-  const month = monthOf(day);
-  const mine = useMonth(month);
-  const passes = useFilters();
-  const entries = useMemo(() => mine.entries.filter(passes), [mine.entries, passes]);
-  const weeks = useMemo(() => weeksOf(month, firstWeekday), [month, firstWeekday]);
+  const grids = useGrids(monthOf(day));
   // The grid answers first, and the list below follows it.
-  const listed = useDeferredValue(useMemo(() => ({ day, month: mine }), [day, mine]));
+  const listed = useDeferredValue(day);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Swipeable onSwipe={onStep}>
-        <View
-          role="radiogroup"
-          style={{ paddingHorizontal: Math.max(0, Math.min(12, (width - 7 * TOUCH_SIZE) / 2)) }}
-        >
+        <View style={{ marginHorizontal: Math.max(0, Math.min(12, (width - 7 * TOUCH_SIZE) / 2)) }}>
           <WeekdayLetters firstWeekday={firstWeekday} />
-          {weeks.map((week, row) => (
-            // Keys are places, so another month redraws these views instead of making new ones.
-            <WeekRow
-              key={row}
-              week={week}
+          {grids.map(([grid, month]) => (
+            <MonthGrid
+              key={grid}
               month={month}
-              entries={entries}
+              firstWeekday={firstWeekday}
+              chosen={month === monthOf(day) ? day : undefined}
               lanes={LANE_THRESHOLDS.filter((least) => height >= least).length}
-              chosen={week.includes(day) ? day : undefined}
               now={now}
               onChoose={onChoose}
             />
           ))}
         </View>
       </Swipeable>
-      <ChosenDayEntries {...listed} now={now} onWrite={onWrite} />
+      <ChosenDayEntries day={listed} now={now} onWrite={onWrite} />
     </ScrollView>
   );
 }
