@@ -34,7 +34,7 @@ async function bundleOnce(name: string, ...programs: string[]) {
     bundle: true,
     platform: 'node',
     format: 'esm',
-    external: ['sharp', 'heic-decode', 'typescript'],
+    external: ['sharp', 'typescript'],
     plugins: [keepPaths],
     banner: { js: `const require = (await import('node:module')).createRequire(import.meta.url);` },
     minifyWhitespace: true,
