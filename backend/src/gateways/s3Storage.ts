@@ -6,7 +6,7 @@ import type { MediaStorage } from './mediaStorage';
 
 const LONGEST_REQUEST = 2 * MINUTE;
 
-export interface Bucket {
+interface Bucket {
   endpoint: string;
   bucket: string;
   region: string;

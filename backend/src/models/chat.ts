@@ -1,5 +1,5 @@
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, shelvedWords, tsvector } from './columns';
+import { belongsTo, instant, primaryId, shelvedWords, tsvector } from './columns';
 import { profiles } from './groups';
 import { polls } from './polls';
 import { users } from './users';
@@ -10,9 +10,7 @@ export const chatMessages = pgTable(
     id: primaryId(),
     /** Orders messages that share a millisecond. */
     sequence: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
-    pollId: uuid()
-      .notNull()
-      .references(() => polls.id, { onDelete: 'cascade' }),
+    pollId: belongsTo(polls),
     /** The poll's group, repeated for search. */
     groupId: uuid().notNull(),
     profileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
@@ -32,12 +30,8 @@ export const chatMessages = pgTable(
 export const pollReads = pgTable(
   'poll_reads',
   {
-    pollId: uuid()
-      .notNull()
-      .references(() => polls.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    pollId: belongsTo(polls),
+    userId: belongsTo(users),
     lastSequence: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.pollId, table.userId] }), index().on(table.userId)],

@@ -1,9 +1,15 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { customType, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { customType, timestamp, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
 /* eslint-disable @typescript-eslint/explicit-module-boundary-types -- Drizzle infers each table from its builders. */
 
 export const primaryId = () => uuid().primaryKey().defaultRandom();
+
+/** The id of a row that takes this one along when it goes. */
+export const belongsTo = (parent: { id: AnyPgColumn }) =>
+  uuid()
+    .notNull()
+    .references(() => parent.id, { onDelete: 'cascade' });
 
 /** Milliseconds, as in JavaScript, so that a cursor names a row exactly. No default: time comes from the clock. */
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });

@@ -11,20 +11,15 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { belongsTo, instant, primaryId } from './columns';
 import type { Changes, Deletion, Move, Recurrence } from './eventShapes';
 import { users } from './users';
 
 const milliseconds = () => bigint({ mode: 'number' }).notNull();
 
-const owner = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
-
 export const calendarImports = pgTable(
   'calendar_imports',
-  { id: primaryId(), userId: owner(), name: text().notNull(), createdAt: instant().notNull() },
+  { id: primaryId(), userId: belongsTo(users), name: text().notNull(), createdAt: instant().notNull() },
   (table) => [index().on(table.userId, table.createdAt, table.id)],
 );
 
@@ -32,7 +27,7 @@ export const personalEvents = pgTable(
   'personal_events',
   {
     id: primaryId(),
-    userId: owner(),
+    userId: belongsTo(users),
     uid: text().notNull(),
     familyId: uuid(),
     importId: uuid().references(() => calendarImports.id, { onDelete: 'cascade' }),
@@ -67,9 +62,7 @@ export const personalEvents = pgTable(
 export const eventExceptions = pgTable(
   'event_exceptions',
   {
-    eventId: uuid()
-      .notNull()
-      .references(() => personalEvents.id, { onDelete: 'cascade' }),
+    eventId: belongsTo(personalEvents),
     slot: milliseconds(),
     changes: jsonb().$type<Changes>(),
     /** Covers both where the occurrence would have been and where it went. */
@@ -83,7 +76,7 @@ export const eventDeletions = pgTable(
   'event_deletions',
   {
     id: primaryId(),
-    userId: owner(),
+    userId: belongsTo(users),
     deletion: jsonb().$type<Deletion>().notNull(),
     expiresAt: instant().notNull(),
   },
@@ -91,7 +84,7 @@ export const eventDeletions = pgTable(
 );
 
 export const calendarSubscriptions = pgTable('calendar_subscriptions', {
-  userId: owner().primaryKey(),
+  userId: belongsTo(users).primaryKey(),
   secretHash: text().notNull().unique('calendar_subscriptions_secret_unique'),
   createdAt: instant().notNull(),
 });

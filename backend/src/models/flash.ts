@@ -1,5 +1,5 @@
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { belongsTo, instant, primaryId } from './columns';
 import { groups, profiles } from './groups';
 import { media } from './media';
 import { users } from './users';
@@ -8,12 +8,8 @@ export const flashPhotos = pgTable(
   'flash_photos',
   {
     id: primaryId(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    uploaderProfileId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    groupId: belongsTo(groups),
+    uploaderProfileId: belongsTo(profiles),
     mediaId: uuid()
       .notNull()
       .unique('flash_photos_media_id_unique')
@@ -31,9 +27,7 @@ export const flashPhotos = pgTable(
 export const monthlyQuotas = pgTable(
   'monthly_quotas',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(users),
     /** YYYY-MM, in UTC. */
     month: text().notNull(),
     count: integer().notNull(),
@@ -45,12 +39,8 @@ export const monthlyQuotas = pgTable(
 export const flashReads = pgTable(
   'flash_reads',
   {
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    groupId: belongsTo(groups),
+    userId: belongsTo(users),
     seenAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
 
 export const groups = pgTable(
@@ -23,12 +23,8 @@ export const profiles = pgTable(
   'profiles',
   {
     id: primaryId(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    groupId: belongsTo(groups),
+    userId: belongsTo(users),
     nickname: text().notNull(),
     avatarMediaId: uuid(),
     /** Its user removed it. What it wrote keeps its name. */
@@ -45,17 +41,11 @@ export const profiles = pgTable(
 export const memberships = pgTable(
   'memberships',
   {
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    groupId: belongsTo(groups),
+    userId: belongsTo(users),
     role: text({ enum: ['owner', 'member'] }).notNull(),
     /** Stands in for the active profile while the user has no premium. */
-    firstProfileId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    firstProfileId: belongsTo(profiles),
     activeProfileId: uuid()
       .notNull()
       .references(() => profiles.id),

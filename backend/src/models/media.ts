@@ -1,7 +1,7 @@
 import { mediaPurposes } from '@porchlight/common/contracts/media';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { belongsTo, instant, primaryId } from './columns';
 import { groups } from './groups';
 import { users } from './users';
 
@@ -9,9 +9,7 @@ export const media = pgTable(
   'media',
   {
     id: primaryId(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
+    groupId: belongsTo(groups),
     uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
     purpose: text({ enum: mediaPurposes }).notNull(),
     /** Names this photo's files. The server makes it, so no client-made id can reach another's files. */

@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { belongsTo, instant, primaryId } from './columns';
 import { memberships, profiles } from './groups';
 import { polls } from './polls';
 import { posts } from './posts';
@@ -66,9 +66,7 @@ export const notificationBatches = pgTable(
 export const kindsOff = pgTable(
   'notification_kinds_off',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(users),
     kind: text().$type<NotificationKind>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.kind] })],

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, shelvedWords, tsvector } from './columns';
+import { belongsTo, instant, primaryId, shelvedWords, tsvector } from './columns';
 import { groups, profiles } from './groups';
 import { users } from './users';
 
@@ -8,9 +8,7 @@ export const polls = pgTable(
   'polls',
   {
     id: primaryId(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
+    groupId: belongsTo(groups),
     creatorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     title: text().notNull(),
     state: text({ enum: ['open', 'confirmed', 'cancelled'] })
@@ -41,9 +39,7 @@ export const pollOptions = pgTable(
   'poll_options',
   {
     id: primaryId(),
-    pollId: uuid()
-      .notNull()
-      .references(() => polls.id, { onDelete: 'cascade' }),
+    pollId: belongsTo(polls),
     /** The poll's group, repeated so that one index finds a group's meetups by date. */
     groupId: uuid().notNull(),
     start: instant().notNull(),
@@ -56,15 +52,9 @@ export const pollOptions = pgTable(
 export const votes = pgTable(
   'votes',
   {
-    pollId: uuid()
-      .notNull()
-      .references(() => polls.id, { onDelete: 'cascade' }),
-    optionId: uuid()
-      .notNull()
-      .references(() => pollOptions.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    pollId: belongsTo(polls),
+    optionId: belongsTo(pollOptions),
+    userId: belongsTo(users),
     answer: text({ enum: ['yes', 'maybe', 'no'] }).notNull(),
     updatedAt: instant().notNull(),
   },

@@ -3,7 +3,7 @@ import type { PostBody } from '@porchlight/common/contracts/postBody';
 import type { PostLink, PostSummary } from '@porchlight/common/contracts/posts';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, shelvedWords, tsvector } from './columns';
+import { belongsTo, instant, primaryId, shelvedWords, tsvector } from './columns';
 import { groups, profiles } from './groups';
 import { media } from './media';
 import { users } from './users';
@@ -12,9 +12,7 @@ export const posts = pgTable(
   'posts',
   {
     id: primaryId(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
+    groupId: belongsTo(groups),
     authorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     title: text().notNull(),
     /** The day that the post is about. */
@@ -54,12 +52,8 @@ export const postPhotos = pgTable(
   'post_photos',
   {
     id: primaryId(),
-    postId: uuid()
-      .notNull()
-      .references(() => posts.id, { onDelete: 'cascade' }),
-    mediaId: uuid()
-      .notNull()
-      .references(() => media.id, { onDelete: 'cascade' }),
+    postId: belongsTo(posts),
+    mediaId: belongsTo(media),
     size: text({ enum: ['small', 'medium', 'full'] }).notNull(),
     cornerRadius: integer().notNull(),
     caption: text().notNull().default(''),
@@ -71,12 +65,8 @@ export const postPhotos = pgTable(
 export const postReads = pgTable(
   'post_reads',
   {
-    postId: uuid()
-      .notNull()
-      .references(() => posts.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    postId: belongsTo(posts),
+    userId: belongsTo(users),
   },
   (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
 );
@@ -85,13 +75,9 @@ export const postReads = pgTable(
 export const postHearts = pgTable(
   'post_hearts',
   {
-    postId: uuid()
-      .notNull()
-      .references(() => posts.id, { onDelete: 'cascade' }),
+    postId: belongsTo(posts),
     userId: uuid().notNull(),
-    profileId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    profileId: belongsTo(profiles),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.profileId)],

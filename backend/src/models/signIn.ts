@@ -1,6 +1,6 @@
 import type { Language } from '@porchlight/common/locales/languages';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
 
 /** One mail's link and code. Using either removes the row. */
@@ -23,9 +23,7 @@ export const sessions = pgTable(
   {
     id: primaryId(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(users),
     createdAt: instant().notNull(),
     renewedAt: instant().notNull(),
     expiresAt: instant().notNull(),

@@ -1,6 +1,6 @@
 import type { CornerStyle, ThemeColours, ThemeFont } from '@porchlight/common/contracts/look';
-import { index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { index, json, pgTable, text } from 'drizzle-orm/pg-core';
+import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
 
 /** Custom themes. The built-in ones are in the source. */
@@ -8,9 +8,7 @@ export const themes = pgTable(
   'themes',
   {
     id: primaryId(),
-    ownerUserId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerUserId: belongsTo(users),
     scope: text({ enum: ['blog', 'app'] }).notNull(),
     name: text().notNull(),
     colours: json().$type<ThemeColours>().notNull(),

@@ -21,7 +21,7 @@ import { themes } from '../models/themes';
 import { users } from '../models/users';
 import { requirePremium } from './access';
 import { announceChange } from './announce';
-import { lockUser } from './groups/membership';
+import { lockUser } from './lockUser';
 import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from './paging';
 import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';

@@ -13,7 +13,7 @@ import { pgDump } from './pgDump';
 
 const COPIED_AT_ONCE = 4;
 
-export interface BackupReport {
+interface BackupReport {
   files: number;
   /** Files that a record points to and the storage has lost. */
   missing: string[];

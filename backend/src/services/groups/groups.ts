@@ -12,12 +12,13 @@ import { preparedRows } from '../../database/preparedRows';
 import { groups, memberships } from '../../models/groups';
 import { admit } from '../access';
 import { announceChange } from '../announce';
+import { lockUser } from '../lockUser';
 import type { Outgoing } from '../outgoing';
 import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { asMember, groupColumns } from './asMember';
 import { newInviteCode } from './inviteCodes';
-import { addMembership, announceDeparture, lockGroup, lockUser } from './membership';
+import { addMembership, announceDeparture, lockGroup } from './membership';
 
 const groupOfMember = preparedRows('group_of_member', (db) =>
   asMember(

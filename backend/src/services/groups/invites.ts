@@ -7,13 +7,14 @@ import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
 import { refundAttempt, spendAttempt, type Allowance } from '../attempts';
 import { recordHappening } from '../happenings';
+import { lockUser } from '../lockUser';
 import type { Outgoing } from '../outgoing';
 import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { memberCount } from './asMember';
 import { getGroup, updateGroup } from './groups';
 import { newInviteCode } from './inviteCodes';
-import { addMembership, lockGroup, lockUser, membershipOf } from './membership';
+import { addMembership, lockGroup, membershipOf } from './membership';
 import { profileInUse } from './profileInUse';
 
 const missesPerUser: Allowance = { name: 'invite user', attempts: 20, within: 15 * MINUTE };

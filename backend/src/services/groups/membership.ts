@@ -3,7 +3,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { groups, memberships, profiles } from '../../models/groups';
 import { polls, votes } from '../../models/polls';
-import { users } from '../../models/users';
+import type { users } from '../../models/users';
 import { announceChange } from '../announce';
 import { found, Refusal } from '../refusal';
 import { wordsIn } from '../translator';
@@ -13,12 +13,6 @@ type GroupRow = typeof groups.$inferSelect;
 
 export const membershipOf = (groupId: string, userId: string): SQL | undefined =>
   and(eq(memberships.groupId, groupId), eq(memberships.userId, userId));
-
-/** Makes one user's joins take turns. Take it before a group's lock. */
-export async function lockUser(tx: Queries, userId: string): Promise<UserRow> {
-  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
-  return found(user);
-}
 
 /** Makes changes to a group's members, owner and code take turns. Posts and chat do not wait for it. */
 export async function lockGroup(tx: Queries, groupId: string): Promise<GroupRow | undefined> {

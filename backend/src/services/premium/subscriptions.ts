@@ -6,7 +6,7 @@ import { prepared } from '../../database/prepared';
 import { subscriptions, type Subscription } from '../../models/subscriptions';
 import { users } from '../../models/users';
 import { announceChange } from '../announce';
-import { lockUser } from '../groups/membership';
+import { lockUser } from '../lockUser';
 import { found } from '../refusal';
 import { nextReview, standingOf, type Standing } from './standing';
 

@@ -38,7 +38,7 @@ const LONGEST_WORD = 40;
 
 export const endsInsideWord = (text: string): boolean => wordEnd.test(text);
 
-export interface Lexeme {
+interface Lexeme {
   text: string;
   /** A word of a spaced script, which a query may match by its start. */
   isWord: boolean;
