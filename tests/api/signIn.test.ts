@@ -217,6 +217,22 @@ describe('sessions', () => {
     expect(await Promise.all([laptop, tablet, friend].map(statusOf))).toEqual([401, 401, 200]);
   });
 
+  test('requests that arrive together are each answered as their own user', async () => {
+    const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+    const answers = await Promise.all(
+      [ana.token, 'wrong', mo.token, ana.token, 'stale'].map((token) =>
+        server.app.inject({ url: '/me', headers: { authorization: `Bearer ${token}` } }),
+      ),
+    );
+    expect(answers.map((answer) => answer.json().id ?? answer.statusCode)).toEqual([
+      ana.id,
+      401,
+      mo.id,
+      ana.id,
+      401,
+    ]);
+  });
+
   test('a session lasts 90 days from its last use, and is then cleared away', async () => {
     const [regular, absent] = [await signIn(), await signIn()];
     await mailed();

@@ -2,9 +2,12 @@ import { pollsApi, type NewPoll, type Poll } from '@porchlight/common/contracts/
 import { DAY } from '@porchlight/common/durations';
 import type { Person } from './person';
 
+/** Read once, so that a test which runs through midnight keeps its days. */
+const startedAt = Date.now();
+
 /** An option at 18:00 UTC, some days from today. */
 export const optionIn = (days: number, place = "Kai's place") => ({
-  start: `${new Date(Date.now() + days * DAY).toISOString().slice(0, 10)}T18:00:00.000Z`,
+  start: `${new Date(startedAt + days * DAY).toISOString().slice(0, 10)}T18:00:00.000Z`,
   durationMin: 180,
   place,
 });
