@@ -56,7 +56,7 @@ export function SheetPanel({
   return (
     <PaletteProvider value={useAppPalette()}>
       <View
-        // For a rule in index.html. React Native's types lack this prop.
+        // For a rule in page.css. React Native's types lack this prop.
         {...{ dataSet: { sheetRoom: '' } }}
         style={[StyleSheet.absoluteFill, styles.room]}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}

@@ -16,7 +16,7 @@ import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
 import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import type { Routes } from '../utils/routes';
 import { NotFoundScreen } from './NotFoundScreen';
-import { stackOptions } from './stackOptions';
+import { stackProps } from './stackProps';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
@@ -24,7 +24,7 @@ const Stack = createStackNavigator<Routes>();
 /** The tabs, and the screens that cover them. */
 export const RootStack = memo(function RootStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator {...stackProps}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="Poll" component={PollScreen} />

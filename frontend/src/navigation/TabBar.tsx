@@ -2,8 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -20,39 +21,54 @@ const tabs = {
   Settings: { word: 'settings', glyph: undefined },
 } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export const TAB_HEIGHT = 60;
+
+export interface TabBarProps {
+  state: BottomTabBarProps['state'];
+  navigation: Pick<BottomTabBarProps['navigation'], 'emit' | 'navigate'>;
+}
+
+interface TabProps extends Pick<TabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
+  current: boolean;
+}
+
+const Tab = memo(function Tab({ routeKey, name, current, navigation }: TabProps): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
-  const myName = useMe().data?.displayName ?? '';
+  const { word, glyph } = tabs[name as keyof TabRoutes];
+  function open(): void {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!current) navigation.navigate(name);
+  }
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Touchable
+      role="tab"
+      label={t(`general.tabs.${word}`)}
+      aria-selected={current}
+      onPress={open}
+      style={styles.tab}
+    >
+      <View style={[styles.halo, current && styles.current]}>
+        {glyph ? <Icon glyph={glyph} size={26} tone={current ? 'accent' : 'muted'} /> : <MyAvatar />}
+      </View>
+    </Touchable>
+  );
+});
+
+function MyAvatar(): ReactNode {
+  return <Avatar name={useMe().data?.displayName ?? ''} />;
+}
+
+export function TabBar({ state, navigation }: TabBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
-          const { word, glyph } = tabs[name as keyof TabRoutes];
-          const current = index === state.index;
-          const open = (): void => {
-            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            if (!current) navigation.navigate(name);
-          };
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              label={t(`general.tabs.${word}`)}
-              aria-selected={current}
-              onPress={open}
-              style={styles.tab}
-            >
-              <View style={[styles.halo, current && styles.current]}>
-                {glyph ? (
-                  <Icon glyph={glyph} size={26} tone={current ? 'accent' : 'muted'} />
-                ) : (
-                  <Avatar name={myName} />
-                )}
-              </View>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab key={key} routeKey={key} name={name} current={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );
@@ -66,7 +82,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.ground,
   },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH },
-  tab: { flex: 1, height: 60, alignItems: 'center', justifyContent: 'center' },
+  tab: { flex: 1, height: TAB_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   halo: { width: 60, height: 42, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
   current: { backgroundColor: palette.accentWash },
 }));

@@ -40,15 +40,14 @@ input {
   cursor: default;
 }
 /* Covered screens and months are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
-[aria-hidden='true'] main {
+[data-scene][aria-hidden='true'] {
   content-visibility: hidden;
 }
-[aria-hidden='true'] nav,
 [aria-hidden='true'][role='radiogroup'] {
   visibility: hidden;
 }
 @supports not (content-visibility: hidden) {
-  [aria-hidden='true'] main {
+  [data-scene][aria-hidden='true'] {
     visibility: hidden;
   }
 }
