@@ -5,6 +5,8 @@ export const signInPath = (token: string): string => `/app/sign-in#token=${token
 export const invitePath = (inviteCode: string): string => `/app/join#code=${inviteCode}`;
 
 export const signInTokenIn = (link: string): string | undefined => link.match(/#token=([\w-]+)/)?.[1];
+/** The path of a link to a screen. Sign-in and invite links have none. */
+export const screenPathIn = (link: string): string | undefined => link.match(/\/app\/[^#]+$/)?.[0];
 export const inviteCodeIn = (link: string): string | undefined =>
   link.match(/(?:#|%23)code(?:=|%3D)([a-z\d]+)/i)?.[1]?.toUpperCase();
 

@@ -18,6 +18,7 @@ import { usePurchaseCatchUp } from '../services/premium';
 import { useStoredSavedMarks } from '../services/savedPhotos';
 import { useLiveUpdates } from '../services/socket/useLiveUpdates';
 import { useUploadQueue } from '../services/uploads';
+import { useInterruptedLink } from './useInterruptedLink';
 import { usePurgeOfLeftGroups } from './usePurgeOfLeftGroups';
 
 /** What runs for a signed-in user, whichever screen is open. */
@@ -25,6 +26,7 @@ export function BackgroundWork(): ReactNode {
   useLiveUpdates();
   useRefusalNotices();
   usePush();
+  useInterruptedLink();
   useAppThemeSync();
   usePurchaseCatchUp();
 

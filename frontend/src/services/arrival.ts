@@ -1,4 +1,4 @@
-import { inviteCodeIn, signInTokenIn } from '@porchlight/common/rules/links';
+import { inviteCodeIn, screenPathIn, signInTokenIn } from '@porchlight/common/rules/links';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCallback } from 'react';
 import { create } from 'zustand';
@@ -8,6 +8,8 @@ import { useDevice } from '../contexts/device';
 interface Arrival {
   signInToken?: string;
   inviteCode?: string;
+  /** The screen that was wanted before a sign-in link took its place. */
+  interruptedPath?: string;
 }
 
 /** What a link brought that has not been dealt with. An invite waits through sign-in and restarts. */
@@ -20,8 +22,17 @@ export const useArrival = create<Arrival>()(
   }),
 );
 
+let latestLink = '';
+
+export const linkedScreenPath = (): string | undefined => screenPathIn(latestLink);
+
+export function forgetLatestLink(): void {
+  latestLink = '';
+}
+
 export function noteLink(link: string): void {
   const [signInToken, inviteCode] = [signInTokenIn(link), inviteCodeIn(link)];
+  latestLink = link;
   if (signInToken) useArrival.setState({ signInToken });
   if (inviteCode) useArrival.setState({ inviteCode });
 }

@@ -7,7 +7,8 @@ import { InlineError } from '../../components/InlineError';
 import { Spinner } from '../../components/Spinner';
 import { useDevice } from '../../contexts/device';
 import { useWords } from '../../contexts/words';
-import { useDropArrival } from '../../services/arrival';
+import { useArrival, useDropArrival } from '../../services/arrival';
+import { useAwaitedMail } from '../../services/awaitedMail';
 import { signIn, useLinkPreview } from '../../services/signIn';
 import { statusOf } from '../../utils/faults';
 import { Porch } from './Porch';
@@ -31,6 +32,7 @@ export function LinkScreen({ token, occupant }: Props): ReactNode {
       if (occupant && !(await occupant.agreesToLeave())) return;
       const signedIn = await signIn.verify({ token });
       await occupant?.leave();
+      useArrival.setState({ interruptedPath: useAwaitedMail.getState().mail?.screenPath });
       await enter(signedIn);
       drop();
     },

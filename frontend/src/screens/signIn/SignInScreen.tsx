@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '../../contexts/device';
 import { readStoredSession, useSessionState } from '../../contexts/session';
+import { awaitMail, stopAwaitingMail, useAwaitedMail } from '../../services/awaitedMail';
 import { onAppReturn } from '../../utils/appState';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -8,18 +9,23 @@ import { EmailStep } from './EmailStep';
 export function SignInScreen(): ReactNode {
   const { tokenVault } = useDevice();
   const { begin } = useSessionState();
-  const [{ email, isSent }, setMail] = useState({ email: '', isSent: false });
+  const { mail } = useAwaitedMail();
+  const [earlierEmail, setEarlierEmail] = useState('');
 
   // In a browser the mailed link opens another tab. This one follows when its user comes back.
   useEffect(
     () =>
       onAppReturn(async () => {
         const session = await readStoredSession(tokenVault).catch(() => null);
-        if (session) await begin(session);
+        if (session) await begin(session).then(stopAwaitingMail);
       }),
     [tokenVault, begin],
   );
 
-  if (isSent) return <CodeStep email={email} onBack={() => setMail({ email, isSent: false })} />;
-  return <EmailStep email={email} onSent={(address) => setMail({ email: address, isSent: true })} />;
+  if (!mail) return <EmailStep email={earlierEmail} onSent={awaitMail} />;
+  const changeAddress = (): void => {
+    setEarlierEmail(mail.email);
+    stopAwaitingMail();
+  };
+  return <CodeStep email={mail.email} onBack={changeAddress} />;
 }
