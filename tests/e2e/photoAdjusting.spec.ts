@@ -188,4 +188,11 @@ test('the editor and the post view agree within a pixel at 320, 390 and 430 wide
       }
     });
   }
+
+  await test.step('the chosen photo stays in view when those above it change size', async () => {
+    await named(writing, 'Print 6').click();
+    await editorOn(writing).button('All full, square').click();
+    await expect(writing.getByText('All photos restyled')).toBeVisible();
+    await expect(named(writing, 'Print 6')).toBeInViewport();
+  });
 });

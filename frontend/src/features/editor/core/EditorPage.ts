@@ -76,8 +76,10 @@ export class EditorPage {
   private listen(): void {
     const { editor, reporter } = this;
     const { signal } = this.closing;
-    editor.on('update', () => {
+    editor.on('update', ({ transaction }) => {
       this.board.layOut(editor.state.doc);
+      // A change that only the photo rules made, as after an upload, leaves the writer's place alone.
+      if (transaction.docChanged) this.board.revealAgain();
       reporter.noteChange('body');
       reporter.noteChange('photoStyle');
     });

@@ -31,6 +31,7 @@ export class PhotoBoard {
   private readonly nearness: IntersectionObserver;
   private notes: Record<string, UploadNote> = {};
   private words?: PageWords;
+  private revealed?: { mediaId: string; coveredHeight: number };
   space?: PhotoSpace;
 
   constructor(
@@ -102,6 +103,7 @@ export class PhotoBoard {
 
   ring(chosenId: string | undefined): void {
     this.views.forEach((view, mediaId) => view.dom.classList.toggle('chosen', mediaId === chosenId));
+    if (chosenId !== this.revealed?.mediaId) this.revealed = undefined;
     if (!chosenId) this.scroller.style.removeProperty('--covered');
   }
 
@@ -111,6 +113,7 @@ export class PhotoBoard {
 
   reveal(mediaId: string, coveredHeight: number): void {
     const { scroller } = this;
+    this.revealed = { mediaId, coveredHeight };
     scroller.style.setProperty('--covered', `${coveredHeight}px`);
     const figure = this.views.get(mediaId)?.dom.getBoundingClientRect();
     if (!figure) return;
@@ -121,6 +124,11 @@ export class PhotoBoard {
       top: top - Math.max(REVEAL_MARGIN, (room - figure.height) / 2),
       behavior: matchMedia('(prefers-reduced-motion: reduce)').matches ? 'instant' : 'smooth',
     });
+  }
+
+  /** Restyling the photos above the chosen one can carry it off the screen. */
+  revealAgain(): void {
+    if (this.revealed) this.reveal(this.revealed.mediaId, this.revealed.coveredHeight);
   }
 
   destroy(): void {
