@@ -81,7 +81,7 @@ export const words = {
     leave: 'Leave group',
     leaveTitle: 'Leave {{name}}?',
     leaveMessage:
-      "Your posts and messages stay. Your votes in open polls stop counting. You'll need an invite to come back.",
+      "Your posts and messages stay. Your votes stop counting. You'll need an invite to come back.",
     draftsLeft_one: "You have {{count}} unpublished draft here, which you won't be able to open.",
     draftsLeft_other: "You have {{count}} unpublished drafts here, which you won't be able to open.",
     pickHeir: 'Who takes over?',

@@ -86,7 +86,7 @@ export const words = {
     leave: 'Salir del grupo',
     leaveTitle: '¿Salir de {{name}}?',
     leaveMessage:
-      'Tus entradas y mensajes se quedan. Tus votos en encuestas abiertas dejan de contar. Para volver necesitarás una invitación.',
+      'Tus entradas y mensajes se quedan. Tus votos dejan de contar. Para volver necesitarás una invitación.',
     draftsLeft_one: 'Tienes aquí {{count}} borrador sin publicar que ya no podrás abrir.',
     draftsLeft_many: 'Tienes aquí {{count}} borradores sin publicar que ya no podrás abrir.',
     draftsLeft_other: 'Tienes aquí {{count}} borradores sin publicar que ya no podrás abrir.',

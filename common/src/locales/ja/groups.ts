@@ -76,8 +76,7 @@ export const words = {
     edit: '名前と色',
     leave: 'グループを退出',
     leaveTitle: '「{{name}}」を退出しますか？',
-    leaveMessage:
-      '投稿とメッセージは残ります。受付中の投票への回答は取り消されます。戻るには招待が必要です。',
+    leaveMessage: '投稿とメッセージは残ります。投票への回答は集計されなくなります。戻るには招待が必要です。',
     draftsLeft_other: 'このグループの未公開の下書き{{count}}件は開けなくなります。',
     pickHeir: '誰に引き継ぎますか？',
     heir: '{{name}} がオーナーになります。',

@@ -76,7 +76,7 @@ export const words = {
     edit: '이름과 색상',
     leave: '그룹 나가기',
     leaveTitle: '{{name}} 그룹에서 나갈까요?',
-    leaveMessage: '내 글과 메시지는 남고, 진행 중인 투표의 표는 빠져요. 돌아오려면 초대가 필요해요.',
+    leaveMessage: '내 글과 메시지는 남고, 내 표는 집계에서 빠져요. 돌아오려면 초대가 필요해요.',
     draftsLeft_other: '이 그룹에 게시하지 않은 임시 글 {{count}}개를 더 이상 열 수 없어요.',
     pickHeir: '누구에게 넘길까요?',
     heir: '{{name}} 님이 그룹장이 돼요.',

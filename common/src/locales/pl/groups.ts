@@ -89,7 +89,7 @@ export const words = {
     leave: 'Opuść grupę',
     leaveTitle: 'Opuścić grupę {{name}}?',
     leaveMessage:
-      'Twoje wpisy i wiadomości zostaną. Głosy w otwartych ankietach przestaną się liczyć. Do powrotu potrzebne będzie zaproszenie.',
+      'Twoje wpisy i wiadomości zostaną. Głosy przestaną się liczyć. Do powrotu potrzebne będzie zaproszenie.',
     draftsLeft_one: 'Masz tu {{count}} nieopublikowany szkic, którego już nie otworzysz.',
     draftsLeft_few: 'Masz tu {{count}} nieopublikowane szkice, których już nie otworzysz.',
     draftsLeft_many: 'Masz tu {{count}} nieopublikowanych szkiców, których już nie otworzysz.',
