@@ -5,7 +5,6 @@ import { startTestServer } from '../../support/server';
 import makeTemplateDatabase from '../../support/templateDatabase';
 
 const dropTemplate = await makeTemplateDatabase();
-let demo: ReturnType<typeof seedDemo> | undefined;
 const server = await startTestServer({
   extend(app, context, standIns) {
     addDevRoutes(app, context, standIns);
@@ -14,7 +13,7 @@ const server = await startTestServer({
       return server.signUp(name, fields);
     });
     app.post('/test/demo', { config: { open: true } }, async () => {
-      const { accounts, groups, pollIds, postIds } = await (demo ??= seedDemo(context, 'Europe/Berlin'));
+      const { accounts, groups, pollIds, postIds } = await demo;
       return { accounts, groups, pollIds, postIds };
     });
     app.post('/test/sign-in-mail', { config: { open: true } }, ({ body }) =>
@@ -24,8 +23,12 @@ const server = await startTestServer({
   },
 });
 
+// It is acted out while Jest is still loading React Native.
+const demo = seedDemo(server.context, 'Europe/Berlin');
+
 process.send!(server.url);
 process.once('disconnect', async () => {
+  await demo;
   await server.stop();
   await dropTemplate();
   process.exit(0);
