@@ -35,6 +35,7 @@ test('the keyboard, Back, reload and deep links work as on any site', async ({ s
   await test.step('a sheet takes the focus and gives it back', async () => {
     await tabTo(button('New group'));
     await press('Space');
+    await expect(dialog.getByLabel('Group name')).toBeFocused();
     await tabTo(dialog.getByRole('radio', { name: 'Teal' }));
     await press('ArrowRight');
     await press('ArrowRight');
@@ -52,9 +53,11 @@ test('the keyboard, Back, reload and deep links work as on any site', async ({ s
     await press('Enter');
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('Board game night');
     await expect(page.getByRole('main')).toBeFocused();
-    const reachable = await page.locator('[aria-hidden=true] [tabindex="0"]').evaluateAll((controls) =>
-      controls.map((control) => (control.focus(), control === document.activeElement)),
-    );
+    const reachable = await page
+      .locator('[aria-hidden=true] [tabindex="0"]')
+      .evaluateAll((controls) =>
+        controls.map((control) => (control.focus(), control === document.activeElement)),
+      );
     expect(new Set(reachable)).toEqual(new Set([false]));
     await tabTo(page.getByRole('radio', { name: 'Maybe' }).first());
     await press('Space');

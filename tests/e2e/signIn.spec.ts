@@ -35,6 +35,7 @@ test('check 1: a new user signs in by code, sees the empty Groups tab and create
   await page.getByRole('radio', { name: 'Violet' }).click();
   await tap(page, 'Create group');
   await expect(page.getByText('Just you · you are Mo')).toBeVisible();
+  await expect(page.getByRole('main')).toBeFocused();
   await tap(page, 'Back');
   await expect(page.getByRole('button', { name: 'Lake crew' })).toHaveCSS(
     'background-color',
@@ -73,6 +74,24 @@ test('an invite survives signing in by a link that a scanner opened first, in an
 
   await tap(first, 'Continue in this browser');
   await expect(first.getByRole('alert')).toHaveText('This link has expired or was already used.');
+});
+
+test('waiting for the mail survives a reload, and its link leads on to the screen that was wanted', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const { id } = await mo.gather('Lake crew');
+  const page = await open(null, `groups/${id}/blog`);
+  await askForMail(page, mo.email);
+  await page.reload();
+  await expect(page.getByLabel('Code from the email')).toBeVisible();
+
+  await page.goto(`sign-in#token=${signInMailTo(server.inbox, mo.email).token}`);
+  await tap(page, 'Continue in this browser');
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`${id}/blog$`));
+  expect(await page.evaluate(() => localStorage.getItem('awaitedMail'))).not.toContain(mo.email);
 });
 
 test("another account's link warns of unsent work, then clears the first user from the device", async ({

@@ -16,6 +16,8 @@ export interface SheetPanelProps {
   title: string;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
+  /** Called once the panel has slid in. A field can take the focus only then, or a browser scrolls it out of place. */
+  onUp?(): void;
   /** Called once the panel has slid away. */
   onClose(): void;
   /** The height of the panel's content, for keeping something in view above it. */
@@ -43,6 +45,7 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
 export function SheetPanel({
   title,
   actions,
+  onUp,
   onClose,
   onHeight,
   gap = 12,
@@ -72,6 +75,7 @@ export function SheetPanel({
           animationConfigs={SHEET_MOTION}
           handleComponent={Handle}
           backgroundComponent={Ground}
+          onChange={(index) => index === 0 && onUp?.()}
           onClose={onClose}
         >
           {/* The library's own scroll view mismeasures its content in browsers. */}

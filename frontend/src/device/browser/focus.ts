@@ -7,6 +7,7 @@ function takeStrayFocus(screen: HTMLElement): void {
   const holder = document.activeElement;
   if (holder && holder !== document.body && !holder.closest('[aria-hidden=true]')) return;
   const before = lastFocused.get(screen);
+  lastFocused.delete(screen);
   screen.tabIndex = -1;
   (before?.isConnected ? before : screen).focus({ preventScroll: true });
 }
@@ -15,7 +16,13 @@ export function holdFocus(view: View): () => void {
   // In a browser, a view's ref is its element.
   const screen = view as unknown as HTMLElement;
   const frame = requestAnimationFrame(() => takeStrayFocus(screen));
+  // A modal is a child of the body. It hands the focus back to what opened it, which may be gone or covered by then.
+  const modals = new MutationObserver((changes) => {
+    if (changes.some(({ removedNodes }) => removedNodes.length)) takeStrayFocus(screen);
+  });
+  modals.observe(document.body, { childList: true });
   return () => {
+    modals.disconnect();
     cancelAnimationFrame(frame);
     const holder = document.activeElement;
     if (holder instanceof HTMLElement && screen.contains(holder)) lastFocused.set(screen, holder);

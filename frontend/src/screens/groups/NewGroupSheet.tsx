@@ -48,7 +48,7 @@ export function NewGroupSheet({ open, onClose }: Props): ReactNode {
     }),
   );
   return (
-    <Sheet title={t('groups.new')} open={open} onClose={onClose}>
+    <Sheet title={t('groups.new')} open={open} onUp={() => form.setFocus('name')} onClose={onClose}>
       <GroupFields control={form.control} onSubmit={submit} />
       <InlineError error={create.error} />
       <Button label={t('groups.create')} busy={create.isPending} onPress={() => submit()} />

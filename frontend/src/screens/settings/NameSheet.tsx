@@ -23,11 +23,16 @@ interface Props {
 export function NameSheet({ name, open, onClose }: Props): ReactNode {
   const { t } = useWords();
   const update = useUpdateMe();
-  const { control, handleSubmit } = useForm({ resolver, values: { displayName: name } });
+  const { control, handleSubmit, setFocus } = useForm({ resolver, values: { displayName: name } });
   const save = (): void =>
     void handleSubmit((changes) => update.mutate(changes, { onSuccess: () => onClose() }))();
   return (
-    <Sheet open={open} onClose={onClose} title={t('settings.changeName')}>
+    <Sheet
+      open={open}
+      onUp={() => setFocus('displayName')}
+      onClose={onClose}
+      title={t('settings.changeName')}
+    >
       <Text tone="muted">{t('settings.nameHint')}</Text>
       <FormField
         control={control}

@@ -27,7 +27,13 @@ export function JoinSheet({ open, onClose }: Props): ReactNode {
     onClose();
   };
   return (
-    <Sheet title={t('groups.join.withCode')} open={open} onClose={onClose} onGone={lookUp.reset}>
+    <Sheet
+      title={t('groups.join.withCode')}
+      open={open}
+      onUp={() => form.setFocus('inviteCode')}
+      onClose={onClose}
+      onGone={lookUp.reset}
+    >
       {lookUp.isSuccess ? (
         <Invitation inviteCode={lookUp.variables} group={lookUp.data} onEntered={finish} />
       ) : (
