@@ -29,15 +29,19 @@ export function PileBlock({ entries, day, hours, box, onOpen }: Props): ReactNod
   const [isListed, setIsListed] = useState(false);
   const close = (): void => setIsListed(false);
   const { closeThen, onGone } = useAfterSheet(close);
-  const title = joinFacts(t('calendar.entries', { count: entries.length }), hours);
+  const label = joinFacts(t('calendar.entries', { count: entries.length }), hours);
   return (
     <>
-      <Touchable label={title} onPress={unlessSwiped(() => setIsListed(true))} style={[styles.block, box]}>
+      <Touchable
+        label={label}
+        onPress={unlessSwiped<void>(() => setIsListed(true))}
+        style={[styles.block, box]}
+      >
         <Text kind="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {`+${entries.length}`}
         </Text>
       </Touchable>
-      <Sheet open={isListed} onClose={close} onGone={onGone} title={title} gap={4}>
+      <Sheet open={isListed} onClose={close} onGone={onGone} title={hours} gap={4}>
         {entries.map((entry) => (
           <EntryRow
             key={entry.key}
