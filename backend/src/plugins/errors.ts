@@ -37,6 +37,8 @@ export function answerError(
 ): FastifyReply {
   const refusal = asRefusal(error);
   reply.type('application/json');
+  // Fastify would hang up on the rest of the body, and a proxy that is still sending it then reports a fault.
+  if (refusal?.status === 413) reply.removeHeader('connection');
   if (refusal) return reply.code(refusal.status).send(errorBodyOf(refusal));
   request.log.error({ err: error, route: routeOf(request) }, 'A request failed');
   return reply.code(500).send(errorBodyOf({ code: 'serverFault', details: {} }));

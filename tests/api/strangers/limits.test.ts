@@ -71,10 +71,16 @@ test('every text, list and number that a route or frame takes has a limit', () =
 test('a body past its limit is refused before any of it has come', async () => {
   for (const [route, { method, bodyLimit = limits.jsonBodyBytes }] of Object.entries(contracts)) {
     if (method === 'GET') continue;
-    expect(await refusalIn(sendRaw(headOf(route, json, `content-length: ${bodyLimit + 1}`))), route).toMatch(
-      /^413 /,
-    );
+    const head = headOf(route, json, `content-length: ${bodyLimit + 1}`, 'connection: close');
+    expect(await refusalIn(sendRaw(head)), route).toMatch(/^413 /);
   }
+});
+
+test('a proxy that sends all of such a body is not cut off', async () => {
+  const body = 'x'.repeat(1_000_000);
+  const tooLarge = headOf('POST /groups', json, `content-length: ${body.length}`) + body;
+  const answers = await sendRaw(tooLarge + headOf('GET /me', 'connection: close')).read();
+  expect(answers.match(/(?<=HTTP\/1.1 )\d+/g)).toEqual(['413', '200']);
 });
 
 describe('a request that cannot be read is refused like any other', () => {
