@@ -1,14 +1,15 @@
-import { LRUCache } from 'lru-cache';
-
-/** A pure function that keeps its latest answers. */
+/** A pure function that keeps its answers, and starts afresh at `most`. For look-ups too many to pay for an LRU's order. */
 export function remembered<Key extends number | string, Value extends object | string>(
   most: number,
   workOut: (key: Key) => Value,
 ): (key: Key) => Value {
-  const answers = new LRUCache<Key, Value>({ max: most });
+  const answers = new Map<Key, Value>();
   return (key) => {
     let value = answers.get(key);
-    if (value === undefined) answers.set(key, (value = workOut(key)));
+    if (value === undefined) {
+      if (answers.size === most) answers.clear();
+      answers.set(key, (value = workOut(key)));
+    }
     return value;
   };
 }

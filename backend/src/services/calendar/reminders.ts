@@ -20,12 +20,14 @@ interface Due {
 function remindersOf(event: EventInWindow, window: Window, zone: string): Due[] {
   const hasAny =
     event.reminderMin !== null || event.exceptions.some(({ changes }) => changes?.reminderMin !== undefined);
-  return (hasAny ? occurrencesIn(event, window) : []).flatMap((occurrence) => {
-    const { reminderMin = event.reminderMin } = occurrence.changes ?? {};
-    if (reminderMin === null) return [];
+  const due: Due[] = [];
+  for (const occurrence of hasAny ? occurrencesIn(event, window) : []) {
+    const { reminderMin = event.reminderMin } = occurrence.changes ?? event;
+    if (reminderMin === null) continue;
     const time = occurrence.timing.start - reminderMin * MINUTE;
-    return { at: occurrence.timing.allDay ? instantOf(time, zone) : time, event, occurrence };
-  });
+    due.push({ at: occurrence.timing.allDay ? instantOf(time, zone) : time, event, occurrence });
+  }
+  return due;
 }
 
 /** An all-day event's reminder goes by the clocks of `zone`, where the user is now. */
@@ -48,15 +50,17 @@ export async function listReminders(
     if (event.reachFrom > window.to) return 'stop';
     const due = remindersOf(event, window, zone).filter(({ at }) => at > now);
     if (due.length > 0)
-      soonest = [...soonest, ...due].sort((a, b) => a.at - b.at).slice(0, calendarLimits.reminders);
+      soonest = soonest
+        .concat(due)
+        .sort((a, b) => a.at - b.at)
+        .slice(0, calendarLimits.reminders);
     const last = soonest[calendarLimits.reminders - 1];
     if (last) window = startsFor(last.at);
     return 'more';
   });
 
-  const items = soonest.map(({ at, event, occurrence }) => ({
-    ...entryOf(event, occurrence, event.stories),
-    remindAt: momentOf(at),
-  }));
+  const items = soonest.map(({ at, event, occurrence }) =>
+    Object.assign(entryOf(event, occurrence, event.stories), { remindAt: momentOf(at) }),
+  );
   return { items, nextCursor: null };
 }

@@ -40,7 +40,7 @@ function offsetsAround(day: number, zone: string): Offsets {
 
 // Temporal is slow, so it is asked about each day of a zone only once.
 const offsetsIn = remembered(100, (zone: string) =>
-  remembered(2000, (day: number) => offsetsAround(day, zone)),
+  remembered(4000, (day: number) => offsetsAround(day, zone)),
 );
 
 export function wallOf(instant: number, zone: string): number {

@@ -25,7 +25,7 @@ function asHit(candidate: Candidate, query: SearchQuery): Outgoing<Hit> | undefi
   const foldedTitle = ownTitle ? fold(title) : '';
   if (!query.terms.every((term) => findTerm(foldedTitle, term) >= 0 || findTerm(folded, term) >= 0))
     return undefined;
-  const snippet = snippetOf(text, folded, query);
+  const markedSnippet = snippetOf(text, folded, query);
   return {
     kind,
     id,
@@ -33,9 +33,9 @@ function asHit(candidate: Candidate, query: SearchQuery): Outgoing<Hit> | undefi
     pollId,
     title,
     author,
-    snippet,
+    snippet: markedSnippet.map((run) => run.text).join(''),
     markedTitle: ownTitle ? markMatches(title, query) : [{ text: title, matches: false }],
-    markedSnippet: markMatches(snippet, query),
+    markedSnippet,
     createdAt: new Date(at),
   };
 }

@@ -4,6 +4,7 @@ import { fold } from './words';
 
 const LEAD = 30;
 const LENGTH = 140;
+const ELLIPSIS = { text: '…', matches: false };
 
 /** The place in `text` that a place in its folded form came from. */
 function unfoldedIndex(text: string, folded: string, foldedIndex: number): number {
@@ -18,8 +19,8 @@ function unfoldedIndex(text: string, folded: string, foldedIndex: number): numbe
 }
 
 /** A line's worth of the text, from just before its first match. */
-export function snippetOf(text: string, folded: string, { terms }: SearchQuery): string {
-  const places = terms.map((term) => findTerm(folded, term)).filter((place) => place >= 0);
+export function snippetOf(text: string, folded: string, query: SearchQuery): MarkedText {
+  const places = query.terms.map((term) => findTerm(folded, term)).filter((place) => place >= 0);
   const first = places.length > 0 ? unfoldedIndex(text, folded, Math.min(...places)) : 0;
   const start = first < 2 * LEAD ? 0 : first - LEAD + text.slice(first - LEAD, first).search(/\s/) + 1;
   const end = start + LENGTH;
@@ -29,7 +30,10 @@ export function snippetOf(text: string, folded: string, { terms }: SearchQuery):
     .replace(/[\uD800-\uDFFF]/gu, '')
     .trim()
     .replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' '));
-  return `${start > 0 ? '…' : ''}${cut}${end < text.length ? '…' : ''}`;
+  const runs = markMatches(cut, query);
+  if (start > 0) runs.unshift(ELLIPSIS);
+  if (end < text.length) runs.push(ELLIPSIS);
+  return runs;
 }
 
 export function markMatches(text: string, { terms }: SearchQuery): MarkedText {

@@ -17,11 +17,11 @@ const plainLetters: Record<string, string> = {
 };
 const oddLetter = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g');
 
-const plainAscii = /^[\n -~]*$/;
+const onlyCaseToDrop = /^[\n -~·]*$/;
 
 /** Drops case, accents, width and invisible characters, so that Café, CAFE and ｃａｆｅ are one word. */
 export const fold = (text: string): string =>
-  plainAscii.test(text)
+  onlyCaseToDrop.test(text)
     ? text.toLowerCase()
     : normalized(
         normalized(text, 'NFKD')
