@@ -10,6 +10,7 @@ import { browserShare } from './browserShare';
 import { BrowserSwitch } from './BrowserSwitch';
 import { BrowserTapTarget } from './BrowserTapTarget';
 import { answerChoiceKey } from './choiceKeys';
+import { clickOnLifting } from './clickOnLifting';
 import { browserEditor } from './editor';
 import { browserFirstWeekday } from './firstWeekday';
 import { openBrowserSocket } from './openBrowserSocket';
@@ -18,6 +19,7 @@ import { webTokenVault } from './webTokenVault';
 
 export function browserDevice(serverUrl: string): Device {
   document.addEventListener('keydown', answerChoiceKey);
+  clickOnLifting();
   return {
     serverUrl,
     openSocket: openBrowserSocket,

@@ -39,12 +39,9 @@ input {
 [aria-disabled='true'] {
   cursor: default;
 }
-/* Covered screens and months are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
+/* Covered screens are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
 [data-scene][aria-hidden='true'] {
   content-visibility: hidden;
-}
-[aria-hidden='true'][role='radiogroup'] {
-  visibility: hidden;
 }
 @supports not (content-visibility: hidden) {
   [data-scene][aria-hidden='true'] {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Text } from '../../components/Text';
@@ -30,22 +30,27 @@ export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): R
   const mine = useMonth(month);
   useMonthsKeptAround(month);
   const toggle = useLatestCallback(onToggle);
-  const busy = mine.entries.filter((entry) => entry.busy && entry.kind !== 'option');
+  const weeks = useMemo(() => {
+    const busy = mine.entries.filter((entry) => entry.busy && entry.kind !== 'option');
+    return weeksOf(month, firstWeekday).map((week) =>
+      week.map((day) => ({ day, entries: onDay(busy, day) })),
+    );
+  }, [mine.entries, month, firstWeekday]);
 
   return (
     <View>
       <MonthStepper month={month} earliest={monthOf(earliest)} onChange={setMonth} />
       <View style={styles.grid}>
         <WeekdayLetters firstWeekday={firstWeekday} />
-        {weeksOf(month, firstWeekday).map((week, row) => (
+        {weeks.map((week, row) => (
           <View key={row} style={styles.week}>
-            {week.map((day, column) =>
+            {week.map(({ day, entries }, column) =>
               monthOf(day) === month ? (
                 <DottedDay
                   key={column}
                   role="checkbox"
                   day={day}
-                  entries={onDay(busy, day)}
+                  entries={entries}
                   chosen={chosen.includes(day)}
                   isToday={day === today}
                   disabled={day < earliest && !chosen.includes(day)}

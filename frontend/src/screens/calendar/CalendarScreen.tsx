@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { useMonthsKeptAround } from '../../services/calendar';
 import { useCalendarChoice } from '../../services/calendarChoices';
@@ -15,12 +14,18 @@ import { TodayButton } from './TodayButton';
 import { useChosenDay } from './useChosenDay';
 import { useWritePost } from './useWritePost';
 
+/** A change of months draws this a second time, which the screen is spared. */
+function MonthsKeptAround({ month }: { month: string }): ReactNode {
+  useMonthsKeptAround(useDeferredValue(month));
+  return null;
+}
+
 export function CalendarScreen(): ReactNode {
   const today = useToday();
   const [view] = useCalendarChoice('view');
   const { day, jumps, goToDay, goToMonth, stepDays, stepMonths, followMonth } = useChosenDay(today);
   const [write, groupQuestion] = useWritePost();
-  useMonthsKeptAround(monthOf(day));
+  const drawn = useDeferredValue<typeof view | null>(view, null);
   const isAway = view === 'month' ? monthOf(day) !== monthOf(today) : day !== today;
 
   return (
@@ -28,15 +33,14 @@ export function CalendarScreen(): ReactNode {
       <CalendarHeader day={day} names={view === 'day' ? 'day' : 'month'} onJump={goToMonth} />
       <CalendarToolbar onStep={view === 'day' ? stepDays : stepMonths} />
       <View style={styles.view}>
-        <Deferred key={view}>
-          {view === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
-          {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
-          {view === 'agenda' && (
-            <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
-          )}
-        </Deferred>
+        {drawn === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
+        {drawn === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
+        {drawn === 'agenda' && (
+          <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
+        )}
         {isAway && <TodayButton todayIsAhead={today > day} onPress={() => goToDay(today)} />}
       </View>
+      <MonthsKeptAround month={monthOf(day)} />
       <GroupPickerSheet {...groupQuestion} />
     </Screen>
   );

@@ -19,7 +19,7 @@ export interface SessionState {
 }
 
 const freshPage = {
-  caret: { formats: [], hasSelectedText: false, canUndo: false, canRedo: false },
+  caret: { formats: [], link: undefined, hasSelectedText: false, canUndo: false, canRedo: false },
   photo: null,
 };
 

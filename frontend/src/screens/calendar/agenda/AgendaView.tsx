@@ -1,5 +1,5 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { List } from '../../../components/List';
@@ -27,7 +27,7 @@ interface Props {
 
 const viewability = { minimumViewTime: 50, itemVisiblePercentThreshold: 50 };
 
-export function AgendaView({ startDay, onJump, onReach, onWrite }: Props): ReactNode {
+export const AgendaView = memo(function AgendaView({ startDay, onJump, onReach, onWrite }: Props): ReactNode {
   const { t } = useWords();
   const now = useNow();
   const today = dayOf(now);
@@ -72,7 +72,7 @@ export function AgendaView({ startDay, onJump, onReach, onWrite }: Props): React
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   earlier: { marginBottom: -space.sm },

@@ -1,5 +1,5 @@
 import { HOUR } from '@porchlight/common/durations';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { themedStyles } from '../../../contexts/palette';
@@ -36,7 +36,7 @@ function openingHour(day: string, timed: ShownEntry[], now: number): number {
   return Math.max(0, Math.floor((focus - from) / HOUR) - 1);
 }
 
-export function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
+export const DayView = memo(function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const month = useMonth(monthOf(day));
@@ -86,7 +86,7 @@ export function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
       </ScrollView>
     </>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   top: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },

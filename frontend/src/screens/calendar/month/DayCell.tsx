@@ -1,6 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -38,6 +38,8 @@ export const DayCell = memo(function DayCell({
     <Touchable
       role="radio"
       aria-checked={chosen}
+      // Tab stops once in the month that shows, and the arrows go on from there.
+      tabIndex={chosen || Platform.OS !== 'web' ? 0 : -1}
       label={label.filter(Boolean).join(', ')}
       onPress={() => unlessSwiped(onPress)(day)}
       style={styles.cell}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../../contexts/device';
 import { WeekdayLetters } from '../../../features/monthGrid/WeekdayLetters';
@@ -33,7 +33,7 @@ function useGrids(month: string): [grid: number, month: string][] {
   );
 }
 
-export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
+export const MonthView = memo(function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
   const { width, height } = useWindowDimensions();
   const now = useNow();
@@ -62,6 +62,6 @@ export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode 
       <ChosenDayEntries day={listed} now={now} onWrite={onWrite} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { paddingBottom: TODAY_BUTTON_ROOM } });
