@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { themedStyles } from '../contexts/palette';
 import { radius, TOUCH_SIZE } from '../theme/scales';
 
@@ -31,19 +32,19 @@ export function Slider({ label, value, max, onSlide, onChange, track, thumbStyle
   const share = `${(shown / max) * 100}%` as const;
   const withinRange = (next: number): number => Math.max(0, Math.min(max, Math.round(next)));
 
-  function follow({ x }: { x: number }): void {
+  const follow = useLatestCallback(({ x }: { x: number }) => {
     const step = withinRange(((x - THUMB / 2) / travel.current) * max);
     if (step === lastStep.current) return;
     lastStep.current = step;
     setHeld(step);
     onSlide?.(step);
-  }
+  });
 
-  function release(): void {
+  const release = useLatestCallback(() => {
     if (lastStep.current !== undefined) onChange(lastStep.current);
     lastStep.current = undefined;
     setHeld(undefined);
-  }
+  });
 
   function onKeyDown(event: { key: string; preventDefault(): void }): void {
     const next = {
@@ -61,12 +62,10 @@ export function Slider({ label, value, max, onSlide, onChange, track, thumbStyle
     onChange(withinRange(next));
   }
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(follow)
-    .onUpdate(follow)
-    .onFinalize(release);
+  const drag = useMemo(
+    () => Gesture.Pan().runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow).onFinalize(release),
+    [follow, release],
+  );
 
   return (
     <GestureDetector gesture={drag}>

@@ -13,6 +13,15 @@ function moveFocus(from: HTMLElement, step: number): void {
   peers.at((peers.indexOf(from) + step) % peers.length)?.focus();
 }
 
+function choose(choice: HTMLElement): void {
+  choice.click();
+  // Choosing a day of the next month puts its set out of sight, and the focus follows to the one that shows.
+  requestAnimationFrame(() => {
+    const sets = choice.closest('[role=radiogroup][aria-hidden=true]')?.parentElement;
+    sets?.querySelector<HTMLElement>('[aria-checked=true]')?.focus();
+  });
+}
+
 /** Tabs, radios and checkboxes are plain elements, which take no keys by themselves. */
 export function answerChoiceKey(event: KeyboardEvent): void {
   const { target, key } = event;
@@ -21,7 +30,7 @@ export function answerChoiceKey(event: KeyboardEvent): void {
   const step = arrowSteps[key];
   if (key === ' ' || key === 'Enter') {
     event.preventDefault();
-    if (!event.repeat) target.click();
+    if (!event.repeat) choose(target);
   } else if (step && target.role !== 'checkbox') {
     event.preventDefault();
     moveFocus(target, step);

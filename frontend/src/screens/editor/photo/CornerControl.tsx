@@ -1,8 +1,9 @@
 import { limits } from '@porchlight/common/limits';
 import Square from 'lucide-react-native/icons/square';
 import Squircle from 'lucide-react-native/icons/squircle';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Slider } from '../../../components/Slider';
@@ -11,6 +12,30 @@ import { useWords } from '../../../contexts/words';
 import type { ChosenPhoto } from '../../../device/editor';
 import { space } from '../../../theme/scales';
 import { useDraftSession } from '../sessionContext';
+
+const ends = {
+  square: { glyph: Square, radius: 0 },
+  round: { glyph: Squircle, radius: limits.maxCornerRadius },
+};
+
+interface EndProps {
+  end: keyof typeof ends;
+  onSet(radius: number): void;
+}
+
+const EndButton = memo(function EndButton({ end, onSet }: EndProps): ReactNode {
+  const { t } = useWords();
+  const { glyph, radius } = ends[end];
+  return (
+    <IconButton
+      glyph={glyph}
+      size={20}
+      tone="muted"
+      label={t(`editor.photo.${end}`)}
+      onPress={() => onSet(radius)}
+    />
+  );
+});
 
 /** A drag only redraws the one photo. The post changes when the finger lifts, as one undo step. */
 export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
@@ -26,10 +51,10 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
     send({ type: 'tryCorners', mediaId, radius });
   }
 
-  function settle(radius: number): void {
+  const settle = useLatestCallback((radius: number) => {
     setTrial({ of: photo, radius });
     send({ type: 'stylePhoto', mediaId, style: { cornerRadius: radius, themeCorners: false } });
-  }
+  });
 
   return (
     <View>
@@ -41,13 +66,7 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
         <Text kind="strong">{shown}</Text>
       </Row>
       <Row gap={space.xs} style={styles.ends}>
-        <IconButton
-          glyph={Square}
-          size={20}
-          tone="muted"
-          label={t('editor.photo.square')}
-          onPress={() => settle(0)}
-        />
+        <EndButton end="square" onSet={settle} />
         <Slider
           label={t('editor.photo.corners')}
           value={shown}
@@ -56,13 +75,7 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
           onChange={settle}
           style={styles.wide}
         />
-        <IconButton
-          glyph={Squircle}
-          size={20}
-          tone="muted"
-          label={t('editor.photo.round')}
-          onPress={() => settle(limits.maxCornerRadius)}
-        />
+        <EndButton end="round" onSet={settle} />
       </Row>
     </View>
   );

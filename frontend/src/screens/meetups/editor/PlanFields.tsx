@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, type ReactNode } from 'react';
 import { useController, type FieldErrors } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/Button';
 import { Caption } from '../../../components/Caption';
 import { showToast } from '../../../components/feedback';
@@ -17,7 +18,7 @@ import { dayOf } from '../../../utils/dates';
 import { useToday } from '../../../utils/days';
 import { DeadlineFields } from './DeadlineFields';
 import { OfferList } from './OfferList';
-import { optionOf, type Offer, type Plan } from './plan';
+import { optionOf, type Offer, type Plan, type Setting } from './plan';
 import { SettingFields } from './SettingFields';
 import { usePlanForm, type PlanSource } from './usePlanForm';
 
@@ -38,6 +39,7 @@ export function PlanFields(source: PlanSource): ReactNode {
   const setUsual = useController({ control, name: 'usual' }).field.onChange;
   const setDeadline = useController({ control, name: 'deadline' }).field.onChange;
   const { options: offers, usual } = plan;
+  const changeUsual = useLatestCallback((changes: Partial<Setting>) => setUsual({ ...usual, ...changes }));
   const existing = source.edited?.options ?? [];
   const lacksDays = formState.isSubmitted && existing.length + offers.length === 0;
 
@@ -88,7 +90,7 @@ export function PlanFields(source: PlanSource): ReactNode {
           />
         </View>
         <Caption>{t('meetups.editor.timeAndPlace')}</Caption>
-        <SettingFields setting={usual} onChange={(changes) => setUsual({ ...usual, ...changes })} />
+        <SettingFields setting={usual} onChange={changeUsual} />
         <View
           onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.y)}
           style={styles.options}

@@ -1,6 +1,7 @@
 import { newOption, pollLimits } from '@porchlight/common/contracts/polls';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
@@ -14,7 +15,7 @@ interface Props {
   onChange(changes: Partial<Setting>): void;
 }
 
-export function SettingFields({ setting, onChange }: Props): ReactNode {
+export const SettingFields = memo(function SettingFields({ setting, onChange }: Props): ReactNode {
   const { t } = useWords();
   const end = endOf(setting);
   const placeFault = newOption.shape.place.safeParse(setting.place).error?.issues[0]?.message;
@@ -54,6 +55,6 @@ export function SettingFields({ setting, onChange }: Props): ReactNode {
       />
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, time: { flexGrow: 1 } });
