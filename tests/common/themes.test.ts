@@ -71,3 +71,8 @@ test.each([
 ])('the hex code %j reads as %s', (typed, read) => {
   expect(readHex(typed)).toBe(read);
 });
+
+test('text that was fixed stands out from muted text', () => {
+  const { text, muted } = derivePalette(madeReadable({ bg: '#102030', text: '#2B2118', accent: '#B25400' }));
+  expect(contrastOf(text, muted)).toBeGreaterThan(1.5);
+});

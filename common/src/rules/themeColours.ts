@@ -12,9 +12,12 @@ export function readHex(typed: string): string | undefined {
 export const unreadableInks = (colours: ThemeColours): ('text' | 'accent')[] =>
   (['text', 'accent'] as const).filter((ink) => contrastOf(colours[ink], colours.bg) < AA_CONTRAST);
 
-/** Keeps the background and each hue, and shades the inks just until they can be read. */
+/** Text that only just passes looks faded, and leaves no room for muted text below it. */
+const EASY_CONTRAST = 11;
+
+/** Keeps the background and each hue, and shades the inks that cannot be read. */
 export const madeReadable = ({ bg, text, accent }: ThemeColours): ThemeColours => ({
   bg,
-  text: readableOn(bg, text),
+  text: contrastOf(text, bg) < AA_CONTRAST ? readableOn(bg, text, EASY_CONTRAST) : text,
   accent: readableOn(bg, accent),
 });
