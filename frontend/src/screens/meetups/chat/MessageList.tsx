@@ -45,6 +45,18 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
     lastOffset.current = y;
   }
 
+  // A chat that fits its panel is at its end, and no scroll will say so.
+  function followIfShort(): void {
+    const shown = list.current;
+    if (shown && shown.getChildContainerDimensions().height <= shown.getWindowSize().height)
+      setFollowing(!newer);
+  }
+
+  function showNewest(): void {
+    setFollowing(true);
+    toEnd();
+  }
+
   return (
     // Recycled rows sit in any order in a page, so a browser's screen reader is given the true one.
     <View aria-owns={lines.map(({ id }) => id).join(' ')} onLayout={keepUp} style={styles.frame}>
@@ -62,6 +74,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
         onStartReached={onNearOldest}
         onStartReachedThreshold={1}
         onEndReached={newer?.fetchMore}
+        onLoad={followIfShort}
         onContentSizeChange={keepUp}
         onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
         keyboardShouldPersistTaps="handled"
@@ -71,7 +84,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
           glyph={ArrowDown}
           size={20}
           label={t('chat.toNewest')}
-          onPress={newer?.skipToEnd ?? toEnd}
+          onPress={newer?.skipToEnd ?? showNewest}
           style={styles.toNewest}
         />
       )}
