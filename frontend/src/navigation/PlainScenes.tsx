@@ -1,6 +1,7 @@
 import type { NavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { Layer } from '../components/Layer';
 
 /** Browsers have no transitions or swipes back, and the navigators' own views would cost a third of each move. */
 export const hasPlainScenes = Platform.OS === 'web';
@@ -9,9 +10,6 @@ export interface ScenesProps {
   state: NavigationState;
   descriptors: Record<string, { render(): ReactNode }>;
 }
-
-// For a rule in page.css. React Native's types lack this prop.
-const marked = { dataSet: { scene: '' } };
 
 /** A navigator's screens, one above the other. Each is drawn when first on top, and then keeps its place. */
 export function PlainScenes({ state: { routes, index }, descriptors }: ScenesProps): ReactNode {
@@ -22,21 +20,12 @@ export function PlainScenes({ state: { routes, index }, descriptors }: ScenesPro
   return (
     <View style={styles.stage}>
       {drawn.map((key) => (
-        <View
-          key={key}
-          {...marked}
-          aria-hidden={key !== top}
-          style={[styles.scene, key === top && styles.top]}
-        >
+        <Layer key={key} shown={key === top}>
           {descriptors[key]?.render()}
-        </View>
+        </Layer>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
-  scene: { position: 'absolute', inset: 0 },
-  top: { zIndex: 1 },
-});
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });

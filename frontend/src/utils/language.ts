@@ -25,11 +25,19 @@ export interface Words {
   language: string;
 }
 
-/** A look-up is slow beside drawing its text, so a phrase without blanks is looked up only once. */
+const MOST_PHRASES = 2000;
+
+/** A look-up is slow beside drawing its text, and the rows of a list ask for the same phrases. */
 function wordsIn(language: string): Words {
   const lookUp = translator.getFixedT(language) as (key: string, values?: object) => string;
-  const phrases: Record<string, string> = {};
-  const t: typeof lookUp = (key, values) => (values ? lookUp(key, values) : (phrases[key] ??= lookUp(key)));
+  const phrases = new Map<string, string>();
+  function t(key: string, values?: object): string {
+    const name = values ? key + JSON.stringify(values) : key;
+    if (phrases.size > MOST_PHRASES) phrases.clear();
+    let phrase = phrases.get(name);
+    if (phrase === undefined) phrases.set(name, (phrase = lookUp(key, values)));
+    return phrase;
+  }
   return { t: t as TFunction, language };
 }
 

@@ -40,11 +40,11 @@ input {
   cursor: default;
 }
 /* Covered screens are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
-[data-scene][aria-hidden='true'] {
+[data-layer][aria-hidden='true'] {
   content-visibility: hidden;
 }
 @supports not (content-visibility: hidden) {
-  [data-scene][aria-hidden='true'] {
+  [data-layer][aria-hidden='true'] {
     visibility: hidden;
   }
 }

@@ -6,8 +6,9 @@ import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/words';
 
 export function fillsDay(entry: ShownEntry, day: string): boolean {
+  if (entry.allDay || entry.to - entry.from < DAY / 2) return entry.allDay;
   const { from, to } = spanOfDay(day);
-  return entry.allDay || (entry.from <= from && entry.to >= to);
+  return entry.from <= from && entry.to >= to;
 }
 
 export const hoursOf = ({ from, to }: ShownEntry): string =>

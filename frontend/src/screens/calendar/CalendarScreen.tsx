@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Layer } from '../../components/Layer';
 import { Screen } from '../../components/Screen';
 import { useMonthsKeptAround } from '../../services/calendar';
 import { useCalendarChoice } from '../../services/calendarChoices';
@@ -26,6 +27,9 @@ export function CalendarScreen(): ReactNode {
   const { day, jumps, goToDay, goToMonth, stepDays, stepMonths, followMonth } = useChosenDay(today);
   const [write, groupQuestion] = useWritePost();
   const drawn = useDeferredValue<typeof view | null>(view, null);
+  // The month takes longest to draw, so it waits as it was beneath the other views.
+  const [monthDay, setMonthDay] = useState<string>();
+  if (drawn === 'month' && monthDay !== day) setMonthDay(day);
   const isAway = view === 'month' ? monthOf(day) !== monthOf(today) : day !== today;
 
   return (
@@ -33,7 +37,11 @@ export function CalendarScreen(): ReactNode {
       <CalendarHeader day={day} names={view === 'day' ? 'day' : 'month'} onJump={goToMonth} />
       <CalendarToolbar onStep={view === 'day' ? stepDays : stepMonths} />
       <View style={styles.view}>
-        {drawn === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
+        {monthDay && (
+          <Layer shown={drawn === 'month'}>
+            <MonthView day={monthDay} onChoose={goToDay} onStep={stepMonths} onWrite={write} />
+          </Layer>
+        )}
         {drawn === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
         {drawn === 'agenda' && (
           <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />

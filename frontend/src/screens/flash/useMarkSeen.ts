@@ -2,6 +2,7 @@ import { flashApi } from '@porchlight/common/contracts/flash';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { call } from '../../services/api';
+import { afterPaint } from '../../utils/afterPaint';
 import { whenAppInView } from '../../utils/appState';
 import { useOnline } from '../../utils/online';
 
@@ -12,7 +13,8 @@ export function useMarkSeen(groupId: string, upTo: string | undefined): void {
   useEffect(() => {
     if (!upTo || !isOnTop || !isOnline) return;
     return whenAppInView(
-      () => void call(flashApi.markSeen, { body: { groupId, upTo } }).catch(() => undefined),
+      () =>
+        void afterPaint(() => call(flashApi.markSeen, { body: { groupId, upTo } }).catch(() => undefined)),
     );
   }, [groupId, upTo, isOnTop, isOnline]);
 }
