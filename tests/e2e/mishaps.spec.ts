@@ -76,3 +76,18 @@ test("a browser that refuses to store photos still shows a post's own in the edi
   await tap(page, 'Save');
   expect(await editor.published(mo)).toMatchObject({ title: 'Second thoughts' });
 });
+
+test('a tab that has outlived its release offers a reload for a language that it cannot fetch', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp('Mo'), 'settings');
+  await page.getByRole('button', { name: /^Language/ }).click();
+  await page.route('**/_expo/**', (route) => route.abort());
+  await page.getByText('Polski').click();
+  const reload = page.getByRole('button', { name: 'Reload' });
+  await reload.waitFor();
+  await page.unrouteAll();
+  await reload.click();
+  await expect(page.getByRole('heading', { name: 'Ustawienia' })).toBeVisible();
+});

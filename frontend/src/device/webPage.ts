@@ -5,6 +5,7 @@ type Undo = () => void;
 /** What a browser's page must be told, and a phone sees to by itself. */
 export interface WebPage {
   setLanguage(language: string): void;
+  reload(): void;
   /** Names the tab. The latest name holds. */
   entitle(title: string): Undo;
   /** Gives the keyboard's focus to the screen on top. Undoing notes where in it the focus was. */

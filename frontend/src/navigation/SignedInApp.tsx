@@ -1,14 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { usePalette } from '../contexts/palette';
+import { useSpokenLanguage } from '../features/startup/useSpokenLanguage';
 import { WaitingInvite } from '../screens/groups/joining/WaitingInvite';
 import { LinkOverApp } from '../screens/signIn/LinkOverApp';
 import { NameStep } from '../screens/signIn/NameStep';
 import { useMe } from '../services/me';
-import { speak } from '../utils/language';
-import { useOnline } from '../utils/online';
 import { BackgroundWork } from './BackgroundWork';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
@@ -31,12 +30,7 @@ export function SignedInApp(): ReactNode {
     [isDark, ground, text, accent, hairline],
   );
 
-  const language = me.data?.language;
-  const online = useOnline();
-  useEffect(() => {
-    // A browser fetches the catalogue, so a failure waits for the connection.
-    if (language) speak(language).catch(() => undefined);
-  }, [language, online]);
+  useSpokenLanguage(me.data?.language);
 
   if (!me.data) {
     return (

@@ -22,6 +22,7 @@ function divertBack(event: NavigateEvent): void {
 
 export const browserPage: WebPage = {
   holdFocus,
+  reload: () => location.reload(),
   setLanguage(language) {
     document.documentElement.lang = language;
   },
