@@ -195,4 +195,15 @@ test('the editor and the post view agree within a pixel at 320, 390 and 430 wide
     await expect(writing.getByText('All photos restyled')).toBeVisible();
     await expect(named(writing, 'Print 6')).toBeInViewport();
   });
+
+  await test.step('it stays chosen until the writer, and not the browser, moves the caret', async () => {
+    await named(writing, 'Print 6').click();
+    await writing
+      .getByText('All sorts.')
+      .evaluate(({ firstChild }) => getSelection()!.collapse(firstChild, 0));
+    await expect.poll(() => writing.evaluate(() => getSelection()!.type)).toBe('Range');
+    await expect(writing.getByRole('slider')).toBeVisible();
+    await writing.getByText('All sorts.').click();
+    await expect(writing.getByRole('slider')).toBeHidden();
+  });
 });

@@ -83,8 +83,8 @@ export class EditorPage {
       reporter.noteChange('body');
       reporter.noteChange('photoStyle');
     });
-    editor.on('transaction', () => {
-      this.desk.follow();
+    editor.on('transaction', ({ transaction }) => {
+      this.desk.follow(transaction.docChanged);
       reporter.tellIfNew({ type: 'caret', caret: caretOf(editor) });
     });
     window.addEventListener('pagehide', reporter.flush, { signal });

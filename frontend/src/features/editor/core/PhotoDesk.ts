@@ -19,12 +19,16 @@ const styleOf = ({ size, cornerRadius, themeCorners }: PhotoStyle): PhotoStyle =
 export class PhotoDesk {
   private chosenId?: string;
   private byKey = false;
+  private isTextTouched = false;
 
   constructor(
     private readonly editor: Editor,
     private readonly onChosen: (photo: ChosenPhoto | null) => void,
     public lastStyle: PhotoStyle | undefined,
-  ) {}
+  ) {
+    for (const type of ['pointerdown', 'keydown'])
+      editor.view.dom.addEventListener(type, () => (this.isTextTouched = true), true);
+  }
 
   /** A mouse also gives the photo the keyboard, for cutting it. A finger must not raise one. */
   choose(mediaId: string, means: Means): void {
@@ -34,6 +38,7 @@ export class PhotoDesk {
     if (means !== 'mouse') view.dom.blur();
     this.byKey = means === 'key';
     this.chosenId = mediaId;
+    this.isTextTouched = false;
     view.dispatch(state.tr.setSelection(NodeSelection.create(state.doc, photo.position)));
     if (means === 'mouse') view.focus();
   }
@@ -49,11 +54,16 @@ export class PhotoDesk {
   }
 
   /** Follows the chosen photo through a change, and lets go once it is gone or the caret is back in the text. */
-  follow(): void {
+  follow(docChanged: boolean): void {
     if (!this.chosenId) return;
     const { doc, selection } = this.editor.state;
     const photo = findPhoto(doc, this.chosenId);
-    if (!photo || (this.editor.view.hasFocus() && selection.from !== photo.position)) return this.leave();
+    if (!photo) return this.leave();
+    if (this.editor.view.hasFocus() && selection.from !== photo.position) {
+      if (docChanged || this.isTextTouched) return this.leave();
+      // Some time after the text takes the focus, Chromium may throw its caret to the top.
+      return void this.editor.commands.setNodeSelection(photo.position);
+    }
     const place = doc.resolve(photo.position).index();
     const below = doc.children.slice(place + 1);
     this.onChosen({
