@@ -1,6 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
+import { remembered } from '@porchlight/common/remembered';
 import type { FastifyRequest } from 'fastify';
-import { remembered } from '../services/remembered';
 
 const networkAt = remembered(1000, (address: string) => normalizeIP(address));
 

@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 import { translatorOptions } from '@porchlight/common/locales/catalogue';
 import english from '@porchlight/common/locales/en/index';
 import { nearestLanguage, type Language } from '@porchlight/common/locales/languages';
+import { remembered } from '@porchlight/common/remembered';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
@@ -25,19 +26,11 @@ export interface Words {
   language: string;
 }
 
-const MOST_PHRASES = 2000;
-
 /** A look-up is slow beside drawing its text, and the rows of a list ask for the same phrases. */
 function wordsIn(language: string): Words {
-  const lookUp = translator.getFixedT(language) as (key: string, values?: object) => string;
-  const phrases = new Map<string, string>();
-  function t(key: string, values?: object): string {
-    const name = values ? key + JSON.stringify(values) : key;
-    if (phrases.size > MOST_PHRASES) phrases.clear();
-    let phrase = phrases.get(name);
-    if (phrase === undefined) phrases.set(name, (phrase = lookUp(key, values)));
-    return phrase;
-  }
+  const lookUp = translator.getFixedT(language) as (...asked: unknown[]) => string;
+  const phraseFor = remembered(2000, (asked: string) => lookUp(...(JSON.parse(asked) as unknown[])));
+  const t: typeof lookUp = (...asked) => phraseFor(JSON.stringify(asked));
   return { t: t as TFunction, language };
 }
 

@@ -1,7 +1,7 @@
 import { DAY } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
+import { remembered } from '@porchlight/common/remembered';
 import { Temporal } from 'temporal-polyfill';
-import { remembered } from '../remembered';
 
 export const START_OF_TIME = Date.UTC(limits.firstYear, 0);
 export const END_OF_TIME = Date.UTC(limits.lastYear + 1, 0);
