@@ -26,10 +26,12 @@ export interface Words {
   language: string;
 }
 
+type Asked = [key: string, values?: object];
+
 /** A look-up is slow beside drawing its text, and the rows of a list ask for the same phrases. */
 function wordsIn(language: string): Words {
-  const lookUp = translator.getFixedT(language) as (...asked: unknown[]) => string;
-  const phraseFor = remembered(2000, (asked: string) => lookUp(...(JSON.parse(asked) as unknown[])));
+  const lookUp = translator.getFixedT(language) as (...asked: Asked) => string;
+  const phraseFor = remembered(2000, (asked: string) => lookUp(...(JSON.parse(asked) as Asked)));
   const t: typeof lookUp = (...asked) => phraseFor(JSON.stringify(asked));
   return { t: t as TFunction, language };
 }
