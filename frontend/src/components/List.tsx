@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/scales';
+import { ListCell } from './ListCell';
 import { Spinner } from './Spinner';
 import { useQuickStart } from './useQuickStart';
 
@@ -35,6 +36,7 @@ export function List<Item>({
   return (
     <FlashList
       {...quickStart}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={staysAtTop}
       onEndReachedThreshold={1.5}

@@ -3,6 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { ListCell } from '../../../components/ListCell';
 import { useQuickStart } from '../../../components/useQuickStart';
 import { themedStyles } from '../../../contexts/palette';
 import { useWords } from '../../../contexts/words';
@@ -65,6 +66,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
         // Rows that were measured later would push a sought message out of place.
         {...(soughtIndex < 0 && quickStart)}
         ref={list}
+        CellRendererComponent={ListCell}
         data={lines}
         keyExtractor={({ id }) => id}
         getItemType={({ isMine, startsRun }) => `${isMine} ${startsRun}`}
