@@ -70,4 +70,7 @@ test('only the month that shows can be read or reached, however it was turned to
   await days.last().press('Enter');
   await expect(tabStops).toHaveAccessibleName(/ 1 December 2030/);
   await expect(tabStops).toBeFocused();
+
+  await page.getByRole('button', { name: 'Go to today' }).click();
+  await expect(tabStops).toHaveAccessibleName(/^Today/);
 });

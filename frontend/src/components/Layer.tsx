@@ -7,17 +7,12 @@ const marked = { dataSet: { layer: '' } };
 /** Fills its parent. Out of sight it keeps its place, and is quick to show again. */
 export function Layer({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
   return (
-    <View
-      {...marked}
-      aria-hidden={!shown}
-      style={[StyleSheet.absoluteFill, shown ? styles.shown : styles.away]}
-    >
+    <View {...marked} aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.away]}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  shown: { zIndex: 1 },
   away: Platform.select({ web: { zIndex: -1 }, default: { display: 'none' } }),
 });

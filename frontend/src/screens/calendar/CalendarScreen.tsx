@@ -39,7 +39,13 @@ export function CalendarScreen(): ReactNode {
       <View style={styles.view}>
         {monthDay && (
           <Layer shown={drawn === 'month'}>
-            <MonthView day={monthDay} onChoose={goToDay} onStep={stepMonths} onWrite={write} />
+            <MonthView
+              day={monthDay}
+              shown={drawn === 'month'}
+              onChoose={goToDay}
+              onStep={stepMonths}
+              onWrite={write}
+            />
           </Layer>
         )}
         {drawn === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}

@@ -15,6 +15,7 @@ import { MonthGrid } from './MonthGrid';
 
 interface Props {
   day: string;
+  shown: boolean;
   onChoose(day: string): void;
   onStep(months: number): void;
   onWrite(entry: ShownEntry): void;
@@ -24,20 +25,26 @@ interface Props {
 const LANE_THRESHOLDS = [0, 700, 920];
 
 /** Three grids take the months in turn. Those either side are drawn ahead, so a step has only to show one. */
-function useGrids(month: string): [grid: number, month: string][] {
-  // A browser styles all of a screen again on coming back to it.
-  const painted = usePainted(useIsFocused() && month);
+function useGrids(month: string, shown: boolean): [grid: number, month: string][] {
+  // Out of sight they would only slow the way back.
+  const painted = usePainted(useIsFocused() && shown && month);
   const ready = painted ? [-1, 0, 1].map((step) => addMonths(painted, step)).filter(canShow) : [];
   return [...new Map([...ready, month].map((one) => [Number(one.slice(5)) % 3, one]))].sort(
     ([a], [b]) => a - b,
   );
 }
 
-export const MonthView = memo(function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
+export const MonthView = memo(function MonthView({
+  day,
+  shown,
+  onChoose,
+  onStep,
+  onWrite,
+}: Props): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
   const { width, height } = useWindowDimensions();
   const now = useNow();
-  const grids = useGrids(monthOf(day));
+  const grids = useGrids(monthOf(day), shown);
   // The grid answers first, and the list below follows it.
   const listed = useDeferredValue(day);
 
