@@ -8,6 +8,7 @@ import { useOnline } from '../utils/online';
 import { useHasAnswered } from './Deferred';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
+import { useWayToGroups } from './useWayToGroups';
 
 interface Props<Data> {
   query: { data: Data | undefined; error: unknown; refetch(): unknown };
@@ -25,8 +26,10 @@ export function Loaded<Data>({
   const { t } = useWords();
   const online = useOnline();
   const hasAnswered = useHasAnswered();
+  const wayToGroups = useWayToGroups();
   const retry = { label: t('general.retry'), onPress: refetch };
-  if (isMissing(error)) return <EmptyState glyph={DoorClosed} text={describeFault(error)} />;
+  if (isMissing(error))
+    return <EmptyState glyph={DoorClosed} text={describeFault(error)} action={wayToGroups} />;
   if (data !== undefined) return hasAnswered && children(data);
   if (!online) return <EmptyState glyph={CloudOff} text={t('general.offlineEmpty')} />;
   if (error) return <EmptyState glyph={TriangleAlert} text={describeFault(error)} action={retry} />;

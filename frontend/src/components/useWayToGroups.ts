@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use } from 'react';
 import { useWords } from '../contexts/words';
 import { toGroups } from '../utils/routes';
 
 /** An empty state's action that leads to the Groups tab. */
-export function useWayToGroups(): { label: string; onPress(): void } {
+export function useWayToGroups(): { label: string; onPress(): void } | undefined {
   const { t } = useWords();
-  const navigation = useNavigation();
-  return { label: t('general.toGroups'), onPress: () => navigation.navigate(...toGroups()) };
+  const navigation = use(NavigationContainerRefContext);
+  return navigation && { label: t('general.toGroups'), onPress: () => navigation.navigate(...toGroups()) };
 }

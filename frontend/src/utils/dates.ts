@@ -96,7 +96,9 @@ function createDateWords(language: string): DateWords {
   const plain = Object.fromEntries(
     Object.entries(shapes).map(([name, shape]) => [name, formatterOf(shape)]),
   ) as Pick<DateWords, keyof typeof shapes>;
-  const hours: DateWords['hours'] = (start, end) => `${plain.time(start)}–${plain.time(end)}`;
+  // A line may break between the two times, but not between a time and its AM or PM.
+  const hours: DateWords['hours'] = (start, end) =>
+    `${plain.time(start)}–${plain.time(end)}`.replaceAll(' ', '\u00A0');
 
   return {
     ...plain,
