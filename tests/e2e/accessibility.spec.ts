@@ -1,34 +1,35 @@
+import type { Page } from '@playwright/test';
 import axe from 'axe-core';
-import { seedDemo } from '../../dev/server/demo/seedDemo';
-import { walk } from '../screens/walk';
+import { toursWith, walk } from '../screens/walk';
 import { expect, test } from './support/fixtures';
 
-test('no scene has a serious axe finding or a complaint in the console', async ({
-  server,
-  open,
-  timezoneId,
-}) => {
-  test.slow();
-  const findings: string[] = [];
-  await walk({
-    server,
-    stage: await seedDemo(server.context, timezoneId),
-    open,
-    browser: { locale: 'en-GB' },
-    // Screens share their troubled states, so one of each is enough. The unreadable theme is meant to be.
-    wanted: /^meetups|(?<!-loading|-failed|-offline|-unreadable)$/,
-    async look(scene, { page }) {
-      if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-      const violations = await page.evaluate(async () => {
-        const { run } = (window as any).axe as typeof axe;
-        const topmost = document.querySelector('[role=dialog]') ?? document;
-        return (await run(topmost, { resultTypes: ['violations'], selectors: false })).violations;
-      });
-      for (const { id, impact, nodes } of violations) {
-        if (impact === 'serious' || impact === 'critical')
-          findings.push(`${scene}: ${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`);
-      }
-    },
+// Screens share their troubled states, so one of each is enough. The unreadable theme is meant to be.
+const wanted = /^meetups|(?<!-loading|-failed|-offline|-unreadable)$/;
+
+async function seriousFindingsOn(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async () => {
+    const { run } = (window as unknown as { axe: typeof axe }).axe;
+    const topmost = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+    return (await run(topmost, { resultTypes: ['violations'], selectors: false })).violations;
   });
-  expect(findings).toEqual([]);
-});
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`);
+}
+
+for (const [name, tour] of toursWith(wanted)) {
+  test(`${name}: no scene has a serious axe finding or a complaint in the console`, ({
+    server,
+    stage,
+    open,
+  }) =>
+    walk(tour, {
+      server,
+      stage,
+      open,
+      browser: { locale: 'en-GB' },
+      wanted,
+      look: async (scene, { page }) => expect.soft(await seriousFindingsOn(page), scene).toEqual([]),
+    }));
+}

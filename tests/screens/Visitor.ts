@@ -1,7 +1,9 @@
-import type { Page, Request } from '@playwright/test';
+import type { Page, Request, Route } from '@playwright/test';
 import { wordsIn } from '@porchlight/backend/services/translator';
 import type { Language } from '@porchlight/common/locales/languages';
+import { drawPicture } from '../../dev/server/demo/pictures';
 
+type Trouble = 'fail' | 'stall';
 type Role = Parameters<Page['getByRole']>[0];
 /** A catalogue key, or a pattern for what people wrote themselves. */
 type Name = string | RegExp;
@@ -41,6 +43,15 @@ export class Visitor {
     await chooser.setFiles({ name, mimeType, buffer });
   }
 
+  async addPhoto(button: Name) {
+    await this.choose(button, 'lake.jpg', 'image/jpeg', await drawPicture('lake noon', 1, 400, 300));
+  }
+
+  /** Waits for these words to show. */
+  async see(name: Name) {
+    await this.page.getByText(this.patternOf(name)).filter({ visible: true }).first().waitFor();
+  }
+
   async scrollTo(name: Name, role?: Role) {
     await this.find(name, role).evaluate((control) => control.scrollIntoView({ block: 'center' }));
   }
@@ -49,6 +60,8 @@ export class Visitor {
   async dismiss() {
     const layers = this.page.locator('[aria-modal]');
     for (let open = await layers.count(); open > 0; open--) {
+      // A sheet takes keys again a moment after the dialog above it has gone.
+      await this.settle();
       await this.page.keyboard.press('Escape');
       await layers.nth(open - 1).waitFor({ state: 'detached' });
     }
@@ -78,12 +91,24 @@ export class Visitor {
   }
 
   /** From now on, the server's answers to reads fail or never come. */
-  async spoilReads(how: 'fail' | 'stall') {
+  async spoilReads(how: Trouble) {
     await this.page.route(
       ({ pathname }) => !/^\/(app\/|me$|health|groups\/[^/]+$)/.test(pathname),
-      (route) =>
-        how === 'fail' ? route.fulfill({ status: 500, json: {} }) : this.requests.delete(route.request()),
+      (route) => this.spoil(route, how),
     );
+  }
+
+  async spoilUploads(how: Trouble) {
+    await this.page.route('**/media?*', (route) => this.spoil(route, how));
+  }
+
+  async goOffline() {
+    await this.page.context().setOffline(true);
+    await this.see('general.offline');
+  }
+
+  async goOnline() {
+    await this.page.context().setOffline(false);
   }
 
   /** Waits until nothing is loading and the page has stopped changing. */
@@ -106,6 +131,10 @@ export class Visitor {
   picture(path?: string) {
     const style = ':focus-visible { outline: none !important; box-shadow: none !important }';
     return this.page.screenshot({ path, style });
+  }
+
+  private spoil(route: Route, how: Trouble) {
+    return how === 'fail' ? route.fulfill({ status: 500, json: {} }) : this.requests.delete(route.request());
   }
 
   /** A row's name also holds its value, and a key's blanks may hold anything. */

@@ -4,8 +4,12 @@ import type { Page } from '@playwright/test';
  * Doubles the text as a phone's setting would, within each text's own limit. Browsers have no such setting,
  * and those limits do not reach the DOM, so they are read from React. Layouts that ask for `fontScale` still get 1.
  */
-export const enlargeText = (page: Page) =>
-  page.locator('[dir=auto]:not([data-enlarged])').evaluateAll((texts: any[]) => {
+export async function enlargeText(page: Page) {
+  // The post editor's page takes the setting as a variable.
+  await page
+    .locator('.post-page')
+    .evaluateAll((pages) => pages.forEach(({ style }) => style.setProperty('--scale', '2')));
+  await page.locator('[dir=auto]:not([data-enlarged])').evaluateAll((texts: any[]) => {
     const sizes = texts.map((text) => {
       let scale = 2;
       let owner = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))!]?.return;
@@ -21,3 +25,4 @@ export const enlargeText = (page: Page) =>
       for (const part of [text, ...text.querySelectorAll('span')]) Object.assign(part.style, sizes[index]);
     });
   });
+}

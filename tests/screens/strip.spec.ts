@@ -1,9 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
-import { seedDemo } from '../../dev/server/demo/seedDemo';
 import { expect, test } from '../e2e/support/fixtures';
 import { readers, windows } from './variants';
-import { walk } from './walk';
+import { toursWith, walk } from './walk';
 
 const schemes = {
   groups: 'light',
@@ -14,21 +13,24 @@ const schemes = {
   flash: 'dark',
 } as const;
 
-test("the README's strip is drawn", async ({ server, open, timezoneId, page }) => {
+test("the README's strip is drawn", async ({ server, stage, open, page }) => {
   const scenes = Object.keys(schemes);
   const pictures: string[] = [];
-  await walk({
-    server,
-    stage: await seedDemo(server.context, timezoneId),
-    open,
-    browser: { locale: readers.en },
-    wanted: new RegExp(`^(${scenes.join('|')})$`),
-    async look(scene, app) {
-      await app.page.emulateMedia({ colorScheme: schemes[scene as keyof typeof schemes] });
-      await app.settle();
-      pictures[scenes.indexOf(scene)] = (await app.picture()).toString('base64');
-    },
-  });
+  const wanted = new RegExp(`^(${scenes.join('|')})$`);
+  for (const [, tour] of toursWith(wanted)) {
+    await walk(tour, {
+      server,
+      stage,
+      open,
+      browser: { locale: readers.en },
+      wanted,
+      async look(scene, app) {
+        await app.page.emulateMedia({ colorScheme: schemes[scene as keyof typeof schemes] });
+        await app.settle();
+        pictures[scenes.indexOf(scene)] = (await app.picture()).toString('base64');
+      },
+    });
+  }
 
   await page.setContent(`
     <style>

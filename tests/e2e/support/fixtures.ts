@@ -7,6 +7,8 @@ import {
 } from '@playwright/test';
 import { serveBrowserApp } from '@porchlight/backend/plugins/browserApp';
 import { addDevRoutes } from '../../../dev/server/addDevRoutes';
+import { seedDemo } from '../../../dev/server/demo/seedDemo';
+import type { Stage } from '../../../dev/server/demo/Stage';
 import type { Person } from '../../support/person';
 import { startTestServer, type TestServer } from '../../support/server';
 
@@ -20,7 +22,7 @@ export type OpenApp = (
 /** What Chromium itself logs for a refusal or a lost connection, which tests cause on purpose. */
 const networkNoise = /^Failed to load resource|^WebSocket connection to/;
 
-export const test = base.extend<{ open: OpenApp }, { server: TestServer }>({
+export const test = base.extend<{ open: OpenApp }, { server: TestServer; stage: Stage }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
@@ -33,6 +35,13 @@ export const test = base.extend<{ open: OpenApp }, { server: TestServer }>({
       await provide(server);
       await server.stop();
     },
+    { scope: 'worker' },
+  ],
+
+  // The demo, which a worker's server gets when a test first asks for it.
+  stage: [
+    async ({ server }, provide, { project }) =>
+      provide(await seedDemo(server.context, project.use.timezoneId)),
     { scope: 'worker' },
   ],
 

@@ -1,3 +1,4 @@
+import type { ApiClient } from '../../../dev/server/apiClient';
 import type { Friend } from '../../../dev/server/demo/script';
 import type { Stage } from '../../../dev/server/demo/Stage';
 import type { TestServer } from '../../support/server';
@@ -12,7 +13,12 @@ export const placesOn = ({ groups, pollIds, postIds }: Stage) => {
   };
 };
 
-type World = ReturnType<typeof placesOn> & { stage: Stage; server: TestServer };
+interface World extends ReturnType<typeof placesOn> {
+  stage: Stage;
+  server: TestServer;
+  /** A friend on another device. */
+  elsewhere(friend: Friend): ApiClient;
+}
 
 export type Reach = (app: Visitor, world: World) => Promise<unknown>;
 

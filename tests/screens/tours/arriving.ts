@@ -1,7 +1,9 @@
+import { invitePath } from '@porchlight/common/rules/links';
 import { signInMailTo } from '../../support/mail';
 import type { Tour } from './Tour';
 
 const EMAIL = 'robin@example.com';
+const UNKNOWN_CODE = 'ABCDEFGH';
 
 export const arriving: Tour = {
   as: 'signedOut',
@@ -15,6 +17,12 @@ export const arriving: Tour = {
       await app.type('signIn.email', EMAIL);
       await app.tap('signIn.sendLink');
       await app.find('signIn.code.again').waitFor();
+    },
+    async 'sign-in-code-error'(app) {
+      await app.tap('signIn.code.again');
+      await app.see('signIn.code.sentAgain');
+      await app.type('signIn.code.label', '12');
+      await app.tap('signIn.signIn');
     },
     async 'sign-in-link'(app, { server }) {
       await app.page.goto(signInMailTo(server.inbox, EMAIL).link);
@@ -38,6 +46,11 @@ export const arriving: Tour = {
       await app.go('');
       await app.tap('groups.join.withCode');
     },
+    async 'join-error'(app) {
+      await app.type('groups.invite.code', UNKNOWN_CODE);
+      await app.tap('groups.join.find');
+      await app.see('errors.inviteUnknown');
+    },
     async 'join-invitation'(app, { stage }) {
       await app.type('groups.invite.code', stage.groups.lake.inviteCode);
       await app.page.keyboard.press('Enter');
@@ -55,5 +68,17 @@ export const arriving: Tour = {
     'meetups-empty': (app) => app.tap('general.sections.meetups', 'tab'),
     'flash-empty': (app) => app.tap('general.sections.flash', 'tab'),
     'blog-empty': (app) => app.tap('general.sections.blog', 'tab'),
+    async 'invited-sheet'(app, { stage }) {
+      await app.page.goto(invitePath(stage.groups.choir.inviteCode));
+      await app.find('groups.join.action').waitFor();
+    },
+    async 'invited-in-vain-sheet'(app) {
+      await app.page.goto(invitePath(UNKNOWN_CODE));
+      await app.see('errors.inviteUnknown');
+    },
+    async 'sign-in-link-ended'(app, { server }) {
+      await app.page.goto(signInMailTo(server.inbox, EMAIL).link);
+      await app.see('errors.linkEnded');
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { postsApi } from '@porchlight/common/contracts/posts';
 import type { Tour } from './Tour';
 
 const MY_POST = 'The cabin with no signal';
@@ -18,8 +19,20 @@ export const blogging: Tour = {
     'post-midnight': (app, { post }) => app.go(post(MY_POST)),
     post: (app, { post }) => app.go(post()),
     'photo-viewer': (app) => app.tap(/^Ten minutes before the top/),
+    'delete-comment-dialog': (app) => app.tap('blog.thread.delete'),
+    async 'photo-viewer-no-comments'(app) {
+      await app.tap('general.cancel');
+      await app.tap('blog.viewer.next');
+      await app.settle();
+      await app.tap('blog.viewer.next');
+      await app.see('blog.thread.empty');
+    },
+    async 'unsent-comment-dialog'(app) {
+      await app.type('blog.thread.write', 'What a morning');
+      await app.tap('general.close');
+    },
     async 'hearts-sheet'(app) {
-      await app.dismiss();
+      await app.tap('blog.thread.discard');
       await app.tap(/Priya/);
     },
     'post-end': (app) => app.dismiss(),
@@ -27,7 +40,13 @@ export const blogging: Tour = {
       await app.go(post(MY_POST));
       await app.tap('general.more');
     },
+    async 'delete-post-dialog'(app) {
+      await app.tap('blog.post.delete');
+      await app.find('general.cancel').waitFor();
+    },
     async editor(app) {
+      await app.dismiss();
+      await app.tap('general.more');
       await app.tap('blog.post.edit');
       await app.find('editor.body', 'textbox').waitFor();
     },
@@ -36,7 +55,9 @@ export const blogging: Tour = {
       await app.tap('editor.photo.medium', 'radio');
       await app.find('editor.photo.corners', 'slider').press('PageUp');
     },
+    'editor-restyled': (app) => app.tap('editor.looks.roundPrints'),
     async 'editor-theme-sheet'(app) {
+      await app.tap('general.undo');
       await app.page.keyboard.press('Escape');
       await app.tap('editor.theme');
     },
@@ -44,12 +65,38 @@ export const blogging: Tour = {
       await app.dismiss();
       await app.tap('editor.date.change');
     },
+    async 'editor-linked-sheet'(app) {
+      await app.dismiss();
+      await app.tap('editor.entry.linked');
+    },
     async 'editor-preview'(app) {
       await app.dismiss();
       await app.tap('editor.preview');
     },
+    async 'edit-conflict-dialog'(app, { stage, elsewhere }) {
+      const params = { id: stage.postIds[MY_POST]! };
+      await elsewhere('Mo').call(postsApi.update, { params, body: { version: 1, title: 'No signal' } });
+      await app.tap('editor.backToWriting');
+      await app.page.locator('.post-page .print').first().click();
+      await app.tap('editor.photo.remove');
+      await app.tap('general.save');
+      await app.find('editor.changed.replace').waitFor();
+    },
+    async 'commented-photo-dialog'(app) {
+      await app.tap('editor.changed.replace');
+      await app.find('editor.comments.restore').waitFor();
+    },
+    async 'post-deleted-dialog'(app, { stage, elsewhere }) {
+      await app.dismiss();
+      await elsewhere('Mo').call(postsApi.remove, { params: { id: stage.postIds[MY_POST]! } });
+      await app.tap('general.save');
+      await app.find('editor.changed.asNew').waitFor();
+    },
+    'post-gone': (app, { post }) => app.go(post(MY_POST)),
     'blog-drafts': (app, { lake }) => app.go(`${lake}/blog`),
+    'discard-draft-dialog': (app) => app.tap('editor.drafts.discardNamed'),
     async 'editor-empty'(app) {
+      await app.dismiss();
       await app.tap('blog.newPost');
       await app.tap('editor.body', 'textbox');
     },
@@ -61,6 +108,27 @@ export const blogging: Tour = {
     async 'editor-error'(app) {
       await app.dismiss();
       await app.tap('editor.publish');
+    },
+    async 'editor-uploading'(app) {
+      await app.type('editor.title', 'A day on the water');
+      await app.tap('editor.body', 'textbox');
+      await app.spoilUploads('stall');
+      await app.addPhoto('editor.tools.photos');
+      await app.find('editor.photo.cancelUpload').waitFor();
+      await app.tap('editor.publish');
+    },
+    async 'editor-not-uploaded'(app) {
+      await app.tap('general.cancel');
+      await app.tap('editor.photo.cancelUpload');
+      await app.spoilUploads('fail');
+      await app.addPhoto('editor.tools.photos');
+      await app.find('general.retry').waitFor();
+      await app.tap('editor.publish');
+    },
+    async 'editor-waiting'(app) {
+      await app.goOffline();
+      await app.tap('editor.publish');
+      await app.see('editor.waiting.network');
     },
   },
 };

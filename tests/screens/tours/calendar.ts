@@ -12,8 +12,13 @@ export const calendar: Tour = {
   scenes: {
     month: (app, { stage }) => app.go(`calendar?date=${stage.date(9)}`),
     'month-jumper': (app) => app.tap('calendar.jump'),
-    async agenda(app) {
+    'year-jumper': (app) => app.tap('calendar.chooseYear'),
+    async 'month-filtered'(app) {
       await app.dismiss();
+      await app.tap('calendar.filters.personal', 'checkbox');
+    },
+    async agenda(app) {
+      await app.tap('calendar.filters.personal', 'checkbox');
       await app.tap('calendar.views.agenda', 'tab');
     },
     day: (app) => app.tap('calendar.views.day', 'tab'),
@@ -40,14 +45,44 @@ export const calendar: Tour = {
       await app.tap('general.delete');
       await app.find('events.scope.all').waitFor();
     },
+    async 'event-editor-saved'(app) {
+      await app.dismiss();
+      await app.tap('general.edit');
+    },
+    async 'edit-scope-dialog'(app) {
+      await app.type('events.title', 'Early swim');
+      await app.tap('general.save');
+      await app.find('events.scope.all').waitFor();
+    },
+    async 'entry-with-story'(app, { stage }) {
+      await app.dismiss();
+      await app.discardChanges();
+      await app.go(`calendar/meetup/${stage.pollIds['Sunrise hike']}`);
+    },
     'other-calendars': (app) => app.go('calendar/other'),
+    async 'import-refused'(app) {
+      await app.choose('events.imports.action', 'notes.ics', 'text/calendar', Buffer.from('Buy milk'));
+      await app.see('errors.notACalendar');
+    },
     async 'import-report'(app) {
       await app.choose('events.imports.action', 'lessons.ics', 'text/calendar', Buffer.from(lessons));
       await app.find('events.imports.remove').waitFor();
     },
+    'remove-import-dialog': (app) => app.tap('events.imports.remove'),
     async 'calendar-subscription'(app) {
+      await app.dismiss();
       await app.tap('events.subscription.label', 'switch');
       await app.scrollTo('events.subscription.copy');
+    },
+    'subscription-off-dialog': (app) => app.tap('events.subscription.label', 'switch'),
+    async 'phone-calendars'(app) {
+      await app.dismiss();
+      await app.tap('calendar.phone.show', 'switch');
+      await app.scrollTo(/^Work/, 'switch');
+    },
+    async 'phone-entry-dialog'(app, { stage }) {
+      await app.go(`calendar?date=${stage.date(3)}`);
+      await app.tap(/^Budget review/);
     },
     'event-editor': (app) => app.go('calendar/event'),
     'reminder-sheet': (app) => app.tap('events.reminder.title'),
@@ -57,8 +92,13 @@ export const calendar: Tour = {
       await app.tap('events.repeat.frequency.weekly', 'checkbox');
       await app.tap('events.repeat.ending.count', 'radio');
     },
+    async 'repeat-monthly-sheet'(app) {
+      await app.tap('events.repeat.frequency.monthly', 'checkbox');
+      await app.tap('events.repeat.ending.until', 'radio');
+    },
     async 'event-editor-error'(app) {
       await app.dismiss();
+      await app.type('events.endTime', '00:00');
       await app.tap('general.save');
     },
     async 'discard-dialog'(app) {

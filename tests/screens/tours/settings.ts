@@ -1,3 +1,5 @@
+import { themesApi } from '@porchlight/common/contracts/themes';
+import { blogLooks } from '@porchlight/common/themes/builtIn';
 import type { Tour } from './Tour';
 
 export const settings: Tour = {
@@ -24,7 +26,7 @@ export const settings: Tour = {
     'profile-sheet': (app) => app.tap('groups.profiles.editNamed'),
     export: (app) => app.go('settings/export'),
     'delete-account': (app) => app.go('settings/delete-account'),
-    'my-themes': (app) => app.go('themes'),
+    'my-themes-empty': (app) => app.go('themes'),
     'theme-editor': (app) => app.go('themes/blog/edit'),
     'theme-unreadable': (app) => app.type('themes.hex', '#555555'),
     async 'theme-editor-end'(app) {
@@ -51,6 +53,44 @@ export const settings: Tour = {
     async 'paywall-in-trial'(app) {
       await app.go('settings');
       await app.tap('premium.plans.trial');
+    },
+    async 'profiles-several'(app) {
+      await app.go('settings/profiles');
+      await app.tap('groups.profiles.add');
+      await app.type('groups.profiles.nickname', 'Captain');
+      await app.tap('general.save');
+      await app.find(/Captain/).waitFor();
+    },
+    async 'remove-profile-dialog'(app) {
+      await app.tap(/Captain/);
+      await app.tap('groups.profiles.remove');
+    },
+    async 'my-themes'(app, { elsewhere }) {
+      await elsewhere('Mo').call(themesApi.create, {
+        body: { ...blogLooks.lagoon, scope: 'blog', name: 'Harbour days' },
+      });
+      await app.go('themes');
+      await app.find(/Harbour days/).waitFor();
+    },
+    async 'theme-menu'(app) {
+      await app.tap(/Harbour days/);
+      await app.tap('general.more');
+    },
+    async 'delete-theme-dialog'(app) {
+      await app.tap('themes.delete.action');
+      await app.find('general.cancel').waitFor();
+    },
+    async 'export-error'(app) {
+      await app.go('settings/export');
+      await app.spoilReads('fail');
+      await app.tap(/^Lake crew/);
+      await app.see('errors.serverFault');
+    },
+    async 'search-offline'(app) {
+      await app.go('search');
+      await app.goOffline();
+      await app.type('search.box', 'flask');
+      await app.see('errors.unreachable');
     },
   },
 };

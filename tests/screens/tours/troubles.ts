@@ -33,4 +33,4 @@ function troubled(state: string, places: Tour['scenes'], begin: (app: Visitor) =
 
 export const loading = troubled('loading', withGroups, (app) => app.spoilReads('stall'));
 export const failing = troubled('failed', withGroups, (app) => app.spoilReads('fail'));
-export const offline = troubled('offline', screens, (app) => app.page.context().setOffline(true));
+export const offline = troubled('offline', screens, (app) => app.goOffline());
