@@ -199,4 +199,8 @@ test('on a small phone, a long chat pages back, pulls up, and leaves text that i
   await expect(page.getByText('Sending')).toHaveCount(0);
   const { items } = await ana.call(chatApi.list, { params: { id: poll.id }, query: {} });
   expect(items.slice(0, 2).map(({ text }) => text)).toEqual(['토요일 좋아', 'Which day?']);
+
+  // Three messages fit the lowered chat, and more wait above them for a scroll.
+  await page.goto(`./${pathTo(poll)}`);
+  await expect.poll(() => page.getByRole('article').count()).toBeGreaterThan(15);
 });

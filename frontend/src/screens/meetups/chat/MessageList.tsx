@@ -76,7 +76,10 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
         onStartReached={onNearOldest}
         onStartReachedThreshold={1}
         onEndReached={newer?.fetchMore}
-        onLoad={followIfShort}
+        onLoad={(info) => {
+          quickStart.onLoad?.(info);
+          followIfShort();
+        }}
         onContentSizeChange={keepUp}
         onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
         keyboardShouldPersistTaps="handled"
