@@ -23,7 +23,6 @@ export function ThemeTile({ theme, chosen, onPress }: Props): ReactNode {
   return (
     <Touchable
       role={chosen === undefined ? 'button' : 'radio'}
-      label={theme.name}
       aria-checked={chosen}
       onPress={() => onPress(theme)}
       style={styles.tile}

@@ -20,7 +20,7 @@ export function BlogSection({ group }: { group: Group }): ReactNode {
         onShowsPhotos={setShowsPhotos}
       />
       <Following>
-      {/* The key starts each choice of filters at the top. */}
+        {/* The key starts each choice of filters at the top. */}
         <Body key={JSON.stringify(filter)} groupId={group.id} filter={filter} onFilter={setFilter} />
       </Following>
     </>
