@@ -147,3 +147,12 @@ test('a long post mounts only what is near the screen, and the owner can remove 
   await expect(page.getByText('Post deleted')).toBeVisible();
   expect((await ana.attempt(postsApi.get, { params: { id: post.id } })).status).toBe(404);
 });
+
+test('a post that is only a title can be given a heart', async ({ server, open }) => {
+  const mo = await server.signUp('Mo');
+  const { id: groupId } = await mo.gather('Lake crew');
+  const post = await publish(mo, groupId, { body: bodyOf() });
+  const page = await open(mo, `groups/${groupId}/posts/${post.id}`);
+  await button(page, 'Give a heart').click();
+  await expect(button(page, /1 heart/)).toBeVisible();
+});

@@ -27,7 +27,8 @@ export function List<Item>({
   ...rest
 }: Props<Item>): ReactNode {
   const quickStart = useQuickStart();
-  const isPainted = !!quickStart.drawDistance;
+  // The footer waits for the rows to be painted, if there are any.
+  const showsFooter = !!quickStart.drawDistance || !rest.data?.length;
   const spinner = pages?.isFetchingNextPage ? (
     <View style={styles.footer}>
       <Spinner />
@@ -41,7 +42,7 @@ export function List<Item>({
       maintainVisibleContentPosition={staysAtTop}
       onEndReachedThreshold={1.5}
       onEndReached={() => pages?.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}
-      ListFooterComponent={isPainted ? (footer ?? spinner) : null}
+      ListFooterComponent={showsFooter ? (footer ?? spinner) : null}
       {...rest}
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
     />
