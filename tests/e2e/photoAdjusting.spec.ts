@@ -78,7 +78,7 @@ test('check 12: a photo set to small with radius 24 is small and rounded in the 
   await editor.button('Redo').click();
 
   await editor.button('Theme').click();
-  await page.getByRole('dialog').getByLabel('Gallery').click();
+  await page.getByRole('radio', { name: 'Gallery' }).click();
   await expectPhotos('350 0px', '350 0px', '171 24px');
 
   await editor.photos.last().click();
