@@ -178,8 +178,15 @@ test('photos are saved with a mark, removed early, and kept in a post', async ({
   await page.reload();
   await expect(page.getByLabel(/, saved$/)).toHaveCount(3);
 
-  await button(page, 'Select').click();
-  await tiles(page).first().click();
+  // The tile is tapped before the grid has been redrawn for selecting.
+  await button(page, 'Select').evaluate(
+    async (select: HTMLElement, tile) => {
+      await select.click();
+      (tile as HTMLElement).click();
+    },
+    await tiles(page).first().elementHandle(),
+  );
+  await expect(page.getByText('1 selected')).toBeVisible();
   await button(page, 'Remove').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await expect(page.getByText('Jo · 1 photo')).toBeVisible();

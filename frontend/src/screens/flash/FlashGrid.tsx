@@ -20,12 +20,12 @@ interface Props extends Pages {
   uploadIds: string[];
   /** Undefined while no selection is being made. */
   selectedIds?: ReadonlySet<string>;
-  onOpen(id: string): void;
+  onPress(id: string): void;
   onToggle(id: string): void;
 }
 
 export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
-  const { groupId, rolls, uploadIds, selectedIds, onOpen, onToggle, ...pages } = props;
+  const { groupId, rolls, uploadIds, selectedIds, onPress, onToggle, ...pages } = props;
   const { t } = useWords();
   const minute = useNow();
   const { columns, ...size } = tilingOf(useColumnWidth());
@@ -54,7 +54,7 @@ export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
                 nickname={line.nickname}
                 timeLeft={describeTimeLeft(photo.expiresAt, minute, t)}
                 selected={selectedIds?.has(photo.id)}
-                onOpen={onOpen}
+                onPress={onPress}
                 onToggle={onToggle}
                 {...size}
               />

@@ -4,6 +4,7 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import Camera from 'lucide-react-native/icons/camera';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
@@ -44,6 +45,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
   const selection = useSelection();
   // Starting a selection redraws every tile, so the bar below answers first.
   const tickedIds = useDeferredValue(selection.ids);
+  const pressTile = useLatestCallback(selection.ids ? selection.toggle : (id: string) => setOpenId(id));
   const actions = useFlashActions(groupId, selection.end);
   useMarkSeen(groupId, photos[0]?.createdAt);
 
@@ -87,7 +89,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
                 rolls={loaded}
                 uploadIds={uploadIds}
                 selectedIds={tickedIds}
-                onOpen={setOpenId}
+                onPress={pressTile}
                 onToggle={selection.toggle}
               />
             ) : (

@@ -21,12 +21,12 @@ interface Props extends Shape {
   timeLeft: string;
   /** Undefined while no selection is being made. */
   selected?: boolean;
-  onOpen(id: string): void;
+  onPress(id: string): void;
   onToggle(id: string): void;
 }
 
 export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
-  const { photo, nickname, timeLeft, selected, width, height, onOpen, onToggle } = props;
+  const { photo, nickname, timeLeft, selected, width, height, onPress, onToggle } = props;
   const { t } = useWords();
   const styles = useTileStyles();
   const isSaved = useIsSaved(photo.mediaId);
@@ -42,7 +42,7 @@ export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={selected}
       label={facts.filter(Boolean).join(', ')}
-      onPress={() => (isSelecting ? onToggle : onOpen)(photo.id)}
+      onPress={() => onPress(photo.id)}
       onLongPress={() => onToggle(photo.id)}
       style={styles.tile}
     >
