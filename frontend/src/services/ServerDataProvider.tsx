@@ -11,6 +11,11 @@ import { forgetStoredCache, storedCacheOf } from './storedCache';
 
 let signedInUserId: string | undefined;
 
+/** Call it before a wipe, since a waiting write may come before React has drawn the session's end. */
+export function stopStoringCache(): void {
+  signedInUserId = undefined;
+}
+
 function UserCache({ userId, children }: { userId?: string; children: ReactNode }): ReactNode {
   const [client] = useState(createQueryClient);
   const [stored] = useState(() => userId && storedCacheOf(userId, () => userId === signedInUserId));
@@ -30,7 +35,7 @@ export function ServerDataProvider({ children }: { children: ReactNode }): React
     signedInUserId = session?.userId;
     // This may be a lost phone, so what the groups shared goes. Unsent work waits for its writer to sign in again.
     function onRefused(): void {
-      signedInUserId = undefined;
+      stopStoringCache();
       void Promise.allSettled([
         end('refused'),
         session && forgetStoredCache(session.userId),
