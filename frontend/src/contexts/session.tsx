@@ -25,6 +25,11 @@ export async function readStoredSession(vault: TokenVault): Promise<Session | nu
   return token && userId ? { token, userId } : null;
 }
 
+const ended = new WeakSet<Session>();
+
+/** True from the very call that ends it. React draws that later, and a wipe may come in between. */
+export const hasEnded = (session: Session): boolean => ended.has(session);
+
 const Sessions = createContext<SessionState | null>(null);
 
 export function SessionProvider({
@@ -47,6 +52,7 @@ export function SessionProvider({
         setState({ session, wasRefused: false });
       },
       async end(how) {
+        if (state.session) ended.add(state.session);
         // The server also closes the socket of a session that its user has just ended.
         setState((present) =>
           how === 'refused' && present.session !== state.session

@@ -2,29 +2,25 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '../contexts/device';
-import { useSessionState } from '../contexts/session';
+import { useSessionState, type Session } from '../contexts/session';
 import { connectApi } from './api';
 import { createQueryClient } from './queries';
 import { useSignOutCatchUp } from './signOut';
 import { useReachability } from './socket/useReachability';
-import { forgetStoredCache, storedCacheOf } from './storedCache';
+import { forgetStoredCache, useStoredCache } from './storedCache';
 
-let signedInUserId: string | undefined;
-
-/** Call it before a wipe, since a waiting write may come before React has drawn the session's end. */
-export function stopStoringCache(): void {
-  signedInUserId = undefined;
-}
-
-function UserCache({ userId, children }: { userId?: string; children: ReactNode }): ReactNode {
+function UserCache({ session, children }: { session: Session; children: ReactNode }): ReactNode {
   const [client] = useState(createQueryClient);
-  const [stored] = useState(() => userId && storedCacheOf(userId, () => userId === signedInUserId));
-  if (!stored) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
-    <PersistQueryClientProvider client={client} persistOptions={stored}>
+    <PersistQueryClientProvider client={client} persistOptions={useStoredCache(session)}>
       {children}
     </PersistQueryClientProvider>
   );
+}
+
+function VisitorCache({ children }: { children: ReactNode }): ReactNode {
+  const [client] = useState(createQueryClient);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 
 /** Points the API client at the session, and gives each user a cache of their own. */
@@ -32,10 +28,8 @@ export function ServerDataProvider({ children }: { children: ReactNode }): React
   const { serverUrl, photos } = useDevice();
   const { session, end } = useSessionState();
   useLayoutEffect(() => {
-    signedInUserId = session?.userId;
     // This may be a lost phone, so what the groups shared goes. Unsent work waits for its writer to sign in again.
     function onRefused(): void {
-      stopStoringCache();
       void Promise.allSettled([
         end('refused'),
         session && forgetStoredCache(session.userId),
@@ -46,8 +40,9 @@ export function ServerDataProvider({ children }: { children: ReactNode }): React
   }, [serverUrl, photos, session, end]);
   useReachability();
   useSignOutCatchUp();
+  if (!session) return <VisitorCache>{children}</VisitorCache>;
   return (
-    <UserCache key={session?.userId} userId={session?.userId}>
+    <UserCache key={session.userId} session={session}>
       {children}
     </UserCache>
   );

@@ -1,20 +1,22 @@
+import { SECOND } from '@porchlight/common/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Persister, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { useEffect, useMemo } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import { shallow } from 'zustand/shallow';
+import { hasEnded, type Session } from '../contexts/session';
+import { onAppState } from '../utils/appState';
 import { isMissing } from '../utils/faults';
 import { userKey } from '../utils/userStorage';
 import { packCache } from './packCache';
-
-/** The cache mostly changes because of a tap, whose screen should be painted first. */
-const AFTER_THE_PAINT = 300;
 
 const cacheKey = (userId: string): string => userKey(userId, 'cache');
 
 export const forgetStoredCache = (userId: string): Promise<void> => AsyncStorage.removeItem(cacheKey(userId));
 
-/** A write holds the app up, and most refetches bring nothing new. */
+/** Most refetches bring nothing new. */
 function onlyWithNews(persister: Persister): Persister {
   let stored: unknown[] | undefined;
   return {
@@ -31,11 +33,24 @@ function onlyWithNews(persister: Persister): Persister {
   };
 }
 
-/** `isInUse` stops a throttled write from landing after its user has signed out. */
-export function storedCacheOf(
-  userId: string,
-  isInUse: () => boolean,
-): Omit<PersistQueryClientOptions, 'queryClient'> {
+const persisterOf = (session: Session): Persister =>
+  createAsyncStoragePersister({
+    key: cacheKey(session.userId),
+    // Its own wait could not be cut short.
+    throttleTime: 0,
+    serialize: packCache,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      setItem: (key, value) => !hasEnded(session) && AsyncStorage.setItem(key, value),
+    },
+  });
+
+/** A write holds the app up, so it waits for a quiet moment, or for the app to leave the screen. */
+export function useStoredCache(session: Session): Omit<PersistQueryClientOptions, 'queryClient'> {
+  const persister = useMemo(() => onlyWithNews(persisterOf(session)), [session]);
+  const persistClient = useDebouncedCallback(persister.persistClient, SECOND, { maxWait: 15 * SECOND });
+  useEffect(() => onAppState((state) => state !== 'active' && persistClient.flush()), [persistClient]);
   return {
     maxAge: Infinity,
     buster: Constants.expoConfig?.version ?? '',
@@ -43,19 +58,6 @@ export function storedCacheOf(
       shouldDehydrateQuery: ({ state, meta }) =>
         state.data !== undefined && !isMissing(state.error) && !meta?.memoryOnly,
     },
-    persister: onlyWithNews(
-      createAsyncStoragePersister({
-        key: cacheKey(userId),
-        async serialize(client) {
-          await new Promise((resolve) => setTimeout(resolve, AFTER_THE_PAINT));
-          return packCache(client);
-        },
-        storage: {
-          getItem: (key) => AsyncStorage.getItem(key),
-          removeItem: (key) => AsyncStorage.removeItem(key),
-          setItem: (key, value) => isInUse() && AsyncStorage.setItem(key, value),
-        },
-      }),
-    ),
+    persister: { ...persister, persistClient },
   };
 }

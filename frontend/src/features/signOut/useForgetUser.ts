@@ -1,6 +1,5 @@
 import { useDevice } from '../../contexts/device';
 import { useSession, useSessionState } from '../../contexts/session';
-import { stopStoringCache } from '../../services/ServerDataProvider';
 import { clearUserStorage } from '../../utils/userStorage';
 
 /** Ends the session on this device, and wipes all that it holds of the user. */
@@ -9,7 +8,6 @@ export function useForgetUser(): () => Promise<void> {
   const { links, photos } = useDevice();
   const { end } = useSessionState();
   return async () => {
-    stopStoringCache();
     // The screens go first, so that none of them writes after the wipe.
     await end('signedOut');
     links.clearAddress?.();
