@@ -98,6 +98,18 @@ test('the keyboard, Back, reload and deep links work as on any site', async ({ s
     await expect(page.getByRole('tab', { name: 'Blog', selected: true })).toBeVisible();
   });
 
+  await test.step('Back closes what lies on top of a page that was opened directly, and then leaves', async () => {
+    await page.goto('/health');
+    await page.goto(`./groups/${id}/posts/${post.id}`);
+    await button(/^Ridge/).click();
+    await dialog.waitFor();
+    await pressBack(page);
+    await expect(dialog).toBeHidden();
+    await expect(page).toHaveURL(new RegExp(`${post.id}$`));
+    await pressBack(page);
+    await expect(page).toHaveURL(/\/health$/);
+  });
+
   await test.step("a deep link's Back leads into the app", async () => {
     await page.goto(`./groups/${id}/posts/${post.id}`);
     await button('Back').click();
