@@ -48,4 +48,12 @@ test('search offers premium, and after the trial a hit opens the very message', 
   await page.goBack();
   await page.getByRole('checkbox', { name: 'Posts' }).click();
   await expect(page.getByText('Nothing matches “FLOWER”')).toBeVisible();
+
+  await test.step('a short chat that opens at a message is at its end already', async () => {
+    const short = await startPoll(mo, poll.groupId);
+    const { id } = await mo.call(chatApi.send, { params: short, body: { text: 'Bring a flask' } });
+    await page.goto(`./groups/${poll.groupId}/polls/${short.id}?messageId=${id}`);
+    await expect(page.getByText('Bring a flask')).toBeVisible();
+    await expect(page.getByRole('button', { name: /newest/i })).toBeHidden();
+  });
 });

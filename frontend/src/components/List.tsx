@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { space } from '../theme/scales';
+import { afterPaint } from '../utils/afterPaint';
 import { ListCell } from './ListCell';
 import { Spinner } from './Spinner';
-import { useQuickStart } from './useQuickStart';
 
 export interface Pages {
   hasNextPage: boolean;
@@ -20,15 +21,32 @@ interface Props<Item> extends FlashListProps<Item> {
 
 const staysAtTop = { disabled: true };
 
+/** In points: enough that a quick scroll on a slow phone meets no gap. */
+const DRAW_AHEAD = 600;
+
+// Left to itself, it draws and measures two rows at a time until the view is full.
+const allAtOnce = { initialDrawBatchSize: 12 };
+
+/** Paints the rows in view before it draws any beyond. */
 export function List<Item>({
   pages,
   contentContainerStyle,
   ListFooterComponent: footer,
+  onLoad,
   ...rest
 }: Props<Item>): ReactNode {
-  const quickStart = useQuickStart();
+  const [isPainted, setPainted] = useState(false);
+  const noteLoad = useLatestCallback((info: { elapsedTimeInMs: number }) => {
+    afterPaint(() => setPainted(true));
+    onLoad?.(info);
+  });
+  // Rows that were measured later would push a row that it starts at out of place.
+  const quickStart = rest.initialScrollIndex === undefined && {
+    drawDistance: isPainted ? DRAW_AHEAD : 0,
+    overrideProps: allAtOnce,
+  };
   // The footer waits for the rows to be painted, if there are any.
-  const showsFooter = !!quickStart.drawDistance || !rest.data?.length;
+  const showsFooter = isPainted || !rest.data?.length;
   const spinner = pages?.isFetchingNextPage ? (
     <View style={styles.footer}>
       <Spinner />
@@ -37,6 +55,7 @@ export function List<Item>({
   return (
     <FlashList
       {...quickStart}
+      onLoad={noteLoad}
       CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={staysAtTop}

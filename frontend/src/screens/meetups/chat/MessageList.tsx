@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { ListCell } from '../../../components/ListCell';
-import { useQuickStart } from '../../../components/useQuickStart';
+import { List } from '../../../components/List';
 import { themedStyles } from '../../../contexts/palette';
 import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
@@ -30,7 +29,6 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
   const lastOffset = useRef(0);
   const [soughtIndex] = useState(() => lines.findIndex(({ id }) => id === soughtId));
   const [isFollowing, setFollowing] = useState(soughtIndex < 0);
-  const quickStart = useQuickStart();
   const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   const keepUp = (): void => void (isFollowing && toEnd());
 
@@ -61,12 +59,9 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
   return (
     // Recycled rows sit in any order in a page, so a browser's screen reader is given the true one.
     <View aria-owns={lines.map(({ id }) => id).join(' ')} onLayout={keepUp} style={styles.frame}>
-      <FlashList
+      <List
         tabIndex={0}
-        // Rows that were measured later would push a sought message out of place.
-        {...(soughtIndex < 0 && quickStart)}
         ref={list}
-        CellRendererComponent={ListCell}
         data={lines}
         keyExtractor={({ id }) => id}
         getItemType={({ isMine, startsRun }) => `${isMine} ${startsRun}`}
@@ -76,13 +71,11 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
         onStartReached={onNearOldest}
         onStartReachedThreshold={1}
         onEndReached={newer?.fetchMore}
-        onLoad={(info) => {
-          quickStart.onLoad?.(info);
-          followIfShort();
-        }}
+        onEndReachedThreshold={0.5}
+        onLoad={followIfShort}
         onContentSizeChange={keepUp}
         onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
-        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
       />
       {!isFollowing && (
         <IconButton
@@ -99,6 +92,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
 
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1 },
+  rows: { paddingHorizontal: 0, paddingBottom: 0 },
   toNewest: {
     position: 'absolute',
     right: 10,
