@@ -53,22 +53,23 @@ for (const release of releases) {
   }) => {
     site = await startSite({ isMigrated: false });
     const mo = (await upgradeFrom(release, site, withApp()))('Mo');
-    const { groupId, storage, photo } = release.device;
+    const { groupId, storage, photo, flashPhoto } = release.device;
     const params = { id: release.pending.pollId };
     const page = await open(null, `groups/${groupId}`, deviceOf(mo, storage));
-    await page.evaluate(({ base64, inBrowsers: { database, store, key } }) => {
-      const opening = indexedDB.open(database);
-      opening.onupgradeneeded = () => opening.result.createObjectStore(store);
-      return new Promise<void>((resolve) => {
-        opening.onsuccess = () => {
-          const writing = opening.result.transaction(store, 'readwrite');
-          writing
-            .objectStore(store)
-            .put(Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)).buffer, key);
-          writing.oncomplete = () => resolve();
-        };
-      });
-    }, photo);
+    for (const kept of flashPhoto ? [photo, flashPhoto] : [photo])
+      await page.evaluate(({ base64, inBrowsers: { database, store, key } }) => {
+        const opening = indexedDB.open(database);
+        opening.onupgradeneeded = () => opening.result.createObjectStore(store);
+        return new Promise<void>((resolve) => {
+          opening.onsuccess = () => {
+            const writing = opening.result.transaction(store, 'readwrite');
+            writing
+              .objectStore(store)
+              .put(Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)).buffer, key);
+            writing.oncomplete = () => resolve();
+          };
+        });
+      }, kept);
 
     await expect
       .poll(async () => (await mo.call(pollsApi.get, { params })).options[0].answers[mo.id])
@@ -96,5 +97,6 @@ for (const release of releases) {
       expect(post).toMatchObject({ id: postId, title, body, date, look, linkedEntryId: link.entryId });
     }
     expect((await mo.fetch(`/media/${photo.mediaId}`)).status).toBe(200);
+    if (flashPhoto) expect((await mo.fetch(`/media/${flashPhoto.mediaId}`)).status).toBe(200);
   });
 }
