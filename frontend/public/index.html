@@ -12,7 +12,6 @@
       body {
         overflow: hidden;
       }
-      /* Where the body fills the window, the navigator rewrites a stylesheet for each screen that it opens. */
       #root {
         position: absolute;
         inset: 0;

@@ -23,6 +23,7 @@ test('a friend joins by code and is removed, and the owner hands the group over'
     await tap(friend, 'Find group');
   }
   await lookUp();
+  await expect(friend.locator(':focus')).toContainText('Lake crew');
   await tap(friend, 'Join group');
   await friend.getByRole('tab', { name: 'Members' }).click();
 

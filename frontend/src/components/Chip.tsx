@@ -22,7 +22,6 @@ export function Chip({ label, chosen, dot, leading, onPress }: Props): ReactNode
   return (
     <Touchable
       role={chosen === undefined ? 'button' : 'checkbox'}
-      label={label}
       aria-checked={chosen}
       onPress={onPress}
       style={styles.target}

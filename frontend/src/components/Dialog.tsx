@@ -18,7 +18,10 @@ interface Props {
   onAnswer(answer: unknown): void;
 }
 
-export function Dialog({ question: { title, message, choices, cancelLabel }, onAnswer }: Props): ReactNode {
+export function Dialog({
+  question: { title, message, quote, choices, cancelLabel },
+  onAnswer,
+}: Props): ReactNode {
   const { t } = useWords();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -47,6 +50,7 @@ export function Dialog({ question: { title, message, choices, cancelLabel }, onA
             {title}
           </Text>
           {!!message && <Text tone="muted">{message}</Text>}
+          {!!quote && <Text style={[styles.quote, { backgroundColor: palette.fill }]}>{quote}</Text>}
           <VStack gap={space.sm} mt={12}>
             {choices.map(({ answer, label, look }) => (
               <Button key={label} label={label} look={look} onPress={() => onAnswer(answer)} />
@@ -67,4 +71,5 @@ const styles = StyleSheet.create({
     padding: space.lg,
     backgroundColor: '#00000080',
   },
+  quote: { padding: 12, borderRadius: radius.md, overflow: 'hidden' },
 });

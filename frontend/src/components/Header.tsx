@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 interface Props {
   title?: string;
+  /** For a long title that the screen shows nowhere else. */
+  titleLines?: number;
   subtitle?: string;
   /** A tab's header has none, and takes the large title. */
   onBack?(): void;
@@ -19,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, closes, children }: Props): ReactNode {
+export function Header({ title, titleLines = 1, subtitle, onBack, closes, children }: Props): ReactNode {
   const { t } = useWords();
   return (
     <View style={styles.header}>
@@ -32,7 +34,11 @@ export function Header({ title, subtitle, onBack, closes, children }: Props): Re
       )}
       <View style={[styles.titles, !onBack && styles.first]}>
         {!!title && (
-          <ScreenTitle kind={onBack ? 'heading' : 'title'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <ScreenTitle
+            kind={onBack ? 'heading' : 'title'}
+            numberOfLines={titleLines}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </ScreenTitle>
         )}

@@ -5,6 +5,7 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaletteProvider, themedStyles, useAppPalette } from '../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../theme/scales';
+import { useCountedAsSheet } from './feedback';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -56,6 +57,7 @@ export function SheetPanel({
   const topInset = insets.top + space.lg;
   const [room, setRoom] = useState(useWindowDimensions().height);
   const styles = useStyles();
+  useCountedAsSheet();
   return (
     <PaletteProvider value={useAppPalette()}>
       <View

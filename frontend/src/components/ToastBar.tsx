@@ -16,14 +16,16 @@ const dismiss = (): void => useFeedback.setState({ toast: undefined });
 
 export function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const palette = usePalette();
-  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + ABOVE_TAB_BAR;
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + useKeyboardHeight() + ABOVE_TAB_BAR;
+  const place = useFeedback(({ openSheets }) => openSheets > 0) ? { top: insets.top + space.sm } : { bottom };
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(dismiss, (toast.action ? 8 : 4) * SECOND);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <View style={[styles.lane, { bottom }]}>
+    <View style={[styles.lane, place]}>
       <BaseToast
         role="status"
         maxWidth="100%"

@@ -11,6 +11,8 @@ export interface Choice<Answer> {
 export interface Question<Answer> {
   title: string;
   message?: string;
+  /** The user's own words, which the question is about. */
+  quote?: string;
   choices: Choice<Answer>[];
   /** Replaces "Cancel". */
   cancelLabel?: string;
@@ -26,9 +28,11 @@ interface Feedback {
   toast?: Toast;
   /** The mounted hosts. The last is inside the topmost modal, so it draws. */
   hosts: string[];
+  /** Toasts keep clear of them. */
+  openSheets: number;
 }
 
-export const useFeedback = create<Feedback>(() => ({ hosts: [] }));
+export const useFeedback = create<Feedback>(() => ({ hosts: [], openSheets: 0 }));
 
 /** Shows a dialog. Cancelling gives undefined. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
@@ -57,6 +61,15 @@ export const showToast = (text: string, action?: Toast['action']): void =>
   useFeedback.setState({ toast: { text, action } });
 
 export const showFault = (error: unknown): void => showToast(describeFault(error));
+
+export function useCountedAsSheet(): void {
+  useEffect(() => {
+    const count = (by: number): void =>
+      useFeedback.setState(({ openSheets }) => ({ openSheets: openSheets + by }));
+    count(1);
+    return () => count(-1);
+  }, []);
+}
 
 /** A question may quote its user's words, and a toast's action would run as whoever signs in next. */
 export function useFeedbackEndsWithSession(): void {

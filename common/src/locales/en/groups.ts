@@ -44,6 +44,7 @@ export const words = {
     withCode: 'Join with a code',
     hint: 'Type the code that a friend gave you, or paste their invite link.',
     find: 'Find group',
+    lapsed: "This invite doesn't work",
     invited: "You're invited",
     host: 'hosted by {{name}}',
     privacy: 'Members will see your name. Your email and personal events stay private.',

@@ -48,6 +48,7 @@ export const words = {
     withCode: 'Unirse con un código',
     hint: 'Escribe el código que te dieron o pega el enlace de invitación.',
     find: 'Buscar grupo',
+    lapsed: 'Esta invitación no funciona',
     invited: 'Tienes una invitación',
     host: 'organiza {{name}}',
     privacy: 'Los miembros verán tu nombre. Tu correo y tus eventos personales son privados.',

@@ -40,6 +40,7 @@ export const words = {
     withCode: '코드로 참여',
     hint: '친구에게 받은 코드를 입력하거나 초대 링크를 붙여 넣으세요.',
     find: '그룹 찾기',
+    lapsed: '사용할 수 없는 초대예요',
     invited: '초대를 받았어요',
     host: '그룹장: {{name}}',
     privacy: '멤버에게는 이름이 보여요. 이메일과 개인 일정은 공개되지 않아요.',

@@ -52,6 +52,7 @@ export const words = {
     withCode: 'Dołącz z kodem',
     hint: 'Wpisz kod od znajomych albo wklej link z zaproszeniem.',
     find: 'Znajdź grupę',
+    lapsed: 'To zaproszenie nie działa',
     invited: 'Masz zaproszenie',
     host: 'prowadzi {{name}}',
     privacy: 'Grupa zobaczy Twoje imię. Adres e-mail i prywatne wydarzenia pozostaną ukryte.',

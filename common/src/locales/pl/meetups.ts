@@ -28,7 +28,7 @@ export const words = {
   overlaps: 'W tym czasie: {{titles}}',
   notChecked: 'Nie sprawdzono kalendarza',
   day: {
-    title: 'Twój dzień: {{weekday}}',
+    title: '{{weekday}} u ciebie',
     option: 'Ten termin',
     meetup: 'To spotkanie',
     free: 'Nie masz innych planów',

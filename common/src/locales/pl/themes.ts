@@ -72,7 +72,7 @@ export const words = {
   deleted: 'Motyw usunięty',
   sample: {
     label: 'Próbka',
-    short: 'Ten dzień',
+    short: 'Lato',
     title: 'Dzień w górach',
     text: 'Dłuższą drogą do domu.',
     link: 'Zobacz trasę',

@@ -32,9 +32,10 @@ input {
   /* A tap would leave an unseen caret, whose place is then worked out again in every frame. */
   -webkit-user-select: none;
   user-select: none;
-}
-:where([role='button'], [role='tab'], [role='radio'], [role='checkbox']):active:not([aria-disabled]) {
-  opacity: 0.6;
+
+  &:active:not([aria-disabled]) {
+    opacity: 0.6;
+  }
 }
 [aria-disabled='true'] {
   cursor: default;

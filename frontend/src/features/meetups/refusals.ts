@@ -28,7 +28,8 @@ export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<v
   const text = items.flatMap((item) => (item.kind === 'message' ? item.text : [])).join('\n');
   const answer = await ask({
     title,
-    message: `${reason}\n\n${text}`,
+    message: reason,
+    quote: text,
     choices: [
       { answer: 'copy', label: t('chat.refused.copy') },
       { answer: 'delete', label: t('general.delete'), look: 'danger' },

@@ -11,7 +11,6 @@ import { CalendarToolbar } from './CalendarToolbar';
 import { DayView } from './day/DayView';
 import { GroupPickerSheet } from './GroupPickerSheet';
 import { MonthView } from './month/MonthView';
-import { TodayButton } from './TodayButton';
 import { useChosenDay } from './useChosenDay';
 import { useWritePost } from './useWritePost';
 
@@ -24,7 +23,8 @@ function MonthsKeptAround({ month }: { month: string }): ReactNode {
 export function CalendarScreen(): ReactNode {
   const today = useToday();
   const [view] = useCalendarChoice('view');
-  const { day, jumps, goToDay, goToMonth, stepDays, stepMonths, followMonth } = useChosenDay(today);
+  const { day, jumps, goToDay, goToToday, goToMonth, stepDays, stepMonths, followMonth } =
+    useChosenDay(today);
   const [write, groupQuestion] = useWritePost();
   const drawn = useDeferredValue<typeof view | null>(view, null);
   // The month takes longest to draw, so it waits as it was beneath the other views.
@@ -35,7 +35,10 @@ export function CalendarScreen(): ReactNode {
   return (
     <Screen>
       <CalendarHeader day={day} names={view === 'day' ? 'day' : 'month'} onJump={goToMonth} />
-      <CalendarToolbar onStep={view === 'day' ? stepDays : stepMonths} />
+      <CalendarToolbar
+        onStep={view === 'day' ? stepDays : stepMonths}
+        onToday={isAway ? goToToday : undefined}
+      />
       <View style={styles.view}>
         {monthDay && (
           <Layer shown={drawn === 'month'}>
@@ -52,7 +55,6 @@ export function CalendarScreen(): ReactNode {
         {drawn === 'agenda' && (
           <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
         )}
-        {isAway && <TodayButton todayIsAhead={today > day} onPress={() => goToDay(today)} />}
       </View>
       <MonthsKeptAround month={monthOf(day)} />
       <GroupPickerSheet {...groupQuestion} />

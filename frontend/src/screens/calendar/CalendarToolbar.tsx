@@ -1,22 +1,26 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EdgeFade } from '../../components/EdgeFade';
 import { IconButton } from '../../components/IconButton';
 import { Segmented } from '../../components/Segmented';
-import { themedStyles } from '../../contexts/palette';
+import { usePalette } from '../../contexts/palette';
 import { useWords } from '../../contexts/words';
 import { calendarViews, useCalendarChoice } from '../../services/calendarChoices';
-import { space } from '../../theme/scales';
+import { space, TOUCH_SIZE } from '../../theme/scales';
 import { FilterChips } from './FilterChips';
 
-export const CalendarToolbar = memo(function CalendarToolbar({
-  onStep,
-}: {
+interface Props {
   onStep(by: number): void;
-}): ReactNode {
+  /** Given while today is out of view. */
+  onToday?(): void;
+}
+
+export const CalendarToolbar = memo(function CalendarToolbar({ onStep, onToday }: Props): ReactNode {
   const { t } = useWords();
-  const styles = useStyles();
+  const { ground } = usePalette();
   const [view, setView] = useCalendarChoice('view');
   const period = view === 'day' ? 'day' : 'month';
   return (
@@ -29,7 +33,17 @@ export const CalendarToolbar = memo(function CalendarToolbar({
       />
       <View style={styles.row}>
         <FilterChips />
-        <View style={styles.fade} />
+        <EdgeFade ground={ground} />
+        {onToday && (
+          <Button
+            compact
+            look="plain"
+            label={t('general.today')}
+            aria-label={t('calendar.goToToday')}
+            onPress={onToday}
+            style={styles.today}
+          />
+        )}
         <IconButton
           glyph={ChevronLeft}
           size={22}
@@ -47,7 +61,7 @@ export const CalendarToolbar = memo(function CalendarToolbar({
   );
 });
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   views: { marginHorizontal: space.gutter },
   row: {
     flexDirection: 'row',
@@ -56,6 +70,5 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.xs,
     paddingBottom: 2,
   },
-  // The chips fade out as they run under the arrows.
-  fade: { width: 1, height: 20, boxShadow: `-4px 0 8px 10px ${palette.ground}` },
-}));
+  today: { minWidth: TOUCH_SIZE, paddingRight: 0 },
+});

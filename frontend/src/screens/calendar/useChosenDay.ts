@@ -6,6 +6,7 @@ import type { TabRoutes } from '../../utils/routes';
 
 interface Moves {
   goToDay(day: string): void;
+  goToToday(): void;
   goToMonth(month: string): void;
   stepDays(by: number): void;
   stepMonths(by: number): void;
@@ -35,6 +36,7 @@ export function useChosenDay(today: string): ChosenDay {
       });
     return {
       goToDay: (day) => move(() => day),
+      goToToday: () => move(() => today),
       goToMonth: (month) => move(() => dayIn(month)),
       stepDays: (by) => move((day) => addDays(day, by)),
       stepMonths: (by) => move((day) => dayIn(addMonths(monthOf(day), by))),

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '../../components/EmptyState';
+import { Footer } from '../../components/Footer';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
 import { Spinner } from '../../components/Spinner';
@@ -100,7 +101,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
           }
         </Loaded>
       </View>
-      <View style={styles.footer}>{drawFooter()}</View>
+      <Footer style={styles.footer}>{drawFooter()}</Footer>
       <FlashViewer
         groupId={groupId}
         photos={photos}
@@ -119,6 +120,6 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
 const styles = StyleSheet.create({
   body: { flex: 1 },
   empty: { flexGrow: 1 },
-  footer: { gap: space.xs, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: 14 },
+  footer: { gap: space.xs, paddingTop: space.xs },
   keeping: { minHeight: 96, justifyContent: 'center' },
 });

@@ -10,7 +10,6 @@ import { dayOf } from '../../../utils/dates';
 import { addDays, addMonths, canShow, firstDayOf, monthOf } from '../../../utils/days';
 import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { TODAY_BUTTON_ROOM } from '../TodayButton';
 import { useFilters } from '../useFilters';
 import { useOpenEntry } from '../useOpenEntry';
 import { AgendaLine } from './AgendaLine';
@@ -69,12 +68,8 @@ export const AgendaView = memo(function AgendaView({ startDay, onJump, onReach, 
           style={styles.earlier}
         />
       }
-      contentContainerStyle={styles.content}
     />
   );
 });
 
-const styles = StyleSheet.create({
-  earlier: { marginBottom: -space.sm },
-  content: { paddingBottom: TODAY_BUTTON_ROOM },
-});
+const styles = StyleSheet.create({ earlier: { marginBottom: -space.sm } });

@@ -13,7 +13,6 @@ import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { HiddenByFilters } from '../HiddenByFilters';
 import { Swipeable } from '../Swipeable';
-import { TODAY_BUTTON_ROOM } from '../TodayButton';
 import { useFilters } from '../useFilters';
 import { useOpenEntry } from '../useOpenEntry';
 import { AllDayRow } from './AllDayRow';
@@ -91,5 +90,5 @@ export const DayView = memo(function DayView({ day, onChoose, onStep, onWrite }:
 const useStyles = themedStyles((palette) => ({
   top: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },
   notices: { paddingHorizontal: space.gutter },
-  hours: { paddingTop: space.md, paddingBottom: TODAY_BUTTON_ROOM },
+  hours: { paddingVertical: space.md },
 }));

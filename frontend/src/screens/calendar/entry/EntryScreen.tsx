@@ -1,7 +1,7 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Footer } from '../../../components/Footer';
 import { Header } from '../../../components/Header';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
@@ -41,12 +41,9 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
               )}
               <Stories kind={params.kind} entryId={entry.id} occurrenceStart={entry.occurrenceStart} />
             </ScrollBody>
-            <Button
-              glyph={SquarePen}
-              label={t('calendar.write.action')}
-              onPress={() => write(entry)}
-              style={styles.write}
-            />
+            <Footer>
+              <Button glyph={SquarePen} label={t('calendar.write.action')} onPress={() => write(entry)} />
+            </Footer>
           </>
         )}
       </Loaded>
@@ -54,7 +51,3 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  write: { marginHorizontal: space.gutter, marginTop: space.sm, marginBottom: space.md },
-});

@@ -3,13 +3,12 @@ import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../../contexts/device';
 import { WeekdayLetters } from '../../../features/monthGrid/WeekdayLetters';
-import { TOUCH_SIZE } from '../../../theme/scales';
+import { space, TOUCH_SIZE } from '../../../theme/scales';
 import { usePainted } from '../../../utils/afterPaint';
 import { addMonths, canShow, monthOf } from '../../../utils/days';
 import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { Swipeable } from '../Swipeable';
-import { TODAY_BUTTON_ROOM } from '../TodayButton';
 import { ChosenDayEntries } from './ChosenDayEntries';
 import { MonthGrid } from './MonthGrid';
 
@@ -71,4 +70,4 @@ export const MonthView = memo(function MonthView({
   );
 });
 
-const styles = StyleSheet.create({ content: { paddingBottom: TODAY_BUTTON_ROOM } });
+const styles = StyleSheet.create({ content: { paddingBottom: space.md } });

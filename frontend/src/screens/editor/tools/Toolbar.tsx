@@ -18,8 +18,9 @@ import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { EdgeFade } from '../../../components/EdgeFade';
 import type { Glyph } from '../../../components/Icon';
-import { themedStyles } from '../../../contexts/palette';
+import { themedStyles, usePalette } from '../../../contexts/palette';
 import { useWords } from '../../../contexts/words';
 import type { EditorAction, Format } from '../../../device/editor';
 import { space } from '../../../theme/scales';
@@ -36,6 +37,7 @@ interface Props {
 export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
+  const { fill } = usePalette();
   const { send } = useDraftSession();
   const { formats, link, canUndo, canRedo } = useEditing((state) => state.caret);
   const keyboardShown = useKeyboardShown();
@@ -76,6 +78,7 @@ export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
         {inList && tool('outdent', ListIndentDecrease)}
         {tool('divider', Minus)}
       </ToolRow>
+      <EdgeFade ground={fill} />
       <View style={styles.rule} />
       {tool('undo', Undo2, { disabled: !canUndo })}
       {tool('redo', Redo2, { disabled: !canRedo })}

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { InlineError } from '../../../components/InlineError';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useFocusHolder } from '../../../components/useWebPage';
 import { useWords } from '../../../contexts/words';
 import { useJoinGroup } from '../../../services/groups';
 import { toGroup } from '../../../utils/routes';
@@ -24,13 +25,15 @@ export function Invitation({ inviteCode, group, onEntered }: Props): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const join = useJoinGroup();
+  // It replaces the field that had the focus.
+  const cover = useFocusHolder();
   const enter = (): void => {
     onEntered();
     navigation.navigate(...toGroup(group.id));
   };
   return (
     <>
-      <View style={[coverStyles.cover, { backgroundColor: group.colour }]}>
+      <View ref={cover} style={[coverStyles.cover, { backgroundColor: group.colour }]}>
         <Text kind="title" style={coverStyles.ink}>
           {group.name}
         </Text>

@@ -20,17 +20,22 @@ export function WaitingInvite(): ReactNode {
   useEffect(() => {
     if (inviteCode) mutate(inviteCode);
   }, [inviteCode, mutate]);
+  const hasLapsed = [400, 404].includes(statusOf(lookUp.error));
 
   return (
-    <Sheet title={t('groups.join.invited')} open={!!inviteCode} onClose={drop}>
+    <Sheet
+      title={t(hasLapsed ? 'groups.join.lapsed' : 'groups.join.invited')}
+      open={!!inviteCode}
+      onClose={drop}
+    >
       {lookUp.isSuccess && <Invitation inviteCode={lookUp.variables} group={lookUp.data} onEntered={drop} />}
       {lookUp.isError && (
         <EmptyState
           glyph={TicketX}
           text={describeFault(lookUp.error)}
           action={
-            [400, 404].includes(statusOf(lookUp.error))
-              ? undefined
+            hasLapsed
+              ? { label: t('general.done'), onPress: drop }
               : { label: t('general.retry'), onPress: () => mutate(lookUp.variables) }
           }
         />

@@ -75,7 +75,7 @@ export const DayStrip = memo(function DayStrip({
     <View accessible role="region" aria-label={[title, note, inWords(mine)].filter(Boolean).join(': ')}>
       <Card style={styles.card}>
         <Row spread>
-          <Text kind="caption" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Text kind="caption" maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
           <Text kind="meta" maxFontSizeMultiplier={1.4} style={styles.date}>

@@ -4,6 +4,7 @@ import { confirmedOption, leadingOptions, takesVotes } from '@porchlight/common/
 import { useIsFetching } from '@tanstack/react-query';
 import { Fragment, memo, useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Footer } from '../../../components/Footer';
 import { daysOfOption, useMySchedule } from '../../../features/meetups/useMySchedule';
 import { space } from '../../../theme/scales';
 import { useNow } from '../../../utils/serverClock';
@@ -73,7 +74,7 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
   }
 
   const myDay =
-    stage === 'past' && isConfirmed(focused) ? (
+    stage === 'cancelled' || (stage === 'past' && isConfirmed(focused)) ? (
       <Afterwards poll={poll} start={focused.start} />
     ) : (
       <DayStrip
@@ -92,7 +93,7 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
         {...scroller}
         keyboardShouldPersistTaps="handled"
         style={[styles.options, (fit === 'oneOption' || fit === 'none') && styles.away]}
-        contentContainerStyle={[styles.part, isTight && styles.last]}
+        contentContainerStyle={styles.part}
       >
         <PollNotice poll={poll} stage={stage} />
         <Voters poll={poll} isVoting={stage === 'voting'} />
@@ -105,7 +106,7 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
           </Fragment>
         ))}
       </ScrollView>
-      {fit === 'roomy' && <View style={[styles.part, styles.pinned]}>{myDay}</View>}
+      {fit === 'roomy' && <Footer style={styles.myDay}>{myDay}</Footer>}
       {fit === 'oneOption' && <View style={[styles.part, styles.pinned]}>{cardOf(focused)}</View>}
     </>
   );
@@ -114,7 +115,7 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
 const styles = StyleSheet.create({
   options: { flexGrow: 0, flexShrink: 1 },
   away: { display: 'none' },
-  part: { gap: space.sm, paddingHorizontal: space.gutter },
-  last: { paddingBottom: 12 },
-  pinned: { paddingTop: space.sm, paddingBottom: 12 },
+  part: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: 10 },
+  myDay: { paddingVertical: 10 },
+  pinned: { paddingTop: space.sm },
 });

@@ -64,7 +64,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
 
   return (
     <>
-      <Header title={title} subtitle={joinFacts(...subtitle)} onBack={navigation.goBack}>
+      <Header title={title} titleLines={2} subtitle={joinFacts(...subtitle)} onBack={navigation.goBack}>
         {isOwner &&
           state === 'open' &&
           (isNarrow ? (

@@ -25,6 +25,7 @@ export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): R
     people.map(({ profile }) => profile.nickname).join(', ');
 
   function summary(): string {
+    if (poll.state === 'cancelled') return '';
     const chosen = confirmedOption(poll);
     if (chosen) {
       const names = namesOf(members.filter(({ userId }) => chosen.answers[userId] === 'yes'));
