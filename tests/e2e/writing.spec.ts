@@ -6,6 +6,7 @@ import { makePhoto, uploadPhoto } from '../support/photos';
 import { bodyOf, paragraph, photoNode } from '../support/posts';
 import { editorOn } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { fillStorage } from './support/storage';
 
 test('check 11: a post from a calendar entry comes back after a reload and after Back, and lists its link', async ({
   server,
@@ -264,15 +265,7 @@ test('a draft follows a second tab, and is never called saved when the device is
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(editor.title).toHaveValue('Second tab');
 
-  await page.evaluate(() => {
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem(`filler ${size}`, 'x'.repeat(size));
-      } catch {
-        continue;
-      }
-    }
-  });
+  await fillStorage(page);
   await editor.text.fill('words '.repeat(2000));
   await expect(page.getByText('Not saved')).toBeVisible();
   await editor.button('Close').click();

@@ -98,6 +98,14 @@ export class Visitor {
     );
   }
 
+  async mendServer() {
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
+
+  async returnToApp() {
+    await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
   async spoilUploads(how: Trouble) {
     await this.page.route('**/media?*', (route) => this.spoil(route, how));
   }

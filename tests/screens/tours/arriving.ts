@@ -9,7 +9,13 @@ export const arriving: Tour = {
   as: 'signedOut',
   scenes: {
     'sign-in': (app) => app.find('signIn.sendLink').waitFor(),
+    async 'sign-in-invited'(app) {
+      await app.page.goto(invitePath(UNKNOWN_CODE));
+      await app.see('signIn.invited');
+    },
     async 'sign-in-error'(app) {
+      await app.page.evaluate(() => localStorage.clear());
+      await app.page.goto('./');
       await app.type('signIn.email', 'robin@example');
       await app.tap('signIn.sendLink');
     },
@@ -42,6 +48,14 @@ export const arriving: Tour = {
     'unknown-address': (app) => app.go('nowhere'),
     'month-empty': (app) => app.go('calendar'),
     'agenda-empty': (app) => app.tap('calendar.views.agenda', 'tab'),
+    async 'entry-no-groups-sheet'(app) {
+      await app.tap('calendar.addEvent');
+      await app.type('events.title', 'Pottery');
+      await app.tap('general.save');
+      await app.tap(/^Pottery/);
+      await app.tap('calendar.write.action');
+      await app.see('calendar.write.noGroups');
+    },
     async 'join-sheet'(app) {
       await app.go('');
       await app.tap('groups.join.withCode');
@@ -68,6 +82,13 @@ export const arriving: Tour = {
     'meetups-empty': (app) => app.tap('general.sections.meetups', 'tab'),
     'flash-empty': (app) => app.tap('general.sections.flash', 'tab'),
     'blog-empty': (app) => app.tap('general.sections.blog', 'tab'),
+    async crashed(app) {
+      // React logs the fault that this scene causes.
+      await app.page.evaluate(() => (console.error = () => {}));
+      await app.page.route('**/notifications/settings', (route) => route.fulfill({ json: {} }));
+      await app.go('settings/notifications');
+      await app.see('general.crashed');
+    },
     async 'invited-sheet'(app, { stage }) {
       await app.page.goto(invitePath(stage.groups.choir.inviteCode));
       await app.find('groups.join.action').waitFor();

@@ -1,4 +1,5 @@
 import { postsApi } from '@porchlight/common/contracts/posts';
+import { fillStorage } from '../../e2e/support/storage';
 import type { Tour } from './Tour';
 
 const MY_POST = 'The cabin with no signal';
@@ -12,8 +13,14 @@ export const blogging: Tour = {
       await app.dismiss();
       await app.tap('blog.filter.latest');
     },
+    async 'blog-no-match'(app) {
+      await app.page.getByRole('radio', { disabled: false }).last().click();
+      await app.tap('blog.filter.everyone');
+      await app.tap(/Ana/, 'radio');
+      await app.see('blog.noMatch');
+    },
     async 'photo-wall'(app) {
-      await app.dismiss();
+      await app.tap('blog.showAll');
       await app.tap('blog.filter.photos');
     },
     'post-midnight': (app, { post }) => app.go(post(MY_POST)),
@@ -129,6 +136,12 @@ export const blogging: Tour = {
       await app.goOffline();
       await app.tap('editor.publish');
       await app.see('editor.waiting.network');
+    },
+    async 'editor-not-saved'(app) {
+      await app.tap('general.cancel');
+      await fillStorage(app.page);
+      await app.type('editor.title', 'A day on the water, and an evening by the fire');
+      await app.see('editor.notSaved');
     },
   },
 };

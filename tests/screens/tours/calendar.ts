@@ -1,5 +1,8 @@
-import { calendarFile, vevent } from '../../support/calendar';
+import { eventsApi } from '@porchlight/common/contracts/events';
+import { BERLIN, calendarFile, vevent } from '../../support/calendar';
 import type { Tour } from './Tour';
+
+const PILE = /^\+\d$/;
 
 const lessons = calendarFile(
   'X-WR-CALNAME:Lessons',
@@ -84,7 +87,16 @@ export const calendar: Tour = {
       await app.go(`calendar?date=${stage.date(3)}`);
       await app.tap(/^Budget review/);
     },
-    'event-editor': (app) => app.go('calendar/event'),
+    async 'day-crowded'(app, { stage, elsewhere }) {
+      for (const title of ['Market', 'Bike repair', 'Open studios', 'Choir', 'Book swap', 'Lunch']) {
+        const body = { title, start: stage.instant(40, 10), end: stage.instant(40, 12), zone: BERLIN };
+        await elsewhere('Mo').call(eventsApi.create, { body });
+      }
+      await app.go(`calendar?date=${stage.date(40)}`);
+      await app.see(PILE);
+    },
+    'day-pile-sheet': (app) => app.page.getByRole('button').getByText(PILE).click(),
+    'event-editor': (app, { stage }) => app.go(`calendar/event?date=${stage.date(2)}`),
     'reminder-sheet': (app) => app.tap('events.reminder.title'),
     async 'repeat-sheet'(app) {
       await app.dismiss();

@@ -9,6 +9,14 @@ export const leaving: Tour = {
   as: 'Priya',
   scenes: {
     'members-as-guest': (app, { lake }) => app.go(`${lake}/members`),
+    async 'calendar-sync-failed'(app, { poll }) {
+      await app.go(poll('Walk round the lake'));
+      await app.settle();
+      await app.spoilReads('fail');
+      await app.returnToApp();
+      await app.find('calendar.sync.failed').waitFor();
+      await app.mendServer();
+    },
     async 'calendar-access-off'(app, { poll }) {
       await app.go('settings');
       await app.tap('calendar.access.granted');
