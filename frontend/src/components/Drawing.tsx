@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { usePalette } from '../contexts/palette';
 import { Icon, type Glyph } from './Icon';
 
 /** A porch lamp shining on the thing that is missing. */
-export function Drawing({ glyph }: { glyph: Glyph }): ReactNode {
+export const Drawing = memo(function Drawing({ glyph }: { glyph: Glyph }): ReactNode {
   const { accent, accentWash, hairline, text } = usePalette();
   return (
     <View aria-hidden style={styles.frame}>
@@ -34,7 +34,7 @@ export function Drawing({ glyph }: { glyph: Glyph }): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center' },

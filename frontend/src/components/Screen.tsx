@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { use, useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { memo, use, useCallback, useSyncExternalStore, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, usePalette } from '../contexts/palette';
@@ -23,7 +23,7 @@ function useIsOnTop(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-function TopBars(): ReactNode {
+const TopBars = memo(function TopBars(): ReactNode {
   const { isDark } = usePalette();
   if (!useIsOnTop()) return null;
   return (
@@ -32,7 +32,7 @@ function TopBars(): ReactNode {
       <OfflineBar />
     </>
   );
-}
+});
 
 /** Every screen's frame: ground, status bar, Offline bar, safe areas, keyboard room and a centred column. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {

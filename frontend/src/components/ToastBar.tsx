@@ -1,7 +1,6 @@
 import { Toast as BaseToast } from '@gluestack-ui/themed';
-import { SECOND } from '@porchlight/common/durations';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../theme/scales';
@@ -20,8 +19,7 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const bottom = insets.bottom + useKeyboardHeight() + ABOVE_TAB_BAR;
   const place = useFeedback(({ openSheets }) => openSheets > 0) ? { top: insets.top + space.sm } : { bottom };
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismiss, (toast.action ? 8 : 4) * SECOND);
+    const timer = setTimeout(dismiss, toast.endsAt - performance.now());
     return () => clearTimeout(timer);
   }, [toast]);
   return (
@@ -34,6 +32,8 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
         m={0}
         py={0}
         borderRadius={radius.md}
+        borderWidth={1}
+        borderColor={palette.muted}
         bg={palette.text}
         shadowColor="transparent"
         elevation={0}

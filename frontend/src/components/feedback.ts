@@ -1,4 +1,6 @@
+import { SECOND } from '@porchlight/common/durations';
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { describeFault } from '../utils/faults';
 
@@ -21,6 +23,8 @@ export interface Question<Answer> {
 export interface Toast {
   text: string;
   action?: { label: string; onPress(): void };
+  /** Its own, since it is drawn anew when a sheet opens or closes. */
+  endsAt: number;
 }
 
 interface Feedback {
@@ -57,8 +61,10 @@ export async function confirm({ action, danger, ...question }: Confirmation): Pr
   );
 }
 
-export const showToast = (text: string, action?: Toast['action']): void =>
-  useFeedback.setState({ toast: { text, action } });
+export function showToast(text: string, action?: Toast['action']): void {
+  AccessibilityInfo.announceForAccessibility(text);
+  useFeedback.setState({ toast: { text, action, endsAt: performance.now() + (action ? 8 : 4) * SECOND } });
+}
 
 export const showFault = (error: unknown): void => showToast(describeFault(error));
 

@@ -21,7 +21,7 @@ export function GroupHome({
 }: StackScreenProps<GroupsTabRoutes, 'Group'>): ReactNode {
   const { t } = useWords();
   const query = useGroup(params.groupId);
-  const [section, setSection] = useParamState(
+  const [section, setSection, keeper] = useParamState(
     groupSections.find((name) => name === params.section) ?? 'meetups',
     (chosen) => navigation.setParams({ section: chosen }),
   );
@@ -45,6 +45,7 @@ export function GroupHome({
           </>
         )}
       </Loaded>
+      {keeper}
     </Screen>
   );
 }

@@ -20,7 +20,9 @@ export const blogging: Tour = {
       await app.see('blog.noMatch');
     },
     async 'photo-wall'(app) {
-      await app.tap('blog.showAll');
+      await app.tap('general.sections.flash', 'tab');
+      await app.find('flash.select').waitFor();
+      await app.tap('general.sections.blog', 'tab');
       await app.tap('blog.filter.photos');
     },
     'post-midnight': (app, { post }) => app.go(post(MY_POST)),

@@ -25,6 +25,7 @@ function troubled(state: string, places: Tour['scenes'], begin: (app: Visitor) =
     async (app, world) => {
       if (index === 0) await begin(app);
       await reach(app, world);
+      await app.settle();
       if (state === 'failed') await app.find('general.retry').waitFor();
     },
   ]);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellGlyph from 'lucide-react-native/icons/bell';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { themedStyles } from '../../contexts/palette';
@@ -8,7 +8,7 @@ import { useWords } from '../../contexts/words';
 import { useUnread } from '../../services/notifications';
 import { radius } from '../../theme/scales';
 
-export function Bell(): ReactNode {
+export const Bell = memo(function Bell(): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export function Bell(): ReactNode {
       {data?.hasUnread && <View style={styles.dot} />}
     </IconButton>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   dot: {

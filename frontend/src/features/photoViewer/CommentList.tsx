@@ -67,7 +67,7 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
   if (!comments.length && !isSending) return <NoComments thread={thread} />;
 
   async function remove(comment: PhotoComment): Promise<void> {
-    const question = { title: t('blog.thread.deleteTitle'), message: comment.text };
+    const question = { title: t('blog.thread.deleteTitle'), quote: comment.text };
     if (!(await confirm({ ...question, action: t('general.delete'), danger: true }))) return;
     await deletion.mutateAsync(comment).catch(showFault);
   }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -30,7 +30,7 @@ const WIDTH_BESIDE_TITLE = 30 + 3 * TOUCH_SIZE + 22;
 const LETTER_WIDTH_EM = 0.56;
 
 /** The title is a button, which leads to any month. It shortens rather than lose its end. */
-export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
+export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump }: Props): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const dates = useDates();
@@ -81,7 +81,7 @@ export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
       </Sheet>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -2,6 +2,7 @@ import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { lookOf } from '@porchlight/common/contracts/themes';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { showToast } from '../../components/feedback';
 import { Screen } from '../../components/Screen';
 import { useDevice } from '../../contexts/device';
@@ -43,12 +44,14 @@ export const Workbench = memo(function Workbench(): ReactNode {
   const adjusting = useEditing((state) => !!state.photo);
   const [sheet, setSheet] = useState<'theme' | 'link'>();
   const [previewing, setPreviewing] = useState(false);
-  const addPhotos = useAddPhotos();
+  const addPhotos = useLatestCallback(useAddPhotos());
 
   function open(next: typeof sheet): void {
     session.send({ type: 'blur' });
     setSheet(next);
   }
+
+  const editLink = useLatestCallback(() => open('link'));
 
   function preview(shown: boolean): void {
     session.send({ type: 'blur' });
@@ -62,7 +65,7 @@ export const Workbench = memo(function Workbench(): ReactNode {
         <EditorHeader previewing={previewing} onPreview={preview} onTheme={() => open('theme')} />
         <View style={styles.page}>
           <Page onReady={session.attach} onEvent={session.handle}>
-            {!previewing && !adjusting && <Toolbar onPhotos={addPhotos} onLink={() => open('link')} />}
+            {!previewing && !adjusting && <Toolbar onPhotos={addPhotos} onLink={editLink} />}
           </Page>
           {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
         </View>

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
+import { BelowFold } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -50,17 +51,19 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
               </SettingsCard>
             ))}
             {groups.length > 0 && (
-              <SettingsCard caption={t('inbox.settings.mute')} footnote={t('inbox.settings.muteNote')}>
-                {groups.map(({ id, name, colour }) => (
-                  <SilenceSwitch
-                    key={id}
-                    what={{ groupId: id }}
-                    leading={<Avatar name={name} colour={colour} size={24} />}
-                    label={t('inbox.settings.muteGroup', { group: name })}
-                    silent={mutedGroupIds.includes(id)}
-                  />
-                ))}
-              </SettingsCard>
+              <BelowFold>
+                <SettingsCard caption={t('inbox.settings.mute')} footnote={t('inbox.settings.muteNote')}>
+                  {groups.map(({ id, name, colour }) => (
+                    <SilenceSwitch
+                      key={id}
+                      what={{ groupId: id }}
+                      leading={<Avatar name={name} colour={colour} size={24} />}
+                      label={t('inbox.settings.muteGroup', { group: name })}
+                      silent={mutedGroupIds.includes(id)}
+                    />
+                  ))}
+                </SettingsCard>
+              </BelowFold>
             )}
           </ScrollBody>
         )}

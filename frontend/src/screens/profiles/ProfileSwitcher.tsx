@@ -1,5 +1,5 @@
 import type { Group } from '@porchlight/common/contracts/groups';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -11,7 +11,11 @@ import { radius, TOUCH_SIZE } from '../../theme/scales';
 import { ProfileList } from './ProfileList';
 import { useProfileChoices, type ProfileChoices } from './useProfileChoices';
 
-export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group }): ReactNode {
+export const ProfileSwitcher = memo(function ProfileSwitcher({
+  group: { id, activeProfile },
+}: {
+  group: Group;
+}): ReactNode {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
@@ -41,7 +45,7 @@ export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group
       {editor}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -5,9 +5,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Deferred } from '../../components/Deferred';
+import { BelowFold, Deferred } from '../../components/Deferred';
 import { FormField } from '../../components/FormField';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -17,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
+import { themedStyles } from '../../contexts/palette';
 import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { ColourEditor } from './ColourEditor';
@@ -30,13 +31,14 @@ const ROOM_TO_PIN_SAMPLE = 520;
 
 export function ThemeForm(theme: ThemeToEdit): ReactNode {
   const { t } = useWords();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { form, fields, guard, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
   const [menuOpen, setMenuOpen] = useState(false);
   const [pinned, setPinned] = useState(true);
 
   const sample = (
-    <View style={pinned && styles.gutters}>
+    <View style={pinned && styles.pinned}>
       <ThemeSample scope={theme.scope} look={fields} />
       <ContrastNote
         colours={fields.colours}
@@ -63,26 +65,28 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
             {!pinned && sample}
             <FormField control={form.control} name="name" label={t('themes.name')} returnKeyType="done" />
             <ColourEditor form={form} colours={fields.colours} />
-            <Text kind="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
-            <FontChoice value={fields.font} onChange={(font) => form.setValue('font', font)} />
-            {/* Corners shape a post's photos. */}
-            {theme.scope === 'blog' && (
-              <>
-                <Text kind="caption" style={styles.apart}>
-                  {t('themes.corners')}
-                </Text>
-                <Segmented
-                  as="radio"
-                  label={t('themes.corners')}
-                  options={cornerStyle.options.map((value) => ({
-                    value,
-                    label: t(`themes.cornerStyles.${value}`),
-                  }))}
-                  value={fields.cornerStyle}
-                  onChange={(value) => form.setValue('cornerStyle', value)}
-                />
-              </>
-            )}
+            <BelowFold>
+              <Text kind="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
+              <FontChoice value={fields.font} onChange={(font) => form.setValue('font', font)} />
+              {/* Corners shape a post's photos. */}
+              {theme.scope === 'blog' && (
+                <>
+                  <Text kind="caption" style={styles.apart}>
+                    {t('themes.corners')}
+                  </Text>
+                  <Segmented
+                    as="radio"
+                    label={t('themes.corners')}
+                    options={cornerStyle.options.map((value) => ({
+                      value,
+                      label: t(`themes.cornerStyles.${value}`),
+                    }))}
+                    value={fields.cornerStyle}
+                    onChange={(value) => form.setValue('cornerStyle', value)}
+                  />
+                </>
+              )}
+            </BelowFold>
           </ScrollBody>
         </Deferred>
       </View>
@@ -100,10 +104,10 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   save: { marginRight: 10 },
   body: { flex: 1 },
-  gutters: { paddingHorizontal: space.gutter },
+  pinned: { paddingHorizontal: space.gutter, borderBottomWidth: 1, borderColor: palette.hairline },
   error: { marginHorizontal: space.gutter, marginBottom: space.sm },
   apart: { marginTop: space.md },
-});
+}));

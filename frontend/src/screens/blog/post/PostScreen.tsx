@@ -22,7 +22,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
   // The card that was tapped knows the look, so the screen wears it while the post loads.
   const look = (post ?? listedPost(client, groupId, postId))?.look;
 
-  const [photoId, showPhoto] = useParamState(route.params.photoId, (id) =>
+  const [photoId, showPhoto, keeper] = useParamState(route.params.photoId, (id) =>
     navigation.setParams({ photoId: id }),
   );
   const leave = (): void =>
@@ -45,6 +45,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
             describe={() => ({ title: post.title })}
           />
         )}
+        {keeper}
       </Screen>
     </PaletteProvider>
   );

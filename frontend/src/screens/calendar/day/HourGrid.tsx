@@ -1,7 +1,7 @@
 import { HOUR } from '@porchlight/common/durations';
 import { layOutOverlaps } from '@porchlight/common/rules/overlapLayout';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
@@ -14,7 +14,8 @@ import type { ShownEntry } from '../../../utils/shownEntry';
 import { unlessSwiped } from '../swipeGuard';
 import { EntryBlock } from './EntryBlock';
 import { LABEL_WIDTH, SEAM, type Block } from './hourScale';
-import { PileBlock } from './PileBlock';
+import { PileBlock, type Pile } from './PileBlock';
+import { PileSheet } from './PileSheet';
 
 interface Props {
   day: string;
@@ -35,6 +36,9 @@ export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): React
   const dates = useDates();
   const navigation = useNavigation();
   const open = unlessSwiped(onOpen);
+  // Kept here, since a new entry or a turn of the phone makes other piles.
+  const [listed, setListed] = useState<Pile & { open: boolean }>();
+  const list = unlessSwiped((pile: Pile) => setListed({ ...pile, open: true }));
   const addAt = unlessSwiped((hour: number) =>
     navigation.navigate('EventEditor', { date: day, start: timeOf(hour) }),
   );
@@ -77,10 +81,9 @@ export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): React
           <PileBlock
             key={first?.key}
             entries={entries}
-            day={day}
             hours={dates.hours(from, to)}
             box={box}
-            onOpen={onOpen}
+            onPress={list}
           />
         );
       })}
@@ -88,6 +91,14 @@ export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): React
         <View style={[styles.now, { top: heightOf(now - whole.from) }]}>
           <View style={styles.nowDot} />
         </View>
+      )}
+      {listed && (
+        <PileSheet
+          {...listed}
+          day={day}
+          onClose={() => setListed({ ...listed, open: false })}
+          onOpen={onOpen}
+        />
       )}
     </View>
   );

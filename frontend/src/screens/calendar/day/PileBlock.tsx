@@ -1,57 +1,35 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useAfterSheet } from '../../../components/useAfterSheet';
 import { themedStyles } from '../../../contexts/palette';
 import { useWords } from '../../../contexts/words';
-import { EntryRow } from '../../../features/calendarEntries/EntryRow';
-import { factsOnDay } from '../../../features/calendarEntries/entryWords';
 import { radius } from '../../../theme/scales';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/words';
-import { unlessSwiped } from '../swipeGuard';
 
-interface Props {
+export interface Pile {
   entries: ShownEntry[];
-  day: string;
   /** From the first start to the last end, in words. */
   hours: string;
-  box: ViewStyle;
-  onOpen(entry: ShownEntry): void;
 }
 
-/** Stands for the entries of a crowded time that have no room for a block each, and lists them when tapped. */
-export function PileBlock({ entries, day, hours, box, onOpen }: Props): ReactNode {
+interface Props extends Pile {
+  box: ViewStyle;
+  onPress(pile: Pile): void;
+}
+
+/** Stands for the entries of a crowded time that have no room for a block each. */
+export function PileBlock({ entries, hours, box, onPress }: Props): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
-  const [isListed, setIsListed] = useState(false);
-  const close = (): void => setIsListed(false);
-  const { closeThen, onGone } = useAfterSheet(close);
   const label = joinFacts(t('calendar.entries', { count: entries.length }), hours);
   return (
-    <>
-      <Touchable
-        label={label}
-        onPress={unlessSwiped<void>(() => setIsListed(true))}
-        style={[styles.block, box]}
-      >
-        <Text kind="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {`+${entries.length}`}
-        </Text>
-      </Touchable>
-      <Sheet open={isListed} onClose={close} onGone={onGone} title={hours} gap={4}>
-        {entries.map((entry) => (
-          <EntryRow
-            key={entry.key}
-            entry={entry}
-            facts={factsOnDay(entry, day)}
-            onPress={() => closeThen(() => onOpen(entry))}
-          />
-        ))}
-      </Sheet>
-    </>
+    <Touchable label={label} onPress={() => onPress({ entries, hours })} style={[styles.block, box]}>
+      <Text kind="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {`+${entries.length}`}
+      </Text>
+    </Touchable>
   );
 }
 

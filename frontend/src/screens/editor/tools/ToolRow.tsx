@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { TOUCH_SIZE } from '../../../theme/scales';
 
-/** A tool that is cut in half shows that the row scrolls. */
-function gapToHalveLastTool(width: number): number {
-  const room = Math.max(TOUCH_SIZE, width - TOUCH_SIZE / 2);
+/** A tool that fades out shows that the row scrolls. */
+function gapToCutLastTool(width: number): number {
+  const room = Math.max(TOUCH_SIZE, width - TOUCH_SIZE * 0.8);
   return room / Math.floor(room / TOUCH_SIZE) - TOUCH_SIZE;
 }
 
@@ -14,7 +14,7 @@ export function ToolRow({ children }: { children: ReactNode }): ReactNode {
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="always"
-      onLayout={({ nativeEvent }) => setGap(gapToHalveLastTool(nativeEvent.layout.width))}
+      onLayout={({ nativeEvent }) => setGap(gapToCutLastTool(nativeEvent.layout.width))}
       contentContainerStyle={{ gap }}
     >
       {children}

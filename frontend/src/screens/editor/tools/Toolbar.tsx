@@ -16,7 +16,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EdgeFade } from '../../../components/EdgeFade';
 import type { Glyph } from '../../../components/Icon';
@@ -34,7 +34,7 @@ interface Props {
   onLink(): void;
 }
 
-export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
+export const Toolbar = memo(function Toolbar({ onPhotos, onLink }: Props): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
   const { fill } = usePalette();
@@ -91,7 +91,7 @@ export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   bar: {

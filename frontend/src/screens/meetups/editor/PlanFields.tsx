@@ -2,15 +2,15 @@ import { pollLimits } from '@porchlight/common/contracts/polls';
 import { randomUUID } from 'expo-crypto';
 import { useRef, type ReactNode } from 'react';
 import { useController, type FieldErrors } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/Button';
 import { Caption } from '../../../components/Caption';
 import { showToast } from '../../../components/feedback';
+import { Footer } from '../../../components/Footer';
 import { FormField } from '../../../components/FormField';
 import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
-import { themedStyles } from '../../../contexts/palette';
 import { useWords } from '../../../contexts/words';
 import { DayPicker } from '../../../features/monthGrid/DayPicker';
 import { space } from '../../../theme/scales';
@@ -24,7 +24,6 @@ import { usePlanForm, type PlanSource } from './usePlanForm';
 
 export function PlanFields(source: PlanSource): ReactNode {
   const { t } = useWords();
-  const styles = useStyles();
   const today = useToday();
   const scroller = useRef<ScrollView>(null);
   const optionsTop = useRef(0);
@@ -110,28 +109,22 @@ export function PlanFields(source: PlanSource): ReactNode {
           onChange={setDeadline}
         />
       </ScrollView>
-      <View style={styles.foot}>
+      <Footer style={styles.foot}>
         <InlineError error={saving.error} />
         <Button
           label={t(source.edited ? 'general.save' : 'meetups.editor.start')}
           busy={saving.isPending}
           onPress={() => save(showFirst)}
         />
-      </View>
+      </Footer>
       {guard}
     </>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   fields: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.md },
   days: { marginBottom: space.sm },
   options: { gap: space.sm, marginBottom: space.sm },
-  foot: {
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderColor: palette.hairline,
-  },
-}));
+  foot: { gap: space.sm },
+});

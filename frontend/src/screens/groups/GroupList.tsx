@@ -1,0 +1,75 @@
+import type { GroupSummary } from '@porchlight/common/contracts/groups';
+import Users from 'lucide-react-native/icons/users';
+import { memo, useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Loaded } from '../../components/Loaded';
+import { ScrollBody } from '../../components/ScrollBody';
+import { useWords } from '../../contexts/words';
+import { space } from '../../theme/scales';
+import { useNow } from '../../utils/serverClock';
+import { GroupCover } from './GroupCover';
+import { useLiveGroups } from './useLiveGroups';
+import { VoteBanners } from './VoteBanners';
+
+const isOutdated = ({ nextMeetup, flash }: GroupSummary, now: number): boolean =>
+  [nextMeetup?.end, flash?.expiresAt].some((moment) => moment && Date.parse(moment) <= now);
+
+export const GroupList = memo(function GroupList({
+  onAdd,
+}: {
+  onAdd(way: 'create' | 'join'): void;
+}): ReactNode {
+  const { t } = useWords();
+  const query = useLiveGroups();
+  const now = useNow();
+
+  // Nothing is announced when a meetup ends or a photo's day runs out.
+  const { data, refetch } = query;
+  const hasOutdated = data?.some((group) => isOutdated(group, now));
+  useEffect(() => {
+    if (hasOutdated) void refetch();
+  }, [hasOutdated, refetch]);
+
+  const drawCover = useCallback(
+    ({ item }: { item: GroupSummary }): ReactElement => <GroupCover group={item} now={now} />,
+    [now],
+  );
+  const joinButton = (
+    <Button look="outlined" label={t('groups.join.withCode')} onPress={() => onAdd('join')} />
+  );
+  return (
+    <Loaded query={query} skeleton={[140, 140, 140]}>
+      {(groups) =>
+        groups.length ? (
+          <List
+            data={groups}
+            keyExtractor={({ id }) => id}
+            renderItem={drawCover}
+            ListHeaderComponent={<VoteBanners groups={groups} now={now} />}
+            ListFooterComponent={joinButton}
+          />
+        ) : (
+          <ScrollBody>
+            <View style={styles.empty}>
+              <View>
+                <EmptyState glyph={Users} text={t('groups.empty')} />
+              </View>
+              <View style={styles.ways}>
+                <Button label={t('groups.create')} onPress={() => onAdd('create')} />
+                {joinButton}
+              </View>
+            </View>
+          </ScrollBody>
+        )
+      }
+    </Loaded>
+  );
+});
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.lg },
+  ways: { gap: 12, minWidth: 240, maxWidth: '100%', alignSelf: 'center' },
+});
