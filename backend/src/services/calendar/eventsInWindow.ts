@@ -2,7 +2,6 @@ import { setImmediate } from 'node:timers/promises';
 import { calendarLimits } from '@porchlight/common/contracts/calendar';
 import { and, eq, gt, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Database, Queries } from '../../database/connect';
-import { prepared } from '../../database/prepared';
 import { preparedRows } from '../../database/preparedRows';
 import { eventExceptions, personalEvents } from '../../models/events';
 import { memberships } from '../../models/groups';
@@ -35,7 +34,7 @@ const {
 } = personalEvents;
 const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
 
-const stories: SQL<string[] | null> = sql`(
+export const stories: SQL<string[] | null> = sql`(
   select json_agg(linked_occurrence_start) from ${posts}, ${memberships} where ${and(
     eq(posts.linkedEntryId, id),
     eq(memberships.groupId, posts.groupId),
@@ -93,15 +92,7 @@ export async function visitEvents(
   if (last) await visitEvents(db, ownerId, window, visit, [last.reachFrom, last.id]);
 }
 
-const storiesOfEvent = prepared((queries: Queries) =>
-  queries
-    .select({ stories })
-    .from(personalEvents)
-    .where(eq(id, sql.placeholder('eventId')))
-    .prepare('stories_of_event'),
-);
-
 export async function storiesOf(queries: Queries, eventId: string): Promise<string[] | null> {
-  const [event] = await storiesOfEvent(queries).execute({ eventId });
+  const [event] = await queries.select({ stories }).from(personalEvents).where(eq(id, eventId));
   return event?.stories ?? null;
 }

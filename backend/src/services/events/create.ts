@@ -15,7 +15,7 @@ import { loneEvent, standingAlone } from './details';
 import { locate } from './locate';
 import { reschedule } from './reschedule';
 import { splitAt } from './split';
-import { changeCalendar, freshEvent, holdToCaps, loadEvents, saveEvents } from './store';
+import { changeCalendar, freshEvent, holdToCaps, loadEvents, ownEventsIn, saveEvents } from './store';
 
 /** A series from one occurrence on, as its rule alone gives it. */
 async function seriesFrom(
@@ -23,7 +23,7 @@ async function seriesFrom(
   userId: string,
   { id, occurrenceStart }: NonNullable<NewEvent['repeatLike']>,
 ): Promise<EventContent> {
-  const { event, slot } = await locate(tx, userId, id, occurrenceStart);
+  const { event, slot } = await locate(ownEventsIn(tx, userId), id, occurrenceStart);
   return event.recurrence ? { ...splitAt(event, slot)[1], exceptions: [] } : event;
 }
 
@@ -58,7 +58,7 @@ export function copyEvent(
   const days = new Map(copies.map((copy) => [copy.id ?? randomUUID(), Date.parse(copy.day)]));
   const ids = [...days.keys()];
   return changeCalendar(context, viewer.id, async (tx) => {
-    const { event, slot } = await locate(tx, viewer.id, id, occurrenceStart);
+    const { event, slot } = await locate(ownEventsIn(tx, viewer.id), id, occurrenceStart);
     const occurrence = standingAlone(event, slot);
     const original = loneEvent(occurrence, occurrence, zone);
     const hours = recurrenceOf(original);

@@ -9,7 +9,7 @@ import type { Viewer } from '../sessions';
 import { changedDetails, changesFrom, standingAlone, withException } from './details';
 import { editSeries } from './editSeries';
 import { locate, scopeOf, type Located } from './locate';
-import { changeCalendar, saveEvents } from './store';
+import { changeCalendar, ownEventsIn, saveEvents } from './store';
 
 export function editEvent(
   context: Context,
@@ -18,7 +18,7 @@ export function editEvent(
   input: EventChanges,
 ): Promise<EntryDetail> {
   return changeCalendar(context, viewer.id, async (tx) => {
-    const located = await locate(tx, viewer.id, id, input.occurrenceStart);
+    const located = await locate(ownEventsIn(tx, viewer.id), id, input.occurrenceStart);
     const { event, slot } = located;
     const current = standingAlone(event, slot);
     const details = changedDetails(current, input);

@@ -1,28 +1,25 @@
 import type { EventTarget, Scope } from '@porchlight/common/contracts/events';
-import type { Queries } from '../../database/connect';
 import type { StoredEvent } from '../../models/eventShapes';
 import { found, Refusal } from '../refusal';
 import { counterpartOf } from '../repeats/moves';
 import { recurrenceOf, slotNamed } from '../repeats/occurrences';
 import { slotAt } from '../repeats/slots';
 import { instantOf } from '../repeats/wallClock';
-import { loadEvent } from './store';
 
 export const MOVES_KEPT = 10;
 
-export interface Located {
-  event: StoredEvent;
+export interface Located<Event extends StoredEvent = StoredEvent> {
+  event: Event;
   slot: number;
 }
 
 /** Finds one of a user's occurrences, by its present name or by one that edits have since replaced. */
-export async function locate(
-  queries: Queries,
-  userId: string,
+export async function locate<Event extends StoredEvent>(
+  loadOwn: (id: string) => Promise<Event[]>,
   id: string,
   occurrenceStart?: string,
-): Promise<Located> {
-  let event = await loadEvent(queries, userId, id);
+): Promise<Located<Event>> {
+  let event = found((await loadOwn(id))[0]);
   if (!occurrenceStart) return { event, slot: recurrenceOf(event).first };
   let name = Date.parse(occurrenceStart);
   for (let hop = 0; hop <= MOVES_KEPT; hop++) {
@@ -33,7 +30,7 @@ export async function locate(
     const wasDeleted = event.recurrence && slotAt(event.recurrence, name) !== undefined;
     if (!move || wasDeleted) break;
     name = instantOf(found(counterpartOf(move, found(slotAt(move.before, name)))), move.after.zone);
-    if (move.toId !== event.id) event = await loadEvent(queries, userId, move.toId);
+    if (move.toId !== event.id) event = found((await loadOwn(move.toId))[0]);
   }
   throw new Refusal(404, 'notFound');
 }

@@ -13,7 +13,7 @@ import type { Viewer } from '../sessions';
 import { withException } from './details';
 import { locate, scopeOf } from './locate';
 import { partBefore } from './split';
-import { changeCalendar, holdToCaps, loadEvents, saveEvents } from './store';
+import { changeCalendar, holdToCaps, loadEvents, ownEventsIn, saveEvents } from './store';
 
 const UNDO_TIME = HOUR;
 
@@ -29,7 +29,7 @@ export function deleteEvent(
   target: EventTarget,
 ): Promise<{ deletionId: string }> {
   return changeCalendar(context, viewer.id, async (tx) => {
-    const located = await locate(tx, viewer.id, id, target.occurrenceStart);
+    const located = await locate(ownEventsIn(tx, viewer.id), id, target.occurrenceStart);
     const { event, slot } = located;
     const scope = scopeOf(located, target);
     if (scope === 'all') await tx.delete(personalEvents).where(eq(personalEvents.id, event.id));

@@ -53,7 +53,7 @@ export function changeCalendar<Result>(
   );
 }
 
-const wholeEvent = { ...storedColumns, exceptions: exceptionsWhere() };
+export const wholeEvent = { ...storedColumns, exceptions: exceptionsWhere() };
 
 export function loadEvents(queries: Queries, userId: string, which: SQL): Promise<StoredEvent[]> {
   return queries
@@ -62,21 +62,20 @@ export function loadEvents(queries: Queries, userId: string, which: SQL): Promis
     .where(and(eq(personalEvents.userId, userId), which));
 }
 
-const ownEvent = prepared((queries: Queries) =>
-  queries
-    .select(wholeEvent)
-    .from(personalEvents)
-    .where(
-      and(eq(personalEvents.userId, sql.placeholder('userId')), eq(personalEvents.id, sql.placeholder('id'))),
-    )
-    .prepare('own_event'),
+/** Another user's event looks the same as a missing one. */
+export const isOwnEvent = and(
+  eq(personalEvents.userId, sql.placeholder('userId')),
+  eq(personalEvents.id, sql.placeholder('id')),
 );
 
-/** Another user's event looks the same as a missing one. */
-export async function loadEvent(queries: Queries, userId: string, id: string): Promise<StoredEvent> {
-  const [event] = await ownEvent(queries).execute({ userId, id });
-  return found(event);
-}
+const ownEvent = prepared((queries: Queries) =>
+  queries.select(wholeEvent).from(personalEvents).where(isOwnEvent).prepare('own_event'),
+);
+
+export const ownEventsIn =
+  (tx: Queries, userId: string) =>
+  (id: string): Promise<StoredEvent[]> =>
+    ownEvent(tx).execute({ userId, id });
 
 export const freshEvent = (
   content: EventContent,
