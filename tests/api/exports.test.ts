@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { pageSpace } from '@porchlight/backend/services/exports/stylesheet';
 import { zipOf } from '@porchlight/backend/services/exports/zip';
-import { loadEvent, saveEvents } from '@porchlight/backend/services/events/store';
+import { ownEventsIn, saveEvents } from '@porchlight/backend/services/events/store';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { exportsApi } from '@porchlight/common/contracts/exports';
@@ -196,7 +196,7 @@ test('a calendar too large for one import comes in parts, which together give th
       slot: Date.UTC(2027, 0, 1 + day, 9),
       changes: { title: `${title} ${day}`, note: '가'.repeat(10_000) },
     }));
-    await saveEvents(server.db, [{ ...(await loadEvent(server.db, mo.id, id)), exceptions }]);
+    await saveEvents(server.db, [{ ...(await ownEventsIn(server.db, mo.id)(id))[0]!, exceptions }]);
   }
   await keepDiary('Garden');
   expect(await mo.call(exportsApi.calendarSize)).toEqual({ fitsOneFile: true });

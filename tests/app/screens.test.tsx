@@ -90,7 +90,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     pageSays({ type: 'detailPressed', detail: 'entry' });
     await peek('Choose another entry', 'Swim');
     pageSays({ type: 'detailPressed', detail: 'date' });
-    await see("The day it's about");
+    await see('Date of the post');
     await closeSheet();
     await tap('Preview');
     await see('First light on the ridge', 'Ten minutes before the top');

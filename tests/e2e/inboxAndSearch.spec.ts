@@ -41,7 +41,7 @@ test('search offers premium, and after the trial a hit opens the very message', 
   const page = await open(mo, 'search');
   await page.getByRole('button', { name: 'See Premium' }).click();
   await page.getByRole('button', { name: /free trial/i }).click();
-  await page.getByRole('textbox', { name: /Search posts/ }).fill('FLOWER');
+  await page.getByRole('textbox', { name: 'Search your groups' }).fill('FLOWER');
   await page.getByRole('button', { name: /under the flower/ }).click();
   await expect(page.getByText('Later 0', { exact: true })).toBeInViewport();
 

@@ -236,7 +236,7 @@ test('an edit leaves untouched words alone, and asks before it loses comments or
   await editor.button('Save').click();
   await editor.button('Replace it with mine').click();
   await expect(page.getByText('1 comment will be deleted too.')).toBeVisible();
-  await editor.button('Put the photos back').click();
+  await editor.button('Undo the removal').click();
   await expect(editor.photos).toHaveCSS('border-radius', '8px');
   await editor.button('Save').click();
   await editor.button('Replace it with mine').click();

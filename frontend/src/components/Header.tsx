@@ -3,15 +3,15 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../contexts/words';
-import { space } from '../theme/scales';
+import { HEADER_HEIGHT, space } from '../theme/scales';
 import { IconButton } from './IconButton';
 import { ScreenTitle } from './ScreenTitle';
 import { Text } from './Text';
 
 interface Props {
   title?: string;
-  /** For a long title that the screen shows nowhere else. */
-  titleLines?: number;
+  /** Smaller, and on more lines, for words that have little room and show nowhere else. */
+  dense?: boolean;
   subtitle?: string;
   /** A tab's header has none, and takes the large title. */
   onBack?(): void;
@@ -21,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Header({ title, titleLines = 1, subtitle, onBack, closes, children }: Props): ReactNode {
+export function Header({ title, dense, subtitle, onBack, closes, children }: Props): ReactNode {
   const { t } = useWords();
   return (
     <View style={styles.header}>
@@ -36,14 +36,15 @@ export function Header({ title, titleLines = 1, subtitle, onBack, closes, childr
         {!!title && (
           <ScreenTitle
             kind={onBack ? 'heading' : 'title'}
-            numberOfLines={titleLines}
+            numberOfLines={dense ? 2 : 1}
+            style={dense && styles.dense}
             maxFontSizeMultiplier={1.4}
           >
             {title}
           </ScreenTitle>
         )}
         {!!subtitle && (
-          <Text kind="meta" numberOfLines={title ? 1 : 2} maxFontSizeMultiplier={1.4}>
+          <Text kind="meta" numberOfLines={title && !dense ? 1 : 2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}
@@ -56,12 +57,13 @@ export function Header({ title, titleLines = 1, subtitle, onBack, closes, childr
 // An icon sits 10 inside its target, so this padding lines icons up with the screen's gutter.
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 10,
     paddingVertical: space.sm,
   },
   titles: { flex: 1, paddingHorizontal: space.xs },
+  dense: { fontSize: 17, lineHeight: 21 },
   first: { paddingLeft: 10 },
 });

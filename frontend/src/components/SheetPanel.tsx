@@ -118,7 +118,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
     backgroundColor: palette.ground,
-    boxShadow: palette.isDark ? `0 -1px 0 ${palette.outline}` : '0 -4px 20px #00000024',
+    boxShadow: palette.isDark ? `0 0 0 1px ${palette.outline}` : '0 -4px 20px #00000024',
   },
   room: { pointerEvents: 'box-none' },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../contexts/palette';
-import { radius, space, TOUCH_SIZE } from '../theme/scales';
+import { HEADER_HEIGHT, radius, space, TOUCH_SIZE } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
 import { useFeedback, type Toast } from './feedback';
 import { Text } from './Text';
@@ -17,7 +17,9 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + useKeyboardHeight() + ABOVE_TAB_BAR;
-  const place = useFeedback(({ openSheets }) => openSheets > 0) ? { top: insets.top + space.sm } : { bottom };
+  const place = useFeedback(({ openSheets }) => openSheets > 0)
+    ? { top: insets.top + HEADER_HEIGHT }
+    : { bottom };
   useEffect(() => {
     const timer = setTimeout(dismiss, toast.endsAt - performance.now());
     return () => clearTimeout(timer);

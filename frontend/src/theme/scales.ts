@@ -6,6 +6,8 @@ export const radius = { xs: 4, sm: 8, md: 12, lg: 16, pill: 999 } as const;
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 600;
 
+export const HEADER_HEIGHT = 64;
+
 /** Each weight is a family of its own, since phones do not pick weights from a loaded font. */
 export const faces = {
   title: 'Prompt_600SemiBold',

@@ -80,7 +80,7 @@ export const words = {
   picker: {
     title: 'Link a calendar entry',
     empty: 'No meetups or personal events in this month. Try another.',
-    privacy: 'Of a personal event, readers see only the title and date.',
+    privacy: 'For personal events, readers see only the title and date.',
   },
   access: {
     off: 'Calendar access off',

@@ -1,7 +1,7 @@
 export const words = {
   title: 'Chat',
   message: 'Message',
-  empty: 'No messages yet. Say what suits you.',
+  empty: 'No messages yet. Write the first.',
   notSaved: "Earlier messages will show when you're back online.",
   raise: 'Expand chat',
   lower: 'Show options and my day',

@@ -15,7 +15,7 @@ export const words = {
   notSaved: "This draft couldn't be saved on your device. Free some space, or publish it now.",
   pasteRefused: "That's too much to add. A post holds up to {{limit, number}} characters.",
   date: {
-    title: "The day it's about",
+    title: 'Date of the post',
     field: 'Date',
     change: 'Date: {{date}}',
   },
@@ -95,7 +95,7 @@ export const words = {
     message_one: '{{count}} comment will be deleted too.',
     message_other: '{{count}} comments will be deleted too.',
     action: 'Remove and save',
-    restore: 'Put the photos back',
+    restore: 'Undo the removal',
   },
   changed: {
     title: 'This post changed while you were editing',

@@ -3,7 +3,7 @@ export const words = {
   imports: {
     unnamed: 'Imported calendar',
     heading: 'Bring your calendar along',
-    help: 'Export an .ics file from Google, Apple, Outlook, Thunderbird or Nextcloud, then choose it here. Only you see its events, and importing it again doubles nothing.',
+    help: 'Export an .ics file from Google, Apple, Outlook, Thunderbird or Nextcloud, then choose it here. Only you see its events, and importing it again makes no duplicates.',
     offline: "You can import a file once you're back online.",
     action: 'Import a file',
     caption: 'Imported',
@@ -11,9 +11,8 @@ export const words = {
     eventCount_other: '{{count, number}} events',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove “{{name}}”?',
-    removeMessage_one: 'Its {{count, number}} event leaves your calendar, with any changes you made to it.',
-    removeMessage_other:
-      'Its {{count, number}} events leave your calendar, with any changes you made to them.',
+    removeMessage_one: 'This removes {{count, number}} event, with any changes you made to it.',
+    removeMessage_other: 'This removes {{count, number}} events, with any changes you made to them.',
     removed: 'Import removed',
   },
   newTitle: 'New event',

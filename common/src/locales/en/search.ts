@@ -1,5 +1,5 @@
 export const words = {
-  box: 'Search posts, chat and meetups',
+  box: 'Search your groups',
   clear: 'Clear the search',
   invitation: "That café, that joke, that day at the lake. It's all in here.",
   nothing: 'Nothing matches “{{query}}”. Try fewer or shorter words.',

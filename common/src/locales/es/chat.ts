@@ -1,7 +1,7 @@
 export const words = {
   title: 'Chat',
   message: 'Mensaje',
-  empty: 'Aún no hay mensajes. Di qué te viene bien.',
+  empty: 'Aún no hay mensajes. Escribe el primero.',
   notSaved: 'Los mensajes anteriores aparecerán al volver la conexión.',
   raise: 'Ampliar el chat',
   lower: 'Ver opciones y mi día',

@@ -8,7 +8,7 @@ export const words = {
   preview: 'Vista previa',
   backToWriting: 'Seguir escribiendo',
   saving: {
-    writing: 'Guardando…',
+    writing: 'Guardando',
     saved: 'Borrador guardado',
     failed: 'Sin guardar',
   },
@@ -98,7 +98,7 @@ export const words = {
     message_many: 'También se eliminarán {{count}} comentarios.',
     message_other: 'También se eliminarán {{count}} comentarios.',
     action: 'Quitar y guardar',
-    restore: 'Volver a poner las fotos',
+    restore: 'No quitar',
   },
   changed: {
     title: 'La entrada cambió mientras la editabas',

@@ -1,5 +1,5 @@
 export const words = {
-  box: 'Busca entradas, chat y planes',
+  box: 'Busca en tus grupos',
   clear: 'Borrar la búsqueda',
   invitation: 'Aquel café, aquel chiste, aquel día en el lago. Todo está aquí.',
   nothing: 'Nada coincide con «{{query}}». Prueba con menos palabras o más cortas.',

@@ -1,7 +1,7 @@
 export const words = {
   title: '채팅',
   message: '메시지',
-  empty: '아직 메시지가 없어요. 언제가 좋은지 말해 보세요.',
+  empty: '아직 메시지가 없어요. 먼저 말을 건네 보세요.',
   notSaved: '이전 메시지는 다시 연결되면 보여요.',
   raise: '채팅 펼치기',
   lower: '후보와 내 일정 보기',

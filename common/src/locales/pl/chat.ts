@@ -1,7 +1,7 @@
 export const words = {
   title: 'Czat',
   message: 'Wiadomość',
-  empty: 'Nie ma jeszcze wiadomości. Napisz, co Ci pasuje.',
+  empty: 'Nie ma jeszcze wiadomości. Napisz pierwszą.',
   notSaved: 'Wcześniejsze wiadomości pojawią się po połączeniu.',
   raise: 'Rozwiń czat',
   lower: 'Pokaż terminy i mój dzień',

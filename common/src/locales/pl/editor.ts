@@ -101,7 +101,7 @@ export const words = {
     message_many: 'Zniknie też {{count}} komentarzy.',
     message_other: 'Znikną też {{count}} komentarze.',
     action: 'Usuń i zapisz',
-    restore: 'Przywróć zdjęcia',
+    restore: 'Cofnij usunięcie',
   },
   changed: {
     title: 'Ten wpis zmienił się w trakcie edycji',

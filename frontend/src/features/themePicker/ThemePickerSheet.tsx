@@ -56,6 +56,13 @@ export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: P
   const tileOf = (theme: Theme): ReactNode => (
     <ThemeTile key={theme.id} theme={theme} chosen={theme.id === chosenId} onPress={choose} />
   );
+  const own = mine.data?.filter((theme) => theme.scope === scope) ?? [];
+  const readyMade = (
+    <TileGrid caption={t('themes.readyMade')}>
+      {scope === 'app' && tileOf(systemTheme(t))}
+      {builtInThemes(scope, t).map(tileOf)}
+    </TileGrid>
+  );
   return (
     <Sheet
       open={open}
@@ -64,15 +71,13 @@ export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: P
       actions={editButton}
       title={t(`themes.pick.${scope}`)}
     >
+      {own.length === 0 && readyMade}
       <TileGrid caption={t('themes.mine')}>
         <NewThemeTile onPress={() => leaveForEditor({ startFrom: chosenId })} />
-        {mine.data?.filter((theme) => theme.scope === scope).map(tileOf)}
+        {own.map(tileOf)}
       </TileGrid>
       <InlineError error={!mine.data && mine.error} />
-      <TileGrid caption={t('themes.readyMade')}>
-        {scope === 'app' && tileOf(systemTheme(t))}
-        {builtInThemes(scope, t).map(tileOf)}
-      </TileGrid>
+      {own.length > 0 && readyMade}
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { usePageTitle } from '../../components/useWebPage';
 import { useWords } from '../../contexts/words';
 import { Bell } from '../../features/inbox/Bell';
-import { space, TOUCH_SIZE, typeScale } from '../../theme/scales';
+import { HEADER_HEIGHT, space, TOUCH_SIZE, typeScale } from '../../theme/scales';
 import { useColumnWidth } from '../../utils/columnWidth';
 import { useDates } from '../../utils/dates';
 import { yearOf } from '../../utils/days';
@@ -85,7 +85,7 @@ export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump 
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.gutter,

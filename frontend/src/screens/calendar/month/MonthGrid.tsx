@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMonth } from '../../../services/calendar';
 import { weeksOf } from '../../../utils/days';
+import { useOnline } from '../../../utils/online';
 import { useFilters } from '../useFilters';
 import { WeekRow } from './WeekRow';
 
@@ -15,8 +16,16 @@ interface Props {
   onChoose(day: string): void;
 }
 
-export const MonthGrid = memo(function MonthGrid({ month, firstWeekday, chosen, ...rest }: Props): ReactNode {
-  const all = useMonth(month).entries;
+export const MonthGrid = memo(function MonthGrid({
+  month,
+  firstWeekday,
+  chosen,
+  lanes,
+  ...rest
+}: Props): ReactNode {
+  const { entries: all, known, error } = useMonth(month);
+  // Its rows then close up, which brings the notice below them into view.
+  const isMissing = (!useOnline() || !!error) && !known;
   const passes = useFilters();
   const entries = useMemo(() => all.filter(passes), [all, passes]);
   const weeks = useMemo(() => weeksOf(month, firstWeekday), [month, firstWeekday]);
@@ -27,6 +36,7 @@ export const MonthGrid = memo(function MonthGrid({ month, firstWeekday, chosen, 
         <WeekRow
           key={row}
           {...rest}
+          lanes={isMissing ? 0 : lanes}
           week={week}
           month={month}
           entries={entries}

@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { useWords } from '../../../contexts/words';
@@ -8,10 +8,10 @@ export function RetryRow({ error, onRetry }: { error: unknown; onRetry(): void }
   const { t } = useWords();
   return (
     <SettingsRow
-      danger
-      glyph={CircleAlert}
+      glyph={RotateCw}
       label={t('general.retry')}
       detail={describeFault(error)}
+      trailing={null}
       onPress={onRetry}
     />
   );

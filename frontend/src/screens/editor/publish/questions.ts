@@ -8,8 +8,8 @@ export function askAboutOtherVersion(): Promise<'replace' | 'asNew' | 'compare' 
     title: t('editor.changed.title'),
     message: t('editor.changed.message'),
     choices: [
-      { answer: 'replace', label: t('editor.changed.replace'), look: 'filled' },
-      { answer: 'compare', label: t('editor.changed.look'), look: 'quiet' },
+      { answer: 'compare', label: t('editor.changed.look'), look: 'filled' },
+      { answer: 'replace', label: t('editor.changed.replace'), look: 'quiet' },
       { answer: 'asNew', label: t('editor.changed.asNew'), look: 'quiet' },
       { answer: 'discard', label: t('editor.changed.discard'), look: 'danger' },
     ],

@@ -19,22 +19,25 @@ import { useSession } from '../../../contexts/session';
 import { useWords } from '../../../contexts/words';
 import { useMembers } from '../../../services/members';
 import { useCancelPoll } from '../../../services/polls';
-import { space } from '../../../theme/scales';
+import { space, typeScale } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/columnWidth';
 import { useNow } from '../../../utils/serverClock';
 import { joinFacts } from '../../../utils/words';
 import { describeTurnout, stageOf } from '../pollStatus';
 import { useWithMyVotes } from '../useWithMyVotes';
 import { ConfirmSheet } from './ConfirmSheet';
+import { roughWidthOf } from './roughWidth';
 
 const ROOM_FOR_TITLE_AND_WORD = 350;
+const BESIDE_THE_TITLE = 190;
 
 export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const { poll } = useWithMyVotes(saved);
   const { t } = useWords();
   const navigation = useNavigation();
   const now = useNow();
-  const isNarrow = useColumnWidth() < ROOM_FOR_TITLE_AND_WORD;
+  const width = useColumnWidth();
+  const isNarrow = width < ROOM_FOR_TITLE_AND_WORD;
   const { userId } = useSession();
   const { id: pollId, groupId, title, state } = poll;
   const members = useMembers(groupId).data;
@@ -64,7 +67,12 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
 
   return (
     <>
-      <Header title={title} titleLines={2} subtitle={joinFacts(...subtitle)} onBack={navigation.goBack}>
+      <Header
+        title={title}
+        dense={isNarrow || roughWidthOf(title, typeScale.heading.fontSize) > width - BESIDE_THE_TITLE}
+        subtitle={joinFacts(...subtitle)}
+        onBack={navigation.goBack}
+      >
         {isOwner &&
           state === 'open' &&
           (isNarrow ? (

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useSession } from '../../../contexts/session';
 import { useWords } from '../../../contexts/words';
 import { useMembers } from '../../../services/members';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
@@ -17,6 +18,7 @@ import { PeopleLine } from './PeopleLine';
 /** A line on who is missing or going, which opens every answer. */
 export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): ReactNode {
   const { t } = useWords();
+  const myId = useSession().userId;
   const members = useMembers(poll.groupId).data ?? [];
   const [open, setOpen] = useState(false);
   const voted = voterIds(poll);
@@ -32,6 +34,7 @@ export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): R
       return names && t('meetups.voters.saidYes', { names });
     }
     if (missing.length === 0) return members.length > 0 ? t('meetups.voters.everyone') : '';
+    if (isVoting && !voted.has(myId)) return t('meetups.needsVote');
     return t(isVoting ? 'meetups.voters.waitingFor' : 'meetups.voters.noVoteFrom', {
       names: namesOf(missing),
     });
