@@ -38,7 +38,8 @@ test('check 2: a poll made across a clock change is seen live, voted on, edited,
   expect(poll.options.map(({ start }) => start.slice(8, 16))).toEqual(['06T14:00', '07T15:00', '08T15:00']);
   await option(friend, '7 Nov').getByRole('radio', { name: 'Yes' }).click();
   await expect(option(owner, '7 Nov')).toContainText(/Best so far.*Yes 1/);
-  await expect(owner.getByText('Waiting for Mo')).toBeVisible();
+  await expect(friend.getByText('Waiting for Mo')).toBeVisible();
+  await expect(button(owner, 'Needs your vote Who said what')).toBeVisible();
 
   await button(owner, 'More').click();
   await button(owner, 'Edit poll').click();
