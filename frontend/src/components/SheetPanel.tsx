@@ -95,7 +95,6 @@ export function SheetPanel({
                     role="heading"
                     aria-level={2}
                     kind="heading"
-                    numberOfLines={2}
                     maxFontSizeMultiplier={1.4}
                     style={styles.title}
                   >

@@ -35,8 +35,10 @@ export const WeekRow = memo(function WeekRow({
   const palette = usePalette();
   const today = dayOf(now);
   const { bars, leftOut } = layOutWeek(week, entries, lanes);
+  // On a short phone, the chosen day's entries need the room that a quiet week can spare.
+  const foot = lanes === 1 && !leftOut.some(Boolean) ? 2 : MORE_HEIGHT;
   return (
-    <View style={[styles.week, { height: topOfLane(lanes) + MORE_HEIGHT }]}>
+    <View style={[styles.week, { height: topOfLane(lanes) + foot }]}>
       {week.map((day, column) => {
         const own = onDay(entries, day);
         return (
