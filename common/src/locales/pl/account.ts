@@ -1,6 +1,6 @@
 export const words = {
   title: 'Usuń konto',
-  intro: 'To działa od razu, na wszystkich Twoich urządzeniach, i nie da się tego cofnąć.',
+  intro: 'Konto zniknie od razu ze wszystkich Twoich urządzeń. Nie da się tego cofnąć.',
   owned: {
     caption: 'Najpierw Twoje grupy',
     action: 'Przekaż ją lub usuń',

@@ -76,7 +76,7 @@ export const words = {
     remindsOnPhone: 'Przypomnienia działają w aplikacji na telefonie.',
     note: 'Notatka',
     saidYes: 'Na tak',
-    saidMaybe: 'Może będą',
+    saidMaybe: 'Może',
     nobodyYes: 'Nikt nie zagłosował na tak w tym terminie.',
     votesAndChat: 'Głosy i czat',
     saveFile: 'Zapisz jako plik kalendarza',

@@ -15,7 +15,7 @@ export const words = {
   notSaved: 'Nie udało się zapisać szkicu na urządzeniu. Zwolnij miejsce albo opublikuj go teraz.',
   pasteRefused: 'To za dużo tekstu. Wpis mieści najwyżej {{limit, number}} znaków.',
   date: {
-    title: 'Dzień, którego dotyczy',
+    title: 'Data wpisu',
     field: 'Data',
     change: 'Data: {{date}}',
   },
@@ -23,7 +23,7 @@ export const words = {
     add: 'Połącz z kalendarzem',
     linked: 'Połączono z: {{entry}}',
     change: 'Wybierz inne wydarzenie',
-    remove: 'Usuń połączenie',
+    remove: 'Usuń powiązanie',
   },
   tools: {
     name: 'Formatowanie',
@@ -70,7 +70,7 @@ export const words = {
     removed: 'Usunięto zdjęcie',
     useAsCover: 'Na okładkę',
     cover: 'Okładka',
-    applyToAll: 'Do wszystkich',
+    applyToAll: 'Użyj wszędzie',
     restyled: 'Zmieniono styl wszystkich zdjęć',
     uploading: 'Przesyłanie',
     waiting: 'Czeka na połączenie',
@@ -79,8 +79,8 @@ export const words = {
   },
   looks: {
     name: 'Style całego wpisu',
-    fullSquare: 'Wszystkie pełne',
-    softPairs: 'Miękkie pary',
+    fullSquare: 'Pełna szerokość',
+    softPairs: 'Zaokrąglone, po dwa',
     leadThenPairs: 'Duże, potem pary',
     roundPrints: 'Zaokrąglone odbitki',
   },
@@ -106,7 +106,7 @@ export const words = {
   changed: {
     title: 'Ten wpis zmienił się w trakcie edycji',
     message: 'Zapisano go w innym miejscu. Twoja wersja jest bezpieczna w tym szkicu.',
-    replace: 'Zastąp moją wersją',
+    replace: 'Nadpisz tamtą wersję',
     look: 'Zobacz tamtą wersję',
     asNew: 'Opublikuj jako nowy wpis',
     discard: 'Odrzuć moją wersję',

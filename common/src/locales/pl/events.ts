@@ -179,8 +179,8 @@ export const words = {
     ends: 'Koniec powtarzania',
     ending: {
       never: 'Nigdy',
-      until: 'W dniu',
-      count: 'Po liczbie',
+      until: 'Do dnia',
+      count: 'Ile razy',
     },
     lastDay: 'Powtarzaj do',
   },

@@ -5,7 +5,7 @@ export const words = {
   upload: 'Prześlij',
   offline: 'Przesyłanie wymaga połączenia',
   quota: 'W tym miesiącu: {{used, number}}/{{limit, number}} zdjęć',
-  resets: 'Nowy limit: {{day}}, {{time}}',
+  resets: 'Odnowi się {{day}}, {{time}}',
   photos_one: '{{count, number}} zdjęcie',
   photos_few: '{{count, number}} zdjęcia',
   photos_many: '{{count, number}} zdjęć',
@@ -60,10 +60,10 @@ export const words = {
     dismiss: 'Pomiń to zdjęcie',
   },
   overLimit: {
-    title: 'To ponad miesięczny limit',
+    title: 'Przekroczono miesięczny limit',
     picked: 'Wybrano: {{picked, number}}, wolne miejsca: {{left, number}}. Nic nie zostało przesłane.',
-    resets: 'Nowy limit: {{when}}.',
-    offer: 'W Premium masz {{limit, number}} miesięcznie.',
+    resets: 'Odnowi się: {{when}}.',
+    offer: 'W Premium limit wynosi {{limit, number}} miesięcznie.',
     upgrade: 'Przejdź na Premium',
   },
 };

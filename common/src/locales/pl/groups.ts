@@ -126,7 +126,7 @@ export const words = {
 
 export const errors = {
   badInviteCode: 'Kod zaproszenia ma {{limit, number}} liter i cyfr.',
-  inviteUnknown: 'Żadna grupa nie ma tego kodu. Sprawdź go albo poproś o nowe zaproszenie.',
+  inviteUnknown: 'Nie ma grupy z takim kodem. Sprawdź go albo poproś o nowe zaproszenie.',
   groupFull: 'Ta grupa jest pełna. Limit osób to {{limit, number}}.',
   tooManyGroups: 'Limit grup to {{limit, number}}. Najpierw opuść jedną z nich.',
   ownerMustHandOver: 'Najpierw przekaż grupę komuś innemu albo ją usuń.',

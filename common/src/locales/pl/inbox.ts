@@ -7,7 +7,7 @@ export const words = {
     newPoll: '{{name}} pyta o termin: {{title}}',
     deadlineNear: 'Głosowanie „{{title}}” wkrótce się kończy i brakuje Twojego głosu',
     deadlinePassed: 'Głosowanie „{{title}}” zakończone. Czas wybrać termin',
-    confirmed: 'Ustalone: spotkanie „{{title}}” potwierdzone',
+    confirmed: 'Spotkanie „{{title}}” potwierdzone',
     cancelled: 'Spotkanie „{{title}}” odwołane',
     chat_one: '{{name}} pisze w „{{title}}”',
     chat_few: '{{count}} nowe wiadomości w „{{title}}”',

@@ -21,7 +21,7 @@ export const words = {
   yes: 'Tak',
   no: 'Nie',
   startTrial: 'Wypróbuj {{days}} dni za darmo',
-  trialEnds: 'Koniec okresu próbnego: {{date}}. Wygaśnie sam.',
+  trialEnds: 'Okres próbny zakończy się automatycznie: {{date}}.',
   trialThen: 'Koniec okresu próbnego: {{date}}. Potem {{price}}. Zrezygnujesz w każdej chwili.',
   per: {
     month: '{{price}} miesięcznie',

@@ -12,7 +12,7 @@ export const words = {
     meetup: 'Spotkania',
   },
   locked: {
-    title: 'Znajdź wszystko, co padło w Twoich grupach',
+    title: 'Znajdź wszystko w swoich grupach',
     text: 'Wyszukiwanie jest częścią Premium. Jedno pole przeszukuje wszystkie Twoje grupy.',
     action: 'Zobacz Premium',
     post: 'Tytuły, treści i podpisy zdjęć',

@@ -2,7 +2,7 @@ export const words = {
   tagline: 'Planuj kolejne spotkania i zachowuj te minione. Tylko w gronie znajomych.',
   email: 'Adres e-mail',
   sendLink: 'Wyślij mi link',
-  noPassword: 'Pierwszy raz czy kolejny, nie musisz pamiętać hasła.',
+  noPassword: 'Logowanie i rejestracja bez hasła.',
   invited: 'Masz zaproszenie do grupy. Zaloguj się, aby ją zobaczyć i dołączyć.',
   signIn: 'Zaloguj się',
   continue: 'Dalej',
