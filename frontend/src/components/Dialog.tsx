@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../contexts/palette';
 import { useWords } from '../contexts/words';
+import { scrimOf } from '../theme/palettes';
 import { radius, space } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
 import { Button } from './Button';
@@ -32,7 +33,11 @@ export function Dialog({
   useAnnouncement(title);
   return (
     <DialogLayer label={title} onRequestClose={cancel}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.scrim}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={[styles.scrim, { backgroundColor: scrimOf(palette) }]}
+      >
         {/* Takes the first focus, so that a second Enter cannot agree to something unread. */}
         <Card
           tabIndex={-1}
@@ -69,7 +74,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.lg,
-    backgroundColor: '#00000080',
   },
   quote: { padding: 12, borderRadius: radius.md, overflow: 'hidden' },
 });

@@ -2,7 +2,9 @@ import type BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { useAppPalette } from '../contexts/palette';
 import { useWords } from '../contexts/words';
+import { scrimOf } from '../theme/palettes';
 import { COLUMN_WIDTH } from '../theme/scales';
 import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
@@ -20,6 +22,7 @@ interface Props extends Omit<SheetPanelProps, 'ref' | 'onClose'> {
 /** A modal bottom sheet. Its content is mounted only while it shows. */
 export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): ReactNode {
   const { t } = useWords();
+  const scrim = { backgroundColor: scrimOf(useAppPalette()) };
   const sheet = useRef<BottomSheet>(null);
   const [stage, setStage] = useState<'gone' | 'showing' | 'dismissing'>('gone');
   if (open && stage !== 'showing') setStage('showing');
@@ -59,7 +62,7 @@ export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): Reac
         tabIndex={-1}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
-        style={[StyleSheet.absoluteFill, open && styles.scrim]}
+        style={[StyleSheet.absoluteFill, open && scrim]}
       />
       <Deferred>
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
@@ -89,6 +92,5 @@ export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: '#00000073' },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
 });

@@ -2,6 +2,7 @@ import { DAY } from '@porchlight/common/durations';
 import { dateWords } from '../../utils/dates';
 import { lengthOf, spanOfDay } from '../../utils/days';
 import { translator } from '../../utils/language';
+import { serverNow } from '../../utils/serverClock';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/words';
 
@@ -40,11 +41,14 @@ export function whenOf(entry: ShownEntry): string {
 }
 
 /** Where it comes from, so that colour is not the only sign: Lake crew · 5 going. */
-export const originOf = ({ kind, groupName, calendarName, goingCount }: ShownEntry): string =>
+export const originOf = ({ kind, groupName, calendarName, goingCount, to }: ShownEntry): string =>
   joinFacts(
     groupName ?? calendarName,
     kind === 'option' && translator.t('calendar.stillVoting'),
-    kind === 'meetup' && !!goingCount && translator.t('calendar.going', { count: goingCount }),
+    kind === 'meetup' &&
+      !!goingCount &&
+      to > serverNow() &&
+      translator.t('calendar.going', { count: goingCount }),
   );
 
 export const factsOnDay = (entry: ShownEntry, day: string): string =>
