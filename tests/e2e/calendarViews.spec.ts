@@ -138,6 +138,14 @@ test('in Berlin, days of 25 and 23 hours hold a night shift and overlaps, and an
   await button(page, 'Save').click();
   await expect(button(page, 'Haircut · 16:00–17:00')).toBeVisible();
   await expect(heading(page, 'Wed 20 Oct')).toBeVisible();
+
+  await test.step("a crowded hour's list stays open when the phone is turned", async () => {
+    for (const title of 'ABCDE') await addEvent(mo, { title, start: '2027-10-20T16:00:00+02:00' });
+    await button(page, '2 entries · 16:00–17:00').click();
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect(page.getByText('+2', { exact: true }).filter({ visible: true })).toHaveCount(0);
+    await expect(page.getByRole('dialog').getByRole('button', { name: /16:00–17:00/ })).toHaveCount(2);
+  });
 });
 
 test('the months either side work offline, others say that they are missing, and the agenda has no end', async ({

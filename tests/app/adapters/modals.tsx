@@ -1,4 +1,4 @@
-import { confirm } from '@porchlight/frontend/src/components/feedback';
+import { confirm, showToast } from '@porchlight/frontend/src/components/feedback';
 import { FeedbackHost } from '@porchlight/frontend/src/components/FeedbackHost';
 import { Sheet } from '@porchlight/frontend/src/components/Sheet';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -49,4 +49,19 @@ test("a dialog's answer can open a sheet, or take away the one beneath", async (
   await agreeToQuestion();
   screen.rerender(<FeedbackHost />);
   expect(screen.toJSON()).toBeNull();
+});
+
+test('a toast that moves to another layer still goes after four seconds', () => {
+  jest.useFakeTimers();
+  try {
+    render(<FeedbackHost key="app" />, { wrapper: Providers });
+    act(() => showToast('Saved'));
+    act(() => jest.advanceTimersByTime(3000));
+    screen.rerender(<FeedbackHost key="sheet" />);
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.queryByText('Saved')).toBeNull();
+  } finally {
+    jest.useRealTimers();
+  }
 });
