@@ -8,7 +8,7 @@ export const words = {
   filter: {
     author: '글쓴이',
     everyone: '모두',
-    month: '월로 이동',
+    month: '월 선택',
     latest: '최신',
     photos: '사진 모두 보기',
     posts: '글 보기',

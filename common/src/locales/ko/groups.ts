@@ -64,12 +64,12 @@ export const words = {
   members: {
     owner: '그룹장',
     joined: '{{date}} 참여',
-    optionsFor: '{{name}} 님 옵션',
+    optionsFor: '{{name}}님 옵션',
     makeOwner: '그룹장 넘기기',
-    makeOwnerTitle: '{{name}} 님에게 그룹장을 넘길까요?',
+    makeOwnerTitle: '{{name}}님에게 그룹장을 넘길까요?',
     makeOwnerMessage: '모임 확정과 그룹 관리를 맡게 돼요. 나는 멤버로 남아요.',
     remove: '그룹에서 내보내기',
-    removeTitle: '{{name}} 님을 내보낼까요?',
+    removeTitle: '{{name}}님을 내보낼까요?',
     removeMessage: '바로 접근할 수 없게 되고 초대 코드도 바뀌어요. 작성한 내용은 남아요.',
   },
   manage: {
@@ -80,7 +80,7 @@ export const words = {
     leaveMessage: '내 글과 메시지는 남고, 내 표는 집계에서 빠져요. 돌아오려면 초대가 필요해요.',
     draftsLeft_other: '이 그룹에 게시하지 않은 임시 글 {{count}}개를 더 이상 열 수 없어요.',
     pickHeir: '누구에게 넘길까요?',
-    heir: '{{name}} 님이 그룹장이 돼요.',
+    heir: '{{name}}님이 그룹장이 돼요.',
     delete: '그룹 삭제',
     deleteTitle: '{{name}} 그룹을 삭제할까요?',
     deleteMessage: '모임, 채팅, 사진, 블로그가 모두에게서 삭제돼요. 되돌릴 수 없어요.',
@@ -110,7 +110,7 @@ export const words = {
 
 export const errors = {
   badInviteCode: '초대 코드는 영문과 숫자 {{limit, number}}자예요.',
-  inviteUnknown: '이 코드의 그룹이 없어요. 코드를 확인하거나 새 초대를 받으세요.',
+  inviteUnknown: '이 코드에 맞는 그룹이 없어요. 코드를 확인하거나 새 초대를 받으세요.',
   groupFull: '그룹이 가득 찼어요. 최대 {{limit, number}}명까지 참여할 수 있어요.',
   tooManyGroups: '그룹은 {{limit, number}}개까지 참여할 수 있어요. 먼저 하나에서 나가세요.',
   ownerMustHandOver: '먼저 그룹을 다른 사람에게 넘기거나 삭제하세요.',

@@ -51,14 +51,14 @@ export const words = {
     action: '모임 확정',
   },
   cancel: {
-    poll: '투표 취소',
+    poll: '모임 계획 취소',
     meetup: '모임 취소',
     title: '‘{{title}}’ 모임을 취소할까요?',
     pollNote: '모두의 투표가 끝나요. 채팅은 계속할 수 있어요.',
     meetupNote: '모두의 캘린더에서 삭제돼요. 채팅은 계속할 수 있어요.',
     keep: '그대로 두기',
   },
-  editPoll: '투표 수정',
+  editPoll: '투표 내용 수정',
   planAgain: '다시 계획하기',
   writePost: '블로그 글 쓰기',
   editor: {
