@@ -16,6 +16,7 @@ import { HEADER_HEIGHT, space, TOUCH_SIZE, typeScale } from '../../theme/scales'
 import { useColumnWidth } from '../../utils/columnWidth';
 import { useDates } from '../../utils/dates';
 import { yearOf } from '../../utils/days';
+import { roughEmsOf } from '../../utils/roughWidth';
 import { capitalised } from '../../utils/words';
 import { MonthJumper } from './MonthJumper';
 
@@ -29,7 +30,7 @@ interface Props {
 const WIDTH_BESIDE_TITLE = 30 + 3 * TOUCH_SIZE + 22;
 const LETTER_WIDTH_EM = 0.56;
 
-/** The title is a button, which leads to any month. It shortens rather than lose its end. */
+/** The title is a button, which leads to any month. It shortens and shrinks rather than lose its end. */
 export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump }: Props): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
@@ -43,6 +44,7 @@ export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump 
       : [dates.month(day), t('calendar.shortMonth', { month: dates.shortMonth(day), year: yearOf(day) })];
   const fitting = full.length * LETTER_WIDTH_EM * typeScale[kind].fontSize <= room ? full : short;
   const title = capitalised(fitting);
+  const fontSize = Math.min(typeScale[kind].fontSize, Math.floor(room / roughEmsOf(title)));
   usePageTitle(t('general.tabs.calendar'));
 
   function jump(month: string): void {
@@ -58,7 +60,7 @@ export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump 
           onPress={() => setJumping(true)}
           style={styles.title}
         >
-          <Text kind={kind} numberOfLines={1} allowFontScaling={false} style={styles.words}>
+          <Text kind={kind} numberOfLines={1} allowFontScaling={false} style={[styles.words, { fontSize }]}>
             {title}
           </Text>
           <Icon glyph={ChevronDown} size={18} tone="muted" />

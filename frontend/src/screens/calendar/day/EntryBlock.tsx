@@ -44,6 +44,7 @@ export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode 
         {entry.hasStory && <Icon glyph={BookOpen} size={14} colour={color} />}
       </View>
       {lines > 1 &&
+        box.width >= NARROW &&
         details.filter(Boolean).map((detail, index) => (
           <Text key={index} kind="meta" numberOfLines={lines > 4 + index ? 2 : 1} {...words}>
             {detail}

@@ -12,8 +12,8 @@ import { space } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/columnWidth';
 import { useDates } from '../../../utils/dates';
 import { onDay } from '../../../utils/days';
+import { roughWidthOf } from '../../../utils/roughWidth';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { roughWidthOf } from './roughWidth';
 import { overlapOf, timelineAround } from './timeline';
 import { LANE_HEIGHT, TimelineLane } from './TimelineLane';
 

@@ -16,8 +16,8 @@ import { useWords } from '../../../contexts/words';
 import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/columnWidth';
 import { useDates } from '../../../utils/dates';
+import { roughWidthOf } from '../../../utils/roughWidth';
 import { AnswerButtons } from './AnswerButtons';
-import { roughWidthOf } from './roughWidth';
 
 /** The gutters, the card's padding and the widest badge. */
 const BESIDE_THE_DATE = 180;

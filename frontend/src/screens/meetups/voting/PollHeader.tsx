@@ -21,12 +21,12 @@ import { useMembers } from '../../../services/members';
 import { useCancelPoll } from '../../../services/polls';
 import { space, typeScale } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/columnWidth';
+import { roughWidthOf } from '../../../utils/roughWidth';
 import { useNow } from '../../../utils/serverClock';
 import { joinFacts } from '../../../utils/words';
 import { describeTurnout, stageOf } from '../pollStatus';
 import { useWithMyVotes } from '../useWithMyVotes';
 import { ConfirmSheet } from './ConfirmSheet';
-import { roughWidthOf } from './roughWidth';
 
 const ROOM_FOR_TITLE_AND_WORD = 350;
 const BESIDE_THE_TITLE = 190;

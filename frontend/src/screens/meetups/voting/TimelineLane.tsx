@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { radius } from '../../../theme/scales';
-import { roughWidthOf } from './roughWidth';
+import { roughWidthOf } from '../../../utils/roughWidth';
 import { shareOf } from './timeline';
 
 export const LANE_HEIGHT = 24;
