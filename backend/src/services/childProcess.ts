@@ -1,8 +1,24 @@
 import { fork, type ChildProcess, type Serializable } from 'node:child_process';
 import { extname } from 'node:path';
 
-/** The child ran out of time or memory, or crashed. */
-export class ChildProcessGaveUp extends Error {}
+/** The child ended without answering. */
+export class ChildProcessGaveUp extends Error {
+  readonly signal: NodeJS.Signals | null;
+  readonly exitCode: number | null;
+  /** The work took more than its time or its heap. Any other end is no fault of the input. */
+  readonly overLimit: boolean;
+
+  constructor(name: string, { signalCode, exitCode }: ChildProcess, timedOut: boolean) {
+    const ending = signalCode ? `was ended by ${signalCode}` : `exited with code ${exitCode}`;
+    super(`The ${name} process ${timedOut ? 'ran out of time' : ending}`);
+    this.signal = signalCode;
+    this.exitCode = exitCode;
+    // Node aborts when its heap is full. The system's own out-of-memory killer sends SIGKILL.
+    this.overLimit = timedOut || signalCode === 'SIGABRT';
+  }
+}
+
+type Reply<Result> = { result: Result } | { error: unknown };
 
 export interface Job {
   /** The caller's `import.meta.url`. `<name>.process.ts` sits beside it, in the source and in the bundle. */
@@ -24,13 +40,21 @@ export function askChild<Result>(
   { name, timeout }: Job,
   input: Serializable,
 ): Promise<Result> {
-  const deadline = setTimeout(() => child.kill('SIGKILL'), timeout);
+  let timedOut = false;
+  const deadline = setTimeout(() => (timedOut = child.kill('SIGKILL')), timeout);
   return new Promise<Result>((resolve, reject) => {
+    const onExit = (): void => reject(new ChildProcessGaveUp(name, child, timedOut));
+    if (child.signalCode || child.exitCode !== null) return onExit();
     for (const event of ['error', 'exit']) child.removeAllListeners(event);
-    child.once('message', (result) => resolve(result as Result));
+    child.once('message', (reply: Reply<Result>) =>
+      'error' in reply
+        ? reject(new Error(`The ${name} process failed`, { cause: reply.error }))
+        : resolve(reply.result),
+    );
     child.on('error', reject);
-    child.once('exit', () => reject(new ChildProcessGaveUp(name)));
-    child.send(input);
+    child.once('exit', onExit);
+    // Sending fails only when the child has died, and its exit says more than the broken pipe.
+    child.send(input, () => undefined);
   }).finally(() => clearTimeout(deadline));
 }
 
@@ -44,5 +68,12 @@ export function runInChildProcess<Result>(job: Job, input: Serializable): Promis
 export function answerParent<Input>(work: (input: Input) => Serializable | Promise<Serializable>): void {
   // A signal to the whole process group must leave a draining server its children. They end with it.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
-  process.on('message', async (input) => process.send?.(await work(input as Input)));
+  process.on('message', async (input) => {
+    try {
+      process.send?.({ result: await work(input as Input) });
+    } catch (error) {
+      // The child has no log of its own.
+      process.send?.({ error });
+    }
+  });
 }
