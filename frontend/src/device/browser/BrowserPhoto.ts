@@ -1,4 +1,4 @@
-import { mediaLimits } from '@porchlight/common/contracts/media';
+import { needsShrinking, storedSizeOf } from '@porchlight/common/rules/photoSize';
 import axios from 'axios';
 import type { PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
 import type { ServerAnswer } from '../serverAnswer';
@@ -33,11 +33,9 @@ export class BrowserPhoto implements PhotoFile {
   }
 
   async shrink(): Promise<PhotoFile | undefined> {
-    const { width = 0, height = 0 } = (await this.measure()) ?? {};
-    const scale = mediaLimits.longSide / Math.max(width, height);
-    if (scale >= 1) return undefined;
-    const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
-    const shrunk = await shrinkBlob(this.blob, { width: scaled(width), height: scaled(height) });
+    const size = await this.measure();
+    if (!size || !needsShrinking(size)) return undefined;
+    const shrunk = await shrinkBlob(this.blob, storedSizeOf(size));
     return shrunk && new BrowserPhoto(shrunk);
   }
 

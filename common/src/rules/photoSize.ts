@@ -1,0 +1,24 @@
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+/** A camera's 4:3 at 2,560 px. A bound on the long side alone would leave a long screenshot unreadable. */
+const MAX_AREA = 2560 * 1920;
+/** WebP holds no more. */
+const MAX_SIDE = 16_383;
+
+/** The size at which a photo is uploaded and stored. One that fits is left as it is, so none is shrunk twice. */
+export function storedSizeOf({ width, height }: PixelSize): PixelSize {
+  const fit = (side: number, other: number): number => {
+    const byArea = Math.sqrt((MAX_AREA * side) / other);
+    const bySide = (MAX_SIDE * side) / Math.max(side, other);
+    return Math.max(1, Math.floor(Math.min(side, byArea, bySide)));
+  };
+  return { width: fit(width, height), height: fit(height, width) };
+}
+
+export function needsShrinking(size: PixelSize): boolean {
+  const { width, height } = storedSizeOf(size);
+  return width < size.width || height < size.height;
+}
