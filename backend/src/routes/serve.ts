@@ -2,6 +2,7 @@ import type { Endpoint, Parsed, Reply } from '@porchlight/common/contracts/endpo
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Outgoing } from '../services/outgoing';
 import type { Viewer } from '../services/sessions';
+import { defaultCostOf, runAtCost, type RequestCost } from './requestCosts';
 
 type Call<E extends Endpoint> = Parsed<E> & { viewer: E extends { open: true } ? null : Viewer };
 
@@ -12,7 +13,12 @@ type Handler<E extends Endpoint> = (
 ) => Promise<E extends { response: unknown } ? Outgoing<Reply<E>> : unknown>;
 
 /** Serves a contract: its schemas check what comes in, and type what goes out. */
-export function serve<E extends Endpoint>(app: FastifyInstance, endpoint: E, handler: Handler<E>): void {
+export function serve<E extends Endpoint>(
+  app: FastifyInstance,
+  endpoint: E,
+  handler: Handler<E>,
+  { cost = defaultCostOf(endpoint) }: { cost?: RequestCost } = {},
+): void {
   const { method, path, open, params, query, body, response, bodyLimit } = endpoint;
   const status = endpoint.status ?? (response ? 200 : 204);
   app.route({
@@ -26,6 +32,10 @@ export function serve<E extends Endpoint>(app: FastifyInstance, endpoint: E, han
       ...(body && { body }),
       ...(response && { response: { [status]: response } }),
     },
-    handler: (request, reply) => handler(request as unknown as Call<E>, reply.code(status), request),
+    handler: (request, reply) => {
+      const answer = (): Promise<unknown> =>
+        handler(request as unknown as Call<E>, reply.code(status), request);
+      return request.viewer ? runAtCost(cost, request.viewer.id, answer) : answer();
+    },
   });
 }

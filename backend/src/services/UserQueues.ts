@@ -1,10 +1,15 @@
 import pLimit, { type LimitFunction } from 'p-limit';
+import { Refusal } from './refusal';
 
 /** Runs only so much of each user's work at a time, on this server. */
 export class UserQueues {
   private readonly queues = new Map<string, { run: LimitFunction; length: number }>();
 
-  constructor(private readonly atOnce: number) {}
+  /** With `maxLength` jobs running or waiting, a user's next is refused with 429. */
+  constructor(
+    private readonly atOnce: number,
+    private readonly maxLength = Infinity,
+  ) {}
 
   /** Running and waiting. */
   lengthOf(userId: string): number {
@@ -12,6 +17,7 @@ export class UserQueues {
   }
 
   async run<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
+    if (this.lengthOf(userId) >= this.maxLength) throw new Refusal(429, 'tooFast');
     const queue = this.queues.get(userId) ?? { run: pLimit(this.atOnce), length: 0 };
     this.queues.set(userId, queue);
     queue.length += 1;

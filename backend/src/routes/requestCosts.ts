@@ -1,0 +1,29 @@
+import type { Endpoint } from '@porchlight/common/contracts/endpoint';
+import { FairQueue } from '../services/FairQueue';
+import { UserQueues } from '../services/UserQueues';
+
+/** What one user may have in flight on this server. The rest waits in memory, and past a limit gets 429. */
+const queues = {
+  read: new UserQueues(8, 2000),
+  write: new UserQueues(2, 1000),
+  /** Takes much memory or processor time, so all users share a budget as well. */
+  heavy: new FairQueue({ budget: 2, budgetPerUser: 1, maxJobsPerUser: 20 }),
+  /** Counts until the client has taken the whole file. */
+  download: new UserQueues(64, 2000),
+  /** The service has a queue of its own. */
+  queued: undefined,
+};
+
+export type RequestCost = keyof typeof queues;
+
+export function defaultCostOf({ method, takes, gives }: Endpoint): RequestCost {
+  if (takes) return 'queued';
+  if (gives) return 'download';
+  return method === 'GET' ? 'read' : 'write';
+}
+
+export const runAtCost = <Result>(
+  cost: RequestCost,
+  userId: string,
+  work: () => Promise<Result>,
+): Promise<Result> => queues[cost]?.run(userId, work) ?? work();
