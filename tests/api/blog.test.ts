@@ -1,4 +1,5 @@
 import { groupsApi } from '@porchlight/common/contracts/groups';
+import { meApi } from '@porchlight/common/contracts/me';
 import { postsApi, type BlogQuery } from '@porchlight/common/contracts/posts';
 import { expect, test } from 'vitest';
 import { uploadPhoto } from '../support/photos';
@@ -41,6 +42,25 @@ test('posts come by the date they are about, twenty at a time, from any month an
   ]);
   const other = await mo.gather('Choir');
   expect(await allPages(postsApi.list, { groupId: other.id, authorProfileId })).toEqual([[]]);
+});
+
+test('the posts and photos of deleted accounts can be chosen as those of former members', async () => {
+  const jo = await server.signUp('Jo');
+  const { id: groupId } = await mo.gather('Lake crew', jo);
+  const body = bodyOf(photoNode((await uploadPhoto(jo, groupId, 'post')).id));
+  const post = await publish(jo, groupId, { date: '2025-02-28', body });
+  await publish(mo, groupId);
+  expect((await mo.call(postsApi.outline, { query: { groupId } })).hasFormerMembers).toBe(false);
+  await jo.call(meApi.delete, { query: { posts: 'keep' } });
+
+  const query = { groupId, authorProfileId: 'former' };
+  expect(await mo.call(postsApi.outline, { query })).toMatchObject({
+    months: ['2025-02'],
+    authors: [{ nickname: 'Mo' }],
+    hasFormerMembers: true,
+  });
+  expect(await allPages(postsApi.list, query)).toEqual([[post.id]]);
+  expect(await allPages(postsApi.photos, query)).toEqual([[post.photos[0]!.id]]);
 });
 
 test('the photo grid pages through the middle of a post without a gap', async () => {

@@ -5,6 +5,7 @@ import { eventsApi } from '@porchlight/common/contracts/events';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { postsApi, type Post, type PostChanges } from '@porchlight/common/contracts/posts';
 import { themesApi } from '@porchlight/common/contracts/themes';
+import { DAY } from '@porchlight/common/durations';
 import { blogLooks } from '@porchlight/common/themes/builtIn';
 import { describe, expect, test } from 'vitest';
 import { uploadPhoto } from '../support/photos';
@@ -25,7 +26,7 @@ const upload = async () => (await uploadPhoto(ana, groupId, 'post')).id;
 const tryPublishing = (fields: object) => ana.attempt(postsApi.create, { body: draftOf(groupId, fields) });
 const edit = ({ id, version }: Post, changes: Partial<PostChanges>) =>
   ana.call(postsApi.update, { params: { id }, body: { version, ...changes } });
-const mediaStatus = async (id: string) => (await ana.fetch(`/media/${id}`)).status;
+const mediaStatus = async (id: string, reader = kai) => (await reader.fetch(`/media/${id}`)).status;
 
 describe('publishing', () => {
   test('a member reads the post with its photos, and its card has the chosen cover', async () => {
@@ -156,22 +157,38 @@ describe('editing and deleting', () => {
     ]);
   });
 
-  test('deleting removes the files, except those that another post shows', async () => {
+  test('a deleted post’s photos are their uploader’s alone for 30 days, and then go unless a post shows them', async () => {
     async function storedFiles() {
       await server.catchUp();
       const all = await readdir(server.context.settings.MEDIA_DIR!, { recursive: true, withFileTypes: true });
       return all.filter((entry) => entry.isFile()).length;
     }
+    server.clock.advance(31 * DAY);
     const before = await storedFiles();
-    const [own, shared] = [await upload(), await upload()];
-    const first = await publish(ana, groupId, { body: bodyOf(photoNode(own), photoNode(shared)) });
-    const second = await publish(ana, groupId, { body: bodyOf(photoNode(shared)) });
+    const [dropped, deleted, reused] = [await upload(), await upload(), await upload()];
+    const post = await publish(ana, groupId, {
+      body: bodyOf(...[dropped, deleted, reused].map((id) => photoNode(id))),
+    });
+    server.clock.advance(20 * DAY);
+    await edit(post, { body: bodyOf(photoNode(deleted), photoNode(reused)) });
+    await mo.call(postsApi.remove, { params: { id: post.id } });
 
-    await ana.call(postsApi.remove, { params: { id: first.id } });
-    expect([await mediaStatus(own), await mediaStatus(shared)]).toEqual([404, 200]);
+    server.clock.advance(29 * DAY);
+    await server.catchUp();
+    const statuses = (reader: typeof ana) =>
+      Promise.all([dropped, deleted, reused].map((id) => mediaStatus(id, reader)));
+    expect(await statuses(kai)).toEqual([404, 404, 404]);
+    expect(await statuses(ana)).toEqual([200, 200, 200]);
+    const again = await publish(ana, groupId, { body: bodyOf(photoNode(reused)) });
+
+    server.clock.advance(2 * DAY);
     expect(await storedFiles()).toBeGreaterThan(before);
-    await ana.call(postsApi.remove, { params: { id: second.id } });
+    expect(await statuses(ana)).toEqual([404, 404, 200]);
+    await mo.call(postsApi.remove, { params: { id: again.id } });
+    expect(await statuses(stranger)).toEqual([404, 404, 404]);
+    server.clock.advance(31 * DAY);
     expect(await storedFiles()).toBe(before);
+    server.clock.offset = 0;
   });
 
   test('a post keeps its copy of a theme that is changed or deleted', async () => {
@@ -188,6 +205,7 @@ describe('editing and deleting', () => {
     expect(post.look).toEqual(published);
     post = await edit(post, { themeId, refreshTheme: true });
     await ana.call(themesApi.remove, { params: { id: themeId } });
+    expect(await publish(ana, groupId, { id: post.id, themeId })).toEqual(post);
     expect((await edit(post, { themeId, title: 'Still night' })).look).toEqual({
       ...published,
       font: 'caveat',

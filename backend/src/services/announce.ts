@@ -23,8 +23,11 @@ export async function announce(queries: Queries, announcement: Announcement): Pr
   await queries.execute(sql`select ${announcing(JSON.stringify(announcement))}`);
 }
 
-/** Tells open apps to fetch these kinds of data again. */
-export function announceChange(queries: Queries, to: Audience, ...topics: Topic[]): Promise<void> {
+export function changeAnnouncement(to: Audience, topics: Topic[]): Announcement {
   const groupId = 'groupId' in to ? to.groupId : undefined;
-  return announce(queries, { kind: 'frame', to, frame: { type: 'changed', topics, groupId } });
+  return { kind: 'frame', to, frame: { type: 'changed', topics, groupId } };
 }
+
+/** Tells open apps to fetch these kinds of data again. */
+export const announceChange = (queries: Queries, to: Audience, ...topics: Topic[]): Promise<void> =>
+  announce(queries, changeAnnouncement(to, topics));

@@ -11,7 +11,10 @@ import { bodyLimits, photoSize, postBody } from './postBody';
 import { themeId } from './themes';
 import { zone } from './zone';
 
-const POST_TITLE_LENGTH = 120;
+export const POST_TITLE_LENGTH = 120;
+
+/** In place of a profile's id, it chooses the posts of deleted accounts. */
+export const FORMER_MEMBERS = 'former';
 
 const entryType = z.enum(['meetup', 'personal']);
 
@@ -110,7 +113,7 @@ export type PostChanges = z.infer<typeof postChanges>;
 
 const blogQuery = z.object({
   groupId: id,
-  authorProfileId: id.optional(),
+  authorProfileId: id.or(z.literal(FORMER_MEMBERS)).optional(),
   /** Starts the list at the end of this month. */
   month: month.optional(),
   cursor,
@@ -125,7 +128,12 @@ const entryQuery = z.object({
 });
 export type EntryPostsQuery = z.infer<typeof entryQuery>;
 
-const blogOutline = z.object({ months: z.array(month), authors: z.array(author) });
+const blogOutline = z.object({
+  months: z.array(month),
+  authors: z.array(author),
+  /** Some posts are by accounts that have since been deleted. */
+  hasFormerMembers: z.boolean(),
+});
 export type BlogOutline = z.infer<typeof blogOutline>;
 
 const memory = z.object({ yearsAgo: z.int(), post: postSummary });

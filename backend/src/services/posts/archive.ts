@@ -1,5 +1,5 @@
 import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contracts/posts';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
 import { profiles } from '../../models/groups';
@@ -8,12 +8,10 @@ import { admit } from '../access';
 import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
 import type { Viewer } from '../sessions';
-import { summaryColumns } from './columns';
+import { perAuthorFilter, summaryColumns } from './columns';
 
 const MEMORY_YEARS = 20;
 const MEMORY_DAYS_EITHER_SIDE = 7;
-
-const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
 
 /** Hops down the index a month at a time, so that the cost follows the months and not the posts. */
 const monthsWhere = (name: string, chosen: SQL | undefined) =>
@@ -36,10 +34,14 @@ const monthsWhere = (name: string, chosen: SQL | undefined) =>
       .orderBy(sql`latest desc`),
   );
 
-const groupMonths = monthsWhere('group_post_months', inGroup);
-const authorMonths = monthsWhere(
-  'author_post_months',
-  and(inGroup, eq(posts.authorProfileId, sql.placeholder('authorProfileId'))),
+const monthsBy = perAuthorFilter('post_months', monthsWhere);
+
+const postOfFormerMember = preparedRows('post_of_former_member', (db) =>
+  db
+    .select({ id: posts.id })
+    .from(posts)
+    .where(and(eq(posts.groupId, sql.placeholder('groupId')), isNull(posts.authorProfileId)))
+    .limit(1),
 );
 
 const authorsOfBlog = preparedRows('blog_authors', (db) =>
@@ -62,11 +64,12 @@ export async function outlineBlog(
 ): Promise<BlogOutline> {
   const { db } = context;
   await admit(context, viewer, { groupId });
-  const months = await (authorProfileId ? authorMonths : groupMonths)(db).execute({
-    groupId,
-    authorProfileId,
-  });
-  return { months: months.map(({ month }) => month), authors: await authorsOfBlog(db).execute({ groupId }) };
+  const months = await monthsBy(authorProfileId)(db).execute({ groupId, authorProfileId });
+  return {
+    months: months.map(({ month }) => month),
+    authors: await authorsOfBlog(db).execute({ groupId }),
+    hasFormerMembers: (await postOfFormerMember(db).execute({ groupId })).length > 0,
+  };
 }
 
 const thatDay = sql`(${sql.placeholder('today')}::date - make_interval(years => years_ago))::date`;

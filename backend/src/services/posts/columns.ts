@@ -1,4 +1,5 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { FORMER_MEMBERS } from '@porchlight/common/contracts/posts';
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { photoComments } from '../../models/comments';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
@@ -66,3 +67,18 @@ export const photoColumns = {
   caption: postPhotos.caption,
   commentCount: countWhere(photoComments.postPhotoId, postPhotos.id),
 };
+
+/** Prepares a query of a group's posts once for each kind of "Written by", so that each has its own plan. */
+export function perAuthorFilter<Query>(
+  name: string,
+  prepare: (name: string, filter: SQL | undefined) => Query,
+): (authorProfileId: string | undefined) => Query {
+  const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
+  const all = prepare(`group_${name}`, inGroup);
+  const former = prepare(`former_${name}`, and(inGroup, isNull(posts.authorProfileId)));
+  const one = prepare(
+    `author_${name}`,
+    and(inGroup, eq(posts.authorProfileId, sql.placeholder('authorProfileId'))),
+  );
+  return (authorProfileId) => (!authorProfileId ? all : authorProfileId === FORMER_MEMBERS ? former : one);
+}

@@ -2,7 +2,7 @@ import { day, id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import type { BlogPhoto, BlogQuery, EntryPostsQuery, PostSummary } from '@porchlight/common/contracts/posts';
 import { limits } from '@porchlight/common/limits';
-import { and, desc, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -15,7 +15,7 @@ import { authorColumns } from '../authors';
 import type { Outgoing } from '../outgoing';
 import { LOWEST_ID, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
-import { photoColumns, summaryColumns } from './columns';
+import { perAuthorFilter, photoColumns, summaryColumns } from './columns';
 import { occurrenceKey } from './links';
 
 const PHOTOS_PER_PAGE = 60;
@@ -28,8 +28,6 @@ const photoKey = z.tuple([day, moment, id, z.coerce.number().pipe(z.int32())]);
 const latestFirst = [desc(posts.date), desc(posts.createdAt), desc(posts.id)];
 const position = sql`(${posts.date}, ${posts.createdAt}, ${posts.id})`;
 const start = sql`(${given('date')}, ${given('createdAt')}, ${given('postId')})`;
-const inGroup = eq(posts.groupId, given('groupId'));
-const byAuthor = and(inGroup, eq(posts.authorProfileId, given('authorProfileId')));
 
 /** Where a page begins: at its cursor, or just past the chosen month, or past every post. */
 function startOf(
@@ -41,7 +39,7 @@ function startOf(
   return { date, createdAt: '-infinity', postId: LOWEST_ID };
 }
 
-const summariesWhere = (name: string, filter: typeof byAuthor) =>
+const summariesWhere = (name: string, filter: SQL | undefined) =>
   preparedRows(name, (db) =>
     db
       .select(summaryColumns)
@@ -55,8 +53,7 @@ const summariesWhere = (name: string, filter: typeof byAuthor) =>
 const pageOfSummaries = (rows: Outgoing<PostSummary>[]): Page<Outgoing<PostSummary>> =>
   toPage(rows, limits.pageSize, (post) => [post.date, post.createdAt, post.id]);
 
-const groupPosts = summariesWhere('group_posts', inGroup);
-const authorPosts = summariesWhere('author_posts', byAuthor);
+const postsBy = perAuthorFilter('posts', summariesWhere);
 
 export async function listPosts(
   context: Context,
@@ -64,7 +61,7 @@ export async function listPosts(
   { groupId, authorProfileId, month, cursor }: BlogQuery,
 ): Promise<Page<Outgoing<PostSummary>>> {
   await admit(context, viewer, { groupId });
-  const query = (authorProfileId ? authorPosts : groupPosts)(context.db);
+  const query = postsBy(authorProfileId)(context.db);
   const from = startOf(readCursor(postKey, cursor), month);
   return pageOfSummaries(await query.execute({ groupId, authorProfileId, viewerId: viewer.id, ...from }));
 }
@@ -101,7 +98,7 @@ export async function listPostsOfEntry(
   );
 }
 
-const photosWhere = (name: string, filter: typeof byAuthor) =>
+const photosWhere = (name: string, filter: SQL | undefined) =>
   preparedRows(name, (db) =>
     db
       .select({
@@ -127,8 +124,7 @@ const photosWhere = (name: string, filter: typeof byAuthor) =>
       .limit(PHOTOS_PER_PAGE + 1),
   );
 
-const groupPhotos = photosWhere('group_post_photos', inGroup);
-const authorPhotos = photosWhere('author_post_photos', byAuthor);
+const photosBy = perAuthorFilter('post_photos', photosWhere);
 
 export async function listBlogPhotos(
   context: Context,
@@ -137,7 +133,7 @@ export async function listBlogPhotos(
 ): Promise<Page<BlogPhoto>> {
   await admit(context, viewer, { groupId });
   const key = readCursor(photoKey, cursor);
-  const query = (authorProfileId ? authorPhotos : groupPhotos)(context.db);
+  const query = photosBy(authorProfileId)(context.db);
   const rows = await query.execute({
     groupId,
     authorProfileId,

@@ -1,6 +1,6 @@
 import type { Picture } from '@porchlight/common/contracts/picture';
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import { and, eq, inArray, notExists, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { media } from '../../models/media';
 import { postPhotos } from '../../models/posts';
@@ -41,11 +41,26 @@ export function ownPictures(
       .filter(({ purpose }) => purpose === 'post')
       .map(({ picture }) => [picture.mediaId, picture]),
   );
-  const missing = photos.filter(({ mediaId }) => !pictures.has(mediaId));
-  if (!missing.length) return pictures;
+  requireUploads(photos, [...pictures.keys()]);
+  return pictures;
+}
+
+/** Names each photo that has no upload among these, so that the app can send it again. */
+export function requireUploads(photos: PhotoAttrs[], uploadIds: string[]): void {
+  const missing = photos.filter(({ mediaId }) => !uploadIds.includes(mediaId));
+  if (!missing.length) return;
   const fields = Object.fromEntries(missing.map(({ mediaId }) => [mediaId, 'photosMissing']));
   throw new Refusal(400, 'photosMissing', { fields });
 }
+
+export const photoRowsOf = (photos: PhotoAttrs[]): Omit<typeof postPhotos.$inferInsert, 'postId'>[] =>
+  photos.map(({ mediaId, size, cornerRadius, caption }, order) => ({
+    mediaId,
+    size,
+    cornerRadius,
+    caption: caption ?? '',
+    order,
+  }));
 
 export const mediaIdsOf = (photos: { mediaId: string }[]): string[] => photos.map(({ mediaId }) => mediaId);
 
@@ -63,16 +78,7 @@ export async function storePhotos(tx: Queries, postId: string, photos: PhotoAttr
   if (!photos.length) return;
   await tx
     .insert(postPhotos)
-    .values(
-      photos.map(({ mediaId, size, cornerRadius, caption }, order) => ({
-        postId,
-        mediaId,
-        size,
-        cornerRadius,
-        caption: caption ?? '',
-        order,
-      })),
-    )
+    .values(photoRowsOf(photos).map((row) => ({ ...row, postId })))
     .onConflictDoUpdate({
       target: [postPhotos.postId, postPhotos.mediaId],
       set: {
@@ -84,8 +90,10 @@ export async function storePhotos(tx: Queries, postId: string, photos: PhotoAttr
     });
 }
 
-/** Deletes those of these locked uploads that no post shows any more. Their files follow. */
-export async function dropUnusedUploads(tx: Queries, mediaIds: string[]): Promise<void> {
-  const uses = tx.select({ id: postPhotos.id }).from(postPhotos).where(eq(postPhotos.mediaId, media.id));
-  await tx.delete(media).where(and(inArray(media.id, mediaIds), notExists(uses)));
+/**
+ * A draft on another device may still show photos that a post has lost. They stay, for their uploader alone, as
+ * long as any unused upload does, counted from now.
+ */
+export async function startGracePeriod(tx: Queries, mediaIds: string[], now: Date): Promise<void> {
+  if (mediaIds.length) await tx.update(media).set({ inUseAt: now }).where(inArray(media.id, mediaIds));
 }

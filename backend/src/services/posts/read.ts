@@ -3,7 +3,7 @@ import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { jsonOf } from '../../database/json';
-import { preparedRows } from '../../database/preparedRows';
+import { preparedRows, type RowOf } from '../../database/preparedRows';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
@@ -35,9 +35,16 @@ const postById = preparedRows('post_by_id', (db) =>
     .where(eq(posts.id, sql.placeholder('id'))),
 );
 
+/** It checks no access: the caller does. */
+export const findPost = async (
+  { db }: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<RowOf<typeof postById> | undefined> =>
+  (await postById(db).execute({ id, viewerId: viewer.id }))[0];
+
 export async function getPost(context: Context, viewer: Viewer, id: string): Promise<Outgoing<Post>> {
-  const [post] = await postById(context.db).execute({ id, viewerId: viewer.id });
-  return (await admit(context, viewer, post)).record;
+  return (await admit(context, viewer, await findPost(context, viewer, id))).record;
 }
 
 const ownershipOf = preparedRows('post_ownership', (db) =>
@@ -53,7 +60,7 @@ interface Ownership {
   authorUserId: string | null;
 }
 
-export const findOwnership = async ({ db }: Context, id: string): Promise<Ownership | undefined> =>
+const findOwnership = async ({ db }: Context, id: string): Promise<Ownership | undefined> =>
   (await ownershipOf(db).execute({ id }))[0];
 
 export const admitToPost = async (

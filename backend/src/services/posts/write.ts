@@ -1,67 +1,25 @@
-import { randomUUID } from 'node:crypto';
-import { day } from '@porchlight/common/contracts/fields';
 import { photosOf } from '@porchlight/common/contracts/postBody';
-import type { NewPost, Post, PostChanges } from '@porchlight/common/contracts/posts';
-import { defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
+import type { Post, PostChanges } from '@porchlight/common/contracts/posts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { posts } from '../../models/posts';
-import { admit } from '../access';
 import { announceChange } from '../announce';
-import { recordHappening } from '../happenings';
 import type { Outgoing } from '../outgoing';
 import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
 import { digestPhotos, digestWords } from './digest';
-import { dateIn, keepsLink, resolveLink } from './links';
+import { keepsLink, resolveLink } from './links';
 import {
-  dropUnusedUploads,
   lockUploads,
   mediaIdsOf,
   mediaIdsOfPost,
   ownPictures,
+  startGracePeriod,
   storePhotos,
 } from './photos';
-import { admitToPost, findOwnership, getPost } from './read';
-
-async function insertPost(
-  context: Context,
-  viewer: Viewer,
-  profileId: string,
-  input: NewPost & { id: string },
-): Promise<void> {
-  const { id, groupId, title, body, themeId = defaultBlogThemeId } = input;
-  const now = context.clock.now();
-  const look = await lookOfTheme(context, viewer, themeId);
-  const linked = await resolveLink(context, viewer, groupId, input);
-  const date = input.date ?? day.safeParse(linked.link?.date).data ?? dateIn(input.zone, now);
-  const words = digestWords(title, body);
-  const photos = photosOf(body);
-  await context.db.transaction(async (tx) => {
-    const pictures = ownPictures(await lockUploads(tx, mediaIdsOf(photos)), photos, groupId, viewer.id);
-    const content = { ...words, ...digestPhotos(body, pictures), ...linked, date, themeId, look };
-    const { rowCount } = await tx
-      .insert(posts)
-      .values({ ...content, id, groupId, authorProfileId: profileId, createdAt: now, updatedAt: now })
-      .onConflictDoNothing();
-    if (!rowCount) return;
-    await storePhotos(tx, id, photos);
-    await recordHappening(tx, { kind: 'postPublished', postId: id, groupId, actorProfileId: profileId });
-    await announceChange(tx, { groupId }, 'posts', 'calendar', 'search');
-  });
-}
-
-/** A repeat gives the post as it is stored, whatever the repeat says. */
-export async function publishPost(context: Context, viewer: Viewer, input: NewPost): Promise<Outgoing<Post>> {
-  const { id = randomUUID(), groupId } = input;
-  const { profileId } = await admit(context, viewer, { groupId });
-  if (!(await findOwnership(context, id))) await insertPost(context, viewer, profileId, { ...input, id });
-  const stored = found(await findOwnership(context, id));
-  if (stored.authorUserId !== viewer.id || stored.groupId !== groupId) throw new Refusal(409, 'idTaken');
-  return getPost(context, viewer, id);
-}
+import { admitToPost, getPost } from './read';
 
 /** Holds the post until the transaction ends, and gives its version. */
 async function lockPost(tx: Queries, id: string): Promise<number> {
@@ -105,7 +63,8 @@ export async function editPost(
       .set({ ...content, version: version + 1, updatedAt: context.clock.now() })
       .where(eq(posts.id, id));
     await storePhotos(tx, id, photos);
-    await dropUnusedUploads(tx, before);
+    const removed = before.filter((mediaId) => !photos.some((photo) => photo.mediaId === mediaId));
+    await startGracePeriod(tx, removed, context.clock.now());
     await announceRewrite(tx, groupId);
   });
   return getPost(context, viewer, id);
@@ -120,7 +79,7 @@ export async function removePost(context: Context, viewer: Viewer, id: string): 
     // Photos first: a comment that is being added holds its photo before its post.
     await storePhotos(tx, id, []);
     await tx.delete(posts).where(eq(posts.id, id));
-    await dropUnusedUploads(tx, mediaIds);
+    await startGracePeriod(tx, mediaIds, context.clock.now());
     await announceRewrite(tx, record.groupId);
   });
 }

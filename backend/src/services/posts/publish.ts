@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { day } from '@porchlight/common/contracts/fields';
+import { coverOf, photosOf } from '@porchlight/common/contracts/postBody';
+import type { NewPost, Post } from '@porchlight/common/contracts/posts';
+import { defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { jsonOf } from '../../database/json';
+import { prepared } from '../../database/prepared';
+import { media } from '../../models/media';
+import { postPhotos, posts } from '../../models/posts';
+import { admit } from '../access';
+import { announcing, changeAnnouncement } from '../announce';
+import { queueing, type Happening } from '../happenings';
+import type { Outgoing } from '../outgoing';
+import { Refusal } from '../refusal';
+import type { Viewer } from '../sessions';
+import { lookOfTheme } from '../themes';
+import { pictureColumns } from './columns';
+import { digestWords } from './digest';
+import { dateIn, resolveLink } from './links';
+import { mediaIdsOf, photoRowsOf, requireUploads } from './photos';
+import { findPost } from './read';
+
+const given = sql.placeholder;
+
+/**
+ * Saves a post and its photos, queues the happening and announces, in one round trip. It gives the uploads that
+ * the author may use. With one of them missing, or a repeated id, it writes nothing.
+ */
+const savePost = prepared((db) => {
+  // The lock keeps the sweep from deleting an upload that is about to be used.
+  const uploads = db.$with('uploads').as(
+    db
+      .select({ id: media.id })
+      .from(media)
+      .where(
+        and(
+          sql`${media.id} = any(${given('mediaIds')})`,
+          eq(media.groupId, given('groupId')),
+          eq(media.uploaderId, given('userId')),
+          eq(media.purpose, 'post'),
+        ),
+      )
+      .orderBy(media.id)
+      .for('key share'),
+  );
+  const cover = sql`(
+    select ${jsonOf({ ...pictureColumns, cornerRadius: sql`${given('coverRadius')}::int` })}
+    from ${media} where ${media.id} = ${given('coverId')}
+  )`;
+  const saved = db.$with('saved', { id: posts.id }).as(
+    sql`insert into ${posts} (
+        id, group_id, author_profile_id, title, date, body, theme_id, look,
+        linked_entry_type, linked_entry_id, linked_occurrence_start, link,
+        excerpt, cover, photo_count, plain_text, search_words, created_at, updated_at
+      )
+      select
+        ${given('id')}, ${given('groupId')}, ${given('profileId')}, ${given('title')}, ${given('date')},
+        ${given('body')}, ${given('themeId')}, ${given('look')},
+        ${given('linkedEntryType')}, ${given('linkedEntryId')}, ${given('linkedOccurrenceStart')}, ${given('link')},
+        ${given('excerpt')}, ${cover}, ${given('photoCount')}, ${given('plainText')}, ${given('searchWords')},
+        ${given('now')}, ${given('now')}
+      where (select count(*) from ${uploads}) = ${given('photoCount')}
+      on conflict do nothing
+      returning id`,
+  );
+  const photos = db.$with('photos', {}).as(
+    sql`insert into ${postPhotos} (post_id, media_id, size, corner_radius, caption, "order")
+      select saved.id, photo.* from ${saved}, json_to_recordset(${given('photos')})
+        as photo("mediaId" uuid, size text, "cornerRadius" int, caption text, "order" int)`,
+  );
+  return db
+    .with(uploads, saved, photos)
+    .select({
+      uploadIds: sql<string[]>`coalesce(json_agg(id), '[]')`,
+      job: sql`(select ${queueing(given('happening'))} from ${saved})`,
+      announced: sql`(select ${announcing(given('announcement'))} from ${saved})`,
+    })
+    .from(uploads)
+    .prepare('save_post');
+});
+
+async function insertPost(
+  context: Context,
+  viewer: Viewer,
+  profileId: string,
+  input: NewPost & { id: string },
+): Promise<undefined> {
+  const { id, groupId, title, body, themeId = defaultBlogThemeId } = input;
+  const now = context.clock.now();
+  const look = await lookOfTheme(context, viewer, themeId);
+  const linked = await resolveLink(context, viewer, groupId, input);
+  const date = input.date ?? day.safeParse(linked.link?.date).data ?? dateIn(input.zone, now);
+  const [photos, cover] = [photosOf(body), coverOf(body)];
+  const happening: Happening = { kind: 'postPublished', postId: id, groupId, actorProfileId: profileId };
+  const [outcome] = await savePost(context.db).execute({
+    ...digestWords(title, body),
+    ...linked,
+    id,
+    groupId,
+    profileId,
+    userId: viewer.id,
+    date,
+    themeId,
+    look,
+    now,
+    mediaIds: mediaIdsOf(photos),
+    photos: JSON.stringify(photoRowsOf(photos)),
+    photoCount: photos.length,
+    coverId: cover?.mediaId,
+    coverRadius: cover?.cornerRadius,
+    happening: JSON.stringify(happening),
+    announcement: JSON.stringify(changeAnnouncement({ groupId }, ['posts', 'calendar', 'search'])),
+  });
+  requireUploads(photos, outcome?.uploadIds ?? []);
+}
+
+/** A repeat gives the post as it is stored, whatever the repeat says, and even if its theme or entry has gone. */
+export async function publishPost(context: Context, viewer: Viewer, input: NewPost): Promise<Outgoing<Post>> {
+  const { id = randomUUID(), groupId } = input;
+  const { profileId } = await admit(context, viewer, { groupId });
+  const refusal = await insertPost(context, viewer, profileId, { ...input, id }).catch((error: unknown) => {
+    if (error instanceof Refusal) return error;
+    throw error;
+  });
+  const post = await findPost(context, viewer, id);
+  if (!post) throw refusal ?? new Refusal(404, 'notFound');
+  if (post.author?.userId !== viewer.id || post.groupId !== groupId) throw new Refusal(409, 'idTaken');
+  return post;
+}
