@@ -68,4 +68,24 @@ export interface Deletion {
   slot: number;
   /** With only the exceptions that the deletion took. */
   before: StoredEvent;
+  /** The other parts of a split series that went with it, whole. */
+  otherParts?: StoredEvent[];
+}
+
+/** A post, and the occurrence that it is about. */
+export interface PostLink {
+  postId: string;
+  groupId: string;
+  eventId: string | null;
+  occurrenceStart: string | null;
+}
+
+export interface Edit {
+  /** The events that it replaced or removed. */
+  before: StoredEvent[];
+  linksBefore: PostLink[];
+  /** The events that it saved. */
+  savedIds: string[];
+  /** Of those and the rest of their series as the edit left them, so that an undo overwrites nothing newer. */
+  fingerprint: string;
 }

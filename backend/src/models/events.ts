@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
-import type { Changes, Deletion, Move, Recurrence } from './eventShapes';
+import type { Changes, Deletion, Edit, Move, Recurrence } from './eventShapes';
 import { users } from './users';
 
 const milliseconds = () => bigint({ mode: 'number' }).notNull();
@@ -69,7 +69,13 @@ export const eventExceptions = pgTable(
     reachFrom: milliseconds(),
     reachTo: milliseconds(),
   },
-  (table) => [primaryKey({ columns: [table.eventId, table.slot] }), index().on(table.eventId, table.reachTo)],
+  (table) => [
+    primaryKey({ columns: [table.eventId, table.slot] }),
+    index().on(table.eventId, table.reachTo),
+    index('event_exceptions_with_reminder')
+      .on(table.eventId)
+      .where(sql`changes ->> 'reminderMin' is not null`),
+  ],
 );
 
 export const eventDeletions = pgTable(
@@ -78,9 +84,28 @@ export const eventDeletions = pgTable(
     id: primaryId(),
     userId: belongsTo(users),
     deletion: jsonb().$type<Deletion>().notNull(),
+    /** What the request named, so that sending it again gives the same deletion. */
+    requestKey: text(),
+    /** The row stays for a while, so that a repeated undo succeeds too. */
+    isUndone: boolean().notNull().default(false),
+    deletedAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+  (table) => [index().on(table.userId, table.deletedAt, table.id), index().on(table.expiresAt)],
+);
+
+/** The latest edit of each series, for as long as it can be undone. */
+export const eventEdits = pgTable(
+  'event_edits',
+  {
+    userId: belongsTo(users),
+    seriesId: uuid().notNull(),
+    id: uuid().notNull(),
+    /** Null once it is undone. */
+    edit: jsonb().$type<Edit>(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.seriesId] }), index().on(table.expiresAt)],
 );
 
 export const calendarSubscriptions = pgTable('calendar_subscriptions', {

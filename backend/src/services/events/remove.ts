@@ -42,6 +42,7 @@ export function deleteEvent(
       id: deletionId,
       userId: viewer.id,
       deletion: { scope, slot, before },
+      deletedAt: context.clock.now(),
       expiresAt: later(context.clock.now(), UNDO_TIME),
     });
     return { deletionId };
