@@ -33,6 +33,12 @@ export type Parsed<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]>
 
 export type Reply<E extends Endpoint> = E extends { response: infer R } ? z.output<R> : undefined;
 
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+/** Changes to a record can be repeated by key. A create has its id for that, and a PUT needs neither. */
+export const takesIdempotencyKey = ({ method, params }: Endpoint): boolean =>
+  !!params && method !== 'GET' && method !== 'PUT';
+
 export function pathOf({ path }: Endpoint, params: Record<string, string> = {}): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
 }

@@ -9,6 +9,7 @@ import { radius, space } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
 import { Button } from './Button';
 import { DialogLayer } from './DialogLayer';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { Question } from './feedback';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -64,6 +65,7 @@ export function Dialog({
           </VStack>
         </Card>
       </ScrollView>
+      <DoubleTapGuard key={title} />
     </DialogLayer>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { PaletteProvider, useAppPalette } from '../contexts/palette';
 import { Dialog } from './Dialog';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useFeedback } from './feedback';
 import { ToastBar } from './ToastBar';
 
@@ -8,7 +9,7 @@ import { ToastBar } from './ToastBar';
 export function FeedbackHost(): ReactNode {
   const id = useId();
   const palette = useAppPalette();
-  const { question, toast, hosts } = useFeedback();
+  const { question, answeredAt, toast, hosts } = useFeedback();
   useEffect(() => {
     useFeedback.setState((state) => ({ hosts: [...state.hosts, id] }));
     return () => useFeedback.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
@@ -17,6 +18,7 @@ export function FeedbackHost(): ReactNode {
   return (
     <PaletteProvider value={palette}>
       {toast && <ToastBar toast={toast} />}
+      {!!answeredAt && <DoubleTapGuard key={answeredAt} since={answeredAt} />}
       {question && <Dialog question={question} onAnswer={question.settle} />}
     </PaletteProvider>
   );

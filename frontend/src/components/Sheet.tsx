@@ -7,6 +7,7 @@ import { useWords } from '../contexts/words';
 import { scrimOf } from '../theme/palettes';
 import { COLUMN_WIDTH } from '../theme/scales';
 import { Deferred } from './Deferred';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SHEET_MOTION, SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -87,6 +88,7 @@ export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): Reac
           </View>
         </KeyboardAvoidingView>
       </Deferred>
+      <DoubleTapGuard />
     </Overlay>
   );
 }

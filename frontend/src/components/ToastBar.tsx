@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../contexts/palette';
 import { HEADER_HEIGHT, radius, space, TOUCH_SIZE } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useFeedback, type Toast } from './feedback';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -57,6 +58,7 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
             </Text>
           </Touchable>
         )}
+        {toast.action && <DoubleTapGuard key={toast.endsAt} />}
       </BaseToast>
     </View>
   );

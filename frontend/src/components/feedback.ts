@@ -29,6 +29,8 @@ export interface Toast {
 
 interface Feedback {
   question?: Question<unknown> & { settle(answer: unknown): void };
+  /** When the last dialog went, and uncovered the screen. */
+  answeredAt?: number;
   toast?: Toast;
   /** The mounted hosts. The last is inside the topmost modal, so it draws. */
   hosts: string[];
@@ -43,7 +45,7 @@ export function ask<const Answer>(question: Question<Answer>): Promise<Answer | 
   useFeedback.getState().question?.settle(undefined);
   return new Promise((resolve) => {
     const settle = (answer: unknown): void => {
-      useFeedback.setState({ question: undefined });
+      useFeedback.setState({ question: undefined, answeredAt: performance.now() });
       resolve(answer as Answer | undefined);
     };
     useFeedback.setState({ question: { ...question, settle } });

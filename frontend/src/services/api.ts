@@ -1,8 +1,16 @@
-import { pathOf, type Endpoint, type Input, type Reply } from '@porchlight/common/contracts/endpoint';
+import {
+  IDEMPOTENCY_HEADER,
+  pathOf,
+  takesIdempotencyKey,
+  type Endpoint,
+  type Input,
+  type Reply,
+} from '@porchlight/common/contracts/endpoint';
 import type { ErrorBody } from '@porchlight/common/contracts/errors';
 import { SECOND } from '@porchlight/common/durations';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { isCancel, type AxiosRequestConfig } from 'axios';
+import { randomUUID } from 'expo-crypto';
 import { Fault } from '../utils/faults';
 
 interface Connection {
@@ -33,6 +41,18 @@ export function settle<Data>(status: number, data: unknown, token = connection?.
   throw new Fault(refusal?.code ?? (status === 413 ? 'tooLarge' : 'serverFault'), status, refusal);
 }
 
+/** The latest write, until it is answered. */
+let unanswered: { request: string; key: string } | undefined;
+
+/** A write that is repeated after a lost reply keeps its key, so the server answers as it did then. */
+function idempotencyKeyFor(endpoint: Endpoint, input: unknown): string | undefined {
+  if (endpoint.method === 'GET') return undefined;
+  if (!takesIdempotencyKey(endpoint)) return (unanswered = undefined);
+  const request = JSON.stringify([endpoint.method, endpoint.path, input]);
+  if (unanswered?.request !== request) unanswered = { request, key: randomUUID() };
+  return unanswered.key;
+}
+
 type CallArguments<E extends Endpoint> = [keyof Input<E>] extends [never]
   ? [input?: Input<E>, options?: AxiosRequestConfig]
   : [input: Input<E>, options?: AxiosRequestConfig];
@@ -47,6 +67,7 @@ export async function call<E extends Endpoint>(
     body?: object;
   };
   const token = connection?.token;
+  const key = idempotencyKeyFor(endpoint, input);
   const { status, data } = await http
     .request<unknown>({
       baseURL: connection?.serverUrl,
@@ -59,6 +80,7 @@ export async function call<E extends Endpoint>(
         authorization: token && `Bearer ${token}`,
         // axios would otherwise label an empty body as a form.
         'content-type': body !== undefined && 'application/json',
+        [IDEMPOTENCY_HEADER]: key,
         ...options?.headers,
       },
     })
@@ -66,5 +88,6 @@ export async function call<E extends Endpoint>(
       if (isCancel(error)) throw error;
       return { status: 0, data: undefined };
     });
+  if (key === unanswered?.key && !UNREACHABLE_STATUSES.includes(status)) unanswered = undefined;
   return settle(status, data, token);
 }

@@ -12,7 +12,6 @@ import { exportsApi } from '@porchlight/common/contracts/exports';
 import { MINUTE } from '@porchlight/common/durations';
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
@@ -25,6 +24,7 @@ import { Fault } from '../utils/faults';
 import { call } from './api';
 import { useSaveDownload } from './downloads';
 import { allItems, byCursor, refresh, type DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 const importsKey: DataKey = ['calendar', null, 'imports'];
 const subscriptionKey: DataKey = ['calendar', null, 'subscription'];
@@ -36,7 +36,7 @@ function useCalendarMutation<Result, Input>(
   mutationFn: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
   const client = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: () => void refresh(client, ['calendar']) });
+  return useWrite({ mutationFn, onSuccess: () => void refresh(client, ['calendar']) });
 }
 
 async function sendFile({ name, size, read }: PickedFile): Promise<ImportReport> {
@@ -53,7 +53,7 @@ export const useImportCalendar = (): UseMutationResult<ImportReport, Error, Pick
 
 export function useExportCalendar(): UseMutationResult<{ fitsOneFile: boolean }, Error, void> {
   const save = useSaveDownload();
-  return useMutation({
+  return useWrite({
     async mutationFn() {
       const size = await call(exportsApi.calendarSize, undefined, { timeout: MINUTE });
       await save(
@@ -83,7 +83,7 @@ export const useSubscription = (): UseQueryResult<Reply<typeof subscriptionApi.g
 /** Turning it on gives a new address, which is never stored on the device. */
 export function useSwitchSubscription(): UseMutationResult<string | undefined, Error, boolean> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     async mutationFn(on) {
       const made = await (on ? call(subscriptionApi.create) : call(subscriptionApi.revoke));
       client.setQueryData(subscriptionKey, { createdAt: made?.createdAt ?? null });

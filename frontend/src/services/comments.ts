@@ -7,7 +7,6 @@ import {
 import type { Page } from '@porchlight/common/contracts/paging';
 import {
   useInfiniteQuery,
-  useMutation,
   useQueryClient,
   type InfiniteData,
   type QueryClient,
@@ -16,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { call } from './api';
 import { byCursor, oldestFirst, refresh, type DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 type Thread = InfiniteData<Page<PhotoComment>>;
 
@@ -49,7 +49,7 @@ function showChange(client: QueryClient, groupId: string, comment: PhotoComment,
 
 export function useAddComment(groupId: string): UseMutationResult<PhotoComment, Error, NewComment> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: (body) => call(commentsApi.create, { body }),
     onSuccess: (comment) => showChange(client, groupId, comment, true),
   });
@@ -57,7 +57,7 @@ export function useAddComment(groupId: string): UseMutationResult<PhotoComment, 
 
 export function useDeleteComment(groupId: string): UseMutationResult<undefined, Error, PhotoComment> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: ({ id }) => call(commentsApi.remove, { params: { id } }),
     onSuccess: (_, comment) => showChange(client, groupId, comment, false),
   });

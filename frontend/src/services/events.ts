@@ -1,4 +1,5 @@
 import type { Entry, EntryDetail } from '@porchlight/common/contracts/calendar';
+import { IDEMPOTENCY_HEADER } from '@porchlight/common/contracts/endpoint';
 import {
   eventsApi,
   type EventChanges,
@@ -16,7 +17,8 @@ export type OccurrenceName = Pick<Entry, 'id' | 'occurrenceStart'>;
 
 interface EventWrites {
   create(event: NewEvent): Promise<EntryDetail>;
-  update(occurrence: OccurrenceName, scope: Scope, changes: EventChanges): Promise<EntryDetail>;
+  /** Of several tries with one `key`, the first to arrive is stored, and all get its reply. */
+  update(occurrence: OccurrenceName, scope: Scope, changes: EventChanges, key?: string): Promise<EntryDetail>;
   remove(occurrence: OccurrenceName, scope: Scope): Promise<{ deletionId: string }>;
   restore(deletionId: string): Promise<unknown>;
   copy(occurrence: OccurrenceName, copies: EventCopies['copies']): Promise<unknown>;
@@ -32,8 +34,12 @@ export function useEventWrites(): EventWrites {
     };
     return {
       create: (body) => call(eventsApi.create, { body }).then(shown),
-      update: ({ id, occurrenceStart }, scope, changes) =>
-        call(eventsApi.update, { params: { id }, body: { ...changes, occurrenceStart, scope } }).then(shown),
+      update: ({ id, occurrenceStart }, scope, changes, key) =>
+        call(
+          eventsApi.update,
+          { params: { id }, body: { ...changes, occurrenceStart, scope } },
+          key ? { headers: { [IDEMPOTENCY_HEADER]: key } } : {},
+        ).then(shown),
       remove: ({ id, occurrenceStart }, scope) =>
         call(eventsApi.remove, { params: { id }, query: { occurrenceStart, scope } }).then(shown),
       restore: (id) => call(eventsApi.restore, { params: { id } }).then(shown),

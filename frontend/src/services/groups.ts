@@ -6,15 +6,9 @@ import {
   type InvitePreview,
   type NewGroup,
 } from '@porchlight/common/contracts/groups';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
-import { fetchAllPages, type DataKey } from './queries';
+import { fetchAllPages, refresh, type DataKey } from './queries';
 import { isFirstTry, useWrite } from './useWrite';
 
 const groupsKey: DataKey = ['groups', null];
@@ -36,9 +30,13 @@ export function useGroup(id: string): UseQueryResult<Group> {
   });
 }
 
-export const useGroupWrite = <Result, Input = void>(
-  write: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> => useWrite(['groups', 'members'], write);
+/** A write that settles once the groups and their members show it. */
+export function useGroupWrite<Result, Input = void>(
+  mutationFn: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const client = useQueryClient();
+  return useWrite({ mutationFn, onSuccess: () => refresh(client, ['groups', 'members']) });
+}
 
 export const useCreateGroup = (): UseMutationResult<Group, Error, NewGroup> =>
   useGroupWrite(async ({ id, ...fields }) => {
@@ -62,4 +60,4 @@ export const useJoinGroup = (): UseMutationResult<Group, Error, string> =>
 
 /** A mutation, so that it is never repeated unasked: each miss counts against the limit on guesses. */
 export const useLookUpInvite = (): UseMutationResult<InvitePreview, Error, string> =>
-  useMutation({ mutationFn: (inviteCode) => call(groupsApi.previewInvite, { body: { inviteCode } }) });
+  useWrite({ mutationFn: (inviteCode) => call(groupsApi.previewInvite, { body: { inviteCode } }) });

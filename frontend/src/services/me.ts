@@ -1,6 +1,5 @@
 import { meApi, type User, type UserChanges } from '@porchlight/common/contracts/me';
 import {
-  useMutation,
   useMutationState,
   useQuery,
   useQueryClient,
@@ -9,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { call } from './api';
 import type { DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 const meKey: DataKey = ['me', null];
 
@@ -17,7 +17,7 @@ export const useMe = (): UseQueryResult<User> =>
 
 export function useUpdateMe(): UseMutationResult<User, Error, UserChanges> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationKey: meKey,
     // Quick changes reach the server in the order that they were made.
     scope: { id: 'me' },
@@ -42,4 +42,4 @@ export function useMeAsChanged(): User | undefined {
 export const useDeleteMe = (
   onDeleted: () => Promise<void>,
 ): UseMutationResult<User, Error, 'keep' | 'delete'> =>
-  useMutation({ mutationFn: (posts) => call(meApi.delete, { query: { posts } }), onSuccess: onDeleted });
+  useWrite({ mutationFn: (posts) => call(meApi.delete, { query: { posts } }), onSuccess: onDeleted });

@@ -6,7 +6,6 @@ import {
 } from '@porchlight/common/contracts/notifications';
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
@@ -15,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 import { call } from './api';
 import { allItems, byCursor, type DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 const keys = {
   inbox: ['notifications', null, 'inbox'],
@@ -37,7 +37,7 @@ export const useUnread = (): UseQueryResult<{ hasUnread: boolean }> =>
 
 export function useMarkInboxRead(): UseMutationResult<undefined, Error, string> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: (upTo) => call(notificationsApi.markRead, { body: { upTo } }),
     onSuccess: () => client.invalidateQueries({ queryKey: keys.unread }),
   });
@@ -51,7 +51,7 @@ export type Silenceable = { kind: NotificationKind } | { groupId: string };
 /** Takes whether the kind or group should be silent. It stays pending until the settings show the change. */
 export function useSilence(what: Silenceable): UseMutationResult<undefined, Error, boolean> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     scope: { id: 'notification settings' },
     mutationFn: (silent) =>
       'kind' in what

@@ -8,7 +8,6 @@ import {
 import { optionFaults } from '@porchlight/common/rules/polls';
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
@@ -19,7 +18,7 @@ import { serverNow } from '../utils/serverClock';
 import { call } from './api';
 import { acceptPoll, listedPoll, pollKeys } from './pollCache';
 import { allItems, byCursor, refresh } from './queries';
-import { isFirstTry } from './useWrite';
+import { isFirstTry, useWrite } from './useWrite';
 
 export const usePolls = (groupId: string): UseInfiniteQueryResult<Poll[]> =>
   useInfiniteQuery({
@@ -55,7 +54,7 @@ type PollWrite<Input> = UseMutationResult<Poll, Error, Input>;
 
 function usePollWrite<Input>(mutationFn: (input: Input) => Promise<Poll>): PollWrite<Input> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn,
     onSuccess(poll) {
       acceptPoll(client, poll);

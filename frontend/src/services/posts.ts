@@ -3,7 +3,6 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import { postsApi, type Post, type PostSummary } from '@porchlight/common/contracts/posts';
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -16,6 +15,7 @@ import type { EntryParams } from '../utils/routes';
 import { call } from './api';
 import { patchCache } from './patchCache';
 import { allItems, byCursor, onEachPage, refresh, type DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 type PostList = InfiniteData<Page<PostSummary>>;
 
@@ -67,7 +67,7 @@ function changeLists(
 
 export function useMarkPostRead(groupId: string): UseMutationResult<undefined, Error, string> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: (id) => call(postsApi.markRead, { params: { id } }),
     onSuccess: (_, id) =>
       changeLists(client, groupId, (items) =>
@@ -78,7 +78,7 @@ export function useMarkPostRead(groupId: string): UseMutationResult<undefined, E
 
 export function useDeletePost(groupId: string): UseMutationResult<undefined, Error, string> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: (id) => call(postsApi.remove, { params: { id } }),
     onSuccess(_, id) {
       changeLists(client, groupId, (items) => items.filter((item) => item.id !== id));
@@ -100,7 +100,7 @@ export function useHeart(
       return post && { ...post, hearts: given ? [...others, me] : others };
     });
   }
-  return useMutation({
+  return useWrite({
     scope: { id: `heart ${id}` },
     mutationFn: (given) => call(given ? postsApi.giveHeart : postsApi.takeHeartBack, { params: { id } }),
     async onMutate(given) {

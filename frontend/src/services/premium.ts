@@ -1,6 +1,5 @@
 import { premiumApi, premiumTopics, type Plan } from '@porchlight/common/contracts/premium';
 import {
-  useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
@@ -15,6 +14,7 @@ import { Fault } from '../utils/faults';
 import { useOnline } from '../utils/online';
 import { call } from './api';
 import { refresh, type DataKey } from './queries';
+import { useWrite } from './useWrite';
 
 export type StoreAction = 'startTrial' | 'purchase' | 'restore';
 
@@ -50,7 +50,7 @@ async function refreshPlan(client: QueryClient): Promise<Plan> {
 
 export function useStoreAction(billing: Billing): UseMutationResult<void, Error, StoreAction> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     async mutationFn(action) {
       if ((await billing[action]().catch(blameStore)) === 'cancelled') return;
       const { kind } = await refreshPlan(client);

@@ -4,9 +4,9 @@ import {
   type Profile,
   type ProfileFields,
 } from '@porchlight/common/contracts/profiles';
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
-import type { DataKey } from './queries';
+import { refresh, type DataKey } from './queries';
 import { isFirstTry, useWrite } from './useWrite';
 
 const profilesKey = (groupId: string): DataKey => ['profiles', groupId];
@@ -17,10 +17,16 @@ export const useProfiles = (groupId: string): UseQueryResult<Profile[]> =>
     queryFn: async () => (await call(profilesApi.list, { query: { groupId } })).items,
   });
 
-const useProfileWrite = <Input>(
+function useProfileWrite<Result, Input>(
   groupId: string,
-  write: (input: Input) => Promise<unknown>,
-): UseMutationResult<unknown, Error, Input> => useWrite(['profiles', 'groups', 'members'], write, groupId);
+  mutationFn: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const client = useQueryClient();
+  return useWrite({
+    mutationFn,
+    onSuccess: () => refresh(client, ['profiles', 'groups', 'members'], groupId),
+  });
+}
 
 export const useCreateProfile = (
   groupId: string,

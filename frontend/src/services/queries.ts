@@ -2,7 +2,7 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import type { Topic } from '@porchlight/common/contracts/realtime';
 import { MINUTE } from '@porchlight/common/durations';
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import { statusOf } from '../utils/faults';
+import { isRefusal } from '../utils/faults';
 import { keepPagedListsFresh, markStale } from './staleness';
 
 /** A topic, then the group that the data belongs to or null, then whatever else names it. */
@@ -17,8 +17,6 @@ declare module '@tanstack/react-query' {
 
 /** The socket reports changes and reconnecting refetches, so this only bounds a missed report. */
 const STALE_WHILE_LIVE = 5 * MINUTE;
-
-const isRefusal = (error: unknown): boolean => statusOf(error) >= 400 && statusOf(error) < 500;
 
 export function createQueryClient(): QueryClient {
   const client = new QueryClient({

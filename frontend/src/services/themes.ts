@@ -4,16 +4,10 @@ import {
   type ThemeFields,
   type ThemeScope,
 } from '@porchlight/common/contracts/themes';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
 import { fetchAllPages, refresh, type DataKey } from './queries';
-import { isFirstTry } from './useWrite';
+import { isFirstTry, useWrite } from './useWrite';
 
 const themesKey: DataKey = ['themes', null];
 
@@ -43,7 +37,7 @@ async function saveTheme({ id, scope, fields, isNew }: ThemeToSave): Promise<The
 
 export function useSaveTheme(): UseMutationResult<Theme, Error, ThemeToSave> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: saveTheme,
     onSuccess: (saved) =>
       client.setQueryData<Theme[]>(themesKey, (mine = []) =>
@@ -56,7 +50,7 @@ export function useSaveTheme(): UseMutationResult<Theme, Error, ThemeToSave> {
 
 export function useDeleteTheme(): UseMutationResult<undefined, Error, string> {
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: (id) => call(themesApi.remove, { params: { id } }),
     onSuccess(_, deletedId) {
       client.setQueryData<Theme[]>(themesKey, (mine) => mine?.filter(({ id }) => id !== deletedId));

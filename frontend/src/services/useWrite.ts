@@ -1,16 +1,42 @@
-import type { Topic } from '@porchlight/common/contracts/realtime';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  noop,
+  useMutation,
+  type MutateOptions,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import { refresh } from './queries';
+import { useMemo } from 'react';
 
-/** A write that settles once these topics show it, in one group or in all. */
-export function useWrite<Result, Input = void>(
-  topics: Topic[],
-  write: (input: Input) => Promise<Result>,
-  groupId?: string,
-): UseMutationResult<Result, Error, Input> {
-  const client = useQueryClient();
-  return useMutation({ mutationFn: write, onSuccess: () => refresh(client, topics, groupId) });
+/** `useMutation`, except that a second tap joins the write that is on its way, and its callbacks are dropped. */
+export function useWrite<Result, Input = void, Context = unknown>(
+  options: UseMutationOptions<Result, Error, Input, Context>,
+): UseMutationResult<Result, Error, Input, Context> {
+  const mutation = useMutation(options);
+  const { mutateAsync: start, reset } = mutation;
+  const actions = useMemo(() => {
+    let pending: { input: Input; result: Promise<Result> } | undefined;
+    function mutateAsync(
+      input: Input,
+      callbacks?: MutateOptions<Result, Error, Input, Context>,
+    ): Promise<Result> {
+      if (pending && isEqual(pending.input, input)) return pending.result;
+      const result = start(input, callbacks).finally(() => {
+        if (pending?.result === result) pending = undefined;
+      });
+      pending = { input, result };
+      return result;
+    }
+    return {
+      mutateAsync,
+      mutate: (...call: Parameters<typeof mutateAsync>) => void mutateAsync(...call).catch(noop),
+      reset() {
+        pending = undefined;
+        reset();
+      },
+    };
+  }, [start, reset]);
+  return { ...mutation, ...actions } as typeof mutation;
 }
 
 /** After a lost reply, a repeated create gives back the first try, without what was typed since. */

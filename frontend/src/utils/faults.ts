@@ -16,6 +16,9 @@ export const statusOf = (error: unknown): number => (error instanceof Fault ? er
 export const codeOf = (error: unknown): ErrorCode | undefined =>
   error instanceof Fault ? error.code : undefined;
 
+/** The server said no, so nothing was stored. */
+export const isRefusal = (error: unknown): boolean => statusOf(error) >= 400 && statusOf(error) < 500;
+
 /** The record is gone, or is no longer mine to see. */
 export const isMissing = (error: unknown): boolean => statusOf(error) === 404;
 

@@ -1,6 +1,5 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { eventLimits } from '@porchlight/common/contracts/events';
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useWords } from '../../contexts/words';
 import { useEventWrites, type OccurrenceName } from '../../services/events';
+import { useWrite } from '../../services/useWrite';
 import { dayOf, useDates } from '../../utils/dates';
 import { Fault } from '../../utils/faults';
 import { DayPicker } from '../monthGrid/DayPicker';
@@ -26,7 +26,7 @@ export function CopyToDaysSheet({ entry, open, onClose }: Props): ReactNode {
   const { copy } = useEventWrites();
   // Each day gets its id when it is picked, so that a retry copies nothing twice.
   const [copies, setCopies] = useState<{ id: string; day: string }[]>([]);
-  const copying = useMutation({ mutationFn: () => copy(entry, copies), onSuccess: onClose });
+  const copying = useWrite({ mutationFn: () => copy(entry, copies), onSuccess: onClose });
   const count = copies.length;
   const tooMany =
     count > eventLimits.copiesAtOnce && new Fault('tooMany', 400, { limit: eventLimits.copiesAtOnce });

@@ -1,14 +1,14 @@
 import { useLinkTo } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDevice } from '../../contexts/device';
 import { registerPushToken } from '../../services/notifications';
+import { useWrite } from '../../services/useWrite';
 
 /** Registers this device for pushes, in a build that has them, and opens the ones that are tapped. */
 export function usePush(): void {
   const { push } = useDevice();
   const linkTo = useLinkTo();
-  const { mutate } = useMutation({ mutationFn: registerPushToken, networkMode: 'online', retry: 5 });
+  const { mutate } = useWrite({ mutationFn: registerPushToken, networkMode: 'online', retry: 5 });
   useEffect(
     () => push?.start({ onToken: mutate, onOpen: (path) => linkTo(`/app/${path}`) }),
     [push, mutate, linkTo],

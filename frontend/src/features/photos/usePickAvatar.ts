@@ -1,12 +1,13 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { uploadPhoto, useMediaAccess } from '../../services/media';
+import { useWrite } from '../../services/useWrite';
 import { pickPhotos } from './pickPhotos';
 
 /** Picks and uploads a profile picture. It gives the media id, or null when nothing was picked. */
 export function usePickAvatar(groupId: string): UseMutationResult<string | null, Error, void> {
   const access = useMediaAccess();
-  return useMutation({
+  return useWrite({
     async mutationFn() {
       const [file] = await pickPhotos(access.photos, 1);
       if (!file) return null;

@@ -3,7 +3,7 @@ import { pictureOf } from '@porchlight/common/contracts/media';
 import type { Picture } from '@porchlight/common/contracts/picture';
 import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { confirm, showFault } from '../../components/feedback';
 import { useWords } from '../../contexts/words';
@@ -11,6 +11,7 @@ import { call } from '../../services/api';
 import { createDraftFromPhotos } from '../../services/drafts';
 import { removeFlashPhoto } from '../../services/flash';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
+import { useWrite } from '../../services/useWrite';
 import { Fault } from '../../utils/faults';
 
 type Action = UseMutationResult<void, Error, FlashPhoto[]>;
@@ -65,7 +66,7 @@ export function useFlashActions(groupId: string, onDone: () => void): FlashActio
   }
 
   return {
-    keep: useMutation({ mutationFn: keep, onError: (fault) => showFault(fault) }),
-    remove: useMutation({ mutationFn: remove, onError: (fault) => showFault(fault) }),
+    keep: useWrite({ mutationFn: keep, onError: (fault) => showFault(fault) }),
+    remove: useWrite({ mutationFn: remove, onError: (fault) => showFault(fault) }),
   };
 }

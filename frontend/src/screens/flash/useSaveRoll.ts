@@ -1,14 +1,15 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 import { showFault, showToast } from '../../components/feedback';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { fetchWholeRoll, type LoadedRoll } from '../../services/flash';
 import { useSavedPhotos } from '../../services/savedPhotos';
+import { useWrite } from '../../services/useWrite';
 import { translator } from '../../utils/language';
 
 /** Saves what is not yet saved of one uploader's photos, oldest first, whether or not the grid has reached them. */
 export function useSaveRoll(groupId: string): UseMutationResult<void, Error, LoadedRoll> {
   const { save } = useSavePhotos();
-  return useMutation({
+  return useWrite({
     async mutationFn({ uploader, count, photos }) {
       const all = photos.length >= count ? photos : await fetchWholeRoll(groupId, uploader.id);
       const saved = useSavedPhotos.getState().ids;

@@ -1,16 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { useWords } from '../../contexts/words';
 import type { AppleSignIn } from '../../device/appleSignIn';
 import { signIn } from '../../services/signIn';
+import { useWrite } from '../../services/useWrite';
 import { useEnter } from './useEnter';
 
 export function AppleStep({ apple }: { apple: AppleSignIn }): ReactNode {
   const { t } = useWords();
   const enter = useEnter();
-  const attempt = useMutation({
+  const attempt = useWrite({
     async mutationFn() {
       const identity = await apple.identify();
       if (identity) await enter(await signIn.appleSignIn(identity));

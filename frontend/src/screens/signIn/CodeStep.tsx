@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { typedCode, type Proof } from '@porchlight/common/contracts/signIn';
-import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { InlineError } from '../../components/InlineError';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { useWords } from '../../contexts/words';
 import { signIn } from '../../services/signIn';
+import { useWrite } from '../../services/useWrite';
 import { describeFault } from '../../utils/faults';
 import { Porch } from './Porch';
 import { useEnter } from './useEnter';
@@ -30,8 +30,8 @@ export function CodeStep({ email, onBack }: Props): ReactNode {
     defaultValues: { email, code: '' },
     reValidateMode: 'onSubmit',
   });
-  const attempt = useMutation({ mutationFn: (proof: Proof) => signIn.verify(proof).then(enter) });
-  const again = useMutation({ mutationFn: signIn.requestLink, onSuccess: () => form.reset() });
+  const attempt = useWrite({ mutationFn: (proof: Proof) => signIn.verify(proof).then(enter) });
+  const again = useWrite({ mutationFn: signIn.requestLink, onSuccess: () => form.reset() });
   const submit = form.handleSubmit((proof) => attempt.isPending || attempt.mutate(proof));
 
   const code = useWatch({ control: form.control, name: 'code' });

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { linkRequest } from '@porchlight/common/contracts/signIn';
 import { invitePath } from '@porchlight/common/rules/links';
-import { useMutation } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
@@ -16,6 +15,7 @@ import { useSessionState } from '../../contexts/session';
 import { useWords } from '../../contexts/words';
 import { useArrival } from '../../services/arrival';
 import { signIn } from '../../services/signIn';
+import { useWrite } from '../../services/useWrite';
 import { Fault } from '../../utils/faults';
 import { AppleStep } from './AppleStep';
 import { Porch } from './Porch';
@@ -33,7 +33,7 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
   const { inviteCode } = useArrival();
   const enter = useEnter();
   const form = useForm({ resolver: zodResolver(linkRequest), defaultValues: { email } });
-  const request = useMutation({ mutationFn: signIn.requestLink, onSuccess: (_, address) => onSent(address) });
+  const request = useWrite({ mutationFn: signIn.requestLink, onSuccess: (_, address) => onSent(address) });
   const submit = form.handleSubmit((values) => request.isPending || request.mutate(values.email));
   return (
     <Porch title={t('general.appName')} text={t('signIn.tagline')}>

@@ -1,6 +1,5 @@
 import type { User } from '@porchlight/common/contracts/me';
 import { signInPath } from '@porchlight/common/rules/links';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
@@ -10,6 +9,7 @@ import { useWords } from '../../contexts/words';
 import { useArrival, useDropArrival } from '../../services/arrival';
 import { useAwaitedMail } from '../../services/awaitedMail';
 import { signIn, useLinkPreview } from '../../services/signIn';
+import { useWrite } from '../../services/useWrite';
 import { statusOf } from '../../utils/faults';
 import { Porch } from './Porch';
 import { useEnter } from './useEnter';
@@ -27,7 +27,7 @@ export function LinkScreen({ token, occupant }: Props): ReactNode {
   const enter = useEnter();
   const drop = useDropArrival('signInToken');
   const preview = useLinkPreview(token);
-  const attempt = useMutation({
+  const attempt = useWrite({
     async mutationFn() {
       if (occupant && !(await occupant.agreesToLeave())) return;
       const signedIn = await signIn.verify({ token });

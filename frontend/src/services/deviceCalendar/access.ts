@@ -1,6 +1,5 @@
 import {
   skipToken,
-  useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
@@ -10,6 +9,7 @@ import {
 import { useDevice } from '../../contexts/device';
 import type { CalendarAccess, PhoneCalendar } from '../../device/deviceCalendar';
 import { deviceCalendarKey, readFromDevice } from '../calendar';
+import { useWrite } from '../useWrite';
 
 export const readDeviceAgain = (client: QueryClient): Promise<void> =>
   client.invalidateQueries({ queryKey: deviceCalendarKey });
@@ -28,7 +28,7 @@ export function useCalendarAccess(): CalendarAccess | undefined {
 export function useAskForAccess(): UseMutationResult<void, Error, void> {
   const { calendar } = useDevice();
   const client = useQueryClient();
-  return useMutation({
+  return useWrite({
     async mutationFn() {
       if ((await calendar?.access()) === 'unasked') await calendar?.requestAccess();
     },

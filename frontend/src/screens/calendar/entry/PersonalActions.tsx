@@ -15,14 +15,10 @@ import { useDeleteEvent } from '../../../features/events/useDeleteEvent';
 export function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
-  const deleteEvent = useDeleteEvent();
+  const deletion = useDeleteEvent(entry, () => navigation.isFocused() && navigation.goBack());
   const [sheet, setSheet] = useState<'menu' | 'copy'>();
   const close = (): void => setSheet(undefined);
   const { id, occurrenceStart } = entry;
-
-  async function deleteAndLeave(): Promise<void> {
-    if ((await deleteEvent(entry)) && navigation.isFocused()) navigation.goBack();
-  }
 
   return (
     <>
@@ -44,7 +40,7 @@ export function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
             onPress: () => navigation.navigate('EventEditor', { copyOf: id, occurrenceStart }),
           },
           { glyph: CalendarPlus, label: t('calendar.entry.copyToDays'), onPress: () => setSheet('copy') },
-          { glyph: Trash, label: t('general.delete'), danger: true, onPress: () => void deleteAndLeave() },
+          { glyph: Trash, label: t('general.delete'), danger: true, onPress: deletion.start },
         ]}
       />
       <CopyToDaysSheet entry={entry} open={sheet === 'copy'} onClose={close} />

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { Spinner } from '../../../components/Spinner';
 import { useWords } from '../../../contexts/words';
 import { CopyToDaysSheet } from '../../../features/events/CopyToDaysSheet';
 import { useDeleteEvent } from '../../../features/events/useDeleteEvent';
@@ -20,7 +21,7 @@ interface Props {
 export function EventActions({ entry, hasChanges, onDeleted }: Props): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
-  const deleteEvent = useDeleteEvent();
+  const deletion = useDeleteEvent(entry, onDeleted);
   const [copying, setCopying] = useState(false);
   const duplicate = StackActions.replace('EventEditor', {
     copyOf: entry.id,
@@ -43,7 +44,8 @@ export function EventActions({ entry, hasChanges, onDeleted }: Props): ReactNode
           danger
           glyph={Trash}
           label={t('events.delete')}
-          onPress={async () => (await deleteEvent(entry)) && onDeleted()}
+          trailing={deletion.isPending && <Spinner />}
+          onPress={deletion.start}
         />
       </SettingsCard>
       <CopyToDaysSheet entry={entry} open={copying} onClose={() => setCopying(false)} />

@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Deferred } from '../../../components/Deferred';
@@ -18,7 +17,7 @@ import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
 import { space } from '../../../theme/scales';
 import { EventActions } from './EventActions';
 import { EventOptions } from './EventOptions';
-import { eventValues, type EventValues } from './eventValues';
+import type { EventValues } from './eventValues';
 import { nearestReminder } from './reminderChoices';
 import { useSaveEvent } from './useSaveEvent';
 import { withAllDay } from './when';
@@ -36,16 +35,13 @@ interface Props {
 
 export function EventEditor({ title, initial, edited, onClose, onSaved, onDeleted }: Props): ReactNode {
   const { t } = useWords();
-  const { control, formState, handleSubmit, getValues, setValue } = useForm<EventValues>({
-    resolver: zodResolver(eventValues),
-    defaultValues: initial,
-  });
-  const { field: when } = useController({ control, name: 'when' });
-  const [guard, allowLeaving] = useDiscardGuard(formState.isDirty);
-  const { save, isPending, error } = useSaveEvent(initial, edited, (entry) => {
+  const { form, write, submit } = useSaveEvent(initial, edited, (entry) => {
     allowLeaving();
     onSaved(entry);
   });
+  const { control, formState, getValues, setValue } = form;
+  const { field: when } = useController({ control, name: 'when' });
+  const [guard, allowLeaving] = useDiscardGuard(formState.isDirty);
 
   function setAllDay(allDay: boolean): void {
     when.onChange(withAllDay(when.value, allDay));
@@ -64,12 +60,12 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
         <Button
           compact
           label={t('general.save')}
-          busy={isPending}
-          onPress={() => handleSubmit(save)()}
+          busy={write.isPending}
+          onPress={submit}
           style={styles.save}
         />
       </Header>
-      <InlineError error={error} style={styles.error} />
+      <InlineError error={write.error} style={styles.error} />
       <ScrollBody gap={space.xs}>
         <FormField
           control={control}

@@ -1,39 +1,20 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import type { EventChanges, Scope } from '@porchlight/common/contracts/events';
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import isEqual from 'fast-deep-equal';
 import { useWords } from '../../../contexts/words';
 import { askScope } from '../../../features/events/askScope';
+import type { AppForm } from '../../../features/forms/useAppForm';
+import { useRecordForm, type Submission } from '../../../features/forms/useRecordForm';
 import { useEventWrites } from '../../../services/events';
-import { changesOf, fieldsOf, type EventValues } from './eventValues';
-
-interface Saving {
-  save(values: EventValues): Promise<void>;
-  isPending: boolean;
-  error: unknown;
-}
+import { changesOf, eventValues, fieldsOf, type EventValues } from './eventValues';
 
 export function useSaveEvent(
   initial: EventValues,
   edited: EntryDetail | undefined,
   onSaved: (entry: EntryDetail) => void,
-): Saving {
+): AppForm<EventValues, EventValues, EntryDetail | undefined> {
   const { t } = useWords();
   const writes = useEventWrites();
-  const sentId = useRef<string>(undefined);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (write: () => Promise<EntryDetail>) => write(),
-  });
-  const send = (write: () => Promise<EntryDetail>): void =>
-    mutate(write, { onSuccess: (entry) => onSaved(entry) });
-
-  async function create(values: EventValues): Promise<EntryDetail> {
-    const isRetry = sentId.current !== undefined;
-    const created = await writes.create({ ...fieldsOf(values), id: (sentId.current ??= randomUUID()) });
-    // An earlier try may have been stored with its reply lost, and the user may have typed on since.
-    return isRetry ? writes.update(created, 'all', fieldsOf(values)) : created;
-  }
 
   function scopeFor({ repeat }: EventChanges): Promise<Scope | undefined> {
     const title = t('events.scope.editTitle');
@@ -44,13 +25,30 @@ export function useSaveEvent(
     ]);
   }
 
-  async function save(values: EventValues): Promise<void> {
-    if (!edited) return send(() => create(values));
-    const changes = changesOf(values, initial);
-    if (Object.keys(changes).length === 0) return onSaved(edited);
-    const scope = edited.repeats ? await scopeFor(changes) : 'all';
-    if (scope) send(() => writes.update(edited, scope, changes));
+  async function update(
+    event: EntryDetail,
+    { id, values, unanswered }: Submission<EventValues>,
+  ): Promise<EntryDetail | undefined> {
+    if (!edited) return writes.update(event, 'all', fieldsOf(values));
+    const changes = [initial, ...unanswered].reduce<EventChanges>(
+      (all, before) => ({ ...all, ...changesOf(values, before) }),
+      {},
+    );
+    if (Object.keys(changes).length === 0) return event;
+    const scope = event.repeats ? await scopeFor(changes) : 'all';
+    if (!scope) return undefined;
+    const saved = await writes.update(event, scope, changes, `${id}-${scope}`);
+    // That may be the reply to an earlier try, which names the occurrence where it is now.
+    const isCurrent = unanswered.every((earlier) => isEqual(earlier, values));
+    return isCurrent ? saved : writes.update(saved, scope, changes);
   }
 
-  return { save, isPending, error };
+  return useRecordForm({
+    schema: eventValues,
+    values: initial,
+    edited,
+    create: (values, id) => writes.create({ ...fieldsOf(values), id }),
+    update: (event, _, submission) => update(event, submission),
+    onSaved,
+  });
 }

@@ -1,7 +1,6 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Palette from 'lucide-react-native/icons/palette';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -19,6 +18,7 @@ import { ExportBlogRow } from '../../../features/exports/ExportBlogRow';
 import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
 import { useDeleteGroup, useResetInvite } from '../../../services/groups';
 import { useMakeOwner, useRemoveMember } from '../../../services/members';
+import { useWrite } from '../../../services/useWrite';
 import { space } from '../../../theme/scales';
 import { EditGroupSheet } from './EditGroupSheet';
 
@@ -39,11 +39,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
   const makeOwner = useMakeOwner(id).mutateAsync;
   const removeMember = useRemoveMember(id).mutateAsync;
   const deleteGroup = useDeleteGroup(id).mutateAsync;
-  const {
-    mutate: run,
-    error,
-    isPending,
-  } = useMutation({ mutationFn: (deed: () => Promise<void>) => deed() });
+  const { mutate: run, error, isPending } = useWrite({ mutationFn: (deed: () => Promise<void>) => deed() });
 
   async function reset(): Promise<void> {
     const question = { title: t('groups.invite.resetTitle'), message: t('groups.invite.resetMessage') };
