@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { tell } from '@porchlight/backend/notifications/batches';
 import { hearHappening } from '@porchlight/backend/notifications/hearHappening';
 import { chatApi } from '@porchlight/common/contracts/chat';
@@ -5,7 +6,12 @@ import { commentsApi } from '@porchlight/common/contracts/comments';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { meApi } from '@porchlight/common/contracts/me';
 import { membersApi } from '@porchlight/common/contracts/members';
-import { notificationsApi, type NotificationKind } from '@porchlight/common/contracts/notifications';
+import {
+  baseKindOf,
+  notificationKind,
+  notificationsApi,
+  type NotificationKind,
+} from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { DAY, HOUR, later, MINUTE } from '@porchlight/common/durations';
@@ -22,7 +28,9 @@ beforeEach(() => server.clock.reset());
 
 const pushesTo = (person: Person) => server.push.pushes.filter(({ userId }) => userId === person.id);
 const inboxOf = async (person: Person, kind?: NotificationKind) =>
-  (await person.call(notificationsApi.list)).items.filter((item) => item.kind === (kind ?? item.kind));
+  (await person.call(notificationsApi.list)).items.filter(
+    (item) => item.exactKind === (kind ?? item.exactKind),
+  );
 const textsOf = async (person: Person, kind: NotificationKind) =>
   (await inboxOf(person, kind)).map(({ text }) => text);
 
@@ -110,12 +118,139 @@ test('comments heard of out of order, or twice, still make one batch', async () 
   expect(pushesTo(ana).map(({ batch }) => batch.count)).toEqual([3]);
 });
 
-test('news of a post that was deleted meanwhile is dropped without a fault', async () => {
+test('news of a post, poll or profile that was deleted meanwhile is dropped without a fault', async () => {
   const { ana, ben, group, post } = await friends();
   await ana.call(postsApi.remove, { params: post });
-  const news = { groupId: group.id, postId: post.id, about: post.id, at: server.clock.now() };
-  await tell(server.context, { ...news, kind: 'newPost', audience: undefined });
+  const news = { groupId: group.id, about: post.id, at: server.clock.now(), audience: undefined };
+  for (const gone of [{ postId: post.id }, { pollId: randomUUID() }, { actorProfileId: randomUUID() }])
+    await tell(server.context, { ...news, ...gone, kind: 'newPost' });
   expect(await inboxOf(ben, 'newPost')).toEqual([]);
+});
+
+test('every kind reaches an installed app as one of the eleven that it can draw', () => {
+  expect([...new Set(notificationKind.options.map(baseKindOf))].join(' ')).toBe(
+    'newPoll deadlineNear deadlinePassed confirmed cancelled chat newPost comments flash flashExpiring newMember',
+  );
+});
+
+test('comments on a flash photo reach its uploader and those who commented, until it goes', async () => {
+  const { ana, ben, kai, group } = await friends();
+  const { id: flashPhotoId } = await uploadPhoto(ana, group.id, 'flash');
+  for (const person of [kai, ben, ben]) {
+    await person.call(commentsApi.create, { body: { flashPhotoId, text: 'Where is this?' } });
+    await pass(MINUTE);
+  }
+  await pass(10 * MINUTE);
+  const texts = ['Kai commented on a flash photo', 'Ben left 2 comments on flash photos'];
+  expect(pushesTo(ana).map(({ text }) => text)).toEqual(texts);
+  expect(await inboxOf(kai, 'flashComments')).toMatchObject([
+    { kind: 'comments', text: texts[1], path: `groups/${group.id}/flash?photoId=${flashPhotoId}` },
+  ]);
+  expect(await inboxOf(ben, 'flashComments')).toEqual([]);
+
+  server.clock.advance(DAY);
+  expect(await inboxOf(ana, 'flashComments')).toEqual([]);
+});
+
+test('comments that I have read or answered are not news', async () => {
+  const { ana, ben, kai, post, comment } = await friends();
+  await comment(kai);
+  await pass(MINUTE);
+  await comment(ana);
+  await pass(MINUTE);
+  const { createdAt: upTo } = await comment(ben);
+  await comment(ben, 1);
+  for (const moment of [upTo, post.createdAt])
+    await ana.call(commentsApi.markSeen, { body: { postPhotoId: post.photos[0].id, upTo: moment } });
+  await pass(11 * MINUTE);
+  expect(await inboxOf(ana, 'comments')).toMatchObject([
+    { text: 'Ben left 1 comment on Sunrise', read: false, path: expect.stringContaining(post.photos[1].id) },
+    { text: 'Kai left 1 comment on Sunrise', read: true },
+  ]);
+  expect(pushesTo(ana).map(({ text }) => text)).toEqual(['Ben left 1 comment on Sunrise']);
+});
+
+test('messages that follow the ones I have read are counted and pushed on their own', async () => {
+  const { ana, ben, kai, group } = await friends();
+  const poll = await startPoll(ana, group.id, { title: 'Games' });
+  async function send(person: Person, count: number) {
+    let sequence = 0;
+    for (let index = 0; index < count; index++)
+      ({ sequence } = await person.call(chatApi.send, { params: poll, body: { text: 'Hi' } }));
+    await pass(2 * MINUTE);
+    return { params: poll, body: { sequence } };
+  }
+  await ana.call(chatApi.markRead, await send(ben, 5));
+  const eighth = await send(ben, 3);
+  expect(await inboxOf(ana, 'chat')).toMatchObject([{ text: '3 new messages in “Games”', read: false }]);
+  expect(await textsOf(kai, 'chat')).toEqual(['8 new messages in “Games”']);
+  expect(pushesTo(kai).map(({ batch }) => batch.count)).toEqual([1, 5]);
+
+  await ana.call(chatApi.markRead, eighth);
+  const ninth = await send(kai, 1);
+  // The marker of a slow phone comes after the next message.
+  await send(ben, 1);
+  await ana.call(chatApi.markRead, ninth);
+  await send(ben, 1);
+  expect(pushesTo(ana).map(({ text }) => text)).toEqual([
+    '5 new messages in “Games”',
+    '3 new messages in “Games”',
+    'Kai wrote in “Games”',
+    '2 new messages in “Games”',
+  ]);
+  expect(new Set(pushesTo(ana).map(({ batch }) => batch.id)).size).toBe(4);
+});
+
+test('flash photos that follow the ones I have seen are counted and pushed on their own', async () => {
+  const { ana, ben, group } = await friends();
+  await ana.call(notificationsApi.markRead, { body: { upTo: server.clock.now().toISOString() } });
+  for (const count of [2, 1]) {
+    await ana.call(flashApi.markSeen, {
+      body: { groupId: group.id, upTo: server.clock.now().toISOString() },
+    });
+    for (let index = 0; index < count; index++) await uploadPhoto(ben, group.id, 'flash');
+    await pass(3 * MINUTE);
+  }
+  expect(pushesTo(ana).map(({ text }) => text)).toEqual([
+    'Ben shared 2 flash photos',
+    'Ben shared a flash photo',
+  ]);
+  expect(await ana.call(notificationsApi.unread)).toEqual({ hasUnread: true });
+  server.clock.advance(DAY);
+  expect(await ana.call(notificationsApi.unread)).toEqual({ hasUnread: false });
+});
+
+test('when two join and the first leaves, the notice names the one who stayed', async () => {
+  const { ana, ben, group } = await friends();
+  await ana.call(membersApi.remove, { params: { id: group.id, userId: ben.id } });
+  expect(await textsOf(ana, 'newMember')).toEqual(['Kai joined Lake crew']);
+});
+
+test("a bystander's news waits for one job of each busy user, in however many groups", async () => {
+  const { ana, ben, kai, group } = await friends();
+  const other = await ben.gather('Book club', kai);
+  const polls = [await startPoll(ben, group.id), await startPoll(ben, other.id)];
+  await pass(0);
+  for (let index = 0; index < 12; index++)
+    await (index < 8 ? ben : kai).call(chatApi.send, { params: polls[index % 2], body: { text: 'Hi' } });
+  await publish(ana, group.id);
+  const { rows } = await server.context.db.$client.query(
+    `select payload ->> 'kind' as kind from graphile_worker._private_jobs order by priority, run_at`,
+  );
+  expect(rows.map(({ kind }) => kind).indexOf('postPublished')).toBe(2);
+  await pass(0);
+  expect((await inboxOf(ana, 'chat')).map(({ count }) => count)).toEqual([6]);
+});
+
+test("a quiet group's push does not wait for all of a busy group's", async () => {
+  const [busy, quiet] = [await friends(), await friends()];
+  for (const { group, post } of [...Array<typeof busy>(30).fill(busy), quiet]) {
+    const news = { groupId: group.id, postId: post.id, about: randomUUID(), at: server.clock.now() };
+    await tell(server.context, { ...news, kind: 'newPost', audience: undefined });
+  }
+  await pass(0);
+  expect(server.push.pushes).toHaveLength(93);
+  expect(server.push.pushes.indexOf(pushesTo(quiet.ana)[0])).toBeLessThan(28);
 });
 
 test('Polish counts take their plural forms', async () => {

@@ -1,8 +1,13 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { groups, profiles } from './groups';
 import { media } from './media';
 import { users } from './users';
+
+/** What photos are listed by, latest first. */
+export const listedAt = (photo: Record<'sortAt' | 'createdAt', SQLWrapper>): SQL<string> =>
+  sql`coalesce(${photo.sortAt}, ${photo.createdAt})`;
 
 export const flashPhotos = pgTable(
   'flash_photos',
@@ -16,11 +21,15 @@ export const flashPhotos = pgTable(
       .references(() => media.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
+    /** When it was picked, less a millisecond for each photo before it in that pick, since uploads end in any order. */
+    sortAt: instant(),
   },
   (table) => [
     index().on(table.groupId, table.expiresAt, table.id),
     index().on(table.expiresAt),
     index().on(table.uploaderProfileId, table.expiresAt, table.id),
+    index('flash_photos_group_order').on(table.groupId, listedAt(table), table.id),
+    index('flash_photos_uploader_order').on(table.uploaderProfileId, listedAt(table), table.id),
   ],
 );
 

@@ -19,7 +19,7 @@ import { sessions } from './signIn';
 import { users } from './users';
 
 /**
- * An inbox row and its one push. It holds no words and no count: both are worked out when it is read,
+ * An inbox row and its push. It holds no words and no count: both are worked out when it is read,
  * so that renames, deletions and a change of language all show.
  */
 export const notificationBatches = pgTable(
@@ -38,6 +38,8 @@ export const notificationBatches = pgTable(
     lastAt: instant().notNull(),
     read: boolean().notNull().default(false),
     sent: boolean().notNull().default(false),
+    /** What `lastAt` was at the last push. Once that much is read, more news is pushed again. */
+    pushedUpTo: instant(),
     deliverAt: instant().notNull(),
     attempts: integer().notNull().default(0),
   },
@@ -54,7 +56,7 @@ export const notificationBatches = pgTable(
       .on(table.recipientId, table.lastAt)
       .where(sql`not ${table.read}`),
     index()
-      .on(table.deliverAt)
+      .on(table.groupId, table.deliverAt)
       .where(sql`not ${table.sent}`),
     index().on(table.lastAt),
     index().on(table.actorProfileId),

@@ -1,23 +1,18 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
-import { later, MINUTE } from '@porchlight/common/durations';
+import { later } from '@porchlight/common/durations';
 import { and, eq, gte, inArray, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import pg from 'pg';
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import { memberships } from '../models/groups';
 import { kindsOff, notificationBatches as batches } from '../models/notifications';
-import { posts } from '../models/posts';
 import { announceChange } from '../services/announce';
+import { seenCondition } from './counts';
+import { BURST_GAP, kindRules } from './kinds';
 
-/** News joins a burst when it comes within this long of the last. */
-const BURST_GAP = 10 * MINUTE;
-
-/** How long each kind of burst gathers before its push. Comments wait anew after each one. */
-const gatherFor: Partial<Record<NotificationKind, number>> = {
-  comments: BURST_GAP,
-  chat: MINUTE,
-  flash: 2 * MINUTE,
-  newMember: 2 * MINUTE,
-};
+const FOREIGN_KEY_VIOLATION = '23503';
+/** Past this many hearers, one announcement to their group is cheaper than one to each. */
+const MOST_ANNOUNCED_SINGLY = 10;
 
 export interface News {
   kind: NotificationKind;
@@ -25,6 +20,8 @@ export interface News {
   /** Tells this news from other news of its kind. */
   about: string;
   at: Date;
+  /** When the latest news on the same subject came, if that is known. Its own telling then has nothing to write. */
+  until?: Date;
   /** Narrows the group's memberships to those who should hear. */
   audience: SQL | undefined;
   actorProfileId?: string;
@@ -43,87 +40,112 @@ async function joinBursts(tx: Queries, subject: string, at: Date): Promise<void>
     with absorbed as (
       delete from ${batches} second using ${batches} first
       where first.subject = ${subject} and second.subject = ${subject} and first.recipient_id = second.recipient_id
-        and first.last_at = ${at} and second.first_at = ${at} and first.first_at < second.first_at
+        and first.last_at >= ${at} and second.first_at = ${at} and first.first_at < second.first_at
       returning first.id, second.last_at, second.deliver_at)
     update ${batches} set last_at = absorbed.last_at, deliver_at = absorbed.deliver_at
     from absorbed where ${batches.id} = absorbed.id`);
 }
 
-/** Puts news in each hearer's inbox, in a row of its own or in a running burst. Telling twice changes nothing. */
-export async function tell({ db }: Context, { about, at, audience, ...news }: News): Promise<void> {
-  const { kind, groupId } = news;
+function findHearers(tx: Queries, { kind, groupId, at, audience }: News, subject: string, now: Date) {
+  const rules = kindRules[kind];
+  const { gathersFor, waitsForQuiet } = rules;
+  const isNew = sql<boolean>`(${at} not between ${batches.firstAt} and ${batches.lastAt})`;
+  const sawPushed = seenCondition(rules, now, sql`coalesce(${batches.pushedUpTo}, ${batches.lastAt})`);
+  return tx
+    .select({
+      recipientId: memberships.userId,
+      batchId: batches.id,
+      isNew,
+      wasRead: sql<boolean>`${isNew} and (${batches.read} or ${seenCondition(rules, now)})`,
+      needsPush: sql<boolean>`${at} > ${batches.lastAt} and ${batches.sent} and (${batches.read} or ${sawPushed})`,
+    })
+    .from(memberships)
+    .leftJoin(
+      batches,
+      and(
+        eq(batches.subject, subject),
+        eq(batches.recipientId, memberships.userId),
+        gathersFor
+          ? and(gte(batches.lastAt, later(at, -BURST_GAP)), lte(batches.firstAt, later(at, BURST_GAP)))
+          : undefined,
+        waitsForQuiet ? sql`(${not(batches.sent)} or ${gte(batches.lastAt, at)})` : undefined,
+      ),
+    )
+    .where(and(eq(memberships.groupId, groupId), wantsKind(kind), audience))
+    .for('key share', { of: memberships });
+}
+
+async function writeBatches(tx: Queries, news: News, now: Date): Promise<void> {
+  const { kind, groupId, about, at, until = at, actorProfileId, pollId, postId } = news;
+  const { gathersFor = 0, waitsForQuiet } = kindRules[kind];
   const subject = `${kind} ${about}`;
-  const wait = gatherFor[kind];
-  const deliverAt = later(at, wait ?? 0);
+  const deliverAt = later(at, gathersFor);
 
-  await db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${kind + groupId}))`);
-    if (news.postId) {
-      // The post may have gone since the job looked, and must not go before its rows are in.
-      const held = await tx
-        .select({ id: posts.id })
-        .from(posts)
-        .where(eq(posts.id, news.postId))
-        .for('key share');
-      if (held.length === 0) return;
-    }
-    const hearers = await tx
-      .select({
-        recipientId: memberships.userId,
-        batch: { id: batches.id, firstAt: batches.firstAt, lastAt: batches.lastAt, read: batches.read },
-      })
-      .from(memberships)
-      .leftJoin(
-        batches,
-        and(
-          eq(batches.subject, subject),
-          eq(batches.recipientId, memberships.userId),
-          wait === undefined
-            ? undefined
-            : and(gte(batches.lastAt, later(at, -BURST_GAP)), lte(batches.firstAt, later(at, BURST_GAP))),
-          kind === 'comments' ? sql`(${not(batches.sent)} or ${gte(batches.lastAt, at)})` : undefined,
-        ),
-      )
-      .where(and(eq(memberships.groupId, groupId), wantsKind(kind), audience))
-      .for('key share', { of: memberships });
-
-    const fresh = hearers.filter(({ batch }) => !batch);
-    const running = hearers.flatMap(({ batch }) =>
-      batch && wait !== undefined && (at > batch.lastAt || at < batch.firstAt) ? [batch] : [],
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${kind + groupId}))`);
+  const hearers = await findHearers(tx, news, subject, now);
+  const fresh = hearers.filter(({ batchId }) => !batchId);
+  const running = gathersFor ? hearers.filter(({ isNew }) => isNew) : [];
+  const caughtUp = running.filter(({ needsPush }) => needsPush);
+  const batchesOf = (some: typeof hearers): SQL =>
+    inArray(
+      batches.id,
+      some.flatMap(({ batchId }) => batchId ?? []),
     );
-    if (fresh.length > 0) {
-      await tx.insert(batches).values(
-        fresh.map(({ recipientId }) => ({
-          ...news,
-          subject,
-          recipientId,
-          firstAt: at,
-          lastAt: at,
-          deliverAt,
-        })),
-      );
-    }
-    if (running.length > 0) {
-      await tx
-        .update(batches)
-        .set({
-          firstAt: sql`least(${batches.firstAt}, ${at})`,
-          lastAt: sql`greatest(${batches.lastAt}, ${at})`,
-          read: false,
-          ...(kind === 'comments' && { deliverAt: sql`greatest(${batches.deliverAt}, ${deliverAt})` }),
-        })
-        .where(
-          inArray(
-            batches.id,
-            running.map(({ id }) => id),
-          ),
-        );
-    }
-    if (new Set(hearers.map(({ recipientId }) => recipientId)).size < hearers.length)
-      await joinBursts(tx, subject, at);
-    // A lively chat would otherwise have every member fetch their inbox for each message.
-    if (fresh.length > 0 || running.some(({ read }) => read || kind !== 'chat')) {
-      await announceChange(tx, { groupId }, 'notifications');
-    }
-  });
+
+  if (fresh.length > 0) {
+    const batch = {
+      kind,
+      groupId,
+      subject,
+      actorProfileId,
+      pollId,
+      postId,
+      firstAt: at,
+      lastAt: until,
+      deliverAt,
+    };
+    await tx.insert(batches).values(fresh.map(({ recipientId }) => ({ ...batch, recipientId })));
+  }
+  if (running.length > 0) {
+    await tx
+      .update(batches)
+      .set({
+        firstAt: sql`least(${batches.firstAt}, ${at})`,
+        lastAt: sql`greatest(${batches.lastAt}, ${until})`,
+        read: false,
+        ...(waitsForQuiet && { deliverAt: sql`greatest(${batches.deliverAt}, ${deliverAt})` }),
+      })
+      .where(batchesOf(running));
+  }
+  if (caughtUp.length > 0) {
+    // Under its old id, a gateway would take the new push for a retry.
+    await tx
+      .update(batches)
+      .set({ id: sql`default`, sent: false, attempts: 0, deliverAt })
+      .where(batchesOf(caughtUp));
+  }
+  if (new Set(hearers.map(({ recipientId }) => recipientId)).size < hearers.length)
+    await joinBursts(tx, subject, at);
+
+  // A lively chat would otherwise have every member fetch their inbox for each message.
+  const changed = [...fresh, ...running.filter(({ wasRead }) => wasRead || kind !== 'chat')];
+  const audiences =
+    changed.length > MOST_ANNOUNCED_SINGLY
+      ? [{ groupId }]
+      : changed.map(({ recipientId }) => ({ userId: recipientId }));
+  for (const to of audiences) await announceChange(tx, to, 'notifications');
+}
+
+/** Puts news in each hearer's inbox, in a row of its own or in a running burst. Telling twice changes nothing. */
+export async function tell({ db, clock, log }: Context, news: News): Promise<void> {
+  try {
+    await db.transaction((tx) => writeBatches(tx, news, clock.now()));
+  } catch (error) {
+    const { cause } = error as Error;
+    if (!(cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION)) throw error;
+    log.info(
+      { kind: news.kind, constraint: cause.constraint },
+      'News was dropped: its subject was deleted meanwhile',
+    );
+  }
 }

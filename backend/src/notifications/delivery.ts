@@ -1,12 +1,14 @@
-import { and, eq, gt, inArray, lte, not, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { preparedRows } from '../database/preparedRows';
 import { groups, memberships } from '../models/groups';
 import { notificationBatches as batches, pushTokens } from '../models/notifications';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
 import { inTime } from '../services/inTime';
 import { wantsKind } from './batches';
-import { batchCount, batchIsRead } from './counts';
+import { batchIsSeen, tally } from './counts';
+import { kindRules } from './kinds';
 import { factColumns, pathOf, textOf } from './wording';
 
 const CLAIMED_AT_ONCE = 25;
@@ -14,16 +16,25 @@ const CLAIMED_AT_ONCE = 25;
 const MOST_ATTEMPTS = 11;
 
 /** Claims by putting off to the next try, so no other server takes a batch and a crash only delays it. */
-async function claimDue({ db, clock }: Context): Promise<string[]> {
+async function claimDue(
+  { db, clock }: Context,
+  afterGroupId?: string,
+): Promise<{ id: string; groupId: string }[]> {
   const now = clock.now();
   const due = db
     .select({ id: batches.id })
     .from(batches)
-    .where(and(not(batches.sent), lte(batches.deliverAt, now)))
-    .orderBy(batches.deliverAt)
+    .where(
+      and(
+        not(batches.sent),
+        afterGroupId ? gt(batches.groupId, afterGroupId) : undefined,
+        lte(batches.deliverAt, now),
+      ),
+    )
+    .orderBy(batches.groupId, batches.deliverAt)
     .limit(CLAIMED_AT_ONCE)
     .for('update', { skipLocked: true });
-  const claimed = await db
+  return db
     .update(batches)
     .set({
       attempts: sql`${batches.attempts} + 1`,
@@ -31,41 +42,49 @@ async function claimDue({ db, clock }: Context): Promise<string[]> {
       deliverAt: sql`${now}::timestamptz + interval '2 minutes' * 2 ^ ${batches.attempts}`,
     })
     .where(sql`${batches.id} = any(array(${due}))`)
-    .returning({ id: batches.id });
-  return claimed.map(({ id }) => id);
+    .returning({ id: batches.id, groupId: batches.groupId });
 }
 
-async function push({ db, clock, gateways, log }: Context, ids: string[]): Promise<void> {
-  const now = clock.now();
-  const rows = await db
+const pushFacts = preparedRows('push_facts', (db) =>
+  db
     .select({
       ...factColumns,
-      count: batchCount(now),
-      read: batchIsRead,
+      read: batches.read,
+      seen: batchIsSeen,
       wanted: wantsKind(batches.kind),
       userId: users.id,
       language: users.language,
       tokens: sql<string[]>`array(select ${pushTokens.token} from ${pushTokens}
         join ${sessions} on ${sessions.id} = ${pushTokens.sessionId}
-        where ${sessions.userId} = ${users.id} and ${gt(sessions.expiresAt, now)})`,
+        where ${sessions.userId} = ${users.id} and ${gt(sessions.expiresAt, sql.placeholder('now'))})`,
     })
     .from(batches)
     .innerJoin(groups, eq(groups.id, batches.groupId))
     .innerJoin(users, eq(users.id, batches.recipientId))
     .innerJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)))
-    .where(inArray(batches.id, ids))
-    .orderBy(batches.lastAt);
+    .crossJoinLateral(tally)
+    .where(sql`${batches.id} = any(${sql.placeholder('ids')})`)
+    .orderBy(batches.lastAt),
+);
 
+async function push({ db, clock, gateways, log }: Context, ids: string[]): Promise<void> {
+  const rows = await pushFacts(db).execute({ ids, now: clock.now() });
   await Promise.all(
     rows.map(async (row) => {
-      const { id, count, tokens } = row;
-      const worthSending = row.wanted && count > 0 && !(row.kind === 'chat' && row.read);
+      const { id, kind, count, tokens } = row;
+      const isOldNews = (!!kindRules[kind].gathersFor && row.seen) || (kind === 'chat' && row.read);
+      const worthSending = row.wanted && count > 0 && !isOldNews;
+      const pushedUpTo = new Date(row.lastAt);
       try {
         if (worthSending && gateways.push) {
           const batch = { id, count, tokens, path: pathOf(row) };
           await inTime(gateways.push.deliver(row.userId, textOf(row, row.language), batch));
         }
-        await db.update(batches).set({ sent: true }).where(eq(batches.id, id));
+        // A batch that was passed over, and has grown since, is looked at again on its next try.
+        await db
+          .update(batches)
+          .set({ sent: true, pushedUpTo })
+          .where(and(eq(batches.id, id), worthSending ? undefined : eq(batches.lastAt, pushedUpTo)));
       } catch (error) {
         log.warn({ err: error }, 'A push failed');
       }
@@ -73,10 +92,20 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
   );
 }
 
+/** Goes round the groups, so that a busy one holds the others up for one claim at most. */
 export async function deliverDuePushes(context: Context): Promise<void> {
-  let ids;
-  do {
-    ids = await claimDue(context);
-    if (ids.length > 0) await push(context, ids);
-  } while (ids.length === CLAIMED_AT_ONCE);
+  let afterGroupId: string | undefined;
+  for (;;) {
+    const claimed = await claimDue(context, afterGroupId);
+    if (claimed.length > 0)
+      await push(
+        context,
+        claimed.map(({ id }) => id),
+      );
+    else if (!afterGroupId) return;
+    afterGroupId = claimed
+      .map(({ groupId }) => groupId)
+      .sort()
+      .at(-1);
+  }
 }

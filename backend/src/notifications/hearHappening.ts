@@ -1,4 +1,5 @@
-import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import { later, MINUTE } from '@porchlight/common/durations';
+import { and, between, desc, eq, lte, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { chatMessages } from '../models/chat';
@@ -9,7 +10,7 @@ import { polls } from '../models/polls';
 import { posts } from '../models/posts';
 import type { Happening } from '../services/happenings';
 import { tell, type News } from './batches';
-import { followsComment } from './counts';
+import { followsComment, kindRules } from './kinds';
 
 type Particulars = Omit<News, 'groupId' | 'audience'> & Partial<Pick<News, 'audience'>>;
 
@@ -44,7 +45,21 @@ async function particularsOf(
         .select({ at: chatMessages.sentAt })
         .from(chatMessages)
         .where(eq(chatMessages.id, messageId));
-      return message && { ...message, kind: 'chat', about: pollId, pollId };
+      if (!message) return undefined;
+      const { at } = message;
+      const [latest] = await db
+        .select({ until: chatMessages.sentAt })
+        .from(chatMessages)
+        .where(
+          and(
+            eq(chatMessages.groupId, groupId),
+            eq(chatMessages.pollId, pollId),
+            between(chatMessages.sentAt, at, later(at, MINUTE)),
+          ),
+        )
+        .orderBy(desc(chatMessages.sentAt))
+        .limit(1);
+      return { ...latest, at, kind: 'chat', about: pollId, pollId };
     }
     case 'postPublished': {
       const { postId } = happening;
@@ -57,15 +72,13 @@ async function particularsOf(
         .select({ at: photoComments.createdAt, postId: photoComments.postId })
         .from(photoComments)
         .where(isThisComment);
-      if (!comment?.postId) return undefined;
-      const audience = sql`exists (select from ${photoComments} where ${isThisComment} and ${followsComment(memberships.userId)})`;
-      return {
-        kind: 'comments',
-        about: `${comment.postId} ${actorId}`,
-        postId: comment.postId,
-        at: comment.at,
-        audience,
-      };
+      if (!comment) return undefined;
+      const { at, postId } = comment;
+      const follows = followsComment(postId ? 'post' : 'flash', memberships.userId);
+      const audience = sql`exists (select from ${photoComments} where ${isThisComment} and ${follows})`;
+      return postId
+        ? { kind: 'comments', about: `${postId} ${actorId}`, postId, at, audience }
+        : { kind: 'flashComments', about: `${groupId} ${actorId}`, at, audience };
     }
     case 'flashUploaded': {
       const [photo] = await db
@@ -84,8 +97,11 @@ async function particularsOf(
   }
 }
 
-/** Decides who hears of what a member did. Nobody hears of their own doing, or of what came before they joined. */
-export async function hearHappening(context: Context, happening: Happening): Promise<void> {
+/**
+ * Decides who hears of what a member did, and tells whether a push is due at once. Nobody hears of their own doing,
+ * or of what came before they joined.
+ */
+export async function hearHappening(context: Context, happening: Happening): Promise<boolean> {
   const { db, clock } = context;
   const { groupId, actorProfileId } = happening;
   const [actor] = await db
@@ -93,11 +109,12 @@ export async function hearHappening(context: Context, happening: Happening): Pro
     .from(profiles)
     .where(eq(profiles.id, actorProfileId));
   const news = actor && (await particularsOf(db, happening, actor.userId, clock.now()));
-  if (!news) return;
+  if (!news) return false;
   const audience = and(
     ne(memberships.userId, actor.userId),
     lte(memberships.joinedAt, news.at),
     news.audience,
   );
   await tell(context, { ...news, groupId, actorProfileId, audience });
+  return !kindRules[news.kind].gathersFor;
 }

@@ -1,4 +1,4 @@
-import type { Notification } from '@porchlight/common/contracts/notifications';
+import { baseKindOf, type Notification } from '@porchlight/common/contracts/notifications';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { DAY, later } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
@@ -11,19 +11,16 @@ import { announceChange } from '../services/announce';
 import type { Outgoing } from '../services/outgoing';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../services/paging';
 import type { Viewer } from '../services/sessions';
-import { batchCount, batchIsRead } from './counts';
+import { batchCount, batchIsRead, tally } from './counts';
 import { factColumns, pathOf, textOf } from './wording';
 
 const KEPT_FOR = 90 * DAY;
 
-// "offset 0" has each batch counted once, instead of once to choose it and again to show it.
-const tally = sql`(select ${batchCount(sql.placeholder('now'))} as count offset 0) as tally`;
-const count = sql<number>`tally.count`;
 const isMine = eq(batches.recipientId, sql.placeholder('userId'));
 
 const inboxPage = preparedRows('inbox_page', (db) =>
   db
-    .select({ ...factColumns, count, lastAt: batches.lastAt, read: batchIsRead })
+    .select({ ...factColumns, read: batchIsRead })
     .from(batches)
     .innerJoin(groups, eq(groups.id, batches.groupId))
     .crossJoinLateral(tally)
@@ -31,7 +28,7 @@ const inboxPage = preparedRows('inbox_page', (db) =>
       and(
         isMine,
         sql`(${batches.lastAt}, ${batches.id}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
-        gt(count, 0),
+        gt(batchCount, 0),
       ),
     )
     .orderBy(desc(batches.lastAt), desc(batches.id))
@@ -43,7 +40,7 @@ const newestUnread = preparedRows('inbox_newest_unread', (db) =>
     .select({ id: batches.id })
     .from(batches)
     .crossJoinLateral(tally)
-    .where(and(isMine, not(batchIsRead), gt(count, 0)))
+    .where(and(isMine, not(batchIsRead), gt(batchCount, 0)))
     .orderBy(desc(batches.lastAt))
     .limit(1),
 );
@@ -59,7 +56,8 @@ export async function listInbox(
     const { id, kind, groupId, groupName, count, lastAt, read } = row;
     return {
       id,
-      kind,
+      kind: baseKindOf(kind),
+      exactKind: kind,
       groupId,
       groupName,
       count,

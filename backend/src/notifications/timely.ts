@@ -6,7 +6,7 @@ import { memberships } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { polls, votes } from '../models/polls';
 import { tell } from './batches';
-import { FLASH_WARNING_HOURS, personBehind } from './counts';
+import { FLASH_WARNING_HOURS, personBehind } from './kinds';
 
 /** How long a server can be down and still report a deadline that passed meanwhile. */
 const LOOK_BACK = 7 * DAY;

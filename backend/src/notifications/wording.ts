@@ -1,40 +1,40 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import type { Language } from '@porchlight/common/locales/languages';
 import { sql } from 'drizzle-orm';
-import { photoComments } from '../models/comments';
 import { groups, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { polls } from '../models/polls';
 import { posts } from '../models/posts';
 import { countedWords, wordsIn } from '../services/translator';
-import { burstComments } from './counts';
+import { batchCount, ofFirstItem } from './counts';
+import { kindRules, type Target } from './kinds';
 
-interface Facts {
+interface Facts extends Target {
   kind: NotificationKind;
   count: number;
-  groupId: string;
   groupName: string;
   actorName: string | null;
   title: string | null;
-  pollId: string | null;
-  postId: string | null;
-  /** Where a batch of comments begins. */
-  photoId: string | null;
 }
 
-/** Select over batches joined to groups. */
+// Where a batch mixes several people's doing, its text names someone only when one item is left.
+const actorProfileId = sql`case ${batchCount}
+  when 1 then ${ofFirstItem('actorProfileId', sql`${batches.actorProfileId}`)} else ${batches.actorProfileId} end`;
+
+/** Select over batches joined to groups and to their tally, with the placeholder `now`. */
 export const factColumns = {
   id: batches.id,
   kind: batches.kind,
+  count: batchCount,
+  lastAt: batches.lastAt,
   groupId: batches.groupId,
   pollId: batches.pollId,
   postId: batches.postId,
-  photoId: sql<string | null>`(select ${photoComments.postPhotoId} from ${burstComments}
-    and ${batches.kind} = 'comments' order by ${photoComments.createdAt} limit 1)`,
+  photoId: ofFirstItem('photoId', sql`null`),
   groupName: groups.name,
   actorName: sql<
     string | null
-  >`(select ${profiles.nickname} from ${profiles} where ${profiles.id} = ${batches.actorProfileId})`,
+  >`(select actor.nickname from ${profiles} actor where actor.id = (select ${actorProfileId}))`,
   title: sql<string | null>`coalesce(
     (select ${polls.title} from ${polls} where ${polls.id} = ${batches.pollId}),
     (select ${posts.title} from ${posts} where ${posts.id} = ${batches.postId}))`,
@@ -46,8 +46,4 @@ export function textOf({ kind, count, groupName, actorName, title }: Facts, lang
   return countedWords(language, `inbox.news.${kind}`, values);
 }
 
-export function pathOf({ kind, groupId, pollId, postId, photoId }: Facts): string {
-  if (postId) return `groups/${groupId}/posts/${postId}${photoId ? `?photoId=${photoId}` : ''}`;
-  const section = kind === 'newMember' ? 'members' : 'flash';
-  return `groups/${groupId}/${pollId ? `polls/${pollId}` : section}`;
-}
+export const pathOf = (facts: Facts): string => kindRules[facts.kind].path(facts);

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { CommentedPhoto, NewComment, PhotoComment } from '@porchlight/common/contracts/comments';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { limits } from '@porchlight/common/limits';
-import { and, desc, eq, getTableColumns, gt, sql, type Column } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, lt, sql, type Column } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import { preparedRows } from '../database/preparedRows';
-import { photoComments } from '../models/comments';
+import { commentReads, photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { profiles } from '../models/groups';
 import { postPhotos, posts } from '../models/posts';
@@ -116,6 +116,26 @@ export async function addComment(
     if (comment?.author?.userId !== viewer.id || !isOnThisPhoto) throw new Refusal(409, 'idTaken');
     return comment;
   });
+}
+
+/** The marker only moves forward, and never past now. */
+export async function markCommentsSeen(
+  context: Context,
+  viewer: Viewer,
+  { upTo, ...photo }: CommentedPhoto & { upTo: string },
+): Promise<void> {
+  const { db, clock } = context;
+  await admit(context, viewer, await homeOf(context, photo));
+  const seenAt = new Date(Math.min(Date.parse(upTo), clock.now().getTime()));
+  const { rowCount } = await db
+    .insert(commentReads)
+    .values({ ...photo, userId: viewer.id, seenAt })
+    .onConflictDoUpdate({
+      target: [photo.postPhotoId ? commentReads.postPhotoId : commentReads.flashPhotoId, commentReads.userId],
+      set: { seenAt },
+      setWhere: lt(commentReads.seenAt, seenAt),
+    });
+  if (rowCount) await announceChange(db, { userId: viewer.id }, 'notifications');
 }
 
 export async function removeComment(context: Context, viewer: Viewer, id: string): Promise<void> {

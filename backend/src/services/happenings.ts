@@ -1,7 +1,10 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
+import { profiles } from '../models/groups';
 
 export const HAPPENING_JOB = 'happening';
+/** Priorities are smallints. */
+const LAST_PRIORITY = 32_767;
 
 /** Something that a member did, which others may want to hear of. */
 export type Happening = { groupId: string; actorProfileId: string } & (
@@ -13,9 +16,20 @@ export type Happening = { groupId: string; actorProfileId: string } & (
   | { kind: 'memberJoined' }
 );
 
-/** Queues from within a statement, for a write that must take one round trip. */
-export const queueing = (happeningJson: string | Placeholder): SQL =>
-  sql`(graphile_worker.add_job(${HAPPENING_JOB}, ${happeningJson}::json)).id`;
+/**
+ * Queues from within a statement, for a write that must take one round trip.
+ *
+ * Users take turns: a job's priority is one after that of its user's last waiting job, and the lowest runs first.
+ * Its key is the user and the time, so that the index of keys finds that job however many are waiting.
+ */
+export const queueing = (happeningJson: string | Placeholder): SQL => sql`(
+  select (graphile_worker.add_job(${HAPPENING_JOB}, ${happeningJson}::json,
+    job_key := actor.user_id || to_char(clock_timestamp(), 'YYYYMMDDHH24MISSUS') || gen_random_uuid(),
+    priority := coalesce((
+      select least(waiting.priority + 1, ${sql.raw(String(LAST_PRIORITY))}) from graphile_worker.jobs waiting
+      where waiting.key between actor.user_id || '0' and actor.user_id || '9'
+      order by waiting.key desc limit 1), 0))).id
+  from ${profiles} actor where actor.id = (${happeningJson}::json ->> 'actorProfileId')::uuid)`;
 
 /** Call it in the write's own transaction, so that the job exists exactly when the write does. */
 export async function recordHappening(queries: Queries, happening: Happening): Promise<void> {

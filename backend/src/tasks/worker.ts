@@ -8,7 +8,6 @@ import { Chore } from './Chore';
 import * as dueWork from './dueWork';
 
 const PUSH_JOB: keyof typeof dueWork = 'deliverDuePushes';
-const pushedAtOnce: Happening['kind'][] = ['pollCreated', 'pollConfirmed', 'pollCancelled', 'postPublished'];
 const tellers = [dueWork.tellOfDeadlines, dueWork.tellOfExpiringFlash];
 
 /** After this, due work goes on without its worker, so that slow storage or push cannot hold up the inbox. */
@@ -23,10 +22,9 @@ function workerOptions(context: Context, tasks: TaskList): RunnerOptions {
     taskList: {
       ...tasks,
       async [HAPPENING_JOB](payload, { addJob }) {
-        const happening = payload as Happening;
-        await hearHappening(context, happening);
+        const isPushDue = await hearHappening(context, payload as Happening);
         // Bursts wait for the minute's work.
-        if (pushedAtOnce.includes(happening.kind)) await addJob(PUSH_JOB, {}, { maxAttempts: 1 });
+        if (isPushDue) await addJob(PUSH_JOB, {}, { maxAttempts: 1 });
       },
     },
     noHandleSignals: true,

@@ -47,6 +47,12 @@ export const commentsApi = {
     query: commentedPhoto.safeExtend({ cursor }),
     response: pageOf(photoComment),
   }),
+  markSeen: endpoint({
+    method: 'PUT',
+    path: '/photo-comments/seen',
+    summary: "Note that I have seen a photo's comments up to a moment",
+    body: commentedPhoto.safeExtend({ upTo: instant }),
+  }),
   remove: endpoint({
     method: 'DELETE',
     path: '/photo-comments/:id',

@@ -3,7 +3,8 @@ import { endpoint } from './endpoint';
 import { byId, id, instant, line } from './fields';
 import { cursor, pageOf } from './paging';
 
-export const notificationKind = z.enum([
+/** The kinds that every released app can draw. Those apps fail on any other, so this list never grows. */
+const baseKind = z.enum([
   'newPoll',
   'deadlineNear',
   'deadlinePassed',
@@ -16,11 +17,28 @@ export const notificationKind = z.enum([
   'flashExpiring',
   'newMember',
 ]);
+type BaseKind = z.infer<typeof baseKind>;
+
+const addedKind = z.enum(['flashComments']);
+
+/** Whose icon an app shows for a kind that it does not know. */
+const nearestBaseKinds: Record<z.infer<typeof addedKind>, BaseKind> = {
+  flashComments: 'comments',
+};
+
+export const notificationKind = z.enum([...baseKind.options, ...addedKind.options]);
 export type NotificationKind = z.infer<typeof notificationKind>;
+
+const isBaseKind = (kind: NotificationKind): kind is BaseKind => kind in baseKind.enum;
+
+export const baseKindOf = (kind: NotificationKind): BaseKind =>
+  isBaseKind(kind) ? kind : nearestBaseKinds[kind];
 
 export const notification = z.object({
   id,
-  kind: notificationKind,
+  kind: baseKind,
+  /** A `NotificationKind`, perhaps of a later release. A client that does not know it goes by `kind`. */
+  exactKind: z.string(),
   /** In the user's language. */
   text: z.string(),
   count: z.int(),

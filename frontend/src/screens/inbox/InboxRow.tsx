@@ -9,7 +9,7 @@ import { themedStyles } from '../../contexts/palette';
 import { useWords } from '../../contexts/words';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
-import { kindGlyphs } from './kindGlyphs';
+import { glyphOf } from './kindGlyphs';
 
 interface Props {
   notification: Notification;
@@ -25,7 +25,7 @@ export const InboxRow = memo(function InboxRow({ notification, unread }: Props):
   return (
     <Touchable onPress={() => linkTo(`/app/${path}`)} style={styles.row}>
       <IconDisc
-        glyph={kindGlyphs[kind]}
+        glyph={glyphOf(notification)}
         tone={kind === 'confirmed' ? 'good' : kind === 'cancelled' ? 'danger' : 'accent'}
       >
         {count > 1 && (

@@ -20,7 +20,7 @@ import { SilenceSwitch } from './SilenceSwitch';
 
 const kindsBySection: Record<GroupSection, NotificationKind[]> = {
   meetups: ['newPoll', 'deadlineNear', 'deadlinePassed', 'confirmed', 'cancelled', 'chat'],
-  flash: ['flash', 'flashExpiring'],
+  flash: ['flash', 'flashComments', 'flashExpiring'],
   blog: ['newPost', 'comments'],
   members: ['newMember'],
 };

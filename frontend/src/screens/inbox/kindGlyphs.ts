@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@porchlight/common/contracts/notifications';
+import type { Notification, NotificationKind } from '@porchlight/common/contracts/notifications';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -22,6 +22,11 @@ export const kindGlyphs: Record<NotificationKind, Glyph> = {
   newPost: BookOpen,
   comments: MessageCircle,
   flash: Zap,
+  flashComments: MessageCircle,
   flashExpiring: Hourglass,
   newMember: UserPlus,
 };
+
+/** The server may be newer than the app, and know more kinds. */
+export const glyphOf = ({ exactKind, kind }: Notification): Glyph =>
+  (kindGlyphs as Partial<Record<string, Glyph>>)[exactKind] ?? kindGlyphs[kind];

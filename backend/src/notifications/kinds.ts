@@ -1,0 +1,191 @@
+import type { NotificationKind } from '@porchlight/common/contracts/notifications';
+import { MINUTE } from '@porchlight/common/durations';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { chatMessages, pollReads } from '../models/chat';
+import { commentReads, photoComments } from '../models/comments';
+import { flashPhotos, flashReads } from '../models/flash';
+import { memberships, profiles } from '../models/groups';
+import { notificationBatches as batches } from '../models/notifications';
+import { polls, votes } from '../models/polls';
+import { postReads, posts } from '../models/posts';
+
+/** News joins a burst when it comes within this long of the last. */
+export const BURST_GAP = 10 * MINUTE;
+
+/** The warning comes this long before the first photo goes, and counts those that follow within as long again. */
+export const FLASH_WARNING_HOURS = 2;
+
+export type Now = Date | Placeholder;
+
+/** The records that the selected batch stands for. They are counted when it is read, so deletions show. */
+export interface Items {
+  /** A table with its `where`. */
+  from(now: Now): SQL;
+  at: SQLWrapper;
+  /** Whether the recipient has seen this item where it happened. */
+  isSeen?: SQL;
+  /** The profile behind an item, where a batch mixes several people's. */
+  actorProfileId?: SQLWrapper;
+  photoId?: SQLWrapper;
+}
+
+export interface Target {
+  groupId: string;
+  pollId: string | null;
+  postId: string | null;
+  /** Of the first item that is still unseen. */
+  photoId: string | null;
+}
+
+export interface KindRules {
+  /** The screen to open. Every released app must know it; they ignore query parameters that they don't. */
+  path(target: Target): string;
+  /** Makes news on one subject gather in one row, for this long before its push. */
+  gathersFor?: number;
+  /** The wait starts again with each item, and the push ends the burst. */
+  waitsForQuiet?: boolean;
+  /** Without it, a batch stands for one thing. */
+  items?: Items;
+  /** For a kind without items: whether the recipient has seen it where it happened. */
+  isSeen?: SQL;
+}
+
+export const personBehind = (profileId: SQLWrapper): SQL =>
+  sql`(select writer.user_id from ${profiles} writer where writer.id = ${profileId})`;
+
+const inBurst = (at: SQLWrapper): SQL => sql`${at} between ${batches.firstAt} and ${batches.lastAt}`;
+
+// A deleted account leaves null on both sides.
+const byActor = (profileId: SQLWrapper): SQL =>
+  sql`${personBehind(profileId)} is not distinct from ${personBehind(batches.actorProfileId)}`;
+
+const commentedPhotos = {
+  post: {
+    column: sql.identifier('post_photo_id'),
+    sharedBy: sql`(select shared.author_profile_id from ${posts} shared where shared.id = ${photoComments.postId})`,
+  },
+  flash: {
+    column: sql.identifier('flash_photo_id'),
+    sharedBy: sql`(select shared.uploader_profile_id from ${flashPhotos} shared
+      where shared.id = ${photoComments.flashPhotoId})`,
+  },
+};
+type PhotoKind = keyof typeof commentedPhotos;
+
+function commentsOnSamePhoto(on: PhotoKind, userId: SQLWrapper): SQL {
+  const { column } = commentedPhotos[on];
+  return sql`select from ${photoComments} own
+    where own.${column} = ${photoComments}.${column} and ${personBehind(sql`own.profile_id`)} = ${userId}`;
+}
+
+/** Whether a user hears of the selected comment: they shared its photo, or had commented on it. */
+export const followsComment = (on: PhotoKind, userId: SQLWrapper): SQL => sql`(
+  ${personBehind(commentedPhotos[on].sharedBy)} = ${userId}
+  or exists (${commentsOnSamePhoto(on, userId)} and own.created_at <= ${photoComments.createdAt}))`;
+
+function commentItems(on: PhotoKind, isInBatch: (now: Now) => SQL): Items {
+  const { column } = commentedPhotos[on];
+  return {
+    from: (now) => sql`${photoComments} where ${isInBatch(now)} and ${inBurst(photoComments.createdAt)}
+      and ${byActor(photoComments.profileId)} and ${followsComment(on, batches.recipientId)}`,
+    at: photoComments.createdAt,
+    photoId: sql`${photoComments}.${column}`,
+    isSeen: sql`(exists (select from ${commentReads}
+        where ${commentReads}.${column} = ${photoComments}.${column} and ${commentReads.userId} = ${batches.recipientId}
+          and ${commentReads.seenAt} >= ${photoComments.createdAt})
+      or exists (${commentsOnSamePhoto(on, batches.recipientId)} and own.created_at > ${photoComments.createdAt}))`,
+  };
+}
+
+const livePhotos = (now: Now): SQL =>
+  sql`${flashPhotos} where ${flashPhotos.groupId} = ${batches.groupId} and ${flashPhotos.expiresAt} > ${now}`;
+
+const ownPollRead = sql`${pollReads}
+  where ${pollReads.pollId} = ${batches.pollId} and ${pollReads.userId} = ${batches.recipientId}`;
+
+const atPhoto = (photoId: string | null): string => (photoId ? `?photoId=${photoId}` : '');
+const toPoll = ({ groupId, pollId }: Target): string => `groups/${groupId}/polls/${pollId}`;
+const toPost = ({ groupId, postId, photoId }: Target): string =>
+  `groups/${groupId}/posts/${postId}${atPhoto(photoId)}`;
+const toFlash = ({ groupId, photoId }: Target): string => `groups/${groupId}/flash${atPhoto(photoId)}`;
+
+/** All SQL here is written over the selected batch. */
+export const kindRules: Record<NotificationKind, KindRules> = {
+  newPoll: { path: toPoll, isSeen: sql`exists (select from ${ownPollRead})` },
+  deadlineNear: {
+    path: toPoll,
+    isSeen: sql`exists (select from ${votes}
+      where ${votes.pollId} = ${batches.pollId} and ${votes.userId} = ${batches.recipientId})`,
+  },
+  deadlinePassed: {
+    path: toPoll,
+    isSeen: sql`exists (select from ${polls} where ${polls.id} = ${batches.pollId} and ${polls.state} <> 'open')`,
+  },
+  confirmed: { path: toPoll },
+  cancelled: { path: toPoll },
+  chat: {
+    path: toPoll,
+    gathersFor: MINUTE,
+    items: {
+      from: () => sql`${chatMessages}
+        where ${chatMessages.groupId} = ${batches.groupId} and ${inBurst(chatMessages.sentAt)}
+          and ${chatMessages.pollId} = ${batches.pollId}
+          and (${chatMessages.profileId} = any(array(select own.id from ${profiles} own
+            where own.user_id = ${batches.recipientId} and own.group_id = ${batches.groupId}))) is not true`,
+      at: chatMessages.sentAt,
+      actorProfileId: chatMessages.profileId,
+      isSeen: sql`(${chatMessages.sequence} <= coalesce((select ${pollReads.lastSequence} from ${ownPollRead}), 0))`,
+    },
+  },
+  newPost: {
+    path: toPost,
+    isSeen: sql`exists (select from ${postReads}
+      where ${postReads.postId} = ${batches.postId} and ${postReads.userId} = ${batches.recipientId})`,
+  },
+  comments: {
+    path: toPost,
+    gathersFor: BURST_GAP,
+    waitsForQuiet: true,
+    items: commentItems('post', () => sql`${photoComments.postId} = ${batches.postId}`),
+  },
+  flash: {
+    path: toFlash,
+    gathersFor: 2 * MINUTE,
+    items: {
+      from: (now) =>
+        sql`${livePhotos(now)} and ${inBurst(flashPhotos.createdAt)} and ${byActor(flashPhotos.uploaderProfileId)}`,
+      at: flashPhotos.createdAt,
+      isSeen: sql`(${flashPhotos.createdAt} <= coalesce((select ${flashReads.seenAt} from ${flashReads}
+        where ${flashReads.groupId} = ${batches.groupId} and ${flashReads.userId} = ${batches.recipientId}), '-infinity'))`,
+    },
+  },
+  flashComments: {
+    path: toFlash,
+    gathersFor: BURST_GAP,
+    waitsForQuiet: true,
+    items: commentItems(
+      'flash',
+      (now) => sql`${photoComments.flashPhotoId} in (select ${flashPhotos.id} from ${livePhotos(now)})`,
+    ),
+  },
+  flashExpiring: {
+    path: toFlash,
+    items: {
+      from: (now) => sql`${livePhotos(now)}
+        and ${flashPhotos.expiresAt} <= ${batches.firstAt} + make_interval(hours => ${2 * FLASH_WARNING_HOURS})
+        and ${personBehind(flashPhotos.uploaderProfileId)} <> ${batches.recipientId}`,
+      at: flashPhotos.createdAt,
+    },
+  },
+  newMember: {
+    path: ({ groupId }) => `groups/${groupId}/members`,
+    gathersFor: 2 * MINUTE,
+    items: {
+      from: () => sql`${memberships} joiner
+        where joiner.group_id = ${batches.groupId} and ${inBurst(sql`joiner.joined_at`)}
+          and joiner.user_id <> ${batches.recipientId}`,
+      at: sql`joiner.joined_at`,
+      actorProfileId: sql`joiner.first_profile_id`,
+    },
+  },
+};
