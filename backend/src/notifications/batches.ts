@@ -1,16 +1,15 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import { later } from '@porchlight/common/durations';
 import { and, eq, gte, inArray, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import pg from 'pg';
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
+import { isMissingReference } from '../database/errors';
 import { memberships } from '../models/groups';
 import { kindsOff, notificationBatches as batches } from '../models/notifications';
 import { announceChange } from '../services/announce';
 import { seenCondition } from './counts';
 import { BURST_GAP, kindRules } from './kinds';
 
-const FOREIGN_KEY_VIOLATION = '23503';
 /** Past this many hearers, one announcement to their group is cheaper than one to each. */
 const MOST_ANNOUNCED_SINGLY = 10;
 
@@ -141,11 +140,7 @@ export async function tell({ db, clock, log }: Context, news: News): Promise<voi
   try {
     await db.transaction((tx) => writeBatches(tx, news, clock.now()));
   } catch (error) {
-    const { cause } = error as Error;
-    if (!(cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION)) throw error;
-    log.info(
-      { kind: news.kind, constraint: cause.constraint },
-      'News was dropped: its subject was deleted meanwhile',
-    );
+    if (!isMissingReference(error)) throw error;
+    log.info({ kind: news.kind }, 'News was dropped: its subject was deleted meanwhile');
   }
 }

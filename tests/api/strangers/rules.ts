@@ -156,6 +156,8 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /photo-comments', 'members', { body: { flashPhotoId, text } }],
     ['GET /photo-comments', 'members', { query: { postPhotoId } }],
     ['GET /photo-comments', 'members', { query: { flashPhotoId } }],
+    ['PUT /photo-comments/seen', 'members', { body: { postPhotoId, upTo: deadline } }],
+    ['PUT /photo-comments/seen', 'members', { body: { flashPhotoId, upTo: deadline } }],
     ['DELETE /photo-comments/:id', 'authorOrOwner', at(ids.commentId)],
 
     ['GET /themes', 'signedIn', { query: { scope: 'blog' } }],
