@@ -10,6 +10,7 @@ import { requireSessions } from './plugins/signedIn';
 import { limitSlowClients, patience } from './plugins/slowClients';
 import { serveSockets } from './realtime/socketRoute';
 import * as routes from './routes';
+import { trustedProxies } from './settings';
 
 /** Adds an entry point's own pages or hooks, ahead of the API's routes. */
 export type Extension = (app: FastifyInstance) => Promise<void> | void;
@@ -23,7 +24,7 @@ export async function buildApp(context: Context, extend?: Extension): Promise<Fa
     logController: new FaultsOnly(),
     exposeHeadRoutes: false,
     bodyLimit: limits.jsonBodyBytes,
-    trustProxy: context.settings.TRUST_PROXY ?? false,
+    trustProxy: trustedProxies(context.settings) ?? false,
     http: { headersTimeout: patience.headers },
     connectionTimeout: patience.silence,
     requestTimeout: patience.wholeRequest,

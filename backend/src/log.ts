@@ -1,31 +1,74 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { LogController, type FastifyRequest } from 'fastify';
+import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
+const MAX_MESSAGE_LENGTH = 400;
+const REDACTED = '[redacted]';
+
 /** What the system, PostgreSQL and the mailer say of a fault without quoting any data. */
-const harmlessFacts = ['code', 'syscall', 'table', 'column', 'constraint', 'routine', 'responseCode'];
+const harmlessFacts = [
+  'code',
+  'syscall',
+  'signal',
+  'exitCode',
+  'table',
+  'column',
+  'constraint',
+  'routine',
+  'responseCode',
+];
 
-/** The only words that the database's driver has for these, and they hold no data either. */
-const harmlessMessage =
-  /^(Connection terminated( unexpectedly| due to connection timeout)?|timeout exceeded when trying to connect|Query read timeout)$/;
+/** PostgreSQL quotes values in data exceptions, syntax errors and raised ones, and otherwise only names. */
+const quotesValues = /^(22|42601|P0)/;
 
-/** Leaves the message out: database and mail errors quote query values and addresses in theirs. */
-function describeFault(fault: unknown): object {
-  if (!(fault instanceof Error)) return { type: typeof fault };
+/** These quote a path, or a name from the schema or the code. */
+function quotesOnlyNames(error: Error): boolean {
+  if (error instanceof pg.DatabaseError) return !quotesValues.test(error.code ?? '');
+  return 'syscall' in error || /^Cannot (read|set) properties of \w+ \(\w+ '\w+'\)$/.test(error.message);
+}
+
+/** Takes out where people's words and secrets turn up: query values, quotations, and addresses of mail and pages. */
+function redactedMessage(error: Error): string {
+  if (error instanceof DrizzleQueryError) return `Failed query: ${error.query.slice(0, MAX_MESSAGE_LENGTH)}`;
+  const message = quotesOnlyNames(error)
+    ? error.message
+    : // To the last mark, since the words may hold marks of their own.
+      error.message.replace(/(?<!\w)["'`](.*["'`](?!\w)|.*)/s, REDACTED);
+  return message
+    .slice(0, MAX_MESSAGE_LENGTH)
+    .replace(/\S*(@|:\/\/)\S*/g, REDACTED)
+    .replace(/\n.*/s, '');
+}
+
+function factsOf(fault: Error): object {
   const afterMessage = fault.stack?.replace(fault.message, '') ?? '';
   return {
     type: fault.constructor.name,
-    message: fault.message.match(harmlessMessage)?.[0],
     ...Object.fromEntries(harmlessFacts.map((name) => [name, Reflect.get(fault, name)])),
     frames: afterMessage.match(/(?<=^ {4}at ).*/gm)?.slice(0, 6),
-    cause: fault.cause ? describeFault(fault.cause) : undefined,
   };
 }
+
+function describeFault(fault: unknown): object {
+  if (!(fault instanceof Error)) return { type: typeof fault };
+  const cause: unknown = fault instanceof AggregateError ? fault.errors[0] : fault.cause;
+  return {
+    ...factsOf(fault),
+    message: redactedMessage(fault),
+    cause: cause ? describeFault(cause) : undefined,
+  };
+}
+
+/** A push service is handed people's words and tokens, and may repeat them in any form. */
+const describePushFault = (fault: unknown): object =>
+  fault instanceof Error ? factsOf(fault) : { type: typeof fault };
 
 export const createLog = (level: string, destination?: DestinationStream): Logger =>
   pino(
     {
       level,
-      serializers: { err: describeFault },
+      serializers: { err: describeFault, pushErr: describePushFault },
       // Libraries put a request's address under these.
       redact: { paths: ['req', 'res', 'path'], remove: true },
       hooks: {

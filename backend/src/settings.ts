@@ -61,6 +61,12 @@ const withBucket = schema.extend({
 
 export type Settings = z.infer<typeof withFolder> | (z.infer<typeof withBucket> & { MEDIA_DIR?: undefined });
 
+/** Only this machine can reach a server that is bound to loopback, so whatever calls it is its proxy. */
+export function trustedProxies({ TRUST_PROXY, HOST }: Settings): string[] | undefined {
+  const isBoundToLoopback = /^(localhost|::1|127(\.\d+){3})$/.test(HOST);
+  return TRUST_PROXY ?? (isBoundToLoopback ? ['loopback'] : undefined);
+}
+
 /** Stops the server from starting, with words for the operator and no stack. */
 export class StartupError extends Error {}
 

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { buildApp } from '@porchlight/backend/app';
 import type { Context, Gateways } from '@porchlight/backend/context';
 import { connectDatabase } from '@porchlight/backend/database/connect';
+import { isMissingReference } from '@porchlight/backend/database/errors';
 import { gatewaysFromSettings } from '@porchlight/backend/gateways/fromSettings';
 import { createLog } from '@porchlight/backend/log';
 import { users } from '@porchlight/backend/models/users';
@@ -45,9 +46,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const gateways = { ...gatewaysFromSettings(settings), push, entitlements: store, ...options.gateways };
   const context: Context = { settings, db, clock, gateways, log };
   const app = await buildApp(context, async (scope) => {
-    // The log leaves error messages out, and a failing test needs them.
+    // The log redacts error messages, and a failing test needs them whole.
     scope.addHook('onError', async (_request, _reply, error) => {
-      if (!options.log && !('status' in error) && !error.statusCode) console.error(error);
+      if (!options.log && !('status' in error) && !error.statusCode && !isMissingReference(error))
+        console.error(error);
     });
     await options.extend?.(scope, context, standIns);
   });

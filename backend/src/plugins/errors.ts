@@ -1,23 +1,24 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { readFieldFault, type ErrorBody } from '@porchlight/common/contracts/errors';
-import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import pg from 'pg';
+import type { FastifyBaseLogger, FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { isMissingReference } from '../database/errors';
 import { routeOf } from '../log';
 import { Refusal } from '../services/refusal';
 import { wordsIn } from '../services/translator';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return new Refusal(413, 'tooLarge');
   if (error.statusCode && error.statusCode < 500) return new Refusal(400, 'unreadable');
-  // What a write points to was deleted while the write ran.
-  if (error.cause instanceof pg.DatabaseError && error.cause.code === FOREIGN_KEY_VIOLATION) {
-    return new Refusal(404, 'notFound');
-  }
   return undefined;
+}
+
+/** Usually a harmless race, but a wrong id from a bug looks the same, so it is logged. */
+export function refusalOfRace(error: unknown, log: FastifyBaseLogger, route: string): Refusal | undefined {
+  if (!isMissingReference(error)) return undefined;
+  log.warn({ err: error, route }, 'A write pointed to a record that is gone');
+  return new Refusal(404, 'notFound');
 }
 
 export function errorBodyOf({ code, details }: Pick<Refusal, 'code' | 'details'>): ErrorBody {
@@ -35,7 +36,7 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const refusal = asRefusal(error);
+  const refusal = asRefusal(error) ?? refusalOfRace(error, request.log, routeOf(request));
   reply.type('application/json');
   // Fastify would hang up on the rest of the body, and a proxy that is still sending it then reports a fault.
   if (refusal?.status === 413) reply.removeHeader('connection');

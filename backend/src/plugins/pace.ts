@@ -4,10 +4,11 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { networkOf } from '../routes/networkOf';
 import { Refusal } from '../services/refusal';
+import { trustedProxies } from '../settings';
 
 /** Stops a runaway client. Counted by each server, for each user or else each network address. */
 export async function limitPace(app: FastifyInstance, { settings, log }: Context): Promise<void> {
-  if (settings.PUBLIC_URL.startsWith('https:') && !settings.TRUST_PROXY)
+  if (settings.PUBLIC_URL.startsWith('https:') && !trustedProxies(settings))
     log.warn('TRUST_PROXY is not set, so everyone behind the proxy shares the limits of one network');
   await app.register(rateLimit, {
     global: false,

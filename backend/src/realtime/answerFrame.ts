@@ -1,7 +1,8 @@
 import { clientFrame, type ServerFrame } from '@porchlight/common/contracts/realtime';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { errorBodyOf } from '../plugins/errors';
+import { errorBodyOf, refusalOfRace } from '../plugins/errors';
+import { runAtCost } from '../routes/requestCosts';
 import { sendMessage } from '../services/chat/sending';
 import type { Outgoing } from '../services/outgoing';
 import { Refusal, refusalOfInput } from '../services/refusal';
@@ -40,7 +41,9 @@ async function obey(context: Context, token: string, sent: unknown): Promise<Ans
   // Read for each message, since premium decides which profile it carries.
   const viewer = await findViewer(context, token);
   if (!viewer) throw new Refusal(401, 'signedOut');
-  const message = await sendMessage(context, viewer, frame.pollId, { id: frame.clientId, text: frame.text });
+  const message = await runAtCost('write', viewer.id, () =>
+    sendMessage(context, viewer, frame.pollId, { id: frame.clientId, text: frame.text }),
+  );
   return { type: 'chat:ack', ...addressed.parse(sent), message };
 }
 
@@ -53,7 +56,8 @@ export async function answerFrame(context: Context, token: string, text: string)
   try {
     return await obey(context, token, sent);
   } catch (error) {
-    if (error instanceof Refusal) return refusalFrame(error, sent);
+    const refusal = error instanceof Refusal ? error : refusalOfRace(error, context.log, 'socket');
+    if (refusal) return refusalFrame(refusal, sent);
     context.log.error({ err: error }, 'A socket frame failed');
     return refusalFrame({ status: 500, code: 'serverFault', details: {} }, sent);
   }

@@ -218,19 +218,25 @@ describe('the pace', () => {
     expect((await mo.at(url).fetch('/me')).status).toBe(200);
   });
 
-  test.each([{}, { TRUST_PROXY: '192.0.2.1' }])('ignores a forwarded address with %j', async (settings) => {
-    const url = await strictServer(settings);
-    expect(await statusesOf(4, (index) => from(url, `203.0.113.${index}`))).toEqual([200, 200, 200, 429]);
-  });
+  test.each([{ HOST: '0.0.0.0' }, { TRUST_PROXY: '192.0.2.1' }])(
+    'ignores a forwarded address with %j',
+    async (settings) => {
+      const url = await strictServer(settings);
+      expect(await statusesOf(4, (index) => from(url, `203.0.113.${index}`))).toEqual([200, 200, 200, 429]);
+    },
+  );
 
-  test('goes by the network that a trusted proxy saw, not by what the caller claims', async () => {
-    const url = await strictServer({ TRUST_PROXY: '127.0.0.0/8' });
-    expect(await statusesOf(4, (index) => from(url, `203.0.113.${index}`))).toEqual([200, 200, 200, 200]);
-    expect(await statusesOf(4, (index) => from(url, `203.0.113.${index}, 198.51.100.1`))).toEqual([
-      200, 200, 200, 429,
-    ]);
-    expect(await statusesOf(4, (index) => from(url, `2001:db8::${index}`))).toEqual([200, 200, 200, 429]);
-    for (const TRUST_PROXY of ['true', '0.0.0.0/0'])
-      expect(() => readSettings({ TRUST_PROXY })).toThrow('TRUST_PROXY must');
-  });
+  test.each([{}, { HOST: '0.0.0.0', TRUST_PROXY: '127.0.0.0/8' }])(
+    'goes by the network that the proxy saw with %j',
+    async (settings) => {
+      const url = await strictServer(settings);
+      expect(await statusesOf(4, (index) => from(url, `203.0.113.${index}`))).toEqual([200, 200, 200, 200]);
+      expect(await statusesOf(4, (index) => from(url, `203.0.113.${index}, 198.51.100.1`))).toEqual([
+        200, 200, 200, 429,
+      ]);
+      expect(await statusesOf(4, (index) => from(url, `2001:db8::${index}`))).toEqual([200, 200, 200, 429]);
+      for (const TRUST_PROXY of ['true', '0.0.0.0/0'])
+        expect(() => readSettings({ TRUST_PROXY })).toThrow('TRUST_PROXY must');
+    },
+  );
 });

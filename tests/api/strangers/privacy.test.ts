@@ -20,7 +20,7 @@ afterAll(() => rm(browserApp, { recursive: true }));
 
 const lines: string[] = [];
 const server = await serverPerFile({
-  settings: { PUBLIC_URL: 'https://porchlight.test' },
+  settings: { PUBLIC_URL: 'https://porchlight.test', HOST: '0.0.0.0' },
   log: createLog('info', { write: (line) => void lines.push(line) }),
   async extend(app, { settings }) {
     await serveBrowserApp(app, settings, browserApp);
@@ -90,7 +90,7 @@ describe('the log holds no token, code, address or text', () => {
   const text = 'Quince jam\n    at Quince farm';
   const secrets = ['Quince', '@example.com', mo.token, ana.token, group.inviteCode];
   const logged = (msg: string) => lines.map((line) => JSON.parse(line)).findLast((line) => line.msg === msg);
-  const failure = (facts: object) => Object.assign(new Error(`<${mo.email}> ${text}`), facts);
+  const failure = (facts: object) => Object.assign(new Error(`<${mo.email}> cannot take "${text}"`), facts);
 
   async function breakTable(table: string) {
     await server.db.$client.query(`alter table ${table} add constraint broken check (false) not valid`);
@@ -134,7 +134,7 @@ describe('the log holds no token, code, address or text', () => {
     expect(logged('A request failed')).toMatchObject({
       route: 'POST /polls/:id/messages',
       err: {
-        frames: expect.arrayContaining([expect.stringContaining('sendMessage')]),
+        frames: expect.arrayContaining([expect.stringContaining('chat/sending.ts')]),
         cause: { ...cause, table: 'chat_messages' },
       },
     });
@@ -147,6 +147,55 @@ describe('the log holds no token, code, address or text', () => {
     expect(logged('A socket frame failed')).toMatchObject({ err: { cause } });
     await server.catchUp();
     expect(logged('A job failed')).toMatchObject({ err: { cause } });
+  });
+
+  test('though it keeps the rest of a message', async () => {
+    async function messageOf(fail: () => unknown) {
+      await (async () => fail())().catch((err) => server.context.log.error({ err }, 'Tried'));
+      return logged('Tried').err.message;
+    }
+    const rejection =
+      (message: string, facts = {}) =>
+      () =>
+        Promise.reject(Object.assign(new Error(message), facts));
+    const { $client: pool } = server.db;
+    expect(await messageOf(() => JSON.parse('null').title)).toBe(
+      "Cannot read properties of null (reading 'title')",
+    );
+    expect(await messageOf(rejection('self-signed certificate', { code: 'ESOCKET' }))).toBe(
+      'self-signed certificate',
+    );
+    expect(await messageOf(rejection(`550 <${mo.email}> doesn't exist`))).toBe(
+      "550 [redacted] doesn't exist",
+    );
+    expect(await messageOf(rejection(`No answer from https://example.com/${mo.token}`))).toBe(
+      'No answer from [redacted]',
+    );
+    expect(await messageOf(rejection(`Bad line "it's Quince`))).toBe('Bad line [redacted]');
+    expect(await messageOf(() => JSON.parse('Quince'))).toBe('Unexpected token [redacted] is not valid JSON');
+    expect(await messageOf(() => pool.query('select $1::uuid', [text]))).toBe(
+      'invalid input syntax for type uuid: [redacted]',
+    );
+    expect(await messageOf(() => pool.query('select from missing'))).toBe(
+      'relation "missing" does not exist',
+    );
+  });
+
+  test('when a write points to a record that is gone', async () => {
+    const { $client: pool } = server.db;
+    await pool.query(
+      'alter table chat_messages add constraint gone foreign key (id) references polls not valid',
+    );
+    onTestFinished(async () => void (await pool.query('alter table chat_messages drop constraint gone')));
+    expect((await mo.attempt(chatApi.send, { params: poll, body: { text } })).status).toBe(404);
+    expect(logged('A write pointed to a record that is gone')).toMatchObject({
+      level: 40,
+      route: 'POST /polls/:id/messages',
+      err: { cause: { constraint: 'gone' } },
+    });
+    const socket = await mo.socket();
+    socket.send({ type: 'chat:send', pollId: poll.id, clientId: group.id, text });
+    expect((await socket.next('chat:refused')).status).toBe(404);
   });
 
   test('when mail or push fails', async () => {
