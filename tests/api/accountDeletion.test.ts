@@ -12,11 +12,11 @@ import { profilesApi } from '@porchlight/common/contracts/profiles';
 import { searchApi } from '@porchlight/common/contracts/search';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { closeCodes } from '@porchlight/common/contracts/realtime';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { addEvent } from '../support/calendar';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
-import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
+import { bodyOf, draftOf, paragraph, photoNode, publish } from '../support/posts';
 import { makeTheme } from '../support/themes';
 import { serverPerFile } from './serverPerFile';
 
@@ -177,3 +177,32 @@ test('a group handed to someone just as they leave for good still has an owner',
     ]).toContainEqual(answers.map(({ status }) => status));
   }
 });
+
+test.each(['delete', 'keep'] as const)(
+  'a post that is being published is dealt with whole: %s',
+  async (posts) => {
+    const [ana, leaver] = [await server.signUp('Ana'), await server.signUp('Kai')];
+    const { id: groupId } = await ana.gather('Lake crew', leaver);
+    const photo = await uploadPhoto(leaver, groupId, 'post');
+    // Publishing stalls with its post written, until the deletion has come up against it.
+    await query(`create or replace function stall() returns trigger language plpgsql as $$ begin
+      while not exists (select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid)))
+        loop perform pg_sleep(0.005); end loop;
+      return null;
+    end $$;
+    create constraint trigger stall after insert on posts initially deferred for each row execute function stall()`);
+    onTestFinished(async () => void (await query('drop trigger stall on posts')));
+
+    const publishing = leaver.attempt(postsApi.create, {
+      body: draftOf(groupId, { body: bodyOf(photoNode(photo.id)) }),
+    });
+    const stalled = `select from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'`;
+    await expect.poll(() => query(stalled)).toHaveLength(1);
+    await leaver.call(meApi.delete, { query: { posts } });
+    expect([201, 404, 409]).toContain((await publishing).status);
+
+    const { items } = await ana.call(postsApi.list, { query: { groupId } });
+    expect(items).toMatchObject(posts === 'keep' ? [{ author: null }] : []);
+    expect((await ana.fetch(`/media/${photo.id}`)).status).toBe(posts === 'keep' ? 200 : 404);
+  },
+);

@@ -123,6 +123,9 @@ test('my data holds what I added, and nothing of my friends, of a group I left o
     title: 'Secret',
     body: bodyOf(photoNode((await uploadPhoto(mo, left.id, 'post')).id)),
   });
+  const settled = await startPoll(ana, left.id);
+  await mo.call(pollsApi.vote, { params: settled, body: { optionId: settled.options[0].id, answer: 'yes' } });
+  await ana.call(pollsApi.confirm, { params: settled, body: { optionId: settled.options[0].id } });
   await mo.call(membersApi.remove, { params: { id: left.id, userId: mo.id } });
   await uploadPhoto(mo, group.id, 'flash');
   server.clock.advance(DAY);
@@ -143,6 +146,7 @@ test('my data holds what I added, and nothing of my friends, of a group I left o
   expect(zip.json('messages.json').map(({ text }) => text)).toEqual(said);
   expect(zip.json('posts.json')).toMatchObject([{ title: post.title, body: post.body }]);
   expect(zip.json('votes.json')).toMatchObject([{ answer: 'maybe' }]);
+  expect(zip.json('profiles.json')).toMatchObject([{ groupId: group.id }]);
   expect(zip.json('polls.json')).toMatchObject([{ title: poll.title }]);
   expect(zip.json('themes.json')).toMatchObject([{ name: 'Lemonade' }]);
   expect(zip.json('comments.json')).toEqual([]);

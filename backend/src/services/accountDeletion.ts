@@ -7,9 +7,8 @@ import { postPhotos, posts } from '../models/posts';
 import { users } from '../models/users';
 import { announce, announceChange } from './announce';
 import { dropMembership } from './groups/membership';
-import { lockUser } from './lockUser';
 import type { Outgoing } from './outgoing';
-import { Refusal } from './refusal';
+import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
 import { forgetSignInLinks } from './signIn/links';
 import { getUser } from './users';
@@ -22,11 +21,20 @@ export async function deleteAccount(
 ): Promise<Outgoing<User>> {
   const user = await getUser(context, viewer.id);
   await context.db.transaction(async (tx) => {
-    const { id: userId, email } = await lockUser(tx, viewer.id);
+    // Only "for update" stops new rows from pointing here. A write under way ends before these locks, and is
+    // seen by all that follows, or else fails its foreign key.
+    const [row] = await tx.select().from(users).where(eq(users.id, viewer.id)).for('update');
+    const { id: userId, email } = found(row);
     if (await tx.$count(groups, eq(groups.ownerId, userId))) throw new Refusal(409, 'ownsGroups');
+    const own = await tx
+      .select()
+      .from(profiles)
+      .where(eq(profiles.userId, userId))
+      .orderBy(profiles.groupId)
+      .for('update');
+    await tx.select({ id: media.id }).from(media).where(eq(media.uploaderId, userId)).for('update');
 
-    // Groups that they left still show their name. A fixed order keeps two deletions from deadlocking.
-    const own = await tx.select().from(profiles).where(eq(profiles.userId, userId)).orderBy(profiles.groupId);
+    // Groups that they left still show their name.
     for (const groupId of new Set(own.map((profile) => profile.groupId))) {
       await dropMembership(tx, groupId, userId);
       await announceChange(

@@ -66,12 +66,10 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
   );
   const tookPart = and(inGroupsOf(userId, polls.groupId), or(byMe(polls.creatorProfileId), votedIn));
 
+  const myPolls = db.select({ id: polls.id }).from(polls).where(tookPart);
+
   const files = {
-    profiles: recordFile(
-      profiles,
-      ['id', 'createdAt', 'groupId', 'nickname', 'avatarMediaId'],
-      eq(profiles.userId, userId),
-    ),
+    profiles: recordFile(profiles, ['id', 'createdAt', 'groupId', 'nickname', 'avatarMediaId'], ownProfile),
     themes: recordFile(
       themes,
       ['id', 'createdAt', 'name', 'scope', 'colours', 'font', 'cornerStyle'],
@@ -85,9 +83,13 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
     'poll-options': recordFile(
       pollOptions,
       ['id', 'start', 'pollId', 'durationMin', 'place'],
-      inArray(pollOptions.pollId, db.select({ id: polls.id }).from(polls).where(tookPart)),
+      inArray(pollOptions.pollId, myPolls),
     ),
-    votes: recordFile(votes, ['optionId', 'updatedAt', 'pollId', 'answer'], eq(votes.userId, userId)),
+    votes: recordFile(
+      votes,
+      ['optionId', 'updatedAt', 'pollId', 'answer'],
+      and(eq(votes.userId, userId), inArray(votes.pollId, myPolls)),
+    ),
     messages: recordFile(
       chatMessages,
       ['id', 'sentAt', 'groupId', 'pollId', 'profileId', 'text'],
