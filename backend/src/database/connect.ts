@@ -1,9 +1,13 @@
 import { MINUTE, SECOND } from '@porchlight/common/durations';
+import { Semaphore, withTimeout } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isLockConflict } from './errors';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -11,6 +15,34 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const casing = 'snake_case';
+
+/** Transactions and retries each get only a part of the pool, so that reads always find a connection. */
+const connections = { pool: 12, transactions: 6, retries: 3 };
+const CONNECTION_TIMEOUT = 10 * SECOND;
+const LOCK_TIMEOUT = 0.1 * SECOND;
+
+/**
+ * Work that meets a lock for longer than a moment is rolled back, and waits for its next try without a connection.
+ * That also ends every deadlock. So a transaction's callback may run more than once.
+ */
+function lockRetrier(): <Result>(work: () => Promise<Result>) => Promise<Result> {
+  const retries = pLimit(connections.retries);
+  return async (work) => {
+    try {
+      return await work();
+    } catch (error) {
+      if (!isLockConflict(error)) throw error;
+      return pRetry(() => retries(work), {
+        shouldRetry: (attempt) => isLockConflict(attempt.error),
+        retries: Infinity,
+        minTimeout: 20,
+        maxTimeout: 0.5 * SECOND,
+        randomize: true,
+        maxRetryTime: MINUTE,
+      });
+    }
+  };
+}
 
 /** Drizzle's own never gives back a connection whose BEGIN failed, and reuses one whose ROLLBACK timed out. */
 function transactionsOn(pool: pg.Pool): Database['transaction'] {
@@ -23,7 +55,7 @@ function transactionsOn(pool: pg.Pool): Database['transaction'] {
     try {
       return await session.transaction(work, config);
     } catch (error) {
-      isInDoubt = error instanceof DrizzleQueryError;
+      isInDoubt = error instanceof DrizzleQueryError && !isLockConflict(error);
       throw error;
     } finally {
       client.release(isInDoubt);
@@ -31,10 +63,11 @@ function transactionsOn(pool: pg.Pool): Database['transaction'] {
   };
 }
 
-export function connectDatabase(connectionString: string, log: Logger): Database {
+export function createPool(connectionString: string, log: Logger, config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
+    ...config,
     connectionString,
-    connectionTimeoutMillis: 10 * SECOND,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT,
     keepAlive: true,
     // When the network goes silent, these free our connections, and the locks that other servers wait for.
     query_timeout: MINUTE,
@@ -48,7 +81,24 @@ export function connectDatabase(connectionString: string, log: Logger): Database
   const report = (error: Error): void => log.warn({ err: error }, 'A database connection broke');
   pool.on('error', report);
   pool.on('connect', (client) => client.on('error', report));
-  return Object.assign(drizzle({ client: pool, casing }), { transaction: transactionsOn(pool) });
+  return pool;
+}
+
+export function connectDatabase(connectionString: string, log: Logger): Database {
+  const pool = createPool(connectionString, log, { max: connections.pool, lock_timeout: LOCK_TIMEOUT });
+  const retryOnLock = lockRetrier();
+  const transact = transactionsOn(pool);
+  const slots = withTimeout(
+    new Semaphore(connections.transactions),
+    3 * CONNECTION_TIMEOUT,
+    new Error('No database connection came free for a transaction'),
+  );
+  const query = (config: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> =>
+    retryOnLock(() => pool.query(config, values));
+  const transaction: Database['transaction'] = (work, config) =>
+    retryOnLock(() => slots.runExclusive(() => transact(work, config)));
+  // Outside transactions, Drizzle asks nothing else of its client.
+  return Object.assign(drizzle({ client: { query } as pg.Pool, casing }), { $client: pool, transaction });
 }
 
 /** For long work, without the pool's time limits. Closing the connection frees any lock that the work took. */
@@ -58,7 +108,7 @@ export async function withOwnConnection<Result>(
 ): Promise<Result> {
   const client = new pg.Client({
     connectionString,
-    connectionTimeoutMillis: 10 * SECOND,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT,
     options: '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5',
   });
   // A break also fails the query that meets it.

@@ -9,6 +9,7 @@ import { announcing, type Announcement } from '../announce';
 import { queueing, type Happening } from '../happenings';
 import type { Outgoing } from '../outgoing';
 import { admitToPoll } from '../polls/reading';
+import { pollWrites } from '../polls/voting';
 import { Refusal } from '../refusal';
 import { searchWordsOf } from '../search/words';
 import type { Viewer } from '../sessions';
@@ -57,15 +58,17 @@ export async function sendMessage(
     actorProfileId: profileId,
   };
   const announcement: Announcement = { kind: 'message', to: { groupId }, id };
-  await saveMessage(context.db).execute({
-    id,
-    pollId,
-    profileId,
-    text,
-    searchWords: searchWordsOf(text),
-    sentAt: context.clock.now().toISOString(),
-    happening: JSON.stringify(happening),
-    announcement: JSON.stringify(announcement),
+  await pollWrites.run(pollId, async () => {
+    await saveMessage(context.db).execute({
+      id,
+      pollId,
+      profileId,
+      text,
+      searchWords: searchWordsOf(text),
+      sentAt: context.clock.now().toISOString(),
+      happening: JSON.stringify(happening),
+      announcement: JSON.stringify(announcement),
+    });
   });
   const message = await findMessage(context, id);
   if (!message) throw new Refusal(404, 'notFound');

@@ -7,10 +7,14 @@ import { announcing } from '../announce';
 import type { Outgoing } from '../outgoing';
 import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
+import { UserQueues } from '../UserQueues';
 import { admitToPoll, readPoll } from './reading';
 import { checkOptionOf } from './settling';
 
 const given = sql.placeholder;
+
+/** By poll id. Votes and messages lock their poll, so they wait for each other here, without a connection. */
+export const pollWrites = new UserQueues(1);
 
 /** Raising the version locks the poll's row, so a vote lands wholly before a confirm or not at all. */
 const saveVote = prepared((db) => {
@@ -69,14 +73,16 @@ export async function castVote(
   const now = context.clock.now();
   // A device whose clock runs ahead must not outrank the votes that follow.
   const chosenAt = votedAt && new Date(votedAt) < now ? new Date(votedAt) : now;
-  const saved = await saveVote(context.db).execute({
-    pollId,
-    optionId,
-    answer,
-    userId: viewer.id,
-    now: now.toISOString(),
-    votedAt: chosenAt.toISOString(),
-  });
+  const saved = await pollWrites.run(pollId, () =>
+    saveVote(context.db).execute({
+      pollId,
+      optionId,
+      answer,
+      userId: viewer.id,
+      now: now.toISOString(),
+      votedAt: chosenAt.toISOString(),
+    }),
+  );
   if (saved.length === 0) {
     await checkOptionOf(context, pollId, optionId);
     throw new Refusal(409, 'votingClosed');

@@ -1,0 +1,117 @@
+import { setImmediate } from 'node:timers/promises';
+import { withOwnConnection } from '@porchlight/backend/database/connect';
+import { FairQueue } from '@porchlight/backend/services/FairQueue';
+import { chatApi } from '@porchlight/common/contracts/chat';
+import { commentsApi } from '@porchlight/common/contracts/comments';
+import { groupsApi } from '@porchlight/common/contracts/groups';
+import { meApi } from '@porchlight/common/contracts/me';
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import { postsApi } from '@porchlight/common/contracts/posts';
+import { sql } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { makePhoto, uploadPhoto } from '../support/photos';
+import { startPoll } from '../support/polls';
+import { bodyOf, draftOf, photoNode, publish } from '../support/posts';
+import { serverPerFile } from './serverPerFile';
+
+const server = await serverPerFile();
+const times = <Result>(length: number, make: (index: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length }, (_, index) => make(index)));
+
+describe('a fair queue', () => {
+  test('gives each busy user one turn before a newcomer', async () => {
+    const queue = new FairQueue({ budget: 1 });
+    let order = '';
+    await Promise.all([...'aaaabbbc'].map((user) => queue.run(user, () => setImmediate((order += user)))));
+    expect(order).toBe('abcababa');
+  });
+
+  test('keeps to its budget, runs a job that exceeds it alone, and goes on after a failure', async () => {
+    const queue = new FairQueue({ budget: 10 });
+    const loads: number[] = [];
+    let load = 0;
+    const run = (cost: number, user: number) =>
+      queue.run(
+        String(user),
+        async () => {
+          loads.push((load += cost));
+          await setImmediate();
+          load -= cost;
+          throw new Error('Failed');
+        },
+        cost,
+      );
+    await Promise.allSettled([4, 6, 50, 1].map(run));
+    expect(loads).toEqual([4, 10, 50, 1]);
+  });
+
+  test('refuses only the user who has too many jobs', async () => {
+    const queue = new FairQueue({ budget: 1, maxJobsPerUser: 1 });
+    const outcomes = await Promise.allSettled([...'aab'].map((user) => queue.run(user, async () => user)));
+    expect(outcomes).toMatchObject([{ value: 'a' }, { reason: { status: 429 } }, { value: 'b' }]);
+    expect(queue.lengthOf('a')).toBe(0);
+  });
+});
+
+test('writes that wait for a lock leave the connections to others, and then go through', async () => {
+  const [bystander, ...people] = await times(16, (index) => server.signUp(`Friend ${index}`));
+  const group = await people[0].gather('Lake crew', ...people.slice(1));
+  const polls = await Promise.all(people.map((person) => startPoll(person, group.id)));
+
+  const { writes } = await withOwnConnection(server.context.settings.DATABASE_URL, async (holder) => {
+    await holder.execute(sql`begin`);
+    await holder.execute(sql`select from users, polls where users.id <> ${bystander.id} for no key update`);
+    const writes = people.flatMap((person, index) => [
+      person.call(groupsApi.create, { body: { name: 'Walkers' } }),
+      person.call(chatApi.send, { params: polls[index], body: { text: 'Friday?' } }),
+    ]);
+    const waiters = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await expect.poll(async () => (await holder.execute(waiters)).rowCount).toBeGreaterThan(0);
+    await bystander.gather('Notes');
+    expect((await bystander.call(groupsApi.list)).items).toHaveLength(1);
+    return { writes };
+  });
+  await Promise.all(writes);
+});
+
+test('both sides of a deadlock get done', async () => {
+  const holding = new Set<number>();
+  const done = await times(2, (side) =>
+    server.db.transaction(async (tx) => {
+      await tx.execute(sql`select pg_advisory_xact_lock(${side})`);
+      holding.add(side);
+      await expect.poll(() => holding.size).toBe(2);
+      await tx.execute(sql`select pg_advisory_xact_lock(${1 - side})`);
+      return side;
+    }),
+  );
+  expect(done).toEqual([0, 1]);
+});
+
+test('a group and an account are deleted amid ordinary writes, and nobody gets a fault', async () => {
+  const picture = await makePhoto(16, 12);
+  for (let round = 0; round < 8; round += 1) {
+    const people = await times(4, (index) => server.signUp(`Friend ${index}`));
+    const [owner, leaver] = people;
+    const group = await owner.gather('Lake crew', ...people.slice(1));
+    const poll = await startPoll(leaver, group.id);
+    const photo = await uploadPhoto(leaver, group.id, 'post', picture);
+    const post = await publish(leaver, group.id, { body: bodyOf(photoNode(photo.id)) });
+    const writes = [
+      [chatApi.send, { params: poll, body: { text: 'Friday?' } }],
+      [pollsApi.vote, { params: poll, body: { optionId: poll.options[0].id, answer: 'yes' } }],
+      [commentsApi.create, { body: { postPhotoId: post.photos[0].id, text: 'Lovely' } }],
+      [postsApi.create, { body: draftOf(group.id) }],
+    ] as const;
+    const answers = await Promise.all([
+      round % 2
+        ? owner.attempt(groupsApi.delete, { params: group })
+        : leaver.attempt(meApi.delete, { query: { posts: 'delete' } }),
+      ...people.flatMap((person, index) =>
+        writes.map((_, turn) => person.attempt(...writes[(index + turn + round) % 4])),
+      ),
+    ]);
+    expect(answers[0].status).toBeLessThan(300);
+    expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+  }
+});
