@@ -61,6 +61,8 @@ export interface StoredEvent extends EventContent {
   sourceHash: string | null;
   /** The latest few, so that a draft or an open page can still find an occurrence by its old name. */
   moves: Move[];
+  /** When its owner last changed it, so that an import can tell an older version from a newer one. */
+  editedAt: number | null;
 }
 
 export interface Deletion {

@@ -48,6 +48,7 @@ export const personalEvents = pgTable(
     reachTo: milliseconds(),
     /** A short event ends soon after any window that it touches, which bounds the index scan on both sides. */
     isLong: boolean().notNull(),
+    editedAt: bigint({ mode: 'number' }),
   },
   (table) => [
     index().on(table.userId, table.isLong, table.reachTo),
@@ -71,7 +72,7 @@ export const eventExceptions = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.eventId, table.slot] }),
-    index().on(table.eventId, table.reachTo),
+    index().on(table.eventId, table.reachTo, table.reachFrom),
     index('event_exceptions_with_reminder')
       .on(table.eventId)
       .where(sql`changes ->> 'reminderMin' is not null`),
@@ -84,10 +85,6 @@ export const eventDeletions = pgTable(
     id: primaryId(),
     userId: belongsTo(users),
     deletion: jsonb().$type<Deletion>().notNull(),
-    /** What the request named, so that sending it again gives the same deletion. */
-    requestKey: text(),
-    /** The row stays for a while, so that a repeated undo succeeds too. */
-    isUndone: boolean().notNull().default(false),
     deletedAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
@@ -101,8 +98,7 @@ export const eventEdits = pgTable(
     userId: belongsTo(users),
     seriesId: uuid().notNull(),
     id: uuid().notNull(),
-    /** Null once it is undone. */
-    edit: jsonb().$type<Edit>(),
+    edit: jsonb().$type<Edit>().notNull(),
     expiresAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.seriesId] }), index().on(table.expiresAt)],

@@ -90,6 +90,7 @@ export const freshEvent = (
   importId: null,
   sourceHash: null,
   moves: [],
+  editedAt: null,
 });
 
 /** Whole rows as one JSON parameter: building one parameter for each value would hold up the server in an import. */
