@@ -9,6 +9,7 @@ import type { Outgoing } from './outgoing';
 import { premiumAt } from './premiumAt';
 import { found } from './refusal';
 import type { Viewer } from './sessions';
+import { displayAddress } from './signIn/addresses';
 import { lookOfTheme } from './themes';
 
 const userById = preparedRows('user_by_id', (db) =>
@@ -29,7 +30,8 @@ const userById = preparedRows('user_by_id', (db) =>
 
 export async function getUser({ db, clock }: Context, userId: string): Promise<Outgoing<User>> {
   const [user] = await userById(db).execute({ userId, now: clock.now().toISOString() });
-  return found(user);
+  const { email, ...rest } = found(user);
+  return { ...rest, email: email && displayAddress(email) };
 }
 
 export async function updateUser(

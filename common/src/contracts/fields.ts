@@ -1,3 +1,4 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 import { limits } from '../limits';
 import { describeIssue, fieldFault } from './errors';
@@ -10,8 +11,32 @@ const unstorable = /[\0\uD800-\uDFFF]/u;
 
 export const isStorable = (value: string): boolean => !unstorable.test(value);
 
-/** Counts as people do: an emoji is one character, not two. */
-export const characterCount = (value: string): number => Array.from(value).length;
+/** In UTF-16 units: the longest emoji, and what a text may take beyond two for each character. */
+const LONGEST_CHARACTER = 16;
+const SPARE_UNITS = 2000;
+
+/** Marks can be piled on one letter without end, so a text's size counts too. */
+export const minCharacterCount = (units: number): number =>
+  Math.ceil(Math.max(units / LONGEST_CHARACTER, (units - SPARE_UNITS) / 2));
+
+/** Counts as people do: a flag, a family emoji or a letter with its marks is one character. */
+export const characterCount = (text: string): number =>
+  Math.max(countGraphemes(text), minCharacterCount(text.length));
+
+/** The start of a text that fits a limit, with no character split. */
+export function truncate(text: string, max: number): string {
+  let [end, count] = [0, 0];
+  for (const { length } of splitGraphemes(text)) {
+    if (++count > max || minCharacterCount(end + length) > max) break;
+    end += length;
+  }
+  return text.slice(0, end);
+}
+
+// U+2800 is the empty Braille cell.
+const visible = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export const isBlank = (text: string): boolean => !visible.test(text);
 
 // Half-width voicing signs become marks when they are decomposed.
 const pileOfMarks = /[\uFF9E\uFF9F\p{M}]{31}/u;
@@ -21,12 +46,12 @@ export const normalized = (text: string, form: 'NFC' | 'NFKD' = 'NFC'): string =
   pileOfMarks.test(text) ? text : text.normalize(form);
 
 const fitsIn = (max: number, text: string): boolean =>
-  text.length <= max || (text.length <= 2 * max && characterCount(text) <= max);
+  text.length <= max || (minCharacterCount(text.length) <= max && characterCount(text) <= max);
 
 function boundedText(min: number, max: number, tidy: (value: string) => string): z.ZodString {
   return z
     .string()
-    .overwrite((value) => tidy(normalized(value)).trim())
+    .overwrite((value) => (isBlank(value) ? '' : tidy(normalized(value)).trim()))
     .refine(isStorable, fieldFault('badCharacters'))
     .refine((value) => value.length >= min, fieldFault('required'))
     .refine((value) => fitsIn(max, value), fieldFault('tooLong', max))
@@ -64,6 +89,6 @@ export const hexColour = z
   .regex(/^#[0-9a-fA-F]{6}$/, fieldFault('badColour'))
   .toUpperCase();
 
-/** Cuts by the same count as `characterCount`, so no surrogate pair is split. */
+/** Cuts by code points, which bounds the bytes. Text that people read takes `truncate`. */
 export const firstCharacters = (text: string, count: number): string =>
   Array.from(text).slice(0, count).join('');

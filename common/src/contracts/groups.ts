@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 import { z } from 'zod';
-import { bareCode, INVITE_CODE_LENGTH, inviteCodeIn } from '../rules/links';
+import { codeIn, INVITE_CODE_LENGTH, inviteCodeIn } from '../rules/links';
 import { author } from './author';
 import { endpoint } from './endpoint';
 import { fieldFault } from './errors';
@@ -85,11 +85,14 @@ export type NewGroup = z.infer<typeof newGroup>;
 const groupChanges = newGroup.omit({ id: true }).partial();
 export type GroupChanges = z.infer<typeof groupChanges>;
 
+// In capitals, so that no word beside it passes for one.
+const inviteCodeShape = /\b(?!CODE )[A-Z\d]{4}(?:[ \p{Pd}]?[A-Z\d]{4})+\b/gu;
+
 /** As it is typed, or pasted with its link and the message around it. */
 export const inviteCode = z
   .string()
   .max(1000, { abort: true })
-  .overwrite((typed) => inviteCodeIn(typed) ?? bareCode(typed))
+  .overwrite((typed) => inviteCodeIn(typed) ?? codeIn(typed, inviteCodeShape))
   .regex(new RegExp(`^[A-Z\\d]{${INVITE_CODE_LENGTH}}$`), fieldFault('badInviteCode', INVITE_CODE_LENGTH));
 
 export const invite = z.object({ inviteCode });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { fieldFault } from './errors';
-import { characterCount, id, isStorable, line } from './fields';
+import { characterCount, id, isStorable, line, minCharacterCount } from './fields';
 
 export const bodyLimits = {
   photos: 100,
@@ -144,7 +144,7 @@ const MOST_PARTS_EXPLAINED = 2000;
 
 /** Walks level by level, so that no nesting can overflow the stack, and stops at the first limit passed. */
 function limitPassedBy(body: unknown): string | undefined {
-  let [parts, photos, characters] = [0, 0, 0];
+  let [parts, photos, characters, units] = [0, 0, 0, 0];
   for (let depth = 0, level = [body]; level.length; depth += 1) {
     const next: unknown[] = [];
     for (const node of level) {
@@ -153,8 +153,11 @@ function limitPassedBy(body: unknown): string | undefined {
       if (depth > deepest) return fieldFault('postTooDeep', bodyLimits.depth);
       if (type === 'photo') photos += 1;
       if (photos > bodyLimits.photos) return fieldFault('postTooManyPhotos', bodyLimits.photos);
-      if (typeof text === 'string')
-        characters += characterCount(text.slice(0, bodyLimits.characters * 2 + 2));
+      if (typeof text === 'string') {
+        units += text.length;
+        const isTooLarge = minCharacterCount(units) > bodyLimits.characters;
+        characters += isTooLarge ? Infinity : characterCount(text);
+      }
       if (characters > bodyLimits.characters) return fieldFault('postTooLong', bodyLimits.characters);
       const children: unknown[] = Array.isArray(content) ? content : [];
       parts += children.length + (Array.isArray(marks) ? marks.length : 0);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bareCode, plainCharacters } from '../rules/links';
+import { addressIn, codeIn } from '../rules/links';
 import { endpoint } from './endpoint';
 import { fieldFault } from './errors';
 import { line } from './fields';
@@ -8,17 +8,26 @@ import { languageTag, user } from './me';
 
 export const signInLimits = { minutes: 15, codeDigits: 6, wrongCodes: 5 } as const;
 
+export const MAX_EMAIL_LENGTH = 254;
+
+// RFC 5322's dot-atom, at a domain in any script. zod's own patterns refuse some of these, or take lists.
+const emailShape =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@(?:[\p{L}\p{N}][\p{L}\p{M}\p{N}·-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
+
 const email = z
   .string()
-  .max(254, { abort: true })
-  .overwrite((typed) => plainCharacters(typed).trim().toLowerCase())
+  .max(1000, { abort: true })
+  .overwrite(addressIn)
   .min(1, { abort: true })
-  .regex(z.regexes.email, fieldFault('badEmail'));
+  .max(MAX_EMAIL_LENGTH, { abort: true })
+  .refine((address) => emailShape.test(address), fieldFault('badEmail'));
+
+const codeShape = /\b\d{3}(?:[ \p{Pd}]?\d{3})+\b/gu;
 
 const code = z
   .string()
-  .max(40, { abort: true })
-  .overwrite(bareCode)
+  .max(1000, { abort: true })
+  .overwrite((typed) => codeIn(typed, codeShape))
   .regex(new RegExp(`^\\d{${signInLimits.codeDigits}}$`), fieldFault('badCode', signInLimits.codeDigits));
 
 const mailedLink = z.object({ token: z.string().min(1).max(200) });

@@ -1,4 +1,5 @@
 import { coverColours } from '@porchlight/common/contracts/groups';
+import { initialOf } from '@porchlight/common/rules/avatars';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius } from '../theme/scales';
@@ -26,7 +27,7 @@ export function Avatar({ name, size = 32, colour, style, children }: Props): Rea
         selectable={false}
         style={[styles.initial, { fontSize: size * 0.44, lineHeight: size * 0.6 }]}
       >
-        {letters[0]?.toUpperCase()}
+        {initialOf(name)}
       </Text>
       {!!children && <View style={StyleSheet.absoluteFill}>{children}</View>}
     </View>

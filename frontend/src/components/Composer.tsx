@@ -1,4 +1,4 @@
-import { characterCount } from '@porchlight/common/contracts/fields';
+import { characterCount, isBlank } from '@porchlight/common/contracts/fields';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
 import {
@@ -67,7 +67,7 @@ export function Composer({
   async function send(): Promise<void> {
     const whole = latest.current.trim();
     input.current?.focus();
-    if (!whole || isTooLong(whole)) return;
+    if (isBlank(whole) || isTooLong(whole)) return;
     input.current?.clear();
     change('');
     try {

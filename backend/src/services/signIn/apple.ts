@@ -1,4 +1,4 @@
-import { firstCharacters } from '@porchlight/common/contracts/fields';
+import { truncate } from '@porchlight/common/contracts/fields';
 import { profileLimits } from '@porchlight/common/contracts/profiles';
 import type { AppleIdentity, SignedIn } from '@porchlight/common/contracts/signIn';
 import { SECOND } from '@porchlight/common/durations';
@@ -65,7 +65,7 @@ export async function signInWithApple(
   return signInAs(context, {
     appleSubject: sub,
     email: email_verified ? email : undefined,
-    displayName: firstCharacters(identity.name ?? '', profileLimits.nickname).trim(),
+    displayName: truncate(identity.name ?? '', profileLimits.nickname).trim(),
     language: nearestLanguage(identity.language ?? ''),
   });
 }

@@ -18,6 +18,7 @@ import type { Outgoing } from '../outgoing';
 import { Refusal } from '../refusal';
 import { fingerprint, newSecret } from '../secrets';
 import { signInAs } from './accounts';
+import { asciiAddress, displayAddress } from './addresses';
 import { signInMail } from './mail';
 
 type Link = typeof signInLinks.$inferSelect;
@@ -41,7 +42,7 @@ const hasToken = (token: string): SQL => eq(signInLinks.tokenHash, fingerprint(t
 /** Does the same for a known address as for a new one. Earlier mails stay good, as they may arrive late. */
 export async function requestLink(context: Context, network: string, request: LinkRequest): Promise<void> {
   const { db, clock, settings, gateways, log } = context;
-  const { email, inviteCode } = request;
+  const email = asciiAddress(request.email);
   await spendAttempt(context, mailsPerNetwork, network);
   await spendAttempt(context, mailsPerAddress, email);
 
@@ -53,7 +54,7 @@ export async function requestLink(context: Context, network: string, request: Li
     codeHash: codeHashOf(email, code),
     email,
     language,
-    inviteCode,
+    inviteCode: request.inviteCode,
     expiresAt: later(clock.now(), LIFETIME),
   });
   try {
@@ -72,7 +73,7 @@ export async function previewLink({ db, clock }: Context, token: string): Promis
     .from(signInLinks)
     .where(and(hasToken(token), isLive(clock.now())));
   if (!link) throw new Refusal(400, 'linkEnded');
-  return link;
+  return { email: displayAddress(link.email) };
 }
 
 async function spendToken({ db, clock }: Context, token: string): Promise<Link> {
@@ -108,7 +109,7 @@ async function spendCode(context: Context, network: string, email: string, code:
 export async function verify(context: Context, network: string, proof: Proof): Promise<Outgoing<SignedIn>> {
   const { email, language, inviteCode } = await ('token' in proof
     ? spendToken(context, proof.token)
-    : spendCode(context, network, proof.email, proof.code));
+    : spendCode(context, network, asciiAddress(proof.email), proof.code));
   return { ...(await signInAs(context, { email, language })), inviteCode: inviteCode ?? undefined };
 }
 
