@@ -74,11 +74,19 @@ export const newPoll = z.object({
 });
 export type NewPoll = z.infer<typeof newPoll>;
 
+const optionChanges = newOption
+  .extend({ place: line(0, pollLimits.place) })
+  .partial()
+  .extend({ id });
+
 export const pollChanges = z.object({
   title: newPoll.shape.title.optional(),
   /** Null takes the deadline away. */
   deadline: newPoll.shape.deadline,
   addOptions: z.array(newOption).max(pollLimits.options).optional(),
+  /** A new time clears that option's votes, and a mended place keeps them. */
+  changeOptions: z.array(optionChanges).max(pollLimits.options).optional(),
+  removeOptions: z.array(id).max(pollLimits.options).optional(),
 });
 export type PollChanges = z.infer<typeof pollChanges>;
 
@@ -123,7 +131,7 @@ export const pollsApi = {
   update: endpoint({
     method: 'PATCH',
     path: '/polls/:id',
-    summary: 'Retitle an open poll, add options or move its deadline',
+    summary: "Change an open poll's title, options or deadline",
     params: byId,
     body: pollChanges,
     response: poll,

@@ -18,10 +18,19 @@ interface Props extends Omit<SheetPanelProps, 'ref' | 'onClose'> {
   onClose(): void;
   /** It is off the screen. An iPhone can present another sheet or a picker only from now on. */
   onGone?(): void;
+  /** False where a stray tap outside would lose something for good. */
+  closesOnBackdrop?: boolean;
 }
 
 /** A modal bottom sheet. Its content is mounted only while it shows. */
-export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): ReactNode {
+export function Sheet({
+  open,
+  onClose,
+  onGone,
+  closesOnBackdrop = true,
+  actions,
+  ...panel
+}: Props): ReactNode {
   const { t } = useWords();
   const scrim = { backgroundColor: scrimOf(useAppPalette()) };
   const sheet = useRef<BottomSheet>(null);
@@ -62,7 +71,7 @@ export function Sheet({ open, onClose, onGone, actions, ...panel }: Props): Reac
         // Takes the first focus. A browser would scroll the sheet out of place to reach a button sliding in.
         tabIndex={-1}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={() => closesOnBackdrop && onClose()}
         style={[StyleSheet.absoluteFill, open && scrim]}
       />
       <Deferred>

@@ -9,7 +9,7 @@ import {
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
 import { fetchAllPages, refresh, type DataKey } from './queries';
-import { isFirstTry, useWrite } from './useWrite';
+import { useWrite } from './useWrite';
 
 const groupsKey: DataKey = ['groups', null];
 const groupKey = (id: string): DataKey => ['groups', id];
@@ -39,15 +39,10 @@ export function useGroupWrite<Result, Input = void>(
 }
 
 export const useCreateGroup = (): UseMutationResult<Group, Error, NewGroup> =>
-  useGroupWrite(async ({ id, ...fields }) => {
-    const created = await call(groupsApi.create, { body: { ...fields, id } });
-    return isFirstTry(created, fields)
-      ? call(groupsApi.update, { params: { id: created.id }, body: fields })
-      : created;
-  });
+  useGroupWrite((body) => call(groupsApi.create, { body }));
 
-export const useUpdateGroup = (id: string): UseMutationResult<Group, Error, GroupChanges> =>
-  useGroupWrite((body) => call(groupsApi.update, { params: { id }, body }));
+export const useUpdateGroup = (): UseMutationResult<Group, Error, GroupChanges & { id: string }> =>
+  useGroupWrite(({ id, ...body }) => call(groupsApi.update, { params: { id }, body }));
 
 export const useDeleteGroup = (id: string): UseMutationResult<void, Error, void> =>
   useGroupWrite<void>(() => call(groupsApi.delete, { params: { id } }));

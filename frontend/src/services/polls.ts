@@ -5,7 +5,6 @@ import {
   type Poll,
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
-import { optionFaults } from '@porchlight/common/rules/polls';
 import {
   useInfiniteQuery,
   useQuery,
@@ -14,11 +13,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { serverNow } from '../utils/serverClock';
 import { call } from './api';
 import { acceptPoll, listedPoll, pollKeys } from './pollCache';
 import { allItems, byCursor, refresh } from './queries';
-import { isFirstTry, useWrite } from './useWrite';
+import { useWrite } from './useWrite';
 
 export const usePolls = (groupId: string): UseInfiniteQueryResult<Poll[]> =>
   useInfiniteQuery({
@@ -28,12 +26,14 @@ export const usePolls = (groupId: string): UseInfiniteQueryResult<Poll[]> =>
     select: allItems<Poll>,
   });
 
+export const fetchPoll = (id: string): Promise<Poll> => call(pollsApi.get, { params: { id } });
+
 /** Starts from the list's copy, so that a poll opens at once, and offline too. */
 export function usePoll(groupId: string, pollId: string): UseQueryResult<Poll> {
   const client = useQueryClient();
   return useQuery({
     queryKey: pollKeys.one(groupId, pollId),
-    queryFn: () => call(pollsApi.get, { params: { id: pollId } }),
+    queryFn: () => fetchPoll(pollId),
     initialData: () => listedPoll(client, groupId, pollId),
     // Stale, so that it is checked with the server.
     initialDataUpdatedAt: 0,
@@ -63,20 +63,11 @@ function usePollWrite<Input>(mutationFn: (input: Input) => Promise<Poll>): PollW
   });
 }
 
-/** People may have voted on the options of a first try, so those stay. */
-async function createPoll(body: NewPoll): Promise<Poll> {
-  const created = await call(pollsApi.create, { body });
-  const { title, options, deadline = null } = body;
-  const faults = optionFaults(options, created.options, serverNow());
-  const addOptions = options.filter((_, index) => !faults[index]).map(({ id, ...option }) => option);
-  if (!addOptions.length && !isFirstTry(created, { title, deadline })) return created;
-  return call(pollsApi.update, { params: { id: created.id }, body: { title, deadline, addOptions } });
-}
+export const useCreatePoll = (): PollWrite<NewPoll> =>
+  usePollWrite((body) => call(pollsApi.create, { body }));
 
-export const useCreatePoll = (): PollWrite<NewPoll> => usePollWrite(createPoll);
-
-export const useUpdatePoll = (id: string): PollWrite<PollChanges> =>
-  usePollWrite((body) => call(pollsApi.update, { params: { id }, body }));
+export const useUpdatePoll = (): PollWrite<PollChanges & { id: string }> =>
+  usePollWrite(({ id, ...body }) => call(pollsApi.update, { params: { id }, body }));
 
 export const useConfirmPoll = (id: string): PollWrite<string> =>
   usePollWrite((optionId) => call(pollsApi.confirm, { params: { id }, body: { optionId } }));

@@ -7,7 +7,7 @@ import {
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
 import { refresh, type DataKey } from './queries';
-import { isFirstTry, useWrite } from './useWrite';
+import { useWrite } from './useWrite';
 
 const profilesKey = (groupId: string): DataKey => ['profiles', groupId];
 
@@ -30,16 +30,12 @@ function useProfileWrite<Result, Input>(
 
 export const useCreateProfile = (
   groupId: string,
-): UseMutationResult<unknown, Error, Omit<NewProfile, 'groupId'>> =>
-  useProfileWrite(groupId, async ({ id, ...fields }) => {
-    const created = await call(profilesApi.create, { body: { ...fields, id, groupId } });
-    if (isFirstTry(created, fields))
-      await call(profilesApi.update, { params: { id: created.id }, body: fields });
-  });
+): UseMutationResult<Profile, Error, Omit<NewProfile, 'groupId'>> =>
+  useProfileWrite(groupId, (fields) => call(profilesApi.create, { body: { ...fields, groupId } }));
 
 export const useUpdateProfile = (
   groupId: string,
-): UseMutationResult<unknown, Error, ProfileFields & { id: string }> =>
+): UseMutationResult<Profile, Error, Partial<ProfileFields> & { id: string }> =>
   useProfileWrite(groupId, ({ id, ...body }) => call(profilesApi.update, { params: { id }, body }));
 
 export const useActivateProfile = (groupId: string): UseMutationResult<unknown, Error, string> =>

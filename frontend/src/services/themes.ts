@@ -1,13 +1,8 @@
-import {
-  themesApi,
-  type Theme,
-  type ThemeFields,
-  type ThemeScope,
-} from '@porchlight/common/contracts/themes';
+import { themesApi, type NewTheme, type Theme, type ThemeFields } from '@porchlight/common/contracts/themes';
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
 import { fetchAllPages, refresh, type DataKey } from './queries';
-import { isFirstTry, useWrite } from './useWrite';
+import { useWrite } from './useWrite';
 
 const themesKey: DataKey = ['themes', null];
 
@@ -20,25 +15,12 @@ async function fetchMyThemes(): Promise<Theme[]> {
 export const useMyThemes = (): UseQueryResult<Theme[]> =>
   useQuery({ queryKey: themesKey, queryFn: fetchMyThemes });
 
-interface ThemeToSave {
-  id: string;
-  scope: ThemeScope;
-  fields: ThemeFields;
-  isNew: boolean;
-}
-
-async function saveTheme({ id, scope, fields, isNew }: ThemeToSave): Promise<Theme> {
-  if (isNew) {
-    const created = await call(themesApi.create, { body: { ...fields, id, scope } });
-    if (!isFirstTry(created, fields)) return created;
-  }
-  return call(themesApi.update, { params: { id }, body: fields });
-}
-
-export function useSaveTheme(): UseMutationResult<Theme, Error, ThemeToSave> {
+function useThemeWrite<Input>(
+  mutationFn: (input: Input) => Promise<Theme>,
+): UseMutationResult<Theme, Error, Input> {
   const client = useQueryClient();
   return useWrite({
-    mutationFn: saveTheme,
+    mutationFn,
     onSuccess: (saved) =>
       client.setQueryData<Theme[]>(themesKey, (mine = []) =>
         mine.some(({ id }) => id === saved.id)
@@ -47,6 +29,12 @@ export function useSaveTheme(): UseMutationResult<Theme, Error, ThemeToSave> {
       ),
   });
 }
+
+export const useCreateTheme = (): UseMutationResult<Theme, Error, NewTheme> =>
+  useThemeWrite((body) => call(themesApi.create, { body }));
+
+export const useUpdateTheme = (): UseMutationResult<Theme, Error, Partial<ThemeFields> & { id: string }> =>
+  useThemeWrite(({ id, ...body }) => call(themesApi.update, { params: { id }, body }));
 
 export function useDeleteTheme(): UseMutationResult<undefined, Error, string> {
   const client = useQueryClient();

@@ -38,7 +38,3 @@ export function useWrite<Result, Input = void, Context = unknown>(
   }, [start, reset]);
   return { ...mutation, ...actions } as typeof mutation;
 }
-
-/** After a lost reply, a repeated create gives back the first try, without what was typed since. */
-export const isFirstTry = (created: object, sent: object): boolean =>
-  !isEqual(created, { ...created, ...sent });

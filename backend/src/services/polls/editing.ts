@@ -8,12 +8,12 @@ import {
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
 import { hasPassed, optionFaults } from '@porchlight/common/rules/polls';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { pollReads } from '../../models/chat';
 import { profiles } from '../../models/groups';
-import { pollOptions, polls } from '../../models/polls';
+import { pollOptions, polls, votes } from '../../models/polls';
 import { admit } from '../access';
 import { recordHappening } from '../happenings';
 import type { Outgoing } from '../outgoing';
@@ -24,10 +24,10 @@ import { announcePoll } from './announcePoll';
 import { admitToPoll, readPoll } from './reading';
 
 interface Proposal {
-  field: 'options' | 'addOptions';
+  field: 'options' | 'addOptions' | 'changeOptions';
   added: NewOption[];
   existing: NewOption[];
-  deadline: string | null | undefined;
+  deadline?: string | null;
 }
 
 function checkProposal({ field, added, existing, deadline }: Proposal, now: Date): void {
@@ -99,6 +99,45 @@ export async function createPoll(context: Context, viewer: Viewer, input: NewPol
   return readPoll(context, viewer, pollId);
 }
 
+type StoredOption = NewOption & { id: string };
+
+const isSameTime = (one: NewOption, other: NewOption): boolean =>
+  Date.parse(one.start) === Date.parse(other.start) && one.durationMin === other.durationMin;
+
+/** Removes and changes a poll's options, and gives those that remain. */
+async function reviseOptions(
+  tx: Queries,
+  pollId: string,
+  { changeOptions = [], removeOptions = [] }: PollChanges,
+  now: Date,
+): Promise<StoredOption[]> {
+  const rows = await tx.select().from(pollOptions).where(eq(pollOptions.pollId, pollId));
+  const options = new Map(
+    rows.map(({ id, start, durationMin, place }) => [
+      id,
+      { id, start: start.toISOString(), durationMin, place },
+    ]),
+  );
+  const removed = removeOptions.filter((id) => options.delete(id));
+  if (removed.length > 0) await tx.delete(pollOptions).where(inArray(pollOptions.id, removed));
+
+  const changed: StoredOption[] = [];
+  for (const changes of changeOptions) {
+    const before = found(options.get(changes.id));
+    const after = { ...before, ...changes };
+    await tx
+      .update(pollOptions)
+      .set({ ...after, start: new Date(after.start) })
+      .where(eq(pollOptions.id, after.id));
+    if (!isSameTime(before, after)) await tx.delete(votes).where(eq(votes.optionId, after.id));
+    options.delete(after.id);
+    changed.push(after);
+  }
+  const existing = [...options.values()];
+  checkProposal({ field: 'changeOptions', added: changed, existing }, now);
+  return [...existing, ...changed];
+}
+
 export async function updatePoll(
   context: Context,
   viewer: Viewer,
@@ -111,10 +150,11 @@ export async function updatePoll(
     const poll = found(locked);
     if (poll.state !== 'open') throw new Refusal(409, 'pollSettled');
 
-    const stored = await tx.select().from(pollOptions).where(eq(pollOptions.pollId, pollId));
-    const existing = stored.map((option) => ({ ...option, start: option.start.toISOString() }));
+    const existing = await reviseOptions(tx, pollId, changes, context.clock.now());
     const { title = poll.title, addOptions = [] } = changes;
     const added = addOptions.filter(({ id }) => !existing.some((option) => option.id === id));
+    if (existing.length + added.length === 0)
+      throw new Refusal(400, 'invalid', { fields: { removeOptions: fieldFault('tooFew', 1) } });
     const deadline = changes.deadline === undefined ? poll.deadline : dateOrNull(changes.deadline);
     const isMoved = deadline?.getTime() !== poll.deadline?.getTime();
     checkProposal(

@@ -2,6 +2,7 @@ export const words = {
   tagline: 'Plan the next get-together, and keep the ones you had. Just for your friends.',
   email: 'Email address',
   sendLink: 'Email me a link',
+  typeCode: 'Type the code',
   noPassword: "New or returning, there's no password to remember.",
   invited: "You've been invited to a group. Sign in to see it and join.",
   signIn: 'Sign in',
@@ -62,6 +63,9 @@ export const errors = {
   badCode: 'The code has {{limit, number}} digits.',
   wrongCode: "That's not the code. Check the email and try again.",
   codeEnded: 'This code has run out of time or tries. Ask for a new email.',
+  tooManyMails:
+    'No more emails can be sent for a few minutes. The link and the code in your latest one still work.',
+  tooManyCodes: 'Too many wrong codes were tried. Open the link in the email instead.',
   linkEnded: 'This link has expired or was already used.',
   mailFailed: "We couldn't send the email. Check the address, or try again in a moment.",
   appleRefused: "Signing in with Apple didn't work. Try again, or use your email.",

@@ -2,6 +2,7 @@ export const words = {
   tagline: 'Planea la próxima quedada y guarda las que ya vivisteis. Solo para tus amigos.',
   email: 'Correo electrónico',
   sendLink: 'Envíame un enlace',
+  typeCode: 'Escribir el código',
   noPassword: 'Sea tu primera vez o no, no hay contraseña que recordar.',
   invited: 'Te han invitado a un grupo. Inicia sesión para verlo y unirte.',
   signIn: 'Iniciar sesión',
@@ -65,6 +66,9 @@ export const errors = {
   badCode: 'El código tiene {{limit, number}} cifras.',
   wrongCode: 'Ese no es el código. Revisa el correo y prueba otra vez.',
   codeEnded: 'A este código se le acabó el tiempo o los intentos. Pide otro correo.',
+  tooManyMails:
+    'No se pueden enviar más correos durante unos minutos. El enlace y el código del último siguen sirviendo.',
+  tooManyCodes: 'Se han probado demasiados códigos incorrectos. Abre el enlace del correo.',
   linkEnded: 'Este enlace ha caducado o ya se usó.',
   mailFailed: 'No pudimos enviar el correo. Revisa la dirección o prueba en un momento.',
   appleRefused: 'No se pudo iniciar sesión con Apple. Prueba otra vez o usa tu correo.',

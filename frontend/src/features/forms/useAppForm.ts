@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm, type FieldErrors, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWrite } from '../../services/useWrite';
-import { isRefusal } from '../../utils/faults';
+import { statusOf } from '../../utils/faults';
 
 export interface AppFormOptions<Input extends FieldValues, Output, Result> {
   schema: z.ZodType<Output, Input>;
@@ -41,7 +41,8 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
   const onEdit = useEffectEvent(() => {
     // One field may mend another's error.
     if (isSubmitted) void form.trigger();
-    if (isRefusal(write.error)) write.reset();
+    // What the server said was about other values.
+    if (statusOf(write.error)) write.reset();
   });
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && onEdit() }),

@@ -1,14 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { coverColours, newGroup } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { useWords } from '../../contexts/words';
-import { useCreateGroup, useGroups } from '../../services/groups';
+import { useRecordForm } from '../../features/forms/useRecordForm';
+import { useCreateGroup, useGroups, useUpdateGroup } from '../../services/groups';
 import { toGroup } from '../../utils/routes';
 import { GroupFields } from './GroupFields';
 
@@ -17,41 +15,36 @@ interface Props {
   onClose(): void;
 }
 
-/** The form outlives the sheet, so closing it loses nothing. */
 export function NewGroupSheet({ open, onClose }: Props): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
-  const create = useCreateGroup();
+  const create = useCreateGroup().mutateAsync;
+  const update = useUpdateGroup().mutateAsync;
   const mine = useGroups().data;
-  const form = useForm({
-    resolver: zodResolver(newGroup),
-    defaultValues: { name: '' },
-  });
+  const unusedColour =
+    coverColours.find((cover) => !mine?.some((group) => group.colour === cover)) ?? coverColours[0];
+  // Held while the sheet shows, since a try whose reply was lost takes it.
+  const [colour, setColour] = useState(unusedColour);
+  if (!open && colour !== unusedColour) setColour(unusedColour);
 
-  const startAfresh = useEffectEvent(() => {
-    if (form.getValues('name') && !create.isSuccess) return;
-    const unusedColour = coverColours.find((colour) => !mine?.some((group) => group.colour === colour));
-    form.reset({ id: randomUUID(), name: '', colour: unusedColour ?? coverColours[0] });
-    create.reset();
+  const { form, write, submit } = useRecordForm({
+    schema: newGroup,
+    values: { name: '', colour },
+    open,
+    existing: mine,
+    create: (fields, id) => create({ ...fields, id }),
+    update: ({ id }, changes) => update({ ...changes, id }),
+    onSaved(group) {
+      onClose();
+      // A group of one needs friends before anything else.
+      navigation.navigate(...toGroup(group.id, 'members'));
+    },
   });
-  useEffect(() => {
-    if (open) startAfresh();
-  }, [open]);
-
-  const submit = form.handleSubmit((fields) =>
-    create.mutate(fields, {
-      onSuccess(group) {
-        onClose();
-        // A group of one needs friends before anything else.
-        navigation.navigate(...toGroup(group.id, 'members'));
-      },
-    }),
-  );
   return (
     <Sheet title={t('groups.new')} open={open} onUp={() => form.setFocus('name')} onClose={onClose}>
       <GroupFields control={form.control} onSubmit={submit} />
-      <InlineError error={create.error} />
-      <Button label={t('groups.create')} busy={create.isPending} onPress={() => submit()} />
+      <InlineError error={write.error} />
+      <Button label={t('groups.create')} busy={write.isPending} onPress={submit} />
     </Sheet>
   );
 }

@@ -1,9 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { profileFields, type Profile } from '@porchlight/common/contracts/profiles';
-import { randomUUID } from 'expo-crypto';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/feedback';
 import { FormField } from '../../components/FormField';
@@ -11,8 +8,9 @@ import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { useWords } from '../../contexts/words';
+import { useRecordForm } from '../../features/forms/useRecordForm';
 import { usePickAvatar } from '../../features/photos/usePickAvatar';
-import { useCreateProfile, useRetireProfile, useUpdateProfile } from '../../services/profiles';
+import { useCreateProfile, useProfiles, useRetireProfile, useUpdateProfile } from '../../services/profiles';
 import { AvatarField } from './AvatarField';
 
 interface Props {
@@ -25,26 +23,28 @@ interface Props {
   onDone(): void;
 }
 
-/** The form outlives the sheet, so closing it loses nothing. */
-export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props): ReactNode {
+export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }: Props): ReactNode {
   const { t } = useWords();
-  const [id] = useState(() => profile?.id ?? randomUUID());
-  const create = useCreateProfile(groupId);
-  const update = useUpdateProfile(groupId);
+  const mine = useProfiles(groupId).data;
+  const profile = mine?.find(({ id }) => id === chosen?.id) ?? chosen;
+  const create = useCreateProfile(groupId).mutateAsync;
+  const update = useUpdateProfile(groupId).mutateAsync;
   const retire = useRetireProfile(groupId);
   const picking = usePickAvatar(groupId);
-  const save = profile ? update : create;
-  const form = useForm({
-    resolver: zodResolver(profileFields),
-    defaultValues: { nickname: profile?.nickname ?? '', avatarMediaId: profile?.avatarMediaId ?? null },
+  const { form, write, submit } = useRecordForm({
+    schema: profileFields,
+    values: { nickname: profile?.nickname ?? '', avatarMediaId: profile?.avatarMediaId ?? null },
+    open,
+    edited: profile,
+    existing: mine,
+    create: (fields, id) => create({ ...fields, id }),
+    update: ({ id }, changes) => update({ ...changes, id }),
+    onSaved: onClose,
   });
-  const submit = form.handleSubmit(
-    (fields) => picking.isPending || save.mutate({ ...fields, id }, { onSuccess: onClose }),
-  );
 
-  async function remove(): Promise<void> {
+  async function remove({ id, nickname }: Profile): Promise<void> {
     const agreed = await confirm({
-      title: t('groups.profiles.removeTitle', { name: profile?.nickname }),
+      title: t('groups.profiles.removeTitle', { name: nickname }),
       message: t('groups.profiles.removeMessage'),
       action: t('general.remove'),
       danger: true,
@@ -57,7 +57,7 @@ export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props)
       title={t(profile ? 'groups.profiles.edit' : 'groups.profiles.new')}
       open={open}
       onClose={onClose}
-      onGone={() => (save.isSuccess || retire.isSuccess) && onDone()}
+      onGone={() => (write.isSuccess || retire.isSuccess) && onDone()}
       actions={
         profile?.isFirst === false && (
           <IconButton
@@ -65,7 +65,7 @@ export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props)
             size={22}
             tone="danger"
             label={t('groups.profiles.remove')}
-            onPress={remove}
+            onPress={() => remove(profile)}
           />
         )
       }
@@ -77,14 +77,14 @@ export function ProfileSheet({ groupId, profile, open, onClose, onDone }: Props)
         label={t('groups.profiles.nickname')}
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => picking.isPending || submit()}
       />
-      <InlineError error={save.error ?? retire.error ?? picking.error} />
+      <InlineError error={write.error ?? retire.error ?? picking.error} />
       <Button
         label={t('general.save')}
-        busy={save.isPending}
+        busy={write.isPending}
         disabled={picking.isPending}
-        onPress={() => submit()}
+        onPress={submit}
       />
     </Sheet>
   );

@@ -34,7 +34,7 @@ export function MyProfile(): ReactNode {
           {me.isPremium && <Tag glyph={Sparkles} label={t('premium.name')} style={styles.tag} />}
         </View>
       </Touchable>
-      <NameSheet name={me.displayName} open={renaming} onClose={() => setRenaming(false)} />
+      <NameSheet me={me} open={renaming} onClose={() => setRenaming(false)} />
     </>
   );
 }

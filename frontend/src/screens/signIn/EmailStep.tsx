@@ -1,10 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { linkRequest } from '@porchlight/common/contracts/signIn';
 import { invitePath } from '@porchlight/common/rules/links';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
@@ -13,10 +11,10 @@ import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
 import { useSessionState } from '../../contexts/session';
 import { useWords } from '../../contexts/words';
+import { useAppForm } from '../../features/forms/useAppForm';
 import { useArrival } from '../../services/arrival';
 import { signIn } from '../../services/signIn';
-import { useWrite } from '../../services/useWrite';
-import { Fault } from '../../utils/faults';
+import { codeOf, Fault } from '../../utils/faults';
 import { AppleStep } from './AppleStep';
 import { Porch } from './Porch';
 import { useEnter } from './useEnter';
@@ -32,9 +30,17 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
   const { wasRefused } = useSessionState();
   const { inviteCode } = useArrival();
   const enter = useEnter();
-  const form = useForm({ resolver: zodResolver(linkRequest), defaultValues: { email } });
-  const request = useWrite({ mutationFn: signIn.requestLink, onSuccess: (_, address) => onSent(address) });
-  const submit = form.handleSubmit((values) => request.isPending || request.mutate(values.email));
+  const {
+    form,
+    write: request,
+    submit,
+  } = useAppForm({
+    schema: linkRequest,
+    values: { email },
+    send: (values) => signIn.requestLink(values.email),
+    onSuccess: (_, values) => onSent(values.email),
+  });
+  const isRateLimited = request.isError && codeOf(request.error) === 'tooManyMails';
   return (
     <Porch title={t('general.appName')} text={t('signIn.tagline')}>
       {wasRefused && request.isIdle && <InlineError error={new Fault('signedOut')} />}
@@ -49,10 +55,17 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <InlineError error={request.error} />
-      <Button label={t('signIn.sendLink')} busy={request.isPending} onPress={() => submit()} />
+      {isRateLimited && (
+        <Button
+          look="outlined"
+          label={t('signIn.typeCode')}
+          onPress={() => onSent(request.variables.email)}
+        />
+      )}
+      <Button label={t('signIn.sendLink')} busy={request.isPending} onPress={submit} />
       {appleSignIn && <AppleStep apple={appleSignIn} />}
       <Text kind="meta" centred>
         {t('signIn.noPassword')}

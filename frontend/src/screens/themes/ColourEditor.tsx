@@ -21,10 +21,12 @@ export function ColourEditor({ form, colours }: { form: ThemeFormHandle; colours
   const [part, setPart] = useState<keyof ThemeColours>('bg');
   const { control, getValues, setValue, subscribe } = form;
   const colour = colours[part];
-  const setColour = (chosen: string): void => setValue('colours', { ...colours, [part]: chosen });
+  const setColour = (chosen: string): void =>
+    setValue('colours', { ...colours, [part]: chosen }, { shouldDirty: true });
 
   useEffect(() => {
-    if (readHex(getValues('hex')) !== colour) setValue('hex', colour, { shouldValidate: true });
+    if (readHex(getValues('hex')) !== colour)
+      setValue('hex', colour, { shouldValidate: true, shouldDirty: true });
   }, [part, colour, getValues, setValue]);
   useEffect(
     () =>
@@ -33,7 +35,7 @@ export function ColourEditor({ form, colours }: { form: ThemeFormHandle; colours
         formState: { values: true },
         callback({ values, type }) {
           const typed = type === 'change' && readHex(values.hex);
-          if (typed) setValue('colours', { ...values.colours, [part]: typed });
+          if (typed) setValue('colours', { ...values.colours, [part]: typed }, { shouldDirty: true });
         },
       }),
     [part, setValue, subscribe],

@@ -23,12 +23,10 @@ export function ThemeEditorScreen({ navigation, route: { params } }: ScreenProps
   // Once found it is held, so that deleting it does not swap the form for "gone" on the way out.
   const [theme, holdTheme] = useState<Theme>();
   const found = mine.data?.find(({ id }) => id === params.themeId);
-  if (found && !theme) holdTheme(found);
+  if (found && found !== theme) holdTheme(found);
 
   if (theme)
-    return (
-      <ThemeForm scope={theme.scope} themeId={theme.id} start={{ ...lookOf(theme), name: theme.name }} />
-    );
+    return <ThemeForm scope={theme.scope} theme={theme} start={{ ...lookOf(theme), name: theme.name }} />;
   const scope = params.scope === 'app' ? 'app' : 'blog';
   if (!params.themeId) return <ThemeForm scope={scope} start={blankTheme(scope, params.startFrom)} />;
   return (

@@ -42,7 +42,7 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
       <ThemeSample scope={theme.scope} look={fields} />
       <ContrastNote
         colours={fields.colours}
-        onFix={() => form.setValue('colours', madeReadable(fields.colours))}
+        onFix={() => form.setValue('colours', madeReadable(fields.colours), { shouldDirty: true })}
       />
     </View>
   );
@@ -67,7 +67,10 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
             <ColourEditor form={form} colours={fields.colours} />
             <BelowFold>
               <Text kind="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
-              <FontChoice value={fields.font} onChange={(font) => form.setValue('font', font)} />
+              <FontChoice
+                value={fields.font}
+                onChange={(font) => form.setValue('font', font, { shouldDirty: true })}
+              />
               {/* Corners shape a post's photos. */}
               {theme.scope === 'blog' && (
                 <>
@@ -82,7 +85,7 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
                       label: t(`themes.cornerStyles.${value}`),
                     }))}
                     value={fields.cornerStyle}
-                    onChange={(value) => form.setValue('cornerStyle', value)}
+                    onChange={(value) => form.setValue('cornerStyle', value, { shouldDirty: true })}
                   />
                 </>
               )}

@@ -1,36 +1,39 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { fieldFault } from '@porchlight/common/contracts/errors';
-import { firstCharacters } from '@porchlight/common/contracts/fields';
+import { truncate } from '@porchlight/common/contracts/fields';
 import {
   themeFields,
   themeLimits,
+  type Theme,
   type ThemeFields,
   type ThemeScope,
 } from '@porchlight/common/contracts/themes';
 import { readHex } from '@porchlight/common/rules/themeColours';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { z } from 'zod';
 import { confirm, showToast } from '../../components/feedback';
 import { useWords } from '../../contexts/words';
 import { useDiscardGuard } from '../../features/forms/useDiscardGuard';
+import { useRecordForm } from '../../features/forms/useRecordForm';
 import { offerPremium } from '../../features/paywall/offerPremium';
 import { handOverTheme, useRoomForTheme } from '../../features/themePicker/useThemeEditor';
-import { useDeleteTheme, useSaveTheme } from '../../services/themes';
+import { useCreateTheme, useDeleteTheme, useUpdateTheme } from '../../services/themes';
 import { statusOf } from '../../utils/faults';
 
 /** `hex` is what is typed for the colour in hand, which may be no colour yet. */
-const schema = themeFields.extend({ hex: z.string().refine(readHex, fieldFault('badColour')) });
-export type ThemeFormHandle = UseFormReturn<z.infer<typeof schema>>;
+const schema = themeFields
+  .extend({ hex: z.string().refine(readHex, fieldFault('badColour')) })
+  .transform(({ hex, ...fields }) => fields);
+export type ThemeFormHandle = UseFormReturn<z.input<typeof schema>, unknown, ThemeFields>;
 
 export interface ThemeToEdit {
   scope: ThemeScope;
   /** Left out for a new theme. */
-  themeId?: string;
+  theme?: Theme;
   start: ThemeFields;
 }
 
@@ -46,15 +49,34 @@ interface ThemeEditing {
   remove(): void;
 }
 
-export function useThemeForm({ scope, themeId, start }: ThemeToEdit): ThemeEditing {
+export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing {
   const { t } = useWords();
   const navigation = useNavigation();
-  const [target, setTarget] = useState(() => ({ id: themeId ?? randomUUID(), isNew: !themeId }));
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { ...start, hex: start.colours.bg } });
+  const [isCopy, setIsCopy] = useState(false);
+  const edited = isCopy ? undefined : theme;
+  const create = useCreateTheme().mutateAsync;
+  const update = useUpdateTheme().mutateAsync;
+  const { form, write, submit } = useRecordForm({
+    schema,
+    values: { ...start, hex: start.colours.bg },
+    edited,
+    create: (valid, id) => create({ ...valid, id, scope }),
+    update: ({ id }, changes) => update({ ...changes, id }),
+    onSaved(saved) {
+      handOverTheme(saved);
+      leave(t('themes.saved'));
+    },
+    async onError(error): Promise<void> {
+      if (statusOf(error) === 402 && (await offerPremium('themes'))) save();
+    },
+  });
+  const save = useLatestCallback((): void => {
+    Keyboard.dismiss();
+    submit();
+  });
   const { hex, ...fields } = form.watch();
   const [guard, allowLeaving] = useDiscardGuard(!isEqual(fields, start));
   const findRoom = useRoomForTheme();
-  const saving = useSaveTheme();
   const deleting = useDeleteTheme();
   useEffect(() => handOverTheme, []);
 
@@ -64,27 +86,11 @@ export function useThemeForm({ scope, themeId, start }: ThemeToEdit): ThemeEditi
     showToast(news);
   }
 
-  function send(valid: ThemeFields): void {
-    Keyboard.dismiss();
-    saving.mutate(
-      { ...target, scope, fields: valid },
-      {
-        onSuccess(saved) {
-          handOverTheme(saved);
-          leave(t('themes.saved'));
-        },
-        async onError(error) {
-          if (statusOf(error) === 402 && (await offerPremium('themes'))) send(valid);
-        },
-      },
-    );
-  }
-
   async function duplicate(): Promise<void> {
     if (!(await findRoom())) return;
-    setTarget({ id: randomUUID(), isNew: true });
+    setIsCopy(true);
     const name = t('themes.copyName', { name: fields.name });
-    form.setValue('name', firstCharacters(name, themeLimits.nameLength));
+    form.setValue('name', truncate(name, themeLimits.nameLength), { shouldDirty: true });
   }
 
   async function remove(): Promise<void> {
@@ -94,17 +100,17 @@ export function useThemeForm({ scope, themeId, start }: ThemeToEdit): ThemeEditi
       action: t('themes.delete.action'),
       danger: true,
     });
-    if (agreed) deleting.mutate(target.id, { onSuccess: () => leave(t('themes.deleted')) });
+    if (agreed && edited) deleting.mutate(edited.id, { onSuccess: () => leave(t('themes.deleted')) });
   }
 
   return {
     form,
     fields,
     guard,
-    isNew: target.isNew,
-    busy: saving.isPending || deleting.isPending,
-    error: saving.error ?? deleting.error,
-    save: form.handleSubmit(({ hex, ...valid }) => send(valid)),
+    isNew: !edited,
+    busy: write.isPending || deleting.isPending,
+    error: write.error ?? deleting.error,
+    save,
     duplicate,
     remove,
   };

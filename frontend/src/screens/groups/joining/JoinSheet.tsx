@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { invite } from '@porchlight/common/contracts/groups';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useWords } from '../../../contexts/words';
+import { useAppForm } from '../../../features/forms/useAppForm';
 import { useLookUpInvite } from '../../../services/groups';
 import { describeFault } from '../../../utils/faults';
 import { Invitation } from './Invitation';
@@ -19,11 +18,19 @@ interface Props {
 
 export function JoinSheet({ open, onClose }: Props): ReactNode {
   const { t } = useWords();
-  const lookUp = useLookUpInvite();
-  const form = useForm({ resolver: zodResolver(invite), defaultValues: { inviteCode: '' } });
-  const submit = form.handleSubmit(({ inviteCode }) => lookUp.mutate(inviteCode));
+  const { mutateAsync: find } = useLookUpInvite();
+  const {
+    form,
+    write: lookUp,
+    submit,
+  } = useAppForm({
+    schema: invite,
+    values: { inviteCode: '' },
+    open,
+    send: ({ inviteCode }) => find(inviteCode),
+  });
   const finish = (): void => {
-    form.reset();
+    form.reset(undefined, { keepDirtyValues: false });
     onClose();
   };
   return (
@@ -35,7 +42,7 @@ export function JoinSheet({ open, onClose }: Props): ReactNode {
       onGone={lookUp.reset}
     >
       {lookUp.isSuccess ? (
-        <Invitation inviteCode={lookUp.variables} group={lookUp.data} onEntered={finish} />
+        <Invitation inviteCode={lookUp.variables.inviteCode} group={lookUp.data} onEntered={finish} />
       ) : (
         <>
           <Text tone="muted">{t('groups.join.hint')}</Text>
@@ -49,9 +56,9 @@ export function JoinSheet({ open, onClose }: Props): ReactNode {
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint="go"
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={submit}
           />
-          <Button label={t('groups.join.find')} busy={lookUp.isPending} onPress={() => submit()} />
+          <Button label={t('groups.join.find')} busy={lookUp.isPending} onPress={submit} />
         </>
       )}
     </Sheet>

@@ -26,6 +26,7 @@ export function WaitingInvite(): ReactNode {
     <Sheet
       title={t(hasLapsed ? 'groups.join.lapsed' : 'groups.join.invited')}
       open={!!inviteCode}
+      closesOnBackdrop={hasLapsed}
       onClose={drop}
     >
       {lookUp.isSuccess && <Invitation inviteCode={lookUp.variables} group={lookUp.data} onEntered={drop} />}

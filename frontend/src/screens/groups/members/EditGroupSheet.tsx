@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { newGroup, type Group } from '@porchlight/common/contracts/groups';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { Sheet } from '../../../components/Sheet';
 import { useWords } from '../../../contexts/words';
+import { useRecordForm } from '../../../features/forms/useRecordForm';
 import { useUpdateGroup } from '../../../services/groups';
 import { GroupFields } from '../GroupFields';
 
@@ -15,16 +14,22 @@ interface Props {
   onClose(): void;
 }
 
-export function EditGroupSheet({ group: { id, name, colour }, open, onClose }: Props): ReactNode {
+export function EditGroupSheet({ group, open, onClose }: Props): ReactNode {
   const { t } = useWords();
-  const update = useUpdateGroup(id);
-  const form = useForm({ resolver: zodResolver(newGroup), values: { name, colour } });
-  const submit = form.handleSubmit((changes) => update.mutate(changes, { onSuccess: onClose }));
+  const update = useUpdateGroup().mutateAsync;
+  const { form, write, submit } = useRecordForm({
+    schema: newGroup,
+    values: { name: group.name, colour: group.colour },
+    open,
+    edited: group,
+    update: ({ id }, changes) => update({ ...changes, id }),
+    onSaved: onClose,
+  });
   return (
     <Sheet title={t('groups.manage.edit')} open={open} onClose={onClose}>
       <GroupFields control={form.control} onSubmit={submit} />
-      <InlineError error={update.error} />
-      <Button label={t('general.save')} busy={update.isPending} onPress={() => submit()} />
+      <InlineError error={write.error} />
+      <Button label={t('general.save')} busy={write.isPending} onPress={submit} />
     </Sheet>
   );
 }

@@ -31,15 +31,15 @@ export function PlanFields(source: PlanSource): ReactNode {
     form: { control, formState },
     plan,
     guard,
-    saving,
-    save,
-  } = usePlanForm(source);
+    existing,
+    write,
+    submit,
+  } = usePlanForm(source, showFirst);
   const setOffers = useController({ control, name: 'options' }).field.onChange;
   const setUsual = useController({ control, name: 'usual' }).field.onChange;
   const setDeadline = useController({ control, name: 'deadline' }).field.onChange;
   const { options: offers, usual } = plan;
   const changeUsual = useLatestCallback((changes: Partial<Setting>) => setUsual({ ...usual, ...changes }));
-  const existing = source.edited?.options ?? [];
   const lacksDays = formState.isSubmitted && existing.length + offers.length === 0;
 
   function addOffer(offer: Omit<Offer, 'id'>): string | undefined {
@@ -110,11 +110,11 @@ export function PlanFields(source: PlanSource): ReactNode {
         />
       </ScrollView>
       <Footer style={styles.foot}>
-        <InlineError error={saving.error} />
+        <InlineError error={write.error} />
         <Button
           label={t(source.edited ? 'general.save' : 'meetups.editor.start')}
-          busy={saving.isPending}
-          onPress={() => save(showFirst)}
+          busy={write.isPending}
+          onPress={submit}
         />
       </Footer>
       {guard}

@@ -5,6 +5,7 @@ import {
   pollLimits,
   type NewOption,
   type Poll,
+  type PollChanges,
 } from '@porchlight/common/contracts/polls';
 import { confirmedOption, hasPassed, optionFaults } from '@porchlight/common/rules/polls';
 import dayjs from 'dayjs';
@@ -86,12 +87,14 @@ export function suggestDeadline(starts: string[]): NonNullable<Plan['deadline']>
 const proposal = newPoll.pick({ title: true, deadline: true }).extend({ options: z.array(newOption) });
 export type Proposal = z.infer<typeof proposal>;
 
-/** Checks a plan by the server's own rules. A deadline that was left as it is comes out as undefined. */
+/** Checks a plan by the server's own rules. A deadline that was left as it is may have passed. */
 export function planSchema(edited: Poll | undefined): z.ZodType<Proposal, Plan> {
   function deadlineOf({ deadline }: Plan): Proposal['deadline'] {
     if (!deadline) return null;
     const moment = dayjs(`${deadline.day}T${deadline.time}`);
-    return edited?.deadline && moment.isSame(edited.deadline, 'minute') ? undefined : moment.toISOString();
+    return edited?.deadline && moment.isSame(edited.deadline, 'minute')
+      ? edited.deadline
+      : moment.toISOString();
   }
   return z
     .custom<Plan>()
@@ -108,7 +111,20 @@ export function planSchema(edited: Poll | undefined): z.ZodType<Proposal, Plan> 
         optionFaults(options, edited?.options ?? [], serverNow()).forEach(
           (fault, index) => fault && report(fault, 'options', index, 'day'),
         );
-        if (hasPassed(deadline, serverNow())) report(fieldFault('timePassed'), 'deadline');
+        if (deadline !== edited?.deadline && hasPassed(deadline, serverNow()))
+          report(fieldFault('timePassed'), 'deadline');
       }),
     );
+}
+
+/** Turns what the server holds of the options that were sent earlier into those that are wanted now. */
+export function optionChanges(stored: Poll['options'], sent: NewOption[], wanted: NewOption[]): PollChanges {
+  const storedIds = stored.map(({ id }) => id).filter((id) => sent.some((option) => option.id === id));
+  const isStored = (option: NewOption): option is NewOption & { id: string } =>
+    storedIds.includes(option.id ?? '');
+  return {
+    addOptions: wanted.filter((option) => !isStored(option)),
+    changeOptions: wanted.filter(isStored),
+    removeOptions: storedIds.filter((id) => !wanted.some((option) => option.id === id)),
+  };
 }

@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
 import { useState, type ReactNode } from 'react';
-import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
+import type { FieldErrors } from 'react-hook-form';
+import type { AppForm } from '../../../features/forms/useAppForm';
 import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
-import { useCreatePoll, useUpdatePoll } from '../../../services/polls';
-import { planFrom, planSchema, type Plan, type Proposal } from './plan';
+import { useRecordForm } from '../../../features/forms/useRecordForm';
+import { fetchPoll, useCreatePoll, useUpdatePoll } from '../../../services/polls';
+import { optionChanges, planFrom, planSchema, type Plan, type Proposal } from './plan';
 
 export interface PlanSource {
   groupId: string;
@@ -17,48 +17,44 @@ export interface PlanSource {
   model?: Poll;
 }
 
-interface PlanForm {
-  form: UseFormReturn<Plan, unknown, Proposal>;
+interface PlanForm extends AppForm<Plan, Proposal, Poll | undefined> {
   plan: Plan;
+  /** The poll's options, apart from those being added here. */
+  existing: Poll['options'];
   guard: ReactNode;
-  saving: { isPending: boolean; error: unknown };
-  save(onFaults: (faults: FieldErrors<Plan>) => void): void;
 }
 
-export function usePlanForm({ groupId, edited, model }: PlanSource): PlanForm {
+export function usePlanForm(
+  { groupId, edited, model }: PlanSource,
+  onInvalid: (errors: FieldErrors<Plan>) => void,
+): PlanForm {
   const navigation = useNavigation();
-  const [pollId] = useState(() => edited?.id ?? randomUUID());
-  const [initial] = useState(() => planFrom(edited ?? model, edited?.deadline));
-  const form = useForm<Plan, unknown, Proposal>({
-    defaultValues: initial,
-    resolver: zodResolver(planSchema(edited)),
+  const create = useCreatePoll().mutateAsync;
+  const update = useUpdatePoll().mutateAsync;
+  const [initial] = useState(() => planFrom(edited ?? model));
+  const values = edited ? { ...planFrom(edited, edited.deadline), usual: initial.usual } : initial;
+  // After a lost reply, the poll comes back with options that are still being worked on here.
+  const [sentIds, setSentIds] = useState<(string | undefined)[]>([]);
+  const existing = edited?.options.filter(({ id }) => !sentIds.includes(id)) ?? [];
+
+  const recordForm = useRecordForm({
+    schema: planSchema(edited && { ...edited, options: existing }),
+    values,
+    edited,
+    create: (proposal, id) => create({ ...proposal, id, groupId }),
+    async update({ id }, { title, deadline }, { values: { options }, unanswered }) {
+      setSentIds((ids) => [...ids, ...options.map((option) => option.id)]);
+      const sent = unanswered.flatMap((earlier) => earlier.options);
+      const stored = sent.length > 0 ? (await fetchPoll(id)).options : [];
+      return update({ id, title, deadline, ...optionChanges(stored, sent, options) });
+    },
+    onInvalid,
+    onSaved({ id: pollId }) {
+      allowLeaving();
+      navigation.dispatch(StackActions[edited ? 'popTo' : 'replace']('Poll', { groupId, pollId }));
+    },
   });
-  const plan = form.watch();
-  const [guard, allowLeaving] = useDiscardGuard(!isEqual(plan, initial));
-  const creating = useCreatePoll();
-  const updating = useUpdatePoll(pollId);
-
-  function onSuccess(): void {
-    allowLeaving();
-    navigation.dispatch(StackActions[edited ? 'popTo' : 'replace']('Poll', { groupId, pollId }));
-  }
-
-  function submit({ title, options, deadline }: Proposal): void {
-    if (!edited) return creating.mutate({ id: pollId, groupId, title, options, deadline }, { onSuccess });
-    // Only what was changed here is sent, so that someone else's edit is not undone.
-    const changes = {
-      title: title === initial.title ? undefined : title,
-      deadline: isEqual(plan.deadline, initial.deadline) ? undefined : deadline,
-      addOptions: options,
-    };
-    updating.mutate(changes, { onSuccess });
-  }
-
-  return {
-    form,
-    plan,
-    guard,
-    saving: edited ? updating : creating,
-    save: (onFaults) => void form.handleSubmit(submit, onFaults)(),
-  };
+  const plan = recordForm.form.watch();
+  const [guard, allowLeaving] = useDiscardGuard(!isEqual(plan, values));
+  return { ...recordForm, plan, existing, guard };
 }
