@@ -56,8 +56,8 @@ test('a picked batch reaches a friend live, past a bad file, a failure and a can
     ),
   );
   expect(stored.map(({ format, width, height }) => `${format} ${width}x${height}`).sort()).toEqual([
-    'jpeg 1707x2560',
-    'png 2560x85',
+    'jpeg 1810x2715',
+    'png 3000x100',
   ]);
 
   await page.route('**/media?*', (route) => route.fulfill({ status: 500, json: {} }), { times: 1 });

@@ -30,7 +30,9 @@ export interface Job {
 
 export const startChild = ({ beside, name, heapMegabytes }: Job): ChildProcess =>
   fork(new URL(`./${name}.process${extname(beside)}`, beside), {
-    execArgv: [`--max-old-space-size=${heapMegabytes}`],
+    execArgv: [`--max-old-space-size=${heapMegabytes}`, '--expose-gc'],
+    // Left to adjust this by itself, glibc stops giving large buffers back to the system.
+    env: { MALLOC_MMAP_THRESHOLD_: String(2 ** 20), ...process.env },
     serialization: 'advanced',
     stdio: 'ignore',
   });

@@ -1,31 +1,52 @@
+import { availableParallelism } from 'node:os';
 import { MINUTE, SECOND } from '@porchlight/common/durations';
-import pLimit from 'p-limit';
+import { FairQueue } from '../FairQueue';
 import { KeptChildProcess } from '../keptChildProcess';
-import { Refusal } from '../refusal';
-import type { DarkroomAnswer } from './darkroom.process';
+import { found, Refusal } from '../refusal';
+import type { DarkroomAnswer, ImageJob } from './darkroom.process';
 import type { Prints } from './files';
 
-/** Decoders give little memory back, so a process that has grown past this is replaced. */
-const MOST_RESTING_BYTES = 400e6;
+/** For all workers together. Each has an equal share. */
+const MEMORY_BUDGET = 800e6;
+const WORKERS = Math.min(availableParallelism(), 4);
+const SHARE_BYTES = MEMORY_BUDGET / WORKERS;
 
-const oneAtATime = pLimit(1);
+const queue = new FairQueue({ budget: WORKERS });
 
-const darkroom = new KeptChildProcess<DarkroomAnswer>({
-  beside: import.meta.url,
-  name: 'darkroom',
-  heapMegabytes: 256,
-  timeout: 2 * MINUTE,
-  longestIdle: 20 * SECOND,
-});
+/** The last to be used comes first, so that a quiet server runs one process. */
+const idleWorkers = Array.from(
+  { length: WORKERS },
+  () =>
+    new KeptChildProcess<DarkroomAnswer>({
+      beside: import.meta.url,
+      name: 'darkroom',
+      heapMegabytes: 256,
+      timeout: 2 * MINUTE,
+      longestIdle: 20 * SECOND,
+    }),
+);
 
-async function develop(file: Buffer): Promise<Prints> {
-  const { outcome, restingBytes } = await darkroom.run(file);
-  if (outcome === 'needsFreshProcess' || restingBytes > MOST_RESTING_BYTES) darkroom.stop();
-  if (outcome === 'needsFreshProcess') return develop(file);
-  if ('code' in outcome) throw new Refusal(outcome.status, outcome.code, outcome.details);
-  return outcome;
+/** A photo that needs several shares of memory takes as many workers, and all but one are stopped. */
+async function runInWorker(file: Buffer, shares: number): Promise<DarkroomAnswer['outcome']> {
+  const taken = idleWorkers.splice(0, shares);
+  const worker = found(taken[0]);
+  for (const other of taken.slice(1)) other.stop();
+  try {
+    // The limits on pixels keep any one photo within the whole budget.
+    const job: ImageJob = { file, maxBytes: shares < WORKERS ? shares * SHARE_BYTES : Infinity };
+    const { outcome, restingBytes } = await worker.run(job);
+    // Decoders give little memory back.
+    if (restingBytes > SHARE_BYTES) worker.stop();
+    return outcome;
+  } finally {
+    idleWorkers.unshift(...taken);
+  }
 }
 
-/** Turns an uploaded file into its stored sizes. The file is read only when its turn has come. */
-export const developPhoto = (read: () => Promise<Buffer>): Promise<Prints> =>
-  oneAtATime(async () => develop(await read()));
+/** Turns an uploaded file into its stored sizes, user by user. The file is read only when its turn has come. */
+export async function developPhoto(userId: string, read: () => Promise<Buffer>, shares = 1): Promise<Prints> {
+  const outcome = await queue.run(userId, async () => runInWorker(await read(), shares), shares);
+  if ('code' in outcome) throw new Refusal(outcome.status, outcome.code, outcome.details);
+  if (!('neededBytes' in outcome)) return outcome;
+  return developPhoto(userId, read, Math.min(Math.ceil(outcome.neededBytes / SHARE_BYTES), WORKERS));
+}

@@ -33,7 +33,7 @@ export async function uploadPhoto(
     if (!isAllowed) throw quotaRefusal(viewer);
 
     const prints = await withSpooled(file.chunks(), (read) =>
-      developPhoto(() => {
+      developPhoto(viewer.id, () => {
         file.checkStillWanted();
         return read();
       }),

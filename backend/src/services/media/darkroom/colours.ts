@@ -2,18 +2,7 @@ import { crc32, deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { imageOf, toPixels, type Pixels } from './imaging';
 
-/** A HEIF colour box that names the Display P3 primaries (12) in place of carrying a profile. */
-const DISPLAY_P3_BOX = Buffer.from('colrnclx\x00\x0C', 'latin1');
-const HEIF_HEADER_BYTES = 64 * 1024;
 const PNG_HEADER_BYTES = 33;
-
-/** The profile that a HEIC or AVIF file only names, which sharp overlooks. */
-export async function namedProfileOf(file: Buffer): Promise<Buffer | undefined> {
-  if (!file.subarray(0, HEIF_HEADER_BYTES).includes(DISPLAY_P3_BOX)) return undefined;
-  const dot: Pixels = { data: Buffer.alloc(3), raw: { width: 1, height: 1, channels: 3 } };
-  const data = await imageOf(dot).withIccProfile('p3').png().toBuffer();
-  return (await sharp(data).metadata()).icc;
-}
 
 function profileChunk(profile: Buffer): Buffer {
   const content = Buffer.concat([Buffer.from('iCCPicc\0\0'), deflateSync(profile)]);

@@ -1,8 +1,8 @@
-import { mediaLimits } from '@porchlight/common/contracts/media';
+import type { PixelSize } from '@porchlight/common/rules/photoSize';
 import sharp, { type Raw, type Sharp } from 'sharp';
 
 export interface Pixels {
-  data: Uint8Array | Uint8ClampedArray;
+  data: Uint8Array;
   raw: Raw;
 }
 
@@ -13,5 +13,5 @@ export async function toPixels(image: Sharp): Promise<Pixels> {
   return { data, raw: { width: info.width, height: info.height, channels: info.channels } };
 }
 
-export const fitWithin = (image: Sharp, side: number = mediaLimits.longSide): Sharp =>
-  image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
+export const resizeTo = (image: Sharp, { width, height }: PixelSize): Sharp =>
+  image.resize(width, height, { fit: 'fill' });

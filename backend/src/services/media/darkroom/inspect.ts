@@ -1,14 +1,22 @@
 import { mediaLimits } from '@porchlight/common/contracts/media';
+import { storedSizeOf } from '@porchlight/common/rules/photoSize';
 import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../../refusal';
+import { HeifFile, type Tiling } from './HeifFile';
+import type { ColourCodes } from './toneMapping';
 
 /** JPEG, PNG, GIF, WebP, then HEIC and AVIF. Nothing else reaches a decoder: sharp would also draw SVG. */
 const photoSignature = /^(\xFF\xD8\xFF|\x89PNG|GIF8[79]a|RIFF.{4}WEBP|.{4}ftyp(he[iv][cx]|m[is]f1|avi[fs]))/s;
 
 const MOST_DECODER_MEGABYTES = 660;
+/** Rows of tiles that are larger than this would save no memory. */
+const MAX_STRIP_PIXELS = 20e6;
 
-interface Inspection {
+export interface Inspection {
   header: Metadata;
+  colourCodes?: ColourCodes;
+  /** For a HEIC that can be decoded tile by tile. */
+  tiling?: Tiling;
   /** About how much memory its decoder will hold. */
   heldBytes: number;
 }
@@ -26,15 +34,35 @@ function heldBytesPerPixel({ format, isProgressive, chromaSubsampling, channels,
   return chromaSubsampling === '4:2:0' ? 3 : channels * 2;
 }
 
+function inspectHeif(image: HeifFile, { compression }: Metadata): Pick<Inspection, 'colourCodes' | 'tiling'> {
+  const tiling = compression === 'hevc' ? image.tiling() : undefined;
+  const isTiled = tiling && tiling.columns * tiling.tileWidth * tiling.tileHeight <= MAX_STRIP_PIXELS;
+  return { colourCodes: image.colourCodes(), tiling: isTiled ? tiling : undefined };
+}
+
 /** Judges a file by its first bytes and its header, before any pixel is decoded. */
 export async function inspectPhoto(data: Buffer): Promise<Inspection> {
-  if (!photoSignature.test(data.toString('latin1', 0, 12))) throw new Refusal(415, 'notAPhoto');
-  const header = await sharp(data, { limitInputPixels: false, failOn: 'error' })
+  const signature = data.toString('latin1', 0, 12);
+  if (!photoSignature.test(signature)) throw new Refusal(415, 'notAPhoto');
+  // sharp's own limits allow a HEIC too few tiles. HeifFile holds it to ours.
+  const unlimited = signature.includes('ftyp');
+  const header = await sharp(data, { limitInputPixels: false, failOn: 'error', unlimited })
     .metadata()
     .catch(refuseAsDamaged);
-  const megapixels = (header.width * header.height) / 1e6;
+  const heif =
+    header.format === 'heif'
+      ? await HeifFile.read(data, (image) => inspectHeif(image, header)).catch(refuseAsDamaged)
+      : {};
+  const { width, height } = header;
   const held = heldBytesPerPixel(header);
-  const limit = Math.min(mediaLimits.megapixels, Math.round(MOST_DECODER_MEGABYTES / held));
-  if (megapixels > limit) throw new Refusal(413, 'photoTooManyPixels', { limit });
-  return { header, heldBytes: megapixels * held * 1e6 };
+  const limit = Math.min(
+    mediaLimits.megapixels,
+    heif.tiling ? Infinity : Math.round(MOST_DECODER_MEGABYTES / held),
+  );
+  if (width * height > limit * 1e6) throw new Refusal(413, 'photoTooManyPixels', { limit });
+  const bytesPerPixel = header.format === 'heif' && header.depth === 'ushort' ? 2 * held : held;
+  const heldBytes = heif.tiling
+    ? width * heif.tiling.tileHeight * bytesPerPixel + 2 * storedSizeOf(header).width * height * 3
+    : width * height * bytesPerPixel;
+  return { header, ...heif, heldBytes };
 }

@@ -1,31 +1,54 @@
 import { hasTransparency } from '@porchlight/common/rules/transparency';
 import { rgbaToThumbHash } from 'thumbhash';
 import { widthsOf, type Prints, type Size } from '../files';
-import { fitWithin, imageOf, toPixels, type Pixels } from './imaging';
+import { imageOf, toPixels, type Pixels } from './imaging';
 
-export const FULL_SIZE_JPEG = { quality: 86 };
+/** Optimising would save 3% of the bytes, in nearly three times as long. */
+export const FULL_SIZE_JPEG = { quality: 86, optimiseCoding: false };
 export const SMALLER_WEBP = { quality: 70, effort: 2 };
 export const PLACEHOLDER_SIDE = 32;
 
 async function placeholderOf(pixels: Pixels): Promise<string> {
-  const { data, raw } = await toPixels(fitWithin(imageOf(pixels), PLACEHOLDER_SIDE).ensureAlpha());
+  const { data, raw } = await toPixels(
+    imageOf(pixels)
+      .resize(PLACEHOLDER_SIDE, PLACEHOLDER_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .ensureAlpha(),
+  );
   return Buffer.from(rgbaToThumbHash(raw.width, raw.height, data)).toString('base64');
 }
 
-function encode(pixels: Pixels, size: Size, format: Prints['format']): Promise<Buffer> {
+async function encode(
+  pixels: Pixels,
+  size: Size,
+  format: Prints['format'],
+): Promise<Prints['files'][number]> {
   const image = format === 'jpeg' ? imageOf(pixels).removeAlpha() : imageOf(pixels);
-  if (size !== 'full')
-    return image.resize({ width: size, withoutEnlargement: true }).webp(SMALLER_WEBP).toBuffer();
-  return (format === 'png' ? image.png({ adaptiveFiltering: true }) : image.jpeg(FULL_SIZE_JPEG)).toBuffer();
+  if (size !== 'full') image.resize({ width: size, withoutEnlargement: true }).webp(SMALLER_WEBP);
+  else if (format === 'png') image.png({ adaptiveFiltering: true });
+  else image.jpeg(FULL_SIZE_JPEG);
+  return { size, bytes: await image.toBuffer() };
+}
+
+/** Reading the full size is the costly part of shrinking, so the widest is made first and the rest from it. */
+async function smallerSizes(
+  pixels: Pixels,
+  format: Prints['format'],
+): Promise<Pick<Prints, 'files' | 'placeholder'>> {
+  const widths = widthsOf(pixels.raw.width).reverse();
+  const widest = await toPixels(imageOf(pixels).resize({ width: widths[0], withoutEnlargement: true }));
+  const [files, placeholder] = await Promise.all([
+    Promise.all(widths.map((width) => encode(widest, width, format))),
+    placeholderOf(widest),
+  ]);
+  return { files, placeholder };
 }
 
 export async function print(pixels: Pixels): Promise<Prints> {
   const { width, height } = pixels.raw;
   const format = pixels.raw.channels === 4 && hasTransparency(pixels.data) ? 'png' : 'jpeg';
-  const slowestFirst: Size[] = ['full', ...widthsOf(width).reverse()];
-  const [files, placeholder] = await Promise.all([
-    Promise.all(slowestFirst.map(async (size) => ({ size, bytes: await encode(pixels, size, format) }))),
-    placeholderOf(pixels),
+  const [full, { files, placeholder }] = await Promise.all([
+    encode(pixels, 'full', format),
+    smallerSizes(pixels, format),
   ]);
-  return { format, width, height, placeholder, files };
+  return { format, width, height, placeholder, files: [full, ...files] };
 }
