@@ -83,6 +83,35 @@ describe('times', () => {
       '04-30 05-01',
     ],
     ['a birthday of unknown year', 'DTSTART;VALUE=DATE:16040310 / RRULE:FREQ=YEARLY', '03-10 03-11'],
+    [
+      "Google's birthday, which names no month",
+      'DTSTART;VALUE=DATE:20190310 / RRULE:FREQ=YEARLY;BYMONTHDAY=10',
+      '03-10 03-11',
+    ],
+    [
+      'times with their own offsets',
+      'DTSTART:20270310T090000-0800 / DTEND:2027-03-11T09:00:00+05:30',
+      '03-10T17:00 03-11T03:30',
+    ],
+    ...['GMT+02', 'UTC+2', 'GMT+0200', 'GMT+02:00', '"(UTC+02:00)"', '(UTC+01:00) Amsterdam, Berlin'].map(
+      (name) => [`the zone ${name}`, `DTSTART;TZID=${name}:20270410T090000`, '04-10T07:00 04-10T07:00'],
+    ),
+    [
+      "an American zone by Outlook's label",
+      'DTSTART;TZID="(GMT-05:00) Eastern Time (US & Canada)":20270410T090000',
+      '04-10T13:00 04-10T13:00',
+    ],
+    ['an offset that no zone keeps', 'DTSTART;TZID=GMT-03:30:20270410T090000', '04-10T12:30 04-10T12:30'],
+    [
+      'a repeat at an offset, on its own weekday and up to its last time',
+      'DTSTART:20270222T220000-0500 / RRULE:FREQ=WEEKLY;BYDAY=MO;UNTIL=20270301T220000-0500',
+      '03-02T03:00 03-02T03:00',
+    ],
+    [
+      'a repeat that ends at an eastern offset',
+      'DTSTART:20270223T010000+0900 / RRULE:FREQ=WEEKLY;UNTIL=20270302T010000+0900',
+      '03-01T16:00 03-01T16:00',
+    ],
   ])('%s', (_, lines, expected) => {
     expect(spring(vevent(lines))).toEqual([expected]);
   });
@@ -243,6 +272,28 @@ describe('text', () => {
       busy: false,
       reminderMin: 90,
     });
+  });
+
+  test.each([
+    [
+      String.raw`<b>Pack</b><br><ul><li>hat &amp\; boots</li></ul><a href="https://example.com/?a=1&amp\;b=2">Route</a>\nAsk <jo@example.com>`,
+      'Pack\n\n• hat & boots\nRoute (https://example.com/?a=1&b=2)\nAsk <jo@example.com>',
+    ],
+    [String.raw`Jo&#8217\;s <3 https://example.com/?a=1&copy=2`, 'Jo’s <3 https://example.com/?a=1&copy=2'],
+    ['Use <b> if a < b  & see <https://example.com>', 'Use <b> if a < b  & see <https://example.com>'],
+  ])('the note %s is readable', (written, note) => {
+    expect(contentOf(`DTSTART:20270310 / DESCRIPTION:${written}`).note).toBe(note);
+    expect(contentOf(`DTSTART:20270310 / X-ALT-DESC;FMTTYPE=text/html:${written}`).note).toBe(note);
+  });
+
+  test('quoted-printable text is decoded in its charset, across its own line breaks', () => {
+    expect(
+      contentOf(
+        'SUMMARY;ENCODING=QUOTED-PRINTABLE:Za=C5=BC=C3= / =B3=C5=82=C4=87 i= /  ja',
+        'LOCATION;CHARSET=ISO-8859-1;encoding=quoted-printable:Caf= /  E9 海',
+        'DESCRIPTION;ENCODING=QUOTED-PRINTABLE:1+1=3D2=0D=0A= / Time: noon / DTSTART:20270310',
+      ),
+    ).toMatchObject({ title: 'Zażółć i ja', place: 'Café 海', note: '1+1=2\nTime: noon' });
   });
 
   test('a missing title gets one, and an endless note is cut and reported', () => {

@@ -2,6 +2,7 @@ import { stripVTControlCharacters } from 'node:util';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { importLimits, type SkipReason } from '@porchlight/common/contracts/calendarFiles';
 import ICAL from 'ical.js';
+import { decode as decodeQuotedPrintable } from 'libqp';
 import { Refusal } from '../refusal';
 
 interface Property {
@@ -13,7 +14,10 @@ export class Component {
   readonly children: Component[] = [];
   readonly #properties = new Map<string, Property[]>();
 
-  constructor(readonly name: string) {}
+  constructor(
+    readonly name: string,
+    readonly parent?: Component,
+  ) {}
 
   add(name: string, property: Property): void {
     if (!this.#properties.get(name)?.push(property)) this.#properties.set(name, [property]);
@@ -39,7 +43,7 @@ export class Skip extends Error {
   }
 }
 
-const textProperties = ['summary', 'description', 'location', 'uid', 'tzid', 'x-wr-calname'];
+const textProperties = ['summary', 'description', 'location', 'uid', 'tzid', 'x-wr-calname', 'x-alt-desc'];
 
 /** Only text is decoded. Dates and rules stay as written, since ical.js throws on forms that real apps use. */
 const textOnly = {
@@ -64,18 +68,40 @@ function textOf(file: Buffer): string {
 }
 
 /** A file that was copied from a mail or a web page has no-break spaces at its folds. */
-function unfold(text: string): string[] {
-  const lines: string[] = [];
+function* unfold(text: string): Generator<string> {
+  let pieces: string[] = [];
+  let isQuotedPrintable = false;
   for (const [line] of text.matchAll(/[^\r\n]+/g)) {
-    if (/^[ \t\u00A0]/.test(line) && lines.length > 0) lines[lines.length - 1] += line.slice(1);
-    else lines.push(line.trimStart());
+    // Quoted-printable text breaks its own lines with "=", though a fold may also fall inside an escape.
+    if (isQuotedPrintable && pieces.at(-1)?.trimEnd().endsWith('=') && !/^(\s[\dA-F]{2}|END:)/.test(line)) {
+      pieces.push(pieces.pop()?.trimEnd().slice(0, -1) ?? '', line.replace(/^\t/, ''));
+    } else if (/^[ \t\u00A0]/.test(line) && pieces.length > 0) {
+      pieces.push(line.slice(1));
+    } else {
+      if (pieces.length > 0) yield pieces.join('');
+      pieces = [line.trimStart()];
+      isQuotedPrintable = /^[^:]*;ENCODING="?QUOTED-PRINTABLE/i.test(line);
+    }
   }
-  return lines;
+  yield pieces.join('');
 }
+
+function decodedValue({ value, parameters }: Property): string {
+  try {
+    const decoder = new TextDecoder(parameters.charset, { fatal: true });
+    return value.replace(/[!-~]+/g, (word) => decoder.decode(decodeQuotedPrintable(word)));
+  } catch {
+    throw new Refusal(400, 'calendarEncoding');
+  }
+}
+
+/** Unquoted, the colon of TZID=GMT+05:30 would end the parameters. */
+const quoteOffsetZone = (line: string): string =>
+  line.replace(/^([\w;=-]{1,60};TZID=)(\(?(?:GMT|UTC)?[+-]\d\d?:\d\d(?:\)[^:;"]*)?)(?=[:;])/i, '$1"$2"');
 
 function readLine(line: string): [string, Property] | undefined {
   try {
-    const [name, parameters, , value] = ICAL.parse.property(line, textOnly) as [
+    const [name, parameters, , value] = ICAL.parse.property(quoteOffsetZone(line), textOnly) as [
       string,
       Property['parameters'],
       string,
@@ -93,6 +119,7 @@ export function readCalendars(file: Buffer): Component[] {
   const open = [root];
   let events = 0;
   let lastText: Property | undefined;
+  const encoded: Property[] = [];
 
   for (const line of unfold(stripVTControlCharacters(textOf(file)))) {
     const [, edge, name = ''] =
@@ -102,7 +129,7 @@ export function readCalendars(file: Buffer): Component[] {
       if (name === 'VEVENT' && ++events > importLimits.events) {
         throw new Refusal(413, 'tooManyToImport', { limit: importLimits.events });
       }
-      const child = new Component(name);
+      const child = new Component(name, current);
       current.children.push(child);
       open.push(child);
     } else if (edge === 'END') {
@@ -112,6 +139,7 @@ export function readCalendars(file: Buffer): Component[] {
       // Some apps leave a text's own line breaks unescaped.
       if (!read && lastText) lastText.value += `\n${line}`;
       if (read?.[1].value) current.add(...read);
+      if (read && /^quoted-printable$/i.test(read[1].parameters.encoding ?? '')) encoded.push(read[1]);
       if (read) lastText = read[0] === 'description' || read[0] === 'location' ? read[1] : undefined;
     }
     if (edge) lastText = undefined;
@@ -121,5 +149,6 @@ export function readCalendars(file: Buffer): Component[] {
   if (calendars.length === 0) throw new Refusal(400, 'notACalendar');
   if (open.length > 1) throw new Refusal(400, 'calendarCutShort');
   if (calendars.some((calendar) => calendar.is('version', '1.0'))) throw new Refusal(400, 'calendarTooOld');
+  for (const property of encoded) property.value = decodedValue(property);
   return calendars;
 }

@@ -3,6 +3,11 @@ import { changesFrom } from '../events/details';
 import { occurrenceAt, recurrenceOf } from '../repeats/occurrences';
 import { hasSlot } from '../repeats/slots';
 import { fingerprint } from '../secrets';
+import type { Component } from './components';
+
+export const PRODUCT_ID = '-//Porchlight//Calendar//EN';
+
+export const isFromPorchlight = ({ parent }: Component): boolean => parent?.text('prodid') === PRODUCT_ID;
 
 export const meetupUid = (pollId: string): string => `meetup-${pollId}@porchlight`;
 

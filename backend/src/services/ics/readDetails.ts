@@ -3,13 +3,18 @@ import { characterCount, firstCharacters } from '@porchlight/common/contracts/fi
 import { DAY, MINUTE } from '@porchlight/common/durations';
 import type { Details, Timing } from '../../models/eventShapes';
 import type { Component } from './components';
+import { withoutHtml } from './htmlText';
+import { isFromPorchlight } from './identity';
 import { readDuration } from './stamps';
 
 const sources = { title: 'summary', place: 'location', note: 'description' } as const;
 type TextField = keyof typeof sources;
 
-const wholeText = (event: Component, field: TextField): string =>
-  event.text(sources[field]).replaceAll('\0', '').normalize();
+function wholeText(event: Component, field: TextField): string {
+  // Outlook may give a note as HTML alone.
+  const written = event.text(sources[field]) || (field === 'note' ? event.text('x-alt-desc') : '');
+  return (isFromPorchlight(event) ? written : withoutHtml(written)).replaceAll('\0', '').normalize();
+}
 
 const isTooLong = (text: string, field: TextField): boolean =>
   text.length > eventLimits[field] && characterCount(text) > eventLimits[field];

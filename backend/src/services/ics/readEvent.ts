@@ -12,7 +12,8 @@ import { readStamp, stampsOf, type Stamp } from './stamps';
 
 type Series = EventContent & { recurrence: Recurrence };
 
-const isCancelled = (event: Component): boolean => event.is('status', 'CANCELLED');
+const isCancelled = (event: Component): boolean =>
+  event.is('status', 'CANCELLED') || !!event.parent?.is('method', 'CANCEL');
 
 /** Files name an occurrence in any zone, and by a date where a time is due or the other way round. */
 function slotOf(stamp: Stamp, { allDay, recurrence }: Series, clocks: Clocks): number {

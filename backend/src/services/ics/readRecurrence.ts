@@ -6,7 +6,7 @@ import { writeRule } from '../repeats/ruleText';
 import { expandRule, lastOfCount } from '../repeats/slots';
 import { END_OF_TIME, instantOf, midnightOf } from '../repeats/wallClock';
 import { Skip, type Component } from './components';
-import { wallIn, type Clocks, type Times } from './readTimes';
+import { place, wallIn, type Clocks, type Times } from './readTimes';
 import { partsOf, timesADay } from './ruleParts';
 import { readStamp, type Stamp } from './stamps';
 
@@ -25,9 +25,10 @@ function lastOfUntil(until: Stamp, series: Recurrence, allDay: boolean, clocks: 
     return nearestMidnight(until.wall) - (until.wall % (15 * MINUTE) === 0 ? 0 : SECOND);
   }
   const wall = wallIn(series.zone, until, clocks);
-  const followsSkippedHour = until.tzid && instantOf(wall - HOUR, series.zone) >= until.wall;
+  const { instant } = place(until, clocks);
+  const followsSkippedHour = until.tzid && instantOf(wall - HOUR, series.zone) >= instant;
   const tooLate = (followsSkippedHour ? expandRule(series, wall - HOUR, wall) : []).find(
-    (slot) => instantOf(slot, series.zone) > until.wall,
+    (slot) => instantOf(slot, series.zone) > instant,
   );
   return tooLate === undefined ? wall : tooLate - SECOND;
 }

@@ -69,13 +69,22 @@ function scaledParts(parts: RuleParts, first: number): RuleParts {
   return { ...plain, BYMONTH: undefined, BYMONTHDAY: undefined, BYYEARDAY: '60' };
 }
 
+/** Google leaves a birthday's month to its start. By the letter, such a rule would come round every month. */
+function withStartMonth(parts: RuleParts, first: number): RuleParts {
+  const { FREQ, RSCALE = 'GREGORIAN', BYMONTH, BYMONTHDAY, BYDAY, BYYEARDAY, BYWEEKNO, BYSETPOS } = parts;
+  const namesOnlyTheDate = BYMONTHDAY && !(BYMONTH ?? BYDAY ?? BYYEARDAY ?? BYWEEKNO ?? BYSETPOS);
+  return FREQ === 'YEARLY' && RSCALE === 'GREGORIAN' && namesOnlyTheDate
+    ? { ...parts, BYMONTH: String(factsOf(dateOf(first)).month) }
+    : parts;
+}
+
 export function partsOf(written: string, first: number): RuleParts {
   if (written.length > LONGEST_RULE) throw new Skip('badRepeat');
-  // Spaces, plus signs, escapes and leading zeros change no meaning.
-  const tidy = written.toUpperCase().replace(/[\s+\\]|(?<=[=,])0+(?=\d)/g, '');
+  // Spaces, escapes, and leading plus signs and zeros change no meaning.
+  const tidy = written.toUpperCase().replace(/[\s\\]|(?<!\d)\+|(?<=[=,])0+(?=\d)/g, '');
   const parts = Object.entries(readRule(tidy)).filter(([name, value]) => value && !name.startsWith('X-'));
   const wellFormed = parts.every(([name, value]) => name === 'UNTIL' || partForms[name]?.test(value ?? ''));
-  const read = Object.fromEntries(parts);
+  const read = withStartMonth(Object.fromEntries(parts), first);
   if (!wellFormed || !read.FREQ) throw new Skip('badRepeat');
   // These belong in yearly rules. In others, the library would walk from the first day.
   if ((read.BYWEEKNO || read.BYYEARDAY) && read.FREQ !== 'YEARLY') throw new Skip('badRepeat');

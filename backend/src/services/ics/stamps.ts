@@ -12,17 +12,18 @@ export interface Stamp {
   periodEnd?: string;
 }
 
-const stampForm = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d))?(?:\.\d+)?)?(Z)?$/i;
+const stampForm =
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d))?(?:\.\d+)?([+-]\d\d(?::?\d\d)?)?)?(Z)?$/i;
 
 /** The value's own form says whether it is a date, since files often leave VALUE=DATE out. */
 export function readStamp(value: string, tzid?: string): Stamp {
   // A stray space before a fold lands in the middle of a date.
   const [start = '', periodEnd] = value.replace(/\s/g, '').split('/');
-  const [, year, month, day, hour, minute = '00', second = '00', utc] = start.match(stampForm) ?? [];
+  const [, year, month, day, hour, minute = '00', second = '00', offset, utc] = start.match(stampForm) ?? [];
   const date = `${year}-${month}-${day}`;
   const wall = Date.parse(`${date}T${hour ?? '00'}:${minute}:${second}Z`);
   if (Number.isNaN(wall) || dateOf(Date.parse(date)) !== date) throw new Skip('badDates');
-  return { wall, isDate: !hour, tzid: utc || !hour ? 'UTC' : tzid?.trim(), periodEnd };
+  return { wall, isDate: !hour, tzid: utc || !hour ? 'UTC' : (offset ?? tzid?.trim()), periodEnd };
 }
 
 export const stampsOf = (component: Component, name: string): Stamp[] =>

@@ -5,7 +5,7 @@ import type { Details, Recurrence, StoredEvent, Timing } from '../../models/even
 import { occurrenceAt } from '../repeats/occurrences';
 import { hasSlot } from '../repeats/slots';
 import { compactTime, instantOf, wallOf } from '../repeats/wallClock';
-import { meetupUid } from './identity';
+import { meetupUid, PRODUCT_ID } from './identity';
 
 /** A property in jCal, RFC 7265. ical.js escapes and folds it, so users' text stays text. */
 type Line = [name: string, parameters: object, type: string, value: string];
@@ -105,7 +105,7 @@ export function writeZone(zone: string): string {
   return definition ? definition.replace(/^TZID:.*/m, `TZID:${zone}`) + LINE_END : '';
 }
 
-export const FILE_START = plain('BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Porchlight//Calendar//EN');
+export const FILE_START = plain('BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:${PRODUCT_ID}`);
 export const CALENDAR_NAME = plain('X-WR-CALNAME:Porchlight');
 export const REFRESH_HOURLY = plain('REFRESH-INTERVAL;VALUE=DURATION:PT1H', 'X-PUBLISHED-TTL:PT1H');
 export const FILE_END = plain('END:VCALENDAR');

@@ -35,6 +35,51 @@ function zoneNamed(written: string): string | undefined {
   return names.map(ianaZone).find(Boolean);
 }
 
+/** Outlook's labels: "(UTC+01:00) Amsterdam, Berlin, Bern" and "(GMT-05:00) Eastern Time (US & Canada)". */
+function zoneLabelled(tzid: string): string | undefined {
+  const places = tzid.match(/^\((?:UTC|GMT)[^)]*\)\s*(.+)/i)?.[1];
+  if (!places) return undefined;
+  const zoneOfCity = (city: string): string | undefined =>
+    ['Europe', 'America', 'Asia', 'Australia', 'Africa', 'Pacific']
+      .map((area) => ianaZone(`${area}/${city.trim().replaceAll(' ', '_')}`))
+      .find(Boolean);
+  return (
+    zoneNamed(places.replace(/ Time \(US.*/, ' Standard Time')) ??
+    places.split(/[,/]/).map(zoneOfCity).find(Boolean)
+  );
+}
+
+/** Zones that keep an offset of no whole hours all year. */
+const steadyZones: Record<string, string> = {
+  '-9:30': 'Pacific/Marquesas',
+  '+3:30': 'Asia/Tehran',
+  '+4:30': 'Asia/Kabul',
+  '+5:30': 'Asia/Kolkata',
+  '+5:45': 'Asia/Kathmandu',
+  '+6:30': 'Asia/Yangon',
+  '+8:45': 'Australia/Eucla',
+  '+9:30': 'Australia/Darwin',
+};
+
+/** GMT+02, UTC-3, (UTC+05:30) or a time's own -0500. */
+function zoneOfOffset(tzid: string): ((wall: number) => FileZone) | undefined {
+  const [, sign, digits, minutes = '00'] =
+    tzid.replace(/\s/g, '').match(/^\(?(?:GMT|UTC)?([+-])(0?\d|1[0-4])(?:[:.]?([0-5]\d))?\)?$/i) ?? [];
+  if (!digits) return undefined;
+  const hours = Number(digits);
+  const offset = readOffset(sign + digits.padStart(2, '0') + minutes);
+  // The Etc zones count the other way round.
+  const name = ianaZone(
+    minutes === '00'
+      ? `Etc/GMT${sign === '+' ? '-' : '+'}${hours}`
+      : (steadyZones[`${sign}${hours}:${minutes}`] ?? ''),
+  );
+  return (wall) =>
+    name && wallOf(wall - offset, name) === wall
+      ? { name, shift: 0, lasts: true }
+      : { name: 'UTC', shift: -offset, lasts: false };
+}
+
 function readOffset(value: string): number {
   const [, sign, hours, minutes] = value.match(/^([+-]?)(\d\d):?(\d\d)/) ?? [];
   if (!hours) throw new Skip('unknownZone');
@@ -93,10 +138,12 @@ export function zoneReaderOf(components: Component[], viewerZone: string): ZoneR
   function study(tzid: string, year: number): (wall: number) => FileZone {
     const definition = definitions.get(tzid);
     // An abbreviation such as EST or IST stands for several zones, so the file's own rules come first.
-    const name = definition && /^[A-Z]{3}$/.test(tzid) ? undefined : zoneNamed(tzid);
-    if (name) return () => ({ name, shift: 0, lasts: true });
-    if (!definition) throw new Skip('unknownZone');
-    return readDefinition(definition, year, viewerZone);
+    if (definition && (/^[A-Z]{3}$/.test(tzid) || !zoneNamed(tzid)))
+      return readDefinition(definition, year, viewerZone);
+    const name = zoneNamed(tzid) ?? zoneLabelled(tzid);
+    const read = name ? () => ({ name, shift: 0, lasts: true }) : zoneOfOffset(tzid);
+    if (!read) throw new Skip('unknownZone');
+    return read;
   }
 
   return (tzid, wall) => {
