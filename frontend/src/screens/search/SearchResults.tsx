@@ -1,8 +1,9 @@
-import type { SearchRequest } from '@porchlight/common/contracts/search';
+import type { Hit, SearchRequest } from '@porchlight/common/contracts/search';
 import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
@@ -31,6 +32,12 @@ export const SearchResults = memo(function SearchResults({ onFilter, ...request 
     if (stillLooking && !isFetching) void fetchNextPage();
   }, [stillLooking, isFetching, fetchNextPage]);
 
+  // The list stays up between searches, so that typing does not flicker.
+  const list = useRef<FlashListRef<Hit>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [request.query, request.kind, request.groupId]);
+
   if (results.isPaused && (!data || results.isPlaceholderData))
     return <EmptyState glyph={CloudOff} text={t('errors.unreachable')} />;
   if (stillLooking || (results.isPlaceholderData && data?.length === 0))
@@ -50,6 +57,7 @@ export const SearchResults = memo(function SearchResults({ onFilter, ...request 
           />
         ) : (
           <List
+            ref={list}
             data={hits}
             pages={results}
             keyExtractor={({ kind, id }) => kind + id}
