@@ -34,6 +34,14 @@ for (const text of [
   "it's a\\b & c:*",
   'Pizza 🍕 time',
   'Straße ＷＩＦＩ',
+  '夜はカレーにしよう',
+  'ばななを買った',
+  'เย็นนี้กินข้าวที่บ้านนะ',
+  'ໄປຕະຫຼາດນຳກັນ',
+  'The old mill is open',
+  'A mill, old and grey',
+  'Two old millers',
+  'Order a 12" base',
 ]) {
   await ana.call(chatApi.send, { params: poll, body: { text } });
 }
@@ -49,6 +57,19 @@ test.each([
   ['it’s a\\b &', "it's a\\b & c:*", "it's|a\\b|&"],
   ['🍕', 'Pizza 🍕 time', '🍕'],
   ['wifi strasse', 'Straße ＷＩＦＩ', 'Straße|ＷＩＦＩ'],
+  ['かれー', '夜はカレーにしよう', 'カレー'],
+  ['ﾊﾞﾅﾅ', 'ばななを買った', 'ばなな'],
+  ['夜「カレー」', '夜はカレーにしよう', '夜|カレー'],
+  ['ข้าว', 'เย็นนี้กินข้าวที่บ้านนะ', 'ข้าว'],
+  ['ข้าวที', 'เย็นนี้กินข้าวที่บ้านนะ', 'ข้าวที่'],
+  ['ຕະຫຼາດ', 'ໄປຕະຫຼາດນຳກັນ', 'ຕະຫຼາດ'],
+  ...['"old mill"', '“Old  Mill”', '„old mill”', '« old mill »', '‘old mill’'].map((query) => [
+    query,
+    'The old mill is open',
+    'old mill',
+  ]),
+  ['two "old mil', 'Two old millers', 'Two|old mil'],
+  ['12" base', 'Order a 12" base', '12"|base'],
 ])('%s finds %s and nothing else', async (query, text, marked) => {
   const hits = await find(query);
   expect(hits).toMatchObject([{ kind: 'message', pollId: poll.id, title: 'Games', snippet: text }]);

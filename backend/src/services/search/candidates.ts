@@ -12,7 +12,7 @@ import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { authorColumns } from '../authors';
 
-interface Source {
+export interface Source {
   table: PgTable & Record<'id' | 'groupId' | 'searchWords', PgColumn>;
   at: PgColumn;
   writer: PgColumn;
@@ -23,7 +23,7 @@ interface Source {
   recentRows: number;
 }
 
-const sources: Record<HitKind, Source> = {
+export const sources: Record<HitKind, Source> = {
   post: {
     table: posts,
     at: posts.createdAt,

@@ -1,33 +1,62 @@
-import { fold, lexemesOf, quoteLexeme, endsInsideWord } from './words';
+import { fold, lexemesOf, quoteLexeme, endsInsideWord, startsInsideWord } from './words';
 
 interface Term {
-  text: string;
+  pattern: RegExp;
   startsWithWord: boolean;
+  /** A phrase whose quotes are closed does not run on into a longer word. */
+  endsWithWord: boolean;
 }
 
-/** What someone typed: terms between spaces, each of which must appear as typed, from the start of a word. */
+/** What someone typed: words and quoted phrases, each of which must appear as typed, from the start of a word. */
 export interface SearchQuery {
   /** Finds candidates in the index, which knows a text's pieces but not their order. */
   tsquery: string;
   terms: Term[];
 }
 
+export type Span = [start: number, end: number];
+
+/** A phrase may still lack its closing quote. A quote inside a word, as in it's or 12", is text. */
+const phraseOrWord = /["„«»「『]([^"«»」』]*)(["«»」』])?|'(\S.*?)(')(?!\S)|[^\s「『]+/g;
+
+/** The text as typed, but any gap stands for any other. */
+const patternOf = (text: string): RegExp =>
+  new RegExp(text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&').replace(/\s+/g, '\\s+'), 'g');
+
 export function parseQuery(typed: string): SearchQuery {
   const wanted = new Set<string>();
-  const terms: Term[] = [];
-  for (const text of new Set(fold(typed).split(/\s+/))) {
+  const terms = new Map<string, Term>();
+  for (const [whole, double, doubleEnd, single, singleEnd] of fold(typed).matchAll(phraseOrWord)) {
+    const text = (double ?? single ?? whole).trim();
     const lexemes = [...lexemesOf(text)];
+    const [first, last] = [lexemes[0], lexemes.at(-1)];
+    if (!first || !last) continue;
+    const isClosed = !!(doubleEnd ?? singleEnd);
     for (const lexeme of lexemes)
-      wanted.add(quoteLexeme(lexeme) + (lexeme.isWord && lexeme === lexemes.at(-1) ? ':*' : ''));
-    if (lexemes[0]) terms.push({ text, startsWithWord: lexemes[0].isWord });
+      wanted.add(quoteLexeme(lexeme) + (lexeme === last && last.isWord && !isClosed ? ':*' : ''));
+    terms.set(whole, {
+      pattern: patternOf(text),
+      startsWithWord: first.isWord,
+      endsWithWord: isClosed && last.isWord,
+    });
   }
-  return { tsquery: [...wanted].join(' & '), terms };
+  return { tsquery: [...wanted].join(' & '), terms: [...terms.values()] };
 }
 
-/** Where a term next appears in folded text, or -1. */
-export function findTerm(folded: string, { text, startsWithWord }: Term, from = 0): number {
-  let at = folded.indexOf(text, from);
-  while (at > 0 && startsWithWord && endsInsideWord(folded.slice(Math.max(0, at - 2), at)))
-    at = folded.indexOf(text, at + 1);
-  return at;
+/** Where a term next appears in folded text. */
+export function findTerm(
+  folded: string,
+  { pattern, startsWithWord, endsWithWord }: Term,
+  from = 0,
+): Span | undefined {
+  pattern.lastIndex = from;
+  for (let match = pattern.exec(folded); match; match = pattern.exec(folded)) {
+    const [start, end] = [match.index, pattern.lastIndex];
+    const isInsideWord =
+      (startsWithWord && endsInsideWord(folded.slice(Math.max(0, start - 2), start))) ||
+      (endsWithWord && startsInsideWord(folded.slice(end, end + 2)));
+    if (!isInsideWord) return [start, end];
+    pattern.lastIndex = start + 1;
+  }
+  return undefined;
 }

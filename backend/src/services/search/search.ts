@@ -23,8 +23,7 @@ function asHit(candidate: Candidate, query: SearchQuery): Outgoing<Hit> | undefi
   const ownTitle = kind !== 'message';
   const folded = fold(text);
   const foldedTitle = ownTitle ? fold(title) : '';
-  if (!query.terms.every((term) => findTerm(foldedTitle, term) >= 0 || findTerm(folded, term) >= 0))
-    return undefined;
+  if (!query.terms.every((term) => findTerm(foldedTitle, term) ?? findTerm(folded, term))) return undefined;
   const markedSnippet = snippetOf(text, folded, query);
   return {
     kind,

@@ -1,5 +1,5 @@
 import type { MarkedText } from '@porchlight/common/contracts/search';
-import { findTerm, type SearchQuery } from './query';
+import { findTerm, type SearchQuery, type Span } from './query';
 import { fold } from './words';
 
 const LEAD = 30;
@@ -20,14 +20,14 @@ function unfoldedIndex(text: string, folded: string, foldedIndex: number): numbe
 
 /** A line's worth of the text, from just before its first match. */
 export function snippetOf(text: string, folded: string, query: SearchQuery): MarkedText {
-  const places = query.terms.map((term) => findTerm(folded, term)).filter((place) => place >= 0);
+  const places = query.terms.flatMap((term) => findTerm(folded, term)?.[0] ?? []);
   const first = places.length > 0 ? unfoldedIndex(text, folded, Math.min(...places)) : 0;
   const start = first < 2 * LEAD ? 0 : first - LEAD + text.slice(first - LEAD, first).search(/\s/) + 1;
   const end = start + LENGTH;
-  // A cut may fall inside an emoji.
+  // A cut may fall inside an emoji, or between a letter and its marks.
   const cut = text
     .slice(start, end)
-    .replace(/[\uD800-\uDFFF]/gu, '')
+    .replace(/^\p{M}+|[\uD800-\uDFFF]/gu, '')
     .trim()
     .replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' '));
   const runs = markMatches(cut, query);
@@ -38,10 +38,12 @@ export function snippetOf(text: string, folded: string, query: SearchQuery): Mar
 
 export function markMatches(text: string, { terms }: SearchQuery): MarkedText {
   const folded = fold(text);
-  const spans: [number, number][] = [];
+  const spans: Span[] = [];
   for (const term of terms) {
-    for (let at = findTerm(folded, term); at >= 0; at = findTerm(folded, term, at + term.text.length)) {
-      spans.push([unfoldedIndex(text, folded, at), unfoldedIndex(text, folded, at + term.text.length)]);
+    for (let span = findTerm(folded, term); span; span = findTerm(folded, term, span[1])) {
+      const end = unfoldedIndex(text, folded, span[1]);
+      // A Thai tone mark is drawn with the letter before it.
+      spans.push([unfoldedIndex(text, folded, span[0]), end + text.slice(end).search(/\P{M}|$/u)]);
     }
   }
   const runs: MarkedText = [];

@@ -17,9 +17,12 @@ const plainLetters: Record<string, string> = {
 };
 const oddLetter = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g');
 
+const katakana = /[ァ-ヶヽヾ]/g;
+const asHiragana = (letter: string): string => String.fromCharCode(letter.charCodeAt(0) - 0x60);
+
 const onlyCaseToDrop = /^[\n -~·]*$/;
 
-/** Drops case, accents, width and invisible characters, so that Café, CAFE and ｃａｆｅ are one word. */
+/** Drops case, accents, width and invisible characters: Café is ｃａｆｅ, and ラーメン is らーめん. */
 export const fold = (text: string): string =>
   onlyCaseToDrop.test(text)
     ? text.toLowerCase()
@@ -27,16 +30,20 @@ export const fold = (text: string): string =>
         normalized(text, 'NFKD')
           .toLowerCase()
           .replace(/[\u0300-\u036f]|\p{Default_Ignorable_Code_Point}/gu, '')
-          .replace(oddLetter, (letter) => plainLetters[letter] ?? letter),
+          .replace(oddLetter, (letter) => plainLetters[letter] ?? letter)
+          .replace(katakana, asHiragana),
       );
 
-const CJK = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー`;
-const WORD_CHARACTER = String.raw`(?![${CJK}])[\p{L}\p{N}\p{M}]`;
-const piece = new RegExp(String.raw`([${CJK}]+)|((?:${WORD_CHARACTER})+)|[^\s\p{C}]`, 'gu');
+const unspacedScripts = ['Han', 'Hiragana', 'Katakana', 'Hangul', 'Thai', 'Lao', 'Khmer', 'Myanmar'];
+const UNSPACED = `${unspacedScripts.map((script) => String.raw`\p{sc=${script}}`).join('')}ー`;
+const WORD_CHARACTER = String.raw`(?![${UNSPACED}])[\p{L}\p{N}\p{M}]`;
+const piece = new RegExp(String.raw`([${UNSPACED}]+)|((?:${WORD_CHARACTER})+)|[^\s\p{C}]`, 'gu');
 const wordEnd = new RegExp(`${WORD_CHARACTER}$`, 'u');
+const wordStart = new RegExp(`^${WORD_CHARACTER}`, 'u');
 const LONGEST_WORD = 40;
 
 export const endsInsideWord = (text: string): boolean => wordEnd.test(text);
+export const startsInsideWord = (text: string): boolean => wordStart.test(text);
 
 interface Lexeme {
   text: string;
@@ -44,15 +51,15 @@ interface Lexeme {
   isWord: boolean;
 }
 
-/** Words, single signs and, since those scripts have no spaces to split on, CJK characters and pairs. */
+/** Words, single signs and, in scripts that have no spaces to split on, characters and pairs. */
 export function* lexemesOf(folded: string): Generator<Lexeme> {
-  for (const [text, cjkRun, word] of folded.matchAll(piece)) {
-    if (!cjkRun) {
+  for (const [text, unspacedRun, word] of folded.matchAll(piece)) {
+    if (!unspacedRun) {
       yield { text: firstCharacters(text, LONGEST_WORD), isWord: word !== undefined };
       continue;
     }
     let previous = '';
-    for (const character of cjkRun) {
+    for (const character of unspacedRun) {
       yield { text: character, isWord: false };
       if (previous) yield { text: previous + character, isWord: false };
       previous = character;
