@@ -5,6 +5,7 @@ import type { Context } from './context';
 import { migrateDatabase } from './database/migrate';
 import { causeOf, fail } from './failures';
 import type { MediaStorage } from './gateways/mediaStorage';
+import { reindexStaleRows } from './services/search/reindex';
 import { StartupError } from './settings';
 import { startWorker } from './tasks/worker';
 
@@ -40,6 +41,7 @@ export async function startServer(context: Context, extend: Extension): Promise<
   process.on('unhandledRejection', (error) => log.error({ err: error }, 'Work in the background failed'));
 
   await migrateDatabase(db).catch(blame('DATABASE_URL names a database'));
+  await reindexStaleRows(db).catch(blame('DATABASE_URL names a database'));
   await tryStorage(gateways.storage).catch(
     blame(settings.MEDIA_DIR ? 'MEDIA_DIR names a folder' : 'The S3_* settings name a bucket'),
   );

@@ -57,12 +57,33 @@ export interface StoredEvent extends EventContent {
   /** Shared by the parts of a series that was split. */
   familyId: string | null;
   importId: string | null;
-  /** Of the version last imported, so that importing it again keeps edits made since. */
-  sourceHash: string | null;
   /** The latest few, so that a draft or an open page can still find an occurrence by its old name. */
   moves: Move[];
   /** When its owner last changed it, so that an import can tell an older version from a newer one. */
   editedAt: number | null;
+}
+
+/** Orders the versions of one event: its SEQUENCE, and then its LAST-MODIFIED or DTSTAMP. */
+export interface Revision {
+  sequence: number;
+  modifiedAt?: number;
+}
+
+/** An event as one file gave it. Texts are kept as checksums, since this outlives the event. */
+export interface FileVersion extends Revision {
+  /** Of each detail, the schedule, and each exception by its slot. */
+  fields: Record<string, number | undefined>;
+  /** By the instant that names each. */
+  overrides?: Record<string, Revision>;
+  start?: number;
+  repeats: boolean;
+  isCancelled: boolean;
+  /** Porchlight wrote the file. */
+  isExport: boolean;
+  hasLastModified: boolean;
+  producer: number;
+  calendar?: number;
+  organizer?: number;
 }
 
 export interface Deletion {

@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
-import type { Changes, Deletion, Edit, Move, Recurrence } from './eventShapes';
+import type { Changes, Deletion, Edit, FileVersion, Move, Recurrence } from './eventShapes';
 import { users } from './users';
 
 const milliseconds = () => bigint({ mode: 'number' }).notNull();
@@ -31,7 +31,6 @@ export const personalEvents = pgTable(
     uid: text().notNull(),
     familyId: uuid(),
     importId: uuid().references(() => calendarImports.id, { onDelete: 'cascade' }),
-    sourceHash: text(),
     title: text().notNull(),
     place: text().notNull(),
     note: text().notNull(),
@@ -102,6 +101,25 @@ export const eventEdits = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.seriesId] }), index().on(table.expiresAt)],
+);
+
+/** What files last said of an event. It outlives the event, so that an older file cannot undo a cancellation. */
+export const eventSources = pgTable(
+  'event_sources',
+  {
+    userId: belongsTo(users),
+    uid: text().notNull(),
+    /** The event's id, or its family's. Null when no file added it. */
+    seriesId: uuid(),
+    /** Of the content last imported, so that importing it again keeps edits made since. */
+    hash: text(),
+    /** Finds the event by its title and start, in feeds that make new UIDs for each download. */
+    matchKey: text(),
+    /** Null for an event from before versions were kept. */
+    version: jsonb().$type<FileVersion>(),
+    importedAt: milliseconds(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.uid] }), index().on(table.matchKey, table.userId)],
 );
 
 export const calendarSubscriptions = pgTable('calendar_subscriptions', {

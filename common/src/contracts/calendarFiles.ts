@@ -5,8 +5,9 @@ import { cursor, pageOf } from './paging';
 import { zone } from './zone';
 
 export const CALENDAR_TYPE = 'text/calendar';
+export const ZIP_TYPE = 'application/zip';
 
-export const importLimits = { megabytes: 10, events: 20_000, perHour: 120 } as const;
+export const importLimits = { megabytes: 10, unzippedMegabytes: 50, events: 20_000, perHour: 120 } as const;
 export const MOST_IMPORT_BYTES = importLimits.megabytes * 1024 * 1024;
 
 export const importName = line(0, 255);
@@ -24,12 +25,23 @@ const skipReason = z.enum([
 ]);
 export type SkipReason = z.infer<typeof skipReason>;
 
+export const namedOutcome = z.enum(['updated', 'restored', 'removed', 'outdated']);
+export type NamedOutcome = z.infer<typeof namedOutcome>;
+
 const importReport = z.object({
   /** The import that holds the added events. Null when none was added. */
   importId: id.nullable(),
   added: z.int(),
+  /** Those of `added` that had been deleted here. */
+  restored: z.int(),
   updated: z.int(),
+  /** Events and occurrences that the file cancels. */
+  removed: z.int(),
   skipped: z.int(),
+  /** Those of `skipped` whose version here is newer than the file's. Their reason is `unchanged`. */
+  outdated: z.int(),
+  /** The first hundred of each. */
+  titles: z.record(namedOutcome, z.array(z.string())),
   /** `titles` holds the first few. */
   reasons: z.array(z.object({ reason: skipReason, count: z.int(), titles: z.array(z.string()) })),
   /** Events whose title, place or note was cut to the length that an event may have. */
@@ -44,9 +56,9 @@ export const calendarFilesApi = {
   import: endpoint({
     method: 'POST',
     path: '/calendar/import',
-    summary: 'Import the .ics file in the body; times without a zone are read in `zone`',
+    summary: 'Import the .ics file in the body, or a zip of them; times without a zone are read in `zone`',
     query: z.object({ zone, name: importName.optional() }),
-    takes: CALENDAR_TYPE,
+    takes: [CALENDAR_TYPE, ZIP_TYPE],
     response: importReport,
     bodyLimit: MOST_IMPORT_BYTES,
   }),

@@ -12,7 +12,7 @@ export interface Endpoint {
   /** The JSON reply. Left out when the reply is empty or a file. */
   response?: z.ZodType;
   /** The media type of a body that is a file. */
-  takes?: string;
+  takes?: string | readonly string[];
   /** The media types of a reply that is a file. */
   gives?: readonly string[];
   /** 200 when there is a `response`, otherwise 204. */

@@ -55,7 +55,9 @@ function requestBodyOf({ body, takes, bodyLimit }: Endpoint): object | undefined
     return {
       description,
       required: true,
-      content: { [takes]: takes === 'multipart/form-data' ? formWithFile : {} },
+      content: Object.fromEntries(
+        [takes].flat().map((type) => [type, type === 'multipart/form-data' ? formWithFile : {}]),
+      ),
     };
   return body && { description, required: !body.safeParse(undefined).success, content: asJson(body) };
 }

@@ -88,13 +88,12 @@ export const freshEvent = (
   uid: randomUUID(),
   familyId: null,
   importId: null,
-  sourceHash: null,
   moves: [],
   editedAt: null,
 });
 
 /** Whole rows as one JSON parameter: building one parameter for each value would hold up the server in an import. */
-function asRows<Table extends PgTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
+export function asRows<Table extends PgTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
   const columns = Object.entries(getTableColumns(table)).map(
     ([name, column]) => `"${name}" ${column.getSQLType()}`,
   );

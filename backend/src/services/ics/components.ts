@@ -55,7 +55,6 @@ const textOnly = {
 
 function textOf(file: Buffer): string {
   const raw = file.toString('latin1');
-  if (raw.startsWith('PK\x03\x04')) throw new Refusal(400, 'calendarZipped');
   const encoding = getBOMEncoding(file) ?? 'utf-8';
   // RFC 5545 lets a line be folded in the middle of a UTF-8 character.
   const whole =

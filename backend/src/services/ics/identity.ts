@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import type { EventContent, Exception } from '../../models/eventShapes';
 import { changesFrom } from '../events/details';
 import { occurrenceAt, recurrenceOf } from '../repeats/occurrences';
@@ -11,6 +12,11 @@ export const isFromPorchlight = ({ parent }: Component): boolean => parent?.text
 
 export const meetupUid = (pollId: string): string => `meetup-${pollId}@porchlight`;
 
+export const isMeetupUid = (uid: string): boolean => /^meetup-.*@porchlight$/.test(uid);
+
+/** Tells my own export from a friend's. */
+export const ownerMark = (userId: string): string => fingerprint(`calendar of ${userId}`);
+
 /** For an occurrence that came without its series, as an invitation to a single one does. */
 export const occurrenceUid = (seriesUid: string, name: number): string => fingerprint(`${seriesUid} ${name}`);
 
@@ -21,7 +27,7 @@ const contentKeys = [
 ];
 
 /** Edits can leave an exception that says no more than its series does. */
-function tellingExceptions(content: EventContent): Exception[] {
+export function tellingExceptions(content: EventContent): Exception[] {
   return content.exceptions.flatMap(({ slot, changes }): Exception[] => {
     if (!changes) return [{ slot, changes }];
     const { timing } = occurrenceAt(content, slot, changes);
@@ -34,3 +40,5 @@ function tellingExceptions(content: EventContent): Exception[] {
 
 export const contentHash = (content: EventContent): string =>
   fingerprint(JSON.stringify({ ...content, exceptions: tellingExceptions(content) }, contentKeys));
+
+export const checksum = (value: unknown): number => crc32(JSON.stringify(value, contentKeys));

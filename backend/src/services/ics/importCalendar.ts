@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   importLimits,
   importName,
@@ -6,52 +5,68 @@ import {
   type ImportReport,
 } from '@porchlight/common/contracts/calendarFiles';
 import { HOUR, SECOND } from '@porchlight/common/durations';
-import { and, eq, inArray } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { Context } from '../../context';
-import { calendarImports, personalEvents } from '../../models/events';
 import { spendAttempt } from '../attempts';
-import { confirmedMeetups } from '../calendar/meetupEntries';
 import { ChildProcessGaveUp, runInChildProcess } from '../childProcess';
-import { changeCalendar, holdToCaps } from '../events/store';
+import { FairQueue } from '../FairQueue';
 import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { wordsIn } from '../translator';
-import { dropCancelled } from './dropCancelled';
-import { meetupUid } from './identity';
-import { dropSplitParts, mergeEvents, type Merge } from './mergeEvents';
-import type { ReadAnswer } from './readCalendar.process';
+import { mergeCalendar } from './mergeCalendar';
+import type { ReadAnswer, ReadCalendar } from './readCalendar.process';
 import type { FileToRead } from './readFile';
 
-const reading = { beside: import.meta.url, name: 'readCalendar', timeout: 30 * SECOND, heapMegabytes: 512 };
 const allowance = { name: 'calendar import', attempts: importLimits.perHour, within: HOUR };
 
-/** Each import holds a process and then a database connection, so only two run at once. */
-const twoAtOnce = pLimit(2);
+/** An invitation or a season's fixtures. */
+const SMALL_FILE_BYTES = 64 * 1024;
 const MOST_BYTES_WAITING = 10 * MOST_IMPORT_BYTES;
 let bytesWaiting = 0;
 
-function inTurn(file: Buffer, work: () => Promise<ImportReport>): Promise<ImportReport> {
-  if (bytesWaiting + file.length > MOST_BYTES_WAITING) throw new Refusal(429, 'tooFast');
-  bytesWaiting += file.length;
-  return twoAtOnce(work).finally(() => (bytesWaiting -= file.length));
-}
+/** Each turn holds a process and then a database connection, so few run at once. */
+const laneOf = (timeout: number, heapMegabytes: number) => ({
+  job: { beside: import.meta.url, name: 'readCalendar', timeout, heapMegabytes },
+  queue: new FairQueue({ budget: 2, budgetPerUser: 1, maxJobsPerUser: 20 }),
+});
+const [quickLane, slowLane] = [laneOf(3 * SECOND, 128), laneOf(30 * SECOND, 512)];
 
-async function read(input: FileToRead): Promise<Exclude<ReadAnswer, { refusal: unknown }>> {
-  const answer = await runInChildProcess<ReadAnswer>(reading, input).catch((error: unknown) => {
-    throw error instanceof ChildProcessGaveUp ? new Refusal(413, 'calendarTooComplex') : error;
-  });
-  if ('refusal' in answer)
-    throw new Refusal(answer.refusal.status, answer.refusal.code, answer.refusal.details);
-  return answer;
-}
+const isOverLimit = (error: unknown): boolean => error instanceof ChildProcessGaveUp && error.overLimit;
 
-/** A newer file of the same calendar takes over the earlier import's events, so the list has it once. */
-async function takeOverEarlier({ tx, importId, earlierImports }: Merge, name: string): Promise<void> {
-  const isEarlier = and(inArray(calendarImports.id, [...earlierImports]), eq(calendarImports.name, name));
-  const earlier = tx.select({ id: calendarImports.id }).from(calendarImports).where(isEarlier);
-  await tx.update(personalEvents).set({ importId }).where(inArray(personalEvents.importId, earlier));
-  await tx.delete(calendarImports).where(isEarlier);
+/**
+ * Reads a calendar file or zip in a child process, in the user's turn, which lasts until `merge` has ended.
+ * A small file is tried briefly in a lane of its own first, so that it never waits for slow ones to finish.
+ */
+export async function readCalendar<Result>(
+  { log }: Context,
+  userId: string,
+  input: FileToRead,
+  merge: (calendar: ReadCalendar) => Promise<Result>,
+): Promise<Result> {
+  const readIn = ({ job, queue }: typeof slowLane): Promise<Result> =>
+    queue.run(userId, async () => {
+      const answer = await runInChildProcess<ReadAnswer>(job, input);
+      if ('refusal' in answer)
+        throw new Refusal(answer.refusal.status, answer.refusal.code, answer.refusal.details);
+      return merge(answer);
+    });
+
+  const bytes = input.file.length;
+  const isSmall = bytes <= SMALL_FILE_BYTES;
+  if (!isSmall && bytesWaiting + bytes > MOST_BYTES_WAITING) throw new Refusal(429, 'tooFast');
+  bytesWaiting += bytes;
+  try {
+    if (!isSmall) return await readIn(slowLane);
+    return await readIn(quickLane).catch((error: unknown) => {
+      if (!isOverLimit(error)) throw error;
+      return readIn(slowLane);
+    });
+  } catch (error) {
+    if (!isOverLimit(error)) throw error;
+    log.warn({ err: error, bytes }, 'A calendar file was too complex to read');
+    throw new Refusal(413, 'calendarTooComplex');
+  } finally {
+    bytesWaiting -= bytes;
+  }
 }
 
 /** Imports all of a file's events or, when it is refused, none. */
@@ -64,38 +79,8 @@ export async function importCalendar(
   if (file.length === 0) throw new Refusal(400, 'calendarEmpty');
   await spendAttempt(context, allowance, viewer.id);
   const t = wordsIn(viewer.language);
-  const userId = viewer.id;
-
-  return inTurn(file, async () => {
-    const { batches, cancelled, report, ...calendar } = await read({
-      file,
-      zone,
-      untitled: t('events.untitled'),
-    });
+  return readCalendar(context, viewer.id, { file, zone, untitled: t('events.untitled') }, (calendar) => {
     const name = importName.safeParse(calendar.name).data || fileName || t('events.imports.unnamed');
-    const meetups = await confirmedMeetups(context.db, userId);
-
-    return changeCalendar(context, userId, async (tx) => {
-      const importId = randomUUID();
-      await tx.insert(calendarImports).values({ id: importId, userId, name, createdAt: context.clock.now() });
-      const merge: Merge = {
-        ...{ tx, userId, importId, report },
-        meetupUids: new Set(meetups.map(({ id }) => meetupUid(id))),
-        matched: new Set(),
-        earlierImports: new Set(),
-        replacedFamilies: new Map(),
-      };
-      for (const batch of batches) await mergeEvents(merge, JSON.parse(batch));
-      await dropSplitParts(merge);
-      await dropCancelled(tx, userId, cancelled);
-      await holdToCaps(tx, userId);
-
-      if (report.added === 0) {
-        await tx.delete(calendarImports).where(eq(calendarImports.id, importId));
-        return report;
-      }
-      await takeOverEarlier(merge, name);
-      return { ...report, importId };
-    });
+    return mergeCalendar(context, viewer.id, { ...calendar, name });
   });
 }

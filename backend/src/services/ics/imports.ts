@@ -1,10 +1,10 @@
 import type { CalendarImport } from '@porchlight/common/contracts/calendarFiles';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { limits } from '@porchlight/common/limits';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
-import { calendarImports, personalEvents } from '../../models/events';
+import { calendarImports, eventSources, personalEvents } from '../../models/events';
 import { changeCalendar } from '../events/store';
 import type { Outgoing } from '../outgoing';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
@@ -42,6 +42,13 @@ export async function listImports(
 
 export function removeImport(context: Context, viewer: Viewer, importId: string): Promise<void> {
   return changeCalendar(context, viewer.id, async (tx) => {
+    const uids = tx
+      .select({ uid: personalEvents.uid })
+      .from(personalEvents)
+      .where(eq(personalEvents.importId, importId));
+    await tx
+      .delete(eventSources)
+      .where(and(eq(eventSources.userId, viewer.id), inArray(eventSources.uid, uids)));
     const [removed] = await tx
       .delete(calendarImports)
       .where(and(eq(calendarImports.id, importId), eq(calendarImports.userId, viewer.id)))

@@ -22,7 +22,7 @@ const isTooLong = (text: string, field: TextField): boolean =>
 export const needsShortening = (event: Component): boolean =>
   (Object.keys(sources) as TextField[]).some((field) => isTooLong(wholeText(event, field), field));
 
-function textOf(event: Component, field: TextField): string {
+export function textOf(event: Component, field: TextField): string {
   const text = wholeText(event, field);
   const kept = isTooLong(text, field) ? `${firstCharacters(text, eventLimits[field] - 1)}…` : text;
   return eventFields.shape[field].safeParse(kept).data ?? '';

@@ -1,13 +1,15 @@
 import type { ImportReport } from '@porchlight/common/contracts/calendarFiles';
-import type { EventContent } from '../../models/eventShapes';
+import { id } from '@porchlight/common/contracts/fields';
+import type { EventContent, FileVersion } from '../../models/eventShapes';
 import { fingerprint } from '../secrets';
 import { readCalendars, Skip, type Component } from './components';
 import { contentHash, occurrenceUid } from './identity';
-import { needsShortening } from './readDetails';
+import { needsShortening, textOf } from './readDetails';
 import { readEvent } from './readEvent';
 import { place, type Clocks } from './readTimes';
 import { emptyReport, noteSkipped } from './report';
 import { stampsOf } from './stamps';
+import { readVersion } from './versions';
 import { zoneReaderOf } from './zones';
 
 export interface FileToRead {
@@ -17,21 +19,27 @@ export interface FileToRead {
   untitled: string;
 }
 
-export interface NameInFile {
+export interface FileEvent {
   uid: string;
+  /** Its UID here when an unrelated event already has the file's. */
+  fallbackUid: string;
   /** Set when the file holds this occurrence without its series. */
   partOf?: { uid: string; name: number };
-}
-
-export interface FileEvent extends NameInFile {
-  hash: string;
-  content: EventContent;
+  /** Null when its UID can be trusted, as an invitation's can. */
+  matchKey: string | null;
+  title: string;
+  version: FileVersion;
+  /** A cancellation has neither. */
+  hash: string | null;
+  content?: EventContent;
+  /** Only Porchlight's exports give these. */
+  owner?: string;
+  seriesId?: string;
 }
 
 export interface ReadFile {
   name: string;
   events: FileEvent[];
-  cancelled: NameInFile[];
   report: ImportReport;
 }
 
@@ -39,7 +47,11 @@ const LONGEST_UID = 255;
 
 const sketchOf = (event: Component): string =>
   JSON.stringify(
-    ['summary', 'dtstart', 'dtend', 'location', 'rrule'].map((name) => event.text(name).normalize()),
+    ['summary', 'dtstart', 'dtend', 'location', 'rrule'].map((name) =>
+      name === 'summary' || name === 'location'
+        ? event.text(name).normalize()
+        : event.text(name).replace(/\s/g, ''),
+    ),
   );
 
 function uidOf(event: Component): string {
@@ -56,7 +68,7 @@ function readNamesakes(
   namesakes: Component[],
   clocks: Clocks,
   untitled: string,
-  { report, cancelled }: Pick<ReadFile, 'report' | 'cancelled'>,
+  report: ImportReport,
 ): FileEvent[] {
   namesakes.sort((a, b) => revisionOf(a).localeCompare(revisionOf(b)));
   const overrides = namesakes.filter((event) => event.text('recurrence-id'));
@@ -66,31 +78,45 @@ function readNamesakes(
   const sharesUid = new Set(rivals.map(sketchOf)).size > 1;
 
   return (newest ? mains : overrides).reverse().flatMap((event) => {
-    let name: NameInFile = { uid: sharesUid ? fingerprint(uid + sketchOf(event)) : uid };
+    const fallbackUid = fingerprint(uid + sketchOf(event));
+    const own = event === newest ? overrides : [];
+    let partOf: FileEvent['partOf'];
+
+    function asFileEvent(content?: EventContent): FileEvent {
+      const version = readVersion(event, own, clocks, content);
+      const isInvitation = event.text('attendee') || event.parent?.is('method', 'REQUEST');
+      return {
+        uid: partOf ? occurrenceUid(uid, partOf.name) : sharesUid ? fallbackUid : uid,
+        ...{ fallbackUid, partOf, version, content },
+        matchKey:
+          isInvitation || partOf || version.isExport ? null : `${version.start} ${version.fields.title}`,
+        title: content?.title ?? (textOf(event, 'title') || untitled),
+        hash: content ? contentHash(content) : null,
+        owner: event.parent?.text('x-porchlight-owner').slice(0, LONGEST_UID) || undefined,
+        seriesId: version.isExport ? id.safeParse(event.text('x-porchlight-series')).data : undefined,
+      };
+    }
+
     try {
       if (newest && event !== newest && !sharesUid) throw new Skip('duplicate');
       const [stamp] = stampsOf(event, 'recurrence-id');
-      const partOf = stamp && { uid, name: place(stamp, clocks).instant };
-      if (partOf) name = { uid: occurrenceUid(uid, partOf.name), partOf };
-      const own = event === newest ? overrides : [];
+      partOf = stamp && { uid, name: place(stamp, clocks).instant };
       const content = readEvent(event, own, clocks, untitled);
       if ([event, ...own].some(needsShortening)) report.shortened++;
-      return { ...name, hash: contentHash(content), content };
+      return asFileEvent(content);
     } catch (error) {
       const reason = error instanceof Skip ? error.reason : 'badDates';
-      if (reason === 'cancelled') cancelled.push(name);
+      if (reason === 'cancelled') return asFileEvent();
       noteSkipped(report, reason, event.text('summary'));
       return [];
     }
   });
 }
 
-export function readFile({ file, zone, untitled }: FileToRead): ReadFile {
+export function readFile({ file, zone, untitled }: FileToRead, report = emptyReport()): ReadFile {
   const calendars = readCalendars(file);
   const components = calendars.flatMap(({ children }) => children);
   const clocks = { zoneOf: zoneReaderOf(components, zone), floating: zone };
-  const report = emptyReport();
-  const cancelled: NameInFile[] = [];
 
   const byUid = new Map<string, Component[]>();
   for (const component of components) {
@@ -104,10 +130,10 @@ export function readFile({ file, zone, untitled }: FileToRead): ReadFile {
 
   const events = new Map<string, FileEvent>();
   for (const [uid, namesakes] of byUid) {
-    for (const event of readNamesakes(uid, namesakes, clocks, untitled, { report, cancelled })) {
-      if (events.has(event.uid)) noteSkipped(report, 'duplicate', event.content.title);
+    for (const event of readNamesakes(uid, namesakes, clocks, untitled, report)) {
+      if (events.has(event.uid)) noteSkipped(report, 'duplicate', event.title);
       else events.set(event.uid, event);
     }
   }
-  return { name: calendars[0]?.text('x-wr-calname') ?? '', events: [...events.values()], cancelled, report };
+  return { name: calendars[0]?.text('x-wr-calname') ?? '', events: [...events.values()], report };
 }

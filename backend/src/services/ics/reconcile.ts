@@ -1,0 +1,148 @@
+import type { Deletion, EventContent, StoredEvent } from '../../models/eventShapes';
+import { changesFrom, withException } from '../events/details';
+import type { Located } from '../events/locate';
+import { freshEvent } from '../events/store';
+import { currentAt, recurrenceOf } from '../repeats/occurrences';
+import { checksum, contentHash } from './identity';
+import { differsOnlyInDetails, fieldChecksums, mergeContent } from './mergeContent';
+import type { FileEvent } from './readFile';
+import type { Outcome } from './report';
+import type { Source } from './sources';
+import { isOlder, predates } from './versions';
+
+/** An event in a file, beside what the calendar has of it. */
+export interface Match {
+  incoming: FileEvent;
+  source: Source;
+  /** The event, or what is left of its series after splits and deletions. */
+  parts: StoredEvent[];
+}
+
+export interface Decision {
+  outcome: Outcome;
+  /** What the user knows the event as, if not by the file's title. */
+  title?: string;
+  saved?: StoredEvent[];
+  /** Events whose place the first of `saved` takes. */
+  replaced?: StoredEvent[];
+  deletion?: Deletion;
+  /** What to remember of the file's version, if anything. */
+  remember?: FileEvent;
+}
+
+export const lastEditOf = (parts: StoredEvent[]): number =>
+  Math.max(0, ...parts.map(({ editedAt }) => editedAt ?? 0));
+
+/** An export is only a copy of what was here at its time, so anything since outranks it. */
+export function isOutdated({ incoming: { version }, source, parts }: Match): boolean {
+  if (version.isExport && predates(version, lastEditOf(parts))) return true;
+  if (version.isExport && !source.version?.isExport) return predates(version, source.importedAt);
+  return !!source.version && isOlder(version, source.version);
+}
+
+function cancel(match: Match): Decision {
+  const { incoming, parts } = match;
+  const [before, ...otherParts] = parts;
+  if (isOutdated(match)) return { outcome: before ? 'outdated' : 'cancelled', title: before?.title };
+  if (!before) return { outcome: 'cancelled', remember: incoming };
+  if (!before.importId) return { outcome: 'cancelled' };
+  const deletion: Deletion = { scope: 'all', slot: recurrenceOf(before).first, before, otherParts };
+  return { outcome: 'removed', title: before.title, deletion, remember: incoming };
+}
+
+function add(match: Match, content: EventContent, importId: string): Decision {
+  const { incoming, source } = match;
+  if (source.version?.isCancelled && isOutdated(match)) return { outcome: 'cancelled' };
+  const familyId = (content.recurrence && (incoming.seriesId ?? source.seriesId)) ?? null;
+  const event = { ...freshEvent(content, source.userId), uid: source.uid, importId, familyId };
+  const added = { saved: [event], remember: incoming };
+  // Posts about it still hold the id that it had.
+  return source.seriesId
+    ? { ...added, outcome: 'restored', replaced: [{ ...event, id: source.seriesId }] }
+    : { ...added, outcome: 'added' };
+}
+
+/** `splitHere` are the parts that the file does not have. */
+function update(match: Match, content: EventContent, splitHere: StoredEvent[]): Decision {
+  const { incoming, source, parts } = match;
+  const old = parts.find(({ uid }) => uid === source.uid);
+  const mine = old ? [old, ...splitHere] : splitHere;
+  const kept: Decision = { outcome: 'outdated', title: mine[0]?.title };
+  const remember = isOutdated(match) ? undefined : incoming;
+  if (source.hash === incoming.hash || (old && contentHash(old) === incoming.hash))
+    return { outcome: 'unchanged', remember };
+  // A part that was deleted stays so while the rest of its series is here.
+  if (!remember || (!old && incoming.version.isExport)) return kept;
+
+  const base = source.version?.fields;
+  const mineIsNewer = predates(incoming.version, lastEditOf(mine));
+  if (base && ((old && splitHere.length === 0) || differsOnlyInDetails(base, incoming.version.fields))) {
+    const saved = mine.flatMap((part) => {
+      const merged = mergeContent(part, content, base, mineIsNewer);
+      const isMoved = fieldChecksums(merged).schedule !== fieldChecksums(part).schedule;
+      return contentHash(merged) === contentHash(part)
+        ? []
+        : { ...part, ...merged, moves: isMoved ? [] : part.moves };
+    });
+    return saved.length > 0
+      ? { outcome: 'updated', title: saved[0]?.title, saved, remember }
+      : { ...kept, remember };
+  }
+
+  // The two cannot be merged, so the newer is taken whole.
+  const [first] = mine;
+  const isUntouched = old && contentHash(old) === source.hash;
+  if (!first || (mineIsNewer && !isUntouched)) return { ...kept, remember };
+  const whole = { ...first, ...content, uid: source.uid, moves: [] };
+  return { outcome: 'updated', saved: [whole], replaced: mine.slice(1), remember };
+}
+
+/** What a file's version of an event does to the calendar. */
+export function reconcileEvent(match: Match, fileUids: Set<string>, importId: string): Decision {
+  const { content } = match.incoming;
+  if (!content) return cancel(match);
+  if (match.parts.length === 0) return add(match, content, importId);
+  return update(
+    match,
+    content,
+    match.parts.filter(({ uid }) => !fileUids.has(uid)),
+  );
+}
+
+/** The same for an occurrence that comes without its series, when the calendar has that. */
+export function reconcileOccurrence(
+  { incoming, source }: Match,
+  { event, slot }: Located,
+  seriesSource?: Source,
+): Decision {
+  const current = currentAt(event, slot).changes ?? {};
+  const title = current.title ?? event.title;
+  const { content, version } = incoming;
+  // An older file of the whole series must not undo this, while one from the same second may follow it.
+  const editedAt = Math.max(event.editedAt ?? 0, (version.modifiedAt ?? 1) - 1);
+
+  if (!content) {
+    if (!event.importId) return { outcome: 'cancelled' };
+    const before = { ...event, exceptions: event.exceptions.filter((exception) => exception.slot === slot) };
+    const saved = [withException({ ...event, editedAt }, slot, null)];
+    return {
+      outcome: 'removed',
+      title,
+      saved,
+      deletion: { scope: 'this', slot, before },
+      remember: incoming,
+    };
+  }
+
+  const changes = changesFrom(event, slot, content);
+  const remember = {
+    ...incoming,
+    version: { ...version, fields: { ...version.fields, changes: checksum(changes) } },
+  };
+  if (source.hash === incoming.hash || checksum(changes) === checksum(current))
+    return { outcome: 'unchanged', remember };
+  const fromFiles = [checksum({}), source.version?.fields.changes, seriesSource?.version?.fields[slot]];
+  if (!fromFiles.includes(checksum(current)) && predates(version, event.editedAt))
+    return { outcome: 'outdated', title, remember };
+  return { outcome: 'updated', saved: [withException({ ...event, editedAt }, slot, changes)], remember };
+}
