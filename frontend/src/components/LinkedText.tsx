@@ -1,6 +1,6 @@
-import { tokenize } from 'linkifyjs';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { findLinks } from '../utils/findLinks';
 import { openAddress } from './openAddress';
 import { Text } from './Text';
 
@@ -8,28 +8,21 @@ interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
   text: string;
 }
 
-const safeAddress = /^(https?:\/\/|mailto:)/i;
-/** Most messages fail this, and are spared the slow scan. */
-const hintOfAddress = /[.:]\S/;
+function withLinks(text: string): ReactNode {
+  const links = findLinks(text);
+  if (!links.length) return text;
+  const parts = links.flatMap(({ href, start, end }, index) => [
+    text.slice(links[index - 1]?.end, start),
+    <NativeText key={start} role="link" onPress={() => openAddress(href)} style={styles.link}>
+      {text.slice(start, end)}
+    </NativeText>,
+  ]);
+  return [...parts, text.slice(links.at(-1)?.end)];
+}
 
 /** What someone typed, with its web and mail addresses made tappable. */
 export function LinkedText({ text, ...rest }: Props): ReactNode {
-  const parts = useMemo(
-    () =>
-      !hintOfAddress.test(text)
-        ? text
-        : tokenize(text).map((token, index) => {
-            const address = token.toHref('https');
-            if (!token.isLink || !safeAddress.test(address)) return token.v;
-            return (
-              <NativeText key={index} role="link" onPress={() => openAddress(address)} style={styles.link}>
-                {token.v}
-              </NativeText>
-            );
-          }),
-    [text],
-  );
-  return <Text {...rest}>{parts}</Text>;
+  return <Text {...rest}>{useMemo(() => withLinks(text), [text])}</Text>;
 }
 
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

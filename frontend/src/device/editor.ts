@@ -3,6 +3,7 @@ import type { Palette } from '@porchlight/common/rules/palette';
 import type { PhotoSpace } from '@porchlight/common/rules/photoLayout';
 import type { PhotoLook } from '@porchlight/common/rules/photoLooks';
 import type { ComponentType, ReactNode } from 'react';
+import type { PhotoFile } from './photos';
 
 export type Format = TextStyleName | 'heading' | 'subheading' | 'bulletList' | 'orderedList' | 'blockquote';
 export type EditorAction = Format | 'divider' | 'indent' | 'outdent' | 'undo' | 'redo';
@@ -77,7 +78,9 @@ export interface UploadNote {
 }
 
 export type PhotoCommand =
-  | { type: 'addPhotos'; photos: (PhotoShape | PhotoAttrs)[] }
+  | { type: 'addPhotos'; photos: PhotoShape[] }
+  /** One after another, each with `index` blocks above it. */
+  | { type: 'restorePhotos'; photos: { attrs: PhotoAttrs; index: number }[] }
   | { type: 'stylePhoto'; mediaId: string; style: Partial<PhotoStyle> }
   | { type: 'captionPhoto'; mediaId: string; caption: string }
   | { type: 'movePhoto'; mediaId: string; step: -1 | 1 }
@@ -118,9 +121,12 @@ export type EditorEvent =
   | { type: 'caret'; caret: Caret }
   | { type: 'photoChosen'; photo: ChosenPhoto | null }
   | { type: 'pictureWanted'; mediaId: string }
-  | { type: 'retryWanted'; mediaId: string }
+  /** One Retry stands for every photo that failed. */
+  | { type: 'retryWanted' }
   | { type: 'detailPressed'; detail: keyof PageDetails }
-  | { type: 'pasteRefused' };
+  /** Pasted or dropped. */
+  | { type: 'photosPasted'; files: PhotoFile[] }
+  | { type: 'pasteRefused' | 'fileRefused' };
 
 export type SendCommand = (command: EditorCommand) => void;
 

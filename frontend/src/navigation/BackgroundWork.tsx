@@ -9,6 +9,7 @@ import { useOpenPollDaysKept } from '../features/meetups/useMySchedule';
 import { Paywall } from '../features/paywall/Paywall';
 import { useSavingEndsWithSession } from '../features/photos/useSavePhotos';
 import { useReminders } from '../features/reminders/useReminders';
+import { useBackgroundPublishing } from '../screens/editor/publish/useBackgroundPublishing';
 import { useCalendarUpkeep } from '../services/calendarUpkeep';
 import { useCalendarSync } from '../services/deviceCalendar/useCalendarSync';
 import { useExportsEndWithSession } from '../services/exports';
@@ -37,6 +38,7 @@ export function BackgroundWork(): ReactNode {
 
   useEditorFetchedAhead();
   useUploadQueue();
+  useBackgroundPublishing();
   useUnsentFlashResumed();
   // With the tab closed, friends would get nothing until the next visit.
   useUnloadGuard(() => countFlashOnItsWay() > 0);

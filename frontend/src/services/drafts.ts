@@ -1,6 +1,7 @@
+import { characterCount, firstCharacters } from '@porchlight/common/contracts/fields';
 import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import type { Picture } from '@porchlight/common/contracts/picture';
-import type { Post, PostLink } from '@porchlight/common/contracts/posts';
+import { POST_TITLE_LENGTH, type Post, type PostLink } from '@porchlight/common/contracts/posts';
 import { defaultBlogLook, defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
@@ -35,6 +36,8 @@ export interface Draft extends Writing {
   version?: number;
   /** Tells an edit of ours whose reply was lost from one made elsewhere. */
   sentDigest?: string;
+  /** The writer has pressed Publish: it is still to go out, or it failed after the editor was closed. */
+  publishing?: 'pending' | 'failed';
   date: string;
   themeId: string;
   look: Look;
@@ -49,9 +52,9 @@ export const watchDrafts = watchers.add;
 
 const keyOf = (userId: string, { groupId, id }: Draft): string => userKey(userId, `draft/${groupId}/${id}`);
 
-/** Latest first. */
-export async function listDrafts(userId: string, groupId: string): Promise<Draft[]> {
-  const drafts = await readUserEntries<Draft>(userId, `draft/${groupId}/`);
+/** In one group or in all, latest first. */
+export async function listDrafts(userId: string, groupId?: string): Promise<Draft[]> {
+  const drafts = await readUserEntries<Draft>(userId, groupId ? `draft/${groupId}/` : 'draft/');
   return drafts.sort((one, other) => other.savedAt - one.savedAt);
 }
 
@@ -70,6 +73,12 @@ export async function deleteDraft(userId: string, draft: Draft): Promise<void> {
   await AsyncStorage.removeItem(keyOf(userId, draft));
   watchers.tell();
 }
+
+/** An event's title may be longer than a post's. */
+export const titleFromEntry = ({ title }: { title: string }): string =>
+  characterCount(title) > POST_TITLE_LENGTH
+    ? `${firstCharacters(title, POST_TITLE_LENGTH - 1).trimEnd()}…`
+    : title;
 
 export const blankDraft = (groupId: string, id: string = randomUUID()): Draft => ({
   format: 1,

@@ -7,11 +7,13 @@ import {
   type StoredMedia,
 } from '@porchlight/common/contracts/media';
 import type { Picture } from '@porchlight/common/contracts/picture';
+import { SECOND } from '@porchlight/common/durations';
 import pLimit from 'p-limit';
 import { useMemo } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession, type Session } from '../contexts/session';
 import type { PhotoFile, PhotoRequest, Photos, Sending } from '../device/photos';
+import type { ServerAnswer } from '../device/serverAnswer';
 import { Fault } from '../utils/faults';
 import { settle } from './api';
 
@@ -29,6 +31,9 @@ export interface UploadTarget {
 
 /** A decoded camera photo takes 50 MB or more. */
 const shrinking = pLimit(1);
+
+/** How long an upload may make no progress. Once it is all sent, the server may have others to decode first. */
+const stallTimeouts = { sending: 30 * SECOND, sent: 120 * SECOND };
 
 export function useMediaAccess(): MediaAccess {
   const { serverUrl, photos } = useDevice();
@@ -56,6 +61,29 @@ export async function downloadPhoto(
   return status === 200 ? (data as PhotoFile) : settle(status, data, access.token);
 }
 
+/** A slow upload may take as long as it needs, but one that stands still is stopped. */
+async function uploadUnlessStalled(
+  file: PhotoFile,
+  request: PhotoRequest,
+  { signal, onProgress }: Sending,
+): Promise<ServerAnswer> {
+  const stopper = new AbortController();
+  const stop = (): void => stopper.abort();
+  if (signal?.aborted) stop();
+  signal?.addEventListener('abort', stop);
+  let timer = setTimeout(stop, stallTimeouts.sending);
+  function noteProgress(fraction: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(stop, fraction < 1 ? stallTimeouts.sending : stallTimeouts.sent);
+    onProgress?.(fraction);
+  }
+  const answer = await file
+    .upload(request, { signal: stopper.signal, onProgress: noteProgress })
+    .finally(() => clearTimeout(timer));
+  if (!answer.status && stopper.signal.aborted && !signal?.aborted) throw new Fault('uploadStalled');
+  return answer;
+}
+
 /** Shrinks a photo where the device can, and sends it. */
 export async function uploadPhoto(
   access: MediaAccess,
@@ -69,7 +97,7 @@ export async function uploadPhoto(
     if (file.bytes > mediaLimits.bytes)
       throw new Fault('photoTooLarge', 413, { limit: mediaLimits.megabytes });
     const path = `${mediaApi.upload.path}?groupId=${groupId}&purpose=${purpose}&id=${mediaId}`;
-    const { status, data } = await file.upload(requestOf(access, path), sending);
+    const { status, data } = await uploadUnlessStalled(file, requestOf(access, path), sending);
     if (sending.signal?.aborted) throw new Error('The upload was cancelled.');
     return pictureOf(settle<StoredMedia>(status, data, access.token));
   } finally {

@@ -9,6 +9,8 @@ import { uploadPhoto, type MediaAccess, type UploadTarget } from './media';
 const AT_ONCE = 3;
 /** Past this many broken tries, the fault is not the network's. */
 const MOST_INTERRUPTIONS = 5;
+/** A new connection often cures a stall, but each one keeps the user waiting. */
+const MOST_STALLS = 2;
 
 export interface Upload extends UploadTarget {
   /** `waiting` is for its turn, or for the network. */
@@ -33,6 +35,7 @@ interface Order {
 
 interface Job extends Order {
   interruptions: number;
+  stalls: number;
   stopper: AbortController;
 }
 
@@ -59,8 +62,9 @@ async function send(upload: Upload, job: Job): Promise<void> {
     job.onSettled?.();
     job.onDone?.();
   } catch (fault) {
-    const isInterrupted = codeOf(fault) === 'unreachable';
-    const waits = isInterrupted && (job.interruptions += 1) < MOST_INTERRUPTIONS;
+    const waits =
+      (codeOf(fault) === 'unreachable' && (job.interruptions += 1) < MOST_INTERRUPTIONS) ||
+      (codeOf(fault) === 'uploadStalled' && (job.stalls += 1) < MOST_STALLS);
     report(waits ? { state: 'waiting', progress: 0 } : { state: 'failed', progress: 0, fault });
     if (isHopeless(fault) || isMissing(fault)) job.onSettled?.();
   }
@@ -87,16 +91,23 @@ export function queueUpload(
   fault?: unknown,
 ): void {
   if (isOnItsWay(useUploads.getState()[target.mediaId])) return;
-  jobs.set(target.mediaId, { ...order, interruptions: 0, stopper: new AbortController() });
+  jobs.set(target.mediaId, { ...order, interruptions: 0, stalls: 0, stopper: new AbortController() });
   useUploads.setState({
     [target.mediaId]: { ...target, state: fault ? 'failed' : 'waiting', progress: 0, fault },
   });
   sendNext();
 }
 
+/** Also retries the others of its group and purpose that failed in the same way. */
 export function retryUpload(mediaId: string): void {
-  const [upload, job] = [useUploads.getState()[mediaId], jobs.get(mediaId)];
-  if (upload && job) queueUpload(upload, job);
+  const uploads = useUploads.getState();
+  const { groupId, purpose, fault } = uploads[mediaId] ?? {};
+  for (const upload of Object.values(uploads)) {
+    const job = jobs.get(upload.mediaId);
+    const isAlike =
+      upload.groupId === groupId && upload.purpose === purpose && codeOf(upload.fault) === codeOf(fault);
+    if (job && isAlike && upload.state === 'failed') queueUpload(upload, job);
+  }
 }
 
 function takeOffQueue(mediaIds: string[]): void {

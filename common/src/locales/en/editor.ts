@@ -74,6 +74,7 @@ export const words = {
     restyled: 'All photos restyled',
     uploading: 'Uploading',
     waiting: 'Waiting for a connection',
+    notLoaded: "This photo couldn't be loaded.",
     cancelUpload: 'Cancel this upload',
     addText: 'Add text',
   },
@@ -87,7 +88,21 @@ export const words = {
   waiting: {
     photos_one: 'Waiting for {{count}} photo to upload.',
     photos_other: 'Waiting for {{count}} photos to upload.',
-    network: "Waiting for a connection. Keep this open, and it goes out when you're back online.",
+    network: "Waiting for a connection. It goes out when you're back online.",
+  },
+  background: {
+    pending: 'Your post will go out as soon as it can.',
+    published: '“{{title}}” is published.',
+    failed: "Your post hasn't gone out. {{reason}}",
+    open: 'Open',
+  },
+  closing: {
+    title: 'Keep your changes for later?',
+    keep: 'Keep as a draft',
+  },
+  resumed: {
+    text: "You're back in your unpublished changes to this post.",
+    carryOn: 'Continue',
   },
   comments: {
     title_one: 'Remove a photo that has comments?',
@@ -116,6 +131,8 @@ export const words = {
     edit: 'Unpublished changes',
     photos_one: '{{count}} photo',
     photos_other: '{{count}} photos',
+    pending: 'Waiting to publish',
+    failed: 'Not published',
     showAll: 'Show all ({{total}})',
     discardNamed: 'Discard the draft {{title}}',
     discardTitle: 'Discard this draft?',
@@ -134,5 +151,7 @@ export const errors = {
   photoTwice: 'A photo can appear only once in a post.',
   captionTooLong: "A photo's caption is too long. The character limit is {{limit, number}}.",
   photosNotSent: "Some photos couldn't be uploaded. Retry or remove them, then publish.",
+  uploadStalled: 'The upload stopped moving. Check your connection and retry.',
+  postNeedsChoice: 'Open it to choose what happens next.',
   postThemeGone: "This post's theme has been deleted. Choose another one.",
 };

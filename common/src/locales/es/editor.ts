@@ -74,6 +74,7 @@ export const words = {
     restyled: 'Estilo aplicado a todas las fotos',
     uploading: 'Subiendo',
     waiting: 'Esperando conexión',
+    notLoaded: 'No se ha podido cargar esta foto.',
     cancelUpload: 'Cancelar esta subida',
     addText: 'Añadir texto',
   },
@@ -88,7 +89,21 @@ export const words = {
     photos_one: 'Falta {{count}} foto por subir.',
     photos_many: 'Faltan {{count}} fotos por subir.',
     photos_other: 'Faltan {{count}} fotos por subir.',
-    network: 'Esperando conexión. Deja esto abierto y se publicará cuando vuelva.',
+    network: 'Esperando conexión. Se publicará cuando vuelva.',
+  },
+  background: {
+    pending: 'Tu entrada se publicará en cuanto sea posible.',
+    published: '«{{title}}» ya está publicada.',
+    failed: 'Tu entrada no se ha publicado. {{reason}}',
+    open: 'Abrir',
+  },
+  closing: {
+    title: '¿Guardar los cambios para más tarde?',
+    keep: 'Guardar como borrador',
+  },
+  resumed: {
+    text: 'Has vuelto a tus cambios sin publicar de esta entrada.',
+    carryOn: 'Continuar',
   },
   comments: {
     title_one: '¿Quitar una foto con comentarios?',
@@ -120,6 +135,8 @@ export const words = {
     photos_one: '{{count}} foto',
     photos_many: '{{count}} fotos',
     photos_other: '{{count}} fotos',
+    pending: 'Pendiente de publicar',
+    failed: 'No se ha publicado',
     showAll: 'Ver todos ({{total}})',
     discardNamed: 'Descartar el borrador {{title}}',
     discardTitle: '¿Descartar este borrador?',
@@ -138,5 +155,7 @@ export const errors = {
   photoTwice: 'Una foto solo puede aparecer una vez en una entrada.',
   captionTooLong: 'El pie de una foto es demasiado largo. El límite es de {{limit, number}} caracteres.',
   photosNotSent: 'Algunas fotos no se han subido. Reinténtalo o quítalas y publica después.',
+  uploadStalled: 'La subida se ha detenido. Revisa tu conexión y vuelve a intentarlo.',
+  postNeedsChoice: 'Ábrela para decidir qué hacer.',
   postThemeGone: 'El tema de esta entrada se ha eliminado. Elige otro.',
 };

@@ -74,6 +74,7 @@ export const words = {
     restyled: 'すべての写真に適用しました',
     uploading: 'アップロード中',
     waiting: '接続を待っています',
+    notLoaded: 'この写真を読み込めませんでした。',
     cancelUpload: 'アップロードを中止',
     addText: '文章を追加',
   },
@@ -86,7 +87,21 @@ export const words = {
   },
   waiting: {
     photos_other: '写真{{count}}枚のアップロードを待っています。',
-    network: '接続を待っています。この画面を開いておくと、オンラインに戻りしだい公開します。',
+    network: '接続を待っています。オンラインに戻りしだい公開します。',
+  },
+  background: {
+    pending: '準備ができしだい投稿を公開します。',
+    published: '「{{title}}」を公開しました。',
+    failed: '投稿を公開できませんでした。{{reason}}',
+    open: '開く',
+  },
+  closing: {
+    title: '変更を残しておきますか？',
+    keep: '下書きとして残す',
+  },
+  resumed: {
+    text: 'この投稿の未公開の変更を再開しました。',
+    carryOn: '続ける',
   },
   comments: {
     title_other: 'コメント付きの写真{{count}}枚を削除しますか？',
@@ -112,6 +127,8 @@ export const words = {
     new: '下書き',
     edit: '未公開の変更',
     photos_other: '写真{{count}}枚',
+    pending: '公開待ち',
+    failed: '公開できませんでした',
     showAll: 'すべて表示（{{total}}）',
     discardNamed: '下書き「{{title}}」を破棄',
     discardTitle: 'この下書きを破棄しますか？',
@@ -130,5 +147,7 @@ export const errors = {
   photoTwice: '同じ写真は1つの投稿に1回だけ使えます。',
   captionTooLong: '写真の説明が長すぎます。{{limit, number}}文字までです。',
   photosNotSent: 'アップロードできなかった写真があります。再試行するか削除してから公開してください。',
+  uploadStalled: 'アップロードが止まりました。接続を確認して、もう一度お試しください。',
+  postNeedsChoice: '開いて、どうするか選んでください。',
   postThemeGone: 'この投稿のテーマは削除されました。別のテーマを選んでください。',
 };

@@ -74,6 +74,7 @@ export const words = {
     restyled: '모든 사진에 적용했어요',
     uploading: '올리는 중',
     waiting: '연결을 기다리는 중',
+    notLoaded: '사진을 불러오지 못했어요.',
     cancelUpload: '올리기 취소',
     addText: '글 추가',
   },
@@ -86,7 +87,21 @@ export const words = {
   },
   waiting: {
     photos_other: '사진 {{count}}장이 올라가기를 기다리고 있어요.',
-    network: '연결을 기다리고 있어요. 이 화면을 열어 두면 다시 연결될 때 게시돼요.',
+    network: '연결을 기다리고 있어요. 다시 연결되면 게시돼요.',
+  },
+  background: {
+    pending: '준비되는 대로 글을 게시할게요.',
+    published: '‘{{title}}’ 글을 게시했어요.',
+    failed: '글을 게시하지 못했어요. {{reason}}',
+    open: '열기',
+  },
+  closing: {
+    title: '수정한 내용을 남겨 둘까요?',
+    keep: '임시 글로 남기기',
+  },
+  resumed: {
+    text: '게시하지 않은 수정 내용을 이어서 열었어요.',
+    carryOn: '계속하기',
   },
   comments: {
     title_other: '댓글이 있는 사진 {{count}}장을 뺄까요?',
@@ -112,6 +127,8 @@ export const words = {
     new: '임시 글',
     edit: '게시하지 않은 수정',
     photos_other: '사진 {{count}}장',
+    pending: '게시 대기 중',
+    failed: '게시하지 못함',
     showAll: '모두 보기({{total}})',
     discardNamed: '임시 글 {{title}} 버리기',
     discardTitle: '이 임시 글을 버릴까요?',
@@ -130,5 +147,7 @@ export const errors = {
   photoTwice: '같은 사진은 글 하나에 한 번만 넣을 수 있어요.',
   captionTooLong: '사진 설명이 너무 길어요. {{limit, number}}자까지 쓸 수 있어요.',
   photosNotSent: '올리지 못한 사진이 있어요. 다시 시도하거나 뺀 뒤 게시해 주세요.',
+  uploadStalled: '업로드가 멈췄어요. 연결을 확인하고 다시 시도해 주세요.',
+  postNeedsChoice: '글을 열어 어떻게 할지 골라 주세요.',
   postThemeGone: '이 글의 테마가 삭제됐어요. 다른 테마를 골라 주세요.',
 };

@@ -74,6 +74,7 @@ export const words = {
     restyled: 'Zmieniono styl wszystkich zdjęć',
     uploading: 'Przesyłanie',
     waiting: 'Czeka na połączenie',
+    notLoaded: 'Nie udało się wczytać tego zdjęcia.',
     cancelUpload: 'Anuluj przesyłanie',
     addText: 'Dodaj tekst',
   },
@@ -89,7 +90,21 @@ export const words = {
     photos_few: 'Czekamy na przesłanie {{count}} zdjęć.',
     photos_many: 'Czekamy na przesłanie {{count}} zdjęć.',
     photos_other: 'Czekamy na przesłanie {{count}} zdjęć.',
-    network: 'Czekamy na połączenie. Zostaw ten ekran otwarty, a wpis ukaże się, gdy wróci sieć.',
+    network: 'Czekamy na połączenie. Opublikujemy wpis, gdy wróci.',
+  },
+  background: {
+    pending: 'Opublikujemy wpis, gdy tylko będzie to możliwe.',
+    published: 'Opublikowano „{{title}}”.',
+    failed: 'Wpis nie został opublikowany. {{reason}}',
+    open: 'Otwórz',
+  },
+  closing: {
+    title: 'Zachować zmiany na później?',
+    keep: 'Zachowaj jako szkic',
+  },
+  resumed: {
+    text: 'Wracasz do nieopublikowanych zmian w tym wpisie.',
+    carryOn: 'Kontynuuj',
   },
   comments: {
     title_one: 'Usunąć zdjęcie z komentarzami?',
@@ -124,6 +139,8 @@ export const words = {
     photos_few: '{{count}} zdjęcia',
     photos_many: '{{count}} zdjęć',
     photos_other: '{{count}} zdjęcia',
+    pending: 'Czeka na publikację',
+    failed: 'Nie opublikowano',
     showAll: 'Pokaż wszystkie ({{total}})',
     discardNamed: 'Odrzuć szkic {{title}}',
     discardTitle: 'Odrzucić ten szkic?',
@@ -142,5 +159,7 @@ export const errors = {
   photoTwice: 'Zdjęcie może pojawić się we wpisie tylko raz.',
   captionTooLong: 'Podpis jednego ze zdjęć jest za długi. Limit znaków to {{limit, number}}.',
   photosNotSent: 'Nie udało się przesłać części zdjęć. Ponów lub usuń je, a potem opublikuj.',
+  uploadStalled: 'Przesyłanie się zatrzymało. Sprawdź połączenie i spróbuj ponownie.',
+  postNeedsChoice: 'Otwórz go i zdecyduj, co dalej.',
   postThemeGone: 'Motyw tego wpisu został usunięty. Wybierz inny.',
 };

@@ -4,7 +4,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { confirm, showFault } from '../../components/feedback';
+import { showFault } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -17,7 +17,7 @@ import { paletteOf } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { joinFacts } from '../../utils/words';
-import { useDiscardDraft } from './useDiscardDraft';
+import { confirmDiscardDraft, useDiscardDraft } from './useDiscardDraft';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { t } = useWords();
@@ -30,19 +30,13 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
     draft.title.trim() || /\S.{0,60}/u.exec(plainTextOf(draft.body))?.[0] || t('editor.drafts.untitled');
   const count = photosOf(draft.body).length;
   const facts = [
-    t(draft.version ? 'editor.drafts.edit' : 'editor.drafts.new'),
+    t(`editor.drafts.${draft.publishing ?? (draft.version ? 'edit' : 'new')}`),
     count > 0 && t('editor.drafts.photos', { count }),
     dates.ago(draft.savedAt),
   ];
 
   async function discard(): Promise<void> {
-    const sure = await confirm({
-      title: t('editor.drafts.discardTitle'),
-      message: t(draft.version ? 'editor.drafts.discardEdit' : 'editor.drafts.discardNew'),
-      action: t('editor.drafts.discard'),
-      danger: true,
-    });
-    if (sure) await discardDraft(draft).catch(showFault);
+    if (await confirmDiscardDraft(draft)) await discardDraft(draft).catch(showFault);
   }
 
   return (
@@ -58,7 +52,9 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
           <Text kind="strong" numberOfLines={1}>
             {title}
           </Text>
-          <Text kind="meta">{joinFacts(...facts)}</Text>
+          <Text kind="meta" tone={draft.publishing === 'failed' ? 'danger' : 'muted'}>
+            {joinFacts(...facts)}
+          </Text>
         </View>
       </Touchable>
       <IconButton

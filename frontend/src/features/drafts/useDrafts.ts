@@ -7,8 +7,8 @@ interface Drafts {
   error?: unknown;
 }
 
-/** My drafts in a group. They are read only while `watching`, since the editor saves twice a second. */
-export function useDrafts(groupId: string, watching: boolean): Drafts & { refetch(): void } {
+/** My drafts in a group or in all. They are read only while `watching`, since the editor saves twice a second. */
+export function useDrafts(groupId: string | undefined, watching: boolean): Drafts & { refetch(): void } {
   const { userId } = useSession();
   const [drafts, setDrafts] = useState<Drafts>({});
   const refetch = useCallback(() => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, type Size } from 'react-native-zoom-toolkit';
 import { Photo } from '../photos/Photo';
+import { PhotoRetry } from '../photos/PhotoRetry';
 import type { ViewerPhoto } from './viewerPhoto';
 
 /** A zoomed photo is drawn again this much larger, so that it asks for more pixels. */
@@ -27,6 +28,7 @@ export function Slide({ photo, label, stage, fleeting, current, zoomed }: Props)
           <Photo {...source} width={width * DETAIL} height={height * DETAIL} />
         </View>
       )}
+      {current && <PhotoRetry mediaId={photo.mediaId} />}
     </View>
   );
 }

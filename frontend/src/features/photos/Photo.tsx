@@ -8,6 +8,7 @@ import type { Shape } from '../../device/photos';
 import { photoRequest, useMediaAccess } from '../../services/media';
 import { useOnline } from '../../utils/online';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
+import { usePhotoRetries } from './PhotoRetry';
 
 /** Stretching this little cannot be seen, and spares a download several times as large. */
 const MOST_STRETCH = 1.2;
@@ -50,23 +51,29 @@ export const Photo = memo(function Photo({
   const { ServerImage } = access.photos;
 
   // Offline, a size that was seen before beats a blur. Back online, a photo that failed gets another try.
-  const [failed, setFailed] = useState({ mediaId, isOnline, times: 0 });
+  const [failed, setFailed] = useState({ mediaId, isOnline, times: 0, retries: 0 });
+  const retries = failed.mediaId === mediaId ? failed.retries : 0;
   const hasFailed = failed.mediaId === mediaId && failed.times > 0;
   const misses = hasFailed && failed.isOnline === isOnline ? failed.times : 0;
   const width = misses && !isOnline ? photoWidths.at(-misses) : widthToFetch(frame, shape);
   const source = useMemo(() => photoRequest(access, mediaId, width), [access, mediaId, width]);
+  usePhotoRetries(misses && isOnline ? mediaId : undefined, retries, () =>
+    setFailed({ ...failed, times: 0, retries: retries + 1 }),
+  );
 
   return (
     <PhotoFrame {...frame}>
       <ServerImage
-        key={hasFailed ? String(isOnline) : undefined}
+        key={`${retries} ${hasFailed && failed.isOnline !== isOnline}`}
         source={source}
         recyclingKey={mediaId}
         placeholder={placeholder ? { thumbhash: placeholder } : undefined}
         placeholderContentFit="cover"
         cachePolicy={fleeting ? 'memory' : 'memory-disk'}
         transition={isStill ? 0 : FADE_IN}
-        onError={() => setFailed({ mediaId, isOnline, times: Math.min(misses + 1, photoWidths.length) })}
+        onError={() =>
+          setFailed({ mediaId, isOnline, retries, times: Math.min(misses + 1, photoWidths.length) })
+        }
         accessibilityLabel=""
         style={{ width: frame.width, height: frame.height, backgroundColor }}
       />

@@ -3,12 +3,14 @@ import { showToast } from '../../components/feedback';
 import type { PhotoFile, Photos } from '../../device/photos';
 import { translator } from '../../utils/language';
 
-/** Opens the picker. A browser's lets the user pass the limit, so this says what was left out. */
+/** A browser's picker, a paste and a drop all let the user pass the limit, so this says what was left out. */
+export function firstPhotos(files: PhotoFile[], most: number): PhotoFile[] {
+  if (files.length > most) showToast(translator.t('photos.firstOnly', { count: most }));
+  for (const extra of files.slice(most)) extra.release();
+  return files.slice(0, most);
+}
+
 export async function pickPhotos(photos: Photos, room = Infinity): Promise<PhotoFile[]> {
   const most = Math.min(room, limits.photosPerPick);
-  if (most < 1) return [];
-  const picked = await photos.pick(most);
-  if (picked.length > most) showToast(translator.t('photos.firstOnly', { count: most }));
-  for (const extra of picked.slice(most)) extra.release();
-  return picked.slice(0, most);
+  return most < 1 ? [] : firstPhotos(await photos.pick(most), most);
 }

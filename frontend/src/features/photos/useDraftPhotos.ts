@@ -1,24 +1,20 @@
 import { photoWidths } from '@porchlight/common/contracts/media';
-import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { useEffect, useMemo } from 'react';
-import { showToast } from '../../components/feedback';
 import type { PhotoFile, Shape } from '../../device/photos';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
 import { cancelUpload, isUnfinished, queueUpload, useUploads } from '../../services/uploads';
 import { Fault } from '../../utils/faults';
-import { translator } from '../../utils/language';
-import { pickPhotos } from './pickPhotos';
 
-const USUAL_SHAPE: Shape = { width: 2048, height: 1536 };
 const previewing = pLimit(3);
-
-type NewPhoto = Shape & { mediaId: string };
+const copying = pLimit(3);
+/** By media id. Whatever needs a copy waits until it is made. */
+const copiesUnderWay = new Map<string, Promise<unknown>>();
 
 export interface DraftPhotos {
-  /** Keeps a copy of each picked photo and starts its upload. One that cannot be decoded here gets a usual shape. */
-  pick(most?: number): Promise<NewPhoto[]>;
-  /** Where the editor's page finds a photo: its kept copy, or else the server's. Undefined while neither can be had. */
+  /** Keeps a copy of a photo and starts its upload. It gives the photo's shape, if this device can decode it. */
+  add(mediaId: string, file: PhotoFile): Promise<Shape | undefined>;
+  /** Where the editor's page finds a photo: its kept copy, or else the server's. Undefined while it has neither. */
   addressOf(mediaId: string): Promise<string | undefined>;
   /** Uploads kept copies, also a second time. */
   send(mediaIds: string[]): void;
@@ -26,11 +22,12 @@ export interface DraftPhotos {
   forget(mediaIds: string[]): Promise<void>;
 }
 
-function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos & { releaseShown(): void } {
+export function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos & { releaseShown(): void } {
   const { photos, userId } = access;
   const shown: PhotoFile[] = [];
 
   async function openCopy(mediaId: string): Promise<PhotoFile> {
+    await copiesUnderWay.get(mediaId);
     const copy = await photos.findCopy(userId, mediaId);
     if (!copy) throw new Fault('photoNotOnDevice');
     return copy;
@@ -41,15 +38,13 @@ function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos & { re
       queueUpload({ mediaId, groupId, purpose: 'post' }, { access, open: () => openCopy(mediaId) });
   }
 
-  async function adopt(file: PhotoFile): Promise<NewPhoto | undefined> {
-    const mediaId = randomUUID();
+  async function keepCopy(mediaId: string, file: PhotoFile): Promise<Shape | undefined> {
     try {
       await file.keep(userId, mediaId);
-      return { mediaId, ...((await file.measure()) ?? USUAL_SHAPE) };
-    } catch {
-      return undefined;
+      return await file.measure();
     } finally {
       file.release();
+      copiesUnderWay.delete(mediaId);
     }
   }
 
@@ -67,15 +62,16 @@ function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos & { re
 
   return {
     send,
-    async pick(most) {
-      const picked = await pickPhotos(photos, most);
-      const kept = (await previewing.map(picked, adopt)).filter((photo) => photo !== undefined);
-      const count = picked.length - kept.length;
-      if (count) showToast(translator.t('photos.notKept', { count }));
-      send(kept.map(({ mediaId }) => mediaId));
+    add(mediaId, file) {
+      const kept = copying(keepCopy, mediaId, file);
+      copiesUnderWay.set(mediaId, Promise.allSettled([kept]));
+      send([mediaId]);
       return kept;
     },
-    addressOf: (mediaId) => previewing(findAddress, mediaId).catch(() => undefined),
+    async addressOf(mediaId) {
+      await copiesUnderWay.get(mediaId);
+      return previewing(findAddress, mediaId);
+    },
     forget(mediaIds) {
       cancelUpload(...mediaIds);
       return photos.forgetCopies(userId, mediaIds);

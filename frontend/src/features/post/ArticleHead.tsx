@@ -14,6 +14,7 @@ import { heavy, radius, space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { nameOf } from '../../utils/nameOf';
 import { ProfileAvatar } from '../people/ProfileAvatar';
+import { isRightToLeft, rightToLeftText } from './textDirection';
 
 export interface ArticleFacts {
   title: string;
@@ -36,7 +37,10 @@ export function ArticleHead({
   const chip = link && <Tag glyph={CalendarDays} label={`${link.title} · ${dates.day(link.date)}`} />;
   return (
     <View style={chip ? styles.aboveChip : styles.head}>
-      <ScreenTitle selectable style={[postType.title, heavy, { fontFamily: titleFace }]}>
+      <ScreenTitle
+        selectable
+        style={[postType.title, heavy, { fontFamily: titleFace }, isRightToLeft(title) && rightToLeftText]}
+      >
         {title}
       </ScreenTitle>
       <Row style={styles.byline}>

@@ -7,6 +7,7 @@ import type { ThemeFaces } from '../../theme/fonts';
 import { heavy, space } from '../../theme/scales';
 import type { WordsRow } from './articleRows';
 import { InlineRuns } from './InlineRuns';
+import { rightToLeftText } from './textDirection';
 
 interface Props {
   row: WordsRow;
@@ -17,7 +18,7 @@ const NO_BREAK_SPACE = '\u00A0';
 /** Deeper nesting stops indenting, so that the words keep room on a small phone. */
 const MOST_GUTTERS = 6;
 
-function Block({ row: { block }, faces }: Props): ReactNode {
+function Block({ row: { block, rightToLeft }, faces }: Props): ReactNode {
   const styles = useStyles();
   if (block.type === 'horizontalRule') return <View role="separator" style={styles.divider} />;
   const nodes = block.content ?? [];
@@ -29,7 +30,11 @@ function Block({ row: { block }, faces }: Props): ReactNode {
     <Text
       selectable
       {...(level !== undefined && { role: 'heading', 'aria-level': Math.max(level, 2) })}
-      style={[level ? [headingType(level), heavy] : postType.text, { fontFamily: inks.regular }]}
+      style={[
+        level ? [headingType(level), heavy] : postType.text,
+        { fontFamily: inks.regular },
+        rightToLeft && rightToLeftText,
+      ]}
     >
       <InlineRuns nodes={nodes} faces={inks} />
       {/* An empty last line keeps its height, as it does in the editor. */}
@@ -40,14 +45,22 @@ function Block({ row: { block }, faces }: Props): ReactNode {
 
 export const ArticleWords = memo(function ArticleWords({ row, faces }: Props): ReactNode {
   const styles = useStyles();
+  const { rightToLeft } = row;
   const below = { marginBottom: row.continues ? postSpacing.inner : postSpacing.block };
   return (
-    <View style={styles.row}>
+    <View style={rightToLeft ? styles.mirroredRow : styles.row}>
       {row.gutters.slice(-MOST_GUTTERS).map((gutter, depth) =>
         gutter.type === 'quote' ? (
-          <View key={depth} style={[styles.quote, gutter.ends && below]} />
+          <View
+            key={depth}
+            style={[styles.quote, rightToLeft && styles.mirroredQuote, gutter.ends && below]}
+          />
         ) : (
-          <Text key={depth} selectable={false} style={[styles.marker, { fontFamily: faces.regular }]}>
+          <Text
+            key={depth}
+            selectable={false}
+            style={[styles.marker, rightToLeft && styles.mirroredMarker, { fontFamily: faces.regular }]}
+          >
             {gutter.marker}
           </Text>
         ),
@@ -68,5 +81,8 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.accent,
   },
   marker: { ...postType.text, minWidth: postSpacing.listIndent, paddingRight: space.sm, textAlign: 'right' },
+  mirroredRow: { flexDirection: 'row-reverse' },
+  mirroredQuote: { borderLeftWidth: 0, borderRightWidth: postSpacing.quoteBar },
+  mirroredMarker: { paddingRight: 0, paddingLeft: space.sm, textAlign: 'left', writingDirection: 'rtl' },
   divider: { height: 1, marginVertical: postSpacing.divider, backgroundColor: palette.hairline },
 }));

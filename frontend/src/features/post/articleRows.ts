@@ -1,7 +1,13 @@
-import type { PhotoAttrs, PostBody, TextBlock } from '@porchlight/common/contracts/postBody';
+import {
+  plainTextOf,
+  type PhotoAttrs,
+  type PostBody,
+  type TextBlock,
+} from '@porchlight/common/contracts/postBody';
 import { rowsOf } from '@porchlight/common/rules/photoLayout';
+import { isRightToLeft } from './textDirection';
 
-/** What stands to the left of a nested block: a quote's bar, or a list's indent and marker. */
+/** What stands before a nested block: a quote's bar, or a list's indent and marker. */
 type Gutter = { type: 'quote'; ends: boolean } | { type: 'item'; marker: string };
 
 export interface WordsRow {
@@ -11,6 +17,7 @@ export interface WordsRow {
   gutters: Gutter[];
   /** The next row belongs to the same list or quote. */
   continues: boolean;
+  rightToLeft: boolean;
 }
 
 type ArticleRow = WordsRow | { type: 'photos'; photos: PhotoAttrs[] };
@@ -32,8 +39,10 @@ function flatten(block: TextBlock): WordsRow[] {
         const marker = block.type === 'bulletList' ? '•' : `${(block.attrs?.start ?? 1) + index}.`;
         return nest(item.content, (isFirst) => ({ type: 'item', marker: isFirst ? marker : '' }));
       });
-    default:
-      return [{ type: 'words', block, gutters: [], continues: true }];
+    default: {
+      const rightToLeft = isRightToLeft(plainTextOf({ type: 'doc', content: [block] }));
+      return [{ type: 'words', block, gutters: [], continues: true, rightToLeft }];
+    }
   }
 }
 

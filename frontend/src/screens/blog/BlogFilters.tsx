@@ -1,3 +1,5 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import { FORMER_MEMBERS } from '@porchlight/common/contracts/posts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutList from 'lucide-react-native/icons/layout-list';
@@ -15,6 +17,7 @@ import { useBlogOutline } from '../../services/blog';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { firstDayOf } from '../../utils/days';
+import { nameOf } from '../../utils/nameOf';
 import { narrows, type Filtered } from './filtered';
 import { MonthSheet } from './MonthSheet';
 
@@ -23,6 +26,12 @@ interface Props extends Filtered {
   onShowsPhotos(showsPhotos: boolean): void;
 }
 
+/** Undefined stands for everyone, and null for former members. */
+type AuthorChoice = Author | null | undefined;
+
+const filterValueOf = (author: AuthorChoice): string | undefined =>
+  author === null ? FORMER_MEMBERS : author?.id;
+
 export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPhotos }: Props): ReactNode {
   const { t } = useWords();
   const dates = useDates();
@@ -30,16 +39,19 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
   const { data: outline } = useBlogOutline(groupId, filter.authorProfileId);
   if (outline?.months.length === 0 && !narrows(filter) && !showsPhotos) return null;
 
-  const { authors = [], months = [] } = outline ?? {};
-  const chosenAuthor = authors.find(({ id }) => id === filter.authorProfileId);
+  const { authors = [], months = [], hasFormerMembers } = outline ?? {};
+  const choices: AuthorChoice[] = [undefined, ...authors, ...(hasFormerMembers ? [null] : [])];
+  const chosenAuthor = choices.find((author) => filterValueOf(author) === filter.authorProfileId);
+  const labelOf = (author: AuthorChoice): string =>
+    author === undefined ? t('blog.filter.everyone') : nameOf(author);
   const close = (): void => setSheet(undefined);
   return (
     <Row style={styles.bar}>
       <View style={styles.author}>
         <Chip
-          label={chosenAuthor?.nickname ?? t('blog.filter.everyone')}
+          label={labelOf(chosenAuthor)}
           leading={
-            chosenAuthor ? (
+            chosenAuthor !== undefined ? (
               <ProfileAvatar author={chosenAuthor} size={24} style={styles.face} />
             ) : (
               <Icon glyph={Users} size={16} />
@@ -66,11 +78,12 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
         open={sheet === 'author'}
         onClose={close}
         title={t('blog.filter.author')}
-        items={[undefined, ...authors].map((author) => ({
-          label: author?.nickname ?? t('blog.filter.everyone'),
-          leading: author ? <ProfileAvatar author={author} size={24} /> : <Icon glyph={Users} />,
-          chosen: author?.id === filter.authorProfileId,
-          onPress: () => onFilter({ ...filter, authorProfileId: author?.id }),
+        items={choices.map((author) => ({
+          label: labelOf(author),
+          leading:
+            author !== undefined ? <ProfileAvatar author={author} size={24} /> : <Icon glyph={Users} />,
+          chosen: author === chosenAuthor,
+          onPress: () => onFilter({ ...filter, authorProfileId: filterValueOf(author) }),
         }))}
       />
       <MonthSheet

@@ -1,13 +1,14 @@
 import type { PostPhoto } from '@porchlight/common/contracts/posts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useWords } from '../../contexts/words';
 import { Photo } from '../../features/photos/Photo';
+import { PhotoRetry } from '../../features/photos/PhotoRetry';
 import { overPhoto } from '../../theme/palettes';
 import { radius as radii, space } from '../../theme/scales';
 
@@ -27,19 +28,22 @@ export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, .
   const { commentCount: count } = photo;
   const name = photo.caption || t('blog.photoNumber', { number: photo.order + 1 });
   return (
-    <Touchable label={`${name}, ${t('blog.comments', { count })}`} onPress={() => onOpen(photo.id)}>
-      <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} label={name} {...box} />
-      {(count > 0 || invites) && (
-        <Row gap={space.xs} style={styles.badge}>
-          <Icon glyph={MessageCircle} size={14} colour={overPhoto.ink} />
-          {count > 0 && (
-            <Text kind="tag" selectable={false} style={styles.count}>
-              {count}
-            </Text>
-          )}
-        </Row>
-      )}
-    </Touchable>
+    <View>
+      <Touchable label={`${name}, ${t('blog.comments', { count })}`} onPress={() => onOpen(photo.id)}>
+        <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} label={name} {...box} />
+        {(count > 0 || invites) && (
+          <Row gap={space.xs} style={styles.badge}>
+            <Icon glyph={MessageCircle} size={14} colour={overPhoto.ink} />
+            {count > 0 && (
+              <Text kind="tag" selectable={false} style={styles.count}>
+                {count}
+              </Text>
+            )}
+          </Row>
+        )}
+      </Touchable>
+      <PhotoRetry mediaId={photo.mediaId} />
+    </View>
   );
 });
 

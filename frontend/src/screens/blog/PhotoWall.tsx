@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
 import { useWords } from '../../contexts/words';
+import { DraftList } from '../../features/drafts/DraftList';
 import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
 import { useBlogPhotos } from '../../services/blog';
 import { radius, space } from '../../theme/scales';
@@ -40,12 +41,16 @@ export function PhotoWall(props: Filtered): ReactNode {
   const rows = useMemo(() => wallRows(query.data ?? []), [query.data]);
   const [openId, setOpenId] = useState<string>();
   const side = (useColumnWidth() - 2 * space.gutter - (ACROSS - 1) * space.xs) / ACROSS;
+  const drafts = <DraftList groupId={groupId} />;
 
   if (!query.data?.length) {
     return (
-      <Loaded query={query} skeleton={[side, side, side, side]}>
-        {() => <NothingYet {...props} glyph={Images} text={t('blog.noPhotos')} />}
-      </Loaded>
+      <ScrollView contentContainerStyle={styles.bare}>
+        <View style={styles.head}>{drafts}</View>
+        <Loaded query={query} skeleton={[side, side, side, side]}>
+          {() => <NothingYet {...props} glyph={Images} text={t('blog.noPhotos')} />}
+        </Loaded>
+      </ScrollView>
     );
   }
   return (
@@ -53,6 +58,7 @@ export function PhotoWall(props: Filtered): ReactNode {
       <List
         data={rows}
         pages={query}
+        ListHeaderComponent={drafts}
         getItemType={(row) => typeof row}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
@@ -96,4 +102,8 @@ export function PhotoWall(props: Filtered): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  line: { paddingBottom: space.xs },
+  bare: { flexGrow: 1 },
+  head: { paddingHorizontal: space.gutter },
+});

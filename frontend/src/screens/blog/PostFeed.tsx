@@ -39,10 +39,10 @@ export function PostFeed(props: Filtered): ReactNode {
     () => byMonth(query.data ?? []).flatMap<FeedRow>(({ key, items }) => [key, ...items]),
     [query.data],
   );
-  const head = narrows(filter) ? null : (
+  const head = (
     <>
       <DraftList groupId={groupId} />
-      <MemoryCard groupId={groupId} />
+      {!narrows(filter) && <MemoryCard groupId={groupId} />}
     </>
   );
 

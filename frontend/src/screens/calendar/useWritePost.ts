@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { showFault } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
-import { blankDraft, saveDraft } from '../../services/drafts';
+import { blankDraft, saveDraft, titleFromEntry } from '../../services/drafts';
 import { dayOf } from '../../utils/dates';
 import { paramsOf, type AnyEntry } from '../../utils/shownEntry';
 
@@ -32,7 +32,7 @@ export function useWritePost(): [write: (entry: AnyEntry) => void, question: Gro
     const params = paramsOf(waiting);
     if (params) return navigation.navigate('PostEditor', { groupId, ...params });
     // The server knows nothing of the phone's own events, so their posts get a title and a date but no link.
-    const draft = { ...blankDraft(groupId), title: waiting.title, date: dayOf(waiting.start) };
+    const draft = { ...blankDraft(groupId), title: titleFromEntry(waiting), date: dayOf(waiting.start) };
     saveDraft(userId, draft).then(
       () => navigation.navigate('PostEditor', { groupId, draftId: draft.id }),
       showFault,

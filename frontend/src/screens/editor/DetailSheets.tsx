@@ -7,7 +7,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { Sheet } from '../../components/Sheet';
 import { useWords } from '../../contexts/words';
 import { EntryPickerSheet } from '../../features/calendarEntries/EntryPickerSheet';
-import type { DraftLink } from '../../services/drafts';
+import { titleFromEntry, type DraftLink } from '../../services/drafts';
 import { useDates } from '../../utils/dates';
 import { linkTo } from './draftLink';
 import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
@@ -45,7 +45,7 @@ export function DetailSheets(): ReactNode {
 
   function choose(chosen: DraftLink): void {
     void session.change({ link: chosen, date: chosen.date });
-    session.send({ type: 'suggestTitle', title: chosen.title });
+    session.send({ type: 'suggestTitle', title: titleFromEntry(chosen) });
     close();
   }
 

@@ -12,6 +12,10 @@ const PAGE_PATIENCE = 3 * SECOND;
 export interface SessionState {
   draft: Draft;
   saving: 'untouched' | 'writing' | 'saved' | 'failed';
+  /** Of publishing. `waiting` is for the network or for uploads. */
+  stage: 'idle' | 'waiting' | 'sending';
+  /** The photos whose pictures could not be fetched. */
+  unloadedIds: string[];
   caret: Caret;
   photo: ChosenPhoto | null;
   /** New each time the page loads, so that effects which depend on it send their part again. */
@@ -31,18 +35,23 @@ export class DraftSession {
   readonly store: StoreApi<SessionState>;
   private readonly listeners = new Listeners<EditorEvent>();
   private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly pendingWork = new Set<Promise<unknown>>();
   private pageIsAhead = false;
-  private ended = false;
+  hasEnded = false;
+  /** An editor shows it. One that is being published lives on without. */
+  isOpen = false;
 
   constructor(
     readonly userId: string,
     draft: Draft,
-    wasStored: boolean,
+    readonly wasStored: boolean,
   ) {
     this.store = createStore<SessionState>(() => ({
       ...freshPage,
       draft,
       saving: wasStored ? 'saved' : 'untouched',
+      stage: 'idle',
+      unloadedIds: [],
     }));
   }
 
@@ -50,9 +59,20 @@ export class DraftSession {
     return this.store.getState().draft;
   }
 
+  get isPublishing(): boolean {
+    return !this.hasEnded && this.draft.publishing === 'pending';
+  }
+
+  get hasPendingWork(): boolean {
+    return this.pendingWork.size > 0;
+  }
+
   /** Nothing would be lost if the editor closed now. */
   get isSafe(): boolean {
-    return this.ended || (!this.pageIsAhead && this.store.getState().saving !== 'failed');
+    return (
+      this.hasEnded ||
+      (!this.pageIsAhead && !this.hasPendingWork && this.store.getState().saving !== 'failed')
+    );
   }
 
   readonly send: SendCommand = (command) => this.store.getState().page?.send(command);
@@ -88,7 +108,7 @@ export class DraftSession {
   }
 
   async change(changes: Partial<Draft>): Promise<void> {
-    if (this.ended) return;
+    if (this.hasEnded) return;
     const draft = { ...this.draft, ...changes };
     this.store.setState({ draft });
     this.showWriting();
@@ -98,12 +118,29 @@ export class DraftSession {
     );
     this.lastWrite = write;
     const saving = await write;
-    const overtaken = write !== this.lastWrite || (this.pageIsAhead && saving !== 'failed');
+    const overtaken =
+      write !== this.lastWrite || ((this.pageIsAhead || this.hasPendingWork) && saving !== 'failed');
     if (!overtaken) this.store.setState({ saving });
   }
 
-  /** Gives the draft once it holds all that is on the page, and its write has finished. */
+  /** Makes publishing and closing wait for work that is still adding to the draft. */
+  async waitFor(work: Promise<unknown>): Promise<void> {
+    this.pendingWork.add(work);
+    const { saving } = this.store.getState();
+    const { lastWrite } = this;
+    this.showWriting();
+    try {
+      await work;
+    } finally {
+      this.pendingWork.delete(work);
+      if (saving === 'untouched' && lastWrite === this.lastWrite) this.store.setState({ saving });
+      else void this.change({});
+    }
+  }
+
+  /** Gives the draft once it holds all that is on the page or on its way there, and its write has finished. */
   async collect(): Promise<Draft> {
+    while (this.hasPendingWork) await Promise.allSettled(this.pendingWork);
     if (this.store.getState().page) {
       await new Promise<void>((resolve, reject) => {
         const timer = setTimeout(() => {
@@ -124,24 +161,37 @@ export class DraftSession {
     return this.draft;
   }
 
-  async readStored(): Promise<Draft | undefined> {
-    return (await listDrafts(this.userId, this.draft.groupId)).find(({ id }) => id === this.draft.id);
-  }
-
-  /** Takes up what another browser tab has written to this draft, which typing here would otherwise replace. */
+  /** Takes up what another browser tab has done to this draft, which a write from here would otherwise replace. */
   async catchUp(): Promise<void> {
     const before = this.store.getState();
-    const stored = await this.readStored().catch(() => undefined);
+    const drafts = await listDrafts(this.userId, this.draft.groupId).catch(() => undefined);
     const { draft, saving, page } = this.store.getState();
     const settled = [before.saving, saving].every((state) => state === 'saved' || state === 'untouched');
-    if (!stored || !settled || draft !== before.draft) return;
-    if (JSON.stringify({ ...stored, savedAt: draft.savedAt }) === JSON.stringify(draft)) return;
-    this.store.setState({ draft: stored, saving: 'saved' });
+    if (!drafts || !settled || draft !== before.draft) return;
+    const stored = drafts.find(({ id }) => id === draft.id);
+    // Discarded from the list of drafts while it waited to go out.
+    if (!stored && !this.isOpen) this.end();
+    if (!stored || JSON.stringify({ ...stored, savedAt: draft.savedAt }) === JSON.stringify(draft)) return;
+    this.store.setState({
+      draft: this.isOpen ? { ...stored, publishing: draft.publishing } : stored,
+      saving: 'saved',
+    });
     if (page) this.attach(page.send);
   }
 
-  /** Stops saving, because the draft is about to be deleted. */
+  /** Call it when an editor shows the draft, and what it gives when that editor closes. */
+  open(): () => void {
+    this.isOpen = true;
+    return () => {
+      this.isOpen = false;
+      this.store.setState({ page: undefined, unloadedIds: [] });
+    };
+  }
+
+  /** Stops saving and publishing, because the draft is about to be deleted or its user has left. */
   end(): void {
-    this.ended = true;
+    this.hasEnded = true;
+    // Wakes whatever waits on the store.
+    this.store.setState({});
   }
 }

@@ -12,6 +12,7 @@ import { useWords } from '../../contexts/words';
 import { useDraftUploads } from './photo/useDraftUploads';
 import { PublishNotice } from './publish/PublishNotice';
 import { usePublishing } from './publish/usePublishing';
+import { ResumedEditNotice } from './ResumedEditNotice';
 import { useEditing } from './sessionContext';
 
 interface Props {
@@ -56,6 +57,7 @@ export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNo
           style={styles.publish}
         />
       </Header>
+      <ResumedEditNotice />
       <PublishNotice publishing={publishing} pendingUploads={uploads.pending} />
     </>
   );

@@ -19,6 +19,7 @@ import { usePagePictures } from './photo/usePagePictures';
 import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
 import { LinkSheet } from './tools/LinkSheet';
 import { Toolbar } from './tools/Toolbar';
+import { useFreshTheme } from './useFreshTheme';
 import { usePageDress } from './usePageDress';
 import { useSaveOnLeaving } from './useSaveOnLeaving';
 
@@ -26,11 +27,13 @@ import { useSaveOnLeaving } from './useSaveOnLeaving';
 function PageUpkeep({ hidden }: { hidden: boolean }): ReactNode {
   const { t } = useWords();
   usePageDress();
+  useFreshTheme();
   usePagePictures();
   useSaveOnLeaving();
   useStandingCommand({ type: 'setHidden', hidden });
   usePageEvents(({ type }) => {
     if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
+    if (type === 'fileRefused') showToast(t('errors.notAPhoto'));
   });
   return null;
 }

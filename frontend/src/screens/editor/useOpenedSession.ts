@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useSession } from '../../contexts/session';
 import { useDrafts } from '../../features/drafts/useDrafts';
 import { useEntry } from '../../services/calendar';
-import { blankDraft, draftOfPost, type Draft } from '../../services/drafts';
+import { blankDraft, draftOfPost, titleFromEntry, type Draft } from '../../services/drafts';
 import { usePost } from '../../services/posts';
 import { namedEntry, type ScreenProps } from '../../utils/routes';
 import { linkTo } from './draftLink';
-import { DraftSession } from './DraftSession';
+import type { DraftSession } from './DraftSession';
+import { sessionOf } from './publish/publishDraft';
 
 interface Opening {
   data: DraftSession | undefined;
@@ -31,11 +32,11 @@ export function useOpenedSession({ route }: ScreenProps<'PostEditor'>): Opening 
     if (postId) return post.data && draftOfPost(post.data, draftId);
     if (!entryName) return blankDraft(groupId, draftId);
     const link = entry.data && linkTo(entry.data, entryName);
-    return link && { ...blankDraft(groupId, draftId), title: link.title, date: link.date, link };
+    return link && { ...blankDraft(groupId, draftId), title: titleFromEntry(link), date: link.date, link };
   }
 
   const draft = starting ? started() : stored;
-  if (draft && !session) setSession(new DraftSession(userId, draft, !!stored));
+  if (draft && !session) setSession(sessionOf(userId, draft, !!stored));
 
   const { error, refetch } = drafts.data ? (postId ? post : entry) : drafts;
   return { data: session, error, refetch };

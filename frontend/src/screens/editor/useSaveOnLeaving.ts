@@ -1,18 +1,28 @@
+import type { Post } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { showToast } from '../../components/feedback';
 import { useUnloadGuard } from '../../components/useWebPage';
 import { useWords } from '../../contexts/words';
 import { useDiscardDraft } from '../../features/drafts/useDiscardDraft';
 import { confirmDiscard } from '../../features/forms/confirmDiscard';
+import { postKey } from '../../services/posts';
 import { onAppState } from '../../utils/appState';
-import { isBlank } from './DraftSession';
+import { isBlank, type DraftSession } from './DraftSession';
+import { matchesPost } from './publish/content';
+import { askAboutUnpublishedChanges } from './publish/questions';
 import { useDraftSession, useEditing } from './sessionContext';
 
-/** Saves the last keystrokes on Back and on backgrounding, and asks before leaving only if that fails. */
+const isUnpublishedEdit = ({ draft, store, isPublishing, hasEnded }: DraftSession): boolean =>
+  !!draft.version && store.getState().saving !== 'untouched' && !isPublishing && !hasEnded;
+
+/** Saves the last keystrokes and photos on Back and on backgrounding. It asks only about an edit, or if that fails. */
 export function useSaveOnLeaving(): void {
   const { t } = useWords();
   const session = useDraftSession();
   const navigation = useNavigation();
+  const client = useQueryClient();
   const failed = useEditing((state) => state.saving === 'failed');
 
   useEffect(
@@ -24,7 +34,9 @@ export function useSaveOnLeaving(): void {
     [session],
   );
 
-  useUnloadGuard(() => failed);
+  useEffect(() => session.open(), [session]);
+
+  useUnloadGuard(() => failed || session.hasPendingWork);
 
   useEffect(() => navigation.addListener('focus', () => void session.catchUp()), [navigation, session]);
 
@@ -36,21 +48,37 @@ export function useSaveOnLeaving(): void {
   });
   useEffect(() => () => tidyUp(), []);
 
-  useEffect(() => {
-    let released = false;
-    async function mayLeave(): Promise<boolean> {
-      await session.collect().catch(() => undefined);
-      if (!session.isSafe) await session.change({});
-      return session.isSafe || confirmDiscard(t('editor.notSaved'));
+  const mayLeave = useEffectEvent(async (): Promise<boolean> => {
+    await session.collect().catch(() => undefined);
+    if (!session.isSafe) await session.change({});
+    if (!session.isSafe) return confirmDiscard(t('editor.notSaved'));
+    if (!isUnpublishedEdit(session)) return true;
+    const { draft } = session;
+    const post = client.getQueryState<Post>(postKey(draft.groupId, draft.postId));
+    const isUnchanged = post?.data && !post.error && matchesPost(draft, post.data);
+    const answer = isUnchanged ? 'discard' : await askAboutUnpublishedChanges();
+    if (answer === 'discard') {
+      session.end();
+      await discardDraft(draft);
     }
+    return !!answer;
+  });
+
+  useEffect(() => {
+    let stage: 'open' | 'asking' | 'released' = 'open';
     return navigation.addListener('beforeRemove', async (event) => {
       // A browser's page answers at once. A phone's takes a moment, and the screen waits for it.
       session.send({ type: 'blur' });
       session.send({ type: 'report' });
-      if (released || session.isSafe) return;
+      if (stage === 'released' || (session.isSafe && !isUnpublishedEdit(session))) {
+        if (session.isPublishing) showToast(t('editor.background.pending'));
+        return;
+      }
       event.preventDefault();
-      released = await mayLeave();
-      if (released) navigation.dispatch(event.data.action);
+      if (stage === 'asking') return;
+      stage = 'asking';
+      stage = (await mayLeave().finally(() => (stage = 'open'))) ? 'released' : 'open';
+      if (stage === 'released' && session.isOpen) navigation.dispatch(event.data.action);
     });
   }, [navigation, session, t]);
 }

@@ -5,6 +5,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { useWords } from '../../../contexts/words';
 import type * as Core from '../../../features/editor/core';
 import type { EditorPageProps } from '../../editor';
+import { BrowserPhoto } from '../BrowserPhoto';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 let loadedCore: typeof Core | undefined;
@@ -31,7 +32,11 @@ export function BrowserEditorPage({ onReady, onEvent, children }: EditorPageProp
   useEffect(() => {
     if (core === 'loading') loadCore().then(setCore, () => setCore('failed'));
     if (typeof core === 'string' || !root.current) return;
-    const { send, close } = core.mountEditor(root.current, (event) => pass(event));
+    const { send, close } = core.mountEditor(
+      root.current,
+      (event) => pass(event),
+      (pictures) => pass({ type: 'photosPasted', files: pictures.map((blob) => new BrowserPhoto(blob)) }),
+    );
     announce(send);
     return close;
   }, [core]);

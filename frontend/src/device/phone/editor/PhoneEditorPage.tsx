@@ -1,13 +1,27 @@
 import { BridgeExtension, CoreBridge, RichText, useEditorBridge } from '@10play/tentap-editor';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { showFault } from '../../../components/feedback';
 import { themedStyles } from '../../../contexts/palette';
 import type { EditorPageProps, SendCommand } from '../../editor';
+import { PhonePhoto } from '../PhonePhoto';
 import type { BridgeMessage } from './messages';
 import { editorPage } from './page.generated';
 
 interface Commands {
   sendPostCommand: SendCommand;
+}
+
+function receivePicture(base64: string, onEvent: EditorPageProps['onEvent']): void {
+  const file = new File(Paths.cache, `${randomUUID()}.photo`);
+  try {
+    file.write(base64, { encoding: 'base64' });
+  } catch (error) {
+    return showFault(error);
+  }
+  onEvent({ type: 'photosPasted', files: [new PhonePhoto(file)] });
 }
 
 const postBridge = ({
@@ -22,7 +36,8 @@ const postBridge = ({
     onEditorMessage(message, editor) {
       if (message.type === 'editor-ready') onReady((editor as typeof editor & Commands).sendPostCommand);
       if (message.type === 'post-event') onEvent(message.payload);
-      return message.type === 'post-event';
+      if (message.type === 'post-picture') receivePicture(message.payload, onEvent);
+      return message.type.startsWith('post-');
     },
   });
 

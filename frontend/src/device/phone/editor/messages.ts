@@ -4,4 +4,6 @@ import type { EditorCommand, EditorEvent } from '../../editor';
 export type BridgeMessage =
   | { type: 'editor-ready' }
   | { type: 'post-command'; payload: EditorCommand }
-  | { type: 'post-event'; payload: EditorEvent };
+  | { type: 'post-event'; payload: EditorEvent }
+  /** A pasted picture, in base64. */
+  | { type: 'post-picture'; payload: string };

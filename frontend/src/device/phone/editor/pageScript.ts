@@ -6,7 +6,18 @@ declare const ReactNativeWebView: { postMessage(message: string): void };
 
 const post = (message: BridgeMessage): void => ReactNativeWebView.postMessage(JSON.stringify(message));
 
-const editor = mountEditor(document.body, (payload) => post({ type: 'post-event', payload }));
+/** One at a time, since each crosses the bridge as text. */
+function postPictures([picture, ...rest]: Blob[]): void {
+  if (!picture) return;
+  const reader = new FileReader();
+  reader.onload = () =>
+    post({ type: 'post-picture', payload: String(reader.result).replace(/^[^,]*,?/, '') });
+  reader.onerror = () => post({ type: 'post-event', payload: { type: 'fileRefused' } });
+  reader.onloadend = () => postPictures(rest);
+  reader.readAsDataURL(picture);
+}
+
+const editor = mountEditor(document.body, (payload) => post({ type: 'post-event', payload }), postPictures);
 
 let lastMessage: string | undefined;
 

@@ -5,6 +5,7 @@ import { act, caretOf, setLink } from './formats';
 import { PageHead } from './PageHead';
 import { addFont } from './pageFonts';
 import { dressPage } from './pageStyles';
+import { isPicture, listenForFiles } from './pastedFiles';
 import { PhotoBoard } from './PhotoBoard';
 import { PhotoDesk } from './PhotoDesk';
 import { photoNode } from './photoNode';
@@ -30,6 +31,7 @@ export class EditorPage {
     root: HTMLElement,
     { writing, themeRadius }: Opening,
     private readonly emit: (event: EditorEvent) => void,
+    private readonly onPictures: (pictures: Blob[]) => void,
   ) {
     this.facts = { themeRadius, shapes: new Map() };
     this.reporter = new Reporter(emit, {
@@ -51,7 +53,7 @@ export class EditorPage {
       },
       onRemove: (mediaId) => this.desk.run({ type: 'removePhoto', mediaId }),
       onAddText: (mediaId) => this.desk.writeAbove(mediaId),
-      onRetry: (mediaId) => emit({ type: 'retryWanted', mediaId }),
+      onRetry: () => emit({ type: 'retryWanted' }),
       onNear: (mediaId) => emit({ type: 'pictureWanted', mediaId }),
     });
     const text = element('div', 'text');
@@ -87,6 +89,7 @@ export class EditorPage {
       this.desk.follow(transaction.docChanged);
       reporter.tellIfNew({ type: 'caret', caret: caretOf(editor) });
     });
+    listenForFiles(this.dom, editor.view, (files) => this.takeFiles(files), signal);
     window.addEventListener('pagehide', reporter.flush, { signal });
     document.addEventListener('visibilitychange', reporter.flush, { signal });
     document.addEventListener(
@@ -100,6 +103,12 @@ export class EditorPage {
     });
     resizes.observe(this.dom);
     signal.addEventListener('abort', () => resizes.disconnect());
+  }
+
+  private takeFiles(files: Blob[]): void {
+    const pictures = files.filter(isPicture);
+    if (pictures.length < files.length) this.emit({ type: 'fileRefused' });
+    if (pictures.length) this.onPictures(pictures);
   }
 
   private leavePhoto(): void {

@@ -31,6 +31,7 @@ export class PageHead {
     const chips = element('div', 'chips', this.chips.date, this.chips.entry);
     this.dom = element('div', '', this.frame, this.fault, chips);
     this.field.rows = 1;
+    this.field.dir = 'auto';
     this.field.enterKeyHint = 'next';
     this.field.addEventListener('focus', onFocus);
     this.field.addEventListener('input', () => {

@@ -15,7 +15,7 @@ import { PhotoView, type Means } from './PhotoView';
 interface Listener {
   onChoose(mediaId: string, means: Means): void;
   onAddText(mediaId: string): void;
-  onRetry(mediaId: string): void;
+  onRetry(): void;
   onRemove(mediaId: string): void;
   /** A photo that has no picture yet has come near the screen. */
   onNear(mediaId: string): void;
@@ -54,7 +54,7 @@ export class PhotoBoard {
     const view: PhotoView = new PhotoView(attrs, {
       onChoose: (means) => this.listener.onChoose(mediaId, means),
       onAddText: () => this.listener.onAddText(mediaId),
-      onRetry: () => this.listener.onRetry(mediaId),
+      onRetry: this.listener.onRetry,
       onRemove: () => this.listener.onRemove(mediaId),
       onDestroy: () => {
         this.nearness.unobserve(view.dom);

@@ -63,6 +63,7 @@ export class PhotoView implements NodeView {
       this.caption,
     );
     this.dom.dataset.mediaId = attrs.mediaId;
+    this.caption.dir = 'auto';
     this.meter.role = 'progressbar';
     this.cause.role = 'alert';
     this.image.alt = '';

@@ -10,8 +10,15 @@ export interface MountedEditor {
   close(): void;
 }
 
-/** The whole editor, on nothing but the DOM. It stays blank until it is sent `open`. */
-export function mountEditor(root: HTMLElement, emit: (event: EditorEvent) => void): MountedEditor {
+/**
+ * The whole editor, on nothing but the DOM. It stays blank until it is sent `open`. Pasted and dropped pictures
+ * are no JSON, so each host carries them to the app in its own way.
+ */
+export function mountEditor(
+  root: HTMLElement,
+  emit: (event: EditorEvent) => void,
+  onPictures: (pictures: Blob[]) => void,
+): MountedEditor {
   let page: EditorPage | undefined;
   function close(): void {
     page?.close();
@@ -22,7 +29,7 @@ export function mountEditor(root: HTMLElement, emit: (event: EditorEvent) => voi
     send(command) {
       if (command.type !== 'open') return page?.run(command);
       close();
-      page = new EditorPage(root, command, emit);
+      page = new EditorPage(root, command, emit, onPictures);
     },
   };
 }

@@ -65,10 +65,13 @@ const textRules = {
     'content: var(--hint); float: left; height: 0; color: var(--muted); pointer-events: none;',
   ':is(h1, h2)': font(700, postType.heading, 'title'),
   ':is(h3, h4, h5, h6)': font(700, postType.subheading, 'title'),
-  ':is(ul, ol)': `padding-left: ${postSpacing.listIndent}px;`,
+  ':is(ul, ol)': 'padding: 0;',
   ul: 'list-style: disc;',
-
-  blockquote: `padding-left: ${postSpacing.quoteIndent}px; border-left: ${postSpacing.quoteBar}px solid var(--accent);`,
+  li: `margin-inline-start: ${postSpacing.listIndent}px;`,
+  // A marker or a quote's bar stands on the side where its words start.
+  ':is(li, blockquote)': 'direction: ltr;',
+  ':is(li, blockquote):has(> :first-child:dir(rtl))': 'direction: rtl;',
+  blockquote: `padding-inline-start: ${postSpacing.quoteIndent}px; border-inline-start: ${postSpacing.quoteBar}px solid var(--accent);`,
   hr: `height: 1px; margin: 0 0 ${postSpacing.block}px; padding: ${postSpacing.divider}px 0; border: 0;
     background: var(--hairline) content-box;`,
   'hr.ProseMirror-selectednode': 'background-color: var(--accent);',

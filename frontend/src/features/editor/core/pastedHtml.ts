@@ -9,15 +9,47 @@ function isMarkerInk(background: string): boolean {
   return a > 0.2 && s > 50 && l > 40 && l <= 90;
 }
 
-/** Word writes a list as paragraphs that each start with a drawn bullet or number. */
+/** Word writes a list as paragraphs that each name their level and start with a drawn bullet or number. */
 function rebuildWordLists(page: Document): void {
+  let open: { level: number; list: Element }[] = [];
   for (const paragraph of page.querySelectorAll('p[style*="mso-list"]')) {
     const bullet = paragraph.querySelector('span[style*="mso-list"]');
     if (!bullet) continue;
-    const kind = /^\s*\w+[.)]/.test(bullet.textContent) ? 'ol' : 'ul';
+    const marker = bullet.textContent.trim();
+    const kind = /^\d|[.)]$/.test(marker) ? 'ol' : 'ul';
+    const level = Number(/\blevel(\d)/.exec(paragraph.getAttribute('style') ?? '')?.[1] ?? 1);
     bullet.remove();
-    if (paragraph.previousElementSibling?.localName !== kind) paragraph.before(page.createElement(kind));
-    paragraph.previousElementSibling?.appendChild(page.createElement('li')).append(paragraph);
+    if (paragraph.previousElementSibling !== open[0]?.list) open = [];
+    open = open.filter(
+      (each) => each.level < level || (each.level === level && each.list.localName === kind),
+    );
+    const innermost = open.at(-1);
+    if (innermost?.level !== level) {
+      const list = page.createElement(kind);
+      list.setAttribute('start', /(\d+)\W?$/.exec(marker)?.[1] ?? '1');
+      if (innermost) innermost.list.lastElementChild?.append(list);
+      else paragraph.before(list);
+      open.push({ level, list });
+    }
+    open.at(-1)?.list.appendChild(page.createElement('li')).append(paragraph);
+  }
+}
+
+/** Posts have no tables, so a row becomes a line. The cells of one that only lays out a mail become blocks. */
+function flattenTables(page: Document): void {
+  for (const row of page.querySelectorAll('tr')) {
+    const cells = [...row.cells];
+    if (cells.length < 2 || row.querySelector('table, ul, ol, blockquote, h1, h2, h3, h4, h5, h6')) continue;
+    for (const block of row.querySelectorAll('p, div, br')) block.replaceWith(...block.childNodes, ' ');
+    const line = page.createElement('p');
+    const filled = cells.slice(0, cells.findLastIndex((cell) => cell.textContent.trim()) + 1);
+    filled.forEach((cell, index) => line.append(index ? ' | ' : '', ...cell.childNodes));
+    row.replaceWith(line);
+  }
+  for (const part of page.querySelectorAll('table, caption, thead, tbody, tfoot, tr, td, th')) {
+    const block = page.createElement('div');
+    while (part.firstChild) block.append(part.firstChild);
+    part.replaceWith(block);
   }
 }
 
@@ -25,7 +57,7 @@ function rebuildWordLists(page: Document): void {
 export function translatePastedHtml(html: string): string {
   const page = new DOMParser().parseFromString(html, 'text/html');
   rebuildWordLists(page);
-  for (const cell of page.querySelectorAll('td, th')) cell.append(' ');
+  flattenTables(page);
   for (const span of page.querySelectorAll<HTMLElement>('span[style*="background"]')) {
     if (!isMarkerInk(span.style.backgroundColor)) continue;
     const mark = page.createElement('mark');

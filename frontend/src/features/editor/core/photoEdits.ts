@@ -44,8 +44,14 @@ export function editPhotos(tr: Transaction, command: PhotoCommand, startingStyle
   if (command.type === 'addPhotos') {
     return add(
       tr,
-      command.photos.map((photo) => ('size' in photo ? photo : { ...photo, ...startingStyle })),
+      command.photos.map((photo) => ({ ...photo, ...startingStyle })),
     );
+  }
+  if (command.type === 'restorePhotos') {
+    return command.photos.forEach(({ attrs, index }) => {
+      const position = tr.doc.resolve(0).posAtIndex(Math.min(index, tr.doc.childCount));
+      tr.insert(position, tr.doc.type.schema.node('photo', attrs));
+    });
   }
   if (command.type === 'applyLook') {
     const { cornerRadius } = photoLooks[command.look];

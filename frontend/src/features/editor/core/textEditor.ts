@@ -6,6 +6,9 @@ import StarterKit from '@tiptap/starter-kit';
 
 const postDocument = Node.create({ name: 'doc', topNode: true, content: '(block | photo)+' });
 
+/** Tiptap's `textDirection` would write the direction into the body. */
+const ownDirection = { HTMLAttributes: { dir: 'auto' } };
+
 /** Tiptap with exactly the nodes and marks that a post can have, and the caret at the end. */
 export function createTextEditor(element: HTMLElement, body: PostBody, ours: AnyExtension[]): Editor {
   const editor = new Editor({
@@ -16,10 +19,15 @@ export function createTextEditor(element: HTMLElement, body: PostBody, ours: Any
       scrollMargin: 32,
       scrollThreshold: 16,
     },
+    // Tiptap's rules for marks take any two asterisks, underscores or equals signs for Markdown.
+    enableInputRules: ['heading', 'bulletList', 'orderedList', 'blockquote', 'horizontalRule', 'textRules'],
+    enablePasteRules: ['link'],
     extensions: [
       postDocument,
       StarterKit.configure({
         document: false,
+        paragraph: ownDirection,
+        heading: ownDirection,
         code: false,
         codeBlock: false,
         link: { openOnClick: false, defaultProtocol: 'https' },

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useSession } from '../../../contexts/session';
 import { useWords } from '../../../contexts/words';
+import { useDiscardEdits } from '../../../features/drafts/useDiscardDraft';
 import { useGroup } from '../../../services/groups';
 import { useDeletePost } from '../../../services/posts';
 
@@ -20,6 +21,7 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void })
   const isAuthor = useSession().userId === post.author?.userId;
   const isOwner = useGroup(groupId).data?.role === 'owner';
   const deletion = useDeletePost(groupId);
+  const discardEdits = useDiscardEdits(groupId);
   const [open, setOpen] = useState(false);
   if (!isAuthor && !isOwner) return null;
 
@@ -33,6 +35,7 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void })
     if (!sure) return;
     try {
       await deletion.mutateAsync(postId);
+      await discardEdits(postId);
       showToast(t('blog.post.deleted'));
       if (navigation.isFocused()) onDeleted();
     } catch (error) {

@@ -3,8 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import type { PhotoDrawing } from '../../../features/post/ArticlePhotos';
 import { PostArticle } from '../../../features/post/PostArticle';
+import { useEntry } from '../../../services/calendar';
 import { useGroup } from '../../../services/groups';
 import { useMarkPostRead } from '../../../services/posts';
+import { isMissing } from '../../../utils/faults';
 import { useOnline } from '../../../utils/online';
 import { namedEntry } from '../../../utils/routes';
 import { PhotoButton } from '../PhotoButton';
@@ -37,7 +39,8 @@ export const PostReader = memo(function PostReader({ post, onOpenPhoto }: Props)
   }, [post.photos, onOpenPhoto]);
 
   const { linkedEntryType: kind, linkedEntryId: entryId, linkedOccurrenceStart: occurrenceStart } = post;
-  const entry = namedEntry({ kind, entryId, occurrenceStart });
+  const linked = namedEntry({ kind, entryId, occurrenceStart });
+  const entry = isMissing(useEntry(linked).error) ? undefined : linked;
   return (
     <PostArticle
       {...drawing}

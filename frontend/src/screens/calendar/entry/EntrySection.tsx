@@ -8,17 +8,17 @@ import { space } from '../../../theme/scales';
 
 interface Props {
   caption: string;
-  query: Pick<UseQueryResult, 'data' | 'error'> & { refetch(): unknown };
+  query?: Pick<UseQueryResult, 'data' | 'error'> & { refetch(): unknown };
   children: ReactNode;
 }
 
-/** A part of an entry's page that has data of its own to wait for. */
+/** A part of an entry's page that may have data of its own to wait for. */
 export function EntrySection({ caption, query, children }: Props): ReactNode {
   const { t } = useWords();
   return (
     <View style={styles.section}>
       <Caption>{caption}</Caption>
-      {query.data === undefined ? (
+      {query && query.data === undefined ? (
         <NotHereYet
           error={query.error}
           offline={t('general.offlineEmpty')}

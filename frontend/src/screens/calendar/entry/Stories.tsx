@@ -1,29 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useWords } from '../../../contexts/words';
+import { DraftRow } from '../../../features/drafts/DraftRow';
+import { useDrafts } from '../../../features/drafts/useDrafts';
 import { PostCard } from '../../../features/post/PostCard';
 import { usePostsOfEntry } from '../../../services/posts';
 import type { EntryParams } from '../../../utils/routes';
 import { EntrySection } from './EntrySection';
 
-export function Stories(entry: EntryParams): ReactNode {
+export function Stories({ repeats, ...entry }: EntryParams & { repeats?: boolean }): ReactNode {
   const { t } = useWords();
   const posts = usePostsOfEntry(entry);
+  // An entry that does not repeat is the same one after it has moved.
+  const drafts = (useDrafts(undefined, useIsFocused()).data ?? []).filter(
+    ({ link }) =>
+      link?.entryId === entry.entryId &&
+      (!repeats || Date.parse(link.occurrenceStart ?? '') === Date.parse(entry.occurrenceStart)),
+  );
   return (
-    <EntrySection caption={t('calendar.entry.stories')} query={posts}>
-      {posts.data?.length === 0 && <Text tone="muted">{t('calendar.entry.noStories')}</Text>}
-      {posts.data?.map((post) => (
-        <PostCard key={post.id} post={post} />
-      ))}
-      {posts.hasNextPage && (
-        <Button
-          look="quiet"
-          label={t('calendar.entry.moreStories')}
-          busy={posts.isFetchingNextPage}
-          onPress={() => void posts.fetchNextPage()}
-        />
+    <>
+      {drafts.length > 0 && (
+        <EntrySection caption={t('editor.drafts.heading')}>
+          {drafts.map((draft) => (
+            <DraftRow key={draft.id} draft={draft} />
+          ))}
+        </EntrySection>
       )}
-    </EntrySection>
+      <EntrySection caption={t('calendar.entry.stories')} query={posts}>
+        {posts.data?.length === 0 && <Text tone="muted">{t('calendar.entry.noStories')}</Text>}
+        {posts.data?.map((post) => (
+          <PostCard key={post.id} post={post} />
+        ))}
+        {posts.hasNextPage && (
+          <Button
+            look="quiet"
+            label={t('calendar.entry.moreStories')}
+            busy={posts.isFetchingNextPage}
+            onPress={() => void posts.fetchNextPage()}
+          />
+        )}
+      </EntrySection>
+    </>
   );
 }

@@ -1,27 +1,66 @@
 import { bodyLimits, photosOf } from '@porchlight/common/contracts/postBody';
 import { limits } from '@porchlight/common/limits';
-import { showFault } from '../../../components/feedback';
+import { randomUUID } from 'expo-crypto';
+import { showFault, showToast } from '../../../components/feedback';
+import { useDevice } from '../../../contexts/device';
+import { useWords } from '../../../contexts/words';
+import type { PhotoFile } from '../../../device/photos';
+import { firstPhotos } from '../../../features/photos/pickPhotos';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
 import { Fault } from '../../../utils/faults';
-import { useDraftSession } from '../sessionContext';
+import { useDraftSession, usePageEvents } from '../sessionContext';
 
+/** Adds the photos that are pasted or dropped, and gives the way to pick more. */
 export function useAddPhotos(): () => void {
+  const { t } = useWords();
+  const { photos, webPage } = useDevice();
   const session = useDraftSession();
   const draftPhotos = useDraftPhotos(session.draft.groupId);
 
-  async function addPhotos(): Promise<void> {
-    // A phone may end the app while its picker is open, so the draft is saved first.
-    session.send({ type: 'report' });
+  function requireRoom(): number {
     const room = bodyLimits.photos - photosOf(session.draft.body).length;
     if (room <= 0) throw new Fault('postTooManyPhotos', 400, { limit: bodyLimits.photos });
-    const photos = await draftPhotos.pick(Math.min(room, limits.photosPerPick));
-    if (!photos[0]) return;
-    const unsent = Object.fromEntries(photos.map(({ mediaId }) => [mediaId, 'unsent' as const]));
-    void session.change({ copies: { ...session.draft.copies, ...unsent } });
-    session.send({ type: 'addPhotos', photos });
-    session.send({ type: 'revealPhoto', mediaId: photos[0].mediaId, coveredHeight: 0 });
-    session.send({ type: 'report' });
+    return Math.min(room, limits.photosPerPick);
   }
 
-  return () => void addPhotos().catch(showFault);
+  async function keep({ mediaId, file }: { mediaId: string; file: PhotoFile }): Promise<boolean> {
+    try {
+      const shape = await draftPhotos.add(mediaId, file);
+      if (shape) session.send({ type: 'setShape', shape: { mediaId, ...shape } });
+      return true;
+    } catch {
+      session.send({ type: 'removePhoto', mediaId });
+      // The post must not go out without a photo that the writer meant it to have.
+      void session.change({ publishing: undefined });
+      return false;
+    }
+  }
+
+  /** Each photo takes its place at once, and gets its shape and its picture when its copy is made. */
+  async function add(files: PhotoFile[]): Promise<void> {
+    const added = firstPhotos(files, requireRoom()).map((file) => ({ mediaId: randomUUID(), file }));
+    if (!added[0]) return;
+    const keeping = Promise.all(added.map(keep));
+    const unsent = Object.fromEntries(added.map(({ mediaId }) => [mediaId, 'unsent' as const]));
+    void session.change({ copies: { ...session.draft.copies, ...unsent } });
+    session.send({ type: 'addPhotos', photos: added.map(({ mediaId }) => ({ mediaId })) });
+    session.send({ type: 'revealPhoto', mediaId: added[0].mediaId, coveredHeight: 0 });
+    session.send({ type: 'report' });
+    const count = (await keeping).filter((isKept) => !isKept).length;
+    if (count) showToast(t('photos.notKept', { count }));
+  }
+
+  async function pick(): Promise<void> {
+    // A phone may end the app while its picker is open, so the draft is saved first.
+    session.send({ type: 'report' });
+    const picking = photos.pick(requireRoom());
+    // A phone's picker closes before it hands the files over. A browser's may never say that it was cancelled.
+    await session.waitFor(webPage ? add(await picking) : picking.then(add));
+  }
+
+  usePageEvents((event) => {
+    if (event.type === 'photosPasted') session.waitFor(add(event.files)).catch(showFault);
+  });
+
+  return () => void pick().catch(showFault);
 }

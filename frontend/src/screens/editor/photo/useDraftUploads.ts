@@ -8,13 +8,12 @@ import { cancelUpload, isHopeless, isUnfinished, useUploads, type Upload } from 
 import { describeFault } from '../../../utils/faults';
 import { useOnline } from '../../../utils/online';
 import type { DraftSession } from '../DraftSession';
+import { unqueuedPhotos } from '../publish/publishDraft';
 import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from '../sessionContext';
 
 export interface DraftUploads {
   pending: number;
   firstFailedId?: string;
-  /** For photos that the server has swept since they were sent. */
-  sendAgain(mediaIds: string[]): void;
 }
 
 /** Records finished uploads in the draft, with the shape that the server measured. */
@@ -36,6 +35,7 @@ export function useDraftUploads(): DraftUploads {
   const session = useDraftSession();
   const { send } = useDraftPhotos(session.draft.groupId);
   const page = useEditing((state) => state.page);
+  const unloadedIds = useEditing((state) => state.unloadedIds);
   const mediaIds = useEditing(useShallow(({ draft }) => photosOf(draft.body).map(({ mediaId }) => mediaId)));
   const unfinished = useUploads(
     useShallow((uploads) => mediaIds.flatMap((mediaId) => uploads[mediaId] ?? []).filter(isUnfinished)),
@@ -46,7 +46,7 @@ export function useDraftUploads(): DraftUploads {
     const { copies } = session.draft;
     const unsent = Object.keys(copies).filter((mediaId) => copies[mediaId] === 'unsent');
     cancelUpload(...unsent.filter((mediaId) => !mediaIds.includes(mediaId)));
-    send(unsent.filter((mediaId) => mediaIds.includes(mediaId) && !useUploads.getState()[mediaId]));
+    send(unqueuedPhotos(session.draft));
   }, [session, send, mediaIds]);
 
   useEffect(() => {
@@ -59,12 +59,19 @@ export function useDraftUploads(): DraftUploads {
     state === 'failed'
       ? { text: describeFault(fault), canRetry: !isHopeless(fault) }
       : { text: t(online ? 'editor.photo.uploading' : 'editor.photo.waiting'), progress };
+  const notLoaded: UploadNote = { text: t('editor.photo.notLoaded'), canRetry: true };
   useStandingCommand({
     type: 'noteUploads',
-    notes: Object.fromEntries(unfinished.map((upload) => [upload.mediaId, noteOf(upload)])),
+    notes: {
+      ...Object.fromEntries(unloadedIds.map((mediaId) => [mediaId, notLoaded])),
+      ...Object.fromEntries(unfinished.map((upload) => [upload.mediaId, noteOf(upload)])),
+    },
   });
-  usePageEvents((event) => event.type === 'retryWanted' && send([event.mediaId]));
 
   const failed = unfinished.filter(({ state }) => state === 'failed');
-  return { pending: unfinished.length - failed.length, firstFailedId: failed[0]?.mediaId, sendAgain: send };
+  usePageEvents(({ type }) => {
+    if (type === 'retryWanted')
+      send(failed.filter(({ fault }) => !isHopeless(fault)).map(({ mediaId }) => mediaId));
+  });
+  return { pending: unfinished.length - failed.length, firstFailedId: failed[0]?.mediaId };
 }

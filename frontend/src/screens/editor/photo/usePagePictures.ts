@@ -5,20 +5,31 @@ import { useUploads } from '../../../services/uploads';
 import { stopAll } from '../../../utils/listeners';
 import { useDraftSession } from '../sessionContext';
 
-/** Gives the page each picture that it asks for. One that cannot be had yet follows its upload or the network. */
+/** Gives the page each picture that it asks for. One that cannot be had yet follows its upload, the network or Retry. */
 export function usePagePictures(): void {
   const session = useDraftSession();
   const draftPhotos = useDraftPhotos(session.draft.groupId);
   useEffect(() => {
     const owed = new Set<string>();
+    function markUnloaded(mediaId: string, isUnloaded: boolean): void {
+      const { unloadedIds } = session.store.getState();
+      if (unloadedIds.includes(mediaId) === isUnloaded) return;
+      const others = unloadedIds.filter((id) => id !== mediaId);
+      session.store.setState({ unloadedIds: isUnloaded ? [...others, mediaId] : others });
+    }
     async function supply(mediaId: string): Promise<void> {
       owed.add(mediaId);
-      const address = await draftPhotos.addressOf(mediaId);
+      markUnloaded(mediaId, false);
+      const address = await draftPhotos
+        .addressOf(mediaId)
+        .catch(() => markUnloaded(mediaId, onlineManager.isOnline()));
       if (address && owed.delete(mediaId)) session.send({ type: 'showPicture', mediaId, address });
     }
+    const supplyOwed = (): void => owed.forEach((mediaId) => void supply(mediaId));
     const stops = [
+      session.listen(({ type }) => type === 'retryWanted' && supplyOwed()),
       session.listen((event) => event.type === 'pictureWanted' && void supply(event.mediaId)),
-      onlineManager.subscribe((online) => online && owed.forEach((mediaId) => void supply(mediaId))),
+      onlineManager.subscribe((online) => online && supplyOwed()),
       useUploads.subscribe((uploads, before) => {
         for (const mediaId of owed)
           if (uploads[mediaId]?.picture !== before[mediaId]?.picture) void supply(mediaId);

@@ -1,7 +1,8 @@
 import { bodyLimits } from '@porchlight/common/contracts/postBody';
-import { postContent, type PostContent } from '@porchlight/common/contracts/posts';
+import { postContent, type Post, type PostContent } from '@porchlight/common/contracts/posts';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import type { Draft } from '../../../services/drafts';
+import isEqual from 'fast-deep-equal';
+import { draftOfPost, type Draft } from '../../../services/drafts';
 import { Fault } from '../../../utils/faults';
 
 /** A draft as the server would store it, so that the two can be compared. Throws what the server would refuse. */
@@ -26,6 +27,16 @@ export function contentOf({ title, body, date, themeId, link }: Draft): PostCont
   const fields = Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message]));
   throw new Fault('invalid', 400, { fields });
 }
+
+/** Without empty attributes, which the page spells out and a post need not. */
+const writingOf = ({ title, body, date, themeId, look, link }: Draft): unknown =>
+  JSON.parse(
+    JSON.stringify({ title, body, date, themeId, look, link }, (_, value: unknown) => value || undefined),
+  );
+
+/** An edit that changes nothing, or whose changes were all taken back. */
+export const matchesPost = (draft: Draft, post: Post): boolean =>
+  isEqual(writingOf(draft), writingOf(draftOfPost(post)));
 
 export const digestOf = (content: PostContent): Promise<string> =>
   digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(content));

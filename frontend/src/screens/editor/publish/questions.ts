@@ -27,6 +27,19 @@ export function askAboutDeletedPost(): Promise<'asNew' | undefined> {
   });
 }
 
+export function askAboutUnpublishedChanges(): Promise<'keep' | 'discard' | undefined> {
+  const { t } = translator;
+  return ask({
+    title: t('editor.closing.title'),
+    message: t('editor.drafts.discardEdit'),
+    choices: [
+      { answer: 'keep', label: t('editor.closing.keep'), look: 'filled' },
+      { answer: 'discard', label: t('general.discard.leave'), look: 'danger' },
+    ],
+    cancelLabel: t('general.discard.stay'),
+  });
+}
+
 export function askAboutComments(photos: PostPhoto[]): Promise<'drop' | 'restore' | undefined> {
   const { t } = translator;
   return ask({

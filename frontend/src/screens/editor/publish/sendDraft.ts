@@ -9,6 +9,7 @@ import { deviceZone } from '../../../utils/dates';
 import { Fault, isMissing, statusOf } from '../../../utils/faults';
 import type { DraftSession } from '../DraftSession';
 import { contentOf, digestOf } from './content';
+import { formerPlaces } from './formerPlaces';
 import { askAboutComments, askAboutDeletedPost, askAboutOtherVersion } from './questions';
 
 /** `stored` means that the server's copy now says what the draft that was sent says. */
@@ -38,6 +39,11 @@ function createOrFetch(draft: Draft): Promise<Post | undefined> {
   });
 }
 
+/** A question about a post would make no sense on another screen, so it waits for the editor. */
+function requireEditor({ isOpen }: DraftSession): void {
+  if (!isOpen) throw new Fault('postNeedsChoice');
+}
+
 async function startNewPost(session: DraftSession): Promise<Outcome> {
   await session.change({ postId: randomUUID(), version: undefined, sentDigest: undefined });
   return { result: 'again' };
@@ -47,12 +53,14 @@ async function mayDropPhotos(session: DraftSession, draft: Draft, post: Post): P
   const kept = new Set(photosOf(draft.body).map(({ mediaId }) => mediaId));
   const commented = post.photos.filter(({ mediaId, commentCount }) => commentCount > 0 && !kept.has(mediaId));
   if (!commented.length) return true;
+  requireEditor(session);
   const answer = await askAboutComments(commented);
   if (answer === 'restore') {
-    const photos = photosOf(draftOfPost(post).body).filter((photo) =>
-      commented.some(({ mediaId }) => mediaId === photo.mediaId),
-    );
-    session.send({ type: 'addPhotos', photos });
+    const mediaIds = commented.map(({ mediaId }) => mediaId);
+    session.send({
+      type: 'restorePhotos',
+      photos: formerPlaces(draftOfPost(post).body, draft.body, mediaIds),
+    });
   }
   return answer === 'drop';
 }
@@ -60,7 +68,10 @@ async function mayDropPhotos(session: DraftSession, draft: Draft, post: Post): P
 /** Brings the server's post into line with this state of the draft, asking the writer wherever something would be lost. */
 export async function sendDraft(session: DraftSession, draft: Draft): Promise<Outcome> {
   const post = await createOrFetch(draft);
-  if (!post) return (await askAboutDeletedPost()) ? startNewPost(session) : { result: 'stopped' };
+  if (!post) {
+    requireEditor(session);
+    return (await askAboutDeletedPost()) ? startNewPost(session) : { result: 'stopped' };
+  }
 
   const mine = contentOf(draft);
   const theirs = contentOf(draftOfPost(post));
@@ -69,6 +80,7 @@ export async function sendDraft(session: DraftSession, draft: Draft): Promise<Ou
 
   const { version } = post;
   if (version !== (draft.version ?? FIRST_VERSION) && (await digestOf(theirs)) !== draft.sentDigest) {
+    requireEditor(session);
     const answer = await askAboutOtherVersion();
     if (!answer) return { result: 'stopped' };
     if (answer === 'asNew') return startNewPost(session);
