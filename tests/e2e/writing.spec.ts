@@ -106,7 +106,7 @@ test('typing, composing, pasting and the toolbar give the post that the preview 
   await expect(editor.text.locator('a')).toHaveText(['map']);
   await expect(editor.text.locator('mark')).toHaveText(['marked']);
   await expect(editor.text.locator('li')).toHaveText(['tea', 'cake']);
-  await expect(editor.text).toContainText('Mo stove');
+  await expect(editor.text).toContainText('Mo | stove');
   await expect(editor.text.locator('figure, img[src]')).toHaveCount(0);
 
   await page.keyboard.type('\n');
@@ -204,7 +204,11 @@ test('an edit leaves untouched words alone, and asks before it loses comments or
   const [ana, mo] = await Promise.all([server.signUp('Ana'), server.signUp('Mo')]);
   const { id: groupId } = await ana.gather('Lake crew', mo);
   const { id: mediaId } = await uploadPhoto(ana, groupId, 'post');
-  const body = bodyOf(paragraph(`We'll bring "snacks" \\ tea`), photoNode(mediaId, { cornerRadius: 8 }));
+  const body = bodyOf(
+    paragraph(`We'll bring "snacks" \\ tea`),
+    photoNode(mediaId, { cornerRadius: 8 }),
+    paragraph('And home.'),
+  );
   const post = await ana.call(postsApi.create, { body: { groupId, title: 'Picnic', body } });
   await mo.call(commentsApi.create, { body: { postPhotoId: post.photos[0]!.id, text: 'Lovely' } });
   const page = await open(ana, `groups/${groupId}/posts/${post.id}`);
@@ -225,6 +229,7 @@ test('an edit leaves untouched words alone, and asks before it loses comments or
   await startEditing();
   await editor.photos.click();
   await editor.button('Remove photo').click();
+  await editor.text.locator('p').last().click();
   await editor.title.fill('Mine');
   await ana.call(postsApi.update, { params: { id: post.id }, body: { version: 2, title: 'From my tablet' } });
   await editor.button('Save').click();
@@ -242,6 +247,7 @@ test('an edit leaves untouched words alone, and asks before it loses comments or
   await editor.button('Replace it with mine').click();
   expect(await editor.published(ana)).toMatchObject({
     title: 'Mine',
+    body: { content: [{ type: 'paragraph' }, { type: 'photo' }, { type: 'paragraph' }] },
     photos: [{ id: post.photos[0]!.id, commentCount: 1 }],
   });
 });

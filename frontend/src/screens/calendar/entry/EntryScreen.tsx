@@ -39,7 +39,12 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
               ) : (
                 <PersonalDetails entry={entry} />
               )}
-              <Stories repeats={entry.repeats} kind={params.kind} entryId={entry.id} occurrenceStart={entry.occurrenceStart} />
+              <Stories
+                repeats={entry.repeats}
+                kind={params.kind}
+                entryId={entry.id}
+                occurrenceStart={entry.occurrenceStart}
+              />
             </ScrollBody>
             <Footer>
               <Button glyph={SquarePen} label={t('calendar.write.action')} onPress={() => write(entry)} />
