@@ -5,6 +5,7 @@ import {
   foreignKey,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -27,7 +28,9 @@ export const notificationBatches = pgTable(
   {
     id: primaryId(),
     recipientId: uuid().notNull(),
-    groupId: uuid().notNull(),
+    groupId: uuid(),
+    /** In place of `groupId` for the news of a group's deletion, which outlives the membership and the group. */
+    deletedGroup: json().$type<{ id: string; name: string }>(),
     kind: text().$type<NotificationKind>().notNull(),
     /** What the batch is about. News on the same subject may join it. */
     subject: text().notNull(),

@@ -30,7 +30,7 @@ export interface News {
 
 /** Whether the selected membership's user takes this kind from this group. */
 export const wantsKind = (kind: NotificationKind | SQLWrapper): SQL<boolean> =>
-  sql`(not ${memberships.muted} and not exists (
+  sql`(${memberships.muted} is not true and not exists (
     select from ${kindsOff} where ${kindsOff.userId} = ${memberships.userId} and ${kindsOff.kind} = ${kind}))`;
 
 /** Jobs may run out of order, so news can turn out to link two bursts. */

@@ -19,7 +19,7 @@ const MOST_ATTEMPTS = 11;
 async function claimDue(
   { db, clock }: Context,
   afterGroupId?: string,
-): Promise<{ id: string; groupId: string }[]> {
+): Promise<{ id: string; groupId: string | null }[]> {
   const now = clock.now();
   const due = db
     .select({ id: batches.id })
@@ -59,9 +59,9 @@ const pushFacts = preparedRows('push_facts', (db) =>
         where ${sessions.userId} = ${users.id} and ${gt(sessions.expiresAt, sql.placeholder('now'))})`,
     })
     .from(batches)
-    .innerJoin(groups, eq(groups.id, batches.groupId))
+    .leftJoin(groups, eq(groups.id, batches.groupId))
     .innerJoin(users, eq(users.id, batches.recipientId))
-    .innerJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)))
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)))
     .crossJoinLateral(tally)
     .where(sql`${batches.id} = any(${sql.placeholder('ids')})`)
     .orderBy(batches.lastAt),
@@ -86,7 +86,7 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
           .set({ sent: true, pushedUpTo })
           .where(and(eq(batches.id, id), worthSending ? undefined : eq(batches.lastAt, pushedUpTo)));
       } catch (error) {
-        log.warn({ err: error }, 'A push failed');
+        log.warn({ pushErr: error }, 'A push failed');
       }
     }),
   );
@@ -104,7 +104,7 @@ export async function deliverDuePushes(context: Context): Promise<void> {
       );
     else if (!afterGroupId) return;
     afterGroupId = claimed
-      .map(({ groupId }) => groupId)
+      .flatMap(({ groupId }) => groupId ?? [])
       .sort()
       .at(-1);
   }

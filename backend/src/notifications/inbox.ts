@@ -22,7 +22,7 @@ const inboxPage = preparedRows('inbox_page', (db) =>
   db
     .select({ ...factColumns, read: batchIsRead })
     .from(batches)
-    .innerJoin(groups, eq(groups.id, batches.groupId))
+    .leftJoin(groups, eq(groups.id, batches.groupId))
     .crossJoinLateral(tally)
     .where(
       and(

@@ -188,4 +188,6 @@ export const kindRules: Record<NotificationKind, KindRules> = {
       actorProfileId: sql`joiner.first_profile_id`,
     },
   },
+  groupDeleted: { path: () => '' },
+  groupRestored: { path: ({ groupId }) => `groups/${groupId}` },
 };

@@ -68,7 +68,7 @@ export async function registerDevice(
   });
   if (!gateways.push) return;
   await inTime(gateways.push.register(token)).catch((error: unknown) => {
-    log.error({ err: error }, 'A device was not registered for pushes');
+    log.error({ pushErr: error }, 'A device was not registered for pushes');
     throw new Refusal(503, 'serverFault');
   });
 }

@@ -21,17 +21,17 @@ interface Facts extends Target {
 const actorProfileId = sql`case ${batchCount}
   when 1 then ${ofFirstItem('actorProfileId', sql`${batches.actorProfileId}`)} else ${batches.actorProfileId} end`;
 
-/** Select over batches joined to groups and to their tally, with the placeholder `now`. */
+/** Select over batches left-joined to groups and joined to their tally, with the placeholder `now`. */
 export const factColumns = {
   id: batches.id,
   kind: batches.kind,
   count: batchCount,
   lastAt: batches.lastAt,
-  groupId: batches.groupId,
+  groupId: sql<string>`coalesce(${batches.groupId}::text, ${batches.deletedGroup} ->> 'id')`,
   pollId: batches.pollId,
   postId: batches.postId,
   photoId: ofFirstItem('photoId', sql`null`),
-  groupName: groups.name,
+  groupName: sql<string>`coalesce(${groups.name}, ${batches.deletedGroup} ->> 'name')`,
   actorName: sql<
     string | null
   >`(select actor.nickname from ${profiles} actor where actor.id = (select ${actorProfileId}))`,

@@ -1,7 +1,15 @@
+import { deletedGroupsApi } from '@porchlight/common/contracts/deletedGroups';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { createGroup, deleteGroup, getGroup, updateGroup } from '../services/groups/groups';
+import {
+  deleteGroup,
+  eraseGroup,
+  getDeletionStatus,
+  listDeletedGroups,
+  restoreGroup,
+} from '../services/groups/deletion';
+import { createGroup, getGroup, updateGroup } from '../services/groups/groups';
 import { joinGroup, previewInvite, resetInvite } from '../services/groups/invites';
 import { listGroups } from '../services/groups/summaries';
 import { networkOf } from './networkOf';
@@ -20,4 +28,9 @@ export function groupRoutes(app: FastifyInstance, context: Context): void {
   serve(app, groupsApi.join, ({ viewer, body }, _, request) =>
     joinGroup(context, viewer, networkOf(request), body.inviteCode),
   );
+
+  serve(app, deletedGroupsApi.list, ({ viewer, query }) => listDeletedGroups(context, viewer, query.cursor));
+  serve(app, deletedGroupsApi.status, ({ viewer, params }) => getDeletionStatus(context, viewer, params.id));
+  serve(app, deletedGroupsApi.restore, ({ viewer, params }) => restoreGroup(context, viewer, params.id));
+  serve(app, deletedGroupsApi.erase, ({ viewer, params }) => eraseGroup(context, viewer, params.id));
 }

@@ -1,11 +1,12 @@
 import type { User } from '@porchlight/common/contracts/me';
-import { and, eq, inArray, notExists } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notExists } from 'drizzle-orm';
 import type { Context } from '../context';
 import { groups, profiles } from '../models/groups';
 import { media } from '../models/media';
 import { postPhotos, posts } from '../models/posts';
 import { users } from '../models/users';
 import { announce, announceChange } from './announce';
+import { abandonDeletedGroups } from './groups/deletion';
 import { dropMembership } from './groups/membership';
 import type { Outgoing } from './outgoing';
 import { found, Refusal } from './refusal';
@@ -25,7 +26,8 @@ export async function deleteAccount(
     // seen by all that follows, or else fails its foreign key.
     const [row] = await tx.select().from(users).where(eq(users.id, viewer.id)).for('update');
     const { id: userId, email } = found(row);
-    if (await tx.$count(groups, eq(groups.ownerId, userId))) throw new Refusal(409, 'ownsGroups');
+    if (await tx.$count(groups, and(eq(groups.ownerId, userId), isNull(groups.purgeAt))))
+      throw new Refusal(409, 'ownsGroups');
     const own = await tx
       .select()
       .from(profiles)
@@ -56,6 +58,7 @@ export async function deleteAccount(
     const inAPost = tx.select().from(postPhotos).where(eq(postPhotos.mediaId, media.id));
     await tx.delete(media).where(and(eq(media.uploaderId, userId), notExists(inAPost)));
 
+    await abandonDeletedGroups(tx, userId);
     if (email) await forgetSignInLinks(tx, email);
     await tx.delete(users).where(eq(users.id, userId));
     await announce(tx, { kind: 'signedOut', userId });

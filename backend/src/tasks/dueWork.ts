@@ -5,6 +5,7 @@ export { tellOfDeadlines, tellOfExpiringFlash } from '../notifications/timely';
 export { forgetOldAttempts } from '../services/attempts';
 export { forgetDeletedEvents } from '../services/events/remove';
 export { returnToFirstProfiles } from '../services/groups/lapsedProfiles';
+export { purgeDeletedGroups } from '../services/groups/purge';
 export { sweepPhotos } from '../services/media/sweep';
 export { reviewSubscriptions } from '../services/premium/plans';
 export { forgetOldSessions } from '../services/sessions';

@@ -2,6 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@porchlight/common/durations';
 import { Logger, parseCronItems, run, runOnce, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
+import { createPool } from '../database/connect';
 import { hearHappening } from '../notifications/hearHappening';
 import { HAPPENING_JOB, type Happening } from '../services/happenings';
 import { Chore } from './Chore';
@@ -56,11 +57,14 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
       options: { maxAttempts: 1, jobKey: task },
     })),
   );
-  const runner = await run({ ...workerOptions(context, tasks), concurrency: 3, parsedCronItems });
+  // The library would not try again after the short lock timeout of the requests' pool.
+  const pgPool = createPool(context.settings.DATABASE_URL, context.log, { max: 4 });
+  const runner = await run({ ...workerOptions(context, tasks), pgPool, concurrency: 3, parsedCronItems });
   return async () => {
     await runner.stop();
     for (const chore of chores.values()) await chore.running;
     await chores.get(PUSH_JOB)?.running;
+    await pgPool.end();
   };
 }
 

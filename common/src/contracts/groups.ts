@@ -152,7 +152,7 @@ export const groupsApi = {
   delete: endpoint({
     method: 'DELETE',
     path: '/groups/:id',
-    summary: 'Delete my group and everything in it',
+    summary: 'Delete my group. I can bring it back for 30 days',
     params: byId,
   }),
 };

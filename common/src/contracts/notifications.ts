@@ -19,11 +19,13 @@ const baseKind = z.enum([
 ]);
 type BaseKind = z.infer<typeof baseKind>;
 
-const addedKind = z.enum(['flashComments']);
+const addedKind = z.enum(['flashComments', 'groupDeleted', 'groupRestored']);
 
 /** Whose icon an app shows for a kind that it does not know. */
 const nearestBaseKinds: Record<z.infer<typeof addedKind>, BaseKind> = {
   flashComments: 'comments',
+  groupDeleted: 'cancelled',
+  groupRestored: 'newMember',
 };
 
 export const notificationKind = z.enum([...baseKind.options, ...addedKind.options]);

@@ -60,6 +60,12 @@ export async function seedDemo(
     await Promise.all(shots.map((shot) => stage.upload(by, 'lake', 'flash', shot, true)));
   }
 
+  stage.goBackHours(72);
+  const { id } = await stage.cast.Mo.call(groupsApi.create, {
+    body: { name: 'Ski week', colour: '#2F5BC4' },
+  });
+  await stage.cast.Mo.call(groupsApi.delete, { params: { id } });
+
   stage.goBackHours(0);
   await catchUp(context);
   for (const name of friends)

@@ -3,6 +3,7 @@ import { useQueryClient, type Query } from '@tanstack/react-query';
 import { use, useEffect, useRef } from 'react';
 import { showToast } from '../components/feedback';
 import { useDevice } from '../contexts/device';
+import { wasGroupDeleted } from '../services/deletedGroups';
 import { useGroups } from '../services/groups';
 import type { DataKey } from '../services/queries';
 import { translator } from '../utils/language';
@@ -29,7 +30,9 @@ export function usePurgeOfLeftGroups(): void {
     for (const { id, name } of gone) {
       const params: { groupId?: string } | undefined = navigation?.getCurrentRoute()?.params;
       if (params?.groupId === id) navigation?.navigate(...toGroups());
-      showToast(translator.t('groups.gone', { name }));
+      void wasGroupDeleted(id).then((deleted) =>
+        showToast(translator.t(deleted ? 'groups.deleted.notice' : 'groups.gone', { name })),
+      );
     }
 
     // This goes by what is held, since the app may have closed between storing the shorter list and the purge.

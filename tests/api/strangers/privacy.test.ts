@@ -207,12 +207,12 @@ describe('the log holds no token, code, address or text', () => {
       err: { code: 'EENVELOPE', responseCode: 550 },
     });
 
-    vi.spyOn(server.push, 'register').mockRejectedValue(failure({ code: 'BadToken' }));
+    vi.spyOn(server.push, 'register').mockRejectedValue(Object.assign(new Error(text), { code: 'BadToken' }));
     vi.spyOn(server.push, 'deliver').mockRejectedValue(text);
     await ana.attempt(notificationsApi.registerDevice, { body: { token: 'Quince' } });
     await startPoll(mo, group.id, { title: 'Quince tasting' });
     await server.catchUp();
-    expect(logged('A device was not registered for pushes')).toMatchObject({ err: { code: 'BadToken' } });
+    expect(logged('A device was not registered for pushes')).toMatchObject({ pushErr: { code: 'BadToken' } });
     expect(logged('A push failed')).toBeDefined();
   });
 

@@ -57,6 +57,8 @@ async function furnish(
   await server.db
     .insert(calendarImports)
     .values({ id: importId, userId: author.id, name: own, createdAt: new Date() });
+  const deletedGroup = await author.gather(words.elsewhere, owner);
+  await author.call(groupsApi.delete, { params: deletedGroup });
   return {
     ofGroup: {
       groupId,
@@ -83,6 +85,7 @@ async function furnish(
         await deleteEntry(author, await addEvent(author, { title: own, start: eventStart }), 'all')
       ).deletionId,
       importId,
+      deletedGroupId: deletedGroup.id,
     },
   };
 }

@@ -6,7 +6,16 @@ export const planning: Tour = {
   as: 'Mo',
   scenes: {
     groups: (app) => app.find(/^Lake crew/).waitFor(),
-    meetups: (app) => app.tap(/^Lake crew/),
+    'deleted-groups': (app) => app.find(/Ski week/).scrollIntoViewIfNeeded(),
+    'deleted-group-sheet': (app) => app.tap(/Ski week/),
+    async 'erase-group-dialog'(app) {
+      await app.tap('groups.deleted.erase');
+      await app.find('groups.deleted.eraseAction').waitFor();
+    },
+    async meetups(app) {
+      await app.dismiss();
+      await app.tap(/^Lake crew/);
+    },
     voting: (app, { poll }) => app.go(poll()),
     async 'voting-clash'(app) {
       await app.tap('meetups.answers.yes', 'radio');

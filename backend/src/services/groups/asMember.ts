@@ -7,9 +7,12 @@ import { profileInUse } from './profileInUse';
 
 export const memberCount = sql<number>`(select count(*)::int from ${memberships} where ${memberships.groupId} = ${groups.id})`;
 
+const { purgeAt: _, ...shownColumns } = getTableColumns(groups);
+
 /** A group as one member sees it. Select them from memberships, and pass that through `asMember`. */
 export const groupColumns = {
-  ...getTableColumns(groups),
+  ...shownColumns,
+  ownerId: sql<string>`${groups.ownerId}`,
   role: memberships.role,
   memberCount,
   activeProfile: authorColumns,

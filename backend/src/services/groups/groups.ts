@@ -18,7 +18,7 @@ import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { asMember, groupColumns } from './asMember';
 import { newInviteCode } from './inviteCodes';
-import { addMembership, announceDeparture, lockGroup } from './membership';
+import { addMembership, lockGroup } from './membership';
 
 const groupOfMember = preparedRows('group_of_member', (db) =>
   asMember(
@@ -86,15 +86,4 @@ export async function updateGroup(
     await announceChange(tx, { groupId }, 'groups', 'calendar', 'notifications', 'search');
   });
   return getGroup(context, viewer, groupId);
-}
-
-export async function deleteGroup(context: Context, viewer: Viewer, groupId: string): Promise<void> {
-  await asOwner(context, viewer, groupId, async (tx) => {
-    const members = await tx
-      .delete(memberships)
-      .where(eq(memberships.groupId, groupId))
-      .returning({ userId: memberships.userId });
-    await tx.delete(groups).where(eq(groups.id, groupId));
-    for (const { userId } of members) await announceDeparture(tx, userId);
-  });
 }

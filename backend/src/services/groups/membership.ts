@@ -1,5 +1,5 @@
 import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { groups, memberships, profiles } from '../../models/groups';
 import { polls, votes } from '../../models/polls';
@@ -16,7 +16,11 @@ export const membershipOf = (groupId: string, userId: string): SQL | undefined =
 
 /** Makes changes to a group's members, owner and code take turns. Posts and chat do not wait for it. */
 export async function lockGroup(tx: Queries, groupId: string): Promise<GroupRow | undefined> {
-  const [group] = await tx.select().from(groups).where(eq(groups.id, groupId)).for('no key update');
+  const [group] = await tx
+    .select()
+    .from(groups)
+    .where(and(eq(groups.id, groupId), isNull(groups.purgeAt)))
+    .for('no key update');
   return group;
 }
 
@@ -43,6 +47,12 @@ async function firstProfileOf(
   return found(made).id;
 }
 
+export async function requireRoomForGroup(tx: Queries, userId: string): Promise<void> {
+  const limit = groupLimits.groupsPerUser;
+  if ((await tx.$count(memberships, eq(memberships.userId, userId))) >= limit)
+    throw new Refusal(409, 'tooManyGroups', { limit });
+}
+
 /** Gives the new member's profile id. The caller holds the locks of the user and the group. */
 export async function addMembership(
   tx: Queries,
@@ -51,10 +61,8 @@ export async function addMembership(
   role: Group['role'],
   now: Date,
 ): Promise<string> {
-  const { groupsPerUser, membersPerGroup } = groupLimits;
-  if ((await tx.$count(memberships, eq(memberships.userId, user.id))) >= groupsPerUser) {
-    throw new Refusal(409, 'tooManyGroups', { limit: groupsPerUser });
-  }
+  const { membersPerGroup } = groupLimits;
+  await requireRoomForGroup(tx, user.id);
   const seat = (await tx.$count(memberships, eq(memberships.groupId, groupId))) + 1;
   if (seat > membersPerGroup) throw new Refusal(409, 'groupFull', { limit: membersPerGroup });
 

@@ -89,7 +89,22 @@ export const words = {
     heir: '{{name}} becomes the owner.',
     delete: 'Delete group',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: "Its meetups, chat, photos and blog are deleted for everyone. This can't be undone.",
+    deleteMessage:
+      "Everyone loses its meetups, chat, photos and blog at once, and is told. You can bring it back for {{days}} days, and then it's erased for good.",
+  },
+  deleted: {
+    notice: '{{name}} was deleted.',
+    caption: 'Recently deleted',
+    note: 'Nobody can open these groups. Only you can bring them back.',
+    keptUntil: 'Kept until {{date}}',
+    restore: 'Bring back',
+    restoreDetail: 'With its members, meetups and blog',
+    restored: '{{name}} is back.',
+    erase: 'Erase now',
+    eraseTitle: 'Erase {{name}}?',
+    eraseMessage: "Every member's posts, photos and messages in it go for good. This can't be undone.",
+    eraseAction: 'Erase for good',
+    erased: '{{name}} was erased.',
   },
   profiles: {
     title: 'Profiles',

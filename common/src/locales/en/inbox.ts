@@ -22,6 +22,8 @@ export const words = {
     flashExpiring_other: '{{count}} flash photos in {{group}} disappear soon',
     newMember_one: '{{name}} joined {{group}}',
     newMember_other: '{{count}} friends joined {{group}}',
+    groupDeleted: 'The owner deleted {{group}}',
+    groupRestored: '{{group}} is back',
   },
   settings: {
     title: 'Notifications',

@@ -95,7 +95,23 @@ export const words = {
     heir: '{{name}} pasará a ser admin.',
     delete: 'Eliminar grupo',
     deleteTitle: '¿Eliminar {{name}}?',
-    deleteMessage: 'Sus quedadas, chat, fotos y blog se eliminarán para todos. No se puede deshacer.',
+    deleteMessage:
+      'Todos pierden al instante sus quedadas, chat, fotos y blog, y reciben un aviso. Puedes recuperarlo durante {{days}} días; después se borra para siempre.',
+  },
+  deleted: {
+    notice: 'Se eliminó {{name}}.',
+    caption: 'Eliminados recientemente',
+    note: 'Nadie puede abrir estos grupos. Solo tú puedes recuperarlos.',
+    keptUntil: 'Se guarda hasta el {{date}}',
+    restore: 'Recuperar',
+    restoreDetail: 'Con sus miembros, quedadas y blog',
+    restored: 'Se recuperó {{name}}.',
+    erase: 'Borrar ahora',
+    eraseTitle: '¿Borrar {{name}}?',
+    eraseMessage:
+      'Las publicaciones, fotos y mensajes de todos sus miembros se borran para siempre. No se puede deshacer.',
+    eraseAction: 'Borrar para siempre',
+    erased: 'Se borró {{name}} para siempre.',
   },
   profiles: {
     title: 'Perfiles',

@@ -28,6 +28,8 @@ export const words = {
     newMember_one: '{{name}} se unió a {{group}}',
     newMember_many: '{{count}} personas se unieron a {{group}}',
     newMember_other: '{{count}} personas se unieron a {{group}}',
+    groupDeleted: 'Se eliminó el grupo {{group}}',
+    groupRestored: 'El grupo {{group}} ha vuelto',
   },
   settings: {
     title: 'Notificaciones',

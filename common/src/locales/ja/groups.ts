@@ -83,7 +83,22 @@ export const words = {
     heir: '{{name}} がオーナーになります。',
     delete: 'グループを削除',
     deleteTitle: '「{{name}}」を削除しますか？',
-    deleteMessage: '集まり、チャット、写真、ブログが全員の分から削除されます。元には戻せません。',
+    deleteMessage:
+      '集まり、チャット、写真、ブログはすぐに誰も見られなくなり、全員に通知されます。{{days}}日間は復元でき、その後は完全に消去されます。',
+  },
+  deleted: {
+    notice: '「{{name}}」は削除されました。',
+    caption: '最近削除したグループ',
+    note: 'これらのグループは誰も開けません。復元できるのはあなただけです。',
+    keptUntil: '{{date}}まで保管',
+    restore: '復元する',
+    restoreDetail: 'メンバー、集まり、ブログも戻ります',
+    restored: '「{{name}}」を復元しました。',
+    erase: '今すぐ消去',
+    eraseTitle: '「{{name}}」を消去しますか？',
+    eraseMessage: 'メンバー全員の投稿、写真、メッセージが完全に消えます。元には戻せません。',
+    eraseAction: '完全に消去',
+    erased: '「{{name}}」を消去しました。',
   },
   profiles: {
     title: 'プロフィール',

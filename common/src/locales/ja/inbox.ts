@@ -16,6 +16,8 @@ export const words = {
     flashComments_other: '{{name}}さんがフラッシュ写真に{{count}}件のコメントをしました',
     flashExpiring_other: '{{group}}のフラッシュ写真{{count}}枚がまもなく消えます',
     newMember_other: '{{group}}に{{count}}人が参加しました',
+    groupDeleted: '{{group}}が削除されました',
+    groupRestored: '{{group}}が復元されました',
   },
   settings: {
     title: '通知',

@@ -83,7 +83,22 @@ export const words = {
     heir: '{{name}}님이 그룹장이 돼요.',
     delete: '그룹 삭제',
     deleteTitle: '{{name}} 그룹을 삭제할까요?',
-    deleteMessage: '모임, 채팅, 사진, 블로그가 모두에게서 삭제돼요. 되돌릴 수 없어요.',
+    deleteMessage:
+      '모임, 채팅, 사진, 블로그를 바로 아무도 볼 수 없게 되고 모두에게 알림이 가요. {{days}}일 동안 복원할 수 있고, 그 뒤에는 영구 삭제돼요.',
+  },
+  deleted: {
+    notice: '{{name}} 그룹이 삭제됐어요.',
+    caption: '최근 삭제한 그룹',
+    note: '이 그룹은 아무도 열 수 없어요. 나만 복원할 수 있어요.',
+    keptUntil: '{{date}}까지 보관',
+    restore: '복원하기',
+    restoreDetail: '멤버, 모임, 블로그도 함께 돌아와요',
+    restored: '{{name}} 그룹을 복원했어요.',
+    erase: '지금 영구 삭제',
+    eraseTitle: '{{name}} 그룹을 영구 삭제할까요?',
+    eraseMessage: '모든 멤버의 글, 사진, 메시지가 영원히 사라져요. 되돌릴 수 없어요.',
+    eraseAction: '영구 삭제',
+    erased: '{{name}} 그룹을 영구 삭제했어요.',
   },
   profiles: {
     title: '프로필',

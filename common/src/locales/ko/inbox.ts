@@ -16,6 +16,8 @@ export const words = {
     flashComments_other: '{{name}}님이 플래시 사진에 댓글 {{count}}개를 남겼어요',
     flashExpiring_other: '{{group}}의 플래시 사진 {{count}}장이 곧 사라져요',
     newMember_other: '{{group}}에 {{count}}명이 들어왔어요',
+    groupDeleted: '{{group}} 그룹이 삭제됐어요',
+    groupRestored: '{{group}} 그룹이 복원됐어요',
   },
   settings: {
     title: '알림',

@@ -99,7 +99,23 @@ export const words = {
     heir: 'Grupę przejmie {{name}}.',
     delete: 'Usuń grupę',
     deleteTitle: 'Usunąć grupę {{name}}?',
-    deleteMessage: 'Spotkania, czat, zdjęcia i blog znikną u wszystkich. Nie da się tego cofnąć.',
+    deleteMessage:
+      'Wszyscy od razu stracą dostęp do spotkań, czatu, zdjęć i bloga oraz dostaną powiadomienie. Możesz przywrócić grupę przez {{days}} dni, potem zniknie na zawsze.',
+  },
+  deleted: {
+    notice: 'Grupa {{name}} została usunięta.',
+    caption: 'Ostatnio usunięte',
+    note: 'Nikt nie może otworzyć tych grup. Tylko Ty możesz je przywrócić.',
+    keptUntil: 'Przechowywana do {{date}}',
+    restore: 'Przywróć',
+    restoreDetail: 'Razem z członkami, spotkaniami i blogiem',
+    restored: 'Grupa {{name}} wróciła.',
+    erase: 'Usuń trwale teraz',
+    eraseTitle: 'Trwale usunąć grupę {{name}}?',
+    eraseMessage:
+      'Wpisy, zdjęcia i wiadomości wszystkich jej członków znikną na zawsze. Nie da się tego cofnąć.',
+    eraseAction: 'Usuń na zawsze',
+    erased: 'Grupa {{name}} została trwale usunięta.',
   },
   profiles: {
     title: 'Profile',

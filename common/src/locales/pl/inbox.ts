@@ -34,6 +34,8 @@ export const words = {
     newMember_few: '{{count}} osoby dołączają do grupy {{group}}',
     newMember_many: '{{count}} osób dołącza do grupy {{group}}',
     newMember_other: '{{count}} osoby dołączają do grupy {{group}}',
+    groupDeleted: 'Grupa {{group}} została usunięta',
+    groupRestored: 'Grupa {{group}} wróciła',
   },
   settings: {
     title: 'Powiadomienia',

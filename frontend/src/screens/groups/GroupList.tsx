@@ -10,6 +10,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { useNow } from '../../utils/serverClock';
+import { DeletedGroups } from './DeletedGroups';
 import { GroupCover } from './GroupCover';
 import { useLiveGroups } from './useLiveGroups';
 import { VoteBanners } from './VoteBanners';
@@ -49,7 +50,12 @@ export const GroupList = memo(function GroupList({
             keyExtractor={({ id }) => id}
             renderItem={drawCover}
             ListHeaderComponent={<VoteBanners groups={groups} now={now} />}
-            ListFooterComponent={joinButton}
+            ListFooterComponent={
+              <>
+                {joinButton}
+                <DeletedGroups now={now} />
+              </>
+            }
           />
         ) : (
           <ScrollBody>
@@ -62,6 +68,7 @@ export const GroupList = memo(function GroupList({
                 {joinButton}
               </View>
             </View>
+            <DeletedGroups now={now} />
           </ScrollBody>
         )
       }

@@ -18,7 +18,10 @@ import { groupSections, type GroupSection, type ScreenProps } from '../../utils/
 import { kindGlyphs } from './kindGlyphs';
 import { SilenceSwitch } from './SilenceSwitch';
 
-const kindsBySection: Record<GroupSection, NotificationKind[]> = {
+/** Members always hear that their group has gone or is back. */
+type OptionalKind = Exclude<NotificationKind, 'groupDeleted' | 'groupRestored'>;
+
+const kindsBySection: Record<GroupSection, OptionalKind[]> = {
   meetups: ['newPoll', 'deadlineNear', 'deadlinePassed', 'confirmed', 'cancelled', 'chat'],
   flash: ['flash', 'flashComments', 'flashExpiring'],
   blog: ['newPost', 'comments'],

@@ -7,6 +7,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Vote from 'lucide-react-native/icons/vote';
 import Zap from 'lucide-react-native/icons/zap';
@@ -25,6 +27,8 @@ export const kindGlyphs: Record<NotificationKind, Glyph> = {
   flashComments: MessageCircle,
   flashExpiring: Hourglass,
   newMember: UserPlus,
+  groupDeleted: Trash,
+  groupRestored: Undo2,
 };
 
 /** The server may be newer than the app, and know more kinds. */

@@ -1,3 +1,4 @@
+import { DELETED_GROUP_DAYS } from '@porchlight/common/contracts/deletedGroups';
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import { useIsFocused } from '@react-navigation/native';
@@ -62,7 +63,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
   async function destroy(): Promise<void> {
     const question = {
       title: t('groups.manage.deleteTitle', { name }),
-      message: draftWarning + t('groups.manage.deleteMessage'),
+      message: draftWarning + t('groups.manage.deleteMessage', { days: DELETED_GROUP_DAYS }),
     };
     if (await confirm({ ...question, action: t('groups.manage.delete'), danger: true })) await deleteGroup();
   }

@@ -1,0 +1,149 @@
+import { DELETED_GROUP_DAYS, type DeletedGroup } from '@porchlight/common/contracts/deletedGroups';
+import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { DAY, later } from '@porchlight/common/durations';
+import { and, desc, eq, exists, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { iso } from '../../database/json';
+import { groups, memberships, suspendedMemberships } from '../../models/groups';
+import { notificationBatches as batches } from '../../models/notifications';
+import { announceChange } from '../announce';
+import { lockUser } from '../lockUser';
+import type { Outgoing } from '../outgoing';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
+import { found, Refusal } from '../refusal';
+import type { Viewer } from '../sessions';
+import { asOwner, getGroup } from './groups';
+import { announceDeparture, requireRoomForGroup } from './membership';
+
+type Membership = typeof memberships.$inferSelect;
+type NoticeKind = 'groupDeleted' | 'groupRestored';
+
+const subjectOf = (kind: NoticeKind, groupId: string): string => `${kind} ${groupId}`;
+
+const deletedBy = (userId: string): SQL | undefined =>
+  and(eq(groups.ownerId, userId), isNotNull(groups.purgeAt));
+
+/** Not left to a job, which could find the group erased. Those who muted it get the inbox row without a push. */
+async function notifyMembers(
+  tx: Queries,
+  kind: NoticeKind,
+  { id, name }: Pick<Group, 'id' | 'name'>,
+  members: Membership[],
+  at: Date,
+): Promise<void> {
+  const about = kind === 'groupDeleted' ? { deletedGroup: { id, name } } : { groupId: id };
+  const notice = { ...about, kind, subject: subjectOf(kind, id), firstAt: at, lastAt: at, deliverAt: at };
+  const rows = members
+    .filter(({ role }) => role !== 'owner')
+    .map(({ userId, muted }) => ({ ...notice, recipientId: userId, sent: muted }));
+  if (rows.length > 0) await tx.insert(batches).values(rows);
+}
+
+/** Every way to a group's records goes through a membership, so setting those aside closes them all. */
+export async function deleteGroup(context: Context, viewer: Viewer, groupId: string): Promise<void> {
+  const now = context.clock.now();
+  await asOwner(context, viewer, groupId, async (tx) => {
+    const [group] = await tx
+      .update(groups)
+      .set({ purgeAt: later(now, DELETED_GROUP_DAYS * DAY) })
+      .where(eq(groups.id, groupId))
+      .returning();
+    const members = await tx.delete(memberships).where(eq(memberships.groupId, groupId)).returning();
+    await tx.insert(suspendedMemberships).values(members);
+    await notifyMembers(tx, 'groupDeleted', found(group), members, now);
+    for (const { userId } of members) await announceDeparture(tx, userId);
+  });
+}
+
+export async function restoreGroup(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+): Promise<Outgoing<Group>> {
+  await context.db.transaction(async (tx) => {
+    await lockUser(tx, viewer.id);
+    const isOwn = and(eq(groups.id, groupId), eq(groups.ownerId, viewer.id));
+    const group = found((await tx.select().from(groups).where(isOwn).for('no key update'))[0]);
+    if (!group.purgeAt) return;
+    const now = context.clock.now();
+    if (group.purgeAt <= now) throw new Refusal(404, 'notFound');
+    await requireRoomForGroup(tx, viewer.id);
+
+    await tx.update(groups).set({ purgeAt: null }).where(isOwn);
+    const members = await tx
+      .delete(suspendedMemberships)
+      .where(eq(suspendedMemberships.groupId, groupId))
+      .returning();
+    await tx.insert(memberships).values(members);
+    await tx.delete(batches).where(eq(batches.subject, subjectOf('groupDeleted', groupId)));
+    await notifyMembers(tx, 'groupRestored', group, members, now);
+    await announceChange(tx, { groupId }, 'groups', 'polls', 'posts', 'calendar', 'notifications', 'search');
+  });
+  return getGroup(context, viewer, groupId);
+}
+
+/** Long past on every server's clock, so that none brings back what another is purging. */
+export const ERASED = { purgeAt: new Date(0) };
+
+export async function eraseGroup({ db }: Context, viewer: Viewer, groupId: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    const { rowCount } = await tx
+      .update(groups)
+      .set(ERASED)
+      .where(and(eq(groups.id, groupId), deletedBy(viewer.id)));
+    if (!rowCount) throw new Refusal(404, 'notFound');
+    await announceChange(tx, { userId: viewer.id }, 'groups');
+  });
+}
+
+/** For an account that is being deleted: nobody is left to bring its groups back, or to read its notices. */
+export async function abandonDeletedGroups(tx: Queries, userId: string): Promise<void> {
+  await tx
+    .update(groups)
+    .set({ ...ERASED, ownerId: null })
+    .where(deletedBy(userId));
+  await tx.delete(batches).where(eq(batches.recipientId, userId));
+}
+
+export async function listDeletedGroups(
+  { db, clock }: Context,
+  viewer: Viewer,
+  cursor?: string,
+): Promise<Page<DeletedGroup>> {
+  const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
+  const { id, name, colour, purgeAt } = groups;
+  const rows = await db
+    .select({ id, name, colour, purgeAt: sql<string>`${iso(purgeAt)}` })
+    .from(groups)
+    .where(
+      and(
+        eq(groups.ownerId, viewer.id),
+        gt(purgeAt, clock.now()),
+        sql`(${purgeAt}, ${id}) < (${beforeAt}, ${beforeId})`,
+      ),
+    )
+    .orderBy(desc(purgeAt), desc(id))
+    .limit(groupLimits.groupsPerPage + 1);
+  return toPage(rows, groupLimits.groupsPerPage, (group) => [group.purgeAt, group.id]);
+}
+
+export async function getDeletionStatus(
+  { db }: Context,
+  viewer: Viewer,
+  groupId: string,
+): Promise<{ deleted: boolean }> {
+  const owned = db
+    .select({ id: groups.id })
+    .from(groups)
+    .where(and(eq(groups.id, groupId), deletedBy(viewer.id)));
+  const told = db
+    .select({ id: batches.id })
+    .from(batches)
+    .where(and(eq(batches.subject, subjectOf('groupDeleted', groupId)), eq(batches.recipientId, viewer.id)));
+  const { rows } = await db.execute<{ deleted: boolean }>(
+    sql`select ${exists(owned)} or ${exists(told)} as deleted`,
+  );
+  return found(rows[0]);
+}
