@@ -37,6 +37,7 @@ export async function buildApp(context: Context, extend?: Extension): Promise<Fa
     reply.headers(headers);
     done();
   });
+  app.decorate('context', context);
   answerErrors(app);
   readInput(app);
   limitSlowClients(app);

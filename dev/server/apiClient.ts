@@ -1,9 +1,16 @@
-import { pathOf, type Endpoint, type Input, type Reply } from '@porchlight/common/contracts/endpoint';
+import {
+  IDEMPOTENCY_HEADER,
+  pathOf,
+  type Endpoint,
+  type Input,
+  type Reply,
+} from '@porchlight/common/contracts/endpoint';
 
 interface Parts {
   params?: Record<string, string>;
   query?: Record<string, unknown>;
   body?: unknown;
+  idempotencyKey?: string;
 }
 
 /** Calls a running server as one user, for the demo seed, the tests and the benchmarks. */
@@ -22,7 +29,7 @@ export class ApiClient {
   /** Gives the status and JSON of any answer. A Blob or FormData body goes as it is. */
   async attempt(
     endpoint: Endpoint,
-    { params, query = {}, body }: Parts = {},
+    { params, query = {}, body, idempotencyKey }: Parts = {},
   ): Promise<{ status: number; body: unknown }> {
     const search = new URLSearchParams();
     for (const [name, value] of Object.entries(query))
@@ -30,14 +37,21 @@ export class ApiClient {
     const raw = body === undefined || body instanceof Blob || body instanceof FormData;
     const response = await this.fetch(`${pathOf(endpoint, params)}?${search}`, {
       method: endpoint.method,
-      ...(raw ? { body } : { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } }),
+      body: raw ? body : JSON.stringify(body),
+      headers: {
+        ...(!raw && { 'content-type': 'application/json' }),
+        ...(idempotencyKey && { [IDEMPOTENCY_HEADER]: idempotencyKey }),
+      },
     });
     const isJson = response.headers.get('content-type')?.includes('json');
     return { status: response.status, body: await (isJson ? response.json() : response.text()) };
   }
 
   /** Gives the reply, and throws on a refusal. */
-  async call<E extends Endpoint>(endpoint: E, input?: Input<E> & { body?: unknown }): Promise<Reply<E>> {
+  async call<E extends Endpoint>(
+    endpoint: E,
+    input?: Input<E> & Pick<Parts, 'body' | 'idempotencyKey'>,
+  ): Promise<Reply<E>> {
     const { status, body } = await this.attempt(endpoint, input as Parts);
     if (status >= 400)
       throw new Error(`${endpoint.method} ${endpoint.path}: ${status} ${JSON.stringify(body)}`);

@@ -204,3 +204,24 @@ describe('confirming and cancelling', () => {
     expect(await vote(lee, poll, 'yes')).toMatchObject(refusal(409, 'votingClosed'));
   });
 });
+
+test("a mended place keeps an option's votes, a new time clears them, and the last option stays", async () => {
+  const poll = await startPoll(mo, group.id);
+  const [{ id, start }, other] = poll.options;
+  await vote(ana, poll, 'yes');
+  await edit(mo, poll, { changeOptions: [{ id, place: 'Luigi' }] });
+  expect((await read(poll)).options[0]).toMatchObject({ start, place: 'Luigi', counts: { yes: 1 } });
+
+  expect(
+    await edit(mo, poll, { changeOptions: [{ id, start: other.start, place: other.place }] }),
+  ).toMatchObject(faultAt({ 'changeOptions.0.start': 'optionRepeated' }));
+  const elsewhere = await startPoll(mo, group.id);
+  expect((await edit(mo, elsewhere, { changeOptions: [{ id, place: 'Mario' }] })).status).toBe(404);
+  await edit(mo, elsewhere, { removeOptions: [id] });
+
+  await edit(mo, poll, { changeOptions: [{ id, start: other.start }], removeOptions: [other.id] });
+  expect(await edit(mo, poll, { removeOptions: [id] })).toMatchObject(faultAt({ removeOptions: 'tooFew:1' }));
+  expect((await read(poll)).options).toMatchObject([
+    { id, start: other.start, place: 'Luigi', counts: { yes: 0 } },
+  ]);
+});

@@ -126,3 +126,21 @@ test('an avatar is my own upload to that group, and goes once it is taken off', 
   await wear(null);
   expect((await ana.fetch(avatarUrl!)).status).toBe(404);
 });
+
+test('namesakes in a group differ in colour, and each keeps theirs', async () => {
+  const sams = await Promise.all([1, 2, 3].map(() => server.signUp('Sam', { isPremium: true })));
+  const { id, inviteCode } = await sams[0].gather('The Sams');
+  await Promise.all(sams.slice(1).map((sam) => sam.call(groupsApi.join, { body: { inviteCode } })));
+  async function colours() {
+    const { items } = await sams[0].call(membersApi.list, { params: { id } });
+    return Object.fromEntries(items.map(({ userId, profile }) => [userId, profile.colourIndex]));
+  }
+  const before = await colours();
+  expect(Object.values(before).sort()).toEqual([0, 1, 2]);
+
+  await sams[1].call(membersApi.remove, { params: { id, userId: sams[1].id } });
+  await sams[1].call(groupsApi.join, { body: { inviteCode } });
+  const extra = await sams[2].call(profilesApi.create, { body: { groupId: id, nickname: 'Sam' } });
+  await sams[2].call(profilesApi.activate, { params: { id: extra.id } });
+  expect(await colours()).toEqual(before);
+});

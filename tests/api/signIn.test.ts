@@ -74,6 +74,14 @@ describe('by mail', () => {
     },
   );
 
+  test('both spellings of an international domain get mail, and are one account', async () => {
+    const email = 'ola&jan@żółw.example';
+    const { id } = await signIn(email);
+    await signedOut.call(signInApi.requestLink, { body: { email: 'ola&jan@xn--w-uga1v8h.example' } });
+    const { code } = signInMailTo(server.inbox, email);
+    expect(await verify({ email, code })).toMatchObject({ body: { user: { id, email } } });
+  });
+
   test('a mail lasts 15 minutes, even when a newer one was sent', async () => {
     const earlier = await mailed();
     const { email, token, code } = await mailed(earlier.email);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
 
@@ -33,6 +33,8 @@ export const profiles = pgTable(
     userId: belongsTo(users),
     nickname: text().notNull(),
     avatarMediaId: uuid(),
+    /** The same for one user's profiles in a group, and no one else's there. */
+    colourIndex: integer().notNull().default(0),
     /** Its user removed it. What it wrote keeps its name. */
     retired: boolean().notNull().default(false),
     createdAt: instant().notNull(),

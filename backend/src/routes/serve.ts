@@ -1,8 +1,22 @@
-import type { Endpoint, Parsed, Reply } from '@porchlight/common/contracts/endpoint';
+import {
+  IDEMPOTENCY_HEADER,
+  takesIdempotencyKey,
+  type Endpoint,
+  type Parsed,
+  type Reply,
+} from '@porchlight/common/contracts/endpoint';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { runOnce } from '../services/idempotency';
 import type { Outgoing } from '../services/outgoing';
 import type { Viewer } from '../services/sessions';
 import { defaultCostOf, runAtCost, type RequestCost } from './requestCosts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: Context;
+  }
+}
 
 type Call<E extends Endpoint> = Parsed<E> & { viewer: E extends { open: true } ? null : Viewer };
 
@@ -33,9 +47,14 @@ export function serve<E extends Endpoint>(
       ...(response && { response: { [status]: response } }),
     },
     handler: (request, reply) => {
-      const answer = (): Promise<unknown> =>
-        handler(request as unknown as Call<E>, reply.code(status), request);
-      return request.viewer ? runAtCost(cost, request.viewer.id, answer) : answer();
+      const { viewer, headers, url } = request;
+      reply.code(status);
+      const answer = (): Promise<unknown> => handler(request as unknown as Call<E>, reply, request);
+      if (!viewer) return answer();
+      const key = takesIdempotencyKey(endpoint) && headers[IDEMPOTENCY_HEADER];
+      const answerOnce = (): Promise<unknown> =>
+        runOnce(app.context, viewer.id, `${method} ${url} ${key}`, answer);
+      return runAtCost(cost, viewer.id, key ? answerOnce : answer);
     },
   });
 }

@@ -6,4 +6,5 @@ export const authorColumns = {
   userId: profiles.userId,
   nickname: profiles.nickname,
   avatarMediaId: profiles.avatarMediaId,
+  colourIndex: profiles.colourIndex,
 };

@@ -6,6 +6,7 @@ export { forgetOldAttempts } from '../services/attempts';
 export { forgetDeletedEvents } from '../services/events/remove';
 export { returnToFirstProfiles } from '../services/groups/lapsedProfiles';
 export { purgeDeletedGroups } from '../services/groups/purge';
+export { forgetOldIdempotencyKeys } from '../services/idempotency';
 export { sweepPhotos } from '../services/media/sweep';
 export { reviewSubscriptions } from '../services/premium/plans';
 export { forgetOldSessions } from '../services/sessions';

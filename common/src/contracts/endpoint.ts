@@ -18,6 +18,8 @@ export interface Endpoint {
   /** 200 when there is a `response`, otherwise 204. */
   status?: 200 | 201 | 202;
   bodyLimit?: number;
+  /** A PUT that is refused the second time, and so needs an idempotency key. */
+  worksOnce?: true;
 }
 
 /** Describes one call, for the route that serves it, the client that makes it and OpenAPI. */
@@ -35,9 +37,9 @@ export type Reply<E extends Endpoint> = E extends { response: infer R } ? z.outp
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
-/** Changes to a record can be repeated by key. A create has its id for that, and a PUT needs neither. */
-export const takesIdempotencyKey = ({ method, params }: Endpoint): boolean =>
-  !!params && method !== 'GET' && method !== 'PUT';
+/** Changes to a record can be repeated by key. A create has its id for that, and most PUTs need neither. */
+export const takesIdempotencyKey = ({ method, params, worksOnce }: Endpoint): boolean =>
+  worksOnce ?? (!!params && method !== 'GET' && method !== 'PUT');
 
 export function pathOf({ path }: Endpoint, params: Record<string, string> = {}): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));

@@ -25,6 +25,7 @@ export const membersApi = {
   makeOwner: endpoint({
     method: 'PUT',
     path: '/groups/:id/owner',
+    worksOnce: true,
     summary: 'Hand my group over to another member',
     params: byId,
     body: z.object({ userId: id }),

@@ -1,5 +1,5 @@
 import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { groups, memberships, profiles } from '../../models/groups';
 import { polls, votes } from '../../models/polls';
@@ -40,9 +40,10 @@ async function firstProfileOf(
     .limit(1);
   if (former) return former.id;
   const nickname = user.displayName || wordsIn(user.language)('groups.unnamed', { number: seat });
+  const colourIndex = sql`(select coalesce(max(${profiles.colourIndex}) + 1, 0) from ${profiles} where ${eq(profiles.groupId, groupId)})`;
   const [made] = await tx
     .insert(profiles)
-    .values({ groupId, userId: user.id, nickname, createdAt: now })
+    .values({ groupId, userId: user.id, nickname, colourIndex, createdAt: now })
     .returning({ id: profiles.id });
   return found(made).id;
 }

@@ -115,11 +115,11 @@ export async function createProfile(context: Context, viewer: Viewer, input: New
   await admit(context, viewer, { groupId });
   requirePremium(viewer);
   await context.db.transaction(async (tx) => {
-    await lockMembership(tx, groupId, viewer.id);
+    const { colourIndex } = found(await findProfile(tx, await lockMembership(tx, groupId, viewer.id)));
     await checkAvatar(tx, viewer, groupId, input.avatarMediaId);
     await tx
       .insert(profiles)
-      .values({ ...input, id, userId: viewer.id, createdAt: context.clock.now() })
+      .values({ ...input, id, userId: viewer.id, colourIndex, createdAt: context.clock.now() })
       .onConflictDoNothing();
     const mine = await tx
       .select({ id: profiles.id })

@@ -1,18 +1,25 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { eventLimits } from '@porchlight/common/contracts/events';
+import { eventLimits, eventsApi } from '@porchlight/common/contracts/events';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
+import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/feedback';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useWords } from '../../contexts/words';
+import { call } from '../../services/api';
 import { useEventWrites, type OccurrenceName } from '../../services/events';
-import { useWrite } from '../../services/useWrite';
 import { dayOf, useDates } from '../../utils/dates';
-import { Fault } from '../../utils/faults';
+import { Fault, isMissing } from '../../utils/faults';
+import { useRecordForm } from '../forms/useRecordForm';
 import { DayPicker } from '../monthGrid/DayPicker';
+
+// Each day gets its id when it is picked, so that a retry copies nothing twice.
+const schema = z.object({ copies: z.array(z.object({ id: z.string(), day: z.string() })) });
 
 interface Props {
   entry: OccurrenceName & Pick<Entry, 'title' | 'start' | 'end' | 'allDay'>;
@@ -24,41 +31,53 @@ export function CopyToDaysSheet({ entry, open, onClose }: Props): ReactNode {
   const { t } = useWords();
   const dates = useDates();
   const { copy } = useEventWrites();
-  // Each day gets its id when it is picked, so that a retry copies nothing twice.
-  const [copies, setCopies] = useState<{ id: string; day: string }[]>([]);
-  const copying = useWrite({ mutationFn: () => copy(entry, copies), onSuccess: onClose });
+  const { form, write, submit } = useRecordForm({
+    schema,
+    values: { copies: [] },
+    open,
+    create: ({ copies }) => copy(entry, copies).then(() => copies),
+    async update(wanted, _, { unanswered }) {
+      // An earlier try may have reached days that were taken off since.
+      const dropped = new Set(unanswered.flatMap(({ copies }) => copies.map(({ id }) => id)));
+      for (const { id } of wanted) dropped.delete(id);
+      for (const id of dropped)
+        await call(eventsApi.remove, { params: { id }, query: {} }).catch((error: unknown) => {
+          if (!isMissing(error)) throw error;
+        });
+      return wanted;
+    },
+    onSaved: onClose,
+  });
+  const { value: copies, onChange: setCopies } = useController({
+    control: form.control,
+    name: 'copies',
+  }).field;
   const count = copies.length;
   const tooMany =
     count > eventLimits.copiesAtOnce && new Fault('tooMany', 400, { limit: eventLimits.copiesAtOnce });
 
-  const toggle = useCallback((day: string) => {
-    const id = randomUUID();
-    setCopies((picked) =>
-      picked.some((other) => other.day === day)
-        ? picked.filter((other) => other.day !== day)
-        : [...picked, { id, day }],
-    );
-  }, []);
-
-  function finish(): void {
-    if (!copying.isSuccess) return;
-    showToast(t('events.copy.done', { count }));
-    setCopies([]);
-    copying.reset();
-  }
+  const toggle = useLatestCallback((day: string) => {
+    const others = copies.filter((other) => other.day !== day);
+    setCopies(others.length < count ? others : [...copies, { id: randomUUID(), day }]);
+  });
 
   return (
-    <Sheet open={open} onClose={onClose} onGone={finish} title={t('events.copy.title')}>
+    <Sheet
+      open={open}
+      onClose={onClose}
+      onGone={() => write.isSuccess && showToast(t('events.copy.done', { count }))}
+      title={t('events.copy.title')}
+    >
       <Text kind="meta" numberOfLines={2}>
         {entry.title} · {entry.allDay ? t('events.allDay') : dates.hours(entry.start, entry.end)}
       </Text>
       <DayPicker chosen={copies.map(({ day }) => day)} onToggle={toggle} openAt={dayOf(entry.start)} />
-      <InlineError error={tooMany || copying.error} />
+      <InlineError error={tooMany || write.error} />
       <Button
         label={count ? t('events.copy.action', { count }) : t('events.copy.pick')}
         disabled={!count || !!tooMany}
-        busy={copying.isPending}
-        onPress={() => copying.mutate()}
+        busy={write.isPending}
+        onPress={submit}
       />
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { isRefusal } from '../../utils/faults';
 import { useAppForm, type AppForm, type AppFormOptions } from './useAppForm';
@@ -39,6 +39,10 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
 }: Options<Input, Output, Saved>): AppForm<Input, Output, Saved | undefined> {
   const unfinished = useRef<Submission<Output>>(undefined);
   const wasReopened = useRef(false);
+  // From the first try on, news of the record may be of that very try, which must not replace what is typed.
+  const [held, hold] = useState<Input>();
+  if (held && options.open === false) hold(undefined);
+  const baseline = held ?? options.values;
 
   function submissionOf(values: Output): Submission<Output> {
     const last = unfinished.current;
@@ -53,12 +57,13 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
   function changesIn({ values, unanswered }: Submission<Output>): Partial<Output> {
     const typed = appForm.form.getValues();
     const isChanged = (name: string): boolean =>
-      (!!edited && !isEqual(typed[name], options.values[name])) ||
+      (!!edited && !isEqual(typed[name], baseline[name])) ||
       unanswered.some((earlier) => !isEqual(earlier[name], values[name]));
     return Object.fromEntries(Object.entries(values).filter(([name]) => isChanged(name))) as Partial<Output>;
   }
 
   async function send(values: Output): Promise<Saved | undefined> {
+    hold(baseline);
     const submission = submissionOf(values);
     const changes = changesIn(submission);
     if (submission.unanswered.length === 0) unfinished.current = undefined;
@@ -76,6 +81,7 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
 
   const appForm: AppForm<Input, Output, Saved | undefined> = useAppForm({
     ...options,
+    values: baseline,
     send,
     onSuccess: (saved) => (saved ? onSaved(saved) : appForm.write.reset()),
   });

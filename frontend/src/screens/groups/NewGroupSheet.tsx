@@ -1,6 +1,6 @@
 import { coverColours, newGroup } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
@@ -23,13 +23,10 @@ export function NewGroupSheet({ open, onClose }: Props): ReactNode {
   const mine = useGroups().data;
   const unusedColour =
     coverColours.find((cover) => !mine?.some((group) => group.colour === cover)) ?? coverColours[0];
-  // Held while the sheet shows, since a try whose reply was lost takes it.
-  const [colour, setColour] = useState(unusedColour);
-  if (!open && colour !== unusedColour) setColour(unusedColour);
 
   const { form, write, submit } = useRecordForm({
     schema: newGroup,
-    values: { name: '', colour },
+    values: { name: '', colour: unusedColour },
     open,
     existing: mine,
     create: (fields, id) => create({ ...fields, id }),

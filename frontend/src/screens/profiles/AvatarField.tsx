@@ -13,17 +13,18 @@ import { useOnline } from '../../utils/online';
 
 interface Props {
   control: Control<ProfileFields>;
+  colourIndex?: number;
   picking: UseMutationResult<string | null, Error, void>;
 }
 
-export function AvatarField({ control, picking }: Props): ReactNode {
+export function AvatarField({ control, colourIndex, picking }: Props): ReactNode {
   const { t } = useWords();
   const online = useOnline();
   const nickname = useWatch({ control, name: 'nickname' }).trim() || '?';
   const { value, onChange } = useController({ control, name: 'avatarMediaId' }).field;
   return (
     <Row gap={space.md} style={styles.row}>
-      <ProfileAvatar author={{ nickname, avatarMediaId: value ?? null }} size={80} />
+      <ProfileAvatar author={{ nickname, colourIndex, avatarMediaId: value ?? null }} size={80} />
       <View style={styles.actions}>
         <Button
           compact
