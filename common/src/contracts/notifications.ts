@@ -103,6 +103,6 @@ export const notificationsApi = {
     method: 'PUT',
     path: '/me/push-token',
     summary: "Register this device's push token, for as long as its session lasts",
-    body: z.object({ token: line(1, 512) }),
+    body: z.object({ token: line(1, 512).max(512) }),
   }),
 };

@@ -1,4 +1,4 @@
-import { characterCount, firstCharacters } from '@porchlight/common/contracts/fields';
+import { characterCount, truncate } from '@porchlight/common/contracts/fields';
 import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import type { Picture } from '@porchlight/common/contracts/picture';
 import { POST_TITLE_LENGTH, type Post, type PostLink } from '@porchlight/common/contracts/posts';
@@ -76,9 +76,7 @@ export async function deleteDraft(userId: string, draft: Draft): Promise<void> {
 
 /** An event's title may be longer than a post's. */
 export const titleFromEntry = ({ title }: { title: string }): string =>
-  characterCount(title) > POST_TITLE_LENGTH
-    ? `${firstCharacters(title, POST_TITLE_LENGTH - 1).trimEnd()}…`
-    : title;
+  characterCount(title) > POST_TITLE_LENGTH ? `${truncate(title, POST_TITLE_LENGTH - 1).trimEnd()}…` : title;
 
 export const blankDraft = (groupId: string, id: string = randomUUID()): Draft => ({
   format: 1,

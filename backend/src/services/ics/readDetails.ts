@@ -1,5 +1,5 @@
 import { eventFields, eventLimits } from '@porchlight/common/contracts/events';
-import { characterCount, firstCharacters } from '@porchlight/common/contracts/fields';
+import { characterCount, truncate } from '@porchlight/common/contracts/fields';
 import { DAY, MINUTE } from '@porchlight/common/durations';
 import type { Details, Timing } from '../../models/eventShapes';
 import type { Component } from './components';
@@ -24,7 +24,7 @@ export const needsShortening = (event: Component): boolean =>
 
 export function textOf(event: Component, field: TextField): string {
   const text = wholeText(event, field);
-  const kept = isTooLong(text, field) ? `${firstCharacters(text, eventLimits[field] - 1)}…` : text;
+  const kept = isTooLong(text, field) ? `${truncate(text, eventLimits[field] - 1)}…` : text;
   return eventFields.shape[field].safeParse(kept).data ?? '';
 }
 

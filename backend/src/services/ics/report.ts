@@ -1,5 +1,5 @@
 import type { ImportReport, NamedOutcome, SkipReason } from '@porchlight/common/contracts/calendarFiles';
-import { firstCharacters } from '@porchlight/common/contracts/fields';
+import { truncate } from '@porchlight/common/contracts/fields';
 
 const TITLES_SHOWN = 3;
 const TITLES_NAMED = 100;
@@ -23,7 +23,7 @@ export function noteSkipped(report: ImportReport, reason: SkipReason, title: str
   if (!line) report.reasons.push((line = { reason, count: 0, titles: [] }));
   report.skipped++;
   line.count++;
-  if (title && line.titles.length < TITLES_SHOWN) line.titles.push(firstCharacters(title, TITLE_LENGTH));
+  if (title && line.titles.length < TITLES_SHOWN) line.titles.push(truncate(title, TITLE_LENGTH));
 }
 
 export type Outcome = 'added' | NamedOutcome | SkipReason;
@@ -34,7 +34,7 @@ export function noteOutcome(report: ImportReport, outcome: Outcome, title: strin
   if (outcome === 'added' || outcome === 'restored') report.added++;
   if (outcome === 'outdated') noteSkipped(report, 'unchanged', '');
   if (isNamed(report, outcome)) {
-    if (++report[outcome] <= TITLES_NAMED) report.titles[outcome].push(firstCharacters(title, TITLE_LENGTH));
+    if (++report[outcome] <= TITLES_NAMED) report.titles[outcome].push(truncate(title, TITLE_LENGTH));
   } else if (outcome !== 'added') {
     noteSkipped(report, outcome, title);
   }
