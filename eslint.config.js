@@ -86,6 +86,11 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { name: 'lucide-react-native', allowTypeImports: true, message: 'Import single icons.' },
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useMutation'],
+          message: 'useWrite bears a second tap.',
+        },
         { name: 'dayjs/plugin/timezone', message: 'It gives wrong dates on Hermes.' },
       ],
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],

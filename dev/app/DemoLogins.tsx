@@ -7,14 +7,15 @@ import { Text } from '@porchlight/frontend/src/components/Text';
 import { Touchable } from '@porchlight/frontend/src/components/Touchable';
 import { call } from '@porchlight/frontend/src/services/api';
 import { space } from '@porchlight/frontend/src/theme/scales';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useWrite } from '@porchlight/frontend/src/services/useWrite';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { demoLoginsApi } from '../demoLogins';
 
 export function DemoLogins({ onSignedIn }: { onSignedIn(signedIn: SignedIn): Promise<void> }): ReactNode {
   const accounts = useQuery({ queryKey: ['demoLogins'], queryFn: () => call(demoLoginsApi.list) }).data;
-  const login = useMutation({
+  const login = useWrite({
     mutationFn: (id: string) => call(demoLoginsApi.enter, { params: { id } }).then(onSignedIn),
   });
   if (!accounts?.length) return null;

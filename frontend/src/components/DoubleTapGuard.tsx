@@ -14,5 +14,9 @@ export function DoubleTapGuard({ since }: { since?: number }): ReactNode {
     const timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_TIME);
     return () => clearTimeout(timer);
   }, []);
-  return isUp && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
+  return (
+    isUp && (
+      <View testID="doubleTapGuard" onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
+    )
+  );
 }

@@ -1,5 +1,6 @@
 import {
   noop,
+  // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- This is its one wrapper.
   useMutation,
   type MutateOptions,
   type UseMutationOptions,
