@@ -4,6 +4,7 @@ import type { Language } from '@porchlight/common/locales/languages';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { calendarSubscriptions } from '../models/events';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
 import { announce } from './announce';
@@ -86,6 +87,8 @@ export async function signOut(
   const sessionId = where === 'here' ? viewer.sessionId : undefined;
   await db.transaction(async (tx) => {
     await tx.delete(sessions).where(sessionId ? eq(sessions.id, sessionId) : eq(sessions.userId, viewer.id));
+    // Whoever held one of those sessions could have made the feed's address.
+    if (!sessionId) await tx.delete(calendarSubscriptions).where(eq(calendarSubscriptions.userId, viewer.id));
     await announce(tx, { kind: 'signedOut', userId: viewer.id, sessionId });
   });
 }

@@ -37,7 +37,8 @@ export const words = {
     },
     message: {
       here: 'Your data is cleared from this device. Your groups will be here when you sign in again.',
-      everywhere: 'Every phone and browser that you use is signed out, this one too.',
+      everywhere:
+        'Every phone and browser that you use is signed out, this one too. Your calendar subscription address is turned off.',
     },
     drafts_one: '{{count}} draft on this device will be lost.',
     drafts_other: '{{count}} drafts on this device will be lost.',

@@ -37,7 +37,8 @@ export const words = {
     },
     message: {
       here: 'Tus datos se borrarán de este dispositivo. Tus grupos seguirán aquí cuando vuelvas.',
-      everywhere: 'Se cerrará la sesión en todos tus teléfonos y navegadores, también en este.',
+      everywhere:
+        'Se cerrará la sesión en todos tus teléfonos y navegadores, también en este. Tu dirección de suscripción al calendario se desactivará.',
     },
     drafts_one: 'Se perderá {{count}} borrador de este dispositivo.',
     drafts_many: 'Se perderán {{count}} borradores de este dispositivo.',

@@ -37,7 +37,7 @@ export const words = {
     },
     message: {
       here: '이 기기에서 내 데이터가 지워져요. 다시 로그인하면 그룹은 그대로 있어요.',
-      everywhere: '이 기기를 포함한 모든 휴대폰과 브라우저에서 로그아웃돼요.',
+      everywhere: '이 기기를 포함한 모든 휴대폰과 브라우저에서 로그아웃돼요. 캘린더 구독 주소도 꺼져요.',
     },
     drafts_other: '이 기기의 임시 글 {{count}}개가 사라져요.',
     unsent_other: '보내지 않은 메시지나 투표 {{count}}개가 사라져요.',

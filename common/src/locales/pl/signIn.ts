@@ -37,7 +37,8 @@ export const words = {
     },
     message: {
       here: 'Twoje dane znikną z tego urządzenia. Grupy poczekają, aż znów się zalogujesz.',
-      everywhere: 'Wylogujemy wszystkie Twoje telefony i przeglądarki, także to urządzenie.',
+      everywhere:
+        'Wylogujemy wszystkie Twoje telefony i przeglądarki, także to urządzenie. Wyłączymy też adres subskrypcji kalendarza.',
     },
     drafts_one: 'Stracisz {{count}} szkic z tego urządzenia.',
     drafts_few: 'Stracisz {{count}} szkice z tego urządzenia.',
