@@ -7,6 +7,7 @@ import {
 import type { NewEvent } from '@porchlight/common/contracts/events';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { frequencies } from '@porchlight/common/contracts/repeat';
+import { signInApi } from '@porchlight/common/contracts/signIn';
 import { DAY, MINUTE } from '@porchlight/common/durations';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
@@ -340,4 +341,16 @@ test('a subscription is off until asked for, holds only my meetups, and can be r
   expect(await feed()).toEqual([]);
   await ana.call(subscriptionApi.revoke);
   expect((await fetch(url)).status).toBe(404);
+});
+
+test('a subscription outlives signing out here, but not signing out everywhere, even at the same moment', async () => {
+  const { url } = await mo.call(subscriptionApi.create);
+  const [phone, stolen] = [await server.signInAgain(mo), await server.signInAgain(mo)];
+  await mo.call(signInApi.signOut, { body: { where: 'here' } });
+  expect((await fetch(url)).status).toBe(200);
+  const [made] = await Promise.all([
+    stolen.call(subscriptionApi.create).catch(() => ({ url })),
+    phone.call(signInApi.signOut, { body: { where: 'everywhere' } }),
+  ]);
+  expect([(await fetch(url)).status, (await fetch(made.url)).status]).toEqual([404, 404]);
 });

@@ -19,7 +19,7 @@ import {
 import { Refusal } from '../services/refusal';
 import { serve } from './serve';
 
-const sendCalendar = (reply: FastifyReply, name: string, file: string | Readable): FastifyReply =>
+const sendCalendar = (reply: FastifyReply, name: string, file: string | Buffer | Readable): FastifyReply =>
   reply
     .type(`${CALENDAR_TYPE}; charset=utf-8`)
     .header('content-disposition', `attachment; filename="${name}.ics"`)

@@ -27,7 +27,7 @@ export function exportRoutes(app: FastifyInstance, context: Context): void {
   serve(app, exportsApi.calendar, async ({ viewer }, reply) =>
     sendZip(reply, 'porchlight-calendar.zip', await exportCalendarInParts(context, viewer)),
   );
-  serve(app, exportsApi.calendarSize, ({ viewer }) => measureCalendar(context, viewer));
+  serve(app, exportsApi.calendarSize, ({ viewer }) => measureCalendar(context, viewer), { cost: 'queued' });
   serve(app, exportsApi.mine, async ({ viewer }, reply) =>
     sendZip(reply, 'porchlight-data.zip', await exportMyData(context, viewer)),
   );

@@ -28,4 +28,11 @@ export class UserQueues {
       if (!queue.length) this.queues.delete(userId);
     }
   }
+
+  /** For work that is not one call, such as a generator's. Gives the function that ends the turn. */
+  acquire(userId: string): Promise<() => void> {
+    return new Promise((resolve, reject) => {
+      this.run(userId, () => new Promise<void>((release) => resolve(release))).catch(reject);
+    });
+  }
 }

@@ -1,4 +1,5 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import type { Context } from '../../context';
 import { importableFiles } from '../ics/exportCalendar';
 import type { Viewer } from '../sessions';
@@ -7,15 +8,30 @@ import type { ZipEntry } from './zip';
 
 export async function* calendarEntries(context: Context, userId: string): AsyncGenerator<ZipEntry> {
   let number = 0;
-  for await (const content of importableFiles(context, userId))
-    yield { path: ++number === 1 ? 'calendar.ics' : `calendar-${number}.ics`, content };
+  for await (const file of importableFiles(context, userId))
+    yield {
+      path: ++number === 1 ? 'calendar.ics' : `calendar-${number}.ics`,
+      content: Readable.from(file, { objectMode: false }),
+    };
 }
 
 export const exportCalendarInParts = (context: Context, viewer: Viewer): Promise<Readable> =>
   startExport(context, viewer, calendarEntries(context, viewer.id));
 
-export async function measureCalendar(context: Context, viewer: Viewer): Promise<{ fitsOneFile: boolean }> {
-  const files = importableFiles(context, viewer.id);
-  await files.next();
-  return { fitsOneFile: !!(await files.next()).done };
+async function fitsOneFile(context: Context, userId: string): Promise<boolean> {
+  let count = 0;
+  for await (const file of importableFiles(context, userId)) {
+    if (++count > 1) return false;
+    await finished(Readable.from(file).resume());
+  }
+  return true;
+}
+
+const measurements = new Map<string, Promise<boolean>>();
+
+/** Writes the calendar and keeps none of it. A user's requests that overlap share one answer. */
+export async function measureCalendar(context: Context, { id }: Viewer): Promise<{ fitsOneFile: boolean }> {
+  const measurement = measurements.get(id) ?? fitsOneFile(context, id).finally(() => measurements.delete(id));
+  measurements.set(id, measurement);
+  return { fitsOneFile: await measurement };
 }

@@ -1,57 +1,122 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { importLimits, MOST_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { personalEvents } from '../../models/events';
+import type { Database } from '../../database/connect';
+import { eventExceptions, personalEvents } from '../../models/events';
 import { confirmedMeetups } from '../calendar/meetupEntries';
 import { getEntry } from '../calendar/oneEntry';
 import { loadEvents } from '../events/store';
 import type { Viewer } from '../sessions';
-import { CALENDAR_NAME, FILE_END, FILE_START, writeEvent, writeMeetup, writeZone } from './writeFile';
+import { UserQueues } from '../UserQueues';
+import { CALENDAR_NAME, FILE_END, fileStart, writeEvent, writeMeetup, writeZone } from './writeFile';
 
-const EVENTS_AT_ONCE = 100;
+/** About how much of a calendar is in memory at once. An event counts as at least `EVENT_BYTES`. */
+const BATCH_BYTES = 200_000;
+const EVENT_BYTES = 2000;
 
-/** The file's head, and then one VEVENT at a time. */
-async function* calendarPieces({ db, clock }: Context, userId: string): AsyncGenerator<string> {
-  const now = clock.now();
-  const events = await db
-    .select({ id: personalEvents.id, zone: personalEvents.zone })
+/** A user's further exports wait, and hold nothing meanwhile. */
+const exporting = new UserQueues(2);
+
+interface Piece {
+  text: string;
+  vevents: number;
+}
+
+/** The ids of a user's events in order, with commas between those to load together. */
+function batchesOf(db: Database, userId: string): Promise<{ ids: string; zones: string[] }[]> {
+  const { id, zone, start, note, recurrence } = personalEvents;
+  const exceptionBytes = db
+    .select({
+      bytes: sql`coalesce(sum(50 + coalesce(octet_length(${eventExceptions.changes}::text), 0)), 0)`,
+    })
+    .from(eventExceptions)
+    .where(eq(eventExceptions.eventId, id));
+  const bytes = sql`${EVENT_BYTES} + octet_length(${note}) + case when ${recurrence} is null then 0 else ${exceptionBytes} end`;
+  const batch = sql`floor(sum(${bytes}) over (order by ${start}, ${id}) / ${BATCH_BYTES})`.as('batch');
+  const events = db
+    .select({ id, zone, batch })
     .from(personalEvents)
     .where(eq(personalEvents.userId, userId))
-    .orderBy(personalEvents.start);
-  yield FILE_START + CALENDAR_NAME + [...new Set(events.map(({ zone }) => zone))].map(writeZone).join('');
+    .as('events');
+  return db
+    .select({
+      ids: sql<string>`string_agg(${events.id}::text, ',')`,
+      zones: sql<string[]>`array_agg(distinct ${events.zone})`,
+    })
+    .from(events)
+    .groupBy(sql`batch`)
+    .orderBy(sql`batch`);
+}
 
-  for (let from = 0; from < events.length; from += EVENTS_AT_ONCE) {
-    const ids = events.slice(from, from + EVENTS_AT_ONCE).map(({ id }) => id);
-    for (const event of await loadEvents(db, userId, inArray(personalEvents.id, ids)))
-      yield* writeEvent(event, now);
+/** The file's head, and then one event at a time. Only a very large series comes in several pieces. */
+async function* calendarPieces({ db, clock }: Context, userId: string): AsyncGenerator<Piece> {
+  const release = await exporting.acquire(userId);
+  try {
+    const now = clock.now();
+    const batches = await batchesOf(db, userId);
+    const zones = [...new Set(batches.flatMap((batch) => batch.zones))];
+    yield { text: fileStart(userId) + CALENDAR_NAME + zones.map(writeZone).join(''), vevents: 0 };
+
+    for (const { ids } of batches) {
+      for (const event of await loadEvents(db, userId, inArray(personalEvents.id, ids.split(',')))) {
+        let piece = { text: '', vevents: 0 };
+        for (const vevent of writeEvent(event, now)) {
+          if (piece.text.length > BATCH_BYTES) {
+            yield piece;
+            piece = { text: '', vevents: 0 };
+            // One series can take seconds to write.
+            await setImmediate();
+          }
+          piece = { text: piece.text + vevent, vevents: piece.vevents + 1 };
+        }
+        yield piece;
+      }
+    }
+    for await (const text of meetupEvents(db, userId, now)) yield { text, vevents: 1 };
+  } finally {
+    release();
   }
-  for (const meetup of await confirmedMeetups(db, userId)) yield writeMeetup(meetup, now);
+}
+
+export async function* meetupEvents(db: Database, userId: string, now: Date): AsyncGenerator<string> {
+  for (const [index, meetup] of (await confirmedMeetups(db, userId)).entries()) {
+    yield writeMeetup(meetup, now);
+    if ((index + 1) % (BATCH_BYTES / EVENT_BYTES) === 0) await setImmediate();
+  }
 }
 
 async function* calendarText(context: Context, userId: string): AsyncGenerator<string> {
-  yield* calendarPieces(context, userId);
+  for await (const { text } of calendarPieces(context, userId)) yield text;
   yield FILE_END;
 }
 
-/** The same calendar in as few files as can each be imported again. */
-export async function* importableFiles(context: Context, userId: string): AsyncGenerator<string> {
+/** The same calendar in as few files as can each be imported again. Read each to its end before the next. */
+export async function* importableFiles(
+  context: Context,
+  userId: string,
+): AsyncGenerator<AsyncGenerator<string>> {
   const pieces = calendarPieces(context, userId);
-  const head: string = (await pieces.next()).value;
-  const blank = { text: head, events: 0, bytes: Buffer.byteLength(head + FILE_END) };
-  let file = blank;
-  for await (const event of pieces) {
-    const bytes = Buffer.byteLength(event);
-    if (file.events === importLimits.events || file.bytes + bytes > MOST_IMPORT_BYTES) {
-      yield file.text + FILE_END;
-      file = blank;
+  try {
+    const head: string = (await pieces.next()).value.text;
+    let next = await pieces.next();
+    async function* file(): AsyncGenerator<string> {
+      yield head;
+      let [vevents, bytes] = [0, Buffer.byteLength(head + FILE_END)];
+      for (; !next.done; next = await pieces.next()) {
+        vevents += next.value.vevents;
+        bytes += Buffer.byteLength(next.value.text);
+        if (vevents > importLimits.events || bytes > MOST_IMPORT_BYTES) break;
+        yield next.value.text;
+      }
+      yield FILE_END;
     }
-    file = { text: file.text + event, events: file.events + 1, bytes: file.bytes + bytes };
-    // No reader sets the pace here, and one series can take seconds to write.
-    await setImmediate();
+    do yield file();
+    while (!next.done);
+  } finally {
+    await pieces.return(undefined);
   }
-  yield file.text + FILE_END;
 }
 
 /** A user's events and confirmed meetups, read from the database only as fast as they are sent. */
@@ -60,5 +125,5 @@ export const exportCalendar = (context: Context, userId: string): Readable =>
 
 export async function exportMeetup(context: Context, viewer: Viewer, id: string): Promise<string> {
   const meetup = await getEntry(context, viewer, { kind: 'meetup', id });
-  return FILE_START + writeMeetup(meetup, context.clock.now()) + FILE_END;
+  return fileStart(viewer.id) + writeMeetup(meetup, context.clock.now()) + FILE_END;
 }

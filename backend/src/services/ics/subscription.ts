@@ -4,12 +4,17 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
 import { calendarSubscriptions } from '../../models/events';
-import { confirmedMeetups } from '../calendar/meetupEntries';
+import { sessions } from '../../models/signIn';
 import { changeCalendar } from '../events/store';
-import { found } from '../refusal';
+import { FairQueue } from '../FairQueue';
+import { found, Refusal } from '../refusal';
 import { fingerprint, newSecret } from '../secrets';
 import type { Viewer } from '../sessions';
-import { CALENDAR_NAME, FILE_END, FILE_START, REFRESH_HOURLY, writeMeetup } from './writeFile';
+import { meetupEvents } from './exportCalendar';
+import { CALENDAR_NAME, FILE_END, fileStart, REFRESH_HOURLY } from './writeFile';
+
+/** Whoever has an address may ask for it, so the work counts against its owner. */
+const feeds = new FairQueue({ budget: 4, budgetPerUser: 2, maxJobsPerUser: 100 });
 
 const subscriptionOfUser = preparedRows('calendar_subscription', (db) =>
   db
@@ -32,12 +37,19 @@ export async function createSubscription(
 ): Promise<{ url: string; createdAt: Date }> {
   const secret = newSecret();
   const fresh = { secretHash: fingerprint(secret), createdAt: context.clock.now() };
-  await changeCalendar(context, viewer.id, (tx) =>
-    tx
+  await changeCalendar(context, viewer.id, async (tx) => {
+    // "Sign out everywhere" at the same moment either ends this address too, or refuses it.
+    const [session] = await tx
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, viewer.sessionId))
+      .for('key share');
+    if (!session) throw new Refusal(401, 'signedOut');
+    await tx
       .insert(calendarSubscriptions)
       .values({ userId: viewer.id, ...fresh })
-      .onConflictDoUpdate({ target: calendarSubscriptions.userId, set: fresh }),
-  );
+      .onConflictDoUpdate({ target: calendarSubscriptions.userId, set: fresh });
+  });
   return {
     url: context.settings.PUBLIC_URL + pathOf(subscriptionApi.feed, { secret }),
     createdAt: fresh.createdAt,
@@ -50,12 +62,15 @@ export async function revokeSubscription(context: Context, viewer: Viewer): Prom
   );
 }
 
-export async function readFeed({ db, clock }: Context, secret: string): Promise<string> {
+export async function readFeed({ db, clock }: Context, secret: string): Promise<Buffer> {
   const [subscription] = await db
     .select({ userId: calendarSubscriptions.userId })
     .from(calendarSubscriptions)
     .where(eq(calendarSubscriptions.secretHash, fingerprint(secret)));
-  const meetups = await confirmedMeetups(db, found(subscription).userId);
-  const events = meetups.map((meetup) => writeMeetup(meetup, clock.now()));
-  return [FILE_START, CALENDAR_NAME, REFRESH_HOURLY, ...events, FILE_END].join('');
+  const { userId } = found(subscription);
+  return feeds.run(userId, async () => {
+    const parts = [fileStart(userId), CALENDAR_NAME, REFRESH_HOURLY];
+    for await (const event of meetupEvents(db, userId, clock.now())) parts.push(event);
+    return Buffer.from(parts.join('') + FILE_END);
+  });
 }

@@ -5,7 +5,7 @@ import type { Details, Recurrence, StoredEvent, Timing } from '../../models/even
 import { occurrenceAt } from '../repeats/occurrences';
 import { hasSlot } from '../repeats/slots';
 import { compactTime, instantOf, wallOf } from '../repeats/wallClock';
-import { meetupUid, PRODUCT_ID } from './identity';
+import { meetupUid, ownerMark, PRODUCT_ID } from './identity';
 
 /** A property in jCal, RFC 7265. ical.js escapes and folds it, so users' text stays text. */
 type Line = [name: string, parameters: object, type: string, value: string];
@@ -67,10 +67,13 @@ function rrule({ rule, zone, last, count }: Recurrence, allDay: boolean): string
 /** The event's own VEVENT, and then one for each occurrence that differs from it. */
 export function* writeEvent(event: StoredEvent, now: Date): Generator<string> {
   const { uid, zone, allDay, recurrence, exceptions } = event;
-  if (!recurrence) return yield vevent(uid, now, times(event, zone), event);
+  // By this, an import knows the parts of a split series for one.
+  const series = plain(`X-PORCHLIGHT-SERIES:${event.familyId ?? event.id}`);
+  if (!recurrence) return yield vevent(uid, now, series + times(event, zone), event);
   const at = (name: string, slot: number): string => stamp(name, slot, allDay, zone);
 
   const schedule = [
+    series,
     at('DTSTART', recurrence.first),
     at('DTEND', recurrence.first + recurrence.length),
     rrule(recurrence, allDay),
@@ -105,7 +108,8 @@ export function writeZone(zone: string): string {
   return definition ? definition.replace(/^TZID:.*/m, `TZID:${zone}`) + LINE_END : '';
 }
 
-export const FILE_START = plain('BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:${PRODUCT_ID}`);
+export const fileStart = (userId: string): string =>
+  plain('BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:${PRODUCT_ID}`, `X-PORCHLIGHT-OWNER:${ownerMark(userId)}`);
 export const CALENDAR_NAME = plain('X-WR-CALNAME:Porchlight');
 export const REFRESH_HOURLY = plain('REFRESH-INTERVAL;VALUE=DURATION:PT1H', 'X-PUBLISHED-TTL:PT1H');
 export const FILE_END = plain('END:VCALENDAR');

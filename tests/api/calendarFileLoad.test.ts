@@ -1,0 +1,63 @@
+import type { ChildProcess } from 'node:child_process';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { createLog } from '@porchlight/backend/log';
+import { calendarFilesApi } from '@porchlight/common/contracts/calendarFiles';
+import { exportsApi } from '@porchlight/common/contracts/exports';
+import { expect, onTestFinished, test } from 'vitest';
+import { calendarFile, importFile, vevent } from '../support/calendar';
+import { serverPerFile } from './serverPerFile';
+
+const logged: { level: number; err: object }[] = [];
+const server = await serverPerFile({
+  log: createLog('warn', { write: (line) => void logged.push(JSON.parse(line)) }),
+});
+const mo = await server.signUp('Mo');
+const fair = calendarFile(vevent('SUMMARY:Fair / DTSTART:20270320'));
+
+/** Sends a signal to each of the next readers that the server starts. */
+function signalReaders(count: number, signal: NodeJS.Signals) {
+  const readers: ChildProcess[] = [];
+  const onStart = ({ process: child }) =>
+    child.once('spawn', () => readers.length < count && readers.push(child) && child.kill(signal));
+  subscribe('child_process', onStart);
+  onTestFinished(() => void unsubscribe('child_process', onStart));
+  return readers;
+}
+
+test("a killed import is the server's fault, and is logged with its signal", async () => {
+  signalReaders(1, 'SIGKILL');
+  await expect(importFile(mo, fair)).rejects.toThrow(/500 .*serverFault/);
+  expect(logged).toMatchObject([{ level: 50, err: { signal: 'SIGKILL' } }]);
+});
+
+test('a small file is imported while four slow ones hold every turn, and a small slow one gets a long turn', async () => {
+  const busy = await Promise.all(['Ana', 'Ben', 'Cy', 'Di'].map((name) => server.signUp(name)));
+  const stopped = signalReaders(3, 'SIGSTOP');
+  const slow = busy.map((person) => importFile(person, fair.padEnd(100_000)));
+  await expect.poll(() => stopped.length).toBe(2);
+  slow.push(importFile(await server.signUp('Ed'), fair));
+  await expect.poll(() => stopped.length).toBe(3);
+
+  expect(await importFile(mo, fair)).toMatchObject({ added: 1 });
+  expect(stopped.slice(0, 2).map((reader) => reader.kill('SIGCONT'))).toEqual([true, true]);
+  expect(await Promise.all(slow)).toMatchObject(Array(5).fill({ added: 1 }));
+});
+
+test('many exports at once are all answered, and those that are abandoned give their turns back', async () => {
+  const note = 'Pack the tent. '.repeat(600);
+  const events = Array.from({ length: 400 }, (_, index) =>
+    vevent(`SUMMARY:Camp ${index} / DTSTART:20270601 / DESCRIPTION:${note}`),
+  );
+  await importFile(mo, calendarFile(...events));
+  for (const { path } of Array(3)
+    .fill([calendarFilesApi.export, exportsApi.calendar, exportsApi.mine])
+    .flat())
+    await (await mo.fetch(path)).body!.cancel();
+
+  const [sizes, files] = await Promise.all([
+    Promise.all(Array.from({ length: 100 }, () => mo.call(exportsApi.calendarSize))),
+    Promise.all(Array.from({ length: 4 }, async () => (await mo.fetch(calendarFilesApi.export.path)).text())),
+  ]);
+  expect(sizes).toEqual(Array(100).fill({ fitsOneFile: true }));
+  expect(files.map((file) => file.match(/SUMMARY:Camp/g)?.length)).toEqual([400, 400, 400, 400]);
+});
