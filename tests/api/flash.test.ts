@@ -181,6 +181,30 @@ test('photos are new until I have looked, and looking does not cover later ones'
   expect(await unseen()).toBe(1);
 });
 
+test('a pick is paged in its own order, and looking at its first photo covers the rest', async () => {
+  const { mo, jo, groupId } = await lakeCrew();
+  const ids = [randomUUID(), randomUUID(), randomUUID()];
+  const pickedAt = server.clock.now().getTime();
+  for (const position of [1, 0, 2]) {
+    const sortAt = new Date(pickedAt - position).toISOString();
+    await jo.call(mediaApi.upload, {
+      query: { groupId, purpose: 'flash', id: ids[position], sortAt },
+      body: photoForm(photo),
+    });
+  }
+  const first = await mo.call(flashApi.grid, { query: { groupId, limit: 1 } });
+  const rest = await mo.call(flashApi.grid, { query: { groupId, cursor: first.nextCursor! } });
+  const all = await mo.call(flashApi.list, { query: { groupId } });
+  expect([first, rest, all].map(({ items }) => items.map(({ id }) => id))).toEqual([
+    [ids[0]],
+    ids.slice(1),
+    ids,
+  ]);
+
+  await mo.call(flashApi.markSeen, { body: { groupId, upTo: first.items[0]!.createdAt } });
+  expect((await mo.call(groupsApi.list, { query: {} })).items[0]!.unread.flash).toBe(0);
+});
+
 test('after days of downtime, two clean-ups at once clear a backlog of several batches', async () => {
   const { jo, groupId, share } = await lakeCrew();
   const id = await share(jo);

@@ -1,5 +1,7 @@
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
+import { DAY } from '@porchlight/common/durations';
+import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { expect, test } from './support/fixtures';
 
@@ -27,6 +29,17 @@ test('the bell lights up, the inbox opens the poll, and a kind can be switched o
     .poll(() => mo.call(notificationsApi.settings))
     .toEqual({ kindsOff: ['newPoll'], mutedGroupIds: [group.id] });
   await expect(page.getByRole('switch', { name: 'New polls' })).not.toBeChecked();
+});
+
+test("the bell's dot goes when the flash photos behind it expire", async ({ server, open }) => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  await uploadPhoto(ana, (await ana.gather('Lake crew', mo)).id, 'flash');
+  await server.catchUp();
+  const page = await open(mo);
+  await expect(page.getByRole('button', { name: 'Inbox, with unread news' })).toBeVisible();
+  server.clock.advance(DAY);
+  await server.catchUp();
+  await expect(page.getByRole('button', { name: 'Inbox', exact: true })).toBeVisible();
 });
 
 test('search offers premium, and after the trial a hit opens the very message', async ({ server, open }) => {

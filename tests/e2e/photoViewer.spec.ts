@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { commentsApi } from '@porchlight/common/contracts/comments';
-import { uploadPhoto } from '../support/photos';
+import { flashApi } from '@porchlight/common/contracts/flash';
+import { notificationsApi } from '@porchlight/common/contracts/notifications';
+import { makePhoto, uploadPhoto } from '../support/photos';
 import { bodyOf, photoNode, publish } from '../support/posts';
 import type { TestServer } from '../support/server';
 import { loseNextReply } from './support/controls';
@@ -116,4 +118,80 @@ test('the viewer opens at a linked photo, and takes swipes, keys, pinches and do
   expect(download.suggestedFilename()).toMatch(/\.jpe?g$/);
   await drag([195, 150, 195, 420]);
   await expect(viewerOf(page)).toBeHidden();
+});
+
+test('the longest caption is shown whole on the smallest phone', async ({ server, open }) => {
+  const ana = await server.signUp('Ana');
+  const { id: groupId } = await ana.gather('Lake crew');
+  const caption = 'We waited an hour for the cloud to lift off the lake. '.repeat(6).slice(0, 300);
+  const body = bodyOf(photoNode((await uploadPhoto(ana, groupId)).id, { caption }));
+  const post = await publish(ana, groupId, { body });
+  const page = await open(ana, `groups/${groupId}/posts/${post.id}?photoId=${post.photos[0]!.id}`, {
+    viewport: { width: 320, height: 568 },
+  });
+  const shown = viewerOf(page).getByText(caption);
+  await expect(page.getByRole('textbox', { name: 'Add a comment' })).toBeVisible();
+  await page.waitForTimeout(500);
+  await expect(shown).toBeInViewport({ ratio: 1 });
+  expect(await shown.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+});
+
+test("a friend's uploads leave my selection, photo and comment alone, and a photo that goes says so", async ({
+  server,
+  open,
+}) => {
+  const [mo, jo, ana] = [await server.signUp('Mo'), await server.signUp('Jo'), await server.signUp('Ana')];
+  const { id: groupId } = await mo.gather('Lake crew', jo, ana);
+  const bytes = await makePhoto();
+  const share = async (person: typeof mo) => (await uploadPhoto(person, groupId, 'flash', bytes)).id;
+  const [offPage, lastOnPage] = [await share(mo), await share(mo)];
+  await Promise.all(Array.from({ length: 29 }, () => share(jo)));
+  const page = await open(mo, `groups/${groupId}/flash`);
+  // No further page comes of scrolling, as on a slow link.
+  await page.route(
+    (url) => url.searchParams.has('cursor') && !url.searchParams.has('limit'),
+    () => undefined,
+  );
+  const tile = page.getByLabel(/^Photo by Mo/);
+  await page
+    .getByLabel(/^Photo by Jo/)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(tile).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  const pushOffPage = () => Promise.all([page.waitForResponse(/by-uploader.*limit=/), share(ana)]);
+
+  await button(page, 'Select').click();
+  await tile.click();
+  await pushOffPage();
+  await expect(page.getByText('1 selected')).toBeVisible();
+  await button(page, 'Cancel').click();
+
+  await tile.click();
+  const box = page.getByRole('textbox', { name: 'Add a comment' });
+  await box.fill('Was this before the rain?');
+  await pushOffPage();
+  await expect(viewerOf(page)).toContainText('Photo 32 of 32+');
+  await expect(box).toHaveValue('Was this before the rain?');
+
+  await mo.call(flashApi.remove, { params: { id: lastOnPage } });
+  await expect(page.getByRole('alert')).toContainText('This photo is no longer here');
+  await expect(viewerOf(page)).toContainText('Was this before the rain?');
+  await button(page, 'Next photo').click();
+  await expect(box).toHaveValue('');
+
+  await test.step("a comment's notice opens its photo on any page, and reading it there reads the notice", async () => {
+    await page.goto('./');
+    await page.unrouteAll();
+    await jo.call(commentsApi.create, { body: { flashPhotoId: offPage, text: 'Send me this one' } });
+    await server.catchUp();
+    const notice = async () =>
+      (await mo.call(notificationsApi.list)).items.find(({ exactKind }) => exactKind === 'flashComments')!;
+    expect(await notice()).toMatchObject({ read: false });
+    await page.goto(`./${(await notice()).path}`);
+    await expect(viewerOf(page)).toContainText('Send me this one');
+    await expect.poll(notice).toMatchObject({ read: true });
+  });
 });

@@ -16,11 +16,13 @@ const flashPhoto = picture.extend({
   commentCount: z.int(),
   createdAt: instant,
   expiresAt: instant,
+  /** What lists are ordered by: `createdAt`, unless the upload gave its own. */
+  sortAt: instant,
 });
 export type FlashPhoto = z.infer<typeof flashPhoto>;
 
 /** All that one profile has live in a group. */
-const roll = z.object({ uploader: author, count: z.int() });
+const roll = z.object({ uploader: author, count: z.int(), lastSharedAt: instant });
 export type Roll = z.infer<typeof roll>;
 
 const gridPage = pageOf(flashPhoto).extend({ rolls: z.array(roll), serverTime: instant });
@@ -41,7 +43,11 @@ export const flashApi = {
     method: 'GET',
     path: '/flash-photos/by-uploader',
     summary: "List a group's live flash photos by uploader, starting with whoever shared last",
-    query: z.object({ groupId: id, cursor }),
+    query: z.object({
+      groupId: id,
+      cursor,
+      limit: z.coerce.number<number>().int().min(1).max(flashLimits.pageSize).optional(),
+    }),
     response: gridPage,
   }),
   quota: endpoint({

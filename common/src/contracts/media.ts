@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { byId, id } from './fields';
+import { byId, id, instant } from './fields';
 import { picture, type Picture } from './picture';
 
 export const mediaLimits = {
@@ -30,7 +30,13 @@ export const mediaApi = {
     method: 'POST',
     path: '/media',
     summary: 'Upload a photo as the multipart field `file`; the purpose `flash` also shares it',
-    query: z.object({ groupId: id, purpose: z.enum(mediaPurposes), id: id.optional() }),
+    query: z.object({
+      groupId: id,
+      purpose: z.enum(mediaPurposes),
+      id: id.optional(),
+      /** Where a flash photo is listed, latest first. Falling times keep the photos of one pick in their order. */
+      sortAt: instant.optional(),
+    }),
     takes: 'multipart/form-data',
     response: storedMedia,
     status: 201,

@@ -32,8 +32,8 @@ export interface PhotoFile {
   /** Stores a copy that outlives the app, in place of any earlier one. */
   keep(userId: string, mediaId: string): Promise<void>;
   upload(request: PhotoRequest, sending: Sending): Promise<ServerAnswer>;
-  /** Adds it to the photo library or the browser's downloads. `name` has no extension. */
-  save(name: string): Promise<void>;
+  /** Adds it to the photo library, where there is one. `name` has no extension. */
+  save?(name: string): Promise<void>;
   /** Frees what a picked, shrunk or downloaded file holds. Kept copies stay. */
   release(): void;
 }
@@ -51,6 +51,11 @@ export interface Photos {
   download(request: PhotoRequest): Promise<ServerAnswer>;
   /** Whether photos may be saved, asking the user if need be. */
   askToSave(): Promise<boolean>;
+  /**
+   * Where there is no photo library: hands downloaded photos to the user in one go, and says how that went, with
+   * `note`. Gives true only when they are known to have arrived.
+   */
+  saveTogether?(photos: { file: PhotoFile; name: string }[], note: string): Promise<boolean>;
   findCopy(userId: string, mediaId: string): Promise<PhotoFile | undefined>;
   /** Deletes these kept copies, or all of the user's. */
   forgetCopies(userId: string, mediaIds?: string[]): Promise<void>;

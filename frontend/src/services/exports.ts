@@ -29,15 +29,15 @@ interface ExportState {
 /** By path, and outside any screen, so that a long export goes on while the user does other things. */
 const useExports = create<Record<string, ExportState>>(() => ({}));
 
-/** `start` gives true once the file is saved and false when it was stopped, and rejects on a failure. */
+/** `start` rejects on a failure. The device tells the user where the file went. */
 export function useExport(
   { path, measure }: ExportSource,
   fileName: string,
-): ExportState & { start(): Promise<boolean> } {
+): ExportState & { start(): Promise<void> } {
   const save = useSaveDownload();
   const report = (state: ExportState): void => useExports.setState({ [path]: state });
 
-  async function start(): Promise<boolean> {
+  async function start(): Promise<void> {
     const stopper = new AbortController();
     const { signal } = stopper;
     // The size is an estimate, so the bar waits short of the end.
@@ -55,7 +55,6 @@ export function useExport(
         onProgress: (got) => show(got / bytes),
       });
       report({});
-      return !signal.aborted;
     } catch (error) {
       report({ error });
       throw error;

@@ -1,5 +1,6 @@
 import {
   flashApi,
+  flashLimits,
   type FlashPhoto,
   type GridPage,
   type Quota,
@@ -24,7 +25,7 @@ import { stopAll } from '../utils/listeners';
 import { noteServerTime, serverNow } from '../utils/serverClock';
 import { call } from './api';
 import { firstPages, patchCache } from './patchCache';
-import { byCursor, fetchAllPages, type DataKey } from './queries';
+import { fetchAllPages, refresh, type DataKey } from './queries';
 
 /** `photos` holds what has been fetched so far, newest first. */
 export type LoadedRoll = Roll & { photos: FlashPhoto[] };
@@ -36,13 +37,45 @@ const gridKey = (groupId: string): DataKey => ['flash', groupId, 'grid'];
 /** Each photo that this app has been told of, until it expires. */
 const known = new Map<string, { groupId: string; expiresAt: number }>();
 
-async function fetchGridPage(groupId: string, cursor: string | undefined): Promise<GridPage> {
-  const page = await call(flashApi.grid, { query: { groupId, cursor } });
+async function fetchGridPage(groupId: string, cursor?: string, limit?: number): Promise<GridPage> {
+  const page = await call(flashApi.grid, { query: { groupId, cursor, limit } });
   // A slow answer carries an old time, which must not keep a photo longer.
   if (Date.parse(page.serverTime) > serverNow()) noteServerTime(page.serverTime);
   for (const { id, expiresAt } of page.items) known.set(id, { groupId, expiresAt: Date.parse(expiresAt) });
   return page;
 }
+
+/** How many of these photos come after the page, if they are still there. */
+function countBeyond({ items, rolls }: GridPage, photos: FlashPhoto[]): number {
+  const last = items.at(-1);
+  if (!last) return 0;
+  const uploaderIds = rolls.map(({ uploader }) => uploader.id);
+  const laterIds = uploaderIds.slice(uploaderIds.lastIndexOf(last.uploaderProfileId) + 1);
+  return photos.filter(({ uploaderProfileId, sortAt, id }) =>
+    uploaderProfileId === last.uploaderProfileId
+      ? sortAt + id < last.sortAt + last.id
+      : laterIds.includes(uploaderProfileId),
+  ).length;
+}
+
+/** New photos push others off the last page. It reads on until they are back, since one may be open or selected. */
+async function extendOver(groupId: string, page: GridPage, loaded: FlashPhoto[]): Promise<GridPage> {
+  const missing = countBeyond(page, loaded);
+  if (!missing || !page.nextCursor) return page;
+  const more = await fetchGridPage(groupId, page.nextCursor, Math.min(missing, flashLimits.pageSize));
+  const longer = { ...more, items: [...page.items, ...more.items], rolls: [...page.rolls, ...more.rolls] };
+  return extendOver(groupId, longer, loaded);
+}
+
+/** The photos of one pick are a millisecond apart, the first picked being the latest. */
+const LONGEST_PICK = 20;
+
+/** Earlier picks first, and each in the order in which it was picked. */
+export const inPickedOrder = (photos: FlashPhoto[]): FlashPhoto[] =>
+  [...photos].sort((one, other) => {
+    const gap = Date.parse(one.sortAt) - Date.parse(other.sortAt);
+    return Math.abs(gap) < LONGEST_PICK ? -gap : gap;
+  });
 
 function rollsOf({ pages }: GridPages): LoadedRoll[] {
   const rolls = new Map<string, LoadedRoll>();
@@ -64,9 +97,20 @@ export function useFlashRolls(groupId: string): UseInfiniteQueryResult<LoadedRol
     [client, groupId],
   );
   return useInfiniteQuery({
-    ...byCursor,
     queryKey: gridKey(groupId),
-    queryFn: ({ pageParam }) => fetchGridPage(groupId, pageParam),
+    async queryFn({ pageParam: { cursor, number } }) {
+      const page = await fetchGridPage(groupId, cursor);
+      const loaded = client.getQueryData<GridPages>(gridKey(groupId))?.pages ?? [];
+      if (number !== loaded.length) return page;
+      return extendOver(
+        groupId,
+        page,
+        loaded.flatMap(({ items }) => items),
+      );
+    },
+    initialPageParam: { number: 1 } as { number: number; cursor?: string },
+    getNextPageParam: ({ nextCursor }, pages) =>
+      nextCursor ? { cursor: nextCursor, number: pages.length + 1 } : undefined,
     select: rollsOf,
     meta: { memoryOnly: true },
   });
@@ -84,9 +128,9 @@ function withoutPhotos(grid: GridPages, ids: string[]): GridPages {
   const pages = grid.pages.map((page) => ({
     ...page,
     items: page.items.filter((photo) => !gone.includes(photo)),
-    rolls: page.rolls.map(({ uploader, count }) => ({
-      uploader,
-      count: count - gone.filter((photo) => photo.uploaderProfileId === uploader.id).length,
+    rolls: page.rolls.map((roll) => ({
+      ...roll,
+      count: roll.count - gone.filter((photo) => photo.uploaderProfileId === roll.uploader.id).length,
     })),
   }));
   return { ...grid, pages };
@@ -121,6 +165,7 @@ export function useFlashExpiry(): void {
       for (const groupId of new Set(expired.map(([, photo]) => photo.groupId)))
         dropPhotos(client, groupId, ids);
       void photos.forgetFleeting();
+      void refresh(client, ['notifications']);
     }
     const timer = setInterval(dropExpired, SECOND);
     return stopAll([() => clearInterval(timer), onAppState(dropExpired)]);

@@ -18,6 +18,8 @@ interface UnsentFlash {
   mediaId: string;
   groupId: string;
   pickedAt: number;
+  /** Its place among the photos that were picked with it. */
+  position?: number;
 }
 
 const SHELF = 'unsentFlash/';
@@ -43,10 +45,11 @@ function hindranceOf({ pickedAt }: UnsentFlash, file: PhotoFile | undefined): Fa
 
 function queue(access: MediaAccess, client: QueryClient, unsent: UnsentFlash, file?: PhotoFile): void {
   const { userId, photos } = access;
-  const { mediaId, groupId } = unsent;
+  const { mediaId, groupId, pickedAt, position = 0 } = unsent;
+  const sortAt = new Date(pickedAt - position).toISOString();
   const hindrance = hindranceOf(unsent, file);
   queueUpload(
-    { mediaId, groupId, purpose: 'flash', previewUri: file?.uri },
+    { mediaId, groupId, purpose: 'flash', sortAt, previewUri: file?.uri },
     {
       access,
       open: async () => file ?? Promise.reject(hindrance),
@@ -63,16 +66,28 @@ function queue(access: MediaAccess, client: QueryClient, unsent: UnsentFlash, fi
 }
 
 /** Starts a photo's upload, and keeps it on the device until it has arrived. */
-export function shareFlash(access: MediaAccess, client: QueryClient, groupId: string, file: PhotoFile): void {
+function shareOne(access: MediaAccess, client: QueryClient, unsent: UnsentFlash, file: PhotoFile): void {
   const { userId } = access;
-  const mediaId = randomUUID();
-  const unsent: UnsentFlash = { format: 1, mediaId, groupId, pickedAt: serverNow() };
+  const { mediaId } = unsent;
   // The note goes first, so that a photo whose copy was never made is reported.
   AsyncStorage.setItem(userKey(userId, SHELF + mediaId), JSON.stringify(unsent)).catch(ignore);
   queue(access, client, unsent, file);
   inTurn(async () => {
     if (isUnfinished(useUploads.getState()[mediaId])) await file.keep(userId, mediaId);
   }).catch(ignore);
+}
+
+/** Shares the photos of one pick, which keep their order however their uploads end. */
+export function shareFlash(
+  access: MediaAccess,
+  client: QueryClient,
+  groupId: string,
+  files: PhotoFile[],
+): void {
+  const pick = { format: 1, groupId, pickedAt: serverNow() } as const;
+  files.forEach((file, position) =>
+    shareOne(access, client, { ...pick, mediaId: randomUUID(), position }, file),
+  );
 }
 
 /** Takes up the flash photos that were still unsent when the app closed. */
@@ -83,7 +98,10 @@ export function useUnsentFlashResumed(): void {
     let isSignedIn = true;
     async function resume(): Promise<void> {
       const waiting = await readUserEntries<UnsentFlash>(access.userId, SHELF);
-      for (const unsent of waiting.sort((one, other) => one.pickedAt - other.pickedAt)) {
+      waiting.sort(
+        (one, other) => one.pickedAt - other.pickedAt || (one.position ?? 0) - (other.position ?? 0),
+      );
+      for (const unsent of waiting) {
         const copy = await access.photos.findCopy(access.userId, unsent.mediaId);
         if (isSignedIn) queue(access, client, unsent, copy);
       }

@@ -27,6 +27,8 @@ export interface UploadTarget {
   mediaId: string;
   groupId: string;
   purpose: MediaPurpose;
+  /** Where a flash photo is listed. */
+  sortAt?: string;
 }
 
 /** A decoded camera photo takes 50 MB or more. */
@@ -88,7 +90,7 @@ async function uploadUnlessStalled(
 export async function uploadPhoto(
   access: MediaAccess,
   original: PhotoFile,
-  { mediaId, groupId, purpose }: UploadTarget,
+  { mediaId, groupId, purpose, sortAt }: UploadTarget,
   sending: Sending = {},
 ): Promise<Picture> {
   const shrunk = await shrinking(() => original.shrink().catch(() => undefined));
@@ -96,7 +98,7 @@ export async function uploadPhoto(
   try {
     if (file.bytes > mediaLimits.bytes)
       throw new Fault('photoTooLarge', 413, { limit: mediaLimits.megabytes });
-    const path = `${mediaApi.upload.path}?groupId=${groupId}&purpose=${purpose}&id=${mediaId}`;
+    const path = `${mediaApi.upload.path}?groupId=${groupId}&purpose=${purpose}&id=${mediaId}${sortAt ? `&sortAt=${sortAt}` : ''}`;
     const { status, data } = await uploadUnlessStalled(file, requestOf(access, path), sending);
     if (sending.signal?.aborted) throw new Error('The upload was cancelled.');
     return pictureOf(settle<StoredMedia>(status, data, access.token));

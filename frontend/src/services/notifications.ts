@@ -26,7 +26,11 @@ export const useInbox = (): UseInfiniteQueryResult<Notification[]> =>
   useInfiniteQuery({
     ...byCursor,
     queryKey: keys.inbox,
-    queryFn: ({ pageParam }) => call(notificationsApi.list, { query: { cursor: pageParam } }),
+    queryFn({ client, pageParam: cursor }) {
+      // So that the bell never says otherwise than the inbox.
+      if (!cursor) void client.invalidateQueries({ queryKey: keys.unread }, { cancelRefetch: false });
+      return call(notificationsApi.list, { query: { cursor } });
+    },
     select: allItems,
     // The counts of running chats and expiring photos change with no report.
     refetchOnMount: 'always',

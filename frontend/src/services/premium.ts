@@ -1,5 +1,8 @@
 import { premiumApi, premiumTopics, type Plan } from '@porchlight/common/contracts/premium';
+import { MINUTE, SECOND } from '@porchlight/common/durations';
 import {
+  noop,
+  skipToken,
   useQuery,
   useQueryClient,
   type QueryClient,
@@ -9,7 +12,7 @@ import {
 import { useEffect, useMemo } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession } from '../contexts/session';
-import type { Billing, Offer } from '../device/billing';
+import type { Billing, Entitlement, Offer } from '../device/billing';
 import { Fault } from '../utils/faults';
 import { useOnline } from '../utils/online';
 import { call } from './api';
@@ -20,6 +23,13 @@ export type StoreAction = 'startTrial' | 'purchase' | 'restore';
 
 const planKey: DataKey = ['me', null, 'plan'];
 const offerKey: DataKey = ['me', null, 'offer'];
+/** What the store says was bought, for as long as the server has not confirmed it. */
+const boughtKey: DataKey = ['me', null, 'bought'];
+
+type Bought = Entitlement['kind'] | null;
+
+const FIRST_CHECK_AFTER = 2 * SECOND;
+const LONGEST_BETWEEN_CHECKS = 5 * MINUTE;
 
 export const usePlan = (): UseQueryResult<Plan> =>
   useQuery({ queryKey: planKey, queryFn: () => call(premiumApi.get) });
@@ -48,29 +58,67 @@ async function refreshPlan(client: QueryClient): Promise<Plan> {
   return plan;
 }
 
+/** Whether the store has taken a purchase that the server has yet to confirm. */
+export function useIsPurchasePending(): boolean {
+  const bought = useQuery<Bought>({
+    queryKey: boughtKey,
+    queryFn: skipToken,
+    meta: { memoryOnly: true },
+  }).data;
+  const client = useQueryClient();
+  const kind = usePlan().data?.kind;
+  const isConfirmed = !!bought && (kind === bought || kind === 'paid');
+  // Or a later lapse would look like the same purchase, pending again.
+  useEffect(() => {
+    if (isConfirmed) client.setQueryData<Bought>(boughtKey, null);
+  }, [client, isConfirmed]);
+  return !!bought && !isConfirmed;
+}
+
 export function useStoreAction(billing: Billing): UseMutationResult<void, Error, StoreAction> {
   const client = useQueryClient();
   return useWrite({
     async mutationFn(action) {
       if ((await billing[action]().catch(blameStore)) === 'cancelled') return;
-      const { kind } = await refreshPlan(client);
-      if (kind === 'free') throw new Fault(action === 'restore' ? 'nothingToRestore' : 'purchasePending');
+      const bought =
+        action === 'restore'
+          ? (await billing.entitlement().catch(blameStore))?.kind
+          : ({ startTrial: 'trial', purchase: 'paid' } as const)[action];
+      // Once the store has said yes, a late or failed check is no failure of the purchase.
+      if (bought) await refreshPlan(client).catch(noop);
+      client.setQueryData<Bought>(boughtKey, bought ?? null);
+      if (!bought && (await refreshPlan(client)).kind === 'free') throw new Fault('nothingToRestore');
     },
   });
 }
 
-/** Catches a purchase that the server never heard of, because the app was closed or offline just after it. */
+/** Has the server check a purchase until it confirms it, also one made just before the app closed or went offline. */
 export function usePurchaseCatchUp(): void {
   const billing = useBilling();
   const client = useQueryClient();
   const online = useOnline();
-  const isFree = usePlan().data?.kind === 'free';
+  const kind = usePlan().data?.kind;
+  const isPending = useIsPurchasePending();
+
   useEffect(() => {
-    if (!billing || !online || !isFree) return;
+    if (!billing || !online || !kind || kind === 'paid') return;
     billing
       .entitlement()
-      .then((held) => held && refreshPlan(client))
+      .then((held) => held && held.kind !== kind && client.setQueryData<Bought>(boughtKey, held.kind))
       // The next opening tries again, and Restore shows a failure.
-      .catch(() => undefined);
-  }, [billing, client, online, isFree]);
+      .catch(noop);
+  }, [billing, client, online, kind]);
+
+  useEffect(() => {
+    if (!isPending || !online) return;
+    let timer: ReturnType<typeof setTimeout>;
+    function checkAfter(wait: number): void {
+      timer = setTimeout(() => {
+        refreshPlan(client).catch(noop);
+        checkAfter(Math.min(wait * 1.5, LONGEST_BETWEEN_CHECKS));
+      }, wait);
+    }
+    checkAfter(FIRST_CHECK_AFTER);
+    return () => clearTimeout(timer);
+  }, [client, isPending, online]);
 }

@@ -6,7 +6,7 @@ export type GroupSection = (typeof groupSections)[number];
 
 export type GroupsTabRoutes = {
   Groups: undefined;
-  Group: { groupId: string; section?: GroupSection };
+  Group: { groupId: string; section?: GroupSection; photoId?: string };
 };
 
 export type TabRoutes = {

@@ -63,7 +63,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
   const blogFilter = { authorProfileId: profileId, month: '2199-12' };
   const theme = themeBody({ font: 'lora', cornerStyle: 'round' });
   const upload = (purpose: string, id: string): Parts => ({
-    ...inGroup({ purpose, id }),
+    ...inGroup({ purpose, id, sortAt: '2027-03-10T12:00:00.000Z' }),
     body: photoForm(photo),
   });
 

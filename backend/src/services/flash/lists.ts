@@ -12,7 +12,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
 import { photoComments } from '../../models/comments';
-import { flashPhotos } from '../../models/flash';
+import { flashPhotos, listedAt } from '../../models/flash';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { admit } from '../access';
@@ -27,8 +27,11 @@ const { placeholder } = sql;
 /** A photo's place in its roll, then the roll's place among the others. */
 const gridKey = z.tuple([instant, id, instant, id]);
 
+const sortAt = listedAt(flashPhotos);
+
 const photoColumns = {
   ...getTableColumns(flashPhotos),
+  sortAt,
   width: media.width,
   height: media.height,
   placeholder: media.placeholder,
@@ -38,8 +41,8 @@ const photoColumns = {
 
 const inGroup = eq(flashPhotos.groupId, placeholder('groupId'));
 const isLive = gt(flashPhotos.expiresAt, placeholder('now'));
-const pastCursor = sql`(${flashPhotos.expiresAt}, ${flashPhotos.id}) < (${placeholder('expiresAt')}, ${placeholder('id')})`;
-const newestFirst = sql`${flashPhotos.expiresAt} desc, ${flashPhotos.id} desc`;
+const pastCursor = sql`(${sortAt}, ${flashPhotos.id}) < (${placeholder('before')}, ${placeholder('id')})`;
+const newestFirst = sql`${sortAt} desc, ${flashPhotos.id} desc`;
 
 const newestWhere = (name: string, condition?: SQL) =>
   preparedRows(name, (db) =>
@@ -83,14 +86,14 @@ const photosOfRolls = preparedRows('flash_of_rolls', (db) => {
   const most = sql.raw(String(pageSize + 1));
   const onPage = sql`${flashPhotos.id} = any(array(
     select head.id from unnest(${profileIds}) with ordinality as roll (profile_id, place), lateral (
-      select ${flashPhotos.id}, ${flashPhotos.expiresAt} from ${flashPhotos}
+      select ${flashPhotos.id}, ${sortAt} as sort_at from ${flashPhotos}
       where ${flashPhotos.uploaderProfileId} = roll.profile_id and ${isLive}
-        and (${flashPhotos.expiresAt}, ${flashPhotos.id}) < (
-          case roll.profile_id when ${placeholder('profileId')} then ${placeholder('expiresAt')}::timestamptz
+        and (${sortAt}, ${flashPhotos.id}) < (
+          case roll.profile_id when ${placeholder('profileId')} then ${placeholder('before')}::timestamptz
             else 'infinity' end,
           ${placeholder('id')})
       order by ${newestFirst} limit ${most}
-    ) as head order by roll.place, head.expires_at desc, head.id desc limit ${most}))`;
+    ) as head order by roll.place, head.sort_at desc, head.id desc limit ${most}))`;
   return db
     .select(photoColumns)
     .from(flashPhotos)
@@ -105,21 +108,20 @@ export async function listFlashPhotos(
   { groupId, profileId, cursor }: Parsed<typeof flashApi.list>['query'],
 ): Promise<Page<Outgoing<FlashPhoto>>> {
   await admit(context, viewer, { groupId });
-  const [expiresAt, lastId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
+  const [before, lastId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const query = (profileId ? photosOfProfile : photosOfGroup)(context.db);
-  const rows = await query.execute({ groupId, profileId, expiresAt, id: lastId, now: context.clock.now() });
-  return toPage(rows, pageSize, (last) => [last.expiresAt, last.id]);
+  const rows = await query.execute({ groupId, profileId, before, id: lastId, now: context.clock.now() });
+  return toPage(rows, pageSize, (last) => [last.sortAt, last.id]);
 }
 
 export async function listFlashByUploader(
   context: Context,
   viewer: Viewer,
-  { groupId, cursor }: Parsed<typeof flashApi.grid>['query'],
+  { groupId, cursor, limit = pageSize }: Parsed<typeof flashApi.grid>['query'],
 ): Promise<Outgoing<GridPage>> {
   await admit(context, viewer, { groupId });
   const now = context.clock.now();
-  const [expiresAt, lastId = LOWEST_ID, rollEndsAt, profileId = LOWEST_ID] =
-    readCursor(gridKey, cursor) ?? [];
+  const [before, lastId = LOWEST_ID, rollEndsAt, profileId = LOWEST_ID] = readCursor(gridKey, cursor) ?? [];
   const reached = rollEndsAt ? Date.parse(rollEndsAt) : Infinity;
   const ahead = (await rollsOfGroup(context.db).execute({ groupId, now }))
     .filter(({ uploader, endsAt }) => {
@@ -129,16 +131,20 @@ export async function listFlashByUploader(
     // The first roll may be used up, and every other has a photo at least.
     .slice(0, pageSize + 2);
   const profileIds = ahead.map(({ uploader }) => uploader.id);
-  const rows = await photosOfRolls(context.db).execute({ profileIds, profileId, expiresAt, id: lastId, now });
-  const page = toPage(rows, pageSize, (last) => [
-    last.expiresAt,
+  const rows = await photosOfRolls(context.db).execute({ profileIds, profileId, before, id: lastId, now });
+  const page = toPage(rows, limit, (last) => [
+    last.sortAt,
     last.id,
     ahead[profileIds.indexOf(last.uploaderProfileId)]?.endsAt ?? last.expiresAt,
     last.uploaderProfileId,
   ]);
   return {
     ...page,
-    rolls: ahead.map((roll) => ({ uploader: roll.uploader, count: roll.count })),
+    rolls: ahead.map((roll) => ({
+      uploader: roll.uploader,
+      count: roll.count,
+      lastSharedAt: new Date(Date.parse(roll.endsAt) - flashLimits.lifetime),
+    })),
     serverTime: now,
   };
 }

@@ -1,9 +1,30 @@
-import { lt } from 'drizzle-orm';
+import { flashLimits } from '@porchlight/common/contracts/flash';
+import { later } from '@porchlight/common/durations';
+import { and, eq, lt, lte, max } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
-import { flashReads } from '../../models/flash';
+import type { Queries } from '../../database/connect';
+import { flashPhotos, flashReads, listedAt } from '../../models/flash';
 import { admit } from '../access';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
+
+/** An app may name the photo that heads its grid, and those below it in the same pick may have arrived later. */
+async function lastArrivalFrom(queries: Queries, groupId: string, createdAt: Date): Promise<Date> {
+  const head = alias(flashPhotos, 'head');
+  const [last] = await queries
+    .select({ at: max(flashPhotos.createdAt) })
+    .from(head)
+    .innerJoin(
+      flashPhotos,
+      and(
+        eq(flashPhotos.uploaderProfileId, head.uploaderProfileId),
+        lte(listedAt(flashPhotos), listedAt(head)),
+      ),
+    )
+    .where(and(eq(head.groupId, groupId), eq(head.expiresAt, later(createdAt, flashLimits.lifetime))));
+  return last?.at ?? createdAt;
+}
 
 /** The marker only moves forward, and never past now. */
 export async function markFlashSeen(
@@ -12,7 +33,8 @@ export async function markFlashSeen(
   { groupId, upTo }: { groupId: string; upTo: string },
 ): Promise<void> {
   await admit(context, viewer, { groupId });
-  const seenAt = new Date(Math.min(Date.parse(upTo), context.clock.now().getTime()));
+  const named = new Date(Math.min(Date.parse(upTo), context.clock.now().getTime()));
+  const seenAt = await lastArrivalFrom(context.db, groupId, named);
   await context.db.transaction(async (tx) => {
     const { rowCount } = await tx
       .insert(flashReads)

@@ -22,7 +22,7 @@ import { spendQuota } from './quota';
 export async function shareAsFlash(
   tx: Queries,
   viewer: Viewer,
-  { id, groupId, profileId }: Record<'id' | 'groupId' | 'profileId', string>,
+  { id, groupId, profileId, sortAt }: Record<'id' | 'groupId' | 'profileId', string> & { sortAt?: string },
   now: Date,
 ): Promise<void> {
   await spendQuota(tx, viewer, now);
@@ -33,6 +33,7 @@ export async function shareAsFlash(
     uploaderProfileId: profileId,
     createdAt: now,
     expiresAt: later(now, flashLimits.lifetime),
+    sortAt: sortAt ? new Date(sortAt) : null,
   });
   await recordHappening(tx, { kind: 'flashUploaded', groupId, actorProfileId: profileId, flashPhotoId: id });
   await announceChange(tx, { groupId }, 'flash');

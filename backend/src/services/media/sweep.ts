@@ -31,7 +31,7 @@ const deleteExpiredFlash: Step = ({ db, clock }) =>
       .for('update', { skipLocked: true });
     const gone = await tx.delete(media).where(inArray(media.id, free)).returning({ groupId: media.groupId });
     for (const groupId of new Set(gone.map((photo) => photo.groupId)))
-      await announceChange(tx, { groupId }, 'flash');
+      await announceChange(tx, { groupId }, 'flash', 'notifications');
     return gone.length;
   });
 

@@ -20,7 +20,7 @@ export interface ArrivingFile {
 export async function uploadPhoto(
   context: Context,
   viewer: Viewer,
-  { groupId, purpose, id = randomUUID() }: Parsed<typeof mediaApi.upload>['query'],
+  { groupId, purpose, sortAt, id = randomUUID() }: Parsed<typeof mediaApi.upload>['query'],
   file: ArrivingFile,
 ): Promise<StoredMedia> {
   const { profileId } = await admit(context, viewer, { groupId });
@@ -40,7 +40,7 @@ export async function uploadPhoto(
     );
     return storePhoto(context, destination, prints, async (tx, now) => {
       file.checkStillWanted();
-      if (purpose === 'flash') await shareAsFlash(tx, viewer, { id, groupId, profileId }, now);
+      if (purpose === 'flash') await shareAsFlash(tx, viewer, { id, groupId, profileId, sortAt }, now);
     });
   });
 }

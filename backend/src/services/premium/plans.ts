@@ -49,5 +49,10 @@ export async function reviewSubscriptions(context: Context): Promise<void> {
     .where(lte(subscriptions.reviewAt, context.clock.now()))
     .orderBy(subscriptions.reviewAt)
     .limit(REVIEWS_PER_RUN);
-  for (const { userId } of due) await consultStore(context, userId);
+  for (const { userId } of due) {
+    await consultStore(context, userId).catch((error: unknown) => {
+      const wasDeletedMeanwhile = error instanceof Refusal && error.status === 404;
+      if (!wasDeletedMeanwhile) throw error;
+    });
+  }
 }

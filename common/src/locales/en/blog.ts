@@ -41,6 +41,8 @@ export const words = {
     next: 'Next photo',
     download: 'Download',
     openPost: 'Open the post',
+    gone: 'This photo is no longer here',
+    goneUnsent: 'It went before your comment was sent. Here is what you wrote.',
     downloadAgain: 'Download again',
   },
   thread: {
@@ -50,6 +52,8 @@ export const words = {
     earlier: 'Show earlier comments',
     delete: 'Delete comment',
     deleteTitle: 'Delete this comment?',
+    copy: 'Copy comment',
+    copied: 'Comment copied',
     unsentTitle: 'Leave without sending your comment?',
     discard: 'Discard comment',
     sending: 'Sending…',

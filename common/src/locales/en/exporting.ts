@@ -16,7 +16,6 @@ export const words = {
       'This is your own data from Porchlight: your account, and what you added to the groups that you are in. The .json files open in any text editor, and their times are in UTC. calendar.ics opens in any calendar app. Your pictures are in the photos folder, named by their mediaId.',
   },
   progress: 'Exporting… {{percent}}%',
-  done: 'Your export is ready',
   failed: "The export didn't finish",
   offline: 'Needs a connection',
   page: {

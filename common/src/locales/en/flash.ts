@@ -5,6 +5,7 @@ export const words = {
   upload: 'Upload',
   offline: 'Uploading needs a connection',
   quota: '{{used, number}} of {{limit, number}} photos this month',
+  quotaPassed: '{{used, number}} photos this month. Your limit is now {{limit, number}}',
   resets: 'Resets {{day}}, {{time}}',
   photos_one: '{{count, number}} photo',
   photos_other: '{{count, number}} photos',

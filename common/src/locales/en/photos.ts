@@ -6,6 +6,15 @@ export const words = {
   saved_one: 'Photo saved',
   saved_other: '{{count}} photos saved',
   savedSome: 'Saved {{done, number}} of {{total, number}}. {{reason}}',
+  fetchedSome: 'Only {{done, number}} of {{total, number}} could be fetched. {{reason}}',
+  files: {
+    ready_one: 'Your photo is ready',
+    ready_other: '{{count}} photos are ready',
+    saveOrShare: 'Save or share',
+    share: 'Share',
+    downloading: 'Download started. If nothing arrives, open Porchlight in Safari or Chrome.',
+    notSaved: 'Nothing was saved',
+  },
   accessOff: {
     title: 'Photo access is off',
     message: 'To save photos, let Porchlight add to your photo library in Settings.',

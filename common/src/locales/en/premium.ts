@@ -34,6 +34,10 @@ export const words = {
   offline: "You're offline. Connect to start a trial, subscribe or restore.",
   noStore:
     'Purchases are not available in this version of Porchlight. Whoever runs your Porchlight can turn on Premium for you.',
+  pending: {
+    title: 'The store has your order',
+    text: 'Premium turns on by itself as soon as it is confirmed. There is no need to buy it again.',
+  },
   welcome: 'Premium is on. Enjoy!',
   plans: {
     free: 'Free plan',
@@ -51,5 +55,4 @@ export const words = {
 export const errors = {
   storeUnreachable: "The store didn't answer. Please try again.",
   nothingToRestore: 'The store has no purchase for this account.',
-  purchasePending: "The store hasn't confirmed it yet. Try Restore purchases in a moment.",
 };

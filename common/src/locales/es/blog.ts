@@ -45,6 +45,8 @@ export const words = {
     next: 'Foto siguiente',
     download: 'Descargar',
     openPost: 'Abrir la entrada',
+    gone: 'Esta foto ya no está',
+    goneUnsent: 'Desapareció antes de que se enviara tu comentario. Esto es lo que escribiste.',
     downloadAgain: 'Volver a descargar',
   },
   thread: {
@@ -54,6 +56,8 @@ export const words = {
     earlier: 'Ver comentarios anteriores',
     delete: 'Eliminar el comentario',
     deleteTitle: '¿Eliminar este comentario?',
+    copy: 'Copiar el comentario',
+    copied: 'Comentario copiado',
     unsentTitle: '¿Salir sin enviar tu comentario?',
     discard: 'Descartar el comentario',
     sending: 'Enviando…',

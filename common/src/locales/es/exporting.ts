@@ -16,7 +16,6 @@ export const words = {
       'Estos son tus datos de Porchlight: tu cuenta y lo que añadiste a los grupos en los que estás. Los archivos .json se abren con cualquier editor de texto y sus horas están en UTC. calendar.ics se abre con cualquier app de calendario. Tus imágenes están en la carpeta photos, con su mediaId como nombre.',
   },
   progress: 'Exportando… {{percent}} %',
-  done: 'Tu exportación está lista',
   failed: 'La exportación no se completó',
   offline: 'Necesita conexión',
   page: {

@@ -5,6 +5,7 @@ export const words = {
   upload: 'Subir',
   offline: 'Para subir fotos necesitas conexión',
   quota: '{{used, number}} de {{limit, number}} fotos este mes',
+  quotaPassed: '{{used, number}} fotos este mes. Tu límite ahora es {{limit, number}}',
   resets: 'Se renueva el {{day}}, {{time}}',
   photos_one: '{{count, number}} foto',
   photos_many: '{{count, number}} fotos',

@@ -11,6 +11,16 @@ export const words = {
   saved_many: '{{count}} fotos guardadas',
   saved_other: '{{count}} fotos guardadas',
   savedSome: 'Guardadas: {{done, number}} de {{total, number}}. {{reason}}',
+  fetchedSome: 'Solo se pudieron obtener {{done, number}} de {{total, number}}. {{reason}}',
+  files: {
+    ready_one: 'Tu foto está lista',
+    ready_many: '{{count}} fotos están listas',
+    ready_other: '{{count}} fotos están listas',
+    saveOrShare: 'Guardar o compartir',
+    share: 'Compartir',
+    downloading: 'Descarga iniciada. Si no llega nada, abre Porchlight en Safari o Chrome.',
+    notSaved: 'No se guardó nada',
+  },
   accessOff: {
     title: 'El acceso a las fotos está desactivado',
     message: 'Para guardar fotos, permite en Ajustes que Porchlight las añada a tu fototeca.',

@@ -34,6 +34,10 @@ export const words = {
   offline: 'No tienes conexión. Conéctate para probar, suscribirte o restaurar.',
   noStore:
     'Las compras no están disponibles en esta versión de Porchlight. Quien administra tu Porchlight puede activarte Premium.',
+  pending: {
+    title: 'La tienda tiene tu pedido',
+    text: 'Premium se activará solo en cuanto se confirme. No hace falta volver a comprarlo.',
+  },
   welcome: 'Premium activado. ¡Disfrútalo!',
   plans: {
     free: 'Plan gratuito',
@@ -52,5 +56,4 @@ export const words = {
 export const errors = {
   storeUnreachable: 'La tienda no ha respondido. Inténtalo de nuevo.',
   nothingToRestore: 'La tienda no tiene ninguna compra de esta cuenta.',
-  purchasePending: 'La tienda aún no lo ha confirmado. Prueba Restaurar compras en un momento.',
 };

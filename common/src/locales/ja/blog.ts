@@ -37,6 +37,8 @@ export const words = {
     next: '次の写真',
     download: 'ダウンロード',
     openPost: '投稿を開く',
+    gone: 'この写真はもうありません',
+    goneUnsent: 'コメントを送る前に写真がなくなりました。書いた内容はこちらです。',
     downloadAgain: 'もう一度ダウンロード',
   },
   thread: {
@@ -46,6 +48,8 @@ export const words = {
     earlier: '以前のコメントを表示',
     delete: 'コメントを削除',
     deleteTitle: 'このコメントを削除しますか？',
+    copy: 'コメントをコピー',
+    copied: 'コメントをコピーしました',
     unsentTitle: 'コメントを送らずに閉じますか？',
     discard: 'コメントを破棄',
     sending: '送信中…',

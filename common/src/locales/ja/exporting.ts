@@ -16,7 +16,6 @@ export const words = {
       'これはPorchlightのあなたのデータです。アカウント情報と、参加中のグループに追加した内容が含まれます。.jsonファイルはテキストエディタで開けます（時刻はUTC）。calendar.icsはカレンダーアプリで開けます。写真はphotosフォルダにあり、ファイル名はmediaIdです。',
   },
   progress: '書き出し中… {{percent}}%',
-  done: '書き出しが完了しました',
   failed: '書き出しを完了できませんでした',
   offline: '接続が必要です',
   page: {

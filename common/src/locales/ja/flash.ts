@@ -5,6 +5,7 @@ export const words = {
   upload: 'アップロード',
   offline: 'アップロードには接続が必要です',
   quota: '今月 {{used, number}} / {{limit, number}}枚',
+  quotaPassed: '今月 {{used, number}}枚（現在の上限は{{limit, number}}枚）',
   resets: '{{day}} {{time}}にリセット',
   photos_other: '{{count, number}}枚',
   hoursLeft: '残り{{hours}}時間',

@@ -4,6 +4,14 @@ export const words = {
     '{{count}}枚の写真を端末に保存できませんでした。空き容量を増やして、もう一度追加してください。',
   saved_other: '写真を{{count}}枚保存しました',
   savedSome: '{{total, number}}枚中{{done, number}}枚を保存しました。{{reason}}',
+  fetchedSome: '{{total, number}}枚中{{done, number}}枚のみ取得できました。{{reason}}',
+  files: {
+    ready_other: '写真{{count}}枚の準備ができました',
+    saveOrShare: '保存または共有',
+    share: '共有',
+    downloading: 'ダウンロードを開始しました。届かない場合は、SafariかChromeでPorchlightを開いてください。',
+    notSaved: '何も保存されていません',
+  },
   accessOff: {
     title: '写真へのアクセスがオフです',
     message: '写真を保存するには、設定でPorchlightに写真ライブラリへの追加を許可してください。',

@@ -33,6 +33,10 @@ export const words = {
   restored: 'プランを更新しました',
   offline: 'オフラインです。体験の開始、登録、復元には接続が必要です。',
   noStore: 'このバージョンのPorchlightでは購入できません。Porchlightの運営者がプレミアムを有効にできます。',
+  pending: {
+    title: 'ストアが注文を受け付けました',
+    text: '確認でき次第、自動でプレミアムになります。もう一度購入する必要はありません。',
+  },
   welcome: 'プレミアムが有効になりました',
   plans: {
     free: '無料プラン',
@@ -49,5 +53,4 @@ export const words = {
 export const errors = {
   storeUnreachable: 'ストアから応答がありません。もう一度お試しください。',
   nothingToRestore: 'このアカウントの購入は見つかりませんでした。',
-  purchasePending: 'ストアの確認がまだです。少し待って「購入を復元」をお試しください。',
 };

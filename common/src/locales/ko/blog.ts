@@ -37,6 +37,8 @@ export const words = {
     next: '다음 사진',
     download: '다운로드',
     openPost: '글 열기',
+    gone: '이 사진은 이제 없어요',
+    goneUnsent: '댓글을 보내기 전에 사진이 사라졌어요. 쓰던 내용은 여기 있어요.',
     downloadAgain: '다시 다운로드',
   },
   thread: {
@@ -46,6 +48,8 @@ export const words = {
     earlier: '이전 댓글 보기',
     delete: '댓글 삭제',
     deleteTitle: '이 댓글을 삭제할까요?',
+    copy: '댓글 복사',
+    copied: '댓글을 복사했어요',
     unsentTitle: '댓글을 보내지 않고 나갈까요?',
     discard: '댓글 버리기',
     sending: '보내는 중…',

@@ -16,7 +16,6 @@ export const words = {
       'Porchlight의 내 데이터예요. 계정 정보와 참여 중인 그룹에 올린 내용이 들어 있어요. .json 파일은 텍스트 편집기로 열 수 있고 시간은 UTC 기준이에요. calendar.ics는 캘린더 앱에서 열 수 있어요. 사진은 photos 폴더에 mediaId 이름으로 들어 있어요.',
   },
   progress: '내보내는 중… {{percent}}%',
-  done: '내보내기를 마쳤어요',
   failed: '내보내기를 마치지 못했어요',
   offline: '연결이 필요해요',
   page: {

@@ -5,6 +5,7 @@ export const words = {
   upload: '올리기',
   offline: '올리려면 인터넷 연결이 필요해요',
   quota: '이번 달 {{limit, number}}장 중 {{used, number}}장',
+  quotaPassed: '이번 달 {{used, number}}장 (현재 한도 {{limit, number}}장)',
   resets: '{{day}} {{time}}에 초기화',
   photos_other: '{{count, number}}장',
   hoursLeft: '{{hours}}시간 남음',

@@ -3,6 +3,14 @@ export const words = {
   notKept_other: '사진 {{count}}장을 기기에 보관하지 못했어요. 공간을 비운 뒤 다시 추가해 주세요.',
   saved_other: '사진 {{count}}장을 저장했어요',
   savedSome: '{{total, number}}장 중 {{done, number}}장을 저장했어요. {{reason}}',
+  fetchedSome: '{{total, number}}장 중 {{done, number}}장만 가져왔어요. {{reason}}',
+  files: {
+    ready_other: '사진 {{count}}장이 준비됐어요',
+    saveOrShare: '저장 또는 공유',
+    share: '공유',
+    downloading: '다운로드를 시작했어요. 파일이 오지 않으면 Safari나 Chrome에서 Porchlight를 열어 주세요.',
+    notSaved: '아무것도 저장되지 않았어요',
+  },
   accessOff: {
     title: '사진 접근이 꺼져 있어요',
     message: '사진을 저장하려면 설정에서 Porchlight가 사진 보관함에 추가하도록 허용해 주세요.',

@@ -33,6 +33,10 @@ export const words = {
   restored: '플랜을 최신 상태로 확인했어요',
   offline: '오프라인 상태예요. 체험, 구독, 복원을 하려면 연결이 필요해요.',
   noStore: '이 버전의 Porchlight에서는 구매할 수 없어요. Porchlight 운영자가 프리미엄을 켜 줄 수 있어요.',
+  pending: {
+    title: '스토어에 주문이 접수됐어요',
+    text: '확인되는 대로 프리미엄이 자동으로 켜져요. 다시 구매하지 않아도 돼요.',
+  },
   welcome: '프리미엄이 켜졌어요!',
   plans: {
     free: '무료 플랜',
@@ -49,5 +53,4 @@ export const words = {
 export const errors = {
   storeUnreachable: '스토어가 응답하지 않아요. 다시 시도해 주세요.',
   nothingToRestore: '이 계정의 구매 내역이 없어요.',
-  purchasePending: '스토어에서 아직 확인되지 않았어요. 잠시 후 구매 복원을 눌러 보세요.',
 };

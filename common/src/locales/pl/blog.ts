@@ -49,6 +49,8 @@ export const words = {
     next: 'Następne zdjęcie',
     download: 'Pobierz',
     openPost: 'Otwórz wpis',
+    gone: 'Tego zdjęcia już nie ma',
+    goneUnsent: 'Zniknęło przed wysłaniem komentarza. Oto jego treść.',
     downloadAgain: 'Pobierz ponownie',
   },
   thread: {
@@ -58,6 +60,8 @@ export const words = {
     earlier: 'Pokaż wcześniejsze komentarze',
     delete: 'Usuń komentarz',
     deleteTitle: 'Usunąć ten komentarz?',
+    copy: 'Kopiuj komentarz',
+    copied: 'Skopiowano komentarz',
     unsentTitle: 'Wyjść bez wysłania komentarza?',
     discard: 'Odrzuć komentarz',
     sending: 'Wysyłanie…',

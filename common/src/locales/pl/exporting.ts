@@ -16,7 +16,6 @@ export const words = {
       'To Twoje dane z Porchlight: konto oraz Twój wkład w grupy, do których należysz. Pliki .json otworzysz w dowolnym edytorze tekstu; godziny są w UTC. calendar.ics otworzysz w dowolnym kalendarzu. Zdjęcia są w folderze photos, nazwane według mediaId.',
   },
   progress: 'Eksportowanie… {{percent}}%',
-  done: 'Eksport jest gotowy',
   failed: 'Eksport się nie udał',
   offline: 'Wymaga połączenia',
   page: {

@@ -5,6 +5,7 @@ export const words = {
   upload: 'Prześlij',
   offline: 'Przesyłanie wymaga połączenia',
   quota: 'W tym miesiącu: {{used, number}}/{{limit, number}} zdjęć',
+  quotaPassed: 'Zdjęcia w tym miesiącu: {{used, number}}. Twój limit to teraz {{limit, number}}',
   resets: 'Odnowi się {{day}}, {{time}}',
   photos_one: '{{count, number}} zdjęcie',
   photos_few: '{{count, number}} zdjęcia',

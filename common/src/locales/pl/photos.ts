@@ -12,6 +12,17 @@ export const words = {
   saved_many: 'Zapisano {{count}} zdjęć',
   saved_other: 'Zapisano {{count}} zdjęcia',
   savedSome: 'Zapisano {{done, number}} z {{total, number}}. {{reason}}',
+  fetchedSome: 'Udało się pobrać tylko {{done, number}} z {{total, number}}. {{reason}}',
+  files: {
+    ready_one: 'Zdjęcie jest gotowe',
+    ready_few: '{{count}} zdjęcia są gotowe',
+    ready_many: '{{count}} zdjęć jest gotowych',
+    ready_other: '{{count}} zdjęcia są gotowe',
+    saveOrShare: 'Zapisz lub udostępnij',
+    share: 'Udostępnij',
+    downloading: 'Rozpoczęto pobieranie. Jeśli nic nie dotrze, otwórz Porchlight w Safari lub Chrome.',
+    notSaved: 'Niczego nie zapisano',
+  },
   accessOff: {
     title: 'Dostęp do zdjęć jest wyłączony',
     message:

@@ -34,6 +34,10 @@ export const words = {
   offline: 'Brak połączenia. Połącz się, aby zacząć okres próbny, kupić lub przywrócić Premium.',
   noStore:
     'Zakupy nie są dostępne w tej wersji Porchlight. Premium może włączyć osoba, która prowadzi Twój Porchlight.',
+  pending: {
+    title: 'Sklep przyjął zamówienie',
+    text: 'Premium włączy się samo, gdy tylko zostanie potwierdzone. Nie trzeba kupować ponownie.',
+  },
   welcome: 'Premium włączone. Miłej zabawy!',
   plans: {
     free: 'Plan darmowy',
@@ -53,5 +57,4 @@ export const words = {
 export const errors = {
   storeUnreachable: 'Sklep nie odpowiada. Spróbuj ponownie.',
   nothingToRestore: 'Sklep nie ma zakupów dla tego konta.',
-  purchasePending: 'Sklep jeszcze tego nie potwierdził. Za chwilę użyj opcji Przywróć zakupy.',
 };

@@ -2,12 +2,8 @@ import { needsShrinking, storedSizeOf } from '@porchlight/common/rules/photoSize
 import axios from 'axios';
 import type { PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
 import type { ServerAnswer } from '../serverAnswer';
-import { downloadBlob } from './downloadBlob';
 import { keepBlob } from './keptBlobs';
 import { shrinkBlob } from './shrinkBlob';
-
-/** Chromium drops downloads that start faster than ten a second. */
-const PAUSE_BETWEEN_DOWNLOADS = 150;
 
 export class BrowserPhoto implements PhotoFile {
   private address?: string;
@@ -60,9 +56,9 @@ export class BrowserPhoto implements PhotoFile {
       .catch(() => ({ status: 0 }));
   }
 
-  async save(name: string): Promise<void> {
-    downloadBlob(this.blob, `${name}.${this.blob.type === 'image/png' ? 'png' : 'jpg'}`);
-    await new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_DOWNLOADS));
+  toFile(name: string): File {
+    const { type } = this.blob;
+    return new File([this.blob], `${name}.${type === 'image/png' ? 'png' : 'jpg'}`, { type });
   }
 
   release(): void {

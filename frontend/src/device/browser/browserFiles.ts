@@ -1,7 +1,7 @@
 import axios from 'axios';
 import type { Files } from '../files';
 import { chooseFiles } from './chooseFiles';
-import { downloadBlob } from './downloadBlob';
+import { downloadFile } from './saveFiles';
 
 export const browserFiles: Files = {
   async pick(extensions) {
@@ -9,7 +9,7 @@ export const browserFiles: Files = {
     return file ? { name: file.name, size: file.size, read: () => file.arrayBuffer() } : null;
   },
 
-  async save({ url, headers, fileName, onProgress, signal }) {
+  async save({ url, headers, fileName, mimeType, onProgress, signal }) {
     // A Blob response is kept by the browser, on disk when large, and never in the page's memory.
     const response = await axios
       .get<Blob>(url, {
@@ -25,7 +25,7 @@ export const browserFiles: Files = {
     if (status >= 400)
       return { status, data: data.type.includes('json') ? JSON.parse(await data.text()) : undefined };
 
-    downloadBlob(data, fileName);
+    downloadFile(new File([data], fileName, { type: mimeType }));
     return { status };
   },
 };

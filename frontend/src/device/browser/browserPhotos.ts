@@ -4,6 +4,7 @@ import { BrowserImage } from './BrowserImage';
 import { BrowserPhoto } from './BrowserPhoto';
 import { chooseFiles } from './chooseFiles';
 import { findBlob, forgetBlobs } from './keptBlobs';
+import { handOverPhotos } from './saveFiles';
 import { fetchOrRecall, forgetFleeting, forgetSeen } from './seenPhotos';
 
 async function download(request: PhotoRequest): Promise<ServerAnswer> {
@@ -18,6 +19,11 @@ export const browserPhotos: Photos = {
     (await chooseFiles('image/*,.heic,.heif', most > 1)).map((file) => new BrowserPhoto(file)),
   download: (request) => download(request).catch(() => ({ status: 0 })),
   askToSave: async () => true,
+  saveTogether: (photos, note) =>
+    handOverPhotos(
+      photos.map(({ file, name }) => (file as BrowserPhoto).toFile(name)),
+      note,
+    ),
   async findCopy(userId, mediaId) {
     // A browser that refuses storage has kept nothing.
     const blob = await findBlob(userId, mediaId).catch(() => undefined);

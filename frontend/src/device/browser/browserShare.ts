@@ -1,12 +1,15 @@
 import type { Device } from '../Device';
 
-async function share(text: string): Promise<void> {
+/** Gives false when the user closed the sheet. */
+export async function share(data: ShareData): Promise<boolean> {
   try {
-    await navigator.share({ text });
+    await navigator.share(data);
+    return true;
   } catch (error) {
-    const wasClosed = error instanceof DOMException && error.name === 'AbortError';
-    if (!wasClosed) throw error;
+    if (error instanceof DOMException && error.name === 'AbortError') return false;
+    throw error;
   }
 }
 
-export const browserShare: Device['share'] = 'share' in navigator ? share : undefined;
+export const browserShare: Device['share'] =
+  'share' in navigator ? async (text) => void (await share({ text })) : undefined;

@@ -26,11 +26,7 @@ export function ExportRow({ source, fileName, ...row }: Props): ReactNode {
   const online = useOnline();
   const { running, error, start } = useExport(source, `${fileName}.zip`);
   // The row may be off the screen by the end.
-  const begin = (): Promise<unknown> =>
-    start().then(
-      (saved) => saved && showToast(t('exporting.done')),
-      () => showToast(t('exporting.failed')),
-    );
+  const begin = (): Promise<unknown> => start().catch(() => showToast(t('exporting.failed')));
 
   if (!running) {
     return (

@@ -1,5 +1,6 @@
 import { DAY } from '@porchlight/common/durations';
 import { plans } from '@porchlight/common/limits';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,13 @@ import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
 import { useWords } from '../../contexts/words';
 import type { Billing } from '../../device/billing';
-import { useOffer, usePlan, useStoreAction, type StoreAction } from '../../services/premium';
+import {
+  useIsPurchasePending,
+  useOffer,
+  usePlan,
+  useStoreAction,
+  type StoreAction,
+} from '../../services/premium';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { useOnline } from '../../utils/online';
@@ -21,6 +28,7 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
   const plan = usePlan();
   const offer = useOffer(billing);
   const store = useStoreAction(billing);
+  const isPending = useIsPurchasePending();
   const { trialDays } = plans.premium;
   const date = useDates().longDay(useNow() + trialDays * DAY);
 
@@ -49,7 +57,7 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
           onPress={() => Promise.all([offer.refetch(), plan.refetch()])}
         />
       )}
-      {hasTrial && (
+      {hasTrial && !isPending && (
         <>
           <Button label={t('premium.startTrial', { days: trialDays })} {...doing('startTrial')} />
           <Text kind="meta" centred style={styles.terms}>
@@ -59,11 +67,20 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
           </Text>
         </>
       )}
-      <Button
-        look={hasTrial ? 'outlined' : 'filled'}
-        label={price ? t('premium.subscribeFor', { price }) : t('premium.subscribe')}
-        {...doing('purchase')}
-      />
+      {isPending ? (
+        <Banner
+          glyph={Hourglass}
+          tone="good"
+          title={t('premium.pending.title')}
+          text={t('premium.pending.text')}
+        />
+      ) : (
+        <Button
+          look={hasTrial ? 'outlined' : 'filled'}
+          label={price ? t('premium.subscribeFor', { price }) : t('premium.subscribe')}
+          {...doing('purchase')}
+        />
+      )}
       <Button look="plain" compact label={t('premium.restore')} {...doing('restore')} />
     </View>
   );

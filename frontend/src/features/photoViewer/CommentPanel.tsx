@@ -1,4 +1,4 @@
-import { COMMENT_LENGTH } from '@porchlight/common/contracts/comments';
+import { COMMENT_LENGTH, commentsApi } from '@porchlight/common/contracts/comments';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -11,8 +11,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
 import { useWords } from '../../contexts/words';
+import { call } from '../../services/api';
 import { useComments } from '../../services/comments';
 import { COLUMN_WIDTH, space } from '../../theme/scales';
+import { useMarkSeen } from '../inbox/useMarkSeen';
 import { CommentList } from './CommentList';
 import { useSending, type Unsent } from './useSending';
 import type { PhotoKind, ViewerPhoto } from './viewerPhoto';
@@ -39,6 +41,8 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
   const commented = kind === 'post' ? { postPhotoId: photo.id } : { flashPhotoId: photo.id };
   const thread = useComments(groupId, commented);
   const { outbound, send } = useSending(groupId, commented, unsent);
+  const latestAt = open ? thread.data?.at(-1)?.createdAt : undefined;
+  useMarkSeen(latestAt, (upTo) => call(commentsApi.markSeen, { body: { ...commented, upTo } }));
   const count = thread.data && !thread.hasNextPage ? thread.data.length : photo.commentCount;
   const title = count ? t('blog.comments', { count }) : t('blog.thread.title');
   return (

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../../components/Deferred';
-import { confirm } from '../../components/feedback';
+import { confirm, showToast } from '../../components/feedback';
 import { Header } from '../../components/Header';
 import type { Pages } from '../../components/List';
 import { OfflineBar } from '../../components/OfflineBar';
@@ -17,8 +17,10 @@ import { darkPalette } from '../../theme/palettes';
 import { space } from '../../theme/scales';
 import { CommentPanel } from './CommentPanel';
 import { DownloadButton } from './DownloadButton';
+import { GoneNotice } from './GoneNotice';
 import { PhotoStage } from './PhotoStage';
 import type { Unsent } from './useSending';
+import { useShownPhoto } from './useShownPhoto';
 import type { PhotoKind, ViewerPhoto } from './viewerPhoto';
 
 export interface ViewerProps<Photo extends ViewerPhoto> {
@@ -33,13 +35,12 @@ export interface ViewerProps<Photo extends ViewerPhoto> {
   actions?(photo: Photo, leave: (next: () => void) => void): ReactNode;
 }
 
-const PHOTOS_AHEAD = 5;
 const arrowSteps: Record<string, number | undefined> = { ArrowLeft: -1, ArrowRight: 1 };
 
 export function OpenViewer<Photo extends ViewerPhoto>(
   props: ViewerProps<Photo> & { firstId: string },
 ): ReactNode {
-  const { groupId, kind, photos, pages, firstId, onClose, describe, actions } = props;
+  const { groupId, kind, photos: live, pages, onClose, describe, actions } = props;
   const { t } = useWords();
   const insets = useSafeAreaInsets();
   const appPalette = useAppPalette();
@@ -47,29 +48,39 @@ export function OpenViewer<Photo extends ViewerPhoto>(
   const isOnTop = useIsFocused();
   const frame = useRef<View>(null);
   const [showsComments, setShowsComments] = useState(true);
-  const [unsent] = useState<Record<string, Unsent>>({});
-  const hasUnsent = (): boolean => Object.values(unsent).some(({ text }) => text.trim());
-  useUnloadGuard(hasUnsent);
+  const [unsent, setUnsent] = useState<Record<string, Unsent>>({});
+  const unsentText = (): string =>
+    Object.values(unsent)
+      .flatMap(({ text }) => text.trim() || [])
+      .join('\n');
+  useUnloadGuard(() => !!unsentText());
 
-  // The list is live: the photo stays while others come and go, and its neighbour takes over when it goes.
-  const [shown, setShown] = useState({ id: firstId, index: -1 });
-  const found = photos.findIndex(({ id }) => id === shown.id);
-  const index = found >= 0 ? found : Math.min(shown.index, photos.length - 1);
+  const { photos, index, isGone, show: showId } = useShownPhoto(props);
   const photo = photos[index];
-  if (photo && (photo.id !== shown.id || index !== shown.index)) setShown({ id: photo.id, index });
+  const neighbour = live[Math.min(index, live.length - 1)];
+  // With no photo left to go on to, what was written for any of them has nowhere else to be seen.
+  const strandedText =
+    isGone && photo ? (neighbour ? unsent[photo.id]?.text.trim() : unsentText()) : undefined;
 
-  const keepUp = useEffectEvent(() => {
-    if (!photos.length) onClose();
-    else if (index + PHOTOS_AHEAD >= photos.length && pages?.hasNextPage && !pages.isFetchingNextPage)
-      pages.fetchNextPage();
+  const moveOn = useEffectEvent(() => {
+    showToast(t('blog.viewer.gone'));
+    if (neighbour) showId(neighbour.id);
+    else onClose();
   });
-  useEffect(() => keepUp(), [index, photos.length]);
+  useEffect(() => {
+    if (isGone && !strandedText) moveOn();
+  }, [isGone, strandedText]);
   if (!photo) return null;
+
+  function dropStranded(goneId: string, nextId: string): void {
+    setUnsent({ ...unsent, [goneId]: { text: '' } });
+    showId(nextId);
+  }
 
   function show(wanted: number): void {
     const next = photos[wanted];
     if (!next) return;
-    setShown({ id: next.id, index: wanted });
+    showId(next.id);
     // The control that had the focus may go with the last photo, and the arrow keys need one.
     frame.current?.focus();
   }
@@ -77,11 +88,12 @@ export function OpenViewer<Photo extends ViewerPhoto>(
   async function leave(next?: () => void): Promise<void> {
     const question = {
       title: t('blog.thread.unsentTitle'),
+      quote: unsentText(),
       action: t('blog.thread.discard'),
       cancelLabel: t('general.discard.stay'),
       danger: true,
     };
-    if (hasUnsent() && !(await confirm(question))) return;
+    if (question.quote && !(await confirm(question))) return;
     onClose();
     next?.();
   }
@@ -108,42 +120,53 @@ export function OpenViewer<Photo extends ViewerPhoto>(
             <StatusBar style="light" />
             <OfflineBar />
             <Header {...describe(photo)} closes onBack={() => void leave()}>
-              {actions?.(photo, (next) => void leave(next))}
-              <DownloadButton mediaId={photo.mediaId} />
+              {!isGone && actions?.(photo, (next) => void leave(next))}
+              {!isGone && <DownloadButton mediaId={photo.mediaId} />}
             </Header>
-            <View style={styles.frame}>
-              <Deferred>
-                <PhotoStage
-                  photos={photos}
-                  index={index}
-                  fleeting={kind === 'flash'}
-                  onShow={show}
-                  onTap={() => (Keyboard.isVisible() ? Keyboard.dismiss() : toggleComments())}
-                  onPullAway={() => void leave()}
-                />
-              </Deferred>
-              {showsComments && !!photo.caption && (
-                <Text kind="meta" tone="text" centred numberOfLines={3} style={styles.caption}>
-                  {photo.caption}
-                </Text>
-              )}
-            </View>
+            {strandedText ? (
+              <GoneNotice
+                text={strandedText}
+                onNext={neighbour && (() => dropStranded(photo.id, neighbour.id))}
+              />
+            ) : (
+              <View style={styles.frame}>
+                <Deferred>
+                  <PhotoStage
+                    photos={photos}
+                    index={index}
+                    fleeting={kind === 'flash'}
+                    onShow={show}
+                    onTap={() => (Keyboard.isVisible() ? Keyboard.dismiss() : toggleComments())}
+                    onPullAway={() => void leave()}
+                  />
+                </Deferred>
+                {showsComments && !!photo.caption && (
+                  <ScrollView key={photo.id} tabIndex={0} style={styles.captionBand}>
+                    <Text kind="meta" tone="text" centred style={styles.caption}>
+                      {photo.caption}
+                    </Text>
+                  </ScrollView>
+                )}
+              </View>
+            )}
           </PaletteProvider>
           <PaletteProvider value={appPalette}>
-            <Deferred>
-              <CommentPanel
-                key={photo.id}
-                groupId={groupId}
-                kind={kind}
-                photo={photo}
-                position={
-                  photos.length > 1 ? t('blog.viewer.position', { number: index + 1, total }) : undefined
-                }
-                unsent={(unsent[photo.id] ??= { text: '' })}
-                open={showsComments}
-                onToggle={toggleComments}
-              />
-            </Deferred>
+            {!isGone && (
+              <Deferred>
+                <CommentPanel
+                  key={photo.id}
+                  groupId={groupId}
+                  kind={kind}
+                  photo={photo}
+                  position={
+                    photos.length > 1 ? t('blog.viewer.position', { number: index + 1, total }) : undefined
+                  }
+                  unsent={(unsent[photo.id] ??= { text: '' })}
+                  open={showsComments}
+                  onToggle={toggleComments}
+                />
+              </Deferred>
+            )}
           </PaletteProvider>
         </View>
       </KeyboardAvoidingView>
@@ -154,13 +177,12 @@ export function OpenViewer<Photo extends ViewerPhoto>(
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: darkPalette.ground },
   frame: { flex: 1, overflow: 'hidden', outlineStyle: 'solid', outlineWidth: 0 },
-  caption: {
+  captionBand: {
     position: 'absolute',
     bottom: 0,
     width: '100%',
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.sm,
+    maxHeight: '70%',
     backgroundColor: `${darkPalette.ground}A6`,
-    pointerEvents: 'none',
   },
+  caption: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

@@ -1,9 +1,11 @@
 import type { CommentedPhoto } from '@porchlight/common/contracts/comments';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
+import { copyText } from '../../components/copyText';
 import { showToast } from '../../components/feedback';
 import { useWords } from '../../contexts/words';
 import { useAddComment } from '../../services/comments';
+import { isMissing } from '../../utils/faults';
 
 export interface Outbound {
   id: string;
@@ -41,7 +43,12 @@ export function useSending(groupId: string, photo: CommentedPhoto, unsent: Unsen
     } catch (error) {
       unsent.failed = comment;
       if (inView.current) throw error;
-      showToast(t('blog.thread.notSent'), { label: t('general.retry'), onPress: () => void send(text) });
+      const retry = { label: t('general.retry'), onPress: () => void send(text) };
+      const copy = {
+        label: t('blog.thread.copy'),
+        onPress: () => void copyText(text, t('blog.thread.copied')),
+      };
+      showToast(t('blog.thread.notSent'), isMissing(error) ? copy : retry);
     } finally {
       setOutbound((all) => all.filter((other) => other !== comment));
     }

@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { confirm, showFault, showToast } from '../../components/feedback';
+import type { PhotoFile } from '../../device/photos';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
 import { noteSaved } from '../../services/savedPhotos';
 import { describeFault, isMissing } from '../../utils/faults';
@@ -20,6 +21,12 @@ interface PhotoSaver {
   stop(): void;
 }
 
+interface FetchedPhoto {
+  mediaId: string;
+  file: PhotoFile;
+  name: string;
+}
+
 /** One line for the whole app, so that saving goes on when its screen closes. */
 const line = new Set<string>();
 const useProgress = create<{ progress?: Progress }>(() => ({}));
@@ -36,32 +43,48 @@ async function offerSettings(): Promise<void> {
   if (opens) await Linking.openSettings();
 }
 
-async function saveOne(access: MediaAccess, mediaId: string): Promise<void> {
-  const file = await downloadPhoto(access, mediaId);
-  await file.save(`Porchlight-${mediaId.slice(0, 8)}`).finally(() => file.release());
-  noteSaved(mediaId);
+async function saveTogether({ photos }: MediaAccess, fetched: FetchedPhoto[], note: string): Promise<void> {
+  const hasArrived = await photos.saveTogether?.(fetched, note);
+  for (const { mediaId, file } of fetched) {
+    if (hasArrived) noteSaved(mediaId);
+    file.release();
+  }
 }
 
 async function saveLine(access: MediaAccess): Promise<void> {
+  const { t } = translator;
   let done = 0;
+  let wasStopped = false;
   const faults: unknown[] = [];
+  const gathered: FetchedPhoto[] = [];
   const total = (): number => done + faults.length + line.size;
   for (const mediaId of line) {
     useProgress.setState({ progress: { done, total: total() } });
     try {
-      await saveOne(access, mediaId);
+      if (gathered.some((photo) => photo.mediaId === mediaId)) continue;
+      const file = await downloadPhoto(access, mediaId);
+      const name = `Porchlight-${mediaId.slice(0, 8)}`;
+      if (file.save) {
+        await file.save(name).finally(() => file.release());
+        noteSaved(mediaId);
+      } else gathered.push({ mediaId, file, name });
       done += 1;
     } catch (fault) {
       faults.push(fault);
       // One photo that has just gone is no reason to give up on the rest.
       if (!isMissing(fault)) break;
     } finally {
-      line.delete(mediaId);
+      wasStopped = !line.delete(mediaId);
     }
   }
-  if (!faults.length) return showToast(translator.t('photos.saved', { count: done }));
-  const reason = describeFault(faults.at(-1));
-  showToast(done ? translator.t('photos.savedSome', { done, total: total(), reason }) : reason);
+  const reason = faults.length ? describeFault(faults.at(-1)) : '';
+  const counts = { done, total: total(), reason };
+  if (gathered.length) {
+    // Not awaited: the user may leave the share sheet open for as long as they like.
+    if (!wasStopped)
+      saveTogether(access, gathered, reason && t('photos.fetchedSome', counts)).catch(showFault);
+  } else if (!reason) showToast(t('photos.saved', { count: done }));
+  else showToast(done ? t('photos.savedSome', counts) : reason);
 }
 
 async function savePhotos(access: MediaAccess, mediaIds: string[]): Promise<void> {

@@ -1,8 +1,10 @@
 import type { Author } from '@porchlight/common/contracts/author';
-import type { FlashPhoto } from '@porchlight/common/contracts/flash';
+import { flashApi, type FlashPhoto } from '@porchlight/common/contracts/flash';
 import type { Group } from '@porchlight/common/contracts/groups';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
 import Camera from 'lucide-react-native/icons/camera';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useShallow } from 'zustand/react/shallow';
@@ -12,18 +14,23 @@ import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { useParamState } from '../../components/useParamState';
 import { useSession } from '../../contexts/session';
 import { useWords } from '../../contexts/words';
+import { useMarkSeen } from '../../features/inbox/useMarkSeen';
+import { call } from '../../services/api';
 import { useFlashRolls } from '../../services/flash';
 import { useUploads } from '../../services/uploads';
 import { space } from '../../theme/scales';
+import type { GroupsTabRoutes } from '../../utils/routes';
 import { FlashGrid } from './FlashGrid';
 import { FlashViewer } from './FlashViewer';
 import { SelectionBar } from './SelectionBar';
 import { UploadBar } from './UploadBar';
 import { useFlashActions } from './useFlashActions';
-import { useMarkSeen } from './useMarkSeen';
 import { useSelection } from './useSelection';
+
+type GroupScreen = StackScreenProps<GroupsTabRoutes, 'Group'>;
 
 const SKELETON = [32, 136, 136];
 
@@ -42,13 +49,17 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
         .filter((mediaId) => !photos.some((photo) => photo.mediaId === mediaId)),
     ),
   );
-  const [openId, setOpenId] = useState<string>();
+  const navigation = useNavigation<GroupScreen['navigation']>();
+  const [openId, setOpenId, keeper] = useParamState(
+    useRoute<GroupScreen['route']>().params.photoId,
+    (photoId) => navigation.setParams({ photoId }),
+  );
   const selection = useSelection();
   // Starting a selection redraws every tile, so the bar below answers first.
   const tickedIds = useDeferredValue(selection.ids);
   const pressTile = useLatestCallback(selection.ids ? selection.toggle : (id: string) => setOpenId(id));
   const actions = useFlashActions(groupId, selection.end);
-  useMarkSeen(groupId, photos[0]?.createdAt);
+  useMarkSeen(rolls?.[0]?.lastSharedAt, (upTo) => call(flashApi.markSeen, { body: { groupId, upTo } }));
 
   const uploaderOf = (photo: FlashPhoto): Author | null =>
     rolls?.find(({ uploader }) => uploader.id === photo.uploaderProfileId)?.uploader ?? null;
@@ -113,6 +124,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
         canRemove={canRemove}
         onClose={() => setOpenId(undefined)}
       />
+      {keeper}
     </>
   );
 }

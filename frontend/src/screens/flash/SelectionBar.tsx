@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { useWords } from '../../contexts/words';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
+import { inPickedOrder } from '../../services/flash';
 import { space } from '../../theme/scales';
 import type { FlashActions } from './useFlashActions';
 
@@ -35,7 +36,7 @@ export function SelectionBar({
   useAndroidBack(onEnd, useIsFocused());
 
   function saveSelected(): void {
-    void save(photos.map(({ mediaId }) => mediaId).reverse());
+    void save(inPickedOrder(photos).map(({ mediaId }) => mediaId));
     onEnd();
   }
 

@@ -38,9 +38,16 @@ export function UploadBar({ groupId, onSelect }: Props): ReactNode {
         />
       ) : (
         <Meter
-          label={quota ? t('flash.quota', { used: quota.used, limit: quota.limit }) : t('flash.lifetime')}
+          label={
+            quota
+              ? t(quota.used > quota.limit ? 'flash.quotaPassed' : 'flash.quota', {
+                  used: quota.used,
+                  limit: quota.limit,
+                })
+              : t('flash.lifetime')
+          }
           note={isOnline ? resets : t('flash.offline')}
-          share={quota ? quota.used / quota.limit : 0}
+          share={quota ? Math.min(quota.used / quota.limit, 1) : 0}
           action={onSelect && { label: t('flash.select'), onPress: onSelect }}
         />
       )}

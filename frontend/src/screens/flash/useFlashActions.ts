@@ -9,7 +9,7 @@ import { confirm, showFault } from '../../components/feedback';
 import { useWords } from '../../contexts/words';
 import { call } from '../../services/api';
 import { createDraftFromPhotos } from '../../services/drafts';
-import { removeFlashPhoto } from '../../services/flash';
+import { inPickedOrder, removeFlashPhoto } from '../../services/flash';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
 import { useWrite } from '../../services/useWrite';
 import { Fault } from '../../utils/faults';
@@ -44,8 +44,7 @@ export function useFlashActions(groupId: string, onDone: () => void): FlashActio
 
   async function keep(photos: FlashPhoto[]): Promise<void> {
     if (photos.length > bodyLimits.photos) throw new Fault('tooMany', 0, { limit: bodyLimits.photos });
-    const oldestFirst = [...photos].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-    const pictures = await requests.map(oldestFirst, copyForPost);
+    const pictures = await requests.map(inPickedOrder(photos), copyForPost);
     const draft = await createDraftFromPhotos(access.userId, groupId, pictures);
     void Promise.allSettled(pictures.map(({ mediaId }) => downloads(keepOnDevice, access, mediaId)));
     onDone();

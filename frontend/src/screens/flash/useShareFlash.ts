@@ -42,7 +42,7 @@ export function useShareFlash(groupId: string): () => void {
     const unshared = await pickPhotos(access.photos);
     try {
       if (!unshared.length || !(await fitsQuota(unshared.length))) return;
-      for (const file of unshared.splice(0)) shareFlash(access, client, groupId, file);
+      shareFlash(access, client, groupId, unshared.splice(0));
     } finally {
       for (const file of unshared) file.release();
     }

@@ -2,8 +2,10 @@ import type { Profile } from '@porchlight/common/contracts/profiles';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { showFault } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -11,11 +13,14 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useWords } from '../../contexts/words';
 import { ProfileAvatar } from '../../features/people/ProfileAvatar';
+import { useRetireProfile } from '../../services/profiles';
 import { space } from '../../theme/scales';
+import { confirmRemoval } from './ProfileSheet';
 import type { ProfileChoices } from './useProfileChoices';
 
 export function ProfileRow({ profile, choices }: { profile: Profile; choices: ProfileChoices }): ReactNode {
   const { t } = useWords();
+  const retire = useRetireProfile(profile.groupId);
   const isActive = choices.comingId ? choices.comingId === profile.id : profile.isActive;
   return (
     <Row gap={0} style={styles.row}>
@@ -35,6 +40,18 @@ export function ProfileRow({ profile, choices }: { profile: Profile; choices: Pr
         </View>
         {isActive && <Icon glyph={Check} size={20} tone="accent" />}
       </Touchable>
+      {profile.isReadOnly && (
+        <IconButton
+          glyph={Trash}
+          size={18}
+          tone="danger"
+          label={t('groups.profiles.remove')}
+          disabled={retire.isPending}
+          onPress={async () =>
+            (await confirmRemoval(profile)) && retire.mutate(profile.id, { onError: showFault })
+          }
+        />
+      )}
       <IconButton
         glyph={profile.isReadOnly ? Lock : Pencil}
         size={18}

@@ -11,6 +11,7 @@ import { useWords } from '../../contexts/words';
 import { useRecordForm } from '../../features/forms/useRecordForm';
 import { usePickAvatar } from '../../features/photos/usePickAvatar';
 import { useCreateProfile, useProfiles, useRetireProfile, useUpdateProfile } from '../../services/profiles';
+import { translator } from '../../utils/language';
 import { AvatarField } from './AvatarField';
 
 interface Props {
@@ -22,6 +23,14 @@ interface Props {
   /** It has been saved or removed, and the sheet has gone. */
   onDone(): void;
 }
+
+export const confirmRemoval = ({ nickname }: Profile): Promise<boolean> =>
+  confirm({
+    title: translator.t('groups.profiles.removeTitle', { name: nickname }),
+    message: translator.t('groups.profiles.removeMessage'),
+    action: translator.t('general.remove'),
+    danger: true,
+  });
 
 export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }: Props): ReactNode {
   const { t } = useWords();
@@ -42,16 +51,6 @@ export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }
     onSaved: onClose,
   });
 
-  async function remove({ id, nickname }: Profile): Promise<void> {
-    const agreed = await confirm({
-      title: t('groups.profiles.removeTitle', { name: nickname }),
-      message: t('groups.profiles.removeMessage'),
-      action: t('general.remove'),
-      danger: true,
-    });
-    if (agreed) retire.mutate(id, { onSuccess: onClose });
-  }
-
   return (
     <Sheet
       title={t(profile ? 'groups.profiles.edit' : 'groups.profiles.new')}
@@ -65,7 +64,9 @@ export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }
             size={22}
             tone="danger"
             label={t('groups.profiles.remove')}
-            onPress={() => remove(profile)}
+            onPress={async () =>
+              (await confirmRemoval(profile)) && retire.mutate(profile.id, { onSuccess: onClose })
+            }
           />
         )
       }
