@@ -63,9 +63,15 @@ export async function confirm({ action, danger, ...question }: Confirmation): Pr
   );
 }
 
+/** In characters. */
+const QUICKLY_READ = 80;
+
 export function showToast(text: string, action?: Toast['action']): void {
   AccessibilityInfo.announceForAccessibility(text);
-  useFeedback.setState({ toast: { text, action, endsAt: performance.now() + (action ? 8 : 4) * SECOND } });
+  const takesLonger = !!action || text.length > QUICKLY_READ;
+  useFeedback.setState({
+    toast: { text, action, endsAt: performance.now() + (takesLonger ? 8 : 4) * SECOND },
+  });
 }
 
 export const showFault = (error: unknown): void => showToast(describeFault(error));
