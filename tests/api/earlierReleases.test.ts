@@ -4,7 +4,7 @@ import { groupsApi } from '@porchlight/common/contracts/groups';
 import { searchApi } from '@porchlight/common/contracts/search';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { MINUTE } from '@porchlight/common/durations';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { answerTo } from '../../dev/server/fixtures/record';
 import { startsOf } from '../support/calendar';
 import { CheckedClient, type Person } from '../support/person';
@@ -58,4 +58,23 @@ describe.each(releases)('the database and photos of release $version', (release)
     await expect.poll(site.eachMinute(() => toAna()[0]?.batch.tokens)).toEqual(['anas-phone']);
     await expect.poll(site.eachMinute(() => auditFiles(site))).toEqual(IN_STEP);
   });
+});
+
+test('katakana and Thai that release 1.1.0 indexed are found after the upgrade', async () => {
+  const release = releases.find(({ version }) => version === '1.1.0')!;
+  const site = await startSite({ isMigrated: false });
+  onTestFinished(site.stop);
+  const [text, words] = [`'カニ ไปตลาด'`, `search_words = 'カ カニ ニ ไปตลาด'`];
+  const dump = `${release.dump}; reset all;
+    update chat_messages set text = ${text}, ${words};
+    update polls set title = ${text}, ${words};
+    update posts set plain_text = ${text}, ${words}`;
+  const mo = (await upgradeFrom({ ...release, dump }, site))('Mo');
+  for (const kind of ['message', 'meetup', 'post'] as const) {
+    for (const query of ['かに', 'カニ', 'ตลาด'])
+      expect(
+        (await mo.call(searchApi.search, { query: {}, body: { query, kind } })).items,
+        kind + query,
+      ).not.toEqual([]);
+  }
 });

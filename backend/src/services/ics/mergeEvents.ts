@@ -1,30 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ImportReport } from '@porchlight/common/contracts/calendarFiles';
 import { DAY, later } from '@porchlight/common/durations';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
-import { eventDeletions, eventSources, personalEvents } from '../../models/events';
+import { eventDeletions, personalEvents } from '../../models/events';
 import type { Deletion, StoredEvent } from '../../models/eventShapes';
-import { locate, type Located } from '../events/locate';
 import { loadEvents, saveEvents } from '../events/store';
 import { relink, storyLinksOf } from '../events/storyLinks';
-import { found, Refusal } from '../refusal';
+import { found } from '../refusal';
 import { occurrenceAt, slotNamed } from '../repeats/occurrences';
-import { momentOf } from '../repeats/wallClock';
 import { isMeetupUid, occurrenceUid, ownerMark } from './identity';
 import { slotInVersion } from './mergeContent';
 import type { FileEvent } from './readFile';
-import {
-  isOutdated,
-  lastEditOf,
-  reconcileEvent,
-  reconcileOccurrence,
-  type Decision,
-  type Match,
-} from './reconcile';
+import { joinSeries, reconcileEvent, type Decision, type Match } from './reconcile';
 import { noteOutcome } from './report';
 import { findSources, loadSources, saveSources, type Source } from './sources';
-import { isOlder, predates } from './versions';
 
 export interface Merge {
   tx: Queries;
@@ -41,6 +31,8 @@ export interface Merge {
 }
 
 type Replacement = [old: StoredEvent, next: StoredEvent];
+
+type SourceKey = Pick<Source, 'uid' | 'seriesId'>;
 
 const seriesIdOf = ({ familyId, id }: StoredEvent): string => familyId ?? id;
 
@@ -76,10 +68,7 @@ async function absorbedOccurrences({ tx, userId }: Merge, saved: StoredEvent[]):
 }
 
 /** The events that these sources stand for, each with the other parts of its series. */
-async function loadParts(
-  { tx, userId }: Merge,
-  sources: Pick<Source, 'uid' | 'seriesId'>[],
-): Promise<Map<string, StoredEvent>> {
+async function loadParts({ tx, userId }: Merge, sources: SourceKey[]): Promise<Map<string, StoredEvent>> {
   const named = await loadEvents(
     tx,
     userId,
@@ -94,43 +83,20 @@ async function loadParts(
     ...sources.flatMap(({ uid, seriesId }) => (seriesId && !present.has(uid) ? seriesId : [])),
   ];
   const others =
-    families.length > 0 ? await loadEvents(tx, userId, inArray(personalEvents.familyId, families)) : [];
+    families.length > 0
+      ? await loadEvents(
+          tx,
+          userId,
+          sql`(${inArray(personalEvents.familyId, families)} or ${inArray(personalEvents.id, families)})`,
+        )
+      : [];
   return new Map([...named, ...others].sort((a, b) => a.start - b.start).map((event) => [event.id, event]));
 }
 
-/** Follows edits made here, which may have moved the occurrence or split it off. */
-async function findOccurrence(series: StoredEvent[], name: number): Promise<Located | undefined> {
-  const load = async (id: string): Promise<StoredEvent[]> => series.filter((part) => part.id === id);
-  for (const { id } of series) {
-    try {
-      return await locate(load, id, momentOf(name));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-    }
-  }
-  return undefined;
-}
-
-/** Nothing when the occurrence has no place in `series`, and so stands as an event of its own. */
-async function joinSeries(
-  match: Match,
-  name: number,
-  series: StoredEvent[],
-  seriesSource?: Source,
-): Promise<Decision | undefined> {
-  const { incoming, source } = match;
-  const known = seriesSource?.version;
-  if (match.parts.length > 0 || (series.length === 0 && !known?.isCancelled)) return undefined;
-  if (
-    isOutdated(match) ||
-    (known && isOlder(incoming.version, known.overrides?.[name] ?? { sequence: known.sequence }))
-  )
-    return { outcome: series.length > 0 ? 'outdated' : 'cancelled' };
-  const located = await findOccurrence(series, name);
-  if (located) return reconcileOccurrence(match, located, seriesSource);
-  const wasDeletedSince =
-    incoming.content && (source.hash === incoming.hash || predates(incoming.version, lastEditOf(series)));
-  return wasDeletedSince ? { outcome: 'outdated' } : undefined;
+function partsOf(events: Map<string, StoredEvent>, { uid, seriesId }: SourceKey): StoredEvent[] {
+  const all = [...events.values()];
+  const named = all.find((event) => event.uid === uid);
+  return all.filter((event) => seriesIdOf(event) === (named ? seriesIdOf(named) : seriesId));
 }
 
 /** A meetup lives in its group. Only someone outside it takes it as an event of their own. */
@@ -139,19 +105,26 @@ function skipMeetup({ meetups }: Merge, { uid }: FileEvent, isMine: boolean): De
   return { outcome: meetups.get(uid) ? 'ownMeetup' : 'cancelled' };
 }
 
-/** An export never takes the place of what the event's own calendar last said. */
+/** What to store of the file's version of an event, unless that adds nothing. */
 function nextSource(
-  { now }: Merge,
-  source: Source,
-  { hash, matchKey, version }: FileEvent,
-  event?: StoredEvent,
-): Source {
+  { source, parts }: Match,
+  { outcome, remember, saved = [] }: Decision,
+  now: Date,
+): Source | undefined {
+  if (!remember) return undefined;
+  const { hash, matchKey, version } = remember;
+  const known = source.version;
+  // A feed stamps each download anew.
+  const isSameRevision =
+    version.sequence === known?.sequence &&
+    (!version.hasLastModified || version.modifiedAt === known.modifiedAt);
+  if (outcome === 'unchanged' && hash === source.hash && isSameRevision) return undefined;
+
+  const event = saved.find(({ uid }) => uid === source.uid) ?? parts[0];
   const seriesId = event ? seriesIdOf(event) : source.seriesId;
-  const isCopy =
-    version.isExport && source.version && !source.version.isExport && !source.version.isCancelled;
-  return isCopy
-    ? { ...source, seriesId }
-    : { ...source, seriesId, hash, matchKey, version, importedAt: now.getTime() };
+  // An export never takes the place of what the event's own calendar last said.
+  if (version.isExport && known && !known.isExport && !known.isCancelled) return { ...source, seriesId };
+  return { ...source, seriesId, hash, matchKey, version, importedAt: now.getTime() };
 }
 
 /** What a file cancels can be brought back, like what the user deletes. */
@@ -163,6 +136,47 @@ async function keepDeletions(tx: Queries, deletions: Deletion[], now: Date): Pro
     .values(deletions.map((deletion) => ({ userId: deletion.before.userId, deletion, ...term })));
 }
 
+/** Stores what was decided. `before` holds the events as they were. */
+async function saveDecisions(
+  merge: Merge,
+  decisions: Map<Match, Decision>,
+  before: Map<string, StoredEvent>,
+): Promise<void> {
+  const { tx, userId, now } = merge;
+  const saved = new Map<string, StoredEvent>();
+  const relinked: Replacement[] = [];
+  const replaced: Replacement[] = [];
+  for (const [{ source }, decision] of decisions) {
+    for (const event of decision.saved ?? []) {
+      saved.set(event.id, event);
+      // Posts about a restored event still hold the id that it had.
+      const old = before.get(event.id) ?? (source.seriesId && { ...event, id: source.seriesId });
+      if (old) relinked.push([old, event]);
+    }
+    for (const old of decision.replaced ?? []) replaced.push([old, found(decision.saved?.[0])]);
+  }
+  replaced.push(...(await absorbedOccurrences(merge, [...saved.values()])));
+  const deletions = [...decisions.values()].flatMap(({ deletion }) => deletion ?? []);
+  const goneIds = [
+    ...replaced.map(([old]) => old),
+    ...deletions.flatMap((deletion) =>
+      deletion.scope === 'all' ? [deletion.before, ...(deletion.otherParts ?? [])] : [],
+    ),
+  ].map(({ id }) => id);
+
+  await saveEvents(tx, [...saved.values()]);
+  await carryLinks(merge, [...relinked, ...replaced]);
+  if (goneIds.length > 0)
+    await tx
+      .delete(personalEvents)
+      .where(and(eq(personalEvents.userId, userId), inArray(personalEvents.id, goneIds)));
+  await keepDeletions(tx, deletions, now);
+  await saveSources(
+    tx,
+    [...decisions].flatMap(([match, decision]) => nextSource(match, decision, now) ?? []),
+  );
+}
+
 /** Brings a batch of a file's events into the calendar. */
 export async function mergeEvents(merge: Merge, batch: FileEvent[]): Promise<void> {
   const { tx, userId, importId, fileUids } = merge;
@@ -171,84 +185,33 @@ export async function mergeEvents(merge: Merge, batch: FileEvent[]): Promise<voi
   for (const [{ owner, seriesId = null }, source] of sources)
     if (owner === myMark) source.seriesId ??= seriesId;
   const seriesUids = batch.flatMap(({ partOf }) => partOf?.uid ?? []);
-  const seriesSources =
-    seriesUids.length > 0 ? await loadSources(tx, userId, inArray(eventSources.uid, seriesUids)) : undefined;
-  const seriesNamed = (uid: string): Pick<Source, 'uid' | 'seriesId'> =>
-    seriesSources?.get(uid) ?? { uid, seriesId: null };
-  const events = await loadParts(merge, [...sources.values(), ...seriesUids.map(seriesNamed)]);
+  const seriesSources = await loadSources(tx, userId, 'uid', seriesUids);
+  const seriesNamed = (uid: string): SourceKey => seriesSources.get(uid) ?? { uid, seriesId: null };
+  const before = await loadParts(merge, [...sources.values(), ...seriesUids.map(seriesNamed)]);
 
-  function partsOf({ uid, seriesId }: Pick<Source, 'uid' | 'seriesId'>): StoredEvent[] {
-    const all = [...events.values()];
-    const named = all.find((event) => event.uid === uid);
-    return all.filter((event) => seriesIdOf(event) === (named ? seriesIdOf(named) : seriesId));
-  }
-
-  const saved = new Map<string, StoredEvent>();
-  const changedSources = new Map<string, Source>();
-  const updated: Replacement[] = [];
-  const replaced: Replacement[] = [];
-  const deletions: Deletion[] = [];
-
+  const events = new Map(before);
+  const decisions = new Map<Match, Decision>();
   for (const [incoming, source] of sources) {
     const { partOf } = incoming;
     // Parts that this import has just restored do not count as a series that was here.
-    const parts = partsOf(source).filter((part) => part.importId !== importId || part.uid === source.uid);
+    const parts = partsOf(events, source).filter(
+      (part) => part.importId !== importId || part.uid === source.uid,
+    );
     const match = { incoming, source, parts };
-    const series = partOf ? partsOf(seriesNamed(partOf.uid)).filter(({ recurrence }) => recurrence) : [];
+    const series = partOf
+      ? partsOf(events, seriesNamed(partOf.uid)).filter(({ recurrence }) => recurrence)
+      : [];
     const decision =
       skipMeetup(merge, incoming, incoming.owner === myMark) ??
-      (partOf && (await joinSeries(match, partOf.name, series, seriesSources?.get(partOf.uid)))) ??
+      (partOf && (await joinSeries(match, partOf.name, series, seriesSources.get(partOf.uid)))) ??
       reconcileEvent(match, fileUids, importId);
 
+    decisions.set(match, decision);
     noteOutcome(merge.report, decision.outcome, decision.title ?? incoming.title);
+    for (const event of decision.saved ?? []) events.set(event.id, event);
     for (const part of parts) if (part.importId) merge.earlierImports.add(part.importId);
-    const [first] = decision.saved ?? [];
-    for (const event of decision.saved ?? []) {
-      const old = events.get(event.id);
-      if (old && series.length === 0) updated.push([old, event]);
-      events.set(event.id, event);
-      saved.set(event.id, event);
-    }
-    for (const old of decision.replaced ?? []) replaced.push([old, found(first)]);
-    if (decision.deletion) deletions.push(decision.deletion);
-    const next =
-      decision.remember &&
-      nextSource(
-        merge,
-        source,
-        decision.remember,
-        series.length > 0 && first?.uid !== source.uid ? undefined : (first ?? parts[0]),
-      );
-    // A feed stamps each download anew, which alone is not worth a write.
-    if (
-      next &&
-      (decision.outcome !== 'unchanged' ||
-        next.hash !== source.hash ||
-        next.version?.sequence !== source.version?.sequence)
-    )
-      changedSources.set(next.uid, next);
-    if (parts.length + series.length > 1 || series[0]?.exceptions.length) await setImmediate();
+    // Comparing a series with thousands of exceptions takes a while.
+    if ([...parts, ...series].some(({ exceptions }) => exceptions.length > 0)) await setImmediate();
   }
-
-  replaced.push(...(await absorbedOccurrences(merge, [...saved.values()])));
-  const gone = [
-    ...replaced.map(([old]) => old),
-    ...deletions.flatMap(({ scope, before, otherParts = [] }) =>
-      scope === 'all' ? [before, ...otherParts] : [],
-    ),
-  ];
-  await saveEvents(tx, [...saved.values()]);
-  await carryLinks(merge, [...updated, ...replaced]);
-  if (gone.length > 0)
-    await tx.delete(personalEvents).where(
-      and(
-        eq(personalEvents.userId, userId),
-        inArray(
-          personalEvents.id,
-          gone.map(({ id }) => id),
-        ),
-      ),
-    );
-  await keepDeletions(tx, deletions, merge.now);
-  await saveSources(tx, [...changedSources.values()]);
+  await saveDecisions(merge, decisions, before);
 }

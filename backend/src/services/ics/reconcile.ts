@@ -1,8 +1,10 @@
 import type { Deletion, EventContent, StoredEvent } from '../../models/eventShapes';
 import { changesFrom, withException } from '../events/details';
-import type { Located } from '../events/locate';
+import { locate, type Located } from '../events/locate';
 import { freshEvent } from '../events/store';
+import { Refusal } from '../refusal';
 import { currentAt, recurrenceOf } from '../repeats/occurrences';
+import { momentOf } from '../repeats/wallClock';
 import { checksum, contentHash } from './identity';
 import { differsOnlyInDetails, fieldChecksums, mergeContent } from './mergeContent';
 import type { FileEvent } from './readFile';
@@ -30,11 +32,11 @@ export interface Decision {
   remember?: FileEvent;
 }
 
-export const lastEditOf = (parts: StoredEvent[]): number =>
+const lastEditOf = (parts: StoredEvent[]): number =>
   Math.max(0, ...parts.map(({ editedAt }) => editedAt ?? 0));
 
 /** An export is only a copy of what was here at its time, so anything since outranks it. */
-export function isOutdated({ incoming: { version }, source, parts }: Match): boolean {
+function isOutdated({ incoming: { version }, source, parts }: Match): boolean {
   if (version.isExport && predates(version, lastEditOf(parts))) return true;
   if (version.isExport && !source.version?.isExport) return predates(version, source.importedAt);
   return !!source.version && isOlder(version, source.version);
@@ -55,11 +57,7 @@ function add(match: Match, content: EventContent, importId: string): Decision {
   if (source.version?.isCancelled && isOutdated(match)) return { outcome: 'cancelled' };
   const familyId = (content.recurrence && (incoming.seriesId ?? source.seriesId)) ?? null;
   const event = { ...freshEvent(content, source.userId), uid: source.uid, importId, familyId };
-  const added = { saved: [event], remember: incoming };
-  // Posts about it still hold the id that it had.
-  return source.seriesId
-    ? { ...added, outcome: 'restored', replaced: [{ ...event, id: source.seriesId }] }
-    : { ...added, outcome: 'added' };
+  return { outcome: source.seriesId ? 'restored' : 'added', saved: [event], remember: incoming };
 }
 
 /** `splitHere` are the parts that the file does not have. */
@@ -110,7 +108,7 @@ export function reconcileEvent(match: Match, fileUids: Set<string>, importId: st
 }
 
 /** The same for an occurrence that comes without its series, when the calendar has that. */
-export function reconcileOccurrence(
+function reconcileOccurrence(
   { incoming, source }: Match,
   { event, slot }: Located,
   seriesSource?: Source,
@@ -145,4 +143,39 @@ export function reconcileOccurrence(
   if (!fromFiles.includes(checksum(current)) && predates(version, event.editedAt))
     return { outcome: 'outdated', title, remember };
   return { outcome: 'updated', saved: [withException({ ...event, editedAt }, slot, changes)], remember };
+}
+
+/** Follows edits made here, which may have moved the occurrence or split it off. */
+async function findOccurrence(series: StoredEvent[], name: number): Promise<Located | undefined> {
+  const load = async (id: string): Promise<StoredEvent[]> => series.filter((part) => part.id === id);
+  for (const { id } of series) {
+    try {
+      return await locate(load, id, momentOf(name));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return undefined;
+}
+
+/** Nothing when the occurrence has no place in `series`, and so stands as an event of its own. */
+export async function joinSeries(
+  match: Match,
+  name: number,
+  series: StoredEvent[],
+  seriesSource?: Source,
+): Promise<Decision | undefined> {
+  const { incoming, source } = match;
+  const known = seriesSource?.version;
+  if (match.parts.length > 0 || (series.length === 0 && !known?.isCancelled)) return undefined;
+  if (
+    isOutdated(match) ||
+    (known && isOlder(incoming.version, known.overrides?.[name] ?? { sequence: known.sequence }))
+  )
+    return { outcome: series.length > 0 ? 'outdated' : 'cancelled' };
+  const located = await findOccurrence(series, name);
+  if (located) return reconcileOccurrence(match, located, seriesSource);
+  const wasDeletedSince =
+    incoming.content && (source.hash === incoming.hash || predates(incoming.version, lastEditOf(series)));
+  return wasDeletedSince ? { outcome: 'outdated' } : undefined;
 }

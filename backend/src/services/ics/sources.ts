@@ -1,5 +1,5 @@
 import { eventLimits } from '@porchlight/common/contracts/events';
-import { and, desc, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { eventSources, personalEvents } from '../../models/events';
 import { asRows } from '../events/store';
@@ -11,11 +11,17 @@ export type Source = typeof eventSources.$inferSelect;
 /** Bounds the work when thousands of events share a title and a start. */
 const MOST_SOURCES_AT_ONCE = 500;
 
-export async function loadSources(tx: Queries, userId: string, which: SQL): Promise<Map<string, Source>> {
+export async function loadSources(
+  tx: Queries,
+  userId: string,
+  by: 'uid' | 'matchKey',
+  values: string[],
+): Promise<Map<string, Source>> {
+  if (values.length === 0) return new Map();
   const sources = await tx
     .select()
     .from(eventSources)
-    .where(and(eq(eventSources.userId, userId), which))
+    .where(and(eq(eventSources.userId, userId), sql`${eventSources[by]} = any(${sql.param(values)})`))
     .limit(MOST_SOURCES_AT_ONCE);
   return new Map(sources.map((source) => [source.uid, source]));
 }
@@ -31,17 +37,14 @@ export async function findSources(
   takenUids: Set<string>,
 ): Promise<Map<FileEvent, Source>> {
   const uids = events.flatMap(({ uid, fallbackUid }) => [uid, fallbackUid]);
-  const byUid = await loadSources(tx, userId, inArray(eventSources.uid, uids));
+  const byUid = await loadSources(tx, userId, 'uid', uids);
   const uidHere = ({ uid, fallbackUid, partOf, version }: FileEvent): string => {
     const known = byUid.get(uid)?.version;
     return !partOf && (byUid.has(fallbackUid) || (known && !isSameEvent(known, version))) ? fallbackUid : uid;
   };
 
   const keys = events.flatMap((event) => (byUid.has(uidHere(event)) ? [] : (event.matchKey ?? [])));
-  const alike =
-    keys.length > 0
-      ? [...(await loadSources(tx, userId, inArray(eventSources.matchKey, keys))).values()]
-      : [];
+  const alike = [...(await loadSources(tx, userId, 'matchKey', keys)).values()];
   const earlierDownloadOf = (event: FileEvent): Source | undefined =>
     alike.find(
       ({ uid, matchKey, hash, version }) =>
@@ -67,7 +70,7 @@ export async function saveSources(tx: Queries, sources: Source[]): Promise<void>
   if (sources.length === 0) return;
   await tx
     .insert(eventSources)
-    .select(asRows(eventSources, sources))
+    .select(asRows(eventSources, [...new Map(sources.map((source) => [source.uid, source])).values()]))
     .onConflictDoUpdate({
       target: [eventSources.userId, eventSources.uid],
       set: {

@@ -61,9 +61,14 @@ export function readVersion(
   };
 }
 
-/** As RFC 5546 orders them. */
-export function isOlder(one: Revision, other: Revision): boolean {
+type Revisions = Revision & Pick<FileVersion, 'overrides'>;
+
+/** As RFC 5546 orders them. A change to one occurrence raises only that occurrence's SEQUENCE. */
+export function isOlder(one: Revisions, other: Revisions): boolean {
   if (one.sequence !== other.sequence) return one.sequence < other.sequence;
+  const overrides = Object.entries(one.overrides ?? {});
+  if (overrides.some(([name, { sequence }]) => sequence < (other.overrides?.[name]?.sequence ?? 0)))
+    return true;
   return (one.modifiedAt ?? Infinity) < (other.modifiedAt ?? -Infinity);
 }
 
