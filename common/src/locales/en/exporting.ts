@@ -18,11 +18,14 @@ export const words = {
   progress: 'Exporting… {{percent}}%',
   failed: "The export didn't finish",
   offline: 'Needs a connection',
+  missingPhotos:
+    'These photos are not in this export, because their files are missing from the server. Whoever runs it may be able to bring them back from a backup.',
   page: {
     saved: 'Saved from Porchlight on {{date}}',
     posts_one: '{{count}} post',
     posts_other: '{{count}} posts',
     photo: 'Photo {{number}}',
+    missingPhoto: '{{photo}}: the file is missing from the server.',
     hearts: 'Loved by {{names}}',
   },
 };

@@ -15,6 +15,7 @@ export const words = {
     downloading: 'Download started. If nothing arrives, open Porchlight in Safari or Chrome.',
     notSaved: 'Nothing was saved',
   },
+  missing: 'Missing from the server',
   accessOff: {
     title: 'Photo access is off',
     message: 'To save photos, let Porchlight add to your photo library in Settings.',
@@ -27,5 +28,7 @@ export const errors = {
   photoTooLarge: 'That photo is larger than {{limit, number}} MB.',
   photoTooManyPixels: 'That photo has more than {{limit, number}} megapixels, the most for its format.',
   photoStorageFull: 'Your photos fill your {{limit, number}} GB. Remove some from your posts to make room.',
+  photoMissing: "This photo's file is missing from the server. Tell whoever runs it.",
+  serverStorageFull: 'The server has no room for more photos. Tell whoever runs it, and try again later.',
   photoNotOnDevice: 'This photo is no longer on this device. Remove it and add it again.',
 };

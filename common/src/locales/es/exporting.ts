@@ -18,12 +18,15 @@ export const words = {
   progress: 'Exportando… {{percent}} %',
   failed: 'La exportación no se completó',
   offline: 'Necesita conexión',
+  missingPhotos:
+    'Estas fotos no están en la exportación porque faltan sus archivos en el servidor. Quien lo administra quizá pueda recuperarlas de una copia de seguridad.',
   page: {
     saved: 'Guardado de Porchlight el {{date}}',
     posts_one: '{{count}} entrada',
     posts_many: '{{count}} entradas',
     posts_other: '{{count}} entradas',
     photo: 'Foto {{number}}',
+    missingPhoto: '{{photo}}: falta el archivo en el servidor.',
     hearts: 'Con corazones de {{names}}',
   },
 };

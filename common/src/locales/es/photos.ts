@@ -21,6 +21,7 @@ export const words = {
     downloading: 'Descarga iniciada. Si no llega nada, abre Porchlight en Safari o Chrome.',
     notSaved: 'No se guardó nada',
   },
+  missing: 'Falta en el servidor',
   accessOff: {
     title: 'El acceso a las fotos está desactivado',
     message: 'Para guardar fotos, permite en Ajustes que Porchlight las añada a tu fototeca.',
@@ -34,5 +35,8 @@ export const errors = {
   photoTooManyPixels: 'Esa foto supera los {{limit, number}} megapíxeles, el máximo para su formato.',
   photoStorageFull:
     'Tus fotos ya ocupan tus {{limit, number}} GB. Quita algunas de tus entradas para hacer sitio.',
+  photoMissing: 'Falta el archivo de esta foto en el servidor. Avisa a quien lo administra.',
+  serverStorageFull:
+    'El servidor no tiene sitio para más fotos. Avisa a quien lo administra e inténtalo más tarde.',
   photoNotOnDevice: 'Esta foto ya no está en este dispositivo. Quítala y añádela de nuevo.',
 };

@@ -18,10 +18,13 @@ export const words = {
   progress: '書き出し中… {{percent}}%',
   failed: '書き出しを完了できませんでした',
   offline: '接続が必要です',
+  missingPhotos:
+    '次の写真はファイルがサーバーにないため、含まれていません。管理者がバックアップから復元できる場合があります。',
   page: {
     saved: '{{date}}にPorchlightから保存',
     posts_other: '投稿{{count}}件',
     photo: '写真{{number}}',
+    missingPhoto: '{{photo}}：ファイルがサーバーにありません。',
     hearts: 'ハート：{{names}}',
   },
 };

@@ -12,6 +12,7 @@ export const words = {
     downloading: 'ダウンロードを開始しました。届かない場合は、SafariかChromeでPorchlightを開いてください。',
     notSaved: '何も保存されていません',
   },
+  missing: 'サーバーにありません',
   accessOff: {
     title: '写真へのアクセスがオフです',
     message: '写真を保存するには、設定でPorchlightに写真ライブラリへの追加を許可してください。',
@@ -25,5 +26,7 @@ export const errors = {
   photoTooManyPixels: 'この写真は、この形式の上限である{{limit, number}}メガピクセルを超えています。',
   photoStorageFull:
     '写真が上限の{{limit, number}} GBに達しました。投稿から写真を削除して、空きを作ってください。',
+  photoMissing: 'この写真のファイルがサーバーにありません。管理者に連絡してください。',
+  serverStorageFull: 'サーバーに写真を保存する空きがありません。管理者に連絡し、後でもう一度お試しください。',
   photoNotOnDevice: 'この写真はもうこの端末にありません。削除して、もう一度追加してください。',
 };

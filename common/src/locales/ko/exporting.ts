@@ -18,10 +18,13 @@ export const words = {
   progress: '내보내는 중… {{percent}}%',
   failed: '내보내기를 마치지 못했어요',
   offline: '연결이 필요해요',
+  missingPhotos:
+    '다음 사진은 서버에 파일이 없어 포함되지 않았어요. 서버 관리자가 백업에서 복구할 수도 있어요.',
   page: {
     saved: '{{date}} Porchlight에서 저장함',
     posts_other: '글 {{count}}개',
     photo: '사진 {{number}}',
+    missingPhoto: '{{photo}}: 서버에 파일이 없어요.',
     hearts: '하트: {{names}}',
   },
 };

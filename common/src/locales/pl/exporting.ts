@@ -18,6 +18,8 @@ export const words = {
   progress: 'Eksportowanie… {{percent}}%',
   failed: 'Eksport się nie udał',
   offline: 'Wymaga połączenia',
+  missingPhotos:
+    'Tych zdjęć nie ma w eksporcie, bo na serwerze brakuje ich plików. Administrator może spróbować przywrócić je z kopii zapasowej.',
   page: {
     saved: 'Zapisano z Porchlight: {{date}}',
     posts_one: '{{count}} wpis',
@@ -25,6 +27,7 @@ export const words = {
     posts_many: '{{count}} wpisów',
     posts_other: '{{count}} wpisy',
     photo: 'Zdjęcie {{number}}',
+    missingPhoto: '{{photo}}: brak pliku na serwerze.',
     hearts: 'Serduszka od: {{names}}',
   },
 };

@@ -23,6 +23,7 @@ export const words = {
     downloading: 'Rozpoczęto pobieranie. Jeśli nic nie dotrze, otwórz Porchlight w Safari lub Chrome.',
     notSaved: 'Niczego nie zapisano',
   },
+  missing: 'Brak pliku na serwerze',
   accessOff: {
     title: 'Dostęp do zdjęć jest wyłączony',
     message:
@@ -37,5 +38,8 @@ export const errors = {
   photoTooManyPixels: 'To zdjęcie ma ponad {{limit, number}} Mpx, a to limit dla tego formatu.',
   photoStorageFull:
     'Twoje zdjęcia zajmują już całe {{limit, number}} GB. Usuń kilka ze swoich wpisów, aby zwolnić miejsce.',
+  photoMissing: 'Na serwerze brakuje pliku tego zdjęcia. Daj znać administratorowi.',
+  serverStorageFull:
+    'Na serwerze nie ma miejsca na kolejne zdjęcia. Daj znać administratorowi i spróbuj później.',
   photoNotOnDevice: 'Tego zdjęcia nie ma już na urządzeniu. Usuń je i dodaj ponownie.',
 };
