@@ -1,12 +1,15 @@
 const { dirname, join, relative } = require('node:path');
 const prompts = require('./permissionPrompts.json');
 
-const iosPrompts = ({ calendar, photos }) => ({
+const iosPrompts = ({ calendar, photos, camera, reminders }) => ({
   NSCalendarsUsageDescription: calendar,
   NSCalendarsFullAccessUsageDescription: calendar,
   NSPhotoLibraryAddUsageDescription: photos,
-  // Never shown, but App Store review wants it of any app that links PhotoKit.
+  // Never shown, but the App Store wants them of any app whose libraries link this code.
   NSPhotoLibraryUsageDescription: photos,
+  NSCameraUsageDescription: camera,
+  NSRemindersUsageDescription: reminders,
+  NSRemindersFullAccessUsageDescription: reminders,
 });
 
 const androidPermission = (name) => `android.permission.${name}`;
@@ -16,6 +19,7 @@ const reminderPermissions = ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECE
 /** Libraries declare these for features that the app leaves alone. */
 const unusedAndroidPermissions = [
   'ACCESS_NOTIFICATION_POLICY',
+  'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_DATA_SYNC',
   'READ_EXTERNAL_STORAGE',
@@ -78,11 +82,22 @@ module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
     plugins: [
       local('withAndroidLook.js'),
       'expo-apple-authentication',
-      ['expo-build-properties', { android: { extraMavenRepos: [notifeeLibraries] } }],
-      ['expo-calendar', { calendarPermission: prompts.en.calendar, remindersPermission: false }],
+      [
+        'expo-build-properties',
+        // Built with Xcode 27, an app without scenes crashes at launch.
+        { android: { extraMavenRepos: [notifeeLibraries] }, ios: { enableSceneSupport: true } },
+      ],
+      [
+        'expo-calendar',
+        { calendarPermission: prompts.en.calendar, remindersPermission: prompts.en.reminders },
+      ],
       [
         'expo-image-picker',
-        { photosPermission: prompts.en.photos, cameraPermission: false, microphonePermission: false },
+        {
+          photosPermission: prompts.en.photos,
+          cameraPermission: prompts.en.camera,
+          microphonePermission: false,
+        },
       ],
       ['expo-localization', { supportedLocales: Object.keys(prompts), supportsRTL: false }],
       [

@@ -65,7 +65,7 @@ test("the apps open porchlight:// and the server's /app/ links, and an iPhone ma
   });
 });
 
-test('an iPhone asks only for the calendar and for saving photos, in each of our languages', () => {
+test('an iPhone explains each permission that its libraries link, in each of our languages', () => {
   // Expo's launcher adds the last one, and takes it out of a release.
   const prompts = Object.keys(ios.infoPlist).filter(
     (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
@@ -74,8 +74,11 @@ test('an iPhone asks only for the calendar and for saving photos, in each of our
   expect(prompts.sort()).toEqual([
     'NSCalendarsFullAccessUsageDescription',
     'NSCalendarsUsageDescription',
+    'NSCameraUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
+    'NSRemindersFullAccessUsageDescription',
+    'NSRemindersUsageDescription',
   ]);
   expect(ios.infoPlist.CFBundleLocalizations).toEqual(languages);
   for (const key of prompts) {
@@ -103,5 +106,11 @@ test('Android has the permissions that the app uses, and loses those that only i
   ]);
   expect(named('remove')).toEqual(
     expect.arrayContaining(['CAMERA', 'RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'FOREGROUND_SERVICE']),
+  );
+});
+
+test('the iPhone app has the scene that it needs to launch', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toHaveProperty(
+    'UIWindowSceneSessionRoleApplication',
   );
 });

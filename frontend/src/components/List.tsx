@@ -58,6 +58,8 @@ export function List<Item>({
       onLoad={noteLoad}
       CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
+      // Android gives selectable text the focus, and would scroll after its row when that is recycled.
+      scrollsChildToFocus={false}
       maintainVisibleContentPosition={staysAtTop}
       onEndReachedThreshold={1.5}
       onEndReached={() => pages?.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}

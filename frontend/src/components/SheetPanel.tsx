@@ -84,7 +84,8 @@ export function SheetPanel({
           <BottomSheetView>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              style={{ maxHeight: room - topInset - HANDLE_HEIGHT }}
+              // One point short of the room: the library ignores a move to position 0.
+              style={{ maxHeight: room - topInset - HANDLE_HEIGHT - 1 }}
             >
               <View
                 onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}

@@ -49,6 +49,31 @@ test('a download carries the session, shows progress, reaches the share sheet an
   expect(shared.exists).toBe(false);
 });
 
+test('a second download leaves a running export alone', async () => {
+  let finish = () => {};
+  fetching.mockImplementationOnce(async (_, to) => {
+    (to as File).write('ten years');
+    return new Promise((resolve) => (finish = () => resolve(to as File)));
+  });
+  const exporting = phoneFiles.save({ ...download, fileName: 'Blog.zip' });
+  await phoneFiles.save(download);
+  finish();
+  await exporting;
+  expect(await new File(shareAsync.mock.lastCall![0]).text()).toBe('ten years');
+});
+
+test('a name with brackets makes an address that Android takes', async () => {
+  await phoneFiles.save({ ...download, fileName: '[Flat 4B] ^_^.zip' });
+  expect(shareAsync.mock.lastCall![0]).toMatch(/^file:\/\/\/([\w-]+\/)+%5BFlat%204B%5D%20%5E_%5E\.zip$/);
+});
+
+test('a file that the phone cannot make is not blamed on the connection', async () => {
+  jest.spyOn(File.prototype, 'create').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await expect(phoneFiles.save(download)).rejects.toThrow('No space left');
+});
+
 test('the last export goes with the photos, on signing out or leaving a group', async () => {
   for (const cache of ['clearMemoryCache', 'clearDiskCache'])
     jest.spyOn(Image, cache).mockResolvedValueOnce(true);

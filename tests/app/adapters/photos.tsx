@@ -47,7 +47,11 @@ test('the picker takes up to 20 untouched photos, and gives none when it is clos
 
 test.each([JPEG, HEIC, png(2)])('a large opaque photo is shrunk to 2,560 px (%#)', async (content) => {
   const shrunk = await (await picked(content)).shrink();
-  expect(natives.compress.mock.lastCall?.[1]).toMatchObject({ maxWidth: 2560, maxHeight: 2560 });
+  expect(natives.compress.mock.lastCall?.[1]).toMatchObject({
+    compressionMethod: 'manual',
+    maxWidth: 2560,
+    maxHeight: 2560,
+  });
   expect(shrunk?.bytes).toBe(3);
   shrunk?.release();
   expect(new File(shrunk!.uri).exists).toBe(false);
@@ -55,6 +59,7 @@ test.each([JPEG, HEIC, png(2)])('a large opaque photo is shrunk to 2,560 px (%#)
 
 test.each([
   ['a small photo', JPEG, { width: 2560, height: 1000 }],
+  ['a long screenshot', png(2), { width: 600, height: 8000 }],
   ['a PNG with alpha', png(6), undefined],
   ['a PNG with a transparent colour', png(3, 'tRNS'), undefined],
   ['a HEIC sticker', `${HEIC} urn:mpeg:hevc:2015:auxid:1`, undefined],
@@ -71,6 +76,12 @@ test('an original that the compressor hands back is not taken for a throw-away c
 
 test("the editor's page gets a small JPEG of a HEIC", async () => {
   expect(await (await picked(HEIC)).pageAddress()).toBe('data:image/jpeg;base64,/9j/');
+});
+
+test('a panorama keeps its area, and a small picture is not enlarged for the editor', async () => {
+  await (await picked(JPEG, { width: 12_000, height: 1000 })).shrink();
+  await (await picked(HEIC, { width: 400, height: 300 })).pageAddress();
+  expect(natives.compress.mock.calls.map(([, options]: any) => options.maxWidth)).toEqual([7680, 400]);
 });
 
 test("a kept copy outlives the picker's file, and is its user's alone", async () => {
@@ -106,6 +117,7 @@ test('an upload is multipart, and tells a refusal from no answer', async () => {
   expect(start.mock.lastCall?.[2]).toMatchObject({
     uploadType: 1,
     fieldName: 'file',
+    sessionType: 'foreground',
     headers: request.headers,
   });
   expect(onProgress).toHaveBeenLastCalledWith(1);

@@ -1,4 +1,4 @@
-import { mediaLimits } from '@porchlight/common/contracts/media';
+import { needsShrinking, storedSizeOf } from '@porchlight/common/rules/photoSize';
 import { File, UploadType } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { Image } from 'react-native';
@@ -11,6 +11,8 @@ import { kindOf } from './photoKind';
 /** Pictures cross into the editor's WebView as text, so they must be small. */
 const PREVIEW = { side: 960, quality: 0.7, mostBytes: 300_000 };
 const UPLOAD_QUALITY = 0.9;
+
+const longSideOf = ({ width, height }: Shape): number => Math.max(width, height);
 
 const dataUriOf = async (file: File): Promise<string> =>
   `data:image/${kindOf(file).format ?? 'jpeg'};base64,${await file.base64()}`;
@@ -34,9 +36,16 @@ export class PhonePhoto implements PhotoFile {
     return shape && shape.width > 0 ? shape : undefined;
   }
 
-  /** Measure first: on iOS, the compressor crashes the app on a file that it cannot decode. */
+  /** Measure first: the compressor enlarges a picture to `side`, and crashes iOS on one that it cannot decode. */
   private async compress(side: number, quality: number, output: 'jpg' | 'png'): Promise<File | undefined> {
-    const options = { maxWidth: side, maxHeight: side, quality, output };
+    // `auto` decodes at half size on Android and stretches that, and leaks a graphics context on iOS.
+    const options = {
+      compressionMethod: 'manual',
+      maxWidth: side,
+      maxHeight: side,
+      quality,
+      output,
+    } as const;
     const uri = await Compressor.compress(this.uri, options).catch(() => undefined);
     const result = uri ? new File(uri) : undefined;
     // It hands back the original when its own work came out larger.
@@ -44,17 +53,19 @@ export class PhonePhoto implements PhotoFile {
   }
 
   async shrink(): Promise<PhotoFile | undefined> {
-    const { width = 0, height = 0 } = (await this.measure()) ?? {};
-    if (Math.max(width, height) <= mediaLimits.longSide || !kindOf(this.file).isOpaque) return undefined;
-    const shrunk = await this.compress(mediaLimits.longSide, UPLOAD_QUALITY, 'jpg');
+    const shape = await this.measure();
+    if (!shape || !needsShrinking(shape) || !kindOf(this.file).isOpaque) return undefined;
+    const shrunk = await this.compress(longSideOf(storedSizeOf(shape)), UPLOAD_QUALITY, 'jpg');
     return shrunk && new PhonePhoto(shrunk);
   }
 
   async pageAddress(): Promise<string | undefined> {
-    if (!(await this.measure())) return undefined;
+    const shape = await this.measure();
+    if (!shape) return undefined;
     const { format, isOpaque } = kindOf(this.file);
     if (format && this.bytes <= PREVIEW.mostBytes) return dataUriOf(this.file);
-    const preview = await this.compress(PREVIEW.side, PREVIEW.quality, isOpaque ? 'jpg' : 'png');
+    const side = Math.min(PREVIEW.side, longSideOf(shape));
+    const preview = await this.compress(side, PREVIEW.quality, isOpaque ? 'jpg' : 'png');
     return dataUriOf(preview ?? this.file).finally(() => preview?.delete());
   }
 
@@ -73,6 +84,8 @@ export class PhonePhoto implements PhotoFile {
         uploadType: UploadType.MULTIPART,
         fieldName: 'file',
         mimeType: 'application/octet-stream',
+        // iOS retries a background session for days, and reports nothing meanwhile.
+        sessionType: 'foreground',
         headers,
         signal,
         onProgress: ({ bytesSent, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),

@@ -7,5 +7,15 @@ type PhoneSocket = new (
   options: { headers: Record<string, string> },
 ) => WebSocket;
 
-export const openPhoneSocket: OpenSocket = (url, token) =>
-  new (WebSocket as PhoneSocket)(url, undefined, { headers: { Authorization: `Bearer ${token}` } });
+export const openPhoneSocket: OpenSocket = (url, token) => {
+  const socket = new (WebSocket as PhoneSocket)(url, undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  const close = socket.close.bind(socket);
+  // Android knows a socket only once it is open, and ignores a close before that.
+  socket.close = () => {
+    socket.addEventListener('open', () => close());
+    close();
+  };
+  return socket;
+};

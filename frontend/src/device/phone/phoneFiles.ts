@@ -1,9 +1,37 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Files } from '../files';
-import { deleteIfThere, downloadsFolder } from './photoFolders';
+import type { Download, Files } from '../files';
+import type { ServerAnswer } from '../serverAnswer';
+import { downloadsFolder } from './photoFolders';
 import { statusOfDownload } from './statusOfDownload';
+
+/** Each download has a folder of its own. These are still in use. */
+const running = new Set<string>();
+
+async function downloadAndShare(
+  { url, headers, fileName, mimeType, onProgress, signal }: Download,
+  folder: Directory,
+): Promise<ServerAnswer> {
+  // The library leaves [, ] and ^ as they are, and Android refuses such an address.
+  const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
+  // Made first, so that a fault of the phone's is not taken for a lost connection.
+  file.create();
+  try {
+    await File.downloadFileAsync(url, file, {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.(bytesWritten, totalBytes > 0 ? totalBytes : undefined),
+    });
+  } catch (error) {
+    return { status: statusOfDownload(error) };
+  }
+  await shareAsync(file.uri, { mimeType });
+  return { status: 200 };
+}
 
 export const phoneFiles: Files = {
   async pick() {
@@ -16,23 +44,14 @@ export const phoneFiles: Files = {
     return { name: asset.name, size: asset.size ?? file.size, read };
   },
 
-  async save({ url, headers, fileName, mimeType, onProgress, signal }) {
+  async save(download) {
     // Another app may still read a file after the share sheet closes, so it stays until the next one.
-    const folder = new Directory(downloadsFolder(), 'shared');
-    deleteIfThere(folder);
+    const shared = new Directory(downloadsFolder(), 'shared');
+    for (const earlier of shared.exists ? shared.list() : [])
+      if (!running.has(earlier.name)) earlier.delete();
+    const folder = new Directory(shared, randomUUID());
     folder.create({ intermediates: true });
-    const file = new File(folder, fileName);
-    try {
-      await File.downloadFileAsync(url, file, {
-        headers,
-        signal,
-        onProgress: ({ bytesWritten, totalBytes }) =>
-          onProgress?.(bytesWritten, totalBytes > 0 ? totalBytes : undefined),
-      });
-    } catch (error) {
-      return { status: statusOfDownload(error) };
-    }
-    await shareAsync(file.uri, { mimeType });
-    return { status: 200 };
+    running.add(folder.name);
+    return downloadAndShare(download, folder).finally(() => running.delete(folder.name));
   },
 };

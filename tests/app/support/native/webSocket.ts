@@ -6,4 +6,9 @@ globalThis.WebSocket = class extends NodeSocket {
     super(...parts);
     this.on('error', () => {});
   }
+
+  /** Android's module ignores a socket that is not open yet. */
+  close() {
+    if (process.env.EXPO_OS !== 'android' || this.readyState !== this.CONNECTING) super.close();
+  }
 } as any;
