@@ -8,7 +8,7 @@ import { linking } from '@porchlight/frontend/src/navigation/linking';
 import { getStateFromPath } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { optionIn } from '../support/polls';
-import { closeSheet, layOut, openPhone, pageSays, peek, see, tap } from './support/phone';
+import { closeSheet, followLink, layOut, openPhone, pageSays, peek, see, tap } from './support/phone';
 import { askServer, clientOf, signUp } from './support/signUp';
 
 let demo: any;
@@ -169,8 +169,33 @@ test('an invited newcomer signs in by code, gives a name and joins', async () =>
   fireEvent.changeText(codeField, (await askServer('sign-in-mail', { email })).code);
   fireEvent.changeText(await see('Your name'), 'Noor');
   await tap('Continue');
+  await see('Join group');
+  await screen.findByText('Create a group or open an invite link.', { includeHiddenElements: true });
+  expect(screen.queryByText('Nothing here', { includeHiddenElements: true })).toBeNull();
   await tap('Join group');
   await see('Book club', 'Plan a meetup');
+});
+
+test('an invite opens over the screen in use, and the opening link is not followed for the next account', async () => {
+  const { inviteCode } = await (await signUp('Ana')).call(groupsApi.create, { body: { name: 'Book club' } });
+  await openPhone(await signUp('Kai'), 'settings#from=mail');
+  await see('Free plan');
+  followLink(`https://friends.example.com/app/join#code=${inviteCode}`);
+  await see('Join group');
+  await closeSheet();
+  await see('Free plan');
+
+  await tap('Sign out');
+  await see('Cancel');
+  await tap('Sign out');
+  const email = `${randomUUID()}@example.com`;
+  fireEvent.changeText(await see('Email address'), email);
+  await tap('Email me a link');
+  const codeField = await see('Code from the email');
+  fireEvent.changeText(codeField, (await askServer('sign-in-mail', { email })).code);
+  fireEvent.changeText(await see('Your name'), 'Noor');
+  await tap('Continue');
+  await see('Create a group or open an invite link.');
 });
 
 test('a premium member searches, in their own language', async () => {

@@ -1,8 +1,10 @@
 import { moment } from '@porchlight/common/contracts/calendar';
 import { id } from '@porchlight/common/contracts/fields';
+import { inviteCodeIn, signInTokenIn } from '@porchlight/common/rules/links';
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { z } from 'zod';
+import { getLatestLink } from '../services/arrival';
 import { groupSections, type Routes } from '../utils/routes';
 
 /** The params that screens rely on. A link that was cut short or mistyped fails here. */
@@ -27,8 +29,13 @@ const soundParams = z
 /** The same paths serve the browser's address bar, app links and notifications. */
 export const linking: LinkingOptions<Routes> = {
   prefixes: [createURL('/'), 'https://*'],
+  // A phone's own opening link would be followed again for each account.
+  getInitialURL: getLatestLink,
+  // An invite or a sign-in link opens over the screen in use.
+  filter: (link) => link.includes('/app/') && !inviteCodeIn(link) && !signInTokenIn(link),
   getStateFromPath(path, config) {
-    const state = getStateFromPath(path, config);
+    // Phones leave the fragment in the path, and some mail apps escape its sign.
+    const state = getStateFromPath(path.replace(/(#|%23).*/, ''), config);
     const isSound = soundParams.safeParse(state && findFocusedRoute(state)?.params).success;
     return isSound ? state : getStateFromPath('/app/not-found', config);
   },

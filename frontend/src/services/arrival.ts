@@ -24,6 +24,8 @@ export const useArrival = create<Arrival>()(
 
 let latestLink = '';
 
+export const getLatestLink = (): string => latestLink;
+
 export const linkedScreenPath = (): string | undefined => screenPathIn(latestLink);
 
 export function forgetLatestLink(): void {

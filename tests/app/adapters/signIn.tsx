@@ -1,25 +1,36 @@
 import { PaletteProvider } from '@porchlight/frontend/src/contexts/palette';
+import { phoneReminders } from '@porchlight/frontend/src/device/phone/notices';
 import { phoneAppleSignIn } from '@porchlight/frontend/src/device/phone/phoneAppleSignIn';
 import { phoneLinks } from '@porchlight/frontend/src/device/phone/phoneLinks';
 import { phoneShare } from '@porchlight/frontend/src/device/phone/phoneShare';
 import { darkPalette } from '@porchlight/frontend/src/theme/palettes';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppleAuthenticationButtonStyle } from 'expo-apple-authentication';
-import { Linking, Platform, Share } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform, Share } from 'react-native';
 import { mockAppleSheet } from '../support/native/appleAuthentication';
+import { mockLinking } from '../support/native/linking';
 
 test('the link that opened the app counts once, and later links each time', async () => {
   const [opening, later] = ['porchlight://app/sign-in#token=abc', 'porchlight://app/join#code=ABCD2345'];
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(opening);
+  mockLinking.url = opening;
   const heard: string[] = [];
   phoneLinks.listen((link) => heard.push(link))();
   phoneLinks.listen((link) => heard.push(link));
-  await waitFor(() => expect(heard).toContain(opening));
 
   const [, report] = jest.mocked(Linking.addEventListener).mock.lastCall!;
   report({ url: later });
   report({ url: later });
+  phoneLinks.listen((link) => heard.push(link))();
   expect(heard).toEqual([opening, later, later]);
+});
+
+test('a reminder tapped with nobody signed in does not open for the next account', async () => {
+  const notification = { data: { path: '/app/calendar' } };
+  DeviceEventEmitter.emit('app.notifee.notification-event', { type: 1, detail: { notification } });
+  await phoneReminders.clear();
+  const opened = jest.fn();
+  phoneReminders.onOpen(opened)();
+  expect(opened).not.toHaveBeenCalled();
 });
 
 test('an invite goes to the share sheet', async () => {

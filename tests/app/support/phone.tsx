@@ -1,7 +1,8 @@
 import type { EditorEvent } from '@porchlight/frontend/src/device/editor';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { AppRegistry, Linking, Modal } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, Linking, Modal } from 'react-native';
+import { mockLinking } from './native/linking';
 import { mockKeychain } from './native/secureStore';
 import { mockWebView } from './native/webView';
 import { nativeFaults } from './nativeFaults';
@@ -17,10 +18,18 @@ export async function openPhone(person: { id: string; token: string } | null, pa
     mockKeychain.set('sessionToken', person.token);
     await AsyncStorage.setItem('signedInUser', person.id);
   }
-  jest
-    .mocked(Linking.getInitialURL)
-    .mockResolvedValue(path === undefined ? null : `porchlight://app/${path}`);
+  mockLinking.url = path === undefined ? null : `porchlight://app/${path}`;
   return render(<PhoneApp />);
+}
+
+jest
+  .mocked(Linking.addEventListener)
+  .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
+
+/** A tap on a link while the app runs. */
+export function followLink(url: string) {
+  mockLinking.url = url;
+  act(() => DeviceEventEmitter.emit('url', { url }));
 }
 
 type Words = string | RegExp;

@@ -67,7 +67,7 @@ async function hear({ type, detail }: Event): Promise<void> {
 notifee.onForegroundEvent(hear);
 notifee.onBackgroundEvent(hear);
 if (Platform.OS === 'android')
-  void notifee.getInitialNotification().then((first) => follow(first?.notification));
+  void inTurn(async () => follow((await notifee.getInitialNotification())?.notification));
 
 const mayBeExact = ({ android }: NotificationSettings): boolean =>
   android.alarm !== AndroidNotificationSetting.DISABLED;
@@ -100,6 +100,11 @@ async function schedule(notices: TimedNotice[]): Promise<void> {
   }
 }
 
+async function clear(): Promise<void> {
+  pathWaiting = undefined;
+  await notifee.cancelAllNotifications();
+}
+
 export async function showNotice(notice: Notice): Promise<void> {
   await askOnce();
   await notifee.displayNotification(await notificationOf(notice));
@@ -107,7 +112,7 @@ export async function showNotice(notice: Notice): Promise<void> {
 
 export const phoneReminders: Reminders = {
   schedule: (notices) => inTurn(schedule, notices),
-  clear: () => inTurn(() => notifee.cancelAllNotifications()),
+  clear: () => inTurn(clear),
   hindrance: () => inTurn(hindrance),
   openSettings: (which) =>
     void (which === 'late' ? notifee.openAlarmPermissionSettings() : Linking.openSettings()),

@@ -1,16 +1,15 @@
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import type { Links } from '../links';
-
-let reportedOpening: string | null = null;
 
 export const phoneLinks: Links = {
   listen(onLink) {
-    // A phone names the same opening link for as long as the app runs.
-    void getInitialURL().then((link) => {
-      if (link && link !== reportedOpening) onLink(link);
-      reportedOpening = link;
-    });
-    const subscription = addEventListener('url', ({ url }) => onLink(url));
+    // Expo holds the latest link until it is cleared. React Native's own opening link can never be.
+    function report(link: string | null): void {
+      clearInitialURL();
+      if (link) onLink(link);
+    }
+    const subscription = addEventListener('url', ({ url }) => report(url));
+    report(getLinkingURL());
     return () => subscription.remove();
   },
 };
