@@ -40,14 +40,16 @@ export interface EventContent extends Details, Timing {
   exceptions: Exception[];
 }
 
-/** An edit that renamed occurrences: the one at `fromSlot` became the one at `toSlot` of event `toId`. */
-export interface Move {
-  before: Recurrence;
-  after: Recurrence;
-  fromSlot: number;
-  toSlot: number;
-  toId: string;
-}
+/** How far an edit moved each slot: by a time for each weekday from Sunday on, or to another month's slot. */
+export type Shift = { byWeekday: number[] } | { months: number };
+
+/**
+ * An edit that renamed occurrences, which are now in event `toId`.
+ * One stored by release 1.1 knows only where the edited occurrence went.
+ */
+export type Move = { before: Recurrence; after: Recurrence; toId: string } & (
+  { id: string; shift: Shift } | { fromSlot: number; toSlot: number }
+);
 
 export interface StoredEvent extends EventContent {
   id: string;

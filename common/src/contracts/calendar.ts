@@ -33,6 +33,8 @@ export const entry = z.object({
   repeats: z.boolean().optional(),
   /** Minutes before the start. An all-day event starts at midnight, so -540 is 9:00 on the day. */
   reminderMin: z.int().nullable().optional(),
+  /** The note itself comes with the entry's detail. */
+  hasNote: z.boolean().optional(),
 
   groupId: id.optional(),
   groupName: z.string().optional(),

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { entryDetail, moment } from './calendar';
+import { entry, entryDetail, moment } from './calendar';
 import { endpoint } from './endpoint';
 import { fieldFault } from './errors';
-import { byId, day, id, line, prose } from './fields';
+import { byId, day, id, instant, line, prose } from './fields';
+import { cursor, pageOf } from './paging';
 import { repeat } from './repeat';
 import { zone } from './zone';
 
@@ -17,6 +18,7 @@ export const eventLimits = {
   /** Occurrences of one series that were changed or deleted singly. */
   exceptionsPerSeries: 3000,
   copiesAtOnce: 62,
+  deletedDays: 30,
 } as const;
 
 export const eventFields = z.object({
@@ -54,8 +56,27 @@ export type Scope = z.infer<typeof scope>;
 const target = z.object({ occurrenceStart: moment.optional(), scope: scope.optional() });
 export type EventTarget = z.infer<typeof target>;
 
-const eventChanges = eventFields.partial().extend(target.shape);
+const eventChanges = eventFields.partial().extend({
+  ...target.shape,
+  /** Where the user is. A new hour that passes midnight only in the event's zone then moves all its weekdays. */
+  viewerZone: zone.optional(),
+});
 export type EventChanges = z.infer<typeof eventChanges>;
+
+/** An edit of a repeating event can be undone by its `editId`. */
+const editedEvent = entryDetail.extend({ editId: id.optional() });
+export type EditedEvent = z.infer<typeof editedEvent>;
+
+/** A deletion, shown as the occurrence from which it was made. */
+const deletedEvent = entry.pick({ title: true, place: true, start: true, end: true, allDay: true }).extend({
+  id,
+  note: z.string(),
+  repeats: z.boolean(),
+  scope,
+  deletedAt: instant,
+  expiresAt: instant,
+});
+export type DeletedEvent = z.infer<typeof deletedEvent>;
 
 const eventCopies = z.object({
   occurrenceStart: moment.optional(),
@@ -83,7 +104,13 @@ export const eventsApi = {
     summary: 'Change one occurrence, it and those after it, or all; gives that occurrence by its new name',
     params: byId,
     body: eventChanges,
-    response: entryDetail,
+    response: editedEvent,
+  }),
+  undoEdit: endpoint({
+    method: 'POST',
+    path: '/event-edits/:id/undo',
+    summary: 'Undo the latest edit of a repeating event, within an hour of it',
+    params: byId,
   }),
   remove: endpoint({
     method: 'DELETE',
@@ -96,8 +123,27 @@ export const eventsApi = {
   restore: endpoint({
     method: 'POST',
     path: '/event-deletions/:id/undo',
-    summary: 'Undo a deletion, within an hour of it',
+    summary: 'Undo a deletion, within 30 days of it',
     params: byId,
+  }),
+  deleted: endpoint({
+    method: 'GET',
+    path: '/event-deletions',
+    summary: 'What I deleted in the last 30 days, newest first',
+    query: z.object({ cursor }),
+    response: pageOf(deletedEvent),
+  }),
+  erase: endpoint({
+    method: 'DELETE',
+    path: '/event-deletions/:id',
+    summary: 'Erase a deleted event for good',
+    params: byId,
+  }),
+  eraseAll: endpoint({
+    method: 'DELETE',
+    path: '/event-deletions',
+    summary: 'Erase for good all that I deleted up to a time',
+    query: z.object({ upTo: instant }),
   }),
   copy: endpoint({
     method: 'POST',

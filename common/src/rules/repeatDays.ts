@@ -33,11 +33,17 @@ export const monthlyByOf = ({ frequency, monthlyBy }: Repeat, day: string): Mont
 export const weekdaysOf = ({ weekdays }: Repeat, day: string): number[] =>
   [...new Set(weekdays ?? [factsOf(day).weekday])].sort((a, b) => a - b);
 
-/** The repeat that is meant once an occurrence has moved to another day. */
-export function followDay(repeat: Repeat, from: string, to: string): Repeat {
-  if (from === to) return repeat;
-  const { weekdays, monthlyBy } = repeat;
-  const [left, taken] = [factsOf(from).weekday, factsOf(to).weekday];
+export const weekdayAfter = (weekday: number, days: number): number => (((weekday + days) % 7) + 7) % 7;
+
+/**
+ * The repeat that is meant once an occurrence has moved to another day.
+ * `carried` of the days that it moved are shared by all weekdays, as when a new hour passes midnight.
+ */
+export function followDay(repeat: Repeat, from: string, to: string, carried = 0): Repeat {
+  if (from === to && carried === 0) return repeat;
+  const { monthlyBy } = repeat;
+  const weekdays = repeat.weekdays?.map((day) => weekdayAfter(day, carried));
+  const [left, taken] = [weekdayAfter(factsOf(from).weekday, carried), factsOf(to).weekday];
   return {
     ...repeat,
     weekdays: weekdays?.includes(taken) ? weekdays : weekdays?.map((day) => (day === left ? taken : day)),

@@ -97,13 +97,16 @@ export async function actOutStory(stage: Stage, story: Story): Promise<void> {
 
 export async function keepAppointment(
   stage: Stage,
-  { day, hour, length, weekly, ...event }: Appointment,
+  { day, hour, length, weekly, deleted, ...event }: Appointment,
 ): Promise<void> {
   const times =
     hour === undefined
       ? { allDay: true, start: stage.date(day), end: stage.date(day + length) }
       : { start: stage.instant(day, hour), end: stage.instant(day, hour + length) };
-  await stage.cast[friends[0]].call(eventsApi.create, {
+  stage.goBackHours(30);
+  const owner = stage.cast[friends[0]];
+  const { id } = await owner.call(eventsApi.create, {
     body: { ...event, ...times, zone: stage.zone, repeat: weekly && { frequency: 'weekly' } },
   });
+  if (deleted) await owner.call(eventsApi.remove, { params: { id }, query: {} });
 }

@@ -141,6 +141,7 @@ export interface Appointment {
   length: number;
   place?: string;
   weekly?: true;
+  deleted?: true;
 }
 
 /** The first friend's own calendar. The dinner clashes with a board game option. */
@@ -152,4 +153,6 @@ export const appointments: Appointment[] = [
   { title: 'Call the bank', day: 9, hour: 13, length: 1.5 },
   { title: 'Dinner with family', day: 9, hour: 18, length: 2 },
   { title: 'Work trip', day: 19, length: 3, place: 'Rotterdam' },
+  { title: 'Haircut', day: 3, hour: 16, length: 0.5, place: 'High Street', deleted: true },
+  { title: 'Evening run', day: 2, hour: 18.5, length: 1, weekly: true, deleted: true },
 ];

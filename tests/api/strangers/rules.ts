@@ -182,9 +182,13 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     [
       'PATCH /events/:id',
       'authorAlone',
-      at(ids.eventId, { ...event, repeat: monthly, ...occurrence, scope: 'all' }),
+      at(ids.eventId, { ...event, repeat: monthly, ...occurrence, scope: 'all', viewerZone: zone }),
     ],
     ['DELETE /events/:id', 'authorAlone', at(ids.eventId, undefined, { ...occurrence, scope: 'this' })],
+    ['POST /event-edits/:id/undo', 'authorAlone', at(ids.editId)],
+    ['GET /event-deletions', 'signedIn'],
+    ['DELETE /event-deletions', 'signedIn', { query: { upTo: eventStart } }],
+    ['DELETE /event-deletions/:id', 'authorAlone', at(ids.deletionId)],
     ['POST /event-deletions/:id/undo', 'authorAlone', at(ids.deletionId)],
     [
       'POST /events/:id/copies',

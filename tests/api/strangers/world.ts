@@ -10,7 +10,7 @@ import { pollsApi } from '@porchlight/common/contracts/polls';
 import { profilesApi } from '@porchlight/common/contracts/profiles';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { makeApple } from '../../support/apple';
-import { addEvent, deleteEntry } from '../../support/calendar';
+import { addEvent, deleteEntry, editEntry } from '../../support/calendar';
 import { signInMailTo } from '../../support/mail';
 import type { Person } from '../../support/person';
 import { makePhoto, uploadPhoto } from '../../support/photos';
@@ -81,6 +81,7 @@ async function furnish(
       themeId: (await makeTheme(author, { name: own })).id,
       appThemeId: (await makeTheme(author, { name: own, scope: 'app' })).id,
       eventId: event.id,
+      editId: (await editEntry(author, event, 'all', { place: own })).editId!,
       deletionId: (
         await deleteEntry(author, await addEvent(author, { title: own, start: eventStart }), 'all')
       ).deletionId,

@@ -15,7 +15,7 @@ const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 
 /** Each page is in order of time. A second page is needed only by a calendar too crowded to read. */
 export async function listEntries(
-  { db }: Context,
+  context: Context,
   viewer: Viewer,
   query: CalendarWindow,
 ): Promise<Page<Entry>> {
@@ -36,8 +36,8 @@ export async function listEntries(
     return 'more';
   };
   const [meetups] = await Promise.all([
-    after ? [] : meetupEntriesIn(db, viewer.id, window),
-    visitEvents(db, viewer.id, window, take, after),
+    after ? [] : meetupEntriesIn(context.db, viewer.id, window),
+    visitEvents(context, { ownerId: viewer.id, span: window, after }, take),
   ]);
   const items = personal
     .concat(meetups)

@@ -1,21 +1,28 @@
 import { setImmediate } from 'node:timers/promises';
-import { calendarLimits } from '@porchlight/common/contracts/calendar';
-import { and, eq, gt, lt, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
 import type { Database, Queries } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
 import { eventExceptions, personalEvents } from '../../models/events';
+import type { Exception } from '../../models/eventShapes';
 import { memberships } from '../../models/groups';
 import { posts } from '../../models/posts';
-import { exceptionsWhere, SHORT_REACH } from '../events/store';
+import { SHORT_REACH } from '../events/store';
 import { LOWEST_ID } from '../paging';
 import type { Window } from '../repeats/occurrences';
+import { RuleLimitError } from '../repeats/slots';
+import { createPause, type Pause } from '../timeSlices';
+import { UserQueues } from '../UserQueues';
 import type { ListedEvent } from './personalEntry';
 
 type EventKey = [reachFrom: number, id: string];
+type Span = Pick<Window, 'from' | 'to'>;
 export type EventInWindow = ListedEvent & { reachFrom: number; stories: string[] | null };
 
 const BEFORE_ALL: EventKey = [Number.MIN_SAFE_INTEGER, LOWEST_ID];
-const LONGEST_TURN_MS = 10;
+const BATCH_SIZE = 1000;
+/** A series with this many in the span gets a query of its own, if its turn comes. */
+const INLINE_EXCEPTIONS = 12;
 
 const {
   id,
@@ -41,11 +48,31 @@ export const stories: SQL<string[] | null> = sql`(
     eq(memberships.userId, userId),
   )})`;
 
-const eventsQuery = preparedRows('events_in_window', (db) =>
+const isInSpan = and(gt(eventExceptions.reachTo, from), lt(eventExceptions.reachFrom, to));
+
+// A list says only whether there is a note, and each may be 10,000 characters long.
+const exceptionJson = sql`json_build_object('slot', slot, 'changes',
+  case when changes ->> 'note' <> '' then changes || '{"note": "…"}' else changes end)`;
+
+const firstExceptions = sql<Exception[]>`case when ${recurrence} is null then '[]' else (
+  select coalesce(json_agg(${exceptionJson}), '[]') from (
+    select slot, changes from ${eventExceptions} where ${and(eq(eventExceptions.eventId, id), isInSpan)}
+    order by reach_to limit ${sql.raw(String(INLINE_EXCEPTIONS))}
+  ) few) end`;
+
+const hasReminder = or(
+  isNotNull(reminderMin),
+  sql`${recurrence} is not null and (
+    select true from ${eventExceptions}
+    where ${eq(eventExceptions.eventId, id)} and changes ->> 'reminderMin' is not null limit 1)`,
+);
+
+const selectEvents = (db: Database, condition?: SQL) =>
   db
     .select({
       ...{ id, title, place, busy, reminderMin, allDay, start, end, recurrence, reachFrom, stories },
-      exceptions: exceptionsWhere(and(gt(eventExceptions.reachTo, from), lt(eventExceptions.reachFrom, to))),
+      note: sql<string>`left(note, 1)`,
+      exceptions: firstExceptions,
     })
     .from(personalEvents)
     .where(
@@ -55,41 +82,84 @@ const eventsQuery = preparedRows('events_in_window', (db) =>
         gt(reachTo, from),
         lt(reachFrom, to),
         sql`(${reachFrom}, ${id}) > (${sql.placeholder('afterReach')}, ${sql.placeholder('afterId')})`,
+        condition,
       ),
     )
     .orderBy(reachFrom, id)
-    .limit(calendarLimits.entriesPerPage),
+    .limit(BATCH_SIZE);
+
+const allEvents = preparedRows('events_in_window', (db) => selectEvents(db));
+const eventsWithReminders = preparedRows('events_with_reminders', (db) => selectEvents(db, hasReminder));
+
+const exceptionsQuery = preparedRows('exceptions_in_window', (db) =>
+  db
+    .select({
+      deleted: sql<number[] | null>`json_agg(slot) filter (where changes is null)`,
+      changed: sql<Exception[] | null>`json_agg(${exceptionJson}) filter (where changes is not null)`,
+    })
+    .from(eventExceptions)
+    .where(and(eq(eventExceptions.eventId, sql.placeholder('eventId')), isInSpan)),
 );
 
+async function exceptionsIn(db: Database, eventId: string, span: Span): Promise<Exception[]> {
+  const [row] = await exceptionsQuery(db).execute({ eventId, from: span.from, to: span.to });
+  return (row?.changed ?? []).concat(row?.deleted?.map((slot) => ({ slot, changes: null })) ?? []);
+}
+
+const longReads = new UserQueues(1);
+
+/** Resolves once it is this user's turn, to the function that ends the turn. */
+const takeTurn = (ownerId: string): Promise<() => void> =>
+  new Promise((begin) => void longReads.run(ownerId, () => new Promise<void>((finish) => begin(finish))));
+
+interface EventSearch {
+  ownerId: string;
+  /** A visitor may bring its end forward, which spares reading what lies beyond. */
+  span: Span;
+  after?: EventKey;
+  onlyWithReminders?: boolean;
+}
+
+type Verdict = 'more' | 'stop';
+
 /**
- * Visits, earliest first, the events that may have an occurrence in a window, until `visit` says stop.
- * However many there are, other requests get their turn in between.
+ * Visits, earliest first, the events that may have an occurrence in a span, until `visit` says stop.
+ * It holds one batch at a time and lets other requests run in between. One user's long reads take turns.
  */
 export async function visitEvents(
-  db: Database,
-  ownerId: string,
-  window: Window,
-  visit: (event: EventInWindow) => 'more' | 'stop',
-  after: EventKey = BEFORE_ALL,
+  { db, log }: Context,
+  { ownerId, span, after = BEFORE_ALL, onlyWithReminders }: EventSearch,
+  visit: (event: EventInWindow, pause: Pause) => Verdict | Promise<Verdict>,
 ): Promise<void> {
-  const events = await eventsQuery(db).execute({
-    userId: ownerId,
-    from: window.from,
-    to: window.to,
-    shortTo: window.to + SHORT_REACH,
-    afterReach: after[0],
-    afterId: after[1],
-  });
-  let turnStart = performance.now();
-  for (const event of events) {
-    if (visit(event) === 'stop') return;
-    if (event.recurrence && performance.now() - turnStart > LONGEST_TURN_MS) {
-      await setImmediate();
-      turnStart = performance.now();
+  const query = (onlyWithReminders ? eventsWithReminders : allEvents)(db);
+  let turn: Promise<() => void> | undefined;
+  const giveWay = (): Promise<void> => (turn ??= takeTurn(ownerId)).then(() => setImmediate());
+
+  async function visitFrom([afterReach, afterId]: EventKey): Promise<void> {
+    const bounds = { from: span.from, to: span.to, shortTo: span.to + SHORT_REACH };
+    const events = await query.execute({ userId: ownerId, ...bounds, afterReach, afterId });
+    const pause = createPause(giveWay);
+    for (let event of events) {
+      if (event.exceptions.length === INLINE_EXCEPTIONS)
+        event = { ...event, exceptions: await exceptionsIn(db, event.id, span) };
+      try {
+        const verdict = visit(event, pause);
+        if (verdict !== 'more' && (await verdict) === 'stop') return;
+      } catch (err) {
+        if (!(err instanceof RuleLimitError)) throw err;
+        log.error({ err, eventId: event.id }, 'A repeating event was left out');
+      }
+      if (event.recurrence) await pause();
     }
+    const last = events[BATCH_SIZE - 1];
+    if (last) return visitFrom([last.reachFrom, last.id]);
   }
-  const last = events[calendarLimits.entriesPerPage - 1];
-  if (last) await visitEvents(db, ownerId, window, visit, [last.reachFrom, last.id]);
+
+  try {
+    await visitFrom(after);
+  } finally {
+    void turn?.then((finish) => finish());
+  }
 }
 
 export async function storiesOf(queries: Queries, eventId: string): Promise<string[] | null> {

@@ -1,9 +1,12 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import { DAY } from '@porchlight/common/durations';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
 import { personalEvents } from '../../models/events';
+import type { Recurrence } from '../../models/eventShapes';
 import { locate } from '../events/locate';
-import { isOwnEvent, wholeEvent } from '../events/store';
+import { exceptionsWhere, isOwnEvent, wholeEvent } from '../events/store';
 import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 import { stories } from './eventsInWindow';
@@ -16,9 +19,17 @@ interface EntryName {
   occurrenceStart?: string;
 }
 
+const parts = sql<Recurrence[] | null>`case when family_id is not null then (
+  select json_agg(part.recurrence) from ${personalEvents} part
+  where part.family_id = personal_events.family_id and part.user_id = personal_events.user_id
+    and part.recurrence is not null) end`;
+
+const named = sql`coalesce(${sql.placeholder('name')}::bigint, personal_events.start)`;
+const exceptionsNearby = exceptionsWhere(sql`slot between ${named} - ${DAY} and ${named} + ${DAY}`);
+
 const eventWithStories = preparedRows('event_with_stories', (db) =>
   db
-    .select({ ...wholeEvent, stories })
+    .select({ ...wholeEvent, exceptions: exceptionsNearby, stories, parts })
     .from(personalEvents)
     .where(isOwnEvent),
 );
@@ -31,9 +42,9 @@ export async function getEntry(
 ): Promise<EntryDetail> {
   if (kind === 'meetup') return found((await confirmedMeetups(db, viewer.id, id))[0]);
   const located = await locate(
-    (eventId) => eventWithStories(db).execute({ userId: viewer.id, id: eventId }),
+    (eventId, name) => eventWithStories(db).execute({ userId: viewer.id, id: eventId, name }),
     id,
     occurrenceStart,
   );
-  return detailOf(located, located.event.stories);
+  return detailOf(located, located.event.stories, located.event.parts);
 }

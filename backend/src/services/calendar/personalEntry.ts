@@ -1,12 +1,13 @@
 import type { Entry, EntryDetail } from '@porchlight/common/contracts/calendar';
 import { personalColour } from '@porchlight/common/contracts/groups';
-import type { Details } from '../../models/eventShapes';
+import type { Details, Recurrence } from '../../models/eventShapes';
 import type { Located } from '../events/locate';
 import { currentAt, ruleSlotOf, type Occurrence, type Schedule } from '../repeats/occurrences';
 import { repeatOf } from '../repeats/ruleText';
 import { dateOf, momentOf } from '../repeats/wallClock';
 
-export type ListedEvent = Schedule & Omit<Details, 'note'> & { id: string };
+/** Its notes may be cut short, since a list says only whether there is one. */
+export type ListedEvent = Schedule & Details & { id: string };
 
 /** `stories` names the occurrences that posts link to. */
 export function entryOf(
@@ -14,7 +15,7 @@ export function entryOf(
   { name, timing, changes }: Occurrence,
   stories: string[] | null,
 ): Entry {
-  const { title, place, busy, reminderMin } = changes ? { ...event, ...changes } : event;
+  const { title, place, note, busy, reminderMin } = changes ? { ...event, ...changes } : event;
   const start = momentOf(timing.start, timing.allDay);
   const occurrenceStart = changes ? momentOf(name, event.allDay) : start;
   return {
@@ -31,10 +32,16 @@ export function entryOf(
     hasStory: stories?.includes(occurrenceStart) ?? false,
     repeats: event.recurrence !== null,
     reminderMin,
+    hasNote: note !== '' || undefined,
   };
 }
 
-export function detailOf({ event, slot }: Located, stories: string[] | null = null): EntryDetail {
+/** `parts` are those of its series, if that was split. */
+export function detailOf(
+  { event, slot }: Located,
+  stories: string[] | null = null,
+  parts: Recurrence[] | null = null,
+): EntryDetail {
   const { recurrence } = event;
   const occurrence = currentAt(event, slot);
   const repeatDay = dateOf(recurrence ? ruleSlotOf(recurrence, slot) : slot);
@@ -42,7 +49,7 @@ export function detailOf({ event, slot }: Located, stories: string[] | null = nu
     ...entryOf(event, occurrence, stories),
     note: occurrence.changes?.note ?? event.note,
     zone: event.zone,
-    repeat: recurrence && repeatOf(recurrence, repeatDay),
+    repeat: recurrence && repeatOf(recurrence, repeatDay, parts ?? undefined),
     repeatDay,
   };
 }

@@ -1,65 +1,88 @@
 import { calendarLimits, type Reminder } from '@porchlight/common/contracts/calendar';
 import { eventLimits } from '@porchlight/common/contracts/events';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { DAY, MINUTE } from '@porchlight/common/durations';
+import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import type { Context } from '../../context';
-import { occurrencesIn, windowOf, type Occurrence, type Window } from '../repeats/occurrences';
-import { instantOf, momentOf } from '../repeats/wallClock';
+import { occurrenceAt, type Occurrence } from '../repeats/occurrences';
+import { slotBatches } from '../repeats/slots';
+import { instantOf, momentOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
+import type { Pause } from '../timeSlices';
 import { visitEvents, type EventInWindow } from './eventsInWindow';
 import { entryOf } from './personalEntry';
 
 const FURTHEST_AHEAD = 2 * 366 * DAY;
+/** Around a clock change, slots are out of order by no more than this. */
+const CLOCK_CHANGE = 2 * HOUR;
 
-interface Due {
-  at: number;
-  event: EventInWindow;
-  occurrence: Occurrence;
+/** The soonest reminders seen so far. */
+class Soonest {
+  readonly items: { at: number; event: EventInWindow; occurrence: Occurrence }[] = [];
+  /** Nothing from this time on can get into the list. */
+  horizon: number;
+
+  constructor(
+    readonly now: number,
+    readonly zone: string,
+  ) {
+    this.horizon = now + FURTHEST_AHEAD;
+  }
+
+  offer(event: EventInWindow, occurrence: Occurrence): void {
+    const { reminderMin = event.reminderMin } = occurrence.changes ?? event;
+    if (reminderMin === null) return;
+    const time = occurrence.timing.start - reminderMin * MINUTE;
+    const at = occurrence.timing.allDay ? instantOf(time, this.zone) : time;
+    if (at <= this.now || at >= this.horizon) return;
+    this.items.splice(this.items.findLastIndex((item) => item.at <= at) + 1, 0, { at, event, occurrence });
+    this.items.splice(calendarLimits.reminders);
+    this.horizon = this.items[calendarLimits.reminders - 1]?.at ?? this.horizon;
+  }
 }
 
-function remindersOf(event: EventInWindow, window: Window, zone: string): Due[] {
-  const hasAny =
-    event.reminderMin !== null || event.exceptions.some(({ changes }) => changes?.reminderMin !== undefined);
-  const due: Due[] = [];
-  for (const occurrence of hasAny ? occurrencesIn(event, window) : []) {
-    const { reminderMin = event.reminderMin } = occurrence.changes ?? event;
-    if (reminderMin === null) continue;
-    const time = occurrence.timing.start - reminderMin * MINUTE;
-    due.push({ at: occurrence.timing.allDay ? instantOf(time, zone) : time, event, occurrence });
+/** Expands a series only as far as it can still get into the list. */
+async function offerSeries(event: EventInWindow, soonest: Soonest, pause: Pause): Promise<void> {
+  const { recurrence, reminderMin, exceptions } = event;
+  for (const { slot, changes } of exceptions)
+    if (changes) soonest.offer(event, occurrenceAt(event, slot, changes));
+  if (!recurrence || reminderMin === null) return;
+
+  const slotRingingAt = (at: number): number =>
+    event.allDay
+      ? wallOf(at, soonest.zone) + reminderMin * MINUTE
+      : wallOf(at + reminderMin * MINUTE, recurrence.zone);
+  const end = (): number => slotRingingAt(soonest.horizon) + CLOCK_CHANGE;
+  const taken = new Set(exceptions.map(({ slot }) => instantOf(slot, recurrence.zone)));
+  for (const slots of slotBatches(recurrence, slotRingingAt(soonest.now) - CLOCK_CHANGE, end())) {
+    for (const slot of slots) {
+      const name = instantOf(slot, recurrence.zone);
+      if (taken.has(name)) continue;
+      if (slot > end()) return;
+      taken.add(name);
+      soonest.offer(event, occurrenceAt(event, slot));
+    }
+    await pause();
   }
-  return due;
 }
 
 /** An all-day event's reminder goes by the clocks of `zone`, where the user is now. */
-export async function listReminders(
-  { db, clock }: Context,
-  viewer: Viewer,
-  zone: string,
-): Promise<Page<Reminder>> {
-  const now = clock.now().getTime();
-  const startsFor = (lastReminder: number): Window =>
-    windowOf(
-      now + eventLimits.latestReminderMin * MINUTE,
-      lastReminder + eventLimits.earliestReminderMin * MINUTE,
-      zone,
-    );
-  let window = startsFor(now + FURTHEST_AHEAD);
-  let soonest: Due[] = [];
+export async function listReminders(context: Context, viewer: Viewer, zone: string): Promise<Page<Reminder>> {
+  const soonest = new Soonest(context.clock.now().getTime(), zone);
+  const span = {
+    from: soonest.now + eventLimits.latestReminderMin * MINUTE,
+    get to(): number {
+      return soonest.horizon + eventLimits.earliestReminderMin * MINUTE;
+    },
+  };
 
-  await visitEvents(db, viewer.id, window, (event) => {
-    if (event.reachFrom > window.to) return 'stop';
-    const due = remindersOf(event, window, zone).filter(({ at }) => at > now);
-    if (due.length > 0)
-      soonest = soonest
-        .concat(due)
-        .sort((a, b) => a.at - b.at)
-        .slice(0, calendarLimits.reminders);
-    const last = soonest[calendarLimits.reminders - 1];
-    if (last) window = startsFor(last.at);
+  await visitEvents(context, { ownerId: viewer.id, span, onlyWithReminders: true }, async (event, pause) => {
+    if (event.reachFrom > span.to) return 'stop';
+    if (!event.recurrence) soonest.offer(event, occurrenceAt(event, event.start));
+    else await offerSeries(event, soonest, pause);
     return 'more';
   });
 
-  const items = soonest.map(({ at, event, occurrence }) =>
+  const items = soonest.items.map(({ at, event, occurrence }) =>
     Object.assign(entryOf(event, occurrence, event.stories), { remindAt: momentOf(at) }),
   );
   return { items, nextCursor: null };

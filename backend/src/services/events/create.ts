@@ -7,13 +7,14 @@ import type { Queries } from '../../database/connect';
 import { personalEvents } from '../../models/events';
 import type { EventContent } from '../../models/eventShapes';
 import { detailOf } from '../calendar/personalEntry';
+import { found } from '../refusal';
 import { recurrenceOf, timingAt } from '../repeats/occurrences';
 import { readTiming } from '../repeats/planning';
 import { timeOfDay } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { loneEvent, standingAlone } from './details';
 import { locate } from './locate';
-import { reschedule } from './reschedule';
+import { reschedule, scheduleOf, type Wish } from './reschedule';
 import { splitAt } from './split';
 import { changeCalendar, freshEvent, holdToCaps, loadEvents, ownEventsIn, saveEvents } from './store';
 
@@ -27,6 +28,13 @@ async function seriesFrom(
   return event.recurrence ? { ...splitAt(event, slot)[1], exceptions: [] } : event;
 }
 
+async function scheduleLike(event: EventContent, wish: Wish): Promise<Partial<EventContent>> {
+  const from = { event, slot: recurrenceOf(event).first };
+  const { plans } = await reschedule({ series: [event], earlier: [], parts: [event] }, from, wish);
+  const { schedule, skipped } = found(plans[0]);
+  return { ...schedule, exceptions: skipped.map((slot) => ({ slot, changes: null })) };
+}
+
 export async function createEvent(context: Context, viewer: Viewer, input: NewEvent): Promise<EntryDetail> {
   const { id = randomUUID(), title, place = '', note = '', busy = true, reminderMin = null, repeat } = input;
   const timing = readTiming({ allDay: false, ...input });
@@ -35,12 +43,10 @@ export async function createEvent(context: Context, viewer: Viewer, input: NewEv
   const event = await changeCalendar(context, viewer.id, async (tx) => {
     const [saved] = await loadEvents(tx, viewer.id, eq(personalEvents.id, id));
     if (saved) return saved;
-    const pattern = input.repeatLike ? await seriesFrom(tx, viewer.id, input.repeatLike) : once;
-    const { schedule } = reschedule(pattern, recurrenceOf(pattern).first, {
-      timing,
-      repeat,
-      zone: input.zone,
-    });
+    const wish = { timing, repeat, zone: input.zone };
+    const like = input.repeatLike && (await seriesFrom(tx, viewer.id, input.repeatLike));
+    const schedule =
+      like?.recurrence && repeat === undefined ? await scheduleLike(like, wish) : scheduleOf(once, wish);
     const created = freshEvent({ ...once, ...schedule }, viewer.id, id);
     await saveEvents(tx, [created]);
     await holdToCaps(tx, viewer.id);

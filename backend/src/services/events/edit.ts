@@ -1,47 +1,81 @@
-import type { EntryDetail } from '@porchlight/common/contracts/calendar';
-import type { EventChanges } from '@porchlight/common/contracts/events';
+import type { EditedEvent, EventChanges } from '@porchlight/common/contracts/events';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import type { StoredEvent } from '../../models/eventShapes';
 import { storiesOf } from '../calendar/eventsInWindow';
 import { detailOf } from '../calendar/personalEntry';
 import { readTiming } from '../repeats/planning';
 import { momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { changedDetails, changesFrom, standingAlone, withException } from './details';
-import { editSeries } from './editSeries';
-import { locate, scopeOf, type Located } from './locate';
-import { changeCalendar, ownEventsIn, saveEvents } from './store';
+import { editSeries, type EditResult } from './editSeries';
+import { locate, type Located } from './locate';
+import { loadSeries, saveChanges, scopeOf, selectParts } from './series';
+import { changeCalendar, holdToCaps, ownEventsIn } from './store';
+import { relink, storyLinksOf } from './storyLinks';
+import { recordEdit } from './undoEdit';
+
+async function applyChanges(
+  tx: Queries,
+  series: StoredEvent[],
+  located: Located,
+  input: EventChanges,
+): Promise<EditResult> {
+  const { event, slot } = located;
+  const current = standingAlone(event, slot);
+  const details = changedDetails(current, input);
+  const timing = readTiming({
+    allDay: input.allDay ?? current.allDay,
+    start: input.start ?? momentOf(current.start, current.allDay),
+    end: input.end ?? momentOf(current.end, current.allDay),
+  });
+
+  const scope = scopeOf(event, input);
+  if (scope === 'this') {
+    const changed = withException(
+      event,
+      slot,
+      changesFrom(event, slot, { ...current, ...details, ...timing }),
+    );
+    return { saved: [changed], removedIds: [], relinks: [], edited: { event: changed, slot } };
+  }
+  const { zone, viewerZone, repeat } = input;
+  const ids = series.map(({ id }) => id);
+  const links = await storyLinksOf(tx, event.userId, ids);
+  return editSeries(
+    selectParts(series, located, scope),
+    located,
+    { details, timing, zone, viewerZone, repeat },
+    links,
+  );
+}
 
 export function editEvent(
   context: Context,
   viewer: Viewer,
   id: string,
   input: EventChanges,
-): Promise<EntryDetail> {
+): Promise<EditedEvent> {
   return changeCalendar(context, viewer.id, async (tx) => {
+    const now = context.clock.now();
     const located = await locate(ownEventsIn(tx, viewer.id), id, input.occurrenceStart);
-    const { event, slot } = located;
-    const current = standingAlone(event, slot);
-    const details = changedDetails(current, input);
-    const timing = readTiming({
-      allDay: input.allDay ?? current.allDay,
-      start: input.start ?? momentOf(current.start, current.allDay),
-      end: input.end ?? momentOf(current.end, current.allDay),
-    });
+    const { event } = located;
+    const series = await loadSeries(tx, event);
+    const { saved, removedIds, relinks, edited } = await applyChanges(tx, series, located, input);
 
-    const scope = scopeOf(located, input);
-    let edited: Located;
-    if (scope === 'this') {
-      const changes = changesFrom(event, slot, { ...current, ...details, ...timing });
-      edited = { event: withException(event, slot, changes), slot };
-      await saveEvents(tx, [edited.event]);
-    } else {
-      edited = await editSeries(
-        tx,
-        located,
-        { details, timing, zone: input.zone, repeat: input.repeat },
-        scope,
-      );
-    }
-    return detailOf(edited, await storiesOf(tx, edited.event.id));
+    await saveChanges(tx, now, saved, removedIds);
+    for (const [link, occurrence] of relinks) await relink(tx, link, occurrence);
+    const savedIds = saved.map((part) => part.id);
+    const touched = new Set([...savedIds, ...removedIds]);
+    const before = series.filter((part) => touched.has(part.id));
+    if (touched.size > before.length || (edited.event.recurrence && !event.recurrence))
+      await holdToCaps(tx, viewer.id);
+
+    const after = [...series.filter((part) => !touched.has(part.id)), ...saved];
+    const parts = after.flatMap(({ recurrence }) => recurrence ?? []);
+    const detail = detailOf(edited, await storiesOf(tx, edited.event.id), parts);
+    if (!event.recurrence) return detail;
+    const linksBefore = relinks.map(([link]) => link);
+    return { ...detail, editId: await recordEdit(tx, now, event, { before, linksBefore, savedIds }) };
   });
 }

@@ -1,26 +1,43 @@
 import { randomUUID } from 'node:crypto';
-import type { EventTarget } from '@porchlight/common/contracts/events';
-import { HOUR, later } from '@porchlight/common/durations';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { eventLimits, type DeletedEvent, type EventTarget } from '@porchlight/common/contracts/events';
+import type { Page } from '@porchlight/common/contracts/paging';
+import { DAY, later } from '@porchlight/common/durations';
+import { limits } from '@porchlight/common/limits';
+import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { eventDeletions, personalEvents } from '../../models/events';
-import type { Deletion, Exception, StoredEvent } from '../../models/eventShapes';
-import { found, Refusal } from '../refusal';
-import { recurrenceOf } from '../repeats/occurrences';
-import { hasSlot } from '../repeats/slots';
+import { preparedRows } from '../../database/preparedRows';
+import { eventDeletions, eventEdits } from '../../models/events';
+import type { Deletion, EventContent } from '../../models/eventShapes';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
+import { found } from '../refusal';
+import { momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
-import { withException } from './details';
-import { locate, scopeOf } from './locate';
-import { partBefore } from './split';
-import { changeCalendar, holdToCaps, loadEvents, ownEventsIn, saveEvents } from './store';
+import { standingAlone, withException } from './details';
+import { locate, type Located } from './locate';
+import { loadSeries, saveChanges, scopeOf, selectParts } from './series';
+import { changeCalendar, ownEventsIn } from './store';
 
-const UNDO_TIME = HOUR;
+async function takeOut(tx: Queries, now: Date, located: Located, target: EventTarget): Promise<Deletion> {
+  const { event, slot } = located;
+  const scope = scopeOf(event, target);
+  if (scope === 'this') {
+    await saveChanges(tx, now, [withException(event, slot, null)]);
+    const exceptions = event.exceptions.filter((exception) => exception.slot === slot);
+    return { scope, slot, before: { ...event, exceptions } };
+  }
 
-const isTakenBy =
-  ({ scope, slot }: Pick<Deletion, 'scope' | 'slot'>) =>
-  (exception: Exception): boolean =>
-    ({ this: exception.slot === slot, following: exception.slot >= slot, all: true })[scope];
+  const { earlier, parts, head } = selectParts(await loadSeries(tx, event), located, scope);
+  const whole = head ? parts.slice(1) : parts;
+  const removedIds = whole.map(({ id }) => id);
+  await saveChanges(tx, now, earlier.slice(-1), removedIds);
+  return {
+    scope: earlier.length > 0 ? 'following' : 'all',
+    slot,
+    before: head ? { ...event, exceptions: found(parts[0]).exceptions } : event,
+    otherParts: whole.filter((part) => part !== event),
+  };
+}
 
 export function deleteEvent(
   context: Context,
@@ -29,66 +46,77 @@ export function deleteEvent(
   target: EventTarget,
 ): Promise<{ deletionId: string }> {
   return changeCalendar(context, viewer.id, async (tx) => {
+    const now = context.clock.now();
     const located = await locate(ownEventsIn(tx, viewer.id), id, target.occurrenceStart);
-    const { event, slot } = located;
-    const scope = scopeOf(located, target);
-    if (scope === 'all') await tx.delete(personalEvents).where(eq(personalEvents.id, event.id));
-    else
-      await saveEvents(tx, [scope === 'this' ? withException(event, slot, null) : partBefore(event, slot)]);
-
-    const before = { ...event, exceptions: event.exceptions.filter(isTakenBy({ scope, slot })) };
     const deletionId = randomUUID();
     await tx.insert(eventDeletions).values({
       id: deletionId,
       userId: viewer.id,
-      deletion: { scope, slot, before },
-      deletedAt: context.clock.now(),
-      expiresAt: later(context.clock.now(), UNDO_TIME),
+      deletion: await takeOut(tx, now, located, target),
+      deletedAt: now,
+      expiresAt: later(now, eventLimits.deletedDays * DAY),
     });
     return { deletionId };
   });
 }
 
-/** Puts back only what this deletion took, so that other deletions and edits made since then stay. */
-async function restored(tx: Queries, deletion: Deletion): Promise<StoredEvent | undefined> {
-  const { scope, slot, before } = deletion;
-  const [current] = await loadEvents(tx, before.userId, eq(personalEvents.uid, before.uid));
-  if (scope === 'all') return current ? undefined : before;
+const { id, userId, deletedAt, expiresAt } = eventDeletions;
 
-  const [then, now] = [recurrenceOf(before), current?.recurrence];
-  if (!current || now?.rule !== then.rule || now.first !== then.first) return undefined;
-  const stillFits =
-    scope === 'this'
-      ? hasSlot(now, slot) === hasSlot(then, slot)
-      : now.last === partBefore(before, slot).recurrence?.last;
-  if (!stillFits) return undefined;
-  const wasTaken = isTakenBy(deletion);
-  return {
-    ...current,
-    recurrence: scope === 'this' ? now : { ...now, last: then.last, count: then.count },
-    exceptions: [...current.exceptions.filter((exception) => !wasTaken(exception)), ...before.exceptions],
-  };
+const deletionsBefore = preparedRows('event_deletions_of_user', (db) =>
+  db
+    .select({
+      id,
+      deletedAt,
+      expiresAt,
+      scope: sql<Deletion['scope']>`deletion -> 'scope'`,
+      slot: sql<number>`deletion -> 'slot'`,
+      // A series may have thousands of exceptions, and a row shows one occurrence.
+      event: sql<EventContent>`deletion -> 'before' || jsonb_build_object('exceptions',
+        jsonb_path_query_array(deletion, '$.before.exceptions[*] ? (@.slot == $.slot)'))`,
+    })
+    .from(eventDeletions)
+    .where(
+      and(
+        eq(userId, sql.placeholder('userId')),
+        gt(expiresAt, sql.placeholder('now')),
+        sql`(${deletedAt}, ${id}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
+      ),
+    )
+    .orderBy(desc(deletedAt), desc(id))
+    .limit(limits.pageSize + 1),
+);
+
+export async function listDeletions(
+  { db, clock }: Context,
+  ownerId: string,
+  cursor?: string,
+): Promise<Page<DeletedEvent>> {
+  const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
+  const now = clock.now().toISOString();
+  const rows = await deletionsBefore(db).execute({ userId: ownerId, now, beforeAt, beforeId });
+  const items = rows.map(({ event, slot, ...row }) => {
+    const { title, place, note, allDay, start, end } = standingAlone(event, slot);
+    const times = { allDay, start: momentOf(start, allDay), end: momentOf(end, allDay) };
+    return { ...row, title, place, note, ...times, repeats: event.recurrence !== null };
+  });
+  return toPage(items, limits.pageSize, (item) => [item.deletedAt, item.id]);
 }
 
-export function undoDeletion(context: Context, viewer: Viewer, deletionId: string): Promise<void> {
+export function eraseDeletion(context: Context, viewer: Viewer, deletionId: string): Promise<void> {
   return changeCalendar(context, viewer.id, async (tx) => {
-    const [row] = await tx
-      .delete(eventDeletions)
-      .where(
-        and(
-          eq(eventDeletions.id, deletionId),
-          eq(eventDeletions.userId, viewer.id),
-          gt(eventDeletions.expiresAt, context.clock.now()),
-        ),
-      )
-      .returning();
-    const event = await restored(tx, found(row).deletion);
-    if (!event) throw new Refusal(409, 'cannotUndoDeletion');
-    await saveEvents(tx, [event]);
-    await holdToCaps(tx, viewer.id);
+    const isMine = and(eq(id, deletionId), eq(userId, viewer.id));
+    found((await tx.delete(eventDeletions).where(isMine).returning({ id }))[0]);
+  });
+}
+
+/** What another device deleted after `upTo` stays, since the user has not seen it in the list. */
+export function eraseAllDeletions(context: Context, viewer: Viewer, upTo: string): Promise<void> {
+  return changeCalendar(context, viewer.id, async (tx) => {
+    await tx.delete(eventDeletions).where(and(eq(userId, viewer.id), lte(deletedAt, new Date(upTo))));
   });
 }
 
 export async function forgetDeletedEvents({ db, clock }: Context): Promise<void> {
-  await db.delete(eventDeletions).where(lte(eventDeletions.expiresAt, clock.now()));
+  await db.delete(eventDeletions).where(lte(expiresAt, clock.now()));
+  await db.delete(eventEdits).where(lte(eventEdits.expiresAt, clock.now()));
 }

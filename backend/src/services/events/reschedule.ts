@@ -1,88 +1,174 @@
-import { isDeepStrictEqual } from 'node:util';
+import { fieldFault } from '@porchlight/common/contracts/errors';
 import type { Repeat } from '@porchlight/common/contracts/repeat';
 import { DAY } from '@porchlight/common/durations';
 import { followDay } from '@porchlight/common/rules/repeatDays';
-import type { EventContent, Recurrence, Timing } from '../../models/eventShapes';
-import { refusedField } from '../refusal';
+import type { EventContent, Recurrence, Shift, Timing } from '../../models/eventShapes';
+import { found, Refusal, refusedField } from '../refusal';
+import { changeDays, type ChangedPart, type DayChange } from '../repeats/changeDays';
+import { countOf, endingOf, withEnding, type Ending } from '../repeats/endings';
+import { evenShift } from '../repeats/moves';
 import { currentAt, recurrenceOf, ruleSlotOf, timingAt } from '../repeats/occurrences';
-import { LONGEST_REPEATED, planSeries, type Plan } from '../repeats/planning';
-import { repeatOf, ruleOf } from '../repeats/ruleText';
-import { expandRule, hasSlot } from '../repeats/slots';
-import { dateOf, instantOf, midnightOf, timeOfDay, wallOf } from '../repeats/wallClock';
+import { LONGEST_REPEATED, planSeries } from '../repeats/planning';
+import { patternOf, ruleOf } from '../repeats/ruleText';
+import { expandRule, namesTimes } from '../repeats/slots';
+import { dateOf, endOfDay, instantOf, midnightOf, timeOfDay, wallOf } from '../repeats/wallClock';
+import type { Selection } from './series';
 
+/** How the user wants one occurrence to be. */
 export interface Wish {
   timing: Timing;
   zone?: string;
+  viewerZone?: string;
   /** Left out, the series keeps its rule, which follows the occurrence to its new day. */
   repeat?: Repeat | null;
 }
 
-interface Rescheduled {
-  schedule: Pick<EventContent, keyof Timing | 'zone' | 'recurrence'>;
-  fromSlot: number;
-  toSlot: number;
+type Schedule = Pick<EventContent, keyof Timing | 'zone' | 'recurrence'>;
+type Edited = { event: EventContent; slot: number };
+
+export interface Plan {
+  /** Left out when the part has no occurrence left. */
+  schedule?: Schedule;
+  shift: Shift;
+  hourShift: number;
+  skipped: number[];
 }
 
-type Place = Pick<Recurrence, 'zone' | 'length'> & { allDay: boolean; slot: number };
+/** What an edit changes about the hours. Each part keeps its own value of whatever is left out. */
+interface HourChange {
+  allDay?: boolean;
+  zone?: string;
+  time?: number;
+  length?: number;
+  /** How far the edited occurrence's slot moves on the clock. */
+  by: number;
+}
 
-/** Where the edit puts a slot. An occurrence that was moved alone moves its series only as far as it moves now. */
-function placeOf(event: EventContent, slot: number, ruleSlot: number, wish: Wish): Place {
+/** The times of an event that does not repeat yet, or will no longer. */
+export function scheduleOf(event: EventContent, { timing, repeat, zone = event.zone }: Wish): Schedule {
+  const once = { ...timing, zone: timing.allDay ? 'UTC' : zone, recurrence: null };
+  if (!repeat) return once;
+  const recurrence = planSeries(repeat, recurrenceOf({ ...event, ...once }));
+  return { ...once, ...timingAt(recurrence, timing.allDay, recurrence.first), recurrence };
+}
+
+const inZone = (slot: number, { allDay, zone }: EventContent, other = zone): number =>
+  allDay || other === zone ? slot : wallOf(instantOf(slot, zone), other);
+
+/** Compares the wish with the occurrence as it stands, so that one which was moved alone hands on only what is new. */
+function changesOf({ event, slot }: Edited, wish: Wish): { hours: HourChange; days?: DayChange } {
+  const [current, wanted] = [currentAt(event, slot).timing, wish.timing];
+  const toggled = wanted.allDay !== current.allDay;
+  const zone = wanted.allDay ? event.zone : (wish.zone ?? event.zone);
+  const startOf = ({ allDay, start }: Timing, on = zone): number => (allDay ? start : wallOf(start, on));
+  const lengthOf = (timing: Timing): number =>
+    Math.max(0, startOf({ ...timing, start: timing.end }) - startOf(timing));
+  const daysMoved = (on?: string): number =>
+    midnightOf(startOf(wanted, on)) - midnightOf(startOf(current, on));
+
   const before = recurrenceOf(event);
-  const current = currentAt(event, slot).timing;
-  const untouched = isDeepStrictEqual(wish.timing, current);
-  const { allDay } = untouched ? event : wish.timing;
-  const zone = allDay ? 'UTC' : (wish.zone ?? event.zone);
-  if (untouched) {
-    const same = zone === before.zone ? ruleSlot : wallOf(instantOf(ruleSlot, before.zone), zone);
-    return { allDay, zone, slot: same, length: before.length };
+  const ruleSlot = ruleSlotOf(before, slot);
+  const rezoned = inZone(ruleSlot, event, zone);
+  const time = timeOfDay(startOf(wanted));
+  const retimed = toggled || time !== timeOfDay(startOf(current));
+  const hours: HourChange = {
+    ...(toggled && { allDay: wanted.allDay }),
+    ...((toggled || (!event.allDay && zone !== event.zone)) && { zone }),
+    ...(retimed && { time }),
+    ...((toggled || lengthOf(wanted) !== lengthOf(current)) && { length: lengthOf(wanted) }),
+    by: (retimed ? time : timeOfDay(rezoned)) - timeOfDay(ruleSlot),
+  };
+
+  const [fromDay, toDay] = [midnightOf(ruleSlot), midnightOf(rezoned) + daysMoved()];
+  // Whole weeks move the whole series, and so does a midnight that the user's own clock did not pass.
+  const carried = toDay - fromDay - (daysMoved(wish.viewerZone) % (7 * DAY));
+  const [from, to] = [dateOf(fromDay), dateOf(toDay)];
+  const own = patternOf(before.rule, from);
+  const followed = own && followDay(own, from, to, carried / DAY);
+  const { repeat } = wish;
+  const says = (pattern: Repeat | null, day: string): boolean =>
+    !repeat || (!!pattern && ruleOf(repeat, day) === ruleOf(pattern, day));
+  const isChosen = !says(own, from) && !says(followed, to);
+  if (!isChosen && toDay === fromDay && (carried === 0 || !own)) return { hours };
+  const pattern = isChosen ? repeat : followed;
+  // Nobody could say what another day means for a rule that the editor has no words for.
+  if (!pattern) throw refusedField('start', 'importedRepeatFixed');
+  return { hours, days: { fromDay, toDay, carried, pattern, isChosen } };
+}
+
+/** A part on the same days at its new hours. An all-day part takes no times from a timed one, nor the reverse. */
+function withHours(part: EventContent, change: HourChange, isAllDayEdit: boolean): Recurrence {
+  const before = recurrenceOf(part);
+  const { allDay = part.allDay } = change;
+  const zone = allDay ? 'UTC' : (change.zone ?? part.zone);
+  const { time = timeOfDay(inZone(before.first, part, zone)), length = before.length } =
+    allDay === isAllDayEdit ? change : {};
+  const isHourly = namesTimes(before.rule);
+  const shift = isHourly ? change.by : time - timeOfDay(before.first);
+  let last = before.last === null ? null : before.last + shift;
+  if (last !== null && shift !== 0 && !before.count && !isHourly) last = endOfDay(last - time);
+  const after = { ...before, zone, length, first: before.first + shift, last };
+
+  const firstDay = isHourly ? expandRule(after, after.first, after.first + DAY) : [];
+  if (isHourly && shift !== 0 && !firstDay.includes(after.first))
+    throw refusedField('start', 'importedRepeatFixed');
+  if (length > (firstDay.length > 1 ? DAY : LONGEST_REPEATED)) throw refusedField('end', 'tooLongToRepeat');
+  return after;
+}
+
+/** A count is of the whole series. Where the rule gives slots that are skipped, only a date can say where it ends. */
+function endSeries(earlier: Recurrence[], parts: ChangedPart[], ending: Ending): (Recurrence | undefined)[] {
+  const recurrences = parts.map(({ recurrence }) => recurrence);
+  if (!ending.count) return withEnding(recurrences, ending);
+  const before = countOf(earlier);
+  if (ending.count <= before)
+    throw new Refusal(400, 'invalid', { fields: { 'repeat.count': fieldFault('countTooLow', before + 1) } });
+  const skipped = parts.flatMap((part) => part.skipped).length;
+  const ended = withEnding(recurrences, { count: ending.count - before + skipped });
+  return skipped ? ended.map((part) => part && { ...part, count: null }) : ended;
+}
+
+/** A plan for each selected part, once the edited occurrence is as wished, and the day on which that was wanted. */
+export async function reschedule(
+  { series, earlier, parts }: Selection<EventContent>,
+  edited: Edited,
+  wish: Wish,
+): Promise<{ plans: Plan[]; toDay?: number }> {
+  if (wish.repeat === null || !edited.event.recurrence) {
+    const schedule = scheduleOf(edited.event, wish);
+    const shift = evenShift(recurrenceOf({ ...edited.event, ...schedule }).first - edited.slot);
+    const plan = { shift, hourShift: 0, skipped: [] };
+    return { plans: parts.map((part) => (part === edited.event ? { ...plan, schedule } : plan)) };
   }
-  const start = wallOf(wish.timing.start, zone);
-  const daysMoved =
-    midnightOf(start) - midnightOf(wallOf(current.start, current.allDay ? 'UTC' : before.zone));
-  const length = Math.max(0, wallOf(wish.timing.end, zone) - start);
-  return { allDay, zone, slot: midnightOf(ruleSlot) + daysMoved + timeOfDay(start), length };
-}
 
-/** A rule that the editor has no words for can change its hour, but nobody could say what another day means. */
-function shiftImportedRule(before: Recurrence, ruleSlot: number, { zone, slot, length }: Place): Plan {
-  const shift = slot - ruleSlot;
-  const last = before.last === null ? null : before.last + shift;
-  const recurrence = { ...before, zone, length, first: before.first + shift, last };
-  const day = midnightOf(slot);
-  const thatDay = expandRule(recurrence, day, day + DAY);
-  const fits =
-    day === midnightOf(ruleSlot) && (thatDay.length > 0 ? thatDay.includes(slot) : hasSlot(recurrence, slot));
-  if (shift !== 0 && !fits) throw refusedField('start', 'importedRepeatFixed');
-  if (length > (thatDay.length > 1 ? DAY : LONGEST_REPEATED)) throw refusedField('end', 'tooLongToRepeat');
-  return { recurrence, slot };
-}
+  const { hours, days } = changesOf(edited, wish);
+  const shown = endingOf(series.map(recurrenceOf));
+  const ending = wish.repeat ?? shown;
+  const endsAnew = ending.until !== shown.until || ending.count !== shown.count;
+  const retimed = parts.map((part) => {
+    const recurrence = withHours(part, hours, wish.timing.allDay);
+    return endsAnew && part === parts.at(-1) ? { ...recurrence, last: null, count: null } : recurrence;
+  });
+  const changed: ChangedPart[] = days
+    ? await changeDays(retimed, found(retimed[parts.indexOf(edited.event)]), days)
+    : retimed.map((recurrence) => ({ recurrence, shift: evenShift(0), skipped: [] }));
 
-function planOf(event: EventContent, ruleSlot: number, place: Place, wanted?: Repeat): Plan {
-  const before = recurrenceOf(event);
-  const staysPut = place.slot === ruleSlot && place.zone === before.zone && place.length === before.length;
-  if (staysPut && !wanted) return { recurrence: before, slot: ruleSlot };
-  const [oldDay, newDay] = [dateOf(ruleSlot), dateOf(place.slot)];
-  const current = event.recurrence && repeatOf(before, oldDay);
-  const repeat = wanted ?? (current && followDay(current, oldDay, newDay));
-  if (!repeat) return shiftImportedRule(before, ruleSlot, place);
-  if (ruleSlot === before.first) return planSeries(repeat, place);
-  // A series on several weekdays still begins on its first day when another of its days moves.
-  const keepsFirstDay =
-    (repeat.weekdays?.length ?? 0) > 1 && (!current || ruleOf(current, oldDay) !== ruleOf(repeat, newDay));
-  const shift = keepsFirstDay ? timeOfDay(place.slot) - timeOfDay(ruleSlot) : place.slot - ruleSlot;
-  return planSeries(repeat, { ...place, firstNear: before.first + shift });
-}
+  const needsEnding = endsAnew || (days && (ending.count || changed.at(-1)?.recurrence?.last === null));
+  const recurrences = needsEnding
+    ? endSeries(earlier.map(recurrenceOf), changed, ending)
+    : changed.map(({ recurrence }) => recurrence);
+  if (!recurrences.some(Boolean)) throw refusedField('repeat.until', 'repeatEndsEarly');
 
-/** The times of a whole event, once the occurrence at `slot` is as wished. */
-export function reschedule(event: EventContent, slot: number, wish: Wish): Rescheduled {
-  if (wish.repeat === null || (!wish.repeat && !event.recurrence)) {
-    const zone = wish.timing.allDay ? 'UTC' : (wish.zone ?? event.zone);
-    const toSlot = wallOf(wish.timing.start, zone);
-    return { schedule: { ...wish.timing, zone, recurrence: null }, fromSlot: slot, toSlot };
-  }
-  const fromSlot = ruleSlotOf(recurrenceOf(event), slot);
-  const place = placeOf(event, slot, fromSlot, wish);
-  const { recurrence, slot: toSlot } = planOf(event, fromSlot, place, wish.repeat);
-  const timing = timingAt(recurrence, place.allDay, recurrence.first);
-  return { schedule: { ...timing, zone: place.zone, recurrence }, fromSlot, toSlot };
+  const plans = parts.map((part, index): Plan => {
+    const [recurrence, { shift, skipped }] = [recurrences[index], found(changed[index])];
+    const hourShift = found(retimed[index]).first - recurrenceOf(part).first;
+    const timing = recurrence && timingAt(recurrence, hours.allDay ?? part.allDay, recurrence.first);
+    return {
+      schedule: timing && { ...timing, zone: recurrence.zone, recurrence },
+      shift: 'months' in shift ? shift : { byWeekday: shift.byWeekday.map((by) => by + hourShift) },
+      hourShift,
+      skipped,
+    };
+  });
+  return { plans, toDay: days?.toDay };
 }

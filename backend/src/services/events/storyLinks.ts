@@ -1,5 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
+import type { PostLink } from '../../models/eventShapes';
 import { profiles } from '../../models/groups';
 import { posts } from '../../models/posts';
 import { announceChange } from '../announce';
@@ -7,14 +8,7 @@ import { occurrenceAt } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
 import type { Located } from './locate';
 
-interface StoryLink {
-  postId: string;
-  groupId: string;
-  eventId: string | null;
-  occurrenceStart: string | null;
-}
-
-export function storyLinksOf(tx: Queries, userId: string, eventIds: string[]): Promise<StoryLink[]> {
+export function storyLinksOf(tx: Queries, userId: string, eventIds: string[]): Promise<PostLink[]> {
   return tx
     .select({
       postId: posts.id,
@@ -34,7 +28,7 @@ export function storyLinksOf(tx: Queries, userId: string, eventIds: string[]): P
 }
 
 /** Points a post at its occurrence's new name. What its readers see of the link stays as it was published. */
-export async function relink(tx: Queries, link: StoryLink, { event, slot }: Located): Promise<void> {
+export async function relink(tx: Queries, link: PostLink, { event, slot }: Located): Promise<void> {
   const linkedOccurrenceStart = momentOf(occurrenceAt(event, slot).name, event.allDay);
   if (link.eventId === event.id && link.occurrenceStart === linkedOccurrenceStart) return;
   await tx

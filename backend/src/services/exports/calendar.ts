@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { Context } from '../../context';
+import { listDeletions } from '../events/remove';
 import { importableFiles } from '../ics/exportCalendar';
 import type { Viewer } from '../sessions';
 import { startExport } from './startExport';
@@ -14,6 +15,22 @@ export async function* calendarEntries(context: Context, userId: string): AsyncG
       content: Readable.from(file, { objectMode: false }),
     };
 }
+
+async function* deletedEventsJson(context: Context, userId: string): AsyncGenerator<string> {
+  let cursor: string | undefined;
+  yield '[';
+  do {
+    const { items, nextCursor } = await listDeletions(context, userId, cursor);
+    if (items.length > 0) yield (cursor ? ',' : '') + items.map((item) => `\n${JSON.stringify(item)}`).join();
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
+  yield '\n]\n';
+}
+
+export const deletedEventsEntry = (context: Context, userId: string): ZipEntry => ({
+  path: 'recently-deleted-events.json',
+  content: Readable.from(deletedEventsJson(context, userId), { objectMode: false }),
+});
 
 export const exportCalendarInParts = (context: Context, viewer: Viewer): Promise<Readable> =>
   startExport(context, viewer, calendarEntries(context, viewer.id));

@@ -1,12 +1,17 @@
 import { DAY } from '@porchlight/common/durations';
-import type { Move } from '../../models/eventShapes';
+import type { Move, Shift } from '../../models/eventShapes';
 import { readRule } from './ruleText';
 import { hasSlot, slotsBetween } from './slots';
-import { timeOfDay } from './wallClock';
+import { monthNumberOf, startOfMonth, timeOfDay, weekdayOf } from './wallClock';
 
 const halfPeriodDays: Record<string, number> = { WEEKLY: 3, MONTHLY: 15, YEARLY: 182 };
 
-export const hourShiftOf = ({ fromSlot, toSlot }: Move): number => timeOfDay(toSlot) - timeOfDay(fromSlot);
+export const evenShift = (by: number): Extract<Shift, { byWeekday: unknown }> => ({
+  byWeekday: Array<number>(7).fill(by),
+});
+
+export const shifted = (slot: number, byWeekday: number[]): number =>
+  slot + (byWeekday[weekdayOf(slot)] ?? 0);
 
 /** The new slot on an old one's own day, or else on the nearest day that the old rule did not have. */
 export function nearestSlot(
@@ -21,11 +26,22 @@ export function nearestSlot(
     .sort((a, b) => Math.abs(a - sameDay) - Math.abs(b - sameDay))[0];
 }
 
-/** The slot that an old one became: on its own day, else moved like the edited one, else the nearest. */
+/** The slot that an old one became, unless the new rule has no place for it. */
 export function counterpartOf(move: Move, slot: number): number | undefined {
-  const { after, fromSlot, toSlot } = move;
+  const { after } = move;
+  if ('shift' in move) {
+    if ('byWeekday' in move.shift) {
+      const next = shifted(slot, move.shift.byWeekday);
+      return hasSlot(after, next) ? next : undefined;
+    }
+    const month = monthNumberOf(slot) + move.shift.months;
+    return slotsBetween(after, startOfMonth(month), startOfMonth(month + 1))[0];
+  }
+
+  // Release 1.1 kept an occurrence on its own day, else moved it like the edited one, else to the nearest.
+  const { fromSlot, toSlot } = move;
   if (slot === fromSlot) return hasSlot(after, toSlot) ? toSlot : undefined;
-  const hourShift = hourShiftOf(move);
+  const hourShift = timeOfDay(toSlot) - timeOfDay(fromSlot);
   return [slot + hourShift, slot + toSlot - fromSlot, nearestSlot(move, slot, hourShift)].find(
     (other) => other !== undefined && other !== toSlot && hasSlot(after, other),
   );

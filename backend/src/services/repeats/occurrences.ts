@@ -62,9 +62,9 @@ export function occurrencesIn(event: Schedule, window: Window): Occurrence[] {
     byName.set(occurrence.name, occurrence);
   }
   for (const { slot, changes } of exceptions) {
-    const occurrence = occurrenceAt(event, slot, changes ?? undefined);
-    if (changes) byName.set(occurrence.name, occurrence);
-    else byName.delete(occurrence.name);
+    const name = instantOf(slot, recurrence.zone);
+    if (changes) byName.set(name, occurrenceAt(event, slot, changes));
+    else byName.delete(name);
   }
   return [...byName.values()].filter(({ timing }) => overlaps(timing, window));
 }

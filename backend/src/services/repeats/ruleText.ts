@@ -1,7 +1,7 @@
 import { frequencies, repeatLimits, type MonthlyBy, type Repeat } from '@porchlight/common/contracts/repeat';
 import { factsOf, monthlyByOf, monthlyChoices, weekdaysOf } from '@porchlight/common/rules/repeatDays';
 import type { Recurrence } from '../../models/eventShapes';
-import { dateOf, timeOfDay } from './wallClock';
+import { endingOf } from './endings';
 
 export type RuleParts = Record<string, string | undefined>;
 
@@ -39,7 +39,8 @@ export function ruleOf(repeat: Repeat, day: string): string {
   return writeRule({ ...parts, ...dayOfMonthParts(monthlyByOf(repeat, day), day) });
 }
 
-function patternOf(rule: string, day: string): Repeat | null {
+/** A rule as the editor shows it from one of its days, or null when the editor has no words for it. */
+export function patternOf(rule: string, day: string): Repeat | null {
   const { FREQ, INTERVAL, WKST = 'MO', BYDAY, BYMONTHDAY, BYMONTH, BYSETPOS, ...others } = readRule(rule);
   const frequency = frequencies.find((name) => name.toUpperCase() === FREQ);
   const interval = Number(INTERVAL ?? 1);
@@ -66,9 +67,8 @@ function patternOf(rule: string, day: string): Repeat | null {
   return monthlyBy ? { frequency, interval, monthlyBy } : null;
 }
 
-/** A series as the editor shows it from one of its days, or null when the editor has no words for its rule. */
-export function repeatOf({ rule, first, last, count }: Recurrence, day: string): Repeat | null {
-  const pattern = patternOf(rule, day);
-  if (!pattern || last === null) return pattern;
-  return count === null ? { ...pattern, until: dateOf(last - timeOfDay(first)) } : { ...pattern, count };
+/** A series as the editor shows it from one of its days. A split one ends as a whole. */
+export function repeatOf(recurrence: Recurrence, day: string, parts = [recurrence]): Repeat | null {
+  const pattern = patternOf(recurrence.rule, day);
+  return pattern && { ...pattern, ...endingOf(parts) };
 }

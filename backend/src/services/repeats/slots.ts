@@ -7,7 +7,16 @@ import { compactTime, END_OF_TIME, instantOf } from './wallClock';
 type Pattern = Pick<Recurrence, 'rule' | 'first'>;
 
 const STRETCH = 128 * DAY;
+const HOURLY_STRETCH = 2 * DAY;
 const MOST_STEPS = 200_000;
+
+/** The library gave up on a rule, which costs a calendar that one series. Any other error is a bug. */
+export class RuleLimitError extends Error {
+  override readonly name = 'RuleLimitError';
+}
+
+/** Such a rule sets its own times of day, and may have many a day. */
+export const namesTimes = (rule: string): boolean => /HOUR|MINUTE|SECOND/.test(rule);
 
 /**
  * What a rule gives from `from` up to `to`. It runs on wall times as though they were UTC,
@@ -23,36 +32,66 @@ export function expandRule({ rule, first }: Pattern, from: number, to: number): 
     .map((slot) => slot.epochMilliseconds);
 }
 
-const stretches = new LRUCache<string, number[]>({
+const stretches = new LRUCache<string, number[] | RuleLimitError>({
   maxSize: 16 * 1024 * 1024,
-  sizeCalculation: (slots, key) => 200 + key.length + slots.length * 8,
+  sizeCalculation: (slots, key) => key.length + (Array.isArray(slots) ? 200 + slots.length * 8 : 4000),
 });
 
-function stretchOf(pattern: Pattern, index: number): number[] {
-  const key = `${index} ${pattern.first} ${pattern.rule}`;
+// The library's errors have no class or code. Temporal refuses far years of some lunar calendars.
+const isLimit = (error: unknown, rule: string): boolean =>
+  error instanceof RangeError
+    ? rule.includes('RSCALE')
+    : error instanceof Error && /^Maximum (iterations|candidate evaluations)/.test(error.message);
+
+function stretchOf(pattern: Pattern, from: number, span: number): number[] {
+  const key = `${from / span} ${pattern.first} ${pattern.rule}`;
   let slots = stretches.get(key);
   if (!slots) {
     try {
-      slots = expandRule(pattern, index * STRETCH, (index + 1) * STRETCH);
-    } catch {
-      // A rule that the library gives up on in some far year must not take the rest of the calendar along.
-      slots = [];
+      slots = expandRule(pattern, from, from + span);
+    } catch (cause) {
+      if (!isLimit(cause, pattern.rule)) throw cause;
+      // Reaching a limit takes long, so the failure is remembered too.
+      slots = new RuleLimitError(`Cannot expand ${pattern.rule}`, { cause });
     }
     stretches.set(key, slots);
   }
+  if (slots instanceof RuleLimitError) throw slots;
   return slots;
 }
+
+const spanOf = (rule: string): number => (namesTimes(rule) ? HOURLY_STRETCH : STRETCH);
 
 /** The first slot always counts, as in RFC 5545, even when the rule does not give it. */
 export function slotsBetween(recurrence: Recurrence, from: number, to: number): number[] {
   const { first, last } = recurrence;
   const start = Math.max(from, first + 1);
   const end = Math.min(to, last === null ? END_OF_TIME : last + 1);
+  const span = spanOf(recurrence.rule);
   const slots = first >= from && first < to ? [first] : [];
-  for (let index = Math.floor(start / STRETCH); start < end && index * STRETCH < end; index++) {
-    for (const slot of stretchOf(recurrence, index)) if (slot >= start && slot < end) slots.push(slot);
+  for (let at = Math.floor(start / span) * span; start < end && at < end; at += span) {
+    for (const slot of stretchOf(recurrence, at, span)) if (slot >= start && slot < end) slots.push(slot);
   }
   return slots;
+}
+
+/** The same slots a few at a time, for a caller that may stop early or let others run in between. */
+export function* slotBatches(recurrence: Recurrence, from: number, to: number): Generator<number[]> {
+  const span = spanOf(recurrence.rule);
+  const end = Math.min(to, (recurrence.last ?? END_OF_TIME) + 1);
+  for (let at = Math.floor(Math.max(from, recurrence.first) / span) * span; at < end; at += span)
+    yield slotsBetween(recurrence, Math.max(at, from), Math.min(at + span, end));
+}
+
+/** Infinity for a series that never ends. */
+export function lastSlotOf(recurrence: Recurrence): number {
+  const { first, last, rule } = recurrence;
+  if (last === null) return Infinity;
+  for (let to = last + 1; to > first; to -= spanOf(rule)) {
+    const slot = slotsBetween(recurrence, to - spanOf(rule), to).at(-1);
+    if (slot !== undefined) return slot;
+  }
+  return first;
 }
 
 export const hasSlot = (recurrence: Recurrence, slot: number): boolean =>

@@ -1,4 +1,4 @@
-import { DAY } from '@porchlight/common/durations';
+import { DAY, SECOND } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import { remembered } from '@porchlight/common/remembered';
 import { Temporal } from 'temporal-polyfill';
@@ -9,6 +9,18 @@ export const END_OF_TIME = Date.UTC(limits.lastYear + 1, 0);
 const dayNumberOf = (time: number): number => Math.floor(time / DAY);
 export const midnightOf = (wall: number): number => dayNumberOf(wall) * DAY;
 export const timeOfDay = (wall: number): number => wall - midnightOf(wall);
+export const endOfDay = (wall: number): number => midnightOf(wall) + DAY - SECOND;
+
+/** 0 is Sunday. */
+export const weekdayOf = (wall: number): number => new Date(wall).getUTCDay();
+
+/** Counted from January 1970. */
+export function monthNumberOf(wall: number): number {
+  const date = new Date(wall);
+  return (date.getUTCFullYear() - 1970) * 12 + date.getUTCMonth();
+}
+
+export const startOfMonth = (monthNumber: number): number => Date.UTC(1970, monthNumber);
 
 // A month has hundreds of times to write, which `toISOString` is slow at. Everyone's share the same halves.
 const dateText = remembered(2000, (day: number) => new Date(day * DAY).toISOString().slice(0, 10));

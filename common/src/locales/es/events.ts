@@ -37,6 +37,33 @@ export const words = {
   deletedOne: 'Evento eliminado',
   deletedSeveral: 'Eventos eliminados',
   restored: 'Vuelve a estar en tu calendario',
+  changedOne: 'Evento cambiado',
+  changedSeveral: 'Eventos cambiados',
+  undone: 'Cambio deshecho',
+  noteOffline:
+    'La nota de este evento aún no está en este dispositivo. Aparecerá cuando vuelvas a tener conexión.',
+  deleted: {
+    title: 'Eliminados hace poco',
+    detail: 'Recupera un evento durante {{days}} días',
+    help: 'Los eventos eliminados se guardan aquí {{days}} días. Solo tú los ves.',
+    empty: 'No hay nada. Los eventos que elimines se guardan {{days}} días, por si quieres recuperarlos.',
+    toCalendar: 'Abrir mi calendario',
+    offline: 'Podrás recuperar eventos cuando vuelvas a tener conexión.',
+    restore: 'Recuperar',
+    restoreOne: 'Recuperar {{title}}',
+    eraseOne: 'Borrar {{title}} para siempre',
+    erase: 'Borrar para siempre',
+    eraseTitle: '¿Borrar «{{title}}» para siempre?',
+    eraseAll: 'Borrar todo',
+    eraseAllTitle: '¿Borrarlos todos para siempre?',
+    eraseMessage: 'No se puede deshacer.',
+    this: 'Un evento de una serie',
+    following: 'Este evento y los siguientes',
+    all: 'Toda la serie',
+    daysLeft_one: 'Queda {{count}} día',
+    daysLeft_many: 'Quedan {{count}} días',
+    daysLeft_other: 'Quedan {{count}} días',
+  },
   scope: {
     editTitle: '¿Qué eventos quieres cambiar?',
     deleteTitle: '¿Qué eventos quieres eliminar?',
@@ -233,6 +260,13 @@ export const errors = {
   calendarFull:
     'Un calendario admite hasta {{limit, number}} eventos. Quita antes una importación o eventos antiguos.',
   tooManySeries: 'Un calendario admite hasta {{limit, number}} eventos que se repiten. Quita antes algunos.',
+  weekdayTaken:
+    'La serie ya tiene un evento ese día de la semana. Mueve solo este evento o cambia los días de la repetición.',
+  weekdaysApart:
+    'Los días de la serie quedarían en semanas distintas. Mueve solo este evento o cambia los días de la repetición.',
+  countTooLow:
+    'El número incluye los eventos anteriores de la serie, así que debe ser al menos {{limit, number}}.',
+  alreadyOnCalendar: 'Ya vuelve a estar en tu calendario.',
   cannotUndoDeletion: 'El evento ha cambiado desde entonces y no se puede deshacer.',
   notACalendar: 'Ese archivo no es un calendario. Elige un archivo .ics.',
   calendarZipped: 'Es un archivo zip. Descomprímelo y elige el .ics que contiene.',

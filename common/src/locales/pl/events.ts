@@ -39,6 +39,34 @@ export const words = {
   deletedOne: 'Usunięto wydarzenie',
   deletedSeveral: 'Usunięto wydarzenia',
   restored: 'Przywrócono w kalendarzu',
+  changedOne: 'Zmieniono wydarzenie',
+  changedSeveral: 'Zmieniono wydarzenia',
+  undone: 'Cofnięto zmianę',
+  noteOffline:
+    'Notatki do tego wydarzenia nie ma jeszcze na tym urządzeniu. Pojawi się po odzyskaniu połączenia.',
+  deleted: {
+    title: 'Ostatnio usunięte',
+    detail: 'Przywróć wydarzenie w ciągu {{days}} dni',
+    help: 'Usunięte wydarzenia zostają tu przez {{days}} dni. Widzisz je tylko Ty.',
+    empty: 'Nic tu nie ma. Usunięte wydarzenia czekają tu przez {{days}} dni, więc można je przywrócić.',
+    toCalendar: 'Otwórz kalendarz',
+    offline: 'Wydarzenia przywrócisz po odzyskaniu połączenia.',
+    restore: 'Przywróć',
+    restoreOne: 'Przywróć: {{title}}',
+    eraseOne: 'Usuń na zawsze: {{title}}',
+    erase: 'Usuń na zawsze',
+    eraseTitle: 'Usunąć „{{title}}” na zawsze?',
+    eraseAll: 'Usuń wszystkie',
+    eraseAllTitle: 'Usunąć wszystkie na zawsze?',
+    eraseMessage: 'Tego nie można cofnąć.',
+    this: 'Jedno wydarzenie z serii',
+    following: 'To i kolejne wydarzenia',
+    all: 'Cała seria',
+    daysLeft_one: 'Jeszcze {{count}} dzień',
+    daysLeft_few: 'Jeszcze {{count}} dni',
+    daysLeft_many: 'Jeszcze {{count}} dni',
+    daysLeft_other: 'Jeszcze {{count}} dnia',
+  },
   scope: {
     editTitle: 'Które wydarzenia zmienić?',
     deleteTitle: 'Które wydarzenia usunąć?',
@@ -245,6 +273,13 @@ export const errors = {
   calendarFull:
     'Limit wydarzeń w kalendarzu to {{limit, number}}. Najpierw usuń import lub stare wydarzenia.',
   tooManySeries: 'Limit wydarzeń cyklicznych to {{limit, number}}. Najpierw usuń niektóre.',
+  weekdayTaken:
+    'Seria ma już wydarzenie w tym dniu tygodnia. Przenieś tylko to wydarzenie albo zmień dni powtarzania.',
+  weekdaysApart:
+    'Dni serii wypadłyby w różnych tygodniach. Przenieś tylko to wydarzenie albo zmień dni powtarzania.',
+  countTooLow:
+    'Liczba obejmuje też wcześniejsze wydarzenia z serii, więc musi wynosić co najmniej {{limit, number}}.',
+  alreadyOnCalendar: 'To już jest z powrotem w Twoim kalendarzu.',
   cannotUndoDeletion: 'Wydarzenie zmieniło się od tego czasu, więc nie można tego cofnąć.',
   notACalendar: 'Ten plik nie jest kalendarzem. Wybierz plik .ics.',
   calendarZipped: 'To plik zip. Rozpakuj go i wybierz plik .ics ze środka.',

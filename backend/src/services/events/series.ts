@@ -1,0 +1,59 @@
+import type { EventTarget, Scope } from '@porchlight/common/contracts/events';
+import { and, eq, inArray, isNotNull, ne, type SQL } from 'drizzle-orm';
+import type { Queries } from '../../database/connect';
+import { personalEvents } from '../../models/events';
+import type { StoredEvent } from '../../models/eventShapes';
+import { byPlaceInSeries } from '../repeats/endings';
+import { recurrenceOf } from '../repeats/occurrences';
+import type { Located } from './locate';
+import { splitAt } from './split';
+import { loadEvents, saveEvents } from './store';
+
+// "This and following" stores a series as several events, its parts. To its owner it is still one.
+
+export const seriesIdOf = ({ id, familyId }: StoredEvent): string => familyId ?? id;
+
+/** The parts of this event's series, in order. */
+export async function loadSeries(tx: Queries, event: StoredEvent): Promise<StoredEvent[]> {
+  if (!event.familyId || !event.recurrence) return [event];
+  const { id, familyId, recurrence } = personalEvents;
+  const isOtherPart = and(eq(familyId, event.familyId), ne(id, event.id), isNotNull(recurrence)) as SQL;
+  const parts = [event, ...(await loadEvents(tx, event.userId, isOtherPart))];
+  return parts.sort((a, b) => byPlaceInSeries(recurrenceOf(a), recurrenceOf(b)));
+}
+
+/** An event that does not repeat has only itself. */
+export const scopeOf = ({ recurrence }: StoredEvent, { scope, occurrenceStart }: EventTarget): Scope =>
+  recurrence ? (scope ?? (occurrenceStart ? 'this' : 'all')) : 'all';
+
+export interface Selection<Part = StoredEvent> {
+  /** As it is stored. */
+  series: Part[];
+  /** The parts that stay as they are, and those that the user means. */
+  earlier: Part[];
+  parts: Part[];
+  /** The last of `earlier`, if it had to be cut from the first of `parts`. */
+  head?: Part;
+}
+
+export function selectParts(series: StoredEvent[], { event, slot }: Located, scope: Scope): Selection {
+  const index = scope === 'all' ? 0 : series.indexOf(event);
+  const [earlier, parts] = [series.slice(0, index), series.slice(index)];
+  if (scope === 'all' || slot <= recurrenceOf(event).first) return { series, earlier, parts };
+  const [head, rest] = splitAt(event, slot);
+  return { series, earlier: [...earlier, head], parts: parts.with(0, rest), head };
+}
+
+/** Stores what its owner changed, which an import must then leave alone. */
+export async function saveChanges(
+  tx: Queries,
+  now: Date,
+  saved: StoredEvent[],
+  removedIds: string[] = [],
+): Promise<void> {
+  if (removedIds.length > 0) await tx.delete(personalEvents).where(inArray(personalEvents.id, removedIds));
+  await saveEvents(
+    tx,
+    saved.map((event) => ({ ...event, editedAt: now.getTime() })),
+  );
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR, later } from '@porchlight/common/durations';
+import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import { eventEdits, personalEvents } from '../../models/events';
+import type { Edit, StoredEvent } from '../../models/eventShapes';
+import { found, Refusal } from '../refusal';
+import { slotNamed } from '../repeats/occurrences';
+import { fingerprint } from '../secrets';
+import type { Viewer } from '../sessions';
+import { saveChanges, seriesIdOf } from './series';
+import { changeCalendar, holdToCaps, loadEvents } from './store';
+import { relink, storyLinksOf } from './storyLinks';
+
+const UNDO_TIME = HOUR;
+
+async function fingerprintOf(tx: Queries, userId: string, seriesId: string, ids: string[]): Promise<string> {
+  const isInvolved = or(inArray(personalEvents.id, ids), eq(personalEvents.familyId, seriesId)) as SQL;
+  const records = [...(await loadEvents(tx, userId, isInvolved)), ...(await storyLinksOf(tx, userId, ids))];
+  const texts = records.map((record) => JSON.stringify(record));
+  return fingerprint(texts.sort().join());
+}
+
+/** Call once the edit is saved. It takes the place of the series' previous edit. */
+export async function recordEdit(
+  tx: Queries,
+  now: Date,
+  event: StoredEvent,
+  edit: Omit<Edit, 'fingerprint'>,
+): Promise<string> {
+  const [userId, seriesId] = [event.userId, seriesIdOf(event)];
+  const latest = {
+    id: randomUUID(),
+    edit: { ...edit, fingerprint: await fingerprintOf(tx, userId, seriesId, edit.savedIds) },
+    expiresAt: later(now, UNDO_TIME),
+  };
+  await tx
+    .insert(eventEdits)
+    .values({ userId, seriesId, ...latest })
+    .onConflictDoUpdate({ target: [eventEdits.userId, eventEdits.seriesId], set: latest });
+  return latest.id;
+}
+
+/** Refused once the series has changed or been written about since, so that nothing newer is lost. */
+export function undoEdit(context: Context, viewer: Viewer, editId: string): Promise<void> {
+  return changeCalendar(context, viewer.id, async (tx) => {
+    const now = context.clock.now();
+    const [row] = await tx
+      .delete(eventEdits)
+      .where(and(eq(eventEdits.userId, viewer.id), eq(eventEdits.id, editId), gt(eventEdits.expiresAt, now)))
+      .returning();
+    const { seriesId, edit } = found(row);
+    const { before, linksBefore, savedIds } = edit;
+    const links = await storyLinksOf(tx, viewer.id, savedIds);
+    const addedIds = savedIds.filter((id) => !before.some((event) => event.id === id));
+    if (edit.fingerprint !== (await fingerprintOf(tx, viewer.id, seriesId, savedIds)))
+      throw new Refusal(409, 'cannotUndoDeletion');
+
+    await saveChanges(tx, now, before, addedIds);
+    for (const link of links) {
+      const old = linksBefore.find(({ postId }) => postId === link.postId);
+      const event = before.find(({ id }) => id === old?.eventId);
+      const slot = event && slotNamed(event, Date.parse(old?.occurrenceStart ?? ''));
+      if (event && slot !== undefined) await relink(tx, link, { event, slot });
+    }
+    await holdToCaps(tx, viewer.id);
+  });
+}
