@@ -69,7 +69,9 @@ test('a Berlin series is edited from Seoul, copied, duplicated, and deleted with
     );
 
   await tap(page, /^Edit/);
-  await expect(page.getByText('Every week on Thursday, 3 times (Berlin time)')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Every week on Thursday, 3 times (Berlin time)' }),
+  ).toBeVisible();
   await field(page, 'Start time').fill('04:00');
   await expect(field(page, 'End time')).toHaveValue('05:00');
   await tap(page, 'Save');
@@ -86,7 +88,9 @@ test('a Berlin series is edited from Seoul, copied, duplicated, and deleted with
 
   await tap(page, 'Duplicate');
   await expect(page.getByRole('heading', { name: 'Edit event', includeHidden: true })).toHaveCount(0);
-  await expect(page.getByText('Every week on Thursday, 2 times (Berlin time)')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Every week on Thursday, 3 times (Berlin time)' }),
+  ).toBeVisible();
   await field(page, 'Start time').fill('06:00');
   await tap(page, 'Save');
   await expect(field(page, 'Title')).toHaveCount(0);
@@ -99,6 +103,87 @@ test('a Berlin series is edited from Seoul, copied, duplicated, and deleted with
   await starts().toHaveLength(4);
   await tap(page, 'Undo');
   await starts().toHaveLength(6);
+});
+
+test('from Tokyo, a London series changes its hour and ending at once, which is undone, and comes back after a delete', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const zone = 'Europe/London';
+  const { id } = await addEvent(mo, {
+    start: '2027-03-15T19:00:00Z',
+    zone,
+    repeat: { frequency: 'weekly', count: 2 },
+  });
+  const inTokyo = { ...inSeoul, timezoneId: 'Asia/Tokyo' };
+  const page = await open(mo, `calendar/personal/${id}?occurrenceStart=2027-03-22T19:00:00.000Z`, inTokyo);
+  const starts = () => expect.poll(() => startsOf(mo, '2027-03-01', '2027-05-01'));
+  const asAtFirst = page.getByText('Every week on Monday, 2 times (London time)');
+  await expect(asAtFirst).toBeVisible();
+
+  await tap(page, /^Edit/);
+  await field(page, 'Start time').fill('10:00');
+  await tap(page, /^Repeat/);
+  await field(page, 'Number of times').fill('3');
+  await tap(page, 'Done');
+  await expect(
+    page.getByRole('button', { name: 'Every week on Tuesday, 3 times (London time)' }),
+  ).toBeVisible();
+  await tap(page, 'Save');
+  await tap(page, 'This and following');
+  await starts().toEqual(['2027-03-15T19:00', '2027-03-23T01:00', '2027-03-30T00:00']);
+  await tap(page, 'Undo');
+  await starts().toEqual(['2027-03-15T19:00', '2027-03-22T19:00']);
+  await expect(asAtFirst).toBeVisible();
+
+  await tap(page, 'More');
+  await tap(page, 'Delete');
+  await tap(page, 'All events');
+  await starts().toEqual([]);
+  await page.goto(page.url().replace(/\/app\/.*/, '/app/calendar/other'));
+  await tap(page, /^Recently deleted/);
+  await expect(page.getByText('The whole series · 30 days left')).toBeVisible();
+  await loseNextReply(page, '**/undo');
+  await tap(page, 'Restore Swim');
+  await expect(page.getByText(/^Nothing here/)).toBeVisible();
+  await starts().toHaveLength(2);
+});
+
+test('a filtered day does not look free, a note that is not on the device is announced, and a midnight end survives All day', async ({
+  server,
+  open,
+}) => {
+  server.clock.set('2027-03-10T03:00:00Z');
+  const mo = await server.signUp('Mo');
+  await mo.gather('Lake crew');
+  const evening = {
+    start: '2027-03-10T21:00:00+09:00',
+    end: '2027-03-11T00:00:00+09:00',
+    zone: 'Asia/Seoul',
+  };
+  await addEvent(mo, { ...evening, note: 'Bring goggles', repeat: { frequency: 'monthly' } });
+  const page = await open(mo, 'calendar', inSeoul);
+  const personal = page.getByRole('checkbox', { name: 'Personal' });
+
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await personal.click();
+  await expect(page.getByText('1 hidden by your filters').filter({ visible: true }).nth(1)).toBeVisible();
+  await expect(page.getByText('Nothing planned').filter({ visible: true })).toHaveCount(0);
+  await personal.click();
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /^Swim/ }).first().click();
+  await expect(page.getByText("This event's note isn't on this device yet.")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText('Bring goggles')).toBeVisible();
+
+  await tap(page, /^Edit/);
+  await page.getByRole('switch', { name: 'All day' }).click();
+  await expect(field(page, 'Ends')).toHaveValue('2027-03-10');
+  await page.getByRole('switch', { name: 'All day' }).click();
+  await expect(field(page, 'Ends')).toHaveValue('2027-03-11');
+  await expect(field(page, 'End time')).toHaveValue('00:00');
 });
 
 test('a calendar is imported, exported and removed, and a subscription is turned on and off', async ({

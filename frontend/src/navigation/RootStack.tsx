@@ -4,6 +4,7 @@ import { PostScreen } from '../screens/blog/post/PostScreen';
 import { EntryScreen } from '../screens/calendar/entry/EntryScreen';
 import { EventEditorScreen } from '../screens/calendar/eventEditor/EventEditorScreen';
 import { OtherCalendarsScreen } from '../screens/calendar/otherCalendars/OtherCalendarsScreen';
+import { RecentlyDeletedScreen } from '../screens/calendar/recentlyDeleted/RecentlyDeletedScreen';
 import { PostEditorScreen } from '../screens/editor/PostEditorScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { NotificationSettingsScreen } from '../screens/inbox/NotificationSettingsScreen';
@@ -34,6 +35,7 @@ export const RootStack = memo(function RootStack(): ReactNode {
       <Stack.Screen name="Entry" component={EntryScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} />
       <Stack.Screen name="OtherCalendars" component={OtherCalendarsScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="MyThemes" component={MyThemesScreen} />
       <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
       <Stack.Screen name="Profiles" component={ProfilesScreen} />

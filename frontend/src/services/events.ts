@@ -2,25 +2,30 @@ import type { Entry, EntryDetail } from '@porchlight/common/contracts/calendar';
 import { IDEMPOTENCY_HEADER } from '@porchlight/common/contracts/endpoint';
 import {
   eventsApi,
+  type DeletedEvent,
+  type EditedEvent,
   type EventChanges,
   type EventCopies,
   type NewEvent,
   type Scope,
 } from '@porchlight/common/contracts/events';
-import { useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { deviceZone } from '../utils/dates';
 import { call } from './api';
-import { refresh } from './queries';
+import { allItems, byCursor, refresh, type DataKey } from './queries';
 
 export type OccurrenceName = Pick<Entry, 'id' | 'occurrenceStart'>;
 
 interface EventWrites {
   create(event: NewEvent): Promise<EntryDetail>;
   /** Of several tries with one `key`, the first to arrive is stored, and all get its reply. */
-  update(occurrence: OccurrenceName, scope: Scope, changes: EventChanges, key?: string): Promise<EntryDetail>;
+  update(occurrence: OccurrenceName, scope: Scope, changes: EventChanges, key?: string): Promise<EditedEvent>;
+  undoEdit(editId: string): Promise<unknown>;
   remove(occurrence: OccurrenceName, scope: Scope): Promise<{ deletionId: string }>;
   restore(deletionId: string): Promise<unknown>;
+  erase(deletionId: string): Promise<unknown>;
+  eraseAll(upTo: string): Promise<unknown>;
   copy(occurrence: OccurrenceName, copies: EventCopies['copies']): Promise<unknown>;
 }
 
@@ -37,12 +42,15 @@ export function useEventWrites(): EventWrites {
       update: ({ id, occurrenceStart }, scope, changes, key) =>
         call(
           eventsApi.update,
-          { params: { id }, body: { ...changes, occurrenceStart, scope } },
+          { params: { id }, body: { ...changes, occurrenceStart, scope, viewerZone: deviceZone() } },
           key ? { headers: { [IDEMPOTENCY_HEADER]: key } } : {},
         ).then(shown),
+      undoEdit: (id) => call(eventsApi.undoEdit, { params: { id } }).then(shown),
       remove: ({ id, occurrenceStart }, scope) =>
         call(eventsApi.remove, { params: { id }, query: { occurrenceStart, scope } }).then(shown),
       restore: (id) => call(eventsApi.restore, { params: { id } }).then(shown),
+      erase: (id) => call(eventsApi.erase, { params: { id } }).then(shown),
+      eraseAll: (upTo) => call(eventsApi.eraseAll, { query: { upTo } }).then(shown),
       copy: ({ id, occurrenceStart }, copies) =>
         call(eventsApi.copy, { params: { id }, body: { occurrenceStart, zone: deviceZone(), copies } }).then(
           shown,
@@ -50,3 +58,11 @@ export function useEventWrites(): EventWrites {
     };
   }, [client]);
 }
+
+export const useDeletedEvents = (): UseInfiniteQueryResult<DeletedEvent[]> =>
+  useInfiniteQuery({
+    queryKey: ['calendar', null, 'deleted'] satisfies DataKey,
+    queryFn: ({ pageParam }) => call(eventsApi.deleted, { query: { cursor: pageParam } }),
+    select: allItems<DeletedEvent>,
+    ...byCursor,
+  });

@@ -32,6 +32,7 @@ export type Routes = {
     | { eventId?: string; occurrenceStart?: string; copyOf?: string; date?: string; start?: string }
     | undefined;
   OtherCalendars: undefined;
+  RecentlyDeleted: undefined;
   MyThemes: undefined;
   ThemeEditor: { scope: 'blog' | 'app'; themeId?: string; startFrom?: string };
   Profiles: undefined;

@@ -62,6 +62,16 @@ export const calendar: Tour = {
       await app.discardChanges();
       await app.go(`calendar/meetup/${stage.pollIds['Sunrise hike']}`);
     },
+    async 'recently-deleted'(app) {
+      await app.go('calendar/other');
+      await app.tap('events.deleted.title');
+      await app.find('events.deleted.eraseAll').waitFor();
+    },
+    'erase-deleted-dialog': (app) => app.tap('events.deleted.eraseAll'),
+    async 'recently-deleted-empty'(app) {
+      await app.tap('events.deleted.erase');
+      await app.find('events.deleted.toCalendar').waitFor();
+    },
     'other-calendars': (app) => app.go('calendar/other'),
     async 'import-refused'(app) {
       await app.choose('events.imports.action', 'notes.ics', 'text/calendar', Buffer.from('Buy milk'));

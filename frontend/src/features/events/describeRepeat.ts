@@ -1,7 +1,8 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import type { MonthlyBy, Repeat } from '@porchlight/common/contracts/repeat';
+import { ianaZone } from '@porchlight/common/contracts/zone';
 import { factsOf, monthlyByOf, weekdaysOf } from '@porchlight/common/rules/repeatDays';
-import { dateWords } from '../../utils/dates';
+import { dateWords, deviceZone } from '../../utils/dates';
 import { translator } from '../../utils/language';
 
 const { t } = translator;
@@ -67,9 +68,24 @@ export function describeRule(repeat: Repeat, day: string): string {
   return count ? t('events.repeat.withCount', { rule, times: t('events.repeat.times', { count }) }) : rule;
 }
 
+// The signs in Etc/GMT names are the opposite of everyone else's.
+const cityOf = (zone: string): string =>
+  zone.replace('Etc/GMT-', 'UTC+').replace('Etc/GMT+', 'UTC−').replace(/.*\//, '').replace(/_/g, ' ');
+
+/** A rule's days are those of the event's own zone, which is named when it is not this device's. */
+export const withZoneNamed = (rule: string, zone: string): string =>
+  ianaZone(zone) === ianaZone(deviceZone()) ? rule : t('events.repeat.inZone', { rule, city: cityOf(zone) });
+
 /** Nothing for an entry that does not repeat. */
-export function describeRepeat({ repeats, repeat, repeatDay }: EntryDetail): string | undefined {
-  if (repeat && repeatDay) return describeRule(repeat, repeatDay);
+export function describeRepeat({
+  repeats,
+  repeat,
+  repeatDay,
+  zone,
+  occurrenceStart,
+}: EntryDetail): string | undefined {
   if (!repeats) return undefined;
-  return t(repeat === null ? 'events.repeat.imported' : 'events.repeat.repeats');
+  if (!repeat || !repeatDay) return t(repeat === null ? 'events.repeat.imported' : 'events.repeat.repeats');
+  const rule = describeRule(repeat, repeatDay);
+  return zone && occurrenceStart.includes('T') ? withZoneNamed(rule, zone) : rule;
 }

@@ -1,10 +1,10 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { showFault, showToast } from '../../components/feedback';
+import { showFault } from '../../components/feedback';
 import { useWords } from '../../contexts/words';
 import { useEventWrites, type OccurrenceName } from '../../services/events';
 import { useWrite } from '../../services/useWrite';
-import { describeFault, statusOf } from '../../utils/faults';
 import { askScope } from './askScope';
+import { offerUndo } from './offerUndo';
 
 /** Deletes a personal entry, asking how much of a series, and offers to undo. */
 export function useDeleteEvent(
@@ -14,27 +14,12 @@ export function useDeleteEvent(
   const { t } = useWords();
   const { remove, restore } = useEventWrites();
 
-  async function undo(deletionId: string): Promise<void> {
-    try {
-      await restore(deletionId);
-      showToast(t('events.restored'));
-    } catch (error) {
-      const isFinal = [404, 409].includes(statusOf(error));
-      showToast(
-        describeFault(error),
-        isFinal ? undefined : { label: t('general.retry'), onPress: () => undo(deletionId) },
-      );
-    }
-  }
-
   async function askAndDelete(): Promise<boolean> {
     const scope = entry.repeats ? await askScope({ title: t('events.scope.deleteTitle') }, 'danger') : 'this';
     if (!scope) return false;
     const { deletionId } = await remove(entry, scope);
-    showToast(t(scope === 'this' ? 'events.deletedOne' : 'events.deletedSeveral'), {
-      label: t('general.undo'),
-      onPress: () => undo(deletionId),
-    });
+    const done = t(scope === 'this' ? 'events.deletedOne' : 'events.deletedSeveral');
+    offerUndo(done, () => restore(deletionId), t('events.restored'));
     onDeleted();
     return true;
   }

@@ -12,6 +12,7 @@ import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useWords } from '../../contexts/words';
 import { CalendarSyncRow } from '../../features/deviceCalendar/CalendarSyncRow';
+import { RecentlyDeletedRow } from '../../features/events/RecentlyDeletedRow';
 import { Bell } from '../../features/inbox/Bell';
 import { space } from '../../theme/scales';
 import { AccountCard } from './AccountCard';
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactNode {
               label={t('settings.otherCalendars')}
               onPress={() => navigate('OtherCalendars')}
             />
+            <RecentlyDeletedRow />
           </SettingsCard>
           <SubscriptionCard />
           <SettingsCard caption={t('settings.yourData')}>

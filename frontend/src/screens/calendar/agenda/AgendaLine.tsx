@@ -11,6 +11,7 @@ import { DayNumber } from '../../../features/monthGrid/DayNumber';
 import { space } from '../../../theme/scales';
 import { dayOf, useDates } from '../../../utils/dates';
 import type { ShownEntry } from '../../../utils/shownEntry';
+import { HiddenByFilters } from '../HiddenByFilters';
 import { NothingPlanned } from '../NothingPlanned';
 import type { AgendaRow } from './agendaRows';
 import { EmptyAgenda } from './EmptyAgenda';
@@ -31,8 +32,12 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
   if (row.type === 'welcome') return <EmptyAgenda />;
   if (row.type === 'freeMonth') {
     return (
-      <View style={[styles.ruled, styles.free]}>
-        <Text tone="muted">{t('calendar.nothingPlanned')}</Text>
+      <View style={[styles.ruled, row.hidden ? styles.hidden : styles.free]}>
+        {row.hidden ? (
+          <HiddenByFilters count={row.hidden} />
+        ) : (
+          <Text tone="muted">{t('calendar.nothingPlanned')}</Text>
+        )}
       </View>
     );
   }
@@ -63,7 +68,7 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
           />
         </View>
       )}
-      {row.type === 'entry' ? (
+      {row.type === 'entry' && (
         <EntryRow
           entry={row.entry}
           facts={factsOnDay(row.entry, day)}
@@ -71,9 +76,15 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
           onPress={onOpen}
           onWrite={onWrite}
         />
-      ) : (
-        <NothingPlanned day={day} />
       )}
+      {row.type === 'freeToday' &&
+        (row.hidden ? (
+          <View style={styles.hidden}>
+            <HiddenByFilters count={row.hidden} />
+          </View>
+        ) : (
+          <NothingPlanned day={day} />
+        ))}
     </View>
   );
 });
@@ -82,6 +93,7 @@ const useStyles = themedStyles((palette) => ({
   heading: { paddingTop: space.md, paddingBottom: space.sm },
   ruled: { borderTopWidth: 1, borderColor: palette.hairline },
   free: { paddingVertical: space.md },
+  hidden: { paddingVertical: 6 },
   line: { paddingLeft: 48 },
   date: { position: 'absolute', top: 6, left: -2, width: 40, alignItems: 'center' },
   weekday: { fontSize: 12, lineHeight: 15 },

@@ -3,7 +3,9 @@ import { daysOfMonth, firstDayOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 
 export type AgendaRow = { key: string; day: string } & (
-  | { type: 'heading' | 'freeMonth' | 'freeToday' | 'welcome' }
+  | { type: 'heading' | 'welcome' }
+  /** With entries that the filters hide, it only looks free. */
+  | { type: 'freeMonth' | 'freeToday'; hidden: number }
   | { type: 'unknown'; error: unknown }
   | { type: 'entry'; entry: ShownEntry; opensDay: boolean }
 );
@@ -27,9 +29,11 @@ export function rowsOfMonth(
   if (!entries.length && first === outlook.today) return [{ type: 'welcome', key: 'welcome', day: first }];
 
   const shown = entries.filter(outlook.passes);
+  const hiddenOn = (free: string[]): number => new Set(free.flatMap((day) => onDay(entries, day))).size;
   const rows = days.flatMap((day): AgendaRow[] => {
     const own = onDay(shown, day);
-    if (!own.length && day === outlook.today) return [{ type: 'freeToday', key: day, day }];
+    if (!own.length && day === outlook.today)
+      return [{ type: 'freeToday', key: day, day, hidden: hiddenOn([day]) }];
     return own.map((entry, index) => ({
       type: 'entry',
       key: `${day} ${entry.key}`,
@@ -40,5 +44,5 @@ export function rowsOfMonth(
   });
   return rows.length
     ? [heading, ...rows]
-    : [heading, { type: 'freeMonth', key: `${month} free`, day: first }];
+    : [heading, { type: 'freeMonth', key: `${month} free`, day: first, hidden: hiddenOn(days) }];
 }

@@ -9,11 +9,14 @@ import { Card } from '../../../components/Card';
 import { LinkedText } from '../../../components/LinkedText';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { Spinner } from '../../../components/Spinner';
+import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
 import { useWords } from '../../../contexts/words';
 import { describeReminder } from '../../../features/events/describeReminder';
 import { describeRepeat } from '../../../features/events/describeRepeat';
 import { useReminderHindrance } from '../../../services/reminders';
+import { useOnline } from '../../../utils/online';
 
 export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
   const { t } = useWords();
@@ -21,6 +24,8 @@ export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
   const hindrance = useReminderHindrance();
   const repeat = describeRepeat(entry);
   const reminder = typeof entry.reminderMin === 'number' && describeReminder(entry.reminderMin, entry.allDay);
+  // Until its detail arrives, an entry is what the month's list held of it.
+  const missingNote = useOnline() ? <Spinner /> : <Text tone="muted">{t('events.noteOffline')}</Text>;
   return (
     <>
       {(!!repeat || !!reminder || !entry.busy) && (
@@ -50,11 +55,9 @@ export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
           onPress={() => reminders?.openSettings(hindrance)}
         />
       )}
-      {!!entry.note && (
+      {(entry.hasNote || !!entry.note) && (
         <SettingsCard caption={t('calendar.entry.note')}>
-          <Card>
-            <LinkedText text={entry.note} selectable />
-          </Card>
+          <Card>{entry.note ? <LinkedText text={entry.note} selectable /> : missingNote}</Card>
         </SettingsCard>
       )}
     </>

@@ -19,7 +19,7 @@ import { EventActions } from './EventActions';
 import { EventOptions } from './EventOptions';
 import type { EventValues } from './eventValues';
 import { nearestReminder } from './reminderChoices';
-import { useSaveEvent } from './useSaveEvent';
+import { useSaveEvent, type SavedEvent } from './useSaveEvent';
 import { withAllDay } from './when';
 import { WhenFields } from './WhenFields';
 
@@ -29,7 +29,7 @@ interface Props {
   /** Left out for a new event. */
   edited?: EntryDetail;
   onClose(): void;
-  onSaved(entry: EntryDetail): void;
+  onSaved(entry: SavedEvent): void;
   onDeleted(): void;
 }
 

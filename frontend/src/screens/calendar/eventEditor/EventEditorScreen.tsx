@@ -1,21 +1,33 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import { CommonActions } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useMemo, useState, type ReactNode } from 'react';
 import { showToast } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useWords } from '../../../contexts/words';
+import { offerUndo } from '../../../features/events/offerUndo';
 import { useEntry } from '../../../services/calendar';
+import { useEventWrites } from '../../../services/events';
 import { useDates } from '../../../utils/dates';
-import type { ScreenProps } from '../../../utils/routes';
+import type { EntryParams, ScreenProps } from '../../../utils/routes';
 import { EventEditor } from './EventEditor';
 import { blankValues, duplicateOf, valuesOf } from './eventValues';
+import type { SavedEvent } from './useSaveEvent';
 import { firstWhen } from './when';
+
+const paramsOf = ({ id, occurrenceStart }: EntryDetail): EntryParams => ({
+  kind: 'personal',
+  entryId: id,
+  occurrenceStart,
+});
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>): ReactNode {
   const { eventId, copyOf, occurrenceStart = '', date, start } = route.params ?? {};
   const { t } = useWords();
   const dates = useDates();
+  const { undoEdit } = useEventWrites();
   const entryId = eventId ?? copyOf;
   const query = useEntry(entryId ? { kind: 'personal', entryId, occurrenceStart } : undefined);
 
@@ -31,14 +43,22 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const title = t(eventId ? 'events.editTitle' : 'events.newTitle');
   const cameFromEntry = (): boolean => navigation.getState().routes.at(-2)?.name === 'Entry';
 
-  function leaveSaved(saved: EntryDetail): void {
+  // The entry's page shows the occurrence by its new name, which an undo takes back.
+  async function undo(editId: string, saved: EntryDetail, original: EntryDetail): Promise<void> {
+    await undoEdit(editId);
+    const page = navigation.getState().routes.findLast(({ params }) => isEqual(params, paramsOf(saved)));
+    if (page) navigation.dispatch({ ...CommonActions.setParams(paramsOf(original)), source: page.key });
+  }
+
+  function leaveSaved(saved: SavedEvent): void {
+    const { editId, scope } = saved;
     if (!eventId) showToast(t('events.added', { day: dates.day(saved.start) }));
-    if (!cameFromEntry()) return navigation.goBack();
-    navigation.popTo('Entry', {
-      kind: 'personal',
-      entryId: saved.id,
-      occurrenceStart: saved.occurrenceStart,
-    });
+    else if (editId && scope && source) {
+      const done = t(scope === 'this' ? 'events.changedOne' : 'events.changedSeveral');
+      offerUndo(done, () => undo(editId, saved, source), t('events.undone'));
+    }
+    if (cameFromEntry()) navigation.popTo('Entry', paramsOf(saved));
+    else navigation.goBack();
   }
 
   return (

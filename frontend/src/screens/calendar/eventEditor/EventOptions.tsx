@@ -1,4 +1,3 @@
-import { ianaZone } from '@porchlight/common/contracts/zone';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -11,13 +10,10 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { useDevice } from '../../../contexts/device';
 import { useWords } from '../../../contexts/words';
 import { describeReminder } from '../../../features/events/describeReminder';
-import { describeRule } from '../../../features/events/describeRepeat';
-import { deviceZone } from '../../../utils/dates';
-import { repeatOf, ruleDayOf, type EventValues } from './eventValues';
+import { describeRule, withZoneNamed } from '../../../features/events/describeRepeat';
+import { repeatOf, ruleDayOf, withRule, type EventValues } from './eventValues';
 import { reminderChoices } from './reminderChoices';
 import { RepeatSheet } from './RepeatSheet';
-
-const cityOf = (zone: string): string => zone.replace(/.*\//, '').replace(/_/g, ' ');
 
 export function EventOptions({ control }: { control: Control<EventValues> }): ReactNode {
   const { t } = useWords();
@@ -36,9 +32,7 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
   let repeatWords = repeat
     ? describeRule(repeat, day)
     : t(rule ? 'events.repeat.imported' : 'events.repeat.once');
-  if (rule && !when.allDay && ianaZone(zone) !== ianaZone(deviceZone())) {
-    repeatWords = t('events.repeat.inZone', { rule: repeatWords, city: cityOf(zone) });
-  }
+  if (rule && !when.allDay) repeatWords = withZoneNamed(repeatWords, zone);
   const reminderWords = (minutes: number | null): string =>
     minutes === null ? t('events.reminder.none') : describeReminder(minutes, when.allDay);
 
@@ -78,7 +72,7 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
         isImported={rule === 'imported'}
         day={day}
         words={repeatWords}
-        onChange={(next) => repeating.onChange({ ...repeating.value, rule: next, chosenOn: day })}
+        onChange={(next) => repeating.onChange(withRule(schedule, next))}
       />
       <MenuSheet
         open={sheet === 'reminder'}

@@ -13,7 +13,7 @@ import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { daysBetween, deviceZone } from '../../../utils/dates';
 import { addDays } from '../../../utils/days';
-import { endsBeforeStart, timesOf, when, whenOf, type When } from './when';
+import { daysAheadIn, endsBeforeStart, timesOf, when, whenOf, type When } from './when';
 
 const details = eventFields.pick({ title: true, place: true, note: true, busy: true, reminderMin: true });
 
@@ -25,8 +25,10 @@ export const eventValues = details.extend({
     /** The rule's day when it was chosen. From there it follows the start. */
     chosenOn: z.string(),
     zone: z.string(),
-    /** From the start to the rule's day, which differ in another zone or when one occurrence was moved. */
+    /** From the start's day here to the rule's day, when the rule was chosen. */
     daysAhead: z.number(),
+    /** How much of that is because this occurrence alone was moved. The rest is the zone's, and depends on the hour. */
+    daysFromMove: z.number(),
     /** Where a duplicate gets an imported rule from. */
     original: newEvent.shape.repeatLike,
   }),
@@ -42,7 +44,7 @@ export const blankValues = (value: When): EventValues => ({
   busy: true,
   reminderMin: null,
   when: value,
-  repeating: { rule: null, chosenOn: value.startDay, zone: deviceZone(), daysAhead: 0 },
+  repeating: { rule: null, chosenOn: value.startDay, zone: deviceZone(), daysAhead: 0, daysFromMove: 0 },
 });
 
 export function valuesOf(entry: EntryDetail): EventValues {
@@ -65,23 +67,34 @@ export function valuesOf(entry: EntryDetail): EventValues {
     zone: occurrenceStart.includes('T') ? zone : deviceZone(),
     daysAhead: daysBetween(values.when.startDay, repeatDay),
   };
-  return { ...values, repeating };
+  const daysFromMove = repeating.daysAhead - daysAheadIn(repeating.zone, values.when);
+  return { ...values, repeating: { ...repeating, daysFromMove } };
 }
 
 /** A duplicate starts at the occurrence that it was made from, even one that was moved, and repeats from there. */
 export function duplicateOf(entry: EntryDetail): EventValues {
   const { id, start, occurrenceStart } = entry;
   const values = valuesOf(entry);
-  const moved = start !== occurrenceStart && { zone: deviceZone(), daysAhead: 0 };
+  const moved = start !== occurrenceStart && { zone: deviceZone(), daysAhead: 0, daysFromMove: 0 };
   return { ...values, repeating: { ...values.repeating, ...moved, original: { id, occurrenceStart } } };
 }
 
-export const ruleDayOf = ({ when: { startDay }, repeating }: Schedule): string =>
-  addDays(startDay, repeating.daysAhead);
+const daysAheadOf = ({ when: times, repeating }: Schedule): number =>
+  daysAheadIn(repeating.zone, times) + repeating.daysFromMove;
+
+export const ruleDayOf = (values: Schedule): string => addDays(values.when.startDay, daysAheadOf(values));
+
+export const withRule = (values: Schedule, rule: Repeat | null): Schedule['repeating'] => ({
+  ...values.repeating,
+  rule,
+  chosenOn: ruleDayOf(values),
+  daysAhead: daysAheadOf(values),
+});
 
 export function repeatOf(values: Schedule): Repeat | null {
-  const { rule, chosenOn } = values.repeating;
-  return rule && rule !== 'imported' ? followDay(rule, chosenOn, ruleDayOf(values)) : null;
+  const { rule, chosenOn, daysAhead } = values.repeating;
+  if (!rule || rule === 'imported') return null;
+  return followDay(rule, chosenOn, ruleDayOf(values), daysAheadOf(values) - daysAhead);
 }
 
 export function fieldsOf(values: EventValues): NewEvent {

@@ -1,5 +1,5 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
-import type { EventChanges, Scope } from '@porchlight/common/contracts/events';
+import type { EditedEvent, EventChanges, Scope } from '@porchlight/common/contracts/events';
 import isEqual from 'fast-deep-equal';
 import { useWords } from '../../../contexts/words';
 import { askScope } from '../../../features/events/askScope';
@@ -8,11 +8,13 @@ import { useRecordForm, type Submission } from '../../../features/forms/useRecor
 import { useEventWrites } from '../../../services/events';
 import { changesOf, eventValues, fieldsOf, type EventValues } from './eventValues';
 
+export type SavedEvent = EditedEvent & { scope?: Scope };
+
 export function useSaveEvent(
   initial: EventValues,
   edited: EntryDetail | undefined,
-  onSaved: (entry: EntryDetail) => void,
-): AppForm<EventValues, EventValues, EntryDetail | undefined> {
+  onSaved: (entry: SavedEvent) => void,
+): AppForm<EventValues, EventValues, SavedEvent | undefined> {
   const { t } = useWords();
   const writes = useEventWrites();
 
@@ -28,8 +30,12 @@ export function useSaveEvent(
   async function update(
     event: EntryDetail,
     { id, values, unanswered }: Submission<EventValues>,
-  ): Promise<EntryDetail | undefined> {
-    if (!edited) return writes.update(event, 'all', fieldsOf(values));
+  ): Promise<SavedEvent | undefined> {
+    if (!edited) {
+      // A corrected first try starts afresh, where an edit would move the series that it made.
+      const once = event.repeats ? await writes.update(event, 'all', { repeat: null }) : event;
+      return writes.update(once, 'all', fieldsOf(values));
+    }
     const changes = [initial, ...unanswered].reduce<EventChanges>(
       (all, before) => ({ ...all, ...changesOf(values, before) }),
       {},
@@ -40,7 +46,8 @@ export function useSaveEvent(
     const saved = await writes.update(event, scope, changes, `${id}-${scope}`);
     // That may be the reply to an earlier try, which names the occurrence where it is now.
     const isCurrent = unanswered.every((earlier) => isEqual(earlier, values));
-    return isCurrent ? saved : writes.update(saved, scope, changes);
+    // An undo takes back one request, so it is offered only when one made the whole change.
+    return isCurrent ? { ...saved, scope } : writes.update(saved, scope, changes);
   }
 
   return useRecordForm({

@@ -1,10 +1,11 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { day } from '@porchlight/common/contracts/fields';
+import { ianaZone } from '@porchlight/common/contracts/zone';
 import { HOUR } from '@porchlight/common/durations';
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import { dayOf, timeOf } from '../../../utils/dates';
-import { addDays } from '../../../utils/days';
+import { dayOf, deviceZone, timeOf } from '../../../utils/dates';
+import { addDays, numberOf } from '../../../utils/days';
 import { serverNow } from '../../../utils/serverClock';
 
 /** An event's times as its fields show them: on this device's clock, and with the last day included. */
@@ -67,6 +68,14 @@ export function timesOf(value: When): Times {
   };
 }
 
+/** How many days another zone's date is ahead of this device's when the event starts. */
+export function daysAheadIn(zone: string, { allDay, startDay, startTime }: When): number {
+  if (allDay || zone === deviceZone() || !ianaZone(zone)) return 0;
+  const start = dayjs(`${startDay}T${startTime}`).toDate();
+  const there = Number(new Intl.DateTimeFormat('en', { timeZone: zone, day: 'numeric' }).format(start));
+  return [0, 1, -1, 2, -2].find((days) => numberOf(addDays(startDay, days)) === there) ?? 0;
+}
+
 /** The end moves along, so that the event keeps its length. */
 export function startingAt(value: When, start: Partial<Pick<When, 'startDay' | 'startTime'>>): When {
   const moved = { ...value, ...start };
@@ -77,8 +86,8 @@ export function startingAt(value: When, start: Partial<Pick<When, 'startDay' | '
 }
 
 export function withAllDay(value: When, allDay: boolean): When {
-  // An end at midnight leaves the next day alone.
-  const endDay = allDay && value.endTime === '00:00' ? addDays(value.endDay, -1) : value.endDay;
+  // An end at midnight leaves the next day alone, and goes back there when the hours return.
+  const endDay = value.endTime === '00:00' ? addDays(value.endDay, allDay ? -1 : 1) : value.endDay;
   const next = { ...value, allDay, endDay };
   return endsBeforeStart(next) ? lasting(value.startDay, value.startTime, HOUR, allDay) : next;
 }

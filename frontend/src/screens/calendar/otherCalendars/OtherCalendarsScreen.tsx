@@ -3,8 +3,10 @@ import { Deferred } from '../../../components/Deferred';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { SettingsCard } from '../../../components/SettingsCard';
 import { useWords } from '../../../contexts/words';
 import { PhoneCalendarsCard } from '../../../features/deviceCalendar/PhoneCalendarsCard';
+import { RecentlyDeletedRow } from '../../../features/events/RecentlyDeletedRow';
 import { space } from '../../../theme/scales';
 import type { ScreenProps } from '../../../utils/routes';
 import { ExportCard } from './ExportCard';
@@ -24,6 +26,9 @@ export function OtherCalendarsScreen({ navigation }: ScreenProps<'OtherCalendars
           <PhoneCalendarsCard />
           <SubscriptionCard />
           <ExportCard />
+          <SettingsCard>
+            <RecentlyDeletedRow />
+          </SettingsCard>
         </ScrollBody>
       </Deferred>
     </Screen>
