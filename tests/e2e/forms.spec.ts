@@ -337,6 +337,27 @@ test('an invite outlasts a tap outside it, and the error of a wrong code goes wh
   await expect(code).toHaveAttribute('aria-invalid', 'false');
 });
 
+test('signing up sends each step once', async ({ server, open }) => {
+  const email = 'twice@example.com';
+  const page = await open(null);
+  const link = await watchWrites(page, '(auth|me)');
+  async function send(label: string, text: string, submit: string) {
+    link.hold();
+    await textbox(page, label).fill(text);
+    await tapTwice(button(page, submit), 0);
+    await textbox(page, label).press('Enter');
+    await expect.poll(() => link.bodies).toHaveLength(1);
+    link.release();
+  }
+  await send('Email address', email, 'Email me a link');
+  await textbox(page, 'Code from the email').waitFor();
+  expect(server.inbox.mails.filter(({ to }) => to === email)).toHaveLength(1);
+  await send('Code from the email', `Code: “${signInMailTo(server.inbox, email).code}”`, 'Sign in');
+  await textbox(page, 'Your name').waitFor();
+  await send('Your name', 'Mo', 'Continue');
+  await expect(button(page, 'New group')).toBeVisible();
+});
+
 test('past its limits, Sign in leads to the code, and then to the link', async ({ server, open }) => {
   const email = 'many.tries@example.com';
   const times = (count: number, work: () => unknown) => Promise.all(Array.from({ length: count }, work));

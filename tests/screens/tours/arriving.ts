@@ -1,3 +1,4 @@
+import { signInApi } from '@porchlight/common/contracts/signIn';
 import { invitePath } from '@porchlight/common/rules/links';
 import { signInMailTo } from '../../support/mail';
 import type { Tour } from './Tour';
@@ -18,6 +19,14 @@ export const arriving: Tour = {
       await app.page.goto('./');
       await app.type('signIn.email', 'robin@example');
       await app.tap('signIn.sendLink');
+    },
+    async 'sign-in-too-many-mails'(app, { server }) {
+      const email = 'alex@example.com';
+      for (let sent = 0; sent < 5; sent++)
+        await server.signedOut.attempt(signInApi.requestLink, { body: { email } });
+      await app.type('signIn.email', email);
+      await app.tap('signIn.sendLink');
+      await app.find('signIn.typeCode').waitFor();
     },
     async 'sign-in-code'(app) {
       await app.type('signIn.email', EMAIL);

@@ -64,8 +64,7 @@ export const errors = {
   badCode: 'The code has {{limit, number}} digits.',
   wrongCode: "That's not the code. Check the email and try again.",
   codeEnded: 'This code has run out of time or tries. Ask for a new email.',
-  tooManyMails:
-    'No more emails can be sent for a few minutes. The link and the code in your latest one still work.',
+  tooManyMails: 'No more emails can be sent for a few minutes. Try the link or the code in your latest one.',
   tooManyCodes: 'Too many wrong codes were tried. Open the link in the email instead.',
   linkEnded: 'This link has expired or was already used.',
   mailFailed: "We couldn't send the email. Check the address, or try again in a moment.",

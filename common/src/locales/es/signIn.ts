@@ -68,7 +68,7 @@ export const errors = {
   wrongCode: 'Ese no es el código. Revisa el correo y prueba otra vez.',
   codeEnded: 'A este código se le acabó el tiempo o los intentos. Pide otro correo.',
   tooManyMails:
-    'No se pueden enviar más correos durante unos minutos. El enlace y el código del último siguen sirviendo.',
+    'No se pueden enviar más correos durante unos minutos. Prueba el enlace o el código del último.',
   tooManyCodes: 'Se han probado demasiados códigos incorrectos. Abre el enlace del correo.',
   linkEnded: 'Este enlace ha caducado o ya se usó.',
   mailFailed: 'No pudimos enviar el correo. Revisa la dirección o prueba en un momento.',

@@ -70,7 +70,8 @@ export const errors = {
   badCode: 'Kod ma {{limit, number}} cyfr.',
   wrongCode: 'To nie ten kod. Sprawdź wiadomość i spróbuj ponownie.',
   codeEnded: 'Ten kod wygasł albo skończyły się próby. Poproś o nową wiadomość.',
-  tooManyMails: 'Przez kilka minut nie wyślemy kolejnych wiadomości. Link i kod z ostatniej nadal działają.',
+  tooManyMails:
+    'Przez kilka minut nie wyślemy kolejnych wiadomości. Spróbuj użyć linku lub kodu z ostatniej.',
   tooManyCodes: 'Wpisano zbyt wiele błędnych kodów. Otwórz link z wiadomości.',
   linkEnded: 'Ten link wygasł albo został już użyty.',
   mailFailed: 'Nie udało się wysłać wiadomości. Sprawdź adres albo spróbuj za chwilę.',

@@ -71,7 +71,7 @@ export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }
         )
       }
     >
-      <AvatarField control={form.control} picking={picking} />
+      <AvatarField control={form.control} colourIndex={mine?.[0]?.colourIndex} picking={picking} />
       <FormField
         control={form.control}
         name="nickname"
