@@ -7,7 +7,7 @@ import { cursor, pageOf } from './paging';
 import { repeat } from './repeat';
 import { zone } from './zone';
 
-export const calendarLimits = { windowDays: 100, entriesPerPage: 5000, reminders: 60 } as const;
+export const calendarLimits = { windowDays: 100, entriesPerPage: 2000, reminders: 60 } as const;
 
 /** An instant, or a date for what lasts all day. */
 export const moment = z.union([instant, day]);

@@ -62,6 +62,7 @@ export const linking: LinkingOptions<Routes> = {
       Entry: 'calendar/:kind/:entryId',
       EventEditor: 'calendar/event',
       OtherCalendars: 'calendar/other',
+      RecentlyDeleted: 'calendar/deleted',
       MyThemes: 'themes',
       ThemeEditor: 'themes/:scope/edit',
       Profiles: 'settings/profiles',

@@ -20,7 +20,7 @@ type Span = Pick<Window, 'from' | 'to'>;
 export type EventInWindow = ListedEvent & { reachFrom: number; stories: string[] | null };
 
 const BEFORE_ALL: EventKey = [Number.MIN_SAFE_INTEGER, LOWEST_ID];
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 /** A series with this many in the span gets a query of its own, if its turn comes. */
 const INLINE_EXCEPTIONS = 12;
 
