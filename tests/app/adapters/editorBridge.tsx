@@ -12,6 +12,7 @@ import {
 import { blankDraft, listDrafts } from '@porchlight/frontend/src/services/drafts';
 import { lightPalette } from '@porchlight/frontend/src/theme/palettes';
 import { act, render, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { runWebViewsInChromium } from '../support/chromiumWebView';
 
@@ -90,6 +91,16 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
   expect(plainTextOf(body)).toBe(`${words}\n바다 🌊`);
   expect(body.content[2]).toMatchObject({ content: [{ marks: [{ type: 'bold' }] }] });
   expect(photosOf(body)).toMatchObject([{ mediaId, size: 'small', cornerRadius: 24 }]);
+
+  const pasted: string[] = [];
+  session.listen((event) => event.type === 'photosPasted' && pasted.push(...event.files.map(({ uri }) => uri)));
+  await webView.read(`{
+    const clipboardData = new DataTransfer();
+    for (const last of [1, 2]) clipboardData.items.add(new File([Uint8Array.of(255, 216, last)], 'a', { type: 'image/jpeg' }));
+    document.querySelector('.tiptap').dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+  }`);
+  await waitFor(() => expect(pasted).toHaveLength(2));
+  expect(pasted.map((uri) => [...new File(uri).bytesSync()].join())).toEqual(['255,216,1', '255,216,2']);
 
   const endProcess = Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone';
   act(() => webView.props()[endProcess]!({} as any));

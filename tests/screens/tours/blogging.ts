@@ -82,10 +82,21 @@ export const blogging: Tour = {
       await app.dismiss();
       await app.tap('editor.preview');
     },
+    async 'closing-edit-dialog'(app) {
+      await app.tap('editor.backToWriting');
+      await app.tap('general.close');
+      await app.find('editor.closing.keep').waitFor();
+    },
+    async 'editor-resumed'(app) {
+      await app.tap('editor.closing.keep');
+      await app.tap('general.more');
+      await app.tap('blog.post.edit');
+      await app.find('editor.body', 'textbox').waitFor();
+    },
     async 'edit-conflict-dialog'(app, { stage, elsewhere }) {
       const params = { id: stage.postIds[MY_POST]! };
       await elsewhere('Mo').call(postsApi.update, { params, body: { version: 1, title: 'No signal' } });
-      await app.tap('editor.backToWriting');
+      await app.tap('editor.resumed.carryOn');
       await app.page.locator('.post-page .print').first().click();
       await app.tap('editor.photo.remove');
       await app.tap('general.save');
@@ -101,7 +112,11 @@ export const blogging: Tour = {
       await app.tap('general.save');
       await app.find('editor.changed.asNew').waitFor();
     },
-    'post-gone': (app, { post }) => app.go(post(MY_POST)),
+    async 'post-gone'(app) {
+      await app.dismiss();
+      await app.tap('general.close');
+      await app.tap('editor.closing.keep');
+    },
     'blog-drafts': (app, { lake }) => app.go(`${lake}/blog`),
     'discard-draft-dialog': (app) => app.tap('editor.drafts.discardNamed'),
     async 'editor-empty'(app) {

@@ -41,7 +41,8 @@ export function useBackgroundPublishing(): void {
   useEffect(
     () =>
       publishEvents.add((event) => {
-        if (event.session.isOpen) return;
+        // A late reply may be to whoever was signed in before.
+        if (event.session.isOpen || event.session.userId !== access.userId) return;
         const { t } = translator;
         const { id: draftId, groupId, postId, title } = event.session.draft;
         const label = t('editor.background.open');
@@ -57,7 +58,7 @@ export function useBackgroundPublishing(): void {
           });
         }
       }),
-    [navigation],
+    [access, navigation],
   );
 
   // With the tab closed, friends would get nothing until the next visit.
