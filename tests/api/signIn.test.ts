@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { sessions, signInLinks } from '@porchlight/backend/models/signIn';
 import { meApi } from '@porchlight/common/contracts/me';
 import { closeCodes } from '@porchlight/common/contracts/realtime';
@@ -251,4 +251,32 @@ describe('sessions', () => {
     await server.catchUp();
     expect([await server.db.$count(sessions), await server.db.$count(signInLinks)]).toEqual([1, 0]);
   });
+});
+
+test("a browser's two cookies restore a live session together, and open nothing else", async () => {
+  const mo = await signIn();
+  const set = await fetch(`${server.url}/auth/cookie`, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${mo.token}` },
+  });
+  expect(set.headers.getSetCookie()[0]).toMatch(/Path=\/auth\/cookie; HttpOnly; SameSite=Strict$/);
+  const halves = set.headers.getSetCookie().map((line) => line.split(';')[0]!);
+  const cookie = halves.join('; ');
+  const restore = async (cookie: string) =>
+    (await fetch(`${server.url}/auth/cookie/restore`, { method: 'POST', headers: { cookie } })).json();
+
+  expect(await restore(cookie)).toEqual({ session: { token: mo.token, userId: mo.id } });
+  for (const half of halves) expect(await restore(half)).toEqual({ session: null });
+  expect((await fetch(`${server.url}/me`, { headers: { cookie } })).status).toBe(401);
+  await mo.call(signInApi.signOut, { body: {} });
+  expect(await restore(cookie)).toEqual({ session: null });
+});
+
+test('only an account that was deleted is reported as deleted', async () => {
+  const mo = await signIn();
+  const isDeleted = async (id: string) =>
+    (await signedOut.call(signInApi.accountStatus, { body: { idHash: hash('sha256', id) } })).deleted;
+  expect([await isDeleted(mo.id), await isDeleted(randomUUID())]).toEqual([false, false]);
+  await mo.call(meApi.delete, { query: { posts: 'keep' } });
+  expect(await isDeleted(mo.id)).toBe(true);
 });

@@ -37,3 +37,6 @@ export const rateWindows = pgTable('rate_windows', {
   count: integer().notNull(),
   endsAt: instant().notNull(),
 });
+
+/** Lets a device that was signed out learn that its drafts have no owner. Only a hash of the random id is kept. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() });

@@ -17,5 +17,6 @@ export { postRoutes } from './posts';
 export { premiumRoutes } from './premium';
 export { profileRoutes } from './profiles';
 export { searchRoutes } from './search';
+export { sessionCookieRoutes } from './sessionCookie';
 export { signInRoutes } from './signIn';
 export { themeRoutes } from './themes';

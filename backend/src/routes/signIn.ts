@@ -1,6 +1,7 @@
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { wasAccountDeleted } from '../services/accountDeletion';
 import { endSession, signOut } from '../services/sessions';
 import { signInWithApple } from '../services/signIn/apple';
 import { previewLink, requestLink, verify } from '../services/signIn/links';
@@ -14,4 +15,7 @@ export function signInRoutes(app: FastifyInstance, context: Context): void {
   serve(app, signInApi.apple, ({ body }) => signInWithApple(context, body));
   serve(app, signInApi.signOut, ({ viewer, body }) => signOut(context, viewer, body?.where ?? 'here'));
   serve(app, signInApi.endSession, ({ body }) => endSession(context, body.tokenHash));
+  serve(app, signInApi.accountStatus, async ({ body }) => ({
+    deleted: await wasAccountDeleted(context, body.idHash),
+  }));
 }

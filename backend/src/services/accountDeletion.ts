@@ -4,12 +4,14 @@ import type { Context } from '../context';
 import { groups, profiles } from '../models/groups';
 import { media } from '../models/media';
 import { postPhotos, posts } from '../models/posts';
+import { deletedAccounts } from '../models/signIn';
 import { users } from '../models/users';
 import { announce, announceChange } from './announce';
 import { abandonDeletedGroups } from './groups/deletion';
 import { dropMembership } from './groups/membership';
 import type { Outgoing } from './outgoing';
 import { found, Refusal } from './refusal';
+import { fingerprint } from './secrets';
 import type { Viewer } from './sessions';
 import { forgetSignInLinks } from './signIn/links';
 import { getUser } from './users';
@@ -61,7 +63,15 @@ export async function deleteAccount(
     await abandonDeletedGroups(tx, userId);
     if (email) await forgetSignInLinks(tx, email);
     await tx.delete(users).where(eq(users.id, userId));
+    await tx.insert(deletedAccounts).values({ idHash: fingerprint(userId) });
     await announce(tx, { kind: 'signedOut', userId });
   });
   return user;
 }
+
+/** An account that is merely missing, as before a backup is restored, does not count. */
+export const wasAccountDeleted = async ({ db }: Context, idHash: string): Promise<boolean> =>
+  (await db.$count(
+    deletedAccounts,
+    eq(deletedAccounts.idHash, Buffer.from(idHash, 'hex').toString('base64url')),
+  )) > 0;

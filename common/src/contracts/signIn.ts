@@ -59,6 +59,9 @@ export type SignedIn = z.infer<typeof signedIn>;
 const signOutScope = z.enum(['here', 'everywhere']);
 export type SignOutScope = z.infer<typeof signOutScope>;
 
+/** The half of a browser's session cookie that scripts can see and delete. */
+export const READABLE_SESSION_COOKIE = 'porchlight-signed-in';
+
 export const signInApi = {
   requestLink: endpoint({
     method: 'POST',
@@ -104,5 +107,32 @@ export const signInApi = {
     summary: "End a session by its token's SHA-256, for a device that has already destroyed the token",
     open: true,
     body: z.object({ tokenHash: z.hex().length(64) }),
+  }),
+  accountStatus: endpoint({
+    method: 'POST',
+    path: '/auth/account-status',
+    summary:
+      "Say whether an account was deleted, by its id's SHA-256, for a device that still holds its drafts",
+    open: true,
+    body: z.object({ idHash: z.hex().length(64) }),
+    response: z.object({ deleted: z.boolean() }),
+  }),
+  setCookie: endpoint({
+    method: 'PUT',
+    path: '/auth/cookie',
+    summary: 'Set the cookies from which a browser can restore this session',
+  }),
+  restoreSession: endpoint({
+    method: 'POST',
+    path: '/auth/cookie/restore',
+    summary: 'Give the session that the cookies hold. No other call reads them',
+    open: true,
+    response: z.object({ session: z.object({ token: z.string(), userId: z.string() }).nullable() }),
+  }),
+  clearCookie: endpoint({
+    method: 'DELETE',
+    path: '/auth/cookie',
+    summary: 'Remove the session cookies',
+    open: true,
   }),
 };

@@ -77,6 +77,10 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /auth/verify', 'anyone', { body: { email, code } }],
     ['POST /auth/apple', 'anyone', { body: { idToken, nonce, name: title, language } }],
     ['POST /auth/ended-sessions', 'anyone', { body: { tokenHash: '0'.repeat(64) } }],
+    ['POST /auth/account-status', 'anyone', { body: { idHash: '0'.repeat(64) } }],
+    ['PUT /auth/cookie', 'signedIn'],
+    ['POST /auth/cookie/restore', 'anyone'],
+    ['DELETE /auth/cookie', 'anyone'],
     ['POST /auth/sign-out', 'signedIn', { body: { where: 'everywhere' } }],
 
     ['GET /me', 'signedIn'],
