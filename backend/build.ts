@@ -2,6 +2,8 @@ import { readdirSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
+const commands = ['main', 'premium', 'backup', 'restore', 'checkPhotos'].map((name) => `src/${name}.ts`);
+
 // A `*.process.ts` file runs in a child process, so it is a bundle of its own beside main.js.
 const childProcesses = readdirSync('src', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.process.ts'))
@@ -9,7 +11,7 @@ const childProcesses = readdirSync('src', { recursive: true, encoding: 'utf8' })
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/premium.ts', 'src/backup.ts', ...childProcesses],
+  entryPoints: [...commands, ...childProcesses],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -10,6 +10,7 @@ const REDACTED = '[redacted]';
 const harmlessFacts = [
   'code',
   'syscall',
+  'folder',
   'signal',
   'exitCode',
   'table',

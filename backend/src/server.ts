@@ -4,7 +4,7 @@ import { buildApp, type Extension } from './app';
 import type { Context } from './context';
 import { migrateDatabase } from './database/migrate';
 import { causeOf, fail } from './failures';
-import type { MediaStorage } from './gateways/mediaStorage';
+import { checkStorage } from './services/media/integrity';
 import { reindexStaleRows } from './services/search/reindex';
 import { StartupError } from './settings';
 import { startWorker } from './tasks/worker';
@@ -16,12 +16,6 @@ function blame(setting: string): (error: unknown) => never {
   return (error) => {
     throw new StartupError(`${setting} that cannot be used: ${causeOf(error)}`);
   };
-}
-
-async function tryStorage(storage: MediaStorage): Promise<void> {
-  const name = '00-write-check';
-  await storage.put(name, Buffer.from(name));
-  await storage.remove(name);
 }
 
 /** Closing alone would wait for sleeping phones, and for connections that are kept alive after their last answer. */
@@ -36,13 +30,13 @@ async function drain(app: FastifyInstance): Promise<void> {
 
 /** Migrates, listens and starts the worker. Gives back a function that drains and stops it all. */
 export async function startServer(context: Context, extend: Extension): Promise<() => Promise<void>> {
-  const { db, settings, gateways, log } = context;
+  const { db, settings, log } = context;
   // graphile-worker records a job's outcome without awaiting it, so a lost connection would end the process.
   process.on('unhandledRejection', (error) => log.error({ err: error }, 'Work in the background failed'));
 
   await migrateDatabase(db).catch(blame('DATABASE_URL names a database'));
   await reindexStaleRows(db).catch(blame('DATABASE_URL names a database'));
-  await tryStorage(gateways.storage).catch(
+  await checkStorage(context).catch(
     blame(settings.MEDIA_DIR ? 'MEDIA_DIR names a folder' : 'The S3_* settings name a bucket'),
   );
   const app = await buildApp(context, extend);

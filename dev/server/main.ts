@@ -8,6 +8,7 @@ import { gatewaysFromSettings } from '@porchlight/backend/gateways/fromSettings'
 import { createLog } from '@porchlight/backend/log';
 import { users } from '@porchlight/backend/models/users';
 import { runUntilStopped, startServer } from '@porchlight/backend/server';
+import { acceptLosses, checkAllPhotos } from '@porchlight/backend/services/media/integrity';
 import { readSettings } from '@porchlight/backend/settings';
 import getPort from 'get-port';
 import { addDevRoutes } from './addDevRoutes';
@@ -62,6 +63,11 @@ await runUntilStopped(async () => {
   if ((await db.$count(users)) === 0) {
     clock.reset();
     await seedDemo(context);
+  } else if (!existsSync(join(dataFolder, 'media'))) {
+    // The database was filled from another clone, or .data was deleted.
+    const { storage } = context.gateways;
+    await acceptLosses(storage, (await checkAllPhotos(db, storage)).damaged);
+    console.log(`This database's photos are not in ${dataFolder}. Reset the demo at ${serverUrl}/dev.`);
   }
 
   const stopServer = await startServer(context, async (app) => {

@@ -1,4 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { s3Storage } from '@porchlight/backend/gateways/s3Storage';
 import { media } from '@porchlight/backend/models/media';
@@ -6,7 +9,7 @@ import { fullSizeName } from '@porchlight/backend/services/media/files';
 import { DAY } from '@porchlight/common/durations';
 import { AwsClient } from 'aws4fetch';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { uploadPhoto } from '../support/photos';
 import { startTestServer, type TestServer } from '../support/server';
 
@@ -21,8 +24,12 @@ function keepsTheContract(settings: Record<string, string>) {
     await storage.put(name, Buffer.from('a first try'));
     await storage.put(name, bytes);
     expect((await buffer((await storage.open(name))!)).equals(bytes)).toBe(true);
+    expect(await storage.size(name)).toBe(bytes.length);
+    expect(await storage.open(name, bytes.length + 1)).toBeNull();
+    await storage.put(name, Buffer.alloc(0));
+    expect([await storage.size(name), await storage.open(name)]).toEqual([0, null]);
     await storage.remove(name);
-    expect(await storage.open(name)).toBeNull();
+    expect([await storage.size(name), await storage.open(name)]).toEqual([null, null]);
     await expect(storage.remove(name)).resolves.toBeUndefined();
   });
 
@@ -68,4 +75,72 @@ describe.skipIf(!process.env.TEST_S3_URL)('an S3 bucket', () => {
       await expect(storage.open(randomUUID())).rejects.toThrow(/SignatureDoesNotMatch|NoSuchBucket/);
     },
   );
+});
+
+describe('an S3 server that', () => {
+  /** Each request gets the next of these answers. */
+  async function storageAnswering(
+    ...answers: ((request: IncomingMessage, response: ServerResponse) => unknown)[]
+  ) {
+    const server = createServer((request, response) => answers.shift()!(request, response)).listen(
+      0,
+      '127.0.0.1',
+    );
+    await once(server, 'listening');
+    onTestFinished(() => server.close().closeAllConnections());
+    const endpoint = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+    return s3Storage({
+      endpoint,
+      bucket: 'photos',
+      region: 'us-east-1',
+      accessKeyId: 'key',
+      secretAccessKey: 'secret',
+    });
+  }
+  const refusal = (status: number, code: string) => (_, response) =>
+    response.writeHead(status).end(`<Error><Code>${code}</Code></Error>`);
+  const hangUp = (request) => request.socket.destroy();
+
+  test('answers a missing file with 403, as AWS does without ListBucket, is understood', async () => {
+    const denied = refusal(403, 'AccessDenied');
+    const storage = await storageAnswering(
+      denied,
+      denied,
+      denied,
+      denied,
+      refusal(403, 'InvalidAccessKeyId'),
+    );
+    expect([await storage.open('a'), await storage.size('a')]).toEqual([null, null]);
+    await expect(storage.put('a', Buffer.from('a'))).rejects.toThrow('AccessDenied');
+    await expect(storage.remove('a')).rejects.toThrow('AccessDenied');
+    await expect(storage.open('a')).rejects.toThrow('InvalidAccessKeyId');
+  });
+
+  test('drops connections still takes and gives a file whole', async () => {
+    const bytes = randomBytes(200_000);
+    let stored: Buffer | undefined;
+    const sendUpTo = (end: number) => (request, response) => {
+      const start = parseInt(request.headers.range.slice('bytes='.length));
+      response.writeHead(206, {
+        'content-length': bytes.length - start,
+        'content-range': `bytes ${start}-${bytes.length - 1}/${bytes.length}`,
+      });
+      response.flushHeaders();
+      response.socket.end(bytes.subarray(start, end));
+    };
+    const storage = await storageAnswering(
+      hangUp,
+      refusal(503, 'SlowDown'),
+      async (request, response) => {
+        stored = await buffer(request);
+        response.end();
+      },
+      hangUp,
+      sendUpTo(70_000),
+      sendUpTo(bytes.length),
+    );
+    await storage.put('a', bytes);
+    expect(stored?.equals(bytes)).toBe(true);
+    expect((await buffer((await storage.open('a'))!)).equals(bytes)).toBe(true);
+  });
 });

@@ -3,6 +3,7 @@ import type { Socket } from 'node:net';
 import { readFieldFault, type ErrorBody } from '@porchlight/common/contracts/errors';
 import type { FastifyBaseLogger, FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { isMissingReference } from '../database/errors';
+import { isOutOfSpace } from '../gateways/mediaStorage';
 import { routeOf } from '../log';
 import { Refusal } from '../services/refusal';
 import { wordsIn } from '../services/translator';
@@ -42,6 +43,8 @@ export function answerError(
   if (refusal?.status === 413) reply.removeHeader('connection');
   if (refusal) return reply.code(refusal.status).send(errorBodyOf(refusal));
   request.log.error({ err: error, route: routeOf(request) }, 'A request failed');
+  if (isOutOfSpace(error))
+    return reply.code(507).send(errorBodyOf({ code: 'serverStorageFull', details: {} }));
   return reply.code(500).send(errorBodyOf({ code: 'serverFault', details: {} }));
 }
 

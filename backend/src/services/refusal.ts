@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 const MOST_FIELDS_REPORTED = 20;
 
-type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 408 | 409 | 413 | 415 | 429 | 431 | 503;
+type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 408 | 409 | 410 | 413 | 415 | 429 | 431 | 503;
 
 /** A request that the rules turn down. The caller gets the code and its words. */
 export class Refusal extends Error {

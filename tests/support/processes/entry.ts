@@ -36,9 +36,10 @@ const stepwise = ({ mailer, storage }: Gateways): Gateways => ({
   storage: {
     put: (name, bytes) => storage.put(name, bytes).then(() => reach('fileWritten')),
     remove: (name) => storage.remove(name).then(() => reach('fileRemoved')),
-    async open(name) {
+    size: storage.size,
+    async open(name, minBytes) {
       await reach('fileOpening');
-      const file = await storage.open(name);
+      const file = await storage.open(name, minBytes);
       async function* chunks() {
         yield* file!;
         await reach('fileReading');

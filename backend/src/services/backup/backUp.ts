@@ -1,70 +1,89 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { sql } from 'drizzle-orm';
+import { ne, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { withOwnConnection, type Queries } from '../../database/connect';
-import { pathInFolder } from '../../gateways/folderStorage';
 import type { MediaStorage } from '../../gateways/mediaStorage';
 import { media } from '../../models/media';
-import { fileName, sizesOf } from '../media/files';
+import { users } from '../../models/users';
+import { storedFilesOf, type StoredFile } from '../media/files';
+import {
+  acceptedLosses,
+  damageOf,
+  photoRecord,
+  requireOwnStorage,
+  type DamagedFile,
+} from '../media/integrity';
+import type { BackupFolder } from './BackupFolder';
 import { takeBackupLock } from './lock';
-import { pgDump } from './pgDump';
+import { pgDump, userIdsIn } from './pgDump';
 
-const COPIED_AT_ONCE = 4;
+const COPIED_AT_ONCE = 8;
 
 interface BackupReport {
+  generation: string;
   files: number;
-  /** Files that a record points to and the storage has lost. */
-  missing: string[];
+  /** Files that the storage has lost, other than those whose loss was accepted. */
+  damaged: DamagedFile[];
 }
 
-/** Gives the names of the files that the dump points to. Both are read from one snapshot. */
-const dumpRecords = (db: Queries, databaseUrl: string, file: string): Promise<string[]> =>
+/** A database is known by its accounts. They survive a restore or a move, and one that was made anew has none of them. */
+async function requireOwnFolder(db: Queries, folder: BackupFolder): Promise<void> {
+  const dump = await folder.findDump();
+  const ids = dump ? await userIdsIn(dump) : [];
+  if (ids.length > 0 && !(await db.$count(users, sql`${users.id} = any(${sql.param(ids)})`)))
+    throw new Error(
+      'the folder belongs to another database: this one has none of the accounts in its last backup. ' +
+        'Nothing was changed. Restore from it, or back up into another folder.',
+    );
+}
+
+/** Gives the files of the lasting photos in the dump. Both are read from one snapshot. */
+const dumpRecords = (db: Queries, databaseUrl: string, file: string): Promise<StoredFile[]> =>
   db.transaction(
     async (tx) => {
       const { rows } = await tx.execute<{ snapshot: string }>(sql`select pg_export_snapshot() as snapshot`);
       await pgDump(databaseUrl, ['--format=custom', `--snapshot=${rows[0]?.snapshot}`, `--file=${file}`]);
-      const photos = await tx.select({ key: media.storageKey, width: media.width }).from(media);
-      return photos.flatMap(({ key, width }) => sizesOf(width).map((size) => fileName(key, size)));
+      const photos = await tx.select(photoRecord).from(media).where(ne(media.purpose, 'flash'));
+      return photos.flatMap(storedFilesOf);
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
 
-/** A stored file never changes, so an earlier backup's copy will do. Gives false if there is no such file. */
-async function ensureCopy(storage: MediaStorage, name: string, path: string): Promise<boolean> {
-  if (existsSync(path)) return true;
-  await mkdir(dirname(path), { recursive: true });
-  const content = await storage.open(name);
-  if (!content) return false;
-  await writeFile(`${path}.part`, content, { flush: true });
-  await rename(`${path}.part`, path);
-  return true;
+/** A stored file never changes, so an earlier copy is replaced only if that is the shorter. */
+async function ensureCopy(
+  storage: MediaStorage,
+  folder: BackupFolder,
+  file: StoredFile,
+): Promise<DamagedFile[]> {
+  const [size, sizeOfCopy] = await Promise.all([storage.size(file.name), folder.photos.size(file.name)]);
+  if ((size ?? 0) > (sizeOfCopy ?? 0)) await folder.addPhotoFile(file.name, () => storage.open(file.name));
+  return damageOf(file, size);
 }
 
-async function removeAllBut(names: Set<string>, folder: string): Promise<void> {
-  for (const entry of await readdir(folder, { recursive: true, withFileTypes: true }))
-    if (entry.isFile() && !names.has(entry.name)) await rm(join(entry.parentPath, entry.name));
-}
-
-/**
- * Writes `database.dump` and, under `photo-files`, exactly the files that it points to, while servers go on running.
- * An earlier backup in the folder stays whole until this one is.
- */
-export function backUp(databaseUrl: string, storage: MediaStorage, folder: string): Promise<BackupReport> {
-  const [dump, files] = [join(folder, 'database.dump'), join(folder, 'photo-files')];
-  return withOwnConnection(databaseUrl, async (db) => {
-    await mkdir(files, { recursive: true, mode: 0o700 });
+/** Adds a generation while servers go on running. No earlier one is touched until it is whole. */
+export const backUp = (
+  databaseUrl: string,
+  storage: MediaStorage,
+  folder: BackupFolder,
+  now: Date,
+): Promise<BackupReport> =>
+  withOwnConnection(databaseUrl, async (db) => {
     await db.execute(takeBackupLock);
-    await writeFile(`${dump}.part`, '', { mode: 0o600 });
-    const names = await dumpRecords(db, databaseUrl, `${dump}.part`);
-    const copied = await pLimit(COPIED_AT_ONCE).map(names, (name) =>
-      ensureCopy(storage, name, pathInFolder(files, name)),
-    );
-    // This fails if the connection, and with it the lock, was lost on the way.
-    await db.execute(takeBackupLock);
-    await rename(`${dump}.part`, dump);
-    await removeAllBut(new Set(names), files);
-    return { files: names.length, missing: names.filter((_, index) => !copied[index]) };
+    await requireOwnFolder(db, folder);
+    await requireOwnStorage(db, storage);
+    await folder.adoptUndated();
+    const accepted = await acceptedLosses(storage);
+    let outcomes: DamagedFile[][] = [];
+    const generation = await folder.addGeneration(now, async (dump) => {
+      const files = await dumpRecords(db, databaseUrl, dump);
+      outcomes = await pLimit(COPIED_AT_ONCE).map(files, (file) => ensureCopy(storage, folder, file));
+      // This fails if the connection, and with it the lock, was lost on the way.
+      await db.execute(takeBackupLock);
+      return files.map(({ name }) => name);
+    });
+    await folder.prune();
+    return {
+      generation,
+      files: outcomes.length,
+      damaged: outcomes.flat().filter(({ mediaId }) => !accepted.has(mediaId)),
+    };
   });
-}

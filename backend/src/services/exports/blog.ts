@@ -12,7 +12,7 @@ import type { Viewer } from '../sessions';
 import { fontEntries } from './fonts';
 import { frontPage, listingOf, type Listing } from './frontPage';
 import { readerOf } from './page';
-import { photoBytes, photoEntry } from './photoEntry';
+import { missingPhotosEntry, photoBytes, photoEntry } from './photoEntry';
 import { postPage } from './postPage';
 import { readSavedPost } from './savedPost';
 import { startExport } from './startExport';
@@ -32,6 +32,7 @@ async function* blogEntries(
   const reader = readerOf(viewer.language, zone);
   const fonts = new Set<ThemeFont>(['roboto']);
   const listings: Listing[] = [];
+  const missing = new Set<string>();
   const newestFirst = await context.db
     .select({ id: posts.id })
     .from(posts)
@@ -45,10 +46,15 @@ async function* blogEntries(
     if (!post) continue;
     const folder = `posts/${post.date}-${newestFirst.length - index}`;
     fonts.add(post.look.font);
+    for (const photo of post.photos) {
+      const path = `${folder}/${photo.file}`;
+      yield* photoEntry(context, path, photo.picture, missing);
+      photo.isMissing = missing.has(path);
+    }
     listings.push(listingOf(post, folder, reader));
     yield { path: `${folder}/index.html`, content: postPage(post, group.name, reader) };
-    for (const { file, picture } of post.photos) yield* photoEntry(context, `${folder}/${file}`, picture);
   }
+  yield* missingPhotosEntry(viewer, missing);
   yield { path: 'index.html', content: frontPage(group.name, listings, context.clock.now(), reader) };
   yield { path: 'style.css', content: stylesheetFor(fonts) };
   yield* fontEntries(fonts);

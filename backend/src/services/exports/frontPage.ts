@@ -7,10 +7,11 @@ import { wearing } from './stylesheet';
 export interface Listing {
   month: string;
   card: Markup;
+  missingPhotos: Markup[];
 }
 
 export function listingOf(post: SavedPost, folder: string, reader: Reader): Listing {
-  const cover = post.photos.find(({ mediaId }) => mediaId === post.cover?.mediaId);
+  const cover = post.photos.find(({ mediaId, isMissing }) => mediaId === post.cover?.mediaId && !isMissing);
   const card = markup`<a class="card" href="${folder}/index.html" style="${wearing(post.look)}">
 ${cover && markup`<img src="${folder}/${cover.file}" alt="" loading="lazy" style="border-radius:${cover.cornerRadius}px">`}
 <h3>${post.title}</h3>
@@ -18,7 +19,13 @@ ${post.excerpt && markup`<p>${post.excerpt}</p>`}
 <p class="meta">${reader.nameOf(post.author)} · ${reader.day(post.date)}</p>
 </a>
 `;
-  return { month: reader.month(post.date), card };
+  const missingPhotos = post.photos
+    .filter(({ isMissing }) => isMissing)
+    .map(
+      ({ order }) =>
+        markup`<li><a href="${folder}/index.html">${post.title}</a> · ${reader.t('exporting.page.photo', { number: order + 1 })}</li>`,
+    );
+  return { month: reader.month(post.date), card, missingPhotos };
 }
 
 export function frontPage(groupName: string, listings: Listing[], savedAt: Date, reader: Reader): string {
@@ -27,10 +34,12 @@ export function frontPage(groupName: string, listings: Listing[], savedAt: Date,
     month !== listings[index - 1]?.month && markup`<h2 class="month">${month}</h2>\n`,
     card,
   ]);
+  const missing = listings.flatMap(({ missingPhotos }) => missingPhotos);
   const content = markup`<header>
 <h1>${groupName}</h1>
 <p class="meta">${t('exporting.page.posts', { count: listings.length })}</p>
 </header>
+${missing.length > 0 && markup`<div class="missing"><p>${t('exporting.missingPhotos')}</p><ul>${missing}</ul></div>`}
 ${cards}
 <footer>${t('exporting.page.saved', { date: reader.moment(savedAt) })}</footer>`;
   return pageOf(reader, { title: groupName, look: appLooks.light, top: '', content });

@@ -6,6 +6,7 @@ import { flashPhotos } from '../../models/flash';
 import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
 import { kindsOff } from '../../models/notifications';
+import { photoRecord } from '../media/integrity';
 import { getPlan } from '../premium/plans';
 import { found } from '../refusal';
 import type { Viewer } from '../sessions';
@@ -13,7 +14,7 @@ import { wordsIn } from '../translator';
 import { getUser } from '../users';
 import { calendarEntries } from './calendar';
 import { inGroupsOf, recordEntries } from './myRecords';
-import { photoBytes, photoEntry, photoFileName } from './photoEntry';
+import { missingPhotosEntry, photoBytes, photoEntry, photoFileName } from './photoEntry';
 import { startExport } from './startExport';
 import type { ZipEntry } from './zip';
 
@@ -31,7 +32,7 @@ const isMyPhoto = and(
 
 const myPhotos = preparedRows('my_photos', (db) =>
   db
-    .select({ id: media.id, storageKey: media.storageKey, format: media.format })
+    .select({ ...photoRecord, format: media.format })
     .from(media)
     .where(isMyPhoto),
 );
@@ -63,7 +64,10 @@ async function* myEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipE
   yield* calendarEntries(context, viewer.id);
   yield* recordEntries(context, viewer.id);
   const photos = await myPhotos(context.db).execute({ userId: viewer.id, now: context.clock.now() });
-  for (const photo of photos) yield* photoEntry(context, photoFileName(`photos/${photo.id}`, photo), photo);
+  const missing = new Set<string>();
+  for (const photo of photos)
+    yield* photoEntry(context, photoFileName(`photos/${photo.id}`, photo), photo, missing);
+  yield* missingPhotosEntry(viewer, missing);
 }
 
 export const exportMyData = (context: Context, viewer: Viewer): Promise<Readable> =>

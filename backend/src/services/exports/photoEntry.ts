@@ -1,10 +1,13 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { media } from '../../models/media';
-import { fullSizeName } from '../media/files';
+import type { PhotoRecord } from '../media/files';
+import { tryOpenPhotoFile } from '../media/openFile';
+import type { Viewer } from '../sessions';
+import { wordsIn } from '../translator';
 import type { ZipEntry } from './zip';
 
-type Picture = Pick<typeof media.$inferSelect, 'storageKey' | 'format'>;
+type Picture = Pick<typeof media.$inferSelect, 'format'>;
 
 /** The full-size files of the selected photos, together. */
 export const photoBytes = sql<number>`coalesce(sum(${media.bytes}), 0)`;
@@ -12,12 +15,19 @@ export const photoBytes = sql<number>`coalesce(sum(${media.bytes}), 0)`;
 export const photoFileName = (stem: string, { format }: Picture): string =>
   `${stem}.${format === 'jpeg' ? 'jpg' : format}`;
 
-/** A photo at full size, or nothing if it was deleted while the export ran. */
+/** A photo at full size, or nothing if it was deleted while the export ran. If its file is lost, `missing` gets the path. */
 export async function* photoEntry(
-  { gateways }: Context,
+  context: Context,
   path: string,
-  picture: Picture,
+  photo: PhotoRecord,
+  missing: Set<string>,
 ): AsyncGenerator<ZipEntry> {
-  const content = await gateways.storage.open(fullSizeName(picture.storageKey));
-  if (content) yield { path, content, compress: false };
+  const content = await tryOpenPhotoFile(context, photo, 'full');
+  if (content === 'missing') missing.add(path);
+  else if (content !== 'deleted') yield { path, content, compress: false };
+}
+
+export function* missingPhotosEntry({ language }: Viewer, missing: Set<string>): Generator<ZipEntry> {
+  const lines = [wordsIn(language)('exporting.missingPhotos'), '', ...missing, ''];
+  if (missing.size > 0) yield { path: 'MISSING-PHOTOS.txt', content: lines.join('\n') };
 }

@@ -5,14 +5,13 @@ import { wordsMarkup } from './postWords';
 import type { SavedPhoto, SavedPost } from './savedPost';
 import { pageSpace } from './stylesheet';
 
-function commentsOn({ file, comments }: SavedPhoto, reader: Reader): Markup | false {
+function commentsOn({ file, isMissing, comments }: SavedPhoto, reader: Reader): Markup | false {
   const lines = comments.map(
     ({ author, createdAt, text }) =>
       markup`<li><b>${reader.nameOf(author)}</b> <span class="meta">${reader.moment(createdAt)}</span><p>${text}</p></li>`,
   );
-  return (
-    lines.length > 0 && markup`<aside><img src="${file}" alt="" loading="lazy"><ul>${lines}</ul></aside>\n`
-  );
+  const thumbnail = !isMissing && markup`<img src="${file}" alt="" loading="lazy">`;
+  return lines.length > 0 && markup`<aside>${thumbnail}<ul>${lines}</ul></aside>\n`;
 }
 
 function photoLine(photos: SavedPhoto[], reader: Reader): Markup {
@@ -27,6 +26,8 @@ function photoLine(photos: SavedPhoto[], reader: Reader): Markup {
     // A lone photo's caption spans the column.
     const [outer, inner] = photos.length > 1 ? [share, '100%'] : ['100%', share];
     const alt = caption || reader.t('exporting.page.photo', { number: order + 1 });
+    if (photo.isMissing)
+      return markup`<p class="missing" style="width:${outer}">${reader.t('exporting.page.missingPhoto', { photo: alt })}</p>`;
     return markup`<figure style="width:${outer}">
 <a href="${file}" style="width:${inner}"><img src="${file}" alt="${alt}" width="${width}" height="${height}" loading="lazy" style="border-radius:${box.radius}px"></a>
 ${caption && markup`<figcaption>${caption}</figcaption>`}</figure>`;

@@ -12,6 +12,8 @@ export type SavedPhoto = typeof postPhotos.$inferSelect & {
   picture: typeof media.$inferSelect;
   /** Its name in the post's folder. */
   file: string;
+  /** Set once the storage turns out to have lost it. */
+  isMissing?: boolean;
   comments: { author: Author | null; text: string; createdAt: Date }[];
 };
 

@@ -52,6 +52,7 @@ aside img { flex: none; width: 40px; height: 40px; border-radius: 8px; object-fi
 aside b { margin-right: 4px; }
 aside ul { padding: 0; list-style: none; }
 aside li + li { margin-top: 10px; }
+.missing { display: grid; align-content: center; gap: 8px; padding: 16px; border: 1px dashed var(--muted); border-radius: 12px; font: 15px/21px roboto-text, system-ui, sans-serif; }
 .month { margin: 28px 0 12px; font-weight: bold; letter-spacing: 0.4px; text-transform: uppercase; }
 .card { display: grid; gap: 6px; margin-bottom: 16px; padding: 16px; border: 1px solid var(--hairline); border-radius: 16px; font-size: 15px; line-height: 22px; text-decoration: none; }
 .card img { margin-bottom: 6px; aspect-ratio: 2; object-fit: cover; }

@@ -11,10 +11,10 @@ import { media } from '../../models/media';
 import { admit, type Right } from '../access';
 import { announceChange } from '../announce';
 import { recordHappening } from '../happenings';
-import { fileName, sizesOf } from '../media/files';
+import { sizesOf } from '../media/files';
+import { openPhotoFile } from '../media/openFile';
 import { findRepeat, storePhoto, type Destination } from '../media/store';
 import { inTurn } from '../media/turns';
-import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 import { spendQuota } from './quota';
 
@@ -70,7 +70,7 @@ export async function keepFlashPhoto(
   copyId: string = randomUUID(),
 ): Promise<StoredMedia> {
   const original = await mediaOfLiveFlash(context, viewer, id, 'author');
-  const { groupId, storageKey, format, width, height, placeholder } = original;
+  const { groupId, format, width, height, placeholder } = original;
   const destination: Destination = { id: copyId, groupId, uploaderId: viewer.id, purpose: 'post' };
   return inTurn(viewer.id, async () => {
     const repeat = await findRepeat(context.db, destination);
@@ -78,7 +78,7 @@ export async function keepFlashPhoto(
     const files = await Promise.all(
       sizesOf(width).map(async (size) => ({
         size,
-        bytes: await buffer(found(await context.gateways.storage.open(fileName(storageKey, size)))),
+        bytes: await buffer(await openPhotoFile(context, original, size)),
       })),
     );
     return storePhoto(context, destination, { format, width, height, placeholder, files });

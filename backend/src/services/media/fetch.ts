@@ -5,9 +5,10 @@ import { preparedRows } from '../../database/preparedRows';
 import { flashPhotos } from '../../models/flash';
 import { media } from '../../models/media';
 import { admit } from '../access';
-import { found, Refusal } from '../refusal';
+import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
-import { fileName, sizeToServe } from './files';
+import { sizeToServe } from './files';
+import { openPhotoFile } from './openFile';
 import { isInUse } from './uses';
 
 interface ServedPhoto {
@@ -25,6 +26,7 @@ const mediaById = preparedRows('media_by_id', (db) =>
       storageKey: media.storageKey,
       format: media.format,
       width: media.width,
+      bytes: media.bytes,
       expiresAt: flashPhotos.expiresAt,
       isInUse,
     })
@@ -49,6 +51,6 @@ export async function fetchPhoto(
   if (!isVisible) throw new Refusal(404, 'notFound');
 
   const size = sizeToServe(record.width, width);
-  const content = found(await context.gateways.storage.open(fileName(record.storageKey, size)));
+  const content = await openPhotoFile(context, { ...record, id }, size);
   return { type: `image/${size === 'full' ? record.format : 'webp'}`, isFleeting, content };
 }

@@ -22,6 +22,30 @@ export const widthsOf = (photoWidth: number): Exclude<Size, 'full'>[] =>
 
 export const sizesOf = (photoWidth: number): Size[] => ['full', ...widthsOf(photoWidth)];
 
+export interface PhotoRecord {
+  id: string;
+  storageKey: string;
+  width: number;
+  /** Of the full size. */
+  bytes: number;
+}
+
+/** A file that a record points to. With fewer than `minBytes`, it is damaged. */
+export interface StoredFile {
+  mediaId: string;
+  name: string;
+  minBytes: number;
+}
+
+export const storedFile = ({ id, storageKey, bytes }: PhotoRecord, size: Size): StoredFile => ({
+  mediaId: id,
+  name: fileName(storageKey, size),
+  minBytes: size === 'full' ? bytes : 1,
+});
+
+export const storedFilesOf = (photo: PhotoRecord): StoredFile[] =>
+  sizesOf(photo.width).map((size) => storedFile(photo, size));
+
 export function sizeToServe(photoWidth: number, wanted: number | undefined): Size {
   if (wanted === undefined) return 'full';
   return photoWidths.find((width) => width >= Math.min(wanted, photoWidth)) ?? 'full';

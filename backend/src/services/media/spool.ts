@@ -3,6 +3,7 @@ import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
+import { failedIn } from '../../gateways/mediaStorage';
 
 /** With one chunk for each turn of the event loop, many uploads at once leave it and the thread pool to others. */
 const oneAtATime = pLimit(1);
@@ -13,10 +14,11 @@ export async function withSpooled<Result>(
   work: (read: () => Promise<Buffer>) => Promise<Result>,
 ): Promise<Result> {
   const path = join(tmpdir(), `porchlight-upload-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const file = await open(path, 'wx+', 0o600).catch(failedIn(tmpdir()));
   try {
     await unlink(path);
-    for await (const chunk of chunks) await oneAtATime(() => file.appendFile(chunk));
+    for await (const chunk of chunks)
+      await oneAtATime(() => file.appendFile(chunk)).catch(failedIn(tmpdir()));
     return await work(async () => {
       const { size } = await file.stat();
       return (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
