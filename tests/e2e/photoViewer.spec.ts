@@ -1,8 +1,9 @@
+import { rm } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
-import { makePhoto, uploadPhoto } from '../support/photos';
+import { makePhoto, storedFiles, uploadPhoto } from '../support/photos';
 import { bodyOf, photoNode, publish } from '../support/posts';
 import type { TestServer } from '../support/server';
 import { loseNextReply } from './support/controls';
@@ -194,4 +195,31 @@ test("a friend's uploads leave my selection, photo and comment alone, and a phot
     await expect(viewerOf(page)).toContainText('Send me this one');
     await expect.poll(notice).toMatchObject({ read: true });
   });
+});
+
+test('a photo whose files the server has lost says so, also on Download', async ({ server, open }) => {
+  const others = await storedFiles(server);
+  const { kai, path } = await postOfThreePhotos(server);
+  for (const file of await storedFiles(server)) if (!others.includes(file)) await rm(file);
+  const page = await open(kai, path);
+  await expect(button(page, /^Ridge/)).toContainText('Missing from the server');
+  await expect(button(page, /Retry|Try again/)).toHaveCount(0);
+
+  await button(page, /^Ridge/).click();
+  await button(page, 'Download').click();
+  await expect(page.getByText("This photo's file is missing from the server.").last()).toBeVisible();
+});
+
+test('a long screenshot zooms to the width of the screen', async ({ server, open }) => {
+  const mo = await server.signUp('Mo');
+  const { id: groupId } = await mo.gather('Lake crew');
+  const { id } = await uploadPhoto(mo, groupId, 'post', await makePhoto(400, 5200));
+  const post = await publish(mo, groupId, { body: bodyOf(photoNode(id, { caption: 'Tickets' })) });
+  const page = await open(mo, `groups/${groupId}/posts/${post.id}`);
+  await button(page, /^Tickets/).click();
+  const photo = viewerOf(page).getByRole('img', { name: 'Tickets' });
+  await expect(async () => {
+    await photo.dblclick({ force: true });
+    await expect.poll(async () => (await photo.boundingBox())?.width, { timeout: 2000 }).toBeCloseTo(390, -1);
+  }).toPass();
 });

@@ -13,11 +13,22 @@ import { leaving } from './tours/leaving';
 import { planning } from './tours/planning';
 import { settings } from './tours/settings';
 import { placesOn, type Tour } from './tours/Tour';
-import { failing, loading, offline } from './tours/troubles';
+import { failing, loading, lostPhotos, offline } from './tours/troubles';
 import { Visitor } from './Visitor';
 
 /** Tours share a demo. None needs what an earlier one did, or spoils what a later one shows. */
-const tours = { arriving, planning, calendar, blogging, settings, loading, failing, offline, leaving };
+const tours = {
+  arriving,
+  planning,
+  calendar,
+  blogging,
+  settings,
+  loading,
+  failing,
+  offline,
+  lostPhotos,
+  leaving,
+};
 
 export const sceneNames = Object.values(tours).flatMap(({ scenes }) => Object.keys(scenes));
 

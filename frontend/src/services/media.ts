@@ -59,6 +59,7 @@ export async function downloadPhoto(
 ): Promise<PhotoFile> {
   const { status, data } = await access.photos.download(photoRequest(access, mediaId, width));
   if (status === 404) throw new Fault('notFound', status);
+  if (status === 410) throw new Fault('photoMissing', status);
   // A success may come from the device's cache, which says nothing about the network.
   return status === 200 ? (data as PhotoFile) : settle(status, data, access.token);
 }
@@ -84,6 +85,13 @@ async function uploadUnlessStalled(
     .finally(() => clearTimeout(timer));
   if (!answer.status && stopper.signal.aborted && !signal?.aborted) throw new Fault('uploadStalled');
   return answer;
+}
+
+/** A photo that does not load says nothing about the network, so this leaves the app's online state alone. */
+export async function isPhotoMissing(access: MediaAccess, mediaId: string, width?: number): Promise<boolean> {
+  const { status, data } = await access.photos.download(photoRequest(access, mediaId, width));
+  if (status === 200) (data as PhotoFile).release();
+  return status === 410;
 }
 
 /** Shrinks a photo where the device can, and sends it. */

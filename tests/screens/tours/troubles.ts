@@ -35,3 +35,16 @@ function troubled(state: string, places: Tour['scenes'], begin: (app: Visitor) =
 export const loading = troubled('loading', withGroups, (app) => app.spoilReads('stall'));
 export const failing = troubled('failed', withGroups, (app) => app.spoilReads('fail'));
 export const offline = troubled('offline', screens, (app) => app.goOffline());
+
+export const lostPhotos: Tour = {
+  as: 'Mo',
+  scenes: {
+    async 'missing-photos-blog'(app, { lake }) {
+      await app.page.route('**/media/*', (route) => route.fulfill({ status: 410, json: {} }));
+      await app.go(`${lake}/blog`);
+      await app.see('photos.missing');
+    },
+    'missing-photos-wall': (app) => app.tap('blog.filter.photos'),
+    'missing-photos-post': (app, { post }) => app.go(post()),
+  },
+};

@@ -9,10 +9,9 @@ import { IconButton } from '../../components/IconButton';
 import { useWords } from '../../contexts/words';
 import { darkPalette } from '../../theme/palettes';
 import { space, TOUCH_SIZE } from '../../theme/scales';
-import { Slide } from './Slide';
+import { maxZoomOf, Slide } from './Slide';
 import type { ViewerPhoto } from './viewerPhoto';
 
-const MOST_ZOOM = 4;
 const PULL_TO_CLOSE = 120;
 
 interface Props {
@@ -59,7 +58,7 @@ export function PhotoStage({ photos, index, fleeting, onShow, onTap, onPullAway 
           initialIndex={index}
           windowSize={3}
           gap={space.md}
-          maxScale={MOST_ZOOM}
+          maxScale={photos[index] && maxZoomOf(photos[index], stage)}
           tapOnEdgeToItem={false}
           onIndexChange={setGalleryIndex}
           onZoomBegin={setZoomedAt}

@@ -6,7 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '../../contexts/palette';
 import type { Shape } from '../../device/photos';
 import { photoRequest, useMediaAccess } from '../../services/media';
+import { translator } from '../../utils/language';
 import { useOnline } from '../../utils/online';
+import { MissingPhoto, useMissingPhotoId } from './MissingPhoto';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 import { usePhotoRetries } from './PhotoRetry';
 
@@ -57,12 +59,15 @@ export const Photo = memo(function Photo({
   const misses = hasFailed && failed.isOnline === isOnline ? failed.times : 0;
   const width = misses && !isOnline ? photoWidths.at(-misses) : widthToFetch(frame, shape);
   const source = useMemo(() => photoRequest(access, mediaId, width), [access, mediaId, width]);
-  usePhotoRetries(misses && isOnline ? mediaId : undefined, retries, () =>
+  const failedId = misses && isOnline ? mediaId : undefined;
+  const isMissing = useMissingPhotoId(access, failedId, width) === mediaId;
+  usePhotoRetries(isMissing ? undefined : failedId, retries, () =>
     setFailed({ ...failed, times: 0, retries: retries + 1 }),
   );
 
+  const label = isMissing && frame.label ? `${frame.label}, ${translator.t('photos.missing')}` : frame.label;
   return (
-    <PhotoFrame {...frame}>
+    <PhotoFrame {...frame} label={label}>
       <ServerImage
         key={`${retries} ${hasFailed && failed.isOnline !== isOnline}`}
         source={source}
@@ -77,6 +82,7 @@ export const Photo = memo(function Photo({
         accessibilityLabel=""
         style={{ width: frame.width, height: frame.height, backgroundColor }}
       />
+      {isMissing && placeholder !== undefined && <MissingPhoto {...frame} />}
     </PhotoFrame>
   );
 });

@@ -5,7 +5,7 @@ import { confirm, showFault, showToast } from '../../components/feedback';
 import type { PhotoFile } from '../../device/photos';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
 import { noteSaved } from '../../services/savedPhotos';
-import { describeFault, isMissing } from '../../utils/faults';
+import { codeOf, describeFault, isMissing } from '../../utils/faults';
 import { translator } from '../../utils/language';
 
 interface Progress {
@@ -71,8 +71,8 @@ async function saveLine(access: MediaAccess): Promise<void> {
       done += 1;
     } catch (fault) {
       faults.push(fault);
-      // One photo that has just gone is no reason to give up on the rest.
-      if (!isMissing(fault)) break;
+      // One photo that has just gone, or is lost, is no reason to give up on the rest.
+      if (!isMissing(fault) && codeOf(fault) !== 'photoMissing') break;
     } finally {
       wasStopped = !line.delete(mediaId);
     }
