@@ -7,9 +7,8 @@ export const mediaLimits = {
   megabytes: 40,
   bytes: 40 * 1024 * 1024,
   megapixels: 220,
+  /** For AVIF, and for HEIC that is not in tiles. */
   heicMegapixels: 64,
-  /** Of the stored full size, in pixels. */
-  longSide: 2560,
   uploadsAtOnce: 200,
   unusedDays: 30,
 } as const;
