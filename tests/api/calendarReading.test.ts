@@ -325,6 +325,10 @@ describe('text', () => {
     ['Unix line ends', clean.replaceAll('\r\n', '\n')],
     ['old Mac line ends', clean.replaceAll('\r\n', '\r')],
     ['blank lines and trailing spaces', `\n  ${clean.replaceAll('\r\n', ' \r\n\r\n')}`],
+    [
+      'spaces after every line, also inside a folded word',
+      clean.replace('Caf', 'Ca\r\n f').replaceAll('\r\n', '  \r\n'),
+    ],
     ['spaces between names and their folded values', clean.replaceAll(':', ' \r\n :')],
     ['no last line end', clean.trim()],
     ['decomposed letters', clean.normalize('NFD')],

@@ -70,7 +70,11 @@ function textOf(file: Buffer): string {
 function* unfold(text: string): Generator<string> {
   let pieces: string[] = [];
   let isQuotedPrintable = false;
-  for (const [line] of text.matchAll(/[^\r\n]+/g)) {
+  // Spaces after the first line were added to every line, and would land inside folded words.
+  const padding = text.match(/BEGIN:VCALENDAR([ \t]*)/i)?.[1];
+  for (const [padded] of text.matchAll(/[^\r\n]+/g)) {
+    const line = padding && padded.endsWith(padding) ? padded.slice(0, -padding.length) : padded;
+    if (!line) continue;
     // Quoted-printable text breaks its own lines with "=", though a fold may also fall inside an escape.
     if (isQuotedPrintable && pieces.at(-1)?.trimEnd().endsWith('=') && !/^(\s[\dA-F]{2}|END:)/.test(line)) {
       pieces.push(pieces.pop()?.trimEnd().slice(0, -1) ?? '', line.replace(/^\t/, ''));
