@@ -197,17 +197,23 @@ test('a calendar is imported, exported and removed, and a subscription is turned
     await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
   }
 
+  const lunch = vevent('UID:lunch / SUMMARY:Lunch / DTSTART:20270311T120000');
   await pick('Shopping.ics', 'milk, eggs');
   await expect(page.getByRole('alert')).toContainText("That file isn't a calendar");
   await pick(
     'Work.ics',
     calendarFile(
       vevent('SUMMARY:회의 / DTSTART:20270310T090000'),
+      lunch,
       'BEGIN:VTODO / SUMMARY:Buy milk / END:VTODO',
     ),
   );
   await expect(page.getByRole('status').filter({ hasText: 'Your calendar is in' })).toContainText(
-    /1Added.*1Skipped.*To-dos.*Buy milk/,
+    /2Added.*1Skipped.*To-dos.*Buy milk/,
+  );
+  await pick('Work.ics', calendarFile('METHOD:CANCEL', lunch));
+  await expect(page.getByRole('status').filter({ hasText: 'Your calendar was updated' })).toContainText(
+    /0Skipped.*Removed.*Lunch/,
   );
   expect(await startsOf(mo, '2027-03-01', '2027-04-01')).toEqual(['2027-03-10T00:00']);
 

@@ -54,7 +54,17 @@ test('search offers premium, and after the trial a hit opens the very message', 
   const page = await open(mo, 'search');
   await page.getByRole('button', { name: 'See Premium' }).click();
   await page.getByRole('button', { name: /free trial/i }).click();
-  await page.getByRole('textbox', { name: 'Search your groups' }).fill('FLOWER');
+  const box = page.getByRole('textbox', { name: 'Search your groups' });
+  await test.step('a new search starts at the top', async () => {
+    const newest = page.getByRole('button', { name: /r 69/ });
+    await box.fill('Later');
+    await newest.hover();
+    await page.mouse.wheel(0, 700);
+    await expect(newest).not.toBeInViewport();
+    await box.fill('Late');
+    await expect(newest).toBeInViewport();
+  });
+  await box.fill('FLOWER');
   await page.getByRole('button', { name: /under the flower/ }).click();
   await expect(page.getByText('Later 0', { exact: true })).toBeInViewport();
 

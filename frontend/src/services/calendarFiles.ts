@@ -4,6 +4,7 @@ import {
   importLimits,
   MOST_IMPORT_BYTES,
   subscriptionApi,
+  ZIP_TYPE,
   type CalendarImport,
   type ImportReport,
 } from '@porchlight/common/contracts/calendarFiles';
@@ -41,10 +42,11 @@ function useCalendarMutation<Result, Input>(
 
 async function sendFile({ name, size, read }: PickedFile): Promise<ImportReport> {
   if (size > MOST_IMPORT_BYTES) throw new Fault('calendarTooLarge', 413, { limit: importLimits.megabytes });
+  const type = /\.zip$/i.test(name) ? ZIP_TYPE : CALENDAR_TYPE;
   return call(
     calendarFilesApi.import,
     { query: { zone: deviceZone(), name: name.replace(/\.\w+$/, '') } },
-    { data: await read(), headers: { 'content-type': CALENDAR_TYPE }, timeout: IMPORT_TIMEOUT },
+    { data: await read(), headers: { 'content-type': type }, timeout: IMPORT_TIMEOUT },
   );
 }
 

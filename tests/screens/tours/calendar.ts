@@ -4,10 +4,21 @@ import type { Tour } from './Tour';
 
 const PILE = /^\+\d$/;
 
+const classes = ['Spanish', 'Life drawing', 'Bread baking', 'Guitar', 'Bouldering', 'First aid', 'Salsa'];
+
 const lessons = calendarFile(
   'X-WR-CALNAME:Lessons',
   vevent('UID:pottery', 'SUMMARY:Pottery', 'DTSTART:20200106T170000Z', 'DTEND:20200106T180000Z'),
   vevent('UID:undated', 'SUMMARY:Some day'),
+  ...classes.map((title, index) => vevent(`UID:${index} / SUMMARY:${title} / DTSTART:20200201 / SEQUENCE:1`)),
+);
+
+const lessonsAgain = calendarFile(
+  'X-WR-CALNAME:Lessons',
+  ...classes.map((title, index) =>
+    vevent(`UID:${index} / SUMMARY:${title} / DTSTART:20200202 / SEQUENCE:${index ? 2 : 0}`),
+  ),
+  vevent('UID:pottery', 'STATUS:CANCELLED'),
 );
 
 export const calendar: Tour = {
@@ -80,6 +91,10 @@ export const calendar: Tour = {
     async 'import-report'(app) {
       await app.choose('events.imports.action', 'lessons.ics', 'text/calendar', Buffer.from(lessons));
       await app.find('events.imports.remove').waitFor();
+    },
+    async 'import-report-changes'(app) {
+      await app.choose('events.imports.action', 'lessons.ics', 'text/calendar', Buffer.from(lessonsAgain));
+      await app.scrollTo('events.report.showMore');
     },
     'remove-import-dialog': (app) => app.tap('events.imports.remove'),
     async 'calendar-subscription'(app) {

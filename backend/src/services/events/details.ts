@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Changes, Details, EventContent, Timing } from '../../models/eventShapes';
 import { currentAt, occurrenceAt } from '../repeats/occurrences';
 
-const detailNames = ['title', 'place', 'note', 'busy', 'reminderMin'] as const;
+export const detailNames = ['title', 'place', 'note', 'busy', 'reminderMin'] as const;
 
 export const changedDetails = (from: Details, to: Partial<Details>): Partial<Details> =>
   Object.fromEntries(

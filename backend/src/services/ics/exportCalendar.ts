@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { importLimits, MOST_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -9,6 +8,7 @@ import { confirmedMeetups } from '../calendar/meetupEntries';
 import { getEntry } from '../calendar/oneEntry';
 import { loadEvents } from '../events/store';
 import type { Viewer } from '../sessions';
+import { createPause } from '../timeSlices';
 import { UserQueues } from '../UserQueues';
 import { CALENDAR_NAME, FILE_END, fileStart, writeEvent, writeMeetup, writeZone } from './writeFile';
 
@@ -54,7 +54,7 @@ function batchesOf(db: Database, userId: string): Promise<{ ids: string; zones: 
 async function* calendarPieces({ db, clock }: Context, userId: string): AsyncGenerator<Piece> {
   const release = await exporting.acquire(userId);
   try {
-    const now = clock.now();
+    const [now, pause] = [clock.now(), createPause()];
     const batches = await batchesOf(db, userId);
     const zones = [...new Set(batches.flatMap((batch) => batch.zones))];
     yield { text: fileStart(userId) + CALENDAR_NAME + zones.map(writeZone).join(''), vevents: 0 };
@@ -66,10 +66,9 @@ async function* calendarPieces({ db, clock }: Context, userId: string): AsyncGen
           if (piece.text.length > BATCH_BYTES) {
             yield piece;
             piece = { text: '', vevents: 0 };
-            // One series can take seconds to write.
-            await setImmediate();
           }
           piece = { text: piece.text + vevent, vevents: piece.vevents + 1 };
+          await pause();
         }
         yield piece;
       }
@@ -81,9 +80,10 @@ async function* calendarPieces({ db, clock }: Context, userId: string): AsyncGen
 }
 
 export async function* meetupEvents(db: Database, userId: string, now: Date): AsyncGenerator<string> {
-  for (const [index, meetup] of (await confirmedMeetups(db, userId)).entries()) {
+  const pause = createPause();
+  for (const meetup of await confirmedMeetups(db, userId)) {
     yield writeMeetup(meetup, now);
-    if ((index + 1) % (BATCH_BYTES / EVENT_BYTES) === 0) await setImmediate();
+    await pause();
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Changes, Details, EventContent, FileVersion } from '../../models/eventShapes';
+import { detailNames } from '../events/details';
 import { nearestSlot } from '../repeats/moves';
 import { recurrenceOf } from '../repeats/occurrences';
 import { hasSlot } from '../repeats/slots';
@@ -6,8 +7,6 @@ import { timeOfDay } from '../repeats/wallClock';
 import { checksum, tellingExceptions } from './identity';
 
 type Checksums = FileVersion['fields'];
-
-const detailNames = ['title', 'place', 'note', 'busy', 'reminderMin'] as const;
 
 export function fieldChecksums(content: EventContent): Checksums {
   const { allDay, start, end, zone, recurrence } = content;

@@ -1,14 +1,16 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ImportReport } from '@porchlight/common/contracts/calendarFiles';
+import { eventLimits } from '@porchlight/common/contracts/events';
 import { DAY, later } from '@porchlight/common/durations';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { eventDeletions, personalEvents } from '../../models/events';
 import type { Deletion, StoredEvent } from '../../models/eventShapes';
+import { seriesIdOf } from '../events/series';
 import { loadEvents, saveEvents } from '../events/store';
 import { relink, storyLinksOf } from '../events/storyLinks';
 import { found } from '../refusal';
 import { occurrenceAt, slotNamed } from '../repeats/occurrences';
+import { createPause } from '../timeSlices';
 import { isMeetupUid, occurrenceUid, ownerMark } from './identity';
 import { slotInVersion } from './mergeContent';
 import type { FileEvent } from './readFile';
@@ -33,8 +35,6 @@ export interface Merge {
 type Replacement = [old: StoredEvent, next: StoredEvent];
 
 type SourceKey = Pick<Source, 'uid' | 'seriesId'>;
-
-const seriesIdOf = ({ familyId, id }: StoredEvent): string => familyId ?? id;
 
 /** Posts follow their occurrence to the newer version. */
 async function carryLinks({ tx, userId }: Merge, replacements: Replacement[]): Promise<void> {
@@ -130,7 +130,7 @@ function nextSource(
 /** What a file cancels can be brought back, like what the user deletes. */
 async function keepDeletions(tx: Queries, deletions: Deletion[], now: Date): Promise<void> {
   if (deletions.length === 0) return;
-  const term = { deletedAt: now, expiresAt: later(now, 30 * DAY) };
+  const term = { deletedAt: now, expiresAt: later(now, eventLimits.deletedDays * DAY) };
   await tx
     .insert(eventDeletions)
     .values(deletions.map((deletion) => ({ userId: deletion.before.userId, deletion, ...term })));
@@ -189,6 +189,7 @@ export async function mergeEvents(merge: Merge, batch: FileEvent[]): Promise<voi
   const seriesNamed = (uid: string): SourceKey => seriesSources.get(uid) ?? { uid, seriesId: null };
   const before = await loadParts(merge, [...sources.values(), ...seriesUids.map(seriesNamed)]);
 
+  const pause = createPause();
   const events = new Map(before);
   const decisions = new Map<Match, Decision>();
   for (const [incoming, source] of sources) {
@@ -211,7 +212,7 @@ export async function mergeEvents(merge: Merge, batch: FileEvent[]): Promise<voi
     for (const event of decision.saved ?? []) events.set(event.id, event);
     for (const part of parts) if (part.importId) merge.earlierImports.add(part.importId);
     // Comparing a series with thousands of exceptions takes a while.
-    if ([...parts, ...series].some(({ exceptions }) => exceptions.length > 0)) await setImmediate();
+    await pause();
   }
   await saveDecisions(merge, decisions, before);
 }

@@ -1,20 +1,8 @@
+import { calendarFileWords } from './calendarFiles';
+
 export const words = {
+  ...calendarFileWords,
   untitled: 'Untitled event',
-  imports: {
-    unnamed: 'Imported calendar',
-    heading: 'Bring your calendar along',
-    help: 'Export an .ics file from Google, Apple, Outlook, Thunderbird or Nextcloud, then choose it here. Only you see its events, and importing it again makes no duplicates.',
-    offline: "You can import a file once you're back online.",
-    action: 'Import a file',
-    caption: 'Imported',
-    eventCount_one: '{{count, number}} event',
-    eventCount_other: '{{count, number}} events',
-    remove: 'Remove {{name}}',
-    removeTitle: 'Remove “{{name}}”?',
-    removeMessage_one: 'This removes {{count, number}} event, with any changes you made to it.',
-    removeMessage_other: 'This removes {{count, number}} events, with any changes you made to them.',
-    removed: 'Import removed',
-  },
   newTitle: 'New event',
   editTitle: 'Edit event',
   private: 'Only you can see it',
@@ -187,49 +175,6 @@ export const words = {
     lastDay: 'Repeat until',
   },
   otherCalendars: 'Other calendars',
-  report: {
-    done: 'Your calendar is in',
-    nothingNew: 'Nothing was added',
-    empty: 'That calendar has no events',
-    added: 'Added',
-    updated: 'Updated',
-    skipped: 'Skipped',
-    shortened_one: '{{count}} event had a very long title, place or note, which was shortened.',
-    shortened_other: '{{count}} events had a very long title, place or note, which was shortened.',
-  },
-  skipped: {
-    unchanged: 'Already here, with nothing new',
-    ownMeetup: 'Meetups that you already have',
-    duplicate: 'In the file more than once',
-    cancelled: 'Cancelled',
-    notAnEvent: 'To-dos and notes, not events',
-    badDates: 'Dates missing or impossible',
-    unknownZone: 'An unknown time zone',
-    tooFrequent: 'Repeats more often than hourly',
-    badRepeat: "A repeat that can't be followed",
-  },
-  export: {
-    caption: 'Export',
-    action: 'Export my calendar',
-    detail: 'Your events and meetups in one .ics file',
-    inParts: 'Your calendar is too large for one file, so it came as a zip. Import each .ics file inside.',
-  },
-  subscription: {
-    caption: 'Meetups in another app',
-    label: 'Subscription address',
-    since: 'On since {{date}}',
-    help: 'A private address that keeps your confirmed meetups up to date in another calendar app. It never holds your personal events.',
-    shownOnce:
-      "Add it to your calendar app now, as it's shown only this once. Anyone who has it can see your confirmed meetups.",
-    copy: 'Copy the address',
-    copied: 'Address copied',
-    open: 'Open in my calendar app',
-    renew: 'Make a new address',
-    renewTitle: 'Make a new address?',
-    off: 'Turn off',
-    offTitle: 'Turn the address off?',
-    revokeMessage: 'Apps that use the present address will stop getting your meetups.',
-  },
 };
 
 export const errors = {
@@ -253,7 +198,7 @@ export const errors = {
   alreadyOnCalendar: 'This is already back on your calendar.',
   cannotUndoDeletion: "The event has changed since, so this can't be undone.",
   notACalendar: "That file isn't a calendar. Choose an .ics file.",
-  calendarZipped: "That's a zip file. Unzip it, then choose the .ics file inside.",
+  calendarZipped: "That zip file can't be opened. Unzip it, then choose the .ics file inside.",
   calendarEncoding:
     "That file's text encoding isn't UTF-8, so its letters would come out wrong. Export it again, or save it as UTF-8.",
   calendarCutShort: 'That calendar file is cut off or damaged. Export or download it again.',

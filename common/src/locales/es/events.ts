@@ -1,22 +1,8 @@
+import { calendarFileWords } from './calendarFiles';
+
 export const words = {
+  ...calendarFileWords,
   untitled: 'Evento sin título',
-  imports: {
-    unnamed: 'Calendario importado',
-    heading: 'Trae tu calendario',
-    help: 'Exporta un archivo .ics desde Google, Apple, Outlook, Thunderbird o Nextcloud y elígelo aquí. Solo tú ves sus eventos, y volver a importarlo no duplica nada.',
-    offline: 'Podrás importar un archivo cuando vuelvas a tener conexión.',
-    action: 'Importar un archivo',
-    caption: 'Importados',
-    eventCount_one: '{{count, number}} evento',
-    eventCount_many: '{{count, number}} eventos',
-    eventCount_other: '{{count, number}} eventos',
-    remove: 'Quitar {{name}}',
-    removeTitle: '¿Quitar «{{name}}»?',
-    removeMessage_one: 'Se quitará {{count, number}} evento de tu calendario, con tus cambios.',
-    removeMessage_many: 'Se quitarán {{count, number}} eventos de tu calendario, con tus cambios.',
-    removeMessage_other: 'Se quitarán {{count, number}} eventos de tu calendario, con tus cambios.',
-    removed: 'Importación eliminada',
-  },
   newTitle: 'Nuevo evento',
   editTitle: 'Editar evento',
   private: 'Solo tú lo ves',
@@ -200,51 +186,6 @@ export const words = {
     lastDay: 'Repetir hasta',
   },
   otherCalendars: 'Otros calendarios',
-  report: {
-    done: 'Tu calendario ya está aquí',
-    nothingNew: 'No se añadió nada',
-    empty: 'Ese calendario no tiene eventos',
-    added: 'Añadidos',
-    updated: 'Actualizados',
-    skipped: 'Omitidos',
-    shortened_one: 'Se acortó un texto muy largo en {{count}} evento.',
-    shortened_many: 'Se acortaron textos muy largos en {{count}} eventos.',
-    shortened_other: 'Se acortaron textos muy largos en {{count}} eventos.',
-  },
-  skipped: {
-    unchanged: 'Ya estaban, sin cambios',
-    ownMeetup: 'Quedadas que ya tienes',
-    duplicate: 'Repetidos en el archivo',
-    cancelled: 'Cancelados',
-    notAnEvent: 'Tareas y notas, no eventos',
-    badDates: 'Fechas ausentes o imposibles',
-    unknownZone: 'Zona horaria desconocida',
-    tooFrequent: 'Se repiten más de una vez por hora',
-    badRepeat: 'Una repetición que no se puede seguir',
-  },
-  export: {
-    caption: 'Exportar',
-    action: 'Exportar mi calendario',
-    detail: 'Tus eventos y quedadas en un archivo .ics',
-    inParts:
-      'Tu calendario no cabe en un solo archivo, así que va en un zip. Importa cada archivo .ics que contiene.',
-  },
-  subscription: {
-    caption: 'Quedadas en otra app',
-    label: 'Dirección de suscripción',
-    since: 'Activa desde el {{date}}',
-    help: 'Una dirección privada que mantiene tus quedadas confirmadas al día en otra app de calendario. Nunca incluye tus eventos personales.',
-    shownOnce:
-      'Añádela ahora a tu app de calendario: solo se muestra esta vez. Quien la tenga podrá ver tus quedadas confirmadas.',
-    copy: 'Copiar la dirección',
-    copied: 'Dirección copiada',
-    open: 'Abrir en mi app de calendario',
-    renew: 'Crear una dirección nueva',
-    renewTitle: '¿Crear una dirección nueva?',
-    off: 'Desactivar',
-    offTitle: '¿Desactivar la dirección?',
-    revokeMessage: 'Las apps que usan la dirección actual dejarán de recibir tus quedadas.',
-  },
 };
 
 export const errors = {
@@ -269,7 +210,7 @@ export const errors = {
   alreadyOnCalendar: 'Ya vuelve a estar en tu calendario.',
   cannotUndoDeletion: 'El evento ha cambiado desde entonces y no se puede deshacer.',
   notACalendar: 'Ese archivo no es un calendario. Elige un archivo .ics.',
-  calendarZipped: 'Es un archivo zip. Descomprímelo y elige el .ics que contiene.',
+  calendarZipped: 'No se puede abrir ese zip. Descomprímelo y elige el .ics que contiene.',
   calendarEncoding:
     'El archivo no está codificado en UTF-8 y las letras saldrían mal. Vuelve a exportarlo o guárdalo como UTF-8.',
   calendarCutShort: 'El archivo de calendario está incompleto o dañado. Vuelve a exportarlo o descargarlo.',

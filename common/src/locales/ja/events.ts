@@ -1,18 +1,8 @@
+import { calendarFileWords } from './calendarFiles';
+
 export const words = {
+  ...calendarFileWords,
   untitled: '無題の予定',
-  imports: {
-    unnamed: '読み込んだカレンダー',
-    heading: 'いまのカレンダーを取り込む',
-    help: 'Google、Apple、Outlook、Thunderbird、Nextcloud から .ics ファイルを書き出して選んでください。予定は自分だけに表示され、読み込み直しても重複しません。',
-    offline: 'オンラインに戻るとファイルを読み込めます。',
-    action: 'ファイルを読み込む',
-    caption: '読み込み済み',
-    eventCount_other: '{{count, number}}件の予定',
-    remove: '{{name}}を削除',
-    removeTitle: '「{{name}}」を削除しますか？',
-    removeMessage_other: '{{count, number}}件の予定が、加えた変更ごとカレンダーから消えます。',
-    removed: '読み込んだカレンダーを削除しました',
-  },
   newTitle: '新しい予定',
   editTitle: '予定を編集',
   private: '自分だけに表示',
@@ -175,49 +165,6 @@ export const words = {
     lastDay: '繰り返しの終了日',
   },
   otherCalendars: 'ほかのカレンダー',
-  report: {
-    done: '読み込みが完了しました',
-    nothingNew: '追加された予定はありません',
-    empty: 'このカレンダーには予定がありません',
-    added: '追加',
-    updated: '更新',
-    skipped: 'スキップ',
-    shortened_other: '{{count}}件の予定で、長すぎるタイトル・場所・メモを短くしました。',
-  },
-  skipped: {
-    unchanged: 'すでにあり、変更なし',
-    ownMeetup: 'すでにある集まり',
-    duplicate: 'ファイル内で重複',
-    cancelled: 'キャンセル済み',
-    notAnEvent: '予定ではないタスクやメモ',
-    badDates: '日時がない、または正しくない',
-    unknownZone: 'タイムゾーンが不明',
-    tooFrequent: '1時間より短い間隔の繰り返し',
-    badRepeat: '対応できない繰り返し',
-  },
-  export: {
-    caption: '書き出し',
-    action: 'カレンダーを書き出す',
-    detail: '予定と集まりを1つの .ics ファイルに',
-    inParts:
-      'カレンダーが1つのファイルに収まらないため、zip にまとめました。中の .ics ファイルを1つずつ読み込んでください。',
-  },
-  subscription: {
-    caption: 'ほかのアプリで集まりを見る',
-    label: '購読用アドレス',
-    since: '{{date}}からオン',
-    help: '確定した集まりをほかのカレンダーアプリに反映する、自分専用のアドレスです。個人の予定は含まれません。',
-    shownOnce:
-      '表示は今回だけです。いまカレンダーアプリに追加してください。アドレスを知っている人は確定した集まりを見られます。',
-    copy: 'アドレスをコピー',
-    copied: 'アドレスをコピーしました',
-    open: 'カレンダーアプリで開く',
-    renew: '新しいアドレスを作る',
-    renewTitle: '新しいアドレスを作りますか？',
-    off: 'オフにする',
-    offTitle: 'アドレスをオフにしますか？',
-    revokeMessage: 'いまのアドレスを使っているアプリには、集まりが届かなくなります。',
-  },
 };
 
 export const errors = {
@@ -239,7 +186,7 @@ export const errors = {
   alreadyOnCalendar: 'この予定はすでにカレンダーに戻っています。',
   cannotUndoDeletion: 'その後に予定が変更されたため、元に戻せません。',
   notACalendar: 'カレンダーのファイルではありません。.ics ファイルを選んでください。',
-  calendarZipped: 'zip ファイルです。展開して、中の .ics ファイルを選んでください。',
+  calendarZipped: 'この zip ファイルは開けません。展開して、中の .ics ファイルを選んでください。',
   calendarEncoding:
     '文字コードが UTF-8 ではないため、文字化けします。書き出し直すか、UTF-8 で保存してください。',
   calendarCutShort: 'ファイルが途中で切れているか壊れています。もう一度書き出すかダウンロードしてください。',

@@ -21,7 +21,7 @@ export function ImportCard(): ReactNode {
 
   const pick = (): Promise<void> =>
     files
-      .pick(['.ics', '.ical', '.icalendar'])
+      .pick(['.ics', '.ical', '.icalendar', '.zip'])
       .then((file) => void (file && importing.mutate(file)), showFault);
 
   return (

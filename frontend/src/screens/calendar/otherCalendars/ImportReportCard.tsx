@@ -1,8 +1,9 @@
-import type { ImportReport } from '@porchlight/common/contracts/calendarFiles';
+import { namedOutcome, type ImportReport } from '@porchlight/common/contracts/calendarFiles';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -13,11 +14,49 @@ import { radius, space } from '../../../theme/scales';
 
 const tallies = ['added', 'updated', 'skipped'] as const;
 
+const TITLES_AT_FIRST = 5;
+
+interface LineProps {
+  label: string;
+  count: number;
+  titles: string[];
+}
+
+function ReportLine({ label, count, titles }: LineProps): ReactNode {
+  const { t, language } = useWords();
+  const styles = useStyles();
+  const [isExpanded, setExpanded] = useState(false);
+  if (count === 0) return null;
+  const shown = isExpanded ? titles : titles.slice(0, TITLES_AT_FIRST);
+  return (
+    <Row style={styles.reason}>
+      <View style={styles.words}>
+        <Text kind="label">{label}</Text>
+        {shown.length > 0 && (
+          <Text kind="meta">{[...shown, ...(count > shown.length ? ['…'] : [])].join(' · ')}</Text>
+        )}
+        {shown.length < titles.length && (
+          <Button
+            compact
+            look="quiet"
+            label={t('events.report.showMore')}
+            onPress={() => setExpanded(true)}
+            style={styles.more}
+          />
+        )}
+      </View>
+      <Text kind="label" tone="muted">
+        {count.toLocaleString(language)}
+      </Text>
+    </Row>
+  );
+}
+
 export function ImportReportCard({ report }: { report: ImportReport }): ReactNode {
   const { t, language } = useWords();
   const styles = useStyles();
-  const changed = report.added + report.updated > 0;
-  const heading = changed ? 'done' : report.skipped ? 'nothingNew' : 'empty';
+  const changed = report.added + report.updated + report.removed > 0;
+  const heading = report.added ? 'done' : changed ? 'changed' : report.skipped ? 'nothingNew' : 'empty';
   return (
     <View role="status">
       <Card look="hairline" style={styles.card}>
@@ -37,20 +76,21 @@ export function ImportReportCard({ report }: { report: ImportReport }): ReactNod
             </View>
           ))}
         </Row>
+        {namedOutcome.options.map((outcome) => (
+          <ReportLine
+            key={outcome}
+            label={t(`events.report.named.${outcome}`)}
+            count={report[outcome]}
+            titles={report.titles[outcome]}
+          />
+        ))}
         {report.reasons.map(({ reason, count, titles }) => (
-          <Row key={reason} style={styles.reason}>
-            <View style={styles.words}>
-              <Text kind="label">{t(`events.skipped.${reason}`)}</Text>
-              {titles.length > 0 && (
-                <Text kind="meta" numberOfLines={3}>
-                  {[...titles, ...(count > titles.length ? ['…'] : [])].join(' · ')}
-                </Text>
-              )}
-            </View>
-            <Text kind="label" tone="muted">
-              {count.toLocaleString(language)}
-            </Text>
-          </Row>
+          <ReportLine
+            key={reason}
+            label={t(`events.skipped.${reason}`)}
+            count={reason === 'unchanged' ? count - report.outdated : count}
+            titles={titles}
+          />
         ))}
         {report.shortened > 0 && (
           <Text kind="meta">{t('events.report.shortened', { count: report.shortened })}</Text>
@@ -73,4 +113,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.fill,
   },
   reason: { alignItems: 'flex-start' },
+  more: { alignSelf: 'flex-start', marginTop: space.xs },
 }));
