@@ -68,6 +68,36 @@ test('a friend joins by code and is removed, and the owner hands the group over'
   await expect(owner.getByRole('button', { name: 'Create group' })).toBeVisible();
 });
 
+test('a deleted group leaves its members, comes back, and is erased', async ({ server, open }) => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  const { id } = await mo.gather('Lake crew', ana);
+  const [owner, friend] = [await open(mo, `groups/${id}`), await open(ana, `groups/${id}`)];
+  async function deleteGroup() {
+    await owner.getByRole('tab', { name: 'Members' }).click();
+    await tap(owner, 'Delete group');
+    await expect(owner.getByRole('dialog')).toContainText('bring it back for 30 days');
+    await owner.getByRole('dialog').getByRole('button', { name: 'Delete group' }).click();
+    await expect(friend.getByText('Lake crew was deleted.')).toBeVisible();
+    await owner.getByRole('button', { name: /Kept until/ }).click();
+  }
+  await expect(friend.getByRole('heading', { name: 'Lake crew' })).toBeVisible();
+
+  await deleteGroup();
+  await tap(friend, 'Inbox, with unread news');
+  await friend.getByText('The owner deleted Lake crew').click();
+  await expect(friend.getByRole('button', { name: 'Create group' })).toBeVisible();
+  await owner.getByRole('button', { name: /^Bring back/ }).click();
+  await expect(friend.getByRole('button', { name: /^Lake crew/ })).toBeVisible();
+  await expect(owner.getByText('Recently deleted')).toBeHidden();
+
+  await owner.getByRole('button', { name: /^Lake crew/ }).click();
+  await deleteGroup();
+  await tap(owner, 'Erase now');
+  await tap(owner, 'Erase for good');
+  await expect(owner.getByText('Lake crew was erased.')).toBeVisible();
+  await expect(owner.getByText('Recently deleted')).toBeHidden();
+});
+
 test('a second profile leads through the paywall, and the header switches to it', async ({
   server,
   open,
