@@ -5,6 +5,7 @@ import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { DAY } from '@porchlight/common/durations';
 import { linking } from '@porchlight/frontend/src/navigation/linking';
+import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/drafts';
 import { getStateFromPath } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { optionIn } from '../support/polls';
@@ -196,6 +197,16 @@ test('an invite opens over the screen in use, and the opening link is not follow
   fireEvent.changeText(await see('Your name'), 'Noor');
   await tap('Continue');
   await see('Create a group or open an invite link.');
+});
+
+test('a post that was waiting to go out when the app closed is published at the next start', async () => {
+  const ana = await signUp('Ana');
+  const { id } = await ana.call(groupsApi.create, { body: { name: 'Lake crew' } });
+  await saveDraft(ana.id, { ...blankDraft(id), title: 'Not yet' });
+  await saveDraft(ana.id, { ...blankDraft(id), title: 'The cabin', publishing: 'pending' });
+  await openPhone(ana, `groups/${id}/blog`);
+  await see('“The cabin” is published.');
+  expect(await listDrafts(ana.id, id)).toMatchObject([{ title: 'Not yet' }]);
 });
 
 test('a premium member searches, in their own language', async () => {

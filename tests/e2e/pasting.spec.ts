@@ -38,7 +38,7 @@ test('sums, verses, tables, nested lists, links and right-to-left text stay as t
   await editor.paste('宿 https://example.com/hut。朝に会おう', 'text/plain');
   await page.keyboard.type('\nhttps://example.com/bus、あとで \n');
   await editor.paste(
-    '<table><tr><th>Who</th><th>Brings</th><th></th></tr><tr><td><p>Mo</p></td><td></td><td><p><b>tea</b></p></td></tr></table>',
+    '<div>Dear all</div><div><br></div><p>The list</p><br><table><tr><th>Who</th><th>Brings</th><th></th></tr><tr><td><p>Mo</p></td><td></td><td><p><b>tea</b></p></td></tr></table>',
   );
   expect(await lines.allInnerTexts()).toEqual([
     '2 * 3 * 4 == 24 == 4 * 6, really',
@@ -47,6 +47,10 @@ test('sums, verses, tables, nested lists, links and right-to-left text stay as t
     'Home by ten',
     '宿 https://example.com/hut。朝に会おう',
     'https://example.com/bus、あとで ',
+    'Dear all',
+    '\n',
+    'The list',
+    '\n',
     'Who | Brings',
     'Mo | | tea',
   ]);
@@ -76,6 +80,7 @@ test('sums, verses, tables, nested lists, links and right-to-left text stay as t
 
   await editor.button('Publish').click();
   await editor.published(ana);
+  await page.setViewportSize({ width: 390, height: 1200 });
   await expect(page.getByText('אוהל של Mo!')).toHaveCSS('direction', 'rtl');
   expect((await page.getByText('•').last().boundingBox())!.x).toBeGreaterThan(300);
 });

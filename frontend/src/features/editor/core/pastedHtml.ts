@@ -53,11 +53,22 @@ function flattenTables(page: Document): void {
   }
 }
 
+/** Mail and notes apps write a blank line as a break in a div, and Google Docs as one between paragraphs. */
+function keepBlankLines(page: Document): void {
+  for (const lineBreak of page.querySelectorAll('br:not(.Apple-interchange-newline)')) {
+    const block = lineBreak.closest('div, p');
+    const isAlone = block?.localName === 'div' && block.childElementCount === 1 && !block.textContent.trim();
+    if (isAlone || /^(P|UL|OL|H\d)$/.test(lineBreak.previousSibling?.nodeName ?? ''))
+      lineBreak.replaceWith(page.createElement('p'));
+  }
+}
+
 /** Rewrites what documents and web pages say in their own ways. The schema then drops whatever posts lack. */
 export function translatePastedHtml(html: string): string {
   const page = new DOMParser().parseFromString(html, 'text/html');
   rebuildWordLists(page);
   flattenTables(page);
+  keepBlankLines(page);
   for (const span of page.querySelectorAll<HTMLElement>('span[style*="background"]')) {
     if (!isMarkerInk(span.style.backgroundColor)) continue;
     const mark = page.createElement('mark');
