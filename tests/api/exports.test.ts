@@ -13,7 +13,7 @@ import { DAY } from '@porchlight/common/durations';
 import { placeLine } from '@porchlight/common/rules/photoLayout';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addEvent, entriesOf, importFile } from '../support/calendar';
+import { addEvent, deleteEntry, entriesOf, importFile } from '../support/calendar';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
@@ -139,6 +139,7 @@ test('my data holds what I added, and nothing of my friends, of a group I left o
   await ana.call(chatApi.send, { params: poll, body: { text: 'Secret' } });
   await ana.call(commentsApi.create, { body: { postPhotoId: post.photos[0].id, text: 'Secret' } });
   await addEvent(mo, { start: poll.options[0].start, title: 'Dentist' });
+  await deleteEntry(mo, await addEvent(mo, { start: poll.options[0].start, note: 'Goggles' }), 'all');
   await makeTheme(mo);
 
   const zip = await download(mo, '/me/export');
@@ -151,6 +152,7 @@ test('my data holds what I added, and nothing of my friends, of a group I left o
   expect(zip.json('themes.json')).toMatchObject([{ name: 'Lemonade' }]);
   expect(zip.json('comments.json')).toEqual([]);
   expect(zip.text('calendar.ics')).toContain('SUMMARY:Dentist');
+  expect(zip.json('recently-deleted-events.json')).toMatchObject([{ title: 'Swim', note: 'Goggles' }]);
   expect(zip.names.filter((name) => name.startsWith('photos/')).sort()).toEqual(
     [flash, photo].map(({ id }) => `photos/${id}.jpg`).sort(),
   );

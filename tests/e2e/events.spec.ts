@@ -94,7 +94,15 @@ test('a Berlin series is edited from Seoul, copied, duplicated, and deleted with
   await field(page, 'Start time').fill('06:00');
   await tap(page, 'Save');
   await expect(field(page, 'Title')).toHaveCount(0);
-  await starts().toEqual(['03-09T19', '03-18T18', '03-25T19', '03-25T21', '04-01T18', '04-01T20']);
+  await starts().toEqual([
+    '03-09T19',
+    '03-18T18',
+    '03-25T19',
+    '03-25T21',
+    '04-01T18',
+    '04-01T20',
+    '04-08T20',
+  ]);
 
   await tap(page, /^Edit/);
   await expect(field(page, 'Start time')).toHaveValue('06:00');
@@ -102,7 +110,7 @@ test('a Berlin series is edited from Seoul, copied, duplicated, and deleted with
   await tap(page, 'All events');
   await starts().toHaveLength(4);
   await tap(page, 'Undo');
-  await starts().toHaveLength(6);
+  await starts().toHaveLength(7);
 });
 
 test('from Tokyo, a London series changes its hour and ending at once, which is undone, and comes back after a delete', async ({
@@ -141,7 +149,7 @@ test('from Tokyo, a London series changes its hour and ending at once, which is 
   await tap(page, 'Delete');
   await tap(page, 'All events');
   await starts().toEqual([]);
-  await page.goto(page.url().replace(/\/app\/.*/, '/app/calendar/other'));
+  await page.goto('./calendar/other');
   await tap(page, /^Recently deleted/);
   await expect(page.getByText('The whole series · 30 days left')).toBeVisible();
   await loseNextReply(page, '**/undo');

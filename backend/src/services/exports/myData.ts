@@ -12,7 +12,7 @@ import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 import { wordsIn } from '../translator';
 import { getUser } from '../users';
-import { calendarEntries } from './calendar';
+import { calendarEntries, deletedEventsEntry } from './calendar';
 import { inGroupsOf, recordEntries } from './myRecords';
 import { missingPhotosEntry, photoBytes, photoEntry, photoFileName } from './photoEntry';
 import { startExport } from './startExport';
@@ -62,6 +62,7 @@ async function* myEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipE
   yield { path: 'README.txt', content: wordsIn(viewer.language)('exporting.mine.readMe') };
   yield { path: 'account.json', content: JSON.stringify(await accountOf(context, viewer.id), null, 2) };
   yield* calendarEntries(context, viewer.id);
+  yield deletedEventsEntry(context, viewer.id);
   yield* recordEntries(context, viewer.id);
   const photos = await myPhotos(context.db).execute({ userId: viewer.id, now: context.clock.now() });
   const missing = new Set<string>();
