@@ -81,6 +81,7 @@ module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
     web: { bundler: 'metro', output: 'single', favicon: asset('favicon.png') },
     plugins: [
       local('withAndroidLook.js'),
+      local('withFreshIntent.js'),
       'expo-apple-authentication',
       [
         'expo-build-properties',

@@ -50,7 +50,7 @@ export function useBrowserBack(onBack: () => void, wanted = true): void {
 }
 
 export function useUnloadGuard(wouldLose: () => boolean): void {
-  const { webPage } = useDevice();
+  const { guardUnload } = useDevice();
   const check = useEffectEvent(wouldLose);
-  useEffect(() => webPage?.guardUnload(() => check()), [webPage]);
+  useEffect(() => guardUnload(() => check()), [guardUnload]);
 }

@@ -32,6 +32,10 @@ interface Essentials {
   /** The day that weeks start on here, from 0 for Sunday. */
   firstWeekday(): number;
   tintSystem: TintSystem;
+  /** Has the device ask before a reload, or closing a tab, would lose something. Gives a way to stop. */
+  guardUnload(wouldLose: () => boolean): () => void;
+  /** Android has no app for `webcal:` addresses. */
+  opensWebcal: boolean;
 }
 
 /** Where one is missing, the screen says so or leaves its control out. */
@@ -41,6 +45,8 @@ interface PlatformExtras {
   appleSignIn?: AppleSignIn;
   calendar?: DeviceCalendar;
   reminders?: Reminders;
+  /** Browsers follow a new time zone by themselves. Gives a way to stop. */
+  reloadOnZoneChange?(): () => void;
   webPage?: WebPage;
   quickParts?: QuickParts;
 }

@@ -12,6 +12,4 @@ export interface WebPage {
   holdFocus(screen: View): Undo;
   /** Hands the browser's Back to the latest caller, in place of leaving the screen. */
   catchBack(onBack: () => void): Undo;
-  /** Has the browser ask before a reload, or closing the tab, would lose something. */
-  guardUnload(wouldLose: () => boolean): Undo;
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFeedbackEndsWithSession } from '../components/feedback';
 import { useUnloadGuard } from '../components/useWebPage';
+import { useDevice } from '../contexts/device';
 import { useAppThemeSync } from '../features/appTheme/useAppThemeSync';
 import { useEditorFetchedAhead } from '../features/editor/useEditorFetchedAhead';
 import { usePush } from '../features/inbox/usePush';
@@ -35,6 +36,8 @@ export function BackgroundWork(): ReactNode {
   useCalendarUpkeep();
   useCalendarSync();
   useReminders();
+  const { reloadOnZoneChange } = useDevice();
+  useEffect(() => reloadOnZoneChange?.(), [reloadOnZoneChange]);
 
   useEditorFetchedAhead();
   useUploadQueue();

@@ -11,7 +11,7 @@ import { Fault } from '../utils/faults';
 import { Listeners } from '../utils/listeners';
 import type { EntryParams } from '../utils/routes';
 import { serverNow } from '../utils/serverClock';
-import { readUserEntries, userKey, userKeys } from '../utils/userStorage';
+import { readUserEntries, storeUserEntry, userKey, userKeys } from '../utils/userStorage';
 
 /** Android can write a larger entry, but cannot read it back. */
 const LARGEST_ENTRY_BYTES = 2_000_000;
@@ -50,7 +50,7 @@ export interface Draft extends Writing {
 const watchers = new Listeners();
 export const watchDrafts = watchers.add;
 
-const keyOf = (userId: string, { groupId, id }: Draft): string => userKey(userId, `draft/${groupId}/${id}`);
+const entryNameOf = ({ groupId, id }: Draft): string => `draft/${groupId}/${id}`;
 
 /** In one group or in all, latest first. */
 export async function listDrafts(userId: string, groupId?: string): Promise<Draft[]> {
@@ -65,12 +65,12 @@ export const countDrafts = async (userId: string): Promise<number> =>
 export async function saveDraft(userId: string, draft: Draft): Promise<void> {
   const text = JSON.stringify({ ...draft, savedAt: serverNow() });
   if (new TextEncoder().encode(text).length > LARGEST_ENTRY_BYTES) throw new Fault('postTooIntricate');
-  await AsyncStorage.setItem(keyOf(userId, draft), text);
+  await storeUserEntry(userId, entryNameOf(draft), text);
   watchers.tell();
 }
 
 export async function deleteDraft(userId: string, draft: Draft): Promise<void> {
-  await AsyncStorage.removeItem(keyOf(userId, draft));
+  await AsyncStorage.removeItem(userKey(userId, entryNameOf(draft)));
   watchers.tell();
 }
 

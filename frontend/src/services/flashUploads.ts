@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import type { PhotoFile } from '../device/photos';
 import { Fault } from '../utils/faults';
 import { serverNow } from '../utils/serverClock';
-import { readUserEntries, userKey, userKeys } from '../utils/userStorage';
+import { readUserEntries, storeUserEntry, userKey, userKeys } from '../utils/userStorage';
 import { useMediaAccess, type MediaAccess } from './media';
 import { refresh } from './queries';
 import { cancelUpload, isOnItsWay, isUnfinished, queueUpload, useUploads } from './uploads';
@@ -70,7 +70,7 @@ function shareOne(access: MediaAccess, client: QueryClient, unsent: UnsentFlash,
   const { userId } = access;
   const { mediaId } = unsent;
   // The note goes first, so that a photo whose copy was never made is reported.
-  AsyncStorage.setItem(userKey(userId, SHELF + mediaId), JSON.stringify(unsent)).catch(ignore);
+  storeUserEntry(userId, SHELF + mediaId, JSON.stringify(unsent)).catch(ignore);
   queue(access, client, unsent, file);
   inTurn(async () => {
     if (isUnfinished(useUploads.getState()[mediaId])) await file.keep(userId, mediaId);

@@ -8,6 +8,7 @@ import {
 } from '@porchlight/common/contracts/media';
 import type { Picture } from '@porchlight/common/contracts/picture';
 import { SECOND } from '@porchlight/common/durations';
+import { CanceledError } from 'axios';
 import pLimit from 'p-limit';
 import { useMemo } from 'react';
 import { useDevice } from '../contexts/device';
@@ -108,7 +109,7 @@ export async function uploadPhoto(
       throw new Fault('photoTooLarge', 413, { limit: mediaLimits.megabytes });
     const path = `${mediaApi.upload.path}?groupId=${groupId}&purpose=${purpose}&id=${mediaId}${sortAt ? `&sortAt=${sortAt}` : ''}`;
     const { status, data } = await uploadUnlessStalled(file, requestOf(access, path), sending);
-    if (sending.signal?.aborted) throw new Error('The upload was cancelled.');
+    if (sending.signal?.aborted) throw new CanceledError();
     return pictureOf(settle<StoredMedia>(status, data, access.token));
   } finally {
     shrunk?.release();

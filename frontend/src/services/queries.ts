@@ -1,8 +1,8 @@
 import type { Page } from '@porchlight/common/contracts/paging';
 import type { Topic } from '@porchlight/common/contracts/realtime';
 import { MINUTE } from '@porchlight/common/durations';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import { isRefusal } from '../utils/faults';
+import { MutationCache, QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { isRefusal, reportIfBug } from '../utils/faults';
 import { keepPagedListsFresh, markStale } from './staleness';
 
 /** A topic, then the group that the data belongs to or null, then whatever else names it. */
@@ -20,6 +20,8 @@ const STALE_WHILE_LIVE = 5 * MINUTE;
 
 export function createQueryClient(): QueryClient {
   const client = new QueryClient({
+    queryCache: new QueryCache({ onError: reportIfBug }),
+    mutationCache: new MutationCache({ onError: reportIfBug }),
     defaultOptions: {
       queries: {
         staleTime: STALE_WHILE_LIVE,

@@ -9,10 +9,8 @@ import { shallow } from 'zustand/shallow';
 import { hasEnded, type Session } from '../contexts/session';
 import { onAppState } from '../utils/appState';
 import { isMissing } from '../utils/faults';
-import { userKey } from '../utils/userStorage';
+import { cacheKey } from '../utils/userStorage';
 import { packCache } from './packCache';
-
-const cacheKey = (userId: string): string => userKey(userId, 'cache');
 
 export const forgetStoredCache = (userId: string): Promise<void> => AsyncStorage.removeItem(cacheKey(userId));
 

@@ -1,4 +1,5 @@
 import { readFieldFault, type ErrorBody, type ErrorCode } from '@porchlight/common/contracts/errors';
+import type { CrashReporter } from '../device/crashReporter';
 import { translator } from './language';
 
 /** A failure that has words for the user. `status` is the server's, or 0 when it gave no answer. */
@@ -22,6 +23,20 @@ export const isRefusal = (error: unknown): boolean => statusOf(error) >= 400 && 
 /** The record is gone, or is no longer mine to see. */
 export const isMissing = (error: unknown): boolean => statusOf(error) === 404;
 
+let crashReporter: CrashReporter | undefined;
+const reported = new WeakSet<Error>();
+
+export function setCrashReporter(reporter: CrashReporter | undefined): void {
+  crashReporter = reporter;
+}
+
+/** A failure with no words of its own is a bug, unless it was cancelled. Each is reported once. */
+export function reportIfBug(error: unknown): void {
+  if (!(error instanceof Error) || error instanceof Fault || reported.has(error)) return;
+  reported.add(error);
+  if (!['AbortError', 'CanceledError'].includes(error.name)) crashReporter?.report(error);
+}
+
 // A newer server may send a code that this app has no words for.
 const wordsOf = (code: ErrorCode, limit?: number): string =>
   translator.t([`errors.${code}`, 'errors.invalid'], { limit });
@@ -32,6 +47,7 @@ export function describeFieldFault(packed: string): string {
 }
 
 export function describeFault(error: unknown): string {
+  reportIfBug(error);
   if (!(error instanceof Fault)) return wordsOf('deviceFault');
   const [firstField] = Object.values(error.details.fields ?? {});
   return firstField ? describeFieldFault(firstField) : wordsOf(error.code, error.details.limit);

@@ -1,7 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Fault } from './faults';
 
 /** The AsyncStorage key of something that belongs to one user. Signing out removes them all. */
 export const userKey = (userId: string, name: string): string => `user/${userId}/${name}`;
+
+export const cacheKey = (userId: string): string => userKey(userId, 'cache');
+
+/**
+ * Stores what must not be lost. All entries share about 5 MB (6 on Android), so the offline cache gives way.
+ * The write starts before this returns, so that a browser tab that is closing still finishes it.
+ */
+export async function storeUserEntry(userId: string, name: string, text: string): Promise<void> {
+  const store = (): Promise<void> => AsyncStorage.setItem(userKey(userId, name), text);
+  await store()
+    .catch(() => AsyncStorage.removeItem(cacheKey(userId)).then(store))
+    .catch(() => Promise.reject(new Fault('deviceFull')));
+}
 
 export async function userKeys(userId: string, namePrefix = ''): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(userKey(userId, namePrefix)));

@@ -235,3 +235,14 @@ test('reminders: the next 60 are set, a tap names the entry, a deleted one goes,
   await act(() => result.current.end('signedOut'));
   expect(mockNotices.waiting.size).toBe(0);
 });
+
+test('a reminder that is merely late still rings after the app is opened', async () => {
+  for (const [id, minutes] of Object.entries({ late: -20, lost: -3000, deleted: 20 }))
+    mockNotices.waiting.set(id, {
+      notification: { id },
+      trigger: { type: 0, timestamp: Date.now() + minutes * MINUTE },
+    });
+  await phoneReminders.schedule([]);
+  expect([...mockNotices.waiting.keys()]).toEqual(['late']);
+  await phoneReminders.clear();
+});

@@ -1,4 +1,6 @@
 import { sentryReporter } from '@porchlight/frontend/src/device/sentryReporter';
+import { createQueryClient } from '@porchlight/frontend/src/services/queries';
+import { describeFault, Fault, setCrashReporter } from '@porchlight/frontend/src/utils/faults';
 
 const mockSentry = { init: jest.fn(), captureException: jest.fn() };
 jest.mock('@sentry/react-native', () => mockSentry);
@@ -24,4 +26,21 @@ test('a crash report says where, and nothing of who or what they wrote', async (
   });
   expect(sent.exception.values).toEqual([{ type: 'TypeError', stacktrace }]);
   expect(JSON.stringify(sent)).not.toMatch(/kai/i);
+});
+
+test('a bug behind a message or a query is reported once, and a refusal or a cancelled job never', async () => {
+  const report = jest.fn();
+  setCrashReporter({ report });
+  const [shown, fetched] = [new TypeError('shown'), new RangeError('fetched')];
+  const cancelled = Object.assign(new Error(), { name: 'AbortError' });
+  for (const error of [shown, shown, new Fault('unreachable'), cancelled]) describeFault(error);
+  const client = createQueryClient();
+  await client.prefetchQuery({
+    queryKey: ['me'],
+    queryFn: () => Promise.reject(fetched),
+    retry: false,
+    networkMode: 'always',
+  });
+  setCrashReporter(undefined);
+  expect(report.mock.calls).toEqual([[shown], [fetched]]);
 });

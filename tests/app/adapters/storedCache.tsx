@@ -1,4 +1,5 @@
 import { SessionProvider, useSessionState } from '@porchlight/frontend/src/contexts/session';
+import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/drafts';
 import { useStoredCache } from '@porchlight/frontend/src/services/storedCache';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
@@ -37,4 +38,23 @@ test('a write that was waiting when the session ended never lands', async () => 
   await act(() => end('signedOut'));
   await leaveApp();
   expect(await stored()).toBeNull();
+});
+
+test("the cache gives way to drafts in Android's 6 MB, and one too many is refused in words", async () => {
+  const entries = (AsyncStorage as any).__INTERNAL_MOCK_STORAGE__;
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const unbounded = setItem.getMockImplementation()!;
+  setItem.mockImplementation(async (key, text) => {
+    if (Object.values({ ...entries, [key]: text }).join('').length > 6e6) throw new Error('SQLITE_FULL');
+    await unbounded(key, text);
+  });
+  const saveLongDraft = () => saveDraft('mo', { ...blankDraft('lake'), title: 'a'.repeat(1.8e6) });
+  try {
+    await AsyncStorage.setItem('user/mo/cache', 'a'.repeat(1.9e6));
+    for (let saved = 0; saved < 3; saved++) await saveLongDraft();
+    await expect(saveLongDraft()).rejects.toMatchObject({ code: 'deviceFull' });
+  } finally {
+    setItem.mockImplementation(unbounded);
+  }
+  expect([await stored(), (await listDrafts('mo', 'lake')).length]).toEqual([null, 3]);
 });

@@ -6,6 +6,8 @@ import { mockWebView } from './native/webView';
 /** Puts a Chromium page behind each WebView, and delivers messages as this platform's WebView does. */
 export function runWebViewsInChromium() {
   const child = fork(`${__dirname}/chromiumProcess.ts`, { execArgv: ['--import', 'tsx'] });
+  // Jest runs no afterAll when a filter skips every test, and would then wait for the child.
+  child.unref();
   const answers: ((answer: any) => void)[] = [];
   const views: ((() => WebViewProps) | undefined)[] = [];
   const complaints: string[] = [];
@@ -15,6 +17,8 @@ export function runWebViewsInChromium() {
     else if (message.data) views[message.view]?.().onMessage!({ nativeEvent: { data: message.data } } as any);
     else answers[message.id]!(message);
   });
+
+  child.channel!.unref();
 
   const order = (name: string, given?: string, view = views.length - 1) =>
     new Promise<any>((resolve, reject) => {

@@ -39,6 +39,13 @@ export const words = {
     leave: 'Discard changes',
     stay: 'Keep editing',
   },
+  newZone: {
+    title: "You're in a new time zone",
+    message: 'Times are still shown in the old one. Reload to see local times.',
+    unsaved:
+      "Times here are still in the old one. Reloading shows local times, and loses what you haven't saved.",
+    later: 'Not yet',
+  },
   tabs: {
     groups: 'Groups',
     calendar: 'Calendar',
@@ -82,5 +89,6 @@ export const errors = {
   tooSlow: 'That took too long to send. Check your connection and try again.',
   serverFault: 'Something went wrong on our side. Please try again.',
   unreachable: "Porchlight can't be reached. Check your connection and try again.",
+  deviceFull: 'Porchlight is out of room on this device. Publish or delete a draft, then try again.',
   deviceFault: "That didn't work on this device. Please try again.",
 };

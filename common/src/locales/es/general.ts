@@ -43,6 +43,13 @@ export const words = {
     leave: 'Descartar cambios',
     stay: 'Seguir editando',
   },
+  newZone: {
+    title: 'Estás en otra zona horaria',
+    message: 'Las horas aún se muestran en la anterior. Recarga para ver la hora local.',
+    unsaved:
+      'Las horas aún están en la anterior. Al recargar verás la hora local y se perderá lo que no hayas guardado.',
+    later: 'Todavía no',
+  },
   tabs: {
     groups: 'Grupos',
     calendar: 'Calendario',
@@ -86,5 +93,7 @@ export const errors = {
   tooSlow: 'El envío tardó demasiado. Revisa tu conexión e inténtalo de nuevo.',
   serverFault: 'Algo falló por nuestra parte. Vuelve a intentarlo.',
   unreachable: 'No se puede conectar con Porchlight. Revisa tu conexión y vuelve a probar.',
+  deviceFull:
+    'Porchlight se ha quedado sin espacio en este dispositivo. Publica o elimina un borrador y vuelve a intentarlo.',
   deviceFault: 'No funcionó en este dispositivo. Vuelve a intentarlo.',
 };

@@ -35,6 +35,12 @@ export const words = {
     leave: '변경 내용 버리기',
     stay: '계속 수정하기',
   },
+  newZone: {
+    title: '시간대가 바뀌었어요',
+    message: '시간이 아직 이전 시간대로 표시돼요. 새로 고치면 현지 시간으로 보여요.',
+    unsaved: '시간이 아직 이전 시간대예요. 새로 고치면 현지 시간으로 보이지만 저장하지 않은 내용은 사라져요.',
+    later: '나중에',
+  },
   tabs: {
     groups: '그룹',
     calendar: '캘린더',
@@ -78,5 +84,6 @@ export const errors = {
   tooSlow: '보내는 데 시간이 너무 오래 걸렸어요. 연결을 확인하고 다시 시도해 주세요.',
   serverFault: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
   unreachable: 'Porchlight에 연결할 수 없어요. 연결을 확인하고 다시 시도해 주세요.',
+  deviceFull: '이 기기에 Porchlight가 쓸 공간이 없어요. 임시 글을 게시하거나 삭제한 뒤 다시 시도해 주세요.',
   deviceFault: '이 기기에서 완료하지 못했어요. 다시 시도해 주세요.',
 };

@@ -47,6 +47,13 @@ export const words = {
     leave: 'Odrzuć zmiany',
     stay: 'Edytuj dalej',
   },
+  newZone: {
+    title: 'Jesteś w innej strefie czasowej',
+    message: 'Godziny są nadal podane w poprzedniej. Odśwież, aby zobaczyć czas lokalny.',
+    unsaved:
+      'Godziny są nadal podane w poprzedniej. Po odświeżeniu zobaczysz czas lokalny, a niezapisane zmiany przepadną.',
+    later: 'Jeszcze nie',
+  },
   tabs: {
     groups: 'Grupy',
     calendar: 'Kalendarz',
@@ -90,5 +97,6 @@ export const errors = {
   tooSlow: 'Wysyłanie trwało zbyt długo. Sprawdź połączenie i spróbuj ponownie.',
   serverFault: 'Coś poszło nie tak po naszej stronie. Spróbuj ponownie.',
   unreachable: 'Brak połączenia z Porchlight. Sprawdź sieć i spróbuj ponownie.',
+  deviceFull: 'Porchlight nie ma już miejsca na tym urządzeniu. Opublikuj lub usuń szkic i spróbuj ponownie.',
   deviceFault: 'Nie udało się na tym urządzeniu. Spróbuj ponownie.',
 };

@@ -27,11 +27,12 @@ export const browserPage: WebPage = {
       showTitle();
     };
   },
-  guardUnload(wouldLose) {
-    const ask = (event: Event): void => {
-      if (wouldLose()) event.preventDefault();
-    };
-    addEventListener('beforeunload', ask);
-    return () => removeEventListener('beforeunload', ask);
-  },
 };
+
+export function guardUnload(wouldLose: () => boolean): () => void {
+  const ask = (event: Event): void => {
+    if (wouldLose()) event.preventDefault();
+  };
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}

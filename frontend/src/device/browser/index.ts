@@ -4,7 +4,7 @@ import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFiles } from './browserFiles';
 import { BrowserGlyph } from './BrowserGlyph';
 import { browserLinks } from './browserLinks';
-import { browserPage } from './browserPage';
+import { browserPage, guardUnload } from './browserPage';
 import { browserPhotos } from './browserPhotos';
 import { browserShare } from './browserShare';
 import { BrowserSwitch } from './BrowserSwitch';
@@ -32,6 +32,8 @@ export function browserDevice(serverUrl: string): Device {
     Switch: BrowserSwitch,
     firstWeekday: browserFirstWeekday,
     tintSystem: tintBrowser,
+    guardUnload,
+    opensWebcal: !navigator.userAgent.includes('Android'),
     share: browserShare,
     webPage: browserPage,
     quickParts: { TapTarget: BrowserTapTarget, Glyph: BrowserGlyph },

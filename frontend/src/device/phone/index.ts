@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import type { Device } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { phoneEditor } from './editor';
@@ -15,6 +16,7 @@ import { phoneShare } from './phoneShare';
 import { PhoneSwitch } from './PhoneSwitch';
 import { secureTokenVault } from './secureTokenVault';
 import { tintPhone } from './tintPhone';
+import { guardReload, reloadOnZoneChange } from './zoneChange';
 
 export function phoneDevice(): Device {
   const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
@@ -31,10 +33,13 @@ export function phoneDevice(): Device {
     Switch: PhoneSwitch,
     firstWeekday: phoneFirstWeekday,
     tintSystem: tintPhone,
+    guardUnload: guardReload,
+    opensWebcal: Platform.OS === 'ios',
     share: phoneShare,
     appleSignIn: phoneAppleSignIn,
     calendar: phoneCalendar,
     reminders: phoneReminders,
+    reloadOnZoneChange,
     crashReporter: sentryReporter(),
   };
 }

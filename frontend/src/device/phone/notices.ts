@@ -9,11 +9,13 @@ import notifee, {
   type Event,
   type Notification,
   type NotificationSettings,
+  type TriggerNotification,
 } from '@notifee/react-native';
-import { SECOND } from '@porchlight/common/durations';
+import { DAY, MINUTE, SECOND } from '@porchlight/common/durations';
 import pLimit from 'p-limit';
 import { Linking, Platform } from 'react-native';
 import { lightPalette } from '../../theme/palettes';
+import { serverNow } from '../../utils/serverClock';
 import type { Hindrance, Notice, Reminders, TimedNotice } from '../reminders';
 
 const inTurn = pLimit(1);
@@ -78,8 +80,16 @@ async function hindrance(): Promise<Hindrance | null> {
   return mayBeExact(settings) ? null : 'late';
 }
 
+/** The server no longer lists a reminder whose time has come, while Android may still be holding it back. */
+const isOverdue = ({ trigger }: TriggerNotification): boolean =>
+  trigger.type === TriggerType.TIMESTAMP &&
+  trigger.timestamp < serverNow() + MINUTE &&
+  trigger.timestamp > serverNow() - DAY;
+
 async function schedule(notices: TimedNotice[]): Promise<void> {
-  const waiting = await notifee.getTriggerNotificationIds();
+  const waiting = (await notifee.getTriggerNotifications())
+    .filter((scheduled) => !isOverdue(scheduled))
+    .flatMap(({ notification }) => notification.id ?? []);
   const unwanted = waiting.filter((id) => !notices.some((notice) => notice.id === id));
   if (unwanted.length) await notifee.cancelTriggerNotifications(unwanted);
   if (!notices.length) return;

@@ -8,6 +8,7 @@ import { useWords } from '../../contexts/words';
 import type { TimedNotice } from '../../device/reminders';
 import { useComingReminders } from '../../services/reminders';
 import { onAppReturn } from '../../utils/appState';
+import { reportIfBug } from '../../utils/faults';
 import { translator } from '../../utils/language';
 import { toShown } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/words';
@@ -37,7 +38,11 @@ export function useReminders(): void {
   useEffect(() => reminders && onAppReturn(() => void refetch()), [reminders, refetch]);
 
   useEffect(() => {
-    if (data) reminders?.schedule(data.map(noticeOf)).catch(() => showToast(t('calendar.reminders.failed')));
+    if (!data) return;
+    reminders?.schedule(data.map(noticeOf)).catch((error: unknown) => {
+      reportIfBug(error);
+      showToast(t('calendar.reminders.failed'));
+    });
   }, [reminders, data, dataUpdatedAt, t]);
 }
 

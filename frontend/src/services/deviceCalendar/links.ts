@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { userKey } from '../../utils/userStorage';
+import { storeUserEntry, userKey } from '../../utils/userStorage';
 
 /** Says that a meetup was written to this device's calendar, and when to look for it there. */
 interface CalendarLink {
@@ -9,7 +9,8 @@ interface CalendarLink {
 
 export type LinksByPoll = Map<string, CalendarLink>;
 
-const keyOf = (userId: string): string => userKey(userId, 'calendarLinks');
+const ENTRY_NAME = 'calendarLinks';
+const keyOf = (userId: string): string => userKey(userId, ENTRY_NAME);
 
 /** Undefined when this device has none on record, as after a reinstall. */
 export async function readLinks(userId: string): Promise<LinksByPoll | undefined> {
@@ -18,6 +19,6 @@ export async function readLinks(userId: string): Promise<LinksByPoll | undefined
 }
 
 export const writeLinks = (userId: string, links: LinksByPoll): Promise<void> =>
-  AsyncStorage.setItem(keyOf(userId), JSON.stringify([...links]));
+  storeUserEntry(userId, ENTRY_NAME, JSON.stringify([...links]));
 
 export const forgetLinks = (userId: string): Promise<void> => AsyncStorage.removeItem(keyOf(userId));

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
-import { codeOf } from '../../utils/faults';
+import { codeOf, reportIfBug } from '../../utils/faults';
 import { useGroupIds } from '../calendarUpkeep';
 import { useMe } from '../me';
 import { onFrame } from '../socket/frames';
@@ -38,6 +38,7 @@ export function useCalendarSync(): void {
         .then(
           () => useSyncFailure.setState({ retry: undefined }),
           (error: unknown) => {
+            reportIfBug(error);
             const awaitsConnection = codeOf(error) === 'unreachable';
             if (!awaitsConnection && !stop.signal.aborted) useSyncFailure.setState({ retry: run });
           },

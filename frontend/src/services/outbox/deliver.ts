@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@porchlight/common/contracts/errors';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { notifyManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { Fault } from '../../utils/faults';
+import { Fault, reportIfBug } from '../../utils/faults';
 import { call } from '../api';
 import { acceptPoll } from '../pollCache';
 import type { LiveSocket } from '../socket/LiveSocket';
@@ -37,6 +37,7 @@ export async function deliver(client: QueryClient, socket: LiveSocket, item: Uns
     acceptPoll(client, await call(pollsApi.vote, { params: { id: item.pollId }, body }));
     return delivered();
   } catch (error) {
+    reportIfBug(error);
     return error instanceof Fault ? outcomeOf(error.status, error.code) : 'tryLater';
   }
 }

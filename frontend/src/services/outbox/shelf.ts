@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { userKey } from '../../utils/userStorage';
+import { storeUserEntry, userKey } from '../../utils/userStorage';
 import type { Shelf } from './Outbox';
 
-export function shelfOf(userId: string): Shelf {
-  const key = userKey(userId, 'outbox');
-  return { read: () => AsyncStorage.getItem(key), write: (text) => AsyncStorage.setItem(key, text) };
-}
+export const shelfOf = (userId: string): Shelf => ({
+  read: () => AsyncStorage.getItem(userKey(userId, 'outbox')),
+  write: (text) => storeUserEntry(userId, 'outbox', text),
+});

@@ -29,7 +29,7 @@ NativeModules.NotifeeApiModule = {
   displayNotification: async (notification: object) => mockNotices.shown.push(notification),
   createTriggerNotification: async (notification: any, trigger: object) =>
     mockNotices.waiting.set(notification.id, { notification, trigger }),
-  getTriggerNotificationIds: async () => [...mockNotices.waiting.keys()],
+  getTriggerNotifications: async () => [...mockNotices.waiting.values()],
   cancelTriggerNotificationsWithIds: cancel,
   cancelAllNotificationsWithIds: cancel,
   async cancelAllNotifications() {

@@ -11,6 +11,7 @@ import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
+import { useDevice } from '../../../contexts/device';
 import { useWords } from '../../../contexts/words';
 import { useSubscription, useSwitchSubscription } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
@@ -19,6 +20,7 @@ import { RetryRow } from './RetryRow';
 
 export function SubscriptionCard(): ReactNode {
   const { t } = useWords();
+  const { opensWebcal } = useDevice();
   const dates = useDates();
   const { data, error, refetch } = useSubscription();
   const { data: address, mutate, isPending } = useSwitchSubscription();
@@ -63,7 +65,7 @@ export function SubscriptionCard(): ReactNode {
           onPress={() => copyText(shown, t('events.subscription.copied'))}
         />
       )}
-      {shown && (
+      {shown && opensWebcal && (
         <SettingsRow
           glyph={CalendarPlus}
           label={t('events.subscription.open')}
