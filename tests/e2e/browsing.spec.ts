@@ -113,7 +113,23 @@ test('the keyboard, Back, reload and deep links work as on any site', async ({ s
   await test.step("a deep link's Back leads into the app", async () => {
     await page.goto(`./groups/${id}/posts/${post.id}`);
     await button('Back').click();
+    await expect(page.getByRole('tab', { name: 'Blog', selected: true })).toBeVisible();
+    await button('Back').click();
     await expect(page).toHaveTitle('Groups · Porchlight');
+  });
+
+  await test.step('a reload keeps the month in view, also beneath the event editor', async () => {
+    const first = page.getByRole('radio', { name: /\b1 April/, checked: true });
+    await page.goto('./calendar?date=2031-03-22');
+    await button('Next month').click();
+    await expect(page).toHaveURL(/date=2031-04-01/);
+    await page.reload();
+    await expect(first).toBeVisible();
+    await button('Add event').click();
+    await expect(page).toHaveURL(/calendar\/event/);
+    await page.reload();
+    await button('Close').click();
+    await expect(first).toBeVisible();
   });
 
   await test.step('a broken link says so, and leads home', async () => {
@@ -124,4 +140,50 @@ test('the keyboard, Back, reload and deep links work as on any site', async ({ s
     await button('Go to Groups').click();
     await expect(page).toHaveURL(/\/app\/?$/);
   });
+});
+
+test('Back from a notice about a group returns to the inbox', async ({ server, open }) => {
+  const mo = await server.signUp('Mo');
+  await mo.gather('Lake crew', await server.signUp('Ana'));
+  await server.catchUp();
+  const page = await open(mo);
+  const notice = page.getByRole('button', { name: /Ana joined/ });
+  await page.getByRole('button', { name: /^Inbox/ }).click();
+  for (const goBack of [() => pressBack(page), () => page.getByRole('button', { name: 'Back' }).click()]) {
+    await notice.click();
+    await expect(page.getByRole('tab', { name: 'Members', selected: true })).toBeVisible();
+    await goBack();
+    await expect(page).toHaveURL(/inbox$/);
+  }
+});
+
+test('a keyboard that lies over the page, as on iOS, hides neither the chat box nor a sheet', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const { id } = await mo.gather('Lake crew');
+  const poll = await startPoll(mo, id);
+  const page = await open(mo, `groups/${id}/polls/${poll.id}`);
+  await expect(page.locator('script[src="/app/ground.js"]')).toBeAttached();
+  const [top, height] = [100, 480];
+  async function expectAboveKeyboard(field: Locator) {
+    await field.click();
+    await page.evaluate(
+      ([top, height]) => {
+        Object.defineProperties(visualViewport, { offsetTop: { value: top }, height: { value: height } });
+        visualViewport!.dispatchEvent(new Event('resize'));
+      },
+      [top, height],
+    );
+    await expect(async () => {
+      const box = (await field.boundingBox())!;
+      expect(box.y).toBeGreaterThanOrEqual(top);
+      expect(box.y + box.height).toBeLessThanOrEqual(top + height);
+    }).toPass({ timeout: 20_000 });
+  }
+  await expectAboveKeyboard(page.getByRole('textbox'));
+  await page.goto('./');
+  await page.getByRole('button', { name: 'New group' }).click();
+  await expectAboveKeyboard(page.getByLabel('Group name'));
 });

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { TokenVault } from '../device/tokenVault';
 import { useDevice } from './device';
 import { useRequired } from './required';
@@ -13,9 +13,12 @@ export interface Session {
 
 interface SessionState {
   session: Session | null;
+  /** The present session, or else the one that ended last. */
+  lastSession: Session | null;
   /** The server ended the last session, not the user. */
   wasRefused: boolean;
   begin(session: Session): Promise<void>;
+  /** Signing out resolves once the user's screens have unmounted. */
   end(how: 'refused' | 'signedOut'): Promise<void>;
 }
 
@@ -23,6 +26,16 @@ interface SessionState {
 export async function readStoredSession(vault: TokenVault): Promise<Session | null> {
   const [token, userId] = await Promise.all([vault.read(), AsyncStorage.getItem(SIGNED_IN_USER)]);
   return token && userId ? { token, userId } : null;
+}
+
+const storeSession = (vault: TokenVault, { token, userId }: Session): Promise<unknown> =>
+  Promise.all([vault.write(token), AsyncStorage.setItem(SIGNED_IN_USER, userId)]);
+
+export async function readOrRestoreSession(vault: TokenVault): Promise<Session | null> {
+  const stored = await readStoredSession(vault);
+  const restored = stored ? null : await vault.restore?.();
+  if (restored) await storeSession(vault, restored);
+  return restored ?? stored;
 }
 
 const ended = new WeakSet<Session>();
@@ -40,28 +53,30 @@ export function SessionProvider({
   children: ReactNode;
 }): ReactNode {
   const { tokenVault } = useDevice();
-  const [state, setState] = useState({ session: initial, wasRefused: false });
+  const [state, setState] = useState({ session: initial, lastSession: initial, wasRefused: false });
+  const awaitingCommit = useRef<(() => void)[]>([]);
+  useEffect(() => awaitingCommit.current.splice(0).forEach((resolve) => resolve()), [state]);
   const value = useMemo<SessionState>(
     () => ({
       ...state,
       async begin(session) {
-        await Promise.all([
-          tokenVault.write(session.token),
-          AsyncStorage.setItem(SIGNED_IN_USER, session.userId),
-        ]);
-        setState({ session, wasRefused: false });
+        await storeSession(tokenVault, session);
+        setState({ session, lastSession: session, wasRefused: false });
       },
       async end(how) {
         if (state.session) ended.add(state.session);
+        const unmounted =
+          how === 'signedOut' && new Promise<void>((resolve) => awaitingCommit.current.push(resolve));
         // The server also closes the socket of a session that its user has just ended.
         setState((present) =>
           how === 'refused' && present.session !== state.session
             ? present
-            : { session: null, wasRefused: how === 'refused' },
+            : { ...present, session: null, wasRefused: how === 'refused' },
         );
         // Another browser tab may have signed in afresh.
-        if ((await tokenVault.read()) !== state.session?.token) return;
-        await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(SIGNED_IN_USER)]);
+        if ((await tokenVault.read()) === state.session?.token)
+          await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(SIGNED_IN_USER)]);
+        await unmounted;
       },
     }),
     [state, tokenVault],

@@ -12,4 +12,9 @@ export interface WebPage {
   holdFocus(screen: View): Undo;
   /** Hands the browser's Back to the latest caller, in place of leaving the screen. */
   catchBack(onBack: () => void): Undo;
+  /** Back, in any tab, no longer leads to what was shown so far. */
+  forgetHistory(): void;
+  /** Tells the other tabs that the user has signed out. */
+  announceSignOut(): void;
+  onSignOutElsewhere(listener: () => void): Undo;
 }

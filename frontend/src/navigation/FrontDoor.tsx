@@ -4,6 +4,7 @@ import { usePageLanguage } from '../components/useWebPage';
 import { useDevice } from '../contexts/device';
 import { useSessionState } from '../contexts/session';
 import { useRemindersEndWithSession } from '../features/reminders/useReminders';
+import { useSessionCleanup } from '../features/signOut/useForgetUser';
 import { LinkScreen } from '../screens/signIn/LinkScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { noteLink, useArrival } from '../services/arrival';
@@ -17,6 +18,7 @@ export function FrontDoor(): ReactNode {
   // Runs before the navigator rewrites a browser's address.
   useLayoutEffect(() => links.listen(noteLink), [links]);
   useRemindersEndWithSession();
+  useSessionCleanup();
   usePageLanguage();
   const wayIn = token ? <LinkScreen key={token} token={token} /> : <SignInScreen />;
   return (

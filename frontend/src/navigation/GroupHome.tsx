@@ -11,14 +11,14 @@ import { SectionTabs } from '../screens/groups/SectionTabs';
 import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
 import { useGroup } from '../services/groups';
 import { isMissing } from '../utils/faults';
-import { groupSections, type GroupsTabRoutes } from '../utils/routes';
+import { groupSections, type GroupsTabRoutes, type Routes } from '../utils/routes';
 import { sectionParts } from './sectionParts';
 
 /** Puts the four areas' sections under one header. */
 export function GroupHome({
   navigation,
-  route: { params },
-}: StackScreenProps<GroupsTabRoutes, 'Group'>): ReactNode {
+  route: { name: routeName, params },
+}: StackScreenProps<GroupsTabRoutes & Routes, 'Group' | 'InboxGroup'>): ReactNode {
   const { t } = useWords();
   const query = useGroup(params.groupId);
   const [section, setSection, keeper] = useParamState(
@@ -31,7 +31,11 @@ export function GroupHome({
     shown && `${headcountOf(shown, t)} · ${t('groups.youAre', { name: shown.activeProfile.nickname })}`;
   return (
     <Screen>
-      <Header title={shown?.name} subtitle={subtitle} onBack={() => navigation.popTo('Groups')}>
+      <Header
+        title={shown?.name}
+        subtitle={subtitle}
+        onBack={() => (routeName === 'Group' ? navigation.popTo('Groups') : navigation.goBack())}
+      >
         {shown && <Action group={shown} />}
         {shown && <ProfileSwitcher key={shown.id} group={shown} />}
       </Header>

@@ -16,6 +16,7 @@ import { ExportBlogsScreen } from '../screens/settings/ExportBlogsScreen';
 import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
 import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import type { Routes } from '../utils/routes';
+import { GroupHome } from './GroupHome';
 import { NotFoundScreen } from './NotFoundScreen';
 import { stackProps } from './stackProps';
 import { Tabs } from './Tabs';
@@ -28,6 +29,7 @@ export const RootStack = memo(function RootStack(): ReactNode {
     <Stack.Navigator {...stackProps}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="InboxGroup" component={GroupHome} />
       <Stack.Screen name="Poll" component={PollScreen} />
       <Stack.Screen name="PollEditor" component={PollEditorScreen} />
       <Stack.Screen name="Post" component={PostScreen} />

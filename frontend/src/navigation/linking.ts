@@ -6,6 +6,7 @@ import { createURL } from 'expo-linking';
 import { z } from 'zod';
 import { getLatestLink } from '../services/arrival';
 import { groupSections, type Routes } from '../utils/routes';
+import { parentPath } from './parentPath';
 
 /** The params that screens rely on. A link that was cut short or mistyped fails here. */
 const soundParams = z
@@ -36,8 +37,11 @@ export const linking: LinkingOptions<Routes> = {
   getStateFromPath(path, config) {
     // Phones leave the fragment in the path, and some mail apps escape its sign.
     const state = getStateFromPath(path.replace(/(#|%23).*/, ''), config);
-    const isSound = soundParams.safeParse(state && findFocusedRoute(state)?.params).success;
-    return isSound ? state : getStateFromPath('/app/not-found', config);
+    const route = state && findFocusedRoute(state);
+    if (!soundParams.safeParse(route?.params).success) return getStateFromPath('/app/not-found', config);
+    const parent = route && parentPath(route.name, route.params);
+    const beneath = parent && getStateFromPath(parent, config);
+    return state && beneath ? { ...state, routes: [...beneath.routes, ...state.routes.slice(1)] } : state;
   },
   config: {
     path: 'app',
@@ -55,6 +59,7 @@ export const linking: LinkingOptions<Routes> = {
         },
       },
       Inbox: 'inbox',
+      InboxGroup: 'inbox/groups/:groupId/:section?',
       Poll: 'groups/:groupId/polls/:pollId',
       PollEditor: 'groups/:groupId/plan',
       Post: 'groups/:groupId/posts/:postId',

@@ -2,6 +2,7 @@ import { signInApi } from '@porchlight/common/contracts/signIn';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { useEffect } from 'react';
+import { codeOf, statusOf } from '../utils/faults';
 import { useOnline } from '../utils/online';
 import { call } from './api';
 
@@ -24,7 +25,21 @@ export async function endSession(token: string): Promise<void> {
   await reportEndedSessions();
 }
 
-export const endAllSessions = (): Promise<void> => call(signInApi.signOut, { body: { where: 'everywhere' } });
+/** After a lost reply it asks again, and then a refusal shows that the first request got through. */
+export async function endAllSessions(): Promise<void> {
+  const send = (): Promise<void> => call(signInApi.signOut, { body: { where: 'everywhere' } });
+  await send().catch((lost: unknown) => {
+    if (codeOf(lost) !== 'unreachable') throw lost;
+    return send().catch((error: unknown) => {
+      if (statusOf(error) !== 401) throw error;
+    });
+  });
+}
+
+export async function wasAccountDeleted(userId: string): Promise<boolean> {
+  const idHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, userId);
+  return (await call(signInApi.accountStatus, { body: { idHash } })).deleted;
+}
 
 /** Tells the server of sign-outs made offline. One that fails again waits for the next connection. */
 export function useSignOutCatchUp(): void {

@@ -42,17 +42,30 @@ export const presentWords = (): Words => (spoken[translator.language] ??= wordsI
 
 let wanted: Language = 'en';
 
-export async function speak(tag: string): Promise<void> {
-  const language = (wanted = nearestLanguage(tag));
+/** Gives false if another language was chosen while this one loaded. */
+async function applyLanguage(language: Language): Promise<boolean> {
+  wanted = language;
   translator.addResourceBundle(language, 'translation', (await loaders[language]()).default);
-  // Another language may have been chosen while this one loaded.
-  if (language !== wanted) return;
+  if (language !== wanted) return false;
   if (translator.language !== language) await translator.changeLanguage(language);
-  await AsyncStorage.setItem(STORED_LANGUAGE, language);
+  return true;
 }
 
-/** Starts in the language last used here, or else the device's. */
+export async function speak(tag: string): Promise<void> {
+  const language = nearestLanguage(tag);
+  if (await applyLanguage(language)) await AsyncStorage.setItem(STORED_LANGUAGE, language);
+}
+
+/** Starts in the language last chosen here, or else the device's. */
 export async function restoreLanguage(): Promise<void> {
-  const deviceTags = getLocales().map(({ languageTag }) => languageTag);
-  await speak((await AsyncStorage.getItem(STORED_LANGUAGE)) ?? nearestLanguage(...deviceTags));
+  const stored = await AsyncStorage.getItem(STORED_LANGUAGE);
+  await applyLanguage(
+    nearestLanguage(...(stored ? [stored] : getLocales().map(({ languageTag }) => languageTag))),
+  );
+}
+
+/** Goes back to the device's language, or to English where a browser cannot fetch that. */
+export async function forgetLanguage(): Promise<void> {
+  await AsyncStorage.removeItem(STORED_LANGUAGE);
+  await restoreLanguage().catch(() => applyLanguage('en'));
 }

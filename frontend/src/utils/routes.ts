@@ -23,6 +23,8 @@ export type EntryParams = { kind: 'meetup' | 'personal'; entryId: string; occurr
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Inbox: undefined;
+  /** A group opened from a notice. It lies over the inbox, so that Back returns there. */
+  InboxGroup: GroupsTabRoutes['Group'];
   Poll: { groupId: string; pollId: string; messageId?: string };
   PollEditor: { groupId: string; pollId?: string; againPollId?: string };
   Post: { groupId: string; postId: string; photoId?: string };

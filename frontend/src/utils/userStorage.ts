@@ -30,3 +30,8 @@ export async function readUserEntries<Entry>(userId: string, namePrefix: string)
 export async function clearUserStorage(userId: string): Promise<void> {
   await AsyncStorage.multiRemove(await userKeys(userId));
 }
+
+/** Everyone of whom something is stored. */
+export async function storedUserIds(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).flatMap((key) => key.match(/^user\/([^/]+)\//)?.[1] ?? []);
+}

@@ -1,7 +1,9 @@
-import { catchBack } from './catchBack';
 import './page.css';
 import type { WebPage } from '../webPage';
 import { holdFocus } from './focus';
+import { catchBack, forgetHistory } from './pageHistory';
+
+const SIGN_OUT_KEY = 'lastSignOut';
 
 const plainTitle = document.title;
 const titles = new Set<{ title: string }>();
@@ -11,9 +13,25 @@ function showTitle(): void {
   document.title = latest ? `${latest.title} · ${plainTitle}` : plainTitle;
 }
 
+let knownSignOut = localStorage.getItem(SIGN_OUT_KEY);
+
 export const browserPage: WebPage = {
   holdFocus,
   catchBack,
+  forgetHistory,
+  announceSignOut: () => localStorage.setItem(SIGN_OUT_KEY, (knownSignOut = String(Math.random()))),
+  onSignOutElsewhere(listener) {
+    const stop = new AbortController();
+    function check(): void {
+      const latest = localStorage.getItem(SIGN_OUT_KEY);
+      if (latest && latest !== knownSignOut) listener();
+      knownSignOut = latest;
+    }
+    // A frozen tab, or a page kept for Back, misses the storage event.
+    for (const type of ['storage', 'pageshow', 'visibilitychange'])
+      addEventListener(type, check, { signal: stop.signal, capture: true });
+    return () => stop.abort();
+  },
   reload: () => location.reload(),
   setLanguage(language) {
     document.documentElement.lang = language;

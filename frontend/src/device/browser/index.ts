@@ -13,17 +13,21 @@ import { answerChoiceKey } from './choiceKeys';
 import { clickOnLifting } from './clickOnLifting';
 import { browserEditor } from './editor';
 import { browserFirstWeekday } from './firstWeekday';
+import { fitAboveKeyboard } from './fitAboveKeyboard';
 import { openBrowserSocket } from './openBrowserSocket';
+import { trackHistory } from './pageHistory';
 import { tintBrowser } from './tintBrowser';
 import { webTokenVault } from './webTokenVault';
 
 export function browserDevice(serverUrl: string): Device {
   document.addEventListener('keydown', answerChoiceKey);
   clickOnLifting();
+  trackHistory();
+  fitAboveKeyboard();
   return {
     serverUrl,
     openSocket: openBrowserSocket,
-    tokenVault: webTokenVault,
+    tokenVault: webTokenVault(serverUrl),
     links: browserLinks,
     photos: browserPhotos,
     files: browserFiles,

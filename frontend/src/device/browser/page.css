@@ -20,8 +20,8 @@ input {
 [data-sheet-room] > div {
   overflow: clip !important;
 }
-/* Firefox would thicken a face that is bold already. */
-@supports (-moz-appearance: none) {
+/* Firefox and WebKit would thicken a face that is bold already. */
+@supports (-moz-appearance: none) or (background: -webkit-named-image(any)) {
   body {
     font-synthesis-weight: none;
   }

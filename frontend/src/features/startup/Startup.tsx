@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '../../contexts/device';
-import { readStoredSession, type Session } from '../../contexts/session';
+import { readOrRestoreSession, type Session } from '../../contexts/session';
 import { interfaceFonts } from '../../theme/fonts';
 import { restoreLanguage } from '../../utils/language';
 
@@ -16,7 +16,7 @@ export function Startup({ children }: Props): ReactNode {
   const [session, setSession] = useState<Session | null>();
   useEffect(() => {
     void Promise.allSettled([
-      readStoredSession(tokenVault),
+      readOrRestoreSession(tokenVault),
       loadAsync(interfaceFonts),
       restoreLanguage(),
     ]).then(([stored]) => {

@@ -1,8 +1,11 @@
 import { day as dayField } from '@porchlight/common/contracts/fields';
-import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { addDays, addMonths, canShow, firstDayOf, monthOf } from '../../utils/days';
 import type { TabRoutes } from '../../utils/routes';
+
+/** Setting a param redraws the navigators, so it waits for a pause. */
+const ADDRESS_DELAY = 400;
 
 interface Moves {
   goToDay(day: string): void;
@@ -23,6 +26,7 @@ interface ChosenDay extends Moves {
 /** The day that all three views share. It is today until the user, or a link, names another. */
 export function useChosenDay(today: string): ChosenDay {
   const { params } = useRoute<RouteProp<TabRoutes, 'Calendar'>>();
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Calendar'>>();
   const [chosen, setChosen] = useState<{ day?: string; jumps: number }>({ jumps: 0 });
   const [followedLink, setFollowedLink] = useState<typeof params>();
 
@@ -44,10 +48,17 @@ export function useChosenDay(today: string): ChosenDay {
     };
   }, [today]);
 
+  // The address names the day, so that a reload keeps it.
+  useEffect(() => {
+    if (chosen.day === params?.date) return;
+    const timer = setTimeout(() => navigation.setParams({ date: chosen.day }), ADDRESS_DELAY);
+    return () => clearTimeout(timer);
+  }, [navigation, chosen.day, params?.date]);
+
   if (params !== followedLink) {
     setFollowedLink(params);
     const linked = dayField.safeParse(params?.date).data;
-    if (linked) moves.goToDay(linked);
+    if (linked && linked !== chosen.day) moves.goToDay(linked);
   }
   return { ...moves, day: chosen.day ?? today, jumps: chosen.jumps };
 }

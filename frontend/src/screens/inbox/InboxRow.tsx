@@ -11,6 +11,10 @@ import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { glyphOf } from './kindGlyphs';
 
+/** A group's own address would close the inbox, since groups lie beneath it. */
+const addressOf = (path: string): string =>
+  /^groups\/[^/]+(\/[^/]+)?$/.test(path) ? `/app/inbox/${path}` : `/app/${path}`;
+
 interface Props {
   notification: Notification;
   unread: boolean;
@@ -23,7 +27,7 @@ export const InboxRow = memo(function InboxRow({ notification, unread }: Props):
   const dates = useDates();
   const linkTo = useLinkTo();
   return (
-    <Touchable onPress={() => linkTo(`/app/${path}`)} style={styles.row}>
+    <Touchable onPress={() => linkTo(addressOf(path))} style={styles.row}>
       <IconDisc
         glyph={glyphOf(notification)}
         tone={kind === 'confirmed' ? 'good' : kind === 'cancelled' ? 'danger' : 'accent'}

@@ -17,7 +17,6 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useWords } from '../../contexts/words';
-import { useWornTheme } from '../../features/appTheme/wornTheme';
 import { useForgetUser } from '../../features/signOut/useForgetUser';
 import { useGroups } from '../../services/groups';
 import { useDeleteMe } from '../../services/me';
@@ -33,7 +32,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const forgetUser = useForgetUser();
   const deletion = useDeleteMe(async () => {
     await forgetUser();
-    useWornTheme.setState({ look: null });
     showToast(t('account.deleted'));
   });
 

@@ -16,6 +16,7 @@ import { useArrival } from '../../services/arrival';
 import { signIn } from '../../services/signIn';
 import { codeOf, Fault } from '../../utils/faults';
 import { AppleStep } from './AppleStep';
+import { LanguageSwitch } from './LanguageSwitch';
 import { Porch } from './Porch';
 import { useEnter } from './useEnter';
 
@@ -77,6 +78,7 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
           onPress={() => links.openInApp?.(invitePath(inviteCode))}
         />
       )}
+      <LanguageSwitch />
       {OtherSignIn && <OtherSignIn onSignedIn={enter} />}
     </Porch>
   );

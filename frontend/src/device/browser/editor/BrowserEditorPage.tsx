@@ -6,7 +6,6 @@ import { useWords } from '../../../contexts/words';
 import type * as Core from '../../../features/editor/core';
 import type { EditorPageProps } from '../../editor';
 import { BrowserPhoto } from '../BrowserPhoto';
-import { useKeyboardHeight } from './useKeyboardHeight';
 
 let loadedCore: typeof Core | undefined;
 
@@ -42,7 +41,7 @@ export function BrowserEditorPage({ onReady, onEvent, children }: EditorPageProp
   }, [core]);
 
   return (
-    <div style={{ ...column, paddingBottom: useKeyboardHeight() }}>
+    <div style={column}>
       <div style={column}>
         {core === 'loading' && <Skeleton heights={[38, 28, 120]} />}
         {core === 'failed' && (
