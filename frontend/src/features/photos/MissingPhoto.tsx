@@ -8,7 +8,8 @@ import type { Shape } from '../../device/photos';
 import { isPhotoMissing, type MediaAccess } from '../../services/media';
 import { overPhoto } from '../../theme/palettes';
 
-const MIN_SIDE_FOR_TEXT = 96;
+/** In a tile, words would run under its badge. */
+const MIN_SIDE_FOR_TEXT = 140;
 
 /** An image view does not say why it failed, so the server is asked. Gives the id of a photo whose file is lost. */
 export function useMissingPhotoId(
@@ -30,7 +31,7 @@ export function MissingPhoto({ width, height }: Shape): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Icon glyph={ImageOff} size={22} colour={overPhoto.ink} />
       {Math.min(width, height) >= MIN_SIDE_FOR_TEXT && (
-        <Text kind="caption" centred style={styles.text}>
+        <Text kind="meta" centred style={styles.text}>
           {t('photos.missing')}
         </Text>
       )}
