@@ -17,4 +17,5 @@ test("a restored Android task drops its old link before Expo's activity reads it
 
   expect(changed).toMatch(/fun onCreate.*LAUNCHED_FROM_HISTORY.*intent = .*super\.onCreate/s);
   expect(await applyPlugin(changed)).toBe(changed);
+  expect(require('../../frontend/appConfig.js')().plugins).toContain('./withFreshIntent.js');
 });
