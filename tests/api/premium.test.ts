@@ -1,8 +1,10 @@
+import { users } from '@porchlight/backend/models/users';
 import { runPremiumCommand } from '@porchlight/backend/services/premium/command';
 import { meApi } from '@porchlight/common/contracts/me';
 import { premiumApi } from '@porchlight/common/contracts/premium';
 import { themesApi } from '@porchlight/common/contracts/themes';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
+import { eq } from 'drizzle-orm';
 import { afterEach, expect, test, vi } from 'vitest';
 import { makeTheme, ownThemesOf, themeBody } from '../support/themes';
 import { serverPerFile } from './serverPerFile';
@@ -132,3 +134,15 @@ test.each([[[]], [['grant']], [['grant', 'mo@example.com', '0']], [['end', 'mo@e
     expect(await command(...words)).toEqual({ done: false, report: expect.stringContaining('Usage') });
   },
 );
+
+test('an account that is deleted while its plan is reviewed holds up no other', async () => {
+  const [leaver, stayer] = [await subscriber('purchase'), await subscriber('purchase')];
+  const entitlementOf = store.entitlementOf.bind(store);
+  const asked = vi.spyOn(store, 'entitlementOf').mockImplementation(async (userId) => {
+    if (userId === leaver.id) await server.db.delete(users).where(eq(users.id, userId));
+    return entitlementOf(userId);
+  });
+  clock.advance(31 * DAY);
+  await server.catchUp();
+  expect(asked.mock.calls.slice(-2)).toEqual([[leaver.id], [stayer.id]]);
+});

@@ -9,6 +9,7 @@ import type { TestServer } from '../support/server';
 import { arriving } from './tours/arriving';
 import { blogging } from './tours/blogging';
 import { calendar } from './tours/calendar';
+import { interrupted } from './tours/interrupted';
 import { leaving } from './tours/leaving';
 import { planning } from './tours/planning';
 import { settings } from './tours/settings';
@@ -27,6 +28,7 @@ const tours = {
   failing,
   offline,
   lostPhotos,
+  interrupted,
   leaving,
 };
 

@@ -3,6 +3,7 @@ import { SECOND } from '@porchlight/common/durations';
 import { Logger, parseCronItems, run, runOnce, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
 import { createPool } from '../database/connect';
+import { isLockConflict, isMissingReference } from '../database/errors';
 import { hearHappening } from '../notifications/hearHappening';
 import { HAPPENING_JOB, type Happening } from '../services/happenings';
 import { Chore } from './Chore';
@@ -14,8 +15,11 @@ const tellers = [dueWork.tellOfDeadlines, dueWork.tellOfExpiringFlash];
 /** After this, due work goes on without its worker, so that slow storage or push cannot hold up the inbox. */
 const LONGEST_TURN = 2 * SECOND;
 
-const report = ({ log }: Context, task: string | undefined, error: unknown): void =>
-  log.error({ task, err: error }, 'A job failed');
+function report({ log }: Context, task: string | undefined, error: unknown): void {
+  const lostRace = isLockConflict(error) || isMissingReference(error);
+  if (lostRace) log.warn({ task, err: error }, 'A job met another write, and will run again');
+  else log.error({ task, err: error }, 'A job failed');
+}
 
 function workerOptions(context: Context, tasks: TaskList): RunnerOptions {
   return {

@@ -4,6 +4,7 @@ import type { Context } from '@porchlight/backend/context';
 import { users } from '@porchlight/backend/models/users';
 import { openSession } from '@porchlight/backend/services/sessions';
 import { catchUp, runQueuedJobs } from '@porchlight/backend/tasks/worker';
+import { commentsApi } from '@porchlight/common/contracts/comments';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { MINUTE } from '@porchlight/common/durations';
@@ -57,7 +58,14 @@ export async function seedDemo(
   for (const appointment of appointments) await keepAppointment(stage, appointment);
   for (const { by, hoursAgo, shots } of flashRolls) {
     stage.goBackHours(hoursAgo);
-    await Promise.all(shots.map((shot) => stage.upload(by, 'lake', 'flash', shot, true)));
+    const [flashPhotoId] = await Promise.all(
+      shots.map((shot) => stage.upload(by, 'lake', 'flash', shot, true)),
+    );
+    const admirer = stage.cast[by === 'Mo' ? 'Ana' : 'Mo'];
+    await admirer.call(commentsApi.create, { body: { flashPhotoId, text: 'Saving this one!' } });
+    await stage.cast[by].call(commentsApi.create, {
+      body: { flashPhotoId, text: 'Be quick, it goes tomorrow.' },
+    });
   }
 
   stage.goBackHours(72);
