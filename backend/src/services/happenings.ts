@@ -20,16 +20,18 @@ export type Happening = { groupId: string; actorProfileId: string } & (
  * Queues from within a statement, for a write that must take one round trip.
  *
  * Users take turns: a job's priority is one after that of its user's last waiting job, and the lowest runs first.
- * Its key is the user and the time, so that the index of keys finds that job however many are waiting.
+ * Its key is the user and the time, so that the index of keys finds that job however many are waiting. The user's
+ * id is hashed, since a job may outlive the account.
  */
 export const queueing = (happeningJson: string | Placeholder): SQL => sql`(
   select (graphile_worker.add_job(${HAPPENING_JOB}, ${happeningJson}::json,
-    job_key := actor.user_id || to_char(clock_timestamp(), 'YYYYMMDDHH24MISSUS') || gen_random_uuid(),
+    job_key := user_key || to_char(clock_timestamp(), 'YYYYMMDDHH24MISSUS') || gen_random_uuid(),
     priority := coalesce((
       select least(waiting.priority + 1, ${sql.raw(String(LAST_PRIORITY))}) from graphile_worker.jobs waiting
-      where waiting.key between actor.user_id || '0' and actor.user_id || '9'
+      where waiting.key between user_key || '0' and user_key || '9'
       order by waiting.key desc limit 1), 0))).id
-  from ${profiles} actor where actor.id = (${happeningJson}::json ->> 'actorProfileId')::uuid)`;
+  from ${profiles} actor, encode(sha256(uuid_send(actor.user_id)), 'hex') user_key
+  where actor.id = (${happeningJson}::json ->> 'actorProfileId')::uuid)`;
 
 /** Call it in the write's own transaction, so that the job exists exactly when the write does. */
 export async function recordHappening(queries: Queries, happening: Happening): Promise<void> {

@@ -119,7 +119,7 @@ export function OpenViewer<Photo extends ViewerPhoto>(
           <PaletteProvider value={darkPalette}>
             <StatusBar style="light" />
             <OfflineBar />
-            <Header {...describe(photo)} closes onBack={() => void leave()}>
+            <Header {...(!isGone && describe(photo))} closes onBack={() => void leave()}>
               {!isGone && actions?.(photo, (next) => void leave(next))}
               {!isGone && <DownloadButton mediaId={photo.mediaId} />}
             </Header>
