@@ -217,7 +217,7 @@ test("a mended place keeps an option's votes, a new time clears them, and the la
   ).toMatchObject(faultAt({ 'changeOptions.0.start': 'optionRepeated' }));
   const elsewhere = await startPoll(mo, group.id);
   expect((await edit(mo, elsewhere, { changeOptions: [{ id, place: 'Mario' }] })).status).toBe(404);
-  await edit(mo, elsewhere, { removeOptions: [id] });
+  expect((await edit(mo, elsewhere, { removeOptions: [id] })).status).toBe(404);
 
   await edit(mo, poll, { changeOptions: [{ id, start: other.start }], removeOptions: [other.id] });
   expect(await edit(mo, poll, { removeOptions: [id] })).toMatchObject(faultAt({ removeOptions: 'tooFew:1' }));

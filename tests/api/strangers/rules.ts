@@ -125,6 +125,8 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['GET /polls', 'members', inGroup()],
     ['GET /polls/:id', 'members', at(ids.pollId)],
     ['PATCH /polls/:id', 'authorOrOwner', at(ids.pollId, { title, deadline, addOptions: [option] })],
+    ['PATCH /polls/:id', 'authorOrOwner', at(ids.pollId, { changeOptions: [{ ...option, id: optionId }] })],
+    ['PATCH /polls/:id', 'authorOrOwner', at(ids.pollId, { removeOptions: [optionId] })],
     ['PUT /polls/:id/vote', 'members', at(ids.pollId, { optionId, answer: 'yes', votedAt: deadline })],
     ['POST /polls/:id/confirm', 'owner', at(ids.pollId, { optionId })],
     ['POST /polls/:id/cancel', 'owner', at(ids.pollId)],

@@ -118,8 +118,8 @@ async function reviseOptions(
       { id, start: start.toISOString(), durationMin, place },
     ]),
   );
-  const removed = removeOptions.filter((id) => options.delete(id));
-  if (removed.length > 0) await tx.delete(pollOptions).where(inArray(pollOptions.id, removed));
+  for (const id of removeOptions) options.delete(found(options.get(id)).id);
+  if (removeOptions.length > 0) await tx.delete(pollOptions).where(inArray(pollOptions.id, removeOptions));
 
   const changed: StoredOption[] = [];
   for (const changes of changeOptions) {
