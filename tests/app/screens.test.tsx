@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { calendarApi } from '@porchlight/common/contracts/calendar';
+import { eventsApi } from '@porchlight/common/contracts/events';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { DAY } from '@porchlight/common/durations';
@@ -117,6 +118,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     await tap('More');
     await peek('Copy to other days', 'Pick the days');
   },
+  'calendar/deleted': () => see('Haircut', 'Evening run', /^The whole series/),
   'calendar/meetup/:walk': () => see('North pier', 'Said yes', 'Sam'),
   async 'calendar/event?date=2031-03-22'() {
     await peek('Reminder', 'At the start');
@@ -207,6 +209,18 @@ test('a post that was waiting to go out when the app closed is published at the 
   await openPhone(ana, `groups/${id}/blog`);
   await see('“The cabin” is published.');
   expect(await listDrafts(ana.id, id)).toMatchObject([{ title: 'Not yet' }]);
+});
+
+test('a deleted event is restored', async () => {
+  const ana = await signUp('Ana');
+  const body = { title: 'Holiday', allDay: true, start: '2031-07-03', end: '2031-07-06', zone: 'UTC' };
+  const { id } = await ana.call(eventsApi.create, { body });
+  await ana.call(eventsApi.remove, { params: { id }, query: {} });
+  await openPhone(ana, 'calendar/deleted');
+  await tap('Restore Holiday');
+  await see('Open my calendar');
+  const restored = await ana.call(calendarApi.entry, { params: { kind: 'personal', id }, query: {} });
+  expect(restored).toMatchObject(body);
 });
 
 test('a premium member searches, in their own language', async () => {
