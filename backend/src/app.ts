@@ -2,6 +2,7 @@ import { limits } from '@porchlight/common/limits';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from './context';
 import { FaultsOnly } from './log';
+import { acceptBurstsFirst } from './plugins/connectionBursts';
 import { answerBrokenRequest, answerError, answerErrors } from './plugins/errors';
 import { securityHeaders } from './plugins/headers';
 import { readInput } from './plugins/input';
@@ -38,6 +39,7 @@ export async function buildApp(context: Context, extend?: Extension): Promise<Fa
     done();
   });
   app.decorate('context', context);
+  acceptBurstsFirst(app);
   answerErrors(app);
   readInput(app);
   limitSlowClients(app);

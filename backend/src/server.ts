@@ -9,6 +9,8 @@ import { reindexStaleRows } from './services/search/reindex';
 import { StartupError } from './settings';
 import { startWorker } from './tasks/worker';
 
+/** One client's burst can overflow Node's 511, and whoever connects then waits a second to try again. */
+const LISTEN_BACKLOG = 4096;
 const LONGEST_DRAIN = 25 * SECOND;
 const LONGEST_GOODBYE = 2 * SECOND;
 
@@ -42,7 +44,7 @@ export async function startServer(context: Context, extend: Extension): Promise<
   const app = await buildApp(context, extend);
   await app.ready();
   await app
-    .listen({ host: settings.HOST, port: settings.PORT })
+    .listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG })
     .catch(blame('HOST and PORT name an address'));
   const stopWorker = await startWorker(context).catch(blame('DATABASE_URL names a database'));
   return async () => {
