@@ -38,7 +38,7 @@ const zones = [
     ['routes', 'realtime', 'tasks', 'plugins'],
     ['notifications'],
     ['services'],
-    ['models', 'gateways', 'database'],
+    ['models', 'gateways', 'database', 'lib'],
   ]),
   { target: 'backend/src/routes', from: 'backend/src/models', message: 'Routes hold no queries.' },
   { target: ['frontend', 'common'], from: 'backend' },

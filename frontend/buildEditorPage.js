@@ -2,10 +2,10 @@
 const { writeFileSync } = require('node:fs');
 const { buildSync } = require('esbuild');
 
-const folder = `${__dirname}/src/device/phone/editor`;
+const folder = `${__dirname}/src/device/phone`;
 
 const [script] = buildSync({
-  entryPoints: [`${folder}/pageScript.ts`],
+  entryPoints: [`${folder}/editorPageScript.ts`],
   bundle: true,
   minify: true,
   write: false,
@@ -26,4 +26,7 @@ const page = `<!doctype html>
 <body><script>${script.text.replaceAll('<!--', '\\x3C!--')}</script></body>
 </html>`;
 
-writeFileSync(`${folder}/page.generated.ts`, `export const editorPage: string = ${JSON.stringify(page)};\n`);
+writeFileSync(
+  `${folder}/editorPage.generated.ts`,
+  `export const editorPage: string = ${JSON.stringify(page)};\n`,
+);

@@ -22,7 +22,7 @@ const defineAccent = (value) => (mod) => ({
 });
 
 /** Date pickers and text selection are otherwise teal. */
-const wearAccent = (mod) => ({
+const applyAccent = (mod) => ({
   ...mod,
   modResults: Styles.assignStylesValue(mod.modResults, {
     add: true,
@@ -37,5 +37,5 @@ module.exports = (config) =>
     [withDangerousMod, ['android', addNoticeIcon]],
     [withAndroidColors, defineAccent('#B25400')],
     [withAndroidColorsNight, defineAccent('#FFA640')],
-    [withAndroidStyles, wearAccent],
+    [withAndroidStyles, applyAccent],
   ]);

@@ -1,17 +1,24 @@
 import { limits } from '@porchlight/common/limits';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from './context';
-import { FaultsOnly } from './log';
+import { ErrorsOnly } from './log';
+import { requireSessions } from './plugins/auth';
 import { acceptBurstsFirst } from './plugins/connectionBursts';
-import { answerBrokenRequest, answerError, answerErrors } from './plugins/errors';
-import { securityHeaders } from './plugins/headers';
+import { handleClientError, registerErrorHandler, sendError } from './plugins/errors';
 import { readInput } from './plugins/input';
-import { limitPace } from './plugins/pace';
-import { requireSessions } from './plugins/signedIn';
-import { limitSlowClients, patience } from './plugins/slowClients';
+import { registerRateLimit } from './plugins/rateLimit';
+import { limitSlowClients, timeouts } from './plugins/slowClients';
 import { serveSockets } from './realtime/socketRoute';
 import * as routes from './routes';
-import { trustedProxies } from './settings';
+import { trustedProxies, type Settings } from './settings';
+
+/** On every answer. Photos and the browser app replace those that they need otherwise. */
+const securityHeaders = ({ PUBLIC_URL }: Settings): Record<string, string> => ({
+  'cache-control': 'no-store',
+  'x-content-type-options': 'nosniff',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  ...(PUBLIC_URL.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
+});
 
 /** Adds an entry point's own pages or hooks, ahead of the API's routes. */
 export type Extension = (app: FastifyInstance) => Promise<void> | void;
@@ -22,15 +29,15 @@ export async function buildApp(context: Context, extend?: Extension): Promise<Fa
   const app = Fastify({
     loggerInstance: log,
     childLoggerFactory: () => log,
-    logController: new FaultsOnly(),
+    logController: new ErrorsOnly(),
     exposeHeadRoutes: false,
     bodyLimit: limits.jsonBodyBytes,
     trustProxy: trustedProxies(context.settings) ?? false,
-    http: { headersTimeout: patience.headers },
-    connectionTimeout: patience.silence,
-    requestTimeout: patience.wholeRequest,
-    frameworkErrors: (error, request, reply) => answerError(error, request, reply.headers(headers)),
-    clientErrorHandler: answerBrokenRequest,
+    http: { headersTimeout: timeouts.headers },
+    connectionTimeout: timeouts.silence,
+    requestTimeout: timeouts.wholeRequest,
+    frameworkErrors: (error, request, reply) => sendError(error, request, reply.headers(headers)),
+    clientErrorHandler: handleClientError,
   });
   // Services select exactly the contract's fields, and the tests hold every reply to its contract.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
@@ -40,11 +47,11 @@ export async function buildApp(context: Context, extend?: Extension): Promise<Fa
   });
   app.decorate('context', context);
   acceptBurstsFirst(app);
-  answerErrors(app);
+  registerErrorHandler(app);
   readInput(app);
   limitSlowClients(app);
   await extend?.(app);
-  await limitPace(app, context);
+  await registerRateLimit(app, context);
   await serveSockets(app, context);
   requireSessions(app, context);
 

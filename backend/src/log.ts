@@ -51,25 +51,25 @@ function factsOf(fault: Error): object {
   };
 }
 
-function describeFault(fault: unknown): object {
+function describeError(fault: unknown): object {
   if (!(fault instanceof Error)) return { type: typeof fault };
   const cause: unknown = fault instanceof AggregateError ? fault.errors[0] : fault.cause;
   return {
     ...factsOf(fault),
     message: redactedMessage(fault),
-    cause: cause ? describeFault(cause) : undefined,
+    cause: cause ? describeError(cause) : undefined,
   };
 }
 
 /** A push service is handed people's words and tokens, and may repeat them in any form. */
-const describePushFault = (fault: unknown): object =>
+const describePushError = (fault: unknown): object =>
   fault instanceof Error ? factsOf(fault) : { type: typeof fault };
 
 export const createLog = (level: string, destination?: DestinationStream): Logger =>
   pino(
     {
       level,
-      serializers: { err: describeFault, pushErr: describePushFault },
+      serializers: { err: describeError, pushErr: describePushError },
       // Libraries put a request's address under these.
       redact: { paths: ['req', 'res', 'path'], remove: true },
       hooks: {
@@ -87,7 +87,7 @@ export const createLog = (level: string, destination?: DestinationStream): Logge
 export const routeOf = ({ method, routeOptions }: FastifyRequest): string => `${method} ${routeOptions.url}`;
 
 /** Fastify's own lines: faults only, and never a request's address. */
-export class FaultsOnly extends LogController {
+export class ErrorsOnly extends LogController {
   constructor() {
     super({ disableRequestLogging: true });
   }

@@ -11,8 +11,8 @@ import { startWorker } from './tasks/worker';
 
 /** One client's burst can overflow Node's 511, and whoever connects then waits a second to try again. */
 const LISTEN_BACKLOG = 4096;
-const LONGEST_DRAIN = 25 * SECOND;
-const LONGEST_GOODBYE = 2 * SECOND;
+const MAX_DRAIN = 25 * SECOND;
+const SHUTDOWN_TIMEOUT = 2 * SECOND;
 
 function blame(setting: string): (error: unknown) => never {
   return (error) => {
@@ -24,7 +24,7 @@ function blame(setting: string): (error: unknown) => never {
 async function drain(app: FastifyInstance): Promise<void> {
   const timers = [
     setInterval(() => app.server.closeIdleConnections(), 100),
-    setInterval(() => app.websocketServer.clients.forEach((socket) => socket.terminate()), LONGEST_GOODBYE),
+    setInterval(() => app.websocketServer.clients.forEach((socket) => socket.terminate()), SHUTDOWN_TIMEOUT),
   ];
   await app.close();
   timers.forEach(clearInterval);
@@ -56,7 +56,7 @@ export async function startServer(context: Context, extend: Extension): Promise<
 /** Runs an entry point until a signal stops it. A wrong setting ends it with plain words. */
 export async function runUntilStopped(
   start: () => Promise<() => Promise<void>>,
-  longestDrain = LONGEST_DRAIN,
+  longestDrain = MAX_DRAIN,
 ): Promise<void> {
   let stop = async (): Promise<void> => undefined;
   let stopping: Promise<void> | undefined;

@@ -1,13 +1,13 @@
 import type { SignedIn } from '@porchlight/common/contracts/signIn';
 import { Avatar } from '@porchlight/frontend/src/components/Avatar';
+import { InlineError } from '@porchlight/frontend/src/components/Banner';
 import { Card } from '@porchlight/frontend/src/components/Card';
-import { InlineError } from '@porchlight/frontend/src/components/InlineError';
 import { Row } from '@porchlight/frontend/src/components/Row';
 import { Text } from '@porchlight/frontend/src/components/Text';
 import { Touchable } from '@porchlight/frontend/src/components/Touchable';
-import { call } from '@porchlight/frontend/src/services/api';
+import { call } from '@porchlight/frontend/src/services/client/api';
+import { useWrite } from '@porchlight/frontend/src/services/client/useWrite';
 import { space } from '@porchlight/frontend/src/theme/scales';
-import { useWrite } from '@porchlight/frontend/src/services/useWrite';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,7 +21,7 @@ export function DemoLogins({ onSignedIn }: { onSignedIn(signedIn: SignedIn): Pro
   if (!accounts?.length) return null;
   return (
     <Card style={styles.card}>
-      <Text kind="caption" centred>
+      <Text variant="caption" centred>
         Try the demo as
       </Text>
       <Row wrap gap={0} style={styles.people}>
@@ -33,7 +33,7 @@ export function DemoLogins({ onSignedIn }: { onSignedIn(signedIn: SignedIn): Pro
             style={styles.person}
           >
             <Avatar name={name} size={40} />
-            <Text kind="meta" tone="text" numberOfLines={1}>
+            <Text variant="meta" tone="text" numberOfLines={1}>
               {name}
             </Text>
           </Touchable>

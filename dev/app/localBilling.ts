@@ -1,5 +1,5 @@
 import type { Billing } from '@porchlight/frontend/src/device/billing';
-import { call } from '@porchlight/frontend/src/services/api';
+import { call } from '@porchlight/frontend/src/services/client/api';
 import { storeApi } from './storeApi';
 
 /** Takes no money. Its entitlements are in the dev server's memory, where the server reads them too. */

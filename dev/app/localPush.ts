@@ -1,8 +1,8 @@
 import { SECOND } from '@porchlight/common/durations';
+import type { PushReceiver } from '@porchlight/frontend/src/device/Device';
 import { showNotice } from '@porchlight/frontend/src/device/phone/notices';
-import type { PushReceiver } from '@porchlight/frontend/src/device/pushReceiver';
-import { call } from '@porchlight/frontend/src/services/api';
-import { translator } from '@porchlight/frontend/src/utils/language';
+import { call } from '@porchlight/frontend/src/services/client/api';
+import { i18n } from '@porchlight/frontend/src/utils/i18n';
 import { randomUUID } from 'expo-crypto';
 import { readPushLog } from './pushLogApi';
 
@@ -14,10 +14,10 @@ export const localPush: PushReceiver = {
     async function showNewPushes(): Promise<void> {
       const { next, pushes } = await call(readPushLog, { query: { from } });
       from = next;
-      const channel = { id: 'news', name: translator.t('inbox.settings.title') };
+      const channel = { id: 'news', name: i18n.t('inbox.settings.title') };
       for (const { text, path } of pushes)
         await showNotice({
-          title: translator.t('general.appName'),
+          title: i18n.t('general.appName'),
           body: text,
           path: `/app/${path}`,
           channel,

@@ -6,12 +6,11 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary } from './components/CrashBoundary';
 import { DeviceProvider } from './contexts/device';
 import { SessionProvider } from './contexts/session';
-import { WordsProvider } from './contexts/words';
 import type { Device } from './device/Device';
-import { AppThemeProvider } from './features/appTheme/AppThemeProvider';
-import { Startup } from './features/startup/Startup';
-import { FrontDoor } from './navigation/FrontDoor';
-import { ServerDataProvider } from './services/ServerDataProvider';
+import { Startup } from './features/account/Startup';
+import { AppThemeProvider } from './features/themes/AppThemeProvider';
+import { SessionGate } from './navigation/SessionGate';
+import { ServerDataProvider } from './services/client/ServerDataProvider';
 
 export function App({ device }: { device: Device }): ReactNode {
   return (
@@ -22,15 +21,13 @@ export function App({ device }: { device: Device }): ReactNode {
             <AppThemeProvider>
               <Startup>
                 {(storedSession) => (
-                  <WordsProvider>
-                    <SessionProvider initial={storedSession}>
-                      <ServerDataProvider>
-                        <CrashBoundary>
-                          <FrontDoor />
-                        </CrashBoundary>
-                      </ServerDataProvider>
-                    </SessionProvider>
-                  </WordsProvider>
+                  <SessionProvider initial={storedSession}>
+                    <ServerDataProvider>
+                      <CrashBoundary>
+                        <SessionGate />
+                      </CrashBoundary>
+                    </ServerDataProvider>
+                  </SessionProvider>
                 )}
               </Startup>
             </AppThemeProvider>

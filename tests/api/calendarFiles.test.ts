@@ -1,7 +1,7 @@
 import { calendarApi } from '@porchlight/common/contracts/calendar';
 import {
   calendarFilesApi,
-  MOST_IMPORT_BYTES,
+  MAX_IMPORT_BYTES,
   subscriptionApi,
 } from '@porchlight/common/contracts/calendarFiles';
 import type { NewEvent } from '@porchlight/common/contracts/events';
@@ -150,7 +150,7 @@ describe('import', () => {
 
   test.each([
     [400, "isn't a calendar", () => 'Name,Date\nFair,2027-03-20'],
-    [413, 'larger than 10 MB', () => calendarFile(fair).padEnd(MOST_IMPORT_BYTES + 1)],
+    [413, 'larger than 10 MB', () => calendarFile(fair).padEnd(MAX_IMPORT_BYTES + 1)],
     [413, 'more than 20,000 events', () => calendarFile(Array(20_001).fill(fair).join('\n'))],
   ])('answers %i, "%s", and imports nothing', async (status, words, file) => {
     await expect(importFile(mo, file())).rejects.toThrow(new RegExp(`${status} .*${words}`));

@@ -1,5 +1,5 @@
 import { calendarApi } from '@porchlight/common/contracts/calendar';
-import { calendarFilesApi, MOST_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
+import { calendarFilesApi, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { MINUTE } from '@porchlight/common/durations';
@@ -276,7 +276,7 @@ describe('a zip', () => {
 
   test('is refused whole when it is damaged, holds no calendar or unpacks too large', async () => {
     const fine = calendarFile(dinner('Dinner', 18));
-    const huge = zipOf({ 'a.ics': fine, 'b.ics': fine.padEnd(MOST_IMPORT_BYTES + 1) });
+    const huge = zipOf({ 'a.ics': fine, 'b.ics': fine.padEnd(MAX_IMPORT_BYTES + 1) });
     await expect(importZip(huge)).rejects.toThrow(/413 .*calendarTooLarge/);
     // Its directory now claims a small size.
     huge.writeUInt32LE(500, huge.lastIndexOf('PK\x01\x02') + 24);

@@ -25,10 +25,10 @@ test.each([
   ['x'.repeat(41), 'tooLong:40'],
   ['a\0b', 'badCharacters'],
   ['a\ud800', 'badCharacters'],
-])('the name %j is refused at its field', async (name, fault) => {
+])('the name %j is refused at its field', async (name, error) => {
   expect(await mo.attempt(groupsApi.create, { body: { name } })).toMatchObject({
     status: 400,
-    body: { error: { code: 'invalid', fields: { name: fault } } },
+    body: { error: { code: 'invalid', fields: { name: error } } },
   });
 });
 

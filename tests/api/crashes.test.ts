@@ -174,7 +174,7 @@ describe('SIGTERM', () => {
     expect(await upload).toMatchObject({ id });
     expect((await exit).code).toBe(0);
 
-    await killAndRestart({ LONGEST_DRAIN: '200' });
+    await killAndRestart({ MAX_DRAIN: '200' });
     expect((await ana.fetch(`/media/${id}`)).status).toBe(200);
   });
 

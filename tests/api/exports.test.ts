@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
+import { ownEventsIn, saveEvents } from '@porchlight/backend/services/events/store';
 import { pageSpace } from '@porchlight/backend/services/exports/stylesheet';
 import { zipOf } from '@porchlight/backend/services/exports/zip';
-import { ownEventsIn, saveEvents } from '@porchlight/backend/services/events/store';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { exportsApi } from '@porchlight/common/contracts/exports';
@@ -179,10 +179,10 @@ test('a client that hangs up frees the open photo, and no other is opened', asyn
   const { mo, path } = await blogWithPhotos(2);
   const stalled = new Readable({ read() {} });
   const open = vi.spyOn(storage, 'open').mockResolvedValue(stalled);
-  const hangUp = new AbortController();
-  await mo.fetch(path, { signal: hangUp.signal });
+  const disconnect = new AbortController();
+  await mo.fetch(path, { signal: disconnect.signal });
   await expect.poll(() => open.mock.calls).toHaveLength(1);
-  hangUp.abort();
+  disconnect.abort();
   await expect(once(stalled, 'close')).rejects.toThrow('aborted');
   expect(open).toHaveBeenCalledOnce();
 });

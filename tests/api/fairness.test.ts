@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { withOwnConnection } from '@porchlight/backend/database/connect';
-import { FairQueue } from '@porchlight/backend/services/FairQueue';
+import { FairQueue } from '@porchlight/backend/lib/queues';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { groupsApi } from '@porchlight/common/contracts/groups';

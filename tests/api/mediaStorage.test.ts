@@ -99,7 +99,7 @@ describe('an S3 server that', () => {
   }
   const refusal = (status: number, code: string) => (_, response) =>
     response.writeHead(status).end(`<Error><Code>${code}</Code></Error>`);
-  const hangUp = (request) => request.socket.destroy();
+  const disconnect = (request) => request.socket.destroy();
 
   test('answers a missing file with 403, as AWS does without ListBucket, is understood', async () => {
     const denied = refusal(403, 'AccessDenied');
@@ -129,13 +129,13 @@ describe('an S3 server that', () => {
       response.socket.end(bytes.subarray(start, end));
     };
     const storage = await storageAnswering(
-      hangUp,
+      disconnect,
       refusal(503, 'SlowDown'),
       async (request, response) => {
         stored = await buffer(request);
         response.end();
       },
-      hangUp,
+      disconnect,
       sendUpTo(70_000),
       sendUpTo(bytes.length),
     );

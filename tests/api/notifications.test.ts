@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { tell } from '@porchlight/backend/notifications/batches';
-import { hearHappening } from '@porchlight/backend/notifications/hearHappening';
+import { notifyOfActivity } from '@porchlight/backend/notifications/notifyOfActivity';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { flashApi } from '@porchlight/common/contracts/flash';
@@ -107,7 +107,7 @@ test('comments heard of out of order, or twice, still make one batch', async () 
     server.clock.advance(8 * MINUTE);
   }
   for (const { id, profileId } of [comments[2], comments[0], comments[1]]) {
-    await hearHappening(server.context, {
+    await notifyOfActivity(server.context, {
       kind: 'photoCommented',
       groupId: group.id,
       actorProfileId: profileId!,

@@ -11,9 +11,9 @@ import { postsApi } from '@porchlight/common/contracts/posts';
 import { closeCodes } from '@porchlight/common/contracts/realtime';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { MINUTE } from '@porchlight/common/durations';
+import { LiveSocket } from '@porchlight/frontend/src/services/socket/LiveSocket';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
-import { LiveSocket } from '../../frontend/src/services/socket/LiveSocket';
 import type { Person } from '../support/person';
 import { makePhoto, photoForm, uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
@@ -62,7 +62,7 @@ describe('PostgreSQL', () => {
           .on('close', (code) => closes.push(code)) as never,
       onFrame: ({ type }) => heard.push(type),
       onSilent() {},
-      onTurnedAway() {},
+      onRejected() {},
     });
     onTestFinished(() => app.stop());
     const greetings = () => heard.filter((type) => type === 'hello').length;

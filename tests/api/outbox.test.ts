@@ -4,13 +4,13 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { pollsApi, type Answer, type Poll } from '@porchlight/common/contracts/polls';
+import { unpackOutbox, type Unsent } from '@porchlight/frontend/src/services/outbox/format';
+import { Outbox, type OutboxStorage } from '@porchlight/frontend/src/services/outbox/Outbox';
+import { LiveSocket } from '@porchlight/frontend/src/services/socket/LiveSocket';
+import { Backoff } from '@porchlight/frontend/src/utils/Backoff';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
-import { unpackOutbox, type Unsent } from '../../frontend/src/services/outbox/format';
-import { Outbox, type Shelf } from '../../frontend/src/services/outbox/Outbox';
-import { LiveSocket } from '../../frontend/src/services/socket/LiveSocket';
-import { Backoff } from '../../frontend/src/utils/Backoff';
 import { startPoll } from '../support/polls';
 import { serverPerFile } from './serverPerFile';
 
@@ -18,7 +18,7 @@ const server = await serverPerFile();
 const mo = await server.signUp('Mo');
 const group = await mo.gather('Lake crew');
 
-function memoryShelf(text: string | null = null): Shelf {
+function memoryStorage(text: string | null = null): OutboxStorage {
   return { read: async () => text, write: async (next) => void (text = next) };
 }
 
@@ -38,11 +38,11 @@ const vote = (poll: Poll, answer: Answer): Unsent => ({
 });
 const chatOf = async ({ id }: Poll) =>
   (await mo.call(chatApi.list, { params: { id }, query: {} })).items.map(({ text }) => text).reverse();
-const left = async (shelf: Shelf) => unpackOutbox(await shelf.read());
+const left = async (storage: OutboxStorage) => unpackOutbox(await storage.read());
 
 /** The app's own outbox and socket, with short waits. */
-function runApp(shelf: Shelf, url = server.url) {
-  const outbox = new Outbox(shelf, new Backoff(50));
+function runApp(storage: OutboxStorage, url = server.url) {
+  const outbox = new Outbox(storage, new Backoff(50));
   const socket = new LiveSocket(
     {
       open: () =>
@@ -50,11 +50,11 @@ function runApp(shelf: Shelf, url = server.url) {
           'error',
           () => undefined,
         ) as never,
-      onFrame: ({ type }) => type === 'hello' && outbox.nudge(),
+      onFrame: ({ type }) => type === 'hello' && outbox.flush(),
       onSilent() {},
-      onTurnedAway() {},
+      onRejected() {},
     },
-    { pingAfter: 500, answerWithin: 500, longestRetry: 50 },
+    { pingAfter: 500, answerWithin: 500, maxRetryDelay: 50 },
   );
   const stop = outbox.start(async (item) => {
     if (item.kind === 'message') {
@@ -82,7 +82,7 @@ function runApp(shelf: Shelf, url = server.url) {
 
 /** A link to the server that, by the dice, cuts a connection or lets it go silent at any packet, either way. */
 async function badLink(dice: number[]) {
-  const faults = { cut: 0, silenced: 0 };
+  const errors = { cut: 0, silenced: 0 };
   const ends = new Set<Socket>();
   const proxy = createServer((near) => {
     const far = connect(Number(new URL(server.url).port), '127.0.0.1');
@@ -98,7 +98,7 @@ async function badLink(dice: number[]) {
         const roll = dice.pop() ?? 100;
         if (roll >= 14) return void to.write(packet);
         isSilent = roll < 2;
-        faults[isSilent ? 'silenced' : 'cut'] += 1;
+        errors[isSilent ? 'silenced' : 'cut'] += 1;
         if (!isSilent) from.destroy();
       });
     }
@@ -108,22 +108,22 @@ async function badLink(dice: number[]) {
     proxy.close();
     ends.forEach((end) => end.destroy());
   });
-  return { faults, url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}` };
+  return { faults: errors, url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}` };
 }
 
 test('over a link that fails at random, with the app killed now and then, nothing is lost, doubled or reordered', async () => {
   const roll = (seed: number, numRuns: number) => fc.sample(fc.noBias(fc.nat(99)), { seed, numRuns });
   const polls = [await startPoll(mo, group.id), await startPoll(mo, group.id)];
   const expected = polls.map(() => ({ texts: [] as string[], answer: undefined as Answer | undefined }));
-  const { url, faults } = await badLink(roll(2027, 1500));
-  const shelf = memoryShelf();
-  let app = runApp(shelf, url);
+  const { url, faults: errors } = await badLink(roll(2027, 1500));
+  const storage = memoryStorage();
+  let app = runApp(storage, url);
 
   for (const [step, dice] of roll(6, 90).entries()) {
     const [poll, wanted] = [polls[step % 2], expected[step % 2]];
     if (dice < 10) {
       app.kill();
-      app = runApp(shelf, url);
+      app = runApp(storage, url);
     } else if (dice < 35) {
       await app.outbox.add(vote(poll, (wanted.answer = (['yes', 'maybe', 'no'] as const)[dice % 3])));
     } else {
@@ -133,19 +133,19 @@ test('over a link that fails at random, with the app killed now and then, nothin
     await pause(2 + (dice % 20));
   }
 
-  await expect.poll(() => left(shelf), { timeout: 80_000 }).toEqual([]);
+  await expect.poll(() => left(storage), { timeout: 80_000 }).toEqual([]);
   for (const [index, poll] of polls.entries()) {
     const { options } = await mo.call(pollsApi.get, { params: { id: poll.id } });
     expect({ texts: await chatOf(poll), answer: options[0].answers[mo.id] }).toEqual(expected[index]);
   }
-  expect(faults.cut).toBeGreaterThan(10);
-  expect(faults.silenced).toBeGreaterThan(0);
+  expect(errors.cut).toBeGreaterThan(10);
+  expect(errors.silenced).toBeGreaterThan(0);
 });
 
 test('two tabs that write at the same moment lose nothing, and each message arrives once', async () => {
   const poll = await startPoll(mo, group.id);
-  const shelf = memoryShelf();
-  const tabs = { a: runApp(shelf).outbox, b: runApp(shelf).outbox };
+  const storage = memoryStorage();
+  const tabs = { a: runApp(storage).outbox, b: runApp(storage).outbox };
   for (const number of [1, 2, 3])
     await Promise.all(Object.entries(tabs).map(([name, tab]) => tab.add(message(poll, name + number))));
   await expect.poll(() => Object.values(tabs).flatMap((tab) => tab.items.getState())).toEqual([]);
@@ -162,10 +162,10 @@ test('what the server refuses is kept with its reason, and blocks nothing behind
     message({ ...poll, id: randomUUID() }, 'Too late'),
     message(poll, 'Next time'),
   ];
-  const shelf = memoryShelf(JSON.stringify({ version: 1, items }));
-  runApp(shelf);
+  const storage = memoryStorage(JSON.stringify({ version: 1, items }));
+  runApp(storage);
   await expect
-    .poll(() => left(shelf))
+    .poll(() => left(storage))
     .toEqual([
       { ...items[0], refusal: 'votingClosed' },
       { ...items[1], refusal: 'notFound' },
@@ -175,10 +175,10 @@ test('what the server refuses is kept with its reason, and blocks nothing behind
 
 test("a full device still sends, and a newer release's outbox is not written over", async () => {
   const poll = await startPoll(mo, group.id);
-  const full = { ...memoryShelf(), write: () => Promise.reject(new Error('No room')) };
-  const newer = memoryShelf('{"version":2}');
-  for (const shelf of [full, newer])
-    expect(await runApp(shelf).outbox.add(message(poll, 'Hello'))).toBe(false);
+  const full = { ...memoryStorage(), write: () => Promise.reject(new Error('No room')) };
+  const newer = memoryStorage('{"version":2}');
+  for (const storage of [full, newer])
+    expect(await runApp(storage).outbox.add(message(poll, 'Hello'))).toBe(false);
   await expect.poll(() => chatOf(poll)).toEqual(['Hello', 'Hello']);
   expect(await newer.read()).toBe('{"version":2}');
 });

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { developPhoto } from '@porchlight/backend/services/media/develop';
+import { processImage } from '@porchlight/backend/services/media/processImage';
 import { mediaApi, mediaLimits } from '@porchlight/common/contracts/media';
 import sharp, { type Sharp } from 'sharp';
 import { thumbHashToApproximateAspectRatio } from 'thumbhash';
@@ -208,7 +208,7 @@ describe('what phones make', () => {
 test('one photo waits for a turn of each busy user, not for all that they sent', async () => {
   const picture = await makePhoto();
   const started: string[] = [];
-  const send = (user: string) => developPhoto(user, async () => (started.push(user), picture));
+  const send = (user: string) => processImage(user, async () => (started.push(user), picture));
   const crowd = ['a', 'b', 'c'].flatMap((user) => Array.from({ length: 10 }, () => send(user)));
   await Promise.all([...crowd, send('bystander')]);
   expect(started.indexOf('bystander')).toBeLessThanOrEqual(4 + 3);

@@ -18,7 +18,7 @@ const group = await mo.gather('Lake crew', ana, kai);
 afterEach(() => void (server.clock.offset = 0));
 
 const fromNow = (milliseconds: number) => new Date(Date.now() + milliseconds).toISOString();
-const faultAt = (fields: object) => ({ status: 400, body: { error: { fields } } });
+const errorAt = (fields: object) => ({ status: 400, body: { error: { fields } } });
 const read = ({ id }: Poll) => mo.call(pollsApi.get, { params: { id } });
 const vote = (person: Person, { id, options }: Poll, answer: Answer, more: object = {}) =>
   person.attempt(pollsApi.vote, { params: { id }, body: { optionId: options[0].id, answer, ...more } });
@@ -61,9 +61,9 @@ describe('starting a poll', () => {
     [{ options: [optionIn(2), optionIn(-1)] }, { 'options.1.start': 'timePassed' }],
     [{ options: [optionIn(2, 'Pier'), optionIn(2, ' pier')] }, { 'options.1.start': 'optionRepeated' }],
     [{ deadline: fromNow(-MINUTE) }, { deadline: 'timePassed' }],
-  ])('bad input %# is refused at its field, and leaves no poll', async (fields, faults) => {
+  ])('bad input %# is refused at its field, and leaves no poll', async (fields, errors) => {
     const id = randomUUID();
-    expect(await create(mo, { id, ...fields })).toMatchObject(faultAt(faults));
+    expect(await create(mo, { id, ...fields })).toMatchObject(errorAt(errors));
     expect((await mo.attempt(pollsApi.get, { params: { id } })).status).toBe(404);
   });
 
@@ -163,7 +163,7 @@ describe('editing', () => {
       options: [{ counts: { yes: 1 } }, {}, addOptions[0]],
     });
     expect(await edit(ana, poll, { addOptions: [optionIn(8)] })).toMatchObject(
-      faultAt({ 'addOptions.0.start': 'optionRepeated' }),
+      errorAt({ 'addOptions.0.start': 'optionRepeated' }),
     );
   });
 
@@ -214,13 +214,13 @@ test("a mended place keeps an option's votes, a new time clears them, and the la
 
   expect(
     await edit(mo, poll, { changeOptions: [{ id, start: other.start, place: other.place }] }),
-  ).toMatchObject(faultAt({ 'changeOptions.0.start': 'optionRepeated' }));
+  ).toMatchObject(errorAt({ 'changeOptions.0.start': 'optionRepeated' }));
   const elsewhere = await startPoll(mo, group.id);
   expect((await edit(mo, elsewhere, { changeOptions: [{ id, place: 'Mario' }] })).status).toBe(404);
   expect((await edit(mo, elsewhere, { removeOptions: [id] })).status).toBe(404);
 
   await edit(mo, poll, { changeOptions: [{ id, start: other.start }], removeOptions: [other.id] });
-  expect(await edit(mo, poll, { removeOptions: [id] })).toMatchObject(faultAt({ removeOptions: 'tooFew:1' }));
+  expect(await edit(mo, poll, { removeOptions: [id] })).toMatchObject(errorAt({ removeOptions: 'tooFew:1' }));
   expect((await read(poll)).options).toMatchObject([
     { id, start: other.start, place: 'Luigi', counts: { yes: 0 } },
   ]);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { memberships } from '@porchlight/backend/models/groups';
 import { sessions } from '@porchlight/backend/models/signIn';
-import { BEAT_EVERY } from '@porchlight/backend/realtime/heartbeat';
+import { HEARTBEAT_INTERVAL } from '@porchlight/backend/realtime/heartbeat';
 import { announce, announcing } from '@porchlight/backend/services/announce';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { pollsApi } from '@porchlight/common/contracts/polls';
@@ -183,7 +183,7 @@ describe('the socket', () => {
       socket.ws.send(text);
       expect((await socket.next('error')).error.code).toMatch(/unreadable|invalid/);
     }
-    for (const [text, fault] of [
+    for (const [text, error] of [
       [' \n', 'required'],
       ['x'.repeat(2001), 'tooLong:2000'],
       ['a\0', 'badCharacters'],
@@ -191,7 +191,7 @@ describe('the socket', () => {
       [1e308, 'badValue'],
     ]) {
       socket.send(chat(text));
-      expect((await socket.next('chat:refused')).error.fields).toEqual({ text: fault });
+      expect((await socket.next('chat:refused')).error.fields).toEqual({ text: error });
     }
     socket.send(chat('Still here'));
     await socket.next('chat:ack');
@@ -252,11 +252,11 @@ describe('the socket', () => {
     await once(silent, 'message');
     await server.db.delete(sessions).where(eq(sessions.userId, ana.id));
 
-    vi.advanceTimersByTime(BEAT_EVERY);
+    vi.advanceTimersByTime(HEARTBEAT_INTERVAL);
     expect(await deleted.closed).toBe(closeCodes.signedOut);
     healthy.send({ type: 'ping' });
     await healthy.next('pong');
-    vi.advanceTimersByTime(BEAT_EVERY);
+    vi.advanceTimersByTime(HEARTBEAT_INTERVAL);
     await once(silent, 'close');
     expect(healthy.ws.readyState).toBe(WebSocket.OPEN);
   });

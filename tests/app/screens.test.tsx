@@ -6,7 +6,7 @@ import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { DAY } from '@porchlight/common/durations';
 import { linking } from '@porchlight/frontend/src/navigation/linking';
-import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/drafts';
+import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/stores/drafts';
 import { getStateFromPath } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { optionIn } from '../support/polls';

@@ -1,6 +1,5 @@
+import { layOutOverlaps, layOutWeek } from '@porchlight/common/rules/calendarLayout';
 import type { Span } from '@porchlight/common/rules/clash';
-import { layOutOverlaps } from '@porchlight/common/rules/overlapLayout';
-import { layOutWeek } from '@porchlight/common/rules/weekBars';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

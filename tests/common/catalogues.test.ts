@@ -1,3 +1,4 @@
+import { assemble } from '@porchlight/common/locales/catalogue';
 import { languages } from '@porchlight/common/locales/languages';
 import { expect, test } from 'vitest';
 
@@ -6,7 +7,7 @@ const flatten = (words: object, prefix = ''): [string, string][] =>
     typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
 const load = async (language: string) =>
-  new Map(flatten((await import(`../../common/src/locales/${language}/index.ts`)).default));
+  new Map(flatten(assemble(await import(`../../common/src/locales/${language}/index.ts`))));
 const pluralForm = /_(zero|one|two|few|many|other)$/;
 const slotsOf = (text = '') =>
   [...new Set(Array.from(text.matchAll(/{{(\w+)/g), ([, name]) => name))]

@@ -1,4 +1,4 @@
-import { formerPlaces } from '@porchlight/frontend/src/screens/editor/publish/formerPlaces';
+import { formerPlaces } from '@porchlight/frontend/src/screens/editor/publish/sendDraft';
 import { expect, test } from 'vitest';
 import { bodyOf, paragraph, photoNode } from '../support/posts';
 

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 const require = createRequire(import.meta.url);
 
 async function applyPlugin(contents: string): Promise<string> {
-  const { mods } = require('../../frontend/withFreshIntent.js')({});
+  const { mods } = require('@porchlight/frontend/withFreshIntent.js')({});
   return (await mods.android.mainActivity({ mods, modRequest: {}, modResults: { contents } })).modResults
     .contents;
 }
@@ -17,5 +17,5 @@ test("a restored Android task drops its old link before Expo's activity reads it
 
   expect(changed).toMatch(/fun onCreate.*LAUNCHED_FROM_HISTORY.*intent = .*super\.onCreate/s);
   expect(await applyPlugin(changed)).toBe(changed);
-  expect(require('../../frontend/appConfig.js')().plugins).toContain('./withFreshIntent.js');
+  expect(require('@porchlight/frontend/appConfig.js')().plugins).toContain('./withFreshIntent.js');
 });

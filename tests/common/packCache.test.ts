@@ -1,4 +1,4 @@
-import { packCache } from '@porchlight/frontend/src/services/packCache';
+import { packCache } from '@porchlight/frontend/src/services/client/storedCache';
 import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 

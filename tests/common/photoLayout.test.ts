@@ -1,6 +1,13 @@
 import { photoSizes } from '@porchlight/common/contracts/postBody';
-import { intoLines, photoSpaceOf, placeLine, type PhotoToPlace } from '@porchlight/common/rules/photoLayout';
-import { photoLooks, sizesInLook, type PhotoLook } from '@porchlight/common/rules/photoLooks';
+import {
+  intoLines,
+  photoLooks,
+  photoSpaceOf,
+  placeLine,
+  sizesInLook,
+  type PhotoLook,
+  type PhotoToPlace,
+} from '@porchlight/common/rules/photoLayout';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

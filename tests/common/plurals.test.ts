@@ -10,9 +10,9 @@ test("Polish plurals are right in an app that starts without Intl.PluralRules, a
   onTestFinished(() => void Object.assign(Intl, { PluralRules }));
   Reflect.deleteProperty(Intl, 'PluralRules');
 
-  const { restoreLanguage, translator } = await import('../../frontend/src/utils/language');
+  const { restoreLanguage, translator: i18n } = await import('@porchlight/frontend/src/utils/i18n');
   await restoreLanguage();
-  expect([1, 3, 5, 21, 22].map((count) => translator.t('blog.comments', { count }))).toEqual([
+  expect([1, 3, 5, 21, 22].map((count) => i18n.t('blog.comments', { count }))).toEqual([
     '1 komentarz',
     '3 komentarze',
     '5 komentarzy',

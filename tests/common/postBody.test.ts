@@ -16,7 +16,7 @@ const photo = (attrs: object = {}) => ({
   attrs: { mediaId: randomUUID(), size: 'small', cornerRadius: 24, ...attrs },
 });
 const link = (href: string, attrs: object = {}) => words('here', { type: 'link', attrs: { href, ...attrs } });
-const faultOf = (body: unknown) => postBody.safeParse(body).error?.issues[0]?.message;
+const errorOf = (body: unknown) => postBody.safeParse(body).error?.issues[0]?.message;
 
 function quoted(depth: number) {
   let block: object = words('deep');
@@ -75,21 +75,21 @@ test.each([
 
 test('each limit is reached, and one more is refused by name', () => {
   const photos = (count: number) => doc(...Array.from({ length: count }, () => photo()));
-  expect(faultOf(photos(100))).toBeUndefined();
-  expect(faultOf(photos(101))).toBe('postTooManyPhotos:100');
-  expect(faultOf(doc(words('🙂'.repeat(60_000)), words('가'.repeat(40_000))))).toBeUndefined();
-  expect(faultOf(doc(words('🙂'.repeat(100_001))))).toBe('postTooLong:100000');
-  expect(faultOf(quoted(20))).toBeUndefined();
-  expect(faultOf(quoted(21))).toBe('postTooDeep:20');
-  expect(faultOf(quoted(100_000))).toBe('postTooDeep:20');
-  expect(faultOf({ type: 'doc', content: Array(200_000).fill({ type: 'paragraph' }) })).toBe(
+  expect(errorOf(photos(100))).toBeUndefined();
+  expect(errorOf(photos(101))).toBe('postTooManyPhotos:100');
+  expect(errorOf(doc(words('🙂'.repeat(60_000)), words('가'.repeat(40_000))))).toBeUndefined();
+  expect(errorOf(doc(words('🙂'.repeat(100_001))))).toBe('postTooLong:100000');
+  expect(errorOf(quoted(20))).toBeUndefined();
+  expect(errorOf(quoted(21))).toBe('postTooDeep:20');
+  expect(errorOf(quoted(100_000))).toBe('postTooDeep:20');
+  expect(errorOf({ type: 'doc', content: Array(200_000).fill({ type: 'paragraph' }) })).toBe(
     'postTooIntricate',
   );
 });
 
 test('a photo cannot appear twice, however its id is spelt', () => {
   const mediaId = randomUUID();
-  expect(faultOf(doc(photo({ mediaId }), photo({ mediaId: mediaId.toUpperCase() })))).toBe('photoTwice');
+  expect(errorOf(doc(photo({ mediaId }), photo({ mediaId: mediaId.toUpperCase() })))).toBe('photoTwice');
 });
 
 test('any other JSON is refused without a crash', () => {

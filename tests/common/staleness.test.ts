@@ -1,4 +1,4 @@
-import { keepPagedListsFresh, markStale } from '@porchlight/frontend/src/services/staleness';
+import { keepPagedListsFresh, markStale } from '@porchlight/frontend/src/services/client/queries';
 import { InfiniteQueryObserver, QueryClient } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 

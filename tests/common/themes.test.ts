@@ -1,5 +1,11 @@
-import { AA_CONTRAST, contrastOf, derivePalette } from '@porchlight/common/rules/palette';
-import { madeReadable, readHex, unreadableInks } from '@porchlight/common/rules/themeColours';
+import {
+  AA_CONTRAST,
+  contrastOf,
+  derivePalette,
+  madeReadable,
+  readHex,
+  unreadableInks,
+} from '@porchlight/common/rules/palette';
 import { appLooks, blogLooks } from '@porchlight/common/themes/builtIn';
 import { darkPalette, lightPalette } from '@porchlight/frontend/src/theme/palettes';
 import fc from 'fast-check';

@@ -62,8 +62,8 @@ test.each([
   [`a${'\u0301'.repeat(600)}`, 'tooLong:30'],
   ['\u200B\u200D', 'required'],
   ['\u3164 \u2800\uFE0F\u202E', 'required'],
-])('name %# has the length that a person sees', (name, fault) => {
-  expect(displayName.safeParse(name).error?.issues[0]?.message).toBe(fault);
+])('name %# has the length that a person sees', (name, error) => {
+  expect(displayName.safeParse(name).error?.issues[0]?.message).toBe(error);
 });
 
 test('a cut splits no character, and the largest message fits a socket frame', () => {

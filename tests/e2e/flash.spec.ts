@@ -1,8 +1,8 @@
+import type { Page } from '@playwright/test';
 import { monthlyQuotas } from '@porchlight/backend/models/flash';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { HOUR } from '@porchlight/common/durations';
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { makePhoto, quarters, uploadPhoto } from '../support/photos';
 import { bodyOf, photoNode, publish } from '../support/posts';

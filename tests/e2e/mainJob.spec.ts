@@ -44,7 +44,7 @@ const cameraPhoto = () =>
     .jpeg()
     .toBuffer();
 
-async function expectStory(page: Page) {
+async function expectPost(page: Page) {
   await expect(page.getByRole('main')).toContainText(/Winter walk · Sat 16 Jan.*The flask was still warm\./);
   const photo = button(page, /^Photo 1,/)
     .getByRole('img')
@@ -141,7 +141,7 @@ test('two friends sign in, settle a date and write it up with a photo, and it al
     await button(ana, 'Back').click();
     await ana.getByRole('tab', { name: 'Blog' }).click();
     await button(ana, /Winter walk.*The flask/).click();
-    await expectStory(ana);
+    await expectPost(ana);
     const files = await Promise.all((await storedFiles(server)).map((path) => readFile(path, 'latin1')));
     expect(files).not.toEqual([]);
     expect(files.filter((file) => /TELLTALE|Exif\0/.test(file))).toHaveLength(0);
@@ -158,7 +158,7 @@ test('two friends sign in, settle a date and write it up with a photo, and it al
       return open(null, path, { ...there, storageState: { cookies: [], origins } });
     };
 
-    await expectStory(await reopen(ana, ana.url().replace(there.baseURL, '')));
+    await expectPost(await reopen(ana, ana.url().replace(there.baseURL, '')));
     const moAgain = await reopen(mo, 'calendar?date=2027-01-16');
     await expect(moAgain.getByRole('radio', { name: /16 January, 2 entries, has a story/ })).toBeVisible();
     await button(moAgain, /^Winter walk/).click();

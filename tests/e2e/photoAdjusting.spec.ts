@@ -41,8 +41,8 @@ test('check 12: a photo set to small with radius 24 is small and rounded in the 
   const expectPhotos = (...looks: string[]) =>
     expect
       .poll(() =>
-        editor.photos.evaluateAll((prints) =>
-          prints.map((print) => `${print.clientWidth} ${getComputedStyle(print).borderRadius}`),
+        editor.photos.evaluateAll((variants) =>
+          variants.map((print) => `${print.clientWidth} ${getComputedStyle(print).borderRadius}`),
         ),
       )
       .toEqual(looks);
@@ -143,7 +143,7 @@ test('the editor and the post view agree within a pixel at 320, 390 and 430 wide
 }) => {
   const ana = await server.signUp('Ana');
   const { id: groupId } = await ana.gather('Lake crew');
-  const prints = [
+  const variants = [
     ['full', 0, 400, 300],
     ['medium', 32, 300, 400],
     ['small', 24, 640, 360],
@@ -156,7 +156,7 @@ test('the editor and the post view agree within a pixel at 320, 390 and 430 wide
     ['medium', 16, 701, 299],
   ] as const;
   const photos = [];
-  for (const [index, [size, cornerRadius, width, height]] of prints.entries()) {
+  for (const [index, [size, cornerRadius, width, height]] of variants.entries()) {
     const { id: mediaId } = await uploadPhoto(ana, groupId, 'post', await makePhoto(width, height));
     photos.push(photoNode(mediaId, { size, cornerRadius, caption: `Print ${index}` }));
   }
@@ -168,7 +168,7 @@ test('the editor and the post view agree within a pixel at 320, 390 and 430 wide
     await page.reload();
     await named(page, 'Print 0').waitFor();
     const boxes = [];
-    for (const index of prints.keys()) {
+    for (const index of variants.keys()) {
       await scrollTo(page, named(page, `Print ${index}`));
       boxes.push(await measure(named(page, `Print ${index}`)));
     }

@@ -1,9 +1,9 @@
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { pollsApi } from '@porchlight/common/contracts/polls';
+import type { Person } from '../support/person';
 import { startPoll } from '../support/polls';
 import { startSite, type Site } from '../support/processes/site';
 import { upgradeFrom } from '../support/processes/upgrade';
-import type { Person } from '../support/person';
 import { releases } from '../support/releases';
 import { editorOn } from './support/editor';
 import { expect, test } from './support/fixtures';

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { meApi } from '@porchlight/common/contracts/me';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { postsApi } from '@porchlight/common/contracts/posts';
-import { unreadableInks } from '@porchlight/common/rules/themeColours';
+import { unreadableInks } from '@porchlight/common/rules/palette';
 import { unzipSync } from 'fflate';
 import { uploadPhoto } from '../support/photos';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';

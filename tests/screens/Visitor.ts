@@ -1,5 +1,5 @@
 import type { Page, Request, Route } from '@playwright/test';
-import { wordsIn } from '@porchlight/backend/services/translator';
+import { translatorFor } from '@porchlight/backend/lib/i18n';
 import type { Language } from '@porchlight/common/locales/languages';
 import { drawPicture } from '../../dev/server/demo/pictures';
 
@@ -148,7 +148,7 @@ export class Visitor {
   /** A row's name also holds its value, and a key's blanks may hold anything. */
   private patternOf(name: Name) {
     if (name instanceof RegExp) return name;
-    const words = escaped(wordsIn(this.language)(name as never)).replace(/\{\{.*?\}\}/g, '.*');
+    const words = escaped(translatorFor(this.language)(name as never)).replace(/\{\{.*?\}\}/g, '.*');
     return new RegExp(`(^| )${words}($|[ ,])`);
   }
 }

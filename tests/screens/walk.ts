@@ -2,8 +2,8 @@ import { test, type BrowserContextOptions } from '@playwright/test';
 import { meApi } from '@porchlight/common/contracts/me';
 import { nearestLanguage } from '@porchlight/common/locales/languages';
 import { ApiClient } from '../../dev/server/apiClient';
-import type { Friend } from '../../dev/server/demo/script';
-import type { Stage } from '../../dev/server/demo/Stage';
+import type { DemoWorld } from '../../dev/server/demo/DemoWorld';
+import type { Friend } from '../../dev/server/demo/records';
 import type { OpenApp } from '../e2e/support/fixtures';
 import type { TestServer } from '../support/server';
 import { arriving } from './tours/arriving';
@@ -36,7 +36,7 @@ export const sceneNames = Object.values(tours).flatMap(({ scenes }) => Object.ke
 
 interface Walk {
   server: TestServer;
-  stage: Stage;
+  stage: DemoWorld;
   open: OpenApp;
   browser: BrowserContextOptions & { locale: string };
   wanted: RegExp;

@@ -1,7 +1,7 @@
 import { fillPlaceholders, isSQLWrapper, type Query } from 'drizzle-orm';
 import pg from 'pg';
 import type { Database } from './connect';
-import { prepared } from './prepared';
+import { prepared } from './sql';
 
 type InstantsAsText<Value> = Value extends Date
   ? string

@@ -13,17 +13,17 @@ interface Bucket {
 
 type Response = Dispatcher.ResponseData;
 
-class S3Fault extends Error {
+class S3Error extends Error {
   constructor(readonly code: string) {
     super(`The S3 server answered ${code}.`);
   }
 }
 
-const faultOf = async ({ body, statusCode }: Response): Promise<S3Fault> =>
-  new S3Fault((await body.text()).match(/<Code>(\w+)</)?.[1] ?? String(statusCode));
+const errorOf = async ({ body, statusCode }: Response): Promise<S3Error> =>
+  new S3Error((await body.text()).match(/<Code>(\w+)</)?.[1] ?? String(statusCode));
 
 const hasCode = (error: unknown, ...codes: string[]): boolean =>
-  error instanceof S3Fault && codes.includes(error.code);
+  error instanceof S3Error && codes.includes(error.code);
 
 export function s3Storage({ endpoint, bucket, ...credentials }: Bucket): MediaStorage {
   const bucketUrl = `${endpoint.replace(/\/$/, '')}/${bucket}`;
@@ -50,7 +50,7 @@ export function s3Storage({ endpoint, bucket, ...credentials }: Bucket): MediaSt
       dispatcher,
       headers: { ...Object.fromEntries(headers), range },
     });
-    if (response.statusCode >= 300) throw await faultOf(response);
+    if (response.statusCode >= 300) throw await errorOf(response);
     return response;
   }
 

@@ -1,5 +1,5 @@
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { belongsTo, instant, primaryId, shelvedWords, tsvector } from './columns';
+import { belongsTo, instant, partitionedWords, primaryId, tsvector } from './columns';
 import { profiles } from './groups';
 import { polls } from './polls';
 import { users } from './users';
@@ -22,7 +22,7 @@ export const chatMessages = pgTable(
     index().on(table.pollId, table.sequence),
     index().on(table.groupId, table.sentAt, table.id),
     index().on(table.profileId),
-    index('chat_messages_by_words').using('gin', shelvedWords(table, table.sentAt)),
+    index('chat_messages_by_words').using('gin', partitionedWords(table, table.sentAt)),
   ],
 );
 

@@ -15,13 +15,13 @@ export const belongsTo = (parent: { id: AnyPgColumn }) =>
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });
 
 /** A mark for one group's year. It starts with a space, so no typed word matches it. */
-export const shelfOf = (groupId: SQLWrapper, year: SQLWrapper): SQL =>
+export const searchPartition = (groupId: SQLWrapper, year: SQLWrapper): SQL =>
   sql`(' ' || ${groupId}::text || ${year}::text)`;
 
 export const yearOf = (at: SQLWrapper): SQL => sql`extract(year from ${at} at time zone 'UTC')::int`;
 
 /** What the word indexes hold. With its shelf among a row's words, a search reads no other group or year. */
-export const shelvedWords = (row: Record<'searchWords' | 'groupId', SQLWrapper>, at: SQLWrapper): SQL =>
-  sql`(${row.searchWords} || array_to_tsvector(array[${shelfOf(row.groupId, yearOf(at))}]))`;
+export const partitionedWords = (row: Record<'searchWords' | 'groupId', SQLWrapper>, at: SQLWrapper): SQL =>
+  sql`(${row.searchWords} || array_to_tsvector(array[${searchPartition(row.groupId, yearOf(at))}]))`;
 
 export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { belongsTo, instant, primaryId, shelvedWords, tsvector } from './columns';
+import { belongsTo, instant, partitionedWords, primaryId, tsvector } from './columns';
 import { groups, profiles } from './groups';
 import { users } from './users';
 
@@ -31,7 +31,7 @@ export const polls = pgTable(
     index()
       .on(table.groupId, table.confirmedStart, table.confirmedOptionId)
       .where(sql`${table.state} = 'confirmed'`),
-    index('polls_by_words').using('gin', shelvedWords(table, table.createdAt)),
+    index('polls_by_words').using('gin', partitionedWords(table, table.createdAt)),
   ],
 );
 

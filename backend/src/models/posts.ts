@@ -3,7 +3,7 @@ import type { PostBody } from '@porchlight/common/contracts/postBody';
 import type { PostLink, PostSummary } from '@porchlight/common/contracts/posts';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { belongsTo, instant, primaryId, shelvedWords, tsvector } from './columns';
+import { belongsTo, instant, partitionedWords, primaryId, tsvector } from './columns';
 import { groups, profiles } from './groups';
 import { media } from './media';
 import { users } from './users';
@@ -44,7 +44,7 @@ export const posts = pgTable(
     index().on(table.groupId, table.createdAt, table.id),
     index().on(table.authorProfileId, table.date, table.createdAt, table.id),
     index().on(table.linkedEntryId),
-    index('posts_by_words').using('gin', shelvedWords(table, table.createdAt)),
+    index('posts_by_words').using('gin', partitionedWords(table, table.createdAt)),
   ],
 );
 

@@ -1,5 +1,5 @@
 import type { Language } from '@porchlight/common/locales/languages';
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
 
@@ -40,3 +40,16 @@ export const rateWindows = pgTable('rate_windows', {
 
 /** Lets a device that was signed out learn that its drafts have no owner. Only a hash of the random id is kept. */
 export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() });
+
+/** The replies to recent writes, for a client that never got one and asks again. */
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: belongsTo(users),
+    keyHash: text().notNull(),
+    /** JSON, or null for an empty reply. */
+    reply: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.keyHash] }), index().on(table.expiresAt)],
+);

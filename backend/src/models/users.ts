@@ -1,5 +1,5 @@
 import type { Language } from '@porchlight/common/locales/languages';
-import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 
 export const users = pgTable('users', {
@@ -16,3 +16,27 @@ export const users = pgTable('users', {
   calendarSync: boolean().notNull().default(true),
   createdAt: instant().notNull(),
 });
+
+/** Where a user's premium comes from. `isPremium` and `premiumUntil` on the user cache its outcome. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** The store's last answer. */
+    storeKind: text({ enum: ['trial', 'paid'] }),
+    storeEndsAt: instant(),
+    renews: boolean().notNull().default(false),
+    /** The end of the account's one trial, once it has begun. */
+    trialEndsAt: instant(),
+    /** The operator's grant. Its end is null when it has none. */
+    granted: boolean().notNull().default(false),
+    grantedUntil: instant(),
+    /** When to look again for a renewal, a refund or a lapse. */
+    reviewAt: instant(),
+  },
+  (table) => [index().on(table.reviewAt)],
+);
+
+export type Subscription = typeof subscriptions.$inferInsert;

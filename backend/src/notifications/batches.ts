@@ -11,9 +11,9 @@ import { seenCondition } from './counts';
 import { BURST_GAP, kindRules } from './kinds';
 
 /** Past this many hearers, one announcement to their group is cheaper than one to each. */
-const MOST_ANNOUNCED_SINGLY = 10;
+const MAX_ANNOUNCED_SINGLY = 10;
 
-export interface News {
+export interface NotificationInput {
   kind: NotificationKind;
   groupId: string;
   /** Tells this news from other news of its kind. */
@@ -45,7 +45,12 @@ async function joinBursts(tx: Queries, subject: string, at: Date): Promise<void>
     from absorbed where ${batches.id} = absorbed.id`);
 }
 
-function findHearers(tx: Queries, { kind, groupId, at, audience }: News, subject: string, now: Date) {
+function findHearers(
+  tx: Queries,
+  { kind, groupId, at, audience }: NotificationInput,
+  subject: string,
+  now: Date,
+) {
   const rules = kindRules[kind];
   const { gathersFor, waitsForQuiet } = rules;
   const isNew = sql<boolean>`(${at} not between ${batches.firstAt} and ${batches.lastAt})`;
@@ -74,7 +79,7 @@ function findHearers(tx: Queries, { kind, groupId, at, audience }: News, subject
     .for('key share', { of: memberships });
 }
 
-async function writeBatches(tx: Queries, news: News, now: Date): Promise<void> {
+async function writeBatches(tx: Queries, news: NotificationInput, now: Date): Promise<void> {
   const { kind, groupId, about, at, until = at, actorProfileId, pollId, postId } = news;
   const { gathersFor = 0, waitsForQuiet } = kindRules[kind];
   const subject = `${kind} ${about}`;
@@ -129,14 +134,14 @@ async function writeBatches(tx: Queries, news: News, now: Date): Promise<void> {
   // A lively chat would otherwise have every member fetch their inbox for each message.
   const changed = [...fresh, ...running.filter(({ wasRead }) => wasRead || kind !== 'chat')];
   const audiences =
-    changed.length > MOST_ANNOUNCED_SINGLY
+    changed.length > MAX_ANNOUNCED_SINGLY
       ? [{ groupId }]
       : changed.map(({ recipientId }) => ({ userId: recipientId }));
   for (const to of audiences) await announceChange(tx, to, 'notifications');
 }
 
 /** Puts news in each hearer's inbox, in a row of its own or in a running burst. Telling twice changes nothing. */
-export async function tell({ db, clock, log }: Context, news: News): Promise<void> {
+export async function notify({ db, clock, log }: Context, news: NotificationInput): Promise<void> {
   try {
     await db.transaction((tx) => writeBatches(tx, news, clock.now()));
   } catch (error) {

@@ -1,19 +1,19 @@
 import { and, eq, gt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { withTimeout } from '../lib/timing';
 import { groups, memberships } from '../models/groups';
 import { notificationBatches as batches, pushTokens } from '../models/notifications';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
-import { inTime } from '../services/inTime';
 import { wantsKind } from './batches';
 import { batchIsSeen, tally } from './counts';
 import { kindRules } from './kinds';
-import { factColumns, pathOf, textOf } from './wording';
+import { factColumns, pathOf, textOf } from './text';
 
 const CLAIMED_AT_ONCE = 25;
 /** With waits that double from two minutes, the last try comes after about a day and a half. */
-const MOST_ATTEMPTS = 11;
+const MAX_ATTEMPTS = 11;
 
 /** Claims by putting off to the next try, so no other server takes a batch and a crash only delays it. */
 async function claimDue(
@@ -38,7 +38,7 @@ async function claimDue(
     .update(batches)
     .set({
       attempts: sql`${batches.attempts} + 1`,
-      sent: sql`${batches.attempts} + 1 >= ${MOST_ATTEMPTS}`,
+      sent: sql`${batches.attempts} + 1 >= ${MAX_ATTEMPTS}`,
       deliverAt: sql`${now}::timestamptz + interval '2 minutes' * 2 ^ ${batches.attempts}`,
     })
     .where(sql`${batches.id} = any(array(${due}))`)
@@ -72,13 +72,13 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
   await Promise.all(
     rows.map(async (row) => {
       const { id, kind, count, tokens } = row;
-      const isOldNews = (!!kindRules[kind].gathersFor && row.seen) || (kind === 'chat' && row.read);
-      const worthSending = row.wanted && count > 0 && !isOldNews;
+      const isAlreadySeen = (!!kindRules[kind].gathersFor && row.seen) || (kind === 'chat' && row.read);
+      const worthSending = row.wanted && count > 0 && !isAlreadySeen;
       const pushedUpTo = new Date(row.lastAt);
       try {
         if (worthSending && gateways.push) {
           const batch = { id, count, tokens, path: pathOf(row) };
-          await inTime(gateways.push.deliver(row.userId, textOf(row, row.language), batch));
+          await withTimeout(gateways.push.deliver(row.userId, textOf(row, row.language), batch));
         }
         // A batch that was passed over, and has grown since, is looked at again on its next try.
         await db

@@ -5,14 +5,14 @@ import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../lib/paging';
+import type { Serializable } from '../lib/serializable';
 import { groups } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { announceChange } from '../services/announce';
-import type { Outgoing } from '../services/outgoing';
-import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../services/paging';
 import type { Viewer } from '../services/sessions';
 import { batchCount, batchIsRead, tally } from './counts';
-import { factColumns, pathOf, textOf } from './wording';
+import { factColumns, pathOf, textOf } from './text';
 
 const KEPT_FOR = 90 * DAY;
 
@@ -49,7 +49,7 @@ export async function listInbox(
   { db, clock }: Context,
   viewer: Viewer,
   cursor?: string,
-): Promise<Page<Outgoing<Notification>>> {
+): Promise<Page<Serializable<Notification>>> {
   const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const rows = await inboxPage(db).execute({ userId: viewer.id, now: clock.now(), beforeAt, beforeId });
   const items = rows.map((row) => {

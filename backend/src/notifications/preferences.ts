@@ -2,12 +2,12 @@ import type { NotificationKind, NotificationSettings } from '@porchlight/common/
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { found, HttpError } from '../lib/errors';
+import { withTimeout } from '../lib/timing';
 import { memberships } from '../models/groups';
 import { kindsOff, pushTokens } from '../models/notifications';
-import { admit } from '../services/access';
+import { requireAccess } from '../services/access';
 import { announceChange } from '../services/announce';
-import { inTime } from '../services/inTime';
-import { found, Refusal } from '../services/refusal';
 import type { Viewer } from '../services/sessions';
 
 const settingsOf = preparedRows('notification_settings', (db) =>
@@ -48,7 +48,7 @@ export async function muteGroup(
   groupId: string,
   muted: boolean,
 ): Promise<void> {
-  await admit(context, viewer, { groupId });
+  await requireAccess(context, viewer, { groupId });
   await context.db
     .update(memberships)
     .set({ muted })
@@ -67,8 +67,8 @@ export async function registerDevice(
     await tx.insert(pushTokens).values({ sessionId, token }).onConflictDoNothing();
   });
   if (!gateways.push) return;
-  await inTime(gateways.push.register(token)).catch((error: unknown) => {
+  await withTimeout(gateways.push.register(token)).catch((error: unknown) => {
     log.error({ pushErr: error }, 'A device was not registered for pushes');
-    throw new Refusal(503, 'serverFault');
+    throw new HttpError(503, 'serverFault');
   });
 }

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from '../services/refusal';
+import { HttpError } from '../lib/errors';
 import type { Settings } from '../settings';
 
 /** Expo puts a hash of the content in the names under these folders. */
@@ -50,7 +50,7 @@ export async function serveBrowserApp(app: FastifyInstance, settings: Settings, 
     pages.get('/', (_, reply) => reply.redirect('/app/'));
     pages.get('/app', (_, reply) => reply.redirect('/app/'));
     pages.get('/app/*', (request, reply) => {
-      if (hashedFile.test(request.url)) throw new Refusal(404, 'notFound');
+      if (hashedFile.test(request.url)) throw new HttpError(404, 'notFound');
       return reply.sendFile('index.html');
     });
   });

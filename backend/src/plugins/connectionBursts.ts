@@ -4,7 +4,7 @@ import { SECOND } from '@porchlight/common/durations';
 import type { FastifyInstance } from 'fastify';
 
 const READ_PER_TURN = 10;
-const LONGEST_WAIT = SECOND;
+const MAX_WAIT = SECOND;
 
 /**
  * Node accepts one connection in each turn of the event loop, so whoever connects just behind one client's burst
@@ -14,7 +14,7 @@ export function acceptBurstsFirst({ server }: FastifyInstance): void {
   const unread: Socket[] = [];
 
   async function readInTurns(): Promise<void> {
-    const deadline = performance.now() + LONGEST_WAIT;
+    const deadline = performance.now() + MAX_WAIT;
     let seen = 0;
     while (unread.length > 0) {
       await setImmediate();

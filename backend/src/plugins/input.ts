@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { Refusal, refusalOfInput, refusedField } from '../services/refusal';
+import { HttpError, invalidField, validationError } from '../lib/errors';
 
 export const hasBody = ({ headers }: FastifyRequest): boolean =>
   headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
@@ -13,14 +13,14 @@ export function readInput(app: FastifyInstance): void {
   app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
     if (bytes.length === 0) done(null);
     else if (isUtf8(bytes)) void parseJson(request, bytes.toString(), done);
-    else done(new Refusal(400, 'unreadable'));
+    else done(new HttpError(400, 'unreadable'));
   });
   app.addContentTypeParser('*', (request, _, done) => {
     if (request.is404 || !hasBody(request)) done(null);
-    else done(refusedField('content-type', 'badValue'));
+    else done(invalidField('content-type', 'badValue'));
   });
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);
-    return error ? { error: refusalOfInput(error.issues, 'body') } : { value: data };
+    return error ? { error: validationError(error.issues, 'body') } : { value: data };
   });
 }

@@ -2,10 +2,10 @@ import type { Socket } from 'node:net';
 import { MINUTE, SECOND } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../services/refusal';
+import { HttpError } from '../lib/errors';
 import { hasBody } from './input';
 
-export const patience = {
+export const timeouts = {
   headers: 30 * SECOND,
   /** A body has this long, and a second more for each `slowestBytesPerSecond` of it. */
   body: 30 * SECOND,
@@ -26,7 +26,7 @@ function answerInTurn(app: FastifyInstance): void {
     if (reply.raw.socket) return done();
     const line = waiting.get(socket) ?? new Set();
     waiting.set(socket, line.add(reply));
-    if (line.size > patience.pipelined) socket.destroy();
+    if (line.size > timeouts.pipelined) socket.destroy();
     reply.raw.once('socket', () => {
       line.delete(reply);
       setImmediate(done);
@@ -35,7 +35,7 @@ function answerInTurn(app: FastifyInstance): void {
 }
 
 /** Gives a function that counts bytes against a user until the reply is over, or else refuses them. */
-function budgetPerUser(): (bytes: number, reply: FastifyReply) => Refusal | null {
+function budgetPerUser(): (bytes: number, reply: FastifyReply) => HttpError | null {
   const held = new Map<string, number>();
   function change(userId: string, bytes: number): void {
     const total = (held.get(userId) ?? 0) + bytes;
@@ -44,7 +44,7 @@ function budgetPerUser(): (bytes: number, reply: FastifyReply) => Refusal | null
   }
   return (bytes, { request: { viewer }, raw }) => {
     if (bytes <= limits.jsonBodyBytes || !viewer || raw.destroyed) return null;
-    if ((held.get(viewer.id) ?? 0) >= patience.heldBytesPerUser) return new Refusal(429, 'tooFast');
+    if ((held.get(viewer.id) ?? 0) >= timeouts.heldBytesPerUser) return new HttpError(429, 'tooFast');
     change(viewer.id, bytes);
     raw.once('close', () => change(viewer.id, -bytes));
     return null;
@@ -68,11 +68,11 @@ export function limitSlowClients(app: FastifyInstance): void {
     );
     const giveUp = (): void => {
       if (request.raw.complete || reply.raw.headersSent) return;
-      void reply.header('connection', 'close').send(new Refusal(408, 'tooSlow'));
+      void reply.header('connection', 'close').send(new HttpError(408, 'tooSlow'));
     };
     const timer = setTimeout(
       giveUp,
-      patience.body + Math.ceil(bytes / patience.slowestBytesPerSecond) * SECOND,
+      timeouts.body + Math.ceil(bytes / timeouts.slowestBytesPerSecond) * SECOND,
     ).unref();
     reply.raw.once('close', () => clearTimeout(timer));
     done(hold(bytes, reply));
@@ -80,8 +80,8 @@ export function limitSlowClients(app: FastifyInstance): void {
 
   app.addHook('onSend', ({ method }, reply, payload, done) => {
     // A write has happened by now, so its answer is never withheld.
-    const refusal = method === 'GET' && typeof payload === 'string' && hold(payload.length, reply);
-    if (refusal) done(refusal);
+    const httpError = method === 'GET' && typeof payload === 'string' && hold(payload.length, reply);
+    if (httpError) done(httpError);
     else done();
   });
 }

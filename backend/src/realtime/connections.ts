@@ -1,15 +1,66 @@
+import type { WebSocket } from '@fastify/websocket';
 import { closeCodes, type ServerFrame } from '@porchlight/common/contracts/realtime';
-import type { Outgoing } from '../services/outgoing';
-import { encodeFrame, type Connection } from './connection';
+import type { Clock } from '../context';
+import type { Serializable } from '../lib/serializable';
 
-const MOST_PER_USER = 200;
+/** A client this far behind has stopped reading. It catches up by fetching when it reconnects. */
+const MAX_UNSENT_BYTES = 256 * 1024;
+
+const asText = { binary: false };
+
+const encodeFrame = (frame: Serializable<ServerFrame>): Buffer => Buffer.from(JSON.stringify(frame));
+
+/** One signed-in socket. It holds no timer, so an idle one costs only its memory. */
+export class Connection {
+  /** By the server's clock, as last read from the database. */
+  sessionEndsAt = Infinity;
+  private wasHeard = true;
+
+  constructor(
+    readonly socket: WebSocket,
+    readonly userId: string,
+    readonly sessionId: string,
+    private readonly clock: Clock,
+  ) {
+    const hear = (): void => {
+      this.wasHeard = true;
+      // The library answers pings by itself, which fills the buffer like any frame of ours.
+      if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+    };
+    socket.on('message', hear).on('ping', hear).on('pong', hear);
+  }
+
+  send(frame: Serializable<ServerFrame>): void {
+    this.sendEncoded(encodeFrame(frame));
+  }
+
+  sendEncoded(frame: Buffer): void {
+    this.closeIfSignedOut();
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
+    else this.socket.send(frame, asText);
+  }
+
+  closeIfSignedOut(): void {
+    if (this.sessionEndsAt <= this.clock.now().getTime()) this.socket.close(closeCodes.signedOut);
+  }
+
+  /** Drops the socket if it said nothing since the last beat. */
+  beat(): void {
+    if (!this.wasHeard) return this.socket.terminate();
+    this.wasHeard = false;
+    this.socket.ping();
+  }
+}
+
+const MAX_PER_USER = 200;
 
 /** The sockets open on this server. */
 export class Connections {
   private readonly byUser = new Map<string, Set<Connection>>();
 
   hasRoomFor(userId: string): boolean {
-    return (this.byUser.get(userId)?.size ?? 0) < MOST_PER_USER;
+    return (this.byUser.get(userId)?.size ?? 0) < MAX_PER_USER;
   }
 
   add(connection: Connection): void {
@@ -33,7 +84,7 @@ export class Connections {
     for (const own of this.byUser.values()) yield* own;
   }
 
-  send(userIds: string[], frame: Outgoing<ServerFrame>): void {
+  send(userIds: string[], frame: Serializable<ServerFrame>): void {
     const encoded = encodeFrame(frame);
     for (const userId of userIds) for (const connection of this.of(userId)) connection.sendEncoded(encoded);
   }

@@ -1,19 +1,21 @@
 import { closeCodes, type ServerFrame } from '@porchlight/common/contracts/realtime';
 import { SECOND } from '@porchlight/common/durations';
 import type { Context } from '../context';
-import type { Announcement } from '../services/announce';
-import { userIdsOf } from '../services/audience';
+import type { Serializable } from '../lib/serializable';
+import { userIdsOf, type Announcement } from '../services/announce';
 import { findMessage } from '../services/chat/history';
-import type { Outgoing } from '../services/outgoing';
 import { findSharedPoll } from '../services/polls/reading';
 import type { Connections } from './connections';
 
-const MOST_WAITING = 10_000;
-const LONGEST_WAIT = 15 * SECOND;
+const MAX_WAITING = 10_000;
+const MAX_WAIT = 15 * SECOND;
 
-type News = Exclude<Announcement, { kind: 'signedOut' }>;
+type NotificationInput = Exclude<Announcement, { kind: 'signedOut' }>;
 
-async function frameOf(context: Context, news: News): Promise<Outgoing<ServerFrame> | undefined> {
+async function frameOf(
+  context: Context,
+  news: NotificationInput,
+): Promise<Serializable<ServerFrame> | undefined> {
   if (news.kind === 'frame') return news.frame;
   if (news.kind === 'message') {
     const message = await findMessage(context, news.id);
@@ -40,10 +42,10 @@ export function createFanOut(
     connections.makeAllCatchUp();
   }
 
-  async function deliver(news: News): Promise<void> {
+  async function deliver(news: NotificationInput): Promise<void> {
     const joined = line;
     const fail = (error?: unknown): void => void (line === joined && abandonLine(error));
-    const timer = setTimeout(fail, LONGEST_WAIT).unref();
+    const timer = setTimeout(fail, MAX_WAIT).unref();
     joined.waiting += 1;
     try {
       const [userIds, frame] = await Promise.all([
@@ -66,7 +68,7 @@ export function createFanOut(
       for (const { socket, sessionId } of connections.of(announcement.userId)) {
         if (sessionId === (announcement.sessionId ?? sessionId)) socket.close(closeCodes.signedOut);
       }
-    } else if (line.waiting < MOST_WAITING) {
+    } else if (line.waiting < MAX_WAITING) {
       line.last = deliver(announcement);
     } else {
       abandonLine(new RangeError('Too many events are waiting.'));

@@ -1,10 +1,9 @@
 import { SECOND } from '@porchlight/common/durations';
 import type { Context } from '../context';
 import { endsOfSessions } from '../services/sessions';
-import type { Connection } from './connection';
-import type { Connections } from './connections';
+import type { Connection, Connections } from './connections';
 
-export const BEAT_EVERY = 30 * SECOND;
+export const HEARTBEAT_INTERVAL = 30 * SECOND;
 
 /** Closes those whose session has expired or been revoked, with one query for them all. */
 export async function checkSessions(context: Context, connections: Connection[]): Promise<void> {
@@ -27,6 +26,6 @@ export function startHeartbeat(context: Context, connections: Connections): () =
     checkSessions(context, all).catch((error: unknown) =>
       context.log.warn({ err: error }, 'The sessions of open sockets could not be checked'),
     );
-  }, BEAT_EVERY);
+  }, HEARTBEAT_INTERVAL);
   return () => clearInterval(timer);
 }

@@ -3,19 +3,56 @@ import { closeCodes, realtimePath, realtimeProtocol } from '@porchlight/common/c
 import { limits } from '@porchlight/common/limits';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { sessionTokenOf } from '../plugins/signedIn';
-import { MinuteTally } from '../plugins/tally';
-import { Refusal } from '../services/refusal';
-import { Connection } from './connection';
-import { Connections } from './connections';
-import { converse } from './conversation';
+import { HttpError } from '../lib/errors';
+import { sessionTokenOf } from '../plugins/auth';
+import { RateCounter } from '../plugins/rateLimit';
+import { Connection, Connections } from './connections';
 import { createFanOut } from './fanOut';
-import { startHeartbeat } from './heartbeat';
+import { refuseAsTooFast, replyToFrame } from './frames';
+import { checkSessions, startHeartbeat } from './heartbeat';
 import { listenForAnnouncements } from './listener';
+
+/** With this many frames unanswered the socket is not read, so the rest wait on the client's side. */
+const MAX_UNANSWERED = 16;
+
+/** Says hello, then answers a socket's frames one at a time, in order. A user's sockets share one pace. */
+function handleSocket(context: Context, connection: Connection, token: string, frames: RateCounter): void {
+  const { socket } = connection;
+  const { clock, settings } = context;
+  let turn = Promise.resolve();
+  let unanswered = 0;
+
+  function inTurn(step: () => Promise<void>): void {
+    if (++unanswered === MAX_UNANSWERED) socket.pause();
+    turn = turn
+      .then(() => (socket.readyState === socket.OPEN ? step() : undefined))
+      .catch(() => socket.close(closeCodes.tryAgain))
+      .then(() => {
+        if (--unanswered === 0 && socket.isPaused) socket.resume();
+      });
+  }
+
+  inTurn(async () => {
+    // A sign-out announced during the handshake found no socket to close.
+    await checkSessions(context, [connection]);
+    connection.send({ type: 'hello', serverTime: clock.now().toISOString() });
+  });
+
+  socket.on('message', (data) => {
+    const excess = frames.add(connection.userId) - settings.WRITES_PER_MINUTE;
+    if (excess > settings.WRITES_PER_MINUTE) return socket.close(closeCodes.tooMany);
+    inTurn(async () => {
+      const text = String(data);
+      const answer = excess > 0 ? refuseAsTooFast(text) : await replyToFrame(context, token, text);
+      connection.send(answer);
+      if (answer.type === 'chat:refused' && answer.status === 401) socket.close(closeCodes.signedOut);
+    });
+  });
+}
 
 export async function serveSockets(app: FastifyInstance, context: Context): Promise<void> {
   const connections = new Connections();
-  const frames = new MinuteTally();
+  const frames = new RateCounter();
   const listener = await listenForAnnouncements(context, {
     onAnnouncement: createFanOut(context, connections),
     onBreak: () => connections.makeAllCatchUp(),
@@ -33,7 +70,9 @@ export async function serveSockets(app: FastifyInstance, context: Context): Prom
   });
   // The library would open a socket on any route, an open one too, before closing it.
   app.addHook('onRequest', (request, _, done) =>
-    done(request.ws && request.routeOptions.url !== realtimePath ? new Refusal(404, 'notFound') : undefined),
+    done(
+      request.ws && request.routeOptions.url !== realtimePath ? new HttpError(404, 'notFound') : undefined,
+    ),
   );
   app.get(realtimePath, { websocket: true }, (socket, request) => {
     const { viewer } = request;
@@ -43,6 +82,6 @@ export async function serveSockets(app: FastifyInstance, context: Context): Prom
     if (!connections.hasRoomFor(viewer.id)) return socket.close(closeCodes.tooMany);
     const connection = new Connection(socket, viewer.id, viewer.sessionId, context.clock);
     connections.add(connection);
-    converse(context, connection, token, frames);
+    handleSocket(context, connection, token, frames);
   });
 }

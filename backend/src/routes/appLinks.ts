@@ -1,7 +1,7 @@
 import { appLinksApi } from '@porchlight/common/contracts/appLinks';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { found } from '../services/refusal';
+import { found } from '../lib/errors';
 import { serve } from './serve';
 
 export function appLinkRoutes(app: FastifyInstance, { settings }: Context): void {

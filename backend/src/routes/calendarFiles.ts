@@ -7,6 +7,7 @@ import {
 } from '@porchlight/common/contracts/calendarFiles';
 import { errorCodes, type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Context } from '../context';
+import { HttpError } from '../lib/errors';
 import { exportCalendar, exportMeetup } from '../services/ics/exportCalendar';
 import { importCalendar } from '../services/ics/importCalendar';
 import { listImports, removeImport } from '../services/ics/imports';
@@ -16,7 +17,6 @@ import {
   readFeed,
   revokeSubscription,
 } from '../services/ics/subscription';
-import { Refusal } from '../services/refusal';
 import { serve } from './serve';
 
 const sendCalendar = (reply: FastifyReply, name: string, file: string | Buffer | Readable): FastifyReply =>
@@ -31,7 +31,7 @@ export function calendarImportRoute(app: FastifyInstance, context: Context): voi
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, file, done) => done(null, file));
   app.setErrorHandler((error) => {
     const tooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
-    throw tooLarge ? new Refusal(413, 'calendarTooLarge', { limit: importLimits.megabytes }) : error;
+    throw tooLarge ? new HttpError(413, 'calendarTooLarge', { limit: importLimits.megabytes }) : error;
   });
   serve(app, calendarFilesApi.import, ({ viewer, query }, _, { body }) =>
     importCalendar(context, viewer, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query),

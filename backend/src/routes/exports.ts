@@ -9,10 +9,10 @@ import { exportMyData, measureMyData } from '../services/exports/myData';
 import { serve } from './serve';
 
 /** A client that reads nothing for this long is dropped, which frees its open file. */
-const LONGEST_STALL = 2 * MINUTE;
+const MAX_STALL = 2 * MINUTE;
 
 function sendZip(reply: FastifyReply, fileName: string, zip: Readable): FastifyReply {
-  reply.raw.setTimeout(LONGEST_STALL);
+  reply.raw.setTimeout(MAX_STALL);
   return reply
     .type('application/zip')
     .header('content-disposition', `attachment; filename="${fileName}"`)

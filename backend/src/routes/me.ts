@@ -1,7 +1,9 @@
 import { meApi } from '@porchlight/common/contracts/me';
+import { premiumApi } from '@porchlight/common/contracts/premium';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { deleteAccount } from '../services/accountDeletion';
+import { getPremiumStatus, refreshPremiumStatus } from '../services/premium/status';
 import { getUser, updateUser } from '../services/users';
 import { serve } from './serve';
 
@@ -9,4 +11,9 @@ export function meRoutes(app: FastifyInstance, context: Context): void {
   serve(app, meApi.get, ({ viewer }) => getUser(context, viewer.id));
   serve(app, meApi.update, ({ viewer, body }) => updateUser(context, viewer, body));
   serve(app, meApi.delete, ({ viewer, query }) => deleteAccount(context, viewer, query));
+}
+
+export function premiumRoutes(app: FastifyInstance, context: Context): void {
+  serve(app, premiumApi.get, ({ viewer }) => getPremiumStatus(context, viewer.id));
+  serve(app, premiumApi.refresh, ({ viewer }) => refreshPremiumStatus(context, viewer));
 }

@@ -1,6 +1,9 @@
+import { chatApi } from '@porchlight/common/contracts/chat';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { listMessages, markRead } from '../services/chat/history';
+import { sendMessage } from '../services/chat/sending';
 import { createPoll, updatePoll } from '../services/polls/editing';
 import { listMeetups, listOpenOptions } from '../services/polls/meetups';
 import { getPoll, listPolls } from '../services/polls/reading';
@@ -22,4 +25,12 @@ export function pollRoutes(app: FastifyInstance, context: Context): void {
   );
   serve(app, pollsApi.meetups, ({ viewer, query }) => listMeetups(context, viewer, query.cursor));
   serve(app, pollsApi.openOptions, ({ viewer, query }) => listOpenOptions(context, viewer, query.cursor));
+}
+
+export function chatRoutes(app: FastifyInstance, context: Context): void {
+  serve(app, chatApi.list, ({ viewer, params, query }) => listMessages(context, viewer, params.id, query));
+  serve(app, chatApi.send, ({ viewer, params, body }) => sendMessage(context, viewer, params.id, body));
+  serve(app, chatApi.markRead, ({ viewer, params, body }) =>
+    markRead(context, viewer, params.id, body.sequence),
+  );
 }

@@ -1,6 +1,8 @@
+import { commentsApi } from '@porchlight/common/contracts/comments';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { addComment, listComments, markCommentsSeen, removeComment } from '../services/comments';
 import { findMemory, outlineBlog } from '../services/posts/archive';
 import { listBlogPhotos, listPosts, listPostsOfEntry } from '../services/posts/lists';
 import { markPostRead, setHeart } from '../services/posts/marks';
@@ -22,4 +24,11 @@ export function postRoutes(app: FastifyInstance, context: Context): void {
   serve(app, postsApi.markRead, ({ viewer, params }) => markPostRead(context, viewer, params.id));
   serve(app, postsApi.giveHeart, ({ viewer, params }) => setHeart(context, viewer, params.id, true));
   serve(app, postsApi.takeHeartBack, ({ viewer, params }) => setHeart(context, viewer, params.id, false));
+}
+
+export function commentRoutes(app: FastifyInstance, context: Context): void {
+  serve(app, commentsApi.create, ({ viewer, body }) => addComment(context, viewer, body));
+  serve(app, commentsApi.list, ({ viewer, query }) => listComments(context, viewer, query));
+  serve(app, commentsApi.markSeen, ({ viewer, body }) => markCommentsSeen(context, viewer, body));
+  serve(app, commentsApi.remove, ({ viewer, params }) => removeComment(context, viewer, params.id));
 }

@@ -1,6 +1,5 @@
 import type { Endpoint } from '@porchlight/common/contracts/endpoint';
-import { FairQueue } from '../services/FairQueue';
-import { UserQueues } from '../services/UserQueues';
+import { FairQueue, UserQueues } from '../lib/queues';
 
 /** What one user may have in flight on this server. The rest waits in memory, and past a limit gets 429. */
 const queues = {

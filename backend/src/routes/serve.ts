@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import {
   IDEMPOTENCY_HEADER,
   takesIdempotencyKey,
@@ -5,10 +6,11 @@ import {
   type Parsed,
   type Reply,
 } from '@porchlight/common/contracts/endpoint';
+import { memoize } from '@porchlight/common/memoize';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import type { Serializable } from '../lib/serializable';
 import { runOnce } from '../services/idempotency';
-import type { Outgoing } from '../services/outgoing';
 import type { Viewer } from '../services/sessions';
 import { defaultCostOf, runAtCost, type RequestCost } from './requestCosts';
 
@@ -24,7 +26,7 @@ type Handler<E extends Endpoint> = (
   call: Call<E>,
   reply: FastifyReply,
   request: FastifyRequest,
-) => Promise<E extends { response: unknown } ? Outgoing<Reply<E>> : unknown>;
+) => Promise<E extends { response: unknown } ? Serializable<Reply<E>> : unknown>;
 
 /** Serves a contract: its schemas check what comes in, and type what goes out. */
 export function serve<E extends Endpoint>(
@@ -58,3 +60,8 @@ export function serve<E extends Endpoint>(
     },
   });
 }
+
+const networkAt = memoize(1000, (address: string) => normalizeIP(address));
+
+/** The caller's address or, since one home has countless IPv6 addresses, its subnet. Empty if they hung up. */
+export const networkOf = (request: FastifyRequest): string => networkAt(request.ip ?? '');

@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { found, HttpError } from '../lib/errors';
 import { memberships } from '../models/groups';
-import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
 
 export type Right = 'member' | 'owner' | 'author' | 'authorOrOwner';
@@ -13,7 +13,7 @@ interface GroupRecord {
   authorUserId?: string | null;
 }
 
-export interface Admission<Guarded> {
+export interface Access<Guarded> {
   record: Guarded;
   role: 'owner' | 'member';
   /** The profile that the viewer's writing carries. */
@@ -40,12 +40,12 @@ const membershipOf = preparedRows('membership_of', (db) =>
  * The one gate to a group's records. To a non-member, missing and forbidden look the same.
  * Call it before a transaction, since it takes a connection of its own.
  */
-export async function admit<Guarded extends GroupRecord>(
+export async function requireAccess<Guarded extends GroupRecord>(
   { db }: Context,
   viewer: Viewer,
   candidate: Guarded | undefined,
   right: Right = 'member',
-): Promise<Admission<Guarded>> {
+): Promise<Access<Guarded>> {
   const record = found(candidate);
   const [membership] = await membershipOf(db).execute({ groupId: record.groupId, userId: viewer.id });
   const { role, firstProfileId, activeProfileId } = found(membership);
@@ -53,13 +53,13 @@ export async function admit<Guarded extends GroupRecord>(
   const owner = role === 'owner';
   const author = record.authorUserId === viewer.id;
   const holds = { member: true, owner, author, authorOrOwner: author || owner };
-  if (!holds[right]) throw new Refusal(403, right === 'owner' ? 'ownerOnly' : 'authorOnly');
+  if (!holds[right]) throw new HttpError(403, right === 'owner' ? 'ownerOnly' : 'authorOnly');
 
   return { record, role, profileId: viewer.isPremium ? activeProfileId : firstProfileId };
 }
 
 /** The gate to what belongs to one user alone, such as a personal event. */
-export function admitToOwn<Owned extends { userId: string | null }>(
+export function requireOwnership<Owned extends { userId: string | null }>(
   viewer: Viewer,
   candidate: Owned | undefined,
 ): Owned {
@@ -67,5 +67,5 @@ export function admitToOwn<Owned extends { userId: string | null }>(
 }
 
 export function requirePremium(viewer: Viewer): void {
-  if (!viewer.isPremium) throw new Refusal(402, 'needsPremium');
+  if (!viewer.isPremium) throw new HttpError(402, 'needsPremium');
 }

@@ -1,6 +1,9 @@
 import type { User } from '@porchlight/common/contracts/me';
 import { and, eq, inArray, isNull, notExists } from 'drizzle-orm';
 import type { Context } from '../context';
+import { found, HttpError } from '../lib/errors';
+import { hashSecret } from '../lib/secrets';
+import type { Serializable } from '../lib/serializable';
 import { groups, profiles } from '../models/groups';
 import { media } from '../models/media';
 import { postPhotos, posts } from '../models/posts';
@@ -9,9 +12,6 @@ import { users } from '../models/users';
 import { announce, announceChange } from './announce';
 import { abandonDeletedGroups } from './groups/deletion';
 import { dropMembership } from './groups/membership';
-import type { Outgoing } from './outgoing';
-import { found, Refusal } from './refusal';
-import { fingerprint } from './secrets';
 import type { Viewer } from './sessions';
 import { forgetSignInLinks } from './signIn/links';
 import { getUser } from './users';
@@ -21,7 +21,7 @@ export async function deleteAccount(
   context: Context,
   viewer: Viewer,
   choice: { posts: 'keep' | 'delete' },
-): Promise<Outgoing<User>> {
+): Promise<Serializable<User>> {
   const user = await getUser(context, viewer.id);
   await context.db.transaction(async (tx) => {
     // Only "for update" stops new rows from pointing here. A write under way ends before these locks, and is
@@ -29,7 +29,7 @@ export async function deleteAccount(
     const [row] = await tx.select().from(users).where(eq(users.id, viewer.id)).for('update');
     const { id: userId, email } = found(row);
     if (await tx.$count(groups, and(eq(groups.ownerId, userId), isNull(groups.purgeAt))))
-      throw new Refusal(409, 'ownsGroups');
+      throw new HttpError(409, 'ownsGroups');
     const own = await tx
       .select()
       .from(profiles)
@@ -63,7 +63,7 @@ export async function deleteAccount(
     await abandonDeletedGroups(tx, userId);
     if (email) await forgetSignInLinks(tx, email);
     await tx.delete(users).where(eq(users.id, userId));
-    await tx.insert(deletedAccounts).values({ idHash: fingerprint(userId) });
+    await tx.insert(deletedAccounts).values({ idHash: hashSecret(userId) });
     await announce(tx, { kind: 'signedOut', userId });
   });
   return user;

@@ -1,6 +1,9 @@
 import type { ServerFrame, Topic } from '@porchlight/common/contracts/realtime';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Queries } from '../database/connect';
+import { preparedRows } from '../database/preparedRows';
+import { memberships } from '../models/groups';
 
 export const ANNOUNCEMENT_CHANNEL = 'porchlight';
 
@@ -31,3 +34,16 @@ export function changeAnnouncement(to: Audience, topics: Topic[]): Announcement 
 /** Tells open apps to fetch these kinds of data again. */
 export const announceChange = (queries: Queries, to: Audience, ...topics: Topic[]): Promise<void> =>
   announce(queries, changeAnnouncement(to, topics));
+
+const membersOf = preparedRows('audience_members', (db) =>
+  db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(eq(memberships.groupId, sql.placeholder('groupId'))),
+);
+
+/** Read for every event, so that a removed member hears nothing more. */
+export async function userIdsOf({ db }: Context, audience: Audience): Promise<string[]> {
+  if ('userId' in audience) return [audience.userId];
+  return (await membersOf(db).execute(audience)).map(({ userId }) => userId);
+}

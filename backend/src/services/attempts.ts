@@ -1,9 +1,9 @@
 import { later } from '@porchlight/common/durations';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { found, HttpError } from '../lib/errors';
+import { hashSecret } from '../lib/secrets';
 import { rateWindows } from '../models/signIn';
-import { found, Refusal } from './refusal';
-import { fingerprint } from './secrets';
 
 export interface Allowance {
   name: string;
@@ -12,7 +12,7 @@ export interface Allowance {
   within: number;
 }
 
-const keyOf = (allowance: Allowance, who: string): string => fingerprint(`${allowance.name} ${who}`);
+const keyOf = (allowance: Allowance, who: string): string => hashSecret(`${allowance.name} ${who}`);
 
 /** Counts one attempt against an allowance that all servers share, and refuses it when that is spent. */
 export async function spendAttempt({ db, clock }: Context, allowance: Allowance, who: string): Promise<void> {
@@ -30,7 +30,7 @@ export async function spendAttempt({ db, clock }: Context, allowance: Allowance,
       },
     })
     .returning({ count: rateWindows.count });
-  if (found(window).count > allowance.attempts) throw new Refusal(429, 'tooFast');
+  if (found(window).count > allowance.attempts) throw new HttpError(429, 'tooFast');
 }
 
 /** Takes back an attempt that should not count. Counting first keeps parallel guesses within the allowance. */

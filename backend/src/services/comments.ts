@@ -6,17 +6,17 @@ import { and, desc, eq, getTableColumns, gt, lt, sql, type Column } from 'drizzl
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import { preparedRows } from '../database/preparedRows';
+import { found, HttpError } from '../lib/errors';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../lib/paging';
+import type { Serializable } from '../lib/serializable';
 import { commentReads, photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { profiles } from '../models/groups';
 import { postPhotos, posts } from '../models/posts';
-import { admit } from './access';
+import { requireAccess } from './access';
+import { recordActivity } from './activities';
 import { announceChange } from './announce';
 import { authorColumns } from './authors';
-import { recordHappening } from './happenings';
-import type { Outgoing } from './outgoing';
-import { AFTER_ALL, byTimeAndId, readCursor, toPage } from './paging';
-import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
 
 const given = sql.placeholder;
@@ -81,8 +81,8 @@ export async function listComments(
   context: Context,
   viewer: Viewer,
   { cursor, ...photo }: CommentedPhoto & { cursor?: string },
-): Promise<Page<Outgoing<PhotoComment>>> {
-  await admit(context, viewer, await homeOf(context, photo));
+): Promise<Page<Serializable<PhotoComment>>> {
+  await requireAccess(context, viewer, await homeOf(context, photo));
   const [createdAt, id] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const thread = (photo.postPhotoId ? postPhotoThread : flashPhotoThread)(context.db);
   const rows = await thread.execute({ photoId: photo.postPhotoId ?? photo.flashPhotoId, createdAt, id });
@@ -93,9 +93,9 @@ export async function addComment(
   context: Context,
   viewer: Viewer,
   { id = randomUUID(), text, postPhotoId, flashPhotoId }: NewComment,
-): Promise<Outgoing<PhotoComment>> {
+): Promise<Serializable<PhotoComment>> {
   const photo = { postPhotoId, flashPhotoId };
-  const { record: home, profileId } = await admit(context, viewer, await homeOf(context, photo));
+  const { record: home, profileId } = await requireAccess(context, viewer, await homeOf(context, photo));
   const { groupId, postId } = home;
   return context.db.transaction(async (tx) => {
     const { rowCount } = await tx
@@ -103,7 +103,7 @@ export async function addComment(
       .values({ id, ...photo, postId, profileId, text, createdAt: context.clock.now() })
       .onConflictDoNothing();
     if (rowCount) {
-      await recordHappening(tx, {
+      await recordActivity(tx, {
         kind: 'photoCommented',
         commentId: id,
         groupId,
@@ -113,7 +113,7 @@ export async function addComment(
     }
     const [comment] = await withAuthors(tx).where(eq(photoComments.id, id));
     const isOnThisPhoto = (comment?.postPhotoId ?? comment?.flashPhotoId) === (postPhotoId ?? flashPhotoId);
-    if (comment?.author?.userId !== viewer.id || !isOnThisPhoto) throw new Refusal(409, 'idTaken');
+    if (comment?.author?.userId !== viewer.id || !isOnThisPhoto) throw new HttpError(409, 'idTaken');
     return comment;
   });
 }
@@ -125,7 +125,7 @@ export async function markCommentsSeen(
   { upTo, ...photo }: CommentedPhoto & { upTo: string },
 ): Promise<void> {
   const { db, clock } = context;
-  await admit(context, viewer, await homeOf(context, photo));
+  await requireAccess(context, viewer, await homeOf(context, photo));
   const seenAt = new Date(Math.min(Date.parse(upTo), clock.now().getTime()));
   const { rowCount } = await db
     .insert(commentReads)
@@ -141,7 +141,7 @@ export async function markCommentsSeen(
 export async function removeComment(context: Context, viewer: Viewer, id: string): Promise<void> {
   const comment = found((await withAuthors(context.db).where(eq(photoComments.id, id)))[0]);
   const home = found(await homeOf(context, comment));
-  await admit(context, viewer, { ...home, authorUserId: comment.author?.userId }, 'authorOrOwner');
+  await requireAccess(context, viewer, { ...home, authorUserId: comment.author?.userId }, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await tx.delete(photoComments).where(eq(photoComments.id, id));
     await announceComments(tx, home);

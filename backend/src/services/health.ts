@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { batched } from '../database/batched';
-import { Refusal } from './refusal';
+import { HttpError } from '../lib/errors';
 
 /** Anyone may ask, so those who ask at the same moment share one query. */
 export function healthCheck({ db, log }: Context): () => Promise<{ ok: true }> {
@@ -11,7 +11,7 @@ export function healthCheck({ db, log }: Context): () => Promise<{ ok: true }> {
       return { ok: true };
     } catch (error) {
       log.error({ err: error }, 'The database failed a health check');
-      throw new Refusal(503, 'serverFault');
+      throw new HttpError(503, 'serverFault');
     }
   };
 }

@@ -2,9 +2,9 @@ import { HOUR, later } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
-import { idempotencyKeys } from '../models/idempotencyKeys';
-import { fingerprint } from './secrets';
-import { UserQueues } from './UserQueues';
+import { UserQueues } from '../lib/queues';
+import { hashSecret } from '../lib/secrets';
+import { idempotencyKeys } from '../models/signIn';
 
 const LIFETIME = HOUR;
 
@@ -18,7 +18,7 @@ export function runOnce(
   key: string,
   write: () => Promise<unknown>,
 ): Promise<unknown> {
-  const keyHash = fingerprint(key);
+  const keyHash = hashSecret(key);
   return tries.run(`${userId} ${keyHash}`, async () => {
     const [earlier] = await db
       .select({ reply: idempotencyKeys.reply })

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
+import { found } from '../lib/errors';
 import { users } from '../models/users';
-import { found } from './refusal';
 
 /** Makes one user's writes take turns, so that none slips past a limit. Take it before a group's lock. */
 export async function lockUser(tx: Queries, userId: string): Promise<typeof users.$inferSelect> {

@@ -4,12 +4,12 @@ import type { Language } from '@porchlight/common/locales/languages';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { hashSecret, newSecret } from '../lib/secrets';
 import { calendarSubscriptions } from '../models/events';
 import { sessions } from '../models/signIn';
 import { users } from '../models/users';
 import { announce } from './announce';
 import { premiumAt } from './premiumAt';
-import { fingerprint, newSecret } from './secrets';
 
 /** Counted from a session's last use. */
 const SESSION_LIFETIME = 90 * DAY;
@@ -59,7 +59,7 @@ const termFrom = (now: Date): { renewedAt: Date; expiresAt: Date } => ({
 export async function findViewers({ db, clock }: Context, tokens: string[]): Promise<(Viewer | null)[]> {
   const now = clock.now();
   const rows = await viewersByToken(db).execute({
-    tokenHashes: tokens.map(fingerprint),
+    tokenHashes: tokens.map(hashSecret),
     now: now.toISOString(),
   });
   const due = rows.flatMap(({ viewer, needsRenewal }) => (viewer && needsRenewal ? viewer.sessionId : []));
@@ -75,7 +75,7 @@ export async function openSession({ db, clock }: Context, userId: string): Promi
   const now = clock.now();
   await db
     .insert(sessions)
-    .values({ userId, tokenHash: fingerprint(token), createdAt: now, ...termFrom(now) });
+    .values({ userId, tokenHash: hashSecret(token), createdAt: now, ...termFrom(now) });
   return token;
 }
 

@@ -13,19 +13,19 @@ import {
 } from '@porchlight/common/contracts/themes';
 import { plans } from '@porchlight/common/limits';
 import type { Language } from '@porchlight/common/locales/languages';
-import { builtInLook, builtInThemes } from '@porchlight/common/themes/readyMade';
+import { builtInLook, builtInThemes } from '@porchlight/common/themes/builtIn';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { found, HttpError } from '../lib/errors';
+import { translatorFor } from '../lib/i18n';
+import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../lib/paging';
 import { themes } from '../models/themes';
 import { users } from '../models/users';
 import { requirePremium } from './access';
 import { announceChange } from './announce';
 import { lockUser } from './lockUser';
-import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from './paging';
-import { found, Refusal } from './refusal';
 import type { Viewer } from './sessions';
-import { wordsIn } from './translator';
 
 const { createdAt, ...themeColumns } = getTableColumns(themes);
 
@@ -50,7 +50,7 @@ export async function lookOfTheme(
 
 const builtIns: Partial<Record<`${ThemeScope} ${Language}`, Theme[]>> = {};
 const namedBuiltIns = (scope: ThemeScope, language: Language): Theme[] =>
-  (builtIns[`${scope} ${language}`] ??= builtInThemes(scope, wordsIn(language)));
+  (builtIns[`${scope} ${language}`] ??= builtInThemes(scope, translatorFor(language)));
 
 const themesAfter = preparedRows('themes_of_user', (db) =>
   db
@@ -95,7 +95,7 @@ export function createTheme({ db, clock }: Context, viewer: Viewer, input: NewTh
       .values({ ...fields, id, ownerUserId: viewer.id, createdAt: clock.now() })
       .onConflictDoNothing()
       .returning(themeColumns);
-    if (!created) throw new Refusal(409, 'idTaken');
+    if (!created) throw new HttpError(409, 'idTaken');
     await announceChange(tx, { userId: viewer.id }, 'themes');
     return created;
   });

@@ -3,11 +3,11 @@ import { nearestLanguage } from '@porchlight/common/locales/languages';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedRows } from '../database/preparedRows';
+import { found } from '../lib/errors';
+import type { Serializable } from '../lib/serializable';
 import { users } from '../models/users';
 import { announceChange } from './announce';
-import type { Outgoing } from './outgoing';
 import { premiumAt } from './premiumAt';
-import { found } from './refusal';
 import type { Viewer } from './sessions';
 import { displayAddress } from './signIn/addresses';
 import { lookOfTheme } from './themes';
@@ -28,7 +28,7 @@ const userById = preparedRows('user_by_id', (db) =>
     .where(eq(users.id, sql.placeholder('userId'))),
 );
 
-export async function getUser({ db, clock }: Context, userId: string): Promise<Outgoing<User>> {
+export async function getUser({ db, clock }: Context, userId: string): Promise<Serializable<User>> {
   const [user] = await userById(db).execute({ userId, now: clock.now().toISOString() });
   const { email, ...rest } = found(user);
   return { ...rest, email: email && displayAddress(email) };
@@ -38,7 +38,7 @@ export async function updateUser(
   context: Context,
   viewer: Viewer,
   changes: UserChanges,
-): Promise<Outgoing<User>> {
+): Promise<Serializable<User>> {
   if (changes.appThemeId) await lookOfTheme(context, viewer, changes.appThemeId, 'app');
   await context.db.transaction(async (tx) => {
     const language = changes.language ? nearestLanguage(changes.language) : users.language;

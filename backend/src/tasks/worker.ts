@@ -4,16 +4,39 @@ import { Logger, parseCronItems, run, runOnce, type RunnerOptions, type TaskList
 import type { Context } from '../context';
 import { createPool } from '../database/connect';
 import { isLockConflict, isMissingReference } from '../database/errors';
-import { hearHappening } from '../notifications/hearHappening';
-import { HAPPENING_JOB, type Happening } from '../services/happenings';
-import { Chore } from './Chore';
+import { notifyOfActivity } from '../notifications/notifyOfActivity';
+import { ACTIVITY_JOB, type Activity } from '../services/activities';
 import * as dueWork from './dueWork';
 
+/** Work that may wait on storage or a gateway. Asked for while it runs, it runs once more afterwards. */
+class CoalescedTask {
+  running?: Promise<void>;
+  private isWanted = false;
+
+  constructor(
+    private readonly work: () => Promise<void>,
+    private readonly onFailure: (error: unknown) => void,
+  ) {}
+
+  run(): Promise<void> {
+    this.isWanted = true;
+    return (this.running ??= this.repeatWhileWanted());
+  }
+
+  private async repeatWhileWanted(): Promise<void> {
+    while (this.isWanted) {
+      this.isWanted = false;
+      await this.work().catch(this.onFailure);
+    }
+    this.running = undefined;
+  }
+}
+
 const PUSH_JOB: keyof typeof dueWork = 'deliverDuePushes';
-const tellers = [dueWork.tellOfDeadlines, dueWork.tellOfExpiringFlash];
+const tellers = [dueWork.notifyOfDeadlines, dueWork.notifyOfExpiringFlash];
 
 /** After this, due work goes on without its worker, so that slow storage or push cannot hold up the inbox. */
-const LONGEST_TURN = 2 * SECOND;
+const MAX_TURN = 2 * SECOND;
 
 function report({ log }: Context, task: string | undefined, error: unknown): void {
   const lostRace = isLockConflict(error) || isMissingReference(error);
@@ -26,8 +49,8 @@ function workerOptions(context: Context, tasks: TaskList): RunnerOptions {
     pgPool: context.db.$client,
     taskList: {
       ...tasks,
-      async [HAPPENING_JOB](payload, { addJob }) {
-        const isPushDue = await hearHappening(context, payload as Happening);
+      async [ACTIVITY_JOB](payload, { addJob }) {
+        const isPushDue = await notifyOfActivity(context, payload as Activity);
         // Bursts wait for the minute's work.
         if (isPushDue) await addJob(PUSH_JOB, {}, { maxAttempts: 1 });
       },
@@ -43,16 +66,16 @@ function workerOptions(context: Context, tasks: TaskList): RunnerOptions {
 
 /** Runs queued jobs as they come, and the due work each minute on one of the servers. Gives back its stop. */
 export async function startWorker(context: Context): Promise<() => Promise<void>> {
-  const chores = new Map<string, Chore>();
+  const chores = new Map<string, CoalescedTask>();
   const tasks: TaskList = {};
   for (const [task, work] of Object.entries(dueWork)) {
     async function workAndPush(): Promise<void> {
       await work(context);
       if (tellers.includes(work)) void chores.get(PUSH_JOB)?.run();
     }
-    const chore = new Chore(workAndPush, (error) => report(context, task, error));
-    chores.set(task, chore);
-    tasks[task] = () => Promise.race([chore.run(), pause(LONGEST_TURN)]);
+    const coalesced = new CoalescedTask(workAndPush, (error) => report(context, task, error));
+    chores.set(task, coalesced);
+    tasks[task] = () => Promise.race([coalesced.run(), pause(MAX_TURN)]);
   }
   const parsedCronItems = parseCronItems(
     Object.keys(tasks).map((task) => ({
@@ -66,7 +89,7 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   const runner = await run({ ...workerOptions(context, tasks), pgPool, concurrency: 3, parsedCronItems });
   return async () => {
     await runner.stop();
-    for (const chore of chores.values()) await chore.running;
+    for (const coalesced of chores.values()) await coalesced.running;
     await chores.get(PUSH_JOB)?.running;
     await pgPool.end();
   };

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { DAY } from '../durations';
 import { endpoint } from './endpoint';
-import { fieldFault } from './errors';
-import { day, hexColour, id, instant } from './fields';
+import { fieldError } from './errors';
+import { day, hexColour, id, instant, zone } from './fields';
 import { cursor, pageOf } from './paging';
 import { repeat } from './repeat';
-import { zone } from './zone';
 
 export const calendarLimits = { windowDays: 100, entriesPerPage: 2000, reminders: 60 } as const;
 
@@ -62,11 +61,11 @@ const calendarWindow = z
   .object({ from: instant, to: instant, zone, cursor })
   .refine(({ from, to }) => !(Date.parse(to) < Date.parse(from)), {
     path: ['to'],
-    error: fieldFault('endBeforeStart'),
+    error: fieldError('endBeforeStart'),
   })
   .refine(({ from, to }) => !(Date.parse(to) - Date.parse(from) > calendarLimits.windowDays * DAY), {
     path: ['to'],
-    error: fieldFault('windowTooLong', calendarLimits.windowDays),
+    error: fieldError('windowTooLong', calendarLimits.windowDays),
   });
 export type CalendarWindow = z.infer<typeof calendarWindow>;
 

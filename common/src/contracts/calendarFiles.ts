@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { byId, id, instant, line } from './fields';
+import { byId, id, instant, line, zone } from './fields';
 import { cursor, pageOf } from './paging';
-import { zone } from './zone';
 
 export const CALENDAR_TYPE = 'text/calendar';
 export const ZIP_TYPE = 'application/zip';
 
 export const importLimits = { megabytes: 10, unzippedMegabytes: 50, events: 20_000, perHour: 120 } as const;
-export const MOST_IMPORT_BYTES = importLimits.megabytes * 1024 * 1024;
+export const MAX_IMPORT_BYTES = importLimits.megabytes * 1024 * 1024;
 
 export const importName = line(0, 255);
 
@@ -60,7 +59,7 @@ export const calendarFilesApi = {
     query: z.object({ zone, name: importName.optional() }),
     takes: [CALENDAR_TYPE, ZIP_TYPE],
     response: importReport,
-    bodyLimit: MOST_IMPORT_BYTES,
+    bodyLimit: MAX_IMPORT_BYTES,
   }),
   imports: endpoint({
     method: 'GET',

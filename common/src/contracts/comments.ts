@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { author } from './author';
 import { endpoint } from './endpoint';
-import { fieldFault } from './errors';
+import { fieldError } from './errors';
 import { byId, id, instant, prose } from './fields';
 import { cursor, pageOf } from './paging';
 
@@ -12,7 +12,7 @@ const commentedPhoto = z
   .object({ postPhotoId: id.optional(), flashPhotoId: id.optional() })
   .refine(({ postPhotoId, flashPhotoId }) => !postPhotoId !== !flashPhotoId, {
     path: ['postPhotoId'],
-    error: fieldFault('badValue'),
+    error: fieldError('badValue'),
   });
 export type CommentedPhoto = z.infer<typeof commentedPhoto>;
 

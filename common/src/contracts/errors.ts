@@ -17,22 +17,22 @@ export interface ErrorBody {
 }
 
 /** Packs a code and its limit into the one string that zod and react-hook-form carry. */
-export const fieldFault = (code: ErrorCode, limit?: number | bigint): string =>
+export const fieldError = (code: ErrorCode, limit?: number | bigint): string =>
   limit === undefined ? code : `${code}:${limit}`;
 
-export function readFieldFault(fault: string): { code: ErrorCode; limit?: number } {
-  const [code, limit] = fault.split(':');
+export function readFieldError(error: string): { code: ErrorCode; limit?: number } {
+  const [code, limit] = error.split(':');
   return { code: code as ErrorCode, limit: limit === undefined ? undefined : Number(limit) };
 }
 
 export function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.code === 'too_big') {
-    if (issue.origin === 'string') return fieldFault('tooLong', issue.maximum);
-    return fieldFault(issue.origin === 'array' ? 'tooMany' : 'tooHigh', issue.maximum);
+    if (issue.origin === 'string') return fieldError('tooLong', issue.maximum);
+    return fieldError(issue.origin === 'array' ? 'tooMany' : 'tooHigh', issue.maximum);
   }
   if (issue.code === 'too_small') {
-    if (issue.origin === 'string') return fieldFault('required');
-    return fieldFault(issue.origin === 'array' ? 'tooFew' : 'tooLow', issue.minimum);
+    if (issue.origin === 'string') return fieldError('required');
+    return fieldError(issue.origin === 'array' ? 'tooFew' : 'tooLow', issue.minimum);
   }
-  return fieldFault(issue.input === undefined ? 'required' : 'badValue');
+  return fieldError(issue.input === undefined ? 'required' : 'badValue');
 }

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { entry, entryDetail, moment } from './calendar';
 import { endpoint } from './endpoint';
-import { fieldFault } from './errors';
-import { byId, day, id, instant, line, prose } from './fields';
+import { fieldError } from './errors';
+import { byId, day, id, instant, line, prose, zone } from './fields';
 import { cursor, pageOf } from './paging';
 import { repeat } from './repeat';
-import { zone } from './zone';
 
 export const eventLimits = {
   title: 200,
@@ -35,7 +34,7 @@ export const eventFields = z.object({
   /** Repeats keep their hour on this zone's clock. */
   zone,
   repeat: repeat
-    .refine(({ until, count }) => !(until && count), { path: ['count'], error: fieldFault('badValue') })
+    .refine(({ until, count }) => !(until && count), { path: ['count'], error: fieldError('badValue') })
     .nullable(),
 });
 export type EventFields = z.infer<typeof eventFields>;

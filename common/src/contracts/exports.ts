@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { byId } from './fields';
-import { zone } from './zone';
+import { byId, zone } from './fields';
 
 /** A zip is made as it is sent, so progress is measured against this estimate. */
 const exportSize = z.object({ bytes: z.int() });

@@ -1,7 +1,7 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 import { limits } from '../limits';
-import { describeIssue, fieldFault } from './errors';
+import { describeIssue, fieldError } from './errors';
 
 // Compiling schemas needs eval, which the browser app's content policy forbids.
 z.config({ customError: describeIssue, jitless: true });
@@ -12,12 +12,12 @@ const unstorable = /[\0\uD800-\uDFFF]/u;
 export const isStorable = (value: string): boolean => !unstorable.test(value);
 
 /** In UTF-16 units: the longest emoji, and what a text may take beyond two for each character. */
-const LONGEST_CHARACTER = 16;
+const MAX_CHARACTER_LENGTH = 16;
 const SPARE_UNITS = 2000;
 
 /** Marks can be piled on one letter without end, so a text's size counts too. */
 export const minCharacterCount = (units: number): number =>
-  Math.ceil(Math.max(units / LONGEST_CHARACTER, (units - SPARE_UNITS) / 2));
+  Math.ceil(Math.max(units / MAX_CHARACTER_LENGTH, (units - SPARE_UNITS) / 2));
 
 /** Counts as people do: a flag, a family emoji or a letter with its marks is one character. */
 export const characterCount = (text: string): number =>
@@ -52,9 +52,9 @@ function boundedText(min: number, max: number, tidy: (value: string) => string):
   return z
     .string()
     .overwrite((value) => (isBlank(value) ? '' : tidy(normalized(value)).trim()))
-    .refine(isStorable, fieldFault('badCharacters'))
-    .refine((value) => value.length >= min, fieldFault('required'))
-    .refine((value) => fitsIn(max, value), fieldFault('tooLong', max))
+    .refine(isStorable, fieldError('badCharacters'))
+    .refine((value) => value.length >= min, fieldError('required'))
+    .refine((value) => fitsIn(max, value), fieldError('tooLong', max))
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -79,16 +79,40 @@ export const byId = z.object({ id });
 export const instant = z.iso
   .datetime({ offset: true })
   .max(40)
-  .refine(inSupportedYears, fieldFault('badDate'))
-  .refine((value) => !impossibleOffset.test(value), fieldFault('badValue'));
+  .refine(inSupportedYears, fieldError('badDate'))
+  .refine((value) => !impossibleOffset.test(value), fieldError('badValue'));
 /** A calendar date, YYYY-MM-DD, the same in every zone. */
-export const day = z.iso.date().refine(inSupportedYears, fieldFault('badDate'));
+export const day = z.iso.date().refine(inSupportedYears, fieldError('badDate'));
 export const hexColour = z
   .string()
   .trim()
-  .regex(/^#[0-9a-fA-F]{6}$/, fieldFault('badColour'))
+  .regex(/^#[0-9a-fA-F]{6}$/, fieldError('badColour'))
   .toUpperCase();
 
 /** Cuts by code points, which bounds the bytes. Text that people read takes `truncate`. */
 export const firstCharacters = (text: string, count: number): string =>
   Array.from(text).slice(0, count).join('');
+
+/** Some engines also take bare offsets and names of their own. */
+const ianaShaped = /^(?!systemv|factory)[a-z]/;
+
+const knownZones = new Map<string, string>();
+
+/** The usual spelling of an IANA zone's name, or nothing when there is no such zone. */
+export function ianaZone(name: string): string | undefined {
+  const key = name.toLowerCase();
+  if (!knownZones.has(key) && ianaShaped.test(key)) {
+    try {
+      knownZones.set(key, new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone);
+    } catch {
+      return undefined;
+    }
+  }
+  return knownZones.get(key);
+}
+
+export const zone = z
+  .string()
+  .max(64)
+  .overwrite((name) => ianaZone(name) ?? name)
+  .refine(ianaZone, fieldError('badZone'));

@@ -3,9 +3,8 @@ import { DAY } from '../durations';
 import { author } from './author';
 import { endpoint } from './endpoint';
 import { byId, id, instant } from './fields';
-import { storedMedia } from './media';
+import { picture, storedMedia } from './media';
 import { cursor, pageOf } from './paging';
-import { picture } from './picture';
 
 export const flashLimits = { lifetime: DAY, pageSize: 30 } as const;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { codeIn, INVITE_CODE_LENGTH, inviteCodeIn } from '../rules/links';
 import { author } from './author';
 import { endpoint } from './endpoint';
-import { fieldFault } from './errors';
+import { fieldError } from './errors';
 import { byId, hexColour, id, instant, line } from './fields';
 import { cursor, pageOf } from './paging';
 
@@ -93,7 +93,7 @@ export const inviteCode = z
   .string()
   .max(1000, { abort: true })
   .overwrite((typed) => inviteCodeIn(typed) ?? codeIn(typed, inviteCodeShape))
-  .regex(new RegExp(`^[A-Z\\d]{${INVITE_CODE_LENGTH}}$`), fieldFault('badInviteCode', INVITE_CODE_LENGTH));
+  .regex(new RegExp(`^[A-Z\\d]{${INVITE_CODE_LENGTH}}$`), fieldError('badInviteCode', INVITE_CODE_LENGTH));
 
 export const invite = z.object({ inviteCode });
 

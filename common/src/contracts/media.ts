@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { byId, id, instant } from './fields';
-import { picture, type Picture } from './picture';
+
+/** Enough to reserve a stored photo's space and blur it in. `placeholder` is a ThumbHash in base64. */
+export const picture = z.object({ mediaId: id, width: z.int(), height: z.int(), placeholder: z.string() });
+export type Picture = z.infer<typeof picture>;
 
 export const mediaLimits = {
   megabytes: 40,

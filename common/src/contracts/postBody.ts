@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { fieldFault } from './errors';
+import { fieldError } from './errors';
 import { characterCount, id, isStorable, line, minCharacterCount } from './fields';
 
 export const bodyLimits = {
@@ -58,11 +58,11 @@ export type BodyBlock = TextBlock | PhotoNode;
 export type PostBody = { type: 'doc'; content: BodyBlock[] };
 
 const noAttrs = z.strictObject({}).optional();
-const storable = z.string().refine(isStorable, fieldFault('badCharacters'));
+const storable = z.string().refine(isStorable, fieldError('badCharacters'));
 
 // Besides `href`, these are the defaults that Tiptap writes. Nothing draws them.
 const linkAttrs = z.strictObject({
-  href: z.string().refine(isLinkAddress, fieldFault('badLink')),
+  href: z.string().refine(isLinkAddress, fieldError('badLink')),
   target: z.literal('_blank').nullish(),
   rel: z
     .string()
@@ -140,7 +140,7 @@ const shapedBody = z.strictObject({
   ).default([]),
 }) as z.ZodType<PostBody>;
 
-const MOST_PARTS_EXPLAINED = 2000;
+const MAX_PARTS_EXPLAINED = 2000;
 
 /** Walks level by level, so that no nesting can overflow the stack, and stops at the first limit passed. */
 function limitPassedBy(body: unknown): string | undefined {
@@ -150,24 +150,24 @@ function limitPassedBy(body: unknown): string | undefined {
     for (const node of level) {
       const { type, text, content, marks } = (node ?? {}) as Record<string, unknown>;
       const deepest = bodyLimits.depth + (type === 'text' || type === 'hardBreak' ? 1 : 0);
-      if (depth > deepest) return fieldFault('postTooDeep', bodyLimits.depth);
+      if (depth > deepest) return fieldError('postTooDeep', bodyLimits.depth);
       if (type === 'photo') photos += 1;
-      if (photos > bodyLimits.photos) return fieldFault('postTooManyPhotos', bodyLimits.photos);
+      if (photos > bodyLimits.photos) return fieldError('postTooManyPhotos', bodyLimits.photos);
       if (typeof text === 'string') {
         units += text.length;
         const isTooLarge = minCharacterCount(units) > bodyLimits.characters;
         characters += isTooLarge ? Infinity : characterCount(text);
       }
-      if (characters > bodyLimits.characters) return fieldFault('postTooLong', bodyLimits.characters);
+      if (characters > bodyLimits.characters) return fieldError('postTooLong', bodyLimits.characters);
       const children: unknown[] = Array.isArray(content) ? content : [];
       parts += children.length + (Array.isArray(marks) ? marks.length : 0);
-      if (parts > bodyLimits.parts) return fieldFault('postTooIntricate');
+      if (parts > bodyLimits.parts) return fieldError('postTooIntricate');
       for (const child of children) next.push(child);
     }
     level = next;
   }
   // Naming every fault of a huge body takes seconds, while `validate` stops at the first.
-  return parts > MOST_PARTS_EXPLAINED && !z.validate(shapedBody, body) ? fieldFault('badValue') : undefined;
+  return parts > MAX_PARTS_EXPLAINED && !z.validate(shapedBody, body) ? fieldError('badValue') : undefined;
 }
 
 export const photosOf = (body: PostBody): PhotoAttrs[] =>
@@ -213,8 +213,8 @@ function hasEachPhotoOnce(body: PostBody): boolean {
 /** Tiptap JSON, held to the nodes, marks and attributes that a post can have. */
 export const postBody = z
   .preprocess((body: PostBody, context) => {
-    const fault = limitPassedBy(body);
-    if (fault) context.issues.push({ code: 'custom', message: fault, input: body });
+    const error = limitPassedBy(body);
+    if (error) context.issues.push({ code: 'custom', message: error, input: body });
     return body;
   }, shapedBody)
-  .refine(hasEachPhotoOnce, { error: fieldFault('photoTwice'), when: ({ issues }) => !issues.length });
+  .refine(hasEachPhotoOnce, { error: fieldError('photoTwice'), when: ({ issues }) => !issues.length });

@@ -2,14 +2,13 @@ import { z } from 'zod';
 import { author } from './author';
 import { moment } from './calendar';
 import { endpoint } from './endpoint';
-import { fieldFault } from './errors';
-import { byId, day, id, instant, line } from './fields';
+import { fieldError } from './errors';
+import { byId, day, id, instant, line, zone } from './fields';
 import { look } from './look';
+import { picture } from './media';
 import { cursor, pageOf } from './paging';
-import { picture } from './picture';
 import { bodyLimits, photoSize, postBody } from './postBody';
 import { themeId } from './themes';
-import { zone } from './zone';
 
 export const POST_TITLE_LENGTH = 120;
 
@@ -21,7 +20,7 @@ const entryType = z.enum(['meetup', 'personal']);
 const month = z
   .string()
   .max(7)
-  .refine((value) => day.safeParse(`${value}-01`).success, fieldFault('badDate'))
+  .refine((value) => day.safeParse(`${value}-01`).success, fieldError('badDate'))
   .meta({ description: 'YYYY-MM' });
 
 /** A calendar entry as the author saw it on publishing. */

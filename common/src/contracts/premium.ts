@@ -11,7 +11,7 @@ export const plan = z.object({
   renews: z.boolean(),
   trialUsed: z.boolean(),
 });
-export type Plan = z.infer<typeof plan>;
+export type PremiumStatus = z.infer<typeof plan>;
 
 /** The data that reads differently with and without premium. */
 export const premiumTopics: Topic[] = ['me', 'groups', 'members', 'profiles', 'flash', 'search'];

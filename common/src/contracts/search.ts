@@ -4,7 +4,7 @@ import { endpoint } from './endpoint';
 import { id, instant, line } from './fields';
 import { cursor, pageOf } from './paging';
 
-export const LONGEST_QUERY = 100;
+export const MAX_QUERY_LENGTH = 100;
 
 export const hitKind = z.enum(['post', 'message', 'meetup']);
 export type HitKind = z.infer<typeof hitKind>;
@@ -29,7 +29,7 @@ export const hit = z.object({
 export type Hit = z.infer<typeof hit>;
 
 export const searchRequest = z.object({
-  query: line(1, LONGEST_QUERY),
+  query: line(1, MAX_QUERY_LENGTH),
   kind: hitKind.optional(),
   groupId: id.optional(),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addressIn, codeIn } from '../rules/links';
 import { endpoint } from './endpoint';
-import { fieldFault } from './errors';
+import { fieldError } from './errors';
 import { line } from './fields';
 import { inviteCode } from './groups';
 import { languageTag, user } from './me';
@@ -20,7 +20,7 @@ const email = z
   .overwrite(addressIn)
   .min(1, { abort: true })
   .max(MAX_EMAIL_LENGTH, { abort: true })
-  .refine((address) => emailShape.test(address), fieldFault('badEmail'));
+  .refine((address) => emailShape.test(address), fieldError('badEmail'));
 
 const codeShape = /\b\d{3}(?:[ \p{Pd}]?\d{3})+\b/gu;
 
@@ -28,7 +28,7 @@ const code = z
   .string()
   .max(1000, { abort: true })
   .overwrite((typed) => codeIn(typed, codeShape))
-  .regex(new RegExp(`^\\d{${signInLimits.codeDigits}}$`), fieldFault('badCode', signInLimits.codeDigits));
+  .regex(new RegExp(`^\\d{${signInLimits.codeDigits}}$`), fieldError('badCode', signInLimits.codeDigits));
 
 const mailedLink = z.object({ token: z.string().min(1).max(200) });
 export const typedCode = z.object({ email, code });

@@ -6,7 +6,7 @@ export const PHOTO_GAP = 8;
 const MEDIUM_SHARE = 0.75;
 /** The part of a screen's height that its bars and header take. */
 const SCREEN_FURNITURE = 160;
-const LEAST_HEIGHT = 240;
+const MIN_HEIGHT = 240;
 
 /** The room that photos have, in points. */
 export interface PhotoSpace {
@@ -33,7 +33,7 @@ export interface PhotoBox {
 /** `screenWidth` is the width that the screen draws in, margins included; `screenHeight` is the window's. */
 export const photoSpaceOf = (screenWidth: number, screenHeight: number): PhotoSpace => ({
   columnWidth: screenWidth - 2 * postSpacing.margin,
-  maxHeight: Math.max(LEAST_HEIGHT, screenHeight - SCREEN_FURNITURE),
+  maxHeight: Math.max(MIN_HEIGHT, screenHeight - SCREEN_FURNITURE),
 });
 
 /** A photo that the device cannot decode takes a camera's usual shape until the server has measured it. */
@@ -94,4 +94,24 @@ export function placeLine<Photo extends PhotoToPlace>(
     left += width + PHOTO_GAP;
     return { photo, box };
   });
+}
+
+/** Each restyles all the photos of a post. `lead` is the first photo's size, and `rest` the others'. */
+export const photoLooks = {
+  fullSquare: { lead: 'full', rest: 'full', cornerRadius: 0 },
+  softPairs: { lead: 'small', rest: 'small', cornerRadius: 16 },
+  leadThenPairs: { lead: 'full', rest: 'small', cornerRadius: 8 },
+  roundPrints: { lead: 'medium', rest: 'medium', cornerRadius: 28 },
+} satisfies Record<string, { lead: PhotoSize; rest: PhotoSize; cornerRadius: number }>;
+
+export type PhotoLook = keyof typeof photoLooks;
+
+/** The size of each photo among these blocks, in order. One left without a partner is medium. */
+export function sizesInLook(look: PhotoLook, blocks: readonly ('photo' | 'text')[]): PhotoSize[] {
+  const { lead, rest } = photoLooks[look];
+  const first = blocks.indexOf('photo');
+  const sizes = blocks.map((block, index) => (block === 'text' ? undefined : index === first ? lead : rest));
+  return intoLines(sizes, (size) => size === 'small').flatMap((line) =>
+    line.flatMap((size) => (size === 'small' && line.length === 1 ? 'medium' : (size ?? []))),
+  );
 }

@@ -12,7 +12,7 @@ const identityOf = ({ start, durationMin, place }: Slot): string =>
   `${Date.parse(start)} ${durationMin} ${place.trim().toLowerCase()}`;
 
 /** What is wrong, if anything, with each option that is being added. */
-export function optionFaults(
+export function optionErrors(
   added: Slot[],
   existing: Slot[],
   now: number,

@@ -7,7 +7,7 @@ import { calendarState, standInCalendars, type KeptEvent } from './calendarState
 import { openSettingsPanel } from './settingsPanel';
 
 const returns = new Listeners();
-onAppReturn(returns.tell);
+onAppReturn(returns.emit);
 
 function accessNow(): CalendarAccess {
   const { allowed, asked } = calendarState.getState();
@@ -27,7 +27,7 @@ export const standInCalendar: DeviceCalendar = {
     calendarState.setState({ asked: true });
     return accessNow();
   },
-  openSettings: () => openSettingsPanel(returns.tell),
+  openSettings: () => openSettingsPanel(returns.emit),
   onReturn: returns.add,
   calendars: async () => [...standInCalendars],
   events: async (from, to) =>

@@ -1,4 +1,4 @@
-import type { Chance } from './chance';
+import type { Random } from './random';
 
 /** Sky top, sky foot, sun, then land from far to near. */
 export const lights = {
@@ -14,7 +14,7 @@ export const lights = {
 type Light = (typeof lights)[keyof typeof lights];
 
 /** A scene is SVG on a 1000 by 1000 canvas, whose edges a photo's shape may crop. */
-type Scene = (light: Light, chance: Chance) => string;
+type Scene = (light: Light, random: Random) => string;
 
 const LAMP = '#FFD27A';
 const BRIGHTS = ['#E8574A', '#F6A623', '#2FA4A0', '#7B5BD6', '#F27FA5'];
@@ -50,19 +50,19 @@ const sky: Scene = (light, { between }) => {
   );
 };
 
-const peaks = (y: number, height: number, fill: string, { between }: Chance): string =>
+const peaks = (y: number, height: number, fill: string, { between }: Random): string =>
   shape(
     `M-200 1000${times(9, (step) => `L${step * 165 - between(100, 200)} ${y - (step % 2) * between(height / 2, height)}`)}V1000Z`,
     fill,
   );
 
-const hill = (y: number, fill: string, { between }: Chance): string =>
+const hill = (y: number, fill: string, { between }: Random): string =>
   shape(
     `M0 1000V${y}C300 ${y - between(40, 130)} 550 ${y + between(20, 90)} 1000 ${y - between(0, 60)}V1000Z`,
     fill,
   );
 
-const pines = (count: number, y: number, scale: number, fill: string, { between }: Chance): string =>
+const pines = (count: number, y: number, scale: number, fill: string, { between }: Random): string =>
   times(count, () =>
     at(
       between(0, 1000),
@@ -77,43 +77,43 @@ const glowing = (drawing: string): string =>
 
 const clearing =
   (drawing: string): Scene =>
-  (light, chance) =>
-    sky(light, chance) +
-    peaks(600, 170, light[3], chance) +
-    pines(22, 690, 1.2, light[4], chance) +
+  (light, random) =>
+    sky(light, random) +
+    peaks(600, 170, light[3], random) +
+    pines(22, 690, 1.2, light[4], random) +
     box(-5, 690, 1010, 320, light[4]) +
-    hill(770, light[5], chance) +
+    hill(770, light[5], random) +
     at(500, 790, 1.15, glowing(drawing));
 
 export const scenes = {
-  ridge: (light, chance) =>
-    sky(light, chance) +
-    peaks(560, 170, light[3], chance) +
-    peaks(690, 190, light[4], chance) +
-    hill(800, light[5], chance),
-  forest: (light, chance) =>
-    sky(light, chance) +
+  ridge: (light, random) =>
+    sky(light, random) +
+    peaks(560, 170, light[3], random) +
+    peaks(690, 190, light[4], random) +
+    hill(800, light[5], random),
+  forest: (light, random) =>
+    sky(light, random) +
     light
       .slice(3)
       .map(
         (fill, depth) =>
-          pines(26 - depth * 8, 580 + depth * 150, 0.8 + depth * 0.55, fill, chance) +
-          hill(585 + depth * 150, fill, chance),
+          pines(26 - depth * 8, 580 + depth * 150, 0.8 + depth * 0.55, fill, random) +
+          hill(585 + depth * 150, fill, random),
       )
       .join(''),
-  lake: (light, chance) =>
-    sky(light, chance) +
-    peaks(560, 150, light[4], chance) +
+  lake: (light, random) =>
+    sky(light, random) +
+    peaks(560, 150, light[4], random) +
     box(-5, 580, 1010, 430, light[3]) +
     times(34, () =>
-      box(chance.between(0, 950), chance.between(595, 980), chance.between(30, 130), 4, light[2], 0.35),
+      box(random.between(0, 950), random.between(595, 980), random.between(30, 130), 4, light[2], 0.35),
     ) +
     at(
-      chance.between(380, 620),
+      random.between(380, 620),
       740,
       1.2,
       shape('M-4-14V-170L-86-14Z', '#FFFDF7') +
-        shape('M6-14V-135L66-14Z', chance.pick(BRIGHTS)) +
+        shape('M6-14V-135L66-14Z', random.pick(BRIGHTS)) +
         shape('M-92-4H84L52 28H-64Z', light[5]),
     ),
   cabin: clearing(
@@ -130,11 +130,11 @@ export const scenes = {
       shape('M120-4c-20-10-6-24 0-38c6 14 20 28 0 38', LAMP) +
       box(88, -6, 64, 9, '#7A4632'),
   ),
-  city: (light, chance) =>
-    sky(light, chance) +
-    times(15, (tower) => box(tower * 70 - 20, chance.between(420, 600), 74, 600, light[3])) +
+  city: (light, random) =>
+    sky(light, random) +
+    times(15, (tower) => box(tower * 70 - 20, random.between(420, 600), 74, 600, light[3])) +
     times(9, (tower) => {
-      const top = chance.between(520, 720);
+      const top = random.between(520, 720);
       const windows = times(39, (pane) =>
         box(
           tower * 116 + 8 + (pane % 3) * 30,
@@ -142,26 +142,26 @@ export const scenes = {
           16,
           20,
           LAMP,
-          chance.pick([0.08, 0.08, 0.9]),
+          random.pick([0.08, 0.08, 0.9]),
         ),
       );
       return box(tower * 116 - 8, top, 108, 500, light[5]) + windows;
     }),
-  balloons: (light, chance) =>
-    sky(light, chance) +
-    hill(730, light[3], chance) +
-    hill(820, light[4], chance) +
+  balloons: (light, random) =>
+    sky(light, random) +
+    hill(730, light[3], random) +
+    hill(820, light[4], random) +
     times(4, (index) =>
       at(
         250 + index * 170,
-        chance.between(440, 680),
-        index === 1 ? 1.4 : chance.between(0.45, 0.8),
-        shape('M-14 0C-150-110-70-190 0-190S150-110 14 0Z', chance.pick(BRIGHTS)) +
+        random.between(440, 680),
+        index === 1 ? 1.4 : random.between(0.45, 0.8),
+        shape('M-14 0C-150-110-70-190 0-190S150-110 14 0Z', random.pick(BRIGHTS)) +
           shape('M-5 0C-56-110-30-190 0-190S56-110 5 0Z', '#FFF6E5') +
           box(-12, 12, 24, 20, light[5]),
       ),
     ),
-  supper: (light, chance) => {
+  supper: (light, random) => {
     const dumpling =
       shape('M-52-118Q0-204 52-118Q0-92-52-118Z', '#FBEBC8') +
       shape('M-40-132Q0-196 40-132Q0-168-40-132Z', '#E3B56B');
@@ -171,10 +171,10 @@ export const scenes = {
       disc(510, 514, 252, '#000000', 0.15) +
       disc(500, 500, 250, light[3]) +
       disc(500, 500, 212, light[4]) +
-      times(7, (index) => at(500, 500, 1.08, dumpling, index * 51.4 + chance.between(-3, 3))) +
+      times(7, (index) => at(500, 500, 1.08, dumpling, index * 51.4 + random.between(-3, 3))) +
       disc(500, 500, 58, '#FFFDF7') +
       disc(500, 500, 46, '#4A2414') +
-      times(26, () => disc(chance.between(360, 640), chance.between(360, 640), 5, '#5FAE4B')) +
+      times(26, () => disc(random.between(360, 640), random.between(360, 640), 5, '#5FAE4B')) +
       at(170, 270, 1, bowl + disc(0, 0, 56, '#D8432F')) +
       at(190, 760, 1, bowl + disc(0, 0, 56, '#8FBF5A')) +
       times(2, (stick) => at(850 + stick * 26, 300, 1, box(0, 0, 11, 440, light[5]), 5 + stick))

@@ -11,22 +11,22 @@ import { MINUTE } from '@porchlight/common/durations';
 import { DEMO_DOMAIN } from '../../demoLogins';
 import { ApiClient } from '../apiClient';
 import { AdjustableClock } from '../standIns/adjustableClock';
-import { actOutPlan, actOutStory, keepAppointment } from './acts';
-import { appointments, circles, friends, plans, type Circle } from './script';
-import { Stage } from './Stage';
-import { flashRolls, stories } from './stories';
+import { DemoWorld } from './DemoWorld';
+import { demoPosts, flashRolls } from './posts';
+import { demoEvents, demoGroups, demoPolls, friends, type DemoGroup } from './records';
+import { seedEvent, seedPoll, seedPost } from './seedRecords';
 
 /** Fills the database by using the API as its friends would have, on a server whose clock runs through their year. */
 export async function seedDemo(
   present: Context,
   zone = Intl.DateTimeFormat().resolvedOptions().timeZone,
-): Promise<Stage> {
+): Promise<DemoWorld> {
   const clock = new AdjustableClock();
   clock.set(present.clock.now());
   const context = { ...present, clock, gateways: { ...present.gateways, push: undefined } };
   const app = await buildApp(context);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  const stage = new Stage(clock, zone, () => runQueuedJobs(context));
+  const stage = new DemoWorld(clock, zone, () => runQueuedJobs(context));
 
   clock.set(stage.instant(-400, 12));
   for (const name of friends) {
@@ -48,14 +48,16 @@ export async function seedDemo(
       members: [owner, ...others],
       ...body
     },
-  ] of Object.entries(circles)) {
-    const group = (stage.groups[circle as Circle] = await stage.cast[owner].call(groupsApi.create, { body }));
+  ] of Object.entries(demoGroups)) {
+    const group = (stage.groups[circle as DemoGroup] = await stage.cast[owner].call(groupsApi.create, {
+      body,
+    }));
     for (const friend of others)
       await stage.cast[friend].call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
   }
-  for (const plan of plans) await actOutPlan(stage, plan);
-  for (const story of stories) await actOutStory(stage, story);
-  for (const appointment of appointments) await keepAppointment(stage, appointment);
+  for (const plan of demoPolls) await seedPoll(stage, plan);
+  for (const story of demoPosts) await seedPost(stage, story);
+  for (const appointment of demoEvents) await seedEvent(stage, appointment);
   for (const { by, hoursAgo, shots } of flashRolls) {
     stage.goBackHours(hoursAgo);
     const [flashPhotoId] = await Promise.all(

@@ -93,7 +93,7 @@ export async function describeApi(): Promise<string> {
     paths,
     components: {
       securitySchemes: { session: { type: 'http', scheme: 'bearer', description: 'A `sessionToken`' } },
-      responses: { Refusal: { description: refusals, content: asJson(errorBody) } },
+      responses: { HttpError: { description: refusals, content: asJson(errorBody) } },
       schemas: sharedJsonSchemas(),
     },
   });

@@ -1,7 +1,7 @@
 import type { Context } from '@porchlight/backend/context';
+import { found } from '@porchlight/backend/lib/errors';
 import { users } from '@porchlight/backend/models/users';
 import { serve } from '@porchlight/backend/routes/serve';
-import { found } from '@porchlight/backend/services/refusal';
 import { signInAs } from '@porchlight/backend/services/signIn/accounts';
 import { and, eq, like } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';

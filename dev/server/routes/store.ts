@@ -1,6 +1,6 @@
 import type { Context } from '@porchlight/backend/context';
 import { serve } from '@porchlight/backend/routes/serve';
-import { consultStore } from '@porchlight/backend/services/premium/plans';
+import { consultStore } from '@porchlight/backend/services/premium/status';
 import { changeSubscription } from '@porchlight/backend/services/premium/subscriptions';
 import { id } from '@porchlight/common/contracts/fields';
 import type { FastifyInstance } from 'fastify';

@@ -22,7 +22,7 @@ export function Avatar({ name, size = 32, colour, style, children }: Props): Rea
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
       <Text
-        kind="strong"
+        variant="strong"
         allowFontScaling={false}
         selectable={false}
         style={[styles.initial, { fontSize: size * 0.44, lineHeight: size * 0.6 }]}

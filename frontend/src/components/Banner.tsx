@@ -1,16 +1,18 @@
 import { Alert } from '@gluestack-ui/themed';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../theme/scales';
-import { Icon, type Glyph } from './Icon';
+import { describeError } from '../utils/errors';
+import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
-  glyph: Glyph;
+  icon: IconComponent;
   title?: string;
   text: string;
   tone?: 'accent' | 'danger' | 'good';
@@ -19,7 +21,7 @@ interface Props {
 }
 
 /** A tinted notice. With `onPress` it leads somewhere. */
-export function Banner({ glyph, title, text, tone = 'accent', onPress, style }: Props): ReactNode {
+export function Banner({ icon, title, text, tone = 'accent', onPress, style }: Props): ReactNode {
   useAnnouncement(tone === 'danger' && text);
   const notice = (
     <Alert
@@ -30,14 +32,14 @@ export function Banner({ glyph, title, text, tone = 'accent', onPress, style }: 
       borderRadius={radius.md}
       bg={usePalette()[`${tone}Wash`]}
     >
-      <Icon glyph={glyph} tone={tone} size={title ? 24 : 20} />
+      <Icon icon={icon} tone={tone} size={title ? 24 : 20} />
       <View style={styles.words}>
-        {title !== undefined && <Text kind="strong">{title}</Text>}
-        <Text kind="meta" tone={title ? 'muted' : 'text'}>
+        {title !== undefined && <Text variant="strong">{title}</Text>}
+        <Text variant="meta" tone={title ? 'muted' : 'text'}>
           {text}
         </Text>
       </View>
-      {onPress && <Icon glyph={ChevronRight} size={20} />}
+      {onPress && <Icon icon={ChevronRight} size={20} />}
     </Alert>
   );
   return onPress ? (
@@ -50,3 +52,13 @@ export function Banner({ glyph, title, text, tone = 'accent', onPress, style }: 
 }
 
 const styles = StyleSheet.create({ target: { borderRadius: radius.md }, words: { flex: 1 } });
+
+interface InlineErrorProps {
+  /** Nothing is drawn while there is none. */
+  error: unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function InlineError({ error, style }: InlineErrorProps): ReactNode {
+  return !!error && <Banner tone="danger" icon={CircleAlert} text={describeError(error)} style={style} />;
+}

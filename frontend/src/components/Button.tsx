@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../theme/scales';
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -17,18 +17,18 @@ const tones = {
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
-  look?: keyof typeof tones;
-  glyph?: Glyph;
-  busy?: boolean;
+  variant?: keyof typeof tones;
+  icon?: IconComponent;
+  loading?: boolean;
   /** Lower and narrower, for headers and rows. */
   compact?: boolean;
 }
 
 export function Button({
   label,
-  look = 'filled',
-  glyph,
-  busy,
+  variant = 'filled',
+  icon,
+  loading,
   compact,
   style,
   onPress,
@@ -39,23 +39,23 @@ export function Button({
     <Touchable
       {...rest}
       label={rest['aria-label'] ?? label}
-      aria-busy={busy}
-      onPress={busy ? undefined : onPress}
-      style={[styles.button, compact && styles.compact, styles[look], style]}
+      aria-busy={loading}
+      onPress={loading ? undefined : onPress}
+      style={[styles.button, compact && styles.compact, styles[variant], style]}
     >
-      {glyph && !busy && <Icon glyph={glyph} size={20} tone={tones[look]} />}
+      {icon && !loading && <Icon icon={icon} size={20} tone={tones[variant]} />}
       <Text
-        kind="strong"
-        tone={tones[look]}
+        variant="strong"
+        tone={tones[variant]}
         centred
         maxFontSizeMultiplier={compact ? 1.4 : 2}
-        style={[styles.label, busy && styles.hidden]}
+        style={[styles.label, loading && styles.hidden]}
       >
         {label}
       </Text>
-      {busy && (
+      {loading && (
         <View style={[StyleSheet.absoluteFill, styles.spinner]}>
-          <Spinner tone={tones[look]} />
+          <Spinner tone={tones[variant]} />
         </View>
       )}
     </Touchable>

@@ -5,16 +5,16 @@ import { radius, space } from '../theme/scales';
 import { Touchable } from './Touchable';
 
 interface Props {
-  look?: 'filled' | 'hairline';
+  variant?: 'filled' | 'hairline';
   label?: string;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ look = 'filled', label, onPress, style, children }: Props): ReactNode {
+export function Card({ variant = 'filled', label, onPress, style, children }: Props): ReactNode {
   const styles = useStyles();
-  const frame = [styles.card, styles[look], style];
+  const frame = [styles.card, styles[variant], style];
   if (!onPress) return <View style={frame}>{children}</View>;
   return (
     <Touchable label={label} onPress={onPress} style={frame}>

@@ -32,7 +32,7 @@ export function Chip({ label, chosen, dot, leading, onPress }: Props): ReactNode
         )}
         {leading}
         <Text
-          kind="label"
+          variant="label"
           tone={solid ? 'ground' : chosen === false ? 'muted' : 'text'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.5}

@@ -1,6 +1,7 @@
 import { characterCount, isBlank } from '@porchlight/common/contracts/fields';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
@@ -10,9 +11,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { themedStyles, usePalette } from '../contexts/palette';
-import { useWords } from '../contexts/words';
 import { noFocusRing, space, TOUCH_SIZE, typeScale } from '../theme/scales';
-import { describeFault } from '../utils/faults';
+import { describeError } from '../utils/errors';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -43,7 +43,7 @@ export function Composer({
   onFocus,
   style,
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
@@ -74,7 +74,7 @@ export function Composer({
       await onSend(whole);
     } catch (error) {
       change([whole, latest.current].filter(Boolean).join('\n'));
-      setFailure(describeFault(error));
+      setFailure(describeError(error));
     }
   }
 
@@ -91,7 +91,7 @@ export function Composer({
   return (
     <View style={[styles.composer, style]}>
       {!!problem && (
-        <Text role="alert" kind="meta" tone="danger" style={styles.problem}>
+        <Text role="alert" variant="meta" tone="danger" style={styles.problem}>
           {problem}
         </Text>
       )}
@@ -122,7 +122,7 @@ export function Composer({
           />
         </View>
         <IconButton
-          glyph={SendHorizontal}
+          icon={SendHorizontal}
           label={t('general.send')}
           tone="accent"
           onPress={() => void send()}

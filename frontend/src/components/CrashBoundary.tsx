@@ -2,17 +2,17 @@ import { useQueryClient } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import { useDevice } from '../contexts/device';
-import { useWords } from '../contexts/words';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Screen>
       <EmptyState
-        glyph={TriangleAlert}
+        icon={TriangleAlert}
         text={t('general.crashed')}
         action={{ label: t('general.retry'), onPress: resetErrorBoundary }}
       />

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../contexts/device';
-import { momentOfInput, type DateTimeInputProps } from '../device/dateTimeInput';
+import { momentOfInput, type DateTimeInputProps } from '../device/Device';
 import { useDates } from '../utils/dates';
 import { FieldFrame } from './FieldFrame';
 import { Text } from './Text';
@@ -19,9 +19,9 @@ export function DateTimeField({ error, bare, style, ...input }: Props): ReactNod
   const { DateTimeInput } = useDevice();
   const dates = useDates();
   const isDate = input.mode === 'date';
-  const glyph = isDate ? CalendarDays : Clock;
+  const icon = isDate ? CalendarDays : Clock;
   return (
-    <FieldFrame label={input.label} error={error} glyph={bare ? undefined : glyph} style={style}>
+    <FieldFrame label={input.label} error={error} icon={bare ? undefined : icon} style={style}>
       <Text style={styles.value}>
         {(isDate ? dates.day : dates.time)(momentOfInput(input.mode, input.value))}
       </Text>

@@ -1,19 +1,54 @@
 import { Card, VStack } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../contexts/palette';
-import { useWords } from '../contexts/words';
 import { scrimOf } from '../theme/palettes';
 import { radius, space } from '../theme/scales';
 import { useKeyboardHeight } from '../utils/keyboard';
 import { Button } from './Button';
-import { DialogLayer } from './DialogLayer';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import type { Question } from './feedback';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useBrowserBack } from './useWebPage';
+
+interface DialogLayerProps {
+  label: string;
+  onRequestClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * On an iPhone this is a plain view. An answer often closes the modal beneath or opens another,
+ * and iOS does neither while a modal of the dialog's own is still leaving.
+ */
+function DialogLayer({ label, onRequestClose, children }: DialogLayerProps): ReactNode {
+  if (Platform.OS === 'ios') {
+    return (
+      <View
+        accessibilityViewIsModal
+        onLayout={() => Keyboard.dismiss()}
+        onAccessibilityEscape={onRequestClose}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}
 
 interface Props {
   question: Question<unknown>;
@@ -24,7 +59,7 @@ export function Dialog({
   question: { title, message, quote, choices, cancelLabel },
   onAnswer,
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   // The editor's WebView keeps its keyboard up.
@@ -52,16 +87,16 @@ export function Dialog({
           bg={palette.ground}
           style={margins}
         >
-          <Text role="heading" aria-level={2} kind="heading">
+          <Text role="heading" aria-level={2} variant="heading">
             {title}
           </Text>
           {!!message && <Text tone="muted">{message}</Text>}
           {!!quote && <Text style={[styles.quote, { backgroundColor: palette.fill }]}>{quote}</Text>}
           <VStack gap={space.sm} mt={12}>
-            {choices.map(({ answer, label, look }) => (
-              <Button key={label} label={label} look={look} onPress={() => onAnswer(answer)} />
+            {choices.map(({ answer, label, variant }) => (
+              <Button key={label} label={label} variant={variant} onPress={() => onAnswer(answer)} />
             ))}
-            <Button label={cancelLabel ?? t('general.cancel')} look="quiet" onPress={cancel} />
+            <Button label={cancelLabel ?? t('general.cancel')} variant="quiet" onPress={cancel} />
           </VStack>
         </Card>
       </ScrollView>

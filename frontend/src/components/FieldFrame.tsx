@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../contexts/palette';
 import { space, TOUCH_SIZE } from '../theme/scales';
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -10,26 +10,26 @@ interface Props {
   /** Drawn on the border. Left out while the label is still inside an empty field. */
   label?: string;
   error?: string;
-  glyph?: Glyph;
+  icon?: IconComponent;
   focused?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The pill around an input, with room below for its error. */
-export function FieldFrame({ label, error, glyph, focused, style, children }: Props): ReactNode {
+export function FieldFrame({ label, error, icon, focused, style, children }: Props): ReactNode {
   const styles = useStyles();
   useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <View style={[styles.pill, focused && styles.focused, !!error && styles.wrong]}>
-        {glyph && <Icon glyph={glyph} size={18} tone="muted" />}
+        {icon && <Icon icon={icon} size={18} tone="muted" />}
         {children}
       </View>
       {label !== undefined && (
         <Text
           aria-hidden
-          kind="meta"
+          variant="meta"
           tone={error ? 'danger' : focused ? 'accent' : 'muted'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
@@ -40,7 +40,7 @@ export function FieldFrame({ label, error, glyph, focused, style, children }: Pr
       )}
       <View style={styles.below}>
         {!!error && (
-          <Text role="alert" kind="meta" tone="danger">
+          <Text role="alert" variant="meta" tone="danger">
             {error}
           </Text>
         )}

@@ -1,8 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '../contexts/words';
 import { HEADER_HEIGHT, space } from '../theme/scales';
 import { IconButton } from './IconButton';
 import { ScreenTitle } from './ScreenTitle';
@@ -22,12 +22,12 @@ interface Props {
 }
 
 export function Header({ title, dense, subtitle, onBack, closes, children }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <View style={styles.header}>
       {onBack && (
         <IconButton
-          glyph={closes ? X : ArrowLeft}
+          icon={closes ? X : ArrowLeft}
           label={t(closes ? 'general.close' : 'general.back')}
           onPress={() => onBack()}
         />
@@ -35,7 +35,7 @@ export function Header({ title, dense, subtitle, onBack, closes, children }: Pro
       <View style={[styles.titles, !onBack && styles.first]}>
         {!!title && (
           <ScreenTitle
-            kind={onBack ? 'heading' : 'title'}
+            variant={onBack ? 'heading' : 'title'}
             numberOfLines={dense ? 2 : 1}
             style={dense && styles.dense}
             maxFontSizeMultiplier={1.4}
@@ -44,7 +44,7 @@ export function Header({ title, dense, subtitle, onBack, closes, children }: Pro
           </ScreenTitle>
         )}
         {!!subtitle && (
-          <Text kind="meta" numberOfLines={title && !dense ? 1 : 2} maxFontSizeMultiplier={1.4}>
+          <Text variant="meta" numberOfLines={title && !dense ? 1 : 2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}

@@ -1,14 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../contexts/device';
 import { usePalette } from '../contexts/palette';
 import type { Tone } from '../theme/palettes';
+import { radius } from '../theme/scales';
 
 /** Import each one singly, as `lucide-react-native/icons/users`: the barrel holds them all. */
-export type Glyph = LucideIcon;
+export type IconComponent = LucideIcon;
 
 interface Props {
-  glyph: Glyph;
+  icon: IconComponent;
   size?: number;
   tone?: Tone;
   /** For grounds outside the palette, such as a group's cover. */
@@ -19,7 +21,7 @@ interface Props {
 const steady = { flexShrink: 0 };
 
 export const Icon = memo(function Icon({
-  glyph: Shape,
+  icon: Shape,
   size = 24,
   tone = 'text',
   colour,
@@ -30,8 +32,27 @@ export const Icon = memo(function Icon({
   const color = colour ?? palette[tone];
   const look = { size, color, fill: filled ? color : 'none' };
   return quickParts ? (
-    <quickParts.Glyph glyph={Shape} {...look} />
+    <quickParts.IconComponent icon={Shape} {...look} />
   ) : (
     <Shape aria-hidden {...look} style={steady} />
   );
+});
+
+interface IconDiscProps {
+  icon: IconComponent;
+  tone?: 'accent' | 'danger' | 'good';
+  children?: ReactNode;
+}
+
+export function IconDisc({ icon, tone = 'accent', children }: IconDiscProps): ReactNode {
+  return (
+    <View aria-hidden style={[styles.disc, { backgroundColor: usePalette()[`${tone}Wash`] }]}>
+      <Icon icon={icon} size={20} tone={tone} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { width: 40, height: 40, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,20 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { radius, TOUCH_SIZE } from '../theme/scales';
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
-  glyph: Glyph;
+  icon: IconComponent;
   label: string;
   tone?: Tone;
   size?: number;
 }
 
-export function IconButton({ glyph, tone, size, style, children, ...rest }: Props): ReactNode {
+export function IconButton({ icon, tone, size, style, children, ...rest }: Props): ReactNode {
   return (
     <Touchable {...rest} style={[styles.button, style]}>
-      <Icon glyph={glyph} tone={tone} size={size} />
+      <Icon icon={icon} tone={tone} size={size} />
       {children}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { findLinks } from '../utils/findLinks';
-import { openAddress } from './openAddress';
+import { openAddress } from './feedback';
 import { Text } from './Text';
 
 interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {

@@ -1,11 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { space } from '../theme/scales';
 import { afterPaint } from '../utils/afterPaint';
-import { ListCell } from './ListCell';
 import { Spinner } from './Spinner';
+
+/** A browser reports a row's size late. If the list has shrunk meanwhile, FlashList's old handler would throw. */
+function ListCell({ onLayout, ...view }: ViewProps): ReactNode {
+  return <View {...view} onLayout={useLatestCallback((event: LayoutChangeEvent) => onLayout?.(event))} />;
+}
 
 export interface Pages {
   hasNextPage: boolean;

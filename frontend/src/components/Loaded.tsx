@@ -2,9 +2,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useWords } from '../contexts/words';
-import { describeFault, isMissing } from '../utils/faults';
-import { useOnline } from '../utils/online';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../utils/appState';
+import { describeError, isMissing } from '../utils/errors';
 import { useHasAnswered } from './Deferred';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
@@ -23,15 +23,15 @@ export function Loaded<Data>({
   skeleton,
   children,
 }: Props<Data>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const online = useOnline();
   const hasAnswered = useHasAnswered();
   const wayToGroups = useWayToGroups();
   const retry = { label: t('general.retry'), onPress: refetch };
   if (isMissing(error))
-    return <EmptyState glyph={DoorClosed} text={describeFault(error)} action={wayToGroups} />;
+    return <EmptyState icon={DoorClosed} text={describeError(error)} action={wayToGroups} />;
   if (data !== undefined) return hasAnswered && children(data);
-  if (!online) return <EmptyState glyph={CloudOff} text={t('general.offlineEmpty')} />;
-  if (error) return <EmptyState glyph={TriangleAlert} text={describeFault(error)} action={retry} />;
+  if (!online) return <EmptyState icon={CloudOff} text={t('general.offlineEmpty')} />;
+  if (error) return <EmptyState icon={TriangleAlert} text={describeError(error)} action={retry} />;
   return <Skeleton heights={skeleton} />;
 }

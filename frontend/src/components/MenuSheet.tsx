@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { SettingsCard } from './SettingsCard';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
-import { Sheet } from './Sheet';
-import { useAfterSheet } from './useAfterSheet';
+import { Sheet, useAfterSheet } from './Sheet';
 
 type MenuItem = SettingsRowProps & { onPress(): void };
 

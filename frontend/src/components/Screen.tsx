@@ -1,14 +1,33 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { memo, use, useCallback, useSyncExternalStore, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, usePalette } from '../contexts/palette';
-import { COLUMN_WIDTH } from '../theme/scales';
+import { COLUMN_WIDTH, space } from '../theme/scales';
+import { useOnline } from '../utils/appState';
 import { stopAll } from '../utils/listeners';
-import { OfflineBar } from './OfflineBar';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
 import { useFocusHolder } from './useWebPage';
+
+export function OfflineBar(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useOnline()) return null;
+  return (
+    <Row role="status" style={styles.bar}>
+      <Icon icon={WifiOff} size={14} tone="ground" />
+      <Text variant="tag" tone="ground">
+        {t('general.offline')}
+      </Text>
+    </Row>
+  );
+}
 
 /** Like `useIsFocused`, but it also works before sign-in, where there is no navigator. */
 function useIsOnTop(): boolean {
@@ -53,4 +72,34 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
 const useStyles = themedStyles((palette) => ({
   ground: { flex: 1, alignItems: 'center', backgroundColor: palette.ground },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+  bar: { justifyContent: 'center', paddingVertical: space.xs, backgroundColor: palette.text },
 }));
+
+/** Stays in view below what scrolls. */
+export function Footer({ style, ...rest }: ViewProps): ReactNode {
+  return <View {...rest} style={[useStyles().footer, style]} />;
+}
+
+interface Props {
+  gap?: number;
+  children: ReactNode;
+}
+
+/** The scrolling, padded body of a form or page. */
+export function ScrollBody({ gap = space.md, children }: Props): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { gap }]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.lg },
+});

@@ -40,7 +40,7 @@ export function Segmented<Value extends string>({
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
               <Text
-                kind="label"
+                variant="label"
                 tone={chosen ? 'ground' : 'muted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}

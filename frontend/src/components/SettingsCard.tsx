@@ -2,8 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../contexts/palette';
 import { radius, space } from '../theme/scales';
-import { Caption } from './Caption';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 interface Props {
   caption?: string;
@@ -19,7 +18,7 @@ export function SettingsCard({ caption, footnote, children }: Props): ReactNode 
       <View style={styles.card}>
         {Children.map(children, (row) => row && <View style={styles.row}>{row}</View>)}
       </View>
-      {footnote !== undefined && <Text kind="meta">{footnote}</Text>}
+      {footnote !== undefined && <Text variant="meta">{footnote}</Text>}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useDevice } from '../contexts/device';
 import { radius, space } from '../theme/scales';
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +14,7 @@ export interface SettingsRowProps {
   detail?: string;
   /** The present setting, at the far end. */
   value?: string;
-  glyph?: Glyph;
+  icon?: IconComponent;
   leading?: ReactNode;
   /** Replaces the chevron; null leaves it out. */
   trailing?: ReactNode;
@@ -28,7 +29,7 @@ export function SettingsRow({
   label,
   detail,
   value,
-  glyph,
+  icon,
   leading,
   trailing,
   chosen,
@@ -38,15 +39,15 @@ export function SettingsRow({
 }: SettingsRowProps): ReactNode {
   const isChoice = chosen !== undefined;
   const mark = isChoice
-    ? chosen && <Icon glyph={Check} size={20} tone="accent" />
-    : onPress && !danger && <Icon glyph={ChevronRight} size={18} tone="muted" />;
+    ? chosen && <Icon icon={Check} size={20} tone="accent" />
+    : onPress && !danger && <Icon icon={ChevronRight} size={18} tone="muted" />;
   const content = (
     <>
-      {glyph && <Icon glyph={glyph} size={20} tone={danger ? 'danger' : 'muted'} />}
+      {icon && <Icon icon={icon} size={20} tone={danger ? 'danger' : 'muted'} />}
       {leading}
       <View style={styles.words}>
         <Text tone={danger ? 'danger' : 'text'}>{label}</Text>
-        {!!detail && <Text kind="meta">{detail}</Text>}
+        {!!detail && <Text variant="meta">{detail}</Text>}
       </View>
       {!!value && (
         <Text tone="muted" numberOfLines={1} style={styles.value}>
@@ -83,4 +84,33 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   value: { maxWidth: '40%' },
+});
+
+interface Props extends Pick<SettingsRowProps, 'label' | 'detail' | 'icon' | 'leading' | 'disabled'> {
+  on: boolean;
+  onChange(on: boolean): void;
+}
+
+/** A finger can also tap the words. Keyboards and screen readers get the switch alone. */
+export function SwitchRow({ on, onChange, disabled, ...row }: Props): ReactNode {
+  const { Switch } = useDevice();
+  return (
+    <View style={switchRowStyles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!on)}
+        style={switchRowStyles.words}
+      >
+        <SettingsRow {...row} />
+      </Pressable>
+      <Switch label={row.label} on={on} disabled={disabled} onChange={onChange} />
+    </View>
+  );
+}
+
+const switchRowStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  words: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useAppPalette } from '../contexts/palette';
-import { useWords } from '../contexts/words';
 import { scrimOf } from '../theme/palettes';
 import { COLUMN_WIDTH } from '../theme/scales';
 import { Deferred } from './Deferred';
@@ -31,7 +31,7 @@ export function Sheet({
   actions,
   ...panel
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const scrim = { backgroundColor: scrimOf(useAppPalette()) };
   const sheet = useRef<BottomSheet>(null);
   const [stage, setStage] = useState<'gone' | 'showing' | 'dismissing'>('gone');
@@ -85,7 +85,7 @@ export function Sheet({
                 <>
                   {actions}
                   <IconButton
-                    glyph={X}
+                    icon={X}
                     label={t('general.close')}
                     tone="muted"
                     size={22}
@@ -105,3 +105,25 @@ export function Sheet({
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
 });
+
+interface AfterSheet {
+  closeThen(step: () => void): void;
+  /** For the sheet's prop of this name. */
+  onGone(): void;
+}
+
+/** An iPhone shows one modal at a time, so a step that may open another waits until the sheet has gone. */
+export function useAfterSheet(close: () => void): AfterSheet {
+  const waiting = useRef<() => void>(undefined);
+  return {
+    closeThen(step) {
+      waiting.current = step;
+      close();
+    },
+    onGone() {
+      const step = waiting.current;
+      waiting.current = undefined;
+      step?.();
+    },
+  };
+}

@@ -95,7 +95,7 @@ export function SheetPanel({
                   <Text
                     role="heading"
                     aria-level={2}
-                    kind="heading"
+                    variant="heading"
                     maxFontSizeMultiplier={1.4}
                     style={styles.title}
                   >

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../contexts/palette';
-import { useWords } from '../contexts/words';
 import { radius, space } from '../theme/scales';
 
 /** Grey blocks of these heights, where content is about to be. */
 export function Skeleton({ heights = [96, 96, 96] }: { heights?: number[] }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('general.loading')} style={styles.stack}>

@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '../contexts/palette';
 import { radius, space } from '../theme/scales';
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
 interface Props {
   label: string;
-  glyph?: Glyph;
+  icon?: IconComponent;
   tone?: 'accent' | 'danger' | 'good' | 'muted';
   style?: StyleProp<ViewStyle>;
 }
 
 /** A small badge that says something and takes no tap. */
-export function Tag({ label, glyph, tone = 'accent', style }: Props): ReactNode {
+export function Tag({ label, icon, tone = 'accent', style }: Props): ReactNode {
   const backgroundColor = usePalette()[tone === 'muted' ? 'fill' : (`${tone}Wash` as const)];
   return (
     <View style={[styles.tag, { backgroundColor }, style]}>
-      {glyph && <Icon glyph={glyph} size={14} tone={tone} />}
-      <Text kind="tag" tone={tone} numberOfLines={1} style={styles.label}>
+      {icon && <Icon icon={icon} size={14} tone={tone} />}
+      <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>

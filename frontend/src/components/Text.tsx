@@ -1,26 +1,25 @@
-import { use, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { themedStyles } from '../contexts/palette';
-import { TitleFaceProvider } from '../contexts/titleFace';
+import { use, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { themedStyles, TitleFaceProvider } from '../contexts/palette';
 import type { Tone } from '../theme/palettes';
 import { typeScale, type TextKind } from '../theme/scales';
 
 interface Props extends TextProps {
-  kind?: TextKind;
+  variant?: TextKind;
   /** Meta text and captions are muted unless told otherwise. */
   tone?: Tone;
   centred?: boolean;
 }
 
-export function Text({ kind = 'body', tone, centred, style, ...rest }: Props): ReactNode {
-  const ink = useInks()[tone ?? (kind === 'meta' || kind === 'caption' ? 'muted' : 'text')];
-  const titleFace = (kind === 'title' || kind === 'heading') && { fontFamily: use(TitleFaceProvider) };
+export function Text({ variant = 'body', tone, centred, style, ...rest }: Props): ReactNode {
+  const ink = useInks()[tone ?? (variant === 'meta' || variant === 'caption' ? 'muted' : 'text')];
+  const titleFace = (variant === 'title' || variant === 'heading') && { fontFamily: use(TitleFaceProvider) };
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       lineBreakStrategyIOS="hangul-word"
       {...rest}
-      style={[styles[kind], titleFace, centred && styles.centred, ink, style]}
+      style={[styles[variant], titleFace, centred && styles.centred, ink, style]}
     />
   );
 }
@@ -37,3 +36,8 @@ const useInks = themedStyles((palette) => ({
   good: { color: palette.good },
   ground: { color: palette.ground },
 }));
+
+/** The small heading of one part of a screen. */
+export function Caption(props: ComponentProps<typeof Text>): ReactNode {
+  return <Text role="heading" aria-level={2} variant="caption" {...props} />;
+}

@@ -1,15 +1,17 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { usePalette } from '../contexts/palette';
 import { faces, noFocusRing, TOUCH_SIZE } from '../theme/scales';
+import { describeFieldError } from '../utils/errors';
 import { FieldFrame } from './FieldFrame';
-import type { Glyph } from './Icon';
+import type { IconComponent } from './Icon';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   error?: string;
-  glyph?: Glyph;
+  icon?: IconComponent;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
@@ -18,7 +20,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   error,
-  glyph,
+  icon,
   trailing,
   style,
   placeholder,
@@ -30,7 +32,7 @@ export function TextField({
     <FieldFrame
       label={input.value || placeholder ? label : undefined}
       error={error}
-      glyph={glyph}
+      icon={icon}
       focused={focused}
       style={style}
     >
@@ -73,3 +75,32 @@ const styles = StyleSheet.create({
   },
   lines: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
 });
+
+interface Props<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value'> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+}
+
+/** A text field of a react-hook-form form whose resolver is a contract's schema. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  error,
+  ...rest
+}: Props<Values, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const fault = fieldState.error?.message;
+  return (
+    <TextField
+      {...rest}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fault ? describeFieldError(fault) : error}
+    />
+  );
+}

@@ -53,7 +53,7 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
               toast.action?.onPress();
             }}
           >
-            <Text kind="strong" tone="ground" style={styles.actionLabel}>
+            <Text variant="strong" tone="ground" style={styles.actionLabel}>
               {toast.action.label}
             </Text>
           </Touchable>

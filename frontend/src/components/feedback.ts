@@ -1,13 +1,15 @@
 import { SECOND } from '@porchlight/common/durations';
+import { setStringAsync } from 'expo-clipboard';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { create } from 'zustand';
-import { describeFault } from '../utils/faults';
+import { describeError } from '../utils/errors';
+import { i18n } from '../utils/i18n';
 
 export interface Choice<Answer> {
   answer: Answer;
   label: string;
-  look?: 'filled' | 'quiet' | 'outlined' | 'danger';
+  variant?: 'filled' | 'quiet' | 'outlined' | 'danger';
 }
 
 export interface Question<Answer> {
@@ -58,7 +60,7 @@ export async function confirm({ action, danger, ...question }: Confirmation): Pr
   return (
     (await ask({
       ...question,
-      choices: [{ answer: true, label: action, look: danger ? 'danger' : 'filled' }],
+      choices: [{ answer: true, label: action, variant: danger ? 'danger' : 'filled' }],
     })) ?? false
   );
 }
@@ -74,7 +76,7 @@ export function showToast(text: string, action?: Toast['action']): void {
   });
 }
 
-export const showFault = (error: unknown): void => showToast(describeFault(error));
+export const showError = (error: unknown): void => showToast(describeError(error));
 
 export function useCountedAsSheet(): void {
   useEffect(() => {
@@ -95,4 +97,13 @@ export function useFeedbackEndsWithSession(): void {
     },
     [],
   );
+}
+
+/** Opens a web or mail address outside the app, and says so when nothing can. */
+export const openAddress = (address: string): void => void Linking.openURL(address).catch(showError);
+
+/** Says `done` once the text is on the clipboard, or else that it failed. */
+export async function copyText(text: string, done: string, action?: Toast['action']): Promise<void> {
+  if (await setStringAsync(text).catch(() => false)) showToast(done, action);
+  else showToast(i18n.t('errors.deviceFault'));
 }

@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useDevice } from '../contexts/device';
-import { useWords } from '../contexts/words';
-import type { WebPage } from '../device/webPage';
+import type { WebPage } from '../device/Device';
 import { stopAll } from '../utils/listeners';
 
 /** Like `useFocusEffect`, but it also works before sign-in, where there is no navigator. */
@@ -34,12 +34,12 @@ export function useFocusHolder(): RefObject<View | null> {
 }
 
 export function usePageTitle(title: string): void {
-  useWhileOnTop(useCallback((page) => page.entitle(title), [title]));
+  useWhileOnTop(useCallback((page) => page.setTitle(title), [title]));
 }
 
 export function usePageLanguage(): void {
   const { webPage } = useDevice();
-  const { language } = useWords();
+  const { language } = useTranslation().i18n;
   useEffect(() => webPage?.setLanguage(language), [webPage, language]);
 }
 

@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Palette } from '../theme/palettes';
+import { faces } from '../theme/scales';
 import { useRequired } from './required';
 
 /** Colours all parts below it. A post nests one to wear its theme. */
@@ -24,3 +25,6 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheet;
   };
 }
+
+/** The face of the app's titles and headings, which a custom app theme may change. */
+export const TitleFaceProvider = createContext<string>(faces.title);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import type { TokenVault } from '../device/tokenVault';
+import type { TokenStore } from '../device/Device';
 import { useDevice } from './device';
 import { useRequired } from './required';
 
@@ -23,18 +23,18 @@ interface SessionState {
 }
 
 /** An iPhone's keychain outlives a reinstall and AsyncStorage does not, so a session needs both. */
-export async function readStoredSession(vault: TokenVault): Promise<Session | null> {
-  const [token, userId] = await Promise.all([vault.read(), AsyncStorage.getItem(SIGNED_IN_USER)]);
+export async function readStoredSession(tokenStore: TokenStore): Promise<Session | null> {
+  const [token, userId] = await Promise.all([tokenStore.read(), AsyncStorage.getItem(SIGNED_IN_USER)]);
   return token && userId ? { token, userId } : null;
 }
 
-const storeSession = (vault: TokenVault, { token, userId }: Session): Promise<unknown> =>
-  Promise.all([vault.write(token), AsyncStorage.setItem(SIGNED_IN_USER, userId)]);
+const storeSession = (tokenStore: TokenStore, { token, userId }: Session): Promise<unknown> =>
+  Promise.all([tokenStore.write(token), AsyncStorage.setItem(SIGNED_IN_USER, userId)]);
 
-export async function readOrRestoreSession(vault: TokenVault): Promise<Session | null> {
-  const stored = await readStoredSession(vault);
-  const restored = stored ? null : await vault.restore?.();
-  if (restored) await storeSession(vault, restored);
+export async function readOrRestoreSession(tokenStore: TokenStore): Promise<Session | null> {
+  const stored = await readStoredSession(tokenStore);
+  const restored = stored ? null : await tokenStore.restore?.();
+  if (restored) await storeSession(tokenStore, restored);
   return restored ?? stored;
 }
 
@@ -52,7 +52,7 @@ export function SessionProvider({
   initial: Session | null;
   children: ReactNode;
 }): ReactNode {
-  const { tokenVault } = useDevice();
+  const { tokenStore } = useDevice();
   const [state, setState] = useState({ session: initial, lastSession: initial, wasRefused: false });
   const awaitingCommit = useRef<(() => void)[]>([]);
   useEffect(() => awaitingCommit.current.splice(0).forEach((resolve) => resolve()), [state]);
@@ -60,7 +60,7 @@ export function SessionProvider({
     () => ({
       ...state,
       async begin(session) {
-        await storeSession(tokenVault, session);
+        await storeSession(tokenStore, session);
         setState({ session, lastSession: session, wasRefused: false });
       },
       async end(how) {
@@ -74,12 +74,12 @@ export function SessionProvider({
             : { ...present, session: null, wasRefused: how === 'refused' },
         );
         // Another browser tab may have signed in afresh.
-        if ((await tokenVault.read()) === state.session?.token)
-          await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(SIGNED_IN_USER)]);
+        if ((await tokenStore.read()) === state.session?.token)
+          await Promise.all([tokenStore.clear(), AsyncStorage.removeItem(SIGNED_IN_USER)]);
         await unmounted;
       },
     }),
-    [state, tokenVault],
+    [state, tokenStore],
   );
   return <Sessions value={value}>{children}</Sessions>;
 }

@@ -1,28 +1,104 @@
-import type { SignedIn } from '@porchlight/common/contracts/signIn';
+import type { AppleIdentity, SignedIn } from '@porchlight/common/contracts/signIn';
 import type { ComponentType } from 'react';
-import type { AppleSignIn } from './appleSignIn';
+import type { View } from 'react-native';
 import type { Billing } from './billing';
-import type { CrashReporter } from './crashReporter';
-import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceCalendar } from './deviceCalendar';
 import type { EditorHost } from './editor';
 import type { Files } from './files';
-import type { Links } from './links';
 import type { Photos } from './photos';
-import type { PushReceiver } from './pushReceiver';
 import type { QuickParts } from './quickParts';
 import type { Reminders } from './reminders';
-import type { OpenSocket } from './socket';
-import type { SwitchProps } from './switch';
-import type { TintSystem } from './tintSystem';
-import type { TokenVault } from './tokenVault';
-import type { WebPage } from './webPage';
+
+type Undo = () => void;
+
+/** What a browser's page must be told, and a phone sees to by itself. */
+export interface WebPage {
+  setLanguage(language: string): void;
+  reload(): void;
+  /** Names the tab. The latest name holds. */
+  setTitle(title: string): Undo;
+  /** Gives the keyboard's focus to the screen on top. Undoing notes where in it the focus was. */
+  holdFocus(screen: View): Undo;
+  /** Hands the browser's Back to the latest caller, in place of leaving the screen. */
+  catchBack(onBack: () => void): Undo;
+  /** Back, in any tab, no longer leads to what was shown so far. */
+  forgetHistory(): void;
+  /** Tells the other tabs that the user has signed out. */
+  announceSignOut(): void;
+  onSignOutElsewhere(listener: () => void): Undo;
+}
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+  /** Gets back a session that the browser, and not its user, cleared away. */
+  restore?(): Promise<{ token: string; userId: string } | null>;
+}
+
+/** Matches what the system draws around the app to its theme. Without a `scheme`, the device's own holds. */
+export type SetSystemColours = (ground: string, scheme?: 'light' | 'dark') => void;
+
+export interface SwitchProps {
+  label: string;
+  on: boolean;
+  disabled?: boolean;
+  onChange(on: boolean): void;
+}
+
+/** Opens a socket that carries the session token in its handshake, and never in its address. */
+export type OpenSocket = (url: string, token: string) => WebSocket;
+
+/** The app's end of a push service. The server's end is its PushGateway. */
+export interface PushReceiver {
+  /** Starts receiving for the signed-in user, and gives a function that stops it. */
+  start(handlers: {
+    /** Called with the device's token, and again whenever it changes. */
+    onToken(token: string): void;
+    /** Called with a tapped notification's `path`. */
+    onOpen(path: string): void;
+  }): () => void;
+}
+
+/** The sign-in and invite links that people arrive by. */
+export interface Links {
+  /** Reports the link that opened the app, and each later one. Gives a function that stops. */
+  listen(onLink: (link: string) => void): () => void;
+  /** Puts the app's own address back in the address bar. */
+  clearAddress?(): void;
+  /** Hands a path over to the installed app. */
+  openInApp?(path: string): void;
+}
+
+/** The platform's own picker, laid invisibly over a field that draws the value. */
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  /** YYYY-MM-DD or HH:mm, on the device's own clock. */
+  value: string;
+  label: string;
+  onChange(value: string): void;
+}
+
+/** A time is put on a day when no zone changed its clocks. */
+export const momentOfInput = (mode: DateTimeInputProps['mode'], value: string): string =>
+  mode === 'date' ? value : `2024-01-10T${value}`;
+
+export interface CrashReporter {
+  report(error: unknown): void;
+}
+
+export interface AppleSignIn {
+  /** Apple's own button, as its guidelines ask. */
+  Button: ComponentType<{ onPress(): void }>;
+  /** Null when the user backs out. */
+  identify(): Promise<AppleIdentity | null>;
+}
 
 /** Phones and browsers both have these. */
 interface Essentials {
   serverUrl: string;
   openSocket: OpenSocket;
-  tokenVault: TokenVault;
+  tokenStore: TokenStore;
   links: Links;
   photos: Photos;
   files: Files;
@@ -31,7 +107,7 @@ interface Essentials {
   Switch: ComponentType<SwitchProps>;
   /** The day that weeks start on here, from 0 for Sunday. */
   firstWeekday(): number;
-  tintSystem: TintSystem;
+  setSystemColours: SetSystemColours;
   /** Has the device ask before a reload, or closing a tab, would lose something. Gives a way to stop. */
   guardUnload(wouldLose: () => boolean): () => void;
   /** Android has no app for `webcal:` addresses. */

@@ -1,7 +1,6 @@
 import type { PhotoAttrs, PostBody, TextStyleName } from '@porchlight/common/contracts/postBody';
 import type { Palette } from '@porchlight/common/rules/palette';
-import type { PhotoSpace } from '@porchlight/common/rules/photoLayout';
-import type { PhotoLook } from '@porchlight/common/rules/photoLooks';
+import type { PhotoLook, PhotoSpace } from '@porchlight/common/rules/photoLayout';
 import type { ComponentType, ReactNode } from 'react';
 import type { PhotoFile } from './photos';
 
@@ -36,7 +35,7 @@ export interface ChosenPhoto extends PhotoAttrs {
   canMoveDown: boolean;
 }
 
-export interface PageDress {
+export interface PageTheme {
   palette: Palette;
   families: { title: string; text: string; plain: string };
   fontScale: number;
@@ -50,7 +49,7 @@ export interface PageFont {
   address: string;
 }
 
-export type PageWords = Record<
+export type PageLabels = Record<
   | 'language'
   | 'title'
   | 'body'
@@ -90,16 +89,16 @@ export type PhotoCommand =
 export type EditorCommand =
   | PhotoCommand
   | { type: 'open'; writing: Writing; themeRadius: number }
-  | { type: 'dress'; dress: PageDress }
+  | { type: 'setTheme'; theme: PageTheme }
   | { type: 'addFont'; font: PageFont }
-  | { type: 'setWords'; words: PageWords }
+  | { type: 'setLabels'; words: PageLabels }
   | { type: 'setDetails'; details: PageDetails }
   | { type: 'setThemeRadius'; radius: number }
   /** Taken only while the title is empty. */
   | { type: 'suggestTitle'; title: string }
   /** A hidden page keeps its scroll and its undo history. */
   | { type: 'setHidden'; hidden: boolean }
-  | { type: 'faultTitle'; fault: string }
+  | { type: 'setTitleError'; error: string }
   | { type: 'act'; action: EditorAction }
   /** Null takes the link away. `text` is written when nothing is selected. */
   | { type: 'setLink'; href: string | null; text?: string }

@@ -1,4 +1,8 @@
-import type { ServerAnswer } from './serverAnswer';
+/** Status 0 stands for no answer. */
+export interface ServerAnswer {
+  status: number;
+  data?: unknown;
+}
 
 export interface PickedFile {
   name: string;

@@ -1,6 +1,6 @@
 import type { ImageProps } from 'expo-image';
 import type { ComponentType } from 'react';
-import type { ServerAnswer } from './serverAnswer';
+import type { ServerAnswer } from './files';
 
 export interface Shape {
   width: number;
@@ -58,10 +58,10 @@ export interface Photos {
   saveTogether?(photos: { file: PhotoFile; name: string }[], note: string): Promise<boolean>;
   findCopy(userId: string, mediaId: string): Promise<PhotoFile | undefined>;
   /** Deletes these kept copies, or all of the user's. */
-  forgetCopies(userId: string, mediaIds?: string[]): Promise<void>;
+  deleteCopies(userId: string, mediaIds?: string[]): Promise<void>;
   ServerImage: ComponentType<ServerImageProps>;
   /** Drops what `ServerImage` has cached in memory only. */
-  forgetFleeting(): Promise<void>;
+  clearMemoryCache(): Promise<void>;
   /** Drops all that `ServerImage` has cached. */
-  forgetSeen(): Promise<void>;
+  clearCache(): Promise<void>;
 }

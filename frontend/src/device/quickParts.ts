@@ -8,7 +8,7 @@ export interface TapTargetProps extends ViewProps {
 }
 
 export interface GlyphProps {
-  glyph: LucideIcon;
+  icon: LucideIcon;
   size: number;
   color: string;
   fill: string;
@@ -17,5 +17,5 @@ export interface GlyphProps {
 /** A browser's own ways with two parts that screens hold by the dozen, at a fraction of the cost. */
 export interface QuickParts {
   TapTarget: ComponentType<TapTargetProps>;
-  Glyph: ComponentType<GlyphProps>;
+  IconComponent: ComponentType<GlyphProps>;
 }

@@ -14,7 +14,7 @@ export interface TimedNotice extends Notice {
 }
 
 /** Notifications are off, or Android may hold them back because it allows no exact alarms. */
-export type Hindrance = 'off' | 'late';
+export type ReminderBlocker = 'off' | 'late';
 
 /** Notifications that the device shows by itself, with the app closed or offline. */
 export interface Reminders {
@@ -22,9 +22,9 @@ export interface Reminders {
   schedule(notices: TimedNotice[]): Promise<void>;
   /** Removes those waiting and those on show. */
   clear(): Promise<void>;
-  hindrance(): Promise<Hindrance | null>;
+  blocker(): Promise<ReminderBlocker | null>;
   /** Opens the setting that removes it. */
-  openSettings(hindrance: Hindrance): void;
+  openSettings(blocker: ReminderBlocker): void;
   /** Hears taps, also the one that opened the app. Gives a way to stop. */
   onOpen(listener: (path: string) => void): () => void;
 }

@@ -1,6 +1,6 @@
 import type { ErrorEvent, ReactNativeOptions } from '@sentry/react-native';
 import Constants from 'expo-constants';
-import type { CrashReporter } from './crashReporter';
+import type { CrashReporter } from './Device';
 
 /** Keeps where it crashed and on what. Messages and addresses go, since they can quote what people wrote. */
 function withoutPersonalData(event: ErrorEvent): ErrorEvent {

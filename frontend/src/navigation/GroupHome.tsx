@@ -1,16 +1,16 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Following } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
-import { useWords } from '../contexts/words';
 import { useParamState } from '../components/useParamState';
-import { headcountOf } from '../screens/groups/groupWords';
+import { headcountOf } from '../screens/groups/groupLabels';
 import { SectionTabs } from '../screens/groups/SectionTabs';
 import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
 import { useGroup } from '../services/groups';
-import { isMissing } from '../utils/faults';
+import { isMissing } from '../utils/errors';
 import { groupSections, type GroupsTabRoutes, type Routes } from '../utils/routes';
 import { sectionParts } from './sectionParts';
 
@@ -19,7 +19,7 @@ export function GroupHome({
   navigation,
   route: { name: routeName, params },
 }: StackScreenProps<GroupsTabRoutes & Routes, 'Group' | 'InboxGroup'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const query = useGroup(params.groupId);
   const [section, setSection, keeper] = useParamState(
     groupSections.find((name) => name === params.section) ?? 'meetups',

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { usePalette } from '../contexts/palette';
-import { useSpokenLanguage } from '../features/startup/useSpokenLanguage';
+import { useAccountLanguage } from '../features/account/Startup';
 import { WaitingInvite } from '../screens/groups/joining/WaitingInvite';
 import { LinkOverApp } from '../screens/signIn/LinkOverApp';
 import { NameStep } from '../screens/signIn/NameStep';
@@ -30,7 +30,7 @@ export function SignedInApp(): ReactNode {
     [isDark, ground, text, accent, hairline],
   );
 
-  useSpokenLanguage(me.data?.language);
+  useAccountLanguage(me.data?.language);
 
   if (!me.data) {
     return (

@@ -3,22 +3,22 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { themedStyles } from '../contexts/palette';
-import { useWords } from '../contexts/words';
 import { useMe } from '../services/me';
 import { COLUMN_WIDTH, radius } from '../theme/scales';
 import type { TabRoutes } from '../utils/routes';
 
 const tabs = {
-  GroupsTab: { word: 'groups', glyph: Users },
-  Calendar: { word: 'calendar', glyph: CalendarDays },
-  Search: { word: 'search', glyph: Search },
-  Settings: { word: 'settings', glyph: undefined },
+  GroupsTab: { word: 'groups', icon: Users },
+  Calendar: { word: 'calendar', icon: CalendarDays },
+  Search: { word: 'search', icon: Search },
+  Settings: { word: 'settings', icon: undefined },
 } as const;
 
 export const TAB_HEIGHT = 60;
@@ -35,9 +35,9 @@ interface TabProps extends Pick<TabBarProps, 'navigation'> {
 }
 
 const Tab = memo(function Tab({ routeKey, name, current, navigation }: TabProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { word, glyph } = tabs[name as keyof TabRoutes];
+  const { word, icon } = tabs[name as keyof TabRoutes];
   function open(): void {
     navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     if (!current) navigation.navigate(name);
@@ -51,7 +51,7 @@ const Tab = memo(function Tab({ routeKey, name, current, navigation }: TabProps)
       style={styles.tab}
     >
       <View style={[styles.halo, current && styles.current]}>
-        {glyph ? <Icon glyph={glyph} size={26} tone={current ? 'accent' : 'muted'} /> : <MyAvatar />}
+        {icon ? <Icon icon={icon} size={26} tone={current ? 'accent' : 'muted'} /> : <MyAvatar />}
       </View>
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { inviteCodeIn, signInTokenIn } from '@porchlight/common/rules/links';
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { z } from 'zod';
-import { getLatestLink } from '../services/arrival';
+import { getLatestLink } from '../services/stores/pendingLink';
 import { groupSections, type Routes } from '../utils/routes';
 import { parentPath } from './parentPath';
 

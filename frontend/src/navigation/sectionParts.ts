@@ -1,13 +1,11 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { ComponentType } from 'react';
-import { BlogSection } from '../screens/blog/BlogSection';
-import { NewPostButton } from '../screens/blog/NewPostButton';
-import { AddFlashButton } from '../screens/flash/AddFlashButton';
+import { BlogSection, NewPostButton } from '../screens/blog/BlogSection';
 import { FlashSection } from '../screens/flash/FlashSection';
-import { InviteButton } from '../screens/groups/members/InviteButton';
+import { AddFlashButton } from '../screens/flash/UploadBar';
+import { InviteButton } from '../screens/groups/members/InviteCard';
 import { MembersSection } from '../screens/groups/members/MembersSection';
-import { MeetupsSection } from '../screens/meetups/list/MeetupsSection';
-import { NewPollButton } from '../screens/meetups/list/NewPollButton';
+import { MeetupsSection, NewPollButton } from '../screens/meetups/list/MeetupsSection';
 import type { GroupSection } from '../utils/routes';
 
 type Part = ComponentType<{ group: Group }>;

@@ -1,14 +1,14 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { forgetLatestLink, useArrival } from '../services/arrival';
+import { forgetLatestLink, usePendingLink } from '../services/stores/pendingLink';
 
 /** Goes on to the screen that someone came for, when they had to sign in by a mailed link on the way. */
 export function useInterruptedLink(): void {
   const linkTo = useLinkTo();
   useEffect(() => {
-    const { interruptedPath } = useArrival.getState();
+    const { interruptedPath } = usePendingLink.getState();
     if (!interruptedPath) return;
-    useArrival.setState({ interruptedPath: undefined });
+    usePendingLink.setState({ interruptedPath: undefined });
     linkTo(interruptedPath);
   }, [linkTo]);
   // Whoever signs in next did not come by this user's link.

@@ -3,10 +3,9 @@ import { useQueryClient, type Query } from '@tanstack/react-query';
 import { use, useEffect, useRef } from 'react';
 import { showToast } from '../components/feedback';
 import { useDevice } from '../contexts/device';
-import { wasGroupDeleted } from '../services/deletedGroups';
-import { useGroups } from '../services/groups';
-import type { DataKey } from '../services/queries';
-import { translator } from '../utils/language';
+import type { DataKey } from '../services/client/queries';
+import { useGroups, wasGroupDeleted } from '../services/groups';
+import { i18n } from '../utils/i18n';
 import { toGroups } from '../utils/routes';
 
 /** A meetup's calendar entry is asked for without its group, so only its data tells. */
@@ -31,7 +30,7 @@ export function usePurgeOfLeftGroups(): void {
       const params: { groupId?: string } | undefined = navigation?.getCurrentRoute()?.params;
       if (params?.groupId === id) navigation?.navigate(...toGroups());
       void wasGroupDeleted(id).then((deleted) =>
-        showToast(translator.t(deleted ? 'groups.deleted.notice' : 'groups.gone', { name })),
+        showToast(i18n.t(deleted ? 'groups.deleted.notice' : 'groups.gone', { name })),
       );
     }
 
@@ -47,6 +46,6 @@ export function usePurgeOfLeftGroups(): void {
     // These mix several groups' words, and the image cache cannot drop single pictures.
     for (const topic of ['search', 'notifications', 'posts'])
       void client.resetQueries({ queryKey: [topic, null] });
-    void photos.forgetSeen();
+    void photos.clearCache();
   }, [groups, client, navigation, photos]);
 }

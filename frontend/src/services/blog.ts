@@ -13,9 +13,9 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { call } from './api';
+import { call } from './client/api';
+import { allItems, byCursor, type DataKey } from './client/queries';
 import { postListsKey } from './posts';
-import { allItems, byCursor, type DataKey } from './queries';
 
 export type BlogFilter = Pick<BlogQuery, 'authorProfileId' | 'month'>;
 

@@ -15,10 +15,10 @@ import { deviceZone } from '../utils/dates';
 import { addMonths, canShow, firstDayOf, monthOf, onDay } from '../utils/days';
 import type { EntryParams } from '../utils/routes';
 import { byStart, toShown, type AnyEntry, type ShownEntry } from '../utils/shownEntry';
-import { call } from './api';
-import { useCalendarChoice } from './calendarChoices';
+import { call } from './client/api';
+import { fetchAllPages, type DataKey } from './client/queries';
 import { readPhoneEntries } from './deviceCalendar/phoneEntries';
-import { fetchAllPages, type DataKey } from './queries';
+import { useCalendarChoice } from './stores/calendarChoices';
 
 /** Covers the neighbouring days in a month's grid, wherever weeks start and wherever the phone travels. */
 const MARGIN_DAYS = 8;

@@ -2,7 +2,7 @@ import {
   CALENDAR_TYPE,
   calendarFilesApi,
   importLimits,
-  MOST_IMPORT_BYTES,
+  MAX_IMPORT_BYTES,
   subscriptionApi,
   ZIP_TYPE,
   type CalendarImport,
@@ -21,11 +21,11 @@ import {
 } from '@tanstack/react-query';
 import type { PickedFile } from '../device/files';
 import { deviceZone } from '../utils/dates';
-import { Fault } from '../utils/faults';
-import { call } from './api';
-import { useSaveDownload } from './downloads';
-import { allItems, byCursor, refresh, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { AppError } from '../utils/errors';
+import { call } from './client/api';
+import { allItems, byCursor, refresh, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
+import { useSaveDownload } from './transfers/downloads';
 
 const importsKey: DataKey = ['calendar', null, 'imports'];
 const subscriptionKey: DataKey = ['calendar', null, 'subscription'];
@@ -41,7 +41,7 @@ function useCalendarMutation<Result, Input>(
 }
 
 async function sendFile({ name, size, read }: PickedFile): Promise<ImportReport> {
-  if (size > MOST_IMPORT_BYTES) throw new Fault('calendarTooLarge', 413, { limit: importLimits.megabytes });
+  if (size > MAX_IMPORT_BYTES) throw new AppError('calendarTooLarge', 413, { limit: importLimits.megabytes });
   const type = /\.zip$/i.test(name) ? ZIP_TYPE : CALENDAR_TYPE;
   return call(
     calendarFilesApi.import,

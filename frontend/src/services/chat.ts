@@ -7,10 +7,9 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call } from './api';
-import { firstPages, patchCache } from './patchCache';
+import { call } from './client/api';
+import { byCursor, firstPages, oldestFirst, patchCache, type DataKey } from './client/queries';
 import { patchPoll } from './pollCache';
-import { byCursor, oldestFirst, type DataKey } from './queries';
 
 type History = InfiniteData<MessagePage>;
 

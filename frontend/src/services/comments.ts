@@ -13,9 +13,9 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { call } from './api';
-import { byCursor, oldestFirst, refresh, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { call } from './client/api';
+import { byCursor, oldestFirst, refresh, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 type Thread = InfiniteData<Page<PhotoComment>>;
 

@@ -12,8 +12,8 @@ import {
 import { useInfiniteQuery, useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { deviceZone } from '../utils/dates';
-import { call } from './api';
-import { allItems, byCursor, refresh, type DataKey } from './queries';
+import { call } from './client/api';
+import { allItems, byCursor, refresh, type DataKey } from './client/queries';
 
 export type OccurrenceName = Pick<Entry, 'id' | 'occurrenceStart'>;
 

@@ -3,8 +3,8 @@ import { exportsApi } from '@porchlight/common/contracts/exports';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { deviceZone } from '../utils/dates';
-import { call } from './api';
-import { useSaveDownload } from './downloads';
+import { call } from './client/api';
+import { useSaveDownload } from './transfers/downloads';
 
 export interface ExportSource {
   path: string;
@@ -67,11 +67,11 @@ export function useExport(
   return { ...useExports((all) => all[path]), start };
 }
 
-function forgetExports(): void {
+function clearExports(): void {
   for (const { running } of Object.values(useExports.getState())) running?.stopper.abort();
   useExports.setState({}, true);
 }
 
 export function useExportsEndWithSession(): void {
-  useEffect(() => forgetExports, []);
+  useEffect(() => clearExports, []);
 }

@@ -20,12 +20,11 @@ import {
 import { useEffect } from 'react';
 import { useDevice } from '../contexts/device';
 import { onAppState } from '../utils/appState';
-import { isMissing } from '../utils/faults';
+import { isMissing } from '../utils/errors';
 import { stopAll } from '../utils/listeners';
 import { noteServerTime, serverNow } from '../utils/serverClock';
-import { call } from './api';
-import { firstPages, patchCache } from './patchCache';
-import { fetchAllPages, refresh, type DataKey } from './queries';
+import { call } from './client/api';
+import { fetchAllPages, firstPages, patchCache, refresh, type DataKey } from './client/queries';
 
 /** `photos` holds what has been fetched so far, newest first. */
 export type LoadedRoll = Roll & { photos: FlashPhoto[] };
@@ -68,13 +67,13 @@ async function extendOver(groupId: string, page: GridPage, loaded: FlashPhoto[])
 }
 
 /** The photos of one pick are a millisecond apart, the first picked being the latest. */
-const LONGEST_PICK = 20;
+const MAX_PICK = 20;
 
 /** Earlier picks first, and each in the order in which it was picked. */
 export const inPickedOrder = (photos: FlashPhoto[]): FlashPhoto[] =>
   [...photos].sort((one, other) => {
     const gap = Date.parse(one.sortAt) - Date.parse(other.sortAt);
-    return Math.abs(gap) < LONGEST_PICK ? -gap : gap;
+    return Math.abs(gap) < MAX_PICK ? -gap : gap;
   });
 
 function rollsOf({ pages }: GridPages): LoadedRoll[] {
@@ -145,8 +144,8 @@ function dropPhotos(client: QueryClient, groupId: string, ids: string[]): void {
 }
 
 export async function removeFlashPhoto(client: QueryClient, { id, groupId }: FlashPhoto): Promise<void> {
-  await call(flashApi.remove, { params: { id } }).catch((fault: unknown) => {
-    if (!isMissing(fault)) throw fault;
+  await call(flashApi.remove, { params: { id } }).catch((error: unknown) => {
+    if (!isMissing(error)) throw error;
   });
   dropPhotos(client, groupId, [id]);
 }
@@ -164,7 +163,7 @@ export function useFlashExpiry(): void {
       for (const id of ids) known.delete(id);
       for (const groupId of new Set(expired.map(([, photo]) => photo.groupId)))
         dropPhotos(client, groupId, ids);
-      void photos.forgetFleeting();
+      void photos.clearMemoryCache();
       void refresh(client, ['notifications']);
     }
     const timer = setInterval(dropExpired, SECOND);

@@ -1,3 +1,4 @@
+import { deletedGroupsApi, type DeletedGroup } from '@porchlight/common/contracts/deletedGroups';
 import {
   groupsApi,
   type Group,
@@ -6,10 +7,11 @@ import {
   type InvitePreview,
   type NewGroup,
 } from '@porchlight/common/contracts/groups';
+import { membersApi, type Member } from '@porchlight/common/contracts/members';
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { call } from './api';
-import { fetchAllPages, refresh, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { call } from './client/api';
+import { fetchAllPages, refresh, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 const groupsKey: DataKey = ['groups', null];
 const groupKey = (id: string): DataKey => ['groups', id];
@@ -56,3 +58,39 @@ export const useJoinGroup = (): UseMutationResult<Group, Error, string> =>
 /** A mutation, so that it is never repeated unasked: each miss counts against the limit on guesses. */
 export const useLookUpInvite = (): UseMutationResult<InvitePreview, Error, string> =>
   useWrite({ mutationFn: (inviteCode) => call(groupsApi.previewInvite, { body: { inviteCode } }) });
+
+const membersKey = (groupId: string): DataKey => ['members', groupId];
+
+export const useMembers = (groupId: string): UseQueryResult<Member[]> =>
+  useQuery({
+    queryKey: membersKey(groupId),
+    queryFn: async () => (await call(membersApi.list, { params: { id: groupId } })).items,
+  });
+
+/** With my own id, it leaves the group. */
+export const useRemoveMember = (id: string): UseMutationResult<void, Error, string> =>
+  useGroupWrite<void, string>((userId) => call(membersApi.remove, { params: { id, userId } }));
+
+export const useMakeOwner = (id: string): UseMutationResult<Group, Error, string> =>
+  useGroupWrite((userId) => call(membersApi.makeOwner, { params: { id }, body: { userId } }));
+
+const deletedGroupsKey: DataKey = ['groups', null, 'deleted'];
+
+export const useDeletedGroups = (): UseQueryResult<DeletedGroup[]> =>
+  useQuery({
+    queryKey: deletedGroupsKey,
+    queryFn: () => fetchAllPages((cursor) => call(deletedGroupsApi.list, { query: { cursor } })),
+  });
+
+export const useRestoreGroup = (): UseMutationResult<Group, Error, string> =>
+  useGroupWrite((id) => call(deletedGroupsApi.restore, { params: { id } }));
+
+export const useEraseGroup = (): UseMutationResult<void, Error, string> =>
+  useGroupWrite<void, string>((id) => call(deletedGroupsApi.erase, { params: { id } }));
+
+/** Tells a deleted group from one that I am no longer in. Without an answer, the latter is true of both. */
+export const wasGroupDeleted = (id: string): Promise<boolean> =>
+  call(deletedGroupsApi.status, { params: { id } }).then(
+    ({ deleted }) => deleted,
+    () => false,
+  );

@@ -6,9 +6,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { call } from './api';
-import type { DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { call } from './client/api';
+import type { DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 const meKey: DataKey = ['me', null];
 

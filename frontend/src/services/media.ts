@@ -4,19 +4,19 @@ import {
   mediaLimits,
   pictureOf,
   type MediaPurpose,
+  type Picture,
   type StoredMedia,
 } from '@porchlight/common/contracts/media';
-import type { Picture } from '@porchlight/common/contracts/picture';
 import { SECOND } from '@porchlight/common/durations';
 import { CanceledError } from 'axios';
 import pLimit from 'p-limit';
 import { useMemo } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession, type Session } from '../contexts/session';
+import type { ServerAnswer } from '../device/files';
 import type { PhotoFile, PhotoRequest, Photos, Sending } from '../device/photos';
-import type { ServerAnswer } from '../device/serverAnswer';
-import { Fault } from '../utils/faults';
-import { settle } from './api';
+import { AppError } from '../utils/errors';
+import { settle } from './client/api';
 
 /** Held by work that outlives its screen, so that it never goes on under the next user's session. */
 export interface MediaAccess extends Session {
@@ -59,8 +59,8 @@ export async function downloadPhoto(
   width?: number,
 ): Promise<PhotoFile> {
   const { status, data } = await access.photos.download(photoRequest(access, mediaId, width));
-  if (status === 404) throw new Fault('notFound', status);
-  if (status === 410) throw new Fault('photoMissing', status);
+  if (status === 404) throw new AppError('notFound', status);
+  if (status === 410) throw new AppError('photoMissing', status);
   // A success may come from the device's cache, which says nothing about the network.
   return status === 200 ? (data as PhotoFile) : settle(status, data, access.token);
 }
@@ -84,7 +84,7 @@ async function uploadUnlessStalled(
   const answer = await file
     .upload(request, { signal: stopper.signal, onProgress: noteProgress })
     .finally(() => clearTimeout(timer));
-  if (!answer.status && stopper.signal.aborted && !signal?.aborted) throw new Fault('uploadStalled');
+  if (!answer.status && stopper.signal.aborted && !signal?.aborted) throw new AppError('uploadStalled');
   return answer;
 }
 
@@ -106,7 +106,7 @@ export async function uploadPhoto(
   const file = shrunk ?? original;
   try {
     if (file.bytes > mediaLimits.bytes)
-      throw new Fault('photoTooLarge', 413, { limit: mediaLimits.megabytes });
+      throw new AppError('photoTooLarge', 413, { limit: mediaLimits.megabytes });
     const path = `${mediaApi.upload.path}?groupId=${groupId}&purpose=${purpose}&id=${mediaId}${sortAt ? `&sortAt=${sortAt}` : ''}`;
     const { status, data } = await uploadUnlessStalled(file, requestOf(access, path), sending);
     if (sending.signal?.aborted) throw new CanceledError();

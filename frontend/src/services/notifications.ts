@@ -12,9 +12,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { call } from './api';
-import { allItems, byCursor, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { call } from './client/api';
+import { allItems, byCursor, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 const keys = {
   inbox: ['notifications', null, 'inbox'],
@@ -50,10 +50,10 @@ export function useMarkInboxRead(): UseMutationResult<undefined, Error, string> 
 export const useNotificationSettings = (): UseQueryResult<NotificationSettings> =>
   useQuery({ queryKey: keys.settings, queryFn: () => call(notificationsApi.settings) });
 
-export type Silenceable = { kind: NotificationKind } | { groupId: string };
+export type MuteTarget = { kind: NotificationKind } | { groupId: string };
 
 /** Takes whether the kind or group should be silent. It stays pending until the settings show the change. */
-export function useSilence(what: Silenceable): UseMutationResult<undefined, Error, boolean> {
+export function useMute(what: MuteTarget): UseMutationResult<undefined, Error, boolean> {
   const client = useQueryClient();
   return useWrite({
     scope: { id: 'notification settings' },

@@ -3,8 +3,7 @@ import type { Poll, SharedPoll } from '@porchlight/common/contracts/polls';
 import type { VoteFrame } from '@porchlight/common/contracts/realtime';
 import { withVote } from '@porchlight/common/rules/polls';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { patchCache } from './patchCache';
-import { allItems, onEachPage, type DataKey } from './queries';
+import { allItems, onEachPage, patchCache, type DataKey } from './client/queries';
 
 type PollPages = InfiniteData<Page<Poll>>;
 

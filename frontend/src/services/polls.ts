@@ -13,10 +13,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { call } from './api';
+import { call } from './client/api';
+import { allItems, byCursor, refresh } from './client/queries';
+import { useWrite } from './client/useWrite';
 import { acceptPoll, listedPoll, pollKeys } from './pollCache';
-import { allItems, byCursor, refresh } from './queries';
-import { useWrite } from './useWrite';
 
 export const usePolls = (groupId: string): UseInfiniteQueryResult<Poll[]> =>
   useInfiniteQuery({

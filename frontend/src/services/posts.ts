@@ -12,10 +12,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { EntryParams } from '../utils/routes';
-import { call } from './api';
-import { patchCache } from './patchCache';
-import { allItems, byCursor, onEachPage, refresh, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { call } from './client/api';
+import { allItems, byCursor, onEachPage, patchCache, refresh, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 type PostList = InfiniteData<Page<PostSummary>>;
 

@@ -1,4 +1,4 @@
-import { premiumApi, premiumTopics, type Plan } from '@porchlight/common/contracts/premium';
+import { premiumApi, premiumTopics, type PremiumStatus } from '@porchlight/common/contracts/premium';
 import { MINUTE, SECOND } from '@porchlight/common/durations';
 import {
   noop,
@@ -13,15 +13,15 @@ import { useEffect, useMemo } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession } from '../contexts/session';
 import type { Billing, Entitlement, Offer } from '../device/billing';
-import { Fault } from '../utils/faults';
-import { useOnline } from '../utils/online';
-import { call } from './api';
-import { refresh, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { useOnline } from '../utils/appState';
+import { AppError } from '../utils/errors';
+import { call } from './client/api';
+import { refresh, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 export type StoreAction = 'startTrial' | 'purchase' | 'restore';
 
-const planKey: DataKey = ['me', null, 'plan'];
+const premiumStatusKey: DataKey = ['me', null, 'plan'];
 const offerKey: DataKey = ['me', null, 'offer'];
 /** What the store says was bought, for as long as the server has not confirmed it. */
 const boughtKey: DataKey = ['me', null, 'bought'];
@@ -29,10 +29,10 @@ const boughtKey: DataKey = ['me', null, 'bought'];
 type Bought = Entitlement['kind'] | null;
 
 const FIRST_CHECK_AFTER = 2 * SECOND;
-const LONGEST_BETWEEN_CHECKS = 5 * MINUTE;
+const MAX_BETWEEN_CHECKS = 5 * MINUTE;
 
-export const usePlan = (): UseQueryResult<Plan> =>
-  useQuery({ queryKey: planKey, queryFn: () => call(premiumApi.get) });
+export const usePremiumStatus = (): UseQueryResult<PremiumStatus> =>
+  useQuery({ queryKey: premiumStatusKey, queryFn: () => call(premiumApi.get) });
 
 /** Undefined in a build that has no store. */
 export function useBilling(): Billing | undefined {
@@ -41,18 +41,18 @@ export function useBilling(): Billing | undefined {
   return useMemo(() => billingFor?.(userId), [billingFor, userId]);
 }
 
-function blameStore(error: unknown): never {
-  throw error instanceof Fault ? error : new Fault('storeUnreachable');
+function throwStoreError(error: unknown): never {
+  throw error instanceof AppError ? error : new AppError('storeUnreachable');
 }
 
 export const useOffer = (billing: Billing): UseQueryResult<Offer> =>
   useQuery({
     queryKey: offerKey,
-    queryFn: () => billing.getOffer().catch(blameStore),
+    queryFn: () => billing.getOffer().catch(throwStoreError),
     meta: { memoryOnly: true },
   });
 
-async function refreshPlan(client: QueryClient): Promise<Plan> {
+async function refreshPremiumStatus(client: QueryClient): Promise<PremiumStatus> {
   const plan = await call(premiumApi.refresh);
   await refresh(client, premiumTopics);
   return plan;
@@ -66,7 +66,7 @@ export function useIsPurchasePending(): boolean {
     meta: { memoryOnly: true },
   }).data;
   const client = useQueryClient();
-  const kind = usePlan().data?.kind;
+  const kind = usePremiumStatus().data?.kind;
   const isConfirmed = !!bought && (kind === bought || kind === 'paid');
   // Or a later lapse would look like the same purchase, pending again.
   useEffect(() => {
@@ -79,15 +79,16 @@ export function useStoreAction(billing: Billing): UseMutationResult<void, Error,
   const client = useQueryClient();
   return useWrite({
     async mutationFn(action) {
-      if ((await billing[action]().catch(blameStore)) === 'cancelled') return;
+      if ((await billing[action]().catch(throwStoreError)) === 'cancelled') return;
       const bought =
         action === 'restore'
-          ? (await billing.entitlement().catch(blameStore))?.kind
+          ? (await billing.entitlement().catch(throwStoreError))?.kind
           : ({ startTrial: 'trial', purchase: 'paid' } as const)[action];
       // Once the store has said yes, a late or failed check is no failure of the purchase.
-      if (bought) await refreshPlan(client).catch(noop);
+      if (bought) await refreshPremiumStatus(client).catch(noop);
       client.setQueryData<Bought>(boughtKey, bought ?? null);
-      if (!bought && (await refreshPlan(client)).kind === 'free') throw new Fault('nothingToRestore');
+      if (!bought && (await refreshPremiumStatus(client)).kind === 'free')
+        throw new AppError('nothingToRestore');
     },
   });
 }
@@ -97,7 +98,7 @@ export function usePurchaseCatchUp(): void {
   const billing = useBilling();
   const client = useQueryClient();
   const online = useOnline();
-  const kind = usePlan().data?.kind;
+  const kind = usePremiumStatus().data?.kind;
   const isPending = useIsPurchasePending();
 
   useEffect(() => {
@@ -114,8 +115,8 @@ export function usePurchaseCatchUp(): void {
     let timer: ReturnType<typeof setTimeout>;
     function checkAfter(wait: number): void {
       timer = setTimeout(() => {
-        refreshPlan(client).catch(noop);
-        checkAfter(Math.min(wait * 1.5, LONGEST_BETWEEN_CHECKS));
+        refreshPremiumStatus(client).catch(noop);
+        checkAfter(Math.min(wait * 1.5, MAX_BETWEEN_CHECKS));
       }, wait);
     }
     checkAfter(FIRST_CHECK_AFTER);

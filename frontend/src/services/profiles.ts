@@ -5,9 +5,9 @@ import {
   type ProfileFields,
 } from '@porchlight/common/contracts/profiles';
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { call } from './api';
-import { refresh, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { call } from './client/api';
+import { refresh, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 const profilesKey = (groupId: string): DataKey => ['profiles', groupId];
 

@@ -1,11 +1,11 @@
 import { calendarApi, type Reminder } from '@porchlight/common/contracts/calendar';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '../contexts/device';
-import type { Hindrance } from '../device/reminders';
+import type { ReminderBlocker } from '../device/reminders';
 import { deviceZone } from '../utils/dates';
-import { call } from './api';
 import { deviceCalendarKey, readFromDevice } from './calendar';
-import type { DataKey } from './queries';
+import { call } from './client/api';
+import type { DataKey } from './client/queries';
 
 /** My next 60. They are not stored, so that only a fresh list replaces what the phone has scheduled. */
 export const useComingReminders = (): UseQueryResult<Reminder[]> =>
@@ -16,12 +16,12 @@ export const useComingReminders = (): UseQueryResult<Reminder[]> =>
     meta: { memoryOnly: true },
   });
 
-export function useReminderHindrance(): Hindrance | null | undefined {
+export function useReminderBlocker(): ReminderBlocker | null | undefined {
   const { reminders } = useDevice();
   return useQuery({
     ...readFromDevice,
     staleTime: 0,
     queryKey: [...deviceCalendarKey, 'reminderHindrance'],
-    queryFn: reminders ? () => reminders.hindrance() : skipToken,
+    queryFn: reminders ? () => reminders.blocker() : skipToken,
   }).data;
 }

@@ -1,7 +1,7 @@
 import { searchApi, type Hit, type SearchRequest } from '@porchlight/common/contracts/search';
 import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { call } from './api';
-import { allItems, byCursor, type DataKey } from './queries';
+import { call } from './client/api';
+import { allItems, byCursor, type DataKey } from './client/queries';
 
 /** Hits are kept only while they are on screen, and fetched again on coming back, so edits and deletions show. */
 export const useSearch = (request: SearchRequest, onScreen: boolean): UseInfiniteQueryResult<Hit[]> =>

@@ -2,9 +2,9 @@ import { signInApi } from '@porchlight/common/contracts/signIn';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { useEffect } from 'react';
-import { codeOf, statusOf } from '../utils/faults';
-import { useOnline } from '../utils/online';
-import { call } from './api';
+import { useOnline } from '../utils/appState';
+import { codeOf, statusOf } from '../utils/errors';
+import { call } from './client/api';
 
 const ENDED_SESSION = 'endedSession/';
 

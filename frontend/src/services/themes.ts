@@ -1,8 +1,8 @@
 import { themesApi, type NewTheme, type Theme, type ThemeFields } from '@porchlight/common/contracts/themes';
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { call } from './api';
-import { fetchAllPages, refresh, type DataKey } from './queries';
-import { useWrite } from './useWrite';
+import { call } from './client/api';
+import { fetchAllPages, refresh, type DataKey } from './client/queries';
+import { useWrite } from './client/useWrite';
 
 const themesKey: DataKey = ['themes', null];
 

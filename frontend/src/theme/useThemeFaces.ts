@@ -1,8 +1,8 @@
 import type { ThemeFont } from '@porchlight/common/contracts/look';
-import { loadAsync } from 'expo-font';
-import { useEffect } from 'react';
+import { isLoaded, loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { fontFiles, themeFaces, type Face, type ThemeFaces } from './fonts';
+import { fontFiles, interfaceFonts, themeFaces, type Face, type ThemeFaces } from './fonts';
 import { faces } from './scales';
 
 const meanwhile: ThemeFaces = { ...faces, italic: faces.regular, boldItalic: faces.bold };
@@ -22,4 +22,27 @@ export function useThemeFaces(font: ThemeFont): ThemeFaces {
     );
   }, [font, loaded]);
   return loaded ? themeFaces[font] : meanwhile;
+}
+
+async function loadFace(face: Face): Promise<Face> {
+  if (!(face in interfaceFonts)) await loadAsync({ [face]: fontFiles[face] });
+  return face;
+}
+
+/** A font's title face. It is undefined until one has loaded, and later the last one stays until the next has. */
+export function useTitleFace(font: ThemeFont | undefined): Face | undefined {
+  const [face, setFace] = useState(() =>
+    font && isLoaded(themeFaces[font].title) ? themeFaces[font].title : undefined,
+  );
+  useEffect(() => {
+    if (!font) return;
+    let wanted = true;
+    void loadFace(themeFaces[font].title)
+      .catch(() => faces.title)
+      .then((loaded) => wanted && setFace(loaded));
+    return () => {
+      wanted = false;
+    };
+  }, [font]);
+  return face;
 }

@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import type { StopListening } from './listeners';
 
@@ -15,3 +17,7 @@ export function whenAppInView(act: () => void): StopListening {
   actIfInView();
   return onAppState(actIfInView);
 }
+
+/** Whether the server can be reached, which is more than having a network. */
+export const useOnline = (): boolean =>
+  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());

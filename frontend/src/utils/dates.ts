@@ -1,8 +1,9 @@
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import dayjs, { type Dayjs } from 'dayjs';
 import { getCalendars, getLocales } from 'expo-localization';
-import { useWords } from '../contexts/words';
-import { translator } from './language';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { i18n } from './i18n';
 import { serverNow } from './serverClock';
 
 /** An instant, or a YYYY-MM-DD date, which is read as that day here. */
@@ -46,7 +47,7 @@ const shapes = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Dates in the app's language and the device's habits. A date in another year shows its year. */
-export type DateWords = Record<keyof typeof shapes, (moment: Moment) => string> & {
+export type DateFormats = Record<keyof typeof shapes, (moment: Moment) => string> & {
   /** A whole hour, briefly: 19:00 or 7 PM */
   hour(moment: Moment): string;
   /** 19:00–22:00 */
@@ -61,8 +62,8 @@ export type DateWords = Record<keyof typeof shapes, (moment: Moment) => string> 
   length(minutes: number): string;
 };
 
-function createDateWords(language: string): DateWords {
-  const t = translator.getFixedT(language);
+function createDateFormats(language: string): DateFormats {
+  const t = i18n.getFixedT(language);
   const [deviceLocale] = getLocales();
   const locale = deviceLocale.languageCode === language ? deviceLocale.languageTag : language;
   const usesWholeDayClock =
@@ -95,9 +96,9 @@ function createDateWords(language: string): DateWords {
 
   const plain = Object.fromEntries(
     Object.entries(shapes).map(([name, shape]) => [name, formatterOf(shape)]),
-  ) as Pick<DateWords, keyof typeof shapes>;
+  ) as Pick<DateFormats, keyof typeof shapes>;
   // A line may break between the two times, but not between a time and its AM or PM.
-  const hours: DateWords['hours'] = (start, end) =>
+  const hours: DateFormats['hours'] = (start, end) =>
     `${plain.time(start)}–${plain.time(end)}`.replaceAll(' ', '\u00A0');
 
   return {
@@ -126,9 +127,16 @@ function createDateWords(language: string): DateWords {
   };
 }
 
-const byLanguage: Record<string, DateWords> = {};
+const byLanguage: Record<string, DateFormats> = {};
 
-export const dateWords = (language = translator.language): DateWords =>
-  (byLanguage[language] ??= createDateWords(language));
+export const dateFormats = (language = i18n.language): DateFormats =>
+  (byLanguage[language] ??= createDateFormats(language));
 
-export const useDates = (): DateWords => dateWords(useWords().language);
+export const useDates = (): DateFormats => dateFormats(useTranslation().i18n.language);
+
+/** Rounds down, so that it never promises more time than there is. `minute` is the start of the present one. */
+export function describeTimeLeft(expiresAt: string, minute: number, t: TFunction): string {
+  const left = Date.parse(expiresAt) - (minute + MINUTE);
+  if (left >= HOUR) return t('flash.hoursLeft', { hours: Math.floor(left / HOUR) });
+  return t('flash.minutesLeft', { minutes: Math.max(1, Math.floor(left / MINUTE)) });
+}

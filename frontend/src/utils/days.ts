@@ -1,8 +1,8 @@
 // Days are YYYY-MM-DD and months YYYY-MM, so both compare as text. Sums run in UTC, where every day is as long.
 import { DAY } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
+import type { DayRange } from '@porchlight/common/rules/calendarLayout';
 import { spanOf, type Span } from '@porchlight/common/rules/clash';
-import type { DayRange } from '@porchlight/common/rules/weekBars';
 import { dayOf, daysBetween } from './dates';
 import { useNow } from './serverClock';
 

@@ -5,14 +5,14 @@ export const stopAll =
   () =>
     stops.forEach((stop) => stop?.());
 
-export class Listeners<News = void> {
-  private readonly all = new Set<(news: News) => void>();
+export class Listeners<NotificationInput = void> {
+  private readonly all = new Set<(news: NotificationInput) => void>();
 
-  readonly add = (listener: (news: News) => void): StopListening => {
+  readonly add = (listener: (news: NotificationInput) => void): StopListening => {
     this.all.add(listener);
     return () => void this.all.delete(listener);
   };
 
   /** One that is added meanwhile hears only the next news. */
-  readonly tell = (news: News): void => [...this.all].forEach((listener) => listener(news));
+  readonly emit = (news: NotificationInput): void => [...this.all].forEach((listener) => listener(news));
 }

@@ -1,6 +1,6 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
+import type { DayRange } from '@porchlight/common/rules/calendarLayout';
 import { spanOf, type Span } from '@porchlight/common/rules/clash';
-import type { DayRange } from '@porchlight/common/rules/weekBars';
 import { dayRangeOf } from './days';
 import type { EntryParams } from './routes';
 

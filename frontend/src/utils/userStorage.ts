@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Fault } from './faults';
+import { AppError } from './errors';
 
 /** The AsyncStorage key of something that belongs to one user. Signing out removes them all. */
 export const userKey = (userId: string, name: string): string => `user/${userId}/${name}`;
@@ -14,7 +14,7 @@ export async function storeUserEntry(userId: string, name: string, text: string)
   const store = (): Promise<void> => AsyncStorage.setItem(userKey(userId, name), text);
   await store()
     .catch(() => AsyncStorage.removeItem(cacheKey(userId)).then(store))
-    .catch(() => Promise.reject(new Fault('deviceFull')));
+    .catch(() => Promise.reject(new AppError('deviceFull')));
 }
 
 export async function userKeys(userId: string, namePrefix = ''): Promise<string[]> {

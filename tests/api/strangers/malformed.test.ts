@@ -1,4 +1,4 @@
-import { cursorOf } from '@porchlight/backend/services/paging';
+import { cursorOf } from '@porchlight/backend/lib/paging';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { searchApi } from '@porchlight/common/contracts/search';
 import fc from 'fast-check';
@@ -52,7 +52,7 @@ function expectPlainWords(error: { code: string; message: string }) {
   expect(error.message).not.toMatch(/errors\.|\{\{|undefined|NaN/);
 }
 
-async function expectNoFault(caller: ApiClient, route: string, { params, query, body }: Parts) {
+async function expectNoServerError(caller: ApiClient, route: string, { params, query, body }: Parts) {
   const isReady = body === undefined || body instanceof Blob || body instanceof FormData;
   const answer: { status: number; body: any } = await caller.attempt(contracts[route]!, {
     params: asText(params),
@@ -69,7 +69,7 @@ test.each(rules)(
   async ({ route, caller, request }) => {
     const { inputs, parameters } = spoiled(request);
     await fc.assert(
-      fc.asyncProperty(inputs, (input) => expectNoFault(caller, route, input)),
+      fc.asyncProperty(inputs, (input) => expectNoServerError(caller, route, input)),
       parameters,
     );
   },
@@ -120,19 +120,19 @@ test('every malformed frame gets one answer, and the socket stays open', async (
 
 test('input that is built to be slow to check is answered like any other', async () => {
   const { author } = people;
-  const faultsOf = async (fields: object) =>
+  const errorsOf = async (fields: object) =>
     ((await author.attempt(postsApi.create, { body: draftOf(ids.groupId, fields) })).body as any).error
       .fields;
   const underAccents = (count: number) => `a${'\u0301'.repeat(count / 2)}${'\u0316'.repeat(count / 2)}`;
-  expect(await faultsOf({ title: underAccents(1_000_000) })).toEqual({ title: 'tooLong:120' });
+  expect(await errorsOf({ title: underAccents(1_000_000) })).toEqual({ title: 'tooLong:120' });
 
   const overstyled = { type: 'text' as const, text: 'a', marks: Array(1_000_000).fill(0) };
-  expect(await faultsOf({ body: bodyOf({ type: 'paragraph', content: [overstyled] }) })).toEqual({
+  expect(await errorsOf({ body: bodyOf({ type: 'paragraph', content: [overstyled] }) })).toEqual({
     body: 'postTooIntricate',
   });
 
   const emptyLists = Array(49_000).fill({ type: 'bulletList', content: [] });
-  expect(await faultsOf({ body: { type: 'doc', content: emptyLists } })).toEqual({ body: 'badValue' });
+  expect(await errorsOf({ body: { type: 'doc', content: emptyLists } })).toEqual({ body: 'badValue' });
 
   const { id } = await publish(author, ids.groupId, {
     body: bodyOf(paragraph(`${underAccents(99_000)} heron`)),

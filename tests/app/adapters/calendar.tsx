@@ -6,15 +6,14 @@ import { pollsApi } from '@porchlight/common/contracts/polls';
 import { DAY, MINUTE } from '@porchlight/common/durations';
 import { DeviceProvider } from '@porchlight/frontend/src/contexts/device';
 import { SessionProvider, useSessionState } from '@porchlight/frontend/src/contexts/session';
-import { phoneFirstWeekday } from '@porchlight/frontend/src/device/phone/firstWeekday';
+import { phoneFirstWeekday, secureTokenStore } from '@porchlight/frontend/src/device/phone';
 import { phoneReminders } from '@porchlight/frontend/src/device/phone/notices';
 import { phoneCalendar } from '@porchlight/frontend/src/device/phone/phoneCalendar';
-import { secureTokenVault } from '@porchlight/frontend/src/device/phone/secureTokenVault';
 import {
   noticeOf,
   useRemindersEndWithSession,
-} from '@porchlight/frontend/src/features/reminders/useReminders';
-import { connectApi } from '@porchlight/frontend/src/services/api';
+} from '@porchlight/frontend/src/features/notifications/useReminders';
+import { connectApi } from '@porchlight/frontend/src/services/client/api';
 import { readPhoneEntries } from '@porchlight/frontend/src/services/deviceCalendar/phoneEntries';
 import { reconcile } from '@porchlight/frontend/src/services/deviceCalendar/reconcile';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -220,7 +219,7 @@ test('reminders: the next 60 are set, a tap names the entry, a deleted one goes,
   expect([mockNotices.waiting.size, mockNotices.waiting.has(notification.id)]).toEqual([60, false]);
 
   const wrapper = ({ children }: any) => (
-    <DeviceProvider value={{ reminders: phoneReminders, tokenVault: secureTokenVault } as any}>
+    <DeviceProvider value={{ reminders: phoneReminders, tokenStore: secureTokenStore } as any}>
       <SessionProvider initial={{ token: mo.token, userId: mo.id }}>{children}</SessionProvider>
     </DeviceProvider>
   );
@@ -230,7 +229,7 @@ test('reminders: the next 60 are set, a tap names the entry, a deleted one goes,
   }
   renderHook(useApp, { wrapper }).unmount();
   const { result } = renderHook(useApp, { wrapper });
-  expect(await phoneReminders.hindrance()).toBe(Platform.OS === 'android' ? 'late' : null);
+  expect(await phoneReminders.blocker()).toBe(Platform.OS === 'android' ? 'late' : null);
   expect(mockNotices.waiting.size).toBe(60);
   await act(() => result.current.end('signedOut'));
   expect(mockNotices.waiting.size).toBe(0);

@@ -1,6 +1,6 @@
 import { sentryReporter } from '@porchlight/frontend/src/device/sentryReporter';
-import { createQueryClient } from '@porchlight/frontend/src/services/queries';
-import { describeFault, Fault, setCrashReporter } from '@porchlight/frontend/src/utils/faults';
+import { createQueryClient } from '@porchlight/frontend/src/services/client/queries';
+import { AppError, describeError, setCrashReporter } from '@porchlight/frontend/src/utils/errors';
 
 const mockSentry = { init: jest.fn(), captureException: jest.fn() };
 jest.mock('@sentry/react-native', () => mockSentry);
@@ -33,7 +33,7 @@ test('a bug behind a message or a query is reported once, and a refusal or a can
   setCrashReporter({ report });
   const [shown, fetched] = [new TypeError('shown'), new RangeError('fetched')];
   const cancelled = Object.assign(new Error(), { name: 'AbortError' });
-  for (const error of [shown, shown, new Fault('unreachable'), cancelled]) describeFault(error);
+  for (const error of [shown, shown, new AppError('unreachable'), cancelled]) describeError(error);
   const client = createQueryClient();
   await client.prefetchQuery({
     queryKey: ['me'],

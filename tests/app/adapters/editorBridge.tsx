@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { photosOf, plainTextOf, postBody } from '@porchlight/common/contracts/postBody';
 import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
 import { PaletteProvider } from '@porchlight/frontend/src/contexts/palette';
-import { PhoneEditorPage } from '@porchlight/frontend/src/device/phone/editor/PhoneEditorPage';
+import { PhoneEditorPage } from '@porchlight/frontend/src/device/phone/phoneEditor';
 import { DraftSession } from '@porchlight/frontend/src/screens/editor/DraftSession';
 import {
   DraftSessionProvider,
   useDraftSession,
   useStandingCommand,
 } from '@porchlight/frontend/src/screens/editor/sessionContext';
-import { blankDraft, listDrafts } from '@porchlight/frontend/src/services/drafts';
+import { blankDraft, listDrafts } from '@porchlight/frontend/src/services/stores/drafts';
 import { lightPalette } from '@porchlight/frontend/src/theme/palettes';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
@@ -23,8 +23,8 @@ function Editor() {
   const session = useDraftSession();
   const families = { title: 'serif', text: 'serif', plain: 'serif' };
   useStandingCommand({
-    type: 'dress',
-    dress: { palette: lightPalette, families, fontScale: 1, space: photoSpaceOf(390, 844) },
+    type: 'setTheme',
+    theme: { palette: lightPalette, families, fontScale: 1, space: photoSpaceOf(390, 844) },
   });
   return <PhoneEditorPage onReady={session.attach} onEvent={session.handle} />;
 }
@@ -93,7 +93,9 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
   expect(photosOf(body)).toMatchObject([{ mediaId, size: 'small', cornerRadius: 24 }]);
 
   const pasted: string[] = [];
-  session.listen((event) => event.type === 'photosPasted' && pasted.push(...event.files.map(({ uri }) => uri)));
+  session.listen(
+    (event) => event.type === 'photosPasted' && pasted.push(...event.files.map(({ uri }) => uri)),
+  );
   await webView.read(`{
     const clipboardData = new DataTransfer();
     for (const last of [1, 2]) clipboardData.items.add(new File([Uint8Array.of(255, 216, last)], 'a', { type: 'image/jpeg' }));

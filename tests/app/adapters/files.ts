@@ -80,7 +80,7 @@ test('the last export goes with the photos, on signing out or leaving a group', 
   await phoneFiles.save(download);
   const shared = new File(shareAsync.mock.calls[0][0]);
   expect(shared.exists).toBe(true);
-  await phonePhotos.forgetSeen();
+  await phonePhotos.clearCache();
   expect(shared.exists).toBe(false);
 });
 

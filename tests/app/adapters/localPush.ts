@@ -1,7 +1,7 @@
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { phoneReminders } from '@porchlight/frontend/src/device/phone/notices';
-import { connectApi } from '@porchlight/frontend/src/services/api';
+import { connectApi } from '@porchlight/frontend/src/services/client/api';
 import { registerPushToken } from '@porchlight/frontend/src/services/notifications';
 import { DeviceEventEmitter } from 'react-native';
 import { localPush } from '../../../dev/app/localPush';

@@ -1,4 +1,7 @@
 import { useFeedback } from '@porchlight/frontend/src/components/feedback';
+import { DeviceProvider } from '@porchlight/frontend/src/contexts/device';
+import { SessionProvider } from '@porchlight/frontend/src/contexts/session';
+import type { Device } from '@porchlight/frontend/src/device/Device';
 import { phonePhotos } from '@porchlight/frontend/src/device/phone/phonePhotos';
 import { useSavePhotos } from '@porchlight/frontend/src/features/photos/useSavePhotos';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
@@ -6,9 +9,6 @@ import { File, Paths } from 'expo-file-system';
 import { Image as ExpoImage } from 'expo-image';
 import type { ReactNode } from 'react';
 import { Image, Linking } from 'react-native';
-import { DeviceProvider } from '@porchlight/frontend/src/contexts/device';
-import { SessionProvider } from '@porchlight/frontend/src/contexts/session';
-import type { Device } from '@porchlight/frontend/src/device/Device';
 import { mockPhotoNatives as natives } from '../support/native/photos';
 
 const JPEG = '\xFF\xD8\xFF\xE0 camera';
@@ -98,9 +98,9 @@ test("a kept copy outlives the picker's file, and is its user's alone", async ()
   const sizes = async (userId: string) =>
     Promise.all(['a', 'b', 'c'].map(async (id) => (await phonePhotos.findCopy(userId, id))?.bytes));
   expect(await sizes('mo')).toEqual([JPEG.length, JPEG.length, undefined]);
-  await phonePhotos.forgetCopies('mo', ['a', 'never kept']);
+  await phonePhotos.deleteCopies('mo', ['a', 'never kept']);
   expect(await sizes('mo')).toEqual([undefined, JPEG.length, undefined]);
-  await phonePhotos.forgetCopies('mo');
+  await phonePhotos.deleteCopies('mo');
   expect(await sizes('mo')).toEqual([undefined, undefined, undefined]);
   expect(await sizes('ana')).toEqual([undefined, undefined, JPEG.length]);
 });

@@ -1,8 +1,8 @@
 import { PaletteProvider } from '@porchlight/frontend/src/contexts/palette';
+import { phoneShare } from '@porchlight/frontend/src/device/phone';
 import { phoneReminders } from '@porchlight/frontend/src/device/phone/notices';
 import { phoneAppleSignIn } from '@porchlight/frontend/src/device/phone/phoneAppleSignIn';
 import { phoneLinks } from '@porchlight/frontend/src/device/phone/phoneLinks';
-import { phoneShare } from '@porchlight/frontend/src/device/phone/phoneShare';
 import { darkPalette } from '@porchlight/frontend/src/theme/palettes';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppleAuthenticationButtonStyle } from 'expo-apple-authentication';

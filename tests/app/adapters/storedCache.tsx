@@ -1,6 +1,6 @@
 import { SessionProvider, useSessionState } from '@porchlight/frontend/src/contexts/session';
-import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/drafts';
-import { useStoredCache } from '@porchlight/frontend/src/services/storedCache';
+import { useStoredCache } from '@porchlight/frontend/src/services/client/storedCache';
+import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/stores/drafts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';

@@ -1,4 +1,4 @@
-import { tintPhone } from '@porchlight/frontend/src/device/phone/tintPhone';
+import { setPhoneColours } from '@porchlight/frontend/src/device/phone';
 import { Platform } from 'react-native';
 import nativeBar from '../../../node_modules/expo-navigation-bar/src/ExpoNavigationBar.android';
 import { mockAppearance } from '../support/native/appearance';
@@ -8,11 +8,11 @@ test("the system's own bars and dialogs follow a dark app theme, and then the ph
     require('expo-system-ui/build/ExpoSystemUI').default,
     'setBackgroundColorAsync',
   );
-  tintPhone('#191A33', 'dark');
+  setPhoneColours('#191A33', 'dark');
   expect(mockAppearance.forced).toBe('dark');
   expect(paintRoot.mock.lastCall[0] >>> 0).toBe(0xff191a33);
 
-  tintPhone('#FFFFFF');
+  setPhoneColours('#FFFFFF');
   expect(mockAppearance.forced).toBe('unspecified');
   expect(nativeBar.setStyle.mock.calls.flat()).toEqual(Platform.OS === 'android' ? ['light', 'dark'] : []);
 });

@@ -5,7 +5,7 @@ import { AppRegistry, DeviceEventEmitter, Linking, Modal } from 'react-native';
 import { mockLinking } from './native/linking';
 import { mockKeychain } from './native/secureStore';
 import { mockWebView } from './native/webView';
-import { nativeFaults } from './nativeFaults';
+import { nativeProblems } from './nativeFaults';
 
 const webViews = jest.spyOn(mockWebView, 'open');
 const registration = jest.spyOn(AppRegistry, 'registerComponent');
@@ -57,7 +57,7 @@ const find = (words: Words) =>
 export async function see(...all: Words[]) {
   const found = [];
   for (const words of all) found.push(await find(words));
-  expect(nativeFaults()).toEqual([]);
+  expect(nativeProblems()).toEqual([]);
   return found[0]!;
 }
 

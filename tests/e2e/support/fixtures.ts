@@ -1,14 +1,14 @@
 import {
-  test as base,
   expect,
+  test as base,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
 import { serveBrowserApp } from '@porchlight/backend/plugins/browserApp';
 import { addDevRoutes } from '../../../dev/server/addDevRoutes';
+import type { DemoWorld } from '../../../dev/server/demo/DemoWorld';
 import { seedDemo } from '../../../dev/server/demo/seedDemo';
-import type { Stage } from '../../../dev/server/demo/Stage';
 import type { Person } from '../../support/person';
 import { startTestServer, type TestServer } from '../../support/server';
 
@@ -22,7 +22,7 @@ export type OpenApp = (
 /** What Chromium itself logs for a refusal or a lost connection, which tests cause on purpose. */
 const networkNoise = /^Failed to load resource|^WebSocket connection to/;
 
-export const test = base.extend<{ open: OpenApp }, { server: TestServer; stage: Stage }>({
+export const test = base.extend<{ open: OpenApp }, { server: TestServer; stage: DemoWorld }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
@@ -61,7 +61,7 @@ export const test = base.extend<{ open: OpenApp }, { server: TestServer; stage: 
         ...options,
       });
       contexts.push(context);
-      context.on('weberror', (fault) => complaints.push(String(fault.error().stack)));
+      context.on('weberror', (error) => complaints.push(String(error.error().stack)));
       context.on('console', (message) => {
         if (['error', 'warning'].includes(message.type()) && !networkNoise.test(message.text()))
           complaints.push(message.text());

@@ -1,10 +1,10 @@
 import type { ApiClient } from '../../../dev/server/apiClient';
-import type { Friend } from '../../../dev/server/demo/script';
-import type { Stage } from '../../../dev/server/demo/Stage';
+import type { DemoWorld } from '../../../dev/server/demo/DemoWorld';
+import type { Friend } from '../../../dev/server/demo/records';
 import type { TestServer } from '../../support/server';
 import type { Visitor } from '../Visitor';
 
-export const placesOn = ({ groups, pollIds, postIds }: Stage) => {
+export const placesOn = ({ groups, pollIds, postIds }: DemoWorld) => {
   const lake = `groups/${groups.lake.id}`;
   return {
     lake,
@@ -14,7 +14,7 @@ export const placesOn = ({ groups, pollIds, postIds }: Stage) => {
 };
 
 interface World extends ReturnType<typeof placesOn> {
-  stage: Stage;
+  stage: DemoWorld;
   server: TestServer;
   /** A friend on another device. */
   elsewhere(friend: Friend): ApiClient;

@@ -13,7 +13,7 @@ import { AdjustableClock } from '../../../dev/server/standIns/adjustableClock';
 export type Step = 'fileWritten' | 'fileOpening' | 'fileReading' | 'fileRemoved' | 'push';
 export type Order = { clockOffset: number } | { resume: string; fails: boolean };
 
-const { BROWSER_APP_DIR, CLOCK_OFFSET, LONGEST_DRAIN } = process.env;
+const { BROWSER_APP_DIR, CLOCK_OFFSET, MAX_DRAIN } = process.env;
 const clock = new AdjustableClock();
 clock.offset = Number(CLOCK_OFFSET);
 
@@ -63,6 +63,6 @@ await runUntilStopped(
       if (BROWSER_APP_DIR) await serveBrowserApp(app, settings, BROWSER_APP_DIR);
     });
   },
-  Number(LONGEST_DRAIN) || undefined,
+  Number(MAX_DRAIN) || undefined,
 );
 process.send!('started');

@@ -2,7 +2,7 @@ import { calendarLimits, type CalendarWindow, type Entry } from '@porchlight/com
 import type { Page } from '@porchlight/common/contracts/paging';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { readCursor, toPage } from '../paging';
+import { readCursor, toPage } from '../../lib/paging';
 import { occurrencesIn, windowOf } from '../repeats/occurrences';
 import type { Viewer } from '../sessions';
 import { visitEvents, type EventInWindow } from './eventsInWindow';

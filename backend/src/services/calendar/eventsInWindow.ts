@@ -3,16 +3,16 @@ import { and, eq, gt, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context';
 import type { Database, Queries } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
+import { LOWEST_ID } from '../../lib/paging';
+import { UserQueues } from '../../lib/queues';
+import { createPause, type Pause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { Exception } from '../../models/eventShapes';
 import { memberships } from '../../models/groups';
 import { posts } from '../../models/posts';
 import { SHORT_REACH } from '../events/store';
-import { LOWEST_ID } from '../paging';
 import type { Window } from '../repeats/occurrences';
 import { RuleLimitError } from '../repeats/slots';
-import { createPause, type Pause } from '../timeSlices';
-import { UserQueues } from '../UserQueues';
 import type { ListedEvent } from './personalEntry';
 
 type EventKey = [reachFrom: number, id: string];
@@ -162,7 +162,7 @@ export async function visitEvents(
   }
 }
 
-export async function storiesOf(queries: Queries, eventId: string): Promise<string[] | null> {
+export async function linkedPostsOf(queries: Queries, eventId: string): Promise<string[] | null> {
   const [event] = await queries.select({ stories }).from(personalEvents).where(eq(id, eventId));
   return event?.stories ?? null;
 }

@@ -10,7 +10,7 @@ import { posts } from '../../models/posts';
 import type { Window } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
 
-const LONGEST_OPTION = DAY;
+const MAX_OPTION_DURATION = DAY;
 
 const myVote = alias(votes, 'my_vote');
 const voter = alias(memberships, 'voter');
@@ -41,7 +41,7 @@ const myOptions = (db: Database) =>
           exists(db.select({ userId: voter.userId }).from(voter).where(isVoterOf)),
         ),
       ),
-      storyCount: db.$count(posts, and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))),
+      postCount: db.$count(posts, and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))),
     })
     .from(memberships)
     .innerJoin(pollOptions, eq(pollOptions.groupId, memberships.groupId))
@@ -72,7 +72,7 @@ const meetupOfPoll = preparedRows('calendar_meetup', (db) =>
 
 function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
   const { id, title, optionId, place, groupId, groupName, colour, myAnswer, goingCount } = option;
-  const { state, start, durationMin, storyCount } = option;
+  const { state, start, durationMin, postCount } = option;
   const confirmed = state === 'confirmed';
   return {
     id,
@@ -90,14 +90,14 @@ function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
     end: momentOf(Date.parse(start) + durationMin * MINUTE),
     allDay: false,
     busy: confirmed,
-    hasStory: storyCount > 0,
+    hasStory: postCount > 0,
   };
 }
 
 export async function meetupEntriesIn(db: Database, userId: string, { from, to }: Window): Promise<Entry[]> {
   const options = await optionsInWindow(db).execute({
     userId,
-    from: new Date(from - LONGEST_OPTION).toISOString(),
+    from: new Date(from - MAX_OPTION_DURATION).toISOString(),
     to: new Date(to).toISOString(),
   });
   return options.map(entryOf).filter(({ end }) => Date.parse(end) > from);

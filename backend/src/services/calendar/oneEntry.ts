@@ -3,11 +3,11 @@ import { DAY } from '@porchlight/common/durations';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { found } from '../../lib/errors';
 import { personalEvents } from '../../models/events';
 import type { Recurrence } from '../../models/eventShapes';
 import { locate } from '../events/locate';
 import { exceptionsWhere, isOwnEvent, wholeEvent } from '../events/store';
-import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 import { stories } from './eventsInWindow';
 import { confirmedMeetups } from './meetupEntries';
@@ -27,7 +27,7 @@ const parts = sql<Recurrence[] | null>`case when family_id is not null then (
 const named = sql`coalesce(${sql.placeholder('name')}::bigint, personal_events.start)`;
 const exceptionsNearby = exceptionsWhere(sql`slot between ${named} - ${DAY} and ${named} + ${DAY}`);
 
-const eventWithStories = preparedRows('event_with_stories', (db) =>
+const eventWithPosts = preparedRows('event_with_stories', (db) =>
   db
     .select({ ...wholeEvent, exceptions: exceptionsNearby, stories, parts })
     .from(personalEvents)
@@ -42,7 +42,7 @@ export async function getEntry(
 ): Promise<EntryDetail> {
   if (kind === 'meetup') return found((await confirmedMeetups(db, viewer.id, id))[0]);
   const located = await locate(
-    (eventId, name) => eventWithStories(db).execute({ userId: viewer.id, id: eventId, name }),
+    (eventId, name) => eventWithPosts(db).execute({ userId: viewer.id, id: eventId, name }),
     id,
     occurrenceStart,
   );

@@ -3,11 +3,11 @@ import { eventLimits } from '@porchlight/common/contracts/events';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import type { Context } from '../../context';
+import type { Pause } from '../../lib/timing';
 import { occurrenceAt, type Occurrence } from '../repeats/occurrences';
 import { slotBatches } from '../repeats/slots';
 import { instantOf, momentOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
-import type { Pause } from '../timeSlices';
 import { visitEvents, type EventInWindow } from './eventsInWindow';
 import { entryOf } from './personalEntry';
 

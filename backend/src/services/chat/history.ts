@@ -1,16 +1,17 @@
 import { chatLimits, type Message, type MessagePage } from '@porchlight/common/contracts/chat';
-import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, max, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
-import { chatMessages } from '../../models/chat';
+import { found } from '../../lib/errors';
+import { cursorOf, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
+import { chatMessages, pollReads } from '../../models/chat';
 import { profiles } from '../../models/groups';
+import { announce } from '../announce';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
-import { cursorOf, readCursor, toPage } from '../paging';
-import { admitToPoll } from '../polls/reading';
-import { found } from '../refusal';
+import { requirePollAccess } from '../polls/reading';
 import type { Viewer } from '../sessions';
 
 const { pageSize } = chatLimits;
@@ -49,7 +50,7 @@ const messagesAfter = preparedRows('messages_after', (db) =>
     .limit(pageSize + 1),
 );
 
-export async function findMessage({ db }: Context, id: string): Promise<Outgoing<Message> | undefined> {
+export async function findMessage({ db }: Context, id: string): Promise<Serializable<Message> | undefined> {
   const [message] = await messageById(db).execute({ id });
   return message;
 }
@@ -59,7 +60,7 @@ type Reader = (
   pollId: string,
   sequence: number,
   size: number,
-) => Promise<Outgoing<MessagePage>>;
+) => Promise<Serializable<MessagePage>>;
 
 const read: Record<'before' | 'after', Reader> = {
   async before(db, pollId, sequence, size) {
@@ -84,9 +85,9 @@ export async function listMessages(
   viewer: Viewer,
   pollId: string,
   { cursor, around }: { cursor?: string; around?: string },
-): Promise<Outgoing<MessagePage>> {
+): Promise<Serializable<MessagePage>> {
   const { db } = context;
-  await admitToPoll(context, viewer, pollId);
+  await requirePollAccess(context, viewer, pollId);
   if (cursor || !around) {
     const [side, sequence] = readCursor(position, cursor) ?? ['before', Number.MAX_SAFE_INTEGER];
     return read[side](db, pollId, sequence, pageSize);
@@ -98,4 +99,32 @@ export async function listMessages(
     read.before(db, pollId, sequence + 1, pageSize / 2),
   ]);
   return { ...newer, items: [...newer.items, ...older.items], nextCursor: older.nextCursor };
+}
+
+/** The marker never moves back, nor past the last message. */
+export async function markRead(
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+  sequence: number,
+): Promise<void> {
+  const { record } = await requirePollAccess(context, viewer, pollId);
+  await context.db.transaction(async (tx) => {
+    const last = tx
+      .select({ sequence: max(chatMessages.sequence) })
+      .from(chatMessages)
+      .where(eq(chatMessages.pollId, pollId));
+    const [moved] = await tx
+      .insert(pollReads)
+      .values({ pollId, userId: viewer.id, lastSequence: sql`least(${sequence}, coalesce(${last}, 0))` })
+      .onConflictDoUpdate({
+        target: [pollReads.pollId, pollReads.userId],
+        set: { lastSequence: sql`excluded.last_sequence` },
+        setWhere: sql`excluded.last_sequence > ${pollReads.lastSequence}`,
+      })
+      .returning({ readUpTo: pollReads.lastSequence });
+    if (!moved) return;
+    const frame = { type: 'chat:read', groupId: record.groupId, pollId, ...moved } as const;
+    await announce(tx, { kind: 'frame', to: { userId: viewer.id }, frame });
+  });
 }

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { Message, NewMessage } from '@porchlight/common/contracts/chat';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { prepared } from '../../database/sql';
+import { HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { chatMessages } from '../../models/chat';
 import { polls } from '../../models/polls';
+import { queueing, type Activity } from '../activities';
 import { announcing, type Announcement } from '../announce';
-import { queueing, type Happening } from '../happenings';
-import type { Outgoing } from '../outgoing';
-import { admitToPoll } from '../polls/reading';
+import { requirePollAccess } from '../polls/reading';
 import { pollWrites } from '../polls/voting';
-import { Refusal } from '../refusal';
 import { searchWordsOf } from '../search/words';
 import type { Viewer } from '../sessions';
 import { findMessage } from './history';
@@ -47,10 +47,10 @@ export async function sendMessage(
   viewer: Viewer,
   pollId: string,
   { id = randomUUID(), text }: NewMessage,
-): Promise<Outgoing<Message>> {
-  const { record, profileId } = await admitToPoll(context, viewer, pollId);
+): Promise<Serializable<Message>> {
+  const { record, profileId } = await requirePollAccess(context, viewer, pollId);
   const { groupId } = record;
-  const happening: Happening = {
+  const activity: Activity = {
     kind: 'chatSent',
     groupId,
     pollId,
@@ -66,12 +66,12 @@ export async function sendMessage(
       text,
       searchWords: searchWordsOf(text),
       sentAt: context.clock.now().toISOString(),
-      happening: JSON.stringify(happening),
+      happening: JSON.stringify(activity),
       announcement: JSON.stringify(announcement),
     });
   });
   const message = await findMessage(context, id);
-  if (!message) throw new Refusal(404, 'notFound');
-  if (message.pollId !== pollId || message.author?.userId !== viewer.id) throw new Refusal(409, 'idTaken');
+  if (!message) throw new HttpError(404, 'notFound');
+  if (message.pollId !== pollId || message.author?.userId !== viewer.id) throw new HttpError(409, 'idTaken');
   return message;
 }

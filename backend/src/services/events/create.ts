@@ -4,19 +4,19 @@ import type { EventCopies, NewEvent } from '@porchlight/common/contracts/events'
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { found } from '../../lib/errors';
 import { personalEvents } from '../../models/events';
 import type { EventContent } from '../../models/eventShapes';
 import { detailOf } from '../calendar/personalEntry';
-import { found } from '../refusal';
 import { recurrenceOf, timingAt } from '../repeats/occurrences';
-import { readTiming } from '../repeats/planning';
+import { readTiming } from '../repeats/recurrence';
 import { timeOfDay } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { loneEvent, standingAlone } from './details';
 import { locate } from './locate';
-import { reschedule, scheduleOf, type Wish } from './reschedule';
-import { splitAt } from './split';
-import { changeCalendar, freshEvent, holdToCaps, loadEvents, ownEventsIn, saveEvents } from './store';
+import { reschedule, scheduleOf, type RequestedSchedule } from './reschedule';
+import { splitAt } from './series';
+import { changeCalendar, enforceLimits, freshEvent, loadEvents, ownEventsIn, saveEvents } from './store';
 
 /** A series from one occurrence on, as its rule alone gives it. */
 async function seriesFrom(
@@ -28,9 +28,12 @@ async function seriesFrom(
   return event.recurrence ? { ...splitAt(event, slot)[1], exceptions: [] } : event;
 }
 
-async function scheduleLike(event: EventContent, wish: Wish): Promise<Partial<EventContent>> {
+async function scheduleLike(
+  event: EventContent,
+  requested: RequestedSchedule,
+): Promise<Partial<EventContent>> {
   const from = { event, slot: recurrenceOf(event).first };
-  const { plans } = await reschedule({ series: [event], earlier: [], parts: [event] }, from, wish);
+  const { plans } = await reschedule({ series: [event], earlier: [], parts: [event] }, from, requested);
   const { schedule, skipped } = found(plans[0]);
   return { ...schedule, exceptions: skipped.map((slot) => ({ slot, changes: null })) };
 }
@@ -43,13 +46,15 @@ export async function createEvent(context: Context, viewer: Viewer, input: NewEv
   const event = await changeCalendar(context, viewer.id, async (tx) => {
     const [saved] = await loadEvents(tx, viewer.id, eq(personalEvents.id, id));
     if (saved) return saved;
-    const wish = { timing, repeat, zone: input.zone };
+    const requested = { timing, repeat, zone: input.zone };
     const like = input.repeatLike && (await seriesFrom(tx, viewer.id, input.repeatLike));
     const schedule =
-      like?.recurrence && repeat === undefined ? await scheduleLike(like, wish) : scheduleOf(once, wish);
+      like?.recurrence && repeat === undefined
+        ? await scheduleLike(like, requested)
+        : scheduleOf(once, requested);
     const created = freshEvent({ ...once, ...schedule }, viewer.id, id);
     await saveEvents(tx, [created]);
-    await holdToCaps(tx, viewer.id);
+    await enforceLimits(tx, viewer.id);
     return created;
   });
   return detailOf({ event, slot: recurrenceOf(event).first });
@@ -79,7 +84,7 @@ export function copyEvent(
       tx,
       [...days].map(([copyId, day]) => freshEvent(onDay(day), viewer.id, copyId)),
     );
-    await holdToCaps(tx, viewer.id);
+    await enforceLimits(tx, viewer.id);
     return { ids };
   });
 }

@@ -2,17 +2,17 @@ import type { EditedEvent, EventChanges } from '@porchlight/common/contracts/eve
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import type { StoredEvent } from '../../models/eventShapes';
-import { storiesOf } from '../calendar/eventsInWindow';
+import { linkedPostsOf } from '../calendar/eventsInWindow';
 import { detailOf } from '../calendar/personalEntry';
-import { readTiming } from '../repeats/planning';
+import { readTiming } from '../repeats/recurrence';
 import { momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { changedDetails, changesFrom, standingAlone, withException } from './details';
 import { editSeries, type EditResult } from './editSeries';
 import { locate, type Located } from './locate';
+import { postLinksOf, relink } from './postLinks';
 import { loadSeries, saveChanges, scopeOf, selectParts } from './series';
-import { changeCalendar, holdToCaps, ownEventsIn } from './store';
-import { relink, storyLinksOf } from './storyLinks';
+import { changeCalendar, enforceLimits, ownEventsIn } from './store';
 import { recordEdit } from './undoEdit';
 
 async function applyChanges(
@@ -41,7 +41,7 @@ async function applyChanges(
   }
   const { zone, viewerZone, repeat } = input;
   const ids = series.map(({ id }) => id);
-  const links = await storyLinksOf(tx, event.userId, ids);
+  const links = await postLinksOf(tx, event.userId, ids);
   return editSeries(
     selectParts(series, located, scope),
     located,
@@ -69,11 +69,11 @@ export function editEvent(
     const touched = new Set([...savedIds, ...removedIds]);
     const before = series.filter((part) => touched.has(part.id));
     if (touched.size > before.length || (edited.event.recurrence && !event.recurrence))
-      await holdToCaps(tx, viewer.id);
+      await enforceLimits(tx, viewer.id);
 
     const after = [...series.filter((part) => !touched.has(part.id)), ...saved];
     const parts = after.flatMap(({ recurrence }) => recurrence ?? []);
-    const detail = detailOf(edited, await storiesOf(tx, edited.event.id), parts);
+    const detail = detailOf(edited, await linkedPostsOf(tx, edited.event.id), parts);
     if (!event.recurrence) return detail;
     const linksBefore = relinks.map(([link]) => link);
     return { ...detail, editId: await recordEdit(tx, now, event, { before, linksBefore, savedIds }) };

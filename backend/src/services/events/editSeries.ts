@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { found } from '../../lib/errors';
+import { createPause } from '../../lib/timing';
 import type { Changes, Details, Move, PostLink, StoredEvent } from '../../models/eventShapes';
-import { found } from '../refusal';
 import { counterpartOf, shifted } from '../repeats/moves';
 import { currentAt, occurrenceAt, recurrenceOf, slotNamed } from '../repeats/occurrences';
 import { hasSlot, lastSlotOf, seekSlots } from '../repeats/slots';
 import { midnightOf } from '../repeats/wallClock';
-import { createPause } from '../timeSlices';
 import { standingAlone } from './details';
 import { MOVES_KEPT, type Located } from './locate';
-import { reschedule, type Plan, type Wish } from './reschedule';
+import { reschedule, type NewSchedule, type RequestedSchedule } from './reschedule';
 import type { Selection } from './series';
 import { freshEvent } from './store';
 
-interface SeriesEdit extends Wish {
+interface SeriesEdit extends RequestedSchedule {
   /** Only those that differ from the edited occurrence. */
   details: Partial<Details>;
 }
@@ -31,7 +31,12 @@ interface MovedPart {
   newSlotOf(old: number): number | undefined;
 }
 
-function movePart(part: StoredEvent, plan: Plan, details: Partial<Details>, editedSlot: number): MovedPart {
+function movePart(
+  part: StoredEvent,
+  plan: NewSchedule,
+  details: Partial<Details>,
+  editedSlot: number,
+): MovedPart {
   if (!plan.schedule) return { newSlotOf: () => undefined };
   const next: StoredEvent = { ...part, ...details, ...plan.schedule, exceptions: [] };
   // An event that left its series starts one of its own when it repeats again.

@@ -1,5 +1,5 @@
+import { found, HttpError } from '../../lib/errors';
 import type { StoredEvent } from '../../models/eventShapes';
-import { found, Refusal } from '../refusal';
 import { counterpartOf } from '../repeats/moves';
 import { recurrenceOf, slotNamed } from '../repeats/occurrences';
 import { slotAt } from '../repeats/slots';
@@ -31,5 +31,5 @@ export async function locate<Event extends StoredEvent>(
     name = instantOf(found(counterpartOf(move, found(slotAt(move.before, name)))), move.after.zone);
     event = found((await loadOwn(move.toId, name))[0]);
   }
-  throw new Refusal(404, 'notFound');
+  throw new HttpError(404, 'notFound');
 }

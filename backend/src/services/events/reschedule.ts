@@ -1,21 +1,21 @@
-import { fieldFault } from '@porchlight/common/contracts/errors';
+import { fieldError } from '@porchlight/common/contracts/errors';
 import type { Repeat } from '@porchlight/common/contracts/repeat';
 import { DAY } from '@porchlight/common/durations';
 import { followDay } from '@porchlight/common/rules/repeatDays';
+import { found, HttpError, invalidField } from '../../lib/errors';
 import type { EventContent, Recurrence, Shift, Timing } from '../../models/eventShapes';
-import { found, Refusal, refusedField } from '../refusal';
 import { changeDays, type ChangedPart, type DayChange } from '../repeats/changeDays';
 import { countOf, endingOf, withEnding, type Ending } from '../repeats/endings';
 import { evenShift } from '../repeats/moves';
 import { currentAt, recurrenceOf, ruleSlotOf, timingAt } from '../repeats/occurrences';
-import { LONGEST_REPEATED, planSeries } from '../repeats/planning';
+import { buildRecurrence, MAX_REPEATED_DURATION } from '../repeats/recurrence';
 import { patternOf, ruleOf } from '../repeats/ruleText';
 import { expandRule, namesTimes } from '../repeats/slots';
 import { dateOf, endOfDay, instantOf, midnightOf, timeOfDay, wallOf } from '../repeats/wallClock';
 import type { Selection } from './series';
 
 /** How the user wants one occurrence to be. */
-export interface Wish {
+export interface RequestedSchedule {
   timing: Timing;
   zone?: string;
   viewerZone?: string;
@@ -26,7 +26,7 @@ export interface Wish {
 type Schedule = Pick<EventContent, keyof Timing | 'zone' | 'recurrence'>;
 type Edited = { event: EventContent; slot: number };
 
-export interface Plan {
+export interface NewSchedule {
   /** Left out when the part has no occurrence left. */
   schedule?: Schedule;
   shift: Shift;
@@ -45,10 +45,13 @@ interface HourChange {
 }
 
 /** The times of an event that does not repeat yet, or will no longer. */
-export function scheduleOf(event: EventContent, { timing, repeat, zone = event.zone }: Wish): Schedule {
+export function scheduleOf(
+  event: EventContent,
+  { timing, repeat, zone = event.zone }: RequestedSchedule,
+): Schedule {
   const once = { ...timing, zone: timing.allDay ? 'UTC' : zone, recurrence: null };
   if (!repeat) return once;
-  const recurrence = planSeries(repeat, recurrenceOf({ ...event, ...once }));
+  const recurrence = buildRecurrence(repeat, recurrenceOf({ ...event, ...once }));
   return { ...once, ...timingAt(recurrence, timing.allDay, recurrence.first), recurrence };
 }
 
@@ -56,10 +59,13 @@ const inZone = (slot: number, { allDay, zone }: EventContent, other = zone): num
   allDay || other === zone ? slot : wallOf(instantOf(slot, zone), other);
 
 /** Compares the wish with the occurrence as it stands, so that one which was moved alone hands on only what is new. */
-function changesOf({ event, slot }: Edited, wish: Wish): { hours: HourChange; days?: DayChange } {
-  const [current, wanted] = [currentAt(event, slot).timing, wish.timing];
+function changesOf(
+  { event, slot }: Edited,
+  requested: RequestedSchedule,
+): { hours: HourChange; days?: DayChange } {
+  const [current, wanted] = [currentAt(event, slot).timing, requested.timing];
   const toggled = wanted.allDay !== current.allDay;
-  const zone = wanted.allDay ? event.zone : (wish.zone ?? event.zone);
+  const zone = wanted.allDay ? event.zone : (requested.zone ?? event.zone);
   const startOf = ({ allDay, start }: Timing, on = zone): number => (allDay ? start : wallOf(start, on));
   const lengthOf = (timing: Timing): number =>
     Math.max(0, startOf({ ...timing, start: timing.end }) - startOf(timing));
@@ -81,18 +87,18 @@ function changesOf({ event, slot }: Edited, wish: Wish): { hours: HourChange; da
 
   const [fromDay, toDay] = [midnightOf(ruleSlot), midnightOf(rezoned) + daysMoved()];
   // Whole weeks move the whole series, and so does a midnight that the user's own clock did not pass.
-  const carried = toDay - fromDay - (daysMoved(wish.viewerZone) % (7 * DAY));
+  const carried = toDay - fromDay - (daysMoved(requested.viewerZone) % (7 * DAY));
   const [from, to] = [dateOf(fromDay), dateOf(toDay)];
   const own = patternOf(before.rule, from);
   const followed = own && followDay(own, from, to, carried / DAY);
-  const { repeat } = wish;
+  const { repeat } = requested;
   const says = (pattern: Repeat | null, day: string): boolean =>
     !repeat || (!!pattern && ruleOf(repeat, day) === ruleOf(pattern, day));
   const isChosen = !says(own, from) && !says(followed, to);
   if (!isChosen && toDay === fromDay && (carried === 0 || !own)) return { hours };
   const pattern = isChosen ? repeat : followed;
   // Nobody could say what another day means for a rule that the editor has no words for.
-  if (!pattern) throw refusedField('start', 'importedRepeatFixed');
+  if (!pattern) throw invalidField('start', 'importedRepeatFixed');
   return { hours, days: { fromDay, toDay, carried, pattern, isChosen } };
 }
 
@@ -111,8 +117,9 @@ function withHours(part: EventContent, change: HourChange, isAllDayEdit: boolean
 
   const firstDay = isHourly ? expandRule(after, after.first, after.first + DAY) : [];
   if (isHourly && shift !== 0 && !firstDay.includes(after.first))
-    throw refusedField('start', 'importedRepeatFixed');
-  if (length > (firstDay.length > 1 ? DAY : LONGEST_REPEATED)) throw refusedField('end', 'tooLongToRepeat');
+    throw invalidField('start', 'importedRepeatFixed');
+  if (length > (firstDay.length > 1 ? DAY : MAX_REPEATED_DURATION))
+    throw invalidField('end', 'tooLongToRepeat');
   return after;
 }
 
@@ -122,7 +129,9 @@ function endSeries(earlier: Recurrence[], parts: ChangedPart[], ending: Ending):
   if (!ending.count) return withEnding(recurrences, ending);
   const before = countOf(earlier);
   if (ending.count <= before)
-    throw new Refusal(400, 'invalid', { fields: { 'repeat.count': fieldFault('countTooLow', before + 1) } });
+    throw new HttpError(400, 'invalid', {
+      fields: { 'repeat.count': fieldError('countTooLow', before + 1) },
+    });
   const skipped = parts.flatMap((part) => part.skipped).length;
   const ended = withEnding(recurrences, { count: ending.count - before + skipped });
   return skipped ? ended.map((part) => part && { ...part, count: null }) : ended;
@@ -132,21 +141,21 @@ function endSeries(earlier: Recurrence[], parts: ChangedPart[], ending: Ending):
 export async function reschedule(
   { series, earlier, parts }: Selection<EventContent>,
   edited: Edited,
-  wish: Wish,
-): Promise<{ plans: Plan[]; toDay?: number }> {
-  if (wish.repeat === null || !edited.event.recurrence) {
-    const schedule = scheduleOf(edited.event, wish);
+  requested: RequestedSchedule,
+): Promise<{ plans: NewSchedule[]; toDay?: number }> {
+  if (requested.repeat === null || !edited.event.recurrence) {
+    const schedule = scheduleOf(edited.event, requested);
     const shift = evenShift(recurrenceOf({ ...edited.event, ...schedule }).first - edited.slot);
     const plan = { shift, hourShift: 0, skipped: [] };
     return { plans: parts.map((part) => (part === edited.event ? { ...plan, schedule } : plan)) };
   }
 
-  const { hours, days } = changesOf(edited, wish);
+  const { hours, days } = changesOf(edited, requested);
   const shown = endingOf(series.map(recurrenceOf));
-  const ending = wish.repeat ?? shown;
+  const ending = requested.repeat ?? shown;
   const endsAnew = ending.until !== shown.until || ending.count !== shown.count;
   const retimed = parts.map((part) => {
-    const recurrence = withHours(part, hours, wish.timing.allDay);
+    const recurrence = withHours(part, hours, requested.timing.allDay);
     return endsAnew && part === parts.at(-1) ? { ...recurrence, last: null, count: null } : recurrence;
   });
   const changed: ChangedPart[] = days
@@ -157,9 +166,9 @@ export async function reschedule(
   const recurrences = needsEnding
     ? endSeries(earlier.map(recurrenceOf), changed, ending)
     : changed.map(({ recurrence }) => recurrence);
-  if (!recurrences.some(Boolean)) throw refusedField('repeat.until', 'repeatEndsEarly');
+  if (!recurrences.some(Boolean)) throw invalidField('repeat.until', 'repeatEndsEarly');
 
-  const plans = parts.map((part, index): Plan => {
+  const plans = parts.map((part, index): NewSchedule => {
     const [recurrence, { shift, skipped }] = [recurrences[index], found(changed[index])];
     const hourShift = found(retimed[index]).first - recurrenceOf(part).first;
     const timing = recurrence && timingAt(recurrence, hours.allDay ?? part.allDay, recurrence.first);

@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { found, HttpError } from '../../lib/errors';
 import { calendarImports, eventDeletions, personalEvents } from '../../models/events';
 import type { Deletion, StoredEvent } from '../../models/eventShapes';
-import { found, Refusal } from '../refusal';
 import { counterpartOf } from '../repeats/moves';
 import { occurrenceAt, recurrenceOf, slotNamed } from '../repeats/occurrences';
 import { hasSlot, lastSlotOf } from '../repeats/slots';
@@ -12,10 +12,9 @@ import { endOfDay } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { standingAlone } from './details';
 import type { Located } from './locate';
-import { saveChanges, seriesIdOf } from './series';
-import { partBefore, splitAt } from './split';
-import { changeCalendar, freshEvent, holdToCaps, loadEvents } from './store';
-import { relink, storyLinksOf } from './storyLinks';
+import { postLinksOf, relink } from './postLinks';
+import { partBefore, saveChanges, seriesIdOf, splitAt } from './series';
+import { changeCalendar, enforceLimits, freshEvent, loadEvents } from './store';
 
 interface Restored {
   /** None when the calendar has it all again already. */
@@ -140,11 +139,11 @@ export function undoDeletion(context: Context, viewer: Viewer, deletionId: strin
       deletion,
       present,
     );
-    if (events.length === 0) throw new Refusal(409, 'alreadyOnCalendar');
+    if (events.length === 0) throw new HttpError(409, 'alreadyOnCalendar');
     await saveChanges(tx, now, await withPresentImports(tx, events));
-    await holdToCaps(tx, viewer.id);
+    await enforceLimits(tx, viewer.id);
 
-    for (const link of placeOf ? await storyLinksOf(tx, viewer.id, [before.id]) : []) {
+    for (const link of placeOf ? await postLinksOf(tx, viewer.id, [before.id]) : []) {
       const name = Date.parse(link.occurrenceStart ?? '');
       // A name that its series has given to another occurrence since is that one's.
       if (present.some((event) => event.id === before.id && slotNamed(event, name) !== undefined)) continue;

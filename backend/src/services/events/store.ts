@@ -6,13 +6,13 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { prepared } from '../../database/prepared';
+import { prepared } from '../../database/sql';
+import { found, HttpError } from '../../lib/errors';
+import { UserQueues } from '../../lib/queues';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { EventContent, Exception, StoredEvent } from '../../models/eventShapes';
 import { announceChange } from '../announce';
-import { found, Refusal } from '../refusal';
 import { END_OF_TIME } from '../repeats/wallClock';
-import { UserQueues } from '../UserQueues';
 
 export const SHORT_REACH = 10 * DAY;
 
@@ -123,7 +123,7 @@ function rowsOf({ exceptions, ...event }: StoredEvent): {
 export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<void> {
   if (events.length === 0) return;
   if (events.some(({ exceptions }) => exceptions.length > eventLimits.exceptionsPerSeries)) {
-    throw new Refusal(409, 'tooManyExceptions', { limit: eventLimits.exceptionsPerSeries });
+    throw new HttpError(409, 'tooManyExceptions', { limit: eventLimits.exceptionsPerSeries });
   }
   const parts = events.map(rowsOf);
   const { rowCount } = await tx
@@ -139,7 +139,7 @@ export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<vo
       set: everyColumnReplaced,
       setWhere: sql`${personalEvents.userId} = excluded.user_id`,
     });
-  if (rowCount !== events.length) throw new Refusal(409, 'idTaken');
+  if (rowCount !== events.length) throw new HttpError(409, 'idTaken');
 
   const ids = events.map(({ id }) => id);
   await tx.delete(eventExceptions).where(inArray(eventExceptions.eventId, ids));
@@ -148,13 +148,13 @@ export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<vo
 }
 
 /** Call after adding events: its refusal rolls them back. */
-export async function holdToCaps(tx: Queries, userId: string): Promise<void> {
+export async function enforceLimits(tx: Queries, userId: string): Promise<void> {
   const [counts] = await tx
     .select({ events: count(), series: count(personalEvents.recurrence) })
     .from(personalEvents)
     .where(eq(personalEvents.userId, userId));
   const { events, series } = found(counts);
   const { perUser, seriesPerUser } = eventLimits;
-  if (events > perUser) throw new Refusal(409, 'calendarFull', { limit: perUser });
-  if (series > seriesPerUser) throw new Refusal(409, 'tooManySeries', { limit: seriesPerUser });
+  if (events > perUser) throw new HttpError(409, 'calendarFull', { limit: perUser });
+  if (series > seriesPerUser) throw new HttpError(409, 'tooManySeries', { limit: seriesPerUser });
 }

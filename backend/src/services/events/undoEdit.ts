@@ -3,23 +3,23 @@ import { HOUR, later } from '@porchlight/common/durations';
 import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { found, HttpError } from '../../lib/errors';
+import { hashSecret } from '../../lib/secrets';
 import { eventEdits, personalEvents } from '../../models/events';
 import type { Edit, StoredEvent } from '../../models/eventShapes';
-import { found, Refusal } from '../refusal';
 import { slotNamed } from '../repeats/occurrences';
-import { fingerprint } from '../secrets';
 import type { Viewer } from '../sessions';
+import { postLinksOf, relink } from './postLinks';
 import { saveChanges, seriesIdOf } from './series';
-import { changeCalendar, holdToCaps, loadEvents } from './store';
-import { relink, storyLinksOf } from './storyLinks';
+import { changeCalendar, enforceLimits, loadEvents } from './store';
 
 const UNDO_TIME = HOUR;
 
 async function fingerprintOf(tx: Queries, userId: string, seriesId: string, ids: string[]): Promise<string> {
   const isInvolved = or(inArray(personalEvents.id, ids), eq(personalEvents.familyId, seriesId)) as SQL;
-  const records = [...(await loadEvents(tx, userId, isInvolved)), ...(await storyLinksOf(tx, userId, ids))];
+  const records = [...(await loadEvents(tx, userId, isInvolved)), ...(await postLinksOf(tx, userId, ids))];
   const texts = records.map((record) => JSON.stringify(record));
-  return fingerprint(texts.sort().join());
+  return hashSecret(texts.sort().join());
 }
 
 /** Call once the edit is saved. It takes the place of the series' previous edit. */
@@ -52,10 +52,10 @@ export function undoEdit(context: Context, viewer: Viewer, editId: string): Prom
       .returning();
     const { seriesId, edit } = found(row);
     const { before, linksBefore, savedIds } = edit;
-    const links = await storyLinksOf(tx, viewer.id, savedIds);
+    const links = await postLinksOf(tx, viewer.id, savedIds);
     const addedIds = savedIds.filter((id) => !before.some((event) => event.id === id));
     if (edit.fingerprint !== (await fingerprintOf(tx, viewer.id, seriesId, savedIds)))
-      throw new Refusal(409, 'cannotUndoDeletion');
+      throw new HttpError(409, 'cannotUndoDeletion');
 
     await saveChanges(tx, now, before, addedIds);
     for (const link of links) {
@@ -64,6 +64,6 @@ export function undoEdit(context: Context, viewer: Viewer, editId: string): Prom
       const slot = event && slotNamed(event, Date.parse(old?.occurrenceStart ?? ''));
       if (event && slot !== undefined) await relink(tx, link, { event, slot });
     }
-    await holdToCaps(tx, viewer.id);
+    await enforceLimits(tx, viewer.id);
   });
 }

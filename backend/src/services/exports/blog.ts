@@ -3,21 +3,18 @@ import type { ThemeFont } from '@porchlight/common/contracts/look';
 import { count, countDistinct, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { found } from '../../lib/errors';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { admit } from '../access';
+import { requireAccess } from '../access';
 import { getGroup } from '../groups/groups';
-import { found } from '../refusal';
 import type { Viewer } from '../sessions';
-import { fontEntries } from './fonts';
 import { frontPage, listingOf, type Listing } from './frontPage';
 import { readerOf } from './page';
-import { missingPhotosEntry, photoBytes, photoEntry } from './photoEntry';
 import { postPage } from './postPage';
 import { readSavedPost } from './savedPost';
-import { startExport } from './startExport';
-import { stylesheetFor } from './stylesheet';
-import type { ZipEntry } from './zip';
+import { fontEntries, stylesheetFor } from './stylesheet';
+import { missingPhotosEntry, photoBytes, photoEntry, startExport, type ZipEntry } from './zip';
 
 /** Usual sizes once compressed, for the estimate. */
 const PAGE_BYTES = 2_000;
@@ -41,7 +38,7 @@ async function* blogEntries(
 
   for (const [index, { id }] of newestFirst.entries()) {
     // Someone who is removed during a long download gets no more of it.
-    await admit(context, viewer, { groupId: group.id });
+    await requireAccess(context, viewer, { groupId: group.id });
     const post = await readSavedPost(context.db, id);
     if (!post) continue;
     const folder = `posts/${post.date}-${newestFirst.length - index}`;
@@ -97,7 +94,7 @@ export async function measureBlog(
   viewer: Viewer,
   groupId: string,
 ): Promise<{ bytes: number }> {
-  await admit(context, viewer, { groupId });
+  await requireAccess(context, viewer, { groupId });
   const [extent] = await extentOfBlog(context.db).execute({ groupId });
   const { pages, otherFonts, photos } = found(extent);
   return { bytes: photos + pages * PAGE_BYTES + (1 + otherFonts) * FONT_BYTES };

@@ -4,8 +4,7 @@ import type { Context } from '../../context';
 import { listDeletions } from '../events/remove';
 import { importableFiles } from '../ics/exportCalendar';
 import type { Viewer } from '../sessions';
-import { startExport } from './startExport';
-import type { ZipEntry } from './zip';
+import { startExport, type ZipEntry } from './zip';
 
 export async function* calendarEntries(context: Context, userId: string): AsyncGenerator<ZipEntry> {
   let number = 0;

@@ -1,6 +1,5 @@
 import { appLooks } from '@porchlight/common/themes/builtIn';
-import { markup, type Markup } from './markup';
-import { pageOf, type Reader } from './page';
+import { markup, pageOf, type Markup, type Reader } from './page';
 import type { SavedPost } from './savedPost';
 import { wearing } from './stylesheet';
 

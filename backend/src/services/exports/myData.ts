@@ -2,21 +2,19 @@ import type { Readable } from 'node:stream';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { found } from '../../lib/errors';
+import { translatorFor } from '../../lib/i18n';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
 import { kindsOff } from '../../models/notifications';
 import { photoRecord } from '../media/integrity';
-import { getPlan } from '../premium/plans';
-import { found } from '../refusal';
+import { getPremiumStatus } from '../premium/status';
 import type { Viewer } from '../sessions';
-import { wordsIn } from '../translator';
 import { getUser } from '../users';
 import { calendarEntries, deletedEventsEntry } from './calendar';
 import { inGroupsOf, recordEntries } from './myRecords';
-import { missingPhotosEntry, photoBytes, photoEntry, photoFileName } from './photoEntry';
-import { startExport } from './startExport';
-import type { ZipEntry } from './zip';
+import { missingPhotosEntry, photoBytes, photoEntry, photoFileName, startExport, type ZipEntry } from './zip';
 
 /** The usual size of all but the photos once compressed, for the estimate. */
 const TEXT_BYTES = 50_000;
@@ -47,7 +45,7 @@ async function accountOf(context: Context, userId: string): Promise<object> {
   const silenced = await db.select().from(kindsOff).where(eq(kindsOff.userId, userId));
   return {
     ...(await getUser(context, userId)),
-    plan: await getPlan(context, userId),
+    plan: await getPremiumStatus(context, userId),
     notificationsOff: silenced.map(({ kind }) => kind),
     groups: await db
       .select({ id: groups.id, name: groups.name, role, joinedAt, muted })
@@ -59,7 +57,7 @@ async function accountOf(context: Context, userId: string): Promise<object> {
 }
 
 async function* myEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipEntry> {
-  yield { path: 'README.txt', content: wordsIn(viewer.language)('exporting.mine.readMe') };
+  yield { path: 'README.txt', content: translatorFor(viewer.language)('exporting.mine.readMe') };
   yield { path: 'account.json', content: JSON.stringify(await accountOf(context, viewer.id), null, 2) };
   yield* calendarEntries(context, viewer.id);
   yield deletedEventsEntry(context, viewer.id);

@@ -1,10 +1,28 @@
 import type { Author } from '@porchlight/common/contracts/author';
 import type { Look } from '@porchlight/common/contracts/look';
 import type { Language } from '@porchlight/common/locales/languages';
+import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
-import { wordsIn } from '../translator';
-import { markup, type Markup } from './markup';
+import { translatorFor } from '../../lib/i18n';
 import { wearing } from './stylesheet';
+
+/** HTML that is ready to send. Only `markup` makes it, so users' text cannot pass for it. */
+export interface Markup {
+  readonly source: string;
+}
+
+type Part = Markup | string | number | false | null | undefined | Part[];
+
+function sourceOf(part: Part): string {
+  if (Array.isArray(part)) return part.map(sourceOf).join('');
+  if (typeof part === 'string' || typeof part === 'number') return escapeHtml(String(part));
+  return part ? part.source : '';
+}
+
+/** A template in which every value is escaped, unless it is markup already. */
+export const markup = (strings: TemplateStringsArray, ...parts: Part[]): Markup => ({
+  source: String.raw({ raw: strings }, ...parts.map(sourceOf)),
+});
 
 /** Words and dates as the person who asked for the export reads them. */
 export interface Reader {
@@ -17,7 +35,7 @@ export interface Reader {
 }
 
 export function readerOf(language: Language, timeZone: string): Reader {
-  const t = wordsIn(language);
+  const t = translatorFor(language);
   const days = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
   const months = new Intl.DateTimeFormat(language, { month: 'long', year: 'numeric', timeZone: 'UTC' });
   return {

@@ -1,9 +1,39 @@
+import type { InlineNode, ListItemNode, TextBlock, TextMark } from '@porchlight/common/contracts/postBody';
 import { placeLine, rowsOf } from '@porchlight/common/rules/photoLayout';
-import { markup, type Markup } from './markup';
-import { pageOf, type Reader } from './page';
-import { wordsMarkup } from './postWords';
+import { headingType, postType } from '@porchlight/common/rules/postType';
+import { markup, pageOf, type Markup, type Reader } from './page';
 import type { SavedPhoto, SavedPost } from './savedPost';
 import { pageSpace } from './stylesheet';
+
+const markTags = { bold: 'strong', italic: 'em', underline: 'u', strike: 's', highlight: 'mark' };
+const blockTags = { paragraph: 'p', blockquote: 'blockquote', bulletList: 'ul', listItem: 'li' };
+
+const inside = (tag: string, content?: Markup | Markup[]): Markup => markup`<${tag}>${content}</${tag}>`;
+
+const marked = (words: Markup, mark: TextMark): Markup =>
+  mark.type === 'link'
+    ? markup`<a href="${mark.attrs.href}" rel="noreferrer">${words}</a>`
+    : inside(markTags[mark.type], words);
+
+function textMarkup(node: TextBlock | ListItemNode | InlineNode): Markup {
+  switch (node.type) {
+    case 'text':
+      return (node.marks ?? []).reduce(marked, markup`${node.text}`);
+    case 'hardBreak':
+      return markup`<br>`;
+    case 'horizontalRule':
+      return markup`<hr>`;
+    case 'heading':
+      return inside(
+        headingType(node.attrs.level) === postType.heading ? 'h2' : 'h3',
+        node.content?.map(textMarkup),
+      );
+    case 'orderedList':
+      return markup`<ol start="${node.attrs?.start ?? 1}">${node.content.map(textMarkup)}</ol>`;
+    default:
+      return inside(blockTags[node.type], node.content?.map(textMarkup));
+  }
+}
 
 function commentsOn({ file, isMissing, comments }: SavedPhoto, reader: Reader): Markup | false {
   const lines = comments.map(
@@ -39,7 +69,7 @@ export function postPage(post: SavedPost, groupName: string, reader: Reader): st
   const { title, look, link, hearts } = post;
   const top = '../../';
   const rows = rowsOf(post.body).map((row) => {
-    if (row.type !== 'photos') return wordsMarkup(row);
+    if (row.type !== 'photos') return textMarkup(row);
     const photos = row.photos.flatMap(({ mediaId }) =>
       post.photos.filter((photo) => photo.mediaId === mediaId),
     );

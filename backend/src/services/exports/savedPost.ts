@@ -6,7 +6,7 @@ import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
 import { authorColumns } from '../authors';
-import { photoFileName } from './photoEntry';
+import { photoFileName } from './zip';
 
 export type SavedPhoto = typeof postPhotos.$inferSelect & {
   picture: typeof media.$inferSelect;

@@ -11,14 +11,14 @@ import { and, count, desc, eq, getTableColumns, gt, sql, type SQL } from 'drizzl
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { AFTER_ALL, byTimeAndId, LOWEST_ID, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { photoComments } from '../../models/comments';
 import { flashPhotos, listedAt } from '../../models/flash';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
-import { admit } from '../access';
+import { requireAccess } from '../access';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
-import { AFTER_ALL, byTimeAndId, LOWEST_ID, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 
 const { pageSize } = flashLimits;
@@ -106,8 +106,8 @@ export async function listFlashPhotos(
   context: Context,
   viewer: Viewer,
   { groupId, profileId, cursor }: Parsed<typeof flashApi.list>['query'],
-): Promise<Page<Outgoing<FlashPhoto>>> {
-  await admit(context, viewer, { groupId });
+): Promise<Page<Serializable<FlashPhoto>>> {
+  await requireAccess(context, viewer, { groupId });
   const [before, lastId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const query = (profileId ? photosOfProfile : photosOfGroup)(context.db);
   const rows = await query.execute({ groupId, profileId, before, id: lastId, now: context.clock.now() });
@@ -118,8 +118,8 @@ export async function listFlashByUploader(
   context: Context,
   viewer: Viewer,
   { groupId, cursor, limit = pageSize }: Parsed<typeof flashApi.grid>['query'],
-): Promise<Outgoing<GridPage>> {
-  await admit(context, viewer, { groupId });
+): Promise<Serializable<GridPage>> {
+  await requireAccess(context, viewer, { groupId });
   const now = context.clock.now();
   const [before, lastId = LOWEST_ID, rollEndsAt, profileId = LOWEST_ID] = readCursor(gridKey, cursor) ?? [];
   const reached = rollEndsAt ? Date.parse(rollEndsAt) : Infinity;

@@ -4,9 +4,9 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
+import { HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { monthlyQuotas } from '../../models/flash';
-import type { Outgoing } from '../outgoing';
-import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 
 const monthOf = (moment: Date): string => moment.toISOString().slice(0, 7);
@@ -25,7 +25,7 @@ const countOfMonth = preparedRows('flash_count_of_month', (db) =>
     ),
 );
 
-export async function getQuota({ db, clock }: Context, viewer: Viewer): Promise<Outgoing<Quota>> {
+export async function getQuota({ db, clock }: Context, viewer: Viewer): Promise<Serializable<Quota>> {
   const now = clock.now();
   const [month] = await countOfMonth(db).execute({ userId: viewer.id, month: monthOf(now) });
   const resetsAt = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1));
@@ -37,8 +37,8 @@ export async function hasQuotaLeft(context: Context, viewer: Viewer): Promise<bo
   return used < limit;
 }
 
-export const quotaRefusal = (viewer: Viewer): Refusal =>
-  new Refusal(viewer.isPremium ? 429 : 402, 'flashQuotaSpent', { limit: limitOf(viewer) });
+export const quotaError = (viewer: Viewer): HttpError =>
+  new HttpError(viewer.isPremium ? 429 : 402, 'flashQuotaSpent', { limit: limitOf(viewer) });
 
 /** Checks and counts in one statement, which holds the limit under parallel uploads. */
 export async function spendQuota(tx: Queries, viewer: Viewer, now: Date): Promise<void> {
@@ -50,5 +50,5 @@ export async function spendQuota(tx: Queries, viewer: Viewer, now: Date): Promis
       set: { count: sql`${monthlyQuotas.count} + 1` },
       setWhere: lt(monthlyQuotas.count, limitOf(viewer)),
     });
-  if (!rowCount) throw quotaRefusal(viewer);
+  if (!rowCount) throw quotaError(viewer);
 }

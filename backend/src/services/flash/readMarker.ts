@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { flashPhotos, flashReads, listedAt } from '../../models/flash';
-import { admit } from '../access';
+import { requireAccess } from '../access';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 
@@ -32,7 +32,7 @@ export async function markFlashSeen(
   viewer: Viewer,
   { groupId, upTo }: { groupId: string; upTo: string },
 ): Promise<void> {
-  await admit(context, viewer, { groupId });
+  await requireAccess(context, viewer, { groupId });
   const named = new Date(Math.min(Date.parse(upTo), context.clock.now().getTime()));
   const seenAt = await lastArrivalFrom(context.db, groupId, named);
   await context.db.transaction(async (tx) => {

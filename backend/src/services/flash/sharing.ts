@@ -8,13 +8,11 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { flashPhotos } from '../../models/flash';
 import { media } from '../../models/media';
-import { admit, type Right } from '../access';
+import { requireAccess, type Right } from '../access';
+import { recordActivity } from '../activities';
 import { announceChange } from '../announce';
-import { recordHappening } from '../happenings';
-import { sizesOf } from '../media/files';
-import { openPhotoFile } from '../media/openFile';
-import { findRepeat, storePhoto, type Destination } from '../media/store';
-import { inTurn } from '../media/turns';
+import { openPhotoFile, sizesOf } from '../media/files';
+import { findRepeat, inTurn, storePhoto, type Destination } from '../media/store';
 import type { Viewer } from '../sessions';
 import { spendQuota } from './quota';
 
@@ -35,7 +33,7 @@ export async function shareAsFlash(
     expiresAt: later(now, flashLimits.lifetime),
     sortAt: sortAt ? new Date(sortAt) : null,
   });
-  await recordHappening(tx, { kind: 'flashUploaded', groupId, actorProfileId: profileId, flashPhotoId: id });
+  await recordActivity(tx, { kind: 'flashUploaded', groupId, actorProfileId: profileId, flashPhotoId: id });
   await announceChange(tx, { groupId }, 'flash');
 }
 
@@ -50,7 +48,7 @@ async function mediaOfLiveFlash(
     .from(flashPhotos)
     .innerJoin(media, eq(media.id, flashPhotos.mediaId))
     .where(and(eq(flashPhotos.id, id), gt(flashPhotos.expiresAt, context.clock.now())));
-  return (await admit(context, viewer, candidate, right)).record;
+  return (await requireAccess(context, viewer, candidate, right)).record;
 }
 
 /** The photo still counts towards its month. */

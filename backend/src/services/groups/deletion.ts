@@ -2,17 +2,22 @@ import { DELETED_GROUP_DAYS, type DeletedGroup } from '@porchlight/common/contra
 import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { DAY, later } from '@porchlight/common/durations';
-import { and, desc, eq, exists, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
-import type { Queries } from '../../database/connect';
-import { iso } from '../../database/json';
+import type { Database, Queries } from '../../database/connect';
+import { iso } from '../../database/sql';
+import { found, HttpError } from '../../lib/errors';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
+import { chatMessages } from '../../models/chat';
 import { groups, memberships, suspendedMemberships } from '../../models/groups';
+import { media } from '../../models/media';
 import { notificationBatches as batches } from '../../models/notifications';
+import { polls } from '../../models/polls';
+import { posts } from '../../models/posts';
 import { announceChange } from '../announce';
 import { lockUser } from '../lockUser';
-import type { Outgoing } from '../outgoing';
-import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
-import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { asOwner, getGroup } from './groups';
 import { announceDeparture, requireRoomForGroup } from './membership';
@@ -61,14 +66,14 @@ export async function restoreGroup(
   context: Context,
   viewer: Viewer,
   groupId: string,
-): Promise<Outgoing<Group>> {
+): Promise<Serializable<Group>> {
   await context.db.transaction(async (tx) => {
     await lockUser(tx, viewer.id);
     const isOwn = and(eq(groups.id, groupId), eq(groups.ownerId, viewer.id));
     const group = found((await tx.select().from(groups).where(isOwn).for('no key update'))[0]);
     if (!group.purgeAt) return;
     const now = context.clock.now();
-    if (group.purgeAt <= now) throw new Refusal(404, 'notFound');
+    if (group.purgeAt <= now) throw new HttpError(404, 'notFound');
     await requireRoomForGroup(tx, viewer.id);
 
     await tx.update(groups).set({ purgeAt: null }).where(isOwn);
@@ -93,7 +98,7 @@ export async function eraseGroup({ db }: Context, viewer: Viewer, groupId: strin
       .update(groups)
       .set(ERASED)
       .where(and(eq(groups.id, groupId), deletedBy(viewer.id)));
-    if (!rowCount) throw new Refusal(404, 'notFound');
+    if (!rowCount) throw new HttpError(404, 'notFound');
     await announceChange(tx, { userId: viewer.id }, 'groups');
   });
 }
@@ -146,4 +151,38 @@ export async function getDeletionStatus(
     sql`select ${exists(owned)} or ${exists(told)} as deleted`,
   );
   return found(rows[0]);
+}
+
+type GroupTable = PgTable & Record<'id' | 'groupId', PgColumn>;
+
+/** In this order, no delete cascades to a whole history. A poll takes its votes along, and a post its comments. */
+const batchSizes: [GroupTable, number][] = [
+  [chatMessages, 2000],
+  [polls, 20],
+  [posts, 20],
+  [media, 200],
+];
+
+/** Deletes one batch of a group's records, or at last the group. Says whether anything is left. */
+async function purgeBatch(db: Database, groupId: string): Promise<boolean> {
+  for (const [table, size] of batchSizes) {
+    const batch = await db.select({ id: table.id }).from(table).where(eq(table.groupId, groupId)).limit(size);
+    if (batch.length === 0) continue;
+    await db.delete(table).where(sql`${table.id} = any(${sql.param(batch.map(({ id }) => id))})`);
+    return true;
+  }
+  await db.delete(groups).where(eq(groups.id, groupId));
+  return false;
+}
+
+/** Groups take turns, so that a large one holds up no other. The photo sweep then removes their files. */
+export async function purgeDeletedGroups({ db, clock }: Context): Promise<void> {
+  const due = await db
+    .update(groups)
+    .set(ERASED)
+    .where(lte(groups.purgeAt, clock.now()))
+    .returning({ id: groups.id });
+  for (let group = due.shift(); group; group = due.shift()) {
+    if (await purgeBatch(db, group.id)) due.push(group);
+  }
 }

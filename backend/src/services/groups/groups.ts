@@ -9,16 +9,15 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
+import { found, HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { groups, memberships } from '../../models/groups';
-import { admit } from '../access';
+import { requireAccess } from '../access';
 import { announceChange } from '../announce';
 import { lockUser } from '../lockUser';
-import type { Outgoing } from '../outgoing';
-import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
-import { asMember, groupColumns } from './asMember';
-import { newInviteCode } from './inviteCodes';
-import { addMembership, lockGroup } from './membership';
+import { asMember, groupColumns } from './columns';
+import { addMembership, lockGroup, newInviteCode } from './membership';
 
 const groupOfMember = preparedRows('group_of_member', (db) =>
   asMember(
@@ -31,7 +30,7 @@ export async function getGroup(
   { db, clock }: Context,
   viewer: Viewer,
   groupId: string,
-): Promise<Outgoing<Group>> {
+): Promise<Serializable<Group>> {
   const [group] = await groupOfMember(db).execute({
     groupId,
     userId: viewer.id,
@@ -47,9 +46,9 @@ export async function asOwner(
   groupId: string,
   change: (tx: Queries) => Promise<void>,
 ): Promise<void> {
-  await admit(context, viewer, { groupId }, 'owner');
+  await requireAccess(context, viewer, { groupId }, 'owner');
   await context.db.transaction(async (tx) => {
-    if (found(await lockGroup(tx, groupId)).ownerId !== viewer.id) throw new Refusal(403, 'ownerOnly');
+    if (found(await lockGroup(tx, groupId)).ownerId !== viewer.id) throw new HttpError(403, 'ownerOnly');
     await change(tx);
   });
 }
@@ -58,7 +57,7 @@ export async function createGroup(
   context: Context,
   viewer: Viewer,
   input: NewGroup,
-): Promise<Outgoing<Group>> {
+): Promise<Serializable<Group>> {
   const { id = randomUUID(), name, colour = coverColours[0] } = input;
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
@@ -69,7 +68,7 @@ export async function createGroup(
       .onConflictDoNothing({ target: groups.id })
       .returning({ id: groups.id });
     if (created) await addMembership(tx, id, user, 'owner', now);
-    else if ((await lockGroup(tx, id))?.ownerId !== viewer.id) throw new Refusal(409, 'idTaken');
+    else if ((await lockGroup(tx, id))?.ownerId !== viewer.id) throw new HttpError(409, 'idTaken');
   });
   return getGroup(context, viewer, id);
 }
@@ -79,7 +78,7 @@ export async function updateGroup(
   viewer: Viewer,
   groupId: string,
   changes: GroupChanges | Pick<Group, 'inviteCode'>,
-): Promise<Outgoing<Group>> {
+): Promise<Serializable<Group>> {
   await asOwner(context, viewer, groupId, async (tx) => {
     if (Object.keys(changes).length === 0) return;
     await tx.update(groups).set(changes).where(eq(groups.id, groupId));

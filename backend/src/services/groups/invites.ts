@@ -3,19 +3,17 @@ import { MINUTE } from '@porchlight/common/durations';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
+import { recordActivity } from '../activities';
 import { refundAttempt, spendAttempt, type Allowance } from '../attempts';
-import { recordHappening } from '../happenings';
 import { lockUser } from '../lockUser';
-import type { Outgoing } from '../outgoing';
-import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
-import { memberCount } from './asMember';
+import { memberCount, profileInUse } from './columns';
 import { getGroup, updateGroup } from './groups';
-import { newInviteCode } from './inviteCodes';
-import { addMembership, lockGroup, membershipOf } from './membership';
-import { profileInUse } from './profileInUse';
+import { addMembership, lockGroup, membershipOf, newInviteCode } from './membership';
 
 const missesPerUser: Allowance = { name: 'invite user', attempts: 20, within: 15 * MINUTE };
 const missesPerNetwork: Allowance = { name: 'invite network', attempts: 500, within: 15 * MINUTE };
@@ -49,7 +47,7 @@ export async function previewInvite(
   await spendAttempt(context, missesPerNetwork, network);
   const now = context.clock.now().toISOString();
   const [group] = await groupByCode(context.db).execute({ inviteCode, userId: viewer.id, now });
-  if (!group) throw new Refusal(404, 'inviteUnknown');
+  if (!group) throw new HttpError(404, 'inviteUnknown');
   await refundAttempt(context, missesPerUser, viewer.id);
   await refundAttempt(context, missesPerNetwork, network);
   return group;
@@ -60,18 +58,21 @@ export async function joinGroup(
   viewer: Viewer,
   network: string,
   inviteCode: string,
-): Promise<Outgoing<Group>> {
+): Promise<Serializable<Group>> {
   const { id: groupId } = await previewInvite(context, viewer, network, inviteCode);
   await context.db.transaction(async (tx) => {
     const user = await lockUser(tx, viewer.id);
     // A removal may have changed the code since it was looked up.
-    if ((await lockGroup(tx, groupId))?.inviteCode !== inviteCode) throw new Refusal(404, 'inviteUnknown');
+    if ((await lockGroup(tx, groupId))?.inviteCode !== inviteCode) throw new HttpError(404, 'inviteUnknown');
     if (await tx.$count(memberships, membershipOf(groupId, viewer.id))) return;
     const actorProfileId = await addMembership(tx, groupId, user, 'member', context.clock.now());
-    await recordHappening(tx, { kind: 'memberJoined', groupId, actorProfileId });
+    await recordActivity(tx, { kind: 'memberJoined', groupId, actorProfileId });
   });
   return getGroup(context, viewer, groupId);
 }
 
-export const resetInvite = (context: Context, viewer: Viewer, groupId: string): Promise<Outgoing<Group>> =>
-  updateGroup(context, viewer, groupId, { inviteCode: newInviteCode() });
+export const resetInvite = (
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+): Promise<Serializable<Group>> => updateGroup(context, viewer, groupId, { inviteCode: newInviteCode() });

@@ -4,18 +4,17 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { found, HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
-import { admit } from '../access';
+import { requireAccess } from '../access';
 import { announceChange } from '../announce';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
-import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
+import { profileInUse } from './columns';
 import { asOwner, getGroup } from './groups';
-import { newInviteCode } from './inviteCodes';
-import { dropMembership, membershipOf } from './membership';
-import { profileInUse } from './profileInUse';
+import { dropMembership, membershipOf, newInviteCode } from './membership';
 
 const membersOf = preparedRows('members_of_group', (db) =>
   db
@@ -36,8 +35,8 @@ export async function listMembers(
   context: Context,
   viewer: Viewer,
   groupId: string,
-): Promise<Outgoing<Page<Member>>> {
-  await admit(context, viewer, { groupId });
+): Promise<Serializable<Page<Member>>> {
+  await requireAccess(context, viewer, { groupId });
   const items = await membersOf(context.db).execute({ groupId, now: context.clock.now().toISOString() });
   return { items, nextCursor: null };
 }
@@ -50,14 +49,14 @@ export async function removeMember(
 ): Promise<void> {
   if (userId === viewer.id) return leaveGroup(context, viewer, groupId);
   await asOwner(context, viewer, groupId, async (tx) => {
-    if (!(await dropMembership(tx, groupId, userId))) throw new Refusal(404, 'notFound');
+    if (!(await dropMembership(tx, groupId, userId))) throw new HttpError(404, 'notFound');
     // They know the old code.
     await tx.update(groups).set({ inviteCode: newInviteCode() }).where(eq(groups.id, groupId));
   });
 }
 
 async function leaveGroup(context: Context, viewer: Viewer, groupId: string): Promise<void> {
-  await admit(context, viewer, { groupId });
+  await requireAccess(context, viewer, { groupId });
   await context.db.transaction((tx) => dropMembership(tx, groupId, viewer.id));
 }
 
@@ -66,7 +65,7 @@ export async function makeOwner(
   viewer: Viewer,
   groupId: string,
   userId: string,
-): Promise<Outgoing<Group>> {
+): Promise<Serializable<Group>> {
   await asOwner(context, viewer, groupId, async (tx) => {
     await tx.update(memberships).set({ role: 'member' }).where(membershipOf(groupId, viewer.id));
     const [heir] = await tx

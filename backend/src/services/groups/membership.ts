@@ -1,12 +1,14 @@
+import { randomInt } from 'node:crypto';
 import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
+import { INVITE_CODE_LENGTH } from '@porchlight/common/rules/links';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
+import { found, HttpError } from '../../lib/errors';
+import { translatorFor } from '../../lib/i18n';
 import { groups, memberships, profiles } from '../../models/groups';
 import { polls, votes } from '../../models/polls';
 import type { users } from '../../models/users';
 import { announceChange } from '../announce';
-import { found, Refusal } from '../refusal';
-import { wordsIn } from '../translator';
 
 type UserRow = typeof users.$inferSelect;
 type GroupRow = typeof groups.$inferSelect;
@@ -39,7 +41,7 @@ async function firstProfileOf(
     .orderBy(profiles.createdAt)
     .limit(1);
   if (former) return former.id;
-  const nickname = user.displayName || wordsIn(user.language)('groups.unnamed', { number: seat });
+  const nickname = user.displayName || translatorFor(user.language)('groups.unnamed', { number: seat });
   const colourIndex = sql`(select coalesce(max(${profiles.colourIndex}) + 1, 0) from ${profiles} where ${eq(profiles.groupId, groupId)})`;
   const [made] = await tx
     .insert(profiles)
@@ -51,7 +53,7 @@ async function firstProfileOf(
 export async function requireRoomForGroup(tx: Queries, userId: string): Promise<void> {
   const limit = groupLimits.groupsPerUser;
   if ((await tx.$count(memberships, eq(memberships.userId, userId))) >= limit)
-    throw new Refusal(409, 'tooManyGroups', { limit });
+    throw new HttpError(409, 'tooManyGroups', { limit });
 }
 
 /** Gives the new member's profile id. The caller holds the locks of the user and the group. */
@@ -65,7 +67,7 @@ export async function addMembership(
   const { membersPerGroup } = groupLimits;
   await requireRoomForGroup(tx, user.id);
   const seat = (await tx.$count(memberships, eq(memberships.groupId, groupId))) + 1;
-  if (seat > membersPerGroup) throw new Refusal(409, 'groupFull', { limit: membersPerGroup });
+  if (seat > membersPerGroup) throw new HttpError(409, 'groupFull', { limit: membersPerGroup });
 
   const profileId = await firstProfileOf(tx, groupId, user, seat, now);
   await tx.insert(memberships).values({
@@ -86,7 +88,7 @@ export const announceDeparture = (tx: Queries, userId: string): Promise<void> =>
 
 /** Ends a membership and withdraws its votes from open polls. Says whether there was one to end. */
 export async function dropMembership(tx: Queries, groupId: string, userId: string): Promise<boolean> {
-  if ((await lockGroup(tx, groupId))?.ownerId === userId) throw new Refusal(409, 'ownerMustHandOver');
+  if ((await lockGroup(tx, groupId))?.ownerId === userId) throw new HttpError(409, 'ownerMustHandOver');
   const [dropped] = await tx.delete(memberships).where(membershipOf(groupId, userId)).returning();
   if (!dropped) return false;
 
@@ -99,3 +101,9 @@ export async function dropMembership(tx: Queries, groupId: string, userId: strin
   await announceDeparture(tx, userId);
   return true;
 }
+
+/** Leaves out the characters that look alike: 0 and O, and 1, I and L. */
+const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+export const newInviteCode = (): string =>
+  Array.from({ length: INVITE_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');

@@ -6,16 +6,18 @@ import {
   type Profile,
   type ProfileFields,
 } from '@porchlight/common/contracts/profiles';
-import { and, eq, not, notExists, sql } from 'drizzle-orm';
+import { and, eq, ne, not, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
+import { found, HttpError } from '../../lib/errors';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
-import { admit, admitToOwn, requirePremium } from '../access';
+import { users } from '../../models/users';
+import { requireAccess, requireOwnership, requirePremium } from '../access';
 import { announceChange } from '../announce';
 import { authorColumns } from '../authors';
-import { found, Refusal } from '../refusal';
+import { premiumAt } from '../premiumAt';
 import type { Viewer } from '../sessions';
 import { membershipOf } from './membership';
 
@@ -53,7 +55,7 @@ export async function listProfiles(
   viewer: Viewer,
   groupId: string,
 ): Promise<Page<Profile>> {
-  const { profileId: activeId } = await admit(context, viewer, { groupId });
+  const { profileId: activeId } = await requireAccess(context, viewer, { groupId });
   const { id: userId, isPremium } = viewer;
   return {
     items: await myProfiles(context.db).execute({ groupId, userId, activeId, isPremium }),
@@ -86,7 +88,7 @@ async function checkAvatar(
   if (!mediaId) return;
   const [photo] = await tx.select().from(media).where(eq(media.id, mediaId)).for('key share');
   const usable = photo?.purpose === 'avatar' && photo.groupId === groupId && photo.uploaderId === viewer.id;
-  if (!usable) throw new Refusal(404, 'notFound');
+  if (!usable) throw new HttpError(404, 'notFound');
 }
 
 export const announceProfiles = (tx: Queries, groupId: string): Promise<void> =>
@@ -99,11 +101,11 @@ async function changeProfile(
   id: string,
   change: (tx: Queries, profile: ProfileRow) => Promise<void>,
 ): Promise<string> {
-  const { groupId } = admitToOwn(viewer, await findProfile(context.db, id));
+  const { groupId } = requireOwnership(viewer, await findProfile(context.db, id));
   await context.db.transaction(async (tx) => {
     const firstId = await lockMembership(tx, groupId, viewer.id);
     const profile = found(await findProfile(tx, id));
-    if (profile.retired) throw new Refusal(404, 'notFound');
+    if (profile.retired) throw new HttpError(404, 'notFound');
     await change(tx, { ...profile, isFirst: id === firstId });
     await announceProfiles(tx, groupId);
   });
@@ -112,7 +114,7 @@ async function changeProfile(
 
 export async function createProfile(context: Context, viewer: Viewer, input: NewProfile): Promise<Profile> {
   const { id = randomUUID(), groupId } = input;
-  await admit(context, viewer, { groupId });
+  await requireAccess(context, viewer, { groupId });
   requirePremium(viewer);
   await context.db.transaction(async (tx) => {
     const { colourIndex } = found(await findProfile(tx, await lockMembership(tx, groupId, viewer.id)));
@@ -125,9 +127,9 @@ export async function createProfile(context: Context, viewer: Viewer, input: New
       .select({ id: profiles.id })
       .from(profiles)
       .where(and(eq(profiles.userId, viewer.id), eq(profiles.groupId, groupId), not(profiles.retired)));
-    if (!mine.some((profile) => profile.id === id)) throw new Refusal(409, 'idTaken');
+    if (!mine.some((profile) => profile.id === id)) throw new HttpError(409, 'idTaken');
     const limit = profileLimits.perGroup;
-    if (mine.length > limit) throw new Refusal(409, 'tooManyProfiles', { limit });
+    if (mine.length > limit) throw new HttpError(409, 'tooManyProfiles', { limit });
     await announceChange(tx, { userId: viewer.id }, 'profiles');
   });
   return getProfile(context, viewer, groupId, id);
@@ -165,11 +167,25 @@ export async function activateProfile(context: Context, viewer: Viewer, id: stri
 
 export async function retireProfile(context: Context, viewer: Viewer, id: string): Promise<void> {
   await changeProfile(context, viewer, id, async (tx, profile) => {
-    if (profile.isFirst) throw new Refusal(409, 'firstProfileStays');
+    if (profile.isFirst) throw new HttpError(409, 'firstProfileStays');
     await tx.update(profiles).set({ retired: true }).where(eq(profiles.id, id));
     await tx
       .update(memberships)
       .set({ activeProfileId: memberships.firstProfileId })
       .where(eq(memberships.activeProfileId, id));
+  });
+}
+
+/** A lapse holds at once by itself. This tells open apps, and keeps a renewal from switching anyone back unasked. */
+export async function returnToFirstProfiles({ db, clock }: Context): Promise<void> {
+  await db.transaction(async (tx) => {
+    const { userId, groupId, activeProfileId, firstProfileId } = memberships;
+    const lapsed = await tx
+      .update(memberships)
+      .set({ activeProfileId: firstProfileId })
+      .from(users)
+      .where(and(ne(activeProfileId, firstProfileId), eq(users.id, userId), not(premiumAt(clock.now()))))
+      .returning({ groupId });
+    for (const membership of lapsed) await announceProfiles(tx, membership.groupId);
   });
 }

@@ -2,19 +2,18 @@ import { groupLimits, type GroupSummary } from '@porchlight/common/contracts/gro
 import type { Page } from '@porchlight/common/contracts/paging';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { iso, jsonOf } from '../../database/json';
 import { preparedRows } from '../../database/preparedRows';
+import { iso, jsonOf } from '../../database/sql';
+import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships, profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { users } from '../../models/users';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
-import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
-import { asMember, groupColumns } from './asMember';
-import { profileInUse } from './profileInUse';
+import { asMember, groupColumns, profileInUse } from './columns';
 import { unread } from './unread';
 
 // Inside a subquery the value cannot sway the planner, so PostgreSQL plans this long query only once.
@@ -89,7 +88,7 @@ export async function listGroups(
   { db, clock }: Context,
   viewer: Viewer,
   cursor?: string,
-): Promise<Outgoing<Page<GroupSummary>>> {
+): Promise<Serializable<Page<GroupSummary>>> {
   const [joinedAt, groupId] = readCursor(byTimeAndId, cursor) ?? BEFORE_ALL;
   const rows = await summariesAfter(db).execute({
     userId: viewer.id,

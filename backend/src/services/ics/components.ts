@@ -3,7 +3,7 @@ import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { importLimits, type SkipReason } from '@porchlight/common/contracts/calendarFiles';
 import ICAL from 'ical.js';
 import { decode as decodeQuotedPrintable } from 'libqp';
-import { Refusal } from '../refusal';
+import { HttpError } from '../../lib/errors';
 
 interface Property {
   value: string;
@@ -62,7 +62,7 @@ function textOf(file: Buffer): string {
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(whole);
   } catch {
-    throw new Refusal(400, /BEGIN:VCALENDAR/i.test(raw) ? 'calendarEncoding' : 'notACalendar');
+    throw new HttpError(400, /BEGIN:VCALENDAR/i.test(raw) ? 'calendarEncoding' : 'notACalendar');
   }
 }
 
@@ -94,7 +94,7 @@ function decodedValue({ value, parameters }: Property): string {
     const decoder = new TextDecoder(parameters.charset, { fatal: true });
     return value.replace(/[!-~]+/g, (word) => decoder.decode(decodeQuotedPrintable(word)));
   } catch {
-    throw new Refusal(400, 'calendarEncoding');
+    throw new HttpError(400, 'calendarEncoding');
   }
 }
 
@@ -130,7 +130,7 @@ export function readCalendars(file: Buffer): Component[] {
     const current = open.at(-1) ?? root;
     if (edge === 'BEGIN') {
       if (name === 'VEVENT' && ++events > importLimits.events) {
-        throw new Refusal(413, 'tooManyToImport', { limit: importLimits.events });
+        throw new HttpError(413, 'tooManyToImport', { limit: importLimits.events });
       }
       const child = new Component(name, current);
       current.children.push(child);
@@ -149,9 +149,9 @@ export function readCalendars(file: Buffer): Component[] {
   }
 
   const calendars = root.children.filter(({ name }) => name === 'VCALENDAR');
-  if (calendars.length === 0) throw new Refusal(400, 'notACalendar');
-  if (open.length > 1) throw new Refusal(400, 'calendarCutShort');
-  if (calendars.some((calendar) => calendar.is('version', '1.0'))) throw new Refusal(400, 'calendarTooOld');
+  if (calendars.length === 0) throw new HttpError(400, 'notACalendar');
+  if (open.length > 1) throw new HttpError(400, 'calendarCutShort');
+  if (calendars.some((calendar) => calendar.is('version', '1.0'))) throw new HttpError(400, 'calendarTooOld');
   for (const property of encoded) property.value = decodedValue(property);
   return calendars;
 }

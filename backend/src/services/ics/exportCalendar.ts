@@ -1,15 +1,15 @@
 import { Readable } from 'node:stream';
-import { importLimits, MOST_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
+import { importLimits, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
+import { UserQueues } from '../../lib/queues';
+import { createPause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import { confirmedMeetups } from '../calendar/meetupEntries';
 import { getEntry } from '../calendar/oneEntry';
 import { loadEvents } from '../events/store';
 import type { Viewer } from '../sessions';
-import { createPause } from '../timeSlices';
-import { UserQueues } from '../UserQueues';
 import { CALENDAR_NAME, FILE_END, fileStart, writeEvent, writeMeetup, writeZone } from './writeFile';
 
 /** About how much of a calendar is in memory at once. An event counts as at least `EVENT_BYTES`. */
@@ -107,7 +107,7 @@ export async function* importableFiles(
       for (; !next.done; next = await pieces.next()) {
         vevents += next.value.vevents;
         bytes += Buffer.byteLength(next.value.text);
-        if (vevents > importLimits.events || bytes > MOST_IMPORT_BYTES) break;
+        if (vevents > importLimits.events || bytes > MAX_IMPORT_BYTES) break;
         yield next.value.text;
       }
       yield FILE_END;

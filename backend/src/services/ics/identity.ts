@@ -1,9 +1,9 @@
 import { crc32 } from 'node:zlib';
+import { hashSecret } from '../../lib/secrets';
 import type { EventContent, Exception } from '../../models/eventShapes';
 import { changesFrom } from '../events/details';
 import { occurrenceAt, recurrenceOf } from '../repeats/occurrences';
 import { hasSlot } from '../repeats/slots';
-import { fingerprint } from '../secrets';
 import type { Component } from './components';
 
 export const PRODUCT_ID = '-//Porchlight//Calendar//EN';
@@ -15,10 +15,10 @@ export const meetupUid = (pollId: string): string => `meetup-${pollId}@porchligh
 export const isMeetupUid = (uid: string): boolean => /^meetup-.*@porchlight$/.test(uid);
 
 /** Tells my own export from a friend's. */
-export const ownerMark = (userId: string): string => fingerprint(`calendar of ${userId}`);
+export const ownerMark = (userId: string): string => hashSecret(`calendar of ${userId}`);
 
 /** For an occurrence that came without its series, as an invitation to a single one does. */
-export const occurrenceUid = (seriesUid: string, name: number): string => fingerprint(`${seriesUid} ${name}`);
+export const occurrenceUid = (seriesUid: string, name: number): string => hashSecret(`${seriesUid} ${name}`);
 
 // A list of keys makes JSON leave out all others, and put these in one order at every depth.
 const contentKeys = [
@@ -39,6 +39,6 @@ export function tellingExceptions(content: EventContent): Exception[] {
 }
 
 export const contentHash = (content: EventContent): string =>
-  fingerprint(JSON.stringify({ ...content, exceptions: tellingExceptions(content) }, contentKeys));
+  hashSecret(JSON.stringify({ ...content, exceptions: tellingExceptions(content) }, contentKeys));
 
 export const checksum = (value: unknown): number => crc32(JSON.stringify(value, contentKeys));

@@ -1,17 +1,17 @@
 import {
   importLimits,
   importName,
-  MOST_IMPORT_BYTES,
+  MAX_IMPORT_BYTES,
   type ImportReport,
 } from '@porchlight/common/contracts/calendarFiles';
 import { HOUR, SECOND } from '@porchlight/common/durations';
 import type { Context } from '../../context';
+import { ChildProcessError, runInChildProcess } from '../../lib/childProcess';
+import { HttpError } from '../../lib/errors';
+import { translatorFor } from '../../lib/i18n';
+import { FairQueue } from '../../lib/queues';
 import { spendAttempt } from '../attempts';
-import { ChildProcessGaveUp, runInChildProcess } from '../childProcess';
-import { FairQueue } from '../FairQueue';
-import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
-import { wordsIn } from '../translator';
 import { mergeCalendar } from './mergeCalendar';
 import type { ReadAnswer, ReadCalendar } from './readCalendar.process';
 import type { FileToRead } from './readFile';
@@ -20,7 +20,7 @@ const allowance = { name: 'calendar import', attempts: importLimits.perHour, wit
 
 /** An invitation or a season's fixtures. */
 const SMALL_FILE_BYTES = 64 * 1024;
-const MOST_BYTES_WAITING = 10 * MOST_IMPORT_BYTES;
+const MAX_BYTES_WAITING = 10 * MAX_IMPORT_BYTES;
 let bytesWaiting = 0;
 
 /** Each turn holds a process and then a database connection, so few run at once. */
@@ -30,7 +30,7 @@ const laneOf = (timeout: number, heapMegabytes: number) => ({
 });
 const [quickLane, slowLane] = [laneOf(3 * SECOND, 128), laneOf(30 * SECOND, 512)];
 
-const isOverLimit = (error: unknown): boolean => error instanceof ChildProcessGaveUp && error.overLimit;
+const isOverLimit = (error: unknown): boolean => error instanceof ChildProcessError && error.overLimit;
 
 /**
  * Reads a calendar file or zip in a child process, in the user's turn, which lasts until `merge` has ended.
@@ -46,13 +46,13 @@ export async function readCalendar<Result>(
     queue.run(userId, async () => {
       const answer = await runInChildProcess<ReadAnswer>(job, input);
       if ('refusal' in answer)
-        throw new Refusal(answer.refusal.status, answer.refusal.code, answer.refusal.details);
+        throw new HttpError(answer.refusal.status, answer.refusal.code, answer.refusal.details);
       return merge(answer);
     });
 
   const bytes = input.file.length;
   const isSmall = bytes <= SMALL_FILE_BYTES;
-  if (!isSmall && bytesWaiting + bytes > MOST_BYTES_WAITING) throw new Refusal(429, 'tooFast');
+  if (!isSmall && bytesWaiting + bytes > MAX_BYTES_WAITING) throw new HttpError(429, 'tooFast');
   bytesWaiting += bytes;
   try {
     if (!isSmall) return await readIn(slowLane);
@@ -63,7 +63,7 @@ export async function readCalendar<Result>(
   } catch (error) {
     if (!isOverLimit(error)) throw error;
     log.warn({ err: error, bytes }, 'A calendar file was too complex to read');
-    throw new Refusal(413, 'calendarTooComplex');
+    throw new HttpError(413, 'calendarTooComplex');
   } finally {
     bytesWaiting -= bytes;
   }
@@ -76,9 +76,9 @@ export async function importCalendar(
   file: Buffer,
   { zone, name: fileName }: { zone: string; name?: string },
 ): Promise<ImportReport> {
-  if (file.length === 0) throw new Refusal(400, 'calendarEmpty');
+  if (file.length === 0) throw new HttpError(400, 'calendarEmpty');
   await spendAttempt(context, allowance, viewer.id);
-  const t = wordsIn(viewer.language);
+  const t = translatorFor(viewer.language);
   return readCalendar(context, viewer.id, { file, zone, untitled: t('events.untitled') }, (calendar) => {
     const name = importName.safeParse(calendar.name).data || fileName || t('events.imports.unnamed');
     return mergeCalendar(context, viewer.id, { ...calendar, name });

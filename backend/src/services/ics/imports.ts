@@ -4,11 +4,11 @@ import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { found } from '../../lib/errors';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { calendarImports, eventSources, personalEvents } from '../../models/events';
 import { changeCalendar } from '../events/store';
-import type { Outgoing } from '../outgoing';
-import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
-import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 
 const importsBefore = preparedRows('imports_of_user', (db) =>
@@ -34,7 +34,7 @@ export async function listImports(
   { db }: Context,
   viewer: Viewer,
   cursor?: string,
-): Promise<Page<Outgoing<CalendarImport>>> {
+): Promise<Page<Serializable<CalendarImport>>> {
   const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const rows = await importsBefore(db).execute({ userId: viewer.id, beforeAt, beforeId });
   return toPage(rows, limits.pageSize, (row) => [row.createdAt, row.id]);

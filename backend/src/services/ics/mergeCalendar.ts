@@ -6,7 +6,7 @@ import type { Queries } from '../../database/connect';
 import { calendarImports, personalEvents } from '../../models/events';
 import { memberships } from '../../models/groups';
 import { polls } from '../../models/polls';
-import { changeCalendar, holdToCaps } from '../events/store';
+import { changeCalendar, enforceLimits } from '../events/store';
 import { meetupUid } from './identity';
 import { mergeEvents, type Merge } from './mergeEvents';
 import type { ReadCalendar } from './readCalendar.process';
@@ -48,7 +48,7 @@ export function mergeCalendar(
       earlierImports: new Set(),
     };
     for (const batch of batches) await mergeEvents(merge, JSON.parse(batch.toString()));
-    await holdToCaps(tx, userId);
+    await enforceLimits(tx, userId);
     await pruneSources(tx, userId);
 
     if (report.added === 0) {

@@ -3,14 +3,14 @@ import { eventLimits } from '@porchlight/common/contracts/events';
 import { DAY, later } from '@porchlight/common/durations';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
+import { found } from '../../lib/errors';
+import { createPause } from '../../lib/timing';
 import { eventDeletions, personalEvents } from '../../models/events';
 import type { Deletion, StoredEvent } from '../../models/eventShapes';
+import { postLinksOf, relink } from '../events/postLinks';
 import { seriesIdOf } from '../events/series';
 import { loadEvents, saveEvents } from '../events/store';
-import { relink, storyLinksOf } from '../events/storyLinks';
-import { found } from '../refusal';
 import { occurrenceAt, slotNamed } from '../repeats/occurrences';
-import { createPause } from '../timeSlices';
 import { isMeetupUid, occurrenceUid, ownerMark } from './identity';
 import { slotInVersion } from './mergeContent';
 import type { FileEvent } from './readFile';
@@ -39,7 +39,7 @@ type SourceKey = Pick<Source, 'uid' | 'seriesId'>;
 /** Posts follow their occurrence to the newer version. */
 async function carryLinks({ tx, userId }: Merge, replacements: Replacement[]): Promise<void> {
   if (replacements.length === 0) return;
-  const links = await storyLinksOf(
+  const links = await postLinksOf(
     tx,
     userId,
     replacements.map(([old]) => old.id),

@@ -1,5 +1,5 @@
-import { answerParent } from '../childProcess';
-import { Refusal } from '../refusal';
+import { handleParentMessages } from '../../lib/childProcess';
+import { HttpError } from '../../lib/errors';
 import { readFile, type FileToRead, type ReadFile } from './readFile';
 import { isZip, readZip } from './readZip';
 
@@ -11,7 +11,7 @@ export interface ReadCalendar extends Omit<ReadFile, 'events'> {
   batches: Buffer[];
 }
 
-export type ReadAnswer = ReadCalendar | { refusal: Pick<Refusal, 'status' | 'code' | 'details'> };
+export type ReadAnswer = ReadCalendar | { refusal: Pick<HttpError, 'status' | 'code' | 'details'> };
 
 function inBatches(events: ReadFile['events']): Buffer[] {
   const batches: Buffer[] = [];
@@ -27,7 +27,7 @@ function inBatches(events: ReadFile['events']): Buffer[] {
   return batches;
 }
 
-answerParent(async (input: FileToRead): Promise<ReadAnswer> => {
+handleParentMessages(async (input: FileToRead): Promise<ReadAnswer> => {
   try {
     const { events, ...read } = isZip(input.file) ? await readZip(input) : readFile(input);
     // An occurrence that comes alone joins its series, so that must be saved first.
@@ -36,7 +36,7 @@ answerParent(async (input: FileToRead): Promise<ReadAnswer> => {
     );
     return { ...read, uids: events.map(({ uid }) => uid), batches };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof HttpError)) throw error;
     return { refusal: { status: error.status, code: error.code, details: error.details } };
   }
 });

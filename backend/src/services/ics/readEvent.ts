@@ -1,7 +1,7 @@
 import { eventLimits } from '@porchlight/common/contracts/events';
 import type { Changes, EventContent, Recurrence } from '../../models/eventShapes';
 import { changesFrom, loneEvent } from '../events/details';
-import { LONGEST_REPEATED } from '../repeats/planning';
+import { MAX_REPEATED_DURATION } from '../repeats/recurrence';
 import { hasSlot, slotAt } from '../repeats/slots';
 import { END_OF_TIME, instantOf, midnightOf, timeOfDay } from '../repeats/wallClock';
 import { Skip, type Component } from './components';
@@ -85,7 +85,7 @@ export function readEvent(
     if (!exceptions.has(recurrence.first)) exceptions.set(recurrence.first, null);
     if (![...exceptions.values()].some(Boolean)) throw new Skip('cancelled');
   }
-  if (exceptions.size > eventLimits.exceptionsPerSeries || recurrence.length > LONGEST_REPEATED)
+  if (exceptions.size > eventLimits.exceptionsPerSeries || recurrence.length > MAX_REPEATED_DURATION)
     throw new Skip('badRepeat');
   return {
     ...series,

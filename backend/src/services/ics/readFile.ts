@@ -1,7 +1,7 @@
 import type { ImportReport } from '@porchlight/common/contracts/calendarFiles';
 import { id } from '@porchlight/common/contracts/fields';
+import { hashSecret } from '../../lib/secrets';
 import type { EventContent, FileVersion } from '../../models/eventShapes';
-import { fingerprint } from '../secrets';
 import { readCalendars, Skip, type Component } from './components';
 import { contentHash, occurrenceUid } from './identity';
 import { needsShortening, textOf } from './readDetails';
@@ -43,7 +43,7 @@ export interface ReadFile {
   report: ImportReport;
 }
 
-const LONGEST_UID = 255;
+const MAX_UID_LENGTH = 255;
 
 const sketchOf = (event: Component): string =>
   JSON.stringify(
@@ -56,7 +56,9 @@ const sketchOf = (event: Component): string =>
 
 function uidOf(event: Component): string {
   const uid = event.text('uid');
-  return uid && uid.length <= LONGEST_UID && !uid.includes('\0') ? uid : fingerprint(uid || sketchOf(event));
+  return uid && uid.length <= MAX_UID_LENGTH && !uid.includes('\0')
+    ? uid
+    : hashSecret(uid || sketchOf(event));
 }
 
 const revisionOf = (event: Component): string =>
@@ -78,7 +80,7 @@ function readNamesakes(
   const sharesUid = new Set(rivals.map(sketchOf)).size > 1;
 
   return (newest ? mains : overrides).reverse().flatMap((event) => {
-    const fallbackUid = fingerprint(uid + sketchOf(event));
+    const fallbackUid = hashSecret(uid + sketchOf(event));
     const own = event === newest ? overrides : [];
     let partOf: FileEvent['partOf'];
 
@@ -92,7 +94,7 @@ function readNamesakes(
           isInvitation || partOf || version.isExport ? null : `${version.start} ${version.fields.title}`,
         title: content?.title ?? (textOf(event, 'title') || untitled),
         hash: content ? contentHash(content) : null,
-        owner: event.parent?.text('x-porchlight-owner').slice(0, LONGEST_UID) || undefined,
+        owner: event.parent?.text('x-porchlight-owner').slice(0, MAX_UID_LENGTH) || undefined,
         seriesId: version.isExport ? id.safeParse(event.text('x-porchlight-series')).data : undefined,
       };
     }

@@ -1,13 +1,13 @@
 import { buffer } from 'node:stream/consumers';
-import { importLimits, MOST_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
+import { importLimits, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { eventLimits } from '@porchlight/common/contracts/events';
 import { fromBufferPromise, type Entry } from 'yauzl';
-import { Refusal } from '../refusal';
+import { HttpError } from '../../lib/errors';
 import { readFile, type FileEvent, type FileToRead, type ReadFile } from './readFile';
 import { emptyReport, noteSkipped } from './report';
 import { isOlder, isSameEvent } from './versions';
 
-const MOST_UNZIPPED_BYTES = importLimits.unzippedMegabytes * 1024 * 1024;
+const MAX_UNZIPPED_BYTES = importLimits.unzippedMegabytes * 1024 * 1024;
 
 export const isZip = (file: Buffer): boolean => file.toString('latin1', 0, 4) === 'PK\x03\x04';
 
@@ -22,16 +22,16 @@ async function* calendarsIn(file: Buffer): AsyncGenerator<Buffer> {
     const entries: Entry[] = [];
     for await (const entry of zip.eachEntry()) if (isCalendar(entry)) entries.push(entry);
     const sizes = entries.map(({ uncompressedSize }) => uncompressedSize);
-    if (sizes.length === 0) throw new Refusal(400, 'notACalendar');
-    if (sizes.some((size) => size > MOST_IMPORT_BYTES))
-      throw new Refusal(413, 'calendarTooLarge', { limit: importLimits.megabytes });
-    if (sizes.reduce((sum, size) => sum + size) > MOST_UNZIPPED_BYTES)
-      throw new Refusal(413, 'calendarTooLarge', { limit: importLimits.unzippedMegabytes });
+    if (sizes.length === 0) throw new HttpError(400, 'notACalendar');
+    if (sizes.some((size) => size > MAX_IMPORT_BYTES))
+      throw new HttpError(413, 'calendarTooLarge', { limit: importLimits.megabytes });
+    if (sizes.reduce((sum, size) => sum + size) > MAX_UNZIPPED_BYTES)
+      throw new HttpError(413, 'calendarTooLarge', { limit: importLimits.unzippedMegabytes });
     for (const entry of entries)
       if (entry.uncompressedSize > 0) yield buffer(await zip.openReadStreamPromise(entry));
   } catch (error) {
     // It is damaged, locked with a password, or packed in a rare way.
-    throw error instanceof Refusal ? error : new Refusal(400, 'calendarZipped');
+    throw error instanceof HttpError ? error : new HttpError(400, 'calendarZipped');
   }
 }
 
@@ -51,7 +51,7 @@ export async function readZip(input: FileToRead): Promise<ReadFile> {
       if (!other || isOlder(other.version, event.version)) events.set(event.uid, event);
     }
     if (events.size > eventLimits.perUser)
-      throw new Refusal(413, 'tooManyToImport', { limit: eventLimits.perUser });
+      throw new HttpError(413, 'tooManyToImport', { limit: eventLimits.perUser });
   }
   const [name = ''] = names.size === 1 ? names : [];
   return { name, events: [...events.values()], report };

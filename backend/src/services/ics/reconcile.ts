@@ -1,8 +1,8 @@
+import { HttpError } from '../../lib/errors';
 import type { Deletion, EventContent, StoredEvent } from '../../models/eventShapes';
 import { changesFrom, withException } from '../events/details';
 import { locate, type Located } from '../events/locate';
 import { freshEvent } from '../events/store';
-import { Refusal } from '../refusal';
 import { currentAt, recurrenceOf } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
 import { checksum, contentHash } from './identity';
@@ -152,7 +152,7 @@ async function findOccurrence(series: StoredEvent[], name: number): Promise<Loca
     try {
       return await locate(load, id, momentOf(name));
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof HttpError)) throw error;
     }
   }
   return undefined;

@@ -9,7 +9,7 @@ import { isSameDownload, isSameEvent } from './versions';
 export type Source = typeof eventSources.$inferSelect;
 
 /** Bounds the work when thousands of events share a title and a start. */
-const MOST_SOURCES_AT_ONCE = 500;
+const MAX_SOURCES_AT_ONCE = 500;
 
 export async function loadSources(
   tx: Queries,
@@ -22,7 +22,7 @@ export async function loadSources(
     .select()
     .from(eventSources)
     .where(and(eq(eventSources.userId, userId), sql`${eventSources[by]} = any(${sql.param(values)})`))
-    .limit(MOST_SOURCES_AT_ONCE);
+    .limit(MAX_SOURCES_AT_ONCE);
   return new Map(sources.map((source) => [source.uid, source]));
 }
 

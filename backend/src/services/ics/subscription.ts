@@ -3,12 +3,12 @@ import { pathOf } from '@porchlight/common/contracts/endpoint';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { found, HttpError } from '../../lib/errors';
+import { FairQueue } from '../../lib/queues';
+import { hashSecret, newSecret } from '../../lib/secrets';
 import { calendarSubscriptions } from '../../models/events';
 import { sessions } from '../../models/signIn';
 import { changeCalendar } from '../events/store';
-import { FairQueue } from '../FairQueue';
-import { found, Refusal } from '../refusal';
-import { fingerprint, newSecret } from '../secrets';
 import type { Viewer } from '../sessions';
 import { meetupEvents } from './exportCalendar';
 import { CALENDAR_NAME, FILE_END, fileStart, REFRESH_HOURLY } from './writeFile';
@@ -36,7 +36,7 @@ export async function createSubscription(
   viewer: Viewer,
 ): Promise<{ url: string; createdAt: Date }> {
   const secret = newSecret();
-  const fresh = { secretHash: fingerprint(secret), createdAt: context.clock.now() };
+  const fresh = { secretHash: hashSecret(secret), createdAt: context.clock.now() };
   await changeCalendar(context, viewer.id, async (tx) => {
     // "Sign out everywhere" at the same moment either ends this address too, or refuses it.
     const [session] = await tx
@@ -44,7 +44,7 @@ export async function createSubscription(
       .from(sessions)
       .where(eq(sessions.id, viewer.sessionId))
       .for('key share');
-    if (!session) throw new Refusal(401, 'signedOut');
+    if (!session) throw new HttpError(401, 'signedOut');
     await tx
       .insert(calendarSubscriptions)
       .values({ userId: viewer.id, ...fresh })
@@ -66,7 +66,7 @@ export async function readFeed({ db, clock }: Context, secret: string): Promise<
   const [subscription] = await db
     .select({ userId: calendarSubscriptions.userId })
     .from(calendarSubscriptions)
-    .where(eq(calendarSubscriptions.secretHash, fingerprint(secret)));
+    .where(eq(calendarSubscriptions.secretHash, hashSecret(secret)));
   const { userId } = found(subscription);
   return feeds.run(userId, async () => {
     const parts = [fileStart(userId), CALENDAR_NAME, REFRESH_HOURLY];

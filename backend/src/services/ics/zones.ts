@@ -1,4 +1,4 @@
-import { ianaZone } from '@porchlight/common/contracts/zone';
+import { ianaZone } from '@porchlight/common/contracts/fields';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import { findIana } from 'windows-iana';
 import { readRule } from '../repeats/ruleText';

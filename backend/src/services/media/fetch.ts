@@ -2,18 +2,17 @@ import type { Readable } from 'node:stream';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { HttpError } from '../../lib/errors';
 import { flashPhotos } from '../../models/flash';
 import { media } from '../../models/media';
-import { admit } from '../access';
-import { Refusal } from '../refusal';
+import { requireAccess } from '../access';
 import type { Viewer } from '../sessions';
-import { sizeToServe } from './files';
-import { openPhotoFile } from './openFile';
+import { openPhotoFile, sizeToServe } from './files';
 import { isInUse } from './uses';
 
 interface ServedPhoto {
   type: string;
-  isFleeting: boolean;
+  isEphemeral: boolean;
   content: Readable;
 }
 
@@ -43,14 +42,14 @@ export async function fetchPhoto(
   width: number | undefined,
 ): Promise<ServedPhoto> {
   const [candidate] = await mediaById(context.db).execute({ id });
-  const { record } = await admit(context, viewer, candidate);
-  const isFleeting = record.purpose === 'flash';
-  const isVisible = isFleeting
+  const { record } = await requireAccess(context, viewer, candidate);
+  const isEphemeral = record.purpose === 'flash';
+  const isVisible = isEphemeral
     ? record.expiresAt !== null && new Date(record.expiresAt) > context.clock.now()
     : record.isInUse || record.uploaderId === viewer.id;
-  if (!isVisible) throw new Refusal(404, 'notFound');
+  if (!isVisible) throw new HttpError(404, 'notFound');
 
   const size = sizeToServe(record.width, width);
   const content = await openPhotoFile(context, { ...record, id }, size);
-  return { type: `image/${size === 'full' ? record.format : 'webp'}`, isFleeting, content };
+  return { type: `image/${size === 'full' ? record.format : 'webp'}`, isEphemeral, content };
 }

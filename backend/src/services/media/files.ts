@@ -1,10 +1,15 @@
+import type { Readable } from 'node:stream';
 import { photoWidths } from '@porchlight/common/contracts/media';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
 import type { MediaStorage } from '../../gateways/mediaStorage';
+import { HttpError } from '../../lib/errors';
+import { media } from '../../models/media';
 
 export type Size = 'full' | (typeof photoWidths)[number];
 
 /** A photo as it is stored. */
-export interface Prints {
+export interface ImageVariants {
   format: 'jpeg' | 'png';
   width: number;
   height: number;
@@ -53,4 +58,25 @@ export function sizeToServe(photoWidth: number, wanted: number | undefined): Siz
 
 export async function removeFiles(storage: MediaStorage, storageKey: string): Promise<void> {
   for (const size of ['full', ...photoWidths] as const) await storage.remove(fileName(storageKey, size));
+}
+
+/** A file outlives its record, so one that is not there was either deleted a moment ago or is lost. */
+export async function tryOpenPhotoFile(
+  { db, gateways, log }: Context,
+  photo: PhotoRecord,
+  size: Size,
+): Promise<Readable | 'deleted' | 'missing'> {
+  const { name, minBytes } = storedFile(photo, size);
+  const content = await gateways.storage.open(name, minBytes);
+  if (content) return content;
+  if (!(await db.$count(media, eq(media.id, photo.id)))) return 'deleted';
+  log.error({ mediaId: photo.id, file: name }, "A photo's file is missing, empty or cut short");
+  return 'missing';
+}
+
+export async function openPhotoFile(context: Context, photo: PhotoRecord, size: Size): Promise<Readable> {
+  const content = await tryOpenPhotoFile(context, photo, size);
+  if (content === 'deleted') throw new HttpError(404, 'notFound');
+  if (content === 'missing') throw new HttpError(410, 'photoMissing');
+  return content;
 }

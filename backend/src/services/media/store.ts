@@ -1,16 +1,48 @@
 import { randomUUID } from 'node:crypto';
-import type { MediaPurpose, StoredMedia } from '@porchlight/common/contracts/media';
+import { mediaLimits, type MediaPurpose, type StoredMedia } from '@porchlight/common/contracts/media';
 import { later, MINUTE } from '@porchlight/common/durations';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { found, HttpError } from '../../lib/errors';
+import { UserQueues } from '../../lib/queues';
 import { memberships } from '../../models/groups';
 import { discardedFiles, media } from '../../models/media';
 import { membershipOf } from '../groups/membership';
 import { lockUser } from '../lockUser';
-import { found, Refusal } from '../refusal';
-import { holdToAllowance } from './allowance';
-import { fileName, removeFiles, type Prints } from './files';
+import { fileName, removeFiles, type ImageVariants } from './files';
+import { isInUse } from './uses';
+
+/** Counted for each photo's smaller sizes. It also bounds the number of tiny ones. */
+const SMALLER_SIZES_BYTES = 200_000;
+
+async function storedBytes(tx: Queries, userId: string): Promise<number> {
+  const [stored] = await tx
+    .select({ bytes: sql`sum(${media.bytes} + ${SMALLER_SIZES_BYTES})`.mapWith(Number) })
+    .from(media)
+    .where(and(eq(media.uploaderId, userId), ne(media.purpose, 'flash')));
+  return found(stored).bytes;
+}
+
+/** Ends the grace period of the photos that were once in use, so that removing one from a post does make room. */
+async function deleteRemovedPhotos(tx: Queries, userId: string): Promise<void> {
+  const removed = await tx
+    .select({ id: media.id })
+    .from(media)
+    .where(and(eq(media.uploaderId, userId), isNotNull(media.inUseAt), not(isInUse)))
+    .for('update', { skipLocked: true });
+  // Asking again after locking means that a post published meanwhile keeps its photos.
+  const ids = sql.param(removed.map(({ id }) => id));
+  await tx.delete(media).where(and(sql`${media.id} = any(${ids})`, not(isInUse)));
+}
+
+/** Call it with the user locked, after adding a photo that lasts: its refusal rolls that back. */
+async function enforceAllowance(tx: Queries, userId: string, gigabytes: number): Promise<void> {
+  const fits = async (): Promise<boolean> => (await storedBytes(tx, userId)) <= gigabytes * 1e9;
+  if (await fits()) return;
+  await deleteRemovedPhotos(tx, userId);
+  if (!(await fits())) throw new HttpError(409, 'photoStorageFull', { limit: gigabytes });
+}
 
 const TIME_TO_CLAIM = 30 * MINUTE;
 
@@ -27,7 +59,7 @@ export async function findRepeat(queries: Queries, wanted: Destination): Promise
   if (!earlier) return undefined;
   const { id, groupId, uploaderId, purpose, width, height, placeholder } = earlier;
   if (groupId !== wanted.groupId || uploaderId !== wanted.uploaderId || purpose !== wanted.purpose)
-    throw new Refusal(409, 'idTaken');
+    throw new HttpError(409, 'idTaken');
   return { id, width, height, placeholder };
 }
 
@@ -58,7 +90,7 @@ async function removeUnlessClaimed({ db, gateways, log }: Context, storageKey: s
 export async function storePhoto(
   context: Context,
   destination: Destination,
-  { files, format, ...shape }: Prints,
+  { files, format, ...shape }: ImageVariants,
   alongside?: (tx: Queries, now: Date) => Promise<void>,
 ): Promise<StoredMedia> {
   const { db, clock, gateways, settings } = context;
@@ -76,8 +108,8 @@ export async function storePhoto(
     if (!rowCount) return found(await findRepeat(tx, destination));
     // An upload takes long enough for its sender to be removed meanwhile.
     const isMember = await tx.$count(memberships, membershipOf(groupId, uploaderId));
-    if (!isMember) throw new Refusal(404, 'notFound');
-    if (purpose !== 'flash') await holdToAllowance(tx, uploaderId, settings.PHOTO_GB_PER_USER);
+    if (!isMember) throw new HttpError(404, 'notFound');
+    if (purpose !== 'flash') await enforceAllowance(tx, uploaderId, settings.PHOTO_GB_PER_USER);
     await claimFiles(tx, storageKey);
     await alongside?.(tx, createdAt);
     return undefined;
@@ -100,3 +132,11 @@ export async function storePhoto(
     throw error;
   }
 }
+
+const RUNNING_PER_USER = 4;
+
+const uploads = new UserQueues(RUNNING_PER_USER, mediaLimits.uploadsAtOnce);
+
+/** Runs a few of one user's uploads at a time, so that nobody fills the disk or holds up the others. */
+export const inTurn = <Result>(userId: string, work: () => Promise<Result>): Promise<Result> =>
+  uploads.run(userId, work);

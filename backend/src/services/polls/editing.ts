@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fieldFault } from '@porchlight/common/contracts/errors';
+import { fieldError } from '@porchlight/common/contracts/errors';
 import {
   pollLimits,
   type NewOption,
@@ -7,38 +7,37 @@ import {
   type Poll,
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
-import { hasPassed, optionFaults } from '@porchlight/common/rules/polls';
+import { hasPassed, optionErrors } from '@porchlight/common/rules/polls';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { found, HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { pollReads } from '../../models/chat';
 import { profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
-import { admit } from '../access';
-import { recordHappening } from '../happenings';
-import type { Outgoing } from '../outgoing';
-import { found, Refusal } from '../refusal';
+import { requireAccess } from '../access';
+import { recordActivity } from '../activities';
 import { searchWordsOf } from '../search/words';
 import type { Viewer } from '../sessions';
-import { announcePoll } from './announcePoll';
-import { admitToPoll, readPoll } from './reading';
+import { announcePoll, readPoll, requirePollAccess } from './reading';
 
-interface Proposal {
+interface PollInput {
   field: 'options' | 'addOptions' | 'changeOptions';
   added: NewOption[];
   existing: NewOption[];
   deadline?: string | null;
 }
 
-function checkProposal({ field, added, existing, deadline }: Proposal, now: Date): void {
+function checkPollInput({ field, added, existing, deadline }: PollInput, now: Date): void {
   const fields: Record<string, string> = {};
-  optionFaults(added, existing, now.getTime()).forEach((fault, index) => {
-    if (fault) fields[`${field}.${index}.start`] = fieldFault(fault);
+  optionErrors(added, existing, now.getTime()).forEach((error, index) => {
+    if (error) fields[`${field}.${index}.start`] = fieldError(error);
   });
   if (added.length + existing.length > pollLimits.options)
-    fields[field] = fieldFault('tooMany', pollLimits.options);
-  if (hasPassed(deadline, now.getTime())) fields.deadline = fieldFault('timePassed');
-  if (Object.keys(fields).length > 0) throw new Refusal(400, 'invalid', { fields });
+    fields[field] = fieldError('tooMany', pollLimits.options);
+  if (hasPassed(deadline, now.getTime())) fields.deadline = fieldError('timePassed');
+  if (Object.keys(fields).length > 0) throw new HttpError(400, 'invalid', { fields });
 }
 
 const wordsOf = (title: string, options: NewOption[]): string =>
@@ -58,7 +57,7 @@ async function insertOptions(
     .values(options.map((option) => ({ ...option, pollId, groupId, start: new Date(option.start) })))
     .onConflictDoNothing()
     .returning({ id: pollOptions.id });
-  if (inserted.length < options.length) throw new Refusal(409, 'idTaken');
+  if (inserted.length < options.length) throw new HttpError(409, 'idTaken');
 }
 
 async function checkIsRetry(tx: Queries, viewer: Viewer, groupId: string, pollId: string): Promise<void> {
@@ -67,12 +66,16 @@ async function checkIsRetry(tx: Queries, viewer: Viewer, groupId: string, pollId
     .from(polls)
     .innerJoin(profiles, eq(profiles.id, polls.creatorProfileId))
     .where(eq(polls.id, pollId));
-  if (creator?.userId !== viewer.id || creator.groupId !== groupId) throw new Refusal(409, 'idTaken');
+  if (creator?.userId !== viewer.id || creator.groupId !== groupId) throw new HttpError(409, 'idTaken');
 }
 
-export async function createPoll(context: Context, viewer: Viewer, input: NewPoll): Promise<Outgoing<Poll>> {
+export async function createPoll(
+  context: Context,
+  viewer: Viewer,
+  input: NewPoll,
+): Promise<Serializable<Poll>> {
   const { id: pollId = randomUUID(), groupId, title, options, deadline } = input;
-  const { profileId } = await admit(context, viewer, { groupId });
+  const { profileId } = await requireAccess(context, viewer, { groupId });
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
     const [created] = await tx
@@ -90,10 +93,10 @@ export async function createPoll(context: Context, viewer: Viewer, input: NewPol
       .returning({ id: polls.id });
     if (!created) return checkIsRetry(tx, viewer, groupId, pollId);
     // Checked only now, since a late retry's options may have passed meanwhile.
-    checkProposal({ field: 'options', added: options, existing: [], deadline }, now);
+    checkPollInput({ field: 'options', added: options, existing: [], deadline }, now);
     await insertOptions(tx, groupId, pollId, options);
     await tx.insert(pollReads).values({ pollId, userId: viewer.id, lastSequence: 0 });
-    await recordHappening(tx, { kind: 'pollCreated', groupId, pollId, actorProfileId: profileId });
+    await recordActivity(tx, { kind: 'pollCreated', groupId, pollId, actorProfileId: profileId });
     await announcePoll(tx, groupId, pollId);
   });
   return readPoll(context, viewer, pollId);
@@ -134,7 +137,7 @@ async function reviseOptions(
     changed.push(after);
   }
   const existing = [...options.values()];
-  checkProposal({ field: 'changeOptions', added: changed, existing }, now);
+  checkPollInput({ field: 'changeOptions', added: changed, existing }, now);
   return [...existing, ...changed];
 }
 
@@ -143,21 +146,21 @@ export async function updatePoll(
   viewer: Viewer,
   pollId: string,
   changes: PollChanges,
-): Promise<Outgoing<Poll>> {
-  await admitToPoll(context, viewer, pollId, 'authorOrOwner');
+): Promise<Serializable<Poll>> {
+  await requirePollAccess(context, viewer, pollId, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     const [locked] = await tx.select().from(polls).where(eq(polls.id, pollId)).for('no key update');
     const poll = found(locked);
-    if (poll.state !== 'open') throw new Refusal(409, 'pollSettled');
+    if (poll.state !== 'open') throw new HttpError(409, 'pollSettled');
 
     const existing = await reviseOptions(tx, pollId, changes, context.clock.now());
     const { title = poll.title, addOptions = [] } = changes;
     const added = addOptions.filter(({ id }) => !existing.some((option) => option.id === id));
     if (existing.length + added.length === 0)
-      throw new Refusal(400, 'invalid', { fields: { removeOptions: fieldFault('tooFew', 1) } });
+      throw new HttpError(400, 'invalid', { fields: { removeOptions: fieldError('tooFew', 1) } });
     const deadline = changes.deadline === undefined ? poll.deadline : dateOrNull(changes.deadline);
     const isMoved = deadline?.getTime() !== poll.deadline?.getTime();
-    checkProposal(
+    checkPollInput(
       { field: 'addOptions', added, existing, deadline: isMoved ? changes.deadline : null },
       context.clock.now(),
     );

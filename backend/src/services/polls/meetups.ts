@@ -3,13 +3,13 @@ import { pollLimits, type Meetup } from '@porchlight/common/contracts/polls';
 import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { groups, memberships } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
-import type { Outgoing } from '../outgoing';
-import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 
-type Listing = (context: Context, viewer: Viewer, cursor?: string) => Promise<Page<Outgoing<Meetup>>>;
+type Listing = (context: Context, viewer: Viewer, cursor?: string) => Promise<Page<Serializable<Meetup>>>;
 
 const most = sql.raw(String(pollLimits.meetupsPerPage + 1));
 

@@ -3,17 +3,18 @@ import { pollLimits, type Poll, type PollOption, type SharedPoll } from '@porchl
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database } from '../../database/connect';
-import { iso } from '../../database/json';
+import type { Database, Queries } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
+import { iso } from '../../database/sql';
+import { found } from '../../lib/errors';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { chatMessages, pollReads } from '../../models/chat';
 import { memberships, profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
-import { admit, type Admission, type Right } from '../access';
+import { requireAccess, type Access, type Right } from '../access';
+import { announce, announceChange } from '../announce';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
-import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
-import { found } from '../refusal';
 import type { Viewer } from '../sessions';
 
 const isThePoll = eq(polls.id, sql.placeholder('pollId'));
@@ -111,42 +112,47 @@ const pollOwnership = preparedRows('poll_ownership', (db) =>
     .where(isThePoll),
 );
 
-export async function admitToPoll(
+export async function requirePollAccess(
   context: Context,
   viewer: Viewer,
   pollId: string,
   right?: Right,
-): Promise<Admission<{ groupId: string }>> {
+): Promise<Access<{ groupId: string }>> {
   const [poll] = await pollOwnership(context.db).execute({ pollId });
-  return admit(context, viewer, poll, right);
+  return requireAccess(context, viewer, poll, right);
 }
 
 export async function findSharedPoll(
   { db }: Context,
   pollId: string,
-): Promise<Outgoing<SharedPoll> | undefined> {
+): Promise<Serializable<SharedPoll> | undefined> {
   const [poll] = await pollAsShared(db).execute({ pollId });
   return poll;
 }
 
 /** For a viewer who has already been admitted. */
-export async function readPoll({ db }: Context, viewer: Viewer, pollId: string): Promise<Outgoing<Poll>> {
+export async function readPoll({ db }: Context, viewer: Viewer, pollId: string): Promise<Serializable<Poll>> {
   const [poll] = await pollAsSeen(db).execute({ pollId, userId: viewer.id });
   return found(poll);
 }
 
-export async function getPoll(context: Context, viewer: Viewer, pollId: string): Promise<Outgoing<Poll>> {
+export async function getPoll(context: Context, viewer: Viewer, pollId: string): Promise<Serializable<Poll>> {
   const [poll] = await pollAsSeen(context.db).execute({ pollId, userId: viewer.id });
-  return (await admit(context, viewer, poll)).record;
+  return (await requireAccess(context, viewer, poll)).record;
 }
 
 export async function listPolls(
   context: Context,
   viewer: Viewer,
   { groupId, cursor }: { groupId: string; cursor?: string },
-): Promise<Page<Outgoing<Poll>>> {
-  await admit(context, viewer, { groupId });
+): Promise<Page<Serializable<Poll>>> {
+  await requireAccess(context, viewer, { groupId });
   const [createdAt, pollId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const rows = await pollsOfGroup(context.db).execute({ groupId, userId: viewer.id, createdAt, pollId });
   return toPage(rows, limits.pageSize, (poll) => [poll.createdAt, poll.id]);
+}
+
+export async function announcePoll(queries: Queries, groupId: string, pollId: string): Promise<void> {
+  await announce(queries, { kind: 'poll', to: { groupId }, id: pollId });
+  await announceChange(queries, { groupId }, 'calendar', 'search');
 }

@@ -1,13 +1,12 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { found, HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { pollOptions, polls } from '../../models/polls';
-import { recordHappening } from '../happenings';
-import type { Outgoing } from '../outgoing';
-import { found, Refusal } from '../refusal';
+import { recordActivity } from '../activities';
 import type { Viewer } from '../sessions';
-import { announcePoll } from './announcePoll';
-import { admitToPoll, readPoll } from './reading';
+import { announcePoll, readPoll, requirePollAccess } from './reading';
 
 const moves = {
   confirmed: { from: ['open'], kind: 'pollConfirmed' },
@@ -34,8 +33,8 @@ export async function settlePoll(
   viewer: Viewer,
   pollId: string,
   outcome: Outcome,
-): Promise<Outgoing<Poll>> {
-  const { record, profileId } = await admitToPoll(context, viewer, pollId, 'owner');
+): Promise<Serializable<Poll>> {
+  const { record, profileId } = await requirePollAccess(context, viewer, pollId, 'owner');
   const option =
     outcome.state === 'confirmed'
       ? await checkOptionOf(context, pollId, outcome.confirmedOptionId)
@@ -47,8 +46,8 @@ export async function settlePoll(
       .set({ ...outcome, confirmedStart: option?.start, version: sql`${polls.version} + 1` })
       .where(and(eq(polls.id, pollId), inArray(polls.state, from)))
       .returning({ id: polls.id });
-    if (!moved) throw new Refusal(409, 'pollSettled');
-    await recordHappening(tx, { kind, groupId: record.groupId, pollId, actorProfileId: profileId });
+    if (!moved) throw new HttpError(409, 'pollSettled');
+    await recordActivity(tx, { kind, groupId: record.groupId, pollId, actorProfileId: profileId });
     await announcePoll(tx, record.groupId, pollId);
   });
   return readPoll(context, viewer, pollId);

@@ -1,14 +1,14 @@
 import type { NewVote, Poll } from '@porchlight/common/contracts/polls';
 import { and, eq, exists, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../database/prepared';
+import { prepared } from '../../database/sql';
+import { HttpError } from '../../lib/errors';
+import { UserQueues } from '../../lib/queues';
+import type { Serializable } from '../../lib/serializable';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { announcing } from '../announce';
-import type { Outgoing } from '../outgoing';
-import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
-import { UserQueues } from '../UserQueues';
-import { admitToPoll, readPoll } from './reading';
+import { readPoll, requirePollAccess } from './reading';
 import { checkOptionOf } from './settling';
 
 const given = sql.placeholder;
@@ -24,12 +24,12 @@ const saveVote = prepared((db) => {
       .from(pollOptions)
       .where(and(eq(pollOptions.id, given('optionId')), eq(pollOptions.pollId, polls.id))),
   );
-  const inTime = or(isNull(polls.deadline), gt(polls.deadline, given('now')));
+  const withTimeout = or(isNull(polls.deadline), gt(polls.deadline, given('now')));
   const open = db.$with('open_poll').as(
     db
       .update(polls)
       .set({ version: sql`${polls.version} + 1` })
-      .where(and(eq(polls.id, given('pollId')), eq(polls.state, 'open'), inTime, hasOption))
+      .where(and(eq(polls.id, given('pollId')), eq(polls.state, 'open'), withTimeout, hasOption))
       .returning({ id: polls.id, groupId: polls.groupId, version: polls.version }),
   );
   const saved = db.$with('saved').as(
@@ -68,8 +68,8 @@ export async function castVote(
   viewer: Viewer,
   pollId: string,
   { optionId, answer, votedAt }: NewVote,
-): Promise<Outgoing<Poll>> {
-  await admitToPoll(context, viewer, pollId);
+): Promise<Serializable<Poll>> {
+  await requirePollAccess(context, viewer, pollId);
   const now = context.clock.now();
   // A device whose clock runs ahead must not outrank the votes that follow.
   const chosenAt = votedAt && new Date(votedAt) < now ? new Date(votedAt) : now;
@@ -85,7 +85,7 @@ export async function castVote(
   );
   if (saved.length === 0) {
     await checkOptionOf(context, pollId, optionId);
-    throw new Refusal(409, 'votingClosed');
+    throw new HttpError(409, 'votingClosed');
   }
   return readPoll(context, viewer, pollId);
 }

@@ -2,11 +2,11 @@ import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contract
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import type { Serializable } from '../../lib/serializable';
 import { profiles } from '../../models/groups';
 import { posts } from '../../models/posts';
-import { admit } from '../access';
+import { requireAccess } from '../access';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
 import type { Viewer } from '../sessions';
 import { perAuthorFilter, summaryColumns } from './columns';
 
@@ -63,7 +63,7 @@ export async function outlineBlog(
   { groupId, authorProfileId }: BlogQuery,
 ): Promise<BlogOutline> {
   const { db } = context;
-  await admit(context, viewer, { groupId });
+  await requireAccess(context, viewer, { groupId });
   const months = await monthsBy(authorProfileId)(db).execute({ groupId, authorProfileId });
   return {
     months: months.map(({ month }) => month),
@@ -100,8 +100,8 @@ export async function findMemory(
   context: Context,
   viewer: Viewer,
   { groupId, today }: { groupId: string; today: string },
-): Promise<{ memory: Outgoing<Memory> | null }> {
-  await admit(context, viewer, { groupId });
+): Promise<{ memory: Serializable<Memory> | null }> {
+  await requireAccess(context, viewer, { groupId });
   const [row] = await memoryOf(context.db).execute({ groupId, today, viewerId: viewer.id });
   if (!row) return { memory: null };
   const { yearsAgo, ...post } = row;

@@ -1,7 +1,7 @@
-import type { Picture } from '@porchlight/common/contracts/picture';
+import type { Picture } from '@porchlight/common/contracts/media';
 import { coverOf, photosOf, plainTextOf, type PostBody } from '@porchlight/common/contracts/postBody';
+import { HttpError } from '../../lib/errors';
 import type { posts } from '../../models/posts';
-import { Refusal } from '../refusal';
 import { searchWordsOf } from '../search/words';
 
 type Columns<Name extends keyof typeof posts.$inferSelect> = Pick<typeof posts.$inferSelect, Name>;
@@ -23,13 +23,14 @@ function excerptOf(body: PostBody): string {
   return firstLeftOut ? `${text.slice(0, firstLeftOut.index).trimEnd()}…` : text;
 }
 
-export function digestWords(
+export function digestText(
   title: string,
   body: PostBody,
 ): Columns<'title' | 'body' | 'excerpt' | 'plainText' | 'searchWords'> {
   const plainText = plainTextOf(body);
   const searchWords = searchWordsOf(title, plainText);
-  if (Buffer.byteLength(searchWords.replaceAll("' '", '')) > SEARCH_BYTES) throw new Refusal(413, 'tooLarge');
+  if (Buffer.byteLength(searchWords.replaceAll("' '", '')) > SEARCH_BYTES)
+    throw new HttpError(413, 'tooLarge');
   return { title, body, excerpt: excerptOf(body), plainText, searchWords };
 }
 

@@ -1,8 +1,8 @@
 import type { PostContent } from '@porchlight/common/contracts/posts';
 import type { Context } from '../../context';
+import { HttpError, invalidField } from '../../lib/errors';
 import type { posts } from '../../models/posts';
 import { getEntry } from '../calendar/oneEntry';
-import { Refusal, refusedField } from '../refusal';
 import { dateOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 
@@ -45,14 +45,14 @@ export async function resolveLink(
   if (!kind && !id && !linkedOccurrenceStart) return noLink;
   if (!kind || !id) {
     const missing = kind ? 'linkedEntryId' : 'linkedEntryType';
-    throw refusedField(missing, 'required');
+    throw invalidField(missing, 'required');
   }
   const name = { kind, id, occurrenceStart: linkedOccurrenceStart ?? undefined };
   const entry = await getEntry(context, viewer, name).catch((error: unknown) => {
-    if (error instanceof Refusal && error.status === 404) return undefined;
+    if (error instanceof HttpError && error.status === 404) return undefined;
     throw error;
   });
-  if (!entry || (kind === 'meetup' && entry.groupId !== groupId)) throw new Refusal(400, 'entryGone');
+  if (!entry || (kind === 'meetup' && entry.groupId !== groupId)) throw new HttpError(400, 'entryGone');
   const date = entry.allDay ? entry.start : dateIn(zone ?? entry.zone, entry.start);
   return {
     linkedEntryType: kind,

@@ -7,13 +7,13 @@ import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { LOWEST_ID, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { admit } from '../access';
+import { requireAccess } from '../access';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
-import { LOWEST_ID, readCursor, toPage } from '../paging';
 import type { Viewer } from '../sessions';
 import { perAuthorFilter, photoColumns, summaryColumns } from './columns';
 import { occurrenceKey } from './links';
@@ -50,7 +50,7 @@ const summariesWhere = (name: string, filter: SQL | undefined) =>
       .limit(limits.pageSize + 1),
   );
 
-const pageOfSummaries = (rows: Outgoing<PostSummary>[]): Page<Outgoing<PostSummary>> =>
+const pageOfSummaries = (rows: Serializable<PostSummary>[]): Page<Serializable<PostSummary>> =>
   toPage(rows, limits.pageSize, (post) => [post.date, post.createdAt, post.id]);
 
 const postsBy = perAuthorFilter('posts', summariesWhere);
@@ -59,8 +59,8 @@ export async function listPosts(
   context: Context,
   viewer: Viewer,
   { groupId, authorProfileId, month, cursor }: BlogQuery,
-): Promise<Page<Outgoing<PostSummary>>> {
-  await admit(context, viewer, { groupId });
+): Promise<Page<Serializable<PostSummary>>> {
+  await requireAccess(context, viewer, { groupId });
   const query = postsBy(authorProfileId)(context.db);
   const from = startOf(readCursor(postKey, cursor), month);
   return pageOfSummaries(await query.execute({ groupId, authorProfileId, viewerId: viewer.id, ...from }));
@@ -90,7 +90,7 @@ export async function listPostsOfEntry(
   { db }: Context,
   viewer: Viewer,
   { kind, entryId, occurrenceStart, cursor }: EntryPostsQuery,
-): Promise<Page<Outgoing<PostSummary>>> {
+): Promise<Page<Serializable<PostSummary>>> {
   const occurrence = occurrenceStart ? occurrenceKey(occurrenceStart) : null;
   const from = startOf(readCursor(postKey, cursor));
   return pageOfSummaries(
@@ -131,7 +131,7 @@ export async function listBlogPhotos(
   viewer: Viewer,
   { groupId, authorProfileId, month, cursor }: BlogQuery,
 ): Promise<Page<BlogPhoto>> {
-  await admit(context, viewer, { groupId });
+  await requireAccess(context, viewer, { groupId });
   const key = readCursor(photoKey, cursor);
   const query = photosBy(authorProfileId)(context.db);
   const rows = await query.execute({

@@ -3,10 +3,10 @@ import type { Context } from '../../context';
 import { postHearts, postReads } from '../../models/posts';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
-import { admitToPost } from './read';
+import { requirePostAccess } from './read';
 
 export async function markPostRead(context: Context, viewer: Viewer, postId: string): Promise<void> {
-  await admitToPost(context, viewer, postId);
+  await requirePostAccess(context, viewer, postId);
   const { db } = context;
   const { rowCount } = await db.insert(postReads).values({ postId, userId: viewer.id }).onConflictDoNothing();
   if (rowCount) await announceChange(db, { userId: viewer.id }, 'groups');
@@ -18,7 +18,7 @@ export async function setHeart(
   postId: string,
   given: boolean,
 ): Promise<void> {
-  const { record, profileId } = await admitToPost(context, viewer, postId);
+  const { record, profileId } = await requirePostAccess(context, viewer, postId);
   await context.db.transaction(async (tx) => {
     const { rowCount } = await (given
       ? tx

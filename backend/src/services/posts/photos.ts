@@ -1,10 +1,10 @@
-import type { Picture } from '@porchlight/common/contracts/picture';
+import type { Picture } from '@porchlight/common/contracts/media';
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
+import { HttpError } from '../../lib/errors';
 import { media } from '../../models/media';
 import { postPhotos } from '../../models/posts';
-import { Refusal } from '../refusal';
 import { pictureColumns } from './columns';
 
 interface Upload {
@@ -50,7 +50,7 @@ export function requireUploads(photos: PhotoAttrs[], uploadIds: string[]): void 
   const missing = photos.filter(({ mediaId }) => !uploadIds.includes(mediaId));
   if (!missing.length) return;
   const fields = Object.fromEntries(missing.map(({ mediaId }) => [mediaId, 'photosMissing']));
-  throw new Refusal(400, 'photosMissing', { fields });
+  throw new HttpError(400, 'photosMissing', { fields });
 }
 
 export const photoRowsOf = (photos: PhotoAttrs[]): Omit<typeof postPhotos.$inferInsert, 'postId'>[] =>

@@ -5,19 +5,18 @@ import type { NewPost, Post } from '@porchlight/common/contracts/posts';
 import { defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { jsonOf } from '../../database/json';
-import { prepared } from '../../database/prepared';
+import { jsonOf, prepared } from '../../database/sql';
+import { HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { admit } from '../access';
+import { requireAccess } from '../access';
+import { queueing, type Activity } from '../activities';
 import { announcing, changeAnnouncement } from '../announce';
-import { queueing, type Happening } from '../happenings';
-import type { Outgoing } from '../outgoing';
-import { Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
 import { pictureColumns } from './columns';
-import { digestWords } from './digest';
+import { digestText } from './digest';
 import { dateIn, resolveLink } from './links';
 import { mediaIdsOf, photoRowsOf, requireUploads } from './photos';
 import { findPost } from './read';
@@ -93,9 +92,9 @@ async function insertPost(
   const linked = await resolveLink(context, viewer, groupId, input);
   const date = input.date ?? day.safeParse(linked.link?.date).data ?? dateIn(input.zone, now);
   const [photos, cover] = [photosOf(body), coverOf(body)];
-  const happening: Happening = { kind: 'postPublished', postId: id, groupId, actorProfileId: profileId };
+  const activity: Activity = { kind: 'postPublished', postId: id, groupId, actorProfileId: profileId };
   const [outcome] = await savePost(context.db).execute({
-    ...digestWords(title, body),
+    ...digestText(title, body),
     ...linked,
     id,
     groupId,
@@ -110,22 +109,26 @@ async function insertPost(
     photoCount: photos.length,
     coverId: cover?.mediaId,
     coverRadius: cover?.cornerRadius,
-    happening: JSON.stringify(happening),
+    happening: JSON.stringify(activity),
     announcement: JSON.stringify(changeAnnouncement({ groupId }, ['posts', 'calendar', 'search'])),
   });
   requireUploads(photos, outcome?.uploadIds ?? []);
 }
 
 /** A repeat gives the post as it is stored, whatever the repeat says, and even if its theme or entry has gone. */
-export async function publishPost(context: Context, viewer: Viewer, input: NewPost): Promise<Outgoing<Post>> {
+export async function publishPost(
+  context: Context,
+  viewer: Viewer,
+  input: NewPost,
+): Promise<Serializable<Post>> {
   const { id = randomUUID(), groupId } = input;
-  const { profileId } = await admit(context, viewer, { groupId });
-  const refusal = await insertPost(context, viewer, profileId, { ...input, id }).catch((error: unknown) => {
-    if (error instanceof Refusal) return error;
+  const { profileId } = await requireAccess(context, viewer, { groupId });
+  const httpError = await insertPost(context, viewer, profileId, { ...input, id }).catch((error: unknown) => {
+    if (error instanceof HttpError) return error;
     throw error;
   });
   const post = await findPost(context, viewer, id);
-  if (!post) throw refusal ?? new Refusal(404, 'notFound');
-  if (post.author?.userId !== viewer.id || post.groupId !== groupId) throw new Refusal(409, 'idTaken');
+  if (!post) throw httpError ?? new HttpError(404, 'notFound');
+  if (post.author?.userId !== viewer.id || post.groupId !== groupId) throw new HttpError(409, 'idTaken');
   return post;
 }

@@ -2,14 +2,14 @@ import type { Author } from '@porchlight/common/contracts/author';
 import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { jsonOf } from '../../database/json';
 import { preparedRows, type RowOf } from '../../database/preparedRows';
+import { jsonOf } from '../../database/sql';
+import type { Serializable } from '../../lib/serializable';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
-import { admit, type Admission, type Right } from '../access';
+import { requireAccess, type Access, type Right } from '../access';
 import { authorColumns } from '../authors';
-import type { Outgoing } from '../outgoing';
 import type { Viewer } from '../sessions';
 import { headColumns, photoColumns, unlessPersonal } from './columns';
 
@@ -43,8 +43,8 @@ export const findPost = async (
 ): Promise<RowOf<typeof postById> | undefined> =>
   (await postById(db).execute({ id, viewerId: viewer.id }))[0];
 
-export async function getPost(context: Context, viewer: Viewer, id: string): Promise<Outgoing<Post>> {
-  return (await admit(context, viewer, await findPost(context, viewer, id))).record;
+export async function getPost(context: Context, viewer: Viewer, id: string): Promise<Serializable<Post>> {
+  return (await requireAccess(context, viewer, await findPost(context, viewer, id))).record;
 }
 
 const ownershipOf = preparedRows('post_ownership', (db) =>
@@ -63,9 +63,9 @@ interface Ownership {
 const findOwnership = async ({ db }: Context, id: string): Promise<Ownership | undefined> =>
   (await ownershipOf(db).execute({ id }))[0];
 
-export const admitToPost = async (
+export const requirePostAccess = async (
   context: Context,
   viewer: Viewer,
   id: string,
   right?: Right,
-): Promise<Admission<Ownership>> => admit(context, viewer, await findOwnership(context, id), right);
+): Promise<Access<Ownership>> => requireAccess(context, viewer, await findOwnership(context, id), right);

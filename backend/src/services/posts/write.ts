@@ -3,13 +3,13 @@ import type { Post, PostChanges } from '@porchlight/common/contracts/posts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { found, HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { posts } from '../../models/posts';
 import { announceChange } from '../announce';
-import type { Outgoing } from '../outgoing';
-import { found, Refusal } from '../refusal';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
-import { digestPhotos, digestWords } from './digest';
+import { digestPhotos, digestText } from './digest';
 import { keepsLink, resolveLink } from './links';
 import {
   lockUploads,
@@ -19,7 +19,7 @@ import {
   startGracePeriod,
   storePhotos,
 } from './photos';
-import { admitToPost, getPost } from './read';
+import { getPost, requirePostAccess } from './read';
 
 /** Holds the post until the transaction ends, and gives its version. */
 async function lockPost(tx: Queries, id: string): Promise<number> {
@@ -39,21 +39,21 @@ export async function editPost(
   viewer: Viewer,
   id: string,
   changes: PostChanges,
-): Promise<Outgoing<Post>> {
-  await admitToPost(context, viewer, id, 'author');
+): Promise<Serializable<Post>> {
+  await requirePostAccess(context, viewer, id, 'author');
   const stored = found((await context.db.select().from(posts).where(eq(posts.id, id)))[0]);
   const { groupId, version } = stored;
-  if (changes.version !== version) throw new Refusal(409, 'postChanged');
+  if (changes.version !== version) throw new HttpError(409, 'postChanged');
 
   const { title = stored.title, body = stored.body, date = stored.date, themeId = stored.themeId } = changes;
   const keepsLook = themeId === stored.themeId && !changes.refreshTheme;
   const look = keepsLook ? stored.look : await lookOfTheme(context, viewer, themeId);
   const linked = keepsLink(stored, changes) ? {} : await resolveLink(context, viewer, groupId, changes);
-  const words = digestWords(title, body);
+  const words = digestText(title, body);
   const photos = photosOf(body);
 
   await context.db.transaction(async (tx) => {
-    if ((await lockPost(tx, id)) !== version) throw new Refusal(409, 'postChanged');
+    if ((await lockPost(tx, id)) !== version) throw new HttpError(409, 'postChanged');
     const before = await mediaIdsOfPost(tx, id);
     const uploads = await lockUploads(tx, [...before, ...mediaIdsOf(photos)]);
     const pictures = ownPictures(uploads, photos, groupId, viewer.id);
@@ -71,7 +71,7 @@ export async function editPost(
 }
 
 export async function removePost(context: Context, viewer: Viewer, id: string): Promise<void> {
-  const { record } = await admitToPost(context, viewer, id, 'authorOrOwner');
+  const { record } = await requirePostAccess(context, viewer, id, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await lockPost(tx, id);
     const mediaIds = await mediaIdsOfPost(tx, id);

@@ -3,22 +3,21 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { users } from '../../models/users';
-import type { Standing } from './standing';
-import { changeSubscription } from './subscriptions';
+import { changeSubscription, type PremiumState } from './subscriptions';
 
-const MOST_DAYS = 36_500;
+const MAX_DAYS = 36_500;
 
 const USAGE = `Usage:
-  npm run premium -- grant <address> [days]   Premium for 1 to ${MOST_DAYS} days, or else with no end
+  npm run premium -- grant <address> [days]   Premium for 1 to ${MAX_DAYS} days, or else with no end
   npm run premium -- end <address>            Ends a grant`;
 
 const address = z.string().trim().toLowerCase();
 const order = z.union([
-  z.tuple([z.literal('grant'), address, z.coerce.number().int().min(1).max(MOST_DAYS).optional()]),
+  z.tuple([z.literal('grant'), address, z.coerce.number().int().min(1).max(MAX_DAYS).optional()]),
   z.tuple([z.literal('end'), address]),
 ]);
 
-function describe({ kind, endsAt }: Standing): string {
+function describe({ kind, endsAt }: PremiumState): string {
   if (kind === 'free') return 'is on the free plan';
   const source = kind === 'granted' ? '' : ' from the store';
   return `has premium${source} ${endsAt ? `until ${endsAt.toUTCString()}` : 'with no end'}`;

@@ -1,9 +1,9 @@
 import type { Repeat } from '@porchlight/common/contracts/repeat';
 import { DAY, SECOND } from '@porchlight/common/durations';
 import { weekdayAfter, weekdaysOf } from '@porchlight/common/rules/repeatDays';
+import { invalidField } from '../../lib/errors';
+import { createPause } from '../../lib/timing';
 import type { Recurrence, Shift } from '../../models/eventShapes';
-import { refusedField } from '../refusal';
-import { createPause } from '../timeSlices';
 import { evenShift, shifted } from './moves';
 import { patternOf, ruleOf } from './ruleText';
 import { hasSlot, lastSlotOf, seekSlots, slotsBetween } from './slots';
@@ -65,7 +65,7 @@ function weekdayShifts(
   let shifts = evenShift(carried).byWeekday.with(weekdayOf(fromDay), toDay - fromDay);
   const landings = (): number[] => weekdays.map((weekday) => landingOf(weekday, shifts));
   if (new Set(landings()).size < weekdays.length) {
-    if (!isChosen) throw refusedField('start', 'weekdayTaken');
+    if (!isChosen) throw invalidField('start', 'weekdayTaken');
     shifts = evenShift(carried).byWeekday;
   }
   // A part that was on other weekdays joins the edited one when that takes a new weekday.
@@ -93,7 +93,7 @@ function shiftedWeek(own: Repeat, byWeekday: number[]): Repeat {
   const [earliest, latest] = [Math.min(...places), Math.max(...places)];
   const moved = { ...own, weekdays: weekdays.map((weekday) => landingOf(weekday, byWeekday)) };
   if (interval === 1 || Math.floor(earliest / 7) === Math.floor(latest / 7)) return moved;
-  if (latest - earliest > 6) throw refusedField('start', 'weekdaysApart');
+  if (latest - earliest > 6) throw invalidField('start', 'weekdaysApart');
   return { ...moved, weekStart: weekdayAfter(weekStart, earliest) };
 }
 
@@ -194,10 +194,10 @@ export async function changeDays(
   change: DayChange,
 ): Promise<ChangedPart[]> {
   const { pattern, isChosen, toDay, carried } = change;
-  const keepsPace = (own: Repeat | null): boolean =>
+  const isWithinRateLimit = (own: Repeat | null): boolean =>
     hasSamePeriod(own, pattern) &&
     (!own.weekdays || own.weekdays.length === weekdaysOf(pattern, dateOf(toDay)).length);
-  const isReplanned = isChosen && !parts.map(patternOfPart).every(keepsPace);
+  const isReplanned = isChosen && !parts.map(patternOfPart).every(isWithinRateLimit);
 
   function changePart(part: Recurrence, index: number): ChangedPart {
     if (isReplanned)

@@ -8,7 +8,7 @@ type Pattern = Pick<Recurrence, 'rule' | 'first'>;
 
 const STRETCH = 128 * DAY;
 const HOURLY_STRETCH = 2 * DAY;
-const MOST_STEPS = 200_000;
+const MAX_STEPS = 200_000;
 
 /** The library gave up on a rule, which costs a calendar that one series. Any other error is a bug. */
 export class RuleLimitError extends Error {
@@ -26,8 +26,8 @@ export function expandRule({ rule, first }: Pattern, from: number, to: number): 
   if (!rule || to <= from) return [];
   const rruleString = `DTSTART:${compactTime(first)}Z\nRRULE:${rule}`;
   // This cap makes the library several times slower, and only a rule that lists times of day can reach it.
-  const cap = /BY(HOUR|MINUTE|SECOND)/.test(rule) && { maxCandidateEvaluations: MOST_STEPS };
-  return new RRuleTemporal({ rruleString, maxIterations: MOST_STEPS, ...cap })
+  const cap = /BY(HOUR|MINUTE|SECOND)/.test(rule) && { maxCandidateEvaluations: MAX_STEPS };
+  return new RRuleTemporal({ rruleString, maxIterations: MAX_STEPS, ...cap })
     .between(new Date(from), new Date(to - 1), true)
     .map((slot) => slot.epochMilliseconds);
 }

@@ -1,6 +1,6 @@
 import { DAY, SECOND } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
-import { remembered } from '@porchlight/common/remembered';
+import { memoize } from '@porchlight/common/memoize';
 import { Temporal } from 'temporal-polyfill';
 
 export const START_OF_TIME = Date.UTC(limits.firstYear, 0);
@@ -23,8 +23,8 @@ export function monthNumberOf(wall: number): number {
 export const startOfMonth = (monthNumber: number): number => Date.UTC(1970, monthNumber);
 
 // A month has hundreds of times to write, which `toISOString` is slow at. Everyone's share the same halves.
-const dateText = remembered(2000, (day: number) => new Date(day * DAY).toISOString().slice(0, 10));
-const timeText = remembered(2000, (time: number) => new Date(time).toISOString().slice(10));
+const dateText = memoize(2000, (day: number) => new Date(day * DAY).toISOString().slice(0, 10));
+const timeText = memoize(2000, (time: number) => new Date(time).toISOString().slice(10));
 
 export const dateOf = (wall: number): string => dateText(dayNumberOf(wall));
 
@@ -51,9 +51,7 @@ function offsetsAround(day: number, zone: string): Offsets {
 }
 
 // Temporal is slow, so it is asked about each day of a zone only once.
-const offsetsIn = remembered(100, (zone: string) =>
-  remembered(4000, (day: number) => offsetsAround(day, zone)),
-);
+const offsetsIn = memoize(100, (zone: string) => memoize(4000, (day: number) => offsetsAround(day, zone)));
 
 export function wallOf(instant: number, zone: string): number {
   if (zone === 'UTC') return instant;

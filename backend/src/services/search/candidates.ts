@@ -6,7 +6,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
 import { preparedRows } from '../../database/preparedRows';
 import { chatMessages } from '../../models/chat';
-import { shelfOf, shelvedWords, yearOf } from '../../models/columns';
+import { partitionedWords, searchPartition, yearOf } from '../../models/columns';
 import { profiles } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
@@ -109,12 +109,12 @@ function olderMatches(source: Source, kind: SQL): SQL {
   const { table, at } = source;
   const horizon = horizonOf(kind);
   const earliest = sql`(select min((select min(${at}) ${ofGroup(source)})) from ${myGroups})`;
-  const shelves = sql`(select string_agg(quote_literal(${shelfOf(sql`mine.id`, sql`year`)}), '|')::tsquery from ${myGroups})`;
+  const partitions = sql`(select string_agg(quote_literal(${searchPartition(sql`mine.id`, sql`year`)}), '|')::tsquery from ${myGroups})`;
   // "is true" leaves the planner no index but that of words.
   return sql`(
     select ${kind} as kind, found.* from generate_series(${yearOf(horizon)}, ${yearOf(earliest)}, -1) as year, lateral (
       select ${table.id}, ${at} as at from ${table}
-      where ${shelvedWords(table, at)} @@ (${wanted} && ${shelves}) and (${unseen(source)} and ${at} <= ${horizon}) is true
+      where ${partitionedWords(table, at)} @@ (${wanted} && ${partitions}) and (${unseen(source)} and ${at} <= ${horizon}) is true
       ${newestFirst(source)} limit ${count}) found
     where (select count(*) from recent where recent.at > ${horizon}) < ${count}
     limit ${count})`;

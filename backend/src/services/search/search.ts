@@ -4,20 +4,19 @@ import { limits } from '@porchlight/common/limits';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { preparedRows } from '../../database/preparedRows';
+import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { memberships } from '../../models/groups';
-import { admit, requirePremium } from '../access';
-import type { Outgoing } from '../outgoing';
-import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../paging';
+import { requireAccess, requirePremium } from '../access';
 import type { Viewer } from '../sessions';
 import { findCandidates, type Candidate } from './candidates';
-import { findTerm, parseQuery, type SearchQuery } from './query';
-import { markMatches, snippetOf } from './snippets';
+import { findTerm, markMatches, parseQuery, snippetOf, type SearchQuery } from './query';
 import { fold } from './words';
 
 /** Bounds one request's work when candidates keep failing the exact check. The cursor carries on from there. */
-const MOST_ROUNDS = 10;
+const MAX_ROUNDS = 10;
 
-function asHit(candidate: Candidate, query: SearchQuery): Outgoing<Hit> | undefined {
+function asHit(candidate: Candidate, query: SearchQuery): Serializable<Hit> | undefined {
   const { kind, id, groupId, pollId, title, text, author, at } = candidate;
   // A message shows its meetup's title, but is not found by it.
   const ownTitle = kind !== 'message';
@@ -47,7 +46,7 @@ const groupsOfUser = preparedRows('groups_to_search', (db) =>
 );
 
 async function groupsToSearch(context: Context, viewer: Viewer, groupId?: string): Promise<string[]> {
-  if (groupId) return [(await admit(context, viewer, { groupId })).record.groupId];
+  if (groupId) return [(await requireAccess(context, viewer, { groupId })).record.groupId];
   const mine = await groupsOfUser(context.db).execute({ userId: viewer.id });
   return mine.map((membership) => membership.groupId);
 }
@@ -57,14 +56,14 @@ export async function search(
   viewer: Viewer,
   request: SearchRequest,
   cursor?: string,
-): Promise<Page<Outgoing<Hit>>> {
+): Promise<Page<Serializable<Hit>>> {
   requirePremium(viewer);
   const query = parseQuery(request.query);
   const groupIds = await groupsToSearch(context, viewer, request.groupId);
-  const page: Page<Outgoing<Hit>> = { items: [], nextCursor: null };
+  const page: Page<Serializable<Hit>> = { items: [], nextCursor: null };
   if (query.terms.length === 0 || groupIds.length === 0) return page;
 
-  for (let round = 0; round < MOST_ROUNDS; round++) {
+  for (let round = 0; round < MAX_ROUNDS; round++) {
     const [beforeAt, beforeId] = readCursor(byTimeAndId, page.nextCursor ?? cursor) ?? AFTER_ALL;
     const rows = await findCandidates(context.db, request.kind ?? 'all', {
       tsquery: query.tsquery,

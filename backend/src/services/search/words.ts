@@ -40,7 +40,7 @@ const WORD_CHARACTER = String.raw`(?![${UNSPACED}])[\p{L}\p{N}\p{M}]`;
 const piece = new RegExp(String.raw`([${UNSPACED}]+)|((?:${WORD_CHARACTER})+)|[^\s\p{C}]`, 'gu');
 const wordEnd = new RegExp(`${WORD_CHARACTER}$`, 'u');
 const wordStart = new RegExp(`^${WORD_CHARACTER}`, 'u');
-const LONGEST_WORD = 40;
+const MAX_WORD_LENGTH = 40;
 
 export const endsInsideWord = (text: string): boolean => wordEnd.test(text);
 export const startsInsideWord = (text: string): boolean => wordStart.test(text);
@@ -55,7 +55,7 @@ interface Lexeme {
 export function* lexemesOf(folded: string): Generator<Lexeme> {
   for (const [text, unspacedRun, word] of folded.matchAll(piece)) {
     if (!unspacedRun) {
-      yield { text: firstCharacters(text, LONGEST_WORD), isWord: word !== undefined };
+      yield { text: firstCharacters(text, MAX_WORD_LENGTH), isWord: word !== undefined };
       continue;
     }
     let previous = '';

@@ -1,9 +1,9 @@
 import type { SignedIn } from '@porchlight/common/contracts/signIn';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { found } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { users } from '../../models/users';
-import type { Outgoing } from '../outgoing';
-import { found } from '../refusal';
 import { openSession } from '../sessions';
 import { getUser } from '../users';
 
@@ -29,7 +29,7 @@ async function findOrCreateUser({ db, clock }: Context, identity: Identity): Pro
   return found(user).id;
 }
 
-export async function signInAs(context: Context, identity: Identity): Promise<Outgoing<SignedIn>> {
+export async function signInAs(context: Context, identity: Identity): Promise<Serializable<SignedIn>> {
   const userId = await findOrCreateUser(context, identity);
   return { sessionToken: await openSession(context, userId), user: await getUser(context, userId) };
 }

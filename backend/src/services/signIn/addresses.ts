@@ -1,7 +1,7 @@
 import { domainToASCII, domainToUnicode } from 'node:url';
-import { fieldFault } from '@porchlight/common/contracts/errors';
+import { fieldError } from '@porchlight/common/contracts/errors';
 import { MAX_EMAIL_LENGTH } from '@porchlight/common/contracts/signIn';
-import { Refusal } from '../refusal';
+import { HttpError } from '../../lib/errors';
 
 const domain = /(?<=@)[^@]*$/;
 
@@ -9,7 +9,7 @@ const domain = /(?<=@)[^@]*$/;
 export function asciiAddress(email: string): string {
   const address = email.replace(domain, (name) => domainToASCII(name));
   if (address.endsWith('@') || address.length > MAX_EMAIL_LENGTH)
-    throw new Refusal(400, 'invalid', { fields: { email: fieldFault('badEmail') } });
+    throw new HttpError(400, 'invalid', { fields: { email: fieldError('badEmail') } });
   return address;
 }
 

@@ -7,9 +7,9 @@ import { errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { APPLE_ISSUER } from '../../gateways/apple';
+import { HttpError } from '../../lib/errors';
+import type { Serializable } from '../../lib/serializable';
 import { spendAttempt } from '../attempts';
-import type { Outgoing } from '../outgoing';
-import { Refusal } from '../refusal';
 import { signInAs } from './accounts';
 
 const appleClaims = z.object({
@@ -25,7 +25,7 @@ async function verifiedClaims(
   { gateways: { apple }, clock, log }: Context,
   idToken: string,
 ): Promise<z.infer<typeof appleClaims>> {
-  if (!apple) throw new Refusal(400, 'appleRefused');
+  if (!apple) throw new HttpError(400, 'appleRefused');
   const keyFor: JWTVerifyGetKey = async (header, token) => {
     try {
       return await apple.keys(header, token);
@@ -33,7 +33,7 @@ async function verifiedClaims(
       if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys)
         throw error;
       log.error({ err: error }, "Apple's keys could not be fetched");
-      throw new Refusal(503, 'appleUnreachable');
+      throw new HttpError(503, 'appleUnreachable');
     }
   };
   try {
@@ -45,21 +45,21 @@ async function verifiedClaims(
     });
     return appleClaims.parse(payload);
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(400, 'appleRefused');
+    throw error instanceof HttpError ? error : new HttpError(400, 'appleRefused');
   }
 }
 
 export async function signInWithApple(
   context: Context,
   identity: AppleIdentity,
-): Promise<Outgoing<SignedIn>> {
+): Promise<Serializable<SignedIn>> {
   const { sub, exp, nonce, email, email_verified } = await verifiedClaims(context, identity.idToken);
-  if (nonce !== identity.nonce) throw new Refusal(400, 'appleRefused');
+  if (nonce !== identity.nonce) throw new HttpError(400, 'appleRefused');
 
   const within = exp * SECOND - context.clock.now().getTime();
   await spendAttempt(context, { name: 'apple token', attempts: 1, within }, `${sub} ${nonce}`).catch(
     (error: unknown) => {
-      throw error instanceof Refusal ? new Refusal(400, 'appleRefused') : error;
+      throw error instanceof HttpError ? new HttpError(400, 'appleRefused') : error;
     },
   );
   return signInAs(context, {

@@ -11,12 +11,12 @@ import { signInPath } from '@porchlight/common/rules/links';
 import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { HttpError } from '../../lib/errors';
+import { hashSecret, newSecret } from '../../lib/secrets';
+import type { Serializable } from '../../lib/serializable';
 import { signInLinks } from '../../models/signIn';
 import { users } from '../../models/users';
 import { refundAttempt, spendAttempt, type Allowance } from '../attempts';
-import type { Outgoing } from '../outgoing';
-import { Refusal } from '../refusal';
-import { fingerprint, newSecret } from '../secrets';
 import { signInAs } from './accounts';
 import { asciiAddress, displayAddress } from './addresses';
 import { signInMail } from './mail';
@@ -33,11 +33,11 @@ const wrongCodesPerAddress: Allowance = { name: 'code address', attempts: 30, wi
 
 const newCode = (): string =>
   String(randomInt(10 ** signInLimits.codeDigits)).padStart(signInLimits.codeDigits, '0');
-const codeHashOf = (email: string, code: string): string => fingerprint(`${email} ${code}`);
+const codeHashOf = (email: string, code: string): string => hashSecret(`${email} ${code}`);
 
 const isLive = (now: Date): SQL | undefined =>
   and(gt(signInLinks.expiresAt, now), lt(signInLinks.codesTried, signInLimits.wrongCodes));
-const hasToken = (token: string): SQL => eq(signInLinks.tokenHash, fingerprint(token));
+const hasToken = (token: string): SQL => eq(signInLinks.tokenHash, hashSecret(token));
 
 /** Does the same for a known address as for a new one. Earlier mails stay good, as they may arrive late. */
 export async function requestLink(context: Context, network: string, request: LinkRequest): Promise<void> {
@@ -50,7 +50,7 @@ export async function requestLink(context: Context, network: string, request: Li
   const language = known?.language ?? nearestLanguage(request.language ?? '');
   const [token, code] = [newSecret(), newCode()];
   await db.insert(signInLinks).values({
-    tokenHash: fingerprint(token),
+    tokenHash: hashSecret(token),
     codeHash: codeHashOf(email, code),
     email,
     language,
@@ -63,7 +63,7 @@ export async function requestLink(context: Context, network: string, request: Li
     log.error({ err: error }, 'A sign-in mail was not sent');
     await db.delete(signInLinks).where(hasToken(token));
     await refundAttempt(context, mailsPerAddress, email);
-    throw new Refusal(503, 'mailFailed');
+    throw new HttpError(503, 'mailFailed');
   }
 }
 
@@ -72,7 +72,7 @@ export async function previewLink({ db, clock }: Context, token: string): Promis
     .select({ email: signInLinks.email })
     .from(signInLinks)
     .where(and(hasToken(token), isLive(clock.now())));
-  if (!link) throw new Refusal(400, 'linkEnded');
+  if (!link) throw new HttpError(400, 'linkEnded');
   return { email: displayAddress(link.email) };
 }
 
@@ -81,7 +81,7 @@ async function spendToken({ db, clock }: Context, token: string): Promise<Link> 
     .delete(signInLinks)
     .where(and(hasToken(token), isLive(clock.now())))
     .returning();
-  if (!link) throw new Refusal(400, 'linkEnded');
+  if (!link) throw new HttpError(400, 'linkEnded');
   return link;
 }
 
@@ -98,15 +98,19 @@ async function spendCode(context: Context, network: string, email: string, code:
   const match = tried.find(({ codeHash }) => codeHash === codeHashOf(email, code));
   if (!match) {
     const hasTriesLeft = tried.some(({ codesTried }) => codesTried < signInLimits.wrongCodes);
-    throw new Refusal(400, hasTriesLeft ? 'wrongCode' : 'codeEnded');
+    throw new HttpError(400, hasTriesLeft ? 'wrongCode' : 'codeEnded');
   }
   const [link] = await db.delete(signInLinks).where(eq(signInLinks.tokenHash, match.tokenHash)).returning();
-  if (!link) throw new Refusal(400, 'codeEnded');
+  if (!link) throw new HttpError(400, 'codeEnded');
   await refundAttempt(context, wrongCodesPerAddress, email);
   return link;
 }
 
-export async function verify(context: Context, network: string, proof: Proof): Promise<Outgoing<SignedIn>> {
+export async function verify(
+  context: Context,
+  network: string,
+  proof: Proof,
+): Promise<Serializable<SignedIn>> {
   const { email, language, inviteCode } = await ('token' in proof
     ? spendToken(context, proof.token)
     : spendCode(context, network, asciiAddress(proof.email), proof.code));

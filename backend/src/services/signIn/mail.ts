@@ -2,15 +2,15 @@ import { signInLimits } from '@porchlight/common/contracts/signIn';
 import type { Language } from '@porchlight/common/locales/languages';
 import escape from 'escape-html';
 import type { Mail } from '../../gateways/mailer';
+import { translatorFor } from '../../lib/i18n';
 import { lanternFile } from '../../paths';
-import { wordsIn } from '../translator';
 
 const FONT = "font-family:Roboto,-apple-system,'Segoe UI',Helvetica,Arial,sans-serif";
 const LANTERN_ID = 'lantern@porchlight';
 
 /** Tables and inline styles, since that is all that mail programs agree on. */
 export function signInMail(to: string, language: Language, link: string, code: string): Mail {
-  const t = wordsIn(language);
+  const t = translatorFor(language);
   const subject = t('signIn.mail.subject');
   const heading = t('signIn.mail.heading');
   const intro = t('signIn.mail.intro');

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Delete account',
   intro: "This takes effect at once, on all your devices, and can't be undone.",
   owned: {

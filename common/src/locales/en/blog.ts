@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPost: 'New post',
   empty: 'No posts yet — write the first.',
   noPhotos: 'Photos from your posts will gather here.',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Chat',
   message: 'Message',
   empty: 'No messages yet. Write the first.',

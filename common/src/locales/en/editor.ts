@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Title',
   needsTitle: 'Give your post a title.',
   body: 'Post text',

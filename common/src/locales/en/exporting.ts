@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   blog: {
     action: 'Export the blog',
     pick: 'Export a blog',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   empty: 'Share photos from your last meetup. They stay here for 24 hours, then disappear.',
   lifetime: 'Photos stay for 24 hours',
   add: 'Add flash photos',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   unnamed: 'Friend {{number}}',
   empty: 'Create a group or open an invite link.',
   create: 'Create group',

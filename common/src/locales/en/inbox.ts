@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Inbox',
   bellUnread: 'Inbox, with unread news',
   unread: 'Unread',

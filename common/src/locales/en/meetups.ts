@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPoll: 'New poll',
   empty: 'Nothing planned yet. Offer a few dates and let everyone vote.',
   options_one: '{{count}} option',

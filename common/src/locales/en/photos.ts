@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   firstOnly_one: 'There is room for one photo, so the first was taken.',
   firstOnly_other: 'You can add {{count}} photos at a time, so the first {{count}} were taken.',
   notKept_one: "A photo couldn't be stored on this device. Free some space and add it again.",

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Porchlight Premium',
   name: 'Premium',
   free: 'Free',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   box: 'Search your groups',
   clear: 'Clear the search',
   invitation: "That café, that joke, that day at the lake. It's all in here.",

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   name: 'Your name',
   changeName: 'Change your name',
   nameHint:

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   tagline: 'Plan the next get-together, and keep the ones you had. Just for your friends.',
   email: 'Email address',
   sendLink: 'Email me a link',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Eliminar cuenta',
   intro: 'Tiene efecto inmediato en todos tus dispositivos y no se puede deshacer.',
   owned: {

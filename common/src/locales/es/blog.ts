@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPost: 'Nueva entrada',
   empty: 'Aún no hay entradas: escribe la primera.',
   noPhotos: 'Aquí se reunirán las fotos de las entradas.',

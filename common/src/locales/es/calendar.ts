@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   views: {
     month: 'Mes',
     day: 'Día',

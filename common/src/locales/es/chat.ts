@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Chat',
   message: 'Mensaje',
   empty: 'Aún no hay mensajes. Escribe el primero.',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Título',
   needsTitle: 'Ponle un título a tu entrada.',
   body: 'Texto de la entrada',

@@ -1,6 +1,6 @@
 import { calendarFileWords } from './calendarFiles';
 
-export const words = {
+export const strings = {
   ...calendarFileWords,
   untitled: 'Evento sin título',
   newTitle: 'Nuevo evento',

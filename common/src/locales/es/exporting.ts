@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   blog: {
     action: 'Exportar el blog',
     pick: 'Exportar un blog',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   empty: 'Comparte las fotos de la última quedada. Se quedan aquí 24 horas y luego desaparecen.',
   lifetime: 'Las fotos duran 24 horas',
   add: 'Añadir fotos flash',

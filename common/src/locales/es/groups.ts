@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   unnamed: 'Colega {{number}}',
   empty: 'Crea un grupo o abre un enlace de invitación.',
   create: 'Crear grupo',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Bandeja',
   bellUnread: 'Bandeja, con novedades sin leer',
   unread: 'Sin leer',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPoll: 'Nueva encuesta',
   empty: 'Aún no hay planes. Propón unas fechas y que todos voten.',
   options_one: '{{count}} opción',

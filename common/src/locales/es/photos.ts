@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   firstOnly_one: 'Solo cabe una foto, así que se tomó la primera.',
   firstOnly_many: 'Puedes añadir {{count}} fotos a la vez, así que se tomaron las {{count}} primeras.',
   firstOnly_other: 'Puedes añadir {{count}} fotos a la vez, así que se tomaron las {{count}} primeras.',

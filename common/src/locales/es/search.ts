@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   box: 'Busca en tus grupos',
   clear: 'Borrar la búsqueda',
   invitation: 'Aquel café, aquel chiste, aquel día en el lago. Todo está aquí.',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   name: 'Tu nombre',
   changeName: 'Cambiar tu nombre',
   nameHint:

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   tagline: 'Planea la próxima quedada y guarda las que ya vivisteis. Solo para tus amigos.',
   email: 'Correo electrónico',
   sendLink: 'Envíame un enlace',

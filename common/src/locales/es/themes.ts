@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   names: {
     sunrise: 'Amanecer',
     midnight: 'Medianoche',

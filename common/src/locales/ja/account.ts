@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'アカウントを削除',
   intro: 'すべての端末ですぐに反映され、元に戻すことはできません。',
   owned: {

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPost: '新しい投稿',
   empty: 'まだ投稿がありません。最初の投稿を書いてみましょう。',
   noPhotos: '投稿の写真がここに集まります。',

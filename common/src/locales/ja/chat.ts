@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'チャット',
   message: 'メッセージ',
   empty: 'まだメッセージはありません。最初のひと言を送りましょう。',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'タイトル',
   needsTitle: 'タイトルを付けてください。',
   body: '本文',

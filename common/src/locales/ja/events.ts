@@ -1,6 +1,6 @@
 import { calendarFileWords } from './calendarFiles';
 
-export const words = {
+export const strings = {
   ...calendarFileWords,
   untitled: '無題の予定',
   newTitle: '新しい予定',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   blog: {
     action: 'ブログを書き出す',
     pick: 'ブログを書き出す',

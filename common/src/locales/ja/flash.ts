@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   empty: 'この前の集まりの写真をシェアしましょう。24時間たつと消えます。',
   lifetime: '写真は24時間表示されます',
   add: 'フラッシュ写真を追加',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   appName: 'Porchlight',
   back: '戻る',
   close: '閉じる',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   unnamed: '友だち{{number}}',
   empty: 'グループを作るか、招待リンクを開きましょう。',
   create: 'グループを作成',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'お知らせ',
   bellUnread: 'お知らせ（未読あり）',
   unread: '未読',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPoll: '新しい投票',
   empty: 'まだ予定はありません。候補日を出して、みんなで投票しましょう。',
   options_other: '候補{{count}}件',

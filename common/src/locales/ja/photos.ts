@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   firstOnly_other: '一度に追加できるのは{{count}}枚までのため、最初の{{count}}枚を選びました。',
   notKept_other:
     '{{count}}枚の写真を端末に保存できませんでした。空き容量を増やして、もう一度追加してください。',

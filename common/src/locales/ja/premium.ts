@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Porchlight プレミアム',
   name: 'プレミアム',
   free: '無料',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   box: '投稿・チャット・予定を検索',
   clear: '検索をクリア',
   invitation: 'あのカフェも、あの冗談も、湖で過ごしたあの日も。全部ここにあります。',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   name: '名前',
   changeName: '名前を変更',
   nameHint:

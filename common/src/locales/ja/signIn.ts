@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   tagline: '次の集まりを決めて、思い出を残そう。友だちだけの場所です。',
   email: 'メールアドレス',
   sendLink: 'リンクをメールで受け取る',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   names: {
     sunrise: '朝焼け',
     midnight: '真夜中',

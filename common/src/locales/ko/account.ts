@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: '계정 삭제',
   intro: '모든 기기에 바로 적용되며 되돌릴 수 없어요.',
   owned: {

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPost: '새 글',
   empty: '아직 글이 없어요. 첫 글을 써 보세요.',
   noPhotos: '글에 올린 사진이 여기에 모여요.',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: '채팅',
   message: '메시지',
   empty: '아직 메시지가 없어요. 먼저 말을 건네 보세요.',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: '제목',
   needsTitle: '제목을 붙여 주세요.',
   body: '본문',

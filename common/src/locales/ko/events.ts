@@ -1,6 +1,6 @@
 import { calendarFileWords } from './calendarFiles';
 
-export const words = {
+export const strings = {
   ...calendarFileWords,
   untitled: '제목 없는 일정',
   newTitle: '새 일정',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   blog: {
     action: '블로그 내보내기',
     pick: '블로그 내보내기',

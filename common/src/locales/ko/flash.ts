@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   empty: '지난 모임 사진을 공유해 보세요. 24시간이 지나면 사라져요.',
   lifetime: '사진은 24시간 동안 남아요',
   add: '플래시 사진 추가',

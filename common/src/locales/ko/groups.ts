@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   unnamed: '친구 {{number}}',
   empty: '그룹을 만들거나 초대 링크를 여세요.',
   create: '그룹 만들기',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: '알림함',
   bellUnread: '알림함, 읽지 않은 알림 있음',
   unread: '읽지 않음',

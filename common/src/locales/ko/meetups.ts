@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPoll: '새 투표',
   empty: '아직 계획이 없어요. 날짜를 몇 개 올리고 함께 투표해 보세요.',
   options_other: '후보 {{count}}개',

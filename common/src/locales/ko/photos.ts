@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   firstOnly_other: '한 번에 {{count}}장까지 추가할 수 있어 처음 {{count}}장만 골랐어요.',
   notKept_other: '사진 {{count}}장을 기기에 보관하지 못했어요. 공간을 비운 뒤 다시 추가해 주세요.',
   saved_other: '사진 {{count}}장을 저장했어요',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Porchlight 프리미엄',
   name: '프리미엄',
   free: '무료',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   box: '글, 채팅, 모임 검색',
   clear: '검색어 지우기',
   invitation: '그 카페, 그 농담, 호숫가의 그날. 모두 여기 있어요.',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   name: '이름',
   changeName: '이름 바꾸기',
   nameHint: '새로 참여하는 그룹에서 이 이름을 써요. 이미 참여한 그룹에서는 그룹별 프로필에서 바꿀 수 있어요.',

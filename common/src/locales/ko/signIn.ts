@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   tagline: '다음 모임을 정하고, 지난 추억을 간직하세요. 친구들만의 공간이에요.',
   email: '이메일 주소',
   sendLink: '이메일로 링크 받기',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   names: {
     sunrise: '해돋이',
     midnight: '한밤',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Usuń konto',
   intro: 'Konto zniknie od razu ze wszystkich Twoich urządzeń. Nie da się tego cofnąć.',
   owned: {

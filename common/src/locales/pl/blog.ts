@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPost: 'Nowy wpis',
   empty: 'Nie ma jeszcze wpisów — napisz pierwszy.',
   noPhotos: 'Tu zbiorą się zdjęcia z waszych wpisów.',

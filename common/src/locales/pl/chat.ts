@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Czat',
   message: 'Wiadomość',
   empty: 'Nie ma jeszcze wiadomości. Napisz pierwszą.',

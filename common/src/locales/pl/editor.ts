@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Tytuł',
   needsTitle: 'Nadaj wpisowi tytuł.',
   body: 'Treść wpisu',

@@ -1,6 +1,6 @@
 import { calendarFileWords } from './calendarFiles';
 
-export const words = {
+export const strings = {
   ...calendarFileWords,
   untitled: 'Wydarzenie bez tytułu',
   newTitle: 'Wydarzenie',

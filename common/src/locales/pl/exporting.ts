@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   blog: {
     action: 'Eksportuj blog',
     pick: 'Eksportuj blog',

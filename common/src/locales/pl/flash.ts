@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   empty: 'Podziel się zdjęciami z ostatniego spotkania. Zostają tu na 24 godziny, a potem znikają.',
   lifetime: 'Zdjęcia zostają na 24 godziny',
   add: 'Dodaj zdjęcia flash',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   unnamed: 'Osoba {{number}}',
   empty: 'Utwórz grupę albo otwórz link z zaproszeniem.',
   create: 'Utwórz grupę',

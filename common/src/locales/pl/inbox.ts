@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   title: 'Skrzynka',
   bellUnread: 'Skrzynka, są nieprzeczytane',
   unread: 'Nieprzeczytane',

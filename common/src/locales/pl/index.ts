@@ -1,4 +1,18 @@
-import { assemble } from '../assemble';
-import * as areas from './areas';
-
-export default assemble(areas);
+export * as account from './account';
+export * as blog from './blog';
+export * as calendar from './calendar';
+export * as chat from './chat';
+export * as editor from './editor';
+export * as events from './events';
+export * as exporting from './exporting';
+export * as flash from './flash';
+export * as general from './general';
+export * as groups from './groups';
+export * as inbox from './inbox';
+export * as meetups from './meetups';
+export * as photos from './photos';
+export * as premium from './premium';
+export * as search from './search';
+export * as settings from './settings';
+export * as signIn from './signIn';
+export * as themes from './themes';

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   newPoll: 'Nowa ankieta',
   empty: 'Nic jeszcze nie zaplanowano. Zaproponuj kilka terminów i zagłosujcie.',
   options_one: '{{count}} termin',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   firstOnly_one: 'Zmieści się jedno zdjęcie, więc wybrano pierwsze.',
   firstOnly_few: 'Naraz można dodać {{count}} zdjęcia, więc wybrano pierwsze {{count}}.',
   firstOnly_many: 'Naraz można dodać {{count}} zdjęć, więc wybrano pierwszych {{count}}.',

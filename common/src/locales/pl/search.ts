@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   box: 'Wpisy, czat i spotkania',
   clear: 'Wyczyść wyszukiwanie',
   invitation: 'Tamta kawiarnia, tamten żart, tamten dzień nad jeziorem. Wszystko tu jest.',

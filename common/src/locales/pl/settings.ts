@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   name: 'Twoje imię',
   changeName: 'Zmień imię',
   nameHint: 'Z tym imieniem dołączasz do nowych grup. W obecnych zmienisz je w sekcji Profile w grupach.',

@@ -1,4 +1,4 @@
-export const words = {
+export const strings = {
   tagline: 'Planuj kolejne spotkania i zachowuj te minione. Tylko w gronie znajomych.',
   email: 'Adres e-mail',
   sendLink: 'Wyślij mi link',

@@ -2,7 +2,7 @@ import { limits } from '@porchlight/common/limits';
 import { useState, type ReactNode } from 'react';
 import { usePalette } from '../../contexts/palette';
 import { faces, radius, space } from '../../theme/scales';
-import type { DateTimeInputProps } from '../dateTimeInput';
+import type { DateTimeInputProps } from '../Device';
 
 export function BrowserDateTimeInput({ mode, value, label, onChange }: DateTimeInputProps): ReactNode {
   const palette = usePalette();

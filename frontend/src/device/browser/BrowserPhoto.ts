@@ -1,9 +1,23 @@
-import { needsShrinking, storedSizeOf } from '@porchlight/common/rules/photoSize';
+import { hasTransparency, needsShrinking, storedSizeOf } from '@porchlight/common/rules/photoSize';
 import axios from 'axios';
+import type { ServerAnswer } from '../files';
 import type { PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
-import type { ServerAnswer } from '../serverAnswer';
 import { keepBlob } from './keptBlobs';
-import { shrinkBlob } from './shrinkBlob';
+
+const QUALITY = 0.9;
+
+/** Gives an upright sRGB JPEG, or undefined for a picture that is transparent or does not decode whole. */
+async function shrinkBlob(blob: Blob, { width, height }: Shape): Promise<Blob | undefined> {
+  const canvas = new OffscreenCanvas(width, height);
+  const pen = canvas.getContext('2d', { willReadFrequently: true });
+  const bitmap = await createImageBitmap(blob).catch(() => undefined);
+  if (!pen || !bitmap) return undefined;
+  pen.imageSmoothingQuality = 'high';
+  pen.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  if (hasTransparency(pen.getImageData(0, 0, width, height).data)) return undefined;
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: QUALITY });
+}
 
 export class BrowserPhoto implements PhotoFile {
   private address?: string;

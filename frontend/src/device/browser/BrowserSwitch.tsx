@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { usePalette } from '../../contexts/palette';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
-import type { SwitchProps } from '../switch';
+import type { SwitchProps } from '../Device';
 
 const THUMB = 20;
 const RIM = 3;

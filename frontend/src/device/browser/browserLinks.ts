@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import type { Links } from '../links';
+import type { Links } from '../Device';
 
 export const browserLinks: Links = {
   listen(onLink) {

@@ -23,7 +23,7 @@ function choose(choice: HTMLElement): void {
 }
 
 /** Tabs, radios and checkboxes are plain elements, which take no keys by themselves. */
-export function answerChoiceKey(event: KeyboardEvent): void {
+export function handleChoiceKey(event: KeyboardEvent): void {
   const { target, key } = event;
   if (!(target instanceof HTMLElement) || event.altKey || event.ctrlKey || event.metaKey) return;
   if (!target.matches('div:is([role=tab], [role=radio], [role=checkbox])')) return;

@@ -1,6 +1,6 @@
 /** In points, and milliseconds. */
-const MOST_DRIFT = 8;
-const LONGEST_TAP = 350;
+const MAX_DRIFT = 8;
+const MAX_TAP = 350;
 const STILL_FOR = 200;
 
 const CONTROL = ':is([role=button], [role=tab], [role=radio], [role=checkbox]):not([aria-disabled])';
@@ -25,13 +25,13 @@ export function clickOnLifting(): void {
   }
 
   function follow({ changedTouches: [to] }: TouchEvent): void {
-    if (tap && to && Math.hypot(to.clientX - tap.from.clientX, to.clientY - tap.from.clientY) > MOST_DRIFT)
+    if (tap && to && Math.hypot(to.clientX - tap.from.clientX, to.clientY - tap.from.clientY) > MAX_DRIFT)
       tap = undefined;
   }
 
   function end(event: TouchEvent): void {
     follow(event);
-    if (!tap || !event.cancelable || scrolledAt > tap.at || event.timeStamp - tap.at > LONGEST_TAP) return;
+    if (!tap || !event.cancelable || scrolledAt > tap.at || event.timeStamp - tap.at > MAX_TAP) return;
     event.preventDefault();
     tap.control.click();
   }

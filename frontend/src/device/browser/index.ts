@@ -1,33 +1,47 @@
-import type { Device } from '../Device';
+import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
+import { getLocales } from 'expo-localization';
+import type { Device, OpenSocket } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserEditor } from './browserEditor';
 import { browserFiles } from './browserFiles';
 import { BrowserGlyph } from './BrowserGlyph';
 import { browserLinks } from './browserLinks';
-import { browserPage, guardUnload } from './browserPage';
+import { browserPage, guardUnload, setBrowserColours } from './browserPage';
 import { browserPhotos } from './browserPhotos';
 import { browserShare } from './browserShare';
 import { BrowserSwitch } from './BrowserSwitch';
 import { BrowserTapTarget } from './BrowserTapTarget';
-import { answerChoiceKey } from './choiceKeys';
+import { handleChoiceKey } from './choiceKeys';
 import { clickOnLifting } from './clickOnLifting';
-import { browserEditor } from './editor';
-import { browserFirstWeekday } from './firstWeekday';
 import { fitAboveKeyboard } from './fitAboveKeyboard';
-import { openBrowserSocket } from './openBrowserSocket';
 import { trackHistory } from './pageHistory';
-import { tintBrowser } from './tintBrowser';
-import { webTokenVault } from './webTokenVault';
+import { webTokenStore } from './webTokenStore';
+
+/** Browsers have this as a method, as a property or not at all. Its days run from 1 for Monday to 7. */
+interface WeekFacts {
+  getWeekInfo?(): { firstDay: number };
+  weekInfo?: { firstDay: number };
+}
+
+const MONDAY = 1;
+
+const locale = new Intl.Locale(getLocales()[0].languageTag) as WeekFacts;
+const firstDay = (locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? MONDAY;
+
+const browserFirstWeekday = (): number => firstDay % 7;
+
+const openBrowserSocket: OpenSocket = (url, token) => new WebSocket(url, [realtimeProtocol, token]);
 
 export function browserDevice(serverUrl: string): Device {
-  document.addEventListener('keydown', answerChoiceKey);
+  document.addEventListener('keydown', handleChoiceKey);
   clickOnLifting();
   trackHistory();
   fitAboveKeyboard();
   return {
     serverUrl,
     openSocket: openBrowserSocket,
-    tokenVault: webTokenVault(serverUrl),
+    tokenStore: webTokenStore(serverUrl),
     links: browserLinks,
     photos: browserPhotos,
     files: browserFiles,
@@ -35,12 +49,12 @@ export function browserDevice(serverUrl: string): Device {
     DateTimeInput: BrowserDateTimeInput,
     Switch: BrowserSwitch,
     firstWeekday: browserFirstWeekday,
-    tintSystem: tintBrowser,
+    setSystemColours: setBrowserColours,
     guardUnload,
     opensWebcal: !navigator.userAgent.includes('Android'),
     share: browserShare,
     webPage: browserPage,
-    quickParts: { TapTarget: BrowserTapTarget, Glyph: BrowserGlyph },
+    quickParts: { TapTarget: BrowserTapTarget, IconComponent: BrowserGlyph },
     crashReporter: sentryReporter(),
   };
 }

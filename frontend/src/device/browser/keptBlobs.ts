@@ -13,7 +13,7 @@ export async function findBlob(userId: string, mediaId: string): Promise<Blob | 
   return bytes && new Blob([bytes]);
 }
 
-export async function forgetBlobs(userId: string, mediaIds?: string[]): Promise<void> {
+export async function deleteBlobs(userId: string, mediaIds?: string[]): Promise<void> {
   const unwanted =
     mediaIds?.map((mediaId) => userKey(userId, mediaId)) ??
     (await keys<string>(store)).filter((key) => key.startsWith(userKey(userId, '')));

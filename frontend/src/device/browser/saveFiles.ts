@@ -1,7 +1,7 @@
 import { MINUTE } from '@porchlight/common/durations';
 import { downloadZip } from 'client-zip';
-import { ask, showFault, showToast } from '../../components/feedback';
-import { translator } from '../../utils/language';
+import { ask, showError, showToast } from '../../components/feedback';
+import { i18n } from '../../utils/i18n';
 import { share } from './browserShare';
 
 const canShare = (files: File[]): boolean => 'canShare' in navigator && navigator.canShare({ files });
@@ -11,12 +11,12 @@ const canShare = (files: File[]): boolean => 'canShare' in navigator && navigato
  * it began, and offers the share sheet as another way.
  */
 export function downloadFile(file: File, note = ''): void {
-  const { t } = translator;
+  const { t } = i18n;
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
   const files = [file];
-  const instead = { label: t('photos.files.share'), onPress: () => void share({ files }).catch(showFault) };
+  const instead = { label: t('photos.files.share'), onPress: () => void share({ files }).catch(showError) };
   showToast(`${note} ${t('photos.files.downloading')}`.trim(), canShare(files) ? instead : undefined);
 }
 
@@ -32,20 +32,20 @@ async function chooseWay(files: File[], note: string): Promise<'share' | 'downlo
   if (!canShare(files) || (!isHandheld && files.length === 1)) return 'download';
   // The sheet opens only just after a tap, so a slow fetch needs another.
   if (isHandheld && !note && navigator.userActivation?.isActive) return 'share';
-  const { t } = translator;
+  const { t } = i18n;
   return ask({
     title: t('photos.files.ready', { count: files.length }),
     message: note || undefined,
     choices: [
       { answer: 'share', label: t('photos.files.saveOrShare') },
-      { answer: 'download', label: t('blog.viewer.download'), look: 'quiet' },
+      { answer: 'download', label: t('blog.viewer.download'), variant: 'quiet' },
     ],
   });
 }
 
 /** Gives true when the share sheet took the photos, which is the only arrival that a browser reports. */
 export async function handOverPhotos(files: File[], note: string): Promise<boolean> {
-  const { t } = translator;
+  const { t } = i18n;
   const download = async (): Promise<void> => downloadFile(await asOneFile(files), note);
   const way = await chooseWay(files, note);
   // A sheet may refuse what `canShare` allowed: Chrome's takes ten files at most.
@@ -53,7 +53,7 @@ export async function handOverPhotos(files: File[], note: string): Promise<boole
   if (wasTaken === false)
     showToast(t('photos.files.notSaved'), {
       label: t('blog.viewer.download'),
-      onPress: () => void download().catch(showFault),
+      onPress: () => void download().catch(showError),
     });
   else if (way && !wasTaken) await download();
   return !!wasTaken;

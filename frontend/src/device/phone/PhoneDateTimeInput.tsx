@@ -1,17 +1,18 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { useAppPalette } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { dayOf, timeOf } from '../../utils/dates';
-import { momentOfInput, type DateTimeInputProps } from '../dateTimeInput';
+import { momentOfInput, type DateTimeInputProps } from '../Device';
 
 export function PhoneDateTimeInput({ mode, value, label, onChange }: DateTimeInputProps): ReactNode {
-  const { t, language } = useWords();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
   const palette = useAppPalette();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);

@@ -1,15 +1,46 @@
 import { needsShrinking, storedSizeOf } from '@porchlight/common/rules/photoSize';
-import { File, UploadType } from 'expo-file-system';
+import { File, FileMode, UploadType } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { Image } from 'react-native';
 import { Image as Compressor } from 'react-native-compressor';
+import type { ServerAnswer } from '../files';
 import type { PhotoFile, PhotoRequest, Sending, Shape } from '../photos';
-import type { ServerAnswer } from '../serverAnswer';
-import { copiesFolder, copyFile, deleteIfThere } from './photoFolders';
-import { kindOf } from './photoKind';
+import { copiesFolder, copyFile, deleteIfThere } from './fileSystem';
+
+const HEAD_BYTES = 16 * 1024;
+const PNG_COLOUR_TYPE_AT = 25;
+const PNG_ALPHA_BIT = 4;
+
+interface PhotoKind {
+  format?: 'jpeg' | 'png' | 'webp';
+  /** False also when the first bytes leave it open. */
+  isOpaque: boolean;
+}
+
+function headOf(file: File): string {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return String.fromCharCode(...handle.readBytes(Math.min(HEAD_BYTES, file.size)));
+  } finally {
+    handle.close();
+  }
+}
+
+/** Reads a file's first bytes, since no library on the phone tells whether a picture is transparent. */
+function kindOf(file: File): PhotoKind {
+  const head = headOf(file);
+  if (head.startsWith('\xFF\xD8\xFF')) return { format: 'jpeg', isOpaque: true };
+  if (head.startsWith('WEBP', 8)) return { format: 'webp', isOpaque: head.startsWith('VP8 ', 12) };
+  if (head.startsWith('\x89PNG')) {
+    const hasAlpha = head.charCodeAt(PNG_COLOUR_TYPE_AT) & PNG_ALPHA_BIT || head.includes('tRNS');
+    return { format: 'png', isOpaque: !hasAlpha && head.includes('IDAT') };
+  }
+  // HEIC and AVIF name an alpha plane by one of these URNs.
+  return { isOpaque: head.startsWith('ftyp', 4) && !/auxid:1|auxiliary:alpha/.test(head) };
+}
 
 /** Pictures cross into the editor's WebView as text, so they must be small. */
-const PREVIEW = { side: 960, quality: 0.7, mostBytes: 300_000 };
+const PREVIEW = { side: 960, quality: 0.7, maxBytes: 300_000 };
 const UPLOAD_QUALITY = 0.9;
 
 const longSideOf = ({ width, height }: Shape): number => Math.max(width, height);
@@ -63,7 +94,7 @@ export class PhonePhoto implements PhotoFile {
     const shape = await this.measure();
     if (!shape) return undefined;
     const { format, isOpaque } = kindOf(this.file);
-    if (format && this.bytes <= PREVIEW.mostBytes) return dataUriOf(this.file);
+    if (format && this.bytes <= PREVIEW.maxBytes) return dataUriOf(this.file);
     const side = Math.min(PREVIEW.side, longSideOf(shape));
     const preview = await this.compress(side, PREVIEW.quality, isOpaque ? 'jpg' : 'png');
     return dataUriOf(preview ?? this.file).finally(() => preview?.delete());

@@ -1,7 +1,7 @@
 import { Switch } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
 import { usePalette } from '../../contexts/palette';
-import type { SwitchProps } from '../switch';
+import type { SwitchProps } from '../Device';
 
 export function PhoneSwitch({ label, on, disabled, onChange }: SwitchProps): ReactNode {
   const { accent, outline } = usePalette();

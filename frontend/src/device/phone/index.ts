@@ -1,22 +1,45 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-import type { Device } from '../Device';
+import { getCalendars, Weekday } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
+import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Platform, Share } from 'react-native';
+import type { Device, SetSystemColours, TokenStore } from '../Device';
 import { sentryReporter } from '../sentryReporter';
-import { phoneEditor } from './editor';
-import { phoneFirstWeekday } from './firstWeekday';
 import { phoneReminders } from './notices';
 import { openPhoneSocket } from './openPhoneSocket';
 import { phoneAppleSignIn } from './phoneAppleSignIn';
 import { phoneCalendar } from './phoneCalendar';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
+import { phoneEditor } from './phoneEditor';
 import { phoneFiles } from './phoneFiles';
 import { phoneLinks } from './phoneLinks';
 import { phonePhotos } from './phonePhotos';
-import { phoneShare } from './phoneShare';
 import { PhoneSwitch } from './PhoneSwitch';
-import { secureTokenVault } from './secureTokenVault';
-import { tintPhone } from './tintPhone';
 import { guardReload, reloadOnZoneChange } from './zoneChange';
+
+const KEY = 'sessionToken';
+
+export const secureTokenStore: TokenStore = {
+  read: () => getItemAsync(KEY),
+  // iOS starts the app when a background upload ends. On a locked phone, it would then open signed out.
+  write: (token) => setItemAsync(KEY, token, { keychainAccessible: AFTER_FIRST_UNLOCK }),
+  clear: () => deleteItemAsync(KEY),
+};
+
+export const setPhoneColours: SetSystemColours = (ground, scheme) => {
+  // Keyboards, date pickers and share sheets follow this.
+  Appearance.setColorScheme(scheme ?? 'unspecified');
+  if (Platform.OS === 'android') NavigationBar.setStyle('auto');
+  void setBackgroundColorAsync(ground);
+};
+
+export async function phoneShare(message: string): Promise<void> {
+  await Share.share({ message });
+}
+
+export const phoneFirstWeekday = (): number =>
+  (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY;
 
 export function phoneDevice(): Device {
   const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
@@ -24,7 +47,7 @@ export function phoneDevice(): Device {
   return {
     serverUrl,
     openSocket: openPhoneSocket,
-    tokenVault: secureTokenVault,
+    tokenStore: secureTokenStore,
     links: phoneLinks,
     photos: phonePhotos,
     files: phoneFiles,
@@ -32,7 +55,7 @@ export function phoneDevice(): Device {
     DateTimeInput: PhoneDateTimeInput,
     Switch: PhoneSwitch,
     firstWeekday: phoneFirstWeekday,
-    tintSystem: tintPhone,
+    setSystemColours: setPhoneColours,
     guardUnload: guardReload,
     opensWebcal: Platform.OS === 'ios',
     share: phoneShare,

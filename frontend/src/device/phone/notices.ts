@@ -16,7 +16,7 @@ import pLimit from 'p-limit';
 import { Linking, Platform } from 'react-native';
 import { lightPalette } from '../../theme/palettes';
 import { serverNow } from '../../utils/serverClock';
-import type { Hindrance, Notice, Reminders, TimedNotice } from '../reminders';
+import type { Notice, ReminderBlocker, Reminders, TimedNotice } from '../reminders';
 
 const inTurn = pLimit(1);
 let permissionAsked: Promise<unknown> | undefined;
@@ -74,7 +74,7 @@ if (Platform.OS === 'android')
 const mayBeExact = ({ android }: NotificationSettings): boolean =>
   android.alarm !== AndroidNotificationSetting.DISABLED;
 
-async function hindrance(): Promise<Hindrance | null> {
+async function blocker(): Promise<ReminderBlocker | null> {
   const settings = await notifee.getNotificationSettings();
   if (settings.authorizationStatus === AuthorizationStatus.DENIED) return 'off';
   return mayBeExact(settings) ? null : 'late';
@@ -123,7 +123,7 @@ export async function showNotice(notice: Notice): Promise<void> {
 export const phoneReminders: Reminders = {
   schedule: (notices) => inTurn(schedule, notices),
   clear: () => inTurn(clear),
-  hindrance: () => inTurn(hindrance),
+  blocker: () => inTurn(blocker),
   openSettings: (which) =>
     void (which === 'late' ? notifee.openAlarmPermissionSettings() : Linking.openSettings()),
   onOpen(listener) {

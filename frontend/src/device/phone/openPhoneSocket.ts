@@ -1,4 +1,4 @@
-import type { OpenSocket } from '../socket';
+import type { OpenSocket } from '../Device';
 
 /** React Native's socket takes a third argument, which the DOM's types do not know. */
 type PhoneSocket = new (

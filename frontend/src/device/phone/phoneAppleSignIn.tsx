@@ -10,8 +10,8 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { usePalette } from '../../contexts/palette';
 import { radius } from '../../theme/scales';
-import { Fault } from '../../utils/faults';
-import type { AppleSignIn } from '../appleSignIn';
+import { AppError } from '../../utils/errors';
+import type { AppleSignIn } from '../Device';
 
 function Button({ onPress }: { onPress(): void }): ReactNode {
   return (
@@ -36,7 +36,7 @@ const identify: AppleSignIn['identify'] = async () => {
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
   }
-  throw new Fault('appleRefused');
+  throw new AppError('appleRefused');
 };
 
 export const phoneAppleSignIn: AppleSignIn | undefined =

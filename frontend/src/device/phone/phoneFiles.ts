@@ -2,10 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Download, Files } from '../files';
-import type { ServerAnswer } from '../serverAnswer';
-import { downloadsFolder } from './photoFolders';
-import { statusOfDownload } from './statusOfDownload';
+import type { Download, Files, ServerAnswer } from '../files';
+import { downloadsFolder, statusOfDownload } from './fileSystem';
 
 /** Each download has a folder of its own. These are still in use. */
 const running = new Set<string>();

@@ -1,5 +1,5 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
-import type { Links } from '../links';
+import type { Links } from '../Device';
 
 export const phoneLinks: Links = {
   listen(onLink) {

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { confirm, useFeedback } from '../../components/feedback';
 import { onAppReturn } from '../../utils/appState';
 import { deviceZone } from '../../utils/dates';
-import { translator } from '../../utils/language';
+import { i18n } from '../../utils/i18n';
 
 const guards = new Set<() => boolean>();
 
@@ -19,10 +19,10 @@ const hasUnsavedWork = (): boolean =>
 
 const confirmReload = (): Promise<boolean> =>
   confirm({
-    title: translator.t('general.newZone.title'),
-    message: translator.t(hasUnsavedWork() ? 'general.newZone.unsaved' : 'general.newZone.message'),
-    action: translator.t('general.reload'),
-    cancelLabel: translator.t('general.newZone.later'),
+    title: i18n.t('general.newZone.title'),
+    message: i18n.t(hasUnsavedWork() ? 'general.newZone.unsaved' : 'general.newZone.message'),
+    action: i18n.t('general.reload'),
+    cancelLabel: i18n.t('general.newZone.later'),
   });
 
 /** Reloads unasked only as the user returns, with nothing to lose. Otherwise it asks, and again each minute. */

@@ -3,8 +3,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type FieldErrors, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useWrite } from '../../services/useWrite';
-import { statusOf } from '../../utils/faults';
+import { useWrite } from '../../services/client/useWrite';
+import { statusOf } from '../../utils/errors';
 
 export interface AppFormOptions<Input extends FieldValues, Output, Result> {
   schema: z.ZodType<Output, Input>;

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { isRefusal } from '../../utils/faults';
+import { isClientError } from '../../utils/errors';
 import { useAppForm, type AppForm, type AppFormOptions } from './useAppForm';
 
 /** One save, through all its retries. */
@@ -74,7 +74,7 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
       if (saved) unfinished.current = undefined;
       return saved;
     } catch (error) {
-      if (!isRefusal(error)) unfinished.current = submission;
+      if (!isClientError(error)) unfinished.current = submission;
       throw error;
     }
   }

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
-import { copyText } from '../../components/copyText';
-import { ask, useFeedback } from '../../components/feedback';
+import { ask, copyText, useFeedback } from '../../components/feedback';
 import type { Unsent } from '../../services/outbox/format';
 import type { Outbox } from '../../services/outbox/Outbox';
 import { useOutbox } from '../../services/outbox/useOutbox';
-import { describeFault, Fault } from '../../utils/faults';
-import { translator } from '../../utils/language';
+import { AppError, describeError } from '../../utils/errors';
+import { i18n } from '../../utils/i18n';
 import { stopAll } from '../../utils/listeners';
 
 const refusedWith = (outbox: Outbox, { kind, pollId }: Unsent): Unsent[] =>
@@ -13,14 +12,14 @@ const refusedWith = (outbox: Outbox, { kind, pollId }: Unsent): Unsent[] =>
 
 /** Says why a poll's votes or messages were turned down. Text stays until its writer deletes it. */
 export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<void> {
-  const { t } = translator;
+  const { t } = i18n;
   const items = refusedWith(outbox, refused);
   const discard = (): void => items.forEach(({ id }) => outbox.discard(id));
   const title = t(`chat.refused.${refused.kind}`, { title: refused.pollTitle });
   const reason =
     refused.refusal === 'notFound'
       ? t('chat.refused.removed')
-      : describeFault(new Fault(refused.refusal ?? 'invalid'));
+      : describeError(new AppError(refused.refusal ?? 'invalid'));
   if (refused.kind === 'vote') {
     await ask({ title, message: reason, choices: [], cancelLabel: t('chat.refused.ok') });
     return discard();
@@ -32,7 +31,7 @@ export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<v
     quote: text,
     choices: [
       { answer: 'copy', label: t('chat.refused.copy') },
-      { answer: 'delete', label: t('general.delete'), look: 'danger' },
+      { answer: 'delete', label: t('general.delete'), variant: 'danger' },
     ],
     cancelLabel: t('chat.refused.keep'),
   });

@@ -1,19 +1,50 @@
 import { photoWidths } from '@porchlight/common/contracts/media';
 import { PHOTO_PAPER } from '@porchlight/common/rules/postType';
-import { memo, useMemo, useState, type ReactNode } from 'react';
-import { PixelRatio } from 'react-native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
 import { usePalette } from '../../contexts/palette';
 import type { Shape } from '../../device/photos';
-import { photoRequest, useMediaAccess } from '../../services/media';
-import { translator } from '../../utils/language';
-import { useOnline } from '../../utils/online';
-import { MissingPhoto, useMissingPhotoId } from './MissingPhoto';
+import { isPhotoMissing, photoRequest, useMediaAccess, type MediaAccess } from '../../services/media';
+import { overPhoto } from '../../theme/palettes';
+import { useOnline } from '../../utils/appState';
+import { i18n } from '../../utils/i18n';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 import { usePhotoRetries } from './PhotoRetry';
 
+/** In a tile, words would run under its badge. */
+const MIN_SIDE_FOR_TEXT = 140;
+
+/** An image view does not say why it failed, so the server is asked. Gives the id of a photo whose file is lost. */
+function useMissingPhotoId(access: MediaAccess, failedId?: string, width?: number): string | undefined {
+  const [missingId, setMissingId] = useState<string>();
+  useEffect(() => {
+    if (!failedId) return;
+    void isPhotoMissing(access, failedId, width).then((isMissing) => isMissing && setMissingId(failedId));
+  }, [access, failedId, width]);
+  return missingId;
+}
+
+function MissingPhoto({ width, height }: Shape): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Icon icon={ImageOff} size={22} colour={overPhoto.ink} />
+      {Math.min(width, height) >= MIN_SIDE_FOR_TEXT && (
+        <Text variant="meta" centred style={styles.text}>
+          {t('photos.missing')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** Stretching this little cannot be seen, and spares a download several times as large. */
-const MOST_STRETCH = 1.2;
+const MAX_STRETCH = 1.2;
 const FADE_IN = 120;
 
 interface Props extends PhotoFrameProps {
@@ -22,7 +53,7 @@ interface Props extends PhotoFrameProps {
   /** The photo's own size, where the box crops it, so that a wide one is fetched wide enough. */
   shape?: Shape;
   /** For flash photos, which are cached in memory only. */
-  fleeting?: boolean;
+  ephemeral?: boolean;
 }
 
 /** A ThumbHash says so in the top bit of its third byte. */
@@ -30,7 +61,7 @@ const isTransparent = (thumbhash = ''): boolean =>
   atob(thumbhash.slice(0, 4).padEnd(4, 'A')).charCodeAt(2) > 127;
 
 const storedWidthFor = (points: number): number | undefined =>
-  photoWidths.find((stored) => stored * MOST_STRETCH >= points * PixelRatio.get());
+  photoWidths.find((stored) => stored * MAX_STRETCH >= points * PixelRatio.get());
 
 /** Undefined stands for the full size, which cropping alone never calls for. */
 function widthToFetch({ width, height }: Shape, shape: Shape = { width, height }): number | undefined {
@@ -43,7 +74,7 @@ export const Photo = memo(function Photo({
   mediaId,
   placeholder,
   shape,
-  fleeting,
+  ephemeral,
   ...frame
 }: Props): ReactNode {
   const access = useMediaAccess();
@@ -65,7 +96,7 @@ export const Photo = memo(function Photo({
     setFailed({ ...failed, times: 0, retries: retries + 1 }),
   );
 
-  const label = isMissing && frame.label ? `${frame.label}, ${translator.t('photos.missing')}` : frame.label;
+  const label = isMissing && frame.label ? `${frame.label}, ${i18n.t('photos.missing')}` : frame.label;
   return (
     <PhotoFrame {...frame} label={label}>
       <ServerImage
@@ -74,7 +105,7 @@ export const Photo = memo(function Photo({
         recyclingKey={mediaId}
         placeholder={placeholder ? { thumbhash: placeholder } : undefined}
         placeholderContentFit="cover"
-        cachePolicy={fleeting ? 'memory' : 'memory-disk'}
+        cachePolicy={ephemeral ? 'memory' : 'memory-disk'}
         transition={isStill ? 0 : FADE_IN}
         onError={() =>
           setFailed({ mediaId, isOnline, retries, times: Math.min(misses + 1, photoWidths.length) })
@@ -85,4 +116,15 @@ export const Photo = memo(function Photo({
       {isMissing && placeholder !== undefined && <MissingPhoto {...frame} />}
     </PhotoFrame>
   );
+});
+
+const styles = StyleSheet.create({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    padding: 8,
+    backgroundColor: overPhoto.shade,
+  },
+  text: { color: overPhoto.ink },
 });

@@ -1,11 +1,11 @@
 import { SECOND } from '@porchlight/common/durations';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
 import { overPhoto } from '../../theme/palettes';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
 
@@ -34,7 +34,7 @@ export function usePhotoRetries(failedId: string | undefined, retries: number, o
 }
 
 function RetryButton(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const retryAll = (): void => useFailedPhotos.getState().forEach(({ retry }) => retry());
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -43,7 +43,7 @@ function RetryButton(): ReactNode {
         onPress={retryAll}
         style={styles.button}
       >
-        <Icon glyph={RotateCw} size={22} colour={overPhoto.ink} />
+        <Icon icon={RotateCw} size={22} colour={overPhoto.ink} />
       </Touchable>
     </View>
   );

@@ -1,11 +1,11 @@
 import { limits } from '@porchlight/common/limits';
 import { showToast } from '../../components/feedback';
 import type { PhotoFile, Photos } from '../../device/photos';
-import { translator } from '../../utils/language';
+import { i18n } from '../../utils/i18n';
 
 /** A browser's picker, a paste and a drop all let the user pass the limit, so this says what was left out. */
 export function firstPhotos(files: PhotoFile[], most: number): PhotoFile[] {
-  if (files.length > most) showToast(translator.t('photos.firstOnly', { count: most }));
+  if (files.length > most) showToast(i18n.t('photos.firstOnly', { count: most }));
   for (const extra of files.slice(most)) extra.release();
   return files.slice(0, most);
 }

@@ -3,8 +3,8 @@ import pLimit from 'p-limit';
 import { useEffect, useMemo } from 'react';
 import type { PhotoFile, Shape } from '../../device/photos';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
-import { cancelUpload, isUnfinished, queueUpload, useUploads } from '../../services/uploads';
-import { Fault } from '../../utils/faults';
+import { cancelUpload, isUnfinished, queueUpload, useUploads } from '../../services/transfers/uploads';
+import { AppError } from '../../utils/errors';
 
 const previewing = pLimit(3);
 const copying = pLimit(3);
@@ -29,7 +29,7 @@ export function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos
   async function openCopy(mediaId: string): Promise<PhotoFile> {
     await copiesUnderWay.get(mediaId);
     const copy = await photos.findCopy(userId, mediaId);
-    if (!copy) throw new Fault('photoNotOnDevice');
+    if (!copy) throw new AppError('photoNotOnDevice');
     return copy;
   }
 
@@ -74,7 +74,7 @@ export function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos
     },
     forget(mediaIds) {
       cancelUpload(...mediaIds);
-      return photos.forgetCopies(userId, mediaIds);
+      return photos.deleteCopies(userId, mediaIds);
     },
     releaseShown() {
       for (const file of shown.splice(0)) file.release();

@@ -1,7 +1,7 @@
-import { type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useWrite } from '../../services/client/useWrite';
 import { uploadPhoto, useMediaAccess } from '../../services/media';
-import { useWrite } from '../../services/useWrite';
 import { pickPhotos } from './pickPhotos';
 
 /** Picks and uploads a profile picture. It gives the media id, or null when nothing was picked. */

@@ -1,12 +1,12 @@
 import { useCallback, useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-import { confirm, showFault, showToast } from '../../components/feedback';
+import { confirm, showError, showToast } from '../../components/feedback';
 import type { PhotoFile } from '../../device/photos';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
-import { noteSaved } from '../../services/savedPhotos';
-import { codeOf, describeFault, isMissing } from '../../utils/faults';
-import { translator } from '../../utils/language';
+import { noteSaved } from '../../services/stores/savedPhotos';
+import { codeOf, describeError, isMissing } from '../../utils/errors';
+import { i18n } from '../../utils/i18n';
 
 interface Progress {
   done: number;
@@ -36,9 +36,9 @@ const stop = (): void => line.clear();
 
 async function offerSettings(): Promise<void> {
   const opens = await confirm({
-    title: translator.t('photos.accessOff.title'),
-    message: translator.t('photos.accessOff.message'),
-    action: translator.t('general.openSettings'),
+    title: i18n.t('photos.accessOff.title'),
+    message: i18n.t('photos.accessOff.message'),
+    action: i18n.t('general.openSettings'),
   });
   if (opens) await Linking.openSettings();
 }
@@ -52,12 +52,12 @@ async function saveTogether({ photos }: MediaAccess, fetched: FetchedPhoto[], no
 }
 
 async function saveLine(access: MediaAccess): Promise<void> {
-  const { t } = translator;
+  const { t } = i18n;
   let done = 0;
   let wasStopped = false;
-  const faults: unknown[] = [];
+  const errors: unknown[] = [];
   const gathered: FetchedPhoto[] = [];
-  const total = (): number => done + faults.length + line.size;
+  const total = (): number => done + errors.length + line.size;
   for (const mediaId of line) {
     useProgress.setState({ progress: { done, total: total() } });
     try {
@@ -69,20 +69,20 @@ async function saveLine(access: MediaAccess): Promise<void> {
         noteSaved(mediaId);
       } else gathered.push({ mediaId, file, name });
       done += 1;
-    } catch (fault) {
-      faults.push(fault);
+    } catch (error) {
+      errors.push(error);
       // One photo that has just gone, or is lost, is no reason to give up on the rest.
-      if (!isMissing(fault) && codeOf(fault) !== 'photoMissing') break;
+      if (!isMissing(error) && codeOf(error) !== 'photoMissing') break;
     } finally {
       wasStopped = !line.delete(mediaId);
     }
   }
-  const reason = faults.length ? describeFault(faults.at(-1)) : '';
+  const reason = errors.length ? describeError(errors.at(-1)) : '';
   const counts = { done, total: total(), reason };
   if (gathered.length) {
     // Not awaited: the user may leave the share sheet open for as long as they like.
     if (!wasStopped)
-      saveTogether(access, gathered, reason && t('photos.fetchedSome', counts)).catch(showFault);
+      saveTogether(access, gathered, reason && t('photos.fetchedSome', counts)).catch(showError);
   } else if (!reason) showToast(t('photos.saved', { count: done }));
   else showToast(done ? t('photos.savedSome', counts) : reason);
 }
@@ -99,7 +99,7 @@ async function savePhotos(access: MediaAccess, mediaIds: string[]): Promise<void
 
 export function useSavePhotos(): PhotoSaver {
   const access = useMediaAccess();
-  const save = useCallback((mediaIds: string[]) => savePhotos(access, mediaIds).catch(showFault), [access]);
+  const save = useCallback((mediaIds: string[]) => savePhotos(access, mediaIds).catch(showError), [access]);
   return { save, stop, progress: useProgress(({ progress }) => progress) };
 }
 

@@ -5,21 +5,29 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Row } from '../../components/Row';
-import { useWords } from '../../contexts/words';
-import { ProfileAvatar } from '../../features/people/ProfileAvatar';
-import { useBlogOutline } from '../../services/blog';
+import { ProfileAvatar } from '../../features/account/ProfileAvatar';
+import { useBlogOutline, type BlogFilter } from '../../services/blog';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { firstDayOf } from '../../utils/days';
-import { nameOf } from '../../utils/nameOf';
-import { narrows, type Filtered } from './filtered';
+import { nameOf } from '../../utils/text';
 import { MonthSheet } from './MonthSheet';
+
+/** The props of each part of the Blog section. */
+export interface Filtered {
+  groupId: string;
+  filter: BlogFilter;
+  onFilter(filter: BlogFilter): void;
+}
+
+export const narrows = ({ authorProfileId, month }: BlogFilter): boolean => !!(authorProfileId ?? month);
 
 interface Props extends Filtered {
   showsPhotos: boolean;
@@ -33,7 +41,7 @@ const filterValueOf = (author: AuthorChoice): string | undefined =>
   author === null ? FORMER_MEMBERS : author?.id;
 
 export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPhotos }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const [sheet, setSheet] = useState<'author' | 'month'>();
   const { data: outline } = useBlogOutline(groupId, filter.authorProfileId);
@@ -54,7 +62,7 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
             chosenAuthor !== undefined ? (
               <ProfileAvatar author={chosenAuthor} size={24} style={styles.face} />
             ) : (
-              <Icon glyph={Users} size={16} />
+              <Icon icon={Users} size={16} />
             )
           }
           onPress={() => setSheet('author')}
@@ -63,12 +71,12 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
       <View style={styles.month}>
         <Chip
           label={filter.month ? dates.month(firstDayOf(filter.month)) : t('blog.filter.latest')}
-          leading={<Icon glyph={CalendarDays} size={16} tone={filter.month ? 'accent' : 'text'} />}
+          leading={<Icon icon={CalendarDays} size={16} tone={filter.month ? 'accent' : 'text'} />}
           onPress={() => setSheet('month')}
         />
       </View>
       <IconButton
-        glyph={showsPhotos ? LayoutList : LayoutGrid}
+        icon={showsPhotos ? LayoutList : LayoutGrid}
         size={22}
         label={t(showsPhotos ? 'blog.filter.posts' : 'blog.filter.photos')}
         onPress={() => onShowsPhotos(!showsPhotos)}
@@ -80,8 +88,7 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
         title={t('blog.filter.author')}
         items={choices.map((author) => ({
           label: labelOf(author),
-          leading:
-            author !== undefined ? <ProfileAvatar author={author} size={24} /> : <Icon glyph={Users} />,
+          leading: author !== undefined ? <ProfileAvatar author={author} size={24} /> : <Icon icon={Users} />,
           chosen: author === chosenAuthor,
           onPress: () => onFilter({ ...filter, authorProfileId: filterValueOf(author) }),
         }))}

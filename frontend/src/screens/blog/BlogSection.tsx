@@ -1,10 +1,78 @@
 import type { Group } from '@porchlight/common/contracts/groups';
-import { useState, type ReactNode } from 'react';
+import type { PostSummary } from '@porchlight/common/contracts/posts';
+import { useNavigation } from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Following } from '../../components/Deferred';
-import type { BlogFilter } from '../../services/blog';
-import { BlogFilters } from './BlogFilters';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { Loaded } from '../../components/Loaded';
+import { DraftList } from '../../features/posts/DraftList';
+import { PostCard } from '../../features/posts/PostCard';
+import { useBlogPosts, type BlogFilter } from '../../services/blog';
+import { space } from '../../theme/scales';
+import { BlogFilters, narrows, type Filtered } from './BlogFilters';
+import { EmptyBlog } from './EmptyBlog';
+import { MemoryCard } from './MemoryCard';
+import { byMonth, MonthHeading } from './MonthHeading';
 import { PhotoWall } from './PhotoWall';
-import { PostFeed } from './PostFeed';
+
+/** A month's heading, or a post. */
+type FeedRow = string | PostSummary;
+
+const keyOf = (row: FeedRow): string => (typeof row === 'string' ? row : row.id);
+
+const typeOf = (row: FeedRow): string => (typeof row === 'string' ? 'month' : row.cover ? 'cover' : 'words');
+
+const drawRow = ({ item }: { item: FeedRow }): ReactElement =>
+  typeof item === 'string' ? (
+    <MonthHeading month={item} />
+  ) : (
+    <View style={styles.post}>
+      <PostCard post={item} />
+    </View>
+  );
+
+function PostFeed(props: Filtered): ReactNode {
+  const { groupId, filter } = props;
+  const { t } = useTranslation();
+  const query = useBlogPosts(groupId, filter);
+  const rows = useMemo(
+    () => byMonth(query.data ?? []).flatMap<FeedRow>(({ key, items }) => [key, ...items]),
+    [query.data],
+  );
+  const head = (
+    <>
+      <DraftList groupId={groupId} />
+      {!narrows(filter) && <MemoryCard groupId={groupId} />}
+    </>
+  );
+
+  if (rows.length) {
+    return (
+      <List
+        data={rows}
+        pages={query}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={drawRow}
+        ListHeaderComponent={head}
+      />
+    );
+  }
+  // Drafts are on the device, so they show even when the posts cannot.
+  return (
+    <ScrollView contentContainerStyle={styles.bare}>
+      <View style={styles.head}>{head}</View>
+      <Loaded query={query} skeleton={[300, 300]}>
+        {() => <EmptyBlog {...props} icon={NotebookPen} text={t('blog.empty')} />}
+      </Loaded>
+    </ScrollView>
+  );
+}
 
 export function BlogSection({ group }: { group: Group }): ReactNode {
   const [filter, setFilter] = useState<BlogFilter>({});
@@ -26,3 +94,21 @@ export function BlogSection({ group }: { group: Group }): ReactNode {
     </>
   );
 }
+
+export function NewPostButton({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={Plus}
+      label={t('blog.newPost')}
+      onPress={() => navigation.navigate('PostEditor', { groupId: group.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  post: { paddingBottom: 14 },
+  bare: { flexGrow: 1 },
+  head: { paddingHorizontal: space.gutter },
+});

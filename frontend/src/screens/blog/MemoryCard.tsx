@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { Photo } from '../../features/photos/Photo';
 import { useMemory } from '../../services/blog';
 import { radius, space } from '../../theme/scales';
@@ -17,7 +17,7 @@ const THUMBNAIL = 52;
 
 /** Brings back a post from about this day in an earlier year. */
 export function MemoryCard({ groupId }: { groupId: string }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { data: memory } = useMemory(groupId, useToday());
@@ -36,18 +36,18 @@ export function MemoryCard({ groupId }: { groupId: string }): ReactNode {
             radius={radius.sm}
           />
         ) : (
-          <Icon glyph={Sparkles} tone="accent" />
+          <Icon icon={Sparkles} tone="accent" />
         )}
       </View>
       <View style={styles.words}>
-        <Text kind="caption" tone="accent">
+        <Text variant="caption" tone="accent">
           {t('blog.yearsAgo', { count: memory.yearsAgo })}
         </Text>
-        <Text kind="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
       </View>
-      <Icon glyph={ChevronRight} size={20} />
+      <Icon icon={ChevronRight} size={20} />
     </Touchable>
   );
 }

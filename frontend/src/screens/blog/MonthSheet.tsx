@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
@@ -6,7 +7,6 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../theme/scales';
 import { twoDigits, useDates } from '../../utils/dates';
 import { firstDayOf } from '../../utils/days';
@@ -28,7 +28,7 @@ function Years({ months, chosen, onChoose }: Omit<Props, 'open' | 'onClose'>): R
   const styles = useStyles();
   return [...new Set(months.map((month) => month.slice(0, 4)))].map((year) => (
     <View key={year}>
-      <Text kind="caption">{year}</Text>
+      <Text variant="caption">{year}</Text>
       <Row wrap gap={0} style={styles.year}>
         {monthsOf(year).map((month) => (
           <Touchable
@@ -48,7 +48,7 @@ function Years({ months, chosen, onChoose }: Omit<Props, 'open' | 'onClose'>): R
               ]}
             >
               <Text
-                kind={months.includes(month) ? 'label' : 'meta'}
+                variant={months.includes(month) ? 'label' : 'meta'}
                 tone={month === chosen ? 'ground' : undefined}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
@@ -64,7 +64,7 @@ function Years({ months, chosen, onChoose }: Omit<Props, 'open' | 'onClose'>): R
 }
 
 export function MonthSheet({ open, onClose, months, chosen, onChoose }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
 
   function choose(month?: string): void {
     onChoose(month);
@@ -77,7 +77,9 @@ export function MonthSheet({ open, onClose, months, chosen, onChoose }: Props): 
       onClose={onClose}
       title={t('blog.filter.month')}
       actions={
-        !!chosen && <Button label={t('blog.filter.latest')} look="plain" compact onPress={() => choose()} />
+        !!chosen && (
+          <Button label={t('blog.filter.latest')} variant="plain" compact onPress={() => choose()} />
+        )
       }
     >
       <Years months={months} chosen={chosen} onChoose={choose} />

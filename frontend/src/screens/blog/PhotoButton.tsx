@@ -1,12 +1,12 @@
 import type { PostPhoto } from '@porchlight/common/contracts/posts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
 import { Photo } from '../../features/photos/Photo';
 import { PhotoRetry } from '../../features/photos/PhotoRetry';
 import { overPhoto } from '../../theme/palettes';
@@ -24,7 +24,7 @@ interface Props {
 
 /** A post's photo with its comment count. */
 export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, ...box }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { commentCount: count } = photo;
   const name = photo.caption || t('blog.photoNumber', { number: photo.order + 1 });
   return (
@@ -33,9 +33,9 @@ export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, .
         <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} label={name} {...box} />
         {(count > 0 || invites) && (
           <Row gap={space.xs} style={styles.badge}>
-            <Icon glyph={MessageCircle} size={14} colour={overPhoto.ink} />
+            <Icon icon={MessageCircle} size={14} colour={overPhoto.ink} />
             {count > 0 && (
-              <Text kind="tag" selectable={false} style={styles.count}>
+              <Text variant="tag" selectable={false} style={styles.count}>
                 {count}
               </Text>
             )}

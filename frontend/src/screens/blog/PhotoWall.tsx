@@ -3,25 +3,23 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
-import { useWords } from '../../contexts/words';
-import { DraftList } from '../../features/drafts/DraftList';
-import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
+import { PhotoViewer } from '../../features/photos/viewer/PhotoViewer';
+import { DraftList } from '../../features/posts/DraftList';
 import { useBlogPhotos } from '../../services/blog';
 import { radius, space } from '../../theme/scales';
-import { useColumnWidth } from '../../utils/columnWidth';
 import { useDates } from '../../utils/dates';
-import { inRows } from '../../utils/inRows';
-import { nameOf } from '../../utils/nameOf';
-import type { Filtered } from './filtered';
-import { MonthHeading } from './MonthHeading';
-import { NothingYet } from './NothingYet';
+import { inRows, useColumnWidth } from '../../utils/layout';
+import { nameOf } from '../../utils/text';
+import type { Filtered } from './BlogFilters';
+import { EmptyBlog } from './EmptyBlog';
+import { byMonth, MonthHeading } from './MonthHeading';
 import { PhotoButton } from './PhotoButton';
-import { byMonth } from './runsOf';
 
 const ACROSS = 3;
 
@@ -34,7 +32,7 @@ const wallRows = (photos: BlogPhoto[]): WallRow[] =>
 /** Every photo of the blog, month by month. */
 export function PhotoWall(props: Filtered): ReactNode {
   const { groupId, filter } = props;
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const navigation = useNavigation();
   const query = useBlogPhotos(groupId, filter);
@@ -48,7 +46,7 @@ export function PhotoWall(props: Filtered): ReactNode {
       <ScrollView contentContainerStyle={styles.bare}>
         <View style={styles.head}>{drafts}</View>
         <Loaded query={query} skeleton={[side, side, side, side]}>
-          {() => <NothingYet {...props} glyph={Images} text={t('blog.noPhotos')} />}
+          {() => <EmptyBlog {...props} icon={Images} text={t('blog.noPhotos')} />}
         </Loaded>
       </ScrollView>
     );
@@ -92,7 +90,7 @@ export function PhotoWall(props: Filtered): ReactNode {
         })}
         actions={({ postId }, leave) => (
           <IconButton
-            glyph={BookOpen}
+            icon={BookOpen}
             label={t('blog.viewer.openPost')}
             onPress={() => leave(() => navigation.navigate('Post', { groupId, postId }))}
           />

@@ -3,6 +3,7 @@ import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -10,14 +11,12 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePageTitle } from '../../components/useWebPage';
-import { useWords } from '../../contexts/words';
-import { Bell } from '../../features/inbox/Bell';
+import { Bell } from '../../features/notifications/Bell';
 import { HEADER_HEIGHT, space, TOUCH_SIZE, typeScale } from '../../theme/scales';
-import { useColumnWidth } from '../../utils/columnWidth';
 import { useDates } from '../../utils/dates';
 import { yearOf } from '../../utils/days';
-import { roughEmsOf } from '../../utils/roughWidth';
-import { capitalised } from '../../utils/words';
+import { useColumnWidth } from '../../utils/layout';
+import { capitalised, roughEmsOf } from '../../utils/text';
 import { MonthJumper } from './MonthJumper';
 
 interface Props {
@@ -32,7 +31,7 @@ const LETTER_WIDTH_EM = 0.56;
 
 /** The title is a button, which leads to any month. It shortens and shrinks rather than lose its end. */
 export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
   const [jumping, setJumping] = useState(false);
@@ -60,19 +59,24 @@ export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump 
           onPress={() => setJumping(true)}
           style={styles.title}
         >
-          <Text kind={kind} numberOfLines={1} allowFontScaling={false} style={[styles.words, { fontSize }]}>
+          <Text
+            variant={kind}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[styles.words, { fontSize }]}
+          >
             {title}
           </Text>
-          <Icon glyph={ChevronDown} size={18} tone="muted" />
+          <Icon icon={ChevronDown} size={18} tone="muted" />
         </Touchable>
       </View>
       <IconButton
-        glyph={Plus}
+        icon={Plus}
         label={t('calendar.addEvent')}
         onPress={() => navigation.navigate('EventEditor', { date: day })}
       />
       <IconButton
-        glyph={CalendarCog}
+        icon={CalendarCog}
         size={22}
         label={t('calendar.otherCalendars')}
         onPress={() => navigation.navigate('OtherCalendars')}

@@ -1,18 +1,79 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { day as dayField } from '@porchlight/common/contracts/fields';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Layer } from '../../components/Layer';
 import { Screen } from '../../components/Screen';
 import { useMonthsKeptAround } from '../../services/calendar';
-import { useCalendarChoice } from '../../services/calendarChoices';
-import { monthOf, useToday } from '../../utils/days';
+import { useCalendarChoice } from '../../services/stores/calendarChoices';
+import { addDays, addMonths, canShow, firstDayOf, monthOf, useToday } from '../../utils/days';
+import type { TabRoutes } from '../../utils/routes';
 import { AgendaView } from './agenda/AgendaView';
 import { CalendarHeader } from './CalendarHeader';
 import { CalendarToolbar } from './CalendarToolbar';
 import { DayView } from './day/DayView';
 import { GroupPickerSheet } from './GroupPickerSheet';
 import { MonthView } from './month/MonthView';
-import { useChosenDay } from './useChosenDay';
 import { useWritePost } from './useWritePost';
+
+/** Setting a param redraws the navigators, so it waits for a pause. */
+const ADDRESS_DELAY = 400;
+
+interface Moves {
+  goToDay(day: string): void;
+  goToToday(): void;
+  goToMonth(month: string): void;
+  stepDays(by: number): void;
+  stepMonths(by: number): void;
+  /** Notes the month that the agenda has scrolled to, which is no jump. */
+  followMonth(month: string): void;
+}
+
+interface ChosenDay extends Moves {
+  day: string;
+  /** Counts the moves that the user asked for. */
+  jumps: number;
+}
+
+/** The day that all three views share. It is today until the user, or a link, names another. */
+function useChosenDay(today: string): ChosenDay {
+  const { params } = useRoute<RouteProp<TabRoutes, 'Calendar'>>();
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Calendar'>>();
+  const [chosen, setChosen] = useState<{ day?: string; jumps: number }>({ jumps: 0 });
+  const [followedLink, setFollowedLink] = useState<typeof params>();
+
+  const moves = useMemo((): Moves => {
+    const dayIn = (month: string): string => (month === monthOf(today) ? today : firstDayOf(month));
+    const move = (to: (day: string) => string, jump = 1): void =>
+      setChosen((before) => {
+        const day = to(before.day ?? today);
+        if (!canShow(day) || (!jump && day === (before.day ?? today))) return before;
+        return { day: day === today ? undefined : day, jumps: before.jumps + jump };
+      });
+    return {
+      goToDay: (day) => move(() => day),
+      goToToday: () => move(() => today),
+      goToMonth: (month) => move(() => dayIn(month)),
+      stepDays: (by) => move((day) => addDays(day, by)),
+      stepMonths: (by) => move((day) => dayIn(addMonths(monthOf(day), by))),
+      followMonth: (month) => move((day) => (monthOf(day) === month ? day : dayIn(month)), 0),
+    };
+  }, [today]);
+
+  // The address names the day, so that a reload keeps it.
+  useEffect(() => {
+    if (chosen.day === params?.date) return;
+    const timer = setTimeout(() => navigation.setParams({ date: chosen.day }), ADDRESS_DELAY);
+    return () => clearTimeout(timer);
+  }, [navigation, chosen.day, params?.date]);
+
+  if (params !== followedLink) {
+    setFollowedLink(params);
+    const linked = dayField.safeParse(params?.date).data;
+    if (linked && linked !== chosen.day) moves.goToDay(linked);
+  }
+  return { ...moves, day: chosen.day ?? today, jumps: chosen.jumps };
+}
 
 /** A change of months draws this a second time, which the screen is spared. */
 function MonthsKeptAround({ month }: { month: string }): ReactNode {

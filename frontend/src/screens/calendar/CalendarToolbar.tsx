@@ -1,14 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EdgeFade } from '../../components/EdgeFade';
 import { IconButton } from '../../components/IconButton';
 import { Segmented } from '../../components/Segmented';
 import { usePalette } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
-import { calendarViews, useCalendarChoice } from '../../services/calendarChoices';
+import { calendarViews, useCalendarChoice } from '../../services/stores/calendarChoices';
 import { space, TOUCH_SIZE } from '../../theme/scales';
 import { FilterChips } from './FilterChips';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const CalendarToolbar = memo(function CalendarToolbar({ onStep, onToday }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { ground } = usePalette();
   const [view, setView] = useCalendarChoice('view');
   const period = view === 'day' ? 'day' : 'month';
@@ -37,7 +37,7 @@ export const CalendarToolbar = memo(function CalendarToolbar({ onStep, onToday }
         {onToday && (
           <Button
             compact
-            look="plain"
+            variant="plain"
             label={t('general.today')}
             aria-label={t('calendar.goToToday')}
             onPress={onToday}
@@ -45,13 +45,13 @@ export const CalendarToolbar = memo(function CalendarToolbar({ onStep, onToday }
           />
         )}
         <IconButton
-          glyph={ChevronLeft}
+          icon={ChevronLeft}
           size={22}
           label={t(`calendar.previous.${period}`)}
           onPress={() => onStep(-1)}
         />
         <IconButton
-          glyph={ChevronRight}
+          icon={ChevronRight}
           size={22}
           label={t(`calendar.next.${period}`)}
           onPress={() => onStep(1)}

@@ -1,16 +1,16 @@
 import { personalColour } from '@porchlight/common/contracts/groups';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { usePalette } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
-import { toggled, useCalendarChoice } from '../../services/calendarChoices';
 import { useGroups } from '../../services/groups';
+import { toggled, useCalendarChoice } from '../../services/stores/calendarChoices';
 import { entryInks } from '../../theme/entryInks';
 import { space } from '../../theme/scales';
 
 export const FilterChips = memo(function FilterChips(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const palette = usePalette();
   const [hidden, setHidden] = useCalendarChoice('hiddenSources');
   const [showsPhone] = useCalendarChoice('showsPhoneCalendars');

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
-import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import { toGroups } from '../../utils/routes';
 import type { GroupQuestion } from './useWritePost';
 
 export function GroupPickerSheet({ open, onClose, onChoose }: GroupQuestion): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useGroups();
 
@@ -39,7 +39,7 @@ export function GroupPickerSheet({ open, onClose, onChoose }: GroupQuestion): Re
             </SettingsCard>
           ) : (
             <EmptyState
-              glyph={Users}
+              icon={Users}
               text={t('calendar.write.noGroups')}
               action={{ label: t('general.toGroups'), onPress: leaveForGroups }}
             />

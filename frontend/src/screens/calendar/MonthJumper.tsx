@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -10,7 +11,6 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
 import { space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { addMonths, firstDayOf, monthOf, shownYears, useToday, yearOf } from '../../utils/days';
@@ -32,7 +32,7 @@ function lookOf<Value>(value: Value, shown: Value, present: Value): 'filled' | '
 
 /** A year's months. Tapping the year swaps them for twelve years, to go far quickly. */
 export function MonthJumper({ day, onChoose }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const today = useToday();
   const [year, setYear] = useState(yearOf(day));
@@ -62,7 +62,7 @@ export function MonthJumper({ day, onChoose }: Props): ReactNode {
     <>
       <Row spread style={styles.stepper}>
         <IconButton
-          glyph={ChevronLeft}
+          icon={ChevronLeft}
           label={t(`calendar.previous.${unit}`)}
           disabled={year <= shownYears.first}
           onPress={() => setYear(within(year - stride))}
@@ -73,11 +73,11 @@ export function MonthJumper({ day, onChoose }: Props): ReactNode {
           onPress={() => setListsYears(!listsYears)}
           style={styles.year}
         >
-          <Text kind="heading">{year}</Text>
-          <Icon glyph={listsYears ? ChevronUp : ChevronDown} size={18} tone="muted" />
+          <Text variant="heading">{year}</Text>
+          <Icon icon={listsYears ? ChevronUp : ChevronDown} size={18} tone="muted" />
         </Touchable>
         <IconButton
-          glyph={ChevronRight}
+          icon={ChevronRight}
           label={t(`calendar.next.${unit}`)}
           disabled={year >= shownYears.last}
           onPress={() => setYear(within(year + stride))}

@@ -6,7 +6,21 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { noteSwipeEnd } from './swipeGuard';
+
+// A drag with a mouse ends in a click on whatever it began on, in the same turn as its release.
+let swipeIsEnding = false;
+
+function noteSwipeEnd(): void {
+  swipeIsEnding = true;
+  setTimeout(() => (swipeIsEnding = false));
+}
+
+/** Wraps what a tap does inside a `Swipeable`. */
+export const unlessSwiped =
+  <Value = void,>(act: (value: Value) => void) =>
+  (value: Value): void => {
+    if (!swipeIsEnding) act(value);
+  };
 
 interface Props {
   /** 1 for the next period, -1 for the one before. Keep it stable. */

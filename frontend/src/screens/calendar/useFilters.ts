@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useCalendarChoice } from '../../services/calendarChoices';
+import { useCalendarChoice } from '../../services/stores/calendarChoices';
 import type { ShownEntry } from '../../utils/shownEntry';
 
 /** Tells whether an entry's chip is on. */

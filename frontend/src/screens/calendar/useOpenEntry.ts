@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { confirm } from '../../components/feedback';
-import { whenOf } from '../../features/calendarEntries/entryWords';
-import { translator } from '../../utils/language';
+import { whenOf } from '../../features/calendar/entryLabels';
+import { i18n } from '../../utils/i18n';
 import { paramsOf, type ShownEntry } from '../../utils/shownEntry';
-import { joinFacts } from '../../utils/words';
+import { joinFacts } from '../../utils/text';
 
 /** True when the user wants to write about it. */
 function showPhoneEntry(entry: ShownEntry): Promise<boolean> {
-  const origin = translator.t('calendar.phone.readOnly', { calendar: entry.calendarName ?? '' });
+  const origin = i18n.t('calendar.phone.readOnly', { calendar: entry.calendarName ?? '' });
   return confirm({
     title: entry.title,
     message: `${joinFacts(whenOf(entry), entry.place)}\n\n${origin}`,
-    action: translator.t('calendar.write.action'),
-    cancelLabel: translator.t('general.close'),
+    action: i18n.t('calendar.write.action'),
+    cancelLabel: i18n.t('general.close'),
   });
 }
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { showFault } from '../../components/feedback';
+import { showError } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
-import { blankDraft, saveDraft, titleFromEntry } from '../../services/drafts';
+import { blankDraft, saveDraft, titleFromEntry } from '../../services/stores/drafts';
 import { dayOf } from '../../utils/dates';
 import { paramsOf, type AnyEntry } from '../../utils/shownEntry';
 
@@ -35,7 +35,7 @@ export function useWritePost(): [write: (entry: AnyEntry) => void, question: Gro
     const draft = { ...blankDraft(groupId), title: titleFromEntry(waiting), date: dayOf(waiting.start) };
     saveDraft(userId, draft).then(
       () => navigation.navigate('PostEditor', { groupId, draftId: draft.id }),
-      showFault,
+      showError,
     );
   }
 

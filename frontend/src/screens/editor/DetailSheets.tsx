@@ -1,21 +1,20 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Sheet } from '../../components/Sheet';
-import { useWords } from '../../contexts/words';
-import { EntryPickerSheet } from '../../features/calendarEntries/EntryPickerSheet';
-import { titleFromEntry, type DraftLink } from '../../services/drafts';
+import { EntryPickerSheet } from '../../features/calendar/EntryPickerSheet';
+import { titleFromEntry, type DraftLink } from '../../services/stores/drafts';
 import { useDates } from '../../utils/dates';
-import { linkTo } from './draftLink';
 import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
-import { useFreshLink } from './useFreshLink';
+import { linkTo, useFreshLink } from './useFreshLink';
 
 /** Words the chips below the title, and opens what they stand for: the post's date and its calendar entry. */
 export function DetailSheets(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const session = useDraftSession();
   const date = useEditing((state) => state.draft.date);
@@ -65,9 +64,9 @@ export function DetailSheets(): ReactNode {
         onClose={close}
         title={link?.title ?? ''}
         items={[
-          { glyph: CalendarDays, label: t('editor.entry.change'), onPress: () => setOpen('entry') },
+          { icon: CalendarDays, label: t('editor.entry.change'), onPress: () => setOpen('entry') },
           {
-            glyph: Unlink,
+            icon: Unlink,
             label: t('editor.entry.remove'),
             onPress: () => void session.change({ link: null }),
           },

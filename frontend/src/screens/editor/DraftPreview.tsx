@@ -3,19 +3,18 @@ import type { Post } from '@porchlight/common/contracts/posts';
 import type { PhotoBox } from '@porchlight/common/rules/photoLayout';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
-import { DraftPhoto } from '../../features/photos/DraftPhoto';
-import { PostArticle } from '../../features/post/PostArticle';
+import { DraftPhoto } from '../../features/photos/LocalPhoto';
+import { PostArticle } from '../../features/posts/PostArticle';
 import { useGroup } from '../../services/groups';
 import { postKey } from '../../services/posts';
-import { useEditing } from './sessionContext';
-import { useBackToClose } from './useBackToClose';
+import { useBackToClose, useEditing } from './sessionContext';
 
 /** The real post view, laid over the page. */
 export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { groupId, postId, title, date, look, body, link } = useEditing((state) => state.draft);
   const activeProfile = useGroup(groupId).data?.activeProfile;
   const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));

@@ -3,11 +3,11 @@ import { SECOND } from '@porchlight/common/durations';
 import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand';
 import type { Caret, ChosenPhoto, EditorEvent, SendCommand } from '../../device/editor';
-import { deleteDraft, listDrafts, saveDraft, type Draft } from '../../services/drafts';
-import { Fault } from '../../utils/faults';
+import { deleteDraft, listDrafts, saveDraft, type Draft } from '../../services/stores/drafts';
+import { AppError } from '../../utils/errors';
 import { Listeners } from '../../utils/listeners';
 
-const PAGE_PATIENCE = 3 * SECOND;
+const PAGE_TIMEOUT = 3 * SECOND;
 
 export interface SessionState {
   draft: Draft;
@@ -98,7 +98,7 @@ export class DraftSession {
     } else if (event.type === 'caret' && !isEqual(event.caret, this.store.getState().caret))
       this.store.setState({ caret: event.caret });
     else if (event.type === 'photoChosen') this.store.setState({ photo: event.photo });
-    this.listeners.tell(event);
+    this.listeners.emit(event);
   };
 
   readonly listen = this.listeners.add;
@@ -145,9 +145,9 @@ export class DraftSession {
       await new Promise<void>((resolve, reject) => {
         const timer = setTimeout(() => {
           stop();
-          if (this.pageIsAhead) reject(new Fault('deviceFault'));
+          if (this.pageIsAhead) reject(new AppError('deviceFault'));
           else resolve();
-        }, PAGE_PATIENCE);
+        }, PAGE_TIMEOUT);
         const stop = this.listen(({ type }) => {
           if (type !== 'reported') return;
           stop();

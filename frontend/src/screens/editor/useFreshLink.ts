@@ -1,7 +1,9 @@
+import type { Entry } from '@porchlight/common/contracts/calendar';
 import { useEffect } from 'react';
 import { useEntry } from '../../services/calendar';
+import type { DraftLink } from '../../services/stores/drafts';
 import { dayOf } from '../../utils/dates';
-import { namedEntry } from '../../utils/routes';
+import { namedEntry, type EntryParams } from '../../utils/routes';
 import { useDraftSession, useEditing } from './sessionContext';
 
 /** Readers get the entry's title as it is on publishing, so the writer must see that one and not an older. */
@@ -15,3 +17,9 @@ export function useFreshLink(): void {
     if (title !== link.title || date !== link.date) void session.change({ link: { ...link, title, date } });
   }, [session, link, entry]);
 }
+
+export const linkTo = ({ title, start }: Pick<Entry, 'title' | 'start'>, name: EntryParams): DraftLink => ({
+  ...name,
+  title,
+  date: dayOf(start),
+});

@@ -2,11 +2,11 @@ import type { Post } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback';
 import { useUnloadGuard } from '../../components/useWebPage';
-import { useWords } from '../../contexts/words';
-import { useDiscardDraft } from '../../features/drafts/useDiscardDraft';
-import { confirmDiscard } from '../../features/forms/confirmDiscard';
+import { confirmDiscard } from '../../features/forms/useDiscardGuard';
+import { useDiscardDraft } from '../../features/posts/useDrafts';
 import { postKey } from '../../services/posts';
 import { onAppState } from '../../utils/appState';
 import { isBlank, type DraftSession } from './DraftSession';
@@ -19,7 +19,7 @@ const isUnpublishedEdit = ({ draft, store, isPublishing, hasEnded }: DraftSessio
 
 /** Saves the last keystrokes and photos on Back and on backgrounding. It asks only about an edit, or if that fails. */
 export function useSaveOnLeaving(): void {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const session = useDraftSession();
   const navigation = useNavigation();
   const client = useQueryClient();

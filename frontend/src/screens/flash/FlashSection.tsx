@@ -4,23 +4,23 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import Camera from 'lucide-react-native/icons/camera';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '../../components/EmptyState';
-import { Footer } from '../../components/Footer';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
+import { Footer } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useParamState } from '../../components/useParamState';
 import { useSession } from '../../contexts/session';
-import { useWords } from '../../contexts/words';
-import { useMarkSeen } from '../../features/inbox/useMarkSeen';
-import { call } from '../../services/api';
+import { useMarkSeen } from '../../features/notifications/useMarkSeen';
+import { call } from '../../services/client/api';
 import { useFlashRolls } from '../../services/flash';
-import { useUploads } from '../../services/uploads';
+import { useUploads } from '../../services/transfers/uploads';
 import { space } from '../../theme/scales';
 import type { GroupsTabRoutes } from '../../utils/routes';
 import { FlashGrid } from './FlashGrid';
@@ -28,14 +28,34 @@ import { FlashViewer } from './FlashViewer';
 import { SelectionBar } from './SelectionBar';
 import { UploadBar } from './UploadBar';
 import { useFlashActions } from './useFlashActions';
-import { useSelection } from './useSelection';
+
+interface Selection {
+  /** Undefined while no selection is being made. */
+  ids?: ReadonlySet<string>;
+  begin(): void;
+  /** Begins a selection if need be. */
+  toggle(id: string): void;
+  end(): void;
+}
+
+function useSelection(): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  const toggle = useCallback((id: string) => {
+    setIds((before) => {
+      const after = new Set(before);
+      return after.delete(id) ? after : after.add(id);
+    });
+  }, []);
+  const end = useCallback(() => setIds(undefined), []);
+  return { ids, toggle, end, begin: () => setIds(new Set()) };
+}
 
 type GroupScreen = StackScreenProps<GroupsTabRoutes, 'Group'>;
 
 const SKELETON = [32, 136, 136];
 
 export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { userId } = useSession();
   const query = useFlashRolls(groupId);
   const { data: rolls, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
@@ -106,7 +126,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
               />
             ) : (
               <ScrollView contentContainerStyle={styles.empty}>
-                <EmptyState glyph={Camera} text={t('flash.empty')} />
+                <EmptyState icon={Camera} text={t('flash.empty')} />
               </ScrollView>
             )
           }

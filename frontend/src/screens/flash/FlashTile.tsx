@@ -1,19 +1,29 @@
 import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
+import { PaletteProvider, themedStyles } from '../../contexts/palette';
 import type { Shape } from '../../device/photos';
+import { LocalPhoto } from '../../features/photos/LocalPhoto';
 import { Photo } from '../../features/photos/Photo';
-import { useIsSaved } from '../../services/savedPhotos';
-import { overPhoto } from '../../theme/palettes';
-import { useTileStyles } from './tileStyles';
+import { useIsSaved } from '../../services/stores/savedPhotos';
+import { cancelUpload, isPermanentFailure, retryUpload, useUploads } from '../../services/transfers/uploads';
+import { darkPalette, overPhoto } from '../../theme/palettes';
+import { radius, space } from '../../theme/scales';
+
+const INSET = 6;
+const DISC = 24;
 
 interface Props extends Shape {
   photo: FlashPhoto;
@@ -27,7 +37,7 @@ interface Props extends Shape {
 
 export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
   const { photo, nickname, timeLeft, selected, width, height, onPress, onToggle } = props;
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useTileStyles();
   const isSaved = useIsSaved(photo.mediaId);
   const isSelecting = selected !== undefined;
@@ -46,38 +56,150 @@ export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
       onLongPress={() => onToggle(photo.id)}
       style={styles.tile}
     >
-      <Photo fleeting mediaId={photo.mediaId} placeholder={photo.placeholder} width={width} height={height} />
+      <Photo
+        ephemeral
+        mediaId={photo.mediaId}
+        placeholder={photo.placeholder}
+        width={width}
+        height={height}
+      />
       {selected && <View style={styles.ring} />}
       {(isSaved || isSelecting || photo.commentCount > 0) && (
         <Row gap={4} style={styles.top}>
           {isSaved && (
             <Row gap={2} style={styles.pill}>
-              <Icon glyph={Download} size={13} colour={overPhoto.ink} />
-              <Icon glyph={Check} size={13} colour={overPhoto.ink} />
+              <Icon icon={Download} size={13} colour={overPhoto.ink} />
+              <Icon icon={Check} size={13} colour={overPhoto.ink} />
             </Row>
           )}
           {photo.commentCount > 0 && !isSelecting && (
             <Row gap={3} style={styles.pill}>
-              <Icon glyph={MessageCircle} size={13} colour={overPhoto.ink} />
-              <Text kind="tag" style={styles.pillText}>
+              <Icon icon={MessageCircle} size={13} colour={overPhoto.ink} />
+              <Text variant="tag" style={styles.pillText}>
                 {photo.commentCount}
               </Text>
             </Row>
           )}
           {isSelecting && (
             <View style={[styles.disc, styles.tick, selected && styles.ticked]}>
-              {selected && <Icon glyph={Check} size={15} tone="onAccent" />}
+              {selected && <Icon icon={Check} size={15} tone="onAccent" />}
             </View>
           )}
         </Row>
       )}
       <View style={styles.bottom}>
         <Row style={styles.pill}>
-          <Text kind="tag" selectable={false} style={styles.pillText}>
+          <Text variant="tag" selectable={false} style={styles.pillText}>
             {timeLeft}
           </Text>
         </Row>
       </View>
     </Touchable>
+  );
+});
+
+export const useTileStyles = themedStyles((palette) => ({
+  tile: { borderRadius: radius.sm, backgroundColor: palette.fill, overflow: 'hidden' },
+  top: { position: 'absolute', top: INSET, left: INSET, right: INSET },
+  bottom: { position: 'absolute', bottom: INSET, left: INSET, right: 3 },
+  progress: {
+    position: 'absolute',
+    bottom: INSET,
+    left: INSET,
+    right: INSET,
+    padding: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: overPhoto.shade,
+  },
+  unsent: { opacity: 0.6 },
+  pill: {
+    minHeight: DISC,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    paddingHorizontal: 7,
+    borderRadius: radius.md,
+    backgroundColor: overPhoto.shade,
+  },
+  pillText: { color: overPhoto.ink, flexShrink: 1 },
+  disc: {
+    width: DISC,
+    height: DISC,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: overPhoto.shade,
+  },
+  tick: { marginLeft: 'auto', borderWidth: 2, borderColor: overPhoto.ink, backgroundColor: '#00000040' },
+  ticked: { backgroundColor: palette.accent },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.sm,
+    borderWidth: 3,
+    borderColor: palette.accent,
+  },
+  veil: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    paddingTop: space.md,
+    backgroundColor: overPhoto.shade,
+  },
+  corner: { position: 'absolute', top: 0, right: 0, paddingTop: INSET, paddingRight: INSET, padding: 14 },
+}));
+
+export const UploadTile = memo(function UploadTile({
+  mediaId,
+  ...size
+}: Shape & { mediaId: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useTileStyles();
+  const upload = useUploads((uploads) => uploads[mediaId]);
+  if (!upload) return null;
+  const hasFailed = upload.state === 'failed';
+  const isRefused = isPermanentFailure(upload.error);
+  return (
+    <View style={styles.tile}>
+      <View style={styles.unsent}>
+        <LocalPhoto uri={upload.previewUri} {...size} />
+      </View>
+      <PaletteProvider value={darkPalette}>
+        {!hasFailed && (
+          <View style={styles.progress}>
+            <ProgressBar share={upload.progress} label={t('flash.uploads.progress')} />
+          </View>
+        )}
+        {isRefused && (
+          <View style={styles.veil}>
+            <Icon icon={ImageOff} />
+            <Text variant="tag" centred>
+              {t('flash.uploads.refused')}
+            </Text>
+          </View>
+        )}
+        {hasFailed && !isRefused && (
+          <Touchable onPress={() => retryUpload(mediaId)} style={styles.veil}>
+            <Icon icon={RotateCw} />
+            <Text variant="tag" centred>
+              {t('general.retry')}
+            </Text>
+          </Touchable>
+        )}
+        {upload.state !== 'done' && (
+          <Touchable
+            label={t(hasFailed ? 'flash.uploads.dismiss' : 'flash.uploads.cancel')}
+            onPress={() => cancelUpload(mediaId)}
+            style={styles.corner}
+          >
+            <View style={styles.disc}>
+              <Icon icon={X} size={16} />
+            </View>
+          </Touchable>
+        )}
+      </PaletteProvider>
+    </View>
   );
 });

@@ -3,13 +3,13 @@ import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import type { Pages } from '../../components/List';
-import { useWords } from '../../contexts/words';
-import { PhotoViewer } from '../../features/photoViewer/PhotoViewer';
-import { describeTimeLeft } from '../../features/photos/timeLeft';
-import { nameOf } from '../../utils/nameOf';
+import { PhotoViewer } from '../../features/photos/viewer/PhotoViewer';
+import { describeTimeLeft } from '../../utils/dates';
 import { useNow } from '../../utils/serverClock';
+import { nameOf } from '../../utils/text';
 import type { FlashActions } from './useFlashActions';
 
 interface Props {
@@ -31,7 +31,7 @@ export function FlashViewer({
   canRemove,
   ...viewer
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const minute = useNow();
   return (
     <PhotoViewer
@@ -44,11 +44,11 @@ export function FlashViewer({
       actions={(photo, leave) => (
         <>
           {canRemove(photo) && (
-            <IconButton glyph={Trash} label={t('general.remove')} onPress={() => remove.mutate([photo])} />
+            <IconButton icon={Trash} label={t('general.remove')} onPress={() => remove.mutate([photo])} />
           )}
           {canKeep(photo) && (
             <IconButton
-              glyph={BookPlus}
+              icon={BookPlus}
               label={t('flash.keep')}
               onPress={() => leave(() => keep.mutate([photo]))}
             />

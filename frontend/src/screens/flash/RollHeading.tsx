@@ -1,17 +1,38 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { showError, showToast } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
-import { ProfileAvatar } from '../../features/people/ProfileAvatar';
-import type { LoadedRoll } from '../../services/flash';
-import { useSavedPhotos } from '../../services/savedPhotos';
+import { ProfileAvatar } from '../../features/account/ProfileAvatar';
+import { useSavePhotos } from '../../features/photos/useSavePhotos';
+import { useWrite } from '../../services/client/useWrite';
+import { fetchWholeRoll, inPickedOrder, type LoadedRoll } from '../../services/flash';
+import { useSavedPhotos } from '../../services/stores/savedPhotos';
 import { space, TOUCH_SIZE } from '../../theme/scales';
-import { useSaveRoll } from './useSaveRoll';
+import { i18n } from '../../utils/i18n';
+
+/** Saves what is not yet saved of one uploader's photos, whether or not the grid has reached them. */
+function useSaveRoll(groupId: string): UseMutationResult<void, Error, LoadedRoll> {
+  const { save } = useSavePhotos();
+  return useWrite({
+    async mutationFn({ uploader, count, photos }) {
+      const all = photos.length >= count ? photos : await fetchWholeRoll(groupId, uploader.id);
+      const saved = useSavedPhotos.getState().ids;
+      const unsaved = inPickedOrder(all)
+        .map(({ mediaId }) => mediaId)
+        .filter((mediaId) => !saved.has(mediaId));
+      if (unsaved.length) await save(unsaved);
+      else showToast(i18n.t('flash.allSaved'));
+    },
+    onError: (error) => showError(error),
+  });
+}
 
 /** Below this width, or with large text, the name needs the room that the action's words would take. */
 const ROOMY_WIDTH = 350;
@@ -23,7 +44,7 @@ export const RollHeading = memo(function RollHeading({
   groupId: string;
   roll: LoadedRoll;
 }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const saveRoll = useSaveRoll(groupId);
   const { width, fontScale } = useWindowDimensions();
   const hasRoom = width / fontScale >= ROOMY_WIDTH;
@@ -35,16 +56,16 @@ export const RollHeading = memo(function RollHeading({
     <Row style={styles.heading}>
       <ProfileAvatar author={uploader} size={32} />
       <Row accessible role="heading" aria-level={2} gap={0} style={styles.title}>
-        <Text kind="strong" numberOfLines={1} style={styles.name}>
+        <Text variant="strong" numberOfLines={1} style={styles.name}>
           {uploader.nickname}
         </Text>
-        <Text kind="strong" style={styles.count}>{` · ${t('flash.photos', { count })}`}</Text>
+        <Text variant="strong" style={styles.count}>{` · ${t('flash.photos', { count })}`}</Text>
       </Row>
       {isAllSaved ? (
         <Row role="img" accessible aria-label={t('flash.allSaved')} gap={space.xs}>
-          <Icon glyph={Check} size={20} tone="good" />
+          <Icon icon={Check} size={20} tone="good" />
           {hasRoom && (
-            <Text kind="strong" tone="good">
+            <Text variant="strong" tone="good">
               {t('flash.allSaved')}
             </Text>
           )}
@@ -56,9 +77,9 @@ export const RollHeading = memo(function RollHeading({
           onPress={() => saveRoll.mutate(roll)}
           style={styles.save}
         >
-          <Icon glyph={Download} size={hasRoom ? 20 : 24} tone="accent" />
+          <Icon icon={Download} size={hasRoom ? 20 : 24} tone="accent" />
           {hasRoom && (
-            <Text kind="strong" tone="accent">
+            <Text variant="strong" tone="accent">
               {t('flash.saveAll')}
             </Text>
           )}

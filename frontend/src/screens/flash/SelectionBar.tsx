@@ -3,13 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAndroidBack } from '../../components/useAndroidBack';
-import { useWords } from '../../contexts/words';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { inPickedOrder } from '../../services/flash';
 import { space } from '../../theme/scales';
@@ -30,7 +30,7 @@ export function SelectionBar({
   canRemove,
   onEnd,
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { save } = useSavePhotos();
   const count = photos.length;
   useAndroidBack(onEnd, useIsFocused());
@@ -43,31 +43,31 @@ export function SelectionBar({
   return (
     <>
       <Row gap={0}>
-        <Text kind="strong" aria-live="polite" style={styles.count}>
+        <Text variant="strong" aria-live="polite" style={styles.count}>
           {count ? t('flash.selected', { count }) : t('flash.tapToSelect')}
         </Text>
         {count > 0 && canRemove && (
           <IconButton
-            glyph={Trash}
+            icon={Trash}
             tone="danger"
             label={t('general.remove')}
             disabled={remove.isPending}
             onPress={() => remove.mutate(photos)}
           />
         )}
-        <Button compact look="plain" label={t('general.cancel')} onPress={onEnd} style={styles.end} />
+        <Button compact variant="plain" label={t('general.cancel')} onPress={onEnd} style={styles.end} />
       </Row>
       <Row wrap style={styles.actions}>
         {count > 0 && canKeep && (
           <Button
-            look="quiet"
+            variant="quiet"
             label={t('flash.keep')}
             onPress={() => keep.mutate(photos)}
             style={styles.action}
           />
         )}
         <Button
-          glyph={Download}
+          icon={Download}
           label={t('general.save')}
           disabled={!count}
           onPress={saveSelected}

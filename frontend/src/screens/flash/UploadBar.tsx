@@ -1,16 +1,96 @@
+import { flashApi } from '@porchlight/common/contracts/flash';
+import type { Group } from '@porchlight/common/contracts/groups';
+import { plans } from '@porchlight/common/limits';
+import { useQueryClient } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useWords } from '../../contexts/words';
+import { ask, showError } from '../../components/feedback';
+import { IconButton } from '../../components/IconButton';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { pickPhotos } from '../../features/photos/pickPhotos';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
+import { openPaywall } from '../../features/premium/openPaywall';
+import { call } from '../../services/client/api';
 import { useFlashQuota } from '../../services/flash';
-import { space } from '../../theme/scales';
-import { useDates } from '../../utils/dates';
-import { useOnline } from '../../utils/online';
-import { Meter } from './Meter';
-import { useShareFlash } from './useShareFlash';
+import { useMediaAccess } from '../../services/media';
+import { countFlashOnItsWay, shareFlash } from '../../services/transfers/flashUploads';
+import { space, TOUCH_SIZE } from '../../theme/scales';
+import { useOnline } from '../../utils/appState';
+import { dateFormats, useDates } from '../../utils/dates';
+import { i18n } from '../../utils/i18n';
+
+/** Whether this many photos fit the month. If not, it says why, and offers a free user the upgrade. */
+async function fitsQuota(count: number): Promise<boolean> {
+  const { used, limit, resetsAt } = await call(flashApi.quota);
+  const left = Math.max(limit - used - countFlashOnItsWay(), 0);
+  if (count <= left) return true;
+
+  const { t } = i18n;
+  const premiumLimit = plans.premium.flashPhotosPerMonth;
+  const canUpgrade = limit < premiumLimit;
+  const sentences = [
+    left ? t('flash.overLimit.picked', { picked: count, left }) : t('errors.flashQuotaSpent', { limit }),
+    t('flash.overLimit.resets', { when: dateFormats().when(resetsAt) }),
+    canUpgrade && t('flash.overLimit.offer', { limit: premiumLimit }),
+  ];
+  const wantsPremium = await ask({
+    title: t('flash.overLimit.title'),
+    message: sentences.filter(Boolean).join(' '),
+    choices: canUpgrade ? [{ answer: true, label: t('flash.overLimit.upgrade') }] : [],
+    cancelLabel: t('general.close'),
+  });
+  return !!wantsPremium && (await openPaywall('flash')) && fitsQuota(count);
+}
+
+/** Picks photos and shares them: all of them, or none when they would pass the month's limit. */
+function useShareFlash(groupId: string): () => void {
+  const access = useMediaAccess();
+  const client = useQueryClient();
+
+  async function pickAndShare(): Promise<void> {
+    const unshared = await pickPhotos(access.photos);
+    try {
+      if (!unshared.length || !(await fitsQuota(unshared.length))) return;
+      shareFlash(access, client, groupId, unshared.splice(0));
+    } finally {
+      for (const file of unshared) file.release();
+    }
+  }
+
+  return () => void pickAndShare().catch(showError);
+}
+
+interface MeterProps {
+  label: string;
+  note?: string;
+  /** From 0 to 1. */
+  share: number;
+  action?: { label: string; onPress(): void };
+}
+
+function Meter({ label, note, share, action }: MeterProps): ReactNode {
+  return (
+    <View>
+      <Row style={styles.top}>
+        <View style={styles.words}>
+          <Text variant="meta" tone="text">
+            {label}
+          </Text>
+          {!!note && <Text variant="meta">{note}</Text>}
+        </View>
+        {action && <Button compact variant="plain" {...action} style={styles.action} />}
+      </Row>
+      <ProgressBar share={share} label={label} />
+    </View>
+  );
+}
 
 interface Props {
   groupId: string;
@@ -20,7 +100,7 @@ interface Props {
 
 /** The month's quota, or the progress of a save while one runs, over the Upload button. */
 export function UploadBar({ groupId, onSelect }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const isOnline = useOnline();
   const quota = useFlashQuota().data;
@@ -52,7 +132,7 @@ export function UploadBar({ groupId, onSelect }: Props): ReactNode {
         />
       )}
       <Button
-        glyph={isOnline ? ImagePlus : CloudOff}
+        icon={isOnline ? ImagePlus : CloudOff}
         label={t('flash.upload')}
         disabled={!isOnline}
         onPress={share}
@@ -62,4 +142,16 @@ export function UploadBar({ groupId, onSelect }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ upload: { marginTop: space.sm } });
+const styles = StyleSheet.create({
+  upload: { marginTop: space.sm },
+  top: { minHeight: TOUCH_SIZE, marginBottom: 2 },
+  words: { flex: 1 },
+  action: { marginRight: -space.sm },
+});
+
+export function AddFlashButton({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const share = useShareFlash(group.id);
+  return <IconButton icon={Plus} label={t('flash.add')} disabled={!isOnline} onPress={share} />;
+}

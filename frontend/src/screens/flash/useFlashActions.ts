@@ -1,18 +1,17 @@
 import { flashApi, type FlashPhoto } from '@porchlight/common/contracts/flash';
-import { pictureOf } from '@porchlight/common/contracts/media';
-import type { Picture } from '@porchlight/common/contracts/picture';
+import { pictureOf, type Picture } from '@porchlight/common/contracts/media';
 import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { confirm, showFault } from '../../components/feedback';
-import { useWords } from '../../contexts/words';
-import { call } from '../../services/api';
-import { createDraftFromPhotos } from '../../services/drafts';
+import { useTranslation } from 'react-i18next';
+import { confirm, showError } from '../../components/feedback';
+import { call } from '../../services/client/api';
+import { useWrite } from '../../services/client/useWrite';
 import { inPickedOrder, removeFlashPhoto } from '../../services/flash';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
-import { useWrite } from '../../services/useWrite';
-import { Fault } from '../../utils/faults';
+import { createDraftFromPhotos } from '../../services/stores/drafts';
+import { AppError } from '../../utils/errors';
 
 type Action = UseMutationResult<void, Error, FlashPhoto[]>;
 
@@ -37,13 +36,13 @@ async function keepOnDevice(access: MediaAccess, mediaId: string): Promise<void>
 }
 
 export function useFlashActions(groupId: string, onDone: () => void): FlashActions {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const client = useQueryClient();
   const access = useMediaAccess();
 
   async function keep(photos: FlashPhoto[]): Promise<void> {
-    if (photos.length > bodyLimits.photos) throw new Fault('tooMany', 0, { limit: bodyLimits.photos });
+    if (photos.length > bodyLimits.photos) throw new AppError('tooMany', 0, { limit: bodyLimits.photos });
     const pictures = await requests.map(inPickedOrder(photos), copyForPost);
     const draft = await createDraftFromPhotos(access.userId, groupId, pictures);
     void Promise.allSettled(pictures.map(({ mediaId }) => downloads(keepOnDevice, access, mediaId)));
@@ -65,7 +64,7 @@ export function useFlashActions(groupId: string, onDone: () => void): FlashActio
   }
 
   return {
-    keep: useWrite({ mutationFn: keep, onError: (fault) => showFault(fault) }),
-    remove: useWrite({ mutationFn: remove, onError: (fault) => showFault(fault) }),
+    keep: useWrite({ mutationFn: keep, onError: (error) => showError(error) }),
+    remove: useWrite({ mutationFn: remove, onError: (error) => showError(error) }),
   };
 }

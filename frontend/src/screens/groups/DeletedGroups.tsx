@@ -2,22 +2,22 @@ import type { DeletedGroup } from '@porchlight/common/contracts/deletedGroups';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { InlineError } from '../../components/Banner';
 import { confirm, showToast } from '../../components/feedback';
-import { InlineError } from '../../components/InlineError';
 import { MenuSheet } from '../../components/MenuSheet';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useWords } from '../../contexts/words';
-import { useDeletedGroups, useEraseGroup, useRestoreGroup } from '../../services/deletedGroups';
-import { useWrite } from '../../services/useWrite';
+import { useWrite } from '../../services/client/useWrite';
+import { useDeletedGroups, useEraseGroup, useRestoreGroup } from '../../services/groups';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 
 /** The groups that I deleted and can still bring back. Draws nothing while there are none. */
 export function DeletedGroups({ now }: { now: number }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const groups = useDeletedGroups().data?.filter(({ purgeAt }) => Date.parse(purgeAt) > now) ?? [];
   const [menu, setMenu] = useState<{ group: DeletedGroup; open: boolean }>();
@@ -70,13 +70,13 @@ export function DeletedGroups({ now }: { now: number }): ReactNode {
           onClose={() => setMenu({ ...menu, open: false })}
           items={[
             {
-              glyph: Undo2,
+              icon: Undo2,
               label: t('groups.deleted.restore'),
               detail: t('groups.deleted.restoreDetail'),
               onPress: () => run(() => restore(menu.group)),
             },
             {
-              glyph: Trash,
+              icon: Trash,
               danger: true,
               label: t('groups.deleted.erase'),
               onPress: () => run(() => erase(menu.group)),

@@ -2,18 +2,20 @@ import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
-import { ProfileAvatar } from '../../features/people/ProfileAvatar';
+import { ProfileAvatar } from '../../features/account/ProfileAvatar';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import type { GroupsTabRoutes } from '../../utils/routes';
-import { COVER_INK, coverStyles } from './coverStyles';
-import { activityOf, newsOf } from './groupWords';
+import { activityOf, newsOf } from './groupLabels';
+
+/** Every cover colour carries white, whatever the app's theme. */
+export const COVER_INK = '#FFFFFF';
 
 interface Props {
   group: GroupSummary;
@@ -21,7 +23,7 @@ interface Props {
 }
 
 export const GroupCover = memo(function GroupCover({ group, now }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const navigation = useNavigation<NavigationProp<GroupsTabRoutes>>();
   const { unread, nextMeetup } = group;
@@ -34,19 +36,19 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
       style={[coverStyles.cover, styles.card, { backgroundColor: group.colour }]}
     >
       <Row spread style={styles.top}>
-        <Text kind="heading" numberOfLines={2} style={coverStyles.ink}>
+        <Text variant="heading" numberOfLines={2} style={coverStyles.ink}>
           {group.name}
         </Text>
         {!!news && (
           <View style={styles.badge}>
-            <Text kind="tag" style={{ color: group.colour }}>
+            <Text variant="tag" style={{ color: group.colour }}>
               {news}
             </Text>
           </View>
         )}
       </Row>
       <Row>
-        <Icon glyph={CalendarCheck} size={18} colour={COVER_INK} />
+        <Icon icon={CalendarCheck} size={18} colour={COVER_INK} />
         <Row wrap gap={space.xs} style={styles.plan}>
           <Text numberOfLines={1} style={[coverStyles.ink, styles.planText]}>
             {next ? `${next.title} ·` : t('groups.card.nothingPlanned')}
@@ -66,7 +68,7 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
           {others > 0 && (
             <Text
               aria-hidden
-              kind="label"
+              variant="label"
               maxFontSizeMultiplier={1.3}
               style={[coverStyles.ink, styles.others]}
             >
@@ -74,7 +76,7 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
             </Text>
           )}
         </Row>
-        <Text kind="meta" style={coverStyles.ink}>
+        <Text variant="meta" style={coverStyles.ink}>
           {activityOf(group, now, t)}
         </Text>
       </Row>
@@ -98,4 +100,9 @@ const styles = StyleSheet.create({
   faces: { paddingLeft: 6 },
   face: { marginLeft: -space.sm, borderWidth: 2, borderColor: COVER_INK },
   others: { marginLeft: 6 },
+});
+
+export const coverStyles = StyleSheet.create({
+  cover: { gap: 10, padding: space.md, borderRadius: radius.md },
+  ink: { flexShrink: 1, color: COVER_INK },
 });

@@ -2,16 +2,16 @@ import { coverColours, type NewGroup, type newGroup } from '@porchlight/common/c
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
-import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { FormField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
 import { radius, space } from '../../theme/scales';
-import { COVER_INK } from './coverStyles';
+import { COVER_INK } from './GroupCover';
 
 /** In the order of `coverColours`. */
 const colourNames = ['teal', 'violet', 'raspberry', 'green', 'amber', 'blue', 'red', 'olive'] as const;
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function GroupFields({ control, onSubmit }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { field } = useController({ control, name: 'colour' });
   return (
     <View>
@@ -33,7 +33,7 @@ export function GroupFields({ control, onSubmit }: Props): ReactNode {
         enterKeyHint="done"
         onSubmitEditing={() => onSubmit()}
       />
-      <Text kind="caption">{t('groups.coverColour')}</Text>
+      <Text variant="caption">{t('groups.coverColour')}</Text>
       <Row wrap role="radiogroup" aria-label={t('groups.coverColour')} style={styles.swatches}>
         {colourNames.map((name, index) => {
           const colour = coverColours[index];
@@ -47,7 +47,7 @@ export function GroupFields({ control, onSubmit }: Props): ReactNode {
               onPress={() => field.onChange(colour)}
               style={[styles.swatch, { backgroundColor: colour }]}
             >
-              {chosen && <Icon glyph={Check} colour={COVER_INK} />}
+              {chosen && <Icon icon={Check} colour={COVER_INK} />}
             </Touchable>
           );
         })}

@@ -1,13 +1,13 @@
 import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import Users from 'lucide-react-native/icons/users';
 import { memo, useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
-import { ScrollBody } from '../../components/ScrollBody';
-import { useWords } from '../../contexts/words';
+import { ScrollBody } from '../../components/Screen';
 import { space } from '../../theme/scales';
 import { useNow } from '../../utils/serverClock';
 import { DeletedGroups } from './DeletedGroups';
@@ -23,7 +23,7 @@ export const GroupList = memo(function GroupList({
 }: {
   onAdd(way: 'create' | 'join'): void;
 }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const query = useLiveGroups();
   const now = useNow();
 
@@ -39,7 +39,7 @@ export const GroupList = memo(function GroupList({
     [now],
   );
   const joinButton = (
-    <Button look="outlined" label={t('groups.join.withCode')} onPress={() => onAdd('join')} />
+    <Button variant="outlined" label={t('groups.join.withCode')} onPress={() => onAdd('join')} />
   );
   return (
     <Loaded query={query} skeleton={[140, 140, 140]}>
@@ -61,7 +61,7 @@ export const GroupList = memo(function GroupList({
           <ScrollBody>
             <View style={styles.empty}>
               <View>
-                <EmptyState glyph={Users} text={t('groups.empty')} />
+                <EmptyState icon={Users} text={t('groups.empty')} />
               </View>
               <View style={styles.ways}>
                 <Button label={t('groups.create')} onPress={() => onAdd('create')} />

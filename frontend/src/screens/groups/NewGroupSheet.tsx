@@ -1,10 +1,10 @@
 import { coverColours, newGroup } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
-import { useWords } from '../../contexts/words';
 import { useRecordForm } from '../../features/forms/useRecordForm';
 import { useCreateGroup, useGroups, useUpdateGroup } from '../../services/groups';
 import { toGroup } from '../../utils/routes';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function NewGroupSheet({ open, onClose }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const create = useCreateGroup().mutateAsync;
   const update = useUpdateGroup().mutateAsync;
@@ -41,7 +41,7 @@ export function NewGroupSheet({ open, onClose }: Props): ReactNode {
     <Sheet title={t('groups.new')} open={open} onUp={() => form.setFocus('name')} onClose={onClose}>
       <GroupFields control={form.control} onSubmit={submit} />
       <InlineError error={write.error} />
-      <Button label={t('groups.create')} busy={write.isPending} onPress={submit} />
+      <Button label={t('groups.create')} loading={write.isPending} onPress={submit} />
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Segmented } from '../../components/Segmented';
-import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { groupSections, type GroupSection } from '../../utils/routes';
-import { newsOf } from './groupWords';
+import { newsOf } from './groupLabels';
 import { useLiveGroups } from './useLiveGroups';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function SectionTabs({ groupId, section, onChange }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const unread = useLiveGroups().data?.find(({ id }) => id === groupId)?.unread;
   const options = groupSections.map((value) => ({
     value,

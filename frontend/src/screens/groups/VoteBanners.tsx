@@ -2,11 +2,11 @@ import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
 import Vote from 'lucide-react-native/icons/vote';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useWords } from '../../contexts/words';
 import { describeDeadline } from '../../features/meetups/describeDeadline';
 import { space, TOUCH_SIZE } from '../../theme/scales';
 
@@ -16,7 +16,7 @@ const closesAt = ({ deadline }: { deadline: string | null }): number =>
   deadline ? Date.parse(deadline) : Number.MAX_SAFE_INTEGER;
 
 export function VoteBanners({ groups, now }: { groups: GroupSummary[]; now: number }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const waiting = groups
@@ -29,7 +29,7 @@ export function VoteBanners({ groups, now }: { groups: GroupSummary[]; now: numb
       {waiting.slice(0, shown).map(({ pollId, title, deadline, group }) => (
         <Banner
           key={pollId}
-          glyph={Vote}
+          icon={Vote}
           title={title}
           text={`${t('groups.vote.needed')} · ${deadline ? describeDeadline(deadline, now) : group.name}`}
           onPress={() => navigation.navigate('Poll', { groupId: group.id, pollId })}
@@ -37,7 +37,7 @@ export function VoteBanners({ groups, now }: { groups: GroupSummary[]; now: numb
       ))}
       {waiting.length > shown && (
         <Touchable onPress={() => setShown(shown + 10)} style={styles.more}>
-          <Text kind="label" tone="accent" centred>
+          <Text variant="label" tone="accent" centred>
             {t('groups.vote.more', { count: waiting.length - shown })}
           </Text>
         </Touchable>

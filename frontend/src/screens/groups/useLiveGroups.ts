@@ -6,7 +6,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useGroups } from '../../services/groups';
-import { onFrame } from '../../services/socket/frames';
+import { onFrame } from '../../services/socket/LiveSocket';
 import { afterPaint } from '../../utils/afterPaint';
 import { stopAll } from '../../utils/listeners';
 

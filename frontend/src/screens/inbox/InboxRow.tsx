@@ -1,15 +1,48 @@
-import type { Notification } from '@porchlight/common/contracts/notifications';
+import type { Notification, NotificationKind } from '@porchlight/common/contracts/notifications';
 import { useLinkTo } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Vote from 'lucide-react-native/icons/vote';
+import Zap from 'lucide-react-native/icons/zap';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconDisc } from '../../components/IconDisc';
+import { IconDisc, type IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
-import { glyphOf } from './kindGlyphs';
+
+export const kindIcons: Record<NotificationKind, IconComponent> = {
+  newPoll: Vote,
+  deadlineNear: AlarmClock,
+  deadlinePassed: Flag,
+  confirmed: CalendarCheck,
+  cancelled: CalendarX,
+  chat: MessagesSquare,
+  newPost: BookOpen,
+  comments: MessageCircle,
+  flash: Zap,
+  flashComments: MessageCircle,
+  flashExpiring: Hourglass,
+  newMember: UserPlus,
+  groupDeleted: Trash,
+  groupRestored: Undo2,
+};
+
+/** The server may be newer than the app, and know more kinds. */
+const iconOf = ({ exactKind, kind }: Notification): IconComponent =>
+  (kindIcons as Partial<Record<string, IconComponent>>)[exactKind] ?? kindIcons[kind];
 
 /** A group's own address would close the inbox, since groups lie beneath it. */
 const addressOf = (path: string): string =>
@@ -22,27 +55,27 @@ interface Props {
 
 export const InboxRow = memo(function InboxRow({ notification, unread }: Props): ReactNode {
   const { kind, text, count, groupName, lastAt, path } = notification;
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const linkTo = useLinkTo();
   return (
     <Touchable onPress={() => linkTo(addressOf(path))} style={styles.row}>
       <IconDisc
-        glyph={glyphOf(notification)}
+        icon={iconOf(notification)}
         tone={kind === 'confirmed' ? 'good' : kind === 'cancelled' ? 'danger' : 'accent'}
       >
         {count > 1 && (
           <View style={styles.badge}>
-            <Text kind="tag" tone="onAccent" allowFontScaling={false} numberOfLines={1}>
+            <Text variant="tag" tone="onAccent" allowFontScaling={false} numberOfLines={1}>
               {count > 99 ? '99+' : count}
             </Text>
           </View>
         )}
       </IconDisc>
       <View style={styles.words}>
-        <Text kind={unread ? 'strong' : 'body'}>{text}</Text>
-        <Text kind="meta">{`${groupName} · ${dates.ago(lastAt)}`}</Text>
+        <Text variant={unread ? 'strong' : 'body'}>{text}</Text>
+        <Text variant="meta">{`${groupName} · ${dates.ago(lastAt)}`}</Text>
       </View>
       {unread && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
     </Touchable>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -9,13 +10,12 @@ import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useWayToGroups } from '../../components/useWayToGroups';
-import { useWords } from '../../contexts/words';
 import { useInbox, useMarkInboxRead } from '../../services/notifications';
 import type { ScreenProps } from '../../utils/routes';
 import { InboxRow } from './InboxRow';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const wayToGroups = useWayToGroups();
   const inbox = useInbox();
   const { mutate: markRead } = useMarkInboxRead();
@@ -35,7 +35,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
     <Screen>
       <Header title={t('inbox.title')} onBack={navigation.goBack}>
         <IconButton
-          glyph={SlidersHorizontal}
+          icon={SlidersHorizontal}
           label={t('inbox.settings.open')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
@@ -43,7 +43,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
       <Loaded query={inbox} skeleton={[56, 56, 56, 56, 56]}>
         {(notifications) =>
           notifications.length === 0 ? (
-            <EmptyState glyph={Bell} text={t('inbox.empty')} action={wayToGroups} />
+            <EmptyState icon={Bell} text={t('inbox.empty')} action={wayToGroups} />
           ) : (
             <List
               data={notifications}

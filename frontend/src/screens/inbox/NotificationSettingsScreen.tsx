@@ -1,22 +1,21 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { BelowFold } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { SettingsCard } from '../../components/SettingsCard';
 import { useDevice } from '../../contexts/device';
-import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import { useNotificationSettings } from '../../services/notifications';
 import { space } from '../../theme/scales';
 import { groupSections, type GroupSection, type ScreenProps } from '../../utils/routes';
-import { kindGlyphs } from './kindGlyphs';
-import { SilenceSwitch } from './SilenceSwitch';
+import { kindIcons } from './InboxRow';
+import { MuteSwitch } from './SilenceSwitch';
 
 /** Members always hear that their group has gone or is back. */
 type OptionalKind = Exclude<NotificationKind, 'groupDeleted' | 'groupRestored'>;
@@ -29,7 +28,7 @@ const kindsBySection: Record<GroupSection, OptionalKind[]> = {
 };
 
 export function NotificationSettingsScreen({ navigation }: ScreenProps<'NotificationSettings'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { push } = useDevice();
   const settings = useNotificationSettings();
   const groups = useGroups().data ?? [];
@@ -39,14 +38,14 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
       <Loaded query={settings} skeleton={[300, 100, 100]}>
         {({ kindsOff, mutedGroupIds }) => (
           <ScrollBody gap={space.lg}>
-            {!push && <Banner glyph={Bell} text={t('inbox.settings.inboxOnly')} />}
+            {!push && <Banner icon={Bell} text={t('inbox.settings.inboxOnly')} />}
             {groupSections.map((section) => (
               <SettingsCard key={section} caption={t(`general.sections.${section}`)}>
                 {kindsBySection[section].map((kind) => (
-                  <SilenceSwitch
+                  <MuteSwitch
                     key={kind}
                     what={{ kind }}
-                    glyph={kindGlyphs[kind]}
+                    icon={kindIcons[kind]}
                     label={t(`inbox.kinds.${kind}`)}
                     silent={kindsOff.includes(kind)}
                   />
@@ -57,7 +56,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
               <BelowFold>
                 <SettingsCard caption={t('inbox.settings.mute')} footnote={t('inbox.settings.muteNote')}>
                   {groups.map(({ id, name, colour }) => (
-                    <SilenceSwitch
+                    <MuteSwitch
                       key={id}
                       what={{ groupId: id }}
                       leading={<Avatar name={name} colour={colour} size={24} />}

@@ -3,7 +3,7 @@ import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { usePoll } from '../../services/polls';
-import { isMissing } from '../../utils/faults';
+import { isMissing } from '../../utils/errors';
 import type { ScreenProps } from '../../utils/routes';
 import { PollHeader } from './voting/PollHeader';
 import { VotingBoard } from './voting/VotingBoard';

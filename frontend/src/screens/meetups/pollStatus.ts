@@ -2,7 +2,7 @@ import type { Poll } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import { confirmedOption, takesVotes, voterIds } from '@porchlight/common/rules/polls';
 import { describeDeadline } from '../../features/meetups/describeDeadline';
-import { translator } from '../../utils/language';
+import { i18n } from '../../utils/i18n';
 
 /** A poll's state, refined by the time. */
 export type Stage = 'voting' | 'closed' | 'confirmed' | 'past' | 'cancelled';
@@ -17,7 +17,7 @@ export function stageOf(poll: Poll, now: number): Stage {
 
 /** "5 of 6 voted · closes tomorrow", or "4 going". */
 export function describeTurnout(poll: Poll, members: number, now: number): string {
-  const { t } = translator;
+  const { t } = i18n;
   const chosen = confirmedOption(poll);
   if (chosen) return t('meetups.going', { count: chosen.counts.yes });
   const voted = t('meetups.voted', { voted: voterIds(poll).size, members });

@@ -1,18 +1,62 @@
-import { profileFields, type Profile } from '@porchlight/common/contracts/profiles';
+import { profileFields, type Profile, type ProfileFields } from '@porchlight/common/contracts/profiles';
+import type { UseMutationResult } from '@tanstack/react-query';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/feedback';
-import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
-import { InlineError } from '../../components/InlineError';
+import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { useWords } from '../../contexts/words';
+import { FormField } from '../../components/TextField';
+import { ProfileAvatar } from '../../features/account/ProfileAvatar';
 import { useRecordForm } from '../../features/forms/useRecordForm';
 import { usePickAvatar } from '../../features/photos/usePickAvatar';
 import { useCreateProfile, useProfiles, useRetireProfile, useUpdateProfile } from '../../services/profiles';
-import { translator } from '../../utils/language';
-import { AvatarField } from './AvatarField';
+import { space } from '../../theme/scales';
+import { useOnline } from '../../utils/appState';
+import { i18n } from '../../utils/i18n';
+
+interface AvatarFieldProps {
+  control: Control<ProfileFields>;
+  colourIndex?: number;
+  picking: UseMutationResult<string | null, Error, void>;
+}
+
+function AvatarField({ control, colourIndex, picking }: AvatarFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const nickname = useWatch({ control, name: 'nickname' }).trim() || '?';
+  const { value, onChange } = useController({ control, name: 'avatarMediaId' }).field;
+  return (
+    <Row gap={space.md} style={styles.row}>
+      <ProfileAvatar author={{ nickname, colourIndex, avatarMediaId: value ?? null }} size={80} />
+      <View style={styles.actions}>
+        <Button
+          compact
+          variant="quiet"
+          icon={ImagePlus}
+          label={t('groups.profiles.choosePhoto')}
+          loading={picking.isPending}
+          disabled={!online}
+          onPress={() => picking.mutate(undefined, { onSuccess: (mediaId) => mediaId && onChange(mediaId) })}
+        />
+        {!!value && (
+          <Button
+            compact
+            variant="plain"
+            label={t('groups.profiles.removePhoto')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+    </Row>
+  );
+}
 
 interface Props {
   groupId: string;
@@ -26,14 +70,14 @@ interface Props {
 
 export const confirmRemoval = ({ nickname }: Profile): Promise<boolean> =>
   confirm({
-    title: translator.t('groups.profiles.removeTitle', { name: nickname }),
-    message: translator.t('groups.profiles.removeMessage'),
-    action: translator.t('general.remove'),
+    title: i18n.t('groups.profiles.removeTitle', { name: nickname }),
+    message: i18n.t('groups.profiles.removeMessage'),
+    action: i18n.t('general.remove'),
     danger: true,
   });
 
 export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const mine = useProfiles(groupId).data;
   const profile = mine?.find(({ id }) => id === chosen?.id) ?? chosen;
   const create = useCreateProfile(groupId).mutateAsync;
@@ -60,7 +104,7 @@ export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }
       actions={
         profile?.isFirst === false && (
           <IconButton
-            glyph={Trash}
+            icon={Trash}
             size={22}
             tone="danger"
             label={t('groups.profiles.remove')}
@@ -83,10 +127,12 @@ export function ProfileSheet({ groupId, profile: chosen, open, onClose, onDone }
       <InlineError error={write.error ?? retire.error ?? picking.error} />
       <Button
         label={t('general.save')}
-        busy={write.isPending}
+        loading={write.isPending}
         disabled={picking.isPending}
         onPress={submit}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ row: { minHeight: 88 }, actions: { flex: 1 } });

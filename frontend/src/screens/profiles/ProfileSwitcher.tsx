@@ -1,12 +1,11 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, useAfterSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useAfterSheet } from '../../components/useAfterSheet';
-import { useWords } from '../../contexts/words';
-import { ProfileAvatar } from '../../features/people/ProfileAvatar';
+import { ProfileAvatar } from '../../features/account/ProfileAvatar';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
 import { ProfileList } from './ProfileList';
 import { useProfileChoices, type ProfileChoices } from './useProfileChoices';
@@ -16,7 +15,7 @@ export const ProfileSwitcher = memo(function ProfileSwitcher({
 }: {
   group: Group;
 }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const [choices, editor] = useProfileChoices(id, { onSwitched: close, onAdded: () => setOpen(true) });
@@ -40,7 +39,7 @@ export const ProfileSwitcher = memo(function ProfileSwitcher({
       </Touchable>
       <Sheet title={t('groups.profiles.here')} open={open} onClose={close} onGone={onGone}>
         <ProfileList groupId={id} choices={patientChoices} />
-        <Text kind="meta">{t('groups.profiles.oneVote')}</Text>
+        <Text variant="meta">{t('groups.profiles.oneVote')}</Text>
       </Sheet>
       {editor}
     </>

@@ -1,6 +1,6 @@
 import type { Profile } from '@porchlight/common/contracts/profiles';
 import { useState, type ReactNode } from 'react';
-import { offerPremium } from '../../features/paywall/offerPremium';
+import { openPaywall } from '../../features/premium/openPaywall';
 import { useMe } from '../../services/me';
 import { useActivateProfile } from '../../services/profiles';
 import { ProfileSheet } from './ProfileSheet';
@@ -28,7 +28,7 @@ export function useProfileChoices(
   const switching = useActivateProfile(groupId);
   const [editing, setEditing] = useState<{ profile?: Profile; open: boolean }>();
   const mayUse = async (profile?: Profile): Promise<boolean> =>
-    profile?.isFirst || isPremium || offerPremium('profiles');
+    profile?.isFirst || isPremium || openPaywall('profiles');
   return [
     {
       activate: async (profile) =>

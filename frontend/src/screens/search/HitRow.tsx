@@ -1,16 +1,23 @@
-import type { Hit, MarkedText } from '@porchlight/common/contracts/search';
+import type { Hit, HitKind, MarkedText } from '@porchlight/common/contracts/search';
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconDisc } from '../../components/IconDisc';
+import { IconDisc, type IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
-import { nameOf } from '../../utils/nameOf';
-import { joinFacts } from '../../utils/words';
-import { hitGlyphs } from './hitGlyphs';
+import { joinFacts, nameOf } from '../../utils/text';
+
+export const hitIcons: Record<HitKind, IconComponent> = {
+  post: BookOpen,
+  message: MessagesSquare,
+  meetup: CalendarCheck,
+};
 
 interface Props {
   hit: Hit;
@@ -31,7 +38,7 @@ export const HitRow = memo(function HitRow({ hit, groupName }: Props): ReactNode
   const drawRuns = (runs: MarkedText): ReactNode =>
     runs.map(({ text, matches }, index) =>
       matches ? (
-        <Text key={index} kind="strong" tone="accent" style={styles.match}>
+        <Text key={index} variant="strong" tone="accent" style={styles.match}>
           {text}
         </Text>
       ) : (
@@ -41,13 +48,13 @@ export const HitRow = memo(function HitRow({ hit, groupName }: Props): ReactNode
 
   return (
     <Touchable onPress={open} style={styles.row}>
-      <IconDisc glyph={hitGlyphs[kind]} />
+      <IconDisc icon={hitIcons[kind]} />
       <View style={styles.words}>
-        <Text kind="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={2}>
           {drawRuns(hit.markedTitle)}
         </Text>
         {hit.snippet !== '' && <Text numberOfLines={3}>{drawRuns(hit.markedSnippet)}</Text>}
-        <Text kind="meta">{joinFacts(nameOf(hit.author), groupName, dates.date(hit.createdAt))}</Text>
+        <Text variant="meta">{joinFacts(nameOf(hit.author), groupName, dates.date(hit.createdAt))}</Text>
       </View>
     </Touchable>
   );

@@ -2,12 +2,12 @@ import { hitKind, type SearchRequest } from '@porchlight/common/contracts/search
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Row } from '../../components/Row';
-import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 
 export type Filters = Omit<SearchRequest, 'query'>;
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function SearchFilters({ filters, onChange }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   const places = [
     { id: undefined, colour: undefined, name: t('search.allGroups') },
@@ -36,7 +36,7 @@ export function SearchFilters({ filters, onChange }: Props): ReactNode {
       ))}
       <Chip
         label={places.find(({ id }) => id === filters.groupId)?.name ?? ''}
-        leading={<Icon glyph={ChevronDown} size={14} />}
+        leading={<Icon icon={ChevronDown} size={14} />}
         onPress={() => setPicking(true)}
       />
       <MenuSheet
@@ -45,7 +45,7 @@ export function SearchFilters({ filters, onChange }: Props): ReactNode {
         title={t('search.pickGroup')}
         items={places.map(({ id, name, colour }) => ({
           label: name,
-          leading: colour ? <Avatar name={name} colour={colour} size={24} /> : <Icon glyph={Users} />,
+          leading: colour ? <Avatar name={name} colour={colour} size={24} /> : <Icon icon={Users} />,
           chosen: id === filters.groupId,
           onPress: () => onChange({ ...filters, groupId: id }),
         }))}

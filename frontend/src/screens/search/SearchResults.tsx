@@ -4,11 +4,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Skeleton } from '../../components/Skeleton';
-import { useWords } from '../../contexts/words';
 import { useGroups } from '../../services/groups';
 import { useSearch } from '../../services/search';
 import { HitRow } from './HitRow';
@@ -21,7 +21,7 @@ interface Props extends SearchRequest {
 const skeleton = [72, 72, 72, 72];
 
 export const SearchResults = memo(function SearchResults({ onFilter, ...request }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const groups = useGroups().data;
   const results = useSearch(request, useIsFocused());
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = results;
@@ -39,7 +39,7 @@ export const SearchResults = memo(function SearchResults({ onFilter, ...request 
   }, [request.query, request.kind, request.groupId]);
 
   if (results.isPaused && (!data || results.isPlaceholderData))
-    return <EmptyState glyph={CloudOff} text={t('errors.unreachable')} />;
+    return <EmptyState icon={CloudOff} text={t('errors.unreachable')} />;
   if (stillLooking || (results.isPlaceholderData && data?.length === 0))
     return <Skeleton heights={skeleton} />;
   return (
@@ -47,7 +47,7 @@ export const SearchResults = memo(function SearchResults({ onFilter, ...request 
       {(hits) =>
         hits.length === 0 ? (
           <EmptyState
-            glyph={SearchX}
+            icon={SearchX}
             text={t('search.nothing', { query: request.query })}
             action={
               request.kind || request.groupId

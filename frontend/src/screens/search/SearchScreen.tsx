@@ -1,20 +1,124 @@
-import type { ReactNode } from 'react';
+import { hitKind, MAX_QUERY_LENGTH } from '@porchlight/common/contracts/search';
+import Search from 'lucide-react-native/icons/search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { Button } from '../../components/Button';
+import { EmptyState, Illustration } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { useWords } from '../../contexts/words';
-import { Bell } from '../../features/inbox/Bell';
+import { IconDisc } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Footer, Screen, ScrollBody } from '../../components/Screen';
+import { SettingsCard } from '../../components/SettingsCard';
+import { SettingsRow } from '../../components/SettingsRow';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { Bell } from '../../features/notifications/Bell';
+import { openPaywall } from '../../features/premium/openPaywall';
+import { useGroups } from '../../services/groups';
 import { useMe } from '../../services/me';
-import { SearchBox } from './SearchBox';
-import { SearchOffer } from './SearchOffer';
+import { space } from '../../theme/scales';
+import { hitIcons } from './HitRow';
+import { SearchFilters, type Filters } from './SearchFilters';
+import { SearchResults } from './SearchResults';
+
+function SearchUpgradePrompt(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScrollBody>
+        <Illustration icon={Search} />
+        <Text role="heading" aria-level={2} variant="heading" centred>
+          {t('search.locked.title')}
+        </Text>
+        <Text tone="muted" centred>
+          {t('search.locked.text')}
+        </Text>
+        <SettingsCard>
+          {hitKind.options.map((kind) => (
+            <SettingsRow
+              key={kind}
+              leading={<IconDisc icon={hitIcons[kind]} />}
+              label={t(`search.kinds.${kind}`)}
+              detail={t(`search.locked.${kind}`)}
+            />
+          ))}
+        </SettingsCard>
+      </ScrollBody>
+      <Footer>
+        <Button
+          icon={Sparkles}
+          label={t('search.locked.action')}
+          onPress={() => void openPaywall('search')}
+        />
+      </Footer>
+    </>
+  );
+}
+
+const TYPING_PAUSE = 120;
+
+function SearchBox(): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [query] = useDebounce(typed.trim(), TYPING_PAUSE);
+  const [chosen, setChosen] = useState<Filters>({});
+  // The chosen group may have left my list.
+  const filters = { ...chosen, groupId: useGroups().data?.find(({ id }) => id === chosen.groupId)?.id };
+  return (
+    <>
+      <View style={styles.controls}>
+        <TextField
+          label={t('search.box')}
+          icon={Search}
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={styles.box}
+          trailing={
+            typed !== '' && (
+              <IconButton
+                icon={X}
+                size={18}
+                tone="muted"
+                label={t('search.clear')}
+                onPress={() => setTyped('')}
+                style={styles.clear}
+              />
+            )
+          }
+        />
+        <SearchFilters filters={filters} onChange={setChosen} />
+      </View>
+      {typed && query ? (
+        <SearchResults query={query} {...filters} onFilter={setChosen} />
+      ) : (
+        <EmptyState icon={Search} text={t('search.invitation')} />
+      )}
+    </>
+  );
+}
 
 export function SearchScreen(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Screen>
       <Header title={t('general.tabs.search')}>
         <Bell />
       </Header>
-      {useMe().data?.isPremium ? <SearchBox /> : <SearchOffer />}
+      {useMe().data?.isPremium ? <SearchBox /> : <SearchUpgradePrompt />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.gutter },
+  box: { marginBottom: -space.md },
+  clear: { marginRight: -space.md },
+});

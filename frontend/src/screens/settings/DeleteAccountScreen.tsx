@@ -3,31 +3,28 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Eraser from 'lucide-react-native/icons/eraser';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
-import { Banner } from '../../components/Banner';
+import { Banner, InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { confirm, showToast } from '../../components/feedback';
 import { Header } from '../../components/Header';
-import { InlineError } from '../../components/InlineError';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { SettingsCard } from '../../components/SettingsCard';
-import { SettingsRow } from '../../components/SettingsRow';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SettingsRow, SwitchRow } from '../../components/SettingsRow';
 import { Text } from '../../components/Text';
-import { useWords } from '../../contexts/words';
-import { useForgetUser } from '../../features/signOut/useForgetUser';
+import { useForgetUser } from '../../features/account/useForgetUser';
 import { useGroups } from '../../services/groups';
 import { useDeleteMe } from '../../services/me';
-import { usePlan } from '../../services/premium';
+import { usePremiumStatus } from '../../services/premium';
 import { toGroup, type ScreenProps } from '../../utils/routes';
 import { ExportMyDataRow } from './ExportMyDataRow';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const owned = useGroups().data?.filter(({ role }) => role === 'owner') ?? [];
-  const renews = usePlan().data?.renews;
+  const renews = usePremiumStatus().data?.renews;
   const [posts, setPosts] = useState<'keep' | 'delete'>('keep');
   const forgetUser = useForgetUser();
   const deletion = useDeleteMe(async () => {
@@ -61,9 +58,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             </SettingsCard>
           )}
           <SettingsCard caption={t('account.whatHappens')}>
-            <SettingsRow glyph={Eraser} label={t('account.goes.title')} detail={t('account.goes.text')} />
+            <SettingsRow icon={Eraser} label={t('account.goes.title')} detail={t('account.goes.text')} />
             <SettingsRow
-              glyph={MessagesSquare}
+              icon={MessagesSquare}
               label={t('account.stays.title')}
               detail={t(`account.stays.${posts}`, { name: t('general.formerMember') })}
             />
@@ -71,20 +68,20 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <SettingsCard caption={t('account.before')}>
             <ExportMyDataRow />
             <SwitchRow
-              glyph={BookX}
+              icon={BookX}
               label={t('account.postsToo.title')}
               detail={t('account.postsToo.text')}
               on={posts === 'delete'}
               onChange={(on) => setPosts(on ? 'delete' : 'keep')}
             />
           </SettingsCard>
-          {renews && <Banner glyph={CreditCard} text={t('account.subscription')} />}
+          {renews && <Banner icon={CreditCard} text={t('account.subscription')} />}
           <InlineError error={deletion.error} />
           <Button
-            look="danger"
+            variant="danger"
             label={t('account.action')}
             disabled={owned.length > 0}
-            busy={deletion.isPending}
+            loading={deletion.isPending}
             onPress={deleteIfSure}
           />
         </ScrollBody>

@@ -1,21 +1,20 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { SettingsCard } from '../../components/SettingsCard';
 import { Text } from '../../components/Text';
 import { useWayToGroups } from '../../components/useWayToGroups';
-import { useWords } from '../../contexts/words';
-import { ExportBlogRow } from '../../features/exports/ExportBlogRow';
+import { ExportBlogRow } from '../../features/account/ExportRow';
 import { useGroups } from '../../services/groups';
 import type { ScreenProps } from '../../utils/routes';
 
 export function ExportBlogsScreen({ navigation }: ScreenProps<'ExportBlogs'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const wayToGroups = useWayToGroups();
   return (
     <Screen>
@@ -23,7 +22,7 @@ export function ExportBlogsScreen({ navigation }: ScreenProps<'ExportBlogs'>): R
       <Loaded query={useGroups()} skeleton={[66, 180]}>
         {(groups) =>
           groups.length === 0 ? (
-            <EmptyState glyph={BookOpen} text={t('exporting.blog.noGroups')} action={wayToGroups} />
+            <EmptyState icon={BookOpen} text={t('exporting.blog.noGroups')} action={wayToGroups} />
           ) : (
             <ScrollBody>
               <Text tone="muted">{t('exporting.blog.intro')}</Text>

@@ -1,14 +1,14 @@
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import type { ReactNode } from 'react';
-import { useWords } from '../../contexts/words';
-import { ExportRow } from '../../features/exports/ExportRow';
+import { useTranslation } from 'react-i18next';
+import { ExportRow } from '../../features/account/ExportRow';
 import { myDataExport } from '../../services/exports';
 
 export function ExportMyDataRow(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <ExportRow
-      glyph={FolderArchive}
+      icon={FolderArchive}
       label={t('exporting.mine.action')}
       detail={t('exporting.mine.detail')}
       source={myDataExport}

@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
@@ -8,13 +9,12 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { useMe } from '../../services/me';
 import { radius, space } from '../../theme/scales';
 import { NameSheet } from './NameSheet';
 
 export function MyProfile(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const me = useMe().data;
   const [renaming, setRenaming] = useState(false);
@@ -25,13 +25,13 @@ export function MyProfile(): ReactNode {
         <View>
           <Avatar name={me.displayName} size={80} />
           <View role="img" aria-label={t('settings.changeName')} style={styles.pencil}>
-            <Icon glyph={Pencil} size={14} tone="ground" />
+            <Icon icon={Pencil} size={14} tone="ground" />
           </View>
         </View>
         <View style={styles.words}>
-          <Text kind="heading">{me.displayName}</Text>
-          {!!me.email && <Text kind="meta">{me.email}</Text>}
-          {me.isPremium && <Tag glyph={Sparkles} label={t('premium.name')} style={styles.tag} />}
+          <Text variant="heading">{me.displayName}</Text>
+          {!!me.email && <Text variant="meta">{me.email}</Text>}
+          {me.isPremium && <Tag icon={Sparkles} label={t('premium.name')} style={styles.tag} />}
         </View>
       </Touchable>
       <NameSheet me={me} open={renaming} onClose={() => setRenaming(false)} />

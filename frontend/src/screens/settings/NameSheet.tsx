@@ -1,12 +1,12 @@
 import { displayName, type User } from '@porchlight/common/contracts/me';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useWords } from '../../contexts/words';
+import { FormField } from '../../components/TextField';
 import { useRecordForm } from '../../features/forms/useRecordForm';
 import { useUpdateMe } from '../../services/me';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function NameSheet({ me, open, onClose }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const update = useUpdateMe().mutateAsync;
   const { form, write, submit } = useRecordForm({
     schema,
@@ -47,7 +47,7 @@ export function NameSheet({ me, open, onClose }: Props): ReactNode {
         onSubmitEditing={submit}
       />
       <InlineError error={write.error} />
-      <Button label={t('general.save')} busy={write.isPending} onPress={submit} />
+      <Button label={t('general.save')} loading={write.isPending} onPress={submit} />
     </Sheet>
   );
 }

@@ -1,29 +1,181 @@
+import type { UserChanges } from '@porchlight/common/contracts/me';
+import { languageNames, languages, nearestLanguage } from '@porchlight/common/locales/languages';
+import { builtInThemes } from '@porchlight/common/themes/builtIn';
 import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Palette from 'lucide-react-native/icons/palette';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Trash from 'lucide-react-native/icons/trash-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { InlineError } from '../../components/Banner';
 import { Deferred } from '../../components/Deferred';
+import { showToast } from '../../components/feedback';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Lantern } from '../../components/Lantern';
+import { MenuSheet } from '../../components/MenuSheet';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useWords } from '../../contexts/words';
-import { CalendarSyncRow } from '../../features/deviceCalendar/CalendarSyncRow';
-import { RecentlyDeletedRow } from '../../features/events/RecentlyDeletedRow';
-import { Bell } from '../../features/inbox/Bell';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import type { Billing } from '../../device/billing';
+import { useSignOut } from '../../features/account/useSignOut';
+import { CalendarSyncRow } from '../../features/calendar/CalendarSyncRow';
+import { RecentlyDeletedRow } from '../../features/calendar/RecentlyDeletedRow';
+import { Bell } from '../../features/notifications/Bell';
+import { openPaywall } from '../../features/premium/openPaywall';
+import { usePremiumSummary } from '../../features/premium/usePremiumSummary';
+import { SYSTEM_THEME_ID, systemTheme } from '../../features/themes/systemTheme';
+import { ThemePickerSheet } from '../../features/themes/ThemePickerSheet';
+import { useMeAsChanged, useUpdateMe } from '../../services/me';
+import { useBilling, usePremiumStatus, useStoreAction } from '../../services/premium';
+import { useMyThemes } from '../../services/themes';
 import { space } from '../../theme/scales';
-import { AccountCard } from './AccountCard';
-import { AppearanceCard } from './AppearanceCard';
-import { Colophon } from './Colophon';
+import { useOnline } from '../../utils/appState';
+import { describeError } from '../../utils/errors';
 import { ExportMyDataRow } from './ExportMyDataRow';
 import { MyProfile } from './MyProfile';
-import { SubscriptionCard } from './SubscriptionCard';
+
+function AppearanceCard(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const me = useMeAsChanged();
+  const mine = useMyThemes().data ?? [];
+  const update = useUpdateMe();
+  const [picking, setPicking] = useState<'language' | 'theme'>();
+  const close = (): void => setPicking(undefined);
+  const change = (changes: UserChanges): void => update.mutate(changes, { onError: close });
+
+  const language = nearestLanguage(me?.language ?? '');
+  const theme =
+    [...builtInThemes('app', t), ...mine].find(({ id }) => id === me?.appThemeId) ?? systemTheme(t);
+  return (
+    <View>
+      <SettingsCard caption={t('settings.appearance')}>
+        <SettingsRow
+          icon={Languages}
+          label={t('settings.language')}
+          value={languageNames[language]}
+          onPress={() => setPicking('language')}
+        />
+        <SettingsRow
+          icon={SunMoon}
+          label={t('themes.pick.app')}
+          value={theme.name}
+          onPress={() => setPicking('theme')}
+        />
+        <SettingsRow
+          icon={Palette}
+          label={t('themes.mine')}
+          value={mine.length ? String(mine.length) : undefined}
+          onPress={() => navigate('MyThemes')}
+        />
+      </SettingsCard>
+      <InlineError error={update.error} style={styles.error} />
+      <MenuSheet
+        open={picking === 'language'}
+        onClose={close}
+        title={t('settings.language')}
+        items={languages.map((each) => ({
+          label: languageNames[each],
+          chosen: each === language,
+          onPress: () => change({ language: each }),
+        }))}
+      />
+      <ThemePickerSheet
+        scope="app"
+        open={picking === 'theme'}
+        chosenId={theme.id}
+        onChoose={({ id }) => change({ appThemeId: id === SYSTEM_THEME_ID ? null : id })}
+        onClose={close}
+      />
+    </View>
+  );
+}
+
+function AccountCard(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const signOut = useSignOut();
+  return (
+    <SettingsCard caption={t('settings.account')}>
+      <SettingsRow
+        icon={LogOut}
+        label={t('settings.signOut')}
+        trailing={null}
+        onPress={() => signOut('here')}
+      />
+      <SettingsRow
+        icon={MonitorSmartphone}
+        label={t('settings.signOutEverywhere')}
+        trailing={null}
+        onPress={() => signOut('everywhere')}
+      />
+      <SettingsRow icon={Trash} label={t('account.title')} danger onPress={() => navigate('DeleteAccount')} />
+    </SettingsCard>
+  );
+}
+
+function RestoreRow({ billing }: { billing: Billing }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const store = useStoreAction(billing);
+  const restore = (): void =>
+    store.mutate('restore', {
+      onSettled: (_, error) => showToast(error ? describeError(error) : t('premium.restored')),
+    });
+  return (
+    <SettingsRow
+      icon={RotateCcw}
+      label={t('premium.restore')}
+      disabled={!online || store.isPending}
+      trailing={store.isPending ? <Spinner /> : null}
+      onPress={restore}
+    />
+  );
+}
+
+function SubscriptionCard(): ReactNode {
+  const { t } = useTranslation();
+  const billing = useBilling();
+  const plan = usePremiumStatus().data;
+  const { name, term } = usePremiumSummary(plan);
+  return (
+    <SettingsCard
+      caption={t('settings.subscription')}
+      footnote={plan?.renews ? t('settings.cancelInStore') : undefined}
+    >
+      <SettingsRow icon={Sparkles} label={name} detail={term} onPress={() => openPaywall('settings')} />
+      {billing && <RestoreRow billing={billing} />}
+    </SettingsCard>
+  );
+}
+
+function VersionFooter(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.footer}>
+      <Lantern size={36} />
+      <Text variant="meta">
+        {t('general.appName')} {Constants.expoConfig?.version}
+      </Text>
+    </View>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
     <Screen>
@@ -35,12 +187,12 @@ export function SettingsScreen(): ReactNode {
           <MyProfile />
           <SettingsCard caption={t('settings.inGroups')}>
             <SettingsRow
-              glyph={UsersRound}
+              icon={UsersRound}
               label={t('settings.profiles')}
               onPress={() => navigate('Profiles')}
             />
             <SettingsRow
-              glyph={BellRing}
+              icon={BellRing}
               label={t('settings.notifications')}
               onPress={() => navigate('NotificationSettings')}
             />
@@ -49,7 +201,7 @@ export function SettingsScreen(): ReactNode {
           <SettingsCard caption={t('general.tabs.calendar')}>
             <CalendarSyncRow />
             <SettingsRow
-              glyph={CalendarPlus}
+              icon={CalendarPlus}
               label={t('settings.otherCalendars')}
               onPress={() => navigate('OtherCalendars')}
             />
@@ -58,7 +210,7 @@ export function SettingsScreen(): ReactNode {
           <SubscriptionCard />
           <SettingsCard caption={t('settings.yourData')}>
             <SettingsRow
-              glyph={BookOpen}
+              icon={BookOpen}
               label={t('exporting.blog.pick')}
               detail={t('exporting.blog.detail')}
               onPress={() => navigate('ExportBlogs')}
@@ -66,9 +218,14 @@ export function SettingsScreen(): ReactNode {
             <ExportMyDataRow />
           </SettingsCard>
           <AccountCard />
-          <Colophon />
+          <VersionFooter />
         </ScrollBody>
       </Deferred>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', gap: space.xs },
+  error: { marginTop: space.sm },
+});

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { InlineError } from '../../components/InlineError';
-import { useWords } from '../../contexts/words';
-import type { AppleSignIn } from '../../device/appleSignIn';
+import type { AppleSignIn } from '../../device/Device';
+import { useWrite } from '../../services/client/useWrite';
 import { signIn } from '../../services/signIn';
-import { useWrite } from '../../services/useWrite';
-import { useEnter } from './useEnter';
+import { useCompleteSignIn } from './useCompleteSignIn';
 
 export function AppleStep({ apple }: { apple: AppleSignIn }): ReactNode {
-  const { t } = useWords();
-  const enter = useEnter();
+  const { t } = useTranslation();
+  const enter = useCompleteSignIn();
   const attempt = useWrite({
     async mutationFn() {
       const identity = await apple.identify();
       if (identity) await enter(await signIn.appleSignIn(identity));
     },
   });
-  if (attempt.isPending) return <Button look="quiet" label={t('signIn.signIn')} busy />;
+  if (attempt.isPending) return <Button variant="quiet" label={t('signIn.signIn')} loading />;
   return (
     <>
       <apple.Button onPress={() => attempt.mutate()} />

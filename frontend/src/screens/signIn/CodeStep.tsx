@@ -4,17 +4,16 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Banner } from '../../components/Banner';
+import { useTranslation } from 'react-i18next';
+import { Banner, InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { InlineError } from '../../components/InlineError';
+import { FormField } from '../../components/TextField';
 import { useAndroidBack } from '../../components/useAndroidBack';
-import { useWords } from '../../contexts/words';
+import { useWrite } from '../../services/client/useWrite';
 import { signIn } from '../../services/signIn';
-import { useWrite } from '../../services/useWrite';
-import { describeFault } from '../../utils/faults';
-import { Porch } from './Porch';
-import { useEnter } from './useEnter';
+import { describeError } from '../../utils/errors';
+import { SignInLayout } from './SignInLayout';
+import { useCompleteSignIn } from './useCompleteSignIn';
 
 interface Props {
   email: string;
@@ -22,8 +21,8 @@ interface Props {
 }
 
 export function CodeStep({ email, onBack }: Props): ReactNode {
-  const { t } = useWords();
-  const enter = useEnter();
+  const { t } = useTranslation();
+  const enter = useCompleteSignIn();
   useAndroidBack(onBack);
   const form = useForm({
     resolver: zodResolver(typedCode),
@@ -43,28 +42,28 @@ export function CodeStep({ email, onBack }: Props): ReactNode {
   useEffect(() => onTyped(), [code]);
 
   return (
-    <Porch title={t('signIn.code.title')} text={t('signIn.code.sent', { email })}>
-      {again.isSuccess && <Banner tone="good" glyph={MailCheck} text={t('signIn.code.sentAgain')} />}
+    <SignInLayout title={t('signIn.code.title')} text={t('signIn.code.sent', { email })}>
+      {again.isSuccess && <Banner tone="good" icon={MailCheck} text={t('signIn.code.sentAgain')} />}
       <InlineError error={again.error} />
       <FormField
         control={form.control}
         name="code"
         label={t('signIn.code.label')}
-        error={attempt.error ? describeFault(attempt.error) : undefined}
-        glyph={KeyRound}
+        error={attempt.error ? describeError(attempt.error) : undefined}
+        icon={KeyRound}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      <Button label={t('signIn.signIn')} busy={attempt.isPending} onPress={() => submit()} />
+      <Button label={t('signIn.signIn')} loading={attempt.isPending} onPress={() => submit()} />
       <Button
-        look="quiet"
+        variant="quiet"
         label={t('signIn.code.again')}
-        busy={again.isPending}
+        loading={again.isPending}
         onPress={() => again.mutate(email)}
       />
-      <Button look="plain" label={t('signIn.code.otherAddress')} onPress={onBack} />
-    </Porch>
+      <Button variant="plain" label={t('signIn.code.otherAddress')} onPress={onBack} />
+    </SignInLayout>
   );
 }

@@ -3,22 +3,21 @@ import { invitePath } from '@porchlight/common/rules/links';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
+import { useTranslation } from 'react-i18next';
+import { Banner, InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
+import { FormField } from '../../components/TextField';
 import { useDevice } from '../../contexts/device';
 import { useSessionState } from '../../contexts/session';
-import { useWords } from '../../contexts/words';
 import { useAppForm } from '../../features/forms/useAppForm';
-import { useArrival } from '../../services/arrival';
 import { signIn } from '../../services/signIn';
-import { codeOf, Fault } from '../../utils/faults';
+import { usePendingLink } from '../../services/stores/pendingLink';
+import { AppError, codeOf } from '../../utils/errors';
 import { AppleStep } from './AppleStep';
 import { LanguageSwitch } from './LanguageSwitch';
-import { Porch } from './Porch';
-import { useEnter } from './useEnter';
+import { SignInLayout } from './SignInLayout';
+import { useCompleteSignIn } from './useCompleteSignIn';
 
 interface Props {
   email: string;
@@ -26,11 +25,11 @@ interface Props {
 }
 
 export function EmailStep({ email, onSent }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { links, appleSignIn, OtherSignIn } = useDevice();
   const { wasRefused } = useSessionState();
-  const { inviteCode } = useArrival();
-  const enter = useEnter();
+  const { inviteCode } = usePendingLink();
+  const enter = useCompleteSignIn();
   const {
     form,
     write: request,
@@ -43,14 +42,14 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
   });
   const isRateLimited = request.isError && codeOf(request.error) === 'tooManyMails';
   return (
-    <Porch title={t('general.appName')} text={t('signIn.tagline')}>
-      {wasRefused && request.isIdle && <InlineError error={new Fault('signedOut')} />}
-      {!!inviteCode && <Banner glyph={MailOpen} text={t('signIn.invited')} />}
+    <SignInLayout title={t('general.appName')} text={t('signIn.tagline')}>
+      {wasRefused && request.isIdle && <InlineError error={new AppError('signedOut')} />}
+      {!!inviteCode && <Banner icon={MailOpen} text={t('signIn.invited')} />}
       <FormField
         control={form.control}
         name="email"
         label={t('signIn.email')}
-        glyph={Mail}
+        icon={Mail}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -61,25 +60,25 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
       <InlineError error={request.error} />
       {isRateLimited && (
         <Button
-          look="outlined"
+          variant="outlined"
           label={t('signIn.typeCode')}
           onPress={() => onSent(request.variables.email)}
         />
       )}
-      <Button label={t('signIn.sendLink')} busy={request.isPending} onPress={submit} />
+      <Button label={t('signIn.sendLink')} loading={request.isPending} onPress={submit} />
       {appleSignIn && <AppleStep apple={appleSignIn} />}
-      <Text kind="meta" centred>
+      <Text variant="meta" centred>
         {t('signIn.noPassword')}
       </Text>
       {!!inviteCode && links.openInApp && (
         <Button
-          look="plain"
+          variant="plain"
           label={t('signIn.link.inApp')}
           onPress={() => links.openInApp?.(invitePath(inviteCode))}
         />
       )}
       <LanguageSwitch />
       {OtherSignIn && <OtherSignIn onSignedIn={enter} />}
-    </Porch>
+    </SignInLayout>
   );
 }

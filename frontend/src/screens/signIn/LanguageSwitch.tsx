@@ -1,21 +1,22 @@
 import { languageNames, languages, nearestLanguage } from '@porchlight/common/locales/languages';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/feedback';
 import { MenuSheet } from '../../components/MenuSheet';
-import { useWords } from '../../contexts/words';
-import { speak } from '../../utils/language';
+import { setLanguage } from '../../utils/i18n';
 
 /** The language of these screens, which a new account and its mail get too. */
 export function LanguageSwitch(): ReactNode {
-  const { t, language } = useWords();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
   const [open, setOpen] = useState(false);
   return (
     <>
       <Button
-        look="plain"
-        glyph={Languages}
+        variant="plain"
+        icon={Languages}
         label={languageNames[nearestLanguage(language)]}
         onPress={() => setOpen(true)}
       />
@@ -26,7 +27,7 @@ export function LanguageSwitch(): ReactNode {
         items={languages.map((each) => ({
           label: languageNames[each],
           chosen: each === language,
-          onPress: () => void speak(each).catch(() => showToast(t('general.languageNotLoaded'))),
+          onPress: () => void setLanguage(each).catch(() => showToast(t('general.languageNotLoaded'))),
         }))}
       />
     </>

@@ -1,17 +1,16 @@
 import type { User } from '@porchlight/common/contracts/me';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Overlay } from '../../components/Overlay';
-import { useWords } from '../../contexts/words';
-import { confirmSignOut } from '../../features/signOut/confirmSignOut';
-import { useLeaveDevice } from '../../features/signOut/useSignOut';
-import { useArrival, useDropArrival } from '../../services/arrival';
+import { confirmSignOut, useLeaveDevice } from '../../features/account/useSignOut';
+import { useClearPendingLink, usePendingLink } from '../../services/stores/pendingLink';
 import { LinkScreen } from './LinkScreen';
 
 /** A sign-in link opened while someone is signed in. What they were doing stays as it was beneath. */
 export function LinkOverApp({ user }: { user: User }): ReactNode {
-  const { t } = useWords();
-  const { signInToken } = useArrival();
-  const drop = useDropArrival('signInToken');
+  const { t } = useTranslation();
+  const { signInToken } = usePendingLink();
+  const drop = useClearPendingLink('signInToken');
   const leave = useLeaveDevice();
   if (!signInToken) return null;
   const agreesToLeave = (): Promise<boolean> =>

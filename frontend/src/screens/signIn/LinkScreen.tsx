@@ -1,18 +1,17 @@
 import type { User } from '@porchlight/common/contracts/me';
 import { signInPath } from '@porchlight/common/rules/links';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { InlineError } from '../../components/InlineError';
 import { Spinner } from '../../components/Spinner';
 import { useDevice } from '../../contexts/device';
-import { useWords } from '../../contexts/words';
-import { useArrival, useDropArrival } from '../../services/arrival';
-import { useAwaitedMail } from '../../services/awaitedMail';
-import { signIn, useLinkPreview } from '../../services/signIn';
-import { useWrite } from '../../services/useWrite';
-import { statusOf } from '../../utils/faults';
-import { Porch } from './Porch';
-import { useEnter } from './useEnter';
+import { useWrite } from '../../services/client/useWrite';
+import { signIn, useAwaitedMail, useLinkPreview } from '../../services/signIn';
+import { useClearPendingLink, usePendingLink } from '../../services/stores/pendingLink';
+import { statusOf } from '../../utils/errors';
+import { SignInLayout } from './SignInLayout';
+import { useCompleteSignIn } from './useCompleteSignIn';
 
 interface Props {
   token: string;
@@ -22,17 +21,17 @@ interface Props {
 
 /** Spends nothing until a tap, since mail scanners open links too. */
 export function LinkScreen({ token, occupant }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { openInApp } = useDevice().links;
-  const enter = useEnter();
-  const drop = useDropArrival('signInToken');
+  const enter = useCompleteSignIn();
+  const drop = useClearPendingLink('signInToken');
   const preview = useLinkPreview(token);
   const attempt = useWrite({
     async mutationFn() {
       if (occupant && !(await occupant.agreesToLeave())) return;
       const signedIn = await signIn.verify({ token });
       await occupant?.leave();
-      useArrival.setState({ interruptedPath: useAwaitedMail.getState().mail?.screenPath });
+      usePendingLink.setState({ interruptedPath: useAwaitedMail.getState().mail?.screenPath });
       await enter(signedIn);
       drop();
     },
@@ -40,10 +39,10 @@ export function LinkScreen({ token, occupant }: Props): ReactNode {
 
   const error = attempt.error ?? preview.error;
   const hasEnded = statusOf(error) === 400;
-  const cancel = <Button look="plain" label={t('general.cancel')} onPress={drop} />;
+  const cancel = <Button variant="plain" label={t('general.cancel')} onPress={drop} />;
   if (hasEnded || !preview.data) {
     return (
-      <Porch title={t('general.appName')}>
+      <SignInLayout title={t('general.appName')}>
         {error ? <InlineError error={error} /> : <Spinner />}
         {error && !hasEnded && <Button label={t('general.retry')} onPress={() => preview.refetch()} />}
         {hasEnded ? (
@@ -51,27 +50,31 @@ export function LinkScreen({ token, occupant }: Props): ReactNode {
         ) : (
           cancel
         )}
-      </Porch>
+      </SignInLayout>
     );
   }
 
   const { email } = preview.data;
   const isMine = occupant?.user.email === email;
   return (
-    <Porch
+    <SignInLayout
       title={t('signIn.link.title')}
       text={t(isMine ? 'signIn.link.already' : 'signIn.link.as', { email })}
     >
       <InlineError error={error} />
       <Button
         label={t(openInApp ? 'signIn.link.inBrowser' : 'signIn.continue')}
-        busy={attempt.isPending}
+        loading={attempt.isPending}
         onPress={() => (isMine ? drop() : attempt.mutate())}
       />
       {openInApp && (
-        <Button look="outlined" label={t('signIn.link.inApp')} onPress={() => openInApp(signInPath(token))} />
+        <Button
+          variant="outlined"
+          label={t('signIn.link.inApp')}
+          onPress={() => openInApp(signInPath(token))}
+        />
       )}
       {!isMine && cancel}
-    </Porch>
+    </SignInLayout>
   );
 }

@@ -1,17 +1,17 @@
 import { userChanges } from '@porchlight/common/contracts/me';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { InlineError } from '../../components/InlineError';
-import { useWords } from '../../contexts/words';
+import { FormField } from '../../components/TextField';
+import { useLeaveDevice } from '../../features/account/useSignOut';
 import { useAppForm } from '../../features/forms/useAppForm';
-import { useLeaveDevice } from '../../features/signOut/useSignOut';
 import { useUpdateMe } from '../../services/me';
-import { Porch } from './Porch';
+import { SignInLayout } from './SignInLayout';
 
 export function NameStep(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const update = useUpdateMe().mutateAsync;
   const leave = useLeaveDevice();
   const { form, write, submit } = useAppForm({
@@ -20,12 +20,12 @@ export function NameStep(): ReactNode {
     send: update,
   });
   return (
-    <Porch title={t('signIn.name.title')} text={t('signIn.name.hint')}>
+    <SignInLayout title={t('signIn.name.title')} text={t('signIn.name.hint')}>
       <FormField
         control={form.control}
         name="displayName"
         label={t('signIn.name.label')}
-        glyph={UserRound}
+        icon={UserRound}
         autoComplete="given-name"
         autoCapitalize="words"
         autoFocus
@@ -33,8 +33,8 @@ export function NameStep(): ReactNode {
         onSubmitEditing={submit}
       />
       <InlineError error={write.error} />
-      <Button label={t('signIn.continue')} busy={write.isPending} onPress={submit} />
-      <Button look="plain" label={t('signIn.name.otherAccount')} onPress={() => leave()} />
-    </Porch>
+      <Button label={t('signIn.continue')} loading={write.isPending} onPress={submit} />
+      <Button variant="plain" label={t('signIn.name.otherAccount')} onPress={() => leave()} />
+    </SignInLayout>
   );
 }

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '../../contexts/device';
 import { readStoredSession, useSessionState } from '../../contexts/session';
-import { awaitMail, stopAwaitingMail, useAwaitedMail } from '../../services/awaitedMail';
+import { awaitMail, stopAwaitingMail, useAwaitedMail } from '../../services/signIn';
 import { onAppReturn } from '../../utils/appState';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen(): ReactNode {
-  const { tokenVault } = useDevice();
+  const { tokenStore } = useDevice();
   const { begin } = useSessionState();
   const { mail } = useAwaitedMail();
   const [earlierEmail, setEarlierEmail] = useState('');
@@ -16,10 +16,10 @@ export function SignInScreen(): ReactNode {
   useEffect(
     () =>
       onAppReturn(async () => {
-        const session = await readStoredSession(tokenVault).catch(() => null);
+        const session = await readStoredSession(tokenStore).catch(() => null);
         if (session) await begin(session).then(stopAwaitingMail);
       }),
-    [tokenVault, begin],
+    [tokenStore, begin],
   );
 
   if (!mail) return <EmailStep email={earlierEmail} onSent={awaitMail} />;

@@ -1,11 +1,31 @@
 import { colord, type HslColor } from 'colord';
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
-import { useWords } from '../../contexts/words';
-import { GradientTrack } from './GradientTrack';
+import { usePalette } from '../../contexts/palette';
+
+const HEIGHT = 12;
+
+function GradientTrack({ colours }: { colours: string[] }): ReactNode {
+  const id = useId();
+  const { hairline } = usePalette();
+  return (
+    <Svg width="100%" height={HEIGHT}>
+      <Defs>
+        <LinearGradient id={id} x1="0" y1="0" x2="1" y2="0">
+          {colours.map((colour, index) => (
+            <Stop key={index} offset={index / (colours.length - 1)} stopColor={colour} />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={`url(#${id})`} stroke={hairline} />
+    </Svg>
+  );
+}
 
 const channels = [
   { key: 'h', word: 'hue', max: 360, stops: [0, 60, 120, 180, 240, 300, 360] },
@@ -22,7 +42,7 @@ export function ColourMixer({
   value: string;
   onChange(colour: string): void;
 }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   // White, black and greys have no hue of their own, so the sliders remember where they were.
   const [mixed, setMixed] = useState<HslColor>();
   const hsl = mixed && hexOf(mixed) === value ? mixed : colord(value).toHsl();
@@ -37,7 +57,7 @@ export function ColourMixer({
     <View>
       {channels.map(({ key, word, max, stops }) => (
         <Row key={key}>
-          <Text aria-hidden kind="meta" maxFontSizeMultiplier={1.2} style={styles.name}>
+          <Text aria-hidden variant="meta" maxFontSizeMultiplier={1.2} style={styles.name}>
             {t(`themes.${word}`)}
           </Text>
           <Slider

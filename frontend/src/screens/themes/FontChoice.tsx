@@ -1,12 +1,12 @@
 import { themeFont, type ThemeFont } from '@porchlight/common/contracts/look';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { faces, radius, space } from '../../theme/scales';
-import { useTitleFace } from '../../theme/useTitleFace';
+import { useTitleFace } from '../../theme/useThemeFaces';
 
 /** A typeface's name is the same in every language. */
 const fontNames: Record<ThemeFont, string> = {
@@ -47,7 +47,7 @@ function FontOption({ font, value, onChange }: Props & { font: ThemeFont }): Rea
 }
 
 export function FontChoice(props: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('themes.font')} style={useStyles().options}>
       {themeFont.options.map((font) => (

@@ -1,24 +1,21 @@
 import { themeScope, type Theme } from '@porchlight/common/contracts/themes';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useWords } from '../../contexts/words';
-import { offerPremium } from '../../features/paywall/offerPremium';
-import { NewThemeTile } from '../../features/themePicker/NewThemeTile';
-import { ThemeTile } from '../../features/themePicker/ThemeTile';
-import { TileGrid } from '../../features/themePicker/TileGrid';
-import { useThemeEditor } from '../../features/themePicker/useThemeEditor';
+import { openPaywall } from '../../features/premium/openPaywall';
+import { NewThemeTile, ThemeTile, TileGrid } from '../../features/themes/ThemeTile';
+import { useThemeEditor } from '../../features/themes/useThemeEditor';
 import { useMe } from '../../services/me';
 import { useMyThemes } from '../../services/themes';
 import type { ScreenProps } from '../../utils/routes';
 
 export function MyThemesScreen({ navigation }: ScreenProps<'MyThemes'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const mine = useMyThemes();
   const isPremium = useMe().data?.isPremium;
   const openEditor = useThemeEditor();
@@ -40,7 +37,7 @@ export function MyThemesScreen({ navigation }: ScreenProps<'MyThemes'>): ReactNo
               </TileGrid>
             ))}
             {!isPremium && (
-              <Banner glyph={Sparkles} text={t('themes.freeLimit')} onPress={() => offerPremium('themes')} />
+              <Banner icon={Sparkles} text={t('themes.freeLimit')} onPress={() => openPaywall('themes')} />
             )}
           </ScrollBody>
         )}

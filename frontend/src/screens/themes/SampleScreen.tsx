@@ -2,41 +2,41 @@ import type { ThemeFont } from '@porchlight/common/contracts/look';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { usePalette } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { faces, radius } from '../../theme/scales';
-import { useTitleFace } from '../../theme/useTitleFace';
+import { useTitleFace } from '../../theme/useThemeFaces';
 
 export function SampleScreen({ font }: { font: ThemeFont }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { fill, accent } = usePalette();
   const fontFamily = useTitleFace(font) ?? faces.title;
   const oneLine = { allowFontScaling: false, numberOfLines: 1 };
   return (
     <>
       <Row spread>
-        <Text kind="title" {...oneLine} style={{ fontFamily }}>
+        <Text variant="title" {...oneLine} style={{ fontFamily }}>
           {t('general.tabs.groups')}
         </Text>
-        <Icon glyph={Bell} />
+        <Icon icon={Bell} />
       </Row>
       <Row gap={12} style={[styles.card, { backgroundColor: fill }]}>
-        <Icon glyph={CalendarCheck} tone="accent" />
+        <Icon icon={CalendarCheck} tone="accent" />
         <View style={styles.words}>
-          <Text kind="strong" {...oneLine}>
+          <Text variant="strong" {...oneLine}>
             {t('themes.sample.meetup')}
           </Text>
-          <Text kind="meta" {...oneLine}>
+          <Text variant="meta" {...oneLine}>
             {t('themes.sample.when')}
           </Text>
         </View>
       </Row>
       <View style={[styles.action, { backgroundColor: accent }]}>
-        <Text kind="strong" tone="onAccent" centred {...oneLine}>
+        <Text variant="strong" tone="onAccent" centred {...oneLine}>
           {t('themes.sample.action')}
         </Text>
       </View>

@@ -1,13 +1,12 @@
 import { lookOf, type Theme, type ThemeFields, type ThemeScope } from '@porchlight/common/contracts/themes';
-import { appLooks, defaultBlogLook } from '@porchlight/common/themes/builtIn';
-import { builtInLook } from '@porchlight/common/themes/readyMade';
+import { appLooks, builtInLook, defaultBlogLook } from '@porchlight/common/themes/builtIn';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useWords } from '../../contexts/words';
 import { useMyThemes } from '../../services/themes';
 import type { ScreenProps } from '../../utils/routes';
 import { ThemeForm } from './ThemeForm';
@@ -18,7 +17,7 @@ const blankTheme = (scope: ThemeScope, startFrom = ''): ThemeFields => ({
 });
 
 export function ThemeEditorScreen({ navigation, route: { params } }: ScreenProps<'ThemeEditor'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const mine = useMyThemes();
   // Once found it is held, so that deleting it does not swap the form for "gone" on the way out.
   const [theme, holdTheme] = useState<Theme>();
@@ -33,7 +32,7 @@ export function ThemeEditorScreen({ navigation, route: { params } }: ScreenProps
     <Screen>
       <Header title={t('themes.edit')} closes onBack={navigation.goBack} />
       <Loaded query={mine} skeleton={[200, 48, 160]}>
-        {() => <EmptyState glyph={DoorClosed} text={t('errors.notFound')} />}
+        {() => <EmptyState icon={DoorClosed} text={t('errors.notFound')} />}
       </Loaded>
     </Screen>
   );

@@ -1,36 +1,53 @@
-import { cornerStyle } from '@porchlight/common/contracts/look';
-import { madeReadable } from '@porchlight/common/rules/themeColours';
+import { cornerStyle, type ThemeColours } from '@porchlight/common/contracts/look';
+import { madeReadable, unreadableInks } from '@porchlight/common/rules/palette';
 import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Trash from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { BelowFold, Deferred } from '../../components/Deferred';
-import { FormField } from '../../components/FormField';
 import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { InlineError } from '../../components/InlineError';
 import { MenuSheet } from '../../components/MenuSheet';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Row } from '../../components/Row';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
+import { FormField } from '../../components/TextField';
 import { themedStyles } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
 import { space } from '../../theme/scales';
 import { ColourEditor } from './ColourEditor';
-import { ContrastNote } from './ContrastNote';
 import { FontChoice } from './FontChoice';
 import { ThemeSample } from './ThemeSample';
 import { useThemeForm, type ThemeToEdit } from './useThemeForm';
+
+function ContrastNote({ colours, onFix }: { colours: ThemeColours; onFix(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [first, second] = unreadableInks(colours);
+  const tone = first ? 'danger' : 'good';
+  return (
+    <Row style={styles.note}>
+      <Icon icon={first ? TriangleAlert : CircleCheck} size={18} tone={tone} />
+      <Text aria-live="polite" variant="meta" maxFontSizeMultiplier={1.3} tone={tone} style={styles.words}>
+        {first ? t(`themes.unreadable.${second ? 'both' : first}`) : t('themes.readable')}
+      </Text>
+      {first && <Button compact variant="plain" label={t('themes.fix')} onPress={() => onFix()} />}
+    </Row>
+  );
+}
 
 /** With less height than this, as under a keyboard, the sample scrolls away with the rest. */
 const ROOM_TO_PIN_SAMPLE = 520;
 
 export function ThemeForm(theme: ThemeToEdit): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { form, fields, guard, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
@@ -50,9 +67,9 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
     <Screen>
       <Header title={t(isNew ? 'themes.new' : 'general.edit')} closes onBack={navigation.goBack}>
         {!isNew && (
-          <IconButton glyph={EllipsisVertical} label={t('general.more')} onPress={() => setMenuOpen(true)} />
+          <IconButton icon={EllipsisVertical} label={t('general.more')} onPress={() => setMenuOpen(true)} />
         )}
-        <Button compact label={t('general.save')} busy={busy} onPress={() => save()} style={styles.save} />
+        <Button compact label={t('general.save')} loading={busy} onPress={() => save()} style={styles.save} />
       </Header>
       <InlineError error={error} style={styles.error} />
       <View
@@ -66,7 +83,7 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
             <FormField control={form.control} name="name" label={t('themes.name')} returnKeyType="done" />
             <ColourEditor form={form} colours={fields.colours} />
             <BelowFold>
-              <Text kind="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
+              <Text variant="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
               <FontChoice
                 value={fields.font}
                 onChange={(font) => form.setValue('font', font, { shouldDirty: true })}
@@ -74,7 +91,7 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
               {/* Corners shape a post's photos. */}
               {theme.scope === 'blog' && (
                 <>
-                  <Text kind="caption" style={styles.apart}>
+                  <Text variant="caption" style={styles.apart}>
                     {t('themes.corners')}
                   </Text>
                   <Segmented
@@ -99,8 +116,8 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
         onClose={() => setMenuOpen(false)}
         title={theme.start.name}
         items={[
-          { label: t('themes.duplicate'), glyph: Copy, onPress: duplicate },
-          { label: t('themes.delete.action'), glyph: Trash, danger: true, onPress: remove },
+          { label: t('themes.duplicate'), icon: Copy, onPress: duplicate },
+          { label: t('themes.delete.action'), icon: Trash, danger: true, onPress: remove },
         ]}
       />
     </Screen>
@@ -114,3 +131,9 @@ const useStyles = themedStyles((palette) => ({
   error: { marginHorizontal: space.gutter, marginBottom: space.sm },
   apart: { marginTop: space.md },
 }));
+
+const styles = StyleSheet.create({
+  // The same height either way, so that a slider does not jump while it is dragged.
+  note: { minHeight: 48, paddingLeft: 4 },
+  words: { flex: 1 },
+});

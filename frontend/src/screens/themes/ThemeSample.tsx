@@ -1,17 +1,44 @@
-import type { Look } from '@porchlight/common/contracts/look';
+import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import type { ThemeScope } from '@porchlight/common/contracts/themes';
 import { derivePalette, inkOn } from '@porchlight/common/rules/palette';
+import { postType } from '@porchlight/common/rules/postType';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
 import { PaletteProvider, usePalette } from '../../contexts/palette';
-import { useWords } from '../../contexts/words';
+import { Landscape } from '../../features/themes/Landscape';
 import { radius, space } from '../../theme/scales';
-import { SamplePost } from './SamplePost';
+import { useThemeFaces } from '../../theme/useThemeFaces';
 import { SampleScreen } from './SampleScreen';
+
+// The sample keeps one height, so that choosing a font moves nothing under the finger.
+const oneLine = { allowFontScaling: false, numberOfLines: 1 };
+
+function SamplePost({ look: { colours, font, cornerStyle } }: { look: Look }): ReactNode {
+  const { t } = useTranslation();
+  const faces = useThemeFaces(font);
+  return (
+    <>
+      <Text {...oneLine} style={[postType.heading, { fontFamily: faces.title }]}>
+        {t('themes.sample.title')}
+      </Text>
+      <Landscape colours={colours} height={84} radius={photoRadiusOf[cornerStyle]} />
+      <View>
+        <Text {...oneLine} style={{ fontFamily: faces.regular }}>
+          {t('themes.sample.text')}
+        </Text>
+        <Text {...oneLine} tone="accent" style={[styles.link, { fontFamily: faces.regular }]}>
+          {t('themes.sample.link')}
+        </Text>
+      </View>
+    </>
+  );
+}
 
 /** The theme at work, with its inks exactly as chosen, so that a poor pair looks poor. */
 export function ThemeSample({ scope, look }: { scope: ThemeScope; look: Look }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { hairline } = usePalette();
   const { bg, text, accent } = look.colours;
   const palette = useMemo(
@@ -40,4 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.lg,
   },
+  link: { textDecorationLine: 'underline' },
 });

@@ -1,4 +1,4 @@
-import { fieldFault } from '@porchlight/common/contracts/errors';
+import { fieldError } from '@porchlight/common/contracts/errors';
 import { truncate } from '@porchlight/common/contracts/fields';
 import {
   themeFields,
@@ -7,26 +7,26 @@ import {
   type ThemeFields,
   type ThemeScope,
 } from '@porchlight/common/contracts/themes';
-import { readHex } from '@porchlight/common/rules/themeColours';
+import { readHex } from '@porchlight/common/rules/palette';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { z } from 'zod';
 import { confirm, showToast } from '../../components/feedback';
-import { useWords } from '../../contexts/words';
 import { useDiscardGuard } from '../../features/forms/useDiscardGuard';
 import { useRecordForm } from '../../features/forms/useRecordForm';
-import { offerPremium } from '../../features/paywall/offerPremium';
-import { handOverTheme, useRoomForTheme } from '../../features/themePicker/useThemeEditor';
+import { openPaywall } from '../../features/premium/openPaywall';
+import { handOverTheme, useRoomForTheme } from '../../features/themes/useThemeEditor';
 import { useCreateTheme, useDeleteTheme, useUpdateTheme } from '../../services/themes';
-import { statusOf } from '../../utils/faults';
+import { statusOf } from '../../utils/errors';
 
 /** `hex` is what is typed for the colour in hand, which may be no colour yet. */
 const schema = themeFields
-  .extend({ hex: z.string().refine(readHex, fieldFault('badColour')) })
+  .extend({ hex: z.string().refine(readHex, fieldError('badColour')) })
   .transform(({ hex, ...fields }) => fields);
 export type ThemeFormHandle = UseFormReturn<z.input<typeof schema>, unknown, ThemeFields>;
 
@@ -50,7 +50,7 @@ interface ThemeEditing {
 }
 
 export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [isCopy, setIsCopy] = useState(false);
   const edited = isCopy ? undefined : theme;
@@ -67,7 +67,7 @@ export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing
       leave(t('themes.saved'));
     },
     async onError(error): Promise<void> {
-      if (statusOf(error) === 402 && (await offerPremium('themes'))) save();
+      if (statusOf(error) === 402 && (await openPaywall('themes'))) save();
     },
   });
   const save = useLatestCallback((): void => {

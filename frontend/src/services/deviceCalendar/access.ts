@@ -9,7 +9,7 @@ import {
 import { useDevice } from '../../contexts/device';
 import type { CalendarAccess, PhoneCalendar } from '../../device/deviceCalendar';
 import { deviceCalendarKey, readFromDevice } from '../calendar';
-import { useWrite } from '../useWrite';
+import { useWrite } from '../client/useWrite';
 
 export const readDeviceAgain = (client: QueryClient): Promise<void> =>
   client.invalidateQueries({ queryKey: deviceCalendarKey });

@@ -1,5 +1,5 @@
 import type { DeviceCalendar } from '../../device/deviceCalendar';
-import { translator } from '../../utils/language';
+import { i18n } from '../../utils/i18n';
 import type { AnyEntry } from '../../utils/shownEntry';
 import { readMarker, type Account } from './markers';
 
@@ -19,7 +19,7 @@ export async function readPhoneEntries(
       kind: 'phone',
       id,
       occurrenceStart: start,
-      title: title || translator.t('calendar.untitled'),
+      title: title || i18n.t('calendar.untitled'),
       place,
       start,
       end,

@@ -1,14 +1,37 @@
 import { pollsApi, type Meetup } from '@porchlight/common/contracts/polls';
 import { DAY } from '@porchlight/common/durations';
 import { spanOfOption } from '@porchlight/common/rules/clash';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import type { DeviceCalendar, DeviceEvent, DeviceEventFields } from '../../device/deviceCalendar';
-import { translator } from '../../utils/language';
+import { i18n } from '../../utils/i18n';
 import { serverNow } from '../../utils/serverClock';
-import { call } from '../api';
-import { fetchAllPages } from '../queries';
-import { readLinks, writeLinks, type LinksByPoll } from './links';
+import { storeUserEntry, userKey } from '../../utils/userStorage';
+import { call } from '../client/api';
+import { fetchAllPages } from '../client/queries';
 import { newMarker, readMarker, type Account } from './markers';
+
+/** Says that a meetup was written to this device's calendar, and when to look for it there. */
+interface CalendarLink {
+  deviceEventId: string;
+  start: string;
+}
+
+type LinksByPoll = Map<string, CalendarLink>;
+
+const ENTRY_NAME = 'calendarLinks';
+const keyOf = (userId: string): string => userKey(userId, ENTRY_NAME);
+
+/** Undefined when this device has none on record, as after a reinstall. */
+async function readLinks(userId: string): Promise<LinksByPoll | undefined> {
+  const stored = await AsyncStorage.getItem(keyOf(userId));
+  return stored ? new Map(JSON.parse(stored) as [string, CalendarLink][]) : undefined;
+}
+
+const writeLinks = (userId: string, links: LinksByPoll): Promise<void> =>
+  storeUserEntry(userId, ENTRY_NAME, JSON.stringify([...links]));
+
+export const clearLinks = (userId: string): Promise<void> => AsyncStorage.removeItem(keyOf(userId));
 
 /** How far the calendar is searched for markers. iOS searches at most four years at once. */
 const reach = { back: 31 * DAY, backWithoutLinks: 1000 * DAY, ahead: 366 * DAY };
@@ -38,7 +61,7 @@ async function findWritten(
 const fieldsOf = (account: Account, meetup: Meetup): DeviceEventFields => ({
   title: meetup.title,
   place: meetup.place,
-  notes: `${translator.t('calendar.sync.note', { group: meetup.groupName })}\n\n${newMarker(account, meetup.pollId)}`,
+  notes: `${i18n.t('calendar.sync.note', { group: meetup.groupName })}\n\n${newMarker(account, meetup.pollId)}`,
   start: meetup.start,
   end: new Date(spanOfOption(meetup).to).toISOString(),
 });

@@ -3,13 +3,12 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
-import { codeOf, reportIfBug } from '../../utils/faults';
-import { useGroupIds } from '../calendarUpkeep';
+import { codeOf, reportIfBug } from '../../utils/errors';
+import { useGroupIds } from '../calendarPrefetch';
 import { useMe } from '../me';
-import { onFrame } from '../socket/frames';
+import { onFrame } from '../socket/LiveSocket';
 import { readDeviceAgain, useCalendarAccess } from './access';
-import { forgetLinks } from './links';
-import { reconcile } from './reconcile';
+import { clearLinks, reconcile } from './reconcile';
 
 /** `retry` is there while the last attempt stands failed. */
 export const useSyncFailure = create<{ retry?(): void }>(() => ({}));
@@ -27,7 +26,7 @@ export function useCalendarSync(): void {
 
   useEffect(() => {
     // So that switching it on again brings back any meetup that was deleted by hand.
-    if (switchedOn === false) void forgetLinks(userId);
+    if (switchedOn === false) void clearLinks(userId);
   }, [switchedOn, userId]);
 
   useEffect(() => {

@@ -4,39 +4,39 @@ import { createStore } from 'zustand/vanilla';
 import { Backoff } from '../../utils/Backoff';
 import { packOutbox, unpackOutbox, type Unsent } from './format';
 
-export interface Shelf {
+export interface OutboxStorage {
   read(): Promise<string | null>;
   write(text: string): Promise<void>;
 }
 
 export type Outcome = 'delivered' | 'tryLater' | { refusal: ErrorCode };
-type Courier = (item: Unsent) => Promise<Outcome>;
+type Sender = (item: Unsent) => Promise<Outcome>;
 
 /**
  * Votes and messages that the server does not have yet, sent one at a time, oldest first.
  *
- * Browser tabs share the shelf with no lock. Each lays only its own changes over what it finds there, and
+ * Browser tabs share the storage with no lock. Each lays only its own changes over what it finds there, and
  * remembers what it added until it has delivered that itself. Two may send the same item, which is harmless.
  */
 export class Outbox {
   readonly items = createStore<Unsent[]>(() => []);
-  private shelved: Unsent[] = [];
+  private stored: Unsent[] = [];
   /** By id. Null stands for gone. */
   private readonly changes = new Map<string, Unsent | null>();
   private saving = Promise.resolve(true);
   private sending = Promise.resolve();
-  private courier?: Courier;
+  private sender?: Sender;
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: OutboxStorage,
     private readonly retries = new Backoff(),
   ) {}
 
   /** Gives back a function that stops all sending. */
-  start(courier: Courier): () => void {
-    this.courier = courier;
+  start(sender: Sender): () => void {
+    this.sender = sender;
     return () => {
-      this.courier = undefined;
+      this.sender = undefined;
       this.retries.reset();
     };
   }
@@ -52,8 +52,8 @@ export class Outbox {
     this.change(id, null);
   }
 
-  /** Reads the shelf again and tries to send now. */
-  nudge(): void {
+  /** Reads the storage again and tries to send now. */
+  flush(): void {
     this.save();
     this.retries.reset();
     this.send();
@@ -66,7 +66,7 @@ export class Outbox {
   }
 
   private publish(): Unsent[] {
-    const byId = new Map([...this.shelved.map((item) => [item.id, item] as const), ...this.changes]);
+    const byId = new Map([...this.stored.map((item) => [item.id, item] as const), ...this.changes]);
     const items = [...byId.values()].filter((item) => item !== null);
     if (!isEqual(items, this.items.getState())) this.items.setState(items, true);
     return items;
@@ -74,19 +74,19 @@ export class Outbox {
 
   private save(): void {
     this.saving = this.saving
-      .then(() => this.mergeWithShelf())
+      .then(() => this.mergeWithStorage())
       .then(
         () => true,
         () => false,
       );
   }
 
-  private async mergeWithShelf(): Promise<void> {
-    this.shelved = unpackOutbox(await this.shelf.read());
+  private async mergeWithStorage(): Promise<void> {
+    this.stored = unpackOutbox(await this.storage.read());
     const settled = [...this.changes].filter(([, item]) => !item || item.refusal);
     const items = this.publish();
-    if (!isEqual(items, this.shelved)) await this.shelf.write(packOutbox(items));
-    this.shelved = items;
+    if (!isEqual(items, this.stored)) await this.storage.write(packOutbox(items));
+    this.stored = items;
     for (const [id, item] of settled) if (this.changes.get(id) === item) this.changes.delete(id);
   }
 
@@ -98,12 +98,12 @@ export class Outbox {
     for (;;) {
       // What an earlier run of the app left goes first.
       await this.saving;
-      const { courier } = this;
+      const { sender } = this;
       const next = this.items.getState().find(({ refusal }) => !refusal);
-      if (!courier || !next) return;
-      const outcome = await courier(next).catch((): Outcome => 'tryLater');
+      if (!sender || !next) return;
+      const outcome = await sender(next).catch((): Outcome => 'tryLater');
       // After a sign-out, nothing may be put back on the device.
-      if (courier !== this.courier) return;
+      if (sender !== this.sender) return;
       if (outcome === 'tryLater') return this.retries.schedule(() => this.send());
       this.retries.reset();
       this.change(next.id, outcome === 'delivered' ? null : { ...next, ...outcome });

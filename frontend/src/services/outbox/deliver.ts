@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@porchlight/common/contracts/errors';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { notifyManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { Fault, reportIfBug } from '../../utils/faults';
-import { call } from '../api';
+import { AppError, reportIfBug } from '../../utils/errors';
+import { call } from '../client/api';
 import { acceptPoll } from '../pollCache';
 import type { LiveSocket } from '../socket/LiveSocket';
 import type { Unsent } from './format';
@@ -38,6 +38,6 @@ export async function deliver(client: QueryClient, socket: LiveSocket, item: Uns
     return delivered();
   } catch (error) {
     reportIfBug(error);
-    return error instanceof Fault ? outcomeOf(error.status, error.code) : 'tryLater';
+    return error instanceof AppError ? outcomeOf(error.status, error.code) : 'tryLater';
   }
 }

@@ -1,16 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession, type Session } from '../../contexts/session';
-import type { Unsent } from './format';
-import { Outbox } from './Outbox';
-import { shelfOf } from './shelf';
+import { storeUserEntry, userKey } from '../../utils/userStorage';
+import { unpackOutbox, type Unsent } from './format';
+import { Outbox, type OutboxStorage } from './Outbox';
+
+export const outboxStorageOf = (userId: string): OutboxStorage => ({
+  read: () => AsyncStorage.getItem(userKey(userId, 'outbox')),
+  write: (text) => storeUserEntry(userId, 'outbox', text),
+});
 
 const outboxes = new WeakMap<Session, Outbox>();
 
 export function useOutbox(): Outbox {
   const session = useSession();
   let outbox = outboxes.get(session);
-  if (!outbox) outboxes.set(session, (outbox = new Outbox(shelfOf(session.userId))));
+  if (!outbox) outboxes.set(session, (outbox = new Outbox(outboxStorageOf(session.userId))));
   return outbox;
 }
 
@@ -26,3 +32,11 @@ export function useUnsent<Kind extends Unsent['kind']>(
     useShallow((items) => items.filter(belongs)),
   );
 }
+
+/** How many votes and messages signing out would lose. */
+export const countUnsent = (userId: string): Promise<number> =>
+  outboxStorageOf(userId)
+    .read()
+    .then((text) => unpackOutbox(text).length)
+    // What cannot be read may still hold something, and must not stand in the way of signing out.
+    .catch(() => 1);

@@ -1,17 +1,46 @@
 import { meApi } from '@porchlight/common/contracts/me';
-import { realtimePath } from '@porchlight/common/contracts/realtime';
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { realtimePath, type ServerFrame } from '@porchlight/common/contracts/realtime';
+import { onlineManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
 import { stopAll } from '../../utils/listeners';
-import { call } from '../api';
+import { noteServerTime } from '../../utils/serverClock';
+import { acceptMessage, acceptReadMarker } from '../chat';
+import { call } from '../client/api';
+import { markStale, refresh } from '../client/queries';
 import { deliver } from '../outbox/deliver';
 import { useOutbox } from '../outbox/useOutbox';
-import { applyFrame } from './applyFrame';
-import { spreadFrame } from './frames';
-import { LiveSocket } from './LiveSocket';
-import { onChanceToConnect } from './onChanceToConnect';
+import { acceptPoll, acceptVote, pollKeys } from '../pollCache';
+import { emitFrame, LiveSocket } from './LiveSocket';
+import { onConnectivityHint } from './useReachability';
+
+/** Keeps the cache in step with one frame. */
+function applyFrame(client: QueryClient, myId: string, frame: ServerFrame): void {
+  switch (frame.type) {
+    case 'hello':
+      noteServerTime(frame.serverTime);
+      return void markStale(client);
+    case 'pong':
+      return noteServerTime(frame.serverTime);
+    case 'changed':
+      // Only present members' votes count.
+      if (frame.topics.includes('members'))
+        return void refresh(client, [...frame.topics, 'polls'], frame.groupId);
+      return void refresh(client, frame.topics, frame.groupId);
+    case 'chat:new':
+    case 'chat:ack':
+      return acceptMessage(client, myId, frame.message);
+    case 'chat:read':
+      return acceptReadMarker(client, frame);
+    case 'vote:update':
+      if (frame.userId === myId) void refresh(client, ['calendar']);
+      return acceptVote(client, frame);
+    case 'poll:state':
+      void client.invalidateQueries({ queryKey: pollKeys.openOptions });
+      return acceptPoll(client, frame.poll);
+  }
+}
 
 /** While online, keeps the socket open, the cache in step with it, and the outbox moving. */
 export function useLiveUpdates(): void {
@@ -24,22 +53,22 @@ export function useLiveUpdates(): void {
       open: () => openSocket(serverUrl.replace(/^http/, 'ws') + realtimePath, token),
       onFrame(frame) {
         applyFrame(client, userId, frame);
-        if (frame.type === 'hello') outbox.nudge();
-        spreadFrame(frame);
+        if (frame.type === 'hello') outbox.flush();
+        emitFrame(frame);
       },
       onSilent: () => onlineManager.setOnline(false),
       // The answer shows the Offline bar or returns to Sign in, like every call's.
-      onTurnedAway: () => void call(meApi.get).catch(() => undefined),
+      onRejected: () => void call(meApi.get).catch(() => undefined),
     });
     function follow(): void {
       if (onlineManager.isOnline()) socket.wake();
       else socket.stop();
-      outbox.nudge();
+      outbox.flush();
     }
     const stops = [
       outbox.start((unsent) => deliver(client, socket, unsent)),
       onlineManager.subscribe(follow),
-      onChanceToConnect(follow),
+      onConnectivityHint(follow),
       () => socket.stop(),
     ];
     follow();

@@ -1,11 +1,26 @@
 import { getHealth } from '@porchlight/common/contracts/health';
 import { SECOND } from '@porchlight/common/durations';
+import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { onAppReturn, useOnline } from '../../utils/appState';
 import { Backoff } from '../../utils/Backoff';
-import { useOnline } from '../../utils/online';
-import { call } from '../api';
-import { onChanceToConnect } from './onChanceToConnect';
+import { stopAll, type StopListening } from '../../utils/listeners';
+import { call } from '../client/api';
+
+// Its own probe calls an outside host. Only our server's answer matters.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Calls back when the app comes to the front or the network changes. */
+export function onConnectivityHint(listener: () => void): StopListening {
+  let known: string | undefined;
+  const stopWatchingNetwork = NetInfo.addEventListener(({ type, isConnected }) => {
+    const network = `${type} ${isConnected}`;
+    if (known !== undefined && network !== known) listener();
+    known = network;
+  });
+  return stopAll([stopWatchingNetwork, onAppReturn(listener)]);
+}
 
 const PROBE_TIMEOUT = 8 * SECOND;
 
@@ -24,7 +39,7 @@ export function useReachability(): void {
       if (!probing.signal.aborted && !onlineManager.isOnline()) retries.schedule(probeUntilAnswered);
     }
     if (!online) retries.schedule(probeUntilAnswered);
-    const stopWatching = onChanceToConnect(probeUntilAnswered);
+    const stopWatching = onConnectivityHint(probeUntilAnswered);
     return () => {
       stopWatching();
       retries.reset();

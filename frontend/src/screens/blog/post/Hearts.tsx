@@ -2,9 +2,10 @@ import type { Author } from '@porchlight/common/contracts/author';
 import type { Post } from '@porchlight/common/contracts/posts';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InlineError } from '../../../components/Banner';
 import { Icon } from '../../../components/Icon';
-import { InlineError } from '../../../components/InlineError';
 import { Row } from '../../../components/Row';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
@@ -12,16 +13,15 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
-import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
+import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
 import { useHeart } from '../../../services/posts';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 
-const MOST_FACES = 3;
+const MAX_FACES = 3;
 
 /** The end of a post: my heart, and who else gave one. */
 export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const heart = useHeart(post, me);
   const [listed, setListed] = useState(false);
@@ -36,18 +36,18 @@ export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
           onPress={() => heart.mutate(!given)}
           style={[styles.heart, given && styles.given]}
         >
-          <Icon glyph={Heart} tone={given ? 'onAccent' : 'accent'} filled={given} />
+          <Icon icon={Heart} tone={given ? 'onAccent' : 'accent'} filled={given} />
         </Touchable>
         {hearts.length ? (
           <Touchable onPress={() => setListed(true)} style={styles.givers}>
             <View style={styles.words}>
-              <Text kind="label">{count}</Text>
-              <Text kind="meta" numberOfLines={2}>
+              <Text variant="label">{count}</Text>
+              <Text variant="meta" numberOfLines={2}>
                 {hearts.map(({ nickname }) => nickname).join(', ')}
               </Text>
             </View>
             <Row gap={0}>
-              {hearts.slice(-MOST_FACES).map((author) => (
+              {hearts.slice(-MAX_FACES).map((author) => (
                 <View key={author.id} style={styles.face}>
                   <ProfileAvatar author={author} size={32} />
                 </View>
@@ -55,7 +55,7 @@ export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
             </Row>
           </Touchable>
         ) : (
-          <Text kind="meta" style={styles.words}>
+          <Text variant="meta" style={styles.words}>
             {t('blog.heart.none')}
           </Text>
         )}

@@ -1,13 +1,13 @@
 import type { Post } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useMemo, type ReactNode } from 'react';
-import type { PhotoDrawing } from '../../../features/post/ArticlePhotos';
-import { PostArticle } from '../../../features/post/PostArticle';
+import type { PhotoDrawing } from '../../../features/posts/ArticlePhotos';
+import { PostArticle } from '../../../features/posts/PostArticle';
 import { useEntry } from '../../../services/calendar';
 import { useGroup } from '../../../services/groups';
 import { useMarkPostRead } from '../../../services/posts';
-import { isMissing } from '../../../utils/faults';
-import { useOnline } from '../../../utils/online';
+import { useOnline } from '../../../utils/appState';
+import { isMissing } from '../../../utils/errors';
 import { namedEntry } from '../../../utils/routes';
 import { PhotoButton } from '../PhotoButton';
 import { Hearts } from './Hearts';

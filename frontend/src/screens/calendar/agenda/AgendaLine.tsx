@@ -1,20 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Caption } from '../../../components/Caption';
-import { Text } from '../../../components/Text';
+import { EmptyState } from '../../../components/EmptyState';
+import { Caption, Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
-import { EntryRow } from '../../../features/calendarEntries/EntryRow';
-import { factsOnDay } from '../../../features/calendarEntries/entryWords';
-import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
-import { DayNumber } from '../../../features/monthGrid/DayNumber';
+import { DayNumber } from '../../../features/calendar/DayNumber';
+import { factsOnDay } from '../../../features/calendar/entryLabels';
+import { EntryRow } from '../../../features/calendar/EntryRow';
+import { UnknownMonth } from '../../../features/calendar/UnknownMonth';
 import { space } from '../../../theme/scales';
 import { dayOf, useDates } from '../../../utils/dates';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { HiddenByFilters } from '../HiddenByFilters';
-import { NothingPlanned } from '../NothingPlanned';
+import { EmptyDay, HiddenByFilters } from '../EmptyDay';
 import type { AgendaRow } from './agendaRows';
-import { EmptyAgenda } from './EmptyAgenda';
+
+function EmptyAgenda(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      text={t('calendar.agenda.empty')}
+      action={{ label: t('calendar.addHere'), onPress: () => navigation.navigate('EventEditor') }}
+    />
+  );
+}
 
 interface Props {
   row: AgendaRow;
@@ -24,7 +36,7 @@ interface Props {
 }
 
 export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const { day } = row;
@@ -52,7 +64,7 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
       {opensDay && (
         <View accessible role="heading" aria-level={3} aria-label={dates.longDay(day)} style={styles.date}>
           <Text
-            kind="meta"
+            variant="meta"
             tone={day === today ? 'accent' : 'muted'}
             allowFontScaling={false}
             style={styles.weekday}
@@ -83,7 +95,7 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
             <HiddenByFilters count={row.hidden} />
           </View>
         ) : (
-          <NothingPlanned day={day} />
+          <EmptyDay day={day} />
         ))}
     </View>
   );

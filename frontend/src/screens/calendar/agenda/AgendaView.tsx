@@ -1,9 +1,9 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { List } from '../../../components/List';
-import { useWords } from '../../../contexts/words';
 import { useMonths } from '../../../services/calendar';
 import { space } from '../../../theme/scales';
 import { dayOf } from '../../../utils/dates';
@@ -27,7 +27,7 @@ interface Props {
 const viewability = { minimumViewTime: 50, itemVisiblePercentThreshold: 50 };
 
 export const AgendaView = memo(function AgendaView({ startDay, onJump, onReach, onWrite }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const now = useNow();
   const today = dayOf(now);
   const passes = useFilters();
@@ -60,8 +60,8 @@ export const AgendaView = memo(function AgendaView({ startDay, onJump, onReach, 
       ListHeaderComponent={
         <Button
           compact
-          look="plain"
-          glyph={ChevronUp}
+          variant="plain"
+          icon={ChevronUp}
           label={t('calendar.agenda.earlier')}
           disabled={!canShow(earlier)}
           onPress={() => onJump(earlier)}

@@ -1,24 +1,104 @@
 import { HOUR } from '@porchlight/common/durations';
-import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { themedStyles } from '../../../contexts/palette';
-import { fillsDay } from '../../../features/calendarEntries/entryWords';
-import { UnknownMonth } from '../../../features/calendarEntries/UnknownMonth';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useDevice } from '../../../contexts/device';
+import { themedStyles, usePalette } from '../../../contexts/palette';
+import { DottedDay } from '../../../features/calendar/DottedDay';
+import { factsOnDay, fillsDay } from '../../../features/calendar/entryLabels';
+import { UnknownMonth } from '../../../features/calendar/UnknownMonth';
+import { WeekdayLetters } from '../../../features/calendar/WeekdayLetters';
 import { useMonth } from '../../../services/calendar';
-import { space } from '../../../theme/scales';
+import { paintOf } from '../../../theme/entryInks';
+import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import { dayOf } from '../../../utils/dates';
-import { monthOf, onDay, spanOfDay } from '../../../utils/days';
+import { monthOf, onDay, spanOfDay, useToday, weekOf } from '../../../utils/days';
 import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { HiddenByFilters } from '../HiddenByFilters';
-import { Swipeable } from '../Swipeable';
+import { joinFacts } from '../../../utils/text';
+import { HiddenByFilters } from '../EmptyDay';
+import { Swipeable, unlessSwiped } from '../Swipeable';
 import { useFilters } from '../useFilters';
 import { useOpenEntry } from '../useOpenEntry';
-import { AllDayRow } from './AllDayRow';
 import { HourGrid } from './HourGrid';
-import { blocksOn, hourHeightFor } from './hourScale';
-import { WeekStrip } from './WeekStrip';
+import { blocksOn, hourHeightFor, LABEL_WIDTH } from './hourScale';
+
+interface AllDayRowProps {
+  day: string;
+  entries: ShownEntry[];
+  now: number;
+  onOpen(entry: ShownEntry): void;
+}
+
+function AllDayRow({ day, entries, now, onOpen }: AllDayRowProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  if (!entries.length) return null;
+  return (
+    <View style={styles.row}>
+      <View style={styles.label}>
+        <Text variant="meta" allowFontScaling={false} style={styles.labelText}>
+          {t('calendar.allDay')}
+        </Text>
+      </View>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.entries}>
+        {entries.map((entry) => (
+          <Touchable
+            key={entry.key}
+            label={joinFacts(entry.title, factsOnDay(entry, day))}
+            onPress={() => onOpen(entry)}
+            style={styles.target}
+          >
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={[styles.bar, paintOf(palette, entry, now)]}
+            >
+              {entry.title}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface WeekStripProps {
+  day: string;
+  entries: ShownEntry[];
+  onChoose(day: string): void;
+  onStep(days: number): void;
+}
+
+function WeekStrip({ day: chosen, entries, onChoose, onStep }: WeekStripProps): ReactNode {
+  const firstWeekday = useDevice().firstWeekday();
+  const today = useToday();
+  const stepWeeks = useCallback((weeks: number) => onStep(weeks * 7), [onStep]);
+  return (
+    <Swipeable onSwipe={stepWeeks}>
+      <View style={styles.strip}>
+        <WeekdayLetters firstWeekday={firstWeekday} />
+        <View role="radiogroup" style={styles.days}>
+          {weekOf(chosen, firstWeekday).map((day, column) => (
+            <DottedDay
+              key={column}
+              role="radio"
+              day={day}
+              entries={onDay(entries, day)}
+              chosen={day === chosen}
+              isToday={day === today}
+              onPress={unlessSwiped(onChoose)}
+            />
+          ))}
+        </View>
+      </View>
+    </Swipeable>
+  );
+}
 
 interface Props {
   day: string;
@@ -92,3 +172,21 @@ const useStyles = themedStyles((palette) => ({
   notices: { paddingHorizontal: space.gutter },
   hours: { paddingVertical: space.md },
 }));
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: 6 },
+  days: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
+  label: { width: LABEL_WIDTH, height: TOUCH_SIZE, justifyContent: 'center', paddingRight: space.sm },
+  labelText: { fontSize: 12, lineHeight: 14, textAlign: 'right' },
+  scroller: { maxHeight: 2.5 * TOUCH_SIZE },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingRight: space.gutter },
+  target: { flexBasis: '40%', flexGrow: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  bar: {
+    paddingHorizontal: 9,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+});

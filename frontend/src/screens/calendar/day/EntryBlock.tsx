@@ -5,11 +5,11 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
-import { factsOnDay, originOf, timeOnDay } from '../../../features/calendarEntries/entryWords';
+import { factsOnDay, originOf, timeOnDay } from '../../../features/calendar/entryLabels';
 import { paintOf } from '../../../theme/entryInks';
 import { radius, space } from '../../../theme/scales';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { joinFacts } from '../../../utils/words';
+import { joinFacts } from '../../../utils/text';
 
 interface Props {
   entry: ShownEntry;
@@ -20,17 +20,17 @@ interface Props {
 }
 
 const LINE_HEIGHT = 19;
-const LARGEST_TEXT = 1.3;
+const MAX_TEXT = 1.3;
 const NARROW = 72;
 
 /** Says as much about an entry as its block has lines for. */
 export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode {
   const { color, ...frame } = paintOf(usePalette(), entry, now);
   const { fontScale } = useWindowDimensions();
-  const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, LARGEST_TEXT)));
+  const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, MAX_TEXT)));
   const facts = factsOnDay(entry, day);
   const details = lines > 2 ? [joinFacts(timeOnDay(entry, day), entry.place), originOf(entry)] : [facts];
-  const words = { maxFontSizeMultiplier: LARGEST_TEXT, style: [styles.words, { color }] };
+  const words = { maxFontSizeMultiplier: MAX_TEXT, style: [styles.words, { color }] };
   return (
     <Touchable
       label={joinFacts(entry.title, facts)}
@@ -38,15 +38,15 @@ export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode 
       style={[styles.block, lines < 2 && styles.low, box.width < NARROW && styles.narrow, frame, box]}
     >
       <View style={styles.titleLine}>
-        <Text kind="label" numberOfLines={lines > 3 ? 2 : 1} {...words}>
+        <Text variant="label" numberOfLines={lines > 3 ? 2 : 1} {...words}>
           {entry.title}
         </Text>
-        {entry.hasStory && <Icon glyph={BookOpen} size={14} colour={color} />}
+        {entry.hasStory && <Icon icon={BookOpen} size={14} colour={color} />}
       </View>
       {lines > 1 &&
         box.width >= NARROW &&
         details.filter(Boolean).map((detail, index) => (
-          <Text key={index} kind="meta" numberOfLines={lines > 4 + index ? 2 : 1} {...words}>
+          <Text key={index} variant="meta" numberOfLines={lines > 4 + index ? 2 : 1} {...words}>
             {detail}
           </Text>
         ))}

@@ -1,21 +1,20 @@
 import { HOUR } from '@porchlight/common/durations';
-import { layOutOverlaps } from '@porchlight/common/rules/overlapLayout';
+import { layOutOverlaps } from '@porchlight/common/rules/calendarLayout';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { radius, space } from '../../../theme/scales';
-import { useColumnWidth } from '../../../utils/columnWidth';
 import { timeOf, useDates } from '../../../utils/dates';
 import { spanOfDay } from '../../../utils/days';
+import { useColumnWidth } from '../../../utils/layout';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { unlessSwiped } from '../swipeGuard';
+import { unlessSwiped } from '../Swipeable';
 import { EntryBlock } from './EntryBlock';
 import { LABEL_WIDTH, SEAM, type Block } from './hourScale';
-import { PileBlock, type Pile } from './PileBlock';
-import { PileSheet } from './PileSheet';
+import { PileBlock, PileSheet, type Pile } from './PileBlock';
 
 interface Props {
   day: string;
@@ -31,7 +30,7 @@ const NARROWEST_BLOCK = 56;
 
 /** Heights are elapsed time, so a day on which the clocks change has 23 or 25 rows. */
 export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();
@@ -61,7 +60,7 @@ export function HourGrid({ day, blocks, hourHeight, now, onOpen }: Props): React
           onPress={() => addAt(hour)}
           style={({ pressed }) => [styles.hour, { height: hourHeight }, pressed && styles.pressed]}
         >
-          <Text kind="meta" numberOfLines={1} allowFontScaling={false} style={styles.label}>
+          <Text variant="meta" numberOfLines={1} allowFontScaling={false} style={styles.label}>
             {dates.hour(hour)}
           </Text>
         </Pressable>

@@ -1,27 +1,130 @@
+import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import { DAY } from '@porchlight/common/durations';
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import type { ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Footer } from '../../../components/Footer';
 import { Header } from '../../../components/Header';
+import { Icon, type IconComponent } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { LinkedText } from '../../../components/LinkedText';
 import { Loaded } from '../../../components/Loaded';
-import { Screen } from '../../../components/Screen';
-import { ScrollBody } from '../../../components/ScrollBody';
-import { useWords } from '../../../contexts/words';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { Footer, Screen, ScrollBody } from '../../../components/Screen';
+import { ScreenTitle } from '../../../components/ScreenTitle';
+import { Text } from '../../../components/Text';
+import { usePalette } from '../../../contexts/palette';
+import { CopyToDaysSheet } from '../../../features/calendar/CopyToDaysSheet';
+import { hoursOf, originOf, whenOf } from '../../../features/calendar/entryLabels';
+import { useDeleteEvent } from '../../../features/calendar/eventActions';
 import { useEntry } from '../../../services/calendar';
-import { space } from '../../../theme/scales';
-import { isMissing } from '../../../utils/faults';
+import { paintOf } from '../../../theme/entryInks';
+import { radius, space } from '../../../theme/scales';
+import { dateFormats } from '../../../utils/dates';
+import { lengthOf } from '../../../utils/days';
+import { isMissing } from '../../../utils/errors';
+import { i18n } from '../../../utils/i18n';
 import type { ScreenProps } from '../../../utils/routes';
-import { toShown } from '../../../utils/shownEntry';
+import { useNow } from '../../../utils/serverClock';
+import { toShown, type ShownEntry } from '../../../utils/shownEntry';
 import { GroupPickerSheet } from '../GroupPickerSheet';
 import { useWritePost } from '../useWritePost';
-import { EntryCover } from './EntryCover';
+import { EntryPosts } from './EntryPosts';
 import { MeetupDetails } from './MeetupDetails';
-import { PersonalActions } from './PersonalActions';
 import { PersonalDetails } from './PersonalDetails';
-import { Stories } from './Stories';
+
+function dateAndTimeOf(entry: ShownEntry): [date: string, time: string] {
+  const dates = dateFormats();
+  const days = lengthOf(entry);
+  if (entry.allDay && days === 1) return [dates.day(entry.from), i18n.t('calendar.allDay')];
+  if (entry.allDay || entry.to - entry.from >= DAY)
+    return [whenOf(entry), i18n.t('calendar.entry.days', { count: days })];
+  return [dates.day(entry.from), hoursOf(entry)];
+}
+
+/** What, when and where, in the entry's colour. */
+function EntryCover({ entry }: { entry: ShownEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { backgroundColor, color } = paintOf(usePalette(), entry, useNow());
+  const [date, time] = dateAndTimeOf(entry);
+  const facts: [IconComponent, string][] = [
+    [CalendarDays, date],
+    [Clock, time],
+    [MapPin, entry.place],
+  ];
+  return (
+    <View style={[styles.cover, { backgroundColor }]}>
+      <Text variant="label" style={{ color }}>
+        {originOf(entry) || t('calendar.entry.personal')}
+      </Text>
+      <ScreenTitle variant="title" selectable style={{ color }}>
+        {entry.title}
+      </ScreenTitle>
+      <View style={styles.facts}>
+        {facts.map(
+          ([icon, text], index) =>
+            !!text && (
+              <View key={index} style={styles.fact}>
+                <View style={styles.icon}>
+                  <Icon icon={icon} size={18} colour={color} />
+                </View>
+                <LinkedText text={text} selectable style={[styles.words, { color }]} />
+              </View>
+            ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useDeleteEvent(entry, () => navigation.isFocused() && navigation.goBack());
+  const [sheet, setSheet] = useState<'menu' | 'copy'>();
+  const close = (): void => setSheet(undefined);
+  const { id, occurrenceStart } = entry;
+
+  return (
+    <>
+      <IconButton
+        icon={Pencil}
+        size={22}
+        label={t('general.edit')}
+        onPress={() => navigation.navigate('EventEditor', { eventId: id, occurrenceStart })}
+      />
+      <IconButton icon={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
+      <MenuSheet
+        open={sheet === 'menu'}
+        onClose={close}
+        title={entry.title}
+        items={[
+          {
+            icon: Copy,
+            label: t('calendar.entry.duplicate'),
+            onPress: () => navigation.navigate('EventEditor', { copyOf: id, occurrenceStart }),
+          },
+          { icon: CalendarPlus, label: t('calendar.entry.copyToDays'), onPress: () => setSheet('copy') },
+          { icon: Trash, label: t('general.delete'), danger: true, onPress: deletion.start },
+        ]}
+      />
+      <CopyToDaysSheet entry={entry} open={sheet === 'copy'} onClose={close} />
+    </>
+  );
+}
 
 export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entry'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const query = useEntry(params);
   const [write, groupQuestion] = useWritePost();
   return (
@@ -39,7 +142,7 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
               ) : (
                 <PersonalDetails entry={entry} />
               )}
-              <Stories
+              <EntryPosts
                 repeats={entry.repeats}
                 kind={params.kind}
                 entryId={entry.id}
@@ -47,7 +150,7 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
               />
             </ScrollBody>
             <Footer>
-              <Button glyph={SquarePen} label={t('calendar.write.action')} onPress={() => write(entry)} />
+              <Button icon={SquarePen} label={t('calendar.write.action')} onPress={() => write(entry)} />
             </Footer>
           </>
         )}
@@ -56,3 +159,11 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { gap: 2, padding: space.gutter, borderRadius: radius.lg },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm, marginTop: 12 },
+  fact: { maxWidth: '100%', flexDirection: 'row', gap: space.sm },
+  icon: { paddingTop: 2 },
+  words: { flexShrink: 1 },
+});

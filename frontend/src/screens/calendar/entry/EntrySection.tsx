@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Caption } from '../../../components/Caption';
-import { NotHereYet } from '../../../components/NotHereYet';
-import { useWords } from '../../../contexts/words';
+import { LoadingState } from '../../../components/LoadingState';
+import { Caption } from '../../../components/Text';
 import { space } from '../../../theme/scales';
 
 interface Props {
@@ -14,12 +14,12 @@ interface Props {
 
 /** A part of an entry's page that may have data of its own to wait for. */
 export function EntrySection({ caption, query, children }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <View style={styles.section}>
       <Caption>{caption}</Caption>
       {query && query.data === undefined ? (
-        <NotHereYet
+        <LoadingState
           error={query.error}
           offline={t('general.offlineEmpty')}
           skeleton={[32]}

@@ -2,12 +2,56 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row } from '../../../components/Row';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
-import { useWords } from '../../../contexts/words';
-import { CalendarAccessBanner } from '../../../features/deviceCalendar/CalendarAccessBanner';
-import { useSaveMeetupFile } from '../../../features/events/useSaveMeetupFile';
-import { Guests } from './Guests';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../contexts/palette';
+import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { CalendarAccessBanner } from '../../../features/calendar/CalendarAccessBanner';
+import { useSaveMeetupFile } from '../../../features/calendar/useSaveMeetupFile';
+import { useMembers } from '../../../services/groups';
+import { usePoll } from '../../../services/polls';
+import { radius, space } from '../../../theme/scales';
+import { nameOf } from '../../../utils/text';
+import { EntrySection } from './EntrySection';
+
+interface GuestsProps {
+  groupId: string;
+  pollId: string;
+  answer: 'yes' | 'maybe';
+}
+
+/** The members who gave this answer to the time that was confirmed. */
+function Attendees({ groupId, pollId, answer }: GuestsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const poll = usePoll(groupId, pollId);
+  const members = useMembers(groupId);
+  const answers = poll.data?.options.find(({ id }) => id === poll.data.confirmedOptionId)?.answers;
+  const guests = members.data?.filter(({ userId }) => answers?.[userId] === answer) ?? [];
+  if (answer === 'maybe' && !guests.length) return null;
+  return (
+    <EntrySection
+      caption={t(answer === 'yes' ? 'calendar.entry.saidYes' : 'calendar.entry.saidMaybe')}
+      query={poll.data ? members : poll}
+    >
+      {!guests.length && <Text tone="muted">{t('calendar.entry.nobodyYes')}</Text>}
+      <Row wrap style={styles.guests}>
+        {guests.map(({ userId, profile }) => (
+          <View key={userId} style={styles.guest}>
+            <ProfileAvatar author={profile} size={32} />
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {nameOf(profile)}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </EntrySection>
+  );
+}
 
 interface Props {
   groupId: string;
@@ -16,22 +60,22 @@ interface Props {
 }
 
 export function MeetupDetails({ groupId, pollId, title }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const saveFile = useSaveMeetupFile();
   return (
     <>
       <CalendarAccessBanner />
-      <Guests groupId={groupId} pollId={pollId} answer="yes" />
-      <Guests groupId={groupId} pollId={pollId} answer="maybe" />
+      <Attendees groupId={groupId} pollId={pollId} answer="yes" />
+      <Attendees groupId={groupId} pollId={pollId} answer="maybe" />
       <SettingsCard>
         <SettingsRow
-          glyph={MessagesSquare}
+          icon={MessagesSquare}
           label={t('calendar.entry.votesAndChat')}
           onPress={() => navigation.navigate('Poll', { groupId, pollId })}
         />
         <SettingsRow
-          glyph={CalendarArrowDown}
+          icon={CalendarArrowDown}
           label={t('calendar.entry.saveFile')}
           detail={t('calendar.entry.saveFileDetail')}
           trailing={null}
@@ -41,3 +85,18 @@ export function MeetupDetails({ groupId, pollId, title }: Props): ReactNode {
     </>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  guests: { rowGap: space.sm },
+  guest: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    paddingRight: 14,
+    borderRadius: radius.pill,
+    backgroundColor: palette.fill,
+  },
+  name: { flexShrink: 1 },
+}));

@@ -4,6 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { LinkedText } from '../../../components/LinkedText';
@@ -12,16 +13,14 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
-import { useWords } from '../../../contexts/words';
-import { describeReminder } from '../../../features/events/describeReminder';
-import { describeRepeat } from '../../../features/events/describeRepeat';
-import { useReminderHindrance } from '../../../services/reminders';
-import { useOnline } from '../../../utils/online';
+import { describeReminder, describeRepeat } from '../../../features/calendar/eventLabels';
+import { useReminderBlocker } from '../../../services/reminders';
+import { useOnline } from '../../../utils/appState';
 
 export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { reminders } = useDevice();
-  const hindrance = useReminderHindrance();
+  const blocker = useReminderBlocker();
   const repeat = describeRepeat(entry);
   const reminder = typeof entry.reminderMin === 'number' && describeReminder(entry.reminderMin, entry.allDay);
   // Until its detail arrives, an entry is what the month's list held of it.
@@ -30,29 +29,29 @@ export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
     <>
       {(!!repeat || !!reminder || !entry.busy) && (
         <SettingsCard>
-          {!!repeat && <SettingsRow glyph={Repeat} label={repeat} />}
+          {!!repeat && <SettingsRow icon={Repeat} label={repeat} />}
           {!!reminder && (
             <SettingsRow
-              glyph={Bell}
+              icon={Bell}
               label={reminder}
               detail={reminders ? undefined : t('calendar.entry.remindsOnPhone')}
             />
           )}
           {!entry.busy && (
             <SettingsRow
-              glyph={CircleDashed}
+              icon={CircleDashed}
               label={t('calendar.entry.free')}
               detail={t('calendar.entry.freeDetail')}
             />
           )}
         </SettingsCard>
       )}
-      {!!reminder && hindrance && (
+      {!!reminder && blocker && (
         <Banner
-          glyph={BellOff}
-          title={t(`calendar.reminders.${hindrance}`)}
-          text={t(`calendar.reminders.${hindrance}Detail`)}
-          onPress={() => reminders?.openSettings(hindrance)}
+          icon={BellOff}
+          title={t(`calendar.reminders.${blocker}`)}
+          text={t(`calendar.reminders.${blocker}Detail`)}
+          onPress={() => reminders?.openSettings(blocker)}
         />
       )}
       {(entry.hasNote || !!entry.note) && (

@@ -1,27 +1,75 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Copy from 'lucide-react-native/icons/copy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Deferred } from '../../../components/Deferred';
-import { FormField } from '../../../components/FormField';
 import { Header } from '../../../components/Header';
-import { InlineError } from '../../../components/InlineError';
-import { ScrollBody } from '../../../components/ScrollBody';
+import { ScrollBody } from '../../../components/Screen';
 import { SettingsCard } from '../../../components/SettingsCard';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { useWords } from '../../../contexts/words';
+import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
+import { Spinner } from '../../../components/Spinner';
+import { FormField } from '../../../components/TextField';
+import { CopyToDaysSheet } from '../../../features/calendar/CopyToDaysSheet';
+import { useDeleteEvent } from '../../../features/calendar/eventActions';
 import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
 import { space } from '../../../theme/scales';
-import { EventActions } from './EventActions';
 import { EventOptions } from './EventOptions';
 import type { EventValues } from './eventValues';
 import { nearestReminder } from './reminderChoices';
 import { useSaveEvent, type SavedEvent } from './useSaveEvent';
 import { withAllDay } from './when';
 import { WhenFields } from './WhenFields';
+
+interface EventActionsProps {
+  entry: EntryDetail;
+  /** Copies are made from the saved event, so they wait until changes are saved. */
+  hasChanges: boolean;
+  onDeleted(): void;
+}
+
+function EventActions({ entry, hasChanges, onDeleted }: EventActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useDeleteEvent(entry, onDeleted);
+  const [copying, setCopying] = useState(false);
+  const duplicate = StackActions.replace('EventEditor', {
+    copyOf: entry.id,
+    occurrenceStart: entry.occurrenceStart,
+  });
+  return (
+    <>
+      <SettingsCard>
+        {!hasChanges && (
+          <SettingsRow
+            icon={Copy}
+            label={t('events.duplicate')}
+            onPress={() => navigation.dispatch(duplicate)}
+          />
+        )}
+        {!hasChanges && (
+          <SettingsRow icon={CalendarPlus} label={t('events.copy.title')} onPress={() => setCopying(true)} />
+        )}
+        <SettingsRow
+          danger
+          icon={Trash}
+          label={t('events.delete')}
+          trailing={deletion.isPending && <Spinner />}
+          onPress={deletion.start}
+        />
+      </SettingsCard>
+      <CopyToDaysSheet entry={entry} open={copying} onClose={() => setCopying(false)} />
+    </>
+  );
+}
 
 interface Props {
   title: string;
@@ -34,7 +82,7 @@ interface Props {
 }
 
 export function EventEditor({ title, initial, edited, onClose, onSaved, onDeleted }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { form, write, submit } = useSaveEvent(initial, edited, (entry) => {
     allowLeaving();
     onSaved(entry);
@@ -60,7 +108,7 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
         <Button
           compact
           label={t('general.save')}
-          busy={write.isPending}
+          loading={write.isPending}
           onPress={submit}
           style={styles.save}
         />
@@ -77,7 +125,7 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
         <Deferred>
           <View style={styles.card}>
             <SettingsCard>
-              <SwitchRow glyph={Sun} label={t('events.allDay')} on={when.value.allDay} onChange={setAllDay} />
+              <SwitchRow icon={Sun} label={t('events.allDay')} on={when.value.allDay} onChange={setAllDay} />
             </SettingsCard>
           </View>
           <WhenFields value={when.value} onChange={when.onChange} />
@@ -89,7 +137,7 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
               control={control}
               name="place"
               label={t('events.place')}
-              glyph={MapPin}
+              icon={MapPin}
               enterKeyHint="done"
             />
             <FormField control={control} name="note" label={t('events.note')} multiline />

@@ -2,12 +2,12 @@ import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import { CommonActions } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
-import { useWords } from '../../../contexts/words';
-import { offerUndo } from '../../../features/events/offerUndo';
+import { offerUndo } from '../../../features/calendar/eventActions';
 import { useEntry } from '../../../services/calendar';
 import { useEventWrites } from '../../../services/events';
 import { useDates } from '../../../utils/dates';
@@ -25,7 +25,7 @@ const paramsOf = ({ id, occurrenceStart }: EntryDetail): EntryParams => ({
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>): ReactNode {
   const { eventId, copyOf, occurrenceStart = '', date, start } = route.params ?? {};
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const { undoEdit } = useEventWrites();
   const entryId = eventId ?? copyOf;

@@ -3,20 +3,18 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { SettingsCard } from '../../../components/SettingsCard';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
 import { useDevice } from '../../../contexts/device';
-import { useWords } from '../../../contexts/words';
-import { describeReminder } from '../../../features/events/describeReminder';
-import { describeRule, withZoneNamed } from '../../../features/events/describeRepeat';
+import { describeReminder, describeRule, withZoneNamed } from '../../../features/calendar/eventLabels';
 import { repeatOf, ruleDayOf, withRule, type EventValues } from './eventValues';
 import { reminderChoices } from './reminderChoices';
 import { RepeatSheet } from './RepeatSheet';
 
 export function EventOptions({ control }: { control: Control<EventValues> }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const ringsHere = !!useDevice().reminders;
   const [sheet, setSheet] = useState<'repeat' | 'reminder'>();
   const close = (): void => setSheet(undefined);
@@ -29,11 +27,11 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
   const { rule, zone } = repeating.value;
   const day = ruleDayOf(schedule);
   const repeat = repeatOf(schedule);
-  let repeatWords = repeat
+  let repeatLabel = repeat
     ? describeRule(repeat, day)
     : t(rule ? 'events.repeat.imported' : 'events.repeat.once');
-  if (rule && !when.allDay) repeatWords = withZoneNamed(repeatWords, zone);
-  const reminderWords = (minutes: number | null): string =>
+  if (rule && !when.allDay) repeatLabel = withZoneNamed(repeatLabel, zone);
+  const reminderLabel = (minutes: number | null): string =>
     minutes === null ? t('events.reminder.none') : describeReminder(minutes, when.allDay);
 
   return (
@@ -46,19 +44,19 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
         }
       >
         <SettingsRow
-          glyph={Repeat}
+          icon={Repeat}
           label={t('events.repeat.title')}
-          detail={repeatWords}
+          detail={repeatLabel}
           onPress={() => setSheet('repeat')}
         />
         <SettingsRow
-          glyph={Bell}
+          icon={Bell}
           label={t('events.reminder.title')}
-          detail={reminderWords(reminder.value)}
+          detail={reminderLabel(reminder.value)}
           onPress={() => setSheet('reminder')}
         />
         <SwitchRow
-          glyph={CircleDashed}
+          icon={CircleDashed}
           label={t('events.free')}
           detail={t('events.freeDetail')}
           on={!busy.value}
@@ -71,7 +69,7 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
         repeat={repeat}
         isImported={rule === 'imported'}
         day={day}
-        words={repeatWords}
+        words={repeatLabel}
         onChange={(next) => repeating.onChange(withRule(schedule, next))}
       />
       <MenuSheet
@@ -79,7 +77,7 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
         onClose={close}
         title={t('events.reminder.title')}
         items={[null, ...reminderChoices(when.allDay, reminder.value)].map((minutes) => ({
-          label: reminderWords(minutes),
+          label: reminderLabel(minutes),
           chosen: minutes === reminder.value,
           onPress: () => reminder.onChange(minutes),
         }))}

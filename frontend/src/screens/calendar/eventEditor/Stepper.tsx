@@ -1,12 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { faces, radius, TOUCH_SIZE } from '../../../theme/scales';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 
 /** A whole number from 1 up, stepped or typed. */
 export function Stepper({ label, words, value, most, onChange }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const [emptied, setEmptied] = useState(false);
 
@@ -34,7 +34,7 @@ export function Stepper({ label, words, value, most, onChange }: Props): ReactNo
       <Text style={styles.words}>{words}</Text>
       <Row gap={0} style={styles.control}>
         <IconButton
-          glyph={Minus}
+          icon={Minus}
           size={18}
           label={t('events.repeat.fewer', { label })}
           disabled={value <= 1}
@@ -51,7 +51,7 @@ export function Stepper({ label, words, value, most, onChange }: Props): ReactNo
           style={styles.number}
         />
         <IconButton
-          glyph={Plus}
+          icon={Plus}
           size={18}
           label={t('events.repeat.more', { label })}
           disabled={value >= most}

@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
-import { useWords } from '../../../contexts/words';
-import { useColumnWidth } from '../../../utils/columnWidth';
 import { addDays } from '../../../utils/days';
-import { describeFieldFault } from '../../../utils/faults';
+import { describeFieldError } from '../../../utils/errors';
+import { useColumnWidth } from '../../../utils/layout';
 import { eventValues } from './eventValues';
 import { startingAt, type When } from './when';
 
@@ -20,10 +20,10 @@ interface Props {
 }
 
 export function WhenFields({ value, onChange }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { allDay, startDay, startTime, endDay, endTime } = value;
   const bare = useColumnWidth() < ROOM_FOR_ICONS;
-  const fault = eventValues.shape.when.safeParse(value).error?.issues[0]?.message;
+  const error = eventValues.shape.when.safeParse(value).error?.issues[0]?.message;
   return (
     <View>
       <Row wrap>
@@ -66,13 +66,13 @@ export function WhenFields({ value, onChange }: Props): ReactNode {
           />
         )}
       </Row>
-      {!!fault && (
-        <Banner tone="danger" glyph={CircleAlert} text={describeFieldFault(fault)} style={styles.below} />
+      {!!error && (
+        <Banner tone="danger" icon={CircleAlert} text={describeFieldError(error)} style={styles.below} />
       )}
-      {!!fault && endDay === startDay && (
+      {!!error && endDay === startDay && (
         <Button
           compact
-          look="outlined"
+          variant="outlined"
           label={t('events.endNextDay')}
           style={styles.below}
           onPress={() => onChange({ ...value, endDay: addDays(endDay, 1) })}

@@ -1,5 +1,5 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
-import { fieldFault } from '@porchlight/common/contracts/errors';
+import { fieldError } from '@porchlight/common/contracts/errors';
 import {
   eventFields,
   newEvent,
@@ -18,7 +18,7 @@ import { daysAheadIn, endsBeforeStart, timesOf, when, whenOf, type When } from '
 const details = eventFields.pick({ title: true, place: true, note: true, busy: true, reminderMin: true });
 
 export const eventValues = details.extend({
-  when: when.refine((value) => !endsBeforeStart(value), fieldFault('endBeforeStart')),
+  when: when.refine((value) => !endsBeforeStart(value), fieldError('endBeforeStart')),
   repeating: z.object({
     /** `imported` is a rule that the editor can keep or replace, but not show. */
     rule: z.union([eventFields.shape.repeat, z.literal('imported')]),

@@ -1,8 +1,8 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import type { EditedEvent, EventChanges, Scope } from '@porchlight/common/contracts/events';
 import isEqual from 'fast-deep-equal';
-import { useWords } from '../../../contexts/words';
-import { askScope } from '../../../features/events/askScope';
+import { useTranslation } from 'react-i18next';
+import { askScope } from '../../../features/calendar/eventActions';
 import type { AppForm } from '../../../features/forms/useAppForm';
 import { useRecordForm, type Submission } from '../../../features/forms/useRecordForm';
 import { useEventWrites } from '../../../services/events';
@@ -15,7 +15,7 @@ export function useSaveEvent(
   edited: EntryDetail | undefined,
   onSaved: (entry: SavedEvent) => void,
 ): AppForm<EventValues, EventValues, SavedEvent | undefined> {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const writes = useEventWrites();
 
   function scopeFor({ repeat }: EventChanges): Promise<Scope | undefined> {

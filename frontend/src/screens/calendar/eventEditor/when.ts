@@ -1,6 +1,5 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { day } from '@porchlight/common/contracts/fields';
-import { ianaZone } from '@porchlight/common/contracts/zone';
+import { day, ianaZone } from '@porchlight/common/contracts/fields';
 import { HOUR } from '@porchlight/common/durations';
 import dayjs from 'dayjs';
 import { z } from 'zod';

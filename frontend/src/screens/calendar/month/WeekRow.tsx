@@ -1,13 +1,69 @@
-import { layOutWeek } from '@porchlight/common/rules/weekBars';
+import { layOutWeek } from '@porchlight/common/rules/calendarLayout';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { themedStyles, usePalette } from '../../../contexts/palette';
+import { dayLabel, DayNumber } from '../../../features/calendar/DayNumber';
 import { paintOf } from '../../../theme/entryInks';
 import { dayOf } from '../../../utils/dates';
 import { monthOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { DayCell } from './DayCell';
+import { unlessSwiped } from '../Swipeable';
 import { EntryBar, topOfLane } from './EntryBar';
+
+interface DayCellProps {
+  day: string;
+  count: number;
+  /** How many of its entries have no bar. */
+  leftOut: number;
+  hasStory: boolean;
+  chosen: boolean;
+  isToday: boolean;
+  /** It belongs to the month before or after. */
+  outside: boolean;
+  onPress(day: string): void;
+}
+
+const DayCell = memo(function DayCell({
+  day,
+  count,
+  leftOut,
+  hasStory,
+  chosen,
+  isToday,
+  outside,
+  onPress,
+}: DayCellProps): ReactNode {
+  const { t } = useTranslation();
+  const label = [isToday && t('general.today'), dayLabel(day, count), hasStory && t('calendar.hasStory')];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      // Tab stops once in the month that shows, and the arrows go on from there.
+      tabIndex={chosen || Platform.OS !== 'web' ? 0 : -1}
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => unlessSwiped(onPress)(day)}
+      style={styles.cell}
+    >
+      <DayNumber day={day} size="small" chosen={chosen} isToday={isToday} faint={outside} />
+      {hasStory && (
+        <View style={styles.story}>
+          <Icon icon={BookOpen} size={11} tone="accent" />
+        </View>
+      )}
+      {leftOut > 0 && (
+        <Text variant="tag" tone="muted" allowFontScaling={false} style={styles.more}>
+          +{leftOut}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
 
 interface Props {
   week: string[];
@@ -75,3 +131,9 @@ const useStyles = themedStyles((palette) => ({
   week: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.hairline },
   bars: { pointerEvents: 'none' },
 }));
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'space-between', paddingTop: 3 },
+  story: { position: 'absolute', top: 11, left: '50%', marginLeft: 14 },
+  more: { fontSize: 10, lineHeight: 12 },
+});

@@ -1,20 +1,20 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { showFault } from '../../../components/feedback';
-import { InlineError } from '../../../components/InlineError';
+import { showError } from '../../../components/feedback';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
-import { useWords } from '../../../contexts/words';
 import { useImportCalendar } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
-import { useOnline } from '../../../utils/online';
+import { useOnline } from '../../../utils/appState';
 import { ImportReportCard } from './ImportReportCard';
 
 export function ImportCard(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { files } = useDevice();
   const online = useOnline();
   const importing = useImportCalendar();
@@ -22,19 +22,19 @@ export function ImportCard(): ReactNode {
   const pick = (): Promise<void> =>
     files
       .pick(['.ics', '.ical', '.icalendar', '.zip'])
-      .then((file) => void (file && importing.mutate(file)), showFault);
+      .then((file) => void (file && importing.mutate(file)), showError);
 
   return (
     <View style={styles.section}>
       <Card style={styles.card}>
-        <Text role="heading" aria-level={2} kind="strong">
+        <Text role="heading" aria-level={2} variant="strong">
           {t('events.imports.heading')}
         </Text>
-        <Text kind="meta">{t(online ? 'events.imports.help' : 'events.imports.offline')}</Text>
+        <Text variant="meta">{t(online ? 'events.imports.help' : 'events.imports.offline')}</Text>
         <Button
-          glyph={FileUp}
+          icon={FileUp}
           label={t('events.imports.action')}
-          busy={importing.isPending}
+          loading={importing.isPending}
           disabled={!online}
           onPress={pick}
           style={styles.button}

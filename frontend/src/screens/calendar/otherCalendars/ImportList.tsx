@@ -2,12 +2,12 @@ import type { CalendarImport } from '@porchlight/common/contracts/calendarFiles'
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { confirm, showFault, showToast } from '../../../components/feedback';
+import { useTranslation } from 'react-i18next';
+import { confirm, showError, showToast } from '../../../components/feedback';
 import { IconButton } from '../../../components/IconButton';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Spinner } from '../../../components/Spinner';
-import { useWords } from '../../../contexts/words';
 import { useImports, useRemoveImport } from '../../../services/calendarFiles';
 import { useDates } from '../../../utils/dates';
 import { RetryRow } from './RetryRow';
@@ -15,7 +15,7 @@ import { RetryRow } from './RetryRow';
 const atTheEdge = { margin: -10 };
 
 export function ImportList(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const { data: imports = [], error, refetch, hasNextPage, fetchNextPage } = useImports();
   const removal = useRemoveImport();
@@ -30,7 +30,7 @@ export function ImportList(): ReactNode {
     if (!agreed) return;
     removal.mutate(id, {
       onSuccess: () => showToast(t('events.imports.removed')),
-      onError: showFault,
+      onError: showError,
     });
   }
 
@@ -40,7 +40,7 @@ export function ImportList(): ReactNode {
       {imports.map((item) => (
         <SettingsRow
           key={item.id}
-          glyph={CalendarDays}
+          icon={CalendarDays}
           label={item.name}
           detail={`${t('events.imports.eventCount', { count: item.eventCount })} · ${dates.date(item.createdAt)}`}
           trailing={
@@ -48,7 +48,7 @@ export function ImportList(): ReactNode {
               <Spinner />
             ) : (
               <IconButton
-                glyph={Trash}
+                icon={Trash}
                 size={20}
                 tone="danger"
                 label={t('events.imports.remove', { name: item.name })}

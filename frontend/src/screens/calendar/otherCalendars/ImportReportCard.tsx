@@ -2,6 +2,7 @@ import { namedOutcome, type ImportReport } from '@porchlight/common/contracts/ca
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -9,7 +10,6 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { radius, space } from '../../../theme/scales';
 
 const tallies = ['added', 'updated', 'skipped'] as const;
@@ -23,7 +23,8 @@ interface LineProps {
 }
 
 function ReportLine({ label, count, titles }: LineProps): ReactNode {
-  const { t, language } = useWords();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
   const styles = useStyles();
   const [isExpanded, setExpanded] = useState(false);
   if (count === 0) return null;
@@ -31,21 +32,21 @@ function ReportLine({ label, count, titles }: LineProps): ReactNode {
   return (
     <Row style={styles.reason}>
       <View style={styles.words}>
-        <Text kind="label">{label}</Text>
+        <Text variant="label">{label}</Text>
         {shown.length > 0 && (
-          <Text kind="meta">{[...shown, ...(count > shown.length ? ['…'] : [])].join(' · ')}</Text>
+          <Text variant="meta">{[...shown, ...(count > shown.length ? ['…'] : [])].join(' · ')}</Text>
         )}
         {shown.length < titles.length && (
           <Button
             compact
-            look="quiet"
+            variant="quiet"
             label={t('events.report.showMore')}
             onPress={() => setExpanded(true)}
             style={styles.more}
           />
         )}
       </View>
-      <Text kind="label" tone="muted">
+      <Text variant="label" tone="muted">
         {count.toLocaleString(language)}
       </Text>
     </Row>
@@ -53,26 +54,27 @@ function ReportLine({ label, count, titles }: LineProps): ReactNode {
 }
 
 export function ImportReportCard({ report }: { report: ImportReport }): ReactNode {
-  const { t, language } = useWords();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
   const styles = useStyles();
   const changed = report.added + report.updated + report.removed > 0;
   const heading = report.added ? 'done' : changed ? 'changed' : report.skipped ? 'nothingNew' : 'empty';
   return (
     <View role="status">
-      <Card look="hairline" style={styles.card}>
+      <Card variant="hairline" style={styles.card}>
         <Row>
-          <Icon glyph={changed ? CircleCheck : Info} tone={changed ? 'good' : 'muted'} size={20} />
-          <Text kind="strong" style={styles.words}>
+          <Icon icon={changed ? CircleCheck : Info} tone={changed ? 'good' : 'muted'} size={20} />
+          <Text variant="strong" style={styles.words}>
             {t(`events.report.${heading}`)}
           </Text>
         </Row>
         <Row wrap style={styles.tallies}>
           {tallies.map((tally) => (
             <View key={tally} accessible style={styles.tally}>
-              <Text kind="heading" tone={report[tally] ? 'text' : 'muted'}>
+              <Text variant="heading" tone={report[tally] ? 'text' : 'muted'}>
                 {report[tally].toLocaleString(language)}
               </Text>
-              <Text kind="meta">{t(`events.report.${tally}`)}</Text>
+              <Text variant="meta">{t(`events.report.${tally}`)}</Text>
             </View>
           ))}
         </Row>
@@ -93,7 +95,7 @@ export function ImportReportCard({ report }: { report: ImportReport }): ReactNod
           />
         ))}
         {report.shortened > 0 && (
-          <Text kind="meta">{t('events.report.shortened', { count: report.shortened })}</Text>
+          <Text variant="meta">{t('events.report.shortened', { count: report.shortened })}</Text>
         )}
       </Card>
     </View>

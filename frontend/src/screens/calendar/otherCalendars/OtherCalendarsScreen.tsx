@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Deferred } from '../../../components/Deferred';
 import { Header } from '../../../components/Header';
-import { Screen } from '../../../components/Screen';
-import { ScrollBody } from '../../../components/ScrollBody';
+import { Screen, ScrollBody } from '../../../components/Screen';
 import { SettingsCard } from '../../../components/SettingsCard';
-import { useWords } from '../../../contexts/words';
-import { PhoneCalendarsCard } from '../../../features/deviceCalendar/PhoneCalendarsCard';
-import { RecentlyDeletedRow } from '../../../features/events/RecentlyDeletedRow';
+import { PhoneCalendarsCard } from '../../../features/calendar/PhoneCalendarsCard';
+import { RecentlyDeletedRow } from '../../../features/calendar/RecentlyDeletedRow';
 import { space } from '../../../theme/scales';
 import type { ScreenProps } from '../../../utils/routes';
 import { ExportCard } from './ExportCard';
@@ -15,7 +14,7 @@ import { ImportList } from './ImportList';
 import { SubscriptionCard } from './SubscriptionCard';
 
 export function OtherCalendarsScreen({ navigation }: ScreenProps<'OtherCalendars'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Screen>
       <Header title={t('events.otherCalendars')} onBack={navigation.goBack} />

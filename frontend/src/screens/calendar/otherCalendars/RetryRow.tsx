@@ -1,16 +1,16 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../../../components/SettingsRow';
-import { useWords } from '../../../contexts/words';
-import { describeFault } from '../../../utils/faults';
+import { describeError } from '../../../utils/errors';
 
 export function RetryRow({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <SettingsRow
-      glyph={RotateCw}
+      icon={RotateCw}
       label={t('general.retry')}
-      detail={describeFault(error)}
+      detail={describeError(error)}
       trailing={null}
       onPress={onRetry}
     />

@@ -3,30 +3,27 @@ import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { copyText } from '../../../components/copyText';
-import { confirm, showFault } from '../../../components/feedback';
-import { openAddress } from '../../../components/openAddress';
+import { confirm, copyText, openAddress, showError } from '../../../components/feedback';
 import { SettingsCard } from '../../../components/SettingsCard';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
-import { useWords } from '../../../contexts/words';
 import { useSubscription, useSwitchSubscription } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { RetryRow } from './RetryRow';
 
 export function SubscriptionCard(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { opensWebcal } = useDevice();
   const dates = useDates();
   const { data, error, refetch } = useSubscription();
   const { data: address, mutate, isPending } = useSwitchSubscription();
   const since = data?.createdAt;
 
-  const turn = (on: boolean): void => mutate(on, { onError: showFault });
+  const turn = (on: boolean): void => mutate(on, { onError: showError });
 
   async function revoke(then: 'off' | 'renew'): Promise<void> {
     const agreed = await confirm({
@@ -45,7 +42,7 @@ export function SubscriptionCard(): ReactNode {
       footnote={t(shown ? 'events.subscription.shownOnce' : 'events.subscription.help')}
     >
       <SwitchRow
-        glyph={Link}
+        icon={Link}
         label={t('events.subscription.label')}
         detail={since ? t('events.subscription.since', { date: dates.date(since) }) : undefined}
         on={!!since}
@@ -53,13 +50,13 @@ export function SubscriptionCard(): ReactNode {
         onChange={(on) => (on ? turn(true) : revoke('off'))}
       />
       {shown && (
-        <Text selectable kind="meta" tone="text" style={styles.address}>
+        <Text selectable variant="meta" tone="text" style={styles.address}>
           {shown}
         </Text>
       )}
       {shown && (
         <SettingsRow
-          glyph={Copy}
+          icon={Copy}
           label={t('events.subscription.copy')}
           trailing={null}
           onPress={() => copyText(shown, t('events.subscription.copied'))}
@@ -67,14 +64,14 @@ export function SubscriptionCard(): ReactNode {
       )}
       {shown && opensWebcal && (
         <SettingsRow
-          glyph={CalendarPlus}
+          icon={CalendarPlus}
           label={t('events.subscription.open')}
           onPress={() => openAddress(shown.replace(/^https?/, 'webcal'))}
         />
       )}
       {since && !shown && (
         <SettingsRow
-          glyph={RefreshCw}
+          icon={RefreshCw}
           label={t('events.subscription.renew')}
           disabled={isPending}
           onPress={() => revoke('renew')}

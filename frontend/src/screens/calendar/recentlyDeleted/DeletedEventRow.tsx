@@ -2,33 +2,33 @@ import type { DeletedEvent } from '@porchlight/common/contracts/events';
 import { DAY } from '@porchlight/common/durations';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { confirm, showFault, showToast } from '../../../components/feedback';
+import { confirm, showError, showToast } from '../../../components/feedback';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
+import { useWrite } from '../../../services/client/useWrite';
 import { useEventWrites } from '../../../services/events';
-import { useWrite } from '../../../services/useWrite';
 import { space } from '../../../theme/scales';
+import { useOnline } from '../../../utils/appState';
 import { useDates } from '../../../utils/dates';
-import { useOnline } from '../../../utils/online';
 import { useNow } from '../../../utils/serverClock';
-import { joinFacts } from '../../../utils/words';
+import { joinFacts } from '../../../utils/text';
 
 export function DeletedEventRow({ event }: { event: DeletedEvent }): ReactNode {
   const { id, title, place, start, allDay, repeats, scope, deletedAt, expiresAt } = event;
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const writes = useEventWrites();
   const restoring = useWrite({
     mutationFn: () => writes.restore(id),
     onSuccess: () => showToast(t('events.restored')),
-    onError: (error) => showFault(error),
+    onError: (error) => showError(error),
   });
-  const erasing = useWrite({ mutationFn: () => writes.erase(id), onError: (error) => showFault(error) });
+  const erasing = useWrite({ mutationFn: () => writes.erase(id), onError: (error) => showError(error) });
   // The row stays until the list has been fetched again.
   const isRestoring = restoring.isPending || restoring.isSuccess;
   const isLocked = !useOnline() || erasing.isPending || erasing.isSuccess;
@@ -47,13 +47,13 @@ export function DeletedEventRow({ event }: { event: DeletedEvent }): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Text kind="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
-        <Text kind="meta" numberOfLines={2}>
+        <Text variant="meta" numberOfLines={2}>
           {joinFacts(allDay ? dates.day(start) : dates.when(start), place)}
         </Text>
-        <Text kind="meta">
+        <Text variant="meta">
           {joinFacts(
             repeats && t(`events.deleted.${scope}`),
             t('events.deleted.daysLeft', { count: Math.max(daysLeft, 0) }),
@@ -63,15 +63,15 @@ export function DeletedEventRow({ event }: { event: DeletedEvent }): ReactNode {
       <View style={styles.actions}>
         <Button
           compact
-          look="plain"
+          variant="plain"
           label={t('events.deleted.restore')}
           aria-label={t('events.deleted.restoreOne', { title })}
-          busy={isRestoring}
+          loading={isRestoring}
           disabled={isLocked}
           onPress={() => restoring.mutate()}
         />
         <IconButton
-          glyph={Trash}
+          icon={Trash}
           size={20}
           tone="danger"
           label={t('events.deleted.eraseOne', { title })}

@@ -1,30 +1,30 @@
 import { eventLimits } from '@porchlight/common/contracts/events';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { confirm, showFault } from '../../../components/feedback';
+import { confirm, showError } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useWords } from '../../../contexts/words';
+import { useWrite } from '../../../services/client/useWrite';
 import { useDeletedEvents, useEventWrites } from '../../../services/events';
-import { useWrite } from '../../../services/useWrite';
 import { space } from '../../../theme/scales';
-import { useOnline } from '../../../utils/online';
+import { useOnline } from '../../../utils/appState';
 import type { ScreenProps } from '../../../utils/routes';
 import { DeletedEventRow } from './DeletedEventRow';
 
 const term = { days: eventLimits.deletedDays };
 
 export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDeleted'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const online = useOnline();
   const deleted = useDeletedEvents();
-  const erasing = useWrite({ mutationFn: useEventWrites().eraseAll, onError: (error) => showFault(error) });
+  const erasing = useWrite({ mutationFn: useEventWrites().eraseAll, onError: (error) => showError(error) });
 
   async function eraseAll(): Promise<void> {
     const newest = deleted.data?.[0];
@@ -48,7 +48,7 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
       <Loaded query={deleted} skeleton={[36, 72, 72, 72]}>
         {(events) =>
           events.length === 0 ? (
-            <EmptyState glyph={ArchiveRestore} text={t('events.deleted.empty', term)} action={toCalendar} />
+            <EmptyState icon={ArchiveRestore} text={t('events.deleted.empty', term)} action={toCalendar} />
           ) : (
             <List
               data={events}
@@ -56,16 +56,16 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <DeletedEventRow key={item.id} event={item} />}
               ListHeaderComponent={
-                <Text kind="meta" style={styles.help}>
+                <Text variant="meta" style={styles.help}>
                   {online ? t('events.deleted.help', term) : t('events.deleted.offline')}
                 </Text>
               }
               ListFooterComponent={
                 deleted.hasNextPage ? undefined : (
                   <Button
-                    look="danger"
+                    variant="danger"
                     label={t('events.deleted.eraseAll')}
-                    busy={erasing.isPending}
+                    loading={erasing.isPending}
                     disabled={!online}
                     onPress={eraseAll}
                     style={styles.eraseAll}

@@ -2,20 +2,20 @@ import { limits } from '@porchlight/common/limits';
 import Square from 'lucide-react-native/icons/square';
 import Squircle from 'lucide-react-native/icons/squircle';
 import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Slider } from '../../../components/Slider';
 import { Text } from '../../../components/Text';
-import { useWords } from '../../../contexts/words';
 import type { ChosenPhoto } from '../../../device/editor';
 import { space } from '../../../theme/scales';
 import { useDraftSession } from '../sessionContext';
 
 const ends = {
-  square: { glyph: Square, radius: 0 },
-  round: { glyph: Squircle, radius: limits.maxCornerRadius },
+  square: { icon: Square, radius: 0 },
+  round: { icon: Squircle, radius: limits.maxCornerRadius },
 };
 
 interface EndProps {
@@ -24,11 +24,11 @@ interface EndProps {
 }
 
 const EndButton = memo(function EndButton({ end, onSet }: EndProps): ReactNode {
-  const { t } = useWords();
-  const { glyph, radius } = ends[end];
+  const { t } = useTranslation();
+  const { icon, radius } = ends[end];
   return (
     <IconButton
-      glyph={glyph}
+      icon={icon}
       size={20}
       tone="muted"
       label={t(`editor.photo.${end}`)}
@@ -39,7 +39,7 @@ const EndButton = memo(function EndButton({ end, onSet }: EndProps): ReactNode {
 
 /** A drag only redraws the one photo. The post changes when the finger lifts, as one undo step. */
 export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { send } = useDraftSession();
   const [trial, setTrial] = useState<{ of: ChosenPhoto; radius: number }>();
   const trying = trial?.of === photo;
@@ -59,11 +59,11 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
   return (
     <View>
       <Row aria-hidden style={styles.head}>
-        <Text kind="caption" style={styles.wide}>
+        <Text variant="caption" style={styles.wide}>
           {t('editor.photo.corners')}
         </Text>
-        {photo.themeCorners && !trying && <Text kind="meta">{t('editor.photo.fromTheme')}</Text>}
-        <Text kind="strong">{shown}</Text>
+        {photo.themeCorners && !trying && <Text variant="meta">{t('editor.photo.fromTheme')}</Text>}
+        <Text variant="strong">{shown}</Text>
       </Row>
       <Row gap={space.xs} style={styles.ends}>
         <EndButton end="square" onSet={settle} />

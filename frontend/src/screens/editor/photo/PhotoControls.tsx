@@ -1,24 +1,53 @@
-import { photoSizes } from '@porchlight/common/contracts/postBody';
+import { photoAttrs, photoSizes } from '@porchlight/common/contracts/postBody';
 import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
-import { useWords } from '../../../contexts/words';
+import { TextField } from '../../../components/TextField';
 import type { ChosenPhoto } from '../../../device/editor';
 import { noFocusRing, space } from '../../../theme/scales';
-import { CaptionField } from './CaptionField';
+import { describeFieldError } from '../../../utils/errors';
+import { useKeyboardShown } from '../../../utils/keyboard';
+import { useDraftSession, useOnceSheetIsUp } from '../sessionContext';
 import { CornerControl } from './CornerControl';
 import { LookChoices } from './LookChoices';
 import { runAndOfferUndo } from './offerUndo';
-import { useDraftSession } from '../sessionContext';
-import { useKeyboardShown } from '../../../utils/keyboard';
-import { useOnceSheetIsUp } from '../useOnceSheetIsUp';
+
+interface Props {
+  photo: ChosenPhoto;
+  onFocus(): void;
+}
+
+function CaptionField({ photo, onFocus }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { send } = useDraftSession();
+  // A phone's page answers a moment late, which would upset typing, so the field leads while it has the focus.
+  const [typed, setTyped] = useState<string>();
+  const value = typed ?? photo.caption ?? '';
+  const error = photoAttrs.shape.caption.safeParse(value).error?.issues[0]?.message;
+  return (
+    <TextField
+      label={t(value ? 'editor.photo.caption' : 'editor.photo.addCaption')}
+      aria-label={t('editor.photo.caption')}
+      value={value}
+      error={error && describeFieldError(error)}
+      enterKeyHint="done"
+      onChangeText={(caption) => {
+        setTyped(caption);
+        send({ type: 'captionPhoto', mediaId: photo.mediaId, caption });
+      }}
+      onFocus={onFocus}
+      onBlur={() => setTyped(undefined)}
+    />
+  );
+}
 
 export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const session = useDraftSession();
   const [captioning, setCaptioning] = useState(false);
   // Above the caption's keyboard there is room only for the caption and its photo.
@@ -36,7 +65,7 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
     >
       {roomy && (
         <>
-          <Text kind="caption" aria-hidden style={styles.caption}>
+          <Text variant="caption" aria-hidden style={styles.caption}>
             {t('editor.photo.size')}
           </Text>
           <Segmented
@@ -54,15 +83,15 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
         <>
           <Row style={styles.buttons}>
             <Button
-              look="quiet"
-              glyph={photo.cover ? Check : undefined}
+              variant="quiet"
+              icon={photo.cover ? Check : undefined}
               label={t(photo.cover ? 'editor.photo.cover' : 'editor.photo.useAsCover')}
               disabled={photo.cover}
               onPress={() => session.send({ type: 'makeCover', mediaId })}
               style={styles.button}
             />
             <Button
-              look="quiet"
+              variant="quiet"
               label={t('editor.photo.applyToAll')}
               onPress={() =>
                 void runAndOfferUndo(session, { type: 'applyToAll', mediaId }, t('editor.photo.restyled'))

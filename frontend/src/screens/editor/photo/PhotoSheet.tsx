@@ -4,20 +4,19 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
 import { HANDLE_HEIGHT, SheetPanel } from '../../../components/SheetPanel';
-import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
+import { useBackToClose, useDraftSession, useEditing } from '../sessionContext';
 import { runAndOfferUndo } from './offerUndo';
 import { PhotoControls } from './PhotoControls';
-import { useDraftSession, useEditing } from '../sessionContext';
-import { useBackToClose } from '../useBackToClose';
 
 /** It is not modal: the page above it still scrolls, and a tap there picks another photo or goes back to writing. */
 export function PhotoSheet(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const session = useDraftSession();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -50,20 +49,20 @@ export function PhotoSheet(): ReactNode {
         actions={
           <>
             <IconButton
-              glyph={ArrowUp}
+              icon={ArrowUp}
               label={t('editor.photo.moveUp')}
               disabled={!photo.canMoveUp}
               onPress={() => move(-1)}
             />
             <IconButton
-              glyph={ArrowDown}
+              icon={ArrowDown}
               label={t('editor.photo.moveDown')}
               disabled={!photo.canMoveDown}
               onPress={() => move(1)}
             />
-            <IconButton glyph={Trash} tone="danger" label={t('editor.photo.remove')} onPress={remove} />
+            <IconButton icon={Trash} tone="danger" label={t('editor.photo.remove')} onPress={remove} />
             <IconButton
-              glyph={Check}
+              icon={Check}
               tone="accent"
               label={t('general.done')}
               onPress={() => sheet.current?.close()}

@@ -1,6 +1,6 @@
 import { showToast, useFeedback } from '../../../components/feedback';
 import type { PhotoCommand } from '../../../device/editor';
-import { translator } from '../../../utils/language';
+import { i18n } from '../../../utils/i18n';
 import type { DraftSession } from '../DraftSession';
 
 /** Runs a sweeping change and offers to take it back, for as long as it is the last thing done. */
@@ -14,7 +14,7 @@ export async function runAndOfferUndo(
   session.send(command);
   if ((await bodyNow()) === before) return;
   showToast(text, {
-    label: translator.t('general.undo'),
+    label: i18n.t('general.undo'),
     onPress: () => session.send({ type: 'act', action: 'undo' }),
   });
   const { toast } = useFeedback.getState();

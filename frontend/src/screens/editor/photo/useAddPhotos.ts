@@ -1,25 +1,25 @@
 import { bodyLimits, photosOf } from '@porchlight/common/contracts/postBody';
 import { limits } from '@porchlight/common/limits';
 import { randomUUID } from 'expo-crypto';
-import { showFault, showToast } from '../../../components/feedback';
+import { useTranslation } from 'react-i18next';
+import { showError, showToast } from '../../../components/feedback';
 import { useDevice } from '../../../contexts/device';
-import { useWords } from '../../../contexts/words';
 import type { PhotoFile } from '../../../device/photos';
 import { firstPhotos } from '../../../features/photos/pickPhotos';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
-import { Fault } from '../../../utils/faults';
+import { AppError } from '../../../utils/errors';
 import { useDraftSession, usePageEvents } from '../sessionContext';
 
 /** Adds the photos that are pasted or dropped, and gives the way to pick more. */
 export function useAddPhotos(): () => void {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { photos, webPage } = useDevice();
   const session = useDraftSession();
   const draftPhotos = useDraftPhotos(session.draft.groupId);
 
   function requireRoom(): number {
     const room = bodyLimits.photos - photosOf(session.draft.body).length;
-    if (room <= 0) throw new Fault('postTooManyPhotos', 400, { limit: bodyLimits.photos });
+    if (room <= 0) throw new AppError('postTooManyPhotos', 400, { limit: bodyLimits.photos });
     return Math.min(room, limits.photosPerPick);
   }
 
@@ -59,8 +59,8 @@ export function useAddPhotos(): () => void {
   }
 
   usePageEvents((event) => {
-    if (event.type === 'photosPasted') session.waitFor(add(event.files)).catch(showFault);
+    if (event.type === 'photosPasted') session.waitFor(add(event.files)).catch(showError);
   });
 
-  return () => void pick().catch(showFault);
+  return () => void pick().catch(showError);
 }

@@ -1,12 +1,18 @@
 import { photosOf } from '@porchlight/common/contracts/postBody';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { useWords } from '../../../contexts/words';
 import type { UploadNote } from '../../../device/editor';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
-import { cancelUpload, isHopeless, isUnfinished, useUploads, type Upload } from '../../../services/uploads';
-import { describeFault } from '../../../utils/faults';
-import { useOnline } from '../../../utils/online';
+import {
+  cancelUpload,
+  isPermanentFailure,
+  isUnfinished,
+  useUploads,
+  type Upload,
+} from '../../../services/transfers/uploads';
+import { useOnline } from '../../../utils/appState';
+import { describeError } from '../../../utils/errors';
 import type { DraftSession } from '../DraftSession';
 import { unqueuedPhotos } from '../publish/publishDraft';
 import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from '../sessionContext';
@@ -30,7 +36,7 @@ function noteFinished(session: DraftSession): void {
 
 /** Keeps the upload queue in step with the photos in the draft, and shows each upload on its photo. */
 export function useDraftUploads(): DraftUploads {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const online = useOnline();
   const session = useDraftSession();
   const { send } = useDraftPhotos(session.draft.groupId);
@@ -55,9 +61,9 @@ export function useDraftUploads(): DraftUploads {
     return useUploads.subscribe(() => noteFinished(session));
   }, [session, page]);
 
-  const noteOf = ({ state, progress, fault }: Upload): UploadNote =>
+  const noteOf = ({ state, progress, error }: Upload): UploadNote =>
     state === 'failed'
-      ? { text: describeFault(fault), canRetry: !isHopeless(fault) }
+      ? { text: describeError(error), canRetry: !isPermanentFailure(error) }
       : { text: t(online ? 'editor.photo.uploading' : 'editor.photo.waiting'), progress };
   const notLoaded: UploadNote = { text: t('editor.photo.notLoaded'), canRetry: true };
   useStandingCommand({
@@ -71,7 +77,7 @@ export function useDraftUploads(): DraftUploads {
   const failed = unfinished.filter(({ state }) => state === 'failed');
   usePageEvents(({ type }) => {
     if (type === 'retryWanted')
-      send(failed.filter(({ fault }) => !isHopeless(fault)).map(({ mediaId }) => mediaId));
+      send(failed.filter(({ error }) => !isPermanentFailure(error)).map(({ mediaId }) => mediaId));
   });
   return { pending: unfinished.length - failed.length, firstFailedId: failed[0]?.mediaId };
 }

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
-import { useUploads } from '../../../services/uploads';
+import { useUploads } from '../../../services/transfers/uploads';
 import { stopAll } from '../../../utils/listeners';
 import { useDraftSession } from '../sessionContext';
 

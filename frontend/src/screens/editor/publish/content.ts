@@ -2,8 +2,8 @@ import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { postContent, type Post, type PostContent } from '@porchlight/common/contracts/posts';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
-import { draftOfPost, type Draft } from '../../../services/drafts';
-import { Fault } from '../../../utils/faults';
+import { draftOfPost, type Draft } from '../../../services/stores/drafts';
+import { AppError } from '../../../utils/errors';
 
 /** A draft as the server would store it, so that the two can be compared. Throws what the server would refuse. */
 export function contentOf({ title, body, date, themeId, link }: Draft): PostContent {
@@ -23,9 +23,9 @@ export function contentOf({ title, body, date, themeId, link }: Draft): PostCont
   });
   if (data) return data;
   if (error.issues[0]?.path.includes('caption'))
-    throw new Fault('captionTooLong', 400, { limit: bodyLimits.caption });
+    throw new AppError('captionTooLong', 400, { limit: bodyLimits.caption });
   const fields = Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message]));
-  throw new Fault('invalid', 400, { fields });
+  throw new AppError('invalid', 400, { fields });
 }
 
 /** Without empty attributes, which the page spells out and a post need not. */

@@ -2,12 +2,12 @@ import { photosOf } from '@porchlight/common/contracts/postBody';
 import type { Post } from '@porchlight/common/contracts/posts';
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import { discardDraft } from '../../../features/drafts/useDiscardDraft';
 import type { DraftPhotos } from '../../../features/photos/useDraftPhotos';
-import type { Draft } from '../../../services/drafts';
+import { discardDraft } from '../../../features/posts/useDrafts';
 import { notePostSaved } from '../../../services/posts';
-import { isOnItsWay, useUploads, type Upload } from '../../../services/uploads';
-import { codeOf, Fault } from '../../../utils/faults';
+import type { Draft } from '../../../services/stores/drafts';
+import { isOnItsWay, useUploads, type Upload } from '../../../services/transfers/uploads';
+import { AppError, codeOf } from '../../../utils/errors';
 import { Listeners, stopAll } from '../../../utils/listeners';
 import { DraftSession } from '../DraftSession';
 import { contentOf } from './content';
@@ -79,7 +79,7 @@ async function sendOnce(
   const sent = await session.collect();
   if (!session.isPublishing) return { result: 'stopped' };
   if (uploadsOf(sent).some(isOnItsWay)) return undefined;
-  if (uploadsOf(sent).some(({ state }) => state === 'failed')) throw new Fault('photosNotSent');
+  if (uploadsOf(sent).some(({ state }) => state === 'failed')) throw new AppError('photosNotSent');
 
   const outcome = await sendDraft(session, sent);
   if (!('post' in outcome)) return outcome.result === 'again' ? undefined : { result: 'stopped' };
@@ -108,7 +108,7 @@ async function sendUntilStored(session: DraftSession, services: Services): Promi
     session.store.setState({ stage: 'sending' });
     const result = await sendOnce(session, services).catch((error: unknown) => {
       // The server has swept these since they were sent.
-      if (error instanceof Fault && error.code === 'photosMissing')
+      if (error instanceof AppError && error.code === 'photosMissing')
         services.photos.send(Object.keys(error.details.fields ?? {}));
       else if (session.isOpen || codeOf(error) !== 'unreachable') throw error;
     });
@@ -135,5 +135,5 @@ export async function publishDraft(session: DraftSession, services: Services): P
     });
     session.store.setState({ stage: 'idle' });
   }
-  publishEvents.tell({ ...outcome, session });
+  publishEvents.emit({ ...outcome, session });
 }

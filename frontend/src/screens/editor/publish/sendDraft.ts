@@ -1,16 +1,58 @@
-import { photosOf } from '@porchlight/common/contracts/postBody';
+import {
+  photosOf,
+  plainTextOf,
+  type BodyBlock,
+  type PhotoAttrs,
+  type PostBody,
+} from '@porchlight/common/contracts/postBody';
 import { postsApi, type Post } from '@porchlight/common/contracts/posts';
 import { blogLooks } from '@porchlight/common/themes/builtIn';
-import isEqual from 'fast-deep-equal';
 import { randomUUID } from 'expo-crypto';
-import { call } from '../../../services/api';
-import { draftOfPost, type Draft } from '../../../services/drafts';
+import isEqual from 'fast-deep-equal';
+import { call } from '../../../services/client/api';
+import { draftOfPost, type Draft } from '../../../services/stores/drafts';
 import { deviceZone } from '../../../utils/dates';
-import { Fault, isMissing, statusOf } from '../../../utils/faults';
+import { AppError, isMissing, statusOf } from '../../../utils/errors';
 import type { DraftSession } from '../DraftSession';
 import { contentOf, digestOf } from './content';
-import { formerPlaces } from './formerPlaces';
 import { askAboutComments, askAboutDeletedPost, askAboutOtherVersion } from './questions';
+
+const keyOf = (block: BodyBlock): string =>
+  block.type === 'photo' ? block.attrs.mediaId : plainTextOf({ type: 'doc', content: [block] });
+
+/** Where the block at `place` among `before` belongs among `after`, going by its nearest unchanged neighbour. */
+function placeAmong(after: string[], before: string[], place: number): number {
+  function indexAfter(key: string | undefined): number {
+    const index = key ? after.indexOf(key) : -1;
+    return key && index === after.lastIndexOf(key) ? index : -1;
+  }
+  for (let distance = 1; distance <= before.length; distance += 1) {
+    const [above, below] = [indexAfter(before[place - distance]), indexAfter(before[place + distance])];
+    if (above >= 0) return above + distance;
+    if (below >= 0) return Math.max(below - distance + 1, 0);
+    if (distance > place) break;
+  }
+  return place;
+}
+
+/** Where these photos of a published body go back into a draft of it, one after another. */
+export function formerPlaces(
+  published: PostBody,
+  draft: PostBody,
+  mediaIds: string[],
+): { attrs: PhotoAttrs; index: number }[] {
+  const keys = draft.content.map(keyOf);
+  return published.content.flatMap((photo) => {
+    if (photo.type !== 'photo' || !mediaIds.includes(photo.attrs.mediaId)) return [];
+    // Other removed photos take up no place any more.
+    const blocks = published.content.filter(
+      (block) => block === photo || block.type !== 'photo' || keys.includes(keyOf(block)),
+    );
+    const index = Math.min(placeAmong(keys, blocks.map(keyOf), blocks.indexOf(photo)), keys.length);
+    keys.splice(index, 0, photo.attrs.mediaId);
+    return { attrs: photo.attrs, index };
+  });
+}
 
 /** `stored` means that the server's copy now says what the draft that was sent says. */
 export type Outcome =
@@ -19,10 +61,10 @@ export type Outcome =
 const FIRST_VERSION = 1;
 
 /** By then the group and the post are known to exist, so what a write cannot find is a custom theme. */
-const blameTheme =
+const throwThemeError =
   ({ themeId }: Draft) =>
   (error: unknown): never => {
-    throw isMissing(error) && !(themeId in blogLooks) ? new Fault('postThemeGone', 400) : error;
+    throw isMissing(error) && !(themeId in blogLooks) ? new AppError('postThemeGone', 400) : error;
   };
 
 /** A repeated create gives the stored post, so this is safe after a lost reply. */
@@ -30,7 +72,7 @@ function createOrFetch(draft: Draft): Promise<Post | undefined> {
   const { postId: id, groupId } = draft;
   if (!draft.version) {
     return call(postsApi.create, { body: { ...contentOf(draft), id, groupId, zone: deviceZone() } }).catch(
-      blameTheme(draft),
+      throwThemeError(draft),
     );
   }
   return call(postsApi.get, { params: { id } }).catch((error: unknown) => {
@@ -41,7 +83,7 @@ function createOrFetch(draft: Draft): Promise<Post | undefined> {
 
 /** A question about a post would make no sense on another screen, so it waits for the editor. */
 function requireEditor({ isOpen }: DraftSession): void {
-  if (!isOpen) throw new Fault('postNeedsChoice');
+  if (!isOpen) throw new AppError('postNeedsChoice');
 }
 
 async function startNewPost(session: DraftSession): Promise<Outcome> {
@@ -93,6 +135,6 @@ export async function sendDraft(session: DraftSession, draft: Draft): Promise<Ou
   const changes = { ...mine, body, version, refreshTheme, zone: deviceZone() };
   return call(postsApi.update, { params: { id: post.id }, body: changes }).then(
     (edited) => ({ result: 'stored', post: edited }),
-    (error: unknown) => (statusOf(error) === 409 ? { result: 'again' } : blameTheme(draft)(error)),
+    (error: unknown) => (statusOf(error) === 409 ? { result: 'again' } : throwThemeError(draft)(error)),
   );
 }

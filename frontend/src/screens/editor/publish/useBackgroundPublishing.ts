@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 import { showToast } from '../../../components/feedback';
 import { useUnloadGuard } from '../../../components/useWebPage';
 import { draftPhotosOf } from '../../../features/photos/useDraftPhotos';
-import { listDrafts } from '../../../services/drafts';
 import { useMediaAccess } from '../../../services/media';
-import { describeFault } from '../../../utils/faults';
-import { translator } from '../../../utils/language';
+import { listDrafts } from '../../../services/stores/drafts';
+import { describeError } from '../../../utils/errors';
+import { i18n } from '../../../utils/i18n';
 import {
   isAnyDraftPublishing,
   publishDraft,
@@ -43,7 +43,7 @@ export function useBackgroundPublishing(): void {
       publishEvents.add((event) => {
         // A late reply may be to whoever was signed in before.
         if (event.session.isOpen || event.session.userId !== access.userId) return;
-        const { t } = translator;
+        const { t } = i18n;
         const { id: draftId, groupId, postId, title } = event.session.draft;
         const label = t('editor.background.open');
         if (event.result === 'stored') {
@@ -52,7 +52,7 @@ export function useBackgroundPublishing(): void {
             onPress: () => navigation.navigate('Post', { groupId, postId }),
           });
         } else if (event.result === 'failed') {
-          showToast(t('editor.background.failed', { reason: describeFault(event.error) }), {
+          showToast(t('editor.background.failed', { reason: describeError(event.error) }), {
             label,
             onPress: () => navigation.dispatch(StackActions.push('PostEditor', { groupId, draftId })),
           });

@@ -2,9 +2,9 @@ import type { Post } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useWords } from '../../../contexts/words';
+import { useTranslation } from 'react-i18next';
 import { useDraftPhotos } from '../../../features/photos/useDraftPhotos';
-import { codeOf, describeFieldFault, Fault } from '../../../utils/faults';
+import { AppError, codeOf, describeFieldError } from '../../../utils/errors';
 import type { ScreenProps } from '../../../utils/routes';
 import type { SessionState } from '../DraftSession';
 import type { DraftUploads } from '../photo/useDraftUploads';
@@ -20,7 +20,7 @@ export interface Publishing {
 
 /** Starts publishing from the open editor, and shows how it ended. */
 export function usePublishing({ firstFailedId }: DraftUploads): Publishing {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const session = useDraftSession();
   const navigation = useNavigation<ScreenProps<'PostEditor'>['navigation']>();
   const client = useQueryClient();
@@ -35,13 +35,13 @@ export function usePublishing({ firstFailedId }: DraftUploads): Publishing {
     else navigation.replace('Post', { groupId, postId });
   }
 
-  function showError(fault: unknown): void {
+  function showError(error: unknown): void {
     if (firstFailedId) session.send({ type: 'revealPhoto', mediaId: firstFailedId, coveredHeight: 0 });
-    const inTitle = fault instanceof Fault && fault.details.fields?.title;
-    if (!inTitle) return setError(fault);
+    const inTitle = error instanceof AppError && error.details.fields?.title;
+    if (!inTitle) return setError(error);
     session.send({
-      type: 'faultTitle',
-      fault: inTitle === 'required' ? t('editor.needsTitle') : describeFieldFault(inTitle),
+      type: 'setTitleError',
+      error: inTitle === 'required' ? t('editor.needsTitle') : describeFieldError(inTitle),
     });
   }
 

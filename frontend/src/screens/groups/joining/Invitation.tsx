@@ -2,17 +2,17 @@ import type { InvitePreview } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { InlineError } from '../../../components/InlineError';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useFocusHolder } from '../../../components/useWebPage';
-import { useWords } from '../../../contexts/words';
 import { useJoinGroup } from '../../../services/groups';
 import { toGroup } from '../../../utils/routes';
-import { COVER_INK, coverStyles } from '../coverStyles';
+import { COVER_INK, coverStyles } from '../GroupCover';
 
 interface Props {
   inviteCode: string;
@@ -22,7 +22,7 @@ interface Props {
 
 /** Shows what a code leads to. Nobody joins a group unawares. */
 export function Invitation({ inviteCode, group, onEntered }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const join = useJoinGroup();
   // It replaces the field that had the focus.
@@ -34,11 +34,11 @@ export function Invitation({ inviteCode, group, onEntered }: Props): ReactNode {
   return (
     <>
       <View ref={cover} style={[coverStyles.cover, { backgroundColor: group.colour }]}>
-        <Text kind="title" style={coverStyles.ink}>
+        <Text variant="title" style={coverStyles.ink}>
           {group.name}
         </Text>
         <Row>
-          <Icon glyph={Users} size={18} colour={COVER_INK} />
+          <Icon icon={Users} size={18} colour={COVER_INK} />
           <Text style={coverStyles.ink}>
             {`${t('groups.friends', { count: group.memberCount })} · ${t('groups.join.host', { name: group.ownerName })}`}
           </Text>
@@ -51,7 +51,7 @@ export function Invitation({ inviteCode, group, onEntered }: Props): ReactNode {
       ) : (
         <Button
           label={t('groups.join.action')}
-          busy={join.isPending}
+          loading={join.isPending}
           onPress={() => join.mutate(inviteCode, { onSuccess: enter })}
         />
       )}

@@ -1,14 +1,14 @@
 import { invite } from '@porchlight/common/contracts/groups';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { FormField } from '../../../components/FormField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { useWords } from '../../../contexts/words';
+import { FormField } from '../../../components/TextField';
 import { useAppForm } from '../../../features/forms/useAppForm';
 import { useLookUpInvite } from '../../../services/groups';
-import { describeFault } from '../../../utils/faults';
+import { describeError } from '../../../utils/errors';
 import { Invitation } from './Invitation';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function JoinSheet({ open, onClose }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { mutateAsync: find } = useLookUpInvite();
   const {
     form,
@@ -50,15 +50,15 @@ export function JoinSheet({ open, onClose }: Props): ReactNode {
             control={form.control}
             name="inviteCode"
             label={t('groups.invite.code')}
-            error={lookUp.error ? describeFault(lookUp.error) : undefined}
-            glyph={Ticket}
+            error={lookUp.error ? describeError(lookUp.error) : undefined}
+            icon={Ticket}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint="go"
             onSubmitEditing={submit}
           />
-          <Button label={t('groups.join.find')} busy={lookUp.isPending} onPress={submit} />
+          <Button label={t('groups.join.find')} loading={lookUp.isPending} onPress={submit} />
         </>
       )}
     </Sheet>

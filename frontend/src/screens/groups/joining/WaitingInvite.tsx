@@ -1,20 +1,22 @@
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
-import { useWords } from '../../../contexts/words';
-import { useArrival, useDropArrival } from '../../../services/arrival';
 import { useLookUpInvite } from '../../../services/groups';
-import { describeFault, statusOf } from '../../../utils/faults';
+import { useClearPendingLink, usePendingLink } from '../../../services/stores/pendingLink';
+import { describeError, statusOf } from '../../../utils/errors';
 import { Invitation } from './Invitation';
 
 /** Offers the invite that a link brought, once its user is signed in. */
 export function WaitingInvite(): ReactNode {
-  const { t } = useWords();
-  const inviteCode = useArrival((arrival) => (arrival.signInToken ? undefined : arrival.inviteCode));
-  const drop = useDropArrival('inviteCode');
+  const { t } = useTranslation();
+  const inviteCode = usePendingLink((pendingLink) =>
+    pendingLink.signInToken ? undefined : pendingLink.inviteCode,
+  );
+  const drop = useClearPendingLink('inviteCode');
   const lookUp = useLookUpInvite();
   const { mutate } = lookUp;
   useEffect(() => {
@@ -32,8 +34,8 @@ export function WaitingInvite(): ReactNode {
       {lookUp.isSuccess && <Invitation inviteCode={lookUp.variables} group={lookUp.data} onEntered={drop} />}
       {lookUp.isError && (
         <EmptyState
-          glyph={TicketX}
-          text={describeFault(lookUp.error)}
+          icon={TicketX}
+          text={describeError(lookUp.error)}
           action={
             hasLapsed
               ? { label: t('general.done'), onPress: drop }

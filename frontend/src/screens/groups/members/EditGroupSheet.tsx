@@ -1,9 +1,9 @@
 import { newGroup, type Group } from '@porchlight/common/contracts/groups';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { InlineError } from '../../../components/InlineError';
 import { Sheet } from '../../../components/Sheet';
-import { useWords } from '../../../contexts/words';
 import { useRecordForm } from '../../../features/forms/useRecordForm';
 import { useUpdateGroup } from '../../../services/groups';
 import { GroupFields } from '../GroupFields';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function EditGroupSheet({ group, open, onClose }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const update = useUpdateGroup().mutateAsync;
   const { form, write, submit } = useRecordForm({
     schema: newGroup,
@@ -29,7 +29,7 @@ export function EditGroupSheet({ group, open, onClose }: Props): ReactNode {
     <Sheet title={t('groups.manage.edit')} open={open} onClose={onClose}>
       <GroupFields control={form.control} onSubmit={submit} />
       <InlineError error={write.error} />
-      <Button label={t('general.save')} busy={write.isPending} onPress={submit} />
+      <Button label={t('general.save')} loading={write.isPending} onPress={submit} />
     </Sheet>
   );
 }

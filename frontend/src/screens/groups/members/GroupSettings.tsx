@@ -7,19 +7,18 @@ import Palette from 'lucide-react-native/icons/palette';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { InlineError } from '../../../components/Banner';
 import { confirm, showToast } from '../../../components/feedback';
-import { InlineError } from '../../../components/InlineError';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
-import { useWords } from '../../../contexts/words';
-import { useDrafts } from '../../../features/drafts/useDrafts';
-import { ExportBlogRow } from '../../../features/exports/ExportBlogRow';
-import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
-import { useDeleteGroup, useResetInvite } from '../../../services/groups';
-import { useMakeOwner, useRemoveMember } from '../../../services/members';
-import { useWrite } from '../../../services/useWrite';
+import { ExportBlogRow } from '../../../features/account/ExportRow';
+import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { useDrafts } from '../../../features/posts/useDrafts';
+import { useWrite } from '../../../services/client/useWrite';
+import { useDeleteGroup, useMakeOwner, useRemoveMember, useResetInvite } from '../../../services/groups';
 import { space } from '../../../theme/scales';
 import { EditGroupSheet } from './EditGroupSheet';
 
@@ -29,7 +28,7 @@ interface Props {
 }
 
 export function GroupSettings({ group, others }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { id, name } = group;
   const isOwner = group.role === 'owner';
   const [sheet, setSheet] = useState<'edit' | 'heir'>();
@@ -73,11 +72,11 @@ export function GroupSettings({ group, others }: Props): ReactNode {
       <InlineError error={error} />
       <SettingsCard caption={t('groups.manage.caption')}>
         {isOwner && (
-          <SettingsRow glyph={Palette} label={t('groups.manage.edit')} onPress={() => setSheet('edit')} />
+          <SettingsRow icon={Palette} label={t('groups.manage.edit')} onPress={() => setSheet('edit')} />
         )}
         {isOwner && (
           <SettingsRow
-            glyph={RotateCcw}
+            icon={RotateCcw}
             label={t('groups.invite.reset')}
             disabled={isPending}
             onPress={() => run(reset)}
@@ -87,7 +86,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
         {others.length > 0 && (
           <SettingsRow
             danger
-            glyph={DoorOpen}
+            icon={DoorOpen}
             label={t('groups.manage.leave')}
             disabled={isPending}
             onPress={() => (isOwner ? setSheet('heir') : run(leave))}
@@ -96,7 +95,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
         {isOwner && (
           <SettingsRow
             danger
-            glyph={Trash}
+            icon={Trash}
             label={t('groups.manage.delete')}
             disabled={isPending}
             onPress={() => run(destroy)}

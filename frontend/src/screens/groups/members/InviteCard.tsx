@@ -1,20 +1,40 @@
 import type { Group } from '@porchlight/common/contracts/groups';
+import { invitePath } from '@porchlight/common/rules/links';
 import Link from 'lucide-react-native/icons/link';
 import Share2 from 'lucide-react-native/icons/share-2';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { copyText, showError } from '../../../components/feedback';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useDevice } from '../../../contexts/device';
 import { PaletteProvider } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { darkPalette } from '../../../theme/palettes';
 import { space } from '../../../theme/scales';
-import { COVER_INK, coverStyles } from '../coverStyles';
-import { useInviteSharing } from './useInviteSharing';
+import { COVER_INK, coverStyles } from '../GroupCover';
+
+interface InviteSharing {
+  copy(): void;
+  /** Left out where the device has no share sheet. */
+  share?(): void;
+}
+
+export function useInviteSharing({ name, inviteCode }: Group): InviteSharing {
+  const { t } = useTranslation();
+  const { serverUrl, share } = useDevice();
+  const link = serverUrl + invitePath(inviteCode);
+  return {
+    copy: () => copyText(link, t('groups.invite.copied')),
+    share: share && (() => share(t('groups.invite.message', { name, link })).catch(showError)),
+  };
+}
 
 export function InviteCard({ group }: { group: Group }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { share, copy } = useInviteSharing(group);
   const { colour, inviteCode } = group;
   const palette = useMemo(
@@ -25,17 +45,17 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
     <PaletteProvider value={palette}>
       <View style={[coverStyles.cover, { backgroundColor: colour }]}>
         <View>
-          <Text kind="caption">{t('groups.invite.code')}</Text>
-          <Text kind="title" selectable maxFontSizeMultiplier={1.2} style={styles.code}>
+          <Text variant="caption">{t('groups.invite.code')}</Text>
+          <Text variant="title" selectable maxFontSizeMultiplier={1.2} style={styles.code}>
             {`${inviteCode.slice(0, 4)}-${inviteCode.slice(4)}`}
           </Text>
-          <Text kind="meta">{t('groups.invite.hint')}</Text>
+          <Text variant="meta">{t('groups.invite.hint')}</Text>
         </View>
         <Row wrap style={styles.actions}>
           {share && (
             <Button
               compact
-              glyph={Share2}
+              icon={Share2}
               label={t('groups.invite.share')}
               onPress={share}
               style={styles.action}
@@ -43,8 +63,8 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
           )}
           <Button
             compact
-            look={share ? 'outlined' : 'filled'}
-            glyph={Link}
+            variant={share ? 'outlined' : 'filled'}
+            icon={Link}
             label={t('groups.invite.copy')}
             onPress={copy}
             style={styles.action}
@@ -60,3 +80,9 @@ const styles = StyleSheet.create({
   actions: { rowGap: space.sm, marginTop: space.xs },
   action: { flexGrow: 1, maxWidth: '100%' },
 });
+
+export function InviteButton({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const { share, copy } = useInviteSharing(group);
+  return <IconButton icon={UserRoundPlus} label={t('groups.invite.title')} onPress={share ?? copy} />;
+}

@@ -2,14 +2,14 @@ import type { Member } from '@porchlight/common/contracts/members';
 import Crown from 'lucide-react-native/icons/crown';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineError } from '../../../components/Banner';
 import { confirm } from '../../../components/feedback';
-import { InlineError } from '../../../components/InlineError';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
-import { useWords } from '../../../contexts/words';
-import { useMakeOwner, useRemoveMember } from '../../../services/members';
+import { useMakeOwner, useRemoveMember } from '../../../services/groups';
 
 interface Props {
   groupId: string;
@@ -21,7 +21,7 @@ interface Props {
 
 /** What the owner can do about one member. */
 export function MemberSheet({ groupId, member, ...sheet }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const writes = { makeOwner: useMakeOwner(groupId), remove: useRemoveMember(groupId) };
   const name = member.profile.nickname;
 
@@ -39,14 +39,14 @@ export function MemberSheet({ groupId, member, ...sheet }: Props): ReactNode {
     <Sheet title={name} {...sheet}>
       <SettingsCard>
         <SettingsRow
-          glyph={Crown}
+          icon={Crown}
           label={t('groups.members.makeOwner')}
           trailing={writes.makeOwner.isPending && <Spinner />}
           onPress={() => act('makeOwner')}
         />
         <SettingsRow
           danger
-          glyph={UserRoundX}
+          icon={UserRoundX}
           label={t('groups.members.remove')}
           trailing={writes.remove.isPending && <Spinner />}
           onPress={() => act('remove')}

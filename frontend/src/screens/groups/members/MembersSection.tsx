@@ -1,21 +1,62 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import Crown from 'lucide-react-native/icons/crown';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Caption } from '../../../components/Caption';
+import { IconButton } from '../../../components/IconButton';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
+import { Row } from '../../../components/Row';
+import { Tag } from '../../../components/Tag';
+import { Caption, Text } from '../../../components/Text';
 import { useSession } from '../../../contexts/session';
-import { useWords } from '../../../contexts/words';
-import { useMembers } from '../../../services/members';
+import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { useMembers } from '../../../services/groups';
 import { space } from '../../../theme/scales';
+import { useDates } from '../../../utils/dates';
 import { GroupSettings } from './GroupSettings';
 import { InviteCard } from './InviteCard';
-import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 
+interface Props {
+  member: Member;
+  isMe: boolean;
+  /** Given only to the owner. */
+  onManage?(member: Member): void;
+}
+
+const MemberRow = memo(function MemberRow({ member, isMe, onManage }: Props): ReactNode {
+  const { t } = useTranslation();
+  const joined = t('groups.members.joined', { date: useDates().date(member.joinedAt) });
+  const name = member.profile.nickname;
+  return (
+    <Row gap={12} style={styles.row}>
+      <ProfileAvatar author={member.profile} size={40} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="meta">{isMe ? t('general.you') : joined}</Text>
+      </View>
+      {member.role === 'owner' && <Tag icon={Crown} label={t('groups.members.owner')} />}
+      {onManage && !isMe && (
+        <IconButton
+          icon={EllipsisVertical}
+          size={20}
+          tone="muted"
+          label={t('groups.members.optionsFor', { name })}
+          onPress={() => onManage(member)}
+          style={styles.options}
+        />
+      )}
+    </Row>
+  );
+});
+
 export function MembersSection({ group }: { group: Group }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { userId } = useSession();
   const query = useMembers(group.id);
   const [managed, setManaged] = useState<{ member: Member; open: boolean }>();
@@ -61,4 +102,7 @@ export function MembersSection({ group }: { group: Group }): ReactNode {
 
 const styles = StyleSheet.create({
   head: { gap: space.gutter, paddingTop: space.sm, paddingBottom: space.xs },
+  row: { minHeight: 56 },
+  words: { flex: 1 },
+  options: { marginRight: -12 },
 });

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -13,7 +14,6 @@ import { SHEET_MOTION } from '../../../components/SheetPanel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 
 const PULL_TO_TOGGLE = 32;
@@ -30,7 +30,7 @@ interface Props {
 
 /** The panel at the foot of the voting screen. Its handle is pulled or tapped. */
 export function ChatDrawer({ isRaised, minHeight, onToggle, children }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const pull = useSharedValue(0);
   // Sliding, unlike stretching, does not have the messages measured again in every frame.
@@ -69,8 +69,8 @@ export function ChatDrawer({ isRaised, minHeight, onToggle, children }: Props): 
           >
             {isRaised ? (
               <>
-                <Icon glyph={ChevronDown} size={18} tone="muted" />
-                <Text kind="label" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                <Icon icon={ChevronDown} size={18} tone="muted" />
+                <Text variant="label" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
                   {t('chat.lower')}
                 </Text>
               </>

@@ -1,17 +1,40 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { LinkedText } from '../../../components/LinkedText';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
-import { ProfileAvatar } from '../../../features/people/ProfileAvatar';
-import { radius, space } from '../../../theme/scales';
+import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { explainRefusal } from '../../../features/meetups/refusals';
+import type { UnsentMessage } from '../../../services/outbox/format';
+import { useOutbox } from '../../../services/outbox/useOutbox';
+import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
+import { useOnline } from '../../../utils/appState';
 import { useDates } from '../../../utils/dates';
-import { nameOf } from '../../../utils/nameOf';
+import { nameOf } from '../../../utils/text';
 import type { ChatLine } from './chatLines';
-import { UnsentNote } from './UnsentNote';
+
+function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const online = useOnline();
+  if (!unsent.refusal)
+    return (
+      <Text variant="meta" maxFontSizeMultiplier={1.4}>
+        {t(online ? 'chat.sending' : 'chat.waiting')}
+      </Text>
+    );
+  return (
+    <Touchable onPress={() => explainRefusal(outbox, unsent)} style={styles.target}>
+      <Text variant="meta" tone="danger">
+        {t('chat.notSent')}
+      </Text>
+    </Touchable>
+  );
+}
 
 const AVATAR = 32;
 
@@ -22,7 +45,7 @@ interface Props {
 }
 
 export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const { isMine, unsent } = line;
@@ -30,14 +53,14 @@ export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNo
   return (
     <View id={line.id}>
       {line.startsDay && (
-        <Text kind="tag" tone="muted" centred style={styles.divider}>
+        <Text variant="tag" tone="muted" centred style={styles.divider}>
           {dates.nearDay(line.at)}
         </Text>
       )}
       {line.startsUnread && (
         <Row style={styles.divider}>
           <View style={styles.rule} />
-          <Text kind="tag" tone="accent">
+          <Text variant="tag" tone="accent">
             {t('chat.newMessages')}
           </Text>
           <View style={styles.rule} />
@@ -46,10 +69,10 @@ export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNo
       <View style={[styles.message, line.startsRun && styles.firstOfRun, isSought && styles.sought]}>
         {!isMine && line.startsRun && (
           <Row gap={6} style={styles.byline}>
-            <Text kind="tag" tone="muted" numberOfLines={1} style={styles.name}>
+            <Text variant="tag" tone="muted" numberOfLines={1} style={styles.name}>
               {nameOf(line.author)}
             </Text>
-            <Text kind="meta" style={styles.time}>
+            <Text variant="meta" style={styles.time}>
               {dates.time(line.at)}
             </Text>
           </Row>
@@ -69,7 +92,7 @@ export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNo
             {unsent ? (
               <UnsentNote unsent={unsent} />
             ) : (
-              <Text kind="meta" style={styles.time}>
+              <Text variant="meta" style={styles.time}>
                 {dates.time(line.at)}
               </Text>
             )}
@@ -103,3 +126,5 @@ const useStyles = themedStyles((palette) => ({
   refused: { backgroundColor: palette.dangerWash },
   status: { alignItems: 'flex-end' },
 }));
+
+const styles = StyleSheet.create({ target: { minHeight: TOUCH_SIZE, paddingTop: 2 } });

@@ -1,11 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { List } from '../../../components/List';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { space } from '../../../theme/scales';
 import type { ChatLine } from './chatLines';
 import { ChatRow } from './ChatRow';
@@ -23,7 +23,7 @@ interface Props {
 
 /** Follows the newest message, until the reader scrolls back. */
 export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const list = useRef<FlashListRef<ChatLine>>(null);
   const lastOffset = useRef(0);
@@ -79,7 +79,7 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
       />
       {!isFollowing && (
         <IconButton
-          glyph={ArrowDown}
+          icon={ArrowDown}
           size={20}
           label={t('chat.toNewest')}
           onPress={newer?.skipToEnd ?? showNewest}

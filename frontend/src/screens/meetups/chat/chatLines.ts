@@ -3,7 +3,7 @@ import type { Message } from '@porchlight/common/contracts/chat';
 import { MINUTE } from '@porchlight/common/durations';
 import type { UnsentMessage } from '../../../services/outbox/format';
 
-const LONGEST_PAUSE_IN_A_RUN = 10 * MINUTE;
+const MAX_PAUSE_IN_A_RUN = 10 * MINUTE;
 
 interface Said {
   id: string;
@@ -35,7 +35,7 @@ const isOneRun = (earlier: Said, later: Said): boolean =>
   earlier.isMine === later.isMine &&
   (later.isMine || earlier.author?.id === later.author?.id) &&
   earlier.unsent?.refusal === later.unsent?.refusal &&
-  later.at - earlier.at < LONGEST_PAUSE_IN_A_RUN;
+  later.at - earlier.at < MAX_PAUSE_IN_A_RUN;
 
 /** Oldest first, with what I have not sent yet at the end. */
 export function chatLinesOf(

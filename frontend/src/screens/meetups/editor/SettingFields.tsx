@@ -1,14 +1,14 @@
 import { newOption, pollLimits } from '@porchlight/common/contracts/polls';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import isEqual from 'fast-deep-equal';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
-import { useWords } from '../../../contexts/words';
-import { describeFieldFault } from '../../../utils/faults';
-import { endOf, minuteOfDay, MINUTES_A_DAY, type Setting } from './plan';
+import { describeFieldError } from '../../../utils/errors';
+import { endOf, minuteOfDay, MINUTES_A_DAY, type Setting } from './pollValues';
 
 interface Props {
   setting: Setting;
@@ -16,9 +16,9 @@ interface Props {
 }
 
 export const SettingFields = memo(function SettingFields({ setting, onChange }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const end = endOf(setting);
-  const placeFault = newOption.shape.place.safeParse(setting.place).error?.issues[0]?.message;
+  const placeError = newOption.shape.place.safeParse(setting.place).error?.issues[0]?.message;
   // An end that is not after the start is on the next day.
   const minutesUntil = (time: string): number =>
     (minuteOfDay(time) - minuteOfDay(setting.time) + MINUTES_A_DAY) % MINUTES_A_DAY || MINUTES_A_DAY;
@@ -47,10 +47,10 @@ export const SettingFields = memo(function SettingFields({ setting, onChange }: 
       </Row>
       <TextField
         label={t('meetups.editor.place')}
-        glyph={MapPin}
+        icon={MapPin}
         value={setting.place}
         onChangeText={(place) => onChange({ place })}
-        error={placeFault && describeFieldFault(placeFault)}
+        error={placeError && describeFieldError(placeError)}
         returnKeyType="done"
       />
     </View>

@@ -1,26 +1,60 @@
 import { pollLimits, type Poll } from '@porchlight/common/contracts/polls';
 import { confirmedOption, voterIds } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Vote from 'lucide-react-native/icons/vote';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { usePalette } from '../../../contexts/palette';
 import { useSession } from '../../../contexts/session';
-import { useWords } from '../../../contexts/words';
-import { space } from '../../../theme/scales';
+import { radius, space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
-import { joinFacts } from '../../../utils/words';
+import { joinFacts } from '../../../utils/text';
+import { useWithMyVotes } from '../pendingWrites';
 import { describeTurnout, stageOf } from '../pollStatus';
-import { useWithMyVotes } from '../useWithMyVotes';
-import { MeetupTile } from './MeetupTile';
+
+interface MeetupTileProps {
+  /** Left out until a date is chosen. */
+  start?: string;
+  /** The group's cover colour. */
+  colour: string;
+  isOver: boolean;
+}
+
+/** A calendar leaf for a meetup, or a ballot box for a poll. */
+function MeetupTile({ start, colour, isOver }: MeetupTileProps): ReactNode {
+  const palette = usePalette();
+  const dates = useDates();
+  const backgroundColor = isOver ? palette.ground : start ? colour : palette.accentWash;
+  const ink = { color: isOver ? palette.muted : '#FFFFFF' };
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor }]}>
+      {start ? (
+        <>
+          <Text variant="tag" allowFontScaling={false} style={[styles.month, ink]}>
+            {dates.shortMonth(start)}
+          </Text>
+          <Text variant="heading" allowFontScaling={false} style={ink}>
+            {new Date(start).getDate()}
+          </Text>
+        </>
+      ) : (
+        <Icon icon={isOver ? CalendarX : Vote} tone={isOver ? 'muted' : 'accent'} />
+      )}
+    </View>
+  );
+}
 
 interface Props {
   saved: Poll;
@@ -38,7 +72,7 @@ export const MeetupCard = memo(function MeetupCard({
   clashes,
   now,
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
   const { userId } = useSession();
@@ -56,34 +90,34 @@ export const MeetupCard = memo(function MeetupCard({
     unreadCount < pollLimits.unread ? t('chat.unread', { count: unreadCount }) : `${pollLimits.unread - 1}+`;
   const tags = [
     stage === 'voting' && !voterIds(poll).has(userId) && <Tag key="vote" label={t('meetups.needsVote')} />,
-    stage === 'closed' && <Tag key="closed" label={t('meetups.closed')} glyph={Lock} tone="muted" />,
-    stage === 'confirmed' && <Tag key="confirmed" label={t('meetups.confirmed')} glyph={Check} tone="good" />,
+    stage === 'closed' && <Tag key="closed" label={t('meetups.closed')} icon={Lock} tone="muted" />,
+    stage === 'confirmed' && <Tag key="confirmed" label={t('meetups.confirmed')} icon={Check} tone="good" />,
     pendingOptionIds.length > 0 && (
-      <Tag key="pending" label={t('meetups.voteSending')} glyph={Clock} tone="muted" />
+      <Tag key="pending" label={t('meetups.voteSending')} icon={Clock} tone="muted" />
     ),
-    unreadCount > 0 && <Tag key="unread" label={unread} glyph={MessageCircle} />,
+    unreadCount > 0 && <Tag key="unread" label={unread} icon={MessageCircle} />,
   ].filter(Boolean);
 
   return (
     <Card
-      look={isOver ? 'filled' : 'hairline'}
+      variant={isOver ? 'filled' : 'hairline'}
       onPress={() => navigation.navigate('Poll', { groupId: poll.groupId, pollId: poll.id })}
       style={styles.card}
     >
       <MeetupTile start={chosen?.start} colour={colour} isOver={isOver} />
       <View style={styles.words}>
         <Text
-          kind="strong"
+          variant="strong"
           tone={isOver ? 'muted' : 'text'}
           numberOfLines={2}
           style={stage === 'cancelled' && styles.struck}
         >
           {poll.title}
         </Text>
-        <Text kind="meta" tone={isOver ? 'muted' : 'text'} numberOfLines={2}>
+        <Text variant="meta" tone={isOver ? 'muted' : 'text'} numberOfLines={2}>
           {joinFacts(...summary)}
         </Text>
-        <Text kind="meta">{isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now)}</Text>
+        <Text variant="meta">{isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now)}</Text>
         {tags.length > 0 && (
           <Row wrap gap={6} style={styles.tags}>
             {tags}
@@ -91,8 +125,8 @@ export const MeetupCard = memo(function MeetupCard({
         )}
         {!!clashes && (
           <Row gap={6} style={styles.clash}>
-            <Icon glyph={TriangleAlert} size={16} tone="danger" />
-            <Text kind="meta" tone="danger" style={styles.words}>
+            <Icon icon={TriangleAlert} size={16} tone="danger" />
+            <Text variant="meta" tone="danger" style={styles.words}>
               {clashes}
             </Text>
           </Row>
@@ -108,4 +142,6 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   tags: { marginTop: 6, rowGap: 6 },
   clash: { marginTop: 6, alignItems: 'flex-start' },
+  tile: { width: 48, height: 52, borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
+  month: { textTransform: 'uppercase', fontSize: 11, marginTop: 2, marginBottom: -3 },
 });

@@ -4,16 +4,18 @@ import { clashesOf } from '@porchlight/common/rules/clash';
 import { hasPassed } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
 import { useSession } from '../../../contexts/session';
-import { useWords } from '../../../contexts/words';
-import { CalendarAccessBanner } from '../../../features/deviceCalendar/CalendarAccessBanner';
+import { CalendarAccessBanner } from '../../../features/calendar/CalendarAccessBanner';
 import { useMySchedule } from '../../../features/meetups/useMySchedule';
-import { useMembers } from '../../../services/members';
+import { useMembers } from '../../../services/groups';
 import { usePolls } from '../../../services/polls';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
@@ -36,7 +38,7 @@ const promisedIn = (
   );
 
 export function MeetupsSection({ group }: { group: Group }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
   const now = useNow();
@@ -62,7 +64,7 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
     <Loaded query={query} skeleton={[112, 112, 112]}>
       {(polls) =>
         polls.length === 0 ? (
-          <EmptyState glyph={CalendarHeart} text={t('meetups.empty')} action={startPoll} />
+          <EmptyState icon={CalendarHeart} text={t('meetups.empty')} action={startPoll} />
         ) : (
           <List
             data={polls}
@@ -86,3 +88,15 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
 }
 
 const styles = StyleSheet.create({ banner: { marginTop: space.sm } });
+
+export function NewPollButton({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={Plus}
+      label={t('meetups.newPoll')}
+      onPress={() => navigation.navigate('PollEditor', { groupId: group.id })}
+    />
+  );
+}

@@ -1,14 +1,18 @@
 import { answer, type Answer, type PollOption } from '@porchlight/common/contracts/polls';
+import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconComponent } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
-import { answerGlyphs } from './answerGlyphs';
+
+export const answerIcons: Record<Answer, IconComponent> = { yes: Check, maybe: CircleQuestionMark, no: X };
 
 interface Props {
   label: string;
@@ -20,7 +24,7 @@ interface Props {
 }
 
 export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const [myTone, otherTone] = onAnswer ? (['onAccent', 'text'] as const) : (['accent', 'muted'] as const);
   return (
@@ -31,12 +35,8 @@ export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Prop
         const words = `${t(`meetups.answers.${one}`)} ${counts[one]}`;
         const content = (
           <>
-            <Icon
-              glyph={isWaiting ? Clock : answerGlyphs[one]}
-              size={16}
-              tone={isMine ? myTone : otherTone}
-            />
-            <Text kind="label" tone={isMine ? myTone : otherTone} centred maxFontSizeMultiplier={1.5}>
+            <Icon icon={isWaiting ? Clock : answerIcons[one]} size={16} tone={isMine ? myTone : otherTone} />
+            <Text variant="label" tone={isMine ? myTone : otherTone} centred maxFontSizeMultiplier={1.5}>
               {words}
             </Text>
           </>

@@ -2,12 +2,12 @@ import { answer, type Poll } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import { leadingOptions } from '@porchlight/common/rules/polls';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { InlineError } from '../../../components/InlineError';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Sheet } from '../../../components/Sheet';
-import { useWords } from '../../../contexts/words';
 import { useConfirmPoll } from '../../../services/polls';
 import { useDates } from '../../../utils/dates';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function ConfirmSheet({ poll, open, onClose }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dates = useDates();
   const confirming = useConfirmPoll(poll.id);
   const [pickedId, setPickedId] = useState<string>();
@@ -54,7 +54,7 @@ export function ConfirmSheet({ poll, open, onClose }: Props): ReactNode {
       <InlineError error={confirming.error} />
       <Button
         label={t('meetups.confirm.action')}
-        busy={confirming.isPending}
+        loading={confirming.isPending}
         onPress={() => pickedId && confirming.mutate(pickedId)}
       />
     </Sheet>

@@ -1,24 +1,69 @@
-import { spanOfOption } from '@porchlight/common/rules/clash';
+import { spanOfOption, type Span } from '@porchlight/common/rules/clash';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../contexts/palette';
-import { useWords } from '../../../contexts/words';
 import { daysOfOption, type Schedule } from '../../../features/meetups/useMySchedule';
 import { entryInks } from '../../../theme/entryInks';
-import { space } from '../../../theme/scales';
-import { useColumnWidth } from '../../../utils/columnWidth';
+import { radius, space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { onDay } from '../../../utils/days';
-import { roughWidthOf } from '../../../utils/roughWidth';
+import { useColumnWidth } from '../../../utils/layout';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { overlapOf, timelineAround } from './timeline';
-import { LANE_HEIGHT, TimelineLane } from './TimelineLane';
+import { roughWidthOf } from '../../../utils/text';
+import { overlapOf, shareOf, timelineAround } from './timeline';
+
+const LANE_HEIGHT = 24;
+const FONT_SIZE = 12;
+const INSET = 5;
+
+interface TimelineLaneProps {
+  span: Span;
+  timeline: Span;
+  width: number;
+  label: string;
+  paint: { backgroundColor?: string; borderColor: string; color: string };
+  isDashed?: boolean;
+}
+
+/** One bar on the timeline. A label too long for it goes where there is most room. */
+function TimelineLane({
+  span,
+  timeline,
+  width,
+  label,
+  paint: { color, ...fill },
+  isDashed,
+}: TimelineLaneProps): ReactNode {
+  const left = shareOf(span.from, timeline) * width;
+  const length = Math.max(INSET, shareOf(span.to, timeline) * width - left);
+  const right = width - left - length;
+  const isInside = length >= Math.min(roughWidthOf(label, FONT_SIZE) * 0.95, Math.max(left, right));
+  const beside =
+    right >= left
+      ? { marginLeft: left + length, width: right }
+      : ({ width: left, textAlign: 'right' } as const);
+  return (
+    <View style={styles.lane}>
+      <View style={[styles.bar, fill, { left, width: length }, isDashed && styles.dashed]} />
+      <Text
+        variant="meta"
+        tone="text"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.label, isInside ? { marginLeft: left, width: length, color } : beside]}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 const PADDING = 12;
-const MOST_LANES = 2;
+const MAX_LANES = 2;
 const TICK_SIZE = 12;
 
 interface Props {
@@ -39,7 +84,7 @@ export const DayStrip = memo(function DayStrip({
   isChecking,
   ...option
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const palette = usePalette();
   const dates = useDates();
   const width = useColumnWidth() - 2 * (space.gutter + PADDING);
@@ -54,7 +99,7 @@ export const DayStrip = memo(function DayStrip({
   const nearest = mine
     .filter((entry) => overlapOf(entry, timeline) > 0)
     .sort((a, b) => Number(b.busy) - Number(a.busy) || overlapOf(b, span) - overlapOf(a, span))
-    .slice(0, MOST_LANES);
+    .slice(0, MAX_LANES);
   const drawn = mine.filter((entry) => nearest.includes(entry));
   const others = mine.filter((entry) => !nearest.includes(entry));
 
@@ -75,15 +120,15 @@ export const DayStrip = memo(function DayStrip({
     <View accessible role="region" aria-label={[title, note, inWords(mine)].filter(Boolean).join(': ')}>
       <Card style={styles.card}>
         <Row spread>
-          <Text kind="caption" maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
-          <Text kind="meta" maxFontSizeMultiplier={1.4} style={styles.date}>
+          <Text variant="meta" maxFontSizeMultiplier={1.4} style={styles.date}>
             {dates.date(span.from)}
           </Text>
         </Row>
         {!!note && (
-          <Text kind="meta" maxFontSizeMultiplier={1.4} style={styles.note}>
+          <Text variant="meta" maxFontSizeMultiplier={1.4} style={styles.note}>
             {note}
           </Text>
         )}
@@ -114,7 +159,7 @@ export const DayStrip = memo(function DayStrip({
           {timeline.ticks.map((tick) => (
             <Text
               key={tick}
-              kind="meta"
+              variant="meta"
               centred
               numberOfLines={1}
               maxFontSizeMultiplier={1.4}
@@ -125,7 +170,7 @@ export const DayStrip = memo(function DayStrip({
           ))}
         </Row>
         {others.length > 0 && (
-          <Text kind="meta" tone="text" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="meta" tone="text" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {t('meetups.day.also', { list: inWords(others) })}
           </Text>
         )}
@@ -140,4 +185,8 @@ const styles = StyleSheet.create({
   date: { flexShrink: 0 },
   note: { lineHeight: LANE_HEIGHT },
   tick: { flex: 1, fontSize: TICK_SIZE },
+  lane: { minHeight: LANE_HEIGHT, justifyContent: 'center' },
+  bar: { position: 'absolute', top: 0, bottom: 0, borderWidth: 1, borderRadius: radius.xs },
+  dashed: { borderStyle: 'dashed' },
+  label: { fontSize: FONT_SIZE, paddingHorizontal: INSET },
 });

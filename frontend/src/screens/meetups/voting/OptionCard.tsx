@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
@@ -12,11 +13,10 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
 import { useSession } from '../../../contexts/session';
-import { useWords } from '../../../contexts/words';
 import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
-import { useColumnWidth } from '../../../utils/columnWidth';
 import { useDates } from '../../../utils/dates';
-import { roughWidthOf } from '../../../utils/roughWidth';
+import { useColumnWidth } from '../../../utils/layout';
+import { roughWidthOf } from '../../../utils/text';
 import { AnswerButtons } from './AnswerButtons';
 
 /** The gutters, the card's padding and the widest badge. */
@@ -44,13 +44,13 @@ export const OptionCard = memo(function OptionCard({
   onFocus,
   onVote,
 }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const styles = useStyles();
   const { userId } = useSession();
   const when = useDates().when(option.start, spanOfOption(option).to);
   // Decided without the badges, so that buttons stay under the thumb when a vote moves one.
   const needsOwnLine = roughWidthOf(when, typeScale.strong.fontSize) > useColumnWidth() - BESIDE_THE_DATE;
-  const date = <Text kind="strong">{when}</Text>;
+  const date = <Text variant="strong">{when}</Text>;
   return (
     <View role="group" aria-label={when} style={[styles.card, isFocused && styles.focused]}>
       <Touchable onPress={() => onFocus(option.id)} style={styles.about}>
@@ -58,27 +58,27 @@ export const OptionCard = memo(function OptionCard({
         <View style={styles.columns}>
           <View style={styles.words}>
             {!needsOwnLine && date}
-            <Text kind="meta">{option.place || t('meetups.noPlace')}</Text>
+            <Text variant="meta">{option.place || t('meetups.noPlace')}</Text>
           </View>
           {standing && (
             <Tag
               label={t(`meetups.${standing}`)}
-              glyph={standing === 'confirmed' ? Check : Star}
+              icon={standing === 'confirmed' ? Check : Star}
               tone="good"
             />
           )}
         </View>
         {!!clashes && (
           <Row style={styles.clash}>
-            <Tag label={t('meetups.clash')} glyph={TriangleAlert} tone="danger" />
-            <Text kind="meta" tone="danger" numberOfLines={2} style={styles.words}>
+            <Tag label={t('meetups.clash')} icon={TriangleAlert} tone="danger" />
+            <Text variant="meta" tone="danger" numberOfLines={2} style={styles.words}>
               {clashes}
             </Text>
           </Row>
         )}
         {isUnchecked && (
           <Row style={styles.clash}>
-            <Tag label={t('meetups.notChecked')} glyph={CalendarOff} tone="muted" />
+            <Tag label={t('meetups.notChecked')} icon={CalendarOff} tone="muted" />
           </Row>
         )}
       </Touchable>

@@ -1,22 +1,116 @@
 import type { Answer, Poll, PollOption } from '@porchlight/common/contracts/polls';
 import { clashesOf } from '@porchlight/common/rules/clash';
 import { confirmedOption, leadingOptions, takesVotes } from '@porchlight/common/rules/polls';
+import { useNavigation } from '@react-navigation/native';
 import { useIsFetching } from '@tanstack/react-query';
-import { Fragment, memo, useCallback, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Footer } from '../../../components/Footer';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Lock from 'lucide-react-native/icons/lock';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Zap from 'lucide-react-native/icons/zap';
+import {
+  Fragment,
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Footer } from '../../../components/Screen';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { CalendarAccessBanner } from '../../../features/calendar/CalendarAccessBanner';
 import { daysOfOption, useMySchedule } from '../../../features/meetups/useMySchedule';
+import { useGroup } from '../../../services/groups';
 import { space } from '../../../theme/scales';
+import { toGroup } from '../../../utils/routes';
 import { useNow } from '../../../utils/serverClock';
-import { stageOf, titlesOf } from '../pollStatus';
-import { useSend } from '../useSend';
-import { useWithMyVotes } from '../useWithMyVotes';
-import { Afterwards } from './Afterwards';
+import { useSend, useWithMyVotes } from '../pendingWrites';
+import { stageOf, titlesOf, type Stage } from '../pollStatus';
 import { DayStrip } from './DayStrip';
 import { OptionCard } from './OptionCard';
-import { PollNotice } from './PollNotice';
-import { useKeptInView } from './useKeptInView';
 import { Voters } from './Voters';
+
+/** What comes after a meetup: its photos and its story or, if it was called off, another try. */
+function PollOutcome({ poll: { id, groupId, state }, start }: { poll: Poll; start: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (state === 'cancelled') {
+    return (
+      <Button
+        variant="quiet"
+        icon={Repeat}
+        label={t('meetups.planAgain')}
+        onPress={() => navigation.navigate('PollEditor', { groupId, againPollId: id })}
+      />
+    );
+  }
+  return (
+    <SettingsCard>
+      <SettingsRow
+        icon={Zap}
+        label={t('flash.add')}
+        onPress={() => navigation.navigate(...toGroup(groupId, 'flash'))}
+      />
+      <SettingsRow
+        icon={SquarePen}
+        label={t('meetups.writePost')}
+        onPress={() =>
+          navigation.navigate('PostEditor', { groupId, kind: 'meetup', entryId: id, occurrenceStart: start })
+        }
+      />
+    </SettingsCard>
+  );
+}
+
+interface KeptInView {
+  scroller: Pick<ScrollViewProps, 'onScroll'> & { ref: RefObject<ScrollView | null> };
+  item: RefObject<View | null>;
+}
+
+/** When another item is chosen, scrolls just far enough to show its foot. */
+function useKeptInView(chosenId: string): KeptInView {
+  const ref = useRef<ScrollView>(null);
+  const item = useRef<View>(null);
+  const scrolled = useRef(0);
+  useEffect(() => {
+    if (!chosenId) return;
+    ref.current?.getNativeScrollRef()?.measureInWindow((_left, top, _width, room) =>
+      item.current?.measureInWindow((_x, y, _itemWidth, height) => {
+        const distance = y - top + Math.min(0, height - room);
+        if (distance > 0) ref.current?.scrollTo({ y: scrolled.current + distance });
+      }),
+    );
+  }, [chosenId]);
+  return {
+    scroller: { ref, onScroll: ({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y) },
+    item,
+  };
+}
+
+/** Says why voting has stopped, or what keeps a confirmed meetup off the device's calendar. */
+function PollNotice({ poll, stage }: { poll: Poll; stage: Stage }): ReactNode {
+  const { t } = useTranslation();
+  const isOwner = useGroup(poll.groupId).data?.role === 'owner';
+  if (stage === 'confirmed') return <CalendarAccessBanner meetup={poll} style={styles.notice} />;
+  if (stage === 'cancelled')
+    return <Banner icon={CalendarX} text={t('meetups.notice.cancelled')} style={styles.notice} />;
+  return (
+    stage === 'closed' && (
+      <Banner
+        icon={Lock}
+        text={t(isOwner ? 'meetups.notice.closedOwner' : 'meetups.notice.closed')}
+        style={styles.notice}
+      />
+    )
+  );
+}
 
 interface Props {
   saved: Poll;
@@ -75,7 +169,7 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
 
   const myDay =
     stage === 'cancelled' || (stage === 'past' && isConfirmed(focused)) ? (
-      <Afterwards poll={poll} start={focused.start} />
+      <PollOutcome poll={poll} start={focused.start} />
     ) : (
       <DayStrip
         pollId={poll.id}
@@ -118,4 +212,5 @@ const styles = StyleSheet.create({
   part: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: 10 },
   myDay: { paddingVertical: 10 },
   pinned: { paddingTop: space.sm },
+  notice: { marginTop: space.sm, marginBottom: -space.sm },
 });

@@ -8,24 +8,23 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
-import { InlineError } from '../../../components/InlineError';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useSession } from '../../../contexts/session';
-import { useWords } from '../../../contexts/words';
-import { useMembers } from '../../../services/members';
+import { useMembers } from '../../../services/groups';
 import { useCancelPoll } from '../../../services/polls';
 import { space, typeScale } from '../../../theme/scales';
-import { useColumnWidth } from '../../../utils/columnWidth';
-import { roughWidthOf } from '../../../utils/roughWidth';
+import { useColumnWidth } from '../../../utils/layout';
 import { useNow } from '../../../utils/serverClock';
-import { joinFacts } from '../../../utils/words';
+import { joinFacts, roughWidthOf } from '../../../utils/text';
+import { useWithMyVotes } from '../pendingWrites';
 import { describeTurnout, stageOf } from '../pollStatus';
-import { useWithMyVotes } from '../useWithMyVotes';
 import { ConfirmSheet } from './ConfirmSheet';
 
 const ROOM_FOR_TITLE_AND_WORD = 350;
@@ -33,7 +32,7 @@ const BESIDE_THE_TITLE = 190;
 
 export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const { poll } = useWithMyVotes(saved);
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const width = useColumnWidth();
@@ -77,7 +76,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
           state === 'open' &&
           (isNarrow ? (
             <IconButton
-              glyph={CalendarCheck}
+              icon={CalendarCheck}
               tone="accent"
               label={t('meetups.confirm.open')}
               onPress={() => setSheet('confirm')}
@@ -85,13 +84,13 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
           ) : (
             <Button
               compact
-              look="plain"
+              variant="plain"
               label={t('meetups.confirm.open')}
               onPress={() => setSheet('confirm')}
               style={styles.confirm}
             />
           ))}
-        <IconButton glyph={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
+        <IconButton icon={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
       </Header>
       <InlineError error={state !== 'cancelled' && cancelling.error} style={styles.error} />
       <ConfirmSheet poll={poll} open={sheet === 'confirm' && state === 'open'} onClose={closeSheet} />
@@ -103,12 +102,12 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
           state === 'open' &&
             (isOwner || poll.creator?.userId === userId) && {
               label: t('meetups.editPoll'),
-              glyph: Pencil,
+              icon: Pencil,
               onPress: () => navigation.navigate('PollEditor', { groupId, pollId }),
             },
           meetup && {
             label: t('meetups.writePost'),
-            glyph: SquarePen,
+            icon: SquarePen,
             onPress: () =>
               navigation.navigate('PostEditor', {
                 groupId,
@@ -119,13 +118,13 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
           },
           {
             label: t('meetups.planAgain'),
-            glyph: Repeat,
+            icon: Repeat,
             onPress: () => navigation.navigate('PollEditor', { groupId, againPollId: pollId }),
           },
           isOwner &&
             state !== 'cancelled' && {
               label: t(`meetups.cancel.${subject}`),
-              glyph: CalendarX,
+              icon: CalendarX,
               danger: true,
               onPress: cancel,
             },

@@ -1,23 +1,70 @@
-import type { Poll } from '@porchlight/common/contracts/polls';
+import type { Member } from '@porchlight/common/contracts/members';
+import { answer, type Poll, type PollOption } from '@porchlight/common/contracts/polls';
 import { confirmedOption, voterIds } from '@porchlight/common/rules/polls';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useSession } from '../../../contexts/session';
-import { useWords } from '../../../contexts/words';
-import { useMembers } from '../../../services/members';
+import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { useMembers } from '../../../services/groups';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
-import { Ballots } from './Ballots';
-import { PeopleLine } from './PeopleLine';
+import { OptionLabel } from '../OptionLabel';
+import { answerIcons } from './AnswerButtons';
+
+function PeopleLine({ people }: { people: Member[] }): ReactNode {
+  return (
+    <Row wrap gap={12} style={peopleLineStyles.line}>
+      {people.map(({ userId, profile }) => (
+        <Row key={userId} gap={6} style={peopleLineStyles.shrinks}>
+          <ProfileAvatar author={profile} size={24} />
+          <Text variant="meta" tone="text" numberOfLines={1} style={peopleLineStyles.shrinks}>
+            {profile.nickname}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const tones = { yes: 'good', maybe: 'muted', no: 'danger' } as const;
+
+/** Who said what to one option. */
+function VotesByOption({ option, members }: { option: PollOption; members: Member[] }): ReactNode {
+  const { t } = useTranslation();
+  const camps = answer.options
+    .map((given) => ({ given, people: members.filter(({ userId }) => option.answers[userId] === given) }))
+    .filter(({ people }) => people.length > 0);
+  return (
+    <Card variant="hairline" style={styles.card}>
+      <View>
+        <OptionLabel option={option} />
+      </View>
+      {camps.length === 0 && <Text variant="meta">{t('meetups.voters.none')}</Text>}
+      {camps.map(({ given, people }) => (
+        <Row key={given} style={styles.camp}>
+          <Row gap={space.xs} style={styles.answer}>
+            <Icon icon={answerIcons[given]} size={16} tone={tones[given]} />
+            <Text variant="label" tone={tones[given]}>
+              {t(`meetups.answers.${given}`)}
+            </Text>
+          </Row>
+          <PeopleLine people={people} />
+        </Row>
+      ))}
+    </Card>
+  );
+}
 
 /** A line on who is missing or going, which opens every answer. */
 export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const myId = useSession().userId;
   const members = useMembers(poll.groupId).data ?? [];
   const [open, setOpen] = useState(false);
@@ -43,23 +90,23 @@ export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): R
   return (
     <>
       <Touchable disabled={members.length === 0} onPress={() => setOpen(true)} style={styles.line}>
-        <Text kind="meta" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.summary}>
+        <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.summary}>
           {summary()}
         </Text>
-        <Icon glyph={Users} size={16} tone="accent" />
-        <Text kind="label" tone="accent" maxFontSizeMultiplier={1.4}>
+        <Icon icon={Users} size={16} tone="accent" />
+        <Text variant="label" tone="accent" maxFontSizeMultiplier={1.4}>
           {t('meetups.voters.title')}
         </Text>
       </Touchable>
       <Sheet open={open} onClose={() => setOpen(false)} title={t('meetups.voters.title')}>
         {missing.length > 0 && (
           <Card style={styles.missing}>
-            <Text kind="caption">{t('meetups.voters.missing')}</Text>
+            <Text variant="caption">{t('meetups.voters.missing')}</Text>
             <PeopleLine people={missing} />
           </Card>
         )}
         {poll.options.map((option) => (
-          <Ballots key={option.id} option={option} members={members} />
+          <VotesByOption key={option.id} option={option} members={members} />
         ))}
       </Sheet>
     </>
@@ -77,4 +124,12 @@ const styles = StyleSheet.create({
   },
   summary: { flex: 1, marginRight: space.xs },
   missing: { gap: space.sm, padding: 12 },
+  card: { gap: space.sm, padding: 12 },
+  camp: { alignItems: 'flex-start' },
+  answer: { minWidth: 68, minHeight: 24 },
+});
+
+const peopleLineStyles = StyleSheet.create({
+  line: { flexShrink: 1, rowGap: 6 },
+  shrinks: { flexShrink: 1 },
 });

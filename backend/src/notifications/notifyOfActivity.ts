@@ -1,0 +1,125 @@
+import { later, MINUTE } from '@porchlight/common/durations';
+import { and, between, desc, eq, lte, ne, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../database/connect';
+import { chatMessages } from '../models/chat';
+import { photoComments } from '../models/comments';
+import { flashPhotos } from '../models/flash';
+import { memberships, profiles } from '../models/groups';
+import { polls } from '../models/polls';
+import { posts } from '../models/posts';
+import type { Activity } from '../services/activities';
+import { notify, type NotificationInput } from './batches';
+import { followsComment, kindRules } from './kinds';
+
+type Particulars = Omit<NotificationInput, 'groupId' | 'audience'> &
+  Partial<Pick<NotificationInput, 'audience'>>;
+
+const pollNotification = {
+  pollCreated: 'newPoll',
+  pollConfirmed: 'confirmed',
+  pollCancelled: 'cancelled',
+} as const;
+
+/** Gives nothing when the record has been deleted in the meantime. */
+async function particularsOf(
+  db: Database,
+  activity: Activity,
+  actorId: string,
+  now: Date,
+): Promise<Particulars | undefined> {
+  const { groupId } = activity;
+  switch (activity.kind) {
+    case 'pollCreated':
+    case 'pollConfirmed':
+    case 'pollCancelled': {
+      const { pollId } = activity;
+      const [poll] = await db.select({ at: polls.createdAt }).from(polls).where(eq(polls.id, pollId));
+      return (
+        poll && {
+          kind: pollNotification[activity.kind],
+          about: pollId,
+          pollId,
+          at: activity.kind === 'pollCreated' ? poll.at : now,
+        }
+      );
+    }
+    case 'chatSent': {
+      const { pollId, messageId } = activity;
+      const [message] = await db
+        .select({ at: chatMessages.sentAt })
+        .from(chatMessages)
+        .where(eq(chatMessages.id, messageId));
+      if (!message) return undefined;
+      const { at } = message;
+      const [latest] = await db
+        .select({ until: chatMessages.sentAt })
+        .from(chatMessages)
+        .where(
+          and(
+            eq(chatMessages.groupId, groupId),
+            eq(chatMessages.pollId, pollId),
+            between(chatMessages.sentAt, at, later(at, MINUTE)),
+          ),
+        )
+        .orderBy(desc(chatMessages.sentAt))
+        .limit(1);
+      return { ...latest, at, kind: 'chat', about: pollId, pollId };
+    }
+    case 'postPublished': {
+      const { postId } = activity;
+      const [post] = await db.select({ at: posts.createdAt }).from(posts).where(eq(posts.id, postId));
+      return post && { ...post, kind: 'newPost', about: postId, postId };
+    }
+    case 'photoCommented': {
+      const isThisComment = eq(photoComments.id, activity.commentId);
+      const [comment] = await db
+        .select({ at: photoComments.createdAt, postId: photoComments.postId })
+        .from(photoComments)
+        .where(isThisComment);
+      if (!comment) return undefined;
+      const { at, postId } = comment;
+      const follows = followsComment(postId ? 'post' : 'flash', memberships.userId);
+      const audience = sql`exists (select from ${photoComments} where ${isThisComment} and ${follows})`;
+      return postId
+        ? { kind: 'comments', about: `${postId} ${actorId}`, postId, at, audience }
+        : { kind: 'flashComments', about: `${groupId} ${actorId}`, at, audience };
+    }
+    case 'flashUploaded': {
+      const [photo] = await db
+        .select({ at: flashPhotos.createdAt })
+        .from(flashPhotos)
+        .where(eq(flashPhotos.id, activity.flashPhotoId));
+      return photo && { ...photo, kind: 'flash', about: `${groupId} ${actorId}` };
+    }
+    case 'memberJoined': {
+      const [joined] = await db
+        .select({ at: memberships.joinedAt })
+        .from(memberships)
+        .where(and(eq(memberships.groupId, groupId), eq(memberships.userId, actorId)));
+      return joined && { ...joined, kind: 'newMember', about: groupId };
+    }
+  }
+}
+
+/**
+ * Decides who hears of what a member did, and tells whether a push is due at once. Nobody hears of their own doing,
+ * or of what came before they joined.
+ */
+export async function notifyOfActivity(context: Context, activity: Activity): Promise<boolean> {
+  const { db, clock } = context;
+  const { groupId, actorProfileId } = activity;
+  const [actor] = await db
+    .select({ userId: profiles.userId })
+    .from(profiles)
+    .where(eq(profiles.id, actorProfileId));
+  const news = actor && (await particularsOf(db, activity, actor.userId, clock.now()));
+  if (!news) return false;
+  const audience = and(
+    ne(memberships.userId, actor.userId),
+    lte(memberships.joinedAt, news.at),
+    news.audience,
+  );
+  await notify(context, { ...news, groupId, actorProfileId, audience });
+  return !kindRules[news.kind].gathersFor;
+}

@@ -1,0 +1,65 @@
+import { DAY, HOUR, later } from '@porchlight/common/durations';
+import { and, between, eq, gt, lte, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { flashPhotos } from '../models/flash';
+import { memberships } from '../models/groups';
+import { notificationBatches as batches } from '../models/notifications';
+import { polls, votes } from '../models/polls';
+import { notify } from './batches';
+import { FLASH_WARNING_HOURS, personBehind } from './kinds';
+
+/** How long a server can be down and still report a deadline that passed meanwhile. */
+const LOOK_BACK = 7 * DAY;
+
+export async function notifyOfDeadlines(context: Context): Promise<void> {
+  const at = context.clock.now();
+  const closing = await context.db
+    .select({
+      pollId: polls.id,
+      groupId: polls.groupId,
+      deadline: polls.deadline,
+      createdAt: polls.createdAt,
+    })
+    .from(polls)
+    .where(and(eq(polls.state, 'open'), between(polls.deadline, later(at, -LOOK_BACK), later(at, DAY))));
+
+  for (const { deadline, createdAt, ...poll } of closing) {
+    // A moved deadline is news again.
+    const news = { ...poll, at, about: `${poll.pollId} ${Number(deadline)}` };
+    const timeLeft = Number(deadline) - Number(at);
+    const halfGone = timeLeft <= Number(at) - Number(createdAt);
+    if (timeLeft <= 0) {
+      await notify(context, { ...news, kind: 'deadlinePassed', audience: eq(memberships.role, 'owner') });
+    } else if (halfGone) {
+      const audience = sql`not exists (select from ${votes}
+        where ${votes.pollId} = ${poll.pollId} and ${votes.userId} = ${memberships.userId})`;
+      await notify(context, { ...news, kind: 'deadlineNear', audience });
+    }
+  }
+}
+
+export async function notifyOfExpiringFlash(context: Context): Promise<void> {
+  const at = context.clock.now();
+  const warning = FLASH_WARNING_HOURS * HOUR;
+  const goesSoon = and(gt(flashPhotos.expiresAt, at), lte(flashPhotos.expiresAt, later(at, warning)));
+  const expiring = await context.db
+    .selectDistinct({ groupId: flashPhotos.groupId })
+    .from(flashPhotos)
+    .where(goesSoon);
+
+  for (const { groupId } of expiring) {
+    const hasFriendsPhotos = sql`exists (select from ${flashPhotos}
+      where ${flashPhotos.groupId} = ${groupId} and ${goesSoon}
+        and ${personBehind(flashPhotos.uploaderProfileId)} <> ${memberships.userId})`;
+    const notWarnedLately = sql`not exists (select from ${batches} warned
+      where warned.recipient_id = ${memberships.userId} and warned.group_id = ${groupId}
+        and warned.kind = 'flashExpiring' and warned.last_at > ${later(at, -1.5 * warning)})`;
+    await notify(context, {
+      kind: 'flashExpiring',
+      groupId,
+      at,
+      about: `${groupId} ${Number(at)}`,
+      audience: and(hasFriendsPhotos, notWarnedLately),
+    });
+  }
+}

@@ -1,0 +1,58 @@
+import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
+import type { Context } from '../context';
+import { batched } from '../database/batched';
+import { HttpError } from '../lib/errors';
+import { networkOf } from '../routes/serve';
+import { findViewer, findViewers, type Viewer } from '../services/sessions';
+import { RateCounter } from './rateLimit';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Null on open routes. */
+    viewer: Viewer | null;
+  }
+  interface FastifyContextConfig {
+    open?: boolean;
+  }
+}
+
+const MAX_DOUBTFUL_WAITING = 200;
+
+const offeredToken = new RegExp(`^${realtimeProtocol}, *(\\S+)$`);
+
+export const sessionTokenOf = ({ headers }: FastifyRequest): string | undefined =>
+  headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ??
+  headers['sec-websocket-protocol']?.match(offeredToken)?.[1];
+
+/**
+ * Networks that keep sending bad tokens have theirs looked up one at a time, which leaves the database to
+ * everyone else. They are not shut out, since friends with good tokens may share the network.
+ */
+function tokenChecker(context: Context): (request: FastifyRequest, token: string) => Promise<Viewer> {
+  const badTokens = new RateCounter();
+  const oneAtATime = pLimit(1);
+  const together = batched((tokens: string[]) => findViewers(context, tokens));
+  return async (request, token) => {
+    const isDoubtful =
+      !badTokens.isEmpty && badTokens.of(networkOf(request)) >= context.settings.WRITES_PER_MINUTE;
+    if (isDoubtful && oneAtATime.pendingCount >= MAX_DOUBTFUL_WAITING) throw new HttpError(429, 'tooFast');
+    const viewer = await (isDoubtful ? oneAtATime(findViewer, context, token) : together(token));
+    if (viewer) return viewer;
+    badTokens.add(networkOf(request));
+    throw isDoubtful ? new HttpError(429, 'tooFast') : new HttpError(401, 'signedOut');
+  };
+}
+
+/** Every route needs a session, unless its config says `open`. */
+export function requireSessions(app: FastifyInstance, context: Context): void {
+  const viewerOf = tokenChecker(context);
+  app.decorateRequest('viewer', null);
+  app.addHook('onRequest', async (request) => {
+    if (request.is404 || request.routeOptions.config.open) return;
+    const token = sessionTokenOf(request);
+    if (!token) throw new HttpError(401, 'signedOut');
+    request.viewer = await viewerOf(request, token);
+  });
+}

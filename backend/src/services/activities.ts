@@ -1,0 +1,39 @@
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Queries } from '../database/connect';
+import { profiles } from '../models/groups';
+
+export const ACTIVITY_JOB = 'happening';
+/** Priorities are smallints. */
+const LAST_PRIORITY = 32_767;
+
+/** Something that a member did, which others may want to hear of. */
+export type Activity = { groupId: string; actorProfileId: string } & (
+  | { kind: 'pollCreated' | 'pollConfirmed' | 'pollCancelled'; pollId: string }
+  | { kind: 'chatSent'; pollId: string; messageId: string }
+  | { kind: 'postPublished'; postId: string }
+  | { kind: 'photoCommented'; commentId: string }
+  | { kind: 'flashUploaded'; flashPhotoId: string }
+  | { kind: 'memberJoined' }
+);
+
+/**
+ * Queues from within a statement, for a write that must take one round trip.
+ *
+ * Users take turns: a job's priority is one after that of its user's last waiting job, and the lowest runs first.
+ * Its key is the user and the time, so that the index of keys finds that job however many are waiting. The user's
+ * id is hashed, since a job may outlive the account.
+ */
+export const queueing = (activityJson: string | Placeholder): SQL => sql`(
+  select (graphile_worker.add_job(${ACTIVITY_JOB}, ${activityJson}::json,
+    job_key := user_key || to_char(clock_timestamp(), 'YYYYMMDDHH24MISSUS') || gen_random_uuid(),
+    priority := coalesce((
+      select least(waiting.priority + 1, ${sql.raw(String(LAST_PRIORITY))}) from graphile_worker.jobs waiting
+      where waiting.key between user_key || '0' and user_key || '9'
+      order by waiting.key desc limit 1), 0))).id
+  from ${profiles} actor, encode(sha256(uuid_send(actor.user_id)), 'hex') user_key
+  where actor.id = (${activityJson}::json ->> 'actorProfileId')::uuid)`;
+
+/** Call it in the write's own transaction, so that the job exists exactly when the write does. */
+export async function recordActivity(queries: Queries, activity: Activity): Promise<void> {
+  await queries.execute(sql`select ${queueing(JSON.stringify(activity))}`);
+}

@@ -1,6 +1,0 @@
-/** A contract's type before JSON, when an instant may still be a Date. */
-export type Outgoing<Value> = string extends Value
-  ? Value | Date
-  : Value extends object
-    ? { [Key in keyof Value]: Outgoing<Value[Key]> }
-    : Value;

@@ -1,3 +1,0 @@
-export interface CrashReporter {
-  report(error: unknown): void;
-}

@@ -1,6 +1,0 @@
-export interface SwitchProps {
-  label: string;
-  on: boolean;
-  disabled?: boolean;
-  onChange(on: boolean): void;
-}

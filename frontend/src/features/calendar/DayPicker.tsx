@@ -1,0 +1,78 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../contexts/device';
+import { useMonth, useMonthsKeptAround } from '../../services/calendar';
+import { useOnline } from '../../utils/appState';
+import { monthOf, onDay, useToday, weeksOf } from '../../utils/days';
+import { DottedDay } from './DottedDay';
+import { MonthStepper } from './MonthStepper';
+import { WeekdayLetters } from './WeekdayLetters';
+
+interface Props {
+  chosen: string[];
+  onToggle(day: string): void;
+  /** Days before this one cannot be picked. */
+  earliest?: string;
+  /** Its month shows first. Otherwise the first chosen day's does, or today's. */
+  openAt?: string;
+}
+
+/** A month on which to pick several days. Dots mark those on which I am busy. */
+export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): ReactNode {
+  const { t } = useTranslation();
+  const firstWeekday = useDevice().firstWeekday();
+  const today = useToday();
+  const online = useOnline();
+  const [month, setMonth] = useState(monthOf(openAt ?? chosen[0] ?? today));
+  const mine = useMonth(month);
+  useMonthsKeptAround(month);
+  const toggle = useLatestCallback(onToggle);
+  const weeks = useMemo(() => {
+    const busy = mine.entries.filter((entry) => entry.busy && entry.kind !== 'option');
+    return weeksOf(month, firstWeekday).map((week) =>
+      week.map((day) => ({ day, entries: onDay(busy, day) })),
+    );
+  }, [mine.entries, month, firstWeekday]);
+
+  return (
+    <View>
+      <MonthStepper month={month} earliest={monthOf(earliest)} onChange={setMonth} />
+      <View style={styles.grid}>
+        <WeekdayLetters firstWeekday={firstWeekday} />
+        {weeks.map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map(({ day, entries }, column) =>
+              monthOf(day) === month ? (
+                <DottedDay
+                  key={column}
+                  role="checkbox"
+                  day={day}
+                  entries={entries}
+                  chosen={chosen.includes(day)}
+                  isToday={day === today}
+                  disabled={day < earliest && !chosen.includes(day)}
+                  onPress={toggle}
+                />
+              ) : (
+                <View key={column} style={styles.blank} />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+      {!mine.known && (!online || !!mine.error) && (
+        <Text variant="meta">{t('calendar.busyDaysUnknown')}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the gutters, so that days are 44 wide on the narrowest phone.
+  grid: { marginHorizontal: -14 },
+  week: { flexDirection: 'row' },
+  blank: { flex: 1 },
+});

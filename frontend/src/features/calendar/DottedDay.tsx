@@ -1,0 +1,66 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../components/Touchable';
+import { usePalette } from '../../contexts/palette';
+import { entryInks } from '../../theme/entryInks';
+import { radius, TOUCH_SIZE } from '../../theme/scales';
+import { stylePer } from '../../theme/stylePer';
+import type { ShownEntry } from '../../utils/shownEntry';
+import { dayLabel, DayNumber } from './DayNumber';
+
+function DayDots({ colours }: { colours: string[] }): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={styles.dots}>
+      {colours.map((colour, place) => (
+        <View key={place} style={[styles.dot, filled(entryInks(palette, colour).mark)]} />
+      ))}
+    </View>
+  );
+}
+
+const filled = stylePer((backgroundColor: string) => ({ backgroundColor }));
+
+interface Props {
+  day: string;
+  entries: ShownEntry[];
+  role: 'checkbox' | 'radio';
+  chosen: boolean;
+  isToday: boolean;
+  disabled?: boolean;
+  onPress(day: string): void;
+}
+
+const MAX_DOTS = 3;
+
+/** A day to choose, with a dot for each of its first few entries. */
+export const DottedDay = memo(function DottedDay({
+  day,
+  entries,
+  role,
+  chosen,
+  isToday,
+  disabled,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      label={dayLabel(day, entries.length)}
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={() => onPress(day)}
+      style={styles.day}
+    >
+      <DayNumber day={day} size="large" chosen={chosen} isToday={isToday} />
+      {entries.length > 0 && <DayDots colours={entries.slice(0, MAX_DOTS).map(({ colour }) => colour)} />}
+    </Touchable>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  day: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', paddingTop: 1, borderRadius: radius.sm },
+  dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
+  dot: { width: 5, height: 5, borderRadius: radius.pill },
+});

@@ -1,0 +1,56 @@
+import type { Reminder } from '@porchlight/common/contracts/calendar';
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/feedback';
+import { useDevice } from '../../contexts/device';
+import { useSessionState } from '../../contexts/session';
+import type { TimedNotice } from '../../device/reminders';
+import { useComingReminders } from '../../services/reminders';
+import { onAppReturn } from '../../utils/appState';
+import { reportIfBug } from '../../utils/errors';
+import { i18n } from '../../utils/i18n';
+import { toShown } from '../../utils/shownEntry';
+import { joinFacts } from '../../utils/text';
+import { whenOf } from '../calendar/entryLabels';
+
+export function noticeOf(reminder: Reminder): TimedNotice {
+  const entry = toShown(reminder);
+  return {
+    id: entry.key,
+    at: Date.parse(reminder.remindAt),
+    title: entry.title,
+    body: joinFacts(whenOf(entry), entry.place),
+    path: `/app/calendar/personal/${entry.id}?occurrenceStart=${encodeURIComponent(entry.occurrenceStart)}`,
+    channel: { id: 'reminders', name: i18n.t('calendar.reminders.channel') },
+  };
+}
+
+/** Schedules the coming reminders on each opening and each change, and opens what a notification names. */
+export function useReminders(): void {
+  const { t } = useTranslation();
+  const { reminders } = useDevice();
+  const { data, dataUpdatedAt, refetch } = useComingReminders();
+  const linkTo = useLinkTo();
+
+  useEffect(() => reminders?.onOpen(linkTo), [reminders, linkTo]);
+
+  useEffect(() => reminders && onAppReturn(() => void refetch()), [reminders, refetch]);
+
+  useEffect(() => {
+    if (!data) return;
+    reminders?.schedule(data.map(noticeOf)).catch((error: unknown) => {
+      reportIfBug(error);
+      showToast(t('calendar.reminders.failed'));
+    });
+  }, [reminders, data, dataUpdatedAt, t]);
+}
+
+/** Android also unmounts the app when it is merely closed, so this watches the session and not a clean-up. */
+export function useRemindersEndWithSession(): void {
+  const { reminders } = useDevice();
+  const { session } = useSessionState();
+  useEffect(() => {
+    if (!session) void reminders?.clear();
+  }, [reminders, session]);
+}

@@ -1,0 +1,44 @@
+import type { Look } from '@porchlight/common/contracts/look';
+import { lookOf } from '@porchlight/common/contracts/themes';
+import { builtInLook } from '@porchlight/common/themes/builtIn';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useLayoutEffect, useState } from 'react';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { useMe, useMeAsChanged } from '../../services/me';
+import { useMyThemes } from '../../services/themes';
+
+interface AppThemeState {
+  /** Null follows the device between light and dark. */
+  look: Look | null;
+}
+
+/** The app theme last worn here, kept on the device so that the first frame already has it. */
+export const useAppThemeStore = create<AppThemeState>()(
+  persist((): AppThemeState => ({ look: null }), {
+    // public/ground.js reads this entry too.
+    name: 'appTheme',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+const startedAt = Date.now();
+
+/** Makes the app wear the account's theme. While a custom one is still loading, the stored one stays. */
+export function useAppThemeSync(): void {
+  const themeId = useMeAsChanged()?.appThemeId;
+  const [firstThemeId] = useState(themeId);
+  const me = useMe();
+  const mine = useMyThemes();
+  const custom = mine.data?.find(({ id }) => id === themeId);
+  const theme = themeId && (custom ?? builtInLook('app', themeId));
+  // The cache is saved later than the worn theme, so what it brings back may be the older of the two.
+  const isFetched = me.dataUpdatedAt >= startedAt && (!custom || mine.dataUpdatedAt >= startedAt);
+  const isCurrent = isFetched || themeId !== firstThemeId;
+  const [follows, setFollows] = useState(isCurrent);
+  if (isCurrent && !follows) setFollows(true);
+  useLayoutEffect(() => {
+    if (follows && theme !== undefined) useAppThemeStore.setState({ look: theme ? lookOf(theme) : null });
+  }, [follows, theme]);
+}

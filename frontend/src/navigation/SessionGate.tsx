@@ -1,0 +1,30 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { FeedbackHost } from '../components/FeedbackHost';
+import { usePageLanguage } from '../components/useWebPage';
+import { useDevice } from '../contexts/device';
+import { useSessionState } from '../contexts/session';
+import { useSessionCleanup } from '../features/account/useForgetUser';
+import { useRemindersEndWithSession } from '../features/notifications/useReminders';
+import { LinkScreen } from '../screens/signIn/LinkScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { noteLink, usePendingLink } from '../services/stores/pendingLink';
+import { SignedInApp } from './SignedInApp';
+
+/** Sign-in stands outside the navigator, so the address that someone came for is still there afterwards. */
+export function SessionGate(): ReactNode {
+  const { links } = useDevice();
+  const { session } = useSessionState();
+  const token = usePendingLink((pendingLink) => pendingLink.signInToken);
+  // Runs before the navigator rewrites a browser's address.
+  useLayoutEffect(() => links.listen(noteLink), [links]);
+  useRemindersEndWithSession();
+  useSessionCleanup();
+  usePageLanguage();
+  const wayIn = token ? <LinkScreen key={token} token={token} /> : <SignInScreen />;
+  return (
+    <>
+      {session ? <SignedInApp /> : wayIn}
+      <FeedbackHost />
+    </>
+  );
+}

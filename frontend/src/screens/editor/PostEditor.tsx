@@ -1,0 +1,90 @@
+import { bodyLimits } from '@porchlight/common/contracts/postBody';
+import { lookOf } from '@porchlight/common/contracts/themes';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { showToast } from '../../components/feedback';
+import { Screen } from '../../components/Screen';
+import { useDevice } from '../../contexts/device';
+import { PaletteProvider } from '../../contexts/palette';
+import { ThemePickerSheet } from '../../features/themes/ThemePickerSheet';
+import { paletteOf } from '../../theme/palettes';
+import { DetailSheets } from './DetailSheets';
+import { DraftPreview } from './DraftPreview';
+import { EditorHeader } from './EditorHeader';
+import { LinkSheet } from './LinkSheet';
+import { PhotoSheet } from './photo/PhotoSheet';
+import { useAddPhotos } from './photo/useAddPhotos';
+import { usePagePictures } from './photo/usePagePictures';
+import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
+import { Toolbar } from './Toolbar';
+import { useEditorTheme, useFreshTheme } from './useEditorTheme';
+import { useSaveOnLeaving } from './useSaveOnLeaving';
+
+/** Keeps the page informed. It follows the page's every load, which need not draw the screen again. */
+function PageEffects({ hidden }: { hidden: boolean }): ReactNode {
+  const { t } = useTranslation();
+  useEditorTheme();
+  useFreshTheme();
+  usePagePictures();
+  useSaveOnLeaving();
+  useStandingCommand({ type: 'setHidden', hidden });
+  usePageEvents(({ type }) => {
+    if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
+    if (type === 'fileRefused') showToast(t('errors.notAPhoto'));
+  });
+  return null;
+}
+
+/** The open draft's screen, in the post's own theme. */
+export const PostEditor = memo(function PostEditor(): ReactNode {
+  const { Page } = useDevice().editor;
+  const session = useDraftSession();
+  const look = useEditing((state) => state.draft.look);
+  const themeId = useEditing((state) => state.draft.themeId);
+  const adjusting = useEditing((state) => !!state.photo);
+  const [sheet, setSheet] = useState<'theme' | 'link'>();
+  const [previewing, setPreviewing] = useState(false);
+  const addPhotos = useLatestCallback(useAddPhotos());
+
+  function open(next: typeof sheet): void {
+    session.send({ type: 'blur' });
+    setSheet(next);
+  }
+
+  const editLink = useLatestCallback(() => open('link'));
+
+  function preview(shown: boolean): void {
+    session.send({ type: 'blur' });
+    session.send({ type: 'report' });
+    setPreviewing(shown);
+  }
+
+  return (
+    <PaletteProvider value={paletteOf(look.colours)}>
+      <Screen>
+        <EditorHeader previewing={previewing} onPreview={preview} onTheme={() => open('theme')} />
+        <View style={styles.page}>
+          <Page onReady={session.attach} onEvent={session.handle}>
+            {!previewing && !adjusting && <Toolbar onPhotos={addPhotos} onLink={editLink} />}
+          </Page>
+          {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
+        </View>
+        {adjusting && <PhotoSheet />}
+        <PageEffects hidden={previewing} />
+        <DetailSheets />
+        <LinkSheet open={sheet === 'link'} onClose={() => setSheet(undefined)} />
+        <ThemePickerSheet
+          scope="blog"
+          open={sheet === 'theme'}
+          chosenId={themeId}
+          onChoose={(theme) => void session.change({ themeId: theme.id, look: lookOf(theme) })}
+          onClose={() => setSheet(undefined)}
+        />
+      </Screen>
+    </PaletteProvider>
+  );
+});
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

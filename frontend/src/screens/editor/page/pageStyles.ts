@@ -1,0 +1,138 @@
+import { blend } from '@porchlight/common/rules/palette';
+import {
+  HIGHLIGHT_SHARE,
+  PHOTO_PAPER,
+  postSpacing,
+  postType,
+  type TypeSize,
+} from '@porchlight/common/rules/postType';
+import type { PageTheme } from '../../../device/editor';
+import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
+
+export function applyPageTheme(
+  page: HTMLElement,
+  { palette, families, fontScale, space: room }: PageTheme,
+): void {
+  const { isDark, ...colours } = palette;
+  const variables = {
+    ...colours,
+    highlight: blend(palette.ground, palette.accent, HIGHLIGHT_SHARE),
+    paper: isDark ? PHOTO_PAPER : palette.ground,
+    titleFamily: families.title,
+    textFamily: families.text,
+    plainFamily: families.plain,
+    scale: String(fontScale),
+    column: `${room.columnWidth}px`,
+  };
+  for (const [name, value] of Object.entries(variables)) page.style.setProperty(`--${name}`, value);
+  page.style.colorScheme = isDark ? 'dark' : 'light';
+  page.classList.add('dressed');
+}
+
+const font = (
+  weight: 400 | 700,
+  { fontSize, lineHeight }: TypeSize,
+  family: keyof PageTheme['families'],
+): string =>
+  `font: ${weight} calc(${fontSize}px * var(--scale)) / calc(${lineHeight}px * var(--scale)) var(--${family}Family), system-ui, sans-serif;`;
+
+const ON_PHOTO = 'color: #fff; background: #000000a6;';
+
+const headRules = {
+  '.title': `display: grid; ${font(700, postType.title, 'title')}`,
+  '.title::after': `content: attr(data-copy) ' '; visibility: hidden; white-space: pre-wrap; grid-area: 1 / 1;`,
+  textarea: `grid-area: 1 / 1; width: 100%; margin: 0; padding: 0; border: 0; outline: 0; resize: none;
+    overflow: hidden; overflow-wrap: inherit; font: inherit; color: inherit; background: none;`,
+  'textarea::placeholder': 'color: var(--muted); opacity: 1;',
+  '.title-fault': `color: var(--danger); ${font(400, typeScale.meta, 'plain')}`,
+  '.chips': `display: flex; column-gap: ${space.sm}px; margin-bottom: ${space.xs}px;`,
+  '.chip': `min-width: ${TOUCH_SIZE}px; min-height: ${TOUCH_SIZE}px; border-radius: ${radius.pill}px;
+    color: var(--muted); ${font(700, typeScale.tag, 'plain')}`,
+  '.chip:first-child': 'flex: none;',
+  '.pill': `display: flex; align-items: center; gap: ${space.xs}px; padding: 6px 10px; border-radius: inherit;
+    background: var(--fill);`,
+  '.pill span': 'overflow: hidden; white-space: nowrap; text-overflow: ellipsis;',
+  '.linked .pill': 'color: var(--accent); background: var(--accentWash);',
+};
+
+const textRules = {
+  '.text': 'flex: 1 0 auto; display: flex; flex-direction: column;',
+  // The extra half point keeps rounding from pushing a pair's second photo onto the next line.
+  // TenTap writes a padding of its own here on Android.
+  '.tiptap': `flex: 1 0 auto; width: calc(var(--column) + 0.5px); outline: 0; white-space: pre-wrap;
+    padding-bottom: calc(var(--covered, 0px) + 96px) !important; ${font(400, postType.text, 'text')}`,
+  '.tiptap :is(p, h1, h2, h3, h4, h5, h6, ul, ol, blockquote)': `margin: 0 0 ${postSpacing.block}px;`,
+  '.tiptap :is(li, blockquote) > :not(hr)': `margin: 0 0 ${postSpacing.inner}px;`,
+  '.tiptap blockquote > :last-child': 'margin-bottom: 0;',
+  '.tiptap > p:only-child:has(> br:only-child)::before':
+    'content: var(--hint); float: left; height: 0; color: var(--muted); pointer-events: none;',
+  ':is(h1, h2)': font(700, postType.heading, 'title'),
+  ':is(h3, h4, h5, h6)': font(700, postType.subheading, 'title'),
+  ':is(ul, ol)': 'padding: 0;',
+  ul: 'list-style: disc;',
+  li: `margin-inline-start: ${postSpacing.listIndent}px;`,
+  // A marker or a quote's bar stands on the side where its words start.
+  ':is(li, blockquote)': 'direction: ltr;',
+  ':is(li, blockquote):has(> :first-child:dir(rtl))': 'direction: rtl;',
+  blockquote: `padding-inline-start: ${postSpacing.quoteIndent}px; border-inline-start: ${postSpacing.quoteBar}px solid var(--accent);`,
+  hr: `height: 1px; margin: 0 0 ${postSpacing.block}px; padding: ${postSpacing.divider}px 0; border: 0;
+    background: var(--hairline) content-box;`,
+  'hr.ProseMirror-selectednode': 'background-color: var(--accent);',
+  a: 'color: var(--accent);',
+  mark: 'color: inherit; background: var(--highlight);',
+  '.ProseMirror-gapcursor::after': 'top: -8px; width: 32px; border-top: 2px solid var(--accent);',
+};
+
+const photoRules = {
+  figure: `margin: 0 0 ${postSpacing.block}px; white-space: normal; ${font(400, postType.caption, 'plain')}`,
+  '.mount': 'position: relative; width: var(--width); height: var(--height); margin-left: var(--gap);',
+  '.paired': 'display: inline-block; vertical-align: top; width: var(--width); margin-left: var(--gap);',
+  '.paired .mount': 'margin-left: 0;',
+  '.print':
+    'display: block; width: 100%; height: 100%; border-radius: var(--radius); background: var(--fill);',
+  '.print:active': 'opacity: 0.85;',
+  '.print img':
+    'display: block; width: 100%; height: 100%; border-radius: inherit; background: var(--paper); pointer-events: none;',
+  '.print img:not([src])': 'visibility: hidden;',
+  ':is(.chosen, .ProseMirror-focused .ProseMirror-selectednode) .print':
+    'box-shadow: 0 0 0 3px var(--ground), 0 0 0 6px var(--accent);',
+  '.above': `display: none; position: absolute; top: -4px; left: 50%; translate: -50% -50%; white-space: nowrap;
+    min-height: ${TOUCH_SIZE}px; border-radius: ${radius.pill}px; ${font(700, typeScale.tag, 'plain')}`,
+  '.above .pill': 'color: var(--onAccent); background: var(--accent);',
+  '.chosen:not(p + *) .above': 'display: block;',
+  figcaption: `margin-top: ${postSpacing.aboveCaption}px; text-align: center; color: var(--muted);`,
+  '.badge': `position: absolute; left: 10px; bottom: 10px; padding: 4px 10px; border-radius: ${radius.pill}px;
+    white-space: nowrap; ${ON_PHOTO} ${font(700, typeScale.tag, 'plain')}`,
+  ':is(.badge, figcaption):empty': 'display: none;',
+  '.sending': `position: absolute; top: 4px; right: 4px; width: ${TOUCH_SIZE}px; height: ${TOUCH_SIZE}px;`,
+  '.cancel': `position: absolute; inset: 0; width: 100%; padding: 4px; border-radius: 50%; font-size: 16px;
+    line-height: 0; ${ON_PHOTO} background-clip: content-box;`,
+  '.meter': `position: absolute; inset: 6px; z-index: 1; border-radius: 50%; pointer-events: none;
+    background: conic-gradient(#fff var(--sent), #ffffff4d 0);
+    -webkit-mask: radial-gradient(closest-side, transparent 80%, #000 84%);`,
+  '.failed': `display: flex; flex-wrap: wrap; justify-content: center; margin-top: ${postSpacing.aboveCaption}px;
+    padding: 10px ${space.sm}px 0; border-radius: ${radius.md}px; background: var(--dangerWash);`,
+  '.refused:not(.pictured) .mount': 'display: none;',
+  '.cause': 'width: 100%; text-align: center; text-wrap: balance;',
+  '.choice': `min-height: ${TOUCH_SIZE}px; padding: 0 12px; color: var(--danger); ${font(700, typeScale.label, 'plain')}`,
+};
+
+const pageRules = {
+  '': `position: absolute; inset: 0; display: flex; flex-direction: column; padding: 0 ${postSpacing.margin}px;
+    overflow: hidden auto; overscroll-behavior: contain; scrollbar-width: none; overflow-wrap: anywhere;
+    color: var(--text); background: var(--ground); caret-color: var(--accent);
+    -webkit-user-select: text; -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: none;`,
+  ':lang(ko)': 'word-break: keep-all;',
+  '[hidden]': 'display: none !important;',
+  button: 'margin: 0; padding: 0; border: 0; background: none; cursor: pointer;',
+  ':where(button):active': 'opacity: 0.6;',
+  'button:focus-visible': 'outline: 2px solid var(--accent); outline-offset: 2px;',
+  svg: `flex: none; width: 1.17em; height: 1.17em; fill: none; stroke: currentColor; stroke-width: 2;
+    stroke-linecap: round; stroke-linejoin: round;`,
+};
+
+/** Every rule is held to the page, which shares its document with the app in a browser. */
+export const pageStyles = Object.entries({ ...pageRules, ...headRules, ...textRules, ...photoRules })
+  .map(([selector, rule]) => `.post-page ${selector} { ${rule} }`)
+  .concat('.post-page:is(.unseen, :not(.dressed)) { visibility: hidden; }')
+  .join('\n');

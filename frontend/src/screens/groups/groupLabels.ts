@@ -1,0 +1,28 @@
+import { groupLimits, type Group, type GroupSummary } from '@porchlight/common/contracts/groups';
+import type { TFunction } from 'i18next';
+import { dateFormats, daysBetween, describeTimeLeft } from '../../utils/dates';
+
+export const headcountOf = ({ memberCount: count }: Group, t: TFunction): string =>
+  count === 1 ? t('groups.justYou') : t('groups.friends', { count });
+
+export function newsOf(count: number, t: TFunction): string | undefined {
+  if (count >= groupLimits.unread) return t('groups.card.manyUnread', { most: groupLimits.unread });
+  return count ? t('groups.card.unread', { count }) : undefined;
+}
+
+/** Flash photos come first, since they will not wait. Then a post or a meetup, whichever was last. */
+export function activityOf(group: GroupSummary, now: number, t: TFunction): string {
+  const { flash, lastPostAt, lastMetAt } = group;
+  if (flash && Date.parse(flash.expiresAt) > now)
+    return `${t('groups.card.flash', { count: flash.count })} · ${describeTimeLeft(flash.expiresAt, now, t)}`;
+  if (lastPostAt && lastPostAt > (lastMetAt ?? '')) {
+    const recent = [t('groups.card.postToday'), t('groups.card.postYesterday')];
+    return (
+      recent[Math.abs(daysBetween(lastPostAt, now))] ??
+      t('groups.card.lastPost', { date: dateFormats().date(lastPostAt) })
+    );
+  }
+  return lastMetAt
+    ? t('groups.card.lastMet', { date: dateFormats().date(lastMetAt) })
+    : headcountOf(group, t);
+}

@@ -1,0 +1,127 @@
+import { clashesOf, spanOfOption } from '@porchlight/common/rules/clash';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { DateTimeField } from '../../../components/DateTimeField';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { themedStyles } from '../../../contexts/palette';
+import { radius, space } from '../../../theme/scales';
+import { useDates } from '../../../utils/dates';
+import { describeFieldError } from '../../../utils/errors';
+import type { ShownEntry } from '../../../utils/shownEntry';
+import { OptionLabel } from '../OptionLabel';
+import { titlesOf } from '../pollStatus';
+import { optionOf, type DraftOption, type Setting } from './pollValues';
+import { SettingFields } from './SettingFields';
+
+interface Props {
+  offer: DraftOption;
+  usual: Setting;
+  myEntries: ShownEntry[];
+  error?: string;
+  isOpen: boolean;
+  onToggle(): void;
+  onChange(changes: Partial<DraftOption>): void;
+  onRepeat(): void;
+  onRemove(): void;
+}
+
+/** An option being added. It opens in place to be adjusted. */
+export function DraftOptionCard({
+  offer: draftOption,
+  usual,
+  myEntries,
+  error,
+  isOpen,
+  onToggle,
+  onChange,
+  onRepeat,
+  onRemove,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const option = optionOf(draftOption, usual);
+  const dates = useDates();
+  const when = dates.when(option.start);
+  const titles = titlesOf(clashesOf(option, myEntries));
+  const overlaps = titles && t('meetups.overlaps', { titles });
+  const summary = [dates.when(option.start, spanOfOption(option).to), option.place, overlaps];
+  return (
+    <View role="group" aria-label={when} style={[styles.card, !!error && styles.wrong]}>
+      <Row gap={0}>
+        <Touchable
+          label={t('meetups.editor.adjust', { when: summary.filter(Boolean).join(', ') })}
+          aria-expanded={isOpen}
+          onPress={onToggle}
+          style={styles.summary}
+        >
+          <View style={styles.words}>
+            <OptionLabel option={option} />
+            {!!overlaps && (
+              <Text variant="meta" tone="accent">
+                {overlaps}
+              </Text>
+            )}
+          </View>
+          <Icon icon={isOpen ? ChevronUp : Pencil} size={18} tone="muted" />
+        </Touchable>
+        <IconButton
+          icon={X}
+          size={20}
+          tone="muted"
+          label={t('meetups.editor.remove', { when })}
+          onPress={onRemove}
+        />
+      </Row>
+      {!!error && (
+        <Text role="alert" variant="meta" tone="danger" style={styles.error}>
+          {describeFieldError(error)}
+        </Text>
+      )}
+      {isOpen && (
+        <View style={styles.fields}>
+          <DateTimeField
+            mode="date"
+            label={t('meetups.editor.day')}
+            value={draftOption.day}
+            onChange={(day) => onChange({ day })}
+          />
+          <SettingFields setting={{ ...usual, ...draftOption }} onChange={onChange} />
+          <Button
+            compact
+            variant="quiet"
+            icon={Plus}
+            label={t('meetups.editor.another')}
+            onPress={onRepeat}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { borderRadius: radius.md, borderWidth: 1, borderColor: palette.hairline },
+  wrong: { borderColor: palette.danger },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: 12,
+    paddingRight: space.sm,
+    borderRadius: radius.md,
+  },
+  words: { flex: 1 },
+  error: { marginTop: -space.sm, paddingHorizontal: 12, paddingBottom: 10 },
+  fields: { paddingHorizontal: 12, paddingBottom: 12 },
+}));

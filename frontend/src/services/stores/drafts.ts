@@ -1,0 +1,138 @@
+import { characterCount, truncate } from '@porchlight/common/contracts/fields';
+import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
+import type { Picture } from '@porchlight/common/contracts/media';
+import { POST_TITLE_LENGTH, type Post, type PostLink } from '@porchlight/common/contracts/posts';
+import { defaultBlogLook, defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { Writing } from '../../device/editor';
+import { dayOf } from '../../utils/dates';
+import { AppError } from '../../utils/errors';
+import { Listeners } from '../../utils/listeners';
+import type { EntryParams } from '../../utils/routes';
+import { serverNow } from '../../utils/serverClock';
+import { readUserEntries, storeUserEntry, userKey, userKeys } from '../../utils/userStorage';
+
+/** Android can write a larger entry, but cannot read it back. */
+const MAX_ENTRY_BYTES = 2_000_000;
+
+/** An entry that has since been deleted has no id left, only its title and date. */
+export interface DraftLink extends PostLink {
+  kind: EntryParams['kind'] | null;
+  entryId: string | null;
+  occurrenceStart: string | null;
+  /** The post has it already, and keeps the title and date that it was published with. */
+  published?: true;
+}
+
+/** Stored as JSON, one key each. A release that changes this must still read every earlier `format`. */
+export interface Draft extends Writing {
+  format: 1;
+  id: string;
+  groupId: string;
+  /** Made with the draft, so that publishing twice cannot make two posts. */
+  postId: string;
+  /** The version of the published post that this draft changes. A new post has none. */
+  version?: number;
+  /** Tells an edit of ours whose reply was lost from one made elsewhere. */
+  sentDigest?: string;
+  /** The writer has pressed Publish: it is still to go out, or it failed after the editor was closed. */
+  publishing?: 'pending' | 'failed';
+  date: string;
+  themeId: string;
+  look: Look;
+  link: DraftLink | null;
+  /** The photos that have a copy on this device, by media id. Removed ones stay, since an undo may want them. */
+  copies: Record<string, 'unsent' | 'sent'>;
+  savedAt: number;
+}
+
+const watchers = new Listeners();
+export const watchDrafts = watchers.add;
+
+const entryNameOf = ({ groupId, id }: Draft): string => `draft/${groupId}/${id}`;
+
+/** In one group or in all, latest first. */
+export async function listDrafts(userId: string, groupId?: string): Promise<Draft[]> {
+  const drafts = await readUserEntries<Draft>(userId, groupId ? `draft/${groupId}/` : 'draft/');
+  return drafts.sort((one, other) => other.savedAt - one.savedAt);
+}
+
+export const countDrafts = async (userId: string): Promise<number> =>
+  (await userKeys(userId, 'draft/')).length;
+
+/** Starts the write before it returns, so that a browser tab that is closing still finishes it. */
+export async function saveDraft(userId: string, draft: Draft): Promise<void> {
+  const text = JSON.stringify({ ...draft, savedAt: serverNow() });
+  if (new TextEncoder().encode(text).length > MAX_ENTRY_BYTES) throw new AppError('postTooIntricate');
+  await storeUserEntry(userId, entryNameOf(draft), text);
+  watchers.emit();
+}
+
+export async function deleteDraft(userId: string, draft: Draft): Promise<void> {
+  await AsyncStorage.removeItem(userKey(userId, entryNameOf(draft)));
+  watchers.emit();
+}
+
+/** An event's title may be longer than a post's. */
+export const titleFromEntry = ({ title }: { title: string }): string =>
+  characterCount(title) > POST_TITLE_LENGTH ? `${truncate(title, POST_TITLE_LENGTH - 1).trimEnd()}…` : title;
+
+export const blankDraft = (groupId: string, id: string = randomUUID()): Draft => ({
+  format: 1,
+  id,
+  groupId,
+  postId: randomUUID(),
+  title: '',
+  body: { type: 'doc', content: [] },
+  date: dayOf(serverNow()),
+  themeId: defaultBlogThemeId,
+  look: defaultBlogLook,
+  link: null,
+  copies: {},
+  savedAt: serverNow(),
+});
+
+export function draftOfPost(post: Post, id?: string): Draft {
+  const { title, date, themeId, look, version } = post;
+  const content = post.body.content.map((block) => {
+    if (block.type !== 'photo') return block;
+    const stored = post.photos.find(({ mediaId }) => mediaId === block.attrs.mediaId);
+    return { ...block, attrs: { ...block.attrs, width: stored?.width, height: stored?.height } };
+  });
+  const link = post.link && {
+    ...post.link,
+    kind: post.linkedEntryType,
+    entryId: post.linkedEntryId,
+    occurrenceStart: post.linkedOccurrenceStart,
+    published: true as const,
+  };
+  const body = { ...post.body, content };
+  return {
+    ...blankDraft(post.groupId, id),
+    postId: post.id,
+    version,
+    title,
+    body,
+    date,
+    themeId,
+    look,
+    link,
+  };
+}
+
+/** Saves a draft that holds photos which are already on the server. */
+export async function createDraftFromPhotos(
+  userId: string,
+  groupId: string,
+  pictures: Picture[],
+): Promise<Draft> {
+  const draft = blankDraft(groupId);
+  const cornerRadius = photoRadiusOf[draft.look.cornerStyle];
+  draft.body.content = pictures.map(({ mediaId, width, height }) => ({
+    type: 'photo',
+    attrs: { mediaId, width, height, size: 'full', cornerRadius, themeCorners: true },
+  }));
+  await saveDraft(userId, draft);
+  return draft;
+}

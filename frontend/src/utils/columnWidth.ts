@@ -1,5 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-import { COLUMN_WIDTH } from '../theme/scales';
-
-/** The width that a screen draws in: the window's on a phone, a centred column's on a desktop. */
-export const useColumnWidth = (): number => Math.min(useWindowDimensions().width, COLUMN_WIDTH);

@@ -1,0 +1,21 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import { Dimensions } from 'react-native';
+import { i18n } from './i18n';
+
+export const joinFacts = (...facts: (string | false | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');
+
+/** For a date that stands alone, since Polish and Spanish write months and weekdays in lower case. */
+export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
+
+export const nameOf = (author: Pick<Author, 'nickname'> | null | undefined): string =>
+  author?.nickname ?? i18n.t('general.formerMember');
+
+const FIRST_WIDE_CHARACTER = '\u2e80';
+
+export const roughEmsOf = (text: string): number =>
+  Array.from(text).reduce((sum, character) => sum + (character < FIRST_WIDE_CHARACTER ? 0.52 : 1), 0);
+
+/** About how wide a line of text is, for choosing a layout before anything is drawn. */
+export const roughWidthOf = (text: string, fontSize: number): number =>
+  roughEmsOf(text) * fontSize * Dimensions.get('window').fontScale;
