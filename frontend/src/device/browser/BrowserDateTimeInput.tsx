@@ -1,5 +1,5 @@
 import { limits } from '@porchlight/common/limits';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { usePalette } from '../../contexts/palette';
 import { faces, radius, space } from '../../theme/scales';
 import type { DateTimeInputProps } from '../Device';
@@ -7,20 +7,24 @@ import type { DateTimeInputProps } from '../Device';
 export function BrowserDateTimeInput({ mode, value, label, onChange }: DateTimeInputProps): ReactNode {
   const palette = usePalette();
   // Typing passes through half-made values, which stay here. The input shows itself only meanwhile.
-  const [typed, setTyped] = useState<string>();
+  const [isTyping, setTyping] = useState(false);
+  // React would write each keystroke back, at which WebKit forgets the digits typed so far.
+  const input = useRef<HTMLInputElement>(null);
+  useLayoutEffect(() => {
+    if (input.current && !isTyping) input.current.value = value;
+  }, [value, isTyping]);
   return (
     <input
+      ref={input}
       type={mode}
       aria-label={label}
       required
       min={mode === 'date' ? `${limits.firstYear}-01-01` : undefined}
       max={mode === 'date' ? `${limits.lastYear}-12-31` : undefined}
-      value={typed ?? value}
       onClick={({ currentTarget }) => currentTarget.showPicker()}
-      onFocus={() => setTyped(value)}
-      onBlur={() => setTyped(undefined)}
+      onFocus={() => setTyping(true)}
+      onBlur={() => setTyping(false)}
       onChange={({ currentTarget }) => {
-        if (typed !== undefined) setTyped(currentTarget.value);
         if (currentTarget.validity.valid) onChange(currentTarget.value);
       }}
       style={{
@@ -37,7 +41,7 @@ export function BrowserDateTimeInput({ mode, value, label, onChange }: DateTimeI
         background: palette.ground,
         colorScheme: palette.isDark ? 'dark' : 'light',
         cursor: 'pointer',
-        opacity: typed === undefined ? 0 : 1,
+        opacity: isTyping ? 1 : 0,
       }}
     />
   );
