@@ -10,6 +10,7 @@ export const arriving: Tour = {
   as: 'signedOut',
   scenes: {
     'sign-in': (app) => app.find('signIn.sendLink').waitFor(),
+    'sign-in-language': (app) => app.page.getByRole('button', { name: /^(English|Polski|한국어)$/ }).click(),
     async 'sign-in-invited'(app) {
       await app.page.goto(invitePath(UNKNOWN_CODE));
       await app.see('signIn.invited');
