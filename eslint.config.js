@@ -48,7 +48,15 @@ const zones = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.scratch', '.data', 'test-results', '**/*.generated.ts']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.scratch',
+    '.bench',
+    '.data',
+    'test-results',
+    '**/*.generated.ts',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -20,12 +20,12 @@ Start it, and set DATABASE_URL in the environment or in .env to a role that may 
   sudo -u postgres psql -c "CREATE ROLE porchlight LOGIN CREATEDB PASSWORD 'porchlight'"
   DATABASE_URL=postgres://porchlight:porchlight@localhost:5432/porchlight`;
 
-async function onServer(work: (client: pg.Client) => Promise<unknown>): Promise<void> {
+export async function onServer<Result>(work: (client: pg.Client) => Promise<Result>): Promise<Result> {
   let client: pg.Client | undefined;
   try {
     client = new pg.Client({ connectionString: urlOfDatabase('postgres'), connectionTimeoutMillis: 20_000 });
     await client.connect();
-    await work(client);
+    return await work(client);
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new StartupError(advice(message || String(code)));
