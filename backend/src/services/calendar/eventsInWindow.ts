@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { and, eq, gt, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database, Queries } from '../../database/connect';
@@ -133,7 +133,8 @@ export async function visitEvents(
 ): Promise<void> {
   const query = (onlyWithReminders ? eventsWithReminders : allEvents)(db);
   let turn: Promise<() => void> | undefined;
-  const giveWay = (): Promise<void> => (turn ??= takeTurn(ownerId)).then(() => setImmediate());
+  // A request takes several rounds of the event loop, and setImmediate would grant only one.
+  const giveWay = (): Promise<void> => (turn ??= takeTurn(ownerId)).then(() => setTimeout(1));
 
   async function visitFrom([afterReach, afterId]: EventKey): Promise<void> {
     const bounds = { from: span.from, to: span.to, shortTo: span.to + SHORT_REACH };
@@ -156,6 +157,8 @@ export async function visitEvents(
   }
 
   try {
+    // A read that is likely to be long waits before it takes a connection.
+    if (onlyWithReminders || longReads.lengthOf(ownerId) > 0) await (turn = takeTurn(ownerId));
     await visitFrom(after);
   } finally {
     void turn?.then((finish) => finish());
