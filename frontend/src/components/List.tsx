@@ -1,9 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { space } from '../theme/scales';
-import { afterPaint } from '../utils/afterPaint';
 import { Spinner } from './Spinner';
 
 /** A browser reports a row's size late. If the list has shrunk meanwhile, FlashList's old handler would throw. */
@@ -31,26 +30,16 @@ const DRAW_AHEAD = 600;
 // Left to itself, it draws and measures two rows at a time until the view is full.
 const allAtOnce = { initialDrawBatchSize: 12 };
 
-/** Paints the rows in view before it draws any beyond. */
+/** Draws the rows in view before any beyond. */
 export function List<Item>({
   pages,
   contentContainerStyle,
   ListFooterComponent: footer,
-  onLoad,
   ...rest
 }: Props<Item>): ReactNode {
-  const [isPainted, setPainted] = useState(false);
-  const noteLoad = useLatestCallback((info: { elapsedTimeInMs: number }) => {
-    afterPaint(() => setPainted(true));
-    onLoad?.(info);
-  });
+  const drawDistance = useDeferredValue(DRAW_AHEAD, 0);
   // Rows that were measured later would push a row that it starts at out of place.
-  const quickStart = rest.initialScrollIndex === undefined && {
-    drawDistance: isPainted ? DRAW_AHEAD : 0,
-    overrideProps: allAtOnce,
-  };
-  // The footer waits for the rows to be painted, if there are any.
-  const showsFooter = isPainted || !rest.data?.length;
+  const quickStart = rest.initialScrollIndex === undefined && { drawDistance, overrideProps: allAtOnce };
   const spinner = pages?.isFetchingNextPage ? (
     <View style={styles.footer}>
       <Spinner />
@@ -59,7 +48,6 @@ export function List<Item>({
   return (
     <FlashList
       {...quickStart}
-      onLoad={noteLoad}
       CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       // Android gives selectable text the focus, and would scroll after its row when that is recycled.
@@ -67,7 +55,7 @@ export function List<Item>({
       maintainVisibleContentPosition={staysAtTop}
       onEndReachedThreshold={1.5}
       onEndReached={() => pages?.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}
-      ListFooterComponent={showsFooter ? (footer ?? spinner) : null}
+      ListFooterComponent={footer ?? spinner}
       {...rest}
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
     />

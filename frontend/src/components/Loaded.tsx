@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../utils/appState';
 import { describeError, isMissing } from '../utils/errors';
-import { useHasAnswered } from './Deferred';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 import { useWayToGroups } from './useWayToGroups';
@@ -25,12 +24,11 @@ export function Loaded<Data>({
 }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const hasAnswered = useHasAnswered();
   const wayToGroups = useWayToGroups();
   const retry = { label: t('general.retry'), onPress: refetch };
   if (isMissing(error))
     return <EmptyState icon={DoorClosed} text={describeError(error)} action={wayToGroups} />;
-  if (data !== undefined) return hasAnswered && children(data);
+  if (data !== undefined) return children(data);
   if (!online) return <EmptyState icon={CloudOff} text={t('general.offlineEmpty')} />;
   if (error) return <EmptyState icon={TriangleAlert} text={describeError(error)} action={retry} />;
   return <Skeleton heights={skeleton} />;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../theme/scales';
-import { stylePer } from '../theme/stylePer';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -10,16 +9,23 @@ interface Props extends ViewProps {
   spread?: boolean;
 }
 
-const gapOf = stylePer((columnGap: number) => ({ columnGap }));
-
-export function Row({ gap = space.sm, wrap, spread, style, ...rest }: Props): ReactNode {
+export function Row({ gap, wrap, spread, style, ...rest }: Props): ReactNode {
   return (
-    <View {...rest} style={[styles.row, wrap && styles.wrap, spread && styles.spread, gapOf(gap), style]} />
+    <View
+      {...rest}
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        gap !== undefined && { columnGap: gap },
+        style,
+      ]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
 });

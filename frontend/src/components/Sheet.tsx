@@ -6,7 +6,6 @@ import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useAppPalette } from '../contexts/palette';
 import { scrimOf } from '../theme/palettes';
 import { COLUMN_WIDTH } from '../theme/scales';
-import { Deferred } from './Deferred';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -74,29 +73,27 @@ export function Sheet({
         onResponderRelease={() => closesOnBackdrop && onClose()}
         style={[StyleSheet.absoluteFill, open && scrim]}
       />
-      <Deferred>
-        <KeyboardAvoidingView behavior="padding" style={styles.column}>
-          <View style={styles.column}>
-            <SheetPanel
-              {...panel}
-              ref={sheet}
-              onClose={() => open && onClose()}
-              actions={
-                <>
-                  {actions}
-                  <IconButton
-                    icon={X}
-                    label={t('general.close')}
-                    tone="muted"
-                    size={22}
-                    onPress={() => onClose()}
-                  />
-                </>
-              }
-            />
-          </View>
-        </KeyboardAvoidingView>
-      </Deferred>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View style={styles.column}>
+          <SheetPanel
+            {...panel}
+            ref={sheet}
+            onClose={() => open && onClose()}
+            actions={
+              <>
+                {actions}
+                <IconButton
+                  icon={X}
+                  label={t('general.close')}
+                  tone="muted"
+                  size={22}
+                  onPress={() => onClose()}
+                />
+              </>
+            }
+          />
+        </View>
+      </KeyboardAvoidingView>
       <DoubleTapGuard />
     </Overlay>
   );

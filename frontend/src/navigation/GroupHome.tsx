@@ -1,11 +1,9 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Following } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
-import { useParamState } from '../components/useParamState';
 import { headcountOf } from '../screens/groups/groupLabels';
 import { SectionTabs } from '../screens/groups/SectionTabs';
 import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
@@ -21,10 +19,7 @@ export function GroupHome({
 }: StackScreenProps<GroupsTabRoutes & Routes, 'Group' | 'InboxGroup'>): ReactNode {
   const { t } = useTranslation();
   const query = useGroup(params.groupId);
-  const [section, setSection, keeper] = useParamState(
-    groupSections.find((name) => name === params.section) ?? 'meetups',
-    (chosen) => navigation.setParams({ section: chosen }),
-  );
+  const section = groupSections.find((name) => name === params.section) ?? 'meetups';
   const { Body, Action } = sectionParts[section];
   const shown = isMissing(query.error) ? undefined : query.data;
   const subtitle =
@@ -42,14 +37,15 @@ export function GroupHome({
       <Loaded query={query}>
         {(group) => (
           <>
-            <SectionTabs groupId={group.id} section={section} onChange={setSection} />
-            <Following>
-              <Body key={group.id} group={group} />
-            </Following>
+            <SectionTabs
+              groupId={group.id}
+              section={section}
+              onChange={(chosen) => navigation.setParams({ section: chosen })}
+            />
+            <Body key={group.id} group={group} />
           </>
         )}
       </Loaded>
-      {keeper}
     </Screen>
   );
 }

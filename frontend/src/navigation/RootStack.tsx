@@ -18,15 +18,14 @@ import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import type { Routes } from '../utils/routes';
 import { GroupHome } from './GroupHome';
 import { NotFoundScreen } from './NotFoundScreen';
-import { stackProps } from './stackProps';
-import { Tabs } from './Tabs';
+import { stackOptions, Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
 
 /** The tabs, and the screens that cover them. */
 export const RootStack = memo(function RootStack(): ReactNode {
   return (
-    <Stack.Navigator {...stackProps}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="InboxGroup" component={GroupHome} />

@@ -5,7 +5,6 @@ import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -21,14 +20,7 @@ const tabs = {
   Settings: { word: 'settings', icon: undefined },
 } as const;
 
-export const TAB_HEIGHT = 60;
-
-export interface TabBarProps {
-  state: BottomTabBarProps['state'];
-  navigation: Pick<BottomTabBarProps['navigation'], 'emit' | 'navigate'>;
-}
-
-interface TabProps extends Pick<TabBarProps, 'navigation'> {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   routeKey: string;
   name: string;
   current: boolean;
@@ -61,10 +53,10 @@ function MyAvatar(): ReactNode {
   return <Avatar name={useMe().data?.displayName ?? ''} />;
 }
 
-export function TabBar({ state, navigation }: TabBarProps): ReactNode {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tab key={key} routeKey={key} name={name} current={index === state.index} navigation={navigation} />
@@ -82,7 +74,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.ground,
   },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH },
-  tab: { flex: 1, height: TAB_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  tab: { flex: 1, height: 60, alignItems: 'center', justifyContent: 'center' },
   halo: { width: 60, height: 42, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
   current: { backgroundColor: palette.accentWash },
 }));

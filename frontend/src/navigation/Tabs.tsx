@@ -1,40 +1,39 @@
-import { BottomTabBarHeightContext, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement, ReactNode } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { GroupsTabRoutes, TabRoutes } from '../utils/routes';
 import { GroupHome } from './GroupHome';
-import { hasPlainScenes, PlainScenes, type ScenesProps } from './PlainScenes';
-import { stackProps } from './stackProps';
-import { TAB_HEIGHT, TabBar, type TabBarProps } from './TabBar';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createStackNavigator<GroupsTabRoutes>();
 
+export const stackOptions: StackNavigationOptions = {
+  headerShown: false,
+  // Screens scroll inside themselves, where a browser's card would grow with its content.
+  cardStyle: { flex: 1 },
+  // A browser gives a detached screen no height, and FlashList then mounts every row.
+  detachPreviousScreen: Platform.OS !== 'web',
+};
+
 function GroupsTab(): ReactNode {
   return (
-    <Stack.Navigator {...stackProps}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Groups" component={GroupsScreen} />
       <Stack.Screen name="Group" component={GroupHome} />
     </Stack.Navigator>
   );
 }
 
-const plainly = (tabs: ScenesProps & TabBarProps): ReactElement => (
-  <BottomTabBarHeightContext value={TAB_HEIGHT}>
-    <PlainScenes {...tabs} />
-    <TabBar {...tabs} />
-  </BottomTabBarHeightContext>
-);
-
 export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
-      layout={hasPlainScenes ? plainly : undefined}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

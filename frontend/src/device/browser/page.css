@@ -40,14 +40,9 @@ input {
 [aria-disabled='true'] {
   cursor: default;
 }
-/* Covered screens are out of the keyboard's reach. Unlike `inert`, this keeps their styles and layout. */
-[data-layer][aria-hidden='true'] {
-  content-visibility: hidden;
-}
-@supports not (content-visibility: hidden) {
-  [data-layer][aria-hidden='true'] {
-    visibility: hidden;
-  }
+/* Covered screens are out of the keyboard's reach. */
+[aria-hidden='true'] :is(main, nav) {
+  visibility: hidden;
 }
 /* Hiding its overflow would make a scrolling box of each bar in a month, which doubles the painting. */
 [role='radiogroup'] [aria-hidden='true'] > [dir='auto'] {

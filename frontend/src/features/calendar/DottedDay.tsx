@@ -5,7 +5,6 @@ import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
 import { radius, TOUCH_SIZE } from '../../theme/scales';
-import { stylePer } from '../../theme/stylePer';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { dayLabel, DayNumber } from './DayNumber';
 
@@ -14,13 +13,11 @@ function DayDots({ colours }: { colours: string[] }): ReactNode {
   return (
     <View style={styles.dots}>
       {colours.map((colour, place) => (
-        <View key={place} style={[styles.dot, filled(entryInks(palette, colour).mark)]} />
+        <View key={place} style={[styles.dot, { backgroundColor: entryInks(palette, colour).mark }]} />
       ))}
     </View>
   );
 }
-
-const filled = stylePer((backgroundColor: string) => ({ backgroundColor }));
 
 interface Props {
   day: string;

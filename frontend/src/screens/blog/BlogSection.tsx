@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Following } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
@@ -87,10 +86,8 @@ export function BlogSection({ group }: { group: Group }): ReactNode {
         showsPhotos={showsPhotos}
         onShowsPhotos={setShowsPhotos}
       />
-      <Following>
-        {/* The key starts each choice of filters at the top. */}
-        <Body key={JSON.stringify(filter)} groupId={group.id} filter={filter} onFilter={setFilter} />
-      </Following>
+      {/* The key starts each choice of filters at the top. */}
+      <Body key={JSON.stringify(filter)} groupId={group.id} filter={filter} onFilter={setFilter} />
     </>
   );
 }

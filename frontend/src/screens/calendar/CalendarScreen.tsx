@@ -1,8 +1,7 @@
 import { day as dayField } from '@porchlight/common/contracts/fields';
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Layer } from '../../components/Layer';
 import { Screen } from '../../components/Screen';
 import { useMonthsKeptAround } from '../../services/calendar';
 import { useCalendarChoice } from '../../services/stores/calendarChoices';
@@ -16,7 +15,7 @@ import { GroupPickerSheet } from './GroupPickerSheet';
 import { MonthView } from './month/MonthView';
 import { useWritePost } from './useWritePost';
 
-/** Setting a param redraws the navigators, so it waits for a pause. */
+/** Safari throws if the address changes too often, so it waits for a pause. */
 const ADDRESS_DELAY = 400;
 
 interface Moves {
@@ -75,22 +74,13 @@ function useChosenDay(today: string): ChosenDay {
   return { ...moves, day: chosen.day ?? today, jumps: chosen.jumps };
 }
 
-/** A change of months draws this a second time, which the screen is spared. */
-function MonthsKeptAround({ month }: { month: string }): ReactNode {
-  useMonthsKeptAround(useDeferredValue(month));
-  return null;
-}
-
 export function CalendarScreen(): ReactNode {
   const today = useToday();
   const [view] = useCalendarChoice('view');
   const { day, jumps, goToDay, goToToday, goToMonth, stepDays, stepMonths, followMonth } =
     useChosenDay(today);
   const [write, groupQuestion] = useWritePost();
-  const drawn = useDeferredValue<typeof view | null>(view, null);
-  // The month takes longest to draw, so it waits as it was beneath the other views.
-  const [monthDay, setMonthDay] = useState<string>();
-  if (drawn === 'month' && monthDay !== day) setMonthDay(day);
+  useMonthsKeptAround(monthOf(day));
   const isAway = view === 'month' ? monthOf(day) !== monthOf(today) : day !== today;
 
   return (
@@ -101,23 +91,12 @@ export function CalendarScreen(): ReactNode {
         onToday={isAway ? goToToday : undefined}
       />
       <View style={styles.view}>
-        {monthDay && (
-          <Layer shown={drawn === 'month'}>
-            <MonthView
-              day={monthDay}
-              shown={drawn === 'month'}
-              onChoose={goToDay}
-              onStep={stepMonths}
-              onWrite={write}
-            />
-          </Layer>
-        )}
-        {drawn === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
-        {drawn === 'agenda' && (
+        {view === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
+        {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
+        {view === 'agenda' && (
           <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
         )}
       </View>
-      <MonthsKeptAround month={monthOf(day)} />
       <GroupPickerSheet {...groupQuestion} />
     </Screen>
   );

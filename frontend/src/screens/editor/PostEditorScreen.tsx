@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -7,7 +7,6 @@ import { useDrafts } from '../../features/posts/useDrafts';
 import { useEntry } from '../../services/calendar';
 import { usePost } from '../../services/posts';
 import { blankDraft, draftOfPost, titleFromEntry, type Draft } from '../../services/stores/drafts';
-import { afterPaint } from '../../utils/afterPaint';
 import { namedEntry, type ScreenProps } from '../../utils/routes';
 import type { DraftSession } from './DraftSession';
 import { PostEditor } from './PostEditor';
@@ -51,13 +50,11 @@ function useOpenedSession({ route }: ScreenProps<'PostEditor'>): Opening {
 export function PostEditorScreen(props: ScreenProps<'PostEditor'>): ReactNode {
   const { navigation } = props;
   const opening = useOpenedSession(props);
-  // The header answers the tap, and the editor follows it.
-  const session = useDeferredValue(opening.data ?? null, null);
+  const session = opening.data;
   // With the draft's id in the address, a reload comes back to it.
-  useEffect(
-    () => (session ? afterPaint(() => navigation.setParams({ draftId: session.draft.id })) : undefined),
-    [navigation, session],
-  );
+  useEffect(() => {
+    if (session) navigation.setParams({ draftId: session.draft.id });
+  }, [navigation, session]);
   if (session) {
     return (
       <DraftSessionProvider value={session}>

@@ -15,7 +15,6 @@ import { Row } from '../../components/Row';
 import { Footer } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
-import { useParamState } from '../../components/useParamState';
 import { useSession } from '../../contexts/session';
 import { useMarkSeen } from '../../features/notifications/useMarkSeen';
 import { call } from '../../services/client/api';
@@ -70,10 +69,8 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
     ),
   );
   const navigation = useNavigation<GroupScreen['navigation']>();
-  const [openId, setOpenId, keeper] = useParamState(
-    useRoute<GroupScreen['route']>().params.photoId,
-    (photoId) => navigation.setParams({ photoId }),
-  );
+  const openId = useRoute<GroupScreen['route']>().params.photoId;
+  const setOpenId = (photoId?: string): void => navigation.setParams({ photoId });
   const selection = useSelection();
   // Starting a selection redraws every tile, so the bar below answers first.
   const tickedIds = useDeferredValue(selection.ids);
@@ -144,7 +141,6 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
         canRemove={canRemove}
         onClose={() => setOpenId(undefined)}
       />
-      {keeper}
     </>
   );
 }

@@ -7,8 +7,6 @@ import { useCallback } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useGroups } from '../../services/groups';
 import { onFrame } from '../../services/socket/LiveSocket';
-import { afterPaint } from '../../utils/afterPaint';
-import { stopAll } from '../../utils/listeners';
 
 const summarisedTopics: Topic[] = ['polls', 'messages', 'posts', 'flash'];
 const summarisedFrames: ServerFrame['type'][] = ['chat:new', 'chat:read', 'poll:state', 'vote:update'];
@@ -24,14 +22,10 @@ export function useLiveGroups(): UseQueryResult<GroupSummary[]> {
   const { refetch } = query;
   const refetchSoon = useThrottledCallback(() => void refetch(), SECOND);
   useFocusEffect(
-    useCallback(
-      () =>
-        stopAll([
-          afterPaint(() => refetch({ cancelRefetch: false })),
-          onFrame((frame) => changesSummary(frame) && refetchSoon()),
-        ]),
-      [refetch, refetchSoon],
-    ),
+    useCallback(() => {
+      void refetch({ cancelRefetch: false });
+      return onFrame((frame) => changesSummary(frame) && refetchSoon());
+    }, [refetch, refetchSoon]),
   );
   return query;
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
-import { BelowFold } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -53,19 +52,17 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
               </SettingsCard>
             ))}
             {groups.length > 0 && (
-              <BelowFold>
-                <SettingsCard caption={t('inbox.settings.mute')} footnote={t('inbox.settings.muteNote')}>
-                  {groups.map(({ id, name, colour }) => (
-                    <MuteSwitch
-                      key={id}
-                      what={{ groupId: id }}
-                      leading={<Avatar name={name} colour={colour} size={24} />}
-                      label={t('inbox.settings.muteGroup', { group: name })}
-                      silent={mutedGroupIds.includes(id)}
-                    />
-                  ))}
-                </SettingsCard>
-              </BelowFold>
+              <SettingsCard caption={t('inbox.settings.mute')} footnote={t('inbox.settings.muteNote')}>
+                {groups.map(({ id, name, colour }) => (
+                  <MuteSwitch
+                    key={id}
+                    what={{ groupId: id }}
+                    leading={<Avatar name={name} colour={colour} size={24} />}
+                    label={t('inbox.settings.muteGroup', { group: name })}
+                    silent={mutedGroupIds.includes(id)}
+                  />
+                ))}
+              </SettingsCard>
             )}
           </ScrollBody>
         )}

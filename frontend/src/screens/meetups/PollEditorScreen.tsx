@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -32,9 +31,7 @@ export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'
       {sourceId ? (
         <PollFormFromPoll groupId={groupId} pollId={sourceId} as={pollId ? 'edited' : 'model'} />
       ) : (
-        <Deferred>
-          <PollForm groupId={groupId} />
-        </Deferred>
+        <PollForm groupId={groupId} />
       )}
     </Screen>
   );

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Banner, InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Deferred } from '../../components/Deferred';
 import { confirm, showToast } from '../../components/feedback';
 import { Header } from '../../components/Header';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -41,51 +40,49 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   return (
     <Screen>
       <Header title={t('account.title')} onBack={navigation.goBack} />
-      <Deferred>
-        <ScrollBody>
-          <Text>{t('account.intro')}</Text>
-          {owned.length > 0 && (
-            <SettingsCard caption={t('account.owned.caption')} footnote={t('account.owned.note')}>
-              {owned.map(({ id, name, colour }) => (
-                <SettingsRow
-                  key={id}
-                  leading={<Avatar name={name} colour={colour} />}
-                  label={name}
-                  detail={t('account.owned.action')}
-                  onPress={() => navigation.navigate(...toGroup(id, 'members'))}
-                />
-              ))}
-            </SettingsCard>
-          )}
-          <SettingsCard caption={t('account.whatHappens')}>
-            <SettingsRow icon={Eraser} label={t('account.goes.title')} detail={t('account.goes.text')} />
-            <SettingsRow
-              icon={MessagesSquare}
-              label={t('account.stays.title')}
-              detail={t(`account.stays.${posts}`, { name: t('general.formerMember') })}
-            />
+      <ScrollBody>
+        <Text>{t('account.intro')}</Text>
+        {owned.length > 0 && (
+          <SettingsCard caption={t('account.owned.caption')} footnote={t('account.owned.note')}>
+            {owned.map(({ id, name, colour }) => (
+              <SettingsRow
+                key={id}
+                leading={<Avatar name={name} colour={colour} />}
+                label={name}
+                detail={t('account.owned.action')}
+                onPress={() => navigation.navigate(...toGroup(id, 'members'))}
+              />
+            ))}
           </SettingsCard>
-          <SettingsCard caption={t('account.before')}>
-            <ExportMyDataRow />
-            <SwitchRow
-              icon={BookX}
-              label={t('account.postsToo.title')}
-              detail={t('account.postsToo.text')}
-              on={posts === 'delete'}
-              onChange={(on) => setPosts(on ? 'delete' : 'keep')}
-            />
-          </SettingsCard>
-          {renews && <Banner icon={CreditCard} text={t('account.subscription')} />}
-          <InlineError error={deletion.error} />
-          <Button
-            variant="danger"
-            label={t('account.action')}
-            disabled={owned.length > 0}
-            loading={deletion.isPending}
-            onPress={deleteIfSure}
+        )}
+        <SettingsCard caption={t('account.whatHappens')}>
+          <SettingsRow icon={Eraser} label={t('account.goes.title')} detail={t('account.goes.text')} />
+          <SettingsRow
+            icon={MessagesSquare}
+            label={t('account.stays.title')}
+            detail={t(`account.stays.${posts}`, { name: t('general.formerMember') })}
           />
-        </ScrollBody>
-      </Deferred>
+        </SettingsCard>
+        <SettingsCard caption={t('account.before')}>
+          <ExportMyDataRow />
+          <SwitchRow
+            icon={BookX}
+            label={t('account.postsToo.title')}
+            detail={t('account.postsToo.text')}
+            on={posts === 'delete'}
+            onChange={(on) => setPosts(on ? 'delete' : 'keep')}
+          />
+        </SettingsCard>
+        {renews && <Banner icon={CreditCard} text={t('account.subscription')} />}
+        <InlineError error={deletion.error} />
+        <Button
+          variant="danger"
+          label={t('account.action')}
+          disabled={owned.length > 0}
+          loading={deletion.isPending}
+          onPress={deleteIfSure}
+        />
+      </ScrollBody>
     </Screen>
   );
 }

@@ -19,7 +19,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InlineError } from '../../components/Banner';
-import { Deferred } from '../../components/Deferred';
 import { showToast } from '../../components/feedback';
 import { Header } from '../../components/Header';
 import { Lantern } from '../../components/Lantern';
@@ -182,45 +181,43 @@ export function SettingsScreen(): ReactNode {
       <Header title={t('general.tabs.settings')}>
         <Bell />
       </Header>
-      <Deferred>
-        <ScrollBody gap={space.lg}>
-          <MyProfile />
-          <SettingsCard caption={t('settings.inGroups')}>
-            <SettingsRow
-              icon={UsersRound}
-              label={t('settings.profiles')}
-              onPress={() => navigate('Profiles')}
-            />
-            <SettingsRow
-              icon={BellRing}
-              label={t('settings.notifications')}
-              onPress={() => navigate('NotificationSettings')}
-            />
-          </SettingsCard>
-          <AppearanceCard />
-          <SettingsCard caption={t('general.tabs.calendar')}>
-            <CalendarSyncRow />
-            <SettingsRow
-              icon={CalendarPlus}
-              label={t('settings.otherCalendars')}
-              onPress={() => navigate('OtherCalendars')}
-            />
-            <RecentlyDeletedRow />
-          </SettingsCard>
-          <SubscriptionCard />
-          <SettingsCard caption={t('settings.yourData')}>
-            <SettingsRow
-              icon={BookOpen}
-              label={t('exporting.blog.pick')}
-              detail={t('exporting.blog.detail')}
-              onPress={() => navigate('ExportBlogs')}
-            />
-            <ExportMyDataRow />
-          </SettingsCard>
-          <AccountCard />
-          <VersionFooter />
-        </ScrollBody>
-      </Deferred>
+      <ScrollBody gap={space.lg}>
+        <MyProfile />
+        <SettingsCard caption={t('settings.inGroups')}>
+          <SettingsRow
+            icon={UsersRound}
+            label={t('settings.profiles')}
+            onPress={() => navigate('Profiles')}
+          />
+          <SettingsRow
+            icon={BellRing}
+            label={t('settings.notifications')}
+            onPress={() => navigate('NotificationSettings')}
+          />
+        </SettingsCard>
+        <AppearanceCard />
+        <SettingsCard caption={t('general.tabs.calendar')}>
+          <CalendarSyncRow />
+          <SettingsRow
+            icon={CalendarPlus}
+            label={t('settings.otherCalendars')}
+            onPress={() => navigate('OtherCalendars')}
+          />
+          <RecentlyDeletedRow />
+        </SettingsCard>
+        <SubscriptionCard />
+        <SettingsCard caption={t('settings.yourData')}>
+          <SettingsRow
+            icon={BookOpen}
+            label={t('exporting.blog.pick')}
+            detail={t('exporting.blog.detail')}
+            onPress={() => navigate('ExportBlogs')}
+          />
+          <ExportMyDataRow />
+        </SettingsCard>
+        <AccountCard />
+        <VersionFooter />
+      </ScrollBody>
     </Screen>
   );
 }

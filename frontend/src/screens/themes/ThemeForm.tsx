@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { BelowFold, Deferred } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -76,39 +75,35 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
         style={styles.body}
         onLayout={({ nativeEvent }) => setPinned(nativeEvent.layout.height >= ROOM_TO_PIN_SAMPLE)}
       >
-        <Deferred>
-          {pinned && sample}
-          <ScrollBody gap={space.sm}>
-            {!pinned && sample}
-            <FormField control={form.control} name="name" label={t('themes.name')} returnKeyType="done" />
-            <ColourEditor form={form} colours={fields.colours} />
-            <BelowFold>
-              <Text variant="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
-              <FontChoice
-                value={fields.font}
-                onChange={(font) => form.setValue('font', font, { shouldDirty: true })}
+        {pinned && sample}
+        <ScrollBody gap={space.sm}>
+          {!pinned && sample}
+          <FormField control={form.control} name="name" label={t('themes.name')} returnKeyType="done" />
+          <ColourEditor form={form} colours={fields.colours} />
+          <Text variant="caption">{t(theme.scope === 'app' ? 'themes.titleFont' : 'themes.font')}</Text>
+          <FontChoice
+            value={fields.font}
+            onChange={(font) => form.setValue('font', font, { shouldDirty: true })}
+          />
+          {/* Corners shape a post's photos. */}
+          {theme.scope === 'blog' && (
+            <>
+              <Text variant="caption" style={styles.apart}>
+                {t('themes.corners')}
+              </Text>
+              <Segmented
+                as="radio"
+                label={t('themes.corners')}
+                options={cornerStyle.options.map((value) => ({
+                  value,
+                  label: t(`themes.cornerStyles.${value}`),
+                }))}
+                value={fields.cornerStyle}
+                onChange={(value) => form.setValue('cornerStyle', value, { shouldDirty: true })}
               />
-              {/* Corners shape a post's photos. */}
-              {theme.scope === 'blog' && (
-                <>
-                  <Text variant="caption" style={styles.apart}>
-                    {t('themes.corners')}
-                  </Text>
-                  <Segmented
-                    as="radio"
-                    label={t('themes.corners')}
-                    options={cornerStyle.options.map((value) => ({
-                      value,
-                      label: t(`themes.cornerStyles.${value}`),
-                    }))}
-                    value={fields.cornerStyle}
-                    onChange={(value) => form.setValue('cornerStyle', value, { shouldDirty: true })}
-                  />
-                </>
-              )}
-            </BelowFold>
-          </ScrollBody>
-        </Deferred>
+            </>
+          )}
+        </ScrollBody>
       </View>
       {guard}
       <MenuSheet

@@ -21,63 +21,32 @@ import { firstPages } from './queries';
 const MAX_BYTES = 1_900_000;
 const MAX_PAGES = 3;
 
-interface Written {
-  json: string;
-  bytes: number;
-}
-
 const encoder = new TextEncoder();
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   data instanceof Object && 'pageParams' in data;
 
-/** The JSON of an object with both sets of fields. The values of `written` are JSON already. */
-function objectOf(plain: object, written: Record<string, string>): string {
-  const fields = Object.entries(plain)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => [name, JSON.stringify(value)])
-    .concat(Object.entries(written));
-  // `join` would copy a long reply once for each object around it.
-  const text = fields.reduce((before, [name, json]) => `${before && `${before},`}"${name}":${json}`, '');
-  return `{${text}}`;
-}
+type StoredQuery = DehydratedState['queries'][number];
 
-const writtenReplies = new WeakMap<object, Written>();
-
-/** Done once for each reply, so that a change to one query does not serialise them all again. */
-function writeReply(reply: unknown): Written {
-  const known = reply instanceof Object && writtenReplies.get(reply);
-  if (known) return known;
-  const json = JSON.stringify(isPaged(reply) ? firstPages(reply, MAX_PAGES) : reply);
-  const written = { json, bytes: encoder.encode(json).length };
-  if (reply instanceof Object) writtenReplies.set(reply, written);
-  return written;
-}
-
-function writeQuery({ queryKey, queryHash, state }: DehydratedState['queries'][number]): Written {
-  const { data, ...rest } = state;
+function toStored({ state, ...query }: StoredQuery): StoredQuery {
+  const data = isPaged(state.data) ? firstPages(state.data, MAX_PAGES) : state.data;
   // A failed refetch leaves good data, which should come back as such.
-  const settled = { ...rest, status: 'success', error: null, fetchFailureReason: null };
-  const reply = writeReply(data);
-  const frame = JSON.stringify({ queryKey, queryHash, state: { ...settled, data: null } });
-  return {
-    json: objectOf({ queryKey, queryHash }, { state: objectOf(settled, { data: reply.json }) }),
-    bytes: encoder.encode(frame).length + reply.bytes,
-  };
+  return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null } };
 }
 
 /** The cache as JSON, with the most recently fetched queries that fit. */
-export function packCache({ buster, timestamp, clientState }: PersistedClient): string {
-  const newestFirst = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const kept: string[] = [];
+export function packCache(client: PersistedClient): string {
   let room = MAX_BYTES;
-  for (const { json, bytes } of newestFirst.map(writeQuery)) {
-    if (bytes > room) continue;
-    room -= bytes;
-    kept.push(json);
-  }
-  const queries = `[${kept.join()}]`;
-  return objectOf({ buster, timestamp }, { clientState: objectOf({ mutations: [] }, { queries }) });
+  const queries = client.clientState.queries
+    .map(toStored)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const bytes = encoder.encode(JSON.stringify(query)).length;
+      if (bytes > room) return false;
+      room -= bytes;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
 export const clearStoredCache = (userId: string): Promise<void> => AsyncStorage.removeItem(cacheKey(userId));

@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Deferred } from '../../../components/Deferred';
 import { confirm, showToast } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import type { Pages } from '../../../components/List';
@@ -128,16 +127,14 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
               />
             ) : (
               <View style={styles.frame}>
-                <Deferred>
-                  <PhotoPager
-                    photos={photos}
-                    index={index}
-                    ephemeral={kind === 'flash'}
-                    onShow={show}
-                    onTap={() => (Keyboard.isVisible() ? Keyboard.dismiss() : toggleComments())}
-                    onPullAway={() => void leave()}
-                  />
-                </Deferred>
+                <PhotoPager
+                  photos={photos}
+                  index={index}
+                  ephemeral={kind === 'flash'}
+                  onShow={show}
+                  onTap={() => (Keyboard.isVisible() ? Keyboard.dismiss() : toggleComments())}
+                  onPullAway={() => void leave()}
+                />
                 {showsComments && !!photo.caption && (
                   <ScrollView key={photo.id} tabIndex={0} style={styles.captionBand}>
                     <Text variant="meta" tone="text" centred style={styles.caption}>
@@ -150,20 +147,18 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
           </PaletteProvider>
           <PaletteProvider value={appPalette}>
             {!isGone && (
-              <Deferred>
-                <CommentPanel
-                  key={photo.id}
-                  groupId={groupId}
-                  kind={kind}
-                  photo={photo}
-                  position={
-                    photos.length > 1 ? t('blog.viewer.position', { number: index + 1, total }) : undefined
-                  }
-                  unsent={(unsent[photo.id] ??= { text: '' })}
-                  open={showsComments}
-                  onToggle={toggleComments}
-                />
-              </Deferred>
+              <CommentPanel
+                key={photo.id}
+                groupId={groupId}
+                kind={kind}
+                photo={photo}
+                position={
+                  photos.length > 1 ? t('blog.viewer.position', { number: index + 1, total }) : undefined
+                }
+                unsent={(unsent[photo.id] ??= { text: '' })}
+                open={showsComments}
+                onToggle={toggleComments}
+              />
             )}
           </PaletteProvider>
         </View>

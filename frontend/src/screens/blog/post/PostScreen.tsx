@@ -12,7 +12,6 @@ import { IconButton } from '../../../components/IconButton';
 import { Loaded } from '../../../components/Loaded';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { Screen } from '../../../components/Screen';
-import { useParamState } from '../../../components/useParamState';
 import { PaletteProvider, useAppPalette } from '../../../contexts/palette';
 import { useSession } from '../../../contexts/session';
 import { PhotoViewer } from '../../../features/photos/viewer/PhotoViewer';
@@ -80,7 +79,7 @@ function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void }): React
 }
 
 export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNode {
-  const { groupId, postId } = route.params;
+  const { groupId, postId, photoId } = route.params;
   const client = useQueryClient();
   const appPalette = useAppPalette();
   const query = usePost(groupId, postId);
@@ -88,9 +87,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
   // The card that was tapped knows the look, so the screen wears it while the post loads.
   const look = (post ?? listedPost(client, groupId, postId))?.look;
 
-  const [photoId, showPhoto, keeper] = useParamState(route.params.photoId, (id) =>
-    navigation.setParams({ photoId: id }),
-  );
+  const showPhoto = (id?: string): void => navigation.setParams({ photoId: id });
   const leave = (): void =>
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate(...toGroup(groupId, 'blog'));
 
@@ -111,7 +108,6 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
             describe={() => ({ title: post.title })}
           />
         )}
-        {keeper}
       </Screen>
     </PaletteProvider>
   );

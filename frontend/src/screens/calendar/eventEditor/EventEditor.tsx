@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Deferred } from '../../../components/Deferred';
 import { Header } from '../../../components/Header';
 import { ScrollBody } from '../../../components/Screen';
 import { SettingsCard } from '../../../components/SettingsCard';
@@ -122,28 +121,26 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
           autoFocus={!initial.title}
           enterKeyHint="done"
         />
-        <Deferred>
-          <View style={styles.card}>
-            <SettingsCard>
-              <SwitchRow icon={Sun} label={t('events.allDay')} on={when.value.allDay} onChange={setAllDay} />
-            </SettingsCard>
-          </View>
-          <WhenFields value={when.value} onChange={when.onChange} />
-          <View style={styles.card}>
-            <EventOptions control={control} />
-          </View>
-          <View>
-            <FormField
-              control={control}
-              name="place"
-              label={t('events.place')}
-              icon={MapPin}
-              enterKeyHint="done"
-            />
-            <FormField control={control} name="note" label={t('events.note')} multiline />
-          </View>
-          {edited && <EventActions entry={edited} hasChanges={formState.isDirty} onDeleted={leaveDeleted} />}
-        </Deferred>
+        <View style={styles.card}>
+          <SettingsCard>
+            <SwitchRow icon={Sun} label={t('events.allDay')} on={when.value.allDay} onChange={setAllDay} />
+          </SettingsCard>
+        </View>
+        <WhenFields value={when.value} onChange={when.onChange} />
+        <View style={styles.card}>
+          <EventOptions control={control} />
+        </View>
+        <View>
+          <FormField
+            control={control}
+            name="place"
+            label={t('events.place')}
+            icon={MapPin}
+            enterKeyHint="done"
+          />
+          <FormField control={control} name="note" label={t('events.note')} multiline />
+        </View>
+        {edited && <EventActions entry={edited} hasChanges={formState.isDirty} onDeleted={leaveDeleted} />}
       </ScrollBody>
       {guard}
     </>

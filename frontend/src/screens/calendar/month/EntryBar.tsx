@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { faces, radius } from '../../../theme/scales';
-import { stylePer } from '../../../theme/stylePer';
 
 interface Props {
   title: string;
@@ -28,7 +27,11 @@ export const EntryBar = memo(function EntryBar({
   begunBefore,
   goesOn,
 }: Props): ReactNode {
-  const place = [inLane(lane), daysBefore(column), daysAfter(7 - column - length)];
+  const place: TextStyle = {
+    top: topOfLane(lane),
+    left: `${(column * 100) / 7}%`,
+    right: `${((7 - column - length) * 100) / 7}%`,
+  };
   return (
     <Text
       numberOfLines={1}
@@ -39,10 +42,6 @@ export const EntryBar = memo(function EntryBar({
     </Text>
   );
 });
-
-const inLane = stylePer((lane: number) => ({ top: topOfLane(lane) }));
-const daysBefore = stylePer((days: number): TextStyle => ({ left: `${(days * 100) / 7}%` }));
-const daysAfter = stylePer((days: number): TextStyle => ({ right: `${(days * 100) / 7}%` }));
 
 const styles = StyleSheet.create({
   bar: {

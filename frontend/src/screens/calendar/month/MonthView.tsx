@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
-import { memo, useDeferredValue, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -13,10 +13,9 @@ import { UnknownMonth } from '../../../features/calendar/UnknownMonth';
 import { WeekdayLetters } from '../../../features/calendar/WeekdayLetters';
 import { useMonth } from '../../../services/calendar';
 import { space, TOUCH_SIZE } from '../../../theme/scales';
-import { usePainted } from '../../../utils/afterPaint';
 import { useOnline } from '../../../utils/appState';
 import { dayOf, useDates } from '../../../utils/dates';
-import { addMonths, canShow, monthOf, onDay, weeksOf } from '../../../utils/days';
+import { monthOf, onDay, weeksOf } from '../../../utils/days';
 import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
@@ -32,9 +31,6 @@ interface ChosenDayEntriesProps {
   onWrite(entry: ShownEntry): void;
 }
 
-/** As many as show below the grid on a phone. */
-const FIRST_ROWS = 4;
-
 const ChosenDayEntries = memo(function ChosenDayEntries({
   day,
   now,
@@ -46,7 +42,6 @@ const ChosenDayEntries = memo(function ChosenDayEntries({
   const navigation = useNavigation();
   const open = useOpenEntry(onWrite);
   const month = useMonth(monthOf(day));
-  const isPainted = usePainted(day) === day;
   const all = onDay(month.entries, day);
   const shown = all.filter(useFilters());
   return (
@@ -54,7 +49,7 @@ const ChosenDayEntries = memo(function ChosenDayEntries({
       <Caption style={styles.caption}>
         {joinFacts(day === dayOf(now) && t('general.today'), dates.longDay(day))}
       </Caption>
-      {(isPainted ? shown : shown.slice(0, FIRST_ROWS)).map((entry, place) => (
+      {shown.map((entry, place) => (
         <EntryRow
           key={place}
           entry={entry}
@@ -82,8 +77,7 @@ const ChosenDayEntries = memo(function ChosenDayEntries({
 interface MonthGridProps {
   month: string;
   firstWeekday: number;
-  /** Left out for a month that waits out of sight. */
-  chosen?: string;
+  chosen: string;
   lanes: number;
   now: number;
   onChoose(day: string): void;
@@ -103,7 +97,7 @@ const MonthGrid = memo(function MonthGrid({
   const entries = useMemo(() => all.filter(passes), [all, passes]);
   const weeks = useMemo(() => weeksOf(month, firstWeekday), [month, firstWeekday]);
   return (
-    <View role="radiogroup" aria-hidden={!chosen} style={!chosen && styles.waiting}>
+    <View role="radiogroup">
       {weeks.map((week, row) => (
         // Keys are places, so another month redraws these views instead of making new ones.
         <WeekRow
@@ -120,28 +114,8 @@ const MonthGrid = memo(function MonthGrid({
   );
 });
 
-interface MonthGridsProps extends Omit<ComponentProps<typeof MonthGrid>, 'month' | 'chosen'> {
-  day: string;
-  shown: boolean;
-}
-
-/** Three grids take the months in turn. Those either side are drawn ahead, so a step has only to show one. */
-function MonthGrids({ day, shown, ...rest }: MonthGridsProps): ReactNode {
-  const current = monthOf(day);
-  // Out of sight they would only slow the way back.
-  const painted = usePainted(useIsFocused() && shown && current);
-  const ready = painted ? [-1, 0, 1].map((step) => addMonths(painted, step)).filter(canShow) : [];
-  const byGrid = new Map([...ready, current].map((month) => [Number(month.slice(5)) % 3, month]));
-  return [...byGrid]
-    .sort(([a], [b]) => a - b)
-    .map(([grid, month]) => (
-      <MonthGrid key={grid} {...rest} month={month} chosen={month === current ? day : undefined} />
-    ));
-}
-
 interface Props {
   day: string;
-  shown: boolean;
   onChoose(day: string): void;
   onStep(months: number): void;
   onWrite(entry: ShownEntry): void;
@@ -150,13 +124,7 @@ interface Props {
 /** The window heights from which one more lane of bars still leaves room for the chosen day below. */
 const LANE_THRESHOLDS = [0, 700, 920];
 
-export const MonthView = memo(function MonthView({
-  day,
-  shown,
-  onChoose,
-  onStep,
-  onWrite,
-}: Props): ReactNode {
+export const MonthView = memo(function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
   const { width, height } = useWindowDimensions();
   const now = useNow();
@@ -168,9 +136,9 @@ export const MonthView = memo(function MonthView({
       <Swipeable onSwipe={onStep}>
         <View style={{ marginHorizontal: Math.max(0, Math.min(12, (width - 7 * TOUCH_SIZE) / 2)) }}>
           <WeekdayLetters firstWeekday={firstWeekday} />
-          <MonthGrids
-            day={day}
-            shown={shown}
+          <MonthGrid
+            month={monthOf(day)}
+            chosen={day}
             firstWeekday={firstWeekday}
             lanes={LANE_THRESHOLDS.filter((least) => height >= least).length}
             now={now}
@@ -185,7 +153,6 @@ export const MonthView = memo(function MonthView({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.md },
-  waiting: { position: 'absolute', width: '100%', height: 0, overflow: 'hidden' },
 });
 
 const useStyles = themedStyles((palette) => ({

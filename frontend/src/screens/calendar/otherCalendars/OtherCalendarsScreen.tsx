@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred } from '../../../components/Deferred';
 import { Header } from '../../../components/Header';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { SettingsCard } from '../../../components/SettingsCard';
@@ -18,18 +17,16 @@ export function OtherCalendarsScreen({ navigation }: ScreenProps<'OtherCalendars
   return (
     <Screen>
       <Header title={t('events.otherCalendars')} onBack={navigation.goBack} />
-      <Deferred>
-        <ScrollBody gap={space.lg}>
-          <ImportCard />
-          <ImportList />
-          <PhoneCalendarsCard />
-          <SubscriptionCard />
-          <ExportCard />
-          <SettingsCard>
-            <RecentlyDeletedRow />
-          </SettingsCard>
-        </ScrollBody>
-      </Deferred>
+      <ScrollBody gap={space.lg}>
+        <ImportCard />
+        <ImportList />
+        <PhoneCalendarsCard />
+        <SubscriptionCard />
+        <ExportCard />
+        <SettingsCard>
+          <RecentlyDeletedRow />
+        </SettingsCard>
+      </ScrollBody>
     </Screen>
   );
 }
