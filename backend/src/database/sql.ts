@@ -1,17 +1,27 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database, Queries } from './connect';
 
-/** Builds a prepared query once for each database (or transaction), instead of once for each request. */
+/** Prepares a query once for each database (or transaction), instead of once for each request. */
 export function prepared<Query extends object, On extends Queries = Database>(
-  build: (db: On) => Query,
+  name: string,
+  build: (db: On) => { prepare(name: string): Query },
 ): (db: On) => Query {
   const built = new WeakMap<On, Query>();
   return (db) => {
     let query = built.get(db);
-    if (!query) built.set(db, (query = build(db)));
+    if (!query) built.set(db, (query = build(db).prepare(name)));
     return query;
   };
 }
+
+export type PreparedSelect<Row> = (db: Database) => {
+  execute(values: Record<string, unknown>): Promise<Row[]>;
+};
+
+export type RowOf<Query> = Query extends PreparedSelect<infer Row> ? Row : never;
+
+/** A number in the query's own text, where a plan that is made only once can take it into account. */
+export const literal = (value: number): SQL => sql.raw(String(value));
 
 /** A JSON object of these columns, for a list that is gathered inside a row. */
 export function jsonOf(columns: Record<string, SQLWrapper>): SQL {

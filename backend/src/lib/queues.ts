@@ -1,11 +1,10 @@
-import { Semaphore } from 'async-mutex';
-import pLimit, { type LimitFunction } from 'p-limit';
+import { Mutex, Semaphore } from 'async-mutex';
 import { HttpError } from './errors';
 
 interface FairQueueOptions {
-  /** The total cost that may run at once: a number of jobs, or for example megabytes. */
-  budget: number;
-  /** How much of the budget one user may hold. All of it, unless given. */
+  /** The total cost that may run at once: a number of jobs, or for example megabytes. Unlimited, unless given. */
+  budget?: number;
+  /** How much one user may hold. The whole budget unless given, or without one a single job. */
   budgetPerUser?: number;
   /** With this many jobs running or waiting, a user's next is refused with 429. */
   maxJobsPerUser?: number;
@@ -14,20 +13,20 @@ interface FairQueueOptions {
 interface UserState {
   share: Semaphore;
   /** Lets one job at a time into the shared line, which makes that line a round robin. */
-  line: LimitFunction;
+  line: Mutex;
   length: number;
 }
 
 /** Shares a budget of this server user by user: a job waits for one turn of each busy user at most. */
 export class FairQueue {
   private readonly users = new Map<string, UserState>();
-  private readonly shared: Semaphore;
+  private readonly shared?: Semaphore;
   private readonly budgetPerUser: number;
   private readonly maxJobsPerUser: number;
 
-  constructor({ budget, budgetPerUser = budget, maxJobsPerUser = Infinity }: FairQueueOptions) {
-    this.shared = new Semaphore(budget);
-    this.budgetPerUser = Math.min(budgetPerUser, budget);
+  constructor({ budget, budgetPerUser = budget ?? 1, maxJobsPerUser = Infinity }: FairQueueOptions) {
+    if (budget) this.shared = new Semaphore(budget);
+    this.budgetPerUser = Math.min(budgetPerUser, budget ?? Infinity);
     this.maxJobsPerUser = maxJobsPerUser;
   }
 
@@ -39,55 +38,24 @@ export class FairQueue {
   /** Call it outside any transaction. A cost above a user's whole share counts as that share. */
   async run<Result>(userId: string, work: () => Promise<Result>, cost = 1): Promise<Result> {
     if (this.lengthOf(userId) >= this.maxJobsPerUser) throw new HttpError(429, 'tooFast');
-    const weight = Math.min(Math.max(Math.ceil(cost), 1), this.budgetPerUser);
+    const { shared, budgetPerUser } = this;
+    const weight = Math.min(Math.max(Math.ceil(cost), 1), budgetPerUser);
     const user = this.users.get(userId) ?? {
-      share: new Semaphore(this.budgetPerUser),
-      line: pLimit(1),
+      share: new Semaphore(budgetPerUser),
+      line: new Mutex(),
       length: 0,
     };
     this.users.set(userId, user);
     user.length += 1;
+    await user.share.acquire(weight);
+    if (shared) await user.line.runExclusive(() => shared.acquire(weight));
     try {
-      return await user.share.runExclusive(async () => {
-        const [, release] = await user.line(() => this.shared.acquire(weight));
-        try {
-          return await work();
-        } finally {
-          release();
-        }
-      }, weight);
+      return await work();
     } finally {
+      shared?.release(weight);
+      user.share.release(weight);
       user.length -= 1;
       if (!user.length) this.users.delete(userId);
-    }
-  }
-}
-
-/** Runs only so much of each user's work at a time, on this server. */
-export class UserQueues {
-  private readonly queues = new Map<string, { run: LimitFunction; length: number }>();
-
-  /** With `maxLength` jobs running or waiting, a user's next is refused with 429. */
-  constructor(
-    private readonly atOnce: number,
-    private readonly maxLength = Infinity,
-  ) {}
-
-  /** Running and waiting. */
-  lengthOf(userId: string): number {
-    return this.queues.get(userId)?.length ?? 0;
-  }
-
-  async run<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
-    if (this.lengthOf(userId) >= this.maxLength) throw new HttpError(429, 'tooFast');
-    const queue = this.queues.get(userId) ?? { run: pLimit(this.atOnce), length: 0 };
-    this.queues.set(userId, queue);
-    queue.length += 1;
-    try {
-      return await queue.run(work);
-    } finally {
-      queue.length -= 1;
-      if (!queue.length) this.queues.delete(userId);
     }
   }
 

@@ -6,7 +6,7 @@ import { media } from './media';
 import { users } from './users';
 
 /** What photos are listed by, latest first. */
-export const listedAt = (photo: Record<'sortAt' | 'createdAt', SQLWrapper>): SQL<string> =>
+export const listedAt = (photo: Record<'sortAt' | 'createdAt', SQLWrapper>): SQL =>
   sql`coalesce(${photo.sortAt}, ${photo.createdAt})`;
 
 export const flashPhotos = pgTable(

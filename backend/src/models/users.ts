@@ -1,4 +1,5 @@
 import type { Language } from '@porchlight/common/locales/languages';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 
@@ -16,6 +17,10 @@ export const users = pgTable('users', {
   calendarSync: boolean().notNull().default(true),
   createdAt: instant().notNull(),
 });
+
+/** Whether the selected user has premium at a moment. A lapse needs no job to take effect. */
+export const premiumAt = (now: Date | Placeholder): SQL<boolean> =>
+  sql<boolean>`(${users.isPremium} and (${users.premiumUntil} is null or ${users.premiumUntil} > ${now}))`;
 
 /** Where a user's premium comes from. `isPremium` and `premiumUntil` on the user cache its outcome. */
 export const subscriptions = pgTable(

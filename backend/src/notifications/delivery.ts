@@ -1,6 +1,6 @@
 import { and, eq, gt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { withTimeout } from '../lib/timing';
 import { groups, memberships } from '../models/groups';
 import { notificationBatches as batches, pushTokens } from '../models/notifications';
@@ -45,7 +45,7 @@ async function claimDue(
     .returning({ id: batches.id, groupId: batches.groupId });
 }
 
-const pushFacts = preparedRows('push_facts', (db) =>
+const pushFacts = prepared('push_facts', (db) =>
   db
     .select({
       ...factColumns,
@@ -71,10 +71,9 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
   const rows = await pushFacts(db).execute({ ids, now: clock.now() });
   await Promise.all(
     rows.map(async (row) => {
-      const { id, kind, count, tokens } = row;
+      const { id, kind, count, tokens, lastAt: pushedUpTo } = row;
       const isAlreadySeen = (!!kindRules[kind].gathersFor && row.seen) || (kind === 'chat' && row.read);
       const worthSending = row.wanted && count > 0 && !isAlreadySeen;
-      const pushedUpTo = new Date(row.lastAt);
       try {
         if (worthSending && gateways.push) {
           const batch = { id, count, tokens, path: pathOf(row) };

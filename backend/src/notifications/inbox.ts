@@ -4,7 +4,7 @@ import { DAY, later } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../lib/paging';
 import type { Serializable } from '../lib/serializable';
 import { groups } from '../models/groups';
@@ -18,7 +18,7 @@ const KEPT_FOR = 90 * DAY;
 
 const isMine = eq(batches.recipientId, sql.placeholder('userId'));
 
-const inboxPage = preparedRows('inbox_page', (db) =>
+const inboxPage = prepared('inbox_page', (db) =>
   db
     .select({ ...factColumns, read: batchIsRead })
     .from(batches)
@@ -35,7 +35,7 @@ const inboxPage = preparedRows('inbox_page', (db) =>
     .limit(limits.pageSize + 1),
 );
 
-const newestUnread = preparedRows('inbox_newest_unread', (db) =>
+const newestUnread = prepared('inbox_newest_unread', (db) =>
   db
     .select({ id: batches.id })
     .from(batches)

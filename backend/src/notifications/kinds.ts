@@ -1,13 +1,14 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import { MINUTE } from '@porchlight/common/durations';
-import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { chatMessages, pollReads } from '../models/chat';
+import { isNotNull, not, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { chatMessages } from '../models/chat';
 import { commentReads, photoComments } from '../models/comments';
-import { flashPhotos, flashReads } from '../models/flash';
+import { flashPhotos } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { polls, votes } from '../models/polls';
-import { postReads, posts } from '../models/posts';
+import { posts } from '../models/posts';
+import { chatReadUpTo, isByAnother, isFlashUnseen, isMessageUnseen, isPostUnseen } from '../services/unread';
 
 /** News joins a burst when it comes within this long of the last. */
 export const BURST_GAP = 10 * MINUTE;
@@ -100,9 +101,6 @@ function commentItems(on: PhotoKind, isInBatch: (now: Now) => SQL): Items {
 const livePhotos = (now: Now): SQL =>
   sql`${flashPhotos} where ${flashPhotos.groupId} = ${batches.groupId} and ${flashPhotos.expiresAt} > ${now}`;
 
-const ownPollRead = sql`${pollReads}
-  where ${pollReads.pollId} = ${batches.pollId} and ${pollReads.userId} = ${batches.recipientId}`;
-
 const atPhoto = (photoId: string | null): string => (photoId ? `?photoId=${photoId}` : '');
 const toPoll = ({ groupId, pollId }: Target): string => `groups/${groupId}/polls/${pollId}`;
 const toPost = ({ groupId, postId, photoId }: Target): string =>
@@ -111,7 +109,7 @@ const toFlash = ({ groupId, photoId }: Target): string => `groups/${groupId}/fla
 
 /** All SQL here is written over the selected batch. */
 export const kindRules: Record<NotificationKind, KindRules> = {
-  newPoll: { path: toPoll, isSeen: sql`exists (select from ${ownPollRead})` },
+  newPoll: { path: toPoll, isSeen: isNotNull(chatReadUpTo(batches.pollId, batches.recipientId)) },
   deadlineNear: {
     path: toPoll,
     isSeen: sql`exists (select from ${votes}
@@ -130,17 +128,15 @@ export const kindRules: Record<NotificationKind, KindRules> = {
       from: () => sql`${chatMessages}
         where ${chatMessages.groupId} = ${batches.groupId} and ${inBurst(chatMessages.sentAt)}
           and ${chatMessages.pollId} = ${batches.pollId}
-          and (${chatMessages.profileId} = any(array(select own.id from ${profiles} own
-            where own.user_id = ${batches.recipientId} and own.group_id = ${batches.groupId}))) is not true`,
+          and ${isByAnother(chatMessages.profileId, { groupId: batches.groupId, userId: batches.recipientId })}`,
       at: chatMessages.sentAt,
       actorProfileId: chatMessages.profileId,
-      isSeen: sql`(${chatMessages.sequence} <= coalesce((select ${pollReads.lastSequence} from ${ownPollRead}), 0))`,
+      isSeen: not(isMessageUnseen(batches.pollId, batches.recipientId)),
     },
   },
   newPost: {
     path: toPost,
-    isSeen: sql`exists (select from ${postReads}
-      where ${postReads.postId} = ${batches.postId} and ${postReads.userId} = ${batches.recipientId})`,
+    isSeen: not(isPostUnseen(batches.postId, batches.recipientId)),
   },
   comments: {
     path: toPost,
@@ -155,8 +151,7 @@ export const kindRules: Record<NotificationKind, KindRules> = {
       from: (now) =>
         sql`${livePhotos(now)} and ${inBurst(flashPhotos.createdAt)} and ${byActor(flashPhotos.uploaderProfileId)}`,
       at: flashPhotos.createdAt,
-      isSeen: sql`(${flashPhotos.createdAt} <= coalesce((select ${flashReads.seenAt} from ${flashReads}
-        where ${flashReads.groupId} = ${batches.groupId} and ${flashReads.userId} = ${batches.recipientId}), '-infinity'))`,
+      isSeen: not(isFlashUnseen(batches.groupId, batches.recipientId)),
     },
   },
   flashComments: {

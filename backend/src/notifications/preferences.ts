@@ -1,7 +1,7 @@
 import type { NotificationKind, NotificationSettings } from '@porchlight/common/contracts/notifications';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { found, HttpError } from '../lib/errors';
 import { withTimeout } from '../lib/timing';
 import { memberships } from '../models/groups';
@@ -10,7 +10,7 @@ import { requireAccess } from '../services/access';
 import { announceChange } from '../services/announce';
 import type { Viewer } from '../services/sessions';
 
-const settingsOf = preparedRows('notification_settings', (db) =>
+const settingsOf = prepared('notification_settings', (db) =>
   db
     .select({
       kindsOff: sql<NotificationKind[]>`coalesce(json_agg(${kindsOff.kind}), '[]')`,

@@ -1,7 +1,7 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import type { Language } from '@porchlight/common/locales/languages';
 import { sql } from 'drizzle-orm';
-import { countedWords, translatorFor } from '../lib/i18n';
+import { translatorFor } from '../lib/i18n';
 import { groups, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { polls } from '../models/polls';
@@ -41,9 +41,9 @@ export const factColumns = {
 };
 
 export function textOf({ kind, count, groupName, actorName, title }: Facts, language: Language): string {
-  const name = actorName ?? translatorFor(language)('general.formerMember');
-  const values = { count, title, name, group: groupName };
-  return countedWords(language, `inbox.news.${kind}`, values);
+  const t = translatorFor(language);
+  const name = actorName ?? t('general.formerMember');
+  return t(`inbox.news.${kind}`, { count, title, name, group: groupName });
 }
 
 export const pathOf = (facts: Facts): string => kindRules[facts.kind].path(facts);

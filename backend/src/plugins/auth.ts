@@ -2,10 +2,9 @@ import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
-import { batched } from '../database/batched';
 import { HttpError } from '../lib/errors';
 import { networkOf } from '../routes/serve';
-import { findViewer, findViewers, type Viewer } from '../services/sessions';
+import { findViewer, type Viewer } from '../services/sessions';
 import { RateCounter } from './rateLimit';
 
 declare module 'fastify' {
@@ -33,12 +32,11 @@ export const sessionTokenOf = ({ headers }: FastifyRequest): string | undefined 
 function tokenChecker(context: Context): (request: FastifyRequest, token: string) => Promise<Viewer> {
   const badTokens = new RateCounter();
   const oneAtATime = pLimit(1);
-  const together = batched((tokens: string[]) => findViewers(context, tokens));
   return async (request, token) => {
     const isDoubtful =
       !badTokens.isEmpty && badTokens.of(networkOf(request)) >= context.settings.WRITES_PER_MINUTE;
     if (isDoubtful && oneAtATime.pendingCount >= MAX_DOUBTFUL_WAITING) throw new HttpError(429, 'tooFast');
-    const viewer = await (isDoubtful ? oneAtATime(findViewer, context, token) : together(token));
+    const viewer = await (isDoubtful ? oneAtATime(findViewer, context, token) : findViewer(context, token));
     if (viewer) return viewer;
     badTokens.add(networkOf(request));
     throw isDoubtful ? new HttpError(429, 'tooFast') : new HttpError(401, 'signedOut');

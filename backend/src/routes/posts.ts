@@ -5,10 +5,9 @@ import type { Context } from '../context';
 import { addComment, listComments, markCommentsSeen, removeComment } from '../services/comments';
 import { findMemory, outlineBlog } from '../services/posts/archive';
 import { listBlogPhotos, listPosts, listPostsOfEntry } from '../services/posts/lists';
-import { markPostRead, setHeart } from '../services/posts/marks';
 import { publishPost } from '../services/posts/publish';
 import { getPost } from '../services/posts/read';
-import { editPost, removePost } from '../services/posts/write';
+import { editPost, markPostRead, removePost, setHeart } from '../services/posts/write';
 import { serve } from './serve';
 
 export function postRoutes(app: FastifyInstance, context: Context): void {

@@ -1,14 +1,14 @@
 import type { Endpoint } from '@porchlight/common/contracts/endpoint';
-import { FairQueue, UserQueues } from '../lib/queues';
+import { FairQueue } from '../lib/queues';
 
 /** What one user may have in flight on this server. The rest waits in memory, and past a limit gets 429. */
 const queues = {
-  read: new UserQueues(8, 2000),
-  write: new UserQueues(2, 1000),
+  read: new FairQueue({ budgetPerUser: 8, maxJobsPerUser: 2000 }),
+  write: new FairQueue({ budgetPerUser: 2, maxJobsPerUser: 1000 }),
   /** Takes much memory or processor time, so all users share a budget as well. */
   heavy: new FairQueue({ budget: 2, budgetPerUser: 1, maxJobsPerUser: 20 }),
   /** Counts until the client has taken the whole file. */
-  download: new UserQueues(64, 2000),
+  download: new FairQueue({ budgetPerUser: 64, maxJobsPerUser: 2000 }),
   /** The service has a queue of its own. */
   queued: undefined,
 };

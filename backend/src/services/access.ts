@@ -1,8 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedRows } from '../database/preparedRows';
+import type { Queries } from '../database/connect';
+import { jsonOf, prepared, type PreparedSelect } from '../database/sql';
 import { found, HttpError } from '../lib/errors';
 import { memberships } from '../models/groups';
+import { users } from '../models/users';
+import { profileInUse } from './authors';
 import type { Viewer } from './sessions';
 
 export type Right = 'member' | 'owner' | 'author' | 'authorOrOwner';
@@ -13,49 +16,93 @@ interface GroupRecord {
   authorUserId?: string | null;
 }
 
-export interface Access<Guarded> {
-  record: Guarded;
+interface Membership {
   role: 'owner' | 'member';
   /** The profile that the viewer's writing carries. */
   profileId: string;
 }
 
-const membershipOf = preparedRows('membership_of', (db) =>
-  db
-    .select({
-      role: memberships.role,
-      firstProfileId: memberships.firstProfileId,
-      activeProfileId: memberships.activeProfileId,
-    })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.groupId, sql.placeholder('groupId')),
-        eq(memberships.userId, sql.placeholder('userId')),
-      ),
-    ),
+export interface Access<Guarded> extends Membership {
+  record: Guarded;
+}
+
+const wantedGroupId = sql.placeholder('wantedGroupId');
+
+/** A value from the viewer's membership of a group, or null without one. */
+export const ofMembership = <Value>(groupId: SQLWrapper, value: SQLWrapper): SQL<Value | null> =>
+  sql`(select ${value} from ${memberships}
+    where ${and(eq(memberships.groupId, groupId), eq(memberships.userId, sql.placeholder('viewerId')))})`;
+
+/** Select it as `membership` beside a record, for `readWithAccess`. */
+export const membershipIn = (groupId: SQLWrapper): SQL<Membership | null> =>
+  ofMembership(groupId, jsonOf({ role: memberships.role, profileId: profileInUse }));
+
+/** How a query for `listWithAccess` names its group. For a non-member it matches nothing. */
+export const inAccessibleGroup = (groupId: SQLWrapper): SQL =>
+  eq(groupId, ofMembership(wantedGroupId, memberships.groupId));
+
+const membershipOfGroup = prepared('membership_of_group', (db) =>
+  db.select({ membership: membershipIn(wantedGroupId) }).from(sql`(select) as one_row`),
 );
 
-/**
- * The one gate to a group's records. To a non-member, missing and forbidden look the same.
- * Call it before a transaction, since it takes a connection of its own.
- */
-export async function requireAccess<Guarded extends GroupRecord>(
-  { db }: Context,
+const selectAs = <Row>(
+  { db, clock }: Context,
   viewer: Viewer,
-  candidate: Guarded | undefined,
-  right: Right = 'member',
-): Promise<Access<Guarded>> {
-  const record = found(candidate);
-  const [membership] = await membershipOf(db).execute({ groupId: record.groupId, userId: viewer.id });
-  const { role, firstProfileId, activeProfileId } = found(membership);
+  query: PreparedSelect<Row>,
+  values: object,
+): Promise<Row[]> => query(db).execute({ now: clock.now().toISOString(), ...values, viewerId: viewer.id });
 
+/** The one gate to a group's records. To a non-member, missing and forbidden look the same. */
+function checkAccess<Guarded extends GroupRecord>(
+  viewer: Viewer,
+  record: Guarded,
+  membership: Membership | null | undefined,
+  right: Right = 'member',
+): Access<Guarded> {
+  const { role, profileId } = found(membership ?? undefined);
   const owner = role === 'owner';
   const author = record.authorUserId === viewer.id;
   const holds = { member: true, owner, author, authorOrOwner: author || owner };
   if (!holds[right]) throw new HttpError(403, right === 'owner' ? 'ownerOnly' : 'authorOnly');
+  return { record, role, profileId };
+}
 
-  return { record, role, profileId: viewer.isPremium ? activeProfileId : firstProfileId };
+/** For a record already at hand. Like the two below, it takes a connection, so call it before a transaction. */
+export async function requireAccess<Guarded extends GroupRecord>(
+  context: Context,
+  viewer: Viewer,
+  candidate: Guarded | undefined,
+  right?: Right,
+): Promise<Access<Guarded>> {
+  const record = found(candidate);
+  const [row] = await selectAs(context, viewer, membershipOfGroup, { wantedGroupId: record.groupId });
+  return checkAccess(viewer, record, row?.membership, right);
+}
+
+/** Reads a record and the membership in one round trip. The query is also given `viewerId` and `now`. */
+export async function readWithAccess<Row extends GroupRecord & { membership: Membership | null }>(
+  context: Context,
+  viewer: Viewer,
+  query: PreparedSelect<Row>,
+  values: object,
+  right?: Right,
+): Promise<Access<Omit<Row, 'membership'>>> {
+  const row = found((await selectAs(context, viewer, query, values))[0]);
+  const { membership, ...record } = row;
+  return { ...checkAccess(viewer, row, membership, right), record };
+}
+
+/** The same for a list of one group's rows, which its query finds by `inAccessibleGroup`. */
+export async function listWithAccess<Row>(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+  query: PreparedSelect<Row>,
+  values?: object,
+): Promise<Row[]> {
+  const rows = await selectAs(context, viewer, query, { wantedGroupId: groupId, ...values });
+  if (rows.length === 0) await requireAccess(context, viewer, { groupId });
+  return rows;
 }
 
 /** The gate to what belongs to one user alone, such as a personal event. */
@@ -68,4 +115,10 @@ export function requireOwnership<Owned extends { userId: string | null }>(
 
 export function requirePremium(viewer: Viewer): void {
   if (!viewer.isPremium) throw new HttpError(402, 'needsPremium');
+}
+
+/** Makes one user's writes take turns, so that none slips past a limit. Take it before a group's lock. */
+export async function lockUser(tx: Queries, userId: string): Promise<typeof users.$inferSelect> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return found(user);
 }

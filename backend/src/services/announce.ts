@@ -2,7 +2,7 @@ import type { ServerFrame, Topic } from '@porchlight/common/contracts/realtime';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { memberships } from '../models/groups';
 
 export const ANNOUNCEMENT_CHANNEL = 'porchlight';
@@ -35,7 +35,7 @@ export function changeAnnouncement(to: Audience, topics: Topic[]): Announcement 
 export const announceChange = (queries: Queries, to: Audience, ...topics: Topic[]): Promise<void> =>
   announce(queries, changeAnnouncement(to, topics));
 
-const membersOf = preparedRows('audience_members', (db) =>
+const membersOf = prepared('audience_members', (db) =>
   db
     .select({ userId: memberships.userId })
     .from(memberships)

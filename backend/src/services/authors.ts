@@ -1,4 +1,6 @@
-import { profiles } from '../models/groups';
+import { sql } from 'drizzle-orm';
+import { memberships, profiles } from '../models/groups';
+import { premiumAt, users } from '../models/users';
 
 /** Select as `author: authorColumns` over a left join of profiles; a deleted account gives null. */
 export const authorColumns = {
@@ -8,3 +10,11 @@ export const authorColumns = {
   avatarMediaId: profiles.avatarMediaId,
   colourIndex: profiles.colourIndex,
 };
+
+const { userId, activeProfileId, firstProfileId } = memberships;
+
+/** The id of the profile that the selected membership appears as, at the placeholder `now`. */
+export const profileInUse = sql<string>`case
+  when ${activeProfileId} <> ${firstProfileId}
+    and (select ${premiumAt(sql.placeholder('now'))} from ${users} where ${users.id} = ${userId})
+  then ${activeProfileId} else ${firstProfileId} end`;

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { CommentedPhoto, NewComment, PhotoComment } from '@porchlight/common/contracts/comments';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { limits } from '@porchlight/common/limits';
-import { and, desc, eq, getTableColumns, gt, lt, sql, type Column } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql, type Column } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Queries } from '../database/connect';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { found, HttpError } from '../lib/errors';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../lib/paging';
 import type { Serializable } from '../lib/serializable';
@@ -13,7 +13,7 @@ import { commentReads, photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { profiles } from '../models/groups';
 import { postPhotos, posts } from '../models/posts';
-import { requireAccess } from './access';
+import { membershipIn, readWithAccess, requireAccess, type Access } from './access';
 import { recordActivity } from './activities';
 import { announceChange } from './announce';
 import { authorColumns } from './authors';
@@ -21,48 +21,56 @@ import type { Viewer } from './sessions';
 
 const given = sql.placeholder;
 
-interface PhotoHome {
+interface PhotoParent {
   groupId: string;
   /** Left out for a flash photo. */
   postId?: string;
 }
 
-const postPhotoHome = preparedRows('post_photo_home', (db) =>
+const postPhotoParent = prepared('post_photo_parent', (db) =>
   db
-    .select({ groupId: posts.groupId, postId: posts.id })
+    .select({ groupId: posts.groupId, postId: posts.id, membership: membershipIn(posts.groupId) })
     .from(postPhotos)
     .innerJoin(posts, eq(posts.id, postPhotos.postId))
     .where(eq(postPhotos.id, given('postPhotoId'))),
 );
 
-const flashPhotoHome = preparedRows('flash_photo_home', (db) =>
+const flashPhotoParent = prepared('flash_photo_parent', (db) =>
   db
-    .select({ groupId: flashPhotos.groupId })
+    .select({ groupId: flashPhotos.groupId, membership: membershipIn(flashPhotos.groupId) })
     .from(flashPhotos)
     .where(and(eq(flashPhotos.id, given('flashPhotoId')), gt(flashPhotos.expiresAt, given('now')))),
 );
 
-async function homeOf(
-  { db, clock }: Context,
+const requirePhotoAccess = (
+  context: Context,
+  viewer: Viewer,
   { postPhotoId, flashPhotoId }: { postPhotoId?: string | null; flashPhotoId?: string | null },
-): Promise<PhotoHome | undefined> {
-  const [home] = await (postPhotoId
-    ? postPhotoHome(db).execute({ postPhotoId })
-    : flashPhotoHome(db).execute({ flashPhotoId, now: clock.now() }));
-  return home;
-}
+): Promise<Access<PhotoParent>> =>
+  postPhotoId
+    ? readWithAccess(context, viewer, postPhotoParent, { postPhotoId })
+    : readWithAccess(context, viewer, flashPhotoParent, { flashPhotoId });
 
 const withAuthors = (queries: Queries) =>
   queries
-    .select({ ...getTableColumns(photoComments), author: authorColumns })
+    .select({
+      id: photoComments.id,
+      postPhotoId: photoComments.postPhotoId,
+      postId: photoComments.postId,
+      flashPhotoId: photoComments.flashPhotoId,
+      profileId: photoComments.profileId,
+      text: photoComments.text,
+      createdAt: photoComments.createdAt,
+      author: authorColumns,
+    })
     .from(photoComments)
     .leftJoin(profiles, eq(profiles.id, photoComments.profileId));
 
-const announceComments = (tx: Queries, { groupId, postId }: PhotoHome): Promise<void> =>
+const announceComments = (tx: Queries, { groupId, postId }: PhotoParent): Promise<void> =>
   announceChange(tx, { groupId }, 'comments', postId ? 'posts' : 'flash');
 
 const threadBy = (name: string, photoId: Column) =>
-  preparedRows(name, (db) =>
+  prepared(name, (db) =>
     withAuthors(db)
       .where(
         and(
@@ -82,7 +90,7 @@ export async function listComments(
   viewer: Viewer,
   { cursor, ...photo }: CommentedPhoto & { cursor?: string },
 ): Promise<Page<Serializable<PhotoComment>>> {
-  await requireAccess(context, viewer, await homeOf(context, photo));
+  await requirePhotoAccess(context, viewer, photo);
   const [createdAt, id] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const thread = (photo.postPhotoId ? postPhotoThread : flashPhotoThread)(context.db);
   const rows = await thread.execute({ photoId: photo.postPhotoId ?? photo.flashPhotoId, createdAt, id });
@@ -95,8 +103,8 @@ export async function addComment(
   { id = randomUUID(), text, postPhotoId, flashPhotoId }: NewComment,
 ): Promise<Serializable<PhotoComment>> {
   const photo = { postPhotoId, flashPhotoId };
-  const { record: home, profileId } = await requireAccess(context, viewer, await homeOf(context, photo));
-  const { groupId, postId } = home;
+  const { record: parent, profileId } = await requirePhotoAccess(context, viewer, photo);
+  const { groupId, postId } = parent;
   return context.db.transaction(async (tx) => {
     const { rowCount } = await tx
       .insert(photoComments)
@@ -109,7 +117,7 @@ export async function addComment(
         groupId,
         actorProfileId: profileId,
       });
-      await announceComments(tx, home);
+      await announceComments(tx, parent);
     }
     const [comment] = await withAuthors(tx).where(eq(photoComments.id, id));
     const isOnThisPhoto = (comment?.postPhotoId ?? comment?.flashPhotoId) === (postPhotoId ?? flashPhotoId);
@@ -125,7 +133,7 @@ export async function markCommentsSeen(
   { upTo, ...photo }: CommentedPhoto & { upTo: string },
 ): Promise<void> {
   const { db, clock } = context;
-  await requireAccess(context, viewer, await homeOf(context, photo));
+  await requirePhotoAccess(context, viewer, photo);
   const seenAt = new Date(Math.min(Date.parse(upTo), clock.now().getTime()));
   const { rowCount } = await db
     .insert(commentReads)
@@ -140,11 +148,11 @@ export async function markCommentsSeen(
 
 export async function removeComment(context: Context, viewer: Viewer, id: string): Promise<void> {
   const comment = found((await withAuthors(context.db).where(eq(photoComments.id, id)))[0]);
-  const home = found(await homeOf(context, comment));
-  await requireAccess(context, viewer, { ...home, authorUserId: comment.author?.userId }, 'authorOrOwner');
+  const { record: parent } = await requirePhotoAccess(context, viewer, comment);
+  await requireAccess(context, viewer, { ...parent, authorUserId: comment.author?.userId }, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await tx.delete(photoComments).where(eq(photoComments.id, id));
-    await announceComments(tx, home);
-    await announceChange(tx, { groupId: home.groupId }, 'notifications');
+    await announceComments(tx, parent);
+    await announceChange(tx, { groupId: parent.groupId }, 'notifications');
   });
 }

@@ -1,15 +1,37 @@
 import { HOUR, later } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { UserQueues } from '../lib/queues';
+import { prepared } from '../database/sql';
+import { FairQueue } from '../lib/queues';
 import { hashSecret } from '../lib/secrets';
 import { idempotencyKeys } from '../models/signIn';
 
 const LIFETIME = HOUR;
 
 /** A repeat waits for a first try that is still running on this server. */
-const tries = new UserQueues(1, 100);
+const tries = new FairQueue({ budgetPerUser: 1, maxJobsPerUser: 100 });
+
+const given = sql.placeholder;
+
+const storedReply = prepared('stored_reply', (db) =>
+  db
+    .select({ reply: idempotencyKeys.reply })
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, given('userId')), eq(idempotencyKeys.keyHash, given('keyHash')))),
+);
+
+const storeReply = prepared('store_reply', (db) =>
+  db
+    .insert(idempotencyKeys)
+    .values({
+      userId: given('userId'),
+      keyHash: given('keyHash'),
+      reply: given('reply'),
+      expiresAt: given('expiresAt'),
+    })
+    .onConflictDoNothing(),
+);
 
 /** Runs a write, unless one with this key has succeeded: then it gives that one's reply. */
 export function runOnce(
@@ -20,20 +42,15 @@ export function runOnce(
 ): Promise<unknown> {
   const keyHash = hashSecret(key);
   return tries.run(`${userId} ${keyHash}`, async () => {
-    const [earlier] = await db
-      .select({ reply: idempotencyKeys.reply })
-      .from(idempotencyKeys)
-      .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.keyHash, keyHash)));
+    const [earlier] = await storedReply(db).execute({ userId, keyHash });
     if (earlier) return earlier.reply === null ? undefined : JSON.parse(earlier.reply);
 
     const result = await write();
     const reply = result === undefined ? null : JSON.stringify(result);
     // Only a long post is larger, and its version tells a repeat apart.
     if (reply && reply.length > limits.jsonBodyBytes) return result;
-    await db
-      .insert(idempotencyKeys)
-      .values({ userId, keyHash, reply, expiresAt: later(clock.now(), LIFETIME) })
-      .onConflictDoNothing()
+    await storeReply(db)
+      .execute({ userId, keyHash, reply, expiresAt: later(clock.now(), LIFETIME) })
       // The write itself is done, and must not be reported as failed.
       .catch((error: unknown) => log.warn({ err: error }, 'A reply was not kept for a retry'));
     return result;

@@ -3,13 +3,12 @@ import { DAY, later } from '@porchlight/common/durations';
 import type { Language } from '@porchlight/common/locales/languages';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { hashSecret, newSecret } from '../lib/secrets';
 import { calendarSubscriptions } from '../models/events';
 import { sessions } from '../models/signIn';
-import { users } from '../models/users';
+import { premiumAt, users } from '../models/users';
 import { announce } from './announce';
-import { premiumAt } from './premiumAt';
 
 /** Counted from a session's last use. */
 const SESSION_LIFETIME = 90 * DAY;
@@ -22,32 +21,19 @@ export interface Viewer {
   isPremium: boolean;
 }
 
-/** One row for each token, in their order. */
-const viewersByToken = preparedRows('viewers_by_token', (db) => {
-  const session = db
+const viewerByToken = prepared('viewer_by_token', (db) => {
+  const now = sql.placeholder('now');
+  return db
     .select({
-      userId: sessions.userId,
-      id: sessions.id,
+      id: sessions.userId,
+      sessionId: sessions.id,
       language: users.language,
-      isPremium: premiumAt(sql.placeholder('now')).as('is_premium'),
-      // Renewing once a day keeps every other request to this one read.
-      needsRenewal: sql<boolean>`${sessions.renewedAt} + interval '24 hours' < ${sql.placeholder('now')}`.as(
-        'needs_renewal',
-      ),
+      isPremium: premiumAt(now),
+      renewedAt: sessions.renewedAt,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql`asked.hash`), gt(sessions.expiresAt, sql.placeholder('now'))))
-    .limit(1)
-    .as('session');
-  const { userId: id, id: sessionId, language, isPremium, needsRenewal } = session;
-  // Inside a subquery their number cannot sway the planner, so PostgreSQL plans this only once.
-  const hashes = sql`(select ${sql.placeholder('tokenHashes')}::text[])`;
-  return db
-    .select({ viewer: { id, sessionId, language, isPremium }, needsRenewal })
-    .from(sql`unnest(${hashes}) with ordinality as asked (hash, place)`)
-    .leftJoinLateral(session, sql`true`)
-    .orderBy(sql`asked.place`);
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, now)));
 });
 
 const termFrom = (now: Date): { renewedAt: Date; expiresAt: Date } => ({
@@ -55,20 +41,17 @@ const termFrom = (now: Date): { renewedAt: Date; expiresAt: Date } => ({
   expiresAt: later(now, SESSION_LIFETIME),
 });
 
-/** The user behind each token, or null where it has no live session. */
-export async function findViewers({ db, clock }: Context, tokens: string[]): Promise<(Viewer | null)[]> {
+/** The user behind a token, if it has a live session. */
+export async function findViewer({ db, clock }: Context, token: string): Promise<Viewer | undefined> {
   const now = clock.now();
-  const rows = await viewersByToken(db).execute({
-    tokenHashes: tokens.map(hashSecret),
-    now: now.toISOString(),
-  });
-  const due = rows.flatMap(({ viewer, needsRenewal }) => (viewer && needsRenewal ? viewer.sessionId : []));
-  for (const id of new Set(due)) await db.update(sessions).set(termFrom(now)).where(eq(sessions.id, id));
-  return rows.map(({ viewer }) => viewer);
+  const [session] = await viewerByToken(db).execute({ tokenHash: hashSecret(token), now: now.toISOString() });
+  if (!session) return undefined;
+  const { renewedAt, ...viewer } = session;
+  // Renewing once a day keeps every other request to the one read.
+  if (later(renewedAt, DAY) < now)
+    await db.update(sessions).set(termFrom(now)).where(eq(sessions.id, viewer.sessionId));
+  return viewer;
 }
-
-export const findViewer = async (context: Context, token: string): Promise<Viewer | null | undefined> =>
-  (await findViewers(context, [token]))[0];
 
 export async function openSession({ db, clock }: Context, userId: string): Promise<string> {
   const token = newSecret();
@@ -106,7 +89,7 @@ export async function forgetOldSessions({ db, clock }: Context): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }
 
-const sessionEnds = preparedRows('session_ends', (db) =>
+const sessionEnds = prepared('session_ends', (db) =>
   db
     .select({ id: sessions.id, expiresAt: sessions.expiresAt })
     .from(sessions)
@@ -116,5 +99,5 @@ const sessionEnds = preparedRows('session_ends', (db) =>
 /** When each of these sessions ends, in milliseconds. A revoked one is left out. */
 export async function endsOfSessions({ db }: Context, sessionIds: string[]): Promise<Map<string, number>> {
   const rows = await sessionEnds(db).execute({ sessionIds });
-  return new Map(rows.map(({ id, expiresAt }) => [id, Date.parse(expiresAt)]));
+  return new Map(rows.map(({ id, expiresAt }) => [id, expiresAt.getTime()]));
 }

@@ -14,20 +14,29 @@ import {
 import { plans } from '@porchlight/common/limits';
 import type { Language } from '@porchlight/common/locales/languages';
 import { builtInLook, builtInThemes } from '@porchlight/common/themes/builtIn';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { found, HttpError } from '../lib/errors';
 import { translatorFor } from '../lib/i18n';
 import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../lib/paging';
 import { themes } from '../models/themes';
 import { users } from '../models/users';
-import { requirePremium } from './access';
+import { lockUser, requirePremium } from './access';
 import { announceChange } from './announce';
-import { lockUser } from './lockUser';
 import type { Viewer } from './sessions';
 
-const { createdAt, ...themeColumns } = getTableColumns(themes);
+const { createdAt } = themes;
+
+const themeColumns = {
+  id: themes.id,
+  ownerUserId: themes.ownerUserId,
+  scope: themes.scope,
+  name: themes.name,
+  colours: themes.colours,
+  font: themes.font,
+  cornerStyle: themes.cornerStyle,
+};
 
 const ownTheme = (viewer: Viewer, id: string): SQL | undefined =>
   and(eq(themes.id, id), eq(themes.ownerUserId, viewer.id));
@@ -52,7 +61,7 @@ const builtIns: Partial<Record<`${ThemeScope} ${Language}`, Theme[]>> = {};
 const namedBuiltIns = (scope: ThemeScope, language: Language): Theme[] =>
   (builtIns[`${scope} ${language}`] ??= builtInThemes(scope, translatorFor(language)));
 
-const themesAfter = preparedRows('themes_of_user', (db) =>
+const themesAfter = prepared('themes_of_user', (db) =>
   db
     .select({ theme: themeColumns, createdAt })
     .from(themes)

@@ -2,17 +2,16 @@ import type { User, UserChanges } from '@porchlight/common/contracts/me';
 import { nearestLanguage } from '@porchlight/common/locales/languages';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedRows } from '../database/preparedRows';
+import { prepared } from '../database/sql';
 import { found } from '../lib/errors';
 import type { Serializable } from '../lib/serializable';
-import { users } from '../models/users';
+import { premiumAt, users } from '../models/users';
 import { announceChange } from './announce';
-import { premiumAt } from './premiumAt';
 import type { Viewer } from './sessions';
 import { displayAddress } from './signIn/addresses';
 import { lookOfTheme } from './themes';
 
-const userById = preparedRows('user_by_id', (db) =>
+const userById = prepared('user_by_id', (db) =>
   db
     .select({
       id: users.id,

@@ -2,9 +2,9 @@ import { setTimeout } from 'node:timers/promises';
 import { and, eq, gt, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database, Queries } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
+import { literal, prepared } from '../../database/sql';
 import { LOWEST_ID } from '../../lib/paging';
-import { UserQueues } from '../../lib/queues';
+import { FairQueue } from '../../lib/queues';
 import { createPause, type Pause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { Exception } from '../../models/eventShapes';
@@ -57,7 +57,7 @@ const exceptionJson = sql`json_build_object('slot', slot, 'changes',
 const firstExceptions = sql<Exception[]>`case when ${recurrence} is null then '[]' else (
   select coalesce(json_agg(${exceptionJson}), '[]') from (
     select slot, changes from ${eventExceptions} where ${and(eq(eventExceptions.eventId, id), isInSpan)}
-    order by reach_to limit ${sql.raw(String(INLINE_EXCEPTIONS))}
+    order by reach_to limit ${literal(INLINE_EXCEPTIONS)}
   ) few) end`;
 
 const hasReminder = or(
@@ -88,10 +88,10 @@ const selectEvents = (db: Database, condition?: SQL) =>
     .orderBy(reachFrom, id)
     .limit(BATCH_SIZE);
 
-const allEvents = preparedRows('events_in_window', (db) => selectEvents(db));
-const eventsWithReminders = preparedRows('events_with_reminders', (db) => selectEvents(db, hasReminder));
+const allEvents = prepared('events_in_window', (db) => selectEvents(db));
+const eventsWithReminders = prepared('events_with_reminders', (db) => selectEvents(db, hasReminder));
 
-const exceptionsQuery = preparedRows('exceptions_in_window', (db) =>
+const exceptionsQuery = prepared('exceptions_in_window', (db) =>
   db
     .select({
       deleted: sql<number[] | null>`json_agg(slot) filter (where changes is null)`,
@@ -106,11 +106,7 @@ async function exceptionsIn(db: Database, eventId: string, span: Span): Promise<
   return (row?.changed ?? []).concat(row?.deleted?.map((slot) => ({ slot, changes: null })) ?? []);
 }
 
-const longReads = new UserQueues(1);
-
-/** Resolves once it is this user's turn, to the function that ends the turn. */
-const takeTurn = (ownerId: string): Promise<() => void> =>
-  new Promise((begin) => void longReads.run(ownerId, () => new Promise<void>((finish) => begin(finish))));
+const longReads = new FairQueue({ budgetPerUser: 1 });
 
 interface EventSearch {
   ownerId: string;
@@ -134,7 +130,7 @@ export async function visitEvents(
   const query = (onlyWithReminders ? eventsWithReminders : allEvents)(db);
   let turn: Promise<() => void> | undefined;
   // A request takes several rounds of the event loop, and setImmediate would grant only one.
-  const giveWay = (): Promise<void> => (turn ??= takeTurn(ownerId)).then(() => setTimeout(1));
+  const giveWay = (): Promise<void> => (turn ??= longReads.acquire(ownerId)).then(() => setTimeout(1));
 
   async function visitFrom([afterReach, afterId]: EventKey): Promise<void> {
     const bounds = { from: span.from, to: span.to, shortTo: span.to + SHORT_REACH };
@@ -158,7 +154,7 @@ export async function visitEvents(
 
   try {
     // A read that is likely to be long waits before it takes a connection.
-    if (onlyWithReminders || longReads.lengthOf(ownerId) > 0) await (turn = takeTurn(ownerId));
+    if (onlyWithReminders || longReads.lengthOf(ownerId) > 0) await (turn = longReads.acquire(ownerId));
     await visitFrom(after);
   } finally {
     void turn?.then((finish) => finish());

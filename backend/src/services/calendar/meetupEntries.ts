@@ -1,16 +1,15 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { DAY, MINUTE } from '@porchlight/common/durations';
+import { pollLimits } from '@porchlight/common/contracts/polls';
+import { MINUTE } from '@porchlight/common/durations';
 import { and, eq, exists, gt, inArray, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
-import { preparedRows, type RowOf } from '../../database/preparedRows';
+import { prepared, type RowOf } from '../../database/sql';
 import { groups, memberships } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
 import type { Window } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
-
-const MAX_OPTION_DURATION = DAY;
 
 const myVote = alias(votes, 'my_vote');
 const voter = alias(memberships, 'voter');
@@ -51,7 +50,7 @@ const myOptions = (db: Database) =>
 
 const isMine = eq(memberships.userId, sql.placeholder('userId'));
 
-const optionsInWindow = preparedRows('calendar_options', (db) =>
+const optionsInWindow = prepared('calendar_options', (db) =>
   myOptions(db).where(
     and(
       isMine,
@@ -62,17 +61,18 @@ const optionsInWindow = preparedRows('calendar_options', (db) =>
   ),
 );
 
-const everyMeetup = preparedRows('calendar_meetups', (db) =>
+const everyMeetup = prepared('calendar_meetups', (db) =>
   myOptions(db).where(and(isMine, isConfirmed)).orderBy(pollOptions.start, polls.id),
 );
 
-const meetupOfPoll = preparedRows('calendar_meetup', (db) =>
+const meetupOfPoll = prepared('calendar_meetup', (db) =>
   myOptions(db).where(and(isMine, isConfirmed, eq(polls.id, sql.placeholder('pollId')))),
 );
 
 function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
   const { id, title, optionId, place, groupId, groupName, colour, myAnswer, goingCount } = option;
-  const { state, start, durationMin, postCount } = option;
+  const { state, durationMin, postCount } = option;
+  const start = momentOf(option.start.getTime());
   const confirmed = state === 'confirmed';
   return {
     id,
@@ -87,7 +87,7 @@ function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
     kind: confirmed ? 'meetup' : 'option',
     occurrenceStart: start,
     start,
-    end: momentOf(Date.parse(start) + durationMin * MINUTE),
+    end: momentOf(option.start.getTime() + durationMin * MINUTE),
     allDay: false,
     busy: confirmed,
     hasStory: postCount > 0,
@@ -97,7 +97,7 @@ function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
 export async function meetupEntriesIn(db: Database, userId: string, { from, to }: Window): Promise<Entry[]> {
   const options = await optionsInWindow(db).execute({
     userId,
-    from: new Date(from - MAX_OPTION_DURATION).toISOString(),
+    from: new Date(from - pollLimits.longestMin * MINUTE).toISOString(),
     to: new Date(to).toISOString(),
   });
   return options.map(entryOf).filter(({ end }) => Date.parse(end) > from);

@@ -2,7 +2,7 @@ import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import { DAY } from '@porchlight/common/durations';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { personalEvents } from '../../models/events';
 import type { Recurrence } from '../../models/eventShapes';
@@ -27,7 +27,7 @@ const parts = sql<Recurrence[] | null>`case when family_id is not null then (
 const named = sql`coalesce(${sql.placeholder('name')}::bigint, personal_events.start)`;
 const exceptionsNearby = exceptionsWhere(sql`slot between ${named} - ${DAY} and ${named} + ${DAY}`);
 
-const eventWithPosts = preparedRows('event_with_stories', (db) =>
+const eventWithPosts = prepared('event_with_stories', (db) =>
   db
     .select({ ...wholeEvent, exceptions: exceptionsNearby, stories, parts })
     .from(personalEvents)

@@ -3,7 +3,7 @@ import { and, desc, eq, gt, lt, max, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { cursorOf, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
@@ -34,17 +34,17 @@ const messagesWhere = (db: Database, ...conditions: SQL[]) =>
 
 const inThePoll = eq(chatMessages.pollId, sql.placeholder('pollId'));
 
-const messageById = preparedRows('message_by_id', (db) =>
+const messageById = prepared('message_by_id', (db) =>
   messagesWhere(db, eq(chatMessages.id, sql.placeholder('id'))),
 );
 
-const messagesBefore = preparedRows('messages_before', (db) =>
+const messagesBefore = prepared('messages_before', (db) =>
   messagesWhere(db, inThePoll, lt(chatMessages.sequence, sql.placeholder('sequence')))
     .orderBy(desc(chatMessages.sequence))
     .limit(pageSize + 1),
 );
 
-const messagesAfter = preparedRows('messages_after', (db) =>
+const messagesAfter = prepared('messages_after', (db) =>
   messagesWhere(db, inThePoll, gt(chatMessages.sequence, sql.placeholder('sequence')))
     .orderBy(chatMessages.sequence)
     .limit(pageSize + 1),

@@ -17,8 +17,8 @@ import { findMessage } from './history';
 
 const given = sql.placeholder;
 
-/** Saves, queues the happening and announces in one round trip. A repeated id does none of the three. */
-const saveMessage = prepared((db) => {
+/** Saves, queues the activity and announces in one round trip. A repeated id does none of the three. */
+const saveMessage = prepared('save_message', (db) => {
   // The poll is locked before a sequence is drawn, so that its messages commit in sequence order.
   const locked = db
     .select({ id: polls.id, groupId: polls.groupId })
@@ -35,11 +35,10 @@ const saveMessage = prepared((db) => {
   return db
     .with(saved)
     .select({
-      job: queueing(given('happening')),
+      job: queueing(given('activity')),
       announced: announcing(given('announcement')),
     })
-    .from(saved)
-    .prepare('save_message');
+    .from(saved);
 });
 
 export async function sendMessage(
@@ -66,7 +65,7 @@ export async function sendMessage(
       text,
       searchWords: searchWordsOf(text),
       sentAt: context.clock.now().toISOString(),
-      happening: JSON.stringify(activity),
+      activity: JSON.stringify(activity),
       announcement: JSON.stringify(announcement),
     });
   });

@@ -6,9 +6,10 @@ import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import type { Serializable } from '../../lib/serializable';
 import { eventDeletions, eventEdits } from '../../models/events';
 import type { Deletion, EventContent } from '../../models/eventShapes';
 import { momentOf } from '../repeats/wallClock';
@@ -62,7 +63,7 @@ export function deleteEvent(
 
 const { id, userId, deletedAt, expiresAt } = eventDeletions;
 
-const deletionsBefore = preparedRows('event_deletions_of_user', (db) =>
+const deletionsBefore = prepared('event_deletions_of_user', (db) =>
   db
     .select({
       id,
@@ -90,7 +91,7 @@ export async function listDeletions(
   { db, clock }: Context,
   ownerId: string,
   cursor?: string,
-): Promise<Page<DeletedEvent>> {
+): Promise<Page<Serializable<DeletedEvent>>> {
   const [beforeAt, beforeId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const now = clock.now().toISOString();
   const rows = await deletionsBefore(db).execute({ userId: ownerId, now, beforeAt, beforeId });

@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { prepared } from '../../database/sql';
 import { found, HttpError } from '../../lib/errors';
-import { UserQueues } from '../../lib/queues';
+import { FairQueue } from '../../lib/queues';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { EventContent, Exception, StoredEvent } from '../../models/eventShapes';
 import { announceChange } from '../announce';
@@ -32,7 +32,7 @@ export const exceptionsWhere = (condition?: SQL): SQL<Exception[]> => sql`
     from ${eventExceptions} where ${and(eq(eventExceptions.eventId, personalEvents.id), condition)}
   ) end`;
 
-const writes = new UserQueues(1);
+const writes = new FairQueue({ budgetPerUser: 1 });
 
 /**
  * One user's writes take turns, so that none works from a stale series or slips past a cap.
@@ -68,8 +68,8 @@ export const isOwnEvent = and(
   eq(personalEvents.id, sql.placeholder('id')),
 );
 
-const ownEvent = prepared((queries: Queries) =>
-  queries.select(wholeEvent).from(personalEvents).where(isOwnEvent).prepare('own_event'),
+const ownEvent = prepared('own_event', (queries: Queries) =>
+  queries.select(wholeEvent).from(personalEvents).where(isOwnEvent),
 );
 
 export const ownEventsIn =

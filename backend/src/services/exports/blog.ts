@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import type { ThemeFont } from '@porchlight/common/contracts/look';
 import { count, countDistinct, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
@@ -71,7 +71,7 @@ export async function exportBlog(
   );
 }
 
-const extentOfBlog = preparedRows('extent_of_blog', (db) => {
+const extentOfBlog = prepared('extent_of_blog', (db) => {
   const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
   const photos = db
     .select({ photoBytes })
@@ -83,7 +83,7 @@ const extentOfBlog = preparedRows('extent_of_blog', (db) => {
     .select({
       pages: count(),
       otherFonts: countDistinct(sql`nullif(${posts.look} ->> 'font', 'roboto')`),
-      photos: sql<number>`${photos}`,
+      photos: sql`${photos}`.mapWith(Number),
     })
     .from(posts)
     .where(inGroup);

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { translatorFor } from '../../lib/i18n';
 import { flashPhotos } from '../../models/flash';
@@ -28,14 +28,14 @@ const isMyPhoto = and(
     select ${flashPhotos.expiresAt} from ${flashPhotos} where ${flashPhotos.mediaId} = ${media.id}))`,
 );
 
-const myPhotos = preparedRows('my_photos', (db) =>
+const myPhotos = prepared('my_photos', (db) =>
   db
     .select({ ...photoRecord, format: media.format })
     .from(media)
     .where(isMyPhoto),
 );
 
-const bytesOfMyPhotos = preparedRows('bytes_of_my_photos', (db) =>
+const bytesOfMyPhotos = prepared('bytes_of_my_photos', (db) =>
   db.select({ photoBytes }).from(media).where(isMyPhoto),
 );
 

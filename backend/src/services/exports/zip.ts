@@ -62,7 +62,7 @@ export async function startExport(
 type Picture = Pick<typeof media.$inferSelect, 'format'>;
 
 /** The full-size files of the selected photos, together. */
-export const photoBytes = sql<number>`coalesce(sum(${media.bytes}), 0)`;
+export const photoBytes = sql`coalesce(sum(${media.bytes}), 0)`.mapWith(Number);
 
 export const photoFileName = (stem: string, { format }: Picture): string =>
   `${stem}.${format === 'jpeg' ? 'jpg' : format}`;

@@ -7,17 +7,17 @@ import {
   type GridPage,
 } from '@porchlight/common/contracts/flash';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { and, count, desc, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { literal, prepared } from '../../database/sql';
 import { AFTER_ALL, byTimeAndId, LOWEST_ID, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { photoComments } from '../../models/comments';
 import { flashPhotos, listedAt } from '../../models/flash';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
-import { requireAccess } from '../access';
+import { inAccessibleGroup, listWithAccess } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 
@@ -27,10 +27,15 @@ const { placeholder } = sql;
 /** A photo's place in its roll, then the roll's place among the others. */
 const gridKey = z.tuple([instant, id, instant, id]);
 
-const sortAt = listedAt(flashPhotos);
+const sortAt = listedAt(flashPhotos).mapWith(flashPhotos.createdAt);
 
 const photoColumns = {
-  ...getTableColumns(flashPhotos),
+  id: flashPhotos.id,
+  groupId: flashPhotos.groupId,
+  uploaderProfileId: flashPhotos.uploaderProfileId,
+  mediaId: flashPhotos.mediaId,
+  createdAt: flashPhotos.createdAt,
+  expiresAt: flashPhotos.expiresAt,
   sortAt,
   width: media.width,
   height: media.height,
@@ -39,18 +44,17 @@ const photoColumns = {
     where ${photoComments.flashPhotoId} = ${flashPhotos.id})`,
 };
 
-const inGroup = eq(flashPhotos.groupId, placeholder('groupId'));
 const isLive = gt(flashPhotos.expiresAt, placeholder('now'));
 const pastCursor = sql`(${sortAt}, ${flashPhotos.id}) < (${placeholder('before')}, ${placeholder('id')})`;
 const newestFirst = sql`${sortAt} desc, ${flashPhotos.id} desc`;
 
 const newestWhere = (name: string, condition?: SQL) =>
-  preparedRows(name, (db) =>
+  prepared(name, (db) =>
     db
       .select(photoColumns)
       .from(flashPhotos)
       .innerJoin(media, eq(media.id, flashPhotos.mediaId))
-      .where(and(inGroup, isLive, pastCursor, condition))
+      .where(and(inAccessibleGroup(flashPhotos.groupId), isLive, pastCursor, condition))
       .orderBy(newestFirst)
       .limit(pageSize + 1),
   );
@@ -62,11 +66,11 @@ const photosOfProfile = newestWhere(
 );
 
 /** Counts profile by profile, which the index can do without reading the photos' rows. */
-const rollsOfGroup = preparedRows('flash_rolls', (db) => {
+const rollsOfGroup = prepared('flash_rolls', (db) => {
   const live = db
     .select({
       count: count().as('count'),
-      endsAt: sql<string>`max(${flashPhotos.expiresAt})`.as('ends_at'),
+      endsAt: sql`max(${flashPhotos.expiresAt})`.mapWith(flashPhotos.expiresAt).as('ends_at'),
     })
     .from(flashPhotos)
     .where(and(eq(flashPhotos.uploaderProfileId, profiles.id), isLive))
@@ -76,14 +80,14 @@ const rollsOfGroup = preparedRows('flash_rolls', (db) => {
     .select({ uploader: authorColumns, count: live.count, endsAt: live.endsAt })
     .from(profiles)
     .crossJoinLateral(live)
-    .where(eq(profiles.groupId, placeholder('groupId')))
+    .where(inAccessibleGroup(profiles.groupId))
     .orderBy(desc(live.endsAt), desc(profiles.id));
 });
 
 /** Reads at most a page of each roll, however long the rolls are. */
-const photosOfRolls = preparedRows('flash_of_rolls', (db) => {
+const photosOfRolls = prepared('flash_of_rolls', (db) => {
   const profileIds = sql`${placeholder('profileIds')}::uuid[]`;
-  const most = sql.raw(String(pageSize + 1));
+  const most = literal(pageSize + 1);
   const onPage = sql`${flashPhotos.id} = any(array(
     select head.id from unnest(${profileIds}) with ordinality as roll (profile_id, place), lateral (
       select ${flashPhotos.id}, ${sortAt} as sort_at from ${flashPhotos}
@@ -107,10 +111,9 @@ export async function listFlashPhotos(
   viewer: Viewer,
   { groupId, profileId, cursor }: Parsed<typeof flashApi.list>['query'],
 ): Promise<Page<Serializable<FlashPhoto>>> {
-  await requireAccess(context, viewer, { groupId });
   const [before, lastId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
-  const query = (profileId ? photosOfProfile : photosOfGroup)(context.db);
-  const rows = await query.execute({ groupId, profileId, before, id: lastId, now: context.clock.now() });
+  const query = profileId ? photosOfProfile : photosOfGroup;
+  const rows = await listWithAccess(context, viewer, groupId, query, { profileId, before, id: lastId });
   return toPage(rows, pageSize, (last) => [last.sortAt, last.id]);
 }
 
@@ -119,13 +122,12 @@ export async function listFlashByUploader(
   viewer: Viewer,
   { groupId, cursor, limit = pageSize }: Parsed<typeof flashApi.grid>['query'],
 ): Promise<Serializable<GridPage>> {
-  await requireAccess(context, viewer, { groupId });
   const now = context.clock.now();
   const [before, lastId = LOWEST_ID, rollEndsAt, profileId = LOWEST_ID] = readCursor(gridKey, cursor) ?? [];
   const reached = rollEndsAt ? Date.parse(rollEndsAt) : Infinity;
-  const ahead = (await rollsOfGroup(context.db).execute({ groupId, now }))
+  const ahead = (await listWithAccess(context, viewer, groupId, rollsOfGroup, { now }))
     .filter(({ uploader, endsAt }) => {
-      const end = Date.parse(endsAt);
+      const end = endsAt.getTime();
       return end < reached || (end === reached && uploader.id <= profileId);
     })
     // The first roll may be used up, and every other has a photo at least.
@@ -143,7 +145,7 @@ export async function listFlashByUploader(
     rolls: ahead.map((roll) => ({
       uploader: roll.uploader,
       count: roll.count,
-      lastSharedAt: new Date(Date.parse(roll.endsAt) - flashLimits.lifetime),
+      lastSharedAt: new Date(roll.endsAt.getTime() - flashLimits.lifetime),
     })),
     serverTime: now,
   };

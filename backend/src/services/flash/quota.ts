@@ -3,7 +3,7 @@ import { plans } from '@porchlight/common/limits';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { monthlyQuotas } from '../../models/flash';
@@ -13,7 +13,7 @@ const monthOf = (moment: Date): string => moment.toISOString().slice(0, 7);
 
 const limitOf = ({ isPremium }: Viewer): number => plans[isPremium ? 'premium' : 'free'].flashPhotosPerMonth;
 
-const countOfMonth = preparedRows('flash_count_of_month', (db) =>
+const countOfMonth = prepared('flash_count_of_month', (db) =>
   db
     .select({ count: monthlyQuotas.count })
     .from(monthlyQuotas)

@@ -5,21 +5,45 @@ import {
   type GroupChanges,
   type NewGroup,
 } from '@porchlight/common/contracts/groups';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found, HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
-import { groups, memberships } from '../../models/groups';
-import { requireAccess } from '../access';
+import { groups, memberships, profiles } from '../../models/groups';
+import { lockUser, requireAccess } from '../access';
 import { announceChange } from '../announce';
-import { lockUser } from '../lockUser';
+import { authorColumns, profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
-import { asMember, groupColumns } from './columns';
 import { addMembership, lockGroup, newInviteCode } from './membership';
 
-const groupOfMember = preparedRows('group_of_member', (db) =>
+export const memberCount = sql<number>`(select count(*)::int from ${memberships} where ${memberships.groupId} = ${groups.id})`;
+
+/** A group as one member sees it. Select them from memberships, and pass that through `asMember`. */
+export const groupColumns = {
+  id: groups.id,
+  name: groups.name,
+  inviteCode: groups.inviteCode,
+  colour: groups.colour,
+  createdAt: groups.createdAt,
+  ownerId: sql<string>`${groups.ownerId}`,
+  role: memberships.role,
+  memberCount,
+  activeProfile: authorColumns,
+};
+
+/** Joins what `groupColumns` need, for the chosen groups of the `userId` placeholder. */
+export function asMember<Select extends PgSelect>(select: Select, chosen: SQL): Select {
+  select
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .innerJoin(profiles, eq(profiles.id, profileInUse))
+    .where(sql`${memberships.userId} = ${sql.placeholder('userId')} and ${chosen}`);
+  return select;
+}
+
+const groupOfMember = prepared('group_of_member', (db) =>
   asMember(
     db.select(groupColumns).from(memberships).$dynamic(),
     eq(memberships.groupId, sql.placeholder('groupId')),

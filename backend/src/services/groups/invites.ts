@@ -2,23 +2,22 @@ import type { Group, InvitePreview } from '@porchlight/common/contracts/groups';
 import { MINUTE } from '@porchlight/common/durations';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { groups, memberships, profiles } from '../../models/groups';
-import { users } from '../../models/users';
+import { lockUser } from '../access';
 import { recordActivity } from '../activities';
 import { refundAttempt, spendAttempt, type Allowance } from '../attempts';
-import { lockUser } from '../lockUser';
+import { profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
-import { memberCount, profileInUse } from './columns';
-import { getGroup, updateGroup } from './groups';
+import { getGroup, memberCount, updateGroup } from './groups';
 import { addMembership, lockGroup, membershipOf, newInviteCode } from './membership';
 
 const missesPerUser: Allowance = { name: 'invite user', attempts: 20, within: 15 * MINUTE };
 const missesPerNetwork: Allowance = { name: 'invite network', attempts: 500, within: 15 * MINUTE };
 
-const groupByCode = preparedRows('group_by_invite_code', (db) =>
+const groupByCode = prepared('group_by_invite_code', (db) =>
   db
     .select({
       id: groups.id,
@@ -30,8 +29,7 @@ const groupByCode = preparedRows('group_by_invite_code', (db) =>
         where ${memberships.groupId} = ${groups.id} and ${memberships.userId} = ${sql.placeholder('userId')})`,
     })
     .from(groups)
-    .innerJoin(users, eq(users.id, groups.ownerId))
-    .innerJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)))
+    .innerJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, groups.ownerId)))
     .innerJoin(profiles, eq(profiles.id, profileInUse))
     .where(eq(groups.inviteCode, sql.placeholder('inviteCode'))),
 );

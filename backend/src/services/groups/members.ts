@@ -1,22 +1,20 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found, HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { groups, memberships, profiles } from '../../models/groups';
-import { users } from '../../models/users';
-import { requireAccess } from '../access';
+import { inAccessibleGroup, listWithAccess, requireAccess } from '../access';
 import { announceChange } from '../announce';
-import { authorColumns } from '../authors';
+import { authorColumns, profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
-import { profileInUse } from './columns';
 import { asOwner, getGroup } from './groups';
 import { dropMembership, membershipOf, newInviteCode } from './membership';
 
-const membersOf = preparedRows('members_of_group', (db) =>
+const membersOf = prepared('members_of_group', (db) =>
   db
     .select({
       userId: memberships.userId,
@@ -25,9 +23,8 @@ const membersOf = preparedRows('members_of_group', (db) =>
       joinedAt: memberships.joinedAt,
     })
     .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(profiles, eq(profiles.id, profileInUse))
-    .where(eq(memberships.groupId, sql.placeholder('groupId')))
+    .where(inAccessibleGroup(memberships.groupId))
     .orderBy(memberships.joinedAt, memberships.userId),
 );
 
@@ -36,9 +33,7 @@ export async function listMembers(
   viewer: Viewer,
   groupId: string,
 ): Promise<Serializable<Page<Member>>> {
-  await requireAccess(context, viewer, { groupId });
-  const items = await membersOf(context.db).execute({ groupId, now: context.clock.now().toISOString() });
-  return { items, nextCursor: null };
+  return { items: await listWithAccess(context, viewer, groupId, membersOf), nextCursor: null };
 }
 
 export async function removeMember(

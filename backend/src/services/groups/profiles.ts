@@ -9,15 +9,14 @@ import {
 import { and, eq, ne, not, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found, HttpError } from '../../lib/errors';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
-import { users } from '../../models/users';
+import { premiumAt, users } from '../../models/users';
 import { requireAccess, requireOwnership, requirePremium } from '../access';
 import { announceChange } from '../announce';
 import { authorColumns } from '../authors';
-import { premiumAt } from '../premiumAt';
 import type { Viewer } from '../sessions';
 import { membershipOf } from './membership';
 
@@ -25,7 +24,7 @@ type ProfileRow = typeof profiles.$inferSelect & { isFirst: boolean };
 
 const isFirst = sql<boolean>`(${profiles.id} = ${memberships.firstProfileId})`;
 
-const myProfiles = preparedRows('my_profiles', (db) =>
+const myProfiles = prepared('my_profiles', (db) =>
   db
     .select({
       ...authorColumns,

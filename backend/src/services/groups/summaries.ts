@@ -1,20 +1,19 @@
 import { groupLimits, type GroupSummary } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
+import { pollLimits } from '@porchlight/common/contracts/polls';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
-import { iso, jsonOf } from '../../database/sql';
+import { iso, jsonOf, literal, prepared } from '../../database/sql';
 import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships, profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
-import { users } from '../../models/users';
-import { authorColumns } from '../authors';
+import { authorColumns, profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
-import { asMember, groupColumns, profileInUse } from './columns';
-import { unread } from './unread';
+import { unreadCounts } from '../unread';
+import { asMember, groupColumns } from './groups';
 
 // Inside a subquery the value cannot sway the planner, so PostgreSQL plans this long query only once.
 const now = sql`(select ${sql.placeholder('now')}::timestamptz)`;
@@ -31,17 +30,18 @@ const confirmedOptions = sql`${pollOptions} where ${pollOptions.groupId} = ${gro
 const faces = sql<GroupSummary['faces']>`to_json(array(
   select ${jsonOf(authorColumns)}
   from ${memberships}
-  join ${users} on ${users.id} = ${memberships.userId}
   join ${profiles} on ${profiles.id} = ${profileInUse}
   where ${memberships.groupId} = ${groups.id}
   order by ${memberships.joinedAt}, ${memberships.userId} limit 5))`;
 
-// No option lasts over a day, which bounds the index scan.
+// The longest that an option can last bounds the index scan.
+const earliestStart = sql`${now} - ${literal(pollLimits.longestMin)} * interval '1 minute'`;
+
 const nextMeetup = sql<GroupSummary['nextMeetup']>`(
   select json_build_object(
     'pollId', ${pollOptions.pollId}, 'title', ${ofItsPoll(polls.title)},
     'start', ${iso(pollOptions.start)}, 'end', ${iso(optionEnd)})
-  from ${confirmedOptions} and ${pollOptions.start} > ${now} - interval '24 hours' and ${optionEnd} > ${now}
+  from ${confirmedOptions} and ${pollOptions.start} > ${earliestStart} and ${optionEnd} > ${now}
   order by ${pollOptions.start} limit 1)`;
 
 const lastMetAt = sql<string | null>`(
@@ -70,9 +70,9 @@ const flash = sql<GroupSummary['flash']>`(
 const lastPostAt = sql<string | null>`(
   select ${iso(sql`max(${posts.createdAt})`)} from ${posts} where ${posts.groupId} = ${groups.id})`;
 
-const summariesAfter = preparedRows('group_summaries', (db) => {
+const summariesAfter = prepared('group_summaries', (db) => {
   const { joinedAt, groupId } = memberships;
-  const card = { joinedAt, unread, faces, nextMeetup, needsVote, flash, lastPostAt, lastMetAt };
+  const card = { joinedAt, unread: unreadCounts, faces, nextMeetup, needsVote, flash, lastPostAt, lastMetAt };
   return asMember(
     db
       .select({ ...groupColumns, ...card })

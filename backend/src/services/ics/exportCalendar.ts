@@ -3,7 +3,7 @@ import { importLimits, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/cal
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
-import { UserQueues } from '../../lib/queues';
+import { FairQueue } from '../../lib/queues';
 import { createPause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import { confirmedMeetups } from '../calendar/meetupEntries';
@@ -17,7 +17,7 @@ const BATCH_BYTES = 200_000;
 const EVENT_BYTES = 2000;
 
 /** A user's further exports wait, and hold nothing meanwhile. */
-const exporting = new UserQueues(2);
+const exporting = new FairQueue({ budgetPerUser: 2 });
 
 interface Piece {
   text: string;

@@ -3,7 +3,7 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
@@ -11,7 +11,7 @@ import { calendarImports, eventSources, personalEvents } from '../../models/even
 import { changeCalendar } from '../events/store';
 import type { Viewer } from '../sessions';
 
-const importsBefore = preparedRows('imports_of_user', (db) =>
+const importsBefore = prepared('imports_of_user', (db) =>
   db
     .select({
       id: calendarImports.id,

@@ -2,7 +2,7 @@ import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { pathOf } from '@porchlight/common/contracts/endpoint';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { found, HttpError } from '../../lib/errors';
 import { FairQueue } from '../../lib/queues';
 import { hashSecret, newSecret } from '../../lib/secrets';
@@ -16,17 +16,14 @@ import { CALENDAR_NAME, FILE_END, fileStart, REFRESH_HOURLY } from './writeFile'
 /** Whoever has an address may ask for it, so the work counts against its owner. */
 const feeds = new FairQueue({ budget: 4, budgetPerUser: 2, maxJobsPerUser: 100 });
 
-const subscriptionOfUser = preparedRows('calendar_subscription', (db) =>
+const subscriptionOfUser = prepared('calendar_subscription', (db) =>
   db
     .select({ createdAt: calendarSubscriptions.createdAt })
     .from(calendarSubscriptions)
     .where(eq(calendarSubscriptions.userId, sql.placeholder('userId'))),
 );
 
-export async function getSubscription(
-  { db }: Context,
-  viewer: Viewer,
-): Promise<{ createdAt: string | null }> {
+export async function getSubscription({ db }: Context, viewer: Viewer): Promise<{ createdAt: Date | null }> {
   const [subscription] = await subscriptionOfUser(db).execute({ userId: viewer.id });
   return subscription ?? { createdAt: null };
 }

@@ -1,11 +1,11 @@
 import type { Readable } from 'node:stream';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
 import { flashPhotos } from '../../models/flash';
 import { media } from '../../models/media';
-import { requireAccess } from '../access';
+import { membershipIn, readWithAccess } from '../access';
 import type { Viewer } from '../sessions';
 import { openPhotoFile, sizeToServe } from './files';
 import { isInUse } from './uses';
@@ -16,7 +16,7 @@ interface ServedPhoto {
   content: Readable;
 }
 
-const mediaById = preparedRows('media_by_id', (db) =>
+const mediaById = prepared('media_by_id', (db) =>
   db
     .select({
       groupId: media.groupId,
@@ -28,6 +28,7 @@ const mediaById = preparedRows('media_by_id', (db) =>
       bytes: media.bytes,
       expiresAt: flashPhotos.expiresAt,
       isInUse,
+      membership: membershipIn(media.groupId),
     })
     .from(media)
     .leftJoin(flashPhotos, eq(flashPhotos.mediaId, media.id))
@@ -41,11 +42,10 @@ export async function fetchPhoto(
   id: string,
   width: number | undefined,
 ): Promise<ServedPhoto> {
-  const [candidate] = await mediaById(context.db).execute({ id });
-  const { record } = await requireAccess(context, viewer, candidate);
+  const { record } = await readWithAccess(context, viewer, mediaById, { id });
   const isEphemeral = record.purpose === 'flash';
   const isVisible = isEphemeral
-    ? record.expiresAt !== null && new Date(record.expiresAt) > context.clock.now()
+    ? record.expiresAt !== null && record.expiresAt > context.clock.now()
     : record.isInUse || record.uploaderId === viewer.id;
   if (!isVisible) throw new HttpError(404, 'notFound');
 

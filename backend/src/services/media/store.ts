@@ -5,11 +5,11 @@ import { and, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { found, HttpError } from '../../lib/errors';
-import { UserQueues } from '../../lib/queues';
+import { FairQueue } from '../../lib/queues';
 import { memberships } from '../../models/groups';
 import { discardedFiles, media } from '../../models/media';
+import { lockUser } from '../access';
 import { membershipOf } from '../groups/membership';
-import { lockUser } from '../lockUser';
 import { fileName, removeFiles, type ImageVariants } from './files';
 import { isInUse } from './uses';
 
@@ -135,7 +135,7 @@ export async function storePhoto(
 
 const RUNNING_PER_USER = 4;
 
-const uploads = new UserQueues(RUNNING_PER_USER, mediaLimits.uploadsAtOnce);
+const uploads = new FairQueue({ budgetPerUser: RUNNING_PER_USER, maxJobsPerUser: mediaLimits.uploadsAtOnce });
 
 /** Runs a few of one user's uploads at a time, so that nobody fills the disk or holds up the others. */
 export const inTurn = <Result>(userId: string, work: () => Promise<Result>): Promise<Result> =>

@@ -20,7 +20,7 @@ import { requireAccess } from '../access';
 import { recordActivity } from '../activities';
 import { searchWordsOf } from '../search/words';
 import type { Viewer } from '../sessions';
-import { announcePoll, readPoll, requirePollAccess } from './reading';
+import { announcePoll, getPoll, requirePollAccess } from './reading';
 
 interface PollInput {
   field: 'options' | 'addOptions' | 'changeOptions';
@@ -99,7 +99,7 @@ export async function createPoll(
     await recordActivity(tx, { kind: 'pollCreated', groupId, pollId, actorProfileId: profileId });
     await announcePoll(tx, groupId, pollId);
   });
-  return readPoll(context, viewer, pollId);
+  return getPoll(context, viewer, pollId);
 }
 
 type StoredOption = NewOption & { id: string };
@@ -177,5 +177,5 @@ export async function updatePoll(
       .where(eq(polls.id, pollId));
     await announcePoll(tx, poll.groupId, pollId);
   });
-  return readPoll(context, viewer, pollId);
+  return getPoll(context, viewer, pollId);
 }

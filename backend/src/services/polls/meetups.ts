@@ -2,7 +2,7 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import { pollLimits, type Meetup } from '@porchlight/common/contracts/polls';
 import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { literal, prepared } from '../../database/sql';
 import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { groups, memberships } from '../../models/groups';
@@ -11,7 +11,7 @@ import type { Viewer } from '../sessions';
 
 type Listing = (context: Context, viewer: Viewer, cursor?: string) => Promise<Page<Serializable<Meetup>>>;
 
-const most = sql.raw(String(pollLimits.meetupsPerPage + 1));
+const most = literal(pollLimits.meetupsPerPage + 1);
 
 interface Choice {
   from: SQLWrapper;
@@ -31,7 +31,7 @@ function listingOf(name: string, { from, where, key }: Choice): Listing {
     ) as head (start, id)
     where ${memberships.userId} = ${sql.placeholder('userId')}
     order by head.start, head.id limit ${most}))`;
-  const query = preparedRows(name, (db) =>
+  const query = prepared(name, (db) =>
     db
       .select({
         pollId: polls.id,

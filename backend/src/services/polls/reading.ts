@@ -3,22 +3,29 @@ import { pollLimits, type Poll, type PollOption, type SharedPoll } from '@porchl
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database, Queries } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
-import { iso } from '../../database/sql';
-import { found } from '../../lib/errors';
+import type { Queries } from '../../database/connect';
+import { iso, prepared } from '../../database/sql';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
-import { chatMessages, pollReads } from '../../models/chat';
+import { chatMessages } from '../../models/chat';
 import { memberships, profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
-import { requireAccess, type Access, type Right } from '../access';
+import {
+  inAccessibleGroup,
+  listWithAccess,
+  membershipIn,
+  readWithAccess,
+  type Access,
+  type Right,
+} from '../access';
 import { announce, announceChange } from '../announce';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
+import { chatReadUpTo, unreadMessages, viewerIn } from '../unread';
 
 const isThePoll = eq(polls.id, sql.placeholder('pollId'));
-const viewerId = sql.placeholder('userId');
+const member = viewerIn(polls.groupId);
+const membership = membershipIn(polls.groupId);
 
 // The votes of someone who has left are kept, and count again if they come back.
 const options = sql<PollOption[]>`(
@@ -46,21 +53,14 @@ const options = sql<PollOption[]>`(
 )`;
 
 const unreadCount = sql<number>`(
-  select count(*)::int from (
-    select ${chatMessages.profileId}, ${chatMessages.sentAt} from ${chatMessages}
-    where ${chatMessages.pollId} = ${polls.id} and ${chatMessages.sequence} > coalesce(${pollReads.lastSequence}, 0)
-    order by ${chatMessages.sequence} desc limit ${sql.raw(String(pollLimits.unread))}
-  ) unread
-  where unread.sent_at >= (
-    select ${memberships.joinedAt} from ${memberships}
-    where ${memberships.groupId} = ${polls.groupId} and ${memberships.userId} = ${viewerId}
-  ) and not exists (select from ${profiles} mine where mine.id = unread.profile_id and mine.user_id = ${viewerId})
-)`;
+  select count(*)::int from (${unreadMessages(polls.id, member, pollLimits.unread)}) as unread)`;
 
-const lastSequence = sql<number>`coalesce((
+const readUpTo: SQL<number | null> = chatReadUpTo(polls.id, member.userId).mapWith(Number);
+
+const lastSequence = sql`coalesce((
   select ${chatMessages.sequence} from ${chatMessages}
   where ${chatMessages.pollId} = ${polls.id} order by ${chatMessages.sequence} desc limit 1
-), 0)`;
+), 0)`.mapWith(Number);
 
 const sharedColumns = {
   id: polls.id,
@@ -78,49 +78,49 @@ const sharedColumns = {
 
 const byCreator = eq(profiles.id, polls.creatorProfileId);
 
-const pollsAsSeen = (db: Database, where: SQL | undefined) =>
+const viewerColumns = { ...sharedColumns, readUpTo, unreadCount, lastSequence };
+
+const pollAsSeen = prepared('poll_as_seen', (db) =>
   db
-    .select({ ...sharedColumns, readUpTo: pollReads.lastSequence, unreadCount, lastSequence })
-    .from(polls)
-    .leftJoin(profiles, byCreator)
-    .leftJoin(pollReads, and(eq(pollReads.pollId, polls.id), eq(pollReads.userId, viewerId)))
-    .where(where);
-
-const pollAsSeen = preparedRows('poll_as_seen', (db) => pollsAsSeen(db, isThePoll));
-
-const pollsOfGroup = preparedRows('polls_of_group', (db) =>
-  pollsAsSeen(
-    db,
-    and(
-      eq(polls.groupId, sql.placeholder('groupId')),
-      sql`(${polls.createdAt}, ${polls.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('pollId')})`,
-    ),
-  )
-    .orderBy(desc(polls.createdAt), desc(polls.id))
-    .limit(limits.pageSize + 1),
-);
-
-const pollAsShared = preparedRows('poll_as_shared', (db) =>
-  db.select(sharedColumns).from(polls).leftJoin(profiles, byCreator).where(isThePoll),
-);
-
-const pollOwnership = preparedRows('poll_ownership', (db) =>
-  db
-    .select({ groupId: polls.groupId, authorUserId: profiles.userId })
+    .select({ ...viewerColumns, membership })
     .from(polls)
     .leftJoin(profiles, byCreator)
     .where(isThePoll),
 );
 
-export async function requirePollAccess(
+const pollsOfGroup = prepared('polls_of_group', (db) =>
+  db
+    .select(viewerColumns)
+    .from(polls)
+    .leftJoin(profiles, byCreator)
+    .where(
+      and(
+        inAccessibleGroup(polls.groupId),
+        sql`(${polls.createdAt}, ${polls.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('pollId')})`,
+      ),
+    )
+    .orderBy(desc(polls.createdAt), desc(polls.id))
+    .limit(limits.pageSize + 1),
+);
+
+const pollAsShared = prepared('poll_as_shared', (db) =>
+  db.select(sharedColumns).from(polls).leftJoin(profiles, byCreator).where(isThePoll),
+);
+
+const pollOwnership = prepared('poll_ownership', (db) =>
+  db
+    .select({ groupId: polls.groupId, authorUserId: profiles.userId, membership })
+    .from(polls)
+    .leftJoin(profiles, byCreator)
+    .where(isThePoll),
+);
+
+export const requirePollAccess = (
   context: Context,
   viewer: Viewer,
   pollId: string,
   right?: Right,
-): Promise<Access<{ groupId: string }>> {
-  const [poll] = await pollOwnership(context.db).execute({ pollId });
-  return requireAccess(context, viewer, poll, right);
-}
+): Promise<Access<{ groupId: string }>> => readWithAccess(context, viewer, pollOwnership, { pollId }, right);
 
 export async function findSharedPoll(
   { db }: Context,
@@ -130,25 +130,19 @@ export async function findSharedPoll(
   return poll;
 }
 
-/** For a viewer who has already been admitted. */
-export async function readPoll({ db }: Context, viewer: Viewer, pollId: string): Promise<Serializable<Poll>> {
-  const [poll] = await pollAsSeen(db).execute({ pollId, userId: viewer.id });
-  return found(poll);
-}
-
-export async function getPoll(context: Context, viewer: Viewer, pollId: string): Promise<Serializable<Poll>> {
-  const [poll] = await pollAsSeen(context.db).execute({ pollId, userId: viewer.id });
-  return (await requireAccess(context, viewer, poll)).record;
-}
+export const getPoll = async (
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+): Promise<Serializable<Poll>> => (await readWithAccess(context, viewer, pollAsSeen, { pollId })).record;
 
 export async function listPolls(
   context: Context,
   viewer: Viewer,
   { groupId, cursor }: { groupId: string; cursor?: string },
 ): Promise<Page<Serializable<Poll>>> {
-  await requireAccess(context, viewer, { groupId });
   const [createdAt, pollId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
-  const rows = await pollsOfGroup(context.db).execute({ groupId, userId: viewer.id, createdAt, pollId });
+  const rows = await listWithAccess(context, viewer, groupId, pollsOfGroup, { createdAt, pollId });
   return toPage(rows, limits.pageSize, (poll) => [poll.createdAt, poll.id]);
 }
 

@@ -6,7 +6,7 @@ import type { Serializable } from '../../lib/serializable';
 import { pollOptions, polls } from '../../models/polls';
 import { recordActivity } from '../activities';
 import type { Viewer } from '../sessions';
-import { announcePoll, readPoll, requirePollAccess } from './reading';
+import { announcePoll, getPoll, requirePollAccess } from './reading';
 
 const moves = {
   confirmed: { from: ['open'], kind: 'pollConfirmed' },
@@ -50,5 +50,5 @@ export async function settlePoll(
     await recordActivity(tx, { kind, groupId: record.groupId, pollId, actorProfileId: profileId });
     await announcePoll(tx, record.groupId, pollId);
   });
-  return readPoll(context, viewer, pollId);
+  return getPoll(context, viewer, pollId);
 }

@@ -3,33 +3,33 @@ import { and, eq, exists, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
-import { UserQueues } from '../../lib/queues';
+import { FairQueue } from '../../lib/queues';
 import type { Serializable } from '../../lib/serializable';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { announcing } from '../announce';
 import type { Viewer } from '../sessions';
-import { readPoll, requirePollAccess } from './reading';
+import { getPoll, requirePollAccess } from './reading';
 import { checkOptionOf } from './settling';
 
 const given = sql.placeholder;
 
 /** By poll id. Votes and messages lock their poll, so they wait for each other here, without a connection. */
-export const pollWrites = new UserQueues(1);
+export const pollWrites = new FairQueue({ budgetPerUser: 1 });
 
 /** Raising the version locks the poll's row, so a vote lands wholly before a confirm or not at all. */
-const saveVote = prepared((db) => {
+const saveVote = prepared('save_vote', (db) => {
   const hasOption = exists(
     db
       .select({ id: pollOptions.id })
       .from(pollOptions)
       .where(and(eq(pollOptions.id, given('optionId')), eq(pollOptions.pollId, polls.id))),
   );
-  const withTimeout = or(isNull(polls.deadline), gt(polls.deadline, given('now')));
+  const beforeDeadline = or(isNull(polls.deadline), gt(polls.deadline, given('now')));
   const open = db.$with('open_poll').as(
     db
       .update(polls)
       .set({ version: sql`${polls.version} + 1` })
-      .where(and(eq(polls.id, given('pollId')), eq(polls.state, 'open'), withTimeout, hasOption))
+      .where(and(eq(polls.id, given('pollId')), eq(polls.state, 'open'), beforeDeadline, hasOption))
       .returning({ id: polls.id, groupId: polls.groupId, version: polls.version }),
   );
   const saved = db.$with('saved').as(
@@ -59,8 +59,7 @@ const saveVote = prepared((db) => {
     .with(open, saved)
     .select({ announced: announcing(announcement) })
     .from(open)
-    .crossJoin(saved)
-    .prepare('save_vote');
+    .crossJoin(saved);
 });
 
 export async function castVote(
@@ -87,5 +86,5 @@ export async function castVote(
     await checkOptionOf(context, pollId, optionId);
     throw new HttpError(409, 'votingClosed');
   }
-  return readPoll(context, viewer, pollId);
+  return getPoll(context, viewer, pollId);
 }

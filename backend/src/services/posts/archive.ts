@@ -1,11 +1,11 @@
 import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contracts/posts';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { literal, prepared } from '../../database/sql';
 import type { Serializable } from '../../lib/serializable';
 import { profiles } from '../../models/groups';
 import { posts } from '../../models/posts';
-import { requireAccess } from '../access';
+import { listWithAccess, requireAccess } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 import { perAuthorFilter, summaryColumns } from './columns';
@@ -15,7 +15,7 @@ const MEMORY_DAYS_EITHER_SIDE = 7;
 
 /** Hops down the index a month at a time, so that the cost follows the months and not the posts. */
 const monthsWhere = (name: string, chosen: SQL | undefined) =>
-  preparedRows(name, (db) =>
+  prepared(name, (db) =>
     db
       .select({ month: sql<string>`to_char(latest::timestamp, 'YYYY-MM')` })
       .from(
@@ -36,7 +36,7 @@ const monthsWhere = (name: string, chosen: SQL | undefined) =>
 
 const monthsBy = perAuthorFilter('post_months', monthsWhere);
 
-const postOfFormerMember = preparedRows('post_of_former_member', (db) =>
+const postOfFormerMember = prepared('post_of_former_member', (db) =>
   db
     .select({ id: posts.id })
     .from(posts)
@@ -44,7 +44,7 @@ const postOfFormerMember = preparedRows('post_of_former_member', (db) =>
     .limit(1),
 );
 
-const authorsOfBlog = preparedRows('blog_authors', (db) =>
+const authorsOfBlog = prepared('blog_authors', (db) =>
   db
     .select(authorColumns)
     .from(profiles)
@@ -63,8 +63,9 @@ export async function outlineBlog(
   { groupId, authorProfileId }: BlogQuery,
 ): Promise<BlogOutline> {
   const { db } = context;
-  await requireAccess(context, viewer, { groupId });
-  const months = await monthsBy(authorProfileId)(db).execute({ groupId, authorProfileId });
+  const months = await listWithAccess(context, viewer, groupId, monthsBy(authorProfileId), {
+    authorProfileId,
+  });
   return {
     months: months.map(({ month }) => month),
     authors: await authorsOfBlog(db).execute({ groupId }),
@@ -74,13 +75,13 @@ export async function outlineBlog(
 
 const thatDay = sql`(${sql.placeholder('today')}::date - make_interval(years => years_ago))::date`;
 
-const memoryOf = preparedRows('blog_memory', (db) =>
+const memoryOf = prepared('blog_memory', (db) =>
   db
     .select({ yearsAgo: sql<number>`nearest.years_ago`, ...summaryColumns })
     .from(posts)
     .innerJoin(
       sql`(
-        select years_ago, near.id from generate_series(1, ${sql.raw(String(MEMORY_YEARS))}) as years_ago cross join lateral (
+        select years_ago, near.id from generate_series(1, ${literal(MEMORY_YEARS)}) as years_ago cross join lateral (
           (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and date <= ${thatDay}
             order by date desc, created_at desc limit 1)
           union all

@@ -1,10 +1,12 @@
 import { FORMER_MEMBERS } from '@porchlight/common/contracts/posts';
 import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { photoComments } from '../../models/comments';
-import { memberships, profiles } from '../../models/groups';
+import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
-import { postHearts, postPhotos, postReads, posts } from '../../models/posts';
+import { postHearts, postPhotos, posts } from '../../models/posts';
+import { inAccessibleGroup } from '../access';
 import { authorColumns } from '../authors';
+import { isPostUnread, viewerIn } from '../unread';
 
 // These go over a left join of the author's profile, in a query that is given `viewerId`.
 const viewerId = sql.placeholder('viewerId');
@@ -31,16 +33,6 @@ export const headColumns = {
   updatedAt: posts.updatedAt,
 };
 
-// With NOT EXISTS, the planner may hash every post that the viewer ever read.
-const unread = sql<boolean>`(
-  ${profiles.userId} is distinct from ${viewerId}
-  and (select true from ${postReads} where ${postReads.postId} = ${posts.id} and ${postReads.userId} = ${viewerId}) is null
-  and ${posts.createdAt} >= (
-    select ${memberships.joinedAt} from ${memberships}
-    where ${memberships.groupId} = ${posts.groupId} and ${memberships.userId} = ${viewerId}
-  )
-) is true`;
-
 export const summaryColumns = {
   ...headColumns,
   excerpt: posts.excerpt,
@@ -48,7 +40,7 @@ export const summaryColumns = {
   photoCount: posts.photoCount,
   commentCount: countWhere(photoComments.postId, posts.id),
   heartCount: countWhere(postHearts.postId, posts.id),
-  unread,
+  unread: isPostUnread(viewerIn(posts.groupId)),
 };
 
 export const pictureColumns = {
@@ -73,7 +65,7 @@ export function perAuthorFilter<Query>(
   name: string,
   prepare: (name: string, filter: SQL | undefined) => Query,
 ): (authorProfileId: string | undefined) => Query {
-  const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
+  const inGroup = inAccessibleGroup(posts.groupId);
   const all = prepare(`group_${name}`, inGroup);
   const former = prepare(`former_${name}`, and(inGroup, isNull(posts.authorProfileId)));
   const one = prepare(

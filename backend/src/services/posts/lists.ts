@@ -6,13 +6,13 @@ import { and, desc, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { LOWEST_ID, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { requireAccess } from '../access';
+import { listWithAccess } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 import { perAuthorFilter, photoColumns, summaryColumns } from './columns';
@@ -40,7 +40,7 @@ function startOf(
 }
 
 const summariesWhere = (name: string, filter: SQL | undefined) =>
-  preparedRows(name, (db) =>
+  prepared(name, (db) =>
     db
       .select(summaryColumns)
       .from(posts)
@@ -60,10 +60,8 @@ export async function listPosts(
   viewer: Viewer,
   { groupId, authorProfileId, month, cursor }: BlogQuery,
 ): Promise<Page<Serializable<PostSummary>>> {
-  await requireAccess(context, viewer, { groupId });
-  const query = postsBy(authorProfileId)(context.db);
-  const from = startOf(readCursor(postKey, cursor), month);
-  return pageOfSummaries(await query.execute({ groupId, authorProfileId, viewerId: viewer.id, ...from }));
+  const values = { authorProfileId, ...startOf(readCursor(postKey, cursor), month) };
+  return pageOfSummaries(await listWithAccess(context, viewer, groupId, postsBy(authorProfileId), values));
 }
 
 const entryPosts = summariesWhere(
@@ -99,7 +97,7 @@ export async function listPostsOfEntry(
 }
 
 const photosWhere = (name: string, filter: SQL | undefined) =>
-  preparedRows(name, (db) =>
+  prepared(name, (db) =>
     db
       .select({
         ...photoColumns,
@@ -130,12 +128,9 @@ export async function listBlogPhotos(
   context: Context,
   viewer: Viewer,
   { groupId, authorProfileId, month, cursor }: BlogQuery,
-): Promise<Page<BlogPhoto>> {
-  await requireAccess(context, viewer, { groupId });
+): Promise<Page<Serializable<BlogPhoto>>> {
   const key = readCursor(photoKey, cursor);
-  const query = photosBy(authorProfileId)(context.db);
-  const rows = await query.execute({
-    groupId,
+  const rows = await listWithAccess(context, viewer, groupId, photosBy(authorProfileId), {
     authorProfileId,
     order: key?.[3] ?? 0,
     ...startOf(key, month),

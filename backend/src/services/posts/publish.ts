@@ -24,10 +24,10 @@ import { findPost } from './read';
 const given = sql.placeholder;
 
 /**
- * Saves a post and its photos, queues the happening and announces, in one round trip. It gives the uploads that
+ * Saves a post and its photos, queues the activity and announces, in one round trip. It gives the uploads that
  * the author may use. With one of them missing, or a repeated id, it writes nothing.
  */
-const savePost = prepared((db) => {
+const savePost = prepared('save_post', (db) => {
   // The lock keeps the sweep from deleting an upload that is about to be used.
   const uploads = db.$with('uploads').as(
     db
@@ -73,11 +73,10 @@ const savePost = prepared((db) => {
     .with(uploads, saved, photos)
     .select({
       uploadIds: sql<string[]>`coalesce(json_agg(id), '[]')`,
-      job: sql`(select ${queueing(given('happening'))} from ${saved})`,
+      job: sql`(select ${queueing(given('activity'))} from ${saved})`,
       announced: sql`(select ${announcing(given('announcement'))} from ${saved})`,
     })
-    .from(uploads)
-    .prepare('save_post');
+    .from(uploads);
 });
 
 async function insertPost(
@@ -109,7 +108,7 @@ async function insertPost(
     photoCount: photos.length,
     coverId: cover?.mediaId,
     coverRadius: cover?.cornerRadius,
-    happening: JSON.stringify(activity),
+    activity: JSON.stringify(activity),
     announcement: JSON.stringify(changeAnnouncement({ groupId }, ['posts', 'calendar', 'search'])),
   });
   requireUploads(photos, outcome?.uploadIds ?? []);

@@ -2,21 +2,23 @@ import type { Author } from '@porchlight/common/contracts/author';
 import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows, type RowOf } from '../../database/preparedRows';
-import { jsonOf } from '../../database/sql';
+import { jsonOf, prepared } from '../../database/sql';
 import type { Serializable } from '../../lib/serializable';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
-import { requireAccess, type Access, type Right } from '../access';
+import { membershipIn, readWithAccess, type Access, type Right } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 import { headColumns, photoColumns, unlessPersonal } from './columns';
 
-const postById = preparedRows('post_by_id', (db) =>
+const membership = membershipIn(posts.groupId);
+
+const postById = prepared('post_by_id', (db) =>
   db
     .select({
       ...headColumns,
+      membership,
       version: posts.version,
       body: posts.body,
       linkedOccurrenceStart: unlessPersonal(posts.linkedOccurrenceStart),
@@ -35,37 +37,32 @@ const postById = preparedRows('post_by_id', (db) =>
     .where(eq(posts.id, sql.placeholder('id'))),
 );
 
+export const getPost = async (context: Context, viewer: Viewer, id: string): Promise<Serializable<Post>> =>
+  (await readWithAccess(context, viewer, postById, { id })).record;
+
 /** It checks no access: the caller does. */
-export const findPost = async (
-  { db }: Context,
+export async function findPost(
+  { db, clock }: Context,
   viewer: Viewer,
   id: string,
-): Promise<RowOf<typeof postById> | undefined> =>
-  (await postById(db).execute({ id, viewerId: viewer.id }))[0];
-
-export async function getPost(context: Context, viewer: Viewer, id: string): Promise<Serializable<Post>> {
-  return (await requireAccess(context, viewer, await findPost(context, viewer, id))).record;
+): Promise<Serializable<Post> | undefined> {
+  const [row] = await postById(db).execute({ id, viewerId: viewer.id, now: clock.now() });
+  if (!row) return undefined;
+  const { membership: _, ...post } = row;
+  return post;
 }
 
-const ownershipOf = preparedRows('post_ownership', (db) =>
+const ownershipOf = prepared('post_ownership', (db) =>
   db
-    .select({ groupId: posts.groupId, authorUserId: profiles.userId })
+    .select({ groupId: posts.groupId, authorUserId: profiles.userId, membership })
     .from(posts)
     .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
     .where(eq(posts.id, sql.placeholder('id'))),
 );
-
-interface Ownership {
-  groupId: string;
-  authorUserId: string | null;
-}
-
-const findOwnership = async ({ db }: Context, id: string): Promise<Ownership | undefined> =>
-  (await ownershipOf(db).execute({ id }))[0];
 
 export const requirePostAccess = async (
   context: Context,
   viewer: Viewer,
   id: string,
   right?: Right,
-): Promise<Access<Ownership>> => requireAccess(context, viewer, await findOwnership(context, id), right);
+): Promise<Access<{ groupId: string }>> => readWithAccess(context, viewer, ownershipOf, { id }, right);

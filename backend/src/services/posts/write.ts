@@ -1,11 +1,11 @@
 import { photosOf } from '@porchlight/common/contracts/postBody';
 import type { Post, PostChanges } from '@porchlight/common/contracts/posts';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { found, HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
-import { posts } from '../../models/posts';
+import { postHearts, postReads, posts } from '../../models/posts';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
@@ -81,5 +81,30 @@ export async function removePost(context: Context, viewer: Viewer, id: string): 
     await tx.delete(posts).where(eq(posts.id, id));
     await startGracePeriod(tx, mediaIds, context.clock.now());
     await announceRewrite(tx, record.groupId);
+  });
+}
+
+export async function markPostRead(context: Context, viewer: Viewer, postId: string): Promise<void> {
+  await requirePostAccess(context, viewer, postId);
+  const { db } = context;
+  const { rowCount } = await db.insert(postReads).values({ postId, userId: viewer.id }).onConflictDoNothing();
+  if (rowCount) await announceChange(db, { userId: viewer.id }, 'groups');
+}
+
+export async function setHeart(
+  context: Context,
+  viewer: Viewer,
+  postId: string,
+  given: boolean,
+): Promise<void> {
+  const { record, profileId } = await requirePostAccess(context, viewer, postId);
+  await context.db.transaction(async (tx) => {
+    const { rowCount } = await (given
+      ? tx
+          .insert(postHearts)
+          .values({ postId, userId: viewer.id, profileId, createdAt: context.clock.now() })
+          .onConflictDoNothing()
+      : tx.delete(postHearts).where(and(eq(postHearts.postId, postId), eq(postHearts.userId, viewer.id))));
+    if (rowCount) await announceChange(tx, { groupId: record.groupId }, 'posts');
   });
 }

@@ -7,8 +7,8 @@ import { prepared } from '../../database/sql';
 import type { Entitlement } from '../../gateways/entitlements';
 import { found } from '../../lib/errors';
 import { subscriptions, users, type Subscription } from '../../models/users';
+import { lockUser } from '../access';
 import { announceChange } from '../announce';
-import { lockUser } from '../lockUser';
 
 /** How long a renewing subscription outlasts its end while the store cannot be asked. */
 const RENEWAL_GRACE = DAY;
@@ -57,13 +57,12 @@ function nextReview(subscription: Subscription, now: Date): Date | null {
   return storeEndsAt && (!endsAt || endsAt > tomorrow) ? tomorrow : endsAt;
 }
 
-const premiumOfUser = prepared((queries: Queries) =>
+const premiumOfUser = prepared('premium_of_user', (queries: Queries) =>
   queries
     .select({ recorded: subscriptions, granted: users.isPremium, grantedUntil: users.premiumUntil })
     .from(users)
     .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('premium_of_user'),
+    .where(eq(users.id, sql.placeholder('userId'))),
 );
 
 /** Without a record of its source, premium that is set on the user counts as a grant. */

@@ -4,7 +4,7 @@ import { limits } from '@porchlight/common/limits';
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { chatMessages } from '../../models/chat';
 import { partitionedWords, searchPartition, yearOf } from '../../models/columns';
 import { profiles } from '../../models/groups';
@@ -139,7 +139,7 @@ function pageOf(kinds: readonly HitKind[]): SQL {
 }
 
 const candidatesOf = (...kinds: HitKind[]) =>
-  preparedRows(`search_${kinds.join('_')}`, (db) =>
+  prepared(`search_${kinds.join('_')}`, (db) =>
     db
       .select({
         kind: sql<HitKind>`hit.kind`,

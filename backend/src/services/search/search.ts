@@ -3,7 +3,7 @@ import type { Hit, SearchRequest } from '@porchlight/common/contracts/search';
 import { limits } from '@porchlight/common/limits';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { preparedRows } from '../../database/preparedRows';
+import { prepared } from '../../database/sql';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { memberships } from '../../models/groups';
@@ -38,7 +38,7 @@ function asHit(candidate: Candidate, query: SearchQuery): Serializable<Hit> | un
   };
 }
 
-const groupsOfUser = preparedRows('groups_to_search', (db) =>
+const groupsOfUser = prepared('groups_to_search', (db) =>
   db
     .select({ groupId: memberships.groupId })
     .from(memberships)

@@ -1,0 +1,107 @@
+import { groupLimits } from '@porchlight/common/contracts/groups';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { literal } from '../database/sql';
+import { chatMessages, pollReads } from '../models/chat';
+import { flashPhotos, flashReads } from '../models/flash';
+import { memberships, profiles } from '../models/groups';
+import { polls } from '../models/polls';
+import { postReads, posts } from '../models/posts';
+import { ofMembership } from './access';
+
+// Each count looks at the newest rows only, and finds each read marker by its key. With a join or NOT EXISTS,
+// the planner may read a group's whole history, or all that the member ever read.
+
+type Member = Record<'groupId' | 'userId' | 'joinedAt', SQLWrapper>;
+
+/** The user of the placeholder `viewerId`, in a group. */
+export const viewerIn = (groupId: SQLWrapper): Member => ({
+  groupId,
+  userId: sql.placeholder('viewerId'),
+  joinedAt: ofMembership(groupId, memberships.joinedAt),
+});
+
+/** The sequence of the last message read. Null until the user opens the poll. */
+export const chatReadUpTo = (pollId: SQLWrapper, userId: SQLWrapper): SQL => sql`(
+  select ${pollReads.lastSequence} from ${pollReads}
+  where ${pollReads.pollId} = ${pollId} and ${pollReads.userId} = ${userId})`;
+
+/** Of the selected message. */
+export const isMessageUnseen = (pollId: SQLWrapper, userId: SQLWrapper): SQL =>
+  sql`(${chatMessages.sequence} > coalesce(${chatReadUpTo(pollId, userId)}, 0))`;
+
+export const isPostUnseen = (postId: SQLWrapper, userId: SQLWrapper): SQL => sql`((
+  select true from ${postReads} where ${postReads.postId} = ${postId} and ${postReads.userId} = ${userId}) is null)`;
+
+/** Of the selected flash photo. */
+export const isFlashUnseen = (groupId: SQLWrapper, userId: SQLWrapper): SQL => sql`(
+  ${flashPhotos.createdAt} > coalesce((
+    select ${flashReads.seenAt} from ${flashReads}
+    where ${flashReads.groupId} = ${groupId} and ${flashReads.userId} = ${userId}), '-infinity'))`;
+
+export const isByAnother = (
+  profileId: SQLWrapper,
+  { groupId, userId }: Omit<Member, 'joinedAt'>,
+): SQL => sql`(
+  ${profileId} = any(array(
+    select own.id from ${profiles} own where own.user_id = ${userId} and own.group_id = ${groupId}))) is not true`;
+
+/** Only what someone else wrote after the member joined can be unread. */
+const isNewsTo = (member: Member, profileId: SQLWrapper, writtenAt: SQLWrapper): SQL =>
+  sql`${writtenAt} >= ${member.joinedAt} and ${isByAnother(profileId, member)}`;
+
+/** The unread among a poll's newest messages. */
+export const unreadMessages = (pollId: SQLWrapper, member: Member, limit: number): SQL => sql`
+  select from (
+    select ${chatMessages.profileId}, ${chatMessages.sentAt} from ${chatMessages}
+    where ${chatMessages.pollId} = ${pollId} and ${isMessageUnseen(pollId, member.userId)}
+    order by ${chatMessages.sequence} desc limit ${literal(limit)}
+  ) as ${chatMessages} where ${isNewsTo(member, chatMessages.profileId, chatMessages.sentAt)}`;
+
+/** Of the selected post. */
+export const isPostUnread = (member: Member): SQL<boolean> =>
+  sql`(${isPostUnseen(posts.id, member.userId)} and ${isNewsTo(member, posts.authorProfileId, posts.createdAt)})`;
+
+const { groupId, userId, joinedAt } = memberships;
+const most = literal(groupLimits.unread);
+
+const unreadPosts = sql`
+  select from (
+    select ${posts.id}, ${posts.authorProfileId}, ${posts.createdAt} from ${posts}
+    where ${posts.groupId} = ${groupId} and ${posts.createdAt} >= ${joinedAt}
+    order by ${posts.createdAt} desc limit ${most}
+  ) as ${posts} where ${isPostUnread(memberships)}`;
+
+const newestPolls = sql`(
+  select ${polls.id}, ${polls.state}, ${polls.creatorProfileId} from ${polls}
+  where ${polls.groupId} = ${groupId} and ${polls.createdAt} >= ${joinedAt}
+  order by ${polls.createdAt} desc limit ${most}) as ${polls}`;
+
+const pollsOfNewestMessages = sql`(
+  select ${chatMessages.pollId} from ${chatMessages}
+  where ${chatMessages.groupId} = ${groupId} and ${chatMessages.sentAt} >= ${joinedAt}
+  order by ${chatMessages.sentAt} desc limit ${most})`;
+
+const unopenedPolls = sql`
+  select from ${newestPolls}
+  where ${polls.state} <> 'cancelled' and ${isByAnother(polls.creatorProfileId, memberships)}
+    and ${chatReadUpTo(polls.id, userId)} is null`;
+
+const unreadChat = sql`
+  select from (select id from ${newestPolls} union ${pollsOfNewestMessages}) as poll,
+    lateral (${unreadMessages(sql`poll.id`, memberships, groupLimits.unread)}) as message`;
+
+const unseenFlash = sql`
+  select from ${flashPhotos}
+  where ${flashPhotos.groupId} = ${groupId} and ${flashPhotos.expiresAt} > ${sql.placeholder('now')}
+    and ${isNewsTo(memberships, flashPhotos.uploaderProfileId, flashPhotos.createdAt)}
+    and ${isFlashUnseen(groupId, userId)}`;
+
+const countOf = (rows: SQL): SQL<number> =>
+  sql<number>`(select count(*)::int from (${rows} limit ${most}) as unread)`;
+
+/** What the selected membership's user has not seen in each section of its group. */
+export const unreadCounts = {
+  meetups: countOf(sql`${unopenedPolls} union all ${unreadChat}`),
+  flash: countOf(unseenFlash),
+  blog: countOf(unreadPosts),
+};
