@@ -73,14 +73,14 @@ function NoComments({ thread: { data, error, refetch } }: Pick<Props, 'thread'>)
   if (!data && !error && online) return <Skeleton heights={[44, 44]} />;
   const why = online ? describeError(error) : t('general.offlineEmpty');
   return (
-    <View style={styles.none}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.none}>
       <Text tone="muted" centred>
         {data ? t('blog.thread.empty') : why}
       </Text>
       {!data && online && (
         <Button label={t('general.retry')} variant="plain" compact onPress={() => void refetch()} />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -158,7 +158,7 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  none: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xxl, overflow: 'hidden' },
+  none: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.gutter },
   row: { flexDirection: 'row', paddingLeft: space.gutter, paddingRight: 10, paddingVertical: 6 },
   face: { marginTop: space.xs },
   words: { flex: 1, paddingHorizontal: 10 },

@@ -71,6 +71,8 @@ export function PhotoPager({ photos, index, ephemeral, onShow, onTap, onPullAway
   const gallery = useRef<GalleryRefType>(null);
   const [stage, setStage] = useState<Size<number>>();
   const [zoomedAt, setZoomedAt] = useState<number>();
+  // On a small phone the keyboard and the comments leave none.
+  const hasRoomForSteps = !stage || stage.height >= TOUCH_SIZE;
 
   // The gallery keeps an index of its own, and only ever calls the first `onIndexChange` that it is given.
   const [galleryIndex, setGalleryIndex] = useState(index);
@@ -118,7 +120,7 @@ export function PhotoPager({ photos, index, ephemeral, onShow, onTap, onPullAway
           )}
         />
       )}
-      {index > 0 && (
+      {hasRoomForSteps && index > 0 && (
         <IconButton
           icon={ChevronLeft}
           label={t('blog.viewer.previous')}
@@ -126,7 +128,7 @@ export function PhotoPager({ photos, index, ephemeral, onShow, onTap, onPullAway
           style={[styles.step, styles.previous]}
         />
       )}
-      {index < photos.length - 1 && (
+      {hasRoomForSteps && index < photos.length - 1 && (
         <IconButton
           icon={ChevronRight}
           label={t('blog.viewer.next')}

@@ -14,6 +14,7 @@ import { useUnloadGuard } from '../../../components/useWebPage';
 import { PaletteProvider, useAppPalette } from '../../../contexts/palette';
 import { darkPalette } from '../../../theme/palettes';
 import { space } from '../../../theme/scales';
+import { useKeyboardShown } from '../../../utils/keyboard';
 import { CommentPanel } from './CommentPanel';
 import { DownloadButton } from './DownloadButton';
 import { GoneNotice } from './GoneNotice';
@@ -40,6 +41,7 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
   const { groupId, kind, photos: live, pages, onClose, describe, actions } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardShown = useKeyboardShown();
   const appPalette = useAppPalette();
   // A notification may open another screen, which a modal would hide.
   const isOnTop = useIsFocused();
@@ -135,7 +137,7 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
                   onTap={() => (Keyboard.isVisible() ? Keyboard.dismiss() : toggleComments())}
                   onPullAway={() => void leave()}
                 />
-                {showsComments && !!photo.caption && (
+                {showsComments && !keyboardShown && !!photo.caption && (
                   <ScrollView key={photo.id} tabIndex={0} style={styles.captionBand}>
                     <Text variant="meta" tone="text" centred style={styles.caption}>
                       {photo.caption}
