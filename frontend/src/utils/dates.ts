@@ -11,6 +11,16 @@ export type Moment = string | number | Date | Dayjs;
 
 export const deviceZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 
+/** A browser on Linux may pass on a system locale that is no language tag, such as `C` or `en-US@posix`. */
+export function deviceLocale(): string {
+  const [{ languageTag }] = getLocales();
+  try {
+    return Intl.getCanonicalLocales(languageTag)[0] ?? 'en';
+  } catch {
+    return 'en';
+  }
+}
+
 export const twoDigits = (count: number): string => String(count).padStart(2, '0');
 
 /** A month of the calendar asks this hundreds of times, for which `format` is too slow. */
@@ -64,11 +74,11 @@ export type DateFormats = Record<keyof typeof shapes, (moment: Moment) => string
 
 function createDateFormats(language: string): DateFormats {
   const t = i18n.getFixedT(language);
-  const [deviceLocale] = getLocales();
-  const locale = deviceLocale.languageCode === language ? deviceLocale.languageTag : language;
+  const deviceTag = deviceLocale();
+  const locale = deviceTag.split('-')[0] === language ? deviceTag : language;
   const usesWholeDayClock =
     getCalendars()[0].uses24hourClock ??
-    !new Intl.DateTimeFormat(deviceLocale.languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+    !new Intl.DateTimeFormat(deviceTag, { hour: 'numeric' }).resolvedOptions().hour12;
 
   function formatterOf(shape: Intl.DateTimeFormatOptions): (moment: Moment) => string {
     // Formatters are slow to make, so each waits until it is needed.
