@@ -272,7 +272,7 @@ describe.skipIf(toolsVersion < serverVersion)('a backup (needs pg_dump, no older
     expect(generationsToKeep(twiceDaily)).toEqual(twiceDaily.slice(1));
   });
 
-  test('from release 1.1.0 restores, and stays as a generation when the next is made', async () => {
+  test('from release 1.1.0 restores, and stays as a generation without its flash photos when the next is made', async () => {
     const folder = join(scratch, 'earlier');
     const release = releases.find(({ version }) => version === '1.1.0')!;
     const earlier = await emptySite();
@@ -292,7 +292,11 @@ describe.skipIf(toolsVersion < serverVersion)('a backup (needs pg_dump, no older
 
     const [oldest, ...later] = await new BackupFolder(folder).generations();
     expect(later).toHaveLength(1);
-    expect(await photosOf(await restore(folder, oldest))).toEqual(await photosOf(earlier));
+    const photos = await photosOf(earlier);
+    const lasting = photos.filter(({ purpose }) => purpose !== 'flash');
+    expect(await photosOf(await restore(folder, oldest))).toEqual(lasting);
+    const flash = photos.find(({ purpose }) => purpose === 'flash');
+    expect(Object.keys(await contentsOf(folder)).join()).not.toContain(flash.storage_key);
   });
 
   test('never goes into a folder that holds the live photos', async () => {

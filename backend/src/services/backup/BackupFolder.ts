@@ -15,6 +15,7 @@ import { dirname, join, resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { folderStorage, pathInFolder, PRIVATE_FILE, PRIVATE_FOLDER } from '../../gateways/folderStorage';
 import type { MediaStorage } from '../../gateways/mediaStorage';
+import { flashStorageKeysIn } from './pgDump';
 
 const DAYS_KEPT = 14;
 
@@ -22,6 +23,7 @@ const DUMP = 'database.dump';
 const FILE_LIST = 'files.txt';
 const generationName = /^\d{4}-\d\d-\d\dT[\d.-]+Z$/;
 const photoFileName = /^[0-9a-f-]{36}-\w+(\.part)?$/;
+const storageKeyOf = (name: string): string => name.slice(0, name.lastIndexOf('-'));
 
 /** Of names in order: all from the newest one's day, and the last of each earlier day on which there was one. */
 export function generationsToKeep(names: string[]): string[] {
@@ -68,7 +70,7 @@ export class BackupFolder {
     return !when && existsSync(this.newestDump) ? this.newestDump : undefined;
   }
 
-  /** Makes a generation of a backup from release 1.1.0, so that it lapses like any other. */
+  /** Makes a generation of a backup from release 1.1.0, so that it lapses like any other and loses its flash photos. */
   async adoptUndated(): Promise<void> {
     if ((await this.findDump()) !== this.newestDump) return;
     await this.addGeneration((await stat(this.newestDump)).mtime, async (dump) => {
@@ -76,7 +78,8 @@ export class BackupFolder {
       const files = await this.photoFiles();
       for (const folder of new Set(files.map(({ parentPath }) => parentPath)))
         await chmod(folder, PRIVATE_FOLDER);
-      return files.map(({ name }) => name);
+      const flashKeys = new Set(await flashStorageKeysIn(dump));
+      return files.map(({ name }) => name).filter((name) => !flashKeys.has(storageKeyOf(name)));
     });
   }
 

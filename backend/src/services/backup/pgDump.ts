@@ -17,8 +17,15 @@ export const pgDump = (databaseUrl: string, options: string[]): Promise<void> =>
 export const pgRestore = (databaseUrl: string, dump: string): Promise<void> =>
   runOn(databaseUrl, 'pg_restore', ['--single-transaction', '--no-owner', '--no-privileges', dump]);
 
-export async function userIdsIn(dump: string): Promise<string[]> {
-  const options = ['--data-only', '--schema=public', '--table=users', '--file=-', dump];
-  const { stdout } = await run('pg_restore', options, { maxBuffer: Infinity });
-  return stdout.match(/^[0-9a-f-]{36}(?=\t)/gm) ?? [];
+/** One line for each row, with tabs between its values. */
+async function rowsIn(dump: string, table: string): Promise<string> {
+  const options = ['--data-only', '--schema=public', `--table=${table}`, '--file=-', dump];
+  return (await run('pg_restore', options, { maxBuffer: Infinity })).stdout;
 }
+
+export const userIdsIn = async (dump: string): Promise<string[]> =>
+  (await rowsIn(dump, 'users')).match(/^[0-9a-f-]{36}(?=\t)/gm) ?? [];
+
+/** The storage key is the column after the purpose. */
+export const flashStorageKeysIn = async (dump: string): Promise<string[]> =>
+  (await rowsIn(dump, 'media')).match(/(?<=\tflash\t)[0-9a-f-]{36}/g) ?? [];
