@@ -1,7 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { createLog } from '@porchlight/backend/log';
-import { calendarFilesApi } from '@porchlight/common/contracts/calendarFiles';
+import { calendarFilesApi, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { exportsApi } from '@porchlight/common/contracts/exports';
 import { expect, onTestFinished, test } from 'vitest';
 import { calendarFile, importFile, vevent } from '../support/calendar';
@@ -41,6 +41,22 @@ test('a small file is imported while four slow ones hold every turn, and a small
   expect(await importFile(mo, fair)).toMatchObject({ added: 1 });
   expect(stopped.slice(0, 2).map((reader) => reader.kill('SIGCONT'))).toEqual([true, true]);
   expect(await Promise.all(slow)).toMatchObject(Array(5).fill({ added: 1 }));
+});
+
+test("one user's pile of the largest files leaves room for another's calendar", async () => {
+  const ana = await server.signUp('Ana');
+  const stopped = signalReaders(1, 'SIGSTOP');
+  const failures: string[] = [];
+  const pile = Array.from({ length: 10 }, () =>
+    importFile(ana, 'x'.repeat(MAX_IMPORT_BYTES)).catch((error) => failures.push(String(error))),
+  );
+  const refusals = Array(5).fill(expect.stringContaining('tooFast'));
+  await expect.poll(() => [stopped.length, failures]).toEqual([1, refusals]);
+
+  expect(await importFile(await server.signUp('Ben'), fair.padEnd(100_000))).toMatchObject({ added: 1 });
+  signalReaders(4, 'SIGKILL');
+  stopped[0].kill('SIGKILL');
+  await Promise.all(pile);
 });
 
 test('many exports at once are all answered, and those that are abandoned give their turns back', async () => {

@@ -52,7 +52,9 @@ export async function readCalendar<Result>(
 
   const bytes = input.file.length;
   const isSmall = bytes <= SMALL_FILE_BYTES;
-  if (!isSmall && bytesWaiting + bytes > MAX_BYTES_WAITING) throw new HttpError(429, 'tooFast');
+  // Half of the room is kept for people's first files, so that nobody fills it alone.
+  const room = slowLane.queue.lengthOf(userId) ? MAX_BYTES_WAITING / 2 : MAX_BYTES_WAITING;
+  if (!isSmall && bytesWaiting + bytes > room) throw new HttpError(429, 'tooFast');
   bytesWaiting += bytes;
   try {
     if (!isSmall) return await readIn(slowLane);
