@@ -7,8 +7,11 @@ import { zipOf } from '@porchlight/backend/services/exports/zip';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { exportsApi } from '@porchlight/common/contracts/exports';
+import { flashApi } from '@porchlight/common/contracts/flash';
+import { groupsApi } from '@porchlight/common/contracts/groups';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
+import { postsApi } from '@porchlight/common/contracts/posts';
 import { DAY } from '@porchlight/common/durations';
 import { placeLine } from '@porchlight/common/rules/photoLayout';
 import { strFromU8, unzipSync } from 'fflate';
@@ -157,6 +160,31 @@ test('my data holds what I added, and nothing of my friends, of a group I left o
     [flash, photo].map(({ id }) => `photos/${id}.jpg`).sort(),
   );
   expect(zip.names.map(zip.text).join()).not.toMatch(new RegExp(`Secret|${ana.email}`));
+});
+
+test('my data holds how far I have read, in the groups that I am still in', async () => {
+  const [kept, left] = await Promise.all([blogWithPhotos(1), blogWithPhotos(1)]);
+  const ana = await server.signUp('Ana');
+  const pollIds: string[] = [];
+  for (const { mo, group, post } of [kept, left]) {
+    await ana.call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
+    const poll = await startPoll(mo, group.id);
+    pollIds.push(poll.id);
+    const upTo = server.clock.now().toISOString();
+    for (const reader of [ana, mo]) {
+      await reader.call(chatApi.markRead, { params: poll, body: { sequence: 0 } });
+      await reader.call(postsApi.markRead, { params: post });
+      await reader.call(flashApi.markSeen, { body: { groupId: group.id, upTo } });
+      await reader.call(commentsApi.markSeen, { body: { postPhotoId: post.photos[0].id, upTo } });
+    }
+  }
+  await left.mo.call(groupsApi.delete, { params: left.group });
+
+  const zip = await download(ana, '/me/export');
+  expect(zip.json('chats-read.json')).toMatchObject([{ pollId: pollIds[0] }]);
+  expect(zip.json('posts-read.json')).toEqual([{ postId: kept.post.id }]);
+  expect(zip.json('flash-photos-read.json')).toMatchObject([{ groupId: kept.group.id }]);
+  expect(zip.json('comments-read.json')).toMatchObject([{ postPhotoId: kept.post.photos[0].id }]);
 });
 
 test('a zip of 2,000 photos reads no further ahead than its reader', async () => {

@@ -1,14 +1,14 @@
 import { Readable } from 'node:stream';
-import { and, eq, gt, inArray, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, or, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { chatMessages } from '../../models/chat';
-import { photoComments } from '../../models/comments';
-import { flashPhotos } from '../../models/flash';
+import { chatMessages, pollReads } from '../../models/chat';
+import { commentReads, photoComments } from '../../models/comments';
+import { flashPhotos, flashReads } from '../../models/flash';
 import { memberships, profiles } from '../../models/groups';
 import { pollOptions, polls, votes } from '../../models/polls';
-import { postHearts, posts } from '../../models/posts';
+import { postHearts, postPhotos, postReads, posts } from '../../models/posts';
 import { themes } from '../../models/themes';
 import type { ZipEntry } from './zip';
 
@@ -67,6 +67,12 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
   const tookPart = and(inGroupsOf(userId, polls.groupId), or(byMe(polls.creatorProfileId), votedIn));
 
   const myPolls = db.select({ id: polls.id }).from(polls).where(tookPart);
+  const inMyGroups = (table: PgTable & Record<'id' | 'groupId', PgColumn>): SQLWrapper =>
+    db.select({ id: table.id }).from(table).where(inGroupsOf(userId, table.groupId));
+  const photosOfPosts = db
+    .select({ id: postPhotos.id })
+    .from(postPhotos)
+    .where(inArray(postPhotos.postId, inMyGroups(posts)));
 
   const files = {
     profiles: recordFile(profiles, ['id', 'createdAt', 'groupId', 'nickname', 'avatarMediaId'], ownProfile),
@@ -122,6 +128,32 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
       flashPhotos,
       ['id', 'createdAt', 'expiresAt', 'groupId', 'mediaId'],
       and(byMe(flashPhotos.uploaderProfileId), gt(flashPhotos.expiresAt, clock.now())),
+    ),
+    'chats-read': recordFile(
+      pollReads,
+      ['pollId', 'lastSequence'],
+      and(eq(pollReads.userId, userId), inArray(pollReads.pollId, inMyGroups(polls))),
+    ),
+    'posts-read': recordFile(
+      postReads,
+      ['postId', 'postId'],
+      and(eq(postReads.userId, userId), inArray(postReads.postId, inMyGroups(posts))),
+    ),
+    'flash-photos-read': recordFile(
+      flashReads,
+      ['groupId', 'seenAt'],
+      and(eq(flashReads.userId, userId), inGroupsOf(userId, flashReads.groupId)),
+    ),
+    'comments-read': recordFile(
+      commentReads,
+      ['id', 'seenAt', 'postPhotoId', 'flashPhotoId'],
+      and(
+        eq(commentReads.userId, userId),
+        or(
+          inArray(commentReads.postPhotoId, photosOfPosts),
+          inArray(commentReads.flashPhotoId, inMyGroups(flashPhotos)),
+        ),
+      ),
     ),
   };
   for (const [name, file] of Object.entries(files)) {
