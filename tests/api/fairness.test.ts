@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { withOwnConnection } from '@porchlight/backend/database/connect';
 import { FairQueue } from '@porchlight/backend/lib/queues';
+import { runQueuedJobs } from '@porchlight/backend/tasks/worker';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { groupsApi } from '@porchlight/common/contracts/groups';
@@ -8,7 +9,7 @@ import { meApi } from '@porchlight/common/contracts/me';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { sql } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { makePhoto, uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, draftOf, photoNode, publish } from '../support/posts';
@@ -51,6 +52,24 @@ describe('a fair queue', () => {
     expect(outcomes).toMatchObject([{ value: 'a' }, { reason: { status: 429 } }, { value: 'b' }]);
     expect(queue.lengthOf('a')).toBe(0);
   });
+});
+
+test('a job that loses a race is logged as a warning, and any other failure as an error', async () => {
+  const mo = await server.signUp('Mo');
+  const group = await mo.gather('Lake crew');
+  await times(2, () => startPoll(mo, group.id));
+  const deadlock = await withOwnConnection(server.context.settings.DATABASE_URL, (db) =>
+    db.execute(sql`do $$ begin raise deadlock_detected; end $$`).catch((error) => error),
+  );
+  const bug = new TypeError('A bug');
+  onTestFinished(() => void vi.restoreAllMocks());
+  vi.spyOn(server.db, 'transaction').mockRejectedValueOnce(deadlock).mockRejectedValueOnce(bug);
+  const warn = vi.spyOn(server.context.log, 'warn');
+  const error = vi.spyOn(server.context.log, 'error').mockReturnValue();
+
+  await runQueuedJobs(server.context);
+  expect(warn.mock.calls).toEqual([[{ task: 'happening', err: deadlock }, expect.any(String)]]);
+  expect(error.mock.calls).toEqual([[{ task: 'happening', err: bug }, expect.any(String)]]);
 });
 
 test('writes that wait for a lock leave the connections to others, and then go through', async () => {
