@@ -48,6 +48,32 @@ describe('by mail', () => {
     expect(await verify({ email, code })).toMatchObject(refusal(400, 'codeEnded'));
   });
 
+  test.each(['link', 'code'])(
+    'after a lost reply a %s works for that device alone, until it signs out',
+    async (way) => {
+      const { email, token, code } = await mailed();
+      const proof = way === 'link' ? { token } : { email, code };
+      const retryKey = randomUUID();
+      const guess = () => Promise.all([1, 2, 3, 4].map(() => verify({ email, code: otherThan(code) })));
+      const preview = async (body: object) =>
+        (await signedOut.attempt(signInApi.previewLink, { body })).status;
+      await guess();
+      expect((await verify({ ...proof, retryKey })).status).toBe(200);
+      await guess();
+      for (const other of [{}, { retryKey: randomUUID() }]) {
+        expect(await verify({ ...proof, ...other })).toMatchObject(refusal(400, `${way}Ended`));
+        expect(await preview({ token, ...other })).toBe(400);
+      }
+
+      expect(await preview({ token, retryKey })).toBe(200);
+      const { sessionToken, user } = await signedOut.call(signInApi.verify, { body: { ...proof, retryKey } });
+      await new Person(server.url, sessionToken, user.id, '', email).call(signInApi.signOut, {
+        body: { where: 'everywhere' },
+      });
+      expect((await verify({ ...proof, retryKey })).status).toBe(400);
+    },
+  );
+
   test('a code works as people type it, and spends its link', async () => {
     const { email, token, code } = await mailed();
     const fullWidth = code.replace(/\d/g, (digit) => '０１２３４５６７８９'[Number(digit)]!);

@@ -3,7 +3,7 @@ import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
 
-/** One mail's link and code. Using either removes the row. */
+/** One mail's link and code. Using either spends both. */
 export const signInLinks = pgTable(
   'sign_in_links',
   {
@@ -14,8 +14,12 @@ export const signInLinks = pgTable(
     language: text().$type<Language>().notNull(),
     inviteCode: text(),
     expiresAt: instant().notNull(),
+    /** Set once it is spent. Only the holder of this key can use it again, after a lost reply. */
+    retryKeyHash: text(),
+    /** Ending the session that it opened ends the retries too. */
+    sessionHash: text().references(() => sessions.tokenHash, { onDelete: 'cascade' }),
   },
-  (table) => [index().on(table.email), index().on(table.expiresAt)],
+  (table) => [index().on(table.email), index().on(table.expiresAt), index().on(table.sessionHash)],
 );
 
 export const sessions = pgTable(

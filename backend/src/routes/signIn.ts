@@ -12,7 +12,7 @@ import { networkOf, serve } from './serve';
 
 export function signInRoutes(app: FastifyInstance, context: Context): void {
   serve(app, signInApi.requestLink, ({ body }, _, request) => requestLink(context, networkOf(request), body));
-  serve(app, signInApi.previewLink, ({ body }) => previewLink(context, body.token));
+  serve(app, signInApi.previewLink, ({ body }) => previewLink(context, body));
   serve(app, signInApi.verify, ({ body }, _, request) => verify(context, networkOf(request), body));
   serve(app, signInApi.apple, ({ body }) => signInWithApple(context, body));
   serve(app, signInApi.signOut, ({ viewer, body }) => signOut(context, viewer, body?.where ?? 'here'));

@@ -30,9 +30,13 @@ const code = z
   .overwrite((typed) => codeIn(typed, codeShape))
   .regex(new RegExp(`^\\d{${signInLimits.codeDigits}}$`), fieldError('badCode', signInLimits.codeDigits));
 
-const mailedLink = z.object({ token: z.string().min(1).max(200) });
+/** A device's own secret. With it, a link or code that it has spent works again, in case the reply was lost. */
+const retryKey = z.uuid().optional();
+
+const mailedLink = z.object({ token: z.string().min(1).max(200), retryKey });
+export type MailedLink = z.infer<typeof mailedLink>;
 export const typedCode = z.object({ email, code });
-const proof = z.union([mailedLink, typedCode]);
+const proof = z.union([mailedLink, typedCode.extend({ retryKey })]);
 export type Proof = z.infer<typeof proof>;
 
 export const linkRequest = z.object({

@@ -10,6 +10,7 @@ import {
 import { MINUTE } from '@porchlight/common/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { AppError, codeOf } from '../utils/errors';
@@ -39,15 +40,21 @@ export const signIn: SignIn = {
     // The server waits for the mail server, and says so if that fails.
     return call(signInApi.requestLink, { body }, { timeout: MINUTE }).catch(explainLimit('tooManyMails'));
   },
-  verify: (body) =>
-    call(signInApi.verify, { body }).catch(explainLimit('code' in body ? 'tooManyCodes' : 'tooFast')),
+  verify(proof) {
+    const { retryKey = randomUUID() } = useAwaitedMail.getState();
+    useAwaitedMail.setState({ retryKey });
+    return call(signInApi.verify, { body: { ...proof, retryKey } }).catch(
+      explainLimit('code' in proof ? 'tooManyCodes' : 'tooFast'),
+    );
+  },
   appleSignIn: (identity) => call(signInApi.apple, { body: { ...identity, language: i18n.language } }),
 };
 
 export const useLinkPreview = (token: string): UseQueryResult<{ email: string }> =>
   useQuery({
     queryKey: ['signInLink', null, token],
-    queryFn: () => call(signInApi.previewLink, { body: { token } }),
+    queryFn: () =>
+      call(signInApi.previewLink, { body: { token, retryKey: useAwaitedMail.getState().retryKey } }),
     meta: { memoryOnly: true },
     networkMode: 'always',
     retry: false,
@@ -61,6 +68,8 @@ interface Awaited {
     /** The screen that its reader came for. The mailed link does not name it. */
     screenPath?: string;
   };
+  /** Lets this device use a code or link again when the reply was lost. */
+  retryKey?: string;
 }
 
 const stillWorks = ({ mail }: Awaited = {}): boolean =>
@@ -71,7 +80,10 @@ export const useAwaitedMail = create<Awaited>()(
   persist((): Awaited => ({}), {
     name: 'awaitedMail',
     storage: createJSONStorage(() => AsyncStorage),
-    merge: (stored, present) => (stillWorks(stored as Awaited) ? (stored as Awaited) : present),
+    merge: (stored, present) =>
+      stillWorks(stored as Awaited)
+        ? (stored as Awaited)
+        : { retryKey: (stored as Awaited | undefined)?.retryKey, ...present },
   }),
 );
 
@@ -80,5 +92,5 @@ export function awaitMail(email: string): void {
 }
 
 export function stopAwaitingMail(): void {
-  useAwaitedMail.setState({ mail: undefined });
+  useAwaitedMail.setState({ mail: undefined, retryKey: undefined });
 }

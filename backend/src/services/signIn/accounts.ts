@@ -29,7 +29,10 @@ async function findOrCreateUser({ db, clock }: Context, identity: Identity): Pro
   return found(user).id;
 }
 
-export async function signInAs(context: Context, identity: Identity): Promise<Serializable<SignedIn>> {
+export async function signInAs(
+  context: Context,
+  identity: Identity,
+): Promise<Serializable<SignedIn> & { sessionToken: string }> {
   const userId = await findOrCreateUser(context, identity);
   return { sessionToken: await openSession(context, userId), user: await getUser(context, userId) };
 }

@@ -2,13 +2,14 @@ import { randomInt } from 'node:crypto';
 import {
   signInLimits,
   type LinkRequest,
+  type MailedLink,
   type Proof,
   type SignedIn,
 } from '@porchlight/common/contracts/signIn';
 import { DAY, later, MINUTE } from '@porchlight/common/durations';
 import { nearestLanguage } from '@porchlight/common/locales/languages';
 import { signInPath } from '@porchlight/common/rules/links';
-import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { HttpError } from '../../lib/errors';
@@ -35,8 +36,14 @@ const newCode = (): string =>
   String(randomInt(10 ** signInLimits.codeDigits)).padStart(signInLimits.codeDigits, '0');
 const codeHashOf = (email: string, code: string): string => hashSecret(`${email} ${code}`);
 
-const isLive = (now: Date): SQL | undefined =>
-  and(gt(signInLinks.expiresAt, now), lt(signInLinks.codesTried, signInLimits.wrongCodes));
+const isOpenTo = (retryKey: string): SQL | undefined =>
+  or(isNull(signInLinks.retryKeyHash), eq(signInLinks.retryKeyHash, hashSecret(retryKey)));
+const isLive = (now: Date, retryKey: string): SQL | undefined =>
+  and(
+    gt(signInLinks.expiresAt, now),
+    lt(signInLinks.codesTried, signInLimits.wrongCodes),
+    isOpenTo(retryKey),
+  );
 const hasToken = (token: string): SQL => eq(signInLinks.tokenHash, hashSecret(token));
 
 /** Does the same for a known address as for a new one. Earlier mails stay good, as they may arrive late. */
@@ -67,25 +74,40 @@ export async function requestLink(context: Context, network: string, request: Li
   }
 }
 
-export async function previewLink({ db, clock }: Context, token: string): Promise<{ email: string }> {
+export async function previewLink(
+  { db, clock }: Context,
+  { token, retryKey = newSecret() }: MailedLink,
+): Promise<{ email: string }> {
   const [link] = await db
     .select({ email: signInLinks.email })
     .from(signInLinks)
-    .where(and(hasToken(token), isLive(clock.now())));
+    .where(and(hasToken(token), isLive(clock.now(), retryKey)));
   if (!link) throw new HttpError(400, 'linkEnded');
   return { email: displayAddress(link.email) };
 }
 
-async function spendToken({ db, clock }: Context, token: string): Promise<Link> {
-  const [link] = await db
-    .delete(signInLinks)
-    .where(and(hasToken(token), isLive(clock.now())))
+async function spend(queries: Queries, which: SQL | undefined, retryKey: string): Promise<Link | undefined> {
+  const [link] = await queries
+    .update(signInLinks)
+    .set({ retryKeyHash: hashSecret(retryKey), codesTried: 0 })
+    .where(which)
     .returning();
+  return link;
+}
+
+async function spendToken({ db, clock }: Context, token: string, retryKey: string): Promise<Link> {
+  const link = await spend(db, and(hasToken(token), isLive(clock.now(), retryKey)), retryKey);
   if (!link) throw new HttpError(400, 'linkEnded');
   return link;
 }
 
-async function spendCode(context: Context, network: string, email: string, code: string): Promise<Link> {
+async function spendCode(
+  context: Context,
+  network: string,
+  email: string,
+  code: string,
+  retryKey: string,
+): Promise<Link> {
   const { db, clock } = context;
   await spendAttempt(context, codesPerNetwork, network);
   await spendAttempt(context, wrongCodesPerAddress, email);
@@ -93,14 +115,14 @@ async function spendCode(context: Context, network: string, email: string, code:
   const tried = await db
     .update(signInLinks)
     .set({ codesTried: sql`${signInLinks.codesTried} + 1` })
-    .where(and(eq(signInLinks.email, email), isLive(clock.now())))
+    .where(and(eq(signInLinks.email, email), isLive(clock.now(), retryKey)))
     .returning();
   const match = tried.find(({ codeHash }) => codeHash === codeHashOf(email, code));
   if (!match) {
     const hasTriesLeft = tried.some(({ codesTried }) => codesTried < signInLimits.wrongCodes);
     throw new HttpError(400, hasTriesLeft ? 'wrongCode' : 'codeEnded');
   }
-  const [link] = await db.delete(signInLinks).where(eq(signInLinks.tokenHash, match.tokenHash)).returning();
+  const link = await spend(db, and(eq(signInLinks.tokenHash, match.tokenHash), isOpenTo(retryKey)), retryKey);
   if (!link) throw new HttpError(400, 'codeEnded');
   await refundAttempt(context, wrongCodesPerAddress, email);
   return link;
@@ -111,10 +133,17 @@ export async function verify(
   network: string,
   proof: Proof,
 ): Promise<Serializable<SignedIn>> {
-  const { email, language, inviteCode } = await ('token' in proof
-    ? spendToken(context, proof.token)
-    : spendCode(context, network, asciiAddress(proof.email), proof.code));
-  return { ...(await signInAs(context, { email, language })), inviteCode: inviteCode ?? undefined };
+  // A caller with no key gets one that nobody knows.
+  const { retryKey = newSecret() } = proof;
+  const { tokenHash, email, language, inviteCode } = await ('token' in proof
+    ? spendToken(context, proof.token, retryKey)
+    : spendCode(context, network, asciiAddress(proof.email), proof.code, retryKey));
+  const signedIn = await signInAs(context, { email, language });
+  await context.db
+    .update(signInLinks)
+    .set({ sessionHash: hashSecret(signedIn.sessionToken) })
+    .where(eq(signInLinks.tokenHash, tokenHash));
+  return { ...signedIn, inviteCode: inviteCode ?? undefined };
 }
 
 export async function forgetSignInLinks(queries: Queries, email: string): Promise<void> {
