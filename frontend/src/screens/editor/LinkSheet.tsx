@@ -1,16 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { fieldError } from '@porchlight/common/contracts/errors';
 import { line } from '@porchlight/common/contracts/fields';
 import { bodyLimits, isLinkAddress } from '@porchlight/common/contracts/postBody';
 import { find } from 'linkifyjs';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { FormField } from '../../components/TextField';
+import { useAppForm } from '../../features/forms/useAppForm';
 import { useDraftSession, useOnceSheetIsUp } from './sessionContext';
 
 function withScheme(typed: string): string {
@@ -28,15 +27,19 @@ interface LinkChoice {
   text?: string;
 }
 
-function LinkForm({ onDone }: { onDone(choice: LinkChoice): void }): ReactNode {
+function LinkForm({ open, onDone }: { open: boolean; onDone(choice: LinkChoice): void }): ReactNode {
   const { t } = useTranslation();
   const [{ link, hasSelectedText }] = useState(useDraftSession().store.getState().caret);
-  const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(linkFields),
-    defaultValues: { href: link ?? '', text: '' },
+  const {
+    form: { control, getValues, setFocus },
+    submit,
+  } = useAppForm({
+    schema: linkFields,
+    values: { href: link ?? '', text: '' },
+    open,
+    send: async (choice) => onDone(choice),
   });
   useOnceSheetIsUp(() => getValues('href') || setFocus('href'));
-  const submit = (): void => void handleSubmit((choice) => onDone(choice))();
   return (
     <>
       <View>
@@ -84,7 +87,7 @@ export function LinkSheet({ open, onClose }: Props): ReactNode {
 
   return (
     <Sheet open={open} onClose={onClose} onGone={() => setDue(chosen.current)} title={t('editor.tools.link')}>
-      <LinkForm onDone={choose} />
+      <LinkForm open={open} onDone={choose} />
     </Sheet>
   );
 }

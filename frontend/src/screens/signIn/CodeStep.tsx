@@ -1,14 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { typedCode, type Proof } from '@porchlight/common/contracts/signIn';
+import { typedCode } from '@porchlight/common/contracts/signIn';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/TextField';
 import { useAndroidBack } from '../../components/useAndroidBack';
+import { useAppForm } from '../../features/forms/useAppForm';
 import { useWrite } from '../../services/client/useWrite';
 import { signIn } from '../../services/signIn';
 import { describeError } from '../../utils/errors';
@@ -24,20 +24,26 @@ export function CodeStep({ email, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const enter = useCompleteSignIn();
   useAndroidBack(onBack);
-  const form = useForm({
-    resolver: zodResolver(typedCode),
-    defaultValues: { email, code: '' },
-    reValidateMode: 'onSubmit',
+  const {
+    form,
+    write: attempt,
+    submit,
+  } = useAppForm({
+    schema: typedCode,
+    values: { email, code: '' },
+    send: (proof) => signIn.verify(proof).then(enter),
   });
-  const attempt = useWrite({ mutationFn: (proof: Proof) => signIn.verify(proof).then(enter) });
-  const again = useWrite({ mutationFn: signIn.requestLink, onSuccess: () => form.reset() });
-  const submit = form.handleSubmit((proof) => attempt.isPending || attempt.mutate(proof));
+  const again = useWrite({
+    mutationFn: signIn.requestLink,
+    onSuccess() {
+      form.reset(undefined, { keepDirtyValues: false });
+      if (attempt.isError) attempt.reset();
+    },
+  });
 
   const code = useWatch({ control: form.control, name: 'code' });
   const onTyped = useEffectEvent(() => {
-    form.clearErrors();
-    if (attempt.isError) attempt.reset();
-    if (typedCode.safeParse({ email, code }).success) void submit();
+    if (typedCode.safeParse({ email, code }).success) submit();
   });
   useEffect(() => onTyped(), [code]);
 
@@ -54,9 +60,9 @@ export function CodeStep({ email, onBack }: Props): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
-      <Button label={t('signIn.signIn')} loading={attempt.isPending} onPress={() => submit()} />
+      <Button label={t('signIn.signIn')} loading={attempt.isPending} onPress={submit} />
       <Button
         variant="quiet"
         label={t('signIn.code.again')}
