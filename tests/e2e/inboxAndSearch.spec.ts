@@ -64,6 +64,8 @@ test('search offers premium, and after the trial a hit opens the very message', 
     await box.fill('Late');
     await expect(newest).toBeInViewport();
   });
+  await box.fill('🇵🇱'.repeat(101));
+  await expect(box).toHaveValue('🇵🇱'.repeat(100));
   await box.fill('FLOWER');
   await page.getByRole('button', { name: /under the flower/ }).click();
   await expect(page.getByText('Later 0', { exact: true })).toBeInViewport();

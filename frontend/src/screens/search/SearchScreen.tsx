@@ -1,3 +1,4 @@
+import { truncate } from '@porchlight/common/contracts/fields';
 import { hitKind, MAX_QUERY_LENGTH } from '@porchlight/common/contracts/search';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -75,8 +76,7 @@ function SearchBox(): ReactNode {
           label={t('search.box')}
           icon={Search}
           value={typed}
-          onChangeText={setTyped}
-          maxLength={MAX_QUERY_LENGTH}
+          onChangeText={(text) => setTyped(truncate(text, MAX_QUERY_LENGTH))}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
