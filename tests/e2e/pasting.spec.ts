@@ -100,6 +100,9 @@ test('a pasted or dropped picture becomes a photo, where it fell', async ({ serv
   await bring(editor.text.locator('p').first(), 'drop', await makePhoto(300, 50));
   await bring(editor.title, 'drop', Buffer.from('%PDF'), 'application/pdf');
   await expect(page.getByText("That file isn't a photo.")).toBeVisible();
+  await editor.text.locator('p').first().click();
+  await editor.paste(`<span>From a page</span><img src="${server.url}/hut.jpg">`);
+  await expect(page.getByText('pictures were left out')).toBeVisible();
   await editor.button('Publish').click();
   const { body, photos } = await editor.published(ana);
   expect(body.content.map(({ type }) => type)).toEqual(['photo', 'paragraph', 'photo', 'paragraph', 'photo']);

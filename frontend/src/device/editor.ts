@@ -125,7 +125,7 @@ export type EditorEvent =
   | { type: 'detailPressed'; detail: keyof PageDetails }
   /** Pasted or dropped. */
   | { type: 'photosPasted'; files: PhotoFile[] }
-  | { type: 'pasteRefused' | 'fileRefused' };
+  | { type: 'pasteRefused' | 'fileRefused' | 'picturesLeftOut' };
 
 export type SendCommand = (command: EditorCommand) => void;
 

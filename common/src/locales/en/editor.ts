@@ -13,6 +13,7 @@ export const strings = {
     failed: 'Not saved',
   },
   notSaved: "This draft couldn't be saved on your device. Free some space, or publish it now.",
+  picturesLeftOut: "That page's pictures were left out. Save them, then add them as photos.",
   pasteRefused: "That's too much to add. A post holds up to {{limit, number}} characters.",
   date: {
     title: 'Date of the post',

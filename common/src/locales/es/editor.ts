@@ -13,6 +13,7 @@ export const strings = {
     failed: 'Sin guardar',
   },
   notSaved: 'No se ha podido guardar el borrador en tu dispositivo. Libera espacio o publícalo ahora.',
+  picturesLeftOut: 'Las imágenes de esa página no se incluyeron. Guárdalas y añádelas como fotos.',
   pasteRefused: 'Es demasiado texto. Una entrada admite hasta {{limit, number}} caracteres.',
   date: {
     title: 'El día del que trata',

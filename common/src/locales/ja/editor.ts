@@ -13,6 +13,7 @@ export const strings = {
     failed: '未保存',
   },
   notSaved: '下書きを端末に保存できませんでした。空き容量を増やすか、今すぐ公開してください。',
+  picturesLeftOut: 'ページ内の画像は取り込めませんでした。保存してから写真として追加してください。',
   pasteRefused: '長すぎて追加できません。1つの投稿は{{limit, number}}文字までです。',
   date: {
     title: 'いつの出来事ですか',

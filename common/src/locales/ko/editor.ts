@@ -13,6 +13,7 @@ export const strings = {
     failed: '저장 안 됨',
   },
   notSaved: '기기에 임시 저장하지 못했어요. 저장 공간을 비우거나 지금 게시해 주세요.',
+  picturesLeftOut: '페이지의 이미지는 넣지 못했어요. 저장한 뒤 사진으로 추가해 주세요.',
   pasteRefused: '너무 길어서 넣을 수 없어요. 글 하나는 {{limit, number}}자까지예요.',
   date: {
     title: '언제 있었던 일인가요',

@@ -13,6 +13,7 @@ export const strings = {
     failed: 'Nie zapisano',
   },
   notSaved: 'Nie udało się zapisać szkicu na urządzeniu. Zwolnij miejsce albo opublikuj go teraz.',
+  picturesLeftOut: 'Pominięto obrazy z tej strony. Zapisz je i dodaj jako zdjęcia.',
   pasteRefused: 'To za dużo tekstu. Wpis mieści najwyżej {{limit, number}} znaków.',
   date: {
     title: 'Data wpisu',

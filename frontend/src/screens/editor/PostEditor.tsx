@@ -32,6 +32,7 @@ function PageEffects({ hidden }: { hidden: boolean }): ReactNode {
   useStandingCommand({ type: 'setHidden', hidden });
   usePageEvents(({ type }) => {
     if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
+    if (type === 'picturesLeftOut') showToast(t('editor.picturesLeftOut'));
     if (type === 'fileRefused') showToast(t('errors.notAPhoto'));
   });
   return null;

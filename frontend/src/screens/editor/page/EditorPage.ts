@@ -89,7 +89,13 @@ export class EditorPage {
       this.selection.follow(transaction.docChanged);
       reporter.emitIfChanged({ type: 'caret', caret: caretOf(editor) });
     });
-    listenForFiles(this.dom, editor.view, (files) => this.takeFiles(files), signal);
+    listenForFiles(
+      this.dom,
+      editor.view,
+      (files) => this.takeFiles(files),
+      () => this.emit({ type: 'picturesLeftOut' }),
+      signal,
+    );
     window.addEventListener('pagehide', reporter.flush, { signal });
     document.addEventListener('visibilitychange', reporter.flush, { signal });
     document.addEventListener(
