@@ -1,8 +1,7 @@
 import type { Context } from '@porchlight/backend/context';
 import { groups } from '@porchlight/backend/models/groups';
 import { rateWindows } from '@porchlight/backend/models/signIn';
-import { users } from '@porchlight/backend/models/users';
-import { premiumAt } from '@porchlight/backend/services/premiumAt';
+import { premiumAt, users } from '@porchlight/backend/models/users';
 import type { FastifyInstance } from 'fastify';
 import { seedDemo } from '../demo/seedDemo';
 import { devPage } from '../devPage';
