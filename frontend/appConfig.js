@@ -121,7 +121,7 @@ module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
         },
       ],
     ],
-    experiments: { baseUrl: '/app' },
+    experiments: { reactCompiler: true, baseUrl: '/app' },
     extra: { serverUrl: server?.origin, sentryDsn: process.env.SENTRY_DSN },
   };
 };

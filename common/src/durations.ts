@@ -2,5 +2,6 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const MINUTES_A_DAY = DAY / MINUTE;
 
 export const later = (from: Date, milliseconds: number): Date => new Date(from.getTime() + milliseconds);

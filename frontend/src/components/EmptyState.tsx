@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { usePalette } from '../contexts/palette';
@@ -8,7 +8,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
 /** A porch lamp shining on the thing that is missing. */
-export const Illustration = memo(function Illustration({ icon }: { icon: IconComponent }): ReactNode {
+export function Illustration({ icon }: { icon: IconComponent }): ReactNode {
   const { accent, accentWash, hairline, text } = usePalette();
   return (
     <View aria-hidden style={styles.frame}>
@@ -37,7 +37,7 @@ export const Illustration = memo(function Illustration({ icon }: { icon: IconCom
       </View>
     </View>
   );
-});
+}
 
 interface Props {
   icon: IconComponent;

@@ -1,4 +1,4 @@
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { findLinks } from '../utils/findLinks';
 import { openAddress } from './feedback';
@@ -22,7 +22,7 @@ function withLinks(text: string): ReactNode {
 
 /** What someone typed, with its web and mail addresses made tappable. */
 export function LinkedText({ text, ...rest }: Props): ReactNode {
-  return <Text {...rest}>{useMemo(() => withLinks(text), [text])}</Text>;
+  return <Text {...rest}>{withLinks(text)}</Text>;
 }
 
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

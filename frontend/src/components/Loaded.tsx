@@ -27,9 +27,9 @@ export function Loaded<Data>({
   const wayToGroups = useWayToGroups();
   const retry = { label: t('general.retry'), onPress: refetch };
   if (isMissing(error))
-    return <EmptyState icon={DoorClosed} text={describeError(error)} action={wayToGroups} />;
+    return <EmptyState icon={DoorClosed} text={describeError(error, t)} action={wayToGroups} />;
   if (data !== undefined) return children(data);
   if (!online) return <EmptyState icon={CloudOff} text={t('general.offlineEmpty')} />;
-  if (error) return <EmptyState icon={TriangleAlert} text={describeError(error)} action={retry} />;
+  if (error) return <EmptyState icon={TriangleAlert} text={describeError(error, t)} action={retry} />;
   return <Skeleton heights={skeleton} />;
 }

@@ -2,14 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { memo, use, useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { use, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, usePalette } from '../contexts/palette';
 import { COLUMN_WIDTH, space } from '../theme/scales';
 import { useOnline } from '../utils/appState';
-import { stopAll } from '../utils/listeners';
+import { stopAll, type StopListening } from '../utils/listeners';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -32,17 +32,14 @@ export function OfflineBar(): ReactNode {
 /** Like `useIsFocused`, but it also works before sign-in, where there is no navigator. */
 function useIsOnTop(): boolean {
   const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
-      return stopAll(stops);
-    },
-    [navigation],
-  );
+  const subscribe = (notify: () => void): StopListening => {
+    const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+    return stopAll(stops);
+  };
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-const TopBars = memo(function TopBars(): ReactNode {
+function TopBars(): ReactNode {
   const { isDark } = usePalette();
   if (!useIsOnTop()) return null;
   return (
@@ -51,7 +48,7 @@ const TopBars = memo(function TopBars(): ReactNode {
       <OfflineBar />
     </>
   );
-});
+}
 
 /** Every screen's frame: ground, status bar, Offline bar, safe areas, keyboard room and a centred column. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {

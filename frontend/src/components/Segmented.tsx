@@ -34,7 +34,7 @@ export function Segmented<Value extends string>({
             key={option.value}
             role={as}
             accessibilityHint={option.news}
-            {...{ [as === 'tab' ? 'aria-selected' : 'aria-checked']: chosen }}
+            {...(as === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { PostScreen } from '../screens/blog/post/PostScreen';
 import { EntryScreen } from '../screens/calendar/entry/EntryScreen';
 import { EventEditorScreen } from '../screens/calendar/eventEditor/EventEditorScreen';
@@ -23,7 +23,7 @@ import { stackOptions, Tabs } from './Tabs';
 const Stack = createStackNavigator<Routes>();
 
 /** The tabs, and the screens that cover them. */
-export const RootStack = memo(function RootStack(): ReactNode {
+export function RootStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -46,4 +46,4 @@ export const RootStack = memo(function RootStack(): ReactNode {
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
     </Stack.Navigator>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { usePalette } from '../contexts/palette';
@@ -15,20 +15,17 @@ import { RootStack } from './RootStack';
 export function SignedInApp(): ReactNode {
   const me = useMe();
   const { isDark, ground, text, accent, hairline } = usePalette();
-  const theme = useMemo(
-    () => ({
-      ...(isDark ? DarkTheme : DefaultTheme),
-      colors: {
-        primary: accent,
-        notification: accent,
-        background: ground,
-        card: ground,
-        border: hairline,
-        text,
-      },
-    }),
-    [isDark, ground, text, accent, hairline],
-  );
+  const theme = {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: accent,
+      notification: accent,
+      background: ground,
+      card: ground,
+      border: hairline,
+      text,
+    },
+  };
 
   useAccountLanguage(me.data?.language);
 

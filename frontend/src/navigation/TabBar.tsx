@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../components/Avatar';
@@ -26,7 +26,7 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   current: boolean;
 }
 
-const Tab = memo(function Tab({ routeKey, name, current, navigation }: TabProps): ReactNode {
+function Tab({ routeKey, name, current, navigation }: TabProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { word, icon } = tabs[name as keyof TabRoutes];
@@ -47,7 +47,7 @@ const Tab = memo(function Tab({ routeKey, name, current, navigation }: TabProps)
       </View>
     </Touchable>
   );
-});
+}
 
 function MyAvatar(): ReactNode {
   return <Avatar name={useMe().data?.displayName ?? ''} />;

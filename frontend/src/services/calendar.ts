@@ -8,7 +8,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { useMemo } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession } from '../contexts/session';
 import { deviceZone } from '../utils/dates';
@@ -101,13 +100,11 @@ export function useMonths(months: string[]): CalendarMonth[] {
     })),
     combine: asMonths,
   });
-  return useMemo(() => {
-    const onPhone = fromPhone();
-    return fromServer().map((month, index) => {
-      const extra = onPhone[index]?.entries;
-      return extra?.length ? { ...month, entries: [...month.entries, ...extra].sort(byStart) } : month;
-    });
-  }, [fromServer, fromPhone]);
+  const onPhone = fromPhone();
+  return fromServer().map((month, index) => {
+    const extra = onPhone[index]?.entries;
+    return extra?.length ? { ...month, entries: [...month.entries, ...extra].sort(byStart) } : month;
+  });
 }
 
 export const useMonth = (month: string): CalendarMonth => useMonths([month])[0] as CalendarMonth;
@@ -122,21 +119,17 @@ interface EntriesOnDays {
 export function useEntriesOn(days: string[]): EntriesOnDays {
   // Callers build the list as they draw, so it is compared as text.
   const listed = [...new Set(days)].sort().join();
-  const asked = useMemo(() => {
-    const unique = listed ? listed.split(',') : [];
-    return { days: unique, months: [...new Set(unique.map(monthOf))] };
-  }, [listed]);
+  const unique = listed ? listed.split(',') : [];
+  const asked = { days: unique, months: [...new Set(unique.map(monthOf))] };
   const months = useMonths(asked.months);
-  return useMemo(() => {
-    const entries = new Map<string, ShownEntry>();
-    const knownDays = new Set<string>();
-    for (const day of asked.days) {
-      const month = months[asked.months.indexOf(monthOf(day))];
-      if (month?.known) knownDays.add(day);
-      for (const entry of onDay(month?.entries ?? [], day)) entries.set(entry.key, entry);
-    }
-    return { entries: [...entries.values()].sort(byStart), knownDays };
-  }, [asked, months]);
+  const entries = new Map<string, ShownEntry>();
+  const knownDays = new Set<string>();
+  for (const day of asked.days) {
+    const month = months[asked.months.indexOf(monthOf(day))];
+    if (month?.known) knownDays.add(day);
+    for (const entry of onDay(month?.entries ?? [], day)) entries.set(entry.key, entry);
+  }
+  return { entries: [...entries.values()].sort(byStart), knownDays };
 }
 
 function findInMonths(

@@ -10,7 +10,6 @@ import {
   type Scope,
 } from '@porchlight/common/contracts/events';
 import { useInfiniteQuery, useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { deviceZone } from '../utils/dates';
 import { call } from './client/api';
 import { allItems, byCursor, refresh, type DataKey } from './client/queries';
@@ -32,31 +31,29 @@ interface EventWrites {
 /** Plain functions rather than mutations, since an undo outlives the screen that deleted. */
 export function useEventWrites(): EventWrites {
   const client = useQueryClient();
-  return useMemo(() => {
-    const shown = <Reply>(reply: Reply): Reply => {
-      void refresh(client, ['calendar']);
-      return reply;
-    };
-    return {
-      create: (body) => call(eventsApi.create, { body }).then(shown),
-      update: ({ id, occurrenceStart }, scope, changes, key) =>
-        call(
-          eventsApi.update,
-          { params: { id }, body: { ...changes, occurrenceStart, scope, viewerZone: deviceZone() } },
-          key ? { headers: { [IDEMPOTENCY_HEADER]: key } } : {},
-        ).then(shown),
-      undoEdit: (id) => call(eventsApi.undoEdit, { params: { id } }).then(shown),
-      remove: ({ id, occurrenceStart }, scope) =>
-        call(eventsApi.remove, { params: { id }, query: { occurrenceStart, scope } }).then(shown),
-      restore: (id) => call(eventsApi.restore, { params: { id } }).then(shown),
-      erase: (id) => call(eventsApi.erase, { params: { id } }).then(shown),
-      eraseAll: (upTo) => call(eventsApi.eraseAll, { query: { upTo } }).then(shown),
-      copy: ({ id, occurrenceStart }, copies) =>
-        call(eventsApi.copy, { params: { id }, body: { occurrenceStart, zone: deviceZone(), copies } }).then(
-          shown,
-        ),
-    };
-  }, [client]);
+  const shown = <Reply>(reply: Reply): Reply => {
+    void refresh(client, ['calendar']);
+    return reply;
+  };
+  return {
+    create: (body) => call(eventsApi.create, { body }).then(shown),
+    update: ({ id, occurrenceStart }, scope, changes, key) =>
+      call(
+        eventsApi.update,
+        { params: { id }, body: { ...changes, occurrenceStart, scope, viewerZone: deviceZone() } },
+        key ? { headers: { [IDEMPOTENCY_HEADER]: key } } : {},
+      ).then(shown),
+    undoEdit: (id) => call(eventsApi.undoEdit, { params: { id } }).then(shown),
+    remove: ({ id, occurrenceStart }, scope) =>
+      call(eventsApi.remove, { params: { id }, query: { occurrenceStart, scope } }).then(shown),
+    restore: (id) => call(eventsApi.restore, { params: { id } }).then(shown),
+    erase: (id) => call(eventsApi.erase, { params: { id } }).then(shown),
+    eraseAll: (upTo) => call(eventsApi.eraseAll, { query: { upTo } }).then(shown),
+    copy: ({ id, occurrenceStart }, copies) =>
+      call(eventsApi.copy, { params: { id }, body: { occurrenceStart, zone: deviceZone(), copies } }).then(
+        shown,
+      ),
+  };
 }
 
 export const useDeletedEvents = (): UseInfiniteQueryResult<DeletedEvent[]> =>

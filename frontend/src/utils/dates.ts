@@ -65,9 +65,9 @@ export type DateFormats = Record<keyof typeof shapes, (moment: Moment) => string
   /** Sat 16 Jan, 19:00–22:00 */
   when(start: Moment, end?: Moment): string;
   /** Today, Tomorrow, Yesterday or Sat 16 Jan */
-  nearDay(moment: Moment): string;
+  nearDay(moment: Moment, now: Moment): string;
   /** 5 min ago, 3 h ago or 3 Jan */
-  ago(moment: Moment): string;
+  ago(moment: Moment, now: number): string;
   /** 1 h 30 min */
   length(minutes: number): string;
 };
@@ -116,14 +116,14 @@ function createDateFormats(language: string): DateFormats {
     hour: usesWholeDayClock ? plain.time : formatterOf({ hour: 'numeric' }),
     hours,
     when: (start, end) => `${plain.day(start)}, ${end === undefined ? plain.time(start) : hours(start, end)}`,
-    nearDay(moment) {
-      const daysAway = daysBetween(serverNow(), moment);
+    nearDay(moment, now) {
+      const daysAway = daysBetween(now, moment);
       return (
         [t('general.yesterday'), t('general.today'), t('general.tomorrow')][daysAway + 1] ?? plain.day(moment)
       );
     },
-    ago(moment) {
-      const age = serverNow() - dayjs(moment).valueOf();
+    ago(moment, now) {
+      const age = now - dayjs(moment).valueOf();
       if (age < MINUTE) return t('general.justNow');
       if (age < HOUR) return t('general.minutesAgo', { count: Math.floor(age / MINUTE) });
       return age < DAY ? t('general.hoursAgo', { count: Math.floor(age / HOUR) }) : plain.date(moment);
@@ -139,6 +139,7 @@ function createDateFormats(language: string): DateFormats {
 
 const byLanguage: Record<string, DateFormats> = {};
 
+/** For code outside components, and for helpers that take a `t`. */
 export const dateFormats = (language = i18n.language): DateFormats =>
   (byLanguage[language] ??= createDateFormats(language));
 
@@ -149,4 +150,11 @@ export function describeTimeLeft(expiresAt: string, minute: number, t: TFunction
   const left = Date.parse(expiresAt) - (minute + MINUTE);
   if (left >= HOUR) return t('flash.hoursLeft', { hours: Math.floor(left / HOUR) });
   return t('flash.minutesLeft', { minutes: Math.max(1, Math.floor(left / MINUTE)) });
+}
+
+export function describeDeadline(deadline: string, now: number, t: TFunction): string {
+  const daysAway = daysBetween(now, deadline);
+  if (daysAway === 0) return t('groups.vote.closesToday', { time: dateFormats().time(deadline) });
+  if (daysAway === 1) return t('groups.vote.closesTomorrow');
+  return t('groups.vote.closesOn', { date: dateFormats().date(deadline) });
 }

@@ -1,4 +1,5 @@
 import { readFieldError, type ErrorBody, type ErrorCode } from '@porchlight/common/contracts/errors';
+import type { TFunction } from 'i18next';
 import type { CrashReporter } from '../device/Device';
 import { i18n } from './i18n';
 
@@ -23,6 +24,9 @@ export const isClientError = (error: unknown): boolean => statusOf(error) >= 400
 /** The record is gone, or is no longer mine to see. */
 export const isMissing = (error: unknown): boolean => statusOf(error) === 404;
 
+/** What a link names is gone, or the link itself is mangled. */
+export const isDeadLink = (error: unknown): boolean => statusOf(error) === 400 || isMissing(error);
+
 let crashReporter: CrashReporter | undefined;
 const reported = new WeakSet<Error>();
 
@@ -38,17 +42,18 @@ export function reportIfBug(error: unknown): void {
 }
 
 // A newer server may send a code that this app has no words for.
-const wordsOf = (code: ErrorCode, limit?: number): string =>
-  i18n.t([`errors.${code}`, 'errors.invalid'], { limit });
+const wordsOf = (t: TFunction, code: ErrorCode, limit?: number): string =>
+  t([`errors.${code}`, 'errors.invalid'], { limit });
 
-export function describeFieldError(packed: string): string {
+export function describeFieldError(packed: string, t: TFunction = i18n.t): string {
   const { code, limit } = readFieldError(packed);
-  return wordsOf(code, limit);
+  return wordsOf(t, code, limit);
 }
 
-export function describeError(error: unknown): string {
+/** A component passes its own `t`, so that the words follow a change of language. */
+export function describeError(error: unknown, t: TFunction = i18n.t): string {
   reportIfBug(error);
-  if (!(error instanceof AppError)) return wordsOf('deviceFault');
+  if (!(error instanceof AppError)) return wordsOf(t, 'deviceFault');
   const [firstField] = Object.values(error.details.fields ?? {});
-  return firstField ? describeFieldError(firstField) : wordsOf(error.code, error.details.limit);
+  return firstField ? describeFieldError(firstField, t) : wordsOf(t, error.code, error.details.limit);
 }

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@porchlight/common/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -24,11 +24,12 @@ export function noteServerTime(serverTime: string): void {
   if (Math.abs(offset - drift.getState().offset) > SECOND) drift.setState({ offset });
 }
 
+function everySecond(notify: () => void): () => void {
+  const timer = setInterval(notify, SECOND);
+  return () => clearInterval(timer);
+}
+
 /** The server's time, rounded down to `step`. The component draws again when that changes. */
 export function useNow(step = MINUTE): number {
-  const subscribe = useCallback((notify: () => void) => {
-    const timer = setInterval(notify, SECOND);
-    return () => clearInterval(timer);
-  }, []);
-  return useSyncExternalStore(subscribe, () => Math.floor(serverNow() / step) * step);
+  return useSyncExternalStore(everySecond, () => Math.floor(serverNow() / step) * step);
 }

@@ -1,6 +1,6 @@
 import type { Author } from '@porchlight/common/contracts/author';
-import { Dimensions } from 'react-native';
-import { i18n } from './i18n';
+import type { TFunction } from 'i18next';
+import { useWindowDimensions } from 'react-native';
 
 export const joinFacts = (...facts: (string | false | undefined)[]): string =>
   facts.filter(Boolean).join(' · ');
@@ -8,8 +8,8 @@ export const joinFacts = (...facts: (string | false | undefined)[]): string =>
 /** For a date that stands alone, since Polish and Spanish write months and weekdays in lower case. */
 export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
 
-export const nameOf = (author: Pick<Author, 'nickname'> | null | undefined): string =>
-  author?.nickname ?? i18n.t('general.formerMember');
+export const nameOf = (author: Pick<Author, 'nickname'> | null | undefined, t: TFunction): string =>
+  author?.nickname ?? t('general.formerMember');
 
 const FIRST_WIDE_CHARACTER = '\u2e80';
 
@@ -17,5 +17,7 @@ export const roughEmsOf = (text: string): number =>
   Array.from(text).reduce((sum, character) => sum + (character < FIRST_WIDE_CHARACTER ? 0.52 : 1), 0);
 
 /** About how wide a line of text is, for choosing a layout before anything is drawn. */
-export const roughWidthOf = (text: string, fontSize: number): number =>
-  roughEmsOf(text) * fontSize * Dimensions.get('window').fontScale;
+export function useRoughWidth(): (text: string, fontSize: number) => number {
+  const { fontScale } = useWindowDimensions();
+  return (text, fontSize) => roughEmsOf(text) * fontSize * fontScale;
+}

@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import useLatestCallback from 'use-latest-callback';
 import { z } from 'zod';
 import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -56,10 +55,10 @@ export function CopyToDaysSheet({ entry, open, onClose }: Props): ReactNode {
   const tooMany =
     count > eventLimits.copiesAtOnce && new AppError('tooMany', 400, { limit: eventLimits.copiesAtOnce });
 
-  const toggle = useLatestCallback((day: string) => {
+  const toggle = (day: string): void => {
     const others = copies.filter((other) => other.day !== day);
     setCopies(others.length < count ? others : [...copies, { id: randomUUID(), day }]);
-  });
+  };
 
   return (
     <Sheet

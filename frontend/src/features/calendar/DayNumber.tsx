@@ -1,10 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { themedStyles } from '../../contexts/palette';
 import { faces } from '../../theme/scales';
 import { dateFormats } from '../../utils/dates';
 import { numberOf } from '../../utils/days';
-import { i18n } from '../../utils/i18n';
 
 interface Props {
   day: string;
@@ -26,7 +26,7 @@ const disc = (width: number, fontSize: number): TextStyle => ({
 const sizes = StyleSheet.create({ small: disc(26, 14.5), large: disc(32, 16) });
 
 /** A day's number: ringed for today, and on a disc when chosen. It is a single view, as a grid has up to 42. */
-export const DayNumber = memo(function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNode {
+export function DayNumber({ day, size, chosen, isToday, faint }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Text
@@ -43,7 +43,7 @@ export const DayNumber = memo(function DayNumber({ day, size, chosen, isToday, f
       {numberOf(day)}
     </Text>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   number: {
@@ -64,11 +64,8 @@ const useStyles = themedStyles((palette) => ({
   chosenToday: { color: palette.onAccent, backgroundColor: palette.accent, overflow: 'hidden' },
 }));
 
-const counts: Record<string, string> = {};
-
-/** What a screen reader says of a day. A grid asks for up to 42 at once, so each count is translated only once. */
-export function dayLabel(day: string, count: number): string {
+/** What a screen reader says of a day. */
+export function dayLabel(day: string, count: number, t: TFunction): string {
   const date = dateFormats().longDay(day);
-  if (!count) return date;
-  return `${date}, ${(counts[i18n.language + count] ??= i18n.t('calendar.entries', { count }))}`;
+  return count ? `${date}, ${t('calendar.entries', { count })}` : date;
 }

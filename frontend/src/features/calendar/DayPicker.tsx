@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -30,12 +30,10 @@ export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): R
   const mine = useMonth(month);
   useMonthsKeptAround(month);
   const toggle = useLatestCallback(onToggle);
-  const weeks = useMemo(() => {
-    const busy = mine.entries.filter((entry) => entry.busy && entry.kind !== 'option');
-    return weeksOf(month, firstWeekday).map((week) =>
-      week.map((day) => ({ day, entries: onDay(busy, day) })),
-    );
-  }, [mine.entries, month, firstWeekday]);
+  const busy = mine.entries.filter((entry) => entry.busy && entry.kind !== 'option');
+  const weeks = weeksOf(month, firstWeekday).map((week) =>
+    week.map((day) => ({ day, entries: onDay(busy, day) })),
+  );
 
   return (
     <View>

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
@@ -41,10 +42,11 @@ export const DottedDay = memo(function DottedDay({
   disabled,
   onPress,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <Touchable
       role={role}
-      label={dayLabel(day, entries.length)}
+      label={dayLabel(day, entries.length, t)}
       aria-checked={chosen}
       disabled={disabled}
       onPress={() => onPress(day)}

@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useMonth } from '../../services/calendar';
 import { space } from '../../theme/scales';
+import { useDates } from '../../utils/dates';
 import { monthOf, useToday } from '../../utils/days';
 import type { EntryParams } from '../../utils/routes';
 import { paramsOf, type ShownEntry } from '../../utils/shownEntry';
@@ -25,6 +26,7 @@ interface EntryChoicesProps {
 /** A month of this group's meetups and then my own events, since a post is most often about a meetup. */
 function EntryChoices({ groupId, onChoose }: EntryChoicesProps): ReactNode {
   const { t } = useTranslation();
+  const dates = useDates();
   const [month, setMonth] = useState(monthOf(useToday()));
   const { entries, known, error } = useMonth(month);
   const height = useWindowDimensions().height * 0.48;
@@ -50,7 +52,7 @@ function EntryChoices({ groupId, onChoose }: EntryChoicesProps): ReactNode {
             renderItem={({ item }) => (
               <EntryRow
                 entry={item}
-                facts={joinFacts(whenOf(item), item.groupName ?? t('calendar.filters.personal'))}
+                facts={joinFacts(whenOf(item, dates), item.groupName ?? t('calendar.filters.personal'))}
                 onPress={onChoose}
               />
             )}

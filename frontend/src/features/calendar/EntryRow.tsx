@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -22,7 +22,7 @@ interface Props {
   onWrite?(entry: ShownEntry): void;
 }
 
-export const EntryRow = memo(function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): ReactNode {
+export function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): ReactNode {
   const { t } = useTranslation();
   const inks = entryInks(usePalette(), entry.colour);
   const stripe =
@@ -62,7 +62,7 @@ export const EntryRow = memo(function EntryRow({ entry, facts, isOver, onPress, 
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

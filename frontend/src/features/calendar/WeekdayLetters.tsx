@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useDates } from '../../utils/dates';
@@ -6,11 +6,7 @@ import { weekOf } from '../../utils/days';
 
 const ANY_DAY = '2024-01-10';
 
-export const WeekdayLetters = memo(function WeekdayLetters({
-  firstWeekday,
-}: {
-  firstWeekday: number;
-}): ReactNode {
+export function WeekdayLetters({ firstWeekday }: { firstWeekday: number }): ReactNode {
   const dates = useDates();
   return (
     <View aria-hidden style={styles.row}>
@@ -28,6 +24,6 @@ export const WeekdayLetters = memo(function WeekdayLetters({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', paddingBottom: 2 }, letter: { flex: 1 } });

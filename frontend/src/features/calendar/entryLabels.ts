@@ -1,8 +1,7 @@
 import { DAY } from '@porchlight/common/durations';
-import { dateFormats } from '../../utils/dates';
+import type { TFunction } from 'i18next';
+import { dateFormats, type DateFormats } from '../../utils/dates';
 import { lengthOf, spanOfDay } from '../../utils/days';
-import { i18n } from '../../utils/i18n';
-import { serverNow } from '../../utils/serverClock';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/text';
 
@@ -12,38 +11,42 @@ export function fillsDay(entry: ShownEntry, day: string): boolean {
   return entry.from <= from && entry.to >= to;
 }
 
-export const hoursOf = ({ from, to }: ShownEntry): string =>
-  from === to ? dateFormats().time(from) : dateFormats().hours(from, to);
+export const hoursOf = ({ from, to }: ShownEntry, dates: DateFormats): string =>
+  from === to ? dates.time(from) : dates.hours(from, to);
 
 /** The entry's time as it bears on one of its days: 18:00–20:00, Until 06:00, All day · day 2 of 3. */
-export function timeOnDay(entry: ShownEntry, day: string): string {
+export function timeOnDay(entry: ShownEntry, day: string, t: TFunction): string {
+  const dates = dateFormats();
   const { from, to, firstDay } = entry;
   if (fillsDay(entry, day)) {
     const count = { day: lengthOf({ firstDay, lastDay: day }), days: lengthOf(entry) };
-    return joinFacts(i18n.t('calendar.allDay'), count.days > 1 && i18n.t('calendar.dayOfDays', count));
+    return joinFacts(t('calendar.allDay'), count.days > 1 && t('calendar.dayOfDays', count));
   }
-  if (day > firstDay) return i18n.t('calendar.until', { time: dateFormats().time(to) });
-  return to - from < DAY ? hoursOf(entry) : i18n.t('calendar.from', { time: dateFormats().time(from) });
+  if (day > firstDay) return t('calendar.until', { time: dates.time(to) });
+  return to - from < DAY ? hoursOf(entry, dates) : t('calendar.from', { time: dates.time(from) });
 }
 
 /** Its days and times in full. */
-export function whenOf(entry: ShownEntry): string {
-  const dates = dateFormats();
+export function whenOf(entry: ShownEntry, dates: DateFormats): string {
   const { from, to, firstDay, lastDay } = entry;
   if (entry.allDay)
     return firstDay === lastDay ? dates.day(firstDay) : `${dates.day(firstDay)} – ${dates.day(lastDay)}`;
   return to - from < DAY
-    ? `${dates.day(from)}, ${hoursOf(entry)}`
+    ? `${dates.day(from)}, ${hoursOf(entry, dates)}`
     : `${dates.when(from)} – ${dates.when(to)}`;
 }
 
 /** Where it comes from, so that colour is not the only sign: Lake crew · 5 going. */
-export const originOf = ({ kind, groupName, calendarName, goingCount, to }: ShownEntry): string =>
+export const originOf = (
+  { kind, groupName, calendarName, goingCount, to }: ShownEntry,
+  now: number,
+  t: TFunction,
+): string =>
   joinFacts(
     groupName ?? calendarName,
-    kind === 'option' && i18n.t('calendar.stillVoting'),
-    kind === 'meetup' && !!goingCount && to > serverNow() && i18n.t('calendar.going', { count: goingCount }),
+    kind === 'option' && t('calendar.stillVoting'),
+    kind === 'meetup' && !!goingCount && to > now && t('calendar.going', { count: goingCount }),
   );
 
-export const factsOnDay = (entry: ShownEntry, day: string): string =>
-  joinFacts(timeOnDay(entry, day), entry.place, originOf(entry));
+export const factsOnDay = (entry: ShownEntry, day: string, now: number, t: TFunction): string =>
+  joinFacts(timeOnDay(entry, day, t), entry.place, originOf(entry, now, t));

@@ -27,12 +27,12 @@ const everyScope: Scope[] = ['this', 'following', 'all'];
 
 export const askScope = (
   question: Omit<Question<Scope>, 'choices'>,
-  look: Choice<Scope>['variant'],
+  variant: Choice<Scope>['variant'],
   scopes = everyScope,
 ): Promise<Scope | undefined> =>
   ask({
     ...question,
-    choices: scopes.map((answer) => ({ answer, look, label: i18n.t(`events.scope.${answer}`) })),
+    choices: scopes.map((answer) => ({ answer, variant, label: i18n.t(`events.scope.${answer}`) })),
   });
 
 /** Deletes a personal entry, asking how much of a series, and offers to undo. */

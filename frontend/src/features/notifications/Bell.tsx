@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellIcon from 'lucide-react-native/icons/bell';
-import { memo, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -8,7 +8,7 @@ import { themedStyles } from '../../contexts/palette';
 import { useUnread } from '../../services/notifications';
 import { radius } from '../../theme/scales';
 
-export const Bell = memo(function Bell(): ReactNode {
+export function Bell(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export const Bell = memo(function Bell(): ReactNode {
       {data?.hasUnread && <View style={styles.dot} />}
     </IconButton>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   dot: {

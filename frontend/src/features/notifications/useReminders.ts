@@ -8,6 +8,7 @@ import { useSessionState } from '../../contexts/session';
 import type { TimedNotice } from '../../device/reminders';
 import { useComingReminders } from '../../services/reminders';
 import { onAppReturn } from '../../utils/appState';
+import { dateFormats } from '../../utils/dates';
 import { reportIfBug } from '../../utils/errors';
 import { i18n } from '../../utils/i18n';
 import { toShown } from '../../utils/shownEntry';
@@ -20,7 +21,7 @@ export function noticeOf(reminder: Reminder): TimedNotice {
     id: entry.key,
     at: Date.parse(reminder.remindAt),
     title: entry.title,
-    body: joinFacts(whenOf(entry), entry.place),
+    body: joinFacts(whenOf(entry, dateFormats()), entry.place),
     path: `/app/calendar/personal/${entry.id}?occurrenceStart=${encodeURIComponent(entry.occurrenceStart)}`,
     channel: { id: 'reminders', name: i18n.t('calendar.reminders.channel') },
   };

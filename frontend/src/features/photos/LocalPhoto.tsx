@@ -1,6 +1,6 @@
 import { PHOTO_PAPER } from '@porchlight/common/rules/postType';
 import { Image } from 'expo-image';
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { usePalette } from '../../contexts/palette';
 import { useMediaAccess } from '../../services/media';
 import { isUnfinished, useUploads } from '../../services/transfers/uploads';
@@ -8,10 +8,7 @@ import { Photo } from './Photo';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 
 /** A file on this device. Its space stays empty when the device cannot decode it. */
-export const LocalPhoto = memo(function LocalPhoto({
-  uri,
-  ...frame
-}: PhotoFrameProps & { uri?: string }): ReactNode {
+export function LocalPhoto({ uri, ...frame }: PhotoFrameProps & { uri?: string }): ReactNode {
   const [undecodable, setUndecodable] = useState<string>();
   const backgroundColor = usePalette().isDark ? PHOTO_PAPER : undefined;
   return (
@@ -29,7 +26,7 @@ export const LocalPhoto = memo(function LocalPhoto({
       )}
     </PhotoFrame>
   );
-});
+}
 
 /** A draft's photo: the copy on this device where there is one that it can draw, or else the server's. */
 export function DraftPhoto({ mediaId, ...frame }: PhotoFrameProps & { mediaId: string }): ReactNode {

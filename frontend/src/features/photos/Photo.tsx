@@ -12,7 +12,6 @@ import type { Shape } from '../../device/photos';
 import { isPhotoMissing, photoRequest, useMediaAccess, type MediaAccess } from '../../services/media';
 import { overPhoto } from '../../theme/palettes';
 import { useOnline } from '../../utils/appState';
-import { i18n } from '../../utils/i18n';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 import { usePhotoRetries } from './PhotoRetry';
 
@@ -77,6 +76,7 @@ export const Photo = memo(function Photo({
   ephemeral,
   ...frame
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const access = useMediaAccess();
   const isOnline = useOnline();
   const isStill = useReducedMotion();
@@ -96,7 +96,7 @@ export const Photo = memo(function Photo({
     setFailed({ ...failed, times: 0, retries: retries + 1 }),
   );
 
-  const label = isMissing && frame.label ? `${frame.label}, ${i18n.t('photos.missing')}` : frame.label;
+  const label = isMissing && frame.label ? `${frame.label}, ${t('photos.missing')}` : frame.label;
   return (
     <PhotoFrame {...frame} label={label}>
       <ServerImage

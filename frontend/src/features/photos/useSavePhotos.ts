@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { confirm, showError, showToast } from '../../components/feedback';
@@ -99,7 +99,7 @@ async function savePhotos(access: MediaAccess, mediaIds: string[]): Promise<void
 
 export function useSavePhotos(): PhotoSaver {
   const access = useMediaAccess();
-  const save = useCallback((mediaIds: string[]) => savePhotos(access, mediaIds).catch(showError), [access]);
+  const save = (mediaIds: string[]): Promise<void> => savePhotos(access, mediaIds).catch(showError);
   return { save, stop, progress: useProgress(({ progress }) => progress) };
 }
 

@@ -3,6 +3,7 @@ import type { PostLink } from '@porchlight/common/contracts/posts';
 import { postSpacing, postType } from '@porchlight/common/rules/postType';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { ScreenTitle } from '../../components/ScreenTitle';
@@ -33,6 +34,7 @@ export function ArticleHead({
   onLinkPress,
   titleFace,
 }: ArticleFacts & { titleFace: Face }): ReactNode {
+  const { t } = useTranslation();
   const dates = useDates();
   const chip = link && <Tag icon={CalendarDays} label={`${link.title} · ${dates.day(link.date)}`} />;
   return (
@@ -46,7 +48,7 @@ export function ArticleHead({
       <Row style={styles.byline}>
         <ProfileAvatar author={author} size={32} />
         <Text variant="label" numberOfLines={1} style={styles.name}>
-          {nameOf(author)}
+          {nameOf(author, t)}
         </Text>
         <Text variant="meta" style={styles.date}>
           {dates.date(date)}

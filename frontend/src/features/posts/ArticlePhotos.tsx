@@ -7,7 +7,7 @@ import {
   type PhotoBox,
 } from '@porchlight/common/rules/photoLayout';
 import { postSpacing, postType } from '@porchlight/common/rules/postType';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useColumnWidth } from '../../utils/layout';
@@ -30,7 +30,7 @@ const captionOf = (photo?: PhotoAttrs): ReactNode =>
   );
 
 /** One photo, or a pair of small ones, with captions. */
-export const ArticlePhotos = memo(function ArticlePhotos({ photos, shapeOf, drawPhoto }: Props): ReactNode {
+export function ArticlePhotos({ photos, shapeOf, drawPhoto }: Props): ReactNode {
   const room = photoSpaceOf(useColumnWidth(), useWindowDimensions().height);
   const shaped = photos.map((photo) => withShape({ ...photo, ...shapeOf?.(photo) }));
   const paired = photos.length > 1;
@@ -47,7 +47,7 @@ export const ArticlePhotos = memo(function ArticlePhotos({ photos, shapeOf, draw
       {!paired && captionOf(photos[0])}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   block: { paddingBottom: postSpacing.block },

@@ -1,5 +1,5 @@
 import { headingType, postSpacing, postType } from '@porchlight/common/rules/postType';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../contexts/palette';
@@ -42,7 +42,7 @@ function Block({ row: { block, rightToLeft }, faces }: Props): ReactNode {
   );
 }
 
-export const ArticleText = memo(function ArticleText({ row, faces }: Props): ReactNode {
+export function ArticleText({ row, faces }: Props): ReactNode {
   const styles = useStyles();
   const { rightToLeft } = row;
   const below = { marginBottom: row.continues ? postSpacing.inner : postSpacing.block };
@@ -69,7 +69,7 @@ export const ArticleText = memo(function ArticleText({ row, faces }: Props): Rea
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row' },

@@ -16,6 +16,7 @@ import type { Draft } from '../../services/stores/drafts';
 import { paletteOf } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
+import { useNow } from '../../utils/serverClock';
 import { joinFacts } from '../../utils/text';
 import { confirmDiscardDraft, useDiscardDraft } from './useDrafts';
 
@@ -23,6 +24,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
+  const now = useNow();
   const navigation = useNavigation();
   const discardDraft = useDiscardDraft(draft.groupId);
   const theme = paletteOf(draft.look.colours);
@@ -32,7 +34,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const facts = [
     t(`editor.drafts.${draft.publishing ?? (draft.version ? 'edit' : 'new')}`),
     count > 0 && t('editor.drafts.photos', { count }),
-    dates.ago(draft.savedAt),
+    dates.ago(draft.savedAt, now),
   ];
 
   async function discard(): Promise<void> {

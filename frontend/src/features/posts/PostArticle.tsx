@@ -1,7 +1,7 @@
 import type { Look } from '@porchlight/common/contracts/look';
 import type { PostBody } from '@porchlight/common/contracts/postBody';
 import { postSpacing } from '@porchlight/common/rules/postType';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { List } from '../../components/List';
 import { PaletteProvider } from '../../contexts/palette';
@@ -24,7 +24,7 @@ const drawDistance = { opening: 40, reading: 500 };
 /** A post as readers see it. It scrolls by itself, and goes in a `Screen` that wears the same look. */
 export function PostArticle({ look, body, footer, shapeOf, drawPhoto, ...facts }: Props): ReactNode {
   const faces = useThemeFaces(look.font);
-  const rows = useMemo(() => articleRows(body), [body]);
+  const rows = articleRows(body);
   const [stage, setStage] = useState<keyof typeof drawDistance>('opening');
   return (
     <PaletteProvider value={paletteOf(look.colours)}>

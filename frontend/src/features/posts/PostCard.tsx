@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import Image from 'lucide-react-native/icons/image';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -54,7 +54,7 @@ const STANDS_OUT = 1.09;
 const cardRadius: Record<CornerStyle, number> = { square: radius.xs, soft: radius.lg, round: 28 };
 
 /** A post in a list, in its own theme. It is as wide as the screen between its gutters, and opens the post. */
-export const PostCard = memo(function PostCard({ post }: { post: PostSummary }): ReactNode {
+export function PostCard({ post }: { post: PostSummary }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const navigation = useNavigation();
@@ -114,7 +114,7 @@ export const PostCard = memo(function PostCard({ post }: { post: PostSummary }):
             <Row gap={space.xs} style={styles.author}>
               <ProfileAvatar author={post.author} size={24} />
               <Text variant="meta" tone="text" numberOfLines={1} style={styles.name}>
-                {nameOf(post.author)}
+                {nameOf(post.author, t)}
               </Text>
               <Text variant="meta" tone="text" numberOfLines={1} style={styles.date}>
                 · {dates.date(post.date)}
@@ -126,7 +126,7 @@ export const PostCard = memo(function PostCard({ post }: { post: PostSummary }):
       </Touchable>
     </PaletteProvider>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: INSET, padding: INSET - 1, borderWidth: 1 },

@@ -51,7 +51,7 @@ export function BlogFilters({ groupId, filter, onFilter, showsPhotos, onShowsPho
   const choices: AuthorChoice[] = [undefined, ...authors, ...(hasFormerMembers ? [null] : [])];
   const chosenAuthor = choices.find((author) => filterValueOf(author) === filter.authorProfileId);
   const labelOf = (author: AuthorChoice): string =>
-    author === undefined ? t('blog.filter.everyone') : nameOf(author);
+    author === undefined ? t('blog.filter.everyone') : nameOf(author, t);
   const close = (): void => setSheet(undefined);
   return (
     <Row style={styles.bar}>

@@ -3,7 +3,7 @@ import type { PostSummary } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -39,10 +39,7 @@ function PostFeed(props: Filtered): ReactNode {
   const { groupId, filter } = props;
   const { t } = useTranslation();
   const query = useBlogPosts(groupId, filter);
-  const rows = useMemo(
-    () => byMonth(query.data ?? []).flatMap<FeedRow>(({ key, items }) => [key, ...items]),
-    [query.data],
-  );
+  const rows = byMonth(query.data ?? []).flatMap<FeedRow>(({ key, items }) => [key, ...items]);
   const head = (
     <>
       <DraftList groupId={groupId} />

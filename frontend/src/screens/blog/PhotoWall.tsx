@@ -2,7 +2,7 @@ import type { BlogPhoto } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -36,7 +36,7 @@ export function PhotoWall(props: Filtered): ReactNode {
   const dates = useDates();
   const navigation = useNavigation();
   const query = useBlogPhotos(groupId, filter);
-  const rows = useMemo(() => wallRows(query.data ?? []), [query.data]);
+  const rows = wallRows(query.data ?? []);
   const [openId, setOpenId] = useState<string>();
   const side = (useColumnWidth() - 2 * space.gutter - (ACROSS - 1) * space.xs) / ACROSS;
   const drafts = <DraftList groupId={groupId} />;
@@ -86,7 +86,7 @@ export function PhotoWall(props: Filtered): ReactNode {
         onClose={() => setOpenId(undefined)}
         describe={({ postTitle, author, date }) => ({
           title: postTitle,
-          subtitle: `${nameOf(author)} · ${dates.date(date)}`,
+          subtitle: `${nameOf(author, t)} · ${dates.date(date)}`,
         })}
         actions={({ postId }, leave) => (
           <IconButton

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -27,23 +27,24 @@ interface Props {
 
 /** The padding, the three actions and the title's arrow. */
 const WIDTH_BESIDE_TITLE = 30 + 3 * TOUCH_SIZE + 22;
-const LETTER_WIDTH_EM = 0.56;
 
 /** The title is a button, which leads to any month. It shortens and shrinks rather than lose its end. */
-export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump }: Props): ReactNode {
+export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
   const [jumping, setJumping] = useState(false);
   const room = useColumnWidth() - WIDTH_BESIDE_TITLE;
-  const kind = room < 170 ? 'heading' : 'title';
+  const variant = room < 170 ? 'heading' : 'title';
   const [full, short] =
     names === 'day'
       ? [dates.day(day), dates.date(day)]
       : [dates.month(day), t('calendar.shortMonth', { month: dates.shortMonth(day), year: yearOf(day) })];
-  const fitting = full.length * LETTER_WIDTH_EM * typeScale[kind].fontSize <= room ? full : short;
-  const title = capitalised(fitting);
-  const fontSize = Math.min(typeScale[kind].fontSize, Math.floor(room / roughEmsOf(title)));
+  const largest = typeScale[variant].fontSize;
+  const sizeToFit = (text: string): number => Math.floor(room / roughEmsOf(text));
+  // The estimate is rough, so the full title needs two points to spare.
+  const title = capitalised(sizeToFit(full) >= largest + 2 ? full : short);
+  const fontSize = Math.min(largest, sizeToFit(title));
   usePageTitle(t('general.tabs.calendar'));
 
   function jump(month: string): void {
@@ -60,7 +61,7 @@ export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump 
           style={styles.title}
         >
           <Text
-            variant={kind}
+            variant={variant}
             numberOfLines={1}
             allowFontScaling={false}
             style={[styles.words, { fontSize }]}
@@ -87,7 +88,7 @@ export const CalendarHeader = memo(function CalendarHeader({ day, names, onJump 
       </Sheet>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

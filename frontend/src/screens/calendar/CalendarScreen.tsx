@@ -1,6 +1,6 @@
 import { day as dayField } from '@porchlight/common/contracts/fields';
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { useMonthsKeptAround } from '../../services/calendar';
@@ -41,23 +41,21 @@ function useChosenDay(today: string): ChosenDay {
   const [chosen, setChosen] = useState<{ day?: string; jumps: number }>({ jumps: 0 });
   const [followedLink, setFollowedLink] = useState<typeof params>();
 
-  const moves = useMemo((): Moves => {
-    const dayIn = (month: string): string => (month === monthOf(today) ? today : firstDayOf(month));
-    const move = (to: (day: string) => string, jump = 1): void =>
-      setChosen((before) => {
-        const day = to(before.day ?? today);
-        if (!canShow(day) || (!jump && day === (before.day ?? today))) return before;
-        return { day: day === today ? undefined : day, jumps: before.jumps + jump };
-      });
-    return {
-      goToDay: (day) => move(() => day),
-      goToToday: () => move(() => today),
-      goToMonth: (month) => move(() => dayIn(month)),
-      stepDays: (by) => move((day) => addDays(day, by)),
-      stepMonths: (by) => move((day) => dayIn(addMonths(monthOf(day), by))),
-      followMonth: (month) => move((day) => (monthOf(day) === month ? day : dayIn(month)), 0),
-    };
-  }, [today]);
+  const dayIn = (month: string): string => (month === monthOf(today) ? today : firstDayOf(month));
+  const move = (to: (day: string) => string, jump = 1): void =>
+    setChosen((before) => {
+      const day = to(before.day ?? today);
+      if (!canShow(day) || (!jump && day === (before.day ?? today))) return before;
+      return { day: day === today ? undefined : day, jumps: before.jumps + jump };
+    });
+  const moves: Moves = {
+    goToDay: (day) => move(() => day),
+    goToToday: () => move(() => today),
+    goToMonth: (month) => move(() => dayIn(month)),
+    stepDays: (by) => move((day) => addDays(day, by)),
+    stepMonths: (by) => move((day) => dayIn(addMonths(monthOf(day), by))),
+    followMonth: (month) => move((day) => (monthOf(day) === month ? day : dayIn(month)), 0),
+  };
 
   // The address names the day, so that a reload keeps it.
   useEffect(() => {

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -18,7 +18,7 @@ interface Props {
   onToday?(): void;
 }
 
-export const CalendarToolbar = memo(function CalendarToolbar({ onStep, onToday }: Props): ReactNode {
+export function CalendarToolbar({ onStep, onToday }: Props): ReactNode {
   const { t } = useTranslation();
   const { ground } = usePalette();
   const [view, setView] = useCalendarChoice('view');
@@ -59,7 +59,7 @@ export const CalendarToolbar = memo(function CalendarToolbar({ onStep, onToday }
       </View>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   views: { marginHorizontal: space.gutter },

@@ -1,5 +1,5 @@
 import { personalColour } from '@porchlight/common/contracts/groups';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -9,7 +9,7 @@ import { toggled, useCalendarChoice } from '../../services/stores/calendarChoice
 import { entryInks } from '../../theme/entryInks';
 import { space } from '../../theme/scales';
 
-export const FilterChips = memo(function FilterChips(): ReactNode {
+export function FilterChips(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const [hidden, setHidden] = useCalendarChoice('hiddenSources');
@@ -38,6 +38,6 @@ export const FilterChips = memo(function FilterChips(): ReactNode {
       ))}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({ chips: { gap: 6, paddingLeft: space.gutter, paddingRight: space.sm } });

@@ -25,7 +25,7 @@ const places = Array.from({ length: CELLS }, (_, index) => index);
 const within = (year: number, last = shownYears.last): number =>
   Math.max(shownYears.first, Math.min(year, last));
 
-function lookOf<Value>(value: Value, shown: Value, present: Value): 'filled' | 'outlined' | 'quiet' {
+function variantOf<Value>(value: Value, shown: Value, present: Value): 'filled' | 'outlined' | 'quiet' {
   if (value === shown) return 'filled';
   return value === present ? 'outlined' : 'quiet';
 }
@@ -43,7 +43,7 @@ export function MonthJumper({ day, onChoose }: Props): ReactNode {
     .map((place) => within(year - 4, shownYears.last - CELLS + 1) + place)
     .map((one) => ({
       label: String(one),
-      look: lookOf(one, yearOf(day), yearOf(today)),
+      variant: variantOf(one, yearOf(day), yearOf(today)),
       onPress() {
         setYear(one);
         setListsYears(false);
@@ -54,7 +54,7 @@ export function MonthJumper({ day, onChoose }: Props): ReactNode {
     .map((month) => ({
       label: dates.shortMonth(firstDayOf(month)),
       'aria-label': t('calendar.shortMonth', { month: dates.shortMonth(firstDayOf(month)), year }),
-      look: lookOf(month, monthOf(day), monthOf(today)),
+      variant: variantOf(month, monthOf(day), monthOf(today)),
       onPress: () => onChoose(month),
     }));
 

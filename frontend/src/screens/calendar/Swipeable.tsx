@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -23,7 +23,7 @@ export const unlessSwiped =
   };
 
 interface Props {
-  /** 1 for the next period, -1 for the one before. Keep it stable. */
+  /** 1 for the next period, -1 for the one before. */
   onSwipe(by: number): void;
   children: ReactNode;
 }
@@ -35,23 +35,19 @@ const ENTERS_FROM = 56;
 /** Follows a sideways drag, and turns the page when it is long or quick enough. Put it inside the scroller. */
 export function Swipeable({ onSwipe, children }: Props): ReactNode {
   const shift = useSharedValue(0);
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-14, 14])
-        .failOffsetY([-14, 14])
-        .onUpdate(({ translationX }) => shift.set(translationX / 2))
-        .onEnd(({ translationX, velocityX }, completed) => {
-          noteSwipeEnd();
-          const thrown = translationX + velocityX * FLICK_SECONDS;
-          const by = completed && Math.abs(thrown) > TURNING_DISTANCE ? -Math.sign(thrown) : 0;
-          if (by) onSwipe(by);
-          const settle = withTiming(0, { duration: 160 });
-          shift.set(by ? withSequence(withTiming(by * ENTERS_FROM, { duration: 0 }), settle) : settle);
-        }),
-    [onSwipe, shift],
-  );
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-14, 14])
+    .failOffsetY([-14, 14])
+    .onUpdate(({ translationX }) => shift.set(translationX / 2))
+    .onEnd(({ translationX, velocityX }, completed) => {
+      noteSwipeEnd();
+      const thrown = translationX + velocityX * FLICK_SECONDS;
+      const by = completed && Math.abs(thrown) > TURNING_DISTANCE ? -Math.sign(thrown) : 0;
+      if (by) onSwipe(by);
+      const settle = withTiming(0, { duration: 160 });
+      shift.set(by ? withSequence(withTiming(by * ENTERS_FROM, { duration: 0 }), settle) : settle);
+    });
   const motion = useAnimatedStyle(
     () => ({
       transform: [{ translateX: shift.get() }],

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { confirm } from '../../components/feedback';
 import { whenOf } from '../../features/calendar/entryLabels';
+import { dateFormats } from '../../utils/dates';
 import { i18n } from '../../utils/i18n';
 import { paramsOf, type ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/text';
@@ -11,7 +11,7 @@ function showPhoneEntry(entry: ShownEntry): Promise<boolean> {
   const origin = i18n.t('calendar.phone.readOnly', { calendar: entry.calendarName ?? '' });
   return confirm({
     title: entry.title,
-    message: `${joinFacts(whenOf(entry), entry.place)}\n\n${origin}`,
+    message: `${joinFacts(whenOf(entry, dateFormats()), entry.place)}\n\n${origin}`,
     action: i18n.t('calendar.write.action'),
     cancelLabel: i18n.t('general.close'),
   });
@@ -20,13 +20,10 @@ function showPhoneEntry(entry: ShownEntry): Promise<boolean> {
 /** An entry opens its page, and an open option its vote. */
 export function useOpenEntry(onWrite: (entry: ShownEntry) => void): (entry: ShownEntry) => void {
   const navigation = useNavigation();
-  return useCallback(
-    (entry) => {
-      const params = paramsOf(entry);
-      if (params) navigation.navigate('Entry', params);
-      else if (entry.groupId) navigation.navigate('Poll', { groupId: entry.groupId, pollId: entry.id });
-      else void showPhoneEntry(entry).then((writes) => writes && onWrite(entry));
-    },
-    [navigation, onWrite],
-  );
+  return (entry) => {
+    const params = paramsOf(entry);
+    if (params) navigation.navigate('Entry', params);
+    else if (entry.groupId) navigation.navigate('Poll', { groupId: entry.groupId, pollId: entry.id });
+    else void showPhoneEntry(entry).then((writes) => writes && onWrite(entry));
+  };
 }

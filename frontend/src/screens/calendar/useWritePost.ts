@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { showError } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
 import { blankDraft, saveDraft, titleFromEntry } from '../../services/stores/drafts';
@@ -17,13 +17,10 @@ export function useWritePost(): [write: (entry: AnyEntry) => void, question: Gro
   const navigation = useNavigation();
   const { userId } = useSession();
   const [waiting, setWaiting] = useState<AnyEntry>();
-  const write = useCallback(
-    (entry: AnyEntry) => {
-      if (entry.groupId) navigation.navigate('PostEditor', { groupId: entry.groupId, ...paramsOf(entry) });
-      else setWaiting(entry);
-    },
-    [navigation],
-  );
+  const write = (entry: AnyEntry): void => {
+    if (entry.groupId) navigation.navigate('PostEditor', { groupId: entry.groupId, ...paramsOf(entry) });
+    else setWaiting(entry);
+  };
   const onClose = (): void => setWaiting(undefined);
 
   function onChoose(groupId: string): void {

@@ -2,7 +2,7 @@ import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
 import type { Post } from '@porchlight/common/contracts/posts';
 import type { PhotoBox } from '@porchlight/common/rules/photoLayout';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/palette';
@@ -19,17 +19,14 @@ export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
   const activeProfile = useGroup(groupId).data?.activeProfile;
   const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));
   useBackToClose(onClose);
-  const drawPhoto = useCallback(
-    ({ mediaId, caption }: PhotoAttrs, { width, height, radius }: PhotoBox) => (
-      <DraftPhoto
-        mediaId={mediaId}
-        width={width}
-        height={height}
-        radius={radius}
-        label={caption || t('editor.photo.name')}
-      />
-    ),
-    [t],
+  const drawPhoto = ({ mediaId, caption }: PhotoAttrs, { width, height, radius }: PhotoBox): ReactNode => (
+    <DraftPhoto
+      mediaId={mediaId}
+      width={width}
+      height={height}
+      radius={radius}
+      label={caption || t('editor.photo.name')}
+    />
   );
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().ground }]}>

@@ -16,7 +16,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { EdgeFade } from '../../components/EdgeFade';
@@ -81,7 +81,7 @@ interface Props {
   onLink(): void;
 }
 
-export const Toolbar = memo(function Toolbar({ onPhotos, onLink }: Props): ReactNode {
+export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fill } = usePalette();
@@ -138,7 +138,7 @@ export const Toolbar = memo(function Toolbar({ onPhotos, onLink }: Props): React
       )}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   bar: {

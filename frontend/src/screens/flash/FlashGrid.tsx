@@ -1,7 +1,7 @@
 import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import type { FlashListRef } from '@shopify/flash-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -64,7 +64,7 @@ function UploadsHeading({ mediaIds }: { mediaIds: string[] }): ReactNode {
           ? t(isOnline ? 'flash.uploads.sending' : 'flash.uploads.waiting', { count })
           : t('flash.uploads.failed', { count: errors.length })}
       </Text>
-      {[...new Set(errors.map(describeError))].map((reason) => (
+      {[...new Set(errors.map((error) => describeError(error, t)))].map((reason) => (
         <Banner key={reason} icon={TriangleAlert} tone="danger" text={reason} />
       ))}
     </View>
@@ -81,12 +81,12 @@ interface Props extends Pages {
   onToggle(id: string): void;
 }
 
-export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
+export function FlashGrid(props: Props): ReactNode {
   const { groupId, rolls, uploadIds, selectedIds, onPress, onToggle, ...pages } = props;
   const { t } = useTranslation();
   const minute = useNow();
   const { columns, ...size } = tilingOf(useColumnWidth());
-  const lines = useMemo(() => linesOf(uploadIds, rolls, columns), [uploadIds, rolls, columns]);
+  const lines = linesOf(uploadIds, rolls, columns);
 
   // New uploads head the grid, wherever it was scrolled to.
   const list = useRef<FlashListRef<GridLine>>(null);
@@ -130,7 +130,7 @@ export const FlashGrid = memo(function FlashGrid(props: Props): ReactNode {
       renderItem={drawLine}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingBottom: TILE_GAP },

@@ -4,10 +4,9 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import Camera from 'lucide-react-native/icons/camera';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
@@ -39,13 +38,13 @@ interface Selection {
 
 function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<string>>();
-  const toggle = useCallback((id: string) => {
+  const toggle = (id: string): void => {
     setIds((before) => {
       const after = new Set(before);
       return after.delete(id) ? after : after.add(id);
     });
-  }, []);
-  const end = useCallback(() => setIds(undefined), []);
+  };
+  const end = (): void => setIds(undefined);
   return { ids, toggle, end, begin: () => setIds(new Set()) };
 }
 
@@ -59,7 +58,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
   const query = useFlashRolls(groupId);
   const { data: rolls, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
   const pages = { hasNextPage, isFetchingNextPage, fetchNextPage };
-  const photos = useMemo(() => rolls?.flatMap((roll) => roll.photos) ?? [], [rolls]);
+  const photos = rolls?.flatMap((roll) => roll.photos) ?? [];
   const uploadIds = useUploads(
     useShallow((uploads) =>
       Object.values(uploads)
@@ -74,7 +73,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
   const selection = useSelection();
   // Starting a selection redraws every tile, so the bar below answers first.
   const tickedIds = useDeferredValue(selection.ids);
-  const pressTile = useLatestCallback(selection.ids ? selection.toggle : (id: string) => setOpenId(id));
+  const pressTile = selection.ids ? selection.toggle : (id: string) => setOpenId(id);
   const actions = useFlashActions(groupId, selection.end);
   useMarkSeen(rolls?.[0]?.lastSharedAt, (upTo) => call(flashApi.markSeen, { body: { groupId, upTo } }));
 

@@ -5,7 +5,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -35,7 +35,7 @@ interface Props extends Shape {
   onToggle(id: string): void;
 }
 
-export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
+export function FlashTile(props: Props): ReactNode {
   const { photo, nickname, timeLeft, selected, width, height, onPress, onToggle } = props;
   const { t } = useTranslation();
   const styles = useTileStyles();
@@ -96,7 +96,7 @@ export const FlashTile = memo(function FlashTile(props: Props): ReactNode {
       </View>
     </Touchable>
   );
-});
+}
 
 export const useTileStyles = themedStyles((palette) => ({
   tile: { borderRadius: radius.sm, backgroundColor: palette.fill, overflow: 'hidden' },
@@ -151,10 +151,7 @@ export const useTileStyles = themedStyles((palette) => ({
   corner: { position: 'absolute', top: 0, right: 0, paddingTop: INSET, paddingRight: INSET, padding: 14 },
 }));
 
-export const UploadTile = memo(function UploadTile({
-  mediaId,
-  ...size
-}: Shape & { mediaId: string }): ReactNode {
+export function UploadTile({ mediaId, ...size }: Shape & { mediaId: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useTileStyles();
   const upload = useUploads((uploads) => uploads[mediaId]);
@@ -202,4 +199,4 @@ export const UploadTile = memo(function UploadTile({
       </PaletteProvider>
     </View>
   );
-});
+}

@@ -38,7 +38,7 @@ export function FlashViewer({
       {...viewer}
       kind="flash"
       describe={(photo) => ({
-        title: nameOf(uploaderOf(photo)),
+        title: nameOf(uploaderOf(photo), t),
         subtitle: describeTimeLeft(photo.expiresAt, minute, t),
       })}
       actions={(photo, leave) => (

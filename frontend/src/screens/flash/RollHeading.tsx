@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { showError, showToast } from '../../components/feedback';
@@ -37,13 +37,7 @@ function useSaveRoll(groupId: string): UseMutationResult<void, Error, LoadedRoll
 /** Below this width, or with large text, the name needs the room that the action's words would take. */
 const ROOMY_WIDTH = 350;
 
-export const RollHeading = memo(function RollHeading({
-  groupId,
-  roll,
-}: {
-  groupId: string;
-  roll: LoadedRoll;
-}): ReactNode {
+export function RollHeading({ groupId, roll }: { groupId: string; roll: LoadedRoll }): ReactNode {
   const { t } = useTranslation();
   const saveRoll = useSaveRoll(groupId);
   const { width, fontScale } = useWindowDimensions();
@@ -87,7 +81,7 @@ export const RollHeading = memo(function RollHeading({
       )}
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { minHeight: TOUCH_SIZE + space.xs, paddingBottom: space.xs },

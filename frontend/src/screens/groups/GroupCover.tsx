@@ -1,7 +1,7 @@
 import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -22,7 +22,7 @@ interface Props {
   now: number;
 }
 
-export const GroupCover = memo(function GroupCover({ group, now }: Props): ReactNode {
+export function GroupCover({ group, now }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const navigation = useNavigation<NavigationProp<GroupsTabRoutes>>();
@@ -56,7 +56,7 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
           {next && (
             <Text
               style={[coverStyles.ink, styles.planText]}
-            >{`${dates.nearDay(next.start)}, ${dates.time(next.start)}`}</Text>
+            >{`${dates.nearDay(next.start, now)}, ${dates.time(next.start)}`}</Text>
           )}
         </Row>
       </Row>
@@ -82,7 +82,7 @@ export const GroupCover = memo(function GroupCover({ group, now }: Props): React
       </Row>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { marginBottom: 12, paddingBottom: 14 },

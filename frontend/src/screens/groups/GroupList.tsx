@@ -1,6 +1,6 @@
 import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import Users from 'lucide-react-native/icons/users';
-import { memo, useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -18,11 +18,7 @@ import { VoteBanners } from './VoteBanners';
 const isOutdated = ({ nextMeetup, flash }: GroupSummary, now: number): boolean =>
   [nextMeetup?.end, flash?.expiresAt].some((moment) => moment && Date.parse(moment) <= now);
 
-export const GroupList = memo(function GroupList({
-  onAdd,
-}: {
-  onAdd(way: 'create' | 'join'): void;
-}): ReactNode {
+export function GroupList({ onAdd }: { onAdd(way: 'create' | 'join'): void }): ReactNode {
   const { t } = useTranslation();
   const query = useLiveGroups();
   const now = useNow();
@@ -34,10 +30,7 @@ export const GroupList = memo(function GroupList({
     if (hasOutdated) void refetch();
   }, [hasOutdated, refetch]);
 
-  const drawCover = useCallback(
-    ({ item }: { item: GroupSummary }): ReactElement => <GroupCover group={item} now={now} />,
-    [now],
-  );
+  const drawCover = ({ item }: { item: GroupSummary }): ReactElement => <GroupCover group={item} now={now} />;
   const joinButton = (
     <Button variant="outlined" label={t('groups.join.withCode')} onPress={() => onAdd('join')} />
   );
@@ -74,7 +67,7 @@ export const GroupList = memo(function GroupList({
       }
     </Loaded>
   );
-});
+}
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.lg },

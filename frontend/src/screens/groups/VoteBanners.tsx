@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { describeDeadline } from '../../features/meetups/describeDeadline';
 import { space, TOUCH_SIZE } from '../../theme/scales';
+import { describeDeadline } from '../../utils/dates';
 
 const SHOWN_AT_FIRST = 2;
 
@@ -31,7 +31,7 @@ export function VoteBanners({ groups, now }: { groups: GroupSummary[]; now: numb
           key={pollId}
           icon={Vote}
           title={title}
-          text={`${t('groups.vote.needed')} · ${deadline ? describeDeadline(deadline, now) : group.name}`}
+          text={`${t('groups.vote.needed')} · ${deadline ? describeDeadline(deadline, now, t) : group.name}`}
           onPress={() => navigation.navigate('Poll', { groupId: group.id, pollId })}
         />
       ))}

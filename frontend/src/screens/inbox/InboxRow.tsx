@@ -13,7 +13,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Vote from 'lucide-react-native/icons/vote';
 import Zap from 'lucide-react-native/icons/zap';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconDisc, type IconComponent } from '../../components/Icon';
@@ -22,6 +22,7 @@ import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
+import { useNow } from '../../utils/serverClock';
 
 export const kindIcons: Record<NotificationKind, IconComponent> = {
   newPoll: Vote,
@@ -53,11 +54,12 @@ interface Props {
   unread: boolean;
 }
 
-export const InboxRow = memo(function InboxRow({ notification, unread }: Props): ReactNode {
+export function InboxRow({ notification, unread }: Props): ReactNode {
   const { kind, text, count, groupName, lastAt, path } = notification;
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
+  const now = useNow();
   const linkTo = useLinkTo();
   return (
     <Touchable onPress={() => linkTo(addressOf(path))} style={styles.row}>
@@ -75,12 +77,12 @@ export const InboxRow = memo(function InboxRow({ notification, unread }: Props):
       </IconDisc>
       <View style={styles.words}>
         <Text variant={unread ? 'strong' : 'body'}>{text}</Text>
-        <Text variant="meta">{`${groupName} · ${dates.ago(lastAt)}`}</Text>
+        <Text variant="meta">{`${groupName} · ${dates.ago(lastAt, now)}`}</Text>
       </View>
       {unread && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 12 },

@@ -1,7 +1,6 @@
 import type { Answer, Poll } from '@porchlight/common/contracts/polls';
 import { withVote } from '@porchlight/common/rules/polls';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useMemo } from 'react';
 import { showToast } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
 import { useOutbox, useUnsent } from '../../services/outbox/useOutbox';
@@ -13,25 +12,20 @@ type Content = { kind: 'message'; text: string } | { kind: 'vote'; optionId: str
 /** Puts a vote or a message for this poll in the outbox. */
 export function useSend({ id: pollId, groupId, title: pollTitle }: Poll): (content: Content) => void {
   const outbox = useOutbox();
-  return useCallback(
-    (content) => {
-      void outbox
-        .add({ ...content, id: randomUUID(), groupId, pollId, pollTitle, madeAt: stampNow() })
-        .then((isStored) => isStored || showToast(i18n.t('chat.notStored')));
-    },
-    [outbox, groupId, pollId, pollTitle],
-  );
+  return (content) => {
+    void outbox
+      .add({ ...content, id: randomUUID(), groupId, pollId, pollTitle, madeAt: stampNow() })
+      .then((isStored) => isStored || showToast(i18n.t('chat.notStored')));
+  };
 }
 
 /** The poll as it will be once my waiting votes arrive, and the options that they are for. */
 export function useWithMyVotes(saved: Poll): { poll: Poll; pendingOptionIds: string[] } {
   const { userId } = useSession();
   const unsent = useUnsent('vote', saved.id);
-  return useMemo(() => {
-    const waiting = unsent.filter(({ refusal }) => !refusal);
-    return {
-      poll: waiting.reduce((poll, vote) => withVote(poll, { ...vote, userId }), saved),
-      pendingOptionIds: waiting.map(({ optionId }) => optionId),
-    };
-  }, [saved, unsent, userId]);
+  const waiting = unsent.filter(({ refusal }) => !refusal);
+  return {
+    poll: waiting.reduce((poll, vote) => withVote(poll, { ...vote, userId }), saved),
+    pendingOptionIds: waiting.map(({ optionId }) => optionId),
+  };
 }

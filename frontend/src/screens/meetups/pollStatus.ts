@@ -1,8 +1,8 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import { confirmedOption, takesVotes, voterIds } from '@porchlight/common/rules/polls';
-import { describeDeadline } from '../../features/meetups/describeDeadline';
-import { i18n } from '../../utils/i18n';
+import type { TFunction } from 'i18next';
+import { describeDeadline } from '../../utils/dates';
 
 /** A poll's state, refined by the time. */
 export type Stage = 'voting' | 'closed' | 'confirmed' | 'past' | 'cancelled';
@@ -16,13 +16,12 @@ export function stageOf(poll: Poll, now: number): Stage {
 }
 
 /** "5 of 6 voted · closes tomorrow", or "4 going". */
-export function describeTurnout(poll: Poll, members: number, now: number): string {
-  const { t } = i18n;
+export function describeTurnout(poll: Poll, members: number, now: number, t: TFunction): string {
   const chosen = confirmedOption(poll);
   if (chosen) return t('meetups.going', { count: chosen.counts.yes });
   const voted = t('meetups.voted', { voted: voterIds(poll).size, members });
   return poll.deadline && takesVotes(poll, now)
-    ? `${voted} · ${describeDeadline(poll.deadline, now)}`
+    ? `${voted} · ${describeDeadline(poll.deadline, now, t)}`
     : voted;
 }
 

@@ -1,5 +1,5 @@
 import type { Group } from '@porchlight/common/contracts/groups';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sheet, useAfterSheet } from '../../components/Sheet';
@@ -10,11 +10,7 @@ import { radius, TOUCH_SIZE } from '../../theme/scales';
 import { ProfileList } from './ProfileList';
 import { useProfileChoices, type ProfileChoices } from './useProfileChoices';
 
-export const ProfileSwitcher = memo(function ProfileSwitcher({
-  group: { id, activeProfile },
-}: {
-  group: Group;
-}): ReactNode {
+export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
@@ -44,7 +40,7 @@ export const ProfileSwitcher = memo(function ProfileSwitcher({
       {editor}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconDisc, type IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -24,7 +25,8 @@ interface Props {
   groupName?: string;
 }
 
-export const HitRow = memo(function HitRow({ hit, groupName }: Props): ReactNode {
+export function HitRow({ hit, groupName }: Props): ReactNode {
+  const { t } = useTranslation();
   const { kind, id, groupId, pollId } = hit;
   const styles = useStyles();
   const dates = useDates();
@@ -54,11 +56,11 @@ export const HitRow = memo(function HitRow({ hit, groupName }: Props): ReactNode
           {drawRuns(hit.markedTitle)}
         </Text>
         {hit.snippet !== '' && <Text numberOfLines={3}>{drawRuns(hit.markedSnippet)}</Text>}
-        <Text variant="meta">{joinFacts(nameOf(hit.author), groupName, dates.date(hit.createdAt))}</Text>
+        <Text variant="meta">{joinFacts(nameOf(hit.author, t), groupName, dates.date(hit.createdAt))}</Text>
       </View>
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', gap: space.md, paddingVertical: 12 },

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
@@ -20,7 +20,7 @@ interface Props extends SearchRequest {
 
 const skeleton = [72, 72, 72, 72];
 
-export const SearchResults = memo(function SearchResults({ onFilter, ...request }: Props): ReactNode {
+export function SearchResults({ onFilter, ...request }: Props): ReactNode {
   const { t } = useTranslation();
   const groups = useGroups().data;
   const results = useSearch(request, useIsFocused());
@@ -69,4 +69,4 @@ export const SearchResults = memo(function SearchResults({ onFilter, ...request 
       }
     </Loaded>
   );
-});
+}

@@ -49,7 +49,7 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { form, fields, guard, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
+  const { form, fields, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
   const [menuOpen, setMenuOpen] = useState(false);
   const [pinned, setPinned] = useState(true);
 
@@ -105,7 +105,6 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
           )}
         </ScrollBody>
       </View>
-      {guard}
       <MenuSheet
         open={menuOpen}
         onClose={() => setMenuOpen(false)}

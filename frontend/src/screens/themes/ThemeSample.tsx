@@ -2,7 +2,7 @@ import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import type { ThemeScope } from '@porchlight/common/contracts/themes';
 import { derivePalette, inkOn } from '@porchlight/common/rules/palette';
 import { postType } from '@porchlight/common/rules/postType';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -41,10 +41,7 @@ export function ThemeSample({ scope, look }: { scope: ThemeScope; look: Look }):
   const { t } = useTranslation();
   const { hairline } = usePalette();
   const { bg, text, accent } = look.colours;
-  const palette = useMemo(
-    () => ({ ...derivePalette({ bg, text, accent }), text, accent, onAccent: inkOn(accent) }),
-    [bg, text, accent],
-  );
+  const palette = { ...derivePalette({ bg, text, accent }), text, accent, onAccent: inkOn(accent) };
   return (
     <View
       accessible

@@ -10,8 +10,8 @@ import {
 import { readHex } from '@porchlight/common/rules/palette';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useState, type ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -40,7 +40,6 @@ export interface ThemeToEdit {
 interface ThemeEditing {
   form: ThemeFormHandle;
   fields: ThemeFields;
-  guard: ReactNode;
   isNew: boolean;
   busy: boolean;
   error: unknown;
@@ -56,6 +55,14 @@ export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing
   const edited = isCopy ? undefined : theme;
   const create = useCreateTheme().mutateAsync;
   const update = useUpdateTheme().mutateAsync;
+  const mayLeave = useRef(false);
+
+  function leave(news: string): void {
+    mayLeave.current = true;
+    navigation.goBack();
+    showToast(news);
+  }
+
   const { form, write, submit } = useRecordForm({
     schema,
     values: { ...start, hex: start.colours.bg },
@@ -74,17 +81,11 @@ export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing
     Keyboard.dismiss();
     submit();
   });
-  const { hex, ...fields } = form.watch();
-  const [guard, allowLeaving] = useDiscardGuard(!isEqual(fields, start));
+  const { hex, ...fields } = useWatch({ control: form.control }) as z.input<typeof schema>;
+  useDiscardGuard(!isEqual(fields, start), mayLeave);
   const findRoom = useRoomForTheme();
   const deleting = useDeleteTheme();
   useEffect(() => handOverTheme, []);
-
-  function leave(news: string): void {
-    allowLeaving();
-    navigation.goBack();
-    showToast(news);
-  }
 
   async function duplicate(): Promise<void> {
     if (!(await findRoom())) return;
@@ -106,7 +107,6 @@ export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing
   return {
     form,
     fields,
-    guard,
     isNew: !edited,
     busy: write.isPending || deleting.isPending,
     error: write.error ?? deleting.error,

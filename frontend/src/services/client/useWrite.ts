@@ -7,7 +7,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 
 /** `useMutation`, except that a second tap joins the write that is on its way, and its callbacks are dropped. */
 export function useWrite<Result, Input = void, Context = unknown>(
@@ -15,24 +15,24 @@ export function useWrite<Result, Input = void, Context = unknown>(
 ): UseMutationResult<Result, Error, Input, Context> {
   const mutation = useMutation(options);
   const { mutateAsync: start, reset } = mutation;
+  const pending = useRef<{ input: Input; result: Promise<Result> }>(undefined);
   const actions = useMemo(() => {
-    let pending: { input: Input; result: Promise<Result> } | undefined;
     function mutateAsync(
       input: Input,
       callbacks?: MutateOptions<Result, Error, Input, Context>,
     ): Promise<Result> {
-      if (pending && isEqual(pending.input, input)) return pending.result;
+      if (pending.current && isEqual(pending.current.input, input)) return pending.current.result;
       const result = start(input, callbacks).finally(() => {
-        if (pending?.result === result) pending = undefined;
+        if (pending.current?.result === result) pending.current = undefined;
       });
-      pending = { input, result };
+      pending.current = { input, result };
       return result;
     }
     return {
       mutateAsync,
       mutate: (...call: Parameters<typeof mutateAsync>) => void mutateAsync(...call).catch(noop),
       reset() {
-        pending = undefined;
+        pending.current = undefined;
         reset();
       },
     };

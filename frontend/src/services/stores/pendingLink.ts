@@ -1,6 +1,5 @@
 import { inviteCodeIn, screenPathIn, signInTokenIn } from '@porchlight/common/rules/links';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useCallback } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useDevice } from '../../contexts/device';
@@ -41,9 +40,9 @@ export function noteLink(link: string): void {
 
 export function useClearPendingLink(part: keyof PendingLink): () => void {
   const { links } = useDevice();
-  return useCallback(() => {
+  return () => {
     if (!usePendingLink.getState()[part]) return;
     links.clearAddress?.();
     usePendingLink.setState({ [part]: undefined });
-  }, [links, part]);
+  };
 }

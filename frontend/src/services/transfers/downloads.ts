@@ -1,5 +1,4 @@
 import { firstCharacters } from '@porchlight/common/contracts/fields';
-import { useCallback } from 'react';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
 import type { Download } from '../../device/files';
@@ -21,16 +20,13 @@ function safeFileName(fileName: string): string {
 export function useSaveDownload(): (download: ApiDownload) => Promise<void> {
   const { files, serverUrl } = useDevice();
   const { token } = useSession();
-  return useCallback(
-    async ({ path, ...download }) => {
-      const { status, data } = await files.save({
-        ...download,
-        fileName: safeFileName(download.fileName),
-        url: serverUrl + path,
-        headers: { authorization: `Bearer ${token}` },
-      });
-      if (!download.signal?.aborted) settle(status, data, token);
-    },
-    [files, serverUrl, token],
-  );
+  return async ({ path, ...download }) => {
+    const { status, data } = await files.save({
+      ...download,
+      fileName: safeFileName(download.fileName),
+      url: serverUrl + path,
+      headers: { authorization: `Bearer ${token}` },
+    });
+    if (!download.signal?.aborted) settle(status, data, token);
+  };
 }

@@ -37,7 +37,7 @@ function CommentRow({ author, text, note, onDelete }: CommentRowProps): ReactNod
       <View style={styles.words}>
         <Row>
           <Text variant="label" numberOfLines={1} style={styles.name}>
-            {nameOf(author)}
+            {nameOf(author, t)}
           </Text>
           <Text variant="meta" style={styles.note}>
             {note}
@@ -71,7 +71,7 @@ function NoComments({ thread: { data, error, refetch } }: Pick<Props, 'thread'>)
   const { t } = useTranslation();
   const online = useOnline();
   if (!data && !error && online) return <Skeleton heights={[44, 44]} />;
-  const why = online ? describeError(error) : t('general.offlineEmpty');
+  const why = online ? describeError(error, t) : t('general.offlineEmpty');
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.none}>
       <Text tone="muted" centred>
@@ -92,8 +92,7 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
   const deletion = useDeleteComment(groupId);
   const scroller = useRef<ScrollView>(null);
   const followsLatest = useRef(true);
-  // Keeps "5 min ago" true while the viewer stays open.
-  useNow();
+  const now = useNow();
 
   const comments = thread.data ?? [];
   const sending = outbound.filter(({ id }) => !comments.some((comment) => comment.id === id));
@@ -144,7 +143,7 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
             key={comment.id}
             author={comment.author}
             text={comment.text}
-            note={dates.ago(comment.createdAt)}
+            note={dates.ago(comment.createdAt, now)}
             onDelete={mayDelete(comment) ? () => void remove(comment) : undefined}
           />
         ))}

@@ -1,6 +1,6 @@
 import type { Post } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import type { PhotoDrawing } from '../../../features/posts/ArticlePhotos';
 import { PostArticle } from '../../../features/posts/PostArticle';
 import { useEntry } from '../../../services/calendar';
@@ -17,7 +17,7 @@ interface Props {
   onOpenPhoto(photoId: string): void;
 }
 
-export const PostReader = memo(function PostReader({ post, onOpenPhoto }: Props): ReactNode {
+export function PostReader({ post, onOpenPhoto }: Props): ReactNode {
   const navigation = useNavigation();
   const me = useGroup(post.groupId).data?.activeProfile;
 
@@ -27,16 +27,14 @@ export const PostReader = memo(function PostReader({ post, onOpenPhoto }: Props)
     if (online) markRead(post.id);
   }, [online, markRead, post.id]);
 
-  const drawing = useMemo((): PhotoDrawing => {
-    const stored = new Map(post.photos.map((photo) => [photo.mediaId, photo]));
-    return {
-      shapeOf: ({ mediaId }) => stored.get(mediaId),
-      drawPhoto({ mediaId }, { left, ...box }) {
-        const photo = stored.get(mediaId);
-        return photo && <PhotoButton photo={photo} {...box} invites onOpen={onOpenPhoto} />;
-      },
-    };
-  }, [post.photos, onOpenPhoto]);
+  const stored = new Map(post.photos.map((photo) => [photo.mediaId, photo]));
+  const drawing: PhotoDrawing = {
+    shapeOf: ({ mediaId }) => stored.get(mediaId),
+    drawPhoto({ mediaId }, { left, ...box }) {
+      const photo = stored.get(mediaId);
+      return photo && <PhotoButton photo={photo} {...box} invites onOpen={onOpenPhoto} />;
+    },
+  };
 
   const { linkedEntryType: kind, linkedEntryId: entryId, linkedOccurrenceStart: occurrenceStart } = post;
   const linked = namedEntry({ kind, entryId, occurrenceStart });
@@ -54,4 +52,4 @@ export const PostReader = memo(function PostReader({ post, onOpenPhoto }: Props)
       footer={me && <Hearts post={post} me={me} />}
     />
   );
-});
+}

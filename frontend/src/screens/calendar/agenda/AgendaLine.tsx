@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
@@ -35,7 +35,7 @@ interface Props {
   onWrite(entry: ShownEntry): void;
 }
 
-export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }: Props): ReactNode {
+export function AgendaLine({ row, now, onOpen, onWrite }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
@@ -83,7 +83,7 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
       {row.type === 'entry' && (
         <EntryRow
           entry={row.entry}
-          facts={factsOnDay(row.entry, day)}
+          facts={factsOnDay(row.entry, day, now, t)}
           isOver={row.entry.to <= now || day < today}
           onPress={onOpen}
           onWrite={onWrite}
@@ -99,7 +99,7 @@ export const AgendaLine = memo(function AgendaLine({ row, now, onOpen, onWrite }
         ))}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   heading: { paddingTop: space.md, paddingBottom: space.sm },

@@ -1,5 +1,5 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -26,7 +26,7 @@ interface Props {
 
 const viewability = { minimumViewTime: 50, itemVisiblePercentThreshold: 50 };
 
-export const AgendaView = memo(function AgendaView({ startDay, onJump, onReach, onWrite }: Props): ReactNode {
+export function AgendaView({ startDay, onJump, onReach, onWrite }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const today = dayOf(now);
@@ -37,12 +37,8 @@ export const AgendaView = memo(function AgendaView({ startDay, onJump, onReach, 
   const months = useMonths(
     Array.from({ length: count }, (_, index) => addMonths(monthOf(from), index)).filter(canShow),
   );
-  const rows = useMemo(
-    () =>
-      months.flatMap((month, index) =>
-        rowsOfMonth(addMonths(monthOf(from), index), month, { from, today, passes }),
-      ),
-    [months, from, today, passes],
+  const rows = months.flatMap((month, index) =>
+    rowsOfMonth(addMonths(monthOf(from), index), month, { from, today, passes }),
   );
   const earlier = firstDayOf(monthOf(addDays(from, -1)));
 
@@ -70,6 +66,6 @@ export const AgendaView = memo(function AgendaView({ startDay, onJump, onReach, 
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ earlier: { marginBottom: -space.sm } });

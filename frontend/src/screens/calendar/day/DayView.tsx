@@ -1,5 +1,5 @@
 import { HOUR } from '@porchlight/common/durations';
-import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -48,7 +48,7 @@ function AllDayRow({ day, entries, now, onOpen }: AllDayRowProps): ReactNode {
         {entries.map((entry) => (
           <Touchable
             key={entry.key}
-            label={joinFacts(entry.title, factsOnDay(entry, day))}
+            label={joinFacts(entry.title, factsOnDay(entry, day, now, t))}
             onPress={() => onOpen(entry)}
             style={styles.target}
           >
@@ -77,7 +77,7 @@ interface WeekStripProps {
 function WeekStrip({ day: chosen, entries, onChoose, onStep }: WeekStripProps): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
   const today = useToday();
-  const stepWeeks = useCallback((weeks: number) => onStep(weeks * 7), [onStep]);
+  const stepWeeks = (weeks: number): void => onStep(weeks * 7);
   return (
     <Swipeable onSwipe={stepWeeks}>
       <View style={styles.strip}>
@@ -115,11 +115,12 @@ function openingHour(day: string, timed: ShownEntry[], now: number): number {
   return Math.max(0, Math.floor((focus - from) / HOUR) - 1);
 }
 
-export const DayView = memo(function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
+export function DayView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const month = useMonth(monthOf(day));
-  const filtered = month.entries.filter(useFilters());
+  const passes = useFilters();
+  const filtered = month.entries.filter(passes);
   const shown = onDay(filtered, day);
   const timed = shown.filter((entry) => !fillsDay(entry, day));
   const blocks = blocksOn(day, timed);
@@ -165,7 +166,7 @@ export const DayView = memo(function DayView({ day, onChoose, onStep, onWrite }:
       </ScrollView>
     </>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   top: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },

@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -25,11 +26,13 @@ const NARROW = 72;
 
 /** Says as much about an entry as its block has lines for. */
 export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
   const { color, ...frame } = paintOf(usePalette(), entry, now);
   const { fontScale } = useWindowDimensions();
   const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, MAX_TEXT)));
-  const facts = factsOnDay(entry, day);
-  const details = lines > 2 ? [joinFacts(timeOnDay(entry, day), entry.place), originOf(entry)] : [facts];
+  const facts = factsOnDay(entry, day, now, t);
+  const details =
+    lines > 2 ? [joinFacts(timeOnDay(entry, day, t), entry.place), originOf(entry, now, t)] : [facts];
   const words = { maxFontSizeMultiplier: MAX_TEXT, style: [styles.words, { color }] };
   return (
     <Touchable

@@ -8,6 +8,7 @@ import { themedStyles } from '../../../contexts/palette';
 import { factsOnDay } from '../../../features/calendar/entryLabels';
 import { EntryRow } from '../../../features/calendar/EntryRow';
 import { radius } from '../../../theme/scales';
+import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
 
@@ -56,6 +57,8 @@ interface PileSheetProps extends Pile {
 }
 
 export function PileSheet({ entries, hours, day, open, onClose, onOpen }: PileSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
   const { closeThen, onGone } = useAfterSheet(onClose);
   return (
     <Sheet open={open} onClose={onClose} onGone={onGone} title={hours} gap={4}>
@@ -63,7 +66,7 @@ export function PileSheet({ entries, hours, day, open, onClose, onOpen }: PileSh
         <EntryRow
           key={entry.key}
           entry={entry}
-          facts={factsOnDay(entry, day)}
+          facts={factsOnDay(entry, day, now, t)}
           onPress={() => closeThen(() => onOpen(entry))}
         />
       ))}

@@ -1,6 +1,7 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import { DAY } from '@porchlight/common/durations';
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
@@ -33,7 +34,6 @@ import { radius, space } from '../../../theme/scales';
 import { dateFormats } from '../../../utils/dates';
 import { lengthOf } from '../../../utils/days';
 import { isMissing } from '../../../utils/errors';
-import { i18n } from '../../../utils/i18n';
 import type { ScreenProps } from '../../../utils/routes';
 import { useNow } from '../../../utils/serverClock';
 import { toShown, type ShownEntry } from '../../../utils/shownEntry';
@@ -43,20 +43,21 @@ import { EntryPosts } from './EntryPosts';
 import { MeetupDetails } from './MeetupDetails';
 import { PersonalDetails } from './PersonalDetails';
 
-function dateAndTimeOf(entry: ShownEntry): [date: string, time: string] {
+function dateAndTimeOf(entry: ShownEntry, t: TFunction): [date: string, time: string] {
   const dates = dateFormats();
   const days = lengthOf(entry);
-  if (entry.allDay && days === 1) return [dates.day(entry.from), i18n.t('calendar.allDay')];
+  if (entry.allDay && days === 1) return [dates.day(entry.from), t('calendar.allDay')];
   if (entry.allDay || entry.to - entry.from >= DAY)
-    return [whenOf(entry), i18n.t('calendar.entry.days', { count: days })];
-  return [dates.day(entry.from), hoursOf(entry)];
+    return [whenOf(entry, dates), t('calendar.entry.days', { count: days })];
+  return [dates.day(entry.from), hoursOf(entry, dates)];
 }
 
 /** What, when and where, in the entry's colour. */
 function EntryCover({ entry }: { entry: ShownEntry }): ReactNode {
   const { t } = useTranslation();
-  const { backgroundColor, color } = paintOf(usePalette(), entry, useNow());
-  const [date, time] = dateAndTimeOf(entry);
+  const now = useNow();
+  const { backgroundColor, color } = paintOf(usePalette(), entry, now);
+  const [date, time] = dateAndTimeOf(entry, t);
   const facts: [IconComponent, string][] = [
     [CalendarDays, date],
     [Clock, time],
@@ -65,7 +66,7 @@ function EntryCover({ entry }: { entry: ShownEntry }): ReactNode {
   return (
     <View style={[styles.cover, { backgroundColor }]}>
       <Text variant="label" style={{ color }}>
-        {originOf(entry) || t('calendar.entry.personal')}
+        {originOf(entry, now, t) || t('calendar.entry.personal')}
       </Text>
       <ScreenTitle variant="title" selectable style={{ color }}>
         {entry.title}

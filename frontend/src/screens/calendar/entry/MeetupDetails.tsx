@@ -44,7 +44,7 @@ function Attendees({ groupId, pollId, answer }: GuestsProps): ReactNode {
           <View key={userId} style={styles.guest}>
             <ProfileAvatar author={profile} size={32} />
             <Text variant="label" numberOfLines={1} style={styles.name}>
-              {nameOf(profile)}
+              {nameOf(profile, t)}
             </Text>
           </View>
         ))}

@@ -21,8 +21,9 @@ export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
   const { t } = useTranslation();
   const { reminders } = useDevice();
   const blocker = useReminderBlocker();
-  const repeat = describeRepeat(entry);
-  const reminder = typeof entry.reminderMin === 'number' && describeReminder(entry.reminderMin, entry.allDay);
+  const repeat = describeRepeat(entry, t);
+  const reminder =
+    typeof entry.reminderMin === 'number' && describeReminder(entry.reminderMin, entry.allDay, t);
   // Until its detail arrives, an entry is what the month's list held of it.
   const missingNote = useOnline() ? <Spinner /> : <Text tone="muted">{t('events.noteOffline')}</Text>;
   return (

@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -82,13 +82,14 @@ interface Props {
 
 export function EventEditor({ title, initial, edited, onClose, onSaved, onDeleted }: Props): ReactNode {
   const { t } = useTranslation();
+  const mayLeave = useRef(false);
   const { form, write, submit } = useSaveEvent(initial, edited, (entry) => {
-    allowLeaving();
+    mayLeave.current = true;
     onSaved(entry);
   });
   const { control, formState, getValues, setValue } = form;
   const { field: when } = useController({ control, name: 'when' });
-  const [guard, allowLeaving] = useDiscardGuard(formState.isDirty);
+  useDiscardGuard(formState.isDirty, mayLeave);
 
   function setAllDay(allDay: boolean): void {
     when.onChange(withAllDay(when.value, allDay));
@@ -97,7 +98,7 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
   }
 
   function leaveDeleted(): void {
-    allowLeaving();
+    mayLeave.current = true;
     onDeleted();
   }
 
@@ -142,7 +143,6 @@ export function EventEditor({ title, initial, edited, onClose, onSaved, onDelete
         </View>
         {edited && <EventActions entry={edited} hasChanges={formState.isDirty} onDeleted={leaveDeleted} />}
       </ScrollBody>
-      {guard}
     </>
   );
 }

@@ -28,11 +28,11 @@ export function EventOptions({ control }: { control: Control<EventValues> }): Re
   const day = ruleDayOf(schedule);
   const repeat = repeatOf(schedule);
   let repeatLabel = repeat
-    ? describeRule(repeat, day)
+    ? describeRule(repeat, day, t)
     : t(rule ? 'events.repeat.imported' : 'events.repeat.once');
-  if (rule && !when.allDay) repeatLabel = withZoneNamed(repeatLabel, zone);
+  if (rule && !when.allDay) repeatLabel = withZoneNamed(repeatLabel, zone, t);
   const reminderLabel = (minutes: number | null): string =>
-    minutes === null ? t('events.reminder.none') : describeReminder(minutes, when.allDay);
+    minutes === null ? t('events.reminder.none') : describeReminder(minutes, when.allDay, t);
 
   return (
     <>

@@ -164,7 +164,7 @@ export function RepeatSheet({ repeat, isImported, day, words, onChange, ...sheet
         <>
           <Stepper
             label={t('events.repeat.intervalLabel')}
-            words={describeInterval(repeat)}
+            words={describeInterval(repeat, t)}
             value={repeat.interval ?? 1}
             most={repeatLimits.interval}
             onChange={(interval) => onChange({ ...repeat, interval })}
@@ -180,7 +180,7 @@ export function RepeatSheet({ repeat, isImported, day, words, onChange, ...sheet
               {monthlyChoices(day).map((monthlyBy) => (
                 <SettingsRow
                   key={monthlyBy}
-                  label={capitalised(describeDayOfMonth(repeat, monthlyBy, day))}
+                  label={capitalised(describeDayOfMonth(repeat, monthlyBy, day, t))}
                   detail={monthlyBy === 'date' ? gapsOfDate(repeat) : undefined}
                   chosen={monthlyBy === monthlyByOf(repeat, day)}
                   onPress={() => onChange({ ...repeat, monthlyBy })}

@@ -67,7 +67,7 @@ export function WhenFields({ value, onChange }: Props): ReactNode {
         )}
       </Row>
       {!!error && (
-        <Banner tone="danger" icon={CircleAlert} text={describeFieldError(error)} style={styles.below} />
+        <Banner tone="danger" icon={CircleAlert} text={describeFieldError(error, t)} style={styles.below} />
       )}
       {!!error && endDay === startDay && (
         <Button

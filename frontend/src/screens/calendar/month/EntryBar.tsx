@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { faces, radius } from '../../../theme/scales';
 
@@ -18,15 +18,7 @@ const LANE_HEIGHT = 17;
 
 export const topOfLane = (lane: number): number => NUMBER_HEIGHT + lane * LANE_HEIGHT;
 
-export const EntryBar = memo(function EntryBar({
-  title,
-  paint,
-  lane,
-  column,
-  length,
-  begunBefore,
-  goesOn,
-}: Props): ReactNode {
+export function EntryBar({ title, paint, lane, column, length, begunBefore, goesOn }: Props): ReactNode {
   const place: TextStyle = {
     top: topOfLane(lane),
     left: `${(column * 100) / 7}%`,
@@ -41,7 +33,7 @@ export const EntryBar = memo(function EntryBar({
       {title}
     </Text>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: {

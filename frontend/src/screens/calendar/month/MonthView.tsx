@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -31,19 +31,16 @@ interface ChosenDayEntriesProps {
   onWrite(entry: ShownEntry): void;
 }
 
-const ChosenDayEntries = memo(function ChosenDayEntries({
-  day,
-  now,
-  onWrite,
-}: ChosenDayEntriesProps): ReactNode {
+function ChosenDayEntries({ day, now, onWrite }: ChosenDayEntriesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();
   const open = useOpenEntry(onWrite);
   const month = useMonth(monthOf(day));
+  const passes = useFilters();
   const all = onDay(month.entries, day);
-  const shown = all.filter(useFilters());
+  const shown = all.filter(passes);
   return (
     <View style={styles.list}>
       <Caption style={styles.caption}>
@@ -53,7 +50,7 @@ const ChosenDayEntries = memo(function ChosenDayEntries({
         <EntryRow
           key={place}
           entry={entry}
-          facts={factsOnDay(entry, day)}
+          facts={factsOnDay(entry, day, now, t)}
           isOver={entry.to <= now}
           onPress={open}
           onWrite={onWrite}
@@ -72,7 +69,7 @@ const ChosenDayEntries = memo(function ChosenDayEntries({
       <HiddenByFilters count={all.length - shown.length} />
     </View>
   );
-});
+}
 
 interface MonthGridProps {
   month: string;
@@ -83,26 +80,21 @@ interface MonthGridProps {
   onChoose(day: string): void;
 }
 
-const MonthGrid = memo(function MonthGrid({
-  month,
-  firstWeekday,
-  chosen,
-  lanes,
-  ...rest
-}: MonthGridProps): ReactNode {
+function MonthGrid({ month, firstWeekday, chosen, lanes, now, onChoose }: MonthGridProps): ReactNode {
   const { entries: all, known, error } = useMonth(month);
   // Its rows then close up, which brings the notice below them into view.
   const isMissing = (!useOnline() || !!error) && !known;
   const passes = useFilters();
-  const entries = useMemo(() => all.filter(passes), [all, passes]);
-  const weeks = useMemo(() => weeksOf(month, firstWeekday), [month, firstWeekday]);
+  const entries = all.filter(passes);
+  const weeks = weeksOf(month, firstWeekday);
   return (
     <View role="radiogroup">
       {weeks.map((week, row) => (
         // Keys are places, so another month redraws these views instead of making new ones.
         <WeekRow
           key={row}
-          {...rest}
+          now={now}
+          onChoose={onChoose}
           lanes={isMissing ? 0 : lanes}
           week={week}
           month={month}
@@ -112,7 +104,7 @@ const MonthGrid = memo(function MonthGrid({
       ))}
     </View>
   );
-});
+}
 
 interface Props {
   day: string;
@@ -124,7 +116,7 @@ interface Props {
 /** The window heights from which one more lane of bars still leaves room for the chosen day below. */
 const LANE_THRESHOLDS = [0, 700, 920];
 
-export const MonthView = memo(function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
+export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
   const { width, height } = useWindowDimensions();
   const now = useNow();
@@ -149,7 +141,7 @@ export const MonthView = memo(function MonthView({ day, onChoose, onStep, onWrit
       <ChosenDayEntries day={listed} now={now} onWrite={onWrite} />
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.md },

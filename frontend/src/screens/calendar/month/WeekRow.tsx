@@ -1,6 +1,6 @@
 import { layOutWeek } from '@porchlight/common/rules/calendarLayout';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -28,7 +28,7 @@ interface DayCellProps {
   onPress(day: string): void;
 }
 
-const DayCell = memo(function DayCell({
+function DayCell({
   day,
   count,
   leftOut,
@@ -39,7 +39,7 @@ const DayCell = memo(function DayCell({
   onPress,
 }: DayCellProps): ReactNode {
   const { t } = useTranslation();
-  const label = [isToday && t('general.today'), dayLabel(day, count), hasStory && t('calendar.hasStory')];
+  const label = [isToday && t('general.today'), dayLabel(day, count, t), hasStory && t('calendar.hasStory')];
   return (
     <Touchable
       role="radio"
@@ -63,7 +63,7 @@ const DayCell = memo(function DayCell({
       )}
     </Touchable>
   );
-});
+}
 
 interface Props {
   week: string[];
@@ -78,15 +78,7 @@ interface Props {
 /** For a day's "+n", below its bars. */
 const MORE_HEIGHT = 13;
 
-export const WeekRow = memo(function WeekRow({
-  week,
-  month,
-  entries,
-  lanes,
-  chosen,
-  now,
-  onChoose,
-}: Props): ReactNode {
+export function WeekRow({ week, month, entries, lanes, chosen, now, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const today = dayOf(now);
@@ -125,7 +117,7 @@ export const WeekRow = memo(function WeekRow({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   week: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.hairline },

@@ -10,7 +10,7 @@ export function RetryRow({ error, onRetry }: { error: unknown; onRetry(): void }
     <SettingsRow
       icon={RotateCw}
       label={t('general.retry')}
-      detail={describeError(error)}
+      detail={describeError(error, t)}
       trailing={null}
       onPress={onRetry}
     />

@@ -1,10 +1,9 @@
 import { limits } from '@porchlight/common/limits';
 import Square from 'lucide-react-native/icons/square';
 import Squircle from 'lucide-react-native/icons/squircle';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Slider } from '../../../components/Slider';
@@ -23,7 +22,7 @@ interface EndProps {
   onSet(radius: number): void;
 }
 
-const EndButton = memo(function EndButton({ end, onSet }: EndProps): ReactNode {
+function EndButton({ end, onSet }: EndProps): ReactNode {
   const { t } = useTranslation();
   const { icon, radius } = ends[end];
   return (
@@ -35,7 +34,7 @@ const EndButton = memo(function EndButton({ end, onSet }: EndProps): ReactNode {
       onPress={() => onSet(radius)}
     />
   );
-});
+}
 
 /** A drag only redraws the one photo. The post changes when the finger lifts, as one undo step. */
 export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
@@ -51,10 +50,10 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
     send({ type: 'tryCorners', mediaId, radius });
   }
 
-  const settle = useLatestCallback((radius: number) => {
+  const settle = (radius: number): void => {
     setTrial({ of: photo, radius });
     send({ type: 'stylePhoto', mediaId, style: { cornerRadius: radius, themeCorners: false } });
-  });
+  };
 
   return (
     <View>

@@ -5,7 +5,7 @@ import {
   sizesInLook,
   type PhotoLook,
 } from '@porchlight/common/rules/photoLayout';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -48,7 +48,7 @@ function LookThumbnail({ look }: { look: PhotoLook }): ReactNode {
   );
 }
 
-export const LookChoices = memo(function LookChoices(): ReactNode {
+export function LookChoices(): ReactNode {
   const { t } = useTranslation();
   const session = useDraftSession();
   return (
@@ -71,7 +71,7 @@ export const LookChoices = memo(function LookChoices(): ReactNode {
       ))}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.gutter, marginTop: space.sm, marginBottom: -space.sm },

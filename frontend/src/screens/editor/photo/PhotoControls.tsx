@@ -34,7 +34,7 @@ function CaptionField({ photo, onFocus }: Props): ReactNode {
       label={t(value ? 'editor.photo.caption' : 'editor.photo.addCaption')}
       aria-label={t('editor.photo.caption')}
       value={value}
-      error={error && describeFieldError(error)}
+      error={error && describeFieldError(error, t)}
       enterKeyHint="done"
       onChangeText={(caption) => {
         setTyped(caption);

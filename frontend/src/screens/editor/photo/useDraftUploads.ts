@@ -63,7 +63,7 @@ export function useDraftUploads(): DraftUploads {
 
   const noteOf = ({ state, progress, error }: Upload): UploadNote =>
     state === 'failed'
-      ? { text: describeError(error), canRetry: !isPermanentFailure(error) }
+      ? { text: describeError(error, t), canRetry: !isPermanentFailure(error) }
       : { text: t(online ? 'editor.photo.uploading' : 'editor.photo.waiting'), progress };
   const notLoaded: UploadNote = { text: t('editor.photo.notLoaded'), canRetry: true };
   useStandingCommand({

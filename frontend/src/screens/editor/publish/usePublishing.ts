@@ -41,7 +41,7 @@ export function usePublishing({ firstFailedId }: DraftUploads): Publishing {
     if (!inTitle) return setError(error);
     session.send({
       type: 'setTitleError',
-      error: inTitle === 'required' ? t('editor.needsTitle') : describeFieldError(inTitle),
+      error: inTitle === 'required' ? t('editor.needsTitle') : describeFieldError(inTitle, t),
     });
   }
 

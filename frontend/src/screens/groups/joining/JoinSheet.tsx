@@ -50,7 +50,7 @@ export function JoinSheet({ open, onClose }: Props): ReactNode {
             control={form.control}
             name="inviteCode"
             label={t('groups.invite.code')}
-            error={lookUp.error ? describeError(lookUp.error) : undefined}
+            error={lookUp.error ? describeError(lookUp.error, t) : undefined}
             icon={Ticket}
             autoCapitalize="characters"
             autoComplete="off"

@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
 import { useLookUpInvite } from '../../../services/groups';
 import { useClearPendingLink, usePendingLink } from '../../../services/stores/pendingLink';
-import { describeError, statusOf } from '../../../utils/errors';
+import { describeError, isDeadLink } from '../../../utils/errors';
 import { Invitation } from './Invitation';
 
 /** Offers the invite that a link brought, once its user is signed in. */
@@ -22,7 +22,7 @@ export function WaitingInvite(): ReactNode {
   useEffect(() => {
     if (inviteCode) mutate(inviteCode);
   }, [inviteCode, mutate]);
-  const hasLapsed = [400, 404].includes(statusOf(lookUp.error));
+  const hasLapsed = isDeadLink(lookUp.error);
 
   return (
     <Sheet
@@ -35,7 +35,7 @@ export function WaitingInvite(): ReactNode {
       {lookUp.isError && (
         <EmptyState
           icon={TicketX}
-          text={describeError(lookUp.error)}
+          text={describeError(lookUp.error, t)}
           action={
             hasLapsed
               ? { label: t('general.done'), onPress: drop }

@@ -3,7 +3,7 @@ import { invitePath } from '@porchlight/common/rules/links';
 import Link from 'lucide-react-native/icons/link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -37,10 +37,7 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const { share, copy } = useInviteSharing(group);
   const { colour, inviteCode } = group;
-  const palette = useMemo(
-    () => ({ ...darkPalette, text: COVER_INK, muted: COVER_INK, accent: COVER_INK, onAccent: colour }),
-    [colour],
-  );
+  const palette = { ...darkPalette, text: COVER_INK, muted: COVER_INK, accent: COVER_INK, onAccent: colour };
   return (
     <PaletteProvider value={palette}>
       <View style={[coverStyles.cover, { backgroundColor: colour }]}>

@@ -2,7 +2,7 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import Crown from 'lucide-react-native/icons/crown';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
@@ -27,7 +27,7 @@ interface Props {
   onManage?(member: Member): void;
 }
 
-const MemberRow = memo(function MemberRow({ member, isMe, onManage }: Props): ReactNode {
+function MemberRow({ member, isMe, onManage }: Props): ReactNode {
   const { t } = useTranslation();
   const joined = t('groups.members.joined', { date: useDates().date(member.joinedAt) });
   const name = member.profile.nickname;
@@ -53,20 +53,17 @@ const MemberRow = memo(function MemberRow({ member, isMe, onManage }: Props): Re
       )}
     </Row>
   );
-});
+}
 
 export function MembersSection({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const query = useMembers(group.id);
   const [managed, setManaged] = useState<{ member: Member; open: boolean }>();
-  const manage = useCallback((member: Member) => setManaged({ member, open: true }), []);
+  const manage = (member: Member): void => setManaged({ member, open: true });
   const onManage = group.role === 'owner' ? manage : undefined;
-  const drawMember = useCallback(
-    ({ item }: { item: Member }): ReactElement => (
-      <MemberRow member={item} isMe={item.userId === userId} onManage={onManage} />
-    ),
-    [userId, onManage],
+  const drawMember = ({ item }: { item: Member }): ReactElement => (
+    <MemberRow member={item} isMe={item.userId === userId} onManage={onManage} />
   );
   return (
     <>

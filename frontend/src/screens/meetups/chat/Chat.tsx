@@ -4,7 +4,7 @@ import { SECOND } from '@porchlight/common/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useThrottledCallback } from 'use-debounce';
@@ -18,7 +18,7 @@ import { markRead, useMessages } from '../../../services/chat';
 import { useUnsent } from '../../../services/outbox/useOutbox';
 import { space } from '../../../theme/scales';
 import { useOnline, whenAppInView } from '../../../utils/appState';
-import { describeError, statusOf } from '../../../utils/errors';
+import { describeError, isDeadLink } from '../../../utils/errors';
 import { serverNow } from '../../../utils/serverClock';
 import { userKey } from '../../../utils/userStorage';
 import { useSend } from '../pendingWrites';
@@ -35,7 +35,7 @@ function ChatNotice({ history: { data, error, refetch }, fills }: ChatNoticeProp
   const { t } = useTranslation();
   const online = useOnline();
   const hasFailed = !data && online && !!error;
-  const text = data ? t('chat.empty') : online ? hasFailed && describeError(error) : t('chat.notSaved');
+  const text = data ? t('chat.empty') : online ? hasFailed && describeError(error, t) : t('chat.notSaved');
   return (
     <Row style={[styles.notice, fills && styles.fills]}>
       {text ? (
@@ -93,18 +93,18 @@ interface Props {
 
 const politely = { cancelRefetch: false };
 
-export const Chat = memo(function Chat({ poll, messageId, onTyping }: Props): ReactNode {
+export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const [soughtId, setSoughtId] = useState(messageId);
   const history = useMessages(poll.groupId, poll.id, soughtId);
   const skipToEnd = (): void => setSoughtId(undefined);
-  if (soughtId && [400, 404].includes(statusOf(history.error))) skipToEnd();
+  if (soughtId && isDeadLink(history.error)) skipToEnd();
 
   const messages = history.data;
   const unsent = useUnsent('message', poll.id);
   const [visit] = useState<Visit>(() => ({ userId, openedAt: serverNow(), readUpTo: poll.readUpTo ?? 0 }));
-  const lines = useMemo(() => chatLinesOf(messages ?? [], unsent, visit), [messages, unsent, visit]);
+  const lines = chatLinesOf(messages ?? [], unsent, visit);
   useReadMarker(poll, messages && (messages.at(-1)?.sequence ?? 0));
 
   const send = useSend(poll);
@@ -143,7 +143,7 @@ export const Chat = memo(function Chat({ poll, messageId, onTyping }: Props): Re
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   notice: { justifyContent: 'center', paddingHorizontal: space.gutter },

@@ -14,6 +14,7 @@ import { useOutbox } from '../../../services/outbox/useOutbox';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import { useOnline } from '../../../utils/appState';
 import { useDates } from '../../../utils/dates';
+import { useToday } from '../../../utils/days';
 import { nameOf } from '../../../utils/text';
 import type { ChatLine } from './chatLines';
 
@@ -36,6 +37,17 @@ function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
   );
 }
 
+function DayDivider({ at }: { at: number }): ReactNode {
+  const styles = useStyles();
+  const dates = useDates();
+  const today = useToday();
+  return (
+    <Text variant="tag" tone="muted" centred style={styles.divider}>
+      {dates.nearDay(at, today)}
+    </Text>
+  );
+}
+
 const AVATAR = 32;
 
 interface Props {
@@ -52,11 +64,7 @@ export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNo
   const look = unsent?.refusal ? 'refused' : isMine ? 'mine' : 'theirs';
   return (
     <View id={line.id}>
-      {line.startsDay && (
-        <Text variant="tag" tone="muted" centred style={styles.divider}>
-          {dates.nearDay(line.at)}
-        </Text>
-      )}
+      {line.startsDay && <DayDivider at={line.at} />}
       {line.startsUnread && (
         <Row style={styles.divider}>
           <View style={styles.rule} />
@@ -70,7 +78,7 @@ export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNo
         {!isMine && line.startsRun && (
           <Row gap={6} style={styles.byline}>
             <Text variant="tag" tone="muted" numberOfLines={1} style={styles.name}>
-              {nameOf(line.author)}
+              {nameOf(line.author, t)}
             </Text>
             <Text variant="meta" style={styles.time}>
               {dates.time(line.at)}

@@ -2,6 +2,7 @@ import type { Author } from '@porchlight/common/contracts/author';
 import type { Message } from '@porchlight/common/contracts/chat';
 import { MINUTE } from '@porchlight/common/durations';
 import type { UnsentMessage } from '../../../services/outbox/format';
+import { dayOf } from '../../../utils/dates';
 
 const MAX_PAUSE_IN_A_RUN = 10 * MINUTE;
 
@@ -28,8 +29,6 @@ export interface Visit {
   /** How far I had read by then. */
   readUpTo: number;
 }
-
-const dayAt = (at: number): string => new Date(at).toDateString();
 
 const isOneRun = (earlier: Said, later: Said): boolean =>
   earlier.isMine === later.isMine &&
@@ -73,7 +72,7 @@ export function chatLinesOf(
     const previous = lines.at(-1);
     // An unsent message may be older than the saved ones above it.
     const at = Math.max(one.at, previous?.at ?? 0);
-    const startsDay = !previous || dayAt(previous.at) !== dayAt(at);
+    const startsDay = !previous || dayOf(previous.at) !== dayOf(at);
     const startsUnread = one.id === firstUnread?.id;
     const startsRun = startsDay || startsUnread || !isOneRun(previous, one);
     if (previous) previous.endsRun = startsRun;

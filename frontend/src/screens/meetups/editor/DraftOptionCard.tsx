@@ -84,7 +84,7 @@ export function DraftOptionCard({
       </Row>
       {!!error && (
         <Text role="alert" variant="meta" tone="danger" style={styles.error}>
-          {describeFieldError(error)}
+          {describeFieldError(error, t)}
         </Text>
       )}
       {isOpen && (

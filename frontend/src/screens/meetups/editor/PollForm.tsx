@@ -4,7 +4,6 @@ import { useRef, type ReactNode } from 'react';
 import { useController, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
@@ -52,7 +51,7 @@ function DeadlineFields({ deadline, starts, error, onChange }: Props): ReactNode
             label={t('meetups.editor.deadlineDay')}
             value={deadline.day}
             onChange={(day) => onChange({ ...deadline, day })}
-            error={error && describeFieldError(error)}
+            error={error && describeFieldError(error, t)}
             style={deadlineFieldsStyles.field}
           />
           <DateTimeField
@@ -75,8 +74,7 @@ export function PollForm(source: PollFormSource): ReactNode {
   const optionsTop = useRef(0);
   const {
     form: { control, formState },
-    plan: values,
-    guard,
+    current: values,
     existing,
     write,
     submit,
@@ -85,7 +83,7 @@ export function PollForm(source: PollFormSource): ReactNode {
   const setUsual = useController({ control, name: 'usual' }).field.onChange;
   const setDeadline = useController({ control, name: 'deadline' }).field.onChange;
   const { options: offers, usual } = values;
-  const changeUsual = useLatestCallback((changes: Partial<Setting>) => setUsual({ ...usual, ...changes }));
+  const changeUsual = (changes: Partial<Setting>): void => setUsual({ ...usual, ...changes });
   const lacksDays = formState.isSubmitted && existing.length + offers.length === 0;
 
   function addOption(draftOption: Omit<DraftOption, 'id'>): string | undefined {
@@ -165,7 +163,6 @@ export function PollForm(source: PollFormSource): ReactNode {
           onPress={submit}
         />
       </Footer>
-      {guard}
     </>
   );
 }

@@ -1,21 +1,21 @@
 import { newOption, pollLimits } from '@porchlight/common/contracts/polls';
-import isEqual from 'fast-deep-equal';
+import { MINUTES_A_DAY } from '@porchlight/common/durations';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
 import { describeFieldError } from '../../../utils/errors';
-import { endOf, minuteOfDay, MINUTES_A_DAY, type Setting } from './pollValues';
+import { endOf, minuteOfDay, type Setting } from './pollValues';
 
 interface Props {
   setting: Setting;
   onChange(changes: Partial<Setting>): void;
 }
 
-export const SettingFields = memo(function SettingFields({ setting, onChange }: Props): ReactNode {
+export function SettingFields({ setting, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const end = endOf(setting);
   const placeError = newOption.shape.place.safeParse(setting.place).error?.issues[0]?.message;
@@ -50,11 +50,11 @@ export const SettingFields = memo(function SettingFields({ setting, onChange }: 
         icon={MapPin}
         value={setting.place}
         onChangeText={(place) => onChange({ place })}
-        error={placeError && describeFieldError(placeError)}
+        error={placeError && describeFieldError(placeError, t)}
         returnKeyType="done"
       />
     </View>
   );
-}, isEqual);
+}
 
 const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, time: { flexGrow: 1 } });

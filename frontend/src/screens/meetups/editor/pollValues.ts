@@ -7,14 +7,13 @@ import {
   type Poll,
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
+import { MINUTES_A_DAY } from '@porchlight/common/durations';
 import { confirmedOption, hasPassed, optionErrors } from '@porchlight/common/rules/polls';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { dayOf, timeOf, twoDigits } from '../../../utils/dates';
 import { addDays } from '../../../utils/days';
 import { serverNow } from '../../../utils/serverClock';
-
-export const MINUTES_A_DAY = 1440;
 
 /** A time and place. `time` is HH:mm and `minutes` a length, both by the clock on the wall. */
 export interface Setting {

@@ -1,8 +1,8 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useState, type ReactNode } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useWatch, type FieldErrors } from 'react-hook-form';
 import type { AppForm } from '../../../features/forms/useAppForm';
 import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
 import { useRecordForm } from '../../../features/forms/useRecordForm';
@@ -18,10 +18,9 @@ export interface PollFormSource {
 }
 
 interface PollFormHandle extends AppForm<PollFormValues, PollInput, Poll | undefined> {
-  plan: PollFormValues;
+  current: PollFormValues;
   /** The poll's options, apart from those being added here. */
   existing: Poll['options'];
-  guard: ReactNode;
 }
 
 export function usePollForm(
@@ -37,6 +36,7 @@ export function usePollForm(
   const [sentIds, setSentIds] = useState<(string | undefined)[]>([]);
   const existing = edited?.options.filter(({ id }) => !sentIds.includes(id)) ?? [];
 
+  const mayLeave = useRef(false);
   const recordForm = useRecordForm({
     schema: pollFormSchema(edited && { ...edited, options: existing }),
     values,
@@ -50,11 +50,11 @@ export function usePollForm(
     },
     onInvalid,
     onSaved({ id: pollId }) {
-      allowLeaving();
+      mayLeave.current = true;
       navigation.dispatch(StackActions[edited ? 'popTo' : 'replace']('Poll', { groupId, pollId }));
     },
   });
-  const plan = recordForm.form.watch();
-  const [guard, allowLeaving] = useDiscardGuard(!isEqual(plan, values));
-  return { ...recordForm, plan, existing, guard };
+  const current = useWatch({ control: recordForm.form.control }) as PollFormValues;
+  useDiscardGuard(!isEqual(current, values), mayLeave);
+  return { ...recordForm, current, existing };
 }

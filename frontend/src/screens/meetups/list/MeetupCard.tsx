@@ -8,7 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Vote from 'lucide-react-native/icons/vote';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -65,13 +65,7 @@ interface Props {
   now: number;
 }
 
-export const MeetupCard = memo(function MeetupCard({
-  saved,
-  colour,
-  memberCount,
-  clashes,
-  now,
-}: Props): ReactNode {
+export function MeetupCard({ saved, colour, memberCount, clashes, now }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
@@ -117,7 +111,9 @@ export const MeetupCard = memo(function MeetupCard({
         <Text variant="meta" tone={isOver ? 'muted' : 'text'} numberOfLines={2}>
           {joinFacts(...summary)}
         </Text>
-        <Text variant="meta">{isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now)}</Text>
+        <Text variant="meta">
+          {isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now, t)}
+        </Text>
         {tags.length > 0 && (
           <Row wrap gap={6} style={styles.tags}>
             {tags}
@@ -134,7 +130,7 @@ export const MeetupCard = memo(function MeetupCard({
       </View>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, marginTop: space.sm, marginBottom: 2, padding: 14 },

@@ -23,7 +23,7 @@ export function ConfirmSheet({ poll, open, onClose }: Props): ReactNode {
   const confirming = useConfirmPoll(poll.id);
   const [pickedId, setPickedId] = useState<string>();
   // Picked once on opening, so that a vote arriving meanwhile cannot change what the owner confirms.
-  const [suggested = poll.options[0]] = leadingOptions(poll.options);
+  const suggested = leadingOptions(poll.options)[0] ?? poll.options[0];
   if (open && !pickedId && suggested) setPickedId(suggested.id);
 
   function forget(): void {

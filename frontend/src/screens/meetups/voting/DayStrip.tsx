@@ -1,5 +1,5 @@
 import { spanOfOption, type Span } from '@porchlight/common/rules/clash';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -13,7 +13,7 @@ import { useDates } from '../../../utils/dates';
 import { onDay } from '../../../utils/days';
 import { useColumnWidth } from '../../../utils/layout';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { roughWidthOf } from '../../../utils/text';
+import { useRoughWidth } from '../../../utils/text';
 import { overlapOf, shareOf, timelineAround } from './timeline';
 
 const LANE_HEIGHT = 24;
@@ -38,6 +38,7 @@ function TimelineLane({
   paint: { color, ...fill },
   isDashed,
 }: TimelineLaneProps): ReactNode {
+  const roughWidthOf = useRoughWidth();
   const left = shareOf(span.from, timeline) * width;
   const length = Math.max(INSET, shareOf(span.to, timeline) * width - left);
   const right = width - left - length;
@@ -77,13 +78,8 @@ interface Props {
 }
 
 /** My own day around one option. */
-export const DayStrip = memo(function DayStrip({
-  pollId,
-  isConfirmed,
-  schedule,
-  isChecking,
-  ...option
-}: Props): ReactNode {
+export function DayStrip({ pollId, isConfirmed, schedule, isChecking, ...option }: Props): ReactNode {
+  const roughWidthOf = useRoughWidth();
   const { t } = useTranslation();
   const palette = usePalette();
   const dates = useDates();
@@ -177,7 +173,7 @@ export const DayStrip = memo(function DayStrip({
       </Card>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingHorizontal: PADDING, paddingVertical: 10 },

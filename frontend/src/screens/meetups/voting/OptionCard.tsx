@@ -4,7 +4,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../../components/Row';
@@ -16,7 +16,7 @@ import { useSession } from '../../../contexts/session';
 import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { useColumnWidth } from '../../../utils/layout';
-import { roughWidthOf } from '../../../utils/text';
+import { useRoughWidth } from '../../../utils/text';
 import { AnswerButtons } from './AnswerButtons';
 
 /** The gutters, the card's padding and the widest badge. */
@@ -34,7 +34,7 @@ interface Props {
   onVote?(optionId: string, answer: Answer): void;
 }
 
-export const OptionCard = memo(function OptionCard({
+export function OptionCard({
   option,
   standing,
   clashes,
@@ -44,6 +44,7 @@ export const OptionCard = memo(function OptionCard({
   onFocus,
   onVote,
 }: Props): ReactNode {
+  const roughWidthOf = useRoughWidth();
   const { t } = useTranslation();
   const styles = useStyles();
   const { userId } = useSession();
@@ -91,7 +92,7 @@ export const OptionCard = memo(function OptionCard({
       />
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   card: {

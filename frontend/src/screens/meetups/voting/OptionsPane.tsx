@@ -5,19 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useIsFetching } from '@tanstack/react-query';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
-import Repeat from 'lucide-react-native/icons/repeat';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import Zap from 'lucide-react-native/icons/zap';
-import {
-  Fragment,
-  memo,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -35,36 +24,23 @@ import { useSend, useWithMyVotes } from '../pendingWrites';
 import { stageOf, titlesOf, type Stage } from '../pollStatus';
 import { DayStrip } from './DayStrip';
 import { OptionCard } from './OptionCard';
+import { useFollowUps } from './PollHeader';
 import { Voters } from './Voters';
 
-/** What comes after a meetup: its photos and its story or, if it was called off, another try. */
-function PollOutcome({ poll: { id, groupId, state }, start }: { poll: Poll; start: string }): ReactNode {
+/** What comes after a meetup: its photos and its post or, if it was called off, another try. */
+function PollOutcome({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (state === 'cancelled') {
-    return (
-      <Button
-        variant="quiet"
-        icon={Repeat}
-        label={t('meetups.planAgain')}
-        onPress={() => navigation.navigate('PollEditor', { groupId, againPollId: id })}
-      />
-    );
-  }
+  const { writePost, planAgain } = useFollowUps(poll);
+  if (poll.state === 'cancelled') return <Button variant="quiet" {...planAgain} />;
   return (
     <SettingsCard>
       <SettingsRow
         icon={Zap}
         label={t('flash.add')}
-        onPress={() => navigation.navigate(...toGroup(groupId, 'flash'))}
+        onPress={() => navigation.navigate(...toGroup(poll.groupId, 'flash'))}
       />
-      <SettingsRow
-        icon={SquarePen}
-        label={t('meetups.writePost')}
-        onPress={() =>
-          navigation.navigate('PostEditor', { groupId, kind: 'meetup', entryId: id, occurrenceStart: start })
-        }
-      />
+      <SettingsRow {...writePost} />
     </SettingsCard>
   );
 }
@@ -119,7 +95,7 @@ interface Props {
 }
 
 /** The options, and my day around the focused one. */
-export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): ReactNode {
+export function OptionsPane({ saved, fit }: Props): ReactNode {
   const now = useNow();
   const { poll, pendingOptionIds } = useWithMyVotes(saved);
   const send = useSend(poll);
@@ -137,14 +113,11 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
   const focused = options.find(({ id }) => id === focusedId) ?? options[0];
   const { scroller, item } = useKeptInView(focusedId);
   const isTight = fit === 'tight';
-  const vote = useCallback(
-    (optionId: string, answer: Answer) => {
-      // Where my day scrolls with the options, moving it would pull the buttons from under the thumb.
-      if (!isTight) focusOn(optionId);
-      send({ kind: 'vote', optionId, answer });
-    },
-    [isTight, send],
-  );
+  const vote = (optionId: string, answer: Answer): void => {
+    // Where my day scrolls with the options, moving it would pull the buttons from under the thumb.
+    if (!isTight) focusOn(optionId);
+    send({ kind: 'vote', optionId, answer });
+  };
   if (!focused) return null;
 
   const isConfirmed = (option: PollOption): boolean => option === chosen && poll.state === 'confirmed';
@@ -169,7 +142,7 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
 
   const myDay =
     stage === 'cancelled' || (stage === 'past' && isConfirmed(focused)) ? (
-      <PollOutcome poll={poll} start={focused.start} />
+      <PollOutcome poll={poll} />
     ) : (
       <DayStrip
         pollId={poll.id}
@@ -204,7 +177,7 @@ export const OptionsPane = memo(function OptionsPane({ saved, fit }: Props): Rea
       {fit === 'oneOption' && <View style={[styles.part, styles.pinned]}>{cardOf(focused)}</View>}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   options: { flexGrow: 0, flexShrink: 1 },

@@ -14,6 +14,7 @@ import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
+import type { IconComponent } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useSession } from '../../../contexts/session';
@@ -22,7 +23,7 @@ import { useCancelPoll } from '../../../services/polls';
 import { space, typeScale } from '../../../theme/scales';
 import { useColumnWidth } from '../../../utils/layout';
 import { useNow } from '../../../utils/serverClock';
-import { joinFacts, roughWidthOf } from '../../../utils/text';
+import { joinFacts, useRoughWidth } from '../../../utils/text';
 import { useWithMyVotes } from '../pendingWrites';
 import { describeTurnout, stageOf } from '../pollStatus';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -30,7 +31,33 @@ import { ConfirmSheet } from './ConfirmSheet';
 const ROOM_FOR_TITLE_AND_WORD = 350;
 const BESIDE_THE_TITLE = 190;
 
+interface FollowUp {
+  label: string;
+  icon: IconComponent;
+  onPress(): void;
+}
+
+export function useFollowUps(poll: Poll): Record<'writePost' | 'planAgain', FollowUp> {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { id, groupId } = poll;
+  const occurrenceStart = confirmedOption(poll)?.start;
+  return {
+    writePost: {
+      label: t('meetups.writePost'),
+      icon: SquarePen,
+      onPress: () => navigate('PostEditor', { groupId, kind: 'meetup', entryId: id, occurrenceStart }),
+    },
+    planAgain: {
+      label: t('meetups.planAgain'),
+      icon: Repeat,
+      onPress: () => navigate('PollEditor', { groupId, againPollId: id }),
+    },
+  };
+}
+
 export function PollHeader({ saved }: { saved: Poll }): ReactNode {
+  const roughWidthOf = useRoughWidth();
   const { poll } = useWithMyVotes(saved);
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -40,6 +67,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const { userId } = useSession();
   const { id: pollId, groupId, title, state } = poll;
   const members = useMembers(groupId).data;
+  const { writePost, planAgain } = useFollowUps(poll);
   const cancelling = useCancelPoll(pollId);
   const [sheet, setSheet] = useState<'menu' | 'confirm'>();
   const closeSheet = (): void => setSheet(undefined);
@@ -50,7 +78,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const stage = stageOf(poll, now);
   const subtitle = [
     stage !== 'voting' && t(`meetups.${stage}`),
-    stage !== 'past' && stage !== 'cancelled' && members && describeTurnout(poll, members.length, now),
+    stage !== 'past' && stage !== 'cancelled' && members && describeTurnout(poll, members.length, now, t),
   ];
 
   async function cancel(): Promise<void> {
@@ -105,22 +133,8 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
               icon: Pencil,
               onPress: () => navigation.navigate('PollEditor', { groupId, pollId }),
             },
-          meetup && {
-            label: t('meetups.writePost'),
-            icon: SquarePen,
-            onPress: () =>
-              navigation.navigate('PostEditor', {
-                groupId,
-                kind: 'meetup',
-                entryId: pollId,
-                occurrenceStart: meetup.start,
-              }),
-          },
-          {
-            label: t('meetups.planAgain'),
-            icon: Repeat,
-            onPress: () => navigation.navigate('PollEditor', { groupId, againPollId: pollId }),
-          },
+          meetup && writePost,
+          planAgain,
           isOwner &&
             state !== 'cancelled' && {
               label: t(`meetups.cancel.${subject}`),

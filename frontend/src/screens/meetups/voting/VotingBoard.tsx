@@ -1,5 +1,5 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../../theme/scales';
 import { Chat } from '../chat/Chat';
@@ -28,7 +28,7 @@ export function VotingBoard({ saved, messageId }: Props): ReactNode {
   const isRaised = chat === 'raised' || (chat === 'typing' && room < ROOM_FOR_ALL);
   const underChat = room < ROOM_FOR_AN_OPTION ? 'none' : 'oneOption';
   const aboveChat = room < ROOM_FOR_ALL ? 'tight' : 'roomy';
-  const noteTyping = useCallback(() => setChat((now) => (now === 'low' ? 'typing' : now)), []);
+  const noteTyping = (): void => setChat((now) => (now === 'low' ? 'typing' : now));
 
   function toggle(): void {
     if (isRaised) Keyboard.dismiss();
