@@ -94,6 +94,8 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { name: 'lucide-react-native', allowTypeImports: true, message: 'Import single icons.' },
+        { name: '@gluestack-ui/themed', message: 'Import single components.' },
+        { name: '@gluestack-ui/config', message: 'Import single themes.' },
         {
           name: '@tanstack/react-query',
           importNames: ['useMutation'],

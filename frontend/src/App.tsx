@@ -1,5 +1,4 @@
-import { config } from '@gluestack-ui/config';
-import { GluestackUIProvider } from '@gluestack-ui/themed';
+import { StyledProvider } from '@gluestack-style/react';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,13 +10,14 @@ import { Startup } from './features/account/Startup';
 import { AppThemeProvider } from './features/themes/AppThemeProvider';
 import { SessionGate } from './navigation/SessionGate';
 import { ServerDataProvider } from './services/client/ServerDataProvider';
+import { gluestackConfig } from './theme/gluestack';
 
 export function App({ device }: { device: Device }): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceProvider value={device}>
-          <GluestackUIProvider config={config}>
+          <StyledProvider config={gluestackConfig}>
             <AppThemeProvider>
               <Startup>
                 {(storedSession) => (
@@ -31,7 +31,7 @@ export function App({ device }: { device: Device }): ReactNode {
                 )}
               </Startup>
             </AppThemeProvider>
-          </GluestackUIProvider>
+          </StyledProvider>
         </DeviceProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

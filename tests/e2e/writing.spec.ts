@@ -28,7 +28,8 @@ test('check 11: a post from a calendar entry comes back after a reload and after
   await editor.addPhotos(await makePhoto(800, 600));
   await editor.photos.click();
   await page.getByRole('radio', { name: 'Small' }).click();
-  for (const key of ['End', 'PageDown', 'PageDown']) await editor.corners.press(key);
+  for (const key of ['End', 'PageDown', 'PageDown', 'ArrowLeft', 'ArrowDown'])
+    await editor.corners.press(key);
   await editor.button('Done').click();
   await editor.text.locator('p').last().click();
   await page.keyboard.type('The flask was warm');

@@ -1,3 +1,4 @@
+import { Avatar as BaseAvatar } from '@gluestack-ui/themed/build/components/Avatar';
 import { coverColours } from '@porchlight/common/contracts/groups';
 import { initialOf } from '@porchlight/common/rules/avatars';
 import type { ReactNode } from 'react';
@@ -20,7 +21,7 @@ export function Avatar({ name, size = 32, colour, style, children }: Props): Rea
   const sum = letters.reduce((total, letter) => total + (letter.codePointAt(0) ?? 0), letters.length * 3);
   const backgroundColor = colour ?? coverColours[sum % coverColours.length];
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
+    <BaseAvatar aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
       <Text
         variant="strong"
         allowFontScaling={false}
@@ -30,7 +31,7 @@ export function Avatar({ name, size = 32, colour, style, children }: Props): Rea
         {initialOf(name)}
       </Text>
       {!!children && <View style={StyleSheet.absoluteFill}>{children}</View>}
-    </View>
+    </BaseAvatar>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Alert } from '@gluestack-ui/themed';
+import { Alert } from '@gluestack-ui/themed/build/components/Alert';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
@@ -23,14 +23,11 @@ interface Props {
 /** A tinted notice. With `onPress` it leads somewhere. */
 export function Banner({ icon, title, text, tone = 'accent', onPress, style }: Props): ReactNode {
   useAnnouncement(tone === 'danger' && text);
+  const backgroundColor = usePalette()[`${tone}Wash`];
   const notice = (
     <Alert
       role={tone === 'danger' && !onPress ? 'alert' : undefined}
-      minHeight={TOUCH_SIZE}
-      gap={14}
-      px={space.md}
-      borderRadius={radius.md}
-      bg={usePalette()[`${tone}Wash`]}
+      style={[styles.notice, { backgroundColor }]}
     >
       <Icon icon={icon} tone={tone} size={title ? 24 : 20} />
       <View style={styles.words}>
@@ -51,7 +48,19 @@ export function Banner({ icon, title, text, tone = 'accent', onPress, style }: P
   );
 }
 
-const styles = StyleSheet.create({ target: { borderRadius: radius.md }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+    borderRadius: radius.md,
+  },
+  target: { borderRadius: radius.md },
+  words: { flex: 1 },
+});
 
 interface InlineErrorProps {
   /** Nothing is drawn while there is none. */

@@ -1,3 +1,4 @@
+import { Button as BaseButton } from '@gluestack-ui/themed/build/components/Button';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../contexts/palette';
@@ -5,7 +6,7 @@ import { radius, space, TOUCH_SIZE } from '../theme/scales';
 import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './Touchable';
 
 const tones = {
   filled: 'onAccent',
@@ -30,15 +31,17 @@ export function Button({
   icon,
   loading,
   compact,
+  disabled,
   style,
   onPress,
   ...rest
 }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
+    <BaseButton
       {...rest}
-      label={rest['aria-label'] ?? label}
+      isDisabled={disabled}
+      aria-label={rest['aria-label'] ?? label}
       aria-busy={loading}
       onPress={loading ? undefined : onPress}
       style={[styles.button, compact && styles.compact, styles[variant], style]}
@@ -58,7 +61,7 @@ export function Button({
           <Spinner tone={tones[variant]} />
         </View>
       )}
-    </Touchable>
+    </BaseButton>
   );
 }
 

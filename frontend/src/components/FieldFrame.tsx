@@ -1,3 +1,4 @@
+import { Input } from '@gluestack-ui/themed/build/components/Input';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../contexts/palette';
@@ -22,10 +23,10 @@ export function FieldFrame({ label, error, icon, focused, style, children }: Pro
   useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
-      <View style={[styles.pill, focused && styles.focused, !!error && styles.wrong]}>
+      <Input isInvalid={!!error} style={[styles.pill, focused && styles.focused, !!error && styles.wrong]}>
         {icon && <Icon icon={icon} size={18} tone="muted" />}
         {children}
-      </View>
+      </Input>
       {label !== undefined && (
         <Text
           aria-hidden

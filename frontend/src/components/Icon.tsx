@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../contexts/device';
 import { usePalette } from '../contexts/palette';
 import type { Tone } from '../theme/palettes';
 import { radius } from '../theme/scales';
@@ -18,25 +17,13 @@ interface Props {
   filled?: boolean;
 }
 
-const steady = { flexShrink: 0 };
-
-export const Icon = memo(function Icon({
-  icon: Shape,
-  size = 24,
-  tone = 'text',
-  colour,
-  filled,
-}: Props): ReactNode {
+export function Icon({ icon: Shape, size = 24, tone = 'text', colour, filled }: Props): ReactNode {
   const palette = usePalette();
-  const { quickParts } = useDevice();
   const color = colour ?? palette[tone];
-  const look = { size, color, fill: filled ? color : 'none' };
-  return quickParts ? (
-    <quickParts.IconComponent icon={Shape} {...look} />
-  ) : (
-    <Shape aria-hidden {...look} style={steady} />
-  );
-});
+  return <Shape aria-hidden size={size} color={color} fill={filled ? color : 'none'} style={steady} />;
+}
+
+const steady = { flexShrink: 0 };
 
 interface IconDiscProps {
   icon: IconComponent;

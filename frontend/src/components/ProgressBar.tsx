@@ -1,4 +1,4 @@
-import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed';
+import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
 import type { ReactNode } from 'react';
 import { usePalette } from '../contexts/palette';
 
@@ -18,10 +18,9 @@ export function ProgressBar({ share, label }: Props): ReactNode {
       {...unoriented}
       aria-label={label}
       value={Math.round(Math.min(share, 1) * 100)}
-      size="xs"
-      bg={palette.hairline}
+      style={{ height: 4, backgroundColor: palette.hairline }}
     >
-      <ProgressFilledTrack bg={palette.accent} />
+      <ProgressFilledTrack style={{ backgroundColor: palette.accent }} />
     </Progress>
   );
 }

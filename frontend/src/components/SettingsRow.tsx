@@ -1,9 +1,10 @@
+import { Switch } from '@gluestack-ui/themed/build/components/Switch';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useDevice } from '../contexts/device';
-import { radius, space } from '../theme/scales';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { usePalette } from '../contexts/palette';
+import { dimmed, radius, space } from '../theme/scales';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -93,7 +94,7 @@ interface Props extends Pick<SettingsRowProps, 'label' | 'detail' | 'icon' | 'le
 
 /** A finger can also tap the words. Keyboards and screen readers get the switch alone. */
 export function SwitchRow({ on, onChange, disabled, ...row }: Props): ReactNode {
-  const { Switch } = useDevice();
+  const { accent, onAccent, outline, ground } = usePalette();
   return (
     <View style={switchRowStyles.row}>
       <Pressable
@@ -105,12 +106,24 @@ export function SwitchRow({ on, onChange, disabled, ...row }: Props): ReactNode 
       >
         <SettingsRow {...row} />
       </Pressable>
-      <Switch label={row.label} on={on} disabled={disabled} onChange={onChange} />
+      <Switch
+        aria-label={row.label}
+        value={on}
+        isDisabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ false: outline, true: accent }}
+        thumbColor={on ? onAccent : ground}
+        // React Native's types lack this prop, which browsers take.
+        {...{ activeThumbColor: onAccent }}
+        ios_backgroundColor={outline}
+        style={Platform.OS === 'web' && [switchRowStyles.switch, disabled && dimmed.disabled]}
+      />
     </View>
   );
 }
 
 const switchRowStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  switch: { height: 24 },
   words: { flex: 1 },
 });

@@ -1,5 +1,11 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Slider as BaseSlider,
+  SliderFilledTrack,
+  SliderThumb,
+  SliderTrack,
+} from '@gluestack-ui/themed/build/components/Slider';
+import { useId, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Platform, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { themedStyles } from '../contexts/palette';
@@ -25,11 +31,11 @@ interface Props {
 
 export function Slider({ label, value, max, onSlide, onChange, track, thumbStyle, style }: Props): ReactNode {
   const styles = useStyles();
+  const id = useId();
   const travel = useRef(1);
   const lastStep = useRef<number>(undefined);
   const [held, setHeld] = useState<number>();
   const shown = held ?? value;
-  const share = `${(shown / max) * 100}%` as const;
   const withinRange = (next: number): number => Math.max(0, Math.min(max, Math.round(next)));
 
   const follow = useLatestCallback(({ x }: { x: number }) => {
@@ -46,57 +52,44 @@ export function Slider({ label, value, max, onSlide, onChange, track, thumbStyle
     setHeld(undefined);
   });
 
-  function onKeyDown(event: { key: string; preventDefault(): void }): void {
-    const next = {
-      ArrowLeft: value - 1,
-      ArrowDown: value - 1,
-      ArrowRight: value + 1,
-      ArrowUp: value + 1,
-      PageDown: value - max / 8,
-      PageUp: value + max / 8,
-      Home: 0,
-      End: max,
-    }[event.key];
-    if (next === undefined) return;
-    event.preventDefault();
-    onChange(withinRange(next));
-  }
-
+  // On phones, gluestack's own drag starts only on the thumb, and a sheet or a list can take it away.
   const drag = useMemo(
     () => Gesture.Pan().runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow).onFinalize(release),
     [follow, release],
   );
 
+  // Browsers get a range input from gluestack. Phones' screen readers get nothing, so the whole is the control.
+  const access: ViewProps =
+    Platform.OS === 'web'
+      ? { role: 'group' }
+      : {
+          accessible: true,
+          role: 'slider',
+          accessibilityValue: { min: 0, max, now: shown },
+          accessibilityActions: screenReaderActions,
+          onAccessibilityAction: ({ nativeEvent }) =>
+            onChange(withinRange(value + (nativeEvent.actionName === 'increment' ? 1 : -1))),
+        };
+
   return (
     <GestureDetector gesture={drag}>
-      <View
-        accessible
-        tabIndex={0}
-        role="slider"
+      <BaseSlider
+        {...access}
+        id={id}
         aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={max}
-        aria-valuenow={shown}
-        accessibilityActions={screenReaderActions}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onChange(withinRange(value + (nativeEvent.actionName === 'increment' ? 1 : -1)))
-        }
-        // React Native's types lack this prop, which browsers honour.
-        {...{ onKeyDown }}
+        value={shown}
+        maxValue={max}
+        onChange={onChange}
         onLayout={({ nativeEvent }) => (travel.current = Math.max(1, nativeEvent.layout.width - THUMB))}
         style={[styles.target, style]}
       >
-        <View style={styles.inert}>
-          {track ?? (
-            <View style={styles.track}>
-              <View style={[styles.filled, { width: share }]} />
-            </View>
-          )}
-        </View>
+        <SliderTrack as={View} style={[styles.inert, !track && styles.track]}>
+          {track ?? <SliderFilledTrack style={styles.filled} />}
+        </SliderTrack>
         <View style={[styles.travel, styles.inert]}>
-          <View style={[styles.thumb, held !== undefined && styles.held, thumbStyle, { left: share }]} />
+          <SliderThumb style={[styles.thumb, held !== undefined && styles.held, thumbStyle]} />
         </View>
-      </View>
+      </BaseSlider>
     </GestureDetector>
   );
 }
@@ -106,7 +99,7 @@ const useStyles = themedStyles((palette) => ({
   inert: { pointerEvents: 'none' },
   track: { height: 4, borderRadius: radius.pill, backgroundColor: palette.hairline },
   filled: { height: 4, borderRadius: radius.pill, backgroundColor: palette.accent },
-  travel: { position: 'absolute', left: 0, right: THUMB },
+  travel: { position: 'absolute', left: THUMB / 2, right: THUMB / 2 },
   thumb: { width: THUMB, height: THUMB, borderRadius: radius.pill, backgroundColor: palette.accent },
   held: { boxShadow: `0 0 0 8px ${palette.accent}29` },
 }));

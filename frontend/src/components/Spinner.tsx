@@ -1,4 +1,4 @@
-import { Spinner as BaseSpinner } from '@gluestack-ui/themed';
+import { Spinner as BaseSpinner } from '@gluestack-ui/themed/build/components/Spinner';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePalette } from '../contexts/palette';

@@ -1,5 +1,6 @@
+import { Badge } from '@gluestack-ui/themed/build/components/Badge';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '../contexts/palette';
 import { radius, space } from '../theme/scales';
 import { Icon, type IconComponent } from './Icon';
@@ -16,12 +17,12 @@ interface Props {
 export function Tag({ label, icon, tone = 'accent', style }: Props): ReactNode {
   const backgroundColor = usePalette()[tone === 'muted' ? 'fill' : (`${tone}Wash` as const)];
   return (
-    <View style={[styles.tag, { backgroundColor }, style]}>
+    <Badge style={[styles.tag, { backgroundColor }, style]}>
       {icon && <Icon icon={icon} size={14} tone={tone} />}
       <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Badge>
   );
 }
 

@@ -1,6 +1,13 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { InputField } from '@gluestack-ui/themed/build/components/Input';
+import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  type StyleProp,
+  type TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { usePalette } from '../contexts/palette';
 import { faces, noFocusRing, TOUCH_SIZE } from '../theme/scales';
 import { describeFieldError } from '../utils/errors';
@@ -24,6 +31,7 @@ export function TextField({
   trailing,
   style,
   placeholder,
+  ref,
   ...input
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
@@ -36,9 +44,10 @@ export function TextField({
       focused={focused}
       style={style}
     >
-      <TextInput
+      <InputField
+        // gluestack types this ref as the input's props, though it is the input.
+        ref={ref as ComponentProps<typeof InputField>['ref']}
         aria-label={label}
-        aria-invalid={!!error}
         placeholder={placeholder ?? label}
         placeholderTextColor={palette.muted}
         cursorColor={palette.accent}

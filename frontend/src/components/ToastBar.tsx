@@ -1,4 +1,3 @@
-import { Toast as BaseToast } from '@gluestack-ui/themed';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,20 +26,9 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
   }, [toast]);
   return (
     <View style={[styles.lane, place]}>
-      <BaseToast
+      <View
         role="status"
-        maxWidth="100%"
-        alignItems="center"
-        gap={space.md}
-        m={0}
-        py={0}
-        borderRadius={radius.md}
-        borderWidth={1}
-        borderColor={palette.muted}
-        bg={palette.text}
-        shadowColor="transparent"
-        elevation={0}
-        style={styles.toast}
+        style={[styles.toast, { borderColor: palette.muted, backgroundColor: palette.text }]}
       >
         <Text tone="ground" style={styles.text}>
           {toast.text}
@@ -59,7 +47,7 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
           </Touchable>
         )}
         {toast.action && <DoubleTapGuard key={toast.endsAt} />}
-      </BaseToast>
+      </View>
     </View>
   );
 }
@@ -72,7 +60,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    pointerEvents: 'box-none',
+  },
   text: { flexShrink: 1, paddingVertical: 12, pointerEvents: 'none' },
   action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },

@@ -6,7 +6,6 @@ import type { DeviceCalendar } from './deviceCalendar';
 import type { EditorHost } from './editor';
 import type { Files } from './files';
 import type { Photos } from './photos';
-import type { QuickParts } from './quickParts';
 import type { Reminders } from './reminders';
 
 type Undo = () => void;
@@ -38,13 +37,6 @@ export interface TokenStore {
 
 /** Matches what the system draws around the app to its theme. Without a `scheme`, the device's own holds. */
 export type SetSystemColours = (ground: string, scheme?: 'light' | 'dark') => void;
-
-export interface SwitchProps {
-  label: string;
-  on: boolean;
-  disabled?: boolean;
-  onChange(on: boolean): void;
-}
 
 /** Opens a socket that carries the session token in its handshake, and never in its address. */
 export type OpenSocket = (url: string, token: string) => WebSocket;
@@ -104,7 +96,6 @@ interface Essentials {
   files: Files;
   editor: EditorHost;
   DateTimeInput: ComponentType<DateTimeInputProps>;
-  Switch: ComponentType<SwitchProps>;
   /** The day that weeks start on here, from 0 for Sunday. */
   firstWeekday(): number;
   setSystemColours: SetSystemColours;
@@ -124,7 +115,6 @@ interface PlatformExtras {
   /** Browsers follow a new time zone by themselves. Gives a way to stop. */
   reloadOnZoneChange?(): () => void;
   webPage?: WebPage;
-  quickParts?: QuickParts;
 }
 
 /** A build has these only when it is given them. */

@@ -3,6 +3,8 @@ import type { TextStyle } from 'react-native';
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 40, gutter: 20 } as const;
 export const radius = { xs: 4, sm: 8, md: 12, lg: 16, pill: 999 } as const;
 
+export const dimmed = { pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } };
+
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 600;
 

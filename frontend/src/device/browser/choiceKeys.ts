@@ -30,6 +30,8 @@ export function handleChoiceKey(event: KeyboardEvent): void {
   const step = arrowSteps[key];
   if (key === ' ' || key === 'Enter') {
     event.preventDefault();
+    // Pressable would act on Enter a second time.
+    event.stopPropagation();
     if (!event.repeat) choose(target);
   } else if (step && target.role !== 'checkbox') {
     event.preventDefault();

@@ -5,15 +5,11 @@ import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserEditor } from './browserEditor';
 import { browserFiles } from './browserFiles';
-import { BrowserGlyph } from './BrowserGlyph';
 import { browserLinks } from './browserLinks';
 import { browserPage, guardUnload, setBrowserColours } from './browserPage';
 import { browserPhotos } from './browserPhotos';
 import { browserShare } from './browserShare';
-import { BrowserSwitch } from './BrowserSwitch';
-import { BrowserTapTarget } from './BrowserTapTarget';
 import { handleChoiceKey } from './choiceKeys';
-import { clickOnLifting } from './clickOnLifting';
 import { fitAboveKeyboard } from './fitAboveKeyboard';
 import { trackHistory } from './pageHistory';
 import { webTokenStore } from './webTokenStore';
@@ -34,8 +30,7 @@ const browserFirstWeekday = (): number => firstDay % 7;
 const openBrowserSocket: OpenSocket = (url, token) => new WebSocket(url, [realtimeProtocol, token]);
 
 export function browserDevice(serverUrl: string): Device {
-  document.addEventListener('keydown', handleChoiceKey);
-  clickOnLifting();
+  document.addEventListener('keydown', handleChoiceKey, true);
   trackHistory();
   fitAboveKeyboard();
   return {
@@ -47,14 +42,12 @@ export function browserDevice(serverUrl: string): Device {
     files: browserFiles,
     editor: browserEditor,
     DateTimeInput: BrowserDateTimeInput,
-    Switch: BrowserSwitch,
     firstWeekday: browserFirstWeekday,
     setSystemColours: setBrowserColours,
     guardUnload,
     opensWebcal: !navigator.userAgent.includes('Android'),
     share: browserShare,
     webPage: browserPage,
-    quickParts: { TapTarget: BrowserTapTarget, IconComponent: BrowserGlyph },
     crashReporter: sentryReporter(),
   };
 }

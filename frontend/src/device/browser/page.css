@@ -27,18 +27,24 @@ input {
   }
 }
 :where([role='button'], [role='tab'], [role='radio'], [role='checkbox']) {
-  cursor: pointer;
-  touch-action: manipulation;
-  /* A tap would leave an unseen caret, whose place is then worked out again in every frame. */
+  /* A long press would select the label. */
   -webkit-user-select: none;
   user-select: none;
-
-  &:active:not([aria-disabled]) {
-    opacity: 0.6;
-  }
 }
-[aria-disabled='true'] {
-  cursor: default;
+/* A switch has its thumb inside its track, as on phones, and a target that a finger can hit. */
+[data-checked] {
+  > :first-child {
+    height: 100%;
+  }
+  > :nth-child(2) {
+    scale: 0.78;
+    box-shadow: none !important;
+  }
+  > input {
+    top: -10px;
+    height: 44px;
+    border-radius: 12px;
+  }
 }
 /* Covered screens are out of the keyboard's reach. */
 [aria-hidden='true'] :is(main, nav) {

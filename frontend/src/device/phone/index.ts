@@ -15,7 +15,6 @@ import { phoneEditor } from './phoneEditor';
 import { phoneFiles } from './phoneFiles';
 import { phoneLinks } from './phoneLinks';
 import { phonePhotos } from './phonePhotos';
-import { PhoneSwitch } from './PhoneSwitch';
 import { guardReload, reloadOnZoneChange } from './zoneChange';
 
 const KEY = 'sessionToken';
@@ -53,7 +52,6 @@ export function phoneDevice(): Device {
     files: phoneFiles,
     editor: phoneEditor,
     DateTimeInput: PhoneDateTimeInput,
-    Switch: PhoneSwitch,
     firstWeekday: phoneFirstWeekday,
     setSystemColours: setPhoneColours,
     guardUnload: guardReload,
