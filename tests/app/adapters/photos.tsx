@@ -78,6 +78,19 @@ test("the editor's page gets a small JPEG of a HEIC", async () => {
   expect(await (await picked(HEIC)).pageAddress()).toBe('data:image/jpeg;base64,/9j/');
 });
 
+test('previews and uploads decode one photo at a time, and go on after a failure', async () => {
+  const photo = await picked(HEIC);
+  const steps: string[] = [];
+  natives.compress.mockImplementation(async () => {
+    steps.push('start');
+    await new Promise((resolve) => setTimeout(resolve));
+    steps.push('end');
+    throw new Error('Out of memory');
+  });
+  await Promise.all([photo.pageAddress(), photo.shrink()]);
+  expect(steps).toEqual(['start', 'end', 'start', 'end']);
+});
+
 test('a panorama keeps its area, and a small picture is not enlarged for the editor', async () => {
   await (await picked(JPEG, { width: 12_000, height: 1000 })).shrink();
   await (await picked(HEIC, { width: 400, height: 300 })).pageAddress();

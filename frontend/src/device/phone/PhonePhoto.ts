@@ -1,6 +1,7 @@
 import { needsShrinking, storedSizeOf } from '@porchlight/common/rules/photoSize';
 import { File, FileMode, UploadType } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
+import pLimit from 'p-limit';
 import { Image } from 'react-native';
 import { Image as Compressor } from 'react-native-compressor';
 import type { ServerAnswer } from '../files';
@@ -43,6 +44,9 @@ function kindOf(file: File): PhotoKind {
 const PREVIEW = { side: 960, quality: 0.7, maxBytes: 300_000 };
 const UPLOAD_QUALITY = 0.9;
 
+/** The compressor holds a whole photo up to three times over, at 200 MB each for 48 megapixels. */
+const oneAtATime = pLimit(1);
+
 const longSideOf = ({ width, height }: Shape): number => Math.max(width, height);
 
 const dataUriOf = async (file: File): Promise<string> =>
@@ -77,7 +81,7 @@ export class PhonePhoto implements PhotoFile {
       quality,
       output,
     } as const;
-    const uri = await Compressor.compress(this.uri, options).catch(() => undefined);
+    const uri = await oneAtATime(() => Compressor.compress(this.uri, options)).catch(() => undefined);
     const result = uri ? new File(uri) : undefined;
     // It hands back the original when its own work came out larger.
     return result?.name === this.file.name ? undefined : result;
