@@ -1,5 +1,5 @@
 import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
-import { getLocales } from 'expo-localization';
+import { deviceLocale } from '../../utils/dates';
 import type { Device, OpenSocket } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
@@ -22,7 +22,7 @@ interface WeekFacts {
 
 const MONDAY = 1;
 
-const locale = new Intl.Locale(getLocales()[0].languageTag) as WeekFacts;
+const locale = new Intl.Locale(deviceLocale()) as WeekFacts;
 const firstDay = (locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? MONDAY;
 
 const browserFirstWeekday = (): number => firstDay % 7;
