@@ -7,7 +7,7 @@ import { acceptBurstsFirst } from './plugins/connectionBursts';
 import { handleClientError, registerErrorHandler, sendError } from './plugins/errors';
 import { readInput } from './plugins/input';
 import { registerRateLimit } from './plugins/rateLimit';
-import { limitSlowClients, timeouts } from './plugins/slowClients';
+import { limitSlowClients, clientLimits } from './plugins/slowClients';
 import { serveSockets } from './realtime/socketRoute';
 import * as routes from './routes';
 import { trustedProxies, type Settings } from './settings';
@@ -33,9 +33,9 @@ export async function buildApp(context: Context, extend?: Extension): Promise<Fa
     exposeHeadRoutes: false,
     bodyLimit: limits.jsonBodyBytes,
     trustProxy: trustedProxies(context.settings) ?? false,
-    http: { headersTimeout: timeouts.headers },
-    connectionTimeout: timeouts.silence,
-    requestTimeout: timeouts.wholeRequest,
+    http: { headersTimeout: clientLimits.headers },
+    connectionTimeout: clientLimits.idle,
+    requestTimeout: clientLimits.wholeRequest,
     frameworkErrors: (error, request, reply) => sendError(error, request, reply.headers(headers)),
     clientErrorHandler: handleClientError,
   });

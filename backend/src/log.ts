@@ -7,7 +7,7 @@ const MAX_MESSAGE_LENGTH = 400;
 const REDACTED = '[redacted]';
 
 /** What the system, PostgreSQL and the mailer say of a fault without quoting any data. */
-const harmlessFacts = [
+const safeFields = [
   'code',
   'syscall',
   'folder',
@@ -46,7 +46,7 @@ function factsOf(fault: Error): object {
   const afterMessage = fault.stack?.replace(fault.message, '') ?? '';
   return {
     type: fault.constructor.name,
-    ...Object.fromEntries(harmlessFacts.map((name) => [name, Reflect.get(fault, name)])),
+    ...Object.fromEntries(safeFields.map((name) => [name, Reflect.get(fault, name)])),
     frames: afterMessage.match(/(?<=^ {4}at ).*/gm)?.slice(0, 6),
   };
 }

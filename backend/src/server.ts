@@ -14,7 +14,7 @@ const LISTEN_BACKLOG = 4096;
 const MAX_DRAIN = 25 * SECOND;
 const SHUTDOWN_TIMEOUT = 2 * SECOND;
 
-function blame(setting: string): (error: unknown) => never {
+function failOnSetting(setting: string): (error: unknown) => never {
   return (error) => {
     throw new StartupError(`${setting} that cannot be used: ${causeOf(error)}`);
   };
@@ -36,17 +36,17 @@ export async function startServer(context: Context, extend: Extension): Promise<
   // graphile-worker records a job's outcome without awaiting it, so a lost connection would end the process.
   process.on('unhandledRejection', (error) => log.error({ err: error }, 'Work in the background failed'));
 
-  await migrateDatabase(db).catch(blame('DATABASE_URL names a database'));
-  await reindexStaleRows(db).catch(blame('DATABASE_URL names a database'));
+  await migrateDatabase(db).catch(failOnSetting('DATABASE_URL names a database'));
+  await reindexStaleRows(db).catch(failOnSetting('DATABASE_URL names a database'));
   await checkStorage(context).catch(
-    blame(settings.MEDIA_DIR ? 'MEDIA_DIR names a folder' : 'The S3_* settings name a bucket'),
+    failOnSetting(settings.MEDIA_DIR ? 'MEDIA_DIR names a folder' : 'The S3_* settings name a bucket'),
   );
   const app = await buildApp(context, extend);
   await app.ready();
   await app
     .listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG })
-    .catch(blame('HOST and PORT name an address'));
-  const stopWorker = await startWorker(context).catch(blame('DATABASE_URL names a database'));
+    .catch(failOnSetting('HOST and PORT name an address'));
+  const stopWorker = await startWorker(context).catch(failOnSetting('DATABASE_URL names a database'));
   return async () => {
     await Promise.all([drain(app), stopWorker()]);
     await db.$client.end();

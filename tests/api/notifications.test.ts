@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { tell } from '@porchlight/backend/notifications/batches';
+import { notify } from '@porchlight/backend/notifications/batches';
 import { notifyOfActivity } from '@porchlight/backend/notifications/notifyOfActivity';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
@@ -123,7 +123,7 @@ test('news of a post, poll or profile that was deleted meanwhile is dropped with
   await ana.call(postsApi.remove, { params: post });
   const news = { groupId: group.id, about: post.id, at: server.clock.now(), audience: undefined };
   for (const gone of [{ postId: post.id }, { pollId: randomUUID() }, { actorProfileId: randomUUID() }])
-    await tell(server.context, { ...news, ...gone, kind: 'newPost' });
+    await notify(server.context, { ...news, ...gone, kind: 'newPost' });
   expect(await inboxOf(ben, 'newPost')).toEqual([]);
 });
 
@@ -246,7 +246,7 @@ test("a quiet group's push does not wait for all of a busy group's", async () =>
   const [busy, quiet] = [await friends(), await friends()];
   for (const { group, post } of [...Array<typeof busy>(30).fill(busy), quiet]) {
     const news = { groupId: group.id, postId: post.id, about: randomUUID(), at: server.clock.now() };
-    await tell(server.context, { ...news, kind: 'newPost', audience: undefined });
+    await notify(server.context, { ...news, kind: 'newPost', audience: undefined });
   }
   await pass(0);
   expect(server.push.pushes).toHaveLength(93);

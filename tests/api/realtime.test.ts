@@ -200,7 +200,7 @@ describe('the socket', () => {
     expect(await socket.closed).toBe(1009);
   });
 
-  test('frames past the pace are refused, and a flood is cut off', async () => {
+  test('frames past the rate limit are refused, and a flood is cut off', async () => {
     const strict = await startTestServer({ settings: { DATABASE_URL, WRITES_PER_MINUTE: '3' } });
     onTestFinished(() => strict.stop());
     const { mo, chat, history } = await meet();

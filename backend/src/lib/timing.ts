@@ -1,14 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 import { SECOND } from '@porchlight/common/durations';
 
-const MAX_SILENCE = 30 * SECOND;
+const GATEWAY_TIMEOUT = 30 * SECOND;
 
-class GatewaySilent extends Error {}
+class GatewayTimeoutError extends Error {}
 
 /** Fails a call to a gateway that was handed in, and so may have no time limit of its own. */
 export function withTimeout<Answer>(call: Promise<Answer>): Promise<Answer> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new GatewaySilent()), MAX_SILENCE);
+    const timer = setTimeout(() => reject(new GatewayTimeoutError()), GATEWAY_TIMEOUT);
     void call.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

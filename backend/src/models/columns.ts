@@ -20,7 +20,7 @@ export const searchPartition = (groupId: SQLWrapper, year: SQLWrapper): SQL =>
 
 export const yearOf = (at: SQLWrapper): SQL => sql`extract(year from ${at} at time zone 'UTC')::int`;
 
-/** What the word indexes hold. With its shelf among a row's words, a search reads no other group or year. */
+/** What the word indexes hold. With its partition among a row's words, a search reads no other group or year. */
 export const partitionedWords = (row: Record<'searchWords' | 'groupId', SQLWrapper>, at: SQLWrapper): SQL =>
   sql`(${row.searchWords} || array_to_tsvector(array[${searchPartition(row.groupId, yearOf(at))}]))`;
 

@@ -17,7 +17,7 @@ declare module 'fastify' {
   }
 }
 
-const MAX_DOUBTFUL_WAITING = 200;
+const MAX_THROTTLED_WAITING = 200;
 
 const offeredToken = new RegExp(`^${realtimeProtocol}, *(\\S+)$`);
 
@@ -33,13 +33,13 @@ function tokenChecker(context: Context): (request: FastifyRequest, token: string
   const badTokens = new RateCounter();
   const oneAtATime = pLimit(1);
   return async (request, token) => {
-    const isDoubtful =
+    const isThrottled =
       !badTokens.isEmpty && badTokens.of(networkOf(request)) >= context.settings.WRITES_PER_MINUTE;
-    if (isDoubtful && oneAtATime.pendingCount >= MAX_DOUBTFUL_WAITING) throw new HttpError(429, 'tooFast');
-    const viewer = await (isDoubtful ? oneAtATime(findViewer, context, token) : findViewer(context, token));
+    if (isThrottled && oneAtATime.pendingCount >= MAX_THROTTLED_WAITING) throw new HttpError(429, 'tooFast');
+    const viewer = await (isThrottled ? oneAtATime(findViewer, context, token) : findViewer(context, token));
     if (viewer) return viewer;
     badTokens.add(networkOf(request));
-    throw isDoubtful ? new HttpError(429, 'tooFast') : new HttpError(401, 'signedOut');
+    throw isThrottled ? new HttpError(429, 'tooFast') : new HttpError(401, 'signedOut');
   };
 }
 

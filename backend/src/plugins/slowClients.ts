@@ -5,13 +5,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from '../lib/errors';
 import { hasBody } from './input';
 
-export const timeouts = {
+export const clientLimits = {
   headers: 30 * SECOND,
   /** A body has this long, and a second more for each `slowestBytesPerSecond` of it. */
   body: 30 * SECOND,
   slowestBytesPerSecond: 8 * 1024,
   /** With no byte moving either way. A photo may wait this long for its turn. */
-  silence: 5 * MINUTE,
+  idle: 5 * MINUTE,
   wholeRequest: 30 * MINUTE,
   /** Requests sent on one connection ahead of their answers. */
   pipelined: 100,
@@ -26,7 +26,7 @@ function answerInTurn(app: FastifyInstance): void {
     if (reply.raw.socket) return done();
     const line = waiting.get(socket) ?? new Set();
     waiting.set(socket, line.add(reply));
-    if (line.size > timeouts.pipelined) socket.destroy();
+    if (line.size > clientLimits.pipelined) socket.destroy();
     reply.raw.once('socket', () => {
       line.delete(reply);
       setImmediate(done);
@@ -44,7 +44,7 @@ function budgetPerUser(): (bytes: number, reply: FastifyReply) => HttpError | nu
   }
   return (bytes, { request: { viewer }, raw }) => {
     if (bytes <= limits.jsonBodyBytes || !viewer || raw.destroyed) return null;
-    if ((held.get(viewer.id) ?? 0) >= timeouts.heldBytesPerUser) return new HttpError(429, 'tooFast');
+    if ((held.get(viewer.id) ?? 0) >= clientLimits.heldBytesPerUser) return new HttpError(429, 'tooFast');
     change(viewer.id, bytes);
     raw.once('close', () => change(viewer.id, -bytes));
     return null;
@@ -72,7 +72,7 @@ export function limitSlowClients(app: FastifyInstance): void {
     };
     const timer = setTimeout(
       giveUp,
-      timeouts.body + Math.ceil(bytes / timeouts.slowestBytesPerSecond) * SECOND,
+      clientLimits.body + Math.ceil(bytes / clientLimits.slowestBytesPerSecond) * SECOND,
     ).unref();
     reply.raw.once('close', () => clearTimeout(timer));
     done(hold(bytes, reply));

@@ -22,12 +22,12 @@ export class Connection {
     readonly sessionId: string,
     private readonly clock: Clock,
   ) {
-    const hear = (): void => {
+    const markAlive = (): void => {
       this.wasHeard = true;
       // The library answers pings by itself, which fills the buffer like any frame of ours.
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
     };
-    socket.on('message', hear).on('ping', hear).on('pong', hear);
+    socket.on('message', markAlive).on('ping', markAlive).on('pong', markAlive);
   }
 
   send(frame: Serializable<ServerFrame>): void {

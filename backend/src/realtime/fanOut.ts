@@ -36,7 +36,7 @@ export function createFanOut(
   const emptyLine = () => ({ last: Promise.resolve(), waiting: 0 });
   let line = emptyLine();
 
-  function abandonLine(error: unknown): void {
+  function dropQueue(error: unknown): void {
     context.log.warn({ err: error }, 'Events could not be passed on, so clients will catch up');
     line = emptyLine();
     connections.makeAllCatchUp();
@@ -44,7 +44,7 @@ export function createFanOut(
 
   async function deliver(news: NotificationInput): Promise<void> {
     const joined = line;
-    const fail = (error?: unknown): void => void (line === joined && abandonLine(error));
+    const fail = (error?: unknown): void => void (line === joined && dropQueue(error));
     const timer = setTimeout(fail, MAX_WAIT).unref();
     joined.waiting += 1;
     try {
@@ -71,7 +71,7 @@ export function createFanOut(
     } else if (line.waiting < MAX_WAITING) {
       line.last = deliver(announcement);
     } else {
-      abandonLine(new RangeError('Too many events are waiting.'));
+      dropQueue(new RangeError('Too many events are waiting.'));
     }
   };
 }

@@ -15,7 +15,7 @@ import { listenForAnnouncements } from './listener';
 /** With this many frames unanswered the socket is not read, so the rest wait on the client's side. */
 const MAX_UNANSWERED = 16;
 
-/** Says hello, then answers a socket's frames one at a time, in order. A user's sockets share one pace. */
+/** Says hello, then answers a socket's frames one at a time, in order. A user's sockets share one rate limit. */
 function handleSocket(context: Context, connection: Connection, token: string, frames: RateCounter): void {
   const { socket } = connection;
   const { clock, settings } = context;

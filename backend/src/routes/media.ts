@@ -9,7 +9,7 @@ import { uploadPhoto, type IncomingFile } from '../services/media/upload';
 import { serve } from './serve';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
-const MAX_SILENCE = MINUTE;
+const IDLE_TIMEOUT = MINUTE;
 const formLimits = { fileSize: mediaLimits.bytes, files: 1, fields: 10, fieldSize: 1024 };
 
 const tooLarge = (): HttpError => new HttpError(413, 'photoTooLarge', { limit: mediaLimits.megabytes });
@@ -25,19 +25,19 @@ function incomingFile(request: FastifyRequest): IncomingFile {
   async function* chunks(): AsyncIterable<Uint8Array> {
     checkStillWanted();
     if (Number(headers['content-length']) > mediaLimits.bytes + FORM_OVERHEAD_BYTES) throw tooLarge();
-    const silence = setTimeout(() => socket.destroy(), MAX_SILENCE);
+    const idleTimer = setTimeout(() => socket.destroy(), IDLE_TIMEOUT);
     try {
       const part = await request.file({ limits: formLimits });
       if (part?.fieldname !== 'file') throw invalidField('file', 'required');
       part.file.once('limit', () => part.file.destroy(tooLarge()));
       for await (const chunk of part.file) {
-        silence.refresh();
+        idleTimer.refresh();
         yield chunk;
       }
     } catch (error) {
       throw error instanceof HttpError ? error : new HttpError(400, 'unreadable');
     } finally {
-      clearTimeout(silence);
+      clearTimeout(idleTimer);
       // A sender that is stuck writing the rest would never read the answer.
       request.raw.unpipe().resume();
     }

@@ -33,7 +33,7 @@ class CoalescedTask {
 }
 
 const PUSH_JOB: keyof typeof dueWork = 'deliverDuePushes';
-const tellers = [dueWork.notifyOfDeadlines, dueWork.notifyOfExpiringFlash];
+const notifyingJobs = [dueWork.notifyOfDeadlines, dueWork.notifyOfExpiringFlash];
 
 /** After this, due work goes on without its worker, so that slow storage or push cannot hold up the inbox. */
 const MAX_TURN = 2 * SECOND;
@@ -66,15 +66,15 @@ function workerOptions(context: Context, tasks: TaskList): RunnerOptions {
 
 /** Runs queued jobs as they come, and the due work each minute on one of the servers. Gives back its stop. */
 export async function startWorker(context: Context): Promise<() => Promise<void>> {
-  const chores = new Map<string, CoalescedTask>();
+  const scheduledTasks = new Map<string, CoalescedTask>();
   const tasks: TaskList = {};
   for (const [task, work] of Object.entries(dueWork)) {
     async function workAndPush(): Promise<void> {
       await work(context);
-      if (tellers.includes(work)) void chores.get(PUSH_JOB)?.run();
+      if (notifyingJobs.includes(work)) void scheduledTasks.get(PUSH_JOB)?.run();
     }
     const coalesced = new CoalescedTask(workAndPush, (error) => report(context, task, error));
-    chores.set(task, coalesced);
+    scheduledTasks.set(task, coalesced);
     tasks[task] = () => Promise.race([coalesced.run(), pause(MAX_TURN)]);
   }
   const parsedCronItems = parseCronItems(
@@ -89,8 +89,8 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   const runner = await run({ ...workerOptions(context, tasks), pgPool, concurrency: 3, parsedCronItems });
   return async () => {
     await runner.stop();
-    for (const coalesced of chores.values()) await coalesced.running;
-    await chores.get(PUSH_JOB)?.running;
+    for (const coalesced of scheduledTasks.values()) await coalesced.running;
+    await scheduledTasks.get(PUSH_JOB)?.running;
     await pgPool.end();
   };
 }

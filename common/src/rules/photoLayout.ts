@@ -5,7 +5,7 @@ export const PHOTO_GAP = 8;
 
 const MEDIUM_SHARE = 0.75;
 /** The part of a screen's height that its bars and header take. */
-const SCREEN_FURNITURE = 160;
+const BARS_HEIGHT = 160;
 const MIN_HEIGHT = 240;
 
 /** The room that photos have, in points. */
@@ -33,7 +33,7 @@ export interface PhotoBox {
 /** `screenWidth` is the width that the screen draws in, margins included; `screenHeight` is the window's. */
 export const photoSpaceOf = (screenWidth: number, screenHeight: number): PhotoSpace => ({
   columnWidth: screenWidth - 2 * postSpacing.margin,
-  maxHeight: Math.max(MIN_HEIGHT, screenHeight - SCREEN_FURNITURE),
+  maxHeight: Math.max(MIN_HEIGHT, screenHeight - BARS_HEIGHT),
 });
 
 /** A photo that the device cannot decode takes a camera's usual shape until the server has measured it. */

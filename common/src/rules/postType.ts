@@ -33,6 +33,6 @@ export const postSpacing = {
 export const HIGHLIGHT_SHARE = 0.25;
 
 /** Lies under a transparent picture on a dark ground, where black ink would vanish. White ink shows on it too. */
-export const PHOTO_PAPER = '#B9B5AE';
+export const PHOTO_BACKGROUND = '#B9B5AE';
 
 export const headingType = (level: number): TypeSize => (level <= 2 ? postType.heading : postType.subheading);

@@ -17,7 +17,7 @@ export const standInCalendars = [
   { id: 'work', title: 'Work', account: 'On this device', colour: '#63A83A' },
 ] as const;
 
-function atWork(title: string, daysAhead: number, hour: number): KeptEvent {
+function workEvent(title: string, daysAhead: number, hour: number): KeptEvent {
   const start = dayjs().add(daysAhead, 'day').hour(hour).startOf('hour');
   const times = { start: start.toISOString(), end: start.add(1, 'hour').toISOString(), allDay: false };
   return { ...times, id: title, calendarId: 'work', title, place: 'Room 2', notes: '', busy: true };
@@ -29,7 +29,7 @@ export const calendarState = createStore<CalendarState>()(
     (): CalendarState => ({
       allowed: true,
       asked: false,
-      events: [atWork('Team check-in', 0, 9), atWork('Budget review', 3, 14)],
+      events: [workEvent('Team check-in', 0, 9), workEvent('Budget review', 3, 14)],
     }),
     { name: 'standInDeviceCalendar' },
   ),

@@ -9,7 +9,7 @@ import type { DemoGroup, Friend } from './records';
 
 /** What the demo is acted out on: each friend's client, and a clock that can be turned back. */
 export class DemoWorld {
-  readonly cast = {} as Record<Friend, ApiClient>;
+  readonly clients = {} as Record<Friend, ApiClient>;
   readonly accounts = {} as Record<Friend, { id: string; token: string }>;
   readonly groups = {} as Record<DemoGroup, Group>;
   readonly pollIds: Record<string, string> = {};
@@ -57,6 +57,6 @@ export class DemoWorld {
     );
     form.set('file', new Blob([new Uint8Array(picture)]), 'photo.jpg');
     const query = { groupId: this.groups[circle].id, purpose };
-    return (await this.cast[by].call(mediaApi.upload, { query, body: form })).id;
+    return (await this.clients[by].call(mediaApi.upload, { query, body: form })).id;
   }
 }

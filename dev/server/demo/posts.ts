@@ -16,7 +16,7 @@ export interface DemoPost {
   title: string;
   day: number;
   theme: keyof typeof blogLooks;
-  /** The title of the plan that it links to. */
+  /** The title of the poll that it links to. */
   about?: string;
   blocks: (TextBlock | DemoPhoto)[];
   hearts: Friend[];

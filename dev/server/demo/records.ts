@@ -21,7 +21,7 @@ export interface DemoPoll {
   /** A letter for each option: yes, maybe or no. */
   votes: Partial<Record<Friend, string>>;
   chat?: [Friend, string][];
-  /** A confirmed plan settles on its first option. */
+  /** A confirmed poll settles on its first option. */
   outcome?: 'confirm' | 'cancel';
 }
 

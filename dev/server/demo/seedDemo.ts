@@ -26,9 +26,9 @@ export async function seedDemo(
   const context = { ...present, clock, gateways: { ...present.gateways, push: undefined } };
   const app = await buildApp(context);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  const stage = new DemoWorld(clock, zone, () => runQueuedJobs(context));
+  const world = new DemoWorld(clock, zone, () => runQueuedJobs(context));
 
-  clock.set(stage.instant(-400, 12));
+  clock.set(world.instant(-400, 12));
   for (const name of friends) {
     const id = randomUUID();
     clock.advance(MINUTE);
@@ -39,8 +39,8 @@ export async function seedDemo(
       createdAt: clock.now(),
     });
     const token = await openSession(present, id);
-    stage.accounts[name] = { id, token };
-    stage.cast[name] = new ApiClient(url, token);
+    world.accounts[name] = { id, token };
+    world.clients[name] = new ApiClient(url, token);
   }
   for (const [
     circle,
@@ -49,37 +49,37 @@ export async function seedDemo(
       ...body
     },
   ] of Object.entries(demoGroups)) {
-    const group = (stage.groups[circle as DemoGroup] = await stage.cast[owner].call(groupsApi.create, {
+    const group = (world.groups[circle as DemoGroup] = await world.clients[owner].call(groupsApi.create, {
       body,
     }));
     for (const friend of others)
-      await stage.cast[friend].call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
+      await world.clients[friend].call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
   }
-  for (const plan of demoPolls) await seedPoll(stage, plan);
-  for (const story of demoPosts) await seedPost(stage, story);
-  for (const appointment of demoEvents) await seedEvent(stage, appointment);
+  for (const demoPoll of demoPolls) await seedPoll(world, demoPoll);
+  for (const demoPost of demoPosts) await seedPost(world, demoPost);
+  for (const demoEvent of demoEvents) await seedEvent(world, demoEvent);
   for (const { by, hoursAgo, shots } of flashRolls) {
-    stage.goBackHours(hoursAgo);
+    world.goBackHours(hoursAgo);
     const [flashPhotoId] = await Promise.all(
-      shots.map((shot) => stage.upload(by, 'lake', 'flash', shot, true)),
+      shots.map((shot) => world.upload(by, 'lake', 'flash', shot, true)),
     );
-    const admirer = stage.cast[by === 'Mo' ? 'Ana' : 'Mo'];
-    await admirer.call(commentsApi.create, { body: { flashPhotoId, text: 'Saving this one!' } });
-    await stage.cast[by].call(commentsApi.create, {
+    const commenter = world.clients[by === 'Mo' ? 'Ana' : 'Mo'];
+    await commenter.call(commentsApi.create, { body: { flashPhotoId, text: 'Saving this one!' } });
+    await world.clients[by].call(commentsApi.create, {
       body: { flashPhotoId, text: 'Be quick, it goes tomorrow.' },
     });
   }
 
-  stage.goBackHours(72);
-  const { id } = await stage.cast.Mo.call(groupsApi.create, {
+  world.goBackHours(72);
+  const { id } = await world.clients.Mo.call(groupsApi.create, {
     body: { name: 'Ski week', colour: '#2F5BC4' },
   });
-  await stage.cast.Mo.call(groupsApi.delete, { params: { id } });
+  await world.clients.Mo.call(groupsApi.delete, { params: { id } });
 
-  stage.goBackHours(0);
+  world.goBackHours(0);
   await catchUp(context);
   for (const name of friends)
-    await stage.cast[name].call(notificationsApi.markRead, { body: { upTo: stage.instant(-2, 0) } });
+    await world.clients[name].call(notificationsApi.markRead, { body: { upTo: world.instant(-2, 0) } });
   await app.close();
-  return stage;
+  return world;
 }

@@ -14,99 +14,99 @@ import { demoGroups, friends, type DemoEvent, type DemoPoll } from './records';
 /** Everyone has seen what happened before this day. */
 const FIRST_UNSEEN_DAY = -2;
 
-export async function seedPoll(stage: DemoWorld, plan: DemoPoll): Promise<void> {
-  const { cast, clock } = stage;
-  const { members } = demoGroups[plan.circle];
-  clock.set(stage.instant(plan.madeOn, 17));
-  const poll = await cast[plan.by].call(pollsApi.create, {
+export async function seedPoll(world: DemoWorld, demoPoll: DemoPoll): Promise<void> {
+  const { clients, clock } = world;
+  const { members } = demoGroups[demoPoll.circle];
+  clock.set(world.instant(demoPoll.madeOn, 17));
+  const poll = await clients[demoPoll.by].call(pollsApi.create, {
     body: {
-      groupId: stage.groups[plan.circle].id,
-      title: plan.title,
-      deadline: plan.closesOn === undefined ? undefined : stage.instant(plan.closesOn, 21),
-      options: plan.options.map(([day, hour, hours, place]) => ({
-        start: stage.instant(day, hour),
+      groupId: world.groups[demoPoll.circle].id,
+      title: demoPoll.title,
+      deadline: demoPoll.closesOn === undefined ? undefined : world.instant(demoPoll.closesOn, 21),
+      options: demoPoll.options.map(([day, hour, hours, place]) => ({
+        start: world.instant(day, hour),
         durationMin: hours * 60,
         place,
       })),
     },
   });
-  const params = { id: (stage.pollIds[plan.title] = poll.id) };
+  const params = { id: (world.pollIds[demoPoll.title] = poll.id) };
 
   for (const member of members) {
     for (const [index, option] of poll.options.entries()) {
-      const said = answer.options.find((word) => word[0] === plan.votes[member]?.[index]);
+      const said = answer.options.find((word) => word[0] === demoPoll.votes[member]?.[index]);
       if (said)
-        await cast[member].call(pollsApi.vote, { params, body: { optionId: option.id, answer: said } });
+        await clients[member].call(pollsApi.vote, { params, body: { optionId: option.id, answer: said } });
     }
   }
   let sequence = 0;
-  for (const [friend, text] of plan.chat ?? []) {
+  for (const [friend, text] of demoPoll.chat ?? []) {
     clock.advance(4 * MINUTE);
-    ({ sequence } = await cast[friend].call(chatApi.send, { params, body: { text } }));
+    ({ sequence } = await clients[friend].call(chatApi.send, { params, body: { text } }));
   }
-  if (plan.madeOn < FIRST_UNSEEN_DAY) {
+  if (demoPoll.madeOn < FIRST_UNSEEN_DAY) {
     await Promise.all(
-      members.map((member) => cast[member].call(chatApi.markRead, { params, body: { sequence } })),
+      members.map((member) => clients[member].call(chatApi.markRead, { params, body: { sequence } })),
     );
   }
 
   clock.advance(3 * HOUR);
-  const owner = cast[members[0]];
+  const owner = clients[members[0]];
   const [first] = poll.options;
-  if (plan.outcome === 'confirm' && first)
+  if (demoPoll.outcome === 'confirm' && first)
     await owner.call(pollsApi.confirm, { params, body: { optionId: first.id } });
-  if (plan.outcome === 'cancel') await owner.call(pollsApi.cancel, { params });
-  await stage.settle();
+  if (demoPoll.outcome === 'cancel') await owner.call(pollsApi.cancel, { params });
+  await world.settle();
 }
 
-export async function seedPost(stage: DemoWorld, story: DemoPost): Promise<void> {
-  const { cast, clock } = stage;
-  const { by, circle, title, theme, about } = story;
-  clock.set(stage.instant(story.day, 18));
+export async function seedPost(world: DemoWorld, demoPost: DemoPost): Promise<void> {
+  const { clients, clock } = world;
+  const { by, circle, title, theme, about } = demoPost;
+  clock.set(world.instant(demoPost.day, 18));
   const cornerRadius = photoRadiusOf[blogLooks[theme].cornerStyle];
   const content = await Promise.all(
-    story.blocks.map(async (block): Promise<BodyBlock> => {
+    demoPost.blocks.map(async (block): Promise<BodyBlock> => {
       if (!('shot' in block)) return block;
       const { shot, size, caption } = block;
-      const mediaId = await stage.upload(by, circle, 'post', shot, size === 'small');
+      const mediaId = await world.upload(by, circle, 'post', shot, size === 'small');
       return { type: 'photo', attrs: { mediaId, size, caption, cornerRadius, themeCorners: true } };
     }),
   );
-  const post = await cast[by].call(postsApi.create, {
+  const post = await clients[by].call(postsApi.create, {
     body: {
-      groupId: stage.groups[circle].id,
+      groupId: world.groups[circle].id,
       title,
       body: { type: 'doc', content },
       themeId: theme,
-      zone: stage.zone,
-      ...(about && { linkedEntryType: 'meetup', linkedEntryId: stage.pollIds[about] }),
+      zone: world.zone,
+      ...(about && { linkedEntryType: 'meetup', linkedEntryId: world.pollIds[about] }),
     },
   });
-  const params = { id: (stage.postIds[title] = post.id) };
+  const params = { id: (world.postIds[title] = post.id) };
 
-  for (const [index, print] of story.blocks.filter((block) => 'shot' in block).entries()) {
-    for (const [friend, text] of print.comments ?? []) {
+  for (const [index, demoPhoto] of demoPost.blocks.filter((block) => 'shot' in block).entries()) {
+    for (const [friend, text] of demoPhoto.comments ?? []) {
       clock.advance(3 * MINUTE);
-      await cast[friend].call(commentsApi.create, { body: { postPhotoId: post.photos[index]?.id, text } });
+      await clients[friend].call(commentsApi.create, { body: { postPhotoId: post.photos[index]?.id, text } });
     }
   }
-  for (const friend of story.hearts) await cast[friend].call(postsApi.giveHeart, { params });
-  const readers = story.day < FIRST_UNSEEN_DAY ? demoGroups[circle].members : story.hearts;
-  await Promise.all(readers.map((friend) => cast[friend].call(postsApi.markRead, { params })));
+  for (const friend of demoPost.hearts) await clients[friend].call(postsApi.giveHeart, { params });
+  const readers = demoPost.day < FIRST_UNSEEN_DAY ? demoGroups[circle].members : demoPost.hearts;
+  await Promise.all(readers.map((friend) => clients[friend].call(postsApi.markRead, { params })));
 }
 
 export async function seedEvent(
-  stage: DemoWorld,
+  world: DemoWorld,
   { day, hour, length, weekly, deleted, ...event }: DemoEvent,
 ): Promise<void> {
   const times =
     hour === undefined
-      ? { allDay: true, start: stage.date(day), end: stage.date(day + length) }
-      : { start: stage.instant(day, hour), end: stage.instant(day, hour + length) };
-  stage.goBackHours(30);
-  const owner = stage.cast[friends[0]];
+      ? { allDay: true, start: world.date(day), end: world.date(day + length) }
+      : { start: world.instant(day, hour), end: world.instant(day, hour + length) };
+  world.goBackHours(30);
+  const owner = world.clients[friends[0]];
   const { id } = await owner.call(eventsApi.create, {
-    body: { ...event, ...times, zone: stage.zone, repeat: weekly && { frequency: 'weekly' } },
+    body: { ...event, ...times, zone: world.zone, repeat: weekly && { frequency: 'weekly' } },
   });
   if (deleted) await owner.call(eventsApi.remove, { params: { id }, query: {} });
 }

@@ -20,7 +20,7 @@ const description = [
   'Members get `chat:new`, `vote:update`, `poll:state` and `changed` for all their groups, and should ignore other types.',
 ].join('\n');
 
-const refusals = [
+const errorStatuses = [
   '400 bad input',
   '401 not signed in',
   '402 needs premium',
@@ -93,7 +93,7 @@ export async function describeApi(): Promise<string> {
     paths,
     components: {
       securitySchemes: { session: { type: 'http', scheme: 'bearer', description: 'A `sessionToken`' } },
-      responses: { HttpError: { description: refusals, content: asJson(errorBody) } },
+      responses: { HttpError: { description: errorStatuses, content: asJson(errorBody) } },
       schemas: sharedJsonSchemas(),
     },
   });

@@ -8,7 +8,7 @@ for (const [id, schema] of Object.entries(sharedSchemas))
   z.globalRegistry.add(schema, { ...schema.meta(), id });
 
 /** A format says what its long pattern does, and no JSON integer is to pass the safe range. */
-function dropTheObvious({ jsonSchema }: { jsonSchema: JsonSchema }): void {
+function dropRedundantKeywords({ jsonSchema }: { jsonSchema: JsonSchema }): void {
   if (jsonSchema.format) delete jsonSchema.pattern;
   if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER && jsonSchema.maximum === Number.MAX_SAFE_INTEGER) {
     delete jsonSchema.minimum;
@@ -21,7 +21,7 @@ function convert(
   schema: z.ZodType,
   reused: 'inline' | 'ref',
 ): { items: JsonSchema; $defs: Record<string, JsonSchema> } {
-  const converted = z.toJSONSchema(z.array(schema), { io: 'input', reused, override: dropTheObvious });
+  const converted = z.toJSONSchema(z.array(schema), { io: 'input', reused, override: dropRedundantKeywords });
   return JSON.parse(
     JSON.stringify(converted)
       .replaceAll('#/$defs/', '#/components/schemas/')

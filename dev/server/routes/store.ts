@@ -1,6 +1,6 @@
 import type { Context } from '@porchlight/backend/context';
 import { serve } from '@porchlight/backend/routes/serve';
-import { consultStore } from '@porchlight/backend/services/premium/status';
+import { syncWithStore } from '@porchlight/backend/services/premium/status';
 import { changeSubscription } from '@porchlight/backend/services/premium/subscriptions';
 import { id } from '@porchlight/common/contracts/fields';
 import type { FastifyInstance } from 'fastify';
@@ -22,7 +22,7 @@ export function storeRoutes(app: FastifyInstance, context: Context, { store }: S
     const { userId, on } = premiumSwitch.parse(body);
     await changeSubscription(context, userId, (known) => ({ ...known, granted: on, grantedUntil: null }));
     store.refund(userId);
-    await consultStore(context, userId);
+    await syncWithStore(context, userId);
     return reply.redirect('/dev', 303);
   });
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
-import { timeouts } from '@porchlight/backend/plugins/slowClients';
+import { clientLimits } from '@porchlight/backend/plugins/slowClients';
 import { readSettings } from '@porchlight/backend/settings';
 import { clientFrame } from '@porchlight/common/contracts/realtime';
 import { SECOND } from '@porchlight/common/durations';
@@ -13,7 +13,7 @@ import { openSocket } from '../../support/socket';
 import { serverPerFile } from '../serverPerFile';
 import { contracts, fieldsTakenBy } from './requests';
 
-const largeAnswer = 'x'.repeat(timeouts.heldBytesPerUser / 2);
+const largeAnswer = 'x'.repeat(clientLimits.heldBytesPerUser / 2);
 let largeAnswersMade = 0;
 const server = await serverPerFile({
   extend: (app) =>
@@ -139,14 +139,14 @@ describe('a slow client', () => {
     const stalled = sendRaw(`${headOf('POST /auth/link', json, 'content-length: 100')}{"email":`);
     await once(server.app.server, 'request');
     await setImmediate();
-    vi.advanceTimersByTime(timeouts.body + SECOND);
+    vi.advanceTimersByTime(clientLimits.body + SECOND);
     expect(await refusalIn(stalled)).toBe('408 tooSlow');
 
     const { headersTimeout, requestTimeout, timeout } = server.app.server;
     expect([headersTimeout, requestTimeout, timeout]).toEqual([
-      timeouts.headers,
-      timeouts.wholeRequest,
-      timeouts.silence,
+      clientLimits.headers,
+      clientLimits.wholeRequest,
+      clientLimits.idle,
     ]);
   });
 
@@ -158,7 +158,7 @@ describe('a slow client', () => {
         ).read()
       ).match(/200 OK/g);
     expect(await answersTo(20)).toHaveLength(20);
-    expect(await answersTo(2 * timeouts.pipelined)).toBeNull();
+    expect(await answersTo(2 * clientLimits.pipelined)).toBeNull();
   });
 
   test('that stops reading has one answer kept per connection, and only so much in all', async () => {
@@ -176,7 +176,7 @@ describe('a slow client', () => {
   });
 });
 
-describe('the pace', () => {
+describe('rate limits', () => {
   async function strictServer(settings = {}) {
     const { DATABASE_URL } = server.context.settings;
     const strict = await startTestServer({

@@ -12,8 +12,8 @@ import {
   requireOwnStorage,
   type DamagedFile,
 } from '../media/integrity';
+import { takeBackupLock } from '../media/sweep';
 import type { BackupFolder } from './BackupFolder';
-import { takeBackupLock } from './lock';
 import { pgDump, userIdsIn } from './pgDump';
 
 const COPIED_AT_ONCE = 8;

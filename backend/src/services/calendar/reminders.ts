@@ -16,7 +16,7 @@ const FURTHEST_AHEAD = 2 * 366 * DAY;
 const CLOCK_CHANGE = 2 * HOUR;
 
 /** The soonest reminders seen so far. */
-class Soonest {
+class NextReminders {
   readonly items: { at: number; event: EventInWindow; occurrence: Occurrence }[] = [];
   /** Nothing from this time on can get into the list. */
   horizon: number;
@@ -41,25 +41,25 @@ class Soonest {
 }
 
 /** Expands a series only as far as it can still get into the list. */
-async function offerSeries(event: EventInWindow, soonest: Soonest, pause: Pause): Promise<void> {
+async function addSeries(event: EventInWindow, nextReminders: NextReminders, pause: Pause): Promise<void> {
   const { recurrence, reminderMin, exceptions } = event;
   for (const { slot, changes } of exceptions)
-    if (changes) soonest.offer(event, occurrenceAt(event, slot, changes));
+    if (changes) nextReminders.offer(event, occurrenceAt(event, slot, changes));
   if (!recurrence || reminderMin === null) return;
 
-  const slotRingingAt = (at: number): number =>
+  const slotRemindedAt = (at: number): number =>
     event.allDay
-      ? wallOf(at, soonest.zone) + reminderMin * MINUTE
+      ? wallOf(at, nextReminders.zone) + reminderMin * MINUTE
       : wallOf(at + reminderMin * MINUTE, recurrence.zone);
-  const end = (): number => slotRingingAt(soonest.horizon) + CLOCK_CHANGE;
+  const end = (): number => slotRemindedAt(nextReminders.horizon) + CLOCK_CHANGE;
   const taken = new Set(exceptions.map(({ slot }) => instantOf(slot, recurrence.zone)));
-  for (const slots of slotBatches(recurrence, slotRingingAt(soonest.now) - CLOCK_CHANGE, end())) {
+  for (const slots of slotBatches(recurrence, slotRemindedAt(nextReminders.now) - CLOCK_CHANGE, end())) {
     for (const slot of slots) {
       const name = instantOf(slot, recurrence.zone);
       if (taken.has(name)) continue;
       if (slot > end()) return;
       taken.add(name);
-      soonest.offer(event, occurrenceAt(event, slot));
+      nextReminders.offer(event, occurrenceAt(event, slot));
     }
     await pause();
   }
@@ -67,22 +67,22 @@ async function offerSeries(event: EventInWindow, soonest: Soonest, pause: Pause)
 
 /** An all-day event's reminder goes by the clocks of `zone`, where the user is now. */
 export async function listReminders(context: Context, viewer: Viewer, zone: string): Promise<Page<Reminder>> {
-  const soonest = new Soonest(context.clock.now().getTime(), zone);
+  const nextReminders = new NextReminders(context.clock.now().getTime(), zone);
   const span = {
-    from: soonest.now + eventLimits.latestReminderMin * MINUTE,
+    from: nextReminders.now + eventLimits.latestReminderMin * MINUTE,
     get to(): number {
-      return soonest.horizon + eventLimits.earliestReminderMin * MINUTE;
+      return nextReminders.horizon + eventLimits.earliestReminderMin * MINUTE;
     },
   };
 
   await visitEvents(context, { ownerId: viewer.id, span, onlyWithReminders: true }, async (event, pause) => {
     if (event.reachFrom > span.to) return 'stop';
-    if (!event.recurrence) soonest.offer(event, occurrenceAt(event, event.start));
-    else await offerSeries(event, soonest, pause);
+    if (!event.recurrence) nextReminders.offer(event, occurrenceAt(event, event.start));
+    else await addSeries(event, nextReminders, pause);
     return 'more';
   });
 
-  const items = soonest.items.map(({ at, event, occurrence }) =>
+  const items = nextReminders.items.map(({ at, event, occurrence }) =>
     Object.assign(entryOf(event, occurrence, event.stories), { remindAt: momentOf(at) }),
   );
   return { items, nextCursor: null };

@@ -43,11 +43,11 @@ function movePart(
   if (next.recurrence && !part.recurrence) next.familyId = null;
   const [before, after] = [recurrenceOf(part), recurrenceOf(next)];
   const move = { id: randomUUID(), before, after, shift: plan.shift, toId: next.id };
-  const staysPut = isDeepStrictEqual(before, after);
+  const isUnmoved = isDeepStrictEqual(before, after);
 
   function newSlotOf(old: number): number | undefined {
     if (!part.recurrence || !next.recurrence) return old === editedSlot ? after.first : undefined;
-    if (staysPut) return old;
+    if (isUnmoved) return old;
     if (hasSlot(before, old)) return counterpartOf(move, old);
     // An added date stays on its day, while a stray deleted one must not meet the new rule.
     return currentAt(part, old).changes && old + plan.hourShift;
@@ -106,7 +106,7 @@ export async function editSeries(
     const plan = found(plans[index]);
     const { next, move, newSlotOf } = movePart(part, plan, edit.details, slot);
     const loose = new Map<number, StoredEvent>();
-    const cutLoose = (old: number): Located => {
+    const detach = (old: number): Located => {
       const alone = { ...freshEvent(standingAlone(part, old), part.userId), importId: part.importId };
       if (!loose.has(old)) loose.set(old, alone);
       return { event: found(loose.get(old)), slot: old };
@@ -118,7 +118,7 @@ export async function editSeries(
     for (const { slot: old, changes } of final ? part.exceptions : []) {
       const at = newSlotOf(old);
       if (at !== undefined && !exceptions.has(at)) exceptions.set(at, changes);
-      else if (changes && Object.keys(changes).length > 0 && !isCutOff(old)) cutLoose(old);
+      else if (changes && Object.keys(changes).length > 0 && !isCutOff(old)) detach(old);
       await pause();
     }
     for (const skipped of plan.skipped) if (!exceptions.has(skipped)) exceptions.set(skipped, null);
@@ -136,15 +136,15 @@ export async function editSeries(
       if (old === undefined) continue;
       const at = loose.has(old) ? undefined : newSlotOf(old);
       const stays = next && at !== undefined && exceptions.get(at) !== null;
-      relinks.push([link, stays ? { event: next, slot: at } : cutLoose(old)]);
+      relinks.push([link, stays ? { event: next, slot: at } : detach(old)]);
     }
 
     // Old names lead to the event that had them.
-    const namesake = part === own && head ? { ...head } : next;
-    if (namesake && move && (namesake !== next || !isDeepStrictEqual(move.before, move.after)))
-      namesake.moves = [...namesake.moves, move].slice(-MOVES_KEPT);
-    if (namesake && namesake !== next) others.push(namesake);
-    if (!namesake) removedIds.push(part.id);
+    const idHolder = part === own && head ? { ...head } : next;
+    if (idHolder && move && (idHolder !== next || !isDeepStrictEqual(move.before, move.after)))
+      idHolder.moves = [...idHolder.moves, move].slice(-MOVES_KEPT);
+    if (idHolder && idHolder !== next) others.push(idHolder);
+    if (!idHolder) removedIds.push(part.id);
     if (next) {
       next.exceptions = [...exceptions].map(([at, changes]) => ({ slot: at, changes }));
       kept.push(next);

@@ -92,9 +92,9 @@ function changesOf(
   const own = patternOf(before.rule, from);
   const followed = own && followDay(own, from, to, carried / DAY);
   const { repeat } = requested;
-  const says = (pattern: Repeat | null, day: string): boolean =>
+  const isRequested = (pattern: Repeat | null, day: string): boolean =>
     !repeat || (!!pattern && ruleOf(repeat, day) === ruleOf(pattern, day));
-  const isChosen = !says(own, from) && !says(followed, to);
+  const isChosen = !isRequested(own, from) && !isRequested(followed, to);
   if (!isChosen && toDay === fromDay && (carried === 0 || !own)) return { hours };
   const pattern = isChosen ? repeat : followed;
   // Nobody could say what another day means for a rule that the editor has no words for.

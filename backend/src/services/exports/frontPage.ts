@@ -1,7 +1,7 @@
 import { appLooks } from '@porchlight/common/themes/builtIn';
 import { markup, pageOf, type Markup, type Reader } from './page';
 import type { SavedPost } from './savedPost';
-import { wearing } from './stylesheet';
+import { themeVariables } from './stylesheet';
 
 export interface Listing {
   month: string;
@@ -11,7 +11,7 @@ export interface Listing {
 
 export function listingOf(post: SavedPost, folder: string, reader: Reader): Listing {
   const cover = post.photos.find(({ mediaId, isMissing }) => mediaId === post.cover?.mediaId && !isMissing);
-  const card = markup`<a class="card" href="${folder}/index.html" style="${wearing(post.look)}">
+  const card = markup`<a class="card" href="${folder}/index.html" style="${themeVariables(post.look)}">
 ${cover && markup`<img src="${folder}/${cover.file}" alt="" loading="lazy" style="border-radius:${cover.cornerRadius}px">`}
 <h3>${post.title}</h3>
 ${post.excerpt && markup`<p>${post.excerpt}</p>`}

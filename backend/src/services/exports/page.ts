@@ -4,7 +4,7 @@ import type { Language } from '@porchlight/common/locales/languages';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import { translatorFor } from '../../lib/i18n';
-import { wearing } from './stylesheet';
+import { themeVariables } from './stylesheet';
 
 /** HTML that is ready to send. Only `markup` makes it, so users' text cannot pass for it. */
 export interface Markup {
@@ -66,7 +66,7 @@ export const pageOf = ({ language }: Reader, { title, look, top, content }: Page
 <title>${title}</title>
 <link rel="stylesheet" href="${top}style.css">
 </head>
-<body style="${wearing(look)}">
+<body style="${themeVariables(look)}">
 <main>
 ${content}
 </main>

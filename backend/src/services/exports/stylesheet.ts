@@ -39,7 +39,7 @@ function fontRules(font: ThemeFont): string {
 export const pageSpace = photoSpaceOf(680, 960);
 
 /** A `style` attribute that dresses an element, and all inside it, in a theme. */
-export function wearing({ colours, font }: Look): string {
+export function themeVariables({ colours, font }: Look): string {
   const { ground, text, muted, fill, hairline, accent, accentWash } = derivePalette(colours);
   const highlight = blend(ground, accent, HIGHLIGHT_SHARE);
   const faces = { titleFace: `${font}-title`, textFace: `${font}-text` };

@@ -143,12 +143,12 @@ export async function getDeletionStatus(
     .select({ id: groups.id })
     .from(groups)
     .where(and(eq(groups.id, groupId), deletedBy(viewer.id)));
-  const told = db
+  const notified = db
     .select({ id: batches.id })
     .from(batches)
     .where(and(eq(batches.subject, subjectOf('groupDeleted', groupId)), eq(batches.recipientId, viewer.id)));
   const { rows } = await db.execute<{ deleted: boolean }>(
-    sql`select ${exists(owned)} or ${exists(told)} as deleted`,
+    sql`select ${exists(owned)} or ${exists(notified)} as deleted`,
   );
   return found(rows[0]);
 }

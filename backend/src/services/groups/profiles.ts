@@ -148,8 +148,11 @@ export async function updateProfile(
       .set({ nickname: before.nickname, ...changes })
       .where(eq(profiles.id, id));
     if (before.avatarMediaId) {
-      const wearers = tx.select().from(profiles).where(eq(profiles.avatarMediaId, before.avatarMediaId));
-      await tx.delete(media).where(and(eq(media.id, before.avatarMediaId), notExists(wearers)));
+      const profilesUsingIt = tx
+        .select()
+        .from(profiles)
+        .where(eq(profiles.avatarMediaId, before.avatarMediaId));
+      await tx.delete(media).where(and(eq(media.id, before.avatarMediaId), notExists(profilesUsingIt)));
     }
     await announceChange(tx, { groupId: before.groupId }, 'messages', 'posts', 'comments', 'flash');
   });

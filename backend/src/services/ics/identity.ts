@@ -27,18 +27,18 @@ const contentKeys = [
 ];
 
 /** Edits can leave an exception that says no more than its series does. */
-export function tellingExceptions(content: EventContent): Exception[] {
+export function effectiveExceptions(content: EventContent): Exception[] {
   return content.exceptions.flatMap(({ slot, changes }): Exception[] => {
     if (!changes) return [{ slot, changes }];
     const { timing } = occurrenceAt(content, slot, changes);
-    const telling = changesFrom(content, slot, { ...content, ...changes, ...timing });
-    return Object.keys(telling).length === 0 && hasSlot(recurrenceOf(content), slot)
+    const effective = changesFrom(content, slot, { ...content, ...changes, ...timing });
+    return Object.keys(effective).length === 0 && hasSlot(recurrenceOf(content), slot)
       ? []
-      : [{ slot, changes: telling }];
+      : [{ slot, changes: effective }];
   });
 }
 
 export const contentHash = (content: EventContent): string =>
-  hashSecret(JSON.stringify({ ...content, exceptions: tellingExceptions(content) }, contentKeys));
+  hashSecret(JSON.stringify({ ...content, exceptions: effectiveExceptions(content) }, contentKeys));
 
 export const checksum = (value: unknown): number => crc32(JSON.stringify(value, contentKeys));

@@ -45,8 +45,8 @@ export async function readCalendar<Result>(
   const readIn = ({ job, queue }: typeof slowLane): Promise<Result> =>
     queue.run(userId, async () => {
       const answer = await runInChildProcess<ReadAnswer>(job, input);
-      if ('refusal' in answer)
-        throw new HttpError(answer.refusal.status, answer.refusal.code, answer.refusal.details);
+      if ('httpError' in answer)
+        throw new HttpError(answer.httpError.status, answer.httpError.code, answer.httpError.details);
       return merge(answer);
     });
 

@@ -4,7 +4,7 @@ import { nearestSlot } from '../repeats/moves';
 import { recurrenceOf } from '../repeats/occurrences';
 import { hasSlot } from '../repeats/slots';
 import { timeOfDay } from '../repeats/wallClock';
-import { checksum, tellingExceptions } from './identity';
+import { checksum, effectiveExceptions } from './identity';
 
 type Checksums = FileVersion['fields'];
 
@@ -13,7 +13,7 @@ export function fieldChecksums(content: EventContent): Checksums {
   return Object.fromEntries([
     ...detailNames.map((name) => [name, checksum(content[name])] as const),
     ['schedule', checksum({ allDay, start, end, zone, recurrence })] as const,
-    ...tellingExceptions(content).map(({ slot, changes }) => [String(slot), checksum(changes)] as const),
+    ...effectiveExceptions(content).map(({ slot, changes }) => [String(slot), checksum(changes)] as const),
   ]);
 }
 

@@ -63,8 +63,8 @@ async function absorbedOccurrences({ tx, userId }: Merge, saved: StoredEvent[]):
     ),
   );
   if (seriesByUid.size === 0) return [];
-  const strays = await loadEvents(tx, userId, inArray(personalEvents.uid, [...seriesByUid.keys()]));
-  return strays.map((stray) => [stray, found(seriesByUid.get(stray.uid))]);
+  const detached = await loadEvents(tx, userId, inArray(personalEvents.uid, [...seriesByUid.keys()]));
+  return detached.map((detachedEvent) => [detachedEvent, found(seriesByUid.get(detachedEvent.uid))]);
 }
 
 /** The events that these sources stand for, each with the other parts of its series. */

@@ -11,7 +11,7 @@ export interface ReadCalendar extends Omit<ReadFile, 'events'> {
   batches: Buffer[];
 }
 
-export type ReadAnswer = ReadCalendar | { refusal: Pick<HttpError, 'status' | 'code' | 'details'> };
+export type ReadAnswer = ReadCalendar | { httpError: Pick<HttpError, 'status' | 'code' | 'details'> };
 
 function inBatches(events: ReadFile['events']): Buffer[] {
   const batches: Buffer[] = [];
@@ -37,6 +37,6 @@ handleParentMessages(async (input: FileToRead): Promise<ReadAnswer> => {
     return { ...read, uids: events.map(({ uid }) => uid), batches };
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
-    return { refusal: { status: error.status, code: error.code, details: error.details } };
+    return { httpError: { status: error.status, code: error.code, details: error.details } };
   }
 });

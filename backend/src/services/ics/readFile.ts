@@ -45,7 +45,7 @@ export interface ReadFile {
 
 const MAX_UID_LENGTH = 255;
 
-const sketchOf = (event: Component): string =>
+const signatureOf = (event: Component): string =>
   JSON.stringify(
     ['summary', 'dtstart', 'dtend', 'location', 'rrule'].map((name) =>
       name === 'summary' || name === 'location'
@@ -58,29 +58,29 @@ function uidOf(event: Component): string {
   const uid = event.text('uid');
   return uid && uid.length <= MAX_UID_LENGTH && !uid.includes('\0')
     ? uid
-    : hashSecret(uid || sketchOf(event));
+    : hashSecret(uid || signatureOf(event));
 }
 
 const revisionOf = (event: Component): string =>
   event.text('sequence').padStart(12, '0') + event.text('last-modified');
 
 /** Reads the VEVENTs that share a UID: revisions, overrides and, in careless feeds, different events. */
-function readNamesakes(
+function readEventsOfUid(
   uid: string,
-  namesakes: Component[],
+  sameUid: Component[],
   clocks: Clocks,
   untitled: string,
   report: ImportReport,
 ): FileEvent[] {
-  namesakes.sort((a, b) => revisionOf(a).localeCompare(revisionOf(b)));
-  const overrides = namesakes.filter((event) => event.text('recurrence-id'));
-  const mains = namesakes.filter((event) => !event.text('recurrence-id'));
+  sameUid.sort((a, b) => revisionOf(a).localeCompare(revisionOf(b)));
+  const overrides = sameUid.filter((event) => event.text('recurrence-id'));
+  const mains = sameUid.filter((event) => !event.text('recurrence-id'));
   const newest = mains.at(-1);
-  const rivals = mains.filter((main) => newest && revisionOf(main) === revisionOf(newest));
-  const sharesUid = new Set(rivals.map(sketchOf)).size > 1;
+  const tied = mains.filter((main) => newest && revisionOf(main) === revisionOf(newest));
+  const sharesUid = new Set(tied.map(signatureOf)).size > 1;
 
   return (newest ? mains : overrides).reverse().flatMap((event) => {
-    const fallbackUid = hashSecret(uid + sketchOf(event));
+    const fallbackUid = hashSecret(uid + signatureOf(event));
     const own = event === newest ? overrides : [];
     let partOf: FileEvent['partOf'];
 
@@ -131,8 +131,8 @@ export function readFile({ file, zone, untitled }: FileToRead, report = emptyRep
   }
 
   const events = new Map<string, FileEvent>();
-  for (const [uid, namesakes] of byUid) {
-    for (const event of readNamesakes(uid, namesakes, clocks, untitled, report)) {
+  for (const [uid, sameUid] of byUid) {
+    for (const event of readEventsOfUid(uid, sameUid, clocks, untitled, report)) {
       if (events.has(event.uid)) noteSkipped(report, 'duplicate', event.title);
       else events.set(event.uid, event);
     }

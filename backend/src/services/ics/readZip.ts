@@ -44,8 +44,8 @@ export async function readZip(input: FileToRead): Promise<ReadFile> {
     const calendar = readFile({ ...input, file }, report);
     names.add(calendar.name);
     for (const event of calendar.events) {
-      const namesake = events.get(event.uid);
-      if (namesake && !isSameEvent(namesake.version, event.version)) event.uid = event.fallbackUid;
+      const sameUid = events.get(event.uid);
+      if (sameUid && !isSameEvent(sameUid.version, event.version)) event.uid = event.fallbackUid;
       const other = events.get(event.uid);
       if (other) noteSkipped(report, 'duplicate', event.title);
       if (!other || isOlder(other.version, event.version)) events.set(event.uid, event);

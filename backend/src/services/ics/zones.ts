@@ -135,7 +135,7 @@ export function zoneReaderOf(components: Component[], viewerZone: string): ZoneR
   );
   const known = new Map<string, (wall: number) => FileZone>();
 
-  function study(tzid: string, year: number): (wall: number) => FileZone {
+  function resolveZone(tzid: string, year: number): (wall: number) => FileZone {
     const definition = definitions.get(tzid);
     // An abbreviation such as EST or IST stands for several zones, so the file's own rules come first.
     if (definition && (/^[A-Z]{3}$/.test(tzid) || !zoneNamed(tzid)))
@@ -149,7 +149,7 @@ export function zoneReaderOf(components: Component[], viewerZone: string): ZoneR
   return (tzid, wall) => {
     const year = new Date(wall).getUTCFullYear();
     const key = `${year} ${tzid}`;
-    const read = known.get(key) ?? study(tzid, year);
+    const read = known.get(key) ?? resolveZone(tzid, year);
     known.set(key, read);
     return read(wall);
   };

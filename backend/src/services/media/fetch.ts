@@ -8,7 +8,7 @@ import { media } from '../../models/media';
 import { membershipIn, readWithAccess } from '../access';
 import type { Viewer } from '../sessions';
 import { openPhotoFile, sizeToServe } from './files';
-import { isInUse } from './uses';
+import { isInUse } from './sweep';
 
 interface ServedPhoto {
   type: string;

@@ -11,7 +11,7 @@ import { discardedFiles, media } from '../../models/media';
 import { lockUser } from '../access';
 import { membershipOf } from '../groups/membership';
 import { fileName, removeFiles, type ImageVariants } from './files';
-import { isInUse } from './uses';
+import { isInUse } from './sweep';
 
 /** Counted for each photo's smaller sizes. It also bounds the number of tiny ones. */
 const SMALLER_SIZES_BYTES = 200_000;

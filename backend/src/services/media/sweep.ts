@@ -4,11 +4,27 @@ import { and, inArray, isNull, lte, not, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { flashPhotos } from '../../models/flash';
+import { profiles } from '../../models/groups';
 import { discardedFiles, media } from '../../models/media';
+import { postPhotos } from '../../models/posts';
 import { announceChange } from '../announce';
-import { noBackupIsRunning } from '../backup/lock';
 import { removeFiles } from './files';
-import { isInUse } from './uses';
+
+// Nested, because Drizzle drops table names from the top level of a one-table selection.
+const byPurpose = sql`case ${media.purpose}
+  when 'post' then (select true from ${postPhotos} where ${postPhotos.mediaId} = ${media.id} limit 1)
+  when 'flash' then (select true from ${flashPhotos} where ${flashPhotos.mediaId} = ${media.id})
+  else (select true from ${profiles} where ${profiles.avatarMediaId} = ${media.id} limit 1) end`;
+
+/** Whether a post, a flash or a profile shows the selected upload. */
+export const isInUse = sql<boolean>`((${byPurpose}) is true)`;
+
+const backupLock = sql`hashtext('porchlight backup')`;
+
+/** Held until the connection closes. Meanwhile no file is removed, since the backup's records may point to it. */
+export const takeBackupLock = sql`select pg_advisory_lock(${backupLock})`;
+
+const noBackupIsRunning = sql`(select pg_try_advisory_xact_lock_shared(${backupLock}))`;
 
 const BATCH = 200;
 const removals = pLimit(3);

@@ -38,6 +38,6 @@ export async function runPremiumCommand(
     granted: verb === 'grant',
     grantedUntil: days ? later(context.clock.now(), days * DAY) : null,
   };
-  const standing = await changeSubscription(context, user.id, (known) => ({ ...known, ...grant }));
-  return { done: true, report: `${email} ${describe(standing)}.` };
+  const state = await changeSubscription(context, user.id, (known) => ({ ...known, ...grant }));
+  return { done: true, report: `${email} ${describe(state)}.` };
 }

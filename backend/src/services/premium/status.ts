@@ -10,7 +10,7 @@ import { spendAttempt, type Allowance } from '../attempts';
 import type { Viewer } from '../sessions';
 import { changeSubscription, premiumStateOf, subscriptionOf, withEntitlement } from './subscriptions';
 
-const storeQuestions: Allowance = { name: 'premium refresh', attempts: 30, within: MINUTE };
+const refreshAllowance: Allowance = { name: 'premium refresh', attempts: 30, within: MINUTE };
 const REVIEWS_PER_RUN = 1000;
 
 export async function getPremiumStatus(
@@ -23,7 +23,7 @@ export async function getPremiumStatus(
 }
 
 /** Caches what the store says of a user. Gives false if it did not answer, and then its last answer stands. */
-export async function consultStore(context: Context, userId: string): Promise<boolean> {
+export async function syncWithStore(context: Context, userId: string): Promise<boolean> {
   const { entitlements } = context.gateways;
   const answer = entitlements
     ? await withTimeout(entitlements.entitlementOf(userId)).catch((err: unknown) => {
@@ -41,8 +41,8 @@ export async function refreshPremiumStatus(
   context: Context,
   viewer: Viewer,
 ): Promise<Serializable<PremiumStatus>> {
-  await spendAttempt(context, storeQuestions, viewer.id);
-  if (!(await consultStore(context, viewer.id))) throw new HttpError(503, 'storeUnreachable');
+  await spendAttempt(context, refreshAllowance, viewer.id);
+  if (!(await syncWithStore(context, viewer.id))) throw new HttpError(503, 'storeUnreachable');
   return getPremiumStatus(context, viewer.id);
 }
 
@@ -55,7 +55,7 @@ export async function reviewSubscriptions(context: Context): Promise<void> {
     .orderBy(subscriptions.reviewAt)
     .limit(REVIEWS_PER_RUN);
   for (const { userId } of due) {
-    await consultStore(context, userId).catch((error: unknown) => {
+    await syncWithStore(context, userId).catch((error: unknown) => {
       const wasDeletedMeanwhile = error instanceof HttpError && error.status === 404;
       if (!wasDeletedMeanwhile) throw error;
     });

@@ -82,13 +82,13 @@ export function changeSubscription(
     await lockUser(tx, userId);
     const now = clock.now();
     const changed = change(await subscriptionOf(tx, userId));
-    const standing = premiumStateOf(changed, now);
+    const state = premiumStateOf(changed, now);
     const row = { ...changed, reviewAt: nextReview(changed, now) };
     await tx.insert(subscriptions).values(row).onConflictDoUpdate({ target: subscriptions.userId, set: row });
 
-    const isPremium = standing.kind !== 'free';
-    await tx.update(users).set({ isPremium, premiumUntil: standing.holdsUntil }).where(eq(users.id, userId));
+    const isPremium = state.kind !== 'free';
+    await tx.update(users).set({ isPremium, premiumUntil: state.holdsUntil }).where(eq(users.id, userId));
     await announceChange(tx, { userId }, ...premiumTopics);
-    return standing;
+    return state;
   });
 }

@@ -157,7 +157,7 @@ function newStartOf(part: Recurrence, change: DayChange): number {
 }
 
 /** Lays a new pattern, in step with the edited occurrence, over the days up to the next part. */
-function replan(
+function applyNewPattern(
   part: Recurrence,
   next: Recurrence | undefined,
   edited: Recurrence,
@@ -187,21 +187,24 @@ function replan(
   return { recurrence, shift, skipped };
 }
 
-/** Moves the parts of a series to other days. While the pattern keeps its pace, each occurrence has a counterpart. */
+/** Moves the parts of a series to other days. While the pattern keeps its frequency, each occurrence has a counterpart. */
 export async function changeDays(
   parts: Recurrence[],
   edited: Recurrence,
   change: DayChange,
 ): Promise<ChangedPart[]> {
   const { pattern, isChosen, toDay, carried } = change;
-  const isWithinRateLimit = (own: Repeat | null): boolean =>
+  const keepsFrequency = (own: Repeat | null): boolean =>
     hasSamePeriod(own, pattern) &&
     (!own.weekdays || own.weekdays.length === weekdaysOf(pattern, dateOf(toDay)).length);
-  const isReplanned = isChosen && !parts.map(patternOfPart).every(isWithinRateLimit);
+  const hasNewPattern = isChosen && !parts.map(patternOfPart).every(keepsFrequency);
 
   function changePart(part: Recurrence, index: number): ChangedPart {
-    if (isReplanned)
-      return { ...replan(part, parts[index + 1], edited, change), ...(index > 0 && { skipped: [] }) };
+    if (hasNewPattern)
+      return {
+        ...applyNewPattern(part, parts[index + 1], edited, change),
+        ...(index > 0 && { skipped: [] }),
+      };
     const own = patternOfPart(part);
     if (!hasSamePeriod(own, pattern)) return { recurrence: part, shift: evenShift(0), skipped: [] };
     if (own.monthlyBy) return shiftMonths(part, change);

@@ -1,4 +1,4 @@
-import { PHOTO_PAPER } from '@porchlight/common/rules/postType';
+import { PHOTO_BACKGROUND } from '@porchlight/common/rules/postType';
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { usePalette } from '../../contexts/palette';
@@ -10,7 +10,7 @@ import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 /** A file on this device. Its space stays empty when the device cannot decode it. */
 export function LocalPhoto({ uri, ...frame }: PhotoFrameProps & { uri?: string }): ReactNode {
   const [undecodable, setUndecodable] = useState<string>();
-  const backgroundColor = usePalette().isDark ? PHOTO_PAPER : undefined;
+  const backgroundColor = usePalette().isDark ? PHOTO_BACKGROUND : undefined;
   return (
     <PhotoFrame {...frame}>
       {!!uri && uri !== undecodable && (

@@ -1,5 +1,5 @@
 import { photoWidths } from '@porchlight/common/contracts/media';
-import { PHOTO_PAPER } from '@porchlight/common/rules/postType';
+import { PHOTO_BACKGROUND } from '@porchlight/common/rules/postType';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,7 +80,7 @@ export const Photo = memo(function Photo({
   const access = useMediaAccess();
   const isOnline = useOnline();
   const isStill = useReducedMotion();
-  const backgroundColor = usePalette().isDark && isTransparent(placeholder) ? PHOTO_PAPER : undefined;
+  const backgroundColor = usePalette().isDark && isTransparent(placeholder) ? PHOTO_BACKGROUND : undefined;
   const { ServerImage } = access.photos;
 
   // Offline, a size that was seen before beats a blur. Back online, a photo that failed gets another try.

@@ -1,7 +1,7 @@
 import { blend } from '@porchlight/common/rules/palette';
 import {
   HIGHLIGHT_SHARE,
-  PHOTO_PAPER,
+  PHOTO_BACKGROUND,
   postSpacing,
   postType,
   type TypeSize,
@@ -17,7 +17,7 @@ export function applyPageTheme(
   const variables = {
     ...colours,
     highlight: blend(palette.ground, palette.accent, HIGHLIGHT_SHARE),
-    paper: isDark ? PHOTO_PAPER : palette.ground,
+    paper: isDark ? PHOTO_BACKGROUND : palette.ground,
     titleFamily: families.title,
     textFamily: families.text,
     plainFamily: families.plain,
