@@ -1,4 +1,5 @@
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { ChatEvent } from '@porchlight/common/contracts/chat';
+import { bigint, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, partitionedWords, primaryId, tsvector } from './columns';
 import { profiles } from './groups';
 import { polls } from './polls';
@@ -15,6 +16,7 @@ export const chatMessages = pgTable(
     groupId: uuid().notNull(),
     profileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     text: text().notNull(),
+    event: json().$type<ChatEvent>(),
     searchWords: tsvector().notNull(),
     sentAt: instant().notNull(),
   },

@@ -11,6 +11,7 @@ export const groups = pgTable(
     ownerId: uuid().references(() => users.id),
     inviteCode: text().notNull().unique('groups_invite_code_unique'),
     colour: text().notNull(),
+    membersSettle: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     /** Set while it is deleted: when it goes for good. */
     purgeAt: instant(),

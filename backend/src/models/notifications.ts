@@ -1,3 +1,4 @@
+import type { MeetupChange } from '@porchlight/common/contracts/chat';
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import { sql } from 'drizzle-orm';
 import {
@@ -37,6 +38,8 @@ export const notificationBatches = pgTable(
     actorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     pollId: uuid().references(() => polls.id, { onDelete: 'cascade' }),
     postId: uuid().references(() => posts.id, { onDelete: 'cascade' }),
+    /** What was changed about a meetup. */
+    changes: json().$type<MeetupChange[]>(),
     firstAt: instant().notNull(),
     lastAt: instant().notNull(),
     read: boolean().notNull().default(false),

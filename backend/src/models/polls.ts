@@ -1,8 +1,47 @@
+import type { MeetupRepeat } from '@porchlight/common/contracts/polls';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { belongsTo, instant, partitionedWords, primaryId, tsvector } from './columns';
+import type { Recurrence } from './eventShapes';
 import { groups, profiles } from './groups';
 import { users } from './users';
+
+/** What the coming occurrences of a repeating meetup are made from. Each is a confirmed poll of its own. */
+export const meetupSeries = pgTable(
+  'meetup_series',
+  {
+    id: primaryId(),
+    groupId: belongsTo(groups),
+    creatorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    title: text().notNull(),
+    note: text().notNull(),
+    place: text().notNull(),
+    allDay: boolean().notNull(),
+    repeat: json().$type<MeetupRepeat>().notNull(),
+    /** In the meetup's zone, also for whole days. */
+    recurrence: json().$type<Recurrence>().notNull(),
+    /** The latest slot that has been made. */
+    lastSlot: bigint({ mode: 'number' }).notNull(),
+    /** When another occurrence is needed. Null once the rule has run out. */
+    dueAt: instant(),
+  },
+  (table) => [index().on(table.groupId), index().on(table.creatorProfileId), index().on(table.dueAt)],
+);
+
+/** The last edit of each field. An option's fields are named `<id> time` and `<id> place`. */
+export type FieldEdits = Record<string, { revision: number; editId?: string }>;
 
 export const polls = pgTable(
   'polls',
@@ -11,6 +50,8 @@ export const polls = pgTable(
     groupId: belongsTo(groups),
     creatorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     title: text().notNull(),
+    note: text().notNull().default(''),
+    zone: text(),
     state: text({ enum: ['open', 'confirmed', 'cancelled'] })
       .notNull()
       .default('open'),
@@ -19,6 +60,12 @@ export const polls = pgTable(
     confirmedStart: instant(),
     deadline: instant(),
     version: integer().notNull().default(1),
+    revision: integer().notNull().default(0),
+    fieldEdits: json().$type<FieldEdits>().notNull().default({}),
+    remindedAt: instant(),
+    seriesId: uuid().references(() => meetupSeries.id, { onDelete: 'set null' }),
+    /** Where its series put it, even if it has moved since. */
+    seriesSlot: bigint({ mode: 'number' }),
     searchWords: tsvector().notNull(),
     createdAt: instant().notNull(),
   },
@@ -31,6 +78,14 @@ export const polls = pgTable(
     index()
       .on(table.groupId, table.confirmedStart, table.confirmedOptionId)
       .where(sql`${table.state} = 'confirmed'`),
+    index('polls_by_date').on(
+      table.groupId,
+      sql`coalesce(${table.confirmedStart}, ${table.createdAt})`,
+      table.id,
+    ),
+    uniqueIndex('polls_once_per_slot')
+      .on(table.seriesId, table.seriesSlot)
+      .where(sql`${table.seriesId} is not null`),
     index('polls_by_words').using('gin', partitionedWords(table, table.createdAt)),
   ],
 );
@@ -44,7 +99,11 @@ export const pollOptions = pgTable(
     groupId: uuid().notNull(),
     start: instant().notNull(),
     durationMin: integer().notNull(),
+    day: date(),
+    days: integer(),
     place: text().notNull(),
+    /** When it was added to a running poll, or moved. An answer chosen before then was to something else. */
+    askedAt: instant(),
   },
   (table) => [index().on(table.pollId), index().on(table.groupId, table.start)],
 );
@@ -63,4 +122,15 @@ export const votes = pgTable(
     index().on(table.pollId),
     index().on(table.userId, table.pollId),
   ],
+);
+
+export const attendance = pgTable(
+  'attendance',
+  {
+    pollId: belongsTo(polls),
+    userId: belongsTo(users),
+    answer: text({ enum: ['yes', 'maybe', 'no'] }).notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.pollId, table.userId] }), index().on(table.userId)],
 );

@@ -1,3 +1,4 @@
+import type { MeetupChange } from '@porchlight/common/contracts/chat';
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import { later } from '@porchlight/common/durations';
 import { and, eq, gte, inArray, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
@@ -26,6 +27,7 @@ export interface NotificationInput {
   actorProfileId?: string;
   pollId?: string;
   postId?: string;
+  changes?: MeetupChange[];
 }
 
 /** Whether the selected membership's user takes this kind from this group. */
@@ -80,7 +82,7 @@ function findHearers(
 }
 
 async function writeBatches(tx: Queries, news: NotificationInput, now: Date): Promise<void> {
-  const { kind, groupId, about, at, until = at, actorProfileId, pollId, postId } = news;
+  const { kind, groupId, about, at, until = at, actorProfileId, pollId, postId, changes } = news;
   const { gathersFor = 0, waitsForQuiet } = kindRules[kind];
   const subject = `${kind} ${about}`;
   const deliverAt = later(at, gathersFor);
@@ -104,6 +106,7 @@ async function writeBatches(tx: Queries, news: NotificationInput, now: Date): Pr
       actorProfileId,
       pollId,
       postId,
+      changes,
       firstAt: at,
       lastAt: until,
       deliverAt,

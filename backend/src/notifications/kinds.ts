@@ -6,8 +6,9 @@ import { commentReads, photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
-import { polls, votes } from '../models/polls';
+import { polls } from '../models/polls';
 import { posts } from '../models/posts';
+import { awaitsAnswer } from '../services/polls/conditions';
 import { chatReadUpTo, isByAnother, isFlashUnseen, isMessageUnseen, isPostUnseen } from '../services/unread';
 
 /** News joins a burst when it comes within this long of the last. */
@@ -107,19 +108,23 @@ const toPost = ({ groupId, postId, photoId }: Target): string =>
   `groups/${groupId}/posts/${postId}${atPhoto(photoId)}`;
 const toFlash = ({ groupId, photoId }: Target): string => `groups/${groupId}/flash${atPhoto(photoId)}`;
 
+const askingRules: KindRules = {
+  path: toPoll,
+  isSeen: not(awaitsAnswer(batches.pollId, batches.recipientId, batches.firstAt)),
+};
+
 /** All SQL here is written over the selected batch. */
 export const kindRules: Record<NotificationKind, KindRules> = {
   newPoll: { path: toPoll, isSeen: isNotNull(chatReadUpTo(batches.pollId, batches.recipientId)) },
-  deadlineNear: {
-    path: toPoll,
-    isSeen: sql`exists (select from ${votes}
-      where ${votes.pollId} = ${batches.pollId} and ${votes.userId} = ${batches.recipientId})`,
-  },
+  deadlineNear: askingRules,
+  newDates: askingRules,
+  nudge: askingRules,
   deadlinePassed: {
     path: toPoll,
     isSeen: sql`exists (select from ${polls} where ${polls.id} = ${batches.pollId} and ${polls.state} <> 'open')`,
   },
   confirmed: { path: toPoll },
+  changed: { path: toPoll },
   cancelled: { path: toPoll },
   chat: {
     path: toPoll,
@@ -127,7 +132,7 @@ export const kindRules: Record<NotificationKind, KindRules> = {
     items: {
       from: () => sql`${chatMessages}
         where ${chatMessages.groupId} = ${batches.groupId} and ${inBurst(chatMessages.sentAt)}
-          and ${chatMessages.pollId} = ${batches.pollId}
+          and ${chatMessages.pollId} = ${batches.pollId} and ${chatMessages.event} is null
           and ${isByAnother(chatMessages.profileId, { groupId: batches.groupId, userId: batches.recipientId })}`,
       at: chatMessages.sentAt,
       actorProfileId: chatMessages.profileId,

@@ -9,6 +9,7 @@ import { memberships, profiles } from '../models/groups';
 import { polls } from '../models/polls';
 import { posts } from '../models/posts';
 import type { Activity } from '../services/activities';
+import { awaitsAnswer } from '../services/polls/conditions';
 import { notify, type NotificationInput } from './batches';
 import { followsComment, kindRules } from './kinds';
 
@@ -43,6 +44,17 @@ async function particularsOf(
           at: activity.kind === 'pollCreated' ? poll.at : now,
         }
       );
+    }
+    case 'optionsAdded':
+    case 'reminderSent': {
+      const { pollId, version } = activity;
+      const kind = activity.kind === 'optionsAdded' ? 'newDates' : 'nudge';
+      const audience = awaitsAnswer(pollId, memberships.userId, now);
+      return { kind, about: `${pollId} ${version}`, pollId, at: now, audience };
+    }
+    case 'meetupChanged': {
+      const { pollId, version, changes } = activity;
+      return { kind: 'changed', about: `${pollId} ${version}`, pollId, at: now, changes };
     }
     case 'chatSent': {
       const { pollId, messageId } = activity;

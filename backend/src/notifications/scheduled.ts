@@ -1,10 +1,11 @@
 import { DAY, HOUR, later } from '@porchlight/common/durations';
-import { and, between, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, between, eq, gt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { flashPhotos } from '../models/flash';
 import { memberships } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
-import { polls, votes } from '../models/polls';
+import { polls } from '../models/polls';
+import { hasVoted, memberMaySettle } from '../services/polls/conditions';
 import { notify } from './batches';
 import { FLASH_WARNING_HOURS, personBehind } from './kinds';
 
@@ -29,10 +30,10 @@ export async function notifyOfDeadlines(context: Context): Promise<void> {
     const timeLeft = Number(deadline) - Number(at);
     const halfGone = timeLeft <= Number(at) - Number(createdAt);
     if (timeLeft <= 0) {
-      await notify(context, { ...news, kind: 'deadlinePassed', audience: eq(memberships.role, 'owner') });
+      const audience = sql`(select ${memberMaySettle} from ${polls} where ${polls.id} = ${poll.pollId})`;
+      await notify(context, { ...news, kind: 'deadlinePassed', audience });
     } else if (halfGone) {
-      const audience = sql`not exists (select from ${votes}
-        where ${votes.pollId} = ${poll.pollId} and ${votes.userId} = ${memberships.userId})`;
+      const audience = not(hasVoted(poll.pollId, memberships.userId, at));
       await notify(context, { ...news, kind: 'deadlineNear', audience });
     }
   }

@@ -4,10 +4,14 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { listMessages, markRead } from '../services/chat/history';
 import { sendMessage } from '../services/chat/sending';
-import { createPoll, updatePoll } from '../services/polls/editing';
+import { remindUnanswered, setAttendance } from '../services/polls/attendance';
+import { createPoll } from '../services/polls/creating';
+import { updatePoll } from '../services/polls/editing';
+import { listPolls } from '../services/polls/lists';
 import { listMeetups, listOpenOptions } from '../services/polls/meetups';
-import { getPoll, listPolls } from '../services/polls/reading';
-import { settlePoll } from '../services/polls/settling';
+import { getPoll } from '../services/polls/reading';
+import { setRepeat } from '../services/polls/repeating';
+import { cancelPoll, confirmPoll } from '../services/polls/settling';
 import { castVote } from '../services/polls/voting';
 import { serve } from './serve';
 
@@ -17,12 +21,12 @@ export function pollRoutes(app: FastifyInstance, context: Context): void {
   serve(app, pollsApi.get, ({ viewer, params }) => getPoll(context, viewer, params.id));
   serve(app, pollsApi.update, ({ viewer, params, body }) => updatePoll(context, viewer, params.id, body));
   serve(app, pollsApi.vote, ({ viewer, params, body }) => castVote(context, viewer, params.id, body));
-  serve(app, pollsApi.confirm, ({ viewer, params, body }) =>
-    settlePoll(context, viewer, params.id, { state: 'confirmed', confirmedOptionId: body.optionId }),
-  );
-  serve(app, pollsApi.cancel, ({ viewer, params }) =>
-    settlePoll(context, viewer, params.id, { state: 'cancelled' }),
-  );
+  serve(app, pollsApi.confirm, ({ viewer, params, body }) => confirmPoll(context, viewer, params.id, body));
+  serve(app, pollsApi.cancel, ({ viewer, params }) => cancelPoll(context, viewer, params.id));
+  serve(app, pollsApi.attend, ({ viewer, params, body }) => setAttendance(context, viewer, params.id, body));
+  serve(app, pollsApi.remind, ({ viewer, params }) => remindUnanswered(context, viewer, params.id));
+  serve(app, pollsApi.repeat, ({ viewer, params, body }) => setRepeat(context, viewer, params.id, body));
+  serve(app, pollsApi.endRepeat, ({ viewer, params }) => setRepeat(context, viewer, params.id));
   serve(app, pollsApi.meetups, ({ viewer, query }) => listMeetups(context, viewer, query.cursor));
   serve(app, pollsApi.openOptions, ({ viewer, query }) => listOpenOptions(context, viewer, query.cursor));
 }

@@ -1,3 +1,4 @@
+import type { MeetupChange } from '@porchlight/common/contracts/chat';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
 import { profiles } from '../models/groups';
@@ -9,6 +10,9 @@ const LAST_PRIORITY = 32_767;
 /** Something that a member did, which others may want to hear of. */
 export type Activity = { groupId: string; actorProfileId: string } & (
   | { kind: 'pollCreated' | 'pollConfirmed' | 'pollCancelled'; pollId: string }
+  /** These can happen many times to one poll, so its version tells them apart. */
+  | { kind: 'optionsAdded' | 'reminderSent'; pollId: string; version: number }
+  | { kind: 'meetupChanged'; pollId: string; version: number; changes: MeetupChange[] }
   | { kind: 'chatSent'; pollId: string; messageId: string }
   | { kind: 'postPublished'; postId: string }
   | { kind: 'photoCommented'; commentId: string }

@@ -72,7 +72,7 @@ const unreadPosts = sql`
   ) as ${posts} where ${isPostUnread(memberships)}`;
 
 const newestPolls = sql`(
-  select ${polls.id}, ${polls.state}, ${polls.creatorProfileId} from ${polls}
+  select ${polls.id}, ${polls.state}, ${polls.seriesSlot}, ${polls.creatorProfileId} from ${polls}
   where ${polls.groupId} = ${groupId} and ${polls.createdAt} >= ${joinedAt}
   order by ${polls.createdAt} desc limit ${most}) as ${polls}`;
 
@@ -81,9 +81,10 @@ const pollsOfNewestMessages = sql`(
   where ${chatMessages.groupId} = ${groupId} and ${chatMessages.sentAt} >= ${joinedAt}
   order by ${chatMessages.sentAt} desc limit ${most})`;
 
+// A repeat's occurrences are no news.
 const unopenedPolls = sql`
   select from ${newestPolls}
-  where ${polls.state} <> 'cancelled' and ${isByAnother(polls.creatorProfileId, memberships)}
+  where ${polls.state} <> 'cancelled' and ${polls.seriesSlot} is null and ${isByAnother(polls.creatorProfileId, memberships)}
     and ${chatReadUpTo(polls.id, userId)} is null`;
 
 const unreadChat = sql`

@@ -8,6 +8,7 @@ export { returnToFirstProfiles } from '../services/groups/profiles';
 export { purgeDeletedGroups } from '../services/groups/deletion';
 export { forgetOldIdempotencyKeys } from '../services/idempotency';
 export { sweepPhotos } from '../services/media/sweep';
+export { makeDueOccurrences } from '../services/polls/repeating';
 export { reviewSubscriptions } from '../services/premium/status';
 export { forgetOldSessions } from '../services/sessions';
 export { forgetOldSignInLinks } from '../services/signIn/links';

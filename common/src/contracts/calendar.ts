@@ -39,13 +39,16 @@ export const entry = z.object({
   groupName: z.string().optional(),
   optionId: id.optional(),
   goingCount: z.int().optional(),
+  /** My vote on an option, or whether I am going to a meetup. With a no, the meetup is not `busy`. */
   myAnswer: z.enum(['yes', 'maybe', 'no']).nullable().optional(),
 });
 export type Entry = z.infer<typeof entry>;
 
-/** An entry with what only a personal event's own page and editor need. */
+/** An entry with what only its own page and editor need. */
 export const entryDetail = entry.extend({
   note: z.string().optional(),
+  /** Of a meetup. */
+  revision: z.int().optional(),
   zone: z.string().optional(),
   /** Null while `repeats` is true means an imported rule that the editor cannot express. */
   repeat: repeat.nullable().optional(),

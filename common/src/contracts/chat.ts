@@ -3,10 +3,24 @@ import { author } from './author';
 import { endpoint } from './endpoint';
 import { byId, id, instant, prose } from './fields';
 import { cursor, pageOf } from './paging';
+import { optionTime } from './polls';
 
 export const chatLimits = { text: 2000, pageSize: 50 } as const;
 
 export const messageText = prose(1, chatLimits.text);
+
+/** What a message's author did to the meetup. */
+const chatEvent = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('title'), title: z.string() }),
+  z.object({ kind: z.literal('place'), place: z.string() }),
+  /** A new `day` asks everyone again, and a new `time` on the same day does not. */
+  optionTime.extend({ kind: z.enum(['day', 'time']) }),
+  z.object({ kind: z.enum(['note', 'repeat', 'repeatEnded', 'droppedOut', 'rejoined']) }),
+]);
+export type ChatEvent = z.infer<typeof chatEvent>;
+
+/** The events that everyone is notified of. */
+export type MeetupChange = Exclude<ChatEvent['kind'], 'droppedOut' | 'rejoined'>;
 
 export const message = z.object({
   /** The `clientId` that it was sent with. */
@@ -18,6 +32,8 @@ export const message = z.object({
   profileId: id.nullable(),
   author: author.nullable(),
   text: z.string(),
+  /** Set on a line that nobody typed. `text` then says the same, in its author's language. */
+  event: chatEvent.nullable(),
   sentAt: instant,
 });
 export type Message = z.infer<typeof message>;

@@ -4,7 +4,7 @@ import { codeIn, INVITE_CODE_LENGTH, inviteCodeIn } from '../rules/links';
 import { author } from './author';
 import { endpoint } from './endpoint';
 import { fieldError } from './errors';
-import { byId, hexColour, id, instant, line } from './fields';
+import { byId, day, hexColour, id, instant, line } from './fields';
 import { cursor, pageOf } from './paging';
 
 export const groupLimits = {
@@ -47,6 +47,8 @@ export const group = z.object({
   inviteCode: z.string(),
   colour: hexColour,
   createdAt: instant,
+  /** Members may confirm, change and cancel the meetups that they start. */
+  membersSettle: z.boolean(),
   role,
   memberCount: z.int(),
   /** The profile that my writing carries here. */
@@ -62,8 +64,17 @@ export const groupSummary = group.extend({
   /** Posts, polls, messages and flash photos by others, since I joined, that I have not seen. */
   unread: z.object({ meetups: z.int(), flash: z.int(), blog: z.int() }),
   /** The next confirmed meetup that has not ended. */
-  nextMeetup: z.object({ pollId: id, title: z.string(), start: instant, end: instant }).nullable(),
-  /** Open polls that I have not voted in, those that close soonest first. */
+  nextMeetup: z
+    .object({
+      pollId: id,
+      title: z.string(),
+      start: instant,
+      end: instant,
+      day: day.nullish(),
+      days: z.int().nullish(),
+    })
+    .nullable(),
+  /** Open polls that wait for my vote, those that close soonest first. */
   needsVote: z.array(z.object({ pollId: id, title: z.string(), deadline: instant.nullable() })),
   /** Live flash photos, and when the first of them goes. */
   flash: z.object({ count: z.int(), expiresAt: instant }).nullable(),
@@ -79,6 +90,7 @@ export const newGroup = z.object({
     .overwrite(nearestCover)
     .describe(`Stands for the nearest of ${coverColours.join(', ')}`)
     .optional(),
+  membersSettle: z.boolean().optional(),
 });
 export type NewGroup = z.infer<typeof newGroup>;
 

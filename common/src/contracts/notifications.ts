@@ -19,13 +19,16 @@ const baseKind = z.enum([
 ]);
 type BaseKind = z.infer<typeof baseKind>;
 
-const addedKind = z.enum(['flashComments', 'groupDeleted', 'groupRestored']);
+const addedKind = z.enum(['flashComments', 'groupDeleted', 'groupRestored', 'newDates', 'nudge', 'changed']);
 
 /** Whose icon an app shows for a kind that it does not know. */
 const nearestBaseKinds: Record<z.infer<typeof addedKind>, BaseKind> = {
   flashComments: 'comments',
   groupDeleted: 'cancelled',
   groupRestored: 'newMember',
+  newDates: 'newPoll',
+  nudge: 'deadlineNear',
+  changed: 'confirmed',
 };
 
 export const notificationKind = z.enum([...baseKind.options, ...addedKind.options]);

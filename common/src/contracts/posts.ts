@@ -54,7 +54,7 @@ const postHead = z.object({
   updatedAt: instant,
 });
 
-const postSummary = postHead.extend({
+export const postSummary = postHead.extend({
   excerpt: z.string(),
   cover: picture.extend({ cornerRadius: z.int() }).nullable(),
   photoCount: z.int(),

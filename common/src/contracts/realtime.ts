@@ -43,6 +43,10 @@ export interface VoteFrame {
   answer: Answer;
 }
 
+export interface AttendanceFrame extends Omit<VoteFrame, 'type' | 'optionId'> {
+  type: 'attendance:update';
+}
+
 /** A poll was started, edited, confirmed or cancelled. */
 export interface PollFrame {
   type: 'poll:state';
@@ -65,6 +69,7 @@ export type ServerFrame =
   | { type: 'chat:read'; groupId: string; pollId: string; readUpTo: number }
   | ChangedFrame
   | VoteFrame
+  | AttendanceFrame
   | PollFrame
   | ChatReceipt
   /** A frame with no `clientId` was refused. */

@@ -1,14 +1,10 @@
 import dayjs from 'dayjs';
+import type { OptionTime } from '../contracts/polls';
 
 /** Milliseconds since 1970. The end is exclusive. */
 export interface Span {
   from: number;
   to: number;
-}
-
-interface Offer {
-  start: string;
-  durationMin: number;
 }
 
 interface Commitment {
@@ -25,14 +21,18 @@ export const spanOf = ({ start, end }: Pick<Commitment, 'start' | 'end'>): Span 
   to: dayjs(end).valueOf(),
 });
 
-export const spanOfOption = ({ start, durationMin }: Offer): Span => ({
-  from: dayjs(start).valueOf(),
-  to: dayjs(start).add(durationMin, 'minute').valueOf(),
-});
+/** Whole days are the viewer's own, as for an all-day entry. */
+export function spanOfOption({ start, durationMin, day, days }: OptionTime): Span {
+  const from = dayjs(day ?? start);
+  return {
+    from: from.valueOf(),
+    to: (days ? from.add(days, 'day') : from.add(durationMin, 'minute')).valueOf(),
+  };
+}
 
 /** What an option of this poll overlaps. Free time, open options and the poll's own meetup do not count. */
 export function clashesOf<Entry extends Commitment>(
-  option: Offer,
+  option: OptionTime,
   entries: Entry[],
   pollId?: string,
 ): Entry[] {

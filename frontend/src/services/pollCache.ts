@@ -1,7 +1,7 @@
 import type { Page } from '@porchlight/common/contracts/paging';
 import type { Poll, SharedPoll } from '@porchlight/common/contracts/polls';
-import type { VoteFrame } from '@porchlight/common/contracts/realtime';
-import { withVote } from '@porchlight/common/rules/polls';
+import type { AttendanceFrame, VoteFrame } from '@porchlight/common/contracts/realtime';
+import { withAttendance, withVote } from '@porchlight/common/rules/polls';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { allItems, onEachPage, patchCache, type DataKey } from './client/queries';
 
@@ -54,5 +54,11 @@ export function acceptPoll(client: QueryClient, poll: SharedPoll | Poll): void {
 export function acceptVote(client: QueryClient, vote: VoteFrame): void {
   patchPoll(client, vote.groupId, vote.pollId, (known) =>
     known.version >= vote.version ? known : { ...withVote(known, vote), version: vote.version },
+  );
+}
+
+export function acceptAttendance(client: QueryClient, frame: AttendanceFrame): void {
+  patchPoll(client, frame.groupId, frame.pollId, (known) =>
+    known.version >= frame.version ? known : { ...withAttendance(known, frame), version: frame.version },
   );
 }

@@ -33,6 +33,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
 
   const [title, text, language, today] = ['Picnic', 'Bring boots', 'en', eventStart.slice(0, 10)];
   const option = { id: fresh.optionId, ...optionIn(20) };
+  const trip = { day: option.start.slice(0, 10), days: 3 };
   const deadline = optionIn(5).start;
   const occurrence = { occurrenceStart: eventStart };
   const event = {
@@ -96,11 +97,15 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /premium/refresh', 'signedIn'],
 
     ['GET /groups', 'signedIn'],
-    ['POST /groups', 'signedIn', { body: { id: fresh.groupId, name: title, colour: '#7B3FB5' } }],
+    [
+      'POST /groups',
+      'signedIn',
+      { body: { id: fresh.groupId, name: title, colour: '#7B3FB5', membersSettle: true } },
+    ],
     ['POST /groups/join', 'signedIn', { body: { inviteCode } }],
     ['POST /groups/join/preview', 'signedIn', { body: { inviteCode } }],
     ['GET /groups/:id', 'members', at(groupId)],
-    ['PATCH /groups/:id', 'owner', at(groupId, { name: title, colour: '#7B3FB5' })],
+    ['PATCH /groups/:id', 'owner', at(groupId, { name: title, colour: '#7B3FB5', membersSettle: true })],
     ['DELETE /groups/:id', 'owner', at(groupId)],
     ['GET /deleted-groups', 'signedIn'],
     ['GET /deleted-groups/:id/status', 'signedIn', at(ids.deletedGroupId)],
@@ -122,13 +127,38 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['DELETE /profiles/:id', 'authorAlone', at(ids.extraProfileId)],
 
     ['POST /polls', 'members', { body: { groupId, id: fresh.pollId, title, options: [option], deadline } }],
+    [
+      'POST /polls',
+      'owner',
+      { body: { groupId, title, note: text, zone, options: [trip], confirmed: true } },
+    ],
+    ['GET /polls', 'members', inGroup({ order: 'agenda' })],
     ['GET /polls', 'members', inGroup()],
     ['GET /polls/:id', 'members', at(ids.pollId)],
     ['PATCH /polls/:id', 'authorOrOwner', at(ids.pollId, { title, deadline, addOptions: [option] })],
     ['PATCH /polls/:id', 'authorOrOwner', at(ids.pollId, { changeOptions: [{ ...option, id: optionId }] })],
     ['PATCH /polls/:id', 'authorOrOwner', at(ids.pollId, { removeOptions: [optionId] })],
+    [
+      'PATCH /polls/:id',
+      'members',
+      at(ids.pollId, { zone, addOptions: [trip], revision: 0, editId: 'first' }),
+    ],
+    [
+      'PATCH /polls/:id',
+      'authorOrOwner',
+      at(ids.pollId, { zone, changeOptions: [{ ...trip, id: optionId }] }),
+    ],
+    ['PATCH /polls/:id', 'owner', at(ids.meetupId, { title, note: text })],
+    ['PUT /polls/:id/attendance', 'members', at(ids.meetupId, { answer: 'no', answeredAt: deadline })],
+    ['POST /polls/:id/remind', 'members', at(ids.pollId)],
+    [
+      'PUT /polls/:id/repeat',
+      'owner',
+      at(ids.meetupId, { zone, repeat: { ...monthly, interval: 1, monthlyBy: 'date' } }),
+    ],
+    ['DELETE /polls/:id/repeat', 'owner', at(ids.meetupId)],
     ['PUT /polls/:id/vote', 'members', at(ids.pollId, { optionId, answer: 'yes', votedAt: deadline })],
-    ['POST /polls/:id/confirm', 'owner', at(ids.pollId, { optionId })],
+    ['POST /polls/:id/confirm', 'owner', at(ids.pollId, { optionId, revision: 0 })],
     ['POST /polls/:id/cancel', 'owner', at(ids.pollId)],
     ['GET /polls/:id/messages', 'members', at(ids.pollId, undefined, { around: ids.messageId })],
     ['POST /polls/:id/messages', 'members', at(ids.pollId, { id: fresh.messageId, text })],

@@ -1,21 +1,26 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { pollLimits } from '@porchlight/common/contracts/polls';
-import { MINUTE } from '@porchlight/common/durations';
-import { and, eq, exists, gt, inArray, lt, or, sql } from 'drizzle-orm';
+import { DAY, MINUTE } from '@porchlight/common/durations';
+import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
 import { prepared, type RowOf } from '../../database/sql';
+import type { Timing } from '../../models/eventShapes';
 import { groups, memberships } from '../../models/groups';
-import { pollOptions, polls, votes } from '../../models/polls';
+import { attendance, pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
-import type { Window } from '../repeats/occurrences';
+import { attendanceOf, attendanceOfMembers, optionHasNotEnded } from '../polls/conditions';
+import { overlaps, type Window } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
 
 const myVote = alias(votes, 'my_vote');
-const voter = alias(memberships, 'voter');
-const isVoterOf = and(eq(voter.groupId, polls.groupId), eq(voter.userId, votes.userId));
 const isConfirmed = and(eq(polls.state, 'confirmed'), eq(polls.confirmedOptionId, pollOptions.id));
 const isMyOpenOption = and(eq(polls.state, 'open'), inArray(myVote.answer, ['yes', 'maybe']));
+
+const goingCount = sql<number>`(case ${polls.state}
+  when 'confirmed' then (select count(*) from ${attendanceOfMembers} and ${attendance.answer} = 'yes')
+  else (select count(*) from ${votes}
+    join ${memberships} voter on voter.group_id = ${polls.groupId} and voter.user_id = ${votes.userId}
+    where ${votes.optionId} = ${pollOptions.id} and ${votes.answer} = 'yes') end)::int`;
 
 /** Starts from the user's memberships, so that it can give nothing of any other group. */
 const myOptions = (db: Database) =>
@@ -27,19 +32,18 @@ const myOptions = (db: Database) =>
       optionId: pollOptions.id,
       start: pollOptions.start,
       durationMin: pollOptions.durationMin,
+      day: pollOptions.day,
+      days: pollOptions.days,
       place: pollOptions.place,
       groupId: groups.id,
       groupName: groups.name,
       colour: groups.colour,
-      myAnswer: myVote.answer,
-      goingCount: db.$count(
-        votes,
-        and(
-          eq(votes.optionId, pollOptions.id),
-          eq(votes.answer, 'yes'),
-          exists(db.select({ userId: voter.userId }).from(voter).where(isVoterOf)),
-        ),
-      ),
+      note: polls.note,
+      revision: polls.revision,
+      seriesId: polls.seriesId,
+      myVote: myVote.answer,
+      myAttendance: attendanceOf(polls.id, memberships.userId),
+      goingCount,
       postCount: db.$count(posts, and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))),
     })
     .from(memberships)
@@ -54,7 +58,7 @@ const optionsInWindow = prepared('calendar_options', (db) =>
   myOptions(db).where(
     and(
       isMine,
-      gt(pollOptions.start, sql.placeholder('from')),
+      optionHasNotEnded(sql.placeholder('from')),
       lt(pollOptions.start, sql.placeholder('to')),
       or(isConfirmed, isMyOpenOption),
     ),
@@ -69,11 +73,17 @@ const meetupOfPoll = prepared('calendar_meetup', (db) =>
   myOptions(db).where(and(isMine, isConfirmed, eq(polls.id, sql.placeholder('pollId')))),
 );
 
+function timingOf({ start, durationMin, day, days }: RowOf<typeof optionsInWindow>): Timing {
+  const from = day ? Date.parse(day) : start.getTime();
+  return { allDay: !!day, start: from, end: from + (days ? days * DAY : durationMin * MINUTE) };
+}
+
 function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
-  const { id, title, optionId, place, groupId, groupName, colour, myAnswer, goingCount } = option;
-  const { state, durationMin, postCount } = option;
-  const start = momentOf(option.start.getTime());
+  const { id, title, optionId, place, groupId, groupName, colour, state, note, seriesId, postCount } = option;
+  const timing = timingOf(option);
+  const start = momentOf(timing.start, timing.allDay);
   const confirmed = state === 'confirmed';
+  const myAnswer = confirmed ? option.myAttendance : option.myVote;
   return {
     id,
     title,
@@ -83,28 +93,37 @@ function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
     groupName,
     colour,
     myAnswer,
-    goingCount,
+    goingCount: option.goingCount,
     kind: confirmed ? 'meetup' : 'option',
     occurrenceStart: start,
     start,
-    end: momentOf(option.start.getTime() + durationMin * MINUTE),
-    allDay: false,
-    busy: confirmed,
+    end: momentOf(timing.end, timing.allDay),
+    allDay: timing.allDay,
+    busy: confirmed && myAnswer !== 'no',
     hasStory: postCount > 0,
+    hasNote: note !== '' || undefined,
+    repeats: seriesId !== null || undefined,
   };
 }
 
-export async function meetupEntriesIn(db: Database, userId: string, { from, to }: Window): Promise<Entry[]> {
+export async function meetupEntriesIn(db: Database, userId: string, window: Window): Promise<Entry[]> {
+  // Whole days are stored as they fall in the poll's zone, which is under two days from any other.
   const options = await optionsInWindow(db).execute({
     userId,
-    from: new Date(from - pollLimits.longestMin * MINUTE).toISOString(),
-    to: new Date(to).toISOString(),
+    from: new Date(window.from - 2 * DAY).toISOString(),
+    to: new Date(window.to + 2 * DAY).toISOString(),
   });
-  return options.map(entryOf).filter(({ end }) => Date.parse(end) > from);
+  return options.filter((option) => overlaps(timingOf(option), window)).map(entryOf);
 }
 
+export type MeetupEntry = Entry & { note: string; revision: number };
+
 /** All of a user's confirmed meetups, or the one of a poll. */
-export async function confirmedMeetups(db: Database, userId: string, pollId?: string): Promise<Entry[]> {
+export async function confirmedMeetups(
+  db: Database,
+  userId: string,
+  pollId?: string,
+): Promise<MeetupEntry[]> {
   const options = await (pollId ? meetupOfPoll : everyMeetup)(db).execute({ userId, pollId });
-  return options.map(entryOf);
+  return options.map((option) => ({ ...entryOf(option), note: option.note, revision: option.revision }));
 }

@@ -26,6 +26,7 @@ const messagesWhere = (db: Database, ...conditions: SQL[]) =>
       profileId: chatMessages.profileId,
       author: authorColumns,
       text: chatMessages.text,
+      event: chatMessages.event,
       sentAt: chatMessages.sentAt,
     })
     .from(chatMessages)

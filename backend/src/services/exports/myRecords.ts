@@ -7,7 +7,7 @@ import { chatMessages, pollReads } from '../../models/chat';
 import { commentReads, photoComments } from '../../models/comments';
 import { flashPhotos, flashReads } from '../../models/flash';
 import { memberships, profiles } from '../../models/groups';
-import { pollOptions, polls, votes } from '../../models/polls';
+import { attendance, pollOptions, polls, votes } from '../../models/polls';
 import { postHearts, postPhotos, postReads, posts } from '../../models/posts';
 import { themes } from '../../models/themes';
 import type { ZipEntry } from './zip';
@@ -64,7 +64,14 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
     polls.id,
     db.select({ id: votes.pollId }).from(votes).where(eq(votes.userId, userId)),
   );
-  const tookPart = and(inGroupsOf(userId, polls.groupId), or(byMe(polls.creatorProfileId), votedIn));
+  const answered = inArray(
+    polls.id,
+    db.select({ id: attendance.pollId }).from(attendance).where(eq(attendance.userId, userId)),
+  );
+  const tookPart = and(
+    inGroupsOf(userId, polls.groupId),
+    or(byMe(polls.creatorProfileId), votedIn, answered),
+  );
 
   const myPolls = db.select({ id: polls.id }).from(polls).where(tookPart);
   const inMyGroups = (table: PgTable & Record<'id' | 'groupId', PgColumn>): SQLWrapper =>
@@ -83,18 +90,34 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
     ),
     polls: recordFile(
       polls,
-      ['id', 'createdAt', 'groupId', 'creatorProfileId', 'title', 'state', 'confirmedOptionId', 'deadline'],
+      [
+        'id',
+        'createdAt',
+        'groupId',
+        'creatorProfileId',
+        'title',
+        'note',
+        'zone',
+        'state',
+        'confirmedOptionId',
+        'deadline',
+      ],
       tookPart,
     ),
     'poll-options': recordFile(
       pollOptions,
-      ['id', 'start', 'pollId', 'durationMin', 'place'],
+      ['id', 'start', 'pollId', 'durationMin', 'day', 'days', 'place'],
       inArray(pollOptions.pollId, myPolls),
     ),
     votes: recordFile(
       votes,
       ['optionId', 'updatedAt', 'pollId', 'answer'],
       and(eq(votes.userId, userId), inArray(votes.pollId, myPolls)),
+    ),
+    attendance: recordFile(
+      attendance,
+      ['pollId', 'updatedAt', 'answer'],
+      and(eq(attendance.userId, userId), inArray(attendance.pollId, myPolls)),
     ),
     messages: recordFile(
       chatMessages,

@@ -27,6 +27,7 @@ export const groupColumns = {
   name: groups.name,
   inviteCode: groups.inviteCode,
   colour: groups.colour,
+  membersSettle: groups.membersSettle,
   createdAt: groups.createdAt,
   ownerId: sql<string>`${groups.ownerId}`,
   role: memberships.role,
@@ -82,13 +83,21 @@ export async function createGroup(
   viewer: Viewer,
   input: NewGroup,
 ): Promise<Serializable<Group>> {
-  const { id = randomUUID(), name, colour = coverColours[0] } = input;
+  const { id = randomUUID(), name, colour = coverColours[0], membersSettle } = input;
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
     const user = await lockUser(tx, viewer.id);
     const [created] = await tx
       .insert(groups)
-      .values({ id, name, colour, ownerId: viewer.id, inviteCode: newInviteCode(), createdAt: now })
+      .values({
+        id,
+        name,
+        colour,
+        membersSettle,
+        ownerId: viewer.id,
+        inviteCode: newInviteCode(),
+        createdAt: now,
+      })
       .onConflictDoNothing({ target: groups.id })
       .returning({ id: groups.id });
     if (created) await addMembership(tx, id, user, 'owner', now);

@@ -1,24 +1,19 @@
 import { groupLimits, type GroupSummary } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { pollLimits } from '@porchlight/common/contracts/polls';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { iso, jsonOf, literal, prepared } from '../../database/sql';
+import { iso, jsonOf, prepared } from '../../database/sql';
 import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships, profiles } from '../../models/groups';
-import { pollOptions, polls, votes } from '../../models/polls';
+import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { authorColumns, profileInUse } from '../authors';
+import { givenNow as now, hasVoted, optionEnd, optionHasNotEnded, optionIsComing } from '../polls/conditions';
 import type { Viewer } from '../sessions';
 import { unreadCounts } from '../unread';
 import { asMember, groupColumns } from './groups';
-
-// Inside a subquery the value cannot sway the planner, so PostgreSQL plans this long query only once.
-const now = sql`(select ${sql.placeholder('now')}::timestamptz)`;
-
-const optionEnd = sql`(${pollOptions.start} + ${pollOptions.durationMin} * interval '1 minute')`;
 
 /** A look-up for each option in date order, where a join would read every poll. */
 const ofItsPoll = (value: SQLWrapper): SQL =>
@@ -34,14 +29,11 @@ const faces = sql<GroupSummary['faces']>`to_json(array(
   where ${memberships.groupId} = ${groups.id}
   order by ${memberships.joinedAt}, ${memberships.userId} limit 5))`;
 
-// The longest that an option can last bounds the index scan.
-const earliestStart = sql`${now} - ${literal(pollLimits.longestMin)} * interval '1 minute'`;
-
 const nextMeetup = sql<GroupSummary['nextMeetup']>`(
   select json_build_object(
     'pollId', ${pollOptions.pollId}, 'title', ${ofItsPoll(polls.title)},
-    'start', ${iso(pollOptions.start)}, 'end', ${iso(optionEnd)})
-  from ${confirmedOptions} and ${pollOptions.start} > ${earliestStart} and ${optionEnd} > ${now}
+    'start', ${iso(pollOptions.start)}, 'end', ${iso(optionEnd)}, 'day', ${pollOptions.day}, 'days', ${pollOptions.days})
+  from ${confirmedOptions} and ${optionHasNotEnded(now)}
   order by ${pollOptions.start} limit 1)`;
 
 const lastMetAt = sql<string | null>`(
@@ -55,11 +47,9 @@ const needsVote = sql<GroupSummary['needsVote']>`to_json(array(
   from ${polls}
   where ${polls.id} = any(array(
       select ${pollOptions.pollId} from ${pollOptions}
-      where ${pollOptions.groupId} = ${groups.id} and ${pollOptions.start} > ${now}))
+      where ${pollOptions.groupId} = ${groups.id} and ${optionIsComing(now)}))
     and (${polls.state} = 'open') is true and (${polls.deadline} is null or ${polls.deadline} > ${now})
-    and (
-      select true from ${votes}
-      where ${votes.userId} = ${memberships.userId} and ${votes.pollId} = ${polls.id} limit 1) is null
+    and not ${hasVoted(polls.id, memberships.userId, now)}
   order by ${polls.deadline}, ${polls.createdAt} limit 20))`;
 
 const flash = sql<GroupSummary['flash']>`(

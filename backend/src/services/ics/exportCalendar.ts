@@ -3,11 +3,11 @@ import { importLimits, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/cal
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
+import { found } from '../../lib/errors';
 import { FairQueue } from '../../lib/queues';
 import { createPause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import { confirmedMeetups } from '../calendar/meetupEntries';
-import { getEntry } from '../calendar/oneEntry';
 import { loadEvents } from '../events/store';
 import type { Viewer } from '../sessions';
 import { CALENDAR_NAME, FILE_END, fileStart, writeEvent, writeMeetup, writeZone } from './writeFile';
@@ -124,6 +124,6 @@ export const exportCalendar = (context: Context, userId: string): Readable =>
   Readable.from(calendarText(context, userId), { objectMode: false });
 
 export async function exportMeetup(context: Context, viewer: Viewer, id: string): Promise<string> {
-  const meetup = await getEntry(context, viewer, { kind: 'meetup', id });
+  const meetup = found((await confirmedMeetups(context.db, viewer.id, id))[0]);
   return fileStart(viewer.id) + writeMeetup(meetup, context.clock.now()) + FILE_END;
 }

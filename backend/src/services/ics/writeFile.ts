@@ -1,7 +1,7 @@
-import type { Entry } from '@porchlight/common/contracts/calendar';
 import ICAL from 'ical.js';
 import { tzlib_get_ical_block } from 'timezones-ical-library';
 import type { Details, Recurrence, StoredEvent, Timing } from '../../models/eventShapes';
+import type { MeetupEntry } from '../calendar/meetupEntries';
 import { occurrenceAt } from '../repeats/occurrences';
 import { hasSlot } from '../repeats/slots';
 import { compactTime, instantOf, wallOf } from '../repeats/wallClock';
@@ -91,13 +91,14 @@ export function* writeEvent(event: StoredEvent, now: Date): Generator<string> {
   }
 }
 
-export function writeMeetup({ id, title, place, groupName = '', start, end }: Entry, now: Date): string {
-  const schedule = times({ allDay: false, start: Date.parse(start), end: Date.parse(end) }, 'UTC');
-  return vevent(meetupUid(id), now, schedule, {
+export function writeMeetup(meetup: MeetupEntry, now: Date): string {
+  const { id, revision, title, place, note, groupName, start, end, allDay, busy } = meetup;
+  const schedule = times({ allDay, start: Date.parse(start), end: Date.parse(end) }, 'UTC');
+  return vevent(meetupUid(id), now, plain(`SEQUENCE:${revision}`) + schedule, {
     title,
     place,
-    note: groupName,
-    busy: true,
+    busy,
+    note: [groupName, note].filter(Boolean).join('\n\n'),
     reminderMin: null,
   });
 }

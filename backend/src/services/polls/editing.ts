@@ -1,144 +1,103 @@
 import { randomUUID } from 'node:crypto';
-import { fieldError } from '@porchlight/common/contracts/errors';
-import {
-  pollLimits,
-  type NewOption,
-  type NewPoll,
-  type Poll,
-  type PollChanges,
-} from '@porchlight/common/contracts/polls';
-import { hasPassed, optionErrors } from '@porchlight/common/rules/polls';
+import type { Poll, PollChanges } from '@porchlight/common/contracts/polls';
+import { DAY } from '@porchlight/common/durations';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { found, HttpError } from '../../lib/errors';
+import { HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
-import { pollReads } from '../../models/chat';
-import { profiles } from '../../models/groups';
-import { pollOptions, polls, votes } from '../../models/polls';
-import { requireAccess } from '../access';
+import { attendance, pollOptions, votes } from '../../models/polls';
 import { recordActivity } from '../activities';
-import { searchWordsOf } from '../search/words';
+import { dateOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
-import { announcePoll, getPoll, requirePollAccess } from './reading';
+import { checkDiff, diffPoll, trackEdits, type ChangedOption, type PollDiff } from './changes';
+import { reportChanges, type Actor, type ChangeEvent } from './chatEvents';
+import { insertOptions, loadOptions, pollSearchWords, timeOf, updateOption, type Option } from './options';
+import { getPoll, lockPoll, requirePollAccess, revisePoll, type PollAccess, type PollRow } from './reading';
+import { requireRightToSettle } from './settling';
 
-interface PollInput {
-  field: 'options' | 'addOptions' | 'changeOptions';
-  added: NewOption[];
-  existing: NewOption[];
-  deadline?: string | null;
-}
-
-function checkPollInput({ field, added, existing, deadline }: PollInput, now: Date): void {
-  const fields: Record<string, string> = {};
-  optionErrors(added, existing, now.getTime()).forEach((error, index) => {
-    if (error) fields[`${field}.${index}.start`] = fieldError(error);
-  });
-  if (added.length + existing.length > pollLimits.options)
-    fields[field] = fieldError('tooMany', pollLimits.options);
-  if (hasPassed(deadline, now.getTime())) fields.deadline = fieldError('timePassed');
-  if (Object.keys(fields).length > 0) throw new HttpError(400, 'invalid', { fields });
-}
-
-const wordsOf = (title: string, options: NewOption[]): string =>
-  searchWordsOf(title, ...options.map(({ place }) => place));
-
-const dateOrNull = (moment: string | null | undefined): Date | null => (moment ? new Date(moment) : null);
-
-async function insertOptions(
+async function checkRight(
   tx: Queries,
-  groupId: string,
-  pollId: string,
-  options: NewOption[],
-): Promise<void> {
-  if (options.length === 0) return;
-  const inserted = await tx
-    .insert(pollOptions)
-    .values(options.map((option) => ({ ...option, pollId, groupId, start: new Date(option.start) })))
-    .onConflictDoNothing()
-    .returning({ id: pollOptions.id });
-  if (inserted.length < options.length) throw new HttpError(409, 'idTaken');
-}
-
-async function checkIsRetry(tx: Queries, viewer: Viewer, groupId: string, pollId: string): Promise<void> {
-  const [creator] = await tx
-    .select({ userId: profiles.userId, groupId: profiles.groupId })
-    .from(polls)
-    .innerJoin(profiles, eq(profiles.id, polls.creatorProfileId))
-    .where(eq(polls.id, pollId));
-  if (creator?.userId !== viewer.id || creator.groupId !== groupId) throw new HttpError(409, 'idTaken');
-}
-
-export async function createPoll(
-  context: Context,
   viewer: Viewer,
-  input: NewPoll,
-): Promise<Serializable<Poll>> {
-  const { id: pollId = randomUUID(), groupId, title, options, deadline } = input;
-  const { profileId } = await requireAccess(context, viewer, { groupId });
-  const now = context.clock.now();
-  await context.db.transaction(async (tx) => {
-    const [created] = await tx
-      .insert(polls)
-      .values({
-        id: pollId,
-        groupId,
-        creatorProfileId: profileId,
-        title,
-        deadline: dateOrNull(deadline),
-        searchWords: wordsOf(title, options),
-        createdAt: now,
-      })
-      .onConflictDoNothing()
-      .returning({ id: polls.id });
-    if (!created) return checkIsRetry(tx, viewer, groupId, pollId);
-    // Checked only now, since a late retry's options may have passed meanwhile.
-    checkPollInput({ field: 'options', added: options, existing: [], deadline }, now);
-    await insertOptions(tx, groupId, pollId, options);
-    await tx.insert(pollReads).values({ pollId, userId: viewer.id, lastSequence: 0 });
-    await recordActivity(tx, { kind: 'pollCreated', groupId, pollId, actorProfileId: profileId });
-    await announcePoll(tx, groupId, pollId);
-  });
-  return getPoll(context, viewer, pollId);
+  access: PollAccess,
+  { state, deadline }: PollRow,
+  { addOptions, zone: _zone, revision: _revision, editId: _editId, ...others }: PollChanges,
+  now: Date,
+): Promise<void> {
+  if (state === 'confirmed') return requireRightToSettle(tx, viewer, access);
+  if (access.role !== 'owner' && access.record.authorUserId !== viewer.id) {
+    if (!addOptions || Object.values(others).flat().length > 0) throw new HttpError(403, 'authorOnly');
+    if (deadline && deadline <= now) throw new HttpError(409, 'votingClosed');
+  }
+  if (state === 'cancelled') throw new HttpError(409, 'pollSettled');
 }
 
-type StoredOption = NewOption & { id: string };
-
-const isSameTime = (one: NewOption, other: NewOption): boolean =>
-  Date.parse(one.start) === Date.parse(other.start) && one.durationMin === other.durationMin;
-
-/** Removes and changes a poll's options, and gives those that remain. */
-async function reviseOptions(
+async function changeOpenOptions(
   tx: Queries,
-  pollId: string,
-  { changeOptions = [], removeOptions = [] }: PollChanges,
-  now: Date,
-): Promise<StoredOption[]> {
-  const rows = await tx.select().from(pollOptions).where(eq(pollOptions.pollId, pollId));
-  const options = new Map(
-    rows.map(({ id, start, durationMin, place }) => [
-      id,
-      { id, start: start.toISOString(), durationMin, place },
-    ]),
-  );
-  for (const id of removeOptions) options.delete(found(options.get(id)).id);
-  if (removeOptions.length > 0) await tx.delete(pollOptions).where(inArray(pollOptions.id, removeOptions));
-
-  const changed: StoredOption[] = [];
-  for (const changes of changeOptions) {
-    const before = found(options.get(changes.id));
-    const after = { ...before, ...changes };
-    await tx
-      .update(pollOptions)
-      .set({ ...after, start: new Date(after.start) })
-      .where(eq(pollOptions.id, after.id));
-    if (!isSameTime(before, after)) await tx.delete(votes).where(eq(votes.optionId, after.id));
-    options.delete(after.id);
-    changed.push(after);
+  poll: PollRow,
+  { added, changed, removedIds }: PollDiff,
+  { profileId, now }: Actor,
+): Promise<void> {
+  if (removedIds.length > 0) await tx.delete(pollOptions).where(inArray(pollOptions.id, removedIds));
+  for (const { after, isMoved } of changed) {
+    await updateOption(tx, after, isMoved ? now : undefined);
+    if (isMoved) await tx.delete(votes).where(eq(votes.optionId, after.id));
   }
-  const existing = [...options.values()];
-  checkPollInput({ field: 'changeOptions', added: changed, existing }, now);
-  return [...existing, ...changed];
+  await insertOptions(tx, poll, added, now);
+  if (added.length === 0 && !changed.some(({ isMoved }) => isMoved)) return;
+  const { id: pollId, groupId, version } = poll;
+  await recordActivity(tx, { kind: 'optionsAdded', groupId, pollId, version, actorProfileId: profileId });
+}
+
+function isNewDay({ before, after }: ChangedOption, zone: string | null): boolean {
+  // Without a zone, nobody knows where midnight falls.
+  if (!zone) return Math.abs(Date.parse(after.start) - Date.parse(before.start)) >= DAY / 2;
+  const dayOf = ({ day, start }: Option): string => day ?? dateOf(wallOf(Date.parse(start), zone));
+  return dayOf(before) !== dayOf(after);
+}
+
+/** Everyone is asked again. The votes stay with the date that they were for, on a copy of the option. */
+async function moveToNewDay(
+  tx: Queries,
+  poll: PollRow,
+  { before, after }: ChangedOption,
+  now: Date,
+): Promise<void> {
+  await updateOption(tx, after, now);
+  await tx.delete(attendance).where(eq(attendance.pollId, poll.id));
+  if ((await tx.$count(votes, eq(votes.optionId, before.id))) === 0) return;
+  const voted = { ...before, id: randomUUID() };
+  await insertOptions(tx, poll, [voted]);
+  await tx.update(votes).set({ optionId: voted.id }).where(eq(votes.optionId, before.id));
+}
+
+async function changeMeetup(
+  tx: Queries,
+  poll: PollRow,
+  { fields, changed: [change] }: PollDiff,
+  { title = poll.title, zone }: PollChanges,
+  actor: Actor,
+): Promise<void> {
+  const events: ChangeEvent[] = fields.includes('title') ? [{ kind: 'title', title }] : [];
+  if (change) {
+    const { before, after, isMoved } = change;
+    const kind = isNewDay(change, zone ?? poll.zone) ? 'day' : 'time';
+    if (kind === 'day') await moveToNewDay(tx, poll, change, actor.now);
+    else await updateOption(tx, after);
+    if (isMoved) events.push({ kind, ...timeOf(after) });
+    if (before.place !== after.place) events.push({ kind: 'place', place: after.place });
+  }
+  if (fields.includes('note')) events.push({ kind: 'note' });
+  await reportChanges(tx, poll, actor, events);
+}
+
+/** A meetup's other options and its deadline are the record of its vote, which stays as it was. */
+function checkMeetupDiff(poll: PollRow, diff: PollDiff, now: Date): void {
+  const { fields, added, changed, removedIds } = diff;
+  const changesOthers = changed.some(({ after }) => after.id !== poll.confirmedOptionId);
+  if (changesOthers || added.length + removedIds.length > 0 || fields.includes('deadline'))
+    throw new HttpError(409, 'pollSettled');
+  checkDiff({ ...diff, options: diff.options.filter(({ id }) => id === poll.confirmedOptionId) }, null, now);
 }
 
 export async function updatePoll(
@@ -147,35 +106,34 @@ export async function updatePoll(
   pollId: string,
   changes: PollChanges,
 ): Promise<Serializable<Poll>> {
-  await requirePollAccess(context, viewer, pollId, 'authorOrOwner');
+  const access = await requirePollAccess(context, viewer, pollId);
   await context.db.transaction(async (tx) => {
-    const [locked] = await tx.select().from(polls).where(eq(polls.id, pollId)).for('no key update');
-    const poll = found(locked);
-    if (poll.state !== 'open') throw new HttpError(409, 'pollSettled');
+    const poll = await lockPoll(tx, pollId);
+    const now = context.clock.now();
+    await checkRight(tx, viewer, access, poll, changes, now);
+    const diff = diffPoll(poll, await loadOptions(tx, pollId), changes);
+    if ([diff.fields, diff.added, diff.changed, diff.removedIds].flat().length === 0) return;
 
-    const existing = await reviseOptions(tx, pollId, changes, context.clock.now());
-    const { title = poll.title, addOptions = [] } = changes;
-    const added = addOptions.filter(({ id }) => !existing.some((option) => option.id === id));
-    if (existing.length + added.length === 0)
-      throw new HttpError(400, 'invalid', { fields: { removeOptions: fieldError('tooFew', 1) } });
-    const deadline = changes.deadline === undefined ? poll.deadline : dateOrNull(changes.deadline);
-    const isMoved = deadline?.getTime() !== poll.deadline?.getTime();
-    checkPollInput(
-      { field: 'addOptions', added, existing, deadline: isMoved ? changes.deadline : null },
-      context.clock.now(),
-    );
-
-    await insertOptions(tx, poll.groupId, pollId, added);
-    await tx
-      .update(polls)
-      .set({
-        title,
-        deadline,
-        version: poll.version + 1,
-        searchWords: wordsOf(title, [...existing, ...added]),
-      })
-      .where(eq(polls.id, pollId));
-    await announcePoll(tx, poll.groupId, pollId);
+    const fieldEdits = trackEdits(poll, diff, changes);
+    const { title = poll.title, note = poll.note, deadline = poll.deadline?.toISOString() } = changes;
+    const actor = { profileId: access.profileId, language: viewer.language, now };
+    const chosen = diff.options.find(({ id }) => id === poll.confirmedOptionId);
+    if (chosen) {
+      checkMeetupDiff(poll, diff, now);
+      await changeMeetup(tx, poll, diff, changes, actor);
+    } else {
+      checkDiff(diff, deadline, now);
+      await changeOpenOptions(tx, poll, diff, actor);
+    }
+    await revisePoll(tx, poll, {
+      title,
+      note,
+      fieldEdits,
+      zone: poll.zone ?? changes.zone,
+      deadline: deadline ? new Date(deadline) : null,
+      confirmedStart: chosen && new Date(chosen.start),
+      searchWords: pollSearchWords({ title, note }, diff.options),
+    });
   });
   return getPoll(context, viewer, pollId);
 }

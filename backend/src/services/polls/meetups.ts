@@ -1,6 +1,6 @@
 import type { Page } from '@porchlight/common/contracts/paging';
 import { pollLimits, type Meetup } from '@porchlight/common/contracts/polls';
-import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { literal, prepared } from '../../database/sql';
 import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
@@ -8,6 +8,7 @@ import type { Serializable } from '../../lib/serializable';
 import { groups, memberships } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import type { Viewer } from '../sessions';
+import { attendanceOf, givenNow, optionIsComing } from './conditions';
 
 type Listing = (context: Context, viewer: Viewer, cursor?: string) => Promise<Page<Serializable<Meetup>>>;
 
@@ -41,7 +42,12 @@ function listingOf(name: string, { from, where, key }: Choice): Listing {
         title: polls.title,
         start: pollOptions.start,
         durationMin: pollOptions.durationMin,
+        day: pollOptions.day,
+        days: pollOptions.days,
         place: pollOptions.place,
+        note: polls.note,
+        revision: polls.revision,
+        myAnswer: attendanceOf(polls.id, sql.placeholder('userId')),
       })
       .from(pollOptions)
       .innerJoin(polls, eq(polls.id, pollOptions.pollId))
@@ -71,7 +77,7 @@ export const listOpenOptions = listingOf('my_open_options', {
   from: pollOptions,
   where: and(
     eq(pollOptions.groupId, memberships.groupId),
-    gt(pollOptions.start, sql`(select ${sql.placeholder('now')}::timestamptz)`),
+    optionIsComing(givenNow),
     sql`(select ${polls.state} from ${polls} where ${polls.id} = ${pollOptions.pollId}) = 'open'`,
   ),
   key: sql`${pollOptions.start}, ${pollOptions.id}`,

@@ -1,27 +1,20 @@
-import type { Page } from '@porchlight/common/contracts/paging';
 import { pollLimits, type Poll, type PollOption, type SharedPoll } from '@porchlight/common/contracts/polls';
-import { limits } from '@porchlight/common/limits';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { iso, prepared } from '../../database/sql';
-import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
+import { found } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { chatMessages } from '../../models/chat';
 import { memberships, profiles } from '../../models/groups';
-import { pollOptions, polls, votes } from '../../models/polls';
-import {
-  inAccessibleGroup,
-  listWithAccess,
-  membershipIn,
-  readWithAccess,
-  type Access,
-  type Right,
-} from '../access';
+import { attendance, meetupSeries, pollOptions, polls, votes } from '../../models/polls';
+import { posts } from '../../models/posts';
+import { membershipIn, readWithAccess, type Access, type Right } from '../access';
 import { announce, announceChange } from '../announce';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 import { chatReadUpTo, unreadMessages, viewerIn } from '../unread';
+import { attendanceOfMembers } from './conditions';
 
 const isThePoll = eq(polls.id, sql.placeholder('pollId'));
 const member = viewerIn(polls.groupId);
@@ -33,7 +26,10 @@ const options = sql<PollOption[]>`(
     'id', ${pollOptions.id},
     'start', ${iso(pollOptions.start)},
     'durationMin', ${pollOptions.durationMin},
+    'day', ${pollOptions.day},
+    'days', ${pollOptions.days},
     'place', ${pollOptions.place},
+    'askedAt', ${iso(pollOptions.askedAt)},
     'counts', tally.counts,
     'answers', tally.answers
   ) order by ${pollOptions.start}, ${pollOptions.place}, ${pollOptions.durationMin})
@@ -68,17 +64,30 @@ const sharedColumns = {
   creatorProfileId: polls.creatorProfileId,
   creator: authorColumns,
   title: polls.title,
+  note: polls.note,
+  zone: polls.zone,
   state: polls.state,
   confirmedOptionId: polls.confirmedOptionId,
   deadline: polls.deadline,
   createdAt: polls.createdAt,
   version: polls.version,
+  revision: polls.revision,
   options,
+  attendance: sql<Poll['attendance']>`(
+    select coalesce(json_object_agg(${attendance.userId}, ${attendance.answer}), '{}') from ${attendanceOfMembers})`,
+  remindedAt: polls.remindedAt,
+  repeat: sql<Poll['repeat']>`(
+    select ${meetupSeries.repeat} from ${meetupSeries} where ${meetupSeries.id} = ${polls.seriesId})`,
+  cover: sql<Poll['cover']>`(
+    select ${posts.cover} from ${posts}
+    where ${posts.linkedEntryId} = ${polls.id}
+      and (${posts.groupId} = ${polls.groupId} and ${posts.linkedEntryType} = 'meetup' and ${posts.photoCount} > 0) is true
+    order by ${posts.createdAt} limit 1)`,
 };
 
-const byCreator = eq(profiles.id, polls.creatorProfileId);
+export const byCreator: SQL = eq(profiles.id, polls.creatorProfileId);
 
-const viewerColumns = { ...sharedColumns, readUpTo, unreadCount, lastSequence };
+export const viewerColumns = { ...sharedColumns, readUpTo, unreadCount, lastSequence };
 
 const pollAsSeen = prepared('poll_as_seen', (db) =>
   db
@@ -86,21 +95,6 @@ const pollAsSeen = prepared('poll_as_seen', (db) =>
     .from(polls)
     .leftJoin(profiles, byCreator)
     .where(isThePoll),
-);
-
-const pollsOfGroup = prepared('polls_of_group', (db) =>
-  db
-    .select(viewerColumns)
-    .from(polls)
-    .leftJoin(profiles, byCreator)
-    .where(
-      and(
-        inAccessibleGroup(polls.groupId),
-        sql`(${polls.createdAt}, ${polls.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('pollId')})`,
-      ),
-    )
-    .orderBy(desc(polls.createdAt), desc(polls.id))
-    .limit(limits.pageSize + 1),
 );
 
 const pollAsShared = prepared('poll_as_shared', (db) =>
@@ -115,12 +109,14 @@ const pollOwnership = prepared('poll_ownership', (db) =>
     .where(isThePoll),
 );
 
+export type PollAccess = Access<{ groupId: string; authorUserId: string | null }>;
+
 export const requirePollAccess = (
   context: Context,
   viewer: Viewer,
   pollId: string,
   right?: Right,
-): Promise<Access<{ groupId: string }>> => readWithAccess(context, viewer, pollOwnership, { pollId }, right);
+): Promise<PollAccess> => readWithAccess(context, viewer, pollOwnership, { pollId }, right);
 
 export async function findSharedPoll(
   { db }: Context,
@@ -136,17 +132,28 @@ export const getPoll = async (
   pollId: string,
 ): Promise<Serializable<Poll>> => (await readWithAccess(context, viewer, pollAsSeen, { pollId })).record;
 
-export async function listPolls(
-  context: Context,
-  viewer: Viewer,
-  { groupId, cursor }: { groupId: string; cursor?: string },
-): Promise<Page<Serializable<Poll>>> {
-  const [createdAt, pollId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
-  const rows = await listWithAccess(context, viewer, groupId, pollsOfGroup, { createdAt, pollId });
-  return toPage(rows, limits.pageSize, (poll) => [poll.createdAt, poll.id]);
+export type PollRow = typeof polls.$inferSelect;
+
+/** Every write to a poll, its options, answers or chat holds this lock. */
+export async function lockPoll(tx: Queries, pollId: string): Promise<PollRow> {
+  const [poll] = await tx.select().from(polls).where(eq(polls.id, pollId)).for('no key update');
+  return found(poll);
 }
 
 export async function announcePoll(queries: Queries, groupId: string, pollId: string): Promise<void> {
   await announce(queries, { kind: 'poll', to: { groupId }, id: pollId });
   await announceChange(queries, { groupId }, 'calendar', 'search');
+}
+
+/** Stores a locked poll's next revision, and tells open apps. */
+export async function revisePoll(
+  tx: Queries,
+  { id, groupId, version, revision }: PollRow,
+  changes: Partial<PollRow>,
+): Promise<void> {
+  await tx
+    .update(polls)
+    .set({ ...changes, version: version + 1, revision: revision + 1 })
+    .where(eq(polls.id, id));
+  await announcePoll(tx, groupId, id);
 }

@@ -1,15 +1,17 @@
 import type { NewVote, Poll } from '@porchlight/common/contracts/polls';
-import { and, eq, exists, gt, isNull, or, sql } from 'drizzle-orm';
+import { isPast } from '@porchlight/common/rules/polls';
+import { and, eq, exists, gt, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
-import { HttpError } from '../../lib/errors';
+import { found, HttpError } from '../../lib/errors';
 import { FairQueue } from '../../lib/queues';
 import type { Serializable } from '../../lib/serializable';
 import { pollOptions, polls, votes } from '../../models/polls';
 import { announcing } from '../announce';
 import type { Viewer } from '../sessions';
+import { optionIsComing } from './conditions';
+import { loadOptions } from './options';
 import { getPoll, requirePollAccess } from './reading';
-import { checkOptionOf } from './settling';
 
 const given = sql.placeholder;
 
@@ -22,14 +24,25 @@ const saveVote = prepared('save_vote', (db) => {
     db
       .select({ id: pollOptions.id })
       .from(pollOptions)
-      .where(and(eq(pollOptions.id, given('optionId')), eq(pollOptions.pollId, polls.id))),
+      .where(
+        and(
+          eq(pollOptions.id, given('optionId')),
+          eq(pollOptions.pollId, polls.id),
+          optionIsComing(given('now')),
+          or(isNull(pollOptions.askedAt), lte(pollOptions.askedAt, given('votedAt'))),
+        ),
+      ),
   );
+  // After a wait for the lock, subqueries still see the options as they were before it.
+  const isUnrevised = sql`${polls.revision} = (select seen.revision from ${polls} seen where seen.id = ${given('pollId')})`;
   const beforeDeadline = or(isNull(polls.deadline), gt(polls.deadline, given('now')));
   const open = db.$with('open_poll').as(
     db
       .update(polls)
       .set({ version: sql`${polls.version} + 1` })
-      .where(and(eq(polls.id, given('pollId')), eq(polls.state, 'open'), beforeDeadline, hasOption))
+      .where(
+        and(eq(polls.id, given('pollId')), eq(polls.state, 'open'), beforeDeadline, hasOption, isUnrevised),
+      )
       .returning({ id: polls.id, groupId: polls.groupId, version: polls.version }),
   );
   const saved = db.$with('saved').as(
@@ -62,6 +75,10 @@ const saveVote = prepared('save_vote', (db) => {
     .crossJoin(saved);
 });
 
+/** A device whose clock runs ahead must not outrank the answers that follow. */
+export const chosenAtOf = (stamp: string | undefined, now: Date): Date =>
+  stamp && new Date(stamp) < now ? new Date(stamp) : now;
+
 export async function castVote(
   context: Context,
   viewer: Viewer,
@@ -70,21 +87,24 @@ export async function castVote(
 ): Promise<Serializable<Poll>> {
   await requirePollAccess(context, viewer, pollId);
   const now = context.clock.now();
-  // A device whose clock runs ahead must not outrank the votes that follow.
-  const chosenAt = votedAt && new Date(votedAt) < now ? new Date(votedAt) : now;
-  const saved = await pollWrites.run(pollId, () =>
-    saveVote(context.db).execute({
-      pollId,
-      optionId,
-      answer,
-      userId: viewer.id,
-      now: now.toISOString(),
-      votedAt: chosenAt.toISOString(),
-    }),
-  );
-  if (saved.length === 0) {
-    await checkOptionOf(context, pollId, optionId);
-    throw new HttpError(409, 'votingClosed');
+  const chosenAt = chosenAtOf(votedAt, now);
+  const values = {
+    pollId,
+    optionId,
+    answer,
+    userId: viewer.id,
+    now: now.toISOString(),
+    votedAt: chosenAt.toISOString(),
+  };
+  for (;;) {
+    const saved = await pollWrites.run(pollId, () => saveVote(context.db).execute(values));
+    const poll = await getPoll(context, viewer, pollId);
+    if (saved.length > 0) return poll;
+    const option = found((await loadOptions(context.db, pollId)).find(({ id }) => id === optionId));
+    if (poll.state !== 'open' || (poll.deadline && new Date(poll.deadline) <= now))
+      throw new HttpError(409, 'votingClosed');
+    if (isPast(option, now.getTime())) throw new HttpError(409, 'optionPassed');
+    if (option.askedAt && option.askedAt > chosenAt) throw new HttpError(409, 'timeChanged');
+    // It met an edit of something else, so it goes again.
   }
-  return getPoll(context, viewer, pollId);
 }

@@ -32,7 +32,7 @@ async function lockPost(tx: Queries, id: string): Promise<number> {
 }
 
 const announceRewrite = (tx: Queries, groupId: string): Promise<void> =>
-  announceChange(tx, { groupId }, 'posts', 'calendar', 'search', 'notifications');
+  announceChange(tx, { groupId }, 'posts', 'polls', 'calendar', 'search', 'notifications');
 
 export async function editPost(
   context: Context,

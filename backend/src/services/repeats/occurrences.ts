@@ -27,7 +27,7 @@ export const windowOf = (from: number, to: number, zone: string): Window => ({
   toWall: wallOf(to - 1, zone) + 1,
 });
 
-function overlaps({ allDay, start, end }: Timing, window: Window): boolean {
+export function overlaps({ allDay, start, end }: Timing, window: Window): boolean {
   if (allDay) return start < window.toWall && end > window.fromWall;
   return start < window.to && (end > window.from || start === window.from);
 }

@@ -48,7 +48,9 @@ export const sources: Record<HitKind, Source> = {
     writer: polls.creatorProfileId,
     pollId: polls.id,
     title: polls.title,
-    text: sql`(select coalesce(string_agg(distinct nullif(${pollOptions.place}, ''), ' · '), '') from ${pollOptions} where ${pollOptions.pollId} = ${polls.id})`,
+    text: sql`concat_ws(' · ', (
+      select string_agg(distinct nullif(${pollOptions.place}, ''), ' · ') from ${pollOptions}
+      where ${pollOptions.pollId} = ${polls.id}), nullif(${polls.note}, ''))`,
     recentRows: 500,
   },
 };

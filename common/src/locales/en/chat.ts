@@ -1,5 +1,17 @@
 export const strings = {
   title: 'Chat',
+  eventText: {
+    title: 'Changed the title to {{title}}',
+    day: 'Moved this to {{when}}',
+    time: 'Changed the time to {{when}}',
+    place: 'Changed the place to {{place}}',
+    noPlace: 'Removed the place',
+    note: 'Changed the notes',
+    repeat: 'Made this repeat',
+    repeatEnded: 'Ended the repeat',
+    droppedOut: "Can't go any more",
+    rejoined: 'Can go after all',
+  },
   message: 'Message',
   empty: 'No messages yet. Write the first.',
   notSaved: "Earlier messages will show when you're back online.",

@@ -89,8 +89,19 @@ export const strings = {
 };
 
 export const errors = {
+  optionPassed: 'That date has already passed.',
+  timeChanged: 'The date changed after you answered. Please answer again.',
+  deadlineTooLate: 'Close the voting before the first date.',
+  beforeDeadline: 'This comes before voting closes.',
+  pollChanged:
+    'Someone else changed the same thing while you were editing. Save again to replace their change.',
+  notConfirmed: 'This meetup is not confirmed, or was called off.',
+  remindedToday: 'They have already been reminded in the last day.',
+  tooManyRepeats: 'A group can have up to {{limit, number}} repeating meetups.',
   timePassed: 'That time has already passed.',
   optionRepeated: 'This is the same as another option.',
+  timeOrDays: 'Give either a time or whole days, not both.',
+  optionChanged: "This option's time was just changed. Have another look.",
   votingClosed: 'Voting has closed.',
   pollSettled: 'This poll has already been confirmed or cancelled.',
   noDayPicked: 'Pick at least one day.',

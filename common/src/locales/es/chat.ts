@@ -1,5 +1,17 @@
 export const strings = {
   title: 'Chat',
+  eventText: {
+    title: 'Cambié el título a {{title}}',
+    day: 'Lo pasé a {{when}}',
+    time: 'Cambié la hora a {{when}}',
+    place: 'Cambié el lugar a {{place}}',
+    noPlace: 'Quité el lugar',
+    note: 'Cambié las notas',
+    repeat: 'Hice que se repita',
+    repeatEnded: 'Terminé la repetición',
+    droppedOut: 'Ya no puedo ir',
+    rejoined: 'Al final sí puedo ir',
+  },
   message: 'Mensaje',
   empty: 'Aún no hay mensajes. Escribe el primero.',
   notSaved: 'Los mensajes anteriores aparecerán al volver la conexión.',

@@ -91,8 +91,18 @@ export const strings = {
 };
 
 export const errors = {
+  optionPassed: 'Esa fecha ya ha pasado.',
+  timeChanged: 'La fecha cambió después de tu respuesta. Responde de nuevo.',
+  deadlineTooLate: 'Cierra la votación antes de la primera fecha.',
+  beforeDeadline: 'Esto es antes de que cierre la votación.',
+  pollChanged: 'Alguien cambió lo mismo mientras editabas. Guarda de nuevo para sustituir su cambio.',
+  notConfirmed: 'Este plan no está confirmado o se canceló.',
+  remindedToday: 'Ya recibieron un recordatorio en el último día.',
+  tooManyRepeats: 'Un grupo puede tener hasta {{limit, number}} planes que se repiten.',
   timePassed: 'Esa hora ya ha pasado.',
   optionRepeated: 'Es igual que otra opción.',
+  timeOrDays: 'Indica una hora o días completos, no ambos.',
+  optionChanged: 'La hora de esta opción acaba de cambiar. Revísala.',
   votingClosed: 'La votación se ha cerrado.',
   pollSettled: 'Esta encuesta ya se confirmó o se canceló.',
   noDayPicked: 'Elige al menos un día.',

@@ -1,5 +1,17 @@
 export const strings = {
   title: 'チャット',
+  eventText: {
+    title: 'タイトルを「{{title}}」に変更しました',
+    day: '日程を{{when}}に変更しました',
+    time: '時間を{{when}}に変更しました',
+    place: '場所を「{{place}}」に変更しました',
+    noPlace: '場所を未定にしました',
+    note: 'メモを変更しました',
+    repeat: '繰り返しを設定しました',
+    repeatEnded: '繰り返しを終了しました',
+    droppedOut: '行けなくなりました',
+    rejoined: '行けるようになりました',
+  },
   message: 'メッセージ',
   empty: 'まだメッセージはありません。最初のひと言を送りましょう。',
   notSaved: '以前のメッセージはオンラインになると表示されます。',

@@ -87,8 +87,18 @@ export const strings = {
 };
 
 export const errors = {
+  optionPassed: 'その日程はすでに過ぎています。',
+  timeChanged: '回答のあとで日程が変わりました。もう一度回答してください。',
+  deadlineTooLate: '締め切りは最初の候補より前にしてください。',
+  beforeDeadline: '投票の締め切りより前の日程です。',
+  pollChanged: '編集中にほかの人が同じ項目を変更しました。もう一度保存すると、その変更を置き換えます。',
+  notConfirmed: 'この予定は未確定か、中止になっています。',
+  remindedToday: '24時間以内にリマインド済みです。',
+  tooManyRepeats: '繰り返しの予定は1グループにつき{{limit, number}}件までです。',
   timePassed: 'その日時はすでに過ぎています。',
   optionRepeated: '同じ候補がすでにあります。',
+  timeOrDays: '時間か終日のどちらか一方を指定してください。',
+  optionChanged: 'この候補の日時が変更されました。もう一度確認してください。',
   votingClosed: '投票は締め切られました。',
   pollSettled: 'この投票はすでに確定または中止されています。',
   noDayPicked: '日付を1つ以上選んでください。',

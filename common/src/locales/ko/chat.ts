@@ -1,5 +1,17 @@
 export const strings = {
   title: '채팅',
+  eventText: {
+    title: '제목을 바꿨어요: {{title}}',
+    day: '날짜를 바꿨어요: {{when}}',
+    time: '시간을 바꿨어요: {{when}}',
+    place: '장소를 바꿨어요: {{place}}',
+    noPlace: '장소를 지웠어요',
+    note: '메모를 바꿨어요',
+    repeat: '반복을 설정했어요',
+    repeatEnded: '반복을 끝냈어요',
+    droppedOut: '못 가게 됐어요',
+    rejoined: '갈 수 있게 됐어요',
+  },
   message: '메시지',
   empty: '아직 메시지가 없어요. 먼저 말을 건네 보세요.',
   notSaved: '이전 메시지는 다시 연결되면 보여요.',

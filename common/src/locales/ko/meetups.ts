@@ -87,8 +87,18 @@ export const strings = {
 };
 
 export const errors = {
+  optionPassed: '이미 지난 날짜예요.',
+  timeChanged: '응답한 뒤에 날짜가 바뀌었어요. 다시 응답해 주세요.',
+  deadlineTooLate: '첫 번째 날짜 전에 투표를 마감해 주세요.',
+  beforeDeadline: '투표 마감보다 이른 날짜예요.',
+  pollChanged: '편집하는 동안 다른 사람이 같은 내용을 바꿨어요. 다시 저장하면 그 변경을 덮어써요.',
+  notConfirmed: '확정되지 않았거나 취소된 모임이에요.',
+  remindedToday: '지난 하루 안에 이미 알림을 보냈어요.',
+  tooManyRepeats: '반복 모임은 그룹마다 {{limit, number}}개까지 만들 수 있어요.',
   timePassed: '이미 지난 시간이에요.',
   optionRepeated: '같은 후보가 이미 있어요.',
+  timeOrDays: '시간이나 종일 중 하나만 정해 주세요.',
+  optionChanged: '이 후보의 시간이 방금 바뀌었어요. 다시 확인해 주세요.',
   votingClosed: '투표가 마감됐어요.',
   pollSettled: '이미 확정되었거나 취소된 투표예요.',
   noDayPicked: '날짜를 하나 이상 골라 주세요.',

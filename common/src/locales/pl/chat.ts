@@ -1,5 +1,17 @@
 export const strings = {
   title: 'Czat',
+  eventText: {
+    title: 'Nowy tytuł: {{title}}',
+    day: 'Nowy termin: {{when}}',
+    time: 'Nowa godzina: {{when}}',
+    place: 'Nowe miejsce: {{place}}',
+    noPlace: 'Na razie bez miejsca',
+    note: 'Nowe notatki',
+    repeat: 'To spotkanie będzie się powtarzać',
+    repeatEnded: 'To spotkanie nie będzie się już powtarzać',
+    droppedOut: 'Jednak nie mogę',
+    rejoined: 'Jednak będę',
+  },
   message: 'Wiadomość',
   empty: 'Nie ma jeszcze wiadomości. Napisz pierwszą.',
   notSaved: 'Wcześniejsze wiadomości pojawią się po połączeniu.',

@@ -93,8 +93,18 @@ export const strings = {
 };
 
 export const errors = {
+  optionPassed: 'Ten termin już minął.',
+  timeChanged: 'Termin zmienił się po Twojej odpowiedzi. Odpowiedz jeszcze raz.',
+  deadlineTooLate: 'Zakończ głosowanie przed pierwszym terminem.',
+  beforeDeadline: 'Ten termin wypada przed końcem głosowania.',
+  pollChanged: 'Ktoś zmienił to samo w trakcie Twojej edycji. Zapisz ponownie, aby zastąpić tę zmianę.',
+  notConfirmed: 'To spotkanie nie jest potwierdzone albo zostało odwołane.',
+  remindedToday: 'Przypomnienie wysłano już w ciągu ostatniej doby.',
+  tooManyRepeats: 'Limit powtarzanych spotkań w grupie to {{limit, number}}.',
   timePassed: 'Ten termin już minął.',
   optionRepeated: 'Taki termin już jest na liście.',
+  timeOrDays: 'Podaj godzinę albo całe dni, nie jedno i drugie.',
+  optionChanged: 'Ten termin właśnie się zmienił. Sprawdź go jeszcze raz.',
   votingClosed: 'Głosowanie zostało zamknięte.',
   pollSettled: 'Ta ankieta została już potwierdzona lub odwołana.',
   noDayPicked: 'Wybierz co najmniej jeden dzień.',

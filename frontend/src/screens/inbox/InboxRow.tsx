@@ -1,8 +1,11 @@
 import type { Notification, NotificationKind } from '@porchlight/common/contracts/notifications';
 import { useLinkTo } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -26,9 +29,12 @@ import { useNow } from '../../utils/serverClock';
 
 export const kindIcons: Record<NotificationKind, IconComponent> = {
   newPoll: Vote,
+  newDates: CalendarPlus,
+  nudge: BellRing,
   deadlineNear: AlarmClock,
   deadlinePassed: Flag,
   confirmed: CalendarCheck,
+  changed: CalendarClock,
   cancelled: CalendarX,
   chat: MessagesSquare,
   newPost: BookOpen,

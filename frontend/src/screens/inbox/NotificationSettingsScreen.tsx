@@ -20,7 +20,17 @@ import { MuteSwitch } from './SilenceSwitch';
 type OptionalKind = Exclude<NotificationKind, 'groupDeleted' | 'groupRestored'>;
 
 const kindsBySection: Record<GroupSection, OptionalKind[]> = {
-  meetups: ['newPoll', 'deadlineNear', 'deadlinePassed', 'confirmed', 'cancelled', 'chat'],
+  meetups: [
+    'newPoll',
+    'newDates',
+    'nudge',
+    'deadlineNear',
+    'deadlinePassed',
+    'confirmed',
+    'changed',
+    'cancelled',
+    'chat',
+  ],
   flash: ['flash', 'flashComments', 'flashExpiring'],
   blog: ['newPost', 'comments'],
   members: ['newMember'],

@@ -1,10 +1,10 @@
-import type { NewOption } from '@porchlight/common/contracts/polls';
+import type { OptionTime } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import type { ReactNode } from 'react';
 import { Text } from '../../components/Text';
 import { useDates } from '../../utils/dates';
 
-export function OptionLabel({ option }: { option: NewOption }): ReactNode {
+export function OptionLabel({ option }: { option: OptionTime & { place: string } }): ReactNode {
   const dates = useDates();
   return (
     <>

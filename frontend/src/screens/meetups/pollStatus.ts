@@ -18,8 +18,11 @@ export function stageOf(poll: Poll, now: number): Stage {
 /** "5 of 6 voted · closes tomorrow", or "4 going". */
 export function describeTurnout(poll: Poll, members: number, now: number, t: TFunction): string {
   const chosen = confirmedOption(poll);
-  if (chosen) return t('meetups.going', { count: chosen.counts.yes });
-  const voted = t('meetups.voted', { voted: voterIds(poll).size, members });
+  if (chosen)
+    return t('meetups.going', {
+      count: Object.values(poll.attendance).filter((answer) => answer === 'yes').length,
+    });
+  const voted = t('meetups.voted', { voted: voterIds(poll, now).size, members });
   return poll.deadline && takesVotes(poll, now)
     ? `${voted} · ${describeDeadline(poll.deadline, now, t)}`
     : voted;

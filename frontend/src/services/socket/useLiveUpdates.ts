@@ -11,7 +11,7 @@ import { call } from '../client/api';
 import { markStale, refresh } from '../client/queries';
 import { deliver } from '../outbox/deliver';
 import { useOutbox } from '../outbox/useOutbox';
-import { acceptPoll, acceptVote, pollKeys } from '../pollCache';
+import { acceptAttendance, acceptPoll, acceptVote, pollKeys } from '../pollCache';
 import { emitFrame, LiveSocket } from './LiveSocket';
 import { onConnectivityHint } from './useReachability';
 
@@ -36,6 +36,8 @@ function applyFrame(client: QueryClient, myId: string, frame: ServerFrame): void
     case 'vote:update':
       if (frame.userId === myId) void refresh(client, ['calendar']);
       return acceptVote(client, frame);
+    case 'attendance:update':
+      return acceptAttendance(client, frame);
     case 'poll:state':
       void client.invalidateQueries({ queryKey: pollKeys.openOptions });
       return acceptPoll(client, frame.poll);

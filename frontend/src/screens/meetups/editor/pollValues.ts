@@ -4,6 +4,7 @@ import {
   newPoll,
   pollLimits,
   type NewOption,
+  type OptionTime,
   type Poll,
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
@@ -48,7 +49,7 @@ export function endOf({ time, minutes }: Setting): { time: string; daysLater: nu
 }
 
 /** Each day's times are read on that day's own clock, so they hold across a clock change. */
-export function optionOf(draftOption: DraftOption, usual: Setting): NewOption {
+export function optionOf(draftOption: DraftOption, usual: Setting): NewOption & OptionTime {
   const setting = { ...usual, ...draftOption };
   const start = dayjs(`${draftOption.day}T${setting.time}`);
   const end = endOf(setting);
@@ -83,7 +84,9 @@ export function suggestDeadline(starts: string[]): NonNullable<PollFormValues['d
   return { day: dayOf(moment), time: timeOf(moment) };
 }
 
-const proposal = newPoll.pick({ title: true, deadline: true }).extend({ options: z.array(newOption) });
+const proposal = newPoll
+  .pick({ title: true, deadline: true })
+  .extend({ options: z.array(newOption.required({ start: true, durationMin: true })) });
 export type PollInput = z.infer<typeof proposal>;
 
 /** Checks a plan by the server's own rules. A deadline that was left as it is may have passed. */

@@ -83,7 +83,9 @@ export function MeetupCard({ saved, colour, memberCount, clashes, now }: Props):
   const unread =
     unreadCount < pollLimits.unread ? t('chat.unread', { count: unreadCount }) : `${pollLimits.unread - 1}+`;
   const tags = [
-    stage === 'voting' && !voterIds(poll).has(userId) && <Tag key="vote" label={t('meetups.needsVote')} />,
+    stage === 'voting' && !voterIds(poll, now).has(userId) && (
+      <Tag key="vote" label={t('meetups.needsVote')} />
+    ),
     stage === 'closed' && <Tag key="closed" label={t('meetups.closed')} icon={Lock} tone="muted" />,
     stage === 'confirmed' && <Tag key="confirmed" label={t('meetups.confirmed')} icon={Check} tone="good" />,
     pendingOptionIds.length > 0 && (

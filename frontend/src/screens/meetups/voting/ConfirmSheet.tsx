@@ -10,6 +10,7 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { Sheet } from '../../../components/Sheet';
 import { useConfirmPoll } from '../../../services/polls';
 import { useDates } from '../../../utils/dates';
+import { useNow } from '../../../utils/serverClock';
 
 interface Props {
   poll: Poll;
@@ -23,7 +24,7 @@ export function ConfirmSheet({ poll, open, onClose }: Props): ReactNode {
   const confirming = useConfirmPoll(poll.id);
   const [pickedId, setPickedId] = useState<string>();
   // Picked once on opening, so that a vote arriving meanwhile cannot change what the owner confirms.
-  const suggested = leadingOptions(poll.options)[0] ?? poll.options[0];
+  const suggested = leadingOptions(poll.options, useNow())[0] ?? poll.options[0];
   if (open && !pickedId && suggested) setPickedId(suggested.id);
 
   function forget(): void {

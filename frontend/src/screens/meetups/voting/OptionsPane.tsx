@@ -107,7 +107,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   const chosen = confirmedOption(poll);
   // The options that lost make room for the chat. "Who said what" still lists them.
   const options = chosen ? [chosen] : poll.options;
-  const leaders = poll.state === 'open' ? leadingOptions(options) : [];
+  const leaders = poll.state === 'open' ? leadingOptions(options, now) : [];
 
   const [focusedId, focusOn] = useState('');
   const focused = options.find(({ id }) => id === focusedId) ?? options[0];

@@ -15,6 +15,7 @@ import { useSession } from '../../../contexts/session';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
 import { useMembers } from '../../../services/groups';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
+import { useNow } from '../../../utils/serverClock';
 import { OptionLabel } from '../OptionLabel';
 import { answerIcons } from './AnswerButtons';
 
@@ -68,7 +69,7 @@ export function Voters({ poll, isVoting }: { poll: Poll; isVoting: boolean }): R
   const myId = useSession().userId;
   const members = useMembers(poll.groupId).data ?? [];
   const [open, setOpen] = useState(false);
-  const voted = voterIds(poll);
+  const voted = voterIds(poll, useNow());
   const missing = members.filter(({ userId }) => !voted.has(userId));
   const namesOf = (people: typeof members): string =>
     people.map(({ profile }) => profile.nickname).join(', ');

@@ -1,0 +1,77 @@
+import type { ChatEvent, MeetupChange } from '@porchlight/common/contracts/chat';
+import type { OptionTime } from '@porchlight/common/contracts/polls';
+import { DAY, MINUTE } from '@porchlight/common/durations';
+import type { Language } from '@porchlight/common/locales/languages';
+import type { Queries } from '../../database/connect';
+import { translatorFor } from '../../lib/i18n';
+import { chatMessages } from '../../models/chat';
+import { recordActivity } from '../activities';
+import { announce } from '../announce';
+import type { PollRow } from './reading';
+
+/** Who is doing something to a poll, and when. */
+export interface Actor {
+  profileId: string;
+  language: Language;
+  now: Date;
+}
+
+export type ChangeEvent = ChatEvent & { kind: MeetupChange };
+
+/** Whole days as dates, and anything else with its hours and the name of its zone. */
+export function describeOptionTime(
+  { start, durationMin, day, days }: OptionTime,
+  language: Language,
+  zone: string,
+): string {
+  const date = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+  const hours = { hour: 'numeric', minute: '2-digit', timeZone: zone, timeZoneName: 'short' } as const;
+  const from = Date.parse(day ?? start);
+  const to = from + (days ? (days - 1) * DAY : durationMin * MINUTE);
+  return new Intl.DateTimeFormat(language, { ...date, ...(day ? { timeZone: 'UTC' } : hours) }).formatRange(
+    from,
+    to,
+  );
+}
+
+/** For apps that know nothing of events, and show this as its author's message. So it holds no name. */
+function textOf(event: ChatEvent, language: Language, zone: string): string {
+  const key = event.kind === 'place' && !event.place ? 'noPlace' : event.kind;
+  const when = 'start' in event ? describeOptionTime(event, language, zone) : '';
+  return translatorFor(language)(`chat.eventText.${key}`, { replace: { ...event, when } });
+}
+
+/** Call it with the poll locked, so that its messages commit in sequence order. Search passes these lines over. */
+export async function addChatEvents(
+  tx: Queries,
+  { id: pollId, groupId, zone }: PollRow,
+  { profileId, language, now }: Actor,
+  events: ChatEvent[],
+): Promise<void> {
+  const line = { pollId, groupId, profileId, searchWords: '', sentAt: now };
+  const added = await tx
+    .insert(chatMessages)
+    .values(events.map((event) => ({ ...line, event, text: textOf(event, language, zone ?? 'UTC') })))
+    .returning({ id: chatMessages.id });
+  for (const { id } of added) await announce(tx, { kind: 'message', to: { groupId }, id });
+}
+
+/** Tells everyone what changed about a meetup: in its chat, and in one notification. */
+export async function reportChanges(
+  tx: Queries,
+  poll: PollRow,
+  actor: Actor,
+  events: ChangeEvent[],
+): Promise<void> {
+  const { id: pollId, groupId, version } = poll;
+  const changes = events.map(({ kind }) => kind);
+  await addChatEvents(tx, poll, actor, events);
+  await recordActivity(tx, {
+    kind: 'meetupChanged',
+    groupId,
+    pollId,
+    version,
+    changes,
+    actorProfileId: actor.profileId,
+  });
+}

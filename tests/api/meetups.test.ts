@@ -1,0 +1,386 @@
+import { randomUUID } from 'node:crypto';
+import { makeDueOccurrences } from '@porchlight/backend/tasks/dueWork';
+import { calendarApi } from '@porchlight/common/contracts/calendar';
+import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
+import { chatApi } from '@porchlight/common/contracts/chat';
+import { groupsApi } from '@porchlight/common/contracts/groups';
+import { notificationsApi } from '@porchlight/common/contracts/notifications';
+import { pollsApi, type Answer, type Poll } from '@porchlight/common/contracts/polls';
+import { DAY, HOUR } from '@porchlight/common/durations';
+import { agendaPosition, leadingOptions, voterIds } from '@porchlight/common/rules/polls';
+import { afterEach, describe, expect, test } from 'vitest';
+import type { Person } from '../support/person';
+import { confirmFirstOption, optionIn, startPoll } from '../support/polls';
+import { refusal } from '../support/refusal';
+import { serverPerFile } from './serverPerFile';
+
+const server = await serverPerFile();
+afterEach(() => void (server.clock.offset = 0));
+
+async function crew() {
+  const [mo, ana, kai] = await Promise.all(['Mo', 'Ana', 'Kai'].map((name) => server.signUp(name)));
+  return { mo, ana, kai, group: await mo.gather('Lake crew', ana, kai) };
+}
+
+const zone = 'Europe/Berlin';
+const now = () => server.clock.now().getTime();
+const dayIn = (days: number) => optionIn(days).start.slice(0, 10);
+const errorAt = (fields: object) => ({ status: 400, body: { error: { fields } } });
+const read = (person: Person, { id }: Poll) => person.call(pollsApi.get, { params: { id } });
+const edit = (person: Person, { id }: Poll, body: object) =>
+  person.attempt(pollsApi.update, { params: { id }, body });
+const move = (person: Person, poll: Poll, option: object, more = {}) =>
+  edit(person, poll, {
+    changeOptions: [{ id: poll.confirmedOptionId ?? poll.options[0].id, ...option }],
+    ...more,
+  });
+const vote = (person: Person, { id, options }: Poll, index: number, answer: Answer, votedAt?: string) =>
+  person.attempt(pollsApi.vote, { params: { id }, body: { optionId: options[index].id, answer, votedAt } });
+const attend = (person: Person, { id }: Poll, answer: Answer, answeredAt?: string) =>
+  person.attempt(pollsApi.attend, { params: { id }, body: { answer, answeredAt } });
+const setDate = (person: Person, groupId: string, option: object = optionIn(8), more = {}) =>
+  startPoll(person, groupId, { options: [option as never], confirmed: true, zone, ...more });
+const chatOf = async (person: Person, { id }: Poll) =>
+  (await person.call(chatApi.list, { params: { id }, query: {} })).items.reverse();
+const entries = async (person: Person, from: string, to: string, inZone = zone) =>
+  (await person.call(calendarApi.list, { query: { from, to, zone: inZone } })).items;
+const meetupsOf = async (person: Person) => (await person.call(pollsApi.meetups, { query: {} })).items;
+const cardOf = async (person: Person) => (await person.call(groupsApi.list, { query: {} })).items[0];
+
+async function notices(person: Person, kind: string) {
+  await server.catchUp();
+  const { items } = await person.call(notificationsApi.list, { query: {} });
+  return items.filter(({ exactKind }) => exactKind === kind);
+}
+
+async function feedOf(person: Person) {
+  const { url } = await person.call(subscriptionApi.create);
+  return (await fetch(server.url + new URL(url).pathname)).text();
+}
+
+describe('whole days', () => {
+  test('a trip has the same dates in every zone, in the calendar and in its file', async () => {
+    const { mo, ana, group } = await crew();
+    const trip = await setDate(mo, group.id, { day: '2127-05-08', days: 30 }, { zone: 'Pacific/Kiritimati' });
+    expect(trip).toMatchObject({
+      state: 'confirmed',
+      attendance: { [mo.id]: 'yes' },
+      options: [{ day: '2127-05-08', days: 30, start: '2127-05-07T10:00:00.000Z', durationMin: 43_200 }],
+    });
+    const onDay = (day: string) =>
+      entries(ana, `${day}T00:00:00-11:00`, `${day}T23:59:00-11:00`, 'Pacific/Pago_Pago');
+    const entry = { kind: 'meetup', allDay: true, start: '2127-05-08', end: '2127-06-07' };
+    expect(
+      await Promise.all(['05-07', '05-08', '06-06', '06-07'].map((day) => onDay(`2127-${day}`))),
+    ).toMatchObject([[], [entry], [entry], []]);
+    expect(await feedOf(ana)).toContain('DTSTART;VALUE=DATE:21270508\r\nDTEND;VALUE=DATE:21270607');
+  });
+
+  test('today can be offered, and a trip is the next meetup until it ends', async () => {
+    const { mo, group } = await crew();
+    const poll = await startPoll(mo, group.id, {
+      zone: 'UTC',
+      options: [{ day: dayIn(1), days: 9, place: '' }],
+    });
+    server.clock.advance(Date.parse(dayIn(1)) + HOUR - now());
+    expect((await vote(mo, poll, 0, 'yes')).status).toBe(200);
+    await confirmFirstOption(mo, poll);
+    server.clock.advance(5 * DAY);
+    expect(await cardOf(mo)).toMatchObject({ nextMeetup: { day: dayIn(1), days: 9 }, lastMetAt: null });
+  });
+
+  test('bad input is refused at its field', async () => {
+    const { mo, group } = await crew();
+    const day = dayIn(5);
+    for (const [fields, errors] of [
+      [{ options: [{ day }], zone: undefined }, { zone: 'required' }],
+      [{ options: [{ day, days: 31 }] }, { 'options.0.days': 'tooHigh:30' }],
+      [{ options: [{ day, ...optionIn(5) }] }, { 'options.0.day': 'timeOrDays' }],
+      [{ options: [{ days: 2 }] }, { 'options.0.day': 'required' }],
+      [{ options: [{ start: optionIn(5).start }] }, { 'options.0.durationMin': 'required' }],
+      [{ options: [{ day: dayIn(-2) }] }, { 'options.0.day': 'timePassed' }],
+      [{ options: [{ day }, { day, days: 1 }] }, { 'options.1.day': 'optionRepeated' }],
+      [{ note: 'x'.repeat(2001) }, { note: 'tooLong:2000' }],
+      [{ deadline: optionIn(4).start }, { deadline: 'deadlineTooLate' }],
+      [{ confirmed: true }, { options: 'tooMany:1' }],
+    ] as const) {
+      const body = { groupId: group.id, title: 'Trip', zone, options: [optionIn(3), optionIn(6)], ...fields };
+      expect(await mo.attempt(pollsApi.create, { body: body as never })).toMatchObject(errorAt(errors));
+    }
+  });
+});
+
+describe('an open poll', () => {
+  test('a date that has passed takes no votes, does not lead and cannot be confirmed', async () => {
+    const { mo, ana, group } = await crew();
+    const poll = await startPoll(mo, group.id, { options: [optionIn(1), optionIn(9)] });
+    await vote(ana, poll, 0, 'yes');
+    server.clock.advance(3 * DAY);
+    expect(await vote(mo, poll, 0, 'yes')).toMatchObject(refusal(409, 'optionPassed'));
+    expect(
+      await mo.attempt(pollsApi.confirm, { params: poll, body: { optionId: poll.options[0].id } }),
+    ).toMatchObject(refusal(409, 'optionPassed'));
+    expect(leadingOptions((await read(mo, poll)).options, now())).toEqual([]);
+    expect((await cardOf(ana)).needsVote).toHaveLength(1);
+    expect((await move(mo, poll, { place: 'Pier' })).status).toBe(200);
+  });
+
+  test('any member suggests a date, and everyone else is asked about it', async () => {
+    const { mo, ana, kai, group } = await crew();
+    const started = await startPoll(mo, group.id, { deadline: optionIn(4).start });
+    for (const person of [mo, ana, kai]) await vote(person, started, 0, 'yes');
+    expect(await edit(kai, started, { addOptions: [optionIn(2)] })).toMatchObject(
+      errorAt({ 'addOptions.0.start': 'beforeDeadline' }),
+    );
+    expect(await edit(kai, started, { addOptions: [optionIn(12)], note: '' })).toMatchObject(
+      refusal(403, 'authorOnly'),
+    );
+    const poll = (await edit(kai, started, { addOptions: [optionIn(12)] })).body as Poll;
+    expect(voterIds(poll, now()).size).toBe(0);
+    expect((await cardOf(ana)).needsVote).toHaveLength(1);
+    expect(await notices(ana, 'newDates')).toMatchObject([{ kind: 'newPoll', read: false }]);
+
+    await vote(ana, poll, 2, 'no');
+    expect([...voterIds(await read(ana, poll), now())]).toEqual([ana.id]);
+    expect((await cardOf(ana)).needsVote).toEqual([]);
+    expect(await notices(ana, 'newDates')).toMatchObject([{ read: true }]);
+  });
+
+  test('a vote or a confirm that was meant for the old time is refused', async () => {
+    const { mo, ana, group } = await crew();
+    const poll = await startPoll(ana, group.id);
+    const votedAt = new Date(now() - 1).toISOString();
+    await move(ana, poll, optionIn(7));
+    expect(await vote(mo, poll, 0, 'yes', votedAt)).toMatchObject(refusal(409, 'timeChanged'));
+    const body = { optionId: poll.options[0].id, revision: poll.revision };
+    expect(await mo.attempt(pollsApi.confirm, { params: poll, body })).toMatchObject(
+      refusal(409, 'optionChanged'),
+    );
+  });
+
+  test('a reminder reaches those who have not answered, once a day', async () => {
+    const { mo, ana, kai, group } = await crew();
+    const poll = await startPoll(mo, group.id);
+    await vote(ana, poll, 0, 'yes');
+    const remind = (person: Person) => person.attempt(pollsApi.remind, { params: poll });
+    expect((await Promise.all([remind(mo), remind(ana)])).map(({ status }) => status).sort()).toEqual([
+      200, 409,
+    ]);
+    expect([await notices(ana, 'nudge'), await notices(kai, 'nudge')]).toMatchObject([[], [{}]]);
+    server.clock.advance(DAY);
+    await remind(mo);
+    expect(await notices(kai, 'nudge')).toMatchObject([
+      { text: 'Mo is waiting for your answer to “Board game night”' },
+      {},
+    ]);
+  });
+
+  test('two editors conflict only over the same thing, and never with their own lost try', async () => {
+    const { mo, ana, group } = await crew();
+    const poll = await startPoll(ana, group.id);
+    const [byMo, byAna] = [0, 1].map(() => ({ revision: poll.revision, editId: randomUUID() }));
+    await vote(mo, poll, 0, 'yes');
+    await move(ana, poll, { place: 'Luig' }, byAna);
+    expect((await move(ana, poll, { place: 'Luigi' }, byAna)).status).toBe(200);
+    const conflict = refusal(409, 'pollChanged');
+    expect(await move(mo, poll, { place: 'Mario' }, { ...byMo, note: 'Lost' })).toMatchObject(conflict);
+    expect(await edit(mo, poll, { ...byMo, removeOptions: [poll.options[0].id] })).toMatchObject(conflict);
+    expect((await edit(mo, poll, { ...byMo, title: 'Pizza' })).body).toMatchObject({
+      title: 'Pizza',
+      note: '',
+      options: [{ place: 'Luigi' }, {}],
+    });
+    await edit(ana, poll, { ...byAna, removeOptions: [poll.options[0].id] });
+    expect(await move(mo, poll, optionIn(3), byMo)).toMatchObject(conflict);
+  });
+});
+
+describe('a confirmed meetup', () => {
+  test('members settle their own plans only once the owner lets them', async () => {
+    const { mo, ana, kai, group } = await crew();
+    const poll = await startPoll(ana, group.id);
+    const meetup = await confirmFirstOption(mo, await startPoll(ana, group.id));
+    const statuses = async (person: Person) =>
+      [
+        await edit(person, meetup, { title: 'Cards' }),
+        await person.attempt(pollsApi.confirm, { params: poll, body: { optionId: poll.options[0].id } }),
+        await person.attempt(pollsApi.cancel, { params: meetup }),
+      ].map(({ status }) => status);
+    expect(group.membersSettle).toBe(false);
+    expect(await statuses(ana)).toEqual([403, 403, 403]);
+    await expect(setDate(ana, group.id)).rejects.toThrow(/403/);
+    await mo.call(groupsApi.update, { params: group, body: { membersSettle: true } });
+    expect([await statuses(kai), await statuses(ana)]).toEqual([
+      [403, 403, 403],
+      [200, 200, 200],
+    ]);
+    expect((await setDate(kai, group.id)).state).toBe('confirmed');
+  });
+
+  test('attendance starts from the votes, and dropping out frees my calendar', async () => {
+    const { mo, ana, kai, group } = await crew();
+    const poll = await startPoll(mo, group.id);
+    await Promise.all([vote(ana, poll, 0, 'yes'), vote(mo, poll, 0, 'maybe'), vote(kai, poll, 1, 'yes')]);
+    expect(await attend(kai, poll, 'yes')).toMatchObject(refusal(409, 'notConfirmed'));
+    expect((await confirmFirstOption(mo, poll)).attendance).toEqual({ [ana.id]: 'yes', [mo.id]: 'maybe' });
+
+    await Promise.all([attend(kai, poll, 'yes'), attend(ana, poll, 'no'), attend(ana, poll, 'no')]);
+    await attend(ana, poll, 'yes', new Date(now() - HOUR).toISOString());
+    expect(await read(mo, poll)).toMatchObject({
+      attendance: { [ana.id]: 'no', [kai.id]: 'yes' },
+      options: [{ answers: { [ana.id]: 'yes' } }, {}],
+    });
+    expect(await entries(ana, optionIn(7).start, optionIn(10).start)).toMatchObject([
+      { myAnswer: 'no', busy: false, goingCount: 1 },
+    ]);
+    expect(await meetupsOf(ana)).toMatchObject([{ myAnswer: 'no' }]);
+    expect(await feedOf(ana)).toContain('TRANSP:TRANSPARENT');
+    expect(await chatOf(mo, poll)).toMatchObject([
+      { author: { nickname: 'Ana' }, event: { kind: 'droppedOut' }, text: "Can't go any more" },
+    ]);
+  });
+
+  test('a change tells everyone what changed, and updates the feed in place', async () => {
+    const { mo, ana, group } = await crew();
+    const meetup = await setDate(mo, group.id);
+    const stampOf = async () => (await feedOf(ana)).match(/^(UID|SEQUENCE|LOCATION):.*/gm)!;
+    const [uid] = await stampOf();
+    const change = () =>
+      move(mo, meetup, { place: 'Luigi {{title}}', durationMin: 60 }, { note: 'Bring cash' });
+    await change();
+    expect((await change()).body).toMatchObject({ revision: 1, attendance: { [mo.id]: 'yes' } });
+
+    expect(await stampOf()).toEqual([uid, 'SEQUENCE:1', 'LOCATION:Luigi {{title}}']);
+    expect((await chatOf(ana, meetup)).map(({ event }) => event!.kind)).toEqual(['time', 'place', 'note']);
+    expect(await notices(ana, 'changed')).toMatchObject([
+      {
+        kind: 'confirmed',
+        text: 'Mo changed “Board game night”: new time · new place, Luigi {{title}} · new notes',
+      },
+    ]);
+    expect([await notices(mo, 'changed'), await notices(ana, 'chat')]).toEqual([[], []]);
+  });
+
+  test('a new day asks everyone again, and the votes stay with their date', async () => {
+    const { mo, ana, group } = await crew();
+    const poll = await startPoll(mo, group.id);
+    await vote(ana, poll, 0, 'yes');
+    const meetup = await confirmFirstOption(mo, poll);
+    const answeredAt = new Date(now() - 1).toISOString();
+    expect(await move(mo, meetup, optionIn(-1))).toMatchObject(
+      errorAt({ 'changeOptions.0.start': 'timePassed' }),
+    );
+    expect(await move(mo, meetup, { id: poll.options[1].id, place: 'Pier' })).toMatchObject(
+      refusal(409, 'pollSettled'),
+    );
+
+    const moved = (await move(mo, meetup, { day: dayIn(20), days: 2 }, { zone })).body as Poll;
+    expect(moved.attendance).toEqual({});
+    expect(moved.options).toMatchObject([
+      { ...optionIn(8), counts: { yes: 1 } },
+      {},
+      { id: meetup.confirmedOptionId, counts: { yes: 0 } },
+    ]);
+    expect(await meetupsOf(ana)).toMatchObject([{ day: dayIn(20), days: 2, myAnswer: null }]);
+    expect(await attend(ana, meetup, 'yes', answeredAt)).toMatchObject(refusal(409, 'timeChanged'));
+  });
+});
+
+describe('a repeat', () => {
+  const repeat = (person: Person, { id }: { id: string }, rule: object) =>
+    person.attempt(pollsApi.repeat, { params: { id }, body: { repeat: rule as never, zone } });
+  const startsOf = async (person: Person) =>
+    (await meetupsOf(person)).map(({ start, day }) => day ?? start.slice(0, 16));
+
+  test.each([
+    [
+      { start: '2127-03-20T18:00:00Z', durationMin: 60 },
+      { frequency: 'weekly' },
+      ['2127-03-20T18:00', '2127-03-27T18:00', '2127-04-03T17:00'],
+    ],
+    [
+      { day: '2127-03-22', days: 2 },
+      { frequency: 'weekly', interval: 2 },
+      ['2127-03-22', '2127-04-05', '2127-04-19'],
+    ],
+    [
+      { day: '2127-01-31' },
+      { frequency: 'monthly', monthlyBy: 'lastDay' },
+      ['2127-01-31', '2127-02-28', '2127-03-31'],
+    ],
+    [
+      { day: '2127-01-09' },
+      { frequency: 'monthly', monthlyBy: 'weekday', until: '2127-03-01' },
+      ['2127-01-09', '2127-02-13'],
+    ],
+  ])('%j repeats by %j', async (option, rule, starts) => {
+    const { mo, ana, group } = await crew();
+    const meetup = await setDate(mo, group.id, option);
+    await Promise.all([repeat(mo, meetup, rule), repeat(mo, meetup, rule)]);
+    expect(await startsOf(ana)).toEqual(starts);
+    expect(await read(ana, meetup)).toMatchObject({ repeat: rule, revision: 1 });
+  });
+
+  test('each occurrence is made once, can be skipped or moved, and ends with the repeat', async () => {
+    const { mo, ana, group } = await crew();
+    await repeat(mo, await setDate(mo, group.id, { day: dayIn(2) }), { frequency: 'weekly' });
+    const occurrence = async (index: number) => read(mo, { id: (await meetupsOf(mo))[index].pollId } as Poll);
+    await move(mo, await occurrence(2), { day: dayIn(17), place: 'Pier' });
+    await mo.call(pollsApi.cancel, { params: await occurrence(1) });
+
+    server.clock.advance(10 * DAY);
+    await Promise.all([1, 2, 3].map(() => makeDueOccurrences(server.context)));
+    await server.catchUp();
+    expect(await startsOf(ana)).toEqual([2, 17, 23, 30].map(dayIn));
+    const [answered, untouched] = [await occurrence(2), await occurrence(3)];
+    expect(answered).toMatchObject({ repeat: { frequency: 'weekly' }, options: [{ place: '' }] });
+
+    await attend(ana, answered, 'yes');
+    expect((await mo.call(pollsApi.endRepeat, { params: await occurrence(1) })).repeat).toBeNull();
+    expect((await read(ana, answered)).state).toBe('cancelled');
+    expect((await ana.attempt(pollsApi.get, { params: untouched })).status).toBe(404);
+    server.clock.advance(30 * DAY);
+    await server.catchUp();
+    expect(await startsOf(ana)).toEqual([2, 17].map(dayIn));
+  });
+});
+
+test('the agenda pages through what needs me, what is coming and the rest, as the app sorts them', async () => {
+  const { mo, ana, group } = await crew();
+  const start = (title: string, days: number, more = {}) =>
+    startPoll(mo, group.id, { title, options: [optionIn(days)], ...more });
+  for (let days = 20; days < 40; days++)
+    await attend(ana, await start('going', days, { confirmed: true }), 'yes');
+  for (let count = 0; count < 20; count++) await start('past', 1, { confirmed: true });
+  await vote(ana, await start('voted', 10), 0, 'no');
+  await start('closed', 11, { deadline: optionIn(2).start });
+  await start('to vote', 60);
+  await start('to answer', 50, { confirmed: true });
+  await mo.call(pollsApi.cancel, { params: await start('cancelled', 9) });
+  server.clock.advance(4 * DAY);
+
+  async function agendaOf(person: Person, cursor?: string): Promise<Poll[]> {
+    const page = await person.call(pollsApi.list, { query: { groupId: group.id, order: 'agenda', cursor } });
+    return page.nextCursor ? [...page.items, ...(await agendaOf(person, page.nextCursor))] : page.items;
+  }
+  expect([...new Set((await agendaOf(ana)).map(({ title }) => title))]).toEqual([
+    'to answer',
+    'to vote',
+    'voted',
+    'closed',
+    'going',
+    'past',
+    'cancelled',
+  ]);
+  for (const [person, role] of [
+    [ana, 'member'],
+    [mo, 'owner'],
+  ] as const) {
+    const positions = (await agendaOf(person)).map((poll) =>
+      agendaPosition(poll, { ...group, role }, person.id, now()),
+    );
+    const rank = ({ section }: { section: string }) => ['needsMe', 'coming', 'rest'].indexOf(section);
+    expect(positions).toHaveLength(45);
+    expect(positions).toEqual(positions.toSorted((a, b) => rank(a) - rank(b) || a.order - b.order));
+  }
+});
