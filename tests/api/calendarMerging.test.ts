@@ -1,8 +1,12 @@
+import { eventSources, personalEvents } from '@porchlight/backend/models/events';
+import { loadEvents, saveEvents } from '@porchlight/backend/services/events/store';
+import { contentHash } from '@porchlight/backend/services/ics/identity';
 import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { calendarFilesApi, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { MINUTE } from '@porchlight/common/durations';
+import { eq } from 'drizzle-orm';
 import { strToU8, zipSync } from 'fflate';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -286,3 +290,35 @@ describe('a zip', () => {
     expect(await shown()).toEqual([]);
   });
 });
+
+test.each([false, true])(
+  'importing again mends a monthly birthday of release 1.1.0 (edited since: %s)',
+  async (isEdited) => {
+    const birthday = vevent(
+      'UID:gran / SUMMARY:Gran / DTSTART;VALUE=DATE:20200412 / RRULE:FREQ=YEARLY;BYMONTHDAY=12',
+      LONG_AGO,
+    );
+    const spring = () => entriesOf(mo, '2027-03-01', '2027-06-01');
+    await bring(birthday);
+    const [right] = await loadEvents(server.db, mo.id, eq(personalEvents.title, 'Gran'));
+    const wrong = {
+      ...right!,
+      recurrence: { ...right!.recurrence!, rule: 'FREQ=YEARLY;BYMONTHDAY=12' },
+      editedAt: server.clock.now().getTime(),
+    };
+    await saveEvents(server.db, [wrong]);
+    await server.db
+      .update(eventSources)
+      .set({ hash: contentHash(wrong), matchKey: null, version: null, importedAt: 0 })
+      .where(eq(eventSources.userId, mo.id));
+    const monthly = await spring();
+    expect(monthly).toHaveLength(3);
+    if (isEdited) {
+      await deleteEntry(mo, monthly[0]!, 'this');
+      await editEntry(mo, monthly[1]!, 'all', { title: 'Granny' });
+    }
+
+    await bring(birthday);
+    expect(await spring()).toMatchObject([{ title: isEdited ? 'Granny' : 'Gran', start: '2027-04-12' }]);
+  },
+);

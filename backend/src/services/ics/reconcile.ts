@@ -4,6 +4,7 @@ import { changesFrom, withException } from '../events/details';
 import { locate, type Located } from '../events/locate';
 import { freshEvent } from '../events/store';
 import { currentAt, recurrenceOf } from '../repeats/occurrences';
+import { readRule, writeRule } from '../repeats/ruleText';
 import { momentOf } from '../repeats/wallClock';
 import { checksum, contentHash } from './identity';
 import { differsOnlyInDetails, fieldChecksums, mergeContent } from './mergeContent';
@@ -60,6 +61,19 @@ function add(match: Match, content: EventContent, importId: string): Decision {
   return { outcome: source.seriesId ? 'restored' : 'added', saved: [event], remember: incoming };
 }
 
+/** Release 1.1.0 stored Google's birthdays without their month. That was no edit, so the file's rule mends it. */
+function mendBirthday(part: StoredEvent, { recurrence: right }: EventContent): StoredEvent[] {
+  const { recurrence: stored } = part;
+  if (!stored || !right) return [];
+  const { BYMONTH, ...rest } = readRule(right.rule);
+  if (!BYMONTH || rest.FREQ !== 'YEARLY' || !rest.BYMONTHDAY || writeRule(rest) !== stored.rule) return [];
+  // A count ran out twelve times too soon.
+  const isAsCounted = stored.count !== null && stored.count === right.count && stored.first === right.first;
+  return [
+    { ...part, recurrence: isAsCounted ? right : { ...stored, rule: right.rule, count: null }, moves: [] },
+  ];
+}
+
 /** `splitHere` are the parts that the file does not have. */
 function update(match: Match, content: EventContent, splitHere: StoredEvent[]): Decision {
   const { incoming, source, parts } = match;
@@ -72,6 +86,10 @@ function update(match: Match, content: EventContent, splitHere: StoredEvent[]): 
   // A part that was deleted stays so while the rest of its series is here.
   if (!remember || (!old && incoming.version.isExport)) return kept;
 
+  const updatedTo = (saved: StoredEvent[]): Decision =>
+    saved.length > 0
+      ? { outcome: 'updated', title: saved[0]?.title, saved, remember }
+      : { ...kept, remember };
   const base = source.version?.fields;
   const mineIsNewer = predates(incoming.version, lastEditOf(mine));
   if (base && ((old && splitHere.length === 0) || differsOnlyInDetails(base, incoming.version.fields))) {
@@ -82,15 +100,14 @@ function update(match: Match, content: EventContent, splitHere: StoredEvent[]): 
         ? []
         : { ...part, ...merged, moves: isMoved ? [] : part.moves };
     });
-    return saved.length > 0
-      ? { outcome: 'updated', title: saved[0]?.title, saved, remember }
-      : { ...kept, remember };
+    return updatedTo(saved);
   }
 
   // The two cannot be merged, so the newer is taken whole.
   const [first] = mine;
   const isUntouched = old && contentHash(old) === source.hash;
-  if (!first || (mineIsNewer && !isUntouched)) return { ...kept, remember };
+  if (!first || (mineIsNewer && !isUntouched))
+    return updatedTo(mine.flatMap((part) => mendBirthday(part, content)));
   const whole = { ...first, ...content, uid: source.uid, moves: [] };
   return { outcome: 'updated', saved: [whole], replaced: mine.slice(1), remember };
 }
