@@ -55,6 +55,13 @@ const weeklySwim = () =>
 const dropPart = ({ id }: { id: string }) =>
   server.db.$client.query('delete from personal_events where id = $1', [id]);
 
+/** Of a file, release 1.1.0 kept only each event's hash. */
+const forgetVersions = (hash?: string) =>
+  server.db
+    .update(eventSources)
+    .set({ hash, matchKey: null, version: null, importedAt: 0 })
+    .where(eq(eventSources.userId, mo.id));
+
 describe('my own export', () => {
   test('leaves later edits, and restores what I deleted with the link of its post', async () => {
     await addEvent(mo, { start: '2027-03-01T10:00:00Z' });
@@ -307,10 +314,7 @@ test.each([false, true])(
       editedAt: server.clock.now().getTime(),
     };
     await saveEvents(server.db, [wrong]);
-    await server.db
-      .update(eventSources)
-      .set({ hash: contentHash(wrong), matchKey: null, version: null, importedAt: 0 })
-      .where(eq(eventSources.userId, mo.id));
+    await forgetVersions(contentHash(wrong));
     const monthly = await spring();
     expect(monthly).toHaveLength(3);
     if (isEdited) {
@@ -322,3 +326,19 @@ test.each([false, true])(
     expect(await spring()).toMatchObject([{ title: isEdited ? 'Granny' : 'Gran', start: '2027-04-12' }]);
   },
 );
+
+test.each([
+  [
+    'an unrelated event with its UID',
+    'UID:dinner / SUMMARY:Vet / DTSTART:20270320T090000Z',
+    ['Dinner 05T18', 'Vet 20T09'],
+  ],
+  ['a download with a new UID', 'UID:fresh / SUMMARY:Dinner / DTSTART:20270305T180000Z', ['Dinner 05T18']],
+  ['a revision', 'UID:dinner / SEQUENCE:1 / SUMMARY:Lunch / DTSTART:20270306T120000Z', ['Lunch 06T12']],
+])('an import of release 1.1.0 is neither lost nor doubled by %s', async (_, event, expected) => {
+  await bring(dinner('Dinner', 18));
+  await forgetVersions();
+  await bring(vevent(event));
+  await bring(vevent(event));
+  expect(await shown()).toEqual(expected);
+});

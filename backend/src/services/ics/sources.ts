@@ -1,8 +1,9 @@
 import { eventLimits } from '@porchlight/common/contracts/events';
-import { and, desc, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { eventSources, personalEvents } from '../../models/events';
-import { asRows } from '../events/store';
+import { asRows, loadEvents } from '../events/store';
+import { fieldChecksums } from './mergeContent';
 import type { FileEvent } from './readFile';
 import { isSameDownload, isSameEvent } from './versions';
 
@@ -14,14 +15,16 @@ const MAX_SOURCES_AT_ONCE = 500;
 export async function loadSources(
   tx: Queries,
   userId: string,
-  by: 'uid' | 'matchKey',
+  by: 'uid' | 'matchKey' | 'hash',
   values: string[],
 ): Promise<Map<string, Source>> {
   if (values.length === 0) return new Map();
+  // Only those of release 1.1.0, which have no match key, are looked up by hash.
+  const among = by === 'hash' ? isNull(eventSources.matchKey) : undefined;
   const sources = await tx
     .select()
     .from(eventSources)
-    .where(and(eq(eventSources.userId, userId), sql`${eventSources[by]} = any(${sql.param(values)})`))
+    .where(and(eq(eventSources.userId, userId), among, sql`${eventSources[by]} = any(${sql.param(values)})`))
     .limit(MAX_SOURCES_AT_ONCE);
   return new Map(sources.map((source) => [source.uid, source]));
 }
@@ -38,12 +41,25 @@ export async function findSources(
 ): Promise<Map<FileEvent, Source>> {
   const uids = events.flatMap(({ uid, fallbackUid }) => [uid, fallbackUid]);
   const byUid = await loadSources(tx, userId, 'uid', uids);
+  // Release 1.1.0 kept no versions, so there the stored event says what its file held.
+  const unversioned = events.flatMap(({ uid, hash }) => {
+    const source = byUid.get(uid);
+    return source?.hash && !source.version && source.hash !== hash ? uid : [];
+  });
+  const stored =
+    unversioned.length > 0 ? await loadEvents(tx, userId, inArray(personalEvents.uid, unversioned)) : [];
   const uidHere = ({ uid, fallbackUid, partOf, version }: FileEvent): string => {
-    const known = byUid.get(uid)?.version;
+    const old = stored.find((event) => event.uid === uid);
+    const known = old
+      ? { ...version, sequence: 0, start: old.start, fields: fieldChecksums(old) }
+      : byUid.get(uid)?.version;
     return !partOf && (byUid.has(fallbackUid) || (known && !isSameEvent(known, version))) ? fallbackUid : uid;
   };
 
-  const keys = events.flatMap((event) => (byUid.has(uidHere(event)) ? [] : (event.matchKey ?? [])));
+  const unknown = events.filter((event) => !byUid.has(uidHere(event)));
+  const keys = unknown.flatMap(({ matchKey }) => matchKey ?? []);
+  const hashes = unknown.flatMap(({ matchKey, hash }) => (matchKey && hash) || []);
+  const identical = [...(await loadSources(tx, userId, 'hash', hashes)).values()];
   const alike = [...(await loadSources(tx, userId, 'matchKey', keys)).values()];
   const earlierDownloadOf = (event: FileEvent): Source | undefined =>
     alike.find(
@@ -53,7 +69,7 @@ export async function findSources(
         version &&
         !version.isCancelled &&
         (hash === event.hash || isSameDownload(version, event.version)),
-    );
+    ) ?? identical.find(({ uid, hash, version }) => !version && hash === event.hash && !takenUids.has(uid));
 
   const blank = { userId, seriesId: null, hash: null, matchKey: null, version: null, importedAt: 0 };
   return new Map(
