@@ -52,17 +52,25 @@ test('comments are live for everyone, survive a lost reply, and are deleted by t
   await button(page, 'Keep editing').click();
   await button(page, 'Previous photo').click();
 
-  await loseNextReply(page, '**/photo-comments');
-  await button(page, 'Send').click();
-  await expect(page.getByRole('alert')).toContainText("can't be reached");
-  await expect(box).toHaveValue('Worth the climb');
-  await Promise.all([page.waitForResponse('**/photo-comments'), button(page, 'Send').click()]);
-  await expect(comment('Worth the climb')).toBeInViewport();
+  // While the thread is held back, the writer cannot know that the first wording arrived.
+  let releaseThread = () => {};
+  const held = new Promise<void>((resolve) => (releaseThread = resolve));
+  await page.route(/photo-comments\?/, (route) => held.then(() => route.continue()));
+  for (const text of ['Worth the climb', 'Worth the climb', 'Worth the long climb']) {
+    if (text.includes('long')) await box.fill(text);
+    await loseNextReply(page, '**/photo-comments');
+    await button(page, 'Send').click();
+    await expect(page.getByRole('alert')).toContainText("can't be reached");
+    await expect(box).toHaveValue(text);
+  }
+  releaseThread();
+  await expect(comment('Worth the')).toHaveText([/Worth the long climb/]);
+  await expect(box).toHaveValue('');
   await expect(button(page, /^23 comments/)).toBeVisible();
 
   await button(page, 'Delete comment').click();
   await button(page, /^Delete$/).click();
-  await expect(comment('Worth the climb')).toBeHidden();
+  await expect(comment('Worth the')).toBeHidden();
   await button(page, 'Close').click();
   await expect(button(page, 'Ridge, 22 comments')).toBeVisible();
 });

@@ -13,6 +13,7 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { isMissing } from '../utils/errors';
 import { call } from './client/api';
 import { byCursor, oldestFirst, refresh, type DataKey } from './client/queries';
 import { useWrite } from './client/useWrite';
@@ -47,10 +48,20 @@ function showChange(client: QueryClient, groupId: string, comment: PhotoComment,
   void refresh(client, ['comments', comment.postId ? 'posts' : 'flash'], groupId);
 }
 
-export function useAddComment(groupId: string): UseMutationResult<PhotoComment, Error, NewComment> {
+/** `replacedIds` are earlier wordings that got no reply, and so may have been stored. */
+export function useAddComment(
+  groupId: string,
+): UseMutationResult<PhotoComment, Error, NewComment & { replacedIds: string[] }> {
   const client = useQueryClient();
   return useWrite({
-    mutationFn: (body) => call(commentsApi.create, { body }),
+    async mutationFn({ replacedIds, ...body }) {
+      for (const id of replacedIds) {
+        await call(commentsApi.remove, { params: { id } }).catch((error: unknown) => {
+          if (!isMissing(error)) throw error;
+        });
+      }
+      return call(commentsApi.create, { body });
+    },
     onSuccess: (comment) => showChange(client, groupId, comment, true),
   });
 }

@@ -40,7 +40,7 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
   const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
   const commented = kind === 'post' ? { postPhotoId: photo.id } : { flashPhotoId: photo.id };
   const thread = useComments(groupId, commented);
-  const { outbound, send } = useSending(groupId, commented, unsent);
+  const { outbound, boxKey, onChangeText, send } = useSending(groupId, commented, unsent, thread.data);
   const latestAt = open ? thread.data?.at(-1)?.createdAt : undefined;
   useMarkSeen(latestAt, (upTo) => call(commentsApi.markSeen, { body: { ...commented, upTo } }));
   const count = thread.data && !thread.hasNextPage ? thread.data.length : photo.commentCount;
@@ -60,10 +60,11 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
       <View style={open ? styles.thread : styles.folded}>
         <CommentList groupId={groupId} thread={thread} outbound={outbound} />
         <Composer
+          key={boxKey}
           label={t('blog.thread.write')}
           maxLength={COMMENT_LENGTH}
           initialText={unsent.text}
-          onChangeText={(text) => (unsent.text = text)}
+          onChangeText={onChangeText}
           onSend={send}
         />
       </View>

@@ -1,6 +1,6 @@
-import type { CommentedPhoto } from '@porchlight/common/contracts/comments';
+import type { CommentedPhoto, PhotoComment } from '@porchlight/common/contracts/comments';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyText, showToast } from '../../../components/feedback';
 import { useAddComment } from '../../../services/comments';
@@ -14,16 +14,24 @@ export interface Outbound {
 /** What is written for one photo and not yet saved. It lasts while the viewer is open. */
 export interface Unsent {
   text: string;
-  /** Sending the same words again reuses this id, in case only the reply was lost. */
-  failed?: Outbound;
+  /** The tries whose words came back to the box. Any of them may have lost only its reply. */
+  failed?: Outbound[];
 }
 
 interface Sending {
   outbound: Outbound[];
+  /** Changes when the box must start again from `unsent.text`. */
+  boxKey: number;
+  onChangeText(text: string): void;
   send(text: string): Promise<void>;
 }
 
-export function useSending(groupId: string, photo: CommentedPhoto, unsent: Unsent): Sending {
+export function useSending(
+  groupId: string,
+  photo: CommentedPhoto,
+  unsent: Unsent,
+  stored?: PhotoComment[],
+): Sending {
   const { t } = useTranslation();
   const { mutateAsync: add } = useAddComment(groupId);
   const [outbound, setOutbound] = useState<Outbound[]>([]);
@@ -33,19 +41,29 @@ export function useSending(groupId: string, photo: CommentedPhoto, unsent: Unsen
     return () => void (inView.current = false);
   }, []);
 
-  async function send(text: string): Promise<void> {
-    const comment = unsent.failed?.text === text ? unsent.failed : { id: randomUUID(), text };
-    unsent.failed = undefined;
+  // A comment that turns up in the thread was sent after all, so it leaves the box.
+  const [boxKey, setBoxKey] = useState(0);
+  const clearIfStored = useEffectEvent(() => {
+    const last = unsent.failed?.at(-1);
+    if (last?.text !== unsent.text || !stored?.some(({ id }) => id === last.id)) return;
+    Object.assign(unsent, { text: '', failed: undefined });
+    setBoxKey((key) => key + 1);
+  });
+  useEffect(() => clearIfStored(), [stored, outbound]);
+
+  async function deliver(comment: Outbound, replaced: Outbound[]): Promise<void> {
     setOutbound((all) => [...all, comment]);
     try {
-      await add({ ...photo, ...comment });
+      await add({ ...photo, ...comment, replacedIds: replaced.map(({ id }) => id) });
     } catch (error) {
-      unsent.failed = comment;
-      if (inView.current) throw error;
-      const retry = { label: t('general.retry'), onPress: () => void send(text) };
+      if (inView.current) {
+        unsent.failed = [...(unsent.failed ?? []), ...replaced, comment];
+        throw error;
+      }
+      const retry = { label: t('general.retry'), onPress: () => void deliver(comment, replaced) };
       const copy = {
         label: t('blog.thread.copy'),
-        onPress: () => void copyText(text, t('blog.thread.copied')),
+        onPress: () => void copyText(comment.text, t('blog.thread.copied')),
       };
       showToast(t('blog.thread.notSent'), isMissing(error) ? copy : retry);
     } finally {
@@ -53,5 +71,22 @@ export function useSending(groupId: string, photo: CommentedPhoto, unsent: Unsen
     }
   }
 
-  return { outbound, send };
+  /** The same words keep their id, and other words take the place of the failed ones. */
+  function send(text: string): Promise<void> {
+    const { failed = [] } = unsent;
+    unsent.failed = undefined;
+    const comment = failed.find((earlier) => earlier.text === text) ?? { id: randomUUID(), text };
+    return deliver(
+      comment,
+      failed.filter((earlier) => earlier !== comment),
+    );
+  }
+
+  function onChangeText(text: string): void {
+    // What is typed into an emptied box is another comment, and no correction.
+    if (!unsent.text && text !== unsent.failed?.at(-1)?.text) unsent.failed = undefined;
+    unsent.text = text;
+  }
+
+  return { outbound, boxKey, onChangeText, send };
 }
