@@ -1,9 +1,8 @@
 import { bodyLimits } from '@porchlight/common/contracts/postBody';
 import { lookOf } from '@porchlight/common/contracts/themes';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { showToast } from '../../components/feedback';
 import { Screen } from '../../components/Screen';
 import { useDevice } from '../../contexts/device';
@@ -39,7 +38,7 @@ function PageEffects({ hidden }: { hidden: boolean }): ReactNode {
 }
 
 /** The open draft's screen, in the post's own theme. */
-export const PostEditor = memo(function PostEditor(): ReactNode {
+export function PostEditor(): ReactNode {
   const { Page } = useDevice().editor;
   const session = useDraftSession();
   const look = useEditing((state) => state.draft.look);
@@ -47,14 +46,14 @@ export const PostEditor = memo(function PostEditor(): ReactNode {
   const adjusting = useEditing((state) => !!state.photo);
   const [sheet, setSheet] = useState<'theme' | 'link'>();
   const [previewing, setPreviewing] = useState(false);
-  const addPhotos = useLatestCallback(useAddPhotos());
+  const addPhotos = useAddPhotos();
 
   function open(next: typeof sheet): void {
     session.send({ type: 'blur' });
     setSheet(next);
   }
 
-  const editLink = useLatestCallback(() => open('link'));
+  const editLink = (): void => open('link');
 
   function preview(shown: boolean): void {
     session.send({ type: 'blur' });
@@ -86,6 +85,6 @@ export const PostEditor = memo(function PostEditor(): ReactNode {
       </Screen>
     </PaletteProvider>
   );
-});
+}
 
 const styles = StyleSheet.create({ page: { flex: 1 } });

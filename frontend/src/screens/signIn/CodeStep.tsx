@@ -55,7 +55,7 @@ export function CodeStep({ email, onBack }: Props): ReactNode {
         control={form.control}
         name="code"
         label={t('signIn.code.label')}
-        error={attempt.error ? describeError(attempt.error) : undefined}
+        error={attempt.error ? describeError(attempt.error, t) : undefined}
         icon={KeyRound}
         inputMode="numeric"
         autoComplete="one-time-code"
