@@ -102,6 +102,29 @@ test('drafts outlive an ended session but not a deleted account, even when the r
   await expect.poll(() => leftovers(page)).toEqual([]);
 });
 
+test('signing out everywhere survives a lost reply, in a browser whose language is no language', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const otherDevice = await server.signInAgain(mo);
+  const page = await open(mo, 'calendar');
+  await page.addInitScript(() => Object.defineProperty(navigator, 'languages', { value: ['C'] }));
+  // With no socket to say that the session ended, only the second request can.
+  await page.routeWebSocket(/./, () => undefined);
+  await page.reload();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.route(`**${signInApi.signOut.path}`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await page.evaluate((key) => localStorage.setItem(key, '{}'), `user/${mo.id}/note`);
+  await tap(page, 'Sign out everywhere');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByLabel('Email address')).toBeVisible();
+  await expect.poll(() => leftovers(page)).toEqual([]);
+  expect((await otherDevice.attempt(meApi.get)).status).toBe(401);
+});
+
 test('a browser that clears its storage stays signed in, and Sign in has a language switch', async ({
   server,
   open,
