@@ -1,4 +1,5 @@
 import { SECOND } from '@porchlight/common/durations';
+import { appPath } from '@porchlight/common/rules/screenPaths';
 import type { PushReceiver } from '@porchlight/frontend/src/device/Device';
 import { showNotice } from '@porchlight/frontend/src/device/phone/notices';
 import { call } from '@porchlight/frontend/src/services/client/api';
@@ -19,7 +20,7 @@ export const localPush: PushReceiver = {
         await showNotice({
           title: i18n.t('general.appName'),
           body: text,
-          path: `/app/${path}`,
+          path: appPath(path),
           channel,
         });
     }

@@ -1,5 +1,6 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import { MINUTE } from '@porchlight/common/durations';
+import { screenPath } from '@porchlight/common/rules/screenPaths';
 import { isNotNull, not, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { chatMessages } from '../models/chat';
 import { commentReads, photoComments } from '../models/comments';
@@ -102,11 +103,11 @@ function commentItems(on: PhotoKind, isInBatch: (now: Now) => SQL): Items {
 const livePhotos = (now: Now): SQL =>
   sql`${flashPhotos} where ${flashPhotos.groupId} = ${batches.groupId} and ${flashPhotos.expiresAt} > ${now}`;
 
-const atPhoto = (photoId: string | null): string => (photoId ? `?photoId=${photoId}` : '');
-const toPoll = ({ groupId, pollId }: Target): string => `groups/${groupId}/polls/${pollId}`;
+const toPoll = ({ groupId, pollId }: Target): string => screenPath('Poll', { groupId, pollId });
 const toPost = ({ groupId, postId, photoId }: Target): string =>
-  `groups/${groupId}/posts/${postId}${atPhoto(photoId)}`;
-const toFlash = ({ groupId, photoId }: Target): string => `groups/${groupId}/flash${atPhoto(photoId)}`;
+  screenPath('Post', { groupId, postId, photoId });
+const toFlash = ({ groupId, photoId }: Target): string =>
+  screenPath('Group', { groupId, section: 'flash', photoId });
 
 const askingRules: KindRules = {
   path: toPoll,
@@ -178,7 +179,7 @@ export const kindRules: Record<NotificationKind, KindRules> = {
     },
   },
   newMember: {
-    path: ({ groupId }) => `groups/${groupId}/members`,
+    path: ({ groupId }) => screenPath('Group', { groupId, section: 'members' }),
     gathersFor: 2 * MINUTE,
     items: {
       from: () => sql`${memberships} joiner
@@ -188,6 +189,6 @@ export const kindRules: Record<NotificationKind, KindRules> = {
       actorProfileId: sql`joiner.first_profile_id`,
     },
   },
-  groupDeleted: { path: () => '' },
-  groupRestored: { path: ({ groupId }) => `groups/${groupId}` },
+  groupDeleted: { path: () => screenPath('Groups') },
+  groupRestored: { path: ({ groupId }) => screenPath('Group', { groupId }) },
 };

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../contexts/palette';
 import { scrimOf } from '../theme/palettes';
 import { radius, space } from '../theme/scales';
-import { useKeyboardHeight } from '../utils/keyboard';
+import { useKeyboardHeight } from '../utils/layout';
 import { Button } from './Button';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import type { Question } from './feedback';

@@ -8,12 +8,12 @@ import { useBrowserBack } from './useWebPage';
 /** A modal that is unmounted reports no dismissal, so the next one waits this many milliseconds. */
 const DISMISSING = 100;
 
-const Turns = createContext(pLimit(1));
+const ModalQueue = createContext(pLimit(1));
 
 /** An iPhone drops a modal that opens beside another, as an invite's may. This one waits for its turn. */
 function QueuedModal({ visible = true, onDismiss, children, ...modal }: ModalProps): ReactNode {
-  const inTurn = use(Turns);
-  const [turnsInside] = useState(() => pLimit(1));
+  const inTurn = use(ModalQueue);
+  const [innerQueue] = useState(() => pLimit(1));
   const [hasTurn, setHasTurn] = useState(false);
   const isWaiting = useRef(false);
   const giveUp = useEffectEvent(() => onDismiss?.());
@@ -40,12 +40,12 @@ function QueuedModal({ visible = true, onDismiss, children, ...modal }: ModalPro
 
   return (
     <Modal {...modal} visible={visible && hasTurn} onDismiss={onDismiss}>
-      <Turns value={turnsInside}>{children}</Turns>
+      <ModalQueue value={innerQueue}>{children}</ModalQueue>
     </Modal>
   );
 }
 
-const Layer = Platform.OS === 'ios' ? QueuedModal : Modal;
+const PlatformModal = Platform.OS === 'ios' ? QueuedModal : Modal;
 
 interface Props {
   label: string;
@@ -61,7 +61,7 @@ interface Props {
 export function Overlay({ label, children, ...modal }: Props): ReactNode {
   useBrowserBack(modal.onRequestClose, modal.visible);
   return (
-    <Layer
+    <PlatformModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -74,6 +74,6 @@ export function Overlay({ label, children, ...modal }: Props): ReactNode {
         {children}
         <FeedbackHost />
       </GestureHandlerRootView>
-    </Layer>
+    </PlatformModal>
   );
 }

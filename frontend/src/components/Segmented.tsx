@@ -6,8 +6,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
-  /** `news` puts a dot on a segment, and is read out after its label. */
-  options: readonly { value: Value; label: string; news?: string }[];
+  /** `badge` puts a dot on a segment, and is read out after its label. */
+  options: readonly { value: Value; label: string; badge?: string }[];
   value: Value;
   onChange(value: Value): void;
   /** Tabs switch what is shown below; radios set a value. */
@@ -33,7 +33,7 @@ export function Segmented<Value extends string>({
           <Touchable
             key={option.value}
             role={as}
-            accessibilityHint={option.news}
+            accessibilityHint={option.badge}
             {...(as === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
             style={styles.target}
@@ -48,7 +48,7 @@ export function Segmented<Value extends string>({
               >
                 {option.label}
               </Text>
-              {!!option.news && !chosen && <View style={styles.dot} />}
+              {!!option.badge && !chosen && <View style={styles.dot} />}
             </View>
           </Touchable>
         );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../contexts/palette';
 import { HEADER_HEIGHT, radius, space, TOUCH_SIZE } from '../theme/scales';
-import { useKeyboardHeight } from '../utils/keyboard';
+import { useKeyboardHeight } from '../utils/layout';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { useFeedback, type Toast } from './feedback';
 import { Text } from './Text';

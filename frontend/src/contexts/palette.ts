@@ -4,7 +4,7 @@ import type { Palette } from '../theme/palettes';
 import { faces } from '../theme/scales';
 import { useRequired } from './required';
 
-/** Colours all parts below it. A post nests one to wear its theme. */
+/** Colours all parts below it. A post nests one for its theme. */
 export const PaletteProvider = createContext<Palette | null>(null);
 
 /** The app theme's palette, which sheets and dialogs keep even over a themed post. */

@@ -16,9 +16,8 @@ import { ExportBlogsScreen } from '../screens/settings/ExportBlogsScreen';
 import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
 import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import type { Routes } from '../utils/routes';
-import { GroupHome } from './GroupHome';
 import { NotFoundScreen } from './NotFoundScreen';
-import { stackOptions, Tabs } from './Tabs';
+import { GroupRoute, stackOptions, Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
 
@@ -28,7 +27,7 @@ export function RootStack(): ReactNode {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
-      <Stack.Screen name="InboxGroup" component={GroupHome} />
+      <Stack.Screen name="InboxGroup" component={GroupRoute} />
       <Stack.Screen name="Poll" component={PollScreen} />
       <Stack.Screen name="PollEditor" component={PollEditorScreen} />
       <Stack.Screen name="Post" component={PostScreen} />

@@ -2,12 +2,19 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { BlogSection, NewPostButton } from '../screens/blog/BlogSection';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { FlashSection } from '../screens/flash/FlashSection';
+import { AddFlashButton } from '../screens/flash/UploadBar';
+import { GroupScreen, type GroupRouteProps } from '../screens/groups/GroupScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
+import { InviteButton } from '../screens/groups/members/InviteCard';
+import { MembersSection } from '../screens/groups/members/MembersSection';
+import { MeetupsSection, NewPollButton } from '../screens/meetups/list/MeetupsSection';
+import { ProfileSwitcher } from '../screens/profiles/ProfileSwitcher';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { GroupsTabRoutes, TabRoutes } from '../utils/routes';
-import { GroupHome } from './GroupHome';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -21,11 +28,22 @@ export const stackOptions: StackNavigationOptions = {
   detachPreviousScreen: Platform.OS !== 'web',
 };
 
+const sections = {
+  meetups: { Body: MeetupsSection, Action: NewPollButton },
+  flash: { Body: FlashSection, Action: AddFlashButton },
+  blog: { Body: BlogSection, Action: NewPostButton },
+  members: { Body: MembersSection, Action: InviteButton },
+};
+
+export function GroupRoute(props: GroupRouteProps): ReactNode {
+  return <GroupScreen {...props} sections={sections} ProfileSwitcher={ProfileSwitcher} />;
+}
+
 function GroupsTab(): ReactNode {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Groups" component={GroupsScreen} />
-      <Stack.Screen name="Group" component={GroupHome} />
+      <Stack.Screen name="Group" component={GroupRoute} />
     </Stack.Navigator>
   );
 }

@@ -1,12 +1,46 @@
 import { moment } from '@porchlight/common/contracts/calendar';
 import { id } from '@porchlight/common/contracts/fields';
 import { inviteCodeIn, signInTokenIn } from '@porchlight/common/rules/links';
+import { appPath, screenPath, screenPaths } from '@porchlight/common/rules/screenPaths';
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { z } from 'zod';
 import { getLatestLink } from '../services/stores/pendingLink';
+import { dayOf } from '../utils/dates';
 import { groupSections, type Routes } from '../utils/routes';
-import { parentPath } from './parentPath';
+
+interface LinkParams {
+  groupId?: string;
+  occurrenceStart?: string;
+  date?: string;
+}
+
+const meetups = ({ groupId }: LinkParams): string => screenPath('Group', { groupId, section: 'meetups' });
+const blog = ({ groupId }: LinkParams): string => screenPath('Group', { groupId, section: 'blog' });
+const settings = (): string => screenPath('Settings');
+const calendar = ({ occurrenceStart, date }: LinkParams): string =>
+  screenPath('Calendar', { date: occurrenceStart ? dayOf(occurrenceStart) : date });
+
+const parents: Record<string, (params: LinkParams) => string> = {
+  Poll: meetups,
+  PollEditor: meetups,
+  Post: blog,
+  PostEditor: blog,
+  Entry: calendar,
+  EventEditor: calendar,
+  OtherCalendars: calendar,
+  RecentlyDeleted: calendar,
+  MyThemes: settings,
+  ThemeEditor: settings,
+  Profiles: settings,
+  NotificationSettings: settings,
+  ExportBlogs: settings,
+  DeleteAccount: settings,
+} satisfies Partial<Record<keyof Routes, unknown>>;
+
+/** Where Back leads from a screen that a link or a reload opened. Screens not listed lead to Groups. */
+export const parentPath = (screen: string, params: LinkParams = {}): string | undefined =>
+  parents[screen] && appPath(parents[screen](params));
 
 /** The params that screens rely on. A link that was cut short or mistyped fails here. */
 const soundParams = z
@@ -27,7 +61,8 @@ const soundParams = z
   .partial()
   .optional();
 
-/** The same paths serve the browser's address bar, app links and notifications. */
+const { Groups, Group, Calendar, Search, Settings, ...coveringScreens } = screenPaths;
+
 export const linking: LinkingOptions<Routes> = {
   prefixes: [createURL('/'), 'https://*'],
   // A phone's own opening link would be followed again for each account.
@@ -51,29 +86,14 @@ export const linking: LinkingOptions<Routes> = {
         screens: {
           GroupsTab: {
             initialRouteName: 'Groups',
-            screens: { Groups: { path: '', alias: ['join', 'sign-in'] }, Group: 'groups/:groupId/:section?' },
+            screens: { Groups: { path: Groups, alias: ['join', 'sign-in'] }, Group },
           },
-          Calendar: 'calendar',
-          Search: 'search',
-          Settings: 'settings',
+          Calendar,
+          Search,
+          Settings,
         },
       },
-      Inbox: 'inbox',
-      InboxGroup: 'inbox/groups/:groupId/:section?',
-      Poll: 'groups/:groupId/polls/:pollId',
-      PollEditor: 'groups/:groupId/plan',
-      Post: 'groups/:groupId/posts/:postId',
-      PostEditor: 'groups/:groupId/write',
-      Entry: 'calendar/:kind/:entryId',
-      EventEditor: 'calendar/event',
-      OtherCalendars: 'calendar/other',
-      RecentlyDeleted: 'calendar/deleted',
-      MyThemes: 'themes',
-      ThemeEditor: 'themes/:scope/edit',
-      Profiles: 'settings/profiles',
-      NotificationSettings: 'settings/notifications',
-      ExportBlogs: 'settings/export',
-      DeleteAccount: 'settings/delete-account',
+      ...coveringScreens,
       NotFound: '*',
     },
   },

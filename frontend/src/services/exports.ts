@@ -22,7 +22,7 @@ export const blogExport = (id: string): ExportSource => ({
 });
 
 interface ExportState {
-  running?: { percent: number; stopper: AbortController };
+  running?: { percent: number; controller: AbortController };
   error?: unknown;
 }
 
@@ -38,11 +38,12 @@ export function useExport(
   const report = (state: ExportState): void => useExports.setState({ [path]: state });
 
   async function start(): Promise<void> {
-    const stopper = new AbortController();
-    const { signal } = stopper;
+    const controller = new AbortController();
+    const { signal } = controller;
     // The size is an estimate, so the bar waits short of the end.
     const show = (share: number): void => {
-      if (!signal.aborted) report({ running: { stopper, percent: Math.min(99, Math.floor(share * 100)) } });
+      if (!signal.aborted)
+        report({ running: { controller, percent: Math.min(99, Math.floor(share * 100)) } });
     };
     show(0);
     try {
@@ -60,7 +61,7 @@ export function useExport(
       throw error;
     } finally {
       // Silences any progress that is reported late.
-      stopper.abort();
+      controller.abort();
     }
   }
 
@@ -68,7 +69,7 @@ export function useExport(
 }
 
 function clearExports(): void {
-  for (const { running } of Object.values(useExports.getState())) running?.stopper.abort();
+  for (const { running } of Object.values(useExports.getState())) running?.controller.abort();
   useExports.setState({}, true);
 }
 

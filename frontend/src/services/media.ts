@@ -71,8 +71,8 @@ async function uploadUnlessStalled(
   request: PhotoRequest,
   { signal, onProgress }: Sending,
 ): Promise<ServerAnswer> {
-  const stopper = new AbortController();
-  const stop = (): void => stopper.abort();
+  const controller = new AbortController();
+  const stop = (): void => controller.abort();
   if (signal?.aborted) stop();
   signal?.addEventListener('abort', stop);
   let timer = setTimeout(stop, stallTimeouts.sending);
@@ -82,9 +82,9 @@ async function uploadUnlessStalled(
     onProgress?.(fraction);
   }
   const answer = await file
-    .upload(request, { signal: stopper.signal, onProgress: noteProgress })
+    .upload(request, { signal: controller.signal, onProgress: noteProgress })
     .finally(() => clearTimeout(timer));
-  if (!answer.status && stopper.signal.aborted && !signal?.aborted) throw new AppError('uploadStalled');
+  if (!answer.status && controller.signal.aborted && !signal?.aborted) throw new AppError('uploadStalled');
   return answer;
 }
 

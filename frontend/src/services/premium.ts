@@ -53,9 +53,9 @@ export const useOffer = (billing: Billing): UseQueryResult<Offer> =>
   });
 
 async function refreshPremiumStatus(client: QueryClient): Promise<PremiumStatus> {
-  const plan = await call(premiumApi.refresh);
+  const status = await call(premiumApi.refresh);
   await refresh(client, premiumTopics);
-  return plan;
+  return status;
 }
 
 /** Whether the store has taken a purchase that the server has yet to confirm. */

@@ -21,7 +21,7 @@ export function useReminderBlocker(): ReminderBlocker | null | undefined {
   return useQuery({
     ...readFromDevice,
     staleTime: 0,
-    queryKey: [...deviceCalendarKey, 'reminderHindrance'],
+    queryKey: [...deviceCalendarKey, 'reminderBlocker'],
     queryFn: reminders ? () => reminders.blocker() : skipToken,
   }).data;
 }

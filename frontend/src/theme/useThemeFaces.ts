@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { fontFiles, interfaceFonts, themeFaces, type Face, type ThemeFaces } from './fonts';
 import { faces } from './scales';
 
-const meanwhile: ThemeFaces = { ...faces, italic: faces.regular, boldItalic: faces.bold };
+const fallbackFaces: ThemeFaces = { ...faces, italic: faces.regular, boldItalic: faces.bold };
 
 const useLoaded = create<Partial<Record<ThemeFont, true>>>(() => ({}));
 
@@ -21,7 +21,7 @@ export function useThemeFaces(font: ThemeFont): ThemeFaces {
       () => undefined,
     );
   }, [font, loaded]);
-  return loaded ? themeFaces[font] : meanwhile;
+  return loaded ? themeFaces[font] : fallbackFaces;
 }
 
 async function loadFace(face: Face): Promise<Face> {

@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH } from '../theme/scales';
 
 /** The width that a screen draws in: the window's on a phone, a centred column's on a desktop. */
@@ -8,3 +9,17 @@ export const inRows = <Item>(items: Item[], columns: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
     items.slice(row * columns, (row + 1) * columns),
   );
+
+function subscribe(notify: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', notify),
+    Keyboard.addListener('keyboardDidHide', notify),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** How much of the screen a phone's keyboard covers. A browser shrinks the page instead, and gives 0. */
+export const useKeyboardHeight = (): number =>
+  useSyncExternalStore(subscribe, () => (Keyboard.isVisible() && Keyboard.metrics()?.height) || 0);
+
+export const useKeyboardShown = (): boolean => useSyncExternalStore(subscribe, () => Keyboard.isVisible());

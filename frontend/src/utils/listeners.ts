@@ -5,14 +5,14 @@ export const stopAll =
   () =>
     stops.forEach((stop) => stop?.());
 
-export class Listeners<NotificationInput = void> {
-  private readonly all = new Set<(news: NotificationInput) => void>();
+export class Listeners<Event = void> {
+  private readonly all = new Set<(event: Event) => void>();
 
-  readonly add = (listener: (news: NotificationInput) => void): StopListening => {
+  readonly add = (listener: (event: Event) => void): StopListening => {
     this.all.add(listener);
     return () => void this.all.delete(listener);
   };
 
-  /** One that is added meanwhile hears only the next news. */
-  readonly emit = (news: NotificationInput): void => [...this.all].forEach((listener) => listener(news));
+  /** One that is added meanwhile hears only the next event. */
+  readonly emit = (event: Event): void => [...this.all].forEach((listener) => listener(event));
 }

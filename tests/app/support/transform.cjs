@@ -1,5 +1,6 @@
 // Babel takes minutes over the whole app, so it gets only what esbuild cannot do.
 const { extname } = require('node:path');
+const babelCore = require('@babel/core');
 const babelJest = require('babel-jest');
 const { transformSync } = require('esbuild');
 
@@ -14,6 +15,19 @@ const babel = babelJest.createTransformer({
   presets: ['babel-preset-expo'],
   caller: { name: 'metro', bundler: 'metro', engine: 'hermes' },
 });
+
+const hasComponents = (source, file) =>
+  /[\\/]frontend[\\/]src[\\/]/.test(file) && /\buse[A-Z]|ReactNode/.test(source);
+
+const withReactCompiler = (source, filename) =>
+  babelCore.transformSync(source, {
+    filename,
+    babelrc: false,
+    configFile: false,
+    retainLines: true,
+    parserOpts: { plugins: filename.endsWith('x') ? ['typescript', 'jsx'] : ['typescript'] },
+    plugins: ['babel-plugin-react-compiler'],
+  }).code;
 
 const withEsbuild = (source, file) =>
   transformSync(source, {
@@ -36,7 +50,8 @@ exports.createTransformer = ({ platform }) => ({
     const key = file + source;
     if (!transformed.has(key)) {
       const needsBabel = [isFlow, hasWorklets, hasMocksToHoist].some((holds) => holds(source, file));
-      transformed.set(key, (needsBabel ? babel.process : withEsbuild)(source, file, options).code);
+      const compiled = hasComponents(source, file) ? withReactCompiler(source, file) : source;
+      transformed.set(key, (needsBabel ? babel.process : withEsbuild)(compiled, file, options).code);
     }
     return { code: transformed.get(key) };
   },

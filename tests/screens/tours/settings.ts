@@ -52,7 +52,7 @@ export const settings: Tour = {
     },
     async 'paywall-in-trial'(app) {
       await app.go('settings');
-      await app.tap('premium.plans.trial');
+      await app.tap('premium.tiers.trial');
     },
     async 'profiles-several'(app) {
       await app.go('settings/profiles');

@@ -48,7 +48,7 @@ export const strings = {
     title: "That's past this month's limit",
     picked: "You picked {{picked, number}}, and there's room for {{left, number}}, so nothing was uploaded.",
     resets: 'The count starts again on {{when}}.',
-    offer: 'Premium gives you {{limit, number}} a month.',
+    withPremium: 'Premium gives you {{limit, number}} a month.',
     upgrade: 'Upgrade to Premium',
   },
 };

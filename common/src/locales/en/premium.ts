@@ -39,7 +39,7 @@ export const strings = {
     text: 'Premium turns on by itself as soon as it is confirmed. There is no need to buy it again.',
   },
   welcome: 'Premium is on. Enjoy!',
-  plans: {
+  tiers: {
     free: 'Free plan',
     trial: 'Premium trial',
     paid: 'Premium',

@@ -56,7 +56,7 @@ export const strings = {
     title: 'Eso supera el límite del mes',
     picked: 'Elegiste {{picked, number}} y solo hay sitio para {{left, number}}, así que no se subió nada.',
     resets: 'El contador se renueva el {{when}}.',
-    offer: 'Con Premium tienes {{limit, number}} al mes.',
+    withPremium: 'Con Premium tienes {{limit, number}} al mes.',
     upgrade: 'Pasar a Premium',
   },
 };

@@ -39,7 +39,7 @@ export const strings = {
     text: 'Premium se activará solo en cuanto se confirme. No hace falta volver a comprarlo.',
   },
   welcome: 'Premium activado. ¡Disfrútalo!',
-  plans: {
+  tiers: {
     free: 'Plan gratuito',
     trial: 'Prueba de Premium',
     paid: 'Premium',

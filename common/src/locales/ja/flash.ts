@@ -40,7 +40,7 @@ export const strings = {
     title: '今月の上限を超えています',
     picked: '{{picked, number}}枚選びましたが、残りは{{left, number}}枚のため、アップロードしていません。',
     resets: '{{when}}にリセットされます。',
-    offer: 'プレミアムなら毎月{{limit, number}}枚までシェアできます。',
+    withPremium: 'プレミアムなら毎月{{limit, number}}枚までシェアできます。',
     upgrade: 'プレミアムにアップグレード',
   },
 };

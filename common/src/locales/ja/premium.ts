@@ -38,7 +38,7 @@ export const strings = {
     text: '確認でき次第、自動でプレミアムになります。もう一度購入する必要はありません。',
   },
   welcome: 'プレミアムが有効になりました',
-  plans: {
+  tiers: {
     free: '無料プラン',
     trial: 'プレミアム体験中',
     paid: 'プレミアム',

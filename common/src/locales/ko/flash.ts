@@ -40,7 +40,7 @@ export const strings = {
     title: '이번 달 한도를 넘어요',
     picked: '{{picked, number}}장을 골랐지만 {{left, number}}장만 남아 있어 올리지 않았어요.',
     resets: '{{when}}에 초기화돼요.',
-    offer: '프리미엄은 매달 {{limit, number}}장까지 올릴 수 있어요.',
+    withPremium: '프리미엄은 매달 {{limit, number}}장까지 올릴 수 있어요.',
     upgrade: '프리미엄으로 업그레이드',
   },
 };

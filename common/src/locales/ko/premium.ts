@@ -38,7 +38,7 @@ export const strings = {
     text: '확인되는 대로 프리미엄이 자동으로 켜져요. 다시 구매하지 않아도 돼요.',
   },
   welcome: '프리미엄이 켜졌어요!',
-  plans: {
+  tiers: {
     free: '무료 플랜',
     trial: '프리미엄 체험 중',
     paid: '프리미엄',

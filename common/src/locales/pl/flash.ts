@@ -64,7 +64,7 @@ export const strings = {
     title: 'Przekroczono miesięczny limit',
     picked: 'Wybrano: {{picked, number}}, wolne miejsca: {{left, number}}. Nic nie zostało przesłane.',
     resets: 'Odnowi się: {{when}}.',
-    offer: 'W Premium limit wynosi {{limit, number}} miesięcznie.',
+    withPremium: 'W Premium limit wynosi {{limit, number}} miesięcznie.',
     upgrade: 'Przejdź na Premium',
   },
 };

@@ -39,7 +39,7 @@ export const strings = {
     text: 'Premium włączy się samo, gdy tylko zostanie potwierdzone. Nie trzeba kupować ponownie.',
   },
   welcome: 'Premium włączone. Miłej zabawy!',
-  plans: {
+  tiers: {
     free: 'Plan darmowy',
     trial: 'Premium na próbę',
     paid: 'Premium',

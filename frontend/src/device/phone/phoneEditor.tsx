@@ -47,21 +47,21 @@ export function PhoneEditorPage({ onReady, onEvent, children }: EditorPageProps)
   const bridgeExtensions = useMemo(() => [CoreBridge, postBridge({ onReady, onEvent })], [onReady, onEvent]);
   const editor = useEditorBridge({ bridgeExtensions, customSource: editorPage });
   // A phone that is short of memory ends the WebView's process. A new one opens on the saved draft.
-  const [life, setLife] = useState(0);
-  const revive = (): void => setLife(life + 1);
+  const [reloads, setReloads] = useState(0);
+  const reload = (): void => setReloads(reloads + 1);
   return (
     <>
       <View style={styles.page}>
         <RichText
-          key={life}
+          key={reloads}
           editor={editor}
           style={styles.page}
           // The page scales its own text, on both platforms alike.
           textZoom={100}
           allowsLinkPreview={false}
           onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-          onContentProcessDidTerminate={revive}
-          onRenderProcessGone={revive}
+          onContentProcessDidTerminate={reload}
+          onRenderProcessGone={reload}
         />
       </View>
       {children}

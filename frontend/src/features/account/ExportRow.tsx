@@ -14,9 +14,9 @@ import { blogExport, useExport, type ExportSource } from '../../services/exports
 import { space } from '../../theme/scales';
 import { useOnline } from '../../utils/appState';
 
-export type ExportRowLook = Pick<SettingsRowProps, 'label' | 'detail' | 'icon' | 'leading'>;
+export type ExportRowContent = Pick<SettingsRowProps, 'label' | 'detail' | 'icon' | 'leading'>;
 
-interface Props extends ExportRowLook {
+interface Props extends ExportRowContent {
   source: ExportSource;
   /** Without its ending. */
   fileName: string;
@@ -44,14 +44,14 @@ export function ExportRow({ source, fileName, ...row }: Props): ReactNode {
       </>
     );
   }
-  const { percent, stopper } = running;
+  const { percent, controller } = running;
   return (
     <>
       <SettingsRow
         {...row}
         detail={t('exporting.progress', { percent })}
         trailing={
-          <Button compact variant="plain" label={t('general.cancel')} onPress={() => stopper.abort()} />
+          <Button compact variant="plain" label={t('general.cancel')} onPress={() => controller.abort()} />
         }
       />
       <View style={styles.below}>
@@ -66,14 +66,14 @@ const styles = StyleSheet.create({ below: { marginHorizontal: space.md, marginBo
 interface ExportBlogRowProps {
   group: Pick<Group, 'id' | 'name'>;
   /** Replaces the row's words and icon, for a list of several groups. */
-  look?: ExportRowLook;
+  content?: ExportRowContent;
 }
 
-export function ExportBlogRow({ group: { id, name }, look }: ExportBlogRowProps): ReactNode {
+export function ExportBlogRow({ group: { id, name }, content }: ExportBlogRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ExportRow
-      {...(look ?? {
+      {...(content ?? {
         icon: BookOpen,
         label: t('exporting.blog.action'),
         detail: t('exporting.blog.detail'),

@@ -49,7 +49,7 @@ export function CalendarAccessBanner({ meetup, style }: Props): ReactNode {
     return (
       <Banner
         icon={CalendarPlus}
-        title={t('calendar.access.offerFile')}
+        title={t('calendar.access.addByFile')}
         text={t('calendar.entry.saveFileDetail')}
         onPress={() => void saveFile(meetup)}
         style={style}

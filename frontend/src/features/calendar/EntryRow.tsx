@@ -32,7 +32,7 @@ export function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): Rea
   return (
     <View style={styles.row}>
       <Touchable
-        label={joinFacts(entry.title, facts, entry.hasStory && t('calendar.hasStory'))}
+        label={joinFacts(entry.title, facts, entry.hasStory && t('calendar.hasPost'))}
         onPress={() => onPress(entry)}
         style={styles.entry}
       >

@@ -1,3 +1,4 @@
+import { appPath } from '@porchlight/common/rules/screenPaths';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDevice } from '../../contexts/device';
@@ -10,7 +11,7 @@ export function usePush(): void {
   const linkTo = useLinkTo();
   const { mutate } = useWrite({ mutationFn: registerPushToken, networkMode: 'online', retry: 5 });
   useEffect(
-    () => push?.start({ onToken: mutate, onOpen: (path) => linkTo(`/app/${path}`) }),
+    () => push?.start({ onToken: mutate, onOpen: (path) => linkTo(appPath(path)) }),
     [push, mutate, linkTo],
   );
 }

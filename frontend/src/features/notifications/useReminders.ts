@@ -1,4 +1,5 @@
 import type { Reminder } from '@porchlight/common/contracts/calendar';
+import { appPath, screenPath } from '@porchlight/common/rules/screenPaths';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { onAppReturn } from '../../utils/appState';
 import { dateFormats } from '../../utils/dates';
 import { reportIfBug } from '../../utils/errors';
 import { i18n } from '../../utils/i18n';
-import { toShown } from '../../utils/shownEntry';
+import { paramsOf, toShown } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/text';
 import { whenOf } from '../calendar/entryLabels';
 
@@ -22,7 +23,7 @@ export function noticeOf(reminder: Reminder): TimedNotice {
     at: Date.parse(reminder.remindAt),
     title: entry.title,
     body: joinFacts(whenOf(entry, dateFormats()), entry.place),
-    path: `/app/calendar/personal/${entry.id}?occurrenceStart=${encodeURIComponent(entry.occurrenceStart)}`,
+    path: appPath(screenPath('Entry', paramsOf(entry))),
     channel: { id: 'reminders', name: i18n.t('calendar.reminders.channel') },
   };
 }

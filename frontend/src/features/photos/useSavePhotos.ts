@@ -27,12 +27,12 @@ interface FetchedPhoto {
   name: string;
 }
 
-/** One line for the whole app, so that saving goes on when its screen closes. */
-const line = new Set<string>();
+/** One queue for the whole app, so that saving goes on when its screen closes. */
+const queue = new Set<string>();
 const useProgress = create<{ progress?: Progress }>(() => ({}));
 let running: Promise<void> | undefined;
 
-const stop = (): void => line.clear();
+const stop = (): void => queue.clear();
 
 async function offerSettings(): Promise<void> {
   const opens = await confirm({
@@ -51,14 +51,14 @@ async function saveTogether({ photos }: MediaAccess, fetched: FetchedPhoto[], no
   }
 }
 
-async function saveLine(access: MediaAccess): Promise<void> {
+async function saveQueued(access: MediaAccess): Promise<void> {
   const { t } = i18n;
   let done = 0;
   let wasStopped = false;
   const errors: unknown[] = [];
   const gathered: FetchedPhoto[] = [];
-  const total = (): number => done + errors.length + line.size;
-  for (const mediaId of line) {
+  const total = (): number => done + errors.length + queue.size;
+  for (const mediaId of queue) {
     useProgress.setState({ progress: { done, total: total() } });
     try {
       if (gathered.some((photo) => photo.mediaId === mediaId)) continue;
@@ -74,7 +74,7 @@ async function saveLine(access: MediaAccess): Promise<void> {
       // One photo that has just gone, or is lost, is no reason to give up on the rest.
       if (!isMissing(error) && codeOf(error) !== 'photoMissing') break;
     } finally {
-      wasStopped = !line.delete(mediaId);
+      wasStopped = !queue.delete(mediaId);
     }
   }
   const reason = errors.length ? describeError(errors.at(-1)) : '';
@@ -89,8 +89,8 @@ async function saveLine(access: MediaAccess): Promise<void> {
 
 async function savePhotos(access: MediaAccess, mediaIds: string[]): Promise<void> {
   if (!(await access.photos.askToSave())) return offerSettings();
-  for (const mediaId of mediaIds) line.add(mediaId);
-  return (running ??= saveLine(access).finally(() => {
+  for (const mediaId of mediaIds) queue.add(mediaId);
+  return (running ??= saveQueued(access).finally(() => {
     running = undefined;
     stop();
     useProgress.setState({ progress: undefined });

@@ -21,7 +21,7 @@ interface Props extends ArticleFacts, PhotoDrawing {
 /** Opening fetches little more than the first screen of pictures. Once the reader scrolls, it looks ahead. */
 const drawDistance = { opening: 40, reading: 500 };
 
-/** A post as readers see it. It scrolls by itself, and goes in a `Screen` that wears the same look. */
+/** A post as readers see it. It scrolls by itself, and goes in a `Screen` that has the same look. */
 export function PostArticle({ look, body, footer, shapeOf, drawPhoto, ...facts }: Props): ReactNode {
   const faces = useThemeFaces(look.font);
   const rows = articleRows(body);

@@ -35,7 +35,7 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
   const hasTrial = !plan.data?.trialUsed;
   const loadError = online && (offer.error ?? plan.error);
 
-  const doing = (action: StoreAction): Omit<ComponentProps<typeof Button>, 'label'> => {
+  const buttonPropsFor = (action: StoreAction): Omit<ComponentProps<typeof Button>, 'label'> => {
     const loading = store.isPending && store.variables === action;
     const known = action === 'restore' || (price !== undefined && plan.data !== undefined);
     return {
@@ -58,7 +58,7 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
       )}
       {hasTrial && !isPending && (
         <>
-          <Button label={t('premium.startTrial', { days: trialDays })} {...doing('startTrial')} />
+          <Button label={t('premium.startTrial', { days: trialDays })} {...buttonPropsFor('startTrial')} />
           <Text variant="meta" centred style={styles.terms}>
             {offer.data?.trialRenews
               ? t('premium.trialThen', { date, price })
@@ -77,10 +77,10 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
         <Button
           variant={hasTrial ? 'outlined' : 'filled'}
           label={price ? t('premium.subscribeFor', { price }) : t('premium.subscribe')}
-          {...doing('purchase')}
+          {...buttonPropsFor('purchase')}
         />
       )}
-      <Button variant="plain" compact label={t('premium.restore')} {...doing('restore')} />
+      <Button variant="plain" compact label={t('premium.restore')} {...buttonPropsFor('restore')} />
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function usePremiumSummary(plan: PremiumStatus | undefined): { name: stri
   const now = useNow() + 2 * MINUTE;
   if (!plan) return { name: t('premium.title'), term: t('premium.seeWhatItAdds') };
   const { kind, endsAt, renews } = plan;
-  const name = t(`premium.plans.${kind === 'granted' ? 'paid' : kind}`);
+  const name = t(`premium.tiers.${kind === 'granted' ? 'paid' : kind}`);
   if (kind === 'free') return { name, term: t('premium.seeWhatItAdds') };
   if (!endsAt) return { name, term: t('premium.noEnd') };
   const count = Math.max(1, Math.ceil((Date.parse(endsAt) - now) / DAY));

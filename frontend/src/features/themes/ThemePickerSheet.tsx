@@ -34,7 +34,7 @@ export function ThemePickerSheet({ scope, open, chosenId, onChoose, onClose }: P
 
   function choose(theme: Theme): void {
     onChoose(theme);
-    // The sheet itself shows an app theme, but it hides the post that wears a blog theme.
+    // The sheet itself shows an app theme, but it hides the post that has a blog theme.
     if (scope === 'blog') onClose();
   }
 

@@ -13,7 +13,7 @@ interface AppThemeState {
   look: Look | null;
 }
 
-/** The app theme last worn here, kept on the device so that the first frame already has it. */
+/** The app theme last used here, kept on the device so that the first frame already has it. */
 export const useAppThemeStore = create<AppThemeState>()(
   persist((): AppThemeState => ({ look: null }), {
     // public/ground.js reads this entry too.
@@ -25,7 +25,7 @@ export const useAppThemeStore = create<AppThemeState>()(
 
 const startedAt = Date.now();
 
-/** Makes the app wear the account's theme. While a custom one is still loading, the stored one stays. */
+/** Applies the account's theme. While a custom one is still loading, the stored one stays. */
 export function useAppThemeSync(): void {
   const themeId = useMeAsChanged()?.appThemeId;
   const [firstThemeId] = useState(themeId);
@@ -33,7 +33,7 @@ export function useAppThemeSync(): void {
   const mine = useMyThemes();
   const custom = mine.data?.find(({ id }) => id === themeId);
   const theme = themeId && (custom ?? builtInLook('app', themeId));
-  // The cache is saved later than the worn theme, so what it brings back may be the older of the two.
+  // The cache is saved later than the stored theme, so what it brings back may be the older of the two.
   const isFetched = me.dataUpdatedAt >= startedAt && (!custom || mine.dataUpdatedAt >= startedAt);
   const isCurrent = isFetched || themeId !== firstThemeId;
   const [follows, setFollows] = useState(isCurrent);

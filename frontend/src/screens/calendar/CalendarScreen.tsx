@@ -11,11 +11,10 @@ import { AgendaView } from './agenda/AgendaView';
 import { CalendarHeader } from './CalendarHeader';
 import { CalendarToolbar } from './CalendarToolbar';
 import { DayView } from './day/DayView';
-import { GroupPickerSheet } from './GroupPickerSheet';
+import { GroupPickerSheet, useWritePost } from './GroupPickerSheet';
 import { MonthView } from './month/MonthView';
-import { useWritePost } from './useWritePost';
 
-/** Safari throws if the address changes too often, so it waits for a pause. */
+/** Browsers limit how often the address may change, so it waits for a pause. */
 const ADDRESS_DELAY = 400;
 
 interface Moves {

@@ -8,6 +8,7 @@ import { useGroups } from '../../services/groups';
 import { toggled, useCalendarChoice } from '../../services/stores/calendarChoices';
 import { entryInks } from '../../theme/entryInks';
 import { space } from '../../theme/scales';
+import type { ShownEntry } from '../../utils/shownEntry';
 
 export function FilterChips(): ReactNode {
   const { t } = useTranslation();
@@ -41,3 +42,9 @@ export function FilterChips(): ReactNode {
 }
 
 const styles = StyleSheet.create({ chips: { gap: 6, paddingLeft: space.gutter, paddingRight: space.sm } });
+
+/** Tells whether an entry's chip is on. */
+export function useFilters(): (entry: ShownEntry) => boolean {
+  const [hidden] = useCalendarChoice('hiddenSources');
+  return ({ groupId, kind }) => !hidden.includes(groupId ?? kind);
+}

@@ -1,16 +1,36 @@
+import type { Entry } from '@porchlight/common/contracts/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Sheet } from '../../components/Sheet';
 import { EntryPickerSheet } from '../../features/calendar/EntryPickerSheet';
+import { useEntry } from '../../services/calendar';
 import { titleFromEntry, type DraftLink } from '../../services/stores/drafts';
-import { useDates } from '../../utils/dates';
-import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
-import { linkTo, useFreshLink } from './useFreshLink';
+import { dayOf, useDates } from '../../utils/dates';
+import { namedEntry, type EntryParams } from '../../utils/routes';
+import { useDraftSession, useEditing, usePageEvents, useSyncedCommand } from './sessionContext';
+
+/** Readers get the entry's title as it is on publishing, so the writer must see that one and not an older. */
+export function useFreshLink(): void {
+  const session = useDraftSession();
+  const link = useEditing((state) => state.draft.link);
+  const entry = useEntry(link && !link.published ? namedEntry(link) : undefined).data;
+  useEffect(() => {
+    if (!link || !entry) return;
+    const [title, date] = [entry.title, dayOf(entry.start)];
+    if (title !== link.title || date !== link.date) void session.change({ link: { ...link, title, date } });
+  }, [session, link, entry]);
+}
+
+export const linkTo = ({ title, start }: Pick<Entry, 'title' | 'start'>, name: EntryParams): DraftLink => ({
+  ...name,
+  title,
+  date: dayOf(start),
+});
 
 /** Words the chips below the title, and opens what they stand for: the post's date and its calendar entry. */
 export function DetailSheets(): ReactNode {
@@ -24,7 +44,7 @@ export function DetailSheets(): ReactNode {
 
   useFreshLink();
   const entry = link && `${link.title} · ${dates.day(link.date)}`;
-  useStandingCommand({
+  useSyncedCommand({
     type: 'setDetails',
     details: {
       date: { text: dates.date(date), label: t('editor.date.change', { date: dates.date(date) }) },

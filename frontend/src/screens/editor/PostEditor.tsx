@@ -16,7 +16,7 @@ import { LinkSheet } from './LinkSheet';
 import { PhotoSheet } from './photo/PhotoSheet';
 import { useAddPhotos } from './photo/useAddPhotos';
 import { usePagePictures } from './photo/usePagePictures';
-import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from './sessionContext';
+import { useDraftSession, useEditing, usePageEvents, useSyncedCommand } from './sessionContext';
 import { Toolbar } from './Toolbar';
 import { useEditorTheme, useFreshTheme } from './useEditorTheme';
 import { useSaveOnLeaving } from './useSaveOnLeaving';
@@ -28,7 +28,7 @@ function PageEffects({ hidden }: { hidden: boolean }): ReactNode {
   useFreshTheme();
   usePagePictures();
   useSaveOnLeaving();
-  useStandingCommand({ type: 'setHidden', hidden });
+  useSyncedCommand({ type: 'setHidden', hidden });
   usePageEvents(({ type }) => {
     if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
     if (type === 'picturesLeftOut') showToast(t('editor.picturesLeftOut'));

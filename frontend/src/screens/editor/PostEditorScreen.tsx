@@ -8,11 +8,11 @@ import { useEntry } from '../../services/calendar';
 import { usePost } from '../../services/posts';
 import { blankDraft, draftOfPost, titleFromEntry, type Draft } from '../../services/stores/drafts';
 import { namedEntry, type ScreenProps } from '../../utils/routes';
+import { linkTo } from './DetailSheets';
 import type { DraftSession } from './DraftSession';
 import { PostEditor } from './PostEditor';
 import { sessionOf } from './publish/publishDraft';
 import { DraftSessionProvider } from './sessionContext';
-import { linkTo } from './useFreshLink';
 
 interface Opening {
   data: DraftSession | undefined;

@@ -26,7 +26,7 @@ import { themedStyles, usePalette } from '../../contexts/palette';
 import type { EditorAction, Format } from '../../device/editor';
 import type { Tone } from '../../theme/palettes';
 import { radius, space, TOUCH_SIZE } from '../../theme/scales';
-import { useKeyboardShown } from '../../utils/keyboard';
+import { useKeyboardShown } from '../../utils/layout';
 import { useDraftSession, useEditing } from './sessionContext';
 
 interface ToolButtonProps {

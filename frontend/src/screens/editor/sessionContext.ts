@@ -17,12 +17,12 @@ export const useEditing = <Part>(pick: (state: SessionState) => Part): Part =>
 
 export function usePageEvents(listener: (event: EditorEvent) => void): void {
   const session = useDraftSession();
-  const hear = useEffectEvent(listener);
-  useEffect(() => session.listen((event) => hear(event)), [session]);
+  const handle = useEffectEvent(listener);
+  useEffect(() => session.listen((event) => handle(event)), [session]);
 }
 
 /** Sends a command whenever it differs from the last, and again to a page that has reloaded. */
-export function useStandingCommand(command: EditorCommand): void {
+export function useSyncedCommand(command: EditorCommand): void {
   const page = useEditing((state) => state.page);
   const text = JSON.stringify(command);
   const send = useEffectEvent(() => page?.send(command));

@@ -13,7 +13,7 @@ import { fontFiles, themeFaces, type Face, type ThemeFaces } from '../../theme/f
 import { paletteOf } from '../../theme/palettes';
 import { faces } from '../../theme/scales';
 import { useColumnWidth } from '../../utils/layout';
-import { useDraftSession, useEditing, useStandingCommand } from './sessionContext';
+import { useDraftSession, useEditing, useSyncedCommand } from './sessionContext';
 
 const MAX_FONT_SCALE = 2;
 
@@ -54,8 +54,8 @@ export function useEditorTheme(): void {
   const { colours, font, cornerStyle } = useEditing((state) => state.draft.look);
   usePageFont(font, themeFaces[font]);
   usePageFont('plain', plainFaces);
-  useStandingCommand({ type: 'setThemeRadius', radius: photoRadiusOf[cornerStyle] });
-  useStandingCommand({
+  useSyncedCommand({ type: 'setThemeRadius', radius: photoRadiusOf[cornerStyle] });
+  useSyncedCommand({
     type: 'setLabels',
     words: {
       language,
@@ -70,7 +70,7 @@ export function useEditorTheme(): void {
       remove: t('general.remove'),
     },
   });
-  useStandingCommand({
+  useSyncedCommand({
     type: 'setTheme',
     theme: {
       palette: paletteOf(colours),

@@ -38,7 +38,7 @@ async function fitsQuota(count: number): Promise<boolean> {
   const sentences = [
     left ? t('flash.overLimit.picked', { picked: count, left }) : t('errors.flashQuotaSpent', { limit }),
     t('flash.overLimit.resets', { when: dateFormats().when(resetsAt) }),
-    canUpgrade && t('flash.overLimit.offer', { limit: premiumLimit }),
+    canUpgrade && t('flash.overLimit.withPremium', { limit: premiumLimit }),
   ];
   const wantsPremium = await ask({
     title: t('flash.overLimit.title'),

@@ -12,7 +12,7 @@ import { ProfileAvatar } from '../../features/account/ProfileAvatar';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import type { GroupsTabRoutes } from '../../utils/routes';
-import { activityOf, newsOf } from './groupLabels';
+import { activityOf, unreadLabelOf } from './groupLabels';
 
 /** Every cover colour carries white, whatever the app's theme. */
 export const COVER_INK = '#FFFFFF';
@@ -27,7 +27,7 @@ export function GroupCover({ group, now }: Props): ReactNode {
   const dates = useDates();
   const navigation = useNavigation<NavigationProp<GroupsTabRoutes>>();
   const { unread, nextMeetup } = group;
-  const news = newsOf(unread.meetups + unread.flash + unread.blog, t);
+  const unreadLabel = unreadLabelOf(unread.meetups + unread.flash + unread.blog, t);
   const others = group.memberCount - group.faces.length;
   const next = nextMeetup && Date.parse(nextMeetup.end) > now ? nextMeetup : undefined;
   return (
@@ -39,23 +39,23 @@ export function GroupCover({ group, now }: Props): ReactNode {
         <Text variant="heading" numberOfLines={2} style={coverStyles.ink}>
           {group.name}
         </Text>
-        {!!news && (
+        {!!unreadLabel && (
           <View style={styles.badge}>
             <Text variant="tag" style={{ color: group.colour }}>
-              {news}
+              {unreadLabel}
             </Text>
           </View>
         )}
       </Row>
       <Row>
         <Icon icon={CalendarCheck} size={18} colour={COVER_INK} />
-        <Row wrap gap={space.xs} style={styles.plan}>
-          <Text numberOfLines={1} style={[coverStyles.ink, styles.planText]}>
+        <Row wrap gap={space.xs} style={styles.meetup}>
+          <Text numberOfLines={1} style={[coverStyles.ink, styles.meetupText]}>
             {next ? `${next.title} ·` : t('groups.card.nothingPlanned')}
           </Text>
           {next && (
             <Text
-              style={[coverStyles.ink, styles.planText]}
+              style={[coverStyles.ink, styles.meetupText]}
             >{`${dates.nearDay(next.start, now)}, ${dates.time(next.start)}`}</Text>
           )}
         </Row>
@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: COVER_INK,
   },
-  plan: { flex: 1 },
-  planText: { maxWidth: '100%', fontSize: 15 },
+  meetup: { flex: 1 },
+  meetupText: { maxWidth: '100%', fontSize: 15 },
   foot: { marginTop: 10, rowGap: space.sm },
   faces: { paddingLeft: 6 },
   face: { marginLeft: -space.sm, borderWidth: 2, borderColor: COVER_INK },

@@ -5,7 +5,7 @@ import { dateFormats, daysBetween, describeTimeLeft } from '../../utils/dates';
 export const headcountOf = ({ memberCount: count }: Group, t: TFunction): string =>
   count === 1 ? t('groups.justYou') : t('groups.friends', { count });
 
-export function newsOf(count: number, t: TFunction): string | undefined {
+export function unreadLabelOf(count: number, t: TFunction): string | undefined {
   if (count >= groupLimits.unread) return t('groups.card.manyUnread', { most: groupLimits.unread });
   return count ? t('groups.card.unread', { count }) : undefined;
 }

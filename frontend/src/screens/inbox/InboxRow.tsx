@@ -1,4 +1,5 @@
 import type { Notification, NotificationKind } from '@porchlight/common/contracts/notifications';
+import { appPath, screenPaths } from '@porchlight/common/rules/screenPaths';
 import { useLinkTo } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -53,7 +54,7 @@ const iconOf = ({ exactKind, kind }: Notification): IconComponent =>
 
 /** A group's own address would close the inbox, since groups lie beneath it. */
 const addressOf = (path: string): string =>
-  /^groups\/[^/]+(\/[^/]+)?$/.test(path) ? `/app/inbox/${path}` : `/app/${path}`;
+  appPath(/^groups\/[^/]+(\/[^/]+)?$/.test(path) ? `${screenPaths.Inbox}/${path}` : path);
 
 interface Props {
   notification: Notification;

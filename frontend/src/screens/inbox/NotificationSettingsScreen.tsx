@@ -4,17 +4,36 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
+import { showError } from '../../components/feedback';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { SettingsCard } from '../../components/SettingsCard';
+import { SwitchRow, type SettingsRowProps } from '../../components/SettingsRow';
 import { useDevice } from '../../contexts/device';
 import { useGroups } from '../../services/groups';
-import { useNotificationSettings } from '../../services/notifications';
+import { useMute, useNotificationSettings, type MuteTarget } from '../../services/notifications';
 import { space } from '../../theme/scales';
 import { groupSections, type GroupSection, type ScreenProps } from '../../utils/routes';
 import { kindIcons } from './InboxRow';
-import { MuteSwitch } from './SilenceSwitch';
+
+interface Props extends Pick<SettingsRowProps, 'label' | 'icon' | 'leading'> {
+  target: MuteTarget;
+  muted: boolean;
+}
+
+/** A kind's switch is on while it is heard; a group's is on while it is muted. */
+function MuteSwitch({ target, muted, ...row }: Props): ReactNode {
+  const mute = useMute(target);
+  const onMeansMuted = 'groupId' in target;
+  return (
+    <SwitchRow
+      {...row}
+      on={(mute.isPending ? mute.variables : muted) === onMeansMuted}
+      onChange={(on) => mute.mutate(on === onMeansMuted, { onError: showError })}
+    />
+  );
+}
 
 /** Members always hear that their group has gone or is back. */
 type OptionalKind = Exclude<NotificationKind, 'groupDeleted' | 'groupRestored'>;
@@ -53,10 +72,10 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
                 {kindsBySection[section].map((kind) => (
                   <MuteSwitch
                     key={kind}
-                    what={{ kind }}
+                    target={{ kind }}
                     icon={kindIcons[kind]}
                     label={t(`inbox.kinds.${kind}`)}
-                    silent={kindsOff.includes(kind)}
+                    muted={kindsOff.includes(kind)}
                   />
                 ))}
               </SettingsCard>
@@ -66,10 +85,10 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
                 {groups.map(({ id, name, colour }) => (
                   <MuteSwitch
                     key={id}
-                    what={{ groupId: id }}
+                    target={{ groupId: id }}
                     leading={<Avatar name={name} colour={colour} size={24} />}
                     label={t('inbox.settings.muteGroup', { group: name })}
-                    silent={mutedGroupIds.includes(id)}
+                    muted={mutedGroupIds.includes(id)}
                   />
                 ))}
               </SettingsCard>

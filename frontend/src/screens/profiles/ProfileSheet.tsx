@@ -15,7 +15,7 @@ import { Sheet } from '../../components/Sheet';
 import { FormField } from '../../components/TextField';
 import { ProfileAvatar } from '../../features/account/ProfileAvatar';
 import { useRecordForm } from '../../features/forms/useRecordForm';
-import { usePickAvatar } from '../../features/photos/usePickAvatar';
+import { usePickAvatar } from '../../features/photos/pickPhotos';
 import { useCreateProfile, useProfiles, useRetireProfile, useUpdateProfile } from '../../services/profiles';
 import { space } from '../../theme/scales';
 import { useOnline } from '../../utils/appState';

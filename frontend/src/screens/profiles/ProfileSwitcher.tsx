@@ -17,7 +17,7 @@ export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group
   const [choices, editor] = useProfileChoices(id, { onSwitched: close, onAdded: () => setOpen(true) });
 
   const { closeThen, onGone } = useAfterSheet(close);
-  const patientChoices: ProfileChoices = {
+  const choicesAfterClose: ProfileChoices = {
     ...choices,
     edit: (profile) => closeThen(() => choices.edit(profile)),
     activate: (profile) =>
@@ -34,7 +34,7 @@ export function ProfileSwitcher({ group: { id, activeProfile } }: { group: Group
         <ProfileAvatar author={activeProfile} />
       </Touchable>
       <Sheet title={t('groups.profiles.here')} open={open} onClose={close} onGone={onGone}>
-        <ProfileList groupId={id} choices={patientChoices} />
+        <ProfileList groupId={id} choices={choicesAfterClose} />
         <Text variant="meta">{t('groups.profiles.oneVote')}</Text>
       </Sheet>
       {editor}

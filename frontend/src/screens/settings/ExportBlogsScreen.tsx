@@ -31,7 +31,10 @@ export function ExportBlogsScreen({ navigation }: ScreenProps<'ExportBlogs'>): R
                   <ExportBlogRow
                     key={group.id}
                     group={group}
-                    look={{ label: group.name, leading: <Avatar name={group.name} colour={group.colour} /> }}
+                    content={{
+                      label: group.name,
+                      leading: <Avatar name={group.name} colour={group.colour} />,
+                    }}
                   />
                 ))}
               </SettingsCard>

@@ -1,17 +1,65 @@
+import { displayName, type User } from '@porchlight/common/contracts/me';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { Avatar } from '../../components/Avatar';
+import { InlineError } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { Sheet } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { FormField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
-import { useMe } from '../../services/me';
+import { useRecordForm } from '../../features/forms/useRecordForm';
+import { useMe, useUpdateMe } from '../../services/me';
 import { radius, space } from '../../theme/scales';
-import { NameSheet } from './NameSheet';
+
+const schema = z.object({ displayName });
+
+interface Props {
+  me: User;
+  open: boolean;
+  onClose(): void;
+}
+
+function NameSheet({ me, open, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const update = useUpdateMe().mutateAsync;
+  const { form, write, submit } = useRecordForm({
+    schema,
+    values: { displayName: me.displayName },
+    open,
+    edited: me,
+    update: (_, changes) => update(changes),
+    onSaved: onClose,
+  });
+  return (
+    <Sheet
+      open={open}
+      onUp={() => form.setFocus('displayName')}
+      onClose={onClose}
+      title={t('settings.changeName')}
+    >
+      <Text tone="muted">{t('settings.nameHint')}</Text>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t('settings.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <InlineError error={write.error} />
+      <Button label={t('general.save')} loading={write.isPending} onPress={submit} />
+    </Sheet>
+  );
+}
 
 export function MyProfile(): ReactNode {
   const { t } = useTranslation();

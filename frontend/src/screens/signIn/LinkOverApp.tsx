@@ -17,7 +17,7 @@ export function LinkOverApp({ user }: { user: User }): ReactNode {
     confirmSignOut(user.id, t('signIn.out.title.here'), t('signIn.link.switches'));
   return (
     <Overlay label={t('signIn.signIn')} onRequestClose={drop}>
-      <LinkScreen key={signInToken} token={signInToken} occupant={{ user, agreesToLeave, leave }} />
+      <LinkScreen key={signInToken} token={signInToken} currentUser={{ user, agreesToLeave, leave }} />
     </Overlay>
   );
 }

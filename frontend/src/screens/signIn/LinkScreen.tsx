@@ -16,11 +16,11 @@ import { useCompleteSignIn } from './useCompleteSignIn';
 interface Props {
   token: string;
   /** Whoever is signed in here already. */
-  occupant?: { user: User; agreesToLeave(): Promise<boolean>; leave(): Promise<void> };
+  currentUser?: { user: User; agreesToLeave(): Promise<boolean>; leave(): Promise<void> };
 }
 
 /** Spends nothing until a tap, since mail scanners open links too. */
-export function LinkScreen({ token, occupant }: Props): ReactNode {
+export function LinkScreen({ token, currentUser }: Props): ReactNode {
   const { t } = useTranslation();
   const { openInApp } = useDevice().links;
   const enter = useCompleteSignIn();
@@ -28,9 +28,9 @@ export function LinkScreen({ token, occupant }: Props): ReactNode {
   const preview = useLinkPreview(token);
   const attempt = useWrite({
     async mutationFn() {
-      if (occupant && !(await occupant.agreesToLeave())) return;
+      if (currentUser && !(await currentUser.agreesToLeave())) return;
       const signedIn = await signIn.verify({ token });
-      await occupant?.leave();
+      await currentUser?.leave();
       usePendingLink.setState({ interruptedPath: useAwaitedMail.getState().mail?.screenPath });
       await enter(signedIn);
       drop();
@@ -46,7 +46,7 @@ export function LinkScreen({ token, occupant }: Props): ReactNode {
         {error ? <InlineError error={error} /> : <Spinner />}
         {error && !hasEnded && <Button label={t('general.retry')} onPress={() => preview.refetch()} />}
         {hasEnded ? (
-          <Button label={t(occupant ? 'signIn.continue' : 'signIn.link.getNew')} onPress={drop} />
+          <Button label={t(currentUser ? 'signIn.continue' : 'signIn.link.getNew')} onPress={drop} />
         ) : (
           cancel
         )}
@@ -55,7 +55,7 @@ export function LinkScreen({ token, occupant }: Props): ReactNode {
   }
 
   const { email } = preview.data;
-  const isMine = occupant?.user.email === email;
+  const isMine = currentUser?.user.email === email;
   return (
     <SignInLayout
       title={t('signIn.link.title')}

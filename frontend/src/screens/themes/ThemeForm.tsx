@@ -49,7 +49,7 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { form, fields, isNew, busy, error, save, duplicate, remove } = useThemeForm(theme);
+  const { form, fields, isNew, isPending, error, save, duplicate, remove } = useThemeForm(theme);
   const [menuOpen, setMenuOpen] = useState(false);
   const [pinned, setPinned] = useState(true);
 
@@ -68,7 +68,13 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
         {!isNew && (
           <IconButton icon={EllipsisVertical} label={t('general.more')} onPress={() => setMenuOpen(true)} />
         )}
-        <Button compact label={t('general.save')} loading={busy} onPress={() => save()} style={styles.save} />
+        <Button
+          compact
+          label={t('general.save')}
+          loading={isPending}
+          onPress={() => save()}
+          style={styles.save}
+        />
       </Header>
       <InlineError error={error} style={styles.error} />
       <View

@@ -1,16 +1,51 @@
-import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
+import { photoRadiusOf, type Look, type ThemeFont } from '@porchlight/common/contracts/look';
 import type { ThemeScope } from '@porchlight/common/contracts/themes';
 import { derivePalette, inkOn } from '@porchlight/common/rules/palette';
 import { postType } from '@porchlight/common/rules/postType';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { PaletteProvider, usePalette } from '../../contexts/palette';
 import { Landscape } from '../../features/themes/Landscape';
-import { radius, space } from '../../theme/scales';
-import { useThemeFaces } from '../../theme/useThemeFaces';
-import { SampleScreen } from './SampleScreen';
+import { faces, radius, space } from '../../theme/scales';
+import { useThemeFaces, useTitleFace } from '../../theme/useThemeFaces';
+
+function SampleScreen({ font }: { font: ThemeFont }): ReactNode {
+  const { t } = useTranslation();
+  const { fill, accent } = usePalette();
+  const fontFamily = useTitleFace(font) ?? faces.title;
+  return (
+    <>
+      <Row spread>
+        <Text variant="title" {...oneLine} style={{ fontFamily }}>
+          {t('general.tabs.groups')}
+        </Text>
+        <Icon icon={Bell} />
+      </Row>
+      <Row gap={12} style={[styles.card, { backgroundColor: fill }]}>
+        <Icon icon={CalendarCheck} tone="accent" />
+        <View style={styles.words}>
+          <Text variant="strong" {...oneLine}>
+            {t('themes.sample.meetup')}
+          </Text>
+          <Text variant="meta" {...oneLine}>
+            {t('themes.sample.when')}
+          </Text>
+        </View>
+      </Row>
+      <View style={[styles.action, { backgroundColor: accent }]}>
+        <Text variant="strong" tone="onAccent" centred {...oneLine}>
+          {t('themes.sample.action')}
+        </Text>
+      </View>
+    </>
+  );
+}
 
 // The sample keeps one height, so that choosing a font moves nothing under the finger.
 const oneLine = { allowFontScaling: false, numberOfLines: 1 };
@@ -57,6 +92,9 @@ export function ThemeSample({ scope, look }: { scope: ThemeScope; look: Look }):
 }
 
 const styles = StyleSheet.create({
+  card: { padding: 12, borderRadius: radius.md },
+  words: { flex: 1 },
+  action: { padding: 10, marginBottom: 4, borderRadius: radius.sm },
   sample: {
     gap: space.sm,
     paddingHorizontal: space.md,

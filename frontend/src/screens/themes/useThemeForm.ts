@@ -41,7 +41,7 @@ interface ThemeEditing {
   form: ThemeFormHandle;
   fields: ThemeFields;
   isNew: boolean;
-  busy: boolean;
+  isPending: boolean;
   error: unknown;
   save(): void;
   duplicate(): void;
@@ -57,10 +57,10 @@ export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing
   const update = useUpdateTheme().mutateAsync;
   const mayLeave = useRef(false);
 
-  function leave(news: string): void {
+  function leave(message: string): void {
     mayLeave.current = true;
     navigation.goBack();
-    showToast(news);
+    showToast(message);
   }
 
   const { form, write, submit } = useRecordForm({
@@ -108,7 +108,7 @@ export function useThemeForm({ scope, theme, start }: ThemeToEdit): ThemeEditing
     form,
     fields,
     isNew: !edited,
-    busy: write.isPending || deleting.isPending,
+    isPending: write.isPending || deleting.isPending,
     error: write.error ?? deleting.error,
     save,
     duplicate,

@@ -8,7 +8,7 @@ import type { LiveSocket } from '../socket/LiveSocket';
 import type { Unsent } from './format';
 import type { Outcome } from './Outbox';
 
-/** An ended session and too fast a pace pass; these do not. */
+/** An ended session and a rate limit pass; these do not. */
 const FINAL_STATUSES = [400, 403, 404, 409, 413];
 
 // A proxy's own error page has a status but no code, which reads as a server fault.

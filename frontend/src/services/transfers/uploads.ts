@@ -23,7 +23,7 @@ export interface Upload extends UploadTarget {
   picture?: Picture;
 }
 
-interface Order {
+interface UploadRequest {
   access: MediaAccess;
   open(): Promise<PhotoFile>;
   onDone?(): void;
@@ -33,10 +33,10 @@ interface Order {
   onGone?(): void;
 }
 
-interface Job extends Order {
+interface Job extends UploadRequest {
   interruptions: number;
   stalls: number;
-  stopper: AbortController;
+  controller: AbortController;
 }
 
 /** This session's uploads by media id, oldest first. They go on when their screen closes. */
@@ -50,7 +50,7 @@ function update(mediaId: string, change: Partial<Upload>): void {
 }
 
 async function send(upload: Upload, job: Job): Promise<void> {
-  const { signal } = job.stopper;
+  const { signal } = job.controller;
   const report = (change: Partial<Upload>): void => {
     if (!signal.aborted) update(upload.mediaId, change);
   };
@@ -83,15 +83,15 @@ function sendNext(): void {
 
 /**
  * Does nothing for a photo that is already on its way. The server takes a repeat of a stored one for free.
- * Given a fault, the upload waits for `retryUpload`.
+ * Given an error, the upload waits for `retryUpload`.
  */
 export function queueUpload(
   target: UploadTarget & Pick<Upload, 'previewUri'>,
-  order: Order,
+  request: UploadRequest,
   error?: unknown,
 ): void {
   if (isOnItsWay(useUploads.getState()[target.mediaId])) return;
-  jobs.set(target.mediaId, { ...order, interruptions: 0, stalls: 0, stopper: new AbortController() });
+  jobs.set(target.mediaId, { ...request, interruptions: 0, stalls: 0, controller: new AbortController() });
   useUploads.setState({
     [target.mediaId]: { ...target, state: error ? 'failed' : 'waiting', progress: 0, error },
   });
@@ -116,7 +116,7 @@ function takeOffQueue(mediaIds: string[]): void {
   for (const mediaId of mediaIds) {
     const job = jobs.get(mediaId);
     jobs.delete(mediaId);
-    job?.stopper.abort();
+    job?.controller.abort();
     job?.onGone?.();
   }
   sendNext();

@@ -17,7 +17,7 @@ import { COLUMN_WIDTH, space } from '../../../theme/scales';
 import { useMarkSeen } from '../../notifications/useMarkSeen';
 import { CommentList } from './CommentList';
 import { useSending, type Unsent } from './useSending';
-import type { PhotoKind, ViewerPhoto } from './viewerPhoto';
+import type { PhotoKind, ViewerPhoto } from './useShownPhoto';
 
 /** The same for every photo, so that nothing jumps between swipes. */
 const SHARE_OF_SCREEN = 0.42;

@@ -17,7 +17,7 @@ import { darkPalette } from '../../../theme/palettes';
 import { space, TOUCH_SIZE } from '../../../theme/scales';
 import { Photo } from '../Photo';
 import { PhotoRetry } from '../PhotoRetry';
-import type { ViewerPhoto } from './viewerPhoto';
+import type { ViewerPhoto } from './useShownPhoto';
 
 const ZOOM = { usual: 4, max: 16 };
 

@@ -14,14 +14,13 @@ import { useUnloadGuard } from '../../../components/useWebPage';
 import { PaletteProvider, useAppPalette } from '../../../contexts/palette';
 import { darkPalette } from '../../../theme/palettes';
 import { space } from '../../../theme/scales';
-import { useKeyboardShown } from '../../../utils/keyboard';
+import { useKeyboardShown } from '../../../utils/layout';
 import { CommentPanel } from './CommentPanel';
 import { DownloadButton } from './DownloadButton';
 import { GoneNotice } from './GoneNotice';
 import { PhotoPager } from './PhotoPager';
 import type { Unsent } from './useSending';
-import { useShownPhoto } from './useShownPhoto';
-import type { PhotoKind, ViewerPhoto } from './viewerPhoto';
+import { useShownPhoto, type PhotoKind, type ViewerPhoto } from './useShownPhoto';
 
 interface ViewerProps<Photo extends ViewerPhoto> {
   groupId: string;

@@ -1,6 +1,15 @@
+import type { Picture } from '@porchlight/common/contracts/media';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Pages } from '../../../components/List';
-import type { PhotoKind, ViewerPhoto } from './viewerPhoto';
+
+/** `id` is the post photo's or the flash photo's, not its media's. */
+export interface ViewerPhoto extends Picture {
+  id: string;
+  caption?: string;
+  commentCount?: number;
+}
+
+export type PhotoKind = 'post' | 'flash';
 
 const PHOTOS_AHEAD = 5;
 /** How far new posts may have pushed a photo past the pages that were loaded. The flash grid keeps its own. */

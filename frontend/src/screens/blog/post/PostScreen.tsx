@@ -84,7 +84,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
   const appPalette = useAppPalette();
   const query = usePost(groupId, postId);
   const post = isMissing(query.error) ? undefined : query.data;
-  // The card that was tapped knows the look, so the screen wears it while the post loads.
+  // The card that was tapped knows the look, so the screen has it while the post loads.
   const look = (post ?? listedPost(client, groupId, postId))?.look;
 
   const showPhoto = (id?: string): void => navigation.setParams({ photoId: id });

@@ -10,7 +10,7 @@ import { dayOf } from '../../../utils/dates';
 import { addDays, addMonths, canShow, firstDayOf, monthOf } from '../../../utils/days';
 import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
-import { useFilters } from '../useFilters';
+import { useFilters } from '../FilterChips';
 import { useOpenEntry } from '../useOpenEntry';
 import { AgendaLine } from './AgendaLine';
 import { rowsOfMonth } from './agendaRows';

@@ -10,7 +10,7 @@ export type AgendaRow = { key: string; day: string } & (
   | { type: 'entry'; entry: ShownEntry; opensDay: boolean }
 );
 
-interface Outlook {
+interface AgendaOptions {
   from: string;
   today: string;
   passes(entry: ShownEntry): boolean;
@@ -20,19 +20,19 @@ interface Outlook {
 export function rowsOfMonth(
   month: string,
   { entries, known, error }: CalendarMonth,
-  outlook: Outlook,
+  options: AgendaOptions,
 ): AgendaRow[] {
-  const days = daysOfMonth(month).filter((day) => day >= outlook.from);
+  const days = daysOfMonth(month).filter((day) => day >= options.from);
   const [first = firstDayOf(month)] = days;
   const heading: AgendaRow = { type: 'heading', key: month, day: first };
   if (!known) return [heading, { type: 'unknown', key: `${month} unknown`, day: first, error }];
-  if (!entries.length && first === outlook.today) return [{ type: 'welcome', key: 'welcome', day: first }];
+  if (!entries.length && first === options.today) return [{ type: 'welcome', key: 'welcome', day: first }];
 
-  const shown = entries.filter(outlook.passes);
+  const shown = entries.filter(options.passes);
   const hiddenOn = (free: string[]): number => new Set(free.flatMap((day) => onDay(entries, day))).size;
   const rows = days.flatMap((day): AgendaRow[] => {
     const own = onDay(shown, day);
-    if (!own.length && day === outlook.today)
+    if (!own.length && day === options.today)
       return [{ type: 'freeToday', key: day, day, hidden: hiddenOn([day]) }];
     return own.map((entry, index) => ({
       type: 'entry',

@@ -28,15 +28,15 @@ export function EntryPosts({ repeats, ...entry }: EntryParams & { repeats?: bool
           ))}
         </EntrySection>
       )}
-      <EntrySection caption={t('calendar.entry.stories')} query={posts}>
-        {posts.data?.length === 0 && <Text tone="muted">{t('calendar.entry.noStories')}</Text>}
+      <EntrySection caption={t('calendar.entry.posts')} query={posts}>
+        {posts.data?.length === 0 && <Text tone="muted">{t('calendar.entry.noPosts')}</Text>}
         {posts.data?.map((post) => (
           <PostCard key={post.id} post={post} />
         ))}
         {posts.hasNextPage && (
           <Button
             variant="quiet"
-            label={t('calendar.entry.moreStories')}
+            label={t('calendar.entry.morePosts')}
             loading={posts.isFetchingNextPage}
             onPress={() => void posts.fetchNextPage()}
           />

@@ -18,30 +18,30 @@ import { radius, space } from '../../../theme/scales';
 import { nameOf } from '../../../utils/text';
 import { EntrySection } from './EntrySection';
 
-interface GuestsProps {
+interface AttendeesProps {
   groupId: string;
   pollId: string;
   answer: 'yes' | 'maybe';
 }
 
 /** The members who gave this answer to the time that was confirmed. */
-function Attendees({ groupId, pollId, answer }: GuestsProps): ReactNode {
+function Attendees({ groupId, pollId, answer }: AttendeesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const poll = usePoll(groupId, pollId);
   const members = useMembers(groupId);
   const answers = poll.data?.options.find(({ id }) => id === poll.data.confirmedOptionId)?.answers;
-  const guests = members.data?.filter(({ userId }) => answers?.[userId] === answer) ?? [];
-  if (answer === 'maybe' && !guests.length) return null;
+  const attendees = members.data?.filter(({ userId }) => answers?.[userId] === answer) ?? [];
+  if (answer === 'maybe' && !attendees.length) return null;
   return (
     <EntrySection
       caption={t(answer === 'yes' ? 'calendar.entry.saidYes' : 'calendar.entry.saidMaybe')}
       query={poll.data ? members : poll}
     >
-      {!guests.length && <Text tone="muted">{t('calendar.entry.nobodyYes')}</Text>}
-      <Row wrap style={styles.guests}>
-        {guests.map(({ userId, profile }) => (
-          <View key={userId} style={styles.guest}>
+      {!attendees.length && <Text tone="muted">{t('calendar.entry.nobodyYes')}</Text>}
+      <Row wrap style={styles.attendees}>
+        {attendees.map(({ userId, profile }) => (
+          <View key={userId} style={styles.attendee}>
             <ProfileAvatar author={profile} size={32} />
             <Text variant="label" numberOfLines={1} style={styles.name}>
               {nameOf(profile, t)}
@@ -87,8 +87,8 @@ export function MeetupDetails({ groupId, pollId, title }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  guests: { rowGap: space.sm },
-  guest: {
+  attendees: { rowGap: space.sm },
+  attendee: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -20,8 +20,8 @@ import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
 import { EmptyDay, HiddenByFilters } from '../EmptyDay';
+import { useFilters } from '../FilterChips';
 import { Swipeable } from '../Swipeable';
-import { useFilters } from '../useFilters';
 import { useOpenEntry } from '../useOpenEntry';
 import { WeekRow } from './WeekRow';
 

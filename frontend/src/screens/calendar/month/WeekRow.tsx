@@ -20,7 +20,7 @@ interface DayCellProps {
   count: number;
   /** How many of its entries have no bar. */
   leftOut: number;
-  hasStory: boolean;
+  hasPost: boolean;
   chosen: boolean;
   isToday: boolean;
   /** It belongs to the month before or after. */
@@ -32,14 +32,14 @@ function DayCell({
   day,
   count,
   leftOut,
-  hasStory,
+  hasPost,
   chosen,
   isToday,
   outside,
   onPress,
 }: DayCellProps): ReactNode {
   const { t } = useTranslation();
-  const label = [isToday && t('general.today'), dayLabel(day, count, t), hasStory && t('calendar.hasStory')];
+  const label = [isToday && t('general.today'), dayLabel(day, count, t), hasPost && t('calendar.hasPost')];
   return (
     <Touchable
       role="radio"
@@ -51,8 +51,8 @@ function DayCell({
       style={styles.cell}
     >
       <DayNumber day={day} size="small" chosen={chosen} isToday={isToday} faint={outside} />
-      {hasStory && (
-        <View style={styles.story}>
+      {hasPost && (
+        <View style={styles.postIcon}>
           <Icon icon={BookOpen} size={11} tone="accent" />
         </View>
       )}
@@ -95,7 +95,7 @@ export function WeekRow({ week, month, entries, lanes, chosen, now, onChoose }: 
             day={day}
             count={own.length}
             leftOut={leftOut[column] ?? 0}
-            hasStory={own.some(({ hasStory }) => hasStory)}
+            hasPost={own.some(({ hasStory }) => hasStory)}
             chosen={day === chosen}
             isToday={day === today}
             outside={monthOf(day) !== month}
@@ -126,6 +126,6 @@ const useStyles = themedStyles((palette) => ({
 
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center', justifyContent: 'space-between', paddingTop: 3 },
-  story: { position: 'absolute', top: 11, left: '50%', marginLeft: 14 },
+  postIcon: { position: 'absolute', top: 11, left: '50%', marginLeft: 14 },
   more: { fontSize: 10, lineHeight: 12 },
 });

@@ -11,7 +11,7 @@ import { TextField } from '../../../components/TextField';
 import type { ChosenPhoto } from '../../../device/editor';
 import { noFocusRing, space } from '../../../theme/scales';
 import { describeFieldError } from '../../../utils/errors';
-import { useKeyboardShown } from '../../../utils/keyboard';
+import { useKeyboardShown } from '../../../utils/layout';
 import { useDraftSession, useOnceSheetIsUp } from '../sessionContext';
 import { CornerControl } from './CornerControl';
 import { LookChoices } from './LookChoices';

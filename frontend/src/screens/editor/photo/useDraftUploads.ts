@@ -15,7 +15,7 @@ import { useOnline } from '../../../utils/appState';
 import { describeError } from '../../../utils/errors';
 import type { DraftSession } from '../DraftSession';
 import { unqueuedPhotos } from '../publish/publishDraft';
-import { useDraftSession, useEditing, usePageEvents, useStandingCommand } from '../sessionContext';
+import { useDraftSession, useEditing, usePageEvents, useSyncedCommand } from '../sessionContext';
 
 export interface DraftUploads {
   pending: number;
@@ -66,7 +66,7 @@ export function useDraftUploads(): DraftUploads {
       ? { text: describeError(error, t), canRetry: !isPermanentFailure(error) }
       : { text: t(online ? 'editor.photo.uploading' : 'editor.photo.waiting'), progress };
   const notLoaded: UploadNote = { text: t('editor.photo.notLoaded'), canRetry: true };
-  useStandingCommand({
+  useSyncedCommand({
     type: 'noteUploads',
     notes: {
       ...Object.fromEntries(unloadedIds.map((mediaId) => [mediaId, notLoaded])),

@@ -10,7 +10,7 @@ export function usePagePictures(): void {
   const session = useDraftSession();
   const draftPhotos = useDraftPhotos(session.draft.groupId);
   useEffect(() => {
-    const owed = new Set<string>();
+    const pending = new Set<string>();
     function markUnloaded(mediaId: string, isUnloaded: boolean): void {
       const { unloadedIds } = session.store.getState();
       if (unloadedIds.includes(mediaId) === isUnloaded) return;
@@ -18,20 +18,20 @@ export function usePagePictures(): void {
       session.store.setState({ unloadedIds: isUnloaded ? [...others, mediaId] : others });
     }
     async function supply(mediaId: string): Promise<void> {
-      owed.add(mediaId);
+      pending.add(mediaId);
       markUnloaded(mediaId, false);
       const address = await draftPhotos
         .addressOf(mediaId)
         .catch(() => markUnloaded(mediaId, onlineManager.isOnline()));
-      if (address && owed.delete(mediaId)) session.send({ type: 'showPicture', mediaId, address });
+      if (address && pending.delete(mediaId)) session.send({ type: 'showPicture', mediaId, address });
     }
-    const supplyOwed = (): void => owed.forEach((mediaId) => void supply(mediaId));
+    const supplyPending = (): void => pending.forEach((mediaId) => void supply(mediaId));
     const stops = [
-      session.listen(({ type }) => type === 'retryWanted' && supplyOwed()),
+      session.listen(({ type }) => type === 'retryWanted' && supplyPending()),
       session.listen((event) => event.type === 'pictureWanted' && void supply(event.mediaId)),
-      onlineManager.subscribe((online) => online && supplyOwed()),
+      onlineManager.subscribe((online) => online && supplyPending()),
       useUploads.subscribe((uploads, before) => {
-        for (const mediaId of owed)
+        for (const mediaId of pending)
           if (uploads[mediaId]?.picture !== before[mediaId]?.picture) void supply(mediaId);
       }),
     ];

@@ -91,15 +91,15 @@ interface Props {
   onTyping(): void;
 }
 
-const politely = { cancelRefetch: false };
+const withoutCancelling = { cancelRefetch: false };
 
 export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const [soughtId, setSoughtId] = useState(messageId);
-  const history = useMessages(poll.groupId, poll.id, soughtId);
-  const skipToEnd = (): void => setSoughtId(undefined);
-  if (soughtId && isDeadLink(history.error)) skipToEnd();
+  const [targetId, setTargetId] = useState(messageId);
+  const history = useMessages(poll.groupId, poll.id, targetId);
+  const skipToEnd = (): void => setTargetId(undefined);
+  if (targetId && isDeadLink(history.error)) skipToEnd();
 
   const messages = history.data;
   const unsent = useUnsent('message', poll.id);
@@ -109,12 +109,12 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
 
   const send = useSend(poll);
   const [leftInBox, keepTyped] = useTypedText(poll);
-  const fetchNewer = (): void => void history.fetchPreviousPage(politely);
+  const fetchNewer = (): void => void history.fetchPreviousPage(withoutCancelling);
 
   async function fetchOlder(): Promise<void> {
     // Paging must not cancel a catch-up, or the messages that it was bringing would be missed.
-    if (history.isRefetching) await history.refetch(politely);
-    if (history.hasNextPage) await history.fetchNextPage(politely);
+    if (history.isRefetching) await history.refetch(withoutCancelling);
+    if (history.hasNextPage) await history.fetchNextPage(withoutCancelling);
   }
 
   return (
@@ -122,9 +122,9 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
       {(!messages || lines.length === 0) && <ChatNotice history={history} fills={lines.length === 0} />}
       {lines.length > 0 && (
         <MessageList
-          key={`${soughtId} ${!messages}`}
+          key={`${targetId} ${!messages}`}
           lines={lines}
-          soughtId={soughtId}
+          targetId={targetId}
           onNearOldest={fetchOlder}
           newer={history.hasPreviousPage ? { fetchMore: fetchNewer, skipToEnd } : undefined}
         />

@@ -53,10 +53,10 @@ const AVATAR = 32;
 interface Props {
   line: ChatLine;
   /** It is the message that a search led to. */
-  isSought: boolean;
+  isTarget: boolean;
 }
 
-export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNode {
+export const ChatRow = memo(function ChatRow({ line, isTarget }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
@@ -74,7 +74,7 @@ export const ChatRow = memo(function ChatRow({ line, isSought }: Props): ReactNo
           <View style={styles.rule} />
         </Row>
       )}
-      <View style={[styles.message, line.startsRun && styles.firstOfRun, isSought && styles.sought]}>
+      <View style={[styles.message, line.startsRun && styles.firstOfRun, isTarget && styles.highlighted]}>
         {!isMine && line.startsRun && (
           <Row gap={6} style={styles.byline}>
             <Text variant="tag" tone="muted" numberOfLines={1} style={styles.name}>
@@ -116,7 +116,7 @@ const useStyles = themedStyles((palette) => ({
   rule: { flex: 1, height: 1, backgroundColor: palette.accent, opacity: 0.4 },
   message: { paddingHorizontal: space.gutter, paddingTop: 3 },
   firstOfRun: { paddingTop: space.sm },
-  sought: {
+  highlighted: {
     paddingTop: space.sm,
     paddingBottom: space.sm,
     marginTop: 3,

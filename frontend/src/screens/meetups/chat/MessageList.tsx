@@ -15,20 +15,20 @@ const fromTheBottom = { startRenderingFromBottom: true };
 
 interface Props {
   lines: ChatLine[];
-  soughtId?: string;
+  targetId?: string;
   onNearOldest(): void;
   /** Given while there are newer messages than these. */
   newer?: { fetchMore(): void; skipToEnd(): void };
 }
 
 /** Follows the newest message, until the reader scrolls back. */
-export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): ReactNode {
+export function MessageList({ lines, targetId, onNearOldest, newer }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const list = useRef<FlashListRef<ChatLine>>(null);
   const lastOffset = useRef(0);
-  const [soughtIndex] = useState(() => lines.findIndex(({ id }) => id === soughtId));
-  const [isFollowing, setFollowing] = useState(soughtIndex < 0);
+  const [targetIndex] = useState(() => lines.findIndex(({ id }) => id === targetId));
+  const [isFollowing, setFollowing] = useState(targetIndex < 0);
   const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   const keepUp = (): void => void (isFollowing && toEnd());
 
@@ -65,8 +65,8 @@ export function MessageList({ lines, soughtId, onNearOldest, newer }: Props): Re
         data={lines}
         keyExtractor={({ id }) => id}
         getItemType={({ isMine, startsRun }) => `${isMine} ${startsRun}`}
-        renderItem={({ item }) => <ChatRow line={item} isSought={item.id === soughtId} />}
-        initialScrollIndex={soughtIndex < 0 ? undefined : Math.max(0, soughtIndex - 1)}
+        renderItem={({ item }) => <ChatRow line={item} isTarget={item.id === targetId} />}
+        initialScrollIndex={targetIndex < 0 ? undefined : Math.max(0, targetIndex - 1)}
         maintainVisibleContentPosition={fromTheBottom}
         onStartReached={onNearOldest}
         onStartReachedThreshold={1}

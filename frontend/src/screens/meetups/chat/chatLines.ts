@@ -6,7 +6,7 @@ import { dayOf } from '../../../utils/dates';
 
 const MAX_PAUSE_IN_A_RUN = 10 * MINUTE;
 
-interface Said {
+interface ChatMessage {
   id: string;
   text: string;
   at: number;
@@ -16,7 +16,7 @@ interface Said {
 }
 
 /** A message with its place in the chat. A run is what one profile said without a break. */
-export interface ChatLine extends Said {
+export interface ChatLine extends ChatMessage {
   startsDay: boolean;
   startsUnread: boolean;
   startsRun: boolean;
@@ -30,7 +30,7 @@ export interface Visit {
   readUpTo: number;
 }
 
-const isOneRun = (earlier: Said, later: Said): boolean =>
+const isOneRun = (earlier: ChatMessage, later: ChatMessage): boolean =>
   earlier.isMine === later.isMine &&
   (later.isMine || earlier.author?.id === later.author?.id) &&
   earlier.unsent?.refusal === later.unsent?.refusal &&
@@ -43,7 +43,7 @@ export function chatLinesOf(
   { userId, openedAt, readUpTo }: Visit,
 ): ChatLine[] {
   const savedIds = new Set(messages.map(({ id }) => id));
-  const said: Said[] = [
+  const said: ChatMessage[] = [
     ...messages.map(({ id, text, sentAt, author }) => ({
       id,
       text,
