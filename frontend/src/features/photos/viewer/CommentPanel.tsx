@@ -16,7 +16,7 @@ import { useComments } from '../../../services/comments';
 import { COLUMN_WIDTH, space } from '../../../theme/scales';
 import { useMarkSeen } from '../../notifications/useMarkSeen';
 import { CommentList } from './CommentList';
-import { useSending, type Unsent } from './useSending';
+import { useSending, type UnsentStore } from './useSending';
 import type { PhotoKind, ViewerPhoto } from './useShownPhoto';
 
 /** The same for every photo, so that nothing jumps between swipes. */
@@ -28,7 +28,7 @@ interface Props {
   photo: ViewerPhoto;
   /** Such as "3 of 14". */
   position?: string;
-  unsent: Unsent;
+  unsent: UnsentStore;
   open: boolean;
   onToggle(): void;
 }
@@ -40,7 +40,7 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
   const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
   const commented = kind === 'post' ? { postPhotoId: photo.id } : { flashPhotoId: photo.id };
   const thread = useComments(groupId, commented);
-  const { outbound, boxKey, onChangeText, send } = useSending(groupId, commented, unsent, thread.data);
+  const { typed, outbound, boxKey, onChangeText, send } = useSending(groupId, commented, unsent, thread.data);
   const latestAt = open ? thread.data?.at(-1)?.createdAt : undefined;
   useMarkSeen(latestAt, (upTo) => call(commentsApi.markSeen, { body: { ...commented, upTo } }));
   const count = thread.data && !thread.hasNextPage ? thread.data.length : photo.commentCount;
@@ -63,7 +63,7 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
           key={boxKey}
           label={t('blog.thread.write')}
           maxLength={COMMENT_LENGTH}
-          initialText={unsent.text}
+          initialText={typed}
           onChangeText={onChangeText}
           onSend={send}
         />

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 import { confirm, showToast } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import type { Pages } from '../../../components/List';
@@ -19,7 +20,7 @@ import { CommentPanel } from './CommentPanel';
 import { DownloadButton } from './DownloadButton';
 import { GoneNotice } from './GoneNotice';
 import { PhotoPager } from './PhotoPager';
-import type { Unsent } from './useSending';
+import type { UnsentStore } from './useSending';
 import { useShownPhoto, type PhotoKind, type ViewerPhoto } from './useShownPhoto';
 
 interface ViewerProps<Photo extends ViewerPhoto> {
@@ -46,9 +47,9 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
   const isOnTop = useIsFocused();
   const frame = useRef<View>(null);
   const [showsComments, setShowsComments] = useState(true);
-  const [unsent, setUnsent] = useState<Record<string, Unsent>>({});
+  const [unsent] = useState((): UnsentStore => createStore(() => ({})));
   const unsentText = (): string =>
-    Object.values(unsent)
+    Object.values(unsent.getState())
       .flatMap(({ text }) => text.trim() || [])
       .join('\n');
   useUnloadGuard(() => !!unsentText());
@@ -57,8 +58,9 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
   const photo = photos[index];
   const neighbour = live[Math.min(index, live.length - 1)];
   // With no photo left to go on to, what was written for any of them has nowhere else to be seen.
-  const strandedText =
-    isGone && photo ? (neighbour ? unsent[photo.id]?.text.trim() : unsentText()) : undefined;
+  const strandedText = useStore(unsent, (all) =>
+    isGone && photo ? (neighbour ? all[photo.id]?.text.trim() : unsentText()) : undefined,
+  );
 
   const moveOn = useEffectEvent(() => {
     showToast(t('blog.viewer.gone'));
@@ -71,7 +73,7 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
   if (!photo) return null;
 
   function dropStranded(goneId: string, nextId: string): void {
-    setUnsent({ ...unsent, [goneId]: { text: '' } });
+    unsent.setState({ [goneId]: { text: '' } });
     showId(nextId);
   }
 

@@ -2,6 +2,7 @@ import type { CommentedPhoto, PhotoComment } from '@porchlight/common/contracts/
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore, type StoreApi } from 'zustand';
 import { copyText, showToast } from '../../../components/feedback';
 import { useAddComment } from '../../../services/comments';
 import { isMissing } from '../../../utils/errors';
@@ -12,15 +13,19 @@ export interface Outbound {
 }
 
 /** What is written for one photo and not yet saved. It lasts while the viewer is open. */
-export interface Unsent {
+interface Unsent {
   text: string;
   /** The tries whose words came back to the box. Any of them may have lost only its reply. */
   failed?: Outbound[];
 }
 
+/** By photo id. */
+export type UnsentStore = StoreApi<Record<string, Unsent>>;
+
 interface Sending {
+  typed: string;
   outbound: Outbound[];
-  /** Changes when the box must start again from `unsent.text`. */
+  /** Changes when the box must start again from `typed`. */
   boxKey: number;
   onChangeText(text: string): void;
   send(text: string): Promise<void>;
@@ -29,12 +34,17 @@ interface Sending {
 export function useSending(
   groupId: string,
   photo: CommentedPhoto,
-  unsent: Unsent,
+  store: UnsentStore,
   stored?: PhotoComment[],
 ): Sending {
   const { t } = useTranslation();
   const { mutateAsync: add } = useAddComment(groupId);
   const [outbound, setOutbound] = useState<Outbound[]>([]);
+  const photoId = photo.postPhotoId ?? photo.flashPhotoId ?? '';
+  const typed = useStore(store, (all) => all[photoId]?.text ?? '');
+  const getUnsent = (): Unsent => store.getState()[photoId] ?? { text: '' };
+  const setUnsent = (changes: Partial<Unsent>): void =>
+    store.setState({ [photoId]: { ...getUnsent(), ...changes } });
   const inView = useRef(false);
   useEffect(() => {
     inView.current = true;
@@ -44,9 +54,10 @@ export function useSending(
   // A comment that turns up in the thread was sent after all, so it leaves the box.
   const [boxKey, setBoxKey] = useState(0);
   const clearIfStored = useEffectEvent(() => {
+    const unsent = getUnsent();
     const last = unsent.failed?.at(-1);
     if (last?.text !== unsent.text || !stored?.some(({ id }) => id === last.id)) return;
-    Object.assign(unsent, { text: '', failed: undefined });
+    setUnsent({ text: '', failed: undefined });
     setBoxKey((key) => key + 1);
   });
   useEffect(() => clearIfStored(), [stored, outbound]);
@@ -57,7 +68,7 @@ export function useSending(
       await add({ ...photo, ...comment, replacedIds: replaced.map(({ id }) => id) });
     } catch (error) {
       if (inView.current) {
-        unsent.failed = [...(unsent.failed ?? []), ...replaced, comment];
+        setUnsent({ failed: [...(getUnsent().failed ?? []), ...replaced, comment] });
         throw error;
       }
       const retry = { label: t('general.retry'), onPress: () => void deliver(comment, replaced) };
@@ -73,8 +84,8 @@ export function useSending(
 
   /** The same words keep their id, and other words take the place of the failed ones. */
   function send(text: string): Promise<void> {
-    const { failed = [] } = unsent;
-    unsent.failed = undefined;
+    const { failed = [] } = getUnsent();
+    setUnsent({ failed: undefined });
     const comment = failed.find((earlier) => earlier.text === text) ?? { id: randomUUID(), text };
     return deliver(
       comment,
@@ -83,10 +94,11 @@ export function useSending(
   }
 
   function onChangeText(text: string): void {
+    const unsent = getUnsent();
     // What is typed into an emptied box is another comment, and no correction.
-    if (!unsent.text && text !== unsent.failed?.at(-1)?.text) unsent.failed = undefined;
-    unsent.text = text;
+    if (!unsent.text && text !== unsent.failed?.at(-1)?.text) setUnsent({ failed: undefined });
+    setUnsent({ text });
   }
 
-  return { outbound, boxKey, onChangeText, send };
+  return { typed, outbound, boxKey, onChangeText, send };
 }
