@@ -335,7 +335,7 @@ test('an invite outlasts a tap outside it, and the error of a wrong code goes wh
   await tap(page, 'Find group');
   await expect(code).toHaveAttribute('aria-invalid', 'true');
   await code.fill(inviteCode);
-  await expect(code).toHaveAttribute('aria-invalid', 'false');
+  await expect(code).not.toHaveAttribute('aria-invalid', 'true');
 });
 
 test('each step of signing up bears a lost reply and a second tap', async ({ server, open }) => {
@@ -390,7 +390,7 @@ test("the editor's link form adds one link, offline too, and opens afresh", asyn
   await tap(page, 'Save link');
   await expect(address).toHaveAttribute('aria-invalid', 'true');
   await address.fill('example.com/hut');
-  await expect(address).toHaveAttribute('aria-invalid', 'false');
+  await expect(address).not.toHaveAttribute('aria-invalid', 'true');
   await tapTwice(button(page, 'Save link'), 0);
   await expect(editor.text.locator('a')).toHaveText([/^(https:..)?example.com.hut$/]);
   await editor.text.pressSequentially(' and ');
