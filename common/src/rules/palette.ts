@@ -20,10 +20,12 @@ export interface Palette {
   onAccent: string;
   danger: string;
   good: string;
+  caution: string;
   /** Washes that carry text of their own colour. */
   accentWash: string;
   dangerWash: string;
   goodWash: string;
+  cautionWash: string;
 }
 
 export const contrastOf = (ink: string, ground: string): number => colord(ink).contrast(ground);
@@ -49,7 +51,9 @@ export const readableOn = (ground: string, colour: string, contrast = AA_CONTRAS
 export function derivePalette({ bg: ground, text, accent }: ThemeColours): Palette {
   const ink = inkOn(ground);
   const isDark = ink === '#FFFFFF';
-  const [danger, good] = isDark ? ['#FF8A96', '#6FD79B'] : ['#B3172E', '#14703F'];
+  const [danger, good, caution] = isDark
+    ? ['#FF8A96', '#6FD79B', '#F2CC60']
+    : ['#B3172E', '#14703F', '#805800'];
   // On a mid-tone ground, a tint is held back to where the strongest ink can still be read on it.
   const tint = (colour: string, share: number): string => readableOn(ink, blend(ground, colour, share));
   const wash = (colour: string): string => tint(colour, isDark ? 0.18 : 0.1);
@@ -59,6 +63,7 @@ export function derivePalette({ bg: ground, text, accent }: ThemeColours): Palet
     accentWash: wash(accent),
     dangerWash: wash(danger),
     goodWash: wash(good),
+    cautionWash: wash(caution),
   };
   const legible = (colour: string): string => shadeTowards(ink, Object.values(surfaces), colour, AA_CONTRAST);
   return {
@@ -72,6 +77,7 @@ export function derivePalette({ bg: ground, text, accent }: ThemeColours): Palet
     onAccent: inkOn(legible(accent)),
     danger: legible(danger),
     good: legible(good),
+    caution: legible(caution),
   };
 }
 

@@ -1,7 +1,7 @@
 import {
   pollsApi,
-  type Meetup,
   type NewPoll,
+  type OptionTime,
   type Poll,
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
@@ -41,12 +41,12 @@ export function usePoll(groupId: string, pollId: string): UseQueryResult<Poll> {
 }
 
 /** When the nearest options of my groups' open polls are. Only times are kept, since I may leave a group. */
-export const useOpenOptions = (): UseQueryResult<Pick<Meetup, 'start' | 'durationMin'>[]> =>
+export const useOpenOptions = (): UseQueryResult<OptionTime[]> =>
   useQuery({
     queryKey: pollKeys.openOptions,
     async queryFn() {
       const { items } = await call(pollsApi.openOptions, { query: {} });
-      return items.map(({ start, durationMin }) => ({ start, durationMin }));
+      return items.map(({ start, durationMin, day, days }) => ({ start, durationMin, day, days }));
     },
   });
 
@@ -69,8 +69,11 @@ export const useCreatePoll = (): PollWrite<NewPoll> =>
 export const useUpdatePoll = (): PollWrite<PollChanges & { id: string }> =>
   usePollWrite(({ id, ...body }) => call(pollsApi.update, { params: { id }, body }));
 
-export const useConfirmPoll = (id: string): PollWrite<string> =>
-  usePollWrite((optionId) => call(pollsApi.confirm, { params: { id }, body: { optionId } }));
+export const useConfirmPoll = (): PollWrite<{ id: string; optionId: string; revision: number }> =>
+  usePollWrite(({ id, ...body }) => call(pollsApi.confirm, { params: { id }, body }));
+
+export const useRemind = (id: string): PollWrite<void> =>
+  usePollWrite(() => call(pollsApi.remind, { params: { id } }));
 
 export const useCancelPoll = (id: string): PollWrite<void> =>
   usePollWrite(() => call(pollsApi.cancel, { params: { id } }));

@@ -21,9 +21,11 @@ export const lightPalette: Palette = {
   onAccent: '#FFFFFF',
   danger: '#B3172E',
   good: '#14703F',
+  caution: '#805800',
   accentWash: '#FFF3E6',
   dangerWash: '#FDEBED',
   goodWash: '#E4F4EA',
+  cautionWash: '#FDF1D3',
 };
 
 export const darkPalette: Palette = {
@@ -38,9 +40,11 @@ export const darkPalette: Palette = {
   onAccent: '#1A0F00',
   danger: '#FF8A96',
   good: '#6FD79B',
+  caution: '#F2CC60',
   accentWash: '#2B1B08',
   dangerWash: '#33141A',
   goodWash: '#0F2A1B',
+  cautionWash: '#2C240B',
 };
 
 const derived = new Map<string, Palette>();

@@ -84,6 +84,7 @@ export function checkDiff(diff: PollDiff, deadline: string | null | undefined, n
 export function trackEdits(poll: PollRow, diff: PollDiff, { revision, editId }: PollChanges): FieldEdits {
   const edited = [
     ...diff.fields,
+    ...diff.added.map(({ id }) => `${id} time`),
     ...diff.changed.flatMap(({ before, after, isMoved }) => [
       ...(isMoved ? [`${after.id} time`] : []),
       ...(before.place === after.place ? [] : [`${after.id} place`]),

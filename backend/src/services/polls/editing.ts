@@ -16,20 +16,31 @@ import { insertOptions, loadOptions, pollSearchWords, timeOf, updateOption, type
 import { getPoll, lockPoll, requirePollAccess, revisePoll, type PollAccess, type PollRow } from './reading';
 import { requireRightToSettle } from './settling';
 
+/** Whether a request only adds dates, or corrects those that an earlier try of the same edit added. */
+function isSuggestion({ fieldEdits }: PollRow, changes: PollChanges): boolean {
+  const { title, note, deadline, addOptions, changeOptions = [], removeOptions = [], editId } = changes;
+  const ids = [...changeOptions.map(({ id }) => id), ...removeOptions];
+  return (
+    !!addOptions &&
+    [title, note, deadline].every((field) => field === undefined) &&
+    ids.every((id) => editId && fieldEdits[`${id} time`]?.editId === editId)
+  );
+}
+
 async function checkRight(
   tx: Queries,
   viewer: Viewer,
   access: PollAccess,
-  { state, deadline }: PollRow,
-  { addOptions, zone: _zone, revision: _revision, editId: _editId, ...others }: PollChanges,
+  poll: PollRow,
+  changes: PollChanges,
   now: Date,
 ): Promise<void> {
-  if (state === 'confirmed') return requireRightToSettle(tx, viewer, access);
+  if (poll.state === 'confirmed') return requireRightToSettle(tx, viewer, access);
   if (access.role !== 'owner' && access.record.authorUserId !== viewer.id) {
-    if (!addOptions || Object.values(others).flat().length > 0) throw new HttpError(403, 'authorOnly');
-    if (deadline && deadline <= now) throw new HttpError(409, 'votingClosed');
+    if (!isSuggestion(poll, changes)) throw new HttpError(403, 'authorOnly');
+    if (poll.deadline && poll.deadline <= now) throw new HttpError(409, 'votingClosed');
   }
-  if (state === 'cancelled') throw new HttpError(409, 'pollSettled');
+  if (poll.state === 'cancelled') throw new HttpError(409, 'pollSettled');
 }
 
 async function changeOpenOptions(

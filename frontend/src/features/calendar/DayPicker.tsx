@@ -1,3 +1,4 @@
+import type { DayRange } from '@porchlight/common/rules/calendarLayout';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,8 @@ import { WeekdayLetters } from './WeekdayLetters';
 
 interface Props {
   chosen: string[];
+  /** The days that chosen ones stand for, where that is more than one. */
+  ranges?: DayRange[];
   onToggle(day: string): void;
   /** Days before this one cannot be picked. */
   earliest?: string;
@@ -20,8 +23,17 @@ interface Props {
   openAt?: string;
 }
 
+function bandOn(ranges: DayRange[], day: string): { starts: boolean; ends: boolean } | undefined {
+  const over = onDay(ranges, day);
+  if (over.length === 0) return undefined;
+  return {
+    starts: over.every(({ firstDay }) => firstDay === day),
+    ends: over.every(({ lastDay }) => lastDay === day),
+  };
+}
+
 /** A month on which to pick several days. Dots mark those on which I am busy. */
-export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): ReactNode {
+export function DayPicker({ chosen, ranges = [], onToggle, earliest = '', openAt }: Props): ReactNode {
   const { t } = useTranslation();
   const firstWeekday = useDevice().firstWeekday();
   const today = useToday();
@@ -50,6 +62,7 @@ export function DayPicker({ chosen, onToggle, earliest = '', openAt }: Props): R
                   day={day}
                   entries={entries}
                   chosen={chosen.includes(day)}
+                  band={bandOn(ranges, day)}
                   isToday={day === today}
                   disabled={day < earliest && !chosen.includes(day)}
                   onPress={toggle}

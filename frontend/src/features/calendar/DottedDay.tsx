@@ -26,6 +26,8 @@ interface Props {
   role: 'checkbox' | 'radio';
   chosen: boolean;
   isToday: boolean;
+  /** Set on a day inside a range of several. */
+  band?: { starts: boolean; ends: boolean };
   disabled?: boolean;
   onPress(day: string): void;
 }
@@ -39,10 +41,12 @@ export const DottedDay = memo(function DottedDay({
   role,
   chosen,
   isToday,
+  band,
   disabled,
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { accentWash } = usePalette();
   return (
     <Touchable
       role={role}
@@ -50,7 +54,14 @@ export const DottedDay = memo(function DottedDay({
       aria-checked={chosen}
       disabled={disabled}
       onPress={() => onPress(day)}
-      style={styles.day}
+      style={[
+        styles.day,
+        band && [
+          { backgroundColor: accentWash },
+          !band.starts && styles.joinsPrevious,
+          !band.ends && styles.joinsNext,
+        ],
+      ]}
     >
       <DayNumber day={day} size="large" chosen={chosen} isToday={isToday} />
       {entries.length > 0 && <DayDots colours={entries.slice(0, MAX_DOTS).map(({ colour }) => colour)} />}
@@ -60,6 +71,8 @@ export const DottedDay = memo(function DottedDay({
 
 const styles = StyleSheet.create({
   day: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', paddingTop: 1, borderRadius: radius.sm },
+  joinsPrevious: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  joinsNext: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
   dot: { width: 5, height: 5, borderRadius: radius.pill },
 });

@@ -1,14 +1,16 @@
 import type { OptionTime } from '@porchlight/common/contracts/polls';
-import { spanOfOption } from '@porchlight/common/rules/clash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
+import { describeOption } from '../../features/meetups/optionLabels';
 import { useDates } from '../../utils/dates';
 
 export function OptionLabel({ option }: { option: OptionTime & { place: string } }): ReactNode {
+  const { t } = useTranslation();
   const dates = useDates();
   return (
     <>
-      <Text variant="strong">{dates.when(option.start, spanOfOption(option).to)}</Text>
+      <Text variant="strong">{describeOption(option, dates, t)}</Text>
       {!!option.place && <Text variant="meta">{option.place}</Text>}
     </>
   );

@@ -1,22 +1,53 @@
-import type { ReactNode } from 'react';
+import type { Poll } from '@porchlight/common/contracts/polls';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { usePollRights } from '../../features/meetups/pollActions';
 import { usePoll } from '../../services/polls';
 import type { ScreenProps } from '../../utils/routes';
+import { MeetupForm } from './editor/MeetupForm';
 import { PollForm } from './editor/PollForm';
+
+const skeleton = [48, 300, 48, 48];
 
 interface Props {
   groupId: string;
   pollId: string;
-  as: 'edited' | 'model';
 }
 
-function PollFormFromPoll({ groupId, pollId, as }: Props): ReactNode {
+/** A poll that is confirmed meanwhile keeps its form, and so what was typed. */
+function EditForm({ poll }: { poll: Poll }): ReactNode {
+  const [isMeetup] = useState(poll.confirmedOptionId !== null);
+  return isMeetup ? <MeetupForm meetup={poll} /> : <PollForm groupId={poll.groupId} edited={poll} />;
+}
+
+function EditPoll({ groupId, pollId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = usePoll(groupId, pollId);
+  const { mayEdit } = usePollRights(groupId, query.data);
+  const pollTitle = t(mayEdit ? 'meetups.editPoll' : 'meetups.suggestDate');
   return (
-    <Loaded query={usePoll(groupId, pollId)} skeleton={[48, 300, 48, 48]}>
-      {(poll) => <PollForm groupId={groupId} {...{ [as]: poll }} />}
+    <Screen>
+      <Header
+        closes
+        title={query.data?.confirmedOptionId ? t('meetups.changeMeetup') : pollTitle}
+        onBack={navigation.goBack}
+      />
+      <Loaded query={query} skeleton={skeleton}>
+        {(poll) => <EditForm key={poll.id} poll={poll} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function PlanAgainForm({ groupId, pollId }: Props): ReactNode {
+  return (
+    <Loaded query={usePoll(groupId, pollId)} skeleton={skeleton}>
+      {(poll) => <PollForm groupId={groupId} model={poll} />}
     </Loaded>
   );
 }
@@ -24,12 +55,12 @@ function PollFormFromPoll({ groupId, pollId, as }: Props): ReactNode {
 export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'>): ReactNode {
   const { t } = useTranslation();
   const { groupId, pollId, againPollId } = route.params;
-  const sourceId = pollId ?? againPollId;
+  if (pollId) return <EditPoll groupId={groupId} pollId={pollId} />;
   return (
     <Screen>
-      <Header closes title={t(pollId ? 'meetups.editPoll' : 'meetups.newPoll')} onBack={navigation.goBack} />
-      {sourceId ? (
-        <PollFormFromPoll groupId={groupId} pollId={sourceId} as={pollId ? 'edited' : 'model'} />
+      <Header closes title={t('meetups.newPoll')} onBack={navigation.goBack} />
+      {againPollId ? (
+        <PlanAgainForm groupId={groupId} pollId={againPollId} />
       ) : (
         <PollForm groupId={groupId} />
       )}

@@ -1,6 +1,6 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
-import { confirmedOption, takesVotes, voterIds } from '@porchlight/common/rules/polls';
+import { comingOptions, confirmedOption, takesVotes, voterIds } from '@porchlight/common/rules/polls';
 import type { TFunction } from 'i18next';
 import { describeDeadline } from '../../utils/dates';
 
@@ -10,8 +10,8 @@ export type Stage = 'voting' | 'closed' | 'confirmed' | 'past' | 'cancelled';
 export function stageOf(poll: Poll, now: number): Stage {
   if (poll.state === 'cancelled') return 'cancelled';
   const chosen = confirmedOption(poll);
-  if ((chosen ? [chosen] : poll.options).every((option) => spanOfOption(option).to <= now)) return 'past';
-  if (chosen) return 'confirmed';
+  if (chosen) return spanOfOption(chosen).to <= now ? 'past' : 'confirmed';
+  if (comingOptions(poll.options, now).length === 0) return 'past';
   return takesVotes(poll, now) ? 'voting' : 'closed';
 }
 

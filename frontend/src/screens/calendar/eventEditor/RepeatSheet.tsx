@@ -23,7 +23,7 @@ import { radius, TOUCH_SIZE } from '../../../theme/scales';
 import { dayOf, useDates } from '../../../utils/dates';
 import { addDays, numberOf } from '../../../utils/days';
 import { capitalised } from '../../../utils/text';
-import { Stepper } from './Stepper';
+import { Stepper } from '../../../components/Stepper';
 
 const A_SUNDAY = '2024-01-07';
 

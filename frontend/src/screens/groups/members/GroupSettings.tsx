@@ -2,6 +2,7 @@ import { DELETED_GROUP_DAYS } from '@porchlight/common/contracts/deletedGroups';
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import { useIsFocused } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Palette from 'lucide-react-native/icons/palette';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -13,12 +14,18 @@ import { InlineError } from '../../../components/Banner';
 import { confirm, showToast } from '../../../components/feedback';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { SettingsCard } from '../../../components/SettingsCard';
-import { SettingsRow } from '../../../components/SettingsRow';
+import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
 import { ExportBlogRow } from '../../../features/account/ExportRow';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
 import { useDrafts } from '../../../features/posts/useDrafts';
 import { useWrite } from '../../../services/client/useWrite';
-import { useDeleteGroup, useMakeOwner, useRemoveMember, useResetInvite } from '../../../services/groups';
+import {
+  useDeleteGroup,
+  useMakeOwner,
+  useRemoveMember,
+  useResetInvite,
+  useUpdateGroup,
+} from '../../../services/groups';
 import { space } from '../../../theme/scales';
 import { EditGroupSheet } from './EditGroupSheet';
 
@@ -35,6 +42,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
   const count = useDrafts(id, useIsFocused()).data?.length;
   const draftWarning = count ? `${t('groups.manage.draftsLeft', { count })}\n\n` : '';
   const closeSheet = (): void => setSheet(undefined);
+  const updating = useUpdateGroup();
   const resetInvite = useResetInvite(id).mutateAsync;
   const makeOwner = useMakeOwner(id).mutateAsync;
   const removeMember = useRemoveMember(id).mutateAsync;
@@ -69,10 +77,19 @@ export function GroupSettings({ group, others }: Props): ReactNode {
 
   return (
     <View style={styles.settings}>
-      <InlineError error={error} />
+      <InlineError error={error ?? updating.error} />
       <SettingsCard caption={t('groups.manage.caption')}>
         {isOwner && (
           <SettingsRow icon={Palette} label={t('groups.manage.edit')} onPress={() => setSheet('edit')} />
+        )}
+        {isOwner && (
+          <SwitchRow
+            icon={CalendarCheck}
+            label={t('meetups.membersSettle.label')}
+            detail={t('meetups.membersSettle.detail')}
+            on={!!(updating.isPending ? updating.variables : group).membersSettle}
+            onChange={(membersSettle) => updating.mutate({ id, membersSettle })}
+          />
         )}
         {isOwner && (
           <SettingsRow

@@ -1,12 +1,10 @@
-import { clashesOf, spanOfOption } from '@porchlight/common/rules/clash';
+import { clashesOf } from '@porchlight/common/rules/clash';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -14,47 +12,47 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
+import { describeOption } from '../../../features/meetups/optionLabels';
 import { radius, space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { describeFieldError } from '../../../utils/errors';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { OptionLabel } from '../OptionLabel';
 import { titlesOf } from '../pollStatus';
-import { optionOf, type DraftOption, type Setting } from './pollValues';
-import { SettingFields } from './SettingFields';
+import { firstDayOfOption, type DraftOption, type Setting, type ShownOption } from './draftOptions';
+import { KindFields, SettingFields } from './SettingFields';
 
 interface Props {
-  offer: DraftOption;
-  usual: Setting;
+  option: ShownOption;
+  setting: Setting;
   myEntries: ShownEntry[];
   error?: string;
   isOpen: boolean;
   onToggle(): void;
   onChange(changes: Partial<DraftOption>): void;
-  onRepeat(): void;
   onRemove(): void;
+  /** Buttons below its fields. */
+  children: ReactNode;
 }
 
-/** An option being added. It opens in place to be adjusted. */
+/** An option in the editor. It opens in place to be adjusted. */
 export function DraftOptionCard({
-  offer: draftOption,
-  usual,
+  option,
+  setting,
   myEntries,
   error,
   isOpen,
   onToggle,
   onChange,
-  onRepeat,
   onRemove,
+  children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const option = optionOf(draftOption, usual);
-  const dates = useDates();
-  const when = dates.when(option.start);
+  const when = describeOption(option, useDates(), t);
   const titles = titlesOf(clashesOf(option, myEntries));
   const overlaps = titles && t('meetups.overlaps', { titles });
-  const summary = [dates.when(option.start, spanOfOption(option).to), option.place, overlaps];
+  const summary = [when, option.place, overlaps];
   return (
     <View role="group" aria-label={when} style={[styles.card, !!error && styles.wrong]}>
       <Row gap={0}>
@@ -89,20 +87,17 @@ export function DraftOptionCard({
       )}
       {isOpen && (
         <View style={styles.fields}>
-          <DateTimeField
-            mode="date"
-            label={t('meetups.editor.day')}
-            value={draftOption.day}
-            onChange={(day) => onChange({ day })}
-          />
-          <SettingFields setting={{ ...usual, ...draftOption }} onChange={onChange} />
-          <Button
-            compact
-            variant="quiet"
-            icon={Plus}
-            label={t('meetups.editor.another')}
-            onPress={onRepeat}
-          />
+          <KindFields setting={setting} onChange={onChange} />
+          <View style={styles.when}>
+            <DateTimeField
+              mode="date"
+              label={t('meetups.editor.day')}
+              value={firstDayOfOption(option)}
+              onChange={(day) => onChange({ day })}
+            />
+            <SettingFields setting={setting} onChange={onChange} />
+          </View>
+          {children}
         </View>
       )}
     </View>
@@ -123,5 +118,6 @@ const useStyles = themedStyles((palette) => ({
   },
   words: { flex: 1 },
   error: { marginTop: -space.sm, paddingHorizontal: 12, paddingBottom: 10 },
-  fields: { paddingHorizontal: 12, paddingBottom: 12 },
+  when: { marginTop: space.sm, marginBottom: -space.sm },
+  fields: { gap: space.sm, paddingHorizontal: 12, paddingBottom: 12 },
 }));

@@ -1,167 +1,141 @@
 import { pollLimits } from '@porchlight/common/contracts/polls';
-import { randomUUID } from 'expo-crypto';
 import { useRef, type ReactNode } from 'react';
-import { useController, type FieldErrors } from 'react-hook-form';
+import { useFormState, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { DateTimeField } from '../../../components/DateTimeField';
-import { showToast } from '../../../components/feedback';
+import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Footer } from '../../../components/Screen';
-import { SettingsCard } from '../../../components/SettingsCard';
-import { SwitchRow } from '../../../components/SettingsRow';
 import { Caption, Text } from '../../../components/Text';
-import { FormField } from '../../../components/TextField';
-import { DayPicker } from '../../../features/calendar/DayPicker';
+import { usePollRights } from '../../../features/meetups/pollActions';
 import { space } from '../../../theme/scales';
-import { dayOf } from '../../../utils/dates';
-import { useToday } from '../../../utils/days';
-import { describeFieldError } from '../../../utils/errors';
+import { OptionLabel } from '../OptionLabel';
 import { DraftOptionList } from './DraftOptionList';
-import { optionOf, suggestDeadline, type DraftOption, type PollFormValues, type Setting } from './pollValues';
-import { SettingFields } from './SettingFields';
+import { DeadlineFields, NoteField, OptionDayPicker, TitleField } from './PollFields';
+import type { PollFormValues } from './pollValues';
+import { KindFields, SettingFields } from './SettingFields';
+import { useOptionEditing } from './useOptionEditing';
 import { usePollForm, type PollFormSource } from './usePollForm';
 
-interface Props {
-  deadline: PollFormValues['deadline'];
-  /** When the options start. */
-  starts: string[];
-  error?: string;
-  onChange(deadline: PollFormValues['deadline']): void;
-}
-
-function DeadlineFields({ deadline, starts, error, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SettingsCard>
-        <SwitchRow
-          label={t('meetups.editor.deadline')}
-          detail={t('meetups.editor.deadlineHint')}
-          on={!!deadline}
-          onChange={(on) => onChange(on ? suggestDeadline(starts) : null)}
-        />
-      </SettingsCard>
-      {deadline && (
-        <Row wrap style={deadlineFieldsStyles.fields}>
-          <DateTimeField
-            mode="date"
-            label={t('meetups.editor.deadlineDay')}
-            value={deadline.day}
-            onChange={(day) => onChange({ ...deadline, day })}
-            error={error && describeFieldError(error, t)}
-            style={deadlineFieldsStyles.field}
-          />
-          <DateTimeField
-            mode="time"
-            label={t('meetups.editor.deadlineTime')}
-            value={deadline.time}
-            onChange={(time) => onChange({ ...deadline, time })}
-            style={deadlineFieldsStyles.field}
-          />
-        </Row>
-      )}
-    </>
-  );
-}
-
+/** Starts or edits a poll. For a member who may not edit it, only the part that adds dates shows. */
 export function PollForm(source: PollFormSource): ReactNode {
+  const { groupId, edited } = source;
   const { t } = useTranslation();
-  const today = useToday();
+  const { mayEdit, maySettle } = usePollRights(groupId, edited);
   const scroller = useRef<ScrollView>(null);
-  const optionsTop = useRef(0);
-  const {
-    form: { control, formState },
-    current: values,
-    existing,
-    write,
-    submit,
-  } = usePollForm(source, showFirst);
-  const setOptions = useController({ control, name: 'options' }).field.onChange;
-  const setUsual = useController({ control, name: 'usual' }).field.onChange;
-  const setDeadline = useController({ control, name: 'deadline' }).field.onChange;
-  const { options: offers, usual } = values;
-  const changeUsual = (changes: Partial<Setting>): void => setUsual({ ...usual, ...changes });
-  const lacksDays = formState.isSubmitted && existing.length + offers.length === 0;
+  const addedTop = useRef(0);
 
-  function addOption(draftOption: Omit<DraftOption, 'id'>): string | undefined {
-    if (existing.length + offers.length >= pollLimits.options)
-      return void showToast(t('errors.pollFull', { limit: pollLimits.options }));
-    const added = { ...draftOption, id: randomUUID() };
-    setOptions([
-      ...offers.filter(({ day }) => day <= added.day),
-      added,
-      ...offers.filter(({ day }) => day > added.day),
-    ]);
-    return added.id;
+  function showFirst({ title, options }: FieldErrors<PollFormValues>): void {
+    if (!title && !options) return scroller.current?.scrollToEnd();
+    scroller.current?.scrollTo({ y: title ? 0 : addedTop.current });
   }
 
-  function toggleDay(day: string): void {
-    const others = offers.filter((draftOption) => draftOption.day !== day);
-    if (others.length < offers.length) setOptions(others);
-    else addOption({ day });
-  }
+  const { form, current, stored, write, submit } = usePollForm(source, showFirst);
+  const { control } = form;
+  const editing = useOptionEditing(control, current, stored);
+  const kept = editing.all.filter((checked) => checked.stored);
+  const added = editing.all.filter((checked) => !checked.stored);
+  const lacksDays = useFormState({ control }).isSubmitted && editing.all.length === 0;
+  const maySetDate = !edited && maySettle && added.length === 1;
+  const optionsCaption = (
+    <Caption>{t('meetups.editor.options', { used: editing.all.length, most: pollLimits.options })}</Caption>
+  );
 
-  function showFirst(errors: FieldErrors<PollFormValues>): void {
-    if (errors.title || (errors.options && offers.length === 0)) scroller.current?.scrollTo({ y: 0 });
-    else if (errors.options) scroller.current?.scrollTo({ y: optionsTop.current });
-    else scroller.current?.scrollToEnd();
+  function send(confirmed: boolean): void {
+    if (!write.isPending) form.setValue('confirmed', confirmed);
+    submit();
   }
 
   return (
     <>
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        <FormField
-          control={control}
-          name="title"
-          label={t('meetups.editor.title')}
-          placeholder={t('meetups.editor.titleHint')}
-          returnKeyType="done"
-        />
-        <View style={styles.days}>
-          <Caption>{t('meetups.editor.days')}</Caption>
+        {mayEdit && <TitleField control={control} />}
+        {mayEdit && kept.length > 0 && (
+          <View style={styles.part}>
+            {optionsCaption}
+            <DraftOptionList shown={kept} editing={editing} />
+          </View>
+        )}
+        <Caption>{t(edited && mayEdit ? 'meetups.editor.addDates' : 'meetups.editor.days')}</Caption>
+        <KindFields setting={current.usual} onChange={editing.changeUsual} />
+        <View>
           <Text role={lacksDays ? 'alert' : undefined} variant="meta" tone={lacksDays ? 'danger' : 'muted'}>
-            {t(lacksDays ? 'errors.noDayPicked' : 'meetups.editor.daysHint')}
+            {lacksDays
+              ? t('errors.noDayPicked')
+              : t(
+                  current.usual.kind === 'severalDays'
+                    ? 'meetups.editor.firstDaysHint'
+                    : 'meetups.editor.daysHint',
+                )}
           </Text>
-          <DayPicker
-            chosen={offers.map(({ day }) => day)}
-            earliest={today}
-            openAt={existing.map(({ start }) => dayOf(start)).find((day) => day >= today)}
-            onToggle={toggleDay}
+          <OptionDayPicker
+            picked={added.map(({ option }) => option)}
+            others={stored?.options}
+            onToggle={editing.toggleDay}
           />
         </View>
-        <Caption>{t('meetups.editor.timeAndPlace')}</Caption>
-        <SettingFields setting={usual} onChange={changeUsual} />
+        {/* In a running poll these fields are for new dates alone, so they wait for one. */}
+        {(!edited || added.length > 0) && (
+          <>
+            <Caption>
+              {t(
+                edited
+                  ? 'meetups.editor.newDates'
+                  : current.usual.kind === 'times'
+                    ? 'meetups.editor.timeAndPlace'
+                    : 'meetups.editor.where',
+              )}
+            </Caption>
+            <SettingFields setting={current.usual} onChange={editing.changeUsual} />
+          </>
+        )}
         <View
-          onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.y)}
-          style={styles.options}
+          onLayout={({ nativeEvent: { layout } }) => {
+            addedTop.current = layout.height > 0 ? layout.y : 0;
+          }}
+          style={styles.part}
         >
-          <DraftOptionList
-            existing={existing}
-            offers={offers}
-            usual={usual}
-            onChange={setOptions}
-            onAdd={addOption}
-          />
+          {!edited && added.length > 0 && optionsCaption}
+          <DraftOptionList shown={added} editing={editing} />
         </View>
-        <DeadlineFields
-          deadline={values.deadline}
-          starts={[...existing, ...offers.map((draftOption) => optionOf(draftOption, usual))].map(
-            ({ start }) => start,
-          )}
-          error={formState.errors.deadline?.message}
-          onChange={setDeadline}
-        />
+        {mayEdit ? (
+          <>
+            <NoteField control={control} />
+            <DeadlineFields control={control} options={editing.all.map(({ option }) => option)} />
+          </>
+        ) : (
+          <>
+            {optionsCaption}
+            {kept.map(({ option }) => (
+              <Card key={option.id} style={styles.kept}>
+                <OptionLabel option={option} />
+              </Card>
+            ))}
+          </>
+        )}
       </ScrollView>
       <Footer style={styles.foot}>
         <InlineError error={write.error} />
-        <Button
-          label={t(source.edited ? 'general.save' : 'meetups.editor.start')}
-          loading={write.isPending}
-          onPress={submit}
-        />
+        <Row wrap>
+          <Button
+            variant={maySetDate ? 'quiet' : 'filled'}
+            label={t(edited ? (mayEdit ? 'general.save' : 'meetups.editor.suggest') : 'meetups.editor.start')}
+            disabled={!mayEdit && added.length === 0}
+            loading={write.isPending && !current.confirmed}
+            onPress={() => send(false)}
+            style={styles.action}
+          />
+          {maySetDate && (
+            <Button
+              label={t('meetups.editor.setDate')}
+              loading={write.isPending && current.confirmed}
+              onPress={() => send(true)}
+              style={styles.action}
+            />
+          )}
+        </Row>
       </Footer>
     </>
   );
@@ -169,12 +143,8 @@ export function PollForm(source: PollFormSource): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.md },
-  days: { marginBottom: space.sm },
-  options: { gap: space.sm, marginBottom: space.sm },
+  part: { gap: space.sm, marginBottom: space.sm },
+  kept: { padding: 13 },
   foot: { gap: space.sm },
-});
-
-const deadlineFieldsStyles = StyleSheet.create({
-  fields: { alignItems: 'flex-start' },
-  field: { flexGrow: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

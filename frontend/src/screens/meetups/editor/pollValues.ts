@@ -8,125 +8,196 @@ import {
   type Poll,
   type PollChanges,
 } from '@porchlight/common/contracts/polls';
-import { MINUTES_A_DAY } from '@porchlight/common/durations';
-import { confirmedOption, hasPassed, optionErrors } from '@porchlight/common/rules/polls';
+import {
+  comingOptions,
+  confirmedOption,
+  hasPassed,
+  isBeforeDeadline,
+  isSameTime,
+  optionErrors,
+  passesAt,
+} from '@porchlight/common/rules/polls';
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import { dayOf, timeOf, twoDigits } from '../../../utils/dates';
-import { addDays } from '../../../utils/days';
+import { dayOf, timeOf, type Moment } from '../../../utils/dates';
 import { serverNow } from '../../../utils/serverClock';
+import {
+  editedOption,
+  eveningSetting,
+  firstDayOfOption,
+  optionOf,
+  settingOf,
+  type DraftOption,
+  type OptionEdit,
+  type Setting,
+  type ShownOption,
+} from './draftOptions';
 
-/** A time and place. `time` is HH:mm and `minutes` a length, both by the clock on the wall. */
-export interface Setting {
-  time: string;
-  minutes: number;
-  place: string;
-}
-
-/** A picked day. It follows the plan's usual setting, except in what was adjusted. */
-export interface DraftOption extends Partial<Setting> {
-  id: string;
+export interface Deadline {
   day: string;
+  time: string;
 }
 
 /** What the poll editor holds. */
 export interface PollFormValues {
   title: string;
+  note: string;
   usual: Setting;
   options: DraftOption[];
-  deadline: { day: string; time: string } | null;
+  edits: OptionEdit[];
+  deadline: Deadline | null;
+  /** The date is being set without a vote. */
+  confirmed: boolean;
 }
 
-export const minuteOfDay = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+const deadlineAt = (moment: Moment): Deadline => ({ day: dayOf(moment), time: timeOf(moment) });
 
-export function endOf({ time, minutes }: Setting): { time: string; daysLater: number } {
-  const end = minuteOfDay(time) + minutes;
-  const parts = [Math.floor(end / 60) % 24, end % 60];
-  return {
-    time: parts.map(twoDigits).join(':'),
-    daysLater: Math.floor(end / MINUTES_A_DAY),
-  };
-}
-
-/** Each day's times are read on that day's own clock, so they hold across a clock change. */
-export function optionOf(draftOption: DraftOption, usual: Setting): NewOption & OptionTime {
-  const setting = { ...usual, ...draftOption };
-  const start = dayjs(`${draftOption.day}T${setting.time}`);
-  const end = endOf(setting);
-  const elapsed = dayjs(`${addDays(draftOption.day, end.daysLater)}T${end.time}`).diff(start, 'minute');
-  return {
-    id: draftOption.id,
-    start: start.toISOString(),
-    durationMin: Math.min(elapsed, pollLimits.longestMin),
-    place: setting.place,
-  };
-}
-
-/** Starts from a poll's title, time and place, or from an evening. */
+/** Starts from a poll's words, time and place, or from an evening. */
 export function valuesFrom(poll: Poll | undefined, deadline?: string | null): PollFormValues {
   const model = poll && (confirmedOption(poll) ?? poll.options[0]);
   return {
     title: poll?.title ?? '',
-    usual: model
-      ? { time: timeOf(model.start), minutes: model.durationMin, place: model.place }
-      : { time: '19:00', minutes: 120, place: '' },
+    note: poll?.note ?? '',
+    usual: model ? settingOf(model) : eveningSetting,
     options: [],
-    deadline: deadline ? { day: dayOf(deadline), time: timeOf(deadline) } : null,
+    edits: [],
+    deadline: deadline ? deadlineAt(deadline) : null,
+    confirmed: false,
   };
 }
 
-/** The evening before the first option, or else the next hour but one. */
-export function suggestDeadline(starts: string[]): NonNullable<PollFormValues['deadline']> {
-  const soonest = dayjs(serverNow()).add(2, 'hour').startOf('hour');
-  const [first = soonest.add(3, 'day')] = [...starts].sort();
-  const eve = dayjs(first).subtract(1, 'day').hour(20).startOf('hour');
-  const moment = (eve.isAfter(soonest) ? eve : soonest).toISOString();
-  return { day: dayOf(moment), time: timeOf(moment) };
+/** The evening before the first option, or else the next hour but one, but never after that option. */
+export function suggestDeadline(options: OptionTime[], now: number): Deadline {
+  const soonest = dayjs(now).add(2, 'hour').startOf('hour');
+  const [first] = comingOptions(options, now).sort((a, b) => passesAt(a) - passesAt(b));
+  const firstDay = dayjs(first ? firstDayOfOption(first) : soonest.add(3, 'day'));
+  const eve = firstDay.subtract(1, 'day').hour(20).startOf('hour');
+  return deadlineAt(Math.min(Math.max(eve.valueOf(), soonest.valueOf()), first ? passesAt(first) : Infinity));
 }
 
-const proposal = newPoll
-  .pick({ title: true, deadline: true })
-  .extend({ options: z.array(newOption.required({ start: true, durationMin: true })) });
-export type PollInput = z.infer<typeof proposal>;
+function deadlineOf({ deadline, confirmed }: PollFormValues, edited: Poll | undefined): string | null {
+  if (!deadline || confirmed) return null;
+  const moment = dayjs(`${deadline.day}T${deadline.time}`);
+  return edited?.deadline && moment.isSame(edited.deadline, 'minute')
+    ? edited.deadline
+    : moment.toISOString();
+}
 
-/** Checks a plan by the server's own rules. A deadline that was left as it is may have passed. */
-export function pollFormSchema(edited: Poll | undefined): z.ZodType<PollInput, PollFormValues> {
-  function deadlineOf({ deadline }: PollFormValues): PollInput['deadline'] {
-    if (!deadline) return null;
-    const moment = dayjs(`${deadline.day}T${deadline.time}`);
-    return edited?.deadline && moment.isSame(edited.deadline, 'minute')
-      ? edited.deadline
-      : moment.toISOString();
-  }
-  return z
-    .custom<PollFormValues>()
-    .transform((values): z.input<typeof proposal> => ({
-      title: values.title,
-      options: values.options.map((draftOption) => optionOf(draftOption, values.usual)),
-      deadline: deadlineOf(values),
-    }))
-    .pipe(
-      proposal.superRefine(({ options, deadline }, context) => {
-        const report = (message: string, ...path: PropertyKey[]): void =>
-          context.addIssue({ code: 'custom', path, message });
-        if (!edited && options.length === 0) report(fieldError('noDayPicked'), 'options');
-        optionErrors(options, edited?.options ?? [], serverNow()).forEach(
-          (error, index) => error && report(error, 'options', index, 'day'),
-        );
-        if (deadline !== edited?.deadline && hasPassed(deadline, serverNow()))
-          report(fieldError('timePassed'), 'deadline');
-      }),
+/** One of the options on screen, with what is wrong with it. */
+export interface CheckedOption {
+  option: ShownOption;
+  /** As the poll has it, unless it is being added. */
+  stored?: Poll['options'][number];
+  error?: string;
+}
+
+/** Checks by the server's own rules. An option that was left as it is may have passed. */
+export function checkOptions(values: PollFormValues, edited: Poll | undefined, now: number): CheckedOption[] {
+  const kept = (edited?.options ?? []).flatMap((stored) => {
+    const edit = values.edits.find(({ id }) => id === stored.id);
+    return edit?.isRemoved ? [] : { stored, option: editedOption(stored, edit) };
+  });
+  const all: CheckedOption[] = [
+    ...kept,
+    ...values.options.map((draft) => ({ option: optionOf(draft, values.usual) })),
+  ];
+  // A deadline that is being set gets the error itself.
+  const keptDeadline =
+    edited?.state === 'open' && deadlineOf(values, edited) === edited.deadline ? edited.deadline : null;
+
+  function errorOf({ option, stored }: CheckedOption, index: number): string | undefined {
+    const isMoved = !stored || !isSameTime(stored, option);
+    if (!isMoved && stored.place === option.place) return undefined;
+    if (option.durationMin < pollLimits.shortestMin)
+      return fieldError('optionTooShort', pollLimits.shortestMin);
+    const others = all.slice(0, Math.max(index, kept.length)).filter((other) => other.option !== option);
+    const keepsStart = stored && (stored.day ?? stored.start) === (option.day ?? option.start);
+    const [broken] = optionErrors(
+      [option],
+      others.map((other) => other.option),
+      keepsStart ? -Infinity : now,
     );
+    if (isMoved && !broken && isBeforeDeadline(option, keptDeadline)) return fieldError('beforeDeadline');
+    return broken ?? newOption.safeParse(inputOf(option)).error?.issues[0]?.message;
+  }
+  return all.map((checked, index) => ({ ...checked, error: errorOf(checked, index) }));
 }
 
-/** Turns what the server holds of the options that were sent earlier into those that are wanted now. */
-export function optionChanges(stored: Poll['options'], sent: NewOption[], wanted: NewOption[]): PollChanges {
-  const storedIds = stored.map(({ id }) => id).filter((id) => sent.some((option) => option.id === id));
-  const isStored = (option: NewOption): option is NewOption & { id: string } =>
-    storedIds.includes(option.id ?? '');
+const timeInputOf = ({ start, durationMin, day, days }: OptionTime): Partial<NewOption> =>
+  day ? { day, days } : { start, durationMin };
+
+const inputOf = (option: ShownOption): PollInput['options'][number] => ({
+  ...timeInputOf(option),
+  id: option.id,
+  place: option.place,
+});
+
+/** Names only what was adjusted, so that someone else's change to the rest of an option stays. */
+function editsOf({ edits }: PollFormValues, edited: Poll | undefined): PollInput['edits'] {
+  return edits.flatMap((edit) => {
+    const { id, place, isRemoved, ...timing } = edit;
+    const stored = edited?.options.find((option) => option.id === id);
+    if (!stored) return [];
+    const time = Object.keys(timing).length > 0 && timeInputOf(editedOption(stored, edit));
+    return { ...time, id, place, isRemoved };
+  });
+}
+
+const pollInput = newPoll.pick({ title: true, note: true, deadline: true, confirmed: true }).extend({
+  options: z.custom<(NewOption & { id: string })[]>(),
+  edits: z.custom<(Partial<NewOption> & Pick<OptionEdit, 'id' | 'isRemoved'>)[]>(),
+});
+export type PollInput = z.infer<typeof pollInput>;
+
+/** A deadline that was left as it is may have passed. */
+export function pollFormSchema(edited: Poll | undefined): z.ZodType<PollInput, PollFormValues> {
+  return z.custom<PollFormValues>().transform((values, context) => {
+    const report = (message: string, ...path: PropertyKey[]): void =>
+      context.addIssue({ code: 'custom', path, message });
+    const now = serverNow();
+    const checked = checkOptions(values, edited, now);
+    const optionError =
+      checked.length > 0 ? checked.find(({ error }) => error)?.error : fieldError('noDayPicked');
+    if (optionError) report(optionError, 'options');
+
+    const deadline = deadlineOf(values, edited);
+    if (deadline !== edited?.deadline) {
+      const coming = comingOptions(
+        checked.map(({ option }) => option),
+        now,
+      );
+      if (hasPassed(deadline, now)) report(fieldError('timePassed'), 'deadline');
+      if (coming.some((option) => isBeforeDeadline(option, deadline)))
+        report(fieldError('deadlineTooLate'), 'deadline');
+    }
+    const options = values.options.map((draft) => inputOf(optionOf(draft, values.usual)));
+    const parsed = pollInput.safeParse({ ...values, deadline, options, edits: editsOf(values, edited) });
+    for (const { message, path } of parsed.error?.issues ?? []) report(message, ...path);
+    return parsed.data ?? z.NEVER;
+  });
+}
+
+/** `sent` are the options of earlier tries, which the stored poll may hold. They turn into those wanted now. */
+export function optionChanges(
+  stored: Poll,
+  sent: PollInput['options'],
+  { options: wanted, edits }: PollInput,
+): Required<Pick<PollChanges, 'addOptions' | 'changeOptions' | 'removeOptions'>> {
+  const storedIds = stored.options
+    .map(({ id }) => id)
+    .filter((id) => sent.some((option) => option.id === id));
+  const setId = storedIds.find((id) => id === stored.confirmedOptionId);
+  // A date that a lost try has set is moved, since a meetup's option cannot be replaced.
+  const options = setId && wanted.length === 1 ? wanted.map((option) => ({ ...option, id: setId })) : wanted;
   return {
-    addOptions: wanted.filter((option) => !isStored(option)),
-    changeOptions: wanted.filter(isStored),
-    removeOptions: storedIds.filter((id) => !wanted.some((option) => option.id === id)),
+    addOptions: options.filter(({ id }) => !storedIds.includes(id)),
+    changeOptions: [
+      ...options.filter(({ id }) => storedIds.includes(id)),
+      ...edits.filter(({ isRemoved }) => !isRemoved),
+    ],
+    removeOptions: [
+      ...storedIds.filter((id) => !options.some((option) => option.id === id)),
+      ...edits.filter(({ isRemoved }) => isRemoved).map(({ id }) => id),
+    ],
   };
 }

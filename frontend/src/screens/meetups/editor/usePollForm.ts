@@ -1,52 +1,92 @@
-import type { Poll } from '@porchlight/common/contracts/polls';
+import type { Poll, PollChanges } from '@porchlight/common/contracts/polls';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
 import { useRef, useState } from 'react';
 import { useWatch, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { AppForm } from '../../../features/forms/useAppForm';
 import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
 import { useRecordForm } from '../../../features/forms/useRecordForm';
-import { fetchPoll, useCreatePoll, useUpdatePoll } from '../../../services/polls';
+import { fetchPoll, useConfirmPoll, useCreatePoll, useUpdatePoll } from '../../../services/polls';
+import { deviceZone } from '../../../utils/dates';
+import { codeOf } from '../../../utils/errors';
+import { confirmClearing, confirmReplacing } from './editWarnings';
 import { optionChanges, pollFormSchema, valuesFrom, type PollFormValues, type PollInput } from './pollValues';
 
 export interface PollFormSource {
   groupId: string;
-  /** The poll being changed. */
+  /** The poll or confirmed meetup being changed. */
   edited?: Poll;
   /** An old poll that a new one starts from. */
   model?: Poll;
 }
 
-interface PollFormHandle extends AppForm<PollFormValues, PollInput, Poll | undefined> {
+type PollForm = AppForm<PollFormValues, PollInput, Poll | undefined>;
+
+interface PollFormHandle extends PollForm {
   current: PollFormValues;
-  /** The poll's options, apart from those being added here. */
-  existing: Poll['options'];
+  /** The edited poll with the options that can be changed, apart from those being added here. */
+  stored?: Poll;
 }
 
 export function usePollForm(
   { groupId, edited, model }: PollFormSource,
-  onInvalid: (errors: FieldErrors<PollFormValues>) => void,
+  onInvalid?: (errors: FieldErrors<PollFormValues>) => void,
 ): PollFormHandle {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const create = useCreatePoll().mutateAsync;
   const update = useUpdatePoll().mutateAsync;
+  const confirmPoll = useConfirmPoll().mutateAsync;
   const [initial] = useState(() => valuesFrom(edited ?? model));
+  const [editId] = useState(randomUUID);
+  const [revision, setRevision] = useState(edited?.revision ?? 0);
   const values = edited ? { ...valuesFrom(edited, edited.deadline), usual: initial.usual } : initial;
   // After a lost reply, the poll comes back with options that are still being worked on here.
-  const [sentIds, setSentIds] = useState<(string | undefined)[]>([]);
-  const existing = edited?.options.filter(({ id }) => !sentIds.includes(id)) ?? [];
+  const [sentIds, setSentIds] = useState<string[]>([]);
+  const stored = edited && {
+    ...edited,
+    options: edited.options.filter(
+      ({ id }) => id === (edited.confirmedOptionId ?? id) && !sentIds.includes(id),
+    ),
+  };
+
+  const updateOrAsk = (id: string, changes: PollChanges): Promise<Poll | undefined> =>
+    update({ ...changes, id, editId, zone: deviceZone() }).catch(async (error: unknown) => {
+      if (codeOf(error) !== 'pollChanged') throw error;
+      const latest = await fetchPoll(id);
+      if (!(await confirmReplacing(latest, changes, t))) return undefined;
+      const ids = latest.options.map((option) => option.id);
+      return updateOrAsk(id, {
+        ...changes,
+        revision: latest.revision,
+        changeOptions: changes.changeOptions?.filter((option) => ids.includes(option.id)),
+        removeOptions: changes.removeOptions?.filter((removedId) => ids.includes(removedId)),
+      });
+    });
 
   const mayLeave = useRef(false);
-  const recordForm = useRecordForm({
-    schema: pollFormSchema(edited && { ...edited, options: existing }),
+  const recordForm: PollForm = useRecordForm({
+    schema: pollFormSchema(stored),
     values,
     edited,
-    create: (proposal, id) => create({ ...proposal, id, groupId }),
-    async update({ id }, { title, deadline }, { values: { options }, unanswered }) {
-      setSentIds((ids) => [...ids, ...options.map((option) => option.id)]);
+    create: ({ edits: _edits, ...input }, id) => create({ ...input, id, groupId, zone: deviceZone() }),
+    async update(poll, { title, note, deadline }, { values: input, unanswered }) {
+      if (!(await confirmClearing(poll, input.edits, t))) return undefined;
+      setSentIds((ids) => [...ids, ...input.options.map((option) => option.id)]);
       const sent = unanswered.flatMap((earlier) => earlier.options);
-      const stored = sent.length > 0 ? (await fetchPoll(id)).options : [];
-      return update({ id, title, deadline, ...optionChanges(stored, sent, options) });
+      const latest = sent.length > 0 ? await fetchPoll(poll.id) : poll;
+      const saved = await updateOrAsk(poll.id, {
+        title,
+        note,
+        deadline,
+        revision,
+        ...optionChanges(latest, sent, input),
+      });
+      // A lost try may have started a poll where the date is now being set.
+      const optionId = input.confirmed && saved?.state === 'open' && saved.options[0]?.id;
+      return optionId ? confirmPoll({ id: saved.id, revision: saved.revision, optionId }) : saved;
     },
     onInvalid,
     onSaved({ id: pollId }) {
@@ -54,7 +94,10 @@ export function usePollForm(
       navigation.dispatch(StackActions[edited ? 'popTo' : 'replace']('Poll', { groupId, pollId }));
     },
   });
-  const current = useWatch({ control: recordForm.form.control }) as PollFormValues;
+  const { control, formState } = recordForm.form;
+  const current = useWatch({ control }) as PollFormValues;
+  // An edit begins with my first change. Until then, the form shows what others do.
+  if (edited && edited.revision > revision && !formState.isDirty) setRevision(edited.revision);
   useDiscardGuard(!isEqual(current, values), mayLeave);
-  return { ...recordForm, current, existing };
+  return { ...recordForm, current, stored };
 }

@@ -1,22 +1,18 @@
 import { answer, type Answer, type PollOption } from '@porchlight/common/contracts/polls';
-import Check from 'lucide-react-native/icons/check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, type IconComponent } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { themedStyles } from '../../../contexts/palette';
+import { themedStyles, usePalette } from '../../../contexts/palette';
+import { answerStyles } from '../../../features/meetups/answerStyles';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
-
-export const answerIcons: Record<Answer, IconComponent> = { yes: Check, maybe: CircleQuestionMark, no: X };
 
 interface Props {
   label: string;
-  counts: PollOption['counts'];
+  counts?: PollOption['counts'];
   mine?: Answer;
   isPending: boolean;
   /** Left out once voting is locked, which leaves the counts. */
@@ -26,17 +22,22 @@ interface Props {
 export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [myTone, otherTone] = onAnswer ? (['onAccent', 'text'] as const) : (['accent', 'muted'] as const);
+  const palette = usePalette();
   return (
     <View role={onAnswer && 'radiogroup'} aria-label={onAnswer && label} style={styles.row}>
       {answer.options.map((one) => {
         const isMine = one === mine;
         const isWaiting = isMine && isPending;
-        const words = `${t(`meetups.answers.${one}`)} ${counts[one]}`;
+        const words = [t(`meetups.answers.${one}`), counts?.[one]].join(' ').trim();
+        const { icon, ink, wash } = answerStyles[one];
+        const [myColour, otherColour] = onAnswer
+          ? [palette.ground, palette.text]
+          : [palette[ink], palette.muted];
+        const color = isMine ? myColour : otherColour;
         const content = (
           <>
-            <Icon icon={isWaiting ? Clock : answerIcons[one]} size={16} tone={isMine ? myTone : otherTone} />
-            <Text variant="label" tone={isMine ? myTone : otherTone} centred maxFontSizeMultiplier={1.5}>
+            <Icon icon={isWaiting ? Clock : icon} size={16} colour={isMine ? color : palette[ink]} />
+            <Text variant="label" centred maxFontSizeMultiplier={1.5} style={{ color }}>
               {words}
             </Text>
           </>
@@ -48,12 +49,12 @@ export function AnswerButtons({ label, counts, mine, isPending, onAnswer }: Prop
             label={isWaiting ? `${words}, ${t('meetups.voteSending')}` : words}
             aria-checked={isMine}
             onPress={() => onAnswer(one)}
-            style={[styles.answer, styles.button, isMine && styles.chosen]}
+            style={[styles.answer, styles.button, isMine && { backgroundColor: palette[ink] }]}
           >
             {content}
           </Touchable>
         ) : (
-          <View key={one} style={[styles.answer, isMine && styles.wasChosen]}>
+          <View key={one} style={[styles.answer, isMine && { backgroundColor: palette[wash] }]}>
             {content}
           </View>
         );
@@ -76,6 +77,4 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.sm,
   },
   button: { minHeight: TOUCH_SIZE, backgroundColor: palette.fill },
-  chosen: { backgroundColor: palette.accent },
-  wasChosen: { backgroundColor: palette.accentWash },
 }));

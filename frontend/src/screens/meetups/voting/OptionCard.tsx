@@ -1,5 +1,4 @@
 import type { Answer, PollOption } from '@porchlight/common/contracts/polls';
-import { spanOfOption } from '@porchlight/common/rules/clash';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
@@ -13,6 +12,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
 import { useSession } from '../../../contexts/session';
+import { describeOption } from '../../../features/meetups/optionLabels';
 import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { useColumnWidth } from '../../../utils/layout';
@@ -22,9 +22,17 @@ import { AnswerButtons } from './AnswerButtons';
 /** The gutters, the card's padding and the widest badge. */
 const BESIDE_THE_DATE = 180;
 
+const standingTags = {
+  best: { icon: Star, tone: 'good' },
+  tied: { icon: Star, tone: 'good' },
+  confirmed: { icon: Check, tone: 'good' },
+  newDate: { tone: 'accent' },
+  past: { tone: 'muted' },
+} as const;
+
 interface Props {
   option: PollOption;
-  standing?: 'best' | 'tied' | 'confirmed';
+  standing?: keyof typeof standingTags;
   /** The titles of what it overlaps on my calendar; empty when I am free. */
   clashes: string;
   isUnchecked: boolean;
@@ -48,7 +56,7 @@ export function OptionCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { userId } = useSession();
-  const when = useDates().when(option.start, spanOfOption(option).to);
+  const when = describeOption(option, useDates(), t);
   // Decided without the badges, so that buttons stay under the thumb when a vote moves one.
   const needsOwnLine = roughWidthOf(when, typeScale.strong.fontSize) > useColumnWidth() - BESIDE_THE_DATE;
   const date = <Text variant="strong">{when}</Text>;
@@ -61,13 +69,7 @@ export function OptionCard({
             {!needsOwnLine && date}
             <Text variant="meta">{option.place || t('meetups.noPlace')}</Text>
           </View>
-          {standing && (
-            <Tag
-              label={t(`meetups.${standing}`)}
-              icon={standing === 'confirmed' ? Check : Star}
-              tone="good"
-            />
-          )}
+          {standing && <Tag label={t(`meetups.${standing}`)} {...standingTags[standing]} />}
         </View>
         {!!clashes && (
           <Row style={styles.clash}>

@@ -1,30 +1,37 @@
-import type { Answer, Poll, PollOption } from '@porchlight/common/contracts/polls';
+import { pollLimits, type Answer, type Poll, type PollOption } from '@porchlight/common/contracts/polls';
 import { clashesOf } from '@porchlight/common/rules/clash';
-import { confirmedOption, leadingOptions, takesVotes } from '@porchlight/common/rules/polls';
+import { comingOptions, confirmedOption, leadingOptions, takesVotes } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
 import { useIsFetching } from '@tanstack/react-query';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Lock from 'lucide-react-native/icons/lock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Zap from 'lucide-react-native/icons/zap';
-import { Fragment, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import {
+  Fragment,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Footer } from '../../../components/Screen';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
-import { CalendarAccessBanner } from '../../../features/calendar/CalendarAccessBanner';
-import { daysOfOption, useMySchedule } from '../../../features/meetups/useMySchedule';
-import { useGroup } from '../../../services/groups';
+import { useSession } from '../../../contexts/session';
+import { isChecked, useMySchedule } from '../../../features/meetups/useMySchedule';
 import { space } from '../../../theme/scales';
 import { toGroup } from '../../../utils/routes';
 import { useNow } from '../../../utils/serverClock';
 import { useSend, useWithMyVotes } from '../pendingWrites';
-import { stageOf, titlesOf, type Stage } from '../pollStatus';
+import { stageOf, titlesOf } from '../pollStatus';
 import { DayStrip } from './DayStrip';
 import { OptionCard } from './OptionCard';
 import { useFollowUps } from './PollHeader';
+import { PollNote, StageNotice } from './PollNotices';
+import { QuickAnswers } from './QuickAnswers';
 import { Voters } from './Voters';
 
 /** What comes after a meetup: its photos and its post or, if it was called off, another try. */
@@ -70,24 +77,6 @@ function useKeptInView(chosenId: string): KeptInView {
   };
 }
 
-/** Says why voting has stopped, or what keeps a confirmed meetup off the device's calendar. */
-function PollNotice({ poll, stage }: { poll: Poll; stage: Stage }): ReactNode {
-  const { t } = useTranslation();
-  const isOwner = useGroup(poll.groupId).data?.role === 'owner';
-  if (stage === 'confirmed') return <CalendarAccessBanner meetup={poll} style={styles.notice} />;
-  if (stage === 'cancelled')
-    return <Banner icon={CalendarX} text={t('meetups.notice.cancelled')} style={styles.notice} />;
-  return (
-    stage === 'closed' && (
-      <Banner
-        icon={Lock}
-        text={t(isOwner ? 'meetups.notice.closedOwner' : 'meetups.notice.closed')}
-        style={styles.notice}
-      />
-    )
-  );
-}
-
 interface Props {
   saved: Poll;
   /** Roomy pins my day under the options; tight scrolls it with them; the last two make way for the chat. */
@@ -96,6 +85,9 @@ interface Props {
 
 /** The options, and my day around the focused one. */
 export function OptionsPane({ saved, fit }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId } = useSession();
   const now = useNow();
   const { poll, pendingOptionIds } = useWithMyVotes(saved);
   const send = useSend(poll);
@@ -107,10 +99,11 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   const chosen = confirmedOption(poll);
   // The options that lost make room for the chat. "Who said what" still lists them.
   const options = chosen ? [chosen] : poll.options;
+  const coming = comingOptions(options, now);
   const leaders = poll.state === 'open' ? leadingOptions(options, now) : [];
 
   const [focusedId, focusOn] = useState('');
-  const focused = options.find(({ id }) => id === focusedId) ?? options[0];
+  const focused = options.find(({ id }) => id === focusedId) ?? coming[0] ?? options[0];
   const { scroller, item } = useKeptInView(focusedId);
   const isTight = fit === 'tight';
   const vote = (optionId: string, answer: Answer): void => {
@@ -121,21 +114,24 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   if (!focused) return null;
 
   const isConfirmed = (option: PollOption): boolean => option === chosen && poll.state === 'confirmed';
+  function standingOf(option: PollOption): ComponentProps<typeof OptionCard>['standing'] {
+    if (poll.state !== 'open') return isConfirmed(option) ? 'confirmed' : undefined;
+    if (!coming.includes(option)) return 'past';
+    if (leaders.includes(option)) return leaders.length > 1 ? 'tied' : 'best';
+    return stage === 'voting' && option.askedAt && !option.answers[userId] ? 'newDate' : undefined;
+  }
   function cardOf(option: PollOption): ReactNode {
-    const mayHappen = stage !== 'past' && (poll.state === 'open' || isConfirmed(option));
-    const lead = leaders.length > 1 ? 'tied' : 'best';
+    const mayHappen = poll.state === 'open' ? coming.includes(option) : stage === 'confirmed';
     return (
       <OptionCard
         option={option}
-        standing={isConfirmed(option) ? 'confirmed' : leaders.includes(option) ? lead : undefined}
+        standing={standingOf(option)}
         clashes={mayHappen ? titlesOf(clashesOf(option, schedule.entries, poll.id)) : ''}
-        isUnchecked={
-          mayHappen && !isChecking && !daysOfOption(option).every((day) => schedule.knownDays.has(day))
-        }
+        isUnchecked={mayHappen && !isChecking && !isChecked(option, schedule)}
         isFocused={option === focused}
         isPending={pendingOptionIds.includes(option.id)}
         onFocus={focusOn}
-        onVote={takesVotes(poll, now) ? vote : undefined}
+        onVote={stage === 'voting' && mayHappen ? vote : undefined}
       />
     );
   }
@@ -146,8 +142,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
     ) : (
       <DayStrip
         pollId={poll.id}
-        start={focused.start}
-        durationMin={focused.durationMin}
+        option={focused}
         isConfirmed={isConfirmed(focused)}
         schedule={schedule}
         isChecking={isChecking}
@@ -162,8 +157,10 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
         style={[styles.options, (fit === 'oneOption' || fit === 'none') && styles.away]}
         contentContainerStyle={styles.part}
       >
-        <PollNotice poll={poll} stage={stage} />
-        <Voters poll={poll} isVoting={stage === 'voting'} />
+        <StageNotice poll={poll} stage={stage} />
+        {!!poll.note && <PollNote note={poll.note} />}
+        <Voters poll={poll} stage={stage} />
+        {stage === 'voting' && <QuickAnswers poll={poll} options={coming} schedule={schedule} />}
         {options.map((option) => (
           <Fragment key={option.id}>
             <View ref={option === focused ? item : undefined} collapsable={false}>
@@ -172,6 +169,15 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
             {isTight && option === focused && myDay}
           </Fragment>
         ))}
+        {takesVotes(poll, now) && options.length < pollLimits.options && (
+          <Button
+            compact
+            variant="plain"
+            icon={CalendarPlus}
+            label={t('meetups.suggestDate')}
+            onPress={() => navigation.navigate('PollEditor', { groupId: poll.groupId, pollId: poll.id })}
+          />
+        )}
       </ScrollView>
       {fit === 'roomy' && <Footer style={styles.myDay}>{myDay}</Footer>}
       {fit === 'oneOption' && <View style={[styles.part, styles.pinned]}>{cardOf(focused)}</View>}
@@ -185,5 +191,4 @@ const styles = StyleSheet.create({
   part: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: 10 },
   myDay: { paddingVertical: 10 },
   pinned: { paddingTop: space.sm },
-  notice: { marginTop: space.sm, marginBottom: -space.sm },
 });

@@ -6,6 +6,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Share2 from 'lucide-react-native/icons/share-2';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { Header } from '../../../components/Header';
 import type { IconComponent } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
-import { useSession } from '../../../contexts/session';
+import { usePollRights, useSharePoll } from '../../../features/meetups/pollActions';
 import { useMembers } from '../../../services/groups';
 import { useCancelPoll } from '../../../services/polls';
 import { space, typeScale } from '../../../theme/scales';
@@ -64,7 +65,6 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const now = useNow();
   const width = useColumnWidth();
   const isNarrow = width < ROOM_FOR_TITLE_AND_WORD;
-  const { userId } = useSession();
   const { id: pollId, groupId, title, state } = poll;
   const members = useMembers(groupId).data;
   const { writePost, planAgain } = useFollowUps(poll);
@@ -72,10 +72,12 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const [sheet, setSheet] = useState<'menu' | 'confirm'>();
   const closeSheet = (): void => setSheet(undefined);
 
-  const isOwner = members?.find((member) => member.userId === userId)?.role === 'owner';
+  const { mayEdit, maySettle } = usePollRights(groupId, poll);
+  const share = { label: t('meetups.share.action'), icon: Share2, onPress: useSharePoll(poll) };
   const meetup = state === 'confirmed' ? confirmedOption(poll) : undefined;
   const subject = meetup ? 'meetup' : 'poll';
   const stage = stageOf(poll, now);
+  const mayConfirm = maySettle && (stage === 'voting' || stage === 'closed');
   const subtitle = [
     stage !== 'voting' && t(`meetups.${stage}`),
     stage !== 'past' && stage !== 'cancelled' && members && describeTurnout(poll, members.length, now, t),
@@ -100,8 +102,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
         subtitle={joinFacts(...subtitle)}
         onBack={navigation.goBack}
       >
-        {isOwner &&
-          state === 'open' &&
+        {mayConfirm &&
           (isNarrow ? (
             <IconButton
               icon={CalendarCheck}
@@ -118,24 +119,26 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
               style={styles.confirm}
             />
           ))}
+        {!mayConfirm && state !== 'cancelled' && <IconButton {...share} />}
         <IconButton icon={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
       </Header>
       <InlineError error={state !== 'cancelled' && cancelling.error} style={styles.error} />
-      <ConfirmSheet poll={poll} open={sheet === 'confirm' && state === 'open'} onClose={closeSheet} />
+      <ConfirmSheet poll={poll} open={sheet === 'confirm' && mayConfirm} onClose={closeSheet} />
       <MenuSheet
         open={sheet === 'menu'}
         onClose={closeSheet}
         title={title}
         items={[
           state === 'open' &&
-            (isOwner || poll.creator?.userId === userId) && {
+            mayEdit && {
               label: t('meetups.editPoll'),
               icon: Pencil,
               onPress: () => navigation.navigate('PollEditor', { groupId, pollId }),
             },
+          mayConfirm && share,
           meetup && writePost,
           planAgain,
-          isOwner &&
+          maySettle &&
             state !== 'cancelled' && {
               label: t(`meetups.cancel.${subject}`),
               icon: CalendarX,

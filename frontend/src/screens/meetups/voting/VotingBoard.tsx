@@ -1,6 +1,7 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useUnsent } from '../../../services/outbox/useOutbox';
 import { space } from '../../../theme/scales';
 import { Chat } from '../chat/Chat';
 import { ChatDrawer } from '../chat/ChatDrawer';
@@ -12,6 +13,8 @@ const ROOM_FOR_AN_OPTION = 360;
 
 const CHAT_SHARE = 0.3;
 const LOWEST_CHAT = 136;
+/** Its handle, one line and the message box. */
+const EMPTY_CHAT = 104;
 
 interface Props {
   saved: Poll;
@@ -24,6 +27,7 @@ export function VotingBoard({ saved, messageId }: Props): ReactNode {
   const screen = useWindowDimensions();
   const [height, setHeight] = useState(screen.height);
   const [chat, setChat] = useState<'low' | 'typing' | 'raised'>(messageId ? 'raised' : 'low');
+  const isChatEmpty = useUnsent('message', saved.id).length === 0 && saved.lastSequence === 0;
   const room = height / Math.max(1, screen.fontScale);
   const isRaised = chat === 'raised' || (chat === 'typing' && room < ROOM_FOR_ALL);
   const underChat = room < ROOM_FOR_AN_OPTION ? 'none' : 'oneOption';
@@ -40,7 +44,11 @@ export function VotingBoard({ saved, messageId }: Props): ReactNode {
       <OptionsPane saved={saved} fit={isRaised ? underChat : aboveChat} />
       <ChatDrawer
         isRaised={isRaised}
-        minHeight={Math.max(LOWEST_CHAT, height * CHAT_SHARE)}
+        minHeight={
+          isChatEmpty
+            ? EMPTY_CHAT * Math.max(1, screen.fontScale)
+            : Math.max(LOWEST_CHAT, height * CHAT_SHARE)
+        }
         onToggle={toggle}
       >
         <Chat poll={saved} messageId={messageId} onTyping={noteTyping} />

@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import { themedStyles } from '../../../contexts/palette';
-import { faces, radius, TOUCH_SIZE } from '../../../theme/scales';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+import { themedStyles } from '../contexts/palette';
+import { faces, radius, TOUCH_SIZE } from '../theme/scales';
 
 interface Props {
   label: string;
