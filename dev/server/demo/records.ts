@@ -17,12 +17,18 @@ export interface DemoPoll {
   title: string;
   madeOn: number;
   closesOn?: number;
-  options: [day: number, hour: number, hours: number, place: string][];
+  note?: string;
+  /** Without an hour, the length is in days rather than hours. */
+  options: [day: number, hour: number | null, length: number, place: string][];
   /** A letter for each option: yes, maybe or no. */
   votes: Partial<Record<Friend, string>>;
   chat?: [Friend, string][];
   /** A confirmed poll settles on its first option. */
   outcome?: 'confirm' | 'cancel';
+  /** What the owner changes once it is confirmed. */
+  newPlace?: string;
+  droppedOut?: Friend;
+  weekly?: true;
 }
 
 export const demoPolls: DemoPoll[] = [
@@ -33,8 +39,8 @@ export const demoPolls: DemoPoll[] = [
     madeOn: -40,
     outcome: 'confirm',
     options: [
-      [-19, 12, 24, 'The Birch Hollow cabin'],
-      [-12, 12, 24, 'The Birch Hollow cabin'],
+      [-20, null, 3, 'The Birch Hollow cabin'],
+      [-13, null, 3, 'The Birch Hollow cabin'],
     ],
     votes: { Mo: 'yn', Ana: 'ym', Jo: 'yn', Kai: 'yy', Sam: 'yn' },
     chat: [
@@ -79,6 +85,33 @@ export const demoPolls: DemoPoll[] = [
     ],
   },
   {
+    circle: 'lake',
+    by: 'Ana',
+    title: 'Three days by the sea',
+    madeOn: -9,
+    outcome: 'confirm',
+    note: 'Sheets are there. Bring boots and one game.\nTrains: https://example.com/coast-line',
+    options: [
+      [28, null, 3, 'Harbour hostel'],
+      [35, null, 3, 'Harbour hostel'],
+    ],
+    votes: { Mo: 'ym', Ana: 'yy', Jo: 'yn', Kai: 'yy', Sam: 'yn', Priya: 'mn' },
+    chat: [['Kai', 'Two seats free from the station']],
+    newPlace: 'Gull Cottage',
+    droppedOut: 'Sam',
+  },
+  {
+    circle: 'choir',
+    by: 'Lena',
+    title: 'Quiz night',
+    madeOn: -6,
+    outcome: 'confirm',
+    note: 'The first round starts on the hour.',
+    options: [[5, 20, 2, 'The Bell']],
+    votes: { Mo: 'y', Ana: 'm', Lena: 'y', Noor: 'y' },
+    weekly: true,
+  },
+  {
     circle: 'flat',
     by: 'Rui',
     title: 'Dumpling night',
@@ -101,6 +134,18 @@ export const demoPolls: DemoPoll[] = [
       [10, 11, 3, 'North pier'],
     ],
     votes: { Mo: 'yy', Ana: 'yn', Jo: 'ym', Kai: 'yy', Sam: 'yn', Priya: 'mn' },
+  },
+  {
+    circle: 'choir',
+    by: 'Noor',
+    title: 'Spring tour',
+    madeOn: -3,
+    note: 'Two concerts and a free Sunday. The hall: https://example.com/hall',
+    options: [
+      [19, null, 4, 'St Anne’s hall'],
+      [49, null, 4, 'St Anne’s hall'],
+    ],
+    votes: { Mo: 'ny', Lena: 'yy', Noor: 'my' },
   },
   {
     circle: 'flat',

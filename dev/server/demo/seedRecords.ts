@@ -5,7 +5,7 @@ import { photoRadiusOf } from '@porchlight/common/contracts/look';
 import { answer, pollsApi } from '@porchlight/common/contracts/polls';
 import type { BodyBlock } from '@porchlight/common/contracts/postBody';
 import { postsApi } from '@porchlight/common/contracts/posts';
-import { HOUR, MINUTE } from '@porchlight/common/durations';
+import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import { blogLooks } from '@porchlight/common/themes/builtIn';
 import type { DemoWorld } from './DemoWorld';
 import type { DemoPost } from './posts';
@@ -23,11 +23,13 @@ export async function seedPoll(world: DemoWorld, demoPoll: DemoPoll): Promise<vo
       groupId: world.groups[demoPoll.circle].id,
       title: demoPoll.title,
       deadline: demoPoll.closesOn === undefined ? undefined : world.instant(demoPoll.closesOn, 21),
-      options: demoPoll.options.map(([day, hour, hours, place]) => ({
-        start: world.instant(day, hour),
-        durationMin: hours * 60,
-        place,
-      })),
+      note: demoPoll.note,
+      zone: world.zone,
+      options: demoPoll.options.map(([day, hour, length, place]) =>
+        hour === null
+          ? { day: world.date(day), days: length, place }
+          : { start: world.instant(day, hour), durationMin: length * 60, place },
+      ),
     },
   });
   const params = { id: (world.pollIds[demoPoll.title] = poll.id) };
@@ -39,15 +41,9 @@ export async function seedPoll(world: DemoWorld, demoPoll: DemoPoll): Promise<vo
         await clients[member].call(pollsApi.vote, { params, body: { optionId: option.id, answer: said } });
     }
   }
-  let sequence = 0;
   for (const [friend, text] of demoPoll.chat ?? []) {
     clock.advance(4 * MINUTE);
-    ({ sequence } = await clients[friend].call(chatApi.send, { params, body: { text } }));
-  }
-  if (demoPoll.madeOn < FIRST_UNSEEN_DAY) {
-    await Promise.all(
-      members.map((member) => clients[member].call(chatApi.markRead, { params, body: { sequence } })),
-    );
+    await clients[friend].call(chatApi.send, { params, body: { text } });
   }
 
   clock.advance(3 * HOUR);
@@ -56,6 +52,25 @@ export async function seedPoll(world: DemoWorld, demoPoll: DemoPoll): Promise<vo
   if (demoPoll.outcome === 'confirm' && first)
     await owner.call(pollsApi.confirm, { params, body: { optionId: first.id } });
   if (demoPoll.outcome === 'cancel') await owner.call(pollsApi.cancel, { params });
+  if (demoPoll.weekly)
+    await owner.call(pollsApi.repeat, {
+      params,
+      body: { repeat: { frequency: 'weekly' }, zone: world.zone },
+    });
+  if (demoPoll.newPlace && first) {
+    clock.advance(DAY);
+    await owner.call(pollsApi.update, {
+      params,
+      body: { changeOptions: [{ id: first.id, place: demoPoll.newPlace }] },
+    });
+  }
+  if (demoPoll.droppedOut)
+    await clients[demoPoll.droppedOut].call(pollsApi.attend, { params, body: { answer: 'no' } });
+
+  if (demoPoll.madeOn < FIRST_UNSEEN_DAY) {
+    const body = { sequence: (await owner.call(pollsApi.get, { params })).lastSequence };
+    await Promise.all(members.map((member) => clients[member].call(chatApi.markRead, { params, body })));
+  }
   await world.settle();
 }
 

@@ -26,6 +26,10 @@ export const planning: Tour = {
         .click({ position: { x: 20, y: 20 } });
     },
     'voters-sheet': (app) => app.tap('meetups.voters.title'),
+    async 'calendar-answers-sheet'(app) {
+      await app.dismiss();
+      await app.tap('meetups.quick.fromCalendar');
+    },
     async 'confirm-sheet'(app) {
       await app.dismiss();
       await app.tap('meetups.confirm.open');
@@ -50,9 +54,21 @@ export const planning: Tour = {
     },
     'poll-past': (app, { poll }) => app.go(poll('Sunrise hike')),
     'poll-cancelled': (app, { poll }) => app.go(poll('Ice skating')),
+    'voting-trip': (app, { stage }) =>
+      app.go(`groups/${stage.groups.choir.id}/polls/${stage.pollIds['Spring tour']}`),
+    'poll-editor-suggest': (app) => app.tap('meetups.suggestDate'),
+    'poll-editor-meetup': (app, { lake, stage }) =>
+      app.go(`${lake}/plan?pollId=${stage.pollIds['Three days by the sea']}`),
     'poll-editor': (app, { lake }) => app.go(`${lake}/plan`),
     'poll-editor-error': (app) => app.tap('meetups.editor.start'),
+    async 'poll-editor-trip'(app) {
+      await app.type('meetups.editor.title', 'Cabin weekend');
+      await app.tap('meetups.kinds.severalDays', 'radio');
+      await app.tap('calendar.next.month');
+      await app.page.getByRole('checkbox').nth(11).click();
+    },
     async 'poll-editor-options'(app, { lake, stage }) {
+      await app.discardChanges();
       await app.go(`${lake}/plan?pollId=${stage.pollIds['Board game night']}`);
       await app.page.getByRole('checkbox').last().click();
       await app.tap('meetups.editor.adjust');
