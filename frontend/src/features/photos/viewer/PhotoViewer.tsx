@@ -158,7 +158,7 @@ function OpenViewer<Photo extends ViewerPhoto>(props: ViewerProps<Photo> & { fir
                 position={
                   photos.length > 1 ? t('blog.viewer.position', { number: index + 1, total }) : undefined
                 }
-                unsent={(unsent[photo.id] ??= { text: '' })}
+                unsent={unsent}
                 open={showsComments}
                 onToggle={toggleComments}
               />

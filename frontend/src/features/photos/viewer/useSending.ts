@@ -17,6 +17,7 @@ interface Unsent {
   text: string;
   /** The tries whose words came back to the box. Any of them may have lost only its reply. */
   failed?: Outbound[];
+  boxKey?: number;
 }
 
 /** By photo id. */
@@ -52,13 +53,12 @@ export function useSending(
   }, []);
 
   // A comment that turns up in the thread was sent after all, so it leaves the box.
-  const [boxKey, setBoxKey] = useState(0);
+  const boxKey = useStore(store, (all) => all[photoId]?.boxKey ?? 0);
   const clearIfStored = useEffectEvent(() => {
     const unsent = getUnsent();
     const last = unsent.failed?.at(-1);
     if (last?.text !== unsent.text || !stored?.some(({ id }) => id === last.id)) return;
-    setUnsent({ text: '', failed: undefined });
-    setBoxKey((key) => key + 1);
+    setUnsent({ text: '', failed: undefined, boxKey: boxKey + 1 });
   });
   useEffect(() => clearIfStored(), [stored, outbound]);
 
