@@ -6,6 +6,7 @@ import { pollsApi } from '@porchlight/common/contracts/polls';
 import { MINUTE } from '@porchlight/common/durations';
 import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { ApiClient } from '../../dev/server/apiClient';
 import type { Person } from '../support/person';
 import { startPoll } from '../support/polls';
 import { refusal } from '../support/refusal';
@@ -101,6 +102,24 @@ describe('joining', () => {
     expect(await statusesOf([join(kai, inviteCode), join(kai, inviteCode)])).toEqual([200, 200]);
     expect(await look()).toMatchObject({ memberCount: 3, isMember: true });
     expect(await server.db.$count(profiles, eq(profiles.groupId, id))).toBe(3);
+  });
+
+  test('an invite gives only its name and colour before sign-in, within the limit on guesses', async () => {
+    const { inviteCode } = await lakeCrew();
+    const ask = (code: string) =>
+      new ApiClient(server.url).attempt(groupsApi.nameInvite, { body: { inviteCode: code } });
+    expect((await ask(inviteCode.toLowerCase())).body).toEqual({
+      name: 'Lake crew',
+      colour: expect.stringMatching(/^#/),
+    });
+    expect(await statusesOf(Array.from({ length: 21 }, () => ask('00000000')))).toEqual([
+      ...Array(20).fill(404),
+      429,
+    ]);
+    expect(await ask(inviteCode)).toMatchObject(refusal(429, 'tooFast'));
+    expect((await join(await server.signUp('Neighbour'), inviteCode)).status).toBe(200);
+    server.clock.advance(15 * MINUTE);
+    expect((await ask(inviteCode)).status).toBe(200);
   });
 
   test('twenty wrong codes stop a guesser for a while', async () => {

@@ -392,6 +392,7 @@ test('a poll that I have opened and flash photos that I have seen are no longer 
   await uploadPhoto(ana, group.id, 'flash');
   await pass(0);
   expect(await unread()).toEqual(['flash', 'newPoll']);
+  expect(await ben.call(notificationsApi.unreadCount)).toEqual({ count: 2 });
 
   await ben.call(chatApi.markRead, { params: { id }, body: { sequence: 0 } });
   await ben.call(flashApi.markSeen, { body: { groupId: group.id, upTo: server.clock.now().toISOString() } });

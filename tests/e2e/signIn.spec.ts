@@ -56,7 +56,7 @@ test('an invite survives signing in by a link that a scanner opened first, in an
 }) => {
   const { inviteCode } = await (await server.signUp('Mo')).gather('Lake crew');
   const first = await open(null, `join#code=${inviteCode}`);
-  await expect(first.getByText("You've been invited to a group")).toBeVisible();
+  await expect(first.getByText('Lake crew')).toBeVisible();
   await askForMail(first, 'invited@example.com');
   const path = `sign-in#token=${signInMailTo(server.inbox, 'invited@example.com').token}`;
 

@@ -42,7 +42,7 @@ const newestUnread = prepared('inbox_newest_unread', (db) =>
     .crossJoinLateral(tally)
     .where(and(isMine, not(batchIsRead), gt(batchCount, 0)))
     .orderBy(desc(batches.lastAt))
-    .limit(1),
+    .limit(sql.placeholder('limit')),
 );
 
 export async function listInbox(
@@ -70,8 +70,8 @@ export async function listInbox(
   return toPage(items, limits.pageSize, (item) => [item.lastAt, item.id]);
 }
 
-export async function checkUnread({ db, clock }: Context, viewer: Viewer): Promise<{ hasUnread: boolean }> {
-  return { hasUnread: (await newestUnread(db).execute({ userId: viewer.id, now: clock.now() })).length > 0 };
+export async function countUnread({ db, clock }: Context, viewer: Viewer, limit: number): Promise<number> {
+  return (await newestUnread(db).execute({ userId: viewer.id, now: clock.now(), limit })).length;
 }
 
 export async function markInboxRead({ db }: Context, viewer: Viewer, upTo: string): Promise<void> {

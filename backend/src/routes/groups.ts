@@ -34,6 +34,10 @@ export function groupRoutes(app: FastifyInstance, context: Context): void {
   serve(app, groupsApi.previewInvite, ({ viewer, body }, _, request) =>
     previewInvite(context, viewer, networkOf(request), body.inviteCode),
   );
+  serve(app, groupsApi.nameInvite, async ({ body }, _, request) => {
+    const { name, colour } = await previewInvite(context, null, networkOf(request), body.inviteCode);
+    return { name, colour };
+  });
   serve(app, groupsApi.join, ({ viewer, body }, _, request) =>
     joinGroup(context, viewer, networkOf(request), body.inviteCode),
   );

@@ -1,13 +1,16 @@
-import { notificationsApi as api } from '@porchlight/common/contracts/notifications';
+import { MAX_UNREAD_COUNT, notificationsApi as api } from '@porchlight/common/contracts/notifications';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { checkUnread, listInbox, markInboxRead } from '../notifications/inbox';
+import { countUnread, listInbox, markInboxRead } from '../notifications/inbox';
 import { getNotificationSettings, muteGroup, registerDevice, switchKind } from '../notifications/preferences';
 import { serve } from './serve';
 
 export function notificationRoutes(app: FastifyInstance, context: Context): void {
   serve(app, api.list, ({ viewer, query }) => listInbox(context, viewer, query.cursor));
-  serve(app, api.unread, ({ viewer }) => checkUnread(context, viewer));
+  serve(app, api.unread, async ({ viewer }) => ({ hasUnread: (await countUnread(context, viewer, 1)) > 0 }));
+  serve(app, api.unreadCount, async ({ viewer }) => ({
+    count: await countUnread(context, viewer, MAX_UNREAD_COUNT),
+  }));
   serve(app, api.markRead, ({ viewer, body }) => markInboxRead(context, viewer, body.upTo));
   serve(app, api.settings, ({ viewer }) => getNotificationSettings(context, viewer));
   serve(app, api.switchKind, ({ viewer, params, body }) => switchKind(context, viewer, params.kind, body.on));

@@ -146,6 +146,14 @@ export const groupsApi = {
     body: invite,
     response: invitePreview,
   }),
+  nameInvite: endpoint({
+    method: 'POST',
+    path: '/groups/join/name',
+    summary: 'The name of the group that an invite code leads to, before signing in',
+    open: true,
+    body: invite,
+    response: group.pick({ name: true, colour: true }),
+  }),
   resetInvite: endpoint({
     method: 'POST',
     path: '/groups/:id/reset-invite',

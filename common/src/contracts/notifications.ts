@@ -62,6 +62,8 @@ export const notificationSettings = z.object({
 });
 export type NotificationSettings = z.infer<typeof notificationSettings>;
 
+export const MAX_UNREAD_COUNT = 100;
+
 export const notificationsApi = {
   list: endpoint({
     method: 'GET',
@@ -75,6 +77,12 @@ export const notificationsApi = {
     path: '/notifications/unread',
     summary: 'Whether my inbox holds anything unread',
     response: z.object({ hasUnread: z.boolean() }),
+  }),
+  unreadCount: endpoint({
+    method: 'GET',
+    path: '/notifications/unread/count',
+    summary: `How many rows of my inbox are unread, up to ${MAX_UNREAD_COUNT}`,
+    response: z.object({ count: z.int() }),
   }),
   markRead: endpoint({
     method: 'POST',

@@ -74,7 +74,7 @@ function operationOf(endpoint: Endpoint): object {
     requestBody: requestBodyOf(endpoint),
     responses: {
       [status]: { description: STATUS_CODES[status], content },
-      default: { $ref: '#/components/responses/Refusal' },
+      default: { $ref: '#/components/responses/HttpError' },
     },
   };
 }

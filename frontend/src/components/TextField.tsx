@@ -13,6 +13,7 @@ import { faces, noFocusRing, TOUCH_SIZE } from '../theme/scales';
 import { describeFieldError } from '../utils/errors';
 import { FieldFrame } from './FieldFrame';
 import type { IconComponent } from './Icon';
+import { withFallback } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH_SIZE,
     padding: 0,
-    fontFamily: faces.regular,
+    fontFamily: withFallback(faces.regular),
     fontSize: 16,
     ...noFocusRing,
   },

@@ -10,10 +10,22 @@ import type { Reminders } from './reminders';
 
 type Undo = () => void;
 
+/** By the browser's own prompt, or by hand from its Share button or its menu. */
+export type InstallMethod = 'prompt' | 'share' | 'menu';
+
 /** What a browser's page must be told, and a phone sees to by itself. */
 export interface WebPage {
   setLanguage(language: string): void;
   reload(): void;
+  /** Keeps the app's files for offline starts. Calls back when a newer release is ready and nothing is being typed. */
+  followReleases(onReady: () => void): Undo;
+  /** Reloads, and gives true, if the server no longer has this tab's release. */
+  reloadIfOutdated(): Promise<boolean>;
+  /** How the app gets onto the home screen. Undefined if it cannot, or was opened from there. */
+  installMethod(): InstallMethod | undefined;
+  promptInstall(): void;
+  /** Shows the count in the tab's title and on the app's icon. */
+  setUnread(count: number): void;
   /** Names the tab. The latest name holds. */
   setTitle(title: string): Undo;
   /** Gives the keyboard's focus to the screen on top. Undoing notes where in it the focus was. */

@@ -6,6 +6,7 @@ import { useRefusalNotices } from '../features/meetups/refusals';
 import { useOpenPollDaysKept } from '../features/meetups/useMySchedule';
 import { usePush } from '../features/notifications/usePush';
 import { useReminders } from '../features/notifications/useReminders';
+import { useUnreadBadge } from '../features/notifications/useUnreadBadge';
 import { useSavingEndsWithSession } from '../features/photos/useSavePhotos';
 import { Paywall } from '../features/premium/Paywall';
 import { useAppThemeSync } from '../features/themes/appThemeStore';
@@ -28,6 +29,7 @@ export function BackgroundWork(): ReactNode {
   useLiveUpdates();
   useRefusalNotices();
   usePush();
+  useUnreadBadge();
   useInterruptedLink();
   useAppThemeSync();
   usePurchaseCatchUp();

@@ -1,4 +1,5 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { showToast } from '../components/feedback';
 import { FeedbackHost } from '../components/FeedbackHost';
 import { usePageLanguage } from '../components/useWebPage';
 import { useDevice } from '../contexts/device';
@@ -8,7 +9,19 @@ import { useRemindersEndWithSession } from '../features/notifications/useReminde
 import { LinkScreen } from '../screens/signIn/LinkScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { noteLink, usePendingLink } from '../services/stores/pendingLink';
-import { SignedInApp } from './SignedInApp';
+import { i18n } from '../utils/i18n';
+import { LazySignedInApp } from './LazySignedInApp';
+
+function useNewReleaseNotice(): void {
+  const { webPage } = useDevice();
+  useEffect(
+    () =>
+      webPage?.followReleases(() =>
+        showToast(i18n.t('browser.newRelease'), { label: i18n.t('general.reload'), onPress: webPage.reload }),
+      ),
+    [webPage],
+  );
+}
 
 /** Sign-in stands outside the navigator, so the address that someone came for is still there afterwards. */
 export function SessionGate(): ReactNode {
@@ -20,10 +33,11 @@ export function SessionGate(): ReactNode {
   useRemindersEndWithSession();
   useSessionCleanup();
   usePageLanguage();
+  useNewReleaseNotice();
   const wayIn = token ? <LinkScreen key={token} token={token} /> : <SignInScreen />;
   return (
     <>
-      {session ? <SignedInApp /> : wayIn}
+      {session ? <LazySignedInApp /> : wayIn}
       <FeedbackHost />
     </>
   );

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { usePalette } from '../contexts/palette';
@@ -39,7 +40,7 @@ export function SignedInApp(): ReactNode {
     );
   }
   return (
-    <>
+    <GestureHandlerRootView>
       {me.data.displayName ? (
         <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
           <RootStack />
@@ -50,6 +51,6 @@ export function SignedInApp(): ReactNode {
         <NameStep />
       )}
       <LinkOverApp user={me.data} />
-    </>
+    </GestureHandlerRootView>
   );
 }

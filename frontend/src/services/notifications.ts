@@ -18,7 +18,7 @@ import { useWrite } from './client/useWrite';
 
 const keys = {
   inbox: ['notifications', null, 'inbox'],
-  unread: ['notifications', null, 'unread'],
+  unread: ['notifications', null, 'unreadCount'],
   settings: ['notifications', null, 'settings'],
 } satisfies Record<string, DataKey>;
 
@@ -36,8 +36,8 @@ export const useInbox = (): UseInfiniteQueryResult<Notification[]> =>
     refetchOnMount: 'always',
   });
 
-export const useUnread = (): UseQueryResult<{ hasUnread: boolean }> =>
-  useQuery({ queryKey: keys.unread, queryFn: () => call(notificationsApi.unread) });
+export const useUnread = (): UseQueryResult<{ count: number }> =>
+  useQuery({ queryKey: keys.unread, queryFn: () => call(notificationsApi.unreadCount) });
 
 export function useMarkInboxRead(): UseMutationResult<undefined, Error, string> {
   const client = useQueryClient();

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@porchlight/common/contracts/errors';
-import { inviteCode } from '@porchlight/common/contracts/groups';
+import { groupsApi, inviteCode } from '@porchlight/common/contracts/groups';
 import {
   signInApi,
   signInLimits,
@@ -59,6 +59,16 @@ export const useLinkPreview = (token: string): UseQueryResult<{ email: string }>
     networkMode: 'always',
     retry: false,
     gcTime: 0,
+  });
+
+/** Asked once, since each wrong code counts as a guess. */
+export const useInvitingGroup = (code: string): UseQueryResult<{ name: string; colour: string }> =>
+  useQuery({
+    queryKey: ['invitingGroup', null, code],
+    queryFn: () => call(groupsApi.nameInvite, { body: { inviteCode: code } }),
+    meta: { memoryOnly: true },
+    refetchOnWindowFocus: false,
+    retryOnMount: false,
   });
 
 interface Awaited {

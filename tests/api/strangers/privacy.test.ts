@@ -72,12 +72,25 @@ describe('headers', () => {
         "img-src 'self' blob: data:",
         "font-src 'self' data:",
         "connect-src 'self' blob: wss://porchlight.test",
+        "manifest-src 'self'",
         "base-uri 'none'",
         "form-action 'self'",
         "frame-ancestors 'none'",
       ]);
     },
   );
+
+  test("give a link a preview in its sender's language, which is the same for every group", async () => {
+    const pageAt = async (path: string, language = 'en-GB') =>
+      (await mo.fetch(path, { headers: { 'accept-language': language } })).text();
+    const page = await pageAt(`/app/groups/${(await mo.gather('Secret society')).id}?"><script>`);
+    expect(page).toBe(await pageAt('/app/'));
+    expect(page).toContain('property="og:image" content="https://porchlight.test/app/link-preview.jpg"');
+    expect(await pageAt('/app/join')).toContain(
+      '"og:title" content="You&#39;re invited to a group on Porchlight"',
+    );
+    expect(await pageAt('/app/join', 'de, pl;q=0.8')).toContain('Masz zaproszenie do grupy');
+  });
 
   test('let no other site read an answer', async () => {
     const { headers } = await mo.fetch('/me', { headers: { origin: 'https://elsewhere.test' } });

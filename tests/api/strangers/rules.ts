@@ -103,6 +103,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
       { body: { id: fresh.groupId, name: title, colour: '#7B3FB5', membersSettle: true } },
     ],
     ['POST /groups/join', 'signedIn', { body: { inviteCode } }],
+    ['POST /groups/join/name', 'anyone', { body: { inviteCode } }],
     ['POST /groups/join/preview', 'signedIn', { body: { inviteCode } }],
     ['GET /groups/:id', 'members', at(groupId)],
     ['PATCH /groups/:id', 'owner', at(groupId, { name: title, colour: '#7B3FB5', membersSettle: true })],
@@ -243,6 +244,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
 
     ['GET /notifications', 'signedIn'],
     ['GET /notifications/unread', 'signedIn'],
+    ['GET /notifications/unread/count', 'signedIn'],
     ['POST /notifications/read', 'signedIn', { body: { upTo: deadline } }],
     ['GET /notifications/settings', 'signedIn'],
     ['PUT /notifications/kinds/:kind', 'signedIn', { params: { kind: 'chat' }, body: { on: false } }],

@@ -11,9 +11,13 @@ export const arriving: Tour = {
   scenes: {
     'sign-in': (app) => app.find('signIn.sendLink').waitFor(),
     'sign-in-language': (app) => app.page.getByRole('button', { name: /^(English|Polski|한국어)$/ }).click(),
-    async 'sign-in-invited'(app) {
+    async 'sign-in-invited'(app, { stage }) {
+      await app.page.goto(invitePath(stage.groups.lake.inviteCode));
+      await app.see('signIn.invitedHere');
+    },
+    async 'sign-in-invite-lapsed'(app) {
       await app.page.goto(invitePath(UNKNOWN_CODE));
-      await app.see('signIn.invited');
+      await app.see('groups.join.lapsed');
     },
     async 'sign-in-error'(app) {
       await app.page.evaluate(() => localStorage.clear());

@@ -15,6 +15,7 @@ import { getGroup, memberCount, updateGroup } from './groups';
 import { addMembership, lockGroup, membershipOf, newInviteCode } from './membership';
 
 const missesPerUser: Allowance = { name: 'invite user', attempts: 20, within: 15 * MINUTE };
+const missesPerVisitor: Allowance = { ...missesPerUser, name: 'invite visitor' };
 const missesPerNetwork: Allowance = { name: 'invite network', attempts: 500, within: 15 * MINUTE };
 
 const groupByCode = prepared('group_by_invite_code', (db) =>
@@ -34,19 +35,20 @@ const groupByCode = prepared('group_by_invite_code', (db) =>
     .where(eq(groups.inviteCode, sql.placeholder('inviteCode'))),
 );
 
-/** Only codes that lead nowhere count against the caller. */
+/** Only codes that lead nowhere count against the caller. A network's signed-out visitors count as one. */
 export async function previewInvite(
   context: Context,
-  viewer: Viewer,
+  viewer: Viewer | null,
   network: string,
   inviteCode: string,
 ): Promise<InvitePreview> {
-  await spendAttempt(context, missesPerUser, viewer.id);
+  const [misses, caller] = viewer ? [missesPerUser, viewer.id] : [missesPerVisitor, network];
+  await spendAttempt(context, misses, caller);
   await spendAttempt(context, missesPerNetwork, network);
   const now = context.clock.now().toISOString();
-  const [group] = await groupByCode(context.db).execute({ inviteCode, userId: viewer.id, now });
+  const [group] = await groupByCode(context.db).execute({ inviteCode, userId: viewer?.id ?? null, now });
   if (!group) throw new HttpError(404, 'inviteUnknown');
-  await refundAttempt(context, missesPerUser, viewer.id);
+  await refundAttempt(context, misses, caller);
   await refundAttempt(context, missesPerNetwork, network);
   return group;
 }

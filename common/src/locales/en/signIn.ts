@@ -5,6 +5,7 @@ export const strings = {
   typeCode: 'Type the code',
   noPassword: "New or returning, there's no password to remember.",
   invited: "You've been invited to a group. Sign in to see it and join.",
+  invitedHere: "You've been invited. Sign in to join.",
   signIn: 'Sign in',
   continue: 'Continue',
   code: {

@@ -1,5 +1,6 @@
 export * as account from './account';
 export * as blog from './blog';
+export * as browser from './browser';
 export * as calendar from './calendar';
 export * as chat from './chat';
 export * as editor from './editor';

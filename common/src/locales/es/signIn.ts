@@ -5,6 +5,7 @@ export const strings = {
   typeCode: 'Escribir el código',
   noPassword: 'Sea tu primera vez o no, no hay contraseña que recordar.',
   invited: 'Te han invitado a un grupo. Inicia sesión para verlo y unirte.',
+  invitedHere: 'Te han invitado. Inicia sesión para unirte.',
   signIn: 'Iniciar sesión',
   continue: 'Continuar',
   code: {

@@ -5,6 +5,7 @@ export const strings = {
   typeCode: 'コードを入力',
   noPassword: 'はじめての方も、パスワードは必要ありません。',
   invited: 'グループに招待されています。ログインして確認し、参加しましょう。',
+  invitedHere: '招待されています。ログインして参加しましょう。',
   signIn: 'ログイン',
   continue: '続ける',
   code: {

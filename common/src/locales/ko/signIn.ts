@@ -5,6 +5,7 @@ export const strings = {
   typeCode: '코드 입력',
   noPassword: '처음이든 아니든, 비밀번호는 필요 없어요.',
   invited: '그룹에 초대받았어요. 로그인해서 확인하고 참여하세요.',
+  invitedHere: '초대받았어요. 로그인해서 참여하세요.',
   signIn: '로그인',
   continue: '계속',
   code: {

@@ -5,6 +5,7 @@ export const strings = {
   typeCode: 'Wpisz kod',
   noPassword: 'Logowanie i rejestracja bez hasła.',
   invited: 'Masz zaproszenie do grupy. Zaloguj się, aby ją zobaczyć i dołączyć.',
+  invitedHere: 'Masz zaproszenie. Zaloguj się, aby dołączyć.',
   signIn: 'Zaloguj się',
   continue: 'Dalej',
   code: {

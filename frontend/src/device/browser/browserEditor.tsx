@@ -7,6 +7,7 @@ import { Skeleton } from '../../components/Skeleton';
 import type * as Core from '../../screens/editor/page';
 import type { EditorHost, EditorPageProps } from '../editor';
 import { BrowserPhoto } from './BrowserPhoto';
+import { reloadIfOutdated } from './releases';
 
 let loadedCore: typeof Core | undefined;
 
@@ -40,6 +41,9 @@ function BrowserEditorPage({ onReady, onEvent, children }: EditorPageProps): Rea
     return close;
   }, [core]);
 
+  // A tab that has outlived its release can only reload, which the stored draft survives.
+  const retry = (): void => void reloadIfOutdated().then(() => setCore('loading'));
+
   return (
     <div style={column}>
       <div style={column}>
@@ -48,7 +52,7 @@ function BrowserEditorPage({ onReady, onEvent, children }: EditorPageProps): Rea
           <EmptyState
             icon={CloudOff}
             text={t('errors.unreachable')}
-            action={{ label: t('general.retry'), onPress: () => setCore('loading') }}
+            action={{ label: t('general.retry'), onPress: retry }}
           />
         )}
         <div ref={root} />

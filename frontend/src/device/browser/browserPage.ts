@@ -1,7 +1,10 @@
 import './page.css';
+import { MAX_UNREAD_COUNT } from '@porchlight/common/contracts/notifications';
 import type { View } from 'react-native';
 import type { SetSystemColours, WebPage } from '../Device';
+import { installMethod, promptInstall } from './homeScreen';
 import { catchBack, forgetHistory } from './pageHistory';
+import { followReleases, reloadIfOutdated } from './releases';
 
 /** In milliseconds. Moving the focus costs a slow phone a frame, so it waits for the screen, or for a key. */
 const DRAWN_AFTER = 300;
@@ -43,14 +46,30 @@ const SIGN_OUT_KEY = 'lastSignOut';
 const plainTitle = document.title;
 const titles = new Set<{ title: string }>();
 
+let unreadPrefix = '';
+
 function showTitle(): void {
   const latest = [...titles].at(-1);
-  document.title = latest ? `${latest.title} · ${plainTitle}` : plainTitle;
+  document.title = unreadPrefix + (latest ? `${latest.title} · ${plainTitle}` : plainTitle);
+}
+
+function setUnread(count: number): void {
+  unreadPrefix = count ? `(${count < MAX_UNREAD_COUNT ? count : `${MAX_UNREAD_COUNT - 1}+`}) ` : '';
+  showTitle();
+  document
+    .querySelector('link[rel=icon]')
+    ?.setAttribute('href', count ? '/app/favicon-unread.png' : '/app/favicon.ico');
+  navigator.setAppBadge?.(count).catch(() => undefined);
 }
 
 let knownSignOut = localStorage.getItem(SIGN_OUT_KEY);
 
 export const browserPage: WebPage = {
+  followReleases,
+  reloadIfOutdated,
+  installMethod,
+  promptInstall,
+  setUnread,
   holdFocus,
   catchBack,
   forgetHistory,

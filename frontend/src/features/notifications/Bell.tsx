@@ -21,10 +21,10 @@ export function Bell(): ReactNode {
   return (
     <IconButton
       icon={BellIcon}
-      label={t(data?.hasUnread ? 'inbox.bellUnread' : 'inbox.title')}
+      label={t(data?.count ? 'inbox.bellUnread' : 'inbox.title')}
       onPress={() => navigation.navigate('Inbox')}
     >
-      {data?.hasUnread && <View style={styles.dot} />}
+      {!!data?.count && <View style={styles.dot} />}
     </IconButton>
   );
 }

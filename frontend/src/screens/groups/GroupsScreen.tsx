@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { HomeScreenHint } from '../../features/account/HomeScreenHint';
 import { Bell } from '../../features/notifications/Bell';
 import { GroupList } from './GroupList';
 import { JoinSheet } from './joining/JoinSheet';
@@ -20,6 +21,7 @@ export function GroupsScreen(): ReactNode {
         <Bell />
       </Header>
       <GroupList onAdd={setSheet} />
+      <HomeScreenHint />
       <NewGroupSheet open={sheet === 'create'} onClose={closeSheet} />
       <JoinSheet open={sheet === 'join'} onClose={closeSheet} />
     </Screen>

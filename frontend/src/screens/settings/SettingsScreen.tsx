@@ -29,6 +29,7 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import type { Billing } from '../../device/billing';
+import { HomeScreenCard } from '../../features/account/HomeScreenHint';
 import { useSignOut } from '../../features/account/useSignOut';
 import { CalendarSyncRow } from '../../features/calendar/CalendarSyncRow';
 import { RecentlyDeletedRow } from '../../features/calendar/RecentlyDeletedRow';
@@ -196,6 +197,7 @@ export function SettingsScreen(): ReactNode {
           />
         </SettingsCard>
         <AppearanceCard />
+        <HomeScreenCard />
         <SettingsCard caption={t('general.tabs.calendar')}>
           <CalendarSyncRow />
           <SettingsRow

@@ -1,10 +1,9 @@
 import { linkRequest } from '@porchlight/common/contracts/signIn';
 import { invitePath } from '@porchlight/common/rules/links';
 import Mail from 'lucide-react-native/icons/mail';
-import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, InlineError } from '../../components/Banner';
+import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
@@ -15,6 +14,7 @@ import { signIn } from '../../services/signIn';
 import { usePendingLink } from '../../services/stores/pendingLink';
 import { AppError, codeOf } from '../../utils/errors';
 import { AppleStep } from './AppleStep';
+import { InviteNotice } from './InviteNotice';
 import { LanguageSwitch } from './LanguageSwitch';
 import { SignInLayout } from './SignInLayout';
 import { useCompleteSignIn } from './useCompleteSignIn';
@@ -44,7 +44,7 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
   return (
     <SignInLayout title={t('general.appName')} text={t('signIn.tagline')}>
       {wasRefused && request.isIdle && <InlineError error={new AppError('signedOut')} />}
-      {!!inviteCode && <Banner icon={MailOpen} text={t('signIn.invited')} />}
+      {!!inviteCode && <InviteNotice inviteCode={inviteCode} />}
       <FormField
         control={form.control}
         name="email"
