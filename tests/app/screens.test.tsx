@@ -10,7 +10,9 @@ import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/serv
 import { getStateFromPath } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { optionIn } from '../support/polls';
-import { closeSheet, followLink, layOut, openPhone, pageSays, peek, see, tap } from './support/phone';
+import { setDisplay } from './support/layout/window';
+import { harderDisplays, usualDisplay } from './support/native/display';
+import { closeSheet, followLink, openPhone, pageSays, peek, see, tap } from './support/phone';
 import { askServer, clientOf, signUp } from './support/signUp';
 
 let demo: any;
@@ -35,12 +37,13 @@ beforeAll(async () => {
   };
 });
 
-/** Each is opened by its link, as the demo's Mo. */
+/** Each is opened by its link, as the demo's Mo. Every `see` and `peek` checks the layout on four displays. */
 const visits: Record<string, () => Promise<unknown>> = {
   async ''() {
     await see('Lake crew', 'Flat 4B', 'Board game night');
     await peek('New group', 'Cover colour');
     await peek('Join with a code', 'Find group');
+    await peek('Ski week', 'Bring back');
   },
   async 'groups/:lake/meetups'() {
     await see('Walk round the lake', 'Needs your vote');
@@ -81,7 +84,6 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('More', 'Delete post');
     await tap('Ten minutes before the top, 3 comments');
     await see('Worth every step');
-    layOut();
     await see('Next photo', 'Photo 1 of 4');
     await tap('Next photo');
     await see('Where we lost the path');
@@ -128,6 +130,7 @@ const visits: Record<string, () => Promise<unknown>> = {
   },
   'calendar/other': () => see('Import a file', "Show my phone's calendars"),
   inbox: () => see(/posted “First light on the ridge”/),
+  'inbox/groups/:lake/members': () => see('Priya', 'Owner'),
   search: () => peek('See Premium', 'Flash photos a month'),
   async settings() {
     await see('Free plan', 'Calendar sync');
@@ -148,9 +151,19 @@ test.each(Object.keys(visits))('/app/%s', async (path) => {
   await openPhone(
     demo.accounts.Mo,
     path.replace(/:(\w+)/g, (_, name) => ids[name]!),
+    { alsoOn: harderDisplays },
   );
   await visits[path]!();
 });
+
+test('a sheet that stops fitting when the keyboard rises moves above it', async () => {
+  setDisplay({ ...usualDisplay, width: 360, height: 740 });
+  await openPhone(await signUp('Kai'));
+  await peek('Create group', 'Group name');
+});
+
+// Jest loads the app anew for each test file, so the checks share this one.
+describe('acceptance', () => void require('./acceptance'));
 
 test('every route has a visit', () => {
   const source = readFileSync(require.resolve('@porchlight/frontend/src/utils/routes'), 'utf8');

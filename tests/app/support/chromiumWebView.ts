@@ -27,6 +27,7 @@ export function runWebViewsInChromium() {
       child.send({ id, order: name, view, given });
     });
 
+  const { open } = mockWebView;
   mockWebView.open = (props) => {
     const view = views.push(props) - 1;
     const run = (script?: string) => order('run', script, view);
@@ -55,6 +56,9 @@ export function runWebViewsInChromium() {
     read: (script: string) => order('run', script),
     tap: (selector: string) => order('tap', selector),
     type: (text: string) => order('type', text),
-    stop: () => new Promise((resolve) => child.once('exit', resolve).disconnect()),
+    stop() {
+      mockWebView.open = open;
+      return new Promise((resolve) => child.once('exit', resolve).disconnect());
+    },
   };
 }

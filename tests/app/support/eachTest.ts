@@ -2,6 +2,9 @@ import { globalAgent } from 'node:http';
 import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { freeShadows, startYoga } from './layout/boxes';
+import { setDisplay } from './layout/window';
+import { usualDisplay } from './native/display';
 import { mockKeychain } from './native/secureStore';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -14,6 +17,8 @@ const harmless = [
   /not wrapped in act/,
   // gluestack and the stack navigator touch these on import.
   /^(SafeAreaView|InteractionManager) has been deprecated/,
+  // native/display.ts turns it on.
+  /Reduced motion setting is enabled/,
   // On Android, TenTap writes to its page 200 ms after each render, also when the editor has closed.
   /^Editor isn't ready yet/,
 ];
@@ -23,9 +28,13 @@ console.error = console.warn = (...parts) => {
   if (!harmless.some((words) => words.test(String(parts[0])))) complaints.push(format(...parts));
 };
 
+beforeAll(startYoga);
+afterEach(freeShadows);
+
 beforeEach(async () => {
   // React takes a stack for each element, and Jest makes stacks 100 deep.
   Error.stackTraceLimit = 6;
+  setDisplay(usualDisplay);
   mockKeychain.clear();
   await AsyncStorage.clear();
 });

@@ -2,24 +2,45 @@ import type { EditorEvent } from '@porchlight/frontend/src/device/editor';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AppRegistry, DeviceEventEmitter, Linking, Modal } from 'react-native';
+import { textOf } from './layout/boxes';
+import { layoutProblems } from './layout/problems';
+import { layOut } from './layout/window';
+import type { Display } from './native/display';
 import { mockLinking } from './native/linking';
 import { mockKeychain } from './native/secureStore';
 import { mockWebView } from './native/webView';
-import { nativeProblems } from './nativeFaults';
+import { nativeProblems } from './nativeProblems';
 
 const webViews = jest.spyOn(mockWebView, 'open');
 const registration = jest.spyOn(AppRegistry, 'registerComponent');
+const registered = () => registration.mock.calls.findLast(([name]) => name === 'main')![1]();
 require('@porchlight/frontend/index');
-const PhoneApp = registration.mock.calls.findLast(([name]) => name === 'main')![1]();
+const ReleaseApp = registered();
+require('../../../dev/index.ts');
+const DevApp = registered();
+
+interface Options {
+  /** Boots the dev entry, which hands in a store and a push service. */
+  withStandIns?: boolean;
+  /** Each `see` then checks the layout on these too. */
+  alsoOn?: Display[];
+}
+
+let otherDisplays: Display[] = [];
 
 /** Boots the app from its phone entry, as if opened by a link to this path. */
-export async function openPhone(person: { id: string; token: string } | null, path?: string) {
+export async function openPhone(
+  person: { id: string; token: string } | null,
+  path?: string,
+  { withStandIns, alsoOn = [] }: Options = {},
+) {
+  otherDisplays = alsoOn;
   if (person) {
     mockKeychain.set('sessionToken', person.token);
     await AsyncStorage.setItem('signedInUser', person.id);
   }
   mockLinking.url = path === undefined ? null : `porchlight://app/${path}`;
-  return render(<PhoneApp />);
+  return render(withStandIns ? <DevApp /> : <ReleaseApp />);
 }
 
 jest
@@ -44,20 +65,21 @@ function onTop() {
 
 const find = (words: Words) =>
   waitFor(
-    () => {
+    async () => {
+      const { node } = await layOut();
       const layer = onTop();
       const found = layer.queryAllByLabelText(words)[0] ?? layer.queryAllByText(words)[0];
-      if (!found) throw new Error(`Nothing on top says ${words}.`);
+      if (!found) throw new Error(`Nothing on top says ${words}. It ends with: ${textOf(node).slice(-400)}`);
       return found;
     },
     { interval: 150 },
   );
 
-/** Waits for each label or text on the topmost layer, and gives the first. */
+/** Waits for each label or text on the topmost layer, checks that layer, and gives the first. */
 export async function see(...all: Words[]) {
   const found = [];
   for (const words of all) found.push(await find(words));
-  expect(nativeProblems()).toEqual([]);
+  expect([...nativeProblems(), ...(await layoutProblems(otherDisplays))]).toEqual([]);
   return found[0]!;
 }
 
@@ -66,6 +88,37 @@ export async function tap(words: Words) {
   await waitFor(() => expect(target).toBeEnabled());
   fireEvent.press(target);
 }
+
+export async function type(label: Words, text: string) {
+  const field = () =>
+    onTop()
+      .queryAllByLabelText(label)
+      .find(({ props }) => props.onChangeText);
+  await waitFor(() => expect(!!field()).toBe(true));
+  fireEvent.changeText(field()!, text);
+}
+
+/** Waits until nothing on any layer says this. */
+export const seeNo = (words: Words) =>
+  waitFor(
+    () => {
+      if (screen.queryAllByLabelText(words).length || screen.queryAllByText(words).length)
+        throw new Error(`Something still says ${words}.`);
+    },
+    { interval: 150 },
+  );
+
+/** Waits for a text on the screen that a sheet covers. */
+export const seeBeneath = (words: Words) =>
+  waitFor(
+    () => {
+      const [sheet] = shownModals();
+      const count = (layer: any) => layer.queryAllByText(words, { includeHiddenElements: true }).length;
+      if (!sheet || count(screen) === count(within(sheet))) throw new Error(`No sheet covers ${words}.`);
+      expect(screen.queryAllByText('Nothing here', { includeHiddenElements: true }).length).toBe(0);
+    },
+    { interval: 150 },
+  );
 
 export async function closeSheet() {
   const sheet = shownModals().at(-1)!;
@@ -78,15 +131,6 @@ export async function peek(opener: Words, content: Words) {
   await tap(opener);
   await see(content);
   await closeSheet();
-}
-
-/** Jest lays nothing out, and the photo viewer waits for its size. */
-export function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 400 } };
-  for (const view of shownModals()
-    .at(-1)!
-    .findAll(({ type, props }) => typeof type === 'string' && props.onLayout))
-    act(() => void view.props.onLayout({ nativeEvent, persist() {} }));
 }
 
 /** Speaks for the editor's page. adapters/editorBridge.tsx runs the real one. */

@@ -1,6 +1,9 @@
+import { monthlyQuotas } from '@porchlight/backend/models/flash';
+import { closeCodes } from '@porchlight/common/contracts/realtime';
 import { addDevRoutes } from '../../../dev/server/addDevRoutes';
 import { seedDemo } from '../../../dev/server/demo/seedDemo';
 import { signInMailTo } from '../../support/mail';
+import { makePhoto } from '../../support/photos';
 import { startTestServer } from '../../support/server';
 import makeTemplateDatabase from '../../support/templateDatabase';
 
@@ -19,6 +22,22 @@ const server = await startTestServer({
     app.post('/test/sign-in-mail', { config: { open: true } }, ({ body }) =>
       signInMailTo(standIns.inbox, (body as { email: string }).email),
     );
+    app.post('/test/photo', { config: { open: true } }, async () => ({
+      base64: (await makePhoto(800, 600)).toString('base64'),
+    }));
+    app.post('/test/quota', { config: { open: true } }, async ({ body }) => {
+      const month = standIns.clock.now().toISOString().slice(0, 7);
+      await context.db
+        .insert(monthlyQuotas)
+        .values({ ...(body as { userId: string; count: number }), month });
+      return {};
+    });
+    // Unlike /dev/clock it runs no cleanup, which would take the demo's flash photos, and it can go back.
+    app.post('/test/clock', { config: { open: true } }, async ({ body }) => {
+      standIns.clock.set(new Date(Date.now() + (body as { ahead: number }).ahead));
+      for (const socket of app.websocketServer.clients) socket.close(closeCodes.tryAgain);
+      return {};
+    });
     app.post('/test/catch-up', { config: { open: true } }, () => server.catchUp().then(() => ({})));
   },
 });
