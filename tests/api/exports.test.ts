@@ -13,7 +13,7 @@ import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { DAY } from '@porchlight/common/durations';
-import { placeLine } from '@porchlight/common/rules/photoLayout';
+import { placeRow, shareCss } from '@porchlight/common/rules/photoLayout';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, expect, test, vi } from 'vitest';
 import { addEvent, deleteEntry, entriesOf, importFile } from '../support/calendar';
@@ -61,9 +61,9 @@ test('a blog comes as themed pages, with every photo and font that they need', a
   const zip = await download(mo, path);
 
   const page = zip.text('posts/2026-01-03-1/index.html');
-  const [{ box }] = placeLine(post.photos, pageSpace);
+  const [{ box }] = placeRow(post.photos, pageSpace).photos;
   expect(page).toContain(`--ground:${post.look.colours.bg}`);
-  expect(page).toContain(`width:${((100 * box.width) / pageSpace.columnWidth).toFixed(2)}%`);
+  expect(page).toContain(`width:${shareCss(box.width, pageSpace.columnWidth)}`);
   expect(page).toContain('border-radius:24px');
   const served = await (await mo.fetch(`/media/${post.photos[0].mediaId}`)).arrayBuffer();
   expect(Buffer.from(served).equals(zip.files['posts/2026-01-03-1/photo-1.jpg'])).toBe(true);

@@ -1,3 +1,6 @@
+import { photoWidths } from '../contracts/media';
+import { placePicture, type PictureToPlace } from './photoLayout';
+
 export interface PixelSize {
   width: number;
   height: number;
@@ -21,6 +24,20 @@ export function storedSizeOf({ width, height }: PixelSize): PixelSize {
 export function needsShrinking(size: PixelSize): boolean {
   const { width, height } = storedSizeOf(size);
   return width < size.width || height < size.height;
+}
+
+/** Stretching this little cannot be seen, and spares a download several times as large. */
+const MAX_STRETCH = 1.2;
+/** In pixels to a point. Only a crop that would fall below this is worth the full size. */
+const SHARP_DENSITY = 2;
+
+/** The narrowest stored width that is sharp for the part of a picture that a box shows. Undefined is the full size. */
+export function widthToFetch(picture: PictureToPlace, box: PixelSize, density: number): number | undefined {
+  const storedFor = (pixels: number): number | undefined =>
+    photoWidths.find((stored) => stored * MAX_STRETCH >= pixels);
+  const drawn = placePicture(picture, box).width;
+  const needed = Math.max(box.width * density, Math.min(drawn * SHARP_DENSITY, picture.width ?? Infinity));
+  return storedFor(drawn * density) ?? (storedFor(needed) && photoWidths.at(-1));
 }
 
 /** Screenshots, canvases and decoded HEIC have an alpha channel even when it hides nothing. */

@@ -1,6 +1,8 @@
 import type { PhotoAttrs, PostBody, TextStyleName } from '@porchlight/common/contracts/postBody';
 import type { Palette } from '@porchlight/common/rules/palette';
-import type { PhotoLook, PhotoSpace } from '@porchlight/common/rules/photoLayout';
+import type { PhotoSpace } from '@porchlight/common/rules/photoLayout';
+import type { PhotoChanges } from '@porchlight/common/rules/photoRows';
+import type { PostLayout } from '@porchlight/common/rules/postLayouts';
 import type { ComponentType, ReactNode } from 'react';
 import type { PhotoFile } from './photos';
 
@@ -8,7 +10,7 @@ export type Format = TextStyleName | 'heading' | 'subheading' | 'bulletList' | '
 export type EditorAction = Format | 'divider' | 'indent' | 'outdent' | 'undo' | 'redo';
 
 export type PhotoStyle = Pick<PhotoAttrs, 'size' | 'cornerRadius' | 'themeCorners'>;
-export type PhotoShape = Pick<PhotoAttrs, 'mediaId' | 'width' | 'height'>;
+export type MeasuredPhoto = Pick<PhotoAttrs, 'mediaId' | 'width' | 'height'>;
 
 export interface Writing {
   title: string;
@@ -33,6 +35,10 @@ export interface ChosenPhoto extends PhotoAttrs {
   byKey: boolean;
   canMoveUp: boolean;
   canMoveDown: boolean;
+  /** The photos of its row, itself among them. */
+  rowPhotos: PhotoAttrs[];
+  /** The last photo of the row above, if that has room for this one. */
+  joinableId?: string;
 }
 
 export interface PageTheme {
@@ -57,6 +63,9 @@ export type PageLabels = Record<
   | 'photo'
   | 'cover'
   | 'addText'
+  | PhotoAttrs['size']
+  | 'corners'
+  | 'top'
   | 'cancelUpload'
   | 'retry'
   | 'remove',
@@ -76,15 +85,21 @@ export interface UploadNote {
   canRetry?: boolean;
 }
 
+/** Each is one undo step. Most are named for the pure edit in `photoRows` that they apply, and take its arguments. */
 export type PhotoCommand =
-  | { type: 'addPhotos'; photos: PhotoShape[] }
+  /** Several are laid out as a magazine. */
+  | { type: 'addPhotos'; photos: MeasuredPhoto[] }
   /** One after another, each with `index` blocks above it. */
   | { type: 'restorePhotos'; photos: { attrs: PhotoAttrs; index: number }[] }
-  | { type: 'stylePhoto'; mediaId: string; style: Partial<PhotoStyle> }
+  | { type: 'changePhotos'; mediaIds: string[]; changes: PhotoChanges }
+  | { type: 'removePhotos'; mediaIds: string[] }
   | { type: 'captionPhoto'; mediaId: string; caption: string }
-  | { type: 'movePhoto'; mediaId: string; step: -1 | 1 }
-  | { type: 'removePhoto' | 'makeCover' | 'applyToAll'; mediaId: string }
-  | { type: 'applyLook'; look: PhotoLook };
+  | { type: 'stepPhoto'; mediaId: string; step: -1 | 1 }
+  | { type: 'movePhoto'; mediaId: string; gap: number }
+  | { type: 'moveRow'; index: number; gap: number }
+  | { type: 'joinRow'; mediaId: string; besideId: string; side: 'before' | 'after' }
+  | { type: 'leaveRow' | 'makeCover' | 'applyToAll'; mediaId: string }
+  | { type: 'applyLayout'; layout: PostLayout; mediaIds?: string[] };
 
 export type EditorCommand =
   | PhotoCommand
@@ -105,7 +120,7 @@ export type EditorCommand =
   /** Draws these corners without changing the post. */
   | { type: 'tryCorners'; mediaId: string; radius: number }
   | { type: 'showPicture'; mediaId: string; address: string }
-  | { type: 'setShape'; shape: PhotoShape }
+  | { type: 'setMeasured'; photo: MeasuredPhoto }
   | { type: 'noteUploads'; notes: Record<string, UploadNote> }
   /** Scrolls a photo into the part of the page that a sheet of this height leaves free. */
   | { type: 'revealPhoto'; mediaId: string; coveredHeight: number }

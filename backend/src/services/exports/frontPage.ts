@@ -1,7 +1,8 @@
+import { pictureCss } from '@porchlight/common/rules/photoLayout';
 import { appLooks } from '@porchlight/common/themes/builtIn';
 import { markup, pageOf, type Markup, type Reader } from './page';
 import type { SavedPost } from './savedPost';
-import { themeVariables } from './stylesheet';
+import { coverSize, themeVariables } from './stylesheet';
 
 export interface Listing {
   month: string;
@@ -12,7 +13,7 @@ export interface Listing {
 export function listingOf(post: SavedPost, folder: string, reader: Reader): Listing {
   const cover = post.photos.find(({ mediaId, isMissing }) => mediaId === post.cover?.mediaId && !isMissing);
   const card = markup`<a class="card" href="${folder}/index.html" style="${themeVariables(post.look)}">
-${cover && markup`<img src="${folder}/${cover.file}" alt="" loading="lazy" style="border-radius:${cover.cornerRadius}px">`}
+${cover && markup`<div class="cover" style="border-radius:${cover.cornerRadius}px"><img src="${folder}/${cover.file}" alt="" loading="lazy" style="${pictureCss({ ...post.cover }, coverSize)}"></div>`}
 <h3>${post.title}</h3>
 ${post.excerpt && markup`<p>${post.excerpt}</p>`}
 <p class="meta">${reader.nameOf(post.author)} · ${reader.day(post.date)}</p>

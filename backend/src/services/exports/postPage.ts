@@ -1,6 +1,20 @@
-import type { InlineNode, ListItemNode, TextBlock, TextMark } from '@porchlight/common/contracts/postBody';
-import { placeLine, rowsOf } from '@porchlight/common/rules/photoLayout';
-import { headingType, postType } from '@porchlight/common/rules/postType';
+import type {
+  InlineNode,
+  ListItemNode,
+  PhotoAttrs,
+  TextBlock,
+  TextMark,
+} from '@porchlight/common/contracts/postBody';
+import {
+  PHOTO_GAP,
+  pictureCss,
+  placeRow,
+  radiusCss,
+  rectCss,
+  shareCss,
+} from '@porchlight/common/rules/photoLayout';
+import { rowsOf } from '@porchlight/common/rules/photoRows';
+import { headingType, postSpacing, postType } from '@porchlight/common/rules/postType';
 import { markup, pageOf, type Markup, type Reader } from './page';
 import type { SavedPhoto, SavedPost } from './savedPost';
 import { pageSpace } from './stylesheet';
@@ -44,37 +58,45 @@ function commentsOn({ file, isMissing, comments }: SavedPhoto, reader: Reader): 
   return lines.length > 0 && markup`<aside>${thumbnail}<ul>${lines}</ul></aside>\n`;
 }
 
-function photoLine(photos: SavedPhoto[], reader: Reader): Markup {
-  const shapes = photos.map((photo) => ({
-    ...photo,
-    width: photo.picture.width,
-    height: photo.picture.height,
-  }));
-  const figures = placeLine(shapes, pageSpace).map(({ photo, box }) => {
-    const { file, caption, order, width, height } = photo;
-    const share = `${((100 * box.width) / pageSpace.columnWidth).toFixed(2)}%`;
-    // A lone photo's caption spans the column.
-    const [outer, inner] = photos.length > 1 ? [share, '100%'] : ['100%', share];
-    const alt = caption || reader.t('exporting.page.photo', { number: order + 1 });
-    if (photo.isMissing)
-      return markup`<p class="missing" style="width:${outer}">${reader.t('exporting.page.missingPhoto', { photo: alt })}</p>`;
-    return markup`<figure style="width:${outer}">
-<a href="${file}" style="width:${inner}"><img src="${file}" alt="${alt}" width="${width}" height="${height}" loading="lazy" style="border-radius:${box.radius}px"></a>
-${caption && markup`<figcaption>${caption}</figcaption>`}</figure>`;
+function photoRow(nodes: PhotoAttrs[], savedPhotos: SavedPhoto[], reader: Reader): Markup {
+  const row = nodes.flatMap((node) => {
+    const saved = savedPhotos.find(({ mediaId }) => mediaId === node.mediaId);
+    return saved ? { ...node, width: saved.picture.width, height: saved.picture.height, saved } : [];
   });
-  return markup`\n<div class="photos">${figures}</div>\n${photos.map((photo) => commentsOn(photo, reader))}`;
+  const { height, photos, captions } = placeRow(row, pageSpace);
+  const { columnWidth } = pageSpace;
+  const bleeds = photos.some(({ box }) => Math.round(box.width) > columnWidth);
+  const overhang = bleeds ? postSpacing.margin : 0;
+  const area = { width: columnWidth + 2 * overhang, height };
+
+  const pictures = photos.map(({ photo, box }) => {
+    const { file, caption, order, isMissing } = photo.saved;
+    const place = rectCss({ ...box, left: box.left + overhang }, area);
+    const alt = caption || reader.t('exporting.page.photo', { number: order + 1 });
+    return isMissing
+      ? markup`<p class="missing" style="${place}">${reader.t('exporting.page.missingPhoto', { photo: alt })}</p>`
+      : markup`<a href="${file}" style="${place};border-radius:${radiusCss(box)}"><img src="${file}" alt="${alt}" loading="lazy" style="${pictureCss(photo, box)}"></a>\n`;
+  });
+  const columns = captions.map(({ left, width, photos: stacked }, index) => {
+    const lines = stacked.map(
+      ({ caption }, place) =>
+        !!caption &&
+        markup`<span>${place < stacked.length - 1 && `${reader.t('editor.photo.top')} `}${caption}</span>`,
+    );
+    return markup`<div style="margin-left:${shareCss(index ? PHOTO_GAP : left, columnWidth)};width:${shareCss(width, columnWidth)}">${lines}</div>`;
+  });
+  return markup`
+<figure><div class="photos${bleeds && ' bleeds'}" style="aspect-ratio:${(area.width / height).toFixed(4)}">${pictures}</div>
+${row.some(({ caption }) => caption) && markup`<figcaption>${columns}</figcaption>`}</figure>
+${row.map(({ saved }) => commentsOn(saved, reader))}`;
 }
 
 export function postPage(post: SavedPost, groupName: string, reader: Reader): string {
   const { title, look, link, hearts } = post;
   const top = '../../';
-  const rows = rowsOf(post.body).map((row) => {
-    if (row.type !== 'photos') return textMarkup(row);
-    const photos = row.photos.flatMap(({ mediaId }) =>
-      post.photos.filter((photo) => photo.mediaId === mediaId),
-    );
-    return photoLine(photos, reader);
-  });
+  const rows = rowsOf(post.body.content).map((row) =>
+    row.type === 'photos' ? photoRow(row.photos, post.photos, reader) : textMarkup(row),
+  );
   const names = new Intl.ListFormat(reader.language).format(hearts.map(reader.nameOf));
   const content = markup`<header>
 <a class="home" href="${top}index.html">← ${groupName}</a>

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { Look, ThemeFont } from '@porchlight/common/contracts/look';
 import { blend, derivePalette } from '@porchlight/common/rules/palette';
-import { PHOTO_GAP, photoSpaceOf } from '@porchlight/common/rules/photoLayout';
+import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
 import { HIGHLIGHT_SHARE, postSpacing, postType, type TypeSize } from '@porchlight/common/rules/postType';
 import { facesOfFont } from '@porchlight/common/themes/faces';
 import type { ZipEntry } from './zip';
@@ -37,6 +37,8 @@ function fontRules(font: ThemeFont): string {
 
 /** Photos are laid out for a laptop's window, and shrink with the column on a smaller one. */
 export const pageSpace = photoSpaceOf(680, 960);
+
+export const coverSize = { width: 2, height: 1 };
 
 /** A `style` attribute that dresses an element, and all inside it, in a theme. */
 export function themeVariables({ colours, font }: Look): string {
@@ -75,9 +77,13 @@ footer { margin-top: 32px; padding-top: 16px; border-top: 1px solid var(--hairli
 .meta, figcaption, footer, .month, .entry, .home { font: ${size(postType.caption)} roboto-text, system-ui, sans-serif; color: var(--muted); }
 .home { padding: 12px 0; font-size: 15px; font-weight: bold; color: var(--accent); text-decoration: none; }
 .entry { padding: 4px 12px; border-radius: 13px; font-weight: bold; color: var(--accent); background: var(--accentWash); }
-.photos { display: flex; justify-content: center; gap: ${PHOTO_GAP}px; }
-.photos a { display: block; margin: auto; }
-figcaption { margin-top: ${aboveCaption}px; text-align: center; }
+.photos, .cover { position: relative; }
+.bleeds { margin-inline: -${margin}px; }
+.photos > *, .cover { overflow: hidden; }
+.photos > *, .photos img, .cover img { position: absolute; }
+figure { break-inside: avoid; }
+figcaption { display: flex; text-align: center; }
+figcaption span { display: block; margin-top: ${aboveCaption}px; }
 aside { display: flex; gap: 12px; padding: 12px; border-radius: 12px; background: var(--fill); font: 15px/21px roboto-text, system-ui, sans-serif; }
 aside img { flex: none; width: 40px; height: 40px; border-radius: 8px; object-fit: cover; }
 aside b { margin-right: 4px; }
@@ -86,7 +92,7 @@ aside li + li { margin-top: 10px; }
 .missing { display: grid; align-content: center; gap: 8px; padding: 16px; border: 1px dashed var(--muted); border-radius: 12px; font: 15px/21px roboto-text, system-ui, sans-serif; }
 .month { margin: 28px 0 12px; font-weight: bold; letter-spacing: 0.4px; text-transform: uppercase; }
 .card { display: grid; gap: 6px; margin-bottom: 16px; padding: 16px; border: 1px solid var(--hairline); border-radius: 16px; font-size: 15px; line-height: 22px; text-decoration: none; }
-.card img { margin-bottom: 6px; aspect-ratio: 2; object-fit: cover; }
+.cover { margin-bottom: 6px; aspect-ratio: ${coverSize.width / coverSize.height}; }
 `;
 
 export const stylesheetFor = (fonts: Iterable<ThemeFont>): string =>

@@ -5,7 +5,7 @@ import { usePalette } from '../../contexts/palette';
 import { useMediaAccess } from '../../services/media';
 import { isUnfinished, useUploads } from '../../services/transfers/uploads';
 import { Photo } from './Photo';
-import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
+import { PhotoFrame, pictureStyleOf, type PhotoFrameProps } from './PhotoFrame';
 
 /** A file on this device. Its space stays empty when the device cannot decode it. */
 export function LocalPhoto({ uri, ...frame }: PhotoFrameProps & { uri?: string }): ReactNode {
@@ -21,7 +21,7 @@ export function LocalPhoto({ uri, ...frame }: PhotoFrameProps & { uri?: string }
           loading="eager"
           onError={() => setUndecodable(uri)}
           accessibilityLabel=""
-          style={{ width: frame.width, height: frame.height, backgroundColor }}
+          style={{ ...pictureStyleOf(frame), backgroundColor }}
         />
       )}
     </PhotoFrame>

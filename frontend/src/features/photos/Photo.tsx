@@ -1,4 +1,5 @@
 import { photoWidths } from '@porchlight/common/contracts/media';
+import { widthToFetch } from '@porchlight/common/rules/photoSize';
 import { PHOTO_BACKGROUND } from '@porchlight/common/rules/postType';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -8,11 +9,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { usePalette } from '../../contexts/palette';
-import type { Shape } from '../../device/photos';
+import type { PhotoRequest, Shape } from '../../device/photos';
 import { isPhotoMissing, photoRequest, useMediaAccess, type MediaAccess } from '../../services/media';
 import { overPhoto } from '../../theme/palettes';
 import { useOnline } from '../../utils/appState';
-import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
+import { PhotoFrame, pictureStyleOf, type PhotoFrameProps } from './PhotoFrame';
 import { usePhotoRetries } from './PhotoRetry';
 
 /** In a tile, words would run under its badge. */
@@ -28,6 +29,10 @@ function useMissingPhotoId(access: MediaAccess, failedId?: string, width?: numbe
   return missingId;
 }
 
+/** An image view loads again whenever it is given another request. */
+const usePhotoRequest = (access: MediaAccess, mediaId: string, width?: number): PhotoRequest =>
+  useMemo(() => photoRequest(access, mediaId, width), [access, mediaId, width]);
+
 function MissingPhoto({ width, height }: Shape): ReactNode {
   const { t } = useTranslation();
   return (
@@ -42,15 +47,11 @@ function MissingPhoto({ width, height }: Shape): ReactNode {
   );
 }
 
-/** Stretching this little cannot be seen, and spares a download several times as large. */
-const MAX_STRETCH = 1.2;
 const FADE_IN = 120;
 
 interface Props extends PhotoFrameProps {
   mediaId: string;
   placeholder?: string;
-  /** The photo's own size, where the box crops it, so that a wide one is fetched wide enough. */
-  shape?: Shape;
   /** For flash photos, which are cached in memory only. */
   ephemeral?: boolean;
 }
@@ -59,23 +60,8 @@ interface Props extends PhotoFrameProps {
 const isTransparent = (thumbhash = ''): boolean =>
   atob(thumbhash.slice(0, 4).padEnd(4, 'A')).charCodeAt(2) > 127;
 
-const storedWidthFor = (points: number): number | undefined =>
-  photoWidths.find((stored) => stored * MAX_STRETCH >= points * PixelRatio.get());
-
-/** Undefined stands for the full size, which cropping alone never calls for. */
-function widthToFetch({ width, height }: Shape, shape: Shape = { width, height }): number | undefined {
-  const uncropped = Math.max(width, (height * shape.width) / shape.height);
-  return storedWidthFor(width) && (storedWidthFor(uncropped) ?? photoWidths.at(-1));
-}
-
 /** A stored photo that fills a box given in points. It asks the server for the width that it draws. */
-export const Photo = memo(function Photo({
-  mediaId,
-  placeholder,
-  shape,
-  ephemeral,
-  ...frame
-}: Props): ReactNode {
+export const Photo = memo(function Photo({ mediaId, placeholder, ephemeral, ...frame }: Props): ReactNode {
   const { t } = useTranslation();
   const access = useMediaAccess();
   const isOnline = useOnline();
@@ -88,8 +74,11 @@ export const Photo = memo(function Photo({
   const retries = failed.mediaId === mediaId ? failed.retries : 0;
   const hasFailed = failed.mediaId === mediaId && failed.times > 0;
   const misses = hasFailed && failed.isOnline === isOnline ? failed.times : 0;
-  const width = misses && !isOnline ? photoWidths.at(-misses) : widthToFetch(frame, shape);
-  const source = useMemo(() => photoRequest(access, mediaId, width), [access, mediaId, width]);
+  const width =
+    misses && !isOnline
+      ? photoWidths.at(-misses)
+      : widthToFetch(frame.shape ?? frame, frame, PixelRatio.get());
+  const source = usePhotoRequest(access, mediaId, width);
   const failedId = misses && isOnline ? mediaId : undefined;
   const isMissing = useMissingPhotoId(access, failedId, width) === mediaId;
   usePhotoRetries(isMissing ? undefined : failedId, retries, () =>
@@ -111,7 +100,7 @@ export const Photo = memo(function Photo({
           setFailed({ mediaId, isOnline, retries, times: Math.min(misses + 1, photoWidths.length) })
         }
         accessibilityLabel=""
-        style={{ width: frame.width, height: frame.height, backgroundColor }}
+        style={{ ...pictureStyleOf(frame), backgroundColor }}
       />
       {isMissing && placeholder !== undefined && <MissingPhoto {...frame} />}
     </PhotoFrame>

@@ -1,13 +1,8 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import {
-  PHOTO_GAP,
-  photoSpaceOf,
-  placeLine,
-  withShape,
-  type PhotoBox,
-} from '@porchlight/common/rules/photoLayout';
+import { PHOTO_GAP, photoSpaceOf, placeRow, type PhotoBox } from '@porchlight/common/rules/photoLayout';
 import { postSpacing, postType } from '@porchlight/common/rules/postType';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useColumnWidth } from '../../utils/layout';
@@ -22,35 +17,50 @@ interface Props extends PhotoDrawing {
   photos: PhotoAttrs[];
 }
 
-const captionOf = (photo?: PhotoAttrs): ReactNode =>
-  !!photo?.caption && (
-    <Text variant="meta" centred style={styles.caption}>
-      {photo.caption}
-    </Text>
-  );
-
-/** One photo, or a pair of small ones, with captions. */
+/** One row of photos, with their captions below it. */
 export function ArticlePhotos({ photos, shapeOf, drawPhoto }: Props): ReactNode {
+  const { t } = useTranslation();
   const room = photoSpaceOf(useColumnWidth(), useWindowDimensions().height);
-  const shaped = photos.map((photo) => withShape({ ...photo, ...shapeOf?.(photo) }));
-  const paired = photos.length > 1;
+  const measured = photos.map((photo) => {
+    const { width, height } = shapeOf?.(photo) ?? photo;
+    return { ...photo, width, height };
+  });
+  const row = placeRow(measured, room);
   return (
     <View style={styles.block}>
-      <View style={styles.line}>
-        {placeLine(shaped, room).map(({ photo, box }, index) => (
-          <View key={photo.mediaId} style={{ width: box.width, marginLeft: index ? PHOTO_GAP : box.left }}>
+      <View style={{ height: row.height }}>
+        {row.photos.map(({ photo, box }) => (
+          <View
+            key={photo.mediaId}
+            style={[styles.photo, { left: box.left, top: box.top, width: box.width }]}
+          >
             {drawPhoto(photo, box)}
-            {paired && captionOf(photo)}
           </View>
         ))}
       </View>
-      {!paired && captionOf(photos[0])}
+      {photos.some(({ caption }) => caption) && (
+        <View style={styles.captions}>
+          {row.captions.map(({ left, width, photos: stacked }, index) => (
+            <View key={left} style={{ width, marginLeft: index ? PHOTO_GAP : left }}>
+              {stacked.map(
+                ({ mediaId, caption }, place) =>
+                  !!caption && (
+                    <Text key={mediaId} variant="meta" centred style={styles.caption}>
+                      {place < stacked.length - 1 ? `${t('editor.photo.top')} ${caption}` : caption}
+                    </Text>
+                  ),
+              )}
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   block: { paddingBottom: postSpacing.block },
-  line: { flexDirection: 'row' },
+  photo: { position: 'absolute' },
+  captions: { flexDirection: 'row' },
   caption: { ...postType.caption, marginTop: postSpacing.aboveCaption },
 });

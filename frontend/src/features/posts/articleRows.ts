@@ -1,10 +1,5 @@
-import {
-  plainTextOf,
-  type PhotoAttrs,
-  type PostBody,
-  type TextBlock,
-} from '@porchlight/common/contracts/postBody';
-import { rowsOf } from '@porchlight/common/rules/photoLayout';
+import { plainTextOf, type PostBody, type TextBlock } from '@porchlight/common/contracts/postBody';
+import { rowsOf, type PhotoRow } from '@porchlight/common/rules/photoRows';
 import type { TextStyle } from 'react-native';
 
 const rightToLeftLetter = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
@@ -29,7 +24,7 @@ export interface TextRow {
   rightToLeft: boolean;
 }
 
-type ArticleRow = TextRow | { type: 'photos'; photos: PhotoAttrs[] };
+type ArticleRow = TextRow | PhotoRow;
 
 function nest(blocks: TextBlock[], gutterAt: (isFirst: boolean, isLast: boolean) => Gutter): TextRow[] {
   return blocks.flatMap(flatten).map((row, index, rows) => ({
@@ -57,7 +52,7 @@ function flatten(block: TextBlock): TextRow[] {
 
 /** One row for each paragraph, however deep, so that even a very long list mounts only what is near. */
 export const articleRows = (body: PostBody): ArticleRow[] =>
-  rowsOf(body).flatMap<ArticleRow>((top) =>
+  rowsOf(body.content).flatMap<ArticleRow>((top) =>
     top.type === 'photos'
       ? top
       : flatten(top).map((row, index, rows) => ({ ...row, continues: index < rows.length - 1 })),

@@ -1,4 +1,5 @@
 import type { PostPhoto } from '@porchlight/common/contracts/posts';
+import { badgeInsetOf } from '@porchlight/common/rules/photoLayout';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,28 +18,27 @@ interface Props {
   width: number;
   height: number;
   radius: number;
-  /** Shows the comment bubble before there is any comment. */
+  topRadius?: number;
   invites?: boolean;
   onOpen(photoId: string): void;
 }
 
 /** A post's photo with its comment count. */
-export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, ...box }: Props): ReactNode {
+export const PhotoButton = memo(function PhotoButton({ photo, onOpen, ...box }: Props): ReactNode {
   const { t } = useTranslation();
   const { commentCount: count } = photo;
   const name = photo.caption || t('blog.photoNumber', { number: photo.order + 1 });
+  const inset = badgeInsetOf(box.radius);
   return (
     <View>
       <Touchable label={`${name}, ${t('blog.comments', { count })}`} onPress={() => onOpen(photo.id)}>
         <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} label={name} {...box} />
-        {(count > 0 || invites) && (
-          <Row gap={space.xs} style={styles.badge}>
+        {count > 0 && (
+          <Row gap={space.xs} style={[styles.badge, { right: inset, bottom: inset }]}>
             <Icon icon={MessageCircle} size={14} colour={overPhoto.ink} />
-            {count > 0 && (
-              <Text variant="tag" selectable={false} style={styles.count}>
-                {count}
-              </Text>
-            )}
+            <Text variant="tag" selectable={false} style={styles.count}>
+              {count}
+            </Text>
           </Row>
         )}
       </Touchable>
@@ -50,8 +50,6 @@ export const PhotoButton = memo(function PhotoButton({ photo, invites, onOpen, .
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
     minHeight: 26,
     paddingHorizontal: 6,
     borderRadius: radii.pill,

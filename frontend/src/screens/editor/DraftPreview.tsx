@@ -19,13 +19,12 @@ export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
   const activeProfile = useGroup(groupId).data?.activeProfile;
   const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));
   useBackToClose(onClose);
-  const drawPhoto = ({ mediaId, caption }: PhotoAttrs, { width, height, radius }: PhotoBox): ReactNode => (
+  const drawPhoto = (photo: PhotoAttrs, { left, top, ...frame }: PhotoBox): ReactNode => (
     <DraftPhoto
-      mediaId={mediaId}
-      width={width}
-      height={height}
-      radius={radius}
-      label={caption || t('editor.photo.name')}
+      {...frame}
+      mediaId={photo.mediaId}
+      shape={photo}
+      label={photo.caption || t('editor.photo.name')}
     />
   );
   return (

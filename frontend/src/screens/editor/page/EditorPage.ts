@@ -6,6 +6,7 @@ import { addFont } from './pageFonts';
 import { PageHead } from './PageHead';
 import { applyPageTheme } from './pageStyles';
 import { isPicture, listenForFiles } from './pastedFiles';
+import { PhotoHandles } from './PhotoHandles';
 import { photoNode } from './photoNode';
 import { photoRules, type PhotoFacts } from './photoRules';
 import { PhotoSelection } from './PhotoSelection';
@@ -24,6 +25,7 @@ export class EditorPage {
   private readonly reporter: Reporter;
   private readonly head: PageHead;
   private readonly views: PhotoViews;
+  private readonly handles: PhotoHandles;
   private readonly selection: PhotoSelection;
   private readonly editor: Editor;
 
@@ -33,7 +35,7 @@ export class EditorPage {
     private readonly emit: (event: EditorEvent) => void,
     private readonly onPictures: (pictures: Blob[]) => void,
   ) {
-    this.facts = { themeRadius, shapes: new Map() };
+    this.facts = { themeRadius, measured: new Map() };
     this.reporter = new Reporter(emit, {
       title: () => this.head.title,
       body: () => bodyOf(this.editor),
@@ -51,10 +53,14 @@ export class EditorPage {
         this.head.blur();
         this.selection.choose(mediaId, means);
       },
-      onRemove: (mediaId) => this.selection.run({ type: 'removePhoto', mediaId }),
-      onAddText: (mediaId) => this.selection.writeAbove(mediaId),
+      onRemove: (mediaId) => this.selection.run({ type: 'removePhotos', mediaIds: [mediaId] }),
       onRetry: () => emit({ type: 'retryWanted' }),
       onNear: (mediaId) => emit({ type: 'pictureWanted', mediaId }),
+    });
+    this.handles = new PhotoHandles(this.dom, this.views, {
+      onChange: (mediaId, changes) =>
+        this.selection.run({ type: 'changePhotos', mediaIds: [mediaId], changes }),
+      onAddText: (mediaId) => this.selection.writeAbove(mediaId),
     });
     const text = element('div', 'text');
     this.dom.append(this.head.dom, text);
@@ -68,6 +74,7 @@ export class EditorPage {
       this.editor,
       (photo) => {
         this.views.ring(photo?.mediaId);
+        this.handles.choose(photo?.mediaId);
         this.reporter.emitIfChanged({ type: 'photoChosen', photo });
       },
       writing.photoStyle,
@@ -79,7 +86,7 @@ export class EditorPage {
     const { editor, reporter } = this;
     const { signal } = this.closing;
     editor.on('update', ({ transaction }) => {
-      this.views.layOut(editor.state.doc);
+      this.layOut();
       // A change that only the photo rules made, as after an upload, leaves the writer's place alone.
       if (transaction.docChanged) this.views.revealAgain();
       reporter.noteChange('body');
@@ -111,6 +118,11 @@ export class EditorPage {
     signal.addEventListener('abort', () => resizes.disconnect());
   }
 
+  private layOut(): void {
+    this.views.layOut(this.editor.state.doc);
+    this.handles.show();
+  }
+
   private takeFiles(files: Blob[]): void {
     const pictures = files.filter(isPicture);
     if (pictures.length < files.length) this.emit({ type: 'fileRefused' });
@@ -133,14 +145,16 @@ export class EditorPage {
       case 'setTheme':
         applyPageTheme(this.dom, command.theme);
         views.space = command.theme.space;
-        return views.layOut(editor.state.doc);
+        return this.layOut();
       case 'addFont':
         return addFont(command.font);
       case 'setLabels':
         this.dom.lang = command.words.language;
         this.dom.style.setProperty('--hint', JSON.stringify(command.words.bodyHint));
+        this.dom.style.setProperty('--topCaption', JSON.stringify(`${command.words.top} `));
         editor.view.dom.ariaLabel = command.words.body;
         head.setLabels(command.words);
+        this.handles.setLabels(command.words);
         return views.setLabels(command.words);
       case 'setDetails':
         return head.setDetails(command.details);
@@ -154,15 +168,15 @@ export class EditorPage {
       case 'setThemeRadius':
         this.facts.themeRadius = command.radius;
         return this.applyFacts();
-      case 'setShape':
-        this.facts.shapes.set(command.shape.mediaId, command.shape);
+      case 'setMeasured':
+        this.facts.measured.set(command.photo.mediaId, command.photo);
         return this.applyFacts();
       case 'act':
         return act(editor, command.action);
       case 'setLink':
         return setLink(editor, command.href, command.text);
       case 'tryCorners':
-        return views.layOut(editor.state.doc, { mediaId: command.mediaId, cornerRadius: command.radius });
+        return this.handles.tryCorners(command.mediaId, command.radius);
       case 'showPicture':
         return views.showPicture(command.mediaId, command.address);
       case 'noteUploads':

@@ -1,19 +1,23 @@
+import { canJoinRow, photosInRow, rowAround, rowIndexOf, rowsOf } from '@porchlight/common/rules/photoRows';
 import type { Editor } from '@tiptap/core';
 import { closeHistory } from '@tiptap/pm/history';
+import type { Node } from '@tiptap/pm/model';
 import { NodeSelection } from '@tiptap/pm/state';
 import type { ChosenPhoto, PhotoCommand, PhotoStyle } from '../../../device/editor';
 import { editPhotos } from './photoEdits';
-import { findPhoto, photosIn } from './photoNode';
+import { blocksIn, findPhoto, photosIn, type PlacedPhoto } from './photoNode';
+import { SETS_ROWS } from './photoRules';
 import type { InputMethod } from './PhotoView';
 
 /** The photo rules give it the theme's radius. */
 const themeStyle: PhotoStyle = { size: 'full', cornerRadius: 0, themeCorners: true };
 
-const styleOf = ({ size, cornerRadius, themeCorners }: PhotoStyle): PhotoStyle => ({
-  size,
-  cornerRadius,
-  themeCorners,
-});
+/** A photo in a row has its size from the row, so that size is not handed on. */
+function styleOf(doc: Node, photo: PlacedPhoto | undefined): PhotoStyle {
+  if (!photo) return themeStyle;
+  const { mediaId, size, cornerRadius, themeCorners } = photo.attrs;
+  return { size: rowAround(blocksIn(doc), mediaId).length > 1 ? 'full' : size, cornerRadius, themeCorners };
+}
 
 /** Which photo is being adjusted, and the commands that adjust photos. */
 export class PhotoSelection {
@@ -66,8 +70,13 @@ export class PhotoSelection {
     }
     const place = doc.resolve(photo.position).index();
     const below = doc.children.slice(place + 1);
+    const rows = rowsOf(blocksIn(doc));
+    const index = rowIndexOf(rows, this.chosenId);
+    const [above, rowPhotos] = [rows[index - 1], photosInRow(rows[index])];
     this.onChosen({
       ...photo.attrs,
+      rowPhotos,
+      joinableId: canJoinRow(above, this.chosenId) ? photosInRow(above).at(-1)?.mediaId : undefined,
       place,
       byKey: this.byKey,
       canMoveUp: photo.position > 0,
@@ -75,9 +84,10 @@ export class PhotoSelection {
     });
   }
 
-  /** The gap between two photos is too thin for a finger to put the caret in. */
+  /** The gap between two rows is too thin for a finger to put the caret in. */
   writeAbove(mediaId: string): void {
-    const photo = findPhoto(this.editor.state.doc, mediaId);
+    const { doc } = this.editor.state;
+    const photo = findPhoto(doc, rowAround(blocksIn(doc), mediaId)[0]?.mediaId);
     if (!photo) return;
     this.leave();
     this.editor.commands.insertContentAt(photo.position, { type: 'paragraph' });
@@ -86,13 +96,12 @@ export class PhotoSelection {
 
   run(command: PhotoCommand): void {
     const { view, state } = this.editor;
-    const { tr } = state;
-    editPhotos(tr, command, styleOf(this.lastStyle ?? photosIn(state.doc).at(-1)?.attrs ?? themeStyle));
+    const tr = state.tr.setMeta(SETS_ROWS, true);
+    editPhotos(tr, command, this.lastStyle ?? styleOf(state.doc, photosIn(state.doc).at(-1)));
     if (!tr.docChanged) return;
     const chosen = findPhoto(tr.doc, this.chosenId);
     if (chosen) tr.setSelection(NodeSelection.create(tr.doc, chosen.position));
-    const styles = ['stylePhoto', 'applyToAll', 'applyLook'].includes(command.type);
-    if (chosen && styles) this.lastStyle = styleOf(chosen.attrs);
+    if (chosen && command.type === 'changePhotos') this.lastStyle = styleOf(tr.doc, chosen);
     // A caption's letters are undone in runs, as other typing is. Everything else is a step of its own.
     if (command.type === 'captionPhoto') return view.dispatch(tr);
     view.dispatch(closeHistory(tr));

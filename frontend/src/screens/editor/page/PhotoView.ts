@@ -1,5 +1,5 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import type { PhotoBox } from '@porchlight/common/rules/photoLayout';
+import { badgeInsetOf, pictureCss, radiusCss, type PhotoBox } from '@porchlight/common/rules/photoLayout';
 import type { Node } from '@tiptap/pm/model';
 import type { NodeView } from '@tiptap/pm/view';
 import type { PageLabels, UploadNote } from '../../../device/editor';
@@ -10,18 +10,20 @@ export type InputMethod = 'mouse' | 'finger' | 'key';
 
 interface Listener {
   onChoose(means: InputMethod): void;
-  onAddText(): void;
   onRetry(): void;
   onRemove(): void;
   onDestroy(): void;
 }
 
-/** One photo in the text: its picture, its caption and how its upload is going. */
+/**
+ * One photo in the text: its picture, its caption and how its upload is going. A row's figures all start at its top.
+ * Only the last has any height, and it holds the captions of them all.
+ */
 export class PhotoView implements NodeView {
   private readonly image = element('img', '');
   private readonly badge = element('span', 'badge');
   private readonly caption = element('figcaption', '');
-  private readonly addText = element('span', '');
+  private readonly footer = element('div', 'captions');
   private readonly meter = element('span', 'meter');
   private readonly cause = element('span', 'cause');
   private readonly cancel: HTMLButtonElement;
@@ -32,6 +34,9 @@ export class PhotoView implements NodeView {
   private words?: PageLabels;
   private placing = '';
   readonly print: HTMLButtonElement;
+  readonly mount: HTMLElement;
+  /** What stands below the row for this photo. */
+  readonly notes: HTMLElement;
   readonly dom: HTMLElement;
 
   constructor(
@@ -54,14 +59,9 @@ export class PhotoView implements NodeView {
     this.remove = button('choice', listener.onRemove);
     this.sending = element('div', 'sending', this.meter, this.cancel);
     this.failed = element('div', 'failed', this.cause, this.retry, this.remove);
-    const above = button('above', listener.onAddText, element('span', 'pill', icon('plus'), this.addText));
-    this.dom = element(
-      'figure',
-      '',
-      element('div', 'mount', this.print, above, this.sending),
-      this.failed,
-      this.caption,
-    );
+    this.mount = element('div', 'mount', this.print, this.sending);
+    this.notes = element('div', '', this.failed, this.caption);
+    this.dom = element('figure', '', this.mount, this.footer);
     this.dom.dataset.mediaId = attrs.mediaId;
     this.caption.dir = 'auto';
     this.meter.role = 'progressbar';
@@ -84,19 +84,49 @@ export class PhotoView implements NodeView {
     this.print.ariaLabel = this.attrs.caption || words.photo;
     this.caption.textContent = this.attrs.caption ?? '';
     this.badge.textContent = this.attrs.cover ? words.cover : '';
-    this.addText.textContent = words.addText;
     this.cancel.ariaLabel = words.cancelUpload;
     this.retry.textContent = words.retry;
     this.remove.textContent = words.remove;
   }
 
-  /** `gap` is the room between this photo and what stands to its left. */
-  place({ width, height, radius }: PhotoBox, gap: number, paired: boolean): void {
-    const sizes = `--gap:${gap}px;--width:${width}px;--height:${height}px;--radius:${radius}px`;
-    if (this.placing === sizes + paired) return;
-    this.placing = sizes + paired;
-    this.dom.style.cssText = sizes;
-    this.dom.classList.toggle('paired', paired);
+  place(box: PhotoBox): void {
+    const { left, top, width, height, radius, topRadius } = box;
+    const sizes = {
+      left,
+      top,
+      width,
+      height,
+      radius,
+      inset: badgeInsetOf(radius),
+      topInset: badgeInsetOf(topRadius),
+    };
+    const variables = Object.entries(sizes).map(([name, size]) => `--${name}:${size}px;`);
+    const frame = `${variables.join('')}--corners:${radiusCss(box)}`;
+    const picture = pictureCss(this.attrs, box);
+    if (this.placing === frame + picture) return;
+    this.placing = frame + picture;
+    this.mount.style.cssText = frame;
+    this.image.style.cssText = picture;
+  }
+
+  /** The height of the row that this photo ends, or 0. */
+  reserve(height: number): void {
+    this.dom.style.paddingTop = `${height}px`;
+    this.dom.classList.toggle('ends-row', height > 0);
+  }
+
+  holdCaptions(columns: { gap: number; width: number; views: PhotoView[] }[]): void {
+    const { children } = this.footer;
+    while (children.length > columns.length) this.footer.lastChild?.remove();
+    columns.forEach(({ gap, width, views }, index) => {
+      const column = (children[index] ?? this.footer.appendChild(element('div', ''))) as HTMLElement;
+      Object.assign(column.style, { marginLeft: `${gap}px`, width: `${width}px` });
+      const notes = views.map((view) => view.notes);
+      const holdsThem =
+        column.children.length === notes.length && notes.every((each, at) => column.children[at] === each);
+      if (!holdsThem) column.replaceChildren(...notes);
+    });
+    this.dom.classList.toggle('alone', columns.length === 1);
   }
 
   showPicture(address: string | undefined): void {
@@ -119,7 +149,9 @@ export class PhotoView implements NodeView {
   }
 
   stopEvent({ target, type }: Event): boolean {
-    return target instanceof Element && !!target.closest('button') && /^(mouse|touch|key)/.test(type);
+    return (
+      target instanceof Element && !!target.closest('button, .handle') && /^(mouse|touch|key)/.test(type)
+    );
   }
 
   ignoreMutation({ type }: { type: string }): boolean {

@@ -1,27 +1,43 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
 import {
-  intoLines,
+  alignShares,
   PHOTO_GAP,
-  placeLine,
-  withShape,
+  placeRow,
+  type PhotoBox,
   type PhotoSpace,
 } from '@porchlight/common/rules/photoLayout';
+import {
+  changePhotos,
+  photosInRow,
+  rowAround,
+  rowsOf,
+  type PhotoChanges,
+} from '@porchlight/common/rules/photoRows';
 import type { Node } from '@tiptap/pm/model';
 import type { PageLabels, UploadNote } from '../../../device/editor';
-import { isPhoto } from './photoNode';
+import { blocksIn, type PageBlock } from './photoNode';
 import { PhotoView, type InputMethod } from './PhotoView';
 
 interface Listener {
   onChoose(mediaId: string, means: InputMethod): void;
-  onAddText(mediaId: string): void;
   onRetry(): void;
   onRemove(mediaId: string): void;
   /** A photo that has no picture yet has come near the screen. */
   onNear(mediaId: string): void;
 }
 
-/** Keeps the ring around a revealed photo in view. */
-const REVEAL_MARGIN = 20;
+interface PhotoPlace {
+  view: PhotoView;
+  photo: PhotoAttrs;
+  box: PhotoBox;
+  isAlone: boolean;
+  /** The share of any growth that goes to its left. */
+  anchor: number;
+  followsParagraph: boolean;
+}
+
+/** Keeps a revealed photo's label and frame in view. */
+const REVEAL_MARGIN = { top: 44, bottom: 12 };
 
 /** All the photos on the page, with what is known of them beside the post itself. */
 export class PhotoViews {
@@ -31,6 +47,7 @@ export class PhotoViews {
   private notes: Record<string, UploadNote> = {};
   private words?: PageLabels;
   private revealed?: { mediaId: string; coveredHeight: number };
+  private blocks: PageBlock[] = [];
   space?: PhotoSpace;
 
   constructor(
@@ -40,7 +57,7 @@ export class PhotoViews {
     this.nearness = new IntersectionObserver(
       (sightings) => {
         for (const { target, isIntersecting } of sightings) {
-          const { mediaId } = (target as HTMLElement).dataset;
+          const mediaId = target.parentElement?.dataset.mediaId;
           if (isIntersecting && mediaId && !this.addresses.has(mediaId)) listener.onNear(mediaId);
         }
       },
@@ -52,11 +69,10 @@ export class PhotoViews {
     const { mediaId } = attrs;
     const view: PhotoView = new PhotoView(attrs, {
       onChoose: (means) => this.listener.onChoose(mediaId, means),
-      onAddText: () => this.listener.onAddText(mediaId),
       onRetry: this.listener.onRetry,
       onRemove: () => this.listener.onRemove(mediaId),
       onDestroy: () => {
-        this.nearness.unobserve(view.dom);
+        this.nearness.unobserve(view.mount);
         // A photo that moves gets its new view before it loses the old one.
         if (this.views.get(mediaId) === view) this.views.delete(mediaId);
       },
@@ -65,24 +81,46 @@ export class PhotoViews {
     view.showPicture(this.addresses.get(mediaId));
     view.showUpload(this.notes[mediaId]);
     this.views.set(mediaId, view);
-    this.nearness.observe(view.dom);
+    this.nearness.observe(view.mount);
     return view;
   }
 
-  /** `trial` is drawn in place of that photo's own corners. */
-  layOut(doc: Node, trial?: Pick<PhotoAttrs, 'mediaId' | 'cornerRadius'>): void {
+  /** Without a document, it draws the last one again. */
+  layOut(doc?: Node): void {
+    if (doc) this.blocks = blocksIn(doc);
     if (!this.space) return;
-    for (const line of intoLines(doc.children, (node) => node.attrs.size === 'small')) {
-      if (trial && !line.some(({ attrs }) => attrs.mediaId === trial.mediaId)) continue;
-      const photos = line
-        .filter(isPhoto)
-        .map(({ attrs }) =>
-          withShape({ ...(attrs as PhotoAttrs), ...(attrs.mediaId === trial?.mediaId && trial) }),
-        );
-      placeLine(photos, this.space).forEach(({ photo, box }, index) =>
-        this.views.get(photo.mediaId)?.place(box, index ? PHOTO_GAP : box.left, photos.length > 1),
-      );
+    for (const row of rowsOf(this.blocks).map(photosInRow)) {
+      if (!row.length) continue;
+      const { height, photos, captions } = placeRow(row, this.space);
+      const columns = captions.map(({ left, width, photos: captioned }, index) => ({
+        gap: index ? PHOTO_GAP : left,
+        width,
+        views: captioned.flatMap(({ mediaId }) => this.views.get(mediaId) ?? []),
+      }));
+      for (const { photo, box } of photos) {
+        const view = this.views.get(photo.mediaId);
+        const isLast = photo === row.at(-1);
+        view?.place(box);
+        view?.reserve(isLast ? height : 0);
+        view?.holdCaptions(isLast ? columns : []);
+      }
     }
+  }
+
+  /** Where a photo stands, or would stand after these changes. */
+  placeOf(mediaId: string, changes?: PhotoChanges): PhotoPlace | undefined {
+    const view = this.views.get(mediaId);
+    if (!view || !this.space) return undefined;
+    const row = rowAround(changes ? changePhotos(this.blocks, [mediaId], changes) : this.blocks, mediaId);
+    const placed = placeRow(row, this.space).photos.find(({ photo }) => photo.mediaId === mediaId);
+    if (!placed) return undefined;
+    const { photo, box } = placed;
+    const isAlone = row.length === 1;
+    const anchor = isAlone
+      ? alignShares[photo.align ?? 'centre']
+      : box.left / (this.space.columnWidth - box.width);
+    const first = this.views.get(row[0]?.mediaId ?? mediaId);
+    return { view, photo, box, isAlone, anchor, followsParagraph: !!first?.dom.matches('p + *') };
   }
 
   setLabels(words: PageLabels): void {
@@ -114,13 +152,16 @@ export class PhotoViews {
     const { scroller } = this;
     this.revealed = { mediaId, coveredHeight };
     scroller.style.setProperty('--covered', `${coveredHeight}px`);
-    const figure = this.views.get(mediaId)?.dom.getBoundingClientRect();
-    if (!figure) return;
+    const view = this.views.get(mediaId);
+    if (!view) return;
+    const [photo, notes] = [view.mount.getBoundingClientRect(), view.notes.getBoundingClientRect()];
+    const height = (notes.height ? notes : photo).bottom - photo.top;
     const room = scroller.clientHeight - coveredHeight;
-    const top = figure.top - scroller.getBoundingClientRect().top;
-    if (top >= REVEAL_MARGIN && top + figure.height + REVEAL_MARGIN <= room) return;
+    scroller.style.setProperty('--room', `${room}px`);
+    const top = photo.top - scroller.getBoundingClientRect().top;
+    if (top >= REVEAL_MARGIN.top && top + height + REVEAL_MARGIN.bottom <= room) return;
     scroller.scrollBy({
-      top: top - Math.max(REVEAL_MARGIN, (room - figure.height) / 2),
+      top: top - Math.max(REVEAL_MARGIN.top, (room - height) / 2),
       behavior: matchMedia('(prefers-reduced-motion: reduce)').matches ? 'instant' : 'smooth',
     });
   }

@@ -57,9 +57,8 @@ const headRules = {
 
 const textRules = {
   '.text': 'flex: 1 0 auto; display: flex; flex-direction: column;',
-  // The extra half point keeps rounding from pushing a pair's second photo onto the next line.
   // TenTap writes a padding of its own here on Android.
-  '.tiptap': `flex: 1 0 auto; width: calc(var(--column) + 0.5px); outline: 0; white-space: pre-wrap;
+  '.tiptap': `flex: 1 0 auto; width: var(--column); outline: 0; white-space: pre-wrap;
     padding-bottom: calc(var(--covered, 0px) + 96px) !important; ${font(400, postType.text, 'text')}`,
   '.tiptap :is(p, h1, h2, h3, h4, h5, h6, ul, ol, blockquote)': `margin: 0 0 ${postSpacing.block}px;`,
   '.tiptap :is(li, blockquote) > :not(hr)': `margin: 0 0 ${postSpacing.inner}px;`,
@@ -84,27 +83,25 @@ const textRules = {
 };
 
 const photoRules = {
-  figure: `margin: 0 0 ${postSpacing.block}px; white-space: normal; ${font(400, postType.caption, 'plain')}`,
-  '.mount': 'position: relative; width: var(--width); height: var(--height); margin-left: var(--gap);',
-  '.paired': 'display: inline-block; vertical-align: top; width: var(--width); margin-left: var(--gap);',
-  '.paired .mount': 'margin-left: 0;',
-  '.print':
-    'display: block; width: 100%; height: 100%; border-radius: var(--radius); background: var(--fill);',
+  figure: `position: relative; display: flow-root; margin: 0; white-space: normal; ${font(400, postType.caption, 'plain')}`,
+  '.ends-row': `margin-bottom: ${postSpacing.block}px;`,
+  '.mount': `position: absolute; z-index: 1; left: var(--left); top: var(--top); width: var(--width);
+    height: var(--height); touch-action: pan-y;`,
+  '.print': `position: relative; display: block; width: 100%; height: 100%; overflow: hidden; isolation: isolate;
+    border-radius: var(--corners); background: var(--fill);`,
   '.print:active': 'opacity: 0.85;',
-  '.print img':
-    'display: block; width: 100%; height: 100%; border-radius: inherit; background: var(--paper); pointer-events: none;',
+  '.print img': 'position: absolute; background: var(--paper); pointer-events: none;',
   '.print img:not([src])': 'visibility: hidden;',
-  ':is(.chosen, .ProseMirror-focused .ProseMirror-selectednode) .print':
-    'box-shadow: 0 0 0 3px var(--ground), 0 0 0 6px var(--accent);',
-  '.above': `display: none; position: absolute; top: -4px; left: 50%; translate: -50% -50%; white-space: nowrap;
-    min-height: ${TOUCH_SIZE}px; border-radius: ${radius.pill}px; ${font(700, typeScale.tag, 'plain')}`,
-  '.above .pill': 'color: var(--onAccent); background: var(--accent);',
-  '.chosen:not(p + *) .above': 'display: block;',
+  '.ProseMirror-focused .ProseMirror-selectednode:not(.chosen) .print':
+    'box-shadow: 0 0 0 2px var(--ground), 0 0 0 4px var(--accent);',
+  '.captions': 'display: flex;',
+  '.captions > * > :not(:last-child) > figcaption::before': 'content: var(--topCaption);',
   figcaption: `margin-top: ${postSpacing.aboveCaption}px; text-align: center; color: var(--muted);`,
-  '.badge': `position: absolute; left: 10px; bottom: 10px; padding: 4px 10px; border-radius: ${radius.pill}px;
+  '.badge': `position: absolute; left: var(--inset); bottom: var(--inset); padding: 4px 10px; border-radius: ${radius.pill}px;
     white-space: nowrap; ${ON_PHOTO} ${font(700, typeScale.tag, 'plain')}`,
   ':is(.badge, figcaption):empty': 'display: none;',
-  '.sending': `position: absolute; top: 4px; right: 4px; width: ${TOUCH_SIZE}px; height: ${TOUCH_SIZE}px;`,
+  '.sending': `position: absolute; top: calc(var(--topInset) - 4px); right: calc(var(--topInset) - 4px);
+    width: ${TOUCH_SIZE}px; height: ${TOUCH_SIZE}px;`,
   '.cancel': `position: absolute; inset: 0; width: 100%; padding: 4px; border-radius: 50%; font-size: 16px;
     line-height: 0; ${ON_PHOTO} background-clip: content-box;`,
   '.meter': `position: absolute; inset: 6px; z-index: 1; border-radius: 50%; pointer-events: none;
@@ -112,13 +109,42 @@ const photoRules = {
     -webkit-mask: radial-gradient(closest-side, transparent 80%, #000 84%);`,
   '.failed': `display: flex; flex-wrap: wrap; justify-content: center; margin-top: ${postSpacing.aboveCaption}px;
     padding: 10px ${space.sm}px 0; border-radius: ${radius.md}px; background: var(--dangerWash);`,
-  '.refused:not(.pictured) .mount': 'display: none;',
+  '.alone.refused:not(.pictured)': 'padding-top: 0 !important;',
+  '.alone.refused:not(.pictured) .mount': 'display: none;',
   '.cause': 'width: 100%; text-align: center; text-wrap: balance;',
   '.choice': `min-height: ${TOUCH_SIZE}px; padding: 0 12px; color: var(--danger); ${font(700, typeScale.label, 'plain')}`,
 };
 
+const handleRules = {
+  '.mount:has(> .handles)': 'z-index: 2;',
+  '.handles': `position: absolute; inset: 0; outline: 2px solid var(--accent); outline-offset: 3px;
+    pointer-events: none; -webkit-user-select: none; user-select: none;`,
+  '.handle': `position: absolute; z-index: 1; display: grid; place-items: center; width: ${TOUCH_SIZE}px; height: ${TOUCH_SIZE}px;
+    margin: ${-TOUCH_SIZE / 2}px; pointer-events: auto; touch-action: none;`,
+  '.handle::after': `content: ''; box-sizing: border-box; width: 18px; height: 18px; border-radius: 50%;
+    border: 3px solid var(--accent); background: #fff;`,
+  '.handle.held::after': 'scale: 1.3;',
+  // They stay above the sheet on a tall photo, and on the screen beside one that runs edge to edge.
+  '.handle:not(.corner)': `top: min(50%, var(--room, 100vh) - 2 * ${TOUCH_SIZE}px); cursor: ew-resize;
+    --side: max(-4px, -4px - var(--left));`,
+  '.handle.left': 'left: var(--side);',
+  '.handle.right': 'right: var(--side);',
+  '.corner': '--in: calc(var(--radius) + 8px); top: var(--in); left: var(--in); cursor: move;',
+  '.corner::after': 'border-color: #fff; background: var(--accent); box-shadow: 0 0 0 1px #0003;',
+  '.at-right .corner': 'left: auto; right: var(--in);',
+  '.arched .corner': 'top: auto; bottom: var(--in);',
+  '.bar': `position: absolute; left: 0; right: 0; bottom: 100%; height: ${TOUCH_SIZE}px; display: flex; align-items: center;
+    justify-content: center; gap: 6px; white-space: nowrap; ${font(700, typeScale.tag, 'plain')}
+    font-size: calc(${typeScale.tag.fontSize}px * min(var(--scale), 1.2)); line-height: 16px;`,
+  '.at-left .bar': 'justify-content: flex-start;',
+  '.at-right .bar': 'justify-content: flex-end;',
+  '.label': `flex: none; padding: 5px 10px; border-radius: ${radius.pill}px; color: var(--ground); background: var(--text);`,
+  '.above': `flex: none; height: 100%; border-radius: ${radius.pill}px; font: inherit; pointer-events: auto;`,
+  '.above .pill': 'padding-block: 5px; color: var(--onAccent); background: var(--accent);',
+};
+
 const pageRules = {
-  '': `position: absolute; inset: 0; display: flex; flex-direction: column; padding: 0 ${postSpacing.margin}px;
+  '': `position: absolute; inset: 0; isolation: isolate; display: flex; flex-direction: column; padding: 0 ${postSpacing.margin}px;
     overflow: hidden auto; overscroll-behavior: contain; scrollbar-width: none; overflow-wrap: anywhere;
     color: var(--text); background: var(--ground); caret-color: var(--accent);
     -webkit-user-select: text; -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: none;`,
@@ -132,7 +158,13 @@ const pageRules = {
 };
 
 /** Every rule is held to the page, which shares its document with the app in a browser. */
-export const pageStyles = Object.entries({ ...pageRules, ...headRules, ...textRules, ...photoRules })
+export const pageStyles = Object.entries({
+  ...pageRules,
+  ...headRules,
+  ...textRules,
+  ...photoRules,
+  ...handleRules,
+})
   .map(([selector, rule]) => `.post-page ${selector} { ${rule} }`)
   .concat('.post-page:is(.unseen, :not(.dressed)) { visibility: hidden; }')
   .join('\n');

@@ -1,18 +1,54 @@
-import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import { photoLooks, sizesInLook } from '@porchlight/common/rules/photoLayout';
+import type { BodyBlock, PhotoAttrs, PhotoNode } from '@porchlight/common/contracts/postBody';
+import {
+  changePhotos,
+  closeUp,
+  joinRow,
+  leaveRow,
+  movePhoto,
+  moveRow,
+  photosInRow,
+  removePhotos,
+  rowAround,
+  rowsOf,
+  stepPhoto,
+} from '@porchlight/common/rules/photoRows';
+import { applyLayout } from '@porchlight/common/rules/postLayouts';
 import { TextSelection, type Transaction } from '@tiptap/pm/state';
 import type { PhotoCommand, PhotoStyle } from '../../../device/editor';
-import { findPhoto, isPhoto, photosIn, type PlacedPhoto } from './photoNode';
+import { blocksIn, photosIn, type PageBlock } from './photoNode';
 
-function change(tr: Transaction, { attrs, position }: PlacedPhoto, changes: Partial<PhotoAttrs>): void {
-  const differs = Object.entries(changes).some(([name, value]) => attrs[name as keyof PhotoAttrs] !== value);
-  if (differs) tr.setNodeMarkup(position, undefined, { ...attrs, ...changes });
+const idsOf = (photos: PhotoAttrs[]): string[] => photos.map(({ mediaId }) => mediaId);
+const keyOf = (block?: PageBlock): unknown => (block?.type === 'photo' ? block.attrs.mediaId : block?.node);
+
+/** Makes the document say what these blocks say. It replaces only the stretch that moved, to spare the caret. */
+export function writeBlocks(tr: Transaction, blocks: PageBlock[]): void {
+  const before = blocksIn(tr.doc);
+  const shared = Math.min(before.length, blocks.length);
+  let [head, tail] = [0, 0];
+  while (head < shared && keyOf(before[head]) === keyOf(blocks[head])) head += 1;
+  while (head + tail < shared && keyOf(before.at(-1 - tail)) === keyOf(blocks.at(-1 - tail))) tail += 1;
+  const top = tr.doc.resolve(0);
+  const moved = blocks
+    .slice(head, blocks.length - tail)
+    .map((block) => block.node ?? tr.doc.type.schema.nodeFromJSON(block));
+  tr.replaceWith(top.posAtIndex(head), top.posAtIndex(before.length - tail), moved);
+
+  const wanted = blocks.flatMap((block) => (block.type === 'photo' ? block.attrs : []));
+  photosIn(tr.doc).forEach(({ attrs, position }, index) => {
+    if (attrs === wanted[index]) return;
+    for (const [name, value] of Object.entries(wanted[index] ?? {}))
+      if (attrs[name as keyof PhotoAttrs] !== value) tr.setNodeAttribute(position, name, value);
+  });
 }
 
-/** Makes room between two blocks at the caret. Selected words stay, and a list or quote stays whole. */
+/** Makes room between two blocks at the caret. Selected words stay, and a list, quote or row stays whole. */
 function openGap(tr: Transaction): number {
   const { $to } = tr.selection;
-  if ($to.depth === 0) return $to.pos;
+  if ($to.depth === 0) {
+    const mediaId = String($to.nodeBefore?.attrs.mediaId);
+    const row = idsOf(rowAround(blocksIn(tr.doc), mediaId));
+    return $to.pos + row.length - 1 - row.indexOf(mediaId);
+  }
   if ($to.depth === 1 && $to.parentOffset === 0) return $to.before(1);
   if ($to.depth > 1 || $to.parentOffset === $to.parent.content.size) return $to.after(1);
   tr.split($to.pos);
@@ -31,52 +67,66 @@ function add(tr: Transaction, photos: PhotoAttrs[]): void {
   tr.setSelection(TextSelection.create(tr.doc, end + 1));
 }
 
-function move(tr: Transaction, { attrs, position }: PlacedPhoto, step: -1 | 1): void {
-  const neighbour = tr.doc.maybeChild(tr.doc.resolve(position).index() + step);
-  if (!neighbour) return;
-  tr.delete(position, position + 1);
-  tr.insert(position + step * neighbour.nodeSize, tr.doc.type.schema.node('photo', attrs));
+function layOutAdded(blocks: BodyBlock[], photos: PhotoAttrs[]): BodyBlock[] {
+  return photos.length > 1
+    ? applyLayout(blocks, 'magazine', idsOf(photos))
+    : changePhotos(blocks, idsOf(photos), { size: photos[0]?.size });
+}
+
+/** A size means something only to photos that stand alone, so rows stay as they are. */
+function applyToAll(blocks: BodyBlock[], mediaId: string): BodyBlock[] {
+  const rows = rowsOf(blocks).map(photosInRow);
+  const source = rows.flat().find((photo) => photo.mediaId === mediaId);
+  if (!source) return blocks;
+  const { size, cornerRadius, themeCorners, shape } = source;
+  const styled = changePhotos(blocks, idsOf(rows.flat()), { cornerRadius, themeCorners, shape });
+  const alone = idsOf(rows.filter(({ length }) => length === 1).flat());
+  return alone.includes(mediaId) ? changePhotos(styled, alone, { size }) : styled;
+}
+
+const asCoverIf = (photo: PhotoNode, mediaId: string): PhotoNode => ({
+  ...photo,
+  attrs: { ...photo.attrs, cover: photo.attrs.mediaId === mediaId },
+});
+
+function blocksAfter(tr: Transaction, command: PhotoCommand, startingStyle: PhotoStyle): BodyBlock[] {
+  const blocks = blocksIn(tr.doc);
+  switch (command.type) {
+    case 'addPhotos': {
+      const photos = command.photos.map((photo) => ({ ...photo, ...startingStyle }));
+      add(tr, photos);
+      return layOutAdded(closeUp(blocks, blocksIn(tr.doc)), photos);
+    }
+    case 'restorePhotos': {
+      const restored = [...blocks];
+      for (const { attrs, index } of command.photos) restored.splice(index, 0, { type: 'photo', attrs });
+      return closeUp(blocks, restored);
+    }
+    case 'changePhotos':
+      return changePhotos(blocks, command.mediaIds, command.changes);
+    case 'removePhotos':
+      return removePhotos(blocks, command.mediaIds);
+    case 'captionPhoto':
+      return changePhotos(blocks, [command.mediaId], { caption: command.caption });
+    case 'stepPhoto':
+      return stepPhoto(blocks, command.mediaId, command.step);
+    case 'movePhoto':
+      return movePhoto(blocks, command.mediaId, command.gap);
+    case 'moveRow':
+      return moveRow(blocks, command.index, command.gap);
+    case 'joinRow':
+      return joinRow(blocks, command.mediaId, command.besideId, command.side);
+    case 'leaveRow':
+      return leaveRow(blocks, command.mediaId);
+    case 'makeCover':
+      return blocks.map((block) => (block.type === 'photo' ? asCoverIf(block, command.mediaId) : block));
+    case 'applyToAll':
+      return applyToAll(blocks, command.mediaId);
+    case 'applyLayout':
+      return applyLayout(blocks, command.layout, command.mediaIds);
+  }
 }
 
 /** Adds a command's changes to one transaction, which makes them one undo step. */
-export function editPhotos(tr: Transaction, command: PhotoCommand, startingStyle: PhotoStyle): void {
-  const all = photosIn(tr.doc);
-  if (command.type === 'addPhotos') {
-    return add(
-      tr,
-      command.photos.map((photo) => ({ ...photo, ...startingStyle })),
-    );
-  }
-  if (command.type === 'restorePhotos') {
-    return command.photos.forEach(({ attrs, index }) => {
-      const position = tr.doc.resolve(0).posAtIndex(Math.min(index, tr.doc.childCount));
-      tr.insert(position, tr.doc.type.schema.node('photo', attrs));
-    });
-  }
-  if (command.type === 'applyLook') {
-    const { cornerRadius } = photoLooks[command.look];
-    const blocks = tr.doc.children.map((node) => (isPhoto(node) ? 'photo' : 'text'));
-    const sizes = sizesInLook(command.look, blocks);
-    return all.forEach((each, index) =>
-      change(tr, each, { size: sizes[index], cornerRadius, themeCorners: false }),
-    );
-  }
-
-  const photo = findPhoto(tr.doc, command.mediaId);
-  if (!photo) return;
-  const { size, cornerRadius, themeCorners } = photo.attrs;
-  switch (command.type) {
-    case 'stylePhoto':
-      return change(tr, photo, command.style);
-    case 'captionPhoto':
-      return change(tr, photo, { caption: command.caption });
-    case 'movePhoto':
-      return move(tr, photo, command.step);
-    case 'removePhoto':
-      return void tr.delete(photo.position, photo.position + 1);
-    case 'makeCover':
-      return all.forEach((each) => change(tr, each, { cover: each.position === photo.position }));
-    case 'applyToAll':
-      return all.forEach((each) => change(tr, each, { size, cornerRadius, themeCorners }));
-  }
-}
+export const editPhotos = (tr: Transaction, command: PhotoCommand, startingStyle: PhotoStyle): void =>
+  writeBlocks(tr, blocksAfter(tr, command, startingStyle));

@@ -1,4 +1,4 @@
-import { photoAttrs, type PhotoAttrs } from '@porchlight/common/contracts/postBody';
+import { photoAttrs, type BodyBlock, type PhotoAttrs } from '@porchlight/common/contracts/postBody';
 import { Node as NodeExtension } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import type { NodeView } from '@tiptap/pm/view';
@@ -20,6 +20,14 @@ export function photosIn(doc: Node): PlacedPhoto[] {
 
 export const findPhoto = (doc: Node, mediaId: string | undefined): PlacedPhoto | undefined =>
   photosIn(doc).find(({ attrs }) => attrs.mediaId === mediaId);
+
+/** The row rules only move text about, so each text node travels through them inside an empty paragraph. */
+export type PageBlock = BodyBlock & { node?: Node };
+
+export const blocksIn = (doc: Node): PageBlock[] =>
+  doc.children.map((node) =>
+    isPhoto(node) ? { type: 'photo', attrs: node.attrs as PhotoAttrs } : { type: 'paragraph', node },
+  );
 
 /** Any page can put anything on the clipboard. */
 function pastedAttrs(figure: HTMLElement): PhotoAttrs | false {
@@ -45,6 +53,12 @@ export const photoNode = (createView: (attrs: PhotoAttrs) => NodeView): NodeExte
           cover: false,
           width: null,
           height: null,
+          row: null,
+          shape: null,
+          crop: null,
+          turn: null,
+          align: null,
+          edgeToEdge: null,
         } satisfies Record<keyof PhotoAttrs, unknown>).map(([name, fallback]) => [
           name,
           { default: fallback, rendered: false, parseHTML: () => null },

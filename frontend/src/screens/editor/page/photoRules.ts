@@ -1,4 +1,6 @@
+import { closeUp } from '@porchlight/common/rules/photoRows';
 import { combineTransactionSteps, Extension } from '@tiptap/core';
+import { isHistoryTransaction } from '@tiptap/pm/history';
 import {
   NodeSelection,
   Plugin,
@@ -8,14 +10,18 @@ import {
   type Transaction,
 } from '@tiptap/pm/state';
 import type { EditorView } from '@tiptap/pm/view';
-import type { PhotoShape } from '../../../device/editor';
+import type { MeasuredPhoto } from '../../../device/editor';
 import { COMPOSING_KEY } from './PageHead';
-import { isPhoto, photosIn } from './photoNode';
+import { writeBlocks } from './photoEdits';
+import { blocksIn, isPhoto, photosIn } from './photoNode';
+
+/** Marks a transaction that leaves the rows as it means them to be. */
+export const SETS_ROWS = 'setsRows';
 
 /** What photos must agree with, also when an undo or a paste brings them back as they once were. */
 export interface PhotoFacts {
   themeRadius: number;
-  shapes: Map<string, PhotoShape>;
+  measured: Map<string, MeasuredPhoto>;
 }
 
 /** A photo appears once, so pasting a copy of it moves it. */
@@ -33,7 +39,13 @@ function dropOriginals(tr: Transaction, edits: readonly Transaction[], before: E
   }
 }
 
-function agreeWith(tr: Transaction, { themeRadius, shapes }: PhotoFacts): void {
+/** Typing, cutting and pasting can take a photo out of its row too. */
+function closeRows(tr: Transaction, edits: readonly Transaction[], before: EditorState): void {
+  const isMeant = edits.some((edit) => edit.getMeta(SETS_ROWS) || isHistoryTransaction(edit));
+  if (!isMeant && tr.doc !== before.doc) writeBlocks(tr, closeUp(blocksIn(before.doc), blocksIn(tr.doc)));
+}
+
+function agreeWith(tr: Transaction, { themeRadius, measured }: PhotoFacts): void {
   let hasCover = false;
   for (const { attrs, position } of photosIn(tr.doc)) {
     if (attrs.themeCorners && attrs.cornerRadius !== themeRadius) {
@@ -41,7 +53,7 @@ function agreeWith(tr: Transaction, { themeRadius, shapes }: PhotoFacts): void {
     }
     if (attrs.cover && hasCover) tr.setNodeAttribute(position, 'cover', false);
     hasCover ||= !!attrs.cover;
-    const shape = shapes.get(attrs.mediaId);
+    const shape = measured.get(attrs.mediaId);
     if (shape && (shape.width !== attrs.width || shape.height !== attrs.height)) {
       tr.setNodeAttribute(position, 'width', shape.width).setNodeAttribute(position, 'height', shape.height);
     }
@@ -87,6 +99,7 @@ export const photoRules = (facts: PhotoFacts): Extension =>
         props: { handleDOMEvents: { keydown: typeBelowPhoto, click: restoreCaret } },
         appendTransaction(edits, before, { tr }) {
           dropOriginals(tr, edits, before);
+          closeRows(tr, edits, before);
           agreeWith(tr, facts);
           return tr.docChanged ? tr : null;
         },

@@ -52,7 +52,11 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
 
   const settle = (radius: number): void => {
     setTrial({ of: photo, radius });
-    send({ type: 'stylePhoto', mediaId, style: { cornerRadius: radius, themeCorners: false } });
+    send({
+      type: 'changePhotos',
+      mediaIds: [mediaId],
+      changes: { cornerRadius: radius, themeCorners: false },
+    });
   };
 
   return (

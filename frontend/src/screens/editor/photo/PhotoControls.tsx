@@ -14,7 +14,7 @@ import { describeFieldError } from '../../../utils/errors';
 import { useKeyboardShown } from '../../../utils/layout';
 import { useDraftSession, useOnceSheetIsUp } from '../sessionContext';
 import { CornerControl } from './CornerControl';
-import { LookChoices } from './LookChoices';
+import { LayoutChoices } from './LayoutChoices';
 import { runAndOfferUndo } from './offerUndo';
 
 interface Props {
@@ -73,7 +73,9 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
             label={t('editor.photo.size')}
             options={photoSizes.map((value) => ({ value, label: t(`editor.photo.${value}`) }))}
             value={photo.size}
-            onChange={(size) => session.send({ type: 'stylePhoto', mediaId, style: { size } })}
+            onChange={(size) =>
+              session.send({ type: 'changePhotos', mediaIds: [mediaId], changes: { size } })
+            }
           />
           <CornerControl photo={photo} />
         </>
@@ -99,7 +101,11 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
               style={styles.button}
             />
           </Row>
-          <LookChoices />
+          <LayoutChoices
+            onChoose={(layout) =>
+              void runAndOfferUndo(session, { type: 'applyLayout', layout }, t('editor.layouts.applied'))
+            }
+          />
         </>
       )}
     </View>

@@ -34,9 +34,9 @@ export function PhotoSheet(): ReactNode {
   useBackToClose(() => sheet.current?.close());
 
   if (!photo) return null;
-  const move = (step: -1 | 1): void => session.send({ type: 'movePhoto', mediaId, step });
+  const move = (step: -1 | 1): void => session.send({ type: 'stepPhoto', mediaId, step });
   const remove = (): void =>
-    void runAndOfferUndo(session, { type: 'removePhoto', mediaId }, t('editor.photo.removed'));
+    void runAndOfferUndo(session, { type: 'removePhotos', mediaIds: [mediaId] }, t('editor.photo.removed'));
 
   return (
     <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)} style={styles.room}>

@@ -26,10 +26,10 @@ export function useAddPhotos(): () => void {
   async function keep({ mediaId, file }: { mediaId: string; file: PhotoFile }): Promise<boolean> {
     try {
       const shape = await draftPhotos.add(mediaId, file);
-      if (shape) session.send({ type: 'setShape', shape: { mediaId, ...shape } });
+      if (shape) session.send({ type: 'setMeasured', photo: { mediaId, ...shape } });
       return true;
     } catch {
-      session.send({ type: 'removePhoto', mediaId });
+      session.send({ type: 'removePhotos', mediaIds: [mediaId] });
       // The post must not go out without a photo that the writer meant it to have.
       void session.change({ publishing: undefined });
       return false;

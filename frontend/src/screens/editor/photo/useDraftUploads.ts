@@ -29,7 +29,7 @@ function noteFinished(session: DraftSession): void {
   );
   if (!pictures.length) return;
   for (const { mediaId, width, height } of pictures)
-    session.send({ type: 'setShape', shape: { mediaId, width, height } });
+    session.send({ type: 'setMeasured', photo: { mediaId, width, height } });
   const sent = Object.fromEntries(pictures.map(({ mediaId }) => [mediaId, 'sent' as const]));
   void session.change({ copies: { ...session.draft.copies, ...sent } });
 }

@@ -1,4 +1,4 @@
-import { bodyLimits } from '@porchlight/common/contracts/postBody';
+import { bodyLimits, photoLayoutAttrs } from '@porchlight/common/contracts/postBody';
 import { postContent, type Post, type PostContent } from '@porchlight/common/contracts/posts';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
@@ -10,7 +10,9 @@ export function contentOf({ title, body, date, themeId, link }: Draft): PostCont
   const content = body.content.map((block) => {
     if (block.type !== 'photo') return block;
     const { width, height, ...attrs } = block.attrs;
-    return { ...block, attrs };
+    const isSet = ([name, value]: [string, unknown]): boolean =>
+      value !== null || !(name in photoLayoutAttrs.shape);
+    return { ...block, attrs: Object.fromEntries(Object.entries(attrs).filter(isSet)) };
   });
   const { data, error } = postContent.safeParse({
     title,
