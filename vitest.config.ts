@@ -26,7 +26,14 @@ export default defineConfig({
     projects: [
       // Each file has a server and a database of its own, so the files can share loaded modules.
       { test: { ...shared, name: 'api', include: ['tests/api/**/*.test.ts'], isolate: false } },
-      { test: { ...shared, name: 'common', include: ['tests/common/**/*.test.ts'] } },
+      {
+        test: {
+          ...shared,
+          name: 'common',
+          include: ['tests/common/**/*.test.ts'],
+          setupFiles: 'tests/support/withoutNativeModules.ts',
+        },
+      },
     ],
   },
 });

@@ -10,7 +10,7 @@ test("Polish plurals are right in an app that starts without Intl.PluralRules, a
   onTestFinished(() => void Object.assign(Intl, { PluralRules }));
   Reflect.deleteProperty(Intl, 'PluralRules');
 
-  const { restoreLanguage, translator: i18n } = await import('@porchlight/frontend/src/utils/i18n');
+  const { restoreLanguage, i18n } = await import('@porchlight/frontend/src/utils/i18n');
   await restoreLanguage();
   expect([1, 3, 5, 21, 22].map((count) => i18n.t('blog.comments', { count }))).toEqual([
     '1 komentarz',

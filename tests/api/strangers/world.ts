@@ -172,7 +172,10 @@ export async function buildWorld() {
     far,
     secrets: { email, token, code, inviteCode, feedSecret, ...(await apple.identity()) },
     /** Ids for creates to carry, under the kind of record that each would become. */
-    fresh: Object.fromEntries(Object.keys(ids).map((kind) => [kind, randomUUID()])) as typeof ids,
+    fresh: {
+      ...(Object.fromEntries(Object.keys(ids).map((kind) => [kind, randomUUID()])) as typeof ids),
+      retryKey: randomUUID(),
+    },
     photo: await makePhoto(16, 12),
     ...(await keepState(server)),
   };
