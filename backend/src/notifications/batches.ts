@@ -47,7 +47,7 @@ async function joinBursts(tx: Queries, subject: string, at: Date): Promise<void>
     from absorbed where ${batches.id} = absorbed.id`);
 }
 
-function findHearers(
+function findRecipients(
   tx: Queries,
   { kind, groupId, at, audience }: NotificationInput,
   subject: string,
@@ -81,18 +81,18 @@ function findHearers(
     .for('key share', { of: memberships });
 }
 
-async function writeBatches(tx: Queries, news: NotificationInput, now: Date): Promise<void> {
-  const { kind, groupId, about, at, until = at, actorProfileId, pollId, postId, changes } = news;
+async function writeBatches(tx: Queries, notification: NotificationInput, now: Date): Promise<void> {
+  const { kind, groupId, about, at, until = at, actorProfileId, pollId, postId, changes } = notification;
   const { gathersFor = 0, waitsForQuiet } = kindRules[kind];
   const subject = `${kind} ${about}`;
   const deliverAt = later(at, gathersFor);
 
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${kind + groupId}))`);
-  const hearers = await findHearers(tx, news, subject, now);
-  const fresh = hearers.filter(({ batchId }) => !batchId);
-  const running = gathersFor ? hearers.filter(({ isNew }) => isNew) : [];
+  const recipients = await findRecipients(tx, notification, subject, now);
+  const fresh = recipients.filter(({ batchId }) => !batchId);
+  const running = gathersFor ? recipients.filter(({ isNew }) => isNew) : [];
   const caughtUp = running.filter(({ needsPush }) => needsPush);
-  const batchesOf = (some: typeof hearers): SQL =>
+  const batchesOf = (some: typeof recipients): SQL =>
     inArray(
       batches.id,
       some.flatMap(({ batchId }) => batchId ?? []),
@@ -131,7 +131,7 @@ async function writeBatches(tx: Queries, news: NotificationInput, now: Date): Pr
       .set({ id: sql`default`, sent: false, attempts: 0, deliverAt })
       .where(batchesOf(caughtUp));
   }
-  if (new Set(hearers.map(({ recipientId }) => recipientId)).size < hearers.length)
+  if (new Set(recipients.map(({ recipientId }) => recipientId)).size < recipients.length)
     await joinBursts(tx, subject, at);
 
   // A lively chat would otherwise have every member fetch their inbox for each message.
@@ -144,11 +144,11 @@ async function writeBatches(tx: Queries, news: NotificationInput, now: Date): Pr
 }
 
 /** Puts news in each hearer's inbox, in a row of its own or in a running burst. Telling twice changes nothing. */
-export async function notify({ db, clock, log }: Context, news: NotificationInput): Promise<void> {
+export async function notify({ db, clock, log }: Context, notification: NotificationInput): Promise<void> {
   try {
-    await db.transaction((tx) => writeBatches(tx, news, clock.now()));
+    await db.transaction((tx) => writeBatches(tx, notification, clock.now()));
   } catch (error) {
     if (!isMissingReference(error)) throw error;
-    log.info({ kind: news.kind }, 'News was dropped: its subject was deleted meanwhile');
+    log.info({ kind: notification.kind }, 'News was dropped: its subject was deleted meanwhile');
   }
 }

@@ -13,7 +13,7 @@ import { awaitsAnswer } from '../services/polls/conditions';
 import { notify, type NotificationInput } from './batches';
 import { followsComment, kindRules } from './kinds';
 
-type Particulars = Omit<NotificationInput, 'groupId' | 'audience'> &
+type ActivityDetails = Omit<NotificationInput, 'groupId' | 'audience'> &
   Partial<Pick<NotificationInput, 'audience'>>;
 
 const pollNotification = {
@@ -23,12 +23,12 @@ const pollNotification = {
 } as const;
 
 /** Gives nothing when the record has been deleted in the meantime. */
-async function particularsOf(
+async function detailsOf(
   db: Database,
   activity: Activity,
   actorId: string,
   now: Date,
-): Promise<Particulars | undefined> {
+): Promise<ActivityDetails | undefined> {
   const { groupId } = activity;
   switch (activity.kind) {
     case 'pollCreated':
@@ -125,13 +125,13 @@ export async function notifyOfActivity(context: Context, activity: Activity): Pr
     .select({ userId: profiles.userId })
     .from(profiles)
     .where(eq(profiles.id, actorProfileId));
-  const news = actor && (await particularsOf(db, activity, actor.userId, clock.now()));
-  if (!news) return false;
+  const notification = actor && (await detailsOf(db, activity, actor.userId, clock.now()));
+  if (!notification) return false;
   const audience = and(
     ne(memberships.userId, actor.userId),
-    lte(memberships.joinedAt, news.at),
-    news.audience,
+    lte(memberships.joinedAt, notification.at),
+    notification.audience,
   );
-  await notify(context, { ...news, groupId, actorProfileId, audience });
-  return !kindRules[news.kind].gathersFor;
+  await notify(context, { ...notification, groupId, actorProfileId, audience });
+  return !kindRules[notification.kind].gathersFor;
 }

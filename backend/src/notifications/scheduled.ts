@@ -42,15 +42,15 @@ export async function notifyOfDeadlines(context: Context): Promise<void> {
 export async function notifyOfExpiringFlash(context: Context): Promise<void> {
   const at = context.clock.now();
   const warning = FLASH_WARNING_HOURS * HOUR;
-  const goesSoon = and(gt(flashPhotos.expiresAt, at), lte(flashPhotos.expiresAt, later(at, warning)));
+  const expiresSoon = and(gt(flashPhotos.expiresAt, at), lte(flashPhotos.expiresAt, later(at, warning)));
   const expiring = await context.db
     .selectDistinct({ groupId: flashPhotos.groupId })
     .from(flashPhotos)
-    .where(goesSoon);
+    .where(expiresSoon);
 
   for (const { groupId } of expiring) {
     const hasFriendsPhotos = sql`exists (select from ${flashPhotos}
-      where ${flashPhotos.groupId} = ${groupId} and ${goesSoon}
+      where ${flashPhotos.groupId} = ${groupId} and ${expiresSoon}
         and ${personBehind(flashPhotos.uploaderProfileId)} <> ${memberships.userId})`;
     const notWarnedLately = sql`not exists (select from ${batches} warned
       where warned.recipient_id = ${memberships.userId} and warned.group_id = ${groupId}

@@ -17,7 +17,7 @@ import type { ListedEvent } from './personalEntry';
 
 type EventKey = [reachFrom: number, id: string];
 type Span = Pick<Window, 'from' | 'to'>;
-export type EventInWindow = ListedEvent & { reachFrom: number; stories: string[] | null };
+export type EventInWindow = ListedEvent & { reachFrom: number; linkedOccurrences: string[] | null };
 
 const BEFORE_ALL: EventKey = [Number.MIN_SAFE_INTEGER, LOWEST_ID];
 const BATCH_SIZE = 500;
@@ -41,7 +41,7 @@ const {
 } = personalEvents;
 const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
 
-export const stories: SQL<string[] | null> = sql`(
+export const linkedOccurrences: SQL<string[] | null> = sql`(
   select json_agg(linked_occurrence_start) from ${posts}, ${memberships} where ${and(
     eq(posts.linkedEntryId, id),
     eq(memberships.groupId, posts.groupId),
@@ -70,7 +70,19 @@ const hasReminder = or(
 const selectEvents = (db: Database, condition?: SQL) =>
   db
     .select({
-      ...{ id, title, place, busy, reminderMin, allDay, start, end, recurrence, reachFrom, stories },
+      ...{
+        id,
+        title,
+        place,
+        busy,
+        reminderMin,
+        allDay,
+        start,
+        end,
+        recurrence,
+        reachFrom,
+        linkedOccurrences,
+      },
       note: sql<string>`left(note, 1)`,
       exceptions: firstExceptions,
     })
@@ -162,6 +174,6 @@ export async function visitEvents(
 }
 
 export async function linkedPostsOf(queries: Queries, eventId: string): Promise<string[] | null> {
-  const [event] = await queries.select({ stories }).from(personalEvents).where(eq(id, eventId));
-  return event?.stories ?? null;
+  const [event] = await queries.select({ linkedOccurrences }).from(personalEvents).where(eq(id, eventId));
+  return event?.linkedOccurrences ?? null;
 }

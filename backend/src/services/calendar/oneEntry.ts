@@ -9,7 +9,7 @@ import type { Recurrence } from '../../models/eventShapes';
 import { locate } from '../events/locate';
 import { exceptionsWhere, isOwnEvent, wholeEvent } from '../events/store';
 import type { Viewer } from '../sessions';
-import { stories } from './eventsInWindow';
+import { linkedOccurrences } from './eventsInWindow';
 import { confirmedMeetups } from './meetupEntries';
 import { detailOf } from './personalEntry';
 
@@ -27,9 +27,9 @@ const parts = sql<Recurrence[] | null>`case when family_id is not null then (
 const named = sql`coalesce(${sql.placeholder('name')}::bigint, personal_events.start)`;
 const exceptionsNearby = exceptionsWhere(sql`slot between ${named} - ${DAY} and ${named} + ${DAY}`);
 
-const eventWithPosts = prepared('event_with_stories', (db) =>
+const eventWithPosts = prepared('event_with_posts', (db) =>
   db
-    .select({ ...wholeEvent, exceptions: exceptionsNearby, stories, parts })
+    .select({ ...wholeEvent, exceptions: exceptionsNearby, linkedOccurrences, parts })
     .from(personalEvents)
     .where(isOwnEvent),
 );
@@ -46,5 +46,5 @@ export async function getEntry(
     id,
     occurrenceStart,
   );
-  return detailOf(located, located.event.stories, located.event.parts);
+  return detailOf(located, located.event.linkedOccurrences, located.event.parts);
 }

@@ -9,11 +9,11 @@ import { dateOf, momentOf } from '../repeats/wallClock';
 /** Its notes may be cut short, since a list says only whether there is one. */
 export type ListedEvent = Schedule & Details & { id: string };
 
-/** `stories` names the occurrences that posts link to. */
+/** `linkedOccurrences` names the occurrences that posts link to. */
 export function entryOf(
   event: ListedEvent,
   { name, timing, changes }: Occurrence,
-  stories: string[] | null,
+  linkedOccurrences: string[] | null,
 ): Entry {
   const { title, place, note, busy, reminderMin } = changes ? { ...event, ...changes } : event;
   const start = momentOf(timing.start, timing.allDay);
@@ -29,7 +29,7 @@ export function entryOf(
     busy,
     place,
     colour: personalColour,
-    hasStory: stories?.includes(occurrenceStart) ?? false,
+    hasStory: linkedOccurrences?.includes(occurrenceStart) ?? false,
     repeats: event.recurrence !== null,
     reminderMin,
     hasNote: note !== '' || undefined,
@@ -39,14 +39,14 @@ export function entryOf(
 /** `parts` are those of its series, if that was split. */
 export function detailOf(
   { event, slot }: Located,
-  stories: string[] | null = null,
+  linkedOccurrences: string[] | null = null,
   parts: Recurrence[] | null = null,
 ): EntryDetail {
   const { recurrence } = event;
   const occurrence = currentAt(event, slot);
   const repeatDay = dateOf(recurrence ? ruleSlotOf(recurrence, slot) : slot);
   return {
-    ...entryOf(event, occurrence, stories),
+    ...entryOf(event, occurrence, linkedOccurrences),
     note: occurrence.changes?.note ?? event.note,
     zone: event.zone,
     repeat: recurrence && repeatOf(recurrence, repeatDay, parts ?? undefined),

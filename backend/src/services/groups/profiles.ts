@@ -14,9 +14,15 @@ import { found, HttpError } from '../../lib/errors';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { premiumAt, users } from '../../models/users';
-import { requireAccess, requireOwnership, requirePremium } from '../access';
+import {
+  inAccessibleGroup,
+  listWithAccess,
+  requireAccess,
+  requireOwnership,
+  requirePremium,
+} from '../access';
 import { announceChange } from '../announce';
-import { authorColumns } from '../authors';
+import { authorColumns, profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
 import { membershipOf } from './membership';
 
@@ -31,7 +37,7 @@ const myProfiles = prepared('my_profiles', (db) =>
       groupId: profiles.groupId,
       avatarUrl: sql<string | null>`'/media/' || ${profiles.avatarMediaId}`,
       isFirst,
-      isActive: sql<boolean>`${profiles.id} = ${sql.placeholder('activeId')}`,
+      isActive: sql<boolean>`${profiles.id} = ${profileInUse}`,
       isReadOnly: sql<boolean>`not (${isFirst} or ${sql.placeholder('isPremium')})`,
     })
     .from(profiles)
@@ -41,8 +47,8 @@ const myProfiles = prepared('my_profiles', (db) =>
     )
     .where(
       and(
-        eq(profiles.userId, sql.placeholder('userId')),
-        eq(profiles.groupId, sql.placeholder('groupId')),
+        eq(profiles.userId, sql.placeholder('viewerId')),
+        inAccessibleGroup(profiles.groupId),
         not(profiles.retired),
       ),
     )
@@ -54,12 +60,8 @@ export async function listProfiles(
   viewer: Viewer,
   groupId: string,
 ): Promise<Page<Profile>> {
-  const { profileId: activeId } = await requireAccess(context, viewer, { groupId });
-  const { id: userId, isPremium } = viewer;
-  return {
-    items: await myProfiles(context.db).execute({ groupId, userId, activeId, isPremium }),
-    nextCursor: null,
-  };
+  const items = await listWithAccess(context, viewer, groupId, myProfiles, { isPremium: viewer.isPremium });
+  return { items, nextCursor: null };
 }
 
 const getProfile = async (context: Context, viewer: Viewer, groupId: string, id: string): Promise<Profile> =>

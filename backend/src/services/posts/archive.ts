@@ -1,11 +1,12 @@
 import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contracts/posts';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { literal, prepared } from '../../database/sql';
+import { jsonOf, literal, prepared } from '../../database/sql';
+import { found } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
-import { profiles } from '../../models/groups';
+import { groups, profiles } from '../../models/groups';
 import { posts } from '../../models/posts';
-import { listWithAccess, requireAccess } from '../access';
+import { inAccessibleGroup, listWithAccess, requireAccess } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 import { perAuthorFilter, summaryColumns } from './columns';
@@ -14,47 +15,34 @@ const MEMORY_YEARS = 20;
 const MEMORY_DAYS_EITHER_SIDE = 7;
 
 /** Hops down the index a month at a time, so that the cost follows the months and not the posts. */
-const monthsWhere = (name: string, chosen: SQL | undefined) =>
+const monthsWhere = (chosen: SQL | undefined): SQL<string[]> => sql`to_json(array(
+  with recursive hops(latest) as (
+    select 'infinity'::date
+    union all
+    select (
+      select ${posts.date} from ${posts}
+      where ${chosen} and ${posts.date} < date_trunc('month', latest::timestamp)::date
+      order by ${posts.date} desc limit 1
+    ) from hops where latest is not null
+  )
+  select to_char(latest::timestamp, 'YYYY-MM') from hops where isfinite(latest) order by latest desc))`;
+
+const authors = sql<BlogOutline['authors']>`to_json(array(
+  select ${jsonOf(authorColumns)} from ${profiles}
+  where ${eq(profiles.groupId, groups.id)}
+    and (select max(${posts.date}) from ${posts} where ${eq(posts.authorProfileId, profiles.id)}) is not null
+  order by ${profiles.nickname}, ${profiles.id}))`;
+
+const hasFormerMembers = sql<boolean>`exists (
+  select from ${posts} where ${and(eq(posts.groupId, groups.id), isNull(posts.authorProfileId))})`;
+
+const outlineBy = perAuthorFilter('blog_outline', (name, chosen) =>
   prepared(name, (db) =>
     db
-      .select({ month: sql<string>`to_char(latest::timestamp, 'YYYY-MM')` })
-      .from(
-        sql`(
-          with recursive hops(latest) as (
-            select 'infinity'::date
-            union all
-            select (
-              select ${posts.date} from ${posts}
-              where ${chosen} and ${posts.date} < date_trunc('month', latest::timestamp)::date
-              order by ${posts.date} desc limit 1
-            ) from hops where latest is not null
-          )
-          select latest from hops where isfinite(latest)) as months`,
-      )
-      .orderBy(sql`latest desc`),
-  );
-
-const monthsBy = perAuthorFilter('post_months', monthsWhere);
-
-const postOfFormerMember = prepared('post_of_former_member', (db) =>
-  db
-    .select({ id: posts.id })
-    .from(posts)
-    .where(and(eq(posts.groupId, sql.placeholder('groupId')), isNull(posts.authorProfileId)))
-    .limit(1),
-);
-
-const authorsOfBlog = prepared('blog_authors', (db) =>
-  db
-    .select(authorColumns)
-    .from(profiles)
-    .where(
-      and(
-        eq(profiles.groupId, sql.placeholder('groupId')),
-        sql`(select max(${posts.date}) from ${posts} where ${posts.authorProfileId} = ${profiles.id}) is not null`,
-      ),
-    )
-    .orderBy(profiles.nickname, profiles.id),
+      .select({ months: monthsWhere(chosen), authors, hasFormerMembers })
+      .from(groups)
+      .where(inAccessibleGroup(groups.id)),
+  ),
 );
 
 export async function outlineBlog(
@@ -62,15 +50,10 @@ export async function outlineBlog(
   viewer: Viewer,
   { groupId, authorProfileId }: BlogQuery,
 ): Promise<BlogOutline> {
-  const { db } = context;
-  const months = await listWithAccess(context, viewer, groupId, monthsBy(authorProfileId), {
+  const [outline] = await listWithAccess(context, viewer, groupId, outlineBy(authorProfileId), {
     authorProfileId,
   });
-  return {
-    months: months.map(({ month }) => month),
-    authors: await authorsOfBlog(db).execute({ groupId }),
-    hasFormerMembers: (await postOfFormerMember(db).execute({ groupId })).length > 0,
-  };
+  return found(outline);
 }
 
 const thatDay = sql`(${sql.placeholder('today')}::date - make_interval(years => years_ago))::date`;

@@ -67,7 +67,7 @@ export type Candidate = {
   at: number;
 };
 
-type Hunt = {
+type SearchParams = {
   tsquery: string;
   groupIds: string[];
   beforeAt: string;
@@ -79,7 +79,7 @@ const literal = (value: number | HitKind): SQL =>
 const count = literal(limits.pageSize + 1);
 
 // Inside a subquery a value cannot sway the planner, so PostgreSQL plans this long query only once.
-const given = (name: keyof Hunt, type: string): SQL =>
+const given = (name: keyof SearchParams, type: string): SQL =>
   sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
 const mine = sql`${given('groupIds', 'uuid[]')}::uuid[]`;
@@ -165,5 +165,8 @@ const queries = {
   meetup: candidatesOf('meetup'),
 };
 
-export const findCandidates = (db: Database, kind: HitKind | 'all', hunt: Hunt): Promise<Candidate[]> =>
-  queries[kind](db).execute(hunt);
+export const findCandidates = (
+  db: Database,
+  kind: HitKind | 'all',
+  params: SearchParams,
+): Promise<Candidate[]> => queries[kind](db).execute(params);
