@@ -35,7 +35,7 @@ test('what was seen a moment before leaving the app is stored at once', async ()
 
 test('a write that was waiting when the session ended never lands', async () => {
   const { end, leaveApp } = await withWaitingWrite();
-  await act(() => end('signedOut'));
+  await act(async () => void end('signedOut'));
   await leaveApp();
   expect(await stored()).toBeNull();
 });

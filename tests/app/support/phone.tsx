@@ -18,6 +18,8 @@ require('@porchlight/frontend/index');
 const ReleaseApp = registered();
 require('../../../dev/index.ts');
 const DevApp = registered();
+// The app loads this on demand, and transforming it would outlast a test's wait.
+require('@porchlight/frontend/src/navigation/SignedInApp');
 
 interface Options {
   /** Boots the dev entry, which hands in a store and a push service. */
