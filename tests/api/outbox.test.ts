@@ -176,9 +176,9 @@ test('what the server refuses is kept with its reason, and blocks nothing behind
 test("a full device still sends, and a newer release's outbox is not written over", async () => {
   const poll = await startPoll(mo, group.id);
   const full = { ...memoryStorage(), write: () => Promise.reject(new Error('No room')) };
-  const newer = memoryStorage('{"version":2}');
+  const newer = memoryStorage('{"version":3,"items":[]}');
   for (const storage of [full, newer])
     expect(await runApp(storage).outbox.add(message(poll, 'Hello'))).toBe(false);
   await expect.poll(() => chatOf(poll)).toEqual(['Hello', 'Hello']);
-  expect(await newer.read()).toBe('{"version":2}');
+  expect(await newer.read()).toBe('{"version":3,"items":[]}');
 });

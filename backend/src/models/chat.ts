@@ -1,4 +1,5 @@
 import type { ChatEvent } from '@porchlight/common/contracts/chat';
+import { sql, type SQL } from 'drizzle-orm';
 import { bigint, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, partitionedWords, primaryId, tsvector } from './columns';
 import { profiles } from './groups';
@@ -17,6 +18,8 @@ export const chatMessages = pgTable(
     profileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     text: text().notNull(),
     event: json().$type<ChatEvent>(),
+    /** In the same poll. A deleted message keeps its row, so this needs no foreign key. */
+    replyToId: uuid(),
     searchWords: tsvector().notNull(),
     sentAt: instant().notNull(),
   },
@@ -27,6 +30,8 @@ export const chatMessages = pgTable(
     index('chat_messages_by_words').using('gin', partitionedWords(table, table.sentAt)),
   ],
 );
+
+export const isMessageKept: SQL = sql`(${chatMessages.event}->>'kind' is distinct from 'deleted')`;
 
 /** How far a member has read a poll's chat. No row means that they have not opened the poll. */
 export const pollReads = pgTable(

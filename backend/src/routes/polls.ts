@@ -3,7 +3,7 @@ import { pollsApi } from '@porchlight/common/contracts/polls';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { listMessages, markRead } from '../services/chat/history';
-import { sendMessage } from '../services/chat/sending';
+import { deleteMessage, sendMessage } from '../services/chat/sending';
 import { remindUnanswered, setAttendance } from '../services/polls/attendance';
 import { createPoll } from '../services/polls/creating';
 import { updatePoll } from '../services/polls/editing';
@@ -34,6 +34,7 @@ export function pollRoutes(app: FastifyInstance, context: Context): void {
 export function chatRoutes(app: FastifyInstance, context: Context): void {
   serve(app, chatApi.list, ({ viewer, params, query }) => listMessages(context, viewer, params.id, query));
   serve(app, chatApi.send, ({ viewer, params, body }) => sendMessage(context, viewer, params.id, body));
+  serve(app, chatApi.remove, ({ viewer, params }) => deleteMessage(context, viewer, params.id));
   serve(app, chatApi.markRead, ({ viewer, params, body }) =>
     markRead(context, viewer, params.id, body.sequence),
   );

@@ -1,7 +1,7 @@
 import { groupLimits } from '@porchlight/common/contracts/groups';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { literal } from '../database/sql';
-import { chatMessages, pollReads } from '../models/chat';
+import { chatMessages, isMessageKept, pollReads } from '../models/chat';
 import { flashPhotos, flashReads } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
 import { polls } from '../models/polls';
@@ -52,10 +52,10 @@ const isNewsTo = (member: Member, profileId: SQLWrapper, writtenAt: SQLWrapper):
 /** The unread among a poll's newest messages. */
 export const unreadMessages = (pollId: SQLWrapper, member: Member, limit: number): SQL => sql`
   select from (
-    select ${chatMessages.profileId}, ${chatMessages.sentAt} from ${chatMessages}
+    select ${chatMessages.profileId}, ${chatMessages.sentAt}, ${chatMessages.event} from ${chatMessages}
     where ${chatMessages.pollId} = ${pollId} and ${isMessageUnseen(pollId, member.userId)}
     order by ${chatMessages.sequence} desc limit ${literal(limit)}
-  ) as ${chatMessages} where ${isNewsTo(member, chatMessages.profileId, chatMessages.sentAt)}`;
+  ) as ${chatMessages} where ${isMessageKept} and ${isNewsTo(member, chatMessages.profileId, chatMessages.sentAt)}`;
 
 /** Of the selected post. */
 export const isPostUnread = (member: Member): SQL<boolean> =>

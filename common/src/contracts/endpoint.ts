@@ -18,8 +18,8 @@ export interface Endpoint {
   /** 200 when there is a `response`, otherwise 204. */
   status?: 200 | 201 | 202;
   bodyLimit?: number;
-  /** A PUT that is refused the second time, and so needs an idempotency key. */
-  worksOnce?: true;
+  /** Whether it needs an idempotency key: true for a PUT that is refused the second time, false for a create. */
+  worksOnce?: boolean;
 }
 
 /** Describes one call, for the route that serves it, the client that makes it and OpenAPI. */

@@ -76,6 +76,8 @@ export const groupSummary = group.extend({
     .nullable(),
   /** Open polls that wait for my vote, those that close soonest first. */
   needsVote: z.array(z.object({ pollId: id, title: z.string(), deadline: instant.nullable() })),
+  /** Coming meetups that I have not said I am going to or not, soonest first. */
+  needsAnswer: z.array(z.object({ pollId: id, title: z.string(), start: instant, day: day.nullable() })),
   /** Live flash photos, and when the first of them goes. */
   flash: z.object({ count: z.int(), expiresAt: instant }).nullable(),
   lastPostAt: instant.nullable(),

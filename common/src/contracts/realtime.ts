@@ -65,6 +65,7 @@ export type ServerFrame =
   /** Nothing that happens after `hello` is missed, so that is the moment to fetch what came before. */
   | { type: 'hello' | 'pong'; serverTime: string }
   | { type: 'chat:new'; message: Message }
+  | { type: 'chat:deleted'; groupId: string; pollId: string; id: string }
   /** I read a chat this far, here or on another device. */
   | { type: 'chat:read'; groupId: string; pollId: string; readUpTo: number }
   | ChangedFrame
@@ -77,7 +78,13 @@ export type ServerFrame =
 
 export const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ping') }),
-  z.object({ type: z.literal('chat:send'), pollId: id, clientId: id, text: messageText }),
+  z.object({
+    type: z.literal('chat:send'),
+    pollId: id,
+    clientId: id,
+    text: messageText,
+    replyToId: id.optional(),
+  }),
 ]);
 export type ClientFrame = z.infer<typeof clientFrame>;
 

@@ -1,4 +1,5 @@
 import { calendarApi, type Entry, type EntryDetail } from '@porchlight/common/contracts/calendar';
+import type { Answer } from '@porchlight/common/contracts/polls';
 import {
   skipToken,
   useQueries,
@@ -17,6 +18,8 @@ import { byStart, toShown, type AnyEntry, type ShownEntry } from '../utils/shown
 import { call } from './client/api';
 import { fetchAllPages, type DataKey } from './client/queries';
 import { readPhoneEntries } from './deviceCalendar/phoneEntries';
+import { useUnsent } from './outbox/useOutbox';
+import { fetchPoll } from './polls';
 import { useCalendarChoice } from './stores/calendarChoices';
 
 /** Covers the neighbouring days in a month's grid, wherever weeks start and wherever the phone travels. */
@@ -83,6 +86,16 @@ function asMonths(results: UseQueryResult<AnyEntry[]>[]): () => CalendarMonth[] 
   return () => months;
 }
 
+/** A month as it will be once my waiting answers to meetups arrive. */
+function withMyAnswers(month: CalendarMonth, answers: Map<string, Answer>): CalendarMonth {
+  if (answers.size === 0) return month;
+  const entries = month.entries.map((entry) => {
+    const myAnswer = answers.get(entry.id);
+    return myAnswer ? { ...entry, myAnswer, busy: myAnswer !== 'no' } : entry;
+  });
+  return { ...month, entries };
+}
+
 /** Everything on my calendar in each of these months, the phone's chosen calendars included. */
 export function useMonths(months: string[]): CalendarMonth[] {
   const { calendar, serverUrl } = useDevice();
@@ -101,7 +114,10 @@ export function useMonths(months: string[]): CalendarMonth[] {
     combine: asMonths,
   });
   const onPhone = fromPhone();
-  return fromServer().map((month, index) => {
+  const unsent = useUnsent('attendance').filter(({ refusal }) => !refusal);
+  const answers = new Map(unsent.map(({ pollId, answer }) => [pollId, answer]));
+  return fromServer().map((saved, index) => {
+    const month = withMyAnswers(saved, answers);
     const extra = onPhone[index]?.entries;
     return extra?.length ? { ...month, entries: [...month.entries, ...extra].sort(byStart) } : month;
   });
@@ -167,5 +183,17 @@ export function useEntry(params: EntryParams | undefined): UseQueryResult<EntryD
           })
       : skipToken,
     placeholderData: () => params && findInMonths(client, params),
+  });
+}
+
+/** The group of a meetup that a link names by its calendar entry alone. */
+export function useGroupIdOfMeetup(params: EntryParams): UseQueryResult<string> {
+  const client = useQueryClient();
+  return useQuery({
+    queryKey: ['calendar', null, 'groupOf', params.entryId] satisfies DataKey,
+    queryFn: async () => (await fetchPoll(params.entryId)).groupId,
+    initialData: () => findInMonths(client, params)?.groupId,
+    gcTime: 0,
+    meta: { memoryOnly: true },
   });
 }

@@ -1,15 +1,26 @@
 import { chatApi, type Message, type MessagePage } from '@porchlight/common/contracts/chat';
+import type { Poll } from '@porchlight/common/contracts/polls';
 import {
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
+  type UseMutationResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from './client/api';
-import { byCursor, firstPages, oldestFirst, patchCache, type DataKey } from './client/queries';
-import { patchPoll } from './pollCache';
+import {
+  byCursor,
+  firstPages,
+  oldestFirst,
+  onEachPage,
+  patchCache,
+  refresh,
+  type DataKey,
+} from './client/queries';
+import { useWrite } from './client/useWrite';
+import { patchPoll, pollKeys } from './pollCache';
 
 type History = InfiniteData<MessagePage>;
 
@@ -62,6 +73,30 @@ export function acceptMessage(client: QueryClient, myId: string, message: Messag
   );
 }
 
+type MessageRef = Pick<Message, 'groupId' | 'pollId' | 'id'>;
+
+/** Takes a deleted message's words off this device, also from chats and searches that are not on screen. */
+export function acceptDeletion(client: QueryClient, { groupId, pollId, id }: MessageRef): void {
+  function withoutWords(message: Message): Message {
+    if (message.id === id) return { ...message, text: '', event: { kind: 'deleted' }, replyTo: null };
+    return message.replyTo?.id === id ? { ...message, replyTo: { ...message.replyTo, text: null } } : message;
+  }
+  patchCache(
+    client,
+    chatKey(groupId, pollId),
+    onEachPage<Message>((messages) => messages.map(withoutWords)),
+  );
+  client.removeQueries({ queryKey: ['search'], type: 'inactive' });
+}
+
+export function useDeleteMessage(): UseMutationResult<void, Error, MessageRef> {
+  const client = useQueryClient();
+  return useWrite<void, MessageRef>({
+    mutationFn: ({ id }) => call(chatApi.remove, { params: { id } }),
+    onSuccess: (_, message) => acceptDeletion(client, message),
+  });
+}
+
 interface ReadMarker {
   groupId: string;
   pollId: string;
@@ -79,4 +114,7 @@ export function acceptReadMarker(client: QueryClient, { groupId, pollId, readUpT
 export async function markRead(client: QueryClient, marker: ReadMarker): Promise<void> {
   await call(chatApi.markRead, { params: { id: marker.pollId }, body: { sequence: marker.readUpTo } });
   acceptReadMarker(client, marker);
+  // Only the server can count what is left of a chat that was read in part.
+  if (client.getQueryData<Poll>(pollKeys.one(marker.groupId, marker.pollId))?.unreadCount)
+    await refresh(client, ['polls'], marker.groupId);
 }

@@ -13,7 +13,7 @@ import { call } from './client/api';
 import { fetchAllPages, refresh, type DataKey } from './client/queries';
 import { useWrite } from './client/useWrite';
 
-const groupsKey: DataKey = ['groups', null];
+export const groupsKey: DataKey = ['groups', null, 'list'];
 const groupKey = (id: string): DataKey => ['groups', id];
 
 export const useGroups = (): UseQueryResult<GroupSummary[]> =>

@@ -1,9 +1,12 @@
+import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
 import type { Poll, SharedPoll } from '@porchlight/common/contracts/polls';
 import type { AttendanceFrame, VoteFrame } from '@porchlight/common/contracts/realtime';
-import { withAttendance, withVote } from '@porchlight/common/rules/polls';
+import { voterIds, withAttendance, withVote } from '@porchlight/common/rules/polls';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { serverNow } from '../utils/serverClock';
 import { allItems, onEachPage, patchCache, type DataKey } from './client/queries';
+import { groupsKey } from './groups';
 
 type PollPages = InfiniteData<Page<Poll>>;
 
@@ -33,12 +36,11 @@ export function patchPoll(
   );
 }
 
+/** Its place does not matter, since the list is sorted as it is drawn. */
 function withNewPoll(list: PollPages, poll: Poll): PollPages {
   const [first, ...rest] = list.pages;
   if (!first || allItems(list).some(({ id }) => id === poll.id)) return list;
-  const items = [poll, ...first.items].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-  const belongsToLaterPage = first.nextCursor !== null && items.at(-1) === poll;
-  return belongsToLaterPage ? list : { ...list, pages: [{ ...first, items }, ...rest] };
+  return { ...list, pages: [{ ...first, items: [poll, ...first.items] }, ...rest] };
 }
 
 /** Takes in a poll from a reply or a frame, unless a later version got here first. */
@@ -48,6 +50,16 @@ export function acceptPoll(client: QueryClient, poll: SharedPoll | Poll): void {
   );
   patchCache<PollPages>(client, pollKeys.list(poll.groupId), (list) =>
     withNewPoll(list, { readUpTo: null, unreadCount: 0, lastSequence: 0, ...poll }),
+  );
+}
+
+/** Takes in the reply to my vote or attendance, after which Groups no longer asks for it. */
+export function acceptMyAnswer(client: QueryClient, myId: string, poll: Poll): void {
+  acceptPoll(client, poll);
+  const asking = poll.state === 'open' ? 'needsVote' : 'needsAnswer';
+  if (asking === 'needsVote' && !voterIds(poll, serverNow()).has(myId)) return;
+  patchCache<GroupSummary[]>(client, groupsKey, (groups) =>
+    groups.map((group) => ({ ...group, [asking]: group[asking].filter(({ pollId }) => pollId !== poll.id) })),
   );
 }
 

@@ -2,12 +2,14 @@ import { AA_CONTRAST, blend, contrastOf, inkOn } from '@porchlight/common/rules/
 import { colord } from 'colord';
 import { StyleSheet } from 'react-native';
 import type { Palette } from './palettes';
+import { struckThrough } from './scales';
 
 interface Paint {
   backgroundColor: string;
   borderColor: string;
   borderStyle?: 'dashed';
   color: string;
+  textDecorationLine?: 'line-through';
 }
 
 interface EntryInks {
@@ -17,6 +19,8 @@ interface EntryInks {
   past: Paint;
   /** For an option that is still being voted on. */
   open: Paint;
+  /** For a meetup that I can't go to. */
+  declined: Paint;
 }
 
 const MARK_CONTRAST = 3;
@@ -49,6 +53,7 @@ export function entryInks({ ground, isDark }: Palette, colour: string): EntryInk
         solid: { backgroundColor: mark, borderColor: mark, color: inkOn(mark) },
         past: { backgroundColor: wash, borderColor: wash, color: shadeOn(wash, ink, textContrast) },
         open: { backgroundColor: ground, borderColor: ink, borderStyle: 'dashed', color: ink },
+        declined: { backgroundColor: ground, borderColor: ink, color: ink, ...struckThrough },
       }),
     };
     known.set(ground + colour, inks);
@@ -56,13 +61,14 @@ export function entryInks({ ground, isDark }: Palette, colour: string): EntryInk
   return inks;
 }
 
-/** How an entry's bar or block is painted: dashed while it is only an option, and tinted once it is over. */
+/** How an entry's bar or block is painted: dashed as an option, struck through if I can't go, and tinted once it is over. */
 export function paintOf(
   palette: Palette,
-  entry: { kind: string; colour: string; to: number },
+  entry: { kind: string; colour: string; to: number; myAnswer?: string | null },
   now: number,
 ): Paint {
   const inks = entryInks(palette, entry.colour);
   if (entry.kind === 'option') return inks.open;
+  if (entry.myAnswer === 'no') return inks.declined;
   return entry.to <= now ? inks.past : inks.solid;
 }

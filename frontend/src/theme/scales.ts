@@ -5,6 +5,8 @@ export const radius = { xs: 4, sm: 8, md: 12, lg: 16, pill: 999 } as const;
 
 export const dimmed = { pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } };
 
+export const struckThrough = { textDecorationLine: 'line-through' } as const;
+
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 600;
 

@@ -162,7 +162,12 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /polls/:id/confirm', 'owner', at(ids.pollId, { optionId, revision: 0 })],
     ['POST /polls/:id/cancel', 'owner', at(ids.pollId)],
     ['GET /polls/:id/messages', 'members', at(ids.pollId, undefined, { around: ids.messageId })],
-    ['POST /polls/:id/messages', 'members', at(ids.pollId, { id: fresh.messageId, text })],
+    [
+      'POST /polls/:id/messages',
+      'members',
+      at(ids.pollId, { id: fresh.messageId, text, replyToId: ids.messageId }),
+    ],
+    ['DELETE /messages/:id', 'authorOrOwner', at(ids.messageId)],
     ['PUT /polls/:id/read', 'members', at(ids.pollId, { sequence: 1 })],
     ['GET /meetups', 'signedIn'],
     ['GET /open-options', 'signedIn'],

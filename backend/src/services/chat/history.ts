@@ -1,9 +1,9 @@
-import { chatLimits, type Message, type MessagePage } from '@porchlight/common/contracts/chat';
+import { chatLimits, type MessagePage, type Quote } from '@porchlight/common/contracts/chat';
 import { and, desc, eq, gt, lt, max, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
-import { prepared } from '../../database/sql';
+import { jsonOf, literal, prepared, type RowOf } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { cursorOf, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
@@ -16,6 +16,14 @@ import type { Viewer } from '../sessions';
 
 const { pageSize } = chatLimits;
 
+/** Read with the reply and never copied into it, so that a deletion shows. */
+const replyTo = sql<Quote | null>`case when ${chatMessages.replyToId} is not null then (
+  select json_build_object(
+    'id', quoted.id,
+    'author', (select ${jsonOf(authorColumns)} from ${profiles} where ${profiles.id} = quoted.profile_id),
+    'text', case when quoted.event is null then left(quoted.text, ${literal(chatLimits.quote)}) end)
+  from ${chatMessages} quoted where quoted.id = ${chatMessages.replyToId}) end`;
+
 const messagesWhere = (db: Database, ...conditions: SQL[]) =>
   db
     .select({
@@ -27,6 +35,7 @@ const messagesWhere = (db: Database, ...conditions: SQL[]) =>
       author: authorColumns,
       text: chatMessages.text,
       event: chatMessages.event,
+      replyTo,
       sentAt: chatMessages.sentAt,
     })
     .from(chatMessages)
@@ -51,7 +60,10 @@ const messagesAfter = prepared('messages_after', (db) =>
     .limit(pageSize + 1),
 );
 
-export async function findMessage({ db }: Context, id: string): Promise<Serializable<Message> | undefined> {
+export async function findMessage(
+  { db }: Context,
+  id: string,
+): Promise<RowOf<typeof messageById> | undefined> {
   const [message] = await messageById(db).execute({ id });
   return message;
 }

@@ -4,11 +4,13 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
+import { translatorFor } from '../../lib/i18n';
 import type { Serializable } from '../../lib/serializable';
 import { chatMessages } from '../../models/chat';
 import { polls } from '../../models/polls';
+import { requireAccess } from '../access';
 import { queueing, type Activity } from '../activities';
-import { announcing, type Announcement } from '../announce';
+import { announce, announceChange, announcing, type Announcement } from '../announce';
 import { requirePollAccess } from '../polls/reading';
 import { pollWrites } from '../polls/voting';
 import { searchWordsOf } from '../search/words';
@@ -26,8 +28,8 @@ const saveMessage = prepared('save_message', (db) => {
     .where(eq(polls.id, given('pollId')))
     .for('no key update');
   const saved = db.$with('saved', { id: chatMessages.id }).as(
-    sql`insert into ${chatMessages} (id, poll_id, group_id, profile_id, text, search_words, sent_at)
-      select ${given('id')}, poll.id, poll.group_id, ${given('profileId')}, ${given('text')}, ${given('searchWords')}, ${given('sentAt')}
+    sql`insert into ${chatMessages} (id, poll_id, group_id, profile_id, text, reply_to_id, search_words, sent_at)
+      select ${given('id')}, poll.id, poll.group_id, ${given('profileId')}, ${given('text')}, ${given('replyToId')}, ${given('searchWords')}, ${given('sentAt')}
       from ${locked} poll
       on conflict do nothing
       returning id`,
@@ -45,10 +47,12 @@ export async function sendMessage(
   context: Context,
   viewer: Viewer,
   pollId: string,
-  { id = randomUUID(), text }: NewMessage,
+  { id = randomUUID(), text, replyToId }: NewMessage,
 ): Promise<Serializable<Message>> {
   const { record, profileId } = await requirePollAccess(context, viewer, pollId);
   const { groupId } = record;
+  if (replyToId && (await findMessage(context, replyToId))?.pollId !== pollId)
+    throw new HttpError(404, 'notFound');
   const activity: Activity = {
     kind: 'chatSent',
     groupId,
@@ -63,6 +67,7 @@ export async function sendMessage(
       pollId,
       profileId,
       text,
+      replyToId: replyToId ?? null,
       searchWords: searchWordsOf(text),
       sentAt: context.clock.now().toISOString(),
       activity: JSON.stringify(activity),
@@ -73,4 +78,25 @@ export async function sendMessage(
   if (!message) throw new HttpError(404, 'notFound');
   if (message.pollId !== pollId || message.author?.userId !== viewer.id) throw new HttpError(409, 'idTaken');
   return message;
+}
+
+/** The row stays without its words, so that sending it again from an outbox cannot bring them back. */
+export async function deleteMessage(context: Context, viewer: Viewer, id: string): Promise<void> {
+  const message = await findMessage(context, id);
+  const guarded = message && { ...message, authorUserId: message.author?.userId };
+  const { groupId, pollId, event } = (await requireAccess(context, viewer, guarded, 'authorOrOwner')).record;
+  if (event?.kind === 'deleted') return;
+  const text = translatorFor(viewer.language)('chat.eventText.deleted');
+  await context.db.transaction(async (tx) => {
+    await tx
+      .update(chatMessages)
+      .set({ text, event: { kind: 'deleted' }, replyToId: null, searchWords: '' })
+      .where(eq(chatMessages.id, id));
+    await announce(tx, {
+      kind: 'frame',
+      to: { groupId },
+      frame: { type: 'chat:deleted', groupId, pollId, id },
+    });
+    await announceChange(tx, { groupId }, 'messages', 'polls', 'search', 'notifications');
+  });
 }

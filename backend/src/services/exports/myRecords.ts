@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, or, sql, type Placeholder, type SQL, type SQLWrap
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { chatMessages, pollReads } from '../../models/chat';
+import { chatMessages, isMessageKept, pollReads } from '../../models/chat';
 import { commentReads, photoComments } from '../../models/comments';
 import { flashPhotos, flashReads } from '../../models/flash';
 import { memberships, profiles } from '../../models/groups';
@@ -121,8 +121,8 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
     ),
     messages: recordFile(
       chatMessages,
-      ['id', 'sentAt', 'groupId', 'pollId', 'profileId', 'text'],
-      byMe(chatMessages.profileId),
+      ['id', 'sentAt', 'groupId', 'pollId', 'profileId', 'text', 'replyToId'],
+      and(byMe(chatMessages.profileId), isMessageKept),
     ),
     posts: recordFile(
       posts,

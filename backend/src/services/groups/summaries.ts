@@ -1,8 +1,9 @@
 import { groupLimits, type GroupSummary } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
+import { REPEAT_NOTICE } from '@porchlight/common/rules/polls';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { iso, jsonOf, prepared } from '../../database/sql';
+import { iso, jsonOf, literal, prepared } from '../../database/sql';
 import { BEFORE_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { flashPhotos } from '../../models/flash';
@@ -10,7 +11,14 @@ import { groups, memberships, profiles } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { authorColumns, profileInUse } from '../authors';
-import { givenNow as now, hasVoted, optionEnd, optionHasNotEnded, optionIsComing } from '../polls/conditions';
+import {
+  attendanceOf,
+  givenNow as now,
+  hasVoted,
+  optionEnd,
+  optionHasNotEnded,
+  optionIsComing,
+} from '../polls/conditions';
 import type { Viewer } from '../sessions';
 import { unreadCounts } from '../unread';
 import { asMember, groupColumns } from './groups';
@@ -52,6 +60,15 @@ const needsVote = sql<GroupSummary['needsVote']>`to_json(array(
     and not ${hasVoted(polls.id, memberships.userId, now)}
   order by ${polls.deadline}, ${polls.createdAt} limit 20))`;
 
+const needsAnswer = sql<GroupSummary['needsAnswer']>`to_json(array(
+  select json_build_object(
+    'pollId', ${pollOptions.pollId}, 'title', ${ofItsPoll(polls.title)},
+    'start', ${iso(pollOptions.start)}, 'day', ${pollOptions.day})
+  from ${confirmedOptions} and ${optionIsComing(now)} and ${attendanceOf(pollOptions.pollId, memberships.userId)} is null
+    and (${pollOptions.start} < ${now} + ${literal(REPEAT_NOTICE)} * interval '1 millisecond'
+      or ${ofItsPoll(polls.seriesId)} is null)
+  order by ${pollOptions.start} limit 20))`;
+
 const flash = sql<GroupSummary['flash']>`(
   select json_build_object('count', count(*), 'expiresAt', ${iso(sql`min(${flashPhotos.expiresAt})`)})
   from ${flashPhotos} where ${flashPhotos.groupId} = ${groups.id} and ${flashPhotos.expiresAt} > ${now}
@@ -62,7 +79,17 @@ const lastPostAt = sql<string | null>`(
 
 const summariesAfter = prepared('group_summaries', (db) => {
   const { joinedAt, groupId } = memberships;
-  const card = { joinedAt, unread: unreadCounts, faces, nextMeetup, needsVote, flash, lastPostAt, lastMetAt };
+  const card = {
+    joinedAt,
+    unread: unreadCounts,
+    faces,
+    nextMeetup,
+    needsVote,
+    needsAnswer,
+    flash,
+    lastPostAt,
+    lastMetAt,
+  };
   return asMember(
     db
       .select({ ...groupColumns, ...card })

@@ -10,6 +10,7 @@ export * as flash from './flash';
 export * as general from './general';
 export * as groups from './groups';
 export * as inbox from './inbox';
+export * as meetup from './meetup';
 export * as meetups from './meetups';
 export * as photos from './photos';
 export * as premium from './premium';

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
-import { radius, space } from '../../theme/scales';
+import { radius, space, struckThrough } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/text';
 
@@ -25,6 +25,8 @@ interface Props {
 export function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): ReactNode {
   const { t } = useTranslation();
   const inks = entryInks(usePalette(), entry.colour);
+  const isDeclined = entry.myAnswer === 'no';
+  const isFaint = isOver || isDeclined;
   const stripe =
     entry.kind === 'option'
       ? [styles.dashed, { borderColor: inks.open.color }]
@@ -36,10 +38,15 @@ export function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): Rea
         onPress={() => onPress(entry)}
         style={styles.entry}
       >
-        <View style={[styles.stripe, stripe, isOver && styles.over]} />
+        <View style={[styles.stripe, stripe, isFaint && styles.over]} />
         <View style={styles.words}>
           <View style={styles.titleLine}>
-            <Text variant="strong" tone={isOver ? 'muted' : 'text'} numberOfLines={2} style={styles.title}>
+            <Text
+              variant="strong"
+              tone={isFaint ? 'muted' : 'text'}
+              numberOfLines={2}
+              style={[styles.title, isDeclined && struckThrough]}
+            >
               {entry.title}
             </Text>
             {entry.repeats && <Icon icon={Repeat} size={13} tone="muted" />}

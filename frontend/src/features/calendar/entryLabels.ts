@@ -38,13 +38,14 @@ export function whenOf(entry: ShownEntry, dates: DateFormats): string {
 
 /** Where it comes from, so that colour is not the only sign: Lake crew · 5 going. */
 export const originOf = (
-  { kind, groupName, calendarName, goingCount, to }: ShownEntry,
+  { kind, groupName, calendarName, goingCount, myAnswer, to }: ShownEntry,
   now: number,
   t: TFunction,
 ): string =>
   joinFacts(
     groupName ?? calendarName,
     kind === 'option' && t('calendar.stillVoting'),
+    myAnswer === 'no' && t('meetup.answers.no'),
     kind === 'meetup' && !!goingCount && to > now && t('calendar.going', { count: goingCount }),
   );
 

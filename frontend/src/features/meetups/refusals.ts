@@ -10,7 +10,7 @@ import { stopAll } from '../../utils/listeners';
 const refusedWith = (outbox: Outbox, { kind, pollId }: Unsent): Unsent[] =>
   outbox.items.getState().filter((item) => item.refusal && item.kind === kind && item.pollId === pollId);
 
-/** Says why a poll's votes or messages were turned down. Text stays until its writer deletes it. */
+/** Says why a poll's votes, answers or messages were turned down. Text stays until its writer deletes it. */
 export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<void> {
   const { t } = i18n;
   const items = refusedWith(outbox, refused);
@@ -20,7 +20,7 @@ export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<v
     refused.refusal === 'notFound'
       ? t('chat.refused.removed')
       : describeError(new AppError(refused.refusal ?? 'invalid'));
-  if (refused.kind === 'vote') {
+  if (refused.kind !== 'message') {
     await ask({ title, message: reason, choices: [], cancelLabel: t('chat.refused.ok') });
     return discard();
   }

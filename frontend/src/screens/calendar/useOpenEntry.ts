@@ -17,13 +17,13 @@ function showPhoneEntry(entry: ShownEntry): Promise<boolean> {
   });
 }
 
-/** An entry opens its page, and an open option its vote. */
+/** An event opens its page, and a meetup or an open option its poll. */
 export function useOpenEntry(onWrite: (entry: ShownEntry) => void): (entry: ShownEntry) => void {
   const navigation = useNavigation();
   return (entry) => {
     const params = paramsOf(entry);
-    if (params) navigation.navigate('Entry', params);
-    else if (entry.groupId) navigation.navigate('Poll', { groupId: entry.groupId, pollId: entry.id });
+    if (entry.groupId) navigation.navigate('Poll', { groupId: entry.groupId, pollId: entry.id });
+    else if (params) navigation.navigate('Entry', params);
     else void showPhoneEntry(entry).then((writes) => writes && onWrite(entry));
   };
 }

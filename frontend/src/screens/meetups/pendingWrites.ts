@@ -1,5 +1,5 @@
 import type { Answer, Poll } from '@porchlight/common/contracts/polls';
-import { withVote } from '@porchlight/common/rules/polls';
+import { withAttendance, withVote } from '@porchlight/common/rules/polls';
 import { randomUUID } from 'expo-crypto';
 import { showToast } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
@@ -7,9 +7,12 @@ import { useOutbox, useUnsent } from '../../services/outbox/useOutbox';
 import { i18n } from '../../utils/i18n';
 import { stampNow } from '../../utils/serverClock';
 
-type Content = { kind: 'message'; text: string } | { kind: 'vote'; optionId: string; answer: Answer };
+type Content =
+  | { kind: 'message'; text: string; replyToId?: string }
+  | { kind: 'attendance'; answer: Answer }
+  | { kind: 'vote'; optionId: string; answer: Answer };
 
-/** Puts a vote or a message for this poll in the outbox. */
+/** Puts a vote, an answer or a message for this poll in the outbox. */
 export function useSend({ id: pollId, groupId, title: pollTitle }: Poll): (content: Content) => void {
   const outbox = useOutbox();
   return (content) => {
@@ -28,4 +31,11 @@ export function useWithMyVotes(saved: Poll): { poll: Poll; pendingOptionIds: str
     poll: waiting.reduce((poll, vote) => withVote(poll, { ...vote, userId }), saved),
     pendingOptionIds: waiting.map(({ optionId }) => optionId),
   };
+}
+
+/** The meetup as it will be once my waiting answer arrives. */
+export function useWithMyAttendance(saved: Poll): { poll: Poll; isPending: boolean } {
+  const { userId } = useSession();
+  const waiting = useUnsent('attendance', saved.id).findLast(({ refusal }) => !refusal);
+  return { poll: waiting ? withAttendance(saved, { ...waiting, userId }) : saved, isPending: !!waiting };
 }

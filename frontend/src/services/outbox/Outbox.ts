@@ -13,7 +13,7 @@ export type Outcome = 'delivered' | 'tryLater' | { refusal: ErrorCode };
 type Sender = (item: Unsent) => Promise<Outcome>;
 
 /**
- * Votes and messages that the server does not have yet, sent one at a time, oldest first.
+ * Votes, answers and messages that the server does not have yet, sent one at a time, oldest first.
  *
  * Browser tabs share the storage with no lock. Each lays only its own changes over what it finds there, and
  * remembers what it added until it has delivered that itself. Two may send the same item, which is harmless.

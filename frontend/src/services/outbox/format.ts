@@ -16,17 +16,18 @@ const common = z.object({
 });
 
 const unsent = z.discriminatedUnion('kind', [
-  common.extend({ kind: z.literal('message'), text: z.string() }),
+  common.extend({ kind: z.literal('message'), text: z.string(), replyToId: z.string().optional() }),
   common.extend({ kind: z.literal('vote'), optionId: z.string(), answer }),
+  common.extend({ kind: z.literal('attendance'), answer }),
 ]);
 export type Unsent = z.infer<typeof unsent>;
 export type UnsentMessage = Extract<Unsent, { kind: 'message' }>;
 
 /** Every later release must open what this one stored. Change the shape only under a new version. */
-const stored = z.object({ version: z.literal(1), items: z.array(unsent) });
+const stored = z.object({ version: z.literal([1, 2]), items: z.array(unsent) });
 
 export const packOutbox = (items: Unsent[]): string =>
-  JSON.stringify({ version: 1, items } satisfies z.infer<typeof stored>);
+  JSON.stringify({ version: 2, items } satisfies z.infer<typeof stored>);
 
 /** Throws on a format that it does not know, so that what a newer tab stored is not written over. */
 export const unpackOutbox = (text: string | null): Unsent[] =>

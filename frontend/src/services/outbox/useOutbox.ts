@@ -20,13 +20,13 @@ export function useOutbox(): Outbox {
   return outbox;
 }
 
-/** A poll's unsent votes or messages, oldest first. */
+/** What is unsent of one kind, in one poll or in all, oldest first. */
 export function useUnsent<Kind extends Unsent['kind']>(
   kind: Kind,
-  pollId: string,
+  pollId?: string,
 ): Extract<Unsent, { kind: Kind }>[] {
   const belongs = (item: Unsent): item is Extract<Unsent, { kind: Kind }> =>
-    item.kind === kind && item.pollId === pollId;
+    item.kind === kind && item.pollId === (pollId ?? item.pollId);
   return useStore(
     useOutbox().items,
     useShallow((items) => items.filter(belongs)),

@@ -8,7 +8,7 @@ interface SocketOptions {
   onFrame(frame: ServerFrame): void;
   /** Nothing came back in time, so the network is probably gone. */
   onSilent(): void;
-  /** It closed before saying hello. A socket does not tell whether the server or the session is at fault. */
+  /** It never said hello. A socket does not tell whether the server, a firewall or the session is at fault. */
   onRejected(): void;
 }
 
@@ -16,8 +16,9 @@ const usualTiming = { pingAfter: 12 * SECOND, answerWithin: 8 * SECOND, maxRetry
 
 /** Keeps one socket open: it pings when all is quiet, and replaces a socket that closes or goes silent. */
 export class LiveSocket {
+  /** From the server's hello until the socket is lost. */
+  isReady = false;
   private socket?: WebSocket;
-  private isReady = false;
   private isAwaitingReply = false;
   private watchdog?: ReturnType<typeof setTimeout>;
   private readonly retries: Backoff;
@@ -66,7 +67,8 @@ export class LiveSocket {
     if (this.isAwaitingReply) return;
     this.isAwaitingReply = true;
     clearTimeout(this.watchdog);
-    this.watchdog = setTimeout(() => this.replace(this.options.onSilent), this.timing.answerWithin);
+    const report = this.isReady ? this.options.onSilent : this.options.onRejected;
+    this.watchdog = setTimeout(() => this.replace(report), this.timing.answerWithin);
   }
 
   private handleFrame(frame: ServerFrame): void {

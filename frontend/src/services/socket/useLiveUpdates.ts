@@ -1,12 +1,14 @@
 import { meApi } from '@porchlight/common/contracts/me';
 import { realtimePath, type ServerFrame } from '@porchlight/common/contracts/realtime';
+import { SECOND } from '@porchlight/common/durations';
 import { onlineManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
-import { stopAll } from '../../utils/listeners';
+import { stopAll, type StopListening } from '../../utils/listeners';
 import { noteServerTime } from '../../utils/serverClock';
-import { acceptMessage, acceptReadMarker } from '../chat';
+import { acceptDeletion, acceptMessage, acceptReadMarker } from '../chat';
 import { call } from '../client/api';
 import { markStale, refresh } from '../client/queries';
 import { deliver } from '../outbox/deliver';
@@ -31,6 +33,8 @@ function applyFrame(client: QueryClient, myId: string, frame: ServerFrame): void
     case 'chat:new':
     case 'chat:ack':
       return acceptMessage(client, myId, frame.message);
+    case 'chat:deleted':
+      return acceptDeletion(client, frame);
     case 'chat:read':
       return acceptReadMarker(client, frame);
     case 'vote:update':
@@ -42,6 +46,24 @@ function applyFrame(client: QueryClient, myId: string, frame: ServerFrame): void
       void client.invalidateQueries({ queryKey: pollKeys.openOptions });
       return acceptPoll(client, frame.poll);
   }
+}
+
+const POLLING_INTERVAL = 2.5 * SECOND;
+const ROUNDS_PER_FULL_REFRESH = 8;
+
+/** Some networks pass HTTP and block WebSockets. There, votes and chat are fetched often, and the rest now and then. */
+function pollWithoutSocket(client: QueryClient, socket: LiveSocket): StopListening {
+  let rounds = 0;
+  const timer = setInterval(() => {
+    if (socket.isReady || !onlineManager.isOnline() || AppState.currentState === 'background') return;
+    // On a slow network, each round would call off the one before.
+    if (client.isFetching() > 0) return;
+    rounds += 1;
+    if (rounds % ROUNDS_PER_FULL_REFRESH) return void refresh(client, ['polls', 'messages']);
+    void markStale(client);
+    emitFrame({ type: 'changed', topics: ['polls'] });
+  }, POLLING_INTERVAL);
+  return () => clearInterval(timer);
 }
 
 /** While online, keeps the socket open, the cache in step with it, and the outbox moving. */
@@ -68,7 +90,8 @@ export function useLiveUpdates(): void {
       outbox.flush();
     }
     const stops = [
-      outbox.start((unsent) => deliver(client, socket, unsent)),
+      outbox.start((unsent) => deliver(client, socket, userId, unsent)),
+      pollWithoutSocket(client, socket),
       onlineManager.subscribe(follow),
       onConnectivityHint(follow),
       () => socket.stop(),

@@ -27,7 +27,7 @@ const NARROW = 72;
 /** Says as much about an entry as its block has lines for. */
 export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { color, ...frame } = paintOf(usePalette(), entry, now);
+  const { color, textDecorationLine, ...frame } = paintOf(usePalette(), entry, now);
   const { fontScale } = useWindowDimensions();
   const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, MAX_TEXT)));
   const facts = factsOnDay(entry, day, now, t);
@@ -41,7 +41,12 @@ export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode 
       style={[styles.block, lines < 2 && styles.low, box.width < NARROW && styles.narrow, frame, box]}
     >
       <View style={styles.titleLine}>
-        <Text variant="label" numberOfLines={lines > 3 ? 2 : 1} {...words}>
+        <Text
+          variant="label"
+          numberOfLines={lines > 3 ? 2 : 1}
+          {...words}
+          style={[words.style, { textDecorationLine }]}
+        >
           {entry.title}
         </Text>
         {entry.hasStory && <Icon icon={BookOpen} size={14} colour={color} />}
