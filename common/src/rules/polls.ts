@@ -14,7 +14,8 @@ export const hasPassed = (moment: string | null | undefined, now: number): boole
   !!moment && Date.parse(moment) <= now;
 
 /** When an option can no longer be chosen: at its start or, for whole days, once the first is over. */
-export const passesAt = ({ start, day }: OptionTime): number => Date.parse(start) + (day ? DAY : 0);
+export const passesAt = ({ start, day }: Pick<OptionTime, 'start' | 'day'>): number =>
+  Date.parse(start) + (day ? DAY : 0);
 
 export const isPast = (option: OptionTime, now: number): boolean => passesAt(option) <= now;
 

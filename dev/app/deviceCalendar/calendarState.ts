@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-export type KeptEvent = Omit<DeviceEvent, 'remove'>;
+export type KeptEvent = Omit<DeviceEvent, 'update' | 'remove'>;
 
 interface CalendarState {
   /** The permission switch. While it is on, the app's question is answered with yes. */

@@ -35,17 +35,15 @@ export const standInCalendar: DeviceCalendar = {
       .filter((event) => spanOf(event).from < to.getTime() && spanOf(event).to > from.getTime())
       .map((event) => ({
         ...event,
+        update: async (fields) =>
+          void calendarState.setState({
+            events: allowedEvents().map((one) => (one.id === event.id ? { ...one, ...fields } : one)),
+          }),
         remove: async () =>
           void calendarState.setState({ events: allowedEvents().filter(({ id }) => id !== event.id) }),
       })),
   async add(fields) {
-    const event = {
-      ...fields,
-      id: randomUUID(),
-      calendarId: standInCalendars[0].id,
-      allDay: false,
-      busy: true,
-    };
+    const event = { ...fields, id: randomUUID(), calendarId: standInCalendars[0].id };
     calendarState.setState({ events: [...allowedEvents(), event] });
     return event.id;
   },

@@ -1,6 +1,6 @@
 import { characterCount, isBlank } from '@porchlight/common/contracts/fields';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -30,6 +30,7 @@ interface Props {
   initialText?: string;
   onChangeText?(text: string): void;
   onFocus?(): void;
+  ref?: Ref<{ focus(): void }>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,12 +42,14 @@ export function Composer({
   initialText = '',
   onChangeText,
   onFocus,
+  ref,
   style,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   // A keyboard may commit its last syllable in the same instant as the tap on Send, before a render.
   const latest = useRef(initialText);
   const [text, setText] = useState(initialText);

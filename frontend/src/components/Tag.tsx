@@ -9,7 +9,7 @@ import { Text } from './Text';
 interface Props {
   label: string;
   icon?: IconComponent;
-  tone?: 'accent' | 'danger' | 'good' | 'muted';
+  tone?: 'accent' | 'danger' | 'good' | 'caution' | 'muted';
   style?: StyleProp<ViewStyle>;
 }
 

@@ -87,6 +87,13 @@ export interface DateTimeInputProps {
 export const momentOfInput = (mode: DateTimeInputProps['mode'], value: string): string =>
   mode === 'date' ? value : `2024-01-10T${value}`;
 
+export const mapSearchUrls = {
+  apple: 'https://maps.apple.com/?q=',
+  android: 'geo:0,0?q=',
+  /** Other computers have no maps app. */
+  web: 'https://www.openstreetmap.org/search?query=',
+};
+
 export interface CrashReporter {
   report(error: unknown): void;
 }
@@ -115,6 +122,8 @@ interface Essentials {
   guardUnload(wouldLose: () => boolean): () => void;
   /** Android has no app for `webcal:` addresses. */
   opensWebcal: boolean;
+  /** With a place's name after it, this opens the device's maps app. */
+  mapSearchUrl: string;
 }
 
 /** Where one is missing, the screen says so or leaves its control out. */

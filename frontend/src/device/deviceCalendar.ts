@@ -14,13 +14,14 @@ export interface DeviceEventFields {
   /** Instants, or dates for what lasts all day. The end is exclusive. */
   start: string;
   end: string;
+  allDay: boolean;
+  busy: boolean;
 }
 
 export interface DeviceEvent extends DeviceEventFields {
   id: string;
   calendarId: string;
-  allDay: boolean;
-  busy: boolean;
+  update(fields: DeviceEventFields): Promise<void>;
   remove(): Promise<void>;
 }
 
@@ -35,6 +36,6 @@ export interface DeviceCalendar {
   calendars(): Promise<PhoneCalendar[]>;
   /** The occurrences, in every calendar, that overlap a span of at most four years. */
   events(from: Date, to: Date): Promise<DeviceEvent[]>;
-  /** Writes a timed event to the user's usual calendar, and gives its id. */
+  /** Writes an event to the user's usual calendar, and gives its id. */
   add(fields: DeviceEventFields): Promise<string>;
 }

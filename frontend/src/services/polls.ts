@@ -1,5 +1,6 @@
 import {
   pollsApi,
+  type MeetupRepeat,
   type NewPoll,
   type OptionTime,
   type Poll,
@@ -13,6 +14,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { deviceZone } from '../utils/dates';
 import { call } from './client/api';
 import { allItems, byCursor, refresh } from './client/queries';
 import { useWrite } from './client/useWrite';
@@ -21,7 +23,8 @@ import { acceptPoll, listedPoll, pollKeys } from './pollCache';
 export const usePolls = (groupId: string): UseInfiniteQueryResult<Poll[]> =>
   useInfiniteQuery({
     queryKey: pollKeys.list(groupId),
-    queryFn: ({ pageParam }) => call(pollsApi.list, { query: { groupId, cursor: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      call(pollsApi.list, { query: { groupId, order: 'agenda', cursor: pageParam } }),
     ...byCursor,
     select: allItems<Poll>,
   });
@@ -77,3 +80,9 @@ export const useRemind = (id: string): PollWrite<void> =>
 
 export const useCancelPoll = (id: string): PollWrite<void> =>
   usePollWrite(() => call(pollsApi.cancel, { params: { id } }));
+
+export const useRepeatMeetup = (id: string): PollWrite<MeetupRepeat> =>
+  usePollWrite((repeat) => call(pollsApi.repeat, { params: { id }, body: { repeat, zone: deviceZone() } }));
+
+export const useEndRepeat = (id: string): PollWrite<void> =>
+  usePollWrite(() => call(pollsApi.endRepeat, { params: { id } }));

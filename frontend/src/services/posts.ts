@@ -34,7 +34,7 @@ export const usePostsOfEntry = ({
   kind,
   entryId,
   occurrenceStart,
-}: EntryParams): UseInfiniteQueryResult<PostSummary[]> =>
+}: Omit<EntryParams, 'occurrenceStart'> & Partial<EntryParams>): UseInfiniteQueryResult<PostSummary[]> =>
   useInfiniteQuery({
     ...byCursor,
     queryKey: ['posts', null, 'ofEntry', kind, entryId, occurrenceStart] satisfies DataKey,

@@ -6,7 +6,7 @@ export type { Palette };
 /** The palette's colours that text and icons may take. */
 export type Tone = keyof Pick<
   Palette,
-  'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'good' | 'ground'
+  'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'good' | 'caution' | 'ground'
 >;
 
 export const lightPalette: Palette = {

@@ -158,3 +158,9 @@ export function describeDeadline(deadline: string, now: number, t: TFunction): s
   if (daysAway === 1) return t('groups.vote.closesTomorrow');
   return t('groups.vote.closesOn', { date: dateFormats().date(deadline) });
 }
+
+/** today, tomorrow, in 3 days */
+export function describeDaysUntil(moment: Moment, now: number, t: TFunction): string {
+  const count = daysBetween(now, moment);
+  return count > 1 ? t('meetup.inDays', { count }) : t(count === 1 ? 'meetup.tomorrow' : 'meetup.today');
+}

@@ -1,6 +1,6 @@
 import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
 import { deviceLocale } from '../../utils/dates';
-import type { Device, OpenSocket } from '../Device';
+import { mapSearchUrls, type Device, type OpenSocket } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserEditor } from './browserEditor';
@@ -29,6 +29,11 @@ const browserFirstWeekday = (): number => firstDay % 7;
 
 const openBrowserSocket: OpenSocket = (url, token) => new WebSocket(url, [realtimeProtocol, token]);
 
+function mapSearchUrlFor(userAgent: string): string {
+  if (userAgent.includes('Android')) return mapSearchUrls.android;
+  return userAgent.includes('Mac OS X') ? mapSearchUrls.apple : mapSearchUrls.web;
+}
+
 export function browserDevice(serverUrl: string): Device {
   document.addEventListener('keydown', handleChoiceKey, true);
   trackHistory();
@@ -46,6 +51,7 @@ export function browserDevice(serverUrl: string): Device {
     setSystemColours: setBrowserColours,
     guardUnload,
     opensWebcal: !navigator.userAgent.includes('Android'),
+    mapSearchUrl: mapSearchUrlFor(navigator.userAgent),
     share: browserShare,
     webPage: browserPage,
     crashReporter: sentryReporter(),

@@ -4,7 +4,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Platform, Share } from 'react-native';
-import type { Device, SetSystemColours, TokenStore } from '../Device';
+import { mapSearchUrls, type Device, type SetSystemColours, type TokenStore } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { phoneReminders } from './notices';
 import { openPhoneSocket } from './openPhoneSocket';
@@ -56,6 +56,7 @@ export function phoneDevice(): Device {
     setSystemColours: setPhoneColours,
     guardUnload: guardReload,
     opensWebcal: Platform.OS === 'ios',
+    mapSearchUrl: Platform.OS === 'ios' ? mapSearchUrls.apple : mapSearchUrls.android,
     share: phoneShare,
     appleSignIn: phoneAppleSignIn,
     calendar: phoneCalendar,

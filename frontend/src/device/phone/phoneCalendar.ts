@@ -1,4 +1,6 @@
 import { personalColour } from '@porchlight/common/contracts/groups';
+import { SECOND } from '@porchlight/common/durations';
+import { spanOf } from '@porchlight/common/rules/clash';
 import {
   Availability,
   CalendarAccessLevel,
@@ -13,6 +15,7 @@ import {
   SourceType,
   type ExpoCalendar,
   type ExpoCalendarEvent,
+  type ModifiableEventProperties,
   type PermissionResponse,
 } from 'expo-calendar';
 import { Linking, Platform } from 'react-native';
@@ -20,7 +23,7 @@ import { lightPalette } from '../../theme/palettes';
 import { onAppReturn } from '../../utils/appState';
 import { deviceZone } from '../../utils/dates';
 import { addDays, dayRangeOf } from '../../utils/days';
-import type { CalendarAccess, DeviceCalendar, DeviceEvent } from '../deviceCalendar';
+import type { CalendarAccess, DeviceCalendar, DeviceEvent, DeviceEventFields } from '../deviceCalendar';
 
 const OWN_CALENDAR = 'Porchlight';
 
@@ -63,6 +66,23 @@ function timesOf({ startDate, endDate, allDay }: ExpoCalendarEvent): Pick<Device
 const isBusy = ({ availability, allDay }: ExpoCalendarEvent): boolean =>
   availability === Availability.NOT_SUPPORTED ? !allDay : availability !== Availability.FREE;
 
+/** The reverse of `timesOf`. */
+function nativeTimesOf({ start, end, allDay }: DeviceEventFields): Partial<ModifiableEventProperties> {
+  if (!allDay || Platform.OS === 'android')
+    return { startDate: new Date(start), endDate: new Date(end), timeZone: allDay ? 'UTC' : deviceZone() };
+  const { from, to } = spanOf({ start, end });
+  return { startDate: new Date(from), endDate: new Date(to - SECOND) };
+}
+
+const toNative = (fields: DeviceEventFields): Partial<ModifiableEventProperties> => ({
+  ...nativeTimesOf(fields),
+  title: fields.title,
+  location: fields.place,
+  notes: fields.notes,
+  allDay: fields.allDay,
+  availability: fields.busy ? Availability.BUSY : Availability.FREE,
+});
+
 const toDeviceEvent = (event: ExpoCalendarEvent): DeviceEvent => ({
   ...timesOf(event),
   id: event.id,
@@ -73,6 +93,11 @@ const toDeviceEvent = (event: ExpoCalendarEvent): DeviceEvent => ({
   notes: event.notes ?? '',
   allDay: event.allDay,
   busy: isBusy(event),
+  async update(fields) {
+    // On iOS the library sets the dates before this flag, and an all-day event has no hours to keep.
+    if (Platform.OS === 'ios' && event.allDay && !fields.allDay) await event.update({ allDay: false });
+    await event.update(toNative(fields));
+  },
   remove: () => event.delete(),
 });
 
@@ -99,9 +124,8 @@ export const phoneCalendar: DeviceCalendar = {
     return events.filter((event) => event.status !== EventStatus.CANCELED).map(toDeviceEvent);
   },
 
-  async add({ title, place, notes, start, end }) {
+  async add(fields) {
     const calendar = await calendarToWriteIn();
-    const times = { startDate: new Date(start), endDate: new Date(end), timeZone: deviceZone() };
-    return (await calendar.createEvent({ ...times, title, location: place, notes })).id;
+    return (await calendar.createEvent(toNative(fields))).id;
   },
 };

@@ -12,7 +12,7 @@ import { ProfileAvatar } from '../../features/account/ProfileAvatar';
 import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import type { GroupsTabRoutes } from '../../utils/routes';
-import { activityOf, unreadLabelOf } from './groupLabels';
+import { activityOf, unreadLabelOf, whenOfNext } from './groupLabels';
 
 /** Every cover colour carries white, whatever the app's theme. */
 export const COVER_INK = '#FFFFFF';
@@ -53,11 +53,7 @@ export function GroupCover({ group, now }: Props): ReactNode {
           <Text numberOfLines={1} style={[coverStyles.ink, styles.meetupText]}>
             {next ? `${next.title} ·` : t('groups.card.nothingPlanned')}
           </Text>
-          {next && (
-            <Text
-              style={[coverStyles.ink, styles.meetupText]}
-            >{`${dates.nearDay(next.start, now)}, ${dates.time(next.start)}`}</Text>
-          )}
+          {next && <Text style={[coverStyles.ink, styles.meetupText]}>{whenOfNext(next, now, dates)}</Text>}
         </Row>
       </Row>
       <Row spread wrap style={styles.foot}>

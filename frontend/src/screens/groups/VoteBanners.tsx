@@ -1,38 +1,78 @@
 import type { GroupSummary } from '@porchlight/common/contracts/groups';
+import { passesAt } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Vote from 'lucide-react-native/icons/vote';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import type { IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useUnsent } from '../../services/outbox/useOutbox';
 import { space, TOUCH_SIZE } from '../../theme/scales';
-import { describeDeadline } from '../../utils/dates';
+import { describeDaysUntil, describeDeadline } from '../../utils/dates';
+import { capitalised } from '../../utils/text';
 
 const SHOWN_AT_FIRST = 2;
 
-const closesAt = ({ deadline }: { deadline: string | null }): number =>
-  deadline ? Date.parse(deadline) : Number.MAX_SAFE_INTEGER;
+interface Question {
+  groupId: string;
+  pollId: string;
+  icon: IconComponent;
+  title: string;
+  text: string;
+  /** When it is too late to answer. */
+  dueAt: number;
+}
 
+const questionsOf = (
+  { id: groupId, name, needsVote, needsAnswer }: GroupSummary,
+  now: number,
+  t: TFunction,
+): Question[] => [
+  ...needsVote.map(({ pollId, title, deadline }) => ({
+    groupId,
+    pollId,
+    title,
+    icon: Vote,
+    text: `${t('groups.vote.needed')} · ${deadline ? describeDeadline(deadline, now, t) : name}`,
+    dueAt: deadline ? Date.parse(deadline) : Number.MAX_SAFE_INTEGER,
+  })),
+  ...needsAnswer.map(({ pollId, title, start, day }) => ({
+    groupId,
+    pollId,
+    title,
+    icon: CalendarCheck,
+    text: capitalised(t('meetup.banner', { when: describeDaysUntil(day ?? start, now, t) })),
+    dueAt: passesAt({ start, day }),
+  })),
+];
+
+/** The polls and meetups that wait for my answer, the most pressing first. */
 export function VoteBanners({ groups, now }: { groups: GroupSummary[]; now: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const unsent = [...useUnsent('vote'), ...useUnsent('attendance')];
   const waiting = groups
-    .flatMap((group) => group.needsVote.map((poll) => ({ ...poll, group })))
-    .filter((poll) => closesAt(poll) > now)
-    .sort((a, b) => closesAt(a) - closesAt(b));
+    .flatMap((group) => questionsOf(group, now, t))
+    .filter(
+      ({ pollId, dueAt }) => dueAt > now && !unsent.some((item) => item.pollId === pollId && !item.refusal),
+    )
+    .sort((a, b) => a.dueAt - b.dueAt);
   if (waiting.length === 0) return null;
   return (
     <View style={styles.stack}>
-      {waiting.slice(0, shown).map(({ pollId, title, deadline, group }) => (
+      {waiting.slice(0, shown).map(({ groupId, pollId, icon, title, text }) => (
         <Banner
           key={pollId}
-          icon={Vote}
+          icon={icon}
           title={title}
-          text={`${t('groups.vote.needed')} · ${deadline ? describeDeadline(deadline, now, t) : group.name}`}
-          onPress={() => navigation.navigate('Poll', { groupId: group.id, pollId })}
+          text={text}
+          onPress={() => navigation.navigate('Poll', { groupId, pollId })}
         />
       ))}
       {waiting.length > shown && (

@@ -1,6 +1,7 @@
 import { groupLimits, type Group, type GroupSummary } from '@porchlight/common/contracts/groups';
 import type { TFunction } from 'i18next';
-import { dateFormats, daysBetween, describeTimeLeft } from '../../utils/dates';
+import { dateFormats, daysBetween, describeTimeLeft, type DateFormats } from '../../utils/dates';
+import { addDays } from '../../utils/days';
 
 export const headcountOf = ({ memberCount: count }: Group, t: TFunction): string =>
   count === 1 ? t('groups.justYou') : t('groups.friends', { count });
@@ -25,4 +26,13 @@ export function activityOf(group: GroupSummary, now: number, t: TFunction): stri
   return lastMetAt
     ? t('groups.card.lastMet', { date: dateFormats().date(lastMetAt) })
     : headcountOf(group, t);
+}
+
+export function whenOfNext(
+  { start, day, days }: NonNullable<GroupSummary['nextMeetup']>,
+  now: number,
+  dates: DateFormats,
+): string {
+  if (!day || !days) return `${dates.nearDay(start, now)}, ${dates.time(start)}`;
+  return days > 1 ? `${dates.date(day)} – ${dates.date(addDays(day, days - 1))}` : dates.nearDay(day, now);
 }

@@ -9,7 +9,13 @@ import { useGroups } from '../../services/groups';
 import { onFrame } from '../../services/socket/LiveSocket';
 
 const summarisedTopics: Topic[] = ['polls', 'messages', 'posts', 'flash'];
-const summarisedFrames: ServerFrame['type'][] = ['chat:new', 'chat:read', 'poll:state', 'vote:update'];
+const summarisedFrames: ServerFrame['type'][] = [
+  'chat:new',
+  'chat:read',
+  'poll:state',
+  'vote:update',
+  'attendance:update',
+];
 
 const changesSummary = (frame: ServerFrame): boolean =>
   frame.type === 'changed'

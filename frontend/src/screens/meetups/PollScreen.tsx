@@ -5,21 +5,21 @@ import { Screen } from '../../components/Screen';
 import { usePoll } from '../../services/polls';
 import { isMissing } from '../../utils/errors';
 import type { ScreenProps } from '../../utils/routes';
+import { MeetupHeader } from './meetup/MeetupHeader';
+import { PollBoard } from './PollBoard';
 import { PollHeader } from './voting/PollHeader';
-import { VotingBoard } from './voting/VotingBoard';
 
+/** The voting screen, which becomes the meetup's page once a date is confirmed. */
 export function PollScreen({ navigation, route: { params } }: ScreenProps<'Poll'>): ReactNode {
   const query = usePoll(params.groupId, params.pollId);
+  const saved = isMissing(query.error) ? undefined : query.data;
+  const OwnHeader = saved?.confirmedOptionId ? MeetupHeader : PollHeader;
   return (
     <Screen>
-      {query.data && !isMissing(query.error) ? (
-        <PollHeader key={query.data.id} saved={query.data} />
-      ) : (
-        <Header onBack={navigation.goBack} />
-      )}
+      {saved ? <OwnHeader key={saved.id} saved={saved} /> : <Header onBack={navigation.goBack} />}
       <Loaded query={query} skeleton={[112, 112, 120]}>
         {(poll) => (
-          <VotingBoard key={`${poll.id} ${params.messageId}`} saved={poll} messageId={params.messageId} />
+          <PollBoard key={`${poll.id} ${params.messageId}`} saved={poll} messageId={params.messageId} />
         )}
       </Loaded>
     </Screen>

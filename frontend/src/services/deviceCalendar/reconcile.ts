@@ -1,20 +1,28 @@
+import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi, type Meetup } from '@porchlight/common/contracts/polls';
 import { DAY } from '@porchlight/common/durations';
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import type { DeviceCalendar, DeviceEvent, DeviceEventFields } from '../../device/deviceCalendar';
+import { addDays } from '../../utils/days';
+import { isMissing } from '../../utils/errors';
 import { i18n } from '../../utils/i18n';
 import { serverNow } from '../../utils/serverClock';
 import { storeUserEntry, userKey } from '../../utils/userStorage';
 import { call } from '../client/api';
 import { fetchAllPages } from '../client/queries';
-import { newMarker, readMarker, type Account } from './markers';
+import { readMarker, writeMarker, type Account, type Marker } from './markers';
 
 /** Says that a meetup was written to this device's calendar, and when to look for it there. */
 interface CalendarLink {
-  deviceEventId: string;
+  /** Missing after sync was switched off. */
+  deviceEventId?: string;
   start: string;
+  groupId?: string;
+  /** It took place in a group that I have left, so its event stays. */
+  isKept?: boolean;
 }
 
 type LinksByPoll = Map<string, CalendarLink>;
@@ -31,12 +39,24 @@ async function readLinks(userId: string): Promise<LinksByPoll | undefined> {
 const writeLinks = (userId: string, links: LinksByPoll): Promise<void> =>
   storeUserEntry(userId, ENTRY_NAME, JSON.stringify([...links]));
 
-export const clearLinks = (userId: string): Promise<void> => AsyncStorage.removeItem(keyOf(userId));
+/** Events deleted by hand then come back. Their dates are kept, to find those that are cancelled meanwhile. */
+export async function forgetEventIds(userId: string): Promise<void> {
+  const links = await readLinks(userId);
+  if (!links) return;
+  for (const link of links.values()) delete link.deviceEventId;
+  await writeLinks(userId, links);
+}
 
-/** How far the calendar is searched for markers. iOS searches at most four years at once. */
-const reach = { back: 31 * DAY, backWithoutLinks: 1000 * DAY, ahead: 366 * DAY };
+/** How far the calendar is searched for markers. */
+const reach = {
+  withLinks: { back: 31 * DAY, ahead: 366 * DAY },
+  withoutLinks: { back: 1000 * DAY, ahead: 3200 * DAY },
+};
 
-type Written = DeviceEvent & { pollId: string };
+/** iOS searches at most four years at once. */
+const LONGEST_SEARCH = 1400 * DAY;
+
+type Written = DeviceEvent & Marker & { ownNotes: string };
 
 const fetchAllMeetups = (signal?: AbortSignal): Promise<Meetup[]> =>
   fetchAllPages((cursor) => call(pollsApi.meetups, { query: { cursor } }, { signal }));
@@ -49,7 +69,10 @@ async function findWritten(
   from: number,
   to: number,
 ): Promise<Written[]> {
-  return (await device.events(new Date(from), new Date(to)))
+  let events: DeviceEvent[] = [];
+  for (let at = from; at < to; at += LONGEST_SEARCH)
+    events = events.concat(await device.events(new Date(at), new Date(Math.min(at + LONGEST_SEARCH, to))));
+  return events
     .flatMap((event) => {
       const marker = readMarker(account, event.notes);
       return marker ? { ...event, ...marker } : [];
@@ -58,13 +81,38 @@ async function findWritten(
     .filter((event, index, all) => all.findIndex(({ id }) => id === event.id) === index);
 }
 
-const fieldsOf = (account: Account, meetup: Meetup): DeviceEventFields => ({
-  title: meetup.title,
-  place: meetup.place,
-  notes: `${i18n.t('calendar.sync.note', { group: meetup.groupName })}\n\n${newMarker(account, meetup.pollId)}`,
-  start: meetup.start,
-  end: new Date(spanOfOption(meetup).to).toISOString(),
-});
+/** An event is written again only when this changes, so that the user's own edits to it last until then. */
+const versionOf = ({ revision, day, myAnswer }: Meetup): string =>
+  `${revision}${day ? '-days' : ''}${myAnswer === 'no' ? '-free' : ''}`;
+
+function fieldsOf(account: Account, meetup: Meetup, event?: Written): DeviceEventFields {
+  const { pollId, title, place, note, groupName, day, days } = meetup;
+  const copy = event?.copy ?? randomUUID().slice(0, 8);
+  const marker = writeMarker(account, { pollId, copy, version: versionOf(meetup) });
+  const notes = [note, i18n.t('calendar.sync.note', { group: groupName }), marker + (event?.ownNotes ?? '')];
+  return {
+    title,
+    place,
+    notes: notes.filter(Boolean).join('\n\n'),
+    start: day ?? meetup.start,
+    end: day ? addDays(day, days ?? 1) : new Date(spanOfOption(meetup).to).toISOString(),
+    allDay: !!day,
+    busy: meetup.myAnswer !== 'no',
+  };
+}
+
+/** A meetup leaves my list when it is called off, but also when I leave its group. */
+async function hasLeftGroupOf(pollId: string, { groupId }: CalendarLink): Promise<boolean> {
+  try {
+    await (groupId
+      ? call(groupsApi.get, { params: { id: groupId } })
+      : call(pollsApi.get, { params: { id: pollId } }));
+    return false;
+  } catch (error) {
+    if (isMissing(error)) return true;
+    throw error;
+  }
+}
 
 /** Permission first matters when there is a meetup to write. */
 async function gainAccess(device: DeviceCalendar, signal?: AbortSignal): Promise<boolean> {
@@ -76,8 +124,8 @@ async function gainAccess(device: DeviceCalendar, signal?: AbortSignal): Promise
 async function reconcileNow(device: DeviceCalendar, account: Account, signal?: AbortSignal): Promise<void> {
   if (signal?.aborted || !(await gainAccess(device, signal))) return;
   const stored = await readLinks(account.userId);
-  const horizon = serverNow() + reach.ahead;
-  const since = serverNow() - (stored ? reach.back : reach.backWithoutLinks);
+  const { back, ahead } = stored ? reach.withLinks : reach.withoutLinks;
+  const [since, horizon] = [serverNow() - back, serverNow() + ahead];
   // The list comes second, so it is newer than any event that another phone wrote to a shared calendar.
   const written = await findWritten(device, account, since, horizon);
   const meetups = await fetchAllMeetups(signal);
@@ -94,20 +142,32 @@ async function reconcileNow(device: DeviceCalendar, account: Account, signal?: A
   }
 
   const links: LinksByPoll = new Map(stored);
-  for (const { pollId, id, start } of written) links.set(pollId, { deviceEventId: id, start });
+  for (const { pollId, id, start } of written)
+    links.set(pollId, { ...links.get(pollId), deviceEventId: id, start });
 
-  for (const [pollId, { start }] of [...links].filter(([id]) => !confirmed.has(id))) {
-    for (const event of await copiesOf(pollId, start)) await event.remove();
+  for (const [pollId, link] of links) {
+    if (confirmed.has(pollId)) continue;
+    link.isKept ||= Date.parse(link.start) <= serverNow() && (await hasLeftGroupOf(pollId, link));
+    if (link.isKept) continue;
+    for (const event of await copiesOf(pollId, link.start)) await event.remove();
     links.delete(pollId);
   }
 
-  for (const meetup of meetups.filter(isAhead)) {
-    const [kept, ...spares] = await copiesOf(meetup.pollId, meetup.start);
+  for (const meetup of meetups) {
+    const { pollId, groupId } = meetup;
+    const link = links.get(pollId);
+    if (!isAhead(meetup) && !written.some((event) => event.pollId === pollId)) continue;
+    // A meetup that moved is still where it was, unless another phone on this calendar has seen to it.
+    const whereItWas = link ? await copiesOf(pollId, link.start) : [];
+    const [kept, ...spares] = whereItWas.length ? whereItWas : await copiesOf(pollId, meetup.start);
     for (const spare of spares) await spare.remove();
     // A link without its event means that the user deleted it, or hid its calendar.
-    if (!kept && links.has(meetup.pollId)) continue;
-    const deviceEventId = kept?.id ?? (await device.add(fieldsOf(account, meetup)));
-    links.set(meetup.pollId, { deviceEventId, start: kept?.start ?? meetup.start });
+    if (!kept && link?.deviceEventId) continue;
+    const fields = fieldsOf(account, meetup, kept);
+    const isCurrent = kept?.version === versionOf(meetup);
+    if (!isCurrent) await kept?.update(fields);
+    const deviceEventId = kept?.id ?? (await device.add(fields));
+    links.set(pollId, { deviceEventId, groupId, start: isCurrent ? kept.start : fields.start });
   }
 
   if (!signal?.aborted) await writeLinks(account.userId, links);
@@ -116,7 +176,7 @@ async function reconcileNow(device: DeviceCalendar, account: Account, signal?: A
 const inTurn = pLimit(1);
 
 /**
- * Gives each coming meetup one event in the device's calendar, and removes those of meetups that are gone.
+ * Gives each coming meetup one event in the device's calendar, and changes or removes it with the meetup.
  * It is safe to repeat, and changes nothing unless the server's whole list has just been read.
  */
 export const reconcile: typeof reconcileNow = (...parts) => inTurn(reconcileNow, ...parts);

@@ -1,3 +1,4 @@
+import type { ServerFrame } from '@porchlight/common/contracts/realtime';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
@@ -8,12 +9,18 @@ import { useGroupIds } from '../calendarPrefetch';
 import { useMe } from '../me';
 import { onFrame } from '../socket/LiveSocket';
 import { readDeviceAgain, useCalendarAccess } from './access';
-import { clearLinks, reconcile } from './reconcile';
+import { forgetEventIds, reconcile } from './reconcile';
 
 /** `retry` is there while the last attempt stands failed. */
 export const useSyncFailure = create<{ retry?(): void }>(() => ({}));
 
-/** Reconciles on opening, on returning, on reconnecting, and when a poll is settled or my groups change. */
+const changesMyMeetups = (frame: ServerFrame, myId: string): boolean =>
+  frame.type === 'hello' ||
+  (frame.type === 'poll:state' && frame.poll.state !== 'open') ||
+  (frame.type === 'attendance:update' && frame.userId === myId) ||
+  (frame.type === 'changed' && frame.topics.includes('polls'));
+
+/** Reconciles on opening, on returning, on reconnecting, and when a meetup or my groups change. */
 export function useCalendarSync(): void {
   const { calendar, serverUrl } = useDevice();
   const { userId } = useSession();
@@ -26,7 +33,7 @@ export function useCalendarSync(): void {
 
   useEffect(() => {
     // So that switching it on again brings back any meetup that was deleted by hand.
-    if (switchedOn === false) void clearLinks(userId);
+    if (switchedOn === false) void forgetEventIds(userId);
   }, [switchedOn, userId]);
 
   useEffect(() => {
@@ -48,7 +55,7 @@ export function useCalendarSync(): void {
     const listeners = [
       calendar.onReturn(run),
       onFrame((frame) => {
-        if (frame.type === 'hello' || (frame.type === 'poll:state' && frame.poll.state !== 'open')) run();
+        if (changesMyMeetups(frame, userId)) run();
       }),
     ];
     return () => {

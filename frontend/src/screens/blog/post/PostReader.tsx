@@ -48,7 +48,13 @@ export function PostReader({ post, onOpenPhoto }: Props): ReactNode {
       look={post.look}
       body={post.body}
       link={post.link}
-      onLinkPress={entry && (() => navigation.navigate('Entry', entry))}
+      onLinkPress={
+        entry &&
+        (() =>
+          entry.kind === 'meetup'
+            ? navigation.navigate('Poll', { groupId: post.groupId, pollId: entry.entryId })
+            : navigation.navigate('Entry', entry))
+      }
       footer={me && <Hearts post={post} me={me} />}
     />
   );

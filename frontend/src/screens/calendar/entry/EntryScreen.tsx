@@ -11,7 +11,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -26,9 +26,9 @@ import { ScreenTitle } from '../../../components/ScreenTitle';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../contexts/palette';
 import { CopyToDaysSheet } from '../../../features/calendar/CopyToDaysSheet';
-import { hoursOf, originOf, whenOf } from '../../../features/calendar/entryLabels';
+import { hoursOf, whenOf } from '../../../features/calendar/entryLabels';
 import { useDeleteEvent } from '../../../features/calendar/eventActions';
-import { useEntry } from '../../../services/calendar';
+import { useEntry, useGroupIdOfMeetup } from '../../../services/calendar';
 import { paintOf } from '../../../theme/entryInks';
 import { radius, space } from '../../../theme/scales';
 import { dateFormats } from '../../../utils/dates';
@@ -39,7 +39,6 @@ import { useNow } from '../../../utils/serverClock';
 import { toShown, type ShownEntry } from '../../../utils/shownEntry';
 import { GroupPickerSheet, useWritePost } from '../GroupPickerSheet';
 import { EntryPosts } from './EntryPosts';
-import { MeetupDetails } from './MeetupDetails';
 import { PersonalDetails } from './PersonalDetails';
 
 function dateAndTimeOf(entry: ShownEntry, t: TFunction): [date: string, time: string] {
@@ -65,7 +64,7 @@ function EntryCover({ entry }: { entry: ShownEntry }): ReactNode {
   return (
     <View style={[styles.cover, { backgroundColor }]}>
       <Text variant="label" style={{ color }}>
-        {originOf(entry, now, t) || t('calendar.entry.personal')}
+        {t('calendar.entry.personal')}
       </Text>
       <ScreenTitle variant="title" selectable style={{ color }}>
         {entry.title}
@@ -123,7 +122,7 @@ function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
   );
 }
 
-export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entry'>): ReactNode {
+function EventScreen({ navigation, route: { params } }: ScreenProps<'Entry'>): ReactNode {
   const { t } = useTranslation();
   const query = useEntry(params);
   const [write, groupQuestion] = useWritePost();
@@ -137,11 +136,7 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
           <>
             <ScrollBody gap={space.gutter}>
               <EntryCover entry={toShown(entry)} />
-              {entry.groupId ? (
-                <MeetupDetails groupId={entry.groupId} pollId={entry.id} title={entry.title} />
-              ) : (
-                <PersonalDetails entry={entry} />
-              )}
+              <PersonalDetails entry={entry} />
               <EntryPosts
                 repeats={entry.repeats}
                 kind={params.kind}
@@ -158,6 +153,27 @@ export function EntryScreen({ navigation, route: { params } }: ScreenProps<'Entr
       <GroupPickerSheet {...groupQuestion} />
     </Screen>
   );
+}
+
+/** Posts, reminders and older links name a meetup by its calendar entry. */
+function MeetupRedirect({ navigation, route: { params } }: ScreenProps<'Entry'>): ReactNode {
+  const query = useGroupIdOfMeetup(params);
+  const groupId = query.data;
+  useEffect(() => {
+    if (groupId) navigation.replace('Poll', { groupId, pollId: params.entryId });
+  }, [navigation, groupId, params.entryId]);
+  return (
+    <Screen>
+      <Header onBack={navigation.goBack} />
+      <Loaded query={query} skeleton={[140, 44, 120]}>
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function EntryScreen(props: ScreenProps<'Entry'>): ReactNode {
+  return props.route.params.kind === 'meetup' ? <MeetupRedirect {...props} /> : <EventScreen {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,29 +1,30 @@
 import { chatLimits } from '@porchlight/common/contracts/chat';
 import type { Poll } from '@porchlight/common/contracts/polls';
-import { SECOND } from '@porchlight/common/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useThrottledCallback } from 'use-debounce';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Composer } from '../../../components/Composer';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../contexts/session';
-import { markRead, useMessages } from '../../../services/chat';
+import { useMessages } from '../../../services/chat';
 import { useUnsent } from '../../../services/outbox/useOutbox';
 import { space } from '../../../theme/scales';
-import { useOnline, whenAppInView } from '../../../utils/appState';
+import { useOnline } from '../../../utils/appState';
 import { describeError, isDeadLink } from '../../../utils/errors';
-import { serverNow } from '../../../utils/serverClock';
+import { nameOf } from '../../../utils/text';
 import { userKey } from '../../../utils/userStorage';
 import { useSend } from '../pendingWrites';
-import { chatLinesOf, type Visit } from './chatLines';
+import { chatLinesOf, quoteOf } from './chatLines';
+import { QuotedMessage } from './ChatRow';
 import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+import { useFirstUnread, useReadMarker } from './unread';
 
 interface ChatNoticeProps {
   history: { data: unknown; error: unknown; refetch(): unknown };
@@ -48,25 +49,6 @@ function ChatNotice({ history: { data, error, refetch }, fills }: ChatNoticeProp
       {hasFailed && <Button compact variant="plain" label={t('general.retry')} onPress={() => refetch()} />}
     </Row>
   );
-}
-
-/** Tells the server how far I have read, while this chat is really in front of me. */
-function useReadMarker({ id: pollId, groupId, readUpTo }: Poll, shownUpTo: number | undefined): void {
-  const client = useQueryClient();
-  const isInFront = useIsFocused();
-  const online = useOnline();
-  // A marker that fails is sent again with the next message or connection.
-  const report = useThrottledCallback(
-    (sequence: number) => markRead(client, { groupId, pollId, readUpTo: sequence }).catch(() => undefined),
-    2 * SECOND,
-  );
-
-  useEffect(() => {
-    if (!isInFront) return void report.flush();
-    if (!online || shownUpTo === undefined || shownUpTo <= (readUpTo ?? -1)) return;
-    return whenAppInView(() => void report(shownUpTo));
-  }, [isInFront, online, shownUpTo, readUpTo, report]);
-  useEffect(() => () => void report.flush(), [report]);
 }
 
 /** What was left in a poll's message box, and a way to keep what is there now. */
@@ -101,11 +83,33 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
   const skipToEnd = (): void => setTargetId(undefined);
   if (targetId && isDeadLink(history.error)) skipToEnd();
 
-  const messages = history.data;
+  const { firstUnreadId, isSeeking } = useFirstUnread(poll, history, !messageId);
+  const messages = isSeeking ? undefined : history.data;
   const unsent = useUnsent('message', poll.id);
-  const [visit] = useState<Visit>(() => ({ userId, openedAt: serverNow(), readUpTo: poll.readUpTo ?? 0 }));
-  const lines = chatLinesOf(messages ?? [], unsent, visit);
-  useReadMarker(poll, messages && (messages.at(-1)?.sequence ?? 0));
+  // Once the reader has skipped from a search hit to the end, the chat must not open anywhere else.
+  const lines = chatLinesOf(
+    messages ?? [],
+    unsent,
+    userId,
+    targetId === messageId ? firstUnreadId : undefined,
+  );
+  const [seenUpTo, noteSeen] = useReducer((most: number, sequence: number) => Math.max(most, sequence), 0);
+  useReadMarker(poll, messages && seenUpTo);
+
+  const [menu, showMenuOf] = useReducer(
+    (last: { id?: string; open: boolean }, id: string | undefined) => ({ id: id ?? last.id, open: !!id }),
+    { open: false },
+  );
+  const held = lines.find(({ id }) => id === menu.id);
+  const composer = useRef<{ focus(): void }>(null);
+  const [replyToId, setReplyToId] = useState<string>();
+  const quote = quoteOf(messages ?? [], replyToId);
+
+  function replyTo(id: string): void {
+    setReplyToId(id);
+    // A closing sheet first hands the focus back to the message.
+    requestAnimationFrame(() => composer.current?.focus());
+  }
 
   const send = useSend(poll);
   const [leftInBox, keepTyped] = useTypedText(poll);
@@ -119,17 +123,52 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
 
   return (
     <>
-      {(!messages || lines.length === 0) && <ChatNotice history={history} fills={lines.length === 0} />}
+      {(!messages || lines.length === 0) && (
+        <ChatNotice
+          history={{ data: messages, error: history.error, refetch: history.refetch }}
+          fills={lines.length === 0}
+        />
+      )}
       {lines.length > 0 && (
         <MessageList
-          key={`${targetId} ${!messages}`}
+          key={`${targetId} ${!messages} ${firstUnreadId}`}
           lines={lines}
           targetId={targetId}
+          onHold={showMenuOf}
+          onSeen={noteSeen}
           onNearOldest={fetchOlder}
           newer={history.hasPreviousPage ? { fetchMore: fetchNewer, skipToEnd } : undefined}
         />
       )}
+      {held && (
+        <MessageMenu
+          poll={poll}
+          line={held}
+          open={menu.open}
+          onClose={() => showMenuOf(undefined)}
+          onReply={replyTo}
+        />
+      )}
+      {quote && (
+        <Row
+          role="group"
+          aria-label={t('chat.replyingTo', { name: nameOf(quote.author, t) })}
+          style={styles.reply}
+        >
+          <View style={styles.fills}>
+            <QuotedMessage quote={quote} tone="muted" />
+          </View>
+          <IconButton
+            icon={X}
+            size={18}
+            tone="muted"
+            label={t('chat.cancelReply')}
+            onPress={() => setReplyToId(undefined)}
+          />
+        </Row>
+      )}
       <Composer
+        ref={composer}
         key={leftInBox}
         label={t('chat.message')}
         maxLength={chatLimits.text}
@@ -138,7 +177,8 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
         onFocus={onTyping}
         onSend={(text) => {
           skipToEnd();
-          send({ kind: 'message', text });
+          send({ kind: 'message', text, replyToId: quote?.id });
+          setReplyToId(undefined);
         }}
       />
     </>
@@ -148,5 +188,6 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
 const styles = StyleSheet.create({
   notice: { justifyContent: 'center', paddingHorizontal: space.gutter },
   fills: { flex: 1 },
+  reply: { zIndex: 1, paddingLeft: space.xl, paddingRight: 10, marginBottom: -space.sm },
   text: { flexShrink: 1 },
 });

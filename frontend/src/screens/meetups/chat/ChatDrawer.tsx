@@ -9,6 +9,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from '../../../components/Icon';
 import { SHEET_MOTION } from '../../../components/SheetPanel';
 import { Text } from '../../../components/Text';
@@ -24,12 +25,14 @@ const CLICK_AFTER_DRAG = 200;
 interface Props {
   isRaised: boolean;
   minHeight: number;
+  /** Names what comes back when it is lowered. */
+  lowerLabel: string;
   onToggle(): void;
   children: ReactNode;
 }
 
-/** The panel at the foot of the voting screen. Its handle is pulled or tapped. */
-export function ChatDrawer({ isRaised, minHeight, onToggle, children }: Props): ReactNode {
+/** The panel at the foot of a poll or a meetup. Its handle is pulled or tapped. */
+export function ChatDrawer({ isRaised, minHeight, lowerLabel, onToggle, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const pull = useSharedValue(0);
@@ -48,22 +51,23 @@ export function ChatDrawer({ isRaised, minHeight, onToggle, children }: Props): 
     onToggle();
   }
 
+  const release = useLatestCallback((distance: number) => {
+    draggedAt.current = Date.now();
+    if ((isRaised ? distance : -distance) > PULL_TO_TOGGLE) toggle();
+    else pull.set(withTiming(0, SHEET_MOTION));
+  });
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-space.sm, space.sm])
     .onUpdate(({ translationY }) => pull.set((isRaised ? Math.max : Math.min)(0, translationY)))
-    .onEnd(({ translationY }) => {
-      draggedAt.current = Date.now();
-      if ((isRaised ? translationY : -translationY) > PULL_TO_TOGGLE) toggle();
-      else pull.set(withTiming(0, SHEET_MOTION));
-    });
+    .onEnd(({ translationY }) => release(translationY));
 
   return (
     <Animated.View role="region" aria-label={t('chat.title')} style={[styles.drawer, { minHeight }, pulled]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={!isRaised && styles.overMessages}>
           <Touchable
-            label={t(isRaised ? 'chat.lower' : 'chat.raise')}
+            label={isRaised ? lowerLabel : t('chat.raise')}
             onPress={() => Date.now() - draggedAt.current > CLICK_AFTER_DRAG && toggle()}
             style={[styles.handle, isRaised && styles.raisedHandle]}
           >
@@ -71,7 +75,7 @@ export function ChatDrawer({ isRaised, minHeight, onToggle, children }: Props): 
               <>
                 <Icon icon={ChevronDown} size={18} tone="muted" />
                 <Text variant="label" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-                  {t('chat.lower')}
+                  {lowerLabel}
                 </Text>
               </>
             ) : (

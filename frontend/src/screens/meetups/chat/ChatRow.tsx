@@ -1,13 +1,17 @@
+import type { ChatEvent, Quote } from '@porchlight/common/contracts/chat';
 import isEqual from 'fast-deep-equal';
+import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { LinkedText } from '../../../components/LinkedText';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { themedStyles } from '../../../contexts/palette';
+import { themedStyles, usePalette } from '../../../contexts/palette';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { describeOption } from '../../../features/meetups/optionLabels';
 import { explainRefusal } from '../../../features/meetups/refusals';
 import type { UnsentMessage } from '../../../services/outbox/format';
 import { useOutbox } from '../../../services/outbox/useOutbox';
@@ -24,9 +28,12 @@ function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
   const online = useOnline();
   if (!unsent.refusal)
     return (
-      <Text variant="meta" maxFontSizeMultiplier={1.4}>
-        {t(online ? 'chat.sending' : 'chat.waiting')}
-      </Text>
+      <Row gap={space.xs}>
+        <Icon icon={Clock} size={12} tone="muted" />
+        <Text variant="meta" maxFontSizeMultiplier={1.4}>
+          {t(online ? 'chat.sending' : 'chat.waiting')}
+        </Text>
+      </Row>
     );
   return (
     <Touchable onPress={() => explainRefusal(outbox, unsent)} style={styles.target}>
@@ -48,20 +55,48 @@ function DayDivider({ at }: { at: number }): ReactNode {
   );
 }
 
+/** Says what someone did to the meetup, or that a message was deleted. */
+function EventLine({ event, author }: { event: ChatEvent; author: ChatLine['author'] }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const key = event.kind === 'place' && !event.place ? 'noPlace' : event.kind;
+  const when = 'start' in event ? describeOption(event, dates, t) : '';
+  return (
+    <Text variant="meta" centred style={useStyles().divider}>
+      {key === 'deleted'
+        ? t('chat.eventText.deleted')
+        : t(`chat.event.${key}`, { replace: { ...event, when, name: nameOf(author, t) } })}
+    </Text>
+  );
+}
+
+export function QuotedMessage({ quote, tone }: { quote: Quote; tone: 'muted' | 'onAccent' }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.quote, { borderColor: usePalette()[tone] }]}>
+      <Text variant="meta" tone={tone} numberOfLines={1}>
+        {quote.text === null ? t('chat.eventText.deleted') : `${nameOf(quote.author, t)}: ${quote.text}`}
+      </Text>
+    </View>
+  );
+}
+
 const AVATAR = 32;
 
 interface Props {
   line: ChatLine;
   /** It is the message that a search led to. */
   isTarget: boolean;
+  onHold(id: string): void;
 }
 
-export const ChatRow = memo(function ChatRow({ line, isTarget }: Props): ReactNode {
+export const ChatRow = memo(function ChatRow({ line, isTarget, onHold }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const { isMine, unsent } = line;
-  const look = unsent?.refusal ? 'refused' : isMine ? 'mine' : 'theirs';
+  const variant = unsent ? (unsent.refusal ? 'refused' : 'pending') : isMine ? 'mine' : 'theirs';
+  const showMenu = (): void => onHold(line.id);
   return (
     <View id={line.id}>
       {line.startsDay && <DayDivider at={line.at} />}
@@ -74,39 +109,53 @@ export const ChatRow = memo(function ChatRow({ line, isTarget }: Props): ReactNo
           <View style={styles.rule} />
         </Row>
       )}
-      <View style={[styles.message, line.startsRun && styles.firstOfRun, isTarget && styles.highlighted]}>
-        {!isMine && line.startsRun && (
-          <Row gap={6} style={styles.byline}>
-            <Text variant="tag" tone="muted" numberOfLines={1} style={styles.name}>
-              {nameOf(line.author, t)}
-            </Text>
-            <Text variant="meta" style={styles.time}>
-              {dates.time(line.at)}
-            </Text>
-          </Row>
-        )}
-        <View style={[styles.sides, isMine && styles.mySide]}>
-          {!isMine && (
-            <View style={styles.avatar}>
-              {line.startsRun && <ProfileAvatar author={line.author} size={AVATAR} />}
-            </View>
-          )}
-          <View role="article" style={[styles.bubble, styles[look]]}>
-            <LinkedText selectable text={line.text} tone={look === 'mine' ? 'onAccent' : 'text'} />
-          </View>
-        </View>
-        {isMine && line.endsRun && (
-          <View style={styles.status}>
-            {unsent ? (
-              <UnsentNote unsent={unsent} />
-            ) : (
+      {line.event ? (
+        <EventLine event={line.event} author={line.author} />
+      ) : (
+        <View style={[styles.message, line.startsRun && styles.firstOfRun, isTarget && styles.highlighted]}>
+          {!isMine && line.startsRun && (
+            <Row gap={6} style={styles.byline}>
+              <Text variant="tag" tone="muted" numberOfLines={1} style={styles.name}>
+                {nameOf(line.author, t)}
+              </Text>
               <Text variant="meta" style={styles.time}>
                 {dates.time(line.at)}
               </Text>
+            </Row>
+          )}
+          <View style={[styles.sides, isMine && styles.mySide]}>
+            {!isMine && (
+              <View style={styles.avatar}>
+                {line.startsRun && <ProfileAvatar author={line.author} size={AVATAR} />}
+              </View>
             )}
+            {/* A tap does the same as holding, for mice, keyboards and screen readers. */}
+            <Touchable
+              role="article"
+              accessibilityHint={t('chat.options')}
+              onPress={showMenu}
+              onLongPress={showMenu}
+              style={[styles.bubble, styles[variant]]}
+            >
+              {line.replyTo && (
+                <QuotedMessage quote={line.replyTo} tone={variant === 'mine' ? 'onAccent' : 'muted'} />
+              )}
+              <LinkedText text={line.text} tone={variant === 'mine' ? 'onAccent' : 'text'} />
+            </Touchable>
           </View>
-        )}
-      </View>
+          {isMine && line.endsRun && (
+            <View style={styles.status}>
+              {unsent ? (
+                <UnsentNote unsent={unsent} />
+              ) : (
+                <Text variant="meta" style={styles.time}>
+                  {dates.time(line.at)}
+                </Text>
+              )}
+            </View>
+          )}
+        </View>
+      )}
     </View>
   );
 }, isEqual);
@@ -128,11 +177,23 @@ const useStyles = themedStyles((palette) => ({
   sides: { flexDirection: 'row', gap: space.sm, paddingRight: space.sm },
   mySide: { justifyContent: 'flex-end', paddingRight: 0, paddingLeft: AVATAR + space.lg },
   avatar: { width: AVATAR, paddingTop: 3 },
-  bubble: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: space.sm, borderRadius: radius.lg },
+  bubble: {
+    flexShrink: 1,
+    paddingHorizontal: 11,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.lg,
+    userSelect: 'none',
+  },
   theirs: { backgroundColor: palette.fill },
   mine: { backgroundColor: palette.accent },
+  pending: { backgroundColor: palette.accentWash, borderColor: palette.accent, borderStyle: 'dashed' },
   refused: { backgroundColor: palette.dangerWash },
   status: { alignItems: 'flex-end' },
 }));
 
-const styles = StyleSheet.create({ target: { minHeight: TOUCH_SIZE, paddingTop: 2 } });
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, paddingTop: 2 },
+  quote: { marginBottom: 2, paddingLeft: space.sm, borderLeftWidth: 2 },
+});

@@ -16,19 +16,24 @@ const fromTheBottom = { startRenderingFromBottom: true };
 interface Props {
   lines: ChatLine[];
   targetId?: string;
+  onHold(id: string): void;
+  /** Called with the `sequence` of the newest message in view. */
+  onSeen(sequence: number): void;
   onNearOldest(): void;
   /** Given while there are newer messages than these. */
   newer?: { fetchMore(): void; skipToEnd(): void };
 }
 
-/** Follows the newest message, until the reader scrolls back. */
-export function MessageList({ lines, targetId, onNearOldest, newer }: Props): ReactNode {
+/** Opens at the target or the first unread message. At the end it follows the newest, until the reader scrolls back. */
+export function MessageList({ lines, targetId, onHold, onSeen, onNearOldest, newer }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const list = useRef<FlashListRef<ChatLine>>(null);
   const lastOffset = useRef(0);
-  const [targetIndex] = useState(() => lines.findIndex(({ id }) => id === targetId));
-  const [isFollowing, setFollowing] = useState(targetIndex < 0);
+  const [openingIndex] = useState(() =>
+    lines.findIndex(({ id, startsUnread }) => (targetId ? id === targetId : startsUnread)),
+  );
+  const [isFollowing, setFollowing] = useState(openingIndex < 0);
   const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   const keepUp = (): void => void (isFollowing && toEnd());
 
@@ -36,6 +41,11 @@ export function MessageList({ lines, targetId, onNearOldest, newer }: Props): Re
   useEffect(() => {
     if (justWritten) toEnd();
   }, [justWritten]);
+
+  const newest = lines.findLast(({ unsent }) => !unsent)?.sequence ?? 0;
+  useEffect(() => {
+    if (isFollowing) onSeen(newest);
+  }, [isFollowing, newest, onSeen]);
 
   // Growing content and a shrinking panel also move the end away, but only the reader scrolls upwards.
   function noteScroll({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
@@ -64,14 +74,17 @@ export function MessageList({ lines, targetId, onNearOldest, newer }: Props): Re
         ref={list}
         data={lines}
         keyExtractor={({ id }) => id}
-        getItemType={({ isMine, startsRun }) => `${isMine} ${startsRun}`}
-        renderItem={({ item }) => <ChatRow line={item} isTarget={item.id === targetId} />}
-        initialScrollIndex={targetIndex < 0 ? undefined : Math.max(0, targetIndex - 1)}
+        getItemType={({ isMine, startsRun, event }) => (event ? 'event' : `${isMine} ${startsRun}`)}
+        renderItem={({ item }) => <ChatRow line={item} isTarget={item.id === targetId} onHold={onHold} />}
+        initialScrollIndex={openingIndex < 0 ? undefined : Math.max(0, openingIndex - 1)}
         maintainVisibleContentPosition={fromTheBottom}
         onStartReached={onNearOldest}
         onStartReachedThreshold={1}
         onEndReached={newer?.fetchMore}
         onEndReachedThreshold={0.5}
+        onViewableItemsChanged={({ viewableItems }) =>
+          onSeen(Math.max(0, ...viewableItems.map(({ item }) => item.sequence)))
+        }
         onLoad={followIfShort}
         onContentSizeChange={keepUp}
         onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}

@@ -1,5 +1,5 @@
 import type { Author } from '@porchlight/common/contracts/author';
-import type { Message } from '@porchlight/common/contracts/chat';
+import type { ChatEvent, Message, Quote } from '@porchlight/common/contracts/chat';
 import { MINUTE } from '@porchlight/common/durations';
 import type { UnsentMessage } from '../../../services/outbox/format';
 import { dayOf } from '../../../utils/dates';
@@ -12,6 +12,10 @@ interface ChatMessage {
   at: number;
   author: Author | null;
   isMine: boolean;
+  /** 0 until it is sent. */
+  sequence: number;
+  event: ChatEvent | null;
+  replyTo: Quote | null;
   unsent?: UnsentMessage;
 }
 
@@ -28,9 +32,28 @@ export interface Visit {
   openedAt: number;
   /** How far I had read by then. */
   readUpTo: number;
+  joinedAt: number;
+}
+
+export function wasUnread({ sequence, author, sentAt }: Message, visit: Visit): boolean {
+  const at = Date.parse(sentAt);
+  return (
+    sequence > visit.readUpTo &&
+    author?.userId !== visit.userId &&
+    at >= visit.joinedAt &&
+    at < visit.openedAt
+  );
+}
+
+export function quoteOf(messages: Message[], id: string | undefined): Quote | null {
+  const quoted = id ? messages.find((message) => message.id === id) : undefined;
+  return quoted ? { id: quoted.id, author: quoted.author, text: quoted.event ? null : quoted.text } : null;
 }
 
 const isOneRun = (earlier: ChatMessage, later: ChatMessage): boolean =>
+  !earlier.event &&
+  !later.event &&
+  !earlier.unsent === !later.unsent &&
   earlier.isMine === later.isMine &&
   (later.isMine || earlier.author?.id === later.author?.id) &&
   earlier.unsent?.refusal === later.unsent?.refusal &&
@@ -40,12 +63,16 @@ const isOneRun = (earlier: ChatMessage, later: ChatMessage): boolean =>
 export function chatLinesOf(
   messages: Message[],
   outbox: UnsentMessage[],
-  { userId, openedAt, readUpTo }: Visit,
+  userId: string,
+  firstUnreadId?: string,
 ): ChatLine[] {
   const savedIds = new Set(messages.map(({ id }) => id));
   const said: ChatMessage[] = [
-    ...messages.map(({ id, text, sentAt, author }) => ({
+    ...messages.map(({ id, text, sentAt, author, sequence, event, replyTo }) => ({
       id,
+      sequence,
+      event,
+      replyTo,
       text,
       author,
       at: Date.parse(sentAt),
@@ -59,13 +86,12 @@ export function chatLinesOf(
         author: null,
         at: Date.parse(unsent.madeAt),
         isMine: true,
+        sequence: 0,
+        event: null,
+        replyTo: quoteOf(messages, unsent.replyToId),
         unsent,
       })),
   ];
-  const firstUnread = messages.find(
-    ({ sequence, author, sentAt }) =>
-      sequence > readUpTo && author?.userId !== userId && Date.parse(sentAt) < openedAt,
-  );
 
   const lines: ChatLine[] = [];
   for (const one of said) {
@@ -73,7 +99,7 @@ export function chatLinesOf(
     // An unsent message may be older than the saved ones above it.
     const at = Math.max(one.at, previous?.at ?? 0);
     const startsDay = !previous || dayOf(previous.at) !== dayOf(at);
-    const startsUnread = one.id === firstUnread?.id;
+    const startsUnread = one.id === firstUnreadId;
     const startsRun = startsDay || startsUnread || !isOneRun(previous, one);
     if (previous) previous.endsRun = startsRun;
     lines.push({ ...one, at, startsDay, startsUnread, startsRun, endsRun: true });

@@ -1,11 +1,12 @@
+import type { Member } from '@porchlight/common/contracts/members';
 import { pollLimits, type Poll } from '@porchlight/common/contracts/polls';
 import { confirmedOption, voterIds } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
@@ -18,11 +19,18 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../contexts/palette';
 import { useSession } from '../../../contexts/session';
-import { radius, space } from '../../../theme/scales';
+import { describeInterval } from '../../../features/calendar/eventLabels';
+import { answerStyles } from '../../../features/meetups/answerStyles';
+import { describeOption } from '../../../features/meetups/optionLabels';
+import { Photo } from '../../../features/photos/Photo';
+import { radius, space, struckThrough } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/text';
-import { useWithMyVotes } from '../pendingWrites';
+import { Faces } from '../Faces';
+import { useWithMyAttendance, useWithMyVotes } from '../pendingWrites';
 import { describeTurnout, stageOf } from '../pollStatus';
+
+const COVER_SIDE = 68;
 
 interface MeetupTileProps {
   /** Left out until a date is chosen. */
@@ -59,35 +67,50 @@ function MeetupTile({ start, colour, isOver }: MeetupTileProps): ReactNode {
 interface Props {
   saved: Poll;
   colour: string;
+  members: Member[];
   memberCount: number;
   /** In words; empty when nothing clashes with a yes of mine. */
   clashes: string;
   now: number;
 }
 
-export function MeetupCard({ saved, colour, memberCount, clashes, now }: Props): ReactNode {
+export function MeetupCard({ saved, colour, members, memberCount, clashes, now }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
   const { userId } = useSession();
-  const { poll, pendingOptionIds } = useWithMyVotes(saved);
-  const { options, unreadCount } = poll;
+  const { poll: voted, pendingOptionIds } = useWithMyVotes(saved);
+  const { poll, isPending } = useWithMyAttendance(voted);
+  const { options, unreadCount, attendance, repeat, cover } = poll;
+  const mine = attendance[userId];
+  const voters = voterIds(poll, now);
   const stage = stageOf(poll, now);
   const isOver = stage === 'past' || stage === 'cancelled';
   const chosen = confirmedOption(poll);
 
-  const [firstDate, ...laterDates] = new Set(options.map(({ start }) => dates.date(start)));
+  const [firstDate, ...laterDates] = new Set(options.map(({ day, start }) => dates.date(day ?? start)));
   const summary = chosen
-    ? [dates.when(chosen.start), chosen.place]
+    ? [chosen.day ? describeOption(chosen, dates, t) : dates.when(chosen.start), chosen.place]
     : [t('meetups.options', { count: options.length }), [firstDate, ...laterDates.slice(-1)].join(' – ')];
+  const people = members.filter(({ userId: id }) => (chosen ? attendance[id] === 'yes' : voters.has(id)));
+  const hasMet = stage === 'past' && people.length > 0;
+  const status = isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now, t);
   const unread =
     unreadCount < pollLimits.unread ? t('chat.unread', { count: unreadCount }) : `${pollLimits.unread - 1}+`;
   const tags = [
-    stage === 'voting' && !voterIds(poll, now).has(userId) && (
-      <Tag key="vote" label={t('meetups.needsVote')} />
-    ),
+    stage === 'voting' && !voters.has(userId) && <Tag key="vote" label={t('meetups.needsVote')} />,
     stage === 'closed' && <Tag key="closed" label={t('meetups.closed')} icon={Lock} tone="muted" />,
-    stage === 'confirmed' && <Tag key="confirmed" label={t('meetups.confirmed')} icon={Check} tone="good" />,
+    stage === 'confirmed' && (
+      <Tag
+        key="answer"
+        label={t(mine ? `meetup.answers.${mine}` : 'meetup.question')}
+        icon={isPending ? Clock : mine && answerStyles[mine].icon}
+        tone={mine && answerStyles[mine].ink}
+      />
+    ),
+    stage === 'confirmed' && repeat && (
+      <Tag key="repeat" label={describeInterval(repeat, t)} icon={Repeat} tone="muted" />
+    ),
     pendingOptionIds.length > 0 && (
       <Tag key="pending" label={t('meetups.voteSending')} icon={Clock} tone="muted" />
     ),
@@ -100,22 +123,25 @@ export function MeetupCard({ saved, colour, memberCount, clashes, now }: Props):
       onPress={() => navigation.navigate('Poll', { groupId: poll.groupId, pollId: poll.id })}
       style={styles.card}
     >
-      <MeetupTile start={chosen?.start} colour={colour} isOver={isOver} />
+      <MeetupTile start={chosen?.day ?? chosen?.start} colour={colour} isOver={isOver} />
       <View style={styles.words}>
         <Text
           variant="strong"
           tone={isOver ? 'muted' : 'text'}
           numberOfLines={2}
-          style={stage === 'cancelled' && styles.struck}
+          style={stage === 'cancelled' && struckThrough}
         >
           {poll.title}
         </Text>
         <Text variant="meta" tone={isOver ? 'muted' : 'text'} numberOfLines={2}>
           {joinFacts(...summary)}
         </Text>
-        <Text variant="meta">
-          {isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now, t)}
-        </Text>
+        <Row gap={6} style={styles.turnout}>
+          {stage !== 'cancelled' && <Faces members={people} size={24} />}
+          <Text variant="meta" style={styles.words}>
+            {hasMet ? t('meetup.went', { count: people.length }) : status}
+          </Text>
+        </Row>
         {tags.length > 0 && (
           <Row wrap gap={6} style={styles.tags}>
             {tags}
@@ -130,6 +156,16 @@ export function MeetupCard({ saved, colour, memberCount, clashes, now }: Props):
           </Row>
         )}
       </View>
+      {cover && (
+        <Photo
+          mediaId={cover.mediaId}
+          placeholder={cover.placeholder}
+          shape={cover}
+          width={COVER_SIDE}
+          height={COVER_SIDE}
+          radius={radius.sm}
+        />
+      )}
     </Card>
   );
 }
@@ -137,7 +173,7 @@ export function MeetupCard({ saved, colour, memberCount, clashes, now }: Props):
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, marginTop: space.sm, marginBottom: 2, padding: 14 },
   words: { flex: 1, gap: 1 },
-  struck: { textDecorationLine: 'line-through' },
+  turnout: { marginTop: 3 },
   tags: { marginTop: 6, rowGap: 6 },
   clash: { marginTop: 6, alignItems: 'flex-start' },
   tile: { width: 48, height: 52, borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },

@@ -1,7 +1,7 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { clashesOf } from '@porchlight/common/rules/clash';
-import { hasPassed } from '@porchlight/common/rules/polls';
+import { agendaPosition, isPast } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,6 +12,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
+import { Caption } from '../../../components/Text';
 import { useSession } from '../../../contexts/session';
 import { CalendarAccessBanner } from '../../../features/calendar/CalendarAccessBanner';
 import { useMySchedule } from '../../../features/meetups/useMySchedule';
@@ -25,17 +26,31 @@ import { MeetupCard } from './MeetupCard';
 
 /** The options that I said yes to, and that may still happen. */
 const promisedIn = (
-  { state, options, confirmedOptionId }: Poll,
+  { state, options, confirmedOptionId, attendance }: Poll,
   userId: string,
   now: number,
 ): Poll['options'] =>
   options.filter(
-    ({ id, answers, start }) =>
+    (option) =>
       state !== 'cancelled' &&
-      id === (confirmedOptionId ?? id) &&
-      answers[userId] === 'yes' &&
-      !hasPassed(start, now),
+      option.id === (confirmedOptionId ?? option.id) &&
+      (confirmedOptionId ? attendance : option.answers)[userId] === 'yes' &&
+      !isPast(option, now),
   );
+
+const sections = ['needsMe', 'coming', 'rest'] as const;
+type AgendaRow = Poll | (typeof sections)[number];
+
+/** Sorted here too, since answers and the time move a poll after it was fetched, even onto a second page. */
+function agendaOf(polls: Poll[], group: Group, userId: string, now: number): AgendaRow[] {
+  const placed = [...new Map(polls.map((poll) => [poll.id, poll])).values()]
+    .map((poll) => ({ poll, ...agendaPosition(poll, group, userId, now) }))
+    .sort((a, b) => a.order - b.order);
+  return sections.flatMap((name) => {
+    const inSection = placed.filter(({ section }) => section === name).map(({ poll }) => poll);
+    return inSection.length > 0 ? [name, ...inSection] : [];
+  });
+}
 
 export function MeetupsSection({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
@@ -45,14 +60,13 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
   const { userId } = useSession();
   const query = usePolls(group.id);
   const { entries } = useMySchedule(query.data?.flatMap((poll) => promisedIn(poll, userId, now)) ?? []);
-  // Fetched from here, so that a poll opened offline can name its voters.
-  const memberCount = useMembers(group.id).data?.length ?? group.memberCount;
+  const members = useMembers(group.id).data ?? [];
 
   const describeClashes = (poll: Poll): string =>
     promisedIn(poll, userId, now)
       .flatMap((option) => {
         const titles = titlesOf(clashesOf(option, entries, poll.id));
-        return titles ? t('meetups.yesClashes', { day: dates.day(option.start), titles }) : [];
+        return titles ? t('meetups.yesClashes', { day: dates.day(option.day ?? option.start), titles }) : [];
       })
       .join('\n');
 
@@ -67,19 +81,25 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
           <EmptyState icon={CalendarHeart} text={t('meetups.empty')} action={startPoll} />
         ) : (
           <List
-            data={polls}
+            data={agendaOf(polls, group, userId, now)}
             pages={query}
             ListHeaderComponent={<CalendarAccessBanner style={styles.banner} />}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <MeetupCard
-                saved={item}
-                colour={group.colour}
-                memberCount={memberCount}
-                clashes={describeClashes(item)}
-                now={now}
-              />
-            )}
+            keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+            getItemType={(row) => typeof row}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? (
+                <Caption style={styles.heading}>{t(`meetup.sections.${item}`)}</Caption>
+              ) : (
+                <MeetupCard
+                  saved={item}
+                  colour={group.colour}
+                  members={members}
+                  memberCount={members.length || group.memberCount}
+                  clashes={describeClashes(item)}
+                  now={now}
+                />
+              )
+            }
           />
         )
       }
@@ -87,7 +107,7 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginTop: space.sm } });
+const styles = StyleSheet.create({ banner: { marginTop: space.sm }, heading: { paddingTop: 12 } });
 
 export function NewPollButton({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,14 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
+import { confirmedOption } from '@porchlight/common/rules/polls';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useUnsent } from '../../../services/outbox/useOutbox';
-import { space } from '../../../theme/scales';
-import { Chat } from '../chat/Chat';
-import { ChatDrawer } from '../chat/ChatDrawer';
-import { OptionsPane } from './OptionsPane';
+import { useUnsent } from '../../services/outbox/useOutbox';
+import { space } from '../../theme/scales';
+import { Chat } from './chat/Chat';
+import { ChatDrawer } from './chat/ChatDrawer';
+import { MeetupPane } from './meetup/MeetupPane';
+import { OptionsPane } from './voting/OptionsPane';
 
 /** Heights, at the usual text size, from which all three parts fit, and one option fits above the chat. */
 const ROOM_FOR_ALL = 540;
@@ -22,8 +25,10 @@ interface Props {
   messageId?: string;
 }
 
-/** Shares the height that the keyboard leaves between the options, my day and the chat. */
-export function VotingBoard({ saved, messageId }: Props): ReactNode {
+/** Shares the height that the keyboard leaves between the chat and either the options or the meetup. */
+export function PollBoard({ saved, messageId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const chosen = confirmedOption(saved);
   const screen = useWindowDimensions();
   const [height, setHeight] = useState(screen.height);
   const [chat, setChat] = useState<'low' | 'typing' | 'raised'>(messageId ? 'raised' : 'low');
@@ -41,7 +46,11 @@ export function VotingBoard({ saved, messageId }: Props): ReactNode {
 
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.board}>
-      <OptionsPane saved={saved} fit={isRaised ? underChat : aboveChat} />
+      {chosen ? (
+        <MeetupPane saved={saved} option={chosen} isFolded={isRaised} />
+      ) : (
+        <OptionsPane saved={saved} fit={isRaised ? underChat : aboveChat} />
+      )}
       <ChatDrawer
         isRaised={isRaised}
         minHeight={
@@ -49,6 +58,7 @@ export function VotingBoard({ saved, messageId }: Props): ReactNode {
             ? EMPTY_CHAT * Math.max(1, screen.fontScale)
             : Math.max(LOWEST_CHAT, height * CHAT_SHARE)
         }
+        lowerLabel={t(chosen ? 'chat.showMeetup' : 'chat.lower')}
         onToggle={toggle}
       >
         <Chat poll={saved} messageId={messageId} onTyping={noteTyping} />

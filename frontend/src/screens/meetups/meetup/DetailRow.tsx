@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from '../../../components/Icon';
+import { LinkedText } from '../../../components/LinkedText';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { radius, TOUCH_SIZE } from '../../../theme/scales';
+
+interface Props {
+  icon: IconComponent;
+  text: string;
+  /** Says what a tap does, in place of the chevron. */
+  action?: string;
+  onPress?(): void;
+}
+
+/** One line of a meetup's page. */
+export function DetailRow({ icon, text, action, onPress }: Props): ReactNode {
+  const mark = <Icon icon={icon} size={20} tone="muted" />;
+  if (!onPress) {
+    return (
+      <View style={[styles.row, styles.prose]}>
+        {mark}
+        <LinkedText selectable text={text} style={styles.text} />
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {mark}
+      <Text style={styles.text}>{text}</Text>
+      {action ? (
+        <Text variant="label" tone="accent" style={styles.action}>
+          {action}
+        </Text>
+      ) : (
+        <Icon icon={ChevronRight} size={18} tone="muted" />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderRadius: radius.sm,
+  },
+  prose: { alignItems: 'flex-start', paddingVertical: 11 },
+  text: { flex: 1 },
+  action: { maxWidth: '45%', textAlign: 'right' },
+});
