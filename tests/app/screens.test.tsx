@@ -75,6 +75,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('Who said what', 'Not voted');
     await peek('Confirm', 'Confirm meetup');
     await peek('More', 'Plan again');
+    await peek('Two folding ones here', 'Reply');
   },
   async 'groups/:lake/plan?pollId=:games'() {
     await see('Which days?', 'The corner café', 'Closing day');
@@ -121,7 +122,13 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('Copy to other days', 'Pick the days');
   },
   'calendar/deleted': () => see('Haircut', 'Evening run', /^The whole series/),
-  'calendar/meetup/:walk': () => see('North pier', 'Said yes', 'Sam'),
+  async 'calendar/meetup/:walk'() {
+    await see('North pier', 'Going', 'Write blog post');
+    await peek(/\d going/, "Who's going");
+    await peek('How we voted', 'Sam');
+    await tap('More');
+    await peek('Repeat', /^Every 2 weeks/);
+  },
   async 'calendar/event?date=2031-03-22'() {
     await peek('Reminder', 'At the start');
     await tap('Repeat');

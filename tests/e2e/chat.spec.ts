@@ -6,6 +6,7 @@ import { DAY, SECOND } from '@porchlight/common/durations';
 import type { Person } from '../support/person';
 import { confirmFirstOption, optionIn, startPoll } from '../support/polls';
 import type { TestServer } from '../support/server';
+import { button, tap } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const pathTo = ({ groupId, id }: Poll) => `groups/${groupId}/polls/${id}`;
@@ -130,7 +131,7 @@ test('the app gets over a lost ack and a silent socket, and a refused session re
   await confirmFirstOption(ana, poll);
   for (const wait of [12, 8]) await page.clock.fastForward(wait * SECOND);
   await expect.poll(() => chatOn(page)).toEqual(['On my way', 'On my way', 'Hello?']);
-  await expect(page.getByText('Confirmed · 1 going')).toBeVisible();
+  await expect(button(page, '1 going')).toBeVisible();
 
   server.clock.advance(400 * DAY);
   await page.clock.fastForward(12 * SECOND);
@@ -182,7 +183,7 @@ test('on a small phone, a long chat pages back, pulls up, and leaves text that i
   await compose('zhoumo');
   await say(ana, poll, 'Which day?');
   await voteYes(ana, poll);
-  await expect(page.getByText('2 of 2 voted')).toBeVisible();
+  await expect(page.getByRole('main').getByText('2 of 2 voted')).toBeVisible();
   await keyboard.send('Input.dispatchKeyEvent', {
     type: 'rawKeyDown',
     key: 'Enter',
@@ -203,4 +204,84 @@ test('on a small phone, a long chat pages back, pulls up, and leaves text that i
   // Three messages fit the lowered chat, and more wait above them for a scroll.
   await page.goto(`./${pathTo(poll)}`);
   await expect.poll(() => page.getByRole('article').count()).toBeGreaterThan(15);
+});
+
+test('holding a message replies to it, copies it or deletes it, and its words then leave the device', async ({
+  server,
+  open,
+}) => {
+  const { mo, ana, poll } = await meet(server);
+  await say(ana, poll, 'The door code is quokka');
+  const [page, friend] = [await open(mo, pathTo(poll)), await open(ana, pathTo(poll))];
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  async function hold(reader: Page) {
+    await bubbles(reader)
+      .filter({ hasText: /^The door code/ })
+      .hover();
+    await reader.mouse.down();
+    await button(reader, 'Reply').waitFor();
+    await reader.mouse.up();
+  }
+
+  await hold(page);
+  await expect(button(page, 'Delete')).toHaveCount(0);
+  await tap(page, 'Copy text');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('The door code is quokka');
+  await hold(page);
+  await tap(page, 'Reply');
+  await expect(box(page)).toBeFocused();
+  await write(page, 'Thanks');
+  await expect(bubbles(friend).filter({ hasText: 'Thanks' })).toContainText('Ana: The door code is quokka');
+
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await tap(page, 'Back');
+  await expect.poll(stored).toContain('quokka');
+  await hold(friend);
+  await tap(friend, 'Delete');
+  await friend
+    .getByRole('dialog', { name: 'Delete this message?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect.poll(() => chatOn(friend)).toEqual(['This message was deletedThanks']);
+  await expect.poll(stored).not.toContain('quokka');
+});
+
+test('a chat opens at its first unread message, and only what was in view counts as read', async ({
+  server,
+  open,
+}) => {
+  const { mo, ana, poll } = await meet(server);
+  const unread = async () => (await mo.call(pollsApi.get, { params: { id: poll.id } })).unreadCount;
+  for (const text of ['One', 'Two']) await say(ana, poll, text);
+  const page = await open(mo, pathTo(poll));
+  await expect.poll(unread).toBe(0);
+
+  for (const count of [30, 70]) {
+    const address = page.url();
+    await page.goto('about:blank');
+    for (let number = 1; number <= count; number++) await say(ana, poll, `Line ${number} of ${count}`);
+    await page.goto(address);
+    await expect(page.getByText(`Line 1 of ${count}`)).toBeInViewport();
+    await expect.poll(unread).toBeLessThan(count);
+    expect(await unread()).toBeGreaterThan(count - 10);
+    await tap(page, 'Go to the newest message');
+    await expect.poll(unread).toBe(0);
+  }
+});
+
+test('where WebSockets are blocked, messages and votes still go both ways', async ({ server, open }) => {
+  const { mo, ana, poll } = await meet(server);
+  const page = await open(mo, pathTo(poll));
+  await page.routeWebSocket('**/realtime', (socket) => socket.close());
+  await page.reload();
+  await write(page, 'From the office');
+  await page.getByRole('radio', { name: 'Yes' }).first().click();
+  await expect(page.getByRole('radio', { name: 'Yes 1', exact: true })).toBeChecked();
+  await say(ana, poll, 'Loud and clear');
+  await voteYes(ana, poll);
+  await expect.poll(() => chatOn(page)).toEqual(['From the office', 'Loud and clear']);
+  await expect(page.getByRole('radio', { name: 'Yes 2' })).toBeChecked();
+  await expect(page.getByText(/Sending|Offline/)).toHaveCount(0);
 });

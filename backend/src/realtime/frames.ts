@@ -42,7 +42,7 @@ async function handleFrame(context: Context, token: string, sent: unknown): Prom
   const viewer = await findViewer(context, token);
   if (!viewer) throw new HttpError(401, 'signedOut');
   const message = await runAtCost('write', viewer.id, () =>
-    sendMessage(context, viewer, frame.pollId, { id: frame.clientId, text: frame.text }),
+    sendMessage(context, viewer, frame.pollId, { ...frame, id: frame.clientId }),
   );
   return { type: 'chat:ack', ...addressed.parse(sent), message };
 }

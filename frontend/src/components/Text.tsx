@@ -47,6 +47,7 @@ const useInks = themedStyles((palette) => ({
   onAccent: { color: palette.onAccent },
   danger: { color: palette.danger },
   good: { color: palette.good },
+  caution: { color: palette.caution },
   ground: { color: palette.ground },
 }));
 

@@ -15,7 +15,8 @@ import {
 } from '@porchlight/frontend/src/features/notifications/useReminders';
 import { connectApi } from '@porchlight/frontend/src/services/client/api';
 import { readPhoneEntries } from '@porchlight/frontend/src/services/deviceCalendar/phoneEntries';
-import { reconcile } from '@porchlight/frontend/src/services/deviceCalendar/reconcile';
+import { forgetEventIds, reconcile } from '@porchlight/frontend/src/services/deviceCalendar/reconcile';
+import { noteServerTime } from '@porchlight/frontend/src/utils/serverClock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
@@ -93,6 +94,84 @@ describe("the phone's calendar", () => {
     for (const step of [sync, reinstall, sync]) await step();
     await Promise.all(cancelled.map(cancel));
     await sync();
+    expect(titlesOnPhone()).toEqual(['Winter walk']);
+  });
+
+  test('an event follows its meetup in place: far off, over whole days, free, and back to an evening', async () => {
+    const { id, confirmedOptionId } = await confirmMeetup('Winter walk', 2000);
+    const move = (option: object) =>
+      mo.call(pollsApi.update, {
+        params: { id },
+        body: { zone: 'Asia/Seoul', changeOptions: [{ id: confirmedOptionId!, ...option }] },
+      });
+    await sync();
+    const [event] = mockPhone.calendar.events;
+    Object.assign(event, { title: 'Walk (I drive)', notes: `${event.notes}\nTake the flask` });
+    await sync();
+    expect(titlesOnPhone()).toEqual(['Walk (I drive)']);
+
+    const year = new Date().getFullYear() + 3;
+    await move({ day: `${year}-07-10`, days: 3, place: 'The cabin' });
+    await mo.call(pollsApi.attend, { params: { id }, body: { answer: 'no' } });
+    await sync();
+    const days = Platform.select({
+      ios: { startDate: `${year}-07-09T22:00:00.000Z`, endDate: `${year}-07-12T21:59:59.000Z` },
+      android: {
+        startDate: `${year}-07-10T00:00:00.000Z`,
+        endDate: `${year}-07-13T00:00:00.000Z`,
+        timeZone: 'UTC',
+      },
+    });
+    expect(mockPhone.calendar.events).toMatchObject([
+      { id: event.id, ...days, allDay: true, location: 'The cabin', availability: 'free' },
+    ]);
+
+    await move(optionIn(5));
+    await reinstall();
+    await sync();
+    expect(mockPhone.calendar.events).toMatchObject([
+      {
+        id: event.id,
+        startDate: optionIn(5).start,
+        allDay: false,
+        availability: 'busy',
+        notes: expect.stringMatching(/\nTake the flask$/),
+      },
+    ]);
+  });
+
+  test.each([
+    ['sync was off', () => forgetEventIds(mo.id)],
+    ['the app was uninstalled', reinstall],
+  ])('a far-off meetup that was cancelled while %s goes', async (_, pause) => {
+    const reunion = await confirmMeetup('Reunion', 2000);
+    await sync();
+    await pause();
+    await cancel(reunion);
+    await sync();
+    expect(titlesOnPhone()).toEqual([]);
+  });
+
+  test('removal from a group leaves the meetups that took place, and not one that was called off', async () => {
+    const kai = await signUp('Kai');
+    await kai.call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
+    const [cinema] = await Promise.all([
+      confirmMeetup('Cinema', 1),
+      confirmMeetup('Winter walk', 2),
+      confirmMeetup('Reunion', 20),
+    ]);
+    await sync(kai);
+    noteServerTime(optionIn(5).start);
+    try {
+      await cancel(cinema);
+      await sync(kai);
+      await mo.call(membersApi.remove, { params: { id: group.id, userId: kai.id } });
+      await sync(kai);
+      await reinstall();
+      await sync(kai);
+    } finally {
+      noteServerTime(new Date().toISOString());
+    }
     expect(titlesOnPhone()).toEqual(['Winter walk']);
   });
 
@@ -231,7 +310,7 @@ test('reminders: the next 60 are set, a tap names the entry, a deleted one goes,
   const { result } = renderHook(useApp, { wrapper });
   expect(await phoneReminders.blocker()).toBe(Platform.OS === 'android' ? 'late' : null);
   expect(mockNotices.waiting.size).toBe(60);
-  await act(() => result.current.end('signedOut'));
+  await act(async () => void result.current.end('signedOut'));
   expect(mockNotices.waiting.size).toBe(0);
 });
 

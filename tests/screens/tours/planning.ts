@@ -46,7 +46,25 @@ export const planning: Tour = {
       await app.dismiss();
       await app.tap('chat.raise');
     },
-    'poll-confirmed': (app, { poll }) => app.go(poll('Walk round the lake')),
+    'message-menu': (app) => app.page.getByRole('article').last().click(),
+    'chat-replying': (app) => app.tap('chat.reply'),
+    'meetup-trip': (app, { poll }) => app.go(poll('Three days by the sea')),
+    'meetup-attendees': (app) =>
+      app.page.locator('[role=radiogroup] ~ :last-child').getByRole('button').first().click(),
+    async 'meetup-menu'(app) {
+      await app.dismiss();
+      await app.tap('general.more');
+    },
+    async 'meetup-repeat'(app) {
+      await app.tap('events.repeat.title');
+      await app.find('general.save').waitFor();
+    },
+    async 'meetup-votes'(app, { poll }) {
+      await app.dismiss();
+      await app.go(poll('Walk round the lake'));
+      await app.tap('meetup.howWeVoted');
+    },
+    'poll-confirmed': (app) => app.dismiss(),
     async 'cancel-meetup-dialog'(app) {
       await app.tap('general.more');
       await app.tap('meetups.cancel.meetup');

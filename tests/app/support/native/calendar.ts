@@ -32,6 +32,12 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
   }
 
   class ExpoCalendarEvent {
+    async update(details: object) {
+      Object.assign(
+        allowed().events.find(({ id }) => id === (this as any).id),
+        details,
+      );
+    }
     async delete() {
       allowed().events = allowed().events.filter(({ id }) => id !== (this as any).id);
     }

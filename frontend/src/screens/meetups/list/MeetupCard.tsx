@@ -94,7 +94,9 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
     : [t('meetups.options', { count: options.length }), [firstDate, ...laterDates.slice(-1)].join(' – ')];
   const people = members.filter(({ userId: id }) => (chosen ? attendance[id] === 'yes' : voters.has(id)));
   const hasMet = stage === 'past' && people.length > 0;
-  const status = isOver ? t(`meetups.${stage}`) : describeTurnout(poll, memberCount, now, t);
+  const status = isOver
+    ? t(`meetups.${stage}`)
+    : joinFacts(chosen && t('meetups.confirmed'), describeTurnout(poll, memberCount, now, t));
   const unread =
     unreadCount < pollLimits.unread ? t('chat.unread', { count: unreadCount }) : `${pollLimits.unread - 1}+`;
   const tags = [

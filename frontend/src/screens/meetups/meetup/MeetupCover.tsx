@@ -56,9 +56,14 @@ export function MeetupCover({ poll, option, now }: Props): ReactNode {
 
   return (
     <View style={[styles.cover, { backgroundColor }]}>
-      <Text variant="label" style={{ color }}>
-        {joinFacts(group?.name, isOver ? t(`meetups.${stage}`) : describeWait(option, now, t))}
-      </Text>
+      <Row spread wrap>
+        <Text variant="label" style={[styles.words, { color }]}>
+          {joinFacts(group?.name, !isOver && describeWait(option, now, t))}
+        </Text>
+        <Text variant="meta" style={{ color }}>
+          {t(isOver ? `meetups.${stage}` : 'meetups.confirmed')}
+        </Text>
+      </Row>
       <ScreenTitle variant="title" selectable style={[{ color }, stage === 'cancelled' && struckThrough]}>
         {poll.title}
       </ScreenTitle>

@@ -128,7 +128,7 @@ export function MeetupPane({ saved, option, isFolded }: Props): ReactNode {
           {stage === 'confirmed' && !calendar && (
             <DetailRow
               icon={CalendarPlus}
-              text={t('calendar.entry.saveFile')}
+              text={t('calendar.access.addByFile')}
               onPress={() => void saveFile(poll)}
             />
           )}

@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+import { pollsApi } from '@porchlight/common/contracts/polls';
+import { optionIn, startPoll } from '../support/polls';
+import { button, tap } from './support/controls';
+import { expect, test } from './support/fixtures';
+
+const dayIn = (days: number) => optionIn(days).start.slice(0, 10);
+const answer = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+const deviceEvents = (page: Page) =>
+  page.evaluate(() =>
+    JSON.parse(localStorage.standInDeviceCalendar ?? '{}').state?.events.filter(({ notes }: any) => notes),
+  );
+
+test('a trip is one page from everywhere; dropping out waits offline, and changes reach the device event', async ({
+  server,
+  open,
+}) => {
+  const [ana, mo] = [await server.signUp('Ana'), await server.signUp('Mo')];
+  const group = await ana.gather('Lake crew', mo);
+  await startPoll(ana, group.id);
+  const { id } = await startPoll(ana, group.id, {
+    title: 'Cabin weekend',
+    zone: 'Asia/Seoul',
+    confirmed: true,
+    options: [{ day: dayIn(4), days: 3, place: 'Birch Hollow #2' }],
+  });
+  const page = await open(mo, '', { timezoneId: 'America/Los_Angeles' });
+  const owner = await open(ana, `calendar/meetup/${id}`);
+  await expect(owner).toHaveURL(new RegExp(`polls/${id}`));
+
+  await tap(page, /^Board game night/);
+  await page.getByRole('radio').first().waitFor();
+  await tap(page, 'Back');
+  await tap(page, /^Cabin weekend.*are you coming/);
+  await page.evaluate(() => (window.open = (url) => ((window.name = String(url)), null)));
+  await tap(page, 'Open Birch Hollow #2 in maps');
+  await expect.poll(() => page.evaluate(() => window.name)).toMatch(/=Birch%20Hollow%20%232$/);
+  await answer(page, 'Going').click();
+  await expect(owner.getByText('2 going')).toBeVisible();
+  await expect
+    .poll(() => deviceEvents(page))
+    .toMatchObject([{ start: dayIn(4), end: dayIn(7), allDay: true, busy: true }]);
+  const [{ id: eventId }] = await deviceEvents(page);
+
+  await page.context().setOffline(true);
+  await answer(page, "Can't go").click();
+  await expect(answer(page, "Can't go, Sending your answer…")).toBeChecked();
+  await tap(page, 'Back');
+  await tap(page, /^Board game night.*Needs your vote/);
+  await page.getByRole('radio', { name: 'Yes' }).first().click();
+  await tap(page, 'Back');
+  await expect(button(page, /^Lake crew/)).toBeVisible();
+  await expect(button(page, /Needs your vote|are you coming/)).toHaveCount(0);
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  const entries = button(page, /^Cabin weekend · All day · day \d of 3.*Can't go/);
+  await expect(entries).toHaveCount(3);
+  await expect(entries.first().getByText('Cabin weekend')).toHaveCSS('text-decoration-line', 'line-through');
+  await entries.first().click();
+  await page.context().setOffline(false);
+  await expect(owner.getByText("Mo can't go any more")).toBeVisible();
+
+  await tap(owner, 'Change meetup');
+  await owner.getByRole('textbox', { name: 'Place' }).fill('Pine lodge');
+  await tap(owner, 'Save');
+  await expect(page.getByText('Ana changed the place to Pine lodge')).toBeVisible();
+  await expect
+    .poll(() => deviceEvents(page))
+    .toMatchObject([{ id: eventId, place: 'Pine lodge', busy: false }]);
+  await tap(page, 'Back');
+  await expect(entries.first()).toContainText('Pine lodge');
+});
+
+test('a meetup repeats, one date is skipped, and the repeat is ended', async ({ server, open }) => {
+  const mo = await server.signUp('Mo');
+  const group = await mo.gather('Choir');
+  const { id } = await startPoll(mo, group.id, {
+    title: 'Quiz night',
+    options: [optionIn(2)],
+    confirmed: true,
+  });
+  const page = await open(mo, `groups/${group.id}/polls/${id}`);
+  const count = async () => (await deviceEvents(page))?.length;
+  async function choose(action: string, question: RegExp) {
+    await tap(page, 'More');
+    await tap(page, action);
+    await page.getByRole('dialog', { name: question }).getByRole('button', { name: action }).click();
+  }
+
+  await tap(page, 'More');
+  await tap(page, 'Repeat');
+  await page.getByRole('radio', { name: 'Every 2 weeks' }).click();
+  await button(page, 'Save').dblclick();
+  await expect(page.getByText('Mo made this repeat')).toHaveCount(1);
+  await expect.poll(count).toBe(3);
+
+  const { items } = await mo.call(pollsApi.meetups, { query: {} });
+  await page.goto(`./groups/${group.id}/polls/${items[1].pollId}`);
+  await choose('Skip this one', /^Skip/);
+  await expect.poll(count).toBe(2);
+  await choose('End the repeat', /last one/);
+  await expect.poll(count).toBe(1);
+  await tap(page, 'Back');
+  await expect(button(page, /^Quiz night/)).toHaveCount(2);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Coming up', 'Earlier']);
+});
