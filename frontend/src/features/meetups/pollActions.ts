@@ -1,5 +1,6 @@
 import type { SharedPoll } from '@porchlight/common/contracts/polls';
 import { confirmedOption, maySettle } from '@porchlight/common/rules/polls';
+import { appPath, screenPath } from '@porchlight/common/rules/screenPaths';
 import { useTranslation } from 'react-i18next';
 import { copyText, showError } from '../../components/feedback';
 import { useDevice } from '../../contexts/device';
@@ -30,7 +31,7 @@ export function useSharePoll(poll: SharedPoll): () => void {
   const { serverUrl, share } = useDevice();
   return () => {
     const { id, groupId, title } = poll;
-    const link = `${serverUrl}/app/groups/${groupId}/polls/${id}`;
+    const link = serverUrl + appPath(screenPath('Poll', { groupId, pollId: id }));
     const chosen = confirmedOption(poll);
     const text = chosen
       ? t('meetups.share.meetup', { title, link, when: describeOption(chosen, dates, t) })

@@ -95,7 +95,7 @@ export function PollForm(source: PollFormSource): ReactNode {
           onLayout={({ nativeEvent: { layout } }) => {
             addedTop.current = layout.height > 0 ? layout.y : 0;
           }}
-          style={styles.part}
+          style={added.length > 0 ? styles.part : styles.noOptions}
         >
           {!edited && added.length > 0 && optionsCaption}
           <DraftOptionList shown={added} editing={editing} />
@@ -144,6 +144,7 @@ export function PollForm(source: PollFormSource): ReactNode {
 const styles = StyleSheet.create({
   fields: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.md },
   part: { gap: space.sm, marginBottom: space.sm },
+  noOptions: { marginBottom: -space.md },
   kept: { padding: 13 },
   foot: { gap: space.sm },
   action: { flexGrow: 1, flexShrink: 1 },

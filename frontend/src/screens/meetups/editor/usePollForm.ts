@@ -94,10 +94,11 @@ export function usePollForm(
       navigation.dispatch(StackActions[edited ? 'popTo' : 'replace']('Poll', { groupId, pollId }));
     },
   });
-  const { control, formState } = recordForm.form;
-  const current = useWatch({ control }) as PollFormValues;
+  const current = useWatch({ control: recordForm.form.control }) as PollFormValues;
+  const isChanged = !isEqual(current, values);
   // An edit begins with my first change. Until then, the form shows what others do.
-  if (edited && edited.revision > revision && !formState.isDirty) setRevision(edited.revision);
-  useDiscardGuard(!isEqual(current, values), mayLeave);
+  if (edited && edited.revision > revision && !isChanged && recordForm.write.isIdle)
+    setRevision(edited.revision);
+  useDiscardGuard(isChanged, mayLeave);
   return { ...recordForm, current, stored };
 }
