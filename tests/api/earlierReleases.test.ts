@@ -1,6 +1,7 @@
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { groupsApi } from '@porchlight/common/contracts/groups';
+import { pollsApi } from '@porchlight/common/contracts/polls';
 import { searchApi } from '@porchlight/common/contracts/search';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { MINUTE } from '@porchlight/common/durations';
@@ -34,6 +35,16 @@ describe.each(releases)('the database and photos of release $version', (release)
       expect((await mo.call(searchApi.search, { query: {}, body: { query } })).items, query).not.toEqual([]);
     expect(await (await fetch(mo.serverUrl + feedPath)).text()).toContain('SUMMARY:Sunrise hike');
     expect(await (await mo.fetch('/calendar/export')).text()).toContain('SUMMARY:Choir');
+  });
+
+  test('have the votes on a confirmed meetup as its attendance', async () => {
+    const [mo, ana] = [person('Mo'), person('Ana')];
+    const { items } = await mo.call(pollsApi.meetups, { query: {} });
+    const id = items.find(({ title }) => title === 'Sunrise hike')!.pollId;
+    expect((await mo.call(pollsApi.get, { params: { id } })).attendance).toEqual({
+      [mo.id]: 'maybe',
+      [ana.id]: 'yes',
+    });
   });
 
   test('let people finish what they had begun', async () => {

@@ -4,13 +4,17 @@ import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { groupsApi } from '@porchlight/common/contracts/groups';
+import { meApi } from '@porchlight/common/contracts/me';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi, type Answer, type Poll } from '@porchlight/common/contracts/polls';
+import { searchApi } from '@porchlight/common/contracts/search';
 import { DAY, HOUR } from '@porchlight/common/durations';
 import { agendaPosition, leadingOptions, voterIds } from '@porchlight/common/rules/polls';
 import { afterEach, describe, expect, test } from 'vitest';
 import type { Person } from '../support/person';
+import { uploadPhoto } from '../support/photos';
 import { confirmFirstOption, optionIn, startPoll } from '../support/polls';
+import { bodyOf, photoNode, publish } from '../support/posts';
 import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
@@ -284,6 +288,30 @@ describe('a confirmed meetup', () => {
     expect(await meetupsOf(ana)).toMatchObject([{ day: dayIn(20), days: 2, myAnswer: null }]);
     expect(await attend(ana, meetup, 'yes', answeredAt)).toMatchObject(refusal(409, 'timeChanged'));
   });
+});
+
+test('a meetup is found by its notes, and keeps no answer or name of a deleted account', async () => {
+  const [mo, ana] = [await server.signUp('Mo', { isPremium: true }), await server.signUp('Ana')];
+  const meetup = await setDate(mo, (await mo.gather('Lake crew', ana)).id, { day: dayIn(5), days: 2 });
+  await edit(mo, meetup, { note: 'Bring a sleeping bag' });
+  const { items } = await mo.call(searchApi.search, { query: {}, body: { query: 'sleeping' } });
+  expect(items).toMatchObject([{ id: meetup.id, snippet: 'Bring a sleeping bag' }]);
+
+  for (const answer of ['yes', 'no'] as const) await attend(ana, meetup, answer);
+  await ana.call(meApi.delete, { query: {} });
+  expect((await read(mo, meetup)).attendance).toEqual({ [mo.id]: 'yes' });
+  expect((await chatOf(mo, meetup)).at(-1)).toMatchObject({ author: null, text: "Can't go any more" });
+});
+
+test('a meetup shows the cover of its post', async () => {
+  const { mo, ana, group } = await crew();
+  const meetup = await setDate(mo, group.id);
+  const link = { linkedEntryType: 'meetup', linkedEntryId: meetup.id } as const;
+  await publish(mo, group.id, link);
+  expect((await read(ana, meetup)).cover).toBeNull();
+  const { id: mediaId } = await uploadPhoto(ana, group.id, 'post');
+  await publish(ana, group.id, { ...link, body: bodyOf(photoNode(mediaId)) });
+  expect((await read(mo, meetup)).cover).toMatchObject({ mediaId });
 });
 
 describe('a repeat', () => {

@@ -2,11 +2,12 @@ import type { ChatEvent, MeetupChange } from '@porchlight/common/contracts/chat'
 import type { OptionTime } from '@porchlight/common/contracts/polls';
 import { DAY, MINUTE } from '@porchlight/common/durations';
 import type { Language } from '@porchlight/common/locales/languages';
+import { count, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { translatorFor } from '../../lib/i18n';
 import { chatMessages } from '../../models/chat';
-import { recordActivity } from '../activities';
-import { announce } from '../announce';
+import { queueing, type Activity } from '../activities';
+import { announcing } from '../announce';
 import type { PollRow } from './reading';
 
 /** Who is doing something to a poll, and when. */
@@ -47,13 +48,24 @@ export async function addChatEvents(
   { id: pollId, groupId, zone }: PollRow,
   { profileId, language, now }: Actor,
   events: ChatEvent[],
+  activity?: Activity,
 ): Promise<void> {
   const line = { pollId, groupId, profileId, searchWords: '', sentAt: now };
-  const added = await tx
-    .insert(chatMessages)
-    .values(events.map((event) => ({ ...line, event, text: textOf(event, language, zone ?? 'UTC') })))
-    .returning({ id: chatMessages.id });
-  for (const { id } of added) await announce(tx, { kind: 'message', to: { groupId }, id });
+  const added = tx.$with('added').as(
+    tx
+      .insert(chatMessages)
+      .values(events.map((event) => ({ ...line, event, text: textOf(event, language, zone ?? 'UTC') })))
+      .returning({ id: chatMessages.id }),
+  );
+  const announcement = sql`json_build_object(
+    'kind', 'message', 'to', json_build_object('groupId', ${groupId}::uuid), 'id', ${added.id})`;
+  await tx
+    .with(added)
+    .select({
+      announced: count(announcing(announcement)),
+      ...(activity && { job: queueing(JSON.stringify(activity)) }),
+    })
+    .from(added);
 }
 
 /** Tells everyone what changed about a meetup: in its chat, and in one notification. */
@@ -65,13 +77,13 @@ export async function reportChanges(
 ): Promise<void> {
   const { id: pollId, groupId, version } = poll;
   const changes = events.map(({ kind }) => kind);
-  await addChatEvents(tx, poll, actor, events);
-  await recordActivity(tx, {
+  const actorProfileId = actor.profileId;
+  await addChatEvents(tx, poll, actor, events, {
     kind: 'meetupChanged',
     groupId,
     pollId,
     version,
     changes,
-    actorProfileId: actor.profileId,
+    actorProfileId,
   });
 }

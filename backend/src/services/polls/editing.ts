@@ -82,24 +82,25 @@ async function moveToNewDay(
   await tx.update(votes).set({ optionId: voted.id }).where(eq(votes.optionId, before.id));
 }
 
+/** Stores the meetup's option, and gives all that the request changes. */
 async function changeMeetup(
   tx: Queries,
   poll: PollRow,
   { fields, changed: [change] }: PollDiff,
   { title = poll.title, zone }: PollChanges,
-  actor: Actor,
-): Promise<void> {
+  now: Date,
+): Promise<ChangeEvent[]> {
   const events: ChangeEvent[] = fields.includes('title') ? [{ kind: 'title', title }] : [];
   if (change) {
     const { before, after, isMoved } = change;
     const kind = isNewDay(change, zone ?? poll.zone) ? 'day' : 'time';
-    if (kind === 'day') await moveToNewDay(tx, poll, change, actor.now);
+    if (kind === 'day') await moveToNewDay(tx, poll, change, now);
     else await updateOption(tx, after);
     if (isMoved) events.push({ kind, ...timeOf(after) });
     if (before.place !== after.place) events.push({ kind: 'place', place: after.place });
   }
   if (fields.includes('note')) events.push({ kind: 'note' });
-  await reportChanges(tx, poll, actor, events);
+  return events;
 }
 
 /** A meetup's other options and its deadline are the record of its vote, which stays as it was. */
@@ -129,22 +130,23 @@ export async function updatePoll(
     const { title = poll.title, note = poll.note, deadline = poll.deadline?.toISOString() } = changes;
     const actor = { profileId: access.profileId, language: viewer.language, now };
     const chosen = diff.options.find(({ id }) => id === poll.confirmedOptionId);
-    if (chosen) {
-      checkMeetupDiff(poll, diff, now);
-      await changeMeetup(tx, poll, diff, changes, actor);
-    } else {
-      checkDiff(diff, deadline, now);
-      await changeOpenOptions(tx, poll, diff, actor);
-    }
-    await revisePoll(tx, poll, {
+    const columns = {
       title,
       note,
       fieldEdits,
-      zone: poll.zone ?? changes.zone,
-      deadline: deadline ? new Date(deadline) : null,
-      confirmedStart: chosen && new Date(chosen.start),
+      zone: poll.zone ?? changes.zone ?? null,
       searchWords: pollSearchWords({ title, note }, diff.options),
-    });
+    };
+    if (chosen) {
+      checkMeetupDiff(poll, diff, now);
+      const events = await changeMeetup(tx, poll, diff, changes, now);
+      await revisePoll(tx, poll, { ...columns, confirmedStart: new Date(chosen.start) });
+      await reportChanges(tx, { ...poll, ...columns }, actor, events);
+    } else {
+      checkDiff(diff, deadline, now);
+      await changeOpenOptions(tx, poll, diff, actor);
+      await revisePoll(tx, poll, { ...columns, deadline: deadline ? new Date(deadline) : null });
+    }
   });
   return getPoll(context, viewer, pollId);
 }

@@ -10,7 +10,7 @@ import { memberships, profiles } from '../../models/groups';
 import { attendance, meetupSeries, pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { membershipIn, readWithAccess, type Access, type Right } from '../access';
-import { announce, announceChange } from '../announce';
+import { announcing, changeAnnouncement, type Announcement } from '../announce';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 import { chatReadUpTo, unreadMessages, viewerIn } from '../unread';
@@ -140,9 +140,14 @@ export async function lockPoll(tx: Queries, pollId: string): Promise<PollRow> {
   return found(poll);
 }
 
+const announcingPoll = (groupId: string, id: string): Record<'poll' | 'elsewhere', SQL> => ({
+  poll: announcing(JSON.stringify({ kind: 'poll', to: { groupId }, id } satisfies Announcement)),
+  elsewhere: announcing(JSON.stringify(changeAnnouncement({ groupId }, ['calendar', 'search']))),
+});
+
 export async function announcePoll(queries: Queries, groupId: string, pollId: string): Promise<void> {
-  await announce(queries, { kind: 'poll', to: { groupId }, id: pollId });
-  await announceChange(queries, { groupId }, 'calendar', 'search');
+  const { poll, elsewhere } = announcingPoll(groupId, pollId);
+  await queries.execute(sql`select ${poll}, ${elsewhere}`);
 }
 
 /** Stores a locked poll's next revision, and tells open apps. */
@@ -154,6 +159,6 @@ export async function revisePoll(
   await tx
     .update(polls)
     .set({ ...changes, version: version + 1, revision: revision + 1 })
-    .where(eq(polls.id, id));
-  await announcePoll(tx, groupId, id);
+    .where(eq(polls.id, id))
+    .returning(announcingPoll(groupId, id));
 }
