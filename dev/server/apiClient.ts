@@ -1,6 +1,7 @@
 import {
   IDEMPOTENCY_HEADER,
   pathOf,
+  postFormat,
   type Endpoint,
   type Input,
   type Reply,
@@ -40,6 +41,7 @@ export class ApiClient {
       body: raw ? body : JSON.stringify(body),
       headers: {
         ...(!raw && { 'content-type': 'application/json' }),
+        [postFormat.header]: postFormat.latest,
         ...(idempotencyKey && { [IDEMPOTENCY_HEADER]: idempotencyKey }),
       },
     });

@@ -1,5 +1,5 @@
 import type { Look } from '@porchlight/common/contracts/look';
-import type { PostBody } from '@porchlight/common/contracts/postBody';
+import type { PhotoCrop, PostBody } from '@porchlight/common/contracts/postBody';
 import type { PostLink, PostSummary } from '@porchlight/common/contracts/posts';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
@@ -56,6 +56,8 @@ export const postPhotos = pgTable(
     mediaId: belongsTo(media),
     size: text({ enum: ['small', 'medium', 'full'] }).notNull(),
     cornerRadius: integer().notNull(),
+    crop: json().$type<PhotoCrop>(),
+    turn: integer(),
     caption: text().notNull().default(''),
     order: integer().notNull(),
   },

@@ -1,24 +1,38 @@
 import { commentsApi } from '@porchlight/common/contracts/comments';
-import { postsApi } from '@porchlight/common/contracts/posts';
-import type { FastifyInstance } from 'fastify';
+import { postFormat } from '@porchlight/common/contracts/endpoint';
+import { postsApi, type Post } from '@porchlight/common/contracts/posts';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import type { Serializable } from '../lib/serializable';
 import { addComment, listComments, markCommentsSeen, removeComment } from '../services/comments';
 import { findMemory, outlineBlog } from '../services/posts/archive';
+import { inFirstFormat } from '../services/posts/bodyFormat';
 import { listBlogPhotos, listPosts, listPostsOfEntry } from '../services/posts/lists';
 import { publishPost } from '../services/posts/publish';
 import { getPost } from '../services/posts/read';
 import { editPost, markPostRead, removePost, setHeart } from '../services/posts/write';
 import { serve } from './serve';
 
+const usesFirstFormat = ({ headers }: FastifyRequest): boolean => !(Number(headers[postFormat.header]) > 1);
+
+const inFormatOf = (request: FastifyRequest, post: Serializable<Post>): Serializable<Post> =>
+  usesFirstFormat(request) ? { ...post, body: inFirstFormat(post.body as Post['body']) } : post;
+
 export function postRoutes(app: FastifyInstance, context: Context): void {
-  serve(app, postsApi.create, ({ viewer, body }) => publishPost(context, viewer, body));
+  serve(app, postsApi.create, async ({ viewer, body }, _, request) =>
+    inFormatOf(request, await publishPost(context, viewer, body)),
+  );
   serve(app, postsApi.list, ({ viewer, query }) => listPosts(context, viewer, query));
   serve(app, postsApi.photos, ({ viewer, query }) => listBlogPhotos(context, viewer, query));
   serve(app, postsApi.outline, ({ viewer, query }) => outlineBlog(context, viewer, query));
   serve(app, postsApi.memory, ({ viewer, query }) => findMemory(context, viewer, query));
   serve(app, postsApi.ofEntry, ({ viewer, query }) => listPostsOfEntry(context, viewer, query));
-  serve(app, postsApi.get, ({ viewer, params }) => getPost(context, viewer, params.id));
-  serve(app, postsApi.update, ({ viewer, params, body }) => editPost(context, viewer, params.id, body));
+  serve(app, postsApi.get, async ({ viewer, params }, _, request) =>
+    inFormatOf(request, await getPost(context, viewer, params.id)),
+  );
+  serve(app, postsApi.update, async ({ viewer, params, body }, _, request) =>
+    inFormatOf(request, await editPost(context, viewer, params.id, body, usesFirstFormat(request))),
+  );
   serve(app, postsApi.remove, ({ viewer, params }) => removePost(context, viewer, params.id));
   serve(app, postsApi.markRead, ({ viewer, params }) => markPostRead(context, viewer, params.id));
   serve(app, postsApi.giveHeart, ({ viewer, params }) => setHeart(context, viewer, params.id, true));

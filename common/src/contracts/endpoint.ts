@@ -37,6 +37,9 @@ export type Reply<E extends Endpoint> = E extends { response: infer R } ? z.outp
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
+/** Says which attributes of a post's body a client knows. Without it, those of release 1.1.0. */
+export const postFormat = { header: 'post-format', latest: '2' } as const;
+
 /** Changes to a record can be repeated by key. A create has its id for that, and most PUTs need neither. */
 export const takesIdempotencyKey = ({ method, params, worksOnce }: Endpoint): boolean =>
   worksOnce ?? (!!params && method !== 'GET' && method !== 'PUT');

@@ -7,7 +7,7 @@ import { byId, day, id, instant, line, zone } from './fields';
 import { look } from './look';
 import { picture } from './media';
 import { cursor, pageOf } from './paging';
-import { bodyLimits, photoSize, postBody } from './postBody';
+import { bodyLimits, photoCropping, photoSize, postBody } from './postBody';
 import { themeId } from './themes';
 
 export const POST_TITLE_LENGTH = 120;
@@ -31,6 +31,7 @@ const postPhoto = picture.extend({
   id,
   size: photoSize,
   cornerRadius: z.int(),
+  ...photoCropping.shape,
   order: z.int(),
   caption: z.string(),
   commentCount: z.int(),
@@ -56,7 +57,7 @@ const postHead = z.object({
 
 export const postSummary = postHead.extend({
   excerpt: z.string(),
-  cover: picture.extend({ cornerRadius: z.int() }).nullable(),
+  cover: picture.extend({ cornerRadius: z.int(), ...photoCropping.shape }).nullable(),
   photoCount: z.int(),
   commentCount: z.int(),
   heartCount: z.int(),

@@ -55,6 +55,8 @@ export const photoColumns = {
   ...pictureColumns,
   size: postPhotos.size,
   cornerRadius: postPhotos.cornerRadius,
+  crop: postPhotos.crop,
+  turn: postPhotos.turn,
   order: postPhotos.order,
   caption: postPhotos.caption,
   commentCount: countWhere(photoComments.postPhotoId, postPhotos.id),

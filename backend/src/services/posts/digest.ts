@@ -41,7 +41,9 @@ export function digestPhotos(
   const chosen = coverOf(body);
   const picture = chosen && pictures.get(chosen.mediaId);
   return {
-    cover: picture ? { ...picture, cornerRadius: chosen.cornerRadius } : null,
+    cover: picture
+      ? { ...picture, cornerRadius: chosen.cornerRadius, crop: chosen.crop, turn: chosen.turn }
+      : null,
     photoCount: photosOf(body).length,
   };
 }

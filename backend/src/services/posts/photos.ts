@@ -54,10 +54,12 @@ export function requireUploads(photos: PhotoAttrs[], uploadIds: string[]): void 
 }
 
 export const photoRowsOf = (photos: PhotoAttrs[]): Omit<typeof postPhotos.$inferInsert, 'postId'>[] =>
-  photos.map(({ mediaId, size, cornerRadius, caption }, order) => ({
+  photos.map(({ mediaId, size, cornerRadius, crop, turn, caption }, order) => ({
     mediaId,
     size,
     cornerRadius,
+    crop,
+    turn,
     caption: caption ?? '',
     order,
   }));
@@ -84,6 +86,8 @@ export async function storePhotos(tx: Queries, postId: string, photos: PhotoAttr
       set: {
         size: sql`excluded.size`,
         cornerRadius: sql`excluded.corner_radius`,
+        crop: sql`excluded.crop`,
+        turn: sql`excluded.turn`,
         caption: sql`excluded.caption`,
         order: sql`excluded.order`,
       },

@@ -44,8 +44,13 @@ const savePost = prepared('save_post', (db) => {
       .orderBy(media.id)
       .for('key share'),
   );
+  const coverStyle = {
+    cornerRadius: sql`${given('coverRadius')}::int`,
+    crop: sql`${given('coverCrop')}::json`,
+    turn: sql`${given('coverTurn')}::int`,
+  };
   const cover = sql`(
-    select ${jsonOf({ ...pictureColumns, cornerRadius: sql`${given('coverRadius')}::int` })}
+    select json_strip_nulls(${jsonOf({ ...pictureColumns, ...coverStyle })})
     from ${media} where ${media.id} = ${given('coverId')}
   )`;
   const saved = db.$with('saved', { id: posts.id }).as(
@@ -65,9 +70,9 @@ const savePost = prepared('save_post', (db) => {
       returning id`,
   );
   const photos = db.$with('photos', {}).as(
-    sql`insert into ${postPhotos} (post_id, media_id, size, corner_radius, caption, "order")
+    sql`insert into ${postPhotos} (post_id, media_id, size, corner_radius, crop, turn, caption, "order")
       select saved.id, photo.* from ${saved}, json_to_recordset(${given('photos')})
-        as photo("mediaId" uuid, size text, "cornerRadius" int, caption text, "order" int)`,
+        as photo("mediaId" uuid, size text, "cornerRadius" int, crop json, turn int, caption text, "order" int)`,
   );
   return db
     .with(uploads, saved, photos)
@@ -108,6 +113,8 @@ async function insertPost(
     photoCount: photos.length,
     coverId: cover?.mediaId,
     coverRadius: cover?.cornerRadius,
+    coverCrop: cover?.crop,
+    coverTurn: cover?.turn,
     activity: JSON.stringify(activity),
     announcement: JSON.stringify(changeAnnouncement({ groupId }, ['posts', 'calendar', 'search'])),
   });

@@ -9,6 +9,7 @@ import { postHearts, postReads, posts } from '../../models/posts';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
+import { withUnseenAttrs } from './bodyFormat';
 import { digestPhotos, digestText } from './digest';
 import { keepsLink, resolveLink } from './links';
 import {
@@ -39,13 +40,20 @@ export async function editPost(
   viewer: Viewer,
   id: string,
   changes: PostChanges,
+  isFirstFormat: boolean,
 ): Promise<Serializable<Post>> {
   await requirePostAccess(context, viewer, id, 'author');
   const stored = found((await context.db.select().from(posts).where(eq(posts.id, id)))[0]);
   const { groupId, version } = stored;
   if (changes.version !== version) throw new HttpError(409, 'postChanged');
 
-  const { title = stored.title, body = stored.body, date = stored.date, themeId = stored.themeId } = changes;
+  const {
+    title = stored.title,
+    body: given = stored.body,
+    date = stored.date,
+    themeId = stored.themeId,
+  } = changes;
+  const body = isFirstFormat ? withUnseenAttrs(given, stored.body) : given;
   const keepsLook = themeId === stored.themeId && !changes.refreshTheme;
   const look = keepsLook ? stored.look : await lookOfTheme(context, viewer, themeId);
   const linked = keepsLink(stored, changes) ? {} : await resolveLink(context, viewer, groupId, changes);

@@ -1,6 +1,7 @@
 import {
   IDEMPOTENCY_HEADER,
   pathOf,
+  postFormat,
   takesIdempotencyKey,
   type Endpoint,
   type Input,
@@ -81,6 +82,7 @@ export async function call<E extends Endpoint>(
         // axios would otherwise label an empty body as a form.
         'content-type': body !== undefined && 'application/json',
         [IDEMPOTENCY_HEADER]: key,
+        [postFormat.header]: postFormat.latest,
         ...options?.headers,
       },
     })
