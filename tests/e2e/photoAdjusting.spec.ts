@@ -50,9 +50,11 @@ test('check 12: a photo set to small with radius 24 is small and rounded in the 
   await editor.title.fill('Prints');
   const picture = await makePhoto(800, 600);
   await editor.addPhotos(picture, picture, picture);
-  await expectPhotos('350 12px', '350 12px', '350 12px');
+  await expectPhotos('232 12px', '110 12px', '110 12px');
 
   await editor.photos.last().click();
+  await editor.button('One by one').click();
+  await expectPhotos('350 12px', '350 12px', '350 12px');
   await page.getByRole('radio', { name: 'Small' }).click();
   await expect(async () => {
     const [photo, sheet] = await Promise.all([
@@ -84,8 +86,8 @@ test('check 12: a photo set to small with radius 24 is small and rounded in the 
   await editor.photos.last().click();
   await page.getByRole('textbox', { name: 'Caption' }).fill('At the top');
   await editor.button('Use as cover').click();
-  await editor.button('Lead, then pairs').click();
-  await expectPhotos('350 8px', '171 8px', '171 8px');
+  await editor.button('Pairs').click();
+  await expectPhotos('350 0px', '171 0px', '171 24px');
   await editor.button('Undo').click();
   await editor.button('Move up').click();
   await expectPhotos('350 0px', '171 24px', '350 0px');
@@ -191,8 +193,8 @@ test('the editor and the post view agree within a pixel at 320, 390 and 430 wide
 
   await test.step('the chosen photo stays in view when those above it change size', async () => {
     await named(writing, 'Print 6').click();
-    await editorOn(writing).button('All full, square').click();
-    await expect(writing.getByText('All photos restyled')).toBeVisible();
+    await editorOn(writing).button('One by one').click();
+    await expect(writing.getByText('Photos laid out')).toBeVisible();
     await expect(named(writing, 'Print 6')).toBeInViewport();
   });
 

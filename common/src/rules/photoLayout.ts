@@ -69,7 +69,7 @@ export const photoSpaceOf = (screenWidth: number, screenHeight: number): PhotoSp
 });
 
 /** A photo that the device cannot decode takes a camera's usual shape until the server has measured it. */
-function turnedRatioOf({ width, height, turn }: PictureToPlace): number {
+export function turnedRatioOf({ width, height, turn }: PictureToPlace): number {
   const ratio = width && height ? width / height : 4 / 3;
   return (turn ?? 0) % 2 ? 1 / ratio : ratio;
 }

@@ -187,6 +187,13 @@ export function stepPhoto(blocks: Blocks, mediaId: string, step: -1 | 1): BodyBl
   return movePhoto(blocks, mediaId, step < 0 ? Math.max(0, index - 1) : index + 2);
 }
 
+/** Corners that are set by hand. A circle has none, so it becomes a square. */
+export const withRadius = ({ shape }: PhotoAttrs, cornerRadius: number): PhotoChanges => ({
+  cornerRadius,
+  themeCorners: false,
+  ...(shape === 'circle' && { shape: 'square' }),
+});
+
 function resizeInRow(row: BodyRow, mediaIds: readonly string[], size: PhotoSize): BodyRow[] {
   const photos = photosInRow(row);
   const chosen = photos.filter(({ mediaId }) => mediaIds.includes(mediaId));

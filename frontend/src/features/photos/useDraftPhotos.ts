@@ -1,7 +1,7 @@
 import { photoWidths } from '@porchlight/common/contracts/media';
 import pLimit from 'p-limit';
 import { useEffect, useMemo } from 'react';
-import type { PhotoFile, Shape } from '../../device/photos';
+import type { PhotoFile } from '../../device/photos';
 import { downloadPhoto, useMediaAccess, type MediaAccess } from '../../services/media';
 import { cancelUpload, isUnfinished, queueUpload, useUploads } from '../../services/transfers/uploads';
 import { AppError } from '../../utils/errors';
@@ -12,8 +12,8 @@ const copying = pLimit(3);
 const copiesUnderWay = new Map<string, Promise<unknown>>();
 
 export interface DraftPhotos {
-  /** Keeps a copy of a photo and starts its upload. It gives the photo's shape, if this device can decode it. */
-  add(mediaId: string, file: PhotoFile): Promise<Shape | undefined>;
+  /** Keeps a copy of a photo and starts its upload. */
+  add(mediaId: string, file: PhotoFile): Promise<void>;
   /** Where the editor's page finds a photo: its kept copy, or else the server's. Undefined while it has neither. */
   addressOf(mediaId: string): Promise<string | undefined>;
   /** Uploads kept copies, also a second time. */
@@ -38,10 +38,9 @@ export function draftPhotosOf(access: MediaAccess, groupId: string): DraftPhotos
       queueUpload({ mediaId, groupId, purpose: 'post' }, { access, open: () => openCopy(mediaId) });
   }
 
-  async function keepCopy(mediaId: string, file: PhotoFile): Promise<Shape | undefined> {
+  async function keepCopy(mediaId: string, file: PhotoFile): Promise<void> {
     try {
       await file.keep(userId, mediaId);
-      return await file.measure();
     } finally {
       file.release();
       copiesUnderWay.delete(mediaId);

@@ -19,7 +19,6 @@ interface Props {
   height: number;
   radius: number;
   topRadius?: number;
-  invites?: boolean;
   onOpen(photoId: string): void;
 }
 

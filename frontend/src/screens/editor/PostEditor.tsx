@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showToast } from '../../components/feedback';
 import { Screen } from '../../components/Screen';
+import { SidePanelRoom, useHasRoomBeside } from '../../components/SidePanel';
 import { useDevice } from '../../contexts/device';
 import { PaletteProvider } from '../../contexts/palette';
 import { ThemePickerSheet } from '../../features/themes/ThemePickerSheet';
@@ -46,6 +47,7 @@ export function PostEditor(): ReactNode {
   const adjusting = useEditing((state) => !!state.photo);
   const [sheet, setSheet] = useState<'theme' | 'link'>();
   const [previewing, setPreviewing] = useState(false);
+  const isWide = useHasRoomBeside();
   const addPhotos = useAddPhotos();
 
   function open(next: typeof sheet): void {
@@ -63,26 +65,28 @@ export function PostEditor(): ReactNode {
 
   return (
     <PaletteProvider value={paletteOf(look.colours)}>
-      <Screen>
-        <EditorHeader previewing={previewing} onPreview={preview} onTheme={() => open('theme')} />
-        <View style={styles.page}>
-          <Page onReady={session.attach} onEvent={session.handle}>
-            {!previewing && !adjusting && <Toolbar onPhotos={addPhotos} onLink={editLink} />}
-          </Page>
-          {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
-        </View>
-        {adjusting && <PhotoSheet />}
-        <PageEffects hidden={previewing} />
-        <DetailSheets />
-        <LinkSheet open={sheet === 'link'} onClose={() => setSheet(undefined)} />
-        <ThemePickerSheet
-          scope="blog"
-          open={sheet === 'theme'}
-          chosenId={themeId}
-          onChoose={(theme) => void session.change({ themeId: theme.id, look: lookOf(theme) })}
-          onClose={() => setSheet(undefined)}
-        />
-      </Screen>
+      <SidePanelRoom panel={adjusting && isWide && <PhotoSheet beside />}>
+        <Screen>
+          <EditorHeader previewing={previewing} onPreview={preview} onTheme={() => open('theme')} />
+          <View style={styles.page}>
+            <Page onReady={session.attach} onEvent={session.handle}>
+              {!previewing && !adjusting && <Toolbar onPhotos={addPhotos} onLink={editLink} />}
+            </Page>
+            {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
+          </View>
+          {adjusting && !isWide && <PhotoSheet />}
+          <PageEffects hidden={previewing} />
+          <DetailSheets />
+          <LinkSheet open={sheet === 'link'} onClose={() => setSheet(undefined)} />
+          <ThemePickerSheet
+            scope="blog"
+            open={sheet === 'theme'}
+            chosenId={themeId}
+            onChoose={(theme) => void session.change({ themeId: theme.id, look: lookOf(theme) })}
+            onClose={() => setSheet(undefined)}
+          />
+        </Screen>
+      </SidePanelRoom>
     </PaletteProvider>
   );
 }

@@ -1,7 +1,9 @@
 import { characterCount, truncate } from '@porchlight/common/contracts/fields';
 import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import type { Picture } from '@porchlight/common/contracts/media';
+import type { PhotoNode } from '@porchlight/common/contracts/postBody';
 import { POST_TITLE_LENGTH, type Post, type PostLink } from '@porchlight/common/contracts/posts';
+import { applyLayout } from '@porchlight/common/rules/postLayouts';
 import { defaultBlogLook, defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
@@ -129,10 +131,11 @@ export async function createDraftFromPhotos(
 ): Promise<Draft> {
   const draft = blankDraft(groupId);
   const cornerRadius = photoRadiusOf[draft.look.cornerStyle];
-  draft.body.content = pictures.map(({ mediaId, width, height }) => ({
+  const photos = pictures.map<PhotoNode>(({ mediaId, width, height }) => ({
     type: 'photo',
     attrs: { mediaId, width, height, size: 'full', cornerRadius, themeCorners: true },
   }));
+  draft.body.content = applyLayout(photos, 'magazine');
   await saveDraft(userId, draft);
   return draft;
 }

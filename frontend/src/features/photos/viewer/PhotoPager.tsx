@@ -1,3 +1,4 @@
+import { turnedRatioOf } from '@porchlight/common/rules/photoLayout';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
@@ -23,7 +24,7 @@ const ZOOM = { usual: 4, max: 16 };
 
 /** A long screenshot or a panorama zooms until it fills the stage. */
 function maxZoomOf(photo: ViewerPhoto, stage: Size<number>): number {
-  const ratio = photo.width / photo.height / (stage.width / stage.height);
+  const ratio = turnedRatioOf(photo) / (stage.width / stage.height);
   return Math.min(Math.max(ZOOM.usual, ratio, 1 / ratio), ZOOM.max);
 }
 
@@ -37,8 +38,8 @@ interface SlideProps {
 }
 
 function Slide({ photo, label, stage, ephemeral, current, zoomed }: SlideProps): ReactNode {
-  const { width, height } = fitContainer(photo.width / photo.height, stage);
-  const source = { mediaId: photo.mediaId, ephemeral };
+  const { width, height } = fitContainer(turnedRatioOf(photo), stage);
+  const source = { mediaId: photo.mediaId, shape: { ...photo, crop: null }, ephemeral };
   // A zoomed photo is drawn again this much larger, so that it asks for more pixels.
   const detail = maxZoomOf(photo, stage);
   return (

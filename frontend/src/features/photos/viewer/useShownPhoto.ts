@@ -7,6 +7,8 @@ export interface ViewerPhoto extends Picture {
   id: string;
   caption?: string;
   commentCount?: number;
+  /** Quarter turns. The viewer shows the whole picture, so it takes no crop. */
+  turn?: number | null;
 }
 
 export type PhotoKind = 'post' | 'flash';

@@ -30,9 +30,9 @@ export function PostReader({ post, onOpenPhoto }: Props): ReactNode {
   const stored = new Map(post.photos.map((photo) => [photo.mediaId, photo]));
   const drawing: PhotoDrawing = {
     shapeOf: ({ mediaId }) => stored.get(mediaId),
-    drawPhoto({ mediaId }, { left, ...box }) {
+    drawPhoto({ mediaId }, { left, top, ...box }) {
       const photo = stored.get(mediaId);
-      return photo && <PhotoButton photo={photo} {...box} invites onOpen={onOpenPhoto} />;
+      return photo && <PhotoButton photo={photo} {...box} onOpen={onOpenPhoto} />;
     },
   };
 

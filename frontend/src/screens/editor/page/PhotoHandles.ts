@@ -1,7 +1,7 @@
 import { photoSizes } from '@porchlight/common/contracts/postBody';
 import { limits } from '@porchlight/common/limits';
 import { clamp } from '@porchlight/common/rules/photoLayout';
-import type { PhotoChanges } from '@porchlight/common/rules/photoRows';
+import { withRadius, type PhotoChanges } from '@porchlight/common/rules/photoRows';
 import type { PageLabels } from '../../../device/editor';
 import { button, element, icon } from './dom';
 import { listenForDrag, listenForPinch, type Gesture, type Movement } from './gestures';
@@ -158,7 +158,7 @@ export class PhotoHandles {
         const along = (x * inward.x + y * inward.y) / 2;
         const cornerRadius = clamp(Math.round(start.box.radius + along), 0, limits.maxCornerRadius);
         if (cornerRadius === (changes?.cornerRadius ?? start.box.radius)) return;
-        changes = { cornerRadius, themeCorners: false };
+        changes = withRadius(start.photo, cornerRadius);
         this.tryCorners(mediaId, cornerRadius);
       },
       end: (isDone) => this.finish(mediaId, isDone ? changes : undefined),
@@ -167,7 +167,8 @@ export class PhotoHandles {
 
   /** Draws these corners without changing the post. */
   tryCorners(mediaId: string, cornerRadius: number): void {
-    const place = this.views.placeOf(mediaId, { cornerRadius, themeCorners: false });
+    const photo = this.views.placeOf(mediaId)?.photo;
+    const place = photo && this.views.placeOf(mediaId, withRadius(photo, cornerRadius));
     if (!place) return;
     place.view.place(place.box);
     this.describe(place.photo);

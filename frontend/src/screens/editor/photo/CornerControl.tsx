@@ -1,4 +1,5 @@
 import { limits } from '@porchlight/common/limits';
+import { withRadius } from '@porchlight/common/rules/photoRows';
 import Square from 'lucide-react-native/icons/square';
 import Squircle from 'lucide-react-native/icons/squircle';
 import { useState, type ReactNode } from 'react';
@@ -52,11 +53,7 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
 
   const settle = (radius: number): void => {
     setTrial({ of: photo, radius });
-    send({
-      type: 'changePhotos',
-      mediaIds: [mediaId],
-      changes: { cornerRadius: radius, themeCorners: false },
-    });
+    send({ type: 'changePhotos', mediaIds: [mediaId], changes: withRadius(photo, radius) });
   };
 
   return (
@@ -85,7 +82,7 @@ export function CornerControl({ photo }: { photo: ChosenPhoto }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  head: { marginTop: space.md },
+  head: { marginTop: space.sm, marginBottom: -6 },
   wide: { flex: 1 },
   // The icons line up with the sheet's gutter, and their targets reach past it.
   ends: { marginHorizontal: -12 },

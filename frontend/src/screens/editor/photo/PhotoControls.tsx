@@ -1,21 +1,25 @@
-import { photoAttrs, photoSizes } from '@porchlight/common/contracts/postBody';
-import Check from 'lucide-react-native/icons/check';
+import { photoAttrs, photosOf } from '@porchlight/common/contracts/postBody';
+import type { PhotoChanges } from '@porchlight/common/rules/photoRows';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Merge from 'lucide-react-native/icons/merge';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
-import { Segmented } from '../../../components/Segmented';
-import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import type { ChosenPhoto } from '../../../device/editor';
 import { noFocusRing, space } from '../../../theme/scales';
 import { describeFieldError } from '../../../utils/errors';
 import { useKeyboardShown } from '../../../utils/layout';
-import { useDraftSession, useOnceSheetIsUp } from '../sessionContext';
+import { useDraftSession, useEditing, useOnceSheetIsUp } from '../sessionContext';
 import { CornerControl } from './CornerControl';
 import { LayoutChoices } from './LayoutChoices';
 import { runAndOfferUndo } from './offerUndo';
+import { ShapeChoices } from './ShapeChoices';
+import { SizeControl } from './SizeControl';
 
 interface Props {
   photo: ChosenPhoto;
@@ -46,6 +50,58 @@ function CaptionField({ photo, onFocus }: Props): ReactNode {
   );
 }
 
+/** What concerns the photo's place among the others. */
+function PlaceControls({ photo }: { photo: ChosenPhoto }): ReactNode {
+  const { t } = useTranslation();
+  const session = useDraftSession();
+  const { mediaId, joinableId: besideId } = photo;
+  const move = (step: -1 | 1): void => session.send({ type: 'stepPhoto', mediaId, step });
+  return (
+    <Row wrap style={styles.places}>
+      <Chip
+        label={t(photo.cover ? 'editor.photo.cover' : 'editor.photo.useAsCover')}
+        chosen={photo.cover || undefined}
+        onPress={() =>
+          session.send(
+            photo.cover
+              ? { type: 'changePhotos', mediaIds: [mediaId], changes: { cover: false } }
+              : { type: 'makeCover', mediaId },
+          )
+        }
+      />
+      <Chip
+        label={t('editor.photo.applyToAll')}
+        onPress={() =>
+          void runAndOfferUndo(session, { type: 'applyToAll', mediaId }, t('editor.photo.restyled'))
+        }
+      />
+      <Row gap={0} style={styles.moves}>
+        <IconButton
+          icon={Merge}
+          size={20}
+          label={t('editor.photo.joinRow')}
+          disabled={!besideId}
+          onPress={() => besideId && session.send({ type: 'joinRow', mediaId, besideId, side: 'after' })}
+        />
+        <IconButton
+          icon={ArrowUp}
+          size={20}
+          label={t('editor.photo.moveUp')}
+          disabled={!photo.canMoveUp}
+          onPress={() => move(-1)}
+        />
+        <IconButton
+          icon={ArrowDown}
+          size={20}
+          label={t('editor.photo.moveDown')}
+          disabled={!photo.canMoveDown}
+          onPress={() => move(1)}
+        />
+      </Row>
+    </Row>
+  );
+}
+
 export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
   const { t } = useTranslation();
   const session = useDraftSession();
@@ -53,6 +109,9 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
   // Above the caption's keyboard there is room only for the caption and its photo.
   const roomy = !useKeyboardShown() || !captioning;
   const { mediaId, byKey } = photo;
+  const hasOthers = useEditing(({ draft }) => photosOf(draft.body).length > 1);
+  const change = (changes: PhotoChanges): void =>
+    session.send({ type: 'changePhotos', mediaIds: [mediaId], changes });
   const controls = useRef<View>(null);
   useOnceSheetIsUp(() => byKey && controls.current?.focus(), mediaId);
   return (
@@ -65,48 +124,19 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
     >
       {roomy && (
         <>
-          <Text variant="caption" aria-hidden style={styles.caption}>
-            {t('editor.photo.size')}
-          </Text>
-          <Segmented
-            as="radio"
-            label={t('editor.photo.size')}
-            options={photoSizes.map((value) => ({ value, label: t(`editor.photo.${value}`) }))}
-            value={photo.size}
-            onChange={(size) =>
-              session.send({ type: 'changePhotos', mediaIds: [mediaId], changes: { size } })
-            }
-          />
+          <SizeControl photo={photo} onChange={change} />
           <CornerControl photo={photo} />
+          <ShapeChoices value={photo.shape ?? 'original'} onChange={(shape) => change({ shape })} />
         </>
       )}
       <CaptionField key={mediaId} photo={photo} onFocus={() => setCaptioning(true)} />
-      {roomy && (
-        <>
-          <Row style={styles.buttons}>
-            <Button
-              variant="quiet"
-              icon={photo.cover ? Check : undefined}
-              label={t(photo.cover ? 'editor.photo.cover' : 'editor.photo.useAsCover')}
-              disabled={photo.cover}
-              onPress={() => session.send({ type: 'makeCover', mediaId })}
-              style={styles.button}
-            />
-            <Button
-              variant="quiet"
-              label={t('editor.photo.applyToAll')}
-              onPress={() =>
-                void runAndOfferUndo(session, { type: 'applyToAll', mediaId }, t('editor.photo.restyled'))
-              }
-              style={styles.button}
-            />
-          </Row>
-          <LayoutChoices
-            onChoose={(layout) =>
-              void runAndOfferUndo(session, { type: 'applyLayout', layout }, t('editor.layouts.applied'))
-            }
-          />
-        </>
+      {roomy && <PlaceControls photo={photo} />}
+      {roomy && hasOthers && (
+        <LayoutChoices
+          onChoose={(layout) =>
+            void runAndOfferUndo(session, { type: 'applyLayout', layout }, t('editor.layouts.applied'))
+          }
+        />
       )}
     </View>
   );
@@ -114,7 +144,6 @@ export function PhotoControls({ photo }: { photo: ChosenPhoto }): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { ...noFocusRing },
-  caption: { marginBottom: space.sm },
-  buttons: { alignItems: 'stretch' },
-  button: { flex: 1, paddingHorizontal: space.sm },
+  places: { rowGap: 0, marginTop: -space.sm, marginBottom: space.xs },
+  moves: { marginLeft: 'auto', marginRight: -12 },
 });

@@ -25,8 +25,7 @@ export function useAddPhotos(): () => void {
 
   async function keep({ mediaId, file }: { mediaId: string; file: PhotoFile }): Promise<boolean> {
     try {
-      const shape = await draftPhotos.add(mediaId, file);
-      if (shape) session.send({ type: 'setMeasured', photo: { mediaId, ...shape } });
+      await draftPhotos.add(mediaId, file);
       return true;
     } catch {
       session.send({ type: 'removePhotos', mediaIds: [mediaId] });
@@ -36,14 +35,20 @@ export function useAddPhotos(): () => void {
     }
   }
 
-  /** Each photo takes its place at once, and gets its shape and its picture when its copy is made. */
+  /** The photos are laid out by their shapes at once, and each gets its picture when its copy is made. */
   async function add(files: PhotoFile[]): Promise<void> {
-    const added = firstPhotos(files, requireRoom()).map((file) => ({ mediaId: randomUUID(), file }));
+    const added = await Promise.all(
+      firstPhotos(files, requireRoom()).map(async (file) => ({
+        mediaId: randomUUID(),
+        file,
+        shape: await file.measure(),
+      })),
+    );
     if (!added[0]) return;
     const keeping = Promise.all(added.map(keep));
     const unsent = Object.fromEntries(added.map(({ mediaId }) => [mediaId, 'unsent' as const]));
     void session.change({ copies: { ...session.draft.copies, ...unsent } });
-    session.send({ type: 'addPhotos', photos: added.map(({ mediaId }) => ({ mediaId })) });
+    session.send({ type: 'addPhotos', photos: added.map(({ mediaId, shape }) => ({ mediaId, ...shape })) });
     session.send({ type: 'revealPhoto', mediaId: added[0].mediaId, coveredHeight: 0 });
     session.send({ type: 'report' });
     const count = (await keeping).filter((isKept) => !isKept).length;

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+export interface Stroke {
+  x: number;
+  y: number;
+  by: [x: number, y: number];
+}
+
+const STEPS = 6;
+
+/** Moves one finger for each stroke, as real touch events, and gives the way to lift them. */
+export async function moveFingers(page: Page, ...strokes: Stroke[]) {
+  const screen = await page.context().newCDPSession(page);
+  const pointsAt = (share: number) =>
+    strokes.map(({ x, y, by }, id) => ({ id, x: x + by[0] * share, y: y + by[1] * share }));
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: pointsAt(0) });
+  for (let step = 1; step <= STEPS; step += 1)
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: pointsAt(step / STEPS) });
+  return (type: 'touchEnd' | 'touchCancel' = 'touchEnd') =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
+}
