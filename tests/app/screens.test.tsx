@@ -72,13 +72,16 @@ const visits: Record<string, () => Promise<unknown>> = {
   },
   async 'groups/:lake/polls/:games'() {
     await see("Kai's place", 'Clash', 'Dinner with family', 'Two folding ones here');
-    await peek('Who said what', 'Not voted');
+    await peek('Who said what', 'Mo: Not voted');
+    await peek('Answer from my calendar', 'Send answers');
     await peek('Confirm', 'Confirm meetup');
     await peek('More', 'Plan again');
     await peek('Two folding ones here', 'Reply');
   },
   async 'groups/:lake/plan?pollId=:games'() {
-    await see('Which days?', 'The corner café', 'Closing day');
+    await see('Add dates', 'The corner café', 'Closing day');
+    await tap('Several days');
+    await see('Number of days');
   },
   async 'groups/:lake/posts/:ridge'() {
     await see("We said five o'clock and, for once, everyone meant it.");

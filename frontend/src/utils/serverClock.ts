@@ -14,8 +14,8 @@ export const serverNow = (): number => Date.now() + drift.getState().offset;
 let lastStamp = 0;
 
 /** The time of something that I do. It never runs backwards when the clock is corrected, so my later vote wins. */
-export function stampNow(): string {
-  lastStamp = Math.max(lastStamp + 1, serverNow());
+export function stampNow(earliest = 0): string {
+  lastStamp = Math.max(lastStamp + 1, serverNow(), earliest);
   return new Date(lastStamp).toISOString();
 }
 

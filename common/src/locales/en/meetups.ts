@@ -27,7 +27,6 @@ export const strings = {
     several: 'Your days',
     title: 'Your {{weekday}}',
     option: 'This option',
-    meetup: 'This meetup',
     free: 'Nothing else planned',
     freeAround: 'Nothing else around then',
     checking: 'Checking your calendar…',
@@ -39,7 +38,6 @@ export const strings = {
     waitingFor: 'Waiting for {{names}}',
     everyone: 'Everyone has voted',
     missing: 'Not voted',
-    saidYes: 'Yes from {{names}}',
     noVoteFrom: 'No vote from {{names}}',
   },
   notice: {
@@ -113,7 +111,6 @@ export const strings = {
   untilNextDay: '{{when}} next day',
   wholeNote: 'Show all the notes',
   planAgain: 'Plan again',
-  writePost: 'Write blog post',
   editor: {
     title: 'Title',
     titleHint: 'Dinner, a hike, board games…',

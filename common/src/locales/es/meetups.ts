@@ -29,7 +29,6 @@ export const strings = {
     several: 'Tus días',
     title: 'Tu {{weekday}}',
     option: 'Esta opción',
-    meetup: 'Este plan',
     free: 'No tienes nada más',
     freeAround: 'Nada más a esas horas',
     checking: 'Comprobando tu calendario…',
@@ -41,7 +40,6 @@ export const strings = {
     waitingFor: 'Sin votar: {{names}}',
     everyone: 'Ya han votado todos',
     missing: 'Sin votar',
-    saidYes: 'Dijeron sí: {{names}}',
     noVoteFrom: 'Sin votar: {{names}}',
   },
   notice: {
@@ -115,7 +113,6 @@ export const strings = {
   untilNextDay: '{{when}} del día siguiente',
   wholeNote: 'Ver todas las notas',
   planAgain: 'Repetir plan',
-  writePost: 'Escribir en el blog',
   editor: {
     title: 'Título',
     titleHint: 'Cena, excursión, juegos…',

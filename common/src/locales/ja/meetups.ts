@@ -25,7 +25,6 @@ export const strings = {
     several: 'あなたの予定',
     title: 'あなたの{{weekday}}',
     option: 'この候補',
-    meetup: 'この集まり',
     free: 'ほかの予定はありません',
     freeAround: '前後に予定はありません',
     checking: 'カレンダーを確認中…',
@@ -37,7 +36,6 @@ export const strings = {
     waitingFor: '未回答：{{names}}',
     everyone: '全員が投票しました',
     missing: '未回答',
-    saidYes: '参加：{{names}}',
     noVoteFrom: '未回答：{{names}}',
   },
   notice: {
@@ -110,7 +108,6 @@ export const strings = {
   untilNextDay: '{{when}}（翌日）',
   wholeNote: 'メモをすべて表示',
   planAgain: 'もう一度計画する',
-  writePost: 'ブログを書く',
   editor: {
     title: 'タイトル',
     titleHint: 'ごはん、ハイキング、ボードゲーム…',

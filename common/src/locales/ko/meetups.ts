@@ -25,7 +25,6 @@ export const strings = {
     several: '내 일정',
     title: '나의 {{weekday}}',
     option: '이 후보',
-    meetup: '이 모임',
     free: '다른 일정이 없어요',
     freeAround: '이 시간대에는 일정이 없어요',
     checking: '캘린더 확인 중…',
@@ -37,7 +36,6 @@ export const strings = {
     waitingFor: '미투표: {{names}}',
     everyone: '모두 투표했어요',
     missing: '미투표',
-    saidYes: '참석: {{names}}',
     noVoteFrom: '미투표: {{names}}',
   },
   notice: {
@@ -110,7 +108,6 @@ export const strings = {
   untilNextDay: '{{when}} (다음 날)',
   wholeNote: '메모 모두 보기',
   planAgain: '다시 계획하기',
-  writePost: '블로그 글 쓰기',
   editor: {
     title: '제목',
     titleHint: '저녁, 등산, 보드게임…',

@@ -31,7 +31,6 @@ export const strings = {
     several: 'Twoje dni',
     title: 'Twój plan: {{weekday}}',
     option: 'Ten termin',
-    meetup: 'To spotkanie',
     free: 'Nie masz innych planów',
     freeAround: 'W tych godzinach masz wolne',
     checking: 'Sprawdzanie kalendarza…',
@@ -43,7 +42,6 @@ export const strings = {
     waitingFor: 'Bez głosu: {{names}}',
     everyone: 'Są już wszystkie głosy',
     missing: 'Bez głosu',
-    saidYes: 'Na tak: {{names}}',
     noVoteFrom: 'Bez głosu: {{names}}',
   },
   notice: {
@@ -116,7 +114,6 @@ export const strings = {
   untilNextDay: '{{when}} następnego dnia',
   wholeNote: 'Pokaż całe notatki',
   planAgain: 'Zaplanuj ponownie',
-  writePost: 'Napisz wpis na blogu',
   editor: {
     title: 'Tytuł',
     titleHint: 'Kolacja, wycieczka, planszówki…',

@@ -13,11 +13,18 @@ type Content =
   | { kind: 'vote'; optionId: string; answer: Answer };
 
 /** Puts a vote, an answer or a message for this poll in the outbox. */
-export function useSend({ id: pollId, groupId, title: pollTitle }: Poll): (content: Content) => void {
+export function useSend({
+  id: pollId,
+  groupId,
+  title: pollTitle,
+  options,
+}: Poll): (content: Content) => void {
   const outbox = useOutbox();
   return (content) => {
+    // The server refuses an answer from before a date was moved, so a slow clock must not date mine that early.
+    const madeAt = stampNow(Math.max(...options.map(({ askedAt }) => (askedAt ? Date.parse(askedAt) : 0))));
     void outbox
-      .add({ ...content, id: randomUUID(), groupId, pollId, pollTitle, madeAt: stampNow() })
+      .add({ ...content, id: randomUUID(), groupId, pollId, pollTitle, madeAt })
       .then((isStored) => isStored || showToast(i18n.t('chat.notStored')));
   };
 }

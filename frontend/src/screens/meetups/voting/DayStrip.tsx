@@ -67,7 +67,6 @@ function StripCard({ title, date, note, summary, more, children }: StripCardProp
 interface Props {
   pollId: string;
   option: OptionTime;
-  isConfirmed: boolean;
   schedule: Schedule;
   /** Days that are missing may still arrive. */
   isChecking: boolean;
@@ -126,7 +125,7 @@ export function DayStrip(props: Props): ReactNode {
   return props.option.day ? <WholeDaysStrip {...props} /> : <HoursStrip {...props} />;
 }
 
-function HoursStrip({ pollId, option, isConfirmed, schedule, isChecking }: Props): ReactNode {
+function HoursStrip({ pollId, option, schedule, isChecking }: Props): ReactNode {
   const roughWidthOf = useRoughWidth();
   const { t } = useTranslation();
   const palette = usePalette();
@@ -179,13 +178,9 @@ function HoursStrip({ pollId, option, isConfirmed, schedule, isChecking }: Props
         span={span}
         timeline={timeline}
         width={width}
-        label={t(isConfirmed ? 'meetups.day.meetup' : 'meetups.day.option')}
-        paint={{
-          borderColor: palette.accent,
-          color: palette.accent,
-          backgroundColor: isConfirmed ? palette.accentWash : undefined,
-        }}
-        isDashed={!isConfirmed}
+        label={t('meetups.day.option')}
+        paint={{ borderColor: palette.accent, color: palette.accent }}
+        isDashed
       />
       <Row gap={0} aria-hidden>
         {timeline.ticks.map((tick) => (

@@ -1,6 +1,5 @@
 import type { Answer, PollOption } from '@porchlight/common/contracts/polls';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -25,7 +24,6 @@ const BESIDE_THE_DATE = 180;
 const standingTags = {
   best: { icon: Star, tone: 'good' },
   tied: { icon: Star, tone: 'good' },
-  confirmed: { icon: Check, tone: 'good' },
   newDate: { tone: 'accent' },
   past: { tone: 'muted' },
 } as const;

@@ -1,10 +1,10 @@
 import { pollLimits, type Answer, type Poll, type PollOption } from '@porchlight/common/contracts/polls';
 import { clashesOf } from '@porchlight/common/rules/clash';
-import { comingOptions, confirmedOption, leadingOptions, takesVotes } from '@porchlight/common/rules/polls';
+import { comingOptions, leadingOptions, takesVotes } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
 import { useIsFetching } from '@tanstack/react-query';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Zap from 'lucide-react-native/icons/zap';
+import Repeat from 'lucide-react-native/icons/repeat';
 import {
   Fragment,
   useEffect,
@@ -18,39 +18,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Footer } from '../../../components/Screen';
-import { SettingsCard } from '../../../components/SettingsCard';
-import { SettingsRow } from '../../../components/SettingsRow';
 import { useSession } from '../../../contexts/session';
 import { isChecked, useMySchedule } from '../../../features/meetups/useMySchedule';
 import { space } from '../../../theme/scales';
-import { toGroup } from '../../../utils/routes';
 import { useNow } from '../../../utils/serverClock';
 import { useSend, useWithMyVotes } from '../pendingWrites';
 import { stageOf, titlesOf } from '../pollStatus';
 import { DayStrip } from './DayStrip';
 import { OptionCard } from './OptionCard';
-import { useFollowUps } from './PollHeader';
 import { PollNote, StageNotice } from './PollNotices';
 import { QuickAnswers } from './QuickAnswers';
 import { Voters } from './Voters';
-
-/** What comes after a meetup: its photos and its post or, if it was called off, another try. */
-function PollOutcome({ poll }: { poll: Poll }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { writePost, planAgain } = useFollowUps(poll);
-  if (poll.state === 'cancelled') return <Button variant="quiet" {...planAgain} />;
-  return (
-    <SettingsCard>
-      <SettingsRow
-        icon={Zap}
-        label={t('flash.add')}
-        onPress={() => navigation.navigate(...toGroup(poll.groupId, 'flash'))}
-      />
-      <SettingsRow {...writePost} />
-    </SettingsCard>
-  );
-}
 
 interface KeptInView {
   scroller: Pick<ScrollViewProps, 'onScroll'> & { ref: RefObject<ScrollView | null> };
@@ -96,9 +74,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
     useIsFetching({ queryKey: ['calendar'], predicate: ({ state }) => state.data === undefined }) > 0;
 
   const stage = stageOf(poll, now);
-  const chosen = confirmedOption(poll);
-  // The options that lost make room for the chat. "Who said what" still lists them.
-  const options = chosen ? [chosen] : poll.options;
+  const { id: pollId, groupId, options } = poll;
   const coming = comingOptions(options, now);
   const leaders = poll.state === 'open' ? leadingOptions(options, now) : [];
 
@@ -113,15 +89,14 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   };
   if (!focused) return null;
 
-  const isConfirmed = (option: PollOption): boolean => option === chosen && poll.state === 'confirmed';
   function standingOf(option: PollOption): ComponentProps<typeof OptionCard>['standing'] {
-    if (poll.state !== 'open') return isConfirmed(option) ? 'confirmed' : undefined;
+    if (poll.state !== 'open') return undefined;
     if (!coming.includes(option)) return 'past';
     if (leaders.includes(option)) return leaders.length > 1 ? 'tied' : 'best';
     return stage === 'voting' && option.askedAt && !option.answers[userId] ? 'newDate' : undefined;
   }
   function cardOf(option: PollOption): ReactNode {
-    const mayHappen = poll.state === 'open' ? coming.includes(option) : stage === 'confirmed';
+    const mayHappen = poll.state === 'open' && coming.includes(option);
     return (
       <OptionCard
         option={option}
@@ -137,16 +112,15 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   }
 
   const myDay =
-    stage === 'cancelled' || (stage === 'past' && isConfirmed(focused)) ? (
-      <PollOutcome poll={poll} />
-    ) : (
-      <DayStrip
-        pollId={poll.id}
-        option={focused}
-        isConfirmed={isConfirmed(focused)}
-        schedule={schedule}
-        isChecking={isChecking}
+    stage === 'cancelled' ? (
+      <Button
+        variant="quiet"
+        icon={Repeat}
+        label={t('meetups.planAgain')}
+        onPress={() => navigation.navigate('PollEditor', { groupId, againPollId: pollId })}
       />
+    ) : (
+      <DayStrip pollId={pollId} option={focused} schedule={schedule} isChecking={isChecking} />
     );
   return (
     <>
@@ -175,7 +149,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
             variant="plain"
             icon={CalendarPlus}
             label={t('meetups.suggestDate')}
-            onPress={() => navigation.navigate('PollEditor', { groupId: poll.groupId, pollId: poll.id })}
+            onPress={() => navigation.navigate('PollEditor', { groupId, pollId })}
           />
         )}
       </ScrollView>

@@ -1,5 +1,4 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
-import { confirmedOption } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -7,7 +6,6 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share2 from 'lucide-react-native/icons/share-2';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +13,6 @@ import { InlineError } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
-import type { IconComponent } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { usePollRights, useSharePoll } from '../../../features/meetups/pollActions';
@@ -32,31 +29,6 @@ import { ConfirmSheet } from './ConfirmSheet';
 const ROOM_FOR_TITLE_AND_WORD = 350;
 const BESIDE_THE_TITLE = 190;
 
-interface FollowUp {
-  label: string;
-  icon: IconComponent;
-  onPress(): void;
-}
-
-export function useFollowUps(poll: Poll): Record<'writePost' | 'planAgain', FollowUp> {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const { id, groupId } = poll;
-  const occurrenceStart = confirmedOption(poll)?.start;
-  return {
-    writePost: {
-      label: t('meetups.writePost'),
-      icon: SquarePen,
-      onPress: () => navigate('PostEditor', { groupId, kind: 'meetup', entryId: id, occurrenceStart }),
-    },
-    planAgain: {
-      label: t('meetups.planAgain'),
-      icon: Repeat,
-      onPress: () => navigate('PollEditor', { groupId, againPollId: id }),
-    },
-  };
-}
-
 export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const roughWidthOf = useRoughWidth();
   const { poll } = useWithMyVotes(saved);
@@ -67,15 +39,12 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const isNarrow = width < ROOM_FOR_TITLE_AND_WORD;
   const { id: pollId, groupId, title, state } = poll;
   const members = useMembers(groupId).data;
-  const { writePost, planAgain } = useFollowUps(poll);
   const cancelling = useCancelPoll(pollId);
   const [sheet, setSheet] = useState<'menu' | 'confirm'>();
   const closeSheet = (): void => setSheet(undefined);
 
   const { mayEdit, maySettle } = usePollRights(groupId, poll);
   const share = { label: t('meetups.share.action'), icon: Share2, onPress: useSharePoll(poll) };
-  const meetup = state === 'confirmed' ? confirmedOption(poll) : undefined;
-  const subject = meetup ? 'meetup' : 'poll';
   const stage = stageOf(poll, now);
   const mayConfirm = maySettle && (stage === 'voting' || stage === 'closed');
   const subtitle = [
@@ -86,8 +55,8 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   async function cancel(): Promise<void> {
     const isSure = await confirm({
       title: t('meetups.cancel.title', { title }),
-      message: t(`meetups.cancel.${subject}Note`),
-      action: t(`meetups.cancel.${subject}`),
+      message: t('meetups.cancel.pollNote'),
+      action: t('meetups.cancel.poll'),
       cancelLabel: t('meetups.cancel.keep'),
       danger: true,
     });
@@ -136,11 +105,14 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
               onPress: () => navigation.navigate('PollEditor', { groupId, pollId }),
             },
           mayConfirm && share,
-          meetup && writePost,
-          planAgain,
+          {
+            label: t('meetups.planAgain'),
+            icon: Repeat,
+            onPress: () => navigation.navigate('PollEditor', { groupId, againPollId: pollId }),
+          },
           maySettle &&
             state !== 'cancelled' && {
-              label: t(`meetups.cancel.${subject}`),
+              label: t('meetups.cancel.poll'),
               icon: CalendarX,
               danger: true,
               onPress: cancel,

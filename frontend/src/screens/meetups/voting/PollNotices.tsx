@@ -10,7 +10,6 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { LinkedText } from '../../../components/LinkedText';
-import { CalendarAccessBanner } from '../../../features/calendar/CalendarAccessBanner';
 import { usePollRights } from '../../../features/meetups/pollActions';
 import { space } from '../../../theme/scales';
 import type { Stage } from '../pollStatus';
@@ -46,12 +45,11 @@ export function PollNote({ note }: { note: string }): ReactNode {
   );
 }
 
-/** Says why voting has stopped, or what keeps a confirmed meetup off the device's calendar. */
+/** Says why voting has stopped. */
 export function StageNotice({ poll, stage }: { poll: Poll; stage: Stage }): ReactNode {
   const { t } = useTranslation();
   const { maySettle } = usePollRights(poll.groupId, poll);
-  if (stage === 'confirmed') return <CalendarAccessBanner meetup={poll} style={styles.notice} />;
-  if (stage === 'cancelled' || (stage === 'past' && poll.state === 'open'))
+  if (stage === 'cancelled' || stage === 'past')
     return <Banner icon={CalendarX} text={t(`meetups.notice.${stage}`)} style={styles.notice} />;
   return (
     stage === 'closed' && (

@@ -1,5 +1,5 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
-import { confirmedOption, voterIds } from '@porchlight/common/rules/polls';
+import { voterIds } from '@porchlight/common/rules/polls';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import type { Stage } from '../pollStatus';
 import { RemindButton } from './RemindButton';
 import { VoteGrid } from './VoteGrid';
 
-/** A line on who is missing or going, which opens every answer. */
+/** A line on who is missing, which opens every answer. */
 export function Voters({ poll, stage }: { poll: Poll; stage: Stage }): ReactNode {
   const { t } = useTranslation();
   const myId = useSession().userId;
@@ -25,21 +25,13 @@ export function Voters({ poll, stage }: { poll: Poll; stage: Stage }): ReactNode
   const isVoting = stage === 'voting';
   const voted = voterIds(poll, useNow());
   const missing = members.filter(({ userId }) => !voted.has(userId));
-  const namesOf = (people: typeof members): string =>
-    people.map(({ profile }) => profile.nickname).join(', ');
 
   function summary(): string {
-    if (poll.state === 'cancelled') return '';
-    const chosen = confirmedOption(poll);
-    if (chosen) {
-      const names = namesOf(members.filter(({ userId }) => chosen.answers[userId] === 'yes'));
-      return names && t('meetups.voters.saidYes', { names });
-    }
-    if (stage === 'past') return '';
+    if (stage === 'cancelled' || stage === 'past') return '';
     if (missing.length === 0) return members.length > 0 ? t('meetups.voters.everyone') : '';
     if (isVoting && !voted.has(myId)) return t('meetups.needsVote');
     return t(isVoting ? 'meetups.voters.waitingFor' : 'meetups.voters.noVoteFrom', {
-      names: namesOf(missing),
+      names: missing.map(({ profile }) => profile.nickname).join(', '),
     });
   }
 
