@@ -96,6 +96,11 @@ export const arriving: Tour = {
     'meetups-empty': (app) => app.tap('general.sections.meetups', 'tab'),
     'flash-empty': (app) => app.tap('general.sections.flash', 'tab'),
     'blog-empty': (app) => app.tap('general.sections.blog', 'tab'),
+    async 'home-screen-hint'(app) {
+      await app.page.evaluate(() => dispatchEvent(new Event('beforeinstallprompt')));
+      await app.tap('general.back');
+      await app.see('browser.install.title');
+    },
     async crashed(app) {
       // React logs the fault that this scene causes.
       await app.page.evaluate(() => (console.error = () => {}));
