@@ -31,6 +31,8 @@ export function startExpo({ port, serverUrl, onNetwork }: Options): Expo {
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // Otherwise the screens past sign-in would be bundled only then, while the user waits.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_PUBLIC_DEV_SERVER_URL: serverUrl,
       },
     },

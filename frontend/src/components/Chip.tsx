@@ -9,8 +9,6 @@ interface Props {
   label: string;
   /** Left out for a chip that acts rather than chooses. */
   chosen?: boolean;
-  /** For a choice that rules out the others. */
-  role?: 'radio';
   /** A filter's colour. Such a chip is filled quietly, since several are on at once. */
   dot?: string;
   leading?: ReactNode;
@@ -18,12 +16,12 @@ interface Props {
 }
 
 /** The pill is lower than its touch target, so wrapped rows of chips need no row gap. */
-export function Chip({ label, chosen, role, dot, leading, onPress }: Props): ReactNode {
+export function Chip({ label, chosen, dot, leading, onPress }: Props): ReactNode {
   const styles = useStyles();
   const solid = chosen && !dot;
   return (
     <Touchable
-      role={role ?? (chosen === undefined ? 'button' : 'checkbox')}
+      role={chosen === undefined ? 'button' : 'checkbox'}
       aria-checked={chosen}
       onPress={onPress}
       style={styles.target}

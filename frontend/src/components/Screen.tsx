@@ -1,5 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContext } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { use, useSyncExternalStore, type ReactNode } from 'react';
@@ -7,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, usePalette } from '../contexts/palette';
+import { ScreenPlaceProvider } from '../contexts/screen';
 import { COLUMN_WIDTH, space } from '../theme/scales';
 import { useOnline } from '../utils/appState';
 import { stopAll, type StopListening } from '../utils/listeners';
@@ -31,7 +30,7 @@ export function OfflineBar(): ReactNode {
 
 /** Like `useIsFocused`, but it also works before sign-in, where there is no navigator. */
 function useIsOnTop(): boolean {
-  const navigation = use(NavigationContext);
+  const { navigation } = use(ScreenPlaceProvider);
   const subscribe = (notify: () => void): StopListening => {
     const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
     return stopAll(stops);
@@ -55,7 +54,7 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = useFocusHolder();
-  const paddingBottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const paddingBottom = use(ScreenPlaceProvider).hasTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.ground}>
       <View ref={column} role="main" style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>

@@ -1,15 +1,15 @@
-import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useDevice } from '../contexts/device';
+import { ScreenPlaceProvider } from '../contexts/screen';
 import type { WebPage } from '../device/Device';
 import { stopAll } from '../utils/listeners';
 
 /** Like `useFocusEffect`, but it also works before sign-in, where there is no navigator. */
 function useWhileOnTop(start: (page: WebPage) => (() => void) | null): void {
   const { webPage } = useDevice();
-  const navigation = use(NavigationContext);
+  const { navigation } = use(ScreenPlaceProvider);
   useEffect(() => {
     if (!webPage) return;
     let undo = (navigation?.isFocused() ?? true) ? start(webPage) : null;

@@ -17,14 +17,14 @@ import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
 import { ThemeEditorScreen } from '../screens/themes/ThemeEditorScreen';
 import type { Routes } from '../utils/routes';
 import { NotFoundScreen } from './NotFoundScreen';
-import { GroupRoute, stackOptions, Tabs } from './Tabs';
+import { GroupRoute, screenLayout, stackOptions, Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
 
 /** The tabs, and the screens that cover them. */
 export function RootStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="InboxGroup" component={GroupRoute} />

@@ -1,7 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightContext, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { ScreenPlaceProvider } from '../contexts/screen';
 import { BlogSection, NewPostButton } from '../screens/blog/BlogSection';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { FlashSection } from '../screens/flash/FlashSection';
@@ -28,6 +30,19 @@ export const stackOptions: StackNavigationOptions = {
   detachPreviousScreen: Platform.OS !== 'web',
 };
 
+function ScreenPlace({ children }: { children: ReactNode }): ReactNode {
+  const place = {
+    navigation: use(NavigationContext),
+    hasTabBar: use(BottomTabBarHeightContext) !== undefined,
+  };
+  return <ScreenPlaceProvider value={place}>{children}</ScreenPlaceProvider>;
+}
+
+/** Every navigator takes this. */
+export const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenPlace>{children}</ScreenPlace>
+);
+
 const sections = {
   meetups: { Body: MeetupsSection, Action: NewPollButton },
   flash: { Body: FlashSection, Action: AddFlashButton },
@@ -41,7 +56,7 @@ export function GroupRoute(props: GroupRouteProps): ReactNode {
 
 function GroupsTab(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
       <Stack.Screen name="Groups" component={GroupsScreen} />
       <Stack.Screen name="Group" component={GroupRoute} />
     </Stack.Navigator>
@@ -53,6 +68,7 @@ export function Tabs(): ReactNode {
     <Tab.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="GroupsTab" component={GroupsTab} />

@@ -9,10 +9,8 @@ import { SessionProvider, useSessionState } from '@porchlight/frontend/src/conte
 import { phoneFirstWeekday, secureTokenStore } from '@porchlight/frontend/src/device/phone';
 import { phoneReminders } from '@porchlight/frontend/src/device/phone/notices';
 import { phoneCalendar } from '@porchlight/frontend/src/device/phone/phoneCalendar';
-import {
-  noticeOf,
-  useRemindersEndWithSession,
-} from '@porchlight/frontend/src/features/notifications/useReminders';
+import { noticeOf } from '@porchlight/frontend/src/features/notifications/useReminders';
+import { useRemindersEndWithSession } from '@porchlight/frontend/src/features/account/useForgetUser';
 import { connectApi } from '@porchlight/frontend/src/services/client/api';
 import { readPhoneEntries } from '@porchlight/frontend/src/services/deviceCalendar/phoneEntries';
 import { forgetEventIds, reconcile } from '@porchlight/frontend/src/services/deviceCalendar/reconcile';

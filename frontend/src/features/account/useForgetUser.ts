@@ -99,6 +99,15 @@ function useWipeOfDeletedAccounts(): void {
   }, [online, refusedId, session]);
 }
 
+/** Android also unmounts the app when it is merely closed, so this watches the session and not a clean-up. */
+export function useRemindersEndWithSession(): void {
+  const { reminders } = useDevice();
+  const { session } = useSessionState();
+  useEffect(() => {
+    if (!session) void reminders?.clear();
+  }, [reminders, session]);
+}
+
 /** Cleans up after a session that was ended elsewhere: in another tab, on another device or by the server. */
 export function useSessionCleanup(): void {
   useSignOutInOtherTabs();

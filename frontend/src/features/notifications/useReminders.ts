@@ -5,7 +5,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback';
 import { useDevice } from '../../contexts/device';
-import { useSessionState } from '../../contexts/session';
 import type { TimedNotice } from '../../device/reminders';
 import { useComingReminders } from '../../services/reminders';
 import { onAppReturn } from '../../utils/appState';
@@ -46,13 +45,4 @@ export function useReminders(): void {
       showToast(t('calendar.reminders.failed'));
     });
   }, [reminders, data, dataUpdatedAt, t]);
-}
-
-/** Android also unmounts the app when it is merely closed, so this watches the session and not a clean-up. */
-export function useRemindersEndWithSession(): void {
-  const { reminders } = useDevice();
-  const { session } = useSessionState();
-  useEffect(() => {
-    if (!session) void reminders?.clear();
-  }, [reminders, session]);
 }

@@ -1,16 +1,9 @@
-import {
-  languageNames,
-  languages,
-  nearestLanguage,
-  type Language,
-} from '@porchlight/common/locales/languages';
+import { languageNames, languages, nearestLanguage } from '@porchlight/common/locales/languages';
 import Languages from 'lucide-react-native/icons/languages';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { showToast } from '../../components/feedback';
-import { Row } from '../../components/Row';
+import { ask, showToast } from '../../components/feedback';
 import { useDevice } from '../../contexts/device';
 import { setLanguage } from '../../utils/i18n';
 
@@ -18,39 +11,27 @@ import { setLanguage } from '../../utils/i18n';
 export function LanguageSwitch(): ReactNode {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
-  const [open, setOpen] = useState(false);
   const { webPage } = useDevice();
 
-  function choose(chosen: Language): void {
-    setOpen(false);
+  async function choose(): Promise<void> {
+    const chosen = await ask({
+      title: t('settings.language'),
+      choices: languages.map((each) => ({
+        answer: each,
+        label: languageNames[each],
+        variant: each === language ? 'filled' : 'outlined',
+      })),
+    });
     const reload = webPage && { label: t('general.reload'), onPress: webPage.reload };
-    setLanguage(chosen).catch(() => showToast(t('general.languageNotLoaded'), reload));
+    if (chosen) await setLanguage(chosen).catch(() => showToast(t('general.languageNotLoaded'), reload));
   }
 
   return (
-    <>
-      <Button
-        variant="plain"
-        icon={Languages}
-        label={languageNames[nearestLanguage(language)]}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-      />
-      {open && (
-        <Row wrap role="radiogroup" aria-label={t('settings.language')} style={centred}>
-          {languages.map((each) => (
-            <Chip
-              key={each}
-              role="radio"
-              label={languageNames[each]}
-              chosen={each === language}
-              onPress={() => choose(each)}
-            />
-          ))}
-        </Row>
-      )}
-    </>
+    <Button
+      variant="plain"
+      icon={Languages}
+      label={languageNames[nearestLanguage(language)]}
+      onPress={choose}
+    />
   );
 }
-
-const centred = { justifyContent: 'center' } as const;
