@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { groups, profiles } from './groups';
 import { media } from './media';
@@ -23,6 +23,7 @@ export const flashPhotos = pgTable(
     expiresAt: instant().notNull(),
     /** When it was picked, less a millisecond for each photo before it in that pick, since uploads end in any order. */
     sortAt: instant(),
+    allowsPosts: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.groupId, table.expiresAt, table.id),

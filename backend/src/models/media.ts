@@ -1,8 +1,8 @@
 import { mediaPurposes } from '@porchlight/common/contracts/media';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
-import { groups } from './groups';
+import { groups, profiles } from './groups';
 import { users } from './users';
 
 export const media = pgTable(
@@ -25,10 +25,16 @@ export const media = pgTable(
     createdAt: instant().notNull(),
     /** When the sweep last found it in use, so that it need not look at every photo every time. */
     inUseAt: instant(),
+    /** It is a copy of a friend's flash photo. The profile is theirs, until they delete their account. */
+    hasCredit: boolean().notNull().default(false),
+    creditProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
   },
   (table) => [
     index().on(table.groupId),
     index().on(table.uploaderId),
+    index()
+      .on(table.creditProfileId)
+      .where(sql`${table.creditProfileId} is not null`),
     index('media_by_last_use').on(sql`coalesce(${table.inUseAt}, ${table.createdAt})`),
   ],
 );

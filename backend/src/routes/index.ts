@@ -3,6 +3,7 @@ export { calendarRoutes } from './calendar';
 export { calendarFileRoutes, calendarImportRoute } from './calendarFiles';
 export { chatRoutes } from './polls';
 export { commentRoutes } from './posts';
+export { draftRoutes } from './drafts';
 export { eventRoutes } from './calendar';
 export { exportRoutes } from './exports';
 export { flashRoutes } from './flash';

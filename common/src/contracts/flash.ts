@@ -17,8 +17,13 @@ const flashPhoto = picture.extend({
   expiresAt: instant,
   /** What lists are ordered by: `createdAt`, unless the upload gave its own. */
   sortAt: instant,
+  /** Its uploader lets the other members copy it into their posts. */
+  allowsPosts: z.boolean(),
 });
 export type FlashPhoto = z.infer<typeof flashPhoto>;
+
+const usableFlashPhoto = flashPhoto.extend({ uploader: author });
+export type UsableFlashPhoto = z.infer<typeof usableFlashPhoto>;
 
 /** All that one profile has live in a group. */
 const roll = z.object({ uploader: author, count: z.int(), lastSharedAt: instant });
@@ -49,6 +54,13 @@ export const flashApi = {
     }),
     response: gridPage,
   }),
+  forPosts: endpoint({
+    method: 'GET',
+    path: '/flash-photos/for-posts',
+    summary: "List the live flash photos that I may use in a group's posts, newest first",
+    query: z.object({ groupId: id, cursor }),
+    response: pageOf(usableFlashPhoto),
+  }),
   quota: endpoint({
     method: 'GET',
     path: '/flash-photos/quota',
@@ -64,11 +76,18 @@ export const flashApi = {
   keep: endpoint({
     method: 'POST',
     path: '/flash-photos/:id/keep',
-    summary: 'Copy my own flash photo into an upload that a post can use',
+    summary: 'Copy a flash photo, my own or one that allows it, into an upload that a post can use',
     params: byId,
     body: z.object({ id: id.optional() }),
     response: storedMedia,
     status: 201,
+  }),
+  allowPosts: endpoint({
+    method: 'PUT',
+    path: '/flash-photos/:id/permission',
+    summary: 'Say whether others may use my flash photo in their posts from now on',
+    params: byId,
+    body: flashPhoto.pick({ allowsPosts: true }),
   }),
   remove: endpoint({
     method: 'DELETE',

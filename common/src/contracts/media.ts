@@ -38,6 +38,8 @@ export const mediaApi = {
       id: id.optional(),
       /** Where a flash photo is listed, latest first. Falling times keep the photos of one pick in their order. */
       sortAt: instant.optional(),
+      /** Lets the other members copy a flash photo into their posts. */
+      allowsPosts: z.enum(['true', 'false']).optional(),
     }),
     takes: 'multipart/form-data',
     response: storedMedia,

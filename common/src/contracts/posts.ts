@@ -34,6 +34,8 @@ const postPhoto = picture.extend({
   ...photoCropping.shape,
   order: z.int(),
   caption: z.string(),
+  /** Who shared it in Flash, if that was not the post's writer. A deleted account has no `author`. */
+  credit: z.object({ author: author.nullable() }).nullish(),
   commentCount: z.int(),
 });
 export type PostPhoto = z.infer<typeof postPhoto>;

@@ -20,6 +20,7 @@ export type Topic =
   | 'calendar'
   | 'flash'
   | 'posts'
+  | 'drafts'
   | 'comments'
   | 'themes'
   | 'notifications'

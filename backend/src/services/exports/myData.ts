@@ -4,10 +4,12 @@ import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { translatorFor } from '../../lib/i18n';
+import { drafts } from '../../models/drafts';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
 import { kindsOff } from '../../models/notifications';
+import { listDrafts } from '../drafts';
 import { photoRecord } from '../media/integrity';
 import { getPremiumStatus } from '../premium/status';
 import type { Viewer } from '../sessions';
@@ -56,12 +58,23 @@ async function accountOf(context: Context, userId: string): Promise<object> {
   };
 }
 
+async function* draftEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipEntry> {
+  for (const { id } of (await listDrafts(context, viewer)).items) {
+    const [draft] = await context.db
+      .select({ content: drafts.content })
+      .from(drafts)
+      .where(eq(drafts.id, id));
+    if (draft?.content) yield { path: `drafts/${id}.json`, content: draft.content };
+  }
+}
+
 async function* myEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipEntry> {
   yield { path: 'README.txt', content: translatorFor(viewer.language)('exporting.mine.readMe') };
   yield { path: 'account.json', content: JSON.stringify(await accountOf(context, viewer.id), null, 2) };
   yield* calendarEntries(context, viewer.id);
   yield deletedEventsEntry(context, viewer.id);
   yield* recordEntries(context, viewer.id);
+  yield* draftEntries(context, viewer);
   const photos = await myPhotos(context.db).execute({ userId: viewer.id, now: context.clock.now() });
   const missing = new Set<string>();
   for (const photo of photos)

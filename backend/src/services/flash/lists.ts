@@ -5,9 +5,10 @@ import {
   type flashApi,
   type FlashPhoto,
   type GridPage,
+  type UsableFlashPhoto,
 } from '@porchlight/common/contracts/flash';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { and, count, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { literal, prepared } from '../../database/sql';
@@ -37,6 +38,7 @@ const photoColumns = {
   createdAt: flashPhotos.createdAt,
   expiresAt: flashPhotos.expiresAt,
   sortAt,
+  allowsPosts: flashPhotos.allowsPosts,
   width: media.width,
   height: media.height,
   placeholder: media.placeholder,
@@ -64,6 +66,18 @@ const photosOfProfile = newestWhere(
   'flash_of_profile',
   eq(flashPhotos.uploaderProfileId, placeholder('profileId')),
 );
+
+const photosForPosts = prepared('flash_for_posts', (db) => {
+  const isUsable = or(flashPhotos.allowsPosts, eq(profiles.userId, placeholder('viewerId')));
+  return db
+    .select({ ...photoColumns, uploader: authorColumns })
+    .from(flashPhotos)
+    .innerJoin(media, eq(media.id, flashPhotos.mediaId))
+    .innerJoin(profiles, eq(profiles.id, flashPhotos.uploaderProfileId))
+    .where(and(inAccessibleGroup(flashPhotos.groupId), isLive, pastCursor, isUsable))
+    .orderBy(newestFirst)
+    .limit(pageSize + 1);
+});
 
 /** Counts profile by profile, which the index can do without reading the photos' rows. */
 const rollsOfGroup = prepared('flash_rolls', (db) => {
@@ -114,6 +128,16 @@ export async function listFlashPhotos(
   const [before, lastId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const query = profileId ? photosOfProfile : photosOfGroup;
   const rows = await listWithAccess(context, viewer, groupId, query, { profileId, before, id: lastId });
+  return toPage(rows, pageSize, (last) => [last.sortAt, last.id]);
+}
+
+export async function listFlashForPosts(
+  context: Context,
+  viewer: Viewer,
+  { groupId, cursor }: Parsed<typeof flashApi.forPosts>['query'],
+): Promise<Page<Serializable<UsableFlashPhoto>>> {
+  const [before, lastId] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
+  const rows = await listWithAccess(context, viewer, groupId, photosForPosts, { before, id: lastId });
   return toPage(rows, pageSize, (last) => [last.sortAt, last.id]);
 }
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { flashLimits } from '@porchlight/common/contracts/flash';
+import { flashLimits, type FlashPhoto } from '@porchlight/common/contracts/flash';
 import type { StoredMedia } from '@porchlight/common/contracts/media';
 import { later } from '@porchlight/common/durations';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { HttpError } from '../../lib/errors';
 import { flashPhotos } from '../../models/flash';
 import { media } from '../../models/media';
 import { requireAccess, type Right } from '../access';
@@ -16,11 +17,16 @@ import { findRepeat, inTurn, storePhoto, type Destination } from '../media/store
 import type { Viewer } from '../sessions';
 import { spendQuota } from './quota';
 
+interface NewFlashPhoto extends Record<'id' | 'groupId' | 'profileId', string> {
+  sortAt?: string;
+  allowsPosts: boolean;
+}
+
 /** Call it in the transaction that records the upload. The flash photo takes the upload's id. */
 export async function shareAsFlash(
   tx: Queries,
   viewer: Viewer,
-  { id, groupId, profileId, sortAt }: Record<'id' | 'groupId' | 'profileId', string> & { sortAt?: string },
+  { id, groupId, profileId, sortAt, allowsPosts }: NewFlashPhoto,
   now: Date,
 ): Promise<void> {
   await spendQuota(tx, viewer, now);
@@ -32,6 +38,7 @@ export async function shareAsFlash(
     createdAt: now,
     expiresAt: later(now, flashLimits.lifetime),
     sortAt: sortAt ? new Date(sortAt) : null,
+    allowsPosts,
   });
   await recordActivity(tx, { kind: 'flashUploaded', groupId, actorProfileId: profileId, flashPhotoId: id });
   await announceChange(tx, { groupId }, 'flash');
@@ -42,9 +49,10 @@ async function mediaOfLiveFlash(
   viewer: Viewer,
   id: string,
   right: Right,
-): Promise<typeof media.$inferSelect> {
+): Promise<typeof media.$inferSelect & Pick<FlashPhoto, 'uploaderProfileId' | 'allowsPosts'>> {
+  const { uploaderProfileId, allowsPosts } = flashPhotos;
   const [candidate] = await context.db
-    .select({ ...getTableColumns(media), authorUserId: media.uploaderId })
+    .select({ ...getTableColumns(media), uploaderProfileId, allowsPosts, authorUserId: media.uploaderId })
     .from(flashPhotos)
     .innerJoin(media, eq(media.id, flashPhotos.mediaId))
     .where(and(eq(flashPhotos.id, id), gt(flashPhotos.expiresAt, context.clock.now())));
@@ -60,16 +68,33 @@ export async function removeFlashPhoto(context: Context, viewer: Viewer, id: str
   });
 }
 
-/** The copy has files of its own, so it outlives the flash. */
+/** Copies that were made while it was allowed stay. */
+export async function allowPosts(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  allowsPosts: boolean,
+): Promise<void> {
+  const { groupId } = await mediaOfLiveFlash(context, viewer, id, 'author');
+  await context.db.transaction(async (tx) => {
+    await tx.update(flashPhotos).set({ allowsPosts }).where(eq(flashPhotos.id, id));
+    await announceChange(tx, { groupId }, 'flash');
+  });
+}
+
+/** The copy has files of its own, so it outlives the flash. A friend's is credited to them wherever it is used. */
 export async function keepFlashPhoto(
   context: Context,
   viewer: Viewer,
   id: string,
   copyId: string = randomUUID(),
 ): Promise<StoredMedia> {
-  const original = await mediaOfLiveFlash(context, viewer, id, 'author');
+  const original = await mediaOfLiveFlash(context, viewer, id, 'member');
+  const isOwn = original.uploaderId === viewer.id;
+  if (!isOwn && !original.allowsPosts) throw new HttpError(403, 'flashNotForPosts');
+  const credit = !isOwn && { hasCredit: true, creditProfileId: original.uploaderProfileId };
   const { groupId, format, width, height, placeholder } = original;
-  const destination: Destination = { id: copyId, groupId, uploaderId: viewer.id, purpose: 'post' };
+  const destination: Destination = { id: copyId, groupId, uploaderId: viewer.id, purpose: 'post', ...credit };
   return inTurn(viewer.id, async () => {
     const repeat = await findRepeat(context.db, destination);
     if (repeat) return repeat;

@@ -5,6 +5,7 @@ import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { found, HttpError } from '../../lib/errors';
 import { translatorFor } from '../../lib/i18n';
+import { drafts, isLiveDraft } from '../../models/drafts';
 import { groups, memberships, profiles } from '../../models/groups';
 import { polls, votes } from '../../models/polls';
 import type { users } from '../../models/users';
@@ -92,6 +93,8 @@ export async function dropMembership(tx: Queries, groupId: string, userId: strin
   const [dropped] = await tx.delete(memberships).where(membershipOf(groupId, userId)).returning();
   if (!dropped) return false;
 
+  // Their devices keep these, and send them again if they come back.
+  await tx.delete(drafts).where(and(eq(drafts.userId, userId), eq(drafts.groupId, groupId), isLiveDraft));
   const openPolls = tx
     .select({ id: polls.id })
     .from(polls)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mediaLimits, type MediaPurpose, type StoredMedia } from '@porchlight/common/contracts/media';
 import { later, MINUTE } from '@porchlight/common/durations';
-import { and, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { found, HttpError } from '../../lib/errors';
@@ -11,7 +11,7 @@ import { discardedFiles, media } from '../../models/media';
 import { lockUser } from '../access';
 import { membershipOf } from '../groups/membership';
 import { fileName, removeFiles, type ImageVariants } from './files';
-import { isInUse } from './sweep';
+import { isUnneeded } from './sweep';
 
 /** Counted for each photo's smaller sizes. It also bounds the number of tiny ones. */
 const SMALLER_SIZES_BYTES = 200_000;
@@ -29,11 +29,11 @@ async function deleteRemovedPhotos(tx: Queries, userId: string): Promise<void> {
   const removed = await tx
     .select({ id: media.id })
     .from(media)
-    .where(and(eq(media.uploaderId, userId), isNotNull(media.inUseAt), not(isInUse)))
+    .where(and(eq(media.uploaderId, userId), isNotNull(media.inUseAt), isUnneeded))
     .for('update', { skipLocked: true });
   // Asking again after locking means that a post published meanwhile keeps its photos.
   const ids = sql.param(removed.map(({ id }) => id));
-  await tx.delete(media).where(and(sql`${media.id} = any(${ids})`, not(isInUse)));
+  await tx.delete(media).where(and(sql`${media.id} = any(${ids})`, isUnneeded));
 }
 
 /** Call it with the user locked, after adding a photo that lasts: its refusal rolls that back. */
@@ -51,6 +51,8 @@ export interface Destination {
   groupId: string;
   uploaderId: string;
   purpose: MediaPurpose;
+  hasCredit?: boolean;
+  creditProfileId?: string;
 }
 
 /** What an earlier try of the same upload stored. */

@@ -1,8 +1,9 @@
 import { mediaLimits } from '@porchlight/common/contracts/media';
 import { DAY, later } from '@porchlight/common/durations';
-import { and, inArray, isNull, lte, not, sql } from 'drizzle-orm';
+import { and, inArray, isNull, lte, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
+import { drafts } from '../../models/drafts';
 import { flashPhotos } from '../../models/flash';
 import { profiles } from '../../models/groups';
 import { discardedFiles, media } from '../../models/media';
@@ -18,6 +19,10 @@ const byPurpose = sql`case ${media.purpose}
 
 /** Whether a post, a flash or a profile shows the selected upload. */
 export const isInUse = sql<boolean>`((${byPurpose}) is true)`;
+
+/** A draft keeps its writer's uploads too, without showing them to anyone. */
+export const isUnneeded = sql`(not ${isInUse} and not exists (
+  select from ${drafts} where ${drafts.userId} = ${media.uploaderId} and ${media.id} = any(${drafts.mediaIds})))`;
 
 const backupLock = sql`hashtext('porchlight backup')`;
 
@@ -67,7 +72,7 @@ const deleteUnusedUploads: Step = ({ db, clock }) =>
       media.id,
       old.map(({ id }) => id),
     );
-    await tx.delete(media).where(and(locked, not(isInUse)));
+    await tx.delete(media).where(and(locked, isUnneeded));
     await tx.update(media).set({ inUseAt: now }).where(locked);
     return old.length;
   });

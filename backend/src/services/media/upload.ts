@@ -46,7 +46,7 @@ export interface IncomingFile {
 export async function uploadPhoto(
   context: Context,
   viewer: Viewer,
-  { groupId, purpose, sortAt, id = randomUUID() }: Parsed<typeof mediaApi.upload>['query'],
+  { groupId, purpose, sortAt, allowsPosts, id = randomUUID() }: Parsed<typeof mediaApi.upload>['query'],
   file: IncomingFile,
 ): Promise<StoredMedia> {
   const { profileId } = await requireAccess(context, viewer, { groupId });
@@ -66,7 +66,13 @@ export async function uploadPhoto(
     );
     return storePhoto(context, destination, variants, async (tx, now) => {
       file.checkStillWanted();
-      if (purpose === 'flash') await shareAsFlash(tx, viewer, { id, groupId, profileId, sortAt }, now);
+      if (purpose === 'flash')
+        await shareAsFlash(
+          tx,
+          viewer,
+          { id, groupId, profileId, sortAt, allowsPosts: allowsPosts === 'true' },
+          now,
+        );
     });
   });
 }

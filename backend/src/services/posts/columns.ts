@@ -1,5 +1,6 @@
-import { FORMER_MEMBERS } from '@porchlight/common/contracts/posts';
+import { FORMER_MEMBERS, type PostPhoto } from '@porchlight/common/contracts/posts';
 import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { jsonOf } from '../../database/sql';
 import { photoComments } from '../../models/comments';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
@@ -50,6 +51,10 @@ export const pictureColumns = {
   placeholder: media.placeholder,
 };
 
+const credit = sql<PostPhoto['credit']>`case when ${media.hasCredit} then ${jsonOf({
+  author: sql`(select ${jsonOf(authorColumns)} from ${profiles} where ${profiles.id} = ${media.creditProfileId})`,
+})} end`;
+
 export const photoColumns = {
   id: postPhotos.id,
   ...pictureColumns,
@@ -59,6 +64,7 @@ export const photoColumns = {
   turn: postPhotos.turn,
   order: postPhotos.order,
   caption: postPhotos.caption,
+  credit,
   commentCount: countWhere(photoComments.postPhotoId, postPhotos.id),
 };
 

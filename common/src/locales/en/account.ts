@@ -9,7 +9,7 @@ export const strings = {
   whatHappens: 'What will happen',
   goes: {
     title: 'Deleted for good',
-    text: 'Your name, email address, profiles and their pictures, votes, personal events, themes, flash photos, and the drafts on this device.',
+    text: 'Your name, email address, profiles and their pictures, votes, personal events, themes, flash photos, and drafts.',
   },
   stays: {
     title: 'Stays with your groups',

@@ -25,6 +25,8 @@ export const strings = {
   selected_one: '{{count}} selected',
   selected_other: '{{count}} selected',
   keep: 'Keep in a post',
+  allowPosts: 'Friends may use these in posts',
+  allowsPosts: 'May be used in posts',
   keeping: 'Starting your post…',
   remove: {
     title_one: 'Remove this photo?',
@@ -54,6 +56,7 @@ export const strings = {
 };
 
 export const errors = {
+  flashNotForPosts: "Whoever shared this photo hasn't allowed it in posts.",
   flashPickedLongAgo:
     "Photos picked more than a day ago aren't sent on their own. Tap Retry to share them now.",
   flashQuotaSpent: "You've shared all {{limit, number}} of this month's flash photos.",

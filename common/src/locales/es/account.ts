@@ -9,7 +9,7 @@ export const strings = {
   whatHappens: 'Qué pasará',
   goes: {
     title: 'Se elimina para siempre',
-    text: 'Tu nombre, tu correo, tus perfiles y sus fotos, tus votos, eventos personales, temas, fotos flash y los borradores de este dispositivo.',
+    text: 'Tu nombre, tu correo, tus perfiles y sus fotos, tus votos, eventos personales, temas, fotos flash y borradores.',
   },
   stays: {
     title: 'Se queda en tus grupos',

@@ -28,6 +28,8 @@ export const strings = {
   selected_many: '{{count}} elegidas',
   selected_other: '{{count}} elegidas',
   keep: 'Conservar en el blog',
+  allowPosts: 'Permitir usarlas en entradas',
+  allowsPosts: 'Se puede usar en entradas',
   keeping: 'Preparando el borrador…',
   remove: {
     title_one: '¿Quitar esta foto?',
@@ -62,6 +64,7 @@ export const strings = {
 };
 
 export const errors = {
+  flashNotForPosts: 'Quien compartió esta foto no permite usarla en entradas.',
   flashPickedLongAgo:
     'Las fotos que elegiste hace más de un día no se envían solas. Toca Reintentar para compartirlas ahora.',
   flashQuotaSpent: 'Ya has compartido las {{limit, number}} fotos flash de este mes.',

@@ -22,6 +22,8 @@ export const strings = {
   tapToSelect: '写真をタップして選択',
   selected_other: '{{count}}枚を選択中',
   keep: '投稿に残す',
+  allowPosts: '友だちの投稿での使用を許可',
+  allowsPosts: '投稿に使用できます',
   keeping: '下書きを作成しています…',
   remove: {
     title_other: '写真を{{count}}枚削除しますか？',
@@ -46,6 +48,7 @@ export const strings = {
 };
 
 export const errors = {
+  flashNotForPosts: 'この写真は投稿への使用が許可されていません。',
   flashPickedLongAgo:
     '選んでから1日以上たった写真は自動では送信されません。「再試行」をタップすると共有できます。',
   flashQuotaSpent: '今月のフラッシュ写真{{limit, number}}枚をすべて使いました。',

@@ -22,6 +22,8 @@ export const strings = {
   tapToSelect: '사진을 눌러 선택하세요',
   selected_other: '{{count}}장 선택됨',
   keep: '글로 남기기',
+  allowPosts: '친구가 글에 써도 돼요',
+  allowsPosts: '글에 쓸 수 있어요',
   keeping: '글을 준비하고 있어요…',
   remove: {
     title_other: '사진 {{count}}장을 삭제할까요?',
@@ -46,6 +48,7 @@ export const strings = {
 };
 
 export const errors = {
+  flashNotForPosts: '이 사진은 글에 쓰도록 허용되지 않았어요.',
   flashPickedLongAgo:
     '고른 지 하루가 지난 사진은 자동으로 전송되지 않아요. 지금 공유하려면 ‘다시 시도’를 누르세요.',
   flashQuotaSpent: '이번 달 플래시 사진 {{limit, number}}장을 모두 사용했어요.',

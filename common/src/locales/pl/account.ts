@@ -9,7 +9,7 @@ export const strings = {
   whatHappens: 'Co się stanie',
   goes: {
     title: 'Zniknie na zawsze',
-    text: 'Twoje imię, adres e-mail, profile i ich zdjęcia, głosy, prywatne wydarzenia, motywy, zdjęcia flash i szkice na tym urządzeniu.',
+    text: 'Twoje imię, adres e-mail, profile i ich zdjęcia, głosy, prywatne wydarzenia, motywy, zdjęcia flash i szkice.',
   },
   stays: {
     title: 'Zostanie w grupach',

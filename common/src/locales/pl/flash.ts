@@ -31,6 +31,8 @@ export const strings = {
   selected_many: 'Zaznaczono {{count}}',
   selected_other: 'Zaznaczono {{count}}',
   keep: 'Dodaj do wpisu',
+  allowPosts: 'Pozwól użyć ich we wpisach',
+  allowsPosts: 'Można użyć we wpisach',
   keeping: 'Przygotowujemy wpis…',
   remove: {
     title_one: 'Usunąć to zdjęcie?',
@@ -70,6 +72,7 @@ export const strings = {
 };
 
 export const errors = {
+  flashNotForPosts: 'Osoba, która udostępniła to zdjęcie, nie pozwala użyć go we wpisach.',
   flashPickedLongAgo:
     'Zdjęcia wybrane ponad dobę temu nie wyślą się same. Dotknij „Ponów”, aby udostępnić je teraz.',
   flashQuotaSpent: 'Limit {{limit, number}} zdjęć flash na ten miesiąc został wykorzystany.',
