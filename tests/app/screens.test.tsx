@@ -104,11 +104,10 @@ const visits: Record<string, () => Promise<unknown>> = {
     await see('First light on the ridge', 'Ten minutes before the top');
     await tap('Back to writing');
     const place = { place: 1, byKey: false, canMoveUp: true, canMoveDown: true };
-    pageSays({
-      type: 'photoChosen',
-      photo: { ...place, mediaId: randomUUID(), size: 'small', cornerRadius: 24 },
-    });
-    await see('Medium', 'Soft pairs');
+    const photo = { mediaId: randomUUID(), size: 'small', cornerRadius: 24 } as const;
+    pageSays({ type: 'photoChosen', photo: { ...place, ...photo, rowPhotos: [photo] } });
+    await see('Medium', 'Left', 'Arch', 'Magazine');
+    await peek('Crop', 'Reset');
     expect(screen.getByLabelText('Corners')).toHaveAccessibilityValue({ now: 24 });
   },
   async calendar() {

@@ -64,7 +64,15 @@ export const blogging: Tour = {
       await app.tap('editor.photo.medium', 'radio');
       await app.find('editor.photo.corners', 'slider').press('PageUp');
     },
-    'editor-restyled': (app) => app.tap('editor.looks.roundPrints'),
+    async 'editor-crop'(app) {
+      await app.tap('editor.shapes.arch', 'radio');
+      await app.tap('editor.crop.name');
+      await app.find('editor.crop.zoom', 'slider').press('PageUp');
+    },
+    async 'editor-restyled'(app) {
+      await app.find('general.done').last().click();
+      await app.tap('editor.layouts.magazine');
+    },
     async 'editor-theme-sheet'(app) {
       await app.tap('general.undo');
       await app.page.keyboard.press('Escape');
