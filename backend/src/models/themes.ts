@@ -1,4 +1,4 @@
-import type { CornerStyle, ThemeColours, ThemeFont } from '@porchlight/common/contracts/look';
+import type { CornerStyle, Decor, ThemeColours, ThemeFont } from '@porchlight/common/contracts/look';
 import { index, json, pgTable, text } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
@@ -14,6 +14,7 @@ export const themes = pgTable(
     colours: json().$type<ThemeColours>().notNull(),
     font: text().$type<ThemeFont>().notNull(),
     cornerStyle: text().$type<CornerStyle>().notNull(),
+    decor: json().$type<Decor>(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.ownerUserId, table.createdAt, table.id)],

@@ -36,6 +36,7 @@ const themeColumns = {
   colours: themes.colours,
   font: themes.font,
   cornerStyle: themes.cornerStyle,
+  decor: themes.decor,
 };
 
 const ownTheme = (viewer: Viewer, id: string): SQL | undefined =>

@@ -77,9 +77,9 @@ export type TextMark = { type: TextStyleName } | { type: 'link'; attrs: { href: 
 export type InlineNode = { type: 'text'; text: string; marks?: TextMark[] } | { type: 'hardBreak' };
 export type ListItemNode = { type: 'listItem'; content: TextBlock[] };
 export type TextBlock =
-  | { type: 'paragraph'; content?: InlineNode[] }
-  | { type: 'heading'; attrs: { level: number }; content?: InlineNode[] }
-  | { type: 'blockquote'; content: TextBlock[] }
+  | { type: 'paragraph'; attrs?: { centred?: boolean }; content?: InlineNode[] }
+  | { type: 'heading'; attrs: { level: number; centred?: boolean }; content?: InlineNode[] }
+  | { type: 'blockquote'; attrs?: { pull?: boolean }; content: TextBlock[] }
   | { type: 'bulletList'; content: ListItemNode[] }
   | { type: 'orderedList'; attrs?: { start?: number }; content: ListItemNode[] }
   | { type: 'horizontalRule' };
@@ -89,6 +89,7 @@ export type BodyBlock = TextBlock | PhotoNode;
 export type PostBody = { type: 'doc'; content: BodyBlock[] };
 
 const noAttrs = z.strictObject({}).optional();
+const flag = z.boolean().optional();
 const storable = z.string().refine(isStorable, fieldError('badCharacters'));
 
 // Besides `href`, these are the defaults that Tiptap writes. Nothing draws them.
@@ -137,16 +138,24 @@ const textBlocks = [
   z
     .strictObject({
       type: z.enum(['paragraph', 'codeBlock']),
-      attrs: z.strictObject({ language: z.string().max(40).nullish() }).optional(),
+      attrs: z.strictObject({ language: z.string().max(40).nullish(), centred: flag }).optional(),
       content: inline,
     })
-    .overwrite(({ attrs, ...block }) => ({ ...block, type: 'paragraph' as const })),
+    .overwrite(({ attrs, ...block }) => ({
+      ...block,
+      type: 'paragraph' as const,
+      ...(attrs?.centred && { attrs: { centred: true } }),
+    })),
   z.strictObject({
     type: z.literal('heading'),
-    attrs: z.strictObject({ level: z.int().min(1).max(6) }).default({ level: 1 }),
+    attrs: z.strictObject({ level: z.int().min(1).max(6), centred: flag }).default({ level: 1 }),
     content: inline,
   }),
-  z.strictObject({ type: z.literal('blockquote'), attrs: noAttrs, content: nested }),
+  z.strictObject({
+    type: z.literal('blockquote'),
+    attrs: z.strictObject({ pull: flag }).optional(),
+    content: nested,
+  }),
   z.strictObject({ type: z.literal('bulletList'), attrs: noAttrs, content: items }),
   z.strictObject({
     type: z.literal('orderedList'),

@@ -21,7 +21,12 @@ export const theme = look.extend({
 });
 export type Theme = z.infer<typeof theme>;
 
-export const lookOf = ({ colours, font, cornerStyle }: Look): Look => ({ colours, font, cornerStyle });
+export const lookOf = ({ colours, font, cornerStyle, decor }: Look): Look => ({
+  colours,
+  font,
+  cornerStyle,
+  ...(decor && { decor }),
+});
 
 export const themeFields = look.extend({ name: line(1, themeLimits.nameLength) });
 export type ThemeFields = z.infer<typeof themeFields>;

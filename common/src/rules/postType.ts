@@ -8,8 +8,9 @@ export const postType = {
   title: { fontSize: 30, lineHeight: 38 },
   heading: { fontSize: 24, lineHeight: 32 },
   subheading: { fontSize: 20, lineHeight: 28 },
+  pullQuote: { fontSize: 23, lineHeight: 32 },
   text: { fontSize: 17, lineHeight: 26 },
-  /** Centred and muted, in the interface's face. It spans the column, or its own photo in a pair. */
+  /** A plain one. It is centred, and spans the column, or its own photo in a row. */
   caption: { fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TypeSize>;
 
@@ -25,6 +26,8 @@ export const postSpacing = {
   /** The accent line beside a quote, and the room between it and the words. */
   quoteBar: 3,
   quoteIndent: 14,
+  /** Added to the room above and below a pull quote. */
+  aroundPullQuote: 10,
   /** Above and below a divider's hairline. */
   divider: 12,
 } as const;

@@ -12,16 +12,106 @@ const look = (
 
 // Posts, drafts and users store these ids, so none may be renamed.
 export const blogLooks = {
-  sunrise: look('#FBF3E4', '#3A2A1E', '#9A481C', 'lora', 'soft'),
-  midnight: look('#16213A', '#F2F4FA', '#FFC978', 'roboto', 'soft'),
-  gallery: look('#FFFFFF', '#111111', '#C0122C', 'playfair', 'square'),
-  meadow: look('#E4F1DE', '#1C3322', '#256230', 'nunito', 'round'),
-  scrapbook: look('#FFE9EE', '#4A1F2E', '#AD1A4F', 'caveat', 'round'),
-  velvet: look('#2E1233', '#F8ECF6', '#F4A9D9', 'playfair', 'soft'),
-  campfire: look('#211711', '#F7E9DA', '#FF9655', 'caveat', 'soft'),
-  lagoon: look('#D8F1F4', '#0C3440', '#055F73', 'roboto', 'round'),
-  typewriter: look('#EBEAE4', '#22211F', '#1F4FB5', 'spaceMono', 'square'),
-};
+  sunrise: {
+    ...look('#FBF3E4', '#3A2A1E', '#9A481C', 'lora', 'soft'),
+    decor: {
+      opening: 'cover',
+      paper: 'plain',
+      frame: 'none',
+      caption: 'italic',
+      divider: 'sun',
+      quote: 'marks',
+    },
+  },
+  midnight: {
+    ...look('#16213A', '#F2F4FA', '#FFC978', 'roboto', 'soft'),
+    decor: {
+      opening: 'cover',
+      paper: 'stars',
+      frame: 'glow',
+      caption: 'capitals',
+      divider: 'moon',
+      quote: 'bar',
+    },
+  },
+  gallery: {
+    ...look('#FFFFFF', '#111111', '#C0122C', 'playfair', 'square'),
+    decor: {
+      opening: 'framed',
+      paper: 'plain',
+      frame: 'line',
+      caption: 'capitals',
+      divider: 'line',
+      quote: 'rules',
+    },
+  },
+  meadow: {
+    ...look('#E4F1DE', '#1C3322', '#256230', 'nunito', 'round'),
+    decor: {
+      opening: 'framed',
+      paper: 'leaves',
+      frame: 'stitched',
+      caption: 'italic',
+      divider: 'sprig',
+      quote: 'note',
+    },
+  },
+  scrapbook: {
+    ...look('#FFE9EE', '#4A1F2E', '#AD1A4F', 'caveat', 'round'),
+    decor: {
+      opening: 'plain',
+      paper: 'dots',
+      frame: 'taped',
+      caption: 'handwritten',
+      divider: 'heart',
+      quote: 'note',
+    },
+  },
+  velvet: {
+    ...look('#2E1233', '#F8ECF6', '#F4A9D9', 'playfair', 'soft'),
+    decor: {
+      opening: 'framed',
+      paper: 'lattice',
+      frame: 'double',
+      caption: 'italic',
+      divider: 'diamond',
+      quote: 'rules',
+    },
+  },
+  campfire: {
+    ...look('#211711', '#F7E9DA', '#FF9655', 'caveat', 'soft'),
+    decor: {
+      opening: 'plain',
+      paper: 'pines',
+      frame: 'print',
+      caption: 'handwritten',
+      divider: 'flame',
+      quote: 'marks',
+    },
+  },
+  lagoon: {
+    ...look('#D8F1F4', '#0C3440', '#055F73', 'roboto', 'round'),
+    decor: {
+      opening: 'cover',
+      paper: 'waves',
+      frame: 'print',
+      caption: 'plain',
+      divider: 'wave',
+      quote: 'note',
+    },
+  },
+  typewriter: {
+    ...look('#EBEAE4', '#22211F', '#1F4FB5', 'spaceMono', 'square'),
+    decor: {
+      opening: 'plain',
+      paper: 'grid',
+      frame: 'shadow',
+      caption: 'typed',
+      divider: 'asterisks',
+      quote: 'bar',
+    },
+  },
+} satisfies Record<string, Look>;
 
 export const appLooks = {
   light: look('#FFFFFF', '#161412', '#B25400'),
@@ -35,7 +125,7 @@ export const appLooks = {
 };
 
 export const defaultBlogThemeId = 'sunrise' satisfies keyof typeof blogLooks;
-export const defaultBlogLook = blogLooks[defaultBlogThemeId];
+export const defaultBlogLook: Look = blogLooks[defaultBlogThemeId];
 
 type BuiltInId = keyof typeof blogLooks | keyof typeof appLooks;
 

@@ -18,3 +18,5 @@ export const facesOfFont = {
   // Handwriting is hard to read at length, so it takes the titles only.
   caveat: family('Caveat_700Bold', 'Nunito_400Regular', 'Nunito_800ExtraBold'),
 } satisfies Record<ThemeFont, Record<FaceRole, string>>;
+
+export type FaceName = (typeof facesOfFont)[ThemeFont][FaceRole];

@@ -1,3 +1,4 @@
+import type { Look } from '@porchlight/common/contracts/look';
 import type { PhotoAttrs, PostBody, TextStyleName } from '@porchlight/common/contracts/postBody';
 import type { Palette } from '@porchlight/common/rules/palette';
 import type { PhotoSpace } from '@porchlight/common/rules/photoLayout';
@@ -6,7 +7,15 @@ import type { PostLayout } from '@porchlight/common/rules/postLayouts';
 import type { ComponentType, ReactNode } from 'react';
 import type { PhotoFile } from './photos';
 
-export type Format = TextStyleName | 'heading' | 'subheading' | 'bulletList' | 'orderedList' | 'blockquote';
+export type Format =
+  | TextStyleName
+  | 'heading'
+  | 'subheading'
+  | 'bulletList'
+  | 'orderedList'
+  | 'blockquote'
+  | 'pullQuote'
+  | 'centred';
 export type EditorAction = Format | 'divider' | 'indent' | 'outdent' | 'undo' | 'redo';
 
 export type PhotoStyle = Pick<PhotoAttrs, 'size' | 'cornerRadius' | 'themeCorners'>;
@@ -42,8 +51,9 @@ export interface ChosenPhoto extends PhotoAttrs {
 }
 
 export interface PageTheme {
+  look: Look;
   palette: Palette;
-  families: { title: string; text: string; plain: string };
+  families: { title: string; text: string; caption: string; plain: string };
   fontScale: number;
   space: PhotoSpace;
 }

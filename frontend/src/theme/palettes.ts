@@ -60,5 +60,12 @@ export function paletteOf(colours: ThemeColours): Palette {
 /** Marks on photos keep these colours in every theme. The ink on the shade is AA over any photo. */
 export const overPhoto = { shade: '#000000A6', ink: '#FFFFFF' } as const;
 
+export const overPhotoPalette: Palette = {
+  ...darkPalette,
+  muted: overPhoto.ink,
+  accent: overPhoto.ink,
+  accentWash: '#00000059',
+};
+
 /** Behind a sheet or dialog. A dark one has no brightness of its own to stand out by. */
 export const scrimOf = ({ isDark }: Palette): string => (isDark ? '#000000BF' : '#00000078');

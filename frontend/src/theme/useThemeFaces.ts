@@ -29,20 +29,21 @@ async function loadFace(face: Face): Promise<Face> {
   return face;
 }
 
-/** A font's title face. It is undefined until one has loaded, and later the last one stays until the next has. */
-export function useTitleFace(font: ThemeFont | undefined): Face | undefined {
-  const [face, setFace] = useState(() =>
-    font && isLoaded(themeFaces[font].title) ? themeFaces[font].title : undefined,
-  );
+/** It is undefined until one has loaded, and later the last one stays until the next has. */
+export function useFace(asked: Face | undefined): Face | undefined {
+  const [face, setFace] = useState(() => (asked && isLoaded(asked) ? asked : undefined));
   useEffect(() => {
-    if (!font) return;
+    if (!asked) return;
     let wanted = true;
-    void loadFace(themeFaces[font].title)
+    void loadFace(asked)
       .catch(() => faces.title)
       .then((loaded) => wanted && setFace(loaded));
     return () => {
       wanted = false;
     };
-  }, [font]);
+  }, [asked]);
   return face;
 }
+
+export const useTitleFace = (font: ThemeFont | undefined): Face | undefined =>
+  useFace(font && themeFaces[font].title);

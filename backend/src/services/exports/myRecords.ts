@@ -85,7 +85,7 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
     profiles: recordFile(profiles, ['id', 'createdAt', 'groupId', 'nickname', 'avatarMediaId'], ownProfile),
     themes: recordFile(
       themes,
-      ['id', 'createdAt', 'name', 'scope', 'colours', 'font', 'cornerStyle'],
+      ['id', 'createdAt', 'name', 'scope', 'colours', 'font', 'cornerStyle', 'decor'],
       eq(themes.ownerUserId, userId),
     ),
     polls: recordFile(

@@ -41,6 +41,8 @@ export const strings = {
     indent: 'Indent',
     outdent: 'Outdent',
     blockquote: 'Quote',
+    pullQuote: 'Pull quote',
+    centred: 'Centre text',
     divider: 'Divider',
     link: 'Link',
     undo: 'Undo',

@@ -41,6 +41,8 @@ export const strings = {
     indent: 'Aumentar sangría',
     outdent: 'Reducir sangría',
     blockquote: 'Cita',
+    pullQuote: 'Cita destacada',
+    centred: 'Centrar el texto',
     divider: 'Separador',
     link: 'Enlace',
     undo: 'Deshacer',

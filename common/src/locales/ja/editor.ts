@@ -41,6 +41,8 @@ export const strings = {
     indent: 'インデントを増やす',
     outdent: 'インデントを減らす',
     blockquote: '引用',
+    pullQuote: '強調引用',
+    centred: '中央揃え',
     divider: '区切り線',
     link: 'リンク',
     undo: '元に戻す',

@@ -41,6 +41,8 @@ export const strings = {
     indent: '들여쓰기',
     outdent: '내어쓰기',
     blockquote: '인용',
+    pullQuote: '강조 인용',
+    centred: '가운데 정렬',
     divider: '구분선',
     link: '링크',
     undo: '실행 취소',

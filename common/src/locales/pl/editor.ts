@@ -41,6 +41,8 @@ export const strings = {
     indent: 'Zwiększ wcięcie',
     outdent: 'Zmniejsz wcięcie',
     blockquote: 'Cytat',
+    pullQuote: 'Wyróżniony cytat',
+    centred: 'Wyśrodkuj tekst',
     divider: 'Linia podziału',
     link: 'Link',
     undo: 'Cofnij',

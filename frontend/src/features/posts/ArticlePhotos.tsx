@@ -1,15 +1,17 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
 import { PHOTO_GAP, photoSpaceOf, placeRow, type PhotoBox } from '@porchlight/common/rules/photoLayout';
-import { postSpacing, postType } from '@porchlight/common/rules/postType';
+import { postSpacing } from '@porchlight/common/rules/postType';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useColumnWidth } from '../../utils/layout';
+import { usePostTheme } from '../themes/PostTheme';
+import { ThemeFrame } from '../themes/ThemeFrame';
 
 export interface PhotoDrawing {
   /** The stored picture's shape. Without one, a photo takes the shape that its node gives. */
-  shapeOf?(photo: PhotoAttrs): { width: number; height: number } | undefined;
+  shapeOf?(photo: PhotoAttrs): { width: number; height: number; placeholder?: string } | undefined;
   drawPhoto(photo: PhotoAttrs, box: PhotoBox): ReactNode;
 }
 
@@ -20,6 +22,7 @@ interface Props extends PhotoDrawing {
 /** One row of photos, with their captions below it. */
 export function ArticlePhotos({ photos, shapeOf, drawPhoto }: Props): ReactNode {
   const { t } = useTranslation();
+  const { decor, captionStyle } = usePostTheme();
   const room = photoSpaceOf(useColumnWidth(), useWindowDimensions().height);
   const measured = photos.map((photo) => {
     const { width, height } = shapeOf?.(photo) ?? photo;
@@ -34,7 +37,9 @@ export function ArticlePhotos({ photos, shapeOf, drawPhoto }: Props): ReactNode 
             key={photo.mediaId}
             style={[styles.photo, { left: box.left, top: box.top, width: box.width }]}
           >
-            {drawPhoto(photo, box)}
+            <ThemeFrame frame={decor.frame} box={box}>
+              {(picture) => drawPhoto(photo, picture)}
+            </ThemeFrame>
           </View>
         ))}
       </View>
@@ -45,7 +50,7 @@ export function ArticlePhotos({ photos, shapeOf, drawPhoto }: Props): ReactNode 
               {stacked.map(
                 ({ mediaId, caption }, place) =>
                   !!caption && (
-                    <Text key={mediaId} variant="meta" centred style={styles.caption}>
+                    <Text key={mediaId} variant="meta" centred style={[styles.caption, captionStyle]}>
                       {place < stacked.length - 1 ? `${t('editor.photo.top')} ${caption}` : caption}
                     </Text>
                   ),
@@ -62,5 +67,5 @@ const styles = StyleSheet.create({
   block: { paddingBottom: postSpacing.block },
   photo: { position: 'absolute' },
   captions: { flexDirection: 'row' },
-  caption: { ...postType.caption, marginTop: postSpacing.aboveCaption },
+  caption: { marginTop: postSpacing.aboveCaption },
 });

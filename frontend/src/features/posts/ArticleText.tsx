@@ -1,38 +1,47 @@
 import { headingType, postSpacing, postType } from '@porchlight/common/rules/postType';
+import { quoteStyleOf, titleTypeOf, type QuoteStyle } from '@porchlight/common/themes/decor';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
-import { themedStyles } from '../../contexts/palette';
-import type { ThemeFaces } from '../../theme/fonts';
+import { themedStyles, usePalette } from '../../contexts/palette';
 import { heavy, space } from '../../theme/scales';
+import { Divider } from '../themes/Ornaments';
+import { usePostTheme } from '../themes/PostTheme';
+import { QuoteBox } from '../themes/QuoteBox';
 import { rightToLeftText, type TextRow } from './articleRows';
 import { InlineRuns } from './InlineRuns';
 
 interface Props {
   row: TextRow;
-  faces: ThemeFaces;
+  quoteStyle?: QuoteStyle;
 }
 
 const NO_BREAK_SPACE = '\u00A0';
 /** Deeper nesting stops indenting, so that the words keep room on a small phone. */
 const MAX_GUTTERS = 6;
 
-function Block({ row: { block, rightToLeft }, faces }: Props): ReactNode {
+function Block({ row: { block, quote, rightToLeft }, quoteStyle }: Props): ReactNode {
   const styles = useStyles();
-  if (block.type === 'horizontalRule') return <View role="separator" style={styles.divider} />;
+  const { look, decor, faces } = usePostTheme();
+  if (block.type === 'horizontalRule') return <Divider divider={decor.divider} />;
   const nodes = block.content ?? [];
   const level = block.type === 'heading' ? block.attrs.level : undefined;
-  const inks = level
-    ? { ...faces, regular: faces.title, bold: faces.title, italic: faces.boldItalic }
-    : faces;
+  const face = level ? 'title' : (quoteStyle?.face ?? 'regular');
+  const inks = {
+    regular: faces,
+    italic: { ...faces, regular: faces.italic, bold: faces.boldItalic },
+    title: { ...faces, regular: faces.title, bold: faces.title, italic: faces.boldItalic },
+  }[face];
   return (
     <Text
       selectable
       {...(level !== undefined && { role: 'heading', 'aria-level': Math.max(level, 2) })}
       style={[
-        level ? [headingType(level), heavy] : postType.text,
+        level ? titleTypeOf(look, headingType(level)) : (quoteStyle?.type ?? postType.text),
+        face === 'title' && heavy,
         { fontFamily: inks.regular },
         rightToLeft && rightToLeftText,
+        (block.attrs?.centred || quote?.pull) && styles.centred,
       ]}
     >
       <InlineRuns nodes={nodes} faces={inks} />
@@ -42,10 +51,11 @@ function Block({ row: { block, rightToLeft }, faces }: Props): ReactNode {
   );
 }
 
-export function ArticleText({ row, faces }: Props): ReactNode {
+function IndentedBlock({ row, quoteStyle }: Props): ReactNode {
+  const { faces } = usePostTheme();
   const styles = useStyles();
   const { rightToLeft } = row;
-  const below = { marginBottom: row.continues ? postSpacing.inner : postSpacing.block };
+  const below = { marginBottom: row.continues ? postSpacing.inner : 0 };
   return (
     <View style={rightToLeft ? styles.mirroredRow : styles.row}>
       {row.gutters.slice(-MAX_GUTTERS).map((gutter, depth) =>
@@ -65,8 +75,33 @@ export function ArticleText({ row, faces }: Props): ReactNode {
         ),
       )}
       <View style={[styles.words, below]}>
-        <Block row={row} faces={faces} />
+        <Block row={row} quoteStyle={quoteStyle} />
       </View>
+    </View>
+  );
+}
+
+export function ArticleText({ row }: { row: TextRow }): ReactNode {
+  const { look } = usePostTheme();
+  const palette = usePalette();
+  const { quote } = row;
+  const quoteStyle = quote && quoteStyleOf(look, palette, quote.pull);
+  const apart = quote?.pull ? postSpacing.aroundPullQuote : 0;
+  const words = <IndentedBlock row={row} quoteStyle={quoteStyle} />;
+  return (
+    <View
+      style={{
+        paddingTop: quote?.starts ? apart : 0,
+        paddingBottom: row.continues ? 0 : postSpacing.block + apart,
+      }}
+    >
+      {quoteStyle ? (
+        <QuoteBox {...quote} style={quoteStyle} rightToLeft={row.rightToLeft}>
+          {words}
+        </QuoteBox>
+      ) : (
+        words
+      )}
     </View>
   );
 }
@@ -83,5 +118,5 @@ const useStyles = themedStyles((palette) => ({
   mirroredRow: { flexDirection: 'row-reverse' },
   mirroredQuote: { borderLeftWidth: 0, borderRightWidth: postSpacing.quoteBar },
   mirroredMarker: { paddingRight: 0, paddingLeft: space.sm, textAlign: 'left', writingDirection: 'rtl' },
-  divider: { height: 1, marginVertical: postSpacing.divider, backgroundColor: palette.hairline },
+  centred: { textAlign: 'center' },
 }));

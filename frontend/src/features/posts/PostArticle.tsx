@@ -1,16 +1,19 @@
 import type { Look } from '@porchlight/common/contracts/look';
 import type { PostBody } from '@porchlight/common/contracts/postBody';
+import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
 import { postSpacing } from '@porchlight/common/rules/postType';
+import { decorOf, openingOf } from '@porchlight/common/themes/decor';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { List } from '../../components/List';
-import { PaletteProvider } from '../../contexts/palette';
-import { paletteOf } from '../../theme/palettes';
-import { useThemeFaces } from '../../theme/useThemeFaces';
+import { useColumnWidth } from '../../utils/layout';
+import { Paper } from '../themes/Ornaments';
+import { PostThemeProvider } from '../themes/PostTheme';
 import { ArticleHead, type ArticleFacts } from './ArticleHead';
 import { ArticlePhotos, type PhotoDrawing } from './ArticlePhotos';
 import { articleRows } from './articleRows';
 import { ArticleText } from './ArticleText';
+import { useCoverUnderHeader } from './HeaderOverCover';
 
 interface Props extends ArticleFacts, PhotoDrawing {
   look: Look;
@@ -23,29 +26,38 @@ const drawDistance = { opening: 40, reading: 500 };
 
 /** A post as readers see it. It scrolls by itself, and goes in a `Screen` that has the same look. */
 export function PostArticle({ look, body, footer, shapeOf, drawPhoto, ...facts }: Props): ReactNode {
-  const faces = useThemeFaces(look.font);
+  const opening = openingOf(look, body, photoSpaceOf(useColumnWidth(), useWindowDimensions().height));
+  const { underHeader, onScroll } = useCoverUnderHeader(opening.kind === 'cover');
   const rows = articleRows(body);
   const [stage, setStage] = useState<keyof typeof drawDistance>('opening');
   return (
-    <PaletteProvider value={paletteOf(look.colours)}>
-      <List
-        data={rows}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) =>
-          item.type === 'words' ? (
-            <ArticleText row={item} faces={faces} />
-          ) : (
-            <ArticlePhotos photos={item.photos} shapeOf={shapeOf} drawPhoto={drawPhoto} />
-          )
-        }
-        drawDistance={drawDistance[stage]}
-        onScroll={() => setStage('reading')}
-        ListHeaderComponent={<ArticleHead {...facts} titleFace={faces.title} />}
-        ListFooterComponent={footer}
-        contentContainerStyle={styles.page}
-      />
-    </PaletteProvider>
+    <PostThemeProvider look={look}>
+      <View style={[styles.paper, { marginTop: -underHeader }]}>
+        <Paper paper={decorOf(look).paper} />
+        <List
+          data={rows}
+          getItemType={({ type }) => type}
+          renderItem={({ item }) =>
+            item.type === 'words' ? (
+              <ArticleText row={item} />
+            ) : (
+              <ArticlePhotos photos={item.photos} shapeOf={shapeOf} drawPhoto={drawPhoto} />
+            )
+          }
+          drawDistance={drawDistance[stage]}
+          onScroll={({ nativeEvent }) => {
+            setStage('reading');
+            onScroll(nativeEvent.contentOffset.y);
+          }}
+          ListHeaderComponent={
+            <ArticleHead {...facts} opening={opening} underHeader={underHeader} shapeOf={shapeOf} />
+          }
+          ListFooterComponent={footer}
+          contentContainerStyle={styles.page}
+        />
+      </View>
+    </PostThemeProvider>
   );
 }
 
-const styles = StyleSheet.create({ page: { paddingHorizontal: postSpacing.margin } });
+const styles = StyleSheet.create({ paper: { flex: 1 }, page: { paddingHorizontal: postSpacing.margin } });

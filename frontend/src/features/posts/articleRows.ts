@@ -17,6 +17,8 @@ type Gutter = { type: 'quote'; ends: boolean } | { type: 'item'; marker: string 
 export interface TextRow {
   type: 'words';
   block: Extract<TextBlock, { type: 'paragraph' | 'heading' | 'horizontalRule' }>;
+  /** Its place in a quote that stands in the column. */
+  quote?: { pull: boolean; starts: boolean; ends: boolean };
   /** Outermost first. */
   gutters: Gutter[];
   /** The next row belongs to the same list or quote. */
@@ -50,10 +52,15 @@ function flatten(block: TextBlock): TextRow[] {
   }
 }
 
+function textRows(top: TextBlock): TextRow[] {
+  const isQuote = top.type === 'blockquote';
+  return (isQuote ? top.content.flatMap(flatten) : flatten(top)).map((row, index, rows) => {
+    const ends = index === rows.length - 1;
+    const quote = isQuote ? { pull: !!top.attrs?.pull, starts: index === 0, ends } : undefined;
+    return { ...row, quote, continues: !ends };
+  });
+}
+
 /** One row for each paragraph, however deep, so that even a very long list mounts only what is near. */
 export const articleRows = (body: PostBody): ArticleRow[] =>
-  rowsOf(body.content).flatMap<ArticleRow>((top) =>
-    top.type === 'photos'
-      ? top
-      : flatten(top).map((row, index, rows) => ({ ...row, continues: index < rows.length - 1 })),
-  );
+  rowsOf(body.content).flatMap<ArticleRow>((top) => (top.type === 'photos' ? top : textRows(top)));

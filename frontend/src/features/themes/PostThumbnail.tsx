@@ -1,35 +1,46 @@
-import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
-import type { ReactNode } from 'react';
+import type { Look } from '@porchlight/common/contracts/look';
+import { decorOf } from '@porchlight/common/themes/decor';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
-import { faces, radius, space } from '../../theme/scales';
-import { useTitleFace } from '../../theme/useThemeFaces';
-import { Landscape } from './Landscape';
+import { StyleSheet, View } from 'react-native';
+import { PaletteProvider } from '../../contexts/palette';
+import { paletteOf } from '../../theme/palettes';
+import { space } from '../../theme/scales';
+import { Divider, Paper } from './Ornaments';
+import { SampleOpening } from './SampleOpening';
 
-/** A tiny post in a theme's colours, type and corners. */
-export function PostThumbnail({ look: { colours, font, cornerStyle } }: { look: Look }): ReactNode {
+const USUAL_WIDTH = 108;
+const titleType = { fontSize: 13, lineHeight: 19 };
+
+/** A tiny post, with its theme's opening, paper, frame and divider. */
+export function PostThumbnail({ look }: { look: Look }): ReactNode {
   const { t } = useTranslation();
-  const fontFamily = useTitleFace(font) ?? faces.title;
+  const { paper, divider } = decorOf(look);
+  const [width, setWidth] = useState(USUAL_WIDTH);
   return (
-    <View style={[styles.page, { backgroundColor: colours.bg }]}>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.title, { color: colours.text, fontFamily }]}
+    <PaletteProvider value={paletteOf(look.colours)}>
+      <View
+        style={[styles.page, { backgroundColor: look.colours.bg }]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || USUAL_WIDTH)}
       >
-        {t('themes.sample.short')}
-      </Text>
-      <Landscape colours={colours} height={38} radius={photoRadiusOf[cornerStyle] / 2} />
-      <View style={[styles.line, styles.words, { backgroundColor: colours.text }]} />
-      <View style={[styles.line, styles.link, { backgroundColor: colours.accent }]} />
-    </View>
+        <Paper paper={paper} scale={0.5} />
+        <SampleOpening
+          look={look}
+          title={t('themes.sample.short')}
+          type={titleType}
+          lines={1}
+          width={width}
+          height={76}
+        />
+        <View style={styles.foot}>
+          <Divider divider={divider} scale={0.45} />
+        </View>
+      </View>
+    </PaletteProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: 5, paddingHorizontal: space.sm, paddingTop: 6 },
-  title: { fontSize: 14, lineHeight: 20 },
-  line: { height: 4, borderRadius: radius.pill },
-  words: { marginTop: 2, opacity: 0.35 },
-  link: { width: '50%' },
+  page: { flex: 1 },
+  foot: { flex: 1, justifyContent: 'center', paddingHorizontal: space.sm },
 });

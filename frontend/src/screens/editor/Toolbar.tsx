@@ -14,6 +14,8 @@ import Minus from 'lucide-react-native/icons/minus';
 import Quote from 'lucide-react-native/icons/quote';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
+import TextAlignCenter from 'lucide-react-native/icons/text-align-center';
+import TextQuote from 'lucide-react-native/icons/text-quote';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
@@ -116,7 +118,9 @@ export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
         {format('bulletList', List)}
         {format('highlight', Highlighter)}
         <ToolButton icon={Link} label={t('editor.tools.link')} active={!!link} onPress={onLink} />
-        {format('blockquote', Quote)}
+        {format('blockquote', TextQuote)}
+        {format('pullQuote', Quote)}
+        {format('centred', TextAlignCenter)}
         {format('underline', Underline)}
         {format('strike', Strikethrough)}
         {format('subheading', Heading2)}

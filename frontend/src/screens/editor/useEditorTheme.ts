@@ -1,8 +1,10 @@
 import { photoRadiusOf } from '@porchlight/common/contracts/look';
 import { lookOf } from '@porchlight/common/contracts/themes';
 import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
+import { builtInLook } from '@porchlight/common/themes/builtIn';
+import { captionStyleOf } from '@porchlight/common/themes/decor';
 import isEqual from 'fast-deep-equal';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useDevice } from '../../contexts/device';
@@ -51,7 +53,11 @@ export function useEditorTheme(): void {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const { height, fontScale } = useWindowDimensions();
-  const { colours, font, cornerStyle } = useEditing((state) => state.draft.look);
+  const look = useEditing((state) => state.draft.look);
+  const { colours, font, cornerStyle } = look;
+  const captionFace = useEditing((state) => captionStyleOf(state.draft.look).face);
+  const captionFaces = useMemo(() => ({ regular: captionFace }), [captionFace]);
+  usePageFont(captionFace, captionFaces);
   usePageFont(font, themeFaces[font]);
   usePageFont('plain', plainFaces);
   useSyncedCommand({ type: 'setThemeRadius', radius: photoRadiusOf[cornerStyle] });
@@ -78,10 +84,12 @@ export function useEditorTheme(): void {
   useSyncedCommand({
     type: 'setTheme',
     theme: {
+      look,
       palette: paletteOf(colours),
       families: {
         title: familyOf(font, 'title'),
         text: familyOf(font, 'regular'),
+        caption: familyOf(captionFace, 'regular'),
         plain: familyOf('plain', 'regular'),
       },
       fontScale: Math.min(fontScale, MAX_FONT_SCALE),
@@ -90,14 +98,14 @@ export function useEditorTheme(): void {
   });
 }
 
-/** Readers get a custom theme as it is on publishing, so the draft follows it. An edit keeps its post's own copy. */
+/** Readers get a theme as it is on publishing, so the draft follows it. An edit keeps its post's own copy. */
 export function useFreshTheme(): void {
   const session = useDraftSession();
   const themeId = useEditing(({ draft }) => draft.themeId);
   const look = useEditing(({ draft }) => draft.look);
   const isEdit = useEditing(({ draft }) => !!draft.version);
   const post = usePost(session.draft.groupId, session.draft.postId, isEdit).data;
-  const theme = useMyThemes().data?.find(({ id }) => id === themeId);
+  const theme = useMyThemes().data?.find(({ id }) => id === themeId) ?? builtInLook('blog', themeId);
   const keepsCopy = isEdit && (!post || (post.themeId === themeId && isEqual(post.look, look)));
   useEffect(() => {
     if (theme && !keepsCopy && !isEqual(lookOf(theme), look)) void session.change({ look: lookOf(theme) });

@@ -1,5 +1,6 @@
 import { cornerStyle, type ThemeColours } from '@porchlight/common/contracts/look';
 import { madeReadable, unreadableInks } from '@porchlight/common/rules/palette';
+import { decorOf } from '@porchlight/common/themes/decor';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -23,6 +24,7 @@ import { FormField } from '../../components/TextField';
 import { themedStyles } from '../../contexts/palette';
 import { space } from '../../theme/scales';
 import { ColourEditor } from './ColourEditor';
+import { DecorChoices } from './DecorChoices';
 import { FontChoice } from './FontChoice';
 import { ThemeSample } from './ThemeSample';
 import { useThemeForm, type ThemeToEdit } from './useThemeForm';
@@ -91,7 +93,6 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
             value={fields.font}
             onChange={(font) => form.setValue('font', font, { shouldDirty: true })}
           />
-          {/* Corners shape a post's photos. */}
           {theme.scope === 'blog' && (
             <>
               <Text variant="caption" style={styles.apart}>
@@ -106,6 +107,10 @@ export function ThemeForm(theme: ThemeToEdit): ReactNode {
                 }))}
                 value={fields.cornerStyle}
                 onChange={(value) => form.setValue('cornerStyle', value, { shouldDirty: true })}
+              />
+              <DecorChoices
+                value={decorOf(fields)}
+                onChange={(decor) => form.setValue('decor', decor, { shouldDirty: true })}
               />
             </>
           )}

@@ -1,7 +1,6 @@
-import { photoRadiusOf, type Look, type ThemeFont } from '@porchlight/common/contracts/look';
+import type { Look, ThemeFont } from '@porchlight/common/contracts/look';
 import type { ThemeScope } from '@porchlight/common/contracts/themes';
 import { derivePalette, inkOn } from '@porchlight/common/rules/palette';
-import { postType } from '@porchlight/common/rules/postType';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
@@ -11,16 +10,16 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { PaletteProvider, usePalette } from '../../contexts/palette';
-import { Landscape } from '../../features/themes/Landscape';
 import { faces, radius, space } from '../../theme/scales';
-import { useThemeFaces, useTitleFace } from '../../theme/useThemeFaces';
+import { useTitleFace } from '../../theme/useThemeFaces';
+import { SamplePost } from './SamplePost';
 
 function SampleScreen({ font }: { font: ThemeFont }): ReactNode {
   const { t } = useTranslation();
   const { fill, accent } = usePalette();
   const fontFamily = useTitleFace(font) ?? faces.title;
   return (
-    <>
+    <View style={styles.screen}>
       <Row spread>
         <Text variant="title" {...oneLine} style={{ fontFamily }}>
           {t('general.tabs.groups')}
@@ -43,33 +42,12 @@ function SampleScreen({ font }: { font: ThemeFont }): ReactNode {
           {t('themes.sample.action')}
         </Text>
       </View>
-    </>
+    </View>
   );
 }
 
 // The sample keeps one height, so that choosing a font moves nothing under the finger.
 const oneLine = { allowFontScaling: false, numberOfLines: 1 };
-
-function SamplePost({ look: { colours, font, cornerStyle } }: { look: Look }): ReactNode {
-  const { t } = useTranslation();
-  const faces = useThemeFaces(font);
-  return (
-    <>
-      <Text {...oneLine} style={[postType.heading, { fontFamily: faces.title }]}>
-        {t('themes.sample.title')}
-      </Text>
-      <Landscape colours={colours} height={84} radius={photoRadiusOf[cornerStyle]} />
-      <View>
-        <Text {...oneLine} style={{ fontFamily: faces.regular }}>
-          {t('themes.sample.text')}
-        </Text>
-        <Text {...oneLine} tone="accent" style={[styles.link, { fontFamily: faces.regular }]}>
-          {t('themes.sample.link')}
-        </Text>
-      </View>
-    </>
-  );
-}
 
 /** The theme at work, with its inks exactly as chosen, so that a poor pair looks poor. */
 export function ThemeSample({ scope, look }: { scope: ThemeScope; look: Look }): ReactNode {
@@ -95,12 +73,6 @@ const styles = StyleSheet.create({
   card: { padding: 12, borderRadius: radius.md },
   words: { flex: 1 },
   action: { padding: 10, marginBottom: 4, borderRadius: radius.sm },
-  sample: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: 12,
-    borderWidth: 1,
-    borderRadius: radius.lg,
-  },
-  link: { textDecorationLine: 'underline' },
+  screen: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: 12 },
+  sample: { borderWidth: 1, borderRadius: radius.lg, overflow: 'hidden' },
 });

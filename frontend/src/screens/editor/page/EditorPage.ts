@@ -1,13 +1,14 @@
 import type { Editor } from '@tiptap/core';
-import type { EditorCommand, EditorEvent } from '../../../device/editor';
+import type { EditorCommand, EditorEvent, PageTheme } from '../../../device/editor';
 import { element } from './dom';
 import { act, caretOf, setLink } from './formats';
 import { addFont } from './pageFonts';
 import { PageHead } from './PageHead';
+import { PageOpening } from './PageOpening';
 import { applyPageTheme } from './pageStyles';
 import { isPicture, listenForFiles } from './pastedFiles';
 import { PhotoHandles } from './PhotoHandles';
-import { photoNode } from './photoNode';
+import { blocksIn, photoNode } from './photoNode';
 import { photoRules, type PhotoFacts } from './photoRules';
 import { PhotoSelection } from './PhotoSelection';
 import { PhotoViews } from './PhotoViews';
@@ -24,10 +25,12 @@ export class EditorPage {
   private readonly facts: PhotoFacts;
   private readonly reporter: Reporter;
   private readonly head: PageHead;
+  private readonly opening: PageOpening;
   private readonly views: PhotoViews;
   private readonly handles: PhotoHandles;
   private readonly selection: PhotoSelection;
   private readonly editor: Editor;
+  private theme?: PageTheme;
 
   constructor(
     root: HTMLElement,
@@ -48,6 +51,7 @@ export class EditorPage {
       onDetail: (detail) => emit({ type: 'detailPressed', detail }),
     });
     this.head.title = writing.title;
+    this.opening = new PageOpening(this.head.dom, (mediaId) => emit({ type: 'pictureWanted', mediaId }));
     this.views = new PhotoViews(this.dom, {
       onChoose: (mediaId, means) => {
         this.head.blur();
@@ -63,7 +67,7 @@ export class EditorPage {
       onAddText: (mediaId) => this.selection.writeAbove(mediaId),
     });
     const text = element('div', 'text');
-    this.dom.append(this.head.dom, text);
+    this.dom.append(this.opening.dom, text);
     root.append(this.dom);
     this.editor = createTextEditor(text, writing.body, [
       photoNode((attrs) => this.views.createView(attrs)),
@@ -119,7 +123,9 @@ export class EditorPage {
   }
 
   private layOut(): void {
-    this.views.layOut(this.editor.state.doc);
+    const { doc } = this.editor.state;
+    if (this.theme) this.opening.show({ type: 'doc', content: blocksIn(doc) }, this.theme);
+    this.views.layOut(doc);
     this.handles.show();
   }
 
@@ -144,7 +150,7 @@ export class EditorPage {
     switch (command.type) {
       case 'setTheme':
         applyPageTheme(this.dom, command.theme);
-        views.space = command.theme.space;
+        this.theme = views.theme = command.theme;
         return this.layOut();
       case 'addFont':
         return addFont(command.font);
@@ -178,6 +184,7 @@ export class EditorPage {
       case 'tryCorners':
         return this.handles.tryCorners(command.mediaId, command.radius);
       case 'showPicture':
+        this.opening.showPicture(command.mediaId, command.address);
         return views.showPicture(command.mediaId, command.address);
       case 'noteUploads':
         return views.noteUploads(command.notes);

@@ -1,9 +1,10 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import { badgeInsetOf, pictureCss, radiusCss, type PhotoBox } from '@porchlight/common/rules/photoLayout';
+import { badgeInsetOf, type PhotoBox } from '@porchlight/common/rules/photoLayout';
 import type { Node } from '@tiptap/pm/model';
 import type { NodeView } from '@tiptap/pm/view';
-import type { PageLabels, UploadNote } from '../../../device/editor';
+import type { PageLabels, PageTheme, UploadNote } from '../../../device/editor';
 import { button, element, icon } from './dom';
+import { FrameView } from './FrameView';
 
 /** A screen reader's press counts as a key. */
 export type InputMethod = 'mouse' | 'finger' | 'key';
@@ -31,6 +32,7 @@ export class PhotoView implements NodeView {
   private readonly remove: HTMLButtonElement;
   private readonly sending: HTMLElement;
   private readonly failed: HTMLElement;
+  private readonly frame: FrameView;
   private words?: PageLabels;
   private placing = '';
   readonly print: HTMLButtonElement;
@@ -59,7 +61,8 @@ export class PhotoView implements NodeView {
     this.remove = button('choice', listener.onRemove);
     this.sending = element('div', 'sending', this.meter, this.cancel);
     this.failed = element('div', 'failed', this.cause, this.retry, this.remove);
-    this.mount = element('div', 'mount', this.print, this.sending);
+    this.frame = new FrameView(this.print, this.image);
+    this.mount = element('div', 'mount', this.frame.dom, this.sending);
     this.notes = element('div', '', this.failed, this.caption);
     this.dom = element('figure', '', this.mount, this.footer);
     this.dom.dataset.mediaId = attrs.mediaId;
@@ -89,7 +92,9 @@ export class PhotoView implements NodeView {
     this.remove.textContent = words.remove;
   }
 
-  place(box: PhotoBox): void {
+  /** Without a theme, it keeps the last. */
+  place(box: PhotoBox, theme?: PageTheme): void {
+    this.frame.place(this.attrs, box, theme);
     const { left, top, width, height, radius, topRadius } = box;
     const sizes = {
       left,
@@ -100,13 +105,10 @@ export class PhotoView implements NodeView {
       inset: badgeInsetOf(radius),
       topInset: badgeInsetOf(topRadius),
     };
-    const variables = Object.entries(sizes).map(([name, size]) => `--${name}:${size}px;`);
-    const frame = `${variables.join('')}--corners:${radiusCss(box)}`;
-    const picture = pictureCss(this.attrs, box);
-    if (this.placing === frame + picture) return;
-    this.placing = frame + picture;
-    this.mount.style.cssText = frame;
-    this.image.style.cssText = picture;
+    const placing = Object.entries(sizes)
+      .map(([name, size]) => `--${name}:${size}px`)
+      .join(';');
+    if (this.placing !== placing) this.mount.style.cssText = this.placing = placing;
   }
 
   /** The height of the row that this photo ends, or 0. */

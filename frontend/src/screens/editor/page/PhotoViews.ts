@@ -1,11 +1,5 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import {
-  alignShares,
-  PHOTO_GAP,
-  placeRow,
-  type PhotoBox,
-  type PhotoSpace,
-} from '@porchlight/common/rules/photoLayout';
+import { alignShares, PHOTO_GAP, placeRow, type PhotoBox } from '@porchlight/common/rules/photoLayout';
 import {
   changePhotos,
   photosInRow,
@@ -14,7 +8,7 @@ import {
   type PhotoChanges,
 } from '@porchlight/common/rules/photoRows';
 import type { Node } from '@tiptap/pm/model';
-import type { PageLabels, UploadNote } from '../../../device/editor';
+import type { PageLabels, PageTheme, UploadNote } from '../../../device/editor';
 import { blocksIn, type PageBlock } from './photoNode';
 import { PhotoView, type InputMethod } from './PhotoView';
 
@@ -48,7 +42,7 @@ export class PhotoViews {
   private words?: PageLabels;
   private revealed?: { mediaId: string; coveredHeight: number };
   private blocks: PageBlock[] = [];
-  space?: PhotoSpace;
+  theme?: PageTheme;
 
   constructor(
     private readonly scroller: HTMLElement,
@@ -88,10 +82,10 @@ export class PhotoViews {
   /** Without a document, it draws the last one again. */
   layOut(doc?: Node): void {
     if (doc) this.blocks = blocksIn(doc);
-    if (!this.space) return;
+    if (!this.theme) return;
     for (const row of rowsOf(this.blocks).map(photosInRow)) {
       if (!row.length) continue;
-      const { height, photos, captions } = placeRow(row, this.space);
+      const { height, photos, captions } = placeRow(row, this.theme.space);
       const columns = captions.map(({ left, width, photos: captioned }, index) => ({
         gap: index ? PHOTO_GAP : left,
         width,
@@ -100,7 +94,7 @@ export class PhotoViews {
       for (const { photo, box } of photos) {
         const view = this.views.get(photo.mediaId);
         const isLast = photo === row.at(-1);
-        view?.place(box);
+        view?.place(box, this.theme);
         view?.reserve(isLast ? height : 0);
         view?.holdCaptions(isLast ? columns : []);
       }
@@ -110,15 +104,15 @@ export class PhotoViews {
   /** Where a photo stands, or would stand after these changes. */
   placeOf(mediaId: string, changes?: PhotoChanges): PhotoPlace | undefined {
     const view = this.views.get(mediaId);
-    if (!view || !this.space) return undefined;
+    if (!view || !this.theme) return undefined;
     const row = rowAround(changes ? changePhotos(this.blocks, [mediaId], changes) : this.blocks, mediaId);
-    const placed = placeRow(row, this.space).photos.find(({ photo }) => photo.mediaId === mediaId);
+    const placed = placeRow(row, this.theme.space).photos.find(({ photo }) => photo.mediaId === mediaId);
     if (!placed) return undefined;
     const { photo, box } = placed;
     const isAlone = row.length === 1;
     const anchor = isAlone
       ? alignShares[photo.align ?? 'centre']
-      : box.left / (this.space.columnWidth - box.width);
+      : box.left / (this.theme.space.columnWidth - box.width);
     const first = this.views.get(row[0]?.mediaId ?? mediaId);
     return { view, photo, box, isAlone, anchor, followsParagraph: !!first?.dom.matches('p + *') };
   }

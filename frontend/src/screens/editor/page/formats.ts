@@ -11,10 +11,31 @@ const namedFormats = [
   'highlight',
   'bulletList',
   'orderedList',
-  'blockquote',
 ] as const;
 
-const actions: Record<EditorAction, (chain: ChainedCommands) => ChainedCommands> = {
+/** Only a quote that stands in the column can be a pull quote. */
+function quoteAt(editor: Editor): Format | undefined {
+  const { $from } = editor.state.selection;
+  if ($from.depth && $from.node(1).attrs.pull) return 'pullQuote';
+  return editor.isActive('blockquote') ? 'blockquote' : undefined;
+}
+
+const setPull = (chain: ChainedCommands, pull: true | null): ChainedCommands =>
+  chain.command(({ tr }) => !!tr.setNodeAttribute(tr.selection.$from.before(1), 'pull', pull));
+
+function togglePullQuote(chain: ChainedCommands, editor: Editor): ChainedCommands {
+  const { $from } = editor.state.selection;
+  if (quoteAt(editor) === 'pullQuote') return chain.lift('blockquote');
+  if ($from.depth && $from.node(1).type.name === 'blockquote') return setPull(chain, true);
+  return ($from.depth > 1 ? chain.clearNodes() : chain).wrapIn('blockquote', { pull: true });
+}
+
+function toggleCentred(chain: ChainedCommands, editor: Editor): ChainedCommands {
+  const attrs = { centred: editor.isActive({ centred: true }) ? null : true };
+  return chain.updateAttributes('paragraph', attrs).updateAttributes('heading', attrs);
+}
+
+const actions: Record<EditorAction, (chain: ChainedCommands, editor: Editor) => ChainedCommands> = {
   bold: (chain) => chain.toggleBold(),
   italic: (chain) => chain.toggleItalic(),
   underline: (chain) => chain.toggleUnderline(),
@@ -24,7 +45,10 @@ const actions: Record<EditorAction, (chain: ChainedCommands) => ChainedCommands>
   subheading: (chain) => chain.setHeading({ level: 3 }),
   bulletList: (chain) => chain.toggleBulletList(),
   orderedList: (chain) => chain.toggleOrderedList(),
-  blockquote: (chain) => chain.toggleBlockquote(),
+  blockquote: (chain, editor) =>
+    quoteAt(editor) === 'pullQuote' ? setPull(chain, null) : chain.toggleBlockquote(),
+  pullQuote: togglePullQuote,
+  centred: toggleCentred,
   divider: (chain) => chain.setHorizontalRule(),
   indent: (chain) => chain.sinkListItem('listItem'),
   outdent: (chain) => chain.liftListItem('listItem'),
@@ -41,9 +65,12 @@ function headingAt(editor: Editor): Format | undefined {
 
 export function caretOf(editor: Editor): Caret {
   const { state } = editor;
-  const heading = headingAt(editor);
+  const centred = editor.isActive({ centred: true }) ? 'centred' : undefined;
+  const ofBlock = ([headingAt(editor), quoteAt(editor), centred] as const).filter(
+    (name) => name !== undefined,
+  );
   return {
-    formats: [...namedFormats.filter((name) => editor.isActive(name)), ...(heading ? [heading] : [])],
+    formats: [...namedFormats.filter((name) => editor.isActive(name)), ...ofBlock],
     link: editor.getAttributes('link').href,
     hasSelectedText: !state.selection.empty && !(state.selection instanceof NodeSelection),
     canUndo: undoDepth(state) > 0,
@@ -61,7 +88,7 @@ function inText(editor: Editor): ChainedCommands {
 export function act(editor: Editor, action: EditorAction): void {
   // Undoing a photo's change should not raise the keyboard.
   const chain = action === 'undo' || action === 'redo' ? editor.chain() : inText(editor);
-  (headingAt(editor) === action ? chain.setParagraph() : actions[action](chain)).run();
+  (headingAt(editor) === action ? chain.setParagraph() : actions[action](chain, editor)).run();
 }
 
 export function setLink(editor: Editor, href: string | null, text?: string): void {

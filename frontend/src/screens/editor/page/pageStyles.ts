@@ -6,19 +6,20 @@ import {
   postType,
   type TypeSize,
 } from '@porchlight/common/rules/postType';
+import { decorRules, decorVariables } from '@porchlight/common/themes/decorCss';
 import type { PageTheme } from '../../../device/editor';
 import { radius, space, TOUCH_SIZE, typeScale } from '../../../theme/scales';
 
 export function applyPageTheme(
   page: HTMLElement,
-  { palette, families, fontScale, space: room }: PageTheme,
+  { look, palette, families, fontScale, space: room }: PageTheme,
 ): void {
   const { isDark, ...colours } = palette;
   const variables = {
     ...colours,
+    ...decorVariables(look, palette, families, fontScale),
     highlight: blend(palette.ground, palette.accent, HIGHLIGHT_SHARE),
     paper: isDark ? PHOTO_BACKGROUND : palette.ground,
-    titleFamily: families.title,
     textFamily: families.text,
     plainFamily: families.plain,
     scale: String(fontScale),
@@ -29,20 +30,16 @@ export function applyPageTheme(
   page.classList.add('dressed');
 }
 
-const font = (
-  weight: 400 | 700,
-  { fontSize, lineHeight }: TypeSize,
-  family: keyof PageTheme['families'],
-): string =>
+const font = (weight: 400 | 700, { fontSize, lineHeight }: TypeSize, family: 'text' | 'plain'): string =>
   `font: ${weight} calc(${fontSize}px * var(--scale)) / calc(${lineHeight}px * var(--scale)) var(--${family}Family), system-ui, sans-serif;`;
 
 const ON_PHOTO = 'color: #fff; background: #000000a6;';
 
 const headRules = {
-  '.title': `display: grid; ${font(700, postType.title, 'title')}`,
+  '.title': 'display: grid; font: var(--titleFont);',
   '.title::after': `content: attr(data-copy) ' '; visibility: hidden; white-space: pre-wrap; grid-area: 1 / 1;`,
   textarea: `grid-area: 1 / 1; width: 100%; margin: 0; padding: 0; border: 0; outline: 0; resize: none;
-    overflow: hidden; overflow-wrap: inherit; font: inherit; color: inherit; background: none;`,
+    overflow: hidden; overflow-wrap: inherit; font: inherit; color: inherit; text-align: inherit; background: none;`,
   'textarea::placeholder': 'color: var(--muted); opacity: 1;',
   '.title-fault': `color: var(--danger); ${font(400, typeScale.meta, 'plain')}`,
   '.chips': `display: flex; column-gap: ${space.sm}px; margin-bottom: ${space.xs}px;`,
@@ -53,6 +50,10 @@ const headRules = {
     background: var(--fill);`,
   '.pill span': 'overflow: hidden; white-space: nowrap; text-overflow: ellipsis;',
   '.linked .pill': 'color: var(--accent); background: var(--accentWash);',
+  '.opening-framed .chips': 'justify-content: center;',
+  '.opening-cover .chips': `margin-bottom: ${-space.xs}px;`,
+  '.opening-cover .title-fault': 'color: inherit;',
+  '.opening-cover textarea::placeholder': 'color: #ffffffe6;',
 };
 
 const textRules = {
@@ -60,13 +61,11 @@ const textRules = {
   // TenTap writes a padding of its own here on Android.
   '.tiptap': `flex: 1 0 auto; width: var(--column); outline: 0; white-space: pre-wrap;
     padding-bottom: calc(var(--covered, 0px) + 96px) !important; ${font(400, postType.text, 'text')}`,
-  '.tiptap :is(p, h1, h2, h3, h4, h5, h6, ul, ol, blockquote)': `margin: 0 0 ${postSpacing.block}px;`,
+  ':where(.tiptap) :is(p, h1, h2, h3, h4, h5, h6, ul, ol, blockquote)': `margin: 0 0 ${postSpacing.block}px;`,
   '.tiptap :is(li, blockquote) > :not(hr)': `margin: 0 0 ${postSpacing.inner}px;`,
   '.tiptap blockquote > :last-child': 'margin-bottom: 0;',
   '.tiptap > p:only-child:has(> br:only-child)::before':
     'content: var(--hint); float: left; height: 0; color: var(--muted); pointer-events: none;',
-  ':is(h1, h2)': font(700, postType.heading, 'title'),
-  ':is(h3, h4, h5, h6)': font(700, postType.subheading, 'title'),
   ':is(ul, ol)': 'padding: 0;',
   ul: 'list-style: disc;',
   li: `margin-inline-start: ${postSpacing.listIndent}px;`,
@@ -74,9 +73,8 @@ const textRules = {
   ':is(li, blockquote)': 'direction: ltr;',
   ':is(li, blockquote):has(> :first-child:dir(rtl))': 'direction: rtl;',
   blockquote: `padding-inline-start: ${postSpacing.quoteIndent}px; border-inline-start: ${postSpacing.quoteBar}px solid var(--accent);`,
-  hr: `height: 1px; margin: 0 0 ${postSpacing.block}px; padding: ${postSpacing.divider}px 0; border: 0;
-    background: var(--hairline) content-box;`,
-  'hr.ProseMirror-selectednode': 'background-color: var(--accent);',
+  hr: `margin: 0 0 ${postSpacing.block}px;`,
+  'hr.ProseMirror-selectednode': `border-radius: ${radius.sm}px; outline: 2px solid var(--accent);`,
   a: 'color: var(--accent);',
   mark: 'color: inherit; background: var(--highlight);',
   '.ProseMirror-gapcursor::after': 'top: -8px; width: 32px; border-top: 2px solid var(--accent);',
@@ -87,8 +85,7 @@ const photoRules = {
   '.ends-row': `margin-bottom: ${postSpacing.block}px;`,
   '.mount': `position: absolute; z-index: 1; left: var(--left); top: var(--top); width: var(--width);
     height: var(--height); touch-action: pan-y;`,
-  '.print': `position: relative; display: block; width: 100%; height: 100%; overflow: hidden; isolation: isolate;
-    border-radius: var(--corners); background: var(--fill);`,
+  '.print': 'overflow: hidden; isolation: isolate; background: var(--fill);',
   '.print:active': 'opacity: 0.85;',
   '.print img': 'position: absolute; background: var(--paper); pointer-events: none;',
   '.print img:not([src])': 'visibility: hidden;',
@@ -96,7 +93,7 @@ const photoRules = {
     'box-shadow: 0 0 0 2px var(--ground), 0 0 0 4px var(--accent);',
   '.captions': 'display: flex;',
   '.captions > * > :not(:last-child) > figcaption::before': 'content: var(--topCaption);',
-  figcaption: `margin-top: ${postSpacing.aboveCaption}px; text-align: center; color: var(--muted);`,
+  figcaption: `margin-top: ${postSpacing.aboveCaption}px;`,
   '.badge': `position: absolute; left: var(--inset); bottom: var(--inset); padding: 4px 10px; border-radius: ${radius.pill}px;
     white-space: nowrap; ${ON_PHOTO} ${font(700, typeScale.tag, 'plain')}`,
   ':is(.badge, figcaption):empty': 'display: none;',
@@ -146,7 +143,7 @@ const handleRules = {
 const pageRules = {
   '': `position: absolute; inset: 0; isolation: isolate; display: flex; flex-direction: column; padding: 0 ${postSpacing.margin}px;
     overflow: hidden auto; overscroll-behavior: contain; scrollbar-width: none; overflow-wrap: anywhere;
-    color: var(--text); background: var(--ground); caret-color: var(--accent);
+    color: var(--text); background: var(--pattern) var(--ground); caret-color: var(--accent);
     -webkit-user-select: text; -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: none;`,
   ':lang(ko)': 'word-break: keep-all;',
   '[hidden]': 'display: none !important;',
@@ -164,6 +161,7 @@ export const pageStyles = Object.entries({
   ...textRules,
   ...photoRules,
   ...handleRules,
+  ...decorRules,
 })
   .map(([selector, rule]) => `.post-page ${selector} { ${rule} }`)
   .concat('.post-page:is(.unseen, :not(.dressed)) { visibility: hidden; }')

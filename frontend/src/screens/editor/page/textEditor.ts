@@ -1,5 +1,6 @@
 import type { PostBody } from '@porchlight/common/contracts/postBody';
-import { Editor, Node, type AnyExtension } from '@tiptap/core';
+import { hasFlag, mapTextBlocks, withFlag } from '@porchlight/common/rules/blockFlags';
+import { Editor, Extension, Node, type AnyExtension, type Attribute } from '@tiptap/core';
 import Highlight from '@tiptap/extension-highlight';
 import { Selection } from '@tiptap/pm/state';
 import StarterKit from '@tiptap/starter-kit';
@@ -9,13 +10,29 @@ const postDocument = Node.create({ name: 'doc', topNode: true, content: '(block 
 /** Tiptap's `textDirection` would write the direction into the body. */
 const ownDirection = { HTMLAttributes: { dir: 'auto' } };
 
+const flag = (name: string): Record<string, Attribute> => ({
+  [name]: {
+    default: null,
+    parseHTML: (block) => block.hasAttribute(`data-${name}`) || null,
+    renderHTML: (attrs) => (attrs[name] ? { [`data-${name}`]: '' } : null),
+  },
+});
+
+const blockFlags = Extension.create({
+  name: 'blockFlags',
+  addGlobalAttributes: () => [
+    { types: ['paragraph', 'heading'], attributes: flag('centred') },
+    { types: ['blockquote'], attributes: flag('pull') },
+  ],
+});
+
 /** Tiptap with exactly the nodes and marks that a post can have, and the caret at the end. */
 export function createTextEditor(element: HTMLElement, body: PostBody, ours: AnyExtension[]): Editor {
   const editor = new Editor({
     element,
     content: body.content.length ? body : null,
     editorProps: {
-      attributes: { role: 'textbox', 'aria-multiline': 'true' },
+      attributes: { class: 'prose', role: 'textbox', 'aria-multiline': 'true' },
       scrollMargin: 32,
       scrollThreshold: 16,
     },
@@ -34,6 +51,7 @@ export function createTextEditor(element: HTMLElement, body: PostBody, ours: Any
         trailingNode: { node: 'paragraph' },
       }),
       Highlight,
+      blockFlags,
       ...ours,
     ],
   });
@@ -43,9 +61,11 @@ export function createTextEditor(element: HTMLElement, body: PostBody, ours: Any
   return editor;
 }
 
-/** The body without the empty paragraphs that give the caret a place at its end. */
+/** The body without the empty paragraphs that give the caret a place at its end, and without flags that are off. */
 export function bodyOf(editor: Editor): PostBody {
   const { content } = editor.state.doc.toJSON() as PostBody;
   const last = content.findLastIndex((block) => block.type !== 'paragraph' || block.content);
-  return { type: 'doc', content: content.slice(0, last + 1) };
+  return mapTextBlocks({ type: 'doc', content: content.slice(0, last + 1) }, (block) =>
+    withFlag(block, hasFlag(block)),
+  );
 }
