@@ -400,6 +400,8 @@ test('the agenda pages through what needs me, what is coming and the rest, as th
     'past',
     'cancelled',
   ]);
+  const [{ needsAnswer }] = (await ana.call(groupsApi.list, { query: {} })).items;
+  expect(needsAnswer).toMatchObject([{ title: 'to answer' }]);
   for (const [person, role] of [
     [ana, 'member'],
     [mo, 'owner'],

@@ -22,7 +22,7 @@ export interface DemoPoll {
   options: [day: number, hour: number | null, length: number, place: string][];
   /** A letter for each option: yes, maybe or no. */
   votes: Partial<Record<Friend, string>>;
-  chat?: [Friend, string][];
+  chat?: [Friend, text: string, repliesToLast?: boolean][];
   /** A confirmed poll settles on its first option. */
   outcome?: 'confirm' | 'cancel';
   /** What the owner changes once it is confirmed. */
@@ -96,7 +96,10 @@ export const demoPolls: DemoPoll[] = [
       [35, null, 3, 'Harbour hostel'],
     ],
     votes: { Mo: 'ym', Ana: 'yy', Jo: 'yn', Kai: 'yy', Sam: 'yn', Priya: 'mn' },
-    chat: [['Kai', 'Two seats free from the station']],
+    chat: [
+      ['Kai', 'Two seats free from the station'],
+      ['Mo', 'One for me, please', true],
+    ],
     newPlace: 'Gull Cottage',
     droppedOut: 'Sam',
   },

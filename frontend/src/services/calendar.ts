@@ -197,3 +197,7 @@ export function useGroupIdOfMeetup(params: EntryParams): UseQueryResult<string> 
     meta: { memoryOnly: true },
   });
 }
+
+/** What the stored months hold of a meetup. */
+export const useMeetupEntry = (pollId: string): Entry | undefined =>
+  findInMonths(useQueryClient(), { kind: 'meetup', entryId: pollId, occurrenceStart: '' });

@@ -23,6 +23,7 @@ export const strings = {
   inDays_other: 'in {{count}} days',
   openPlace: 'Open {{place}} in maps',
   howWeVoted: 'How we voted',
+  restWhenOnline: "Notes, who's going and the chat will show when you're back online.",
   noPost: 'No post yet',
   posts: 'Posts',
   sections: {

@@ -27,6 +27,7 @@ export const strings = {
   inDays_other: 'en {{count}} días',
   openPlace: 'Abrir {{place}} en mapas',
   howWeVoted: 'Cómo votamos',
+  restWhenOnline: 'Las notas, quién va y el chat aparecerán al volver la conexión.',
   noPost: 'Aún no hay entrada',
   posts: 'Entradas',
   sections: {

@@ -19,6 +19,7 @@ export const strings = {
   inDays_other: '{{count}}日後',
   openPlace: '{{place}}を地図で開く',
   howWeVoted: '投票の結果',
+  restWhenOnline: 'メモ、参加状況、チャットはオンラインになると表示されます。',
   noPost: '投稿はまだありません',
   posts: '投稿',
   sections: {

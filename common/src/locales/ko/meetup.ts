@@ -19,6 +19,7 @@ export const strings = {
   inDays_other: '{{count}}일 후',
   openPlace: '지도에서 {{place}} 열기',
   howWeVoted: '투표 결과',
+  restWhenOnline: '메모, 참석 현황, 채팅은 다시 연결되면 보여요.',
   noPost: '아직 글이 없어요',
   posts: '글',
   sections: {

@@ -31,6 +31,7 @@ export const strings = {
   inDays_other: 'za {{count}} dnia',
   openPlace: 'Otwórz w mapach: {{place}}',
   howWeVoted: 'Jak głosowaliśmy',
+  restWhenOnline: 'Notatki, lista osób i czat pojawią się po połączeniu.',
   noPost: 'Nie ma jeszcze wpisu',
   posts: 'Wpisy',
   sections: {

@@ -18,7 +18,7 @@ export function useSend({
   groupId,
   title: pollTitle,
   options,
-}: Poll): (content: Content) => void {
+}: Pick<Poll, 'id' | 'groupId' | 'title' | 'options'>): (content: Content) => void {
   const outbox = useOutbox();
   return (content) => {
     // The server refuses an answer from before a date was moved, so a slow clock must not date mine that early.

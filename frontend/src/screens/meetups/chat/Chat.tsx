@@ -24,7 +24,7 @@ import { chatLinesOf, quoteOf } from './chatLines';
 import { QuotedMessage } from './ChatRow';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
-import { useFirstUnread, useReadMarker } from './unread';
+import { useUnread } from './unread';
 
 interface ChatNoticeProps {
   history: { data: unknown; error: unknown; refetch(): unknown };
@@ -83,7 +83,7 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
   const skipToEnd = (): void => setTargetId(undefined);
   if (targetId && isDeadLink(history.error)) skipToEnd();
 
-  const { firstUnreadId, isSeeking } = useFirstUnread(poll, history, !messageId);
+  const { firstUnreadId, isSeeking, noteSeen } = useUnread(poll, history, !messageId);
   const messages = isSeeking ? undefined : history.data;
   const unsent = useUnsent('message', poll.id);
   // Once the reader has skipped from a search hit to the end, the chat must not open anywhere else.
@@ -93,8 +93,6 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
     userId,
     targetId === messageId ? firstUnreadId : undefined,
   );
-  const [seenUpTo, noteSeen] = useReducer((most: number, sequence: number) => Math.max(most, sequence), 0);
-  useReadMarker(poll, messages && seenUpTo);
 
   const [menu, showMenuOf] = useReducer(
     (last: { id?: string; open: boolean }, id: string | undefined) => ({ id: id ?? last.id, open: !!id }),

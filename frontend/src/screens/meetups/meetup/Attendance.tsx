@@ -119,7 +119,10 @@ export function Attendees({ poll, isOver, mayRemind }: AttendeesProps): ReactNod
 const styles = StyleSheet.create({
   buttons: { alignItems: 'stretch' },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '28%',
+    paddingHorizontal: 6,
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,7 +10,7 @@ import { radius, TOUCH_SIZE } from '../../../theme/scales';
 interface Props {
   icon: IconComponent;
   text: string;
-  /** Says what a tap does, in place of the chevron. */
+  /** A button at the far end. Without it, the whole row takes the tap. */
   action?: string;
   onPress?(): void;
 }
@@ -26,17 +26,24 @@ export function DetailRow({ icon, text, action, onPress }: Props): ReactNode {
       </View>
     );
   }
+  if (action) {
+    return (
+      <View style={styles.row}>
+        {mark}
+        <Text style={styles.text}>{text}</Text>
+        <Touchable onPress={onPress} style={[styles.row, styles.action]}>
+          <Text variant="label" tone="accent" style={styles.actionText}>
+            {action}
+          </Text>
+        </Touchable>
+      </View>
+    );
+  }
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {mark}
       <Text style={styles.text}>{text}</Text>
-      {action ? (
-        <Text variant="label" tone="accent" style={styles.action}>
-          {action}
-        </Text>
-      ) : (
-        <Icon icon={ChevronRight} size={18} tone="muted" />
-      )}
+      <Icon icon={ChevronRight} size={18} tone="muted" />
     </Touchable>
   );
 }
@@ -51,5 +58,6 @@ const styles = StyleSheet.create({
   },
   prose: { alignItems: 'flex-start', paddingVertical: 11 },
   text: { flex: 1 },
-  action: { maxWidth: '45%', textAlign: 'right' },
+  action: { minWidth: TOUCH_SIZE, maxWidth: '45%', justifyContent: 'flex-end' },
+  actionText: { flexShrink: 1, textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { personalColour } from '@porchlight/common/contracts/groups';
-import type { Poll, PollOption } from '@porchlight/common/contracts/polls';
+import type { OptionTime, Poll } from '@porchlight/common/contracts/polls';
 import { spanOfOption } from '@porchlight/common/rules/clash';
 import type { TFunction } from 'i18next';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -23,26 +23,26 @@ import { radius, space, struckThrough, TOUCH_SIZE } from '../../../theme/scales'
 import { describeDaysUntil, useDates } from '../../../utils/dates';
 import { findLinks } from '../../../utils/findLinks';
 import { joinFacts } from '../../../utils/text';
-import { stageOf } from '../pollStatus';
+import type { Stage } from '../pollStatus';
 
-function describeWait(option: PollOption, now: number, t: TFunction): string {
+function describeWait(option: OptionTime, now: number, t: TFunction): string {
   const { from } = spanOfOption(option);
   return from <= now ? t('meetup.now') : describeDaysUntil(from, now, t);
 }
 
 interface Props {
-  poll: Poll;
-  option: PollOption;
+  poll: Pick<Poll, 'groupId' | 'title'>;
+  option: OptionTime & { place: string };
+  stage: Stage;
   now: number;
 }
 
 /** What, when and where, in the group's colour. */
-export function MeetupCover({ poll, option, now }: Props): ReactNode {
+export function MeetupCover({ poll, option, stage, now }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { mapSearchUrl } = useDevice();
   const group = useGroup(poll.groupId).data;
-  const stage = stageOf(poll, now);
   const isOver = stage === 'past' || stage === 'cancelled';
   const inks = entryInks(usePalette(), group?.colour ?? personalColour);
   const { backgroundColor, color } = isOver ? inks.past : inks.solid;

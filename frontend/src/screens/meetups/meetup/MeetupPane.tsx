@@ -96,7 +96,7 @@ export function MeetupPane({ saved, option, isFolded }: Props): ReactNode {
         style={[styles.pane, isFolded && styles.away]}
         contentContainerStyle={styles.content}
       >
-        <MeetupCover poll={poll} option={option} now={now} />
+        <MeetupCover poll={poll} option={option} stage={stage} now={now} />
         {stage === 'confirmed' && (
           <>
             <AttendanceButtons

@@ -1,4 +1,4 @@
-import type { Poll, PollOption } from '@porchlight/common/contracts/polls';
+import type { OptionTime, Poll } from '@porchlight/common/contracts/polls';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
@@ -16,8 +16,8 @@ export function MeetupPosts({
   poll: { id, groupId },
   option,
 }: {
-  poll: Poll;
-  option: PollOption;
+  poll: Pick<Poll, 'id' | 'groupId'>;
+  option: OptionTime;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
