@@ -20,7 +20,8 @@ const measure = (photo: Locator) =>
     };
   });
 
-const named = (page: Page, caption: string) => page.getByRole('button', { name: new RegExp(`^${caption}`) });
+const named = (page: Page, caption: string) =>
+  page.getByRole('button', { name: new RegExp(`^${caption}\\b`) });
 
 async function scrollTo(page: Page, photo: Locator) {
   await page.mouse.move(10, 300);
@@ -155,12 +156,16 @@ test('the editor and the post view agree within a pixel at 320, 390 and 430 wide
     ['full', 32, 80, 1000],
     ['small', 1, 100, 900],
     ['small', 32, 110, 700],
-    ['medium', 16, 701, 299],
+    ['medium', 16, 701, 299, { align: 'right', turn: 1 }],
+    ['small', 8, 900, 200, { row: 1 }],
+    ['small', 8, 400, 300, { row: 1, shape: 'circle' }],
+    ['medium', 8, 300, 400, { row: 1, shape: 'arch' }],
+    ['full', 0, 400, 300, { edgeToEdge: true }],
   ] as const;
   const photos = [];
-  for (const [index, [size, cornerRadius, width, height]] of variants.entries()) {
+  for (const [index, [size, cornerRadius, width, height, more]] of variants.entries()) {
     const { id: mediaId } = await uploadPhoto(ana, groupId, 'post', await makePhoto(width, height));
-    photos.push(photoNode(mediaId, { size, cornerRadius, caption: `Print ${index}` }));
+    photos.push(photoNode(mediaId, { size, cornerRadius, caption: `Print ${index}`, ...more }));
   }
   const body = bodyOf(paragraph('All sorts.'), ...photos);
   const post = await ana.call(postsApi.create, { body: { groupId, title: 'Shapes', body } });

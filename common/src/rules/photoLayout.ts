@@ -2,7 +2,7 @@ import type { PhotoAttrs, PhotoCrop, PhotoCropping, PhotoShape, PhotoSize } from
 import { postSpacing } from './postType';
 
 export const PHOTO_GAP = 8;
-export const UNCROPPED: PhotoCrop = { x: 0.5, y: 0.5, zoom: 1 };
+const UNCROPPED: PhotoCrop = { x: 0.5, y: 0.5, zoom: 1 };
 
 const MEDIUM_SHARE = 0.75;
 /** The part of a screen's height that its bars and header take. */
@@ -150,11 +150,9 @@ function rectsOf(photos: readonly PhotoToPlace[], space: PhotoSpace): Rect[] {
   }
 }
 
-function withCorners(photo: PhotoToPlace, rect: Rect, { columnWidth }: PhotoSpace): PhotoBox {
+function withCorners(photo: PhotoToPlace, rect: Rect): PhotoBox {
   const roundest = Math.min(rect.width, rect.height) / 2;
-  // A theme's corners would look like a mistake against the screen's edge.
-  const isFlush = photo.themeCorners && rect.width >= columnWidth + 2 * postSpacing.margin;
-  const radius = photo.shape === 'circle' ? roundest : Math.min(isFlush ? 0 : photo.cornerRadius, roundest);
+  const radius = photo.shape === 'circle' ? roundest : Math.min(photo.cornerRadius, roundest);
   return { ...rect, radius, topRadius: photo.shape === 'arch' ? roundest : radius };
 }
 
@@ -165,7 +163,7 @@ export function placeRow<Photo extends PhotoToPlace>(
 ): PlacedRow<Photo> {
   const photos = rectsOf(row, space).flatMap((rect, index) => {
     const photo = row[index];
-    return photo ? { photo, box: withCorners(photo, rect, space) } : [];
+    return photo ? { photo, box: withCorners(photo, rect) } : [];
   });
   const captions = photos
     .filter(({ box }) => box.top === 0)

@@ -9,7 +9,7 @@ import {
   useDraftSession,
   useStandingCommand,
 } from '@porchlight/frontend/src/screens/editor/sessionContext';
-import { blankDraft, listDrafts } from '@porchlight/frontend/src/services/stores/drafts';
+import { blankDraft, listDrafts, type Draft } from '@porchlight/frontend/src/services/stores/drafts';
 import { lightPalette } from '@porchlight/frontend/src/theme/palettes';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
@@ -29,15 +29,10 @@ function Editor() {
   return <PhoneEditorPage onReady={session.attach} onEvent={session.handle} />;
 }
 
-test("what is written in the phone's editor reaches the draft, and outlives the WebView", async () => {
+function openEditor(draft: Draft) {
   // TenTap knows the new architecture by this global, and gives Android's messages their ids only there.
   Object.assign(globalThis, { nativeFabricUIManager: {} });
-  const words = `We'll bring "snacks" \\ tea </script>`;
-  const draft = blankDraft(randomUUID());
-  draft.body.content = [{ type: 'paragraph', content: [{ type: 'text', text: words }] }];
   const session = new DraftSession('ana', draft, true);
-  const wanted: string[] = [];
-  session.listen((event) => event.type === 'pictureWanted' && wanted.push(event.mediaId));
   render(
     <PaletteProvider value={lightPalette}>
       <DraftSessionProvider value={session}>
@@ -45,8 +40,19 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
       </DraftSessionProvider>
     </PaletteProvider>,
   );
-  const expectOnPage = (script: string, value: unknown) =>
-    waitFor(async () => expect(await webView.read(script)).toEqual(value));
+  return session;
+}
+
+const expectOnPage = (script: string, value: unknown) =>
+  waitFor(async () => expect(await webView.read(script)).toEqual(value));
+
+test("what is written in the phone's editor reaches the draft, and outlives the WebView", async () => {
+  const words = `We'll bring "snacks" \\ tea </script>`;
+  const draft = blankDraft(randomUUID());
+  draft.body.content = [{ type: 'paragraph', content: [{ type: 'text', text: words }] }];
+  const session = openEditor(draft);
+  const wanted: string[] = [];
+  session.listen((event) => event.type === 'pictureWanted' && wanted.push(event.mediaId));
   const expectOpened = async (times: number, text: string) => {
     await waitFor(() => expect(webView.loads()).toBe(Platform.OS === 'ios' ? 2 * times : times));
     await expectOnPage(
@@ -81,9 +87,9 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
   session.send({ type: 'tryCorners', mediaId, radius: 30 });
   await expectOnPage(corners, '30px');
   session.send({
-    type: 'stylePhoto',
-    mediaId,
-    style: { size: 'small', cornerRadius: 24, themeCorners: false },
+    type: 'changePhotos',
+    mediaIds: [mediaId],
+    changes: { size: 'small', cornerRadius: 24, themeCorners: false },
   });
   await session.collect();
 
@@ -111,5 +117,35 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
   // On Android, TenTap writes to the page once more, 200 ms after it renders.
   await new Promise((resolve) => setTimeout(resolve, 250));
   await expectOnPage(`getComputedStyle(document.querySelector('.tiptap')).paddingBottom`, '96px');
+  expect(webView.complaints).toEqual([]);
+});
+
+test("handles and a pinch work in the phone's editor, and only a plain swipe scrolls it", async () => {
+  const draft = blankDraft(randomUUID());
+  draft.body.content = Array.from({ length: 6 }, () => ({
+    type: 'photo',
+    attrs: { mediaId: randomUUID(), size: 'full', cornerRadius: 4 },
+  }));
+  const loads = webView.loads() + (Platform.OS === 'ios' ? 2 : 1);
+  const session = openEditor(draft);
+  await waitFor(() => expect(webView.loads()).toBe(loads));
+  await expectOnPage(`document.querySelectorAll('.dressed .print').length`, 6);
+  const expectFirst = (attrs: object) =>
+    waitFor(async () => expect(photosOf((await session.collect()).body)[0]).toMatchObject(attrs));
+  const scrolled = `document.querySelector('.post-page').scrollTop > 0`;
+
+  await webView.swipe('.print', { from: -80, by: [20, -60] }, { from: 80, by: [-20, -60] });
+  await expectFirst({ size: 'medium' });
+  await webView.tap('figure:first-child .print');
+  await webView.swipe('.handle.corner', { by: [100, -60] });
+  await expectFirst({ cornerRadius: 24 });
+  await webView.swipe('.handle.right', { by: [-45, -90] });
+  await expectFirst({ size: 'small' });
+  await webView.swipe('.handle.left', { by: [-10, 0] }, { from: 90, by: [90, 0] });
+  await expectFirst({ size: 'full', cornerRadius: 24 });
+  await expectOnPage(`[${scrolled}, document.activeElement.isContentEditable].join()`, 'false,false');
+
+  await webView.swipe('.print', { by: [0, -120] });
+  await expectOnPage(scrolled, true);
   expect(webView.complaints).toEqual([]);
 });

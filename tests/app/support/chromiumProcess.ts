@@ -1,6 +1,7 @@
 // Playwright cannot load inside Jest's React Native environment, so it runs here and takes orders by IPC.
 import { chromium, type Page } from '@playwright/test';
 import { chromiumPath } from '../../../dev/server/chromium';
+import { moveFingers } from '../../support/fingers';
 
 const launching = chromium.launch({ executablePath: chromiumPath(), args: ['--disable-gpu'] });
 const pages = new Map<number, Page>();
@@ -19,6 +20,14 @@ const orders: Record<string, (view: number, ...given: any[]) => Promise<unknown>
   },
   run: (view, script) => pages.get(view)!.evaluate(script),
   tap: (view, selector) => pages.get(view)!.locator(selector).last().tap(),
+  async swipe(view, { selector, fingers }) {
+    const page = pages.get(view)!;
+    const { x, y, width, height } = (await page.locator(selector).first().boundingBox())!;
+    const strokes = fingers.map(({ from = 0, by }) => ({ x: x + width / 2 + from, y: y + height / 2, by }));
+    await (
+      await moveFingers(page, ...strokes)
+    )();
+  },
   type: (view, text) => pages.get(view)!.keyboard.type(text),
   close: (view) => pages.get(view)!.close(),
 };

@@ -20,7 +20,7 @@ export function runWebViewsInChromium() {
 
   child.channel!.unref();
 
-  const order = (name: string, given?: string, view = views.length - 1) =>
+  const order = (name: string, given?: unknown, view = views.length - 1) =>
     new Promise<any>((resolve, reject) => {
       const id =
         answers.push(({ error, result }) => (error ? reject(new Error(error)) : resolve(result))) - 1;
@@ -55,6 +55,9 @@ export function runWebViewsInChromium() {
     props: () => views.at(-1)!(),
     read: (script: string) => order('run', script),
     tap: (selector: string) => order('tap', selector),
+    /** Each finger lands `from` points right of the element's middle. */
+    swipe: (selector: string, ...fingers: { from?: number; by: [number, number] }[]) =>
+      order('swipe', { selector, fingers }),
     type: (text: string) => order('type', text),
     stop() {
       mockWebView.open = open;

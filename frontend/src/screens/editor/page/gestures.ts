@@ -12,26 +12,25 @@ export interface Movement {
 
 /** By mouse, pen or finger. A drag that starts on the handle never scrolls the page or moves the caret. */
 export function listenForDrag(handle: HTMLElement, start: () => Gesture<Movement> | undefined): void {
-  let drag: { from: PointerEvent; gesture?: Gesture<Movement> } | undefined;
-  function end({ type, pointerId }: PointerEvent): void {
-    if (pointerId !== drag?.from.pointerId) return;
-    const { gesture } = drag;
-    drag = undefined;
-    handle.classList.remove('held');
-    gesture?.end(type === 'pointerup');
-  }
   handle.addEventListener('pointerdown', (from) => {
     if (!from.isPrimary || from.button) return;
+    const gesture = start();
+    const dragging = new AbortController();
+    const { signal } = dragging;
+    function end({ type }: PointerEvent): void {
+      dragging.abort();
+      handle.classList.remove('held');
+      gesture?.end(type === 'pointerup');
+    }
+    const move = ({ clientX, clientY }: PointerEvent): void =>
+      gesture?.move({ x: clientX - from.clientX, y: clientY - from.clientY });
     handle.setPointerCapture(from.pointerId);
     handle.classList.add('held');
-    drag = { from, gesture: start() };
+    document.addEventListener('pointermove', move, { signal, capture: true });
+    // A second finger makes it a pinch, which on a small photo often starts on a handle.
+    for (const type of ['pointerup', 'pointercancel', 'pointerdown'] as const)
+      document.addEventListener(type, end, { signal, capture: true });
   });
-  handle.addEventListener('pointermove', ({ pointerId, clientX, clientY }) => {
-    if (pointerId === drag?.from.pointerId)
-      drag.gesture?.move({ x: clientX - drag.from.clientX, y: clientY - drag.from.clientY });
-  });
-  handle.addEventListener('pointerup', end);
-  handle.addEventListener('pointercancel', end);
   // In editable text, `touch-action` alone would leave iOS its magnifier and its selection.
   for (const type of ['touchstart', 'mousedown'])
     handle.addEventListener(type, (event) => event.cancelable && event.preventDefault(), { passive: false });
@@ -51,7 +50,7 @@ export function listenForPinch(
   let pinch: { span: number; gesture?: Gesture<number> } | undefined;
   function begin(event: TouchEvent): void {
     const { touches, cancelable } = event;
-    if (pinch || touches.length !== 2 || !cancelable || scroller.querySelector('.held')) return;
+    if (pinch || touches.length !== 2 || !cancelable) return;
     const [target] = Array.from(touches).flatMap(
       (touch) => (touch.target as Element).closest(selector) ?? [],
     );

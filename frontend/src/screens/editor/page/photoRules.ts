@@ -48,9 +48,10 @@ function closeRows(tr: Transaction, edits: readonly Transaction[], before: Edito
 function agreeWith(tr: Transaction, { themeRadius, measured }: PhotoFacts): void {
   let hasCover = false;
   for (const { attrs, position } of photosIn(tr.doc)) {
-    if (attrs.themeCorners && attrs.cornerRadius !== themeRadius) {
-      tr.setNodeAttribute(position, 'cornerRadius', themeRadius);
-    }
+    // A theme's corners would look like a mistake against the screen's edge.
+    const radius = attrs.edgeToEdge && attrs.size === 'full' ? 0 : themeRadius;
+    if (attrs.themeCorners && attrs.cornerRadius !== radius)
+      tr.setNodeAttribute(position, 'cornerRadius', radius);
     if (attrs.cover && hasCover) tr.setNodeAttribute(position, 'cover', false);
     hasCover ||= !!attrs.cover;
     const shape = measured.get(attrs.mediaId);

@@ -59,7 +59,7 @@ export function ShapeChoices({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  choices: { marginHorizontal: -12 },
+  choices: { marginHorizontal: -12, marginBottom: 6 },
   choice: { flex: 1, alignItems: 'center', borderRadius: radius.sm },
   drawing: { height: 36, justifyContent: 'center' },
   outline: { borderRadius: radius.xs },

@@ -11,7 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Segmented } from '../../../components/Segmented';
 import type { ChosenPhoto } from '../../../device/editor';
-import { space, TOUCH_SIZE } from '../../../theme/scales';
+import { TOUCH_SIZE } from '../../../theme/scales';
 import { useDraftSession } from '../sessionContext';
 
 const alignIcons = { left: AlignStart, centre: AlignCenter, right: AlignEnd };
@@ -58,7 +58,7 @@ function Position({ photo, onChange }: Props): ReactNode {
 export function SizeControl({ photo, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row wrap gap={space.xs}>
+    <Row wrap style={styles.row}>
       <Segmented
         as="radio"
         label={t('editor.photo.size')}
@@ -75,6 +75,7 @@ export function SizeControl({ photo, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: 0 },
   sizes: { flexGrow: 1 },
   // As wide as its widest content, so that the sizes stay under the finger.
   position: { minWidth: 3 * TOUCH_SIZE },
