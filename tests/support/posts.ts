@@ -29,3 +29,8 @@ export const draftOf = (groupId: string, fields: Partial<NewPost> = {}): NewPost
 
 export const publish = (author: Person, groupId: string, fields?: Partial<NewPost>) =>
   author.call(postsApi.create, { body: draftOf(groupId, fields) });
+
+export const addPart = (author: Person, post: { id: string; groupId: string }, ...content: BodyBlock[]) =>
+  author.call(postsApi.create, {
+    body: { groupId: post.groupId, partOf: post.id, body: bodyOf(...content) },
+  });

@@ -2,7 +2,20 @@ import type { Look } from '@porchlight/common/contracts/look';
 import type { PhotoCrop, PostBody } from '@porchlight/common/contracts/postBody';
 import type { PostLink, PostSummary } from '@porchlight/common/contracts/posts';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { belongsTo, instant, partitionedWords, primaryId, tsvector } from './columns';
 import { groups, profiles } from './groups';
 import { media } from './media';
@@ -14,6 +27,11 @@ export const posts = pgTable(
     id: primaryId(),
     groupId: belongsTo(groups),
     authorProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    /** Set on a part. */
+    partOf: uuid().references((): AnyPgColumn => posts.id, { onDelete: 'set null' }),
+    /** It takes no further parts. */
+    closed: boolean().notNull().default(false),
+    pinned: boolean().notNull().default(false),
     title: text().notNull(),
     /** The day that the post is about. */
     date: date().notNull(),
@@ -30,6 +48,12 @@ export const posts = pgTable(
     excerpt: text().notNull().default(''),
     cover: json().$type<PostSummary['cover']>(),
     photoCount: integer().notNull().default(0),
+    /** Triggers keep these five right, through cascades too, so that a list counts nothing. */
+    commentCount: integer().notNull().default(0),
+    heartCount: integer().notNull().default(0),
+    partPhotoCount: integer().notNull().default(0),
+    partCover: json().$type<PostSummary['cover']>(),
+    partProfileIds: uuid().array(),
     /** The body's text and captions, for search snippets. */
     plainText: text().notNull(),
     searchWords: tsvector().notNull(),
@@ -44,6 +68,15 @@ export const posts = pgTable(
     index().on(table.groupId, table.createdAt, table.id),
     index().on(table.authorProfileId, table.date, table.createdAt, table.id),
     index().on(table.linkedEntryId),
+    index('posts_parts')
+      .on(table.partOf, table.createdAt, table.id)
+      .where(sql`${table.partOf} is not null`),
+    index('posts_parts_by_author')
+      .on(table.groupId, table.authorProfileId)
+      .where(sql`${table.partOf} is not null`),
+    uniqueIndex('posts_one_pinned')
+      .on(table.groupId)
+      .where(sql`${table.pinned}`),
     index('posts_by_words').using('gin', partitionedWords(table, table.createdAt)),
   ],
 );

@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
 import { MINUTE } from '@porchlight/common/durations';
-import { screenPath } from '@porchlight/common/rules/screenPaths';
+import { screenPath, THREAD_ANCHOR } from '@porchlight/common/rules/screenPaths';
 import { isNotNull, not, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { chatMessages } from '../models/chat';
 import { commentReads, photoComments } from '../models/comments';
@@ -8,8 +8,9 @@ import { flashPhotos } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { polls } from '../models/polls';
-import { posts } from '../models/posts';
+import { postHearts, posts } from '../models/posts';
 import { awaitsAnswer } from '../services/polls/conditions';
+import { withParts } from '../services/posts/columns';
 import { chatReadUpTo, isByAnother, isFlashUnseen, isMessageUnseen, isPostUnseen } from '../services/unread';
 
 /** News joins a burst when it comes within this long of the last. */
@@ -62,56 +63,66 @@ const inBurst = (at: SQLWrapper): SQL => sql`${at} between ${batches.firstAt} an
 const byActor = (profileId: SQLWrapper): SQL =>
   sql`${personBehind(profileId)} is not distinct from ${personBehind(batches.actorProfileId)}`;
 
-const commentedPhotos = {
-  post: {
-    column: sql.identifier('post_photo_id'),
-    sharedBy: sql`(select shared.author_profile_id from ${posts} shared where shared.id = ${photoComments.postId})`,
-  },
-  flash: {
-    column: sql.identifier('flash_photo_id'),
-    sharedBy: sql`(select shared.uploader_profile_id from ${flashPhotos} shared
-      where shared.id = ${photoComments.flashPhotoId})`,
-  },
-};
-type PhotoKind = keyof typeof commentedPhotos;
+const profilesOf = (userId: SQLWrapper): SQL =>
+  sql`array(select writer.id from ${profiles} writer where writer.user_id = ${userId})`;
 
-function commentsOnSamePhoto(on: PhotoKind, userId: SQLWrapper): SQL {
-  const { column } = commentedPhotos[on];
-  return sql`select from ${photoComments} own
-    where own.${column} = ${photoComments}.${column} and ${personBehind(sql`own.profile_id`)} = ${userId}`;
-}
+/** The condition is over the user's comment, `own`. */
+const hasCommented = (userId: SQLWrapper, condition: SQL): SQL =>
+  sql`exists (select from ${photoComments} own where ${condition} and own.profile_id = any(${profilesOf(userId)}))`;
 
-/** Whether a user hears of the selected comment: they shared its photo, or had commented on it. */
-export const followsComment = (on: PhotoKind, userId: SQLWrapper): SQL => sql`(
-  ${personBehind(commentedPhotos[on].sharedBy)} = ${userId}
-  or exists (${commentsOnSamePhoto(on, userId)} and own.created_at <= ${photoComments.createdAt}))`;
+/** Whether a user wrote a post, or one of its parts. */
+export const isWriterOf = (postId: SQLWrapper | string, userId: SQLWrapper): SQL => sql`exists (
+  select from ${posts} written
+  where written.id = any(${withParts(postId)}) and ${personBehind(sql`written.author_profile_id`)} = ${userId})`;
 
-function commentItems(on: PhotoKind, isInBatch: (now: Now) => SQL): Items {
-  const { column } = commentedPhotos[on];
-  return {
-    from: (now) => sql`${photoComments} where ${isInBatch(now)} and ${inBurst(photoComments.createdAt)}
-      and ${byActor(photoComments.profileId)} and ${followsComment(on, batches.recipientId)}`,
-    at: photoComments.createdAt,
-    photoId: sql`${photoComments}.${column}`,
-    isSeen: sql`(exists (select from ${commentReads}
-        where ${commentReads}.${column} = ${photoComments}.${column} and ${commentReads.userId} = ${batches.recipientId}
-          and ${commentReads.seenAt} >= ${photoComments.createdAt})
-      or exists (${commentsOnSamePhoto(on, batches.recipientId)} and own.created_at > ${photoComments.createdAt}))`,
-  };
-}
+/** Whether a user hears of a comment made on a post at some moment: they are a writer, or were in its thread. */
+export const followsThread = (
+  postId: SQLWrapper | string,
+  userId: SQLWrapper,
+  at: SQLWrapper | Date,
+): SQL => sql`(
+  ${isWriterOf(postId, userId)}
+  or ${hasCommented(userId, sql`own.post_id = any(${withParts(postId)}) and own.created_at <= ${at}`)})`;
+
+/** Whether a user hears of the selected comment: they shared its flash photo, or had commented on it. */
+export const followsFlashComment = (userId: SQLWrapper): SQL => sql`(
+  ${personBehind(sql`(select shared.uploader_profile_id from ${flashPhotos} shared
+    where shared.id = ${photoComments.flashPhotoId})`)} = ${userId}
+  or ${hasCommented(
+    userId,
+    sql`own.flash_photo_id = ${photoComments.flashPhotoId} and own.created_at <= ${photoComments.createdAt}`,
+  )})`;
+
+/** `covers` says whether a read marker or a reply is in a place that shows the selected comment. */
+const commentItems = (isInBatch: (now: Now) => SQL, covers: (other: SQLWrapper) => SQL): Items => ({
+  from: (now) => sql`${photoComments} where ${inBurst(photoComments.createdAt)}
+    and ${byActor(photoComments.profileId)} and ${isInBatch(now)}`,
+  at: photoComments.createdAt,
+  photoId: sql`coalesce(${photoComments.postPhotoId}, ${photoComments.flashPhotoId})`,
+  isSeen: sql`(exists (select from ${commentReads}
+      where ${covers(commentReads)} and ${commentReads.userId} = ${batches.recipientId}
+        and ${commentReads.seenAt} >= ${photoComments.createdAt})
+    or ${hasCommented(batches.recipientId, sql`${covers(sql`own`)} and own.created_at > ${photoComments.createdAt}`)})`,
+});
 
 const livePhotos = (now: Now): SQL =>
   sql`${flashPhotos} where ${flashPhotos.groupId} = ${batches.groupId} and ${flashPhotos.expiresAt} > ${now}`;
 
 const toPoll = ({ groupId, pollId }: Target): string => screenPath('Poll', { groupId, pollId });
-const toPost = ({ groupId, postId, photoId }: Target): string =>
-  screenPath('Post', { groupId, postId, photoId });
+const toPost = ({ groupId, postId }: Target): string => screenPath('Post', { groupId, postId });
+const toComments = ({ groupId, postId, photoId }: Target): string =>
+  screenPath('Post', { groupId, postId, ...(photoId ? { photoId } : { anchor: THREAD_ANCHOR }) });
 const toFlash = ({ groupId, photoId }: Target): string =>
   screenPath('Group', { groupId, section: 'flash', photoId });
 
 const askingRules: KindRules = {
   path: toPoll,
   isSeen: not(awaitsAnswer(batches.pollId, batches.recipientId, batches.firstAt)),
+};
+
+const publishingRules: KindRules = {
+  path: toPost,
+  isSeen: not(isPostUnseen(batches.postId, batches.recipientId)),
 };
 
 /** All SQL here is written over the selected batch. */
@@ -140,15 +151,29 @@ export const kindRules: Record<NotificationKind, KindRules> = {
       isSeen: not(isMessageUnseen(batches.pollId, batches.recipientId)),
     },
   },
-  newPost: {
-    path: toPost,
-    isSeen: not(isPostUnseen(batches.postId, batches.recipientId)),
-  },
-  comments: {
+  newPost: publishingRules,
+  newPart: publishingRules,
+  hearts: {
     path: toPost,
     gathersFor: BURST_GAP,
     waitsForQuiet: true,
-    items: commentItems('post', () => sql`${photoComments.postId} = ${batches.postId}`),
+    items: {
+      from: () => sql`${postHearts} where ${postHearts.postId} = ${batches.postId}
+        and ${inBurst(postHearts.createdAt)} and ${postHearts.userId} <> ${batches.recipientId}`,
+      at: postHearts.createdAt,
+      actorProfileId: postHearts.profileId,
+    },
+  },
+  comments: {
+    path: toComments,
+    gathersFor: BURST_GAP,
+    waitsForQuiet: true,
+    items: commentItems(
+      () => sql`${photoComments.postId} = any(${withParts(batches.postId)})
+        and ${followsThread(batches.postId, batches.recipientId, photoComments.createdAt)}`,
+      (other) => sql`(${other}.post_photo_id = ${photoComments.postPhotoId}
+        or ${other}.post_id = ${batches.postId} and ${other}.post_photo_id is null)`,
+    ),
   },
   flash: {
     path: toFlash,
@@ -165,8 +190,9 @@ export const kindRules: Record<NotificationKind, KindRules> = {
     gathersFor: BURST_GAP,
     waitsForQuiet: true,
     items: commentItems(
-      'flash',
-      (now) => sql`${photoComments.flashPhotoId} in (select ${flashPhotos.id} from ${livePhotos(now)})`,
+      (now) => sql`${photoComments.flashPhotoId} in (select ${flashPhotos.id} from ${livePhotos(now)})
+        and ${followsFlashComment(batches.recipientId)}`,
+      (other) => sql`${other}.flash_photo_id = ${photoComments.flashPhotoId}`,
     ),
   },
   flashExpiring: {

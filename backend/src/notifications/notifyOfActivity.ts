@@ -7,11 +7,12 @@ import { photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
 import { polls } from '../models/polls';
-import { posts } from '../models/posts';
+import { postHearts, posts } from '../models/posts';
 import type { Activity } from '../services/activities';
 import { awaitsAnswer } from '../services/polls/conditions';
+import { mainPostId } from '../services/posts/columns';
 import { notify, type NotificationInput } from './batches';
-import { followsComment, kindRules } from './kinds';
+import { followsFlashComment, followsThread, isWriterOf, kindRules } from './kinds';
 
 type ActivityDetails = Omit<NotificationInput, 'groupId' | 'audience'> &
   Partial<Pick<NotificationInput, 'audience'>>;
@@ -80,22 +81,37 @@ async function detailsOf(
     }
     case 'postPublished': {
       const { postId } = activity;
-      const [post] = await db.select({ at: posts.createdAt }).from(posts).where(eq(posts.id, postId));
-      return post && { ...post, kind: 'newPost', about: postId, postId };
+      const [post] = await db
+        .select({ at: posts.createdAt, partOf: posts.partOf })
+        .from(posts)
+        .where(eq(posts.id, postId));
+      return post && { at: post.at, kind: post.partOf ? 'newPart' : 'newPost', about: postId, postId };
+    }
+    case 'heartGiven': {
+      const { postId } = activity;
+      const [heart] = await db
+        .select({ at: postHearts.createdAt })
+        .from(postHearts)
+        .where(and(eq(postHearts.postId, postId), eq(postHearts.userId, actorId)));
+      const audience = isWriterOf(postId, memberships.userId);
+      return heart && { ...heart, kind: 'hearts', about: postId, postId, audience };
     }
     case 'photoCommented': {
       const isThisComment = eq(photoComments.id, activity.commentId);
       const [comment] = await db
-        .select({ at: photoComments.createdAt, postId: photoComments.postId })
+        .select({ at: photoComments.createdAt, postId: sql<string | null>`${mainPostId}` })
         .from(photoComments)
+        .leftJoin(posts, eq(posts.id, photoComments.postId))
         .where(isThisComment);
       if (!comment) return undefined;
       const { at, postId } = comment;
-      const follows = followsComment(postId ? 'post' : 'flash', memberships.userId);
+      if (postId) {
+        const audience = followsThread(postId, memberships.userId, at);
+        return { kind: 'comments', about: `${postId} ${actorId}`, postId, at, audience };
+      }
+      const follows = followsFlashComment(memberships.userId);
       const audience = sql`exists (select from ${photoComments} where ${isThisComment} and ${follows})`;
-      return postId
-        ? { kind: 'comments', about: `${postId} ${actorId}`, postId, at, audience }
-        : { kind: 'flashComments', about: `${groupId} ${actorId}`, at, audience };
+      return { kind: 'flashComments', about: `${groupId} ${actorId}`, at, audience };
     }
     case 'flashUploaded': {
       const [photo] = await db

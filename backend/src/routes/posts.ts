@@ -1,16 +1,31 @@
-import { commentsApi } from '@porchlight/common/contracts/comments';
+import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
 import { postFormat } from '@porchlight/common/contracts/endpoint';
 import { postsApi, type Post } from '@porchlight/common/contracts/posts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Serializable } from '../lib/serializable';
-import { addComment, listComments, markCommentsSeen, removeComment } from '../services/comments';
+import {
+  addComment,
+  listComments,
+  listPostComments,
+  markCommentsSeen,
+  removeComment,
+} from '../services/comments';
 import { findMemory, outlineBlog } from '../services/posts/archive';
 import { inFirstFormat } from '../services/posts/bodyFormat';
 import { listBlogPhotos, listPosts, listPostsOfEntry } from '../services/posts/lists';
 import { publishPost } from '../services/posts/publish';
 import { getPost } from '../services/posts/read';
-import { editPost, markPostRead, removePost, setHeart } from '../services/posts/write';
+import { getRelated } from '../services/posts/related';
+import {
+  detachPart,
+  editPost,
+  markPostRead,
+  removePost,
+  setClosed,
+  setHeart,
+  setPinned,
+} from '../services/posts/write';
 import { serve } from './serve';
 
 const usesFirstFormat = ({ headers }: FastifyRequest): boolean => !(Number(headers[postFormat.header]) > 1);
@@ -34,6 +49,16 @@ export function postRoutes(app: FastifyInstance, context: Context): void {
     inFormatOf(request, await editPost(context, viewer, params.id, body, usesFirstFormat(request))),
   );
   serve(app, postsApi.remove, ({ viewer, params }) => removePost(context, viewer, params.id));
+  serve(app, postsApi.related, ({ viewer, params }) => getRelated(context, viewer, params.id));
+  serve(app, postsApi.setClosed, ({ viewer, params, body }) =>
+    setClosed(context, viewer, params.id, body.closed),
+  );
+  serve(app, postsApi.detach, ({ viewer, params, body }) =>
+    detachPart(context, viewer, params.id, body.partId),
+  );
+  serve(app, postsApi.setPinned, ({ viewer, params, body }) =>
+    setPinned(context, viewer, params.id, body.pinned),
+  );
   serve(app, postsApi.markRead, ({ viewer, params }) => markPostRead(context, viewer, params.id));
   serve(app, postsApi.giveHeart, ({ viewer, params }) => setHeart(context, viewer, params.id, true));
   serve(app, postsApi.takeHeartBack, ({ viewer, params }) => setHeart(context, viewer, params.id, false));
@@ -44,4 +69,10 @@ export function commentRoutes(app: FastifyInstance, context: Context): void {
   serve(app, commentsApi.list, ({ viewer, query }) => listComments(context, viewer, query));
   serve(app, commentsApi.markSeen, ({ viewer, body }) => markCommentsSeen(context, viewer, body));
   serve(app, commentsApi.remove, ({ viewer, params }) => removeComment(context, viewer, params.id));
+  serve(app, postCommentsApi.create, async ({ viewer, body }) => ({
+    ...(await addComment(context, viewer, body)),
+    photo: null,
+  }));
+  serve(app, postCommentsApi.list, ({ viewer, query }) => listPostComments(context, viewer, query));
+  serve(app, postCommentsApi.markSeen, ({ viewer, body }) => markCommentsSeen(context, viewer, body));
 }

@@ -1,17 +1,18 @@
 import type { User } from '@porchlight/common/contracts/me';
-import { and, eq, inArray, isNull, notExists } from 'drizzle-orm';
+import { and, eq, isNull, notExists } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found, HttpError } from '../lib/errors';
 import { hashSecret } from '../lib/secrets';
 import type { Serializable } from '../lib/serializable';
 import { groups, profiles } from '../models/groups';
 import { media } from '../models/media';
-import { postPhotos, posts } from '../models/posts';
+import { postPhotos } from '../models/posts';
 import { deletedAccounts } from '../models/signIn';
 import { users } from '../models/users';
 import { announce, announceChange } from './announce';
 import { abandonDeletedGroups } from './groups/deletion';
 import { dropMembership } from './groups/membership';
+import { deletePostsBy } from './posts/parts';
 import type { Viewer } from './sessions';
 import { forgetSignInLinks } from './signIn/links';
 import { getUser } from './users';
@@ -56,7 +57,7 @@ export async function deleteAccount(
     }
 
     const profileIds = own.map(({ id }) => id);
-    if (choice.posts === 'delete') await tx.delete(posts).where(inArray(posts.authorProfileId, profileIds));
+    if (choice.posts === 'delete') await deletePostsBy(tx, profileIds);
     const inAPost = tx.select().from(postPhotos).where(eq(postPhotos.mediaId, media.id));
     await tx.delete(media).where(and(eq(media.uploaderId, userId), notExists(inAPost)));
 

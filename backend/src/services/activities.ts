@@ -14,7 +14,8 @@ export type Activity = { groupId: string; actorProfileId: string } & (
   | { kind: 'optionsAdded' | 'reminderSent'; pollId: string; version: number }
   | { kind: 'meetupChanged'; pollId: string; version: number; changes: MeetupChange[] }
   | { kind: 'chatSent'; pollId: string; messageId: string }
-  | { kind: 'postPublished'; postId: string }
+  | { kind: 'postPublished' | 'heartGiven'; postId: string }
+  /** On a whole post too. Queued jobs keep the name. */
   | { kind: 'photoCommented'; commentId: string }
   | { kind: 'flashUploaded'; flashPhotoId: string }
   | { kind: 'memberJoined' }

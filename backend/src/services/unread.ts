@@ -67,7 +67,7 @@ const most = literal(groupLimits.unread);
 const unreadPosts = sql`
   select from (
     select ${posts.id}, ${posts.authorProfileId}, ${posts.createdAt} from ${posts}
-    where ${posts.groupId} = ${groupId} and ${posts.createdAt} >= ${joinedAt}
+    where ${posts.groupId} = ${groupId} and ${posts.createdAt} >= ${joinedAt} and ${posts.partOf} is null
     order by ${posts.createdAt} desc limit ${most}
   ) as ${posts} where ${isPostUnread(memberships)}`;
 

@@ -19,7 +19,16 @@ const baseKind = z.enum([
 ]);
 type BaseKind = z.infer<typeof baseKind>;
 
-const addedKind = z.enum(['flashComments', 'groupDeleted', 'groupRestored', 'newDates', 'nudge', 'changed']);
+const addedKind = z.enum([
+  'flashComments',
+  'groupDeleted',
+  'groupRestored',
+  'newDates',
+  'nudge',
+  'changed',
+  'newPart',
+  'hearts',
+]);
 
 /** Whose icon an app shows for a kind that it does not know. */
 const nearestBaseKinds: Record<z.infer<typeof addedKind>, BaseKind> = {
@@ -29,6 +38,8 @@ const nearestBaseKinds: Record<z.infer<typeof addedKind>, BaseKind> = {
   newDates: 'newPoll',
   nudge: 'deadlineNear',
   changed: 'confirmed',
+  newPart: 'newPost',
+  hearts: 'newPost',
 };
 
 export const notificationKind = z.enum([...baseKind.options, ...addedKind.options]);

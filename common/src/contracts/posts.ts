@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { author } from './author';
+import { author, type Author } from './author';
 import { moment } from './calendar';
 import { endpoint } from './endpoint';
 import { fieldError } from './errors';
@@ -11,6 +11,7 @@ import { bodyLimits, photoCropping, photoSize, postBody } from './postBody';
 import { themeId } from './themes';
 
 export const POST_TITLE_LENGTH = 120;
+export const MAX_PARTS = 50;
 
 /** In place of a profile's id, it chooses the posts of deleted accounts. */
 export const FORMER_MEMBERS = 'former';
@@ -58,6 +59,9 @@ const postHead = z.object({
 });
 
 export const postSummary = postHead.extend({
+  /** Who wrote its parts, each profile once. The cover and the counts take the parts in too. */
+  partAuthors: z.array(author.nullable()),
+  closed: z.boolean(),
   excerpt: z.string(),
   cover: picture.extend({ cornerRadius: z.int(), ...photoCropping.shape }).nullable(),
   photoCount: z.int(),
@@ -66,6 +70,15 @@ export const postSummary = postHead.extend({
   unread: z.boolean(),
 });
 export type PostSummary = z.infer<typeof postSummary>;
+
+/** Enough of a post for a link to it. */
+export const postPreview = postSummary.pick({ id: true, groupId: true, title: true, cover: true });
+export type PostPreview = z.infer<typeof postPreview>;
+
+const postPart = postHead
+  .pick({ id: true, author: true, title: true, createdAt: true })
+  .extend({ version: z.int(), body: postBody, photos: z.array(postPhoto) });
+export type PostPart = z.infer<typeof postPart>;
 
 const post = postHead.extend({
   version: z.int(),
@@ -76,8 +89,33 @@ const post = postHead.extend({
   photos: z.array(postPhoto),
   /** Who gave one, earliest first. */
   hearts: z.array(author),
+  /** In its thread. */
+  commentCount: z.int(),
+  /** Of a part, the post that it belongs to. */
+  partOf: id.nullable(),
+  /** Earliest first. */
+  parts: z.array(postPart),
+  /** It takes no further parts. */
+  closed: z.boolean(),
+  pinned: z.boolean(),
 });
 export type Post = z.infer<typeof post>;
+
+/** The first writer, then those of the parts, each profile once. */
+export function writersOf(
+  written: Pick<Post, 'author' | 'parts'> | Pick<PostSummary, 'author' | 'partAuthors'>,
+): (Author | null)[] {
+  const others = 'parts' in written ? written.parts.map((part) => part.author) : written.partAuthors;
+  return [...new Map([written.author, ...others].map((writer) => [writer?.id, writer])).values()];
+}
+
+const relatedToPost = z.object({
+  /** The members who went to its meetup, once that has begun. */
+  attendees: z.array(author),
+  previous: postPreview.nullable(),
+  next: postPreview.nullable(),
+});
+export type RelatedToPost = z.infer<typeof relatedToPost>;
 
 const blogPhoto = postPhoto.extend({
   postId: id,
@@ -103,7 +141,15 @@ export const postContent = z.object({
 });
 export type PostContent = z.infer<typeof postContent>;
 
-const newPost = postContent.extend({ id: id.optional(), groupId: id });
+const newPost = postContent
+  .partial({ title: true })
+  .extend({
+    id: id.optional(),
+    groupId: id,
+    /** Makes it a part of that post, whose date and theme it takes. A part needs no title, and has no link. */
+    partOf: id.optional(),
+  })
+  .refine(({ title, partOf }) => !!title || !!partOf, { path: ['title'], error: fieldError('required') });
 export type NewPost = z.infer<typeof newPost>;
 
 const postChanges = postContent.partial().extend({
@@ -135,6 +181,7 @@ const blogOutline = z.object({
   authors: z.array(author),
   /** Some posts are by accounts that have since been deleted. */
   hasFormerMembers: z.boolean(),
+  pinned: postPreview.nullable(),
 });
 export type BlogOutline = z.infer<typeof blogOutline>;
 
@@ -145,7 +192,7 @@ export const postsApi = {
   create: endpoint({
     method: 'POST',
     path: '/posts',
-    summary: 'Publish a post',
+    summary: 'Publish a post, or a part of one',
     body: newPost,
     bodyLimit: bodyLimits.bytes,
     response: post,
@@ -199,8 +246,36 @@ export const postsApi = {
   remove: endpoint({
     method: 'DELETE',
     path: '/posts/:id',
-    summary: 'Delete a post with its photos and comments',
+    summary: 'Delete a post with its photos and comments. Its parts become posts of their own',
     params: byId,
+  }),
+  related: endpoint({
+    method: 'GET',
+    path: '/posts/:id/related',
+    summary: "Who was at a post's meetup, and the posts before and after it",
+    params: byId,
+    response: relatedToPost,
+  }),
+  setClosed: endpoint({
+    method: 'PUT',
+    path: '/posts/:id/closed',
+    summary: 'Close my post to further parts, or open it again',
+    params: byId,
+    body: z.object({ closed: z.boolean() }),
+  }),
+  detach: endpoint({
+    method: 'POST',
+    path: '/posts/:id/detach',
+    summary: 'Make a part of my post a post of its own',
+    params: byId,
+    body: z.object({ partId: id }),
+  }),
+  setPinned: endpoint({
+    method: 'PUT',
+    path: '/posts/:id/pinned',
+    summary: "Pin a post above its group's blog, in place of any other, or unpin it",
+    params: byId,
+    body: z.object({ pinned: z.boolean() }),
   }),
   markRead: endpoint({
     method: 'PUT',

@@ -6,7 +6,7 @@ import { cursor, pageOf } from './paging';
 
 export const MAX_QUERY_LENGTH = 100;
 
-export const hitKind = z.enum(['post', 'message', 'meetup']);
+export const hitKind = z.enum(['post', 'comment', 'message', 'meetup']);
 export type HitKind = z.infer<typeof hitKind>;
 
 /** Text in runs, of which the matching ones are marked. */
@@ -19,6 +19,8 @@ export const hit = z.object({
   groupId: id,
   /** The meetup, or the one that a message belongs to. */
   pollId: id.nullable(),
+  /** The post, or the one that a part or a comment belongs to. */
+  postId: id.nullable(),
   title: z.string(),
   snippet: z.string(),
   markedTitle: markedText,
@@ -32,6 +34,8 @@ export const searchRequest = z.object({
   query: line(1, MAX_QUERY_LENGTH),
   kind: hitKind.optional(),
   groupId: id.optional(),
+  /** Without it, a search of all kinds leaves comments out, since the first apps cannot draw them. */
+  withComments: z.boolean().optional(),
 });
 export type SearchRequest = z.infer<typeof searchRequest>;
 
@@ -40,7 +44,7 @@ export const searchApi = {
   search: endpoint({
     method: 'POST',
     path: '/search',
-    summary: 'Search the posts, chat and meetups of my groups, newest first',
+    summary: 'Search the posts, comments, chat and meetups of my groups, newest first',
     query: z.object({ cursor }),
     body: searchRequest,
     response: pageOf(hit),

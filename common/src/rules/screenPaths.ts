@@ -23,6 +23,9 @@ export const screenPaths = {
   DeleteAccount: 'settings/delete-account',
 };
 
+/** As a post's `anchor`, it opens the post at its latest comment. */
+export const THREAD_ANCHOR = 'thread';
+
 /** Params that the screen's path does not name go in its query. Empty ones are left out. */
 export function screenPath(
   screen: keyof typeof screenPaths,

@@ -1,7 +1,7 @@
 import { author } from '@porchlight/common/contracts/author';
 import { entry, entryDetail, moment } from '@porchlight/common/contracts/calendar';
 import { message } from '@porchlight/common/contracts/chat';
-import { commentsApi } from '@porchlight/common/contracts/comments';
+import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
 import { day, hexColour, id, instant } from '@porchlight/common/contracts/fields';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { group } from '@porchlight/common/contracts/groups';
@@ -11,7 +11,7 @@ import { storedMedia } from '@porchlight/common/contracts/media';
 import { notificationKind } from '@porchlight/common/contracts/notifications';
 import { meetup, newOption, poll } from '@porchlight/common/contracts/polls';
 import { postBody } from '@porchlight/common/contracts/postBody';
-import { postsApi } from '@porchlight/common/contracts/posts';
+import { postPreview, postsApi } from '@porchlight/common/contracts/posts';
 import { plan } from '@porchlight/common/contracts/premium';
 import { profile } from '@porchlight/common/contracts/profiles';
 import { clientFrame } from '@porchlight/common/contracts/realtime';
@@ -57,6 +57,8 @@ export const sharedSchemas: Record<string, z.ZodType> = {
   Poll: poll,
   Post: postsApi.get.response,
   PostBody: postBody,
+  PostComment: postCommentsApi.create.response,
+  PostPreview: postPreview,
   PostSummary: postsApi.list.response.shape.items.element,
   Profile: profile,
   Repeat: repeat,

@@ -118,6 +118,8 @@ export type EditorCommand =
   | { type: 'addFont'; font: PageFont }
   | { type: 'setLabels'; words: PageLabels }
   | { type: 'setDetails'; details: PageDetails }
+  /** Takes the place of the title and its chips, which a part does not have. */
+  | { type: 'setPartHeading'; heading?: string }
   | { type: 'setThemeRadius'; radius: number }
   /** Taken only while the title is empty. */
   | { type: 'suggestTitle'; title: string }

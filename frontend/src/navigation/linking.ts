@@ -50,6 +50,7 @@ const soundParams = z
     againPollId: id,
     messageId: id,
     postId: id,
+    partOf: id,
     draftId: id,
     entryId: id,
     eventId: id,

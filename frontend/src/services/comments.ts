@@ -1,8 +1,11 @@
 import {
   commentsApi,
+  postCommentsApi,
   type CommentedPhoto,
   type NewComment,
+  type NewPostComment,
   type PhotoComment,
+  type PostComment,
 } from '@porchlight/common/contracts/comments';
 import type { Page } from '@porchlight/common/contracts/paging';
 import {
@@ -20,10 +23,17 @@ import { useWrite } from './client/useWrite';
 
 type Thread = InfiniteData<Page<PhotoComment>>;
 
-const threadKey = (groupId: string, photo: CommentedPhoto | PhotoComment): DataKey => [
+export type CommentSubject = CommentedPhoto | { postId: string };
+
+type SubjectIds = Partial<Pick<PhotoComment, 'postPhotoId' | 'flashPhotoId' | 'postId'>>;
+
+export const idOfSubject = ({ postPhotoId, flashPhotoId, postId }: SubjectIds): string =>
+  postPhotoId ?? flashPhotoId ?? postId ?? '';
+
+const threadKey = (groupId: string, subject: SubjectIds): DataKey => [
   'comments',
   groupId,
-  photo.postPhotoId ?? photo.flashPhotoId,
+  idOfSubject(subject),
 ];
 
 /** The latest comments, oldest first. Each further page adds earlier ones. */
@@ -35,6 +45,20 @@ export const useComments = (groupId: string, photo: CommentedPhoto): UseInfinite
     select: oldestFirst,
     // A flash photo's comments must not outlive it on the device.
     meta: { memoryOnly: !!photo.flashPhotoId },
+  });
+
+/** The same for a post's whole thread. */
+export const usePostComments = (
+  groupId: string,
+  postId: string,
+  enabled: boolean,
+): UseInfiniteQueryResult<PostComment[]> =>
+  useInfiniteQuery({
+    ...byCursor,
+    queryKey: threadKey(groupId, { postId }),
+    queryFn: ({ pageParam: cursor }) => call(postCommentsApi.list, { query: { postId, cursor } }),
+    select: oldestFirst,
+    enabled,
   });
 
 function showChange(client: QueryClient, groupId: string, comment: PhotoComment, stays: boolean): void {
@@ -51,7 +75,7 @@ function showChange(client: QueryClient, groupId: string, comment: PhotoComment,
 /** `replacedIds` are earlier wordings that got no reply, and so may have been stored. */
 export function useAddComment(
   groupId: string,
-): UseMutationResult<PhotoComment, Error, NewComment & { replacedIds: string[] }> {
+): UseMutationResult<PhotoComment, Error, (NewComment | NewPostComment) & { replacedIds: string[] }> {
   const client = useQueryClient();
   return useWrite({
     async mutationFn({ replacedIds, ...body }) {
@@ -60,7 +84,7 @@ export function useAddComment(
           if (!isMissing(error)) throw error;
         });
       }
-      return call(commentsApi.create, { body });
+      return 'postId' in body ? call(postCommentsApi.create, { body }) : call(commentsApi.create, { body });
     },
     onSuccess: (comment) => showChange(client, groupId, comment, true),
   });

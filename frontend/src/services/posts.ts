@@ -1,6 +1,11 @@
 import type { Author } from '@porchlight/common/contracts/author';
 import type { Page } from '@porchlight/common/contracts/paging';
-import { postsApi, type Post, type PostSummary } from '@porchlight/common/contracts/posts';
+import {
+  postsApi,
+  type Post,
+  type PostSummary,
+  type RelatedToPost,
+} from '@porchlight/common/contracts/posts';
 import {
   useInfiniteQuery,
   useQuery,
@@ -28,6 +33,19 @@ export const usePost = (groupId: string, id: string, enabled = true): UseQueryRe
     queryKey: postKey(groupId, id),
     queryFn: () => call(postsApi.get, { params: { id } }),
     enabled,
+  });
+
+export const useRelatedToPost = (
+  groupId: string,
+  id: string,
+  enabled: boolean,
+): UseQueryResult<RelatedToPost> =>
+  useQuery({
+    queryKey: ['posts', groupId, 'related', id] satisfies DataKey,
+    queryFn: () => call(postsApi.related, { params: { id } }),
+    enabled,
+    // An answer to the meetup is no news about posts.
+    staleTime: 0,
   });
 
 export const usePostsOfEntry = ({
@@ -81,8 +99,27 @@ export function useDeletePost(groupId: string): UseMutationResult<undefined, Err
     mutationFn: (id) => call(postsApi.remove, { params: { id } }),
     onSuccess(_, id) {
       changeLists(client, groupId, (items) => items.filter((item) => item.id !== id));
-      void refresh(client, ['posts', 'calendar', 'search'], groupId);
+      void refresh(client, ['posts', 'comments', 'calendar', 'search'], groupId);
     },
+  });
+}
+
+export type PostSetting = { pinned: boolean } | { closed: boolean } | { partId: string };
+
+/** Pins or closes a post, or detaches one of its parts. */
+export function useManagePost({
+  groupId,
+  id,
+}: Pick<Post, 'groupId' | 'id'>): UseMutationResult<undefined, Error, PostSetting> {
+  const client = useQueryClient();
+  const params = { id };
+  return useWrite({
+    mutationFn(body) {
+      if ('pinned' in body) return call(postsApi.setPinned, { params, body });
+      if ('closed' in body) return call(postsApi.setClosed, { params, body });
+      return call(postsApi.detach, { params, body });
+    },
+    onSuccess: () => refresh(client, ['posts', 'comments'], groupId),
   });
 }
 

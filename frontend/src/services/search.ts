@@ -9,7 +9,11 @@ export const useSearch = (request: SearchRequest, onScreen: boolean): UseInfinit
     ...byCursor,
     queryKey: ['search', null, request] satisfies DataKey,
     queryFn: ({ pageParam, signal }) =>
-      call(searchApi.search, { body: request, query: { cursor: pageParam } }, { signal }),
+      call(
+        searchApi.search,
+        { body: { ...request, withComments: true }, query: { cursor: pageParam } },
+        { signal },
+      ),
     select: allItems,
     enabled: onScreen && request.query !== '',
     placeholderData: keepPreviousData,

@@ -27,8 +27,9 @@ export type Routes = {
   InboxGroup: GroupsTabRoutes['Group'];
   Poll: { groupId: string; pollId: string; messageId?: string };
   PollEditor: { groupId: string; pollId?: string; againPollId?: string };
-  Post: { groupId: string; postId: string; photoId?: string };
-  PostEditor: { groupId: string; draftId?: string; postId?: string } & Partial<EntryParams>;
+  /** `anchor` is where it opens: at a part or a comment, by its id, or at `THREAD_ANCHOR`. */
+  Post: { groupId: string; postId: string; photoId?: string; anchor?: string };
+  PostEditor: { groupId: string; draftId?: string; postId?: string; partOf?: string } & Partial<EntryParams>;
   Entry: EntryParams;
   EventEditor:
     | { eventId?: string; occurrenceStart?: string; copyOf?: string; date?: string; start?: string }

@@ -11,6 +11,15 @@ export const capitalised = (words: string): string => words.charAt(0).toUpperCas
 export const nameOf = (author: Pick<Author, 'nickname'> | null | undefined, t: TFunction): string =>
   author?.nickname ?? t('general.formerMember');
 
+/** "Ana, Kai and Jo". Hermes has no `Intl.ListFormat`. */
+export const namesOf = (authors: (Author | null)[], t: TFunction): string =>
+  authors.reduce((names: string, author, index) => {
+    const last = nameOf(author, t);
+    return index
+      ? t(index < authors.length - 1 ? 'blog.post.nextName' : 'blog.post.lastName', { names, last })
+      : last;
+  }, '');
+
 const FIRST_WIDE_CHARACTER = '\u2e80';
 
 export const roughEmsOf = (text: string): number =>

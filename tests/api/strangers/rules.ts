@@ -198,6 +198,14 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['PUT /posts/:id/read', 'members', at(ids.postId)],
     ['PUT /posts/:id/heart', 'members', at(ids.postId)],
     ['DELETE /posts/:id/heart', 'members', at(ids.postId)],
+    ['POST /posts', 'members', { body: { groupId, partOf: ids.postId, body: plainPost.body } }],
+    ['GET /posts/:id/related', 'members', at(ids.postId)],
+    ['PUT /posts/:id/closed', 'author', at(ids.postId, { closed: true })],
+    ['POST /posts/:id/detach', 'author', at(ids.postId, { partId: fresh.postId })],
+    ['PUT /posts/:id/pinned', 'owner', at(ids.postId, { pinned: true })],
+    ['POST /post-comments', 'members', { body: { postId: ids.postId, id: fresh.commentId, text } }],
+    ['GET /post-comments', 'members', { query: { postId: ids.postId } }],
+    ['PUT /post-comments/seen', 'members', { body: { postId: ids.postId, upTo: deadline } }],
     ['POST /photo-comments', 'members', { body: { postPhotoId, id: fresh.commentId, text } }],
     ['POST /photo-comments', 'members', { body: { flashPhotoId, text } }],
     ['GET /photo-comments', 'members', { query: { postPhotoId } }],
@@ -253,7 +261,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /notifications/read', 'signedIn', { body: { upTo: deadline } }],
     ['GET /notifications/settings', 'signedIn'],
     ['PUT /notifications/kinds/:kind', 'signedIn', { params: { kind: 'chat' }, body: { on: false } }],
-    ['POST /search', 'signedIn', { body: { query: words.group } }],
+    ['POST /search', 'signedIn', { body: { query: words.group, withComments: true } }],
     ['POST /search', 'members', { body: { groupId, query: words.group, kind: 'post' } }],
   ];
 }

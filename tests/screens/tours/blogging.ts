@@ -34,7 +34,7 @@ export const blogging: Tour = {
       await app.tap('blog.viewer.next');
       await app.settle();
       await app.tap('blog.viewer.next');
-      await app.see('blog.thread.empty');
+      await app.settle();
     },
     async 'unsent-comment-dialog'(app) {
       await app.type('blog.thread.write', 'What a morning');

@@ -132,6 +132,8 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
         'updatedAt',
         'groupId',
         'authorProfileId',
+        'partOf',
+        'closed',
         'title',
         'date',
         'plainText',
@@ -169,10 +171,11 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
     ),
     'comments-read': recordFile(
       commentReads,
-      ['id', 'seenAt', 'postPhotoId', 'flashPhotoId'],
+      ['id', 'seenAt', 'postId', 'postPhotoId', 'flashPhotoId'],
       and(
         eq(commentReads.userId, userId),
         or(
+          inArray(commentReads.postId, inMyGroups(posts)),
           inArray(commentReads.postPhotoId, photosOfPosts),
           inArray(commentReads.flashPhotoId, inMyGroups(flashPhotos)),
         ),

@@ -12,6 +12,7 @@ import { posts } from '../../models/posts';
 import { membershipIn, readWithAccess, type Access, type Right } from '../access';
 import { announcing, changeAnnouncement, type Announcement } from '../announce';
 import { authorColumns } from '../authors';
+import { coverWithParts } from '../posts/columns';
 import type { Viewer } from '../sessions';
 import { chatReadUpTo, unreadMessages, viewerIn } from '../unread';
 import { attendanceOfMembers } from './conditions';
@@ -79,9 +80,9 @@ const sharedColumns = {
   repeat: sql<Poll['repeat']>`(
     select ${meetupSeries.repeat} from ${meetupSeries} where ${meetupSeries.id} = ${polls.seriesId})`,
   cover: sql<Poll['cover']>`(
-    select ${posts.cover} from ${posts}
+    select ${coverWithParts} from ${posts}
     where ${posts.linkedEntryId} = ${polls.id}
-      and (${posts.groupId} = ${polls.groupId} and ${posts.linkedEntryType} = 'meetup' and ${posts.photoCount} > 0) is true
+      and (${posts.groupId} = ${polls.groupId} and ${posts.linkedEntryType} = 'meetup' and ${coverWithParts} is not null) is true
     order by ${posts.createdAt} limit 1)`,
 };
 

@@ -9,7 +9,7 @@ import { posts } from '../../models/posts';
 import { inAccessibleGroup, listWithAccess, requireAccess } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
-import { perAuthorFilter, summaryColumns } from './columns';
+import { perAuthorFilter, previewJson, summaryColumns } from './columns';
 
 const MEMORY_YEARS = 20;
 const MEMORY_DAYS_EITHER_SIDE = 7;
@@ -36,10 +36,13 @@ const authors = sql<BlogOutline['authors']>`to_json(array(
 const hasFormerMembers = sql<boolean>`exists (
   select from ${posts} where ${and(eq(posts.groupId, groups.id), isNull(posts.authorProfileId))})`;
 
+const pinned = sql<BlogOutline['pinned']>`(
+  select ${previewJson} from ${posts} where ${and(eq(posts.groupId, groups.id), sql`${posts.pinned}`)})`;
+
 const outlineBy = perAuthorFilter('blog_outline', (name, chosen) =>
   prepared(name, (db) =>
     db
-      .select({ months: monthsWhere(chosen), authors, hasFormerMembers })
+      .select({ months: monthsWhere(chosen), authors, hasFormerMembers, pinned })
       .from(groups)
       .where(inAccessibleGroup(groups.id)),
   ),
@@ -65,10 +68,10 @@ const memoryOf = prepared('blog_memory', (db) =>
     .innerJoin(
       sql`(
         select years_ago, near.id from generate_series(1, ${literal(MEMORY_YEARS)}) as years_ago cross join lateral (
-          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and date <= ${thatDay}
+          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and part_of is null and date <= ${thatDay}
             order by date desc, created_at desc limit 1)
           union all
-          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and date > ${thatDay}
+          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and part_of is null and date > ${thatDay}
             order by date, created_at limit 1)
         ) as near
         where abs(near.date - ${thatDay}) <= ${MEMORY_DAYS_EITHER_SIDE}

@@ -23,12 +23,14 @@ function excerptOf(body: PostBody): string {
   return firstLeftOut ? `${text.slice(0, firstLeftOut.index).trimEnd()}…` : text;
 }
 
+/** A part is not found by its title, or a search for a post would list every part of it. */
 export function digestText(
   title: string,
   body: PostBody,
+  isPart: boolean,
 ): Columns<'title' | 'body' | 'excerpt' | 'plainText' | 'searchWords'> {
   const plainText = plainTextOf(body);
-  const searchWords = searchWordsOf(title, plainText);
+  const searchWords = searchWordsOf(isPart ? '' : title, plainText);
   if (Buffer.byteLength(searchWords.replaceAll("' '", '')) > SEARCH_BYTES)
     throw new HttpError(413, 'tooLarge');
   return { title, body, excerpt: excerptOf(body), plainText, searchWords };

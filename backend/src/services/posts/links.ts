@@ -7,10 +7,10 @@ import { dateOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 
 type LinkField = 'linkedEntryType' | 'linkedEntryId' | 'linkedOccurrenceStart';
-type StoredLink = Pick<typeof posts.$inferSelect, LinkField | 'link'>;
+export type StoredLink = Pick<typeof posts.$inferSelect, LinkField | 'link'>;
 type WantedLink = Pick<PostContent, LinkField | 'zone'>;
 
-const noLink: StoredLink = {
+export const noLink: StoredLink = {
   linkedEntryType: null,
   linkedEntryId: null,
   linkedOccurrenceStart: null,

@@ -2,11 +2,11 @@ import { day, id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import type { BlogPhoto, BlogQuery, EntryPostsQuery, PostSummary } from '@porchlight/common/contracts/posts';
 import { limits } from '@porchlight/common/limits';
-import { and, desc, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { prepared } from '../../database/sql';
+import { literal, prepared } from '../../database/sql';
 import { LOWEST_ID, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { memberships, profiles } from '../../models/groups';
@@ -53,7 +53,15 @@ const summariesWhere = (name: string, filter: SQL | undefined) =>
 const pageOfSummaries = (rows: Serializable<PostSummary>[]): Page<Serializable<PostSummary>> =>
   toPage(rows, limits.pageSize, (post) => [post.date, post.createdAt, post.id]);
 
-const postsBy = perAuthorFilter('posts', summariesWhere);
+/** A page of an author's own posts, and the posts that hold a part of theirs. */
+const writtenOrAddedTo = (byAuthor: SQL | undefined): SQL => sql`${posts.id} = any(array(
+  (select ${posts.id} from ${posts} where ${byAuthor} and ${posts.partOf} is null and ${position} < ${start}
+    order by ${sql.join(latestFirst, sql`, `)} limit ${literal(limits.pageSize + 1)})
+  union all select ${posts.partOf} from ${posts} where ${byAuthor} and ${posts.partOf} is not null))`;
+
+const postsBy = perAuthorFilter('posts', (name, filter, isByAuthor) =>
+  summariesWhere(name, isByAuthor ? writtenOrAddedTo(filter) : and(filter, isNull(posts.partOf))),
+);
 
 export async function listPosts(
   context: Context,

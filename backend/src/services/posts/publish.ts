@@ -5,6 +5,7 @@ import type { NewPost, Post } from '@porchlight/common/contracts/posts';
 import { defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
 import { jsonOf, prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
@@ -17,7 +18,8 @@ import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
 import { pictureColumns } from './columns';
 import { digestText } from './digest';
-import { dateIn, resolveLink } from './links';
+import { dateIn, noLink, resolveLink, type StoredLink } from './links';
+import { lockForPart, requirePartsFit, type Heading } from './parts';
 import { mediaIdsOf, photoRowsOf, requireUploads } from './photos';
 import { findPost } from './read';
 
@@ -27,7 +29,7 @@ const given = sql.placeholder;
  * Saves a post and its photos, queues the activity and announces, in one round trip. It gives the uploads that
  * the author may use. With one of them missing, or a repeated id, it writes nothing.
  */
-const savePost = prepared('save_post', (db) => {
+const savePost = prepared('save_post', (db: Queries) => {
   // The lock keeps the sweep from deleting an upload that is about to be used.
   const uploads = db.$with('uploads').as(
     db
@@ -55,12 +57,12 @@ const savePost = prepared('save_post', (db) => {
   )`;
   const saved = db.$with('saved', { id: posts.id }).as(
     sql`insert into ${posts} (
-        id, group_id, author_profile_id, title, date, body, theme_id, look,
+        id, group_id, author_profile_id, part_of, title, date, body, theme_id, look,
         linked_entry_type, linked_entry_id, linked_occurrence_start, link,
         excerpt, cover, photo_count, plain_text, search_words, created_at, updated_at
       )
       select
-        ${given('id')}, ${given('groupId')}, ${given('profileId')}, ${given('title')}, ${given('date')},
+        ${given('id')}, ${given('groupId')}, ${given('profileId')}, ${given('partOf')}, ${given('title')}, ${given('date')},
         ${given('body')}, ${given('themeId')}, ${given('look')},
         ${given('linkedEntryType')}, ${given('linkedEntryId')}, ${given('linkedOccurrenceStart')}, ${given('link')},
         ${given('excerpt')}, ${cover}, ${given('photoCount')}, ${given('plainText')}, ${given('searchWords')},
@@ -84,26 +86,24 @@ const savePost = prepared('save_post', (db) => {
     .from(uploads);
 });
 
-async function insertPost(
-  context: Context,
-  viewer: Viewer,
-  profileId: string,
-  input: NewPost & { id: string },
-): Promise<undefined> {
-  const { id, groupId, title, body, themeId = defaultBlogThemeId } = input;
-  const now = context.clock.now();
-  const look = await lookOfTheme(context, viewer, themeId);
-  const linked = await resolveLink(context, viewer, groupId, input);
-  const date = input.date ?? day.safeParse(linked.link?.date).data ?? dateIn(input.zone, now);
+type SignedPost = NewPost & { id: string; profileId: string; userId: string; now: Date };
+
+async function storePost(
+  queries: Queries,
+  { id, groupId, partOf, body, profileId, userId, now }: SignedPost,
+  { title, date, themeId, look }: Heading,
+  linked: StoredLink,
+): Promise<void> {
   const [photos, cover] = [photosOf(body), coverOf(body)];
   const activity: Activity = { kind: 'postPublished', postId: id, groupId, actorProfileId: profileId };
-  const [outcome] = await savePost(context.db).execute({
-    ...digestText(title, body),
+  const [outcome] = await savePost(queries).execute({
+    ...digestText(title, body, !!partOf),
     ...linked,
     id,
     groupId,
     profileId,
-    userId: viewer.id,
+    partOf,
+    userId,
     date,
     themeId,
     look,
@@ -121,6 +121,22 @@ async function insertPost(
   requireUploads(photos, outcome?.uploadIds ?? []);
 }
 
+async function insertPost(context: Context, viewer: Viewer, input: SignedPost): Promise<undefined> {
+  const { groupId, partOf, title = '', themeId = defaultBlogThemeId, now } = input;
+  if (partOf) {
+    await context.db.transaction(async (tx) => {
+      const heading = await lockForPart(tx, groupId, partOf);
+      await storePost(tx, input, { ...heading, title: title || heading.title }, noLink);
+      await requirePartsFit(tx, partOf);
+    });
+    return;
+  }
+  const look = await lookOfTheme(context, viewer, themeId);
+  const linked = await resolveLink(context, viewer, groupId, input);
+  const date = input.date ?? day.safeParse(linked.link?.date).data ?? dateIn(input.zone, now);
+  await storePost(context.db, input, { title, date, themeId, look }, linked);
+}
+
 /** A repeat gives the post as it is stored, whatever the repeat says, and even if its theme or entry has gone. */
 export async function publishPost(
   context: Context,
@@ -129,7 +145,8 @@ export async function publishPost(
 ): Promise<Serializable<Post>> {
   const { id = randomUUID(), groupId } = input;
   const { profileId } = await requireAccess(context, viewer, { groupId });
-  const httpError = await insertPost(context, viewer, profileId, { ...input, id }).catch((error: unknown) => {
+  const signed = { ...input, id, profileId, userId: viewer.id, now: context.clock.now() };
+  const httpError = await insertPost(context, viewer, signed).catch((error: unknown) => {
     if (error instanceof HttpError) return error;
     throw error;
   });

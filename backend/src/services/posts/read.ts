@@ -1,8 +1,10 @@
 import type { Author } from '@porchlight/common/contracts/author';
-import type { Post, PostPhoto } from '@porchlight/common/contracts/posts';
+import type { Post, PostPart, PostPhoto } from '@porchlight/common/contracts/posts';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { jsonOf, prepared } from '../../database/sql';
+import type { Queries } from '../../database/connect';
+import { iso, jsonOf, prepared } from '../../database/sql';
+import { found } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
@@ -10,9 +12,31 @@ import { postHearts, postPhotos, posts } from '../../models/posts';
 import { membershipIn, readWithAccess, type Access, type Right } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
-import { headColumns, photoColumns, unlessPersonal } from './columns';
+import { authorJson, hasParts, headColumns, mainPostId, photoColumns, unlessPersonal } from './columns';
 
 const membership = membershipIn(posts.groupId);
+
+const photos = sql<PostPhoto[]>`to_json(array(
+        select ${jsonOf(photoColumns)} from ${postPhotos} join ${media} on ${media.id} = ${postPhotos.mediaId}
+        where ${postPhotos.postId} = ${posts.id} order by ${postPhotos.order}
+      ))`;
+
+const partJson = jsonOf({
+  id: posts.id,
+  author: authorJson,
+  title: posts.title,
+  version: posts.version,
+  body: posts.body,
+  photos,
+  createdAt: iso(posts.createdAt),
+});
+
+// Inside, `posts` and `profiles` are the part's, so the post's id goes in under another name.
+const parts = sql<PostPart[]>`case when ${hasParts} then (
+  select to_json(array(
+    select ${partJson} from ${posts} left join ${profiles} on ${profiles.id} = ${posts.authorProfileId}
+    where ${posts.partOf} = main.id order by ${posts.createdAt}, ${posts.id}
+  )) from (select ${posts.id}) as main) else '[]' end`;
 
 const postById = prepared('post_by_id', (db) =>
   db
@@ -23,13 +47,15 @@ const postById = prepared('post_by_id', (db) =>
       body: posts.body,
       linkedOccurrenceStart: unlessPersonal(posts.linkedOccurrenceStart),
       link: posts.link,
-      photos: sql<PostPhoto[]>`to_json(array(
-        select ${jsonOf(photoColumns)} from ${postPhotos} join ${media} on ${media.id} = ${postPhotos.mediaId}
-        where ${postPhotos.postId} = ${posts.id} order by ${postPhotos.order}
-      ))`,
+      commentCount: posts.commentCount,
+      partOf: posts.partOf,
+      closed: posts.closed,
+      pinned: posts.pinned,
+      photos,
+      parts,
       hearts: sql<Author[]>`to_json(array(
         select ${jsonOf(authorColumns)} from ${postHearts} join ${profiles} on ${profiles.id} = ${postHearts.profileId}
-        where ${postHearts.postId} = ${posts.id} order by ${postHearts.createdAt}
+        where ${postHearts.postId} = ${mainPostId} order by ${postHearts.createdAt}
       ))`,
     })
     .from(posts)
@@ -54,7 +80,7 @@ export async function findPost(
 
 const ownershipOf = prepared('post_ownership', (db) =>
   db
-    .select({ groupId: posts.groupId, authorUserId: profiles.userId, membership })
+    .select({ groupId: posts.groupId, mainPostId, authorUserId: profiles.userId, membership })
     .from(posts)
     .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
     .where(eq(posts.id, sql.placeholder('id'))),
@@ -65,4 +91,15 @@ export const requirePostAccess = async (
   viewer: Viewer,
   id: string,
   right?: Right,
-): Promise<Access<{ groupId: string }>> => readWithAccess(context, viewer, ownershipOf, { id }, right);
+): Promise<Access<{ groupId: string; mainPostId: string }>> =>
+  readWithAccess(context, viewer, ownershipOf, { id }, right);
+
+/** Holds the post until the transaction ends, and gives its version. */
+export async function lockPost(tx: Queries, id: string): Promise<number> {
+  const [post] = await tx
+    .select({ version: posts.version })
+    .from(posts)
+    .where(eq(posts.id, id))
+    .for('no key update');
+  return found(post).version;
+}

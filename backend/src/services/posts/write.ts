@@ -1,17 +1,21 @@
 import { photosOf } from '@porchlight/common/contracts/postBody';
 import type { Post, PostChanges } from '@porchlight/common/contracts/posts';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { found, HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
+import { groups } from '../../models/groups';
 import { postHearts, postReads, posts } from '../../models/posts';
+import { recordActivity } from '../activities';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
 import { withUnseenAttrs } from './bodyFormat';
+import { withParts } from './columns';
 import { digestPhotos, digestText } from './digest';
 import { keepsLink, resolveLink } from './links';
+import { copyHeadingToParts, detachParts, requirePartsFit } from './parts';
 import {
   lockUploads,
   mediaIdsOf,
@@ -20,32 +24,24 @@ import {
   startGracePeriod,
   storePhotos,
 } from './photos';
-import { getPost, requirePostAccess } from './read';
-
-/** Holds the post until the transaction ends, and gives its version. */
-async function lockPost(tx: Queries, id: string): Promise<number> {
-  const [post] = await tx
-    .select({ version: posts.version })
-    .from(posts)
-    .where(eq(posts.id, id))
-    .for('no key update');
-  return found(post).version;
-}
+import { getPost, lockPost, requirePostAccess } from './read';
 
 const announceRewrite = (tx: Queries, groupId: string): Promise<void> =>
-  announceChange(tx, { groupId }, 'posts', 'polls', 'calendar', 'search', 'notifications');
+  announceChange(tx, { groupId }, 'posts', 'comments', 'polls', 'calendar', 'search', 'notifications');
 
 export async function editPost(
   context: Context,
   viewer: Viewer,
   id: string,
-  changes: PostChanges,
+  wanted: PostChanges,
   isFirstFormat: boolean,
 ): Promise<Serializable<Post>> {
   await requirePostAccess(context, viewer, id, 'author');
   const stored = found((await context.db.select().from(posts).where(eq(posts.id, id)))[0]);
-  const { groupId, version } = stored;
-  if (changes.version !== version) throw new HttpError(409, 'postChanged');
+  const { groupId, version, partOf } = stored;
+  if (wanted.version !== version) throw new HttpError(409, 'postChanged');
+  // A part's date and theme are its post's.
+  const changes: PostChanges = partOf ? { version, title: wanted.title, body: wanted.body } : wanted;
 
   const {
     title = stored.title,
@@ -57,19 +53,23 @@ export async function editPost(
   const keepsLook = themeId === stored.themeId && !changes.refreshTheme;
   const look = keepsLook ? stored.look : await lookOfTheme(context, viewer, themeId);
   const linked = keepsLink(stored, changes) ? {} : await resolveLink(context, viewer, groupId, changes);
-  const words = digestText(title, body);
+  const words = digestText(title, body, !!partOf);
   const photos = photosOf(body);
+  // What a part copied from its post may have changed since it was read here.
+  const heading = partOf ? { title: changes.title } : { date, themeId, look };
 
   await context.db.transaction(async (tx) => {
     if ((await lockPost(tx, id)) !== version) throw new HttpError(409, 'postChanged');
     const before = await mediaIdsOfPost(tx, id);
     const uploads = await lockUploads(tx, [...before, ...mediaIdsOf(photos)]);
     const pictures = ownPictures(uploads, photos, groupId, viewer.id);
-    const content = { ...words, ...digestPhotos(body, pictures), ...linked, date, themeId, look };
+    const content = { ...words, ...digestPhotos(body, pictures), ...linked, ...heading };
     await tx
       .update(posts)
       .set({ ...content, version: version + 1, updatedAt: context.clock.now() })
       .where(eq(posts.id, id));
+    if (partOf) await requirePartsFit(tx, partOf);
+    else await copyHeadingToParts(tx, stored, { title, date, themeId, look });
     await storePhotos(tx, id, photos);
     const removed = before.filter((mediaId) => !photos.some((photo) => photo.mediaId === mediaId));
     await startGracePeriod(tx, removed, context.clock.now());
@@ -82,6 +82,7 @@ export async function removePost(context: Context, viewer: Viewer, id: string): 
   const { record } = await requirePostAccess(context, viewer, id, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await lockPost(tx, id);
+    await detachParts(tx, eq(posts.partOf, id));
     const mediaIds = await mediaIdsOfPost(tx, id);
     await lockUploads(tx, mediaIds);
     // Photos first: a comment that is being added holds its photo before its post.
@@ -92,20 +93,68 @@ export async function removePost(context: Context, viewer: Viewer, id: string): 
   });
 }
 
+export async function detachPart(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  partId: string,
+): Promise<void> {
+  const { record } = await requirePostAccess(context, viewer, id, 'author');
+  await context.db.transaction(async (tx) => {
+    await lockPost(tx, id);
+    await detachParts(tx, and(eq(posts.partOf, id), eq(posts.id, partId)));
+    await announceRewrite(tx, record.groupId);
+  });
+}
+
+export async function setClosed(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  closed: boolean,
+): Promise<void> {
+  const { record } = await requirePostAccess(context, viewer, id, 'author');
+  await context.db.transaction(async (tx) => {
+    await tx.update(posts).set({ closed }).where(eq(posts.id, id));
+    await announceChange(tx, { groupId: record.groupId }, 'posts');
+  });
+}
+
+export async function setPinned(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  pinned: boolean,
+): Promise<void> {
+  const { groupId, mainPostId } = (await requirePostAccess(context, viewer, id, 'owner')).record;
+  await context.db.transaction(async (tx) => {
+    // Pins from two devices take turns.
+    await tx.select({ id: groups.id }).from(groups).where(eq(groups.id, groupId)).for('no key update');
+    await lockPost(tx, mainPostId);
+    if (pinned)
+      await tx
+        .update(posts)
+        .set({ pinned: false })
+        .where(and(eq(posts.groupId, groupId), sql`${posts.pinned}`));
+    await tx.update(posts).set({ pinned }).where(eq(posts.id, mainPostId));
+    await announceChange(tx, { groupId }, 'posts');
+  });
+}
+
+/** Its parts are read with it. */
 export async function markPostRead(context: Context, viewer: Viewer, postId: string): Promise<void> {
   await requirePostAccess(context, viewer, postId);
   const { db } = context;
-  const { rowCount } = await db.insert(postReads).values({ postId, userId: viewer.id }).onConflictDoNothing();
+  const { rowCount } = await db
+    .insert(postReads)
+    .select(sql`select unnest(${withParts(postId)}), ${viewer.id}::uuid`)
+    .onConflictDoNothing();
   if (rowCount) await announceChange(db, { userId: viewer.id }, 'groups');
 }
 
-export async function setHeart(
-  context: Context,
-  viewer: Viewer,
-  postId: string,
-  given: boolean,
-): Promise<void> {
-  const { record, profileId } = await requirePostAccess(context, viewer, postId);
+export async function setHeart(context: Context, viewer: Viewer, id: string, given: boolean): Promise<void> {
+  const { record, profileId } = await requirePostAccess(context, viewer, id);
+  const { groupId, mainPostId: postId } = record;
   await context.db.transaction(async (tx) => {
     const { rowCount } = await (given
       ? tx
@@ -113,6 +162,9 @@ export async function setHeart(
           .values({ postId, userId: viewer.id, profileId, createdAt: context.clock.now() })
           .onConflictDoNothing()
       : tx.delete(postHearts).where(and(eq(postHearts.postId, postId), eq(postHearts.userId, viewer.id))));
-    if (rowCount) await announceChange(tx, { groupId: record.groupId }, 'posts');
+    if (!rowCount) return;
+    await announceChange(tx, { groupId }, 'posts');
+    if (given) await recordActivity(tx, { kind: 'heartGiven', postId, groupId, actorProfileId: profileId });
+    else await announceChange(tx, { groupId }, 'notifications');
   });
 }

@@ -7,16 +7,19 @@ import type { Database } from '../../database/connect';
 import { prepared } from '../../database/sql';
 import { chatMessages } from '../../models/chat';
 import { partitionedWords, searchPartition, yearOf } from '../../models/columns';
+import { photoComments } from '../../models/comments';
 import { profiles } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { authorColumns } from '../authors';
+import { mainPostId } from '../posts/columns';
 
 export interface Source {
   table: PgTable & Record<'id' | 'groupId' | 'searchWords', PgColumn>;
   at: PgColumn;
   writer: PgColumn;
-  pollId: SQL | PgColumn;
+  pollId?: PgColumn;
+  postId?: SQL;
   title: SQL | PgColumn;
   text: SQL | PgColumn;
   /** About as many rows as can be read through in the time that one look in the index takes. */
@@ -28,10 +31,19 @@ export const sources: Record<HitKind, Source> = {
     table: posts,
     at: posts.createdAt,
     writer: posts.authorProfileId,
-    pollId: sql`null::uuid`,
+    postId: mainPostId,
     title: posts.title,
     text: posts.plainText,
     recentRows: 100,
+  },
+  comment: {
+    table: photoComments,
+    at: photoComments.createdAt,
+    writer: photoComments.profileId,
+    postId: sql`(select ${mainPostId} from ${posts} where ${posts.id} = ${photoComments.postId})`,
+    title: sql`(select ${posts.title} from ${posts} where ${posts.id} = ${photoComments.postId})`,
+    text: photoComments.text,
+    recentRows: 1000,
   },
   message: {
     table: chatMessages,
@@ -60,6 +72,7 @@ export type Candidate = {
   id: string;
   groupId: string;
   pollId: string | null;
+  postId: string | null;
   title: string;
   text: string;
   author: Author | null;
@@ -76,6 +89,7 @@ type SearchParams = {
 
 const literal = (value: number | HitKind): SQL =>
   sql.raw(typeof value === 'number' ? String(value) : `'${value}'`);
+const noId = sql`null::uuid`;
 const count = literal(limits.pageSize + 1);
 
 // Inside a subquery a value cannot sway the planner, so PostgreSQL plans this long query only once.
@@ -134,8 +148,9 @@ function pageOf(kinds: readonly HitKind[]): SQL {
     page as materialized (
       select * from recent union all ${each(olderMatches)} order by at desc, id desc limit ${count})
     ${each(
-      ({ table, writer, pollId, title, text }, kind) => sql`
-        select page.*, ${table.groupId}, ${pollId} as poll_id, ${title} as title, ${text} as text, ${writer} as writer
+      ({ table, writer, pollId = noId, postId = noId, title, text }, kind) => sql`
+        select page.*, ${table.groupId}, ${pollId} as poll_id, ${postId} as post_id,
+          ${title} as title, ${text} as text, ${writer} as writer
         from page join ${table} on ${table.id} = page.id where page.kind = ${kind}`,
     )}) as hit`;
 }
@@ -149,6 +164,7 @@ const candidatesOf = (...kinds: HitKind[]) =>
         at: sql<number>`(extract(epoch from hit.at) * 1000)::float8`,
         groupId: sql<string>`hit.group_id`,
         pollId: sql<string | null>`hit.poll_id`,
+        postId: sql<string | null>`hit.post_id`,
         title: sql<string>`hit.title`,
         text: sql<string>`hit.text`,
         author: authorColumns,
@@ -160,13 +176,15 @@ const candidatesOf = (...kinds: HitKind[]) =>
 
 const queries = {
   all: candidatesOf(...hitKind.options),
+  allButComments: candidatesOf('post', 'message', 'meetup'),
   post: candidatesOf('post'),
+  comment: candidatesOf('comment'),
   message: candidatesOf('message'),
   meetup: candidatesOf('meetup'),
 };
 
 export const findCandidates = (
   db: Database,
-  kind: HitKind | 'all',
+  kind: keyof typeof queries,
   params: SearchParams,
 ): Promise<Candidate[]> => queries[kind](db).execute(params);

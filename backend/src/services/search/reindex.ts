@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database, Queries } from '../../database/connect';
 import { partitionedWords } from '../../models/columns';
+import { posts } from '../../models/posts';
 import { sources, type Source } from './candidates';
 import { searchWordsOf } from './words';
 
@@ -23,10 +24,17 @@ async function reindexSome(tx: Queries, { table, at, title, text }: Source): Pro
   return rows.length;
 }
 
+// A part, a comment or a message shows the title of what it belongs to, but is not found by it.
+const indexedSources: Source[] = [
+  { ...sources.post, title: sql`case when ${posts.partOf} is null then ${posts.title} else '' end` },
+  sources.meetup,
+  { ...sources.comment, title: sql`''` },
+  { ...sources.message, title: sql`''` },
+];
+
 /** Builds the words of marked rows again. It may be stopped at any point, or run on several servers. */
 export async function reindexStaleRows(db: Database): Promise<void> {
-  // A message shows its meetup's title, but is not found by it.
-  for (const source of [sources.post, sources.meetup, { ...sources.message, title: sql`''` }]) {
+  for (const source of indexedSources) {
     let count = ROWS_AT_ONCE;
     while (count === ROWS_AT_ONCE) count = await db.transaction((tx) => reindexSome(tx, source));
   }

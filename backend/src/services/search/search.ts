@@ -17,9 +17,9 @@ import { fold } from './words';
 const MAX_ROUNDS = 10;
 
 function asHit(candidate: Candidate, query: SearchQuery): Serializable<Hit> | undefined {
-  const { kind, id, groupId, pollId, title, text, author, at } = candidate;
-  // A message shows its meetup's title, but is not found by it.
-  const ownTitle = kind !== 'message';
+  const { kind, id, groupId, pollId, postId, title, text, author, at } = candidate;
+  // A message shows its meetup's title, and a comment its post's, but neither is found by it.
+  const ownTitle = kind !== 'message' && kind !== 'comment';
   const folded = fold(text);
   const foldedTitle = ownTitle ? fold(title) : '';
   if (!query.terms.every((term) => findTerm(foldedTitle, term) ?? findTerm(folded, term))) return undefined;
@@ -29,6 +29,7 @@ function asHit(candidate: Candidate, query: SearchQuery): Serializable<Hit> | un
     id,
     groupId,
     pollId,
+    postId,
     title,
     author,
     snippet: markedSnippet.map((run) => run.text).join(''),
@@ -63,9 +64,10 @@ export async function search(
   const page: Page<Serializable<Hit>> = { items: [], nextCursor: null };
   if (query.terms.length === 0 || groupIds.length === 0) return page;
 
+  const kind = request.kind ?? (request.withComments ? 'all' : 'allButComments');
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const [beforeAt, beforeId] = readCursor(byTimeAndId, page.nextCursor ?? cursor) ?? AFTER_ALL;
-    const rows = await findCandidates(context.db, request.kind ?? 'all', {
+    const rows = await findCandidates(context.db, kind, {
       tsquery: query.tsquery,
       groupIds,
       beforeAt,

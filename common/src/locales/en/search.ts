@@ -8,6 +8,7 @@ export const strings = {
   pickGroup: 'Search in',
   kinds: {
     post: 'Posts',
+    comment: 'Comments',
     message: 'Chat',
     meetup: 'Meetups',
   },
@@ -16,6 +17,7 @@ export const strings = {
     text: 'Search is part of Premium. One box looks through every group you are in.',
     action: 'See Premium',
     post: 'Titles, stories and photo captions',
+    comment: 'What friends said under a post',
     message: 'Straight to the message you remember',
     meetup: 'By name, or by the place you met',
   },

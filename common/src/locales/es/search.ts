@@ -8,6 +8,7 @@ export const strings = {
   pickGroup: 'Buscar en',
   kinds: {
     post: 'Entradas',
+    comment: 'Comentarios',
     message: 'Chat',
     meetup: 'Planes',
   },
@@ -16,6 +17,7 @@ export const strings = {
     text: 'La búsqueda forma parte de Premium. Una sola caja recorre todos tus grupos.',
     action: 'Ver Premium',
     post: 'Títulos, historias y pies de foto',
+    comment: 'Lo que dijeron tus amigos en una entrada',
     message: 'Directo al mensaje que recuerdas',
     meetup: 'Por nombre o por el lugar',
   },

@@ -8,6 +8,7 @@ export const strings = {
   pickGroup: '検索する場所',
   kinds: {
     post: '投稿',
+    comment: 'コメント',
     message: 'チャット',
     meetup: '予定',
   },
@@ -16,6 +17,7 @@ export const strings = {
     text: '検索はプレミアムの機能です。参加しているすべてのグループをまとめて探せます。',
     action: 'プレミアムを見る',
     post: 'タイトル、本文、写真の説明',
+    comment: '投稿に寄せられた友だちのひとこと',
     message: 'あのメッセージへ直接ジャンプ',
     meetup: '名前や集まった場所から',
   },

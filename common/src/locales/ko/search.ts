@@ -8,6 +8,7 @@ export const strings = {
   pickGroup: '검색 범위',
   kinds: {
     post: '글',
+    comment: '댓글',
     message: '채팅',
     meetup: '모임',
   },
@@ -16,6 +17,7 @@ export const strings = {
     text: '검색은 프리미엄 기능이에요. 내가 속한 모든 그룹을 한 번에 찾아요.',
     action: '프리미엄 보기',
     post: '제목, 본문, 사진 설명',
+    comment: '친구들이 글에 남긴 말',
     message: '기억나는 그 메시지로 바로 이동',
     meetup: '이름이나 만난 장소로',
   },

@@ -8,6 +8,7 @@ export const strings = {
   pickGroup: 'Szukaj w',
   kinds: {
     post: 'Wpisy',
+    comment: 'Komentarze',
     message: 'Czat',
     meetup: 'Spotkania',
   },
@@ -16,6 +17,7 @@ export const strings = {
     text: 'Wyszukiwanie jest częścią Premium. Jedno pole przeszukuje wszystkie Twoje grupy.',
     action: 'Zobacz Premium',
     post: 'Tytuły, treści i podpisy zdjęć',
+    comment: 'Co znajomi napisali pod wpisem',
     message: 'Prosto do wiadomości, którą pamiętasz',
     meetup: 'Po nazwie albo po miejscu',
   },

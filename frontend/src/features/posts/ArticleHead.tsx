@@ -14,8 +14,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { heavy, radius, space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
-import { nameOf } from '../../utils/text';
-import { ProfileAvatar } from '../account/ProfileAvatar';
+import { namesOf } from '../../utils/text';
+import { Faces } from '../account/Faces';
 import { DraftPhoto } from '../photos/LocalPhoto';
 import { Photo } from '../photos/Photo';
 import { PhotoShade } from '../photos/PhotoShade';
@@ -27,7 +27,7 @@ import { isRightToLeft, rightToLeftText } from './articleRows';
 export interface ArticleFacts {
   title: string;
   date: string;
-  author: Author | null;
+  writers: (Author | null)[];
   link?: PostLink | null;
   /** Left out when the reader cannot open the linked entry. */
   onLinkPress?(): void;
@@ -36,7 +36,7 @@ export interface ArticleFacts {
 function HeadWords({
   title,
   date,
-  author,
+  writers,
   link,
   onLinkPress,
   centred,
@@ -60,9 +60,9 @@ function HeadWords({
         {title}
       </ScreenTitle>
       <Row style={styles.byline}>
-        <ProfileAvatar author={author} size={32} />
-        <Text variant="label" numberOfLines={1} style={styles.name}>
-          {nameOf(author, t)}
+        <Faces authors={writers} size={32} />
+        <Text variant="label" numberOfLines={writers.length} style={styles.name}>
+          {namesOf(writers, t)}
         </Text>
         <Text variant="meta" style={styles.date}>
           {dates.date(date)}

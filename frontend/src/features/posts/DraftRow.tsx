@@ -28,8 +28,9 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const navigation = useNavigation();
   const discardDraft = useDiscardDraft(draft.groupId);
   const theme = paletteOf(draft.look.colours);
-  const title =
-    draft.title.trim() || /\S.{0,60}/u.exec(plainTextOf(draft.body))?.[0] || t('editor.drafts.untitled');
+  const title = draft.partOf
+    ? t('blog.part.yours', { title: draft.title })
+    : draft.title.trim() || /\S.{0,60}/u.exec(plainTextOf(draft.body))?.[0] || t('editor.drafts.untitled');
   const count = photosOf(draft.body).length;
   const facts = [
     t(`editor.drafts.${draft.publishing ?? (draft.version ? 'edit' : 'new')}`),

@@ -1,5 +1,5 @@
 import type { CornerStyle } from '@porchlight/common/contracts/look';
-import type { PostSummary } from '@porchlight/common/contracts/posts';
+import { writersOf, type PostSummary } from '@porchlight/common/contracts/posts';
 import { contrastOf } from '@porchlight/common/rules/palette';
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
@@ -18,8 +18,8 @@ import { radius, space } from '../../theme/scales';
 import { useThemeFaces } from '../../theme/useThemeFaces';
 import { useDates } from '../../utils/dates';
 import { useColumnWidth } from '../../utils/layout';
-import { nameOf } from '../../utils/text';
-import { ProfileAvatar } from '../account/ProfileAvatar';
+import { namesOf } from '../../utils/text';
+import { Faces } from '../account/Faces';
 import { Photo } from '../photos/Photo';
 
 const counted = [
@@ -59,6 +59,7 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
   const dates = useDates();
   const navigation = useNavigation();
   const { look, cover } = post;
+  const writers = writersOf(post);
   const palette = paletteOf(look.colours);
   const faces = useThemeFaces(look.font);
   const coverWidth = useColumnWidth() - 2 * (space.gutter + INSET);
@@ -112,9 +113,9 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
           )}
           <Row wrap spread style={styles.byline}>
             <Row gap={space.xs} style={styles.author}>
-              <ProfileAvatar author={post.author} size={24} />
-              <Text variant="meta" tone="text" numberOfLines={1} style={styles.name}>
-                {nameOf(post.author, t)}
+              <Faces authors={writers} size={24} />
+              <Text variant="meta" tone="text" numberOfLines={writers.length} style={styles.name}>
+                {namesOf(writers, t)}
               </Text>
               <Text variant="meta" tone="text" numberOfLines={1} style={styles.date}>
                 · {dates.date(post.date)}

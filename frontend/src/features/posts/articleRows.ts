@@ -1,5 +1,6 @@
 import { plainTextOf, type PostBody, type TextBlock } from '@porchlight/common/contracts/postBody';
 import { rowsOf, type PhotoRow } from '@porchlight/common/rules/photoRows';
+import type { ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 
 const rightToLeftLetter = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
@@ -26,7 +27,20 @@ export interface TextRow {
   rightToLeft: boolean;
 }
 
-type ArticleRow = TextRow | PhotoRow;
+/** What the reader draws beside a body's own rows. Rows of one type are recycled for each other. */
+interface ExtraRow {
+  type: 'part' | 'ending' | 'thread' | 'comment' | 'adjacent';
+  element: ReactElement;
+  key: string;
+}
+
+export type ArticleRow = TextRow | PhotoRow | ExtraRow;
+
+export const extraRow = (type: ExtraRow['type'], element: ReactElement, key: string = type): ExtraRow => ({
+  type,
+  element,
+  key,
+});
 
 function nest(blocks: TextBlock[], gutterAt: (isFirst: boolean, isLast: boolean) => Gutter): TextRow[] {
   return blocks.flatMap(flatten).map((row, index, rows) => ({

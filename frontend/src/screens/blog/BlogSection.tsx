@@ -2,6 +2,7 @@ import type { Group } from '@porchlight/common/contracts/groups';
 import type { PostSummary } from '@porchlight/common/contracts/posts';
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,8 @@ import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { DraftList } from '../../features/posts/DraftList';
 import { PostCard } from '../../features/posts/PostCard';
-import { useBlogPosts, type BlogFilter } from '../../services/blog';
+import { PostLinkCard } from '../../features/posts/PostLinkCard';
+import { useBlogOutline, useBlogPosts, type BlogFilter } from '../../services/blog';
 import { space } from '../../theme/scales';
 import { BlogFilters, narrows, type Filtered } from './BlogFilters';
 import { EmptyBlog } from './EmptyBlog';
@@ -35,6 +37,22 @@ const drawRow = ({ item }: { item: FeedRow }): ReactElement =>
     </View>
   );
 
+function PinnedPost({ groupId }: { groupId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const post = useBlogOutline(groupId).data?.pinned;
+  if (!post) return null;
+  return (
+    <PostLinkCard
+      post={post}
+      caption={t('blog.post.pinned')}
+      icon={Pin}
+      onPress={() => navigation.navigate('Post', { groupId, postId: post.id })}
+      style={styles.pinned}
+    />
+  );
+}
+
 function PostFeed(props: Filtered): ReactNode {
   const { groupId, filter } = props;
   const { t } = useTranslation();
@@ -43,6 +61,7 @@ function PostFeed(props: Filtered): ReactNode {
   const head = (
     <>
       <DraftList groupId={groupId} />
+      {!narrows(filter) && <PinnedPost groupId={groupId} />}
       {!narrows(filter) && <MemoryCard groupId={groupId} />}
     </>
   );
@@ -103,6 +122,7 @@ export function NewPostButton({ group }: { group: Group }): ReactNode {
 
 const styles = StyleSheet.create({
   post: { paddingBottom: 14 },
+  pinned: { marginVertical: space.xs },
   bare: { flexGrow: 1 },
   head: { paddingHorizontal: space.gutter },
 });

@@ -42,6 +42,12 @@ export function DetailSheets(): ReactNode {
   const [open, setOpen] = useState<'date' | 'linked' | 'entry'>();
   const close = (): void => setOpen(undefined);
 
+  const mainTitle = useEditing(({ draft }) => draft.partOf && draft.title);
+  useSyncedCommand({
+    type: 'setPartHeading',
+    heading: mainTitle && t('blog.part.yours', { title: mainTitle }),
+  });
+
   useFreshLink();
   const entry = link && `${link.title} · ${dates.day(link.date)}`;
   useSyncedCommand({

@@ -1,5 +1,5 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import type { Post } from '@porchlight/common/contracts/posts';
+import { writersOf, type Post } from '@porchlight/common/contracts/posts';
 import type { PhotoBox } from '@porchlight/common/rules/photoLayout';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -7,17 +7,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/palette';
 import { DraftPhoto } from '../../features/photos/LocalPhoto';
+import { PartSignature } from '../../features/posts/PartSignature';
 import { PostArticle } from '../../features/posts/PostArticle';
 import { useGroup } from '../../services/groups';
 import { postKey } from '../../services/posts';
+import { nameOf } from '../../utils/text';
 import { useBackToClose, useEditing } from './sessionContext';
 
 /** The real post view, laid over the page. */
 export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { groupId, postId, title, date, look, body, link } = useEditing((state) => state.draft);
+  const { groupId, postId, partOf, title, date, look, body, link } = useEditing((state) => state.draft);
   const activeProfile = useGroup(groupId).data?.activeProfile;
   const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));
+  const author = published?.author ?? activeProfile ?? null;
   useBackToClose(onClose);
   const drawPhoto = (photo: PhotoAttrs, { left, top, ...frame }: PhotoBox): ReactNode => (
     <DraftPhoto
@@ -32,7 +35,12 @@ export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
       <PostArticle
         title={title.trim() || t('editor.drafts.untitled')}
         date={date}
-        author={published?.author ?? activeProfile ?? null}
+        writers={published ? writersOf(published) : [author]}
+        head={
+          partOf ? (
+            <PartSignature author={author} label={t('blog.part.signature', { name: nameOf(author, t) })} />
+          ) : undefined
+        }
         look={look}
         body={body}
         link={link}

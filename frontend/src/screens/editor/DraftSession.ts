@@ -27,8 +27,8 @@ const freshPage = {
   photo: null,
 };
 
-export const isBlank = ({ version, title, body }: Draft): boolean =>
-  !version && !title.trim() && !body.content.length;
+export const isBlank = ({ version, partOf, title, body }: Draft): boolean =>
+  !version && (!!partOf || !title.trim()) && !body.content.length;
 
 /** A draft that is open in the editor. It lives outside React, so that typing draws nothing again. */
 export class DraftSession {

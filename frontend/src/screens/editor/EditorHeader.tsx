@@ -98,6 +98,7 @@ export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNo
   const navigation = useNavigation();
   const saving = useEditing((state) => state.saving);
   const isEdit = useEditing((state) => !!state.draft.version);
+  const isPart = useEditing((state) => !!state.draft.partOf);
   const uploads = useDraftUploads();
   const publishing = usePublishing(uploads);
   const status = saving === 'untouched' ? undefined : t(`editor.saving.${saving}`);
@@ -109,13 +110,17 @@ export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNo
 
   return (
     <>
-      <ScreenTitle style={styles.unseen}>{t(isEdit ? 'blog.post.edit' : 'blog.newPost')}</ScreenTitle>
+      <ScreenTitle style={styles.unseen}>
+        {isPart
+          ? t(isEdit ? 'blog.part.edit' : 'blog.part.add')
+          : t(isEdit ? 'blog.post.edit' : 'blog.newPost')}
+      </ScreenTitle>
       <Header
         closes={!previewing}
         onBack={previewing ? () => onPreview(false) : navigation.goBack}
         subtitle={previewing ? t('editor.preview') : status}
       >
-        <IconButton icon={Palette} label={t('editor.theme')} onPress={onTheme} />
+        {!isPart && <IconButton icon={Palette} label={t('editor.theme')} onPress={onTheme} />}
         <IconButton
           icon={previewing ? Pencil : Eye}
           label={t(previewing ? 'editor.backToWriting' : 'editor.preview')}

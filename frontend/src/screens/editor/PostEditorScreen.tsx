@@ -6,10 +6,18 @@ import { useSession } from '../../contexts/session';
 import { useDrafts } from '../../features/posts/useDrafts';
 import { useEntry } from '../../services/calendar';
 import { usePost } from '../../services/posts';
-import { blankDraft, draftOfPost, titleFromEntry, type Draft } from '../../services/stores/drafts';
+import {
+  blankDraft,
+  blankPartOf,
+  draftOfPost,
+  isNewPartOf,
+  titleFromEntry,
+  type Draft,
+} from '../../services/stores/drafts';
 import { namedEntry, type ScreenProps } from '../../utils/routes';
 import { linkTo } from './DetailSheets';
 import type { DraftSession } from './DraftSession';
+import { PartOffer } from './PartOffer';
 import { PostEditor } from './PostEditor';
 import { sessionOf } from './publish/publishDraft';
 import { DraftSessionProvider } from './sessionContext';
@@ -20,21 +28,25 @@ interface Opening {
   refetch(): unknown;
 }
 
-/** Opens the stored draft that the address names, or else starts one: blank, from a post, or from a calendar entry. */
+/** Opens the stored draft that the address names, or else starts one: blank, a part, from a post, or from a calendar entry. */
 function useOpenedSession({ route }: ScreenProps<'PostEditor'>): Opening {
-  const { groupId, draftId, postId = '' } = route.params;
+  const { groupId, draftId, postId = '', partOf = '' } = route.params;
   const { userId } = useSession();
   const [session, setSession] = useState<DraftSession>();
   const drafts = useDrafts(groupId, !session);
   const stored =
-    drafts.data?.find(({ id }) => id === draftId) ?? drafts.data?.find((draft) => draft.postId === postId);
+    drafts.data?.find(({ id }) => id === draftId) ??
+    drafts.data?.find((draft) => draft.postId === postId) ??
+    drafts.data?.find(isNewPartOf(partOf));
   const starting = !session && !!drafts.data && !stored;
   const entryName = namedEntry(route.params);
   const entry = useEntry(starting ? entryName : undefined);
-  const post = usePost(groupId, postId, starting && !!postId);
+  const sourceId = postId || partOf;
+  const post = usePost(groupId, sourceId, starting && !!sourceId);
 
   function started(): Draft | undefined {
     if (postId) return post.data && draftOfPost(post.data, draftId);
+    if (partOf) return post.data && blankPartOf(post.data, draftId);
     if (!entryName) return blankDraft(groupId, draftId);
     const link = entry.data && linkTo(entry.data, entryName);
     return link && { ...blankDraft(groupId, draftId), title: titleFromEntry(link), date: link.date, link };
@@ -43,11 +55,11 @@ function useOpenedSession({ route }: ScreenProps<'PostEditor'>): Opening {
   const draft = starting ? started() : stored;
   if (draft && !session) setSession(sessionOf(userId, draft, !!stored));
 
-  const { error, refetch } = drafts.data ? (postId ? post : entry) : drafts;
+  const { error, refetch } = drafts.data ? (sourceId ? post : entry) : drafts;
   return { data: session, error, refetch };
 }
 
-export function PostEditorScreen(props: ScreenProps<'PostEditor'>): ReactNode {
+function OpenedEditor(props: ScreenProps<'PostEditor'>): ReactNode {
   const { navigation } = props;
   const opening = useOpenedSession(props);
   const session = opening.data;
@@ -70,4 +82,11 @@ export function PostEditorScreen(props: ScreenProps<'PostEditor'>): ReactNode {
       </Loaded>
     </Screen>
   );
+}
+
+export function PostEditorScreen(props: ScreenProps<'PostEditor'>): ReactNode {
+  const { kind, entryId, draftId } = props.route.params;
+  const [meetupId, setMeetupId] = useState(kind === 'meetup' && !draftId ? entryId : undefined);
+  if (meetupId) return <PartOffer meetupId={meetupId} onNewPost={() => setMeetupId(undefined)} />;
+  return <OpenedEditor {...props} />;
 }

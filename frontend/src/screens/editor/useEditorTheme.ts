@@ -2,7 +2,7 @@ import { photoRadiusOf } from '@porchlight/common/contracts/look';
 import { lookOf } from '@porchlight/common/contracts/themes';
 import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
 import { builtInLook } from '@porchlight/common/themes/builtIn';
-import { captionStyleOf } from '@porchlight/common/themes/decor';
+import { captionStyleOf, decorOf } from '@porchlight/common/themes/decor';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,6 +58,7 @@ export function useEditorTheme(): void {
   const captionFace = useEditing((state) => captionStyleOf(state.draft.look).face);
   const captionFaces = useMemo(() => ({ regular: captionFace }), [captionFace]);
   usePageFont(captionFace, captionFaces);
+  const isPart = useEditing(({ draft }) => !!draft.partOf);
   usePageFont(font, themeFaces[font]);
   usePageFont('plain', plainFaces);
   useSyncedCommand({ type: 'setThemeRadius', radius: photoRadiusOf[cornerStyle] });
@@ -84,7 +85,7 @@ export function useEditorTheme(): void {
   useSyncedCommand({
     type: 'setTheme',
     theme: {
-      look,
+      look: isPart ? { ...look, decor: { ...decorOf(look), opening: 'plain' } } : look,
       palette: paletteOf(colours),
       families: {
         title: familyOf(font, 'title'),
@@ -106,7 +107,8 @@ export function useFreshTheme(): void {
   const isEdit = useEditing(({ draft }) => !!draft.version);
   const post = usePost(session.draft.groupId, session.draft.postId, isEdit).data;
   const theme = useMyThemes().data?.find(({ id }) => id === themeId) ?? builtInLook('blog', themeId);
-  const keepsCopy = isEdit && (!post || (post.themeId === themeId && isEqual(post.look, look)));
+  const isPart = useEditing(({ draft }) => !!draft.partOf);
+  const keepsCopy = isPart || (isEdit && (!post || (post.themeId === themeId && isEqual(post.look, look))));
   useEffect(() => {
     if (theme && !keepsCopy && !isEqual(lookOf(theme), look)) void session.change({ look: lookOf(theme) });
   }, [session, theme, keepsCopy, look]);

@@ -9,9 +9,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
+import Heart from 'lucide-react-native/icons/heart';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -39,6 +41,8 @@ export const kindIcons: Record<NotificationKind, IconComponent> = {
   cancelled: CalendarX,
   chat: MessagesSquare,
   newPost: BookOpen,
+  newPart: PenLine,
+  hearts: Heart,
   comments: MessageCircle,
   flash: Zap,
   flashComments: MessageCircle,

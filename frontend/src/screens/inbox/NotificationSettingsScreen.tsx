@@ -51,7 +51,7 @@ const kindsBySection: Record<GroupSection, OptionalKind[]> = {
     'chat',
   ],
   flash: ['flash', 'flashComments', 'flashExpiring'],
-  blog: ['newPost', 'comments'],
+  blog: ['newPost', 'newPart', 'comments', 'hearts'],
   members: ['newMember'],
 };
 

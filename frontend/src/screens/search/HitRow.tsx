@@ -2,6 +2,7 @@ import type { Hit, HitKind, MarkedText } from '@porchlight/common/contracts/sear
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { joinFacts, nameOf } from '../../utils/text';
 
 export const hitIcons: Record<HitKind, IconComponent> = {
   post: BookOpen,
+  comment: MessageCircle,
   message: MessagesSquare,
   meetup: CalendarCheck,
 };
@@ -27,14 +29,15 @@ interface Props {
 
 export function HitRow({ hit, groupName }: Props): ReactNode {
   const { t } = useTranslation();
-  const { kind, id, groupId, pollId } = hit;
+  const { kind, id, groupId, pollId, postId } = hit;
   const styles = useStyles();
   const dates = useDates();
   const navigation = useNavigation();
 
   function open(): void {
-    if (!pollId) navigation.navigate('Post', { groupId, postId: id });
-    else navigation.navigate('Poll', { groupId, pollId, ...(kind === 'message' && { messageId: id }) });
+    if (postId) navigation.navigate('Post', { groupId, postId, ...(id !== postId && { anchor: id }) });
+    else if (pollId)
+      navigation.navigate('Poll', { groupId, pollId, ...(kind === 'message' && { messageId: id }) });
   }
 
   const drawRuns = (runs: MarkedText): ReactNode =>

@@ -34,6 +34,8 @@ export interface Draft extends Writing {
   groupId: string;
   /** Made with the draft, so that publishing twice cannot make two posts. */
   postId: string;
+  /** Makes it a part of that post, whose title, date and theme it only shows. */
+  partOf?: string;
   /** The version of the published post that this draft changes. A new post has none. */
   version?: number;
   /** Tells an edit of ours whose reply was lost from one made elsewhere. */
@@ -95,6 +97,15 @@ export const blankDraft = (groupId: string, id: string = randomUUID()): Draft =>
   savedAt: serverNow(),
 });
 
+export function blankPartOf({ id: partOf, groupId, title, date, themeId, look }: Post, id?: string): Draft {
+  return { ...blankDraft(groupId, id), partOf, title, date, themeId, look };
+}
+
+export const isNewPartOf =
+  (postId: string) =>
+  ({ partOf, version }: Draft): boolean =>
+    partOf === postId && !version;
+
 export function draftOfPost(post: Post, id?: string): Draft {
   const { title, date, themeId, look, version } = post;
   const content = post.body.content.map((block) => {
@@ -113,6 +124,7 @@ export function draftOfPost(post: Post, id?: string): Draft {
   return {
     ...blankDraft(post.groupId, id),
     postId: post.id,
+    partOf: post.partOf ?? undefined,
     version,
     title,
     body,

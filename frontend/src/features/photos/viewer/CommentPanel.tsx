@@ -14,12 +14,12 @@ import { themedStyles } from '../../../contexts/palette';
 import { call } from '../../../services/client/api';
 import { useComments } from '../../../services/comments';
 import { COLUMN_WIDTH, space } from '../../../theme/scales';
+import { useSending, type UnsentStore } from '../../comments/useSending';
 import { useMarkSeen } from '../../notifications/useMarkSeen';
 import { CommentList } from './CommentList';
-import { useSending, type UnsentStore } from './useSending';
 import type { PhotoKind, ViewerPhoto } from './useShownPhoto';
 
-/** The same for every photo, so that nothing jumps between swipes. */
+/** The same for every photo that has comments. One with none keeps the screen. */
 const SHARE_OF_SCREEN = 0.42;
 
 interface Props {
@@ -44,9 +44,10 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
   const latestAt = open ? thread.data?.at(-1)?.createdAt : undefined;
   useMarkSeen(latestAt, (upTo) => call(commentsApi.markSeen, { body: { ...commented, upTo } }));
   const count = thread.data && !thread.hasNextPage ? thread.data.length : photo.commentCount;
+  const hasComments = !!count || outbound.length > 0;
   const title = count ? t('blog.comments', { count }) : t('blog.thread.title');
   return (
-    <View style={[styles.panel, { paddingBottom }, open && { height }]}>
+    <View style={[styles.panel, { paddingBottom }, open && hasComments && { height }]}>
       <Touchable aria-expanded={open} onPress={() => onToggle()} style={styles.bar}>
         <Icon icon={MessageCircle} size={20} />
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
@@ -57,8 +58,8 @@ export function CommentPanel({ groupId, kind, photo, position, unsent, open, onT
         </Text>
         <Icon icon={open ? ChevronDown : ChevronUp} size={22} tone="muted" />
       </Touchable>
-      <View style={open ? styles.thread : styles.folded}>
-        <CommentList groupId={groupId} thread={thread} outbound={outbound} />
+      <View style={open ? hasComments && styles.thread : styles.folded}>
+        {hasComments && <CommentList groupId={groupId} thread={thread} outbound={outbound} />}
         <Composer
           key={boxKey}
           label={t('blog.thread.write')}

@@ -16,11 +16,11 @@ import { PaletteProvider, useAppPalette } from '../../../contexts/palette';
 import { darkPalette } from '../../../theme/palettes';
 import { space } from '../../../theme/scales';
 import { useKeyboardShown } from '../../../utils/layout';
+import type { UnsentStore } from '../../comments/useSending';
 import { CommentPanel } from './CommentPanel';
 import { DownloadButton } from './DownloadButton';
 import { GoneNotice } from './GoneNotice';
 import { PhotoPager } from './PhotoPager';
-import type { UnsentStore } from './useSending';
 import { useShownPhoto, type PhotoKind, type ViewerPhoto } from './useShownPhoto';
 
 interface ViewerProps<Photo extends ViewerPhoto> {

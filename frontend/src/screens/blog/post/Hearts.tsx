@@ -13,13 +13,12 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
+import { Faces } from '../../../features/account/Faces';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
 import { useHeart } from '../../../services/posts';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 
-const MAX_FACES = 3;
-
-/** The end of a post: my heart, and who else gave one. */
+/** My heart, and who else gave one. */
 export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -46,13 +45,7 @@ export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
                 {hearts.map(({ nickname }) => nickname).join(', ')}
               </Text>
             </View>
-            <Row gap={0}>
-              {hearts.slice(-MAX_FACES).map((author) => (
-                <View key={author.id} style={styles.face}>
-                  <ProfileAvatar author={author} size={32} />
-                </View>
-              ))}
-            </Row>
+            <Faces authors={hearts} size={32} />
           </Touchable>
         ) : (
           <Text variant="meta" style={styles.words}>
@@ -77,10 +70,9 @@ export function Hearts({ post, me }: { post: Post; me: Author }): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  end: { gap: 12, marginTop: 10, paddingTop: space.md, borderTopWidth: 1, borderColor: palette.hairline },
+  end: { gap: 12 },
   heart: { padding: 12, borderRadius: radius.pill, backgroundColor: palette.accentWash },
   given: { backgroundColor: palette.accent },
   givers: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  face: { marginLeft: -10, padding: 2, borderRadius: radius.pill, backgroundColor: palette.ground },
 }));

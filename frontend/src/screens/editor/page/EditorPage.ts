@@ -164,6 +164,8 @@ export class EditorPage {
         return views.setLabels(command.words);
       case 'setDetails':
         return head.setDetails(command.details);
+      case 'setPartHeading':
+        return head.setPartHeading(command.heading);
       case 'setHidden':
         return void this.dom.classList.toggle('unseen', command.hidden);
       case 'suggestTitle':

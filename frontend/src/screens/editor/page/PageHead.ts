@@ -17,6 +17,7 @@ export class PageHead {
   /** Holds an unseen copy of the title, which makes the field grow. */
   private readonly frame = element('div', 'title', this.field);
   private readonly error = element('div', 'title-fault');
+  private readonly partHeading = element('div', 'part-heading');
   private readonly texts = { date: element('span', ''), entry: element('span', '') };
   private readonly chips: Record<keyof PageDetails, HTMLButtonElement>;
   readonly dom: HTMLElement;
@@ -29,7 +30,7 @@ export class PageHead {
       entry: chip('entry', icon('calendar'), this.texts.entry),
     };
     const chips = element('div', 'chips', this.chips.date, this.chips.entry);
-    this.dom = element('div', '', this.frame, this.error, chips);
+    this.dom = element('div', '', this.frame, this.error, chips, this.partHeading);
     this.field.rows = 1;
     this.field.dir = 'auto';
     this.field.enterKeyHint = 'next';
@@ -66,6 +67,11 @@ export class PageHead {
       this.chips[name].ariaLabel = details[name].label;
     }
     this.chips.entry.classList.toggle('linked', details.entry.linked);
+  }
+
+  setPartHeading(heading = ''): void {
+    this.partHeading.textContent = heading;
+    this.dom.classList.toggle('part', !!heading);
   }
 
   showError(error: string): void {

@@ -42,6 +42,8 @@ const headRules = {
     overflow: hidden; overflow-wrap: inherit; font: inherit; color: inherit; text-align: inherit; background: none;`,
   'textarea::placeholder': 'color: var(--muted); opacity: 1;',
   '.title-fault': `color: var(--danger); ${font(400, typeScale.meta, 'plain')}`,
+  '.part > :not(.part-heading)': 'display: none;',
+  '.part .part-heading': `margin-bottom: ${space.md}px; color: var(--accent); ${font(700, postType.subheading, 'text')}`,
   '.chips': `display: flex; column-gap: ${space.sm}px; margin-bottom: ${space.xs}px;`,
   '.chip': `min-width: ${TOUCH_SIZE}px; min-height: ${TOUCH_SIZE}px; border-radius: ${radius.pill}px;
     color: var(--muted); ${font(700, typeScale.tag, 'plain')}`,

@@ -1,5 +1,6 @@
 import type { PostPhoto } from '@porchlight/common/contracts/posts';
 import { ask } from '../../../components/feedback';
+import { describeError } from '../../../utils/errors';
 import { i18n } from '../../../utils/i18n';
 
 export function askAboutOtherVersion(): Promise<'replace' | 'asNew' | 'compare' | 'discard' | undefined> {
@@ -23,6 +24,16 @@ export function askAboutDeletedPost(): Promise<'asNew' | undefined> {
     title: t('editor.gone.title'),
     message: t('editor.gone.message'),
     choices: [{ answer: 'asNew', label: t('editor.changed.asNew'), variant: 'filled' }],
+    cancelLabel: t('general.discard.stay'),
+  });
+}
+
+export function askAboutRefusedPart(error: unknown): Promise<'asPost' | undefined> {
+  const { t } = i18n;
+  return ask({
+    title: t('blog.part.refusedTitle'),
+    message: describeError(error),
+    choices: [{ answer: 'asPost', label: t('blog.part.asPost'), variant: 'filled' }],
     cancelLabel: t('general.discard.stay'),
   });
 }

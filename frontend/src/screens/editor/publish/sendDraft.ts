@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@porchlight/common/contracts/errors';
 import {
   photosOf,
   plainTextOf,
@@ -6,16 +7,21 @@ import {
   type PostBody,
 } from '@porchlight/common/contracts/postBody';
 import { postsApi, type Post } from '@porchlight/common/contracts/posts';
-import { blogLooks } from '@porchlight/common/themes/builtIn';
+import { blogLooks, defaultBlogLook, defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
 import { call } from '../../../services/client/api';
 import { draftOfPost, type Draft } from '../../../services/stores/drafts';
 import { deviceZone } from '../../../utils/dates';
-import { AppError, isMissing, statusOf } from '../../../utils/errors';
+import { AppError, codeOf, isMissing, statusOf } from '../../../utils/errors';
 import type { DraftSession } from '../DraftSession';
 import { contentOf, digestOf } from './content';
-import { askAboutComments, askAboutDeletedPost, askAboutOtherVersion } from './questions';
+import {
+  askAboutComments,
+  askAboutDeletedPost,
+  askAboutOtherVersion,
+  askAboutRefusedPart,
+} from './questions';
 
 const keyOf = (block: BodyBlock): string =>
   block.type === 'photo' ? block.attrs.mediaId : plainTextOf({ type: 'doc', content: [block] });
@@ -62,18 +68,18 @@ const FIRST_VERSION = 1;
 
 /** By then the group and the post are known to exist, so what a write cannot find is a custom theme. */
 const throwThemeError =
-  ({ themeId }: Draft) =>
+  ({ themeId, partOf }: Draft) =>
   (error: unknown): never => {
-    throw isMissing(error) && !(themeId in blogLooks) ? new AppError('postThemeGone', 400) : error;
+    throw isMissing(error) && !partOf && !(themeId in blogLooks) ? new AppError('postThemeGone', 400) : error;
   };
 
 /** A repeated create gives the stored post, so this is safe after a lost reply. */
 function createOrFetch(draft: Draft): Promise<Post | undefined> {
-  const { postId: id, groupId } = draft;
+  const { postId: id, groupId, partOf } = draft;
   if (!draft.version) {
-    return call(postsApi.create, { body: { ...contentOf(draft), id, groupId, zone: deviceZone() } }).catch(
-      throwThemeError(draft),
-    );
+    return call(postsApi.create, {
+      body: { ...contentOf(draft), id, groupId, partOf, zone: deviceZone() },
+    }).catch(throwThemeError(draft));
   }
   return call(postsApi.get, { params: { id } }).catch((error: unknown) => {
     if (isMissing(error)) return undefined;
@@ -88,6 +94,20 @@ function requireEditor({ isOpen }: DraftSession): void {
 
 async function startNewPost(session: DraftSession): Promise<Outcome> {
   await session.change({ postId: randomUUID(), version: undefined, sentDigest: undefined });
+  return { result: 'again' };
+}
+
+const partRefusals: (ErrorCode | undefined)[] = ['mainPostGone', 'closedToParts', 'tooManyParts'];
+
+/** A part that its post cannot take is offered as a post of its own. A custom theme may be someone else's. */
+async function publishAlone(session: DraftSession, refusal: unknown): Promise<Outcome> {
+  if (!session.isOpen) throw refusal;
+  if (!(await askAboutRefusedPart(refusal))) return { result: 'stopped' };
+  const theme = !(session.draft.themeId in blogLooks) && {
+    themeId: defaultBlogThemeId,
+    look: defaultBlogLook,
+  };
+  await session.change({ partOf: undefined, ...theme });
   return { result: 'again' };
 }
 
@@ -109,7 +129,13 @@ async function mayDropPhotos(session: DraftSession, draft: Draft, post: Post): P
 
 /** Brings the server's post into line with this state of the draft, asking the writer wherever something would be lost. */
 export async function sendDraft(session: DraftSession, draft: Draft): Promise<Outcome> {
-  const post = await createOrFetch(draft);
+  let post: Post | undefined;
+  try {
+    post = await createOrFetch(draft);
+  } catch (error) {
+    if (partRefusals.includes(codeOf(error))) return publishAlone(session, error);
+    throw error;
+  }
   if (!post) {
     requireEditor(session);
     return (await askAboutDeletedPost()) ? startNewPost(session) : { result: 'stopped' };

@@ -28,11 +28,13 @@ export function usePublishing({ firstFailedId }: DraftUploads): Publishing {
   const stage = useEditing((state) => state.stage);
   const [error, setError] = useState<unknown>();
 
-  function showPost({ id: postId, groupId }: Post): void {
+  function showPost({ id, groupId, partOf }: Post): void {
+    const params = { groupId, postId: partOf ?? id, ...(partOf && { anchor: id }) };
     const below = navigation.getState().routes.at(-2);
-    const cameFromPost = below?.name === 'Post' && (below.params as { postId: string }).postId === postId;
-    if (cameFromPost) navigation.goBack();
-    else navigation.replace('Post', { groupId, postId });
+    const postBelow = below?.name === 'Post' && (below.params as { postId: string }).postId;
+    if (postBelow === id) navigation.goBack();
+    else if (postBelow && partOf) navigation.popTo('Post', params);
+    else navigation.replace('Post', params);
   }
 
   function showError(error: unknown): void {

@@ -19,6 +19,7 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../contexts/palette';
 import { useSession } from '../../../contexts/session';
+import { Faces } from '../../../features/account/Faces';
 import { describeInterval } from '../../../features/calendar/eventLabels';
 import { answerStyles } from '../../../features/meetups/answerStyles';
 import { describeOption } from '../../../features/meetups/optionLabels';
@@ -26,7 +27,6 @@ import { Photo } from '../../../features/photos/Photo';
 import { radius, space, struckThrough } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/text';
-import { Faces } from '../Faces';
 import { useWithMyAttendance, useWithMyVotes } from '../pendingWrites';
 import { describeTurnout, stageOf } from '../pollStatus';
 
@@ -139,7 +139,7 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
           {joinFacts(...summary)}
         </Text>
         <Row gap={6} style={styles.turnout}>
-          {stage !== 'cancelled' && <Faces members={people} size={24} />}
+          {stage !== 'cancelled' && <Faces authors={people.map(({ profile }) => profile)} size={24} />}
           <Text variant="meta" style={styles.words}>
             {hasMet ? t('meetup.went', { count: people.length }) : status}
           </Text>

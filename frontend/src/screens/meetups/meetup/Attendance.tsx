@@ -13,12 +13,12 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
+import { Faces } from '../../../features/account/Faces';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
 import { answerStyles } from '../../../features/meetups/answerStyles';
 import { useMembers } from '../../../services/groups';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import { joinFacts } from '../../../utils/text';
-import { Faces } from '../Faces';
 import { RemindButton } from '../voting/RemindButton';
 
 interface ButtonsProps {
@@ -86,7 +86,7 @@ export function Attendees({ poll, isOver, mayRemind }: AttendeesProps): ReactNod
     <>
       <Touchable disabled={members.length === 0} onPress={() => setOpen(true)} style={styles.summary}>
         {going.length > 0 ? (
-          <Faces members={going} size={32} />
+          <Faces authors={going.map(({ profile }) => profile)} size={32} />
         ) : (
           <Icon icon={Users} size={20} tone="muted" />
         )}

@@ -1,18 +1,27 @@
-import type { CommentedPhoto, PhotoComment } from '@porchlight/common/contracts/comments';
+import type { PhotoComment } from '@porchlight/common/contracts/comments';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore, type StoreApi } from 'zustand';
-import { copyText, showToast } from '../../../components/feedback';
-import { useAddComment } from '../../../services/comments';
-import { isMissing } from '../../../utils/errors';
+import { copyText, showToast } from '../../components/feedback';
+import { idOfSubject, useAddComment, type CommentSubject } from '../../services/comments';
+import { isMissing } from '../../utils/errors';
 
 export interface Outbound {
   id: string;
   text: string;
 }
 
-/** What is written for one photo and not yet saved. It lasts while the viewer is open. */
+/** A thread, and after it my comments that it does not hold yet. */
+export const withOutbound = <Stored extends PhotoComment>(
+  stored: Stored[] = [],
+  outbound: Outbound[],
+): (Stored | Outbound)[] => [
+  ...stored,
+  ...outbound.filter(({ id }) => !stored.some((comment) => comment.id === id)),
+];
+
+/** What is written for one photo or post and not yet saved. It lasts while that is open. */
 interface Unsent {
   text: string;
   /** The tries whose words came back to the box. Any of them may have lost only its reply. */
@@ -20,7 +29,7 @@ interface Unsent {
   boxKey?: number;
 }
 
-/** By photo id. */
+/** By the id of the photo or post. */
 export type UnsentStore = StoreApi<Record<string, Unsent>>;
 
 interface Sending {
@@ -34,18 +43,18 @@ interface Sending {
 
 export function useSending(
   groupId: string,
-  photo: CommentedPhoto,
+  subject: CommentSubject,
   store: UnsentStore,
   stored?: PhotoComment[],
 ): Sending {
   const { t } = useTranslation();
   const { mutateAsync: add } = useAddComment(groupId);
   const [outbound, setOutbound] = useState<Outbound[]>([]);
-  const photoId = photo.postPhotoId ?? photo.flashPhotoId ?? '';
-  const typed = useStore(store, (all) => all[photoId]?.text ?? '');
-  const getUnsent = (): Unsent => store.getState()[photoId] ?? { text: '' };
+  const subjectId = idOfSubject(subject);
+  const typed = useStore(store, (all) => all[subjectId]?.text ?? '');
+  const getUnsent = (): Unsent => store.getState()[subjectId] ?? { text: '' };
   const setUnsent = (changes: Partial<Unsent>): void =>
-    store.setState({ [photoId]: { ...getUnsent(), ...changes } });
+    store.setState({ [subjectId]: { ...getUnsent(), ...changes } });
   const inView = useRef(false);
   useEffect(() => {
     inView.current = true;
@@ -53,7 +62,7 @@ export function useSending(
   }, []);
 
   // A comment that turns up in the thread was sent after all, so it leaves the box.
-  const boxKey = useStore(store, (all) => all[photoId]?.boxKey ?? 0);
+  const boxKey = useStore(store, (all) => all[subjectId]?.boxKey ?? 0);
   const clearIfStored = useEffectEvent(() => {
     const unsent = getUnsent();
     const last = unsent.failed?.at(-1);
@@ -65,7 +74,7 @@ export function useSending(
   async function deliver(comment: Outbound, replaced: Outbound[]): Promise<void> {
     setOutbound((all) => [...all, comment]);
     try {
-      await add({ ...photo, ...comment, replacedIds: replaced.map(({ id }) => id) });
+      await add({ ...subject, ...comment, replacedIds: replaced.map(({ id }) => id) });
     } catch (error) {
       if (inView.current) {
         setUnsent({ failed: [...(getUnsent().failed ?? []), ...replaced, comment] });
