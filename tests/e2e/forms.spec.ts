@@ -186,7 +186,10 @@ for (const [resource, { label, field, create, edit, list, update, elsewhere }] o
     // Going back to what the form opened on is a change too, since the lost try was stored.
     await saveTwice(edit, 'Third', 'Renamed');
     expect(await list(mo, groupId)).toMatchObject([elsewhere]);
-    const { occurrenceStart, scope, revision, editId, zone, ...sent } = Object.assign({}, ...link.bodies);
+    const { occurrenceStart, scope, revision, editId, zone, viewerZone, ...sent } = Object.assign(
+      {},
+      ...link.bodies,
+    );
     expect(Object.entries(sent).filter(([, value]) => String(value))).toEqual([[field, 'Renamed']]);
   });
 }

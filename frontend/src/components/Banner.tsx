@@ -2,6 +2,7 @@ import { Alert } from '@gluestack-ui/themed/build/components/Alert';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '../contexts/palette';
 import { radius, space, TOUCH_SIZE } from '../theme/scales';
@@ -69,5 +70,6 @@ interface InlineErrorProps {
 }
 
 export function InlineError({ error, style }: InlineErrorProps): ReactNode {
-  return !!error && <Banner tone="danger" icon={CircleAlert} text={describeError(error)} style={style} />;
+  const { t } = useTranslation();
+  return !!error && <Banner tone="danger" icon={CircleAlert} text={describeError(error, t)} style={style} />;
 }

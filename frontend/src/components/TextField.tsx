@@ -1,6 +1,7 @@
 import { InputField } from '@gluestack-ui/themed/build/components/Input';
 import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   type StyleProp,
@@ -98,6 +99,7 @@ export function FormField<Values extends FieldValues, Output>({
   error,
   ...rest
 }: Props<Values, Output>): ReactNode {
+  const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -110,7 +112,7 @@ export function FormField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fault ? describeFieldError(fault) : error}
+      error={fault ? describeFieldError(fault, t) : error}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import dayjs from 'dayjs';
+import { useMemo } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession } from '../contexts/session';
 import { deviceZone } from '../utils/dates';
@@ -113,14 +114,17 @@ export function useMonths(months: string[]): CalendarMonth[] {
     })),
     combine: asMonths,
   });
-  const onPhone = fromPhone();
-  const unsent = useUnsent('attendance').filter(({ refusal }) => !refusal);
-  const answers = new Map(unsent.map(({ pollId, answer }) => [pollId, answer]));
-  return fromServer().map((saved, index) => {
-    const month = withMyAnswers(saved, answers);
-    const extra = onPhone[index]?.entries;
-    return extra?.length ? { ...month, entries: [...month.entries, ...extra].sort(byStart) } : month;
-  });
+  const unsent = useUnsent('attendance');
+  return useMemo(() => {
+    const onPhone = fromPhone();
+    const waiting = unsent.filter(({ refusal }) => !refusal);
+    const answers = new Map(waiting.map(({ pollId, answer }) => [pollId, answer]));
+    return fromServer().map((saved, index) => {
+      const month = withMyAnswers(saved, answers);
+      const extra = onPhone[index]?.entries;
+      return extra?.length ? { ...month, entries: [...month.entries, ...extra].sort(byStart) } : month;
+    });
+  }, [fromServer, fromPhone, unsent]);
 }
 
 export const useMonth = (month: string): CalendarMonth => useMonths([month])[0] as CalendarMonth;
@@ -135,17 +139,21 @@ interface EntriesOnDays {
 export function useEntriesOn(days: string[]): EntriesOnDays {
   // Callers build the list as they draw, so it is compared as text.
   const listed = [...new Set(days)].sort().join();
-  const unique = listed ? listed.split(',') : [];
-  const asked = { days: unique, months: [...new Set(unique.map(monthOf))] };
+  const asked = useMemo(() => {
+    const unique = listed ? listed.split(',') : [];
+    return { days: unique, months: [...new Set(unique.map(monthOf))] };
+  }, [listed]);
   const months = useMonths(asked.months);
-  const entries = new Map<string, ShownEntry>();
-  const knownDays = new Set<string>();
-  for (const day of asked.days) {
-    const month = months[asked.months.indexOf(monthOf(day))];
-    if (month?.known) knownDays.add(day);
-    for (const entry of onDay(month?.entries ?? [], day)) entries.set(entry.key, entry);
-  }
-  return { entries: [...entries.values()].sort(byStart), knownDays };
+  return useMemo(() => {
+    const entries = new Map<string, ShownEntry>();
+    const knownDays = new Set<string>();
+    for (const day of asked.days) {
+      const month = months[asked.months.indexOf(monthOf(day))];
+      if (month?.known) knownDays.add(day);
+      for (const entry of onDay(month?.entries ?? [], day)) entries.set(entry.key, entry);
+    }
+    return { entries: [...entries.values()].sort(byStart), knownDays };
+  }, [asked, months]);
 }
 
 function findInMonths(

@@ -52,15 +52,15 @@ export const useNotificationSettings = (): UseQueryResult<NotificationSettings> 
 
 export type MuteTarget = { kind: NotificationKind } | { groupId: string };
 
-/** Takes whether the kind or group should be silent. It stays pending until the settings show the change. */
-export function useMute(what: MuteTarget): UseMutationResult<undefined, Error, boolean> {
+/** Takes whether the kind or group should be muted. It stays pending until the settings show the change. */
+export function useMute(target: MuteTarget): UseMutationResult<undefined, Error, boolean> {
   const client = useQueryClient();
   return useWrite({
     scope: { id: 'notification settings' },
-    mutationFn: (silent) =>
-      'kind' in what
-        ? call(notificationsApi.switchKind, { params: what, body: { on: !silent } })
-        : call(notificationsApi.muteGroup, { params: { id: what.groupId }, body: { muted: silent } }),
+    mutationFn: (muted) =>
+      'kind' in target
+        ? call(notificationsApi.switchKind, { params: target, body: { on: !muted } })
+        : call(notificationsApi.muteGroup, { params: { id: target.groupId }, body: { muted } }),
     onSuccess: () => client.invalidateQueries({ queryKey: keys.settings }),
   });
 }

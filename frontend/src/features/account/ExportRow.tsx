@@ -1,6 +1,7 @@
 import type { Group } from '@porchlight/common/contracts/groups';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { showToast } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SettingsRow, type SettingsRowProps } from '../../components/SettingsRow';
-import { blogExport, useExport, type ExportSource } from '../../services/exports';
+import { blogExport, myDataExport, useExport, type ExportSource } from '../../services/exports';
 import { space } from '../../theme/scales';
 import { useOnline } from '../../utils/appState';
 
@@ -80,6 +81,19 @@ export function ExportBlogRow({ group: { id, name }, content }: ExportBlogRowPro
       })}
       source={blogExport(id)}
       fileName={t('exporting.blog.file', { name })}
+    />
+  );
+}
+
+export function ExportMyDataRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ExportRow
+      icon={FolderArchive}
+      label={t('exporting.mine.action')}
+      detail={t('exporting.mine.detail')}
+      source={myDataExport}
+      fileName={t('exporting.mine.file')}
     />
   );
 }

@@ -37,7 +37,7 @@ export function Startup({ loadSignedInApp, children }: Props): ReactNode {
   return session === undefined ? null : children(session);
 }
 
-/** Speaks the account's language. A browser fetches the catalogue, so offline it waits for the connection. */
+/** Switches to the account's language. A browser fetches the catalogue, so offline it waits for the connection. */
 export function useAccountLanguage(language: string | undefined): void {
   const { webPage } = useDevice();
   const online = useOnline();

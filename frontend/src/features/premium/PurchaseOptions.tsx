@@ -24,7 +24,7 @@ import { useNow } from '../../utils/serverClock';
 export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const plan = usePremiumStatus();
+  const status = usePremiumStatus();
   const offer = useOffer(billing);
   const store = useStoreAction(billing);
   const isPending = useIsPurchasePending();
@@ -32,12 +32,12 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
   const date = useDates().longDay(useNow() + trialDays * DAY);
 
   const price = offer.data && t(`premium.per.${offer.data.period}`, { price: offer.data.price });
-  const hasTrial = !plan.data?.trialUsed;
-  const loadError = online && (offer.error ?? plan.error);
+  const hasTrial = !status.data?.trialUsed;
+  const loadError = online && (offer.error ?? status.error);
 
   const buttonPropsFor = (action: StoreAction): Omit<ComponentProps<typeof Button>, 'label'> => {
     const loading = store.isPending && store.variables === action;
-    const known = action === 'restore' || (price !== undefined && plan.data !== undefined);
+    const known = action === 'restore' || (price !== undefined && status.data !== undefined);
     return {
       loading,
       disabled: !online || !known || (store.isPending && !loading),
@@ -53,7 +53,7 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
         <Button
           variant="quiet"
           label={t('general.retry')}
-          onPress={() => Promise.all([offer.refetch(), plan.refetch()])}
+          onPress={() => Promise.all([offer.refetch(), status.refetch()])}
         />
       )}
       {hasTrial && !isPending && (

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet, useAfterSheet } from '../../components/Sheet';
 import { useMyThemes } from '../../services/themes';
 import type { Routes } from '../../utils/routes';
-import { systemTheme } from './systemTheme';
+import { systemTheme } from './appThemeStore';
 import { NewThemeTile, ThemeTile, TileGrid } from './ThemeTile';
 import { useThemeEditor } from './useThemeEditor';
 

@@ -11,8 +11,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../contexts/palette';
 import { radius, space } from '../../theme/scales';
+import { SYSTEM_THEME_ID } from './appThemeStore';
 import { PostThumbnail } from './PostThumbnail';
-import { SYSTEM_THEME_ID } from './systemTheme';
 
 /** A tiny screen in a theme's colours: a title, two rows and a button. */
 function AppThumbnail({ colours: { bg, text, accent } }: { colours: ThemeColours }): ReactNode {

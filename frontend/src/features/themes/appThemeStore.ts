@@ -1,12 +1,24 @@
 import type { Look } from '@porchlight/common/contracts/look';
-import { lookOf } from '@porchlight/common/contracts/themes';
-import { builtInLook } from '@porchlight/common/themes/builtIn';
+import { lookOf, type Theme } from '@porchlight/common/contracts/themes';
+import { appLooks, builtInLook } from '@porchlight/common/themes/builtIn';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { TFunction } from 'i18next';
 import { useLayoutEffect, useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useMe, useMeAsChanged } from '../../services/me';
 import { useMyThemes } from '../../services/themes';
+
+/** The picker's name for having no app theme, which follows the device between light and dark. */
+export const SYSTEM_THEME_ID = 'system';
+
+export const systemTheme = (t: TFunction): Theme => ({
+  ...appLooks.light,
+  id: SYSTEM_THEME_ID,
+  ownerUserId: null,
+  scope: 'app',
+  name: t('themes.names.system'),
+});
 
 interface AppThemeState {
   /** Null follows the device between light and dark. */

@@ -1,7 +1,7 @@
 import type { FlashPhoto } from '@porchlight/common/contracts/flash';
 import type { FlashListRef } from '@shopify/flash-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -86,7 +86,7 @@ export function FlashGrid(props: Props): ReactNode {
   const { t } = useTranslation();
   const minute = useNow();
   const { columns, ...size } = tilingOf(useColumnWidth());
-  const lines = linesOf(uploadIds, rolls, columns);
+  const lines = useMemo(() => linesOf(uploadIds, rolls, columns), [uploadIds, rolls, columns]);
 
   // New uploads head the grid, wherever it was scrolled to.
   const list = useRef<FlashListRef<GridLine>>(null);

@@ -13,12 +13,12 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow, SwitchRow } from '../../components/SettingsRow';
 import { Text } from '../../components/Text';
+import { ExportMyDataRow } from '../../features/account/ExportRow';
 import { useForgetUser } from '../../features/account/useForgetUser';
 import { useGroups } from '../../services/groups';
 import { useDeleteMe } from '../../services/me';
 import { usePremiumStatus } from '../../services/premium';
 import { toGroup, type ScreenProps } from '../../utils/routes';
-import { ExportMyDataRow } from './ExportMyDataRow';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();

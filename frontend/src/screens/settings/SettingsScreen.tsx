@@ -29,14 +29,15 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import type { Billing } from '../../device/billing';
+import { ExportMyDataRow } from '../../features/account/ExportRow';
 import { HomeScreenCard } from '../../features/account/HomeScreenHint';
 import { useSignOut } from '../../features/account/useSignOut';
 import { CalendarSyncRow } from '../../features/calendar/CalendarSyncRow';
 import { RecentlyDeletedRow } from '../../features/calendar/RecentlyDeletedRow';
 import { Bell } from '../../features/notifications/Bell';
 import { openPaywall } from '../../features/premium/openPaywall';
-import { usePremiumSummary } from '../../features/premium/usePremiumSummary';
-import { SYSTEM_THEME_ID, systemTheme } from '../../features/themes/systemTheme';
+import { usePremiumSummary } from '../../features/premium/Paywall';
+import { SYSTEM_THEME_ID, systemTheme } from '../../features/themes/appThemeStore';
 import { ThemePickerSheet } from '../../features/themes/ThemePickerSheet';
 import { useMeAsChanged, useUpdateMe } from '../../services/me';
 import { useBilling, usePremiumStatus, useStoreAction } from '../../services/premium';
@@ -44,7 +45,6 @@ import { useMyThemes } from '../../services/themes';
 import { space } from '../../theme/scales';
 import { useOnline } from '../../utils/appState';
 import { describeError } from '../../utils/errors';
-import { ExportMyDataRow } from './ExportMyDataRow';
 import { MyProfile } from './MyProfile';
 
 function AppearanceCard(): ReactNode {
@@ -149,12 +149,12 @@ function RestoreRow({ billing }: { billing: Billing }): ReactNode {
 function SubscriptionCard(): ReactNode {
   const { t } = useTranslation();
   const billing = useBilling();
-  const plan = usePremiumStatus().data;
-  const { name, term } = usePremiumSummary(plan);
+  const status = usePremiumStatus().data;
+  const { name, term } = usePremiumSummary(status);
   return (
     <SettingsCard
       caption={t('settings.subscription')}
-      footnote={plan?.renews ? t('settings.cancelInStore') : undefined}
+      footnote={status?.renews ? t('settings.cancelInStore') : undefined}
     >
       <SettingsRow icon={Sparkles} label={name} detail={term} onPress={() => openPaywall('settings')} />
       {billing && <RestoreRow billing={billing} />}

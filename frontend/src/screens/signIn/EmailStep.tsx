@@ -9,15 +9,34 @@ import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { useDevice } from '../../contexts/device';
 import { useSessionState } from '../../contexts/session';
+import type { AppleSignIn } from '../../device/Device';
 import { useAppForm } from '../../features/forms/useAppForm';
+import { useWrite } from '../../services/client/useWrite';
 import { signIn } from '../../services/signIn';
 import { usePendingLink } from '../../services/stores/pendingLink';
 import { AppError, codeOf } from '../../utils/errors';
-import { AppleStep } from './AppleStep';
 import { InviteNotice } from './InviteNotice';
 import { LanguageSwitch } from './LanguageSwitch';
 import { SignInLayout } from './SignInLayout';
 import { useCompleteSignIn } from './useCompleteSignIn';
+
+function AppleStep({ apple }: { apple: AppleSignIn }): ReactNode {
+  const { t } = useTranslation();
+  const enter = useCompleteSignIn();
+  const attempt = useWrite({
+    async mutationFn() {
+      const identity = await apple.identify();
+      if (identity) await enter(await signIn.appleSignIn(identity));
+    },
+  });
+  if (attempt.isPending) return <Button variant="quiet" label={t('signIn.signIn')} loading />;
+  return (
+    <>
+      <apple.Button onPress={() => attempt.mutate()} />
+      <InlineError error={attempt.error} />
+    </>
+  );
+}
 
 interface Props {
   email: string;

@@ -1,5 +1,5 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -37,8 +37,12 @@ export function AgendaView({ startDay, onJump, onReach, onWrite }: Props): React
   const months = useMonths(
     Array.from({ length: count }, (_, index) => addMonths(monthOf(from), index)).filter(canShow),
   );
-  const rows = months.flatMap((month, index) =>
-    rowsOfMonth(addMonths(monthOf(from), index), month, { from, today, passes }),
+  const rows = useMemo(
+    () =>
+      months.flatMap((month, index) =>
+        rowsOfMonth(addMonths(monthOf(from), index), month, { from, today, passes }),
+      ),
+    [months, from, today, passes],
   );
   const earlier = firstDayOf(monthOf(addDays(from, -1)));
 

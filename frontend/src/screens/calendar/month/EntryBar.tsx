@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { faces, radius } from '../../../theme/scales';
 
@@ -18,7 +18,15 @@ const LANE_HEIGHT = 17;
 
 export const topOfLane = (lane: number): number => NUMBER_HEIGHT + lane * LANE_HEIGHT;
 
-export function EntryBar({ title, paint, lane, column, length, begunBefore, goesOn }: Props): ReactNode {
+export const EntryBar = memo(function EntryBar({
+  title,
+  paint,
+  lane,
+  column,
+  length,
+  begunBefore,
+  goesOn,
+}: Props): ReactNode {
   const place: TextStyle = {
     top: topOfLane(lane),
     left: `${(column * 100) / 7}%`,
@@ -33,7 +41,7 @@ export function EntryBar({ title, paint, lane, column, length, begunBefore, goes
       {title}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

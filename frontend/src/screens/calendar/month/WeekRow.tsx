@@ -1,6 +1,6 @@
 import { layOutWeek } from '@porchlight/common/rules/calendarLayout';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -28,7 +28,7 @@ interface DayCellProps {
   onPress(day: string): void;
 }
 
-function DayCell({
+const DayCell = memo(function DayCell({
   day,
   count,
   leftOut,
@@ -63,7 +63,7 @@ function DayCell({
       )}
     </Touchable>
   );
-}
+});
 
 interface Props {
   week: string[];

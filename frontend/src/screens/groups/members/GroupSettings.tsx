@@ -1,5 +1,5 @@
 import { DELETED_GROUP_DAYS } from '@porchlight/common/contracts/deletedGroups';
-import type { Group } from '@porchlight/common/contracts/groups';
+import { newGroup, type Group } from '@porchlight/common/contracts/groups';
 import type { Member } from '@porchlight/common/contracts/members';
 import { useIsFocused } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -11,12 +11,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InlineError } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { confirm, showToast } from '../../../components/feedback';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
+import { Sheet } from '../../../components/Sheet';
 import { ExportBlogRow } from '../../../features/account/ExportRow';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { useRecordForm } from '../../../features/forms/useRecordForm';
 import { useDrafts } from '../../../features/posts/useDrafts';
 import { useWrite } from '../../../services/client/useWrite';
 import {
@@ -27,7 +30,33 @@ import {
   useUpdateGroup,
 } from '../../../services/groups';
 import { space } from '../../../theme/scales';
-import { EditGroupSheet } from './EditGroupSheet';
+import { GroupFields } from '../GroupFields';
+
+interface EditGroupSheetProps {
+  group: Group;
+  open: boolean;
+  onClose(): void;
+}
+
+function EditGroupSheet({ group, open, onClose }: EditGroupSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const update = useUpdateGroup().mutateAsync;
+  const { form, write, submit } = useRecordForm({
+    schema: newGroup,
+    values: { name: group.name, colour: group.colour },
+    open,
+    edited: group,
+    update: ({ id }, changes) => update({ ...changes, id }),
+    onSaved: onClose,
+  });
+  return (
+    <Sheet title={t('groups.manage.edit')} open={open} onClose={onClose}>
+      <GroupFields control={form.control} onSubmit={submit} />
+      <InlineError error={write.error} />
+      <Button label={t('general.save')} loading={write.isPending} onPress={submit} />
+    </Sheet>
+  );
+}
 
 interface Props {
   group: Group;
@@ -47,7 +76,11 @@ export function GroupSettings({ group, others }: Props): ReactNode {
   const makeOwner = useMakeOwner(id).mutateAsync;
   const removeMember = useRemoveMember(id).mutateAsync;
   const deleteGroup = useDeleteGroup(id).mutateAsync;
-  const { mutate: run, error, isPending } = useWrite({ mutationFn: (deed: () => Promise<void>) => deed() });
+  const {
+    mutate: run,
+    error,
+    isPending,
+  } = useWrite({ mutationFn: (action: () => Promise<void>) => action() });
 
   async function reset(): Promise<void> {
     const question = { title: t('groups.invite.resetTitle'), message: t('groups.invite.resetMessage') };

@@ -25,14 +25,14 @@ export function MemberSheet({ groupId, member, ...sheet }: Props): ReactNode {
   const writes = { makeOwner: useMakeOwner(groupId), remove: useRemoveMember(groupId) };
   const name = member.profile.nickname;
 
-  async function act(deed: keyof typeof writes): Promise<void> {
+  async function act(action: keyof typeof writes): Promise<void> {
     const agreed = await confirm({
-      title: t(`groups.members.${deed}Title`, { name }),
-      message: t(`groups.members.${deed}Message`),
-      action: t(`groups.members.${deed}`),
-      danger: deed === 'remove',
+      title: t(`groups.members.${action}Title`, { name }),
+      message: t(`groups.members.${action}Message`),
+      action: t(`groups.members.${action}`),
+      danger: action === 'remove',
     });
-    if (agreed) writes[deed].mutate(member.userId, { onSuccess: sheet.onClose });
+    if (agreed) writes[action].mutate(member.userId, { onSuccess: sheet.onClose });
   }
 
   return (

@@ -2,7 +2,7 @@ import { chatLimits } from '@porchlight/common/contracts/chat';
 import type { Poll } from '@porchlight/common/contracts/polls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useReducer, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -87,11 +87,10 @@ export function Chat({ poll, messageId, onTyping }: Props): ReactNode {
   const messages = isSeeking ? undefined : history.data;
   const unsent = useUnsent('message', poll.id);
   // Once the reader has skipped from a search hit to the end, the chat must not open anywhere else.
-  const lines = chatLinesOf(
-    messages ?? [],
-    unsent,
-    userId,
-    targetId === messageId ? firstUnreadId : undefined,
+  const unreadFrom = targetId === messageId ? firstUnreadId : undefined;
+  const lines = useMemo(
+    () => chatLinesOf(messages ?? [], unsent, userId, unreadFrom),
+    [messages, unsent, userId, unreadFrom],
   );
 
   const [menu, showMenuOf] = useReducer(
