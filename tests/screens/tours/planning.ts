@@ -74,7 +74,11 @@ export const planning: Tour = {
     'poll-cancelled': (app, { poll }) => app.go(poll('Ice skating')),
     'voting-trip': (app, { stage }) =>
       app.go(`groups/${stage.groups.choir.id}/polls/${stage.pollIds['Spring tour']}`),
-    'poll-editor-suggest': (app) => app.tap('meetups.suggestDate'),
+    'voters-remind': (app) => app.tap('meetups.voters.title'),
+    async 'poll-editor-suggest'(app) {
+      await app.dismiss();
+      await app.tap('meetups.suggestDate');
+    },
     'poll-editor-meetup': (app, { lake, stage }) =>
       app.go(`${lake}/plan?pollId=${stage.pollIds['Three days by the sea']}`),
     'poll-editor': (app, { lake }) => app.go(`${lake}/plan`),
@@ -92,7 +96,13 @@ export const planning: Tour = {
       await app.tap('meetups.editor.adjust');
       await app.scrollTo('meetups.editor.another');
     },
+    async 'clear-votes-dialog'(app) {
+      await app.tap('meetups.editor.remove');
+      await app.tap('general.save');
+      await app.find('meetups.clearing.action').waitFor();
+    },
     async flash(app, { lake }) {
+      await app.dismiss();
       await app.discardChanges();
       await app.go(`${lake}/flash`);
     },
