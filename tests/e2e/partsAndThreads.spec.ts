@@ -44,16 +44,12 @@ test("a friend adds their part to a meetup's post, and the group talks under it"
   );
 
   await test.step('the part is offered, written without a title, and shown in the post', async () => {
-    await button(page, 'Add your part').waitFor();
-    await page.waitForTimeout(500);
-    await page.screenshot({ path: '.scratch/1.png' }); //SHOT
     await button(page, 'Add your part').click();
     await expect(page.getByText('Your part of “Above the clouds”')).toBeVisible();
     await expect(page.getByRole('textbox', { name: 'Title' })).toBeHidden();
     await button(page, 'Publish').click();
     await expect(page.getByText('Write a few words or add a photo first.')).toBeVisible();
     await write(page, 'The ticket was in my shoe.');
-    await page.screenshot({ path: '.scratch/2.png' }); //SHOT
     await button(page, 'Publish').click();
     await expect(page.getByRole('heading', { name: "Kai's part" })).toBeInViewport();
     await expect(page.getByText('Who was there')).toBeVisible();
@@ -71,10 +67,6 @@ test("a friend adds their part to a meetup's post, and the group talks under it"
     await button(page, 'Send').click();
     await ana.call(commentsApi.create, { body: { postPhotoId: post.photos[0].id, text: 'For the fridge.' } });
     await expect(page.getByRole('heading', { name: '2 comments' })).toBeVisible();
-    await page.mouse.move(200, 400);
-    await page.mouse.wheel(0, 2000);
-    await page.waitForTimeout(600);
-    await page.screenshot({ path: '.scratch/3.png' }); //SHOT
     await button(page, 'Open the photo that Ana commented on').click();
     await expect(page.getByRole('listitem')).toContainText('For the fridge.');
     await button(page, 'Close').click();
@@ -98,8 +90,6 @@ test("a friend adds their part to a meetup's post, and the group talks under it"
     await button(page, 'Back').click();
     await expect(button(page, /Pinned.*Above the clouds/)).toBeVisible();
     await expect(button(page, /Above the clouds.*Ana and Kai/)).toBeVisible();
-    await page.waitForTimeout(600);
-    await page.screenshot({ path: '.scratch/4.png' }); //SHOT
   });
 });
 
@@ -141,8 +131,6 @@ test('links open a long post at a part, its latest comment or an early one', asy
 
   await page.goto(`${server.url}/app/${posts}/${post.id}?anchor=${comments[2].id}`);
   await expect(page.getByText('Remark 2.')).toBeInViewport();
-  await page.waitForTimeout(600);
-  await page.screenshot({ path: '.scratch/5.png' }); //SHOT
 
   await page.goto(`${server.url}/app/${posts}/${part.id}`);
   await expect(page.getByRole('heading', { name: "Kai's part" })).toBeInViewport();
@@ -151,8 +139,6 @@ test('links open a long post at a part, its latest comment or an early one', asy
     await button(page, /^Photo 1,/).click();
     const panelTop = async () => (await page.getByRole('button', { expanded: true }).boundingBox()).y;
     expect(await panelTop()).toBeGreaterThan(page.viewportSize().height - 130);
-    await page.waitForTimeout(600);
-    await page.screenshot({ path: '.scratch/6.png' }); //SHOT
     await commentBox(page).fill('Lovely');
     await button(page, 'Send').click();
     await expect.poll(panelTop).toBeLessThan(page.viewportSize().height - 300);

@@ -16,7 +16,7 @@ export const photoComments = pgTable(
     flashPhotoId: uuid().references(() => flashPhotos.id, { onDelete: 'cascade' }),
     profileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     text: text().notNull(),
-    /** With `searchWords`, for search. A flash photo's comments are not searched, and have none. */
+    /** With `searchWords`, for search. A flash photo's comments are not searched, and have no words. */
     groupId: uuid(),
     searchWords: tsvector().notNull().default(''),
     createdAt: instant().notNull(),

@@ -163,11 +163,11 @@ export async function addComment(
   const { record: parent, profileId } = await requireSubjectAccess(context, viewer, named);
   const { groupId, postId } = parent;
   const subject = { ...named, postId };
-  const forSearch = postId ? { groupId, searchWords: searchWordsOf(text) } : {};
+  const searchWords = postId ? searchWordsOf(text) : '';
   return context.db.transaction(async (tx) => {
     const { rowCount } = await tx
       .insert(photoComments)
-      .values({ id, ...subject, ...forSearch, profileId, text, createdAt: context.clock.now() })
+      .values({ id, ...subject, groupId, searchWords, profileId, text, createdAt: context.clock.now() })
       .onConflictDoNothing();
     if (rowCount) {
       await recordActivity(tx, {
