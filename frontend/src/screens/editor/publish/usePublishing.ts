@@ -61,7 +61,9 @@ export function usePublishing({ firstFailedId }: DraftUploads): Publishing {
     if (session.isPublishing) void publishDraft(session, { client, photos });
   }, [session, client, photos]);
 
-  const mended = codeOf(error) === 'photosNotSent' && !firstFailedId;
+  const hasContent = useEditing(({ draft }) => draft.body.content.length > 0);
+  const code = codeOf(error);
+  const mended = (code === 'photosNotSent' && !firstFailedId) || (code === 'emptyPart' && hasContent);
   return {
     stage,
     error: mended ? undefined : error,
