@@ -19,3 +19,19 @@ export async function moveFingers(page: Page, ...strokes: Stroke[]) {
   return (type: 'touchEnd' | 'touchCancel' = 'touchEnd') =>
     screen.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
 }
+
+/** Puts one finger down and leaves it there, for a hold. */
+export async function putFingerDown(page: Page, at: { x: number; y: number }) {
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at] });
+  return {
+    async moveTo(to: { x: number; y: number }) {
+      for (let left = STEPS; left > 0; left -= 1) {
+        at = { x: at.x + (to.x - at.x) / left, y: at.y + (to.y - at.y) / left };
+        await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [at] });
+      }
+    },
+    lift: (type: 'touchEnd' | 'touchCancel' = 'touchEnd') =>
+      screen.send('Input.dispatchTouchEvent', { type, touchPoints: [] }),
+  };
+}

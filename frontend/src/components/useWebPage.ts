@@ -33,6 +33,13 @@ export function useFocusHolder(): RefObject<View | null> {
   return view;
 }
 
+/** A ref for a view in which a finger does not scroll while `isLocked` says so. */
+export function useScrollLock(isLocked: () => boolean): RefObject<View | null> {
+  const view = useRef<View>(null);
+  useWhileOnTop(useCallback((page) => view.current && page.lockScroll(view.current, isLocked), [isLocked]));
+  return view;
+}
+
 export function usePageTitle(title: string): void {
   useWhileOnTop(useCallback((page) => page.setTitle(title), [title]));
 }

@@ -30,6 +30,8 @@ export interface WebPage {
   setTitle(title: string): Undo;
   /** Gives the keyboard's focus to the screen on top. Undoing notes where in it the focus was. */
   holdFocus(screen: View): Undo;
+  /** Keeps a finger that is dragging something in this view from scrolling too, which would end the drag. */
+  lockScroll(view: View, isLocked: () => boolean): Undo;
   /** Hands the browser's Back to the latest caller, in place of leaving the screen. */
   catchBack(onBack: () => void): Undo;
   /** Back, in any tab, no longer leads to what was shown so far. */

@@ -41,6 +41,16 @@ function holdFocus(view: View): () => void {
   };
 }
 
+/** A browser reads `touch-action` only as a touch starts, and heeds only a listener that was there by then. */
+function lockScroll(view: View, isLocked: () => boolean): () => void {
+  const element = view as unknown as HTMLElement;
+  const hold = (event: TouchEvent): void => {
+    if (event.cancelable && isLocked()) event.preventDefault();
+  };
+  element.addEventListener('touchmove', hold, { passive: false });
+  return () => element.removeEventListener('touchmove', hold);
+}
+
 const SIGN_OUT_KEY = 'lastSignOut';
 
 const plainTitle = document.title;
@@ -71,6 +81,7 @@ export const browserPage: WebPage = {
   promptInstall,
   setUnread,
   holdFocus,
+  lockScroll,
   catchBack,
   forgetHistory,
   announceSignOut: () => localStorage.setItem(SIGN_OUT_KEY, (knownSignOut = String(Math.random()))),

@@ -7,7 +7,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
-import { radius, space } from '../../../theme/scales';
+import { radius } from '../../../theme/scales';
 
 type Cell = [x: number, y: number, width: number, height: number];
 
@@ -23,20 +23,33 @@ const cells: Record<PostLayout, Cell[]> = {
   oneByOne: rowTops.flatMap((y) => across(1, y)),
 };
 
-export function LayoutChoices({ onChoose }: { onChoose(layout: PostLayout): void }): ReactNode {
+interface Props {
+  /** The one that was just applied. */
+  chosen?: PostLayout;
+  onChoose(layout: PostLayout): void;
+}
+
+export function LayoutChoices({ chosen, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { fill, muted } = usePalette();
+  const { accent, fill, muted } = usePalette();
   return (
     <Row role="group" aria-label={t('editor.layouts.name')} style={styles.tiles}>
       {postLayouts.map((layout) => (
         <Touchable
           key={layout}
           onPress={() => onChoose(layout)}
-          style={[styles.tile, { backgroundColor: fill }]}
+          style={[styles.tile, { backgroundColor: fill, borderColor: layout === chosen ? accent : fill }]}
         >
-          <Svg aria-hidden width={48} height={33} viewBox="-1 -1 48 33" opacity={0.55}>
+          <Svg
+            aria-hidden
+            width={48}
+            height={33}
+            viewBox="-1 -1 48 33"
+            opacity={layout === chosen ? 1 : 0.55}
+            fill={layout === chosen ? accent : muted}
+          >
             {cells[layout].map(([x, y, width, height]) => (
-              <Rect key={`${x} ${y}`} x={x} y={y} width={width - 2} height={height - 2} rx={2} fill={muted} />
+              <Rect key={`${x} ${y}`} x={x} y={y} width={width - 2} height={height - 2} rx={2} />
             ))}
           </Svg>
           <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.name}>
@@ -54,8 +67,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
+    paddingTop: 6,
+    paddingBottom: 2,
+    borderWidth: 2,
     borderRadius: radius.md,
   },
   name: { fontSize: 12 },
