@@ -3,11 +3,16 @@ import { photoComments } from '@porchlight/backend/models/comments';
 import { flashPhotos, monthlyQuotas } from '@porchlight/backend/models/flash';
 import { discardedFiles, media } from '@porchlight/backend/models/media';
 import { commentsApi } from '@porchlight/common/contracts/comments';
+import { pathOf } from '@porchlight/common/contracts/endpoint';
+import { exportsApi } from '@porchlight/common/contracts/exports';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { groupsApi } from '@porchlight/common/contracts/groups';
+import { meApi } from '@porchlight/common/contracts/me';
 import { mediaApi } from '@porchlight/common/contracts/media';
+import { postsApi } from '@porchlight/common/contracts/posts';
 import { DAY, MINUTE } from '@porchlight/common/durations';
 import { eq } from 'drizzle-orm';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import type { Person } from '../support/person';
 import { makePhoto, photoForm, storedFiles, uploadPhoto } from '../support/photos';
@@ -217,4 +222,44 @@ test('after days of downtime, two clean-ups at once clear a backlog of several b
   await Promise.all([server.catchUp(), server.catchUp()]);
   expect(await server.db.$count(media, eq(media.groupId, groupId))).toBe(0);
   expect(await server.db.$count(discardedFiles)).toBe(0);
+});
+
+test("a friend's photo can go in my post only while they allow it, and is credited for as long as it is there", async () => {
+  const { mo, jo, ana, groupId, share } = await lakeCrew();
+  const [mine, withheld] = [await share(mo), await share(jo)];
+  const { id } = await jo.call(mediaApi.upload, {
+    query: { groupId, purpose: 'flash', allowsPosts: 'true' },
+    body: photoForm(photo),
+  });
+  const offered = async () =>
+    (await mo.call(flashApi.forPosts, { query: { groupId } })).items.map((each) => each.id).sort();
+  const keep = (id: string) => mo.call(flashApi.keep, { params: { id }, body: {} });
+  expect(await offered()).toEqual([mine, id].sort());
+  await expect(keep(withheld)).rejects.toThrow('flashNotForPosts');
+
+  const body = bodyOf(photoNode((await keep(id)).id), photoNode((await keep(mine)).id));
+  await jo.call(flashApi.allowPosts, { params: { id }, body: { allowsPosts: false } });
+  expect(await offered()).toEqual([mine]);
+  await expect(keep(id)).rejects.toThrow('flashNotForPosts');
+
+  server.clock.advance(DAY);
+  expect(await offered()).toEqual([]);
+  await server.catchUp();
+  const params = { id: (await publish(mo, groupId, { body })).id };
+  const credits = async () => (await ana.call(postsApi.get, { params })).photos.map(({ credit }) => credit);
+  async function exported() {
+    const zip = unzipSync(
+      new Uint8Array(await (await ana.fetch(pathOf(exportsApi.blog, { id: groupId }))).arrayBuffer()),
+    );
+    return Object.values(zip)
+      .map((file) => strFromU8(file, true))
+      .join()
+      .match(/Photo by [^<"]+/g);
+  }
+  expect(await credits()).toMatchObject([{ author: { nickname: 'Jo' } }, null]);
+  expect(new Set(await exported())).toEqual(new Set(['Photo by Jo']));
+
+  await jo.call(meApi.delete, { query: { posts: 'delete' } });
+  expect(await credits()).toEqual([{ author: null }, null]);
+  expect(new Set(await exported())).toEqual(new Set(['Photo by Former member']));
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { calendarApi } from '@porchlight/common/contracts/calendar';
+import { draftsApi } from '@porchlight/common/contracts/drafts';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi } from '@porchlight/common/contracts/polls';
@@ -8,11 +9,22 @@ import { DAY } from '@porchlight/common/durations';
 import { linking } from '@porchlight/frontend/src/navigation/linking';
 import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/stores/drafts';
 import { getStateFromPath } from '@react-navigation/native';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { optionIn } from '../support/polls';
 import { setDisplay } from './support/layout/window';
 import { harderDisplays, usualDisplay } from './support/native/display';
-import { closeSheet, followLink, openPhone, pageSays, peek, see, tap } from './support/phone';
+import {
+  closeSheet,
+  followLink,
+  openPhone,
+  pageLoads,
+  pageSays,
+  peek,
+  see,
+  tap,
+  watchPageCommands,
+} from './support/phone';
 import { askServer, clientOf, signUp } from './support/signUp';
 
 let demo: any;
@@ -231,6 +243,43 @@ test('a post that was waiting to go out when the app closed is published at the 
   await openPhone(ana, `groups/${id}/blog`);
   await see('“The cabin” is published.');
   expect(await listDrafts(ana.id, id)).toMatchObject([{ title: 'Not yet' }]);
+});
+
+test('a draft from another device is arranged, takes a flash photo, and goes back to the server', async () => {
+  await openPhone(demo.accounts.Mo, `groups/${ids.lake}/blog`, { alsoOn: harderDisplays });
+  await tap('A walk that got away from us');
+  await see('Arrange');
+  pageLoads();
+  const commands = watchPageCommands();
+  const expectCommand = (command: object) =>
+    waitFor(() => expect(commands()).toContainEqual(expect.objectContaining(command)));
+
+  await tap('Arrange');
+  const paragraph = await see(/^We only meant/, 'Magazine');
+  const [top, bottom] = [20, 2000].map((y) => ({ x: 40, y, absoluteX: 40, absoluteY: y }));
+  act(() => fireGestureHandler(getByGestureTestId('holdAndDrag'), [top!, top!, bottom!]));
+  await expectCommand({ type: 'moveRow', index: 0 });
+  fireEvent(paragraph, 'accessibilityAction', { nativeEvent: { actionName: 'later' } });
+  await expectCommand({ type: 'moveRow', index: 0, gap: 2 });
+  await tap(/^Photo 1 of 5/);
+  await see('To the end');
+  await tap('Select all');
+  await tap('Shape');
+  await tap('Arch');
+  await expectCommand({ type: 'changePhotos', changes: { shape: 'arch' } });
+  pageSays({ type: 'reported' });
+  await see('5 selected');
+  await tap('Done');
+
+  await tap('From Flash');
+  await tap('Photo by Jo');
+  await see('Add 1 photo');
+  await tap('Add 1 photo');
+  await expectCommand({ type: 'addPhotos' });
+  const [{ mediaId }] = commands().find((command) => command?.type === 'addPhotos').photos;
+  const mo = clientOf(demo.accounts.Mo);
+  const params = { id: (await mo.call(draftsApi.list)).items[0]!.id };
+  await waitFor(async () => expect((await mo.call(draftsApi.get, { params })).content).toContain(mediaId));
 });
 
 test('a deleted event is restored', async () => {

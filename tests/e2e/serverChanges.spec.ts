@@ -1,4 +1,5 @@
 import { chatApi } from '@porchlight/common/contracts/chat';
+import { draftsApi } from '@porchlight/common/contracts/drafts';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import type { Person } from '../support/person';
 import { startPoll } from '../support/polls';
@@ -85,6 +86,11 @@ for (const release of releases) {
       key.includes('/draft/') ? JSON.parse(text) : [],
     );
     expect(drafts).toHaveLength(2);
+    await page.reload();
+    const whole = drafts.map(({ id }) => expect.objectContaining({ id, missingMediaIds: [] }));
+    await expect
+      .poll(async () => (await mo.call(draftsApi.list)).items)
+      .toEqual(expect.arrayContaining(whole));
     for (const { postId, version, title, body, date, look, link } of drafts) {
       await page.goto(`./groups/${groupId}`);
       await page.getByRole('tab', { name: 'Blog' }).click();

@@ -12,6 +12,7 @@ import { DEMO_DOMAIN } from '../../demoLogins';
 import { ApiClient } from '../apiClient';
 import { AdjustableClock } from '../standIns/adjustableClock';
 import { DemoWorld } from './DemoWorld';
+import { seedDraft } from './drafts';
 import { demoPosts, flashRolls } from './posts';
 import { demoEvents, demoGroups, demoPolls, friends, type DemoGroup } from './records';
 import { seedEvent, seedPoll, seedPost } from './seedRecords';
@@ -69,6 +70,7 @@ export async function seedDemo(
       body: { flashPhotoId, text: 'Be quick, it goes tomorrow.' },
     });
   }
+  await seedDraft(world);
 
   world.goBackHours(72);
   const { id } = await world.clients.Mo.call(groupsApi.create, {

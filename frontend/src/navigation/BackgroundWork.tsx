@@ -8,6 +8,7 @@ import { usePush } from '../features/notifications/usePush';
 import { useReminders } from '../features/notifications/useReminders';
 import { useUnreadBadge } from '../features/notifications/useUnreadBadge';
 import { useSavingEndsWithSession } from '../features/photos/useSavePhotos';
+import { useDraftSync } from '../features/posts/useDraftSync';
 import { Paywall } from '../features/premium/Paywall';
 import { useAppThemeSync } from '../features/themes/appThemeStore';
 import { useBackgroundPublishing } from '../screens/editor/publish/useBackgroundPublishing';
@@ -44,6 +45,7 @@ export function BackgroundWork(): ReactNode {
   useEditorFetchedAhead();
   useUploadQueue();
   useBackgroundPublishing();
+  useDraftSync();
   useUnsentFlashResumed();
   // With the tab closed, friends would get nothing until the next visit.
   useUnloadGuard(() => countFlashOnItsWay() > 0);

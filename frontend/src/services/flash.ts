@@ -5,6 +5,7 @@ import {
   type GridPage,
   type Quota,
   type Roll,
+  type UsableFlashPhoto,
 } from '@porchlight/common/contracts/flash';
 import { SECOND } from '@porchlight/common/durations';
 import {
@@ -24,7 +25,16 @@ import { isMissing } from '../utils/errors';
 import { stopAll } from '../utils/listeners';
 import { noteServerTime, serverNow } from '../utils/serverClock';
 import { call } from './client/api';
-import { fetchAllPages, firstPages, patchCache, refresh, type DataKey } from './client/queries';
+import {
+  allItems,
+  byCursor,
+  fetchAllPages,
+  firstPages,
+  onEachPage,
+  patchCache,
+  refresh,
+  type DataKey,
+} from './client/queries';
 
 /** `photos` holds what has been fetched so far, newest first. */
 export type LoadedRoll = Roll & { photos: FlashPhoto[] };
@@ -32,15 +42,21 @@ export type LoadedRoll = Roll & { photos: FlashPhoto[] };
 type GridPages = InfiniteData<GridPage>;
 
 const gridKey = (groupId: string): DataKey => ['flash', groupId, 'grid'];
+const forPostsKey = (groupId: string): DataKey => ['flash', groupId, 'forPosts'];
 
 /** Each photo that this app has been told of, until it expires. */
 const known = new Map<string, { groupId: string; expiresAt: number }>();
+
+function noteExpiries(photos: FlashPhoto[]): void {
+  for (const { id, groupId, expiresAt } of photos)
+    known.set(id, { groupId, expiresAt: Date.parse(expiresAt) });
+}
 
 async function fetchGridPage(groupId: string, cursor?: string, limit?: number): Promise<GridPage> {
   const page = await call(flashApi.grid, { query: { groupId, cursor, limit } });
   // A slow answer carries an old time, which must not keep a photo longer.
   if (Date.parse(page.serverTime) > serverNow()) noteServerTime(page.serverTime);
-  for (const { id, expiresAt } of page.items) known.set(id, { groupId, expiresAt: Date.parse(expiresAt) });
+  noteExpiries(page.items);
   return page;
 }
 
@@ -115,6 +131,19 @@ export function useFlashRolls(groupId: string): UseInfiniteQueryResult<LoadedRol
   });
 }
 
+export const useFlashForPosts = (groupId: string): UseInfiniteQueryResult<UsableFlashPhoto[]> =>
+  useInfiniteQuery({
+    ...byCursor,
+    queryKey: forPostsKey(groupId),
+    async queryFn({ pageParam: cursor }) {
+      const page = await call(flashApi.forPosts, { query: { groupId, cursor } });
+      noteExpiries(page.items);
+      return page;
+    },
+    select: allItems<UsableFlashPhoto>,
+    meta: { memoryOnly: true },
+  });
+
 export const fetchWholeRoll = (groupId: string, profileId: string): Promise<FlashPhoto[]> =>
   fetchAllPages((cursor) => call(flashApi.list, { query: { groupId, profileId, cursor } }));
 
@@ -137,6 +166,11 @@ function withoutPhotos(grid: GridPages, ids: string[]): GridPages {
 
 function dropPhotos(client: QueryClient, groupId: string, ids: string[]): void {
   patchCache<GridPages>(client, gridKey(groupId), (grid) => withoutPhotos(grid, ids));
+  patchCache(
+    client,
+    forPostsKey(groupId),
+    onEachPage<FlashPhoto>((items) => items.filter(({ id }) => !ids.includes(id))),
+  );
   client.removeQueries({
     queryKey: ['comments', groupId],
     predicate: ({ queryKey }) => ids.some((id) => queryKey.includes(id)),

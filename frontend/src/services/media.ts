@@ -30,6 +30,7 @@ export interface UploadTarget {
   purpose: MediaPurpose;
   /** Where a flash photo is listed. */
   sortAt?: string;
+  allowsPosts?: boolean;
 }
 
 /** A decoded camera photo takes 50 MB or more. */
@@ -99,7 +100,7 @@ export async function isPhotoMissing(access: MediaAccess, mediaId: string, width
 export async function uploadPhoto(
   access: MediaAccess,
   original: PhotoFile,
-  { mediaId, groupId, purpose, sortAt }: UploadTarget,
+  { mediaId, groupId, purpose, sortAt, allowsPosts }: UploadTarget,
   sending: Sending = {},
 ): Promise<Picture> {
   const shrunk = await shrinking(() => original.shrink().catch(() => undefined));
@@ -107,7 +108,8 @@ export async function uploadPhoto(
   try {
     if (file.bytes > mediaLimits.bytes)
       throw new AppError('photoTooLarge', 413, { limit: mediaLimits.megabytes });
-    const path = `${mediaApi.upload.path}?groupId=${groupId}&purpose=${purpose}&id=${mediaId}${sortAt ? `&sortAt=${sortAt}` : ''}`;
+    const asFlash = (sortAt ? `&sortAt=${sortAt}` : '') + (allowsPosts ? '&allowsPosts=true' : '');
+    const path = `${mediaApi.upload.path}?groupId=${groupId}&purpose=${purpose}&id=${mediaId}${asFlash}`;
     const { status, data } = await uploadUnlessStalled(file, requestOf(access, path), sending);
     if (sending.signal?.aborted) throw new CanceledError();
     return pictureOf(settle<StoredMedia>(status, data, access.token));

@@ -1,9 +1,10 @@
+import { createHash } from 'node:crypto';
 import { BERLIN as zone } from '../../support/calendar';
 import { photoForm } from '../../support/photos';
 import { optionIn } from '../../support/polls';
 import { themeBody } from '../../support/themes';
 import type { Parts } from './requests';
-import { eventStart, words, type World } from './world';
+import { draft, eventStart, words, type World } from './world';
 
 const outsiders = { signedOut: 401, stranger: 404, removed: 404 };
 
@@ -61,6 +62,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     linkedOccurrenceStart: eventStart,
   };
   const plainPost = { title, body: { type: 'doc', content: [] }, ...toMeetup };
+  const digest = createHash('sha256').update(draft.content).digest('hex');
   const blogFilter = { authorProfileId: profileId, month: '2199-12' };
   const theme = themeBody({ font: 'lora', cornerStyle: 'round' });
   const upload = (purpose: string, id: string): Parts => ({
@@ -179,10 +181,22 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['GET /media/:id', 'authorAlone', at(ids.unpublishedId)],
     ['GET /flash-photos', 'members', inGroup({ profileId })],
     ['GET /flash-photos/by-uploader', 'members', inGroup()],
+    ['GET /flash-photos/for-posts', 'members', inGroup()],
+    ['PUT /flash-photos/:id/permission', 'author', at(flashPhotoId, { allowsPosts: true })],
     ['GET /flash-photos/quota', 'signedIn'],
     ['PUT /flash-photos/seen', 'members', { body: { groupId, upTo: deadline } }],
     ['POST /flash-photos/:id/keep', 'author', at(flashPhotoId, { id: fresh.mediaId })],
     ['DELETE /flash-photos/:id', 'authorOrOwner', at(flashPhotoId)],
+
+    ['GET /drafts', 'signedIn'],
+    ['GET /drafts/:id', 'authorAlone', at(ids.draftId)],
+    // A draft may name any photo, since its upload can come later.
+    [
+      'PUT /drafts/:id',
+      'members',
+      at(fresh.draftId, { ...draft, groupId, mediaIds: [fresh.retryKey], replaces: digest }),
+    ],
+    ['DELETE /drafts/:id', 'authorAlone', at(ids.draftId, undefined, { digest })],
 
     ['POST /posts', 'members', { body: { groupId, id: fresh.postId, ...plainPost } }],
     ['POST /posts', 'authorAlone', { body: { groupId, ...post, ...toEvent } }],

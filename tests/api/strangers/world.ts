@@ -4,11 +4,13 @@ import { calendarImports } from '@porchlight/backend/models/events';
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
+import { draftsApi } from '@porchlight/common/contracts/drafts';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { profilesApi } from '@porchlight/common/contracts/profiles';
 import { signInApi } from '@porchlight/common/contracts/signIn';
+import { draftRequest } from '../../../dev/server/demo/drafts';
 import { makeApple } from '../../support/apple';
 import { addEvent, deleteEntry, editEntry } from '../../support/calendar';
 import { signInMailTo } from '../../support/mail';
@@ -24,6 +26,8 @@ import { serverPerFile } from '../serverPerFile';
 export const words = { group: 'Quince', personal: 'Medlar', elsewhere: 'Loquat' };
 
 export const eventStart = optionIn(3).start;
+
+export const draft = draftRequest(randomUUID(), words.personal, [], eventStart).body;
 
 /** One record of every kind, all made by the author. */
 async function furnish(
@@ -72,6 +76,9 @@ async function furnish(
       flashPhotoId,
       postId: post.id,
       postPhotoId,
+      draftId: (
+        await author.call(draftsApi.save, { params: { id: randomUUID() }, body: { ...draft, groupId } })
+      ).id,
       commentId: (await author.call(commentsApi.create, { body: { postPhotoId, text: title } })).id,
       profileId: post.authorProfileId!,
       extraProfileId: (await author.call(profilesApi.create, { body: { groupId, nickname: own } })).id,

@@ -135,8 +135,17 @@ export async function peek(opener: Words, content: Words) {
   await closeSheet();
 }
 
-/** Speaks for the editor's page. adapters/editorBridge.tsx runs the real one. */
-export function pageSays(payload: EditorEvent) {
-  const data = JSON.stringify({ type: 'post-event', payload });
+function postFromPage(message: object) {
+  const data = JSON.stringify(message);
   act(() => webViews.mock.lastCall![0]().onMessage!({ nativeEvent: { data } } as any));
+}
+
+/** Speaks for the editor's page. adapters/editorBridge.tsx runs the real one. */
+export const pageSays = (payload: EditorEvent) => postFromPage({ type: 'post-event', payload });
+export const pageLoads = () => postFromPage({ type: 'editor-ready' });
+
+/** Gives the way to read the commands that the editor's page is sent from now on. */
+export function watchPageCommands() {
+  const posted = jest.spyOn(webViews.mock.results.at(-1)!.value, 'postMessage');
+  return () => posted.mock.calls.map(([text]) => JSON.parse(text as string).payload?.payload);
 }

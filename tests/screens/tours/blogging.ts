@@ -125,6 +125,26 @@ export const blogging: Tour = {
       await app.tap('general.close');
       await app.tap('editor.closing.keep');
     },
+    async arrange(app, { lake }) {
+      await app.go(`${lake}/blog`);
+      await app.tap(/^A walk that got away/);
+      await app.find('editor.body', 'textbox').waitFor();
+      await app.tap('editor.arrange.name');
+    },
+    'arrange-one': (app) => app.page.getByRole('dialog').getByRole('checkbox').nth(1).click(),
+    async 'arrange-several'(app) {
+      await app.tap('editor.arrange.selectAll');
+      await app.tap('editor.arrange.tools.shape', 'tab');
+    },
+    async 'from-flash'(app) {
+      await app.tap('general.done');
+      await app.tap('editor.fromFlash.name');
+      await app.page.getByRole('dialog').getByRole('checkbox').nth(2).click();
+    },
+    async 'photo-credits'(app) {
+      await app.dismiss();
+      await app.tap('editor.preview');
+    },
     'blog-drafts': (app, { lake }) => app.go(`${lake}/blog`),
     'discard-draft-dialog': (app) => app.tap('editor.drafts.discardNamed'),
     async 'editor-empty'(app) {

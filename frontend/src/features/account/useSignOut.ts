@@ -4,16 +4,16 @@ import { confirm, showError } from '../../components/feedback';
 import { useSession } from '../../contexts/session';
 import { countUnsent } from '../../services/outbox/useOutbox';
 import { endAllSessions, endSession } from '../../services/signOut';
-import { countDrafts } from '../../services/stores/drafts';
 import { countUnsentFlash } from '../../services/transfers/flashUploads';
 import { i18n } from '../../utils/i18n';
+import { countDraftsAtRisk } from '../posts/useDraftSync';
 import { useForgetUser } from './useForgetUser';
 
 /** Asks first, and names any work that exists only on this device. */
 export async function confirmSignOut(userId: string, title: string, message: string): Promise<boolean> {
   const { t } = i18n;
   const [drafts, unsent, photos] = await Promise.all([
-    countDrafts(userId),
+    countDraftsAtRisk(userId),
     countUnsent(userId),
     countUnsentFlash(userId),
   ]);

@@ -19,6 +19,7 @@ import { useDates } from '../../utils/dates';
 import { useNow } from '../../utils/serverClock';
 import { joinFacts } from '../../utils/text';
 import { confirmDiscardDraft, useDiscardDraft } from './useDrafts';
+import { useIsOnlyOnDevice } from './useDraftSync';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const now = useNow();
   const navigation = useNavigation();
   const discardDraft = useDiscardDraft(draft.groupId);
+  const isOnlyHere = useIsOnlyOnDevice(draft.id);
   const theme = paletteOf(draft.look.colours);
   const title = draft.partOf
     ? t('blog.part.yours', { title: draft.title })
@@ -34,8 +36,10 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const count = photosOf(draft.body).length;
   const facts = [
     t(`editor.drafts.${draft.publishing ?? (draft.version ? 'edit' : 'new')}`),
+    draft.isSecondVersion && t('editor.drafts.secondVersion'),
     count > 0 && t('editor.drafts.photos', { count }),
     dates.ago(draft.savedAt, now),
+    isOnlyHere && t('editor.drafts.deviceOnly'),
   ];
 
   async function discard(): Promise<void> {

@@ -44,6 +44,7 @@ export function PostArticle({
   onNearEnd,
   onRowsInView,
   shapeOf,
+  creditOf,
   drawPhoto,
   ...facts
 }: Props): ReactNode {
@@ -77,7 +78,12 @@ export function PostArticle({
             ) : item.type === 'words' ? (
               <ArticleText row={item} />
             ) : (
-              <ArticlePhotos photos={item.photos} shapeOf={shapeOf} drawPhoto={drawPhoto} />
+              <ArticlePhotos
+                photos={item.photos}
+                shapeOf={shapeOf}
+                creditOf={creditOf}
+                drawPhoto={drawPhoto}
+              />
             )
           }
           drawDistance={drawDistance[stage]}

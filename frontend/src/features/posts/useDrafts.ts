@@ -34,9 +34,13 @@ const mediaIdsOf = ({ body, copies }: Draft): string[] => [
   ...Object.keys(copies),
 ];
 
-/** Deletes a draft, and the device's copies of those of its photos that no other draft holds. */
 export async function discardDraft(userId: string, draft: Draft, photos: DraftPhotos): Promise<void> {
   await deleteDraft(userId, draft);
+  await forgetPhotosOf(userId, draft, photos);
+}
+
+/** Deletes the device's copies of those of a deleted draft's photos that no other draft holds. */
+export async function forgetPhotosOf(userId: string, draft: Draft, photos: DraftPhotos): Promise<void> {
   const stillHeld = new Set((await listDrafts(userId, draft.groupId)).flatMap(mediaIdsOf));
   // The draft is gone, so a copy that stays behind is no reason to report a failure.
   await photos.forget(mediaIdsOf(draft).filter((mediaId) => !stillHeld.has(mediaId))).catch(() => undefined);

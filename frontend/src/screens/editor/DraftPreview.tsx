@@ -1,5 +1,5 @@
 import type { PhotoAttrs } from '@porchlight/common/contracts/postBody';
-import { writersOf, type Post } from '@porchlight/common/contracts/posts';
+import { writersOf, type Post, type PostPhoto } from '@porchlight/common/contracts/posts';
 import type { PhotoBox } from '@porchlight/common/rules/photoLayout';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -17,11 +17,17 @@ import { useBackToClose, useEditing } from './sessionContext';
 /** The real post view, laid over the page. */
 export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { groupId, postId, partOf, title, date, look, body, link } = useEditing((state) => state.draft);
+  const { groupId, postId, partOf, title, date, look, body, link, credits } = useEditing(
+    (state) => state.draft,
+  );
   const activeProfile = useGroup(groupId).data?.activeProfile;
   const published = useQueryClient().getQueryData<Post>(postKey(groupId, postId));
   const author = published?.author ?? activeProfile ?? null;
   useBackToClose(onClose);
+  const creditOf = ({ mediaId }: PhotoAttrs): PostPhoto['credit'] =>
+    credits?.[mediaId]
+      ? { author: credits[mediaId] }
+      : published?.photos.find((photo) => photo.mediaId === mediaId)?.credit;
   const drawPhoto = (photo: PhotoAttrs, { left, top, ...frame }: PhotoBox): ReactNode => (
     <DraftPhoto
       {...frame}
@@ -44,6 +50,7 @@ export function DraftPreview({ onClose }: { onClose(): void }): ReactNode {
         look={look}
         body={body}
         link={link}
+        creditOf={creditOf}
         drawPhoto={drawPhoto}
       />
     </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -91,9 +92,11 @@ interface Props {
   previewing: boolean;
   onPreview(shown: boolean): void;
   onTheme(): void;
+  /** Left out where there is no room for its button. */
+  onArrange?(): void;
 }
 
-export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNode {
+export function EditorHeader({ previewing, onPreview, onTheme, onArrange }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saving = useEditing((state) => state.saving);
@@ -120,6 +123,9 @@ export function EditorHeader({ previewing, onPreview, onTheme }: Props): ReactNo
         onBack={previewing ? () => onPreview(false) : navigation.goBack}
         subtitle={previewing ? t('editor.preview') : status}
       >
+        {onArrange && (
+          <IconButton icon={LayoutDashboard} label={t('editor.arrange.name')} onPress={onArrange} />
+        )}
         {!isPart && <IconButton icon={Palette} label={t('editor.theme')} onPress={onTheme} />}
         <IconButton
           icon={previewing ? Pencil : Eye}

@@ -3,6 +3,7 @@ import { lookOf } from '@porchlight/common/contracts/themes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { showToast } from '../../components/feedback';
 import { Screen } from '../../components/Screen';
 import { SidePanelRoom, useHasRoomBeside } from '../../components/SidePanel';
@@ -10,17 +11,24 @@ import { useDevice } from '../../contexts/device';
 import { PaletteProvider } from '../../contexts/palette';
 import { ThemePickerSheet } from '../../features/themes/ThemePickerSheet';
 import { paletteOf } from '../../theme/palettes';
+import { useColumnWidth } from '../../utils/layout';
+import { ArrangeScreen } from './arrange/ArrangeScreen';
 import { DetailSheets } from './DetailSheets';
 import { DraftPreview } from './DraftPreview';
 import { EditorHeader } from './EditorHeader';
+import { FlashPicker } from './FlashPicker';
 import { LinkSheet } from './LinkSheet';
 import { PhotoSheet } from './photo/PhotoSheet';
 import { useAddPhotos } from './photo/useAddPhotos';
 import { usePagePictures } from './photo/usePagePictures';
 import { useDraftSession, useEditing, usePageEvents, useSyncedCommand } from './sessionContext';
 import { Toolbar } from './Toolbar';
+import { useChangesFromElsewhere } from './useChangesFromElsewhere';
 import { useEditorTheme, useFreshTheme } from './useEditorTheme';
 import { useSaveOnLeaving } from './useSaveOnLeaving';
+
+/** In a narrower window, Arrange is in the toolbar. */
+const FULL_HEADER_WIDTH = 360;
 
 /** Keeps the page informed. It follows the page's every load, which need not draw the screen again. */
 function PageEffects({ hidden }: { hidden: boolean }): ReactNode {
@@ -29,6 +37,7 @@ function PageEffects({ hidden }: { hidden: boolean }): ReactNode {
   useFreshTheme();
   usePagePictures();
   useSaveOnLeaving();
+  useChangesFromElsewhere();
   useSyncedCommand({ type: 'setHidden', hidden });
   usePageEvents(({ type }) => {
     if (type === 'pasteRefused') showToast(t('editor.pasteRefused', { limit: bodyLimits.characters }));
@@ -45,7 +54,8 @@ export function PostEditor(): ReactNode {
   const look = useEditing((state) => state.draft.look);
   const themeId = useEditing((state) => state.draft.themeId);
   const adjusting = useEditing((state) => !!state.photo);
-  const [sheet, setSheet] = useState<'theme' | 'link'>();
+  const [sheet, setSheet] = useState<'theme' | 'link' | 'flash' | 'arrange' | 'arranged'>();
+  const hasFullHeader = useColumnWidth() >= FULL_HEADER_WIDTH;
   const [previewing, setPreviewing] = useState(false);
   const isWide = useHasRoomBeside();
   const addPhotos = useAddPhotos();
@@ -57,6 +67,11 @@ export function PostEditor(): ReactNode {
 
   const editLink = (): void => open('link');
 
+  function arrange(): void {
+    session.send({ type: 'report' });
+    open('arrange');
+  }
+
   function preview(shown: boolean): void {
     session.send({ type: 'blur' });
     session.send({ type: 'report' });
@@ -67,16 +82,32 @@ export function PostEditor(): ReactNode {
     <PaletteProvider value={paletteOf(look.colours)}>
       <SidePanelRoom panel={adjusting && isWide && <PhotoSheet beside />}>
         <Screen>
-          <EditorHeader previewing={previewing} onPreview={preview} onTheme={() => open('theme')} />
+          <EditorHeader
+            previewing={previewing}
+            onPreview={preview}
+            onTheme={() => open('theme')}
+            onArrange={hasFullHeader ? arrange : undefined}
+          />
           <View style={styles.page}>
             <Page onReady={session.attach} onEvent={session.handle}>
-              {!previewing && !adjusting && <Toolbar onPhotos={addPhotos} onLink={editLink} />}
+              {!previewing && !adjusting && (
+                <Toolbar
+                  onPhotos={addPhotos}
+                  onFlash={() => open('flash')}
+                  onLink={editLink}
+                  onArrange={hasFullHeader ? undefined : arrange}
+                />
+              )}
             </Page>
             {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
           </View>
           {adjusting && !isWide && <PhotoSheet />}
           <PageEffects hidden={previewing} />
           <DetailSheets />
+          {sheet === 'flash' && <FlashPicker onClose={() => setSheet(undefined)} />}
+          {sheet === 'arrange' && <ArrangeScreen onClose={() => setSheet('arranged')} />}
+          {/* Publish lies under that screen's Done. */}
+          {sheet === 'arranged' && <DoubleTapGuard />}
           <LinkSheet open={sheet === 'link'} onClose={() => setSheet(undefined)} />
           <ThemePickerSheet
             scope="blog"

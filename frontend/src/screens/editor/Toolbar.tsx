@@ -5,6 +5,7 @@ import Highlighter from 'lucide-react-native/icons/highlighter';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListIndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
@@ -18,6 +19,7 @@ import TextAlignCenter from 'lucide-react-native/icons/text-align-center';
 import TextQuote from 'lucide-react-native/icons/text-quote';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -80,10 +82,12 @@ function ToolRow({ children }: { children: ReactNode }): ReactNode {
 
 interface Props {
   onPhotos(): void;
+  onFlash(): void;
   onLink(): void;
+  onArrange?(): void;
 }
 
-export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
+export function Toolbar({ onPhotos, onFlash, onLink, onArrange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fill } = usePalette();
@@ -112,6 +116,15 @@ export function Toolbar({ onPhotos, onLink }: Props): ReactNode {
       <ToolButton icon={ImagePlus} label={t('editor.tools.photos')} tone="accent" onPress={onPhotos} />
       <View style={styles.rule} />
       <ToolRow>
+        {onArrange && (
+          <ToolButton
+            icon={LayoutDashboard}
+            label={t('editor.arrange.name')}
+            tone="accent"
+            onPress={onArrange}
+          />
+        )}
+        <ToolButton icon={Zap} label={t('editor.fromFlash.name')} tone="accent" onPress={onFlash} />
         {format('bold', Bold)}
         {format('italic', Italic)}
         {format('heading', Heading1)}

@@ -74,13 +74,14 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
   // Starting a selection redraws every tile, so the bar below answers first.
   const tickedIds = useDeferredValue(selection.ids);
   const pressTile = selection.ids ? selection.toggle : (id: string) => setOpenId(id);
-  const actions = useFlashActions(groupId, selection.end);
   useMarkSeen(rolls?.[0]?.lastSharedAt, (upTo) => call(flashApi.markSeen, { body: { groupId, upTo } }));
 
   const uploaderOf = (photo: FlashPhoto): Author | null =>
     rolls?.find(({ uploader }) => uploader.id === photo.uploaderProfileId)?.uploader ?? null;
   const isMine = (photo: FlashPhoto): boolean => uploaderOf(photo)?.userId === userId;
+  const canKeep = (photo: FlashPhoto): boolean => photo.allowsPosts || isMine(photo);
   const canRemove = (photo: FlashPhoto): boolean => ownerId === userId || isMine(photo);
+  const actions = useFlashActions(groupId, uploaderOf, selection.end);
 
   function drawFooter(): ReactNode {
     if (actions.keep.isPending) {
@@ -98,7 +99,8 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
       <SelectionBar
         photos={selected}
         actions={actions}
-        canKeep={selected.every(isMine)}
+        areMine={selected.every(isMine)}
+        canKeep={selected.every(canKeep)}
         canRemove={selected.every(canRemove)}
         onEnd={selection.end}
       />
@@ -136,7 +138,7 @@ export function FlashSection({ group: { id: groupId, ownerId } }: { group: Group
         openId={openId}
         actions={actions}
         uploaderOf={uploaderOf}
-        canKeep={isMine}
+        canKeep={canKeep}
         canRemove={canRemove}
         onClose={() => setOpenId(undefined)}
       />

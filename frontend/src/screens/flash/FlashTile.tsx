@@ -1,4 +1,5 @@
 import type { FlashPhoto } from '@porchlight/common/contracts/flash';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -17,6 +18,7 @@ import { PaletteProvider, themedStyles } from '../../contexts/palette';
 import type { Shape } from '../../device/photos';
 import { LocalPhoto } from '../../features/photos/LocalPhoto';
 import { Photo } from '../../features/photos/Photo';
+import { SelectionMark } from '../../features/photos/PhotoMarks';
 import { useIsSaved } from '../../services/stores/savedPhotos';
 import { cancelUpload, isPermanentFailure, retryUpload, useUploads } from '../../services/transfers/uploads';
 import { darkPalette, overPhoto } from '../../theme/palettes';
@@ -46,6 +48,7 @@ export function FlashTile(props: Props): ReactNode {
     timeLeft,
     photo.commentCount > 0 && t('flash.comments', { count: photo.commentCount }),
     isSaved && t('flash.saved'),
+    photo.allowsPosts && t('flash.allowsPosts'),
   ];
   return (
     <Touchable
@@ -63,9 +66,9 @@ export function FlashTile(props: Props): ReactNode {
         width={width}
         height={height}
       />
-      {selected && <View style={styles.ring} />}
-      {(isSaved || isSelecting || photo.commentCount > 0) && (
-        <Row gap={4} style={styles.top}>
+      {isSelecting && <SelectionMark selected={selected} corners={styles.corners} />}
+      {(isSaved || photo.allowsPosts || photo.commentCount > 0) && (
+        <Row wrap gap={4} style={styles.top}>
           {isSaved && (
             <Row gap={2} style={styles.pill}>
               <Icon icon={Download} size={13} colour={overPhoto.ink} />
@@ -80,9 +83,9 @@ export function FlashTile(props: Props): ReactNode {
               </Text>
             </Row>
           )}
-          {isSelecting && (
-            <View style={[styles.disc, styles.tick, selected && styles.ticked]}>
-              {selected && <Icon icon={Check} size={15} tone="onAccent" />}
+          {photo.allowsPosts && !isSelecting && (
+            <View style={[styles.disc, styles.last]}>
+              <Icon icon={BookOpen} size={13} colour={overPhoto.ink} />
             </View>
           )}
         </Row>
@@ -100,7 +103,7 @@ export function FlashTile(props: Props): ReactNode {
 
 export const useTileStyles = themedStyles((palette) => ({
   tile: { borderRadius: radius.sm, backgroundColor: palette.fill, overflow: 'hidden' },
-  top: { position: 'absolute', top: INSET, left: INSET, right: INSET },
+  top: { position: 'absolute', top: INSET, left: INSET, right: INSET, rowGap: 4 },
   bottom: { position: 'absolute', bottom: INSET, left: INSET, right: 3 },
   progress: {
     position: 'absolute',
@@ -129,15 +132,8 @@ export const useTileStyles = themedStyles((palette) => ({
     borderRadius: radius.pill,
     backgroundColor: overPhoto.shade,
   },
-  tick: { marginLeft: 'auto', borderWidth: 2, borderColor: overPhoto.ink, backgroundColor: '#00000040' },
-  ticked: { backgroundColor: palette.accent },
-  ring: {
-    position: 'absolute',
-    inset: 0,
-    borderRadius: radius.sm,
-    borderWidth: 3,
-    borderColor: palette.accent,
-  },
+  last: { marginLeft: 'auto' },
+  corners: { borderRadius: radius.sm },
   veil: {
     position: 'absolute',
     inset: 0,

@@ -13,11 +13,13 @@ import { useAndroidBack } from '../../components/useAndroidBack';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { inPickedOrder } from '../../services/flash';
 import { space } from '../../theme/scales';
+import { AllowPostsBox } from './UploadBar';
 import type { FlashActions } from './useFlashActions';
 
 interface Props {
   photos: FlashPhoto[];
   actions: FlashActions;
+  areMine: boolean;
   canKeep: boolean;
   canRemove: boolean;
   onEnd(): void;
@@ -25,7 +27,8 @@ interface Props {
 
 export function SelectionBar({
   photos,
-  actions: { keep, remove },
+  actions: { keep, togglePosts, remove },
+  areMine,
   canKeep,
   canRemove,
   onEnd,
@@ -57,6 +60,12 @@ export function SelectionBar({
         )}
         <Button compact variant="plain" label={t('general.cancel')} onPress={onEnd} style={styles.end} />
       </Row>
+      {count > 0 && areMine && (
+        <AllowPostsBox
+          checked={photos.every(({ allowsPosts }) => allowsPosts)}
+          onPress={() => togglePosts.mutate(photos)}
+        />
+      )}
       <Row wrap style={styles.actions}>
         {count > 0 && canKeep && (
           <Button

@@ -1,19 +1,25 @@
 import { flashApi } from '@porchlight/common/contracts/flash';
 import type { Group } from '@porchlight/common/contracts/groups';
 import { plans } from '@porchlight/common/limits';
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 import { Button } from '../../components/Button';
 import { ask, showError } from '../../components/feedback';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { pickPhotos } from '../../features/photos/pickPhotos';
 import { useSavePhotos } from '../../features/photos/useSavePhotos';
 import { openPaywall } from '../../features/premium/openPaywall';
@@ -49,16 +55,21 @@ async function fitsQuota(count: number): Promise<boolean> {
   return !!wantsPremium && (await openPaywall('flash')) && fitsQuota(count);
 }
 
+/** Both Upload buttons go by it. It lasts only while its box shows, so that nothing is allowed unawares. */
+const useAllowsPosts = create(() => false);
+const setAllowsPosts = useAllowsPosts.setState;
+
 /** Picks photos and shares them: all of them, or none when they would pass the month's limit. */
 function useShareFlash(groupId: string): () => void {
   const access = useMediaAccess();
   const client = useQueryClient();
+  const allowsPosts = useAllowsPosts();
 
   async function pickAndShare(): Promise<void> {
     const unshared = await pickPhotos(access.photos);
     try {
       if (!unshared.length || !(await fitsQuota(unshared.length))) return;
-      shareFlash(access, client, groupId, unshared.splice(0));
+      shareFlash(access, client, groupId, unshared.splice(0), allowsPosts);
     } finally {
       for (const file of unshared) file.release();
     }
@@ -92,6 +103,18 @@ function Meter({ label, note, share, action }: MeterProps): ReactNode {
   );
 }
 
+export function AllowPostsBox({ checked, onPress }: { checked: boolean; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.box}>
+      <Icon icon={checked ? SquareCheck : Square} size={22} tone={checked ? 'accent' : 'muted'} />
+      <Text variant="meta" tone="text" maxFontSizeMultiplier={1.3} style={styles.words}>
+        {t('flash.allowPosts')}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface Props {
   groupId: string;
   /** Left out when there is nothing to select. */
@@ -106,6 +129,9 @@ export function UploadBar({ groupId, onSelect }: Props): ReactNode {
   const quota = useFlashQuota().data;
   const { progress, stop } = useSavePhotos();
   const share = useShareFlash(groupId);
+  const allowsPosts = useAllowsPosts();
+  const isFocused = useIsFocused();
+  useEffect(() => () => setAllowsPosts(false), [groupId, isFocused]);
   const resets =
     quota && t('flash.resets', { day: dates.date(quota.resetsAt), time: dates.time(quota.resetsAt) });
   return (
@@ -131,19 +157,25 @@ export function UploadBar({ groupId, onSelect }: Props): ReactNode {
           action={onSelect && { label: t('flash.select'), onPress: onSelect }}
         />
       )}
+      <AllowPostsBox checked={allowsPosts} onPress={() => setAllowsPosts(!allowsPosts)} />
       <Button
         icon={isOnline ? ImagePlus : CloudOff}
         label={t('flash.upload')}
         disabled={!isOnline}
         onPress={share}
-        style={styles.upload}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  upload: { marginTop: space.sm },
+  box: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginVertical: -space.xs,
+  },
   top: { minHeight: TOUCH_SIZE, marginBottom: 2 },
   words: { flex: 1 },
   action: { marginRight: -space.sm },

@@ -1,3 +1,5 @@
+import type { Author } from '@porchlight/common/contracts/author';
+import { draftLimits } from '@porchlight/common/contracts/drafts';
 import { characterCount, truncate } from '@porchlight/common/contracts/fields';
 import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
 import type { Picture } from '@porchlight/common/contracts/media';
@@ -7,16 +9,17 @@ import { applyLayout } from '@porchlight/common/rules/postLayouts';
 import { defaultBlogLook, defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import isEqual from 'fast-deep-equal';
 import type { Writing } from '../../device/editor';
 import { dayOf } from '../../utils/dates';
 import { AppError } from '../../utils/errors';
 import { Listeners } from '../../utils/listeners';
 import type { EntryParams } from '../../utils/routes';
 import { serverNow } from '../../utils/serverClock';
-import { readUserEntries, storeUserEntry, userKey, userKeys } from '../../utils/userStorage';
+import { readUserEntries, storeUserEntry, userKey } from '../../utils/userStorage';
 
-/** Android can write a larger entry, but cannot read it back. */
-const MAX_ENTRY_BYTES = 2_000_000;
+/** Marks a draft that was published or discarded here, until the server has been told. */
+export const DELETED_DRAFT_PREFIX = 'deletedDraft/';
 
 /** An entry that has since been deleted has no id left, only its title and date. */
 export interface DraftLink extends PostLink {
@@ -38,7 +41,7 @@ export interface Draft extends Writing {
   partOf?: string;
   /** The version of the published post that this draft changes. A new post has none. */
   version?: number;
-  /** Tells an edit of ours whose reply was lost from one made elsewhere. */
+  /** Tells a write of ours whose reply was lost from one made elsewhere. */
   sentDigest?: string;
   /** The writer has pressed Publish: it is still to go out, or it failed after the editor was closed. */
   publishing?: 'pending' | 'failed';
@@ -49,10 +52,22 @@ export interface Draft extends Writing {
   /** The photos that have a copy on this device, by media id. Removed ones stay, since an undo may want them. */
   copies: Record<string, 'unsent' | 'sent'>;
   savedAt: number;
+  /** Whose flash photos it uses, by media id, for the preview. The server keeps its own note. */
+  credits?: Record<string, Author>;
+  /** The digest of the version from another device that this one was written on top of. */
+  basedOn?: string;
+  /** It was set beside another device's version of the same draft. */
+  isSecondVersion?: true;
 }
 
 const watchers = new Listeners();
 export const watchDrafts = watchers.add;
+
+const replacements = new Listeners<{ id: string; next?: Draft }>();
+/** Syncing has changed a stored draft, moved it to another id or deleted it. */
+export const onDraftReplaced = replacements.add;
+
+let writesBegun = 0;
 
 const entryNameOf = ({ groupId, id }: Draft): string => `draft/${groupId}/${id}`;
 
@@ -62,20 +77,44 @@ export async function listDrafts(userId: string, groupId?: string): Promise<Draf
   return drafts.sort((one, other) => other.savedAt - one.savedAt);
 }
 
-export const countDrafts = async (userId: string): Promise<number> =>
-  (await userKeys(userId, 'draft/')).length;
-
 /** Starts the write before it returns, so that a browser tab that is closing still finishes it. */
 export async function saveDraft(userId: string, draft: Draft): Promise<void> {
   const text = JSON.stringify({ ...draft, savedAt: serverNow() });
-  if (new TextEncoder().encode(text).length > MAX_ENTRY_BYTES) throw new AppError('postTooIntricate');
+  if (new TextEncoder().encode(text).length > draftLimits.bytes) throw new AppError('postTooIntricate');
+  writesBegun += 1;
   await storeUserEntry(userId, entryNameOf(draft), text);
   watchers.emit();
 }
 
 export async function deleteDraft(userId: string, draft: Draft): Promise<void> {
-  await AsyncStorage.removeItem(userKey(userId, entryNameOf(draft)));
+  writesBegun += 1;
+  await Promise.all([
+    AsyncStorage.removeItem(userKey(userId, entryNameOf(draft))),
+    // Only a draft that was never stored can leave no room for its mark.
+    storeUserEntry(userId, DELETED_DRAFT_PREFIX + draft.id, JSON.stringify(draft.id)).catch(() => undefined),
+  ]);
   watchers.emit();
+}
+
+/** For syncing. It does nothing, and says so, if the stored draft is no longer the expected one. */
+export async function replaceDraft(
+  userId: string,
+  expected: Draft | undefined,
+  next: Draft | undefined,
+): Promise<boolean> {
+  const named = expected ?? next;
+  if (!named) return false;
+  const [key, writesBefore] = [userKey(userId, entryNameOf(named)), writesBegun];
+  const stored = await AsyncStorage.getItem(key);
+  if (writesBegun !== writesBefore || !isEqual(stored ? JSON.parse(stored) : undefined, expected))
+    return false;
+  const writing = next && storeUserEntry(userId, entryNameOf(next), JSON.stringify(next));
+  // An open editor hears before its next save, which would otherwise go under the old id.
+  replacements.emit({ id: named.id, next });
+  if (writing) await writing;
+  if (next?.id !== named.id) await AsyncStorage.removeItem(key);
+  watchers.emit();
+  return true;
 }
 
 /** An event's title may be longer than a post's. */
@@ -140,8 +179,9 @@ export async function createDraftFromPhotos(
   userId: string,
   groupId: string,
   pictures: Picture[],
+  credits?: Draft['credits'],
 ): Promise<Draft> {
-  const draft = blankDraft(groupId);
+  const draft = { ...blankDraft(groupId), credits };
   const cornerRadius = photoRadiusOf[draft.look.cornerStyle];
   const photos = pictures.map<PhotoNode>(({ mediaId, width, height }) => ({
     type: 'photo',

@@ -20,6 +20,7 @@ interface UnsentFlash {
   pickedAt: number;
   /** Its place among the photos that were picked with it. */
   position?: number;
+  allowsPosts?: boolean;
 }
 
 const KEY_PREFIX = 'unsentFlash/';
@@ -45,11 +46,11 @@ function blockerOf({ pickedAt }: UnsentFlash, file: PhotoFile | undefined): AppE
 
 function queue(access: MediaAccess, client: QueryClient, unsent: UnsentFlash, file?: PhotoFile): void {
   const { userId, photos } = access;
-  const { mediaId, groupId, pickedAt, position = 0 } = unsent;
+  const { mediaId, groupId, pickedAt, allowsPosts, position = 0 } = unsent;
   const sortAt = new Date(pickedAt - position).toISOString();
   const blocker = blockerOf(unsent, file);
   queueUpload(
-    { mediaId, groupId, purpose: 'flash', sortAt, previewUri: file?.uri },
+    { mediaId, groupId, purpose: 'flash', sortAt, allowsPosts, previewUri: file?.uri },
     {
       access,
       open: async () => file ?? Promise.reject(blocker),
@@ -83,8 +84,9 @@ export function shareFlash(
   client: QueryClient,
   groupId: string,
   files: PhotoFile[],
+  allowsPosts = false,
 ): void {
-  const pick = { format: 1, groupId, pickedAt: serverNow() } as const;
+  const pick = { format: 1, groupId, allowsPosts, pickedAt: serverNow() } as const;
   files.forEach((file, position) =>
     shareOne(access, client, { ...pick, mediaId: randomUUID(), position }, file),
   );

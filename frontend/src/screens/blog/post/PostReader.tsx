@@ -52,6 +52,7 @@ function drawingOf(post: Post, onOpen: (photoId: string) => void): PhotoDrawing 
   const stored = new Map(photosWithParts(post).map((photo) => [photo.mediaId, photo]));
   return {
     shapeOf: ({ mediaId }) => stored.get(mediaId),
+    creditOf: ({ mediaId }) => stored.get(mediaId)?.credit,
     drawPhoto({ mediaId }, { left, top, ...box }) {
       const photo = stored.get(mediaId);
       return photo && <PhotoButton photo={photo} {...box} onOpen={onOpen} />;

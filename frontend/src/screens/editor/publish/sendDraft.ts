@@ -64,8 +64,6 @@ export function formerPlaces(
 export type Outcome =
   { result: 'stored' | 'compare' | 'discard'; post: Post } | { result: 'again' | 'stopped' };
 
-const FIRST_VERSION = 1;
-
 /** By then the group and the post are known to exist, so what a write cannot find is a custom theme. */
 const throwThemeError =
   ({ themeId, partOf }: Draft) =>
@@ -73,14 +71,16 @@ const throwThemeError =
     throw isMissing(error) && !partOf && !(themeId in blogLooks) ? new AppError('postThemeGone', 400) : error;
   };
 
-/** A repeated create gives the stored post, so this is safe after a lost reply. */
-function createOrFetch(draft: Draft): Promise<Post | undefined> {
+/** The digest is stored first, to tell this post, after a lost reply, from one that another device published. */
+async function createPost(session: DraftSession, draft: Draft): Promise<Post> {
   const { postId: id, groupId, partOf } = draft;
-  if (!draft.version) {
-    return call(postsApi.create, {
-      body: { ...contentOf(draft), id, groupId, partOf, zone: deviceZone() },
-    }).catch(throwThemeError(draft));
-  }
+  await session.change({ sentDigest: await digestOf(contentOf(draft)) });
+  return call(postsApi.create, {
+    body: { ...contentOf(draft), id, groupId, partOf, zone: deviceZone() },
+  }).catch(throwThemeError(draft));
+}
+
+function findPost(id: string): Promise<Post | undefined> {
   return call(postsApi.get, { params: { id } }).catch((error: unknown) => {
     if (isMissing(error)) return undefined;
     throw error;
@@ -129,9 +129,10 @@ async function mayDropPhotos(session: DraftSession, draft: Draft, post: Post): P
 
 /** Brings the server's post into line with this state of the draft, asking the writer wherever something would be lost. */
 export async function sendDraft(session: DraftSession, draft: Draft): Promise<Outcome> {
-  let post: Post | undefined;
+  const earlier = await findPost(draft.postId);
+  let post = earlier;
   try {
-    post = await createOrFetch(draft);
+    if (!draft.version) post ??= await createPost(session, draft);
   } catch (error) {
     if (partRefusals.includes(codeOf(error))) return publishAlone(session, error);
     throw error;
@@ -147,7 +148,7 @@ export async function sendDraft(session: DraftSession, draft: Draft): Promise<Ou
   if (isEqual(mine, theirs) && !refreshTheme) return { result: 'stored', post };
 
   const { version } = post;
-  if (version !== (draft.version ?? FIRST_VERSION) && (await digestOf(theirs)) !== draft.sentDigest) {
+  if (earlier && version !== draft.version && (await digestOf(theirs)) !== draft.sentDigest) {
     requireEditor(session);
     const answer = await askAboutOtherVersion();
     if (!answer) return { result: 'stopped' };
