@@ -5,7 +5,7 @@ import { ownEventsIn, saveEvents } from '@porchlight/backend/services/events/sto
 import { pageSpace } from '@porchlight/backend/services/exports/stylesheet';
 import { zipOf } from '@porchlight/backend/services/exports/zip';
 import { chatApi } from '@porchlight/common/contracts/chat';
-import { commentsApi } from '@porchlight/common/contracts/comments';
+import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
 import { exportsApi } from '@porchlight/common/contracts/exports';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { groupsApi } from '@porchlight/common/contracts/groups';
@@ -72,7 +72,7 @@ test('a blog comes as themed pages, with every photo and font that they need', a
     .filter((name) => /\.(html|css)$/.test(name))
     .flatMap((name) =>
       Array.from(
-        zip.text(name).matchAll(/(?:src="|href="|url\()([^")]+)/g),
+        zip.text(name).matchAll(/(?:src="|href="|url\()(?!data:|#)([^")]+)/g),
         ([, to]) => new URL(to, `file:///${name}`).href,
       ),
     );
@@ -82,6 +82,37 @@ test('a blog comes as themed pages, with every photo and font that they need', a
 
   const { bytes } = await mo.call(exportsApi.blogSize, { params: group });
   expect(bytes / zip.size).toBeCloseTo(1, 0);
+});
+
+test('a post keeps its decor, parts and thread, on its page and in the book', async () => {
+  const { mo, group, post, path } = await blogWithPhotos(2);
+  const kai = await server.signUp('Kai');
+  await kai.call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
+  const part = await kai.call(postsApi.create, {
+    body: {
+      groupId: group.id,
+      partOf: post.id,
+      body: bodyOf(
+        { type: 'blockquote', attrs: { pull: true }, content: [paragraph('In my shoe')] },
+        photoNode((await uploadPhoto(kai, group.id)).id),
+      ),
+    },
+  });
+  await mo.call(postCommentsApi.create, { body: { postId: post.id, text: 'Read it twice' } });
+  server.clock.advance(1000);
+  await mo.call(commentsApi.create, { body: { postPhotoId: part.photos[0].id, text: 'For the fridge' } });
+  await publish(mo, group.id, { title: 'Later', date: '2026-03-01' });
+
+  const zip = await download(mo, path);
+  expect(zip.names.filter((name) => name.endsWith('.html'))).toHaveLength(4);
+  for (const name of ['posts/2026-01-03-1/index.html', 'book.html']) {
+    expect(zip.text(name)).toMatch(
+      /opening-framed.*Mo and Kai.*Kai&#39;s part.*data-pull.*In my shoe.*photo-3.*Read it twice.*For the fridge.*photo-3/s,
+    );
+  }
+  expect(zip.text('book.html')).toMatch(
+    /January 2026 – March 2026.*id="posts-2026-01-03.*id="posts-2026-03-01/s,
+  );
 });
 
 test("users' text stays text on every page", async () => {
@@ -103,7 +134,7 @@ test("users' text stays text on every page", async () => {
   await tom.call(commentsApi.create, { body: { postPhotoId: post.photos[0].id, text: sly } });
 
   const zip = await download(tom, `/groups/${group.id}/export`);
-  for (const name of ['index.html', `posts/${post.date}-1/index.html`]) {
+  for (const name of ['index.html', 'book.html', `posts/${post.date}-1/index.html`]) {
     expect(zip.text(name)).toContain('&quot;&gt;&lt;img src=x onerror=a()&gt;&amp;lt;');
     expect(zip.text(name)).not.toMatch(/<img src=x|"onfocus/);
   }

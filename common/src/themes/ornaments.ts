@@ -126,5 +126,5 @@ export function ornamentCss(
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">` +
     `<path d="${solid}" fill="${colour}" fill-opacity="${opacity}"/>` +
     `<path d="${line}" fill="none" stroke="${colour}" stroke-opacity="${opacity}" stroke-width="${ORNAMENT_STROKE}" stroke-linecap="round"/></svg>`;
-  return `url("data:image/svg+xml,${encodeURIComponent(svg)}")`;
+  return `url(data:image/svg+xml,${encodeURIComponent(svg)})`;
 }

@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { ThemeFont } from '@porchlight/common/contracts/look';
-import { count, countDistinct, desc, eq, sql } from 'drizzle-orm';
+import { count, countDistinct, and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
@@ -9,15 +8,17 @@ import { postPhotos, posts } from '../../models/posts';
 import { requireAccess } from '../access';
 import { getGroup } from '../groups/groups';
 import type { Viewer } from '../sessions';
-import { frontPage, listingOf, type Listing } from './frontPage';
+import { bookOf, chapterOf, fillsVolume, type Chapter } from './book';
+import { frontPage, listingOf, type Listing, type Volume } from './frontPage';
 import { readerOf } from './page';
 import { postPage } from './postPage';
 import { readSavedPost } from './savedPost';
-import { fontEntries, stylesheetFor } from './stylesheet';
+import { ExportFonts } from './fonts';
+import { stylesheet } from './stylesheet';
 import { missingPhotosEntry, photoBytes, photoEntry, startExport, type ZipEntry } from './zip';
 
 /** Usual sizes once compressed, for the estimate. */
-const PAGE_BYTES = 2_000;
+const PAGE_BYTES = 3_500;
 const FONT_BYTES = 300_000;
 
 async function* blogEntries(
@@ -27,14 +28,23 @@ async function* blogEntries(
   zone: string,
 ): AsyncGenerator<ZipEntry> {
   const reader = readerOf(viewer.language, zone);
-  const fonts = new Set<ThemeFont>(['roboto']);
+  const fonts = new ExportFonts();
+  const volumes: Volume[] = [];
+  const chapters: Chapter[] = [];
   const listings: Listing[] = [];
   const missing = new Set<string>();
   const newestFirst = await context.db
     .select({ id: posts.id })
     .from(posts)
-    .where(eq(posts.groupId, group.id))
+    .where(and(eq(posts.groupId, group.id), isNull(posts.partOf)))
     .orderBy(desc(posts.date), desc(posts.createdAt), desc(posts.id));
+
+  function bindVolume(): ZipEntry {
+    const path = volumes.length ? `book-${volumes.length + 1}.html` : 'book.html';
+    const { span, page } = bookOf(group.name, chapters.splice(0), reader);
+    volumes.push({ path, span });
+    return { path, content: page };
+  }
 
   for (const [index, { id }] of newestFirst.entries()) {
     // Someone who is removed during a long download gets no more of it.
@@ -42,7 +52,7 @@ async function* blogEntries(
     const post = await readSavedPost(context.db, id);
     if (!post) continue;
     const folder = `posts/${post.date}-${newestFirst.length - index}`;
-    fonts.add(post.look.font);
+    fonts.add(post.look);
     for (const photo of post.photos) {
       const path = `${folder}/${photo.file}`;
       yield* photoEntry(context, path, photo.picture, missing);
@@ -50,11 +60,17 @@ async function* blogEntries(
     }
     listings.push(listingOf(post, folder, reader));
     yield { path: `${folder}/index.html`, content: postPage(post, group.name, reader) };
+    chapters.push(chapterOf(post, folder, reader));
+    if (fillsVolume(chapters)) yield bindVolume();
   }
+  if (chapters.length) yield bindVolume();
   yield* missingPhotosEntry(viewer, missing);
-  yield { path: 'index.html', content: frontPage(group.name, listings, context.clock.now(), reader) };
-  yield { path: 'style.css', content: stylesheetFor(fonts) };
-  yield* fontEntries(fonts);
+  yield {
+    path: 'index.html',
+    content: frontPage(group.name, listings, volumes, context.clock.now(), reader),
+  };
+  yield { path: 'style.css', content: fonts.rules() + stylesheet };
+  yield* fonts.entries();
 }
 
 export async function exportBlog(

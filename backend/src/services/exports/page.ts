@@ -4,7 +4,7 @@ import type { Language } from '@porchlight/common/locales/languages';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import { translatorFor } from '../../lib/i18n';
-import { themeVariables } from './stylesheet';
+import { printedPageRule, themeVariables } from './stylesheet';
 
 /** HTML that is ready to send. Only `markup` makes it, so users' text cannot pass for it. */
 export interface Markup {
@@ -29,6 +29,7 @@ export interface Reader {
   language: Language;
   t: TFunction;
   nameOf(author: Pick<Author, 'nickname'> | null): string;
+  namesOf(authors: (Author | null)[]): string;
   day(day: string): string;
   month(day: string): string;
   moment(instant: Date): string;
@@ -38,10 +39,13 @@ export function readerOf(language: Language, timeZone: string): Reader {
   const t = translatorFor(language);
   const days = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
   const months = new Intl.DateTimeFormat(language, { month: 'long', year: 'numeric', timeZone: 'UTC' });
+  const lists = new Intl.ListFormat(language);
+  const nameOf: Reader['nameOf'] = (author) => author?.nickname ?? t('general.formerMember');
   return {
     language,
     t,
-    nameOf: (author) => author?.nickname ?? t('general.formerMember'),
+    nameOf,
+    namesOf: (authors) => lists.format(authors.map(nameOf)),
     day: (day) => days.format(new Date(day)),
     month: (day) => months.format(new Date(day)),
     moment: new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone }).format,
@@ -65,6 +69,7 @@ export const pageOf = ({ language }: Reader, { title, look, top, content }: Page
 <meta http-equiv="Content-Security-Policy" content="script-src 'none'">
 <title>${title}</title>
 <link rel="stylesheet" href="${top}style.css">
+<style>${printedPageRule(look)}</style>
 </head>
 <body style="${themeVariables(look)}">
 <main>

@@ -1,28 +1,29 @@
-import type {
-  InlineNode,
-  ListItemNode,
-  PhotoAttrs,
-  TextBlock,
-  TextMark,
-} from '@porchlight/common/contracts/postBody';
-import {
-  PHOTO_GAP,
-  pictureCss,
-  placeRow,
-  radiusCss,
-  rectCss,
-  shareCss,
-} from '@porchlight/common/rules/photoLayout';
+import type { InlineNode, ListItemNode, TextBlock, TextMark } from '@porchlight/common/contracts/postBody';
+import { hasFlag } from '@porchlight/common/rules/blockFlags';
 import { rowsOf } from '@porchlight/common/rules/photoRows';
-import { headingType, postSpacing, postType } from '@porchlight/common/rules/postType';
+import { headingType, postType } from '@porchlight/common/rules/postType';
+import { openingOf } from '@porchlight/common/themes/decor';
 import { markup, pageOf, type Markup, type Reader } from './page';
-import type { SavedPhoto, SavedPost } from './savedPost';
+import { framedPhoto, photoRow, type PageSetting } from './photoMarkup';
+import type { SavedPart, SavedPost } from './savedPost';
 import { pageSpace } from './stylesheet';
 
 const markTags = { bold: 'strong', italic: 'em', underline: 'u', strike: 's', highlight: 'mark' };
 const blockTags = { paragraph: 'p', blockquote: 'blockquote', bulletList: 'ul', listItem: 'li' };
 
 const inside = (tag: string, content?: Markup | Markup[]): Markup => markup`<${tag}>${content}</${tag}>`;
+
+function blockMarkup(
+  tag: string,
+  node: Exclude<TextBlock, { type: 'horizontalRule' }> | ListItemNode,
+): Markup {
+  const flag =
+    node.type !== 'listItem' &&
+    hasFlag(node) &&
+    (node.type === 'blockquote' ? ' data-pull' : ' data-centred');
+  const direction = (node.type === 'paragraph' || node.type === 'heading') && markup` dir="auto"`;
+  return markup`<${tag}${direction}${flag}>${node.content?.map(textMarkup)}</${tag}>`;
+}
 
 const marked = (words: Markup, mark: TextMark): Markup =>
   mark.type === 'link'
@@ -38,73 +39,74 @@ function textMarkup(node: TextBlock | ListItemNode | InlineNode): Markup {
     case 'horizontalRule':
       return markup`<hr>`;
     case 'heading':
-      return inside(
-        headingType(node.attrs.level) === postType.heading ? 'h2' : 'h3',
-        node.content?.map(textMarkup),
-      );
+      return blockMarkup(headingType(node.attrs.level) === postType.heading ? 'h2' : 'h3', node);
     case 'orderedList':
       return markup`<ol start="${node.attrs?.start ?? 1}">${node.content.map(textMarkup)}</ol>`;
     default:
-      return inside(blockTags[node.type], node.content?.map(textMarkup));
+      return blockMarkup(blockTags[node.type], node);
   }
 }
 
-function commentsOn({ file, isMissing, comments }: SavedPhoto, reader: Reader): Markup | false {
-  const lines = comments.map(
-    ({ author, createdAt, text }) =>
-      markup`<li><b>${reader.nameOf(author)}</b> <span class="meta">${reader.moment(createdAt)}</span><p>${text}</p></li>`,
-  );
-  const thumbnail = !isMissing && markup`<img src="${file}" alt="" loading="lazy">`;
-  return lines.length > 0 && markup`<aside>${thumbnail}<ul>${lines}</ul></aside>\n`;
+function openingMarkup(post: SavedPost, setting: PageSetting): Markup {
+  const { reader, space } = setting;
+  const { title, link } = post;
+  const { kind, cover } = openingOf(post.look, post.body, space);
+  const saved = post.photos.find(({ mediaId, isMissing }) => mediaId === cover?.photo.mediaId && !isMissing);
+  const words = markup`<div class="opening-words">
+<h1 dir="auto">${title}</h1>
+<p class="meta"><b>${reader.namesOf(post.writers)}</b> · ${reader.day(post.date)}</p>
+${link && markup`<p class="entry">${link.title} · ${reader.day(link.date)}</p>`}
+</div>`;
+  if (!cover || !saved)
+    return markup`<header class="opening${kind === 'framed' && ' opening-framed'}">${words}</header>`;
+  const { width, height } = cover.box;
+  return markup`<header class="opening opening-${kind}" style="--coverWidth:${width}px;--coverHeight:${height}px">${words}
+<div class="opening-photo" style="aspect-ratio:${(width / height).toFixed(4)}">${framedPhoto(cover.photo, saved, cover.box, setting)}</div>
+</header>`;
 }
 
-function photoRow(nodes: PhotoAttrs[], savedPhotos: SavedPhoto[], reader: Reader): Markup {
-  const row = nodes.flatMap((node) => {
-    const saved = savedPhotos.find(({ mediaId }) => mediaId === node.mediaId);
-    return saved ? { ...node, width: saved.picture.width, height: saved.picture.height, saved } : [];
+function threadMarkup({ thread }: SavedPost, { reader, folder, loading }: PageSetting): Markup | false {
+  const lines = thread.map(({ author, createdAt, text, photo }) => {
+    const thumbnail =
+      photo &&
+      !photo.isMissing &&
+      markup`<img src="${folder}${photo.file}" alt="" loading="${loading}" style="rotate:${90 * (photo.turn ?? 0)}deg">`;
+    return markup`<li><div><b>${reader.nameOf(author)}</b> <span class="meta">${reader.moment(createdAt)}</span><p dir="auto">${text}</p></div>${thumbnail}</li>\n`;
   });
-  const { height, photos, captions } = placeRow(row, pageSpace);
-  const { columnWidth } = pageSpace;
-  const bleeds = photos.some(({ box }) => Math.round(box.width) > columnWidth);
-  const overhang = bleeds ? postSpacing.margin : 0;
-  const area = { width: columnWidth + 2 * overhang, height };
+  return (
+    lines.length > 0 &&
+    markup`<aside class="thread"><h2 class="label">${reader.t('blog.comments', { count: lines.length })}</h2><ul>${lines}</ul></aside>`
+  );
+}
 
-  const pictures = photos.map(({ photo, box }) => {
-    const { file, caption, order, isMissing } = photo.saved;
-    const place = rectCss({ ...box, left: box.left + overhang }, area);
-    const alt = caption || reader.t('exporting.page.photo', { number: order + 1 });
-    return isMissing
-      ? markup`<p class="missing" style="${place}">${reader.t('exporting.page.missingPhoto', { photo: alt })}</p>`
-      : markup`<a href="${file}" style="${place};border-radius:${radiusCss(box)}"><img src="${file}" alt="${alt}" loading="lazy" style="${pictureCss(photo, box)}"></a>\n`;
-  });
-  const columns = captions.map(({ left, width, photos: stacked }, index) => {
-    const lines = stacked.map(
-      ({ caption }, place) =>
-        !!caption &&
-        markup`<span>${place < stacked.length - 1 && `${reader.t('editor.photo.top')} `}${caption}</span>`,
+/** A post with its parts, hearts and thread. */
+export function postMarkup(post: SavedPost, setting: PageSetting): Markup {
+  const { reader } = setting;
+  const bodyOf = ({ id, body }: SavedPart): Markup => {
+    const photos = post.photos.filter(({ postId }) => postId === id);
+    const rows = rowsOf(body.content).map((row) =>
+      row.type === 'photos' ? photoRow(row.photos, photos, setting) : textMarkup(row),
     );
-    return markup`<div style="margin-left:${shareCss(index ? PHOTO_GAP : left, columnWidth)};width:${shareCss(width, columnWidth)}">${lines}</div>`;
-  });
-  return markup`
-<figure><div class="photos${bleeds && ' bleeds'}" style="aspect-ratio:${(area.width / height).toFixed(4)}">${pictures}</div>
-${row.some(({ caption }) => caption) && markup`<figcaption>${columns}</figcaption>`}</figure>
-${row.map(({ saved }) => commentsOn(saved, reader))}`;
+    return markup`<article class="prose">${rows}</article>`;
+  };
+  const parts = post.parts.map(
+    (part) =>
+      markup`<h2 class="signature">${reader.t('blog.part.signature', { name: reader.nameOf(part.author) })}</h2>${bodyOf(part)}\n`,
+  );
+  const names = reader.namesOf(post.hearts);
+  return markup`${openingMarkup(post, setting)}
+${bodyOf(post)}
+${parts}
+${names && markup`<footer>${reader.t('exporting.page.hearts', { names })}</footer>`}
+${threadMarkup(post, setting)}`;
 }
 
 export function postPage(post: SavedPost, groupName: string, reader: Reader): string {
-  const { title, look, link, hearts } = post;
+  const { title, look } = post;
   const top = '../../';
-  const rows = rowsOf(post.body.content).map((row) =>
-    row.type === 'photos' ? photoRow(row.photos, post.photos, reader) : textMarkup(row),
-  );
-  const names = new Intl.ListFormat(reader.language).format(hearts.map(reader.nameOf));
-  const content = markup`<header>
+  const content = markup`<div class="column">
 <a class="home" href="${top}index.html">← ${groupName}</a>
-<h1>${title}</h1>
-<p class="meta"><b>${reader.nameOf(post.author)}</b> · ${reader.day(post.date)}</p>
-${link && markup`<p class="entry">${link.title} · ${reader.day(link.date)}</p>`}
-</header>
-<article>${rows}</article>
-${names && markup`<footer>${reader.t('exporting.page.hearts', { names })}</footer>`}`;
+${postMarkup(post, { reader, look, space: pageSpace, folder: '', loading: 'lazy' })}
+</div>`;
   return pageOf(reader, { title, look, top, content });
 }

@@ -1,5 +1,6 @@
 import type { Author } from '@porchlight/common/contracts/author';
-import { eq } from 'drizzle-orm';
+import { writersOf } from '@porchlight/common/contracts/posts';
+import { eq, inArray, or } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { photoComments } from '../../models/comments';
 import { profiles } from '../../models/groups';
@@ -14,52 +15,70 @@ export type SavedPhoto = typeof postPhotos.$inferSelect & {
   file: string;
   /** Set once the storage turns out to have lost it. */
   isMissing?: boolean;
-  comments: { author: Author | null; text: string; createdAt: Date }[];
+  creditedTo: Author | null;
 };
 
-export type SavedPost = typeof posts.$inferSelect & {
-  author: Author | null;
+export type SavedPart = typeof posts.$inferSelect & { author: Author | null };
+
+export type SavedPost = SavedPart & {
+  parts: SavedPart[];
+  writers: (Author | null)[];
+  /** Its own and then its parts', with `order` counted through them all. */
   photos: SavedPhoto[];
   hearts: Author[];
+  thread: { author: Author | null; text: string; createdAt: Date; photo?: SavedPhoto }[];
 };
 
 /** A post with all that its page shows, or nothing if it was deleted while the export ran. */
 export async function readSavedPost(db: Queries, postId: string): Promise<SavedPost | undefined> {
-  const [row] = await db
+  const rows = await db
     .select({ post: posts, author: authorColumns })
     .from(posts)
     .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
-    .where(eq(posts.id, postId));
-  const photos = await db
-    .select({ photo: postPhotos, picture: media })
+    .where(or(eq(posts.id, postId), eq(posts.partOf, postId)))
+    .orderBy(posts.createdAt, posts.id);
+  const written = rows.map(({ post, author }) => ({ ...post, author }));
+  const post = written.find(({ id }) => id === postId);
+  if (!post) return undefined;
+  const parts = written.filter((part) => part !== post);
+  const ids = [post, ...parts].map(({ id }) => id);
+
+  const photoRows = await db
+    .select({ photo: postPhotos, picture: media, creditedTo: authorColumns })
     .from(postPhotos)
     .innerJoin(media, eq(media.id, postPhotos.mediaId))
-    .where(eq(postPhotos.postId, postId))
+    .leftJoin(profiles, eq(profiles.id, media.creditProfileId))
+    .where(inArray(postPhotos.postId, ids))
     .orderBy(postPhotos.order);
+  const photos = ids
+    .flatMap((id) => photoRows.filter(({ photo }) => photo.postId === id))
+    .map(({ photo, ...facts }, order) => ({
+      ...photo,
+      ...facts,
+      order,
+      file: photoFileName(`photo-${order + 1}`, facts.picture),
+    }));
+  const photosById = new Map<string | null, SavedPhoto>(photos.map((photo) => [photo.id, photo]));
+
   const { postPhotoId, text, createdAt } = photoComments;
   const comments = await db
     .select({ postPhotoId, text, createdAt, author: authorColumns })
     .from(photoComments)
     .leftJoin(profiles, eq(profiles.id, photoComments.profileId))
-    .where(eq(photoComments.postId, postId))
-    .orderBy(createdAt);
+    .where(inArray(photoComments.postId, ids))
+    .orderBy(createdAt, photoComments.id);
   const hearts = await db
     .select(authorColumns)
     .from(postHearts)
     .innerJoin(profiles, eq(profiles.id, postHearts.profileId))
     .where(eq(postHearts.postId, postId))
     .orderBy(postHearts.createdAt);
-  return (
-    row && {
-      ...row.post,
-      author: row.author,
-      hearts,
-      photos: photos.map(({ photo, picture }, index) => ({
-        ...photo,
-        picture,
-        file: photoFileName(`photo-${index + 1}`, picture),
-        comments: comments.filter((comment) => comment.postPhotoId === photo.id),
-      })),
-    }
-  );
+  return {
+    ...post,
+    parts,
+    writers: writersOf({ author: post.author, partAuthors: parts.map(({ author }) => author) }),
+    photos,
+    hearts,
+    thread: comments.map((comment) => ({ ...comment, photo: photosById.get(comment.postPhotoId) })),
+  };
 }

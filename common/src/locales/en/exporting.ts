@@ -20,6 +20,11 @@ export const strings = {
   offline: 'Needs a connection',
   missingPhotos:
     'These photos are not in this export, because their files are missing from the server. Whoever runs it may be able to bring them back from a backup.',
+  book: {
+    open: 'Read or print as a book',
+    contents: 'Contents',
+    hint: 'To make a book of this page, print it or save it as a PDF, with background graphics on.',
+  },
   page: {
     saved: 'Saved from Porchlight on {{date}}',
     posts_one: '{{count}} post',

@@ -20,6 +20,11 @@ export const strings = {
   offline: 'Necesita conexión',
   missingPhotos:
     'Estas fotos no están en la exportación porque faltan sus archivos en el servidor. Quien lo administra quizá pueda recuperarlas de una copia de seguridad.',
+  book: {
+    open: 'Leer o imprimir como libro',
+    contents: 'Índice',
+    hint: 'Para hacer un libro con esta página, imprímela o guárdala como PDF, con los gráficos de fondo activados.',
+  },
   page: {
     saved: 'Guardado de Porchlight el {{date}}',
     posts_one: '{{count}} entrada',

@@ -20,6 +20,11 @@ export const strings = {
   offline: '接続が必要です',
   missingPhotos:
     '次の写真はファイルがサーバーにないため、含まれていません。管理者がバックアップから復元できる場合があります。',
+  book: {
+    open: '本として読む・印刷する',
+    contents: '目次',
+    hint: 'このページを本にするには、背景のグラフィックをオンにして、印刷するかPDFに保存してください。',
+  },
   page: {
     saved: '{{date}}にPorchlightから保存',
     posts_other: '投稿{{count}}件',

@@ -20,6 +20,11 @@ export const strings = {
   offline: '연결이 필요해요',
   missingPhotos:
     '다음 사진은 서버에 파일이 없어 포함되지 않았어요. 서버 관리자가 백업에서 복구할 수도 있어요.',
+  book: {
+    open: '책으로 읽거나 인쇄하기',
+    contents: '차례',
+    hint: '이 페이지를 책으로 만들려면 배경 그래픽을 켜고 인쇄하거나 PDF로 저장하세요.',
+  },
   page: {
     saved: '{{date}} Porchlight에서 저장함',
     posts_other: '글 {{count}}개',

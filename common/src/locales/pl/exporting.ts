@@ -20,6 +20,11 @@ export const strings = {
   offline: 'Wymaga połączenia',
   missingPhotos:
     'Tych zdjęć nie ma w eksporcie, bo na serwerze brakuje ich plików. Administrator może spróbować przywrócić je z kopii zapasowej.',
+  book: {
+    open: 'Czytaj lub drukuj jako książkę',
+    contents: 'Spis treści',
+    hint: 'Aby zrobić z tej strony książkę, wydrukuj ją lub zapisz jako PDF z włączoną grafiką tła.',
+  },
   page: {
     saved: 'Zapisano z Porchlight: {{date}}',
     posts_one: '{{count}} wpis',
