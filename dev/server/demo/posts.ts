@@ -1,14 +1,16 @@
-import type { PhotoSize, TextBlock } from '@porchlight/common/contracts/postBody';
+import type { PhotoAttrs, TextBlock } from '@porchlight/common/contracts/postBody';
+import { withFlag } from '@porchlight/common/rules/blockFlags';
 import type { blogLooks } from '@porchlight/common/themes/builtIn';
 import type { Shot } from './pictures';
 import type { DemoGroup, Friend } from './records';
 
-export interface DemoPhoto {
+export interface DemoPhoto extends Partial<PhotoAttrs> {
   shot: Shot;
-  size: PhotoSize;
-  caption?: string;
+  size: PhotoAttrs['size'];
   comments?: [Friend, string][];
 }
+
+export type DemoBlock = TextBlock | DemoPhoto;
 
 export interface DemoPost {
   circle: DemoGroup;
@@ -18,7 +20,10 @@ export interface DemoPost {
   theme: keyof typeof blogLooks;
   /** The title of the poll that it links to. */
   about?: string;
-  blocks: (TextBlock | DemoPhoto)[];
+  blocks: DemoBlock[];
+  parts?: { by: Friend; blocks: DemoBlock[] }[];
+  /** Comments on the whole post. */
+  thread?: [Friend, string][];
   hearts: Friend[];
 }
 
@@ -37,6 +42,9 @@ const heading = (line: string): TextBlock => ({
   content: [{ type: 'text', text: line }],
 });
 const quote = (line: string): TextBlock => ({ type: 'blockquote', content: [text(line)] });
+const pullQuote = (line: string): TextBlock => withFlag(quote(line), true);
+const centred = (line: string): TextBlock => withFlag(text(line), true);
+const divider: TextBlock = { type: 'horizontalRule' };
 const list = (...lines: string[]): TextBlock => ({
   type: 'bulletList',
   content: lines.map((line) => ({ type: 'listItem', content: [text(line)] })),
@@ -58,8 +66,10 @@ export const demoPosts: DemoPost[] = [
         caption: 'Briefly going the right way',
         comments: [['Kai', 'I maintain that was a manoeuvre']],
       },
-      text('We made it back to the north pier by dusk, and that is how this group got its name.'),
+      divider,
+      centred('We made it back to the north pier by dusk, and that is how this group got its name.'),
     ],
+    thread: [['Ana', 'My shoes have still not dried']],
   },
   {
     circle: 'lake',
@@ -70,9 +80,49 @@ export const demoPosts: DemoPost[] = [
     hearts: ['Mo', 'Sam'],
     blocks: [
       text('We came for the food stalls and stayed until the last one was a dot.'),
-      { shot: 'balloons rose', size: 'full' },
-      { shot: 'balloons noon', size: 'small' },
-      { shot: 'camp night', size: 'small' },
+      { shot: 'balloons rose', size: 'full', cornerRadius: 0, caption: 'the first three up' },
+      pullQuote('How do they steer? They do not.'),
+    ],
+    parts: [
+      {
+        by: 'Kai',
+        blocks: [
+          text('For the record, I did not lose the ticket. It was in my shoe.'),
+          {
+            shot: 'balloons noon',
+            size: 'small',
+            row: 0,
+            shape: 'square',
+            cornerRadius: 0,
+            caption: 'lift-off',
+          },
+          {
+            shot: 'camp night',
+            size: 'small',
+            row: 0,
+            shape: 'square',
+            cornerRadius: 0,
+            caption: 'last light',
+            comments: [['Mo', 'This one goes on the fridge']],
+          },
+        ],
+      },
+    ],
+    thread: [['Jo', 'Next time I am coming, whatever it takes']],
+  },
+  {
+    circle: 'lake',
+    by: 'Jo',
+    title: 'A slow Sunday in town',
+    day: -58,
+    theme: 'gallery',
+    hearts: ['Ana'],
+    blocks: [
+      text('One museum, three cafés, and no plan at all.'),
+      pullQuote('It is just around the next corner.'),
+      text('It was not. But the wrong way had the better view.'),
+      { shot: 'city dawn', size: 'small', row: 0, caption: 'The old town' },
+      { shot: 'supper rose', size: 'small', row: 0, caption: 'The third café' },
     ],
   },
   {
@@ -104,8 +154,9 @@ export const demoPosts: DemoPost[] = [
     hearts: ['Lena', 'Ana'],
     blocks: [
       text('One window opened, then another. By the last verse we had an audience of eleven.'),
-      { shot: 'city rose', size: 'full' },
-      { shot: 'city night', size: 'medium', caption: 'The encore' },
+      divider,
+      { shot: 'city rose', size: 'small', row: 0, shape: 'arch', caption: 'The first verse' },
+      { shot: 'city night', size: 'small', row: 0, shape: 'arch', caption: 'The encore' },
     ],
   },
   {
@@ -131,6 +182,8 @@ export const demoPosts: DemoPost[] = [
       quote('It is not cheating if everyone can see you doing it.'),
       { shot: 'forest frost', size: 'small', comments: [['Jo', 'So quiet up there']] },
       { shot: 'lake night', size: 'small' },
+      divider,
+      centred('Same stove, same cards, next winter.'),
     ],
   },
   {
@@ -145,7 +198,9 @@ export const demoPosts: DemoPost[] = [
       text("We said five o'clock and, for once, everyone meant it."),
       {
         shot: 'ridge dawn',
-        size: 'full',
+        size: 'medium',
+        row: 0,
+        shape: 'square',
         caption: 'Ten minutes before the top',
         comments: [
           ['Jo', 'Worth every step'],
@@ -153,12 +208,36 @@ export const demoPosts: DemoPost[] = [
           ['Priya', 'That colour was real!'],
         ],
       },
+      {
+        shot: 'forest mint',
+        size: 'small',
+        row: 0,
+        shape: 'square',
+        comments: [['Sam', 'Where we lost the path']],
+      },
+      { shot: 'ridge gold', size: 'small', row: 0, shape: 'square' },
       text('The flask was *still warm* at the ridge.'),
-      { shot: 'forest mint', size: 'small', comments: [['Sam', 'Where we lost the path']] },
-      { shot: 'ridge gold', size: 'small' },
+      pullQuote('Nobody said a word for a whole minute. A record.'),
+      { shot: 'lake rose', size: 'full', shape: 'wide', edgeToEdge: true, caption: 'The long way home' },
+      divider,
       heading('What we learned'),
       list('Two pairs of socks', 'Kai can talk before coffee', 'The café opens at nine, not eight'),
-      { shot: 'lake rose', size: 'medium', caption: 'The long way home' },
+    ],
+    parts: [
+      {
+        by: 'Kai',
+        blocks: [
+          text('I was not last. I was *taking pictures*.'),
+          { shot: 'forest night', size: 'small', row: 0, shape: 'arch', caption: 'Five' },
+          { shot: 'ridge rose', size: 'small', row: 0, shape: 'arch', caption: 'Seven' },
+          { shot: 'lake noon', size: 'small', row: 0, shape: 'arch', caption: 'Ten' },
+          { shot: 'supper gold', size: 'small', row: 1, shape: 'circle', caption: 'The reason I came' },
+        ],
+      },
+    ],
+    thread: [
+      ['Jo', 'I have read this three times now'],
+      ['Ana', 'Same hour next month?'],
     ],
   },
 ];

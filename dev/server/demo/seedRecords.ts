@@ -1,10 +1,10 @@
 import { chatApi } from '@porchlight/common/contracts/chat';
-import { commentsApi } from '@porchlight/common/contracts/comments';
+import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { photoRadiusOf } from '@porchlight/common/contracts/look';
 import { answer, pollsApi } from '@porchlight/common/contracts/polls';
 import type { BodyBlock } from '@porchlight/common/contracts/postBody';
-import { postsApi } from '@porchlight/common/contracts/posts';
+import { postsApi, type NewPost } from '@porchlight/common/contracts/posts';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import { blogLooks } from '@porchlight/common/themes/builtIn';
 import type { DemoWorld } from './DemoWorld';
@@ -76,36 +76,55 @@ export async function seedPoll(world: DemoWorld, demoPoll: DemoPoll): Promise<vo
   await world.settle();
 }
 
-export async function seedPost(world: DemoWorld, demoPost: DemoPost): Promise<void> {
+/** Publishes a post or a part, with the comments on its photos, and gives its id. */
+async function publishBlocks(
+  world: DemoWorld,
+  { by, circle, theme, blocks }: Pick<DemoPost, 'by' | 'circle' | 'theme' | 'blocks'>,
+  fields: Partial<NewPost>,
+): Promise<string> {
   const { clients, clock } = world;
-  const { by, circle, title, theme, about } = demoPost;
-  clock.set(world.instant(demoPost.day, 18));
-  const cornerRadius = photoRadiusOf[blogLooks[theme].cornerStyle];
   const content = await Promise.all(
-    demoPost.blocks.map(async (block): Promise<BodyBlock> => {
+    blocks.map(async (block): Promise<BodyBlock> => {
       if (!('shot' in block)) return block;
-      const { shot, size, caption } = block;
-      const mediaId = await world.upload(by, circle, 'post', shot, size === 'small');
-      return { type: 'photo', attrs: { mediaId, size, caption, cornerRadius, themeCorners: true } };
+      const { shot, comments, ...attrs } = block;
+      const mediaId = await world.upload(by, circle, 'post', shot, attrs.size === 'small');
+      const cornerRadius = photoRadiusOf[blogLooks[theme].cornerStyle];
+      return {
+        type: 'photo',
+        attrs: { mediaId, cornerRadius, themeCorners: !('cornerRadius' in attrs), ...attrs },
+      };
     }),
   );
   const post = await clients[by].call(postsApi.create, {
-    body: {
-      groupId: world.groups[circle].id,
-      title,
-      body: { type: 'doc', content },
-      themeId: theme,
-      zone: world.zone,
-      ...(about && { linkedEntryType: 'meetup', linkedEntryId: world.pollIds[about] }),
-    },
+    body: { groupId: world.groups[circle].id, body: { type: 'doc', content }, zone: world.zone, ...fields },
   });
-  const params = { id: (world.postIds[title] = post.id) };
-
-  for (const [index, demoPhoto] of demoPost.blocks.filter((block) => 'shot' in block).entries()) {
+  for (const [index, demoPhoto] of blocks.filter((block) => 'shot' in block).entries()) {
     for (const [friend, text] of demoPhoto.comments ?? []) {
       clock.advance(3 * MINUTE);
       await clients[friend].call(commentsApi.create, { body: { postPhotoId: post.photos[index]?.id, text } });
     }
+  }
+  return post.id;
+}
+
+export async function seedPost(world: DemoWorld, demoPost: DemoPost): Promise<void> {
+  const { clients, clock } = world;
+  const { circle, title, theme, about } = demoPost;
+  clock.set(world.instant(demoPost.day, 18));
+  const postId = await publishBlocks(world, demoPost, {
+    title,
+    themeId: theme,
+    ...(about && { linkedEntryType: 'meetup', linkedEntryId: world.pollIds[about] }),
+  });
+  const params = { id: (world.postIds[title] = postId) };
+
+  for (const part of demoPost.parts ?? []) {
+    clock.advance(20 * MINUTE);
+    await publishBlocks(world, { ...demoPost, ...part }, { partOf: postId });
+  }
+  for (const [friend, text] of demoPost.thread ?? []) {
+    clock.advance(5 * MINUTE);
+    await clients[friend].call(postCommentsApi.create, { body: { postId, text } });
   }
   for (const friend of demoPost.hearts) await clients[friend].call(postsApi.giveHeart, { params });
   const readers = demoPost.day < FIRST_UNSEEN_DAY ? demoGroups[circle].members : demoPost.hearts;
