@@ -74,6 +74,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     await tap('Show all photos');
     await see('Ten minutes before the top, 3 comments');
   },
+  [`groups/:lake/years/${new Date().getFullYear() - 1}`]: () => see('Hearts', 'Best loved'),
   async 'groups/:lake/members'() {
     await see('Priya', 'Owner');
     await peek('Options for Kai', 'Make owner');
@@ -100,7 +101,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('More', 'Delete post');
     await tap('Ten minutes before the top, 3 comments');
     await see('Worth every step');
-    await see('Next photo', 'Photo 1 of 4');
+    await see('Next photo', 'Photo 1 of 8');
     await tap('Next photo');
     await see('Where we lost the path');
   },

@@ -25,7 +25,7 @@ import { listGroups } from '../services/groups/summaries';
 import { networkOf, serve } from './serve';
 
 export function groupRoutes(app: FastifyInstance, context: Context): void {
-  serve(app, groupsApi.list, ({ viewer, query }) => listGroups(context, viewer, query.cursor));
+  serve(app, groupsApi.list, ({ viewer, query }) => listGroups(context, viewer, query));
   serve(app, groupsApi.create, ({ viewer, body }) => createGroup(context, viewer, body));
   serve(app, groupsApi.get, ({ viewer, params }) => getGroup(context, viewer, params.id));
   serve(app, groupsApi.update, ({ viewer, params, body }) => updateGroup(context, viewer, params.id, body));

@@ -1,6 +1,7 @@
 import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
 import { postFormat } from '@porchlight/common/contracts/endpoint';
 import { postsApi, type Post } from '@porchlight/common/contracts/posts';
+import { yearsApi } from '@porchlight/common/contracts/years';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Serializable } from '../lib/serializable';
@@ -11,9 +12,10 @@ import {
   markCommentsSeen,
   removeComment,
 } from '../services/comments';
-import { findMemory, outlineBlog } from '../services/posts/archive';
+import { outlineBlog } from '../services/posts/archive';
 import { inFirstFormat } from '../services/posts/bodyFormat';
 import { listBlogPhotos, listPosts, listPostsOfEntry } from '../services/posts/lists';
+import { findMemory } from '../services/posts/memories';
 import { publishPost } from '../services/posts/publish';
 import { getPost } from '../services/posts/read';
 import { getRelated } from '../services/posts/related';
@@ -26,6 +28,7 @@ import {
   setHeart,
   setPinned,
 } from '../services/posts/write';
+import { getYear } from '../services/posts/years';
 import { serve } from './serve';
 
 const usesFirstFormat = ({ headers }: FastifyRequest): boolean => !(Number(headers[postFormat.header]) > 1);
@@ -41,6 +44,7 @@ export function postRoutes(app: FastifyInstance, context: Context): void {
   serve(app, postsApi.photos, ({ viewer, query }) => listBlogPhotos(context, viewer, query));
   serve(app, postsApi.outline, ({ viewer, query }) => outlineBlog(context, viewer, query));
   serve(app, postsApi.memory, ({ viewer, query }) => findMemory(context, viewer, query));
+  serve(app, yearsApi.get, ({ viewer, query }) => getYear(context, viewer, query));
   serve(app, postsApi.ofEntry, ({ viewer, query }) => listPostsOfEntry(context, viewer, query));
   serve(app, postsApi.get, async ({ viewer, params }, _, request) =>
     inFormatOf(request, await getPost(context, viewer, params.id)),

@@ -5,7 +5,10 @@ import { author } from './author';
 import { endpoint } from './endpoint';
 import { fieldError } from './errors';
 import { byId, day, hexColour, id, instant, line } from './fields';
+import { picture } from './media';
 import { cursor, pageOf } from './paging';
+import { photoCropping } from './postBody';
+import { postPreview } from './posts';
 
 export const groupLimits = {
   groupsPerUser: 500,
@@ -82,6 +85,10 @@ export const groupSummary = group.extend({
   flash: z.object({ count: z.int(), expiresAt: instant }).nullable(),
   lastPostAt: instant.nullable(),
   lastMetAt: instant.nullable(),
+  /** Up to three, from the latest posts. */
+  photos: z.array(picture.extend({ ...photoCropping.shape, cornerRadius: z.int().optional() })),
+  /** A post from about `today` in an earlier year. A fuller, better-loved one has a higher `score`. */
+  memory: z.object({ yearsAgo: z.int(), score: z.int(), post: postPreview }).nullable(),
 });
 export type GroupSummary = z.infer<typeof groupSummary>;
 
@@ -122,7 +129,7 @@ export const groupsApi = {
     method: 'GET',
     path: '/groups',
     summary: 'My groups, in the order I joined them',
-    query: z.object({ cursor }),
+    query: z.object({ cursor, today: day.optional() }),
     response: pageOf(groupSummary),
   }),
   create: endpoint({

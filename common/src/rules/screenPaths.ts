@@ -11,6 +11,7 @@ export const screenPaths = {
   PollEditor: 'groups/:groupId/plan',
   Post: 'groups/:groupId/posts/:postId',
   PostEditor: 'groups/:groupId/write',
+  Year: 'groups/:groupId/years/:year',
   Entry: 'calendar/:kind/:entryId',
   EventEditor: 'calendar/event',
   OtherCalendars: 'calendar/other',

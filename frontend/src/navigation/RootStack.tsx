@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { PostScreen } from '../screens/blog/post/PostScreen';
+import { YearScreen } from '../screens/blog/year/YearScreen';
 import { EntryScreen } from '../screens/calendar/entry/EntryScreen';
 import { EventEditorScreen } from '../screens/calendar/eventEditor/EventEditorScreen';
 import { OtherCalendarsScreen } from '../screens/calendar/otherCalendars/OtherCalendarsScreen';
@@ -31,6 +32,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Poll" component={PollScreen} />
       <Stack.Screen name="PollEditor" component={PollEditorScreen} />
       <Stack.Screen name="Post" component={PostScreen} />
+      <Stack.Screen name="Year" component={YearScreen} />
       <Stack.Screen name="PostEditor" component={PostEditorScreen} />
       <Stack.Screen name="Entry" component={EntryScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} />

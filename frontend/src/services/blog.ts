@@ -6,6 +6,7 @@ import {
   type Memory,
   type PostSummary,
 } from '@porchlight/common/contracts/posts';
+import { yearsApi, type GroupYear } from '@porchlight/common/contracts/years';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -13,6 +14,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { deviceZone } from '../utils/dates';
 import { call } from './client/api';
 import { allItems, byCursor, type DataKey } from './client/queries';
 import { postListsKey } from './posts';
@@ -46,4 +48,12 @@ export const useMemory = (groupId: string, today: string): UseQueryResult<Memory
   useQuery({
     queryKey: ['posts', groupId, 'memory', today] satisfies DataKey,
     queryFn: async () => (await call(postsApi.memory, { query: { groupId, today } })).memory,
+  });
+
+export const useGroupYear = (groupId: string, year: number): UseQueryResult<GroupYear> =>
+  useQuery({
+    queryKey: ['posts', groupId, 'year', year] satisfies DataKey,
+    queryFn: () => call(yearsApi.get, { query: { groupId, year, zone: deviceZone() } }),
+    // Meetups and members change it too, and are announced under other topics.
+    refetchOnMount: 'always',
   });

@@ -9,6 +9,8 @@ import {
 } from '@porchlight/common/contracts/groups';
 import { membersApi, type Member } from '@porchlight/common/contracts/members';
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { dayOf } from '../utils/dates';
+import { serverNow } from '../utils/serverClock';
 import { call } from './client/api';
 import { fetchAllPages, refresh, type DataKey } from './client/queries';
 import { useWrite } from './client/useWrite';
@@ -19,7 +21,8 @@ const groupKey = (id: string): DataKey => ['groups', id];
 export const useGroups = (): UseQueryResult<GroupSummary[]> =>
   useQuery({
     queryKey: groupsKey,
-    queryFn: () => fetchAllPages((cursor) => call(groupsApi.list, { query: { cursor } })),
+    queryFn: () =>
+      fetchAllPages((cursor) => call(groupsApi.list, { query: { cursor, today: dayOf(serverNow()) } })),
   });
 
 /** Opens at once from the list's copy. */

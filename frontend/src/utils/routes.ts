@@ -30,6 +30,7 @@ export type Routes = {
   /** `anchor` is where it opens: at a part or a comment, by its id, or at `THREAD_ANCHOR`. */
   Post: { groupId: string; postId: string; photoId?: string; anchor?: string };
   PostEditor: { groupId: string; draftId?: string; postId?: string; partOf?: string } & Partial<EntryParams>;
+  Year: { groupId: string; year: string };
   Entry: EntryParams;
   EventEditor:
     | { eventId?: string; occurrenceStart?: string; copyOf?: string; date?: string; start?: string }

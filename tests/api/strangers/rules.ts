@@ -203,6 +203,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['GET /posts', 'members', inGroup(blogFilter)],
     ['GET /posts/photos', 'members', inGroup(blogFilter)],
     ['GET /posts/outline', 'members', inGroup({ authorProfileId: profileId })],
+    ['GET /posts/year', 'members', inGroup({ year: today.slice(0, 4), zone: 'UTC' })],
     ['GET /posts/memory', 'members', inGroup({ today })],
     ['GET /posts/linked', 'signedIn', { query: { kind: 'meetup', entryId: ids.meetupId, ...occurrence } }],
     ['GET /posts/:id', 'members', at(ids.postId)],

@@ -19,6 +19,7 @@ import {
   optionHasNotEnded,
   optionIsComing,
 } from '../polls/conditions';
+import { groupMemory, latestPhotos } from '../posts/memories';
 import type { Viewer } from '../sessions';
 import { unreadCounts } from '../unread';
 import { asMember, groupColumns } from './groups';
@@ -89,6 +90,8 @@ const summariesAfter = prepared('group_summaries', (db) => {
     flash,
     lastPostAt,
     lastMetAt,
+    photos: latestPhotos,
+    memory: groupMemory,
   };
   return asMember(
     db
@@ -104,7 +107,7 @@ const summariesAfter = prepared('group_summaries', (db) => {
 export async function listGroups(
   { db, clock }: Context,
   viewer: Viewer,
-  cursor?: string,
+  { cursor, today }: { cursor?: string; today?: string },
 ): Promise<Serializable<Page<GroupSummary>>> {
   const [joinedAt, groupId] = readCursor(byTimeAndId, cursor) ?? BEFORE_ALL;
   const rows = await summariesAfter(db).execute({
@@ -112,6 +115,7 @@ export async function listGroups(
     now: clock.now().toISOString(),
     joinedAt,
     groupId,
+    today,
   });
   return toPage(rows, groupLimits.groupsPerPage, (group) => [group.joinedAt, group.id]);
 }

@@ -1,18 +1,14 @@
-import type { BlogOutline, BlogQuery, Memory } from '@porchlight/common/contracts/posts';
+import type { BlogOutline, BlogQuery } from '@porchlight/common/contracts/posts';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { jsonOf, literal, prepared } from '../../database/sql';
+import { jsonOf, prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
-import type { Serializable } from '../../lib/serializable';
 import { groups, profiles } from '../../models/groups';
 import { posts } from '../../models/posts';
-import { inAccessibleGroup, listWithAccess, requireAccess } from '../access';
+import { inAccessibleGroup, listWithAccess } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
-import { perAuthorFilter, previewJson, summaryColumns } from './columns';
-
-const MEMORY_YEARS = 20;
-const MEMORY_DAYS_EITHER_SIDE = 7;
+import { perAuthorFilter, previewJson } from './columns';
 
 /** Hops down the index a month at a time, so that the cost follows the months and not the posts. */
 const monthsWhere = (chosen: SQL | undefined): SQL<string[]> => sql`to_json(array(
@@ -57,40 +53,4 @@ export async function outlineBlog(
     authorProfileId,
   });
   return found(outline);
-}
-
-const thatDay = sql`(${sql.placeholder('today')}::date - make_interval(years => years_ago))::date`;
-
-const memoryOf = prepared('blog_memory', (db) =>
-  db
-    .select({ yearsAgo: sql<number>`nearest.years_ago`, ...summaryColumns })
-    .from(posts)
-    .innerJoin(
-      sql`(
-        select years_ago, near.id from generate_series(1, ${literal(MEMORY_YEARS)}) as years_ago cross join lateral (
-          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and part_of is null and date <= ${thatDay}
-            order by date desc, created_at desc limit 1)
-          union all
-          (select id, date from ${posts} where group_id = ${sql.placeholder('groupId')} and part_of is null and date > ${thatDay}
-            order by date, created_at limit 1)
-        ) as near
-        where abs(near.date - ${thatDay}) <= ${MEMORY_DAYS_EITHER_SIDE}
-        order by years_ago, abs(near.date - ${thatDay}), near.date limit 1
-      ) as nearest`,
-      sql`nearest.id = ${posts.id}`,
-    )
-    .leftJoin(profiles, eq(profiles.id, posts.authorProfileId)),
-);
-
-/** The post nearest to this day last year, or else in the latest earlier year that has one. */
-export async function findMemory(
-  context: Context,
-  viewer: Viewer,
-  { groupId, today }: { groupId: string; today: string },
-): Promise<{ memory: Serializable<Memory> | null }> {
-  await requireAccess(context, viewer, { groupId });
-  const [row] = await memoryOf(context.db).execute({ groupId, today, viewerId: viewer.id });
-  if (!row) return { memory: null };
-  const { yearsAgo, ...post } = row;
-  return { memory: { yearsAgo, post } };
 }

@@ -106,7 +106,7 @@ export const strings = {
     note: 'Nota',
   },
   coverNote:
-    'La publicación se abre con la foto que elijas de portada o, si no, con una de sus fotos cuando tenga dos.',
+    'La entrada se abre con la foto que elijas de portada o, si no, con una de sus fotos cuando tenga dos.',
   duplicate: 'Duplicar',
   delete: {
     action: 'Eliminar tema',

@@ -18,3 +18,4 @@ export * as search from './search';
 export * as settings from './settings';
 export * as signIn from './signIn';
 export * as themes from './themes';
+export * as year from './year';

@@ -1,6 +1,7 @@
 import type { CornerStyle } from '@porchlight/common/contracts/look';
 import { writersOf, type PostSummary } from '@porchlight/common/contracts/posts';
 import { contrastOf } from '@porchlight/common/rules/palette';
+import { decorOf } from '@porchlight/common/themes/decor';
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import Image from 'lucide-react-native/icons/image';
@@ -21,6 +22,8 @@ import { useColumnWidth } from '../../utils/layout';
 import { namesOf } from '../../utils/text';
 import { Faces } from '../account/Faces';
 import { Photo } from '../photos/Photo';
+import { Paper } from '../themes/Ornaments';
+import { ThemeFrame } from '../themes/ThemeFrame';
 
 const counted = [
   { field: 'photoCount', icon: Image, words: 'blog.photos' },
@@ -63,6 +66,8 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
   const palette = paletteOf(look.colours);
   const faces = useThemeFaces(look.font);
   const coverWidth = useColumnWidth() - 2 * (space.gutter + INSET);
+  const coverRect = { left: 0, top: 0, width: coverWidth, height: Math.round(coverWidth / COVER_SHAPE) };
+  const decor = decorOf(look);
   const frame = {
     backgroundColor: palette.ground,
     borderColor:
@@ -75,15 +80,16 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
         onPress={() => navigation.navigate('Post', { groupId: post.groupId, postId: post.id })}
         style={[styles.card, frame]}
       >
+        <Paper paper={decor.paper} />
         {cover && (
-          <Photo
-            mediaId={cover.mediaId}
-            placeholder={cover.placeholder}
-            shape={cover}
-            width={coverWidth}
-            height={Math.round(coverWidth / COVER_SHAPE)}
-            radius={cover.cornerRadius}
-          />
+          <ThemeFrame
+            frame={decor.frame}
+            box={{ ...coverRect, radius: cover.cornerRadius, topRadius: cover.cornerRadius }}
+          >
+            {({ left, top, ...picture }) => (
+              <Photo {...picture} mediaId={cover.mediaId} placeholder={cover.placeholder} shape={cover} />
+            )}
+          </ThemeFrame>
         )}
         <View style={styles.words}>
           <Row style={styles.top}>
@@ -130,7 +136,7 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: INSET, padding: INSET - 1, borderWidth: 1 },
+  card: { gap: INSET, padding: INSET - 1, borderWidth: 1, overflow: 'hidden' },
   words: { gap: space.xs, paddingHorizontal: space.xs, paddingVertical: 2 },
   top: { alignItems: 'flex-start' },
   title: { flex: 1 },

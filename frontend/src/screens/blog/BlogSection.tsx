@@ -11,26 +11,29 @@ import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { DraftList } from '../../features/posts/DraftList';
+import { MemoryCard } from '../../features/posts/MemoryCard';
 import { PostCard } from '../../features/posts/PostCard';
 import { PostLinkCard } from '../../features/posts/PostLinkCard';
-import { useBlogOutline, useBlogPosts, type BlogFilter } from '../../services/blog';
+import { useBlogOutline, useBlogPosts, useMemory, type BlogFilter } from '../../services/blog';
 import { space } from '../../theme/scales';
+import { useToday } from '../../utils/days';
 import { BlogFilters, narrows, type Filtered } from './BlogFilters';
 import { EmptyBlog } from './EmptyBlog';
-import { MemoryCard } from './MemoryCard';
-import { byMonth, MonthHeading } from './MonthHeading';
+import { byMonth, MonthHeading, YearHeading } from './MonthHeading';
 import { PhotoWall } from './PhotoWall';
 
 /** A month's heading, or a post. */
-type FeedRow = string | PostSummary;
+type FeedRow = { id: string; groupId: string; heads: 'month' | 'year' } | PostSummary;
 
-const keyOf = (row: FeedRow): string => (typeof row === 'string' ? row : row.id);
-
-const typeOf = (row: FeedRow): string => (typeof row === 'string' ? 'month' : row.cover ? 'cover' : 'words');
+const typeOf = (row: FeedRow): string => ('heads' in row ? row.heads : row.cover ? 'cover' : 'words');
 
 const drawRow = ({ item }: { item: FeedRow }): ReactElement =>
-  typeof item === 'string' ? (
-    <MonthHeading month={item} />
+  'heads' in item ? (
+    item.heads === 'year' ? (
+      <YearHeading groupId={item.groupId} month={item.id} />
+    ) : (
+      <MonthHeading month={item.id} />
+    )
   ) : (
     <View style={styles.post}>
       <PostCard post={item} />
@@ -48,21 +51,29 @@ function PinnedPost({ groupId }: { groupId: string }): ReactNode {
       caption={t('blog.post.pinned')}
       icon={Pin}
       onPress={() => navigation.navigate('Post', { groupId, postId: post.id })}
-      style={styles.pinned}
+      style={styles.aboveFeed}
     />
   );
+}
+
+function BlogMemory({ groupId }: { groupId: string }): ReactNode {
+  const { data: memory } = useMemory(groupId, useToday());
+  return memory && <MemoryCard memory={memory} style={styles.aboveFeed} />;
 }
 
 function PostFeed(props: Filtered): ReactNode {
   const { groupId, filter } = props;
   const { t } = useTranslation();
   const query = useBlogPosts(groupId, filter);
-  const rows = byMonth(query.data ?? []).flatMap<FeedRow>(({ key, items }) => [key, ...items]);
+  const rows = byMonth(query.data ?? []).flatMap<FeedRow>(({ key, items }, index, months) => [
+    { id: key, groupId, heads: months[index - 1]?.key.startsWith(key.slice(0, 4)) ? 'month' : 'year' },
+    ...items,
+  ]);
   const head = (
     <>
       <DraftList groupId={groupId} />
       {!narrows(filter) && <PinnedPost groupId={groupId} />}
-      {!narrows(filter) && <MemoryCard groupId={groupId} />}
+      {!narrows(filter) && <BlogMemory groupId={groupId} />}
     </>
   );
 
@@ -71,7 +82,7 @@ function PostFeed(props: Filtered): ReactNode {
       <List
         data={rows}
         pages={query}
-        keyExtractor={keyOf}
+        keyExtractor={({ id }) => id}
         getItemType={typeOf}
         renderItem={drawRow}
         ListHeaderComponent={head}
@@ -122,7 +133,7 @@ export function NewPostButton({ group }: { group: Group }): ReactNode {
 
 const styles = StyleSheet.create({
   post: { paddingBottom: 14 },
-  pinned: { marginVertical: space.xs },
+  aboveFeed: { marginVertical: space.xs },
   bare: { flexGrow: 1 },
   head: { paddingHorizontal: space.gutter },
 });

@@ -1,7 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Caption } from '../../components/Text';
-import { space } from '../../theme/scales';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Caption, Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { radius, space, TOUCH_SIZE } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { firstDayOf, monthOf } from '../../utils/days';
 
@@ -9,7 +15,35 @@ export function MonthHeading({ month }: { month: string }): ReactNode {
   return <Caption style={styles.heading}>{useDates().month(firstDayOf(month))}</Caption>;
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: space.sm, paddingBottom: 12 } });
+/** The heading of a year's latest month, which also leads to that year's page. */
+export function YearHeading({ groupId, month }: { groupId: string; month: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const year = month.slice(0, 4);
+  return (
+    <Row spread wrap>
+      <MonthHeading month={month} />
+      <Touchable onPress={() => navigation.navigate('Year', { groupId, year })} style={styles.link}>
+        <Text variant="label" tone="accent">
+          {t('year.title', { year })}
+        </Text>
+        <Icon icon={ChevronRight} size={16} tone="accent" />
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.sm, paddingBottom: 12 },
+  link: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingBottom: space.xs,
+    borderRadius: radius.sm,
+  },
+});
 
 interface Run<Item> {
   key: string;

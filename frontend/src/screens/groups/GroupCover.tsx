@@ -13,6 +13,7 @@ import { radius, space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import type { GroupsTabRoutes } from '../../utils/routes';
 import { activityOf, unreadLabelOf, whenOfNext } from './groupLabels';
+import { PhotoStrip } from './GroupPhotos';
 
 /** Every cover colour carries white, whatever the app's theme. */
 export const COVER_INK = '#FFFFFF';
@@ -35,6 +36,7 @@ export function GroupCover({ group, now }: Props): ReactNode {
       onPress={() => navigation.navigate('Group', { groupId: group.id })}
       style={[coverStyles.cover, styles.card, { backgroundColor: group.colour }]}
     >
+      <PhotoStrip photos={group.photos} />
       <Row spread style={styles.top}>
         <Text variant="heading" numberOfLines={2} style={coverStyles.ink}>
           {group.name}

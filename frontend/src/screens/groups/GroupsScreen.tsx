@@ -17,6 +17,7 @@ import { space } from '../../theme/scales';
 import { useNow } from '../../utils/serverClock';
 import { DeletedGroups } from './DeletedGroups';
 import { GroupCover } from './GroupCover';
+import { BestMemory } from './GroupPhotos';
 import { JoinSheet } from './joining/JoinSheet';
 import { NewGroupSheet } from './NewGroupSheet';
 import { useLiveGroups } from './useLiveGroups';
@@ -52,6 +53,7 @@ function GroupList({ onAdd }: { onAdd(way: 'create' | 'join'): void }): ReactNod
             ListHeaderComponent={<VoteBanners groups={groups} now={now} />}
             ListFooterComponent={
               <>
+                <BestMemory groups={groups} />
                 {joinButton}
                 <DeletedGroups now={now} />
               </>

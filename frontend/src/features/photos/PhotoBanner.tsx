@@ -1,0 +1,43 @@
+import type { Picture } from '@porchlight/common/contracts/media';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { usePalette } from '../../contexts/palette';
+import { space } from '../../theme/scales';
+import { Photo } from './Photo';
+import { PhotoShade } from './PhotoShade';
+
+interface Props extends ViewProps {
+  /** Without one, the words stand on a wash. */
+  photo?: Picture | null;
+  width: number;
+  /** The least. It grows with its words. */
+  height: number;
+}
+
+/** A stored photo with words at its foot. `style` is the words'. */
+export function PhotoBanner({ photo, width, height, style, children }: Props): ReactNode {
+  const { accentWash } = usePalette();
+  const [grownHeight, setGrownHeight] = useState(0);
+  if (!photo) return <View style={[styles.bare, { backgroundColor: accentWash }, style]}>{children}</View>;
+  return (
+    <View
+      style={[styles.banner, { minHeight: height }]}
+      onLayout={({ nativeEvent }) => setGrownHeight(nativeEvent.layout.height)}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <Photo
+          mediaId={photo.mediaId}
+          placeholder={photo.placeholder}
+          shape={photo}
+          width={width}
+          height={Math.max(height, grownHeight)}
+        />
+      </View>
+      <PhotoShade fade={Math.round(height * 0.3)} style={style}>
+        {children}
+      </PhotoShade>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { justifyContent: 'flex-end' }, bare: { paddingTop: space.md } });
