@@ -16,6 +16,13 @@ test.each([
   ['my change replaces my own version', wroteA, at('b'), at('a'), 'push'],
   ['my change replaces the version that it was written on', pulledB, at('c', 'b'), at('b'), 'push'],
   ['an untouched draft follows the other device', wroteA, at('a'), at('b'), 'pull'],
+  [
+    'a restored server does not turn a draft back',
+    pulledB,
+    at('b', 'b'),
+    { digest: 'a', isOlder: true },
+    'keepBoth',
+  ],
   ['changes on two devices are both kept', wroteA, at('c'), at('b'), 'keepBoth'],
   ['an editor that missed the other version does not write over it', pulledB, at('c'), at('b'), 'keepBoth'],
   ['a lost reply needs no second write', lostReplyToB, at('b'), at('b'), 'agree'],

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { photosOf, type BodyBlock } from '@porchlight/common/contracts/postBody';
 import { rowsOf } from '@porchlight/common/rules/photoRows';
-import { putFingerDown } from '../support/fingers';
+import { putFingerDown, swipe } from '../support/fingers';
 import { makePhoto, uploadPhoto } from '../support/photos';
 import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
 import { editorOn } from './support/editor';
@@ -106,14 +106,8 @@ test('a finger holds and drags photos, rows and paragraphs, scrolls at the edge,
   await expectRows('l m b');
 
   const before = await pointIn(item('l'));
-  const touchScreen = await page.context().newCDPSession(page);
-  await touchScreen.send('Input.synthesizeScrollGesture', {
-    ...before,
-    yDistance: 200,
-    gestureSourceType: 'touch',
-    speed: 2000,
-  });
-  expect((await pointIn(item('l'))).y).toBeGreaterThan(before.y + 100);
+  await swipe(page, before, 200);
+  await expect.poll(async () => (await pointIn(item('l'))).y).toBeGreaterThan(before.y + 100);
   expect((await save()).outline).toBe('T U ac d e f g h i j k l m b');
 });
 

@@ -20,7 +20,7 @@ test('From Flash offers my photos and those that a friend allowed, and the post 
   await editor.button('From Flash').click();
   await expect(page.getByText('Your flash photos show here')).toBeVisible();
 
-  const allow = sharing.getByRole('checkbox', { name: 'Friends may use these in posts' });
+  const allow = sharing.getByRole('checkbox', { name: /^Friends may use/ });
   await uploadPhoto(ana, groupId, 'flash', photo);
   await pickPhotos(sharing, 'Upload', photo);
   await allow.check();

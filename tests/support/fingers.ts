@@ -35,3 +35,13 @@ export async function putFingerDown(page: Page, at: { x: number; y: number }) {
       screen.send('Input.dispatchTouchEvent', { type, touchPoints: [] }),
   };
 }
+
+/** The first move is sent without waiting, so that a busy machine does not make a hold of it. */
+export async function swipe(page: Page, { x, y }: { x: number; y: number }, down: number) {
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove', step: number) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: y + (down * step) / STEPS }] });
+  await Promise.all([touch('touchStart', 0), touch('touchMove', 1)]);
+  for (let step = 2; step <= STEPS; step += 1) await touch('touchMove', step);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

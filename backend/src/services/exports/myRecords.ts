@@ -151,7 +151,7 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
     hearts: recordFile(postHearts, ['postId', 'createdAt'], byMe(postHearts.profileId)),
     'flash-photos': recordFile(
       flashPhotos,
-      ['id', 'createdAt', 'expiresAt', 'groupId', 'mediaId'],
+      ['id', 'createdAt', 'expiresAt', 'groupId', 'mediaId', 'allowsPosts'],
       and(byMe(flashPhotos.uploaderProfileId), gt(flashPhotos.expiresAt, clock.now())),
     ),
     'chats-read': recordFile(

@@ -11,6 +11,7 @@ import { found, HttpError } from '../../lib/errors';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { chatMessages } from '../../models/chat';
+import { drafts } from '../../models/drafts';
 import { groups, memberships, suspendedMemberships } from '../../models/groups';
 import { media } from '../../models/media';
 import { notificationBatches as batches } from '../../models/notifications';
@@ -160,6 +161,7 @@ const batchSizes: [GroupTable, number][] = [
   [chatMessages, 2000],
   [polls, 20],
   [posts, 20],
+  [drafts, 200],
   [media, 200],
 ];
 

@@ -25,6 +25,7 @@ export const strings = {
   selected_one: '{{count}} selected',
   selected_other: '{{count}} selected',
   keep: 'Keep in a post',
+  allowNext: 'Friends may use my next photos in posts',
   allowPosts: 'Friends may use these in posts',
   allowsPosts: 'May be used in posts',
   keeping: 'Starting your post…',

@@ -28,6 +28,7 @@ export const strings = {
   selected_many: '{{count}} elegidas',
   selected_other: '{{count}} elegidas',
   keep: 'Conservar en el blog',
+  allowNext: 'Permitir mis próximas fotos en entradas',
   allowPosts: 'Permitir usarlas en entradas',
   allowsPosts: 'Se puede usar en entradas',
   keeping: 'Preparando el borrador…',

@@ -22,6 +22,7 @@ export const strings = {
   tapToSelect: '写真をタップして選択',
   selected_other: '{{count}}枚を選択中',
   keep: '投稿に残す',
+  allowNext: '次に送る写真の投稿への使用を許可',
   allowPosts: '友だちの投稿での使用を許可',
   allowsPosts: '投稿に使用できます',
   keeping: '下書きを作成しています…',

@@ -22,6 +22,7 @@ export const strings = {
   tapToSelect: '사진을 눌러 선택하세요',
   selected_other: '{{count}}장 선택됨',
   keep: '글로 남기기',
+  allowNext: '다음에 올릴 사진은 친구가 글에 써도 돼요',
   allowPosts: '친구가 글에 써도 돼요',
   allowsPosts: '글에 쓸 수 있어요',
   keeping: '글을 준비하고 있어요…',

@@ -31,6 +31,7 @@ export const strings = {
   selected_many: 'Zaznaczono {{count}}',
   selected_other: 'Zaznaczono {{count}}',
   keep: 'Dodaj do wpisu',
+  allowNext: 'Pozwól użyć moich kolejnych zdjęć we wpisach',
   allowPosts: 'Pozwól użyć ich we wpisach',
   allowsPosts: 'Można użyć we wpisach',
   keeping: 'Przygotowujemy wpis…',

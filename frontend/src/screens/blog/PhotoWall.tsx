@@ -84,9 +84,9 @@ export function PhotoWall(props: Filtered): ReactNode {
         pages={query}
         openId={openId}
         onClose={() => setOpenId(undefined)}
-        describe={({ postTitle, author, date }) => ({
+        describe={({ postTitle, author, credit, date }) => ({
           title: postTitle,
-          subtitle: `${nameOf(author, t)} · ${dates.date(date)}`,
+          subtitle: `${credit ? t('flash.photoBy', { name: nameOf(credit.author, t) }) : nameOf(author, t)} · ${dates.date(date)}`,
         })}
         actions={({ postId }, leave) => (
           <IconButton

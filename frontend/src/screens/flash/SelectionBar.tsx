@@ -62,6 +62,7 @@ export function SelectionBar({
       </Row>
       {count > 0 && areMine && (
         <AllowPostsBox
+          label={t('flash.allowPosts')}
           checked={photos.every(({ allowsPosts }) => allowsPosts)}
           onPress={() => togglePosts.mutate(photos)}
         />

@@ -103,13 +103,18 @@ function Meter({ label, note, share, action }: MeterProps): ReactNode {
   );
 }
 
-export function AllowPostsBox({ checked, onPress }: { checked: boolean; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
+interface BoxProps {
+  label: string;
+  checked: boolean;
+  onPress(): void;
+}
+
+export function AllowPostsBox({ label, checked, onPress }: BoxProps): ReactNode {
   return (
     <Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.box}>
       <Icon icon={checked ? SquareCheck : Square} size={22} tone={checked ? 'accent' : 'muted'} />
       <Text variant="meta" tone="text" maxFontSizeMultiplier={1.3} style={styles.words}>
-        {t('flash.allowPosts')}
+        {label}
       </Text>
     </Touchable>
   );
@@ -157,7 +162,11 @@ export function UploadBar({ groupId, onSelect }: Props): ReactNode {
           action={onSelect && { label: t('flash.select'), onPress: onSelect }}
         />
       )}
-      <AllowPostsBox checked={allowsPosts} onPress={() => setAllowsPosts(!allowsPosts)} />
+      <AllowPostsBox
+        label={t('flash.allowNext')}
+        checked={allowsPosts}
+        onPress={() => setAllowsPosts(!allowsPosts)}
+      />
       <Button
         icon={isOnline ? ImagePlus : CloudOff}
         label={t('flash.upload')}

@@ -142,14 +142,20 @@ export class DraftSync {
     wasDeleted: boolean,
   ): Promise<boolean> {
     const { id } = record;
-    const unlisted =
-      local && !head && (record.agreed || record.sent.length) ? await this.find(id) : undefined;
-    const remote = head ?? unlisted;
+    const isOlder = ({ savedAt }: DraftHead): boolean => savedAt < (record.agreedAt ?? '');
+    // The list has no drafts that ended, and another tab may have overtaken it.
+    const isInDoubt = !!local && (head ? isOlder(head) : !!record.agreed || record.sent.length > 0);
+    const fresh = isInDoubt ? await this.find(id) : undefined;
+    const remote = isInDoubt ? fresh : head;
     const step = nextStep({
       record,
       wasDeleted,
       local: local && { digest: local.digest, basedOn: local.draft.basedOn },
-      remote: remote && { digest: remote.digest, hasEnded: unlisted?.content === null },
+      remote: remote && {
+        digest: remote.digest,
+        hasEnded: fresh?.content === null,
+        isOlder: isOlder(remote),
+      },
     });
     if (local && remote && step === 'agree') return this.agree(record, local.draft, remote);
     if (local && step === 'push') return this.push(record, local, remote);
@@ -174,13 +180,14 @@ export class DraftSync {
   private async agree(
     record: SyncRecord,
     draft: Draft,
-    { id, digest, missingMediaIds }: DraftHead,
+    { id, digest, savedAt, missingMediaIds }: DraftHead,
   ): Promise<boolean> {
     const isWhole = !(await this.host.uploadPhotos(draft, missingMediaIds));
     const isNoted = digest === record.sent.at(-1) || (digest === draft.basedOn && !record.sent.length);
     const next = {
       id,
       agreed: digest,
+      agreedAt: savedAt,
       sent: isNoted ? record.sent : [...record.sent, digest].slice(-SENT_KEPT),
       isWhole,
     };

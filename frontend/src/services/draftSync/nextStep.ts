@@ -6,7 +6,8 @@ export interface DraftState {
   local?: { digest: string; basedOn?: string };
   /** It was published or discarded here. One that is merely absent is never taken for that. */
   wasDeleted?: boolean;
-  remote?: { digest: string; hasEnded?: boolean };
+  /** It `isOlder` than the agreed version when the server has been restored from a backup. */
+  remote?: { digest: string; hasEnded?: boolean; isOlder?: boolean };
 }
 
 /** `keepBoth` and `renew` move the device's copy to a new id: beside the server's, or in place of one that has ended. */
@@ -24,6 +25,6 @@ export function nextStep({ record: { agreed, sent }, local, wasDeleted, remote }
   if (remote.hasEnded)
     return agreed && [agreed, remote.digest].includes(local.digest) ? 'deleteHere' : 'renew';
   if (remote.digest === local.digest) return 'agree';
-  if (local.digest === agreed && remote.digest !== sent.at(-1)) return 'pull';
+  if (local.digest === agreed && remote.digest !== sent.at(-1) && !remote.isOlder) return 'pull';
   return [local.basedOn, ...sent].includes(remote.digest) ? 'push' : 'keepBoth';
 }

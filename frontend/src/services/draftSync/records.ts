@@ -10,6 +10,8 @@ export interface SyncRecord {
   id: string;
   /** The digest of the last version that both had. */
   agreed?: string;
+  /** Its `savedAt`. */
+  agreedAt?: string;
   /** The latest versions that were written here. Each is noted before it is sent, since the reply may be lost. */
   sent: string[];
   /** The server has the agreed version, and every photo of it that this device has. */

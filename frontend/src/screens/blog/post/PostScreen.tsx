@@ -14,6 +14,7 @@ import { listedPost, usePost } from '../../../services/posts';
 import { paletteOf } from '../../../theme/palettes';
 import { isMissing } from '../../../utils/errors';
 import { toGroup, type ScreenProps } from '../../../utils/routes';
+import { nameOf } from '../../../utils/text';
 import { PostMenu, ShareButton } from './PostMenus';
 import { photosWithParts, PostReader } from './PostReader';
 
@@ -75,7 +76,10 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
             photos={photosWithParts(post)}
             openId={photoId}
             onClose={() => showPhoto(undefined)}
-            describe={() => ({ title: post.title })}
+            describe={({ credit }) => ({
+              title: post.title,
+              subtitle: credit ? t('flash.photoBy', { name: nameOf(credit.author, t) }) : undefined,
+            })}
           />
         )}
       </Screen>

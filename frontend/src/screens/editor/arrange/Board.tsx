@@ -23,7 +23,7 @@ interface Props {
 }
 
 function ScrollingBoard({ arranging, layout, labels }: Props): ReactNode {
-  const { photos, selection, isSelecting, cursor } = arranging;
+  const { selection, isSelecting, cursor } = arranging;
   const scroller = useRef<ScrollView>(null);
   const [viewHeight, setViewHeight] = useState(useWindowDimensions().height);
   const [step, setStep] = useState(0);
@@ -50,7 +50,6 @@ function ScrollingBoard({ arranging, layout, labels }: Props): ReactNode {
     top > (step - 2) * DRAW_STEP && top < (step + 2) * DRAW_STEP + viewHeight;
   const drawn = layout.rows.filter((row) => isNear(row) || row === heldRow || row === cursorRow);
   const tabStop = cursor?.id ?? drawn[0]?.tiles[0]?.photo.mediaId ?? drawn[0]?.index;
-  const coverId = (photos.find(({ cover }) => cover) ?? photos[0])?.mediaId;
 
   const itemOf = (id: ItemId): BoardItemProps => ({
     id,
@@ -76,7 +75,6 @@ function ScrollingBoard({ arranging, layout, labels }: Props): ReactNode {
           {...tile}
           slot={slots[staying.indexOf(tile)] ?? tile.box}
           rowTop={top}
-          isCover={tile.photo.mediaId === coverId}
           isSelecting={isSelecting}
           isLifted={drag?.id === index || drag?.id === tile.photo.mediaId}
         />

@@ -8,7 +8,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Minus from 'lucide-react-native/icons/minus';
 import Quote from 'lucide-react-native/icons/quote';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -43,17 +43,16 @@ interface TileProps extends BoardItemProps {
   /** Where it shows: its box, unless it is making room for a held photo. */
   slot: PhotoBox;
   rowTop: number;
-  isCover: boolean;
   isSelecting: boolean;
   isLifted: boolean;
 }
 
-export function PhotoTile({
+/** A drag draws the board for each new target, and only the row under it changes. */
+export const PhotoTile = memo(function PhotoTile({
   photo,
   box,
   slot,
   rowTop,
-  isCover,
   isSelecting,
   isLifted,
   ...item
@@ -70,7 +69,7 @@ export function PhotoTile({
         <View style={scale !== 1 && { transform: [{ scale }] }}>
           <DraftPhoto mediaId={photo.mediaId} shape={photo} width={box.width} height={box.height} />
         </View>
-        {isCover && <PhotoTag text={t('editor.photo.cover')} inset={badgeInsetOf(slot.radius)} />}
+        {photo.cover && <PhotoTag text={t('editor.photo.cover')} inset={badgeInsetOf(slot.radius)} />}
         {(isSelecting || item.selected) && (
           <SelectionMark
             selected={item.selected}
@@ -81,7 +80,7 @@ export function PhotoTile({
       </View>
     </BoardItem>
   );
-}
+});
 
 export function TextBar({ block, selected }: { block: TextBlock; selected?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -116,7 +115,15 @@ interface RowProps extends BoardItemProps, Pick<BoardDrag, 'gripGesture'> {
   isLifted: boolean;
 }
 
-export function WholeRow({ block, top, width, height, isLifted, gripGesture, ...item }: RowProps): ReactNode {
+export const WholeRow = memo(function WholeRow({
+  block,
+  top,
+  width,
+  height,
+  isLifted,
+  gripGesture,
+  ...item
+}: RowProps): ReactNode {
   const styles = useStyles();
   const left = block ? 0 : width;
   return (
@@ -141,7 +148,7 @@ export function WholeRow({ block, top, width, height, isLifted, gripGesture, ...
       </BoardItem>
     </>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   placed: { position: 'absolute' },
