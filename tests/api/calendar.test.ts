@@ -1,14 +1,15 @@
 import { personalEvents } from '@porchlight/backend/models/events';
 import { calendarApi, type Entry } from '@porchlight/common/contracts/calendar';
-import { eventLimits, type EventChanges, type Scope } from '@porchlight/common/contracts/events';
+import { eventLimits, eventsApi, type EventChanges, type Scope } from '@porchlight/common/contracts/events';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addEvent, BERLIN, deleteEntry, editEntry, entriesOf, startsOf } from '../support/calendar';
 import type { Person } from '../support/person';
+import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
-import { publish } from '../support/posts';
+import { bodyOf, photoNode, publish } from '../support/posts';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
@@ -212,4 +213,48 @@ test('a calendar at its cap of series takes no more of them, but still takes sin
   await expect(addEvent(mo, weekly)).rejects.toThrow('up to 3,000 repeating events');
   expect(await addEvent(mo, { start: weekly.start })).toMatchObject({ repeats: false });
   expect(await entriesOf(mo, '2027-07-05', '2027-07-13')).toHaveLength(2 * eventLimits.seriesPerUser + 1);
+});
+
+test('an entry names its first post with a cover, for as long as I can read that', async () => {
+  const ana = await server.signUp('Ana');
+  const { id: groupId } = await ana.gather('Lake crew', mo);
+  const event = await addEvent(mo, { start: '2027-07-05T17:00:00Z' });
+  const meetup = await startPoll(ana, groupId, {
+    options: [optionAt('2027-07-06T17:00:00Z')],
+    confirmed: true,
+  });
+  const links = [
+    { linkedEntryType: 'personal', linkedEntryId: event.id, linkedOccurrenceStart: event.occurrenceStart },
+    { linkedEntryType: 'meetup', linkedEntryId: meetup.id },
+  ] as const;
+  const covered = [];
+  for (const link of links) {
+    const { id: mediaId } = await uploadPhoto(mo, groupId);
+    await publish(mo, groupId, link);
+    const { id } = await publish(mo, groupId, { ...link, title: 'Ice', body: bodyOf(photoNode(mediaId)) });
+    await publish(mo, groupId, link);
+    covered.push({ id, groupId, title: 'Ice', cover: { mediaId } });
+  }
+  const shown = async () => (await entriesOf(mo, '2027-07-01', '2027-08-01')).map(({ post }) => post);
+  expect(await shown()).toMatchObject(covered);
+  await ana.fetch(`/groups/${groupId}/members/${mo.id}`, { method: 'DELETE' });
+  expect(await shown()).toEqual([undefined]);
+});
+
+test("a single event's move can be undone, unless another device has changed it since", async () => {
+  const event = await addEvent(mo, { start: '2027-07-05T17:00:00Z' });
+  const move = () =>
+    editEntry(mo, event, 'all', {
+      start: '2027-07-06T08:00:00Z',
+      end: '2027-07-06T09:30:00Z',
+      undoable: true,
+    });
+  const undo = (id = '') => mo.attempt(eventsApi.undoEdit, { params: { id } });
+  await undo((await move()).editId);
+  expect(await lookUp(event)).toEqual(event);
+
+  const moved = await move();
+  await editEntry(mo, moved, 'all', { place: 'Lido' });
+  expect((await undo(moved.editId)).status).toBe(409);
+  expect(await lookUp(moved)).toMatchObject({ start: moved.start, place: 'Lido' });
 });

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { listEntries } from '../services/calendar/entries';
 import { getEntry } from '../services/calendar/oneEntry';
 import { listReminders } from '../services/calendar/reminders';
+import { searchCalendar } from '../services/calendar/search';
 import { copyEvent, createEvent } from '../services/events/create';
 import { editEvent } from '../services/events/edit';
 import { deleteEvent, eraseAllDeletions, eraseDeletion, listDeletions } from '../services/events/remove';
@@ -17,6 +18,7 @@ export function calendarRoutes(app: FastifyInstance, context: Context): void {
   serve(app, calendarApi.entry, ({ viewer, params, query }) =>
     getEntry(context, viewer, { ...params, ...query }),
   );
+  serve(app, calendarApi.search, ({ viewer, body }) => searchCalendar(context, viewer, body));
   serve(app, calendarApi.reminders, ({ viewer, query }) => listReminders(context, viewer, query.zone));
 }
 

@@ -4,9 +4,16 @@ import { endpoint } from './endpoint';
 import { fieldError } from './errors';
 import { day, hexColour, id, instant, zone } from './fields';
 import { cursor, pageOf } from './paging';
+import { postCover } from './postBody';
 import { repeat } from './repeat';
+import { searchRequest } from './search';
 
-export const calendarLimits = { windowDays: 100, entriesPerPage: 2000, reminders: 60 } as const;
+export const calendarLimits = {
+  windowDays: 100,
+  entriesPerPage: 2000,
+  reminders: 60,
+  searchHits: 100,
+} as const;
 
 /** An instant, or a date for what lasts all day. */
 export const moment = z.union([instant, day]);
@@ -28,6 +35,8 @@ export const entry = z.object({
   colour: hexColour,
   /** A post that I can read links to it. */
   hasStory: z.boolean(),
+  /** The first such post with a cover, or else the first. */
+  post: z.object({ id, groupId: id, title: z.string(), cover: postCover.nullable() }).optional(),
 
   repeats: z.boolean().optional(),
   /** Minutes before the start. An all-day event starts at midnight, so -540 is 9:00 on the day. */
@@ -72,6 +81,13 @@ const calendarWindow = z
   });
 export type CalendarWindow = z.infer<typeof calendarWindow>;
 
+const calendarSearch = z.object({ query: searchRequest.shape.query, zone });
+export type CalendarSearch = z.infer<typeof calendarSearch>;
+
+/** `hasMore` says that matches further from now were left out. */
+const foundEntries = pageOf(entry).extend({ hasMore: z.boolean() });
+export type FoundEntries = z.infer<typeof foundEntries>;
+
 export const calendarApi = {
   list: endpoint({
     method: 'GET',
@@ -87,6 +103,13 @@ export const calendarApi = {
     params: z.object({ kind: z.enum(['personal', 'meetup']), id }),
     query: z.object({ occurrenceStart: moment.optional() }),
     response: entryDetail,
+  }),
+  search: endpoint({
+    method: 'POST',
+    path: '/calendar/search',
+    summary: 'Search my events and meetups: the next 100, soonest first, then the last 100, latest first',
+    body: calendarSearch,
+    response: foundEntries,
   }),
   reminders: endpoint({
     method: 'GET',

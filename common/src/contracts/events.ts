@@ -59,6 +59,8 @@ const eventChanges = eventFields.partial().extend({
   ...target.shape,
   /** Where the user is. A new hour that passes midnight only in the event's zone then moves all its weekdays. */
   viewerZone: zone.optional(),
+  /** Asks for an `editId` even if the event does not repeat. */
+  undoable: z.boolean().optional(),
 });
 export type EventChanges = z.infer<typeof eventChanges>;
 
@@ -108,7 +110,7 @@ export const eventsApi = {
   undoEdit: endpoint({
     method: 'POST',
     path: '/event-edits/:id/undo',
-    summary: 'Undo the latest edit of a repeating event, within an hour of it',
+    summary: 'Undo an event’s latest edit by its editId, within an hour of it',
     params: byId,
   }),
   remove: endpoint({

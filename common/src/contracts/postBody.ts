@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { fieldError } from './errors';
 import { characterCount, id, isStorable, line, minCharacterCount } from './fields';
+import { picture } from './media';
 
 export const bodyLimits = {
   photos: 100,
@@ -41,6 +42,8 @@ export const photoCropping = z.object({
   /** Quarter turns clockwise. */
   turn: z.int().min(0).max(3).nullish(),
 });
+
+export const postCover = picture.extend({ cornerRadius: z.int(), ...photoCropping.shape });
 
 /** A photo without these is drawn whole and centred. */
 export const photoLayoutAttrs = photoCropping.extend({

@@ -7,7 +7,7 @@ import { byId, day, id, instant, line, zone } from './fields';
 import { look } from './look';
 import { picture } from './media';
 import { cursor, pageOf } from './paging';
-import { bodyLimits, photoCropping, photoSize, postBody } from './postBody';
+import { bodyLimits, photoCropping, photoSize, postBody, postCover } from './postBody';
 import { themeId } from './themes';
 
 export const POST_TITLE_LENGTH = 120;
@@ -63,7 +63,7 @@ export const postSummary = postHead.extend({
   partAuthors: z.array(author.nullable()),
   closed: z.boolean(),
   excerpt: z.string(),
-  cover: picture.extend({ cornerRadius: z.int(), ...photoCropping.shape }).nullable(),
+  cover: postCover.nullable(),
   photoCount: z.int(),
   commentCount: z.int(),
   heartCount: z.int(),

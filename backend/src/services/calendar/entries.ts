@@ -31,7 +31,7 @@ export async function listEntries(
       return 'stop';
     }
     for (const occurrence of occurrencesIn(event, window))
-      personal.push(entryOf(event, occurrence, event.linkedOccurrences));
+      personal.push(entryOf(event, occurrence, event.linkedPosts));
     previous = event;
     return 'more';
   };

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { and, eq, gt, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database, Queries } from '../../database/connect';
 import { literal, prepared } from '../../database/sql';
@@ -11,13 +11,14 @@ import type { Exception } from '../../models/eventShapes';
 import { memberships } from '../../models/groups';
 import { posts } from '../../models/posts';
 import { SHORT_REACH } from '../events/store';
+import { coverWithParts, previewJson } from '../posts/columns';
 import type { Window } from '../repeats/occurrences';
 import { RuleLimitError } from '../repeats/slots';
-import type { ListedEvent } from './personalEntry';
+import type { LinkedPosts, ListedEvent } from './personalEntry';
 
 type EventKey = [reachFrom: number, id: string];
 type Span = Pick<Window, 'from' | 'to'>;
-export type EventInWindow = ListedEvent & { reachFrom: number; linkedOccurrences: string[] | null };
+export type EventInWindow = ListedEvent & { reachFrom: number; linkedPosts: LinkedPosts };
 
 const BEFORE_ALL: EventKey = [Number.MIN_SAFE_INTEGER, LOWEST_ID];
 const BATCH_SIZE = 500;
@@ -41,9 +42,13 @@ const {
 } = personalEvents;
 const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
 
-export const linkedOccurrences: SQL<string[] | null> = sql`(
-  select json_agg(linked_occurrence_start) from ${posts}, ${memberships} where ${and(
+// Of several posts on one occurrence, the last in this order is kept when the JSON is read.
+export const linkedPosts: SQL<LinkedPosts> = sql`(
+  select json_object_agg(linked_occurrence_start, ${previewJson}
+    order by ${isNotNull(coverWithParts)}, ${desc(posts.createdAt)})
+  from ${posts}, ${memberships} where ${and(
     eq(posts.linkedEntryId, id),
+    isNotNull(posts.linkedOccurrenceStart),
     eq(memberships.groupId, posts.groupId),
     eq(memberships.userId, userId),
   )})`;
@@ -81,7 +86,7 @@ const selectEvents = (db: Database, condition?: SQL) =>
         end,
         recurrence,
         reachFrom,
-        linkedOccurrences,
+        linkedPosts,
       },
       note: sql<string>`left(note, 1)`,
       exceptions: firstExceptions,
@@ -173,7 +178,7 @@ export async function visitEvents(
   }
 }
 
-export async function linkedPostsOf(queries: Queries, eventId: string): Promise<string[] | null> {
-  const [event] = await queries.select({ linkedOccurrences }).from(personalEvents).where(eq(id, eventId));
-  return event?.linkedOccurrences ?? null;
+export async function linkedPostsOf(queries: Queries, eventId: string): Promise<LinkedPosts> {
+  const [event] = await queries.select({ linkedPosts }).from(personalEvents).where(eq(id, eventId));
+  return event?.linkedPosts ?? null;
 }

@@ -1,6 +1,6 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { DAY, MINUTE } from '@porchlight/common/durations';
-import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
 import { prepared, type RowOf } from '../../database/sql';
@@ -9,6 +9,7 @@ import { groups, memberships } from '../../models/groups';
 import { attendance, pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { attendanceOf, attendanceOfMembers, optionHasNotEnded } from '../polls/conditions';
+import { coverWithParts, previewJson } from '../posts/columns';
 import { overlaps, type Window } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
 
@@ -21,6 +22,10 @@ const goingCount = sql<number>`(case ${polls.state}
   else (select count(*) from ${votes}
     join ${memberships} voter on voter.group_id = ${polls.groupId} and voter.user_id = ${votes.userId}
     where ${votes.optionId} = ${pollOptions.id} and ${votes.answer} = 'yes') end)::int`;
+
+const firstPost = sql<Entry['post'] | null>`(select ${previewJson} from ${posts}
+  where ${and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))}
+  order by ${isNull(coverWithParts)}, ${posts.createdAt} limit 1)`;
 
 /** Starts from the user's memberships, so that it can give nothing of any other group. */
 const myOptions = (db: Database) =>
@@ -44,7 +49,7 @@ const myOptions = (db: Database) =>
       myVote: myVote.answer,
       myAttendance: attendanceOf(polls.id, memberships.userId),
       goingCount,
-      postCount: db.$count(posts, and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))),
+      post: firstPost,
     })
     .from(memberships)
     .innerJoin(pollOptions, eq(pollOptions.groupId, memberships.groupId))
@@ -73,13 +78,23 @@ const meetupOfPoll = prepared('calendar_meetup', (db) =>
   myOptions(db).where(and(isMine, isConfirmed, eq(polls.id, sql.placeholder('pollId')))),
 );
 
+const optionsWithWords = prepared('calendar_options_with_words', (db) =>
+  myOptions(db).where(
+    and(
+      isMine,
+      or(isConfirmed, isMyOpenOption),
+      sql`${polls.searchWords} @@ ${sql.placeholder('tsquery')}::tsquery`,
+    ),
+  ),
+);
+
 function timingOf({ start, durationMin, day, days }: RowOf<typeof optionsInWindow>): Timing {
   const from = day ? Date.parse(day) : start.getTime();
   return { allDay: !!day, start: from, end: from + (days ? days * DAY : durationMin * MINUTE) };
 }
 
 function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
-  const { id, title, optionId, place, groupId, groupName, colour, state, note, seriesId, postCount } = option;
+  const { id, title, optionId, place, groupId, groupName, colour, state, note, seriesId, post } = option;
   const timing = timingOf(option);
   const start = momentOf(timing.start, timing.allDay);
   const confirmed = state === 'confirmed';
@@ -100,7 +115,8 @@ function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
     end: momentOf(timing.end, timing.allDay),
     allDay: timing.allDay,
     busy: confirmed && myAnswer !== 'no',
-    hasStory: postCount > 0,
+    hasStory: !!post,
+    post: post ?? undefined,
     hasNote: note !== '' || undefined,
     repeats: seriesId !== null || undefined,
   };
@@ -114,6 +130,16 @@ export async function meetupEntriesIn(db: Database, userId: string, window: Wind
     to: new Date(window.to + 2 * DAY).toISOString(),
   });
   return options.filter((option) => overlaps(timingOf(option), window)).map(entryOf);
+}
+
+/** The meetups and open options on a user's calendar whose polls have these words, in any order. */
+export async function meetupEntriesWith(
+  db: Database,
+  userId: string,
+  tsquery: string,
+): Promise<{ entry: Entry; note: string }[]> {
+  const options = await optionsWithWords(db).execute({ userId, tsquery });
+  return options.map((option) => ({ entry: entryOf(option), note: option.note }));
 }
 
 export type MeetupEntry = Entry & { note: string; revision: number };

@@ -9,7 +9,7 @@ import type { Recurrence } from '../../models/eventShapes';
 import { locate } from '../events/locate';
 import { exceptionsWhere, isOwnEvent, wholeEvent } from '../events/store';
 import type { Viewer } from '../sessions';
-import { linkedOccurrences } from './eventsInWindow';
+import { linkedPosts } from './eventsInWindow';
 import { confirmedMeetups } from './meetupEntries';
 import { detailOf } from './personalEntry';
 
@@ -29,7 +29,7 @@ const exceptionsNearby = exceptionsWhere(sql`slot between ${named} - ${DAY} and 
 
 const eventWithPosts = prepared('event_with_posts', (db) =>
   db
-    .select({ ...wholeEvent, exceptions: exceptionsNearby, linkedOccurrences, parts })
+    .select({ ...wholeEvent, exceptions: exceptionsNearby, linkedPosts, parts })
     .from(personalEvents)
     .where(isOwnEvent),
 );
@@ -46,5 +46,5 @@ export async function getEntry(
     id,
     occurrenceStart,
   );
-  return detailOf(located, located.event.linkedOccurrences, located.event.parts);
+  return detailOf(located, located.event.linkedPosts, located.event.parts);
 }

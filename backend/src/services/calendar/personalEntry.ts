@@ -9,15 +9,18 @@ import { dateOf, momentOf } from '../repeats/wallClock';
 /** Its notes may be cut short, since a list says only whether there is one. */
 export type ListedEvent = Schedule & Details & { id: string };
 
-/** `linkedOccurrences` names the occurrences that posts link to. */
+/** An event's posts, by the name of the occurrence that each links to. */
+export type LinkedPosts = Record<string, Entry['post']> | null;
+
 export function entryOf(
   event: ListedEvent,
   { name, timing, changes }: Occurrence,
-  linkedOccurrences: string[] | null,
+  linkedPosts: LinkedPosts,
 ): Entry {
   const { title, place, note, busy, reminderMin } = changes ? { ...event, ...changes } : event;
   const start = momentOf(timing.start, timing.allDay);
   const occurrenceStart = changes ? momentOf(name, event.allDay) : start;
+  const post = linkedPosts?.[occurrenceStart];
   return {
     id: event.id,
     occurrenceStart,
@@ -29,7 +32,8 @@ export function entryOf(
     busy,
     place,
     colour: personalColour,
-    hasStory: linkedOccurrences?.includes(occurrenceStart) ?? false,
+    hasStory: !!post,
+    post,
     repeats: event.recurrence !== null,
     reminderMin,
     hasNote: note !== '' || undefined,
@@ -39,14 +43,14 @@ export function entryOf(
 /** `parts` are those of its series, if that was split. */
 export function detailOf(
   { event, slot }: Located,
-  linkedOccurrences: string[] | null = null,
+  linkedPosts: LinkedPosts = null,
   parts: Recurrence[] | null = null,
 ): EntryDetail {
   const { recurrence } = event;
   const occurrence = currentAt(event, slot);
   const repeatDay = dateOf(recurrence ? ruleSlotOf(recurrence, slot) : slot);
   return {
-    ...entryOf(event, occurrence, linkedOccurrences),
+    ...entryOf(event, occurrence, linkedPosts),
     note: occurrence.changes?.note ?? event.note,
     zone: event.zone,
     repeat: recurrence && repeatOf(recurrence, repeatDay, parts ?? undefined),

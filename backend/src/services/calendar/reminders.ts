@@ -83,7 +83,7 @@ export async function listReminders(context: Context, viewer: Viewer, zone: stri
   });
 
   const items = nextReminders.items.map(({ at, event, occurrence }) =>
-    Object.assign(entryOf(event, occurrence, event.linkedOccurrences), { remindAt: momentOf(at) }),
+    Object.assign(entryOf(event, occurrence, event.linkedPosts), { remindAt: momentOf(at) }),
   );
   return { items, nextCursor: null };
 }

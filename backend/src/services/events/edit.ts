@@ -74,7 +74,7 @@ export function editEvent(
     const after = [...series.filter((part) => !touched.has(part.id)), ...saved];
     const parts = after.flatMap(({ recurrence }) => recurrence ?? []);
     const detail = detailOf(edited, await linkedPostsOf(tx, edited.event.id), parts);
-    if (!event.recurrence) return detail;
+    if (!event.recurrence && !input.undoable) return detail;
     const linksBefore = relinks.map(([link]) => link);
     return { ...detail, editId: await recordEdit(tx, now, event, { before, linksBefore, savedIds }) };
   });
