@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { screenPaths } from '@porchlight/common/rules/screenPaths';
 import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { draftsApi } from '@porchlight/common/contracts/drafts';
 import { eventsApi } from '@porchlight/common/contracts/events';
@@ -188,13 +188,12 @@ test('a sheet that stops fitting when the keyboard rises moves above it', async 
 describe('acceptance', () => void require('./acceptance'));
 
 test('every route has a visit', () => {
-  const source = readFileSync(require.resolve('@porchlight/frontend/src/utils/routes'), 'utf8');
   const namesIn = (state: any): string[] =>
     state?.routes.flatMap((route: any) => [route.name, ...namesIn(route.state)]) ?? [];
   const visited = Object.keys(visits).flatMap((path) =>
     namesIn(getStateFromPath(`/app/${path}`, linking.config)),
   );
-  expect(new Set(visited)).toEqual(new Set(source.match(/(?<=^ {2})[A-Z]\w+(?=\??:)/gm)));
+  expect(new Set(visited)).toEqual(new Set(['Tabs', 'GroupsTab', 'NotFound', ...Object.keys(screenPaths)]));
 });
 
 test('an invited newcomer signs in by code, gives a name and joins', async () => {
