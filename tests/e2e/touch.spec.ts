@@ -73,3 +73,15 @@ test('only the month that shows can be read or reached, however it was turned to
   await page.getByRole('button', { name: 'Go to today' }).click();
   await expect(tabStops).toHaveAccessibleName(/^Today/);
 });
+
+test('a button shows that it is pressed, and a slider that it has the keyboard', async ({ server, open }) => {
+  const page = await open(await server.signUp('Mo'), 'themes/app/edit');
+  await page.getByRole('slider', { name: 'Hue' }).press('End');
+  await expect(page.getByRole('slider', { name: 'Hue' })).toHaveValue('360');
+  await expect(page.getByRole('group', { name: 'Hue' })).toHaveCSS('outline-style', 'solid');
+
+  const save = page.getByRole('button', { name: 'Save' });
+  await save.hover();
+  await page.mouse.down();
+  await expect(save).toHaveCSS('opacity', '0.6');
+});

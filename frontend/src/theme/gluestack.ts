@@ -11,6 +11,5 @@ export const gluestackConfig = createConfig({
     Progress,
     ProgressFilledTrack,
     Button: createStyle({ ':active': dimmed.pressed, ':disabled': dimmed.disabled }),
-    Slider: createStyle({ ':focusVisible': { outlineStyle: 'solid', outlineWidth: 2 } }),
   },
 });

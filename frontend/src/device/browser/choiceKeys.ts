@@ -14,11 +14,13 @@ function moveFocus(from: HTMLElement, step: number): void {
 }
 
 function choose(choice: HTMLElement): void {
+  const set = choice.closest('[role=radiogroup]');
+  const { ariaLabel } = choice;
   choice.click();
-  // Choosing a day of the next month puts its set out of sight, and the focus follows to the one that shows.
+  // Choosing a day of the next month turns to that month, and the focus follows the day to its new place.
   requestAnimationFrame(() => {
-    const sets = choice.closest('[role=radiogroup][aria-hidden=true]')?.parentElement;
-    sets?.querySelector<HTMLElement>('[aria-checked=true]')?.focus();
+    if (!choice.isConnected || choice.ariaLabel !== ariaLabel)
+      set?.querySelector<HTMLElement>('[aria-checked=true]')?.focus();
   });
 }
 

@@ -5,7 +5,8 @@ html:lang(ko) {
 :where(button, [role]) {
   outline-offset: 1px;
 }
-:is(button, [role]):focus-visible {
+:is(button, [role]):focus-visible,
+[role='group']:has([type='range']:focus-visible) {
   outline: 2px solid CanvasText;
   box-shadow: 0 0 0 2px Canvas;
 }
