@@ -116,7 +116,7 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
     touchRef.current = undefined;
     setDrag(undefined);
     if (!touch) return;
-    endedAtRef.current = performance.now();
+    if (Platform.OS === 'web') endedAtRef.current = performance.now();
     const target = targetOf(touch);
     if (completed && target) onDrop(touch.id, target);
     else if (completed && !touch.hasMoved) onPress(touch.id);
