@@ -1,3 +1,4 @@
+import type { Span } from '@porchlight/common/rules/clash';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -13,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import type { Changes, Deletion, Edit, FileVersion, Move, Recurrence } from './eventShapes';
+import { sessions } from './signIn';
 import { users } from './users';
 
 const milliseconds = () => bigint({ mode: 'number' }).notNull();
@@ -21,6 +23,26 @@ export const calendarImports = pgTable(
   'calendar_imports',
   { id: primaryId(), userId: belongsTo(users), name: text().notNull(), createdAt: instant().notNull() },
   (table) => [index().on(table.userId, table.createdAt, table.id)],
+);
+
+/** An import that the server keeps equal to the calendar at an address. */
+export const calendarFollows = pgTable(
+  'calendar_follows',
+  {
+    id: belongsTo(calendarImports).primaryKey(),
+    /** A secret. Only the download may read it. */
+    url: text().notNull(),
+    /** For times that have none. */
+    zone: text().notNull(),
+    /** Of the last good copy, so that the same one is not read again. */
+    digest: text().notNull(),
+    skipped: integer().notNull().default(0),
+    refreshedAt: instant().notNull(),
+    /** Why the last try failed, as an error's code and limit. */
+    problem: text(),
+    dueAt: instant().notNull(),
+  },
+  (table) => [index().on(table.dueAt)],
 );
 
 export const personalEvents = pgTable(
@@ -48,6 +70,8 @@ export const personalEvents = pgTable(
     /** A short event ends soon after any window that it touches, which bounds the index scan on both sides. */
     isLong: boolean().notNull(),
     editedAt: bigint({ mode: 'number' }),
+    /** An imported event is hidden while a followed calendar stands for it. */
+    supersededBy: uuid().references(() => calendarFollows.id, { onDelete: 'set null' }),
   },
   (table) => [
     index().on(table.userId, table.isLong, table.reachTo),
@@ -56,6 +80,9 @@ export const personalEvents = pgTable(
     index()
       .on(table.familyId)
       .where(sql`family_id is not null`),
+    index()
+      .on(table.supersededBy)
+      .where(sql`superseded_by is not null`),
   ],
 );
 
@@ -125,5 +152,17 @@ export const eventSources = pgTable(
 export const calendarSubscriptions = pgTable('calendar_subscriptions', {
   userId: belongsTo(users).primaryKey(),
   secretHash: text().notNull().unique('calendar_subscriptions_secret_unique'),
+  includesPersonal: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
+
+/** When a phone's own calendars are busy. The row is that phone's choice to count them, and ends with its session. */
+export const phoneBusyTimes = pgTable(
+  'phone_busy_times',
+  {
+    sessionId: belongsTo(sessions).primaryKey(),
+    userId: belongsTo(users),
+    spans: jsonb().$type<Span[]>().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

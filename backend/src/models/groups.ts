@@ -57,6 +57,8 @@ const membershipColumns = () => ({
     .notNull()
     .references(() => profiles.id),
   muted: boolean().notNull().default(false),
+  sharesFreeTimes: boolean().notNull().default(false),
+  sharesBirthday: boolean().notNull().default(false),
   joinedAt: instant().notNull(),
 });
 

@@ -15,6 +15,8 @@ export const users = pgTable('users', {
   /** When the cached entitlement ends; null while it has no end. */
   premiumUntil: instant(),
   calendarSync: boolean().notNull().default(true),
+  /** MM-DD. */
+  birthday: text(),
   createdAt: instant().notNull(),
 });
 

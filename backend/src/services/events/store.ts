@@ -16,7 +16,13 @@ import { END_OF_TIME } from '../repeats/wallClock';
 
 export const SHORT_REACH = 10 * DAY;
 
-const { reachFrom: _from, reachTo: _to, isLong: _long, ...storedColumns } = getTableColumns(personalEvents);
+const {
+  reachFrom: _from,
+  reachTo: _to,
+  isLong: _long,
+  supersededBy: _by,
+  ...storedColumns
+} = getTableColumns(personalEvents);
 
 const everyColumnReplaced = Object.fromEntries(
   Object.keys(getTableColumns(personalEvents)).map((name) => [
