@@ -14,6 +14,13 @@ ALTER TABLE "posts" ADD COLUMN "part_profile_ids" uuid[];--> statement-breakpoin
 ALTER TABLE "comment_reads" ADD CONSTRAINT "comment_reads_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_part_of_posts_id_fk" FOREIGN KEY ("part_of") REFERENCES "public"."posts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "comment_reads_post_id_user_id_index" ON "comment_reads" USING btree ("post_id","user_id");--> statement-breakpoint
+-- The index of words cannot take a row without a group.
+UPDATE photo_comments SET group_id = posts.group_id, search_words = array_to_tsvector(array[' stale'])
+FROM posts WHERE posts.id = photo_comments.post_id;
+--> statement-breakpoint
+UPDATE photo_comments SET group_id = flash_photos.group_id
+FROM flash_photos WHERE flash_photos.id = photo_comments.flash_photo_id;
+--> statement-breakpoint
 CREATE INDEX "photo_comments_post_id_created_at_id_index" ON "photo_comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "photo_comments_group_id_created_at_id_index" ON "photo_comments" USING btree ("group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "photo_comments_by_words" ON "photo_comments" USING gin (("search_words" || array_to_tsvector(array[(' ' || "group_id"::text || extract(year from "created_at" at time zone 'UTC')::int::text)])));--> statement-breakpoint
@@ -79,9 +86,6 @@ FROM (
     SELECT post_id, 1 AS comments, 0 AS hearts FROM photo_comments UNION ALL SELECT post_id, 0, 1 FROM post_hearts
   ) reaction GROUP BY post_id
 ) counted WHERE posts.id = counted.post_id;
---> statement-breakpoint
-UPDATE photo_comments SET group_id = posts.group_id, search_words = array_to_tsvector(array[' stale'])
-FROM posts WHERE posts.id = photo_comments.post_id;
 --> statement-breakpoint
 -- Whoever switched off new posts or comments would not want their new neighbours.
 INSERT INTO notification_kinds_off (user_id, kind)

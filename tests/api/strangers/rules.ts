@@ -216,7 +216,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /posts', 'members', { body: { groupId, partOf: ids.postId, body: plainPost.body } }],
     ['GET /posts/:id/related', 'members', at(ids.postId)],
     ['PUT /posts/:id/closed', 'author', at(ids.postId, { closed: true })],
-    ['POST /posts/:id/detach', 'author', at(ids.postId, { partId: fresh.postId })],
+    ['POST /posts/:id/detach', 'author', at(ids.postId, { partId: ids.postId })],
     ['PUT /posts/:id/pinned', 'owner', at(ids.postId, { pinned: true })],
     ['POST /post-comments', 'members', { body: { postId: ids.postId, id: fresh.commentId, text } }],
     ['GET /post-comments', 'members', { query: { postId: ids.postId } }],
