@@ -1,11 +1,21 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
 
-export type Mail = Pick<SendMailOptions, 'subject' | 'text' | 'html' | 'attachments'> & { to: string };
+export type Mail = Pick<
+  SendMailOptions,
+  'subject' | 'text' | 'html' | 'attachments' | 'headers' | 'list' | 'messageId'
+> & { to: string };
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+interface SmtpError {
+  command?: string;
+  responseCode?: number;
+  response?: string;
+}
+
+/** Each mail has a connection of its own, so none waits behind another. */
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
@@ -19,3 +29,23 @@ export function smtpMailer(url: string, from: string): Mailer {
     },
   };
 }
+
+/** The bare address in a sender such as `Porchlight <hello@example.com>`. */
+export const addressOfSender = (from: string): string => from.replace(/^.*<|>.*$/g, '').trim();
+
+/** A full mailbox (552) may be emptied, and 530 asks the sender to log in. */
+const BAD_ADDRESS_CODES = [501, 550, 551, 553, 554, 556];
+/** Servers also wait for the recipient before they refuse the sender, or refuse to relay. */
+const blamesSender = /\b5\.(7\.\d|1\.[78]\b)|relay(ing| access)? (denied|not)|unable to relay| sender /i;
+
+/** What a failed send says will never work: this address, or this one message. Anything else is worth a retry. */
+export function permanentRefusalOf(error: unknown): 'address' | 'message' | undefined {
+  const { command, responseCode = 0, response = '' } = error as SmtpError;
+  if (command === 'DATA' && responseCode >= 500) return 'message';
+  const isBadAddress = BAD_ADDRESS_CODES.includes(responseCode) && !blamesSender.test(response);
+  return command === 'RCPT TO' && isBadAddress ? 'address' : undefined;
+}
+
+/** Whether a send failed before the server heard whom it was for, so that any other would fail too. */
+export const isMailServerDown = (error: unknown): boolean =>
+  !['API', 'RCPT TO', 'DATA'].includes((error as SmtpError).command ?? '');

@@ -63,6 +63,8 @@ export const polls = pgTable(
     revision: integer().notNull().default(0),
     fieldEdits: json().$type<FieldEdits>().notNull().default({}),
     remindedAt: instant(),
+    /** When a meetup's reminders are next looked at. No earlier one is owed. */
+    remindersDueAt: instant(),
     seriesId: uuid().references(() => meetupSeries.id, { onDelete: 'set null' }),
     /** Where its series put it, even if it has moved since. */
     seriesSlot: bigint({ mode: 'number' }),
@@ -78,6 +80,9 @@ export const polls = pgTable(
     index()
       .on(table.groupId, table.confirmedStart, table.confirmedOptionId)
       .where(sql`${table.state} = 'confirmed'`),
+    index()
+      .on(table.remindersDueAt)
+      .where(sql`${table.remindersDueAt} is not null`),
     index('polls_by_date').on(
       table.groupId,
       sql`coalesce(${table.confirmedStart}, ${table.createdAt})`,

@@ -10,6 +10,10 @@ export const users = pgTable('users', {
   appleSubject: text().unique('users_apple_subject_unique'),
   displayName: text().notNull().default(''),
   language: text().$type<Language>().notNull().default('en'),
+  /** Of the device last used. */
+  zone: text(),
+  /** How that device writes dates and hours, such as `en-GB-u-hc-h23`. */
+  dateLocale: text(),
   appThemeId: text(),
   isPremium: boolean().notNull().default(false),
   /** When the cached entitlement ends; null while it has no end. */
