@@ -16,6 +16,7 @@ import { bodyOf, photoNode, publish } from '../support/posts';
 import { makeTheme, ownThemesOf } from '../support/themes';
 import { runWebViewsInChromium } from './support/chromiumWebView';
 import { mockPhone, newPhoneCalendar } from './support/native/calendar';
+import { harderDisplays } from './support/native/display';
 import { mockNotices } from './support/native/notifee';
 import { whileOffline } from './support/network';
 import { openPhone, see, seeBeneath, seeNo, tap, type } from './support/phone';
@@ -279,6 +280,22 @@ describe('with the real editor', () => {
       date: '2025-01-01',
       linkedEntryId: hike.id,
     });
+  });
+
+  test('a friend adds their part to a post, and comments under it', async () => {
+    const post = await publish(ana, groupId, { title: 'Sunrise' });
+    await openPhone(mo, `groups/${groupId}/posts/${post.id}`, { alsoOn: harderDisplays });
+    await tap('Add your part');
+    await expectTitle('Sunrise');
+    await expectOnPage('document.body.innerText', expect.stringContaining('Your part of “Sunrise”'));
+    await page.tap('.tiptap p');
+    await page.type('I brought the flask.');
+    await tap('Publish');
+    await see("Mo's part", 'I brought the flask.', 'Ana and Mo');
+    await type('Add a comment', 'Again soon?');
+    await tap('Send');
+    await see('1 comment', 'Again soon?');
+    expect(await published()).toMatchObject({ commentCount: 1, parts: [{ author: { nickname: 'Mo' } }] });
   });
 
   test('check 12: a photo set to small with radius 24 is small and rounded in the post', async () => {

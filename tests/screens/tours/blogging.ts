@@ -42,9 +42,29 @@ export const blogging: Tour = {
     },
     async 'hearts-sheet'(app) {
       await app.tap('blog.thread.discard');
+      await app.settle();
+      // A post draws only the rows that are near.
+      while (!(await app.find(/Priya/).count())) {
+        await app.page.mouse.wheel(0, 500);
+        await app.settle();
+      }
       await app.tap(/Priya/);
     },
     'post-end': (app) => app.dismiss(),
+    async 'post-thread'(app, { post }) {
+      await app.go(`${post()}?anchor=thread`);
+      await app.page.getByRole('article').first().waitFor();
+    },
+    async 'part-offer'(app, { lake, stage, elsewhere }) {
+      const params = { id: stage.postIds['First light on the ridge']! };
+      const { linkedEntryId } = await elsewhere('Mo').call(postsApi.get, { params });
+      await app.go(`${lake}/write?kind=meetup&entryId=${linkedEntryId}`);
+      await app.find('blog.part.separate').waitFor();
+    },
+    async 'part-editor'(app) {
+      await app.tap('blog.part.add');
+      await app.find('editor.body', 'textbox').waitFor();
+    },
     async 'post-menu'(app, { post }) {
       await app.go(post(MY_POST));
       await app.tap('general.more');
