@@ -7,6 +7,7 @@ import {
   createCalendar,
   EntityTypes,
   EventStatus,
+  ExpoCalendarEvent,
   getCalendarPermissions,
   getCalendars,
   getDefaultCalendarSync,
@@ -14,7 +15,6 @@ import {
   requestCalendarPermissions,
   SourceType,
   type ExpoCalendar,
-  type ExpoCalendarEvent,
   type ModifiableEventProperties,
   type PermissionResponse,
 } from 'expo-calendar';
@@ -94,9 +94,11 @@ const toDeviceEvent = (event: ExpoCalendarEvent): DeviceEvent => ({
   allDay: event.allDay,
   busy: isBusy(event),
   async update(fields) {
+    // `listEvents` gives bare native objects, whose `update` takes no dates.
+    const stored = await ExpoCalendarEvent.get(event.id);
     // On iOS the library sets the dates before this flag, and an all-day event has no hours to keep.
-    if (Platform.OS === 'ios' && event.allDay && !fields.allDay) await event.update({ allDay: false });
-    await event.update(toNative(fields));
+    if (Platform.OS === 'ios' && event.allDay && !fields.allDay) await stored.update({ allDay: false });
+    await stored.update(toNative(fields));
   },
   remove: () => event.delete(),
 });

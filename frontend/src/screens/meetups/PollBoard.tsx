@@ -47,7 +47,7 @@ export function PollBoard({ saved, messageId }: Props): ReactNode {
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.board}>
       {chosen ? (
-        <MeetupPane saved={saved} option={chosen} isFolded={isRaised} />
+        <MeetupPane saved={saved} option={chosen} isFolded={isRaised} keepsTitle={underChat !== 'none'} />
       ) : (
         <OptionsPane saved={saved} fit={isRaised ? underChat : aboveChat} />
       )}
@@ -55,7 +55,7 @@ export function PollBoard({ saved, messageId }: Props): ReactNode {
         isRaised={isRaised}
         minHeight={
           isChatEmpty
-            ? EMPTY_CHAT * Math.max(1, screen.fontScale)
+            ? Math.min(height, EMPTY_CHAT * Math.max(1, screen.fontScale))
             : Math.max(LOWEST_CHAT, height * CHAT_SHARE)
         }
         lowerLabel={t(chosen ? 'chat.showMeetup' : 'chat.lower')}

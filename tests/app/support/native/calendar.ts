@@ -32,7 +32,8 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
   }
 
   class ExpoCalendarEvent {
-    async update(details: object) {
+    async update(details: object, nullableFields?: string[]) {
+      if (!nullableFields) throw new Error('The native update takes two arguments.');
       Object.assign(
         allowed().events.find(({ id }) => id === (this as any).id),
         details,
@@ -74,6 +75,7 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
       return permission();
     },
     getCalendars: async () => allowed().calendars.map(asCalendar),
+    getEventById: async (wanted: string) => asEvent(allowed().events.find(({ id }) => id === wanted)),
     getDefaultCalendarSync() {
       const usual = allowed().calendars.find(({ isPrimary }) => isPrimary);
       if (!usual) throw new Error('Could not find the default calendar.');

@@ -63,11 +63,13 @@ interface Props {
   saved: Poll;
   /** The confirmed one. */
   option: PollOption;
-  /** Leaves only its title and time, above the raised chat. */
+  /** It makes way for the raised chat. */
   isFolded: boolean;
+  /** There is room for its title and time even then. */
+  keepsTitle: boolean;
 }
 
-export function MeetupPane({ saved, option, isFolded }: Props): ReactNode {
+export function MeetupPane({ saved, option, isFolded, keepsTitle }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
@@ -81,7 +83,7 @@ export function MeetupPane({ saved, option, isFolded }: Props): ReactNode {
   const stage = stageOf(poll, now);
   return (
     <>
-      {isFolded && (
+      {isFolded && keepsTitle && (
         <View style={styles.folded}>
           <Text role="heading" aria-level={1} variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {poll.title}
