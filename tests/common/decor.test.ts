@@ -52,11 +52,12 @@ test.each(decor.shape.frame.options)(
   },
 );
 
-test('a post opens on its chosen cover, and never unasked on the photo straight below', () => {
+test('a post opens on its chosen cover, and never unasked on the photo just below', () => {
   const opensOn = (...blocks) => openingOf(blogLooks.sunrise, bodyOf(...blocks), space).cover?.photo.mediaId;
   expect(opensOn(paragraph('Hi'), photoNode('a'))).toBeUndefined();
   expect(opensOn(photoNode('a', { cover: true }))).toBe('a');
-  expect(opensOn(paragraph('Hi'), photoNode('a'), photoNode('b'))).toBe('a');
+  expect(opensOn(paragraph('Hi'), paragraph('So'), photoNode('a'), photoNode('b'))).toBe('a');
+  expect(opensOn(paragraph('Hi'), photoNode('a'), photoNode('b'))).toBe('b');
   expect(opensOn(photoNode('a'), photoNode('b'))).toBe('b');
   expect(
     openingOf({ ...blogLooks.sunrise, decor: undefined }, bodyOf(photoNode('a', { cover: true })), space),

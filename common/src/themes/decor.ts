@@ -123,12 +123,14 @@ export const coverShade = {
   steps: [0, 0.1, 0.35, 0.65, 0.9, 1],
 } as const;
 
-/** The writer's choice, or else the first of several photos that would not stand straight below itself. */
+/** The writer's choice, or else the first of several photos that would not stand just below itself. */
 function openingPhotoOf(body: PostBody): PhotoAttrs | undefined {
   const photos = photosOf(body);
   const chosen = photos.find(({ cover }) => cover);
   if (chosen || photos.length < 2) return chosen;
-  return photos[photosInRow(rowsOf(body.content)[0]).length] ?? photos.at(-1);
+  const [first = [], second = []] = rowsOf(body.content).slice(0, 2).map(photosInRow);
+  const tooNear = first.length || (second.length === 1 ? 1 : 0);
+  return photos[tooNear] ?? photos.at(-1);
 }
 
 export interface Opening {

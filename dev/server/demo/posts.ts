@@ -81,7 +81,7 @@ export const demoPosts: DemoPost[] = [
     blocks: [
       text('We came for the food stalls and stayed until the last one was a dot.'),
       { shot: 'balloons rose', size: 'full', cornerRadius: 0, caption: 'the first three up' },
-      pullQuote('How do they steer? They do not.'),
+      pullQuote('It turns out that nobody steers them.'),
     ],
     parts: [
       {
@@ -218,7 +218,14 @@ export const demoPosts: DemoPost[] = [
       { shot: 'ridge gold', size: 'small', row: 0, shape: 'square' },
       text('The flask was *still warm* at the ridge.'),
       pullQuote('Nobody said a word for a whole minute. A record.'),
-      { shot: 'lake rose', size: 'full', shape: 'wide', edgeToEdge: true, caption: 'The long way home' },
+      {
+        shot: 'lake rose',
+        size: 'full',
+        shape: 'wide',
+        edgeToEdge: true,
+        cornerRadius: 0,
+        caption: 'The long way home',
+      },
       divider,
       heading('What we learned'),
       list('Two pairs of socks', 'Kai can talk before coffee', 'The café opens at nine, not eight'),

@@ -5,7 +5,7 @@ import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comme
 import { day, hexColour, id, instant } from '@porchlight/common/contracts/fields';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { group } from '@porchlight/common/contracts/groups';
-import { cornerStyle, look, themeColours, themeFont } from '@porchlight/common/contracts/look';
+import { cornerStyle, decor, look, themeColours, themeFont } from '@porchlight/common/contracts/look';
 import { user } from '@porchlight/common/contracts/me';
 import { storedMedia } from '@porchlight/common/contracts/media';
 import { notificationKind } from '@porchlight/common/contracts/notifications';
@@ -39,6 +39,7 @@ export const sharedSchemas: Record<string, z.ZodType> = {
   Colour: hexColour,
   CornerStyle: cornerStyle,
   Day: day,
+  Decor: decor,
   Entry: entry,
   EntryDetail: entryDetail,
   Error: errorBody,

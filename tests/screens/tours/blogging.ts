@@ -25,6 +25,9 @@ export const blogging: Tour = {
       await app.tap('general.sections.blog', 'tab');
       await app.tap('blog.filter.photos');
     },
+    'our-year': (app, { lake, stage }) => app.go(`${lake}/years/${stage.date(-58).slice(0, 4)}`),
+    'post-scrapbook': (app, { post }) => app.go(post('Balloons over the valley')),
+    'post-gallery': (app, { post }) => app.go(post('A slow Sunday in town')),
     'post-midnight': (app, { post }) => app.go(post(MY_POST)),
     post: (app, { post }) => app.go(post()),
     'photo-viewer': (app) => app.tap(/^Ten minutes before the top/),

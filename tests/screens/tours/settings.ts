@@ -28,6 +28,11 @@ export const settings: Tour = {
     'delete-account': (app) => app.go('settings/delete-account'),
     'my-themes-empty': (app) => app.go('themes'),
     'theme-editor': (app) => app.go('themes/blog/edit'),
+    async 'theme-decor'(app) {
+      await app.tap('themes.choices.framed', 'radio');
+      await app.tap('themes.choices.lattice', 'radio');
+      await app.tap('themes.choices.taped', 'radio');
+    },
     'theme-unreadable': (app) => app.type('themes.hex', '#555555'),
     async 'theme-editor-end'(app) {
       await app.discardChanges();

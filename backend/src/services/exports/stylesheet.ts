@@ -2,7 +2,7 @@ import type { Look } from '@porchlight/common/contracts/look';
 import { blend, derivePalette, type Palette } from '@porchlight/common/rules/palette';
 import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
 import { HIGHLIGHT_SHARE, postSpacing, postType, type TypeSize } from '@porchlight/common/rules/postType';
-import { captionStyleOf, decorOf } from '@porchlight/common/themes/decor';
+import { captionStyleOf, coverShade, decorOf } from '@porchlight/common/themes/decor';
 import { decorRules, decorVariables } from '@porchlight/common/themes/decorCss';
 import { ornamentCss, papers } from '@porchlight/common/themes/ornaments';
 import { LRUCache } from 'lru-cache';
@@ -112,6 +112,8 @@ const bookRules = `
 `;
 
 // A sheet has a margin only at its foot, for its number, so that a cover can reach the other three edges.
+// Containment makes a box unbreakable, without which Chromium puts its placed pictures on other sheets.
+// The shade under a title is flat, since some PDF readers leave out a gradient with transparency.
 const printRules = `
 @page { margin: 0 0 18mm; @bottom-center { content: counter(page); font: 11px ${plain}; } }
 @page :first { @bottom-center { content: none; } }
@@ -125,8 +127,9 @@ const printRules = `
   figure, blockquote, .opening, .card, .thread li, .contents li { break-inside: avoid; }
   h2, h3, footer { break-after: avoid; }
   .opening h1 { zoom: 1.35; }
-  .opening-cover { min-height: 125mm; margin: -18mm calc(50% - 50vw) 10mm; }
-  .opening-cover .opening-words { padding-inline: max(${margin}px, 50vw - ${pageSpace.columnWidth / 2}px); padding-bottom: 9mm; }
+  .photos { contain: size layout; }
+  .opening-cover { contain: strict; height: 125mm; margin: -18mm calc(50% - 50vw) 10mm; }
+  .opening-cover .opening-words { padding-inline: max(${margin}px, 50vw - ${pageSpace.columnWidth / 2}px); padding-block: 7mm; background: rgb(0 0 0 / ${coverShade.opacity}); }
   .bleeds { margin-inline: calc(50% - 50vw); }
   .thread ul { columns: 2; column-gap: 32px; font-size: 13px; line-height: 18px; }
   .thread li { margin: 0; padding-bottom: 12px; }

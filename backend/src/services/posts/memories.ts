@@ -78,7 +78,8 @@ const latestWithPhotos = sql`from ${posts} where ${posts.groupId} = ${groups.id}
 
 /** The covers of the selected group's latest posts. Only where those are too few does it read their other photos. */
 export const latestPhotos = sql<GroupSummary['photos']>`to_json(array(
-  (select ${posts.cover} ${latestWithPhotos})
+  (select cover from (select ${posts.cover}, ${posts.date}, ${posts.partOf} ${latestWithPhotos}) as latest
+    order by date desc, part_of nulls first)
   union all
   select (
     select ${jsonOf({ ...pictureColumns, crop: sql`other.crop`, turn: sql`other.turn` })}

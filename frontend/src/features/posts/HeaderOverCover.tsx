@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
+    // Icons need less contrast than words.
+    opacity: 0.85,
     pointerEvents: 'none',
     transform: [{ scaleY: -1 }],
   },
