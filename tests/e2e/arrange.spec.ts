@@ -157,7 +157,11 @@ test('a mouse, buttons and keys move things too, and a selection is styled, laid
   await item('d').click();
   await button('Pairs').click();
   await screen.getByRole('radio', { name: 'Arch' }).click();
-  await screen.getByRole('slider', { name: 'Corners' }).press('End');
+  const end = await pointIn(screen.getByRole('group', { name: 'Corners' }), 0.99);
+  await page.mouse.move(end.x, end.y);
+  await page.mouse.down();
+  await expect(item('d')).toHaveCSS('border-bottom-left-radius', '32px');
+  await page.mouse.up();
   await button('Cancel').click();
   await item('b').click();
   await screen.getByRole('radio', { name: 'Medium' }).click();

@@ -68,8 +68,8 @@ export function PostEditor(): ReactNode {
   const editLink = (): void => open('link');
 
   function arrange(): void {
-    session.send({ type: 'report' });
     open('arrange');
+    session.send({ type: 'report' });
   }
 
   function preview(shown: boolean): void {

@@ -85,16 +85,15 @@ function MoveButtons({ arranging: { rows, actions }, id, beside }: Props & { id:
   );
 }
 
-function CornerSlider({
-  photos,
-  onChange,
-}: {
+interface CornerProps {
   photos: PhotoAttrs[];
+  onSlide(changes: PhotoChanges): void;
   onChange(changes: PhotoChanges): void;
-}): ReactNode {
+}
+
+function CornerSlider({ photos, onSlide, onChange }: CornerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [trial, setTrial] = useState<number>();
   // Circles become squares only if there is nothing else to round.
   const photo = photos.find(({ shape }) => shape !== 'circle') ?? photos[0];
   if (!photo) return null;
@@ -104,15 +103,12 @@ function CornerSlider({
         label={t('editor.photo.corners')}
         value={photo.cornerRadius}
         max={limits.maxCornerRadius}
-        onSlide={setTrial}
-        onChange={(cornerRadius) => {
-          setTrial(undefined);
-          onChange(withRadius(photo, cornerRadius));
-        }}
+        onSlide={(value) => onSlide(withRadius(photo, value))}
+        onChange={(value) => onChange(withRadius(photo, value))}
         style={styles.wide}
       />
       <Text aria-hidden variant="strong" maxFontSizeMultiplier={1.3} style={styles.radius}>
-        {trial ?? shared(photos.map(({ cornerRadius }) => cornerRadius)) ?? '–'}
+        {shared(photos.map(({ cornerRadius }) => cornerRadius)) ?? '–'}
       </Text>
     </Row>
   );
@@ -143,7 +139,13 @@ function PhotoTools({ arranging, photos, beside }: Props & { photos: PhotoAttrs[
         onChange={(size) => size && change({ size })}
       />
     ),
-    corners: <CornerSlider photos={photos} onChange={change} />,
+    corners: (
+      <CornerSlider
+        photos={photos}
+        onSlide={(changes) => arranging.tryOut(mediaIds, changes)}
+        onChange={change}
+      />
+    ),
     shape: (
       <ShapeChoices
         value={shared(photos.map(({ shape }) => shape ?? 'original'))}

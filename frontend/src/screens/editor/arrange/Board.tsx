@@ -42,8 +42,9 @@ function ScrollingBoard({ arranging, layout, labels }: Props): ReactNode {
   const [cursorRow, heldRow] = [rowOf(layout, cursor?.id), rowOf(layout, drag?.id)];
   const [cursorTop, cursorHeight] = [cursorRow?.top, cursorRow?.height];
   useEffect(() => {
-    if (cursorTop && cursorHeight) reveal(cursorTop - PHOTO_GAP, cursorTop + cursorHeight + PHOTO_GAP);
-  }, [cursorTop, cursorHeight, viewHeight, reveal]);
+    if (cursor && cursorTop && cursorHeight)
+      reveal(cursorTop - PHOTO_GAP, cursorTop + cursorHeight + PHOTO_GAP);
+  }, [cursor, cursorTop, cursorHeight, viewHeight, reveal]);
 
   // A browser ends a touch whose element is removed, so the held row stays however far the board scrolls.
   const isNear = ({ top }: BoardRow): boolean =>

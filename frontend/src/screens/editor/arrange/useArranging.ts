@@ -1,10 +1,12 @@
+import { plainTextOf, type PhotoAttrs, type TextBlock } from '@porchlight/common/contracts/postBody';
 import {
-  photosOf,
-  plainTextOf,
-  type PhotoAttrs,
-  type TextBlock,
-} from '@porchlight/common/contracts/postBody';
-import { photosInRow, rowIndexOf, rowsOf, type BodyRow } from '@porchlight/common/rules/photoRows';
+  changePhotos,
+  photosInRow,
+  rowIndexOf,
+  rowsOf,
+  type BodyRow,
+  type PhotoChanges,
+} from '@porchlight/common/rules/photoRows';
 import type { PostLayout } from '@porchlight/common/rules/postLayouts';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
@@ -48,6 +50,8 @@ export interface Arranging {
   /** Starts selecting several, with these. Without any, it ends that. */
   selectSeveral(mediaIds?: string[]): void;
   drop(id: ItemId, target: DropTarget): void;
+  /** Draws a change without making it, until the next command. */
+  tryOut(mediaIds: string[], changes: PhotoChanges): void;
   run(command: PhotoCommand): void;
   undo(): void;
 }
@@ -91,7 +95,8 @@ export function useArranging(): Arranging {
   const [last, setLast] = useState<{ command: PhotoCommand; id?: ItemId }>();
   // Undo stops where this screen began, since what was typed before would go unseen.
   const [steps, setSteps] = useState(0);
-  const rows = rowsOf(body.content);
+  const [trial, setTrial] = useState<{ mediaIds: string[]; changes: PhotoChanges }>();
+  const rows = rowsOf(trial ? changePhotos(body.content, trial.mediaIds, trial.changes) : body.content);
   const items = itemsIn(rows);
   const selection = chosen.filter((id) => items.includes(id));
 
@@ -99,6 +104,7 @@ export function useArranging(): Arranging {
     const before = session.draft.body;
     setLast({ command, id: moved?.id });
     setCursor(moved);
+    setTrial(undefined);
     session.send(command);
     session.collect().then((draft) => draft.body !== before && setSteps((count) => count + 1), showError);
   }
@@ -134,7 +140,7 @@ export function useArranging(): Arranging {
 
   return {
     rows,
-    photos: photosOf(body),
+    photos: rows.flatMap(photosInRow),
     selection,
     isSelecting,
     cursor: cursor && items.includes(cursor.id) ? cursor : undefined,
@@ -143,6 +149,7 @@ export function useArranging(): Arranging {
     canUndo: steps > 0 && hasHistory,
     actions: { onPress, onMove, onStep },
     drop,
+    tryOut: (mediaIds, changes) => setTrial({ mediaIds, changes }),
     run,
     selectSeveral(mediaIds) {
       setIsSelecting(!!mediaIds);
