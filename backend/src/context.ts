@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/connect';
 import type { AppleGateway } from './gateways/apple';
+import type { CalendarGateway } from './gateways/calendars';
 import type { Entitlements } from './gateways/entitlements';
 import type { Mailer } from './gateways/mailer';
 import type { MediaStorage } from './gateways/mediaStorage';
@@ -16,6 +17,8 @@ export interface Gateways {
   storage: MediaStorage;
   /** Without one, Apple sign-in is refused. */
   apple?: AppleGateway;
+  /** Without one, no followed calendar can be reached. */
+  calendars?: CalendarGateway;
   /** Without one, notifications reach the inbox only. */
   push?: PushGateway;
   /** Without one, premium comes from the operator's command only. */

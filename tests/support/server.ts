@@ -32,7 +32,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const mediaDir = await mkdtemp(join(tmpdir(), 'porchlight-media-'));
   await bundleChildProcesses();
   const standIns = await startStandIns();
-  const { clock, inbox, push, store } = standIns;
+  const { calendars, clock, inbox, push, store } = standIns;
   const settings = readSettings({
     DATABASE_URL: database?.url,
     PUBLIC_URL: 'http://127.0.0.1',
@@ -43,7 +43,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
   });
   const log = options.log ?? createLog('error');
   const db = connectDatabase(settings.DATABASE_URL, log);
-  const gateways = { ...gatewaysFromSettings(settings), push, entitlements: store, ...options.gateways };
+  const gateways = {
+    ...gatewaysFromSettings(settings),
+    calendars,
+    push,
+    entitlements: store,
+    ...options.gateways,
+  };
   const context: Context = { settings, db, clock, gateways, log };
   const app = await buildApp(context, async (scope) => {
     // The log redacts error messages, and a failing test needs them whole.

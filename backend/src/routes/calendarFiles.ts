@@ -5,9 +5,11 @@ import {
   importLimits,
   subscriptionApi,
 } from '@porchlight/common/contracts/calendarFiles';
+import { followsApi } from '@porchlight/common/contracts/follows';
 import { errorCodes, type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { HttpError } from '../lib/errors';
+import { followCalendar, listFollows, refreshFollow, unfollow } from '../services/follows/follows';
 import { exportCalendar, exportMeetup } from '../services/ics/exportCalendar';
 import { importCalendar } from '../services/ics/importCalendar';
 import { listImports, removeImport } from '../services/ics/imports';
@@ -16,6 +18,7 @@ import {
   getSubscription,
   readFeed,
   revokeSubscription,
+  updateSubscription,
 } from '../services/ics/subscription';
 import { serve } from './serve';
 
@@ -50,8 +53,17 @@ export function calendarFileRoutes(app: FastifyInstance, context: Context): void
 
   serve(app, subscriptionApi.get, ({ viewer }) => getSubscription(context, viewer));
   serve(app, subscriptionApi.create, ({ viewer }) => createSubscription(context, viewer));
+  serve(app, subscriptionApi.update, ({ viewer, body }) => updateSubscription(context, viewer, body));
   serve(app, subscriptionApi.revoke, ({ viewer }) => revokeSubscription(context, viewer));
   serve(app, subscriptionApi.feed, async ({ params }, reply) =>
     sendCalendar(reply, 'meetups', await readFeed(context, params.secret)),
   );
+}
+
+export function followRoutes(app: FastifyInstance, context: Context): void {
+  const queued = { cost: 'queued' } as const;
+  serve(app, followsApi.create, ({ viewer, body }) => followCalendar(context, viewer, body), queued);
+  serve(app, followsApi.refresh, ({ viewer, params }) => refreshFollow(context, viewer, params.id), queued);
+  serve(app, followsApi.list, ({ viewer }) => listFollows(context, viewer));
+  serve(app, followsApi.remove, ({ viewer, params }) => unfollow(context, viewer, params.id));
 }

@@ -4,6 +4,7 @@ export { forgetOldNotifications } from '../notifications/inbox';
 export { notifyOfDeadlines, notifyOfExpiringFlash } from '../notifications/scheduled';
 export { forgetOldAttempts } from '../services/attempts';
 export { forgetDeletedEvents } from '../services/events/remove';
+export { refreshFollowedCalendars } from '../services/follows/refresh';
 export { returnToFirstProfiles } from '../services/groups/profiles';
 export { purgeDeletedGroups } from '../services/groups/deletion';
 export { forgetOldIdempotencyKeys } from '../services/idempotency';

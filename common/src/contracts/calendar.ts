@@ -19,12 +19,12 @@ export const calendarLimits = {
 export const moment = z.union([instant, day]);
 
 export const entry = z.object({
-  /** The event's id, or the poll's for a meetup or an option. */
+  /** The event's id, the poll's for a meetup or an option, or the user's for a birthday. */
   id,
   /** With `id`, names one occurrence. It differs from `start` when that occurrence alone was moved. */
   occurrenceStart: moment,
-  /** An option belongs to an open poll, and has my yes or maybe. */
-  kind: z.enum(['personal', 'meetup', 'option']),
+  /** An option belongs to an open poll, and has my yes or maybe. A birthday's title is the friend's name. */
+  kind: z.enum(['personal', 'meetup', 'option', 'birthday']),
   title: z.string(),
   start: moment,
   /** Exclusive. */
@@ -43,9 +43,14 @@ export const entry = z.object({
   reminderMin: z.int().nullable().optional(),
   /** The note itself comes with the entry's detail. */
   hasNote: z.boolean().optional(),
+  /** Set on an event of a followed calendar, which cannot be changed here. */
+  followId: id.optional(),
+  calendarName: z.string().optional(),
 
   groupId: id.optional(),
   groupName: z.string().optional(),
+  /** All of my groups that see a birthday. */
+  groupIds: z.array(id).optional(),
   optionId: id.optional(),
   goingCount: z.int().optional(),
   /** My vote on an option, or whether I am going to a meetup. With a no, the meetup is not `busy`. */
@@ -69,8 +74,8 @@ export type EntryDetail = z.infer<typeof entryDetail>;
 export const reminder = entry.extend({ remindAt: instant });
 export type Reminder = z.infer<typeof reminder>;
 
-const calendarWindow = z
-  .object({ from: instant, to: instant, zone, cursor })
+export const timeWindow = z
+  .object({ from: instant, to: instant, zone })
   .refine(({ from, to }) => !(Date.parse(to) < Date.parse(from)), {
     path: ['to'],
     error: fieldError('endBeforeStart'),
@@ -79,6 +84,9 @@ const calendarWindow = z
     path: ['to'],
     error: fieldError('windowTooLong', calendarLimits.windowDays),
   });
+
+// Release 1.1.0 would take a birthday for a meetup, so they come only when asked for.
+const calendarWindow = timeWindow.safeExtend({ cursor, birthdays: z.enum(['true', 'false']).optional() });
 export type CalendarWindow = z.infer<typeof calendarWindow>;
 
 const calendarSearch = z.object({ query: searchRequest.shape.query, zone });

@@ -96,7 +96,7 @@ export const subscriptionApi = {
     method: 'GET',
     path: '/calendar/subscription',
     summary: 'When my subscription address was made; null while it is off',
-    response: z.object({ createdAt: instant.nullable() }),
+    response: z.object({ createdAt: instant.nullable(), includesPersonal: z.boolean().optional() }),
   }),
   create: endpoint({
     method: 'POST',
@@ -105,11 +105,17 @@ export const subscriptionApi = {
     response: z.object({ url: z.string(), createdAt: instant }),
     status: 201,
   }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/calendar/subscription',
+    summary: 'Choose whether my address, while it is on, also gives my personal events',
+    body: z.object({ includesPersonal: z.boolean() }),
+  }),
   revoke: endpoint({ method: 'DELETE', path: '/calendar/subscription', summary: 'Turn my address off' }),
   feed: endpoint({
     method: 'GET',
     path: '/calendar/feeds/:secret/meetups.ics',
-    summary: "The confirmed meetups of the address's owner, for calendar apps",
+    summary: "The confirmed meetups of the address's owner and, if they chose so, their own events",
     open: true,
     params: z.object({ secret: z.string().max(64) }),
     gives: [CALENDAR_TYPE],

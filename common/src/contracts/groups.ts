@@ -81,6 +81,8 @@ export const groupSummary = group.extend({
   needsVote: z.array(z.object({ pollId: id, title: z.string(), deadline: instant.nullable() })),
   /** Coming meetups that I have not said I am going to or not, soonest first. */
   needsAnswer: z.array(z.object({ pollId: id, title: z.string(), start: instant, day: day.nullable() })),
+  /** The first few of friends' birthdays in the two weeks from `today`. */
+  birthdays: z.array(z.object({ userId: id, name: z.string(), day })),
   /** Live flash photos, and when the first of them goes. */
   flash: z.object({ count: z.int(), expiresAt: instant }).nullable(),
   lastPostAt: instant.nullable(),

@@ -18,6 +18,7 @@ export type Topic =
   | 'polls'
   | 'messages'
   | 'calendar'
+  | 'follows'
   | 'flash'
   | 'posts'
   | 'drafts'

@@ -11,11 +11,13 @@ import { MINUTE } from '@porchlight/common/durations';
 import { DEMO_DOMAIN } from '../../demoLogins';
 import { ApiClient } from '../apiClient';
 import { AdjustableClock } from '../standIns/adjustableClock';
+import { CalendarHost } from '../standIns/calendarHost';
 import { DemoWorld } from './DemoWorld';
 import { seedDraft } from './drafts';
 import { demoPosts, flashRolls } from './posts';
 import { demoEvents, demoGroups, demoPolls, friends, type DemoGroup } from './records';
 import { seedEvent, seedPoll, seedPost } from './seedRecords';
+import { seedSharing } from './sharing';
 
 /** Fills the database by using the API as its friends would have, on a server whose clock runs through their year. */
 export async function seedDemo(
@@ -24,7 +26,8 @@ export async function seedDemo(
 ): Promise<DemoWorld> {
   const clock = new AdjustableClock();
   clock.set(present.clock.now());
-  const context = { ...present, clock, gateways: { ...present.gateways, push: undefined } };
+  const calendars = new CalendarHost();
+  const context = { ...present, clock, gateways: { ...present.gateways, calendars, push: undefined } };
   const app = await buildApp(context);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const world = new DemoWorld(clock, zone, () => runQueuedJobs(context));
@@ -79,6 +82,7 @@ export async function seedDemo(
   await world.clients.Mo.call(groupsApi.delete, { params: { id } });
 
   world.goBackHours(0);
+  await seedSharing(world, calendars);
   await catchUp(context);
   for (const name of friends)
     await world.clients[name].call(notificationsApi.markRead, { body: { upTo: world.instant(-2, 0) } });

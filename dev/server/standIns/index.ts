@@ -1,4 +1,5 @@
 import { AdjustableClock } from './adjustableClock';
+import { CalendarHost } from './calendarHost';
 import { LocalStore } from './localStore';
 import { startMailInbox, type MailInbox } from './mailInbox';
 import { PushLog } from './pushLog';
@@ -7,6 +8,7 @@ import { PushLog } from './pushLog';
 process.env.NODE_OPTIONS = '--import tsx';
 
 export interface StandIns {
+  calendars: CalendarHost;
   clock: AdjustableClock;
   inbox: MailInbox;
   push: PushLog;
@@ -15,5 +17,11 @@ export interface StandIns {
 
 export async function startStandIns(): Promise<StandIns> {
   const clock = new AdjustableClock();
-  return { clock, inbox: await startMailInbox(), push: new PushLog(), store: new LocalStore(clock) };
+  return {
+    calendars: new CalendarHost(),
+    clock,
+    inbox: await startMailInbox(),
+    push: new PushLog(),
+    store: new LocalStore(clock),
+  };
 }

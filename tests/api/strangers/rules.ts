@@ -26,7 +26,7 @@ export const refusalsOf = {
 export type Rule = [route: string, openTo: keyof typeof refusalsOf, request?: Parts];
 
 /** For every route: who may call it, and a valid request that fills its fields. */
-export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
+export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
   const { groupId, optionId, postPhotoId, flashPhotoId, profileId, userId } = ids;
   const { email, token, code, inviteCode, idToken, nonce } = secrets;
   const at = (id: string, body?: object, query?: Parts['query']): Parts => ({ params: { id }, body, query });
@@ -69,6 +69,8 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ...inGroup({ purpose, id, sortAt: '2027-03-10T12:00:00.000Z' }),
     body: photoForm(photo),
   });
+  const span = { from: optionIn(0).start, to: optionIn(30).start, zone };
+  const busy = [{ start: event.start, end: event.end }];
 
   return [
     ['GET /health', 'anyone'],
@@ -234,7 +236,7 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['PATCH /themes/:id', 'authorAlone', at(ids.themeId, theme)],
     ['DELETE /themes/:id', 'authorAlone', at(ids.themeId)],
 
-    ['GET /calendar', 'signedIn', { query: { from: optionIn(0).start, to: optionIn(30).start, zone } }],
+    ['GET /calendar', 'signedIn', { query: { ...span, birthdays: true } }],
     ['GET /calendar/entries/:kind/:id', 'members', { params: { kind: 'meetup', id: ids.meetupId } }],
     [
       'GET /calendar/entries/:kind/:id',
@@ -267,8 +269,26 @@ export function rulesOf({ ids, fresh, secrets, photo }: World): Rule[] {
     ['GET /calendar/meetups/:id/export', 'members', at(ids.meetupId)],
     ['GET /calendar/subscription', 'signedIn'],
     ['POST /calendar/subscription', 'signedIn'],
+    ['PATCH /calendar/subscription', 'signedIn', { body: { includesPersonal: true } }],
     ['DELETE /calendar/subscription', 'signedIn'],
     ['GET /calendar/feeds/:secret/meetups.ics', 'anyone', { params: { secret: secrets.feedSecret } }],
+    [
+      'POST /calendar/follows',
+      'signedInWithAFile',
+      { body: { url: server.calendars.publish('empty', ''), zone, name: title } },
+    ],
+    ['GET /calendar/follows', 'signedIn'],
+    ['POST /calendar/follows/:id/refresh', 'authorAlone', at(ids.followId)],
+    ['DELETE /calendar/follows/:id', 'authorAlone', at(ids.followId)],
+
+    ['GET /me/sharing', 'signedIn'],
+    ['PUT /groups/:id/free-times', 'members', at(groupId, { shared: true })],
+    ['GET /groups/:id/free-times', 'members', at(groupId, undefined, { ...span, except: ids.meetupId })],
+    ['PUT /me/phone-busy-times', 'signedIn', { body: { busy } }],
+    ['PATCH /me/phone-busy-times', 'signedIn', { body: { busy } }],
+    ['DELETE /me/phone-busy-times', 'signedIn'],
+    ['PUT /me/birthday', 'members', { body: { birthday: '02-29', groupIds: [groupId] } }],
+    ['DELETE /me/birthday', 'signedIn'],
 
     ['GET /notifications', 'signedIn'],
     ['GET /notifications/unread', 'signedIn'],

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { calendarImports } from '@porchlight/backend/models/events';
+import { calendarFollows, calendarImports } from '@porchlight/backend/models/events';
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
@@ -57,10 +57,14 @@ async function furnish(
   const postPhotoId = post.photos[0]!.id;
   const flashPhotoId = await upload('flash');
   await author.call(commentsApi.create, { body: { flashPhotoId, text: title } });
-  const importId = randomUUID();
+  const [importId, followId, now] = [randomUUID(), randomUUID(), new Date()];
   await server.db
     .insert(calendarImports)
-    .values({ id: importId, userId: author.id, name: own, createdAt: new Date() });
+    .values([importId, followId].map((id) => ({ id, userId: author.id, name: own, createdAt: now })));
+  const url = server.calendars.publish(followId, '');
+  await server.db
+    .insert(calendarFollows)
+    .values({ id: followId, url, zone: 'UTC', digest: '', refreshedAt: now, dueAt: now });
   const deletedGroup = await author.gather(words.elsewhere, owner);
   await author.call(groupsApi.delete, { params: deletedGroup });
   return {
@@ -93,6 +97,7 @@ async function furnish(
         await deleteEntry(author, await addEvent(author, { title: own, start: eventStart }), 'all')
       ).deletionId,
       importId,
+      followId,
       deletedGroupId: deletedGroup.id,
     },
   };

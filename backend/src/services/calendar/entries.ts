@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/paging';
 import { occurrencesIn, windowOf } from '../repeats/occurrences';
 import type { Viewer } from '../sessions';
+import { birthdayEntriesIn } from '../sharing/birthdays';
 import { visitEvents, type EventInWindow } from './eventsInWindow';
 import { meetupEntriesIn } from './meetupEntries';
 import { entryOf } from './personalEntry';
@@ -35,12 +36,13 @@ export async function listEntries(
     previous = event;
     return 'more';
   };
-  const [meetups] = await Promise.all([
+  const [meetups, birthdays] = await Promise.all([
     after ? [] : meetupEntriesIn(context.db, viewer.id, window),
+    after || query.birthdays !== 'true' ? [] : birthdayEntriesIn(context, viewer.id, window),
     visitEvents(context, { ownerId: viewer.id, span: window, after }, take),
   ]);
   const items = personal
-    .concat(meetups)
+    .concat(meetups, birthdays)
     .sort((a, b) => compare(a.start, b.start) || compare(a.title, b.title));
   return { items, nextCursor };
 }

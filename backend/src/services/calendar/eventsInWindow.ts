@@ -10,6 +10,7 @@ import { eventExceptions, personalEvents } from '../../models/events';
 import type { Exception } from '../../models/eventShapes';
 import { memberships } from '../../models/groups';
 import { posts } from '../../models/posts';
+import { followOfEvent, isNotSuperseded } from '../events/followed';
 import { SHORT_REACH } from '../events/store';
 import { coverWithParts, previewJson } from '../posts/columns';
 import type { Window } from '../repeats/occurrences';
@@ -53,7 +54,22 @@ export const linkedPosts: SQL<LinkedPosts> = sql`(
     eq(memberships.userId, userId),
   )})`;
 
-const isInSpan = and(gt(eventExceptions.reachTo, from), lt(eventExceptions.reachFrom, to));
+/** Whether the selected event may show between the placeholders of `boundsOf`. */
+export const reachesSpan = and(
+  or(isLong, and(not(isLong), lt(reachTo, sql.placeholder('shortTo')))),
+  gt(reachTo, from),
+  lt(reachFrom, to),
+  isNotSuperseded,
+);
+
+export const boundsOf = (span: Span): Span & { shortTo: number } => ({
+  from: span.from,
+  to: span.to,
+  shortTo: span.to + SHORT_REACH,
+});
+
+/** The same for the selected exception. */
+export const isInSpan = and(gt(eventExceptions.reachTo, from), lt(eventExceptions.reachFrom, to));
 
 // A list says only whether there is a note, and each may be 10,000 characters long.
 const exceptionJson = sql`json_build_object('slot', slot, 'changes',
@@ -90,14 +106,13 @@ const selectEvents = (db: Database, condition?: SQL) =>
       },
       note: sql<string>`left(note, 1)`,
       exceptions: firstExceptions,
+      follow: followOfEvent,
     })
     .from(personalEvents)
     .where(
       and(
         eq(userId, sql.placeholder('userId')),
-        or(isLong, and(not(isLong), lt(reachTo, sql.placeholder('shortTo')))),
-        gt(reachTo, from),
-        lt(reachFrom, to),
+        reachesSpan,
         sql`(${reachFrom}, ${id}) > (${sql.placeholder('afterReach')}, ${sql.placeholder('afterId')})`,
         condition,
       ),
@@ -150,8 +165,7 @@ export async function visitEvents(
   const giveWay = (): Promise<void> => (turn ??= longReads.acquire(ownerId)).then(() => setTimeout(1));
 
   async function visitFrom([afterReach, afterId]: EventKey): Promise<void> {
-    const bounds = { from: span.from, to: span.to, shortTo: span.to + SHORT_REACH };
-    const events = await query.execute({ userId: ownerId, ...bounds, afterReach, afterId });
+    const events = await query.execute({ userId: ownerId, ...boundsOf(span), afterReach, afterId });
     const pause = createPause(giveWay);
     for (let event of events) {
       if (event.exceptions.length === INLINE_EXCEPTIONS)

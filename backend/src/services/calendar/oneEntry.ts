@@ -6,6 +6,7 @@ import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { personalEvents } from '../../models/events';
 import type { Recurrence } from '../../models/eventShapes';
+import { followOfEvent } from '../events/followed';
 import { locate } from '../events/locate';
 import { exceptionsWhere, isOwnEvent, wholeEvent } from '../events/store';
 import type { Viewer } from '../sessions';
@@ -29,7 +30,7 @@ const exceptionsNearby = exceptionsWhere(sql`slot between ${named} - ${DAY} and 
 
 const eventWithPosts = prepared('event_with_posts', (db) =>
   db
-    .select({ ...wholeEvent, exceptions: exceptionsNearby, linkedPosts, parts })
+    .select({ ...wholeEvent, exceptions: exceptionsNearby, linkedPosts, parts, follow: followOfEvent })
     .from(personalEvents)
     .where(isOwnEvent),
 );

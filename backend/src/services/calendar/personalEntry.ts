@@ -1,13 +1,14 @@
 import type { Entry, EntryDetail } from '@porchlight/common/contracts/calendar';
 import { personalColour } from '@porchlight/common/contracts/groups';
 import type { Details, Recurrence } from '../../models/eventShapes';
+import type { FollowOfEvent } from '../events/followed';
 import type { Located } from '../events/locate';
 import { currentAt, ruleSlotOf, type Occurrence, type Schedule } from '../repeats/occurrences';
 import { repeatOf } from '../repeats/ruleText';
 import { dateOf, momentOf } from '../repeats/wallClock';
 
 /** Its notes may be cut short, since a list says only whether there is one. */
-export type ListedEvent = Schedule & Details & { id: string };
+export type ListedEvent = Schedule & Details & { id: string; follow?: FollowOfEvent | null };
 
 /** An event's posts, by the name of the occurrence that each links to. */
 export type LinkedPosts = Record<string, Entry['post']> | null;
@@ -37,6 +38,8 @@ export function entryOf(
     repeats: event.recurrence !== null,
     reminderMin,
     hasNote: note !== '' || undefined,
+    followId: event.follow?.id,
+    calendarName: event.follow?.name,
   };
 }
 

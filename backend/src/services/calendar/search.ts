@@ -12,6 +12,7 @@ import { LOWEST_ID } from '../../lib/paging';
 import { createPause, type Pause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { Changes, Details, Recurrence } from '../../models/eventShapes';
+import { followOfEvent, isNotSuperseded } from '../events/followed';
 import { ownEventsIn } from '../events/store';
 import { occurrenceAt } from '../repeats/occurrences';
 import { lastSlotOf, RuleLimitError, slotBatches } from '../repeats/slots';
@@ -60,12 +61,14 @@ const candidates = prepared('events_to_search', (db) =>
       ...{ id, familyId, title, place, note, busy, reminderMin, allDay, start, end, recurrence },
       ...{ isLong, reachTo, linkedPosts },
       hasExceptions: hasException(),
+      follow: followOfEvent,
     })
     .from(personalEvents)
     .where(
       and(
         eq(personalEvents.userId, sql.placeholder('userId')),
         sql`(${isLong}, ${reachTo}, ${id}) < (${sql.placeholder('isLong')}, ${sql.placeholder('reachTo')}, ${sql.placeholder('id')})`,
+        isNotSuperseded,
         or(mayMatch(eventText), hasException(mayMatch(changedText))),
       ),
     )
@@ -151,7 +154,7 @@ async function addEvent(
   pause: Pause,
 ): Promise<void> {
   const [stored] = row.hasExceptions ? await ownEventsIn(db, userId)(row.id) : [];
-  const event = stored ?? { ...row, exceptions: [] };
+  const event = { ...row, exceptions: [], ...stored };
   const add = (slot: number, changes?: Changes): Hit => {
     const entry = entryOf(event, occurrenceAt(event, slot, changes), row.linkedPosts);
     return hits.add(`${(event.recurrence && event.familyId) ?? event.id} ${entry.title}`, entry);

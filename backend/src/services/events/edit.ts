@@ -9,6 +9,7 @@ import { momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { changedDetails, changesFrom, standingAlone, withException } from './details';
 import { editSeries, type EditResult } from './editSeries';
+import { requireEditable } from './followed';
 import { locate, type Located } from './locate';
 import { postLinksOf, relink } from './postLinks';
 import { loadSeries, saveChanges, scopeOf, selectParts } from './series';
@@ -60,6 +61,7 @@ export function editEvent(
     const now = context.clock.now();
     const located = await locate(ownEventsIn(tx, viewer.id), id, input.occurrenceStart);
     const { event } = located;
+    await requireEditable(tx, event);
     const series = await loadSeries(tx, event);
     const { saved, removedIds, relinks, edited } = await applyChanges(tx, series, located, input);
 

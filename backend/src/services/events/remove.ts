@@ -15,6 +15,7 @@ import type { Deletion, EventContent } from '../../models/eventShapes';
 import { momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { standingAlone, withException } from './details';
+import { requireEditable } from './followed';
 import { locate, type Located } from './locate';
 import { loadSeries, saveChanges, scopeOf, selectParts } from './series';
 import { changeCalendar, ownEventsIn } from './store';
@@ -49,6 +50,7 @@ export function deleteEvent(
   return changeCalendar(context, viewer.id, async (tx) => {
     const now = context.clock.now();
     const located = await locate(ownEventsIn(tx, viewer.id), id, target.occurrenceStart);
+    await requireEditable(tx, located.event);
     const deletionId = randomUUID();
     await tx.insert(eventDeletions).values({
       id: deletionId,

@@ -10,9 +10,12 @@ import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
 import { kindsOff } from '../../models/notifications';
 import { listDrafts } from '../drafts';
+import { listFollows } from '../follows/follows';
 import { photoRecord } from '../media/integrity';
 import { getPremiumStatus } from '../premium/status';
 import type { Viewer } from '../sessions';
+import { getSharing } from '../sharing/choices';
+import { listPhoneTimes } from '../sharing/phoneTimes';
 import { getUser } from '../users';
 import { calendarEntries, deletedEventsEntry } from './calendar';
 import { inGroupsOf, recordEntries } from './myRecords';
@@ -58,6 +61,14 @@ async function accountOf(context: Context, userId: string): Promise<object> {
   };
 }
 
+async function* sharingEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipEntry> {
+  const { phoneCounts: _ofThisSession, ...choices } = await getSharing(context, viewer);
+  const phoneBusyTimes = await listPhoneTimes(context, viewer);
+  yield { path: 'sharing.json', content: JSON.stringify({ ...choices, phoneBusyTimes }, null, 2) };
+  const { items } = await listFollows(context, viewer);
+  yield { path: 'followed-calendars.json', content: JSON.stringify(items, null, 2) };
+}
+
 async function* draftEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipEntry> {
   for (const { id } of (await listDrafts(context, viewer)).items) {
     const [draft] = await context.db
@@ -73,6 +84,7 @@ async function* myEntries(context: Context, viewer: Viewer): AsyncGenerator<ZipE
   yield { path: 'account.json', content: JSON.stringify(await accountOf(context, viewer.id), null, 2) };
   yield* calendarEntries(context, viewer.id);
   yield deletedEventsEntry(context, viewer.id);
+  yield* sharingEntries(context, viewer);
   yield* recordEntries(context, viewer.id);
   yield* draftEntries(context, viewer);
   const photos = await myPhotos(context.db).execute({ userId: viewer.id, now: context.clock.now() });

@@ -20,6 +20,7 @@ import { posts } from '../../models/posts';
 import { lockUser } from '../access';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
+import { forgetUnsharedPhoneTimes } from '../sharing/phoneTimes';
 import { asOwner, getGroup } from './groups';
 import { announceDeparture, requireRoomForGroup } from './membership';
 
@@ -59,7 +60,10 @@ export async function deleteGroup(context: Context, viewer: Viewer, groupId: str
     const members = await tx.delete(memberships).where(eq(memberships.groupId, groupId)).returning();
     await tx.insert(suspendedMemberships).values(members);
     await notifyMembers(tx, 'groupDeleted', found(group), members, now);
-    for (const { userId } of members) await announceDeparture(tx, userId);
+    for (const { userId, sharesFreeTimes } of members) {
+      if (sharesFreeTimes) await forgetUnsharedPhoneTimes(tx, userId);
+      await announceDeparture(tx, userId);
+    }
   });
 }
 

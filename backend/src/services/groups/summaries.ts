@@ -21,6 +21,7 @@ import {
 } from '../polls/conditions';
 import { groupMemory, latestPhotos } from '../posts/memories';
 import type { Viewer } from '../sessions';
+import { birthdayDatesFrom, comingBirthdays } from '../sharing/birthdays';
 import { unreadCounts } from '../unread';
 import { asMember, groupColumns } from './groups';
 
@@ -87,6 +88,7 @@ const summariesAfter = prepared('group_summaries', (db) => {
     nextMeetup,
     needsVote,
     needsAnswer,
+    birthdays: comingBirthdays,
     flash,
     lastPostAt,
     lastMetAt,
@@ -116,6 +118,7 @@ export async function listGroups(
     joinedAt,
     groupId,
     today,
+    birthdayDates: birthdayDatesFrom(today ?? clock.now().toISOString().slice(0, 10)),
   });
   return toPage(rows, groupLimits.groupsPerPage, (group) => [group.joinedAt, group.id]);
 }

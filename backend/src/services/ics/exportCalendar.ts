@@ -1,16 +1,25 @@
 import { Readable } from 'node:stream';
 import { importLimits, MAX_IMPORT_BYTES } from '@porchlight/common/contracts/calendarFiles';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
-import { found } from '../../lib/errors';
+import { found, HttpError } from '../../lib/errors';
 import { FairQueue } from '../../lib/queues';
 import { createPause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import { confirmedMeetups } from '../calendar/meetupEntries';
+import { followOfEvent, isNotSuperseded } from '../events/followed';
 import { loadEvents } from '../events/store';
 import type { Viewer } from '../sessions';
-import { CALENDAR_NAME, FILE_END, fileStart, writeEvent, writeMeetup, writeZone } from './writeFile';
+import {
+  CALENDAR_NAME,
+  FILE_END,
+  fileStart,
+  REFRESH_HOURLY,
+  writeEvent,
+  writeMeetup,
+  writeZone,
+} from './writeFile';
 
 /** About how much of a calendar is in memory at once. An event counts as at least `EVENT_BYTES`. */
 const BATCH_BYTES = 200_000;
@@ -19,13 +28,22 @@ const EVENT_BYTES = 2000;
 /** A user's further exports wait, and hold nothing meanwhile. */
 const exporting = new FairQueue({ budgetPerUser: 2 });
 
+const MAX_FEEDS_WAITING = 20;
+
+/** What a feed does differently from an export. */
+interface Variant {
+  queueKey?: string;
+  head?: string;
+  only?: SQL;
+}
+
 interface Piece {
   text: string;
   vevents: number;
 }
 
-/** The ids of a user's events in order, with commas between those to load together. */
-function batchesOf(db: Database, userId: string): Promise<{ ids: string; zones: string[] }[]> {
+/** The ids of a user's own events in order, with commas between those to load together. */
+function batchesOf(db: Database, userId: string, only?: SQL): Promise<{ ids: string; zones: string[] }[]> {
   const { id, zone, start, note, recurrence } = personalEvents;
   const exceptionBytes = db
     .select({
@@ -38,7 +56,7 @@ function batchesOf(db: Database, userId: string): Promise<{ ids: string; zones: 
   const events = db
     .select({ id, zone, batch })
     .from(personalEvents)
-    .where(eq(personalEvents.userId, userId))
+    .where(and(eq(personalEvents.userId, userId), isNull(followOfEvent), only))
     .as('events');
   return db
     .select({
@@ -51,13 +69,17 @@ function batchesOf(db: Database, userId: string): Promise<{ ids: string; zones: 
 }
 
 /** The file's head, and then one event at a time. Only a very large series comes in several pieces. */
-async function* calendarPieces({ db, clock }: Context, userId: string): AsyncGenerator<Piece> {
-  const release = await exporting.acquire(userId);
+async function* calendarPieces(
+  { db, clock }: Context,
+  userId: string,
+  { queueKey = userId, head = '', only }: Variant = {},
+): AsyncGenerator<Piece> {
+  const release = await exporting.acquire(queueKey);
   try {
     const [now, pause] = [clock.now(), createPause()];
-    const batches = await batchesOf(db, userId);
+    const batches = await batchesOf(db, userId, only);
     const zones = [...new Set(batches.flatMap((batch) => batch.zones))];
-    yield { text: fileStart(userId) + CALENDAR_NAME + zones.map(writeZone).join(''), vevents: 0 };
+    yield { text: fileStart(userId) + CALENDAR_NAME + head + zones.map(writeZone).join(''), vevents: 0 };
 
     for (const { ids } of batches) {
       for (const event of await loadEvents(db, userId, inArray(personalEvents.id, ids.split(',')))) {
@@ -87,8 +109,8 @@ export async function* meetupEvents(db: Database, userId: string, now: Date): As
   }
 }
 
-async function* calendarText(context: Context, userId: string): AsyncGenerator<string> {
-  for await (const { text } of calendarPieces(context, userId)) yield text;
+async function* calendarText(context: Context, userId: string, variant?: Variant): AsyncGenerator<string> {
+  for await (const { text } of calendarPieces(context, userId, variant)) yield text;
   yield FILE_END;
 }
 
@@ -122,6 +144,13 @@ export async function* importableFiles(
 /** A user's events and confirmed meetups, read from the database only as fast as they are sent. */
 export const exportCalendar = (context: Context, userId: string): Readable =>
   Readable.from(calendarText(context, userId), { objectMode: false });
+
+/** The same for calendar apps. They wait in a line of their own, so that they cannot hold up the user's exports. */
+export function personalFeed(context: Context, userId: string): Readable {
+  const variant = { queueKey: `feed ${userId}`, head: REFRESH_HOURLY, only: isNotSuperseded };
+  if (exporting.lengthOf(variant.queueKey) >= MAX_FEEDS_WAITING) throw new HttpError(429, 'tooFast');
+  return Readable.from(calendarText(context, userId, variant), { objectMode: false });
+}
 
 export async function exportMeetup(context: Context, viewer: Viewer, id: string): Promise<string> {
   const meetup = found((await confirmedMeetups(context.db, viewer.id, id))[0]);

@@ -6,7 +6,7 @@ import {
 } from '@porchlight/common/contracts/calendarFiles';
 import { HOUR, SECOND } from '@porchlight/common/durations';
 import type { Context } from '../../context';
-import { ChildProcessError, runInChildProcess } from '../../lib/childProcess';
+import { ChildProcessError, ReusableChildProcess, runInChildProcess } from '../../lib/childProcess';
 import { HttpError } from '../../lib/errors';
 import { translatorFor } from '../../lib/i18n';
 import { FairQueue } from '../../lib/queues';
@@ -32,23 +32,29 @@ const [quickLane, slowLane] = [laneOf(3 * SECOND, 128), laneOf(30 * SECOND, 512)
 
 const isOverLimit = (error: unknown): boolean => error instanceof ChildProcessError && error.overLimit;
 
+function calendarIn(answer: ReadAnswer): ReadCalendar {
+  if (!('httpError' in answer)) return answer;
+  throw new HttpError(answer.httpError.status, answer.httpError.code, answer.httpError.details);
+}
+
+function refusalFor({ log }: Context, error: unknown, bytes: number): unknown {
+  if (!isOverLimit(error)) return error;
+  log.warn({ err: error, bytes }, 'A calendar file was too complex to read');
+  return new HttpError(413, 'calendarTooComplex');
+}
+
 /**
  * Reads a calendar file or zip in a child process, in the user's turn, which lasts until `merge` has ended.
  * A small file is tried briefly in a lane of its own first, so that it never waits for slow ones to finish.
  */
 export async function readCalendar<Result>(
-  { log }: Context,
+  context: Context,
   userId: string,
   input: FileToRead,
   merge: (calendar: ReadCalendar) => Promise<Result>,
 ): Promise<Result> {
   const readIn = ({ job, queue }: typeof slowLane): Promise<Result> =>
-    queue.run(userId, async () => {
-      const answer = await runInChildProcess<ReadAnswer>(job, input);
-      if ('httpError' in answer)
-        throw new HttpError(answer.httpError.status, answer.httpError.code, answer.httpError.details);
-      return merge(answer);
-    });
+    queue.run(userId, async () => merge(calendarIn(await runInChildProcess<ReadAnswer>(job, input))));
 
   const bytes = input.file.length;
   const isSmall = bytes <= SMALL_FILE_BYTES;
@@ -63,13 +69,20 @@ export async function readCalendar<Result>(
       return readIn(slowLane);
     });
   } catch (error) {
-    if (!isOverLimit(error)) throw error;
-    log.warn({ err: error, bytes }, 'A calendar file was too complex to read');
-    throw new HttpError(413, 'calendarTooComplex');
+    throw refusalFor(context, error, bytes);
   } finally {
     bytesWaiting -= bytes;
   }
 }
+
+const backgroundQueue = new FairQueue({ budget: 1 });
+const backgroundReader = new ReusableChildProcess<ReadAnswer>({ ...slowLane.job, longestIdle: 5 * SECOND });
+
+/** The same for files that nobody waits for. They share one process, so that any number take one processor. */
+export const readCalendarInBackground: typeof readCalendar = (context, userId, input, merge) =>
+  backgroundQueue
+    .run(userId, async () => merge(calendarIn(await backgroundReader.run(input))))
+    .catch((error: unknown) => Promise.reject(refusalFor(context, error, input.file.length)));
 
 /** Imports all of a file's events or, when it is refused, none. */
 export async function importCalendar(

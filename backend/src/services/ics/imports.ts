@@ -1,13 +1,13 @@
 import type { CalendarImport } from '@porchlight/common/contracts/calendarFiles';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { limits } from '@porchlight/common/limits';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
-import { calendarImports, eventSources, personalEvents } from '../../models/events';
+import { calendarFollows, calendarImports, eventSources, personalEvents } from '../../models/events';
 import { changeCalendar } from '../events/store';
 import type { Viewer } from '../sessions';
 
@@ -23,6 +23,12 @@ const importsBefore = prepared('imports_of_user', (db) =>
     .where(
       and(
         eq(calendarImports.userId, sql.placeholder('userId')),
+        notExists(
+          db
+            .select({ id: calendarFollows.id })
+            .from(calendarFollows)
+            .where(eq(calendarFollows.id, calendarImports.id)),
+        ),
         sql`(${calendarImports.createdAt}, ${calendarImports.id}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
       ),
     )

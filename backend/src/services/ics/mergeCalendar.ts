@@ -7,12 +7,14 @@ import { calendarImports, personalEvents } from '../../models/events';
 import { memberships } from '../../models/groups';
 import { polls } from '../../models/polls';
 import { changeCalendar, enforceLimits } from '../events/store';
+import { supersedeImported } from '../events/followed';
 import { meetupUid } from './identity';
 import { mergeEvents, type Merge } from './mergeEvents';
 import type { ReadCalendar } from './readCalendar.process';
+import { reconcileEvent } from './reconcile';
 import { pruneSources } from './sources';
 
-async function meetupsOf(tx: Queries, userId: string): Promise<Merge['meetups']> {
+export async function meetupsOf(tx: Queries, userId: string): Promise<Merge['meetups']> {
   const rows = await tx
     .select({ id: polls.id, state: polls.state })
     .from(memberships)
@@ -46,10 +48,12 @@ export function mergeCalendar(
       meetups: await meetupsOf(tx, userId),
       fileUids: new Set(uids),
       earlierImports: new Set(),
+      reconcile: reconcileEvent,
     };
     for (const batch of batches) await mergeEvents(merge, JSON.parse(batch.toString()));
     await enforceLimits(tx, userId);
     await pruneSources(tx, userId);
+    await supersedeImported(tx, userId);
 
     if (report.added === 0) {
       await tx.delete(calendarImports).where(eq(calendarImports.id, importId));

@@ -14,7 +14,7 @@ import { occurrenceAt, slotNamed } from '../repeats/occurrences';
 import { isMeetupUid, occurrenceUid, ownerMark } from './identity';
 import { slotInVersion } from './mergeContent';
 import type { FileEvent } from './readFile';
-import { joinSeries, reconcileEvent, type Decision, type Match } from './reconcile';
+import { joinSeries, type Decision, type Match } from './reconcile';
 import { noteOutcome } from './report';
 import { findSources, loadSources, saveSources, type Source } from './sources';
 
@@ -30,6 +30,8 @@ export interface Merge {
   fileUids: Set<string>;
   /** The imports that those came from. */
   earlierImports: Set<string>;
+  /** Decides what the file's version of an event does. */
+  reconcile(match: Match, fileUids: Set<string>, importId: string): Decision;
 }
 
 type Replacement = [old: StoredEvent, next: StoredEvent];
@@ -205,7 +207,7 @@ export async function mergeEvents(merge: Merge, batch: FileEvent[]): Promise<voi
     const decision =
       skipMeetup(merge, incoming, incoming.owner === myMark) ??
       (partOf && (await joinSeries(match, partOf.name, series, seriesSources.get(partOf.uid)))) ??
-      reconcileEvent(match, fileUids, importId);
+      merge.reconcile(match, fileUids, importId);
 
     decisions.set(match, decision);
     noteOutcome(merge.report, decision.outcome, decision.title ?? incoming.title);

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { pathOf } from '@porchlight/common/contracts/endpoint';
 import { eq, sql } from 'drizzle-orm';
@@ -10,7 +11,7 @@ import { calendarSubscriptions } from '../../models/events';
 import { sessions } from '../../models/signIn';
 import { changeCalendar } from '../events/store';
 import type { Viewer } from '../sessions';
-import { meetupEvents } from './exportCalendar';
+import { meetupEvents, personalFeed } from './exportCalendar';
 import { CALENDAR_NAME, FILE_END, fileStart, REFRESH_HOURLY } from './writeFile';
 
 /** Whoever has an address may ask for it, so the work counts against its owner. */
@@ -18,12 +19,18 @@ const feeds = new FairQueue({ budget: 4, budgetPerUser: 2, maxJobsPerUser: 100 }
 
 const subscriptionOfUser = prepared('calendar_subscription', (db) =>
   db
-    .select({ createdAt: calendarSubscriptions.createdAt })
+    .select({
+      createdAt: calendarSubscriptions.createdAt,
+      includesPersonal: calendarSubscriptions.includesPersonal,
+    })
     .from(calendarSubscriptions)
     .where(eq(calendarSubscriptions.userId, sql.placeholder('userId'))),
 );
 
-export async function getSubscription({ db }: Context, viewer: Viewer): Promise<{ createdAt: Date | null }> {
+export async function getSubscription(
+  { db }: Context,
+  viewer: Viewer,
+): Promise<{ createdAt: Date | null; includesPersonal?: boolean }> {
   const [subscription] = await subscriptionOfUser(db).execute({ userId: viewer.id });
   return subscription ?? { createdAt: null };
 }
@@ -53,18 +60,33 @@ export async function createSubscription(
   };
 }
 
+export async function updateSubscription(
+  context: Context,
+  viewer: Viewer,
+  choice: { includesPersonal: boolean },
+): Promise<void> {
+  await changeCalendar(context, viewer.id, (tx) =>
+    tx.update(calendarSubscriptions).set(choice).where(eq(calendarSubscriptions.userId, viewer.id)),
+  );
+}
+
 export async function revokeSubscription(context: Context, viewer: Viewer): Promise<void> {
   await changeCalendar(context, viewer.id, (tx) =>
     tx.delete(calendarSubscriptions).where(eq(calendarSubscriptions.userId, viewer.id)),
   );
 }
 
-export async function readFeed({ db, clock }: Context, secret: string): Promise<Buffer> {
+export async function readFeed(context: Context, secret: string): Promise<Buffer | Readable> {
+  const { db, clock } = context;
   const [subscription] = await db
-    .select({ userId: calendarSubscriptions.userId })
+    .select({
+      userId: calendarSubscriptions.userId,
+      includesPersonal: calendarSubscriptions.includesPersonal,
+    })
     .from(calendarSubscriptions)
     .where(eq(calendarSubscriptions.secretHash, hashSecret(secret)));
-  const { userId } = found(subscription);
+  const { userId, includesPersonal } = found(subscription);
+  if (includesPersonal) return personalFeed(context, userId);
   return feeds.run(userId, async () => {
     const parts = [fileStart(userId), CALENDAR_NAME, REFRESH_HOURLY];
     for await (const event of meetupEvents(db, userId, clock.now())) parts.push(event);

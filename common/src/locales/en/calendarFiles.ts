@@ -53,7 +53,7 @@ export const calendarFileWords = {
     caption: 'Meetups in another app',
     label: 'Subscription address',
     since: 'On since {{date}}',
-    help: 'A private address that keeps your confirmed meetups up to date in another calendar app. It never holds your personal events.',
+    help: 'A private address that keeps your confirmed meetups up to date in another calendar app. It holds your personal events only if you choose.',
     shownOnce:
       "Add it to your calendar app now, as it's shown only this once. Anyone who has it can see your confirmed meetups.",
     copy: 'Copy the address',

@@ -57,7 +57,7 @@ export const calendarFileWords = {
     caption: 'Quedadas en otra app',
     label: 'Dirección de suscripción',
     since: 'Activa desde el {{date}}',
-    help: 'Una dirección privada que mantiene tus quedadas confirmadas al día en otra app de calendario. Nunca incluye tus eventos personales.',
+    help: 'Una dirección privada que mantiene tus quedadas confirmadas al día en otra app de calendario. Solo incluye tus eventos personales si tú quieres.',
     shownOnce:
       'Añádela ahora a tu app de calendario: solo se muestra esta vez. Quien la tenga podrá ver tus quedadas confirmadas.',
     copy: 'Copiar la dirección',

@@ -60,7 +60,7 @@ export const calendarFileWords = {
     caption: 'Spotkania w innej aplikacji',
     label: 'Adres subskrypcji',
     since: 'Włączony od {{date}}',
-    help: 'Prywatny adres, dzięki któremu potwierdzone spotkania są aktualne w innym kalendarzu. Nigdy nie zawiera prywatnych wydarzeń.',
+    help: 'Prywatny adres, dzięki któremu potwierdzone spotkania są aktualne w innym kalendarzu. Prywatne wydarzenia zawiera tylko wtedy, gdy tak wybierzesz.',
     shownOnce:
       'Dodaj go teraz do kalendarza, bo pokazujemy go tylko raz. Każdy, kto go ma, zobaczy Twoje potwierdzone spotkania.',
     copy: 'Kopiuj adres',

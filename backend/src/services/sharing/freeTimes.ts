@@ -1,0 +1,135 @@
+import type { Page } from '@porchlight/common/contracts/paging';
+import { sharingLimits, type FreeTimesQuery, type MemberTimes } from '@porchlight/common/contracts/sharing';
+import { DAY, MINUTE } from '@porchlight/common/durations';
+import type { Span } from '@porchlight/common/rules/clash';
+import { mergeSpans } from '@porchlight/common/rules/freeTimes';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { literal, prepared, type RowOf } from '../../database/sql';
+import { createPause, type Pause } from '../../lib/timing';
+import { eventExceptions, personalEvents, phoneBusyTimes } from '../../models/events';
+import type { Changes, Exception, Recurrence, Timing } from '../../models/eventShapes';
+import { memberships } from '../../models/groups';
+import { pollOptions, polls } from '../../models/polls';
+import { inAccessibleGroup, listWithAccess } from '../access';
+import { boundsOf, isInSpan, reachesSpan } from '../calendar/eventsInWindow';
+import { attendanceOf, optionHasNotEnded } from '../polls/conditions';
+import { occurrencesIn, windowOf, type Window } from '../repeats/occurrences';
+import { RuleLimitError } from '../repeats/slots';
+import { instantOf, momentOf } from '../repeats/wallClock';
+import type { Viewer } from '../sessions';
+
+const MAX_ENTRIES = sharingLimits.entriesPerMember;
+
+type TimingRow = [allDay: boolean, start: number, end: number];
+type EventRow = [...TimingRow, series?: { id: string; busy: boolean; recurrence: Recurrence }];
+type ExceptionRow = [eventId: string, slot: number, changes: Changes | null];
+
+/** As text, so that a large group's is parsed member by member, with pauses. */
+const listOf = (rows: SQL): SQL<string> =>
+  sql`to_json(array(${rows} limit ${literal(MAX_ENTRIES + 1)}))::text`;
+
+const eventsOfMember = and(eq(personalEvents.userId, memberships.userId), reachesSpan);
+
+// No title, place or note is read.
+const events = listOf(sql`select case when recurrence is null then json_build_array(all_day, start, "end")
+    else json_build_array(all_day, 0, 0, json_build_object('id', id, 'busy', busy, 'recurrence', recurrence)) end
+  from ${personalEvents} where ${eventsOfMember} and (busy or recurrence is not null)`);
+
+const exceptions = listOf(sql`select json_build_array(id, slot, changes - '{title,place,note}'::text[])
+  from ${personalEvents}, lateral (
+    select slot, changes from ${eventExceptions} where event_id = id and ${isInSpan} offset 0) exception
+  where ${eventsOfMember} and recurrence is not null`);
+
+const optionStart = sql`(extract(epoch from coalesce(
+  ${pollOptions.day}::timestamp at time zone 'UTC', ${pollOptions.start})) * 1000)::bigint`;
+
+const meetups = listOf(sql`select json_build_array(${pollOptions.day} is not null, ${optionStart},
+    ${optionStart} + coalesce(${pollOptions.days}::bigint * ${literal(DAY)}, ${pollOptions.durationMin}::bigint * ${literal(MINUTE)}))
+  from ${memberships} theirs
+  join ${pollOptions} on ${pollOptions.groupId} = theirs.group_id
+  join ${polls} on ${polls.id} = ${pollOptions.pollId}
+  where theirs.user_id = ${memberships.userId}
+    and ${optionHasNotEnded(sql.placeholder('meetupsFrom'))} and ${pollOptions.start} < ${sql.placeholder('meetupsTo')}
+    and ${polls.state} = 'confirmed' and ${polls.confirmedOptionId} = ${pollOptions.id}
+    and (${polls.id}, ${polls.groupId}) is distinct from (${sql.placeholder('except')}::uuid, ${memberships.groupId})
+    and ${attendanceOf(polls.id, memberships.userId)} is distinct from 'no'`);
+
+const phones = listOf(sql`select jsonb_path_query(spans, '$[*] ? (@.to > $from && @.from < $to)',
+    jsonb_build_object('from', ${sql.placeholder('from')}::bigint, 'to', ${sql.placeholder('to')}::bigint))
+  from ${phoneBusyTimes} where ${phoneBusyTimes.userId} = ${memberships.userId}`);
+
+const sharingMembers = prepared('busy_times_of_group', (db) =>
+  db
+    .select({ userId: memberships.userId, events, exceptions, meetups, phones })
+    .from(memberships)
+    .where(and(inAccessibleGroup(memberships.groupId), memberships.sharesFreeTimes))
+    .orderBy(memberships.joinedAt, memberships.userId),
+);
+
+/** A calendar that is too crowded to read through is busy throughout, since nobody may pass for free unchecked. */
+async function busySpansOf(
+  member: RowOf<typeof sharingMembers>,
+  window: Window,
+  zone: string,
+  pause: Pause,
+): Promise<Span[]> {
+  const rows: EventRow[] = [...JSON.parse(member.events), ...JSON.parse(member.meetups)];
+  const exceptionRows: ExceptionRow[] = JSON.parse(member.exceptions);
+  const spans: Span[] = JSON.parse(member.phones);
+  if (Math.max(rows.length, exceptionRows.length, spans.length) > MAX_ENTRIES) return [window];
+
+  const exceptionsOf = new Map<string, Exception[]>();
+  for (const [id, slot, changes] of exceptionRows)
+    if (!exceptionsOf.get(id)?.push({ slot, changes })) exceptionsOf.set(id, [{ slot, changes }]);
+  const add = ({ allDay, start, end }: Timing): number =>
+    spans.push(
+      allDay ? { from: instantOf(start, zone), to: instantOf(end, zone) } : { from: start, to: end },
+    );
+
+  for (const [allDay, start, end, series] of rows) {
+    if (!series) {
+      add({ allDay, start, end });
+      continue;
+    }
+    const { id, busy, recurrence } = series;
+    const schedule = { allDay, start, end, recurrence, exceptions: exceptionsOf.get(id) ?? [] };
+    for (const { timing, changes } of occurrencesIn(schedule, window)) if (changes?.busy ?? busy) add(timing);
+    if (spans.length > MAX_ENTRIES) return [window];
+    await pause();
+  }
+  return spans;
+}
+
+/** One query reads the whole group, and the membership with it. */
+export async function listFreeTimes(
+  context: Context,
+  viewer: Viewer,
+  groupId: string,
+  { from, to, zone, except }: FreeTimesQuery,
+): Promise<Page<MemberTimes>> {
+  const window = windowOf(Date.parse(from), Date.parse(to), zone);
+  const members = await listWithAccess(context, viewer, groupId, sharingMembers, {
+    ...boundsOf(window),
+    except: except ?? null,
+    // Whole days are stored as they fall in the poll's zone, which is under two days from any other.
+    meetupsFrom: momentOf(window.from - 2 * DAY),
+    meetupsTo: momentOf(window.to + 2 * DAY),
+  });
+
+  const pause = createPause();
+  const items: MemberTimes[] = [];
+  for (const member of members) {
+    const spans = await busySpansOf(member, window, zone, pause).catch((error: unknown) => {
+      if (error instanceof RuleLimitError) return [window];
+      throw error;
+    });
+    const busy = mergeSpans(spans, window).map((span) => ({
+      start: momentOf(span.from),
+      end: momentOf(span.to),
+    }));
+    items.push({ userId: member.userId, busy });
+    await pause();
+  }
+  return { items, nextCursor: null };
+}

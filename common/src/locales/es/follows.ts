@@ -1,0 +1,60 @@
+export const strings = {
+  heading: 'Sigue un calendario',
+  help: 'Mantén al día aquí un calendario de Google, iCloud, Outlook o de tu club. Es de solo lectura, cuenta para los choques y solo tú ves sus eventos.',
+  offline: 'Podrás seguir un calendario cuando vuelvas a tener conexión.',
+  add: 'Añadir por dirección',
+  action: 'Seguir',
+  address: 'Dirección del calendario',
+  name: 'Nombre (opcional)',
+  secret: 'La dirección se guarda en secreto y no vuelve a mostrarse.',
+  service: 'Dónde está tu calendario',
+  steps: {
+    Google: {
+      open: 'En un ordenador, abre la configuración de Google Calendar y elige tu calendario.',
+      copy: 'En «Integrar el calendario», copia la dirección secreta en formato iCal.',
+    },
+    iCloud: {
+      open: 'En la app Calendario de Apple, abre la lista de calendarios y luego los detalles del tuyo.',
+      copy: 'Activa «Calendario público» y copia su enlace. Quien tenga el enlace podrá leerlo.',
+    },
+    Outlook: {
+      open: 'En Outlook en la web, abre Configuración, Calendario y «Calendarios compartidos».',
+      copy: 'En «Publicar un calendario», publica el tuyo y copia el vínculo ICS.',
+    },
+  },
+  unnamed: 'Calendario seguido',
+  added: 'Ahora sigues «{{name}}».',
+  caption: 'Siguiendo',
+  hourly: 'Se actualizan más o menos cada hora.',
+  refreshed: 'Actualizado: {{when}}',
+  keptCopy: 'Estás viendo la última copia correcta.',
+  skipped_one: '{{count, number}} no se pudo leer',
+  skipped_many: '{{count, number}} no se pudieron leer',
+  skipped_other: '{{count, number}} no se pudieron leer',
+  options: 'Opciones de {{name}}',
+  refresh: 'Actualizar ahora',
+  upToDate: '«{{name}}» está al día.',
+  stop: 'Dejar de seguir',
+  stopTitle: '¿Dejar de seguir «{{name}}»?',
+  stopMessage: 'Sus eventos saldrán de tu calendario de Porchlight. El calendario original no cambia.',
+  entry: '{{name}} · solo lectura',
+  feed: {
+    label: 'Incluir mis eventos personales',
+    title: '¿Incluir tus eventos personales?',
+    message:
+      'Quien tenga la dirección también los verá, con sus lugares y notas. Los calendarios que sigues quedan fuera.',
+    action: 'Incluirlos',
+  },
+};
+
+export const errors = {
+  badCalendarAddress: 'Pega una dirección que empiece por https:// o webcal://.',
+  addressNotPublic: 'Esa dirección no está en la internet pública, así que Porchlight no puede seguirla.',
+  followUnreachable: 'El servicio del calendario no respondió bien. Inténtalo más tarde.',
+  followGone: 'Esa dirección es errónea, privada o ya no se usa. Cópiala de nuevo de tu calendario.',
+  followNotACalendar: 'Esa dirección no dio un calendario iCal completo. Busca una marcada como iCal o ICS.',
+  followEmpty: 'El calendario llegó vacío.',
+  followTooLarge: 'Ese calendario es demasiado grande para seguirlo.',
+  tooManyFollows: 'Puedes seguir hasta {{limit}} calendarios. Deja de seguir uno primero.',
+  followedEvent: 'Este evento viene de un calendario que sigues. Cámbialo allí.',
+};

@@ -1,0 +1,50 @@
+export const strings = {
+  caption: 'Lo que compartes aquí',
+  busy: 'Compartir mis horas ocupadas',
+  busyDetail:
+    'Todo el grupo ve cuándo empiezan y terminan tus eventos y quedadas. Nunca qué son, dónde ni con quién.',
+  phone: 'Contar los calendarios de este teléfono',
+  phoneDetail:
+    'Solo sus horas ocupadas salen del teléfono, cuando abres la app. Las ven todos los grupos con los que compartes.',
+  phoneNeedsAccess: 'Permite el acceso en los ajustes para que cuenten.',
+  free: {
+    some_one: '{{count}} libre',
+    some_many: '{{count}} libres',
+    some_other: '{{count}} libres',
+    all: 'todos',
+    everyone: 'Todo el mundo está libre',
+    ofMembers: '{{free}} de {{members}} libres',
+    unknown: '{{unknown}} sin compartir',
+    allShare: 'Todo el mundo comparte cuándo está libre',
+    someShare_one: '{{count}} de {{members}} comparte cuándo está libre',
+    someShare_many: '{{count}} de {{members}} comparten cuándo están libres',
+    someShare_other: '{{count}} de {{members}} comparten cuándo están libres',
+    nobodyShares: 'Nadie comparte aún cuándo está libre',
+    unchecked: 'No se pudo comprobar quién está libre',
+    shareMine: 'Compartir lo mío',
+    suggest: 'Sugerir fechas',
+    suggested: 'Añadido: {{dates}}',
+    noneFound: 'Ningún otro día de las próximas semanas tiene a alguien libre entonces. Prueba otras horas.',
+  },
+  birthday: {
+    mine: 'Mi cumpleaños',
+    notShared: 'Sin compartir',
+    day: 'Día',
+    month: 'Mes',
+    groups: 'Quién lo ve',
+    help: 'Aparece en el calendario de los miembros de estos grupos. No se pide el año, así que nadie ve tu edad.',
+    remove: 'Quitar mi cumpleaños',
+    kind: 'Cumpleaños',
+    filter: 'Cumpleaños',
+    of: 'Cumpleaños de {{name}}',
+    today: '{{name}} cumple años hoy',
+    tomorrow: '{{name}} cumple años mañana',
+    on: '{{name}} cumple años el {{day}}',
+    plan: 'Planear algo',
+    planWith: 'Planear algo con {{group}}',
+  },
+};
+
+export const errors = {
+  badBirthday: 'Elige un mes y un día que exista en él.',
+};

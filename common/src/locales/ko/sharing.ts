@@ -1,0 +1,45 @@
+export const strings = {
+  caption: '이 그룹에 공유하는 것',
+  busy: '바쁜 시간 공유',
+  busyDetail:
+    '이 그룹의 모두가 내 일정과 모임의 시작·종료 시각을 봐요. 내용, 장소, 누구와 함께인지는 보이지 않아요.',
+  phone: '이 휴대폰 캘린더도 포함',
+  phoneDetail: '앱을 열 때 바쁜 시간만 전송돼요. 공유 중인 모든 그룹이 볼 수 있어요.',
+  phoneNeedsAccess: '포함하려면 설정에서 접근을 허용하세요.',
+  free: {
+    some_other: '{{count}}명 가능',
+    all: '모두',
+    everyone: '모두 시간이 돼요',
+    ofMembers: '{{members}}명 중 {{free}}명 가능',
+    unknown: '{{unknown}}명은 공유 안 함',
+    allShare: '모두 가능한 시간을 공유해요',
+    someShare_other: '{{members}}명 중 {{count}}명이 가능한 시간을 공유해요',
+    nobodyShares: '아직 가능한 시간을 공유한 사람이 없어요',
+    unchecked: '누가 가능한지 확인하지 못했어요',
+    shareMine: '나도 공유',
+    suggest: '날짜 추천',
+    suggested: '추가함: {{dates}}',
+    noneFound: '앞으로 몇 주 동안 그 시간에 가능한 날이 더 없어요. 다른 시간을 골라 보세요.',
+  },
+  birthday: {
+    mine: '내 생일',
+    notShared: '공유 안 함',
+    day: '일',
+    month: '월',
+    groups: '보여 줄 그룹',
+    help: '고른 그룹 멤버의 캘린더에 표시돼요. 연도는 묻지 않으니 나이는 알 수 없어요.',
+    remove: '내 생일 삭제',
+    kind: '생일',
+    filter: '생일',
+    of: '{{name}} 님의 생일',
+    today: '오늘은 {{name}} 님의 생일',
+    tomorrow: '내일은 {{name}} 님의 생일',
+    on: '{{day}}은 {{name}} 님의 생일',
+    plan: '모임 계획하기',
+    planWith: '{{group}}에서 모임 계획하기',
+  },
+};
+
+export const errors = {
+  badBirthday: '월과 그 달에 있는 날짜를 고르세요.',
+};
