@@ -140,7 +140,7 @@ const visits: Record<string, () => Promise<unknown>> = {
   async 'calendar/meetup/:walk'() {
     await see('North pier', 'Going', 'Write blog post');
     await peek(/\d going/, "Who's going");
-    await peek('How we voted', 'Sam');
+    await peek('How we voted', /Sam/);
     await tap('More');
     await peek('Repeat', /^Every 2 weeks/);
   },
