@@ -115,6 +115,14 @@ test('a post keeps its decor, parts and thread, on its page and in the book', as
   );
 });
 
+test('a long blog is bound in volumes that hold each post once', async () => {
+  const { mo, group, path } = await blogWithPhotos(0);
+  for (let count = 0; count < 150; count += 1) await publish(mo, group.id);
+  const zip = await download(mo, path);
+  const volumes = zip.text('index.html').match(/book[-\d]*\.html/g);
+  expect(volumes.map((name) => zip.text(name).match(/class="chapter"/g).length)).toEqual([150, 1]);
+});
+
 test("users' text stays text on every page", async () => {
   const sly = '"><img src=x onerror=a()>&lt;';
   const tom = await server.signUp(sly);
