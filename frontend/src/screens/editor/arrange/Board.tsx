@@ -13,8 +13,9 @@ import { DropMarker, HeldItem } from './DragFeedback';
 import { describeItem, itemsIn, type Arranging } from './useArranging';
 import { useBoardDrag } from './useBoardDrag';
 
-/** In points. Rows are drawn one or two such steps beyond what shows. */
-const DRAW_STEP = 300;
+/** In points. Small steps add one row at a time, which fits in a frame. */
+const DRAW_STEP = 100;
+const DRAW_AHEAD = 500;
 
 interface Props {
   arranging: Arranging;
@@ -36,8 +37,6 @@ function ScrollingBoard({ arranging, layout, labels }: Props): ReactNode {
       onDrop: arranging.drop,
     });
   const view = useScrollLock(isHolding);
-  const { onMove, onStep } = arranging.actions;
-  const actions = { onMove, onStep, onPress: pressUnlessDragged };
 
   const [cursorRow, heldRow] = [rowOf(layout, cursor?.id), rowOf(layout, drag?.id)];
   const [cursorTop, cursorHeight] = [cursorRow?.top, cursorRow?.height];
@@ -48,7 +47,7 @@ function ScrollingBoard({ arranging, layout, labels }: Props): ReactNode {
 
   // A browser ends a touch whose element is removed, so the held row stays however far the board scrolls.
   const isNear = ({ top }: BoardRow): boolean =>
-    top > (step - 2) * DRAW_STEP && top < (step + 2) * DRAW_STEP + viewHeight;
+    top > step * DRAW_STEP - DRAW_AHEAD && top < step * DRAW_STEP + viewHeight + DRAW_AHEAD;
   const drawn = layout.rows.filter((row) => isNear(row) || row === heldRow || row === cursorRow);
   const tabStop = cursor?.id ?? drawn[0]?.tiles[0]?.photo.mediaId ?? drawn[0]?.index;
 
@@ -58,7 +57,8 @@ function ScrollingBoard({ arranging, layout, labels }: Props): ReactNode {
     selected: selection.includes(id),
     isTabStop: id === tabStop,
     cursor: id === cursor?.id ? cursor : undefined,
-    actions,
+    ...arranging.actions,
+    onPress: pressUnlessDragged,
   });
 
   /** All in one flat list, so that a photo keeps its picture and the focus when it changes rows. */

@@ -12,7 +12,7 @@ const keySteps: Record<string, -1 | 1 | undefined> = {
   ArrowRight: 1,
 };
 
-export interface BoardItemProps {
+export interface BoardItemProps extends ItemActions {
   id: ItemId;
   label: string;
   selected: boolean;
@@ -20,7 +20,6 @@ export interface BoardItemProps {
   isTabStop: boolean;
   /** Given only to the item that it is on. */
   cursor?: Cursor;
-  actions: ItemActions;
 }
 
 interface Props extends BoardItemProps {
@@ -35,7 +34,9 @@ export function BoardItem({
   selected,
   isTabStop,
   cursor,
-  actions,
+  onPress,
+  onMove,
+  onStep,
   style,
   children,
 }: Props): ReactNode {
@@ -52,8 +53,8 @@ export function BoardItem({
     const [back, forth] = event.shiftKey
       ? (['joinAbove', 'joinBelow'] as const)
       : (['earlier', 'later'] as const);
-    if (event.altKey) actions.onMove(id, step < 0 ? back : forth, true);
-    else actions.onStep(id, step);
+    if (event.altKey) onMove(id, step < 0 ? back : forth, true);
+    else onStep(id, step);
   }
 
   return (
@@ -69,8 +70,8 @@ export function BoardItem({
         name,
         label: t(`editor.arrange.moves.${name}`),
       }))}
-      onAccessibilityAction={({ nativeEvent }) => actions.onMove(id, nativeEvent.actionName as MoveName)}
-      onPress={() => actions.onPress(id)}
+      onAccessibilityAction={({ nativeEvent }) => onMove(id, nativeEvent.actionName as MoveName)}
+      onPress={() => onPress(id)}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >
       {children}
