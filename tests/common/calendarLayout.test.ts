@@ -1,4 +1,4 @@
-import { layOutOverlaps, layOutWeek } from '@porchlight/common/rules/calendarLayout';
+import { layOutOverlaps, layOutWeek, stretchBars } from '@porchlight/common/rules/calendarLayout';
 import type { Span } from '@porchlight/common/rules/clash';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -117,6 +117,20 @@ describe("a week's bars", () => {
         );
         expect(new Set(inTheWay.map(({ lane }) => lane)).size).toBe(lanes);
       }
+    });
+  });
+
+  test('bars grow into spare lanes, and never over another bar or out of the row', () => {
+    holdsFor(weeks, ({ items, lanes }) => {
+      const room = week.map(() => lanes + 1);
+      const bars = stretchBars(layOutWeek(week, items, lanes).bars, room, () => 2);
+      week.forEach((_, place) => {
+        const own = bars.filter(({ column, length }) => column <= place && place < column + length);
+        const taken = own.flatMap((bar) => Array.from({ length: bar.lanes }, (_, step) => bar.lane + step));
+        expect(new Set(taken).size).toBe(taken.length);
+        expect(Math.max(...taken)).toBeLessThanOrEqual(lanes);
+        if (own.at(-1)?.length === 1) expect(taken.length).toBeGreaterThan(own.length);
+      });
     });
   });
 

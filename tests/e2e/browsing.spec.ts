@@ -126,6 +126,7 @@ test('the keyboard, Back, reload and deep links work as on any site', async ({ s
     await page.reload();
     await expect(first).toBeVisible();
     await button('Add event').click();
+    await button('Just me').click();
     await expect(page).toHaveURL(/calendar\/event/);
     await page.reload();
     await button('Close').click();

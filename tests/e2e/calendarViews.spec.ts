@@ -67,11 +67,14 @@ test('in New York, a meetup planned in Seoul goes from dashed to confirmed to go
   await jin.call(pollsApi.cancel, { params: { id: quiz.id } });
   await expect(page.getByText('Quiz')).toHaveCount(0);
 
-  await page.getByRole('checkbox', { name: 'Personal' }).click();
+  await button(page, 'Filters').click();
+  await page.getByRole('switch', { name: 'Personal' }).click();
+  await button(page, 'Close').click();
   await showView(page, 'Agenda');
   await page.reload();
   await expect(button(page, /^Long call/)).toBeVisible();
   await expect(page.getByText('Day off')).toHaveCount(0);
+  await expect(button(page, 'Filters, 1 switched off')).toBeVisible();
 
   await publish(jin, group.id, {
     title: 'Long call, retold',
@@ -111,7 +114,7 @@ test('in Berlin, days of 25 and 23 hours hold a night shift and overlaps, and an
   await showView(page, 'Day');
   const hours = button(page, /^Add an event at/);
   await expect(hours).toHaveCount(24);
-  await swipe(page, button(page, /^Shift · 22:00–0?6:00/), -150);
+  await swipe(page, button(page, 'Add an event at 21:00'), -150);
 
   await expect(heading(page, 'Sun 31 Oct')).toBeVisible();
   await expect(hours).toHaveCount(25);
@@ -180,4 +183,35 @@ test('the months either side work offline, others say that they are missing, and
   }).toPass({ intervals: [0] });
   await button(page, 'Go to today').click();
   await expect(page.getByRole('heading', { name: 'Friday 15 January' })).toBeVisible();
+});
+
+test('the agenda passes over free months, and a free search finds what lies far off', async ({ server, open }) => {
+  server.clock.set('2027-01-07T12:00:00Z');
+  const mo = await server.signUp('Mo');
+  for (const date of ['2025-03-04', '2027-05-04', '2028-02-08'])
+    await addEvent(mo, { title: 'Dentist', start: `${date}T10:00:00Z` });
+  const page = await open(mo, 'calendar');
+  const captions = page.getByRole('heading', { level: 2 });
+
+  await showView(page, 'Agenda');
+  await expect(page.getByText('Nothing more planned through 30 Nov.')).toBeVisible();
+  await expect(captions).toHaveText(['January 2027', 'May 2027']);
+  await button(page, 'Look further').click();
+  await expect(button(page, /^Dentist/)).toHaveCount(2);
+
+  await button(page, 'Search calendar').click();
+  await page.getByRole('textbox').fill('dent');
+  await expect(captions).toHaveText(['Coming up', 'Past']);
+  await button(page, /^Dentist · Tue,? 4 Mar 2025/).click();
+  await expect(page.getByRole('main').getByRole('button', { name: /^(Write|Edit)/ })).toHaveText(['Write blog post', 'Edit']);
+  await button(page, 'Back').click();
+  await button(page, /^Dentist · Tue 4 May/).click();
+  await expect(page.getByRole('main').getByRole('button', { name: /^(Write|Edit)/ })).toHaveText(['Edit', 'Write blog post']);
+  await button(page, 'More').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, /^Dentist/)).toHaveCount(2);
+
+  await page.context().setOffline(true);
+  await page.getByRole('textbox').fill('swim');
+  await expect(page.getByText("You're offline, and this isn't saved")).toBeVisible();
 });

@@ -25,6 +25,7 @@ test('check 4: a confirmed meetup reaches the device calendar once, and cancelli
   await expect(deviceEvents(page)).toHaveCount(1);
 
   await page.goto('./calendar');
+  await button(page, 'Filters').click();
   await button(page, 'Other calendars').click();
   await page.getByRole('switch', { name: "Show my phone's calendars" }).click();
   await expect(page.getByRole('switch', { name: 'Home' })).toBeChecked();

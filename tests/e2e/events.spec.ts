@@ -172,13 +172,14 @@ test('a filtered day does not look free, a note that is not on the device is ann
   };
   await addEvent(mo, { ...evening, note: 'Bring goggles', repeat: { frequency: 'monthly' } });
   const page = await open(mo, 'calendar', inSeoul);
-  const personal = page.getByRole('checkbox', { name: 'Personal' });
 
   await page.getByRole('tab', { name: 'Agenda' }).click();
-  await personal.click();
+  await tap(page, 'Filters');
+  await page.getByRole('switch', { name: 'Personal' }).click();
+  await tap(page, 'Close');
   await expect(page.getByText('1 hidden by your filters').filter({ visible: true }).nth(1)).toBeVisible();
   await expect(page.getByText('Nothing planned').filter({ visible: true })).toHaveCount(0);
-  await personal.click();
+  await page.getByRole('main').getByRole('button', { name: 'Show all' }).first().click();
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: /^Swim/ }).first().click();

@@ -105,3 +105,30 @@ export function layOutWeek<Item extends DayRange>(
   }
   return { bars, leftOut };
 }
+
+export interface TallBar<Item> extends Bar<Item> {
+  lanes: number;
+}
+
+/**
+ * Grows one-day bars, from the top, towards the lanes that they want. They push the day's later bars down,
+ * but no longer bar, and stay within the day's `room` in lanes.
+ */
+export function stretchBars<Item>(
+  placed: Bar<Item>[],
+  room: number[],
+  lanesWanted: (item: Item) => number,
+): TallBar<Item>[] {
+  const bars = placed.map((bar) => ({ ...bar, lanes: 1 })).sort((a, b) => a.lane - b.lane);
+  room.forEach((lanes, day) => {
+    const own = bars.filter(({ column, length }) => column <= day && day < column + length);
+    own.forEach((bar, place) => {
+      if (bar.length > 1) return;
+      const floor = own.slice(place).find(({ length }) => length > 1)?.lane ?? lanes;
+      const pushed = own.slice(place + 1).filter(({ lane }) => lane < floor);
+      bar.lanes = Math.min(lanesWanted(bar.item), floor - bar.lane - pushed.length);
+      pushed.forEach((other, index) => (other.lane = bar.lane + bar.lanes + index));
+    });
+  });
+  return bars;
+}

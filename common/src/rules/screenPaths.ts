@@ -14,6 +14,7 @@ export const screenPaths = {
   Year: 'groups/:groupId/years/:year',
   Entry: 'calendar/:kind/:entryId',
   EventEditor: 'calendar/event',
+  CalendarSearch: 'calendar/search',
   OtherCalendars: 'calendar/other',
   RecentlyDeleted: 'calendar/deleted',
   MyThemes: 'themes',

@@ -49,15 +49,19 @@ function TopBars(): ReactNode {
   );
 }
 
-/** Every screen's frame: ground, status bar, Offline bar, safe areas, keyboard room and a centred column. */
-export function Screen({ children }: { children: ReactNode }): ReactNode {
+/** Every screen's frame: ground, status bar, Offline bar, safe areas, keyboard room and, unless `wide`, a centred column. */
+export function Screen({ wide, children }: { wide?: boolean; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = useFocusHolder();
   const paddingBottom = use(ScreenPlaceProvider).hasTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.ground}>
-      <View ref={column} role="main" style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
+      <View
+        ref={column}
+        role="main"
+        style={[styles.column, wide && styles.wide, { paddingTop: insets.top, paddingBottom }]}
+      >
         <TopBars />
         {children}
       </View>
@@ -68,6 +72,7 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
 const useStyles = themedStyles((palette) => ({
   ground: { flex: 1, alignItems: 'center', backgroundColor: palette.ground },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  wide: { maxWidth: '100%' },
   footer: {
     paddingHorizontal: space.gutter,
     paddingVertical: 12,

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { PostScreen } from '../screens/blog/post/PostScreen';
 import { YearScreen } from '../screens/blog/year/YearScreen';
+import { CalendarSearchScreen } from '../screens/calendar/CalendarSearchScreen';
 import { EntryScreen } from '../screens/calendar/entry/EntryScreen';
 import { EventEditorScreen } from '../screens/calendar/eventEditor/EventEditorScreen';
 import { OtherCalendarsScreen } from '../screens/calendar/otherCalendars/OtherCalendarsScreen';
@@ -36,6 +37,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="PostEditor" component={PostEditorScreen} />
       <Stack.Screen name="Entry" component={EntryScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+      <Stack.Screen name="CalendarSearch" component={CalendarSearchScreen} />
       <Stack.Screen name="OtherCalendars" component={OtherCalendarsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="MyThemes" component={MyThemesScreen} />

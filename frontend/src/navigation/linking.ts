@@ -29,6 +29,7 @@ const parents: Record<string, (params: LinkParams) => string> = {
   Year: blog,
   Entry: calendar,
   EventEditor: calendar,
+  CalendarSearch: calendar,
   OtherCalendars: calendar,
   RecentlyDeleted: calendar,
   MyThemes: settings,

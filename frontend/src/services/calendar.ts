@@ -1,6 +1,12 @@
-import { calendarApi, type Entry, type EntryDetail } from '@porchlight/common/contracts/calendar';
+import {
+  calendarApi,
+  type Entry,
+  type EntryDetail,
+  type FoundEntries,
+} from '@porchlight/common/contracts/calendar';
 import type { Answer } from '@porchlight/common/contracts/polls';
 import {
+  keepPreviousData,
   skipToken,
   useQueries,
   useQuery,
@@ -12,6 +18,7 @@ import dayjs from 'dayjs';
 import { useMemo } from 'react';
 import { useDevice } from '../contexts/device';
 import { useSession } from '../contexts/session';
+import { useOnline } from '../utils/appState';
 import { deviceZone } from '../utils/dates';
 import { addMonths, canShow, firstDayOf, monthOf, onDay } from '../utils/days';
 import type { EntryParams } from '../utils/routes';
@@ -193,6 +200,16 @@ export function useEntry(params: EntryParams | undefined): UseQueryResult<EntryD
     placeholderData: () => params && findInMonths(client, params),
   });
 }
+
+/** The last words' results stay while the next ones load, but not offline, where they would pass for the answer. */
+export const useCalendarSearch = (query: string): UseQueryResult<FoundEntries> =>
+  useQuery({
+    queryKey: ['calendar', null, 'search', query] satisfies DataKey,
+    queryFn: ({ signal }) => call(calendarApi.search, { body: { query, zone: deviceZone() } }, { signal }),
+    placeholderData: useOnline() ? keepPreviousData : undefined,
+    gcTime: 0,
+    meta: { memoryOnly: true },
+  });
 
 /** The group of a meetup that a link names by its calendar entry alone. */
 export function useGroupIdOfMeetup(params: EntryParams): UseQueryResult<string> {

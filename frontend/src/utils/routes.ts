@@ -19,6 +19,9 @@ export type TabRoutes = {
 /** Names one occurrence of a calendar entry. A meetup's `entryId` is its poll's id. */
 export type EntryParams = { kind: 'meetup' | 'personal'; entryId: string; occurrenceStart: string };
 
+/** The day, and perhaps the hours as HH:mm, for a new event or poll. An end up to the start is on the next day. */
+export type TimeSlot = { date?: string; start?: string; end?: string };
+
 /** Params are ids and dates only, since each screen also has an address that survives a reload. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -26,15 +29,14 @@ export type Routes = {
   /** A group opened from a notice. It lies over the inbox, so that Back returns there. */
   InboxGroup: GroupsTabRoutes['Group'];
   Poll: { groupId: string; pollId: string; messageId?: string };
-  PollEditor: { groupId: string; pollId?: string; againPollId?: string };
+  PollEditor: { groupId: string; pollId?: string; againPollId?: string } & TimeSlot;
   /** `anchor` is where it opens: at a part or a comment, by its id, or at `THREAD_ANCHOR`. */
   Post: { groupId: string; postId: string; photoId?: string; anchor?: string };
   PostEditor: { groupId: string; draftId?: string; postId?: string; partOf?: string } & Partial<EntryParams>;
   Year: { groupId: string; year: string };
   Entry: EntryParams;
-  EventEditor:
-    | { eventId?: string; occurrenceStart?: string; copyOf?: string; date?: string; start?: string }
-    | undefined;
+  EventEditor: ({ eventId?: string; occurrenceStart?: string; copyOf?: string } & TimeSlot) | undefined;
+  CalendarSearch: undefined;
   OtherCalendars: undefined;
   RecentlyDeleted: undefined;
   MyThemes: undefined;

@@ -1,3 +1,4 @@
+import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { BERLIN, calendarFile, vevent } from '../../support/calendar';
 import type { Tour } from './Tour';
@@ -27,14 +28,34 @@ export const calendar: Tour = {
     month: (app, { stage }) => app.go(`calendar?date=${stage.date(9)}`),
     'month-jumper': (app) => app.tap('calendar.jump'),
     'year-jumper': (app) => app.tap('calendar.chooseYear'),
-    async 'month-filtered'(app) {
+    async 'filter-sheet'(app) {
       await app.dismiss();
-      await app.tap('calendar.filters.personal', 'checkbox');
+      await app.tap('calendar.filters.title');
+      await app.tap('calendar.filters.personal', 'switch');
     },
-    async agenda(app) {
-      await app.tap('calendar.filters.personal', 'checkbox');
-      await app.tap('calendar.views.agenda', 'tab');
+    'month-filtered': (app) => app.dismiss(),
+    async 'new-entry-sheet'(app) {
+      await app.tap('calendar.filters.showAll');
+      await app.tap('calendar.addEvent');
     },
+    async 'calendar-search-empty'(app) {
+      await app.dismiss();
+      await app.tap('calendar.search.title');
+    },
+    async 'calendar-search'(app) {
+      await app.type('calendar.search.box', 's');
+      await app.see('calendar.search.coming');
+    },
+    async 'month-covers'(app, { stage, elsewhere }) {
+      const params = { kind: 'meetup', id: stage.pollIds['Sunrise hike']! } as const;
+      const { start } = await elsewhere('Mo').call(calendarApi.entry, { params, query: {} });
+      await app.go(`calendar?date=${start.slice(0, 10)}`);
+    },
+    async week(app, { stage }) {
+      await app.go(`calendar?date=${stage.date(9)}`);
+      await app.tap('calendar.views.week', 'tab');
+    },
+    agenda: (app) => app.tap('calendar.views.agenda', 'tab'),
     day: (app) => app.tap('calendar.views.day', 'tab'),
     'entry-meetup': (app) => app.tap(/^Walk round the lake/),
     async 'entry-personal'(app) {

@@ -1,17 +1,20 @@
 export const strings = {
   views: {
     month: 'Month',
+    week: 'Week',
     day: 'Day',
     agenda: 'Agenda',
   },
   previous: {
     month: 'Previous month',
+    week: 'Previous week',
     day: 'Previous day',
     year: 'Previous year',
     years: 'Earlier years',
   },
   next: {
     month: 'Next month',
+    week: 'Next week',
     day: 'Next day',
     year: 'Next year',
     years: 'Later years',
@@ -24,7 +27,25 @@ export const strings = {
   addAt: 'Add an event at {{time}}',
   addHere: 'Plan something',
   otherCalendars: 'Other calendars',
+  add: {
+    title: 'Who is it for?',
+    justMe: 'Just me',
+    withGroup: 'Plan with a group',
+  },
+  moved: 'Changed to {{when}}',
+  readPost: 'Read “{{title}}”',
+  search: {
+    title: 'Search calendar',
+    box: 'Title, place or note',
+    invitation: 'Find your own events and meetups, past or coming.',
+    nothing: 'Nothing in your calendar matches. Try another word.',
+    coming: 'Coming up',
+    past: 'Past',
+    more: 'These are the nearest. Add a word to find others.',
+  },
   filters: {
+    title: 'Filters',
+    titleWhenOn: 'Filters, {{hidden}} switched off',
     label: 'Show on the calendar',
     personal: 'Personal',
     phone: 'My phone',
@@ -47,12 +68,13 @@ export const strings = {
   monthOffline: "You're offline, and this month isn't saved on your device yet.",
   busyDaysUnknown: "Calendar not checked, so your busy days aren't marked.",
   agenda: {
+    end: 'Nothing more planned through {{date}}.',
+    later: 'Look further',
     earlier: 'Show earlier',
     empty: "Your own events and your groups' meetups will line up here.",
   },
   write: {
     action: 'Write blog post',
-    about: 'Write blog post about {{title}}',
     pickGroup: "Which group's blog?",
     privacy: "Readers will see only this event's title and date.",
     noGroups: "Posts live in a group's blog. Create or join a group first.",

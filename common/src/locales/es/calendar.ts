@@ -1,17 +1,20 @@
 export const strings = {
   views: {
     month: 'Mes',
+    week: 'Semana',
     day: 'Día',
     agenda: 'Agenda',
   },
   previous: {
     month: 'Mes anterior',
+    week: 'Semana anterior',
     day: 'Día anterior',
     year: 'Año anterior',
     years: 'Años anteriores',
   },
   next: {
     month: 'Mes siguiente',
+    week: 'Semana siguiente',
     day: 'Día siguiente',
     year: 'Año siguiente',
     years: 'Años siguientes',
@@ -24,7 +27,25 @@ export const strings = {
   addAt: 'Añadir un evento a las {{time}}',
   addHere: 'Planear algo',
   otherCalendars: 'Otros calendarios',
+  add: {
+    title: '¿Para quién es?',
+    justMe: 'Solo yo',
+    withGroup: 'Planear con un grupo',
+  },
+  moved: 'Cambiado a {{when}}',
+  readPost: 'Leer «{{title}}»',
+  search: {
+    title: 'Buscar eventos',
+    box: 'Título, lugar o nota',
+    invitation: 'Encuentra tus eventos y quedadas, pasados o próximos.',
+    nothing: 'No hay coincidencias en tu calendario. Prueba con otra palabra.',
+    coming: 'Próximos',
+    past: 'Pasados',
+    more: 'Estos son los más cercanos. Añade una palabra para encontrar otros.',
+  },
   filters: {
+    title: 'Filtros',
+    titleWhenOn: 'Filtros, desactivados: {{hidden}}',
     label: 'Mostrar en el calendario',
     personal: 'Personal',
     phone: 'Mi teléfono',
@@ -50,12 +71,13 @@ export const strings = {
   monthOffline: 'No tienes conexión y este mes aún no está guardado en tu dispositivo.',
   busyDaysUnknown: 'No se pudo consultar el calendario, así que tus días ocupados no aparecen.',
   agenda: {
+    end: 'No hay más planes hasta el {{date}}.',
+    later: 'Ver más adelante',
     earlier: 'Ver anteriores',
     empty: 'Aquí irán apareciendo tus eventos y las quedadas de tus grupos.',
   },
   write: {
     action: 'Escribir en el blog',
-    about: 'Escribir en el blog sobre {{title}}',
     pickGroup: '¿En el blog de qué grupo?',
     privacy: 'Quien lo lea solo verá el título y la fecha de este evento.',
     noGroups: 'Las entradas viven en el blog de un grupo. Crea uno o únete primero.',

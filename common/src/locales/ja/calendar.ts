@@ -1,17 +1,20 @@
 export const strings = {
   views: {
     month: '月',
+    week: '週',
     day: '日',
     agenda: 'リスト',
   },
   previous: {
     month: '前の月',
+    week: '前の週',
     day: '前の日',
     year: '前の年',
     years: 'これより前の年',
   },
   next: {
     month: '次の月',
+    week: '次の週',
     day: '次の日',
     year: '次の年',
     years: 'これより後の年',
@@ -24,7 +27,25 @@ export const strings = {
   addAt: '{{time}}に予定を追加',
   addHere: '予定を入れる',
   otherCalendars: 'ほかのカレンダー',
+  add: {
+    title: '誰の予定ですか？',
+    justMe: '自分だけ',
+    withGroup: 'グループで計画する',
+  },
+  moved: '{{when}}に変更しました',
+  readPost: '「{{title}}」を読む',
+  search: {
+    title: 'カレンダーを検索',
+    box: 'タイトル、場所、メモ',
+    invitation: 'これまでとこれからの予定や集まりを探せます。',
+    nothing: '一致する予定はありません。別の言葉で試してください。',
+    coming: 'これから',
+    past: 'これまで',
+    more: '近い予定だけを表示しています。言葉を足すと、ほかの予定も探せます。',
+  },
   filters: {
+    title: 'フィルター',
+    titleWhenOn: 'フィルター、{{hidden}}件オフ',
     label: 'カレンダーに表示',
     personal: '個人',
     phone: 'この端末',
@@ -44,12 +65,13 @@ export const strings = {
   monthOffline: 'オフラインです。この月はまだ端末に保存されていません。',
   busyDaysUnknown: 'カレンダーを確認できないため、予定のある日は表示されません。',
   agenda: {
+    end: '{{date}}まで、ほかの予定はありません。',
+    later: 'さらに先を見る',
     earlier: '前の予定を表示',
     empty: '自分の予定とグループの集まりがここに並びます。',
   },
   write: {
     action: 'ブログを書く',
-    about: '「{{title}}」のブログを書く',
     pickGroup: 'どのグループのブログに書きますか？',
     privacy: '読む人に見えるのは、この予定のタイトルと日付だけです。',
     noGroups: '投稿はグループのブログに載ります。まずグループを作るか参加しましょう。',

@@ -1,17 +1,20 @@
 export const strings = {
   views: {
     month: '월',
+    week: '주',
     day: '일',
     agenda: '목록',
   },
   previous: {
     month: '이전 달',
+    week: '이전 주',
     day: '이전 날',
     year: '이전 해',
     years: '이전 연도 보기',
   },
   next: {
     month: '다음 달',
+    week: '다음 주',
     day: '다음 날',
     year: '다음 해',
     years: '다음 연도 보기',
@@ -24,7 +27,25 @@ export const strings = {
   addAt: '{{time}}에 일정 추가',
   addHere: '일정 만들기',
   otherCalendars: '다른 캘린더',
+  add: {
+    title: '누구의 일정인가요?',
+    justMe: '나만',
+    withGroup: '그룹과 계획하기',
+  },
+  moved: '변경했어요: {{when}}',
+  readPost: '“{{title}}” 읽기',
+  search: {
+    title: '캘린더 검색',
+    box: '제목, 장소 또는 메모',
+    invitation: '지난 일정과 다가오는 일정, 모임을 찾아보세요.',
+    nothing: '캘린더에 일치하는 일정이 없어요. 다른 단어로 찾아보세요.',
+    coming: '다가오는 일정',
+    past: '지난 일정',
+    more: '가까운 일정만 보여요. 단어를 더하면 다른 일정도 찾을 수 있어요.',
+  },
   filters: {
+    title: '필터',
+    titleWhenOn: '필터, {{hidden}}개 꺼짐',
     label: '캘린더에 표시',
     personal: '개인',
     phone: '내 휴대폰',
@@ -44,12 +65,13 @@ export const strings = {
   monthOffline: '오프라인 상태이고, 이 달은 아직 기기에 저장되지 않았어요.',
   busyDaysUnknown: '캘린더를 확인하지 못해 바쁜 날이 표시되지 않아요.',
   agenda: {
+    end: '{{date}}까지 다른 일정이 없어요.',
+    later: '이후 일정 보기',
     earlier: '이전 일정 보기',
     empty: '내 일정과 그룹 모임이 여기에 차례로 표시돼요.',
   },
   write: {
     action: '블로그 글 쓰기',
-    about: '{{title}} 블로그 글 쓰기',
     pickGroup: '어느 그룹 블로그에 쓸까요?',
     privacy: '읽는 사람에게는 이 일정의 제목과 날짜만 보여요.',
     noGroups: '글은 그룹 블로그에 올라가요. 먼저 그룹을 만들거나 참여해 주세요.',

@@ -1,17 +1,20 @@
 export const strings = {
   views: {
     month: 'Miesiąc',
+    week: 'Tydzień',
     day: 'Dzień',
     agenda: 'Lista',
   },
   previous: {
     month: 'Poprzedni miesiąc',
+    week: 'Poprzedni tydzień',
     day: 'Poprzedni dzień',
     year: 'Poprzedni rok',
     years: 'Wcześniejsze lata',
   },
   next: {
     month: 'Następny miesiąc',
+    week: 'Następny tydzień',
     day: 'Następny dzień',
     year: 'Następny rok',
     years: 'Późniejsze lata',
@@ -24,7 +27,25 @@ export const strings = {
   addAt: 'Dodaj wydarzenie o {{time}}',
   addHere: 'Zaplanuj coś',
   otherCalendars: 'Inne kalendarze',
+  add: {
+    title: 'Dla kogo?',
+    justMe: 'Tylko ja',
+    withGroup: 'Zaplanuj z grupą',
+  },
+  moved: 'Nowy termin: {{when}}',
+  readPost: 'Czytaj „{{title}}”',
+  search: {
+    title: 'Szukaj w kalendarzu',
+    box: 'Tytuł, miejsce lub notatka',
+    invitation: 'Znajdź swoje wydarzenia i spotkania, minione i nadchodzące.',
+    nothing: 'Nic w kalendarzu nie pasuje. Spróbuj innego słowa.',
+    coming: 'Nadchodzące',
+    past: 'Minione',
+    more: 'To najbliższe wyniki. Dodaj słowo, aby znaleźć inne.',
+  },
   filters: {
+    title: 'Filtry',
+    titleWhenOn: 'Filtry, wyłączone: {{hidden}}',
     label: 'Pokaż w kalendarzu',
     personal: 'Osobiste',
     phone: 'Mój telefon',
@@ -53,12 +74,13 @@ export const strings = {
   monthOffline: 'Jesteś offline, a tego miesiąca nie ma jeszcze na urządzeniu.',
   busyDaysUnknown: 'Nie sprawdzono kalendarza, więc zajęte dni nie są oznaczone.',
   agenda: {
+    end: 'Do {{date}} nie ma więcej planów.',
+    later: 'Szukaj dalej',
     earlier: 'Pokaż wcześniejsze',
     empty: 'Tu pojawią się Twoje wydarzenia i spotkania Twoich grup.',
   },
   write: {
     action: 'Napisz wpis na blogu',
-    about: 'Napisz wpis na blogu: {{title}}',
     pickGroup: 'Na blogu której grupy?',
     privacy: 'Czytający zobaczą tylko tytuł i datę tego wydarzenia.',
     noGroups: 'Wpisy trafiają na blog grupy. Najpierw załóż grupę lub do niej dołącz.',

@@ -1,11 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Repeat from 'lucide-react-native/icons/repeat';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
@@ -13,18 +12,51 @@ import { entryInks } from '../../theme/entryInks';
 import { radius, space, struckThrough } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/text';
+import { Photo } from '../photos/Photo';
+
+const COVER_SIZE = 64;
+
+/** A last line for its row, and the cover beside the row's words. */
+function PostLink({ id, groupId, title, cover }: NonNullable<ShownEntry['post']>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const read = (): void => navigation.navigate('Post', { groupId, postId: id });
+  return (
+    <>
+      <Touchable role="link" onPress={read} style={[styles.link, cover && styles.besideCover]}>
+        <Text variant="label" tone="accent" numberOfLines={1}>
+          {t('calendar.readPost', { title })}
+        </Text>
+      </Touchable>
+      {cover && (
+        <Pressable accessible={false} tabIndex={-1} onPress={read} style={styles.cover}>
+          <Photo
+            mediaId={cover.mediaId}
+            placeholder={cover.placeholder}
+            shape={cover}
+            width={COVER_SIZE}
+            height={COVER_SIZE}
+            radius={radius.sm}
+          />
+        </Pressable>
+      )}
+    </>
+  );
+}
 
 interface Props {
   entry: ShownEntry;
   facts: string;
   isOver?: boolean;
   onPress(entry: ShownEntry): void;
-  onWrite?(entry: ShownEntry): void;
+  /** Ends the row with a way to the entry's post. */
+  showsPost?: boolean;
 }
 
-export function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): ReactNode {
+export function EntryRow({ entry, facts, isOver, onPress, showsPost }: Props): ReactNode {
   const { t } = useTranslation();
   const inks = entryInks(usePalette(), entry.colour);
+  const post = showsPost ? entry.post : undefined;
   const isDeclined = entry.myAnswer === 'no';
   const isFaint = isOver || isDeclined;
   const stripe =
@@ -32,13 +64,13 @@ export function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): Rea
       ? [styles.dashed, { borderColor: inks.open.color }]
       : { backgroundColor: inks.mark };
   return (
-    <View style={styles.row}>
+    <View>
       <Touchable
         label={joinFacts(entry.title, facts, entry.hasStory && t('calendar.hasPost'))}
         onPress={() => onPress(entry)}
-        style={styles.entry}
+        style={[styles.entry, post && styles.abovePost, post?.cover && styles.besideCover]}
       >
-        <View style={[styles.stripe, stripe, isFaint && styles.over]} />
+        <View style={[styles.stripe, stripe, isFaint && styles.over, post && styles.longStripe]} />
         <View style={styles.words}>
           <View style={styles.titleLine}>
             <Text
@@ -50,35 +82,29 @@ export function EntryRow({ entry, facts, isOver, onPress, onWrite }: Props): Rea
               {entry.title}
             </Text>
             {entry.repeats && <Icon icon={Repeat} size={13} tone="muted" />}
-            {entry.hasStory && <Icon icon={BookOpen} size={15} tone="accent" />}
+            {entry.hasStory && !post && <Icon icon={BookOpen} size={15} tone="accent" />}
           </View>
           <Text variant="meta" numberOfLines={2}>
             {facts}
           </Text>
         </View>
       </Touchable>
-      {onWrite && entry.kind !== 'option' && (
-        <IconButton
-          icon={SquarePen}
-          size={20}
-          tone="muted"
-          label={t('calendar.write.about', { title: entry.title })}
-          onPress={() => onWrite(entry)}
-          style={styles.write}
-        />
-      )}
+      {post && <PostLink {...post} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  entry: { flex: 1, flexDirection: 'row', gap: 12, paddingVertical: space.sm, borderRadius: radius.xs },
+  entry: { flexDirection: 'row', gap: 12, paddingVertical: space.sm, borderRadius: radius.xs },
   stripe: { width: 4, borderRadius: 2 },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
   over: { opacity: 0.45 },
   words: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
-  write: { marginRight: -12 },
+  abovePost: { paddingBottom: 3 },
+  longStripe: { marginBottom: -23 },
+  link: { paddingLeft: space.md, paddingBottom: 12, borderRadius: radius.xs },
+  besideCover: { marginRight: COVER_SIZE + space.sm },
+  cover: { position: 'absolute', top: space.sm, right: 0 },
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
@@ -14,37 +14,36 @@ import { usePageTitle } from '../../components/useWebPage';
 import { Bell } from '../../features/notifications/Bell';
 import { HEADER_HEIGHT, space, TOUCH_SIZE, typeScale } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
-import { yearOf } from '../../utils/days';
-import { useColumnWidth } from '../../utils/layout';
 import { capitalised, roughEmsOf } from '../../utils/text';
+import { FilterButton } from './FilterSheet';
 import { MonthJumper } from './MonthJumper';
 
 interface Props {
   day: string;
   names: 'day' | 'month';
   onJump(month: string): void;
+  onAdd(): void;
 }
 
-/** The padding, the three actions and the title's arrow. */
-const WIDTH_BESIDE_TITLE = 30 + 3 * TOUCH_SIZE + 22;
+/** The padding, the four actions and the title's arrow. */
+const WIDTH_BESIDE_TITLE = 30 + 4 * TOUCH_SIZE + 22;
 
 /** The title is a button, which leads to any month. It shortens and shrinks rather than lose its end. */
-export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
+export function CalendarHeader({ day, names, onJump, onAdd }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
   const [jumping, setJumping] = useState(false);
-  const room = useColumnWidth() - WIDTH_BESIDE_TITLE;
-  const variant = room < 170 ? 'heading' : 'title';
+  const room = useWindowDimensions().width - WIDTH_BESIDE_TITLE;
+  const variant = room < 140 ? 'heading' : 'title';
+  // The toolbar shows the year.
   const [full, short] =
-    names === 'day'
-      ? [dates.day(day), dates.date(day)]
-      : [dates.month(day), t('calendar.shortMonth', { month: dates.shortMonth(day), year: yearOf(day) })];
-  const largest = typeScale[variant].fontSize;
-  const sizeToFit = (text: string): number => Math.floor(room / roughEmsOf(text));
-  // The estimate is rough, so the full title needs two points to spare.
-  const title = capitalised(sizeToFit(full) >= largest + 2 ? full : short);
-  const fontSize = Math.min(largest, sizeToFit(title));
+    names === 'day' ? [dates.day(day), dates.date(day)] : [dates.monthName(day), dates.shortMonth(day)];
+  const spoken = capitalised(names === 'day' ? full : dates.month(day));
+  // Titles are set in a wider face than the estimate is for.
+  const sizeToFit = (text: string): number => Math.floor(room / (1.12 * roughEmsOf(text)));
+  const title = capitalised(sizeToFit(full) >= typeScale.heading.fontSize ? full : short);
+  const fontSize = Math.min(typeScale[variant].fontSize, sizeToFit(title));
   usePageTitle(t('general.tabs.calendar'));
 
   function jump(month: string): void {
@@ -54,9 +53,9 @@ export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
 
   return (
     <View style={styles.header}>
-      <View role="heading" aria-level={1} aria-label={title} aria-live="polite" style={styles.heading}>
+      <View role="heading" aria-level={1} aria-label={spoken} aria-live="polite" style={styles.heading}>
         <Touchable
-          label={`${title}. ${t('calendar.jump')}`}
+          label={`${spoken}. ${t('calendar.jump')}`}
           onPress={() => setJumping(true)}
           style={styles.title}
         >
@@ -72,16 +71,13 @@ export function CalendarHeader({ day, names, onJump }: Props): ReactNode {
         </Touchable>
       </View>
       <IconButton
-        icon={Plus}
-        label={t('calendar.addEvent')}
-        onPress={() => navigation.navigate('EventEditor', { date: day })}
-      />
-      <IconButton
-        icon={CalendarCog}
+        icon={Search}
         size={22}
-        label={t('calendar.otherCalendars')}
-        onPress={() => navigation.navigate('OtherCalendars')}
+        label={t('calendar.search.title')}
+        onPress={() => navigation.navigate('CalendarSearch')}
       />
+      <FilterButton />
+      <IconButton icon={Plus} label={t('calendar.addEvent')} onPress={onAdd} />
       <Bell />
       <Sheet open={jumping} onClose={() => setJumping(false)} title={t('calendar.jump')}>
         <MonthJumper day={day} onChoose={jump} />

@@ -3,16 +3,18 @@ import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@r
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { useDevice } from '../../contexts/device';
 import { useMonthsKeptAround } from '../../services/calendar';
 import { useCalendarChoice } from '../../services/stores/calendarChoices';
-import { addDays, addMonths, canShow, firstDayOf, monthOf, useToday } from '../../utils/days';
+import { addDays, addMonths, canShow, firstDayOf, monthOf, useToday, weekOf } from '../../utils/days';
 import type { TabRoutes } from '../../utils/routes';
 import { AgendaView } from './agenda/AgendaView';
 import { CalendarHeader } from './CalendarHeader';
 import { CalendarToolbar } from './CalendarToolbar';
-import { DayView } from './day/DayView';
 import { GroupPickerSheet, useWritePost } from './GroupPickerSheet';
 import { MonthView } from './month/MonthView';
+import { NewEntrySheet, useNewEntry } from './NewEntrySheet';
+import { TimelineView } from './timeline/TimelineView';
 
 /** Browsers limit how often the address may change, so it waits for a pause. */
 const ADDRESS_DELAY = 400;
@@ -33,7 +35,7 @@ interface ChosenDay extends Moves {
   jumps: number;
 }
 
-/** The day that all three views share. It is today until the user, or a link, names another. */
+/** The day that all views share. It is today until the user, or a link, names another. */
 function useChosenDay(today: string): ChosenDay {
   const { params } = useRoute<RouteProp<TabRoutes, 'Calendar'>>();
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Calendar'>>();
@@ -77,23 +79,49 @@ export function CalendarScreen(): ReactNode {
   const { day, jumps, goToDay, goToToday, goToMonth, stepDays, stepMonths, followMonth } =
     useChosenDay(today);
   const [write, groupQuestion] = useWritePost();
+  const [startEntry, newEntry] = useNewEntry();
   useMonthsKeptAround(monthOf(day));
-  const isAway = view === 'month' ? monthOf(day) !== monthOf(today) : day !== today;
+  const period = view === 'agenda' ? 'month' : view;
+  const steps = { day: stepDays, week: (by: number) => stepDays(7 * by), month: stepMonths };
+  const showsToday = {
+    month: monthOf(day) === monthOf(today),
+    week: weekOf(day, useDevice().firstWeekday()).includes(today),
+    day: day === today,
+    agenda: day === today,
+  };
 
   return (
-    <Screen>
-      <CalendarHeader day={day} names={view === 'day' ? 'day' : 'month'} onJump={goToMonth} />
+    <Screen wide>
+      <CalendarHeader
+        day={day}
+        names={view === 'day' ? 'day' : 'month'}
+        onJump={goToMonth}
+        onAdd={() => startEntry({ date: day })}
+      />
       <CalendarToolbar
-        onStep={view === 'day' ? stepDays : stepMonths}
-        onToday={isAway ? goToToday : undefined}
+        day={day}
+        period={period}
+        onStep={steps[period]}
+        onToday={showsToday[view] ? undefined : goToToday}
       />
       <View style={styles.view}>
         {view === 'month' && <MonthView day={day} onChoose={goToDay} onStep={stepMonths} onWrite={write} />}
-        {view === 'day' && <DayView day={day} onChoose={goToDay} onStep={stepDays} onWrite={write} />}
+        {(view === 'day' || view === 'week') && (
+          <TimelineView
+            key={view}
+            period={view}
+            day={day}
+            onChoose={goToDay}
+            onStep={stepDays}
+            onCreate={startEntry}
+            onWrite={write}
+          />
+        )}
         {view === 'agenda' && (
           <AgendaView key={jumps} startDay={day} onJump={goToDay} onReach={followMonth} onWrite={write} />
         )}
       </View>
+      <NewEntrySheet {...newEntry} />
       <GroupPickerSheet {...groupQuestion} />
     </Screen>
   );

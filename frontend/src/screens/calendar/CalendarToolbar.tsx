@@ -2,38 +2,51 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EdgeFade } from '../../components/EdgeFade';
 import { IconButton } from '../../components/IconButton';
 import { Segmented } from '../../components/Segmented';
-import { usePalette } from '../../contexts/palette';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../contexts/device';
 import { calendarViews, useCalendarChoice } from '../../services/stores/calendarChoices';
 import { space, TOUCH_SIZE } from '../../theme/scales';
-import { FilterChips } from './FilterChips';
+import { useDates } from '../../utils/dates';
+import { weekOf, yearOf } from '../../utils/days';
 
 interface Props {
+  day: string;
+  period: 'day' | 'week' | 'month';
   onStep(by: number): void;
   /** Given while today is out of view. */
   onToday?(): void;
 }
 
-export function CalendarToolbar({ onStep, onToday }: Props): ReactNode {
+const ONE_ROW_FROM = 760;
+
+export function CalendarToolbar({ day, period, onStep, onToday }: Props): ReactNode {
   const { t } = useTranslation();
-  const { ground } = usePalette();
+  const dates = useDates();
   const [view, setView] = useCalendarChoice('view');
-  const period = view === 'day' ? 'day' : 'month';
+  const isOneRow = useWindowDimensions().width >= ONE_ROW_FROM;
+  const week = weekOf(day, useDevice().firstWeekday());
   return (
-    <>
+    <View style={isOneRow && styles.oneRow}>
       <Segmented
         options={calendarViews.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
         value={view}
         onChange={setView}
-        style={styles.views}
+        style={isOneRow ? styles.viewsInRow : styles.views}
       />
-      <View style={styles.row}>
-        <FilterChips />
-        <EdgeFade ground={ground} />
+      <View style={[styles.steps, isOneRow && styles.period]}>
+        <Text
+          variant="label"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.period}
+        >
+          {period === 'week' ? `${dates.date(week[0] ?? day)} – ${dates.date(week[6] ?? day)}` : yearOf(day)}
+        </Text>
         {onToday && (
           <Button
             compact
@@ -57,18 +70,15 @@ export function CalendarToolbar({ onStep, onToday }: Props): ReactNode {
           onPress={() => onStep(1)}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  oneRow: { flexDirection: 'row', paddingBottom: space.sm },
   views: { marginHorizontal: space.gutter },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: 10,
-    paddingTop: space.xs,
-    paddingBottom: 2,
-  },
-  today: { minWidth: TOUCH_SIZE, paddingRight: 0 },
+  viewsInRow: { width: 360, marginLeft: space.gutter },
+  steps: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, paddingRight: 10 },
+  period: { flex: 1 },
+  today: { minWidth: TOUCH_SIZE },
 });

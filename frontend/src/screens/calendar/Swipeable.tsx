@@ -10,7 +10,7 @@ import Animated, {
 // A drag with a mouse ends in a click on whatever it began on, in the same turn as its release.
 let swipeIsEnding = false;
 
-function noteSwipeEnd(): void {
+export function noteSwipeEnd(): void {
   swipeIsEnding = true;
   setTimeout(() => (swipeIsEnding = false));
 }

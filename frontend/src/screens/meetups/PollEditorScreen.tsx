@@ -54,7 +54,7 @@ function PlanAgainForm({ groupId, pollId }: Props): ReactNode {
 
 export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { groupId, pollId, againPollId } = route.params;
+  const { groupId, pollId, againPollId, ...slot } = route.params;
   if (pollId) return <EditPoll groupId={groupId} pollId={pollId} />;
   return (
     <Screen>
@@ -62,7 +62,7 @@ export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'
       {againPollId ? (
         <PlanAgainForm groupId={groupId} pollId={againPollId} />
       ) : (
-        <PollForm groupId={groupId} />
+        <PollForm groupId={groupId} slot={slot} />
       )}
     </Screen>
   );

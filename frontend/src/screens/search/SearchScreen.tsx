@@ -1,8 +1,6 @@
-import { truncate } from '@porchlight/common/contracts/fields';
-import { hitKind, MAX_QUERY_LENGTH } from '@porchlight/common/contracts/search';
+import { hitKind } from '@porchlight/common/contracts/search';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +9,11 @@ import { Button } from '../../components/Button';
 import { EmptyState, Illustration } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconDisc } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Footer, Screen, ScrollBody } from '../../components/Screen';
+import { SearchField, TYPING_PAUSE } from '../../components/SearchField';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
 import { Bell } from '../../features/notifications/Bell';
 import { openPaywall } from '../../features/premium/openPaywall';
 import { useGroups } from '../../services/groups';
@@ -60,8 +57,6 @@ function SearchUpgradePrompt(): ReactNode {
   );
 }
 
-const TYPING_PAUSE = 120;
-
 function SearchBox(): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
@@ -72,28 +67,7 @@ function SearchBox(): ReactNode {
   return (
     <>
       <View style={styles.controls}>
-        <TextField
-          label={t('search.box')}
-          icon={Search}
-          value={typed}
-          onChangeText={(text) => setTyped(truncate(text, MAX_QUERY_LENGTH))}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          style={styles.box}
-          trailing={
-            typed !== '' && (
-              <IconButton
-                icon={X}
-                size={18}
-                tone="muted"
-                label={t('search.clear')}
-                onPress={() => setTyped('')}
-                style={styles.clear}
-              />
-            )
-          }
-        />
+        <SearchField label={t('search.box')} value={typed} onChange={setTyped} />
         <SearchFilters filters={filters} onChange={setChosen} />
       </View>
       {typed && query ? (
@@ -119,6 +93,4 @@ export function SearchScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.gutter },
-  box: { marginBottom: -space.md },
-  clear: { marginRight: -space.md },
 });

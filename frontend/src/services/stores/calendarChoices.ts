@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession, type Session } from '../../contexts/session';
 import { userKey } from '../../utils/userStorage';
 
-export const calendarViews = ['month', 'day', 'agenda'] as const;
+export const calendarViews = ['month', 'week', 'day', 'agenda'] as const;
 type CalendarView = (typeof calendarViews)[number];
 
 interface Choices {

@@ -32,10 +32,9 @@ interface Props {
   row: AgendaRow;
   now: number;
   onOpen(entry: ShownEntry): void;
-  onWrite(entry: ShownEntry): void;
 }
 
-export function AgendaLine({ row, now, onOpen, onWrite }: Props): ReactNode {
+export function AgendaLine({ row, now, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
@@ -86,7 +85,7 @@ export function AgendaLine({ row, now, onOpen, onWrite }: Props): ReactNode {
           facts={factsOnDay(row.entry, day, now, t)}
           isOver={row.entry.to <= now || day < today}
           onPress={onOpen}
-          onWrite={onWrite}
+          showsPost
         />
       )}
       {row.type === 'freeToday' &&

@@ -1,5 +1,5 @@
 import type { CalendarMonth } from '../../../services/calendar';
-import { daysOfMonth, firstDayOf, onDay } from '../../../utils/days';
+import { addMonths, daysOfMonth, firstDayOf, monthOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 
 export type AgendaRow = { key: string; day: string } & (
@@ -17,7 +17,7 @@ interface AgendaOptions {
 }
 
 /** A month's heading, and its entries day by day. Free days are left out, except for today. */
-export function rowsOfMonth(
+function rowsOfMonth(
   month: string,
   { entries, known, error }: CalendarMonth,
   options: AgendaOptions,
@@ -26,7 +26,6 @@ export function rowsOfMonth(
   const [first = firstDayOf(month)] = days;
   const heading: AgendaRow = { type: 'heading', key: month, day: first };
   if (!known) return [heading, { type: 'unknown', key: `${month} unknown`, day: first, error }];
-  if (!entries.length && first === options.today) return [{ type: 'welcome', key: 'welcome', day: first }];
 
   const shown = entries.filter(options.passes);
   const hiddenOn = (free: string[]): number => new Set(free.flatMap((day) => onDay(entries, day))).size;
@@ -42,7 +41,31 @@ export function rowsOfMonth(
       opensDay: !index,
     }));
   });
-  return rows.length
-    ? [heading, ...rows]
-    : [heading, { type: 'freeMonth', key: `${month} free`, day: first, hidden: hiddenOn(days) }];
+  if (rows.length > 0) return [heading, ...rows];
+  const hidden = hiddenOn(days);
+  // A free month is passed over, unless it is the one that was asked for.
+  return hidden || first === options.from
+    ? [heading, { type: 'freeMonth', key: `${month} free`, day: first, hidden }]
+    : [];
+}
+
+export interface Agenda {
+  rows: AgendaRow[];
+  /** How many of the last months are known to be free. */
+  freeMonths: number;
+}
+
+/** `months` follow each other from the agenda's first day. It goes no further than the first that is missing. */
+export function agendaOf(months: CalendarMonth[], options: AgendaOptions): Agenda {
+  const missing = months.findIndex(({ known }) => !known);
+  const byMonth = months
+    .slice(0, missing < 0 ? undefined : missing + 1)
+    .map((month, index) => rowsOfMonth(addMonths(monthOf(options.from), index), month, options));
+  const freeMonths = byMonth.length - 1 - byMonth.findLastIndex((rows) => rows.length > 0);
+  const isNew =
+    missing !== 0 && options.from === options.today && months.every(({ entries }) => !entries.length);
+  return {
+    rows: isNew ? [{ type: 'welcome', key: 'welcome', day: options.from }] : byMonth.flat(),
+    freeMonths,
+  };
 }

@@ -2,6 +2,7 @@ import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import { DAY } from '@porchlight/common/durations';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,7 +10,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -96,12 +96,6 @@ function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon={Pencil}
-        size={22}
-        label={t('general.edit')}
-        onPress={() => navigation.navigate('EventEditor', { eventId: id, occurrenceStart })}
-      />
       <IconButton icon={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
       <MenuSheet
         open={sheet === 'menu'}
@@ -122,8 +116,27 @@ function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
   );
 }
 
-function EventScreen({ navigation, route: { params } }: ScreenProps<'Entry'>): ReactNode {
+/** Edit leads until the event is past, and writing about it leads from then on. */
+function EntryFooter({ entry, onWrite }: { entry: ShownEntry; onWrite(entry: ShownEntry): void }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: eventId, occurrenceStart } = entry;
+  const edit = {
+    icon: Pencil,
+    label: t('general.edit'),
+    onPress: () => navigation.navigate('EventEditor', { eventId, occurrenceStart }),
+  };
+  const write = { icon: BookOpen, label: t('calendar.write.action'), onPress: () => onWrite(entry) };
+  const [leading, other] = entry.to <= useNow() ? [write, edit] : [edit, write];
+  return (
+    <Footer style={styles.footer}>
+      <Button {...leading} style={styles.leading} />
+      <Button variant="quiet" label={other.label} onPress={other.onPress} style={styles.other} />
+    </Footer>
+  );
+}
+
+function EventScreen({ navigation, route: { params } }: ScreenProps<'Entry'>): ReactNode {
   const query = useEntry(params);
   const [write, groupQuestion] = useWritePost();
   return (
@@ -144,9 +157,7 @@ function EventScreen({ navigation, route: { params } }: ScreenProps<'Entry'>): R
                 occurrenceStart={entry.occurrenceStart}
               />
             </ScrollBody>
-            <Footer>
-              <Button icon={SquarePen} label={t('calendar.write.action')} onPress={() => write(entry)} />
-            </Footer>
+            <EntryFooter entry={toShown(entry)} onWrite={write} />
           </>
         )}
       </Loaded>
@@ -180,6 +191,9 @@ const styles = StyleSheet.create({
   cover: { gap: 2, padding: space.gutter, borderRadius: radius.lg },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm, marginTop: 12 },
   fact: { maxWidth: '100%', flexDirection: 'row', gap: space.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  leading: { flexGrow: 4, maxWidth: '100%' },
+  other: { flexGrow: 1, maxWidth: '100%' },
   icon: { paddingTop: 2 },
   words: { flexShrink: 1 },
 });

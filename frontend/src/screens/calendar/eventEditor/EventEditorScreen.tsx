@@ -24,7 +24,7 @@ const paramsOf = ({ id, occurrenceStart }: EntryDetail): EntryParams => ({
 });
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>): ReactNode {
-  const { eventId, copyOf, occurrenceStart = '', date, start } = route.params ?? {};
+  const { eventId, copyOf, occurrenceStart = '', date, start, end } = route.params ?? {};
   const { t } = useTranslation();
   const dates = useDates();
   const { undoEdit } = useEventWrites();
@@ -36,9 +36,9 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   if (!source && query.data && !query.isPlaceholderData && !query.isFetching && !query.error)
     setSource(query.data);
   const initial = useMemo(() => {
-    if (!entryId) return blankValues(firstWhen(date, start));
+    if (!entryId) return blankValues(firstWhen({ date, start, end }));
     return source && (eventId ? valuesOf(source) : duplicateOf(source));
-  }, [entryId, eventId, source, date, start]);
+  }, [entryId, eventId, source, date, start, end]);
 
   const title = t(eventId ? 'events.editTitle' : 'events.newTitle');
   const cameFromEntry = (): boolean => navigation.getState().routes.at(-2)?.name === 'Entry';

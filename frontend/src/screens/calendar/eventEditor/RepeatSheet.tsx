@@ -198,11 +198,18 @@ export function RepeatSheet({ repeat, isImported, day, words, onChange, ...sheet
 }
 
 const useStyles = themedStyles((palette) => ({
-  // Reaches into the gutters, so that days are 44 wide on the narrowest phone.
-  week: { marginHorizontal: -14, justifyContent: 'space-evenly' },
-  target: { width: TOUCH_SIZE, height: TOUCH_SIZE, padding: 3, borderRadius: radius.pill },
-  disc: {
+  // The first and last discs line up with the sheet's other controls.
+  week: { marginHorizontal: -4, justifyContent: 'space-between' },
+  target: {
     flex: 1,
+    maxWidth: 48,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    padding: 4,
+    borderRadius: radius.pill,
+  },
+  disc: {
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,11 +1,13 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { day, ianaZone } from '@porchlight/common/contracts/fields';
-import { HOUR } from '@porchlight/common/durations';
+import { HOUR, MINUTE } from '@porchlight/common/durations';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { dayOf, deviceZone, timeOf } from '../../../utils/dates';
 import { addDays, numberOf } from '../../../utils/days';
+import type { TimeSlot } from '../../../utils/routes';
 import { serverNow } from '../../../utils/serverClock';
+import { readSlot } from '../../../utils/timeSlot';
 
 /** An event's times as its fields show them: on this device's clock, and with the last day included. */
 export const when = z.object({
@@ -29,12 +31,12 @@ function lasting(startDay: string, startTime: string, length: number, allDay: bo
   return { allDay, startDay, startTime, endDay: end.slice(0, 10), endTime: end.slice(11, 16) };
 }
 
-/** An hour, from the given time or else the next full one. Both come from an address, so either may be nonsense. */
-export function firstWhen(date?: string, time?: string): When {
+/** Where the slot leaves them open, it lasts an hour and starts at the next full one. */
+export function firstWhen(slot: TimeSlot): When {
   const nextHour = dayjs(serverNow()).add(1, 'hour').startOf('hour');
-  const startDay = day.safeParse(date).data ?? dayOf(nextHour);
-  const usual = startDay === dayOf(nextHour) ? timeOf(nextHour) : USUAL_START;
-  return lasting(startDay, z.iso.time({ precision: -1 }).safeParse(time).data ?? usual, HOUR, false);
+  const { date = dayOf(nextHour), time, minutes = 60 } = readSlot(slot);
+  const usual = date === dayOf(nextHour) ? timeOf(nextHour) : USUAL_START;
+  return lasting(date, time ?? usual, minutes * MINUTE, false);
 }
 
 export function whenOf({ allDay, start, end }: Times): When {

@@ -1,40 +1,30 @@
+import type { Entry } from '@porchlight/common/contracts/calendar';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Photo } from '../../../features/photos/Photo';
 import { faces, radius } from '../../../theme/scales';
+import type { Box } from '../drag/DragLabel';
+import { BAR_FONT_SIZE, LANE_HEIGHT } from './monthLayout';
 
-interface Props {
+interface Props extends Box {
   title: string;
   paint: TextStyle;
-  lane: number;
-  column: number;
-  length: number;
   /** These square off the end at which the entry runs on into another week. */
-  begunBefore: boolean;
-  goesOn: boolean;
+  begunBefore?: boolean;
+  goesOn?: boolean;
 }
-
-const NUMBER_HEIGHT = 31;
-const LANE_HEIGHT = 17;
-
-export const topOfLane = (lane: number): number => NUMBER_HEIGHT + lane * LANE_HEIGHT;
 
 export const EntryBar = memo(function EntryBar({
   title,
   paint,
-  lane,
-  column,
-  length,
   begunBefore,
   goesOn,
+  height,
+  ...place
 }: Props): ReactNode {
-  const place: TextStyle = {
-    top: topOfLane(lane),
-    left: `${(column * 100) / 7}%`,
-    right: `${((7 - column - length) * 100) / 7}%`,
-  };
   return (
     <Text
-      numberOfLines={1}
+      numberOfLines={height > LANE_HEIGHT ? 2 : 1}
       allowFontScaling={false}
       style={[styles.bar, paint, place, begunBefore && styles.begunBefore, goesOn && styles.goesOn]}
     >
@@ -43,18 +33,49 @@ export const EntryBar = memo(function EntryBar({
   );
 });
 
+interface CoverTileProps extends Box {
+  title: string;
+  paint: TextStyle;
+  cover: NonNullable<NonNullable<Entry['post']>['cover']>;
+}
+
+const TITLED_FROM = 90;
+
+/** A post's cover, on a strip of its entry's colour. A wide one has room for the entry's title there. */
+export function CoverTile({ title, paint, cover, top, left, width, height }: CoverTileProps): ReactNode {
+  return (
+    <View style={[styles.tile, { top, left }]}>
+      <Photo
+        mediaId={cover.mediaId}
+        placeholder={cover.placeholder}
+        shape={cover}
+        width={width}
+        height={height}
+      />
+      {width < TITLED_FROM ? (
+        <View style={[styles.strip, { height: 4, backgroundColor: paint.backgroundColor }]} />
+      ) : (
+        <Text numberOfLines={1} allowFontScaling={false} style={[styles.bar, paint, styles.strip]}>
+          {title}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    marginHorizontal: 1,
-    paddingLeft: 3,
+    paddingLeft: 2,
     borderWidth: 1,
     borderRadius: radius.xs,
     overflow: 'hidden',
     fontFamily: faces.regular,
-    fontSize: 11,
+    fontSize: BAR_FONT_SIZE,
     lineHeight: LANE_HEIGHT - 3,
   },
-  begunBefore: { marginLeft: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
-  goesOn: { marginRight: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  begunBefore: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  goesOn: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  tile: { position: 'absolute', borderRadius: 6, overflow: 'hidden' },
+  strip: { position: 'absolute', left: 0, right: 0, bottom: 0, borderRadius: 0 },
 });

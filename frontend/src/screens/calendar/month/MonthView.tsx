@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { Caption } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
@@ -19,10 +21,13 @@ import { monthOf, onDay, weeksOf } from '../../../utils/days';
 import { useNow } from '../../../utils/serverClock';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
+import { DragScroller } from '../drag/DragScroller';
+import { useMoveEvent } from '../drag/useMoveEvent';
 import { EmptyDay, HiddenByFilters } from '../EmptyDay';
-import { useFilters } from '../FilterChips';
-import { Swipeable } from '../Swipeable';
+import { useFilters } from '../FilterSheet';
 import { useOpenEntry } from '../useOpenEntry';
+import { DraggedBar, grabIn } from './monthDrag';
+import { LANE_HEIGHT, layOutMonth, NUMBER_HEIGHT } from './monthLayout';
 import { WeekRow } from './WeekRow';
 
 interface ChosenDayEntriesProps {
@@ -53,7 +58,7 @@ function ChosenDayEntries({ day, now, onWrite }: ChosenDayEntriesProps): ReactNo
           facts={factsOnDay(entry, day, now, t)}
           isOver={entry.to <= now}
           onPress={open}
-          onWrite={onWrite}
+          showsPost
         />
       ))}
       {!month.known && <UnknownMonth error={month.error} />}
@@ -73,36 +78,77 @@ function ChosenDayEntries({ day, now, onWrite }: ChosenDayEntriesProps): ReactNo
 
 interface MonthGridProps {
   month: string;
-  firstWeekday: number;
   chosen: string;
-  lanes: number;
+  width: number;
+  /** In a wide window, the height to fill. */
+  height?: number;
   now: number;
   onChoose(day: string): void;
+  onStep(months: number): void;
+  footer?: ReactNode;
 }
 
-function MonthGrid({ month, firstWeekday, chosen, lanes, now, onChoose }: MonthGridProps): ReactNode {
+/** The window heights from which one more lane of bars still leaves room for the chosen day below. */
+const LANE_THRESHOLDS = [0, 700, 920];
+
+function MonthGrid({
+  month,
+  chosen,
+  width,
+  height,
+  now,
+  onChoose,
+  onStep,
+  footer,
+}: MonthGridProps): ReactNode {
+  const firstWeekday = useDevice().firstWeekday();
+  const windowHeight = useWindowDimensions().height;
   const { entries: all, known, error } = useMonth(month);
   // Its rows then close up, which brings the notice below them into view.
   const isMissing = (!useOnline() || !!error) && !known;
-  const passes = useFilters();
-  const entries = all.filter(passes);
-  const weeks = weeksOf(month, firstWeekday);
+  const { entries, canMove, move } = useMoveEvent(all.filter(useFilters()));
+  const inset = clamp((width - 7 * TOUCH_SIZE) / 2, 0, 12);
+  const dayWidth = (width - 2 * inset) / 7;
+  // Choosing a day must not lay the month out again.
+  const rows = useMemo(() => {
+    const weeks = weeksOf(month, firstWeekday);
+    const rowHeight = height && Math.floor(height / weeks.length);
+    const lanes = rowHeight
+      ? Math.max(2, Math.floor((rowHeight - NUMBER_HEIGHT - 3) / LANE_HEIGHT) - 1)
+      : LANE_THRESHOLDS.filter((least) => windowHeight >= least).length;
+    return layOutMonth(weeks, entries, { lanes: isMissing ? 0 : lanes, dayWidth, rowHeight });
+  }, [month, firstWeekday, height, windowHeight, entries, isMissing, dayWidth]);
+
   return (
-    <View role="radiogroup">
-      {weeks.map((week, row) => (
-        // Keys are places, so another month redraws these views instead of making new ones.
-        <WeekRow
-          key={row}
-          now={now}
-          onChoose={onChoose}
-          lanes={isMissing ? 0 : lanes}
-          week={week}
-          month={month}
-          entries={entries}
-          chosen={week.find((day) => day === chosen)}
-        />
-      ))}
-    </View>
+    <>
+      <View style={{ marginHorizontal: inset }}>
+        <WeekdayLetters firstWeekday={firstWeekday} />
+      </View>
+      <DragScroller
+        inset={inset}
+        grab={grabIn(rows, dayWidth, canMove)}
+        renderTarget={(target) => <DraggedBar {...target} rows={rows} dayWidth={dayWidth} />}
+        onDrop={move}
+        onSwipe={onStep}
+        footer={footer}
+      >
+        <View role="radiogroup">
+          {rows.map((row, place) => (
+            // Keys are places, so another month redraws these views instead of making new ones.
+            <WeekRow
+              key={place}
+              row={row}
+              dayWidth={dayWidth}
+              now={now}
+              onChoose={onChoose}
+              month={month}
+              entries={entries}
+              chosen={row.week.find((day) => day === chosen)}
+            />
+          ))}
+        </View>
+      </DragScroller>
+    </>
   );
 }
 
@@ -113,41 +159,42 @@ interface Props {
   onWrite(entry: ShownEntry): void;
 }
 
-/** The window heights from which one more lane of bars still leaves room for the chosen day below. */
-const LANE_THRESHOLDS = [0, 700, 920];
+const SIDE_BY_SIDE_FROM = 900;
+const SIDE_WIDTH = 340;
+/** The header, the toolbar, the weekdays and the tab bar. */
+const AROUND_GRID = 196;
 
 export function MonthView({ day, onChoose, onStep, onWrite }: Props): ReactNode {
-  const firstWeekday = useDevice().firstWeekday();
+  const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const now = useNow();
-  // The grid answers first, and the list below follows it.
+  // The grid answers first, and the list follows it.
   const listed = useDeferredValue(day);
+  const list = <ChosenDayEntries day={listed} now={now} onWrite={onWrite} />;
+  const grid = { month: monthOf(day), chosen: day, now, onChoose, onStep };
 
+  if (width < SIDE_BY_SIDE_FROM)
+    return <MonthGrid {...grid} width={width} footer={<View style={styles.below}>{list}</View>} />;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Swipeable onSwipe={onStep}>
-        <View style={{ marginHorizontal: Math.max(0, Math.min(12, (width - 7 * TOUCH_SIZE) / 2)) }}>
-          <WeekdayLetters firstWeekday={firstWeekday} />
-          <MonthGrid
-            month={monthOf(day)}
-            chosen={day}
-            firstWeekday={firstWeekday}
-            lanes={LANE_THRESHOLDS.filter((least) => height >= least).length}
-            now={now}
-            onChoose={onChoose}
-          />
-        </View>
-      </Swipeable>
-      <ChosenDayEntries day={listed} now={now} onWrite={onWrite} />
-    </ScrollView>
+    <View style={styles.sideBySide}>
+      <View style={styles.grid}>
+        <MonthGrid
+          {...grid}
+          width={width - SIDE_WIDTH}
+          height={height - insets.top - insets.bottom - AROUND_GRID}
+        />
+      </View>
+      <ScrollView style={styles.side}>{list}</ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: space.md },
-});
-
 const useStyles = themedStyles((palette) => ({
-  list: { paddingHorizontal: space.gutter, borderTopWidth: 1, borderColor: palette.hairline },
+  list: { paddingHorizontal: space.gutter, paddingBottom: space.md },
   caption: { marginTop: 14, marginBottom: space.xs },
+  below: { borderTopWidth: 1, borderColor: palette.hairline },
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  grid: { flex: 1 },
+  side: { width: SIDE_WIDTH, flexGrow: 0, borderLeftWidth: 1, borderColor: palette.hairline },
 }));

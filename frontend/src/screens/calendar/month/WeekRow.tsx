@@ -1,4 +1,3 @@
-import { layOutWeek } from '@porchlight/common/rules/calendarLayout';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,13 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles, usePalette } from '../../../contexts/palette';
 import { dayLabel, DayNumber } from '../../../features/calendar/DayNumber';
-import { paintOf } from '../../../theme/entryInks';
+import { entryInks, paintOf } from '../../../theme/entryInks';
 import { dayOf } from '../../../utils/dates';
 import { monthOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { unlessSwiped } from '../Swipeable';
-import { EntryBar, topOfLane } from './EntryBar';
+import { CoverTile, EntryBar } from './EntryBar';
+import { boxOfBar, type MonthRow } from './monthLayout';
 
 interface DayCellProps {
   day: string;
@@ -21,6 +21,7 @@ interface DayCellProps {
   /** How many of its entries have no bar. */
   leftOut: number;
   hasPost: boolean;
+  showsCover: boolean;
   chosen: boolean;
   isToday: boolean;
   /** It belongs to the month before or after. */
@@ -33,6 +34,7 @@ const DayCell = memo(function DayCell({
   count,
   leftOut,
   hasPost,
+  showsCover,
   chosen,
   isToday,
   outside,
@@ -51,7 +53,7 @@ const DayCell = memo(function DayCell({
       style={styles.cell}
     >
       <DayNumber day={day} size="small" chosen={chosen} isToday={isToday} faint={outside} />
-      {hasPost && (
+      {hasPost && !showsCover && (
         <View style={styles.postIcon}>
           <Icon icon={BookOpen} size={11} tone="accent" />
         </View>
@@ -66,27 +68,22 @@ const DayCell = memo(function DayCell({
 });
 
 interface Props {
-  week: string[];
+  row: MonthRow;
+  dayWidth: number;
   month: string;
   entries: ShownEntry[];
-  lanes: number;
   chosen?: string;
   now: number;
   onChoose(day: string): void;
 }
 
-/** For a day's "+n", below its bars. */
-const MORE_HEIGHT = 13;
-
-export function WeekRow({ week, month, entries, lanes, chosen, now, onChoose }: Props): ReactNode {
+export function WeekRow({ row, dayWidth, month, entries, chosen, now, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const today = dayOf(now);
-  const { bars, leftOut } = layOutWeek(week, entries, lanes);
-  // On a short phone, the chosen day's entries need the room that a quiet week can spare.
-  const foot = lanes === 1 && !leftOut.some(Boolean) ? 2 : MORE_HEIGHT;
+  const { week, bars, leftOut, height } = row;
   return (
-    <View style={[styles.week, { height: topOfLane(lanes) + foot }]}>
+    <View style={[styles.week, { height }]}>
       {week.map((day, column) => {
         const own = onDay(entries, day);
         return (
@@ -96,6 +93,7 @@ export function WeekRow({ week, month, entries, lanes, chosen, now, onChoose }: 
             count={own.length}
             leftOut={leftOut[column] ?? 0}
             hasPost={own.some(({ hasStory }) => hasStory)}
+            showsCover={bars.some((bar) => bar.item.isCover && bar.column === column)}
             chosen={day === chosen}
             isToday={day === today}
             outside={monthOf(day) !== month}
@@ -104,16 +102,27 @@ export function WeekRow({ week, month, entries, lanes, chosen, now, onChoose }: 
         );
       })}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.bars]}>
-        {bars.map(({ item, ...place }) => (
-          <EntryBar
-            key={`${place.lane} ${place.column}`}
-            {...place}
-            title={item.title}
-            paint={paintOf(palette, item, now)}
-            begunBefore={!week.includes(item.firstDay)}
-            goesOn={!week.includes(item.lastDay)}
-          />
-        ))}
+        {bars.map((bar) => {
+          const { entry, isCover } = bar.item;
+          const key = `${bar.lane} ${bar.column}`;
+          const shared = { ...boxOfBar(bar, dayWidth), title: entry.title };
+          return isCover && entry.post?.cover ? (
+            <CoverTile
+              key={key}
+              {...shared}
+              cover={entry.post.cover}
+              paint={entryInks(palette, entry.colour).solid}
+            />
+          ) : (
+            <EntryBar
+              key={key}
+              {...shared}
+              paint={paintOf(palette, entry, now)}
+              begunBefore={!week.includes(entry.firstDay)}
+              goesOn={!week.includes(entry.lastDay)}
+            />
+          );
+        })}
       </View>
     </View>
   );

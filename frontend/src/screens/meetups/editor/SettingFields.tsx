@@ -11,7 +11,8 @@ import { Stepper } from '../../../components/Stepper';
 import { TextField } from '../../../components/TextField';
 import { space } from '../../../theme/scales';
 import { describeFieldError } from '../../../utils/errors';
-import { endOf, minuteOfDay, optionKinds, type Setting } from './draftOptions';
+import { minuteOfDay } from '../../../utils/timeSlot';
+import { endOf, optionKinds, type Setting } from './draftOptions';
 
 interface Props {
   setting: Setting;

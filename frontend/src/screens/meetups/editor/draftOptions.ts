@@ -5,6 +5,7 @@ import { isSameTime } from '@porchlight/common/rules/polls';
 import dayjs from 'dayjs';
 import { dayOf, daysBetween, timeOf, twoDigits } from '../../../utils/dates';
 import { addDays } from '../../../utils/days';
+import { minuteOfDay } from '../../../utils/timeSlot';
 
 export const optionKinds = ['times', 'allDay', 'severalDays'] as const;
 
@@ -32,8 +33,6 @@ export interface OptionEdit extends Partial<Omit<DraftOption, 'id'>> {
 export type ShownOption = OptionTime & { id: string; place: string };
 
 export const eveningSetting: Setting = { kind: 'times', time: '19:00', minutes: 120, days: 3, place: '' };
-
-export const minuteOfDay = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
 const timeAt = (minute: number): string =>
   [Math.floor(minute / 60) % 24, minute % 60].map(twoDigits).join(':');

@@ -20,7 +20,9 @@ import {
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { dayOf, timeOf, type Moment } from '../../../utils/dates';
+import type { TimeSlot } from '../../../utils/routes';
 import { serverNow } from '../../../utils/serverClock';
+import { readSlot } from '../../../utils/timeSlot';
 import {
   editedOption,
   eveningSetting,
@@ -64,6 +66,14 @@ export function valuesFrom(poll: Poll | undefined, deadline?: string | null): Po
     deadline: deadline ? deadlineAt(deadline) : null,
     confirmed: false,
   };
+}
+
+/** Starts with a slot as its first option, unless that has passed. */
+export function valuesAt(slot: TimeSlot, optionId: string): PollFormValues {
+  const { date, time = eveningSetting.time, minutes = eveningSetting.minutes } = readSlot(slot);
+  const usual = { ...eveningSetting, time, minutes };
+  const isComing = date && dayjs(`${date}T${time}`).isAfter(serverNow());
+  return { ...valuesFrom(undefined), usual, options: isComing ? [{ id: optionId, day: date }] : [] };
 }
 
 /** The evening before the first option, or else the next hour but one, but never after that option. */

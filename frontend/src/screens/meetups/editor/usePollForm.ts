@@ -11,8 +11,16 @@ import { useRecordForm } from '../../../features/forms/useRecordForm';
 import { fetchPoll, useConfirmPoll, useCreatePoll, useUpdatePoll } from '../../../services/polls';
 import { deviceZone } from '../../../utils/dates';
 import { codeOf } from '../../../utils/errors';
+import type { TimeSlot } from '../../../utils/routes';
 import { confirmClearing, confirmReplacing } from './editWarnings';
-import { optionChanges, pollFormSchema, valuesFrom, type PollFormValues, type PollInput } from './pollValues';
+import {
+  optionChanges,
+  pollFormSchema,
+  valuesAt,
+  valuesFrom,
+  type PollFormValues,
+  type PollInput,
+} from './pollValues';
 
 export interface PollFormSource {
   groupId: string;
@@ -20,6 +28,8 @@ export interface PollFormSource {
   edited?: Poll;
   /** An old poll that a new one starts from. */
   model?: Poll;
+  /** The time in the calendar that a new one starts from. */
+  slot?: TimeSlot;
 }
 
 type PollForm = AppForm<PollFormValues, PollInput, Poll | undefined>;
@@ -31,7 +41,7 @@ interface PollFormHandle extends PollForm {
 }
 
 export function usePollForm(
-  { groupId, edited, model }: PollFormSource,
+  { groupId, edited, model, slot }: PollFormSource,
   onInvalid?: (errors: FieldErrors<PollFormValues>) => void,
 ): PollFormHandle {
   const { t } = useTranslation();
@@ -39,7 +49,7 @@ export function usePollForm(
   const create = useCreatePoll().mutateAsync;
   const update = useUpdatePoll().mutateAsync;
   const confirmPoll = useConfirmPoll().mutateAsync;
-  const [initial] = useState(() => valuesFrom(edited ?? model));
+  const [initial] = useState(() => (slot ? valuesAt(slot, randomUUID()) : valuesFrom(edited ?? model)));
   const [editId] = useState(randomUUID);
   const [revision, setRevision] = useState(edited?.revision ?? 0);
   const values = edited ? { ...valuesFrom(edited, edited.deadline), usual: initial.usual } : initial;

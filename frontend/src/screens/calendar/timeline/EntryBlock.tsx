@@ -8,37 +8,59 @@ import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
 import { factsOnDay, originOf, timeOnDay } from '../../../features/calendar/entryLabels';
 import { paintOf } from '../../../theme/entryInks';
-import { radius, space } from '../../../theme/scales';
+import { radius } from '../../../theme/scales';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
+import type { Box } from '../drag/DragLabel';
 
 interface Props {
   entry: ShownEntry;
   day: string;
+  /** Its day in words, for a screen reader, where there are several. */
+  dayName?: string;
   now: number;
-  box: { top: number; left: number; width: number; height: number };
+  box: Box;
   onPress(entry: ShownEntry): void;
 }
 
 const LINE_HEIGHT = 19;
 const MAX_TEXT = 1.3;
-const NARROW = 72;
+
+/** Such a block shows its title alone, in small type. */
+export const isSmall = ({ width, height }: Pick<Box, 'width' | 'height'>): boolean =>
+  width < 72 || height < 32;
+export const smallTitle = { fontSize: 11, lineHeight: 14 };
 
 /** Says as much about an entry as its block has lines for. */
-export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode {
+export function EntryBlock({ entry, day, dayName, now, box, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { color, textDecorationLine, ...frame } = paintOf(usePalette(), entry, now);
   const { fontScale } = useWindowDimensions();
   const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, MAX_TEXT)));
   const facts = factsOnDay(entry, day, now, t);
+  const label = joinFacts(entry.title, dayName, facts);
+  if (isSmall(box)) {
+    return (
+      <Touchable label={label} onPress={() => onPress(entry)} style={[styles.small, frame, box]}>
+        <Text
+          variant="label"
+          numberOfLines={Math.floor((box.height - 3) / smallTitle.lineHeight)}
+          allowFontScaling={false}
+          style={[styles.smallTitle, { color, textDecorationLine }]}
+        >
+          {entry.title}
+        </Text>
+      </Touchable>
+    );
+  }
   const details =
     lines > 2 ? [joinFacts(timeOnDay(entry, day, t), entry.place), originOf(entry, now, t)] : [facts];
   const words = { maxFontSizeMultiplier: MAX_TEXT, style: [styles.words, { color }] };
   return (
     <Touchable
-      label={joinFacts(entry.title, facts)}
+      label={label}
       onPress={() => onPress(entry)}
-      style={[styles.block, lines < 2 && styles.low, box.width < NARROW && styles.narrow, frame, box]}
+      style={[styles.block, lines < 2 && styles.low, frame, box]}
     >
       <View style={styles.titleLine}>
         <Text
@@ -52,7 +74,6 @@ export function EntryBlock({ entry, day, now, box, onPress }: Props): ReactNode 
         {entry.hasStory && <Icon icon={BookOpen} size={14} colour={color} />}
       </View>
       {lines > 1 &&
-        box.width >= NARROW &&
         details.filter(Boolean).map((detail, index) => (
           <Text key={index} variant="meta" numberOfLines={lines > 4 + index ? 2 : 1} {...words}>
             {detail}
@@ -73,7 +94,16 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   low: { justifyContent: 'center', paddingVertical: 0 },
-  narrow: { paddingHorizontal: space.xs },
+  small: {
+    position: 'absolute',
+    paddingLeft: 2,
+    paddingTop: 1,
+    borderWidth: 1,
+    borderRadius: radius.xs,
+    overflow: 'hidden',
+  },
+  // A sliver cuts its title off, which reads better than a letter on each line.
+  smallTitle: { ...smallTitle, minWidth: 43 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flexShrink: 1 },
 });

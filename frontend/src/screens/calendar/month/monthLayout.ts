@@ -1,0 +1,101 @@
+import {
+  layOutWeek,
+  stretchBars,
+  type DayRange,
+  type TallBar,
+} from '@porchlight/common/rules/calendarLayout';
+import { TOUCH_SIZE } from '../../../theme/scales';
+import { onDay } from '../../../utils/days';
+import type { ShownEntry } from '../../../utils/shownEntry';
+import { roughEmsOf } from '../../../utils/text';
+import type { Box } from '../drag/DragLabel';
+
+export const NUMBER_HEIGHT = 31;
+export const LANE_HEIGHT = 17;
+export const BAR_FONT_SIZE = 11;
+const COVER_LANES = { least: 2, most: 5 };
+
+interface Item extends DayRange {
+  entry: ShownEntry;
+  isCover?: boolean;
+}
+export type MonthBar = TallBar<Item>;
+
+export interface GridSize {
+  /** A row has one lane more, for a day's "+n" or else for its bars to grow into. */
+  lanes: number;
+  dayWidth: number;
+  /** In a wide window, the rows fill its height. */
+  rowHeight?: number;
+}
+
+export interface MonthRow {
+  week: string[];
+  top: number;
+  bars: MonthBar[];
+  /** For each day, how many of its entries have no bar. */
+  leftOut: number[];
+  height: number;
+}
+
+export const boxOfBar = ({ lane, lanes, column, length }: MonthBar, dayWidth: number): Box => ({
+  top: NUMBER_HEIGHT + lane * LANE_HEIGHT,
+  height: lanes * LANE_HEIGHT - 1,
+  left: column * dayWidth + 1,
+  width: length * dayWidth - 2,
+});
+
+const itemOf = (entry: ShownEntry): Item => ({ entry, firstDay: entry.firstDay, lastDay: entry.lastDay });
+
+/** A day's one-day entries. A cover leads them and stands for its entry, and those it has no room for are dropped. */
+function itemsOn(day: string, entries: ShownEntry[], lanes: number): Item[] {
+  const short = entries.filter(({ firstDay, lastDay }) => firstDay === lastDay);
+  const covered = entries.find(({ post, firstDay }) => post?.cover && firstDay === day);
+  if (!covered) return short.slice(0, lanes).map(itemOf);
+  const others = short.filter((entry) => entry !== covered);
+  const room = lanes + 1 - COVER_LANES.least - (entries.length - short.length);
+  const kept = others.length <= room ? others : others.slice(0, Math.max(0, room - 1));
+  return [{ entry: covered, firstDay: day, lastDay: day, isCover: true }, ...kept.map(itemOf)];
+}
+
+function layOutRow(week: string[], top: number, entries: ShownEntry[], size: GridSize): MonthRow {
+  const byDay = week.map((day) => ({ day, own: onDay(entries, day) }));
+  const hasCover = byDay.some(({ own }) => own.some(({ post }) => post?.cover));
+  const lanes = hasCover ? Math.max(size.lanes, COVER_LANES.least) : size.lanes;
+  const items = [
+    ...entries.filter(({ firstDay, lastDay }) => firstDay !== lastDay).map(itemOf),
+    ...byDay.flatMap(({ day, own }) => itemsOn(day, own, lanes)),
+  ];
+  const placed = layOutWeek(week, items, lanes).bars;
+  const drawn = placed.map(({ item }) => item);
+  const leftOut = byDay.map(
+    ({ day, own }) => own.length - new Set(onDay(drawn, day).map(({ entry }) => entry)).size,
+  );
+
+  // On a short phone, the chosen day's entries need the room that a quiet week can spare.
+  const rowLanes = lanes > 1 || leftOut.some(Boolean) ? lanes + 1 : lanes;
+  const lanesWanted = ({ isCover, entry: { title } }: Item): number => {
+    if (isCover) return Math.min(COVER_LANES.most, Math.round(size.dayWidth / LANE_HEIGHT));
+    return roughEmsOf(title) * BAR_FONT_SIZE > size.dayWidth - 4 ? 2 : 1;
+  };
+  return {
+    week,
+    top,
+    bars: stretchBars(
+      placed,
+      leftOut.map((count) => (count ? lanes : rowLanes)),
+      lanesWanted,
+    ),
+    leftOut,
+    height: Math.max(size.rowHeight ?? TOUCH_SIZE, NUMBER_HEIGHT + rowLanes * LANE_HEIGHT + 3),
+  };
+}
+
+export function layOutMonth(weeks: string[][], entries: ShownEntry[], size: GridSize): MonthRow[] {
+  let top = 0;
+  return weeks.map((week) => {
+    const row = layOutRow(week, top, entries, size);
+    top += row.height;
+    return row;
+  });
+}
