@@ -35,7 +35,10 @@ const storedTimes = async (person: Person, title: string) =>
     .filter((entry) => entry.title === title)
     .map(({ start, end }) => `${start.slice(5, 16)} ${end.slice(5, 16)}`);
 
-test('a held finger moves, resizes and makes events in the week, and a quick one scrolls', async ({ server, open }) => {
+test('a held finger moves, resizes and makes events in the week, and a quick one scrolls', async ({
+  server,
+  open,
+}) => {
   server.clock.set('2027-10-18T05:00:00Z');
   const mo = await server.signUp('Mo');
   const group = await mo.gather('Lake crew');
@@ -51,7 +54,6 @@ test('a held finger moves, resizes and makes events in the week, and a quick one
     await see(page, 'Tue 10:00–11:00');
     await finger.moveTo(await pointAt(page, /21 Oct/, '12:00', 0.6));
     await see(page, 'Thu 12:15–13:15');
-    await page.screenshot({ path: '.scratch/d1.png' });
     await finger.lift();
     await expect(dentist).toHaveAccessibleName('Dentist · Thursday · 12:15–13:15');
     await expect.poll(() => storedTimes(mo, 'Dentist')).toEqual(['10-21T10:15 10-21T11:15']);
@@ -101,13 +103,15 @@ test('a held finger moves, resizes and makes events in the week, and a quick one
     const finger = await putFingerDown(page, await pointOn(day(page, /19 Oct/)));
     await expect(page.getByText(/^Tue 19 Oct, 23:/)).toBeVisible();
     await finger.moveTo(await pointOn(day(page, /28 Oct/)));
-    await page.screenshot({ path: '.scratch/d2.png' });
     await finger.lift();
     await expect.poll(() => storedTimes(mo, 'Dentist')).toEqual([expect.stringMatching(/^10-28T21:/)]);
   });
 });
 
-test('a mouse drags at once: across a clock change, with a scope for a series, and never a meetup', async ({ server, open }) => {
+test('a mouse drags at once: across a clock change, with a scope for a series, and never a meetup', async ({
+  server,
+  open,
+}) => {
   server.clock.set('2027-10-25T05:00:00Z');
   const mo = await server.signUp('Mo');
   const group = await mo.gather('Lake crew');
@@ -135,7 +139,9 @@ test('a mouse drags at once: across a clock change, with a scope for a series, a
   await expect(swim).toHaveAccessibleName(/Tuesday · 10:00/);
   await drag(swim, /28 Oct/, '12:00');
   await button(page, 'All events').click();
-  await expect.poll(() => storedTimes(mo, 'Swim')).toEqual(['10-28T10:00 10-28T11:00', '11-04T11:00 11-04T12:00']);
+  await expect
+    .poll(() => storedTimes(mo, 'Swim'))
+    .toEqual(['10-28T10:00 10-28T11:00', '11-04T11:00 11-04T12:00']);
   await button(page, 'Undo').click();
   await expect(swim).toHaveAccessibleName(/Tuesday · 10:00/);
 
@@ -145,7 +151,11 @@ test('a mouse drags at once: across a clock change, with a scope for a series, a
   await expect.poll(() => storedTimes(mo, 'Trip')).toEqual(['10-30 11-01']);
 
   await test.step('dragged hours, or a clicked one, reach the editor', async () => {
-    await dragMouse(page, await pointAt(page, /29 Oct/, '15:00'), await pointAt(page, /29 Oct/, '13:00', 0.5));
+    await dragMouse(
+      page,
+      await pointAt(page, /29 Oct/, '15:00'),
+      await pointAt(page, /29 Oct/, '13:00', 0.5),
+    );
     await button(page, 'Just me').click();
     await expect(page.getByLabel('Start time')).toHaveValue('13:30');
     await expect(page.getByLabel('End time')).toHaveValue('15:15');
@@ -168,14 +178,11 @@ test('a mouse drags at once: across a clock change, with a scope for a series, a
     await expect.poll(() => storedTimes(mo, 'Brunch')).toEqual(['10-29T09:00 10-29T10:00']);
     await expect(brunch).toHaveAccessibleName(/Friday/);
 
-    await expect(async () => {
-      await page.mouse.up();
-      await brunch.hover();
-      await page.mouse.down();
-      const monday = await pointAt(page, /25 Oct/, '11:00', 0.5);
-      await page.mouse.move(monday.x, monday.y, { steps: 3 });
-      await see(page, 'Mon 11:00–12:00');
-    }).toPass();
+    await brunch.hover();
+    await page.mouse.down();
+    const monday = await pointAt(page, /25 Oct/, '11:00', 0.5);
+    await page.mouse.move(monday.x, monday.y, { steps: 3 });
+    await see(page, 'Mon 11:00–12:00');
     await deleteEntry(mo, event, 'all');
     await expect(brunch).toHaveCount(0);
     await page.mouse.up();

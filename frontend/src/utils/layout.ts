@@ -1,3 +1,4 @@
+import { clamp } from '@porchlight/common/rules/photoLayout';
 import { useSyncExternalStore } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH } from '../theme/scales';
@@ -9,6 +10,19 @@ export const inRows = <Item>(items: Item[], columns: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
     items.slice(row * columns, (row + 1) * columns),
   );
+
+const SCROLL_ZONE = 72;
+
+/**
+ * How hard a drag scrolls its view, from -1 at the top edge to 1 at the bottom.
+ * What was picked up near an edge must first move towards it.
+ */
+export function edgePull(startY: number, y: number, viewHeight: number): number {
+  const zone = Math.min(SCROLL_ZONE, viewHeight / 4);
+  const [top, bottom] = [Math.min(zone, startY), Math.max(viewHeight - zone, startY)];
+  const depth = zone && clamp((y - clamp(y, top, bottom)) / zone, -1, 1);
+  return depth * Math.abs(depth);
+}
 
 function subscribe(notify: () => void): () => void {
   const subscriptions = [

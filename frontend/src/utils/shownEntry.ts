@@ -31,3 +31,7 @@ export const byStart = (a: ShownEntry, b: ShownEntry): number =>
 /** Open options and the phone's own events have no page, and no post can link to them. */
 export const paramsOf = ({ kind, id, occurrenceStart }: AnyEntry): EntryParams | undefined =>
   kind === 'personal' || kind === 'meetup' ? { kind, entryId: id, occurrenceStart } : undefined;
+
+/** My own event, and not one of a calendar that I follow. */
+export const isEditable = ({ kind, calendarName }: AnyEntry): boolean =>
+  kind === 'personal' && calendarName === undefined;

@@ -7,6 +7,8 @@ import { Swipeable } from '../Swipeable';
 import { DragTracker, type Grab } from './DragTracker';
 
 interface Props<Target> extends Pick<ScrollViewProps, 'style' | 'onContentSizeChange'> {
+  /** Its gesture's test id. */
+  name: string;
   scroller?: RefObject<ScrollView | null>;
   /** The content's margin at each side. */
   inset?: number;
@@ -22,6 +24,7 @@ interface Props<Target> extends Pick<ScrollViewProps, 'style' | 'onContentSizeCh
 
 /** Scrolls up and down, turns the page on a swipe, and drags whatever `grab` finds under a held finger or a mouse. */
 export function DragScroller<Target>({
+  name,
   scroller: givenScroller,
   inset,
   grab,
@@ -41,7 +44,7 @@ export function DragScroller<Target>({
     scrollTo: useLatestCallback((y: number) => scroller.current?.scrollTo({ y, animated: false })),
     show: setTarget,
   };
-  const [tracker] = useState(() => new DragTracker<Target>(handlers));
+  const [tracker] = useState(() => new DragTracker<Target>(name, handlers));
   const area = useScrollLock(tracker.isDragging);
   useEffect(() => () => tracker.end(false), [tracker]);
 

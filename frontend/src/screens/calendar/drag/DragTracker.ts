@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { Platform } from 'react-native';
 import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
+import { edgePull } from '../../../utils/layout';
 import { noteSwipeEnd } from '../Swipeable';
 
 export interface Point {
@@ -34,9 +35,16 @@ interface Drag<Target> {
 
 const HOLD_MS = 300;
 const SLOP = 5;
-const EDGE = 48;
 /** In points a millisecond, at the very edge. */
-const EDGE_SPEED = 0.7;
+const EDGE_SPEED = 0.6;
+
+type Pointer = Point & { absoluteX: number; absoluteY: number };
+type TouchHandler = Parameters<PanGesture['onTouchesDown']>[0];
+
+/** A mouse drags at once, so that a slow click stays a click. */
+const failForMouse: TouchHandler = ({ pointerType }, state) => {
+  if (pointerType === PointerType.MOUSE) state.fail();
+};
 
 /** Follows one drag outside React, scrolls while it rests near an edge, and reports only a change of target. */
 export class DragTracker<Target> {
@@ -48,11 +56,23 @@ export class DragTracker<Target> {
   private isScrolling = false;
   private frame = 0;
 
-  constructor(private readonly handlers: Handlers<Target>) {
+  constructor(
+    name: string,
+    private readonly handlers: Handlers<Target>,
+  ) {
     // Only the hold starts it, however far a quick finger goes.
-    const hold = this.pan().activateAfterLongPress(HOLD_MS).minDistance(1000);
-    hold.onStart(() => this.begin(false));
-    this.gesture = Gesture.Race(hold, ...(Platform.OS === 'web' ? [this.mousePan(hold)] : []));
+    const hold = this.pan()
+      .activateAfterLongPress(HOLD_MS)
+      .minDistance(1000)
+      .onStart(this.beginHold)
+      .withTestId(name);
+    this.gesture =
+      Platform.OS === 'web'
+        ? Gesture.Race(
+            hold.onTouchesDown(failForMouse),
+            this.pan().manualActivation(true).onTouchesMove(this.followMouse),
+          )
+        : Gesture.Race(hold);
   }
 
   readonly isDragging = (): boolean => !!this.drag;
@@ -74,34 +94,46 @@ export class DragTracker<Target> {
     this.drag = undefined;
     this.isScrolling = false;
     cancelAnimationFrame(this.frame);
-    noteSwipeEnd();
     this.handlers.show(undefined);
     if (isDropped && target !== undefined) this.handlers.drop(target);
   }
 
+  // Callbacks are fields, since Babel would make worklets of inline ones, and those have no `this`.
   private pan(): PanGesture {
     return Gesture.Pan()
       .runOnJS(true)
       .maxPointers(1)
-      .onBegin((event) => void (this.pressed = event))
-      .onUpdate(({ absoluteX, absoluteY }) => this.moveTo(absoluteX, absoluteY))
-      .onEnd((_, completed) => this.end(completed));
+      .onBegin(this.press)
+      .onUpdate(this.follow)
+      .onEnd(this.release);
   }
 
-  /** A mouse drags at once, and a slow click stays a click. */
-  private mousePan(hold: PanGesture): PanGesture {
-    hold.onTouchesDown(({ pointerType }, state) => void (pointerType === PointerType.MOUSE && state.fail()));
-    return this.pan()
-      .manualActivation(true)
-      .onTouchesMove(({ pointerType, allTouches: [touch] }, state) => {
-        if (pointerType !== PointerType.MOUSE || !touch || this.drag) return;
-        const across = Math.abs(touch.absoluteX - this.pressed.absoluteX);
-        const down = Math.abs(touch.absoluteY - this.pressed.absoluteY);
-        if (Math.max(across, down) < SLOP) return;
-        if (this.begin(across > down)) state.activate();
-        else state.fail();
-      });
-  }
+  private readonly press = (event: Pointer): void => void (this.pressed = event);
+  private readonly beginHold = (): void => void this.begin(false);
+  private readonly release = (_: unknown, completed: boolean): void => {
+    noteSwipeEnd();
+    this.end(completed);
+  };
+
+  private readonly followMouse: TouchHandler = ({ pointerType, allTouches: [touch] }, state) => {
+    if (pointerType !== PointerType.MOUSE || !touch || this.drag) return;
+    const across = Math.abs(touch.absoluteX - this.pressed.absoluteX);
+    const down = Math.abs(touch.absoluteY - this.pressed.absoluteY);
+    if (Math.max(across, down) < SLOP) return;
+    const sideways = across > down;
+    // Pulling at what cannot move is no click either.
+    if (this.begin(sideways) || !sideways) state.activate();
+    else state.fail();
+  };
+
+  private readonly follow = ({ absoluteX, absoluteY }: Pointer): void => {
+    if (!this.drag) return;
+    const { start, origin } = this.drag;
+    const [x, y] = [absoluteX - origin.x, absoluteY - origin.y];
+    // A resting finger trembles.
+    this.drag.pointer = Math.hypot(x, y) < SLOP ? start : { x: start.x + x, y: start.y + y };
+    this.aim();
+  };
 
   private begin(sideways: boolean): boolean {
     const { x, y, absoluteX, absoluteY } = this.pressed;
@@ -114,13 +146,6 @@ export class DragTracker<Target> {
     return true;
   }
 
-  private moveTo(screenX: number, screenY: number): void {
-    if (!this.drag) return;
-    const { start, origin } = this.drag;
-    this.drag.pointer = { x: start.x + screenX - origin.x, y: start.y + screenY - origin.y };
-    this.aim();
-  }
-
   private aim(): void {
     if (!this.drag) return;
     const { x, y } = this.drag.pointer;
@@ -128,17 +153,13 @@ export class DragTracker<Target> {
     if (!isEqual(target, this.drag.target)) this.handlers.show((this.drag.target = target));
   }
 
-  /** From -1 at the top edge to 1 at the bottom. A drag that begins near an edge must first move towards it. */
-  private pullOf({ start, pointer: { y } }: Drag<Target>): number {
-    const above = Math.min(EDGE, start.y - SLOP) - y;
-    const below = y - Math.max(this.heights.view - EDGE, start.y + SLOP);
-    return clamp(below / EDGE, 0, 1) - clamp(above / EDGE, 0, 1);
-  }
-
   private scrollAtEdges(before?: number): void {
     this.frame = requestAnimationFrame((time) => {
       if (!this.drag) return;
-      const step = this.pullOf(this.drag) * EDGE_SPEED * (time - (before ?? time));
+      const step =
+        edgePull(this.drag.start.y, this.drag.pointer.y, this.heights.view) *
+        EDGE_SPEED *
+        (time - (before ?? time));
       const furthest = Math.max(this.scrolled, this.heights.content - this.heights.view);
       const y = clamp(this.scrolled + step, 0, furthest);
       this.isScrolling = y !== this.scrolled;

@@ -8,7 +8,7 @@ import { useWrite } from '../../../services/client/useWrite';
 import { useEventWrites } from '../../../services/events';
 import { useDates } from '../../../utils/dates';
 import { addDays } from '../../../utils/days';
-import { byStart, toShown, type ShownEntry } from '../../../utils/shownEntry';
+import { byStart, isEditable, toShown, type ShownEntry } from '../../../utils/shownEntry';
 
 export const withSpan = (entry: ShownEntry, from: number, to: number): ShownEntry =>
   toShown({ ...entry, start: new Date(from).toISOString(), end: new Date(to).toISOString() });
@@ -64,7 +64,7 @@ export function useMoveEvent(saved: ShownEntry[]): EventMoves {
 
   return {
     entries: pending.length ? saved.map((entry) => pendingOf(entry) ?? entry).sort(byStart) : saved,
-    canMove: (entry) => entry.kind === 'personal' && !pendingOf(entry),
+    canMove: (entry) => isEditable(entry) && !pendingOf(entry),
     move({ entry, moved }) {
       if (moved.from === entry.from && moved.to === entry.to) return;
       setPending((all) => [...all, moved]);

@@ -125,6 +125,7 @@ function MonthGrid({
         <WeekdayLetters firstWeekday={firstWeekday} />
       </View>
       <DragScroller
+        name="month"
         inset={inset}
         grab={grabIn(rows, dayWidth, canMove)}
         renderTarget={(target) => <DraggedBar {...target} rows={rows} dayWidth={dayWidth} />}

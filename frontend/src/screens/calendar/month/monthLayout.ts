@@ -74,9 +74,12 @@ function layOutRow(week: string[], top: number, entries: ShownEntry[], size: Gri
 
   // On a short phone, the chosen day's entries need the room that a quiet week can spare.
   const rowLanes = lanes > 1 || leftOut.some(Boolean) ? lanes + 1 : lanes;
+  const fits = (text: string): boolean => roughEmsOf(text) * BAR_FONT_SIZE <= size.dayWidth - 8;
   const lanesWanted = ({ isCover, entry: { title } }: Item): number => {
     if (isCover) return Math.min(COVER_LANES.most, Math.round(size.dayWidth / LANE_HEIGHT));
-    return roughEmsOf(title) * BAR_FONT_SIZE > size.dayWidth - 4 ? 2 : 1;
+    // A first word that would be split reads better cut short. Japanese and Korean may break anywhere.
+    const [firstWord = ''] = title.split(/[\s\u2e80-\uffff]/, 1);
+    return !fits(title) && fits(firstWord) ? 2 : 1;
   };
   return {
     week,

@@ -9,7 +9,7 @@ import { usePalette } from '../../../contexts/palette';
 import { factsOnDay, originOf, timeOnDay } from '../../../features/calendar/entryLabels';
 import { paintOf } from '../../../theme/entryInks';
 import { radius } from '../../../theme/scales';
-import type { ShownEntry } from '../../../utils/shownEntry';
+import { isEditable, type ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
 import type { Box } from '../drag/DragLabel';
 
@@ -20,6 +20,8 @@ interface Props {
   dayName?: string;
   now: number;
   box: Box;
+  /** It may lie over another block, from which a rim sets it off. */
+  isIndented: boolean;
   onPress(entry: ShownEntry): void;
 }
 
@@ -32,9 +34,11 @@ export const isSmall = ({ width, height }: Pick<Box, 'width' | 'height'>): boole
 export const smallTitle = { fontSize: 11, lineHeight: 14 };
 
 /** Says as much about an entry as its block has lines for. */
-export function EntryBlock({ entry, day, dayName, now, box, onPress }: Props): ReactNode {
+export function EntryBlock({ entry, day, dayName, now, box, isIndented, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { color, textDecorationLine, ...frame } = paintOf(usePalette(), entry, now);
+  const palette = usePalette();
+  const { color, textDecorationLine, ...paint } = paintOf(palette, entry, now);
+  const frame = [paint, isIndented && { boxShadow: `0 0 0 1px ${palette.ground}` }];
   const { fontScale } = useWindowDimensions();
   const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, MAX_TEXT)));
   const facts = factsOnDay(entry, day, now, t);
@@ -79,6 +83,7 @@ export function EntryBlock({ entry, day, dayName, now, box, onPress }: Props): R
             {detail}
           </Text>
         ))}
+      {isEditable(entry) && lines > 1 && <View style={[styles.grip, { backgroundColor: color }]} />}
     </Touchable>
   );
 }
@@ -104,6 +109,15 @@ const styles = StyleSheet.create({
   },
   // A sliver cuts its title off, which reads better than a letter on each line.
   smallTitle: { ...smallTitle, minWidth: 43 },
+  grip: {
+    position: 'absolute',
+    bottom: 2,
+    alignSelf: 'center',
+    width: 20,
+    height: 2,
+    borderRadius: 1,
+    opacity: 0.5,
+  },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flexShrink: 1 },
 });

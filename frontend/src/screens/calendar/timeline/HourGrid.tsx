@@ -71,13 +71,14 @@ export function HourGrid({ timeline, chosen, now, onOpen }: Props): ReactNode {
           </Text>
         </Pressable>
       ))}
-      {blocks.map(({ column: { day }, entries, box }) => {
+      {blocks.map(({ column: { day, left }, entries, box }) => {
         const [first] = entries;
         const key = `${day} ${first?.key}`;
         return first && entries.length === 1 ? (
           <EntryBlock
             key={key}
             entry={first}
+            isIndented={box.left > left + 2}
             day={day}
             dayName={dayNames.get(day)}
             now={now}

@@ -25,17 +25,16 @@ import { grabOn, type TimelineTarget } from './timelineDrag';
 import { layOutTimeline, type Timeline } from './timelineLayout';
 import { LongEntries, WeekDays } from './WeekHead';
 
-const MORNING = 9 * HOUR;
+const MORNING = 8;
 
-/** It opens an hour before its earliest start. Today by itself opens before now, and a week by the morning. */
-function openingHour({ columns, blocks }: Timeline, now: number): number {
+/** A week opens by the morning. A day opens an hour before now, or before its first entry. */
+function openingHour({ columns: [first, second], blocks }: Timeline, now: number): number {
   const starts = blocks
-    .flatMap(({ column, entries }) => entries.map(({ from }) => column.offsetOf(from)))
-    .filter((offset) => offset >= 0);
-  if (columns.length > 1 || blocks.length === 0) starts.push(MORNING);
-  const today = columns.length === 1 ? columns.find(({ day }) => day === dayOf(now)) : undefined;
-  const focus = today?.offsetOf(now) ?? (starts.length > 0 ? Math.min(...starts) : 0);
-  return Math.max(0, Math.floor(focus / HOUR) - 1);
+    .flatMap(({ column, entries }) => entries.map(({ from }) => Math.floor(column.offsetOf(from) / HOUR)))
+    .filter((hour) => hour >= 0);
+  if (second) return Math.min(MORNING, ...starts);
+  if (first?.day === dayOf(now)) return Math.max(0, Math.floor(first.offsetOf(now) / HOUR) - 1);
+  return blocks.length > 0 ? Math.max(0, (starts[0] ?? 0) - 1) : MORNING;
 }
 
 interface Props {
@@ -120,6 +119,7 @@ export function TimelineView({ period, day, onChoose, onStep, onCreate, onWrite 
         </View>
       </View>
       <DragScroller
+        name="hours"
         scroller={scroller}
         grab={grabOn(timeline, moves.canMove)}
         renderTarget={(target) => <DraggedBlock timeline={timeline} target={target} />}

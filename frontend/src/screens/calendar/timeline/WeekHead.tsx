@@ -128,6 +128,7 @@ export function LongEntries({ timeline, moves, now, onOpen, onSwipe }: LongEntri
 
   return (
     <DragScroller
+      name="allDay"
       grab={grab}
       renderTarget={renderTarget}
       onDrop={moves.move}

@@ -57,7 +57,7 @@ export const grabOn =
     const column = columnAt(timeline, x);
     const pressed = offsetAt(timeline, y);
     const byOf = (point: Point): number => offsetAt(timeline, point.y) - pressed;
-    const block = timeline.blocks.find(
+    const block = timeline.blocks.findLast(
       ({ box }) =>
         x >= box.left - 1 &&
         x <= box.left + box.width + 1 &&

@@ -13,10 +13,10 @@ const SEAM = 2;
 /** A shorter entry is drawn this long. */
 const SHORTEST_BLOCK = 30 * MINUTE;
 
-/** A day's blocks take a thumb. A week has room for no more than the 24 points that WCAG asks. */
+/** A day's blocks take a thumb. A week's are smaller, so that a phone shows it from morning to evening. */
 export const measures = {
   day: { labels: 62, margin: space.gutter, hour: 56, narrowest: 56, lowest: TOUCH_SIZE },
-  week: { labels: 42, margin: space.xs, hour: 52, narrowest: 24, lowest: 24 },
+  week: { labels: 42, margin: space.xs, hour: 40, narrowest: 40, lowest: 18 },
 };
 
 /** An instant as this device's clock shows it, counted as if no clock ever changed. */
@@ -98,6 +98,17 @@ const boxAt = (scale: Scale, column: Column, { from, to }: Span, left = 0, width
 export const boxOf = (scale: Scale, column: Column, span: Span, shortest: number): Box =>
   boxAt(scale, column, offsetsOf(column, span, shortest));
 
+type Placed = Span & { left: number; width: number };
+
+/** In a narrow column, a block lies over those beside it that began early enough to keep their titles clear. */
+function cascaded(block: Placed, all: Placed[]): Placed {
+  const beside = all.filter(({ from, to }) => from < block.to && block.from < to);
+  const liesOver = beside.every(({ left, from }) => left >= block.left || from + HOUR <= block.from);
+  const liesUnder = beside.every(({ left, from }) => left <= block.left || from >= block.from + HOUR);
+  const left = liesOver ? block.left / 3 : block.left;
+  return { ...block, left, width: (liesUnder ? 1 : block.left + block.width) - left };
+}
+
 /** Lays out one day or seven. Hours grow until the shortest block can be hit: stretching only it would fake an overlap. */
 export function layOutTimeline(days: string[], entries: ShownEntry[], width: number): Timeline {
   const isWeek = days.length > 1;
@@ -120,11 +131,11 @@ export function layOutTimeline(days: string[], entries: ShownEntry[], width: num
     );
   const sideBySide = Math.max(2, Math.floor(columnWidth / (narrowest + SEAM)));
   const blocks = timed.flatMap(({ column, spans }) =>
-    layOutOverlaps(spans, sideBySide).map((block) => ({
-      column,
-      entries: block.items.map(({ entry }) => entry),
-      box: boxAt({ hourHeight, columnWidth }, column, block, block.left, block.width),
-    })),
+    layOutOverlaps(spans, sideBySide).map((block, _, all) => {
+      const { left, width: share } = isWeek ? cascaded(block, all) : block;
+      const box = boxAt({ hourHeight, columnWidth }, column, block, left, share);
+      return { column, entries: block.items.map(({ entry }) => entry), box };
+    }),
   );
   return { columns, width, columnWidth, hourHeight, labels, margin, blocks };
 }

@@ -5,6 +5,7 @@ import { Platform, type ScrollView } from 'react-native';
 import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
+import { edgePull } from '../../../utils/layout';
 import { itemAt, targetAt, type BoardLayout, type DropTarget, type ItemId, type Point } from './boardLayout';
 
 const HOLD_TIME = 250;
@@ -12,7 +13,6 @@ const HOLD_TIME = 250;
 const TAP_SLOP = 8;
 /** A browser ends a drag with a click on what it began on. */
 const CLICK_DELAY = 300;
-const SCROLL_ZONE = 72;
 /** In points a millisecond, at the very edge. */
 const SCROLL_SPEED = 1.4;
 
@@ -71,12 +71,8 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
       ? targetAt(layout, id, { x: at.x, y: clamp(at.y, 0, viewHeight) + scrollTopRef.current })
       : undefined;
 
-  /** From -1 at the top edge to 1 at the bottom. An item that was picked up near an edge must first move towards it. */
-  function scrollPullOf({ at, start, hasMoved }: Touch): number {
-    const zone = Math.min(SCROLL_ZONE, viewHeight / 4);
-    const [top, bottom] = [Math.min(zone, start.y), Math.max(viewHeight - zone, start.y)];
-    return hasMoved ? clamp((at.y - clamp(at.y, top, bottom)) / zone, -1, 1) : 0;
-  }
+  const scrollPullOf = ({ at, start, hasMoved }: Touch): number =>
+    hasMoved ? edgePull(start.y, at.y, viewHeight) : 0;
 
   const scrollTo = useLatestCallback((top: number) => {
     scrollTopRef.current = clamp(top, 0, Math.max(0, layout.height - viewHeight));
@@ -126,7 +122,7 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
     const touch = touchRef.current;
     if (!touch?.isHeld) return;
     const pull = scrollPullOf(touch);
-    if (pull) scrollTo(scrollTopRef.current + pull * Math.abs(pull) * SCROLL_SPEED * Math.min(elapsed, 50));
+    if (pull) scrollTo(scrollTopRef.current + pull * SCROLL_SPEED * Math.min(elapsed, 50));
     const target = targetOf(touch);
     if (!isEqual(target, drag?.target)) setDrag({ id: touch.id, target });
   });
