@@ -2,6 +2,7 @@ import { config } from 'dotenv';
 import { connectDatabase } from './database/connect';
 import { appleGateway } from './gateways/apple';
 import { gatewaysFromSettings } from './gateways/fromSettings';
+import { httpCalendars, isPublicAddress } from './gateways/httpCalendars';
 import { createLog, logCrashes } from './log';
 import { browserAppFolder } from './paths';
 import { serveBrowserApp } from './plugins/browserApp';
@@ -18,7 +19,11 @@ await runUntilStopped(async () => {
     log,
     db: connectDatabase(settings.DATABASE_URL, log),
     clock: { now: () => new Date() },
-    gateways: { ...gatewaysFromSettings(settings), apple: appleGateway(settings.APP_ID) },
+    gateways: {
+      ...gatewaysFromSettings(settings),
+      apple: appleGateway(settings.APP_ID),
+      calendars: httpCalendars(isPublicAddress),
+    },
   };
   const stop = await startServer(context, (app) => serveBrowserApp(app, settings, browserAppFolder));
   logCrashes(log);

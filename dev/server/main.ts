@@ -5,6 +5,7 @@ import cors from '@fastify/cors';
 import { connectDatabase } from '@porchlight/backend/database/connect';
 import { migrateDatabase } from '@porchlight/backend/database/migrate';
 import { gatewaysFromSettings } from '@porchlight/backend/gateways/fromSettings';
+import { httpCalendars, isPublicAddress } from '@porchlight/backend/gateways/httpCalendars';
 import { createLog } from '@porchlight/backend/log';
 import { users } from '@porchlight/backend/models/users';
 import { runUntilStopped, startServer } from '@porchlight/backend/server';
@@ -13,9 +14,11 @@ import { readSettings } from '@porchlight/backend/settings';
 import getPort from 'get-port';
 import { addDevRoutes } from './addDevRoutes';
 import { seedDemo } from './demo/seedDemo';
+import { publishDemoCalendar } from './demo/sharing';
 import { startExpo } from './expo';
 import { databaseUrl, ensureOwnDatabase } from './postgres';
 import { startStandIns } from './standIns';
+import { CalendarHost } from './standIns/calendarHost';
 
 /** `--host` takes this computer's address on the local network, for a phone's development build. */
 const { host } = parseArgs({ options: { host: { type: 'string' } } }).values;
@@ -51,12 +54,19 @@ await runUntilStopped(async () => {
   settings.PUBLIC_URL = serverUrl;
   const log = createLog(settings.LOG_LEVEL);
   const db = connectDatabase(databaseUrl, log);
+  // The demo's calendar comes from its stand-in, and any other as in production.
+  publishDemoCalendar(standIns.calendars, clock.now());
+  const internet = httpCalendars(isPublicAddress);
+  const calendars = {
+    download: (url: string) =>
+      (url.startsWith(CalendarHost.ORIGIN) ? standIns.calendars : internet).download(url),
+  };
   const context = {
     settings,
     log,
     db,
     clock,
-    gateways: { ...gatewaysFromSettings(settings), push, entitlements: store },
+    gateways: { ...gatewaysFromSettings(settings), calendars, push, entitlements: store },
   };
 
   await migrateDatabase(db);
