@@ -32,8 +32,14 @@ export function CommentList({ groupId, thread, outbound }: Props): ReactNode {
   // A new comment may push the earliest off the page, which leaves the size as it was.
   useEffect(showLatest, [showLatest, latestId]);
   if (!comments.length) {
+    // Without the key, the list would take over this scroller, which in browsers never gains a ref.
     return (
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.none}>
+      <ScrollView
+        key="status"
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.none}
+      >
         <ThreadStatus error={thread.error} refetch={thread.refetch} />
       </ScrollView>
     );
