@@ -299,3 +299,15 @@ test('a post ends with who was there and its neighbours, and the owner pins one 
   await pin(swim, false);
   expect(await pinnedId()).toBeUndefined();
 });
+
+test("a post's parts are bounded in size together, since it is read whole", async () => {
+  const { kai, groupId, post, part } = await cabinWeekend();
+  const marks = [{ type: 'link', attrs: { href: `https://example.com/${'a'.repeat(1900)}` } }];
+  const line = { type: 'paragraph', content: [{ type: 'text', text: 'Map', marks }] };
+  const body = bodyOf(...Array(1800).fill(line));
+  const statuses = [];
+  for (let count = 0; count < 5; count++)
+    statuses.push((await kai.attempt(postsApi.create, { body: { groupId, partOf: post.id, body } })).status);
+  expect(statuses).toEqual([201, 201, 201, 201, 413]);
+  expect((await kai.attempt(postsApi.update, { params: part, body: { version: 1, body } })).status).toBe(413);
+});

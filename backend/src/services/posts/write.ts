@@ -102,7 +102,10 @@ export async function detachPart(
   const { record } = await requirePostAccess(context, viewer, id, 'author');
   await context.db.transaction(async (tx) => {
     await lockPost(tx, id);
-    await detachParts(tx, and(eq(posts.partOf, id), eq(posts.id, partId)));
+    // One that stands alone already is no fault: a second tap finds it so.
+    const isThePart = and(eq(posts.id, partId), eq(posts.groupId, record.groupId));
+    if (!(await tx.$count(posts, isThePart))) throw new HttpError(404, 'notFound');
+    await detachParts(tx, and(isThePart, eq(posts.partOf, id)));
     await announceRewrite(tx, record.groupId);
   });
 }
