@@ -43,7 +43,9 @@ test('check 12: a photo set to small with radius 24 is small and rounded in the 
     expect
       .poll(() =>
         editor.photos.evaluateAll((variants) =>
-          variants.map((print) => `${print.closest('.mount')!.clientWidth} ${getComputedStyle(print).borderRadius}`),
+          variants.map(
+            (print) => `${print.closest('.mount')!.clientWidth} ${getComputedStyle(print).borderRadius}`,
+          ),
         ),
       )
       .toEqual(looks);

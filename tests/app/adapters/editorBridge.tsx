@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { photosOf, plainTextOf, postBody } from '@porchlight/common/contracts/postBody';
 import { photoSpaceOf } from '@porchlight/common/rules/photoLayout';
+import { defaultBlogLook } from '@porchlight/common/themes/builtIn';
 import { PaletteProvider } from '@porchlight/frontend/src/contexts/palette';
 import { PhoneEditorPage } from '@porchlight/frontend/src/device/phone/phoneEditor';
 import { DraftSession } from '@porchlight/frontend/src/screens/editor/DraftSession';
 import {
   DraftSessionProvider,
   useDraftSession,
-  useStandingCommand,
+  useSyncedCommand,
 } from '@porchlight/frontend/src/screens/editor/sessionContext';
 import { blankDraft, listDrafts, type Draft } from '@porchlight/frontend/src/services/stores/drafts';
 import { lightPalette } from '@porchlight/frontend/src/theme/palettes';
@@ -21,10 +22,16 @@ afterAll(webView.stop);
 
 function Editor() {
   const session = useDraftSession();
-  const families = { title: 'serif', text: 'serif', plain: 'serif' };
-  useStandingCommand({
+  const families = { title: 'serif', text: 'serif', caption: 'serif', plain: 'serif' };
+  useSyncedCommand({
     type: 'setTheme',
-    theme: { palette: lightPalette, families, fontScale: 1, space: photoSpaceOf(390, 844) },
+    theme: {
+      look: { ...defaultBlogLook, decor: undefined },
+      palette: lightPalette,
+      families,
+      fontScale: 1,
+      space: photoSpaceOf(390, 844),
+    },
   });
   return <PhoneEditorPage onReady={session.attach} onEvent={session.handle} />;
 }

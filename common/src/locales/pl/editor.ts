@@ -81,7 +81,7 @@ export const strings = {
     cancelUpload: 'Anuluj przesyłanie',
     addText: 'Dodaj tekst',
     top: 'U góry:',
-    cornersShort: 'rogi',
+    cornersShort: 'narożniki',
     shape: 'Kształt',
     position: 'Położenie',
     left: 'Do lewej',
