@@ -71,6 +71,8 @@ export function PostArticle({
           ref={list}
           data={rows}
           keyExtractor={keyOf}
+          // A preview holds nothing else that a keyboard could scroll it by.
+          tabIndex={after.length ? undefined : 0}
           getItemType={({ type }) => type}
           renderItem={({ item }) =>
             'element' in item ? (

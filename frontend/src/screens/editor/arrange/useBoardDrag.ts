@@ -59,6 +59,22 @@ export interface BoardDrag {
   reveal(top: number, bottom: number): void;
 }
 
+interface Handlers {
+  press(event: Pointer, corner: Point): void;
+  follow(event: Pointer): void;
+  release(event: Pointer, completed: boolean): void;
+}
+
+const panOf = ({ press, follow, release }: Handlers, corner: Point = { x: 0, y: 0 }): PanGesture =>
+  Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .activeCursor('grabbing')
+    .onBegin((event) => press(event, corner))
+    .onStart(follow)
+    .onUpdate(follow)
+    .onEnd(release);
+
 export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: Options): BoardDrag {
   const [drag, setDrag] = useState<Drag>();
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
@@ -141,18 +157,10 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
     return () => cancelAnimationFrame(frame);
   }, [isDragging, onFrame]);
 
-  const gripGesture = (corner: Point): PanGesture =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activeCursor('grabbing')
-      .onBegin((event) => press(event, corner))
-      .onStart(follow)
-      .onUpdate(follow)
-      .onEnd(release);
-
-  const byHolding = gripGesture({ x: 0, y: 0 }).activateAfterLongPress(HOLD_TIME).withTestId('holdAndDrag');
-  const byMouse = gripGesture({ x: 0, y: 0 })
+  const byHolding = panOf({ press, follow, release })
+    .activateAfterLongPress(HOLD_TIME)
+    .withTestId('holdAndDrag');
+  const byMouse = panOf({ press, follow, release })
     .enabled(Platform.OS === 'web')
     .onTouchesDown(({ pointerType }, state) => pointerType !== PointerType.MOUSE && state.fail());
 
@@ -160,7 +168,7 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
     drag,
     pointer,
     gesture: Gesture.Race(byHolding, byMouse),
-    gripGesture,
+    gripGesture: (corner) => panOf({ press, follow, release }, corner),
     isHolding: useLatestCallback(() => !!touchRef.current?.isHeld),
     pressUnlessDragged: useLatestCallback((id: ItemId) => {
       if (!touchRef.current?.isHeld && performance.now() - endedAtRef.current > CLICK_DELAY) onPress(id);
