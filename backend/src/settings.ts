@@ -21,6 +21,7 @@ const schema = z.object({
   PUBLIC_URL: publicUrl,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address such as smtps://user:password@host' }),
   MAIL_FROM: z.string('must be a sender such as Porchlight <hello@example.com>').regex(/\S@\S/),
+  NOTIFICATION_MAIL: z.enum(['on', 'off'], 'must be on or off').default('on'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   TRUST_PROXY: z

@@ -31,7 +31,7 @@ test('a night shift on the last day of each month is added once, even when the f
   await expect(page.getByRole('button', { name: 'Every month on the last day, 4 times' })).toBeVisible();
   await tap(page, /^Reminder/);
   await page.getByRole('radio', { name: '30 min before' }).click();
-  await expect(page.getByText('Reminders ring in the phone app')).toBeVisible();
+  await expect(page.getByText('Reminders arrive in your inbox and by email')).toBeVisible();
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await tap(page, 'Close');

@@ -1,4 +1,5 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 
 export type Mail = Pick<
   SendMailOptions,
@@ -15,6 +16,10 @@ interface SmtpError {
   response?: string;
 }
 
+/** Nodemailer leaves ASCII as it is, so a mail program would decode a title that looks like an encoded word. */
+const asPlainSubject = (subject: string): string =>
+  subject.includes('=?') ? encodeWord(subject, 'B', 52) : subject;
+
 /** Each mail has a connection of its own, so none waits behind another. */
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
@@ -24,8 +29,13 @@ export function smtpMailer(url: string, from: string): Mailer {
     socketTimeout: 20_000,
   });
   return {
-    async send({ to, ...mail }) {
-      await transport.sendMail({ ...mail, from, to: { name: '', address: to } });
+    async send({ to, subject = '', ...mail }) {
+      await transport.sendMail({
+        ...mail,
+        subject: asPlainSubject(subject),
+        from,
+        to: { name: '', address: to },
+      });
     },
   };
 }
@@ -48,4 +58,4 @@ export function permanentRefusalOf(error: unknown): 'address' | 'message' | unde
 
 /** Whether a send failed before the server heard whom it was for, so that any other would fail too. */
 export const isMailServerDown = (error: unknown): boolean =>
-  !['API', 'RCPT TO', 'DATA'].includes((error as SmtpError).command ?? '');
+  ![undefined, 'API', 'RCPT TO', 'DATA'].includes((error as SmtpError).command);

@@ -7,9 +7,12 @@ import type { Queries } from '../database/connect';
 import { isMissingReference } from '../database/errors';
 import { memberships } from '../models/groups';
 import { kindsOff, notificationBatches as batches } from '../models/notifications';
+import { polls } from '../models/polls';
+import { users } from '../models/users';
 import { announceChange } from '../services/announce';
 import { seenCondition } from './counts';
 import { BURST_GAP, kindRules } from './kinds';
+import { mailTimeOf, MORNING_LENGTH } from './mail/topics';
 
 /** Past this many hearers, one announcement to their group is cheaper than one to each. */
 const MAX_ANNOUNCED_SINGLY = 10;
@@ -28,6 +31,24 @@ export interface NotificationInput {
   pollId?: string;
   postId?: string;
   changes?: MeetupChange[];
+  isMailed?: boolean;
+  /** A reminder that the recipient's phone gave by itself is only kept in the inbox. */
+  wasRung?: boolean;
+}
+
+/** The columns that say how a new notification reaches someone in this zone. */
+export function deliveryOf(
+  {
+    kind,
+    at,
+    isMailed = true,
+    wasRung = false,
+  }: Pick<NotificationInput, 'kind' | 'at' | 'isMailed' | 'wasRung'>,
+  zone: string | null,
+): Pick<typeof batches.$inferInsert, 'read' | 'sent' | 'mailTopic' | 'mailAt'> {
+  const { mailTopic, isQuiet } = kindRules[kind];
+  if (wasRung) return { read: true, sent: true };
+  return { sent: isQuiet, mailTopic, mailAt: isMailed ? mailTimeOf(mailTopic ?? 'digest', at, zone) : null };
 }
 
 /** Whether the selected membership's user takes this kind from this group. */
@@ -60,6 +81,9 @@ function findRecipients(
   return tx
     .select({
       recipientId: memberships.userId,
+      zone: sql<
+        string | null
+      >`(select ${users.zone} from ${users} where ${users.id} = ${memberships.userId})`,
       batchId: batches.id,
       isNew,
       wasRead: sql<boolean>`${isNew} and (${batches.read} or ${seenCondition(rules, now)})`,
@@ -83,7 +107,7 @@ function findRecipients(
 
 async function writeBatches(tx: Queries, notification: NotificationInput, now: Date): Promise<void> {
   const { kind, groupId, about, at, until = at, actorProfileId, pollId, postId, changes } = notification;
-  const { gathersFor = 0, waitsForQuiet } = kindRules[kind];
+  const { gathersFor = 0, waitsForQuiet, saysWhen } = kindRules[kind];
   const subject = `${kind} ${about}`;
   const deliverAt = later(at, gathersFor);
 
@@ -99,6 +123,10 @@ async function writeBatches(tx: Queries, notification: NotificationInput, now: D
     );
 
   if (fresh.length > 0) {
+    const [poll] =
+      saysWhen && pollId
+        ? await tx.select({ revision: polls.revision }).from(polls).where(eq(polls.id, pollId))
+        : [];
     const batch = {
       kind,
       groupId,
@@ -107,11 +135,16 @@ async function writeBatches(tx: Queries, notification: NotificationInput, now: D
       pollId,
       postId,
       changes,
+      revision: poll?.revision,
       firstAt: at,
       lastAt: until,
       deliverAt,
     };
-    await tx.insert(batches).values(fresh.map(({ recipientId }) => ({ ...batch, recipientId })));
+    await tx
+      .insert(batches)
+      .values(
+        fresh.map(({ recipientId, zone }) => ({ ...batch, ...deliveryOf(notification, zone), recipientId })),
+      );
   }
   if (running.length > 0) {
     await tx
@@ -120,6 +153,8 @@ async function writeBatches(tx: Queries, notification: NotificationInput, now: D
         firstAt: sql`least(${batches.firstAt}, ${at})`,
         lastAt: sql`greatest(${batches.lastAt}, ${until})`,
         read: false,
+        // A burst that goes on after this morning's digest waits for the next.
+        mailAt: sql`coalesce(${batches.mailAt}, ${later(at, MORNING_LENGTH)})`,
         ...(waitsForQuiet && { deliverAt: sql`greatest(${batches.deliverAt}, ${deliverAt})` }),
       })
       .where(batchesOf(running));

@@ -53,7 +53,7 @@ const pushFacts = prepared('push_facts', (db) =>
       seen: batchIsSeen,
       wanted: wantsKind(batches.kind),
       userId: users.id,
-      language: users.language,
+      reader: { language: users.language, zone: users.zone, dateLocale: users.dateLocale },
       tokens: sql<string[]>`array(select ${pushTokens.token} from ${pushTokens}
         join ${sessions} on ${sessions.id} = ${pushTokens.sessionId}
         where ${sessions.userId} = ${users.id} and ${gt(sessions.expiresAt, sql.placeholder('now'))})`,
@@ -77,12 +77,13 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
       try {
         if (worthSending && gateways.push) {
           const batch = { id, count, tokens, path: pathOf(row) };
-          await withTimeout(gateways.push.deliver(row.userId, textOf(row, row.language), batch));
+          await withTimeout(gateways.push.deliver(row.userId, textOf(row, row.reader), batch));
         }
+        const replacesMail = gateways.push && tokens.length > 0 && kindRules[kind].mailTopic;
         // A batch that was passed over, and has grown since, is looked at again on its next try.
         await db
           .update(batches)
-          .set({ sent: true, pushedUpTo })
+          .set({ sent: true, pushedUpTo, ...(replacesMail && { mailAt: null }) })
           .where(and(eq(batches.id, id), worthSending ? undefined : eq(batches.lastAt, pushedUpTo)));
       } catch (error) {
         log.warn({ pushErr: error }, 'A push failed');

@@ -5,11 +5,14 @@ import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/sql';
+import { translatorFor } from '../lib/i18n';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../lib/paging';
 import type { Serializable } from '../lib/serializable';
 import { groups } from '../models/groups';
-import { notificationBatches as batches } from '../models/notifications';
+import { notificationBatches as batches, pollViews } from '../models/notifications';
+import { polls } from '../models/polls';
 import { announceChange } from '../services/announce';
+import { requirePollAccess } from '../services/polls/reading';
 import type { Viewer } from '../services/sessions';
 import { batchCount, batchIsRead, tally } from './counts';
 import { factColumns, pathOf, textOf } from './text';
@@ -59,11 +62,11 @@ export async function listInbox(
       kind: baseKindOf(kind),
       exactKind: kind,
       groupId,
-      groupName,
+      groupName: row.eventId ? translatorFor(viewer.language)('inbox.myCalendar') : groupName,
       count,
       lastAt,
       read,
-      text: textOf(row, viewer.language),
+      text: textOf(row, viewer),
       path: pathOf(row),
     };
   });
@@ -79,6 +82,26 @@ export async function markInboxRead({ db }: Context, viewer: Viewer, upTo: strin
     .update(batches)
     .set({ read: true })
     .where(and(eq(batches.recipientId, viewer.id), not(batches.read), lte(batches.lastAt, new Date(upTo))));
+  if (rowCount) await announceChange(db, { userId: viewer.id }, 'notifications');
+}
+
+export async function markPollSeen(
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+  seen: number,
+): Promise<void> {
+  const { db } = context;
+  await requirePollAccess(context, viewer, pollId);
+  const revision = sql`least(${seen}, ${db.select({ revision: polls.revision }).from(polls).where(eq(polls.id, pollId))})`;
+  const { rowCount } = await db
+    .insert(pollViews)
+    .values({ pollId, userId: viewer.id, revision })
+    .onConflictDoUpdate({
+      target: [pollViews.pollId, pollViews.userId],
+      set: { revision: sql`excluded.revision` },
+      setWhere: sql`excluded.revision > ${pollViews.revision}`,
+    });
   if (rowCount) await announceChange(db, { userId: viewer.id }, 'notifications');
 }
 

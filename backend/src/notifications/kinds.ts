@@ -1,15 +1,16 @@
+import type { MailTopic } from '@porchlight/common/contracts/mail';
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
-import { MINUTE } from '@porchlight/common/durations';
+import { HOUR, MINUTE } from '@porchlight/common/durations';
 import { screenPath, THREAD_ANCHOR } from '@porchlight/common/rules/screenPaths';
 import { isNotNull, not, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { chatMessages } from '../models/chat';
 import { commentReads, photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
-import { notificationBatches as batches } from '../models/notifications';
-import { polls } from '../models/polls';
+import { notificationBatches as batches, pollViews, type RemindedOccurrence } from '../models/notifications';
+import { attendance, polls } from '../models/polls';
 import { postHearts, posts } from '../models/posts';
-import { awaitsAnswer } from '../services/polls/conditions';
+import { awaitsAnswer, mayAttend } from '../services/polls/conditions';
 import { withParts } from '../services/posts/columns';
 import { chatReadUpTo, isByAnother, isFlashUnseen, isMessageUnseen, isPostUnseen } from '../services/unread';
 
@@ -18,6 +19,9 @@ export const BURST_GAP = 10 * MINUTE;
 
 /** The warning comes this long before the first photo goes, and counts those that follow within as long again. */
 export const FLASH_WARNING_HOURS = 2;
+
+/** A reminder that is this late is still given, even if its event has begun. */
+export const REMINDER_GRACE = HOUR;
 
 export type Now = Date | Placeholder;
 
@@ -39,6 +43,8 @@ export interface Target {
   postId: string | null;
   /** Of the first item that is still unseen. */
   photoId: string | null;
+  eventId: string | null;
+  occurrence: RemindedOccurrence | null;
 }
 
 export interface KindRules {
@@ -50,6 +56,12 @@ export interface KindRules {
   waitsForQuiet?: boolean;
   /** Without it, a batch stands for one thing. */
   items?: Items;
+  /** Its text says when and where its poll or meetup is. */
+  saysWhen?: boolean;
+  /** It is never pushed. */
+  isQuiet?: boolean;
+  /** Without one, it waits for the digest. */
+  mailTopic?: MailTopic;
   /** For a kind without items: whether the recipient has seen it where it happened. */
   isSeen?: SQL;
 }
@@ -115,9 +127,29 @@ const toComments = ({ groupId, postId, photoId }: Target): string =>
 const toFlash = ({ groupId, photoId }: Target): string =>
   screenPath('Group', { groupId, section: 'flash', photoId });
 
+const aboutPoll: KindRules = { path: toPoll, saysWhen: true };
+
 const askingRules: KindRules = {
-  path: toPoll,
+  ...aboutPoll,
   isSeen: not(awaitsAnswer(batches.pollId, batches.recipientId, batches.firstAt)),
+};
+
+const settlingRules: KindRules = {
+  ...aboutPoll,
+  mailTopic: 'meetups',
+  isSeen: sql`(exists (select from ${pollViews}
+      where ${pollViews.pollId} = ${batches.pollId} and ${pollViews.userId} = ${batches.recipientId}
+        and ${pollViews.revision} >= ${batches.revision})
+    or exists (select from ${attendance}
+      where ${attendance.pollId} = ${batches.pollId} and ${attendance.userId} = ${batches.recipientId}
+        and ${attendance.updatedAt} > ${batches.firstAt}))`,
+};
+
+/** Counts nothing once the meetup is cancelled, or the recipient can't go. */
+const whileAttending: Items = {
+  from: () => sql`${polls} where ${polls.id} = ${batches.pollId} and ${polls.state} = 'confirmed'
+    and ${mayAttend(batches.pollId, batches.recipientId)}`,
+  at: polls.createdAt,
 };
 
 const publishingRules: KindRules = {
@@ -127,17 +159,32 @@ const publishingRules: KindRules = {
 
 /** All SQL here is written over the selected batch. */
 export const kindRules: Record<NotificationKind, KindRules> = {
-  newPoll: { path: toPoll, isSeen: isNotNull(chatReadUpTo(batches.pollId, batches.recipientId)) },
-  deadlineNear: askingRules,
+  newPoll: {
+    ...aboutPoll,
+    mailTopic: 'polls',
+    isSeen: isNotNull(chatReadUpTo(batches.pollId, batches.recipientId)),
+  },
+  deadlineNear: { ...askingRules, mailTopic: 'polls' },
   newDates: askingRules,
-  nudge: askingRules,
+  nudge: { ...askingRules, mailTopic: 'polls' },
   deadlinePassed: {
-    path: toPoll,
+    ...aboutPoll,
     isSeen: sql`exists (select from ${polls} where ${polls.id} = ${batches.pollId} and ${polls.state} <> 'open')`,
   },
-  confirmed: { path: toPoll },
-  changed: { path: toPoll },
-  cancelled: { path: toPoll },
+  confirmed: settlingRules,
+  changed: settlingRules,
+  cancelled: settlingRules,
+  meetupReminder: { ...aboutPoll, mailTopic: 'meetupReminders', items: whileAttending },
+  morningAfter: { path: toPoll, isQuiet: true, items: whileAttending },
+  eventReminder: {
+    path: ({ eventId, occurrence }) =>
+      screenPath('Entry', {
+        kind: 'personal',
+        entryId: eventId,
+        occurrenceStart: occurrence?.occurrenceStart,
+      }),
+    mailTopic: 'eventReminders',
+  },
   chat: {
     path: toPoll,
     gathersFor: MINUTE,

@@ -5,7 +5,8 @@ import { prepared } from '../database/sql';
 import { found, HttpError } from '../lib/errors';
 import { withTimeout } from '../lib/timing';
 import { memberships } from '../models/groups';
-import { kindsOff, pushTokens } from '../models/notifications';
+import { kindsOff, mailRecipients, pushTokens } from '../models/notifications';
+import { users } from '../models/users';
 import { requireAccess } from '../services/access';
 import { announceChange } from '../services/announce';
 import type { Viewer } from '../services/sessions';
@@ -13,22 +14,32 @@ import type { Viewer } from '../services/sessions';
 const settingsOf = prepared('notification_settings', (db) =>
   db
     .select({
-      kindsOff: sql<NotificationKind[]>`coalesce(json_agg(${kindsOff.kind}), '[]')`,
-      mutedGroupIds: sql<string[]>`to_json(array(${db
+      kindsOff: sql<
+        NotificationKind[]
+      >`array${db.select({ kind: kindsOff.kind }).from(kindsOff).where(eq(kindsOff.userId, users.id))}`,
+      mutedGroupIds: sql<string[]>`to_json(array${db
         .select({ id: memberships.groupId })
         .from(memberships)
-        .where(and(eq(memberships.userId, sql.placeholder('userId')), memberships.muted))}))`,
+        .where(and(eq(memberships.userId, users.id), memberships.muted))})`,
+      email: users.email,
+      topicsOff: mailRecipients.topicsOff,
+      refused: mailRecipients.refused,
     })
-    .from(kindsOff)
-    .where(eq(kindsOff.userId, sql.placeholder('userId'))),
+    .from(users)
+    .leftJoin(mailRecipients, eq(mailRecipients.userId, users.id))
+    .where(eq(users.id, sql.placeholder('userId'))),
 );
 
 export async function getNotificationSettings(
-  { db }: Context,
+  { db, settings }: Context,
   viewer: Viewer,
 ): Promise<NotificationSettings> {
-  const [settings] = await settingsOf(db).execute({ userId: viewer.id });
-  return found(settings);
+  const { email, topicsOff, refused, ...rest } = found(
+    (await settingsOf(db).execute({ userId: viewer.id }))[0],
+  );
+  const ownBlocker = email ? (refused ? 'refused' : null) : 'noAddress';
+  const blocker = settings.NOTIFICATION_MAIL === 'off' ? 'serverOff' : ownBlocker;
+  return { ...rest, mail: { topicsOff: topicsOff ?? [], blocker } };
 }
 
 export async function switchKind(

@@ -6,6 +6,7 @@ import { listEntries } from '../services/calendar/entries';
 import { getEntry } from '../services/calendar/oneEntry';
 import { listReminders } from '../services/calendar/reminders';
 import { searchCalendar } from '../services/calendar/search';
+import { assumeZone } from '../services/devices';
 import { copyEvent, createEvent } from '../services/events/create';
 import { editEvent } from '../services/events/edit';
 import { deleteEvent, eraseAllDeletions, eraseDeletion, listDeletions } from '../services/events/remove';
@@ -14,7 +15,10 @@ import { undoEdit } from '../services/events/undoEdit';
 import { serve } from './serve';
 
 export function calendarRoutes(app: FastifyInstance, context: Context): void {
-  serve(app, calendarApi.list, ({ viewer, query }) => listEntries(context, viewer, query));
+  serve(app, calendarApi.list, async ({ viewer, query }) => {
+    await assumeZone(context, viewer, query.zone);
+    return listEntries(context, viewer, query);
+  });
   serve(app, calendarApi.entry, ({ viewer, params, query }) =>
     getEntry(context, viewer, { ...params, ...query }),
   );

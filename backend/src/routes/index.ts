@@ -23,3 +23,4 @@ export { sessionCookieRoutes } from './signIn';
 export { sharingRoutes } from './sharing';
 export { signInRoutes } from './signIn';
 export { themeRoutes } from './themes';
+export { unsubscribeRoutes } from './mail';

@@ -1,6 +1,5 @@
 import type { SignOutScope } from '@porchlight/common/contracts/signIn';
 import { DAY, later } from '@porchlight/common/durations';
-import type { Language } from '@porchlight/common/locales/languages';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/sql';
@@ -9,15 +8,15 @@ import { calendarSubscriptions } from '../models/events';
 import { sessions } from '../models/signIn';
 import { premiumAt, users } from '../models/users';
 import { announce } from './announce';
+import type { Reader } from './dates';
 
 /** Counted from a session's last use. */
 const SESSION_LIFETIME = 90 * DAY;
 
 /** The signed-in user behind a request or socket. */
-export interface Viewer {
+export interface Viewer extends Reader {
   id: string;
   sessionId: string;
-  language: Language;
   isPremium: boolean;
 }
 
@@ -28,6 +27,8 @@ const viewerByToken = prepared('viewer_by_token', (db) => {
       id: sessions.userId,
       sessionId: sessions.id,
       language: users.language,
+      zone: users.zone,
+      dateLocale: users.dateLocale,
       isPremium: premiumAt(now),
       renewedAt: sessions.renewedAt,
     })

@@ -1,6 +1,9 @@
 // Each export does what is due now, by the context's clock, and is safe to repeat or to run on two servers.
 export { deliverDuePushes } from '../notifications/delivery';
+export { remindOfEvents } from '../notifications/eventReminders';
 export { forgetOldNotifications } from '../notifications/inbox';
+export { sendDueMail } from '../notifications/mail/sending';
+export { remindOfMeetups } from '../notifications/meetupReminders';
 export { notifyOfDeadlines, notifyOfExpiringFlash } from '../notifications/scheduled';
 export { forgetOldAttempts } from '../services/attempts';
 export { forgetDeletedEvents } from '../services/events/remove';

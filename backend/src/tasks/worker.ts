@@ -33,7 +33,13 @@ class CoalescedTask {
 }
 
 const PUSH_JOB: keyof typeof dueWork = 'deliverDuePushes';
-const notifyingJobs = [dueWork.notifyOfDeadlines, dueWork.notifyOfExpiringFlash];
+const MAIL_JOB: keyof typeof dueWork = 'sendDueMail';
+const notifyingJobs = [
+  dueWork.notifyOfDeadlines,
+  dueWork.notifyOfExpiringFlash,
+  dueWork.remindOfMeetups,
+  dueWork.remindOfEvents,
+];
 
 /** After this, due work goes on without its worker, so that slow storage or push cannot hold up the inbox. */
 const MAX_TURN = 2 * SECOND;
@@ -71,7 +77,11 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   for (const [task, work] of Object.entries(dueWork)) {
     async function workAndPush(): Promise<void> {
       await work(context);
-      if (notifyingJobs.includes(work)) void scheduledTasks.get(PUSH_JOB)?.run();
+      if (notifyingJobs.includes(work))
+        void scheduledTasks
+          .get(PUSH_JOB)
+          ?.run()
+          .then(() => scheduledTasks.get(MAIL_JOB)?.run());
     }
     const coalesced = new CoalescedTask(workAndPush, (error) => report(context, task, error));
     scheduledTasks.set(task, coalesced);
@@ -90,7 +100,7 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   return async () => {
     await runner.stop();
     for (const coalesced of scheduledTasks.values()) await coalesced.running;
-    await scheduledTasks.get(PUSH_JOB)?.running;
+    for (const task of [PUSH_JOB, MAIL_JOB]) await scheduledTasks.get(task)?.running;
     await pgPool.end();
   };
 }
@@ -101,7 +111,9 @@ export const runQueuedJobs = (context: Context): Promise<void> =>
 /** Does at once all that the worker would get to within minutes. */
 export async function catchUp(context: Context): Promise<void> {
   await runQueuedJobs(context);
-  for (const work of Object.values(dueWork)) await work(context);
+  const { sendDueMail, ...otherWork } = dueWork;
+  for (const work of Object.values(otherWork)) await work(context);
   await runQueuedJobs(context);
   await dueWork.deliverDuePushes(context);
+  await sendDueMail(context);
 }

@@ -20,6 +20,8 @@ export interface Endpoint {
   bodyLimit?: number;
   /** Whether it needs an idempotency key: true for a PUT that is refused the second time, false for a create. */
   worksOnce?: boolean;
+  /** The app sends it by itself, so it may come between a user's write and their retry. */
+  background?: true;
 }
 
 /** Describes one call, for the route that serves it, the client that makes it and OpenAPI. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { nearestLanguage } from '../locales/languages';
+import { calendarLimits } from './calendar';
 import { endpoint } from './endpoint';
-import { id, instant, line } from './fields';
+import { id, instant, line, zone } from './fields';
 import { themeId } from './themes';
 
 export const displayName = line(1, 30);
@@ -28,6 +29,20 @@ export const userChanges = z
   .partial();
 export type UserChanges = z.infer<typeof userChanges>;
 
+const deviceReport = z
+  .object({
+    zone,
+    /** The device's own BCP-47 tag. With the clock, it says how the server writes dates for this user. */
+    locale: z.string().max(100),
+    uses24HourClock: z.boolean(),
+    /** Whether it may write meetups to its calendar, so that mails need no .ics. */
+    syncsCalendar: z.boolean(),
+    /** Those that it will ring by itself, each as `<entry id> <remindAt in milliseconds>`. */
+    reminders: z.array(z.string().regex(/^[\w -]{1,60}$/)).max(calendarLimits.reminders),
+  })
+  .partial();
+export type DeviceReport = z.infer<typeof deviceReport>;
+
 export const meApi = {
   get: endpoint({ method: 'GET', path: '/me', summary: 'The signed-in user', response: user }),
   update: endpoint({
@@ -36,6 +51,13 @@ export const meApi = {
     summary: 'Change my name or settings',
     body: userChanges,
     response: user,
+  }),
+  reportDevice: endpoint({
+    method: 'PATCH',
+    path: '/me/device',
+    summary: 'Say where this device is, and what it does by itself',
+    body: deviceReport,
+    background: true,
   }),
   delete: endpoint({
     method: 'DELETE',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { byId, id, instant, line } from './fields';
+import { mailSettings } from './mail';
 import { cursor, pageOf } from './paging';
 
 /** The kinds that every released app can draw. Those apps fail on any other, so this list never grows. */
@@ -28,6 +29,9 @@ const addedKind = z.enum([
   'changed',
   'newPart',
   'hearts',
+  'meetupReminder',
+  'eventReminder',
+  'morningAfter',
 ]);
 
 /** Whose icon an app shows for a kind that it does not know. */
@@ -40,6 +44,9 @@ const nearestBaseKinds: Record<z.infer<typeof addedKind>, BaseKind> = {
   changed: 'confirmed',
   newPart: 'newPost',
   hearts: 'newPost',
+  meetupReminder: 'deadlineNear',
+  eventReminder: 'deadlineNear',
+  morningAfter: 'flash',
 };
 
 export const notificationKind = z.enum([...baseKind.options, ...addedKind.options]);
@@ -55,9 +62,10 @@ export const notification = z.object({
   kind: baseKind,
   /** A `NotificationKind`, perhaps of a later release. A client that does not know it goes by `kind`. */
   exactKind: z.string(),
-  /** In the user's language. */
+  /** In the user's language and zone. A second line may say when and where. */
   text: z.string(),
   count: z.int(),
+  /** The nil UUID for a personal reminder. */
   groupId: id,
   groupName: z.string(),
   /** The screen to open, below /app/. */
@@ -70,6 +78,7 @@ export type Notification = z.infer<typeof notification>;
 export const notificationSettings = z.object({
   kindsOff: z.array(notificationKind),
   mutedGroupIds: z.array(id),
+  mail: mailSettings,
 });
 export type NotificationSettings = z.infer<typeof notificationSettings>;
 
@@ -100,6 +109,14 @@ export const notificationsApi = {
     path: '/notifications/read',
     summary: 'Mark my inbox read up to a moment',
     body: z.object({ upTo: instant }),
+  }),
+  markPollSeen: endpoint({
+    method: 'PUT',
+    path: '/polls/:id/seen',
+    summary: 'Say that I have seen a meetup as of a revision, so that its news is read and not mailed',
+    params: byId,
+    body: z.object({ revision: z.int32().min(0) }),
+    background: true,
   }),
   settings: endpoint({
     method: 'GET',

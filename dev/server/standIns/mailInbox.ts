@@ -8,12 +8,17 @@ export interface ReceivedMail {
   subject: string;
   text: string;
   html: string;
+  /** Unfolded, under lower-case names. */
+  headers: Record<string, string>;
+  files: { name?: string; type: string; text: string }[];
 }
 
 export interface MailInbox {
   url: string;
   /** Oldest first. */
   mails: ReceivedMail[];
+  /** Hears each recipient. It may wait, or throw an error with a `responseCode` to refuse. */
+  onRecipient?(address: string): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -25,13 +30,32 @@ export async function startMailInbox(): Promise<MailInbox> {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _, done) {
+      Promise.resolve(inbox.onRecipient?.(address)).then(() => done(), done);
+    },
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html, headerLines, attachments }) => {
         mails.push({
           to: envelope.rcptTo.map(({ address }) => address).join(),
           subject,
           text,
           html: html || '',
+          headers: Object.fromEntries(
+            headerLines.map(({ key, line }) => [
+              key,
+              line
+                .slice(key.length + 1)
+                .replace(/\s+/g, ' ')
+                .trim(),
+            ]),
+          ),
+          files: attachments
+            .filter(({ related }) => !related)
+            .map(({ filename, contentType, content }) => ({
+              name: filename,
+              type: contentType,
+              text: String(content),
+            })),
         });
         done();
       }, done);
@@ -41,9 +65,10 @@ export async function startMailInbox(): Promise<MailInbox> {
   smtp.on('error', () => undefined);
   const server = smtp.listen(0, '127.0.0.1');
   await once(server, 'listening');
-  return {
+  const inbox: MailInbox = {
     url: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`,
     mails,
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
+  return inbox;
 }

@@ -4,6 +4,7 @@ import { useUnloadGuard } from '../components/useWebPage';
 import { useDevice } from '../contexts/device';
 import { useRefusalNotices } from '../features/meetups/refusals';
 import { useOpenPollDaysKept } from '../features/meetups/useMySchedule';
+import { useDeviceReport } from '../features/notifications/useDeviceReport';
 import { usePush } from '../features/notifications/usePush';
 import { useReminders } from '../features/notifications/useReminders';
 import { useUnreadBadge } from '../features/notifications/useUnreadBadge';
@@ -30,6 +31,7 @@ export function BackgroundWork(): ReactNode {
   useLiveUpdates();
   useRefusalNotices();
   usePush();
+  useDeviceReport();
   useUnreadBadge();
   useInterruptedLink();
   useAppThemeSync();

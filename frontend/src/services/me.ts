@@ -1,4 +1,4 @@
-import { meApi, type User, type UserChanges } from '@porchlight/common/contracts/me';
+import { meApi, type DeviceReport, type User, type UserChanges } from '@porchlight/common/contracts/me';
 import {
   useMutationState,
   useQuery,
@@ -43,3 +43,7 @@ export const useDeleteMe = (
   onDeleted: () => Promise<void>,
 ): UseMutationResult<User, Error, 'keep' | 'delete'> =>
   useWrite({ mutationFn: (posts) => call(meApi.delete, { query: { posts } }), onSuccess: onDeleted });
+
+/** A report that fails is made again when the app next opens or reconnects. */
+export const reportDevice = (body: DeviceReport): Promise<undefined> =>
+  call(meApi.reportDevice, { body }).catch(() => undefined);

@@ -1,3 +1,4 @@
+import { mailApi, type MailTopic } from '@porchlight/common/contracts/mail';
 import {
   notificationsApi,
   type Notification,
@@ -19,7 +20,7 @@ import { useWrite } from './client/useWrite';
 const keys = {
   inbox: ['notifications', null, 'inbox'],
   unread: ['notifications', null, 'unreadCount'],
-  settings: ['notifications', null, 'settings'],
+  settings: ['notifications', null, 'preferences'],
 } satisfies Record<string, DataKey>;
 
 export const useInbox = (): UseInfiniteQueryResult<Notification[]> =>
@@ -50,20 +51,26 @@ export function useMarkInboxRead(): UseMutationResult<undefined, Error, string> 
 export const useNotificationSettings = (): UseQueryResult<NotificationSettings> =>
   useQuery({ queryKey: keys.settings, queryFn: () => call(notificationsApi.settings) });
 
-export type MuteTarget = { kind: NotificationKind } | { groupId: string };
+export type MuteTarget = { kind: NotificationKind } | { topic: MailTopic } | { groupId: string };
 
-/** Takes whether the kind or group should be muted. It stays pending until the settings show the change. */
+function mute(target: MuteTarget, muted: boolean): Promise<undefined> {
+  if ('kind' in target) return call(notificationsApi.switchKind, { params: target, body: { on: !muted } });
+  if ('topic' in target) return call(mailApi.switchTopic, { params: target, body: { on: !muted } });
+  return call(notificationsApi.muteGroup, { params: { id: target.groupId }, body: { muted } });
+}
+
+/** Takes whether the kind, mail or group should be muted. It stays pending until the settings show the change. */
 export function useMute(target: MuteTarget): UseMutationResult<undefined, Error, boolean> {
   const client = useQueryClient();
   return useWrite({
     scope: { id: 'notification settings' },
-    mutationFn: (muted) =>
-      'kind' in target
-        ? call(notificationsApi.switchKind, { params: target, body: { on: !muted } })
-        : call(notificationsApi.muteGroup, { params: { id: target.groupId }, body: { muted } }),
+    mutationFn: (muted) => mute(target, muted),
     onSuccess: () => client.invalidateQueries({ queryKey: keys.settings }),
   });
 }
 
 export const registerPushToken = (token: string): Promise<undefined> =>
   call(notificationsApi.registerDevice, { body: { token } });
+
+export const markPollSeen = (id: string, revision: number): Promise<undefined> =>
+  call(notificationsApi.markPollSeen, { params: { id }, body: { revision } });

@@ -21,6 +21,10 @@ export function deviceLocale(): string {
   }
 }
 
+export const uses24HourClock = (): boolean =>
+  getCalendars()[0].uses24hourClock ??
+  !new Intl.DateTimeFormat(deviceLocale(), { hour: 'numeric' }).resolvedOptions().hour12;
+
 export const twoDigits = (count: number): string => String(count).padStart(2, '0');
 
 /** A month of the calendar asks this hundreds of times, for which `format` is too slow. */
@@ -76,9 +80,7 @@ function createDateFormats(language: string): DateFormats {
   const t = i18n.getFixedT(language);
   const deviceTag = deviceLocale();
   const locale = deviceTag.split('-')[0] === language ? deviceTag : language;
-  const usesWholeDayClock =
-    getCalendars()[0].uses24hourClock ??
-    !new Intl.DateTimeFormat(deviceTag, { hour: 'numeric' }).resolvedOptions().hour12;
+  const hourCycle = uses24HourClock() ? 'h23' : 'h12';
 
   function formatterOf(shape: Intl.DateTimeFormatOptions): (moment: Moment) => string {
     // Formatters are slow to make, so each waits until it is needed.
@@ -96,7 +98,7 @@ function createDateFormats(language: string): DateFormats {
         format = new Intl.DateTimeFormat(locale, {
           ...shape,
           year,
-          hourCycle: usesWholeDayClock ? 'h23' : 'h12',
+          hourCycle,
         });
         formats.set(key, format);
       }
@@ -113,7 +115,7 @@ function createDateFormats(language: string): DateFormats {
 
   return {
     ...plain,
-    hour: usesWholeDayClock ? plain.time : formatterOf({ hour: 'numeric' }),
+    hour: hourCycle === 'h23' ? plain.time : formatterOf({ hour: 'numeric' }),
     hours,
     when: (start, end) => `${plain.day(start)}, ${end === undefined ? plain.time(start) : hours(start, end)}`,
     nearDay(moment, now) {

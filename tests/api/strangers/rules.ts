@@ -296,6 +296,17 @@ export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /notifications/read', 'signedIn', { body: { upTo: deadline } }],
     ['GET /notifications/settings', 'signedIn'],
     ['PUT /notifications/kinds/:kind', 'signedIn', { params: { kind: 'chat' }, body: { on: false } }],
+    ['PUT /notifications/mail/:topic', 'signedIn', { params: { topic: 'digest' }, body: { on: false } }],
+    ['GET /mail/unsubscribe/:token', 'anyone', { params: { token: secrets.unsubscribeToken } }],
+    ['POST /mail/unsubscribe/:token', 'anyone', { params: { token: secrets.unsubscribeToken } }],
+    ['PUT /polls/:id/seen', 'members', at(ids.meetupId, { revision: 1 })],
+    ['GET /polls/:id/reminders', 'members', at(ids.meetupId)],
+    ['PUT /polls/:id/reminders', 'members', at(ids.meetupId, { minutes: [30] })],
+    [
+      'PATCH /me/device',
+      'signedIn',
+      { body: { zone, locale: 'en-GB', uses24HourClock: true, syncsCalendar: true, reminders: ['a 1'] } },
+    ],
     ['POST /search', 'signedIn', { body: { query: words.group, withComments: true } }],
     ['POST /search', 'members', { body: { groupId, query: words.group, kind: 'post' } }],
   ];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { calendarFollows, calendarImports } from '@porchlight/backend/models/events';
+import { mailRecipients } from '@porchlight/backend/models/notifications';
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
@@ -174,6 +175,11 @@ export async function buildWorld() {
   const { token, code } = signInMailTo(server.inbox, email);
   const { inviteCode } = await owner.call(groupsApi.get, { params: group });
   const feedSecret = (await removed.call(subscriptionApi.create)).url.split('/').at(-2)!;
+  const unsubscribeToken = 'in-every-mail';
+  await server.db
+    .insert(mailRecipients)
+    .values({ userId: removed.id, unsubscribeToken })
+    .onConflictDoUpdate({ target: mailRecipients.userId, set: { unsubscribeToken } });
   return {
     server,
     routes,
@@ -182,7 +188,7 @@ export async function buildWorld() {
     home,
     nextDoor,
     far,
-    secrets: { email, token, code, inviteCode, feedSecret, ...(await apple.identity()) },
+    secrets: { email, token, code, inviteCode, feedSecret, unsubscribeToken, ...(await apple.identity()) },
     /** Ids for creates to carry, under the kind of record that each would become. */
     fresh: {
       ...(Object.fromEntries(Object.keys(ids).map((kind) => [kind, randomUUID()])) as typeof ids),

@@ -1,14 +1,16 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { DAY, MINUTE } from '@porchlight/common/durations';
+import { DAY } from '@porchlight/common/durations';
+import { meetupReminderMinutes } from '@porchlight/common/rules/reminders';
 import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
 import { prepared, type RowOf } from '../../database/sql';
-import type { Timing } from '../../models/eventShapes';
 import { groups, memberships } from '../../models/groups';
 import { attendance, pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
-import { attendanceOf, attendanceOfMembers, optionHasNotEnded } from '../polls/conditions';
+import { reminderTimeOf, timingOfOption } from '../dates';
+import { attendanceOf, attendanceOfMembers, mayAttend, optionHasNotEnded } from '../polls/conditions';
+import { chosenReminders } from '../polls/reminders';
 import { coverWithParts, previewJson } from '../posts/columns';
 import { overlaps, type Window } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
@@ -28,7 +30,7 @@ const firstPost = sql<Entry['post'] | null>`(select ${previewJson} from ${posts}
   order by ${isNull(coverWithParts)}, ${posts.createdAt} limit 1)`;
 
 /** Starts from the user's memberships, so that it can give nothing of any other group. */
-const myOptions = (db: Database) =>
+const myOptions = (db: Database, reminders = sql<number[] | null>`null`) =>
   db
     .select({
       id: polls.id,
@@ -50,6 +52,7 @@ const myOptions = (db: Database) =>
       myAttendance: attendanceOf(polls.id, memberships.userId),
       goingCount,
       post: firstPost,
+      reminders,
     })
     .from(memberships)
     .innerJoin(pollOptions, eq(pollOptions.groupId, memberships.groupId))
@@ -78,6 +81,17 @@ const meetupOfPoll = prepared('calendar_meetup', (db) =>
   myOptions(db).where(and(isMine, isConfirmed, eq(polls.id, sql.placeholder('pollId')))),
 );
 
+const meetupsToAttend = prepared('calendar_meetups_to_attend', (db) =>
+  myOptions(db, chosenReminders(polls.id, memberships.userId)).where(
+    and(
+      isMine,
+      isConfirmed,
+      optionHasNotEnded(sql.placeholder('from')),
+      mayAttend(polls.id, memberships.userId),
+    ),
+  ),
+);
+
 const optionsWithWords = prepared('calendar_options_with_words', (db) =>
   myOptions(db).where(
     and(
@@ -88,14 +102,9 @@ const optionsWithWords = prepared('calendar_options_with_words', (db) =>
   ),
 );
 
-function timingOf({ start, durationMin, day, days }: RowOf<typeof optionsInWindow>): Timing {
-  const from = day ? Date.parse(day) : start.getTime();
-  return { allDay: !!day, start: from, end: from + (days ? days * DAY : durationMin * MINUTE) };
-}
-
 function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
   const { id, title, optionId, place, groupId, groupName, colour, state, note, seriesId, post } = option;
-  const timing = timingOf(option);
+  const timing = timingOfOption(option);
   const start = momentOf(timing.start, timing.allDay);
   const confirmed = state === 'confirmed';
   const myAnswer = confirmed ? option.myAttendance : option.myVote;
@@ -129,7 +138,7 @@ export async function meetupEntriesIn(db: Database, userId: string, window: Wind
     from: new Date(window.from - 2 * DAY).toISOString(),
     to: new Date(window.to + 2 * DAY).toISOString(),
   });
-  return options.filter((option) => overlaps(timingOf(option), window)).map(entryOf);
+  return options.filter((option) => overlaps(timingOfOption(option), window)).map(entryOf);
 }
 
 /** The meetups and open options on a user's calendar whose polls have these words, in any order. */
@@ -140,6 +149,23 @@ export async function meetupEntriesWith(
 ): Promise<{ entry: Entry; note: string }[]> {
   const options = await optionsWithWords(db).execute({ userId, tsquery });
   return options.map((option) => ({ entry: entryOf(option), note: option.note }));
+}
+
+/** Every reminder of the coming meetups that a user is going to, or might. */
+export async function meetupRemindersOf(
+  db: Database,
+  userId: string,
+  now: number,
+  zone: string,
+): Promise<{ at: number; entry: Entry }[]> {
+  const meetups = await meetupsToAttend(db).execute({ userId, from: new Date(now - DAY).toISOString() });
+  return meetups.flatMap((meetup) => {
+    const [entry, timing] = [entryOf(meetup), timingOfOption(meetup)];
+    return meetupReminderMinutes(meetup.reminders, timing.allDay).map((reminderMin) => ({
+      at: reminderTimeOf(timing, reminderMin, zone),
+      entry: { ...entry, reminderMin },
+    }));
+  });
 }
 
 export type MeetupEntry = Entry & { note: string; revision: number };

@@ -4,48 +4,64 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import type { Context } from '../../context';
 import type { Pause } from '../../lib/timing';
-import { occurrenceAt, type Occurrence } from '../repeats/occurrences';
+import type { Details } from '../../models/eventShapes';
+import { reminderTimeOf } from '../dates';
+import { occurrenceAt, type Occurrence, type Schedule } from '../repeats/occurrences';
 import { slotBatches } from '../repeats/slots';
 import { instantOf, momentOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { visitEvents, type EventInWindow } from './eventsInWindow';
+import { meetupRemindersOf } from './meetupEntries';
 import { entryOf } from './personalEntry';
 
 const FURTHEST_AHEAD = 2 * 366 * DAY;
 /** Around a clock change, slots are out of order by no more than this. */
 const CLOCK_CHANGE = 2 * HOUR;
 
+type Remindable = Schedule & Pick<Details, 'reminderMin'>;
+
+export interface EventReminder<Event> {
+  at: number;
+  event: Event;
+  occurrence: Occurrence;
+}
+
 /** The soonest reminders seen so far. */
-class NextReminders {
-  readonly items: { at: number; event: EventInWindow; occurrence: Occurrence }[] = [];
+class NextReminders<Event extends Remindable> {
+  readonly items: EventReminder<Event>[] = [];
   /** Nothing from this time on can get into the list. */
   horizon: number;
 
   constructor(
     readonly now: number,
     readonly zone: string,
+    private readonly most: number,
   ) {
     this.horizon = now + FURTHEST_AHEAD;
   }
 
-  offer(event: EventInWindow, occurrence: Occurrence): void {
+  offer(event: Event, occurrence: Occurrence): void {
     const { reminderMin = event.reminderMin } = occurrence.changes ?? event;
     if (reminderMin === null) return;
-    const time = occurrence.timing.start - reminderMin * MINUTE;
-    const at = occurrence.timing.allDay ? instantOf(time, this.zone) : time;
+    const at = reminderTimeOf(occurrence.timing, reminderMin, this.zone);
     if (at <= this.now || at >= this.horizon) return;
     this.items.splice(this.items.findLastIndex((item) => item.at <= at) + 1, 0, { at, event, occurrence });
-    this.items.splice(calendarLimits.reminders);
-    this.horizon = this.items[calendarLimits.reminders - 1]?.at ?? this.horizon;
+    this.items.splice(this.most);
+    this.horizon = this.items[this.most - 1]?.at ?? this.horizon;
   }
 }
 
 /** Expands a series only as far as it can still get into the list. */
-async function addSeries(event: EventInWindow, nextReminders: NextReminders, pause: Pause): Promise<void> {
+async function addEvent<Event extends Remindable>(
+  event: Event,
+  nextReminders: NextReminders<Event>,
+  pause: Pause,
+): Promise<void> {
   const { recurrence, reminderMin, exceptions } = event;
+  if (!recurrence) return nextReminders.offer(event, occurrenceAt(event, event.start));
   for (const { slot, changes } of exceptions)
     if (changes) nextReminders.offer(event, occurrenceAt(event, slot, changes));
-  if (!recurrence || reminderMin === null) return;
+  if (reminderMin === null) return;
 
   const slotRemindedAt = (at: number): number =>
     event.allDay
@@ -65,9 +81,22 @@ async function addSeries(event: EventInWindow, nextReminders: NextReminders, pau
   }
 }
 
+/** One event's first reminder after a moment, if it has one within two years. */
+export async function nextReminderOf<Event extends Remindable>(
+  event: Event,
+  after: number,
+  zone: string,
+  pause: Pause,
+): Promise<EventReminder<Event> | undefined> {
+  const nextReminders = new NextReminders<Event>(after, zone, 1);
+  await addEvent(event, nextReminders, pause);
+  return nextReminders.items[0];
+}
+
 /** An all-day event's reminder goes by the clocks of `zone`, where the user is now. */
 export async function listReminders(context: Context, viewer: Viewer, zone: string): Promise<Page<Reminder>> {
-  const nextReminders = new NextReminders(context.clock.now().getTime(), zone);
+  const now = context.clock.now().getTime();
+  const nextReminders = new NextReminders<EventInWindow>(now, zone, calendarLimits.reminders);
   const span = {
     from: nextReminders.now + eventLimits.latestReminderMin * MINUTE,
     get to(): number {
@@ -75,15 +104,20 @@ export async function listReminders(context: Context, viewer: Viewer, zone: stri
     },
   };
 
-  await visitEvents(context, { ownerId: viewer.id, span, onlyWithReminders: true }, async (event, pause) => {
-    if (event.reachFrom > span.to) return 'stop';
-    if (!event.recurrence) nextReminders.offer(event, occurrenceAt(event, event.start));
-    else await addSeries(event, nextReminders, pause);
-    return 'more';
-  });
+  const [meetups] = await Promise.all([
+    meetupRemindersOf(context.db, viewer.id, now, zone),
+    visitEvents(context, { ownerId: viewer.id, span, onlyWithReminders: true }, async (event, pause) => {
+      if (event.reachFrom > span.to) return 'stop';
+      await addEvent(event, nextReminders, pause);
+      return 'more';
+    }),
+  ]);
 
-  const items = nextReminders.items.map(({ at, event, occurrence }) =>
-    Object.assign(entryOf(event, occurrence, event.linkedPosts), { remindAt: momentOf(at) }),
-  );
+  const items = nextReminders.items
+    .map(({ at, event, occurrence }) => ({ at, entry: entryOf(event, occurrence, event.linkedPosts) }))
+    .concat(meetups.filter(({ at }) => at > now))
+    .sort((a, b) => a.at - b.at)
+    .slice(0, calendarLimits.reminders)
+    .map(({ at, entry }) => Object.assign(entry, { remindAt: momentOf(at) }));
   return { items, nextCursor: null };
 }

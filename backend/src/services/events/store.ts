@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eventLimits } from '@porchlight/common/contracts/events';
 import { DAY } from '@porchlight/common/durations';
-import { and, count, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
@@ -11,6 +11,7 @@ import { found, HttpError } from '../../lib/errors';
 import { FairQueue } from '../../lib/queues';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { EventContent, Exception, StoredEvent } from '../../models/eventShapes';
+import { eventReminders } from '../../models/reminders';
 import { announceChange } from '../announce';
 import { END_OF_TIME } from '../repeats/wallClock';
 
@@ -45,7 +46,7 @@ const writes = new FairQueue({ budgetPerUser: 1 });
  * On one server they wait before taking a connection, or a long import could leave none for other users.
  */
 export function changeCalendar<Result>(
-  { db }: Context,
+  { db, clock }: Context,
   userId: string,
   change: (tx: Queries) => Promise<Result>,
 ): Promise<Result> {
@@ -53,6 +54,7 @@ export function changeCalendar<Result>(
     db.transaction(async (tx) => {
       await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`calendar ${userId}`}, 0))`);
       const result = await change(tx);
+      await tx.update(eventReminders).set({ dueAt: clock.now() }).where(isNull(eventReminders.dueAt));
       await announceChange(tx, { userId }, 'calendar');
       return result;
     }),
@@ -125,6 +127,21 @@ function rowsOf({ exceptions, ...event }: StoredEvent): {
   return { row: { ...event, reachFrom, reachTo, isLong: reachTo - reachFrom > SHORT_REACH }, exceptionRows };
 }
 
+/** Has the next reminder of these events worked out, from the time at which `changeCalendar` ends. */
+async function resetReminders(tx: Queries, events: StoredEvent[]): Promise<void> {
+  const rows = events
+    .filter(
+      ({ reminderMin, exceptions }) =>
+        reminderMin !== null || exceptions.some(({ changes }) => typeof changes?.reminderMin === 'number'),
+    )
+    .map(({ id }) => ({ eventId: id }));
+  if (rows.length === 0) return;
+  await tx
+    .insert(eventReminders)
+    .select(asRows(eventReminders, rows))
+    .onConflictDoUpdate({ target: eventReminders.eventId, set: { dueAt: null } });
+}
+
 /** Adds or replaces whole events. An id that another user holds is refused. */
 export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<void> {
   if (events.length === 0) return;
@@ -151,6 +168,7 @@ export async function saveEvents(tx: Queries, events: StoredEvent[]): Promise<vo
   await tx.delete(eventExceptions).where(inArray(eventExceptions.eventId, ids));
   const exceptions = parts.flatMap(({ exceptionRows }) => exceptionRows);
   if (exceptions.length > 0) await tx.insert(eventExceptions).select(asRows(eventExceptions, exceptions));
+  await resetReminders(tx, events);
 }
 
 /** Call after adding events: its refusal rolls them back. */

@@ -8,7 +8,8 @@ import { drafts } from '../../models/drafts';
 import { flashPhotos } from '../../models/flash';
 import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
-import { kindsOff } from '../../models/notifications';
+import { kindsOff, mailRecipients } from '../../models/notifications';
+import { users } from '../../models/users';
 import { listDrafts } from '../drafts';
 import { listFollows } from '../follows/follows';
 import { photoRecord } from '../media/integrity';
@@ -48,8 +49,14 @@ async function accountOf(context: Context, userId: string): Promise<object> {
   const { db } = context;
   const { role, joinedAt, muted } = memberships;
   const silenced = await db.select().from(kindsOff).where(eq(kindsOff.userId, userId));
+  const [mailing] = await db
+    .select({ zone: users.zone, dateLocale: users.dateLocale, mailsOff: mailRecipients.topicsOff })
+    .from(users)
+    .leftJoin(mailRecipients, eq(mailRecipients.userId, users.id))
+    .where(eq(users.id, userId));
   return {
     ...(await getUser(context, userId)),
+    ...mailing,
     plan: await getPremiumStatus(context, userId),
     notificationsOff: silenced.map(({ kind }) => kind),
     groups: await db

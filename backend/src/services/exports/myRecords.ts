@@ -7,8 +7,10 @@ import { chatMessages, isMessageKept, pollReads } from '../../models/chat';
 import { commentReads, photoComments } from '../../models/comments';
 import { flashPhotos, flashReads } from '../../models/flash';
 import { memberships, profiles } from '../../models/groups';
+import { pollViews } from '../../models/notifications';
 import { attendance, pollOptions, polls, votes } from '../../models/polls';
 import { postHearts, postPhotos, postReads, posts } from '../../models/posts';
+import { meetupReminders } from '../../models/reminders';
 import { themes } from '../../models/themes';
 import type { ZipEntry } from './zip';
 
@@ -119,6 +121,11 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
       ['pollId', 'updatedAt', 'answer'],
       and(eq(attendance.userId, userId), inArray(attendance.pollId, myPolls)),
     ),
+    'meetup-reminders': recordFile(
+      meetupReminders,
+      ['pollId', 'pollId', 'minutes'],
+      and(eq(meetupReminders.userId, userId), inArray(meetupReminders.pollId, inMyGroups(polls))),
+    ),
     messages: recordFile(
       chatMessages,
       ['id', 'sentAt', 'groupId', 'pollId', 'profileId', 'text', 'replyToId'],
@@ -158,6 +165,11 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
       pollReads,
       ['pollId', 'lastSequence'],
       and(eq(pollReads.userId, userId), inArray(pollReads.pollId, inMyGroups(polls))),
+    ),
+    'meetups-seen': recordFile(
+      pollViews,
+      ['pollId', 'revision'],
+      and(eq(pollViews.userId, userId), inArray(pollViews.pollId, inMyGroups(polls))),
     ),
     'posts-read': recordFile(
       postReads,

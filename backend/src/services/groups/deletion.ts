@@ -40,7 +40,7 @@ async function notifyMembers(
   members: Membership[],
   at: Date,
 ): Promise<void> {
-  const about = kind === 'groupDeleted' ? { deletedGroup: { id, name } } : { groupId: id };
+  const about = kind === 'groupDeleted' ? { deletedGroup: { id, name } } : { groupId: id, mailAt: at };
   const notice = { ...about, kind, subject: subjectOf(kind, id), firstAt: at, lastAt: at, deliverAt: at };
   const rows = members
     .filter(({ role }) => role !== 'owner')

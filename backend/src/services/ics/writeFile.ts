@@ -91,10 +91,15 @@ export function* writeEvent(event: StoredEvent, now: Date): Generator<string> {
   }
 }
 
-export function writeMeetup(meetup: MeetupEntry, now: Date): string {
+type WrittenMeetup = Pick<
+  MeetupEntry,
+  'id' | 'revision' | 'title' | 'place' | 'note' | 'groupName' | 'start' | 'end' | 'allDay' | 'busy'
+>;
+
+export function writeMeetup(meetup: WrittenMeetup, now: Date, moreLines: string[] = []): string {
   const { id, revision, title, place, note, groupName, start, end, allDay, busy } = meetup;
   const schedule = times({ allDay, start: Date.parse(start), end: Date.parse(end) }, 'UTC');
-  return vevent(meetupUid(id), now, plain(`SEQUENCE:${revision}`) + schedule, {
+  return vevent(meetupUid(id), now, plain(`SEQUENCE:${revision}`, ...moreLines) + schedule, {
     title,
     place,
     busy,
@@ -114,3 +119,14 @@ export const fileStart = (userId: string): string =>
 export const CALENDAR_NAME = plain('X-WR-CALNAME:Porchlight');
 export const REFRESH_HOURLY = plain('REFRESH-INTERVAL;VALUE=DURATION:PT1H', 'X-PUBLISHED-TTL:PT1H');
 export const FILE_END = plain('END:VCALENDAR');
+
+/** A meetup as a mail carries it (RFC 5546). It is published, so that no calendar mails an answer back. */
+export function writeMeetupMessage(
+  meetup: WrittenMeetup,
+  now: Date,
+  { userId, method, organizer }: { userId: string; method: 'PUBLISH' | 'CANCEL'; organizer: string },
+): string {
+  const status = method === 'CANCEL' ? 'CANCELLED' : 'CONFIRMED';
+  const event = writeMeetup(meetup, now, [`STATUS:${status}`, `ORGANIZER;CN=Porchlight:mailto:${organizer}`]);
+  return fileStart(userId) + plain(`METHOD:${method}`) + event + FILE_END;
+}

@@ -12,6 +12,7 @@ import type { Viewer } from '../sessions';
 import { addChatEvents } from './chatEvents';
 import { loadOptions } from './options';
 import { getPoll, lockPoll, requirePollAccess } from './reading';
+import { remindersReviewed } from './reminders';
 import { chosenAtOf, pollWrites } from './voting';
 
 function chatEventOf(before: Answer | undefined, after: Answer): 'droppedOut' | 'rejoined' | undefined {
@@ -46,7 +47,10 @@ export async function setAttendance(
       if (before?.answer === answer) return;
 
       const [groupId, version] = [poll.groupId, poll.version + 1];
-      await tx.update(polls).set({ version }).where(eq(polls.id, pollId));
+      await tx
+        .update(polls)
+        .set({ version, ...remindersReviewed(now) })
+        .where(eq(polls.id, pollId));
       const frame = { type: 'attendance:update', groupId, pollId, version, userId, answer } as const;
       await announce(tx, { kind: 'frame', to: { groupId }, frame });
       await announceChange(tx, { userId }, 'calendar');

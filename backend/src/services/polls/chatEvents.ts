@@ -1,6 +1,4 @@
 import type { ChatEvent, MeetupChange } from '@porchlight/common/contracts/chat';
-import type { OptionTime } from '@porchlight/common/contracts/polls';
-import { DAY, MINUTE } from '@porchlight/common/durations';
 import type { Language } from '@porchlight/common/locales/languages';
 import { count, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
@@ -8,6 +6,7 @@ import { translatorFor } from '../../lib/i18n';
 import { chatMessages } from '../../models/chat';
 import { queueing, type Activity } from '../activities';
 import { announcing } from '../announce';
+import { describeTiming, timingOfOption } from '../dates';
 import type { PollRow } from './reading';
 
 /** Who is doing something to a poll, and when. */
@@ -19,26 +18,11 @@ export interface Actor {
 
 export type ChangeEvent = ChatEvent & { kind: MeetupChange };
 
-/** Whole days as dates, and anything else with its hours and the name of its zone. */
-export function describeOptionTime(
-  { start, durationMin, day, days }: OptionTime,
-  language: Language,
-  zone: string,
-): string {
-  const date = { weekday: 'short', day: 'numeric', month: 'short' } as const;
-  const hours = { hour: 'numeric', minute: '2-digit', timeZone: zone, timeZoneName: 'short' } as const;
-  const from = Date.parse(day ?? start);
-  const to = from + (days ? (days - 1) * DAY : durationMin * MINUTE);
-  return new Intl.DateTimeFormat(language, { ...date, ...(day ? { timeZone: 'UTC' } : hours) }).formatRange(
-    from,
-    to,
-  );
-}
-
 /** For apps that know nothing of events, and show this as its author's message. So it holds no name. */
 function textOf(event: ChatEvent, language: Language, zone: string): string {
   const key = event.kind === 'place' && !event.place ? 'noPlace' : event.kind;
-  const when = 'start' in event ? describeOptionTime(event, language, zone) : '';
+  const anyReader = { language, zone: null, dateLocale: null };
+  const when = 'start' in event ? describeTiming(timingOfOption(event), anyReader, zone) : '';
   return translatorFor(language)(`chat.eventText.${key}`, { replace: { ...event, when } });
 }
 

@@ -35,6 +35,10 @@ export const attendanceOf = (pollId: SQLWrapper | string, userId: SQLWrapper): S
   select ${attendance.answer} from ${attendance}
   where ${attendance.pollId} = ${pollId} and ${attendance.userId} = ${userId})`;
 
+/** Whether a user is going to a meetup, or might. */
+export const mayAttend = (pollId: SQLWrapper, userId: SQLWrapper): SQL =>
+  sql`${attendanceOf(pollId, userId)} <> 'no'`;
+
 /** Whether an open poll lacks a user's vote, or a confirmed meetup their answer. */
 export const awaitsAnswer = (pollId: SQLWrapper | string, userId: SQLWrapper, now: Now): SQL => sql`(
   case (select asked.state from ${polls} asked where asked.id = ${pollId})

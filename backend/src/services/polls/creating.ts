@@ -61,7 +61,7 @@ export async function createPoll(
         deadline: deadline ? new Date(deadline) : null,
         searchWords: pollSearchWords({ title, note }, options),
         createdAt: now,
-        ...(chosen && confirmedOn(chosen)),
+        ...(chosen && confirmedOn(chosen, now)),
       })
       .onConflictDoNothing()
       .returning({ id: polls.id, groupId: polls.groupId });

@@ -140,7 +140,7 @@ export async function updatePoll(
     if (chosen) {
       checkMeetupDiff(poll, diff, now);
       const events = await changeMeetup(tx, poll, diff, changes, now);
-      await revisePoll(tx, poll, { ...columns, confirmedStart: new Date(chosen.start) });
+      await revisePoll(tx, poll, { ...columns, confirmedStart: new Date(chosen.start), remindersDueAt: now });
       await reportChanges(tx, { ...poll, ...columns }, actor, events);
     } else {
       checkDiff(diff, deadline, now);

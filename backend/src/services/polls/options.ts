@@ -106,13 +106,14 @@ export async function updateOption(tx: Queries, option: Option, askedAt?: Date):
 }
 
 /** A poll's columns once it is settled on this option. */
-export const confirmedOn = ({
-  id,
-  start,
-}: Option): { state: 'confirmed'; confirmedOptionId: string; confirmedStart: Date } => ({
+export const confirmedOn = (
+  { id, start }: Option,
+  now: Date,
+): { state: 'confirmed'; confirmedOptionId: string; confirmedStart: Date; remindersDueAt: Date } => ({
   state: 'confirmed',
   confirmedOptionId: id,
   confirmedStart: new Date(start),
+  remindersDueAt: now,
 });
 
 export const pollSearchWords = (

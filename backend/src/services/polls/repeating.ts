@@ -53,7 +53,7 @@ async function makeOccurrences(tx: Queries, series: Series, now: Date): Promise<
     const poll = { id: randomUUID(), groupId, creatorProfileId, title, note, zone, seriesId, seriesSlot };
     await tx.insert(polls).values({
       ...poll,
-      ...confirmedOn(option),
+      ...confirmedOn(option, now),
       searchWords: pollSearchWords(series, [option]),
       createdAt: now,
     });

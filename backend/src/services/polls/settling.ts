@@ -55,7 +55,7 @@ export async function confirmPoll(
       pollId,
       actorProfileId: access.profileId,
     });
-    await revisePoll(tx, poll, confirmedOn(option));
+    await revisePoll(tx, poll, confirmedOn(option, context.clock.now()));
   });
   return getPoll(context, viewer, pollId);
 }

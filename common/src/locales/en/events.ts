@@ -76,8 +76,7 @@ export const strings = {
     daysBeforeAt_other: '{{count}} days before at {{time}}',
     onTheDay: 'On the day at {{time}}',
     onPhone: 'Reminders ring on each phone where you use Porchlight and allow its notifications.',
-    inBrowser:
-      'Reminders ring in the phone app, not in this browser. Open it on your phone to pick this one up.',
+    inBrowser: 'Reminders arrive in your inbox and by email, or ring in the phone app.',
   },
   repeat: {
     title: 'Repeat',

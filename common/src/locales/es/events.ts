@@ -82,8 +82,7 @@ export const strings = {
     daysBeforeAt_other: '{{count}} días antes, {{time}}',
     onTheDay: 'El mismo día, {{time}}',
     onPhone: 'Los recordatorios suenan en cada teléfono donde uses Porchlight y permitas sus notificaciones.',
-    inBrowser:
-      'Los recordatorios suenan en la app del teléfono, no en este navegador. Ábrela para que reciba este.',
+    inBrowser: 'Los recordatorios llegan a tu bandeja y por correo, o suenan en la app del teléfono.',
   },
   repeat: {
     title: 'Repetir',

@@ -71,8 +71,7 @@ export const strings = {
     daysBeforeAt_other: '{{count}}日前の{{time}}',
     onTheDay: '当日の{{time}}',
     onPhone: 'リマインダーは、Porchlight の通知を許可したスマートフォンに届きます。',
-    inBrowser:
-      'リマインダーはブラウザではなくスマートフォンのアプリに届きます。アプリを一度開くと反映されます。',
+    inBrowser: 'リマインダーはお知らせとメールに届くか、スマートフォンのアプリで鳴ります。',
   },
   repeat: {
     title: '繰り返し',

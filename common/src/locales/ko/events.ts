@@ -71,7 +71,7 @@ export const strings = {
     daysBeforeAt_other: '{{count}}일 전 {{time}}',
     onTheDay: '당일 {{time}}',
     onPhone: '알림은 Porchlight 알림을 허용한 휴대폰에서 울려요.',
-    inBrowser: '알림은 브라우저가 아닌 휴대폰 앱에서 울려요. 앱을 한 번 열면 반영돼요.',
+    inBrowser: '알림은 알림함과 이메일로 오거나 휴대폰 앱에서 울려요.',
   },
   repeat: {
     title: '반복',

@@ -88,8 +88,7 @@ export const strings = {
     onTheDay: 'Tego dnia o {{time}}',
     onPhone:
       'Przypomnienia pojawiają się na każdym telefonie, na którym używasz Porchlight i zezwalasz na powiadomienia.',
-    inBrowser:
-      'Przypomnienia działają w aplikacji na telefonie, nie w przeglądarce. Otwórz ją, aby pobrała to przypomnienie.',
+    inBrowser: 'Przypomnienia trafiają do skrzynki i na e-mail albo dzwonią w aplikacji na telefonie.',
   },
   repeat: {
     title: 'Powtarzanie',

@@ -1,11 +1,13 @@
 import type { Reminder } from '@porchlight/common/contracts/calendar';
+import { reminderKey } from '@porchlight/common/rules/reminders';
 import { appPath, screenPath } from '@porchlight/common/rules/screenPaths';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback';
 import { useDevice } from '../../contexts/device';
-import type { TimedNotice } from '../../device/reminders';
+import type { Reminders, TimedNotice } from '../../device/reminders';
+import { reportDevice } from '../../services/me';
 import { useComingReminders } from '../../services/reminders';
 import { onAppReturn } from '../../utils/appState';
 import { dateFormats } from '../../utils/dates';
@@ -17,14 +19,23 @@ import { whenOf } from '../calendar/entryLabels';
 
 export function noticeOf(reminder: Reminder): TimedNotice {
   const entry = toShown(reminder);
+  const { id: pollId, groupId, reminderMin } = reminder;
   return {
-    id: entry.key,
+    // A meetup has several.
+    id: groupId ? `${entry.key} ${reminderMin}` : entry.key,
     at: Date.parse(reminder.remindAt),
     title: entry.title,
     body: joinFacts(whenOf(entry, dateFormats()), entry.place),
-    path: appPath(screenPath('Entry', paramsOf(entry))),
+    path: appPath(groupId ? screenPath('Poll', { groupId, pollId }) : screenPath('Entry', paramsOf(entry))),
     channel: { id: 'reminders', name: i18n.t('calendar.reminders.channel') },
   };
+}
+
+/** The server gives, in the inbox and by mail, whichever reminders no phone will ring. */
+async function scheduleAndReport(phone: Reminders, coming: Reminder[]): Promise<void> {
+  await phone.schedule(coming.map(noticeOf));
+  const ringing = (await phone.blocker()) === 'off' ? [] : coming;
+  await reportDevice({ reminders: ringing.map(({ id, remindAt }) => reminderKey(id, Date.parse(remindAt))) });
 }
 
 /** Schedules the coming reminders on each opening and each change, and opens what a notification names. */
@@ -39,8 +50,8 @@ export function useReminders(): void {
   useEffect(() => reminders && onAppReturn(() => void refetch()), [reminders, refetch]);
 
   useEffect(() => {
-    if (!data) return;
-    reminders?.schedule(data.map(noticeOf)).catch((error: unknown) => {
+    if (!data || !reminders) return;
+    scheduleAndReport(reminders, data).catch((error: unknown) => {
       reportIfBug(error);
       showToast(t('calendar.reminders.failed'));
     });

@@ -2,6 +2,7 @@ import type { Notification, NotificationKind } from '@porchlight/common/contract
 import { appPath, screenPaths } from '@porchlight/common/rules/screenPaths';
 import { useLinkTo } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -14,6 +15,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -39,6 +41,9 @@ export const kindIcons: Record<NotificationKind, IconComponent> = {
   confirmed: CalendarCheck,
   changed: CalendarClock,
   cancelled: CalendarX,
+  meetupReminder: Bell,
+  eventReminder: Bell,
+  morningAfter: Sunrise,
   chat: MessagesSquare,
   newPost: BookOpen,
   newPart: PenLine,
@@ -67,6 +72,7 @@ interface Props {
 
 export function InboxRow({ notification, unread }: Props): ReactNode {
   const { kind, text, count, groupName, lastAt, path } = notification;
+  const [news, whenAndWhere] = text.split('\n');
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
@@ -87,7 +93,12 @@ export function InboxRow({ notification, unread }: Props): ReactNode {
         )}
       </IconDisc>
       <View style={styles.words}>
-        <Text variant={unread ? 'strong' : 'body'}>{text}</Text>
+        <Text variant={unread ? 'strong' : 'body'}>{news}</Text>
+        {!!whenAndWhere && (
+          <Text variant="meta" tone="text">
+            {whenAndWhere}
+          </Text>
+        )}
         <Text variant="meta">{`${groupName} · ${dates.ago(lastAt, now)}`}</Text>
       </View>
       {unread && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}

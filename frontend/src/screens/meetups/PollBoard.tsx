@@ -3,6 +3,8 @@ import { confirmedOption } from '@porchlight/common/rules/polls';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMarkSeen } from '../../features/notifications/useMarkSeen';
+import { markPollSeen } from '../../services/notifications';
 import { useUnsent } from '../../services/outbox/useOutbox';
 import { space } from '../../theme/scales';
 import { Chat } from './chat/Chat';
@@ -38,6 +40,9 @@ export function PollBoard({ saved, messageId }: Props): ReactNode {
   const underChat = room < ROOM_FOR_AN_OPTION ? 'none' : 'oneOption';
   const aboveChat = room < ROOM_FOR_ALL ? 'tight' : 'roomy';
   const noteTyping = (): void => setChat((now) => (now === 'low' ? 'typing' : now));
+  useMarkSeen(saved.state === 'open' ? undefined : saved.revision, (revision) =>
+    markPollSeen(saved.id, revision),
+  );
 
   function toggle(): void {
     if (isRaised) Keyboard.dismiss();

@@ -47,7 +47,7 @@ let unanswered: { request: string; key: string } | undefined;
 
 /** A write that is repeated after a lost reply keeps its key, so the server answers as it did then. */
 function idempotencyKeyFor(endpoint: Endpoint, input: unknown): string | undefined {
-  if (endpoint.method === 'GET') return undefined;
+  if (endpoint.method === 'GET' || endpoint.background) return undefined;
   if (!takesIdempotencyKey(endpoint)) return (unanswered = undefined);
   const request = JSON.stringify([endpoint.method, endpoint.path, input]);
   if (unanswered?.request !== request) unanswered = { request, key: randomUUID() };

@@ -1,11 +1,9 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { LinkedText } from '../../../components/LinkedText';
 import { SettingsCard } from '../../../components/SettingsCard';
@@ -14,13 +12,12 @@ import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
 import { describeReminder, describeRepeat } from '../../../features/calendar/eventLabels';
-import { useReminderBlocker } from '../../../services/reminders';
+import { ReminderBlockerBanner } from '../../../features/notifications/ReminderBlockerBanner';
 import { useOnline } from '../../../utils/appState';
 
 export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
   const { t } = useTranslation();
   const { reminders } = useDevice();
-  const blocker = useReminderBlocker();
   const repeat = describeRepeat(entry, t);
   const reminder =
     typeof entry.reminderMin === 'number' && describeReminder(entry.reminderMin, entry.allDay, t);
@@ -35,7 +32,7 @@ export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
             <SettingsRow
               icon={Bell}
               label={reminder}
-              detail={reminders ? undefined : t('calendar.entry.remindsOnPhone')}
+              detail={reminders ? undefined : t('events.reminder.inBrowser')}
             />
           )}
           {!entry.busy && (
@@ -47,14 +44,7 @@ export function PersonalDetails({ entry }: { entry: EntryDetail }): ReactNode {
           )}
         </SettingsCard>
       )}
-      {!!reminder && blocker && (
-        <Banner
-          icon={BellOff}
-          title={t(`calendar.reminders.${blocker}`)}
-          text={t(`calendar.reminders.${blocker}Detail`)}
-          onPress={() => reminders?.openSettings(blocker)}
-        />
-      )}
+      {!!reminder && <ReminderBlockerBanner />}
       {(entry.hasNote || !!entry.note) && (
         <SettingsCard caption={t('calendar.entry.note')}>
           <Card>{entry.note ? <LinkedText text={entry.note} selectable /> : missingNote}</Card>

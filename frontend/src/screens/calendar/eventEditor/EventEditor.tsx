@@ -1,4 +1,5 @@
 import type { EntryDetail } from '@porchlight/common/contracts/calendar';
+import { nearestReminder } from '@porchlight/common/rules/reminders';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
@@ -23,7 +24,6 @@ import { useDiscardGuard } from '../../../features/forms/useDiscardGuard';
 import { space } from '../../../theme/scales';
 import { EventOptions } from './EventOptions';
 import type { EventValues } from './eventValues';
-import { nearestReminder } from './reminderChoices';
 import { useSaveEvent, type SavedEvent } from './useSaveEvent';
 import { withAllDay } from './when';
 import { WhenFields } from './WhenFields';

@@ -1,3 +1,4 @@
+import { reminderChoices } from '@porchlight/common/rules/reminders';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -10,7 +11,6 @@ import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
 import { useDevice } from '../../../contexts/device';
 import { describeReminder, describeRule, withZoneNamed } from '../../../features/calendar/eventLabels';
 import { repeatOf, ruleDayOf, withRule, type EventValues } from './eventValues';
-import { reminderChoices } from './reminderChoices';
 import { RepeatSheet } from './RepeatSheet';
 
 export function EventOptions({ control }: { control: Control<EventValues> }): ReactNode {

@@ -12,11 +12,13 @@ interface Props {
   text: string;
   /** A button at the far end. Without it, the whole row takes the tap. */
   action?: string;
+  /** For screen readers, where the action's own word says too little. */
+  actionLabel?: string;
   onPress?(): void;
 }
 
 /** One line of a meetup's page. */
-export function DetailRow({ icon, text, action, onPress }: Props): ReactNode {
+export function DetailRow({ icon, text, action, actionLabel, onPress }: Props): ReactNode {
   const mark = <Icon icon={icon} size={20} tone="muted" />;
   if (!onPress) {
     return (
@@ -31,7 +33,7 @@ export function DetailRow({ icon, text, action, onPress }: Props): ReactNode {
       <View style={styles.row}>
         {mark}
         <Text style={styles.text}>{text}</Text>
-        <Touchable onPress={onPress} style={[styles.row, styles.action]}>
+        <Touchable aria-label={actionLabel} onPress={onPress} style={[styles.row, styles.action]}>
           <Text variant="label" tone="accent" style={styles.actionText}>
             {action}
           </Text>

@@ -35,6 +35,7 @@ import { AttendanceButtons, Attendees } from './Attendance';
 import { DetailRow } from './DetailRow';
 import { MeetupCover } from './MeetupCover';
 import { MeetupPosts } from './MeetupPosts';
+import { MeetupReminders } from './MeetupReminders';
 
 function ClashNotice({ pollId, option }: { pollId: string; option: PollOption }): ReactNode {
   const { t } = useTranslation();
@@ -126,6 +127,9 @@ export function MeetupPane({ saved, option, isFolded, keepsTitle }: Props): Reac
             <Attendees poll={poll} isOver={stage === 'past'} mayRemind={!isPast(option, now)} />
           )}
           {!!note && <DetailRow icon={NotebookText} text={note} />}
+          {stage === 'confirmed' && !!mine && mine !== 'no' && !isPast(option, now) && (
+            <MeetupReminders poll={saved} isAllDay={!!option.day} />
+          )}
           {repeat && <DetailRow icon={Repeat} text={describeInterval(repeat, t)} />}
           {stage === 'confirmed' && !calendar && (
             <DetailRow

@@ -1,0 +1,122 @@
+import { DAY, HOUR } from '@porchlight/common/durations';
+import { meetupReminderMinutes, reminderKey, theDayBefore } from '@porchlight/common/rules/reminders';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { prepared, type RowOf } from '../database/sql';
+import { memberships } from '../models/groups';
+import { pollOptions, polls } from '../models/polls';
+import { users } from '../models/users';
+import { nextTimeOfDay, reminderTimeOf, timingOfOption } from '../services/dates';
+import { loadPhoneReminders } from '../services/devices';
+import { mayAttend } from '../services/polls/conditions';
+import { chosenReminders } from '../services/polls/reminders';
+import { instantOf } from '../services/repeats/wallClock';
+import { notify, type NotificationInput } from './batches';
+import { REMINDER_GRACE } from './kinds';
+
+const MEETUPS_AT_ONCE = 100;
+
+/** An hour before the digest, which then carries it. It makes no sound. */
+const MORNING_AFTER = 7 * HOUR;
+
+interface Notice {
+  kind: 'meetupReminder' | 'morningAfter';
+  userId: string;
+  at: number;
+  /** A server that was down gives it late, until then. */
+  until: number;
+  isMailed: boolean;
+}
+
+const dueMeetups = prepared('meetups_with_due_reminders', (db) => {
+  const { start, durationMin, day, days } = pollOptions;
+  return db
+    .select({
+      pollId: polls.id,
+      groupId: polls.groupId,
+      zone: polls.zone,
+      dueAt: sql`${polls.remindersDueAt}`.mapWith(polls.remindersDueAt),
+      option: { start, durationMin, day, days },
+    })
+    .from(polls)
+    .leftJoin(pollOptions, and(eq(pollOptions.id, polls.confirmedOptionId), eq(polls.state, 'confirmed')))
+    .where(lte(polls.remindersDueAt, sql.placeholder('now')))
+    .orderBy(polls.remindersDueAt)
+    .limit(MEETUPS_AT_ONCE);
+});
+type DueMeetup = RowOf<typeof dueMeetups>;
+
+const attendees = prepared('attendees_to_remind', (db) => {
+  const pollId = sql.placeholder('pollId');
+  return db
+    .select({ userId: users.id, zone: users.zone, chosen: chosenReminders(pollId, users.id) })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.groupId, sql.placeholder('groupId')), mayAttend(pollId, memberships.userId)));
+});
+
+/** Every notice, past or coming, for those who are going or might. */
+async function noticesOf({ db }: Context, meetup: DueMeetup): Promise<Notice[]> {
+  if (!meetup.option) return [];
+  const timing = timingOfOption(meetup.option);
+  return (await attendees(db).execute(meetup)).flatMap(({ userId, chosen, ...attendee }): Notice[] => {
+    const zone = attendee.zone ?? meetup.zone ?? 'UTC';
+    const reminders = meetupReminderMinutes(chosen, timing.allDay).map((minutes, index, all): Notice => {
+      const [at, next] = [reminderTimeOf(timing, minutes, zone), all[index + 1]];
+      const until =
+        next === undefined
+          ? Math.max(at + REMINDER_GRACE, reminderTimeOf(timing, 0, zone))
+          : reminderTimeOf(timing, next, zone);
+      const isMailed = index === 0 || minutes >= theDayBefore(timing.allDay);
+      return { kind: 'meetupReminder', userId, at, until, isMailed };
+    });
+    const at = nextTimeOfDay(MORNING_AFTER, timing.allDay ? instantOf(timing.end, zone) : timing.end, zone);
+    return [...reminders, { kind: 'morningAfter', userId, at, until: at + DAY, isMailed: true }];
+  });
+}
+
+async function give(context: Context, { pollId, groupId }: DueMeetup, notices: Notice[]): Promise<void> {
+  const ringsOnPhone = await loadPhoneReminders(
+    context,
+    notices.map(({ userId }) => userId),
+  );
+  const alike = new Map<string, { news: Omit<NotificationInput, 'audience'>; userIds: string[] }>();
+  for (const { kind, userId, at, isMailed } of notices) {
+    const about = reminderKey(pollId, at);
+    const news = {
+      kind,
+      groupId,
+      pollId,
+      about,
+      at: new Date(at),
+      isMailed,
+      wasRung: ringsOnPhone(userId, about),
+    };
+    const same = alike.get(JSON.stringify(news));
+    if (same) same.userIds.push(userId);
+    else alike.set(JSON.stringify(news), { news, userIds: [userId] });
+  }
+  for (const { news, userIds } of alike.values())
+    await notify(context, { ...news, audience: inArray(memberships.userId, userIds) });
+}
+
+async function remindOf(context: Context, meetup: DueMeetup, now: number): Promise<void> {
+  const notices = await noticesOf(context, meetup);
+  const due = notices.filter(({ at, until }) => at >= Number(meetup.dueAt) && at <= now && now < until);
+  if (due.length > 0) await give(context, meetup, due);
+  const coming = notices.map(({ at }) => at).filter((at) => at > now);
+  await context.db
+    .update(polls)
+    .set({ remindersDueAt: coming.length > 0 ? new Date(Math.min(...coming)) : null })
+    .where(and(eq(polls.id, meetup.pollId), eq(polls.remindersDueAt, meetup.dueAt)));
+}
+
+/** Reminds of coming meetups, and asks for photos the morning after. */
+export async function remindOfMeetups(context: Context): Promise<void> {
+  for (;;) {
+    const now = context.clock.now();
+    const meetups = await dueMeetups(context.db).execute({ now });
+    for (const meetup of meetups) await remindOf(context, meetup, now.getTime());
+    if (meetups.length < MEETUPS_AT_ONCE) return;
+  }
+}
