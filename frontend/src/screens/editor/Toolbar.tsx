@@ -23,10 +23,9 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { EdgeFade } from '../../components/EdgeFade';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { themedStyles, usePalette } from '../../contexts/palette';
+import { themedStyles } from '../../contexts/palette';
 import type { EditorAction, Format } from '../../device/editor';
 import type { Tone } from '../../theme/palettes';
 import { radius, space, TOUCH_SIZE } from '../../theme/scales';
@@ -90,7 +89,6 @@ interface Props {
 export function Toolbar({ onPhotos, onFlash, onLink, onArrange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fill } = usePalette();
   const { send } = useDraftSession();
   const { formats, link, canUndo, canRedo } = useEditing((state) => state.caret);
   const keyboardShown = useKeyboardShown();
@@ -142,7 +140,7 @@ export function Toolbar({ onPhotos, onFlash, onLink, onArrange }: Props): ReactN
         {inList && tool('outdent', ListIndentDecrease)}
         {tool('divider', Minus)}
       </ToolRow>
-      <EdgeFade ground={fill} />
+      <View style={styles.edgeFade} />
       <View style={styles.rule} />
       {tool('undo', Undo2, { disabled: !canUndo })}
       {tool('redo', Redo2, { disabled: !canRedo })}
@@ -158,6 +156,7 @@ export function Toolbar({ onPhotos, onFlash, onLink, onArrange }: Props): ReactN
 }
 
 const useStyles = themedStyles((palette) => ({
+  edgeFade: { width: 1, height: 16, boxShadow: `-4px 0 8px 8px ${palette.fill}` },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
