@@ -138,6 +138,16 @@ describe("the phone's calendar", () => {
     ]);
   });
 
+  test("a meetup whose notes were pasted from another's event keeps an event of its own", async () => {
+    await confirmMeetup('Winter walk');
+    await sync();
+    const { id } = await confirmMeetup('Dinner', 9);
+    await mo.call(pollsApi.update, { params: { id }, body: { note: mockPhone.calendar.events[0].notes } });
+    await sync();
+    await sync();
+    expect(titlesOnPhone()).toEqual(['Dinner', 'Winter walk']);
+  });
+
   test.each([
     ['sync was off', () => forgetEventIds(mo.id)],
     ['the app was uninstalled', reinstall],

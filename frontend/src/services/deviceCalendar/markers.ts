@@ -19,6 +19,10 @@ const prefixOf = ({ serverUrl, userId }: Account): string =>
 export const writeMarker = (account: Account, { pollId, copy, version }: Marker): string =>
   `${prefixOf(account)}${pollId}/${copy}/${version}`;
 
+/** A meetup's notes may hold a marker that was pasted from another event, and must not pass for that event. */
+export const withoutMarkers = (account: Account, text: string): string =>
+  text.replaceAll(prefixOf(account), '…');
+
 const markerShape = /^([\da-f-]{36})\/([\da-f]{8})(?:\/(\d+(?:-days)?(?:-free)?))?([^]*)/;
 
 /** `ownNotes` is whatever the user has typed below it. */

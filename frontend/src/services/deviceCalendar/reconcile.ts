@@ -13,7 +13,7 @@ import { serverNow } from '../../utils/serverClock';
 import { storeUserEntry, userKey } from '../../utils/userStorage';
 import { call } from '../client/api';
 import { fetchAllPages } from '../client/queries';
-import { readMarker, writeMarker, type Account, type Marker } from './markers';
+import { readMarker, withoutMarkers, writeMarker, type Account, type Marker } from './markers';
 
 /** Says that a meetup was written to this device's calendar, and when to look for it there. */
 interface CalendarLink {
@@ -89,7 +89,11 @@ function fieldsOf(account: Account, meetup: Meetup, event?: Written): DeviceEven
   const { pollId, title, place, note, groupName, day, days } = meetup;
   const copy = event?.copy ?? randomUUID().slice(0, 8);
   const marker = writeMarker(account, { pollId, copy, version: versionOf(meetup) });
-  const notes = [note, i18n.t('calendar.sync.note', { group: groupName }), marker + (event?.ownNotes ?? '')];
+  const notes = [
+    withoutMarkers(account, note),
+    i18n.t('calendar.sync.note', { group: groupName }),
+    marker + (event?.ownNotes ?? ''),
+  ];
   return {
     title,
     place,
