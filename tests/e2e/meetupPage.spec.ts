@@ -77,6 +77,49 @@ test('a trip is one page from everywhere; dropping out waits offline, and change
   await expect(entries.first()).toContainText('Pine lodge');
 });
 
+test('a trip keeps its dates far to the west, is shared as a link, and meets a second editor', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const group = await mo.gather('Lake crew');
+  const month = `${new Date().getFullYear() + 1}-07`;
+  const trip = await startPoll(mo, group.id, {
+    title: 'Cabin weekend',
+    zone: 'Asia/Seoul',
+    confirmed: true,
+    options: [{ day: `${month}-16`, days: 3, place: 'Birch Hollow' }],
+  });
+  const page = await open(mo, `calendar?date=${month}-16`, {
+    timezoneId: 'America/Los_Angeles',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  for (const day of [16, 17, 18])
+    await expect(page.getByLabel(new RegExp(`${day} July.*, 1 entry`)).first()).toBeVisible();
+  await expect(page.getByLabel(/1[59] July.*, 1 entry/)).toHaveCount(0);
+  await expect(button(page, /^Cabin weekend.*day 1 of 3/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Day', exact: true }).click();
+  await tap(page, /^Cabin weekend/);
+
+  await tap(page, 'Share');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(new RegExp(`^Cabin weekend, .*16 Jul.*18 Jul.*Are you coming\\? http.*/polls/${trip.id}$`));
+
+  await tap(page, 'Change meetup');
+  await page.getByRole('textbox', { name: 'Place' }).fill('Pine lodge');
+  const changeOptions = [{ id: trip.confirmedOptionId!, place: 'Oak barn' }];
+  await mo.call(pollsApi.update, { params: trip, body: { changeOptions, note: 'Bring boots' } });
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog', { name: 'Someone else changed this too' })).toContainText('Oak barn');
+  await tap(page, 'Replace with mine');
+  await expect(button(page, 'Open Pine lodge in maps')).toBeVisible();
+  await expect(page.getByRole('main')).toContainText('Bring boots');
+
+  await page.goto(`./groups/${group.id}`);
+  await expect(button(page, /^Cabin weekend/).getByText('16', { exact: true })).toBeVisible();
+});
+
 test('a meetup repeats, one date is skipped, and the repeat is ended', async ({ server, open }) => {
   const mo = await server.signUp('Mo');
   const group = await mo.gather('Choir');

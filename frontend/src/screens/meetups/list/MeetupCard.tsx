@@ -2,6 +2,7 @@ import type { Member } from '@porchlight/common/contracts/members';
 import { pollLimits, type Poll } from '@porchlight/common/contracts/polls';
 import { confirmedOption, voterIds } from '@porchlight/common/rules/polls';
 import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
@@ -44,7 +45,8 @@ interface MeetupTileProps {
 function MeetupTile({ start, colour, isOver }: MeetupTileProps): ReactNode {
   const palette = usePalette();
   const dates = useDates();
-  const backgroundColor = isOver ? palette.ground : start ? colour : palette.accentWash;
+  const dull = palette.isDark ? palette.fill : palette.ground;
+  const backgroundColor = isOver ? dull : start ? colour : palette.accentWash;
   const ink = { color: isOver ? palette.muted : '#FFFFFF' };
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor }]}>
@@ -54,7 +56,7 @@ function MeetupTile({ start, colour, isOver }: MeetupTileProps): ReactNode {
             {dates.shortMonth(start)}
           </Text>
           <Text variant="heading" allowFontScaling={false} style={ink}>
-            {new Date(start).getDate()}
+            {dayjs(start).date()}
           </Text>
         </>
       ) : (
@@ -78,6 +80,7 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
+  const { isDark } = usePalette();
   const { userId } = useSession();
   const { poll: voted, pendingOptionIds } = useWithMyVotes(saved);
   const { poll, isPending } = useWithMyAttendance(voted);
@@ -121,7 +124,8 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
 
   return (
     <Card
-      variant={isOver ? 'filled' : 'hairline'}
+      // A fill dulls a card on a light ground, and lifts it on a dark one.
+      variant={isOver === isDark ? 'hairline' : 'filled'}
       onPress={() => navigation.navigate('Poll', { groupId: poll.groupId, pollId: poll.id })}
       style={styles.card}
     >
