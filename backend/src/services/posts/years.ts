@@ -22,7 +22,17 @@ const groupPosts = sql`${posts.groupId} = ${groups.id}`;
 const yearPosts = sql`${groupPosts} and ${posts.date} >= ${given('firstDay')} and ${posts.date} < ${given('endDay')}`;
 
 const pastMeetups = sql`${polls.groupId} = ${groups.id} and ${polls.state} = 'confirmed' and ${polls.confirmedStart} <= ${givenNow}`;
-const yearMeetups = sql`${pastMeetups} and ${polls.confirmedStart} >= ${given('start')} and ${polls.confirmedStart} < ${given('end')}`;
+const meetupDay = sql`(select ${pollOptions.day} from ${pollOptions} where ${pollOptions.id} = ${polls.confirmedOptionId})`;
+
+// Whole days go by their date, whose start is under two days from the viewer's. The first comparison bounds the scan.
+const beginsFrom = (day: string, instant: string): SQL =>
+  sql`${polls.confirmedStart} > ${given(instant)}::timestamptz - interval '2 days'
+    and coalesce(${meetupDay} >= ${given(day)}, ${polls.confirmedStart} >= ${given(instant)})`;
+const beginsBefore = (day: string, instant: string): SQL =>
+  sql`${polls.confirmedStart} < ${given(instant)}::timestamptz + interval '2 days'
+    and coalesce(${meetupDay} < ${given(day)}, ${polls.confirmedStart} < ${given(instant)})`;
+
+const yearMeetups = sql`${pastMeetups} and ${beginsFrom('firstDay', 'start')} and ${beginsBefore('endDay', 'end')}`;
 
 const counts = sql<GroupYear['counts']>`(
   select ${jsonOf({
@@ -75,14 +85,15 @@ const faces = sql<GroupYear['faces']>`to_json(array(
   where ${memberships.groupId} = ${groups.id} and coalesce(came.times, wrote.times) > 0
   order by ${memberships.joinedAt}, ${memberships.userId}))`;
 
-type MeetupRow = Omit<GroupYear['meetups'][number], 'date'> & { start: string; day: string | null };
+type MeetupStart = { start: string; day: string | null };
+type MeetupRow = Omit<GroupYear['meetups'][number], 'date'> & MeetupStart;
 
 const meetups = sql<MeetupRow[]>`to_json(array(
   select ${jsonOf({
     pollId: polls.id,
     title: polls.title,
     start: iso(polls.confirmedStart),
-    day: sql`(select ${pollOptions.day} from ${pollOptions} where ${pollOptions.id} = ${polls.confirmedOptionId})`,
+    day: meetupDay,
     went: sql`(select count(*) from ${attendanceOfMembers} and ${attendance.answer} = 'yes')`,
     post: sql`(
       select ${previewJson} from ${posts}
@@ -93,13 +104,15 @@ const meetups = sql<MeetupRow[]>`to_json(array(
 
 interface Nearest {
   day: string | null;
-  start: string | null;
+  meetup: MeetupStart | null;
 }
 
-const nearest = (pick: SQL, ofPosts: SQL, ofMeetups: SQL): SQL<Nearest> =>
+const nearest = (order: SQL, ofPosts: SQL, ofMeetups: SQL): SQL<Nearest> =>
   sql`${jsonOf({
-    day: sql`(select ${pick}(${posts.date}) from ${posts} where ${groupPosts} and ${posts.date} ${ofPosts})`,
-    start: sql`(select ${iso(sql`${pick}(${polls.confirmedStart})`)} from ${polls} where ${pastMeetups} and ${polls.confirmedStart} ${ofMeetups})`,
+    day: sql`(select ${posts.date} from ${posts}
+      where ${groupPosts} and ${posts.date} ${ofPosts} order by ${posts.date} ${order} limit 1)`,
+    meetup: sql`(select ${jsonOf({ start: iso(polls.confirmedStart), day: meetupDay })} from ${polls}
+      where ${pastMeetups} and ${ofMeetups} order by ${polls.confirmedStart} ${order} limit 1)`,
   })}`;
 
 const yearOf = prepared('group_year', (db) =>
@@ -109,8 +122,8 @@ const yearOf = prepared('group_year', (db) =>
       photos,
       faces,
       meetups,
-      before: nearest(sql`max`, sql`< ${given('firstDay')}`, sql`< ${given('start')}`),
-      after: nearest(sql`min`, sql`>= ${given('endDay')}`, sql`>= ${given('end')}`),
+      before: nearest(sql`desc`, sql`< ${given('firstDay')}`, beginsBefore('firstDay', 'start')),
+      after: nearest(sql`asc`, sql`>= ${given('endDay')}`, beginsFrom('endDay', 'end')),
     })
     .from(groups)
     // With a join, Drizzle names each column's table, which the subqueries need.
@@ -129,13 +142,14 @@ export async function getYear(
   );
   const [row] = await listWithAccess(context, viewer, groupId, yearOf, { firstDay, endDay, start, end });
   const { before, after, meetups, ...lists } = found(row);
-  const yearsOf = ({ day, start }: Nearest): number[] =>
-    [day, start && dateIn(zone, new Date(start))].flatMap((date) => (date ? parseInt(date) : [])).sort();
+  const dateOf = ({ day, start }: MeetupStart): string => day ?? dateIn(zone, new Date(start));
+  const yearsOf = ({ day, meetup }: Nearest): number[] =>
+    [day, meetup && dateOf(meetup)].flatMap((date) => (date ? parseInt(date) : [])).sort();
   return {
     ...lists,
     meetups: meetups.map(({ start, day, ...meetup }) => ({
       ...meetup,
-      date: day ?? dateIn(zone, new Date(start)),
+      date: dateOf({ start, day }),
     })),
     previous: yearsOf(before).at(-1) ?? null,
     next: yearsOf(after)[0] ?? null,
