@@ -174,8 +174,11 @@ test('my data holds what I added, and nothing of my friends, of a group I left o
 
   const [flash, photo] = [await uploadPhoto(mo, group.id, 'flash'), await uploadPhoto(mo, group.id, 'post')];
   const post = await publish(mo, group.id, { body: bodyOf(photoNode(photo.id)) });
-  const poll = await startPoll(ana, group.id);
+  const poll = await startPoll(ana, group.id, { note: 'Bring dice' });
   await mo.call(pollsApi.vote, { params: poll, body: { optionId: poll.options[0].id, answer: 'maybe' } });
+  await ana.call(pollsApi.confirm, { params: poll, body: { optionId: poll.options[0].id } });
+  await ana.call(pollsApi.attend, { params: poll, body: { answer: 'yes' } });
+  await mo.call(pollsApi.attend, { params: poll, body: { answer: 'no' } });
   const said = Array.from({ length: 105 }, (_, index) => `"${index}" \\ 좋아`);
   for (const text of said) await mo.call(chatApi.send, { params: poll, body: { text } });
   await ana.call(chatApi.send, { params: poll, body: { text: 'Secret' } });
@@ -190,7 +193,8 @@ test('my data holds what I added, and nothing of my friends, of a group I left o
   expect(zip.json('posts.json')).toMatchObject([{ title: post.title, body: post.body }]);
   expect(zip.json('votes.json')).toMatchObject([{ answer: 'maybe' }]);
   expect(zip.json('profiles.json')).toMatchObject([{ groupId: group.id }]);
-  expect(zip.json('polls.json')).toMatchObject([{ title: poll.title }]);
+  expect(zip.json('polls.json')).toMatchObject([{ title: poll.title, note: 'Bring dice' }]);
+  expect(zip.json('attendance.json')).toMatchObject([{ pollId: poll.id, answer: 'no' }]);
   expect(zip.json('themes.json')).toMatchObject([{ name: 'Lemonade' }]);
   expect(zip.json('comments.json')).toEqual([]);
   expect(zip.text('calendar.ics')).toContain('SUMMARY:Dentist');

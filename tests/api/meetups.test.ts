@@ -8,6 +8,7 @@ import { meApi } from '@porchlight/common/contracts/me';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi, type Answer, type Poll } from '@porchlight/common/contracts/polls';
 import { searchApi } from '@porchlight/common/contracts/search';
+import { yearsApi } from '@porchlight/common/contracts/years';
 import { DAY, HOUR } from '@porchlight/common/durations';
 import { agendaPosition, leadingOptions, voterIds } from '@porchlight/common/rules/polls';
 import { afterEach, describe, expect, test } from 'vitest';
@@ -91,6 +92,22 @@ describe('whole days', () => {
     await confirmFirstOption(mo, poll);
     server.clock.advance(5 * DAY);
     expect(await cardOf(mo)).toMatchObject({ nextMeetup: { day: dayIn(1), days: 9 }, lastMetAt: null });
+  });
+
+  test("New Year's Day and Eve stay in their years in every zone", async () => {
+    const { mo, group } = await crew();
+    const year = new Date().getUTCFullYear() - 2;
+    server.clock.set(`${year}-12-20T12:00:00Z`);
+    await setDate(mo, group.id, { day: `${year}-12-31` }, { zone: 'Pacific/Pago_Pago' });
+    await setDate(mo, group.id, { day: `${year + 1}-01-01` });
+    server.clock.offset = 0;
+    for (const zone of ['Europe/London', 'Pacific/Kiritimati']) {
+      const pageOf = (year: number) => mo.call(yearsApi.get, { query: { groupId: group.id, year, zone } });
+      expect([await pageOf(year), await pageOf(year + 1)]).toMatchObject([
+        { meetups: [{ date: `${year}-12-31` }], previous: null, next: year + 1 },
+        { meetups: [{ date: `${year + 1}-01-01` }], previous: year, next: null },
+      ]);
+    }
   });
 
   test('bad input is refused at its field', async () => {
@@ -242,6 +259,29 @@ describe('a confirmed meetup', () => {
     expect(await chatOf(mo, poll)).toMatchObject([
       { author: { nickname: 'Ana' }, event: { kind: 'droppedOut' }, text: "Can't go any more" },
     ]);
+  });
+
+  test('a phone with 1.1.0 sees who is going, and every other client the locked votes', async () => {
+    const { mo, ana, kai, group } = await crew();
+    const poll = await startPoll(mo, group.id);
+    await vote(ana, poll, 0, 'yes');
+    await confirmFirstOption(mo, poll);
+    await Promise.all([attend(ana, poll, 'no'), attend(kai, poll, 'maybe')]);
+    const going = { counts: { yes: 0, maybe: 1, no: 1 }, answers: { [ana.id]: 'no', [kai.id]: 'maybe' } };
+    const voted = { counts: { yes: 1, maybe: 0, no: 0 }, answers: { [ana.id]: 'yes' } };
+    for (const [headers, option] of [
+      [{ 'user-agent': 'okhttp/4.12.0' }, going],
+      [{ 'user-agent': 'Porchlight/1 CFNetwork/3826.500.131 Darwin/24.5.0' }, going],
+      [{ 'user-agent': 'okhttp/4.12.0', 'post-format': '2' }, voted],
+      [{}, voted],
+    ]) {
+      const get = async (path: string) =>
+        (
+          await fetch(server.url + path, { headers: { ...headers, authorization: `Bearer ${mo.token}` } })
+        ).json();
+      expect(await get(`/polls/${poll.id}`)).toMatchObject({ options: [option, {}] });
+      expect(await get(`/polls?groupId=${group.id}`)).toMatchObject({ items: [{ options: [option, {}] }] });
+    }
   });
 
   test('a change tells everyone what changed, and updates the feed in place', async () => {

@@ -1,6 +1,7 @@
 import { chatApi } from '@porchlight/common/contracts/chat';
+import { postFormat } from '@porchlight/common/contracts/endpoint';
 import { pollsApi } from '@porchlight/common/contracts/polls';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { listMessages, markRead } from '../services/chat/history';
 import { deleteMessage, sendMessage } from '../services/chat/sending';
@@ -9,16 +10,26 @@ import { createPoll } from '../services/polls/creating';
 import { updatePoll } from '../services/polls/editing';
 import { listPolls } from '../services/polls/lists';
 import { listMeetups, listOpenOptions } from '../services/polls/meetups';
-import { getPoll } from '../services/polls/reading';
+import { getPoll, withAttendanceAsVotes } from '../services/polls/reading';
 import { setRepeat } from '../services/polls/repeating';
 import { cancelPoll, confirmPoll } from '../services/polls/settling';
 import { castVote } from '../services/polls/voting';
 import { serve } from './serve';
 
+/** Phone apps up to 1.1.0 name no version, so they are known by their HTTP client and by a header that they lack. */
+const isOldPhoneApp = ({ headers }: FastifyRequest): boolean =>
+  !headers[postFormat.header] && /\b(okhttp|CFNetwork)\//.test(headers['user-agent'] ?? '');
+
 export function pollRoutes(app: FastifyInstance, context: Context): void {
   serve(app, pollsApi.create, ({ viewer, body }) => createPoll(context, viewer, body));
-  serve(app, pollsApi.list, ({ viewer, query }) => listPolls(context, viewer, query));
-  serve(app, pollsApi.get, ({ viewer, params }) => getPoll(context, viewer, params.id));
+  serve(app, pollsApi.list, async ({ viewer, query }, _, request) => {
+    const page = await listPolls(context, viewer, query);
+    return isOldPhoneApp(request) ? { ...page, items: page.items.map(withAttendanceAsVotes) } : page;
+  });
+  serve(app, pollsApi.get, async ({ viewer, params }, _, request) => {
+    const poll = await getPoll(context, viewer, params.id);
+    return isOldPhoneApp(request) ? withAttendanceAsVotes(poll) : poll;
+  });
   serve(app, pollsApi.update, ({ viewer, params, body }) => updatePoll(context, viewer, params.id, body));
   serve(app, pollsApi.vote, ({ viewer, params, body }) => castVote(context, viewer, params.id, body));
   serve(app, pollsApi.confirm, ({ viewer, params, body }) => confirmPoll(context, viewer, params.id, body));

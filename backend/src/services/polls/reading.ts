@@ -133,6 +133,18 @@ export const getPoll = async (
   pollId: string,
 ): Promise<Serializable<Poll>> => (await readWithAccess(context, viewer, pollAsSeen, { pollId })).record;
 
+/** For apps up to 1.1.0, which show the confirmed option's answers as who is going. */
+export function withAttendanceAsVotes(poll: Serializable<Poll>): Serializable<Poll> {
+  const counts = { yes: 0, maybe: 0, no: 0 };
+  for (const answer of Object.values(poll.attendance)) counts[answer] += 1;
+  return {
+    ...poll,
+    options: poll.options.map((option) =>
+      option.id === poll.confirmedOptionId ? { ...option, counts, answers: poll.attendance } : option,
+    ),
+  };
+}
+
 export type PollRow = typeof polls.$inferSelect;
 
 /** Every write to a poll, its options, answers or chat holds this lock. */
