@@ -1,5 +1,6 @@
 import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { membersApi } from '@porchlight/common/contracts/members';
+import { sharingApi } from '@porchlight/common/contracts/sharing';
 import { DAY } from '@porchlight/common/durations';
 import { beforeEach, expect, test } from 'vitest';
 import {
@@ -41,6 +42,16 @@ test("a free member finds their own events and meetups, coming ones first, and n
   expect(await found('DENT')).toEqual(['Brunch 2027-06-05', ...own]);
   await kai.call(membersApi.remove, { params: { id: group.id, userId: mo.id } });
   expect(await found('dent')).toEqual(own);
+});
+
+test("a friend's next birthday is found by their name or by the word, in the groups that they chose", async () => {
+  const [kai, ana, jo] = [await server.signUp('Kai'), await server.signUp('Ana'), await server.signUp('Jo')];
+  const groupIds = [(await mo.gather('Lake crew', kai, ana, jo)).id];
+  await kai.call(sharingApi.setBirthday, { body: { birthday: '05-31', groupIds } });
+  await ana.call(sharingApi.setBirthday, { body: { birthday: '06-01', groupIds } });
+  await jo.call(sharingApi.setBirthday, { body: { birthday: '07-01', groupIds: [] } });
+  expect(await found('birthday')).toEqual(['Ana 2027-06-01', 'Kai 2028-05-31']);
+  expect(await found('kai')).toEqual(['Kai 2028-05-31']);
 });
 
 test('words match titles, places and notes without accents, and signs are only text', async () => {

@@ -190,3 +190,27 @@ test('a mouse drags at once: across a clock change, with a scope for a series, a
     expect(await storedTimes(mo, 'Brunch')).toEqual([]);
   });
 });
+
+test('a drag lands truly in an hour that the clocks repeat or skip', async ({ server, open }) => {
+  server.clock.set('2027-10-01T05:00:00Z');
+  const mo = await server.signUp('Mo');
+  await addEvent(mo, { title: 'Ferry', start: '2027-10-31T00:00:00+02:00' });
+  await addEvent(mo, { title: 'Flight', start: '2027-10-02T02:00:00+10:00', zone: 'Australia/Sydney' });
+
+  const berlin = await open(mo, 'calendar?date=2027-10-31');
+  await berlin.getByRole('tab', { name: 'Day', exact: true }).click();
+  await dragMouse(
+    berlin,
+    await pointOn(button(berlin, /^Ferry/)),
+    await pointOn(hour(berlin, '2:00').last()),
+  );
+  await expect.poll(() => storedTimes(mo, 'Ferry')).toEqual(['10-31T01:00 10-31T02:00']);
+
+  const sydney = await open(mo, 'calendar', { timezoneId: 'Australia/Sydney' });
+  await sydney.getByRole('tab', { name: 'Week' }).click();
+  const flight = button(sydney, /^Flight/);
+  await flight.hover();
+  await dragMouse(sydney, await pointOn(flight), await pointAt(sydney, / 3 Oct/, '2:00', 0.5));
+  await expect(flight).toHaveAccessibleName(/Sunday · 0?3:00–0?4:00/);
+  await expect.poll(() => storedTimes(mo, 'Flight')).toEqual(['10-02T16:00 10-02T17:00']);
+});

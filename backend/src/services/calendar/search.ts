@@ -8,18 +8,20 @@ import { DAY } from '@porchlight/common/durations';
 import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared, type RowOf } from '../../database/sql';
+import { translatorFor } from '../../lib/i18n';
 import { LOWEST_ID } from '../../lib/paging';
 import { createPause, type Pause } from '../../lib/timing';
 import { eventExceptions, personalEvents } from '../../models/events';
 import type { Changes, Details, Recurrence } from '../../models/eventShapes';
 import { followOfEvent, isNotSuperseded } from '../events/followed';
 import { ownEventsIn } from '../events/store';
-import { occurrenceAt } from '../repeats/occurrences';
+import { occurrenceAt, windowOf } from '../repeats/occurrences';
 import { lastSlotOf, RuleLimitError, slotBatches } from '../repeats/slots';
 import { instantOf, wallOf } from '../repeats/wallClock';
 import { findTerm, parseQuery, type SearchQuery } from '../search/query';
 import { fold, lexemesOf } from '../search/words';
 import type { Viewer } from '../sessions';
+import { birthdayEntriesIn } from '../sharing/birthdays';
 import { linkedPosts } from './eventsInWindow';
 import { meetupEntriesWith } from './meetupEntries';
 import { entryOf } from './personalEntry';
@@ -205,13 +207,16 @@ export async function searchCalendar(
   const query = parseQuery(typed);
   const hits = new Hits(query, context.clock.now().getTime(), zone);
   if (query.terms.length === 0) return hits.list();
-  const [meetups] = await Promise.all([
+  const [meetups, birthdays] = await Promise.all([
     meetupEntriesWith(context.db, viewer.id, query.tsquery),
+    birthdayEntriesIn(context, viewer.id, windowOf(hits.now, hits.now + 365 * DAY, zone)),
     addEvents(context, viewer.id, typed, hits),
   ]);
   for (const meetup of meetups) {
     const { entry } = meetup;
     if (hits.matches({ ...entry, note: meetup.note })) hits.add(entry.id, entry);
   }
+  const note = translatorFor(viewer.language)('sharing.birthday.kind');
+  for (const entry of birthdays) if (hits.matches({ ...entry, note })) hits.add(entry.id, entry);
   return hits.list();
 }

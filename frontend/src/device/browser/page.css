@@ -51,7 +51,9 @@ input {
 [aria-hidden='true'] :is(main, nav) {
   visibility: hidden;
 }
-/* Hiding its overflow would make a scrolling box of each bar in a month, which doubles the painting. */
+/* Hiding its overflow would make a scrolling box of each bar and block in a calendar, which doubles the painting. */
+[data-block],
+[data-block] > *,
 [role='radiogroup'] [aria-hidden='true'] > [dir='auto'] {
   overflow: clip;
 }

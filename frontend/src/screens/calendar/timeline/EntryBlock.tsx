@@ -1,14 +1,22 @@
+import type { TFunction } from 'i18next';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { Text, withFallback } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePalette } from '../../../contexts/palette';
 import { factsOnDay, originOf, timeOnDay } from '../../../features/calendar/entryLabels';
 import { paintOf } from '../../../theme/entryInks';
-import { radius } from '../../../theme/scales';
+import type { Palette } from '../../../theme/palettes';
+import { dimmed, faces, heavy, radius } from '../../../theme/scales';
 import { isEditable, type ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
 import type { Box } from '../drag/DragLabel';
@@ -19,6 +27,8 @@ interface Props {
   /** Its day in words, for a screen reader, where there are several. */
   dayName?: string;
   now: number;
+  /** Handed down, since `useTranslation` costs more to mount than the rest of a block. */
+  t: TFunction;
   box: Box;
   /** It may lie over another block, from which a rim sets it off. */
   isIndented: boolean;
@@ -33,36 +43,54 @@ export const isSmall = ({ width, height }: Pick<Box, 'width' | 'height'>): boole
   width < 72 || height < 32;
 export const smallTitle = { fontSize: 11, lineHeight: 14 };
 
+const forPageCss = { dataSet: { block: '' } };
+
+const rimOn = ({ ground }: Palette): ViewStyle => ({ boxShadow: `0 0 0 1px ${ground}` });
+
+const labelOf = ({ entry, dayName, day, now, t }: Props): string =>
+  joinFacts(entry.title, dayName, factsOnDay(entry, day, now, t));
+
+/** A busy week has a hundred of these, so they use as few parts and hooks as they can. */
+export function SmallBlock(props: Props): ReactNode {
+  const { entry, now, box, isIndented, onPress } = props;
+  const palette = usePalette();
+  const paint = paintOf(palette, entry, now);
+  const rim = isIndented && rimOn(palette);
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelOf(props)}
+      {...forPageCss}
+      onPress={() => onPress(entry)}
+      style={({ pressed }) => [styles.small, paint, rim, box, pressed && dimmed.pressed]}
+    >
+      <NativeText
+        numberOfLines={Math.floor((box.height - 3) / smallTitle.lineHeight)}
+        allowFontScaling={false}
+        style={[paint, styles.smallTitle]}
+      >
+        {entry.title}
+      </NativeText>
+    </Pressable>
+  );
+}
+
 /** Says as much about an entry as its block has lines for. */
-export function EntryBlock({ entry, day, dayName, now, box, isIndented, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
+export function EntryBlock(props: Props): ReactNode {
+  const { entry, day, now, t, box, isIndented, onPress } = props;
   const palette = usePalette();
   const { color, textDecorationLine, ...paint } = paintOf(palette, entry, now);
-  const frame = [paint, isIndented && { boxShadow: `0 0 0 1px ${palette.ground}` }];
+  const frame = [paint, isIndented && rimOn(palette)];
   const { fontScale } = useWindowDimensions();
   const lines = Math.floor((box.height - 12) / (LINE_HEIGHT * Math.min(fontScale, MAX_TEXT)));
-  const facts = factsOnDay(entry, day, now, t);
-  const label = joinFacts(entry.title, dayName, facts);
-  if (isSmall(box)) {
-    return (
-      <Touchable label={label} onPress={() => onPress(entry)} style={[styles.small, frame, box]}>
-        <Text
-          variant="label"
-          numberOfLines={Math.floor((box.height - 3) / smallTitle.lineHeight)}
-          allowFontScaling={false}
-          style={[styles.smallTitle, { color, textDecorationLine }]}
-        >
-          {entry.title}
-        </Text>
-      </Touchable>
-    );
-  }
   const details =
-    lines > 2 ? [joinFacts(timeOnDay(entry, day, t), entry.place), originOf(entry, now, t)] : [facts];
+    lines > 2
+      ? [joinFacts(timeOnDay(entry, day, t), entry.place), originOf(entry, now, t)]
+      : [factsOnDay(entry, day, now, t)];
   const words = { maxFontSizeMultiplier: MAX_TEXT, style: [styles.words, { color }] };
   return (
     <Touchable
-      label={label}
+      label={labelOf(props)}
       onPress={() => onPress(entry)}
       style={[styles.block, lines < 2 && styles.low, frame, box]}
     >
@@ -108,7 +136,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   // A sliver cuts its title off, which reads better than a letter on each line.
-  smallTitle: { ...smallTitle, minWidth: 43 },
+  smallTitle: {
+    ...smallTitle,
+    ...heavy,
+    fontFamily: withFallback(faces.bold),
+    minWidth: 43,
+    backgroundColor: 'transparent',
+  },
   grip: {
     position: 'absolute',
     bottom: 2,

@@ -9,7 +9,7 @@ import { momentOfInput } from '../../../device/Device';
 import { dayOf, timeOf, twoDigits, useDates, type Moment } from '../../../utils/dates';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { unlessSwiped } from '../Swipeable';
-import { EntryBlock } from './EntryBlock';
+import { EntryBlock, isSmall, SmallBlock } from './EntryBlock';
 import { PileBlock, PileSheet, type Pile } from './PileBlock';
 import { columnAt } from './timelineDrag';
 import { TOP_PADDING, topOf, type Timeline } from './timelineLayout';
@@ -74,8 +74,10 @@ export function HourGrid({ timeline, chosen, now, onOpen }: Props): ReactNode {
       {blocks.map(({ column: { day, left }, entries, box }) => {
         const [first] = entries;
         const key = `${day} ${first?.key}`;
+        const Block = isSmall(box) ? SmallBlock : EntryBlock;
         return first && entries.length === 1 ? (
-          <EntryBlock
+          <Block
+            t={t}
             key={key}
             entry={first}
             isIndented={box.left > left + 2}
@@ -86,7 +88,7 @@ export function HourGrid({ timeline, chosen, now, onOpen }: Props): ReactNode {
             onPress={open}
           />
         ) : (
-          <PileBlock key={key} entries={entries} day={day} box={box} onPress={list} />
+          <PileBlock t={t} dates={dates} key={key} entries={entries} day={day} box={box} onPress={list} />
         );
       })}
       {today && (

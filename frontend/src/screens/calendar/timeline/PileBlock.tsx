@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet, useAfterSheet } from '../../../components/Sheet';
@@ -25,14 +26,15 @@ const hoursOf = (entries: ShownEntry[], dates: DateFormats): string =>
 
 interface Props extends Pile {
   box: Box;
+  t: TFunction;
+  dates: DateFormats;
   onPress(pile: Pile): void;
 }
 
 /** Stands for the entries of a crowded time that have no room for a block each. */
-export function PileBlock({ entries, day, box, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
+export function PileBlock({ entries, day, box, t, dates, onPress }: Props): ReactNode {
   const styles = useStyles();
-  const label = joinFacts(t('calendar.entries', { count: entries.length }), hoursOf(entries, useDates()));
+  const label = joinFacts(t('calendar.entries', { count: entries.length }), hoursOf(entries, dates));
   const isNarrow = box.width < TOUCH_SIZE;
   return (
     <Touchable
