@@ -53,7 +53,12 @@ export async function setAttendance(
         .where(eq(polls.id, pollId));
       const frame = { type: 'attendance:update', groupId, pollId, version, userId, answer } as const;
       await announce(tx, { kind: 'frame', to: { groupId }, frame });
-      await announceChange(tx, { userId }, 'calendar');
+      // Everyone's calendar says how many are going.
+      await announceChange(
+        tx,
+        [before?.answer, answer].includes('yes') ? { groupId } : { userId },
+        'calendar',
+      );
       const kind = chatEventOf(before?.answer, answer);
       const isOver = Date.parse(option.start) + option.durationMin * MINUTE <= now.getTime();
       if (kind && !isOver)

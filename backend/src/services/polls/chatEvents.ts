@@ -1,7 +1,8 @@
 import type { ChatEvent, MeetupChange } from '@porchlight/common/contracts/chat';
 import type { Language } from '@porchlight/common/locales/languages';
-import { count, sql } from 'drizzle-orm';
+import { sql, type WithSubquery } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
+import { prepared, type PreparedSelect } from '../../database/sql';
 import { translatorFor } from '../../lib/i18n';
 import { chatMessages } from '../../models/chat';
 import { queueing, type Activity } from '../activities';
@@ -26,43 +27,58 @@ function textOf(event: ChatEvent, language: Language, zone: string): string {
   return translatorFor(language)(`chat.eventText.${key}`, { replace: { ...event, when } });
 }
 
-/** Call it with the poll locked, so that its messages commit in sequence order. Search passes these lines over. */
-export async function addChatEvents(
-  tx: Queries,
+const given = sql.placeholder;
+
+/**
+ * Adds lines to a poll's chat and queues any activity, if `locked` gives a row. The poll must be locked by then,
+ * so that its messages commit in sequence order. Search passes these lines over.
+ */
+export function withChatEvents(
+  db: Queries,
+  locked: WithSubquery,
+  ...writes: WithSubquery[]
+): { prepare(name: string): ReturnType<PreparedSelect<unknown>> } {
+  const added = db.$with('added', { id: chatMessages.id }).as(
+    sql`insert into ${chatMessages} (poll_id, group_id, profile_id, text, event, search_words, sent_at)
+      select ${given('pollId')}, ${given('groupId')}, ${given('profileId')}, line.text, line.event, '', ${given('now')}
+      from ${locked}, json_to_recordset(${given('lines')}) as line (text text, event json)
+      returning id, group_id`,
+  );
+  const announcement = sql`json_build_object(
+    'kind', 'message', 'to', json_build_object('groupId', added.group_id), 'id', added.id)`;
+  return db
+    .with(locked, ...writes, added)
+    .select({
+      announced: sql`(select count(${announcing(announcement)}) from ${added})`,
+      job: queueing(given('activity')),
+    })
+    .from(sql`${locked}`);
+}
+
+const saveChatEvents = prepared('save_chat_events', (tx: Queries) =>
+  withChatEvents(tx, tx.$with('one_row', {}).as(sql`select`)),
+);
+
+const valuesOf = (
   { id: pollId, groupId, zone }: PollRow,
   { profileId, language, now }: Actor,
   events: ChatEvent[],
   activity?: Activity,
-): Promise<void> {
-  const line = { pollId, groupId, profileId, searchWords: '', sentAt: now };
-  const added = tx.$with('added').as(
-    tx
-      .insert(chatMessages)
-      .values(events.map((event) => ({ ...line, event, text: textOf(event, language, zone ?? 'UTC') })))
-      .returning({ id: chatMessages.id }),
-  );
-  const announcement = sql`json_build_object(
-    'kind', 'message', 'to', json_build_object('groupId', ${groupId}::uuid), 'id', ${added.id})`;
-  await tx
-    .with(added)
-    .select({
-      announced: count(announcing(announcement)),
-      ...(activity && { job: queueing(JSON.stringify(activity)) }),
-    })
-    .from(added);
-}
+): Record<string, unknown> => ({
+  pollId,
+  groupId,
+  profileId,
+  now: now.toISOString(),
+  lines: JSON.stringify(events.map((event) => ({ event, text: textOf(event, language, zone ?? 'UTC') }))),
+  activity: activity ? JSON.stringify(activity) : null,
+});
 
-/** Tells everyone what changed about a meetup: in its chat, and in one notification. */
-export async function reportChanges(
-  tx: Queries,
-  poll: PollRow,
-  actor: Actor,
-  events: ChangeEvent[],
-): Promise<void> {
+/** What `withChatEvents` needs to tell everyone what changed about a meetup: in its chat, and in one notification. */
+export function changeValues(poll: PollRow, actor: Actor, events: ChangeEvent[]): Record<string, unknown> {
   const { id: pollId, groupId, version } = poll;
   const changes = events.map(({ kind }) => kind);
   const actorProfileId = actor.profileId;
-  await addChatEvents(tx, poll, actor, events, {
+  return valuesOf(poll, actor, events, {
     kind: 'meetupChanged',
     groupId,
     pollId,
@@ -70,4 +86,22 @@ export async function reportChanges(
     changes,
     actorProfileId,
   });
+}
+
+export async function addChatEvents(
+  tx: Queries,
+  poll: PollRow,
+  actor: Actor,
+  events: ChatEvent[],
+): Promise<void> {
+  await saveChatEvents(tx).execute(valuesOf(poll, actor, events));
+}
+
+export async function reportChanges(
+  tx: Queries,
+  poll: PollRow,
+  actor: Actor,
+  events: ChangeEvent[],
+): Promise<void> {
+  await saveChatEvents(tx).execute(changeValues(poll, actor, events));
 }

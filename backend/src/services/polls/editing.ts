@@ -1,20 +1,39 @@
-import { randomUUID } from 'node:crypto';
 import type { Poll, PollChanges } from '@porchlight/common/contracts/polls';
-import { DAY } from '@porchlight/common/durations';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
+import { iso, jsonOf, prepared, type RowOf } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
-import { attendance, pollOptions, votes } from '../../models/polls';
+import { profiles } from '../../models/groups';
+import { pollOptions, polls, votes } from '../../models/polls';
+import { membershipIn, ofMembership, readWithAccess, type Access } from '../access';
 import { recordActivity } from '../activities';
-import { dateOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
-import { checkDiff, diffPoll, trackEdits, type ChangedOption, type PollDiff } from './changes';
-import { reportChanges, type Actor, type ChangeEvent } from './chatEvents';
-import { insertOptions, loadOptions, pollSearchWords, timeOf, updateOption, type Option } from './options';
-import { getPoll, lockPoll, requirePollAccess, revisePoll, type PollAccess, type PollRow } from './reading';
-import { requireRightToSettle } from './settling';
+import { changeMeetup } from './changeMeetup';
+import { checkDiff, diffPoll, trackEdits, type PollDiff } from './changes';
+import type { Actor } from './chatEvents';
+import { memberMaySettle } from './conditions';
+import { insertOptions, pollSearchWords, updateOption, type Option } from './options';
+import { byCreator, getPoll, lockPoll, revisePoll, type PollRow } from './reading';
+
+const pollToEdit = prepared('poll_to_edit', (db) => {
+  const { id, start, durationMin, day, days, place } = pollOptions;
+  return db
+    .select({
+      poll: polls,
+      options: sql<Option[]>`(
+        select json_agg(${jsonOf({ id, start: iso(start), durationMin, day, days, place })})
+        from ${pollOptions} where ${pollOptions.pollId} = ${polls.id})`,
+      groupId: polls.groupId,
+      authorUserId: profiles.userId,
+      maySettle: ofMembership<boolean>(polls.groupId, memberMaySettle),
+      membership: membershipIn(polls.groupId),
+    })
+    .from(polls)
+    .leftJoin(profiles, byCreator)
+    .where(eq(polls.id, sql.placeholder('pollId')));
+});
 
 /** Whether a request only adds dates, or corrects those that an earlier try of the same edit added. */
 function isSuggestion({ fieldEdits }: PollRow, changes: PollChanges): boolean {
@@ -27,16 +46,14 @@ function isSuggestion({ fieldEdits }: PollRow, changes: PollChanges): boolean {
   );
 }
 
-async function checkRight(
-  tx: Queries,
+function checkRight(
   viewer: Viewer,
-  access: PollAccess,
-  poll: PollRow,
+  { role, record: { poll, maySettle, authorUserId } }: Access<Omit<RowOf<typeof pollToEdit>, 'membership'>>,
   changes: PollChanges,
   now: Date,
-): Promise<void> {
-  if (poll.state === 'confirmed') return requireRightToSettle(tx, viewer, access);
-  if (access.role !== 'owner' && access.record.authorUserId !== viewer.id) {
+): void {
+  if (poll.state === 'confirmed' && !maySettle) throw new HttpError(403, 'ownerOnly');
+  if (role !== 'owner' && authorUserId !== viewer.id) {
     if (!isSuggestion(poll, changes)) throw new HttpError(403, 'authorOnly');
     if (poll.deadline && poll.deadline <= now) throw new HttpError(409, 'votingClosed');
   }
@@ -60,56 +77,41 @@ async function changeOpenOptions(
   await recordActivity(tx, { kind: 'optionsAdded', groupId, pollId, version, actorProfileId: profileId });
 }
 
-function isNewDay({ before, after }: ChangedOption, zone: string | null): boolean {
-  // Without a zone, nobody knows where midnight falls.
-  if (!zone) return Math.abs(Date.parse(after.start) - Date.parse(before.start)) >= DAY / 2;
-  const dayOf = ({ day, start }: Option): string => day ?? dateOf(wallOf(Date.parse(start), zone));
-  return dayOf(before) !== dayOf(after);
-}
+/** False if the poll was revised between the read and the write. */
+async function tryEdit(
+  context: Context,
+  viewer: Viewer,
+  pollId: string,
+  changes: PollChanges,
+): Promise<boolean> {
+  const access = await readWithAccess(context, viewer, pollToEdit, { pollId });
+  const { poll, options } = access.record;
+  const now = context.clock.now();
+  checkRight(viewer, access, changes, now);
+  const diff = diffPoll(poll, options, changes);
+  if ([diff.fields, diff.added, diff.changed, diff.removedIds].flat().length === 0) return true;
 
-/** Everyone is asked again. The votes stay with the date that they were for, on a copy of the option. */
-async function moveToNewDay(
-  tx: Queries,
-  poll: PollRow,
-  { before, after }: ChangedOption,
-  now: Date,
-): Promise<void> {
-  await updateOption(tx, after, now);
-  await tx.delete(attendance).where(eq(attendance.pollId, poll.id));
-  if ((await tx.$count(votes, eq(votes.optionId, before.id))) === 0) return;
-  const voted = { ...before, id: randomUUID() };
-  await insertOptions(tx, poll, [voted]);
-  await tx.update(votes).set({ optionId: voted.id }).where(eq(votes.optionId, before.id));
-}
+  const { title = poll.title, note = poll.note, deadline = poll.deadline?.toISOString() } = changes;
+  const zone = changes.zone ?? poll.zone ?? viewer.zone;
+  const actor = { profileId: access.profileId, language: viewer.language, now, zone };
+  const columns = {
+    title,
+    note,
+    fieldEdits: trackEdits(poll, diff, changes),
+    zone: poll.zone ?? changes.zone ?? null,
+    searchWords: pollSearchWords({ title, note }, diff.options),
+  };
+  const chosen = diff.options.find(({ id }) => id === poll.confirmedOptionId);
+  if (chosen) return changeMeetup(context.db, { ...poll, ...columns }, chosen, diff, actor);
 
-/** Stores the meetup's option, and gives all that the request changes. */
-async function changeMeetup(
-  tx: Queries,
-  poll: PollRow,
-  { fields, changed: [change] }: PollDiff,
-  { title = poll.title, zone }: PollChanges,
-  now: Date,
-): Promise<ChangeEvent[]> {
-  const events: ChangeEvent[] = fields.includes('title') ? [{ kind: 'title', title }] : [];
-  if (change) {
-    const { before, after, isMoved } = change;
-    const kind = isNewDay(change, zone ?? poll.zone) ? 'day' : 'time';
-    if (kind === 'day') await moveToNewDay(tx, poll, change, now);
-    else await updateOption(tx, after);
-    if (isMoved) events.push({ kind, ...timeOf(after) });
-    if (before.place !== after.place) events.push({ kind: 'place', place: after.place });
-  }
-  if (fields.includes('note')) events.push({ kind: 'note' });
-  return events;
-}
-
-/** A meetup's other options and its deadline are the record of its vote, which stays as it was. */
-function checkMeetupDiff(poll: PollRow, diff: PollDiff, now: Date): void {
-  const { fields, added, changed, removedIds } = diff;
-  const changesOthers = changed.some(({ after }) => after.id !== poll.confirmedOptionId);
-  if (changesOthers || added.length + removedIds.length > 0 || fields.includes('deadline'))
-    throw new HttpError(409, 'pollSettled');
-  checkDiff({ ...diff, options: diff.options.filter(({ id }) => id === poll.confirmedOptionId) }, null, now);
+  checkDiff(diff, deadline, now);
+  return context.db.transaction(async (tx) => {
+    const locked = await lockPoll(tx, pollId);
+    if (locked.revision !== poll.revision) return false;
+    await changeOpenOptions(tx, locked, diff, actor);
+    await revisePoll(tx, locked, { ...columns, deadline: deadline ? new Date(deadline) : null });
+    return true;
+  });
 }
 
 export async function updatePoll(
@@ -118,35 +120,5 @@ export async function updatePoll(
   pollId: string,
   changes: PollChanges,
 ): Promise<Serializable<Poll>> {
-  const access = await requirePollAccess(context, viewer, pollId);
-  await context.db.transaction(async (tx) => {
-    const poll = await lockPoll(tx, pollId);
-    const now = context.clock.now();
-    await checkRight(tx, viewer, access, poll, changes, now);
-    const diff = diffPoll(poll, await loadOptions(tx, pollId), changes);
-    if ([diff.fields, diff.added, diff.changed, diff.removedIds].flat().length === 0) return;
-
-    const fieldEdits = trackEdits(poll, diff, changes);
-    const { title = poll.title, note = poll.note, deadline = poll.deadline?.toISOString() } = changes;
-    const actor = { profileId: access.profileId, language: viewer.language, now };
-    const chosen = diff.options.find(({ id }) => id === poll.confirmedOptionId);
-    const columns = {
-      title,
-      note,
-      fieldEdits,
-      zone: poll.zone ?? changes.zone ?? null,
-      searchWords: pollSearchWords({ title, note }, diff.options),
-    };
-    if (chosen) {
-      checkMeetupDiff(poll, diff, now);
-      const events = await changeMeetup(tx, poll, diff, changes, now);
-      await revisePoll(tx, poll, { ...columns, confirmedStart: new Date(chosen.start), remindersDueAt: now });
-      await reportChanges(tx, { ...poll, ...columns }, actor, events);
-    } else {
-      checkDiff(diff, deadline, now);
-      await changeOpenOptions(tx, poll, diff, actor);
-      await revisePoll(tx, poll, { ...columns, deadline: deadline ? new Date(deadline) : null });
-    }
-  });
-  return getPoll(context, viewer, pollId);
+  for (;;) if (await tryEdit(context, viewer, pollId, changes)) return getPoll(context, viewer, pollId);
 }

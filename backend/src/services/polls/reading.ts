@@ -153,10 +153,16 @@ export async function lockPoll(tx: Queries, pollId: string): Promise<PollRow> {
   return found(poll);
 }
 
-const announcingPoll = (groupId: string, id: string): Record<'poll' | 'elsewhere', SQL> => ({
-  poll: announcing(JSON.stringify({ kind: 'poll', to: { groupId }, id } satisfies Announcement)),
-  elsewhere: announcing(JSON.stringify(changeAnnouncement({ groupId }, ['calendar', 'search']))),
+/** What open apps hear of a poll that was started or revised, as JSON. */
+export const pollAnnouncements = (groupId: string, id: string): Record<'poll' | 'elsewhere', string> => ({
+  poll: JSON.stringify({ kind: 'poll', to: { groupId }, id } satisfies Announcement),
+  elsewhere: JSON.stringify(changeAnnouncement({ groupId }, ['calendar', 'search'])),
 });
+
+function announcingPoll(groupId: string, id: string): Record<'poll' | 'elsewhere', SQL> {
+  const { poll, elsewhere } = pollAnnouncements(groupId, id);
+  return { poll: announcing(poll), elsewhere: announcing(elsewhere) };
+}
 
 export async function announcePoll(queries: Queries, groupId: string, pollId: string): Promise<void> {
   const { poll, elsewhere } = announcingPoll(groupId, pollId);
