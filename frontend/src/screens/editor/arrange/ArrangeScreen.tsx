@@ -1,6 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -34,6 +36,10 @@ export function ArrangeScreen({ onClose }: { onClose(): void }): ReactNode {
   const isEmpty = !rows.length;
   useAnnouncement(status);
 
+  const selecting = {
+    label: t(isSelecting ? 'general.cancel' : 'flash.select'),
+    onPress: () => selectSeveral(isSelecting ? undefined : selection.filter((id) => typeof id === 'string')),
+  };
   const panel = isWide && !isEmpty && (
     <SidePanel title={t('editor.arrange.tools.layout')}>
       <ArrangeTools arranging={arranging} beside />
@@ -57,16 +63,12 @@ export function ArrangeScreen({ onClose }: { onClose(): void }): ReactNode {
                 disabled={!arranging.canUndo}
                 onPress={arranging.undo}
               />
-              {(photos.length > 1 || isSelecting) && (
-                <Button
-                  compact
-                  variant="plain"
-                  label={t(isSelecting ? 'general.cancel' : 'flash.select')}
-                  onPress={() =>
-                    selectSeveral(isSelecting ? undefined : selection.filter((id) => typeof id === 'string'))
-                  }
-                />
-              )}
+              {(photos.length > 1 || isSelecting) &&
+                (isNarrow ? (
+                  <IconButton icon={isSelecting ? X : ListChecks} tone="accent" {...selecting} />
+                ) : (
+                  <Button compact variant="plain" {...selecting} />
+                ))}
               <Button compact label={t('general.done')} onPress={onClose} style={styles.done} />
             </Header>
             {isEmpty ? (
