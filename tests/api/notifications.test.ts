@@ -118,6 +118,24 @@ test('comments heard of out of order, or twice, still make one batch', async () 
   expect(pushesTo(ana).map(({ batch }) => batch.count)).toEqual([3]);
 });
 
+test('a comment heard of after two later ones were pushed apart joins the first of them', async () => {
+  const { ana, ben, group, comment } = await friends();
+  const comments = [];
+  for (let index = 0; index < 3; index++) {
+    comments.push(await comment(ben));
+    server.clock.advance(MINUTE);
+  }
+  await server.context.db.execute(
+    'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
+  );
+  for (const { id, profileId } of [comments[1], comments[2], comments[0]]) {
+    const activity = { groupId: group.id, actorProfileId: profileId!, commentId: id };
+    await notifyOfActivity(server.context, { ...activity, kind: 'photoCommented' });
+    await pass(HOUR);
+  }
+  expect((await inboxOf(ana, 'comments')).map(({ count }) => count)).toEqual([1, 2]);
+});
+
 test('news of a post, poll or profile that was deleted meanwhile is dropped without a fault', async () => {
   const { ana, ben, group, post } = await friends();
   await ana.call(postsApi.remove, { params: post });

@@ -98,6 +98,12 @@ function findRecipients(
         gathersFor
           ? and(gte(batches.lastAt, later(at, -BURST_GAP)), lte(batches.firstAt, later(at, BURST_GAP)))
           : undefined,
+        // Of two bursts that began after late news, only the first reaches back for it.
+        gathersFor
+          ? sql`not exists (select from ${batches} earlier
+              where earlier.subject = ${subject} and earlier.recipient_id = ${batches.recipientId}
+                and earlier.first_at >= ${at} and earlier.first_at < ${batches.firstAt})`
+          : undefined,
         waitsForQuiet ? sql`(${not(batches.sent)} or ${gte(batches.lastAt, at)})` : undefined,
       ),
     )
