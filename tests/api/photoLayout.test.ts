@@ -14,12 +14,17 @@ const cropping = { crop: { x: 0.25, y: 0.6, zoom: 2.5 }, turn: 3 };
 const composed = [
   { size: 'small', row: 1, shape: 'arch', ...cropping },
   { size: 'small', row: 1, shape: 'circle' },
-  { size: 'medium', row: 2, align: 'left' },
+  { size: 'medium', row: 2, align: 'left', shape: 'square', ownShape: 'tall' },
   { size: 'full', edgeToEdge: true },
 ] as const;
 const nodesOf = (photos: readonly object[]) => photos.map((attrs, index) => photoNode(ids[index], attrs));
 const body = bodyOf(...nodesOf(composed));
 const plainBody = bodyOf(...nodesOf(composed.map(({ size }) => ({ size }))));
+
+async function sendWithoutFormat(method: string, path: string, body: object) {
+  const headers = { 'content-type': 'application/json' };
+  return (await ana.fetch(path, { method, headers, body: JSON.stringify(body) })).json();
+}
 
 test('a crop and a turn reach the post, its card and the wall, and an edit takes them away', async () => {
   const post = await publish(ana, groupId, { body });
@@ -46,13 +51,7 @@ test('an app of 1.1.0 gets a body that it knows, and its edit keeps the rest', a
   post.body.content[0].attrs.caption = 'The gate';
   post.body.content[1].attrs.size = 'full';
   post.body.content.push(paragraph('And home.'));
-  const headers = { 'content-type': 'application/json' };
-  const reply = await ana.fetch(path, {
-    method: 'PATCH',
-    headers,
-    body: JSON.stringify({ version: 1, body: post.body }),
-  });
-  expect((await reply.json()).body).toEqual(post.body);
+  expect((await sendWithoutFormat('PATCH', path, { version: 1, body: post.body })).body).toEqual(post.body);
 
   const [first, { row, ...second }, ...rest] = photosOf(body);
   expect(photosOf((await ana.call(postsApi.get, { params: { id: post.id } })).body)).toEqual([
@@ -60,6 +59,14 @@ test('an app of 1.1.0 gets a body that it knows, and its edit keeps the rest', a
     { ...second, size: 'full' },
     ...rest,
   ]);
+});
+
+test('a program that writes the later attributes gets them back, though it names no format', async () => {
+  const post = await sendWithoutFormat('POST', '/posts', draftOf(groupId, { body }));
+  expect(post.body).toEqual(body);
+  const centred = bodyOf({ ...paragraph('The end'), attrs: { centred: true } });
+  const edited = await sendWithoutFormat('PATCH', `/posts/${post.id}`, { version: 1, body: centred });
+  expect(edited.body).toEqual(centred);
 });
 
 test.each([

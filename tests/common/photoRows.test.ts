@@ -108,11 +108,24 @@ test.each([
   expect(drawn(applyLayout(picked([1.5, 1.33, 1.33, 0.75, 4, 0.75, 0.75]), layout))).toBe(rows);
 });
 
+const shapesOf = (blocks) => blocks.map(({ attrs }) => attrs.shape ?? '-').join(' ');
+
 test('a layout for a selection leaves the rest, and the squares of a grid go with it', () => {
   const grid = applyLayout(page('a+ b! c! de'), 'grid', [...'bcd']);
-  const shapesOf = (blocks) => blocks.map(({ attrs }) => attrs.shape ?? '-').join(' ');
   expect([drawn(grid), shapesOf(grid)]).toEqual(['a+ bcd e!', '- square square square -']);
   expect(shapesOf(applyLayout(grid, 'pairs'))).toBe('- - - - -');
+});
+
+test('trying layouts costs no shape that the writer chose', () => {
+  const shaped = (blocks, shapes) =>
+    Object.keys(shapes).reduce((all, id) => changePhotos(all, [id], { shape: shapes[id] }), blocks);
+  const chosen = shaped(page('a! b! c! d!'), { a: 'square', b: 'arch', c: 'circle' });
+  expect(shapesOf(applyLayout(chosen, 'magazine'))).toBe('square arch circle -');
+  const grid = applyLayout(applyLayout(chosen, 'grid'), 'grid');
+  expect(shapesOf(grid)).toBe('square square circle square');
+  expect(shapesOf(applyLayout(grid, 'pairs'))).toBe('square arch circle -');
+  const rechosen = shaped(shaped(grid, { b: 'tall', d: 'wide' }), { d: 'square' });
+  expect(shapesOf(applyLayout(rechosen, 'oneByOne'))).toBe('square tall circle square');
 });
 
 test('every layout keeps the order, the text and the corners, and strands nothing', () => {

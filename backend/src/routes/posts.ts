@@ -13,7 +13,7 @@ import {
   removeComment,
 } from '../services/comments';
 import { outlineBlog } from '../services/posts/archive';
-import { inFirstFormat } from '../services/posts/bodyFormat';
+import { hasLaterAttrs, inFirstFormat } from '../services/posts/bodyFormat';
 import { listBlogPhotos, listPosts, listPostsOfEntry } from '../services/posts/lists';
 import { findMemory } from '../services/posts/memories';
 import { publishPost } from '../services/posts/publish';
@@ -33,12 +33,18 @@ import { serve } from './serve';
 
 const usesFirstFormat = ({ headers }: FastifyRequest): boolean => !(Number(headers[postFormat.header]) > 1);
 
-const inFormatOf = (request: FastifyRequest, post: Serializable<Post>): Serializable<Post> =>
-  usesFirstFormat(request) ? { ...post, body: inFirstFormat(post.body as Post['body']) } : post;
+const inFormatOf = (
+  request: FastifyRequest,
+  post: Serializable<Post>,
+  sent?: Post['body'],
+): Serializable<Post> =>
+  usesFirstFormat(request) && !(sent && hasLaterAttrs(sent))
+    ? { ...post, body: inFirstFormat(post.body as Post['body']) }
+    : post;
 
 export function postRoutes(app: FastifyInstance, context: Context): void {
   serve(app, postsApi.create, async ({ viewer, body }, _, request) =>
-    inFormatOf(request, await publishPost(context, viewer, body)),
+    inFormatOf(request, await publishPost(context, viewer, body), body.body),
   );
   serve(app, postsApi.list, ({ viewer, query }) => listPosts(context, viewer, query));
   serve(app, postsApi.photos, ({ viewer, query }) => listBlogPhotos(context, viewer, query));
@@ -50,7 +56,11 @@ export function postRoutes(app: FastifyInstance, context: Context): void {
     inFormatOf(request, await getPost(context, viewer, params.id)),
   );
   serve(app, postsApi.update, async ({ viewer, params, body }, _, request) =>
-    inFormatOf(request, await editPost(context, viewer, params.id, body, usesFirstFormat(request))),
+    inFormatOf(
+      request,
+      await editPost(context, viewer, params.id, body, usesFirstFormat(request)),
+      body.body,
+    ),
   );
   serve(app, postsApi.remove, ({ viewer, params }) => removePost(context, viewer, params.id));
   serve(app, postsApi.related, ({ viewer, params }) => getRelated(context, viewer, params.id));

@@ -50,6 +50,8 @@ export const photoLayoutAttrs = photoCropping.extend({
   /** Neighbours with the same number share a row. Without one, two small neighbours do. */
   row: z.int32().nonnegative().nullish(),
   shape: z.enum(photoShapes).nullish(),
+  /** Of a photo that Grid made square, the shape that another layout gives back. Nothing draws it. */
+  ownShape: z.enum(photoShapes).nullish(),
   /** For a photo that is alone in its row. */
   align: z.enum(photoAlignments).nullish(),
   /** For a full photo that is alone in its row. */

@@ -219,6 +219,12 @@ function pairUp(rows: BodyRow[], mediaIds: readonly string[]): BodyRow[] {
   return paired;
 }
 
+/** A shape that is chosen by hand replaces the one that the photo had before Grid. */
+function withChanges(photo: PhotoAttrs, changes: PhotoChanges): PhotoAttrs {
+  const changed = { ...photo, ...changes };
+  return photo.ownShape && changed.shape !== photo.shape ? { ...changed, ownShape: null } : changed;
+}
+
 /**
  * A photo that is made medium in a row of three becomes its large one. Otherwise one that grows leaves its row,
  * which closes up.
@@ -231,7 +237,7 @@ export function changePhotos(
   const isChosen = ({ mediaId }: PhotoAttrs): boolean => mediaIds.includes(mediaId);
   const rows = rowsOf(blocks).flatMap<BodyRow>((row) => {
     if (!photosInRow(row).some(isChosen)) return row;
-    const photos = photosInRow(row).map((photo) => (isChosen(photo) ? { ...photo, ...changes } : photo));
+    const photos = photosInRow(row).map((photo) => (isChosen(photo) ? withChanges(photo, changes) : photo));
     // Only a numbered row keeps its photos from getting too small.
     const needsNumber = (changes.shape || changes.turn) && typeof photos[0]?.row !== 'number';
     return needsNumber ? formRow(photos, sizesOf(photos)) : { type: 'photos', photos };

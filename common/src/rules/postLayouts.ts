@@ -90,14 +90,18 @@ const rowsFor: Record<PostLayout, (photos: PhotoAttrs[]) => RowKind[]> = {
   oneByOne: ({ length }) => times(length, 'one'),
 };
 
+const squared = (photo: PhotoAttrs): PhotoAttrs =>
+  photo.shape === 'square' || photo.shape === 'circle'
+    ? photo
+    : { ...photo, shape: 'square', ownShape: photo.shape ?? 'original' };
+
+const inOwnShape = (photo: PhotoAttrs): PhotoAttrs =>
+  photo.shape === 'square' && photo.ownShape
+    ? { ...photo, shape: photo.ownShape === 'original' ? null : photo.ownShape, ownShape: null }
+    : photo;
+
 function layOutRun(run: PhotoAttrs[], layout: PostLayout): BodyRow[] {
-  const isSquared = layout === 'grid' && run.length > 1;
-  // Squares come and go with the grid. Any other shape was the writer's own choice.
-  function shapeOf({ shape }: PhotoAttrs): PhotoAttrs['shape'] {
-    if (isSquared) return shape === 'circle' ? shape : 'square';
-    return shape === 'square' ? null : shape;
-  }
-  const photos = run.map((photo) => ({ ...photo, shape: shapeOf(photo) }));
+  const photos = run.map(layout === 'grid' && run.length > 1 ? squared : inOwnShape);
   return rowsFor[layout](photos).flatMap((kind) =>
     formRow(photos.splice(0, rowSizes[kind].length), rowSizes[kind]),
   );

@@ -15,7 +15,7 @@ const description = [
   `Dates lie in the years ${limits.firstYear} to ${limits.lastYear}. Replies may gain fields.`,
   "A create takes an optional client-made `id`, so that a retry makes nothing twice. A list's `nextCursor` is the `cursor` of its next page.",
   'A POST, PATCH or DELETE whose path names a record takes an optional `Idempotency-Key` header, so that a retry gets the first reply.',
-  "Send `Post-Format: 2` to get all the attributes of a post's body. Without it, replies hold only those of 1.1.0, and an edit keeps the others.",
+  "Send `Post-Format: 2` to get all the attributes of a post's body. Without it, replies hold only those of 1.1.0, unless the request's own body had a later one, and an edit keeps the others.",
   `The WebSocket at \`${realtimePath}\` takes the same bearer header, or else the subprotocols \`${realtimeProtocol}\` and the token.`,
   `A client sends it a \`ClientFrame\` of at most ${limits.socketFrameBytes} bytes, and each \`chat:send\` gets a \`chat:ack\` or \`chat:refused\`.`,
   'Members get `chat:new`, `vote:update`, `poll:state` and `changed` for all their groups, and should ignore other types.',

@@ -19,8 +19,13 @@ const mapPhotos = (body: PostBody, change: (photo: PhotoAttrs) => PhotoAttrs): P
 export const inFirstFormat = (body: PostBody): PostBody =>
   mapPhotos(
     mapTextBlocks(body, (block) => withFlag(block, false)),
-    ({ row, shape, crop, turn, align, edgeToEdge, ...known }) => known,
+    ({ row, shape, ownShape, crop, turn, align, edgeToEdge, ...known }) => known,
   );
+
+/** Whoever sends such a body is no app of release 1.1.0. */
+export const hasLaterAttrs = (body: PostBody): boolean =>
+  photosOf(body).some((photo) => Object.keys(photoLayoutAttrs.shape).some((name) => name in photo)) ||
+  textBlocksOf(body).some(({ block }) => hasFlag(block));
 
 const keyOf = (block: TextBlock): string => `${block.type} ${plainTextOf({ type: 'doc', content: [block] })}`;
 

@@ -55,6 +55,7 @@ export const photoNode = (createView: (attrs: PhotoAttrs) => NodeView): NodeExte
           height: null,
           row: null,
           shape: null,
+          ownShape: null,
           crop: null,
           turn: null,
           align: null,
