@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
+import { flashApi } from '@porchlight/common/contracts/flash';
 import { meApi } from '@porchlight/common/contracts/me';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { MAX_PARTS, postsApi, writersOf } from '@porchlight/common/contracts/posts';
 import { searchApi } from '@porchlight/common/contracts/search';
 import { DAY, MINUTE } from '@porchlight/common/durations';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import type { Person } from '../support/person';
 import { uploadPhoto } from '../support/photos';
 import { optionIn } from '../support/polls';
 import { addPart, bodyOf, paragraph, photoNode, publish } from '../support/posts';
+import { makeTheme } from '../support/themes';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
@@ -151,6 +154,29 @@ test('a part that is added as its post is deleted is either refused or kept', as
   }
 });
 
+test('my data holds my parts, comments on posts, and what I allowed and closed', async () => {
+  const { kai, groupId, post, part, say } = await cabinWeekend();
+  const comment = await say(kai);
+  await kai.call(postCommentsApi.markSeen, { body: { postId: post.id, upTo: comment.createdAt } });
+  server.clock.advance(MINUTE);
+  await kai.call(postsApi.setClosed, { params: await publish(kai, groupId), body: { closed: true } });
+  const flash = await uploadPhoto(kai, groupId, 'flash');
+  await kai.call(flashApi.allowPosts, { params: flash, body: { allowsPosts: true } });
+  const { decor } = post.look;
+  await makeTheme(kai, { decor });
+
+  const files = unzipSync(new Uint8Array(await (await kai.fetch('/me/export')).arrayBuffer()));
+  const records = (name: string) => JSON.parse(strFromU8(files[`${name}.json`]));
+  expect(records('posts')).toMatchObject([
+    { id: part.id, partOf: post.id, closed: false, body: part.body },
+    { partOf: null, closed: true },
+  ]);
+  expect(records('comments')).toMatchObject([{ postId: post.id, postPhotoId: null, text: 'Lovely' }]);
+  expect(records('comments-read')).toMatchObject([{ postId: post.id, seenAt: comment.createdAt }]);
+  expect(records('flash-photos')).toMatchObject([{ allowsPosts: true }]);
+  expect(records('themes')).toMatchObject([{ decor }]);
+});
+
 test.each(['keep', 'delete'] as const)(
   "a card stays true when a part's writer deletes their account (%s)",
   async (posts) => {
@@ -228,6 +254,9 @@ test('writers and those in the thread get one notification for a burst, unless t
   await sayOnPhoto(kai);
   await pass(11 * MINUTE);
   expect(pushesTo(mo)).toEqual(['Kai left 1 comment on Cabin']);
+  expect((await inboxOf(mo, 'comments'))[0].path).toBe(
+    `groups/${groupId}/posts/${part.id}?photoId=${part.photos[0].id}`,
+  );
 });
 
 test('hearts reach each writer as one notification, without their own or those taken back', async () => {

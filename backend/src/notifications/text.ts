@@ -10,7 +10,7 @@ import { LOWEST_ID } from '../lib/paging';
 import { groups, profiles } from '../models/groups';
 import { notificationBatches as batches } from '../models/notifications';
 import { pollOptions, polls } from '../models/polls';
-import { posts } from '../models/posts';
+import { postPhotos, posts } from '../models/posts';
 import { describeDays, describeTiming, timingOfOption, type Reader } from '../services/dates';
 import { batchCount, ofFirstItem } from './counts';
 import { kindRules, type Target } from './kinds';
@@ -34,6 +34,14 @@ interface Facts extends Target {
 const actorProfileId = sql`case ${batchCount}
   when 1 then ${ofFirstItem('actorProfileId', sql`${batches.actorProfileId}`)} else ${batches.actorProfileId} end`;
 
+const photoId = ofFirstItem('photoId', sql`null`);
+
+// An app of release 1.1.0 finds a part's photo only at the part's address. Later ones open the whole post from it.
+const postId = sql<string | null>`coalesce(
+  case when (select ${posts.partPhotoCount} > 0 from ${posts} where ${posts.id} = ${batches.postId})
+    then (select ${postPhotos.postId} from ${postPhotos} where ${postPhotos.id} = (select ${photoId})) end,
+  ${batches.postId})`;
+
 const { start, durationMin, day, days, place } = pollOptions;
 
 const pollFacts = jsonOf({
@@ -52,8 +60,8 @@ export const factColumns = {
   lastAt: batches.lastAt,
   groupId: sql<string>`coalesce(${batches.groupId}::text, ${batches.deletedGroup} ->> 'id', ${LOWEST_ID})`,
   pollId: batches.pollId,
-  postId: batches.postId,
-  photoId: ofFirstItem('photoId', sql`null`),
+  postId,
+  photoId,
   groupName: sql<string>`coalesce(${groups.name}, ${batches.deletedGroup} ->> 'name', '')`,
   actorName: sql<
     string | null
