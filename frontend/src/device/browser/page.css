@@ -52,8 +52,11 @@ input {
   visibility: hidden;
 }
 /* Hiding its overflow would make a scrolling box of each bar and block in a calendar, which doubles the painting. */
-[data-block],
-[data-block] > *,
+button[data-block],
+[data-block] > [dir='auto'],
 [role='radiogroup'] [aria-hidden='true'] > [dir='auto'] {
   overflow: clip;
+}
+[data-block] > [dir='auto'] {
+  text-overflow: clip;
 }

@@ -55,6 +55,7 @@ export function SmallBlock(props: Props): ReactNode {
   const { entry, now, box, isIndented, onPress } = props;
   const palette = usePalette();
   const paint = paintOf(palette, entry, now);
+  const isSliver = box.width < 32;
   const rim = isIndented && rimOn(palette);
   return (
     <Pressable
@@ -65,7 +66,9 @@ export function SmallBlock(props: Props): ReactNode {
       style={({ pressed }) => [styles.small, paint, rim, box, pressed && dimmed.pressed]}
     >
       <NativeText
-        numberOfLines={Math.floor((box.height - 3) / smallTitle.lineHeight)}
+        // A sliver cuts its title off, which reads better than a letter on each line.
+        ellipsizeMode={isSliver ? 'clip' : 'tail'}
+        numberOfLines={isSliver ? 1 : Math.floor((box.height - 3) / smallTitle.lineHeight)}
         allowFontScaling={false}
         style={[paint, styles.smallTitle]}
       >
@@ -135,12 +138,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.xs,
     overflow: 'hidden',
   },
-  // A sliver cuts its title off, which reads better than a letter on each line.
   smallTitle: {
     ...smallTitle,
     ...heavy,
     fontFamily: withFallback(faces.bold),
-    minWidth: 43,
     backgroundColor: 'transparent',
   },
   grip: {
