@@ -1,7 +1,9 @@
 ALTER TABLE "photo_comments" DROP CONSTRAINT "photo_comments_one_photo";--> statement-breakpoint
 DROP INDEX "photo_comments_post_id_index";--> statement-breakpoint
 ALTER TABLE "comment_reads" ADD COLUMN "post_id" uuid;--> statement-breakpoint
-ALTER TABLE "photo_comments" ADD COLUMN "group_id" uuid;--> statement-breakpoint
+-- The index of words also takes the row versions that this transaction replaces, so even those need a group.
+ALTER TABLE "photo_comments" ADD COLUMN "group_id" uuid DEFAULT '00000000-0000-0000-0000-000000000000';--> statement-breakpoint
+ALTER TABLE "photo_comments" ALTER COLUMN "group_id" DROP DEFAULT;--> statement-breakpoint
 ALTER TABLE "photo_comments" ADD COLUMN "search_words" "tsvector" DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "part_of" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "closed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
