@@ -53,11 +53,15 @@ export const currentAt = (event: Schedule, slot: number): Occurrence =>
     event.exceptions.find((exception) => exception.slot === slot)?.changes ?? undefined,
   );
 
+/** Those that may overlap the window, in whatever zone the series runs. */
+export const slotsNear = (recurrence: Recurrence, window: Window): number[] =>
+  slotsBetween(recurrence, window.from - recurrence.length - DAY, window.to + DAY);
+
 export function occurrencesIn(event: Schedule, window: Window): Occurrence[] {
   const { recurrence, exceptions } = event;
   if (!recurrence) return overlaps(event, window) ? [occurrenceAt(event, event.start)] : [];
   const byName = new Map<number, Occurrence>();
-  for (const slot of slotsBetween(recurrence, window.from - recurrence.length - DAY, window.to + DAY)) {
+  for (const slot of slotsNear(recurrence, window)) {
     const occurrence = occurrenceAt(event, slot);
     byName.set(occurrence.name, occurrence);
   }

@@ -14,7 +14,7 @@ import { pollOptions, polls } from '../../models/polls';
 import { inAccessibleGroup, listWithAccess } from '../access';
 import { boundsOf, isInSpan, reachesSpan } from '../calendar/eventsInWindow';
 import { attendanceOf, optionHasNotEnded } from '../polls/conditions';
-import { occurrencesIn, windowOf, type Window } from '../repeats/occurrences';
+import { occurrencesIn, slotsNear, timingAt, windowOf, type Window } from '../repeats/occurrences';
 import { RuleLimitError } from '../repeats/slots';
 import { instantOf, momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
@@ -48,12 +48,12 @@ const meetups = listOf(sql`select json_build_array(${pollOptions.day} is not nul
     ${optionStart} + coalesce(${pollOptions.days}::bigint * ${literal(DAY)}, ${pollOptions.durationMin}::bigint * ${literal(MINUTE)}))
   from ${memberships} theirs
   join ${pollOptions} on ${pollOptions.groupId} = theirs.group_id
-  join ${polls} on ${polls.id} = ${pollOptions.pollId}
   where theirs.user_id = ${memberships.userId}
     and ${optionHasNotEnded(sql.placeholder('meetupsFrom'))} and ${pollOptions.start} < ${sql.placeholder('meetupsTo')}
-    and ${polls.state} = 'confirmed' and ${polls.confirmedOptionId} = ${pollOptions.id}
-    and (${polls.id}, ${polls.groupId}) is distinct from (${sql.placeholder('except')}::uuid, ${memberships.groupId})
-    and ${attendanceOf(polls.id, memberships.userId)} is distinct from 'no'`);
+    and (select ${polls.state} = 'confirmed' and ${polls.confirmedOptionId} = ${pollOptions.id}
+      from ${polls} where ${polls.id} = ${pollOptions.pollId})
+    and (${pollOptions.pollId}, theirs.group_id) is distinct from (${sql.placeholder('except')}::uuid, ${memberships.groupId})
+    and ${attendanceOf(pollOptions.pollId, memberships.userId)} is distinct from 'no'`);
 
 const phones = listOf(sql`select jsonb_path_query(spans, '$[*] ? (@.to > $from && @.from < $to)',
     jsonb_build_object('from', ${sql.placeholder('from')}::bigint, 'to', ${sql.placeholder('to')}::bigint))
@@ -93,8 +93,13 @@ async function busySpansOf(
       continue;
     }
     const { id, busy, recurrence } = series;
-    const schedule = { allDay, start, end, recurrence, exceptions: exceptionsOf.get(id) ?? [] };
-    for (const { timing, changes } of occurrencesIn(schedule, window)) if (changes?.busy ?? busy) add(timing);
+    const exceptions = exceptionsOf.get(id);
+    if (exceptions) {
+      for (const { timing, changes } of occurrencesIn({ allDay, start, end, recurrence, exceptions }, window))
+        if (changes?.busy ?? busy) add(timing);
+    } else if (busy) {
+      for (const slot of slotsNear(recurrence, window)) add(timingAt(recurrence, allDay, slot));
+    }
     if (spans.length > MAX_ENTRIES) return [window];
     await pause();
   }
