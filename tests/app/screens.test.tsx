@@ -5,6 +5,7 @@ import { draftsApi } from '@porchlight/common/contracts/drafts';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi } from '@porchlight/common/contracts/polls';
+import { sharingApi } from '@porchlight/common/contracts/sharing';
 import { DAY } from '@porchlight/common/durations';
 import { linking } from '@porchlight/frontend/src/navigation/linking';
 import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/stores/drafts';
@@ -13,6 +14,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { optionIn } from '../support/polls';
 import { setDisplay } from './support/layout/window';
+import { mockPhone, newPhoneCalendar } from './support/native/calendar';
 import { harderDisplays, usualDisplay } from './support/native/display';
 import {
   closeSheet,
@@ -77,6 +79,7 @@ const visits: Record<string, () => Promise<unknown>> = {
   [`groups/:lake/years/${new Date().getFullYear() - 1}`]: () => see('Hearts', 'Best loved'),
   async 'groups/:lake/members'() {
     await see('Priya', 'Owner');
+    await peek(/^My birthday/, 'Who sees it');
     await peek('Options for Kai', 'Make owner');
     await peek('Name and colour', 'Cover colour');
     await tap('Delete group');
@@ -92,7 +95,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('Two folding ones here', 'Reply');
   },
   async 'groups/:lake/plan?pollId=:games'() {
-    await see('Add dates', 'The corner café', 'Closing day');
+    await see('Add dates', 'The corner café', 'Closing day', 'Suggest dates');
     await tap('Several days');
     await see('Number of days');
   },
@@ -150,7 +153,11 @@ const visits: Record<string, () => Promise<unknown>> = {
     await tap('Monthly');
     await see('On the 22nd');
   },
-  'calendar/other': () => see('Import a file', "Show my phone's calendars"),
+  async 'calendar/other'() {
+    await see('Import a file', "Show my phone's calendars");
+    await peek('Add by address', 'Calendar address');
+    await peek('Options for Running club', 'Refresh now');
+  },
   inbox: () => see(/posted “First light on the ridge”/),
   'inbox/groups/:lake/members': () => see('Priya', 'Owner'),
   search: () => peek('See Premium', 'Flash photos a month'),
@@ -280,6 +287,48 @@ test('a draft from another device is arranged, takes a flash photo, and goes bac
   const mo = clientOf(demo.accounts.Mo);
   const params = { id: (await mo.call(draftsApi.list)).items[0]!.id };
   await waitFor(async () => expect((await mo.call(draftsApi.get, { params })).content).toContain(mediaId));
+});
+
+test("a phone's calendars count only by a second choice, and then only their busy times leave it", async () => {
+  const ana = await signUp('Ana');
+  const params = await ana.call(groupsApi.create, { body: { name: 'Lake crew' } });
+  const [start, end, later] = [3, 4, 5].map((days) => optionIn(days).start);
+  const event = {
+    id: '7',
+    calendarId: '3',
+    title: 'Clinic',
+    startDate: start,
+    endDate: end,
+    availability: 'busy',
+  };
+  mockPhone.calendar = {
+    ...newPhoneCalendar(),
+    status: 'granted',
+    events: [event, { ...event, id: '8', endDate: later, availability: 'free' }],
+  };
+  const query = { from: optionIn(0).start, to: optionIn(9).start, zone: 'UTC' };
+  const expectBusy = (...busy: object[]) =>
+    waitFor(async () =>
+      expect((await ana.call(sharingApi.freeTimes, { params, query })).items).toEqual([
+        { userId: ana.id, busy },
+      ]),
+    );
+  const turn = async (label: string, on: boolean) =>
+    fireEvent(await screen.findByLabelText(label), 'valueChange', on);
+
+  await openPhone(ana, `groups/${params.id}/members`);
+  await see('Not shared');
+  await turn("Share when I'm busy", true);
+  await expectBusy();
+  await turn("Count this phone's calendars", true);
+  await expectBusy({ start, end });
+
+  screen.unmount();
+  event.endDate = later;
+  await openPhone(ana, `groups/${params.id}/members`);
+  await expectBusy({ start, end: later });
+  await turn("Count this phone's calendars", false);
+  await expectBusy();
 });
 
 test('a deleted event is restored', async () => {

@@ -13,6 +13,7 @@ import { interrupted } from './tours/interrupted';
 import { leaving } from './tours/leaving';
 import { planning } from './tours/planning';
 import { settings } from './tours/settings';
+import { sharing } from './tours/sharing';
 import { placesOn, type Tour } from './tours/Tour';
 import { failing, loading, lostPhotos, offline } from './tours/troubles';
 import { Visitor } from './Visitor';
@@ -22,6 +23,7 @@ const tours = {
   arriving,
   planning,
   calendar,
+  sharing,
   blogging,
   settings,
   loading,

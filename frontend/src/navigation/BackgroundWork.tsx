@@ -15,6 +15,7 @@ import { useAppThemeSync } from '../features/themes/appThemeStore';
 import { useBackgroundPublishing } from '../screens/editor/publish/useBackgroundPublishing';
 import { useEditorFetchedAhead } from '../screens/editor/useEditorFetchedAhead';
 import { useCalendarPrefetch } from '../services/calendarPrefetch';
+import { usePhoneBusyTimesSync } from '../services/deviceCalendar/busyTimes';
 import { useCalendarSync } from '../services/deviceCalendar/useCalendarSync';
 import { useExportsEndWithSession } from '../services/exports';
 import { useFlashExpiry } from '../services/flash';
@@ -40,6 +41,7 @@ export function BackgroundWork(): ReactNode {
   useOpenPollDaysKept();
   useCalendarPrefetch();
   useCalendarSync();
+  usePhoneBusyTimesSync();
   useReminders();
   const { reloadOnZoneChange } = useDevice();
   useEffect(() => reloadOnZoneChange?.(), [reloadOnZoneChange]);

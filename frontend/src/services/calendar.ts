@@ -50,7 +50,9 @@ function windowOf(month: string): [Date, Date] {
 function fetchMonth(month: string): Promise<Entry[]> {
   const [from, to] = windowOf(month);
   const query = { from: from.toISOString(), to: to.toISOString(), zone: deviceZone() };
-  return fetchAllPages((cursor) => call(calendarApi.list, { query: { ...query, cursor } }));
+  return fetchAllPages((cursor) =>
+    call(calendarApi.list, { query: { ...query, birthdays: 'true', cursor } }),
+  );
 }
 
 const monthQuery = (month: string): { queryKey: DataKey; queryFn(): Promise<Entry[]> } => ({

@@ -79,7 +79,9 @@ export const useImports = (): UseInfiniteQueryResult<CalendarImport[]> =>
 export const useRemoveImport = (): UseMutationResult<undefined, Error, string> =>
   useCalendarMutation((id: string) => call(calendarFilesApi.removeImport, { params: { id } }));
 
-export const useSubscription = (): UseQueryResult<Reply<typeof subscriptionApi.get>> =>
+type Subscription = Reply<typeof subscriptionApi.get>;
+
+export const useSubscription = (): UseQueryResult<Subscription> =>
   useQuery({ queryKey: subscriptionKey, queryFn: () => call(subscriptionApi.get) });
 
 /** Turning it on gives a new address, which is never stored on the device. */
@@ -88,8 +90,18 @@ export function useSwitchSubscription(): UseMutationResult<string | undefined, E
   return useWrite({
     async mutationFn(on) {
       const made = await (on ? call(subscriptionApi.create) : call(subscriptionApi.revoke));
-      client.setQueryData(subscriptionKey, { createdAt: made?.createdAt ?? null });
+      client.setQueryData<Subscription>(subscriptionKey, (old) =>
+        made ? { ...old, createdAt: made.createdAt } : { createdAt: null },
+      );
       return made?.url;
     },
+  });
+}
+
+export function useIncludePersonal(): UseMutationResult<void, Error, boolean> {
+  const client = useQueryClient();
+  return useWrite<void, boolean>({
+    mutationFn: (includesPersonal) => call(subscriptionApi.update, { body: { includesPersonal } }),
+    onSuccess: () => client.invalidateQueries({ queryKey: subscriptionKey }),
   });
 }

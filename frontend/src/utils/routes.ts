@@ -29,7 +29,7 @@ export type Routes = {
   /** A group opened from a notice. It lies over the inbox, so that Back returns there. */
   InboxGroup: GroupsTabRoutes['Group'];
   Poll: { groupId: string; pollId: string; messageId?: string };
-  PollEditor: { groupId: string; pollId?: string; againPollId?: string } & TimeSlot;
+  PollEditor: { groupId: string; pollId?: string; againPollId?: string; birthdayOf?: string } & TimeSlot;
   /** `anchor` is where it opens: at a part or a comment, by its id, or at `THREAD_ANCHOR`. */
   Post: { groupId: string; postId: string; photoId?: string; anchor?: string };
   PostEditor: { groupId: string; draftId?: string; postId?: string; partOf?: string } & Partial<EntryParams>;

@@ -7,7 +7,6 @@ import type { EntryParams } from './routes';
 /** An entry from the server, or from one of the phone's own calendars. */
 export interface AnyEntry extends Omit<Entry, 'kind'> {
   kind: Entry['kind'] | 'phone';
-  calendarName?: string;
 }
 
 /** An entry, with where it falls on this device's clock. */
@@ -28,10 +27,9 @@ export function toShown(entry: AnyEntry): ShownEntry {
 export const byStart = (a: ShownEntry, b: ShownEntry): number =>
   a.from - b.from || b.to - a.to || (a.key < b.key ? -1 : 1);
 
-/** Open options and the phone's own events have no page, and no post can link to them. */
+/** Open options, birthdays and the phone's own events have no page, and no post can link to them. */
 export const paramsOf = ({ kind, id, occurrenceStart }: AnyEntry): EntryParams | undefined =>
   kind === 'personal' || kind === 'meetup' ? { kind, entryId: id, occurrenceStart } : undefined;
 
 /** My own event, and not one of a calendar that I follow. */
-export const isEditable = ({ kind, calendarName }: AnyEntry): boolean =>
-  kind === 'personal' && calendarName === undefined;
+export const isEditable = ({ kind, followId }: AnyEntry): boolean => kind === 'personal' && !followId;

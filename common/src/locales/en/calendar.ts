@@ -120,7 +120,8 @@ export const strings = {
   phone: {
     caption: 'On this phone',
     show: "Show my phone's calendars",
-    footnote: 'They are read-only here, count for clashes, and never leave this device.',
+    footnote:
+      'They are read-only here and count for clashes. Only their busy times can leave this device, if you choose that in a group.',
     none: 'This phone has no calendars yet.',
     readOnly: "From “{{calendar}}” on your phone. Change it in your phone's calendar app.",
     needsAccess: 'Allow access in the settings to see them here.',

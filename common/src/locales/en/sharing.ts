@@ -21,7 +21,7 @@ export const strings = {
     unchecked: "Couldn't check who is free",
     shareMine: 'Share mine',
     suggest: 'Suggest dates',
-    suggested: 'Added {{dates}}',
+    suggested: 'Best days: {{dates}}',
     noneFound: 'No other day in the coming weeks has anyone free then. Try other hours.',
   },
   birthday: {

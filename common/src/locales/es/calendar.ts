@@ -124,7 +124,8 @@ export const strings = {
   phone: {
     caption: 'En este teléfono',
     show: 'Mostrar los calendarios de mi teléfono',
-    footnote: 'Aquí son de solo lectura, cuentan para los choques y nunca salen de este dispositivo.',
+    footnote:
+      'Aquí son de solo lectura y cuentan para los choques. Solo sus horas ocupadas pueden salir del dispositivo, si lo eliges en un grupo.',
     none: 'Este teléfono aún no tiene calendarios.',
     readOnly: 'De «{{calendar}}», en tu teléfono. Cámbialo en su app de calendario.',
     needsAccess: 'Permite el acceso en los ajustes para verlos aquí.',

@@ -23,7 +23,7 @@ export const strings = {
     unchecked: 'No se pudo comprobar quién está libre',
     shareMine: 'Compartir lo mío',
     suggest: 'Sugerir fechas',
-    suggested: 'Añadido: {{dates}}',
+    suggested: 'Mejores días: {{dates}}',
     noneFound: 'Ningún otro día de las próximas semanas tiene a alguien libre entonces. Prueba otras horas.',
   },
   birthday: {

@@ -17,7 +17,7 @@ export const strings = {
     unchecked: '空き状況を確認できません',
     shareMine: '自分も共有',
     suggest: '候補日を提案',
-    suggested: '{{dates}}を追加しました',
+    suggested: 'おすすめの日：{{dates}}',
     noneFound: 'この先数週間、その時間に空いている日はほかにありません。別の時間をお試しください。',
   },
   birthday: {

@@ -18,7 +18,7 @@ export const strings = {
     unchecked: '누가 가능한지 확인하지 못했어요',
     shareMine: '나도 공유',
     suggest: '날짜 추천',
-    suggested: '추가함: {{dates}}',
+    suggested: '추천 날짜: {{dates}}',
     noneFound: '앞으로 몇 주 동안 그 시간에 가능한 날이 더 없어요. 다른 시간을 골라 보세요.',
   },
   birthday: {

@@ -128,7 +128,8 @@ export const strings = {
   phone: {
     caption: 'Na tym telefonie',
     show: 'Pokazuj kalendarze z telefonu',
-    footnote: 'Są tu tylko do odczytu, liczą się przy kolizjach i nigdy nie opuszczają urządzenia.',
+    footnote:
+      'Są tu tylko do odczytu i liczą się przy kolizjach. Urządzenie wyśle najwyżej zajęte godziny, jeśli wybierzesz to w grupie.',
     none: 'Na tym telefonie nie ma jeszcze kalendarzy.',
     readOnly: 'Z kalendarza „{{calendar}}” w telefonie. Zmienisz je w aplikacji kalendarza.',
     needsAccess: 'Zezwól na dostęp w ustawieniach, aby je tu zobaczyć.',

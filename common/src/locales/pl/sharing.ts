@@ -25,7 +25,7 @@ export const strings = {
     unchecked: 'Nie udało się sprawdzić, kto ma czas',
     shareMine: 'Udostępnij swój',
     suggest: 'Podpowiedz terminy',
-    suggested: 'Dodano: {{dates}}',
+    suggested: 'Najlepsze dni: {{dates}}',
     noneFound:
       'W najbliższych tygodniach nie ma innego dnia, w którym ktoś ma wtedy czas. Spróbuj innych godzin.',
   },

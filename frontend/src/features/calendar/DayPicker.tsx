@@ -8,7 +8,7 @@ import { useDevice } from '../../contexts/device';
 import { useMonth, useMonthsKeptAround } from '../../services/calendar';
 import { useOnline } from '../../utils/appState';
 import { monthOf, onDay, useToday, weeksOf } from '../../utils/days';
-import { DottedDay } from './DottedDay';
+import { DottedDay, type DayNote } from './DottedDay';
 import { MonthStepper } from './MonthStepper';
 import { WeekdayLetters } from './WeekdayLetters';
 
@@ -19,8 +19,12 @@ interface Props {
   onToggle(day: string): void;
   /** Days before this one cannot be picked. */
   earliest?: string;
-  /** Its month shows first. Otherwise the first chosen day's does, or today's. */
-  openAt?: string;
+}
+
+interface MonthOfDaysProps extends Props {
+  month: string;
+  onMonth(month: string): void;
+  noteOn?(day: string): DayNote | undefined;
 }
 
 function bandOn(ranges: DayRange[], day: string): { starts: boolean; ends: boolean } | undefined {
@@ -33,12 +37,19 @@ function bandOn(ranges: DayRange[], day: string): { starts: boolean; ends: boole
 }
 
 /** A month on which to pick several days. Dots mark those on which I am busy. */
-export function DayPicker({ chosen, ranges = [], onToggle, earliest = '', openAt }: Props): ReactNode {
+export function MonthOfDays({
+  chosen,
+  ranges = [],
+  onToggle,
+  earliest = '',
+  month,
+  onMonth,
+  noteOn,
+}: MonthOfDaysProps): ReactNode {
   const { t } = useTranslation();
   const firstWeekday = useDevice().firstWeekday();
   const today = useToday();
   const online = useOnline();
-  const [month, setMonth] = useState(monthOf(openAt ?? chosen[0] ?? today));
   const mine = useMonth(month);
   useMonthsKeptAround(month);
   const toggle = useLatestCallback(onToggle);
@@ -49,7 +60,7 @@ export function DayPicker({ chosen, ranges = [], onToggle, earliest = '', openAt
 
   return (
     <View>
-      <MonthStepper month={month} earliest={monthOf(earliest)} onChange={setMonth} />
+      <MonthStepper month={month} earliest={monthOf(earliest)} onChange={onMonth} />
       <View style={styles.grid}>
         <WeekdayLetters firstWeekday={firstWeekday} />
         {weeks.map((week, row) => (
@@ -63,6 +74,7 @@ export function DayPicker({ chosen, ranges = [], onToggle, earliest = '', openAt
                   entries={entries}
                   chosen={chosen.includes(day)}
                   band={bandOn(ranges, day)}
+                  note={noteOn && ((day >= earliest && noteOn(day)) || null)}
                   isToday={day === today}
                   disabled={day < earliest && !chosen.includes(day)}
                   onPress={toggle}
@@ -79,6 +91,13 @@ export function DayPicker({ chosen, ranges = [], onToggle, earliest = '', openAt
       )}
     </View>
   );
+}
+
+/** The same, opening on the first chosen day's month, or today's. */
+export function DayPicker(props: Props & { openAt?: string }): ReactNode {
+  const today = useToday();
+  const [month, setMonth] = useState(monthOf(props.openAt ?? props.chosen[0] ?? today));
+  return <MonthOfDays {...props} month={month} onMonth={setMonth} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
@@ -9,15 +10,23 @@ import { radius, TOUCH_SIZE } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { dayLabel, DayNumber } from './DayNumber';
 
-function DayDots({ colours }: { colours: string[] }): ReactNode {
+function DayDots({ colours, isAside }: { colours: string[]; isAside: boolean }): ReactNode {
   const palette = usePalette();
   return (
-    <View style={styles.dots}>
+    <View style={isAside ? styles.dotsAside : styles.dots}>
       {colours.map((colour, place) => (
         <View key={place} style={[styles.dot, { backgroundColor: entryInks(palette, colour).mark }]} />
       ))}
     </View>
   );
+}
+
+/** A word or two under a day's number. */
+export interface DayNote {
+  text: string;
+  /** The same in full, for screen readers. */
+  label: string;
+  isStrong: boolean;
 }
 
 interface Props {
@@ -28,6 +37,8 @@ interface Props {
   isToday: boolean;
   /** Set on a day inside a range of several. */
   band?: { starts: boolean; ends: boolean };
+  /** Null for a day without one, among days that have. */
+  note?: DayNote | null;
   disabled?: boolean;
   onPress(day: string): void;
 }
@@ -42,6 +53,7 @@ export const DottedDay = memo(function DottedDay({
   chosen,
   isToday,
   band,
+  note,
   disabled,
   onPress,
 }: Props): ReactNode {
@@ -50,7 +62,7 @@ export const DottedDay = memo(function DottedDay({
   return (
     <Touchable
       role={role}
-      label={dayLabel(day, entries.length, t)}
+      label={dayLabel(day, entries.length, t) + (note ? `, ${note.label}` : '')}
       aria-checked={chosen}
       disabled={disabled}
       onPress={() => onPress(day)}
@@ -63,8 +75,24 @@ export const DottedDay = memo(function DottedDay({
         ],
       ]}
     >
-      <DayNumber day={day} size="large" chosen={chosen} isToday={isToday} />
-      {entries.length > 0 && <DayDots colours={entries.slice(0, MAX_DOTS).map(({ colour }) => colour)} />}
+      <DayNumber day={day} size={note === undefined ? 'large' : 'small'} chosen={chosen} isToday={isToday} />
+      {note && (
+        <Text
+          variant={note.isStrong ? 'tag' : 'meta'}
+          tone={note.isStrong ? 'good' : 'muted'}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.note}
+        >
+          {note.text}
+        </Text>
+      )}
+      {entries.length > 0 && (
+        <DayDots
+          isAside={note !== undefined}
+          colours={entries.slice(0, MAX_DOTS).map(({ colour }) => colour)}
+        />
+      )}
     </Touchable>
   );
 }, isEqual);
@@ -74,5 +102,7 @@ const styles = StyleSheet.create({
   joinsPrevious: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   joinsNext: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
+  dotsAside: { position: 'absolute', top: 4, left: '50%', marginLeft: 14, gap: 2 },
+  note: { marginTop: -1, fontSize: 10.5, lineHeight: 12 },
   dot: { width: 5, height: 5, borderRadius: radius.pill },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Cake from 'lucide-react-native/icons/cake';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -73,6 +74,7 @@ export function EntryRow({ entry, facts, isOver, onPress, showsPost }: Props): R
         <View style={[styles.stripe, stripe, isFaint && styles.over, post && styles.longStripe]} />
         <View style={styles.words}>
           <View style={styles.titleLine}>
+            {entry.kind === 'birthday' && <Icon icon={Cake} size={16} colour={inks.open.color} />}
             <Text
               variant="strong"
               tone={isFaint ? 'muted' : 'text'}

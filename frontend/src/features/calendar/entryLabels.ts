@@ -18,6 +18,7 @@ export const hoursOf = ({ from, to }: ShownEntry, dates: DateFormats): string =>
 export function timeOnDay(entry: ShownEntry, day: string, t: TFunction): string {
   const dates = dateFormats();
   const { from, to, firstDay } = entry;
+  if (entry.kind === 'birthday') return '';
   if (fillsDay(entry, day)) {
     const count = { day: lengthOf({ firstDay, lastDay: day }), days: lengthOf(entry) };
     return joinFacts(t('calendar.allDay'), count.days > 1 && t('calendar.dayOfDays', count));
@@ -43,6 +44,7 @@ export const originOf = (
   t: TFunction,
 ): string =>
   joinFacts(
+    kind === 'birthday' && t('sharing.birthday.kind'),
     groupName ?? calendarName,
     kind === 'option' && t('calendar.stillVoting'),
     myAnswer === 'no' && t('meetup.answers.no'),

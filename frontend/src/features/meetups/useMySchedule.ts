@@ -12,7 +12,10 @@ export const isChecked = (option: OptionTime, { knownDays }: Schedule): boolean 
   daysOfOption(option).every((day) => knownDays.has(day));
 
 /** My own calendar on the days of these options. It never leaves this device. */
-export const useMySchedule = (options: OptionTime[]): Schedule => useEntriesOn(options.flatMap(daysOfOption));
+export function useMySchedule(options: OptionTime[]): Schedule {
+  const { entries, knownDays } = useEntriesOn(options.flatMap(daysOfOption));
+  return { entries: entries.filter(({ kind }) => kind !== 'birthday'), knownDays };
+}
 
 /** Keeps the days of open polls on the device, so that clashes show offline too. */
 export function useOpenPollDaysKept(): void {

@@ -12,6 +12,7 @@ import { SettingsRow, SwitchRow } from '../../components/SettingsRow';
 import { Sheet, useAfterSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { themedStyles, usePalette } from '../../contexts/palette';
+import { useFollows } from '../../services/follows';
 import { useGroups } from '../../services/groups';
 import { toggled, useCalendarChoice } from '../../services/stores/calendarChoices';
 import { entryInks } from '../../theme/entryInks';
@@ -19,13 +20,24 @@ import { radius } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
 
 /** Everything that the calendar shows, by the ids that `useFilters` gives its entries. */
-function useSources(): { id: string; name: string; colour: string }[] {
+function useSources(): { id: string; name: string; colour: string; detail?: string }[] {
   const { t } = useTranslation();
   const palette = usePalette();
   const [showsPhone] = useCalendarChoice('showsPhoneCalendars');
+  const follows = useFollows().data ?? [];
+  const groups = useGroups().data ?? [];
   return [
     { id: 'personal', name: t('calendar.filters.personal'), colour: personalColour },
-    ...(useGroups().data ?? []),
+    ...follows.map(({ id, name, problem }) => ({
+      id,
+      name,
+      colour: personalColour,
+      detail: problem ? t('follows.keptCopy') : undefined,
+    })),
+    ...groups,
+    ...(groups.length > 0
+      ? [{ id: 'birthday', name: t('sharing.birthday.filter'), colour: palette.accent }]
+      : []),
     ...(showsPhone ? [{ id: 'phone', name: t('calendar.filters.phone'), colour: palette.text }] : []),
   ];
 }
@@ -33,7 +45,10 @@ function useSources(): { id: string; name: string; colour: string }[] {
 /** Tells whether an entry's source is switched on. */
 export function useFilters(): (entry: ShownEntry) => boolean {
   const [hidden] = useCalendarChoice('hiddenSources');
-  return ({ groupId, kind }) => !hidden.includes(groupId ?? kind);
+  return ({ kind, followId, groupId, groupIds }) =>
+    groupIds
+      ? !hidden.includes(kind) && groupIds.some((id) => !hidden.includes(id))
+      : !hidden.includes(followId ?? groupId ?? kind);
 }
 
 /** The header's button, which counts the sources that are hidden, and its sheet. */
@@ -79,10 +94,11 @@ export function FilterButton(): ReactNode {
         }
       >
         <SettingsCard caption={t('calendar.filters.label')}>
-          {sources.map(({ id, name, colour }) => (
+          {sources.map(({ id, name, colour, detail }) => (
             <SwitchRow
               key={id}
               label={name}
+              detail={detail}
               leading={<View style={[styles.dot, { backgroundColor: entryInks(palette, colour).mark }]} />}
               on={!hidden.includes(id)}
               onChange={() => setHidden(toggled(hidden, id))}

@@ -1,6 +1,8 @@
+import type { Group } from '@porchlight/common/contracts/groups';
 import { useNavigation } from '@react-navigation/native';
-import { confirm } from '../../components/feedback';
+import { ask, confirm } from '../../components/feedback';
 import { whenOf } from '../../features/calendar/entryLabels';
+import { useGroups } from '../../services/groups';
 import { dateFormats } from '../../utils/dates';
 import { i18n } from '../../utils/i18n';
 import { paramsOf, type ShownEntry } from '../../utils/shownEntry';
@@ -17,12 +19,39 @@ function showPhoneEntry(entry: ShownEntry): Promise<boolean> {
   });
 }
 
+/** Gives the group to plan something with, if any. */
+function showBirthday(
+  { title: name, start, groupIds }: ShownEntry,
+  myGroups: Group[] = [],
+): Promise<string | undefined> {
+  const groups = myGroups.filter(({ id }) => groupIds?.includes(id));
+  return ask({
+    title: i18n.t('sharing.birthday.of', { name }),
+    message: dateFormats().longDay(start),
+    choices: groups.map(({ id, name: group }) => ({
+      answer: id,
+      label:
+        groups.length > 1 ? i18n.t('sharing.birthday.planWith', { group }) : i18n.t('sharing.birthday.plan'),
+      variant: groups.length > 1 ? 'outlined' : 'filled',
+    })),
+    cancelLabel: i18n.t('general.close'),
+  });
+}
+
 /** An event opens its page, and a meetup or an open option its poll. */
 export function useOpenEntry(onWrite: (entry: ShownEntry) => void): (entry: ShownEntry) => void {
   const navigation = useNavigation();
+  const groups = useGroups().data;
+
+  async function planBirthday(entry: ShownEntry): Promise<void> {
+    const groupId = await showBirthday(entry, groups);
+    if (groupId) navigation.navigate('PollEditor', { groupId, date: entry.start, birthdayOf: entry.id });
+  }
+
   return (entry) => {
     const params = paramsOf(entry);
-    if (entry.groupId) navigation.navigate('Poll', { groupId: entry.groupId, pollId: entry.id });
+    if (entry.kind === 'birthday') void planBirthday(entry);
+    else if (entry.groupId) navigation.navigate('Poll', { groupId: entry.groupId, pollId: entry.id });
     else if (params) navigation.navigate('Entry', params);
     else void showPhoneEntry(entry).then((writes) => writes && onWrite(entry));
   };

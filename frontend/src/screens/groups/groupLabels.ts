@@ -1,5 +1,6 @@
 import { groupLimits, type Group, type GroupSummary } from '@porchlight/common/contracts/groups';
 import type { TFunction } from 'i18next';
+import { describeBirthday, nextBirthdayIn } from '../../features/sharing/birthdays';
 import { dateFormats, daysBetween, describeTimeLeft, type DateFormats } from '../../utils/dates';
 import { addDays } from '../../utils/days';
 
@@ -11,11 +12,14 @@ export function unreadLabelOf(count: number, t: TFunction): string | undefined {
   return count ? t('groups.card.unread', { count }) : undefined;
 }
 
-/** Flash photos come first, since they will not wait. Then a post or a meetup, whichever was last. */
+/** What will not wait comes first: today's birthday, flash photos, a coming birthday. Then the last post or meetup. */
 export function activityOf(group: GroupSummary, now: number, t: TFunction): string {
   const { flash, lastPostAt, lastMetAt } = group;
-  if (flash && Date.parse(flash.expiresAt) > now)
+  const birthday = nextBirthdayIn(group, now);
+  const isToday = birthday && daysBetween(now, birthday.day) === 0;
+  if (flash && Date.parse(flash.expiresAt) > now && !isToday)
     return `${t('groups.card.flash', { count: flash.count })} · ${describeTimeLeft(flash.expiresAt, now, t)}`;
+  if (birthday) return describeBirthday(birthday, now, t);
   if (lastPostAt && lastPostAt > (lastMetAt ?? '')) {
     const recent = [t('groups.card.postToday'), t('groups.card.postYesterday')];
     return (

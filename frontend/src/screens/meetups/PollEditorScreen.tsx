@@ -6,8 +6,9 @@ import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { usePollRights } from '../../features/meetups/pollActions';
+import { useMembers } from '../../services/groups';
 import { usePoll } from '../../services/polls';
-import type { ScreenProps } from '../../utils/routes';
+import type { Routes, ScreenProps } from '../../utils/routes';
 import { MeetupForm } from './editor/MeetupForm';
 import { PollForm } from './editor/PollForm';
 
@@ -52,15 +53,31 @@ function PlanAgainForm({ groupId, pollId }: Props): ReactNode {
   );
 }
 
+function BirthdayForm({ groupId, birthdayOf, date }: Routes['PollEditor']): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Loaded query={useMembers(groupId)} skeleton={skeleton}>
+      {(members) => {
+        const name = members.find(({ userId }) => userId === birthdayOf)?.profile.nickname;
+        return (
+          <PollForm groupId={groupId} slot={{ date }} title={name && t('sharing.birthday.of', { name })} />
+        );
+      }}
+    </Loaded>
+  );
+}
+
 export function PollEditorScreen({ navigation, route }: ScreenProps<'PollEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { groupId, pollId, againPollId, ...slot } = route.params;
+  const { groupId, pollId, againPollId, birthdayOf, ...slot } = route.params;
   if (pollId) return <EditPoll groupId={groupId} pollId={pollId} />;
   return (
     <Screen>
       <Header closes title={t('meetups.newPoll')} onBack={navigation.goBack} />
       {againPollId ? (
         <PlanAgainForm groupId={groupId} pollId={againPollId} />
+      ) : birthdayOf ? (
+        <BirthdayForm {...route.params} />
       ) : (
         <PollForm groupId={groupId} slot={slot} />
       )}

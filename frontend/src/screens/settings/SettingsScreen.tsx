@@ -37,6 +37,7 @@ import { RecentlyDeletedRow } from '../../features/calendar/RecentlyDeletedRow';
 import { Bell } from '../../features/notifications/Bell';
 import { openPaywall } from '../../features/premium/openPaywall';
 import { usePremiumSummary } from '../../features/premium/Paywall';
+import { BirthdayRow } from '../../features/sharing/BirthdayRow';
 import { SYSTEM_THEME_ID, systemTheme } from '../../features/themes/appThemeStore';
 import { ThemePickerSheet } from '../../features/themes/ThemePickerSheet';
 import { useMeAsChanged, useUpdateMe } from '../../services/me';
@@ -190,6 +191,7 @@ export function SettingsScreen(): ReactNode {
             label={t('settings.profiles')}
             onPress={() => navigate('Profiles')}
           />
+          <BirthdayRow />
           <SettingsRow
             icon={BellRing}
             label={t('settings.notifications')}

@@ -36,7 +36,7 @@ import { lengthOf } from '../../../utils/days';
 import { isMissing } from '../../../utils/errors';
 import type { ScreenProps } from '../../../utils/routes';
 import { useNow } from '../../../utils/serverClock';
-import { toShown, type ShownEntry } from '../../../utils/shownEntry';
+import { isEditable, toShown, type ShownEntry } from '../../../utils/shownEntry';
 import { GroupPickerSheet, useWritePost } from '../GroupPickerSheet';
 import { EntryPosts } from './EntryPosts';
 import { PersonalDetails } from './PersonalDetails';
@@ -64,7 +64,9 @@ function EntryCover({ entry }: { entry: ShownEntry }): ReactNode {
   return (
     <View style={[styles.cover, { backgroundColor }]}>
       <Text variant="label" style={{ color }}>
-        {t('calendar.entry.personal')}
+        {entry.followId
+          ? t('follows.entry', { name: entry.calendarName ?? '' })
+          : t('calendar.entry.personal')}
       </Text>
       <ScreenTitle variant="title" selectable style={{ color }}>
         {entry.title}
@@ -108,7 +110,12 @@ function PersonalActions({ entry }: { entry: EntryDetail }): ReactNode {
             onPress: () => navigation.navigate('EventEditor', { copyOf: id, occurrenceStart }),
           },
           { icon: CalendarPlus, label: t('calendar.entry.copyToDays'), onPress: () => setSheet('copy') },
-          { icon: Trash, label: t('general.delete'), danger: true, onPress: deletion.start },
+          isEditable(entry) && {
+            icon: Trash,
+            label: t('general.delete'),
+            danger: true,
+            onPress: deletion.start,
+          },
         ]}
       />
       <CopyToDaysSheet entry={entry} open={sheet === 'copy'} onClose={close} />
@@ -127,11 +134,13 @@ function EntryFooter({ entry, onWrite }: { entry: ShownEntry; onWrite(entry: Sho
     onPress: () => navigation.navigate('EventEditor', { eventId, occurrenceStart }),
   };
   const write = { icon: BookOpen, label: t('calendar.write.action'), onPress: () => onWrite(entry) };
-  const [leading, other] = entry.to <= useNow() ? [write, edit] : [edit, write];
+  const [leading, other] = entry.to <= useNow() || !isEditable(entry) ? [write, edit] : [edit, write];
   return (
     <Footer style={styles.footer}>
       <Button {...leading} style={styles.leading} />
-      <Button variant="quiet" label={other.label} onPress={other.onPress} style={styles.other} />
+      {isEditable(entry) && (
+        <Button variant="quiet" label={other.label} onPress={other.onPress} style={styles.other} />
+      )}
     </Footer>
   );
 }

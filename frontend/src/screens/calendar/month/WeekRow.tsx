@@ -11,9 +11,10 @@ import { entryInks, paintOf } from '../../../theme/entryInks';
 import { dayOf } from '../../../utils/dates';
 import { monthOf, onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
+import { BirthdayBar } from '../BirthdayBar';
 import { unlessSwiped } from '../Swipeable';
 import { CoverTile, EntryBar } from './EntryBar';
-import { boxOfBar, type MonthRow } from './monthLayout';
+import { BAR_FONT_SIZE, boxOfBar, LANE_HEIGHT, type MonthRow } from './monthLayout';
 
 interface DayCellProps {
   day: string;
@@ -105,7 +106,18 @@ export function WeekRow({ row, dayWidth, month, entries, chosen, now, onChoose }
         {bars.map((bar) => {
           const { entry, isCover } = bar.item;
           const key = `${bar.lane} ${bar.column}`;
-          const shared = { ...boxOfBar(bar, dayWidth), title: entry.title };
+          const box = boxOfBar(bar, dayWidth);
+          if (entry.kind === 'birthday')
+            return (
+              <BirthdayBar
+                key={key}
+                entry={entry}
+                height={LANE_HEIGHT - 1}
+                fontSize={BAR_FONT_SIZE}
+                style={[styles.placed, box]}
+              />
+            );
+          const shared = { ...box, title: entry.title };
           return isCover && entry.post?.cover ? (
             <CoverTile
               key={key}
@@ -131,6 +143,7 @@ export function WeekRow({ row, dayWidth, month, entries, chosen, now, onChoose }
 const useStyles = themedStyles((palette) => ({
   week: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.hairline },
   bars: { pointerEvents: 'none' },
+  placed: { position: 'absolute' },
 }));
 
 const styles = StyleSheet.create({

@@ -32,6 +32,7 @@ export function ImportCard(): ReactNode {
         </Text>
         <Text variant="meta">{t(online ? 'events.imports.help' : 'events.imports.offline')}</Text>
         <Button
+          variant="outlined"
           icon={FileUp}
           label={t('events.imports.action')}
           loading={importing.isPending}

@@ -14,6 +14,8 @@ import { RecentlyDeletedRow } from '../../../features/calendar/RecentlyDeletedRo
 import { useExportCalendar } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
 import type { ScreenProps } from '../../../utils/routes';
+import { FollowCard } from './FollowCard';
+import { FollowList } from './FollowList';
 import { ImportCard } from './ImportCard';
 import { ImportList } from './ImportList';
 import { SubscriptionCard } from './SubscriptionCard';
@@ -44,6 +46,8 @@ export function OtherCalendarsScreen({ navigation }: ScreenProps<'OtherCalendars
     <Screen>
       <Header title={t('events.otherCalendars')} onBack={navigation.goBack} />
       <ScrollBody gap={space.lg}>
+        <FollowCard />
+        <FollowList />
         <ImportCard />
         <ImportList />
         <PhoneCalendarsCard />

@@ -2,6 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,10 +11,35 @@ import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
-import { useSubscription, useSwitchSubscription } from '../../../services/calendarFiles';
+import { useIncludePersonal, useSubscription, useSwitchSubscription } from '../../../services/calendarFiles';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { RetryRow } from './RetryRow';
+
+function PersonalEventsRow({ on }: { on: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useIncludePersonal();
+
+  async function turn(wanted: boolean): Promise<void> {
+    const question = {
+      title: t('follows.feed.title'),
+      message: t('follows.feed.message'),
+      action: t('follows.feed.action'),
+    };
+    if (!wanted || (await confirm(question))) mutate(wanted, { onError: showError });
+  }
+
+  return (
+    <SwitchRow
+      icon={UserRound}
+      label={t('follows.feed.label')}
+      detail={on ? t('follows.feed.message') : undefined}
+      on={on}
+      disabled={isPending}
+      onChange={turn}
+    />
+  );
+}
 
 export function SubscriptionCard(): ReactNode {
   const { t } = useTranslation();
@@ -69,6 +95,7 @@ export function SubscriptionCard(): ReactNode {
           onPress={() => openAddress(shown.replace(/^https?/, 'webcal'))}
         />
       )}
+      {since && <PersonalEventsRow on={!!data.includesPersonal} />}
       {since && !shown && (
         <SettingsRow
           icon={RefreshCw}

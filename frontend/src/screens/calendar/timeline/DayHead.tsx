@@ -13,6 +13,7 @@ import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import { onDay, useToday, weekOf } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
+import { BirthdayBar } from '../BirthdayBar';
 import { Swipeable, unlessSwiped } from '../Swipeable';
 import { measures } from './timelineLayout';
 
@@ -42,14 +43,18 @@ export function AllDayRow({ day, entries, now, onOpen }: AllDayRowProps): ReactN
             onPress={() => onOpen(entry)}
             style={styles.target}
           >
-            <Text
-              variant="label"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-              style={[styles.bar, paintOf(palette, entry, now)]}
-            >
-              {entry.title}
-            </Text>
+            {entry.kind === 'birthday' ? (
+              <BirthdayBar entry={entry} height={34} fontSize={14} style={styles.birthday} />
+            ) : (
+              <Text
+                variant="label"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={[styles.bar, paintOf(palette, entry, now)]}
+              >
+                {entry.title}
+              </Text>
+            )}
           </Touchable>
         ))}
       </ScrollView>
@@ -99,6 +104,7 @@ const styles = StyleSheet.create({
   scroller: { maxHeight: 2.5 * TOUCH_SIZE },
   entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingRight: space.gutter },
   target: { flexBasis: '40%', flexGrow: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  birthday: { gap: 6, paddingLeft: 10, borderRadius: radius.sm },
   bar: {
     paddingHorizontal: 9,
     paddingVertical: 6,

@@ -13,6 +13,7 @@ import { dayOf, daysBetween, useDates } from '../../../utils/dates';
 import { onDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { joinFacts } from '../../../utils/text';
+import { BirthdayBar } from '../BirthdayBar';
 import { useDragStyles, type Box } from '../drag/DragLabel';
 import { DragScroller } from '../drag/DragScroller';
 import type { Grab } from '../drag/DragTracker';
@@ -93,16 +94,19 @@ export function LongEntries({ timeline, moves, now, onOpen, onSwipe }: LongEntri
     left: timeline.labels + column * timeline.columnWidth,
     width: length * timeline.columnWidth,
   });
-  const titleOf = (entry: ShownEntry): ReactNode => (
-    <Text
-      variant="label"
-      numberOfLines={1}
-      allowFontScaling={false}
-      style={[smallTitle, styles.bar, paintOf(palette, entry, now)]}
-    >
-      {entry.title}
-    </Text>
-  );
+  const titleOf = (entry: ShownEntry): ReactNode =>
+    entry.kind === 'birthday' ? (
+      <BirthdayBar entry={entry} height={LANE_HEIGHT - 3} fontSize={11.5} />
+    ) : (
+      <Text
+        variant="label"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[smallTitle, styles.bar, paintOf(palette, entry, now)]}
+      >
+        {entry.title}
+      </Text>
+    );
   const grab: Grab<Move> = ({ x, y }) => {
     const { day } = columnAt(timeline, x);
     const inLane = bars.filter(({ lane }) => lane === Math.floor(y / LANE_HEIGHT)).map(({ item }) => item);

@@ -31,6 +31,7 @@ import {
 } from '../../../services/groups';
 import { space } from '../../../theme/scales';
 import { GroupFields } from '../GroupFields';
+import { SharingCard } from './SharingCard';
 
 interface EditGroupSheetProps {
   group: Group;
@@ -110,6 +111,7 @@ export function GroupSettings({ group, others }: Props): ReactNode {
 
   return (
     <View style={styles.settings}>
+      <SharingCard groupId={id} />
       <InlineError error={error ?? updating.error} />
       <SettingsCard caption={t('groups.manage.caption')}>
         {isOwner && (

@@ -26,6 +26,7 @@ interface Props {
   option: ShownOption;
   setting: Setting;
   myEntries: ShownEntry[];
+  whoIsFree?: string;
   error?: string;
   isOpen: boolean;
   onToggle(): void;
@@ -40,6 +41,7 @@ export function DraftOptionCard({
   option,
   setting,
   myEntries,
+  whoIsFree,
   error,
   isOpen,
   onToggle,
@@ -52,7 +54,7 @@ export function DraftOptionCard({
   const when = describeOption(option, useDates(), t);
   const titles = titlesOf(clashesOf(option, myEntries));
   const overlaps = titles && t('meetups.overlaps', { titles });
-  const summary = [when, option.place, overlaps];
+  const summary = [when, option.place, whoIsFree, overlaps];
   return (
     <View role="group" aria-label={when} style={[styles.card, !!error && styles.wrong]}>
       <Row gap={0}>
@@ -64,6 +66,7 @@ export function DraftOptionCard({
         >
           <View style={styles.words}>
             <OptionLabel option={option} />
+            {!!whoIsFree && <Text variant="meta">{whoIsFree}</Text>}
             {!!overlaps && (
               <Text variant="meta" tone="accent">
                 {overlaps}

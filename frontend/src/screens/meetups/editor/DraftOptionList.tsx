@@ -7,17 +7,23 @@ import { useMySchedule } from '../../../features/meetups/useMySchedule';
 import { DraftOptionCard } from './DraftOptionCard';
 import { anotherStart, firstDayOfOption } from './draftOptions';
 import type { CheckedOption } from './pollValues';
+import { useFreeCounts } from './useFreeCounts';
 import type { OptionEditing } from './useOptionEditing';
 
 interface Props {
+  groupId: string;
   /** Some of the options being edited. */
   shown: CheckedOption[];
   editing: OptionEditing;
 }
 
-export function DraftOptionList({ shown, editing }: Props): ReactNode {
+export function DraftOptionList({ groupId, shown, editing }: Props): ReactNode {
   const { t } = useTranslation();
   const { entries } = useMySchedule(shown.map(({ option }) => option));
+  const { noteOn } = useFreeCounts(
+    groupId,
+    shown.map(({ option }) => firstDayOfOption(option)),
+  );
   return shown.map((checked) => {
     const { option, error } = checked;
     const { id, place } = option;
@@ -28,6 +34,7 @@ export function DraftOptionList({ shown, editing }: Props): ReactNode {
         option={option}
         setting={setting}
         myEntries={entries}
+        whoIsFree={noteOn(option)?.label}
         error={error}
         isOpen={id === editing.openId}
         onToggle={() => editing.open(id === editing.openId ? undefined : id)}

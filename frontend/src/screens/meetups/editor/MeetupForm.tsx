@@ -12,7 +12,8 @@ import { space } from '../../../theme/scales';
 import { describeFieldError } from '../../../utils/errors';
 import { OptionLabel } from '../OptionLabel';
 import { titlesOf } from '../pollStatus';
-import { NoteField, OptionDayPicker, TitleField } from './PollFields';
+import { OptionDayPicker } from './OptionDayPicker';
+import { NoteField, TitleField } from './PollFields';
 import { KindFields, SettingFields } from './SettingFields';
 import { useOptionEditing } from './useOptionEditing';
 import { usePollForm } from './usePollForm';
@@ -34,7 +35,13 @@ export function MeetupForm({ meetup }: { meetup: Poll }): ReactNode {
       <ScrollBody gap={space.sm}>
         <TitleField control={form.control} />
         <KindFields setting={setting} onChange={(changes) => change(all, changes)} />
-        <OptionDayPicker picked={[option]} onToggle={(day) => change(all, { day })} />
+        <OptionDayPicker
+          groupId={meetup.groupId}
+          movedId={meetup.id}
+          setting={setting}
+          picked={[option]}
+          onToggle={(day) => change(all, { day })}
+        />
         <SettingFields setting={setting} onChange={(changes) => change(all, changes)} />
         <NoteField control={form.control} />
         <Text variant="meta">

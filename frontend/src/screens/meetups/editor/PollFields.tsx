@@ -1,5 +1,4 @@
 import type { OptionTime } from '@porchlight/common/contracts/polls';
-import { spanOfOption } from '@porchlight/common/rules/clash';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +8,8 @@ import { Row } from '../../../components/Row';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SwitchRow } from '../../../components/SettingsRow';
 import { FormField } from '../../../components/TextField';
-import { DayPicker } from '../../../features/calendar/DayPicker';
-import { dayRangeOf, useToday } from '../../../utils/days';
 import { describeFieldError } from '../../../utils/errors';
 import { serverNow } from '../../../utils/serverClock';
-import { firstDayOfOption } from './draftOptions';
 import { suggestDeadline, type PollFormValues, type PollInput } from './pollValues';
 
 interface Props {
@@ -36,26 +32,6 @@ export function TitleField({ control }: Props): ReactNode {
 export function NoteField({ control }: Props): ReactNode {
   const { t } = useTranslation();
   return <FormField control={control} name="note" label={t('meetups.editor.note')} multiline />;
-}
-
-interface OptionDayPickerProps {
-  picked: OptionTime[];
-  /** The poll's other options, whose month shows first. */
-  others?: OptionTime[];
-  onToggle(day: string): void;
-}
-
-export function OptionDayPicker({ picked, others = [], onToggle }: OptionDayPickerProps): ReactNode {
-  const today = useToday();
-  return (
-    <DayPicker
-      chosen={picked.map(firstDayOfOption)}
-      ranges={picked.filter(({ days }) => days && days > 1).map((option) => dayRangeOf(spanOfOption(option)))}
-      earliest={today}
-      openAt={others.map(firstDayOfOption).find((day) => day >= today)}
-      onToggle={onToggle}
-    />
-  );
 }
 
 export function DeadlineFields({ control, options }: Props & { options: OptionTime[] }): ReactNode {

@@ -13,7 +13,8 @@ import { usePollRights } from '../../../features/meetups/pollActions';
 import { space } from '../../../theme/scales';
 import { OptionLabel } from '../OptionLabel';
 import { DraftOptionList } from './DraftOptionList';
-import { DeadlineFields, NoteField, OptionDayPicker, TitleField } from './PollFields';
+import { OptionDayPicker } from './OptionDayPicker';
+import { DeadlineFields, NoteField, TitleField } from './PollFields';
 import type { PollFormValues } from './pollValues';
 import { KindFields, SettingFields } from './SettingFields';
 import { useOptionEditing } from './useOptionEditing';
@@ -55,7 +56,7 @@ export function PollForm(source: PollFormSource): ReactNode {
         {mayEdit && kept.length > 0 && (
           <View style={styles.part}>
             {optionsCaption}
-            <DraftOptionList shown={kept} editing={editing} />
+            <DraftOptionList groupId={groupId} shown={kept} editing={editing} />
           </View>
         )}
         <Caption>{t(edited && mayEdit ? 'meetups.editor.addDates' : 'meetups.editor.days')}</Caption>
@@ -71,9 +72,13 @@ export function PollForm(source: PollFormSource): ReactNode {
                 )}
           </Text>
           <OptionDayPicker
+            groupId={groupId}
+            setting={current.usual}
             picked={added.map(({ option }) => option)}
             others={stored?.options}
+            closingDay={current.deadline?.day}
             onToggle={editing.toggleDay}
+            onSuggest={editing.addDays}
           />
         </View>
         {/* In a running poll these fields are for new dates alone, so they wait for one. */}
@@ -98,7 +103,7 @@ export function PollForm(source: PollFormSource): ReactNode {
           style={added.length > 0 ? styles.part : styles.noOptions}
         >
           {!edited && added.length > 0 && optionsCaption}
-          <DraftOptionList shown={added} editing={editing} />
+          <DraftOptionList groupId={groupId} shown={added} editing={editing} />
         </View>
         {mayEdit ? (
           <>

@@ -20,6 +20,8 @@ export interface OptionEditing {
   changeUsual(changes: Partial<Setting>): void;
   /** Gives the new option's id, unless the poll is full. */
   add(draft: Omit<DraftOption, 'id'>): string | undefined;
+  /** Adds those that are not picked yet, from the first on, while there is room. */
+  addDays(days: string[]): void;
   toggleDay(day: string): void;
   change(options: CheckedOption[], changes: Partial<DraftOption>): void;
   remove(option: CheckedOption): void;
@@ -43,16 +45,12 @@ export function useOptionEditing(
     ...[...drafts, ...edits].find(({ id }) => id === option.id),
   });
 
-  function add(draft: Omit<DraftOption, 'id'>): string | undefined {
-    if (all.length >= pollLimits.options)
-      return void showToast(t('errors.pollFull', { limit: pollLimits.options }));
-    const added = { ...draft, id: randomUUID() };
-    setDrafts([
-      ...drafts.filter(({ day }) => day <= added.day),
-      added,
-      ...drafts.filter(({ day }) => day > added.day),
-    ]);
-    return added.id;
+  function add(...wanted: Omit<DraftOption, 'id'>[]): string | undefined {
+    const room = Math.max(0, pollLimits.options - all.length);
+    if (wanted.length > room) showToast(t('errors.pollFull', { limit: pollLimits.options }));
+    const added = wanted.slice(0, room).map((draft) => ({ ...draft, id: randomUUID() }));
+    if (added.length > 0) setDrafts([...drafts, ...added].sort((a, b) => a.day.localeCompare(b.day)));
+    return added[0]?.id;
   }
 
   return {
@@ -60,6 +58,8 @@ export function useOptionEditing(
     openId,
     open,
     add,
+    addDays: (days) =>
+      add(...days.flatMap((day) => (drafts.some((draft) => draft.day === day) ? [] : { day }))),
     adjustmentsOf,
     settingOf: (option) => ({ ...usual, ...adjustmentsOf(option) }),
     changeUsual: (changes) => setUsual({ ...usual, ...changes }),

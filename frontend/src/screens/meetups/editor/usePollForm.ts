@@ -30,6 +30,8 @@ export interface PollFormSource {
   model?: Poll;
   /** The time in the calendar that a new one starts from. */
   slot?: TimeSlot;
+  /** The title that goes with the slot. */
+  title?: string;
 }
 
 type PollForm = AppForm<PollFormValues, PollInput, Poll | undefined>;
@@ -41,7 +43,7 @@ interface PollFormHandle extends PollForm {
 }
 
 export function usePollForm(
-  { groupId, edited, model, slot }: PollFormSource,
+  { groupId, edited, model, slot, title = '' }: PollFormSource,
   onInvalid?: (errors: FieldErrors<PollFormValues>) => void,
 ): PollFormHandle {
   const { t } = useTranslation();
@@ -49,7 +51,9 @@ export function usePollForm(
   const create = useCreatePoll().mutateAsync;
   const update = useUpdatePoll().mutateAsync;
   const confirmPoll = useConfirmPoll().mutateAsync;
-  const [initial] = useState(() => (slot ? valuesAt(slot, randomUUID()) : valuesFrom(edited ?? model)));
+  const [initial] = useState(() =>
+    slot ? { ...valuesAt(slot, randomUUID()), title } : valuesFrom(edited ?? model),
+  );
   const [editId] = useState(randomUUID);
   const [revision, setRevision] = useState(edited?.revision ?? 0);
   const values = edited ? { ...valuesFrom(edited, edited.deadline), usual: initial.usual } : initial;

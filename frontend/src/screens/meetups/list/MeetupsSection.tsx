@@ -16,6 +16,7 @@ import { Caption } from '../../../components/Text';
 import { useSession } from '../../../contexts/session';
 import { CalendarAccessBanner } from '../../../features/calendar/CalendarAccessBanner';
 import { useMySchedule } from '../../../features/meetups/useMySchedule';
+import { BirthdayBanner } from '../../../features/sharing/BirthdayBanner';
 import { useMembers } from '../../../services/groups';
 import { usePolls } from '../../../services/polls';
 import { space } from '../../../theme/scales';
@@ -78,12 +79,20 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
     <Loaded query={query} skeleton={[112, 112, 112]}>
       {(polls) =>
         polls.length === 0 ? (
-          <EmptyState icon={CalendarHeart} text={t('meetups.empty')} action={startPoll} />
+          <>
+            <BirthdayBanner groupId={group.id} style={[styles.banner, styles.inset]} />
+            <EmptyState icon={CalendarHeart} text={t('meetups.empty')} action={startPoll} />
+          </>
         ) : (
           <List
             data={agendaOf(polls, group, userId, now)}
             pages={query}
-            ListHeaderComponent={<CalendarAccessBanner style={styles.banner} />}
+            ListHeaderComponent={
+              <>
+                <CalendarAccessBanner style={styles.banner} />
+                <BirthdayBanner groupId={group.id} style={styles.banner} />
+              </>
+            }
             keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
             getItemType={(row) => typeof row}
             renderItem={({ item }) =>
@@ -107,7 +116,11 @@ export function MeetupsSection({ group }: { group: Group }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginTop: space.sm }, heading: { paddingTop: 12 } });
+const styles = StyleSheet.create({
+  banner: { marginTop: space.sm },
+  inset: { marginHorizontal: space.gutter },
+  heading: { paddingTop: 12 },
+});
 
 export function NewPollButton({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
