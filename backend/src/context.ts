@@ -19,7 +19,7 @@ export interface Gateways {
   apple?: AppleGateway;
   /** Without one, no followed calendar can be reached. */
   calendars?: CalendarGateway;
-  /** Without one, notifications reach the inbox only. */
+  /** Without one, notifications reach the inbox and mail only. */
   push?: PushGateway;
   /** Without one, premium comes from the operator's command only. */
   entitlements?: Entitlements;

@@ -64,6 +64,10 @@ export const planning: Tour = {
       await app.go(poll('Walk round the lake'));
       await app.tap('meetup.howWeVoted');
     },
+    async 'meetup-reminders'(app) {
+      await app.dismiss();
+      await app.tap('reminders.changeLabel');
+    },
     'poll-confirmed': (app) => app.dismiss(),
     async 'cancel-meetup-dialog'(app) {
       await app.tap('general.more');

@@ -33,7 +33,7 @@ export function DetailRow({ icon, text, action, actionLabel, onPress }: Props): 
       <View style={styles.row}>
         {mark}
         <Text style={styles.text}>{text}</Text>
-        <Touchable aria-label={actionLabel} onPress={onPress} style={[styles.row, styles.action]}>
+        <Touchable label={actionLabel} onPress={onPress} style={[styles.row, styles.action]}>
           <Text variant="label" tone="accent" style={styles.actionText}>
             {action}
           </Text>
