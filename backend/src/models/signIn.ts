@@ -1,5 +1,5 @@
 import type { Language } from '@porchlight/common/locales/languages';
-import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { users } from './users';
 
@@ -34,6 +34,18 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
+
+/** Kept only to be revoked. One that has no user waits for that. */
+export const appleTokens = pgTable('apple_tokens', {
+  id: primaryId(),
+  userId: uuid()
+    .unique('apple_tokens_user_id_unique')
+    .references(() => users.id, { onDelete: 'set null' }),
+  refreshToken: text().notNull(),
+  attempts: integer().notNull().default(0),
+  /** No server tries to revoke it before this. */
+  heldUntil: instant().notNull(),
+});
 
 /** Counts of attempts that every server must agree on. Keys are hashed, so no address is kept. */
 export const rateWindows = pgTable('rate_windows', {

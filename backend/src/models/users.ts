@@ -21,6 +21,8 @@ export const users = pgTable('users', {
   calendarSync: boolean().notNull().default(true),
   /** MM-DD. */
   birthday: text(),
+  /** Set while the operator keeps them from signing in. */
+  suspendedAt: instant(),
   createdAt: instant().notNull(),
 });
 

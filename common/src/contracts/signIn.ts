@@ -51,6 +51,8 @@ export type LinkRequest = z.infer<typeof linkRequest>;
 const appleIdentity = z.object({
   idToken: z.string().min(1).max(8000),
   nonce: z.string().min(1).max(200),
+  /** Lets the server revoke the sign-in when the account is deleted. */
+  authorizationCode: line(1, 2000).optional(),
   /** Apple tells it only the first time. */
   name: line(0, 500).optional(),
   language: languageTag.optional(),

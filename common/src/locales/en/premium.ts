@@ -32,8 +32,10 @@ export const strings = {
   restore: 'Restore purchases',
   restored: 'Your plan is up to date',
   offline: "You're offline. Connect to start a trial, subscribe or restore.",
-  noStore:
-    'Purchases are not available in this version of Porchlight. Whoever runs your Porchlight can turn on Premium for you.',
+  renewal:
+    'A subscription costs {{price}}, charged to your store account, and renews by itself until you cancel.',
+  howToCancel: 'To cancel, open Subscriptions in your store account at least 24 hours before it renews.',
+  noStore: "Premium can't be bought in this version of Porchlight.",
   pending: {
     title: 'The store has your order',
     text: 'Premium turns on by itself as soon as it is confirmed. There is no need to buy it again.',

@@ -32,8 +32,11 @@ export const strings = {
   restore: 'Restaurar compras',
   restored: 'Tu plan está al día',
   offline: 'No tienes conexión. Conéctate para probar, suscribirte o restaurar.',
-  noStore:
-    'Las compras no están disponibles en esta versión de Porchlight. Quien administra tu Porchlight puede activarte Premium.',
+  renewal:
+    'La suscripción cuesta {{price}}, se cobra en tu cuenta de la tienda y se renueva sola hasta que la canceles.',
+  howToCancel:
+    'Para cancelarla, abre Suscripciones en tu cuenta de la tienda al menos 24 horas antes de la renovación.',
+  noStore: 'Premium no se puede comprar en esta versión de Porchlight.',
   pending: {
     title: 'La tienda tiene tu pedido',
     text: 'Premium se activará solo en cuanto se confirme. No hace falta volver a comprarlo.',

@@ -32,7 +32,9 @@ export const strings = {
   restore: '구매 복원',
   restored: '플랜을 최신 상태로 확인했어요',
   offline: '오프라인 상태예요. 체험, 구독, 복원을 하려면 연결이 필요해요.',
-  noStore: '이 버전의 Porchlight에서는 구매할 수 없어요. Porchlight 운영자가 프리미엄을 켜 줄 수 있어요.',
+  renewal: '구독료는 {{price}}이며 스토어 계정으로 청구되고, 해지할 때까지 자동으로 갱신돼요.',
+  howToCancel: '해지하려면 갱신 24시간 전까지 스토어 계정의 구독 메뉴를 열어 주세요.',
+  noStore: '이 버전의 Porchlight에서는 프리미엄을 구매할 수 없어요.',
   pending: {
     title: '스토어에 주문이 접수됐어요',
     text: '확인되는 대로 프리미엄이 자동으로 켜져요. 다시 구매하지 않아도 돼요.',

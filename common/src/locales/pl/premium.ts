@@ -32,8 +32,11 @@ export const strings = {
   restore: 'Przywróć zakupy',
   restored: 'Twój plan jest aktualny',
   offline: 'Brak połączenia. Połącz się, aby zacząć okres próbny, kupić lub przywrócić Premium.',
-  noStore:
-    'Zakupy nie są dostępne w tej wersji Porchlight. Premium może włączyć osoba, która prowadzi Twój Porchlight.',
+  renewal:
+    'Subskrypcja kosztuje {{price}}, jest opłacana z Twojego konta w sklepie i odnawia się sama, dopóki jej nie anulujesz.',
+  howToCancel:
+    'Aby ją anulować, otwórz Subskrypcje na koncie w sklepie co najmniej 24 godziny przed odnowieniem.',
+  noStore: 'W tej wersji Porchlight nie można kupić Premium.',
   pending: {
     title: 'Sklep przyjął zamówienie',
     text: 'Premium włączy się samo, gdy tylko zostanie potwierdzone. Nie trzeba kupować ponownie.',
