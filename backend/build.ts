@@ -2,7 +2,9 @@ import { readdirSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
-const commands = ['main', 'premium', 'backup', 'restore', 'checkPhotos'].map((name) => `src/${name}.ts`);
+const commands = ['main', 'premium', 'reports', 'backup', 'restore', 'checkPhotos'].map(
+  (name) => `src/${name}.ts`,
+);
 
 // A `*.process.ts` file runs in a child process, so it is a bundle of its own beside main.js.
 const childProcesses = readdirSync('src', { recursive: true, encoding: 'utf8' })

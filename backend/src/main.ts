@@ -21,7 +21,7 @@ await runUntilStopped(async () => {
     clock: { now: () => new Date() },
     gateways: {
       ...gatewaysFromSettings(settings),
-      apple: appleGateway(settings.APP_ID),
+      apple: appleGateway(settings),
       calendars: httpCalendars(isPublicAddress),
     },
   };

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 const loopbackHosts = ['localhost', '127.0.0.1', '[::1]'];
@@ -13,6 +14,21 @@ const publicUrl = z
 
 const count = (fallback: number): z.ZodDefault<z.ZodCoercedNumber> =>
   z.coerce.number('must be a whole number above 0').int().positive().default(fallback);
+
+const ownPage = z
+  .url({ protocol: /^https?$/, normalize: true, error: 'must be the address of a web page' })
+  .optional();
+
+const appleKey = z.string().transform((pem, context) => {
+  try {
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    if (key.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key;
+  } catch {
+    // Refused below, like a key of another kind.
+  }
+  context.addIssue("must be the text of Apple's .p8 key file");
+  return z.NEVER;
+});
 
 const schema = z.object({
   DATABASE_URL: z
@@ -35,11 +51,22 @@ const schema = z.object({
     .string("must be the ten characters of Apple's team id")
     .regex(/^[A-Z0-9]{10}$/)
     .optional(),
+  APPLE_KEY_ID: z
+    .string("must be the ten characters of the key's id")
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  APPLE_PRIVATE_KEY: appleKey.optional(),
   ANDROID_CERT_SHA256: z
     .string('must be a fingerprint such as 14:6D:E9:…')
     .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)
     .optional(),
   SENTRY_DSN: z.url({ protocol: /^https?$/, error: "must be a Sentry project's DSN" }).optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  OPERATOR_EMAIL: z.email('must be an address such as help@example.com').optional(),
+  PRIVACY_URL: ownPage,
+  TERMS_URL: ownPage,
+  CONTACT_URL: ownPage,
   READS_PER_MINUTE: count(60_000),
   WRITES_PER_MINUTE: count(3000),
   PHOTO_GB_PER_USER: z.coerce.number('must be a number above 0').positive().default(20),
@@ -71,11 +98,20 @@ export function trustedProxies({ TRUST_PROXY, HOST }: Settings): string[] | unde
 /** Stops the server from starting, with words for the operator and no stack. */
 export class StartupError extends Error {}
 
+function withWholeAppleKey(settings: Settings): Settings {
+  const missing = (['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const).find(
+    (name) => !settings[name],
+  );
+  if (missing && (settings.APPLE_KEY_ID || settings.APPLE_PRIVATE_KEY))
+    throw new StartupError(`${missing} must be given with the other APPLE_* settings.`);
+  return settings;
+}
+
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).filter(([, value]) => value);
   const namesBucket = given.some(([name]) => name.startsWith('S3_') && name in withBucket.shape);
   const result = (namesBucket ? withBucket : withFolder).safeParse(Object.fromEntries(given));
-  if (result.success) return result.data;
+  if (result.success) return withWholeAppleKey(result.data);
   throw new StartupError(
     result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'),
   );

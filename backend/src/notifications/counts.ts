@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { notificationBatches as batches } from '../models/notifications';
-import { kindRules, type KindRules, type Now } from './kinds';
+import { ifBlocking, isOnShownPost, isShown } from '../services/visibility';
+import { blockedByRecipient, kindRules, type KindRules, type Now } from './kinds';
 
 /** Queries that use what is built here give the time under this name. */
 const now = sql.placeholder('now');
@@ -14,17 +15,29 @@ function byKind<Value>(valueOf: (rules: KindRules) => SQL | undefined, otherwise
   return sql`(case ${batches.kind} ${sql.join(cases, sql` `)} else ${otherwise} end)`;
 }
 
+/** Whose doing the whole of the selected batch is. Where a batch mixes people, its items leave out the blocked. */
+const soleActor = byKind(
+  ({ items, passesBlocks }) => (items?.actorProfileId || passesBlocks ? sql`null` : undefined),
+  sql`${batches.actorProfileId}`,
+);
+
+const isBatchShown = ifBlocking(
+  sql`${isShown(soleActor, blockedByRecipient)} and ${isOnShownPost(batches.postId, blockedByRecipient)}`,
+  sql`true`,
+  blockedByRecipient,
+);
+
 /**
  * Join it laterally for `batchCount`. "offset 0" has each batch counted once, however often the count is used.
  * While some of a batch's items are unseen, only those count.
  */
-export const tally: SQL = sql`(select ${byKind(
+export const tally: SQL = sql`(select case when ${isBatchShown} then ${byKind(
   ({ items }) => {
     const unseen = items?.isSeen ? sql`nullif(count(*) filter (where not ${items.isSeen}), 0)` : sql`null`;
     return items && sql`(select coalesce(${unseen}, count(*)) from ${items.from(now)})`;
   },
   sql`1`,
-)}::int as count offset 0) as tally`;
+)}::int else 0 end as count offset 0) as tally`;
 
 /** How many things the selected batch stands for now. At 0 it is neither shown nor sent. */
 export const batchCount = sql<number>`tally.count`;

@@ -13,6 +13,7 @@ import { postHearts, posts } from '../models/posts';
 import { awaitsAnswer, mayAttend } from '../services/polls/conditions';
 import { withParts } from '../services/posts/columns';
 import { chatReadUpTo, isByAnother, isFlashUnseen, isMessageUnseen, isPostUnseen } from '../services/unread';
+import { isShown, profilesBlockedBy } from '../services/visibility';
 
 /** News joins a burst when it comes within this long of the last. */
 export const BURST_GAP = 10 * MINUTE;
@@ -54,6 +55,8 @@ export interface KindRules {
   gathersFor?: number;
   /** The wait starts again with each item, and the push ends the burst. */
   waitsForQuiet?: boolean;
+  /** It changes the recipient's own plans, so it comes even from someone whom they blocked. */
+  passesBlocks?: boolean;
   /** Without it, a batch stands for one thing. */
   items?: Items;
   /** Its text says when and where its poll or meetup is. */
@@ -68,6 +71,8 @@ export interface KindRules {
 
 export const personBehind = (profileId: SQLWrapper): SQL =>
   sql`(select writer.user_id from ${profiles} writer where writer.id = ${profileId})`;
+
+export const blockedByRecipient: SQL = profilesBlockedBy(batches.recipientId);
 
 const inBurst = (at: SQLWrapper): SQL => sql`${at} between ${batches.firstAt} and ${batches.lastAt}`;
 
@@ -118,7 +123,8 @@ const commentItems = (isInBatch: (now: Now) => SQL, covers: (other: SQLWrapper) 
 });
 
 const livePhotos = (now: Now): SQL =>
-  sql`${flashPhotos} where ${flashPhotos.groupId} = ${batches.groupId} and ${flashPhotos.expiresAt} > ${now}`;
+  sql`${flashPhotos} where ${flashPhotos.groupId} = ${batches.groupId} and ${flashPhotos.expiresAt} > ${now}
+    and ${isShown(flashPhotos.uploaderProfileId, blockedByRecipient)}`;
 
 const toPoll = ({ groupId, pollId }: Target): string => screenPath('Poll', { groupId, pollId });
 const toPost = ({ groupId, postId }: Target): string => screenPath('Post', { groupId, postId });
@@ -136,6 +142,7 @@ const askingRules: KindRules = {
 
 const settlingRules: KindRules = {
   ...aboutPoll,
+  passesBlocks: true,
   mailTopic: 'meetups',
   isSeen: sql`(exists (select from ${pollViews}
       where ${pollViews.pollId} = ${batches.pollId} and ${pollViews.userId} = ${batches.recipientId}
@@ -192,6 +199,7 @@ export const kindRules: Record<NotificationKind, KindRules> = {
       from: () => sql`${chatMessages}
         where ${chatMessages.groupId} = ${batches.groupId} and ${inBurst(chatMessages.sentAt)}
           and ${chatMessages.pollId} = ${batches.pollId} and ${chatMessages.event} is null
+          and ${isShown(chatMessages.profileId, blockedByRecipient)}
           and ${isByAnother(chatMessages.profileId, { groupId: batches.groupId, userId: batches.recipientId })}`,
       at: chatMessages.sentAt,
       actorProfileId: chatMessages.profileId,
@@ -206,7 +214,8 @@ export const kindRules: Record<NotificationKind, KindRules> = {
     waitsForQuiet: true,
     items: {
       from: () => sql`${postHearts} where ${postHearts.postId} = ${batches.postId}
-        and ${inBurst(postHearts.createdAt)} and ${postHearts.userId} <> ${batches.recipientId}`,
+        and ${inBurst(postHearts.createdAt)} and ${postHearts.userId} <> ${batches.recipientId}
+        and ${isShown(postHearts.profileId, blockedByRecipient)}`,
       at: postHearts.createdAt,
       actorProfileId: postHearts.profileId,
     },
@@ -257,7 +266,7 @@ export const kindRules: Record<NotificationKind, KindRules> = {
     items: {
       from: () => sql`${memberships} joiner
         where joiner.group_id = ${batches.groupId} and ${inBurst(sql`joiner.joined_at`)}
-          and joiner.user_id <> ${batches.recipientId}`,
+          and joiner.user_id <> ${batches.recipientId} and ${isShown(sql`joiner.first_profile_id`, blockedByRecipient)}`,
       at: sql`joiner.joined_at`,
       actorProfileId: sql`joiner.first_profile_id`,
     },

@@ -11,6 +11,7 @@ import { postHearts, posts } from '../models/posts';
 import type { Activity } from '../services/activities';
 import { awaitsAnswer } from '../services/polls/conditions';
 import { mainPostId } from '../services/posts/columns';
+import { isShown, profilesBlockedBy } from '../services/visibility';
 import { notify, type NotificationInput } from './batches';
 import { followsFlashComment, followsThread, isWriterOf, kindRules } from './kinds';
 
@@ -143,11 +144,13 @@ export async function notifyOfActivity(context: Context, activity: Activity): Pr
     .where(eq(profiles.id, actorProfileId));
   const notification = actor && (await detailsOf(db, activity, actor.userId, clock.now()));
   if (!notification) return false;
+  const { gathersFor, passesBlocks } = kindRules[notification.kind];
   const audience = and(
     ne(memberships.userId, actor.userId),
     lte(memberships.joinedAt, notification.at),
+    passesBlocks ? undefined : isShown(sql`${actorProfileId}::uuid`, profilesBlockedBy(memberships.userId)),
     notification.audience,
   );
   await notify(context, { ...notification, groupId, actorProfileId, audience });
-  return !kindRules[notification.kind].gathersFor;
+  return !gathersFor;
 }

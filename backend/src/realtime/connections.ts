@@ -76,6 +76,10 @@ export class Connections {
     return this.byUser.size === 0;
   }
 
+  has(userId: string): boolean {
+    return this.byUser.has(userId);
+  }
+
   of(userId: string): Iterable<Connection> {
     return this.byUser.get(userId) ?? [];
   }

@@ -2,9 +2,10 @@ import { closeCodes, type ServerFrame } from '@porchlight/common/contracts/realt
 import { SECOND } from '@porchlight/common/durations';
 import type { Context } from '../context';
 import type { Serializable } from '../lib/serializable';
-import { userIdsOf, type Announcement } from '../services/announce';
+import { readersOf, userIdsOf, type Announcement } from '../services/announce';
 import { findMessage } from '../services/chat/history';
 import { findSharedPoll } from '../services/polls/reading';
+import { NO_BLOCKS, type Blocker } from '../services/visibility';
 import type { Connections } from './connections';
 
 const MAX_WAITING = 10_000;
@@ -12,17 +13,42 @@ const MAX_WAIT = 15 * SECOND;
 
 type NotificationInput = Exclude<Announcement, { kind: 'signedOut' }>;
 
+interface Delivery {
+  userIds: string[];
+  frame: Serializable<ServerFrame> | undefined;
+}
+
 async function frameOf(
   context: Context,
-  news: NotificationInput,
-): Promise<Serializable<ServerFrame> | undefined> {
-  if (news.kind === 'frame') return news.frame;
+  news: Extract<Announcement, { id: string }>,
+  reader: Blocker,
+): Promise<Delivery['frame']> {
   if (news.kind === 'message') {
-    const message = await findMessage(context, news.id);
+    const message = await findMessage(context, news.id, reader);
     return message && { type: 'chat:new', message };
   }
-  const poll = await findSharedPoll(context, news.id);
+  const poll = await findSharedPoll(context, news.id, reader);
   return poll && { type: 'poll:state', groupId: poll.groupId, pollId: poll.id, state: poll.state, poll };
+}
+
+/** A record is read once for all who have blocked nobody, and again for each of the others who is connected. */
+async function deliveriesOf(
+  context: Context,
+  connections: Connections,
+  news: NotificationInput,
+): Promise<Delivery[]> {
+  if (news.kind === 'frame') return [{ userIds: await userIdsOf(context, news.to), frame: news.frame }];
+  const [readers, frame] = await Promise.all([
+    readersOf(context, news.to),
+    frameOf(context, news, NO_BLOCKS),
+  ]);
+  const shared: Delivery = { userIds: [], frame };
+  const own: Promise<Delivery>[] = [];
+  for (const reader of readers.filter(({ userId }) => connections.has(userId))) {
+    if (reader.blockedProfileIds.length === 0) shared.userIds.push(reader.userId);
+    else own.push(frameOf(context, news, reader).then((seen) => ({ userIds: [reader.userId], frame: seen })));
+  }
+  return [shared, ...(await Promise.all(own))];
 }
 
 /**
@@ -48,12 +74,9 @@ export function createFanOut(
     const timer = setTimeout(fail, MAX_WAIT).unref();
     joined.waiting += 1;
     try {
-      const [userIds, frame] = await Promise.all([
-        userIdsOf(context, news.to),
-        frameOf(context, news),
-        joined.last,
-      ]);
-      if (frame && line === joined) connections.send(userIds, frame);
+      const [deliveries] = await Promise.all([deliveriesOf(context, connections, news), joined.last]);
+      for (const { userIds, frame } of deliveries)
+        if (frame && line === joined) connections.send(userIds, frame);
     } catch (error) {
       fail(error);
     } finally {

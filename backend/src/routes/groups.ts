@@ -18,6 +18,7 @@ import {
   activateProfile,
   createProfile,
   listProfiles,
+  resetProfile,
   retireProfile,
   updateProfile,
 } from '../services/groups/profiles';
@@ -65,5 +66,6 @@ export function profileRoutes(app: FastifyInstance, context: Context): void {
     updateProfile(context, viewer, params.id, body),
   );
   serve(app, profilesApi.activate, ({ viewer, params }) => activateProfile(context, viewer, params.id));
+  serve(app, profilesApi.reset, ({ viewer, params }) => resetProfile(context, viewer, params.id));
   serve(app, profilesApi.retire, ({ viewer, params }) => retireProfile(context, viewer, params.id));
 }

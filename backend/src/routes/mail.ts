@@ -1,21 +1,10 @@
 import { mailApi } from '@porchlight/common/contracts/mail';
-import { nearestLanguage } from '@porchlight/common/locales/languages';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { HttpError } from '../lib/errors';
 import { drawPage, unsubscribe, unsubscribePage } from '../notifications/mail/unsubscribing';
+import { browserLanguage, sendPage } from './pages';
 import { serve } from './serve';
-
-const sendPage = (reply: FastifyReply, html: string): FastifyReply =>
-  reply
-    .type('text/html; charset=utf-8')
-    .headers({
-      'content-security-policy':
-        "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; frame-ancestors 'none'",
-      'referrer-policy': 'no-referrer',
-      'x-robots-tag': 'noindex',
-    })
-    .send(html);
 
 export function unsubscribeRoutes(app: FastifyInstance, context: Context): void {
   // Mail services post a form in either encoding (RFC 8058), and the address says all that is needed.
@@ -24,11 +13,10 @@ export function unsubscribeRoutes(app: FastifyInstance, context: Context): void 
     { parseAs: 'buffer' },
     (_request, _form, done) => done(null),
   );
-  app.setErrorHandler(async (error, { headers }, reply) => {
+  app.setErrorHandler(async (error, request, reply) => {
     const isBadLink = error instanceof HttpError && [400, 404].includes(error.status);
-    if (!isBadLink || !headers.accept?.includes('text/html')) throw error;
-    const language = nearestLanguage(...(headers['accept-language']?.split(/[,;]/) ?? []));
-    return sendPage(reply.code(404), await drawPage(context, language, 'unknown'));
+    if (!isBadLink || !request.headers.accept?.includes('text/html')) throw error;
+    return sendPage(reply.code(404), await drawPage(context, browserLanguage(request), 'unknown'));
   });
 
   serve(app, mailApi.unsubscribePage, async ({ params }, reply) =>

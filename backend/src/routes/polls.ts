@@ -7,6 +7,7 @@ import { listMessages, markRead } from '../services/chat/history';
 import { deleteMessage, sendMessage } from '../services/chat/sending';
 import { remindUnanswered, setAttendance } from '../services/polls/attendance';
 import { createPoll } from '../services/polls/creating';
+import { deletePoll } from '../services/polls/deleting';
 import { updatePoll } from '../services/polls/editing';
 import { listPolls } from '../services/polls/lists';
 import { listMeetups, listOpenOptions } from '../services/polls/meetups';
@@ -34,6 +35,7 @@ export function pollRoutes(app: FastifyInstance, context: Context): void {
   serve(app, pollsApi.vote, ({ viewer, params, body }) => castVote(context, viewer, params.id, body));
   serve(app, pollsApi.confirm, ({ viewer, params, body }) => confirmPoll(context, viewer, params.id, body));
   serve(app, pollsApi.cancel, ({ viewer, params }) => cancelPoll(context, viewer, params.id));
+  serve(app, pollsApi.remove, ({ viewer, params }) => deletePoll(context, viewer, params.id));
   serve(app, pollsApi.attend, ({ viewer, params, body }) => setAttendance(context, viewer, params.id, body));
   serve(app, pollsApi.remind, ({ viewer, params }) => remindUnanswered(context, viewer, params.id));
   serve(app, pollsApi.repeat, ({ viewer, params, body }) => setRepeat(context, viewer, params.id, body));

@@ -22,6 +22,8 @@ interface Membership {
   profileId: string;
 }
 
+type GuardedMembership = Membership & { isShown?: boolean };
+
 export interface Access<Guarded> extends Membership {
   record: Guarded;
 }
@@ -33,9 +35,12 @@ export const ofMembership = <Value>(groupId: SQLWrapper, value: SQLWrapper): SQL
   sql`(select ${value} from ${memberships}
     where ${and(eq(memberships.groupId, groupId), eq(memberships.userId, sql.placeholder('viewerId')))})`;
 
-/** Select it as `membership` beside a record, for `readWithAccess`. */
-export const membershipIn = (groupId: SQLWrapper): SQL<Membership | null> =>
-  ofMembership(groupId, jsonOf({ role: memberships.role, profileId: profileInUse }));
+/** Select it as `membership` beside a record, for `readWithAccess`. A record that a block hides is not found. */
+export const membershipIn = (groupId: SQLWrapper, isShown?: SQL): SQL<GuardedMembership | null> =>
+  ofMembership(
+    groupId,
+    jsonOf({ role: memberships.role, profileId: profileInUse, ...(isShown && { isShown }) }),
+  );
 
 /** How a query for `listWithAccess` names its group. For a non-member it matches nothing. */
 export const inAccessibleGroup = (groupId: SQLWrapper): SQL =>
@@ -45,21 +50,28 @@ const membershipOfGroup = prepared('membership_of_group', (db) =>
   db.select({ membership: membershipIn(wantedGroupId) }).from(sql`(select) as one_row`),
 );
 
+/** The placeholders that say who is reading. */
+export const viewerValues = ({ id, blockedProfileIds }: Viewer): Record<string, unknown> => ({
+  viewerId: id,
+  blockedProfileIds,
+});
+
 const selectAs = <Row>(
   { db, clock }: Context,
   viewer: Viewer,
   query: PreparedSelect<Row>,
   values: object,
-): Promise<Row[]> => query(db).execute({ now: clock.now().toISOString(), ...values, viewerId: viewer.id });
+): Promise<Row[]> =>
+  query(db).execute({ now: clock.now().toISOString(), ...values, ...viewerValues(viewer) });
 
 /** The one gate to a group's records. To a non-member, missing and forbidden look the same. */
 function checkAccess<Guarded extends GroupRecord>(
   viewer: Viewer,
   record: Guarded,
-  membership: Membership | null | undefined,
+  membership: GuardedMembership | null | undefined,
   right: Right = 'member',
 ): Access<Guarded> {
-  const { role, profileId } = found(membership ?? undefined);
+  const { role, profileId } = found(membership?.isShown === false ? undefined : membership);
   const owner = role === 'owner';
   const author = record.authorUserId === viewer.id;
   const holds = { member: true, owner, author, authorOrOwner: author || owner };
@@ -79,7 +91,7 @@ export async function requireAccess<Guarded extends GroupRecord>(
   return checkAccess(viewer, record, row?.membership, right);
 }
 
-/** Reads a record and the membership in one round trip. The query is also given `viewerId` and `now`. */
+/** Reads a record and the membership in one round trip. The query is also given `viewerValues` and `now`. */
 export async function readWithAccess<Row extends GroupRecord & { membership: Membership | null }>(
   context: Context,
   viewer: Viewer,

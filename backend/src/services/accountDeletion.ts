@@ -7,8 +7,10 @@ import type { Serializable } from '../lib/serializable';
 import { groups, profiles } from '../models/groups';
 import { media } from '../models/media';
 import { postPhotos } from '../models/posts';
+import { reports } from '../models/safety';
 import { deletedAccounts } from '../models/signIn';
 import { users } from '../models/users';
+import { queueDueWork } from './activities';
 import { announce, announceChange } from './announce';
 import { abandonDeletedGroups } from './groups/deletion';
 import { dropMembership } from './groups/membership';
@@ -28,7 +30,7 @@ export async function deleteAccount(
     // Only "for update" stops new rows from pointing here. A write under way ends before these locks, and is
     // seen by all that follows, or else fails its foreign key.
     const [row] = await tx.select().from(users).where(eq(users.id, viewer.id)).for('update');
-    const { id: userId, email } = found(row);
+    const { id: userId, email, appleSubject } = found(row);
     if (await tx.$count(groups, and(eq(groups.ownerId, userId), isNull(groups.purgeAt))))
       throw new HttpError(409, 'ownsGroups');
     const own = await tx
@@ -63,6 +65,9 @@ export async function deleteAccount(
 
     await abandonDeletedGroups(tx, userId);
     if (email) await forgetSignInLinks(tx, email);
+    // These hold a copy of their nickname.
+    await tx.delete(reports).where(and(eq(reports.authorId, userId), eq(reports.kind, 'profile')));
+    if (appleSubject) await queueDueWork(tx, 'revokeAppleTokens');
     await tx.delete(users).where(eq(users.id, userId));
     await tx.insert(deletedAccounts).values({ idHash: hashSecret(userId) });
     await announce(tx, { kind: 'signedOut', userId });

@@ -42,3 +42,8 @@ export const queueing = (activityJson: string | Placeholder): SQL => sql`(
 export async function recordActivity(queries: Queries, activity: Activity): Promise<void> {
   await queries.execute(sql`select ${queueing(JSON.stringify(activity))}`);
 }
+
+/** Has some due work run after the commit, instead of at the next minute. */
+export async function queueDueWork(tx: Queries, name: 'mailNewReports' | 'revokeAppleTokens'): Promise<void> {
+  await tx.execute(sql`select from graphile_worker.add_job(${name}, job_key := ${name}, max_attempts := 1)`);
+}

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import { prepared } from '../database/sql';
 import { memberships } from '../models/groups';
+import { profilesBlockedBy, type Blocker } from './visibility';
 
 export const ANNOUNCEMENT_CHANNEL = 'porchlight';
 
@@ -47,3 +48,16 @@ export async function userIdsOf({ db }: Context, audience: Audience): Promise<st
   if ('userId' in audience) return [audience.userId];
   return (await membersOf(db).execute(audience)).map(({ userId }) => userId);
 }
+
+const readersIn = prepared('audience_readers', (db) =>
+  db
+    .select({ userId: memberships.userId, blockedProfileIds: profilesBlockedBy(memberships.userId) })
+    .from(memberships)
+    .where(eq(memberships.groupId, sql.placeholder('groupId'))),
+);
+
+/** The same with each member's blocks, for an event that carries what someone wrote. */
+export const readersOf = (
+  { db }: Context,
+  audience: { groupId: string },
+): Promise<(Blocker & { userId: string })[]> => readersIn(db).execute(audience);

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { memberships, profiles } from '../models/groups';
 import { premiumAt, users } from '../models/users';
+import { isShown } from './visibility';
 
 /** Select as `author: authorColumns` over a left join of profiles; a deleted account gives null. */
 export const authorColumns = {
@@ -9,6 +10,12 @@ export const authorColumns = {
   nickname: profiles.nickname,
   avatarMediaId: profiles.avatarMediaId,
   colourIndex: profiles.colourIndex,
+};
+
+/** For where a blocked person is still named, as a member or a poll's creator. Their picture is left out. */
+export const memberColumns = {
+  ...authorColumns,
+  avatarMediaId: sql<string | null>`case when ${isShown(profiles.id)} then ${profiles.avatarMediaId} end`,
 };
 
 const { userId, activeProfileId, firstProfileId } = memberships;

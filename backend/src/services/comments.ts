@@ -20,13 +20,14 @@ import { flashPhotos } from '../models/flash';
 import { profiles } from '../models/groups';
 import { media } from '../models/media';
 import { postPhotos, posts } from '../models/posts';
-import { membershipIn, readWithAccess, requireAccess, type Access } from './access';
+import { membershipIn, readWithAccess, requireAccess, viewerValues, type Access } from './access';
 import { recordActivity } from './activities';
 import { announceChange } from './announce';
 import { authorColumns } from './authors';
-import { mainPostId, pictureColumns, withParts } from './posts/columns';
+import { mainPostId, pictureColumns, withShownParts } from './posts/columns';
 import { searchWordsOf } from './search/words';
 import type { Viewer } from './sessions';
+import { isPostShown, isShown, NO_BLOCKS } from './visibility';
 
 const given = sql.placeholder;
 
@@ -41,7 +42,11 @@ interface Parent {
 
 const postPhotoParent = prepared('post_photo_parent', (db) =>
   db
-    .select({ groupId: posts.groupId, postId: posts.id, membership: membershipIn(posts.groupId) })
+    .select({
+      groupId: posts.groupId,
+      postId: posts.id,
+      membership: membershipIn(posts.groupId, isPostShown()),
+    })
     .from(postPhotos)
     .innerJoin(posts, eq(posts.id, postPhotos.postId))
     .where(eq(postPhotos.id, given('postPhotoId'))),
@@ -49,7 +54,10 @@ const postPhotoParent = prepared('post_photo_parent', (db) =>
 
 const flashPhotoParent = prepared('flash_photo_parent', (db) =>
   db
-    .select({ groupId: flashPhotos.groupId, membership: membershipIn(flashPhotos.groupId) })
+    .select({
+      groupId: flashPhotos.groupId,
+      membership: membershipIn(flashPhotos.groupId, isShown(flashPhotos.uploaderProfileId)),
+    })
     .from(flashPhotos)
     .where(and(eq(flashPhotos.id, given('flashPhotoId')), gt(flashPhotos.expiresAt, given('now')))),
 );
@@ -57,7 +65,11 @@ const flashPhotoParent = prepared('flash_photo_parent', (db) =>
 // A part has no thread of its own.
 const threadParent = prepared('thread_parent', (db) =>
   db
-    .select({ groupId: posts.groupId, postId: mainPostId, membership: membershipIn(posts.groupId) })
+    .select({
+      groupId: posts.groupId,
+      postId: mainPostId,
+      membership: membershipIn(posts.groupId, isPostShown()),
+    })
     .from(posts)
     .where(eq(posts.id, given('postId'))),
 );
@@ -98,7 +110,7 @@ const newestFirst = sql`${desc(photoComments.createdAt)}, ${desc(photoComments.i
 const threadBy = (name: string, photoId: Column) =>
   prepared(name, (db) =>
     withAuthors(db)
-      .where(and(eq(photoId, given('photoId')), pastCursor))
+      .where(and(eq(photoId, given('photoId')), pastCursor, isShown(photoComments.profileId)))
       .orderBy(newestFirst)
       .limit(limits.pageSize + 1),
   );
@@ -114,15 +126,20 @@ export async function listComments(
   await requireSubjectAccess(context, viewer, photo);
   const [createdAt, id] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
   const thread = (photo.postPhotoId ? postPhotoThread : flashPhotoThread)(context.db);
-  const rows = await thread.execute({ photoId: photo.postPhotoId ?? photo.flashPhotoId, createdAt, id });
+  const rows = await thread.execute({
+    photoId: photo.postPhotoId ?? photo.flashPhotoId,
+    createdAt,
+    id,
+    ...viewerValues(viewer),
+  });
   return toPage(rows, limits.pageSize, (comment) => [comment.createdAt, comment.id]);
 }
 
 // A page from the post and from each part, so that the cost does not follow the thread's length.
 const newestInThread = sql`array(
-  select newest.id from unnest(${withParts(given('postId'))}) as shown (id), lateral (
+  select newest.id from unnest(${withShownParts(given('postId'))}) as shown (id), lateral (
     select ${photoComments.id}, ${photoComments.createdAt} from ${photoComments}
-    where ${photoComments.postId} = shown.id and ${pastCursor}
+    where ${photoComments.postId} = shown.id and ${pastCursor} and ${isShown(photoComments.profileId)}
     order by ${newestFirst} limit ${literal(limits.pageSize + 1)}) newest
   order by newest.created_at desc, newest.id desc limit ${literal(limits.pageSize + 1)})`;
 
@@ -148,7 +165,7 @@ export async function listPostComments(
 ): Promise<Page<Serializable<PostComment>>> {
   const { postId } = (await requireSubjectAccess(context, viewer, post)).record;
   const [createdAt, id] = readCursor(byTimeAndId, cursor) ?? AFTER_ALL;
-  const rows = await postThread(context.db).execute({ postId, createdAt, id });
+  const rows = await postThread(context.db).execute({ postId, createdAt, id, ...viewerValues(viewer) });
   return toPage(rows, limits.pageSize, (comment) => [comment.createdAt, comment.id]);
 }
 
@@ -208,7 +225,7 @@ export async function markCommentsSeen(
 
 export async function removeComment(context: Context, viewer: Viewer, id: string): Promise<void> {
   const comment = found((await withAuthors(context.db).where(eq(photoComments.id, id)))[0]);
-  const { record: parent } = await requireSubjectAccess(context, viewer, comment);
+  const { record: parent } = await requireSubjectAccess(context, { ...viewer, ...NO_BLOCKS }, comment);
   await requireAccess(context, viewer, { ...parent, authorUserId: comment.author?.userId }, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await tx.delete(photoComments).where(eq(photoComments.id, id));

@@ -1,41 +1,46 @@
 import type { SignOutScope } from '@porchlight/common/contracts/signIn';
 import { DAY, later } from '@porchlight/common/durations';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/sql';
+import { found } from '../lib/errors';
+import { LOWEST_ID } from '../lib/paging';
 import { hashSecret, newSecret } from '../lib/secrets';
 import { calendarSubscriptions } from '../models/events';
 import { sessions } from '../models/signIn';
 import { premiumAt, users } from '../models/users';
 import { announce } from './announce';
 import type { Reader } from './dates';
+import { profilesBlockedBy, type Blocker } from './visibility';
 
 /** Counted from a session's last use. */
 const SESSION_LIFETIME = 90 * DAY;
 
 /** The signed-in user behind a request or socket. */
-export interface Viewer extends Reader {
+export interface Viewer extends Reader, Blocker {
   id: string;
   sessionId: string;
   isPremium: boolean;
 }
 
-const viewerByToken = prepared('viewer_by_token', (db) => {
-  const now = sql.placeholder('now');
-  return db
-    .select({
-      id: sessions.userId,
-      sessionId: sessions.id,
-      language: users.language,
-      zone: users.zone,
-      dateLocale: users.dateLocale,
-      isPremium: premiumAt(now),
-      renewedAt: sessions.renewedAt,
-    })
+const givenNow = sql.placeholder('now');
+
+const viewerColumns = {
+  id: users.id,
+  language: users.language,
+  zone: users.zone,
+  dateLocale: users.dateLocale,
+  isPremium: premiumAt(givenNow),
+  blockedProfileIds: profilesBlockedBy(users.id),
+};
+
+const viewerByToken = prepared('viewer_by_token', (db) =>
+  db
+    .select({ ...viewerColumns, sessionId: sessions.id, renewedAt: sessions.renewedAt })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, now)));
-});
+    .innerJoin(users, and(eq(users.id, sessions.userId), isNull(users.suspendedAt)))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, givenNow))),
+);
 
 const termFrom = (now: Date): { renewedAt: Date; expiresAt: Date } => ({
   renewedAt: now,
@@ -52,6 +57,16 @@ export async function findViewer({ db, clock }: Context, token: string): Promise
   if (later(renewedAt, DAY) < now)
     await db.update(sessions).set(termFrom(now)).where(eq(sessions.id, viewer.sessionId));
   return viewer;
+}
+
+/** Lets the operator's command do what a user could. */
+export async function actingAs({ db, clock }: Context, userId: string): Promise<Viewer> {
+  const [user] = await db
+    .select(viewerColumns)
+    .from(users)
+    .where(eq(users.id, userId))
+    .execute({ now: clock.now() });
+  return { ...found(user), sessionId: LOWEST_ID };
 }
 
 export async function openSession({ db, clock }: Context, userId: string): Promise<string> {

@@ -7,6 +7,7 @@ import { memberships, profiles } from '../models/groups';
 import { polls } from '../models/polls';
 import { postReads, posts } from '../models/posts';
 import { ofMembership } from './access';
+import { isShown } from './visibility';
 
 // Each count looks at the newest rows only, and finds each read marker by its key. With a join or NOT EXISTS,
 // the planner may read a group's whole history, or all that the member ever read.
@@ -54,6 +55,7 @@ export const unreadMessages = (pollId: SQLWrapper, member: Member, limit: number
   select from (
     select ${chatMessages.profileId}, ${chatMessages.sentAt}, ${chatMessages.event} from ${chatMessages}
     where ${chatMessages.pollId} = ${pollId} and ${isMessageUnseen(pollId, member.userId)}
+      and ${isShown(chatMessages.profileId)}
     order by ${chatMessages.sequence} desc limit ${literal(limit)}
   ) as ${chatMessages} where ${isMessageKept} and ${isNewsTo(member, chatMessages.profileId, chatMessages.sentAt)}`;
 
@@ -68,6 +70,7 @@ const unreadPosts = sql`
   select from (
     select ${posts.id}, ${posts.authorProfileId}, ${posts.createdAt} from ${posts}
     where ${posts.groupId} = ${groupId} and ${posts.createdAt} >= ${joinedAt} and ${posts.partOf} is null
+      and ${isShown(posts.authorProfileId)}
     order by ${posts.createdAt} desc limit ${most}
   ) as ${posts} where ${isPostUnread(memberships)}`;
 
@@ -85,7 +88,7 @@ const pollsOfNewestMessages = sql`(
 const unopenedPolls = sql`
   select from ${newestPolls}
   where ${polls.state} <> 'cancelled' and ${polls.seriesSlot} is null and ${isByAnother(polls.creatorProfileId, memberships)}
-    and ${chatReadUpTo(polls.id, userId)} is null`;
+    and ${isShown(polls.creatorProfileId)} and ${chatReadUpTo(polls.id, userId)} is null`;
 
 const unreadChat = sql`
   select from (select id from ${newestPolls} union ${pollsOfNewestMessages}) as poll,
@@ -95,7 +98,7 @@ const unseenFlash = sql`
   select from ${flashPhotos}
   where ${flashPhotos.groupId} = ${groupId} and ${flashPhotos.expiresAt} > ${sql.placeholder('now')}
     and ${isNewsTo(memberships, flashPhotos.uploaderProfileId, flashPhotos.createdAt)}
-    and ${isFlashUnseen(groupId, userId)}`;
+    and ${isShown(flashPhotos.uploaderProfileId)} and ${isFlashUnseen(groupId, userId)}`;
 
 const countOf = (rows: SQL): SQL<number> =>
   sql<number>`(select count(*)::int from (${rows} limit ${most}) as unread)`;

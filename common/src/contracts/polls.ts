@@ -236,6 +236,12 @@ export const pollsApi = {
     params: byId,
     response: poll,
   }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/polls/:id',
+    summary: "As its group's owner, delete an open or cancelled poll, with its votes and chat",
+    params: byId,
+  }),
   attend: endpoint({
     method: 'PUT',
     path: '/polls/:id/attendance',

@@ -59,6 +59,12 @@ export const profilesApi = {
     params: byId,
     response: profile,
   }),
+  reset: endpoint({
+    method: 'POST',
+    path: '/profiles/:id/reset',
+    summary: "As its group's owner, remove a profile's avatar and give it a plain nickname",
+    params: byId,
+  }),
   retire: endpoint({
     method: 'DELETE',
     path: '/profiles/:id',

@@ -21,6 +21,7 @@ export const screenPaths = {
   ThemeEditor: 'themes/:scope/edit',
   Profiles: 'settings/profiles',
   NotificationSettings: 'settings/notifications',
+  BlockedPeople: 'settings/blocked',
   ExportBlogs: 'settings/export',
   DeleteAccount: 'settings/delete-account',
 };

@@ -7,6 +7,7 @@ import { catchUp, runQueuedJobs } from '@porchlight/backend/tasks/worker';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
+import { blocksApi } from '@porchlight/common/contracts/safety';
 import { MINUTE } from '@porchlight/common/durations';
 import { DEMO_DOMAIN } from '../../demoLogins';
 import { ApiClient } from '../apiClient';
@@ -83,6 +84,7 @@ export async function seedDemo(
 
   world.goBackHours(0);
   await seedSharing(world, calendars);
+  await world.clients.Tess.call(blocksApi.block, { params: { userId: world.accounts.Rui.id } });
   await catchUp(context);
   for (const name of friends)
     await world.clients[name].call(notificationsApi.markRead, { body: { upTo: world.instant(-2, 0) } });

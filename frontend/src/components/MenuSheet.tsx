@@ -3,7 +3,7 @@ import { SettingsCard } from './SettingsCard';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 import { Sheet, useAfterSheet } from './Sheet';
 
-type MenuItem = SettingsRowProps & { onPress(): void };
+export type MenuItem = SettingsRowProps & { onPress(): void };
 
 interface Props {
   open: boolean;

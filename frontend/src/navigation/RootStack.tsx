@@ -13,6 +13,7 @@ import { NotificationSettingsScreen } from '../screens/inbox/NotificationSetting
 import { PollEditorScreen } from '../screens/meetups/PollEditorScreen';
 import { PollScreen } from '../screens/meetups/PollScreen';
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
+import { BlockedPeopleScreen } from '../screens/settings/BlockedPeopleScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { ExportBlogsScreen } from '../screens/settings/ExportBlogsScreen';
 import { MyThemesScreen } from '../screens/themes/MyThemesScreen';
@@ -44,6 +45,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
       <Stack.Screen name="Profiles" component={ProfilesScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
       <Stack.Screen name="ExportBlogs" component={ExportBlogsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />

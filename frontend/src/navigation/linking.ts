@@ -36,6 +36,7 @@ const parents: Record<string, (params: LinkParams) => string> = {
   ThemeEditor: settings,
   Profiles: settings,
   NotificationSettings: settings,
+  BlockedPeople: settings,
   ExportBlogs: settings,
   DeleteAccount: settings,
 } satisfies Partial<Record<keyof Routes, unknown>>;

@@ -81,6 +81,14 @@ export const useRemind = (id: string): PollWrite<void> =>
 export const useCancelPoll = (id: string): PollWrite<void> =>
   usePollWrite(() => call(pollsApi.cancel, { params: { id } }));
 
+export function useDeletePoll(groupId: string): UseMutationResult<void, Error, string> {
+  const client = useQueryClient();
+  return useWrite<void, string>({
+    mutationFn: (id) => call(pollsApi.remove, { params: { id } }),
+    onSuccess: () => void refresh(client, ['polls', 'groups'], groupId),
+  });
+}
+
 export const useRepeatMeetup = (id: string): PollWrite<MeetupRepeat> =>
   usePollWrite((repeat) => call(pollsApi.repeat, { params: { id }, body: { repeat, zone: deviceZone() } }));
 

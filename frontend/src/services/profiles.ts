@@ -43,3 +43,6 @@ export const useActivateProfile = (groupId: string): UseMutationResult<unknown, 
 
 export const useRetireProfile = (groupId: string): UseMutationResult<unknown, Error, string> =>
   useProfileWrite(groupId, (id) => call(profilesApi.retire, { params: { id } }));
+
+export const useResetProfile = (groupId: string): UseMutationResult<unknown, Error, string> =>
+  useProfileWrite(groupId, (id) => call(profilesApi.reset, { params: { id } }));

@@ -43,6 +43,7 @@ export type Routes = {
   ThemeEditor: { scope: 'blog' | 'app'; themeId?: string; startFrom?: string };
   Profiles: undefined;
   NotificationSettings: undefined;
+  BlockedPeople: undefined;
   ExportBlogs: undefined;
   DeleteAccount: undefined;
   NotFound: undefined;

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { reportKind } from '@porchlight/common/contracts/safety';
 import { BERLIN as zone } from '../../support/calendar';
 import { photoForm } from '../../support/photos';
 import { optionIn } from '../../support/polls';
@@ -13,6 +14,7 @@ export const refusalsOf = {
   anyone: {},
   signedIn: { signedOut: 401 },
   members: outsiders,
+  membersButAuthor: { ...outsiders, author: 400 },
   owner: { ...outsiders, member: 403, author: 403 },
   author: { ...outsiders, member: 403, owner: 403 },
   authorOrOwner: { ...outsiders, member: 403 },
@@ -76,6 +78,11 @@ export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
     ['GET /health', 'anyone'],
     ['GET /.well-known/apple-app-site-association', 'anyone'],
     ['GET /.well-known/assetlinks.json', 'anyone'],
+    ...['privacy', 'terms', 'contact', 'delete-account'].map((page): Rule => [
+      `GET /${page}`,
+      'anyone',
+      { query: { language } },
+    ]),
     ['POST /auth/link', 'anyone', { body: { email, language, inviteCode } }],
     ['POST /auth/link/preview', 'anyone', { body: { token, retryKey: fresh.retryKey } }],
     ['POST /auth/verify', 'anyone', { body: { token, retryKey: fresh.retryKey } }],
@@ -129,6 +136,7 @@ export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
     ['POST /profiles', 'authorAlone', { body: { groupId, nickname: title, avatarMediaId: ids.avatarId } }],
     ['PATCH /profiles/:id', 'authorAlone', at(profileId, { nickname: title, avatarMediaId: ids.avatarId })],
     ['POST /profiles/:id/activate', 'authorAlone', at(ids.extraProfileId)],
+    ['POST /profiles/:id/reset', 'owner', at(profileId)],
     ['DELETE /profiles/:id', 'authorAlone', at(ids.extraProfileId)],
 
     ['POST /polls', 'members', { body: { groupId, id: fresh.pollId, title, options: [option], deadline } }],
@@ -164,6 +172,7 @@ export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
     ['DELETE /polls/:id/repeat', 'owner', at(ids.meetupId)],
     ['PUT /polls/:id/vote', 'members', at(ids.pollId, { optionId, answer: 'yes', votedAt: deadline })],
     ['POST /polls/:id/confirm', 'owner', at(ids.pollId, { optionId, revision: 0 })],
+    ['DELETE /polls/:id', 'owner', at(ids.pollId)],
     ['POST /polls/:id/cancel', 'owner', at(ids.pollId)],
     ['GET /polls/:id/messages', 'members', at(ids.pollId, undefined, { around: ids.messageId })],
     [
@@ -231,6 +240,15 @@ export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
     ['PUT /photo-comments/seen', 'members', { body: { flashPhotoId, upTo: deadline } }],
     ['DELETE /photo-comments/:id', 'authorOrOwner', at(ids.commentId)],
 
+    ...reportKind.options.map((kind): Rule => [
+      'POST /reports',
+      'members',
+      { body: { kind, id: ids[`${kind}Id`], reason: text } },
+    ]),
+    ['GET /blocks', 'signedIn'],
+    ['PUT /blocks/:userId', 'membersButAuthor', { params: { userId } }],
+    ['DELETE /blocks/:userId', 'members', { params: { userId } }],
+
     ['GET /themes', 'signedIn', { query: { scope: 'blog' } }],
     ['POST /themes', 'signedIn', { body: { id: fresh.themeId, ...theme } }],
     ['PATCH /themes/:id', 'authorAlone', at(ids.themeId, theme)],
@@ -244,6 +262,7 @@ export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
       { params: { kind: 'personal', id: ids.eventId }, query: occurrence },
     ],
     ['GET /calendar/reminders', 'signedIn', { query: { zone } }],
+    ['POST /calendar/search', 'signedIn', { body: { query: words.group, zone } }],
     ['POST /events', 'signedIn', { body: { id: fresh.eventId, ...event, repeat: weekly } }],
     ['POST /events', 'authorAlone', { body: { ...event, repeatLike: { id: ids.eventId, ...occurrence } } }],
     [

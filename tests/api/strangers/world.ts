@@ -82,7 +82,10 @@ async function furnish(
       postId: post.id,
       postPhotoId,
       draftId: (
-        await author.call(draftsApi.save, { params: { id: randomUUID() }, body: { ...draft, groupId } })
+        await author.call(draftsApi.save, {
+          params: { id: randomUUID() },
+          body: { ...draft, groupId, content: draft.content.replaceAll(words.personal, own) },
+        })
       ).id,
       commentId: (await author.call(commentsApi.create, { body: { postPhotoId, text: title } })).id,
       profileId: post.authorProfileId!,

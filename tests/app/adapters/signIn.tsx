@@ -66,8 +66,8 @@ if (phoneAppleSignIn) {
     const [first, second] = mockAppleSheet.mock.calls.map(([{ nonce }]) => nonce);
     expect(first).not.toBe(second);
     expect(identities).toEqual([
-      { idToken: 'signed', nonce: first, name: 'Kai' },
-      { idToken: 'signed', nonce: second },
+      { idToken: 'signed', authorizationCode: 'code', nonce: first, name: 'Kai' },
+      { idToken: 'signed', authorizationCode: 'code', nonce: second },
     ]);
   });
 

@@ -31,7 +31,11 @@ export const blogging: Tour = {
     'post-midnight': (app, { post }) => app.go(post(MY_POST)),
     post: (app, { post }) => app.go(post()),
     'photo-viewer': (app) => app.tap(/^Ten minutes before the top/),
-    'delete-comment-dialog': (app) => app.tap('blog.thread.delete'),
+    async 'delete-comment-dialog'(app) {
+      await app.tap('safety.commentOptions');
+      await app.tap('blog.thread.delete');
+      await app.find('general.cancel').waitFor();
+    },
     async 'photo-viewer-no-comments'(app) {
       await app.tap('general.cancel');
       await app.tap('blog.viewer.next');

@@ -2,7 +2,7 @@ import { pathOf } from '@porchlight/common/contracts/endpoint';
 import { mailApi } from '@porchlight/common/contracts/mail';
 import { later, MINUTE } from '@porchlight/common/durations';
 import { appPath } from '@porchlight/common/rules/screenPaths';
-import { and, desc, eq, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { newSecret } from '../../lib/secrets';
 import { mailRecipients, notificationBatches as batches } from '../../models/notifications';
@@ -48,7 +48,9 @@ export async function claimRecipient({ db, clock }: Context, userId: string): Pr
     .onConflictDoUpdate({ target: mailRecipients.userId, set: { heldUntil }, setWhere: isFree(now) })
     .returning();
   if (!claimed) return undefined;
-  const { email, language, zone, dateLocale } = users;
+  const { language, zone, dateLocale } = users;
+  // A suspended account hears nothing more of its groups.
+  const email = sql<string | null>`case when ${users.suspendedAt} is null then ${users.email} end`;
   const [user] = await db
     .select({ email, language, zone, dateLocale })
     .from(users)

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { mailTopic, type MailTopic } from '@porchlight/common/contracts/mail';
 import { screenPath } from '@porchlight/common/rules/screenPaths';
 import { eq, sql } from 'drizzle-orm';
@@ -8,9 +7,8 @@ import { translatorFor } from '../../lib/i18n';
 import { newSecret } from '../../lib/secrets';
 import { mailRecipients } from '../../models/notifications';
 import { users } from '../../models/users';
-import { lanternFile } from '../../paths';
 import { announceChange } from '../../services/announce';
-import { layoutHtml, type MailContent } from '../../services/mail/layout';
+import { pageHtml, type MailContent } from '../../services/mail/layout';
 import type { Viewer } from '../../services/sessions';
 import { appUrl, unsubscribeUrl } from './recipients';
 
@@ -63,7 +61,7 @@ export async function drawPage(
     ],
     links: token ? [settings] : [],
   };
-  return layoutHtml(content, `data:image/png;base64,${await readFile(lanternFile, 'base64')}`);
+  return pageHtml(content);
 }
 
 /** It names neither the person nor a group, since a mail may have been forwarded. */

@@ -12,9 +12,10 @@ import { memberships } from '../../models/groups';
 import { posts } from '../../models/posts';
 import { followOfEvent, isNotSuperseded } from '../events/followed';
 import { SHORT_REACH } from '../events/store';
-import { coverWithParts, previewJson } from '../posts/columns';
+import { hasCover, previewJson } from '../posts/columns';
 import type { Window } from '../repeats/occurrences';
 import { RuleLimitError } from '../repeats/slots';
+import { profilesBlockedBy } from '../visibility';
 import type { LinkedPosts, ListedEvent } from './personalEntry';
 
 type EventKey = [reachFrom: number, id: string];
@@ -43,10 +44,12 @@ const {
 } = personalEvents;
 const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
 
+const blocked = profilesBlockedBy(userId);
+
 // Of several posts on one occurrence, the last in this order is kept when the JSON is read.
 export const linkedPosts: SQL<LinkedPosts> = sql`(
-  select json_object_agg(linked_occurrence_start, ${previewJson}
-    order by ${isNotNull(coverWithParts)}, ${desc(posts.createdAt)})
+  select json_object_agg(linked_occurrence_start, ${previewJson(blocked)}
+    order by ${hasCover}, ${desc(posts.createdAt)})
   from ${posts}, ${memberships} where ${and(
     eq(posts.linkedEntryId, id),
     isNotNull(posts.linkedOccurrenceStart),

@@ -1,7 +1,7 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
 import { DAY } from '@porchlight/common/durations';
 import { meetupReminderMinutes } from '@porchlight/common/rules/reminders';
-import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
 import { prepared, type RowOf } from '../../database/sql';
@@ -11,9 +11,10 @@ import { posts } from '../../models/posts';
 import { reminderTimeOf, timingOfOption } from '../dates';
 import { attendanceOf, attendanceOfMembers, mayAttend, optionHasNotEnded } from '../polls/conditions';
 import { chosenReminders } from '../polls/reminders';
-import { coverWithParts, previewJson } from '../posts/columns';
+import { hasCover, previewJson } from '../posts/columns';
 import { overlaps, type Window } from '../repeats/occurrences';
 import { momentOf } from '../repeats/wallClock';
+import { isShown, profilesBlockedBy } from '../visibility';
 
 const myVote = alias(votes, 'my_vote');
 const isConfirmed = and(eq(polls.state, 'confirmed'), eq(polls.confirmedOptionId, pollOptions.id));
@@ -25,9 +26,11 @@ const goingCount = sql<number>`(case ${polls.state}
     join ${memberships} voter on voter.group_id = ${polls.groupId} and voter.user_id = ${votes.userId}
     where ${votes.optionId} = ${pollOptions.id} and ${votes.answer} = 'yes') end)::int`;
 
-const firstPost = sql<Entry['post'] | null>`(select ${previewJson} from ${posts}
-  where ${and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId))}
-  order by ${isNull(coverWithParts)}, ${posts.createdAt} limit 1)`;
+const blocked = profilesBlockedBy(sql.placeholder('userId'));
+
+const firstPost = sql<Entry['post'] | null>`(select ${previewJson(blocked)} from ${posts}
+  where ${and(eq(posts.linkedEntryId, polls.id), eq(posts.groupId, polls.groupId), isShown(posts.authorProfileId, blocked))}
+  order by ${hasCover} desc, ${posts.createdAt} limit 1)`;
 
 /** Starts from the user's memberships, so that it can give nothing of any other group. */
 const myOptions = (db: Database, reminders = sql<number[] | null>`null`) =>

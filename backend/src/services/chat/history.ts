@@ -13,6 +13,7 @@ import { announce } from '../announce';
 import { authorColumns } from '../authors';
 import { requirePollAccess } from '../polls/reading';
 import type { Viewer } from '../sessions';
+import { isShown, type Blocker } from '../visibility';
 
 const { pageSize } = chatLimits;
 
@@ -22,7 +23,8 @@ const replyTo = sql<Quote | null>`case when ${chatMessages.replyToId} is not nul
     'id', quoted.id,
     'author', (select ${jsonOf(authorColumns)} from ${profiles} where ${profiles.id} = quoted.profile_id),
     'text', case when quoted.event is null then left(quoted.text, ${literal(chatLimits.quote)}) end)
-  from ${chatMessages} quoted where quoted.id = ${chatMessages.replyToId}) end`;
+  from ${chatMessages} quoted
+  where quoted.id = ${chatMessages.replyToId} and ${isShown(sql`quoted.profile_id`)}) end`;
 
 const messagesWhere = (db: Database, ...conditions: SQL[]) =>
   db
@@ -40,7 +42,7 @@ const messagesWhere = (db: Database, ...conditions: SQL[]) =>
     })
     .from(chatMessages)
     .leftJoin(profiles, eq(profiles.id, chatMessages.profileId))
-    .where(and(...conditions));
+    .where(and(...conditions, isShown(chatMessages.profileId)));
 
 const inThePoll = eq(chatMessages.pollId, sql.placeholder('pollId'));
 
@@ -63,25 +65,27 @@ const messagesAfter = prepared('messages_after', (db) =>
 export async function findMessage(
   { db }: Context,
   id: string,
+  { blockedProfileIds }: Blocker,
 ): Promise<RowOf<typeof messageById> | undefined> {
-  const [message] = await messageById(db).execute({ id });
+  const [message] = await messageById(db).execute({ id, blockedProfileIds });
   return message;
 }
 
 type Reader = (
   db: Database,
+  viewer: Blocker,
   pollId: string,
   sequence: number,
   size: number,
 ) => Promise<Serializable<MessagePage>>;
 
 const read: Record<'before' | 'after', Reader> = {
-  async before(db, pollId, sequence, size) {
-    const rows = await messagesBefore(db).execute({ pollId, sequence });
+  async before(db, { blockedProfileIds }, pollId, sequence, size) {
+    const rows = await messagesBefore(db).execute({ pollId, sequence, blockedProfileIds });
     return toPage(rows, size, (last) => ['before', last.sequence]);
   },
-  async after(db, pollId, sequence, size) {
-    const rows = await messagesAfter(db).execute({ pollId, sequence });
+  async after(db, { blockedProfileIds }, pollId, sequence, size) {
+    const rows = await messagesAfter(db).execute({ pollId, sequence, blockedProfileIds });
     const { items, nextCursor } = toPage(rows, size, (last) => ['after', last.sequence]);
     return {
       items: items.reverse(),
@@ -103,13 +107,13 @@ export async function listMessages(
   await requirePollAccess(context, viewer, pollId);
   if (cursor || !around) {
     const [side, sequence] = readCursor(position, cursor) ?? ['before', Number.MAX_SAFE_INTEGER];
-    return read[side](db, pollId, sequence, pageSize);
+    return read[side](db, viewer, pollId, sequence, pageSize);
   }
-  const middle = await findMessage(context, around);
+  const middle = await findMessage(context, around, viewer);
   const { sequence } = found(middle?.pollId === pollId ? middle : undefined);
   const [newer, older] = await Promise.all([
-    read.after(db, pollId, sequence, pageSize / 2),
-    read.before(db, pollId, sequence + 1, pageSize / 2),
+    read.after(db, viewer, pollId, sequence, pageSize / 2),
+    read.before(db, viewer, pollId, sequence + 1, pageSize / 2),
   ]);
   return { ...newer, items: [...newer.items, ...older.items], nextCursor: older.nextCursor };
 }

@@ -15,6 +15,7 @@ import { requirePollAccess } from '../polls/reading';
 import { pollWrites } from '../polls/voting';
 import { searchWordsOf } from '../search/words';
 import type { Viewer } from '../sessions';
+import { NO_BLOCKS } from '../visibility';
 import { findMessage } from './history';
 
 const given = sql.placeholder;
@@ -51,7 +52,7 @@ export async function sendMessage(
 ): Promise<Serializable<Message>> {
   const { record, profileId } = await requirePollAccess(context, viewer, pollId);
   const { groupId } = record;
-  if (replyToId && (await findMessage(context, replyToId))?.pollId !== pollId)
+  if (replyToId && (await findMessage(context, replyToId, NO_BLOCKS))?.pollId !== pollId)
     throw new HttpError(404, 'notFound');
   const activity: Activity = {
     kind: 'chatSent',
@@ -74,7 +75,7 @@ export async function sendMessage(
       announcement: JSON.stringify(announcement),
     });
   });
-  const message = await findMessage(context, id);
+  const message = await findMessage(context, id, viewer);
   if (!message) throw new HttpError(404, 'notFound');
   if (message.pollId !== pollId || message.author?.userId !== viewer.id) throw new HttpError(409, 'idTaken');
   return message;
@@ -82,7 +83,7 @@ export async function sendMessage(
 
 /** The row stays without its words, so that sending it again from an outbox cannot bring them back. */
 export async function deleteMessage(context: Context, viewer: Viewer, id: string): Promise<void> {
-  const message = await findMessage(context, id);
+  const message = await findMessage(context, id, NO_BLOCKS);
   const guarded = message && { ...message, authorUserId: message.author?.userId };
   const { groupId, pollId, event } = (await requireAccess(context, viewer, guarded, 'authorOrOwner')).record;
   if (event?.kind === 'deleted') return;

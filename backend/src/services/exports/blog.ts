@@ -5,9 +5,10 @@ import { prepared } from '../../database/sql';
 import { found } from '../../lib/errors';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { requireAccess } from '../access';
+import { requireAccess, viewerValues } from '../access';
 import { getGroup } from '../groups/groups';
 import type { Viewer } from '../sessions';
+import { isPostShown } from '../visibility';
 import { bookOf, chapterOf, fillsVolume, type Chapter } from './book';
 import { frontPage, listingOf, type Listing, type Volume } from './frontPage';
 import { readerOf } from './page';
@@ -36,8 +37,9 @@ async function* blogEntries(
   const newestFirst = await context.db
     .select({ id: posts.id })
     .from(posts)
-    .where(and(eq(posts.groupId, group.id), isNull(posts.partOf)))
-    .orderBy(desc(posts.date), desc(posts.createdAt), desc(posts.id));
+    .where(and(eq(posts.groupId, group.id), isNull(posts.partOf), isPostShown()))
+    .orderBy(desc(posts.date), desc(posts.createdAt), desc(posts.id))
+    .execute(viewerValues(viewer));
 
   function bindVolume(): ZipEntry {
     const path = volumes.length ? `book-${volumes.length + 1}.html` : 'book.html';
@@ -49,7 +51,7 @@ async function* blogEntries(
   for (const [index, { id }] of newestFirst.entries()) {
     // Someone who is removed during a long download gets no more of it.
     await requireAccess(context, viewer, { groupId: group.id });
-    const post = await readSavedPost(context.db, id);
+    const post = await readSavedPost(context.db, viewer, id);
     if (!post) continue;
     const folder = `posts/${post.date}-${newestFirst.length - index}`;
     fonts.add(post.look);
@@ -88,7 +90,7 @@ export async function exportBlog(
 }
 
 const extentOfBlog = prepared('extent_of_blog', (db) => {
-  const inGroup = eq(posts.groupId, sql.placeholder('groupId'));
+  const inGroup = and(eq(posts.groupId, sql.placeholder('groupId')), isPostShown());
   const photos = db
     .select({ photoBytes })
     .from(posts)
@@ -111,7 +113,7 @@ export async function measureBlog(
   groupId: string,
 ): Promise<{ bytes: number }> {
   await requireAccess(context, viewer, { groupId });
-  const [extent] = await extentOfBlog(context.db).execute({ groupId });
+  const [extent] = await extentOfBlog(context.db).execute({ groupId, ...viewerValues(viewer) });
   const { pages, otherFonts, photos } = found(extent);
   return { bytes: photos + pages * PAGE_BYTES + (1 + otherFonts) * FONT_BYTES };
 }

@@ -11,6 +11,7 @@ import { pollViews } from '../../models/notifications';
 import { attendance, pollOptions, polls, votes } from '../../models/polls';
 import { postHearts, postPhotos, postReads, posts } from '../../models/posts';
 import { meetupReminders } from '../../models/reminders';
+import { blocks, reports } from '../../models/safety';
 import { themes } from '../../models/themes';
 import type { ZipEntry } from './zip';
 
@@ -160,6 +161,13 @@ export function* recordEntries({ db, clock }: Context, userId: string): Generato
       flashPhotos,
       ['id', 'createdAt', 'expiresAt', 'groupId', 'mediaId', 'allowsPosts'],
       and(byMe(flashPhotos.uploaderProfileId), gt(flashPhotos.expiresAt, clock.now())),
+    ),
+    blocks: recordFile(blocks, ['blockedId', 'createdAt', 'name'], eq(blocks.userId, userId)),
+    // Those that the user sent. Nobody is told of a report about them.
+    reports: recordFile(
+      reports,
+      ['id', 'createdAt', 'kind', 'subjectId', 'reason'],
+      eq(reports.reporterId, userId),
     ),
     'chats-read': recordFile(
       pollReads,

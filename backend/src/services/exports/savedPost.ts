@@ -1,12 +1,13 @@
 import type { Author } from '@porchlight/common/contracts/author';
 import { writersOf } from '@porchlight/common/contracts/posts';
-import { eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { photoComments } from '../../models/comments';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
 import { authorColumns } from '../authors';
+import { isShown, type Blocker } from '../visibility';
 import { photoFileName } from './zip';
 
 export type SavedPhoto = typeof postPhotos.$inferSelect & {
@@ -30,13 +31,18 @@ export type SavedPost = SavedPart & {
 };
 
 /** A post with all that its page shows, or nothing if it was deleted while the export ran. */
-export async function readSavedPost(db: Queries, postId: string): Promise<SavedPost | undefined> {
+export async function readSavedPost(
+  db: Queries,
+  { blockedProfileIds }: Blocker,
+  postId: string,
+): Promise<SavedPost | undefined> {
   const rows = await db
     .select({ post: posts, author: authorColumns })
     .from(posts)
     .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
-    .where(or(eq(posts.id, postId), eq(posts.partOf, postId)))
-    .orderBy(posts.createdAt, posts.id);
+    .where(and(or(eq(posts.id, postId), eq(posts.partOf, postId)), isShown(posts.authorProfileId)))
+    .orderBy(posts.createdAt, posts.id)
+    .execute({ blockedProfileIds });
   const written = rows.map(({ post, author }) => ({ ...post, author }));
   const post = written.find(({ id }) => id === postId);
   if (!post) return undefined;
@@ -65,14 +71,16 @@ export async function readSavedPost(db: Queries, postId: string): Promise<SavedP
     .select({ postPhotoId, text, createdAt, author: authorColumns })
     .from(photoComments)
     .leftJoin(profiles, eq(profiles.id, photoComments.profileId))
-    .where(inArray(photoComments.postId, ids))
-    .orderBy(createdAt, photoComments.id);
+    .where(and(inArray(photoComments.postId, ids), isShown(photoComments.profileId)))
+    .orderBy(createdAt, photoComments.id)
+    .execute({ blockedProfileIds });
   const hearts = await db
     .select(authorColumns)
     .from(postHearts)
     .innerJoin(profiles, eq(profiles.id, postHearts.profileId))
-    .where(eq(postHearts.postId, postId))
-    .orderBy(postHearts.createdAt);
+    .where(and(eq(postHearts.postId, postId), isShown(postHearts.profileId)))
+    .orderBy(postHearts.createdAt)
+    .execute({ blockedProfileIds });
   return {
     ...post,
     parts,

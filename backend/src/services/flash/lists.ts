@@ -18,9 +18,10 @@ import { photoComments } from '../../models/comments';
 import { flashPhotos, listedAt } from '../../models/flash';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
-import { inAccessibleGroup, listWithAccess } from '../access';
+import { inAccessibleGroup, listWithAccess, viewerValues } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
+import { isShown } from '../visibility';
 
 const { pageSize } = flashLimits;
 const { placeholder } = sql;
@@ -43,10 +44,11 @@ const photoColumns = {
   height: media.height,
   placeholder: media.placeholder,
   commentCount: sql<number>`(select count(*)::int from ${photoComments}
-    where ${photoComments.flashPhotoId} = ${flashPhotos.id})`,
+    where ${photoComments.flashPhotoId} = ${flashPhotos.id} and ${isShown(photoComments.profileId)})`,
 };
 
 const isLive = gt(flashPhotos.expiresAt, placeholder('now'));
+const isPhotoShown = isShown(flashPhotos.uploaderProfileId);
 const pastCursor = sql`(${sortAt}, ${flashPhotos.id}) < (${placeholder('before')}, ${placeholder('id')})`;
 const newestFirst = sql`${sortAt} desc, ${flashPhotos.id} desc`;
 
@@ -56,7 +58,7 @@ const newestWhere = (name: string, condition?: SQL) =>
       .select(photoColumns)
       .from(flashPhotos)
       .innerJoin(media, eq(media.id, flashPhotos.mediaId))
-      .where(and(inAccessibleGroup(flashPhotos.groupId), isLive, pastCursor, condition))
+      .where(and(inAccessibleGroup(flashPhotos.groupId), isLive, isPhotoShown, pastCursor, condition))
       .orderBy(newestFirst)
       .limit(pageSize + 1),
   );
@@ -74,7 +76,7 @@ const photosForPosts = prepared('flash_for_posts', (db) => {
     .from(flashPhotos)
     .innerJoin(media, eq(media.id, flashPhotos.mediaId))
     .innerJoin(profiles, eq(profiles.id, flashPhotos.uploaderProfileId))
-    .where(and(inAccessibleGroup(flashPhotos.groupId), isLive, pastCursor, isUsable))
+    .where(and(inAccessibleGroup(flashPhotos.groupId), isLive, isPhotoShown, pastCursor, isUsable))
     .orderBy(newestFirst)
     .limit(pageSize + 1);
 });
@@ -94,7 +96,7 @@ const rollsOfGroup = prepared('flash_rolls', (db) => {
     .select({ uploader: authorColumns, count: live.count, endsAt: live.endsAt })
     .from(profiles)
     .crossJoinLateral(live)
-    .where(inAccessibleGroup(profiles.groupId))
+    .where(and(inAccessibleGroup(profiles.groupId), isShown(profiles.id)))
     .orderBy(desc(live.endsAt), desc(profiles.id));
 });
 
@@ -157,7 +159,14 @@ export async function listFlashByUploader(
     // The first roll may be used up, and every other has a photo at least.
     .slice(0, pageSize + 2);
   const profileIds = ahead.map(({ uploader }) => uploader.id);
-  const rows = await photosOfRolls(context.db).execute({ profileIds, profileId, before, id: lastId, now });
+  const rows = await photosOfRolls(context.db).execute({
+    profileIds,
+    profileId,
+    before,
+    id: lastId,
+    now,
+    ...viewerValues(viewer),
+  });
   const page = toPage(rows, limit, (last) => [
     last.sortAt,
     last.id,

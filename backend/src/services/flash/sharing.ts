@@ -9,12 +9,13 @@ import type { Queries } from '../../database/connect';
 import { HttpError } from '../../lib/errors';
 import { flashPhotos } from '../../models/flash';
 import { media } from '../../models/media';
-import { requireAccess, type Right } from '../access';
+import { requireAccess, viewerValues, type Right } from '../access';
 import { recordActivity } from '../activities';
 import { announceChange } from '../announce';
 import { openPhotoFile, sizesOf } from '../media/files';
 import { findRepeat, inTurn, storePhoto, type Destination } from '../media/store';
 import type { Viewer } from '../sessions';
+import { isShown, NO_BLOCKS } from '../visibility';
 import { spendQuota } from './quota';
 
 interface NewFlashPhoto extends Record<'id' | 'groupId' | 'profileId', string> {
@@ -55,13 +56,21 @@ async function mediaOfLiveFlash(
     .select({ ...getTableColumns(media), uploaderProfileId, allowsPosts, authorUserId: media.uploaderId })
     .from(flashPhotos)
     .innerJoin(media, eq(media.id, flashPhotos.mediaId))
-    .where(and(eq(flashPhotos.id, id), gt(flashPhotos.expiresAt, context.clock.now())));
+    .where(
+      and(eq(flashPhotos.id, id), gt(flashPhotos.expiresAt, context.clock.now()), isShown(uploaderProfileId)),
+    )
+    .execute(viewerValues(viewer));
   return (await requireAccess(context, viewer, candidate, right)).record;
 }
 
 /** The photo still counts towards its month. */
 export async function removeFlashPhoto(context: Context, viewer: Viewer, id: string): Promise<void> {
-  const { id: mediaId, groupId } = await mediaOfLiveFlash(context, viewer, id, 'authorOrOwner');
+  const { id: mediaId, groupId } = await mediaOfLiveFlash(
+    context,
+    { ...viewer, ...NO_BLOCKS },
+    id,
+    'authorOrOwner',
+  );
   await context.db.transaction(async (tx) => {
     await tx.delete(media).where(eq(media.id, mediaId));
     await announceChange(tx, { groupId }, 'flash', 'notifications');

@@ -9,7 +9,7 @@ import type { Serializable } from '../../lib/serializable';
 import { groups, memberships, profiles } from '../../models/groups';
 import { inAccessibleGroup, listWithAccess, requireAccess } from '../access';
 import { announceChange } from '../announce';
-import { authorColumns, profileInUse } from '../authors';
+import { memberColumns, profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
 import { asOwner, getGroup } from './groups';
 import { dropMembership, membershipOf, newInviteCode } from './membership';
@@ -19,7 +19,7 @@ const membersOf = prepared('members_of_group', (db) =>
     .select({
       userId: memberships.userId,
       role: memberships.role,
-      profile: authorColumns,
+      profile: memberColumns,
       joinedAt: memberships.joinedAt,
     })
     .from(memberships)

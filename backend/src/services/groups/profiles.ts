@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { prepared } from '../../database/sql';
 import { found, HttpError } from '../../lib/errors';
+import { translatorFor } from '../../lib/i18n';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { premiumAt, users } from '../../models/users';
@@ -136,6 +137,25 @@ export async function createProfile(context: Context, viewer: Viewer, input: New
   return getProfile(context, viewer, groupId, id);
 }
 
+async function storeChanges(
+  tx: Queries,
+  before: typeof profiles.$inferSelect,
+  changes: Partial<ProfileFields>,
+): Promise<void> {
+  await tx
+    .update(profiles)
+    .set({ nickname: before.nickname, ...changes })
+    .where(eq(profiles.id, before.id));
+  if (before.avatarMediaId) {
+    const profilesUsingIt = tx
+      .select()
+      .from(profiles)
+      .where(eq(profiles.avatarMediaId, before.avatarMediaId));
+    await tx.delete(media).where(and(eq(media.id, before.avatarMediaId), notExists(profilesUsingIt)));
+  }
+  await announceChange(tx, { groupId: before.groupId }, 'messages', 'posts', 'comments', 'flash');
+}
+
 export async function updateProfile(
   context: Context,
   viewer: Viewer,
@@ -145,20 +165,24 @@ export async function updateProfile(
   const groupId = await changeProfile(context, viewer, id, async (tx, before) => {
     if (!before.isFirst) requirePremium(viewer);
     await checkAvatar(tx, viewer, before.groupId, changes.avatarMediaId);
-    await tx
-      .update(profiles)
-      .set({ nickname: before.nickname, ...changes })
-      .where(eq(profiles.id, id));
-    if (before.avatarMediaId) {
-      const profilesUsingIt = tx
-        .select()
-        .from(profiles)
-        .where(eq(profiles.avatarMediaId, before.avatarMediaId));
-      await tx.delete(media).where(and(eq(media.id, before.avatarMediaId), notExists(profilesUsingIt)));
-    }
-    await announceChange(tx, { groupId: before.groupId }, 'messages', 'posts', 'comments', 'flash');
+    await storeChanges(tx, before, changes);
   });
   return getProfile(context, viewer, groupId, id);
+}
+
+/** The owner's way to remove a nickname or picture, also of someone who has left. */
+export async function resetProfile(context: Context, viewer: Viewer, id: string): Promise<void> {
+  await requireAccess(context, viewer, await findProfile(context.db, id), 'owner');
+  await context.db.transaction(async (tx) => {
+    const before = found(
+      (await tx.select().from(profiles).where(eq(profiles.id, id)).for('no key update'))[0],
+    );
+    const nickname = translatorFor(viewer.language)('safety.reset.plainName', {
+      number: before.colourIndex + 1,
+    });
+    await storeChanges(tx, before, { nickname, avatarMediaId: null });
+    await announceProfiles(tx, before.groupId);
+  });
 }
 
 export async function activateProfile(context: Context, viewer: Viewer, id: string): Promise<Profile> {

@@ -10,7 +10,7 @@ import { flashPhotos } from '../../models/flash';
 import { groups, memberships, profiles } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
-import { authorColumns, profileInUse } from '../authors';
+import { memberColumns, profileInUse } from '../authors';
 import {
   attendanceOf,
   givenNow as now,
@@ -23,6 +23,7 @@ import { groupMemory, latestPhotos } from '../posts/memories';
 import type { Viewer } from '../sessions';
 import { birthdayDatesFrom, comingBirthdays } from '../sharing/birthdays';
 import { unreadCounts } from '../unread';
+import { isPostShown, isShown } from '../visibility';
 import { asMember, groupColumns } from './groups';
 
 /** A look-up for each option in date order, where a join would read every poll. */
@@ -33,7 +34,7 @@ const confirmedOptions = sql`${pollOptions} where ${pollOptions.groupId} = ${gro
   and ${ofItsPoll(sql`${polls.state} = 'confirmed' and ${polls.confirmedOptionId} = ${pollOptions.id}`)}`;
 
 const faces = sql<GroupSummary['faces']>`to_json(array(
-  select ${jsonOf(authorColumns)}
+  select ${jsonOf(memberColumns)}
   from ${memberships}
   join ${profiles} on ${profiles.id} = ${profileInUse}
   where ${memberships.groupId} = ${groups.id}
@@ -74,10 +75,12 @@ const needsAnswer = sql<GroupSummary['needsAnswer']>`to_json(array(
 const flash = sql<GroupSummary['flash']>`(
   select json_build_object('count', count(*), 'expiresAt', ${iso(sql`min(${flashPhotos.expiresAt})`)})
   from ${flashPhotos} where ${flashPhotos.groupId} = ${groups.id} and ${flashPhotos.expiresAt} > ${now}
+    and ${isShown(flashPhotos.uploaderProfileId)}
   having count(*) > 0)`;
 
 const lastPostAt = sql<string | null>`(
-  select ${iso(sql`max(${posts.createdAt})`)} from ${posts} where ${posts.groupId} = ${groups.id})`;
+  select ${iso(sql`max(${posts.createdAt})`)} from ${posts}
+  where ${posts.groupId} = ${groups.id} and ${isPostShown()})`;
 
 const summariesAfter = prepared('group_summaries', (db) => {
   const { joinedAt, groupId } = memberships;
@@ -114,6 +117,7 @@ export async function listGroups(
   const [joinedAt, groupId] = readCursor(byTimeAndId, cursor) ?? BEFORE_ALL;
   const rows = await summariesAfter(db).execute({
     userId: viewer.id,
+    blockedProfileIds: viewer.blockedProfileIds,
     now: clock.now().toISOString(),
     joinedAt,
     groupId,

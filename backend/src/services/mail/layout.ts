@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Language } from '@porchlight/common/locales/languages';
 import escape from 'escape-html';
 import type { Mail } from '../../gateways/mailer';
@@ -11,7 +12,7 @@ export interface Link {
 
 /** Every string is plain text, and is escaped here. */
 export type Block =
-  | { type: 'heading' | 'text' | 'small' | 'code'; text: string }
+  | { type: 'heading' | 'subheading' | 'text' | 'small' | 'code'; text: string }
   | { type: 'cover'; colour: string; caption: string; title: string; lines: string[]; isStruck?: boolean }
   | { type: 'list'; colour: string; caption: string; items: (Link & { detail: string })[] }
   /** On a page, `posts` makes it send a POST to its address. */
@@ -50,6 +51,8 @@ function blockHtml(block: Block): string {
   switch (block.type) {
     case 'heading':
       return `<h1 style="${TITLE}">${escape(block.text)}</h1>`;
+    case 'subheading':
+      return `<h2 style="margin:8px 0 -8px;font-size:18px;line-height:24px">${escape(block.text)}</h2>`;
     case 'text':
       return `<p dir="auto" style="margin:0">${withBreaks(block.text)}</p>`;
     case 'small':
@@ -95,8 +98,8 @@ function blockText(block: Block): string {
   }
 }
 
-/** Tables and inline styles, since that is all that mail programs agree on. It serves as a page too. */
-export function layoutHtml(content: MailContent, lanternUrl: string): string {
+/** Tables and inline styles, since that is all that mail programs agree on. */
+function layoutHtml(content: MailContent, lanternUrl: string): string {
   const { language, subject, blocks, footer = '', links = [] } = content;
   const brand = `<img src="${lanternUrl}" width="36" height="36" alt="" style="vertical-align:middle;margin-right:10px"><span style="vertical-align:middle;font-size:20px;font-weight:bold">${escape(translatorFor(language)('general.appName'))}</span>`;
   const card = [brand, ...blocks.map(blockHtml)]
@@ -131,6 +134,10 @@ ${table(`<tr><td class="ground" align="center" style="padding:20px 16px;backgrou
 </body>
 </html>`;
 }
+
+/** The same layout, as a page that loads nothing else. */
+export const pageHtml = async (content: MailContent): Promise<string> =>
+  layoutHtml(content, `data:image/png;base64,${await readFile(lanternFile, 'base64')}`);
 
 /** The layout of every mail, as HTML for light and dark and as plain text. */
 export function composeMail(to: string, content: MailContent, attachments: Mail['attachments'] = []): Mail {

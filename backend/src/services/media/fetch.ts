@@ -4,9 +4,11 @@ import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
 import { flashPhotos } from '../../models/flash';
+import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { membershipIn, readWithAccess } from '../access';
 import type { Viewer } from '../sessions';
+import { ifBlocking, isShown } from '../visibility';
 import { openPhotoFile, sizeToServe } from './files';
 import { isInUse } from './sweep';
 
@@ -15,6 +17,9 @@ interface ServedPhoto {
   isEphemeral: boolean;
   content: Readable;
 }
+
+const uploaderProfileId = sql`(select ${profiles.id} from ${profiles}
+  where ${profiles.userId} = ${media.uploaderId} and ${profiles.groupId} = ${media.groupId} limit 1)`;
 
 const mediaById = prepared('media_by_id', (db) =>
   db
@@ -28,7 +33,7 @@ const mediaById = prepared('media_by_id', (db) =>
       bytes: media.bytes,
       expiresAt: flashPhotos.expiresAt,
       isInUse,
-      membership: membershipIn(media.groupId),
+      membership: membershipIn(media.groupId, ifBlocking(isShown(uploaderProfileId), sql`true`)),
     })
     .from(media)
     .leftJoin(flashPhotos, eq(flashPhotos.mediaId, media.id))

@@ -11,10 +11,11 @@ import { attendance, meetupSeries, pollOptions, polls, votes } from '../../model
 import { posts } from '../../models/posts';
 import { membershipIn, readWithAccess, type Access, type Right } from '../access';
 import { announcing, changeAnnouncement, type Announcement } from '../announce';
-import { authorColumns } from '../authors';
+import { memberColumns } from '../authors';
 import { coverWithParts } from '../posts/columns';
 import type { Viewer } from '../sessions';
 import { chatReadUpTo, unreadMessages, viewerIn } from '../unread';
+import { isShown, type Blocker } from '../visibility';
 import { attendanceOfMembers } from './conditions';
 
 const isThePoll = eq(polls.id, sql.placeholder('pollId'));
@@ -56,14 +57,15 @@ const readUpTo: SQL<number | null> = chatReadUpTo(polls.id, member.userId).mapWi
 
 const lastSequence = sql`coalesce((
   select ${chatMessages.sequence} from ${chatMessages}
-  where ${chatMessages.pollId} = ${polls.id} order by ${chatMessages.sequence} desc limit 1
+  where ${chatMessages.pollId} = ${polls.id} and ${isShown(chatMessages.profileId)}
+  order by ${chatMessages.sequence} desc limit 1
 ), 0)`.mapWith(Number);
 
 const sharedColumns = {
   id: polls.id,
   groupId: polls.groupId,
   creatorProfileId: polls.creatorProfileId,
-  creator: authorColumns,
+  creator: memberColumns,
   title: polls.title,
   note: polls.note,
   zone: polls.zone,
@@ -80,9 +82,9 @@ const sharedColumns = {
   repeat: sql<Poll['repeat']>`(
     select ${meetupSeries.repeat} from ${meetupSeries} where ${meetupSeries.id} = ${polls.seriesId})`,
   cover: sql<Poll['cover']>`(
-    select ${coverWithParts} from ${posts}
-    where ${posts.linkedEntryId} = ${polls.id}
-      and (${posts.groupId} = ${polls.groupId} and ${posts.linkedEntryType} = 'meetup' and ${coverWithParts} is not null) is true
+    select ${coverWithParts()} from ${posts}
+    where ${posts.linkedEntryId} = ${polls.id} and ${isShown(posts.authorProfileId)}
+      and (${posts.groupId} = ${polls.groupId} and ${posts.linkedEntryType} = 'meetup' and ${coverWithParts()} is not null) is true
     order by ${posts.createdAt} limit 1)`,
 };
 
@@ -122,8 +124,9 @@ export const requirePollAccess = (
 export async function findSharedPoll(
   { db }: Context,
   pollId: string,
+  { blockedProfileIds }: Blocker,
 ): Promise<Serializable<SharedPoll> | undefined> {
-  const [poll] = await pollAsShared(db).execute({ pollId });
+  const [poll] = await pollAsShared(db).execute({ pollId, blockedProfileIds });
   return poll;
 }
 

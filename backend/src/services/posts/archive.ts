@@ -8,6 +8,7 @@ import { posts } from '../../models/posts';
 import { inAccessibleGroup, listWithAccess } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
+import { isPostShown, isShown } from '../visibility';
 import { perAuthorFilter, previewJson } from './columns';
 
 /** Hops down the index a month at a time, so that the cost follows the months and not the posts. */
@@ -17,7 +18,7 @@ const monthsWhere = (chosen: SQL | undefined): SQL<string[]> => sql`to_json(arra
     union all
     select (
       select ${posts.date} from ${posts}
-      where ${chosen} and ${posts.date} < date_trunc('month', latest::timestamp)::date
+      where ${chosen} and ${isPostShown()} and ${posts.date} < date_trunc('month', latest::timestamp)::date
       order by ${posts.date} desc limit 1
     ) from hops where latest is not null
   )
@@ -25,15 +26,16 @@ const monthsWhere = (chosen: SQL | undefined): SQL<string[]> => sql`to_json(arra
 
 const authors = sql<BlogOutline['authors']>`to_json(array(
   select ${jsonOf(authorColumns)} from ${profiles}
-  where ${eq(profiles.groupId, groups.id)}
-    and (select max(${posts.date}) from ${posts} where ${eq(posts.authorProfileId, profiles.id)}) is not null
+  where ${eq(profiles.groupId, groups.id)} and ${isShown(profiles.id)}
+    and (select max(${posts.date}) from ${posts}
+      where ${and(eq(posts.authorProfileId, profiles.id), isPostShown())}) is not null
   order by ${profiles.nickname}, ${profiles.id}))`;
 
 const hasFormerMembers = sql<boolean>`exists (
   select from ${posts} where ${and(eq(posts.groupId, groups.id), isNull(posts.authorProfileId))})`;
 
 const pinned = sql<BlogOutline['pinned']>`(
-  select ${previewJson} from ${posts} where ${and(eq(posts.groupId, groups.id), sql`${posts.pinned}`)})`;
+  select ${previewJson()} from ${posts} where ${and(eq(posts.groupId, groups.id), sql`${posts.pinned}`, isShown(posts.authorProfileId))})`;
 
 const outlineBy = perAuthorFilter('blog_outline', (name, chosen) =>
   prepared(name, (db) =>

@@ -12,9 +12,10 @@ import type { Serializable } from '../../lib/serializable';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { listWithAccess } from '../access';
+import { listWithAccess, viewerValues } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
+import { isPostShown } from '../visibility';
 import { perAuthorFilter, photoColumns, summaryColumns } from './columns';
 import { occurrenceKey } from './links';
 
@@ -45,7 +46,7 @@ const summariesWhere = (name: string, filter: SQL | undefined) =>
       .select(summaryColumns)
       .from(posts)
       .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
-      .where(and(filter, sql`${position} < ${start}`))
+      .where(and(filter, sql`${position} < ${start}`, isPostShown()))
       .orderBy(...latestFirst)
       .limit(limits.pageSize + 1),
   );
@@ -100,7 +101,7 @@ export async function listPostsOfEntry(
   const occurrence = occurrenceStart ? occurrenceKey(occurrenceStart) : null;
   const from = startOf(readCursor(postKey, cursor));
   return pageOfSummaries(
-    await entryPosts(db).execute({ kind, entryId, occurrence, viewerId: viewer.id, ...from }),
+    await entryPosts(db).execute({ kind, entryId, occurrence, ...viewerValues(viewer), ...from }),
   );
 }
 
@@ -122,6 +123,7 @@ const photosWhere = (name: string, filter: SQL | undefined) =>
       .where(
         and(
           filter,
+          isPostShown(),
           sql`${posts.photoCount} > 0 and ${position} <= ${start}`,
           or(ne(posts.id, given('postId')), gt(postPhotos.order, given('order'))),
         ),

@@ -7,9 +7,10 @@ import type { Serializable } from '../../lib/serializable';
 import { groups, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { requireAccess } from '../access';
+import { requireAccess, viewerValues } from '../access';
 import type { Viewer } from '../sessions';
-import { coverWithParts, pictureColumns, previewJson, summaryColumns } from './columns';
+import { isPostShown, isShown } from '../visibility';
+import { hasCover, pictureColumns, previewJson, summaryColumns } from './columns';
 
 const MEMORY_YEARS = literal(20);
 const DAYS_EITHER_SIDE = literal(7);
@@ -27,8 +28,8 @@ const thatDay = sql`(${today} - make_interval(years => years_ago::int))::date`;
 
 /** One row: the best post from about this day last year, or else from the latest earlier year that has one. */
 function memoryIn(groupId: SQLWrapper): SQL {
-  const candidates = sql`select ${posts.id}, ${posts.date}, ${coverWithParts} is not null as has_photo, ${postScore} as score
-    from ${posts} where ${posts.groupId} = ${groupId} and ${posts.partOf} is null`;
+  const candidates = sql`select ${posts.id}, ${posts.date}, ${hasCover} as has_photo, ${postScore} as score
+    from ${posts} where ${posts.groupId} = ${groupId} and ${posts.partOf} is null and ${isShown(posts.authorProfileId)}`;
   const blogAge = sql`(
     select coalesce(${today} + ${DAYS_EITHER_SIDE} - min(${posts.date}), 0) / 365 from ${posts} where ${posts.groupId} = ${groupId})`;
   return sql`(
@@ -61,7 +62,7 @@ export async function findMemory(
   { groupId, today }: { groupId: string; today: string },
 ): Promise<{ memory: Serializable<Memory> | null }> {
   await requireAccess(context, viewer, { groupId });
-  const [row] = await memoryOf(context.db).execute({ groupId, today, viewerId: viewer.id });
+  const [row] = await memoryOf(context.db).execute({ groupId, today, ...viewerValues(viewer) });
   if (!row) return { memory: null };
   const { yearsAgo, ...post } = row;
   return { memory: { yearsAgo, post } };
@@ -70,10 +71,10 @@ export async function findMemory(
 /** For the selected group's card. Without the placeholder `today` it is null. */
 export const groupMemory = sql<GroupSummary['memory']>`case when ${today} is not null then (
   select json_build_object('yearsAgo', memory.years_ago, 'score', memory.score,
-    'post', (select ${previewJson} from ${posts} where ${posts.id} = memory.id))
+    'post', (select ${previewJson()} from ${posts} where ${posts.id} = memory.id))
   from ${memoryIn(groups.id)}) end`;
 
-const latestWithPhotos = sql`from ${posts} where ${posts.groupId} = ${groups.id} and ${posts.photoCount} > 0
+const latestWithPhotos = sql`from ${posts} where ${posts.groupId} = ${groups.id} and ${posts.photoCount} > 0 and ${isPostShown()}
   order by ${posts.date} desc, ${posts.createdAt} desc, ${posts.id} desc limit ${CARD_PHOTOS}`;
 
 /** The covers of the selected group's latest posts. Only where those are too few does it read their other photos. */

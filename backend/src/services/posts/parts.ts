@@ -6,6 +6,7 @@ import type { Queries } from '../../database/connect';
 import { HttpError, invalidField } from '../../lib/errors';
 import { posts } from '../../models/posts';
 import { searchWordsOf } from '../search/words';
+import { isShown, type Blocker } from '../visibility';
 
 // A part is a post that belongs to another. It keeps a copy of that post's heading, which it needs
 // wherever it shows by itself: on the photo wall, in search, in the first apps, and once it stands alone.
@@ -15,13 +16,19 @@ const PARTS_BYTES = 4 * bodyLimits.bytes;
 export type Heading = Pick<typeof posts.$inferSelect, 'title' | 'date' | 'themeId' | 'look'>;
 
 /** Holds a post that can take another part until the transaction ends. */
-export async function lockForPart(tx: Queries, groupId: string, id: string): Promise<Heading> {
+export async function lockForPart(
+  tx: Queries,
+  { blockedProfileIds }: Blocker,
+  groupId: string,
+  id: string,
+): Promise<Heading> {
   const { title, date, themeId, look, partOf, closed } = posts;
   const [post] = await tx
     .select({ heading: { title, date, themeId, look }, partOf, closed })
     .from(posts)
-    .where(and(eq(posts.id, id), eq(posts.groupId, groupId)))
-    .for('no key update');
+    .where(and(eq(posts.id, id), eq(posts.groupId, groupId), isShown(posts.authorProfileId)))
+    .for('no key update')
+    .execute({ blockedProfileIds });
   if (!post) throw new HttpError(404, 'mainPostGone');
   if (post.partOf) throw invalidField('partOf', 'badValue');
   if (post.closed) throw new HttpError(409, 'closedToParts');

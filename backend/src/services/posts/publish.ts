@@ -125,7 +125,7 @@ async function insertPost(context: Context, viewer: Viewer, input: SignedPost): 
   const { groupId, partOf, title = '', themeId = defaultBlogThemeId, now } = input;
   if (partOf) {
     await context.db.transaction(async (tx) => {
-      const heading = await lockForPart(tx, groupId, partOf);
+      const heading = await lockForPart(tx, viewer, groupId, partOf);
       await storePost(tx, input, { ...heading, title: title || heading.title }, noLink);
       await requirePartsFit(tx, partOf);
     });

@@ -9,12 +9,21 @@ import type { Serializable } from '../../lib/serializable';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
-import { membershipIn, readWithAccess, type Access, type Right } from '../access';
+import { membershipIn, readWithAccess, viewerValues, type Access, type Right } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
-import { authorJson, hasParts, headColumns, mainPostId, photoColumns, unlessPersonal } from './columns';
+import { isPostShown, isShown } from '../visibility';
+import {
+  authorJson,
+  hasParts,
+  headColumns,
+  mainPostId,
+  photoColumns,
+  shownCounts,
+  unlessPersonal,
+} from './columns';
 
-const membership = membershipIn(posts.groupId);
+const membership = membershipIn(posts.groupId, isPostShown());
 
 const photos = sql<PostPhoto[]>`to_json(array(
         select ${jsonOf(photoColumns)} from ${postPhotos} join ${media} on ${media.id} = ${postPhotos.mediaId}
@@ -35,7 +44,7 @@ const partJson = jsonOf({
 const parts = sql<PostPart[]>`case when ${hasParts} then (
   select to_json(array(
     select ${partJson} from ${posts} left join ${profiles} on ${profiles.id} = ${posts.authorProfileId}
-    where ${posts.partOf} = main.id order by ${posts.createdAt}, ${posts.id}
+    where ${posts.partOf} = main.id and ${isShown(posts.authorProfileId)} order by ${posts.createdAt}, ${posts.id}
   )) from (select ${posts.id}) as main) else '[]' end`;
 
 const postById = prepared('post_by_id', (db) =>
@@ -47,7 +56,7 @@ const postById = prepared('post_by_id', (db) =>
       body: posts.body,
       linkedOccurrenceStart: unlessPersonal(posts.linkedOccurrenceStart),
       link: posts.link,
-      commentCount: posts.commentCount,
+      commentCount: shownCounts.commentCount,
       partOf: posts.partOf,
       closed: posts.closed,
       pinned: posts.pinned,
@@ -55,7 +64,7 @@ const postById = prepared('post_by_id', (db) =>
       parts,
       hearts: sql<Author[]>`to_json(array(
         select ${jsonOf(authorColumns)} from ${postHearts} join ${profiles} on ${profiles.id} = ${postHearts.profileId}
-        where ${postHearts.postId} = ${mainPostId} order by ${postHearts.createdAt}
+        where ${postHearts.postId} = ${mainPostId} and ${isShown(postHearts.profileId)} order by ${postHearts.createdAt}
       ))`,
     })
     .from(posts)
@@ -72,7 +81,7 @@ export async function findPost(
   viewer: Viewer,
   id: string,
 ): Promise<Serializable<Post> | undefined> {
-  const [row] = await postById(db).execute({ id, viewerId: viewer.id, now: clock.now() });
+  const [row] = await postById(db).execute({ id, ...viewerValues(viewer), now: clock.now() });
   if (!row) return undefined;
   const { membership: _, ...post } = row;
   return post;

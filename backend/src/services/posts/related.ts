@@ -7,8 +7,9 @@ import { memberships, profiles } from '../../models/groups';
 import { attendance, pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { membershipIn, readWithAccess } from '../access';
-import { authorColumns, profileInUse } from '../authors';
+import { memberColumns, profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
+import { isShown } from '../visibility';
 import { previewJson } from './columns';
 
 const shown = alias(posts, 'shown');
@@ -17,13 +18,13 @@ const positionOf = ({ date, createdAt, id }: typeof posts | typeof shown): SQL =
   sql`(${date}, ${createdAt}, ${id})`;
 
 const nearestPost = (side: SQL, order: typeof asc): SQL => sql`(
-  select ${previewJson} from ${posts}
-  where ${posts.groupId} = ${shown.groupId} and ${posts.partOf} is null
+  select ${previewJson()} from ${posts}
+  where ${posts.groupId} = ${shown.groupId} and ${posts.partOf} is null and ${isShown(posts.authorProfileId)}
     and ${positionOf(posts)} ${side} ${positionOf(shown)}
   order by ${order(posts.date)}, ${order(posts.createdAt)}, ${order(posts.id)} limit 1)`;
 
 const attendees = sql`array(
-  select ${jsonOf(authorColumns)} from ${polls}
+  select ${jsonOf(memberColumns)} from ${polls}
   join ${pollOptions} on ${pollOptions.id} = ${polls.confirmedOptionId}
   join ${attendance} on ${attendance.pollId} = ${polls.id} and ${attendance.answer} = 'yes'
   join ${memberships} on ${memberships.groupId} = ${polls.groupId} and ${memberships.userId} = ${attendance.userId}

@@ -11,6 +11,7 @@ import { recordActivity } from '../activities';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
+import { NO_BLOCKS } from '../visibility';
 import { withUnseenAttrs } from './bodyFormat';
 import { withParts } from './columns';
 import { digestPhotos, digestText } from './digest';
@@ -79,7 +80,7 @@ export async function editPost(
 }
 
 export async function removePost(context: Context, viewer: Viewer, id: string): Promise<void> {
-  const { record } = await requirePostAccess(context, viewer, id, 'authorOrOwner');
+  const { record } = await requirePostAccess(context, { ...viewer, ...NO_BLOCKS }, id, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await lockPost(tx, id);
     await detachParts(tx, eq(posts.partOf, id));

@@ -12,13 +12,21 @@ import { inAccessibleGroup, listWithAccess } from '../access';
 import { authorColumns, profileInUse } from '../authors';
 import { attendanceOfMembers, givenNow } from '../polls/conditions';
 import type { Viewer } from '../sessions';
-import { mainPostId, photoColumns, pictureColumns, previewJson, withParts } from './columns';
+import { isPostShown, isShown } from '../visibility';
+import {
+  mainPostId,
+  photoColumns,
+  pictureColumns,
+  previewJson,
+  shownCounts,
+  withShownParts,
+} from './columns';
 import { dateIn } from './links';
 import { postScore } from './memories';
 
 const given = sql.placeholder;
 
-const groupPosts = sql`${posts.groupId} = ${groups.id}`;
+const groupPosts = sql`${posts.groupId} = ${groups.id} and ${isPostShown()}`;
 const yearPosts = sql`${groupPosts} and ${posts.date} >= ${given('firstDay')} and ${posts.date} < ${given('endDay')}`;
 
 const pastMeetups = sql`${polls.groupId} = ${groups.id} and ${polls.state} = 'confirmed' and ${polls.confirmedStart} <= ${givenNow}`;
@@ -39,7 +47,7 @@ const counts = sql<GroupYear['counts']>`(
     meetups: sql`(select count(*) from ${polls} where ${yearMeetups})`,
     posts: sql`count(*) filter (where ${posts.partOf} is null)`,
     photos: sql`coalesce(sum(${posts.photoCount}), 0)`,
-    hearts: sql`coalesce(sum(${posts.heartCount}), 0)`,
+    hearts: sql`coalesce(sum(${shownCounts.heartCount}), 0)`,
   })} from ${posts} where ${yearPosts})`;
 
 // Each post gives its best photo before any gives a second, so that one good day does not fill the page.
@@ -54,13 +62,13 @@ const photos = sql<GroupYear['photos']>`to_json(array(
   })} from ${media} where ${media.id} = photo.media_id)
   from (
     select ${posts.id}, ${posts.title}, ${posts.cover}, ${postScore} as score from ${posts}
-    where ${yearPosts} and ${posts.partOf} is null and ${posts.photoCount} + ${posts.partPhotoCount} > 0
+    where ${yearPosts} and ${posts.partOf} is null and ${shownCounts.photoCount} > 0
     order by score desc, ${posts.id} limit ${literal(yearLimits.photos)}
   ) as loved cross join lateral (
     select ${postPhotos.id}, ${postPhotos.mediaId}, ${postPhotos.crop}, ${postPhotos.turn}, row_number() over (
       order by ${photoColumns.commentCount} desc, ${postPhotos.mediaId} = (loved.cover ->> 'mediaId')::uuid desc,
         ${postPhotos.order}, ${postPhotos.id}) as place
-    from ${postPhotos} where ${postPhotos.postId} = any(${withParts(sql`loved.id`)})
+    from ${postPhotos} where ${postPhotos.postId} = any(${withShownParts(sql`loved.id`)})
     order by place limit ${literal(yearLimits.photosOfPost)}
   ) as photo
   order by photo.place, loved.score desc, loved.id limit ${literal(yearLimits.photos)}))`;
@@ -82,7 +90,7 @@ const faces = sql<GroupYear['faces']>`to_json(array(
       (array_agg(${mainPostId} order by ${postScore} desc, ${posts.id}))[1] as best_id
     from ${posts} join ${profiles} on ${profiles.id} = ${posts.authorProfileId} where ${yearPosts} group by 1
   ) as wrote on wrote.user_id = ${memberships.userId}
-  where ${memberships.groupId} = ${groups.id} and coalesce(came.times, wrote.times) > 0
+  where ${memberships.groupId} = ${groups.id} and coalesce(came.times, wrote.times) > 0 and ${isShown(profiles.id)}
   order by ${memberships.joinedAt}, ${memberships.userId}))`;
 
 type MeetupStart = { start: string; day: string | null };
@@ -96,7 +104,7 @@ const meetups = sql<MeetupRow[]>`to_json(array(
     day: meetupDay,
     went: sql`(select count(*) from ${attendanceOfMembers} and ${attendance.answer} = 'yes')`,
     post: sql`(
-      select ${previewJson} from ${posts}
+      select ${previewJson()} from ${posts}
       where ${posts.linkedEntryId} = ${polls.id} and ${posts.linkedEntryType} = 'meetup' and (${groupPosts}) is true
       order by ${postScore} desc, ${posts.id} limit 1)`,
   })}

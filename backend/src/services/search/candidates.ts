@@ -11,13 +11,15 @@ import { photoComments } from '../../models/comments';
 import { profiles } from '../../models/groups';
 import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
-import { authorColumns } from '../authors';
+import { memberColumns } from '../authors';
 import { mainPostId } from '../posts/columns';
+import { isOnShownPost, isPostShown, isShown } from '../visibility';
 
 export interface Source {
   table: PgTable & Record<'id' | 'groupId' | 'searchWords', PgColumn>;
   at: PgColumn;
   writer: PgColumn;
+  isShown: SQL;
   pollId?: PgColumn;
   postId?: SQL;
   title: SQL | PgColumn;
@@ -31,6 +33,7 @@ export const sources: Record<HitKind, Source> = {
     table: posts,
     at: posts.createdAt,
     writer: posts.authorProfileId,
+    isShown: isPostShown(),
     postId: mainPostId,
     title: posts.title,
     text: posts.plainText,
@@ -40,6 +43,7 @@ export const sources: Record<HitKind, Source> = {
     table: photoComments,
     at: photoComments.createdAt,
     writer: photoComments.profileId,
+    isShown: sql`${isShown(photoComments.profileId)} and ${isOnShownPost(photoComments.postId)}`,
     postId: sql`(select ${mainPostId} from ${posts} where ${posts.id} = ${photoComments.postId})`,
     title: sql`(select ${posts.title} from ${posts} where ${posts.id} = ${photoComments.postId})`,
     text: photoComments.text,
@@ -49,6 +53,7 @@ export const sources: Record<HitKind, Source> = {
     table: chatMessages,
     at: chatMessages.sentAt,
     writer: chatMessages.profileId,
+    isShown: isShown(chatMessages.profileId),
     pollId: chatMessages.pollId,
     title: sql`(select ${polls.title} from ${polls} where ${polls.id} = ${chatMessages.pollId})`,
     text: chatMessages.text,
@@ -58,6 +63,8 @@ export const sources: Record<HitKind, Source> = {
     table: polls,
     at: polls.createdAt,
     writer: polls.creatorProfileId,
+    // A meetup is the whole group's.
+    isShown: sql`true`,
     pollId: polls.id,
     title: polls.title,
     text: sql`concat_ws(' · ', (
@@ -81,6 +88,7 @@ export type Candidate = {
 };
 
 type SearchParams = {
+  blockedProfileIds: string[];
   tsquery: string;
   groupIds: string[];
   beforeAt: string;
@@ -118,6 +126,7 @@ const recentMatches = (source: Source, kind: SQL): SQL => sql`
   select ${kind} as kind, found.* from ${myGroups}, lateral (
     select ${source.table.id}, ${source.at} as at ${ofGroup(source)}
       and ${source.at} > coalesce(${horizonOf(kind)}, '-infinity') and ${source.table.searchWords} @@ ${wanted}
+      and ${source.isShown}
     ${newestFirst(source)} limit ${count}) found`;
 
 /** A rare word does not, and only then is the index read, a year at a time. */
@@ -131,6 +140,7 @@ function olderMatches(source: Source, kind: SQL): SQL {
     select ${kind} as kind, found.* from generate_series(${yearOf(horizon)}, ${yearOf(earliest)}, -1) as year, lateral (
       select ${table.id}, ${at} as at from ${table}
       where ${partitionedWords(table, at)} @@ (${wanted} && ${partitions}) and (${unseen(source)} and ${at} <= ${horizon}) is true
+        and ${source.isShown}
       ${newestFirst(source)} limit ${count}) found
     where (select count(*) from recent where recent.at > ${horizon}) < ${count}
     limit ${count})`;
@@ -167,7 +177,7 @@ const candidatesOf = (...kinds: HitKind[]) =>
         postId: sql<string | null>`hit.post_id`,
         title: sql<string>`hit.title`,
         text: sql<string>`hit.text`,
-        author: authorColumns,
+        author: memberColumns,
       })
       .from(pageOf(kinds))
       .leftJoin(profiles, sql`${profiles.id} = hit.writer`)

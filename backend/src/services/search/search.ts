@@ -68,6 +68,7 @@ export async function search(
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const [beforeAt, beforeId] = readCursor(byTimeAndId, page.nextCursor ?? cursor) ?? AFTER_ALL;
     const rows = await findCandidates(context.db, kind, {
+      blockedProfileIds: viewer.blockedProfileIds,
       tsquery: query.tsquery,
       groupIds,
       beforeAt,

@@ -10,6 +10,7 @@ import { users } from '../../models/users';
 import { profileInUse } from '../authors';
 import type { Window } from '../repeats/occurrences';
 import { dateOf, midnightOf } from '../repeats/wallClock';
+import { isShown, profilesBlockedBy } from '../visibility';
 
 const NOTICE = 15 * DAY;
 
@@ -39,6 +40,7 @@ const hasBirthday = and(
   memberships.sharesBirthday,
   ne(memberships.userId, sql.placeholder('userId')),
   sql`${friend.day} is not null`,
+  isShown(memberships.firstProfileId, profilesBlockedBy(sql.placeholder('userId'))),
 );
 
 /** For the selected group's card. */

@@ -18,6 +18,7 @@ import { occurrencesIn, slotsNear, timingAt, windowOf, type Window } from '../re
 import { RuleLimitError } from '../repeats/slots';
 import { instantOf, momentOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
+import { isShown } from '../visibility';
 
 const MAX_ENTRIES = sharingLimits.entriesPerMember;
 
@@ -63,7 +64,13 @@ const sharingMembers = prepared('busy_times_of_group', (db) =>
   db
     .select({ userId: memberships.userId, events, exceptions, meetups, phones })
     .from(memberships)
-    .where(and(inAccessibleGroup(memberships.groupId), memberships.sharesFreeTimes))
+    .where(
+      and(
+        inAccessibleGroup(memberships.groupId),
+        memberships.sharesFreeTimes,
+        isShown(memberships.firstProfileId),
+      ),
+    )
     .orderBy(memberships.joinedAt, memberships.userId),
 );
 

@@ -1,7 +1,7 @@
 import type { SignedIn } from '@porchlight/common/contracts/signIn';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { found } from '../../lib/errors';
+import { found, HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { users } from '../../models/users';
 import { openSession } from '../sessions';
@@ -10,13 +10,15 @@ import { getUser } from '../users';
 /** A proven address, Apple id or both, and what a new account starts with. */
 type Identity = Pick<typeof users.$inferInsert, 'email' | 'appleSubject' | 'displayName' | 'language'>;
 
-async function findOrCreateUser({ db, clock }: Context, identity: Identity): Promise<string> {
+const account = { id: users.id, suspendedAt: users.suspendedAt };
+
+async function findOrCreateUser(
+  { db, clock }: Context,
+  identity: Identity,
+): Promise<Pick<typeof users.$inferSelect, keyof typeof account>> {
   if (identity.appleSubject) {
-    const [known] = await db
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.appleSubject, identity.appleSubject));
-    if (known) return known.id;
+    const [known] = await db.select(account).from(users).where(eq(users.appleSubject, identity.appleSubject));
+    if (known) return known;
   }
   const [user] = await db
     .insert(users)
@@ -25,14 +27,15 @@ async function findOrCreateUser({ db, clock }: Context, identity: Identity): Pro
       target: identity.email ? users.email : users.appleSubject,
       set: { appleSubject: sql`coalesce(excluded.apple_subject, ${users.appleSubject})` },
     })
-    .returning({ id: users.id });
-  return found(user).id;
+    .returning(account);
+  return found(user);
 }
 
 export async function signInAs(
   context: Context,
   identity: Identity,
 ): Promise<Serializable<SignedIn> & { sessionToken: string }> {
-  const userId = await findOrCreateUser(context, identity);
+  const { id: userId, suspendedAt } = await findOrCreateUser(context, identity);
+  if (suspendedAt) throw new HttpError(403, 'accountSuspended');
   return { sessionToken: await openSession(context, userId), user: await getUser(context, userId) };
 }

@@ -11,6 +11,7 @@ import { HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { spendAttempt } from '../attempts';
 import { signInAs } from './accounts';
+import { keepAppleToken } from './appleTokens';
 
 const appleClaims = z.object({
   sub: z.string().min(1),
@@ -62,10 +63,13 @@ export async function signInWithApple(
       throw error instanceof HttpError ? new HttpError(400, 'appleRefused') : error;
     },
   );
-  return signInAs(context, {
+  const signedIn = await signInAs(context, {
     appleSubject: sub,
     email: email_verified ? email : undefined,
     displayName: truncate(identity.name ?? '', profileLimits.nickname).trim(),
     language: nearestLanguage(identity.language ?? ''),
   });
+  if (identity.authorizationCode)
+    await keepAppleToken(context, String(signedIn.user.id), sub, identity.authorizationCode);
+  return signedIn;
 }

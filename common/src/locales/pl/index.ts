@@ -17,6 +17,7 @@ export * as meetups from './meetups';
 export * as photos from './photos';
 export * as premium from './premium';
 export * as reminders from './reminders';
+export * as safety from './safety';
 export * as search from './search';
 export * as settings from './settings';
 export * as sharing from './sharing';

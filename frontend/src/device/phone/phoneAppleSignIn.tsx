@@ -28,11 +28,21 @@ function Button({ onPress }: { onPress(): void }): ReactNode {
 const identify: AppleSignIn['identify'] = async () => {
   const nonce = randomUUID();
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const {
+      identityToken: idToken,
+      authorizationCode,
+      fullName,
+    } = await signInAsync({
       nonce,
       requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
     });
-    if (identityToken) return { idToken: identityToken, nonce, name: fullName?.givenName ?? undefined };
+    if (idToken)
+      return {
+        idToken,
+        nonce,
+        authorizationCode: authorizationCode ?? undefined,
+        name: fullName?.givenName ?? undefined,
+      };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
   }

@@ -16,6 +16,7 @@ import { useDates } from '../../utils/dates';
 import { useNow } from '../../utils/serverClock';
 import { nameOf } from '../../utils/text';
 import { ProfileAvatar } from '../account/ProfileAvatar';
+import { ContentMenu } from '../safety/ContentMenu';
 import type { Outbound } from './useSending';
 
 interface Props extends Pick<ViewProps, 'role' | 'style'> {
@@ -34,7 +35,7 @@ export function CommentRow({ groupId, comment, thumbnail, role, style }: Props):
   const deletion = useDeleteComment(groupId);
   const stored = 'createdAt' in comment ? comment : undefined;
   const author = stored ? stored.author : (group?.activeProfile ?? null);
-  const mayDelete = author?.userId === userId || group?.role === 'owner';
+  const name = nameOf(author, t);
 
   async function remove(unwanted: PhotoComment): Promise<void> {
     const question = { title: t('blog.thread.deleteTitle'), quote: unwanted.text };
@@ -48,7 +49,7 @@ export function CommentRow({ groupId, comment, thumbnail, role, style }: Props):
       <View style={styles.words}>
         <Row wrap style={styles.byline}>
           <Text variant="label" numberOfLines={1} style={styles.name}>
-            {nameOf(author, t)}
+            {name}
           </Text>
           <Text variant="meta" style={styles.name}>
             {stored ? dates.ago(stored.createdAt, now) : t('blog.thread.sending')}
@@ -57,15 +58,33 @@ export function CommentRow({ groupId, comment, thumbnail, role, style }: Props):
         <LinkedText selectable text={comment.text} />
       </View>
       {thumbnail}
-      {stored && mayDelete && (
-        <View style={styles.delete}>
-          <IconButton
-            icon={Trash}
-            label={t('blog.thread.delete')}
-            size={18}
-            tone="muted"
-            onPress={() => void remove(stored)}
-          />
+      {stored && (
+        <View style={styles.action}>
+          {author?.userId === userId ? (
+            <IconButton
+              icon={Trash}
+              label={t('blog.thread.delete')}
+              size={18}
+              tone="muted"
+              onPress={() => void remove(stored)}
+            />
+          ) : (
+            <ContentMenu
+              subject={{ kind: 'comment', id: stored.id, author, quote: stored.text }}
+              label={t('safety.commentOptions', { name })}
+              title={name}
+              size={18}
+              tone="muted"
+              items={[
+                group?.role === 'owner' && {
+                  label: t('blog.thread.delete'),
+                  icon: Trash,
+                  danger: true,
+                  onPress: () => void remove(stored),
+                },
+              ]}
+            />
+          )}
         </View>
       )}
     </View>
@@ -78,5 +97,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, paddingHorizontal: 10 },
   byline: { rowGap: 0 },
   name: { flexShrink: 1 },
-  delete: { marginRight: -10 },
+  action: { marginRight: -10 },
 });

@@ -1,11 +1,15 @@
 import type { SharedPoll } from '@porchlight/common/contracts/polls';
 import { confirmedOption, maySettle } from '@porchlight/common/rules/polls';
 import { appPath, screenPath } from '@porchlight/common/rules/screenPaths';
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { copyText, showError } from '../../components/feedback';
+import { confirm, copyText, showError } from '../../components/feedback';
+import type { MenuItem } from '../../components/MenuSheet';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
 import { useGroup } from '../../services/groups';
+import { useDeletePoll } from '../../services/polls';
 import { useDates } from '../../utils/dates';
 import { describeOption } from './optionLabels';
 
@@ -38,4 +42,30 @@ export function useSharePoll(poll: SharedPoll): () => void {
       : t('meetups.share.poll', { title, link });
     (share ? share(text) : copyText(text, t('meetups.share.copied'))).catch(showError);
   };
+}
+
+/** For the owner, in the menu of a poll that is open or cancelled. */
+export function useDeletePollItem({ id, groupId, title, state }: SharedPoll): MenuItem | false {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useGroup(groupId).data?.role === 'owner';
+  const deleting = useDeletePoll(groupId);
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('safety.deletePoll.title', { title }),
+      message: t('safety.deletePoll.message'),
+    };
+    if (!(await confirm({ ...question, action: t('general.delete'), danger: true }))) return;
+    await deleting.mutateAsync(id);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const item = {
+    label: t('safety.deletePoll.action'),
+    icon: Trash,
+    danger: true,
+    onPress: () => void remove().catch(showError),
+  };
+  return isOwner && state !== 'confirmed' && item;
 }

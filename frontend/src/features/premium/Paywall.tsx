@@ -18,6 +18,7 @@ import { useBilling, usePremiumStatus } from '../../services/premium';
 import { space } from '../../theme/scales';
 import { useDates } from '../../utils/dates';
 import { useNow } from '../../utils/serverClock';
+import { LegalLinks } from '../account/LegalLinks';
 import { usePaywall } from './openPaywall';
 import { PurchaseOptions } from './PurchaseOptions';
 import { TierComparison } from './TierComparison';
@@ -90,6 +91,12 @@ export function Paywall(): ReactNode {
         ) : (
           <Banner icon={Info} text={t('premium.noStore')} />
         ))}
+      {status?.renews && (
+        <Text variant="meta" centred>
+          {t('premium.howToCancel')}
+        </Text>
+      )}
+      <LegalLinks />
     </Sheet>
   );
 }

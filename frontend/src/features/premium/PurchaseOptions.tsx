@@ -80,6 +80,9 @@ export function PurchaseOptions({ billing }: { billing: Billing }): ReactNode {
           {...buttonPropsFor('purchase')}
         />
       )}
+      {!!price && !isPending && (
+        <Text variant="meta" centred>{`${t('premium.renewal', { price })} ${t('premium.howToCancel')}`}</Text>
+      )}
       <Button variant="plain" compact label={t('premium.restore')} {...buttonPropsFor('restore')} />
     </View>
   );

@@ -6,7 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import type { Pages } from '../../components/List';
+import { useSession } from '../../contexts/session';
 import { PhotoViewer } from '../../features/photos/viewer/PhotoViewer';
+import { ContentMenu } from '../../features/safety/ContentMenu';
 import { describeTimeLeft } from '../../utils/dates';
 import { useNow } from '../../utils/serverClock';
 import { nameOf } from '../../utils/text';
@@ -33,6 +35,8 @@ export function FlashViewer({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const minute = useNow();
+  const { userId } = useSession();
+  const isMine = (photo: FlashPhoto): boolean => uploaderOf(photo)?.userId === userId;
   return (
     <PhotoViewer
       {...viewer}
@@ -43,7 +47,7 @@ export function FlashViewer({
       })}
       actions={(photo, leave) => (
         <>
-          {canRemove(photo) && (
+          {isMine(photo) && (
             <IconButton icon={Trash} label={t('general.remove')} onPress={() => remove.mutate([photo])} />
           )}
           {canKeep(photo) && (
@@ -51,6 +55,21 @@ export function FlashViewer({
               icon={BookPlus}
               label={t('flash.keep')}
               onPress={() => leave(() => keep.mutate([photo]))}
+            />
+          )}
+          {!isMine(photo) && (
+            <ContentMenu
+              subject={{ kind: 'flashPhoto', id: photo.id, author: uploaderOf(photo) }}
+              label={t('safety.photoOptions')}
+              title={t('safety.photoOptions')}
+              items={[
+                canRemove(photo) && {
+                  label: t('general.remove'),
+                  icon: Trash,
+                  danger: true,
+                  onPress: () => remove.mutate([photo]),
+                },
+              ]}
             />
           )}
         </>

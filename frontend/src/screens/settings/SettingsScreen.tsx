@@ -3,6 +3,7 @@ import { languageNames, languages, nearestLanguage } from '@porchlight/common/lo
 import { builtInThemes } from '@porchlight/common/themes/builtIn';
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import Ban from 'lucide-react-native/icons/ban';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -31,6 +32,7 @@ import { Text } from '../../components/Text';
 import type { Billing } from '../../device/billing';
 import { ExportMyDataRow } from '../../features/account/ExportRow';
 import { HomeScreenCard } from '../../features/account/HomeScreenHint';
+import { LegalLinks } from '../../features/account/LegalLinks';
 import { useSignOut } from '../../features/account/useSignOut';
 import { CalendarSyncRow } from '../../features/calendar/CalendarSyncRow';
 import { RecentlyDeletedRow } from '../../features/calendar/RecentlyDeletedRow';
@@ -171,6 +173,7 @@ function VersionFooter(): ReactNode {
       <Text variant="meta">
         {t('general.appName')} {Constants.expoConfig?.version}
       </Text>
+      <LegalLinks />
     </View>
   );
 }
@@ -196,6 +199,11 @@ export function SettingsScreen(): ReactNode {
             icon={BellRing}
             label={t('settings.notifications')}
             onPress={() => navigate('NotificationSettings')}
+          />
+          <SettingsRow
+            icon={Ban}
+            label={t('safety.blocked.title')}
+            onPress={() => navigate('BlockedPeople')}
           />
         </SettingsCard>
         <AppearanceCard />

@@ -3,6 +3,7 @@ import { invitePath } from '@porchlight/common/rules/links';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -10,6 +11,7 @@ import { FormField } from '../../components/TextField';
 import { useDevice } from '../../contexts/device';
 import { useSessionState } from '../../contexts/session';
 import type { AppleSignIn } from '../../device/Device';
+import { LegalLinks } from '../../features/account/LegalLinks';
 import { useAppForm } from '../../features/forms/useAppForm';
 import { useWrite } from '../../services/client/useWrite';
 import { signIn } from '../../services/signIn';
@@ -97,6 +99,12 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
         />
       )}
       <LanguageSwitch />
+      <View>
+        <Text variant="meta" centred>
+          {t('safety.links.accepting')}
+        </Text>
+        <LegalLinks />
+      </View>
       {OtherSignIn && <OtherSignIn onSignedIn={enter} />}
     </SignInLayout>
   );

@@ -1,7 +1,6 @@
 import type { Post, PostPart } from '@porchlight/common/contracts/posts';
 import { appPath, screenPath } from '@porchlight/common/rules/screenPaths';
 import { useNavigation } from '@react-navigation/native';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Pin from 'lucide-react-native/icons/pin';
@@ -10,14 +9,14 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, copyText, showError, showToast } from '../../../components/feedback';
 import { IconButton } from '../../../components/IconButton';
-import { MenuSheet } from '../../../components/MenuSheet';
 import { useDevice } from '../../../contexts/device';
 import { useSession } from '../../../contexts/session';
 import { useDiscardEdits } from '../../../features/posts/useDrafts';
+import { ContentMenu } from '../../../features/safety/ContentMenu';
 import { useGroup } from '../../../services/groups';
 import { useDeletePost, useManagePost, type PostSetting } from '../../../services/posts';
 import { nameOf } from '../../../utils/text';
@@ -31,21 +30,6 @@ export function ShareButton({ post: { groupId, id: postId, title } }: { post: Po
     share ? share(`${title}\n${link}`) : copyText(link, t('blog.post.linkCopied'));
   return (
     <IconButton icon={Share2} label={t('blog.post.share')} onPress={() => void send().catch(showError)} />
-  );
-}
-
-/** A reader who may do nothing gets no button. */
-function Menu({
-  label,
-  ...sheet
-}: { label: string } & Pick<ComponentProps<typeof MenuSheet>, 'title' | 'items'>): ReactNode {
-  const [open, setOpen] = useState(false);
-  if (!sheet.items.some(Boolean)) return null;
-  return (
-    <>
-      <IconButton icon={EllipsisVertical} label={label} onPress={() => setOpen(true)} />
-      <MenuSheet {...sheet} open={open} onClose={() => setOpen(false)} />
-    </>
   );
 }
 
@@ -90,7 +74,7 @@ function usePostActions(post: Post): PostActions {
 }
 
 /** The first writer edits, closes and deletes. The group's owner pins and deletes. */
-export function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void }): ReactNode {
+export function PostMenu({ post, onGone }: { post: Post; onGone(): void }): ReactNode {
   const { t } = useTranslation();
   const { isOwner, wrote, edit, change, remove } = usePostActions(post);
   const { id, closed, pinned } = post;
@@ -100,7 +84,9 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void })
     done: t('blog.post.deleted'),
   };
   return (
-    <Menu
+    <ContentMenu
+      subject={{ kind: 'post', id, author: post.author, quote: post.title }}
+      onBlocked={onGone}
       label={t('general.more')}
       title={post.title}
       items={[
@@ -121,7 +107,7 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted(): void })
           label: t('blog.post.delete'),
           icon: Trash,
           danger: true,
-          onPress: () => void remove(id, deletion, onDeleted),
+          onPress: () => void remove(id, deletion, onGone),
         },
       ]}
     />
@@ -146,7 +132,8 @@ export function PartMenu({ post, part }: { post: Post; part: PostPart }): ReactN
   }
 
   return (
-    <Menu
+    <ContentMenu
+      subject={{ kind: 'post', id: part.id, author: part.author }}
       label={t('blog.part.options', { name })}
       title={t('blog.part.signature', { name })}
       items={[

@@ -52,7 +52,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
           header={
             <Header onBack={leave}>
               {post && <ShareButton post={post} />}
-              {post && <PostMenu post={post} onDeleted={leave} />}
+              {post && <PostMenu post={post} onGone={leave} />}
             </Header>
           }
         >

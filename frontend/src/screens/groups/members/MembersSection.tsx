@@ -8,12 +8,15 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { List } from '../../../components/List';
 import { Loaded } from '../../../components/Loaded';
+import type { MenuItem } from '../../../components/MenuSheet';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { Caption, Text } from '../../../components/Text';
 import { useSession } from '../../../contexts/session';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
+import { useSafetyMenu } from '../../../features/safety/useSafetyMenu';
 import { useMembers } from '../../../services/groups';
+import { useBlockedPeople } from '../../../services/safety';
 import { space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { GroupSettings } from './GroupSettings';
@@ -23,11 +26,11 @@ import { MemberSheet } from './MemberSheet';
 interface Props {
   member: Member;
   isMe: boolean;
-  /** Given only to the owner. */
-  onManage?(member: Member): void;
+  isBlocked: boolean;
+  onManage(member: Member): void;
 }
 
-function MemberRow({ member, isMe, onManage }: Props): ReactNode {
+function MemberRow({ member, isMe, isBlocked, onManage }: Props): ReactNode {
   const { t } = useTranslation();
   const joined = t('groups.members.joined', { date: useDates().date(member.joinedAt) });
   const name = member.profile.nickname;
@@ -38,10 +41,16 @@ function MemberRow({ member, isMe, onManage }: Props): ReactNode {
         <Text variant="strong" numberOfLines={1}>
           {name}
         </Text>
-        <Text variant="meta">{isMe ? t('general.you') : joined}</Text>
+        {isBlocked ? (
+          <Text variant="meta" tone="danger">
+            {t('safety.block.tag')}
+          </Text>
+        ) : (
+          <Text variant="meta">{isMe ? t('general.you') : joined}</Text>
+        )}{' '}
       </View>
       {member.role === 'owner' && <Tag icon={Crown} label={t('groups.members.owner')} />}
-      {onManage && !isMe && (
+      {!isMe && (
         <IconButton
           icon={EllipsisVertical}
           size={20}
@@ -61,9 +70,18 @@ export function MembersSection({ group }: { group: Group }): ReactNode {
   const query = useMembers(group.id);
   const [managed, setManaged] = useState<{ member: Member; open: boolean }>();
   const manage = (member: Member): void => setManaged({ member, open: true });
-  const onManage = group.role === 'owner' ? manage : undefined;
+  const blocked = useBlockedPeople().data;
+  const isBlocked = (member: Member): boolean => !!blocked?.some((person) => person.userId === member.userId);
+  const { itemsFor, reportSheet } = useSafetyMenu();
+  const safetyItemsOf = (member: Member): MenuItem[] =>
+    itemsFor({
+      kind: 'profile',
+      id: member.profile.id,
+      author: member.profile,
+      isAuthorBlocked: isBlocked(member),
+    });
   const drawMember = ({ item }: { item: Member }): ReactElement => (
-    <MemberRow member={item} isMe={item.userId === userId} onManage={onManage} />
+    <MemberRow member={item} isMe={item.userId === userId} isBlocked={isBlocked(item)} onManage={manage} />
   );
   return (
     <>
@@ -89,10 +107,13 @@ export function MembersSection({ group }: { group: Group }): ReactNode {
         <MemberSheet
           groupId={group.id}
           {...managed}
+          isOwner={group.role === 'owner'}
+          items={safetyItemsOf(managed.member)}
           onClose={() => setManaged({ ...managed, open: false })}
           onGone={() => setManaged(undefined)}
         />
       )}
+      {reportSheet}
     </>
   );
 }

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, copyText, showError } from '../../../components/feedback';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { ContentMenuSheet } from '../../../features/safety/ContentMenu';
 import { useDeleteMessage } from '../../../services/chat';
 import { useGroup } from '../../../services/groups';
 import type { ChatLine } from './chatLines';
@@ -22,7 +22,7 @@ export function MessageMenu({ poll, line, open, onClose, onReply }: Props): Reac
   const { t } = useTranslation();
   const isOwner = useGroup(poll.groupId).data?.role === 'owner';
   const deleting = useDeleteMessage();
-  const { id, text, isMine, unsent, event } = line;
+  const { id, text, author, isMine, unsent, event } = line;
 
   async function remove(): Promise<void> {
     const words = {
@@ -35,7 +35,8 @@ export function MessageMenu({ poll, line, open, onClose, onReply }: Props): Reac
   }
 
   return (
-    <MenuSheet
+    <ContentMenuSheet
+      subject={unsent ? undefined : { kind: 'message', id, author, quote: text }}
       open={open && !event}
       onClose={onClose}
       title={t('chat.options')}

@@ -18,7 +18,7 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useSaveMeetupFile } from '../../../features/calendar/useSaveMeetupFile';
-import { usePollRights, useSharePoll } from '../../../features/meetups/pollActions';
+import { useDeletePollItem, usePollRights, useSharePoll } from '../../../features/meetups/pollActions';
 import { useCancelPoll, useEndRepeat } from '../../../services/polls';
 import { space } from '../../../theme/scales';
 import { dayOf, useDates } from '../../../utils/dates';
@@ -38,6 +38,7 @@ export function MeetupHeader({ saved: poll }: { saved: Poll }): ReactNode {
   const share = useSharePoll(poll);
   const saveFile = useSaveMeetupFile();
   const cancelling = useCancelPoll(pollId);
+  const deleteItem = useDeletePollItem(poll);
   const ending = useEndRepeat(pollId);
   const [sheet, setSheet] = useState<'menu' | 'repeat'>();
   const closeSheet = (): void => setSheet(undefined);
@@ -91,6 +92,7 @@ export function MeetupHeader({ saved: poll }: { saved: Poll }): ReactNode {
           mayChange && { label: cancelLabel, icon: CalendarX, danger: true, onPress: cancel },
           maySettle &&
             repeats && { label: t('meetup.repeat.end'), icon: CalendarOff, danger: true, onPress: endRepeat },
+          deleteItem,
         ]}
       />
     </>

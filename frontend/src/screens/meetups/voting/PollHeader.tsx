@@ -15,7 +15,7 @@ import { confirm } from '../../../components/feedback';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
-import { usePollRights, useSharePoll } from '../../../features/meetups/pollActions';
+import { useDeletePollItem, usePollRights, useSharePoll } from '../../../features/meetups/pollActions';
 import { useMembers } from '../../../services/groups';
 import { useCancelPoll } from '../../../services/polls';
 import { space, typeScale } from '../../../theme/scales';
@@ -40,6 +40,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
   const { id: pollId, groupId, title, state } = poll;
   const members = useMembers(groupId).data;
   const cancelling = useCancelPoll(pollId);
+  const deleteItem = useDeletePollItem(poll);
   const [sheet, setSheet] = useState<'menu' | 'confirm'>();
   const closeSheet = (): void => setSheet(undefined);
 
@@ -117,6 +118,7 @@ export function PollHeader({ saved }: { saved: Poll }): ReactNode {
               danger: true,
               onPress: cancel,
             },
+          deleteItem,
         ]}
       />
     </>

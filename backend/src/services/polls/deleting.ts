@@ -1,0 +1,35 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { HttpError } from '../../lib/errors';
+import { notificationBatches as batches } from '../../models/notifications';
+import { polls } from '../../models/polls';
+import { announceChange } from '../announce';
+import type { Viewer } from '../sessions';
+import { lockPoll, requirePollAccess } from './reading';
+
+/** A meetup is in people's calendars, so it goes only once they have been sent its cancellation. */
+export async function deletePoll(context: Context, viewer: Viewer, pollId: string): Promise<void> {
+  await requirePollAccess(context, viewer, pollId, 'owner');
+  await context.db.transaction(async (tx) => {
+    const { groupId, state, confirmedOptionId } = await lockPoll(tx, pollId);
+    if (state === 'confirmed') throw new HttpError(409, 'cancelFirst');
+    const isUnmailed = and(
+      eq(batches.pollId, pollId),
+      eq(batches.kind, 'cancelled'),
+      isNotNull(batches.mailAt),
+    );
+    if (confirmedOptionId && (await tx.$count(batches, isUnmailed)))
+      throw new HttpError(409, 'cancellationUnsent');
+    await tx.delete(polls).where(eq(polls.id, pollId));
+    await announceChange(
+      tx,
+      { groupId },
+      'polls',
+      'messages',
+      'groups',
+      'calendar',
+      'search',
+      'notifications',
+    );
+  });
+}
