@@ -4,9 +4,10 @@ import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { draftsApi } from '@porchlight/common/contracts/drafts';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { groupsApi } from '@porchlight/common/contracts/groups';
+import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { sharingApi } from '@porchlight/common/contracts/sharing';
-import { DAY } from '@porchlight/common/durations';
+import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import { linking } from '@porchlight/frontend/src/navigation/linking';
 import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/stores/drafts';
 import { getStateFromPath } from '@react-navigation/native';
@@ -16,6 +17,7 @@ import { optionIn } from '../support/polls';
 import { setDisplay } from './support/layout/window';
 import { mockPhone, newPhoneCalendar } from './support/native/calendar';
 import { harderDisplays, usualDisplay } from './support/native/display';
+import { mockNotices } from './support/native/notifee';
 import {
   closeSheet,
   followLink,
@@ -143,6 +145,7 @@ const visits: Record<string, () => Promise<unknown>> = {
   async 'calendar/meetup/:walk'() {
     await see('North pier', 'Going', 'Write blog post');
     await peek(/\d going/, "Who's going");
+    await peek('Change reminders', /They ring on this phone/);
     await peek('How we voted', /Sam/);
     await tap('More');
     await peek('Repeat', /^Every 2 weeks/);
@@ -168,7 +171,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('App theme', 'Harbour');
   },
   'settings/profiles': () => see('Choir friends', 'Writing as this profile'),
-  'settings/notifications': () => see('Photo comments', 'Mute Flat 4B'),
+  'settings/notifications': () => see('Photo comments', 'Mute Flat 4B', 'Morning digest'),
   'settings/export': () => see('Export a blog', 'Choir friends'),
   'settings/delete-account': () => see('Lake crew', 'Hand it over or delete it'),
   themes: () => see('For posts', 'New theme'),
@@ -329,6 +332,40 @@ test("a phone's calendars count only by a second choice, and then only their bus
   await expectBusy({ start, end: later });
   await turn("Count this phone's calendars", false);
   await expectBusy();
+});
+
+test("a meetup's reminders ring on the phone as chosen, in place of the server's, and never with Can't go", async () => {
+  const ana = await signUp('Ana');
+  const { id: groupId } = await ana.call(groupsApi.create, { body: { name: 'Lake crew' } });
+  const start = Date.now() + DAY + 10 * MINUTE;
+  const options = [{ start: new Date(start).toISOString(), durationMin: 60, place: 'The pier' }];
+  const { id } = await ana.call(pollsApi.create, {
+    body: { groupId, title: 'Walk', options, confirmed: true },
+  });
+  const path = `groups/${groupId}/polls/${id}`;
+  const ringsHoursBefore = (...hours: number[]) =>
+    waitFor(() =>
+      expect(
+        [...mockNotices.waiting.values()]
+          .filter(({ notification }) => notification.data.path === `/app/${path}`)
+          .map(({ trigger }) => Math.round((start - trigger.timestamp) / HOUR)),
+      ).toEqual(hours),
+    );
+  await openPhone(ana, path);
+  await see('The day before · 2 h before');
+  await ringsHoursBefore(24, 2);
+  await tap('Change reminders');
+  fireEvent(await screen.findByRole('switch', { name: '2 h before' }), 'valueChange', false);
+  await ringsHoursBefore(24);
+  await closeSheet();
+
+  await askServer('clock', { ahead: 10 * MINUTE });
+  await askServer('catch-up');
+  const { items } = await ana.call(notificationsApi.list, { query: {} });
+  await askServer('clock', { ahead: 0 });
+  expect(items).toMatchObject([{ exactKind: 'meetupReminder', read: true }]);
+  await tap("Can't go");
+  await ringsHoursBefore();
 });
 
 test('a deleted event is restored', async () => {

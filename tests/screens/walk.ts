@@ -11,6 +11,7 @@ import { blogging } from './tours/blogging';
 import { calendar } from './tours/calendar';
 import { interrupted } from './tours/interrupted';
 import { leaving } from './tours/leaving';
+import { mail } from './tours/mail';
 import { planning } from './tours/planning';
 import { settings } from './tours/settings';
 import { sharing } from './tours/sharing';
@@ -26,6 +27,7 @@ const tours = {
   sharing,
   blogging,
   settings,
+  mail,
   loading,
   failing,
   offline,

@@ -87,7 +87,6 @@ export const strings = {
     freeDetail: "It doesn't clash with meetups.",
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    remindsOnPhone: 'Reminders ring in the phone app.',
     note: 'Note',
     saveFile: 'Save as a calendar file',
     saveFileDetail: 'An .ics file that any calendar opens',

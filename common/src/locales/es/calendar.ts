@@ -91,7 +91,6 @@ export const strings = {
     days_one: '{{count}} día',
     days_many: '{{count}} días',
     days_other: '{{count}} días',
-    remindsOnPhone: 'Los recordatorios suenan en la app del teléfono.',
     note: 'Nota',
     saveFile: 'Guardar como archivo de calendario',
     saveFileDetail: 'Un archivo .ics que abre cualquier calendario',

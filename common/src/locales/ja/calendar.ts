@@ -83,7 +83,6 @@ export const strings = {
     free: '空き時間として表示',
     freeDetail: '集まりとの重なりには数えません。',
     days_other: '{{count}}日間',
-    remindsOnPhone: 'リマインダーはスマートフォンのアプリで鳴ります。',
     note: 'メモ',
     saveFile: 'カレンダーファイルとして保存',
     saveFileDetail: 'どのカレンダーでも開ける .ics ファイル',

@@ -83,7 +83,6 @@ export const strings = {
     free: '한가함으로 표시',
     freeDetail: '모임과 시간이 겹쳐도 경고하지 않아요.',
     days_other: '{{count}}일',
-    remindsOnPhone: '알림은 휴대폰 앱에서 울려요.',
     note: '메모',
     saveFile: '캘린더 파일로 저장',
     saveFileDetail: '어떤 캘린더에서도 열 수 있는 .ics 파일',

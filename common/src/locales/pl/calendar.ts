@@ -95,7 +95,6 @@ export const strings = {
     days_few: '{{count}} dni',
     days_many: '{{count}} dni',
     days_other: '{{count}} dni',
-    remindsOnPhone: 'Przypomnienia działają w aplikacji na telefonie.',
     note: 'Notatka',
     saveFile: 'Zapisz jako plik kalendarza',
     saveFileDetail: 'Plik .ics, który otworzy każdy kalendarz',
