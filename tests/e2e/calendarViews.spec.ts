@@ -197,7 +197,7 @@ test('the agenda passes over free months, and a free search finds what lies far 
   const captions = page.getByRole('heading', { level: 2 });
 
   await showView(page, 'Agenda');
-  await expect(page.getByText('Nothing more planned through 30 Nov.')).toBeVisible();
+  await expect(page.getByText("That's everything through 30 Nov.")).toBeVisible();
   await expect(captions).toHaveText(['January 2027', 'May 2027']);
   await button(page, 'Look further').click();
   await expect(button(page, /^Dentist/)).toHaveCount(2);

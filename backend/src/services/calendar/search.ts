@@ -209,7 +209,7 @@ export async function searchCalendar(
   if (query.terms.length === 0) return hits.list();
   const [meetups, birthdays] = await Promise.all([
     meetupEntriesWith(context.db, viewer.id, query.tsquery),
-    birthdayEntriesIn(context, viewer.id, windowOf(hits.now, hits.now + 365 * DAY, zone)),
+    birthdayEntriesIn(context, viewer.id, windowOf(hits.now, hits.now + 366 * DAY, zone)),
     addEvents(context, viewer.id, typed, hits),
   ]);
   for (const meetup of meetups) {

@@ -14,13 +14,13 @@ import { isShown, profilesBlockedBy } from '../visibility';
 
 const NOTICE = 15 * DAY;
 
-/** The date of each birthday between two wall times, as JSON. In a common year, 29 February's is the 28th. */
+/** The first date of each birthday between two wall times, as JSON. In a common year, 29 February's is the 28th. */
 function birthdayDates(from: number, to: number): string {
   const dates: Record<string, string> = {};
   for (let wall = midnightOf(from); wall < to; wall += DAY) {
     const date = dateOf(wall);
-    dates[date.slice(5)] = date;
-    if (dateOf(wall + DAY).endsWith('03-01')) dates['02-29'] = date;
+    dates[date.slice(5)] ??= date;
+    if (dateOf(wall + DAY).endsWith('03-01')) dates['02-29'] ??= date;
   }
   return JSON.stringify(dates);
 }

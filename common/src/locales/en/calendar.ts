@@ -68,7 +68,7 @@ export const strings = {
   monthOffline: "You're offline, and this month isn't saved on your device yet.",
   busyDaysUnknown: "Calendar not checked, so your busy days aren't marked.",
   agenda: {
-    end: 'Nothing more planned through {{date}}.',
+    end: "That's everything through {{date}}.",
     later: 'Look further',
     earlier: 'Show earlier',
     empty: "Your own events and your groups' meetups will line up here.",

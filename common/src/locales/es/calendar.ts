@@ -71,7 +71,7 @@ export const strings = {
   monthOffline: 'No tienes conexión y este mes aún no está guardado en tu dispositivo.',
   busyDaysUnknown: 'No se pudo consultar el calendario, así que tus días ocupados no aparecen.',
   agenda: {
-    end: 'No hay más planes hasta el {{date}}.',
+    end: 'Eso es todo hasta el {{date}}.',
     later: 'Ver más adelante',
     earlier: 'Ver anteriores',
     empty: 'Aquí irán apareciendo tus eventos y las quedadas de tus grupos.',

@@ -65,7 +65,7 @@ export const strings = {
   monthOffline: 'オフラインです。この月はまだ端末に保存されていません。',
   busyDaysUnknown: 'カレンダーを確認できないため、予定のある日は表示されません。',
   agenda: {
-    end: '{{date}}まで、ほかの予定はありません。',
+    end: '{{date}}までを表示しています。',
     later: 'さらに先を見る',
     earlier: '前の予定を表示',
     empty: '自分の予定とグループの集まりがここに並びます。',

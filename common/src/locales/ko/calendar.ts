@@ -65,7 +65,7 @@ export const strings = {
   monthOffline: '오프라인 상태이고, 이 달은 아직 기기에 저장되지 않았어요.',
   busyDaysUnknown: '캘린더를 확인하지 못해 바쁜 날이 표시되지 않아요.',
   agenda: {
-    end: '{{date}}까지 다른 일정이 없어요.',
+    end: '{{date}}까지 살펴봤어요.',
     later: '이후 일정 보기',
     earlier: '이전 일정 보기',
     empty: '내 일정과 그룹 모임이 여기에 차례로 표시돼요.',

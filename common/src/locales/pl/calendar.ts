@@ -74,7 +74,7 @@ export const strings = {
   monthOffline: 'Jesteś offline, a tego miesiąca nie ma jeszcze na urządzeniu.',
   busyDaysUnknown: 'Nie sprawdzono kalendarza, więc zajęte dni nie są oznaczone.',
   agenda: {
-    end: 'Do {{date}} nie ma więcej planów.',
+    end: 'To wszystko do {{date}}.',
     later: 'Szukaj dalej',
     earlier: 'Pokaż wcześniejsze',
     empty: 'Tu pojawią się Twoje wydarzenia i spotkania Twoich grup.',

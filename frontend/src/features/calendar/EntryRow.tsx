@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/palette';
 import { entryInks } from '../../theme/entryInks';
-import { radius, space, struckThrough } from '../../theme/scales';
+import { radius, space, struckThrough, TOUCH_SIZE } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/text';
 import { Photo } from '../photos/Photo';
@@ -106,7 +106,13 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   abovePost: { paddingBottom: 3 },
   longStripe: { marginBottom: -23 },
-  link: { paddingLeft: space.md, paddingBottom: 12, borderRadius: radius.xs },
+  link: {
+    minHeight: TOUCH_SIZE,
+    marginTop: -8,
+    paddingTop: 8,
+    paddingLeft: space.md,
+    borderRadius: radius.xs,
+  },
   besideCover: { marginRight: COVER_SIZE + space.sm },
   cover: { position: 'absolute', top: space.sm, right: 0 },
 });

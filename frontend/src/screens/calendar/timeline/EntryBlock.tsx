@@ -55,7 +55,7 @@ export function SmallBlock(props: Props): ReactNode {
   const { entry, now, box, isIndented, onPress } = props;
   const palette = usePalette();
   const paint = paintOf(palette, entry, now);
-  const isSliver = box.width < 32;
+  const isSliver = box.width < 28;
   const rim = isIndented && rimOn(palette);
   return (
     <Pressable

@@ -66,7 +66,7 @@ export function HourGrid({ timeline, chosen, now, onOpen }: Props): ReactNode {
           onPress={addAt(hour)}
           style={({ pressed }) => [styles.hour, row, pressed && styles.pressed]}
         >
-          <Text variant="meta" numberOfLines={1} allowFontScaling={false} style={label}>
+          <Text variant="meta" numberOfLines={2} allowFontScaling={false} style={label}>
             {dates.hour(hour)}
           </Text>
         </Pressable>
@@ -120,7 +120,7 @@ const useStyles = themedStyles((palette) => ({
   },
   pressed: { backgroundColor: palette.fill },
   label: { position: 'absolute', top: -10, fontSize: 12, letterSpacing: -0.1, textAlign: 'right' },
-  smallLabel: { fontSize: 11, letterSpacing: -0.2 },
+  smallLabel: { top: -7, fontSize: 11, lineHeight: 13, letterSpacing: -0.2 },
   now: {
     position: 'absolute',
     height: 2,
