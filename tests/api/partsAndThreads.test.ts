@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { photoComments } from '@porchlight/backend/models/comments';
+import { posts } from '@porchlight/backend/models/posts';
+import { detachParts } from '@porchlight/backend/services/posts/parts';
 import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { meApi } from '@porchlight/common/contracts/me';
@@ -7,6 +10,7 @@ import { pollsApi } from '@porchlight/common/contracts/polls';
 import { MAX_PARTS, postsApi, writersOf } from '@porchlight/common/contracts/posts';
 import { searchApi } from '@porchlight/common/contracts/search';
 import { DAY, MINUTE } from '@porchlight/common/durations';
+import { eq, sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import type { Person } from '../support/person';
@@ -152,6 +156,21 @@ test('a part that is added as its post is deleted is either refused or kept', as
     ]);
     expect(added.status).toBe((await cards()).some(({ id }) => id === body.id) ? 201 : 404);
   }
+});
+
+test('a comment that is deleted as its part is detached leaves both cards true', async () => {
+  const { mo, part, cards, sayOnPhoto } = await cabinWeekend();
+  const { db } = server.context;
+  const comment = await sayOnPhoto(mo);
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  let deletion: Promise<unknown>;
+  await db.transaction(async (tx) => {
+    await detachParts(tx, eq(posts.id, part.id));
+    deletion ??= db.delete(photoComments).where(eq(photoComments.id, comment.id)).execute();
+    await expect.poll(async () => (await db.execute(waiting)).rowCount).toBeGreaterThan(0);
+  });
+  await deletion;
+  expect(await cards()).toMatchObject([{ commentCount: 0 }, { commentCount: 0 }]);
 });
 
 test('my data holds my parts, comments on posts, and what I allowed and closed', async () => {
