@@ -27,6 +27,7 @@ export type FreeTimesQuery = z.infer<typeof freeTimesQuery>;
 /** MM-DD. It is checked as a day of 2000, which had a 29 February. */
 export const birthday = z
   .string()
+  .max(5)
   .refine((date) => day.safeParse(`2000-${date}`).success, fieldError('badBirthday'));
 
 export const birthdayChoice = z.object({ birthday, groupIds: z.array(id).max(groupLimits.groupsPerUser) });
