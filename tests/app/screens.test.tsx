@@ -257,6 +257,8 @@ test('a post that was waiting to go out when the app closed is published at the 
 
 test('a draft from another device is arranged, takes a flash photo, and goes back to the server', async () => {
   await openPhone(demo.accounts.Mo, `groups/${ids.lake}/blog`, { alsoOn: harderDisplays });
+  // The drafts are drawn anew once the posts have come.
+  await screen.findByText('First light on the ridge');
   await tap('A walk that got away from us');
   await see('Arrange');
   pageLoads();
