@@ -12,6 +12,7 @@ import { linking } from '@porchlight/frontend/src/navigation/linking';
 import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/stores/drafts';
 import { getStateFromPath } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { optionIn } from '../support/polls';
 import { setDisplay } from './support/layout/window';
@@ -172,6 +173,7 @@ const visits: Record<string, () => Promise<unknown>> = {
   },
   'settings/profiles': () => see('Choir friends', 'Writing as this profile'),
   'settings/notifications': () => see('Photo comments', 'Mute Flat 4B', 'Morning digest'),
+  'settings/blocked': () => see('Blocked people', /^You haven't blocked anyone/),
   'settings/export': () => see('Export a blog', 'Choir friends'),
   'settings/delete-account': () => see('Lake crew', 'Hand it over or delete it'),
   themes: () => see('For posts', 'New theme'),
@@ -192,6 +194,30 @@ test('a sheet that stops fitting when the keyboard rises moves above it', async 
   setDisplay({ ...usualDisplay, width: 360, height: 740 });
   await openPhone(await signUp('Kai'));
   await peek('Create group', 'Group name');
+});
+
+test('a member is reported, blocked and unblocked, and Settings opens the privacy page', async () => {
+  const [kai, bo] = [await signUp('Kai'), await signUp('Bo')];
+  const { id, inviteCode } = await clientOf(bo).call(groupsApi.create, { body: { name: 'Walkers' } });
+  await clientOf(kai).call(groupsApi.join, { body: { inviteCode } });
+  await openPhone(kai, `groups/${id}/members`, { alsoOn: harderDisplays });
+  await tap('Options for Bo');
+  await tap('Report profile');
+  await see('What is wrong? (optional)', 'Also block Bo');
+  await tap('Send report');
+  await see('Thank you. Your report was sent.');
+  await waitFor(() => expect(screen.queryByText('Send report')).toBeNull());
+  await tap('Options for Bo');
+  await tap('Block Bo');
+  await tap('Block');
+  await see('Blocked');
+  followLink('porchlight://app/settings/blocked');
+  await see('Unblock Bo');
+  await tap('Unblock Bo');
+  await see('Bo is unblocked');
+  followLink('porchlight://app/settings');
+  await tap('Privacy');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/\/privacy\?language=en$/));
 });
 
 // Jest loads the app anew for each test file, so the checks share this one.

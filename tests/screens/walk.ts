@@ -13,6 +13,7 @@ import { interrupted } from './tours/interrupted';
 import { leaving } from './tours/leaving';
 import { mail } from './tours/mail';
 import { planning } from './tours/planning';
+import { safety } from './tours/safety';
 import { settings } from './tours/settings';
 import { sharing } from './tours/sharing';
 import { placesOn, type Tour } from './tours/Tour';
@@ -28,6 +29,7 @@ const tours = {
   blogging,
   settings,
   mail,
+  safety,
   loading,
   failing,
   offline,

@@ -39,9 +39,15 @@ export const safety: Tour = {
       await app.go('settings/blocked');
       await app.find('safety.unblock.action').waitFor();
     },
-    async 'blocked-lifted'(app) {
+    async 'privacy-page'(app) {
       await app.tap('safety.unblock.action');
       await app.see('safety.blocked.empty');
+      await app.go('settings');
+      await app.page.goto((await app.find('safety.links.privacy', 'link').getAttribute('href'))!);
+    },
+    async 'deletion-page'({ page }) {
+      await page.getByRole('link').last().click();
+      await page.waitForURL(/delete-account/);
     },
   },
 };
