@@ -87,6 +87,8 @@ export const groupSummary = group.extend({
   flash: z.object({ count: z.int(), expiresAt: instant }).nullable(),
   lastPostAt: instant.nullable(),
   lastMetAt: instant.nullable(),
+  /** That meetup's first date, if it took whole days. */
+  lastMetDay: day.nullable(),
   /** Up to three, from the latest posts. */
   photos: z.array(picture.extend({ ...photoCropping.shape, cornerRadius: z.int().optional() })),
   /** A post from about `today` in an earlier year. A fuller, better-loved one has a higher `score`. */

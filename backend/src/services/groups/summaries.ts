@@ -47,8 +47,8 @@ const nextMeetup = sql<GroupSummary['nextMeetup']>`(
   from ${confirmedOptions} and ${optionHasNotEnded(now)}
   order by ${pollOptions.start} limit 1)`;
 
-const lastMetAt = sql<string | null>`(
-  select ${iso(pollOptions.start)}
+const ofLastMeetup = (value: SQLWrapper): SQL<string | null> => sql`(
+  select ${value}
   from ${confirmedOptions} and ${pollOptions.start} < ${now} and ${optionEnd} <= ${now}
   order by ${pollOptions.start} desc limit 1)`;
 
@@ -94,7 +94,8 @@ const summariesAfter = prepared('group_summaries', (db) => {
     birthdays: comingBirthdays,
     flash,
     lastPostAt,
-    lastMetAt,
+    lastMetAt: ofLastMeetup(iso(pollOptions.start)),
+    lastMetDay: ofLastMeetup(pollOptions.day),
     photos: latestPhotos,
     memory: groupMemory,
   };

@@ -28,7 +28,7 @@ export function activityOf(group: GroupSummary, now: number, t: TFunction): stri
     );
   }
   return lastMetAt
-    ? t('groups.card.lastMet', { date: dateFormats().date(lastMetAt) })
+    ? t('groups.card.lastMet', { date: dateFormats().date(group.lastMetDay ?? lastMetAt) })
     : headcountOf(group, t);
 }
 
