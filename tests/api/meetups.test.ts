@@ -92,6 +92,8 @@ describe('whole days', () => {
     await confirmFirstOption(mo, poll);
     server.clock.advance(5 * DAY);
     expect(await cardOf(mo)).toMatchObject({ nextMeetup: { day: dayIn(1), days: 9 }, lastMetAt: null });
+    server.clock.advance(5 * DAY);
+    expect(await cardOf(mo)).toMatchObject({ nextMeetup: null, lastMetDay: dayIn(1) });
   });
 
   test("New Year's Day and Eve stay in their years in every zone", async () => {
@@ -173,6 +175,10 @@ describe('an open poll', () => {
     const votedAt = new Date(now() - 1).toISOString();
     await move(ana, poll, optionIn(7));
     expect(await vote(mo, poll, 0, 'yes', votedAt)).toMatchObject(refusal(409, 'timeChanged'));
+    const voteOn = (seen: Poll['options'][number]) =>
+      mo.attempt(pollsApi.vote, { params: poll, body: { optionId: seen.id, answer: 'yes', seen } });
+    expect(await voteOn(poll.options[0])).toMatchObject(refusal(409, 'timeChanged'));
+    expect((await voteOn((await read(mo, poll)).options[0])).status).toBe(200);
     const body = { optionId: poll.options[0].id, revision: poll.revision };
     expect(await mo.attempt(pollsApi.confirm, { params: poll, body })).toMatchObject(
       refusal(409, 'optionChanged'),

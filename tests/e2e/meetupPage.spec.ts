@@ -21,7 +21,7 @@ test('a trip is one page from everywhere; dropping out waits offline, and change
   const group = await ana.gather('Lake crew', mo);
   await startPoll(ana, group.id, { deadline: optionIn(1).start });
   await startPoll(ana, group.id, { title: 'Cinema', options: [optionIn(8)], confirmed: true });
-  const { id } = await startPoll(ana, group.id, {
+  const { id, confirmedOptionId } = await startPoll(ana, group.id, {
     title: 'Cabin weekend',
     zone: 'Asia/Seoul',
     confirmed: true,
@@ -75,6 +75,16 @@ test('a trip is one page from everywhere; dropping out waits offline, and change
     .toMatchObject([{ id: eventId, place: 'Pine lodge', busy: false }]);
   await tap(page, 'Back');
   await expect(entries.first()).toContainText('Pine lodge');
+
+  await entries.first().click();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/).last()).toBeVisible();
+  const changeOptions = [{ id: confirmedOptionId!, day: dayIn(20) }];
+  await ana.call(pollsApi.update, { params: { id }, body: { changeOptions } });
+  await answer(page, 'Going').click();
+  await page.context().setOffline(false);
+  await expect(page.getByRole('dialog')).toContainText('The date has changed');
+  expect((await ana.call(pollsApi.get, { params: { id } })).attendance).toEqual({});
 });
 
 test('a trip keeps its dates far to the west, is shared as a link, and meets a second editor', async ({

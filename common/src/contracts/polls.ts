@@ -155,6 +155,8 @@ export const newVote = z.object({
   answer,
   /** When the member chose, if the vote waited to be sent. It never replaces a later choice. */
   votedAt: instant.optional(),
+  /** The option's time as the member saw it. An answer to a date that has moved gives 409. */
+  seen: optionTime.optional(),
 });
 export type NewVote = z.infer<typeof newVote>;
 
@@ -162,6 +164,7 @@ export const newAttendance = z.object({
   answer,
   /** When the member chose, if the answer waited to be sent. It never replaces a later choice. */
   answeredAt: instant.optional(),
+  seen: newVote.shape.seen,
 });
 export type NewAttendance = z.infer<typeof newAttendance>;
 

@@ -1,6 +1,6 @@
 import type { Answer, NewAttendance, Poll } from '@porchlight/common/contracts/polls';
 import { MINUTE } from '@porchlight/common/durations';
-import { comingOptions, REMINDER_GAP } from '@porchlight/common/rules/polls';
+import { comingOptions, isSameTime, REMINDER_GAP } from '@porchlight/common/rules/polls';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, HttpError } from '../../lib/errors';
@@ -24,7 +24,7 @@ export async function setAttendance(
   context: Context,
   viewer: Viewer,
   pollId: string,
-  { answer, answeredAt }: NewAttendance,
+  { answer, answeredAt, seen }: NewAttendance,
 ): Promise<Serializable<Poll>> {
   const { profileId } = await requirePollAccess(context, viewer, pollId);
   const [userId, now] = [viewer.id, context.clock.now()];
@@ -34,7 +34,8 @@ export async function setAttendance(
       const poll = await lockPoll(tx, pollId);
       if (poll.state !== 'confirmed') throw new HttpError(409, 'notConfirmed');
       const option = found((await loadOptions(tx, pollId)).find(({ id }) => id === poll.confirmedOptionId));
-      if (option.askedAt && option.askedAt > updatedAt) throw new HttpError(409, 'timeChanged');
+      if (option.askedAt && (option.askedAt > updatedAt || (seen && !isSameTime(seen, option))))
+        throw new HttpError(409, 'timeChanged');
       const [before] = await tx
         .select()
         .from(attendance)

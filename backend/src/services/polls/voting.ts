@@ -30,6 +30,7 @@ const saveVote = prepared('save_vote', (db) => {
           eq(pollOptions.pollId, polls.id),
           optionIsComing(given('now')),
           or(isNull(pollOptions.askedAt), lte(pollOptions.askedAt, given('votedAt'))),
+          sql`((${pollOptions.start}, ${pollOptions.durationMin}) = (${given('start')}, ${given('durationMin')}::bigint)) is not false`,
         ),
       ),
   );
@@ -83,7 +84,7 @@ export async function castVote(
   context: Context,
   viewer: Viewer,
   pollId: string,
-  { optionId, answer, votedAt }: NewVote,
+  { optionId, answer, votedAt, seen }: NewVote,
 ): Promise<Serializable<Poll>> {
   await requirePollAccess(context, viewer, pollId);
   const now = context.clock.now();
@@ -95,6 +96,8 @@ export async function castVote(
     userId: viewer.id,
     now: now.toISOString(),
     votedAt: chosenAt.toISOString(),
+    start: seen ? new Date(seen.start).toISOString() : null,
+    durationMin: seen?.durationMin ?? null,
   };
   for (;;) {
     const saved = await pollWrites.run(pollId, () => saveVote(context.db).execute(values));
@@ -104,7 +107,8 @@ export async function castVote(
     if (poll.state !== 'open' || (poll.deadline && new Date(poll.deadline) <= now))
       throw new HttpError(409, 'votingClosed');
     if (isPast(option, now.getTime())) throw new HttpError(409, 'optionPassed');
-    if (option.askedAt && option.askedAt > chosenAt) throw new HttpError(409, 'timeChanged');
+    const hasMoved = seen && (values.start !== option.start || seen.durationMin !== option.durationMin);
+    if (hasMoved || (option.askedAt && option.askedAt > chosenAt)) throw new HttpError(409, 'timeChanged');
     // It met an edit of something else, so it goes again.
   }
 }

@@ -150,7 +150,7 @@ export const strings = {
 
 export const errors = {
   optionPassed: 'That date has already passed.',
-  timeChanged: 'The date changed after you answered. Please answer again.',
+  timeChanged: 'The date has changed. Please answer again.',
   deadlineTooLate: 'Close the voting before the first date.',
   beforeDeadline: 'This comes before voting closes.',
   pollChanged: 'Someone else changed the same thing while you were editing.',

@@ -152,7 +152,7 @@ export const strings = {
 
 export const errors = {
   optionPassed: 'Esa fecha ya ha pasado.',
-  timeChanged: 'La fecha cambió después de tu respuesta. Responde de nuevo.',
+  timeChanged: 'La fecha ha cambiado. Responde de nuevo.',
   deadlineTooLate: 'Cierra la votación antes de la primera fecha.',
   beforeDeadline: 'Esto es antes de que cierre la votación.',
   pollChanged: 'Alguien cambió lo mismo mientras editabas.',

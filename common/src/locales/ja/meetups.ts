@@ -147,7 +147,7 @@ export const strings = {
 
 export const errors = {
   optionPassed: 'その日程はすでに過ぎています。',
-  timeChanged: '回答のあとで日程が変わりました。もう一度回答してください。',
+  timeChanged: '日程が変わりました。もう一度回答してください。',
   deadlineTooLate: '締め切りは最初の候補より前にしてください。',
   beforeDeadline: '投票の締め切りより前の日程です。',
   pollChanged: '編集中にほかの人が同じ項目を変更しました。',

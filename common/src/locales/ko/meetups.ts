@@ -147,7 +147,7 @@ export const strings = {
 
 export const errors = {
   optionPassed: '이미 지난 날짜예요.',
-  timeChanged: '응답한 뒤에 날짜가 바뀌었어요. 다시 응답해 주세요.',
+  timeChanged: '날짜가 바뀌었어요. 다시 응답해 주세요.',
   deadlineTooLate: '첫 번째 날짜 전에 투표를 마감해 주세요.',
   beforeDeadline: '투표 마감보다 이른 날짜예요.',
   pollChanged: '편집하는 동안 다른 사람이 같은 내용을 바꿨어요.',

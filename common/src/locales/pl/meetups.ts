@@ -153,7 +153,7 @@ export const strings = {
 
 export const errors = {
   optionPassed: 'Ten termin już minął.',
-  timeChanged: 'Termin zmienił się po Twojej odpowiedzi. Odpowiedz jeszcze raz.',
+  timeChanged: 'Termin się zmienił. Odpowiedz jeszcze raz.',
   deadlineTooLate: 'Zakończ głosowanie przed pierwszym terminem.',
   beforeDeadline: 'Ten termin wypada przed końcem głosowania.',
   pollChanged: 'Ktoś zmienił to samo w trakcie Twojej edycji.',

@@ -1,4 +1,4 @@
-import type { Answer, Poll } from '@porchlight/common/contracts/polls';
+import { optionTime, type Answer, type OptionTime, type Poll } from '@porchlight/common/contracts/polls';
 import { withAttendance, withVote } from '@porchlight/common/rules/polls';
 import { randomUUID } from 'expo-crypto';
 import { showToast } from '../../components/feedback';
@@ -9,7 +9,7 @@ import { stampNow } from '../../utils/serverClock';
 
 type Content =
   | { kind: 'message'; text: string; replyToId?: string }
-  | { kind: 'attendance'; answer: Answer }
+  | { kind: 'attendance'; answer: Answer; seen: OptionTime }
   | { kind: 'vote'; optionId: string; answer: Answer };
 
 /** Puts a vote, an answer or a message for this poll in the outbox. */
@@ -23,8 +23,13 @@ export function useSend({
   return (content) => {
     // The server refuses an answer from before a date was moved, so a slow clock must not date mine that early.
     const madeAt = stampNow(Math.max(...options.map(({ askedAt }) => (askedAt ? Date.parse(askedAt) : 0))));
+    const option =
+      content.kind === 'vote'
+        ? options.find(({ id }) => id === content.optionId)
+        : 'seen' in content && content.seen;
+    const time = option && { seen: optionTime.parse(option) };
     void outbox
-      .add({ ...content, id: randomUUID(), groupId, pollId, pollTitle, madeAt })
+      .add({ ...content, ...time, id: randomUUID(), groupId, pollId, pollTitle, madeAt })
       .then((isStored) => isStored || showToast(i18n.t('chat.notStored')));
   };
 }

@@ -30,11 +30,11 @@ async function sendByHttp(client: QueryClient, myId: string, item: Unsent): Prom
       return acceptMessage(client, myId, await call(chatApi.send, { params, body }));
     }
     case 'vote': {
-      const body = { optionId: item.optionId, answer: item.answer, votedAt: item.madeAt };
+      const body = { optionId: item.optionId, answer: item.answer, votedAt: item.madeAt, seen: item.seen };
       return acceptMyAnswer(client, myId, await call(pollsApi.vote, { params, body }));
     }
     case 'attendance': {
-      const body = { answer: item.answer, answeredAt: item.madeAt };
+      const body = { answer: item.answer, answeredAt: item.madeAt, seen: item.seen };
       return acceptMyAnswer(client, myId, await call(pollsApi.attend, { params, body }));
     }
   }

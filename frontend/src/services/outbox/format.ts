@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@porchlight/common/contracts/errors';
-import { answer } from '@porchlight/common/contracts/polls';
+import { answer, optionTime } from '@porchlight/common/contracts/polls';
 import { z } from 'zod';
 
 const common = z.object({
@@ -15,10 +15,12 @@ const common = z.object({
   refusal: z.custom<ErrorCode>().optional(),
 });
 
+const answered = common.extend({ answer, seen: optionTime.optional() });
+
 const unsent = z.discriminatedUnion('kind', [
   common.extend({ kind: z.literal('message'), text: z.string(), replyToId: z.string().optional() }),
-  common.extend({ kind: z.literal('vote'), optionId: z.string(), answer }),
-  common.extend({ kind: z.literal('attendance'), answer }),
+  answered.extend({ kind: z.literal('vote'), optionId: z.string() }),
+  answered.extend({ kind: z.literal('attendance') }),
 ]);
 export type Unsent = z.infer<typeof unsent>;
 export type UnsentMessage = Extract<Unsent, { kind: 'message' }>;

@@ -105,7 +105,7 @@ export function MeetupPane({ saved, option, isFolded, keepsTitle }: Props): Reac
             <AttendanceButtons
               mine={mine}
               isPending={isPending}
-              onAnswer={(answer) => send({ kind: 'attendance', answer })}
+              onAnswer={(answer) => send({ kind: 'attendance', answer, seen: option })}
             />
             {mine !== 'no' && <ClashNotice pollId={id} option={option} />}
             <CalendarAccessBanner />

@@ -22,7 +22,7 @@ export function OfflineMeetup({ groupId, entry }: { groupId: string; entry: Entr
   const { id, title, start, place, allDay, from, to, myAnswer } = shown;
   const poll = { id, groupId, title, options: [] };
   const option = {
-    start,
+    start: new Date(from).toISOString(),
     place,
     durationMin: (to - from) / MINUTE,
     ...(allDay && { day: start, days: lengthOf(shown) }),
@@ -36,7 +36,7 @@ export function OfflineMeetup({ groupId, entry }: { groupId: string; entry: Entr
         <AttendanceButtons
           mine={waiting?.answer ?? myAnswer ?? undefined}
           isPending={!!waiting}
-          onAnswer={(answer) => send({ kind: 'attendance', answer })}
+          onAnswer={(answer) => send({ kind: 'attendance', answer, seen: option })}
         />
       )}
       <DetailRow icon={CloudOff} text={t('meetup.restWhenOnline')} />
