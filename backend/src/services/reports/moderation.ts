@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { and, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { groups, memberships } from '../../models/groups';
 import { media } from '../../models/media';
@@ -11,6 +11,7 @@ import { photoFileName } from '../exports/zip';
 import { deleteGroup } from '../groups/deletion';
 import { makeOwner } from '../groups/members';
 import { openPhotoFile } from '../media/files';
+import { isInUse } from '../media/sweep';
 import { actingAs, signOut } from '../sessions';
 import type { Report } from './operator';
 import { findSubject, subjectRules } from './subjects';
@@ -50,6 +51,8 @@ export async function removeReported(
       .where(and(eq(memberships.groupId, subject.groupId), eq(memberships.role, 'owner')));
     if (!owner) return 'groupDeleted';
     await subjectRules[kind].remove(context, await actingAs(context, owner.userId), subjectId);
+    // A deleted post's photos would otherwise stay with their uploader for 30 days.
+    await context.db.delete(media).where(and(inArray(media.id, subject.mediaIds), sql`not (${isInUse})`));
   }
   await closeReports(context, report);
   return subject ? 'removed' : 'gone';
