@@ -7,10 +7,14 @@ import type { Language } from '@porchlight/common/locales/languages';
 import * as pl from '@porchlight/common/locales/pl/index';
 import { createInstance, type TFunction } from 'i18next';
 
-const translator = createInstance();
-void translator.init({ ...translatorOptions, resources: {} });
+const catalogues = createInstance();
+void catalogues.init({ ...translatorOptions, resources: {}, ignoreJSONStructure: false });
 for (const [language, areas] of Object.entries({ en, es, pl, ja, ko })) {
-  translator.addResourceBundle(language, 'translation', assemble(areas));
+  catalogues.addResourceBundle(language, 'translation', assemble(areas));
 }
 
-export const translatorFor = (language: Language): TFunction => translator.getFixedT(language);
+const translators: Partial<Record<Language, TFunction>> = {};
+
+/** From an instance for each language, since `getFixedT` copies all the options again for every text. */
+export const translatorFor = (language: Language): TFunction =>
+  (translators[language] ??= catalogues.cloneInstance({ lng: language }).t);
