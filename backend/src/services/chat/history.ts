@@ -9,6 +9,8 @@ import { cursorOf, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { chatMessages, pollReads } from '../../models/chat';
 import { profiles } from '../../models/groups';
+import { polls } from '../../models/polls';
+import { ofMembership, viewerValues } from '../access';
 import { announce } from '../announce';
 import { authorColumns } from '../authors';
 import { requirePollAccess } from '../polls/reading';
@@ -44,7 +46,9 @@ const messagesWhere = (db: Database, ...conditions: SQL[]) =>
     .leftJoin(profiles, eq(profiles.id, chatMessages.profileId))
     .where(and(...conditions, isShown(chatMessages.profileId)));
 
-const inThePoll = eq(chatMessages.pollId, sql.placeholder('pollId'));
+/** For a non-member it matches nothing. */
+const inThePoll = sql`${chatMessages.pollId} = ${sql.placeholder('pollId')} and (
+  select ${ofMembership(polls.groupId, sql`true`)} from ${polls} where ${polls.id} = ${sql.placeholder('pollId')})`;
 
 const messageById = prepared('message_by_id', (db) =>
   messagesWhere(db, eq(chatMessages.id, sql.placeholder('id'))),
@@ -73,19 +77,19 @@ export async function findMessage(
 
 type Reader = (
   db: Database,
-  viewer: Blocker,
+  viewer: Viewer,
   pollId: string,
   sequence: number,
   size: number,
 ) => Promise<Serializable<MessagePage>>;
 
 const read: Record<'before' | 'after', Reader> = {
-  async before(db, { blockedProfileIds }, pollId, sequence, size) {
-    const rows = await messagesBefore(db).execute({ pollId, sequence, blockedProfileIds });
+  async before(db, viewer, pollId, sequence, size) {
+    const rows = await messagesBefore(db).execute({ pollId, sequence, ...viewerValues(viewer) });
     return toPage(rows, size, (last) => ['before', last.sequence]);
   },
-  async after(db, { blockedProfileIds }, pollId, sequence, size) {
-    const rows = await messagesAfter(db).execute({ pollId, sequence, blockedProfileIds });
+  async after(db, viewer, pollId, sequence, size) {
+    const rows = await messagesAfter(db).execute({ pollId, sequence, ...viewerValues(viewer) });
     const { items, nextCursor } = toPage(rows, size, (last) => ['after', last.sequence]);
     return {
       items: items.reverse(),
@@ -104,11 +108,13 @@ export async function listMessages(
   { cursor, around }: { cursor?: string; around?: string },
 ): Promise<Serializable<MessagePage>> {
   const { db } = context;
-  await requirePollAccess(context, viewer, pollId);
   if (cursor || !around) {
     const [side, sequence] = readCursor(position, cursor) ?? ['before', Number.MAX_SAFE_INTEGER];
-    return read[side](db, viewer, pollId, sequence, pageSize);
+    const page = await read[side](db, viewer, pollId, sequence, pageSize);
+    if (page.items.length === 0) await requirePollAccess(context, viewer, pollId);
+    return page;
   }
+  await requirePollAccess(context, viewer, pollId);
   const middle = await findMessage(context, around, viewer);
   const { sequence } = found(middle?.pollId === pollId ? middle : undefined);
   const [newer, older] = await Promise.all([
