@@ -85,7 +85,12 @@ export function createPool(connectionString: string, log: Logger, config: pg.Poo
 }
 
 export function connectDatabase(connectionString: string, log: Logger): Database {
-  const pool = createPool(connectionString, log, { max: connections.pool, lock_timeout: LOCK_TIMEOUT });
+  const pool = createPool(connectionString, log, {
+    max: connections.pool,
+    lock_timeout: LOCK_TIMEOUT,
+    // A connection's query plans go with it, and planning a large query takes ten times as long as running it.
+    idleTimeoutMillis: 3 * MINUTE,
+  });
   const retryOnLock = lockRetrier();
   const transact = transactionsOn(pool);
   const slots = withTimeout(
