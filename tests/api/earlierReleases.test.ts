@@ -89,3 +89,18 @@ test('katakana and Thai that release 1.1.0 indexed are found after the upgrade',
       ).not.toEqual([]);
   }
 });
+
+test('comments that fill many pages of their table get their group in the upgrade', async () => {
+  const release = releases.find(({ version }) => version === '1.1.0')!;
+  const site = await startSite({ isMigrated: false });
+  onTestFinished(site.stop);
+  const columns = 'post_photo_id, post_id, flash_photo_id, profile_id, text, created_at';
+  const dump = `${release.dump}; reset all;
+    insert into photo_comments (${columns}) select ${columns} from photo_comments, generate_series(1, 500)`;
+  await upgradeFrom({ ...release, dump }, site);
+  const { rows } = await site.db.query(
+    'select groups.name from photo_comments left join groups on groups.id = group_id',
+  );
+  expect(rows.length).toBeGreaterThan(500);
+  expect(rows).not.toContainEqual({ name: null });
+});
