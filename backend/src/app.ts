@@ -1,6 +1,7 @@
 import { limits } from '@porchlight/common/limits';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from './context';
+import { serialize } from './lib/serializable';
 import { ErrorsOnly } from './log';
 import { requireSessions } from './plugins/auth';
 import { acceptBurstsFirst } from './plugins/connectionBursts';
@@ -40,7 +41,7 @@ export async function buildApp(context: Context, extend?: Extension): Promise<Fa
     clientErrorHandler: handleClientError,
   });
   // Services select exactly the contract's fields, and the tests hold every reply to its contract.
-  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setSerializerCompiler(() => serialize);
   app.addHook('onRequest', (_, reply, done) => {
     reply.headers(headers);
     done();

@@ -10,7 +10,7 @@ import { blogLooks } from '@porchlight/common/themes/builtIn';
 import { describe, expect, test } from 'vitest';
 import { uploadPhoto } from '../support/photos';
 import { confirmFirstOption, startPoll } from '../support/polls';
-import { bodyOf, draftOf, paragraph, photoNode, publish } from '../support/posts';
+import { addPart, bodyOf, draftOf, paragraph, photoNode, publish } from '../support/posts';
 import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
@@ -250,6 +250,21 @@ describe('linking to the calendar', () => {
       linkedEntryId: null,
       linkedOccurrenceStart: null,
     });
+  });
+
+  test("the blog's list, which PostgreSQL writes, equals the meetup's, which Drizzle reads", async () => {
+    const { id: ownGroupId } = await mo.gather('Rowers', ana, kai);
+    const poll = await startPoll(mo, ownGroupId);
+    await confirmFirstOption(mo, poll);
+    const linked = { linkedEntryType: 'meetup', linkedEntryId: poll.id } as const;
+    const body = bodyOf(paragraph('C:\\ </b>'), photoNode((await uploadPhoto(ana, ownGroupId, 'post')).id));
+    const post = await publish(ana, ownGroupId, { ...linked, title: '"Zażółć" 朝 🚣', body });
+    await addPart(mo, post, paragraph('And back.'));
+    await publish(kai, ownGroupId, linked);
+
+    const list = await kai.call(postsApi.list, { query: { groupId: ownGroupId } });
+    expect(list.items).toHaveLength(2);
+    expect(list).toEqual(await kai.call(postsApi.ofEntry, { query: { kind: 'meetup', entryId: poll.id } }));
   });
 
   test('a meetup of the same group lists the post, until the link is taken away', async () => {

@@ -2,6 +2,7 @@ import { id, instant } from '@porchlight/common/contracts/fields';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { z } from 'zod';
 import { invalidField } from './errors';
+import { JsonText } from './serializable';
 
 const SEPARATOR = '_';
 
@@ -19,6 +20,17 @@ export function toPage<Row>(
   const last = rows.length > size ? rows[size - 1] : undefined;
   if (last === undefined) return { items: rows, nextCursor: null };
   return { items: rows.slice(0, size), nextCursor: cursorOf(sortKey(last)) };
+}
+
+/** The same from rows that PostgreSQL wrote as JSON. Only the last is parsed, for its sort key. */
+export function toJsonPage<Item>(
+  rows: { json: string }[],
+  size: number,
+  sortKey: (item: Item) => (string | number | Date)[],
+): JsonText<Page<Item>> {
+  const texts = rows.map(({ json }) => json);
+  const { items, nextCursor } = toPage(texts, size, (last) => sortKey(JSON.parse(last) as Item));
+  return new JsonText(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 }
 
 /** Reads a sort key back. Its parts arrive as strings. */

@@ -9,7 +9,7 @@ import {
 import { memoize } from '@porchlight/common/memoize';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import type { Serializable } from '../lib/serializable';
+import type { JsonText, Serializable } from '../lib/serializable';
 import { runOnce } from '../services/idempotency';
 import type { Viewer } from '../services/sessions';
 import { defaultCostOf, runAtCost, type RequestCost } from './requestCosts';
@@ -26,7 +26,7 @@ type Handler<E extends Endpoint> = (
   call: Call<E>,
   reply: FastifyReply,
   request: FastifyRequest,
-) => Promise<E extends { response: unknown } ? Serializable<Reply<E>> : unknown>;
+) => Promise<E extends { response: unknown } ? Serializable<Reply<E>> | JsonText<Reply<E>> : unknown>;
 
 /** Serves a contract: its schemas check what comes in, and type what goes out. */
 export function serve<E extends Endpoint>(

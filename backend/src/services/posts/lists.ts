@@ -3,12 +3,13 @@ import type { Page } from '@porchlight/common/contracts/paging';
 import type { BlogPhoto, BlogQuery, EntryPostsQuery, PostSummary } from '@porchlight/common/contracts/posts';
 import { limits } from '@porchlight/common/limits';
 import { and, desc, eq, gt, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { literal, prepared } from '../../database/sql';
-import { LOWEST_ID, readCursor, toPage } from '../../lib/paging';
-import type { Serializable } from '../../lib/serializable';
+import { iso, jsonOf, literal, prepared } from '../../database/sql';
+import { LOWEST_ID, readCursor, toJsonPage, toPage } from '../../lib/paging';
+import type { JsonText, Serializable } from '../../lib/serializable';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
@@ -16,7 +17,7 @@ import { listWithAccess, viewerValues } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
 import { isPostShown } from '../visibility';
-import { perAuthorFilter, photoColumns, summaryColumns } from './columns';
+import { authorJson, perAuthorFilter, photoColumns, summaryColumns } from './columns';
 import { occurrenceKey } from './links';
 
 const PHOTOS_PER_PAGE = 60;
@@ -40,19 +41,27 @@ function startOf(
   return { date, createdAt: '-infinity', postId: LOWEST_ID };
 }
 
-const summariesWhere = (name: string, filter: SQL | undefined) =>
-  prepared(name, (db) =>
-    db
-      .select(summaryColumns)
-      .from(posts)
-      .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
-      .where(and(filter, sql`${position} < ${start}`, isPostShown()))
-      .orderBy(...latestFirst)
-      .limit(limits.pageSize + 1),
-  );
+const pageWhere = <Query extends PgSelect>(query: Query, filter: SQL | undefined): Query =>
+  query
+    .where(and(filter, sql`${position} < ${start}`, isPostShown()))
+    .orderBy(...latestFirst)
+    .limit(limits.pageSize + 1);
 
-const pageOfSummaries = (rows: Serializable<PostSummary>[]): Page<Serializable<PostSummary>> =>
-  toPage(rows, limits.pageSize, (post) => [post.date, post.createdAt, post.id]);
+const isAuthor = eq(profiles.id, posts.authorProfileId);
+
+const sortKeyOf = (post: Serializable<PostSummary>): (string | Date)[] => [
+  post.date,
+  post.createdAt,
+  post.id,
+];
+
+/** The busiest list leaves PostgreSQL as JSON, since reading its cells and writing them out again took half its time. */
+const summaryJson = sql<string>`${jsonOf({
+  ...summaryColumns,
+  author: authorJson,
+  createdAt: iso(posts.createdAt),
+  updatedAt: iso(posts.updatedAt),
+})}::text`;
 
 /** A page of an author's own posts, and the posts that hold a part of theirs. */
 const writtenOrAddedTo = (byAuthor: SQL | undefined): SQL => sql`${posts.id} = any(array(
@@ -61,32 +70,40 @@ const writtenOrAddedTo = (byAuthor: SQL | undefined): SQL => sql`${posts.id} = a
   union all select ${posts.partOf} from ${posts} where ${byAuthor} and ${posts.partOf} is not null))`;
 
 const postsBy = perAuthorFilter('posts', (name, filter, isByAuthor) =>
-  summariesWhere(name, isByAuthor ? writtenOrAddedTo(filter) : and(filter, isNull(posts.partOf))),
+  prepared(name, (db) =>
+    pageWhere(
+      db.select({ json: summaryJson }).from(posts).leftJoin(profiles, isAuthor).$dynamic(),
+      isByAuthor ? writtenOrAddedTo(filter) : and(filter, isNull(posts.partOf)),
+    ),
+  ),
 );
 
 export async function listPosts(
   context: Context,
   viewer: Viewer,
   { groupId, authorProfileId, month, cursor }: BlogQuery,
-): Promise<Page<Serializable<PostSummary>>> {
+): Promise<JsonText<Page<PostSummary>>> {
   const values = { authorProfileId, ...startOf(readCursor(postKey, cursor), month) };
-  return pageOfSummaries(await listWithAccess(context, viewer, groupId, postsBy(authorProfileId), values));
+  const rows = await listWithAccess(context, viewer, groupId, postsBy(authorProfileId), values);
+  return toJsonPage<PostSummary>(rows, limits.pageSize, sortKeyOf);
 }
 
-const entryPosts = summariesWhere(
-  'entry_posts',
-  and(
-    eq(posts.linkedEntryId, given('entryId')),
-    eq(posts.linkedEntryType, given('kind')),
-    inArray(
-      posts.groupId,
-      sql`(select ${memberships.groupId} from ${memberships} where ${memberships.userId} = ${given('viewerId')})`,
-    ),
-    or(
-      eq(posts.linkedEntryType, 'meetup'),
-      and(
-        eq(profiles.userId, given('viewerId')),
-        sql`(${posts.linkedOccurrenceStart} = ${given('occurrence')}) is not false`,
+const entryPosts = prepared('entry_posts', (db) =>
+  pageWhere(
+    db.select(summaryColumns).from(posts).leftJoin(profiles, isAuthor).$dynamic(),
+    and(
+      eq(posts.linkedEntryId, given('entryId')),
+      eq(posts.linkedEntryType, given('kind')),
+      inArray(
+        posts.groupId,
+        sql`(select ${memberships.groupId} from ${memberships} where ${memberships.userId} = ${given('viewerId')})`,
+      ),
+      or(
+        eq(posts.linkedEntryType, 'meetup'),
+        and(
+          eq(profiles.userId, given('viewerId')),
+          sql`(${posts.linkedOccurrenceStart} = ${given('occurrence')}) is not false`,
+        ),
       ),
     ),
   ),
@@ -100,9 +117,8 @@ export async function listPostsOfEntry(
 ): Promise<Page<Serializable<PostSummary>>> {
   const occurrence = occurrenceStart ? occurrenceKey(occurrenceStart) : null;
   const from = startOf(readCursor(postKey, cursor));
-  return pageOfSummaries(
-    await entryPosts(db).execute({ kind, entryId, occurrence, ...viewerValues(viewer), ...from }),
-  );
+  const rows = await entryPosts(db).execute({ kind, entryId, occurrence, ...viewerValues(viewer), ...from });
+  return toPage(rows, limits.pageSize, sortKeyOf);
 }
 
 const photosWhere = (name: string, filter: SQL | undefined) =>
