@@ -28,6 +28,7 @@ import {
   peek,
   see,
   tap,
+  type,
   watchPageCommands,
 } from './support/phone';
 import { askServer, clientOf, signUp } from './support/signUp';
@@ -134,11 +135,20 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek(/Go to a month$/, 'Next year');
     await tap('Day');
     await see('Lunch with Dad', 'Add an event at 15:00');
+    await tap('Week');
+    await see('Lunch with Dad', 'Next week');
+    await peek('Filters', 'Other calendars');
+    await peek('Add event', 'Just me');
     await tap('Agenda');
-    await peek('Write blog post about Dentist', "Which group's blog?");
+    await see('Dentist');
+  },
+  async 'calendar/search'() {
+    await type('Title, place or note', 'sunrise');
+    await see('Sunrise hike', 'Read “First light on the ridge”');
   },
   async 'calendar/personal/:swim'() {
     await see('Town baths', /^Every week on /);
+    await peek('Write blog post', "Which group's blog?");
     await tap('More');
     await peek('Copy to other days', 'Pick the days');
   },
@@ -406,6 +416,39 @@ test('a deleted event is restored', async () => {
   await see('Open my calendar');
   const restored = await ana.call(calendarApi.entry, { params: { kind: 'personal', id }, query: {} });
   expect(restored).toMatchObject(body);
+});
+
+test('a held finger moves an event in the month and in the week, and makes a new one', async () => {
+  const ana = await signUp('Ana');
+  const at = (time: string) => new Date(`2031-03-${time}`).toISOString();
+  const body = { title: 'Dentist', start: at('01T09:00'), end: at('01T10:00'), zone: 'UTC' };
+  const { id } = await ana.call(eventsApi.create, { body });
+  const expectStart = (time: string) =>
+    waitFor(async () =>
+      expect(
+        await ana.call(calendarApi.entry, { params: { kind: 'personal', id }, query: {} }),
+      ).toMatchObject({ start: at(time) }),
+    );
+  const drag = (area: string, ...path: [x: number, y: number][]) => {
+    const [from, to] = path.map(([x, y]) => ({ x, y, absoluteX: x, absoluteY: y }));
+    act(() => fireGestureHandler(getByGestureTestId(area), [from!, from!, to!]));
+  };
+  await openPhone(ana, 'calendar?date=2031-03-05');
+  await see(/ 1 March 2031, 1 entry/);
+  drag('month', [300, 40], [130, 125]);
+  await see(/^Changed to Wed/);
+  await expectStart('05T09:00');
+
+  await tap('Week');
+  await see('Dentist');
+  drag('hours', [165, 385], [215, 305]);
+  await see(/^Changed to Thu/);
+  await expectStart('06T07:00');
+
+  drag('hours', [60, 178], [60, 236]);
+  await type('Title', 'Airport');
+  await tap('Save');
+  await see(/^Airport · Monday · 0?4:00–0?5:30/);
 });
 
 test('a premium member searches, in their own language', async () => {

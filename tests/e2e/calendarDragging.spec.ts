@@ -99,7 +99,11 @@ test('a held finger moves, resizes and makes events in the week, and a quick one
   });
 
   await test.step('in the month, it goes to another day', async () => {
-    await page.getByRole('tab', { name: 'Month' }).tap();
+    // A tap while the hours still glide only stops them.
+    await expect(async () => {
+      await page.getByRole('tab', { name: 'Month' }).tap();
+      await expect(button(page, 'Next month')).toBeVisible({ timeout: 500 });
+    }).toPass();
     const finger = await putFingerDown(page, await pointOn(day(page, /19 Oct/)));
     await expect(page.getByText(/^Tue 19 Oct, 23:/)).toBeVisible();
     await finger.moveTo(await pointOn(day(page, /28 Oct/)));
