@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { notify } from '@porchlight/backend/notifications/batches';
 import { notifyOfActivity } from '@porchlight/backend/notifications/notifyOfActivity';
+import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
+import { eventsApi } from '@porchlight/common/contracts/events';
 import { flashApi } from '@porchlight/common/contracts/flash';
 import { meApi } from '@porchlight/common/contracts/me';
 import { membersApi } from '@porchlight/common/contracts/members';
@@ -18,7 +20,7 @@ import { DAY, HOUR, later, MINUTE } from '@porchlight/common/durations';
 import { beforeEach, expect, test, vi } from 'vitest';
 import type { Person } from '../support/person';
 import { uploadPhoto } from '../support/photos';
-import { startPoll } from '../support/polls';
+import { optionIn, startPoll } from '../support/polls';
 import { bodyOf, photoNode, publish } from '../support/posts';
 import { startTestServer } from '../support/server';
 import { serverPerFile } from './serverPerFile';
@@ -392,6 +394,23 @@ test('a switched-off kind and a muted group stay silent', async () => {
   await pass(MINUTE);
   expect(pushesTo(ben).map(({ text }) => text)).toEqual(['Ana posted “Cabin”']);
   expect(pushesTo(kai)).toEqual([]);
+});
+
+test("muting also empties the phone's list of reminders", async () => {
+  const mo = await server.signUp('Mo');
+  const group = await mo.gather('Lake crew');
+  await startPoll(mo, group.id, { options: [optionIn(8)], confirmed: true });
+  const { start } = optionIn(9);
+  await mo.call(eventsApi.create, {
+    body: { title: 'Swim', start, end: start.replace('T18', 'T19'), zone: 'UTC', reminderMin: 5 },
+  });
+  const onPhone = async () =>
+    (await mo.call(calendarApi.reminders, { query: { zone: 'UTC' } })).items.map(({ kind }) => kind);
+  expect(await onPhone()).toEqual(['meetup', 'meetup', 'personal']);
+  await mo.call(notificationsApi.switchKind, { params: { kind: 'eventReminder' }, body: { on: false } });
+  expect(await onPhone()).toEqual(['meetup', 'meetup']);
+  await mo.call(notificationsApi.muteGroup, { params: group, body: { muted: true } });
+  expect(await onPhone()).toEqual([]);
 });
 
 test('nothing reaches, or stays readable by, someone who has left', async () => {

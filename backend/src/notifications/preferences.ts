@@ -50,7 +50,7 @@ export async function switchKind(
 ): Promise<void> {
   if (on) await db.delete(kindsOff).where(and(eq(kindsOff.userId, userId), eq(kindsOff.kind, kind)));
   else await db.insert(kindsOff).values({ userId, kind }).onConflictDoNothing();
-  await announceChange(db, { userId }, 'notifications');
+  await announceChange(db, { userId }, 'notifications', 'calendar');
 }
 
 export async function muteGroup(
@@ -64,7 +64,7 @@ export async function muteGroup(
     .update(memberships)
     .set({ muted })
     .where(and(eq(memberships.groupId, groupId), eq(memberships.userId, viewer.id)));
-  await announceChange(context.db, { userId: viewer.id }, 'notifications', 'groups');
+  await announceChange(context.db, { userId: viewer.id }, 'notifications', 'groups', 'calendar');
 }
 
 /** A token moves to whoever signed in on its device last. */

@@ -17,6 +17,7 @@ import { writeMeetupMessage } from '../../services/ics/writeFile';
 import type { Block } from '../../services/mail/layout';
 import { attendanceOf } from '../../services/polls/conditions';
 import { momentOf } from '../../services/repeats/wallClock';
+import { isShown, profilesBlockedBy } from '../../services/visibility';
 import { actorNameOf, newsOf, pathOf, whenAndWhere } from '../text';
 import { groupBy, type Pending, type Several } from './pending';
 import { appUrl, type Recipient } from './recipients';
@@ -38,7 +39,13 @@ const pollDetails = prepared('poll_for_mail', (db) => {
     .select({ name: profiles.nickname })
     .from(memberships)
     .innerJoin(profiles, eq(profiles.id, profileInUse))
-    .where(and(eq(memberships.groupId, polls.groupId), eq(attendanceOf(polls.id, memberships.userId), 'yes')))
+    .where(
+      and(
+        eq(memberships.groupId, polls.groupId),
+        eq(attendanceOf(polls.id, memberships.userId), 'yes'),
+        isShown(profiles.id, profilesBlockedBy(sql.placeholder('userId'))),
+      ),
+    )
     .orderBy(profiles.nickname);
   return db
     .select({
@@ -167,9 +174,7 @@ export async function newsContent(
   }
   if (!poll.chosen) {
     const options = comingOptions(lead.poll?.options ?? [], Number(now)).map((option) =>
-      [describeTiming(timingOfOption(option), recipient, poll.zone), option.place]
-        .filter(Boolean)
-        .join(' · '),
+      [describeTiming(timingOfOption(option), recipient, poll.zone), option.place].filter(Boolean).join('\n'),
     );
     const closing = { allDay: false, start: Number(poll.deadline), end: Number(poll.deadline) };
     const deadline =

@@ -91,6 +91,7 @@ const meetupsToAttend = prepared('calendar_meetups_to_attend', (db) =>
       isConfirmed,
       optionHasNotEnded(sql.placeholder('from')),
       mayAttend(polls.id, memberships.userId),
+      eq(memberships.muted, false),
     ),
   ),
 );
@@ -154,7 +155,7 @@ export async function meetupEntriesWith(
   return options.map((option) => ({ entry: entryOf(option), note: option.note }));
 }
 
-/** Every reminder of the coming meetups that a user is going to, or might. */
+/** Every reminder of the coming meetups that a user is going to, or might, outside muted groups. */
 export async function meetupRemindersOf(
   db: Database,
   userId: string,

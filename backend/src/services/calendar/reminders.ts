@@ -2,9 +2,12 @@ import { calendarLimits, type Reminder } from '@porchlight/common/contracts/cale
 import { eventLimits } from '@porchlight/common/contracts/events';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../database/sql';
 import type { Pause } from '../../lib/timing';
 import type { Details } from '../../models/eventShapes';
+import { kindsOff } from '../../models/notifications';
 import { reminderTimeOf } from '../dates';
 import { occurrenceAt, type Occurrence, type Schedule } from '../repeats/occurrences';
 import { slotBatches } from '../repeats/slots';
@@ -93,6 +96,13 @@ export async function nextReminderOf<Event extends Remindable>(
   return nextReminders.items[0];
 }
 
+const kindsOffOf = prepared('kinds_off', (db) =>
+  db
+    .select({ kind: kindsOff.kind })
+    .from(kindsOff)
+    .where(eq(kindsOff.userId, sql.placeholder('userId'))),
+);
+
 /** An all-day event's reminder goes by the clocks of `zone`, where the user is now. */
 export async function listReminders(context: Context, viewer: Viewer, zone: string): Promise<Page<Reminder>> {
   const now = context.clock.now().getTime();
@@ -104,7 +114,8 @@ export async function listReminders(context: Context, viewer: Viewer, zone: stri
     },
   };
 
-  const [meetups] = await Promise.all([
+  const [off, meetups] = await Promise.all([
+    kindsOffOf(context.db).execute({ userId: viewer.id }),
     meetupRemindersOf(context.db, viewer.id, now, zone),
     visitEvents(context, { ownerId: viewer.id, span, onlyWithReminders: true }, async (event, pause) => {
       if (event.reachFrom > span.to) return 'stop';
@@ -116,6 +127,9 @@ export async function listReminders(context: Context, viewer: Viewer, zone: stri
   const items = nextReminders.items
     .map(({ at, event, occurrence }) => ({ at, entry: entryOf(event, occurrence, event.linkedPosts) }))
     .concat(meetups.filter(({ at }) => at > now))
+    .filter(
+      ({ entry }) => !off.some(({ kind }) => kind === (entry.groupId ? 'meetupReminder' : 'eventReminder')),
+    )
     .sort((a, b) => a.at - b.at)
     .slice(0, calendarLimits.reminders)
     .map(({ at, entry }) => Object.assign(entry, { remindAt: momentOf(at) }));

@@ -47,6 +47,15 @@ const withBreaks = (text: string): string => escape(text).replaceAll('\n', '<br>
 const table = (rows: string, style = ''): string =>
   `<table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="table-layout:fixed;${style}">${rows}</table>`;
 
+/** What follows a line break is set smaller. */
+function coverLineHtml(line: string): string {
+  const [main = '', ...details] = line.split('\n');
+  const below = details.map(
+    (detail) => `<div style="padding-bottom:4px;font-size:13px;line-height:18px">${escape(detail)}</div>`,
+  );
+  return `<div style="padding-top:4px">${escape(main)}</div>${below.join('')}`;
+}
+
 function blockHtml(block: Block): string {
   switch (block.type) {
     case 'heading':
@@ -63,7 +72,7 @@ function blockHtml(block: Block): string {
       return table(`<tr><td style="padding:16px;border-radius:12px;background:${escape(block.colour)};color:#FFFFFF">
 <div style="font-size:13px;line-height:18px;font-weight:bold">${escape(block.caption)}</div>
 <h1 dir="auto" style="${TITLE};padding:2px 0 4px${block.isStruck ? ';text-decoration:line-through' : ''}">${escape(block.title)}</h1>
-${block.lines.map((line) => `<div style="padding-top:4px">${escape(line)}</div>`).join('\n')}
+${block.lines.map(coverLineHtml).join('\n')}
 </td></tr>`);
     case 'list':
       return [
@@ -116,7 +125,7 @@ function layoutHtml(content: MailContent, lanternUrl: string): string {
     .join(' · ');
   const column = table(
     `<tr><td class="card" align="left" style="padding:20px 20px 4px;border-radius:16px;background:#FFFFFF;color:#161412">${table(card)}</td></tr>
-<tr><td class="muted" align="center" style="padding:16px 20px 0;${FONT};${SMALL}">${escape(footer)}<br>${footerLinks}</td></tr>`,
+<tr><td class="muted" align="center" style="padding:16px 20px 0;${FONT};${SMALL}"><div>${escape(footer)}</div>${footerLinks}</td></tr>`,
     `max-width:480px;overflow-wrap:anywhere;word-break:${language === 'ko' ? 'keep-all' : 'normal'}`,
   );
   return `<!doctype html>
@@ -130,7 +139,7 @@ function layoutHtml(content: MailContent, lanternUrl: string): string {
 <style>${DARK}</style>
 </head>
 <body class="ground" style="margin:0;background:#F6F5F3">
-${table(`<tr><td class="ground" align="center" style="padding:20px 16px;background:#F6F5F3">${column}</td></tr>`)}
+${table(`<tr><td role="main" class="ground" align="center" style="padding:20px 16px;background:#F6F5F3">${column}</td></tr>`)}
 </body>
 </html>`;
 }

@@ -1,5 +1,6 @@
 import type { Poll } from '@porchlight/common/contracts/polls';
 import { meetupReminderMinutes, reminderChoices, theDayBefore } from '@porchlight/common/rules/reminders';
+import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useDevice } from '../../../contexts/device';
 import { describeReminder } from '../../../features/calendar/eventLabels';
 import { ReminderBlockerBanner } from '../../../features/notifications/ReminderBlockerBanner';
+import { useNotificationSettings } from '../../../services/notifications';
 import { useChooseMeetupReminders, useMeetupReminders } from '../../../services/reminders';
 import { joinFacts } from '../../../utils/text';
 import { DetailRow } from './DetailRow';
@@ -19,6 +21,8 @@ import { DetailRow } from './DetailRow';
 /** My own reminders of a meetup, and the sheet that changes them. */
 export function MeetupReminders({ poll, isAllDay }: { poll: Poll; isAllDay: boolean }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const settings = useNotificationSettings().data;
   const ringsHere = !!useDevice().reminders;
   const saved = useMeetupReminders(poll);
   const saving = useChooseMeetupReminders(poll);
@@ -27,13 +31,23 @@ export function MeetupReminders({ poll, isAllDay }: { poll: Poll; isAllDay: bool
   const chosen = choice ? meetupReminderMinutes(choice.minutes, isAllDay) : [];
   const labelOf = (minutes: number): string =>
     minutes === theDayBefore(isAllDay) ? t('reminders.dayBefore') : describeReminder(minutes, isAllDay, t);
+  const change = { action: t('reminders.change'), actionLabel: t('reminders.changeLabel') };
+  if (settings?.kindsOff.includes('meetupReminder') || settings?.mutedGroupIds.includes(poll.groupId)) {
+    return (
+      <DetailRow
+        icon={BellOff}
+        text={t('reminders.muted')}
+        {...change}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
+    );
+  }
   return (
     <>
       <DetailRow
         icon={choice && chosen.length === 0 ? BellOff : Bell}
         text={joinFacts(...chosen.map(labelOf)) || t(choice ? 'reminders.none' : 'reminders.title')}
-        action={t('reminders.change')}
-        actionLabel={t('reminders.changeLabel')}
+        {...change}
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={t('reminders.title')}>
