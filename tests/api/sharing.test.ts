@@ -237,6 +237,9 @@ describe('a birthday', () => {
     const { mo, ana, group } = await friends();
     await set(ana, '01-02', group);
     expect(await onCards(mo, '2027-12-28')).toEqual([['Ana 2028-01-02']]);
+    await set(ana, '03-01', group);
+    const found = await mo.call(calendarApi.search, { body: { query: 'ana', zone: BERLIN } });
+    expect(found.items, 'on the day itself').toMatchObject([{ start: '2027-03-01' }]);
     await set(ana, '02-29', group);
     expect([await onCards(mo, '2027-02-20'), await onCards(mo, '2028-02-20')].flat(2)).toEqual([
       'Ana 2027-02-28',

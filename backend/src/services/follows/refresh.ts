@@ -1,4 +1,5 @@
 import { createHash, randomInt } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import type { SkipReason } from '@porchlight/common/contracts/calendarFiles';
 import { fieldError } from '@porchlight/common/contracts/errors';
 import { HOUR, later, MINUTE, SECOND } from '@porchlight/common/durations';
@@ -17,6 +18,8 @@ import { mirrorCalendar } from '../ics/mirrorCalendar';
 import type { ReadCalendar } from '../ics/readCalendar.process';
 
 const DOWNLOADS_AT_ONCE = 10;
+/** Without it, calendars that answer at once would crowd out requests. */
+const MS_BETWEEN_STARTS = 40;
 /** What is still due after this waits for the next minute, so that a server can stop promptly. */
 const LONGEST_RUN = 10 * SECOND;
 
@@ -140,6 +143,7 @@ export async function refreshFollowedCalendars(context: Context): Promise<void> 
       )
       .finally(() => running.delete(refresh));
     running.add(refresh);
+    await setTimeout(MS_BETWEEN_STARTS);
     if (running.size >= DOWNLOADS_AT_ONCE) await Promise.race(running);
   }
   await Promise.all(running);

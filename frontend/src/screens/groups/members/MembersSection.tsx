@@ -47,7 +47,7 @@ function MemberRow({ member, isMe, isBlocked, onManage }: Props): ReactNode {
           </Text>
         ) : (
           <Text variant="meta">{isMe ? t('general.you') : joined}</Text>
-        )}{' '}
+        )}
       </View>
       {member.role === 'owner' && <Tag icon={Crown} label={t('groups.members.owner')} />}
       {!isMe && (
