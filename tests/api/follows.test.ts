@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { HttpError } from '@porchlight/backend/lib/errors';
 import { createLog } from '@porchlight/backend/log';
+import { personalEvents } from '@porchlight/backend/models/events';
 import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { calendarFilesApi, subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { followsApi } from '@porchlight/common/contracts/follows';
 import { meApi } from '@porchlight/common/contracts/me';
 import { HOUR, MINUTE } from '@porchlight/common/durations';
+import { eq } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import {
@@ -192,6 +194,19 @@ test('a calendar that was also imported shows once, and the import comes back wh
   expect(await shown(mo)).toEqual(['Away 11', 'Away, by bus 11', 'Cup 12', 'Home 15']);
   await mo.call(followsApi.remove, { params: { id: league.id } });
   expect(await shown(mo)).toEqual(['Home 10', 'Away, by bus 11', 'Cup 12']);
+});
+
+test('an import from release 1.1.0, which kept no edit times, shows once too', async () => {
+  const mo = await server.signUp('Mo');
+  const events = [match('Home', 10, 'RRULE:FREQ=WEEKLY;COUNT=2'), match('Away', 11)];
+  await importFile(mo, calendarFile(...events));
+  await editEntry(mo, (await march(mo))[1], 'all', { title: 'Away, by bus' });
+  await server.db
+    .update(personalEvents)
+    .set({ editedAt: Date.now() })
+    .where(eq(personalEvents.userId, mo.id));
+  await follow(mo, hosted(...events).url);
+  expect(await shown(mo)).toEqual(['Home 10', 'Away 11', 'Away, by bus 11', 'Home 17']);
 });
 
 test("my feed holds my own events only by choice, and neither it nor my phone's copy of a meetup comes back", async () => {

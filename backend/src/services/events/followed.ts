@@ -1,11 +1,16 @@
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
 import { HttpError } from '../../lib/errors';
 import { calendarFollows, calendarImports, personalEvents } from '../../models/events';
 import type { StoredEvent } from '../../models/eventShapes';
 import { posts } from '../../models/posts';
+import { contentHash } from '../ics/identity';
+import { loadSources } from '../ics/sources';
+import { loadEvents } from './store';
 
 // A followed calendar's events are stored with the user's own, under the import that shares its id.
+
+const EVENTS_AT_ONCE = 200;
 
 export interface FollowOfEvent {
   id: string;
@@ -27,6 +32,13 @@ export async function requireEditable(tx: Queries, { importId }: StoredEvent): P
     throw new HttpError(409, 'followedEvent');
 }
 
+async function stillAsImported(tx: Queries, userId: string, ids: string[]): Promise<string[]> {
+  const events = await loadEvents(tx, userId, inArray(personalEvents.id, ids));
+  const uids = events.map(({ uid }) => uid);
+  const sources = await loadSources(tx, userId, 'uid', uids);
+  return events.filter((event) => contentHash(event) === sources.get(event.uid)?.hash).map(({ id }) => id);
+}
+
 /** Someone who follows a calendar that they once imported sees each event once, unless they edited it or wrote about it. */
 export async function supersedeImported(tx: Queries, userId: string): Promise<void> {
   const follows = await tx
@@ -35,20 +47,26 @@ export async function supersedeImported(tx: Queries, userId: string): Promise<vo
     .innerJoin(calendarImports, eq(calendarImports.id, calendarFollows.id))
     .where(eq(calendarImports.userId, userId));
   for (const { id } of follows) {
-    await tx
-      .update(personalEvents)
-      .set({ supersededBy: id })
-      .where(
-        and(
-          eq(personalEvents.userId, userId),
-          isNotNull(personalEvents.importId),
-          isNull(personalEvents.editedAt),
-          isNotSuperseded,
-          // As look-ups rather than joins, since the planner knows nothing yet of rows that were just added.
-          sql`(select true from ${personalEvents} twin
-            where twin.user_id = ${userId} and twin.uid = ${inFollow(id, '')} || ${personalEvents.uid})`,
-          sql`(select true from ${posts} where ${posts.linkedEntryId} = ${personalEvents.id} limit 1) is null`,
-        ),
-      );
+    const isCopy = and(
+      eq(personalEvents.userId, userId),
+      isNotNull(personalEvents.importId),
+      isNotSuperseded,
+      // As look-ups rather than joins, since the planner knows nothing yet of rows that were just added.
+      sql`(select true from ${personalEvents} twin
+        where twin.user_id = ${userId} and twin.uid = ${inFollow(id, '')} || ${personalEvents.uid})`,
+      sql`(select true from ${posts} where ${posts.linkedEntryId} = ${personalEvents.id} limit 1) is null`,
+    );
+    const supersede = (which: SQL | undefined) =>
+      tx.update(personalEvents).set({ supersededBy: id }).where(which);
+    await supersede(and(isCopy, isNull(personalEvents.editedAt)));
+
+    // Release 1.1.0 kept no edit times, so all of its events were given one. Their content tells.
+    const others = (await tx.select({ id: personalEvents.id }).from(personalEvents).where(isCopy)).map(
+      (event) => event.id,
+    );
+    while (others.length > 0) {
+      const untouched = await stillAsImported(tx, userId, others.splice(0, EVENTS_AT_ONCE));
+      await supersede(inArray(personalEvents.id, untouched));
+    }
   }
 }
