@@ -55,7 +55,7 @@ export interface KindRules {
   gathersFor?: number;
   /** The wait starts again with each item, and the push ends the burst. */
   waitsForQuiet?: boolean;
-  /** It changes the recipient's own plans, so it comes even from someone whom they blocked. */
+  /** Where it changes the recipient's own plans, it comes even from someone whom they blocked. */
   passesBlocks?: boolean;
   /** Without it, a batch stands for one thing. */
   items?: Items;

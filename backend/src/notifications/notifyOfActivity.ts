@@ -1,12 +1,14 @@
+import type { MeetupChange } from '@porchlight/common/contracts/chat';
 import { later, MINUTE } from '@porchlight/common/durations';
-import { and, between, desc, eq, lte, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { chatMessages } from '../models/chat';
 import { photoComments } from '../models/comments';
 import { flashPhotos } from '../models/flash';
 import { memberships, profiles } from '../models/groups';
-import { polls } from '../models/polls';
+import { pollViews } from '../models/notifications';
+import { attendance, polls, votes } from '../models/polls';
 import { postHearts, posts } from '../models/posts';
 import type { Activity } from '../services/activities';
 import { awaitsAnswer } from '../services/polls/conditions';
@@ -131,6 +133,21 @@ async function detailsOf(
   }
 }
 
+const onlyWords: MeetupChange[] = ['title', 'note'];
+
+/** Whether news moves a meetup of the selected member's. One that a blocked person began is theirs once they take part. */
+function changesPlans({ kind, pollId, changes }: ActivityDetails, blocked: SQL): SQL | undefined {
+  if (!kindRules[kind].passesBlocks || changes?.every((change) => onlyWords.includes(change)))
+    return undefined;
+  // A new day clears the answers, so having opened the meetup counts too.
+  const takesPart = [votes, attendance, pollViews].map(
+    (table) =>
+      sql`exists (select from ${table} where ${table.pollId} = ${pollId} and ${table.userId} = ${memberships.userId})`,
+  );
+  const creator = sql`(select ${polls.creatorProfileId} from ${polls} where ${polls.id} = ${pollId})`;
+  return or(isShown(creator, blocked), ...takesPart);
+}
+
 /**
  * Decides who hears of what a member did, and tells whether a push is due at once. Nobody hears of their own doing,
  * or of what came before they joined.
@@ -144,13 +161,13 @@ export async function notifyOfActivity(context: Context, activity: Activity): Pr
     .where(eq(profiles.id, actorProfileId));
   const notification = actor && (await detailsOf(db, activity, actor.userId, clock.now()));
   if (!notification) return false;
-  const { gathersFor, passesBlocks } = kindRules[notification.kind];
+  const blocked = profilesBlockedBy(memberships.userId);
   const audience = and(
     ne(memberships.userId, actor.userId),
     lte(memberships.joinedAt, notification.at),
-    passesBlocks ? undefined : isShown(sql`${actorProfileId}::uuid`, profilesBlockedBy(memberships.userId)),
+    or(isShown(sql`${actorProfileId}::uuid`, blocked), changesPlans(notification, blocked)),
     notification.audience,
   );
   await notify(context, { ...notification, groupId, actorProfileId, audience });
-  return !gathersFor;
+  return !kindRules[notification.kind].gathersFor;
 }

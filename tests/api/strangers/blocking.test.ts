@@ -218,10 +218,22 @@ test('nothing that they do is pushed or mailed to me, unless it changes my plans
   expect(sentTo(ana)).toEqual([expect.stringContaining('Nettle'), expect.stringContaining('Nettle')]);
   expect(sentTo(mo)).toEqual(['[]', '[]']);
 
-  await startPoll(bo, group.id, { title: 'Picnic', options: [optionIn(9)], confirmed: true });
+  const params = await startPoll(bo, group.id, { title: text, options: [optionIn(9)], confirmed: true });
+  await server.catchUp();
+  await mo.call(pollsApi.attend, { params, body: { answer: 'yes' } });
+  await bo.call(pollsApi.update, { params, body: { note: text } });
+  for (const wait of [0, HOUR]) {
+    server.clock.advance(wait);
+    await server.catchUp();
+  }
+  expect(sentTo(mo)).toEqual(['[]', '[]']);
+
+  await bo.call(pollsApi.cancel, { params });
+  await confirmFirstOption(bo, await startPoll(ana, group.id));
   await server.catchUp();
   await unblock(mo, bo);
-  expect((await mo.call(notificationsApi.list, { query: {} })).items).toMatchObject([{ kind: 'confirmed' }]);
+  const { items } = await mo.call(notificationsApi.list, { query: {} });
+  expect(items.map(({ kind }) => kind).sort()).toEqual(['cancelled', 'confirmed', 'newPoll']);
 });
 
 test('a block is listed once, outlives the group and goes with either account', async () => {
