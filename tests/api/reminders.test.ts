@@ -1,7 +1,9 @@
 import { eventReminders } from '@porchlight/backend/models/reminders';
 import { remindOfEvents, remindOfMeetups } from '@porchlight/backend/tasks/dueWork';
 import { calendarApi } from '@porchlight/common/contracts/calendar';
+import { deletedGroupsApi } from '@porchlight/common/contracts/deletedGroups';
 import { eventsApi } from '@porchlight/common/contracts/events';
+import { groupsApi } from '@porchlight/common/contracts/groups';
 import { meApi } from '@porchlight/common/contracts/me';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
@@ -136,6 +138,54 @@ test("reminders follow a member's own choice, a new time, Can't go and a cancell
   await reach('03-26T14:52', '03-27T07:00');
   expect([await rowsOf(chooser, 'meetupReminder'), await rowsOf(chooser, 'morningAfter')]).toEqual([[], []]);
   expect(mailed(chooser)).toEqual(['Reminder: Board game night, Fri 26 Mar, 16:00–19:00']);
+});
+
+test('a reminder survives an edit just as it falls due, and the deletion and return of its group', async () => {
+  const { ana, friends, meetup } = await meetupWith(['yes']);
+  const [going] = friends;
+  await going.call(meetupRemindersApi.choose, { params: meetup, body: { minutes: [1440, 120] } });
+  await reach('03-23T12:00');
+  server.clock.set('2027-03-25T18:00:20Z');
+  await ana.call(pollsApi.update, { params: meetup, body: { note: 'Bring dice' } });
+  await reach('03-25T18:01');
+  expect.soft(await timesOf(going, 'meetupReminder')).toEqual(['03-25T18:00']);
+
+  const params = { id: meetup.groupId };
+  await ana.call(groupsApi.delete, { params });
+  await reach('03-26T16:00');
+  await ana.call(deletedGroupsApi.restore, { params });
+  await reach('03-27T06:00');
+  expect(await timesOf(going, 'morningAfter')).toEqual(['03-27T06:00']);
+});
+
+test('someone who travels west the morning after is asked for photos once', async () => {
+  const { friends } = await meetupWith(['yes', 'yes']);
+  const [traveller, farAway] = friends;
+  await farAway.call(meApi.reportDevice, { body: { zone: 'America/Los_Angeles' } });
+  await reach('03-27T06:00');
+  await traveller.call(meApi.reportDevice, { body: { zone: 'Europe/Lisbon' } });
+  await reach('03-27T07:00');
+  expect(await timesOf(traveller, 'morningAfter')).toEqual(['03-27T06:00']);
+});
+
+test('ending a repeat mails the cancellation of a coming meetup that someone had answered', async () => {
+  const { ana, friends, meetup } = await meetupWith(['yes']);
+  const [going] = friends;
+  await ana.call(pollsApi.repeat, {
+    params: meetup,
+    body: { repeat: { frequency: 'weekly' } as never, zone },
+  });
+  await reach('03-22T13:00', '03-22T13:05', '03-28T12:00');
+  const { items } = await going.call(pollsApi.list, { query: { groupId: meetup.groupId } });
+  const next = items.find(({ options }) => options[0].start.startsWith('2027-04-02'))!;
+  await going.call(pollsApi.attend, { params: next, body: { answer: 'yes' } });
+  const before = mailsTo(server.inbox, going).length;
+
+  await ana.call(pollsApi.endRepeat, { params: meetup });
+  await reach('03-28T12:01', '03-28T12:04');
+  const mails = mailsTo(server.inbox, going).slice(before);
+  expect(mails).toMatchObject([{ subject: expect.stringContaining('Fri 2 Apr') }]);
+  expect(mails[0].files[0].text).toMatch(new RegExp(`METHOD:CANCEL.*UID:meetup-${next.id}`, 's'));
 });
 
 test('a meetup that is set for tonight gets no reminder for the day before', async () => {

@@ -23,6 +23,8 @@ interface Notice {
   kind: 'meetupReminder' | 'morningAfter';
   userId: string;
   at: number;
+  /** A person gets one notice for each of these. */
+  about: string;
   /** A server that was down gives it late, until then. */
   until: number;
   isMailed: boolean;
@@ -68,10 +70,11 @@ async function noticesOf({ db }: Context, meetup: DueMeetup): Promise<Notice[]> 
           ? Math.max(at + REMINDER_GRACE, reminderTimeOf(timing, 0, zone))
           : reminderTimeOf(timing, next, zone);
       const isMailed = index === 0 || minutes >= theDayBefore(timing.allDay);
-      return { kind: 'meetupReminder', userId, at, until, isMailed };
+      return { kind: 'meetupReminder', userId, at, about: reminderKey(meetup.pollId, at), until, isMailed };
     });
     const at = nextTimeOfDay(MORNING_AFTER, timing.allDay ? instantOf(timing.end, zone) : timing.end, zone);
-    return [...reminders, { kind: 'morningAfter', userId, at, until: at + DAY, isMailed: true }];
+    const about = reminderKey(meetup.pollId, timing.start);
+    return [...reminders, { kind: 'morningAfter', userId, at, about, until: at + DAY, isMailed: true }];
   });
 }
 
@@ -81,8 +84,7 @@ async function give(context: Context, { pollId, groupId }: DueMeetup, notices: N
     notices.map(({ userId }) => userId),
   );
   const alike = new Map<string, { news: Omit<NotificationInput, 'audience'>; userIds: string[] }>();
-  for (const { kind, userId, at, isMailed } of notices) {
-    const about = reminderKey(pollId, at);
+  for (const { kind, userId, at, about, isMailed } of notices) {
     const news = {
       kind,
       groupId,
@@ -90,7 +92,7 @@ async function give(context: Context, { pollId, groupId }: DueMeetup, notices: N
       about,
       at: new Date(at),
       isMailed,
-      wasRung: ringsOnPhone(userId, about),
+      wasRung: kind === 'meetupReminder' && ringsOnPhone(userId, about),
     };
     const same = alike.get(JSON.stringify(news));
     if (same) same.userIds.push(userId);

@@ -1,6 +1,7 @@
 import { DELETED_GROUP_DAYS, type DeletedGroup } from '@porchlight/common/contracts/deletedGroups';
 import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
+import { pollLimits } from '@porchlight/common/contracts/polls';
 import { DAY, later } from '@porchlight/common/durations';
 import { and, desc, eq, exists, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
@@ -19,6 +20,7 @@ import { polls } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { lockUser } from '../access';
 import { announceChange } from '../announce';
+import { remindersReviewed } from '../polls/reminders';
 import type { Viewer } from '../sessions';
 import { forgetUnsharedPhoneTimes } from '../sharing/phoneTimes';
 import { asOwner, getGroup } from './groups';
@@ -87,6 +89,12 @@ export async function restoreGroup(
       .where(eq(suspendedMemberships.groupId, groupId))
       .returning();
     await tx.insert(memberships).values(members);
+    // A reminder that fell due meanwhile found nobody going, and set no next one.
+    const mayBeAhead = gt(polls.confirmedStart, later(now, -(pollLimits.longestDays + 1) * DAY));
+    await tx
+      .update(polls)
+      .set(remindersReviewed(now))
+      .where(and(eq(polls.groupId, groupId), mayBeAhead));
     await tx.delete(batches).where(eq(batches.subject, subjectOf('groupDeleted', groupId)));
     await notifyMembers(tx, 'groupRestored', group, members, now);
     await announceChange(tx, { groupId }, 'groups', 'polls', 'posts', 'calendar', 'notifications', 'search');

@@ -11,6 +11,7 @@ import { checkDiff, type ChangedOption, type PollDiff } from './changes';
 import { changeValues, withChatEvents, type Actor, type ChangeEvent } from './chatEvents';
 import { insertOptions, timeOf, type Option } from './options';
 import { pollAnnouncements, type PollRow } from './reading';
+import { remindersReviewed } from './reminders';
 
 const given = (name: string): SQL => sql`${sql.placeholder(name)}`;
 
@@ -26,7 +27,7 @@ const saveChange = prepared('save_meetup_change', (db: Queries) => {
         fieldEdits: given('fieldEdits'),
         searchWords: given('searchWords'),
         confirmedStart: given('start'),
-        remindersDueAt: given('now'),
+        ...remindersReviewed(given('now')),
         version: sql`${polls.version} + 1`,
         revision: sql`${polls.revision} + 1`,
       })

@@ -10,7 +10,7 @@ import type { Viewer } from '../sessions';
 import { requirePollAccess } from './reading';
 
 /** Has a meetup's next reminder worked out again. The value always changes, so a run under way cannot overwrite it. */
-export const remindersReviewed = (now: Date): { remindersDueAt: SQL } => ({
+export const remindersReviewed = (now: Date | SQL): { remindersDueAt: SQL } => ({
   remindersDueAt: sql`least(${polls.remindersDueAt} - interval '1 millisecond', ${now})`,
 });
 

@@ -12,13 +12,14 @@ import { chatMessages } from '../../models/chat';
 import { groups } from '../../models/groups';
 import { attendance, meetupSeries, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
+import { recordActivity } from '../activities';
 import { announceChange } from '../announce';
 import { lockGroup } from '../groups/membership';
 import { buildRecurrence } from '../repeats/recurrence';
 import { seekSlots } from '../repeats/slots';
 import { dateOf, instantOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
-import { reportChanges } from './chatEvents';
+import { reportChanges, type Actor } from './chatEvents';
 import { confirmedOn, insertOptions, loadOptions, pollSearchWords, wholeDays, type Option } from './options';
 import { announcePoll, getPoll, lockPoll, requirePollAccess, revisePoll, type PollRow } from './reading';
 import { requireRightToSettle } from './settling';
@@ -87,7 +88,11 @@ export async function makeDueOccurrences({ db, clock }: Context): Promise<void> 
 }
 
 /** Coming occurrences after this one go. Those that anyone has answered, changed or written about are cancelled. */
-async function endSeries(tx: Queries, { groupId, seriesId, seriesSlot }: PollRow, now: Date): Promise<void> {
+async function endSeries(
+  tx: Queries,
+  { groupId, seriesId, seriesSlot }: PollRow,
+  { profileId, now }: Actor,
+): Promise<void> {
   if (!seriesId || seriesSlot === null) return;
   await tx
     .select({ id: meetupSeries.id })
@@ -112,8 +117,10 @@ async function endSeries(tx: Queries, { groupId, seriesId, seriesSlot }: PollRow
     notExists(tx.select().from(posts).where(eq(posts.linkedEntryId, polls.id))),
   );
   await tx.delete(polls).where(isUntouched);
-  for (const poll of await tx.select().from(polls).where(isLater))
+  for (const poll of await tx.select().from(polls).where(isLater)) {
     await revisePoll(tx, poll, { state: 'cancelled' });
+    await recordActivity(tx, { kind: 'pollCancelled', groupId, pollId: poll.id, actorProfileId: profileId });
+  }
   await tx.delete(meetupSeries).where(eq(meetupSeries.id, seriesId));
   await announceChange(tx, { groupId }, 'polls', 'groups');
 }
@@ -150,13 +157,14 @@ async function startSeries(
   tx: Queries,
   poll: PollRow,
   input: RepeatInput,
-  now: Date,
+  actor: Actor,
 ): Promise<Series | undefined> {
+  const { now } = actor;
   if (poll.state !== 'confirmed') throw new HttpError(409, 'notConfirmed');
   const option = found((await loadOptions(tx, poll.id)).find(({ id }) => id === poll.confirmedOptionId));
   const template = templateOf(poll, option, input);
   if (await repeatsLike(tx, poll, template)) return undefined;
-  await endSeries(tx, poll, now);
+  await endSeries(tx, poll, actor);
 
   const { groupId, creatorProfileId } = poll;
   const limit = pollLimits.repeatsPerGroup;
@@ -194,9 +202,9 @@ export async function setRepeat(
     // One group's repeats change in turn, since a change locks several polls and counts towards a limit.
     await lockGroup(tx, access.record.groupId);
     const poll = await lockPoll(tx, pollId);
-    const series = input && (await startSeries(tx, poll, input, actor.now));
+    const series = input && (await startSeries(tx, poll, input, actor));
     if (input ? !series : !poll.seriesId) return;
-    if (!series) await endSeries(tx, poll, actor.now);
+    if (!series) await endSeries(tx, poll, actor);
     await reportChanges(tx, poll, actor, [{ kind: series ? 'repeat' : 'repeatEnded' }]);
     await revisePoll(tx, poll, { seriesId: series?.id, seriesSlot: series?.recurrence.first });
   });
