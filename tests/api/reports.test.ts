@@ -8,6 +8,7 @@ import { runQueuedJobs } from '@porchlight/backend/tasks/worker';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { postCommentsApi } from '@porchlight/common/contracts/comments';
 import { groupsApi } from '@porchlight/common/contracts/groups';
+import { mailApi } from '@porchlight/common/contracts/mail';
 import { meApi } from '@porchlight/common/contracts/me';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
@@ -195,6 +196,7 @@ test('a suspended account is signed out, gets no mail and cannot sign in until t
   server.clock.advance(DAY);
   await server.catchUp();
   expect([mailsTo(mia.email).length > 0, mailsTo(email).length]).toEqual([true, 0]);
+  expect(server.push.pushes.filter(({ userId }) => userId === bo.id)).toEqual([]);
 
   async function signIn() {
     await server.signedOut.call(signInApi.requestLink, { body: { email } });
@@ -223,6 +225,9 @@ test('the owner deletes a poll, and a meetup once its cancellation is mailed', a
   const { oli, mia, bo, group, poll, say } = await gather();
   await say();
   await oli.call(pollsApi.remove, { params: poll });
+  // Her news waits for a digest, which the owner need not.
+  server.clock.set(new Date(Math.ceil(Number(server.clock.now()) / DAY) * DAY + 13 * HOUR).toISOString());
+  await mia.call(mailApi.switchTopic, { params: { topic: 'meetups' }, body: { on: false } });
 
   const params = { id: (await confirmFirstOption(oli, await startPoll(bo, group.id))).id };
   expect(await oli.attempt(pollsApi.remove, { params })).toMatchObject(refusal(409, 'cancelFirst'));

@@ -51,7 +51,7 @@ const pushFacts = prepared('push_facts', (db) =>
       ...factColumns,
       read: batches.read,
       seen: batchIsSeen,
-      wanted: wantsKind(batches.kind),
+      wanted: sql<boolean>`${wantsKind(batches.kind)} and ${users.suspendedAt} is null`,
       userId: users.id,
       reader: { language: users.language, zone: users.zone, dateLocale: users.dateLocale },
       tokens: sql<string[]>`array(select ${pushTokens.token} from ${pushTokens}

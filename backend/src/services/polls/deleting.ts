@@ -16,6 +16,8 @@ export async function deletePoll(context: Context, viewer: Viewer, pollId: strin
     const isUnmailed = and(
       eq(batches.pollId, pollId),
       eq(batches.kind, 'cancelled'),
+      // What was left for a digest carries no file, and would hold the owner up for a day.
+      eq(batches.mailTopic, 'meetups'),
       isNotNull(batches.mailAt),
     );
     if (confirmedOptionId && (await tx.$count(batches, isUnmailed)))
