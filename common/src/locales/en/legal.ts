@@ -14,7 +14,7 @@ export const legal = {
         },
         seen: {
           heading: 'Who sees it',
-          text: "A group's members see what you share in that group, and can save or export it. They don't see your email address, drafts, blocks, reports or personal events, apart from the title and date of an event that you link to a post.\n\nNothing is end-to-end encrypted, so the operator, named below, can read what the server stores. A report sends them a copy of the reported words, and tells them who reported.",
+          text: "A group's members see what you share in that group, and can save or export it. They don't see your email address, drafts, blocks, reports or personal events, apart from the title and date of an event that you link to a post. Only the groups that you choose see your birthday or when you are busy, and never with what or where.\n\nNothing is end-to-end encrypted, so the operator, named below, can read what the server stores. A report sends them a copy of the reported words, and tells them who reported.",
         },
         device: {
           heading: 'On your device',

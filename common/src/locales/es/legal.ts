@@ -16,7 +16,7 @@ export const legal: typeof english = {
         },
         seen: {
           heading: 'Quién lo ve',
-          text: 'Los miembros de un grupo ven lo que compartes en él y pueden guardarlo o exportarlo. No ven tu correo, borradores, bloqueos, denuncias ni eventos personales, salvo el título y la fecha de un evento que vincules a una entrada.\n\nNo hay cifrado de extremo a extremo, así que el operador, indicado abajo, puede leer lo que guarda el servidor. Una denuncia le envía una copia del texto denunciado y le indica quién denunció.',
+          text: 'Los miembros de un grupo ven lo que compartes en él y pueden guardarlo o exportarlo. No ven tu correo, borradores, bloqueos, denuncias ni eventos personales, salvo el título y la fecha de un evento que vincules a una entrada. Solo los grupos que elijas ven tu cumpleaños o tus horas ocupadas, y nunca en qué ni dónde.\n\nNo hay cifrado de extremo a extremo, así que el operador, indicado abajo, puede leer lo que guarda el servidor. Una denuncia le envía una copia del texto denunciado y le indica quién denunció.',
         },
         device: {
           heading: 'En tu dispositivo',

@@ -16,7 +16,7 @@ export const legal: typeof english = {
         },
         seen: {
           heading: 'Kto to widzi',
-          text: 'Osoby z grupy widzą to, co w niej udostępniasz, i mogą to zapisać lub wyeksportować. Nie widzą Twojego adresu e-mail, szkiców, blokad, zgłoszeń ani prywatnych wydarzeń, poza tytułem i datą wydarzenia połączonego z wpisem.\n\nDane nie są szyfrowane end-to-end, więc wskazany niżej operator może odczytać to, co przechowuje serwer. Ze zgłoszeniem dostaje kopię zgłoszonego tekstu i wie, kto je wysłał.',
+          text: 'Osoby z grupy widzą to, co w niej udostępniasz, i mogą to zapisać lub wyeksportować. Nie widzą Twojego adresu e-mail, szkiców, blokad, zgłoszeń ani prywatnych wydarzeń, poza tytułem i datą wydarzenia połączonego z wpisem. Twoje urodziny i zajęte godziny widzą tylko wybrane przez Ciebie grupy, ale nigdy tego, co wtedy robisz ani gdzie.\n\nDane nie są szyfrowane end-to-end, więc wskazany niżej operator może odczytać to, co przechowuje serwer. Ze zgłoszeniem dostaje kopię zgłoszonego tekstu i wie, kto je wysłał.',
         },
         device: {
           heading: 'Na Twoim urządzeniu',
