@@ -104,6 +104,13 @@ export default defineConfig(
         },
         { name: 'dayjs/plugin/timezone', message: 'It gives wrong dates on Hermes.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space outside a Text is an error on phones.',
+        },
+      ],
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
     },
   },

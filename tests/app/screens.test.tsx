@@ -182,7 +182,7 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('App theme', 'Harbour');
   },
   'settings/profiles': () => see('Choir friends', 'Writing as this profile'),
-  'settings/notifications': () => see('Photo comments', 'Mute Flat 4B', 'Morning digest'),
+  'settings/notifications': () => see('Comments on posts', 'Mute Flat 4B', 'Morning digest'),
   'settings/blocked': () => see('Blocked people', /^You haven't blocked anyone/),
   'settings/export': () => see('Export a blog', 'Choir friends'),
   'settings/delete-account': () => see('Lake crew', 'Hand it over or delete it'),
@@ -393,7 +393,7 @@ test("a meetup's reminders ring on the phone as chosen, in place of the server's
   await see('The day before · 2 h before');
   await ringsHoursBefore(24, 2);
   await tap('Change reminders');
-  fireEvent(await screen.findByRole('switch', { name: '2 h before' }), 'valueChange', false);
+  fireEvent(await see('2 h before'), 'valueChange', false);
   await ringsHoursBefore(24);
   await closeSheet();
 

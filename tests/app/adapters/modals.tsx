@@ -48,7 +48,7 @@ test("a dialog's answer can open a sheet, or take away the one beneath", async (
 
   await agreeToQuestion();
   screen.rerender(<FeedbackHost />);
-  expect(screen.toJSON()).toBeNull();
+  await waitFor(() => expect(screen.toJSON()).toBeNull());
 });
 
 test('a toast that moves to another layer still goes after four seconds', () => {
