@@ -15,7 +15,12 @@ export type MailSettings = z.infer<typeof mailSettings>;
 const unsubscribing = {
   path: '/mail/unsubscribe/:token',
   open: true,
-  params: z.object({ token: z.string().regex(/^[\w-]{1,64}$/) }),
+  params: z.object({
+    token: z
+      .string()
+      .max(64)
+      .regex(/^[\w-]+$/),
+  }),
   gives: ['text/html'],
   status: 200,
 } as const;

@@ -38,7 +38,14 @@ const deviceReport = z
     /** Whether it may write meetups to its calendar, so that mails need no .ics. */
     syncsCalendar: z.boolean(),
     /** Those that it will ring by itself, each as `<entry id> <remindAt in milliseconds>`. */
-    reminders: z.array(z.string().regex(/^[\w -]{1,60}$/)).max(calendarLimits.reminders),
+    reminders: z
+      .array(
+        z
+          .string()
+          .max(60)
+          .regex(/^[\w -]+$/),
+      )
+      .max(calendarLimits.reminders),
   })
   .partial();
 export type DeviceReport = z.infer<typeof deviceReport>;
