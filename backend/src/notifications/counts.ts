@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { notificationBatches as batches } from '../models/notifications';
 import { ifBlocking, isOnShownPost, isShown } from '../services/visibility';
-import { blockedByRecipient, kindRules, type KindRules, type Now } from './kinds';
+import { blockedByRecipient, kindRules, type Items, type KindRules, type Now } from './kinds';
 
 /** Queries that use what is built here give the time under this name. */
 const now = sql.placeholder('now');
@@ -28,16 +28,29 @@ const isBatchShown = ifBlocking(
 );
 
 /**
- * Join it laterally for `batchCount`. "offset 0" has each batch counted once, however often the count is used.
- * While some of a batch's items are unseen, only those count.
+ * All that is asked of a batch's items, from one reading, since PostgreSQL sets up every kind's subqueries whichever
+ * kinds it meets. While some of the items are unseen, only those count.
  */
-export const tally: SQL = sql`(select case when ${isBatchShown} then ${byKind(
-  ({ items }) => {
-    const unseen = items?.isSeen ? sql`nullif(count(*) filter (where not ${items.isSeen}), 0)` : sql`null`;
-    return items && sql`(select coalesce(${unseen}, count(*)) from ${items.from(now)})`;
-  },
-  sql`1`,
-)}::int else 0 end as count offset 0) as tally`;
+function summaryOf({ from, at, isSeen = sql`false`, actorProfileId, photoId }: Items): SQL {
+  const none = sql`null`;
+  const unseen = sql`count(*) filter (where not item.seen)`;
+  const ofFirst = (field: SQL): SQL => sql`(array_agg(${field} order by item.seen, item.at))[1]::text`;
+  return sql`(
+    select array[
+      coalesce(nullif(${unseen}, 0), count(*))::text,
+      (${unseen} = 0)::text,
+      ${actorProfileId ? ofFirst(sql`item.actor`) : none},
+      ${photoId ? ofFirst(sql`item.photo`) : none}]
+    from (select ${isSeen}, ${at}, ${actorProfileId ?? none}, ${photoId ?? none} from ${from(now)} offset 0)
+      as item(seen, at, actor, photo))`;
+}
+
+/** Join it laterally for the values below. "offset 0" has each worked out once, however often it is used. */
+export const tally: SQL = sql`(
+  select case when ${isBatchShown} then coalesce(summary[1]::int, 1) else 0 end as count,
+    summary[2]::boolean as seen, summary[3]::uuid as "actorProfileId", summary[4]::uuid as "photoId"
+  from (select ${byKind(({ items }) => items && summaryOf(items), sql`null`)} as summary offset 0) as items
+  offset 0) as tally`;
 
 /** How many things the selected batch stands for now. At 0 it is neither shown nor sent. */
 export const batchCount = sql<number>`tally.count`;
@@ -48,17 +61,14 @@ export function seenCondition({ items, isSeen = sql`false` }: KindRules, at: Now
   return sql`not exists (select from ${items.from(at)} and not ${items.isSeen} ${upTo && sql`and ${items.at} <= ${upTo}`})`;
 }
 
-export const batchIsSeen: SQL<boolean> = byKind((rules) => seenCondition(rules, now), sql`false`);
+export const batchIsSeen: SQL<boolean> = byKind(
+  (rules) => (rules.items?.isSeen ? sql`tally.seen` : rules.isSeen),
+  sql`false`,
+);
 
 /** Read in the inbox, or seen where it happened. */
 export const batchIsRead: SQL<boolean> = sql`(${batches.read} or ${batchIsSeen})`;
 
 /** A field of the batch's first unseen item, or else of its first. */
 export const ofFirstItem = (field: 'actorProfileId' | 'photoId', otherwise: SQL): SQL<string | null> =>
-  byKind(
-    ({ items }) =>
-      items?.[field] &&
-      sql`(select ${items[field]} from ${items.from(now)}
-        order by ${items.isSeen && sql`${items.isSeen},`} ${items.at} limit 1)`,
-    otherwise,
-  );
+  byKind(({ items }) => items?.[field] && sql`tally.${sql.identifier(field)}`, otherwise);
