@@ -201,7 +201,7 @@ test('a photo that was seen in a post shows again with no fetch', async ({ serve
   await expect.poll(() => cachedPhotos(page)).toBe(1);
   await page.route('**/media/**', (route) => route.abort());
   await page.reload();
-  await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 160);
+  await expect(page.getByRole('main').locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 160);
 });
 
 test('photos keep the order in which they were picked, whichever arrives first', async ({ server, open }) => {

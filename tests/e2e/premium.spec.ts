@@ -23,7 +23,6 @@ test('a purchase that is confirmed late is never a failure, and a lapse leaves n
       .or(button(page, /^Subscribe/))
       .count(),
   ).toBe(0);
-  await page.waitForTimeout(500);
   await expect(page.getByText('Premium is on')).toBeVisible({ timeout: 20_000 });
 
   await mo.call(profilesApi.create, { body: { groupId, nickname: 'Captain' } });
