@@ -18,6 +18,7 @@ import { DraftPreview } from './DraftPreview';
 import { EditorHeader } from './EditorHeader';
 import { FlashPicker } from './FlashPicker';
 import { LinkSheet } from './LinkSheet';
+import { CropScreen } from './photo/CropScreen';
 import { PhotoSheet } from './photo/PhotoSheet';
 import { useAddPhotos } from './photo/useAddPhotos';
 import { usePagePictures } from './photo/usePagePictures';
@@ -54,7 +55,9 @@ export function PostEditor(): ReactNode {
   const look = useEditing((state) => state.draft.look);
   const themeId = useEditing((state) => state.draft.themeId);
   const adjusting = useEditing((state) => !!state.photo);
-  const [sheet, setSheet] = useState<'theme' | 'link' | 'flash' | 'arrange' | 'arranged'>();
+  const [sheet, setSheet] = useState<'theme' | 'link' | 'flash' | 'arrange' | 'crop' | 'justClosed'>();
+  const photoToCrop = useEditing((state) => (sheet === 'crop' ? state.photo : undefined));
+  if (sheet === 'crop' && !adjusting) setSheet(undefined);
   const hasFullHeader = useColumnWidth() >= FULL_HEADER_WIDTH;
   const [previewing, setPreviewing] = useState(false);
   const isWide = useHasRoomBeside();
@@ -66,6 +69,7 @@ export function PostEditor(): ReactNode {
   }
 
   const editLink = (): void => open('link');
+  const crop = (): void => setSheet('crop');
 
   function arrange(): void {
     open('arrange');
@@ -80,7 +84,7 @@ export function PostEditor(): ReactNode {
 
   return (
     <PaletteProvider value={paletteOf(look.colours)}>
-      <SidePanelRoom panel={adjusting && isWide && <PhotoSheet beside />}>
+      <SidePanelRoom panel={adjusting && isWide && <PhotoSheet beside onCrop={crop} />}>
         <Screen>
           <EditorHeader
             previewing={previewing}
@@ -101,13 +105,14 @@ export function PostEditor(): ReactNode {
             </Page>
             {previewing && <DraftPreview onClose={() => setPreviewing(false)} />}
           </View>
-          {adjusting && !isWide && <PhotoSheet />}
+          {adjusting && !isWide && <PhotoSheet onCrop={crop} />}
           <PageEffects hidden={previewing} />
           <DetailSheets />
           {sheet === 'flash' && <FlashPicker onClose={() => setSheet(undefined)} />}
-          {sheet === 'arrange' && <ArrangeScreen onClose={() => setSheet('arranged')} />}
-          {/* Publish lies under that screen's Done. */}
-          {sheet === 'arranged' && <DoubleTapGuard />}
+          {sheet === 'arrange' && <ArrangeScreen onClose={() => setSheet('justClosed')} />}
+          {photoToCrop && <CropScreen photo={photoToCrop} onClose={() => setSheet('justClosed')} />}
+          {/* Publish lies under those screens' Done. */}
+          {sheet === 'justClosed' && <DoubleTapGuard />}
           <LinkSheet open={sheet === 'link'} onClose={() => setSheet(undefined)} />
           <ThemePickerSheet
             scope="blog"

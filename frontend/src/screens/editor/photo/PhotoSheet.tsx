@@ -8,14 +8,12 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { IconButton } from '../../../components/IconButton';
 import { HANDLE_HEIGHT, SheetPanel } from '../../../components/SheetPanel';
 import { SidePanel } from '../../../components/SidePanel';
 import type { ChosenPhoto } from '../../../device/editor';
 import { space } from '../../../theme/scales';
 import { useBackToClose, useDraftSession, useEditing } from '../sessionContext';
-import { CropScreen } from './CropScreen';
 import { runAndOfferUndo } from './offerUndo';
 import { PhotoControls } from './PhotoControls';
 
@@ -46,14 +44,13 @@ function PhotoActions({ photo, onCrop, onDone }: ActionProps): ReactNode {
  * The chosen photo's controls, below the page or `beside` it. They are not modal: the page still scrolls, and a tap
  * there picks another photo or goes back to writing.
  */
-export function PhotoSheet({ beside }: { beside?: boolean }): ReactNode {
+export function PhotoSheet({ beside, onCrop }: { beside?: boolean; onCrop(): void }): ReactNode {
   const { t } = useTranslation();
   const session = useDraftSession();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const [room, setRoom] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [cropScreen, setCropScreen] = useState<'open' | 'closed'>();
   const photo = useEditing((state) => state.photo);
   const { mediaId = '', size, place } = photo ?? {};
 
@@ -70,22 +67,14 @@ export function PhotoSheet({ beside }: { beside?: boolean }): ReactNode {
   if (!photo) return null;
   const panel = {
     title: t('editor.photo.name'),
-    actions: <PhotoActions photo={photo} onCrop={() => setCropScreen('open')} onDone={close} />,
+    actions: <PhotoActions photo={photo} onCrop={onCrop} onDone={close} />,
     children: <PhotoControls photo={photo} />,
   };
+  if (beside) return <SidePanel {...panel} />;
   return (
-    <>
-      {beside ? (
-        <SidePanel {...panel} />
-      ) : (
-        <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)} style={styles.room}>
-          <SheetPanel {...panel} ref={sheet} gap={space.sm} onHeight={setContentHeight} onClose={leave} />
-        </View>
-      )}
-      {cropScreen === 'open' && <CropScreen photo={photo} onClose={() => setCropScreen('closed')} />}
-      {/* Publish lies under that screen's Done. */}
-      {cropScreen === 'closed' && <DoubleTapGuard />}
-    </>
+    <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)} style={styles.room}>
+      <SheetPanel {...panel} ref={sheet} gap={space.sm} onHeight={setContentHeight} onClose={leave} />
+    </View>
   );
 }
 
