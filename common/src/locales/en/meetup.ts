@@ -3,6 +3,11 @@ export const strings = {
     yes: 'Going',
     maybe: 'Maybe',
     no: "Can't go",
+  },
+  attendees: {
+    yes: 'Going',
+    maybe: 'Maybe',
+    no: "Can't go",
     none: 'No answer yet',
   },
   question: 'Are you coming?',

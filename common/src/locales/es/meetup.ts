@@ -3,6 +3,11 @@ export const strings = {
     yes: 'Voy',
     maybe: 'Quizá',
     no: 'No puedo',
+  },
+  attendees: {
+    yes: 'Van',
+    maybe: 'Quizá',
+    no: 'No pueden',
     none: 'Sin respuesta',
   },
   question: '¿Vienes?',

@@ -3,6 +3,11 @@ export const strings = {
     yes: '参加',
     maybe: '未定',
     no: '不参加',
+  },
+  attendees: {
+    yes: '参加',
+    maybe: '未定',
+    no: '不参加',
     none: '未回答',
   },
   question: '参加しますか？',

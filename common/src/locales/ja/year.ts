@@ -5,10 +5,10 @@ export const strings = {
   faces: '参加した人',
   whenWeMet: '集まった日',
   counts: {
-    meetups: '予定',
-    posts: '投稿',
-    photos: '写真',
-    hearts: 'ハート',
+    meetups_other: '予定',
+    posts_other: '投稿',
+    photos_other: '写真',
+    hearts_other: 'ハート',
   },
   meetups_other: '予定{{count}}件',
 };

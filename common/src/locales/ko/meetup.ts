@@ -3,6 +3,11 @@ export const strings = {
     yes: '참석',
     maybe: '미정',
     no: '불참',
+  },
+  attendees: {
+    yes: '참석',
+    maybe: '미정',
+    no: '불참',
     none: '응답 없음',
   },
   question: '참석하나요?',

@@ -5,10 +5,10 @@ export const strings = {
   faces: '함께한 사람들',
   whenWeMet: '우리가 만난 날',
   counts: {
-    meetups: '모임',
-    posts: '글',
-    photos: '사진',
-    hearts: '하트',
+    meetups_other: '모임',
+    posts_other: '글',
+    photos_other: '사진',
+    hearts_other: '하트',
   },
   meetups_other: '모임 {{count}}번',
 };

@@ -80,7 +80,7 @@ export const strings = {
     empty: 'Tu pojawią się Twoje wydarzenia i spotkania Twoich grup.',
   },
   write: {
-    action: 'Napisz wpis na blogu',
+    action: 'Napisz wpis',
     pickGroup: 'Na blogu której grupy?',
     privacy: 'Czytający zobaczą tylko tytuł i datę tego wydarzenia.',
     noGroups: 'Wpisy trafiają na blog grupy. Najpierw załóż grupę lub do niej dołącz.',

@@ -3,6 +3,11 @@ export const strings = {
     yes: 'Będę',
     maybe: 'Może',
     no: 'Nie mogę',
+  },
+  attendees: {
+    yes: 'Będą',
+    maybe: 'Być może',
+    no: 'Nie mogą',
     none: 'Bez odpowiedzi',
   },
   question: 'Będziesz?',
@@ -32,7 +37,7 @@ export const strings = {
   openPlace: 'Otwórz w mapach: {{place}}',
   howWeVoted: 'Jak głosowaliśmy',
   restWhenOnline: 'Notatki, lista osób i czat pojawią się po połączeniu.',
-  noPost: 'Nie ma jeszcze wpisu',
+  noPost: 'Brak wpisu',
   posts: 'Wpisy',
   sections: {
     needsMe: 'Czeka na Ciebie',

@@ -30,7 +30,7 @@ export function YearCounts({ counts }: Pick<GroupYear, 'counts'>): ReactNode {
       {(['meetups', 'posts', 'photos', 'hearts'] as const).map((name) => (
         <View key={name} accessible style={styles.count}>
           <Text variant="title">{counts[name].toLocaleString(i18n.language)}</Text>
-          <Text variant="meta">{t(`year.counts.${name}`)}</Text>
+          <Text variant="meta">{t(`year.counts.${name}`, { count: counts[name] })}</Text>
         </View>
       ))}
     </Row>

@@ -99,7 +99,7 @@ export function Attendees({ poll, isOver, mayRemind }: AttendeesProps): ReactNod
         {[...answer.options, undefined].map(
           (given) =>
             whoSaid(given).length > 0 && (
-              <SettingsCard key={given ?? 'none'} caption={t(`meetup.answers.${given ?? 'none'}`)}>
+              <SettingsCard key={given ?? 'none'} caption={t(`meetup.attendees.${given ?? 'none'}`)}>
                 {whoSaid(given).map(({ userId, profile }) => (
                   <SettingsRow
                     key={userId}
