@@ -8,7 +8,7 @@ const schemes = {
   groups: 'light',
   'voting-clash': 'light',
   month: 'light',
-  blog: 'light',
+  post: 'light',
   'editor-photo-sheet': 'light',
   flash: 'dark',
 } as const;

@@ -68,6 +68,7 @@ export const DottedDay = memo(function DottedDay({
       onPress={() => onPress(day)}
       style={[
         styles.day,
+        note !== undefined && styles.withNote,
         band && [
           { backgroundColor: accentWash },
           !band.starts && styles.joinsPrevious,
@@ -99,10 +100,12 @@ export const DottedDay = memo(function DottedDay({
 
 const styles = StyleSheet.create({
   day: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', paddingTop: 1, borderRadius: radius.sm },
+  // A note must stand nearer to its own number than to next week's.
+  withNote: { height: 48, marginBottom: 4, paddingTop: 3 },
   joinsPrevious: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   joinsNext: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
-  dotsAside: { position: 'absolute', top: 4, left: '50%', marginLeft: 14, gap: 2 },
-  note: { marginTop: -1, fontSize: 10.5, lineHeight: 12 },
+  dotsAside: { position: 'absolute', top: 6, left: '50%', marginLeft: 14, gap: 2 },
+  note: { marginTop: 1, fontSize: 10.5, lineHeight: 12 },
   dot: { width: 5, height: 5, borderRadius: radius.pill },
 });

@@ -6,6 +6,9 @@ import { space } from '../../theme/scales';
 import { Photo } from './Photo';
 import { PhotoShade } from './PhotoShade';
 
+/** A shorter fade shows as a band across a pale photo. */
+const MIN_FADE = 72;
+
 interface Props extends ViewProps {
   /** Without one, the words stand on a wash. */
   photo?: Picture | null;
@@ -33,7 +36,7 @@ export function PhotoBanner({ photo, width, height, style, children }: Props): R
           height={Math.max(height, grownHeight)}
         />
       </View>
-      <PhotoShade fade={Math.round(height * 0.3)} style={style}>
+      <PhotoShade fade={Math.max(MIN_FADE, Math.round(height * 0.3))} style={style}>
         {children}
       </PhotoShade>
     </View>

@@ -3,6 +3,7 @@ import Cake from 'lucide-react-native/icons/cake';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { InlineError } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -69,14 +70,15 @@ function BirthdaySheet({
 
   return (
     <Sheet title={t('sharing.birthday.mine')} open={open} onClose={onClose}>
-      <Row wrap role="group" aria-label={t('sharing.birthday.month')}>
+      <Row wrap role="group" aria-label={t('sharing.birthday.month')} style={styles.months}>
         {months.map((one) => (
-          <Chip
-            key={one}
-            label={dates.shortMonth(`${ANY_YEAR}-${one}-15`)}
-            chosen={one === month.value}
-            onPress={() => month.onChange(one)}
-          />
+          <View key={one} style={styles.month}>
+            <Chip
+              label={dates.shortMonth(`${ANY_YEAR}-${one}-15`)}
+              chosen={one === month.value}
+              onPress={() => month.onChange(one)}
+            />
+          </View>
         ))}
       </Row>
       <FormField
@@ -135,3 +137,8 @@ export function BirthdayRow({ groupId }: Pick<Props, 'groupId'>): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  months: { rowGap: 0 },
+  month: { flexBasis: '21%', flexGrow: 1 },
+});

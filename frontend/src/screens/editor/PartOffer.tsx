@@ -31,13 +31,13 @@ export function PartOffer({ meetupId, onNewPost }: { meetupId: string; onNewPost
       {posts.length === 0 ? (
         <Skeleton heights={[38, 28, 120]} />
       ) : (
-        <ScrollBody>
-          <View style={styles.group}>
+        <ScrollBody gap={space.sm}>
+          <View style={styles.words}>
             <ScreenTitle variant="heading">{t('blog.part.offerTitle')}</ScreenTitle>
             <Text tone="muted">{t('blog.part.offerText')}</Text>
           </View>
           {posts.map((post) => (
-            <View key={post.id} style={styles.group}>
+            <View key={post.id} style={styles.offer}>
               <PostCard post={post} />
               <Button
                 icon={PenLine}
@@ -53,4 +53,7 @@ export function PartOffer({ meetupId, onNewPost }: { meetupId: string; onNewPost
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: space.sm } });
+const styles = StyleSheet.create({
+  words: { gap: space.sm, marginBottom: space.sm },
+  offer: { gap: space.md },
+});

@@ -54,6 +54,7 @@ const headRules = {
   '.linked .pill': 'color: var(--accent); background: var(--accentWash);',
   '.opening-framed .chips': 'justify-content: center;',
   '.opening-cover .chips': `margin-bottom: ${-space.xs}px;`,
+  '.opening-cover .pill': 'color: #fff; background: rgb(0 0 0 / 0.45);',
   '.opening-cover .title-fault': 'color: inherit;',
   '.opening-cover textarea::placeholder': 'color: #ffffffe6;',
 };

@@ -75,7 +75,7 @@ export function SizeControl({ photo, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: { rowGap: 0, justifyContent: 'center' },
   sizes: { flexGrow: 1 },
   // As wide as its widest content, so that the sizes stay under the finger.
   position: { minWidth: 3 * TOUCH_SIZE },

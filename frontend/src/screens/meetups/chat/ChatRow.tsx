@@ -44,14 +44,28 @@ function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
   );
 }
 
-function DayDivider({ at }: { at: number }): ReactNode {
+/** A new day and the first unread message share one line, as the lowered chat has room for few. */
+function Divider({ line: { at, startsDay, startsUnread } }: { line: ChatLine }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const today = useToday();
+  const rule = <View style={[styles.rule, !startsUnread && styles.unseen]} />;
   return (
-    <Text variant="tag" tone="muted" centred style={styles.divider}>
-      {dates.nearDay(at, today)}
-    </Text>
+    <Row style={styles.divider}>
+      {rule}
+      {startsDay && (
+        <Text variant="tag" tone="muted" centred style={styles.shrinks}>
+          {dates.nearDay(at, today)}
+        </Text>
+      )}
+      {startsUnread && (
+        <Text variant="tag" tone="accent" centred style={styles.shrinks}>
+          {t('chat.newMessages')}
+        </Text>
+      )}
+      {rule}
+    </Row>
   );
 }
 
@@ -99,23 +113,14 @@ export const ChatRow = memo(function ChatRow({ line, isTarget, onHold }: Props):
   const showMenu = (): void => onHold(line.id);
   return (
     <View id={line.id}>
-      {line.startsDay && <DayDivider at={line.at} />}
-      {line.startsUnread && (
-        <Row style={styles.divider}>
-          <View style={styles.rule} />
-          <Text variant="tag" tone="accent">
-            {t('chat.newMessages')}
-          </Text>
-          <View style={styles.rule} />
-        </Row>
-      )}
+      {(line.startsDay || line.startsUnread) && <Divider line={line} />}
       {line.event ? (
         <EventLine event={line.event} author={line.author} />
       ) : (
         <View style={[styles.message, line.startsRun && styles.firstOfRun, isTarget && styles.highlighted]}>
           {!isMine && line.startsRun && (
             <Row gap={6} style={styles.byline}>
-              <Text variant="tag" tone="muted" numberOfLines={1} style={styles.name}>
+              <Text variant="tag" tone="muted" numberOfLines={1} style={styles.shrinks}>
                 {nameOf(line.author, t)}
               </Text>
               <Text variant="meta" style={styles.time}>
@@ -163,6 +168,7 @@ export const ChatRow = memo(function ChatRow({ line, isTarget, onHold }: Props):
 const useStyles = themedStyles((palette) => ({
   divider: { paddingTop: space.sm, paddingHorizontal: space.gutter },
   rule: { flex: 1, height: 1, backgroundColor: palette.accent, opacity: 0.4 },
+  unseen: { opacity: 0 },
   message: { paddingHorizontal: space.gutter, paddingTop: 3 },
   firstOfRun: { paddingTop: space.sm },
   highlighted: {
@@ -172,7 +178,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.accentWash,
   },
   byline: { marginLeft: AVATAR + space.sm + 12, marginBottom: 1 },
-  name: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
   time: { flexShrink: 0, fontSize: 12 },
   sides: { flexDirection: 'row', gap: space.sm, paddingRight: space.sm },
   mySide: { justifyContent: 'flex-end', paddingRight: 0, paddingLeft: AVATAR + space.lg },

@@ -12,7 +12,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -32,6 +32,8 @@ import { useWithMyAttendance, useWithMyVotes } from '../pendingWrites';
 import { describeTurnout, stageOf } from '../pollStatus';
 
 const COVER_SIDE = 68;
+/** In a narrower window, faces and tags take the card's whole width. */
+const ROOM_BESIDE_TILE = 360;
 
 interface MeetupTileProps {
   /** Left out until a date is chosen. */
@@ -81,6 +83,8 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
   const navigation = useNavigation();
   const dates = useDates();
   const { isDark } = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < ROOM_BESIDE_TILE;
   const { userId } = useSession();
   const { poll: voted, pendingOptionIds } = useWithMyVotes(saved);
   const { poll, isPending } = useWithMyAttendance(voted);
@@ -121,6 +125,29 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
     ),
     unreadCount > 0 && <Tag key="unread" label={unread} icon={MessageCircle} />,
   ].filter(Boolean);
+  const standing = (
+    <View>
+      <Row gap={6} style={styles.turnout}>
+        {stage !== 'cancelled' && <Faces authors={people.map(({ profile }) => profile)} size={24} />}
+        <Text variant="meta" style={styles.words}>
+          {hasMet ? t('meetup.went', { count: people.length }) : status}
+        </Text>
+      </Row>
+      {tags.length > 0 && (
+        <Row wrap gap={6} style={styles.tags}>
+          {tags}
+        </Row>
+      )}
+      {!!clashes && (
+        <Row gap={6} style={styles.clash}>
+          <Icon icon={TriangleAlert} size={16} tone="danger" />
+          <Text variant="meta" tone="danger" style={styles.words}>
+            {clashes}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
 
   return (
     <Card
@@ -129,56 +156,43 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
       onPress={() => navigation.navigate('Poll', { groupId: poll.groupId, pollId: poll.id })}
       style={styles.card}
     >
-      <MeetupTile start={chosen?.day ?? chosen?.start} colour={colour} isOver={isOver} />
-      <View style={styles.words}>
-        <Text
-          variant="strong"
-          tone={isOver ? 'muted' : 'text'}
-          numberOfLines={2}
-          style={stage === 'cancelled' && struckThrough}
-        >
-          {poll.title}
-        </Text>
-        <Text variant="meta" tone={isOver ? 'muted' : 'text'} numberOfLines={2}>
-          {joinFacts(...summary)}
-        </Text>
-        <Row gap={6} style={styles.turnout}>
-          {stage !== 'cancelled' && <Faces authors={people.map(({ profile }) => profile)} size={24} />}
-          <Text variant="meta" style={styles.words}>
-            {hasMet ? t('meetup.went', { count: people.length }) : status}
+      <View style={styles.head}>
+        <MeetupTile start={chosen?.day ?? chosen?.start} colour={colour} isOver={isOver} />
+        <View style={[styles.words, isNarrow && styles.centred]}>
+          <Text
+            variant="strong"
+            tone={isOver ? 'muted' : 'text'}
+            numberOfLines={2}
+            style={stage === 'cancelled' && struckThrough}
+          >
+            {poll.title}
           </Text>
-        </Row>
-        {tags.length > 0 && (
-          <Row wrap gap={6} style={styles.tags}>
-            {tags}
-          </Row>
-        )}
-        {!!clashes && (
-          <Row gap={6} style={styles.clash}>
-            <Icon icon={TriangleAlert} size={16} tone="danger" />
-            <Text variant="meta" tone="danger" style={styles.words}>
-              {clashes}
-            </Text>
-          </Row>
+          <Text variant="meta" tone={isOver ? 'muted' : 'text'} numberOfLines={2}>
+            {joinFacts(...summary)}
+          </Text>
+          {!isNarrow && standing}
+        </View>
+        {cover && (
+          <Photo
+            mediaId={cover.mediaId}
+            placeholder={cover.placeholder}
+            shape={cover}
+            width={COVER_SIDE}
+            height={COVER_SIDE}
+            radius={radius.sm}
+          />
         )}
       </View>
-      {cover && (
-        <Photo
-          mediaId={cover.mediaId}
-          placeholder={cover.placeholder}
-          shape={cover}
-          width={COVER_SIDE}
-          height={COVER_SIDE}
-          radius={radius.sm}
-        />
-      )}
+      {isNarrow && standing}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 14, marginTop: space.sm, marginBottom: 2, padding: 14 },
+  card: { gap: 6, marginTop: space.sm, marginBottom: 2, padding: 14 },
+  head: { flexDirection: 'row', gap: 14 },
   words: { flex: 1, gap: 1 },
+  centred: { justifyContent: 'center' },
   turnout: { marginTop: 3 },
   tags: { marginTop: 6, rowGap: 6 },
   clash: { marginTop: 6, alignItems: 'flex-start' },
