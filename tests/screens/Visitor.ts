@@ -135,9 +135,10 @@ export class Visitor {
     }
   }
 
-  /** Leaves out the focus ring that closing a sheet with Escape brings. */
+  /** Leaves out the focus ring that a tour's keys bring. */
   picture(path?: string) {
-    const style = ':focus-visible { outline: none !important; box-shadow: none !important }';
+    const style =
+      ':focus-visible, [role=group]:has(:focus-visible) { outline: none !important; box-shadow: none !important }';
     return this.page.screenshot({ path, style });
   }
 

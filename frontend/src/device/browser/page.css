@@ -6,7 +6,7 @@ html:lang(ko) {
   outline-offset: 1px;
 }
 :is(button, [role]):focus-visible,
-[role='group']:has([type='range']:focus-visible) {
+[role='group']:has([type='range']:focus-visible):not(:has([role='group'])) {
   outline: 2px solid CanvasText;
   box-shadow: 0 0 0 2px Canvas;
 }
