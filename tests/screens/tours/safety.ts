@@ -7,7 +7,11 @@ export const safety: Tour = {
     'blocked-empty': (app) => app.go('settings/blocked'),
     async 'flash-photo-menu'(app, { lake }) {
       await app.go(`${lake}/flash`);
-      await app.tap('flash.photoBy');
+      await app.page
+        .getByRole('button')
+        .filter({ has: app.page.locator('img') })
+        .first()
+        .click();
       await app.tap('safety.photoOptions');
     },
     async 'comment-menu'(app, { post }) {
