@@ -37,8 +37,8 @@ export const strings = {
     closesToday: 'closes today, {{time}}',
     closesTomorrow: 'closes tomorrow',
     closesOn: 'closes {{date}}',
-    more_one: '{{count}} more poll needs your vote',
-    more_other: '{{count}} more polls need your vote',
+    more_one: '{{count}} more needs your answer',
+    more_other: '{{count}} more need your answer',
   },
   join: {
     withCode: 'Join with a code',

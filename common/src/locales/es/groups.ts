@@ -40,9 +40,9 @@ export const strings = {
     closesToday: 'cierra hoy, {{time}}',
     closesTomorrow: 'cierra mañana',
     closesOn: 'cierra el {{date}}',
-    more_one: 'Falta tu voto en {{count}} encuesta más',
-    more_many: 'Falta tu voto en {{count}} encuestas más',
-    more_other: 'Falta tu voto en {{count}} encuestas más',
+    more_one: '{{count}} más espera tu respuesta',
+    more_many: '{{count}} más esperan tu respuesta',
+    more_other: '{{count}} más esperan tu respuesta',
   },
   join: {
     withCode: 'Unirse con un código',

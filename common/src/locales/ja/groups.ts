@@ -34,7 +34,7 @@ export const strings = {
     closesToday: '今日 {{time}} 締切',
     closesTomorrow: '明日締切',
     closesOn: '{{date}} 締切',
-    more_other: 'ほかに投票待ちが{{count}}件',
+    more_other: 'ほかに回答待ちが{{count}}件',
   },
   join: {
     withCode: 'コードで参加',

@@ -1,8 +1,8 @@
 export const strings = {
   views: {
-    month: '월',
-    week: '주',
-    day: '일',
+    month: '월간',
+    week: '주간',
+    day: '일간',
     agenda: '목록',
   },
   previous: {

@@ -34,7 +34,7 @@ export const strings = {
     closesToday: '오늘 {{time}} 마감',
     closesTomorrow: '내일 마감',
     closesOn: '{{date}} 마감',
-    more_other: '투표 {{count}}개가 더 있어요',
+    more_other: '응답할 항목이 {{count}}개 더 있어요',
   },
   join: {
     withCode: '코드로 참여',
