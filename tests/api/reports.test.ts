@@ -109,7 +109,7 @@ test('each kind is reported, mailed to the operator once, shown and removed', as
   expect(await readdir(folder)).toHaveLength(3);
   expect(await command('list')).toContain('Open reports: 0');
   for (const path of [`/posts/${post.id}`, ...[mediaId, flashId, avatarMediaId].map((id) => `/media/${id}`)])
-    expect((await mia.fetch(path)).status, path).toBe(404);
+    expect((await bo.fetch(path)).status, path).toBe(404);
   expect((await mia.call(chatApi.list, { params: poll, query: {} })).items).toMatchObject([
     { event: { kind: 'deleted' } },
   ]);

@@ -47,10 +47,9 @@ function readsOf(about: typeof ids): [string, Parts][] {
         ([name]) => !/profileId|month|around/i.test(name),
       );
       const query = { ...Object.fromEntries(unfiltered), today: eventStart.slice(0, 10) };
-      return [
-        [route, request],
-        [route, { ...request, query }],
-      ];
+      const taken = (given = {}) => JSON.stringify(contracts[route]!.query?.safeParse(given).data);
+      const requests = taken(query) === taken(request.query) ? [request] : [request, { ...request, query }];
+      return requests.map((each) => [route, each]);
     });
 }
 
