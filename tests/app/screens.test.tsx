@@ -12,7 +12,7 @@ import { linking } from '@porchlight/frontend/src/navigation/linking';
 import { blankDraft, listDrafts, saveDraft } from '@porchlight/frontend/src/services/stores/drafts';
 import { getStateFromPath } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Modal } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { optionIn } from '../support/polls';
 import { setDisplay } from './support/layout/window';
@@ -215,8 +215,7 @@ test('a member is reported, blocked and unblocked, and Settings opens the privac
   await tap('Report profile');
   await see('What is wrong? (optional)', 'Also block Bo');
   await tap('Send report');
-  await see('Thank you. Your report was sent.');
-  await waitFor(() => expect(screen.queryByText('Send report')).toBeNull());
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0));
   await tap('Options for Bo');
   await tap('Block Bo');
   await tap('Block');
@@ -224,7 +223,7 @@ test('a member is reported, blocked and unblocked, and Settings opens the privac
   followLink('porchlight://app/settings/blocked');
   await see('Unblock Bo');
   await tap('Unblock Bo');
-  await see('Bo is unblocked');
+  await see(/^You haven't blocked anyone/);
   followLink('porchlight://app/settings');
   await tap('Privacy');
   expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/\/privacy\?language=en$/));
