@@ -225,6 +225,7 @@ test('a member is reported, blocked and unblocked, and Settings opens the privac
   await tap('Unblock Bo');
   await see(/^You haven't blocked anyone/);
   followLink('porchlight://app/settings');
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
   await tap('Privacy');
   expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/\/privacy\?language=en$/));
 });
