@@ -51,7 +51,7 @@ module.exports = function appConfig(serverUrl, projectRoot = __dirname) {
     name: 'Porchlight',
     slug: 'porchlight',
     scheme: 'porchlight',
-    version: '1.1.0',
+    version: '1.2.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: asset('icon.png'),
