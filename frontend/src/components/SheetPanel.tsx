@@ -42,6 +42,20 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().ground]} />;
 }
 
+export function PanelTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="heading"
+      maxFontSizeMultiplier={1.4}
+      style={useStyles().title}
+    >
+      {children}
+    </Text>
+  );
+}
+
 /** A panel as high as its content, at the foot of its parent. `Sheet` makes it modal. */
 export function SheetPanel({
   title,
@@ -92,15 +106,7 @@ export function SheetPanel({
                 style={[styles.content, { gap, paddingBottom: insets.bottom + space.gutter }]}
               >
                 <Row gap={0} style={styles.head}>
-                  <Text
-                    role="heading"
-                    aria-level={2}
-                    variant="heading"
-                    maxFontSizeMultiplier={1.4}
-                    style={styles.title}
-                  >
-                    {title}
-                  </Text>
+                  <PanelTitle>{title}</PanelTitle>
                   {actions}
                 </Row>
                 {children}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaletteProvider, themedStyles, useAppPalette } from '../contexts/palette';
 import { COLUMN_WIDTH, HEADER_HEIGHT, space } from '../theme/scales';
 import { Row } from './Row';
-import { Text } from './Text';
+import { PanelTitle } from './SheetPanel';
 
 const PANEL_WIDTH = 390;
 
@@ -42,15 +42,7 @@ export function SidePanel({ title, actions, children }: Props): ReactNode {
     <PaletteProvider value={palette}>
       <View role="complementary" aria-label={title} style={[styles.panel, ground]}>
         <Row gap={0} style={styles.head}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
-            {title}
-          </Text>
+          <PanelTitle>{title}</PanelTitle>
           {actions}
         </Row>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -65,6 +57,5 @@ const useStyles = themedStyles((palette) => ({
   room: { flex: 1, backgroundColor: palette.ground },
   panel: { position: 'absolute', top: 0, right: 0, bottom: 0, width: PANEL_WIDTH, borderLeftWidth: 1 },
   head: { minHeight: HEADER_HEIGHT, paddingLeft: space.gutter, paddingRight: 10 },
-  title: { flex: 1 },
   content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 }));

@@ -9,7 +9,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import type { Pages } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -132,6 +134,26 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
         </View>
       </Touchable>
     </PaletteProvider>
+  );
+}
+
+/** A few posts within a page that scrolls by itself, with a button for more. */
+export function PostCards({ posts }: { posts: Pages & { data?: PostSummary[] } }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {posts.data?.map((post) => (
+        <PostCard key={post.id} post={post} />
+      ))}
+      {posts.hasNextPage && (
+        <Button
+          variant="quiet"
+          label={t('calendar.entry.morePosts')}
+          loading={posts.isFetchingNextPage}
+          onPress={() => void posts.fetchNextPage()}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { DraftRow } from '../../../features/posts/DraftRow';
-import { PostCard } from '../../../features/posts/PostCard';
+import { PostCards } from '../../../features/posts/PostCard';
 import { useDrafts } from '../../../features/posts/useDrafts';
 import { usePostsOfEntry } from '../../../services/posts';
 import type { EntryParams } from '../../../utils/routes';
@@ -30,17 +29,7 @@ export function EntryPosts({ repeats, ...entry }: EntryParams & { repeats?: bool
       )}
       <EntrySection caption={t('calendar.entry.posts')} query={posts}>
         {posts.data?.length === 0 && <Text tone="muted">{t('calendar.entry.noPosts')}</Text>}
-        {posts.data?.map((post) => (
-          <PostCard key={post.id} post={post} />
-        ))}
-        {posts.hasNextPage && (
-          <Button
-            variant="quiet"
-            label={t('calendar.entry.morePosts')}
-            loading={posts.isFetchingNextPage}
-            onPress={() => void posts.fetchNextPage()}
-          />
-        )}
+        <PostCards posts={posts} />
       </EntrySection>
     </>
   );

@@ -4,9 +4,8 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { DraftRow } from '../../../features/posts/DraftRow';
-import { PostCard } from '../../../features/posts/PostCard';
+import { PostCards } from '../../../features/posts/PostCard';
 import { useDrafts } from '../../../features/posts/useDrafts';
 import { usePostsOfEntry } from '../../../services/posts';
 import { space } from '../../../theme/scales';
@@ -41,17 +40,7 @@ export function MeetupPosts({
       {drafts?.map((draft) => (
         <DraftRow key={draft.id} draft={draft} />
       ))}
-      {posts.data?.map((post) => (
-        <PostCard key={post.id} post={post} />
-      ))}
-      {posts.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={t('calendar.entry.morePosts')}
-          loading={posts.isFetchingNextPage}
-          onPress={() => void posts.fetchNextPage()}
-        />
-      )}
+      <PostCards posts={posts} />
     </View>
   );
 }
