@@ -18,6 +18,9 @@ async function seriousFindingsOn(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`);
 }
 
+// One worker takes the tours in order, so the demo is made once and each tour always finds it the same.
+test.describe.configure({ mode: 'default' });
+
 for (const [name, tour] of toursWith(wanted)) {
   test(`${name}: no scene has a serious axe finding or a complaint in the console`, ({
     server,

@@ -129,6 +129,8 @@ export class Visitor {
         await document.fonts.ready;
         await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 70));
         observer.disconnect();
+        // A modal is mounted unseen, and gets its role in a second render that a busy machine puts off.
+        if ([...document.querySelectorAll('[aria-modal]')].at(-1)?.role === null) return true;
         return changes > 0 || document.getAnimations().some((motion) => motion instanceof CSSTransition);
       });
       if (!changed && this.requests.size === 0) return;
