@@ -33,8 +33,11 @@ const formatOf = memoize(500, (key: string) => {
   return memoize(500, (range: string) => format.formatRange(...(JSON.parse(range) as [number, number])));
 });
 
-const formatRange = (reader: Reader, options: Intl.DateTimeFormatOptions, from: number, to: number): string =>
-  formatOf(JSON.stringify([localeOf(reader), options]))(`[${from},${to}]`);
+function formatRange(reader: Reader, options: Intl.DateTimeFormatOptions, from: number, to: number): string {
+  const range = formatOf(JSON.stringify([localeOf(reader), options]))(`[${from},${to}]`);
+  // Node with CLDR 48 leaves AM and PM in Latin letters in Korean.
+  return reader.language === 'ko' ? range.replace(/\bAM\b/g, '오전').replace(/\bPM\b/g, '오후') : range;
+}
 
 /** Whole days as dates, and anything else with its hours. A zone that may not be the reader's is named. */
 export function describeTiming(
