@@ -5,7 +5,7 @@ export const strings = {
     contact: '문의',
     accepting: '로그인하면 이용약관에 동의하게 돼요.',
   },
-  commentOptions: '{{name}} 님의 댓글 옵션',
+  commentOptions: '{{name}}님의 댓글 옵션',
   photoOptions: '사진 옵션',
   report: {
     kinds: {
@@ -15,27 +15,27 @@ export const strings = {
       flashPhoto: '사진 신고',
       profile: '프로필 신고',
     },
-    note: '신고는 Porchlight 운영자에게 전달돼요. 누가 신고했는지 {{name}} 님에게 알리지 않아요.',
+    note: '신고는 Porchlight 운영자에게 전달돼요. 누가 신고했는지 {{name}}님에게 알리지 않아요.',
     reason: '신고 이유(선택)',
-    alsoBlock: '{{name}} 님 차단하기',
+    alsoBlock: '{{name}}님 차단하기',
     blockDetail: '이 사람이 쓰고 공유한 내용이 보이지 않아요.',
     send: '신고 보내기',
     sent: '신고를 보냈어요. 고마워요.',
-    sentAndBlocked: '신고를 보내고 {{name}} 님을 차단했어요.',
+    sentAndBlocked: '신고를 보내고 {{name}}님을 차단했어요.',
   },
   block: {
-    action: '{{name}} 님 차단',
-    title: '{{name}} 님을 차단할까요?',
+    action: '{{name}}님 차단',
+    title: '{{name}}님을 차단할까요?',
     message:
       '모든 그룹에서 이 사람의 메시지, 글, 댓글, 사진이 보이지 않으며 상대에게는 알리지 않아요. 이 사람이 만든 투표와 모임은 계속 보이고, 표도 그대로 집계돼요.',
     confirm: '차단',
-    done: '{{name}} 님을 차단했어요',
+    done: '{{name}}님을 차단했어요',
     tag: '차단됨',
   },
   unblock: {
-    action: '{{name}} 님 차단 해제',
+    action: '{{name}}님 차단 해제',
     short: '차단 해제',
-    done: '{{name}} 님의 차단을 해제했어요',
+    done: '{{name}}님의 차단을 해제했어요',
   },
   blocked: {
     title: '차단한 사람',
@@ -45,7 +45,7 @@ export const strings = {
   },
   reset: {
     action: '이름과 사진 지우기',
-    title: '{{name}} 님의 이름과 사진을 지울까요?',
+    title: '{{name}}님의 이름과 사진을 지울까요?',
     message: '기본 이름으로 그룹에 남고, 본인이 새로 정할 수 있어요.',
     plainName: '멤버 {{number}}',
   },
