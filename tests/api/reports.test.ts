@@ -232,6 +232,7 @@ test('the owner deletes a poll, and a meetup once its cancellation is mailed', a
   const params = { id: (await confirmFirstOption(oli, await startPoll(bo, group.id))).id };
   expect(await oli.attempt(pollsApi.remove, { params })).toMatchObject(refusal(409, 'cancelFirst'));
   await oli.call(pollsApi.cancel, { params });
+  expect(await oli.attempt(pollsApi.remove, { params })).toMatchObject(refusal(409, 'cancellationUnsent'));
   await runQueuedJobs(server.context);
   expect(await oli.attempt(pollsApi.remove, { params })).toMatchObject(refusal(409, 'cancellationUnsent'));
   server.clock.advance(HOUR);

@@ -26,11 +26,13 @@ export type Activity = { groupId: string; actorProfileId: string } & (
  *
  * Users take turns: a job's priority is one after that of its user's last waiting job, and the lowest runs first.
  * Its key is the user and the time, so that the index of keys finds that job however many are waiting. The user's
- * id is hashed, since a job may outlive the account.
+ * id is hashed, since a job may outlive the account. It ends with the kind and the poll, since the queue's view of
+ * its jobs shows no payloads.
  */
 export const queueing = (activityJson: string | Placeholder): SQL => sql`(
   select (graphile_worker.add_job(${ACTIVITY_JOB}, ${activityJson}::json,
-    job_key := user_key || to_char(clock_timestamp(), 'YYYYMMDDHH24MISSUS') || gen_random_uuid(),
+    job_key := user_key || to_char(clock_timestamp(), 'YYYYMMDDHH24MISSUS') || gen_random_uuid()
+      || concat(${activityJson}::json ->> 'kind', ${activityJson}::json ->> 'pollId'),
     priority := coalesce((
       select least(waiting.priority + 1, ${sql.raw(String(LAST_PRIORITY))}) from graphile_worker.jobs waiting
       where waiting.key between user_key || '0' and user_key || '9'
@@ -41,6 +43,12 @@ export const queueing = (activityJson: string | Placeholder): SQL => sql`(
 /** Call it in the write's own transaction, so that the job exists exactly when the write does. */
 export async function recordActivity(queries: Queries, activity: Activity): Promise<void> {
   await queries.execute(sql`select ${queueing(JSON.stringify(activity))}`);
+}
+
+export async function isCancellationQueued(queries: Queries, pollId: string): Promise<boolean> {
+  const { rows } = await queries.execute(sql`
+    select from graphile_worker.jobs where key like '%pollCancelled' || ${pollId}::uuid and attempts < max_attempts limit 1`);
+  return rows.length > 0;
 }
 
 /** Has some due work run after the commit, instead of at the next minute. */

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { HttpError } from '../../lib/errors';
 import { notificationBatches as batches } from '../../models/notifications';
 import { polls } from '../../models/polls';
+import { isCancellationQueued } from '../activities';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { lockPoll, requirePollAccess } from './reading';
@@ -20,7 +21,11 @@ export async function deletePoll(context: Context, viewer: Viewer, pollId: strin
       eq(batches.mailTopic, 'meetups'),
       isNotNull(batches.mailAt),
     );
-    if (confirmedOptionId && (await tx.$count(batches, isUnmailed)))
+    // In this order, since the job writes its notices before it leaves the queue.
+    if (
+      confirmedOptionId &&
+      ((await isCancellationQueued(tx, pollId)) || (await tx.$count(batches, isUnmailed)))
+    )
       throw new HttpError(409, 'cancellationUnsent');
     await tx.delete(polls).where(eq(polls.id, pollId));
     await announceChange(
