@@ -10,7 +10,7 @@ import { pollsApi } from '@porchlight/common/contracts/polls';
 import { meetupRemindersApi } from '@porchlight/common/contracts/reminders';
 import { reminderKey } from '@porchlight/common/rules/reminders';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { BERLIN as zone } from '../support/calendar';
+import { BERLIN as zone, editEntry } from '../support/calendar';
 import { mailsTo, plainSpaces } from '../support/mail';
 import type { Person } from '../support/person';
 import { startPoll } from '../support/polls';
@@ -275,4 +275,18 @@ test('what a phone rings by itself is neither pushed nor mailed, and what it has
   expect(mailed(mo)).toEqual([expect.stringContaining('Added in a browser')]);
   expect(server.push.pushes.filter(({ userId }) => userId === mo.id)).toHaveLength(1);
   expect(await rowsOf(mo, 'meetupReminder')).toMatchObject([{ read: true }]);
+});
+
+test('a personal reminder survives an edit just as it falls due, and is given once', async () => {
+  const mo = await signUp('Mo');
+  const [renamed, moved] = [await addEvent(mo), await addEvent(mo)];
+  await reach('03-26T05:29');
+  server.clock.set('2027-03-26T05:30:20Z');
+  await editEntry(mo, renamed, 'all', { title: 'Long swim' });
+  await editEntry(mo, moved, 'all', { start: '2027-03-26T08:00:00Z', end: '2027-03-26T09:00:00Z' });
+  await reach('03-26T05:31');
+  expect(await rowsOf(mo, 'eventReminder')).toMatchObject([{ text: expect.stringContaining('Long swim') }]);
+  await editEntry(mo, renamed, 'all', { title: 'Short swim' });
+  await reach('03-26T05:32', '03-26T07:30');
+  expect(await timesOf(mo, 'eventReminder')).toEqual(['03-26T05:30', '03-26T07:30']);
 });

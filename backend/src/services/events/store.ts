@@ -52,7 +52,8 @@ export function changeCalendar<Result>(
 ): Promise<Result> {
   return writes.run(userId, () =>
     db.transaction(async (tx) => {
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`calendar ${userId}`}, 0))`);
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`calendar ${userId}`}, 0)),
+        set_config('porchlight.changed_at', ${clock.now().toISOString()}, true)`);
       const result = await change(tx);
       await tx.update(eventReminders).set({ dueAt: clock.now() }).where(isNull(eventReminders.dueAt));
       await announceChange(tx, { userId }, 'calendar');
@@ -127,7 +128,7 @@ function rowsOf({ exceptions, ...event }: StoredEvent): {
   return { row: { ...event, reachFrom, reachTo, isLong: reachTo - reachFrom > SHORT_REACH }, exceptionRows };
 }
 
-/** Has the next reminder of these events worked out, from the time at which `changeCalendar` ends. */
+/** Has the next reminder of these events worked out, from the time of `changeCalendar`. One that is due stays owed. */
 async function resetReminders(tx: Queries, events: StoredEvent[]): Promise<void> {
   const rows = events
     .filter(
@@ -136,10 +137,14 @@ async function resetReminders(tx: Queries, events: StoredEvent[]): Promise<void>
     )
     .map(({ id }) => ({ eventId: id }));
   if (rows.length === 0) return;
+  // The time always changes, so that a job that read the event before this edit reads it again.
+  const dueAt = sql`least(
+    ${eventReminders.dueAt} - interval '1 millisecond',
+    nullif(current_setting('porchlight.changed_at', true), '')::timestamptz)`;
   await tx
     .insert(eventReminders)
     .select(asRows(eventReminders, rows))
-    .onConflictDoUpdate({ target: eventReminders.eventId, set: { dueAt: null } });
+    .onConflictDoUpdate({ target: eventReminders.eventId, set: { dueAt } });
 }
 
 /** Adds or replaces whole events. An id that another user holds is refused. */
