@@ -1,4 +1,5 @@
 import { createLog } from '@porchlight/backend/log';
+import { memberships } from '@porchlight/backend/models/groups';
 import { sendDueMail } from '@porchlight/backend/notifications/mail/sending';
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { chatApi } from '@porchlight/common/contracts/chat';
@@ -10,6 +11,7 @@ import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { DAY, HOUR, MINUTE, SECOND } from '@porchlight/common/durations';
+import { eq } from 'drizzle-orm';
 import ICAL from 'ical.js';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { mailsTo, plainSpaces, signInMailTo } from '../support/mail';
@@ -384,4 +386,30 @@ test('with mail turned off nothing is sent, then or once it is on again', async 
   server.context.settings.NOTIFICATION_MAIL = 'on';
   await pass();
   expect(server.inbox.mails).toEqual([]);
+});
+
+test("a group's deletion is in the digest, unless the group was muted", async () => {
+  const { ana, friends, group } = await crew('Ben', 'Kai');
+  const [ben, kai] = friends;
+  await server.db.update(memberships).set({ muted: true }).where(eq(memberships.userId, kai.id));
+  await ana.call(groupsApi.delete, { params: group });
+  await pass();
+  expect(mails(ben)).toEqual([]);
+  await passUntil('2027-01-12T07:01:00Z');
+  expect(mails(ben)).toMatchObject([
+    { subject: 'New in Lake crew', text: expect.stringContaining('deleted') },
+  ]);
+  expect([mails(ana), mails(kai)]).toEqual([[], []]);
+});
+
+test("mail about a blocked person's meetup leaves out their note", async () => {
+  const { ana, friends, group } = await crew('Ben', 'Kai', 'Jo');
+  const [ben, kai, jo] = friends;
+  const poll = await startPoll(ben, group.id, { options: [friday, saturday], note: 'Bring boots' });
+  await kai.fetch(`/blocks/${ben.id}`, { method: 'PUT' });
+  await confirmFirstOption(ana, poll);
+  await pass();
+  expect(JSON.stringify(mails(jo))).toContain('Bring boots');
+  expect(subjects(kai)).toEqual([expect.stringMatching(/^It's on/)]);
+  expect(JSON.stringify(mails(kai))).not.toContain('Bring boots');
 });

@@ -35,6 +35,7 @@ export interface Content {
 
 const pollDetails = prepared('poll_for_mail', (db) => {
   const { start, durationMin, day, days, place } = pollOptions;
+  const blocked = profilesBlockedBy(sql.placeholder('userId'));
   const going = db
     .select({ name: profiles.nickname })
     .from(memberships)
@@ -43,7 +44,7 @@ const pollDetails = prepared('poll_for_mail', (db) => {
       and(
         eq(memberships.groupId, polls.groupId),
         eq(attendanceOf(polls.id, memberships.userId), 'yes'),
-        isShown(profiles.id, profilesBlockedBy(sql.placeholder('userId'))),
+        isShown(profiles.id, blocked),
       ),
     )
     .orderBy(profiles.nickname);
@@ -51,7 +52,7 @@ const pollDetails = prepared('poll_for_mail', (db) => {
     .select({
       id: polls.id,
       title: polls.title,
-      note: polls.note,
+      note: sql<string>`case when ${isShown(polls.creatorProfileId, blocked)} then ${polls.note} else '' end`,
       zone: polls.zone,
       state: polls.state,
       revision: polls.revision,

@@ -34,7 +34,7 @@ const subjectOf = (kind: NoticeKind, groupId: string): string => `${kind} ${grou
 const deletedBy = (userId: string): SQL | undefined =>
   and(eq(groups.ownerId, userId), isNotNull(groups.purgeAt));
 
-/** Not left to a job, which could find the group erased. Those who muted it get the inbox row without a push. */
+/** Not left to a job, which could find the group erased. Those who muted it get only the inbox row. */
 async function notifyMembers(
   tx: Queries,
   kind: NoticeKind,
@@ -42,11 +42,11 @@ async function notifyMembers(
   members: Membership[],
   at: Date,
 ): Promise<void> {
-  const about = kind === 'groupDeleted' ? { deletedGroup: { id, name } } : { groupId: id, mailAt: at };
+  const about = kind === 'groupDeleted' ? { deletedGroup: { id, name } } : { groupId: id };
   const notice = { ...about, kind, subject: subjectOf(kind, id), firstAt: at, lastAt: at, deliverAt: at };
   const rows = members
     .filter(({ role }) => role !== 'owner')
-    .map(({ userId, muted }) => ({ ...notice, recipientId: userId, sent: muted }));
+    .map(({ userId, muted }) => ({ ...notice, recipientId: userId, sent: muted, mailAt: muted ? null : at }));
   if (rows.length > 0) await tx.insert(batches).values(rows);
 }
 
