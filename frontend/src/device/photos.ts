@@ -62,6 +62,6 @@ export interface Photos {
   ServerImage: ComponentType<ServerImageProps>;
   /** Drops what `ServerImage` has cached in memory only. */
   clearMemoryCache(): Promise<void>;
-  /** Drops all that `ServerImage` has cached. */
-  clearCache(): Promise<void>;
+  /** Drops all that `ServerImage` has cached, and the files that a phone has downloaded. */
+  clearCache(options?: { keepsRunningExports: boolean }): Promise<void>;
 }

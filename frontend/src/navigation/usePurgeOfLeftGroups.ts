@@ -46,6 +46,6 @@ export function usePurgeOfLeftGroups(): void {
     // These mix several groups' words, and the image cache cannot drop single pictures.
     for (const topic of ['search', 'notifications', 'posts'])
       void client.resetQueries({ queryKey: [topic, null] });
-    void photos.clearCache();
+    void photos.clearCache({ keepsRunningExports: true });
   }, [groups, client, navigation, photos]);
 }

@@ -49,7 +49,9 @@ test('a download carries the session, shows progress, reaches the share sheet an
   expect(shared.exists).toBe(false);
 });
 
-test('a second download leaves a running export alone', async () => {
+test('a second download, or leaving a group, leaves a running export alone', async () => {
+  for (const cache of ['clearMemoryCache', 'clearDiskCache'])
+    jest.spyOn(Image, cache).mockResolvedValueOnce(true);
   let finish = () => {};
   fetching.mockImplementationOnce(async (_, to) => {
     (to as File).write('ten years');
@@ -57,6 +59,7 @@ test('a second download leaves a running export alone', async () => {
   });
   const exporting = phoneFiles.save({ ...download, fileName: 'Blog.zip' });
   await phoneFiles.save(download);
+  await phonePhotos.clearCache({ keepsRunningExports: true });
   finish();
   await exporting;
   expect(await new File(shareAsync.mock.lastCall![0]).text()).toBe('ten years');
@@ -74,13 +77,16 @@ test('a file that the phone cannot make is not blamed on the connection', async 
   await expect(phoneFiles.save(download)).rejects.toThrow('No space left');
 });
 
-test('the last export goes with the photos, on signing out or leaving a group', async () => {
+test.each([
+  ['signing out', false],
+  ['leaving a group', true],
+])('the last export goes with the photos, on %s', async (_, keepsRunningExports) => {
   for (const cache of ['clearMemoryCache', 'clearDiskCache'])
     jest.spyOn(Image, cache).mockResolvedValueOnce(true);
   await phoneFiles.save(download);
   const shared = new File(shareAsync.mock.calls[0][0]);
   expect(shared.exists).toBe(true);
-  await phonePhotos.clearCache();
+  await phonePhotos.clearCache({ keepsRunningExports });
   expect(shared.exists).toBe(false);
 });
 

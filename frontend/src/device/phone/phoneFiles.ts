@@ -3,10 +3,22 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Download, Files, ServerAnswer } from '../files';
-import { downloadsFolder, statusOfDownload } from './fileSystem';
+import { deleteIfThere, downloadsFolder, statusOfDownload } from './fileSystem';
 
 /** Each download has a folder of its own. These are still in use. */
 const running = new Set<string>();
+
+const sharedFolder = (): Directory => new Directory(downloadsFolder(), 'shared');
+
+function deleteAllBut(folder: Directory, kept: Set<string>): void {
+  for (const entry of folder.exists ? folder.list() : []) if (!kept.has(entry.name)) entry.delete();
+}
+
+export function deleteFinishedDownloads(): void {
+  const shared = sharedFolder();
+  deleteAllBut(downloadsFolder(), new Set([shared.name]));
+  deleteAllBut(shared, running);
+}
 
 async function downloadAndShare(
   { url, headers, fileName, mimeType, onProgress, signal }: Download,
@@ -25,6 +37,7 @@ async function downloadAndShare(
         onProgress?.(bytesWritten, totalBytes > 0 ? totalBytes : undefined),
     });
   } catch (error) {
+    deleteIfThere(folder);
     return { status: statusOfDownload(error) };
   }
   await shareAsync(file.uri, { mimeType });
@@ -44,9 +57,8 @@ export const phoneFiles: Files = {
 
   async save(download) {
     // Another app may still read a file after the share sheet closes, so it stays until the next one.
-    const shared = new Directory(downloadsFolder(), 'shared');
-    for (const earlier of shared.exists ? shared.list() : [])
-      if (!running.has(earlier.name)) earlier.delete();
+    const shared = sharedFolder();
+    deleteAllBut(shared, running);
     const folder = new Directory(shared, randomUUID());
     folder.create({ intermediates: true });
     running.add(folder.name);

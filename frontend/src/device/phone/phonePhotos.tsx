@@ -6,6 +6,7 @@ import { requestPermissionsAsync } from 'expo-media-library';
 import type { ReactNode } from 'react';
 import type { Photos, ServerImageProps } from '../photos';
 import { copiesFolder, copyFile, deleteIfThere, downloadsFolder, statusOfDownload } from './fileSystem';
+import { deleteFinishedDownloads } from './phoneFiles';
 import { PhonePhoto } from './PhonePhoto';
 
 /** expo-image's own caches follow `cachePolicy`, whatever the server's headers say. */
@@ -59,8 +60,9 @@ export const phonePhotos: Photos = {
     await Image.clearMemoryCache();
   },
 
-  async clearCache() {
-    deleteIfThere(downloadsFolder());
+  async clearCache(options) {
+    if (options?.keepsRunningExports) deleteFinishedDownloads();
+    else deleteIfThere(downloadsFolder());
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
