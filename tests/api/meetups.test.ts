@@ -125,6 +125,10 @@ describe('whole days', () => {
       [{ options: [{ day }, { day, days: 1 }] }, { 'options.1.day': 'optionRepeated' }],
       [{ note: 'x'.repeat(2001) }, { note: 'tooLong:2000' }],
       [{ deadline: optionIn(4).start }, { deadline: 'deadlineTooLate' }],
+      [
+        { options: [{ day }], zone: 'UTC', deadline: `${day}T12:00:00.000Z` },
+        { deadline: 'deadlineTooLate' },
+      ],
       [{ confirmed: true }, { options: 'tooMany:1' }],
     ] as const) {
       const body = { groupId: group.id, title: 'Trip', zone, options: [optionIn(3), optionIn(6)], ...fields };

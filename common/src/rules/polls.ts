@@ -22,9 +22,16 @@ export const isPast = (option: OptionTime, now: number): boolean => passesAt(opt
 export const comingOptions = <Option extends OptionTime>(options: Option[], now: number): Option[] =>
   options.filter((option) => !isPast(option, now));
 
+/** Its start. A whole day that has begun leaves what remains of it. */
+export const latestDeadlineFor = (option: OptionTime, now: number): number =>
+  hasPassed(option.start, now) ? passesAt(option) : Date.parse(option.start);
+
 /** Whether voting would still be going on when this option comes. */
-export const isBeforeDeadline = (option: OptionTime, deadline: string | null | undefined): boolean =>
-  !!deadline && passesAt(option) < Date.parse(deadline);
+export const isBeforeDeadline = (
+  option: OptionTime,
+  deadline: string | null | undefined,
+  now: number,
+): boolean => !!deadline && latestDeadlineFor(option, now) < Date.parse(deadline);
 
 export const takesVotes = ({ state, deadline }: SharedPoll, now: number): boolean =>
   state === 'open' && !hasPassed(deadline, now);

@@ -76,7 +76,7 @@ export function checkDiff(diff: PollDiff, deadline: string | null | undefined, n
     ...changed.filter(({ isMoved }) => isMoved),
     ...added.map((after, index) => ({ field: `addOptions.${index}`, after })),
   ];
-  const early = offered.find(({ after }) => isBeforeDeadline(after, deadline));
+  const early = offered.find(({ after }) => isBeforeDeadline(after, deadline, now.getTime()));
   if (early) throw invalidField(timeFieldOf(early.field, early.after), 'beforeDeadline');
 }
 

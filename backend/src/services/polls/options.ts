@@ -67,7 +67,9 @@ export function checkNewOptions(
 
 export function checkDeadline(deadline: string | null | undefined, options: Option[], now: Date): void {
   if (hasPassed(deadline, now.getTime())) throw invalidField('deadline', 'timePassed');
-  if (comingOptions(options, now.getTime()).some((option) => isBeforeDeadline(option, deadline)))
+  if (
+    comingOptions(options, now.getTime()).some((option) => isBeforeDeadline(option, deadline, now.getTime()))
+  )
     throw invalidField('deadline', 'deadlineTooLate');
 }
 

@@ -15,7 +15,7 @@ import {
   isBeforeDeadline,
   isSameTime,
   optionErrors,
-  passesAt,
+  latestDeadlineFor,
 } from '@porchlight/common/rules/polls';
 import dayjs from 'dayjs';
 import { z } from 'zod';
@@ -79,10 +79,14 @@ export function valuesAt(slot: TimeSlot, optionId: string): PollFormValues {
 /** The evening before the first option, or else the next hour but one, but never after that option. */
 export function suggestDeadline(options: OptionTime[], now: number): Deadline {
   const soonest = dayjs(now).add(2, 'hour').startOf('hour');
-  const [first] = comingOptions(options, now).sort((a, b) => passesAt(a) - passesAt(b));
+  const [first] = comingOptions(options, now).sort(
+    (a, b) => latestDeadlineFor(a, now) - latestDeadlineFor(b, now),
+  );
   const firstDay = dayjs(first ? firstDayOfOption(first) : soonest.add(3, 'day'));
   const eve = firstDay.subtract(1, 'day').hour(20).startOf('hour');
-  return deadlineAt(Math.min(Math.max(eve.valueOf(), soonest.valueOf()), first ? passesAt(first) : Infinity));
+  return deadlineAt(
+    Math.min(Math.max(eve.valueOf(), soonest.valueOf()), first ? latestDeadlineFor(first, now) : Infinity),
+  );
 }
 
 function deadlineOf({ deadline, confirmed }: PollFormValues, edited: Poll | undefined): string | null {
@@ -127,7 +131,8 @@ export function checkOptions(values: PollFormValues, edited: Poll | undefined, n
       others.map((other) => other.option),
       keepsStart ? -Infinity : now,
     );
-    if (isMoved && !broken && isBeforeDeadline(option, keptDeadline)) return fieldError('beforeDeadline');
+    if (isMoved && !broken && isBeforeDeadline(option, keptDeadline, now))
+      return fieldError('beforeDeadline');
     return broken ?? newOption.safeParse(inputOf(option)).error?.issues[0]?.message;
   }
   return all.map((checked, index) => ({ ...checked, error: errorOf(checked, index) }));
@@ -177,7 +182,7 @@ export function pollFormSchema(edited: Poll | undefined): z.ZodType<PollInput, P
         now,
       );
       if (hasPassed(deadline, now)) report(fieldError('timePassed'), 'deadline');
-      if (coming.some((option) => isBeforeDeadline(option, deadline)))
+      if (coming.some((option) => isBeforeDeadline(option, deadline, now)))
         report(fieldError('deadlineTooLate'), 'deadline');
     }
     const options = values.options.map((draft) => inputOf(optionOf(draft, values.usual)));
