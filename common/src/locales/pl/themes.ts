@@ -55,7 +55,7 @@ export const strings = {
   fix: 'Popraw',
   font: 'Czcionka',
   titleFont: 'Czcionka tytułów',
-  corners: 'Narożniki',
+  corners: 'Rogi',
   cornerStyles: {
     square: 'Proste',
     soft: 'Łagodne',
