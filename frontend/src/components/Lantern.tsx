@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import Mark from '../../assets/lantern.svg';
 
-export function Lantern({ size }: { size: number }): ReactNode {
-  return <Mark aria-hidden width={size} height={size} />;
+/** A bare one lacks its dark disc. */
+export function Lantern({ size, bare }: { size: number; bare?: boolean }): ReactNode {
+  return <Mark aria-hidden width={size} height={size} {...(bare && { color: 'transparent' })} />;
 }

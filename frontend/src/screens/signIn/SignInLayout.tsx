@@ -5,6 +5,7 @@ import { Lantern } from '../../components/Lantern';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Text } from '../../components/Text';
+import { usePalette } from '../../contexts/palette';
 import { darkPalette } from '../../theme/palettes';
 import { space } from '../../theme/scales';
 
@@ -20,6 +21,7 @@ interface Props {
 /** The frame of every sign-in step. The lantern gives up its room when the keyboard needs it. */
 export function SignInLayout({ title, text, children }: Props): ReactNode {
   const [isCramped, setCramped] = useState(false);
+  const { isDark } = usePalette();
   return (
     <Screen>
       <View onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < ROOMY)} style={styles.room}>
@@ -38,7 +40,7 @@ export function SignInLayout({ title, text, children }: Props): ReactNode {
                   <Circle cx={GLOW / 2} cy={GLOW / 2} r={GLOW / 2} fill="url(#porchGlow)" />
                 </Svg>
                 <View>
-                  <Lantern size={112} />
+                  <Lantern size={112} bare={isDark} />
                 </View>
               </View>
             )}
