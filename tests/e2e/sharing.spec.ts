@@ -125,6 +125,9 @@ test("a birthday reaches a friend's card and calendar, and starts a poll for tha
   await tap(jos, 'Save');
   await expect(jos.getByText('Choose a month, and a day that it has.')).toBeVisible();
   await jos.getByRole('checkbox', { name: 'Mar' }).click();
+  await loseNextReply(jos, '**/birthday');
+  await tap(jos, 'Save');
+  await expect(jos.getByText("Porchlight can't be reached")).toBeVisible();
   await tap(jos, 'Save');
   await expect(button(jos, /^My birthday\s*5 March$/)).toBeVisible();
 
