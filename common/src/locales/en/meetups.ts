@@ -43,7 +43,7 @@ export const strings = {
   notice: {
     past: 'All these dates have passed.',
     closedOwner: 'Voting has closed. Confirm an option, or move the deadline.',
-    closed: "Voting has closed. The group's owner will pick the date.",
+    closed: 'Voting has closed. The date is still to be confirmed.',
     cancelled: 'This was called off. The chat stays open.',
   },
   confirm: {

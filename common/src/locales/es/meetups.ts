@@ -45,7 +45,7 @@ export const strings = {
   notice: {
     past: 'Todas estas fechas ya pasaron.',
     closedOwner: 'La votación se ha cerrado. Confirma una opción o cambia la fecha límite.',
-    closed: 'La votación se ha cerrado. Quien administra el grupo elegirá la fecha.',
+    closed: 'La votación ha terminado. Falta confirmar la fecha.',
     cancelled: 'Este plan se canceló. El chat sigue abierto.',
   },
   confirm: {

@@ -41,7 +41,7 @@ export const strings = {
   notice: {
     past: '모든 후보 날짜가 지났어요.',
     closedOwner: '투표가 마감됐어요. 후보를 확정하거나 마감을 늦춰 주세요.',
-    closed: '투표가 마감됐어요. 그룹장이 날짜를 정할 거예요.',
+    closed: '투표가 마감됐어요. 날짜 확정을 기다리고 있어요.',
     cancelled: '취소된 모임이에요. 채팅은 계속할 수 있어요.',
   },
   confirm: {

@@ -47,7 +47,7 @@ export const strings = {
   notice: {
     past: 'Wszystkie te terminy już minęły.',
     closedOwner: 'Głosowanie zamknięte. Potwierdź termin albo przedłuż głosowanie.',
-    closed: 'Głosowanie zamknięte. Termin wybierze osoba prowadząca grupę.',
+    closed: 'Głosowanie się zakończyło. Termin czeka na potwierdzenie.',
     cancelled: 'Spotkanie odwołano. Czat nadal działa.',
   },
   confirm: {
