@@ -128,6 +128,8 @@ test('a mouse drags at once: across a clock change, with a scope for a series, a
   await page.getByRole('tab', { name: 'Week' }).click();
   const [swim, brunch] = [button(page, /^Swim/), button(page, /^Brunch/)];
   const drag = async (entry: Locator, date: RegExp, time: string) => {
+    // Hovering on something covered makes Playwright scroll it to an edge, where a drag scrolls on.
+    await expect(page.getByTestId('doubleTapGuard').or(page.getByRole('dialog'))).toHaveCount(0);
     await entry.hover();
     await dragMouse(page, await pointOn(entry), await pointAt(page, date, time, 0.5));
   };
