@@ -46,7 +46,7 @@ export function startExpo({ port, serverUrl, onNetwork }: Options): Expo {
       let page: Response | undefined;
       while (!page?.ok) {
         if (child.exitCode !== null) throw new StartupError('Expo stopped before the app was ready.');
-        page = await setTimeout(300).then(() => fetch(origin).catch(() => undefined));
+        page = await setTimeout(300).then(() => fetch(`${origin}/app/`).catch(() => undefined));
       }
       const script = (await page.text()).match(/src="([^"]+\.bundle[^"]*)"/)?.[1];
       const bundle = await fetch(origin + script);
