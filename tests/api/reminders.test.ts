@@ -158,6 +158,20 @@ test('a reminder survives an edit just as it falls due, and the deletion and ret
   expect(await timesOf(going, 'morningAfter')).toEqual(['03-27T06:00']);
 });
 
+test('a reminder that is tapped before the server has come to it is not mailed as well', async () => {
+  const [going] = (await meetupWith(['yes'])).friends;
+  await addEvent(going, { start: '2027-03-25T18:30:00Z', end: '2027-03-25T19:30:00Z' });
+  await scheduleOnPhone(going);
+  for (const second of ['05', '20']) {
+    server.clock.set(`2027-03-25T18:00:${second}Z`);
+    await scheduleOnPhone(going);
+  }
+  await reach('03-25T18:01', '03-25T18:10');
+  for (const kind of ['meetupReminder', 'eventReminder'])
+    expect(await rowsOf(going, kind)).toMatchObject([{ read: true }]);
+  expect(mailed(going)).toEqual([]);
+});
+
 test('someone who travels west the morning after is asked for photos once', async () => {
   const { friends } = await meetupWith(['yes', 'yes']);
   const [traveller, farAway] = friends;

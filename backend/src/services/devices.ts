@@ -1,4 +1,6 @@
+import { calendarLimits } from '@porchlight/common/contracts/calendar';
 import type { DeviceReport } from '@porchlight/common/contracts/me';
+import { DAY } from '@porchlight/common/durations';
 import { and, eq, gt, inArray, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
 import { invalidField } from '../lib/errors';
@@ -53,6 +55,12 @@ function dateLocaleOf(locale: string, uses24HourClock: boolean | undefined): str
   }
 }
 
+/** A tap on a reminder opens the app, whose report then lacks it, maybe before the minute's work has come to it. */
+const withThoseJustRung = (now: number): SQL => sql`array(
+  select unnest(excluded.reminders) union (
+    select key from unnest(${devices.reminders}) as key, split_part(key, ' ', 2) as at
+    where at between ${String(now - DAY)} and ${String(now)} order by at desc limit ${calendarLimits.reminders}))`;
+
 export async function reportDevice(context: Context, viewer: Viewer, report: DeviceReport): Promise<void> {
   const { zone = viewer.zone, locale, uses24HourClock, ...abilities } = report;
   const dateLocale = locale ? dateLocaleOf(locale, uses24HourClock) : viewer.dateLocale;
@@ -60,10 +68,11 @@ export async function reportDevice(context: Context, viewer: Viewer, report: Dev
   if (zone !== viewer.zone || dateLocale !== viewer.dateLocale)
     await announceChange(context.db, { userId: viewer.id }, 'notifications');
   if (Object.keys(abilities).length === 0) return;
+  const reminders = abilities.reminders && withThoseJustRung(context.clock.now().getTime());
   await context.db
     .insert(devices)
     .values({ ...abilities, sessionId: viewer.sessionId })
-    .onConflictDoUpdate({ target: devices.sessionId, set: abilities });
+    .onConflictDoUpdate({ target: devices.sessionId, set: { ...abilities, reminders } });
 }
 
 /** A user none of whose apps reports its device is taken to be in the zone that they read their calendar in. */
