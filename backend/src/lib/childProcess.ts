@@ -1,4 +1,5 @@
 import { fork, type ChildProcess, type Serializable } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import { extname } from 'node:path';
 
 /** The child ended without answering. */
@@ -20,24 +21,35 @@ export class ChildProcessError extends Error {
 
 type Reply<Result> = { result: Result } | { error: unknown };
 
-export interface Job {
+interface Job {
   /** The caller's `import.meta.url`. `<name>.process.ts` sits beside it, in the source and in the bundle. */
   beside: string;
   name: string;
   timeout: number;
   heapMegabytes: number;
+  /** The process stays for further work this long. With 0, all its memory comes back after each job. */
+  longestIdle: number;
 }
 
-export const startChild = ({ beside, name, heapMegabytes }: Job): ChildProcess =>
-  fork(new URL(`./${name}.process${extname(beside)}`, beside), {
+const NICENESS = 5;
+
+function startChild({ beside, name, heapMegabytes }: Job): ChildProcess {
+  const child = fork(new URL(`./${name}.process${extname(beside)}`, beside), {
     execArgv: [`--max-old-space-size=${heapMegabytes}`, '--expose-gc'],
     // Left to adjust this by itself, glibc stops giving large buffers back to the system.
     env: { MALLOC_MMAP_THRESHOLD_: String(2 ** 20), ...process.env },
     serialization: 'advanced',
     stdio: 'ignore',
   });
+  // Requests come first when the cores are busy. The threads that the child starts inherit this.
+  if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICENESS, constants.priority.PRIORITY_LOW));
+  // It must not keep the server from ending, and it ends by itself when the server has.
+  child.unref();
+  child.channel?.unref();
+  return child;
+}
 
-export function callChild<Result>(
+function callChild<Result>(
   child: ChildProcess,
   { name, timeout }: Job,
   input: Serializable,
@@ -60,12 +72,6 @@ export function callChild<Result>(
   }).finally(() => clearTimeout(deadline));
 }
 
-/** Runs heavy work off the event loop, in a process that can be stopped and whose memory all comes back. */
-export function runInChildProcess<Result>(job: Job, input: Serializable): Promise<Result> {
-  const child = startChild(job);
-  return callChild<Result>(child, job, input).finally(() => child.kill('SIGKILL'));
-}
-
 /** The other end: a `*.process.ts` file calls this once. */
 export function handleParentMessages<Input>(
   work: (input: Input) => Serializable | Promise<Serializable>,
@@ -82,28 +88,24 @@ export function handleParentMessages<Input>(
   });
 }
 
-/** A child process that stays for further work until it has been idle for a while. Give it one job at a time. */
+/** Runs heavy work off the event loop, in a process that can be stopped. Give it one job at a time. */
 export class ReusableChildProcess<Result> {
   private child?: ChildProcess;
   private idling?: NodeJS.Timeout;
 
-  constructor(private readonly job: Job & { longestIdle: number }) {}
+  constructor(private readonly job: Job) {}
 
   async run(input: Serializable): Promise<Result> {
     clearTimeout(this.idling);
-    if (!this.child?.connected) {
-      this.child = startChild(this.job);
-      // It must not keep the server from ending, and it ends by itself when the server has.
-      this.child.unref();
-      this.child.channel?.unref();
-    }
+    if (!this.child?.connected) this.child = startChild(this.job);
     try {
       return await callChild<Result>(this.child, this.job, input);
     } catch (error) {
       this.stop();
       throw error;
     } finally {
-      this.idling = setTimeout(() => this.stop(), this.job.longestIdle).unref();
+      if (this.job.longestIdle) this.idling = setTimeout(() => this.stop(), this.job.longestIdle).unref();
+      else this.stop();
     }
   }
 

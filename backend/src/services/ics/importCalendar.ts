@@ -6,8 +6,8 @@ import {
 } from '@porchlight/common/contracts/calendarFiles';
 import { HOUR, SECOND } from '@porchlight/common/durations';
 import type { Context } from '../../context';
-import { ChildProcessError, ReusableChildProcess, runInChildProcess } from '../../lib/childProcess';
-import { HttpError } from '../../lib/errors';
+import { ChildProcessError, ReusableChildProcess } from '../../lib/childProcess';
+import { found, HttpError } from '../../lib/errors';
 import { translatorFor } from '../../lib/i18n';
 import { FairQueue } from '../../lib/queues';
 import { spendAttempt } from '../attempts';
@@ -24,11 +24,19 @@ const MAX_BYTES_WAITING = 10 * MAX_IMPORT_BYTES;
 let bytesWaiting = 0;
 
 /** Each turn holds a process and then a database connection, so few run at once. */
-const laneOf = (timeout: number, heapMegabytes: number) => ({
-  job: { beside: import.meta.url, name: 'readCalendar', timeout, heapMegabytes },
-  queue: new FairQueue({ budget: 2, budgetPerUser: 1, maxJobsPerUser: 20 }),
+const TURNS_AT_ONCE = 2;
+
+const slowJob = { beside: import.meta.url, name: 'readCalendar', timeout: 30 * SECOND, heapMegabytes: 512 };
+
+const laneOf = (job: typeof slowJob, longestIdle: number) => ({
+  idleReaders: Array.from(
+    { length: TURNS_AT_ONCE },
+    () => new ReusableChildProcess<ReadAnswer>({ ...job, longestIdle }),
+  ),
+  queue: new FairQueue({ budget: TURNS_AT_ONCE, budgetPerUser: 1, maxJobsPerUser: 20 }),
 });
-const [quickLane, slowLane] = [laneOf(3 * SECOND, 128), laneOf(30 * SECOND, 512)];
+const quickLane = laneOf({ ...slowJob, timeout: 3 * SECOND, heapMegabytes: 128 }, 20 * SECOND);
+const slowLane = laneOf(slowJob, 0);
 
 const isOverLimit = (error: unknown): boolean => error instanceof ChildProcessError && error.overLimit;
 
@@ -53,8 +61,11 @@ export async function readCalendar<Result>(
   input: FileToRead,
   merge: (calendar: ReadCalendar) => Promise<Result>,
 ): Promise<Result> {
-  const readIn = ({ job, queue }: typeof slowLane): Promise<Result> =>
-    queue.run(userId, async () => merge(calendarIn(await runInChildProcess<ReadAnswer>(job, input))));
+  const readIn = ({ idleReaders, queue }: typeof slowLane): Promise<Result> =>
+    queue.run(userId, async () => {
+      const reader = found(idleReaders.pop());
+      return merge(calendarIn(await reader.run(input).finally(() => idleReaders.push(reader))));
+    });
 
   const bytes = input.file.length;
   const isSmall = bytes <= SMALL_FILE_BYTES;
@@ -76,7 +87,7 @@ export async function readCalendar<Result>(
 }
 
 const backgroundQueue = new FairQueue({ budget: 1 });
-const backgroundReader = new ReusableChildProcess<ReadAnswer>({ ...slowLane.job, longestIdle: 5 * SECOND });
+const backgroundReader = new ReusableChildProcess<ReadAnswer>({ ...slowJob, longestIdle: 5 * SECOND });
 
 /** The same for files that nobody waits for. They share one process, so that any number take one processor. */
 export const readCalendarInBackground: typeof readCalendar = (context, userId, input, merge) =>
