@@ -30,7 +30,7 @@ CREATE INDEX "posts_parts" ON "posts" USING btree ("part_of","created_at","id") 
 CREATE INDEX "posts_parts_by_author" ON "posts" USING btree ("group_id","author_profile_id") WHERE "posts"."part_of" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_one_pinned" ON "posts" USING btree ("group_id") WHERE "posts"."pinned";--> statement-breakpoint
 ALTER TABLE "photo_comments" ADD CONSTRAINT "photo_comments_one_subject" CHECK (num_nonnulls("photo_comments"."post_id", "photo_comments"."flash_photo_id") = 1);--> statement-breakpoint
--- What a post's card says of its comments, hearts and parts. The lock comes first, in a statement of its own,
+-- What a post's card says of its comments and parts. The lock comes first, in a statement of its own,
 -- so that the count sees whatever was committed during the wait.
 CREATE FUNCTION recount_posts(ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
@@ -39,7 +39,6 @@ BEGIN
     comment_count = (
       SELECT count(*) FROM photo_comments
       WHERE post_id = ANY(posts.id || array(SELECT id FROM posts part WHERE part_of = posts.id))),
-    heart_count = (SELECT count(*) FROM post_hearts WHERE post_id = posts.id),
     part_photo_count = (SELECT coalesce(sum(photo_count), 0) FROM posts part WHERE part_of = posts.id),
     part_cover = (
       SELECT cover FROM posts part WHERE part_of = posts.id AND photo_count > 0 ORDER BY created_at, id LIMIT 1),
@@ -70,11 +69,14 @@ REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION recount_pos
 CREATE TRIGGER photo_comments_deleted AFTER DELETE ON photo_comments
 REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION recount_posts_of_rows();
 --> statement-breakpoint
-CREATE TRIGGER post_hearts_added AFTER INSERT ON post_hearts
-REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION recount_posts_of_rows();
+CREATE FUNCTION count_heart() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE posts SET heart_count = heart_count + CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END
+  WHERE id = coalesce(NEW.post_id, OLD.post_id);
+  RETURN NULL;
+END $$;
 --> statement-breakpoint
-CREATE TRIGGER post_hearts_deleted AFTER DELETE ON post_hearts
-REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION recount_posts_of_rows();
+CREATE TRIGGER post_hearts_changed AFTER INSERT OR DELETE ON post_hearts FOR EACH ROW EXECUTE FUNCTION count_heart();
 --> statement-breakpoint
 CREATE TRIGGER posts_part_added AFTER INSERT ON posts
 FOR EACH ROW WHEN (NEW.part_of IS NOT NULL) EXECUTE FUNCTION recount_post_of_part();

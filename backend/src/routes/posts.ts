@@ -14,6 +14,7 @@ import {
 } from '../services/comments';
 import { outlineBlog } from '../services/posts/archive';
 import { hasLaterAttrs, inFirstFormat } from '../services/posts/bodyFormat';
+import { giveHeart, takeHeartBack } from '../services/posts/hearts';
 import { listBlogPhotos, listPosts, listPostsOfEntry } from '../services/posts/lists';
 import { findMemory } from '../services/posts/memories';
 import { publishPost } from '../services/posts/publish';
@@ -25,7 +26,6 @@ import {
   markPostRead,
   removePost,
   setClosed,
-  setHeart,
   setPinned,
 } from '../services/posts/write';
 import { getYear } from '../services/posts/years';
@@ -74,8 +74,8 @@ export function postRoutes(app: FastifyInstance, context: Context): void {
     setPinned(context, viewer, params.id, body.pinned),
   );
   serve(app, postsApi.markRead, ({ viewer, params }) => markPostRead(context, viewer, params.id));
-  serve(app, postsApi.giveHeart, ({ viewer, params }) => setHeart(context, viewer, params.id, true));
-  serve(app, postsApi.takeHeartBack, ({ viewer, params }) => setHeart(context, viewer, params.id, false));
+  serve(app, postsApi.giveHeart, ({ viewer, params }) => giveHeart(context, viewer, params.id));
+  serve(app, postsApi.takeHeartBack, ({ viewer, params }) => takeHeartBack(context, viewer, params.id));
 }
 
 export function commentRoutes(app: FastifyInstance, context: Context): void {

@@ -6,8 +6,7 @@ import type { Queries } from '../../database/connect';
 import { found, HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { groups } from '../../models/groups';
-import { postHearts, postReads, posts } from '../../models/posts';
-import { recordActivity } from '../activities';
+import { postReads, posts } from '../../models/posts';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
@@ -154,21 +153,4 @@ export async function markPostRead(context: Context, viewer: Viewer, postId: str
     .select(sql`select unnest(${withParts(postId)}), ${viewer.id}::uuid`)
     .onConflictDoNothing();
   if (rowCount) await announceChange(db, { userId: viewer.id }, 'groups');
-}
-
-export async function setHeart(context: Context, viewer: Viewer, id: string, given: boolean): Promise<void> {
-  const { record, profileId } = await requirePostAccess(context, viewer, id);
-  const { groupId, mainPostId: postId } = record;
-  await context.db.transaction(async (tx) => {
-    const { rowCount } = await (given
-      ? tx
-          .insert(postHearts)
-          .values({ postId, userId: viewer.id, profileId, createdAt: context.clock.now() })
-          .onConflictDoNothing()
-      : tx.delete(postHearts).where(and(eq(postHearts.postId, postId), eq(postHearts.userId, viewer.id))));
-    if (!rowCount) return;
-    await announceChange(tx, { groupId }, 'posts');
-    if (given) await recordActivity(tx, { kind: 'heartGiven', postId, groupId, actorProfileId: profileId });
-    else await announceChange(tx, { groupId }, 'notifications');
-  });
 }
