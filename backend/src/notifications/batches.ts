@@ -9,7 +9,7 @@ import { memberships } from '../models/groups';
 import { kindsOff, notificationBatches as batches } from '../models/notifications';
 import { polls } from '../models/polls';
 import { users } from '../models/users';
-import { announceChange } from '../services/announce';
+import { announce, changeAnnouncement } from '../services/announce';
 import { seenCondition } from './counts';
 import { BURST_GAP, kindRules } from './kinds';
 import { mailTimeOf, MORNING_LENGTH } from './mail/topics';
@@ -181,7 +181,8 @@ async function writeBatches(tx: Queries, notification: NotificationInput, now: D
     changed.length > MAX_ANNOUNCED_SINGLY
       ? [{ groupId }]
       : changed.map(({ recipientId }) => ({ userId: recipientId }));
-  for (const to of audiences) await announceChange(tx, to, 'notifications');
+  if (audiences.length > 0)
+    await announce(tx, ...audiences.map((to) => changeAnnouncement(to, ['notifications'])));
 }
 
 /** Puts news in each hearer's inbox, in a row of its own or in a running burst. Telling twice changes nothing. */

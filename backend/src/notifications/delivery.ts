@@ -1,6 +1,7 @@
 import { and, eq, gt, lte, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/sql';
+import type { PushGateway } from '../gateways/push';
 import { withTimeout } from '../lib/timing';
 import { groups, memberships } from '../models/groups';
 import { notificationBatches as batches, pushTokens } from '../models/notifications';
@@ -67,7 +68,7 @@ const pushFacts = prepared('push_facts', (db) =>
     .orderBy(batches.lastAt),
 );
 
-async function push({ db, clock, gateways, log }: Context, ids: string[]): Promise<void> {
+async function push({ db, clock, log }: Context, gateway: PushGateway, ids: string[]): Promise<void> {
   const rows = await pushFacts(db).execute({ ids, now: clock.now() });
   await Promise.all(
     rows.map(async (row) => {
@@ -75,11 +76,11 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
       const isAlreadySeen = (!!kindRules[kind].gathersFor && row.seen) || (kind === 'chat' && row.read);
       const worthSending = row.wanted && count > 0 && !isAlreadySeen;
       try {
-        if (worthSending && gateways.push) {
+        if (worthSending) {
           const batch = { id, count, tokens, path: pathOf(row) };
-          await withTimeout(gateways.push.deliver(row.userId, textOf(row, row.reader), batch));
+          await withTimeout(gateway.deliver(row.userId, textOf(row, row.reader), batch));
         }
-        const replacesMail = gateways.push && tokens.length > 0 && kindRules[kind].mailTopic;
+        const replacesMail = tokens.length > 0 && kindRules[kind].mailTopic;
         // A batch that was passed over, and has grown since, is looked at again on its next try.
         await db
           .update(batches)
@@ -92,14 +93,31 @@ async function push({ db, clock, gateways, log }: Context, ids: string[]): Promi
   );
 }
 
+/** With no push service, there is no text to work out. */
+const passOverDue = prepared('pass_over_due_pushes', (db) =>
+  db
+    .update(batches)
+    .set({ sent: true, pushedUpTo: batches.lastAt })
+    .where(
+      sql`${batches.id} = any(array(${db
+        .select({ id: batches.id })
+        .from(batches)
+        .where(and(not(batches.sent), lte(batches.deliverAt, sql.placeholder('now'))))
+        .for('update', { skipLocked: true })}))`,
+    ),
+);
+
 /** Goes round the groups, so that a busy one holds the others up for one claim at most. */
 export async function deliverDuePushes(context: Context): Promise<void> {
+  const gateway = context.gateways.push;
+  if (!gateway) return void (await passOverDue(context.db).execute({ now: context.clock.now() }));
   let afterGroupId: string | undefined;
   for (;;) {
     const claimed = await claimDue(context, afterGroupId);
     if (claimed.length > 0)
       await push(
         context,
+        gateway,
         claimed.map(({ id }) => id),
       );
     else if (!afterGroupId) return;

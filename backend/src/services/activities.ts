@@ -1,6 +1,7 @@
 import type { MeetupChange } from '@porchlight/common/contracts/chat';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
+import { prepared } from '../database/sql';
 import { profiles } from '../models/groups';
 
 export const ACTIVITY_JOB = 'happening';
@@ -29,7 +30,7 @@ export type Activity = { groupId: string; actorProfileId: string } & (
  * id is hashed, since a job may outlive the account. It ends with the kind and the poll, since the queue's view of
  * its jobs shows no payloads.
  */
-export const queueing = (activityJson: string | Placeholder): SQL => sql`(
+export const queueing = (activityJson: Placeholder): SQL => sql`(
   select (graphile_worker.add_job(${ACTIVITY_JOB}, ${activityJson}::json,
     job_key := user_key || to_char(clock_timestamp(), 'YYYYMMDDHH24MISSUS') || gen_random_uuid()
       || concat(${activityJson}::json ->> 'kind', ${activityJson}::json ->> 'pollId'),
@@ -40,9 +41,13 @@ export const queueing = (activityJson: string | Placeholder): SQL => sql`(
   from ${profiles} actor, encode(sha256(uuid_send(actor.user_id)), 'hex') user_key
   where actor.id = (${activityJson}::json ->> 'actorProfileId')::uuid)`;
 
+const queueActivity = prepared('queue_activity', (db: Queries) =>
+  db.select({ job: queueing(sql.placeholder('activity')) }).from(sql`(select) as one_row`),
+);
+
 /** Call it in the write's own transaction, so that the job exists exactly when the write does. */
 export async function recordActivity(queries: Queries, activity: Activity): Promise<void> {
-  await queries.execute(sql`select ${queueing(JSON.stringify(activity))}`);
+  await queueActivity(queries).execute({ activity: JSON.stringify(activity) });
 }
 
 export async function isCancellationQueued(queries: Queries, pollId: string): Promise<boolean> {

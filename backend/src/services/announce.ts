@@ -22,9 +22,15 @@ export type Announcement =
 export const announcing = (announcementJson: SQLWrapper | string): SQL =>
   sql`pg_notify(${ANNOUNCEMENT_CHANNEL}, (${announcementJson})::text)`;
 
-/** Inside a transaction, nobody hears of it until the commit. */
-export async function announce(queries: Queries, announcement: Announcement): Promise<void> {
-  await queries.execute(sql`select ${announcing(JSON.stringify(announcement))}`);
+const announceAll = prepared('announce', (db: Queries) =>
+  db
+    .select({ announced: announcing(sql`announcement`) })
+    .from(sql`unnest(${sql.placeholder('announcements')}::text[]) as announcement`),
+);
+
+/** Inside a transaction, nobody hears of them until the commit. */
+export async function announce(queries: Queries, ...announcements: Announcement[]): Promise<void> {
+  await announceAll(queries).execute({ announcements: announcements.map((each) => JSON.stringify(each)) });
 }
 
 export function changeAnnouncement(to: Audience, topics: Topic[]): Announcement {

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { prepared } from '../database/sql';
 import { FairQueue } from '../lib/queues';
 import { hashSecret } from '../lib/secrets';
+import { serialize } from '../lib/serializable';
 import { idempotencyKeys } from '../models/signIn';
 
 const LIFETIME = HOUR;
@@ -46,7 +47,7 @@ export function runOnce(
     if (earlier) return earlier.reply === null ? undefined : JSON.parse(earlier.reply);
 
     const result = await write();
-    const reply = result === undefined ? null : JSON.stringify(result);
+    const reply = result === undefined ? null : serialize(result);
     // Only a long post is larger, and its version tells a repeat apart.
     if (reply && reply.length > limits.jsonBodyBytes) return result;
     await storeReply(db)
