@@ -1,23 +1,39 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { notificationBatches as batches } from '../models/notifications';
 import { ifBlocking, isOnShownPost, isShown } from '../services/visibility';
-import { blockedByRecipient, kindRules, type Items, type KindRules, type Now } from './kinds';
+import {
+  blockedByRecipient,
+  kindRules,
+  recipientBlocks,
+  type Items,
+  type KindRules,
+  type Now,
+} from './kinds';
 
 /** Queries that use what is built here give the time under this name. */
 const now = sql.placeholder('now');
 
-/** One SQL value for the selected batch, from the rules of its kind. */
-function byKind<Value>(valueOf: (rules: KindRules) => SQL | undefined, otherwise: SQL): SQL<Value> {
-  const cases = Object.entries(kindRules).flatMap(([kind, rules]) => {
-    const value = valueOf(rules);
-    return value ? sql`when ${sql.raw(`'${kind}'`)} then ${value}` : [];
-  });
-  return sql`(case ${batches.kind} ${sql.join(cases, sql` `)} else ${otherwise} end)`;
+/** One SQL value for the selected batch, from the rules of its kind. Kinds that share a rule share its subqueries. */
+function byKind<Value, Rule>(
+  ruleOf: (rules: KindRules) => Rule | undefined,
+  valueOf: (rule: Rule) => SQL,
+  otherwise: SQL,
+): SQL<Value> {
+  const kindsOf = new Map<Rule, string[]>();
+  for (const [kind, rules] of Object.entries(kindRules)) {
+    const rule = ruleOf(rules);
+    if (rule) kindsOf.set(rule, [...(kindsOf.get(rule) ?? []), `'${kind}'`]);
+  }
+  const cases = [...kindsOf].map(
+    ([rule, kinds]) => sql`when ${batches.kind} in (${sql.raw(kinds.join())}) then ${valueOf(rule)}`,
+  );
+  return sql`(case ${sql.join(cases, sql` `)} else ${otherwise} end)`;
 }
 
 /** Whose doing the whole of the selected batch is. Where a batch mixes people, its items leave out the blocked. */
 const soleActor = byKind(
-  ({ items, passesBlocks }) => (items?.actorProfileId || passesBlocks ? sql`null` : undefined),
+  ({ items, passesBlocks }) => !!items?.actorProfileId || passesBlocks,
+  () => sql`null`,
   sql`${batches.actorProfileId}`,
 );
 
@@ -49,7 +65,8 @@ function summaryOf({ from, at, isSeen = sql`false`, actorProfileId, photoId }: I
 export const tally: SQL = sql`(
   select case when ${isBatchShown} then coalesce(summary[1]::int, 1) else 0 end as count,
     summary[2]::boolean as seen, summary[3]::uuid as "actorProfileId", summary[4]::uuid as "photoId"
-  from (select ${byKind(({ items }) => items && summaryOf(items), sql`null`)} as summary offset 0) as items
+  from ${recipientBlocks},
+    lateral (select ${byKind(({ items }) => items, summaryOf, sql`null`)} as summary offset 0) as items
   offset 0) as tally`;
 
 /** How many things the selected batch stands for now. At 0 it is neither shown nor sent. */
@@ -58,11 +75,14 @@ export const batchCount = sql<number>`tally.count`;
 /** Whether the recipient has seen the news where it happened, or as much of it as there was at `upTo`. */
 export function seenCondition({ items, isSeen = sql`false` }: KindRules, at: Now, upTo?: SQL): SQL {
   if (!items?.isSeen) return isSeen;
-  return sql`not exists (select from ${items.from(at)} and not ${items.isSeen} ${upTo && sql`and ${items.at} <= ${upTo}`})`;
+  return sql`not exists (select from ${recipientBlocks}, ${items.from(at)} and not ${items.isSeen} ${upTo && sql`and ${items.at} <= ${upTo}`})`;
 }
 
+const itemsAreSeen = sql`tally.seen`;
+
 export const batchIsSeen: SQL<boolean> = byKind(
-  (rules) => (rules.items?.isSeen ? sql`tally.seen` : rules.isSeen),
+  (rules) => (rules.items?.isSeen ? itemsAreSeen : rules.isSeen),
+  (isSeen) => isSeen,
   sql`false`,
 );
 
@@ -71,4 +91,8 @@ export const batchIsRead: SQL<boolean> = sql`(${batches.read} or ${batchIsSeen})
 
 /** A field of the batch's first unseen item, or else of its first. */
 export const ofFirstItem = (field: 'actorProfileId' | 'photoId', otherwise: SQL): SQL<string | null> =>
-  byKind(({ items }) => items?.[field] && sql`tally.${sql.identifier(field)}`, otherwise);
+  byKind(
+    ({ items }) => !!items?.[field],
+    () => sql`tally.${sql.identifier(field)}`,
+    otherwise,
+  );

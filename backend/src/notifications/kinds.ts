@@ -72,7 +72,11 @@ export interface KindRules {
 export const personBehind = (profileId: SQLWrapper): SQL =>
   sql`(select writer.user_id from ${profiles} writer where writer.id = ${profileId})`;
 
-export const blockedByRecipient: SQL = profilesBlockedBy(batches.recipientId);
+/** Goes after `from`, for `blockedByRecipient`. "offset 0" has the blocks read once. */
+export const recipientBlocks: SQL = sql`(
+  select ${profilesBlockedBy(batches.recipientId)} as blocked_profile_ids offset 0) as recipient_blocks`;
+
+export const blockedByRecipient: SQL = sql`recipient_blocks.blocked_profile_ids`;
 
 const inBurst = (at: SQLWrapper): SQL => sql`${at} between ${batches.firstAt} and ${batches.lastAt}`;
 

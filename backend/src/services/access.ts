@@ -28,7 +28,8 @@ export interface Access<Guarded> extends Membership {
   record: Guarded;
 }
 
-const wantedGroupId = sql.placeholder('wantedGroupId');
+/** The group that `listWithAccess` is asked for. */
+export const wantedGroupId = sql.placeholder('wantedGroupId');
 
 /** A value from the viewer's membership of a group, or null without one. */
 export const ofMembership = <Value>(groupId: SQLWrapper, value: SQLWrapper): SQL<Value | null> =>

@@ -15,16 +15,18 @@ const mapPhotos = (body: PostBody, change: (photo: PhotoAttrs) => PhotoAttrs): P
   ),
 });
 
+const isLaterAttr = (name: string): boolean => Object.hasOwn(photoLayoutAttrs.shape, name);
+
 /** An app of release 1.1.0 refuses to edit a body with an attribute that it does not know. */
 export const inFirstFormat = (body: PostBody): PostBody =>
   mapPhotos(
     mapTextBlocks(body, (block) => withFlag(block, false)),
-    ({ row, shape, ownShape, crop, turn, align, edgeToEdge, ...known }) => known,
+    (photo) => Object.fromEntries(Object.entries(photo).filter(([name]) => !isLaterAttr(name))) as PhotoAttrs,
   );
 
 /** Whoever sends such a body is no app of release 1.1.0. */
 export const hasLaterAttrs = (body: PostBody): boolean =>
-  photosOf(body).some((photo) => Object.keys(photoLayoutAttrs.shape).some((name) => name in photo)) ||
+  photosOf(body).some((photo) => Object.keys(photo).some(isLaterAttr)) ||
   textBlocksOf(body).some(({ block }) => hasFlag(block));
 
 const keyOf = (block: TextBlock): string => `${block.type} ${plainTextOf({ type: 'doc', content: [block] })}`;

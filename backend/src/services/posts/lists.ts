@@ -13,9 +13,10 @@ import type { JsonText, Serializable } from '../../lib/serializable';
 import { memberships, profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
-import { listWithAccess, viewerValues } from '../access';
+import { listWithAccess, viewerValues, wantedGroupId } from '../access';
 import { authorColumns } from '../authors';
 import type { Viewer } from '../sessions';
+import { isPostUnread, viewerIn } from '../unread';
 import { isPostShown } from '../visibility';
 import { authorJson, perAuthorFilter, photoColumns, summaryColumns } from './columns';
 import { occurrenceKey } from './links';
@@ -59,6 +60,7 @@ const sortKeyOf = (post: Serializable<PostSummary>): (string | Date)[] => [
 const summaryJson = sql<string>`${jsonOf({
   ...summaryColumns,
   author: authorJson,
+  unread: isPostUnread(viewerIn(wantedGroupId)),
   createdAt: iso(posts.createdAt),
   updatedAt: iso(posts.updatedAt),
 })}::text`;

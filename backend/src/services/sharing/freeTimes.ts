@@ -30,17 +30,17 @@ type ExceptionRow = [eventId: string, slot: number, changes: Changes | null];
 const listOf = (rows: SQL): SQL<string> =>
   sql`to_json(array(${rows} limit ${literal(MAX_ENTRIES + 1)}))::text`;
 
-const eventsOfMember = and(eq(personalEvents.userId, memberships.userId), reachesSpan);
-
 // No title, place or note is read.
-const events = listOf(sql`select case when recurrence is null then json_build_array(all_day, start, "end")
-    else json_build_array(all_day, 0, 0, json_build_object('id', id, 'busy', busy, 'recurrence', recurrence)) end
-  from ${personalEvents} where ${eventsOfMember} and (busy or recurrence is not null)`);
+const ownEvents = sql`(
+  select coalesce(json_agg(json), '[]')::text as events, array_agg(id) filter (where repeats) as series_ids from (
+    select id, recurrence is not null as repeats, case when recurrence is null then json_build_array(all_day, start, "end")
+      else json_build_array(all_day, 0, 0, json_build_object('id', id, 'busy', busy, 'recurrence', recurrence)) end as json
+    from ${personalEvents}
+    where ${and(eq(personalEvents.userId, memberships.userId), reachesSpan)} and (busy or recurrence is not null)
+    limit ${literal(MAX_ENTRIES + 1)}) event) own`;
 
-const exceptions = listOf(sql`select json_build_array(id, slot, changes - '{title,place,note}'::text[])
-  from ${personalEvents}, lateral (
-    select slot, changes from ${eventExceptions} where event_id = id and ${isInSpan} offset 0) exception
-  where ${eventsOfMember} and recurrence is not null`);
+const exceptions = listOf(sql`select json_build_array(event_id, slot, changes - '{title,place,note}'::text[])
+  from ${eventExceptions} where event_id = any(own.series_ids) and ${isInSpan}`);
 
 const optionStart = sql`(extract(epoch from coalesce(
   ${pollOptions.day}::timestamp at time zone 'UTC', ${pollOptions.start})) * 1000)::bigint`;
@@ -62,8 +62,9 @@ const phones = listOf(sql`select jsonb_path_query(spans, '$[*] ? (@.to > $from &
 
 const sharingMembers = prepared('busy_times_of_group', (db) =>
   db
-    .select({ userId: memberships.userId, events, exceptions, meetups, phones })
+    .select({ userId: memberships.userId, events: sql<string>`own.events`, exceptions, meetups, phones })
     .from(memberships)
+    .crossJoinLateral(ownEvents)
     .where(
       and(
         inAccessibleGroup(memberships.groupId),
