@@ -5,6 +5,8 @@ import type { FastifyInstance } from 'fastify';
 
 const READ_PER_TURN = 10;
 const MAX_WAIT = SECOND;
+/** In milliseconds. Once other work makes turns this long, holding every connection back gains nothing. */
+const LONG_TURN = 8;
 
 /**
  * Node accepts one connection in each turn of the event loop, so whoever connects just behind one client's burst
@@ -17,10 +19,13 @@ export function acceptBurstsFirst({ server }: FastifyInstance): void {
     const deadline = performance.now() + MAX_WAIT;
     let seen = 0;
     while (unread.length > 0) {
+      const turnStart = performance.now();
       await setImmediate();
-      const isOverdue = performance.now() > deadline;
-      if (isOverdue || unread.length === seen)
-        for (const socket of unread.splice(isOverdue ? 0 : -READ_PER_TURN)) socket.resume();
+      const now = performance.now();
+      const isBurstOver = unread.length === seen;
+      const count =
+        now > deadline ? Infinity : isBurstOver ? READ_PER_TURN : Number(now - turnStart > LONG_TURN);
+      for (const socket of unread.splice(Math.max(0, unread.length - count))) socket.resume();
       seen = unread.length;
     }
   }

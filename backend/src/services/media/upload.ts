@@ -49,9 +49,9 @@ export async function uploadPhoto(
   { groupId, purpose, sortAt, allowsPosts, id = randomUUID() }: Parsed<typeof mediaApi.upload>['query'],
   file: IncomingFile,
 ): Promise<StoredMedia> {
-  const { profileId } = await requireAccess(context, viewer, { groupId });
   const destination = { id, groupId, purpose, uploaderId: viewer.id };
   return inTurn(viewer.id, async () => {
+    const { profileId } = await requireAccess(context, viewer, { groupId });
     // In this order, a retry of the month's last photo is never taken for one too many.
     const isAllowed = purpose !== 'flash' || (await hasQuotaLeft(context, viewer));
     const repeat = await findRepeat(context.db, destination);
