@@ -12,7 +12,11 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromiumPath(), args: ['--disable-gpu'] },
+    // Pages live for seconds, and would spend many of them collecting garbage in a young heap that starts small.
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--disable-gpu', '--js-flags=--min-semi-space-size=64'],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',

@@ -5,6 +5,7 @@ import { waitingWorkers } from './tests/support/workers.ts';
 const shared = {
   // Far from UTC and from the users in the tests, so that a date read in the host's zone shows.
   env: { TZ: 'America/Los_Angeles' },
+  execArgv: ['--max-semi-space-size=64'],
   testTimeout: 90_000,
   hookTimeout: 90_000,
   expect: { poll: { timeout: 20_000 } },

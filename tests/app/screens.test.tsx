@@ -55,7 +55,7 @@ beforeAll(async () => {
   };
 });
 
-/** Each is opened by its link, as the demo's Mo. Every `see` and `peek` checks the layout on four displays. */
+/** Each is opened by its link, as the demo's Mo. Every `see` and `peek` checks the layout on harder displays too. */
 const visits: Record<string, () => Promise<unknown>> = {
   async ''() {
     await see('Lake crew', 'Flat 4B', 'Board game night');

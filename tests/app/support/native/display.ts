@@ -22,12 +22,11 @@ const smallDisplay: Display = {
   keyboardHeight: 253,
 };
 
-/** With the usual one, these make both widths at both text sizes. */
-export const harderDisplays = [
-  { ...usualDisplay, fontScale: 2 },
-  { ...smallDisplay, fontScale: 2 },
-  smallDisplay,
-];
+/** With the usual one, these make both widths at both text sizes. The platforms share them out. */
+export const harderDisplays =
+  process.env.EXPO_OS === 'ios'
+    ? [{ ...smallDisplay, fontScale: 2 }]
+    : [{ ...usualDisplay, fontScale: 2 }, smallDisplay];
 
 /** Change it with `setDisplay`. */
 export const mockDisplay = { current: usualDisplay };
