@@ -52,7 +52,12 @@ export const daysIn = (range: DayRange): string[] =>
 export const daysOfMonth = (month: string): string[] =>
   daysIn({ firstDay: firstDayOf(month), lastDay: addDays(firstDayOf(addMonths(month, 1)), -1) });
 
-export const onDay = <Item extends DayRange>(items: Item[], day: string): Item[] =>
-  items.filter(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+/** `days` follow each other. */
+export function onDays<Item extends DayRange>(items: Item[], days: string[]): Item[] {
+  const [first = '', last = ''] = [days[0], days.at(-1)];
+  return items.filter(({ firstDay, lastDay }) => firstDay <= last && first <= lastDay);
+}
+
+export const onDay = <Item extends DayRange>(items: Item[], day: string): Item[] => onDays(items, [day]);
 
 export const useToday = (): string => dayOf(useNow());

@@ -1,7 +1,7 @@
 import { decor as decorSchema, type Decor, type Look } from '@porchlight/common/contracts/look';
 import { defaultBlogLook } from '@porchlight/common/themes/builtIn';
 import { plainDecor, quoteStyleOf } from '@porchlight/common/themes/decor';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -82,6 +82,8 @@ export function DecorChoices({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const width = Math.floor((useColumnWidth() - 2 * space.gutter + space.sm) / COLUMNS) - space.sm;
+  // They stand at the foot of the form, which need not wait for their drawings.
+  if (!useDeferredValue(true, false)) return null;
   return decorSchema.keyof().options.map((part) => (
     <View key={part} style={styles.part}>
       <Text variant="caption">{t(`themes.decor.${part}`)}</Text>

@@ -143,7 +143,6 @@ function MonthGrid({
               now={now}
               onChoose={onChoose}
               month={month}
-              entries={entries}
               chosen={row.week.find((day) => day === chosen)}
             />
           ))}

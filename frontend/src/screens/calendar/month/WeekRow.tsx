@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,7 @@ import { themedStyles, usePalette } from '../../../contexts/palette';
 import { dayLabel, DayNumber } from '../../../features/calendar/DayNumber';
 import { entryInks, paintOf } from '../../../theme/entryInks';
 import { dayOf } from '../../../utils/dates';
-import { monthOf, onDay } from '../../../utils/days';
-import type { ShownEntry } from '../../../utils/shownEntry';
+import { monthOf } from '../../../utils/days';
 import { BirthdayBar } from '../BirthdayBar';
 import { unlessSwiped } from '../Swipeable';
 import { CoverTile, EntryBar } from './EntryBar';
@@ -27,6 +27,7 @@ interface DayCellProps {
   isToday: boolean;
   /** It belongs to the month before or after. */
   outside: boolean;
+  t: TFunction;
   onPress(day: string): void;
 }
 
@@ -39,9 +40,9 @@ const DayCell = memo(function DayCell({
   chosen,
   isToday,
   outside,
+  t,
   onPress,
 }: DayCellProps): ReactNode {
-  const { t } = useTranslation();
   const label = [isToday && t('general.today'), dayLabel(day, count, t), hasPost && t('calendar.hasPost')];
   return (
     <Touchable
@@ -72,21 +73,21 @@ interface Props {
   row: MonthRow;
   dayWidth: number;
   month: string;
-  entries: ShownEntry[];
   chosen?: string;
   now: number;
   onChoose(day: string): void;
 }
 
-export function WeekRow({ row, dayWidth, month, entries, chosen, now, onChoose }: Props): ReactNode {
+export function WeekRow({ row, dayWidth, month, chosen, now, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const today = dayOf(now);
-  const { week, bars, leftOut, height } = row;
+  const { week, bars, entries, leftOut, height } = row;
   return (
     <View style={[styles.week, { height }]}>
       {week.map((day, column) => {
-        const own = onDay(entries, day);
+        const own = entries[column] ?? [];
         return (
           <DayCell
             key={column}
@@ -98,6 +99,7 @@ export function WeekRow({ row, dayWidth, month, entries, chosen, now, onChoose }
             chosen={day === chosen}
             isToday={day === today}
             outside={monthOf(day) !== month}
+            t={t}
             onPress={onChoose}
           />
         );

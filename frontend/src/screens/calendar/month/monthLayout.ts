@@ -5,7 +5,7 @@ import {
   type TallBar,
 } from '@porchlight/common/rules/calendarLayout';
 import { TOUCH_SIZE } from '../../../theme/scales';
-import { onDay } from '../../../utils/days';
+import { onDay, onDays } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import { roughEmsOf } from '../../../utils/text';
 import type { Box } from '../drag/DragLabel';
@@ -33,7 +33,8 @@ export interface MonthRow {
   week: string[];
   top: number;
   bars: MonthBar[];
-  /** For each day, how many of its entries have no bar. */
+  /** Each day's entries, and how many of them have no bar. */
+  entries: ShownEntry[][];
   leftOut: number[];
   height: number;
 }
@@ -89,6 +90,7 @@ function layOutRow(week: string[], top: number, entries: ShownEntry[], size: Gri
       leftOut.map((count) => (count ? lanes : rowLanes)),
       lanesWanted,
     ),
+    entries: byDay.map(({ own }) => own),
     leftOut,
     height: Math.max(size.rowHeight ?? TOUCH_SIZE, NUMBER_HEIGHT + rowLanes * LANE_HEIGHT + 3),
   };
@@ -97,7 +99,7 @@ function layOutRow(week: string[], top: number, entries: ShownEntry[], size: Gri
 export function layOutMonth(weeks: string[][], entries: ShownEntry[], size: GridSize): MonthRow[] {
   let top = 0;
   return weeks.map((week) => {
-    const row = layOutRow(week, top, entries, size);
+    const row = layOutRow(week, top, onDays(entries, week), size);
     top += row.height;
     return row;
   });
