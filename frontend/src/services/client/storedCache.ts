@@ -34,19 +34,26 @@ function toStored({ state, ...query }: StoredQuery): StoredQuery {
   return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null } };
 }
 
+const bytesOf = (json: string): number => encoder.encode(json).length;
+
 /** The cache as JSON, with the most recently fetched queries that fit. */
 export function packCache(client: PersistedClient): string {
+  const pack = (queries: StoredQuery[]): string =>
+    JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const all = client.clientState.queries.map(toStored);
+  const whole = pack(all);
+  if (bytesOf(whole) <= MAX_BYTES) return whole;
+
   let room = MAX_BYTES;
-  const queries = client.clientState.queries
-    .map(toStored)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const bytes = encoder.encode(JSON.stringify(query)).length;
+  const newestFirst = all.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return pack(
+    newestFirst.filter((query) => {
+      const bytes = bytesOf(JSON.stringify(query));
       if (bytes > room) return false;
       room -= bytes;
       return true;
-    });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+    }),
+  );
 }
 
 export const clearStoredCache = (userId: string): Promise<void> => AsyncStorage.removeItem(cacheKey(userId));
