@@ -7,6 +7,7 @@ import { useAppPalette } from '../contexts/palette';
 import { scrimOf } from '../theme/palettes';
 import { COLUMN_WIDTH } from '../theme/scales';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { guardAgainstSecondTap } from './feedback';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SHEET_MOTION, SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -115,6 +116,7 @@ export function useAfterSheet(close: () => void): AfterSheet {
   return {
     closeThen(step) {
       waiting.current = step;
+      guardAgainstSecondTap();
       close();
     },
     onGone() {

@@ -31,7 +31,7 @@ export interface Toast {
 
 interface Feedback {
   question?: Question<unknown> & { settle(answer: unknown): void };
-  /** When the last dialog went, and uncovered the screen. */
+  /** When a dialog or a menu was last answered, and so uncovered the screen. */
   answeredAt?: number;
   toast?: Toast;
   /** The mounted hosts. The last is inside the topmost modal, so it draws. */
@@ -42,12 +42,15 @@ interface Feedback {
 
 export const useFeedback = create<Feedback>(() => ({ hosts: [], openSheets: 0 }));
 
+export const guardAgainstSecondTap = (): void => useFeedback.setState({ answeredAt: performance.now() });
+
 /** Shows a dialog. Cancelling gives undefined. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
   useFeedback.getState().question?.settle(undefined);
   return new Promise((resolve) => {
     const settle = (answer: unknown): void => {
-      useFeedback.setState({ question: undefined, answeredAt: performance.now() });
+      useFeedback.setState({ question: undefined });
+      guardAgainstSecondTap();
       resolve(answer as Answer | undefined);
     };
     useFeedback.setState({ question: { ...question, settle } });

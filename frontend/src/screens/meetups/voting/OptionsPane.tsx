@@ -112,7 +112,7 @@ export function OptionsPane({ saved, fit }: Props): ReactNode {
   }
 
   const myDay =
-    stage === 'cancelled' ? (
+    stage === 'cancelled' || stage === 'past' ? (
       <Button
         variant="quiet"
         icon={Repeat}
