@@ -114,6 +114,7 @@ test('in Berlin, days of 25 and 23 hours hold a night shift and overlaps, and an
   await showView(page, 'Day');
   const hours = button(page, /^Add an event at/);
   await expect(hours).toHaveCount(24);
+  await button(page, /^Shift/).waitFor();
   await swipe(page, button(page, 'Add an event at 21:00'), -150);
 
   await expect(heading(page, 'Sun 31 Oct')).toBeVisible();
@@ -185,6 +186,22 @@ test('the months either side work offline, others say that they are missing, and
   await expect(page.getByRole('heading', { name: 'Friday 15 January' })).toBeVisible();
 });
 
+test('an agenda that has not loaded does not look empty', async ({ server, open }) => {
+  server.clock.set('2027-01-07T12:00:00Z');
+  const mo = await server.signUp('Mo');
+  await addEvent(mo, { title: 'Dentist', start: '2027-06-15T10:00:00Z' });
+  const page = await open(mo, 'settings');
+  await page.route(/calendar\?from=2027-05/, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.goto('/app/calendar');
+  await day(page, /^Today.* 7 January/).waitFor();
+  await showView(page, 'Agenda');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['June 2027']);
+  await button(page, 'Retry').waitFor();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(button(page, /^Dentist/)).toBeVisible();
+});
+
 test('the agenda passes over free months, and a free search finds what lies far off', async ({
   server,
   open,
@@ -196,6 +213,7 @@ test('the agenda passes over free months, and a free search finds what lies far 
   const page = await open(mo, 'calendar');
   const captions = page.getByRole('heading', { level: 2 });
 
+  await day(page, /^Today.* 7 January/).waitFor();
   await showView(page, 'Agenda');
   await expect(page.getByText("That's everything through 30 Nov.")).toBeVisible();
   await expect(captions).toHaveText(['January 2027', 'May 2027']);

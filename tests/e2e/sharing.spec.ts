@@ -138,3 +138,16 @@ test("a birthday reaches a friend's card and calendar, and starts a poll for tha
   await expect(mos.getByRole('textbox', { name: 'Title' })).toHaveValue("Jo's birthday");
   await expect(mos.getByRole('checkbox', { name: / 5 March/ })).toBeChecked();
 });
+
+test('no dates are suggested from the few days that have loaded', async ({ server, open }) => {
+  server.clock.set('2027-03-28T11:00:00Z');
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  const { id } = await mo.gather('Lake crew', ana);
+  await ana.call(sharingApi.shareFreeTimes, { params: { id }, body: { shared: true } });
+  const page = await open(mo, 'settings');
+  await page.route(/free-times.*from=2027-(03-31|04)/, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.goto(`/app/groups/${id}/plan`);
+  await button(page, 'Suggest dates').click();
+  await expect(page.getByText("Couldn't check who is free").first()).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true, name: /March/ })).toHaveCount(0);
+});

@@ -64,8 +64,6 @@ export function agendaOf(months: CalendarMonth[], options: AgendaOptions): Agend
   const freeMonths = byMonth.length - 1 - byMonth.findLastIndex((rows) => rows.length > 0);
   const isNew =
     missing !== 0 && options.from === options.today && months.every(({ entries }) => !entries.length);
-  return {
-    rows: isNew ? [{ type: 'welcome', key: 'welcome', day: options.from }] : byMonth.flat(),
-    freeMonths,
-  };
+  const welcome: AgendaRow = { type: 'welcome', key: 'welcome', day: options.from };
+  return { rows: isNew ? [welcome, ...(byMonth[missing] ?? [])] : byMonth.flat(), freeMonths };
 }

@@ -53,11 +53,15 @@ function SuggestChip({
   const dates = useDates();
   const days = daysIn({ firstDay, lastDay: addDays(firstDay, DAYS_SEARCHED - 1) });
   const { freeAt } = useFreeCounts(groupId, days);
-  const mine = useEntriesOn(days).entries;
+  const { entries: mine, knownDays } = useEntriesOn(days);
+
+  const optionOn = (day: string): OptionTime => optionOf({ id: day, day }, setting);
 
   function suggest(): void {
+    if (days.some((day) => !knownDays.has(day) || freeAt(optionOn(day)) === undefined))
+      return showToast(t('sharing.free.unchecked'));
     const candidates = days.flatMap((day) => {
-      const option = optionOf({ id: day, day }, setting);
+      const option = optionOn(day);
       // My own calendar counts even if I share none of it.
       if (clashesOf(option, mine).length > 0) return [];
       return {
@@ -69,7 +73,8 @@ function SuggestChip({
     });
     const best = bestCandidates(candidates, others.map(spanOfOption), SUGGESTIONS).map(({ day }) => day);
     if (best.length === 0) return showToast(t('sharing.free.noneFound'));
-    showToast(t('sharing.free.suggested', { dates: joinFacts(...[...best].sort().map(dates.date)) }));
+    const names = [...best].sort().map((day) => dates.date(day).replaceAll(' ', '\u00A0'));
+    showToast(t('sharing.free.suggested', { dates: joinFacts(...names) }));
     onSuggest?.(best);
   }
 
