@@ -9,11 +9,12 @@ const DOUBLE_TAP_TIME = 400;
  * of a double tap does not press what has just come under the finger.
  */
 export function DoubleTapGuard({ since }: { since?: number }): ReactNode {
-  const [isUp, setIsUp] = useState(() => since === undefined || performance.now() - since < DOUBLE_TAP_TIME);
+  const [timeLeft] = useState(() => DOUBLE_TAP_TIME - (since === undefined ? 0 : performance.now() - since));
+  const [isUp, setIsUp] = useState(timeLeft > 0);
   useEffect(() => {
-    const timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_TIME);
+    const timer = setTimeout(() => setIsUp(false), timeLeft);
     return () => clearTimeout(timer);
-  }, []);
+  }, [timeLeft]);
   return (
     isUp && (
       <View testID="doubleTapGuard" onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />

@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
+import { guardAgainstSecondTap } from '../../components/feedback';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
@@ -45,6 +46,7 @@ export function NewEntrySheet({ open, slot, onClose }: Props): ReactNode {
 
   function choose(groupId?: string): void {
     if (!open) return;
+    guardAgainstSecondTap();
     onClose();
     if (groupId) navigation.navigate('PollEditor', { groupId, ...slot });
     else navigation.navigate('EventEditor', slot);
