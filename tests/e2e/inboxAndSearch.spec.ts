@@ -1,8 +1,11 @@
 import { chatApi } from '@porchlight/common/contracts/chat';
+import { meApi } from '@porchlight/common/contracts/me';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
-import { DAY } from '@porchlight/common/durations';
+import { postsApi } from '@porchlight/common/contracts/posts';
+import { DAY, MINUTE } from '@porchlight/common/durations';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
+import { bodyOf, photoNode, publish } from '../support/posts';
 import { expect, test } from './support/fixtures';
 
 test('the bell lights up, the inbox opens the poll, and a kind can be switched off', async ({
@@ -29,6 +32,29 @@ test('the bell lights up, the inbox opens the poll, and a kind can be switched o
     .poll(() => mo.call(notificationsApi.settings))
     .toMatchObject({ kindsOff: ['newPoll'], mutedGroupIds: [group.id] });
   await expect(page.getByRole('switch', { name: 'New polls' })).not.toBeChecked();
+});
+
+test("check 10: three comments make one notification, in the author's language", async ({ server, open }) => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  const { id } = await ana.gather('Lake crew', mo);
+  await ana.call(meApi.update, { body: { language: 'es' } });
+  const body = bodyOf(photoNode((await uploadPhoto(ana, id, 'post')).id, { caption: 'At the top' }));
+  const post = await publish(ana, id, { title: 'Sunrise', body });
+  const [mos, anas] = [await open(mo, `groups/${id}/posts/${post.id}`), await open(ana, 'inbox')];
+
+  await mos.getByRole('button', { name: /^At the top/ }).click();
+  for (const [before, words] of ['What a sky', 'So early', 'Again soon?'].entries()) {
+    await mos.getByRole('textbox', { name: 'Add a comment' }).fill(words);
+    await mos.getByRole('button', { name: 'Send' }).click();
+    await expect
+      .poll(() => ana.call(postsApi.get, { params: { id: post.id } }))
+      .toMatchObject({ photos: [{ commentCount: before + 1 }] });
+    server.clock.advance(MINUTE);
+    await server.catchUp();
+  }
+  await expect(anas.getByRole('button', { name: /Sunrise/ })).toHaveText([
+    /Mo dejó 3 comentarios en Sunrise/,
+  ]);
 });
 
 test("the bell's dot goes when the flash photos behind it expire", async ({ server, open }) => {
