@@ -51,6 +51,7 @@ const shapes = {
   longDay: { weekday: 'long', day: 'numeric', month: 'long' },
   /** 16 January, whatever the year */
   dayOfYear: { day: 'numeric', month: 'long', year: undefined },
+  shortDayOfYear: { day: 'numeric', month: 'short', year: undefined },
   monthName: { month: 'long' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
@@ -109,9 +110,14 @@ function createDateFormats(language: string): DateFormats {
   const plain = Object.fromEntries(
     Object.entries(shapes).map(([name, shape]) => [name, formatterOf(shape)]),
   ) as Pick<DateFormats, keyof typeof shapes>;
-  // A line may break between the two times, but not between a time and its AM or PM.
-  const hours: DateFormats['hours'] = (start, end) =>
-    `${plain.time(start)}–${plain.time(end)}`.replaceAll(' ', '\u00A0');
+  function hours(start: Moment, end: Moment): string {
+    const [from, to] = [plain.time(start), plain.time(end)];
+    // Korean and Japanese put AM or PM first, and say it once for both times.
+    const [period = ''] = /^\D*/.exec(from) ?? [];
+    const until = to.startsWith(period) && dayOf(start) === dayOf(end) ? to.slice(period.length) : to;
+    // A line may break between the two times, but not between a time and its AM or PM.
+    return `${from}–${until}`.replaceAll(' ', '\u00A0');
+  }
 
   return {
     ...plain,

@@ -65,7 +65,7 @@ export const strings = {
   going_other: '{{count}} going',
   stillVoting: 'still voting',
   nothingPlanned: 'Nothing planned.',
-  monthOffline: "You're offline, and this month isn't saved on your device yet.",
+  monthOffline: "You're offline, and this month isn't saved on your device yet. Connect to see it.",
   busyDaysUnknown: "Calendar not checked, so your busy days aren't marked.",
   agenda: {
     end: "That's everything through {{date}}.",

@@ -18,7 +18,7 @@ export const strings = {
   formerMember: 'Former member',
   you: 'You',
   offline: 'Offline',
-  offlineEmpty: "You're offline, and this isn't saved on your device yet.",
+  offlineEmpty: "You're offline, and this isn't saved on your device yet. Connect to see it.",
   crashed: 'Something went wrong. Your drafts and unsent messages are safe.',
   languageNotLoaded: "Your language couldn't be loaded.",
   today: 'Today',

@@ -68,7 +68,7 @@ export const strings = {
   going_other: 'van {{count}}',
   stillVoting: 'en votación',
   nothingPlanned: 'No hay nada planeado.',
-  monthOffline: 'No tienes conexión y este mes aún no está guardado en tu dispositivo.',
+  monthOffline: 'No tienes conexión y este mes aún no está guardado en tu dispositivo. Conéctate para verlo.',
   busyDaysUnknown: 'No se pudo consultar el calendario, así que tus días ocupados no aparecen.',
   agenda: {
     end: 'Eso es todo hasta el {{date}}.',

@@ -18,7 +18,7 @@ export const strings = {
   formerMember: 'Antiguo miembro',
   you: 'Tú',
   offline: 'Sin conexión',
-  offlineEmpty: 'No tienes conexión y esto aún no está guardado en tu dispositivo.',
+  offlineEmpty: 'No tienes conexión y esto aún no está guardado en tu dispositivo. Conéctate para verlo.',
   crashed: 'Algo salió mal. Tus borradores y mensajes sin enviar están a salvo.',
   languageNotLoaded: 'No se ha podido cargar tu idioma.',
   today: 'Hoy',

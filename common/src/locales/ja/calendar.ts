@@ -62,7 +62,7 @@ export const strings = {
   going_other: '{{count}}人参加',
   stillVoting: '投票中',
   nothingPlanned: '予定はありません。',
-  monthOffline: 'オフラインです。この月はまだ端末に保存されていません。',
+  monthOffline: 'オフラインです。この月はまだ端末に保存されていません。インターネットに接続してください。',
   busyDaysUnknown: 'カレンダーを確認できないため、予定のある日は表示されません。',
   agenda: {
     end: '{{date}}までを表示しています。',

@@ -18,7 +18,7 @@ export const strings = {
   formerMember: '元メンバー',
   you: 'あなた',
   offline: 'オフライン',
-  offlineEmpty: 'オフラインです。この内容はまだ端末に保存されていません。',
+  offlineEmpty: 'オフラインです。この内容はまだ端末に保存されていません。インターネットに接続してください。',
   crashed: '問題が発生しました。下書きと未送信のメッセージは残っています。',
   languageNotLoaded: '言語を読み込めませんでした。',
   today: '今日',

@@ -62,7 +62,7 @@ export const strings = {
   going_other: '{{count}}명 참석',
   stillVoting: '투표 중',
   nothingPlanned: '일정이 없어요.',
-  monthOffline: '오프라인 상태이고, 이 달은 아직 기기에 저장되지 않았어요.',
+  monthOffline: '오프라인 상태이고, 이 달은 아직 기기에 저장되지 않았어요. 인터넷에 연결해 주세요.',
   busyDaysUnknown: '캘린더를 확인하지 못해 바쁜 날이 표시되지 않아요.',
   agenda: {
     end: '{{date}}까지 살펴봤어요.',

@@ -18,7 +18,7 @@ export const strings = {
   formerMember: '이전 멤버',
   you: '나',
   offline: '오프라인',
-  offlineEmpty: '오프라인 상태이고, 이 내용은 아직 기기에 저장되지 않았어요.',
+  offlineEmpty: '오프라인 상태이고, 이 내용은 아직 기기에 저장되지 않았어요. 인터넷에 연결해 주세요.',
   crashed: '문제가 생겼어요. 임시 글과 보내지 않은 메시지는 그대로 있어요.',
   languageNotLoaded: '언어를 불러오지 못했어요.',
   today: '오늘',

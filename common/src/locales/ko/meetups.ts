@@ -72,8 +72,8 @@ export const strings = {
     action: '내 내용으로 바꾸기',
   },
   clearing: {
-    votesTitle: '이 투표를 지울까요?',
-    votesMessage: '옮기거나 삭제한 날짜의 투표는 사라져요. 새 시간은 모두에게 다시 물어봐요.\n\n{{list}}',
+    votesTitle: '이 날짜의 표를 지울까요?',
+    votesMessage: '옮기거나 삭제한 날짜의 표는 사라져요. 새 시간은 모두에게 다시 물어봐요.\n\n{{list}}',
     attendanceTitle: '다른 날로 옮길까요?',
     attendanceMessage: '참석할 수 있는지 모두에게 다시 물어봐요.',
     action: '변경 저장',

@@ -71,7 +71,7 @@ export const strings = {
   going_other: 'idą {{count}} osoby',
   stillVoting: 'trwa głosowanie',
   nothingPlanned: 'Nic nie zaplanowano.',
-  monthOffline: 'Jesteś offline, a tego miesiąca nie ma jeszcze na urządzeniu.',
+  monthOffline: 'Jesteś offline, a tego miesiąca nie ma jeszcze na urządzeniu. Połącz się z internetem.',
   busyDaysUnknown: 'Nie sprawdzono kalendarza, więc zajęte dni nie są oznaczone.',
   agenda: {
     end: 'To wszystko do {{date}}.',

@@ -31,8 +31,8 @@ export const strings = {
   selected_many: 'Zaznaczono {{count}}',
   selected_other: 'Zaznaczono {{count}}',
   keep: 'Dodaj do wpisu',
-  allowNext: 'Pozwól użyć moich kolejnych zdjęć we wpisach',
-  allowPosts: 'Pozwól użyć ich we wpisach',
+  allowNext: 'Pozwól użyć kolejnych we wpisach',
+  allowPosts: 'Pozwól używać we wpisach',
   allowsPosts: 'Można użyć we wpisach',
   keeping: 'Przygotowujemy wpis…',
   remove: {

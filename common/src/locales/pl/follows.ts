@@ -26,7 +26,7 @@ export const strings = {
   added: 'Obserwujesz „{{name}}”.',
   caption: 'Obserwowane',
   hourly: 'Odświeżają się mniej więcej co godzinę.',
-  refreshed: 'Odświeżono: {{when}}',
+  refreshed: 'Odświeżono {{when}}',
   keptCopy: 'Widzisz ostatnią dobrą kopię.',
   skipped_one: 'nie odczytano: {{count, number}}',
   skipped_few: 'nie odczytano: {{count, number}}',

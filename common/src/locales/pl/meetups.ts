@@ -119,7 +119,7 @@ export const strings = {
     titleHint: 'Kolacja, wycieczka, planszówki…',
     days: 'Które dni?',
     daysHint: 'Zaznacz pasujące dni. Kropki to Twoje plany.',
-    firstDaysHint: 'Dotknij dni, w które może się zacząć. Kropki to Twoje plany.',
+    firstDaysHint: 'Zaznacz możliwe dni rozpoczęcia. Kropki to Twoje plany.',
     kind: 'Jak długo',
     dayCount: 'Liczba dni',
     addDates: 'Dodaj terminy',

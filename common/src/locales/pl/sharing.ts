@@ -42,7 +42,7 @@ export const strings = {
     of: 'Urodziny: {{name}}',
     today: '{{name}} ma dziś urodziny',
     tomorrow: '{{name}} ma jutro urodziny',
-    on: '{{name}} ma urodziny: {{day}}',
+    on: 'Urodziny: {{name}} · {{day}}',
     plan: 'Zaplanuj coś',
     planWith: 'Zaplanuj coś w grupie {{group}}',
   },

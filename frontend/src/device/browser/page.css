@@ -19,7 +19,7 @@ input {
 }
 /* Focusing a field in a sheet that is still sliding in would scroll the sheet out of place. */
 [data-sheet-room] > div {
-  overflow: clip !important;
+  overflow: visible clip !important;
 }
 /* Firefox and WebKit would thicken a face that is bold already. */
 @supports (-moz-appearance: none) or (background: -webkit-named-image(any)) {

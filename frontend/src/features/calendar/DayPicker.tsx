@@ -1,7 +1,7 @@
 import type { DayRange } from '@porchlight/common/rules/calendarLayout';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
@@ -58,10 +58,12 @@ export function MonthOfDays({
     week.map((day) => ({ day, entries: onDay(busy, day) })),
   );
 
+  const isNarrow = useWindowDimensions().width < 360;
+
   return (
     <View>
       <MonthStepper month={month} earliest={monthOf(earliest)} onChange={onMonth} />
-      <View style={styles.grid}>
+      <View style={isNarrow && styles.grid}>
         <WeekdayLetters firstWeekday={firstWeekday} />
         {weeks.map((week, row) => (
           <View key={row} style={styles.week}>

@@ -58,7 +58,7 @@ export const DottedDay = memo(function DottedDay({
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { accentWash } = usePalette();
+  const { accent, accentWash } = usePalette();
   return (
     <Touchable
       role={role}
@@ -70,7 +70,12 @@ export const DottedDay = memo(function DottedDay({
         styles.day,
         note !== undefined && styles.withNote,
         band && [
-          { backgroundColor: accentWash },
+          {
+            backgroundColor: accentWash,
+            borderColor: accent,
+            borderWidth: 1,
+            paddingTop: note === undefined ? 0 : 2,
+          },
           !band.starts && styles.joinsPrevious,
           !band.ends && styles.joinsNext,
         ],
@@ -102,8 +107,8 @@ const styles = StyleSheet.create({
   day: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', paddingTop: 1, borderRadius: radius.sm },
   // A note must stand nearer to its own number than to next week's.
   withNote: { height: 48, marginBottom: 4, paddingTop: 3 },
-  joinsPrevious: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
-  joinsNext: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  joinsPrevious: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  joinsNext: { borderRightWidth: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
   dotsAside: { position: 'absolute', top: 6, left: '50%', marginLeft: 14, gap: 2 },
   note: { marginTop: 1, fontSize: 10.5, lineHeight: 12 },

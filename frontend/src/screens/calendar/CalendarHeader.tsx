@@ -38,7 +38,9 @@ export function CalendarHeader({ day, names, onJump, onAdd }: Props): ReactNode 
   const variant = room < 140 ? 'heading' : 'title';
   // The toolbar shows the year.
   const [full, short] =
-    names === 'day' ? [dates.day(day), dates.date(day)] : [dates.monthName(day), dates.shortMonth(day)];
+    names === 'day'
+      ? [dates.day(day), dates.shortDayOfYear(day)]
+      : [dates.monthName(day), dates.shortMonth(day)];
   const spoken = capitalised(names === 'day' ? full : dates.month(day));
   // Titles are set in a wider face than the estimate is for.
   const sizeToFit = (text: string): number => Math.floor(room / (1.12 * roughEmsOf(text)));

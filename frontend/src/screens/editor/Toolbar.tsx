@@ -156,7 +156,7 @@ export function Toolbar({ onPhotos, onFlash, onLink, onArrange }: Props): ReactN
 }
 
 const useStyles = themedStyles((palette) => ({
-  edgeFade: { width: 1, height: 16, boxShadow: `-4px 0 8px 8px ${palette.fill}` },
+  edgeFade: { width: 1, height: 28, boxShadow: `-4px 0 8px 8px ${palette.fill}` },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

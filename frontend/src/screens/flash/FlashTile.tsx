@@ -26,6 +26,8 @@ import { radius, space } from '../../theme/scales';
 
 const INSET = 6;
 const DISC = 24;
+/** The usual track of a progress bar would vanish in the shade. */
+const overUnsentPhoto = { ...darkPalette, hairline: '#FFFFFF66' };
 
 interface Props extends Shape {
   photo: FlashPhoto;
@@ -159,7 +161,7 @@ export function UploadTile({ mediaId, ...size }: Shape & { mediaId: string }): R
       <View style={styles.unsent}>
         <LocalPhoto uri={upload.previewUri} {...size} />
       </View>
-      <PaletteProvider value={darkPalette}>
+      <PaletteProvider value={overUnsentPhoto}>
         {!hasFailed && (
           <View style={styles.progress}>
             <ProgressBar share={upload.progress} label={t('flash.uploads.progress')} />

@@ -114,7 +114,7 @@ function MonthGrid({
     const weeks = weeksOf(month, firstWeekday);
     const rowHeight = height && Math.floor(height / weeks.length);
     const lanes = rowHeight
-      ? Math.max(2, Math.floor((rowHeight - NUMBER_HEIGHT - 3) / LANE_HEIGHT) - 1)
+      ? Math.max(2, Math.floor((rowHeight - NUMBER_HEIGHT) / LANE_HEIGHT) - 1)
       : LANE_THRESHOLDS.filter((least) => windowHeight >= least).length;
     return layOutMonth(weeks, entries, { lanes: isMissing ? 0 : lanes, dayWidth, rowHeight });
   }, [month, firstWeekday, height, windowHeight, entries, isMissing, dayWidth]);

@@ -92,7 +92,10 @@ function layOutRow(week: string[], top: number, entries: ShownEntry[], size: Gri
     ),
     entries: byDay.map(({ own }) => own),
     leftOut,
-    height: Math.max(size.rowHeight ?? TOUCH_SIZE, NUMBER_HEIGHT + rowLanes * LANE_HEIGHT + 3),
+    height: Math.max(
+      size.rowHeight ?? TOUCH_SIZE,
+      NUMBER_HEIGHT + rowLanes * LANE_HEIGHT + (size.rowHeight ? 0 : 3),
+    ),
   };
 }
 

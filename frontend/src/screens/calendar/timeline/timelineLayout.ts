@@ -3,7 +3,7 @@ import { layOutOverlaps } from '@porchlight/common/rules/calendarLayout';
 import type { Span } from '@porchlight/common/rules/clash';
 import dayjs from 'dayjs';
 import { fillsDay } from '../../../features/calendar/entryLabels';
-import { space, TOUCH_SIZE } from '../../../theme/scales';
+import { COLUMN_WIDTH, space, TOUCH_SIZE } from '../../../theme/scales';
 import { onDay, spanOfDay } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
 import type { Box } from '../drag/DragLabel';
@@ -112,7 +112,8 @@ function cascaded(block: Placed, all: Placed[]): Placed {
 /** Lays out one day or seven. Hours grow until the shortest block can be hit: stretching only it would fake an overlap. */
 export function layOutTimeline(days: string[], entries: ShownEntry[], width: number): Timeline {
   const isWeek = days.length > 1;
-  const { labels, margin, hour, narrowest, lowest } = measures[isWeek ? 'week' : 'day'];
+  const { margin, hour, narrowest, lowest } = measures[isWeek ? 'week' : 'day'];
+  const { labels } = measures[isWeek && width < COLUMN_WIDTH ? 'week' : 'day'];
   const columnWidth = (width - labels - margin) / days.length;
   const columns = days.map((day, place) =>
     (isWeek ? wallColumn : elapsedColumn)(day, labels + place * columnWidth),

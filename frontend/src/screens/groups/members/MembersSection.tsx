@@ -120,7 +120,7 @@ export function MembersSection({ group }: { group: Group }): ReactNode {
 
 const styles = StyleSheet.create({
   head: { gap: space.gutter, paddingTop: space.sm, paddingBottom: space.xs },
-  row: { minHeight: 56 },
+  row: { minHeight: 56, paddingVertical: space.xs },
   words: { flex: 1 },
   options: { marginRight: -12 },
 });

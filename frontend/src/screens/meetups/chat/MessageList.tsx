@@ -30,6 +30,7 @@ export function MessageList({ lines, targetId, onHold, onSeen, onNearOldest, new
   const styles = useStyles();
   const list = useRef<FlashListRef<ChatLine>>(null);
   const lastOffset = useRef(0);
+  const isMeasured = useRef(false);
   const [openingIndex] = useState(() =>
     lines.findIndex(({ id, startsUnread }) => (targetId ? id === targetId : startsUnread)),
   );
@@ -56,7 +57,7 @@ export function MessageList({ lines, targetId, onHold, onSeen, onNearOldest, new
 
   // A chat that fits its panel is at its end, and no scroll will say so.
   function followIfShort(): void {
-    const shown = list.current;
+    const shown = isMeasured.current && list.current;
     if (shown && shown.getChildContainerDimensions().height <= shown.getWindowSize().height)
       setFollowing(!newer);
   }
@@ -85,7 +86,11 @@ export function MessageList({ lines, targetId, onHold, onSeen, onNearOldest, new
         onViewableItemsChanged={({ viewableItems }) =>
           onSeen(Math.max(0, ...viewableItems.map(({ item }) => item.sequence)))
         }
-        onLoad={followIfShort}
+        onLoad={() => {
+          isMeasured.current = true;
+          followIfShort();
+        }}
+        onCommitLayoutEffect={followIfShort}
         onContentSizeChange={keepUp}
         onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
         contentContainerStyle={styles.rows}
