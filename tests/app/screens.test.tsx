@@ -50,6 +50,7 @@ beforeAll(async () => {
     lake: demo.groups.lake.id,
     games: demo.pollIds['Board game night'],
     ridge: demo.postIds['First light on the ridge'],
+    dentistDay: items.find(({ title }) => title === 'Dentist')!.start.slice(0, 10),
     swim: entry('Swim'),
     walk: entry('Walk round the lake'),
   };
@@ -130,13 +131,13 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('Crop', 'Reset');
     expect(screen.getByLabelText('Corners')).toHaveAccessibilityValue({ now: 24 });
   },
-  async calendar() {
-    await see('Lunch with Dad');
+  async 'calendar?date=:dentistDay'() {
+    await see('Dentist');
     await peek(/Go to a month$/, 'Next year');
     await tap('Day');
-    await see('Lunch with Dad', 'Add an event at 15:00');
+    await see('Dentist', 'Add an event at 15:00');
     await tap('Week');
-    await see('Lunch with Dad', 'Next week');
+    await see('Dentist', 'Next week');
     await peek('Filters', 'Other calendars');
     await peek('Add event', 'Just me');
     await tap('Agenda');

@@ -48,6 +48,7 @@ test('a held finger moves, resizes and makes events in the week, and a quick one
   const page = await open(mo, 'calendar', { hasTouch: true, isMobile: true });
   await page.getByRole('tab', { name: 'Week' }).tap();
   const dentist = button(page, /^Dentist/);
+  await dentist.waitFor();
 
   await test.step('a move snaps to a quarter of an hour, and can be undone', async () => {
     const finger = await putFingerDown(page, await pointAt(page, /19 Oct/, '10:00', 0.3));

@@ -173,6 +173,7 @@ test('a filtered day does not look free, a note that is not on the device is ann
   await addEvent(mo, { ...evening, note: 'Bring goggles', repeat: { frequency: 'monthly' } });
   const page = await open(mo, 'calendar', inSeoul);
 
+  await page.getByRole('radio', { name: /^Today.* 10 March/ }).waitFor();
   await page.getByRole('tab', { name: 'Agenda' }).click();
   await tap(page, 'Filters');
   await page.getByRole('switch', { name: 'Personal' }).click();

@@ -10,7 +10,7 @@ const recyclesSelectableText = (node: any): boolean =>
 function problemsIn(node: any, parent?: any, readAsOne?: any): string[] {
   if (typeof node === 'string') return parent?.type === 'Text' ? [] : [`"${node}" is outside any Text.`];
   const { accessible, onClick, onChangeText, 'aria-label': label, accessibilityLabel = label } = node.props;
-  const errors: string[] = [];
+  const problems: string[] = [];
   if (readAsOne && (onClick || onChangeText))
     problems.push(`VoiceOver cannot reach "${accessibilityLabel}", which is inside an accessible view.`);
   if (
@@ -22,7 +22,7 @@ function problemsIn(node: any, parent?: any, readAsOne?: any): string[] {
       'Android scrolls after selectable text in a recycled row, unless scrollsChildToFocus is off.',
     );
   const group = readAsOne ?? (accessible ? node : undefined);
-  return errors.concat(...(node.children ?? []).map((child: unknown) => problemsIn(child, node, group)));
+  return problems.concat(...(node.children ?? []).map((child: unknown) => problemsIn(child, node, group)));
 }
 
 /** What is on the screen that a browser forgives and a phone does not. */

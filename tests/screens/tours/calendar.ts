@@ -129,8 +129,10 @@ export const calendar: Tour = {
       await app.tap('calendar.phone.show', 'switch');
       await app.scrollTo(/^Work/, 'switch');
     },
-    async 'phone-entry-dialog'(app, { stage }) {
-      await app.go(`calendar?date=${stage.date(3)}`);
+    async 'phone-entry-dialog'(app) {
+      const { state } = JSON.parse(await app.page.evaluate(() => localStorage.standInDeviceCalendar));
+      const { start } = state.events.find(({ id }: { id: string }) => id === 'Budget review');
+      await app.go(`calendar?date=${start.slice(0, 10)}`);
       await app.tap(/^Budget review/);
     },
     async 'day-crowded'(app, { stage, elsewhere }) {

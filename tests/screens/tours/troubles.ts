@@ -42,9 +42,11 @@ export const lostPhotos: Tour = {
     async 'missing-photos-blog'(app, { lake }) {
       await app.page.route('**/media/*', (route) => route.fulfill({ status: 410, json: {} }));
       await app.go(`${lake}/blog`);
-      await app.see('photos.missing');
     },
     'missing-photos-wall': (app) => app.tap('blog.filter.photos'),
-    'missing-photos-post': (app, { post }) => app.go(post()),
+    async 'missing-photos-post'(app, { post }) {
+      await app.go(post());
+      await app.see('photos.missing');
+    },
   },
 };
