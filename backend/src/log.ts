@@ -42,28 +42,28 @@ function redactedMessage(error: Error): string {
     .replace(/\n.*/s, '');
 }
 
-function factsOf(fault: Error): object {
-  const afterMessage = fault.stack?.replace(fault.message, '') ?? '';
+function factsOf(error: Error): object {
+  const afterMessage = error.stack?.replace(error.message, '') ?? '';
   return {
-    type: fault.constructor.name,
-    ...Object.fromEntries(safeFields.map((name) => [name, Reflect.get(fault, name)])),
+    type: error.constructor.name,
+    ...Object.fromEntries(safeFields.map((name) => [name, Reflect.get(error, name)])),
     frames: afterMessage.match(/(?<=^ {4}at ).*/gm)?.slice(0, 6),
   };
 }
 
-function describeError(fault: unknown): object {
-  if (!(fault instanceof Error)) return { type: typeof fault };
-  const cause: unknown = fault instanceof AggregateError ? fault.errors[0] : fault.cause;
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error.cause;
   return {
-    ...factsOf(fault),
-    message: redactedMessage(fault),
+    ...factsOf(error),
+    message: redactedMessage(error),
     cause: cause ? describeError(cause) : undefined,
   };
 }
 
 /** A push service is handed people's words and tokens, and may repeat them in any form. */
-const describePushError = (fault: unknown): object =>
-  fault instanceof Error ? factsOf(fault) : { type: typeof fault };
+const describePushError = (error: unknown): object =>
+  error instanceof Error ? factsOf(error) : { type: typeof error };
 
 export const createLog = (level: string, destination?: DestinationStream): Logger =>
   pino(

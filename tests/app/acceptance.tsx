@@ -135,7 +135,7 @@ test('check 5: with calendar access denied, confirming works and a banner shows'
 test('check 6: a message and a vote made offline are pending, also after reopening, and arrive once', async () => {
   const poll = await openPoll();
   await waitFor(async () =>
-    expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringMatching(/cache/i)),
+    expect(await AsyncStorage.getItem(`user/${mo.id}/cache`)).toContain('lastSequence'),
   );
   await whileOffline(async () => {
     await see('Offline');
@@ -252,7 +252,7 @@ describe('with the real editor', () => {
   async function expectTitle(title: string) {
     // On iOS, TenTap loads its page twice.
     await waitFor(() => expect(page.loads() - loadsBefore).toBe(Platform.OS === 'ios' ? 2 : 1));
-    await expectOnPage(`document.querySelector('.dressed textarea')?.value`, title);
+    await expectOnPage(`document.querySelector('.themed textarea')?.value`, title);
   }
 
   async function published() {
@@ -305,8 +305,8 @@ describe('with the real editor', () => {
     await page.type('Prints');
     await offerPhoto();
     await tap('Add photos');
-    await expectOnPage(`document.querySelector('.print img')?.naturalWidth`, 800);
-    await page.tap('.print');
+    await expectOnPage(`document.querySelector('.photo-button img')?.naturalWidth`, 800);
+    await page.tap('.photo-button');
     await tap('Small');
     await see('Corners');
     const corners = () => screen.getByLabelText('Corners');

@@ -16,7 +16,7 @@ export function isPublicAddress(ip: string): boolean {
 }
 
 /** axios's own errors hold the address, so none is passed on. */
-function refusalFor({ cause, message, response }: AxiosError): HttpError {
+function toHttpError({ cause, message, response }: AxiosError): HttpError {
   if (cause instanceof HttpError) return cause;
   if (message.startsWith('maxContentLength')) return new HttpError(413, 'followTooLarge');
   const isGone = [401, 403, 404, 410].includes(response?.status ?? 0);
@@ -62,7 +62,7 @@ export function httpCalendars(
         })
         .then(
           ({ data }) => data,
-          (error: AxiosError) => Promise.reject(refusalFor(error)),
+          (error: AxiosError) => Promise.reject(toHttpError(error)),
         ),
   };
 }

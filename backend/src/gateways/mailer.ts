@@ -49,7 +49,7 @@ const BAD_ADDRESS_CODES = [501, 550, 551, 553, 554, 556];
 const blamesSender = /\b5\.(7\.\d|1\.[78]\b)|relay(ing| access)? (denied|not)|unable to relay| sender /i;
 
 /** What a failed send says will never work: this address, or this one message. Anything else is worth a retry. */
-export function permanentRefusalOf(error: unknown): 'address' | 'message' | undefined {
+export function permanentErrorOf(error: unknown): 'address' | 'message' | undefined {
   const { command, responseCode = 0, response = '' } = error as SmtpError;
   if (command === 'DATA' && responseCode >= 500) return 'message';
   const isBadAddress = BAD_ADDRESS_CODES.includes(responseCode) && !blamesSender.test(response);

@@ -38,6 +38,10 @@ export function changeAnnouncement(to: Audience, topics: Topic[]): Announcement 
   return { kind: 'frame', to, frame: { type: 'changed', topics, groupId } };
 }
 
+/** For a prepared statement that takes it through `announcing`. */
+export const groupChangeJson = (groupId: string, ...topics: Topic[]): string =>
+  JSON.stringify(changeAnnouncement({ groupId }, topics));
+
 /** Tells open apps to fetch these kinds of data again. */
 export const announceChange = (queries: Queries, to: Audience, ...topics: Topic[]): Promise<void> =>
   announce(queries, changeAnnouncement(to, topics));

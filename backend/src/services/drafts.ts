@@ -8,7 +8,6 @@ import {
 import type { Parsed } from '@porchlight/common/contracts/endpoint';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Queries } from '../database/connect';
 import { prepared, type RowOf } from '../database/sql';
 import { found, HttpError } from '../lib/errors';
 import type { Serializable } from '../lib/serializable';
@@ -17,7 +16,7 @@ import { memberships } from '../models/groups';
 import { media } from '../models/media';
 import { lockUser, requireAccess } from './access';
 import { announceChange } from './announce';
-import { membershipOf } from './groups/membership';
+import { lockMembership } from './groups/membership';
 import type { Viewer } from './sessions';
 
 // Nested, because Drizzle drops table names from the top level of a one-table selection.
@@ -67,11 +66,6 @@ export async function getDraft(
   return found((await draftById(db).execute({ id, userId: viewer.id }))[0]);
 }
 
-/** Leaving deletes a member's drafts, so a write either ends before that or is refused. */
-async function lockMembership(tx: Queries, groupId: string, userId: string): Promise<void> {
-  found((await tx.select().from(memberships).where(membershipOf(groupId, userId)).for('key share'))[0]);
-}
-
 const stateColumns = {
   userId: drafts.userId,
   groupId: drafts.groupId,
@@ -93,7 +87,8 @@ export async function saveDraft(
   const version = { content, digest, mediaIds, savedAt: new Date(savedAt) };
   return context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    await lockMembership(tx, groupId, userId);
+    // Leaving deletes a member's drafts, so a write either ends before that or is refused.
+    await lockMembership(tx, groupId, userId, 'key share');
     const [stored] = await tx.select(stateColumns).from(drafts).where(eq(drafts.id, id));
     if (!stored) {
       const limit = draftLimits.perUser;
@@ -126,7 +121,7 @@ export async function removeDraft(
     await lockUser(tx, userId);
     const isOwn = and(eq(drafts.id, id), eq(drafts.userId, userId));
     const stored = found((await tx.select(stateColumns).from(drafts).where(isOwn))[0]);
-    await lockMembership(tx, stored.groupId, userId);
+    await lockMembership(tx, stored.groupId, userId, 'key share');
     if (!stored.isLive) return;
     if (stored.digest !== digest) throw new HttpError(409, 'draftChanged');
     await tx.update(drafts).set({ content: null, mediaIds: [] }).where(isOwn);

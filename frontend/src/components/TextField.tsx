@@ -104,7 +104,7 @@ export function FormField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const fault = fieldState.error?.message;
+  const fieldError = fieldState.error?.message;
   return (
     <TextField
       {...rest}
@@ -112,7 +112,7 @@ export function FormField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fault ? describeFieldError(fault, t) : error}
+      error={fieldError ? describeFieldError(fieldError, t) : error}
     />
   );
 }

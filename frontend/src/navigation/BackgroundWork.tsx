@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useFeedbackEndsWithSession } from '../components/feedback';
 import { useUnloadGuard } from '../components/useWebPage';
 import { useDevice } from '../contexts/device';
-import { useRefusalNotices } from '../features/meetups/refusals';
+import { useRejectedWriteNotices } from '../features/meetups/rejectedWrites';
 import { useOpenPollDaysKept } from '../features/meetups/useMySchedule';
 import { useDeviceReport } from '../features/notifications/useDeviceReport';
 import { usePush } from '../features/notifications/usePush';
@@ -30,7 +30,7 @@ import { usePurgeOfLeftGroups } from './usePurgeOfLeftGroups';
 /** What runs for a signed-in user, whichever screen is open. */
 export function BackgroundWork(): ReactNode {
   useLiveUpdates();
-  useRefusalNotices();
+  useRejectedWriteNotices();
   usePush();
   useDeviceReport();
   useUnreadBadge();

@@ -63,11 +63,11 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
   const expectOpened = async (times: number, text: string) => {
     await waitFor(() => expect(webView.loads()).toBe(Platform.OS === 'ios' ? 2 * times : times));
     await expectOnPage(
-      `[...document.querySelectorAll('.dressed p')].map((p) => p.textContent).join('|')`,
+      `[...document.querySelectorAll('.themed p')].map((p) => p.textContent).join('|')`,
       text,
     );
   };
-  const corners = `getComputedStyle(document.querySelector('.print')).borderRadius`;
+  const corners = `getComputedStyle(document.querySelector('.photo-button')).borderRadius`;
   await expectOpened(1, words);
 
   await webView.tap('textarea');
@@ -79,14 +79,14 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
   await waitFor(() => expect(wanted).toContain(mediaId));
   const address = `data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="8" height="6"/>`;
   session.send({ type: 'showPicture', mediaId, address });
-  await expectOnPage(`document.querySelector('.print img').naturalWidth`, 8);
+  await expectOnPage(`document.querySelector('.photo-button img').naturalWidth`, 8);
 
   await webView.tap('.tiptap p');
   session.send({ type: 'act', action: 'bold' });
   await waitFor(() => expect(session.store.getState().caret.formats).toEqual(['bold']));
   await webView.type('바다 🌊');
 
-  await webView.tap('.print');
+  await webView.tap('.photo-button');
   await waitFor(() =>
     expect(session.store.getState().photo).toMatchObject({ mediaId, size: 'full', cornerRadius: 12 }),
   );
@@ -136,14 +136,14 @@ test("handles and a pinch work in the phone's editor, and only a plain swipe scr
   const loads = webView.loads() + (Platform.OS === 'ios' ? 2 : 1);
   const session = openEditor(draft);
   await waitFor(() => expect(webView.loads()).toBe(loads));
-  await expectOnPage(`document.querySelectorAll('.dressed .print').length`, 6);
+  await expectOnPage(`document.querySelectorAll('.themed .photo-button').length`, 6);
   const expectFirst = (attrs: object) =>
     waitFor(async () => expect(photosOf((await session.collect()).body)[0]).toMatchObject(attrs));
   const scrolled = `document.querySelector('.post-page').scrollTop > 0`;
 
-  await webView.swipe('.print', { from: -80, by: [20, -60] }, { from: 80, by: [-20, -60] });
+  await webView.swipe('.photo-button', { from: -80, by: [20, -60] }, { from: 80, by: [-20, -60] });
   await expectFirst({ size: 'medium' });
-  await webView.tap('figure:first-child .print');
+  await webView.tap('figure:first-child .photo-button');
   await webView.swipe('.handle.corner', { by: [100, -60] });
   await expectFirst({ cornerRadius: 24 });
   await webView.swipe('.handle.right', { by: [-45, -90] });
@@ -152,7 +152,7 @@ test("handles and a pinch work in the phone's editor, and only a plain swipe scr
   await expectFirst({ size: 'full', cornerRadius: 24 });
   await expectOnPage(`[${scrolled}, document.activeElement.isContentEditable].join()`, 'false,false');
 
-  await webView.swipe('.print', { by: [0, -120] });
+  await webView.swipe('.photo-button', { by: [0, -120] });
   await expectOnPage(scrolled, true);
   expect(webView.complaints).toEqual([]);
 });

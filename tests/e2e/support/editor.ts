@@ -10,7 +10,7 @@ export function editorOn(page: Page) {
     button: (name: string | RegExp) => button(page, name),
     text,
     title: page.getByRole('textbox', { name: 'Title' }),
-    photos: page.locator('.post-page .print'),
+    photos: page.locator('.post-page .photo-button'),
     saved: page.getByText('Draft saved'),
     corners: page.getByRole('slider', { name: 'Corners' }),
     format: (name: string) => page.getByRole('checkbox', { name, exact: true }),

@@ -13,8 +13,10 @@ export const blogging: Tour = {
       await app.dismiss();
       await app.tap('blog.filter.latest');
     },
-    async 'blog-no-match'(app) {
-      await app.page.getByRole('radio', { disabled: false }).last().click();
+    async 'blog-no-match'(app, { stage }) {
+      // The oldest post's month, in the last year's twelve.
+      const months = app.page.getByRole('radio');
+      await months.nth((await months.count()) - 13 + Number(stage.date(-365).slice(5, 7))).click();
       await app.tap('blog.filter.everyone');
       await app.tap(/Ana/, 'radio');
       await app.see('blog.noMatch');
@@ -87,7 +89,7 @@ export const blogging: Tour = {
       await app.find('editor.body', 'textbox').waitFor();
     },
     async 'editor-photo-sheet'(app) {
-      await app.page.locator('.post-page .print').first().click();
+      await app.page.locator('.post-page .photo-button').first().click();
       await app.tap('editor.photo.medium', 'radio');
       await app.find('editor.photo.corners', 'slider').press('PageUp');
     },
@@ -132,7 +134,7 @@ export const blogging: Tour = {
       const params = { id: stage.postIds[MY_POST]! };
       await elsewhere('Mo').call(postsApi.update, { params, body: { version: 1, title: 'No signal' } });
       await app.tap('editor.resumed.carryOn');
-      await app.page.locator('.post-page .print').first().click();
+      await app.page.locator('.post-page .photo-button').first().click();
       await app.tap('editor.photo.remove');
       await app.tap('general.save');
       await app.find('editor.changed.replace').waitFor();

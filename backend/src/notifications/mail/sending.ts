@@ -3,7 +3,7 @@ import { screenPath } from '@porchlight/common/rules/screenPaths';
 import { lte } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
-import { addressOfSender, isMailServerDown, permanentRefusalOf } from '../../gateways/mailer';
+import { addressOfSender, isMailServerDown, permanentErrorOf } from '../../gateways/mailer';
 import { HttpError } from '../../lib/errors';
 import { translatorFor } from '../../lib/i18n';
 import { hashSecret } from '../../lib/secrets';
@@ -55,7 +55,7 @@ async function send(
       headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click', 'Auto-Submitted': 'auto-generated' },
     });
   } catch (err) {
-    if (permanentRefusalOf(err) !== 'message') throw err;
+    if (permanentErrorOf(err) !== 'message') throw err;
     log.error({ err }, 'The mail server refused a message');
   }
   await reschedule(context, rows, null);
@@ -129,7 +129,7 @@ async function mailUser(context: Context, userId: string): Promise<boolean> {
     await updateRecipient(context, recipient, done);
     return true;
   } catch (err) {
-    const refused = permanentRefusalOf(err) === 'address';
+    const refused = permanentErrorOf(err) === 'address';
     context.log[refused ? 'warn' : 'error']({ err }, 'A mail was not sent');
     const wait = Math.min(MINUTE * 2 ** recipient.failures, LONGEST_RETRY_WAIT);
     const retry = { heldUntil: later(context.clock.now(), wait), failures: recipient.failures + 1 };

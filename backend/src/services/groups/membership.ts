@@ -18,6 +18,16 @@ type GroupRow = typeof groups.$inferSelect;
 export const membershipOf = (groupId: string, userId: string): SQL | undefined =>
   and(eq(memberships.groupId, groupId), eq(memberships.userId, userId));
 
+/** `key share` only holds off leaving, while `no key update` also makes one member's writes take turns. */
+export async function lockMembership(
+  tx: Queries,
+  groupId: string,
+  userId: string,
+  strength: 'key share' | 'no key update',
+): Promise<typeof memberships.$inferSelect> {
+  return found((await tx.select().from(memberships).where(membershipOf(groupId, userId)).for(strength))[0]);
+}
+
 /** Makes changes to a group's members, owner and code take turns. Posts and chat do not wait for it. */
 export async function lockGroup(tx: Queries, groupId: string): Promise<GroupRow | undefined> {
   const [group] = await tx

@@ -25,7 +25,7 @@ import {
 import { announceChange } from '../announce';
 import { authorColumns, profileInUse } from '../authors';
 import type { Viewer } from '../sessions';
-import { membershipOf } from './membership';
+import { lockMembership, membershipOf } from './membership';
 
 type ProfileRow = typeof profiles.$inferSelect & { isFirst: boolean };
 
@@ -71,16 +71,6 @@ const getProfile = async (context: Context, viewer: Viewer, groupId: string, id:
 const findProfile = async (queries: Queries, id: string): Promise<typeof profiles.$inferSelect | undefined> =>
   (await queries.select().from(profiles).where(eq(profiles.id, id)))[0];
 
-/** Makes one member's profile changes take turns, and gives their first profile's id. */
-async function lockMembership(tx: Queries, groupId: string, userId: string): Promise<string> {
-  const [membership] = await tx
-    .select()
-    .from(memberships)
-    .where(membershipOf(groupId, userId))
-    .for('no key update');
-  return found(membership).firstProfileId;
-}
-
 async function checkAvatar(
   tx: Queries,
   viewer: Viewer,
@@ -105,7 +95,7 @@ async function changeProfile(
 ): Promise<string> {
   const { groupId } = requireOwnership(viewer, await findProfile(context.db, id));
   await context.db.transaction(async (tx) => {
-    const firstId = await lockMembership(tx, groupId, viewer.id);
+    const { firstProfileId: firstId } = await lockMembership(tx, groupId, viewer.id, 'no key update');
     const profile = found(await findProfile(tx, id));
     if (profile.retired) throw new HttpError(404, 'notFound');
     await change(tx, { ...profile, isFirst: id === firstId });
@@ -119,7 +109,8 @@ export async function createProfile(context: Context, viewer: Viewer, input: New
   await requireAccess(context, viewer, { groupId });
   requirePremium(viewer);
   await context.db.transaction(async (tx) => {
-    const { colourIndex } = found(await findProfile(tx, await lockMembership(tx, groupId, viewer.id)));
+    const { firstProfileId } = await lockMembership(tx, groupId, viewer.id, 'no key update');
+    const { colourIndex } = found(await findProfile(tx, firstProfileId));
     await checkAvatar(tx, viewer, groupId, input.avatarMediaId);
     await tx
       .insert(profiles)

@@ -45,7 +45,7 @@ function calendarIn(answer: ReadAnswer): ReadCalendar {
   throw new HttpError(answer.httpError.status, answer.httpError.code, answer.httpError.details);
 }
 
-function refusalFor({ log }: Context, error: unknown, bytes: number): unknown {
+function toHttpError({ log }: Context, error: unknown, bytes: number): unknown {
   if (!isOverLimit(error)) return error;
   log.warn({ err: error, bytes }, 'A calendar file was too complex to read');
   return new HttpError(413, 'calendarTooComplex');
@@ -80,7 +80,7 @@ export async function readCalendar<Result>(
       return readIn(slowLane);
     });
   } catch (error) {
-    throw refusalFor(context, error, bytes);
+    throw toHttpError(context, error, bytes);
   } finally {
     bytesWaiting -= bytes;
   }
@@ -93,7 +93,7 @@ const backgroundReader = new ReusableChildProcess<ReadAnswer>({ ...slowJob, long
 export const readCalendarInBackground: typeof readCalendar = (context, userId, input, merge) =>
   backgroundQueue
     .run(userId, async () => merge(calendarIn(await backgroundReader.run(input))))
-    .catch((error: unknown) => Promise.reject(refusalFor(context, error, input.file.length)));
+    .catch((error: unknown) => Promise.reject(toHttpError(context, error, input.file.length)));
 
 /** Imports all of a file's events or, when it is refused, none. */
 export async function importCalendar(

@@ -10,7 +10,7 @@ import { memberships, profiles } from '../../models/groups';
 import { attendance, meetupSeries, pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { membershipIn, readWithAccess, type Access, type Right } from '../access';
-import { announcing, changeAnnouncement, type Announcement } from '../announce';
+import { announcing, groupChangeJson, type Announcement } from '../announce';
 import { memberColumns } from '../authors';
 import { coverWithParts } from '../posts/columns';
 import type { Viewer } from '../sessions';
@@ -159,7 +159,7 @@ export async function lockPoll(tx: Queries, pollId: string): Promise<PollRow> {
 /** What open apps hear of a poll that was started or revised, as JSON. */
 export const pollAnnouncements = (groupId: string, id: string): Record<'poll' | 'elsewhere', string> => ({
   poll: JSON.stringify({ kind: 'poll', to: { groupId }, id } satisfies Announcement),
-  elsewhere: JSON.stringify(changeAnnouncement({ groupId }, ['calendar', 'search'])),
+  elsewhere: groupChangeJson(groupId, 'calendar', 'search'),
 });
 
 function announcingPoll(groupId: string, id: string): Record<'poll' | 'elsewhere', SQL> {

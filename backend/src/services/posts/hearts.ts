@@ -1,10 +1,9 @@
-import type { Topic } from '@porchlight/common/contracts/realtime';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
 import { postHearts } from '../../models/posts';
 import { queueing, type Activity } from '../activities';
-import { announcing, changeAnnouncement } from '../announce';
+import { announcing, groupChangeJson } from '../announce';
 import type { Viewer } from '../sessions';
 import { requirePostAccess } from './read';
 
@@ -12,9 +11,6 @@ import { requirePostAccess } from './read';
 
 const given = sql.placeholder;
 const announced = announcing(given('announcement'));
-
-const announcementOf = (groupId: string, ...topics: Topic[]): string =>
-  JSON.stringify(changeAnnouncement({ groupId }, topics));
 
 const insertHeart = prepared('insert_heart', (db) =>
   db
@@ -39,7 +35,7 @@ export async function giveHeart(context: Context, viewer: Viewer, id: string): P
     userId: viewer.id,
     now: context.clock.now(),
     activity: JSON.stringify(activity),
-    announcement: announcementOf(groupId, 'posts'),
+    announcement: groupChangeJson(groupId, 'posts'),
   });
 }
 
@@ -52,6 +48,6 @@ const deleteHeart = prepared('delete_heart', (db) =>
 
 export async function takeHeartBack(context: Context, viewer: Viewer, id: string): Promise<void> {
   const { groupId, mainPostId: postId } = (await requirePostAccess(context, viewer, id)).record;
-  const announcement = announcementOf(groupId, 'posts', 'notifications');
+  const announcement = groupChangeJson(groupId, 'posts', 'notifications');
   await deleteHeart(context.db).execute({ postId, userId: viewer.id, announcement });
 }

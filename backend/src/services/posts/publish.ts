@@ -13,7 +13,7 @@ import { media } from '../../models/media';
 import { postPhotos, posts } from '../../models/posts';
 import { requireAccess } from '../access';
 import { queueing, type Activity } from '../activities';
-import { announcing, changeAnnouncement } from '../announce';
+import { announcing, groupChangeJson } from '../announce';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
 import { pictureColumns } from './columns';
@@ -116,7 +116,7 @@ async function storePost(
     coverCrop: cover?.crop,
     coverTurn: cover?.turn,
     activity: JSON.stringify(activity),
-    announcement: JSON.stringify(changeAnnouncement({ groupId }, ['posts', 'calendar', 'search'])),
+    announcement: groupChangeJson(groupId, 'posts', 'calendar', 'search'),
   });
   requireUploads(photos, outcome?.uploadIds ?? []);
 }

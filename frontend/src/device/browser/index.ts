@@ -1,11 +1,11 @@
 import { realtimeProtocol } from '@porchlight/common/contracts/realtime';
+import Constants from 'expo-constants';
 import { deviceLocale } from '../../utils/dates';
-import { mapSearchUrls, type Device, type OpenSocket } from '../Device';
+import { mapSearchUrls, type Device, type Links, type OpenSocket } from '../Device';
 import { sentryReporter } from '../sentryReporter';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserEditor } from './browserEditor';
 import { browserFiles } from './browserFiles';
-import { browserLinks } from './browserLinks';
 import { browserPage, guardUnload, setBrowserColours } from './browserPage';
 import { browserPhotos } from './browserPhotos';
 import { browserShare } from './browserShare';
@@ -28,6 +28,17 @@ const firstDay = (locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? MONDAY
 const browserFirstWeekday = (): number => firstDay % 7;
 
 const openBrowserSocket: OpenSocket = (url, token) => new WebSocket(url, [realtimeProtocol, token]);
+
+const browserLinks: Links = {
+  listen(onLink) {
+    const report = (): void => onLink(location.href);
+    report();
+    addEventListener('hashchange', report);
+    return () => removeEventListener('hashchange', report);
+  },
+  clearAddress: () => history.replaceState(history.state, '', '/app/'),
+  openInApp: (path) => location.assign(`${Constants.expoConfig?.scheme}:/${path}`),
+};
 
 function mapSearchUrlFor(userAgent: string): string {
   if (userAgent.includes('Android')) return mapSearchUrls.android;

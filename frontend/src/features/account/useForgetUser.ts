@@ -64,7 +64,7 @@ function useSignOutInOtherTabs(): void {
 }
 
 /** The address and any invite stay, since a link may be what brought the user back. */
-function useResetAfterRefusal(): void {
+function useResetOnUnauthorized(): void {
   const { tokenStore, webPage } = useDevice();
   const { lastSession, wasRefused } = useSessionState();
   const reset = useEffectEvent(async () => {
@@ -111,6 +111,6 @@ export function useRemindersEndWithSession(): void {
 /** Cleans up after a session that was ended elsewhere: in another tab, on another device or by the server. */
 export function useSessionCleanup(): void {
   useSignOutInOtherTabs();
-  useResetAfterRefusal();
+  useResetOnUnauthorized();
   useWipeOfDeletedAccounts();
 }

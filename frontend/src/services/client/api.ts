@@ -32,14 +32,14 @@ export function connectApi(next: Connection): void {
 
 /** Gives a reply's data or throws its AppError. Status 0 stands for no answer. */
 export function settle<Data>(status: number, data: unknown, token = connection?.token): Data {
-  const refusal = status >= 400 ? (data as Partial<ErrorBody> | undefined)?.error : undefined;
-  const unreachable = UNREACHABLE_STATUSES.includes(status) && !refusal?.code;
+  const errorBody = status >= 400 ? (data as Partial<ErrorBody> | undefined)?.error : undefined;
+  const unreachable = UNREACHABLE_STATUSES.includes(status) && !errorBody?.code;
   onlineManager.setOnline(!unreachable);
   if (unreachable) throw new AppError('unreachable');
   if (status < 400) return data as Data;
-  // A late refusal of an earlier session must not end the present one.
+  // A late errorBody of an earlier session must not end the present one.
   if (status === 401 && token && token === connection?.token) connection.onRefused();
-  throw new AppError(refusal?.code ?? (status === 413 ? 'tooLarge' : 'serverFault'), status, refusal);
+  throw new AppError(errorBody?.code ?? (status === 413 ? 'tooLarge' : 'serverFault'), status, errorBody);
 }
 
 /** The latest write, until it is answered. */

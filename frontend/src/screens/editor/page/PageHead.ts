@@ -16,7 +16,7 @@ export class PageHead {
   private readonly field = element('textarea', '');
   /** Holds an unseen copy of the title, which makes the field grow. */
   private readonly frame = element('div', 'title', this.field);
-  private readonly error = element('div', 'title-fault');
+  private readonly error = element('div', 'title-error');
   private readonly partHeading = element('div', 'part-heading');
   private readonly texts = { date: element('span', ''), entry: element('span', '') };
   private readonly chips: Record<keyof PageDetails, HTMLButtonElement>;

@@ -35,7 +35,7 @@ export class PhotoView implements NodeView {
   private readonly frame: FrameView;
   private words?: PageLabels;
   private placing = '';
-  readonly print: HTMLButtonElement;
+  readonly button: HTMLButtonElement;
   readonly mount: HTMLElement;
   /** What stands below the row for this photo. */
   readonly notes: HTMLElement;
@@ -46,13 +46,13 @@ export class PhotoView implements NodeView {
     private readonly listener: Listener,
   ) {
     let pointer: InputMethod = 'finger';
-    this.print = button(
-      'print',
+    this.button = button(
+      'photo-button',
       ({ detail }) => listener.onChoose(detail ? pointer : 'key'),
       this.image,
       this.badge,
     );
-    this.print.addEventListener(
+    this.button.addEventListener(
       'pointerdown',
       ({ pointerType }) => (pointer = pointerType === 'mouse' ? 'mouse' : 'finger'),
     );
@@ -61,7 +61,7 @@ export class PhotoView implements NodeView {
     this.remove = button('choice', listener.onRemove);
     this.sending = element('div', 'sending', this.meter, this.cancel);
     this.failed = element('div', 'failed', this.cause, this.retry, this.remove);
-    this.frame = new FrameView(this.print, this.image);
+    this.frame = new FrameView(this.button, this.image);
     this.mount = element('div', 'mount', this.frame.dom, this.sending);
     this.notes = element('div', '', this.failed, this.caption);
     this.dom = element('figure', '', this.mount, this.footer);
@@ -84,7 +84,7 @@ export class PhotoView implements NodeView {
   setLabels(words: PageLabels | undefined): void {
     this.words = words;
     if (!words) return;
-    this.print.ariaLabel = this.attrs.caption || words.photo;
+    this.button.ariaLabel = this.attrs.caption || words.photo;
     this.caption.textContent = this.attrs.caption ?? '';
     this.badge.textContent = this.attrs.cover ? words.cover : '';
     this.cancel.ariaLabel = words.cancelUpload;

@@ -139,7 +139,7 @@ export class PhotoViews {
   }
 
   focus(mediaId: string): void {
-    this.views.get(mediaId)?.print.focus({ preventScroll: true });
+    this.views.get(mediaId)?.button.focus({ preventScroll: true });
   }
 
   reveal(mediaId: string, coveredHeight: number): void {

@@ -27,7 +27,7 @@ export function applyPageTheme(
   };
   for (const [name, value] of Object.entries(variables)) page.style.setProperty(`--${name}`, value);
   page.style.colorScheme = isDark ? 'dark' : 'light';
-  page.classList.add('dressed');
+  page.classList.add('themed');
 }
 
 const font = (weight: 400 | 700, { fontSize, lineHeight }: TypeSize, family: 'text' | 'plain'): string =>
@@ -41,7 +41,7 @@ const headRules = {
   textarea: `grid-area: 1 / 1; width: 100%; margin: 0; padding: 0; border: 0; outline: 0; resize: none;
     overflow: hidden; overflow-wrap: inherit; font: inherit; color: inherit; text-align: inherit; background: none;`,
   'textarea::placeholder': 'color: var(--muted); opacity: 1;',
-  '.title-fault': `color: var(--danger); ${font(400, typeScale.meta, 'plain')}`,
+  '.title-error': `color: var(--danger); ${font(400, typeScale.meta, 'plain')}`,
   '.part > :not(.part-heading)': 'display: none;',
   '.part .part-heading': `margin-bottom: ${space.md}px; color: var(--accent); ${font(700, postType.subheading, 'text')}`,
   '.chips': `display: flex; column-gap: ${space.sm}px; margin-bottom: ${space.xs}px;`,
@@ -55,7 +55,7 @@ const headRules = {
   '.opening-framed .chips': 'justify-content: center;',
   '.opening-cover .chips': `margin-bottom: ${-space.xs}px;`,
   '.opening-cover .pill': 'color: #fff; background: rgb(0 0 0 / 0.45);',
-  '.opening-cover .title-fault': 'color: inherit;',
+  '.opening-cover .title-error': 'color: inherit;',
   '.opening-cover textarea::placeholder': 'color: #ffffffe6;',
 };
 
@@ -88,11 +88,11 @@ const photoRules = {
   '.ends-row': `margin-bottom: ${postSpacing.block}px;`,
   '.mount': `position: absolute; z-index: 1; left: var(--left); top: var(--top); width: var(--width);
     height: var(--height); touch-action: pan-y;`,
-  '.print': 'overflow: hidden; isolation: isolate; background: var(--fill);',
-  '.print:active': 'opacity: 0.85;',
-  '.print img': 'position: absolute; background: var(--paper); pointer-events: none;',
-  '.print img:not([src])': 'visibility: hidden;',
-  '.ProseMirror-focused .ProseMirror-selectednode:not(.chosen) .print':
+  '.photo-button': 'overflow: hidden; isolation: isolate; background: var(--fill);',
+  '.photo-button:active': 'opacity: 0.85;',
+  '.photo-button img': 'position: absolute; background: var(--paper); pointer-events: none;',
+  '.photo-button img:not([src])': 'visibility: hidden;',
+  '.ProseMirror-focused .ProseMirror-selectednode:not(.chosen) .photo-button':
     'box-shadow: 0 0 0 2px var(--ground), 0 0 0 4px var(--accent);',
   '.captions': 'display: flex;',
   '.captions > * > :not(:last-child) > figcaption::before': 'content: var(--topCaption);',
@@ -167,5 +167,5 @@ export const pageStyles = Object.entries({
   ...decorRules,
 })
   .map(([selector, rule]) => `.post-page ${selector} { ${rule} }`)
-  .concat('.post-page:is(.unseen, :not(.dressed)) { visibility: hidden; }')
+  .concat('.post-page:is(.unseen, :not(.themed)) { visibility: hidden; }')
   .join('\n');

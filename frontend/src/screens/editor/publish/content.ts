@@ -1,7 +1,7 @@
 import { bodyLimits, photoLayoutAttrs } from '@porchlight/common/contracts/postBody';
 import { postContent, type Post, type PostContent } from '@porchlight/common/contracts/posts';
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
+import { digestOf as digestOfText } from '../../../services/draftSync/records';
 import { draftOfPost, type Draft } from '../../../services/stores/drafts';
 import { AppError } from '../../../utils/errors';
 
@@ -47,5 +47,4 @@ const writingOf = ({ title, body, date, themeId, look, link, partOf }: Draft): u
 export const matchesPost = (draft: Draft, post: Post): boolean =>
   isEqual(writingOf(draft), writingOf(draftOfPost(post)));
 
-export const digestOf = (content: DraftContent): Promise<string> =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(content));
+export const digestOf = (content: DraftContent): Promise<string> => digestOfText(JSON.stringify(content));

@@ -97,12 +97,12 @@ async function startNewPost(session: DraftSession): Promise<Outcome> {
   return { result: 'again' };
 }
 
-const partRefusals: (ErrorCode | undefined)[] = ['mainPostGone', 'closedToParts', 'tooManyParts'];
+const partErrorCodes: (ErrorCode | undefined)[] = ['mainPostGone', 'closedToParts', 'tooManyParts'];
 
 /** A part that its post cannot take is offered as a post of its own. A custom theme may be someone else's. */
-async function publishAlone(session: DraftSession, refusal: unknown): Promise<Outcome> {
-  if (!session.isOpen) throw refusal;
-  if (!(await askAboutRefusedPart(refusal))) return { result: 'stopped' };
+async function publishAlone(session: DraftSession, error: unknown): Promise<Outcome> {
+  if (!session.isOpen) throw error;
+  if (!(await askAboutRefusedPart(error))) return { result: 'stopped' };
   const theme = !(session.draft.themeId in blogLooks) && {
     themeId: defaultBlogThemeId,
     look: defaultBlogLook,
@@ -134,7 +134,7 @@ export async function sendDraft(session: DraftSession, draft: Draft): Promise<Ou
   try {
     if (!draft.version) post ??= await createPost(session, draft);
   } catch (error) {
-    if (partRefusals.includes(codeOf(error))) return publishAlone(session, error);
+    if (partErrorCodes.includes(codeOf(error))) return publishAlone(session, error);
     throw error;
   }
   if (!post) {

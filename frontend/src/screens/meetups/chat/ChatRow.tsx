@@ -12,7 +12,7 @@ import { Touchable } from '../../../components/Touchable';
 import { themedStyles, usePalette } from '../../../contexts/palette';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
 import { describeOption } from '../../../features/meetups/optionLabels';
-import { explainRefusal } from '../../../features/meetups/refusals';
+import { explainRejectedWrite } from '../../../features/meetups/rejectedWrites';
 import type { UnsentMessage } from '../../../services/outbox/format';
 import { useOutbox } from '../../../services/outbox/useOutbox';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
@@ -36,7 +36,7 @@ function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
       </Row>
     );
   return (
-    <Touchable onPress={() => explainRefusal(outbox, unsent)} style={styles.target}>
+    <Touchable onPress={() => explainRejectedWrite(outbox, unsent)} style={styles.target}>
       <Text variant="meta" tone="danger">
         {t('chat.notSent')}
       </Text>

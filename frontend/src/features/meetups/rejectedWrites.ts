@@ -11,7 +11,7 @@ const refusedWith = (outbox: Outbox, { kind, pollId }: Unsent): Unsent[] =>
   outbox.items.getState().filter((item) => item.refusal && item.kind === kind && item.pollId === pollId);
 
 /** Says why a poll's votes, answers or messages were turned down. Text stays until its writer deletes it. */
-export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<void> {
+export async function explainRejectedWrite(outbox: Outbox, refused: Unsent): Promise<void> {
   const { t } = i18n;
   const items = refusedWith(outbox, refused);
   const discard = (): void => items.forEach(({ id }) => outbox.discard(id));
@@ -41,7 +41,7 @@ export async function explainRefusal(outbox: Outbox, refused: Unsent): Promise<v
 }
 
 /** Reports each refusal once in a run of the app, on any screen: its poll may no longer open. */
-export function useRefusalNotices(): void {
+export function useRejectedWriteNotices(): void {
   const outbox = useOutbox();
   useEffect(() => {
     const told = new Set<string>();
@@ -51,7 +51,7 @@ export function useRefusalNotices(): void {
       // Waiting for the queue to empty lets one notice cover all that failed for one reason.
       if (!next || items.some(({ refusal }) => !refusal) || useFeedback.getState().question) return;
       for (const { id } of refusedWith(outbox, next)) told.add(id);
-      void explainRefusal(outbox, next);
+      void explainRejectedWrite(outbox, next);
     }
     // Deferred, since a question that replaces another clears the old one first.
     const soon = (): void => queueMicrotask(tellNext);
