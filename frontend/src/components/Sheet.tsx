@@ -37,10 +37,14 @@ export function Sheet({
   const [stage, setStage] = useState<'gone' | 'showing' | 'dismissing'>('gone');
   if (open && stage !== 'showing') setStage('showing');
 
-  const finish = (): void => {
-    setStage('gone');
-    onGone?.();
-  };
+  const finish = (): void => setStage('gone');
+  // Told only once the modal has unmounted, or it would take back a focus that the next step gave away.
+  const reportGone = useEffectEvent(() => onGone?.());
+  const wasShowing = useRef(false);
+  useEffect(() => {
+    if (stage === 'gone' && wasShowing.current) reportGone();
+    wasShowing.current = stage !== 'gone';
+  }, [stage]);
   // Only iOS takes time to dismiss a modal.
   const dismiss = useEffectEvent(() => (Platform.OS === 'ios' ? setStage('dismissing') : finish()));
   const leaving = !open && stage === 'showing';
