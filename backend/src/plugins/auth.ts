@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { HttpError } from '../lib/errors';
+import { FairQueue } from '../lib/queues';
 import { networkOf } from '../routes/serve';
 import { findViewer, type Viewer } from '../services/sessions';
 import { RateCounter } from './rateLimit';
@@ -18,6 +19,8 @@ declare module 'fastify' {
 }
 
 const MAX_THROTTLED_WAITING = 200;
+/** One client's burst waits here, and not ahead of everyone else in the line for a database connection. */
+const LOOKUPS_PER_TOKEN = 6;
 
 const offeredToken = new RegExp(`^${realtimeProtocol}, *(\\S+)$`);
 
@@ -32,11 +35,13 @@ export const sessionTokenOf = ({ headers }: FastifyRequest): string | undefined 
 function tokenChecker(context: Context): (request: FastifyRequest, token: string) => Promise<Viewer> {
   const badTokens = new RateCounter();
   const oneAtATime = pLimit(1);
+  const byToken = new FairQueue({ budgetPerUser: LOOKUPS_PER_TOKEN });
   return async (request, token) => {
     const isThrottled =
       !badTokens.isEmpty && badTokens.of(networkOf(request)) >= context.settings.WRITES_PER_MINUTE;
     if (isThrottled && oneAtATime.pendingCount >= MAX_THROTTLED_WAITING) throw new HttpError(429, 'tooFast');
-    const viewer = await (isThrottled ? oneAtATime(findViewer, context, token) : findViewer(context, token));
+    const lookUp = (): Promise<Viewer | undefined> => findViewer(context, token);
+    const viewer = await (isThrottled ? oneAtATime(lookUp) : byToken.run(token, lookUp));
     if (viewer) return viewer;
     badTokens.add(networkOf(request));
     throw isThrottled ? new HttpError(429, 'tooFast') : new HttpError(401, 'signedOut');

@@ -3,14 +3,15 @@ import { setImmediate } from 'node:timers/promises';
 import { SECOND } from '@porchlight/common/durations';
 import type { FastifyInstance } from 'fastify';
 
-const READ_PER_TURN = 10;
+const READ_PER_TURN = 30;
 const MAX_WAIT = SECOND;
 /** In milliseconds. Once other work makes turns this long, holding every connection back gains nothing. */
 const LONG_TURN = 8;
 
 /**
  * Node accepts one connection in each turn of the event loop, so whoever connects just behind one client's burst
- * would wait for most of its work. Instead, a burst is accepted unread while turns are short, then read newest first.
+ * would wait for most of its work. Instead, a burst is accepted unread while turns are short, then read from
+ * both ends, where those who came just before or after it are.
  */
 export function acceptBurstsFirst({ server }: FastifyInstance): void {
   const unread: Socket[] = [];
@@ -25,7 +26,8 @@ export function acceptBurstsFirst({ server }: FastifyInstance): void {
       const isBurstOver = unread.length === seen;
       const count =
         now > deadline ? Infinity : isBurstOver ? READ_PER_TURN : Number(now - turnStart > LONG_TURN);
-      for (const socket of unread.splice(Math.max(0, unread.length - count))) socket.resume();
+      for (let read = 0; read < count && unread.length > 0; read++)
+        (read % 2 ? unread.shift() : unread.pop())?.resume();
       seen = unread.length;
     }
   }
