@@ -138,6 +138,26 @@ test('the app gets over a lost ack and a silent socket, and a refused session re
   await expect(page.getByText('Your session has ended')).toBeVisible();
 });
 
+test('a chat stays at its first unread message when an older page arrives as it opens', async ({
+  server,
+  open,
+}) => {
+  const { mo, ana, poll } = await meet(server);
+  for (let number = 1; number <= 100; number++) {
+    const { sequence } = await say(ana, poll, `Line ${number}`);
+    if (number === 51) await mo.call(chatApi.markRead, { params: poll, body: { sequence } });
+  }
+  const page = await open(mo, 'settings');
+  // FlashList's opening moment lasts 100 ms, which is stretched so that the page always arrives within it.
+  await page.addInitScript(`{
+    const usual = setTimeout;
+    window.setTimeout = (work, delay, ...rest) => usual(work, delay === 100 ? 3000 : delay, ...rest);
+  }`);
+  await page.goto(`/app/${pathTo(poll)}`);
+  await expect(page.locator('[aria-owns]')).toHaveAttribute('aria-owns', /^(\S+ ){99}\S+$/);
+  await expect(page.getByText('New messages')).toBeInViewport();
+});
+
 test('on a small phone, a long chat pages back, pulls up, and leaves text that is being composed alone', async ({
   server,
   open,

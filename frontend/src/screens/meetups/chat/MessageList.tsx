@@ -31,9 +31,11 @@ export function MessageList({ lines, targetId, onHold, onSeen, onNearOldest, new
   const list = useRef<FlashListRef<ChatLine>>(null);
   const lastOffset = useRef(0);
   const isMeasured = useRef(false);
-  const [openingIndex] = useState(() =>
-    lines.findIndex(({ id, startsUnread }) => (targetId ? id === targetId : startsUnread)),
+  const [openingId] = useState(
+    () => lines.find(({ id, startsUnread }) => (targetId ? id === targetId : startsUnread))?.id,
   );
+  // FlashList holds on to this index for a moment, in which an older page may arrive.
+  const openingIndex = lines.findIndex(({ id }) => id === openingId);
   const [isFollowing, setFollowing] = useState(openingIndex < 0);
   const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   const keepUp = (): void => void (isFollowing && toEnd());
