@@ -29,10 +29,10 @@ for (const [name, tour] of toursWith(wanted)) {
         for (const { name, viewport, colorScheme } of variants.toReversed()) {
           await app.page.setViewportSize(viewport);
           await app.page.emulateMedia({ colorScheme });
-          // Another width draws another grid, which asks for the month again.
-          if (scene === 'month-failed') await app.find('general.retry').waitFor();
           if (reader === 'large') await app.settle().then(() => enlargeText(app.page));
           await app.settle();
+          // Another width draws another grid, which asks for the month again.
+          if (scene === 'month-failed') await app.find('general.retry').waitFor();
           await app.picture(pictureFile(scene, name));
         }
       },

@@ -70,12 +70,8 @@ export const DottedDay = memo(function DottedDay({
         styles.day,
         note !== undefined && styles.withNote,
         band && [
-          {
-            backgroundColor: accentWash,
-            borderColor: accent,
-            borderWidth: 1,
-            paddingTop: note === undefined ? 0 : 2,
-          },
+          styles.band,
+          { backgroundColor: accentWash, borderColor: accent, paddingTop: note === undefined ? 0 : 2 },
           !band.starts && styles.joinsPrevious,
           !band.ends && styles.joinsNext,
         ],
@@ -107,6 +103,7 @@ const styles = StyleSheet.create({
   day: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', paddingTop: 1, borderRadius: radius.sm },
   // A note must stand nearer to its own number than to next week's.
   withNote: { height: 48, marginBottom: 4, paddingTop: 3 },
+  band: { borderWidth: 1 },
   joinsPrevious: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   joinsNext: { borderRightWidth: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
