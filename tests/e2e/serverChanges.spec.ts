@@ -9,6 +9,9 @@ import { releases } from '../support/releases';
 import { editorOn } from './support/editor';
 import { expect, test } from './support/fixtures';
 
+// Each starts whole servers, which side by side would take more connections than PostgreSQL allows by default.
+test.describe.configure({ mode: 'default' });
+
 let site: Site;
 test.afterEach(() => site.stop());
 
