@@ -37,7 +37,7 @@ export function settle<Data>(status: number, data: unknown, token = connection?.
   onlineManager.setOnline(!unreachable);
   if (unreachable) throw new AppError('unreachable');
   if (status < 400) return data as Data;
-  // A late errorBody of an earlier session must not end the present one.
+  // A late refusal of an earlier session must not end the present one.
   if (status === 401 && token && token === connection?.token) connection.onRefused();
   throw new AppError(errorBody?.code ?? (status === 413 ? 'tooLarge' : 'serverFault'), status, errorBody);
 }
