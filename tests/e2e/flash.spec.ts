@@ -173,13 +173,14 @@ test('selected photos are downloaded, removed early, and kept in a post', async 
   await button(page, 'Save').click();
   await expect.poll(() => downloads).toEqual([expect.stringMatching(/^Porchlight-\w+\.jpg$/)]);
 
-  // The tile is tapped before the grid has been redrawn for selecting.
+  // Tiles are made anew a moment after a selection begins or ends. This one is tapped within that moment.
+  const plainTile = page.getByRole('button', { name: /^Photo by/ }).first();
   await button(page, 'Select').evaluate(
     async (select: HTMLElement, tile) => {
       await select.click();
       (tile as HTMLElement).click();
     },
-    await tiles(page).first().elementHandle(),
+    await plainTile.elementHandle(),
   );
   await expect(page.getByText('1 selected')).toBeVisible();
   await button(page, 'Remove').click();
