@@ -4,6 +4,7 @@ import { posts } from '@porchlight/backend/models/posts';
 import { detachParts } from '@porchlight/backend/services/posts/parts';
 import { commentsApi, postCommentsApi } from '@porchlight/common/contracts/comments';
 import { flashApi } from '@porchlight/common/contracts/flash';
+import { groupsApi } from '@porchlight/common/contracts/groups';
 import { meApi } from '@porchlight/common/contracts/me';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
@@ -358,4 +359,27 @@ test("a post's parts are bounded in size together, since it is read whole", asyn
     statuses.push((await kai.attempt(postsApi.create, { body: { groupId, partOf: post.id, body } })).status);
   expect(statuses).toEqual([201, 201, 201, 201, 413]);
   expect((await kai.attempt(postsApi.update, { params: part, body: { version: 1, body } })).status).toBe(413);
+});
+
+test("a friend's part makes its post unread again, once, for all but whoever wrote that part", async () => {
+  const { mo, ana, kai, groupId, post } = await cabinWeekend();
+  const unread = () =>
+    Promise.all(
+      [mo, ana, kai].map(async (person) => [
+        (await person.call(postsApi.list, { query: { groupId } })).items[0].unread,
+        (await person.call(groupsApi.list)).items[0].unread.blog,
+      ]),
+    );
+  const [isNew, isRead] = [
+    [true, 1],
+    [false, 0],
+  ];
+  expect(await unread()).toEqual([isNew, isNew, isNew]);
+  for (const person of [mo, ana, kai]) await person.call(postsApi.markRead, { params: post });
+  expect(await unread()).toEqual([isRead, isRead, isRead]);
+
+  const part = await addPart(kai, post, paragraph('One more thing.'));
+  expect(await unread()).toEqual([isNew, isNew, isRead]);
+  await kai.call(postsApi.remove, { params: part });
+  expect(await unread()).toEqual([isRead, isRead, isRead]);
 });

@@ -1,5 +1,6 @@
 import { groupLimits } from '@porchlight/common/contracts/groups';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { literal } from '../database/sql';
 import { chatMessages, isMessageKept, pollReads } from '../models/chat';
 import { flashPhotos, flashReads } from '../models/flash';
@@ -7,7 +8,7 @@ import { memberships, profiles } from '../models/groups';
 import { polls } from '../models/polls';
 import { postReads, posts } from '../models/posts';
 import { ofMembership } from './access';
-import { isShown } from './visibility';
+import { isPostShown, isShown } from './visibility';
 
 // Each count looks at the newest rows only, and finds each read marker by its key. With a join or NOT EXISTS,
 // the planner may read a group's whole history, or all that the member ever read.
@@ -59,20 +60,29 @@ export const unreadMessages = (pollId: SQLWrapper, member: Member, limit: number
     order by ${chatMessages.sequence} desc limit ${literal(limit)}
   ) as ${chatMessages} where ${isMessageKept} and ${isNewsTo(member, chatMessages.profileId, chatMessages.sentAt)}`;
 
-/** Of the selected post. */
+const parts = alias(posts, 'parts');
+
+const isWritingUnread = (
+  member: Member,
+  { id, authorProfileId, createdAt }: typeof posts | typeof parts,
+): SQL => sql`(${isPostUnseen(id, member.userId)} and ${isNewsTo(member, authorProfileId, createdAt)})`;
+
+/** Of the selected post. A friend's part makes it unread again, also for its writer. */
 export const isPostUnread = (member: Member): SQL<boolean> =>
-  sql`(${isPostUnseen(posts.id, member.userId)} and ${isNewsTo(member, posts.authorProfileId, posts.createdAt)})`;
+  sql`(${isWritingUnread(member, posts)} or (${posts.partProfileIds} is not null and (
+    select true from ${posts} as ${parts}
+    where ${parts.partOf} = ${posts.id} and ${isShown(parts.authorProfileId)} and ${isWritingUnread(member, parts)}
+    limit 1) is not null))`;
 
 const { groupId, userId, joinedAt } = memberships;
 const most = literal(groupLimits.unread);
 
 const unreadPosts = sql`
   select from (
-    select ${posts.id}, ${posts.authorProfileId}, ${posts.createdAt} from ${posts}
-    where ${posts.groupId} = ${groupId} and ${posts.createdAt} >= ${joinedAt} and ${posts.partOf} is null
-      and ${isShown(posts.authorProfileId)}
+    select ${posts.id}, ${posts.partOf}, ${posts.authorProfileId}, ${posts.createdAt} from ${posts}
+    where ${posts.groupId} = ${groupId} and ${posts.createdAt} >= ${joinedAt} and ${isPostShown()}
     order by ${posts.createdAt} desc limit ${most}
-  ) as ${posts} where ${isPostUnread(memberships)}`;
+  ) as ${posts} where ${isWritingUnread(memberships, posts)} group by coalesce(${posts.partOf}, ${posts.id})`;
 
 const newestPolls = sql`(
   select ${polls.id}, ${polls.state}, ${polls.seriesSlot}, ${polls.creatorProfileId} from ${polls}
