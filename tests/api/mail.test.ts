@@ -3,6 +3,7 @@ import { memberships } from '@porchlight/backend/models/groups';
 import { sendDueMail } from '@porchlight/backend/notifications/mail/sending';
 import { subscriptionApi } from '@porchlight/common/contracts/calendarFiles';
 import { chatApi } from '@porchlight/common/contracts/chat';
+import { deletedGroupsApi } from '@porchlight/common/contracts/deletedGroups';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { mailApi } from '@porchlight/common/contracts/mail';
 import { meApi } from '@porchlight/common/contracts/me';
@@ -412,4 +413,82 @@ test("mail about a blocked person's meetup leaves out their note", async () => {
   expect(JSON.stringify(mails(jo))).toContain('Bring boots');
   expect(subjects(kai)).toEqual([expect.stringMatching(/^It's on/)]);
   expect(JSON.stringify(mails(kai))).not.toContain('Bring boots');
+});
+
+test('a repeat is named in its confirmation, and each later date is mailed once, to those who have not answered', async () => {
+  const {
+    ana,
+    friends: [ben, kai],
+    group,
+    plan,
+  } = await crew('Ben', 'Kai');
+  const first = await plan({ title: 'Chess' });
+  await ana.call(pollsApi.repeat, {
+    params: first,
+    body: { repeat: { frequency: 'weekly' }, zone: 'Europe/Berlin' },
+  });
+  await pass();
+  expect(mails(ben)).toMatchObject([{ text: expect.stringMatching(/settled the date/) }]);
+  expect(mails(ben)[0].text).toMatch(/Ana changed .*repeat/);
+
+  const { items } = await kai.call(pollsApi.meetups, { query: {} });
+  const second = { id: items[1].pollId };
+  await kai.call(pollsApi.attend, { params: second, body: { answer: 'no' } });
+  await passUntil('2027-01-23T07:59:00Z');
+  server.inbox.mails.length = 0;
+  await passUntil('2027-01-23T08:00:00Z');
+  await pass();
+  await passUntil('2027-01-24T12:00:00Z');
+  expect([subjects(ben), subjects(kai)]).toEqual([
+    [expect.stringMatching(/^It's on: Chess, Fri,? 29 Jan/)],
+    [],
+  ]);
+  expect(mails(ben)[0].text).not.toContain('settled');
+
+  await ana.call(pollsApi.endRepeat, { params: first });
+  await pass();
+  expect(mails(ben).map(eventIn)).toMatchObject([
+    { method: 'PUBLISH' },
+    { method: 'CANCEL', uid: eventIn(mails(ben)[0]).uid },
+  ]);
+  expect((await ana.call(pollsApi.list, { query: { groupId: group.id } })).items).toHaveLength(2);
+});
+
+test('a trip that is changed or cancelled while it lasts is mailed', async () => {
+  const {
+    ana,
+    friends: [ben],
+    plan,
+  } = await crew('Ben');
+  const trip = await plan({ zone: 'Europe/Berlin', options: [{ day: '2027-01-15', days: 7 }] });
+  await pass();
+  await passUntil('2027-01-17T12:00:00Z');
+  await ana.call(pollsApi.update, {
+    params: trip,
+    body: { changeOptions: [{ id: trip.options[0].id, place: 'Hotel' }] },
+  });
+  await pass();
+  await ana.call(pollsApi.cancel, { params: trip });
+  await pass();
+  expect(subjects(ben).map((subject) => subject.split(':')[0])).toEqual(["It's on", 'Changed', 'Cancelled']);
+});
+
+test('a group with a meetup ahead is mailed at once when it is deleted, and when it is back', async () => {
+  const {
+    ana,
+    friends: [ben],
+    group,
+    plan,
+  } = await crew('Ben');
+  const dinner = await plan();
+  await pass();
+  await ana.call(pollsApi.cancel, { params: dinner });
+  await ana.call(groupsApi.delete, { params: group });
+  await pass();
+  await ana.call(deletedGroupsApi.restore, { params: group });
+  await pass();
+  expect(mails(ben).slice(1)).toMatchObject([
+    { subject: 'The owner deleted Lake crew', text: expect.stringContaining('meetups are off') },
+    { subject: 'Lake crew is back' },
+  ]);
 });

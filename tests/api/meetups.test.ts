@@ -453,6 +453,129 @@ describe('a repeat', () => {
     await server.catchUp();
     expect(await startsOf(ana)).toEqual([2, 17].map(dayIn));
   });
+
+  async function weekly() {
+    server.clock.set('2027-01-11T12:00:00Z');
+    const { mo, ana, group } = await crew();
+    const first = await setDate(mo, group.id, {
+      start: '2027-01-15T18:00:00Z',
+      durationMin: 60,
+      place: 'Club',
+    });
+    await repeat(mo, first, { frequency: 'weekly' });
+    const all = async () =>
+      (await mo.call(pollsApi.list, { query: { groupId: group.id } })).items.toSorted((a, b) =>
+        a.options[0].start.localeCompare(b.options[0].start),
+      );
+    const shown = async () =>
+      (await all()).map(
+        ({ state, options: [{ start, place }] }) =>
+          `${start.slice(5, 13)} ${state === 'cancelled' ? 'off' : place}`,
+      );
+    async function changeAll(poll: Poll, option: object, rule = {}) {
+      await move(mo, poll, option);
+      expect((await repeat(mo, poll, { frequency: 'weekly', ...rule })).status).toBe(200);
+    }
+    async function passUntil(moment: string) {
+      server.clock.set(moment);
+      await makeDueOccurrences(server.context);
+    }
+    return { mo, ana, all, shown, changeAll, passUntil, dates: await all() };
+  }
+
+  test('a change to all keeps the answers, skips and own changes of the dates that stay', async () => {
+    const {
+      mo,
+      ana,
+      shown,
+      changeAll,
+      passUntil,
+      dates: [first, answered, skipped],
+    } = await weekly();
+    await attend(ana, answered, 'yes');
+    await edit(mo, answered, { title: 'The final' });
+    await mo.call(pollsApi.cancel, { params: skipped });
+    await edit(mo, first, { title: 'Chess', note: 'Bring a board' });
+    await changeAll(first, { start: '2027-01-15T19:00:00Z', place: 'Pub' });
+
+    expect(await read(ana, answered)).toMatchObject({
+      title: 'The final',
+      note: 'Bring a board',
+      attendance: { [ana.id]: 'yes' },
+      repeat: { frequency: 'weekly' },
+    });
+    expect((await chatOf(ana, answered)).map(({ event }) => event?.kind)).toEqual([
+      'title',
+      'time',
+      'place',
+      'note',
+    ]);
+    expect(await notices(ana, 'cancelled')).toHaveLength(1);
+    await passUntil('2027-01-16T12:00:00Z');
+    expect(await shown()).toEqual(['01-15T19 Pub', '01-22T19 Pub', '01-29T18 off', '02-05T19 Pub']);
+  });
+
+  test('a date that the new rule lacks is called off, and one far ahead is not made twice', async () => {
+    const {
+      ana,
+      all,
+      shown,
+      changeAll,
+      passUntil,
+      dates: [first, second],
+    } = await weekly();
+    await attend(ana, second, 'yes');
+    await changeAll(first, {}, { interval: 2 });
+    await attend(ana, (await all()).at(-1)!, 'yes');
+    await changeAll(first, {});
+    await passUntil('2027-01-30T12:00:00Z');
+    expect((await shown()).toSorted()).toEqual([
+      '01-15T18 Club',
+      '01-22T18 Club',
+      '01-22T18 off',
+      '01-29T18 Club',
+      '02-05T18 Club',
+      '02-12T18 Club',
+      '02-19T18 Club',
+    ]);
+  });
+
+  test('repeating again from an earlier date doubles none, whatever became of the repeat', async () => {
+    const {
+      mo,
+      all,
+      shown,
+      changeAll,
+      passUntil,
+      dates: [first, second],
+    } = await weekly();
+    await changeAll(second, { place: 'Pub' });
+    await changeAll(first, { place: 'Café' });
+    await mo.call(pollsApi.endRepeat, { params: (await all())[2] });
+    await changeAll(first, {});
+    await passUntil('2027-01-16T12:00:00Z');
+    expect(await shown()).toEqual(['01-15', '01-22', '01-29', '02-05'].map((day) => `${day}T18 Café`));
+  });
+
+  test("a meetup goes by its own zone's clock and days, wherever the owner is", async () => {
+    const {
+      mo,
+      ana,
+      all,
+      shown,
+      passUntil,
+      dates: [first],
+    } = await weekly();
+    const abroad = { zone: 'America/Los_Angeles' };
+    await mo.call(pollsApi.repeat, { params: first, body: { repeat: { frequency: 'weekly' }, ...abroad } });
+    await passUntil('2027-03-15T12:00:00Z');
+    expect((await shown()).slice(-3)).toEqual(['03-19T18 Club', '03-26T18 Club', '04-02T17 Club']);
+
+    const next = (await all()).at(-3)!;
+    await attend(ana, next, 'yes');
+    const saturdayMorning = await move(mo, next, { start: '2027-03-20T06:30:00Z' }, abroad);
+    expect((saturdayMorning.body as Poll).attendance).toEqual({});
+  });
 });
 
 test('the agenda pages through what needs me, what is coming and the rest, as the app sorts them', async () => {
@@ -495,4 +618,14 @@ test('the agenda pages through what needs me, what is coming and the rest, as th
     expect(positions).toHaveLength(45);
     expect(positions).toEqual(positions.toSorted((a, b) => rank(a) - rank(b) || a.order - b.order));
   }
+});
+
+test('a date that is added after the deadline asks for votes only if voting opens again', async () => {
+  const { mo, ana, group } = await crew();
+  const poll = await startPoll(mo, group.id, { options: [optionIn(9)], deadline: optionIn(2).start });
+  server.clock.advance(4 * DAY);
+  expect((await edit(mo, poll, { addOptions: [optionIn(10)] })).status).toBe(200);
+  expect(await notices(ana, 'newDates')).toEqual([]);
+  await edit(mo, poll, { addOptions: [optionIn(11)], deadline: null });
+  expect(await notices(ana, 'newDates')).toHaveLength(1);
 });

@@ -66,6 +66,8 @@ export const polls = pgTable(
     /** When a meetup's reminders are next looked at. No earlier one is owed. */
     remindersDueAt: instant(),
     seriesId: uuid().references(() => meetupSeries.id, { onDelete: 'set null' }),
+    /** The meetup that was first repeated. It outlasts the series, which takes it as its id. */
+    familyId: uuid(),
     /** Where its series put it, even if it has moved since. */
     seriesSlot: bigint({ mode: 'number' }),
     searchWords: tsvector().notNull(),
@@ -91,6 +93,9 @@ export const polls = pgTable(
     uniqueIndex('polls_once_per_slot')
       .on(table.seriesId, table.seriesSlot)
       .where(sql`${table.seriesId} is not null`),
+    index()
+      .on(table.familyId, table.seriesSlot)
+      .where(sql`${table.familyId} is not null`),
     index('polls_by_words').using('gin', partitionedWords(table, table.createdAt)),
   ],
 );

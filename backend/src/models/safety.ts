@@ -1,6 +1,6 @@
 import type { ReportKind } from '@porchlight/common/contracts/safety';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 import { groups } from './groups';
 import { users } from './users';
@@ -37,7 +37,7 @@ export const reports = pgTable(
     closedAt: instant(),
   },
   (table) => [
-    uniqueIndex('reports_one_open')
+    index('reports_open')
       .on(table.subjectId, table.kind, table.reporterId)
       .where(sql`${table.closedAt} is null`),
     index().on(table.reporterId, table.createdAt),

@@ -1,16 +1,19 @@
 import { DAY, HOUR } from '@porchlight/common/durations';
+import { REPEAT_NOTICE } from '@porchlight/common/rules/polls';
 import { meetupReminderMinutes, reminderKey, theDayBefore } from '@porchlight/common/rules/reminders';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type RowOf } from '../database/sql';
+import type { Timing } from '../models/eventShapes';
 import { memberships } from '../models/groups';
 import { pollOptions, polls } from '../models/polls';
 import { users } from '../models/users';
 import { nextTimeOfDay, reminderTimeOf, timingOfOption } from '../services/dates';
 import { loadPhoneReminders } from '../services/devices';
-import { mayAttend } from '../services/polls/conditions';
+import { attendanceOf, mayAttend } from '../services/polls/conditions';
 import { chosenReminders } from '../services/polls/reminders';
 import { instantOf } from '../services/repeats/wallClock';
+import { isShown, profilesBlockedBy } from '../services/visibility';
 import { notify, type NotificationInput } from './batches';
 import { REMINDER_GRACE } from './kinds';
 
@@ -19,8 +22,10 @@ const MEETUPS_AT_ONCE = 100;
 /** An hour before the digest, which then carries it. It makes no sound. */
 const MORNING_AFTER = 7 * HOUR;
 
+const OCCURRENCE_NOTICE_TIME = 9 * HOUR;
+
 interface Notice {
-  kind: 'meetupReminder' | 'morningAfter';
+  kind: 'confirmed' | 'meetupReminder' | 'morningAfter';
   userId: string;
   at: number;
   /** A person gets one notice for each of these. */
@@ -37,6 +42,9 @@ const dueMeetups = prepared('meetups_with_due_reminders', (db) => {
       pollId: polls.id,
       groupId: polls.groupId,
       zone: polls.zone,
+      createdAt: polls.createdAt,
+      creatorProfileId: polls.creatorProfileId,
+      isOccurrence: sql<boolean | null>`${polls.familyId} <> ${polls.id}`,
       dueAt: sql`${polls.remindersDueAt}`.mapWith(polls.remindersDueAt),
       option: { start, durationMin, day, days },
     })
@@ -57,10 +65,36 @@ const attendees = prepared('attendees_to_remind', (db) => {
     .where(and(eq(memberships.groupId, sql.placeholder('groupId')), mayAttend(pollId, memberships.userId)));
 });
 
-/** Every notice, past or coming, for those who are going or might. */
-async function noticesOf({ db }: Context, meetup: DueMeetup): Promise<Notice[]> {
-  if (!meetup.option) return [];
-  const timing = timingOfOption(meetup.option);
+const undecided = prepared('members_yet_to_answer', (db) =>
+  db
+    .select({ userId: users.id, zone: users.zone })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(memberships.groupId, sql.placeholder('groupId')),
+        isNull(attendanceOf(sql.placeholder('pollId'), users.id)),
+        isShown(sql`${sql.placeholder('creatorProfileId')}::uuid`, profilesBlockedBy(users.id)),
+      ),
+    ),
+);
+
+/** Nobody confirms a repeat's occurrence, so it is announced on the first morning that it asks for an answer. */
+async function announcementsOf({ db }: Context, meetup: DueMeetup, timing: Timing): Promise<Notice[]> {
+  if (!meetup.isOccurrence) return [];
+  return (await undecided(db).execute(meetup)).map(({ userId, ...member }): Notice => {
+    const zone = member.zone ?? meetup.zone ?? 'UTC';
+    const until = reminderTimeOf(timing, 0, zone);
+    const at = Math.max(
+      nextTimeOfDay(OCCURRENCE_NOTICE_TIME, until - REPEAT_NOTICE, zone),
+      Number(meetup.createdAt),
+    );
+    return { kind: 'confirmed', userId, at, about: meetup.pollId, until, isMailed: true };
+  });
+}
+
+/** Every reminder, past or coming, for those who are going or might. */
+async function remindersOf({ db }: Context, meetup: DueMeetup, timing: Timing): Promise<Notice[]> {
   return (await attendees(db).execute(meetup)).flatMap(({ userId, chosen, ...attendee }): Notice[] => {
     const zone = attendee.zone ?? meetup.zone ?? 'UTC';
     const reminders = meetupReminderMinutes(chosen, timing.allDay).map((minutes, index, all): Notice => {
@@ -103,7 +137,10 @@ async function give(context: Context, { pollId, groupId }: DueMeetup, notices: N
 }
 
 async function remindOf(context: Context, meetup: DueMeetup, now: number): Promise<void> {
-  const notices = await noticesOf(context, meetup);
+  const timing = meetup.option && timingOfOption(meetup.option);
+  const notices = timing
+    ? [...(await announcementsOf(context, meetup, timing)), ...(await remindersOf(context, meetup, timing))]
+    : [];
   const due = notices.filter(({ at, until }) => at >= Number(meetup.dueAt) && at <= now && now < until);
   if (due.length > 0) await give(context, meetup, due);
   const coming = notices.map(({ at }) => at).filter((at) => at > now);
@@ -113,7 +150,7 @@ async function remindOf(context: Context, meetup: DueMeetup, now: number): Promi
     .where(and(eq(polls.id, meetup.pollId), eq(polls.remindersDueAt, meetup.dueAt)));
 }
 
-/** Reminds of coming meetups, and asks for photos the morning after. */
+/** Announces repeats' occurrences, reminds of coming meetups, and asks for photos the morning after. */
 export async function remindOfMeetups(context: Context): Promise<void> {
   for (;;) {
     const now = context.clock.now();

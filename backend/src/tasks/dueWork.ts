@@ -12,7 +12,7 @@ export { returnToFirstProfiles } from '../services/groups/profiles';
 export { purgeDeletedGroups } from '../services/groups/deletion';
 export { forgetOldIdempotencyKeys } from '../services/idempotency';
 export { sweepPhotos } from '../services/media/sweep';
-export { makeDueOccurrences } from '../services/polls/repeating';
+export { makeDueOccurrences } from '../services/polls/occurrences';
 export { reviewSubscriptions } from '../services/premium/status';
 export { mailNewReports } from '../services/reports/operator';
 export { forgetClosedReports } from '../services/reports/reporting';

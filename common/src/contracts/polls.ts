@@ -263,7 +263,7 @@ export const pollsApi = {
   repeat: endpoint({
     method: 'PUT',
     path: '/polls/:id/repeat',
-    summary: 'Repeat a confirmed meetup as it is now, in place of any occurrences after it',
+    summary: 'Repeat a confirmed meetup as it is now. Later occurrences follow it, or are called off',
     params: byId,
     body: z.object({ repeat: meetupRepeat, zone }),
     response: poll,

@@ -1,9 +1,10 @@
 // Days are YYYY-MM-DD and months YYYY-MM, so both compare as text. Sums run in UTC, where every day is as long.
+import { ianaZone } from '@porchlight/common/contracts/fields';
 import { DAY } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import type { DayRange } from '@porchlight/common/rules/calendarLayout';
 import { spanOf, type Span } from '@porchlight/common/rules/clash';
-import { dayOf, daysBetween } from './dates';
+import { dayOf, daysBetween, deviceZone } from './dates';
 import { useNow } from './serverClock';
 
 /** A month is fetched with a margin, which must also lie in the years that the server takes. */
@@ -61,3 +62,13 @@ export function onDays<Item extends DayRange>(items: Item[], days: string[]): It
 export const onDay = <Item extends DayRange>(items: Item[], day: string): Item[] => onDays(items, [day]);
 
 export const useToday = (): string => dayOf(useNow());
+
+/** The date in another zone at a moment. For a zone that this device does not know, it is the date here. */
+export function dayInZone(moment: string, zone: string | null): string {
+  const here = dayOf(moment);
+  if (!zone || zone === deviceZone() || !ianaZone(zone)) return here;
+  const there = Number(
+    new Intl.DateTimeFormat('en', { timeZone: zone, day: 'numeric' }).format(new Date(moment)),
+  );
+  return [0, 1, -1, 2, -2].map((days) => addDays(here, days)).find((day) => numberOf(day) === there) ?? here;
+}

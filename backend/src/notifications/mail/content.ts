@@ -150,6 +150,14 @@ export async function newsContent(
   } as const;
   const button = (label: string): Block => ({ type: 'button', label, url: appUrl(context, pathOf(lead)) });
   const about = { title, when: lines[0] };
+  if (kind === 'groupDeleted' || kind === 'groupRestored') {
+    const news = newsOf(lead, recipient);
+    return {
+      subject: news,
+      blocks: [{ type: 'heading', text: news }, ...paragraphs(t(`mail.${kind}`)), button(t('mail.openApp'))],
+      footer: t('mail.because.member', { group: groupName }),
+    };
+  }
   if (!poll) {
     return {
       subject: t('mail.subjects.reminder', about),
@@ -191,7 +199,9 @@ export async function newsContent(
     };
   }
 
-  const settled = kind === 'confirmed' ? t('mail.settled', { name: actorNameOf(lead, t) }) : '';
+  const settled = kind === 'confirmed' && lead.actorName ? t('mail.settled', { name: lead.actorName }) : '';
+  // A confirmation shows the meetup as it is now, but for its repeat.
+  const changes = kind === 'changed' ? burst : burst.filter((row) => row.changes?.includes('repeat'));
   const subject = kind === 'confirmed' || kind === 'changed' ? kind : 'reminder';
   return {
     subject: kind === 'nudge' ? news : t(`mail.subjects.${subject}`, about),
@@ -199,7 +209,7 @@ export async function newsContent(
       cover,
       ...paragraphs(
         kind === 'nudge' && news,
-        ...(kind === 'changed' ? whatChanged(burst, recipient) : []),
+        ...whatChanged(changes, recipient),
         `${settled} ${whoIsGoing(poll.going, recipient)}`.trim(),
         poll.note,
       ),

@@ -1,6 +1,6 @@
 import type { MailTopic } from '@porchlight/common/contracts/mail';
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
-import { DAY } from '@porchlight/common/durations';
+import { DAY, MINUTE } from '@porchlight/common/durations';
 import { comingOptions } from '@porchlight/common/rules/polls';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -45,7 +45,11 @@ function isOutdated({ kind, lastAt, poll, occurrence }: Pending, now: number): b
   if (now - Number(lastAt) > MAX_AGE) return true;
   if (occurrence) return now > Math.max(Number(lastAt) + REMINDER_GRACE, Date.parse(occurrence.start));
   if (!poll) return false;
-  if (comingOptions(poll.options, now - REMINDER_GRACE).length === 0) return true;
+  const hasNotEnded = poll.options.some(
+    ({ start, durationMin }) => Date.parse(start) + durationMin * MINUTE > now,
+  );
+  const stillMatters = hasNotEnded && (kind === 'changed' || kind === 'cancelled');
+  if (!stillMatters && comingOptions(poll.options, now - REMINDER_GRACE).length === 0) return true;
   return poll.state === 'cancelled'
     ? kind !== 'cancelled'
     : poll.state !== 'open' && asksForVotes.includes(kind);

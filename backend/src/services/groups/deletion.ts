@@ -16,10 +16,12 @@ import { drafts } from '../../models/drafts';
 import { groups, memberships, suspendedMemberships } from '../../models/groups';
 import { media } from '../../models/media';
 import { notificationBatches as batches } from '../../models/notifications';
-import { polls } from '../../models/polls';
+import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
+import { mailTimeOf } from '../../notifications/mail/topics';
 import { lockUser } from '../access';
 import { announceChange } from '../announce';
+import { optionHasNotEnded } from '../polls/conditions';
 import { remindersReviewed } from '../polls/reminders';
 import type { Viewer } from '../sessions';
 import { forgetUnsharedPhoneTimes } from '../sharing/phoneTimes';
@@ -34,6 +36,17 @@ const subjectOf = (kind: NoticeKind, groupId: string): string => `${kind} ${grou
 const deletedBy = (userId: string): SQL | undefined =>
   and(eq(groups.ownerId, userId), isNotNull(groups.purgeAt));
 
+/** One that was cancelled counts, since that news goes with the memberships if it has not been mailed. */
+async function hasComingMeetup(tx: Queries, groupId: string, now: Date): Promise<boolean> {
+  const coming = await tx
+    .select({ id: polls.id })
+    .from(pollOptions)
+    .innerJoin(polls, and(eq(polls.id, pollOptions.pollId), eq(polls.confirmedOptionId, pollOptions.id)))
+    .where(and(eq(pollOptions.groupId, groupId), optionHasNotEnded(now)))
+    .limit(1);
+  return coming.length > 0;
+}
+
 /** Not left to a job, which could find the group erased. Those who muted it get only the inbox row. */
 async function notifyMembers(
   tx: Queries,
@@ -44,9 +57,17 @@ async function notifyMembers(
 ): Promise<void> {
   const about = kind === 'groupDeleted' ? { deletedGroup: { id, name } } : { groupId: id };
   const notice = { ...about, kind, subject: subjectOf(kind, id), firstAt: at, lastAt: at, deliverAt: at };
+  const mail = (await hasComingMeetup(tx, id, at))
+    ? { mailTopic: 'meetups' as const, mailAt: mailTimeOf('meetups', at, null) }
+    : { mailAt: at };
   const rows = members
     .filter(({ role }) => role !== 'owner')
-    .map(({ userId, muted }) => ({ ...notice, recipientId: userId, sent: muted, mailAt: muted ? null : at }));
+    .map(({ userId, muted }) => ({
+      ...notice,
+      recipientId: userId,
+      sent: muted,
+      ...(muted ? { mailAt: null } : mail),
+    }));
   if (rows.length > 0) await tx.insert(batches).values(rows);
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@porchlight/common/durations';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Database, Queries } from '../../database/connect';
+import type { Queries } from '../../database/connect';
 import { prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
 import { attendance, pollOptions, polls, votes } from '../../models/polls';
@@ -97,7 +97,7 @@ function eventsOf(
 
 /** Stores a meetup and its option as they now should be. False if it has been revised since it was read. */
 export async function changeMeetup(
-  db: Database,
+  db: Queries,
   poll: PollRow,
   chosen: Option,
   diff: PollDiff,

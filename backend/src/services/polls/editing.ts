@@ -72,7 +72,8 @@ async function changeOpenOptions(
     if (isMoved) await tx.delete(votes).where(eq(votes.optionId, after.id));
   }
   await insertOptions(tx, poll, added, now);
-  if (added.length === 0 && !changed.some(({ isMoved }) => isMoved)) return;
+  const isClosed = poll.deadline && poll.deadline <= now;
+  if (isClosed || (added.length === 0 && !changed.some(({ isMoved }) => isMoved))) return;
   const { id: pollId, groupId, version } = poll;
   await recordActivity(tx, { kind: 'optionsAdded', groupId, pollId, version, actorProfileId: profileId });
 }
@@ -92,7 +93,7 @@ async function tryEdit(
   if ([diff.fields, diff.added, diff.changed, diff.removedIds].flat().length === 0) return true;
 
   const { title = poll.title, note = poll.note, deadline = poll.deadline?.toISOString() } = changes;
-  const zone = changes.zone ?? poll.zone ?? viewer.zone;
+  const zone = poll.zone ?? changes.zone ?? viewer.zone;
   const actor = { profileId: access.profileId, language: viewer.language, now, zone };
   const columns = {
     title,
@@ -108,8 +109,9 @@ async function tryEdit(
   return context.db.transaction(async (tx) => {
     const locked = await lockPoll(tx, pollId);
     if (locked.revision !== poll.revision) return false;
-    await changeOpenOptions(tx, locked, diff, actor);
-    await revisePoll(tx, locked, { ...columns, deadline: deadline ? new Date(deadline) : null });
+    const revised = { ...columns, deadline: deadline ? new Date(deadline) : null };
+    await changeOpenOptions(tx, { ...locked, ...revised }, diff, actor);
+    await revisePoll(tx, locked, revised);
     return true;
   });
 }

@@ -1,30 +1,32 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { pollLimits, type MeetupRepeat, type Poll } from '@porchlight/common/contracts/polls';
 import { DAY, MINUTE } from '@porchlight/common/durations';
+import { isSameTime } from '@porchlight/common/rules/polls';
 import { monthlyChoices } from '@porchlight/common/rules/repeatDays';
-import { and, eq, exists, gt, inArray, isNull, lte, notExists } from 'drizzle-orm';
+import { and, eq, gt, inArray, notExists } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { found, HttpError, invalidField } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { chatMessages } from '../../models/chat';
-import { groups } from '../../models/groups';
+import { notificationBatches as batches } from '../../models/notifications';
 import { attendance, meetupSeries, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { recordActivity } from '../activities';
 import { announceChange } from '../announce';
 import { lockGroup } from '../groups/membership';
 import { buildRecurrence } from '../repeats/recurrence';
-import { seekSlots } from '../repeats/slots';
-import { dateOf, instantOf, wallOf } from '../repeats/wallClock';
+import { slotsBetween } from '../repeats/slots';
+import { dateOf, instantOf, midnightOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
+import { changeMeetup } from './changeMeetup';
+import { diffPoll, trackEdits } from './changes';
 import { reportChanges, type Actor } from './chatEvents';
-import { confirmedOn, insertOptions, loadOptions, pollSearchWords, wholeDays, type Option } from './options';
-import { announcePoll, getPoll, lockPoll, requirePollAccess, revisePoll, type PollRow } from './reading';
+import { makeOccurrences, optionAt, type Series } from './occurrences';
+import { loadOptions, pollSearchWords, type Option } from './options';
+import { getPoll, lockPoll, requirePollAccess, revisePoll, type PollRow } from './reading';
 import { requireRightToSettle } from './settling';
 
-type Series = typeof meetupSeries.$inferSelect;
 type Template = Pick<Series, 'title' | 'note' | 'place' | 'allDay' | 'recurrence'>;
 
 interface RepeatInput {
@@ -32,100 +34,12 @@ interface RepeatInput {
   zone: string;
 }
 
-/** Each occurrence has the same hours on its zone's clock, whatever the clocks do in between. */
-function optionAt({ place, allDay, recurrence: { zone, length } }: Series, slot: number): Option {
-  const id = randomUUID();
-  if (allDay) return { id, place, ...wholeDays(dateOf(slot), length / DAY, zone) };
-  const start = instantOf(slot, zone);
-  const minutes = Math.round((instantOf(slot + length, zone) - start) / MINUTE);
-  const durationMin = Math.min(Math.max(minutes, pollLimits.shortestMin), pollLimits.longestMin);
-  return { id, place, start: new Date(start).toISOString(), durationMin, day: null, days: null };
+async function chosenOption(tx: Queries, { id, confirmedOptionId }: PollRow): Promise<Option> {
+  return found((await loadOptions(tx, id)).find((option) => option.id === confirmedOptionId));
 }
 
-/** Call it with the series locked. A skipped or moved occurrence has had its slot, so none is made twice. */
-async function makeOccurrences(tx: Queries, series: Series, now: Date): Promise<void> {
-  const { id: seriesId, groupId, creatorProfileId, title, note, recurrence } = series;
-  const { zone, first, last } = recurrence;
-  const coming = seekSlots(recurrence, Math.max(first, now.getTime() - DAY), pollLimits.occurrencesAhead + 1)
-    .filter((slot) => instantOf(slot, zone) > now.getTime() && slot <= (last ?? Infinity))
-    .slice(0, pollLimits.occurrencesAhead);
-  for (const seriesSlot of coming.filter((slot) => slot > series.lastSlot)) {
-    const option = optionAt(series, seriesSlot);
-    const poll = { id: randomUUID(), groupId, creatorProfileId, title, note, zone, seriesId, seriesSlot };
-    await tx.insert(polls).values({
-      ...poll,
-      ...confirmedOn(option, now),
-      searchWords: pollSearchWords(series, [option]),
-      createdAt: now,
-    });
-    await insertOptions(tx, poll, [option]);
-    await announcePoll(tx, groupId, poll.id);
-  }
-  const [dueAt = null] = coming.map((slot) => new Date(instantOf(slot, zone)));
-  await tx
-    .update(meetupSeries)
-    .set({ dueAt, lastSlot: Math.max(series.lastSlot, ...coming) })
-    .where(eq(meetupSeries.id, seriesId));
-}
-
-export async function makeDueOccurrences({ db, clock }: Context): Promise<void> {
-  const now = clock.now();
-  const liveGroup = db
-    .select({ id: groups.id })
-    .from(groups)
-    .where(and(eq(groups.id, meetupSeries.groupId), isNull(groups.purgeAt)));
-  const isDue = and(lte(meetupSeries.dueAt, now), exists(liveGroup));
-  for (const { id } of await db.select({ id: meetupSeries.id }).from(meetupSeries).where(isDue)) {
-    await db.transaction(async (tx) => {
-      const [series] = await tx
-        .select()
-        .from(meetupSeries)
-        .where(and(eq(meetupSeries.id, id), isDue))
-        .for('no key update', { skipLocked: true });
-      if (series) await makeOccurrences(tx, series, now);
-    });
-  }
-}
-
-/** Coming occurrences after this one go. Those that anyone has answered, changed or written about are cancelled. */
-async function endSeries(
-  tx: Queries,
-  { groupId, seriesId, seriesSlot }: PollRow,
-  { profileId, now }: Actor,
-): Promise<void> {
-  if (!seriesId || seriesSlot === null) return;
-  await tx
-    .select({ id: meetupSeries.id })
-    .from(meetupSeries)
-    .where(eq(meetupSeries.id, seriesId))
-    .for('update');
-  const isLater = and(
-    eq(polls.seriesId, seriesId),
-    gt(polls.seriesSlot, seriesSlot),
-    gt(polls.confirmedStart, now),
-    eq(polls.state, 'confirmed'),
-  );
-  const later = await tx.select({ id: polls.id }).from(polls).where(isLater).for('update');
-  const isUntouched = and(
-    inArray(
-      polls.id,
-      later.map(({ id }) => id),
-    ),
-    eq(polls.revision, 0),
-    notExists(tx.select().from(attendance).where(eq(attendance.pollId, polls.id))),
-    notExists(tx.select().from(chatMessages).where(eq(chatMessages.pollId, polls.id))),
-    notExists(tx.select().from(posts).where(eq(posts.linkedEntryId, polls.id))),
-  );
-  await tx.delete(polls).where(isUntouched);
-  for (const poll of await tx.select().from(polls).where(isLater)) {
-    await revisePoll(tx, poll, { state: 'cancelled' });
-    await recordActivity(tx, { kind: 'pollCancelled', groupId, pollId: poll.id, actorProfileId: profileId });
-  }
-  await tx.delete(meetupSeries).where(eq(meetupSeries.id, seriesId));
-  await announceChange(tx, { groupId }, 'polls', 'groups');
-}
-
-function templateOf(poll: PollRow, option: Option, { repeat, zone }: RepeatInput): Template {
+function templateOf(poll: PollRow, option: Option, input: RepeatInput): Template {
+  const [repeat, zone] = [input.repeat, poll.zone ?? input.zone];
   const { day, days, start, durationMin, place } = option;
   const first = day ? Date.parse(day) : Math.floor(wallOf(Date.parse(start), zone) / MINUTE) * MINUTE;
   if (repeat.monthlyBy && !monthlyChoices(dateOf(first)).includes(repeat.monthlyBy))
@@ -135,57 +49,142 @@ function templateOf(poll: PollRow, option: Option, { repeat, zone }: RepeatInput
   return { title: poll.title, note: poll.note, place, allDay: !!day, recurrence };
 }
 
-async function repeatsLike(
-  tx: Queries,
-  { seriesId, seriesSlot }: PollRow,
+const repeatsLike = (
+  { title, note, place, allDay, recurrence }: Series,
+  poll: PollRow,
   template: Template,
-): Promise<boolean> {
-  const [series] = seriesId ? await tx.select().from(meetupSeries).where(eq(meetupSeries.id, seriesId)) : [];
-  if (!series) return false;
-  const { title, note, place, allDay, recurrence } = series;
-  return isDeepStrictEqual(template, {
+): boolean =>
+  !!poll.seriesId &&
+  isDeepStrictEqual(template, {
     title,
     note,
     place,
     allDay,
-    recurrence: { ...recurrence, first: seriesSlot },
+    recurrence: { ...recurrence, first: poll.seriesSlot },
+  });
+
+/** Deletes the coming occurrences after this one that nobody has touched or been told of, and gives the other later ones. */
+async function clearLater(tx: Queries, { familyId, seriesSlot }: PollRow, now: Date): Promise<PollRow[]> {
+  if (!familyId || seriesSlot === null) return [];
+  const isLater = and(eq(polls.familyId, familyId), gt(polls.seriesSlot, seriesSlot));
+  const later = await tx.select({ id: polls.id }).from(polls).where(isLater).for('update');
+  const isUntouched = and(
+    inArray(
+      polls.id,
+      later.map(({ id }) => id),
+    ),
+    gt(polls.confirmedStart, now),
+    eq(polls.revision, 0),
+    notExists(tx.select().from(attendance).where(eq(attendance.pollId, polls.id))),
+    notExists(tx.select().from(chatMessages).where(eq(chatMessages.pollId, polls.id))),
+    notExists(tx.select().from(posts).where(eq(posts.linkedEntryId, polls.id))),
+    notExists(tx.select().from(batches).where(eq(batches.pollId, polls.id))),
+  );
+  await tx.delete(polls).where(isUntouched);
+  return tx.select().from(polls).where(isLater).orderBy(polls.seriesSlot);
+}
+
+const isComing = ({ state, confirmedStart }: PollRow, now: Date): boolean =>
+  state === 'confirmed' && Number(confirmedStart) > Number(now);
+
+/** It leaves the family, so that a later repeat does not take it for a skipped date. */
+async function callOff(tx: Queries, poll: PollRow, { profileId, now }: Actor): Promise<void> {
+  if (!isComing(poll, now)) return;
+  await revisePoll(tx, poll, { state: 'cancelled', familyId: null });
+  await recordActivity(tx, {
+    kind: 'pollCancelled',
+    groupId: poll.groupId,
+    pollId: poll.id,
+    actorProfileId: profileId,
   });
 }
 
-/** Starts a series from a meetup. Gives nothing if the meetup repeats like this already. */
-async function startSeries(
+/** The series' coming slot on the day of an earlier series' slot. */
+function slotOnDayOf({ seriesSlot }: PollRow, { recurrence }: Series, now: Date): number | undefined {
+  const midnight = midnightOf(seriesSlot ?? 0);
+  return slotsBetween(recurrence, midnight, midnight + DAY).find(
+    (slot) => slot > recurrence.first && instantOf(slot, recurrence.zone) > now.getTime(),
+  );
+}
+
+/** Changes an occurrence as its series has changed, apart from what was changed about it alone. */
+async function followChange(
   tx: Queries,
   poll: PollRow,
-  input: RepeatInput,
+  { before, after, slot }: { before: Series; after: Series; slot: number },
   actor: Actor,
-): Promise<Series | undefined> {
-  const { now } = actor;
-  if (poll.state !== 'confirmed') throw new HttpError(409, 'notConfirmed');
-  const option = found((await loadOptions(tx, poll.id)).find(({ id }) => id === poll.confirmedOptionId));
-  const template = templateOf(poll, option, input);
-  if (await repeatsLike(tx, poll, template)) return undefined;
-  await endSeries(tx, poll, actor);
+): Promise<void> {
+  const options = await loadOptions(tx, poll.id);
+  const stored = found(options.find(({ id }) => id === poll.confirmedOptionId));
+  const { start, durationMin, day, days } = optionAt(after, slot);
+  const isOnTime = isSameTime(stored, optionAt(before, poll.seriesSlot ?? 0));
+  const time = isOnTime && (day && days ? { day, days } : { start, durationMin });
+  const title = poll.title === before.title ? after.title : poll.title;
+  const note = poll.note === before.note ? after.note : poll.note;
+  const place = stored.place === before.place ? after.place : stored.place;
+  const diff = diffPoll(poll, options, { title, note, changeOptions: [{ id: stored.id, place, ...time }] });
+  if (diff.fields.length + diff.changed.length === 0) return;
+  const words = { title, note, searchWords: pollSearchWords({ title, note }, diff.options) };
+  const changed = { ...poll, ...words, fieldEdits: trackEdits(poll, diff, {}) };
+  await changeMeetup(tx, changed, diff.changed[0]?.after ?? stored, diff, {
+    ...actor,
+    zone: after.recurrence.zone,
+  });
+}
 
-  const { groupId, creatorProfileId } = poll;
+async function insertSeries(
+  tx: Queries,
+  { id, familyId, groupId, creatorProfileId }: PollRow,
+  rules: Template & Pick<Series, 'repeat'>,
+  now: Date,
+): Promise<Series> {
   const limit = pollLimits.repeatsPerGroup;
-  if (
-    (await tx.$count(meetupSeries, and(eq(meetupSeries.groupId, groupId), gt(meetupSeries.dueAt, now)))) >=
-    limit
-  )
+  const isRunning = and(eq(meetupSeries.groupId, groupId), gt(meetupSeries.dueAt, now));
+  if ((await tx.$count(meetupSeries, isRunning)) >= limit)
     throw new HttpError(409, 'tooManyRepeats', { limit });
-  const lastSlot = template.recurrence.first;
-  const series = {
-    ...template,
-    id: randomUUID(),
-    groupId,
-    creatorProfileId,
-    repeat: input.repeat,
-    lastSlot,
-    dueAt: now,
-  };
+  const lastSlot = rules.recurrence.first;
+  const series = { ...rules, id: familyId ?? id, groupId, creatorProfileId, lastSlot, dueAt: now };
   await tx.insert(meetupSeries).values(series);
-  await makeOccurrences(tx, series, now);
   return series;
+}
+
+/** Later occurrences on the new series' days keep their answers, or stay skipped. The others are called off. */
+async function replaceSeries(
+  tx: Queries,
+  poll: PollRow,
+  input: RepeatInput | undefined,
+  actor: Actor,
+): Promise<void> {
+  const { now } = actor;
+  const isOwnSeries = eq(meetupSeries.id, poll.familyId ?? poll.id);
+  const [before] = await tx.select().from(meetupSeries).where(isOwnSeries).for('update');
+  if (input && poll.state !== 'confirmed') throw new HttpError(409, 'notConfirmed');
+  const template = input && templateOf(poll, await chosenOption(tx, poll), input);
+  if (template ? before && repeatsLike(before, poll, template) : !poll.seriesId) return;
+
+  const later = await clearLater(tx, poll, now);
+  await tx.delete(meetupSeries).where(isOwnSeries);
+  const after = template && (await insertSeries(tx, poll, { ...template, repeat: input.repeat }, now));
+  const taken = new Set<number>();
+  for (const occurrence of later) {
+    const slot = after && slotOnDayOf(occurrence, after, now);
+    if (!after || slot === undefined || taken.has(slot)) {
+      await callOff(tx, occurrence, actor);
+      continue;
+    }
+    taken.add(slot);
+    await tx.update(polls).set({ seriesId: after.id, seriesSlot: slot }).where(eq(polls.id, occurrence.id));
+    if (before && isComing(occurrence, now))
+      await followChange(tx, occurrence, { before, after, slot }, actor);
+  }
+  if (after) await makeOccurrences(tx, after, now);
+  await reportChanges(tx, poll, actor, [{ kind: after ? 'repeat' : 'repeatEnded' }]);
+  await revisePoll(tx, poll, {
+    familyId: after?.id,
+    seriesId: after?.id,
+    seriesSlot: after?.recurrence.first,
+  });
+  await announceChange(tx, { groupId: poll.groupId }, 'polls', 'groups');
 }
 
 /** Without an input, it ends the repeat. */
@@ -201,12 +200,7 @@ export async function setRepeat(
   await context.db.transaction(async (tx) => {
     // One group's repeats change in turn, since a change locks several polls and counts towards a limit.
     await lockGroup(tx, access.record.groupId);
-    const poll = await lockPoll(tx, pollId);
-    const series = input && (await startSeries(tx, poll, input, actor));
-    if (input ? !series : !poll.seriesId) return;
-    if (!series) await endSeries(tx, poll, actor);
-    await reportChanges(tx, poll, actor, [{ kind: series ? 'repeat' : 'repeatEnded' }]);
-    await revisePoll(tx, poll, { seriesId: series?.id, seriesSlot: series?.recurrence.first });
+    await replaceSeries(tx, await lockPoll(tx, pollId), input, actor);
   });
   return getPoll(context, viewer, pollId);
 }

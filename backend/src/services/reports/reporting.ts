@@ -23,14 +23,23 @@ export async function createReport(
   const now = context.clock.now();
   return context.db.transaction(async (tx) => {
     const { id: reporterId } = await lockUser(tx, viewer.id);
+    // Words that were edited since are a report of their own, so that both copies are kept.
+    const isRepeat = and(
+      eq(reports.subjectId, subjectId),
+      eq(reports.kind, kind),
+      eq(reports.reporterId, reporterId),
+      eq(reports.words, words),
+      isNull(reports.closedAt),
+    );
+    const [earlier] = await tx
+      .update(reports)
+      .set({ reason: reason || sql`${reports.reason}` })
+      .where(isRepeat)
+      .returning({ id: reports.id });
+    if (earlier) return earlier;
     const [report] = await tx
       .insert(reports)
       .values({ kind, subjectId, groupId, reporterId, authorId, words, reason, createdAt: now, mailAt: now })
-      .onConflictDoUpdate({
-        target: [reports.subjectId, reports.kind, reports.reporterId],
-        targetWhere: isNull(reports.closedAt),
-        set: { reason: reason || sql`${reports.reason}` },
-      })
       .returning({ id: reports.id });
     const limit = safetyLimits.reportsPerDay;
     const isFromToday = and(eq(reports.reporterId, reporterId), gt(reports.createdAt, later(now, -DAY)));

@@ -38,7 +38,8 @@ export const strings = {
   },
   repeat: {
     note: 'Each one is a meetup of its own, with its own answers and chat. The next few are made ahead.',
-    replaces: "The dates after this one start afresh, with this one's title, time, place and notes.",
+    replaces:
+      "Later dates take this one's title, time, place and notes. Those that stay on their day keep their answers, and skipped ones stay skipped.",
     skip: 'Skip this one',
     skipTitle: 'Skip {{day}}?',
     skipNote: "It comes off everyone's calendar. The other dates stay.",

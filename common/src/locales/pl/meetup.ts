@@ -46,7 +46,8 @@ export const strings = {
   },
   repeat: {
     note: 'Każde spotkanie ma własne odpowiedzi i czat. Kilka najbliższych powstaje z wyprzedzeniem.',
-    replaces: 'Kolejne terminy powstaną od nowa, z tytułem, godziną, miejscem i notatkami tego spotkania.',
+    replaces:
+      'Kolejne terminy przejmą tytuł, godzinę, miejsce i notatki tego spotkania. Te, które zostają w tym samym dniu, zachowają odpowiedzi, a pominięte pozostaną pominięte.',
     skip: 'Pomiń ten termin',
     skipTitle: 'Pominąć termin {{day}}?',
     skipNote: 'Zniknie z kalendarzy. Pozostałe terminy zostają.',

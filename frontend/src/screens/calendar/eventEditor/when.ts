@@ -1,10 +1,10 @@
 import type { Entry } from '@porchlight/common/contracts/calendar';
-import { day, ianaZone } from '@porchlight/common/contracts/fields';
+import { day } from '@porchlight/common/contracts/fields';
 import { HOUR, MINUTE } from '@porchlight/common/durations';
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import { dayOf, deviceZone, timeOf } from '../../../utils/dates';
-import { addDays, numberOf } from '../../../utils/days';
+import { dayOf, daysBetween, timeOf } from '../../../utils/dates';
+import { addDays, dayInZone } from '../../../utils/days';
 import type { TimeSlot } from '../../../utils/routes';
 import { serverNow } from '../../../utils/serverClock';
 import { readSlot } from '../../../utils/timeSlot';
@@ -71,10 +71,7 @@ export function timesOf(value: When): Times {
 
 /** How many days another zone's date is ahead of this device's when the event starts. */
 export function daysAheadIn(zone: string, { allDay, startDay, startTime }: When): number {
-  if (allDay || zone === deviceZone() || !ianaZone(zone)) return 0;
-  const start = dayjs(`${startDay}T${startTime}`).toDate();
-  const there = Number(new Intl.DateTimeFormat('en', { timeZone: zone, day: 'numeric' }).format(start));
-  return [0, 1, -1, 2, -2].find((days) => numberOf(addDays(startDay, days)) === there) ?? 0;
+  return allDay ? 0 : daysBetween(startDay, dayInZone(dayjs(`${startDay}T${startTime}`).toISOString(), zone));
 }
 
 /** The end moves along, so that the event keeps its length. */

@@ -1,21 +1,22 @@
-import type { Poll, PollChanges } from '@porchlight/common/contracts/polls';
+import type { OptionTime, Poll, PollChanges } from '@porchlight/common/contracts/polls';
 import { isSameTime } from '@porchlight/common/rules/polls';
 import type { TFunction } from 'i18next';
 import { confirm } from '../../../components/feedback';
 import { describeOption } from '../../../features/meetups/optionLabels';
 import { dateFormats } from '../../../utils/dates';
+import { dayInZone } from '../../../utils/days';
 import { joinFacts } from '../../../utils/text';
-import { firstDayOfOption } from './draftOptions';
 import type { PollInput } from './pollValues';
 
 /** Asks first if these edits would clear anyone's answers. */
 export async function confirmClearing(poll: Poll, edits: PollInput['edits'], t: TFunction): Promise<boolean> {
   const subject = poll.confirmedOptionId ? 'attendance' : 'votes';
+  const dayThere = ({ day, start }: OptionTime): string => day ?? dayInZone(start, poll.zone);
   const cleared = poll.options.filter((stored) => {
     const edit = edits.find(({ id }) => id === stored.id);
     const edited = { ...stored, ...(edit?.start && { day: null }), ...edit };
     return subject === 'attendance'
-      ? Object.keys(poll.attendance).length > 0 && firstDayOfOption(edited) !== firstDayOfOption(stored)
+      ? Object.keys(poll.attendance).length > 0 && dayThere(edited) !== dayThere(stored)
       : Object.keys(stored.answers).length > 0 && (edit?.isRemoved || !isSameTime(stored, edited));
   });
   if (cleared.length === 0) return true;

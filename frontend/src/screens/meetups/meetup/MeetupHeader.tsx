@@ -22,6 +22,7 @@ import { useDeletePollItem, usePollRights, useSharePoll } from '../../../feature
 import { useCancelPoll, useEndRepeat } from '../../../services/polls';
 import { space } from '../../../theme/scales';
 import { dayOf, useDates } from '../../../utils/dates';
+import { dayInZone } from '../../../utils/days';
 import { RepeatSheet } from './RepeatSheet';
 
 export function MeetupHeader({ saved: poll }: { saved: Poll }): ReactNode {
@@ -72,7 +73,12 @@ export function MeetupHeader({ saved: poll }: { saved: Poll }): ReactNode {
         <IconButton icon={EllipsisVertical} label={t('general.more')} onPress={() => setSheet('menu')} />
       </Header>
       <InlineError error={(isOn && cancelling.error) || (repeats && ending.error)} style={styles.error} />
-      <RepeatSheet poll={poll} day={day} open={sheet === 'repeat' && isOn} onClose={closeSheet} />
+      <RepeatSheet
+        poll={poll}
+        day={option?.day ?? dayInZone(option?.start ?? poll.createdAt, poll.zone)}
+        open={sheet === 'repeat' && isOn}
+        onClose={closeSheet}
+      />
       <MenuSheet
         open={sheet === 'menu'}
         onClose={closeSheet}

@@ -21,7 +21,7 @@ const keyOf = ({ frequency, interval = 1, monthlyBy = 'date' }: MeetupRepeat): s
 
 interface Props {
   poll: Poll;
-  /** The meetup's first day here. */
+  /** The meetup's first day in its own zone, whose clock the repeat keeps. */
   day: string;
   onClose(): void;
 }
