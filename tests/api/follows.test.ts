@@ -262,3 +262,37 @@ test('the address is in one column and in no reply, export, job or log, and goes
   await mo.call(meApi.delete, { query: {} });
   expect(await tablesWithSecret()).toEqual([]);
 });
+
+async function writeAbout(person: Person, title: string) {
+  const { id, occurrenceStart } = (await march(person)).find((entry) => entry.title === title)!;
+  const link = {
+    linkedEntryType: 'personal' as const,
+    linkedEntryId: id,
+    linkedOccurrenceStart: occurrenceStart,
+  };
+  await publish(person, (await person.gather('Lake crew')).id, link);
+}
+
+test("a calendar's new address takes over from the old one, with its posts and hidden imports", async () => {
+  const mo = await server.signUp('Mo');
+  const events = [match('Home', 10), match('Away', 12), match('Cup', 14)];
+  await importFile(mo, calendarFile(...events));
+  const old = await follow(mo, hosted(...events).url);
+  await writeAbout(mo, 'Away');
+  await follow(mo, hosted(match('Home', 11), events[1]).url);
+  await follow(mo, hosted(match('Choir', 20)).url);
+  await mo.call(followsApi.remove, { params: old });
+  expect(await shown(mo)).toEqual(['Home 11', 'Away 12', 'Choir 20']);
+  expect((await march(mo)).map(({ hasStory }) => hasStory)).toEqual([false, true, false]);
+});
+
+test('an event that cannot be read in one refresh keeps its last good copy, and its post', async () => {
+  const mo = await server.signUp('Mo');
+  const calendar = hosted(match('Home', 10), match('Away', 12));
+  const league = await follow(mo, calendar.url);
+  await writeAbout(mo, 'Away');
+  const before = await march(mo);
+  calendar.holds(match('Home', 10), vevent('UID:Away / SUMMARY:Away / DTSTART;TZID=Nowhere:20310312T180000'));
+  expect(await refresh(mo, league)).toMatchObject({ skipped: 1 });
+  expect(await march(mo)).toEqual(before);
+});

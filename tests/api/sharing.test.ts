@@ -49,6 +49,26 @@ async function busyIn(person: Person, { id }: { id: string }, query = {}) {
 }
 
 describe('busy times', () => {
+  test.each([
+    [{ start: at(2, 18), durationMin: 60 }, ['02T18 02T19', '16T18 16T19', '23T18 23T19', '30T17 30T18']],
+    [{ day: '2027-03-02' }, ['01T23 02T23', '15T23 16T23', '22T23 23T23', '29T22 30T22']],
+  ])('take in every date of a repeating meetup, %j, but a skipped one', async (option, busy) => {
+    const { mo, ana, group } = await friends();
+    const first = await startPoll(mo, group.id, {
+      options: [option as never],
+      confirmed: true,
+      zone: BERLIN,
+    });
+    await mo.call(pollsApi.repeat, {
+      params: first,
+      body: { repeat: { frequency: 'weekly' }, zone: BERLIN },
+    });
+    const { items } = await mo.call(pollsApi.meetups, { query: {} });
+    await mo.call(pollsApi.cancel, { params: { id: items[1].pollId } });
+    await share(ana, group);
+    expect(await busyIn(mo, group)).toEqual([busy]);
+  });
+
   test('are shared group by group, from switching on until switching off or leaving', async () => {
     const { mo, ana, group } = await friends();
     const other = await mo.gather('Choir', ana);

@@ -4,6 +4,7 @@ import { HttpError } from '../../lib/errors';
 import { calendarFollows, calendarImports, personalEvents } from '../../models/events';
 import type { StoredEvent } from '../../models/eventShapes';
 import { posts } from '../../models/posts';
+import { announceChange } from '../announce';
 import { contentHash } from '../ics/identity';
 import { loadSources } from '../ics/sources';
 import { loadEvents } from './store';
@@ -69,4 +70,30 @@ export async function supersedeImported(tx: Queries, userId: string): Promise<vo
       await supersede(inArray(personalEvents.id, untouched));
     }
   }
+}
+
+/** Someone who follows a calendar's new address, and then drops the old, keeps their posts' links and hidden imports. */
+export async function handOverFollow(tx: Queries, userId: string, followId: string): Promise<void> {
+  const { rows } = await tx.execute<{ id: string; twinId: string; heirId: string }>(sql`
+    select old.id, twin.id as "twinId", twin.import_id as "heirId" from ${personalEvents} old
+    join ${calendarImports} heir on heir.user_id = ${userId} and heir.id <> old.import_id
+      and heir.id in (select id from ${calendarFollows})
+    cross join lateral (select id, import_id from ${personalEvents}
+      where user_id = ${userId} and uid = replace(old.uid, ${followId}::text, heir.id::text) limit 1) twin
+    where old.import_id = ${followId}::uuid order by heir.created_at desc`);
+  const heirId = rows[0]?.heirId;
+  if (!heirId) return;
+  await tx
+    .update(personalEvents)
+    .set({ supersededBy: heirId })
+    .where(eq(personalEvents.supersededBy, followId));
+  const twins = JSON.stringify(rows.filter((row) => row.heirId === heirId));
+  const relinked = await tx
+    .update(posts)
+    .set({ linkedEntryId: sql`twin."twinId"` })
+    .from(sql`json_to_recordset(${twins}) as twin (id uuid, "twinId" uuid)`)
+    .where(and(eq(posts.linkedEntryId, sql`twin.id`), eq(posts.linkedEntryType, 'personal')))
+    .returning({ groupId: posts.groupId });
+  for (const groupId of new Set(relinked.map((post) => post.groupId)))
+    await announceChange(tx, { groupId }, 'posts');
 }

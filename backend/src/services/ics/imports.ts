@@ -8,6 +8,7 @@ import { found } from '../../lib/errors';
 import { AFTER_ALL, byTimeAndId, readCursor, toPage } from '../../lib/paging';
 import type { Serializable } from '../../lib/serializable';
 import { calendarFollows, calendarImports, eventSources, personalEvents } from '../../models/events';
+import { handOverFollow } from '../events/followed';
 import { changeCalendar } from '../events/store';
 import type { Viewer } from '../sessions';
 
@@ -48,6 +49,7 @@ export async function listImports(
 
 export function removeImport(context: Context, viewer: Viewer, importId: string): Promise<void> {
   return changeCalendar(context, viewer.id, async (tx) => {
+    await handOverFollow(tx, viewer.id, importId);
     const uids = tx
       .select({ uid: personalEvents.uid })
       .from(personalEvents)

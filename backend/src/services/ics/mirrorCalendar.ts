@@ -58,7 +58,8 @@ export async function mirrorCalendar(
   calendar: ReadCalendar,
   now: Date,
 ): Promise<void> {
-  const present = new Set<string>();
+  // An event that cannot be read this time keeps its last good copy.
+  const present = new Set(calendar.unreadUids.map((uid) => inFollow(importId, uid)));
   const merge: Merge = {
     ...{ tx, userId, importId, now },
     report: structuredClone(calendar.report),

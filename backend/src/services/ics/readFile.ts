@@ -40,6 +40,8 @@ export interface FileEvent {
 export interface ReadFile {
   name: string;
   events: FileEvent[];
+  /** The file has these, but nothing of them could be read. */
+  unreadUids: string[];
   report: ImportReport;
 }
 
@@ -131,11 +133,14 @@ export function readFile({ file, zone, untitled }: FileToRead, report = emptyRep
   }
 
   const events = new Map<string, FileEvent>();
+  const unreadUids: string[] = [];
   for (const [uid, sameUid] of byUid) {
-    for (const event of readEventsOfUid(uid, sameUid, clocks, untitled, report)) {
+    const read = readEventsOfUid(uid, sameUid, clocks, untitled, report);
+    if (read.length === 0) unreadUids.push(uid);
+    for (const event of read) {
       if (events.has(event.uid)) noteSkipped(report, 'duplicate', event.title);
       else events.set(event.uid, event);
     }
   }
-  return { name: calendars[0]?.text('x-wr-calname') ?? '', events: [...events.values()], report };
+  return { name: calendars[0]?.text('x-wr-calname') ?? '', events: [...events.values()], unreadUids, report };
 }

@@ -40,9 +40,11 @@ export async function readZip(input: FileToRead): Promise<ReadFile> {
   const report = emptyReport();
   const names = new Set<string>();
   const events = new Map<string, FileEvent>();
+  let unreadUids: string[] = [];
   for await (const file of calendarsIn(input.file)) {
     const calendar = readFile({ ...input, file }, report);
     names.add(calendar.name);
+    unreadUids = unreadUids.concat(calendar.unreadUids);
     for (const event of calendar.events) {
       const sameUid = events.get(event.uid);
       if (sameUid && !isSameEvent(sameUid.version, event.version)) event.uid = event.fallbackUid;
@@ -54,5 +56,5 @@ export async function readZip(input: FileToRead): Promise<ReadFile> {
       throw new HttpError(413, 'tooManyToImport', { limit: eventLimits.perUser });
   }
   const [name = ''] = names.size === 1 ? names : [];
-  return { name, events: [...events.values()], report };
+  return { name, events: [...events.values()], unreadUids, report };
 }

@@ -10,7 +10,7 @@ import { createPause, type Pause } from '../../lib/timing';
 import { eventExceptions, personalEvents, phoneBusyTimes } from '../../models/events';
 import type { Changes, Exception, Recurrence, Timing } from '../../models/eventShapes';
 import { memberships } from '../../models/groups';
-import { pollOptions, polls } from '../../models/polls';
+import { meetupSeries, pollOptions, polls } from '../../models/polls';
 import { inAccessibleGroup, listWithAccess } from '../access';
 import { boundsOf, isInSpan, reachesSpan } from '../calendar/eventsInWindow';
 import { attendanceOf, optionHasNotEnded } from '../polls/conditions';
@@ -24,6 +24,7 @@ const MAX_ENTRIES = sharingLimits.entriesPerMember;
 
 type TimingRow = [allDay: boolean, start: number, end: number];
 type EventRow = [...TimingRow, series?: { id: string; busy: boolean; recurrence: Recurrence }];
+type RepeatRow = [allDay: boolean, lastSlot: number, recurrence: Recurrence];
 type ExceptionRow = [eventId: string, slot: number, changes: Changes | null];
 
 /** As text, so that a large group's is parsed member by member, with pauses. */
@@ -56,13 +57,25 @@ const meetups = listOf(sql`select json_build_array(${pollOptions.day} is not nul
     and (${pollOptions.pollId}, theirs.group_id) is distinct from (${sql.placeholder('except')}::uuid, ${memberships.groupId})
     and ${attendanceOf(pollOptions.pollId, memberships.userId)} is distinct from 'no'`);
 
+const repeats =
+  listOf(sql`select json_build_array(${meetupSeries.allDay}, ${meetupSeries.lastSlot}, ${meetupSeries.recurrence})
+  from ${memberships} theirs join ${meetupSeries} on ${meetupSeries.groupId} = theirs.group_id
+  where theirs.user_id = ${memberships.userId}`);
+
 const phones = listOf(sql`select jsonb_path_query(spans, '$[*] ? (@.to > $from && @.from < $to)',
     jsonb_build_object('from', ${sql.placeholder('from')}::bigint, 'to', ${sql.placeholder('to')}::bigint))
   from ${phoneBusyTimes} where ${phoneBusyTimes.userId} = ${memberships.userId}`);
 
 const sharingMembers = prepared('busy_times_of_group', (db) =>
   db
-    .select({ userId: memberships.userId, events: sql<string>`own.events`, exceptions, meetups, phones })
+    .select({
+      userId: memberships.userId,
+      events: sql<string>`own.events`,
+      exceptions,
+      meetups,
+      repeats,
+      phones,
+    })
     .from(memberships)
     .crossJoinLateral(ownEvents)
     .where(
@@ -109,6 +122,16 @@ async function busySpansOf(
       for (const slot of slotsNear(recurrence, window)) add(timingAt(recurrence, allDay, slot));
     }
     if (spans.length > MAX_ENTRIES) return [window];
+    await pause();
+  }
+  // A repeating meetup also takes the dates that have not been made yet.
+  for (const [allDay, lastSlot, recurrence] of JSON.parse(member.repeats) as RepeatRow[]) {
+    for (const slot of slotsNear(recurrence, window)) {
+      if (slot <= lastSlot) continue;
+      add(
+        allDay ? { allDay, start: slot, end: slot + recurrence.length } : timingAt(recurrence, allDay, slot),
+      );
+    }
     await pause();
   }
   return spans;

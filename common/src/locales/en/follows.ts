@@ -1,6 +1,6 @@
 export const strings = {
   heading: 'Follow a calendar',
-  help: "Keep a Google, iCloud, Outlook or club calendar up to date here. It's read-only, counts for clashes, and only you see its events.",
+  help: "Keep a Google, iCloud, Outlook or club calendar up to date here. It's read-only, rings no reminders, and counts for clashes and any busy times that you share. Only you see what its events are.",
   offline: "You can follow a calendar once you're back online.",
   add: 'Add by address',
   action: 'Follow',

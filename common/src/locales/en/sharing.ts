@@ -2,7 +2,7 @@ export const strings = {
   caption: 'What you share here',
   busy: "Share when I'm busy",
   busyDetail:
-    'Everyone in this group sees when your events and meetups start and end. Never what, where or with whom.',
+    'Everyone in this group sees when your events and meetups start and end, also those of calendars that you follow. Never what, where or with whom.',
   phone: "Count this phone's calendars",
   phoneDetail:
     'Only their busy times leave this phone, when you open the app. Every group that you share with sees them.',

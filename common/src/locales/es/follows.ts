@@ -1,6 +1,6 @@
 export const strings = {
   heading: 'Sigue un calendario',
-  help: 'Mantén al día aquí un calendario de Google, iCloud, Outlook o de tu club. Es de solo lectura, cuenta para los choques y solo tú ves sus eventos.',
+  help: 'Mantén al día aquí un calendario de Google, iCloud, Outlook o de tu club. Es de solo lectura, no da recordatorios y cuenta para los choques y las horas ocupadas que compartas. Solo tú ves de qué son sus eventos.',
   offline: 'Podrás seguir un calendario cuando vuelvas a tener conexión.',
   add: 'Añadir por dirección',
   action: 'Seguir',

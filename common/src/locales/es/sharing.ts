@@ -2,7 +2,7 @@ export const strings = {
   caption: 'Lo que compartes aquí',
   busy: 'Compartir mis horas ocupadas',
   busyDetail:
-    'Todo el grupo ve cuándo empiezan y terminan tus eventos y quedadas. Nunca qué son, dónde ni con quién.',
+    'Todo el grupo ve cuándo empiezan y terminan tus eventos y quedadas, también los de los calendarios que sigues. Nunca qué son, dónde ni con quién.',
   phone: 'Contar los calendarios de este teléfono',
   phoneDetail:
     'Solo sus horas ocupadas salen del teléfono, cuando abres la app. Las ven todos los grupos con los que compartes.',

@@ -1,6 +1,6 @@
 export const strings = {
   heading: '캘린더 팔로우',
-  help: 'Google, iCloud, Outlook이나 동호회 캘린더를 늘 최신으로 볼 수 있어요. 읽기 전용이고 일정 겹침 확인에 쓰이며, 일정은 나만 봐요.',
+  help: 'Google, iCloud, Outlook이나 동호회 캘린더를 늘 최신으로 볼 수 있어요. 읽기 전용이고 알림은 울리지 않아요. 일정 겹침 확인과 공유 중인 바쁜 시간에 쓰이며, 일정 내용은 나만 봐요.',
   offline: '다시 온라인이 되면 팔로우할 수 있어요.',
   add: '주소로 추가',
   action: '팔로우',

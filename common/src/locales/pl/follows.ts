@@ -1,6 +1,6 @@
 export const strings = {
   heading: 'Obserwuj kalendarz',
-  help: 'Miej tu zawsze aktualny kalendarz Google, iCloud, Outlooka albo klubu. Jest tylko do odczytu, liczy się przy kolizjach i tylko Ty widzisz jego wydarzenia.',
+  help: 'Miej tu zawsze aktualny kalendarz Google, iCloud, Outlooka albo klubu. Jest tylko do odczytu, nie ma przypomnień i liczy się przy kolizjach oraz w zajętych godzinach, które udostępniasz. Tylko Ty widzisz, co to za wydarzenia.',
   offline: 'Kalendarz dodasz, gdy wróci połączenie.',
   add: 'Dodaj przez adres',
   action: 'Obserwuj',

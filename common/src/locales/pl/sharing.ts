@@ -2,7 +2,7 @@ export const strings = {
   caption: 'Co tu udostępniasz',
   busy: 'Udostępniaj moje zajęte godziny',
   busyDetail:
-    'Każdy w tej grupie widzi, kiedy zaczynają się i kończą Twoje wydarzenia i spotkania. Nigdy co, gdzie ani z kim.',
+    'Każdy w tej grupie widzi, kiedy zaczynają się i kończą Twoje wydarzenia i spotkania, także z obserwowanych kalendarzy. Nigdy co, gdzie ani z kim.',
   phone: 'Uwzględniaj kalendarze z telefonu',
   phoneDetail:
     'Telefon wysyła tylko zajęte godziny, gdy otwierasz aplikację. Widzi je każda grupa, której je udostępniasz.',
