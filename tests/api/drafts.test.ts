@@ -160,3 +160,16 @@ test('past the limit a new draft is refused, until another ends', async () => {
   await ana.call(draftsApi.save, draft('One more'));
   expect(await listOf(ana)).toHaveLength(draftLimits.perUser);
 });
+
+test("an old draft's photos wait for a writer who leaves and comes back", async () => {
+  const { mo, ana, groupId, draft } = await lakeCrew();
+  const request = draft('Ridge', photoNode((await uploadPhoto(ana, groupId)).id));
+  await ana.call(draftsApi.save, request);
+  server.clock.advance(29 * DAY);
+  await ana.call(membersApi.remove, { params: { id: groupId, userId: ana.id } });
+  server.clock.advance(2 * DAY);
+  await server.catchUp();
+  const { inviteCode } = await mo.call(groupsApi.get, { params: { id: groupId } });
+  await ana.call(groupsApi.join, { body: { inviteCode } });
+  expect((await ana.call(draftsApi.save, request)).missingMediaIds).toEqual([]);
+});

@@ -8,6 +8,7 @@ import { groupsApi } from '@porchlight/common/contracts/groups';
 import { meApi } from '@porchlight/common/contracts/me';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
+import { photosOf } from '@porchlight/common/contracts/postBody';
 import { MAX_PARTS, postsApi, writersOf } from '@porchlight/common/contracts/posts';
 import { searchApi } from '@porchlight/common/contracts/search';
 import { DAY, MINUTE } from '@porchlight/common/durations';
@@ -382,4 +383,27 @@ test("a friend's part makes its post unread again, once, for all but whoever wro
   expect(await unread()).toEqual([isNew, isNew, isRead]);
   await kai.call(postsApi.remove, { params: part });
   expect(await unread()).toEqual([isRead, isRead, isRead]);
+});
+
+test("a part's corners follow its post's theme, unless its writer set them", async () => {
+  const { ana, kai, groupId, post } = await cabinWeekend();
+  const photos = await Promise.all(
+    [true, false].map(async (themeCorners) =>
+      photoNode((await uploadPhoto(kai, groupId, 'post')).id, { cornerRadius: 7, themeCorners }),
+    ),
+  );
+  const setTheme = (version: number, themeId: string) =>
+    ana.call(postsApi.update, { params: post, body: { version, themeId } });
+  await setTheme(1, 'sunrise');
+  const part = await addPart(kai, post, ...photos);
+  async function corners() {
+    const { photos, body } = await ana.call(postsApi.get, { params: part });
+    expect(photosOf(body)).toMatchObject(photos.map(({ cornerRadius }) => ({ cornerRadius })));
+    return photos.map(({ cornerRadius }) => cornerRadius);
+  }
+  expect(await corners()).toEqual([12, 7]);
+  await setTheme(2, 'gallery');
+  expect(await corners()).toEqual([0, 7]);
+  await kai.call(postsApi.update, { params: part, body: { version: 1, body: bodyOf(...photos) } });
+  expect(await corners()).toEqual([0, 7]);
 });

@@ -12,18 +12,19 @@ import { mailApi } from '@porchlight/common/contracts/mail';
 import { meApi } from '@porchlight/common/contracts/me';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
+import { postsApi } from '@porchlight/common/contracts/posts';
 import { profilesApi } from '@porchlight/common/contracts/profiles';
 import { reportsApi, safetyLimits, type ReportKind } from '@porchlight/common/contracts/safety';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
-import { eq } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { signInMailTo } from '../support/mail';
 import type { Person } from '../support/person';
 import { makePhoto, uploadPhoto } from '../support/photos';
 import { confirmFirstOption, startPoll } from '../support/polls';
-import { bodyOf, paragraph, photoNode, publish } from '../support/posts';
+import { addPart, bodyOf, paragraph, photoNode, publish } from '../support/posts';
 import { refusal } from '../support/refusal';
 import { serverPerFile } from './serverPerFile';
 
@@ -240,4 +241,23 @@ test('the owner deletes a poll, and a meetup once its cancellation is mailed', a
   for (let tries = 0; tries < 2; tries++)
     await oli.call(pollsApi.remove, { params, idempotencyKey: params.id });
   expect((await mia.call(pollsApi.list, { query: { groupId: group.id } })).items).toEqual([]);
+});
+
+test('a post that is reported again after an edit keeps both copies, and its title does not outlive its removal', async () => {
+  const { oli, mia, bo, group } = await gather();
+  const post = await publish(bo, group.id, { title: 'Nettles', body: bodyOf(paragraph('Rude')) });
+  const part = await addPart(oli, post, paragraph('We had soup.'));
+  const first = await report(mia, 'post', post.id);
+  await bo.call(postsApi.update, { params: post, body: { version: 1, body: bodyOf(paragraph('Ruder')) } });
+  const second = await report(mia, 'post', post.id);
+  expect(await report(mia, 'post', post.id)).toBe(second);
+  await server.catchUp();
+  expect(mailsTo(OPERATOR_EMAIL).map(({ text }) => /Rude\w*/.exec(text)![0])).toEqual(['Rude', 'Ruder']);
+
+  await command('remove', first);
+  expect(await mia.call(postsApi.get, { params: part })).toMatchObject({
+    title: 'We had soup.',
+    partOf: null,
+  });
+  expect(await server.db.$count(reports, isNull(reports.closedAt))).toBe(0);
 });

@@ -1,3 +1,4 @@
+import { photosInRow, removePhotos, restorePhotos, rowsOf } from '@porchlight/common/rules/photoRows';
 import { formerPlaces } from '@porchlight/frontend/src/screens/editor/publish/sendDraft';
 import { expect, test } from 'vitest';
 import { bodyOf, paragraph, photoNode } from '../support/posts';
@@ -20,4 +21,20 @@ test.each([
   for (const { attrs, index } of formerPlaces(body(published), body(draft), [...photos]))
     blocks.splice(index, 0, attrs.mediaId);
   expect(blocks.join('')).toBe(expected);
+});
+
+test.each(['1', '2', '3', '12', '23', '13', '123'])('photos %s come back into their row', (photos) => {
+  const published = bodyOf(
+    paragraph('a'),
+    ...[...'123'].map((id) => photoNode(id, { size: 'small', row: 1 })),
+    paragraph('b'),
+  );
+  const content = removePhotos(published.content, [...photos]);
+  const restored = restorePhotos(content, formerPlaces(published, { ...published, content }, [...photos]));
+  const rows = rowsOf(restored).map((row) =>
+    photosInRow(row)
+      .map(({ mediaId }) => mediaId)
+      .join(''),
+  );
+  expect(rows).toEqual(['', '123', '']);
 });

@@ -43,7 +43,7 @@ export async function deleteAccount(
 
     // Groups that they left still show their name.
     for (const groupId of new Set(own.map((profile) => profile.groupId))) {
-      await dropMembership(tx, groupId, userId);
+      await dropMembership(tx, groupId, userId, context.clock.now());
       await announceChange(
         tx,
         { groupId },

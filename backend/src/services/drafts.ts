@@ -16,6 +16,7 @@ import { memberships } from '../models/groups';
 import { media } from '../models/media';
 import { lockUser, requireAccess } from './access';
 import { announceChange } from './announce';
+import { keepDraftPhotos } from './posts/photos';
 import { lockMembership } from './groups/membership';
 import type { Viewer } from './sessions';
 
@@ -125,11 +126,7 @@ export async function removeDraft(
     if (!stored.isLive) return;
     if (stored.digest !== digest) throw new HttpError(409, 'draftChanged');
     await tx.update(drafts).set({ content: null, mediaIds: [] }).where(isOwn);
-    // A device that is offline may hold a later version, so the photos get an unused upload's time from now.
-    await tx
-      .update(media)
-      .set({ inUseAt: clock.now() })
-      .where(and(inArray(media.id, stored.mediaIds), eq(media.uploaderId, userId)));
+    await keepDraftPhotos(tx, userId, stored.mediaIds, clock.now());
     await announceChange(tx, { userId }, 'drafts');
   });
 }

@@ -187,12 +187,42 @@ export function stepPhoto(blocks: Blocks, mediaId: string, step: -1 | 1): BodyBl
   return movePhoto(blocks, mediaId, step < 0 ? Math.max(0, index - 1) : index + 2);
 }
 
+export interface FormerPlace {
+  attrs: PhotoAttrs;
+  /** Among the blocks, once the photos before it are back. */
+  index: number;
+  /** A photo of its row that is there by then, unless the whole row was removed. */
+  beside?: { mediaId: string; side: 'before' | 'after' };
+}
+
+/** Puts removed photos back, each into its row if that has room. */
+export function restorePhotos(blocks: Blocks, places: readonly FormerPlace[]): BodyBlock[] {
+  let joined = blocks;
+  const others: FormerPlace[] = [];
+  for (const place of places) {
+    const { attrs, beside } = place;
+    if (beside && canJoinRow({ type: 'photos', photos: rowAround(joined, beside.mediaId) }, attrs.mediaId)) {
+      const added = blocksOf([...rowsOf(joined), ...formRow([attrs])]);
+      joined = joinRow(added, attrs.mediaId, beside.mediaId, beside.side);
+    } else others.push(place);
+  }
+  const restored = [...joined];
+  for (const { attrs, index } of others) restored.splice(index, 0, { type: 'photo', attrs });
+  return closeUp(joined, restored);
+}
+
 /** Corners that are set by hand. A circle has none, so it becomes a square. */
 export const withRadius = ({ shape }: PhotoAttrs, cornerRadius: number): PhotoChanges => ({
   cornerRadius,
   themeCorners: false,
   ...(shape === 'circle' && { shape: 'square' }),
 });
+
+/** A photo's corners in a theme. The theme's own would look like a mistake against the screen's edge. */
+export function radiusInTheme(photo: PhotoAttrs, themeRadius: number): number {
+  if (!photo.themeCorners) return photo.cornerRadius;
+  return photo.edgeToEdge && photo.size === 'full' ? 0 : themeRadius;
+}
 
 function resizeInRow(row: BodyRow, mediaIds: readonly string[], size: PhotoSize): BodyRow[] {
   const photos = photosInRow(row);

@@ -2,7 +2,7 @@ import type { Look } from '@porchlight/common/contracts/look';
 import type { PhotoAttrs, PostBody, TextStyleName } from '@porchlight/common/contracts/postBody';
 import type { Palette } from '@porchlight/common/rules/palette';
 import type { PhotoSpace } from '@porchlight/common/rules/photoLayout';
-import type { PhotoChanges } from '@porchlight/common/rules/photoRows';
+import type { FormerPlace, PhotoChanges } from '@porchlight/common/rules/photoRows';
 import type { PostLayout } from '@porchlight/common/rules/postLayouts';
 import type { ComponentType, ReactNode } from 'react';
 import type { PhotoFile } from './photos';
@@ -100,7 +100,7 @@ export type PhotoCommand =
   /** Several are laid out as a magazine. */
   | { type: 'addPhotos'; photos: MeasuredPhoto[] }
   /** One after another, each with `index` blocks above it. */
-  | { type: 'restorePhotos'; photos: { attrs: PhotoAttrs; index: number }[] }
+  | { type: 'restorePhotos'; photos: FormerPlace[] }
   | { type: 'changePhotos'; mediaIds: string[]; changes: PhotoChanges }
   | { type: 'removePhotos'; mediaIds: string[] }
   | { type: 'captionPhoto'; mediaId: string; caption: string }

@@ -44,7 +44,8 @@ export async function removeMember(
 ): Promise<void> {
   if (userId === viewer.id) return leaveGroup(context, viewer, groupId);
   await asOwner(context, viewer, groupId, async (tx) => {
-    if (!(await dropMembership(tx, groupId, userId))) throw new HttpError(404, 'notFound');
+    if (!(await dropMembership(tx, groupId, userId, context.clock.now())))
+      throw new HttpError(404, 'notFound');
     // They know the old code.
     await tx.update(groups).set({ inviteCode: newInviteCode() }).where(eq(groups.id, groupId));
   });
@@ -52,7 +53,7 @@ export async function removeMember(
 
 async function leaveGroup(context: Context, viewer: Viewer, groupId: string): Promise<void> {
   await requireAccess(context, viewer, { groupId });
-  await context.db.transaction((tx) => dropMembership(tx, groupId, viewer.id));
+  await context.db.transaction((tx) => dropMembership(tx, groupId, viewer.id, context.clock.now()));
 }
 
 export async function makeOwner(

@@ -10,6 +10,7 @@ import { groups, memberships, profiles } from '../../models/groups';
 import { polls, votes } from '../../models/polls';
 import type { users } from '../../models/users';
 import { announceChange } from '../announce';
+import { keepDraftPhotos } from '../posts/photos';
 import { forgetUnsharedPhoneTimes } from '../sharing/phoneTimes';
 
 type UserRow = typeof users.$inferSelect;
@@ -99,14 +100,28 @@ export const announceDeparture = (tx: Queries, userId: string): Promise<void> =>
   announceChange(tx, { userId }, 'groups', 'members', 'polls', 'calendar', 'notifications', 'search');
 
 /** Ends a membership and withdraws its votes from open polls. Says whether there was one to end. */
-export async function dropMembership(tx: Queries, groupId: string, userId: string): Promise<boolean> {
+export async function dropMembership(
+  tx: Queries,
+  groupId: string,
+  userId: string,
+  now: Date,
+): Promise<boolean> {
   if ((await lockGroup(tx, groupId))?.ownerId === userId) throw new HttpError(409, 'ownerMustHandOver');
   const [dropped] = await tx.delete(memberships).where(membershipOf(groupId, userId)).returning();
   if (!dropped) return false;
   if (dropped.sharesFreeTimes) await forgetUnsharedPhoneTimes(tx, userId);
 
   // Their devices keep these, and send them again if they come back.
-  await tx.delete(drafts).where(and(eq(drafts.userId, userId), eq(drafts.groupId, groupId), isLiveDraft));
+  const left = await tx
+    .delete(drafts)
+    .where(and(eq(drafts.userId, userId), eq(drafts.groupId, groupId), isLiveDraft))
+    .returning({ mediaIds: drafts.mediaIds });
+  await keepDraftPhotos(
+    tx,
+    userId,
+    left.flatMap(({ mediaIds }) => mediaIds),
+    now,
+  );
   const openPolls = tx
     .select({ id: polls.id })
     .from(polls)

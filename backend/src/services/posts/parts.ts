@@ -1,5 +1,8 @@
-import { bodyLimits } from '@porchlight/common/contracts/postBody';
-import { MAX_PARTS } from '@porchlight/common/contracts/posts';
+import { truncate } from '@porchlight/common/contracts/fields';
+import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
+import { bodyLimits, coverOf, photosOf, type PostBody } from '@porchlight/common/contracts/postBody';
+import { MAX_PARTS, POST_TITLE_LENGTH } from '@porchlight/common/contracts/posts';
+import { radiusInTheme } from '@porchlight/common/rules/photoRows';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queries } from '../../database/connect';
@@ -7,6 +10,7 @@ import { HttpError, invalidField } from '../../lib/errors';
 import { posts } from '../../models/posts';
 import { searchWordsOf } from '../search/words';
 import { isShown, type Blocker } from '../visibility';
+import { storePhotos } from './photos';
 
 // A part is a post that belongs to another. It keeps a copy of that post's heading, which it needs
 // wherever it shows by itself: on the photo wall, in search, in the first apps, and once it stands alone.
@@ -46,16 +50,59 @@ export async function requirePartsFit(tx: Queries, postId: string): Promise<void
   if (parts && parts.bytes > PARTS_BYTES) throw new HttpError(413, 'tooLarge');
 }
 
+/** A part's theme can change while its writer is away, so the server sets the corners that follow it. */
+export const withCornersOf = ({ cornerStyle }: Look, body: PostBody): PostBody => ({
+  ...body,
+  content: body.content.map((block) =>
+    block.type === 'photo'
+      ? {
+          ...block,
+          attrs: { ...block.attrs, cornerRadius: radiusInTheme(block.attrs, photoRadiusOf[cornerStyle]) },
+        }
+      : block,
+  ),
+});
+
 /** A part that was given a title of its own keeps it. */
 export async function copyHeadingToParts(
   tx: Queries,
-  before: { id: string; title: string },
+  before: { id: string; title: string; look: Look },
   { title, date, themeId, look }: Heading,
 ): Promise<void> {
+  const isPart = eq(posts.partOf, before.id);
   await tx
     .update(posts)
     .set({ title: sql`coalesce(nullif(${posts.title}, ${before.title}), ${title})`, date, themeId, look })
-    .where(eq(posts.partOf, before.id));
+    .where(isPart);
+  if (look.cornerStyle === before.look.cornerStyle) return;
+  for (const part of await tx
+    .select({ id: posts.id, body: posts.body, cover: posts.cover })
+    .from(posts)
+    .where(isPart)) {
+    const body = withCornersOf(look, part.body);
+    const cornerRadius = coverOf(body)?.cornerRadius;
+    if (!part.cover || cornerRadius === undefined) continue;
+    await tx
+      .update(posts)
+      .set({ body, cover: { ...part.cover, cornerRadius } })
+      .where(eq(posts.id, part.id));
+    await storePhotos(tx, part.id, photosOf(body));
+  }
+}
+
+/** For a post that is taken down: its title must not live on under a friend's name. */
+export async function retitleParts(tx: Queries, postId: string): Promise<void> {
+  const main = alias(posts, 'main');
+  const parts = await tx
+    .select({ id: posts.id, excerpt: posts.excerpt, date: posts.date })
+    .from(posts)
+    .innerJoin(main, and(eq(main.id, posts.partOf), eq(main.title, posts.title)))
+    .where(eq(posts.partOf, postId));
+  for (const { id, excerpt, date } of parts)
+    await tx
+      .update(posts)
+      .set({ title: truncate(excerpt, POST_TITLE_LENGTH).trim() || date })
+      .where(eq(posts.id, id));
 }
 
 /** Makes the chosen parts posts of their own, which are found by their title and keep their post's meetup. */

@@ -101,3 +101,16 @@ export async function storePhotos(tx: Queries, postId: string, photos: PhotoAttr
 export async function startGracePeriod(tx: Queries, mediaIds: string[], now: Date): Promise<void> {
   if (mediaIds.length) await tx.update(media).set({ inUseAt: now }).where(inArray(media.id, mediaIds));
 }
+
+/** The same for a draft that leaves the server, whose writer can name any id in it. */
+export async function keepDraftPhotos(
+  tx: Queries,
+  userId: string,
+  mediaIds: string[],
+  now: Date,
+): Promise<void> {
+  await tx
+    .update(media)
+    .set({ inUseAt: now })
+    .where(and(sql`${media.id} = any(${sql.param(mediaIds)})`, eq(media.uploaderId, userId)));
+}

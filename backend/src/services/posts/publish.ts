@@ -19,7 +19,7 @@ import { lookOfTheme } from '../themes';
 import { pictureColumns } from './columns';
 import { digestText } from './digest';
 import { dateIn, noLink, resolveLink, type StoredLink } from './links';
-import { lockForPart, requirePartsFit, type Heading } from './parts';
+import { lockForPart, requirePartsFit, withCornersOf, type Heading } from './parts';
 import { mediaIdsOf, photoRowsOf, requireUploads } from './photos';
 import { findPost } from './read';
 
@@ -126,7 +126,8 @@ async function insertPost(context: Context, viewer: Viewer, input: SignedPost): 
   if (partOf) {
     await context.db.transaction(async (tx) => {
       const heading = await lockForPart(tx, viewer, groupId, partOf);
-      await storePost(tx, input, { ...heading, title: title || heading.title }, noLink);
+      const body = withCornersOf(heading.look, input.body);
+      await storePost(tx, { ...input, body }, { ...heading, title: title || heading.title }, noLink);
       await requirePartsFit(tx, partOf);
     });
     return;

@@ -100,7 +100,7 @@ export const requirePostAccess = async (
   viewer: Viewer,
   id: string,
   right?: Right,
-): Promise<Access<{ groupId: string; mainPostId: string }>> =>
+): Promise<Access<{ groupId: string; mainPostId: string; authorUserId: string | null }>> =>
   readWithAccess(context, viewer, ownershipOf, { id }, right);
 
 /** Holds the post until the transaction ends, and gives its version. */

@@ -15,7 +15,7 @@ import { withUnseenAttrs } from './bodyFormat';
 import { withParts } from './columns';
 import { digestPhotos, digestText } from './digest';
 import { keepsLink, resolveLink } from './links';
-import { copyHeadingToParts, detachParts, requirePartsFit } from './parts';
+import { copyHeadingToParts, detachParts, requirePartsFit, retitleParts, withCornersOf } from './parts';
 import {
   lockUploads,
   mediaIdsOf,
@@ -49,7 +49,8 @@ export async function editPost(
     date = stored.date,
     themeId = stored.themeId,
   } = changes;
-  const body = isFirstFormat ? withUnseenAttrs(given, stored.body) : given;
+  const whole = isFirstFormat ? withUnseenAttrs(given, stored.body) : given;
+  const body = partOf ? withCornersOf(stored.look, whole) : whole;
   const keepsLook = themeId === stored.themeId && !changes.refreshTheme;
   const look = keepsLook ? stored.look : await lookOfTheme(context, viewer, themeId);
   const linked = keepsLink(stored, changes) ? {} : await resolveLink(context, viewer, groupId, changes);
@@ -82,6 +83,7 @@ export async function removePost(context: Context, viewer: Viewer, id: string): 
   const { record } = await requirePostAccess(context, { ...viewer, ...NO_BLOCKS }, id, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await lockPost(tx, id);
+    if (record.authorUserId !== viewer.id) await retitleParts(tx, id);
     await detachParts(tx, eq(posts.partOf, id));
     const mediaIds = await mediaIdsOfPost(tx, id);
     await lockUploads(tx, mediaIds);

@@ -8,6 +8,7 @@ import {
   moveRow,
   photosInRow,
   removePhotos,
+  restorePhotos,
   rowAround,
   rowsOf,
   stepPhoto,
@@ -42,7 +43,7 @@ export function writeBlocks(tr: Transaction, blocks: PageBlock[]): void {
 }
 
 /** Makes room between two blocks at the caret. Selected words stay, and a list, quote or row stays whole. */
-function openGap(tr: Transaction): number {
+export function openGap(tr: Transaction): number {
   const { $to } = tr.selection;
   if ($to.depth === 0) {
     const mediaId = String($to.nodeBefore?.attrs.mediaId);
@@ -97,11 +98,8 @@ function blocksAfter(tr: Transaction, command: PhotoCommand, startingStyle: Phot
       add(tr, photos);
       return layOutAdded(closeUp(blocks, blocksIn(tr.doc)), photos);
     }
-    case 'restorePhotos': {
-      const restored = [...blocks];
-      for (const { attrs, index } of command.photos) restored.splice(index, 0, { type: 'photo', attrs });
-      return closeUp(blocks, restored);
-    }
+    case 'restorePhotos':
+      return restorePhotos(blocks, command.photos);
     case 'changePhotos':
       return changePhotos(blocks, command.mediaIds, command.changes);
     case 'removePhotos':

@@ -1,4 +1,4 @@
-import { closeUp } from '@porchlight/common/rules/photoRows';
+import { closeUp, radiusInTheme } from '@porchlight/common/rules/photoRows';
 import { combineTransactionSteps, Extension } from '@tiptap/core';
 import { isHistoryTransaction } from '@tiptap/pm/history';
 import {
@@ -12,7 +12,7 @@ import {
 import type { EditorView } from '@tiptap/pm/view';
 import type { MeasuredPhoto } from '../../../device/editor';
 import { COMPOSING_KEY } from './PageHead';
-import { writeBlocks } from './photoEdits';
+import { openGap, writeBlocks } from './photoEdits';
 import { blocksIn, isPhoto, photosIn } from './photoNode';
 
 /** Marks a transaction that leaves the rows as it means them to be. */
@@ -48,10 +48,8 @@ function closeRows(tr: Transaction, edits: readonly Transaction[], before: Edito
 function agreeWith(tr: Transaction, { themeRadius, measured }: PhotoFacts): void {
   let hasCover = false;
   for (const { attrs, position } of photosIn(tr.doc)) {
-    // A theme's corners would look like a mistake against the screen's edge.
-    const radius = attrs.edgeToEdge && attrs.size === 'full' ? 0 : themeRadius;
-    if (attrs.themeCorners && attrs.cornerRadius !== radius)
-      tr.setNodeAttribute(position, 'cornerRadius', radius);
+    const radius = radiusInTheme(attrs, themeRadius);
+    if (attrs.cornerRadius !== radius) tr.setNodeAttribute(position, 'cornerRadius', radius);
     if (attrs.cover && hasCover) tr.setNodeAttribute(position, 'cover', false);
     hasCover ||= !!attrs.cover;
     const shape = measured.get(attrs.mediaId);
@@ -61,15 +59,16 @@ function agreeWith(tr: Transaction, { themeRadius, measured }: PhotoFacts): void
   }
 }
 
-/** Typing while a photo is selected starts a paragraph below it, and does not replace it. */
+/** Typing while a photo is selected starts a paragraph below its row, and does not replace it. */
 function typeBelowPhoto(view: EditorView, event: KeyboardEvent): void {
   const { selection, schema, tr } = view.state;
   const types =
     (event.key.length === 1 && !event.ctrlKey && !event.metaKey) || event.keyCode === COMPOSING_KEY;
   if (!types || !(selection instanceof NodeSelection) || !isPhoto(selection.node)) return;
-  const next = selection.$to.nodeAfter;
-  if (!next?.isTextblock || next.content.size) tr.insert(selection.to, schema.node('paragraph'));
-  view.dispatch(tr.setSelection(TextSelection.create(tr.doc, selection.to + 1)));
+  const gap = openGap(tr);
+  const next = tr.doc.nodeAt(gap);
+  if (!next?.isTextblock || next.content.size) tr.insert(gap, schema.node('paragraph'));
+  view.dispatch(tr.setSelection(TextSelection.create(tr.doc, gap + 1)));
 }
 
 /** With only photos around the selection, Chromium sends the clipboard's events to the document's body. */

@@ -1,12 +1,7 @@
 import type { ErrorCode } from '@porchlight/common/contracts/errors';
-import {
-  photosOf,
-  plainTextOf,
-  type BodyBlock,
-  type PhotoAttrs,
-  type PostBody,
-} from '@porchlight/common/contracts/postBody';
+import { photosOf, plainTextOf, type BodyBlock, type PostBody } from '@porchlight/common/contracts/postBody';
 import { postsApi, type Post } from '@porchlight/common/contracts/posts';
+import { rowAround, type FormerPlace } from '@porchlight/common/rules/photoRows';
 import { blogLooks, defaultBlogLook, defaultBlogThemeId } from '@porchlight/common/themes/builtIn';
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'fast-deep-equal';
@@ -42,12 +37,9 @@ function placeAmong(after: string[], before: string[], place: number): number {
 }
 
 /** Where these photos of a published body go back into a draft of it, one after another. */
-export function formerPlaces(
-  published: PostBody,
-  draft: PostBody,
-  mediaIds: string[],
-): { attrs: PhotoAttrs; index: number }[] {
+export function formerPlaces(published: PostBody, draft: PostBody, mediaIds: string[]): FormerPlace[] {
   const keys = draft.content.map(keyOf);
+  const kept = new Set(keys);
   return published.content.flatMap((photo) => {
     if (photo.type !== 'photo' || !mediaIds.includes(photo.attrs.mediaId)) return [];
     // Other removed photos take up no place any more.
@@ -56,7 +48,18 @@ export function formerPlaces(
     );
     const index = Math.min(placeAmong(keys, blocks.map(keyOf), blocks.indexOf(photo)), keys.length);
     keys.splice(index, 0, photo.attrs.mediaId);
-    return { attrs: photo.attrs, index };
+    const row = rowAround(published.content, photo.attrs.mediaId).map(({ mediaId }) => mediaId);
+    const at = row.indexOf(photo.attrs.mediaId);
+    const left = row
+      .slice(0, at)
+      .filter((id) => kept.has(id) || mediaIds.includes(id))
+      .at(-1);
+    const mediaId = row.some((id) => kept.has(id)) && (left ?? row.slice(at + 1).find((id) => kept.has(id)));
+    return {
+      attrs: photo.attrs,
+      index,
+      beside: mediaId ? { mediaId, side: left ? 'after' : 'before' } : undefined,
+    };
   });
 }
 
@@ -111,6 +114,14 @@ async function publishAlone(session: DraftSession, error: unknown): Promise<Outc
   return { result: 'again' };
 }
 
+/** A part that was detached meanwhile has a heading of its own now. Detaching alone is no other version. */
+async function takeOwnHeading(session: DraftSession, draft: Draft, post: Post): Promise<Outcome> {
+  const { title, date, themeId, look, link } = draftOfPost(post);
+  const version = draft.version === post.version - 1 ? post.version : draft.version;
+  await session.change({ partOf: undefined, title, date, themeId, look, link, version });
+  return { result: 'again' };
+}
+
 async function mayDropPhotos(session: DraftSession, draft: Draft, post: Post): Promise<boolean> {
   const kept = new Set(photosOf(draft.body).map(({ mediaId }) => mediaId));
   const commented = post.photos.filter(({ mediaId, commentCount }) => commentCount > 0 && !kept.has(mediaId));
@@ -141,6 +152,8 @@ export async function sendDraft(session: DraftSession, draft: Draft): Promise<Ou
     requireEditor(session);
     return (await askAboutDeletedPost()) ? startNewPost(session) : { result: 'stopped' };
   }
+
+  if (draft.partOf && !post.partOf) return takeOwnHeading(session, draft, post);
 
   const mine = contentOf(draft);
   const theirs = contentOf(draftOfPost(post));
