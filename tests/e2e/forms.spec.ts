@@ -293,6 +293,41 @@ test('a dialog takes no tap meant for what it covered', async ({ server, open })
   await expect(button(page, 'Email me a link')).toBeVisible();
 });
 
+test('a sheet that closes takes no second tap, and neither does what it covered', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp('Mo'), 'settings');
+  for (const [opener, closer] of [
+    [/^Change your name/, 'Close'],
+    [/^Language/, 'English'],
+  ] as const) {
+    await tap(page, opener);
+    const target = page
+      .getByRole('dialog')
+      .getByLabel(closer)
+      .or(page.getByRole('dialog').getByText(closer))
+      .last();
+    await target.hover();
+    // Timers fire in their order, so on the slowest machine these two come before the guard's own.
+    const hits = await target.evaluate((element: HTMLElement) => {
+      const { x, y } = element.getBoundingClientRect();
+      const hitAfter = (time: number) =>
+        new Promise((resolve) =>
+          setTimeout(
+            () => resolve(document.elementFromPoint(x + 4, y + 4)?.getAttribute('data-testid')),
+            time,
+          ),
+        );
+      const both = Promise.all([hitAfter(50), hitAfter(150)]);
+      element.click();
+      return both;
+    });
+    expect(hits).toEqual(['doubleTapGuard', 'doubleTapGuard']);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
 test('deleting an event ends in Undo, after a double tap and after a lost reply', async ({
   server,
   open,

@@ -9,7 +9,7 @@ import { ToastBar } from './ToastBar';
 export function FeedbackHost(): ReactNode {
   const id = useId();
   const palette = useAppPalette();
-  const { question, answeredAt, toast, hosts } = useFeedback();
+  const { question, uncoveredAt, toast, hosts } = useFeedback();
   useEffect(() => {
     useFeedback.setState((state) => ({ hosts: [...state.hosts, id] }));
     return () => useFeedback.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
@@ -18,7 +18,7 @@ export function FeedbackHost(): ReactNode {
   return (
     <PaletteProvider value={palette}>
       {toast && <ToastBar toast={toast} />}
-      {!!answeredAt && <DoubleTapGuard key={answeredAt} since={answeredAt} />}
+      {!!uncoveredAt && <DoubleTapGuard key={uncoveredAt} since={uncoveredAt} />}
       {question && <Dialog question={question} onAnswer={question.settle} />}
     </PaletteProvider>
   );

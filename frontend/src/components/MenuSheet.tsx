@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { guardAgainstSecondTap } from './feedback';
 import { SettingsCard } from './SettingsCard';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 import { Sheet, useAfterSheet } from './Sheet';
@@ -20,7 +19,6 @@ export function MenuSheet({ items, ...sheet }: Props): ReactNode {
 
   function pick({ chosen, onPress }: MenuItem): void {
     if (chosen === undefined) return closeThen(onPress);
-    guardAgainstSecondTap();
     onPress();
     sheet.onClose();
   }

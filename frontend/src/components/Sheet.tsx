@@ -50,6 +50,7 @@ export function Sheet({
   const leaving = !open && stage === 'showing';
   useEffect(() => {
     if (!leaving) return;
+    guardAgainstSecondTap();
     const panelNow = sheet.current;
     panelNow?.close();
     let slidAway = false;
@@ -120,7 +121,6 @@ export function useAfterSheet(close: () => void): AfterSheet {
   return {
     closeThen(step) {
       waiting.current = step;
-      guardAgainstSecondTap();
       close();
     },
     onGone() {

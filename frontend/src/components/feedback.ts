@@ -31,8 +31,8 @@ export interface Toast {
 
 interface Feedback {
   question?: Question<unknown> & { settle(answer: unknown): void };
-  /** When a dialog or a menu was last answered, and so uncovered the screen. */
-  answeredAt?: number;
+  /** When a dialog or a sheet last closed, and so uncovered the screen. */
+  uncoveredAt?: number;
   toast?: Toast;
   /** The mounted hosts. The last is inside the topmost modal, so it draws. */
   hosts: string[];
@@ -42,7 +42,7 @@ interface Feedback {
 
 export const useFeedback = create<Feedback>(() => ({ hosts: [], openSheets: 0 }));
 
-export const guardAgainstSecondTap = (): void => useFeedback.setState({ answeredAt: performance.now() });
+export const guardAgainstSecondTap = (): void => useFeedback.setState({ uncoveredAt: performance.now() });
 
 /** Shows a dialog. Cancelling gives undefined. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
-import { guardAgainstSecondTap, showError } from '../../components/feedback';
+import { showError } from '../../components/feedback';
 import { Loaded } from '../../components/Loaded';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
@@ -34,7 +34,6 @@ export function useWritePost(): [write: (entry: AnyEntry) => void, question: Gro
   const onClose = (): void => setWaiting(undefined);
 
   function onChoose(groupId: string): void {
-    guardAgainstSecondTap();
     onClose();
     if (!waiting) return;
     const params = paramsOf(waiting);

@@ -4,7 +4,6 @@ import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
-import { guardAgainstSecondTap } from '../../components/feedback';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
@@ -46,7 +45,6 @@ export function NewEntrySheet({ open, slot, onClose }: Props): ReactNode {
 
   function choose(groupId?: string): void {
     if (!open) return;
-    guardAgainstSecondTap();
     onClose();
     if (groupId) navigation.navigate('PollEditor', { groupId, ...slot });
     else navigation.navigate('EventEditor', slot);
