@@ -73,6 +73,13 @@ test('a trip is one page from everywhere; dropping out waits offline, and change
   await expect
     .poll(() => deviceEvents(page))
     .toMatchObject([{ id: eventId, place: 'Pine lodge', busy: false }]);
+  await tap(owner, 'Ana changed the place to Pine lodge');
+  await tap(owner, 'Delete');
+  await owner
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(page.getByText('Ana changed the place to Pine lodge')).toBeHidden();
   await tap(page, 'Back');
   await expect(entries.first()).toContainText('Pine lodge');
 

@@ -20,7 +20,7 @@ import { useOnline } from '../../../utils/appState';
 import { useDates } from '../../../utils/dates';
 import { useToday } from '../../../utils/days';
 import { nameOf } from '../../../utils/text';
-import type { ChatLine } from './chatLines';
+import { hasWords, type ChatLine } from './chatLines';
 
 function UnsentNote({ unsent }: { unsent: UnsentMessage }): ReactNode {
   const { t } = useTranslation();
@@ -114,7 +114,16 @@ export const ChatRow = memo(function ChatRow({ line, isTarget, onHold }: Props):
   return (
     <View id={line.id}>
       {(line.startsDay || line.startsUnread) && <Divider line={line} />}
-      {line.event ? (
+      {line.event && hasWords(line.event) ? (
+        <Touchable
+          accessibilityHint={t('chat.options')}
+          onPress={showMenu}
+          onLongPress={showMenu}
+          style={styles.pressableLine}
+        >
+          <EventLine event={line.event} author={line.author} />
+        </Touchable>
+      ) : line.event ? (
         <EventLine event={line.event} author={line.author} />
       ) : (
         <View style={[styles.message, line.startsRun && styles.firstOfRun, isTarget && styles.highlighted]}>
@@ -167,6 +176,7 @@ export const ChatRow = memo(function ChatRow({ line, isTarget, onHold }: Props):
 
 const useStyles = themedStyles((palette) => ({
   divider: { paddingTop: space.sm, paddingHorizontal: space.gutter },
+  pressableLine: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   rule: { flex: 1, height: 1, backgroundColor: palette.accent, opacity: 0.4 },
   unseen: { opacity: 0 },
   message: { paddingHorizontal: space.gutter, paddingTop: 3 },

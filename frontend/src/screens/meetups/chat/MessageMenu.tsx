@@ -8,7 +8,7 @@ import { confirm, copyText, showError } from '../../../components/feedback';
 import { ContentMenuSheet } from '../../../features/safety/ContentMenu';
 import { useDeleteMessage } from '../../../services/chat';
 import { useGroup } from '../../../services/groups';
-import type { ChatLine } from './chatLines';
+import { hasWords, type ChatLine } from './chatLines';
 
 interface Props {
   poll: Poll;
@@ -37,11 +37,11 @@ export function MessageMenu({ poll, line, open, onClose, onReply }: Props): Reac
   return (
     <ContentMenuSheet
       subject={unsent ? undefined : { kind: 'message', id, author, quote: text }}
-      open={open && !event}
+      open={open && (!event || hasWords(event))}
       onClose={onClose}
       title={t('chat.options')}
       items={[
-        !unsent && { label: t('chat.reply'), icon: Reply, onPress: () => onReply(id) },
+        !unsent && !event && { label: t('chat.reply'), icon: Reply, onPress: () => onReply(id) },
         {
           label: t('chat.refused.copy'),
           icon: Copy,

@@ -106,3 +106,7 @@ export function chatLinesOf(
   }
   return lines;
 }
+
+/** A new title or place is in its author's words, so its line can be reported and deleted like a message. */
+export const hasWords = (event: ChatEvent): boolean =>
+  event.kind === 'title' || (event.kind === 'place' && !!event.place);
