@@ -80,7 +80,7 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
   const touchRef = useRef<Touch>(undefined);
   const scrollTopRef = useRef(0);
-  const endedAtRef = useRef(-Infinity);
+  const hasJustEndedRef = useRef(false);
 
   const targetOf = ({ id, at, hasMoved }: Touch): DropTarget | undefined =>
     hasMoved
@@ -105,7 +105,7 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
     ];
     touchRef.current =
       id === undefined ? undefined : { id, down, start, at: start, hasMoved: false, isHeld: false };
-    endedAtRef.current = -Infinity;
+    hasJustEndedRef.current = false;
   });
 
   const follow = useLatestCallback(({ absoluteX, absoluteY }: Pointer) => {
@@ -128,7 +128,11 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
     touchRef.current = undefined;
     setDrag(undefined);
     if (!touch) return;
-    if (Platform.OS === 'web') endedAtRef.current = performance.now();
+    if (Platform.OS === 'web') {
+      // By a timer, since a slow drop could use up the time before the click is handled.
+      hasJustEndedRef.current = true;
+      setTimeout(() => (hasJustEndedRef.current = false), CLICK_DELAY);
+    }
     const target = targetOf(touch);
     if (completed && target) onDrop(touch.id, target);
     else if (completed && !touch.hasMoved) onPress(touch.id);
@@ -171,7 +175,7 @@ export function useBoardDrag({ layout, scroller, viewHeight, onPress, onDrop }: 
     gripGesture: (corner) => panOf({ press, follow, release }, corner),
     isHolding: useLatestCallback(() => !!touchRef.current?.isHeld),
     pressUnlessDragged: useLatestCallback((id: ItemId) => {
-      if (!touchRef.current?.isHeld && performance.now() - endedAtRef.current > CLICK_DELAY) onPress(id);
+      if (!touchRef.current?.isHeld && !hasJustEndedRef.current) onPress(id);
     }),
     noteScroll: useLatestCallback((top: number) => {
       // A phone reports a frame late, which would hold the edge's own scrolling back.
