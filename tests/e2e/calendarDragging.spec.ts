@@ -105,6 +105,7 @@ test('a held finger moves, resizes and makes events in the week, and a quick one
       await page.getByRole('tab', { name: 'Month' }).tap();
       await expect(button(page, 'Next month')).toBeVisible({ timeout: 500 });
     }).toPass();
+    await expect(day(page, /20 Oct/)).toHaveAccessibleName(/2 entries/);
     const finger = await putFingerDown(page, await pointOn(day(page, /19 Oct/)));
     await expect(page.getByText(/^Tue 19 Oct, 23:/)).toBeVisible();
     await finger.moveTo(await pointOn(day(page, /28 Oct/)));
@@ -149,6 +150,7 @@ test('a mouse drags at once: across a clock change, with a scope for a series, a
   await expect
     .poll(() => storedTimes(mo, 'Swim'))
     .toEqual(['10-28T10:00 10-28T11:00', '11-04T11:00 11-04T12:00']);
+  await see(page, 'Events changed');
   await button(page, 'Undo').click();
   await expect(swim).toHaveAccessibleName(/Tuesday · 10:00/);
 
@@ -179,9 +181,13 @@ test('a mouse drags at once: across a clock change, with a scope for a series, a
     await expect(brunch).toHaveAccessibleName(/Sunday/);
     await page.context().setOffline(false);
     await expect(page.getByText('Offline', { exact: true })).toHaveCount(0);
+    await expect(page.getByText("can't be reached")).toBeHidden();
 
     await loseNextReply(page, '**/events/*');
     await drag(brunch, /29 Oct/, '11:00');
+    await expect(page.getByText("can't be reached")).toBeVisible();
+    // The bar moves the hours while it shows.
+    await expect(page.getByText('Offline', { exact: true })).toHaveCount(0);
     await expect.poll(() => storedTimes(mo, 'Brunch')).toEqual(['10-29T09:00 10-29T10:00']);
     await expect(brunch).toHaveAccessibleName(/Friday/);
 

@@ -39,7 +39,7 @@ async function meet(server: TestServer) {
 
 /** Stands between the app and the API. The page itself still loads, as an installed app does. */
 async function tapLine(page: Page) {
-  const line = { isDown: false, losesNextAck: false, silence: () => {} };
+  const line = { isDown: false, isLive: false, losesNextAck: false, silence: () => {} };
   await page.route(
     ({ pathname }) => !pathname.startsWith('/app/'),
     (route) => (line.isDown ? route.abort() : route.continue()),
@@ -48,6 +48,7 @@ async function tapLine(page: Page) {
     if (line.isDown) return app.close();
     const api = app.connectToServer();
     api.onMessage((frame) => {
+      line.isLive = true;
       if (!line.losesNextAck || !String(frame).includes('chat:')) return app.send(frame);
       line.losesNextAck = false;
       line.silence();
@@ -118,6 +119,7 @@ test('the app gets over a lost ack and a silent socket, and a refused session re
   const page = await open(mo, pathTo(poll));
   await page.clock.install();
   const line = await tapLine(page);
+  await expect.poll(() => line.isLive).toBe(true);
 
   line.losesNextAck = true;
   await write(page, 'On my way', 'On my way');

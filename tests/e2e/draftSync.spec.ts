@@ -48,6 +48,9 @@ test('a draft written offline reaches another device with its photo, and only th
   await expect(phone.getByText('1 draft on this device will be lost.')).toBeVisible();
   await tap(phone, 'Cancel');
   await Promise.all([phone.waitForResponse(/\/media\?/), (await upload)()]);
+  await expect
+    .poll(() => phone.evaluate(() => Object.values(localStorage).join()))
+    .toContain('"isWhole":true');
   await tap(phone, 'Sign out');
   await phone.getByRole('dialog').getByRole('button', { name: 'Sign out', exact: true }).click();
   await expect.poll(() => phone.evaluate(() => JSON.stringify(localStorage))).not.toContain(ana.id);

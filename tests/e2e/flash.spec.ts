@@ -167,14 +167,14 @@ test('selected photos are downloaded, removed early, and kept in a post', async 
   page.on('download', (download) => downloads.push(download.suggestedFilename()));
 
   await button(page, 'Select').click();
-  await tiles(page).nth(2).click();
+  await tiles(page).and(page.getByRole('checkbox')).nth(2).click();
   await expect(page.getByText('1 selected')).toBeVisible();
   await expect(button(page, 'Keep in a post').or(button(page, 'Remove'))).toHaveCount(0);
   await button(page, 'Save').click();
   await expect.poll(() => downloads).toEqual([expect.stringMatching(/^Porchlight-\w+\.jpg$/)]);
 
   // Tiles are made anew a moment after a selection begins or ends. This one is tapped within that moment.
-  const plainTile = page.getByRole('button', { name: /^Photo by/ }).first();
+  const plainTile = tiles(page).and(page.getByRole('button')).first();
   await button(page, 'Select').evaluate(
     async (select: HTMLElement, tile) => {
       await select.click();
@@ -188,7 +188,7 @@ test('selected photos are downloaded, removed early, and kept in a post', async 
   await expect(page.getByText('Jo · 1 photo')).toBeVisible();
   await expect(button(page, 'Select')).toBeVisible();
 
-  await tiles(page).first().click();
+  await plainTile.click();
   await button(page, 'Keep in a post').click();
   await expect(page.locator('.ProseMirror img[src^="blob:"]')).toHaveCount(1);
 });

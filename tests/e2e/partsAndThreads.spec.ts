@@ -7,6 +7,7 @@ import { DAY } from '@porchlight/common/durations';
 import { uploadPhoto } from '../support/photos';
 import { optionIn } from '../support/polls';
 import { addPart, bodyOf, paragraph, photoNode, publish } from '../support/posts';
+import { makeTheme } from '../support/themes';
 import { expect, test } from './support/fixtures';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -107,6 +108,26 @@ test('a part whose post is closed meanwhile can go out as a post of its own', as
   await expect
     .poll(async () => (await ana.call(postsApi.list, { query: { groupId } })).items)
     .toMatchObject([{ title: 'Cabin', excerpt: 'Too late.', author: { nickname: 'Kai' } }, { id: post.id }]);
+});
+
+test('an edit of a part that is detached meanwhile is saved to it, with no question', async ({
+  server,
+  open,
+}) => {
+  const [kai, ana] = [await server.signUp('Kai'), await server.signUp('Ana')];
+  const { id: groupId } = await ana.gather('Lake crew', kai);
+  const post = await publish(ana, groupId, { title: 'Cabin' });
+  const part = await addPart(kai, post, paragraph('Cold.'));
+  const page = await open(kai, `groups/${groupId}/write?postId=${part.id}`);
+  await write(page, ' Very.');
+  const theme = await makeTheme(ana);
+  await ana.call(postsApi.update, { params: post, body: { version: 1, title: 'Hut', themeId: theme.id } });
+  await ana.call(postsApi.detach, { params: post, body: { partId: part.id } });
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => ana.call(postsApi.get, { params: part }))
+    .toMatchObject({ title: 'Hut', partOf: null, themeId: theme.id, body: bodyOf(paragraph('Cold. Very.')) });
+  await expect(page.getByRole('heading', { name: 'Hut' })).toBeVisible();
 });
 
 test('links open a long post at a part, its latest comment or an early one', async ({ server, open }) => {

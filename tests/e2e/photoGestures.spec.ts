@@ -49,11 +49,14 @@ test('fingers resize, round and crop a photo, each as one undo step', async ({ s
   const { ana, post, page, editor, expectWidths, label } = await editPost({ server, open }, [{}, {}, {}], {
     hasTouch: true,
     isMobile: true,
+    // The page would otherwise still be scrolling to the photo when a finger aims at its handle.
+    reducedMotion: 'reduce',
   });
   const photo = editor.photos.first();
   const drag = async (selector: string, ...by: [number, number]) =>
     moveFingers(page, { ...(await middleOf(page.locator(selector))), by });
   await photo.tap();
+  await expect(editor.button('Done')).toBeInViewport();
   await middleOf(editor.button('Done'));
 
   let lift = await drag('.handle.right', -30, 40);
@@ -130,6 +133,10 @@ test('a mouse takes a photo out of its row, beside controls that leave the page 
     [inRow, { ...inRow, caption: 'Tarn' }, inRow],
     { viewport: { width: 1100, height: 800 } },
   );
+  await editor.photos.first().click();
+  await page.keyboard.press('A');
+  await expect(editor.text.locator('> :nth-child(5)')).toHaveText('A');
+  await expectWidths(181, 181, 181);
   await editor.photos.first().click();
   const [text, panel] = await Promise.all(
     [editor.text, page.getByRole('complementary', { name: 'Photo' })].map((part) => part.boundingBox()),

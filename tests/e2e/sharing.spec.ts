@@ -147,6 +147,7 @@ test('no dates are suggested from the few days that have loaded', async ({ serve
   const page = await open(mo, 'settings');
   await page.route(/free-times.*from=2027-(03-31|04)/, (route) => route.fulfill({ status: 500, json: {} }));
   await page.goto(`/app/groups/${id}/plan`);
+  await page.getByRole('checkbox', { name: /28 March/ }).waitFor();
   await button(page, 'Suggest dates').click();
   await expect(page.getByText("Couldn't check who is free").first()).toBeVisible();
   await expect(page.getByRole('checkbox', { checked: true, name: /March/ })).toHaveCount(0);

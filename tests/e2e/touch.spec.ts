@@ -7,7 +7,8 @@ async function touch(control: Locator, sideways = 0) {
   const box = (await control.boundingBox())!;
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const timestamp = Date.now() / 1000;
-  await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', timestamp, touchPoints: [{ x, y }] });
+  // Not waited for, or a busy machine would make a hold of it.
+  void browser.send('Input.dispatchTouchEvent', { type: 'touchStart', timestamp, touchPoints: [{ x, y }] });
   for (const share of sideways ? [0.3, 0.6, 1] : []) {
     const touchPoints = [{ x: x + sideways * share, y }];
     await browser.send('Input.dispatchTouchEvent', {

@@ -103,8 +103,8 @@ export const blogging: Tour = {
       await app.tap('editor.layouts.magazine');
     },
     async 'editor-theme-sheet'(app) {
-      await app.tap('general.undo');
       await app.page.keyboard.press('Escape');
+      await app.tap('general.undo');
       await app.tap('editor.theme');
     },
     async 'editor-date-sheet'(app) {
