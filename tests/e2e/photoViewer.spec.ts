@@ -85,7 +85,7 @@ test('the viewer opens at a linked photo, and takes swipes, keys, pinches and do
   const boxOf = (name: string) => viewerOf(page).getByRole('img', { name }).boundingBox();
   const expectOnStage = (name: string) => expect.poll(() => boxOf(name)).toMatchObject({ x: 0, width: 390 });
 
-  /** Each finger is [from x, from y, to x, to y], and gathers speed as a real one does. */
+  /** Each finger is [from x, from y, to x, to y], and rests for a moment before it gathers speed. */
   async function drag(...fingers: [number, number, number, number][]) {
     // The touches carry their own times, or a busy machine would make the finger seem to stand still.
     const began = Date.now();
@@ -100,6 +100,7 @@ test('the viewer opens at a linked photo, and takes swipes, keys, pinches and do
         touchPoints,
         timestamp: timeOf(step),
       });
+      if (!step) await page.waitForTimeout(600);
     }
     await screen.send('Input.dispatchTouchEvent', {
       type: 'touchEnd',
@@ -173,12 +174,12 @@ test("a friend's uploads leave my selection, photo and comment alone, and a phot
   const pushOffPage = () => Promise.all([page.waitForResponse(/by-uploader.*limit=/), share(ana)]);
 
   await button(page, 'Select').click();
-  await tile.click();
+  await tile.and(page.getByRole('checkbox')).click();
   await pushOffPage();
   await expect(page.getByText('1 selected')).toBeVisible();
   await button(page, 'Cancel').click();
 
-  await tile.click();
+  await tile.and(page.getByRole('button')).click();
   const box = page.getByRole('textbox', { name: 'Add a comment' });
   await box.fill('Was this before the rain?');
   await pushOffPage();

@@ -1,3 +1,4 @@
+import { HOUR } from '@porchlight/common/durations';
 import { turnedRatioOf } from '@porchlight/common/rules/photoLayout';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -105,6 +106,8 @@ export function PhotoPager({ photos, index, ephemeral, onShow, onTap, onPullAway
           gap={space.md}
           maxScale={photos[index] && maxZoomOf(photos[index], stage)}
           tapOnEdgeToItem={false}
+          // Its long press cannot be turned off, and would take the swipe from a finger that rested first.
+          longPressDuration={HOUR}
           onIndexChange={setGalleryIndex}
           onZoomBegin={setZoomedAt}
           onTap={onTap}
