@@ -434,6 +434,10 @@ test('a repeat is named in its confirmation, and each later date is mailed once,
   const { items } = await kai.call(pollsApi.meetups, { query: {} });
   const second = { id: items[1].pollId };
   await kai.call(pollsApi.attend, { params: second, body: { answer: 'no' } });
+  await ben.call(notificationsApi.markPollSeen, { params: second, body: { revision: 0 } });
+  const yu = await server.signUp('Yu', { zone: 'Europe/Helsinki' });
+  await pass();
+  await yu.call(groupsApi.join, { body: { inviteCode: group.inviteCode } });
   await passUntil('2027-01-23T07:59:00Z');
   server.inbox.mails.length = 0;
   await passUntil('2027-01-23T08:00:00Z');
@@ -443,6 +447,7 @@ test('a repeat is named in its confirmation, and each later date is mailed once,
     [expect.stringMatching(/^It's on: Chess, Fri,? 29 Jan/)],
     [],
   ]);
+  expect(subjects(yu)).toEqual([expect.stringMatching(/^It's on: Chess, .*29/)]);
   expect(mails(ben)[0].text).not.toContain('settled');
 
   await ana.call(pollsApi.endRepeat, { params: first });

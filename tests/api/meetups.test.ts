@@ -557,6 +557,41 @@ describe('a repeat', () => {
     expect(await shown()).toEqual(['01-15', '01-22', '01-29', '02-05'].map((day) => `${day}T18 Café`));
   });
 
+  test('answered dates follow a change from any earlier one, also after the repeat was ended', async () => {
+    const {
+      mo,
+      ana,
+      shown,
+      changeAll,
+      dates: [first, second, third],
+    } = await weekly();
+    for (const date of [second, third]) await attend(ana, date, 'yes');
+    await changeAll(third, { place: 'Pub' });
+    expect((await read(mo, first)).repeat).toEqual({ frequency: 'weekly' });
+    await mo.call(pollsApi.endRepeat, { params: third });
+    await changeAll(first, { start: '2027-01-15T19:00:00Z', place: 'Café' });
+    expect(await shown()).toEqual(['01-15', '01-22', '01-29'].map((day) => `${day}T19 Café`));
+  });
+
+  test('a date that nobody knows of changes in place, quietly, and one that was moved to the new day stays', async () => {
+    const {
+      mo,
+      ana,
+      shown,
+      changeAll,
+      dates: [first, second, third],
+    } = await weekly();
+    await changeAll(first, { place: 'Pub' });
+    expect((await attend(ana, third, 'no')).body).toMatchObject({ options: [{ place: 'Pub' }] });
+    expect(await chatOf(ana, third)).toEqual([]);
+
+    await move(mo, second, { start: '2027-01-23T18:00:00Z' });
+    await attend(ana, second, 'yes');
+    await changeAll(first, { start: '2027-01-16T18:00:00Z' });
+    expect(await shown()).toEqual(['01-16T18 Pub', '01-23T18 Pub', '01-29T18 off', '01-30T18 Pub']);
+    expect((await read(ana, second)).attendance).toEqual({ [ana.id]: 'yes' });
+  });
+
   test("a meetup goes by its own zone's clock and days, wherever the owner is", async () => {
     const {
       mo,

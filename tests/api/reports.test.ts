@@ -245,10 +245,10 @@ test('the owner deletes a poll, and a meetup once its cancellation is mailed', a
 
 test('a post that is reported again after an edit keeps both copies, and its title does not outlive its removal', async () => {
   const { oli, mia, bo, group } = await gather();
-  const post = await publish(bo, group.id, { title: 'Nettles', body: bodyOf(paragraph('Rude')) });
-  const part = await addPart(oli, post, paragraph('We had soup.'));
+  const post = await publish(oli, group.id, { title: 'Nettles', body: bodyOf(paragraph('Rude')) });
+  const part = await addPart(bo, post, paragraph('We had soup.'));
   const first = await report(mia, 'post', post.id);
-  await bo.call(postsApi.update, { params: post, body: { version: 1, body: bodyOf(paragraph('Ruder')) } });
+  await oli.call(postsApi.update, { params: post, body: { version: 1, body: bodyOf(paragraph('Ruder')) } });
   const second = await report(mia, 'post', post.id);
   expect(await report(mia, 'post', post.id)).toBe(second);
   await server.catchUp();

@@ -144,16 +144,19 @@ const askingRules: KindRules = {
   isSeen: not(awaitsAnswer(batches.pollId, batches.recipientId, batches.firstAt)),
 };
 
+const hasOpenedSince = sql`exists (select from ${pollViews}
+  where ${pollViews.pollId} = ${batches.pollId} and ${pollViews.userId} = ${batches.recipientId}
+    and ${pollViews.revision} >= ${batches.revision})`;
+
+const hasAnsweredSince = sql`exists (select from ${attendance}
+  where ${attendance.pollId} = ${batches.pollId} and ${attendance.userId} = ${batches.recipientId}
+    and ${attendance.updatedAt} > ${batches.firstAt})`;
+
 const settlingRules: KindRules = {
   ...aboutPoll,
   passesBlocks: true,
   mailTopic: 'meetups',
-  isSeen: sql`(exists (select from ${pollViews}
-      where ${pollViews.pollId} = ${batches.pollId} and ${pollViews.userId} = ${batches.recipientId}
-        and ${pollViews.revision} >= ${batches.revision})
-    or exists (select from ${attendance}
-      where ${attendance.pollId} = ${batches.pollId} and ${attendance.userId} = ${batches.recipientId}
-        and ${attendance.updatedAt} > ${batches.firstAt}))`,
+  isSeen: sql`(${hasOpenedSince} or ${hasAnsweredSince})`,
 };
 
 /** Counts nothing once the meetup is cancelled, or the recipient can't go. */
@@ -182,7 +185,11 @@ export const kindRules: Record<NotificationKind, KindRules> = {
     ...aboutPoll,
     isSeen: sql`exists (select from ${polls} where ${polls.id} = ${batches.pollId} and ${polls.state} <> 'open')`,
   },
-  confirmed: settlingRules,
+  confirmed: {
+    ...settlingRules,
+    // A repeat's date, which nobody confirmed, may have been opened weeks before it is announced.
+    isSeen: sql`(${batches.actorProfileId} is not null and ${hasOpenedSince} or ${hasAnsweredSince})`,
+  },
   changed: settlingRules,
   cancelled: settlingRules,
   meetupReminder: { ...aboutPoll, mailTopic: 'meetupReminders', items: whileAttending },

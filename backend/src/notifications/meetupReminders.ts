@@ -42,9 +42,9 @@ const dueMeetups = prepared('meetups_with_due_reminders', (db) => {
       pollId: polls.id,
       groupId: polls.groupId,
       zone: polls.zone,
-      createdAt: polls.createdAt,
       creatorProfileId: polls.creatorProfileId,
-      isOccurrence: sql<boolean | null>`${polls.familyId} <> ${polls.id}`,
+      // Everyone has been told of one that moved to a new day.
+      isUnannounced: sql<boolean | null>`${polls.familyId} <> ${polls.id} and ${pollOptions.askedAt} is null`,
       dueAt: sql`${polls.remindersDueAt}`.mapWith(polls.remindersDueAt),
       option: { start, durationMin, day, days },
     })
@@ -81,13 +81,13 @@ const undecided = prepared('members_yet_to_answer', (db) =>
 
 /** Nobody confirms a repeat's occurrence, so it is announced on the first morning that it asks for an answer. */
 async function announcementsOf({ db }: Context, meetup: DueMeetup, timing: Timing): Promise<Notice[]> {
-  if (!meetup.isOccurrence) return [];
+  if (!meetup.isUnannounced) return [];
   return (await undecided(db).execute(meetup)).map(({ userId, ...member }): Notice => {
     const zone = member.zone ?? meetup.zone ?? 'UTC';
     const until = reminderTimeOf(timing, 0, zone);
     const at = Math.max(
       nextTimeOfDay(OCCURRENCE_NOTICE_TIME, until - REPEAT_NOTICE, zone),
-      Number(meetup.createdAt),
+      Number(meetup.dueAt),
     );
     return { kind: 'confirmed', userId, at, about: meetup.pollId, until, isMailed: true };
   });

@@ -7,6 +7,11 @@ type Slot = OptionTime & { place: string };
 /** How long after a reminder the next may be sent. */
 export const REMINDER_GAP = DAY;
 
+export const hasEnded = (
+  { start, durationMin }: Pick<OptionTime, 'start' | 'durationMin'>,
+  now: number,
+): boolean => Date.parse(start) + durationMin * MINUTE <= now;
+
 /** An occurrence of a repeat asks for an answer only this long before it. */
 export const REPEAT_NOTICE = 7 * DAY;
 
@@ -95,7 +100,7 @@ export function agendaPosition(
   const chosen = confirmedOption(poll);
   const next = chosen ?? comingOptions(poll.options, now)[0];
   const start = Date.parse(next?.start ?? poll.createdAt);
-  if (!next || poll.state === 'cancelled' || start + next.durationMin * MINUTE <= now)
+  if (!next || poll.state === 'cancelled' || hasEnded(next, now))
     return { section: 'rest', order: -Date.parse(chosen?.start ?? poll.createdAt) };
   const needsMe = chosen
     ? !poll.attendance[userId] && !isPast(chosen, now) && (!poll.repeat || start - now < REPEAT_NOTICE)

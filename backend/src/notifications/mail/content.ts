@@ -201,7 +201,10 @@ export async function newsContent(
 
   const settled = kind === 'confirmed' && lead.actorName ? t('mail.settled', { name: lead.actorName }) : '';
   // A confirmation shows the meetup as it is now, but for its repeat.
-  const changes = kind === 'changed' ? burst : burst.filter((row) => row.changes?.includes('repeat'));
+  const changes =
+    kind === 'changed'
+      ? burst
+      : burst.filter((row) => row.changes?.some((change) => change.startsWith('repeat')));
   const subject = kind === 'confirmed' || kind === 'changed' ? kind : 'reminder';
   return {
     subject: kind === 'nudge' ? news : t(`mail.subjects.${subject}`, about),

@@ -1,7 +1,7 @@
 import type { MailTopic } from '@porchlight/common/contracts/mail';
 import type { NotificationKind } from '@porchlight/common/contracts/notifications';
-import { DAY, MINUTE } from '@porchlight/common/durations';
-import { comingOptions } from '@porchlight/common/rules/polls';
+import { DAY } from '@porchlight/common/durations';
+import { comingOptions, hasEnded } from '@porchlight/common/rules/polls';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared, type RowOf } from '../../database/sql';
@@ -45,10 +45,8 @@ function isOutdated({ kind, lastAt, poll, occurrence }: Pending, now: number): b
   if (now - Number(lastAt) > MAX_AGE) return true;
   if (occurrence) return now > Math.max(Number(lastAt) + REMINDER_GRACE, Date.parse(occurrence.start));
   if (!poll) return false;
-  const hasNotEnded = poll.options.some(
-    ({ start, durationMin }) => Date.parse(start) + durationMin * MINUTE > now,
-  );
-  const stillMatters = hasNotEnded && (kind === 'changed' || kind === 'cancelled');
+  const stillMatters =
+    (kind === 'changed' || kind === 'cancelled') && !poll.options.every((option) => hasEnded(option, now));
   if (!stillMatters && comingOptions(poll.options, now - REMINDER_GRACE).length === 0) return true;
   return poll.state === 'cancelled'
     ? kind !== 'cancelled'

@@ -9,7 +9,13 @@ import { groups, memberships } from '../../models/groups';
 import { attendance, pollOptions, polls, votes } from '../../models/polls';
 import { posts } from '../../models/posts';
 import { reminderTimeOf, timingOfOption } from '../dates';
-import { attendanceOf, attendanceOfMembers, mayAttend, optionHasNotEnded } from '../polls/conditions';
+import {
+  attendanceOf,
+  attendanceOfMembers,
+  isRepeating,
+  mayAttend,
+  optionHasNotEnded,
+} from '../polls/conditions';
 import { chosenReminders } from '../polls/reminders';
 import { hasCover, previewJson } from '../posts/columns';
 import { overlaps, type Window } from '../repeats/occurrences';
@@ -50,7 +56,7 @@ const myOptions = (db: Database, reminders = sql<number[] | null>`null`) =>
       colour: groups.colour,
       note: polls.note,
       revision: polls.revision,
-      seriesId: polls.seriesId,
+      repeats: isRepeating,
       myVote: myVote.answer,
       myAttendance: attendanceOf(polls.id, memberships.userId),
       goingCount,
@@ -107,7 +113,7 @@ const optionsWithWords = prepared('calendar_options_with_words', (db) =>
 );
 
 function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
-  const { id, title, optionId, place, groupId, groupName, colour, state, note, seriesId, post } = option;
+  const { id, title, optionId, place, groupId, groupName, colour, state, note, repeats, post } = option;
   const timing = timingOfOption(option);
   const start = momentOf(timing.start, timing.allDay);
   const confirmed = state === 'confirmed';
@@ -131,7 +137,7 @@ function entryOf(option: RowOf<typeof optionsInWindow>): Entry {
     hasStory: !!post,
     post: post ?? undefined,
     hasNote: note !== '' || undefined,
-    repeats: seriesId !== null || undefined,
+    repeats: repeats || undefined,
   };
 }
 

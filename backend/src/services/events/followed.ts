@@ -72,27 +72,36 @@ export async function supersedeImported(tx: Queries, userId: string): Promise<vo
   }
 }
 
-/** Someone who follows a calendar's new address, and then drops the old, keeps their posts' links and hidden imports. */
+/**
+ * Someone who follows a calendar's new address, and then drops the old, keeps their posts' links and hidden imports.
+ * It is the same calendar if it has most of the events, since a partner's shares a few invitations.
+ */
 export async function handOverFollow(tx: Queries, userId: string, followId: string): Promise<void> {
-  const { rows } = await tx.execute<{ id: string; twinId: string; heirId: string }>(sql`
-    select old.id, twin.id as "twinId", twin.import_id as "heirId" from ${personalEvents} old
-    join ${calendarImports} heir on heir.user_id = ${userId} and heir.id <> old.import_id
-      and heir.id in (select id from ${calendarFollows})
-    cross join lateral (select id, import_id from ${personalEvents}
-      where user_id = ${userId} and uid = replace(old.uid, ${followId}::text, heir.id::text) limit 1) twin
-    where old.import_id = ${followId}::uuid order by heir.created_at desc`);
-  const heirId = rows[0]?.heirId;
-  if (!heirId) return;
+  const { rows } = await tx.execute<{ heirId: string; twins: string }>(sql`
+    select heir.id as "heirId", json_agg(json_build_object('id', old.id, 'twinId', twin.id))::text as twins
+    from ${calendarImports} heir join ${calendarFollows} using (id)
+    join ${personalEvents} old on old.import_id = (select id from ${calendarFollows} where id = ${followId}::uuid)
+    left join lateral (select id from ${personalEvents}
+      where user_id = ${userId} and uid = replace(old.uid, ${followId}::text, heir.id::text) limit 1) twin on true
+    where heir.user_id = ${userId} and heir.id <> old.import_id
+    group by heir.id having 2 * count(twin.id) > count(*) order by count(twin.id) desc limit 1`);
+  if (!rows[0]) return;
+  const { heirId, twins } = rows[0];
   await tx
     .update(personalEvents)
     .set({ supersededBy: heirId })
     .where(eq(personalEvents.supersededBy, followId));
-  const twins = JSON.stringify(rows.filter((row) => row.heirId === heirId));
   const relinked = await tx
     .update(posts)
     .set({ linkedEntryId: sql`twin."twinId"` })
     .from(sql`json_to_recordset(${twins}) as twin (id uuid, "twinId" uuid)`)
-    .where(and(eq(posts.linkedEntryId, sql`twin.id`), eq(posts.linkedEntryType, 'personal')))
+    .where(
+      and(
+        eq(posts.linkedEntryId, sql`twin.id`),
+        eq(posts.linkedEntryType, 'personal'),
+        isNotNull(sql`twin."twinId"`),
+      ),
+    )
     .returning({ groupId: posts.groupId });
   for (const groupId of new Set(relinked.map((post) => post.groupId)))
     await announceChange(tx, { groupId }, 'posts');

@@ -15,6 +15,7 @@ import {
   attendanceOf,
   givenNow as now,
   hasVoted,
+  isRepeating,
   optionEnd,
   optionHasNotEnded,
   optionIsComing,
@@ -69,7 +70,7 @@ const needsAnswer = sql<GroupSummary['needsAnswer']>`to_json(array(
     'start', ${iso(pollOptions.start)}, 'day', ${pollOptions.day})
   from ${confirmedOptions} and ${optionIsComing(now)} and ${attendanceOf(pollOptions.pollId, memberships.userId)} is null
     and (${pollOptions.start} < ${now} + ${literal(REPEAT_NOTICE)} * interval '1 millisecond'
-      or ${ofItsPoll(polls.seriesId)} is null)
+      or not ${ofItsPoll(isRepeating)})
   order by ${pollOptions.start} limit 20))`;
 
 const flash = sql<GroupSummary['flash']>`(

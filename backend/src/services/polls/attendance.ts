@@ -1,6 +1,5 @@
 import type { Answer, NewAttendance, Poll } from '@porchlight/common/contracts/polls';
-import { MINUTE } from '@porchlight/common/durations';
-import { comingOptions, isSameTime, REMINDER_GAP } from '@porchlight/common/rules/polls';
+import { comingOptions, hasEnded, isSameTime, REMINDER_GAP } from '@porchlight/common/rules/polls';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, HttpError } from '../../lib/errors';
@@ -61,8 +60,7 @@ export async function setAttendance(
         'calendar',
       );
       const kind = chatEventOf(before?.answer, answer);
-      const isOver = Date.parse(option.start) + option.durationMin * MINUTE <= now.getTime();
-      if (kind && !isOver)
+      if (kind && !hasEnded(option, now.getTime()))
         await addChatEvents(tx, poll, { profileId, language: viewer.language, now }, [{ kind }]);
     }),
   );

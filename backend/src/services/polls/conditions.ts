@@ -2,7 +2,7 @@ import { pollLimits, type Answer } from '@porchlight/common/contracts/polls';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { literal } from '../../database/sql';
 import { groups, memberships, profiles } from '../../models/groups';
-import { attendance, pollOptions, polls, votes } from '../../models/polls';
+import { attendance, meetupSeries, pollOptions, polls, votes } from '../../models/polls';
 
 // The rules of common/src/rules/polls.ts, for queries that filter or sort by them.
 
@@ -56,3 +56,7 @@ export const memberMaySettle: SQL<boolean> = sql`((${memberships.role} = 'owner'
 export const attendanceOfMembers: SQL = sql`${attendance}
   join ${memberships} attendee on attendee.group_id = ${polls.groupId} and attendee.user_id = ${attendance.userId}
   where ${attendance.pollId} = ${polls.id}`;
+
+/** Whether the selected poll is a date of a repeat that has not been ended. */
+export const isRepeating = sql<boolean>`(${polls.familyId} is not null and (
+  select true from ${meetupSeries} where ${meetupSeries.id} = ${polls.familyId}) is not null)`;

@@ -17,6 +17,7 @@ import {
   attendanceOf,
   givenNow as now,
   hasVoted,
+  isRepeating,
   memberMaySettle,
   optionHasNotEnded,
   optionIsComing,
@@ -38,7 +39,7 @@ const nextOption = sql`(
 
 const needsMe = sql`case
   when ${polls.state} = 'confirmed' then next.is_coming and ${attendanceOf(polls.id, given('viewerId'))} is null
-    and (${polls.seriesId} is null or next.start < ${now} + ${literal(REPEAT_NOTICE)} * interval '1 millisecond')
+    and (not ${isRepeating} or next.start < ${now} + ${literal(REPEAT_NOTICE)} * interval '1 millisecond')
   when ${polls.deadline} <= ${now} then ${ofMembership(polls.groupId, memberMaySettle)}
   else not ${hasVoted(polls.id, given('viewerId'), now)} end`;
 

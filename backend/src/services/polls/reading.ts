@@ -80,7 +80,7 @@ const sharedColumns = {
     select coalesce(json_object_agg(${attendance.userId}, ${attendance.answer}), '{}') from ${attendanceOfMembers})`,
   remindedAt: polls.remindedAt,
   repeat: sql<Poll['repeat']>`(
-    select ${meetupSeries.repeat} from ${meetupSeries} where ${meetupSeries.id} = ${polls.seriesId})`,
+    select ${meetupSeries.repeat} from ${meetupSeries} where ${meetupSeries.id} = ${polls.familyId})`,
   cover: sql<Poll['cover']>`(
     select ${coverWithParts()} from ${posts}
     where ${posts.linkedEntryId} = ${polls.id} and ${isShown(posts.authorProfileId)}

@@ -1,9 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { pollLimits, type MeetupRepeat, type Poll } from '@porchlight/common/contracts/polls';
 import { DAY, MINUTE } from '@porchlight/common/durations';
-import { isSameTime } from '@porchlight/common/rules/polls';
 import { monthlyChoices } from '@porchlight/common/rules/repeatDays';
-import { and, eq, gt, inArray, notExists } from 'drizzle-orm';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { found, HttpError, invalidField } from '../../lib/errors';
@@ -16,14 +15,14 @@ import { recordActivity } from '../activities';
 import { announceChange } from '../announce';
 import { lockGroup } from '../groups/membership';
 import { buildRecurrence } from '../repeats/recurrence';
-import { slotsBetween } from '../repeats/slots';
+import { hasSlot, slotsBetween } from '../repeats/slots';
 import { dateOf, instantOf, midnightOf, wallOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { changeMeetup } from './changeMeetup';
 import { diffPoll, trackEdits } from './changes';
 import { reportChanges, type Actor } from './chatEvents';
 import { makeOccurrences, optionAt, type Series } from './occurrences';
-import { loadOptions, pollSearchWords, type Option } from './options';
+import { confirmedOn, loadOptions, pollSearchWords, updateOption, type Option } from './options';
 import { getPoll, lockPoll, requirePollAccess, revisePoll, type PollRow } from './reading';
 import { requireRightToSettle } from './settling';
 
@@ -49,87 +48,103 @@ function templateOf(poll: PollRow, option: Option, input: RepeatInput): Template
   return { title: poll.title, note: poll.note, place, allDay: !!day, recurrence };
 }
 
-const repeatsLike = (
-  { title, note, place, allDay, recurrence }: Series,
-  poll: PollRow,
-  template: Template,
-): boolean =>
-  !!poll.seriesId &&
-  isDeepStrictEqual(template, {
-    title,
-    note,
-    place,
-    allDay,
-    recurrence: { ...recurrence, first: poll.seriesSlot },
-  });
-
-/** Deletes the coming occurrences after this one that nobody has touched or been told of, and gives the other later ones. */
-async function clearLater(tx: Queries, { familyId, seriesSlot }: PollRow, now: Date): Promise<PollRow[]> {
-  if (!familyId || seriesSlot === null) return [];
-  const isLater = and(eq(polls.familyId, familyId), gt(polls.seriesSlot, seriesSlot));
-  const later = await tx.select({ id: polls.id }).from(polls).where(isLater).for('update');
-  const isUntouched = and(
-    inArray(
-      polls.id,
-      later.map(({ id }) => id),
-    ),
-    gt(polls.confirmedStart, now),
-    eq(polls.revision, 0),
-    notExists(tx.select().from(attendance).where(eq(attendance.pollId, polls.id))),
-    notExists(tx.select().from(chatMessages).where(eq(chatMessages.pollId, polls.id))),
-    notExists(tx.select().from(posts).where(eq(posts.linkedEntryId, polls.id))),
-    notExists(tx.select().from(batches).where(eq(batches.pollId, polls.id))),
+function repeatsLike(series: Series, { seriesSlot }: PollRow, template: Template): boolean {
+  const { title, note, place, allDay, recurrence } = series;
+  return (
+    seriesSlot !== null &&
+    hasSlot(recurrence, seriesSlot) &&
+    isDeepStrictEqual(template, {
+      title,
+      note,
+      place,
+      allDay,
+      recurrence: { ...recurrence, first: seriesSlot },
+    })
   );
-  await tx.delete(polls).where(isUntouched);
-  return tx.select().from(polls).where(isLater).orderBy(polls.seriesSlot);
+}
+
+/** Whether anyone has answered it, changed it, written about it or been told of it. */
+async function isKnown(tx: Queries, { id }: PollRow): Promise<boolean> {
+  const traces = [attendance.pollId, chatMessages.pollId, posts.linkedEntryId, batches.pollId].map(
+    (column) => sql`exists (select from ${column.table} where ${column} = ${id})`,
+  );
+  return (await tx.$count(polls, and(eq(polls.id, id), or(...traces)))) > 0;
 }
 
 const isComing = ({ state, confirmedStart }: PollRow, now: Date): boolean =>
   state === 'confirmed' && Number(confirmedStart) > Number(now);
 
-/** It leaves the family, so that a later repeat does not take it for a skipped date. */
-async function callOff(tx: Queries, poll: PollRow, { profileId, now }: Actor): Promise<void> {
-  if (!isComing(poll, now)) return;
+/** A cancelled one leaves the family, so that a later repeat does not take it for a skipped date. */
+async function callOff(tx: Queries, poll: PollRow, { profileId }: Actor): Promise<void> {
+  const { id: pollId, groupId } = poll;
+  if (!(await isKnown(tx, poll))) return void (await tx.delete(polls).where(eq(polls.id, pollId)));
   await revisePoll(tx, poll, { state: 'cancelled', familyId: null });
-  await recordActivity(tx, {
-    kind: 'pollCancelled',
-    groupId: poll.groupId,
-    pollId: poll.id,
-    actorProfileId: profileId,
-  });
+  await recordActivity(tx, { kind: 'pollCancelled', groupId, pollId, actorProfileId: profileId });
 }
 
-/** The series' coming slot on the day of an earlier series' slot. */
-function slotOnDayOf({ seriesSlot }: PollRow, { recurrence }: Series, now: Date): number | undefined {
-  const midnight = midnightOf(seriesSlot ?? 0);
-  return slotsBetween(recurrence, midnight, midnight + DAY).find(
-    (slot) => slot > recurrence.first && instantOf(slot, recurrence.zone) > now.getTime(),
-  );
+/** The series' coming slot on the day that an occurrence was made for, or else on the day that it was moved to. */
+function slotFor(
+  { seriesSlot, confirmedStart }: PollRow,
+  { recurrence }: Series,
+  now: Date,
+): number | undefined {
+  return [seriesSlot ?? 0, wallOf(Number(confirmedStart), recurrence.zone)]
+    .map(midnightOf)
+    .flatMap((midnight) => slotsBetween(recurrence, midnight, midnight + DAY))
+    .find((slot) => slot > recurrence.first && instantOf(slot, recurrence.zone) > now.getTime());
 }
 
-/** Changes an occurrence as its series has changed, apart from what was changed about it alone. */
-async function followChange(
+/** Gives an occurrence what its series says, apart from what was changed about it alone. */
+async function followSeries(
   tx: Queries,
   poll: PollRow,
-  { before, after, slot }: { before: Series; after: Series; slot: number },
+  series: Series,
+  slot: number,
   actor: Actor,
 ): Promise<void> {
   const options = await loadOptions(tx, poll.id);
   const stored = found(options.find(({ id }) => id === poll.confirmedOptionId));
-  const { start, durationMin, day, days } = optionAt(after, slot);
-  const isOnTime = isSameTime(stored, optionAt(before, poll.seriesSlot ?? 0));
-  const time = isOnTime && (day && days ? { day, days } : { start, durationMin });
-  const title = poll.title === before.title ? after.title : poll.title;
-  const note = poll.note === before.note ? after.note : poll.note;
-  const place = stored.place === before.place ? after.place : stored.place;
+  const follows = (field: string): boolean =>
+    !poll.fieldEdits[field] || poll.fieldEdits[field].editId === series.id;
+  const { start, durationMin, day, days } = optionAt(series, slot);
+  const time = follows(`${stored.id} time`) && (day && days ? { day, days } : { start, durationMin });
+  const { place } = follows(`${stored.id} place`) ? series : stored;
+  const [{ title }, { note }] = [follows('title') ? series : poll, follows('note') ? series : poll];
   const diff = diffPoll(poll, options, { title, note, changeOptions: [{ id: stored.id, place, ...time }] });
   if (diff.fields.length + diff.changed.length === 0) return;
-  const words = { title, note, searchWords: pollSearchWords({ title, note }, diff.options) };
-  const changed = { ...poll, ...words, fieldEdits: trackEdits(poll, diff, {}) };
-  await changeMeetup(tx, changed, diff.changed[0]?.after ?? stored, diff, {
-    ...actor,
-    zone: after.recurrence.zone,
-  });
+
+  const option = diff.changed[0]?.after ?? stored;
+  const columns = {
+    title,
+    note,
+    searchWords: pollSearchWords({ title, note }, diff.options),
+    fieldEdits: trackEdits(poll, diff, { editId: series.id }),
+  };
+  if (await isKnown(tx, poll)) {
+    await changeMeetup(tx, { ...poll, ...columns }, option, diff, { ...actor, zone: series.recurrence.zone });
+  } else {
+    await updateOption(tx, option);
+    await revisePoll(tx, poll, { ...columns, ...confirmedOn(option, actor.now) });
+  }
+}
+
+/** Later occurrences on the new series' days keep their answers, or stay skipped. The others are called off. */
+async function carryOver(
+  tx: Queries,
+  later: PollRow[],
+  series: Series | undefined,
+  actor: Actor,
+): Promise<void> {
+  const taken = new Set<number>();
+  for (const poll of later) {
+    const slot = series && slotFor(poll, series, actor.now);
+    const isOn = isComing(poll, actor.now);
+    if (series && slot !== undefined && !taken.has(slot)) {
+      taken.add(slot);
+      await tx.update(polls).set({ seriesId: series.id, seriesSlot: slot }).where(eq(polls.id, poll.id));
+      if (isOn) await followSeries(tx, poll, series, slot, actor);
+    } else if (isOn) await callOff(tx, poll, actor);
+  }
 }
 
 async function insertSeries(
@@ -148,42 +163,32 @@ async function insertSeries(
   return series;
 }
 
-/** Later occurrences on the new series' days keep their answers, or stay skipped. The others are called off. */
 async function replaceSeries(
   tx: Queries,
   poll: PollRow,
   input: RepeatInput | undefined,
   actor: Actor,
 ): Promise<void> {
-  const { now } = actor;
-  const isOwnSeries = eq(meetupSeries.id, poll.familyId ?? poll.id);
+  const [{ now }, familyId] = [actor, poll.familyId ?? poll.id];
+  const isOwnSeries = eq(meetupSeries.id, familyId);
   const [before] = await tx.select().from(meetupSeries).where(isOwnSeries).for('update');
   if (input && poll.state !== 'confirmed') throw new HttpError(409, 'notConfirmed');
   const template = input && templateOf(poll, await chosenOption(tx, poll), input);
-  if (template ? before && repeatsLike(before, poll, template) : !poll.seriesId) return;
+  if (template ? before && repeatsLike(before, poll, template) : !before) return;
 
-  const later = await clearLater(tx, poll, now);
+  const isLater = and(eq(polls.familyId, familyId), gt(polls.seriesSlot, poll.seriesSlot ?? 0));
+  const later = await tx.select().from(polls).where(isLater).orderBy(polls.seriesSlot).for('update');
   await tx.delete(meetupSeries).where(isOwnSeries);
-  const after = template && (await insertSeries(tx, poll, { ...template, repeat: input.repeat }, now));
-  const taken = new Set<number>();
-  for (const occurrence of later) {
-    const slot = after && slotOnDayOf(occurrence, after, now);
-    if (!after || slot === undefined || taken.has(slot)) {
-      await callOff(tx, occurrence, actor);
-      continue;
-    }
-    taken.add(slot);
-    await tx.update(polls).set({ seriesId: after.id, seriesSlot: slot }).where(eq(polls.id, occurrence.id));
-    if (before && isComing(occurrence, now))
-      await followChange(tx, occurrence, { before, after, slot }, actor);
-  }
-  if (after) await makeOccurrences(tx, after, now);
-  await reportChanges(tx, poll, actor, [{ kind: after ? 'repeat' : 'repeatEnded' }]);
-  await revisePoll(tx, poll, {
-    familyId: after?.id,
-    seriesId: after?.id,
-    seriesSlot: after?.recurrence.first,
-  });
+  const series = template && (await insertSeries(tx, poll, { ...template, repeat: input.repeat }, now));
+  await carryOver(tx, later, series, actor);
+  await reportChanges(tx, poll, actor, [{ kind: series ? 'repeat' : 'repeatEnded' }]);
+  // What was changed about this one is the series' from now on.
+  const fieldEdits = Object.fromEntries(
+    Object.entries(poll.fieldEdits).map(([field, edit]) => [field, { ...edit, editId: familyId }]),
+  );
+  const asFirst = series && { familyId, seriesId: familyId, seriesSlot: series.recurrence.first, fieldEdits };
+  await revisePoll(tx, poll, asFirst ?? {});
+  if (series) await makeOccurrences(tx, series, now);
   await announceChange(tx, { groupId: poll.groupId }, 'polls', 'groups');
 }
 

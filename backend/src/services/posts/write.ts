@@ -79,11 +79,16 @@ export async function editPost(
   return getPost(context, viewer, id);
 }
 
-export async function removePost(context: Context, viewer: Viewer, id: string): Promise<void> {
+export async function removePost(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  wasReported = false,
+): Promise<void> {
   const { record } = await requirePostAccess(context, { ...viewer, ...NO_BLOCKS }, id, 'authorOrOwner');
   await context.db.transaction(async (tx) => {
     await lockPost(tx, id);
-    if (record.authorUserId !== viewer.id) await retitleParts(tx, id);
+    if (wasReported || record.authorUserId !== viewer.id) await retitleParts(tx, id);
     await detachParts(tx, eq(posts.partOf, id));
     const mediaIds = await mediaIdsOfPost(tx, id);
     await lockUploads(tx, mediaIds);

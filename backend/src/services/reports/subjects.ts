@@ -42,7 +42,7 @@ export const subjectRules: Record<ReportKind, SubjectRules> = {
     profileId: posts.authorProfileId,
     words: sql`${posts.title} || chr(10) || ${posts.plainText}`,
     mediaIds: sql`array(select ${postPhotos.mediaId} from ${postPhotos} where ${postPhotos.postId} = ${posts.id})`,
-    remove: removePost,
+    remove: (context, owner, id) => removePost(context, owner, id, true),
   },
   comment: {
     noun: 'comment',

@@ -24,7 +24,7 @@ const MAX_ENTRIES = sharingLimits.entriesPerMember;
 
 type TimingRow = [allDay: boolean, start: number, end: number];
 type EventRow = [...TimingRow, series?: { id: string; busy: boolean; recurrence: Recurrence }];
-type RepeatRow = [allDay: boolean, lastSlot: number, recurrence: Recurrence];
+type RepeatRow = [allDay: boolean, recurrence: Recurrence, lastSlot: number, madeAhead: number[]];
 type ExceptionRow = [eventId: string, slot: number, changes: Changes | null];
 
 /** As text, so that a large group's is parsed member by member, with pauses. */
@@ -58,7 +58,9 @@ const meetups = listOf(sql`select json_build_array(${pollOptions.day} is not nul
     and ${attendanceOf(pollOptions.pollId, memberships.userId)} is distinct from 'no'`);
 
 const repeats =
-  listOf(sql`select json_build_array(${meetupSeries.allDay}, ${meetupSeries.lastSlot}, ${meetupSeries.recurrence})
+  listOf(sql`select json_build_array(${meetupSeries.allDay}, ${meetupSeries.recurrence}, ${meetupSeries.lastSlot},
+    array(select ${polls.seriesSlot} from ${polls}
+      where ${polls.seriesId} = ${meetupSeries.id} and ${polls.seriesSlot} > ${meetupSeries.lastSlot}))
   from ${memberships} theirs join ${meetupSeries} on ${meetupSeries.groupId} = theirs.group_id
   where theirs.user_id = ${memberships.userId}`);
 
@@ -125,9 +127,9 @@ async function busySpansOf(
     await pause();
   }
   // A repeating meetup also takes the dates that have not been made yet.
-  for (const [allDay, lastSlot, recurrence] of JSON.parse(member.repeats) as RepeatRow[]) {
+  for (const [allDay, recurrence, lastSlot, madeAhead] of JSON.parse(member.repeats) as RepeatRow[]) {
     for (const slot of slotsNear(recurrence, window)) {
-      if (slot <= lastSlot) continue;
+      if (slot <= lastSlot || madeAhead.includes(slot)) continue;
       add(
         allDay ? { allDay, start: slot, end: slot + recurrence.length } : timingAt(recurrence, allDay, slot),
       );

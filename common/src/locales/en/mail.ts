@@ -16,7 +16,7 @@ export const strings = {
   vote: 'Vote on the dates',
   answer: "Say if you're coming",
   groupDeleted: "Its coming meetups are off. If they're in your calendar, take them off.",
-  groupRestored: 'Its coming meetups are on again.',
+  groupRestored: 'Its meetups are back too. Have a look at which are on.',
   openApp: 'Open Porchlight',
   openMeetup: 'Open the meetup',
   openEvent: 'Open the event',

@@ -39,7 +39,7 @@ export const strings = {
   repeat: {
     note: 'Each one is a meetup of its own, with its own answers and chat. The next few are made ahead.',
     replaces:
-      "Later dates take this one's title, time, place and notes. Those that stay on their day keep their answers, and skipped ones stay skipped.",
+      "Later dates take this one's title, time, place and notes, and keep their answers. Those that no longer fall on one of its days are cancelled.",
     skip: 'Skip this one',
     skipTitle: 'Skip {{day}}?',
     skipNote: "It comes off everyone's calendar. The other dates stay.",

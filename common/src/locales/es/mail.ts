@@ -17,7 +17,7 @@ export const strings = {
   vote: 'Votar las fechas',
   answer: 'Di si vienes',
   groupDeleted: 'Sus próximas quedadas se cancelan. Si las tienes en tu calendario, quítalas.',
-  groupRestored: 'Sus próximas quedadas vuelven a estar en pie.',
+  groupRestored: 'Sus quedadas también han vuelto. Mira cuáles siguen en pie.',
   openApp: 'Abrir Porchlight',
   openMeetup: 'Abrir el plan',
   openEvent: 'Abrir el evento',

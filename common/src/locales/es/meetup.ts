@@ -43,7 +43,7 @@ export const strings = {
   repeat: {
     note: 'Cada fecha es un plan aparte, con sus respuestas y su chat. Las próximas se crean por adelantado.',
     replaces:
-      'Las fechas siguientes toman el título, la hora, el lugar y las notas de esta. Las que no cambian de día conservan sus respuestas, y las omitidas siguen omitidas.',
+      'Las fechas siguientes toman el título, la hora, el lugar y las notas de esta, y conservan sus respuestas. Las que ya no caigan en uno de sus días se cancelan.',
     skip: 'Saltar esta fecha',
     skipTitle: '¿Saltar el {{day}}?',
     skipNote: 'Se quita del calendario de todos. Las demás fechas siguen.',

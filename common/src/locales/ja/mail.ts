@@ -15,7 +15,7 @@ export const strings = {
   vote: '日程に投票する',
   answer: '出欠を回答する',
   groupDeleted: 'このグループの今後の予定は中止です。カレンダーに入れている場合は削除してください。',
-  groupRestored: 'このグループの今後の予定は元に戻りました。',
+  groupRestored: '予定も元に戻りました。どの予定があるか確認してください。',
   openApp: 'Porchlightを開く',
   openMeetup: '予定を開く',
   openEvent: '予定を開く',

@@ -15,7 +15,7 @@ export const strings = {
   vote: '날짜 투표하기',
   answer: '참석 여부 알리기',
   groupDeleted: '이 그룹의 예정된 모임은 취소됐어요. 캘린더에 있다면 지워 주세요.',
-  groupRestored: '이 그룹의 예정된 모임이 다시 진행돼요.',
+  groupRestored: '모임도 함께 돌아왔어요. 어떤 모임이 예정되어 있는지 확인해 보세요.',
   openApp: 'Porchlight 열기',
   openMeetup: '모임 열기',
   openEvent: '일정 열기',

@@ -18,7 +18,7 @@ export const strings = {
   vote: 'Zagłosuj na termin',
   answer: 'Daj znać, czy będziesz',
   groupDeleted: 'Nadchodzące spotkania tej grupy są odwołane. Jeśli masz je w kalendarzu, usuń je.',
-  groupRestored: 'Nadchodzące spotkania tej grupy są znów aktualne.',
+  groupRestored: 'Jej spotkania też wróciły. Sprawdź, które są aktualne.',
   openApp: 'Otwórz Porchlight',
   openMeetup: 'Otwórz spotkanie',
   openEvent: 'Otwórz wydarzenie',

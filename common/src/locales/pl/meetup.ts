@@ -47,7 +47,7 @@ export const strings = {
   repeat: {
     note: 'Każde spotkanie ma własne odpowiedzi i czat. Kilka najbliższych powstaje z wyprzedzeniem.',
     replaces:
-      'Kolejne terminy przejmą tytuł, godzinę, miejsce i notatki tego spotkania. Te, które zostają w tym samym dniu, zachowają odpowiedzi, a pominięte pozostaną pominięte.',
+      'Kolejne terminy przejmą tytuł, godzinę, miejsce i notatki tego spotkania i zachowają odpowiedzi. Te, które nie pasują już do jego dni, zostaną odwołane.',
     skip: 'Pomiń ten termin',
     skipTitle: 'Pominąć termin {{day}}?',
     skipNote: 'Zniknie z kalendarzy. Pozostałe terminy zostają.',
