@@ -198,6 +198,34 @@ describe("the phone's calendar", () => {
     );
   });
 
+  test('a copy that the user made stays and follows, and one that cannot be changed holds up no other meetup', async () => {
+    const dinner = await confirmMeetup('Dinner');
+    await sync();
+    const [original] = mockPhone.calendar.events;
+    const copy = { ...original, id: 'copy', calendarId: '2', notes: `${original.notes}\nBring wine` };
+    mockPhone.calendar.events.push(copy);
+    await mo.call(pollsApi.update, { params: dinner, body: { title: 'Supper' } });
+    await sync();
+    expect(titlesOnPhone()).toEqual(['Supper', 'Supper']);
+    expect(copy.notes).toContain('Bring wine');
+
+    copy.isLocked = true;
+    await mo.call(pollsApi.update, { params: dinner, body: { title: 'Feast' } });
+    await confirmMeetup('Walk', 20);
+    await expect(sync()).rejects.toThrow('cannot be changed');
+    expect(titlesOnPhone()).toContain('Walk');
+  });
+
+  test("a subscription to my own feed is not one of the phone's calendars", async () => {
+    mockPhone.calendar.status = 'granted';
+    mockPhone.calendar.calendars.push({ id: '4', title: 'Porchlight', allowsModifications: false });
+    expect((await phoneCalendar.calendars()).map(({ title }) => title)).toEqual([
+      'Holidays',
+      'Family',
+      'Home',
+    ]);
+  });
+
   test("leaving a group removes my copy of its meetup, and not another account's", async () => {
     const kai = await signUp('Kai');
     await kai.call(groupsApi.join, { body: { inviteCode: group.inviteCode } });

@@ -7,14 +7,13 @@ import {
   createCalendar,
   EntityTypes,
   EventStatus,
-  ExpoCalendarEvent,
   getCalendarPermissions,
   getCalendars,
   getDefaultCalendarSync,
-  listEvents,
   requestCalendarPermissions,
   SourceType,
   type ExpoCalendar,
+  type ExpoCalendarEvent,
   type ModifiableEventProperties,
   type PermissionResponse,
 } from 'expo-calendar';
@@ -32,6 +31,10 @@ const accessOf = ({ granted, status }: PermissionResponse): CalendarAccess =>
 
 /** Android lists no events from a calendar that is hidden. iOS has no such flag. */
 const isShown = (calendar: ExpoCalendar): boolean => calendar.isVisible !== false;
+
+/** A subscription to the user's own feed, which would show each meetup twice. */
+const isOwnFeed = ({ title, allowsModifications }: ExpoCalendar): boolean =>
+  title === OWN_CALENDAR && !allowsModifications;
 
 async function calendarToWriteIn(): Promise<ExpoCalendar> {
   if (Platform.OS === 'ios') return getDefaultCalendarSync();
@@ -94,11 +97,9 @@ const toDeviceEvent = (event: ExpoCalendarEvent): DeviceEvent => ({
   allDay: event.allDay,
   busy: isBusy(event),
   async update(fields) {
-    // `listEvents` gives bare native objects, whose `update` takes no dates.
-    const stored = await ExpoCalendarEvent.get(event.id);
     // On iOS the library sets the dates before this flag, and an all-day event has no hours to keep.
-    if (Platform.OS === 'ios' && event.allDay && !fields.allDay) await stored.update({ allDay: false });
-    await stored.update(toNative(fields));
+    if (Platform.OS === 'ios' && event.allDay && !fields.allDay) await event.update({ allDay: false });
+    await event.update(toNative(fields));
   },
   remove: () => event.delete(),
 });
@@ -112,17 +113,21 @@ export const phoneCalendar: DeviceCalendar = {
   onReturn: onAppReturn,
 
   async calendars() {
-    return (await getCalendars(EntityTypes.EVENT)).filter(isShown).map(({ id, title, source, color }) => ({
-      id,
-      title: title ?? '',
-      account: source?.name ?? '',
-      colour: color ?? personalColour,
-    }));
+    const calendars = await getCalendars(EntityTypes.EVENT);
+    return calendars
+      .filter((one) => isShown(one) && !isOwnFeed(one))
+      .map(({ id, title, source, color }) => ({
+        id,
+        title: title ?? '',
+        account: source?.name ?? '',
+        colour: color ?? personalColour,
+      }));
   },
 
   async events(from, to) {
     const calendars = await getCalendars(EntityTypes.EVENT);
-    const events = await listEvents(calendars, from, to);
+    // The library's search across calendars gives events that cannot be updated, nor found by their id on iOS.
+    const events = (await Promise.all(calendars.map((calendar) => calendar.listEvents(from, to)))).flat();
     return events.filter((event) => event.status !== EventStatus.CANCELED).map(toDeviceEvent);
   },
 

@@ -149,32 +149,45 @@ async function reconcileNow(device: DeviceCalendar, account: Account, signal?: A
   for (const { pollId, id, start } of written)
     links.set(pollId, { ...links.get(pollId), deviceEventId: id, start });
 
-  for (const [pollId, link] of links) {
-    if (confirmed.has(pollId)) continue;
+  async function removeGone(pollId: string, link: CalendarLink): Promise<void> {
     link.isKept ||= Date.parse(link.start) <= serverNow() && (await hasLeftGroupOf(pollId, link));
-    if (link.isKept) continue;
+    if (link.isKept) return;
     for (const event of await copiesOf(pollId, link.start)) await event.remove();
     links.delete(pollId);
   }
 
-  for (const meetup of meetups) {
+  async function writeMeetup(meetup: Meetup): Promise<void> {
     const { pollId, groupId } = meetup;
     const link = links.get(pollId);
-    if (!isAhead(meetup) && !written.some((event) => event.pollId === pollId)) continue;
+    if (!isAhead(meetup) && !written.some((event) => event.pollId === pollId)) return;
     // A meetup that moved is still where it was, unless another phone on this calendar has seen to it.
     const whereItWas = link ? await copiesOf(pollId, link.start) : [];
-    const [kept, ...spares] = whereItWas.length ? whereItWas : await copiesOf(pollId, meetup.start);
-    for (const spare of spares) await spare.remove();
+    const events = whereItWas.length ? whereItWas : await copiesOf(pollId, meetup.start);
+    const [kept] = events;
     // A link without its event means that the user deleted it, or hid its calendar.
-    if (!kept && link?.deviceEventId) continue;
+    if (!kept && link?.deviceEventId) return;
+    // Another phone's event has another `copy`. One that the user duplicated has the same, and is theirs.
+    for (const event of events) {
+      if (event.copy !== kept?.copy) await event.remove();
+      else if (event.version !== versionOf(meetup)) await event.update(fieldsOf(account, meetup, event));
+    }
     const fields = fieldsOf(account, meetup, kept);
-    const isCurrent = kept?.version === versionOf(meetup);
-    if (!isCurrent) await kept?.update(fields);
     const deviceEventId = kept?.id ?? (await device.add(fields));
-    links.set(pollId, { deviceEventId, groupId, start: isCurrent ? kept.start : fields.start });
+    links.set(pollId, {
+      deviceEventId,
+      groupId,
+      start: kept?.version === versionOf(meetup) ? kept.start : fields.start,
+    });
   }
 
+  // An event that the phone refuses to change must not hold up the others.
+  const errors: unknown[] = [];
+  const noteError = (error: unknown): number => errors.push(error);
+  for (const [pollId, link] of links)
+    if (!confirmed.has(pollId)) await removeGone(pollId, link).catch(noteError);
+  for (const meetup of meetups) await writeMeetup(meetup).catch(noteError);
   if (!signal?.aborted) await writeLinks(account.userId, links);
+  if (errors.length) throw errors[0];
 }
 
 const inTurn = pLimit(1);

@@ -34,6 +34,7 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
   class ExpoCalendarEvent {
     async update(details: object, nullableFields?: string[]) {
       if (!nullableFields) throw new Error('The native update takes two arguments.');
+      if ((this as any).isLocked) throw new Error('The event cannot be changed.');
       Object.assign(
         allowed().events.find(({ id }) => id === (this as any).id),
         details,
@@ -45,6 +46,15 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
   }
 
   class ExpoCalendar {
+    async listEvents(from: string, to: string) {
+      const fourYearsOn = new Date(Date.parse(from) + 4 * 365 * 86_400_000).toISOString();
+      const end = mockPlatform.OS === 'ios' && to > fourYearsOn ? fourYearsOn : to;
+      return allowed()
+        .events.filter(
+          (event) => event.calendarId === (this as any).id && event.startDate <= end && event.endDate >= from,
+        )
+        .map(asEvent);
+    }
     async createEvent(details: any) {
       const { id: calendarId, allowsModifications } = this as any;
       if (!allowsModifications) throw new Error('The calendar is read-only.');
@@ -75,7 +85,6 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
       return permission();
     },
     getCalendars: async () => allowed().calendars.map(asCalendar),
-    getEventById: async (wanted: string) => asEvent(allowed().events.find(({ id }) => id === wanted)),
     getDefaultCalendarSync() {
       const usual = allowed().calendars.find(({ isPrimary }) => isPrimary);
       if (!usual) throw new Error('Could not find the default calendar.');
@@ -85,16 +94,6 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
       const calendar = { ...details, id: String(++lastId), color: '#B25400', allowsModifications: true };
       allowed().calendars.push(calendar);
       return asCalendar(calendar);
-    },
-    async listEvents(calendarIds: string[], from: string, to: string) {
-      const fourYearsOn = new Date(Date.parse(from) + 4 * 365 * 86_400_000).toISOString();
-      const end = mockPlatform.OS === 'ios' && to > fourYearsOn ? fourYearsOn : to;
-      return allowed()
-        .events.filter(
-          (event) =>
-            calendarIds.includes(event.calendarId) && event.startDate <= end && event.endDate >= from,
-        )
-        .map(asEvent);
     },
   };
 });
