@@ -142,6 +142,8 @@ export type EditorEvent =
   /** Something changed, and `written` will follow shortly. */
   | { type: 'changing' }
   | { type: 'written'; changes: Partial<Writing> }
+  /** The phone ended the page. It takes no commands until it is ready again. */
+  | { type: 'pageLost' }
   /** Answers `report`, after any `written` that was due. */
   | { type: 'reported' }
   | { type: 'caret'; caret: Caret }

@@ -16,3 +16,18 @@ export class Listeners<Event = void> {
   /** One that is added meanwhile hears only the next event. */
   readonly emit = (event: Event): void => [...this.all].forEach((listener) => listener(event));
 }
+
+/** Looks again whenever one of the sources changes. */
+export const waitWhile = (
+  holds: () => boolean,
+  sources: { subscribe(listener: () => void): () => void }[],
+): Promise<void> =>
+  new Promise((resolve) => {
+    function check(): void {
+      if (holds()) return;
+      stop();
+      resolve();
+    }
+    const stop = stopAll(sources.map((source) => source.subscribe(check)));
+    check();
+  });

@@ -118,8 +118,12 @@ test("what is written in the phone's editor reaches the draft, and outlives the 
   expect(pasted.map((uri) => [...new File(uri).bytesSync()].join())).toEqual(['255,216,1', '255,216,2']);
 
   const endProcess = Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone';
+  session.open();
   act(() => webView.props()[endProcess]!({} as any));
+  await session.pageReady();
+  session.send({ type: 'changePhotos', mediaIds: [mediaId], changes: { size: 'full' } });
   await expectOpened(2, `${words}|바다 🌊`);
+  expect(photosOf((await session.collect()).body)).toMatchObject([{ size: 'full' }]);
   await expectOnPage(corners, '24px');
   // On Android, TenTap writes to the page once more, 200 ms after it renders.
   await new Promise((resolve) => setTimeout(resolve, 250));

@@ -48,7 +48,10 @@ export function PhoneEditorPage({ onReady, onEvent, children }: EditorPageProps)
   const editor = useEditorBridge({ bridgeExtensions, customSource: editorPage });
   // A phone that is short of memory ends the WebView's process. A new one opens on the saved draft.
   const [reloads, setReloads] = useState(0);
-  const reload = (): void => setReloads(reloads + 1);
+  function reload(): void {
+    onEvent({ type: 'pageLost' });
+    setReloads(reloads + 1);
+  }
   return (
     <>
       <View style={styles.page}>

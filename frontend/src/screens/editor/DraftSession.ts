@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Caret, ChosenPhoto, EditorEvent, SendCommand } from '../../device/editor';
 import { deleteDraft, listDrafts, saveDraft, type Draft } from '../../services/stores/drafts';
 import { AppError } from '../../utils/errors';
-import { Listeners } from '../../utils/listeners';
+import { Listeners, waitWhile } from '../../utils/listeners';
 
 const PAGE_TIMEOUT = 3 * SECOND;
 
@@ -77,6 +77,11 @@ export class DraftSession {
 
   readonly send: SendCommand = (command) => this.store.getState().page?.send(command);
 
+  /** For a command that must not be dropped while the page loads again. */
+  pageReady(): Promise<void> {
+    return waitWhile(() => this.isOpen && !this.hasEnded && !this.store.getState().page, [this.store]);
+  }
+
   readonly attach = (send: SendCommand): void => {
     const { title, body, photoStyle, look } = this.draft;
     this.pageIsAhead = false;
@@ -97,6 +102,7 @@ export class DraftSession {
       void this.change(event.changes);
     } else if (event.type === 'caret' && !isEqual(event.caret, this.store.getState().caret))
       this.store.setState({ caret: event.caret });
+    else if (event.type === 'pageLost') this.store.setState({ page: undefined });
     else if (event.type === 'photoChosen') this.store.setState({ photo: event.photo });
     this.listeners.emit(event);
   };

@@ -45,6 +45,8 @@ export function useAddPhotos(): () => void {
       })),
     );
     if (!added[0]) return;
+    // A phone that is short of memory ends the page while its picker is open.
+    await session.pageReady();
     const keeping = Promise.all(added.map(keep));
     const unsent = Object.fromEntries(added.map(({ mediaId }) => [mediaId, 'unsent' as const]));
     void session.change({ copies: { ...session.draft.copies, ...unsent } });

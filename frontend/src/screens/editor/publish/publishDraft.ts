@@ -8,7 +8,7 @@ import { notePostSaved } from '../../../services/posts';
 import type { Draft } from '../../../services/stores/drafts';
 import { isOnItsWay, useUploads, type Upload } from '../../../services/transfers/uploads';
 import { AppError, codeOf } from '../../../utils/errors';
-import { Listeners, stopAll } from '../../../utils/listeners';
+import { Listeners, waitWhile } from '../../../utils/listeners';
 import { DraftSession } from '../DraftSession';
 import { contentOf } from './content';
 import { sendDraft } from './sendDraft';
@@ -59,16 +59,10 @@ export const unqueuedPhotos = (draft: Draft): string[] =>
 
 /** Waits for the network and the uploads, or until the writer cancels. */
 const waitUntilReady = (session: DraftSession): Promise<void> =>
-  new Promise((resolve) => {
-    function check(): void {
-      if (session.isPublishing && (!onlineManager.isOnline() || uploadsOf(session.draft).some(isOnItsWay)))
-        return;
-      stop();
-      resolve();
-    }
-    const stop = stopAll([onlineManager, useUploads, session.store].map((source) => source.subscribe(check)));
-    check();
-  });
+  waitWhile(
+    () => session.isPublishing && (!onlineManager.isOnline() || uploadsOf(session.draft).some(isOnItsWay)),
+    [onlineManager, useUploads, session.store],
+  );
 
 /** Gives nothing when another round is needed. */
 async function sendOnce(
