@@ -83,6 +83,10 @@ export const mail: Tour = {
       await publish(ana, trip.groupId, { title: 'First light on the ridge' });
       await readMail(app, server, mailTimeOf('digest', server.clock.now(), zone));
     },
+    async 'mail-group-deleted'(app, { server }) {
+      await ana.call(groupsApi.delete, { params: { id: trip.groupId } });
+      await readMail(app, server);
+    },
     'mail-unsubscribe': (app) => app.tap('mail.stop', 'link'),
     async 'mail-unsubscribed'(app) {
       await app.tap('mail.stop');
