@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { normalizeIP } from '@fastify/rate-limit';
 import {
   IDEMPOTENCY_HEADER,
@@ -28,6 +29,10 @@ type Handler<E extends Endpoint> = (
   request: FastifyRequest,
 ) => Promise<E extends { response: unknown } ? Serializable<Reply<E>> | JsonText<Reply<E>> : unknown>;
 
+/** Fastify never settles a reply that was broken off while a file was being sent, which would keep its turn for ever. */
+const whileConnected = async ({ raw }: FastifyReply, send: () => Promise<unknown>): Promise<unknown> =>
+  raw.destroyed ? undefined : Promise.race([send(), once(raw, 'close').then(() => undefined)]);
+
 /** Serves a contract: its schemas check what comes in, and type what goes out. */
 export function serve<E extends Endpoint>(
   app: FastifyInstance,
@@ -56,7 +61,8 @@ export function serve<E extends Endpoint>(
       const key = takesIdempotencyKey(endpoint) && headers[IDEMPOTENCY_HEADER];
       const answerOnce = (): Promise<unknown> =>
         runOnce(app.context, viewer.id, `${method} ${url} ${key}`, answer);
-      return runAtCost(cost, viewer.id, key ? answerOnce : answer);
+      const work = key ? answerOnce : answer;
+      return runAtCost(cost, viewer.id, endpoint.gives ? () => whileConnected(reply, work) : work);
     },
   });
 }
