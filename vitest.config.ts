@@ -11,6 +11,9 @@ const shared = {
   expect: { poll: { timeout: 20_000 } },
 };
 
+/** These wait for child processes to start, so they must find none that an earlier file left idle. */
+const watchingChildren = ['tests/api/calendarFileLoad.test.ts'];
+
 /** Some files wait for real time limits and for the turn of a real minute. The others can run meanwhile. */
 class WaitersFirst extends BaseSequencer {
   override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
@@ -26,7 +29,16 @@ export default defineConfig({
     globalSetup: 'tests/support/templateDatabase.ts',
     projects: [
       // Each file has a server and a database of its own, so the files can share loaded modules.
-      { test: { ...shared, name: 'api', include: ['tests/api/**/*.test.ts'], isolate: false } },
+      {
+        test: {
+          ...shared,
+          name: 'api',
+          include: ['tests/api/**/*.test.ts'],
+          exclude: watchingChildren,
+          isolate: false,
+        },
+      },
+      { test: { ...shared, name: 'children', include: watchingChildren } },
       {
         test: {
           ...shared,
