@@ -1,14 +1,24 @@
 import { polls } from '@porchlight/backend/models/polls';
+import { draftsApi } from '@porchlight/common/contracts/drafts';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { eq } from 'drizzle-orm';
+import { draftRequest } from '../../../dev/server/demo/drafts';
+import { paragraph } from '../../support/posts';
 import type { Tour } from './Tour';
 
 /** A member who owns nothing, and loses one thing after another. */
 export const leaving: Tour = {
   as: 'Priya',
   scenes: {
-    'members-as-guest': (app, { lake }) => app.go(`${lake}/members`),
+    async 'members-as-guest'(app, { lake, stage, elsewhere }) {
+      const words = [paragraph('We set out before the others were up.')];
+      const draft = draftRequest(stage.groups.lake.id, 'The long way round', words, stage.instant(-1, 21));
+      await elsewhere('Priya').call(draftsApi.save, draft);
+      await app.go(`${lake}/blog`);
+      await app.find(/^The long way/).waitFor();
+      await app.go(`${lake}/members`);
+    },
     async 'calendar-sync-failed'(app, { poll }) {
       await app.go(poll('Walk round the lake'));
       await app.settle();
@@ -51,6 +61,11 @@ export const leaving: Tour = {
       await app.goOnline();
       await app.find('chat.refused.copy').waitFor();
     },
+    async 'stranded-drafts'(app) {
+      await app.go('');
+      await app.scrollTo(/^The long way/);
+    },
+    'stranded-draft-dialog': (app) => app.tap(/^The long way/),
     async 'delete-account-dialog'(app) {
       await app.go('settings/delete-account');
       await app.tap('account.action');

@@ -209,6 +209,8 @@ export const strings = {
     discardNamed: 'Discard the draft {{title}}',
     discardTitle: 'Discard this draft?',
     discardNew: "It goes from all your devices, and can't be brought back.",
+    stranded: 'Drafts from former groups',
+    strandedNote: "You're no longer in its group. It stays on this device, and opens again if you come back.",
     deviceOnly: 'Only on this device',
     secondVersion: 'Second version',
     bothKept: 'A draft was changed on two devices. Both versions are in your drafts.',

@@ -217,6 +217,8 @@ export const strings = {
     discardNamed: 'Descartar el borrador {{title}}',
     discardTitle: '¿Descartar este borrador?',
     discardNew: 'Desaparece de todos tus dispositivos y no se podrá recuperar.',
+    stranded: 'Borradores de grupos anteriores',
+    strandedNote: 'Ya no estás en su grupo. Se queda en este dispositivo y podrás abrirlo si vuelves.',
     deviceOnly: 'Solo en este dispositivo',
     secondVersion: 'Segunda versión',
     bothKept: 'Un borrador cambió en dos dispositivos. Las dos versiones están en tus borradores.',

@@ -201,6 +201,9 @@ export const strings = {
     discardNamed: '下書き「{{title}}」を破棄',
     discardTitle: 'この下書きを破棄しますか？',
     discardNew: 'すべての端末から消え、元に戻せません。',
+    stranded: '以前のグループの下書き',
+    strandedNote:
+      'このグループのメンバーではなくなりました。下書きはこの端末に残り、グループに戻るとまた開けます。',
     deviceOnly: 'この端末のみ',
     secondVersion: '別バージョン',
     bothKept: '下書きが2台の端末で変更されました。どちらも下書きに残っています。',

@@ -201,6 +201,9 @@ export const strings = {
     discardNamed: '임시 글 {{title}} 버리기',
     discardTitle: '이 임시 글을 버릴까요?',
     discardNew: '모든 기기에서 사라지고 되돌릴 수 없어요.',
+    stranded: '이전 그룹의 임시 글',
+    strandedNote:
+      '더 이상 이 그룹의 멤버가 아니에요. 이 기기에 남아 있고, 그룹에 돌아오면 다시 열 수 있어요.',
     deviceOnly: '이 기기에만 있음',
     secondVersion: '다른 버전',
     bothKept: '임시 글이 두 기기에서 바뀌었어요. 두 버전 모두 임시 글에 있어요.',

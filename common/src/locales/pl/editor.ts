@@ -225,6 +225,9 @@ export const strings = {
     discardNamed: 'Odrzuć szkic {{title}}',
     discardTitle: 'Odrzucić ten szkic?',
     discardNew: 'Zniknie ze wszystkich Twoich urządzeń i nie da się go odzyskać.',
+    stranded: 'Szkice z dawnych grup',
+    strandedNote:
+      'Nie należysz już do tej grupy. Szkic zostaje na tym urządzeniu i otworzy się znowu, jeśli wrócisz.',
     deviceOnly: 'Tylko na tym urządzeniu',
     secondVersion: 'Druga wersja',
     bothKept: 'Szkic zmieniono na dwóch urządzeniach. Obie wersje są w Twoich szkicach.',

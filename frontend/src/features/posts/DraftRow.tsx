@@ -21,7 +21,13 @@ import { joinFacts } from '../../utils/text';
 import { confirmDiscardDraft, useDiscardDraft } from './useDrafts';
 import { useIsOnlyOnDevice } from './useDraftSync';
 
-export function DraftRow({ draft }: { draft: Draft }): ReactNode {
+interface Props {
+  draft: Draft;
+  /** In place of opening the editor. */
+  onOpen?(title: string): void;
+}
+
+export function DraftRow({ draft, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
@@ -49,7 +55,11 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   return (
     <Row gap={0} style={styles.card}>
       <Touchable
-        onPress={() => navigation.navigate('PostEditor', { groupId: draft.groupId, draftId: draft.id })}
+        onPress={() =>
+          onOpen
+            ? onOpen(title)
+            : navigation.navigate('PostEditor', { groupId: draft.groupId, draftId: draft.id })
+        }
         style={styles.opener}
       >
         <View style={[styles.swatch, { backgroundColor: theme.ground }]}>

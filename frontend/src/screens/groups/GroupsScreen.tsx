@@ -20,6 +20,7 @@ import { GroupCover } from './GroupCover';
 import { BestMemory } from './GroupPhotos';
 import { JoinSheet } from './joining/JoinSheet';
 import { NewGroupSheet } from './NewGroupSheet';
+import { StrandedDrafts } from './StrandedDrafts';
 import { useLiveGroups } from './useLiveGroups';
 import { VoteBanners } from './VoteBanners';
 
@@ -56,6 +57,7 @@ function GroupList({ onAdd }: { onAdd(way: 'create' | 'join'): void }): ReactNod
                 <BestMemory groups={groups} />
                 {joinButton}
                 <DeletedGroups now={now} />
+                <StrandedDrafts groups={groups} />
               </>
             }
           />
@@ -71,6 +73,7 @@ function GroupList({ onAdd }: { onAdd(way: 'create' | 'join'): void }): ReactNod
               </View>
             </View>
             <DeletedGroups now={now} />
+            <StrandedDrafts groups={groups} />
           </ScrollBody>
         )
       }
