@@ -1,18 +1,23 @@
+import { PassThrough } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { withOwnConnection } from '@porchlight/backend/database/connect';
 import { FairQueue } from '@porchlight/backend/lib/queues';
 import { runQueuedJobs } from '@porchlight/backend/tasks/worker';
 import { chatApi } from '@porchlight/common/contracts/chat';
 import { commentsApi } from '@porchlight/common/contracts/comments';
+import { pathOf } from '@porchlight/common/contracts/endpoint';
+import { exportsApi } from '@porchlight/common/contracts/exports';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { meApi } from '@porchlight/common/contracts/me';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { draftRequest } from '../../dev/server/demo/drafts';
 import { makePhoto, uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, draftOf, photoNode, publish } from '../support/posts';
+import { startSite } from '../support/processes/site';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
@@ -133,4 +138,50 @@ test('a group and an account are deleted amid ordinary writes, and nobody gets a
     expect(answers[0].status).toBeLessThan(300);
     expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
   }
+});
+
+test('a server with little memory outlasts the largest post being read, exported and sent many times at once', async () => {
+  const site = await startSite();
+  onTestFinished(() => site.stop());
+  const { url } = await site.startServer({ NODE_OPTIONS: '--max-old-space-size=256' });
+  const mo = await site.signUp(url, 'Mo');
+  const { id: groupId } = await mo.gather('Lake crew');
+  const line = { type: 'paragraph', content: [{ type: 'text', text: 'あい', marks: [{ type: 'bold' }] }] };
+  const bodyOfLines = (count: number) => ({ type: 'doc', content: Array(count).fill(line) }) as never;
+  const post = await publish(mo, groupId, { body: bodyOfLines(16_000) });
+  const addPart = async () =>
+    (await mo.attempt(postsApi.create, { body: { groupId, partOf: post.id, body: bodyOfLines(11_000) } }))
+      .status;
+  expect([await addPart(), await addPart(), await addPart()]).toEqual([201, 201, 413]);
+
+  async function statusOf(path: string, init?: RequestInit) {
+    const response = await mo.fetch(path, init);
+    await response.arrayBuffer();
+    return response.status;
+  }
+  const draft = draftRequest(groupId, 'Long', Array(600_000).fill({}), new Date().toISOString());
+  const saving = {
+    method: 'PUT',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(draft.body),
+  };
+  const statuses = await Promise.all([
+    times(8, () => statusOf(`/posts/${post.id}`)),
+    times(4, () => statusOf(`${pathOf(exportsApi.blog, { id: groupId })}?zone=UTC`)),
+    times(10, () => statusOf(`/drafts/${draft.params.id}`, saving)),
+  ]);
+  expect([...new Set(statuses.flat())]).toEqual([200]);
+});
+
+test('downloads that are broken off give their turns back', async () => {
+  const mo = await server.signUp('Mo');
+  const { id } = await uploadPhoto(mo, (await mo.gather('Lake crew')).id);
+  const endless = vi.spyOn(server.context.gateways.storage, 'open').mockImplementation(async () => {
+    const stream = new PassThrough();
+    stream.write('The start of a photo');
+    return stream;
+  });
+  for (let count = 0; count < 70; count++) await (await mo.fetch(`/media/${id}`)).body!.cancel();
+  endless.mockRestore();
+  expect((await mo.fetch(`/media/${id}`)).status).toBe(200);
 });

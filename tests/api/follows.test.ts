@@ -306,3 +306,13 @@ test('an event that cannot be read in one refresh keeps its last good copy, and 
   expect(await refresh(mo, league)).toMatchObject({ skipped: 1 });
   expect(await march(mo)).toEqual(before);
 });
+
+test('following an address again corrects its name', async () => {
+  const mo = await server.signUp('Mo');
+  const body = { url: hosted(match('Home', 10)).url, zone: BERLIN };
+  const { id } = await mo.call(followsApi.create, { body: { ...body, name: 'Wrok' } });
+  expect(await mo.call(followsApi.create, { body: { ...body, name: 'Work' } })).toMatchObject({
+    id,
+    name: 'Work',
+  });
+});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { eventsApi } from '@porchlight/common/contracts/events';
 import { meApi } from '@porchlight/common/contracts/me';
+import { membersApi } from '@porchlight/common/contracts/members';
 import { postsApi } from '@porchlight/common/contracts/posts';
 import { themesApi } from '@porchlight/common/contracts/themes';
 import type { Person } from '../support/person';
@@ -267,4 +268,50 @@ test('an entry with a long title starts a post that fits and shows the draft, an
   await ana.call(eventsApi.remove, { params: { id }, query: {} });
   await expect(link).toBeHidden();
   await expect(page.getByText(/^Up and.* · Wed/)).toBeVisible();
+});
+
+test('a post that went out unheard and was deleted since is not published again unasked', async ({
+  server,
+  open,
+}) => {
+  const mo = await server.signUp('Mo');
+  const { id: groupId } = await mo.gather('Lake crew');
+  const page = await open(mo, `groups/${groupId}/write`);
+  const editor = editorOn(page);
+  const posts = async () => (await mo.call(postsApi.list, { query: { groupId } })).items;
+  await editor.title.fill('Too soon');
+  await page.route(
+    '**/posts',
+    async (route) => {
+      await mo.call(postsApi.remove, { params: await (await route.fetch()).json() });
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await editor.button('Publish').click();
+  await expect(page.getByRole('alert')).toContainText("can't be reached");
+  await editor.button('Publish').click();
+  await expect(page.getByRole('dialog', { name: 'This post has been deleted' })).toBeVisible();
+  expect(await posts()).toEqual([]);
+});
+
+test('the draft of a group that I was removed from can be copied and discarded on Groups', async ({
+  server,
+  open,
+}) => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  const { id } = await ana.gather('Lake crew', mo);
+  const page = await open(mo, `groups/${id}/write`, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const editor = editorOn(page);
+  await editor.title.fill('Ridge');
+  await editor.text.fill('Up we went.');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Up we went.');
+  await ana.call(membersApi.remove, { params: { id, userId: mo.id } });
+  await page.goto('./');
+  await editor.button(/^Ridge/).click();
+  await editor.button('Copy text').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Ridge\n\nUp we went.');
+  await editor.button('Discard the draft Ridge').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByText('Drafts from former groups')).toBeHidden();
 });

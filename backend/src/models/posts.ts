@@ -117,3 +117,10 @@ export const postHearts = pgTable(
   },
   (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.profileId)],
 );
+
+/** So that a device which never heard that its post went out does not publish it again. */
+export const deletedPosts = pgTable(
+  'deleted_posts',
+  { id: primaryId(), groupId: belongsTo(groups) },
+  (table) => [index().on(table.groupId)],
+);

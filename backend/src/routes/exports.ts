@@ -20,16 +20,23 @@ function sendZip(reply: FastifyReply, fileName: string, zip: Readable): FastifyR
 }
 
 export function exportRoutes(app: FastifyInstance, context: Context): void {
-  serve(app, exportsApi.blog, async ({ viewer, params, query }, reply) =>
-    sendZip(reply, 'porchlight-blog.zip', await exportBlog(context, viewer, params.id, query.zone)),
+  serve(
+    app,
+    exportsApi.blog,
+    async ({ viewer, params, query }, reply) =>
+      sendZip(reply, 'porchlight-blog.zip', await exportBlog(context, viewer, params.id, query.zone)),
+    { cost: 'export' },
   );
   serve(app, exportsApi.blogSize, ({ viewer, params }) => measureBlog(context, viewer, params.id));
   serve(app, exportsApi.calendar, async ({ viewer }, reply) =>
     sendZip(reply, 'porchlight-calendar.zip', await exportCalendarInParts(context, viewer)),
   );
   serve(app, exportsApi.calendarSize, ({ viewer }) => measureCalendar(context, viewer), { cost: 'queued' });
-  serve(app, exportsApi.mine, async ({ viewer }, reply) =>
-    sendZip(reply, 'porchlight-data.zip', await exportMyData(context, viewer)),
+  serve(
+    app,
+    exportsApi.mine,
+    async ({ viewer }, reply) => sendZip(reply, 'porchlight-data.zip', await exportMyData(context, viewer)),
+    { cost: 'export' },
   );
   serve(app, exportsApi.mineSize, ({ viewer }) => measureMyData(context, viewer));
 }

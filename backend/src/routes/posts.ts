@@ -4,7 +4,7 @@ import { postsApi, type Post } from '@porchlight/common/contracts/posts';
 import { yearsApi } from '@porchlight/common/contracts/years';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import type { Serializable } from '../lib/serializable';
+import type { JsonText } from '../lib/serializable';
 import {
   addComment,
   listComments,
@@ -33,14 +33,15 @@ import { serve } from './serve';
 
 const usesFirstFormat = ({ headers }: FastifyRequest): boolean => !(Number(headers[postFormat.header]) > 1);
 
-const inFormatOf = (
+function inFormatOf(
   request: FastifyRequest,
-  post: Serializable<Post>,
+  reply: JsonText<Post>,
   sent?: Post['body'],
-): Serializable<Post> =>
-  usesFirstFormat(request) && !(sent && hasLaterAttrs(sent))
-    ? { ...post, body: inFirstFormat(post.body as Post['body']) }
-    : post;
+): JsonText<Post> | Post {
+  if (!usesFirstFormat(request) || (sent && hasLaterAttrs(sent))) return reply;
+  const post = JSON.parse(reply.text) as Post;
+  return { ...post, body: inFirstFormat(post.body) };
+}
 
 export function postRoutes(app: FastifyInstance, context: Context): void {
   serve(app, postsApi.create, async ({ viewer, body }, _, request) =>

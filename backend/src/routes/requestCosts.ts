@@ -5,8 +5,8 @@ import { FairQueue } from '../lib/queues';
 const queues = {
   read: new FairQueue({ budgetPerUser: 8, maxJobsPerUser: 2000 }),
   write: new FairQueue({ budgetPerUser: 2, maxJobsPerUser: 1000 }),
-  /** Takes much memory or processor time, so all users share a budget as well. */
-  heavy: new FairQueue({ budget: 2, budgetPerUser: 1, maxJobsPerUser: 20 }),
+  /** Holds a whole post in memory at a time, until the client has taken the whole file. */
+  export: new FairQueue({ budgetPerUser: 2, maxJobsPerUser: 20 }),
   /** Counts until the client has taken the whole file. */
   download: new FairQueue({ budgetPerUser: 64, maxJobsPerUser: 2000 }),
   /** The service has a queue of its own. */

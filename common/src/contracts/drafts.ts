@@ -10,7 +10,7 @@ export const draftLimits = { perUser: 200, bytes: 2_000_000, photos: 1000 } as c
 /** What every app needs to list a draft. A draft may hold what a post may not, and fields of later releases. */
 const listable = z.object({
   title: z.string(),
-  body: z.object({ content: z.array(z.unknown()) }),
+  body: z.object({ content: z.instanceof(Array) }),
   date: day,
   look,
 });

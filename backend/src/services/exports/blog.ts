@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { count, countDistinct, and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/sql';
@@ -62,6 +63,7 @@ async function* blogEntries(
     }
     listings.push(listingOf(post, folder, reader));
     yield { path: `${folder}/index.html`, content: postPage(post, group.name, reader) };
+    await setImmediate();
     chapters.push(chapterOf(post, folder, reader));
     if (fillsVolume(chapters)) yield bindVolume();
   }

@@ -95,7 +95,7 @@ async function addFollow(
   ).catch(rewordForFollow);
 }
 
-/** An address is followed once, so a repeated request gives what the first one made. */
+/** An address is followed once, so a repeated request gives what the first one made, under the latest name. */
 export async function followCalendar(context: Context, viewer: Viewer, input: NewFollow): Promise<Follow> {
   if (!URL.canParse(input.url)) throw invalidField('url', 'badCalendarAddress');
   const url = new URL(input.url).href;
@@ -104,6 +104,8 @@ export async function followCalendar(context: Context, viewer: Viewer, input: Ne
     async () =>
       (await findOrRequireRoom(context.db, viewer.id, url)) ?? addFollow(context, viewer, { ...input, url }),
   );
+  if (input.name)
+    await context.db.update(calendarImports).set({ name: input.name }).where(eq(calendarImports.id, id));
   return getFollow(context, viewer, id);
 }
 

@@ -1,6 +1,6 @@
 import { truncate } from '@porchlight/common/contracts/fields';
 import { photoRadiusOf, type Look } from '@porchlight/common/contracts/look';
-import { bodyLimits, coverOf, photosOf, type PostBody } from '@porchlight/common/contracts/postBody';
+import { coverOf, photosOf, type PostBody } from '@porchlight/common/contracts/postBody';
 import { MAX_PARTS, POST_TITLE_LENGTH } from '@porchlight/common/contracts/posts';
 import { radiusInTheme } from '@porchlight/common/rules/photoRows';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
@@ -15,7 +15,7 @@ import { storePhotos } from './photos';
 // A part is a post that belongs to another. It keeps a copy of that post's heading, which it needs
 // wherever it shows by itself: on the photo wall, in search, in the first apps, and once it stands alone.
 
-const PARTS_BYTES = 4 * bodyLimits.bytes;
+const PARTS_BYTES = 2 * 1024 * 1024;
 
 export type Heading = Pick<typeof posts.$inferSelect, 'title' | 'date' | 'themeId' | 'look'>;
 

@@ -8,9 +8,9 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { jsonOf, prepared } from '../../database/sql';
 import { HttpError } from '../../lib/errors';
-import type { Serializable } from '../../lib/serializable';
+import { JsonText } from '../../lib/serializable';
 import { media } from '../../models/media';
-import { postPhotos, posts } from '../../models/posts';
+import { deletedPosts, postPhotos, posts } from '../../models/posts';
 import { requireAccess } from '../access';
 import { queueing, type Activity } from '../activities';
 import { announcing, groupChangeJson } from '../announce';
@@ -27,7 +27,7 @@ const given = sql.placeholder;
 
 /**
  * Saves a post and its photos, queues the activity and announces, in one round trip. It gives the uploads that
- * the author may use. With one of them missing, or a repeated id, it writes nothing.
+ * the author may use. With one of them missing, or an id that is or was in use, it writes nothing.
  */
 const savePost = prepared('save_post', (db: Queries) => {
   // The lock keeps the sweep from deleting an upload that is about to be used.
@@ -68,6 +68,7 @@ const savePost = prepared('save_post', (db: Queries) => {
         ${given('excerpt')}, ${cover}, ${given('photoCount')}, ${given('plainText')}, ${given('searchWords')},
         ${given('now')}, ${given('now')}
       where (select count(*) from ${uploads}) = ${given('photoCount')}
+        and not exists (select from ${deletedPosts} where ${deletedPosts.id} = ${given('id')})
       on conflict do nothing
       returning id`,
   );
@@ -139,11 +140,7 @@ async function insertPost(context: Context, viewer: Viewer, input: SignedPost): 
 }
 
 /** A repeat gives the post as it is stored, whatever the repeat says, and even if its theme or entry has gone. */
-export async function publishPost(
-  context: Context,
-  viewer: Viewer,
-  input: NewPost,
-): Promise<Serializable<Post>> {
+export async function publishPost(context: Context, viewer: Viewer, input: NewPost): Promise<JsonText<Post>> {
   const { id = randomUUID(), groupId } = input;
   const { profileId } = await requireAccess(context, viewer, { groupId });
   const signed = { ...input, id, profileId, userId: viewer.id, now: context.clock.now() };
@@ -152,7 +149,9 @@ export async function publishPost(
     throw error;
   });
   const post = await findPost(context, viewer, id);
+  const wasDeleted = and(eq(deletedPosts.id, id), eq(deletedPosts.groupId, groupId));
+  if (!post && (await context.db.$count(deletedPosts, wasDeleted))) throw new HttpError(409, 'postDeleted');
   if (!post) throw httpError ?? new HttpError(404, 'notFound');
-  if (post.author?.userId !== viewer.id || post.groupId !== groupId) throw new HttpError(409, 'idTaken');
-  return post;
+  if (post.authorUserId !== viewer.id || post.groupId !== groupId) throw new HttpError(409, 'idTaken');
+  return new JsonText(post.json);
 }

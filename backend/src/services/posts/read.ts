@@ -1,11 +1,10 @@
-import type { Author } from '@porchlight/common/contracts/author';
 import type { Post, PostPart, PostPhoto } from '@porchlight/common/contracts/posts';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
-import { iso, jsonOf, prepared } from '../../database/sql';
+import { iso, jsonOf, prepared, type RowOf } from '../../database/sql';
 import { found } from '../../lib/errors';
-import type { Serializable } from '../../lib/serializable';
+import { JsonText } from '../../lib/serializable';
 import { profiles } from '../../models/groups';
 import { media } from '../../models/media';
 import { postHearts, postPhotos, posts } from '../../models/posts';
@@ -47,44 +46,46 @@ const parts = sql<PostPart[]>`case when ${hasParts} then (
     where ${posts.partOf} = main.id and ${isShown(posts.authorProfileId)} order by ${posts.createdAt}, ${posts.id}
   )) from (select ${posts.id}) as main) else '[]' end`;
 
+/** It leaves PostgreSQL as JSON, since parsing a long post's bodies would take many times their size in memory. */
+const postJson = sql<string>`${jsonOf({
+  ...headColumns,
+  author: authorJson,
+  createdAt: iso(posts.createdAt),
+  updatedAt: iso(posts.updatedAt),
+  version: posts.version,
+  body: posts.body,
+  linkedOccurrenceStart: unlessPersonal(posts.linkedOccurrenceStart),
+  link: posts.link,
+  commentCount: shownCounts.commentCount,
+  partOf: posts.partOf,
+  closed: posts.closed,
+  pinned: posts.pinned,
+  photos,
+  parts,
+  hearts: sql`to_json(array(
+    select ${jsonOf(authorColumns)} from ${postHearts} join ${profiles} on ${profiles.id} = ${postHearts.profileId}
+    where ${postHearts.postId} = ${mainPostId} and ${isShown(postHearts.profileId)} order by ${postHearts.createdAt}
+  ))`,
+})}::text`;
+
 const postById = prepared('post_by_id', (db) =>
   db
-    .select({
-      ...headColumns,
-      membership,
-      version: posts.version,
-      body: posts.body,
-      linkedOccurrenceStart: unlessPersonal(posts.linkedOccurrenceStart),
-      link: posts.link,
-      commentCount: shownCounts.commentCount,
-      partOf: posts.partOf,
-      closed: posts.closed,
-      pinned: posts.pinned,
-      photos,
-      parts,
-      hearts: sql<Author[]>`to_json(array(
-        select ${jsonOf(authorColumns)} from ${postHearts} join ${profiles} on ${profiles.id} = ${postHearts.profileId}
-        where ${postHearts.postId} = ${mainPostId} and ${isShown(postHearts.profileId)} order by ${postHearts.createdAt}
-      ))`,
-    })
+    .select({ groupId: posts.groupId, authorUserId: profiles.userId, membership, json: postJson })
     .from(posts)
     .leftJoin(profiles, eq(profiles.id, posts.authorProfileId))
     .where(eq(posts.id, sql.placeholder('id'))),
 );
 
-export const getPost = async (context: Context, viewer: Viewer, id: string): Promise<Serializable<Post>> =>
-  (await readWithAccess(context, viewer, postById, { id })).record;
+export const getPost = async (context: Context, viewer: Viewer, id: string): Promise<JsonText<Post>> =>
+  new JsonText((await readWithAccess(context, viewer, postById, { id })).record.json);
 
 /** It checks no access: the caller does. */
 export async function findPost(
   { db, clock }: Context,
   viewer: Viewer,
   id: string,
-): Promise<Serializable<Post> | undefined> {
-  const [row] = await postById(db).execute({ id, ...viewerValues(viewer), now: clock.now() });
-  if (!row) return undefined;
-  const { membership: _, ...post } = row;
-  return post;
+): Promise<RowOf<typeof postById> | undefined> {
+  return (await postById(db).execute({ id, ...viewerValues(viewer), now: clock.now() }))[0];
 }
 
 const ownershipOf = prepared('post_ownership', (db) =>

@@ -4,9 +4,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import { found, HttpError } from '../../lib/errors';
-import type { Serializable } from '../../lib/serializable';
+import type { JsonText } from '../../lib/serializable';
 import { groups } from '../../models/groups';
-import { postReads, posts } from '../../models/posts';
+import { deletedPosts, postReads, posts } from '../../models/posts';
 import { announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { lookOfTheme } from '../themes';
@@ -35,7 +35,7 @@ export async function editPost(
   id: string,
   wanted: PostChanges,
   isFirstFormat: boolean,
-): Promise<Serializable<Post>> {
+): Promise<JsonText<Post>> {
   await requirePostAccess(context, viewer, id, 'author');
   const stored = found((await context.db.select().from(posts).where(eq(posts.id, id)))[0]);
   const { groupId, version, partOf } = stored;
@@ -95,6 +95,7 @@ export async function removePost(
     // Photos first: a comment that is being added holds its photo before its post.
     await storePhotos(tx, id, []);
     await tx.delete(posts).where(eq(posts.id, id));
+    await tx.insert(deletedPosts).values({ id, groupId: record.groupId }).onConflictDoNothing();
     await startGracePeriod(tx, mediaIds, context.clock.now());
     await announceRewrite(tx, record.groupId);
   });

@@ -101,6 +101,7 @@ export const strings = {
 
 export const errors = {
   postChanged: 'This post was changed somewhere else after you opened it.',
+  postDeleted: 'This post was published, and has been deleted since.',
   mainPostGone: 'The post that you are adding to has been deleted.',
   closedToParts: 'Its writer has closed this post to new parts.',
   tooManyParts: 'A post takes up to {{limit}} parts, and this one is full.',

@@ -49,7 +49,7 @@ export const strings = {
     attendance: "Your answer to {{title}} didn't count",
     vote: "Your vote on {{title}} didn't count",
     message: 'Not sent to {{title}}',
-    removed: "You're no longer in that group.",
+    removed: "It was deleted, or you're no longer in that group.",
     copy: 'Copy text',
     copied: 'Copied',
     keep: 'Keep for now',

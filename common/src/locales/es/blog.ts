@@ -106,6 +106,7 @@ export const strings = {
 
 export const errors = {
   postChanged: 'Esta entrada se modificó en otro lugar después de que la abrieras.',
+  postDeleted: 'Esta entrada se publicó y después se eliminó.',
   mainPostGone: 'La entrada a la que estás añadiendo se ha eliminado.',
   closedToParts: 'Quien escribió esta entrada ya no admite más partes.',
   tooManyParts: 'Una entrada admite hasta {{limit}} partes, y esta ya está completa.',

@@ -50,7 +50,7 @@ export const strings = {
     attendance: 'Tu respuesta a {{title}} no se guardó',
     vote: 'Tu voto en {{title}} no se contó',
     message: 'No se envió a {{title}}',
-    removed: 'Ya no estás en ese grupo.',
+    removed: 'Se ha eliminado, o ya no estás en ese grupo.',
     copy: 'Copiar texto',
     copied: 'Copiado',
     keep: 'Guardar por ahora',

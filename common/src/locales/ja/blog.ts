@@ -97,6 +97,7 @@ export const strings = {
 
 export const errors = {
   postChanged: 'この投稿は、開いたあとに別の場所で変更されました。',
+  postDeleted: 'この投稿は公開されたあと、削除されました。',
   mainPostGone: '追加先の投稿は削除されました。',
   closedToParts: 'この投稿はパートの受付を終了しています。',
   tooManyParts: '1つの投稿に追加できるパートは{{limit}}件までです。',

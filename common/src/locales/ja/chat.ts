@@ -48,7 +48,7 @@ export const strings = {
     attendance: '「{{title}}」への回答は反映されませんでした',
     vote: '「{{title}}」への投票は反映されませんでした',
     message: '「{{title}}」に送信できませんでした',
-    removed: 'そのグループのメンバーではなくなりました。',
+    removed: '削除されたか、そのグループのメンバーではなくなりました。',
     copy: 'テキストをコピー',
     copied: 'コピーしました',
     keep: '残しておく',

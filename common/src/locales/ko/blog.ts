@@ -97,6 +97,7 @@ export const strings = {
 
 export const errors = {
   postChanged: '이 글을 연 뒤에 다른 곳에서 수정되었어요.',
+  postDeleted: '이 글은 게시된 뒤 삭제되었어요.',
   mainPostGone: '이어 쓰려던 글이 삭제되었어요.',
   closedToParts: '글쓴이가 이어 쓰기를 닫았어요.',
   tooManyParts: '한 글에는 {{limit}}개까지만 이어 쓸 수 있어요.',

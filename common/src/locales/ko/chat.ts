@@ -48,7 +48,7 @@ export const strings = {
     attendance: '‘{{title}}’ 응답이 반영되지 않았어요',
     vote: '‘{{title}}’ 투표가 반영되지 않았어요',
     message: '‘{{title}}’에 보내지 못했어요',
-    removed: '더 이상 그 그룹의 멤버가 아니에요.',
+    removed: '삭제되었거나 더 이상 그 그룹의 멤버가 아니에요.',
     copy: '내용 복사',
     copied: '복사했어요',
     keep: '일단 보관',

@@ -110,6 +110,7 @@ export const strings = {
 
 export const errors = {
   postChanged: 'Ten wpis został w międzyczasie zmieniony gdzie indziej.',
+  postDeleted: 'Ten wpis został opublikowany, a potem usunięty.',
   mainPostGone: 'Wpis, do którego dopisujesz, został usunięty.',
   closedToParts: 'Ten wpis został zamknięty na nowe części.',
   tooManyParts: 'Wpis mieści najwyżej {{limit}} części, a ten jest już pełny.',

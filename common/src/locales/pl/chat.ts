@@ -51,7 +51,7 @@ export const strings = {
     attendance: 'Twoja odpowiedź w „{{title}}” nie została zapisana',
     vote: 'Twój głos w „{{title}}” nie został policzony',
     message: 'Nie wysłano do „{{title}}”',
-    removed: 'Nie należysz już do tej grupy.',
+    removed: 'Zostało to usunięte albo nie należysz już do tej grupy.',
     copy: 'Kopiuj tekst',
     copied: 'Skopiowano',
     keep: 'Na razie zachowaj',

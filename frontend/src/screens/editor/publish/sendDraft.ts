@@ -146,7 +146,7 @@ export async function sendDraft(session: DraftSession, draft: Draft): Promise<Ou
     if (!draft.version) post ??= await createPost(session, draft);
   } catch (error) {
     if (partErrorCodes.includes(codeOf(error))) return publishAlone(session, error);
-    throw error;
+    if (codeOf(error) !== 'postDeleted') throw error;
   }
   if (!post) {
     requireEditor(session);
