@@ -6,7 +6,7 @@ import {
   type StoredDraft,
 } from '@porchlight/common/contracts/drafts';
 import type { Parsed } from '@porchlight/common/contracts/endpoint';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type RowOf } from '../database/sql';
 import { found, HttpError } from '../lib/errors';

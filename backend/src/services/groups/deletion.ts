@@ -2,7 +2,7 @@ import { DELETED_GROUP_DAYS, type DeletedGroup } from '@porchlight/common/contra
 import { groupLimits, type Group } from '@porchlight/common/contracts/groups';
 import type { Page } from '@porchlight/common/contracts/paging';
 import { pollLimits } from '@porchlight/common/contracts/polls';
-import { DAY, later } from '@porchlight/common/durations';
+import { DAY, later, MINUTE } from '@porchlight/common/durations';
 import { and, desc, eq, exists, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
@@ -18,7 +18,6 @@ import { media } from '../../models/media';
 import { notificationBatches as batches } from '../../models/notifications';
 import { pollOptions, polls } from '../../models/polls';
 import { posts } from '../../models/posts';
-import { mailTimeOf } from '../../notifications/mail/topics';
 import { lockUser } from '../access';
 import { announceChange } from '../announce';
 import { optionHasNotEnded } from '../polls/conditions';
@@ -57,8 +56,9 @@ async function notifyMembers(
 ): Promise<void> {
   const about = kind === 'groupDeleted' ? { deletedGroup: { id, name } } : { groupId: id };
   const notice = { ...about, kind, subject: subjectOf(kind, id), firstAt: at, lastAt: at, deliverAt: at };
+  // The minute is for an owner who deleted it by mistake.
   const mail = (await hasComingMeetup(tx, id, at))
-    ? { mailTopic: 'meetups' as const, mailAt: mailTimeOf('meetups', at, null) }
+    ? { mailTopic: 'meetups' as const, mailAt: later(at, MINUTE) }
     : { mailAt: at };
   const rows = members
     .filter(({ role }) => role !== 'owner')
