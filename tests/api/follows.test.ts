@@ -286,14 +286,16 @@ test("a calendar's new address takes over from the old one, with its posts and h
   expect((await march(mo)).map(({ hasStory }) => hasStory)).toEqual([false, true, false]);
 });
 
-test("a partner's calendar that shares an invitation takes nothing over", async () => {
+test("a partner's calendar that shares an invitation takes over its post, and hides no import", async () => {
   const mo = await server.signUp('Mo');
   const events = [match('Home', 10), match('Away', 12), match('Cup', 14)];
   await importFile(mo, calendarFile(...events));
   const own = await follow(mo, hosted(...events).url);
+  await writeAbout(mo, 'Cup');
   await follow(mo, hosted(events[2], match('Yoga', 20)).url);
   await mo.call(followsApi.remove, { params: own });
   expect(await shown(mo)).toEqual(['Home 10', 'Away 12', 'Cup 14', 'Cup 14', 'Yoga 20']);
+  expect((await march(mo)).filter(({ hasStory }) => hasStory)).toMatchObject([{ title: 'Cup' }]);
 });
 
 test('an event that cannot be read in one refresh keeps its last good copy, and its post', async () => {

@@ -494,6 +494,7 @@ describe('a repeat', () => {
     } = await weekly();
     await attend(ana, answered, 'yes');
     await edit(mo, answered, { title: 'The final' });
+    for (const place of ['Park', 'Club']) await move(mo, answered, { place });
     await mo.call(pollsApi.cancel, { params: skipped });
     await edit(mo, first, { title: 'Chess', note: 'Bring a board' });
     await changeAll(first, { start: '2027-01-15T19:00:00Z', place: 'Pub' });
@@ -506,6 +507,8 @@ describe('a repeat', () => {
     });
     expect((await chatOf(ana, answered)).map(({ event }) => event?.kind)).toEqual([
       'title',
+      'place',
+      'place',
       'time',
       'place',
       'note',

@@ -359,7 +359,9 @@ test("a post's parts are bounded in size together, since it is read whole", asyn
   for (let count = 0; count < 5; count++)
     statuses.push((await kai.attempt(postsApi.create, { body: { groupId, partOf: post.id, body } })).status);
   expect(statuses).toEqual([201, 201, 201, 201, 413]);
-  expect((await kai.attempt(postsApi.update, { params: part, body: { version: 1, body } })).status).toBe(413);
+  expect(await kai.attempt(postsApi.update, { params: part, body: { version: 1, body } })).toMatchObject({
+    body: { error: { code: 'partsTooLarge' } },
+  });
 });
 
 test("a friend's part makes its post unread again, once, for all but whoever wrote that part", async () => {

@@ -1,10 +1,8 @@
-import { once } from 'node:events';
 import type { Socket } from 'node:net';
 import { MINUTE, SECOND } from '@porchlight/common/durations';
 import { limits } from '@porchlight/common/limits';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from '../lib/errors';
-import { FairQueue } from '../lib/queues';
 import { hasBody } from './input';
 
 export const clientLimits = {
@@ -57,9 +55,6 @@ function budgetPerUser(): (bytes: number, reply: FastifyReply) => HttpError | nu
 const isReadIntoMemory = (request: FastifyRequest): boolean =>
   hasBody(request) && request.mediaType !== 'multipart/form-data';
 
-/** Parsing and checking a large body holds up the server, and comes before a route's own queue. */
-const largeBodies = new FairQueue({ budgetPerUser: 2 });
-
 /** Bounds the time and memory that go to a client that sends or reads slowly, or has stopped. */
 export function limitSlowClients(app: FastifyInstance): void {
   const hold = budgetPerUser();
@@ -75,23 +70,12 @@ export function limitSlowClients(app: FastifyInstance): void {
       if (request.raw.complete || reply.raw.headersSent) return;
       void reply.header('connection', 'close').send(new HttpError(408, 'tooSlow'));
     };
-    const read = (): void => {
-      const timer = setTimeout(
-        giveUp,
-        clientLimits.body + Math.ceil(bytes / clientLimits.slowestBytesPerSecond) * SECOND,
-      ).unref();
-      reply.raw.once('close', () => clearTimeout(timer));
-      done();
-    };
-    const httpError = hold(bytes, reply);
-    if (httpError) return done(httpError);
-    if (!request.viewer || bytes <= limits.jsonBodyBytes || request.mediaType !== 'application/json')
-      return read();
-    void largeBodies.run(request.viewer.id, async () => {
-      if (reply.raw.destroyed) return;
-      read();
-      await once(reply.raw, 'close').catch(() => undefined);
-    });
+    const timer = setTimeout(
+      giveUp,
+      clientLimits.body + Math.ceil(bytes / clientLimits.slowestBytesPerSecond) * SECOND,
+    ).unref();
+    reply.raw.once('close', () => clearTimeout(timer));
+    done(hold(bytes, reply));
   });
 
   app.addHook('onSend', ({ method }, reply, payload, done) => {

@@ -28,8 +28,12 @@ export function exportRoutes(app: FastifyInstance, context: Context): void {
     { cost: 'export' },
   );
   serve(app, exportsApi.blogSize, ({ viewer, params }) => measureBlog(context, viewer, params.id));
-  serve(app, exportsApi.calendar, async ({ viewer }, reply) =>
-    sendZip(reply, 'porchlight-calendar.zip', await exportCalendarInParts(context, viewer)),
+  serve(
+    app,
+    exportsApi.calendar,
+    async ({ viewer }, reply) =>
+      sendZip(reply, 'porchlight-calendar.zip', await exportCalendarInParts(context, viewer)),
+    { cost: 'export' },
   );
   serve(app, exportsApi.calendarSize, ({ viewer }) => measureCalendar(context, viewer), { cost: 'queued' });
   serve(

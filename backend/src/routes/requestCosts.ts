@@ -5,7 +5,7 @@ import { FairQueue } from '../lib/queues';
 const queues = {
   read: new FairQueue({ budgetPerUser: 8, maxJobsPerUser: 2000 }),
   write: new FairQueue({ budgetPerUser: 2, maxJobsPerUser: 1000 }),
-  /** Holds a whole post in memory at a time, until the client has taken the whole file. */
+  /** A download that is made as it goes, which takes memory and processor time. */
   export: new FairQueue({ budgetPerUser: 2, maxJobsPerUser: 20 }),
   /** Counts until the client has taken the whole file. */
   download: new FairQueue({ budgetPerUser: 64, maxJobsPerUser: 2000 }),

@@ -213,7 +213,7 @@ describe("the phone's calendar", () => {
     await mo.call(pollsApi.update, { params: dinner, body: { title: 'Feast' } });
     await confirmMeetup('Walk', 20);
     await expect(sync()).rejects.toThrow('cannot be changed');
-    expect(titlesOnPhone()).toContain('Walk');
+    expect(titlesOnPhone()).toEqual(['Feast', 'Supper', 'Walk']);
   });
 
   test("a subscription to my own feed is not one of the phone's calendars", async () => {

@@ -72,25 +72,25 @@ export async function supersedeImported(tx: Queries, userId: string): Promise<vo
   }
 }
 
-/**
- * Someone who follows a calendar's new address, and then drops the old, keeps their posts' links and hidden imports.
- * It is the same calendar if it has most of the events, since a partner's shares a few invitations.
- */
+/** Someone who follows a calendar's new address, and then drops the old, keeps their posts' links and hidden imports. */
 export async function handOverFollow(tx: Queries, userId: string, followId: string): Promise<void> {
-  const { rows } = await tx.execute<{ heirId: string; twins: string }>(sql`
-    select heir.id as "heirId", json_agg(json_build_object('id', old.id, 'twinId', twin.id))::text as twins
+  const { rows } = await tx.execute<{ heirId: string; isSame: boolean; twins: string }>(sql`
+    select heir.id as "heirId", 2 * count(twin.id) > count(*) as "isSame",
+      json_agg(json_build_object('id', old.id, 'twinId', twin.id))::text as twins
     from ${calendarImports} heir join ${calendarFollows} using (id)
     join ${personalEvents} old on old.import_id = (select id from ${calendarFollows} where id = ${followId}::uuid)
     left join lateral (select id from ${personalEvents}
       where user_id = ${userId} and uid = replace(old.uid, ${followId}::text, heir.id::text) limit 1) twin on true
     where heir.user_id = ${userId} and heir.id <> old.import_id
-    group by heir.id having 2 * count(twin.id) > count(*) order by count(twin.id) desc limit 1`);
+    group by heir.id having count(twin.id) > 0 order by count(twin.id) desc limit 1`);
   if (!rows[0]) return;
-  const { heirId, twins } = rows[0];
-  await tx
-    .update(personalEvents)
-    .set({ supersededBy: heirId })
-    .where(eq(personalEvents.supersededBy, followId));
+  const { heirId, isSame, twins } = rows[0];
+  // A partner's calendar shares a few invitations, but stands for none of the other imports.
+  if (isSame)
+    await tx
+      .update(personalEvents)
+      .set({ supersededBy: heirId })
+      .where(eq(personalEvents.supersededBy, followId));
   const relinked = await tx
     .update(posts)
     .set({ linkedEntryId: sql`twin."twinId"` })

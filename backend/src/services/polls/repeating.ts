@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { pollLimits, type MeetupRepeat, type Poll } from '@porchlight/common/contracts/polls';
 import { DAY, MINUTE } from '@porchlight/common/durations';
+import { isSameTime } from '@porchlight/common/rules/polls';
 import { monthlyChoices } from '@porchlight/common/rules/repeatDays';
 import { and, eq, gt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -98,18 +99,21 @@ function slotFor(
 async function followSeries(
   tx: Queries,
   poll: PollRow,
-  series: Series,
-  slot: number,
+  { before, series, slot }: { before?: Series; series: Series; slot: number },
   actor: Actor,
 ): Promise<void> {
   const options = await loadOptions(tx, poll.id);
   const stored = found(options.find(({ id }) => id === poll.confirmedOptionId));
-  const follows = (field: string): boolean =>
-    !poll.fieldEdits[field] || poll.fieldEdits[field].editId === series.id;
+  // What was changed and then changed back is as the old series had it.
+  const follows = (field: string, isAsBefore: boolean): boolean =>
+    isAsBefore || !poll.fieldEdits[field] || poll.fieldEdits[field].editId === series.id;
+  const isOnTime = !!before && isSameTime(stored, optionAt(before, poll.seriesSlot ?? 0));
   const { start, durationMin, day, days } = optionAt(series, slot);
-  const time = follows(`${stored.id} time`) && (day && days ? { day, days } : { start, durationMin });
-  const { place } = follows(`${stored.id} place`) ? series : stored;
-  const [{ title }, { note }] = [follows('title') ? series : poll, follows('note') ? series : poll];
+  const time =
+    follows(`${stored.id} time`, isOnTime) && (day && days ? { day, days } : { start, durationMin });
+  const { place } = follows(`${stored.id} place`, stored.place === before?.place) ? series : stored;
+  const { title } = follows('title', poll.title === before?.title) ? series : poll;
+  const { note } = follows('note', poll.note === before?.note) ? series : poll;
   const diff = diffPoll(poll, options, { title, note, changeOptions: [{ id: stored.id, place, ...time }] });
   if (diff.fields.length + diff.changed.length === 0) return;
 
@@ -132,7 +136,7 @@ async function followSeries(
 async function carryOver(
   tx: Queries,
   later: PollRow[],
-  series: Series | undefined,
+  { before, series }: { before?: Series; series?: Series },
   actor: Actor,
 ): Promise<void> {
   const taken = new Set<number>();
@@ -142,7 +146,7 @@ async function carryOver(
     if (series && slot !== undefined && !taken.has(slot)) {
       taken.add(slot);
       await tx.update(polls).set({ seriesId: series.id, seriesSlot: slot }).where(eq(polls.id, poll.id));
-      if (isOn) await followSeries(tx, poll, series, slot, actor);
+      if (isOn) await followSeries(tx, poll, { before, series, slot }, actor);
     } else if (isOn) await callOff(tx, poll, actor);
   }
 }
@@ -180,7 +184,7 @@ async function replaceSeries(
   const later = await tx.select().from(polls).where(isLater).orderBy(polls.seriesSlot).for('update');
   await tx.delete(meetupSeries).where(isOwnSeries);
   const series = template && (await insertSeries(tx, poll, { ...template, repeat: input.repeat }, now));
-  await carryOver(tx, later, series, actor);
+  await carryOver(tx, later, { before, series }, actor);
   await reportChanges(tx, poll, actor, [{ kind: series ? 'repeat' : 'repeatEnded' }]);
   // What was changed about this one is the series' from now on.
   const fieldEdits = Object.fromEntries(

@@ -47,7 +47,7 @@ export async function requirePartsFit(tx: Queries, postId: string): Promise<void
     .select({ bytes: sql`sum(octet_length(${posts.body}::text))`.mapWith(Number) })
     .from(posts)
     .where(eq(posts.partOf, postId));
-  if (parts && parts.bytes > PARTS_BYTES) throw new HttpError(413, 'tooLarge');
+  if (parts && parts.bytes > PARTS_BYTES) throw new HttpError(413, 'partsTooLarge');
 }
 
 /** A part's theme can change while its writer is away, so the server sets the corners that follow it. */

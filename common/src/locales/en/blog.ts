@@ -104,6 +104,7 @@ export const errors = {
   postDeleted: 'This post was published, and has been deleted since.',
   mainPostGone: 'The post that you are adding to has been deleted.',
   closedToParts: 'Its writer has closed this post to new parts.',
+  partsTooLarge: 'This post has no room for so much more.',
   tooManyParts: 'A post takes up to {{limit}} parts, and this one is full.',
   emptyPart: 'Write a few words or add a photo first.',
   photosMissing: 'A photo in this post needs to be uploaded again.',

@@ -109,6 +109,7 @@ export const errors = {
   postDeleted: 'Esta entrada se publicó y después se eliminó.',
   mainPostGone: 'La entrada a la que estás añadiendo se ha eliminado.',
   closedToParts: 'Quien escribió esta entrada ya no admite más partes.',
+  partsTooLarge: 'En esta entrada ya no cabe tanto.',
   tooManyParts: 'Una entrada admite hasta {{limit}} partes, y esta ya está completa.',
   emptyPart: 'Primero escribe algo o añade una foto.',
   photosMissing: 'Hay que volver a subir una foto de esta entrada.',

@@ -100,6 +100,7 @@ export const errors = {
   postDeleted: 'この投稿は公開されたあと、削除されました。',
   mainPostGone: '追加先の投稿は削除されました。',
   closedToParts: 'この投稿はパートの受付を終了しています。',
+  partsTooLarge: 'この投稿には、これ以上の分量を追加できません。',
   tooManyParts: '1つの投稿に追加できるパートは{{limit}}件までです。',
   emptyPart: '先に文章か写真を追加してください。',
   photosMissing: 'この投稿には、アップロードし直す必要のある写真があります。',

@@ -100,6 +100,7 @@ export const errors = {
   postDeleted: '이 글은 게시된 뒤 삭제되었어요.',
   mainPostGone: '이어 쓰려던 글이 삭제되었어요.',
   closedToParts: '글쓴이가 이어 쓰기를 닫았어요.',
+  partsTooLarge: '이 글에는 이만큼 더 담을 수 없어요.',
   tooManyParts: '한 글에는 {{limit}}개까지만 이어 쓸 수 있어요.',
   emptyPart: '먼저 내용을 쓰거나 사진을 추가해 주세요.',
   photosMissing: '이 글에 다시 올려야 하는 사진이 있어요.',

@@ -113,6 +113,7 @@ export const errors = {
   postDeleted: 'Ten wpis został opublikowany, a potem usunięty.',
   mainPostGone: 'Wpis, do którego dopisujesz, został usunięty.',
   closedToParts: 'Ten wpis został zamknięty na nowe części.',
+  partsTooLarge: 'W tym wpisie nie ma już tyle miejsca.',
   tooManyParts: 'Wpis mieści najwyżej {{limit}} części, a ten jest już pełny.',
   emptyPart: 'Najpierw napisz kilka słów albo dodaj zdjęcie.',
   photosMissing: 'Jedno ze zdjęć w tym wpisie trzeba przesłać ponownie.',

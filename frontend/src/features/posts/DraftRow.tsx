@@ -23,7 +23,7 @@ import { useIsOnlyOnDevice } from './useDraftSync';
 
 interface Props {
   draft: Draft;
-  /** In place of opening the editor. */
+  /** For a draft of a former group, which neither the editor nor my other devices can reach. */
   onOpen?(title: string): void;
 }
 
@@ -49,7 +49,7 @@ export function DraftRow({ draft, onOpen }: Props): ReactNode {
   ];
 
   async function discard(): Promise<void> {
-    if (await confirmDiscardDraft(draft)) await discardDraft(draft).catch(showError);
+    if (await confirmDiscardDraft(draft, !!onOpen)) await discardDraft(draft).catch(showError);
   }
 
   return (

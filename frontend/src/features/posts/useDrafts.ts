@@ -61,11 +61,11 @@ export function useDiscardEdits(groupId: string): (postId: string) => Promise<vo
   };
 }
 
-export function confirmDiscardDraft({ version }: Draft): Promise<boolean> {
+export function confirmDiscardDraft({ version }: Draft, isStranded = false): Promise<boolean> {
   const { t } = i18n;
   return confirm({
     title: t('editor.drafts.discardTitle'),
-    message: t(version ? 'editor.drafts.discardEdit' : 'editor.drafts.discardNew'),
+    message: t(`editor.drafts.${isStranded ? 'deviceOnly' : version ? 'discardEdit' : 'discardNew'}`),
     action: t('editor.drafts.discard'),
     danger: true,
   });

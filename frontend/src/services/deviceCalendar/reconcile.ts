@@ -125,6 +125,13 @@ async function gainAccess(device: DeviceCalendar, signal?: AbortSignal): Promise
   return (await fetchAllMeetups(signal)).some(isAhead) && (await device.requestAccess()) === 'granted';
 }
 
+/** Throws only at the end, so that an event which the phone refuses to change holds up no other. */
+async function tryEach<Item>(items: Item[], act: (item: Item) => Promise<void>): Promise<void> {
+  const errors: unknown[] = [];
+  for (const item of items) await act(item).catch((error: unknown) => errors.push(error));
+  if (errors.length) throw errors[0];
+}
+
 async function reconcileNow(device: DeviceCalendar, account: Account, signal?: AbortSignal): Promise<void> {
   if (signal?.aborted || !(await gainAccess(device, signal))) return;
   const stored = await readLinks(account.userId);
@@ -152,7 +159,7 @@ async function reconcileNow(device: DeviceCalendar, account: Account, signal?: A
   async function removeGone(pollId: string, link: CalendarLink): Promise<void> {
     link.isKept ||= Date.parse(link.start) <= serverNow() && (await hasLeftGroupOf(pollId, link));
     if (link.isKept) return;
-    for (const event of await copiesOf(pollId, link.start)) await event.remove();
+    await tryEach(await copiesOf(pollId, link.start), (event) => event.remove());
     links.delete(pollId);
   }
 
@@ -167,10 +174,10 @@ async function reconcileNow(device: DeviceCalendar, account: Account, signal?: A
     // A link without its event means that the user deleted it, or hid its calendar.
     if (!kept && link?.deviceEventId) return;
     // Another phone's event has another `copy`. One that the user duplicated has the same, and is theirs.
-    for (const event of events) {
+    await tryEach(events, async (event) => {
       if (event.copy !== kept?.copy) await event.remove();
       else if (event.version !== versionOf(meetup)) await event.update(fieldsOf(account, meetup, event));
-    }
+    });
     const fields = fieldsOf(account, meetup, kept);
     const deviceEventId = kept?.id ?? (await device.add(fields));
     links.set(pollId, {
@@ -180,14 +187,12 @@ async function reconcileNow(device: DeviceCalendar, account: Account, signal?: A
     });
   }
 
-  // An event that the phone refuses to change must not hold up the others.
-  const errors: unknown[] = [];
-  const noteError = (error: unknown): number => errors.push(error);
-  for (const [pollId, link] of links)
-    if (!confirmed.has(pollId)) await removeGone(pollId, link).catch(noteError);
-  for (const meetup of meetups) await writeMeetup(meetup).catch(noteError);
-  if (!signal?.aborted) await writeLinks(account.userId, links);
-  if (errors.length) throw errors[0];
+  const gone = [...links].filter(([pollId]) => !confirmed.has(pollId));
+  const steps = [
+    ...gone.map((entry) => () => removeGone(...entry)),
+    ...meetups.map((meetup) => () => writeMeetup(meetup)),
+  ];
+  await tryEach(steps, (step) => step()).finally(() => signal?.aborted || writeLinks(account.userId, links));
 }
 
 const inTurn = pLimit(1);

@@ -100,7 +100,12 @@ async function startNewPost(session: DraftSession): Promise<Outcome> {
   return { result: 'again' };
 }
 
-const partErrorCodes: (ErrorCode | undefined)[] = ['mainPostGone', 'closedToParts', 'tooManyParts'];
+const partErrorCodes: (ErrorCode | undefined)[] = [
+  'mainPostGone',
+  'closedToParts',
+  'tooManyParts',
+  'partsTooLarge',
+];
 
 /** A part that its post cannot take is offered as a post of its own. A custom theme may be someone else's. */
 async function publishAlone(session: DraftSession, error: unknown): Promise<Outcome> {
