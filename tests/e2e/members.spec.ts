@@ -1,6 +1,7 @@
 import { makePhoto } from '../support/photos';
 import { tap } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { storeUnsentDraft } from './support/storage';
 
 test('a friend joins by code and is removed, and the owner hands the group over', async ({
   server,
@@ -59,7 +60,7 @@ test('a friend joins by code and is removed, and the owner hands the group over'
   await lookUp();
   await expect(friend.getByRole('alert')).toContainText('No group has this code');
 
-  await owner.evaluate((key) => localStorage.setItem(key, '{}'), `user/${mo.id}/draft/${id}/one`);
+  await storeUnsentDraft(owner, mo.id, id);
   await owner.reload();
   await tap(owner, 'Leave group');
   await tap(owner, 'Kai');

@@ -5,6 +5,7 @@ import { signInMailTo } from '../support/mail';
 import { CheckedClient } from '../support/person';
 import { tap } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { storeUnsentDraft } from './support/storage';
 
 async function askForMail(page: Page, email: string) {
   await page.getByLabel('Email address').fill(email);
@@ -103,7 +104,7 @@ test("another account's link warns of unsent work, then clears the first user fr
   await ana.gather('Choir friends');
   await server.signedOut.call(signInApi.requestLink, { body: { email: ana.email } });
   const page = await open(mo, `sign-in#token=${signInMailTo(server.inbox, ana.email).token}`);
-  await page.evaluate((key) => localStorage.setItem(key, '{}'), `user/${mo.id}/draft/${group.id}/one`);
+  await storeUnsentDraft(page, mo.id, group.id);
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(stored).toContain('Lake crew');
 

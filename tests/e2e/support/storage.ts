@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { draftRequest } from '../../../dev/server/demo/drafts';
 
 export async function fillStorage(page: Page) {
   await page.evaluate(() => {
@@ -12,4 +13,15 @@ export async function fillStorage(page: Page) {
       }
     }
   });
+}
+
+/** Stores a draft that the server will not take, so that it is on this device alone. */
+export async function storeUnsentDraft(page: Page, userId: string, groupId: string) {
+  const { params, body } = draftRequest(groupId, 'Ridge', [], new Date().toISOString());
+  const draft = { ...JSON.parse(body.content), ...params, copies: {}, savedAt: Date.now() };
+  await page.route('**/drafts/*', (route) => route.fulfill({ status: 500, json: {} }));
+  await page.evaluate(
+    ([key, text]) => localStorage.setItem(key, text),
+    [`user/${userId}/draft/${groupId}/${draft.id}`, JSON.stringify(draft)],
+  );
 }
