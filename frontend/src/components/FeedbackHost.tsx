@@ -14,12 +14,13 @@ export function FeedbackHost(): ReactNode {
     useFeedback.setState((state) => ({ hosts: [...state.hosts, id] }));
     return () => useFeedback.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
   }, [id]);
-  if (hosts.at(-1) !== id) return null;
+  const isTopmost = hosts.at(-1) === id;
   return (
     <PaletteProvider value={palette}>
-      {toast && <ToastBar toast={toast} />}
+      {isTopmost && toast && <ToastBar toast={toast} />}
+      {/* In every host, or there would be a gap between a sheet's going and the next host's taking over. */}
       {!!uncoveredAt && <DoubleTapGuard key={uncoveredAt} since={uncoveredAt} />}
-      {question && <Dialog question={question} onAnswer={question.settle} />}
+      {isTopmost && question && <Dialog question={question} onAnswer={question.settle} />}
     </PaletteProvider>
   );
 }
