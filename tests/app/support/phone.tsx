@@ -142,7 +142,11 @@ function postFromPage(message: object) {
 
 /** Speaks for the editor's page. adapters/editorBridge.tsx runs the real one. */
 export const pageSays = (payload: EditorEvent) => postFromPage({ type: 'post-event', payload });
-export const pageLoads = () => postFromPage({ type: 'editor-ready' });
+
+export function pageLoads() {
+  act(() => webViews.mock.lastCall![0]().onLoad!({} as any));
+  postFromPage({ type: 'editor-ready' });
+}
 
 /** Gives the way to read the commands that the editor's page is sent from now on. */
 export function watchPageCommands() {

@@ -3,7 +3,8 @@ import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { showError } from '../../components/feedback';
 import { themedStyles } from '../../contexts/palette';
 import type { EditorHost, EditorPageProps, SendCommand } from '../editor';
@@ -44,12 +45,21 @@ const postBridge = ({
 
 export function PhoneEditorPage({ onReady, onEvent, children }: EditorPageProps): ReactNode {
   const styles = useStyles();
-  const bridgeExtensions = useMemo(() => [CoreBridge, postBridge({ onReady, onEvent })], [onReady, onEvent]);
+  // On iOS, TenTap replaces its first WebView once that has loaded, and what was sent there would be lost.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const noteReady = useLatestCallback((send: SendCommand) => {
+    if (hasLoaded || Platform.OS !== 'ios') onReady(send);
+  });
+  const bridgeExtensions = useMemo(
+    () => [CoreBridge, postBridge({ onReady: noteReady, onEvent })],
+    [noteReady, onEvent],
+  );
   const editor = useEditorBridge({ bridgeExtensions, customSource: editorPage });
   // A phone that is short of memory ends the WebView's process. A new one opens on the saved draft.
   const [reloads, setReloads] = useState(0);
   function reload(): void {
     onEvent({ type: 'pageLost' });
+    setHasLoaded(false);
     setReloads(reloads + 1);
   }
   return (
@@ -63,6 +73,7 @@ export function PhoneEditorPage({ onReady, onEvent, children }: EditorPageProps)
           textZoom={100}
           allowsLinkPreview={false}
           onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+          onLoad={() => setHasLoaded(true)}
           onContentProcessDidTerminate={reload}
           onRenderProcessGone={reload}
         />
