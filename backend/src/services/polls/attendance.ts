@@ -2,14 +2,14 @@ import type { Answer, NewAttendance, Poll } from '@porchlight/common/contracts/p
 import { comingOptions, hasEnded, isSameTime, REMINDER_GAP } from '@porchlight/common/rules/polls';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { found, HttpError } from '../../lib/errors';
+import { HttpError } from '../../lib/errors';
 import type { Serializable } from '../../lib/serializable';
 import { attendance, polls } from '../../models/polls';
 import { recordActivity } from '../activities';
 import { announce, announceChange } from '../announce';
 import type { Viewer } from '../sessions';
 import { addChatEvents } from './chatEvents';
-import { loadOptions } from './options';
+import { loadConfirmedOption, loadOptions } from './options';
 import { getPoll, lockPoll, requirePollAccess } from './reading';
 import { remindersReviewed } from './reminders';
 import { chosenAtOf, pollWrites } from './voting';
@@ -32,7 +32,7 @@ export async function setAttendance(
     context.db.transaction(async (tx) => {
       const poll = await lockPoll(tx, pollId);
       if (poll.state !== 'confirmed') throw new HttpError(409, 'notConfirmed');
-      const option = found((await loadOptions(tx, pollId)).find(({ id }) => id === poll.confirmedOptionId));
+      const option = await loadConfirmedOption(tx, poll);
       if (option.askedAt && (option.askedAt > updatedAt || (seen && !isSameTime(seen, option))))
         throw new HttpError(409, 'timeChanged');
       const [before] = await tx

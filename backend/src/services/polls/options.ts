@@ -5,12 +5,14 @@ import { DAY, MINUTE } from '@porchlight/common/durations';
 import { comingOptions, hasPassed, isBeforeDeadline, optionErrors } from '@porchlight/common/rules/polls';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
-import { HttpError, invalidField } from '../../lib/errors';
+import { found, HttpError, invalidField } from '../../lib/errors';
 import { pollOptions } from '../../models/polls';
 import { instantOf } from '../repeats/wallClock';
 import { searchWordsOf } from '../search/words';
 
 export type Option = Required<OptionTime> & { id: string; place: string };
+
+type StoredOption = Option & { askedAt: Date | null };
 
 export const timeOf = ({ start, durationMin, day, days }: Option): Required<OptionTime> => ({
   start,
@@ -73,10 +75,7 @@ export function checkDeadline(deadline: string | null | undefined, options: Opti
     throw invalidField('deadline', 'deadlineTooLate');
 }
 
-export async function loadOptions(
-  queries: Queries,
-  pollId: string,
-): Promise<(Option & { askedAt: Date | null })[]> {
+export async function loadOptions(queries: Queries, pollId: string): Promise<StoredOption[]> {
   const { id, start, durationMin, day, days, place, askedAt } = pollOptions;
   const rows = await queries
     .select({ id, start, durationMin, day, days, place, askedAt })
@@ -84,6 +83,12 @@ export async function loadOptions(
     .where(eq(pollOptions.pollId, pollId));
   return rows.map((row) => ({ ...row, start: row.start.toISOString() }));
 }
+
+export const loadConfirmedOption = async (
+  queries: Queries,
+  poll: { id: string; confirmedOptionId: string | null },
+): Promise<StoredOption> =>
+  found((await loadOptions(queries, poll.id)).find(({ id }) => id === poll.confirmedOptionId));
 
 export async function insertOptions(
   tx: Queries,

@@ -23,7 +23,14 @@ import { changeMeetup } from './changeMeetup';
 import { diffPoll, trackEdits } from './changes';
 import { reportChanges, type Actor } from './chatEvents';
 import { makeOccurrences, optionAt, type Series } from './occurrences';
-import { confirmedOn, loadOptions, pollSearchWords, updateOption, type Option } from './options';
+import {
+  confirmedOn,
+  loadConfirmedOption,
+  loadOptions,
+  pollSearchWords,
+  updateOption,
+  type Option,
+} from './options';
 import { getPoll, lockPoll, requirePollAccess, revisePoll, type PollRow } from './reading';
 import { requireRightToSettle } from './settling';
 
@@ -32,10 +39,6 @@ type Template = Pick<Series, 'title' | 'note' | 'place' | 'allDay' | 'recurrence
 interface RepeatInput {
   repeat: MeetupRepeat;
   zone: string;
-}
-
-async function chosenOption(tx: Queries, { id, confirmedOptionId }: PollRow): Promise<Option> {
-  return found((await loadOptions(tx, id)).find((option) => option.id === confirmedOptionId));
 }
 
 function templateOf(poll: PollRow, option: Option, input: RepeatInput): Template {
@@ -153,8 +156,8 @@ async function carryOver(
 
 async function insertSeries(
   tx: Queries,
-  { id, familyId, groupId, creatorProfileId }: PollRow,
-  rules: Template & Pick<Series, 'repeat'>,
+  { groupId, creatorProfileId }: PollRow,
+  rules: Template & Pick<Series, 'id' | 'repeat'>,
   now: Date,
 ): Promise<Series> {
   const limit = pollLimits.repeatsPerGroup;
@@ -162,7 +165,7 @@ async function insertSeries(
   if ((await tx.$count(meetupSeries, isRunning)) >= limit)
     throw new HttpError(409, 'tooManyRepeats', { limit });
   const lastSlot = rules.recurrence.first;
-  const series = { ...rules, id: familyId ?? id, groupId, creatorProfileId, lastSlot, dueAt: now };
+  const series = { ...rules, groupId, creatorProfileId, lastSlot, dueAt: now };
   await tx.insert(meetupSeries).values(series);
   return series;
 }
@@ -177,13 +180,14 @@ async function replaceSeries(
   const isOwnSeries = eq(meetupSeries.id, familyId);
   const [before] = await tx.select().from(meetupSeries).where(isOwnSeries).for('update');
   if (input && poll.state !== 'confirmed') throw new HttpError(409, 'notConfirmed');
-  const template = input && templateOf(poll, await chosenOption(tx, poll), input);
+  const template = input && templateOf(poll, await loadConfirmedOption(tx, poll), input);
   if (template ? before && repeatsLike(before, poll, template) : !before) return;
 
   const isLater = and(eq(polls.familyId, familyId), gt(polls.seriesSlot, poll.seriesSlot ?? 0));
   const later = await tx.select().from(polls).where(isLater).orderBy(polls.seriesSlot).for('update');
   await tx.delete(meetupSeries).where(isOwnSeries);
-  const series = template && (await insertSeries(tx, poll, { ...template, repeat: input.repeat }, now));
+  const series =
+    template && (await insertSeries(tx, poll, { ...template, id: familyId, repeat: input.repeat }, now));
   await carryOver(tx, later, { before, series }, actor);
   await reportChanges(tx, poll, actor, [{ kind: series ? 'repeat' : 'repeatEnded' }]);
   // What was changed about this one is the series' from now on.

@@ -8,7 +8,7 @@ import {
 } from '@porchlight/common/contracts/postBody';
 import { hasFlag, mapTextBlocks, withFlag } from '@porchlight/common/rules/blockFlags';
 
-const mapPhotos = (body: PostBody, change: (photo: PhotoAttrs) => PhotoAttrs): PostBody => ({
+export const mapPhotos = (body: PostBody, change: (photo: PhotoAttrs) => PhotoAttrs): PostBody => ({
   ...body,
   content: body.content.map((block) =>
     block.type === 'photo' ? { ...block, attrs: change(block.attrs) } : block,

@@ -10,6 +10,7 @@ import { HttpError, invalidField } from '../../lib/errors';
 import { posts } from '../../models/posts';
 import { searchWordsOf } from '../search/words';
 import { isShown, type Blocker } from '../visibility';
+import { mapPhotos } from './bodyFormat';
 import { storePhotos } from './photos';
 
 // A part is a post that belongs to another. It keeps a copy of that post's heading, which it needs
@@ -51,17 +52,8 @@ export async function requirePartsFit(tx: Queries, postId: string): Promise<void
 }
 
 /** A part's theme can change while its writer is away, so the server sets the corners that follow it. */
-export const withCornersOf = ({ cornerStyle }: Look, body: PostBody): PostBody => ({
-  ...body,
-  content: body.content.map((block) =>
-    block.type === 'photo'
-      ? {
-          ...block,
-          attrs: { ...block.attrs, cornerRadius: radiusInTheme(block.attrs, photoRadiusOf[cornerStyle]) },
-        }
-      : block,
-  ),
-});
+export const withCornersOf = ({ cornerStyle }: Look, body: PostBody): PostBody =>
+  mapPhotos(body, (photo) => ({ ...photo, cornerRadius: radiusInTheme(photo, photoRadiusOf[cornerStyle]) }));
 
 /** A part that was given a title of its own keeps it. */
 export async function copyHeadingToParts(
