@@ -1,7 +1,7 @@
 import type { EditorEvent } from '@porchlight/frontend/src/device/editor';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { AppRegistry, DeviceEventEmitter, Linking, Modal } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, Linking } from 'react-native';
 import { textOf } from './layout/boxes';
 import { layoutProblems } from './layout/problems';
 import { layOut } from './layout/window';
@@ -57,38 +57,44 @@ export function followLink(url: string) {
 
 type Words = string | RegExp;
 
-export const shownModals = () =>
-  screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible !== false);
+/** The native views, as the layout sees them: on iOS a closed modal covers the screen until it is dismissed. */
+const shownModals = () => screen.UNSAFE_queryAllByType('Modal' as any);
 
 function onTop() {
   const modal = shownModals().at(-1);
   return modal ? within(modal) : screen;
 }
 
-const find = (words: Words) =>
-  waitFor(
-    async () => {
-      const { node } = await layOut();
-      const layer = onTop();
-      const found = layer.queryAllByLabelText(words)[0] ?? layer.queryAllByText(words)[0];
-      if (!found) throw new Error(`Nothing on top says ${words}. It ends with: ${textOf(node).slice(-400)}`);
-      return found;
-    },
-    { interval: 150 },
-  );
+const eventually = <T,>(check: () => T | Promise<T>, timeout?: number) =>
+  waitFor(check, { interval: 150, timeout });
+
+async function findNow(words: Words) {
+  const { node } = await layOut();
+  const layer = onTop();
+  const found = layer.queryAllByLabelText(words)[0] ?? layer.queryAllByText(words)[0];
+  if (!found) throw new Error(`Nothing on top says ${words}. It ends with: ${textOf(node).slice(-400)}`);
+  return found;
+}
 
 /** Waits for each label or text on the topmost layer, checks that layer, and gives the first. */
 export async function see(...all: Words[]) {
   const found = [];
-  for (const words of all) found.push(await find(words));
-  expect([...nativeProblems(), ...(await layoutProblems(otherDisplays))]).toEqual([]);
+  for (const words of all) found.push(await eventually(() => findNow(words)));
+  // A reply may send a sheet on its way in or out meanwhile, and only where it comes to rest counts.
+  await eventually(
+    async () => expect([...nativeProblems(), ...(await layoutProblems(otherDisplays))]).toEqual([]),
+    60_000,
+  );
   return found[0]!;
 }
 
 export async function tap(words: Words) {
-  const target = await find(words);
-  await waitFor(() => expect(target).toBeEnabled());
-  fireEvent.press(target);
+  // Found anew each time, since a render may replace it.
+  await eventually(async () => {
+    const target = await findNow(words);
+    expect(target).toBeEnabled();
+    fireEvent.press(target);
+  });
 }
 
 export async function type(label: Words, text: string) {
@@ -102,30 +108,24 @@ export async function type(label: Words, text: string) {
 
 /** Waits until nothing on any layer says this. */
 export const seeNo = (words: Words) =>
-  waitFor(
-    () => {
-      if (screen.queryAllByLabelText(words).length || screen.queryAllByText(words).length)
-        throw new Error(`Something still says ${words}.`);
-    },
-    { interval: 150 },
-  );
+  eventually(() => {
+    if (screen.queryAllByLabelText(words).length || screen.queryAllByText(words).length)
+      throw new Error(`Something still says ${words}.`);
+  });
 
 /** Waits for a text on the screen that a sheet covers. */
 export const seeBeneath = (words: Words) =>
-  waitFor(
-    () => {
-      const [sheet] = shownModals();
-      const count = (layer: any) => layer.queryAllByText(words, { includeHiddenElements: true }).length;
-      if (!sheet || count(screen) === count(within(sheet))) throw new Error(`No sheet covers ${words}.`);
-      expect(screen.queryAllByText('Nothing here', { includeHiddenElements: true }).length).toBe(0);
-    },
-    { interval: 150 },
-  );
+  eventually(() => {
+    const [sheet] = shownModals();
+    const count = (layer: any) => layer.queryAllByText(words, { includeHiddenElements: true }).length;
+    if (!sheet || count(screen) === count(within(sheet))) throw new Error(`No sheet covers ${words}.`);
+    expect(screen.queryAllByText('Nothing here', { includeHiddenElements: true }).length).toBe(0);
+  });
 
 export async function closeSheet() {
   const sheet = shownModals().at(-1)!;
   await tap('Close');
-  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).includes(sheet)).toBe(false));
+  await waitFor(() => expect(shownModals().includes(sheet)).toBe(false));
 }
 
 /** Opens a sheet, reads it and closes it. */
