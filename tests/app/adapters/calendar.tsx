@@ -279,12 +279,29 @@ describe("the phone's calendar", () => {
         availability: 'free',
       },
     });
+    const invited = (mine: string, theirs: string) => ({
+      calendarId: '3',
+      organizer: { name: 'Ana' },
+      attendees: [
+        { isCurrentUser: false, status: theirs },
+        { isCurrentUser: true, status: mine },
+      ],
+    });
     mockPhone.calendar.events.push(
       { ...wholeDay, id: 'a', calendarId: '1', title: 'Holiday', allDay: true },
       { ...timed, id: 'b', calendarId: '2', title: 'In a calendar that I hid' },
       { ...timed, id: 'c', calendarId: '3', title: null },
       { ...timed, id: 'd', calendarId: '3', title: 'Called off', status: 'canceled' },
+      { ...timed, ...invited('accepted', 'declined'), id: 'e', title: 'Stand-up' },
     );
+    // Android's own query leaves it out.
+    if (Platform.OS === 'ios')
+      mockPhone.calendar.events.push({
+        ...timed,
+        ...invited('declined', 'accepted'),
+        id: 'f',
+        title: 'Sales',
+      });
     const read = (from: number) =>
       readPhoneEntries(
         phoneCalendar,
@@ -296,6 +313,7 @@ describe("the phone's calendar", () => {
     expect(await read(Date.parse('2020-05-01'))).toMatchObject([
       { title: 'Holiday', start: '2020-05-08', end: '2020-05-09', busy: false, colour: '#34A853' },
       { title: 'Untitled event', start: timed.startDate, busy: true, calendarName: 'Home' },
+      { title: 'Stand-up', busy: true },
     ]);
   });
 

@@ -2,6 +2,7 @@ import { personalColour } from '@porchlight/common/contracts/groups';
 import { SECOND } from '@porchlight/common/durations';
 import { spanOf } from '@porchlight/common/rules/clash';
 import {
+  AttendeeStatus,
   Availability,
   CalendarAccessLevel,
   createCalendar,
@@ -69,6 +70,13 @@ function timesOf({ startDate, endDate, allDay }: ExpoCalendarEvent): Pick<Device
 const isBusy = ({ availability, allDay }: ExpoCalendarEvent): boolean =>
   availability === Availability.NOT_SUPPORTED ? !allDay : availability !== Availability.FREE;
 
+/** Android's query leaves these out itself. Only an invitation has an organizer, so few events are asked. */
+async function isDeclined(event: ExpoCalendarEvent): Promise<boolean> {
+  if (Platform.OS !== 'ios' || !event.organizer) return false;
+  const attendees = await event.getAttendees();
+  return attendees.some(({ isCurrentUser, status }) => isCurrentUser && status === AttendeeStatus.DECLINED);
+}
+
 /** The reverse of `timesOf`. */
 function nativeTimesOf({ start, end, allDay }: DeviceEventFields): Partial<ModifiableEventProperties> {
   if (!allDay || Platform.OS === 'android')
@@ -128,7 +136,10 @@ export const phoneCalendar: DeviceCalendar = {
     const calendars = await getCalendars(EntityTypes.EVENT);
     // The library's search across calendars gives events that cannot be updated, nor found by their id on iOS.
     const events = (await Promise.all(calendars.map((calendar) => calendar.listEvents(from, to)))).flat();
-    return events.filter((event) => event.status !== EventStatus.CANCELED).map(toDeviceEvent);
+    const declined = await Promise.all(events.map(isDeclined));
+    return events
+      .filter(({ status }, at) => status !== EventStatus.CANCELED && !declined[at])
+      .map(toDeviceEvent);
   },
 
   async add(fields) {

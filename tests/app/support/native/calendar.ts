@@ -40,6 +40,9 @@ jest.mock('../../../../node_modules/expo-calendar/src/ExpoCalendar', () => {
         details,
       );
     }
+    async getAttendees() {
+      return (this as any).attendees ?? [];
+    }
     async delete() {
       allowed().events = allowed().events.filter(({ id }) => id !== (this as any).id);
     }
