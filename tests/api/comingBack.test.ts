@@ -1,3 +1,4 @@
+import { calendarApi } from '@porchlight/common/contracts/calendar';
 import { commentsApi } from '@porchlight/common/contracts/comments';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { pollsApi } from '@porchlight/common/contracts/polls';
@@ -5,8 +6,9 @@ import { postsApi } from '@porchlight/common/contracts/posts';
 import { yearsApi } from '@porchlight/common/contracts/years';
 import { DAY } from '@porchlight/common/durations';
 import { expect, test } from 'vitest';
+import { addEvent } from '../support/calendar';
 import { uploadPhoto } from '../support/photos';
-import { bodyOf, photoNode, publish } from '../support/posts';
+import { addPart, bodyOf, photoNode, publish } from '../support/posts';
 import { serverPerFile } from './serverPerFile';
 
 const server = await serverPerFile();
@@ -96,4 +98,39 @@ test('a year holds its begun meetups, who came and wrote, and the best-loved pho
     next: null,
   });
   expect(await yearIn(2030, 'UTC')).toMatchObject({ counts: { meetups: 2 }, next: null });
+});
+
+test('the calendar has each post with a cover on its date, once, and five a day', async () => {
+  const { mo, ana, groupId, withPhotos } = await lakeCrew();
+  const about = async (writer, start: string) => ({
+    date: start.slice(0, 10),
+    linkedEntryType: 'personal',
+    linkedEntryId: (await addEvent(writer, { start })).id,
+  });
+  const july = async (posts?: 'true') => {
+    const query = { from: '2025-06-30T15:00:00Z', to: '2025-07-31T15:00:00Z', zone: 'Asia/Seoul', posts };
+    return (await mo.call(calendarApi.list, { query })).items;
+  };
+  for (const date of ['2025-06-30', '2025-08-01']) await withPhotos(1, { date });
+  const first = await withPhotos(1, { title: 'Strawberries', date: '2025-07-01' }, ana);
+  await publish(ana, groupId, { title: 'Only words', date: '2025-07-02' });
+  const shared = await publish(ana, groupId, { title: 'Two of us', date: '2025-07-03' });
+  await addPart(mo, shared, photoNode((await uploadPhoto(mo, groupId)).id));
+  await withPhotos(1, { title: 'Mine', ...(await about(mo, '2025-07-04T08:00:00Z')) });
+  await withPhotos(1, { title: 'Hers', ...(await about(ana, '2025-07-05T08:00:00Z')) }, ana);
+  for (let count = 0; count < 6; count++) await withPhotos(1, { title: 'Fair', date: '2025-07-31' });
+
+  const items = await july('true');
+  expect(items.map(({ kind, start, post }) => `${start.slice(8, 10)} ${kind} ${post?.title}`)).toEqual([
+    '01 post Strawberries',
+    '03 post Two of us',
+    '04 personal Mine',
+    '05 post Hers',
+    ...Array(5).fill('31 post Fair'),
+  ]);
+  expect(items[0]).toMatchObject({
+    ...{ id: first.id, groupId, groupName: 'Lake crew', end: '2025-07-02', busy: false },
+    post: { cover: { mediaId: first.photos[0].mediaId } },
+  });
+  expect(await july()).toMatchObject([{ kind: 'personal' }]);
 });

@@ -13,18 +13,19 @@ export const calendarLimits = {
   entriesPerPage: 2000,
   reminders: 60,
   searchHits: 100,
+  postsPerDay: 5,
 } as const;
 
 /** An instant, or a date for what lasts all day. */
 export const moment = z.union([instant, day]);
 
 export const entry = z.object({
-  /** The event's id, the poll's for a meetup or an option, or the user's for a birthday. */
+  /** The event's id, the poll's for a meetup or an option, the user's for a birthday, or the post's. */
   id,
   /** With `id`, names one occurrence. It differs from `start` when that occurrence alone was moved. */
   occurrenceStart: moment,
   /** An option belongs to an open poll, and has my yes or maybe. A birthday's title is the friend's name. */
-  kind: z.enum(['personal', 'meetup', 'option', 'birthday']),
+  kind: z.enum(['personal', 'meetup', 'option', 'birthday', 'post']),
   title: z.string(),
   start: moment,
   /** Exclusive. */
@@ -85,8 +86,9 @@ export const timeWindow = z
     error: fieldError('windowTooLong', calendarLimits.windowDays),
   });
 
-// Release 1.1.0 would take a birthday for a meetup, so they come only when asked for.
-const calendarWindow = timeWindow.safeExtend({ cursor, birthdays: z.enum(['true', 'false']).optional() });
+// Release 1.1.0 would take a birthday or a post for a meetup, so they come only when asked for.
+const wanted = z.enum(['true', 'false']).optional();
+const calendarWindow = timeWindow.safeExtend({ cursor, birthdays: wanted, posts: wanted });
 export type CalendarWindow = z.infer<typeof calendarWindow>;
 
 const calendarSearch = z.object({ query: searchRequest.shape.query, zone });

@@ -44,6 +44,7 @@ export const photoCropping = z.object({
 });
 
 export const postCover = picture.extend({ cornerRadius: z.int(), ...photoCropping.shape });
+export type PostCover = z.infer<typeof postCover>;
 
 /** A photo without these is drawn whole and centred. */
 export const photoLayoutAttrs = photoCropping.extend({

@@ -51,7 +51,7 @@ function fetchMonth(month: string): Promise<Entry[]> {
   const [from, to] = windowOf(month);
   const query = { from: from.toISOString(), to: to.toISOString(), zone: deviceZone() };
   return fetchAllPages((cursor) =>
-    call(calendarApi.list, { query: { ...query, birthdays: 'true', cursor } }),
+    call(calendarApi.list, { query: { ...query, birthdays: 'true', posts: 'true', cursor } }),
   );
 }
 
@@ -69,27 +69,33 @@ export function useMonthsKeptAround(month: string): void {
 export interface CalendarMonth {
   /** By start, with those of the weeks before and after. */
   entries: ShownEntry[];
+  /** The posts with a cover that no entry leads to. They are not plans, so only Month shows them. */
+  posts: ShownEntry[];
   /** False until the server's entries are on this device. */
   known: boolean;
   error: unknown;
 }
 
 const noEntries: AnyEntry[] = [];
-const placed = new WeakMap<AnyEntry[], { offset: number; entries: ShownEntry[] }>();
+type Placed = Pick<CalendarMonth, 'entries' | 'posts'> & { offset: number };
+const placed = new WeakMap<AnyEntry[], Placed>();
 
 /** Worked out once for each reply, and again only if the phone has moved to another zone. */
-function placeAll(raw = noEntries): ShownEntry[] {
+function placeAll(raw = noEntries): Placed {
   const offset = new Date().getTimezoneOffset();
   let known = placed.get(raw);
-  if (known?.offset !== offset)
-    placed.set(raw, (known = { offset, entries: raw.map(toShown).sort(byStart) }));
-  return known.entries;
+  if (known?.offset !== offset) {
+    const all = raw.map(toShown).sort(byStart);
+    const entries = all.filter(({ kind }) => kind !== 'post');
+    placed.set(raw, (known = { offset, entries, posts: all.filter(({ kind }) => kind === 'post') }));
+  }
+  return known;
 }
 
 /** Gives a function, since TanStack Query would copy plain data, entry by entry, at every change of month. */
 function asMonths(results: UseQueryResult<AnyEntry[]>[]): () => CalendarMonth[] {
   const months = results.map(({ data, error }) => ({
-    entries: placeAll(data),
+    ...placeAll(data),
     known: data !== undefined,
     error,
   }));

@@ -254,7 +254,7 @@ export function rulesOf({ server, ids, fresh, secrets, photo }: World): Rule[] {
     ['PATCH /themes/:id', 'authorAlone', at(ids.themeId, theme)],
     ['DELETE /themes/:id', 'authorAlone', at(ids.themeId)],
 
-    ['GET /calendar', 'signedIn', { query: { ...span, birthdays: true } }],
+    ['GET /calendar', 'signedIn', { query: { ...span, birthdays: true, posts: true } }],
     ['GET /calendar/entries/:kind/:id', 'members', { params: { kind: 'meetup', id: ids.meetupId } }],
     [
       'GET /calendar/entries/:kind/:id',

@@ -9,6 +9,7 @@ import { birthdayEntriesIn } from '../sharing/birthdays';
 import { visitEvents, type EventInWindow } from './eventsInWindow';
 import { meetupEntriesIn } from './meetupEntries';
 import { entryOf } from './personalEntry';
+import { postEntriesIn } from './postEntries';
 
 const eventKey = z.tuple([z.coerce.number().int(), z.uuid()]);
 
@@ -36,13 +37,16 @@ export async function listEntries(
     previous = event;
     return 'more';
   };
-  const [meetups, birthdays] = await Promise.all([
+  const [meetups, birthdays, posts] = await Promise.all([
     after ? [] : meetupEntriesIn(context.db, viewer.id, window),
     after || query.birthdays !== 'true' ? [] : birthdayEntriesIn(context, viewer.id, window),
+    after || query.posts !== 'true' ? [] : postEntriesIn(context.db, viewer, window),
     visitEvents(context, { ownerId: viewer.id, span: window, after }, take),
   ]);
-  const items = personal
-    .concat(meetups, birthdays)
+  const plans = personal.concat(meetups, birthdays);
+  const linked = new Set(plans.map(({ post }) => post?.id));
+  const items = plans
+    .concat(posts.filter(({ id }) => !linked.has(id)))
     .sort((a, b) => compare(a.start, b.start) || compare(a.title, b.title));
   return { items, nextCursor };
 }

@@ -1,3 +1,4 @@
+import type { PostCover } from '@porchlight/common/contracts/postBody';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Cake from 'lucide-react-native/icons/cake';
@@ -17,6 +18,19 @@ import { Photo } from '../photos/Photo';
 
 const COVER_SIZE = 64;
 
+function Cover({ cover }: { cover: PostCover }): ReactNode {
+  return (
+    <Photo
+      mediaId={cover.mediaId}
+      placeholder={cover.placeholder}
+      shape={cover}
+      width={COVER_SIZE}
+      height={COVER_SIZE}
+      radius={radius.sm}
+    />
+  );
+}
+
 /** A last line for its row, and the cover beside the row's words. */
 function PostLink({ id, groupId, title, cover }: NonNullable<ShownEntry['post']>): ReactNode {
   const { t } = useTranslation();
@@ -31,14 +45,7 @@ function PostLink({ id, groupId, title, cover }: NonNullable<ShownEntry['post']>
       </Touchable>
       {cover && (
         <Pressable accessible={false} tabIndex={-1} onPress={read} style={styles.cover}>
-          <Photo
-            mediaId={cover.mediaId}
-            placeholder={cover.placeholder}
-            shape={cover}
-            width={COVER_SIZE}
-            height={COVER_SIZE}
-            radius={radius.sm}
-          />
+          <Cover cover={cover} />
         </Pressable>
       )}
     </>
@@ -93,6 +100,33 @@ export function EntryRow({ entry, facts, isOver, onPress, showsPost }: Props): R
       </Touchable>
       {post && <PostLink {...post} />}
     </View>
+  );
+}
+
+/** A post that stands on its date by itself. */
+export function PostRow({ entry, onPress }: Pick<Props, 'entry' | 'onPress'>): ReactNode {
+  const { t } = useTranslation();
+  const { title, groupName, colour, post } = entry;
+  const backgroundColor = entryInks(usePalette(), colour).mark;
+  const facts = joinFacts(t('general.sections.blog'), groupName);
+  return (
+    <Touchable
+      role="link"
+      label={joinFacts(title, facts)}
+      onPress={() => onPress(entry)}
+      style={styles.entry}
+    >
+      <View style={[styles.stripe, { backgroundColor }]} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="meta" numberOfLines={2}>
+          {facts}
+        </Text>
+      </View>
+      {post?.cover && <Cover cover={post.cover} />}
+    </Touchable>
   );
 }
 

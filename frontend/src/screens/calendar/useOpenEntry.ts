@@ -38,7 +38,7 @@ function showBirthday(
   });
 }
 
-/** An event opens its page, and a meetup or an open option its poll. */
+/** An event or a post opens its page, and a meetup or an open option its poll. */
 export function useOpenEntry(onWrite: (entry: ShownEntry) => void): (entry: ShownEntry) => void {
   const navigation = useNavigation();
   const groups = useGroups().data;
@@ -51,6 +51,8 @@ export function useOpenEntry(onWrite: (entry: ShownEntry) => void): (entry: Show
   return (entry) => {
     const params = paramsOf(entry);
     if (entry.kind === 'birthday') void planBirthday(entry);
+    else if (entry.kind === 'post' && entry.groupId)
+      navigation.navigate('Post', { groupId: entry.groupId, postId: entry.id });
     else if (entry.groupId) navigation.navigate('Poll', { groupId: entry.groupId, pollId: entry.id });
     else if (params) navigation.navigate('Entry', params);
     else void showPhoneEntry(entry).then((writes) => writes && onWrite(entry));

@@ -1,4 +1,4 @@
-import type { Entry } from '@porchlight/common/contracts/calendar';
+import type { PostCover } from '@porchlight/common/contracts/postBody';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { Photo } from '../../../features/photos/Photo';
@@ -36,7 +36,7 @@ export const EntryBar = memo(function EntryBar({
 interface CoverTileProps extends Box {
   title: string;
   paint: TextStyle;
-  cover: NonNullable<NonNullable<Entry['post']>['cover']>;
+  cover: PostCover;
 }
 
 const TITLED_FROM = 90;

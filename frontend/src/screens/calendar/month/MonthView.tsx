@@ -10,7 +10,7 @@ import { Caption } from '../../../components/Text';
 import { useDevice } from '../../../contexts/device';
 import { themedStyles } from '../../../contexts/palette';
 import { factsOnDay } from '../../../features/calendar/entryLabels';
-import { EntryRow } from '../../../features/calendar/EntryRow';
+import { EntryRow, PostRow } from '../../../features/calendar/EntryRow';
 import { UnknownMonth } from '../../../features/calendar/UnknownMonth';
 import { WeekdayLetters } from '../../../features/calendar/WeekdayLetters';
 import { useMonth } from '../../../services/calendar';
@@ -61,6 +61,11 @@ function ChosenDayEntries({ day, now, onWrite }: ChosenDayEntriesProps): ReactNo
           showsPost
         />
       ))}
+      {onDay(month.posts, day)
+        .filter(passes)
+        .map((post) => (
+          <PostRow key={post.key} entry={post} onPress={open} />
+        ))}
       {!month.known && <UnknownMonth error={month.error} />}
       {month.known && !all.length && <EmptyDay day={day} />}
       {month.known && !month.entries.length && day === dayOf(now) && (
@@ -103,10 +108,11 @@ function MonthGrid({
 }: MonthGridProps): ReactNode {
   const firstWeekday = useDevice().firstWeekday();
   const windowHeight = useWindowDimensions().height;
-  const { entries: all, known, error } = useMonth(month);
+  const { entries: all, posts, known, error } = useMonth(month);
+  const passes = useFilters();
   // Its rows then close up, which brings the notice below them into view.
   const isMissing = (!useOnline() || !!error) && !known;
-  const { entries, canMove, move } = useMoveEvent(all.filter(useFilters()));
+  const { entries, canMove, move } = useMoveEvent(all.filter(passes));
   const inset = clamp((width - 7 * TOUCH_SIZE) / 2, 0, 12);
   const dayWidth = (width - 2 * inset) / 7;
   // Choosing a day must not lay the month out again.
@@ -116,8 +122,12 @@ function MonthGrid({
     const lanes = rowHeight
       ? Math.max(2, Math.floor((rowHeight - NUMBER_HEIGHT) / LANE_HEIGHT) - 1)
       : LANE_THRESHOLDS.filter((least) => windowHeight >= least).length;
-    return layOutMonth(weeks, entries, { lanes: isMissing ? 0 : lanes, dayWidth, rowHeight });
-  }, [month, firstWeekday, height, windowHeight, entries, isMissing, dayWidth]);
+    return layOutMonth(
+      weeks,
+      { entries, posts: posts.filter(passes) },
+      { lanes: isMissing ? 0 : lanes, dayWidth, rowHeight },
+    );
+  }, [month, firstWeekday, height, windowHeight, entries, posts, passes, isMissing, dayWidth]);
 
   return (
     <>

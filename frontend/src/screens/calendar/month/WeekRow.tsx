@@ -83,27 +83,24 @@ export function WeekRow({ row, dayWidth, month, chosen, now, onChoose }: Props):
   const styles = useStyles();
   const palette = usePalette();
   const today = dayOf(now);
-  const { week, bars, entries, leftOut, height } = row;
+  const { week, bars, entries, leftOut, hasPost, height } = row;
   return (
     <View style={[styles.week, { height }]}>
-      {week.map((day, column) => {
-        const own = entries[column] ?? [];
-        return (
-          <DayCell
-            key={column}
-            day={day}
-            count={own.length}
-            leftOut={leftOut[column] ?? 0}
-            hasPost={own.some(({ hasStory }) => hasStory)}
-            showsCover={bars.some((bar) => bar.item.isCover && bar.column === column)}
-            chosen={day === chosen}
-            isToday={day === today}
-            outside={monthOf(day) !== month}
-            t={t}
-            onPress={onChoose}
-          />
-        );
-      })}
+      {week.map((day, column) => (
+        <DayCell
+          key={column}
+          day={day}
+          count={entries[column]?.length ?? 0}
+          leftOut={leftOut[column] ?? 0}
+          hasPost={!!hasPost[column]}
+          showsCover={bars.some((bar) => bar.item.isCover && bar.column === column)}
+          chosen={day === chosen}
+          isToday={day === today}
+          outside={monthOf(day) !== month}
+          t={t}
+          onPress={onChoose}
+        />
+      ))}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.bars]}>
         {bars.map((bar) => {
           const { entry, isCover } = bar.item;

@@ -4,6 +4,7 @@ import {
   type DayRange,
   type TallBar,
 } from '@porchlight/common/rules/calendarLayout';
+import type { CalendarMonth } from '../../../services/calendar';
 import { TOUCH_SIZE } from '../../../theme/scales';
 import { onDay, onDays } from '../../../utils/days';
 import type { ShownEntry } from '../../../utils/shownEntry';
@@ -21,6 +22,8 @@ interface Item extends DayRange {
 }
 export type MonthBar = TallBar<Item>;
 
+type MonthContent = Pick<CalendarMonth, 'entries' | 'posts'>;
+
 export interface GridSize {
   /** A row has one lane more, for a day's "+n" or else for its bars to grow into. */
   lanes: number;
@@ -36,6 +39,7 @@ export interface MonthRow {
   /** Each day's entries, and how many of them have no bar. */
   entries: ShownEntry[][];
   leftOut: number[];
+  hasPost: boolean[];
   height: number;
 }
 
@@ -48,27 +52,32 @@ export const boxOfBar = ({ lane, lanes, column, length }: MonthBar, dayWidth: nu
 
 const itemOf = (entry: ShownEntry): Item => ({ entry, firstDay: entry.firstDay, lastDay: entry.lastDay });
 
-/** A day's one-day entries. A cover leads them and stands for its entry, and those it has no room for are dropped. */
-function itemsOn(day: string, entries: ShownEntry[], lanes: number): Item[] {
+/**
+ * A day's one-day entries. A cover leads them and stands for its entry, and those it has no room for are dropped.
+ * The cover of a post that has no entry takes only room that is free.
+ */
+function itemsOn(day: string, entries: ShownEntry[], post: ShownEntry | undefined, lanes: number): Item[] {
   const short = entries.filter(({ firstDay, lastDay }) => firstDay === lastDay);
-  const covered = entries.find(({ post, firstDay }) => post?.cover && firstDay === day);
+  const room = lanes + 1 - COVER_LANES.least - (entries.length - short.length);
+  const covered =
+    entries.find((entry) => entry.post?.cover && entry.firstDay === day) ?? (short.length <= room && post);
   if (!covered) return short.slice(0, lanes).map(itemOf);
   const others = short.filter((entry) => entry !== covered);
-  const room = lanes + 1 - COVER_LANES.least - (entries.length - short.length);
   const kept = others.length <= room ? others : others.slice(0, Math.max(0, room - 1));
   return [{ entry: covered, firstDay: day, lastDay: day, isCover: true }, ...kept.map(itemOf)];
 }
 
-function layOutRow(week: string[], top: number, entries: ShownEntry[], size: GridSize): MonthRow {
-  const byDay = week.map((day) => ({ day, own: onDay(entries, day) }));
-  const hasCover = byDay.some(({ own }) => own.some(({ post }) => post?.cover));
+function layOutRow(week: string[], top: number, month: MonthContent, size: GridSize): MonthRow {
+  const entries = onDays(month.entries, week);
+  const byDay = week.map((day) => ({ day, own: onDay(entries, day), post: onDay(month.posts, day)[0] }));
+  const hasCover = byDay.some(({ own, post }) => post || own.some((entry) => entry.post?.cover));
   const lanes = hasCover ? Math.max(size.lanes, COVER_LANES.least) : size.lanes;
   const items = [
     ...entries.filter(({ firstDay, lastDay }) => firstDay !== lastDay).map(itemOf),
-    ...byDay.flatMap(({ day, own }) => itemsOn(day, own, lanes)),
+    ...byDay.flatMap(({ day, own, post }) => itemsOn(day, own, post, lanes)),
   ];
   const placed = layOutWeek(week, items, lanes).bars;
-  const drawn = placed.map(({ item }) => item);
+  const drawn = placed.map(({ item }) => item).filter(({ entry }) => entry.kind !== 'post');
   const leftOut = byDay.map(
     ({ day, own }) => own.length - new Set(onDay(drawn, day).map(({ entry }) => entry)).size,
   );
@@ -92,6 +101,7 @@ function layOutRow(week: string[], top: number, entries: ShownEntry[], size: Gri
     ),
     entries: byDay.map(({ own }) => own),
     leftOut,
+    hasPost: byDay.map(({ own, post }) => !!post || own.some(({ hasStory }) => hasStory)),
     height: Math.max(
       size.rowHeight ?? TOUCH_SIZE,
       NUMBER_HEIGHT + rowLanes * LANE_HEIGHT + (size.rowHeight ? 0 : 3),
@@ -99,10 +109,10 @@ function layOutRow(week: string[], top: number, entries: ShownEntry[], size: Gri
   };
 }
 
-export function layOutMonth(weeks: string[][], entries: ShownEntry[], size: GridSize): MonthRow[] {
+export function layOutMonth(weeks: string[][], month: MonthContent, size: GridSize): MonthRow[] {
   let top = 0;
   return weeks.map((week) => {
-    const row = layOutRow(week, top, onDays(entries, week), size);
+    const row = layOutRow(week, top, month, size);
     top += row.height;
     return row;
   });
