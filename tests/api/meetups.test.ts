@@ -9,7 +9,7 @@ import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi, type Answer, type Poll } from '@porchlight/common/contracts/polls';
 import { searchApi } from '@porchlight/common/contracts/search';
 import { yearsApi } from '@porchlight/common/contracts/years';
-import { DAY, HOUR } from '@porchlight/common/durations';
+import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import { agendaPosition, leadingOptions, voterIds } from '@porchlight/common/rules/polls';
 import { afterEach, describe, expect, test } from 'vitest';
 import type { Person } from '../support/person';
@@ -518,6 +518,45 @@ describe('a repeat', () => {
     expect(await shown()).toEqual(['01-15T19 Pub', '01-22T19 Pub', '01-29T18 off', '02-05T19 Pub']);
   });
 
+  async function skipAndDelete(owner: Person, { id }: { id: string }) {
+    await owner.call(pollsApi.cancel, { params: { id } });
+    await server.catchUp();
+    // By then its cancellation has been mailed.
+    server.clock.advance(5 * MINUTE);
+    await server.catchUp();
+    await owner.call(pollsApi.remove, { params: { id } });
+  }
+
+  test('a skipped date that was deleted stays away through changes to all', async () => {
+    const {
+      mo,
+      shown,
+      changeAll,
+      passUntil,
+      dates: [first, second],
+    } = await weekly();
+    await skipAndDelete(mo, second);
+    await changeAll(first, { place: 'Pub' });
+    await changeAll(first, { start: '2027-01-15T19:00:00Z' });
+    await passUntil('2027-01-16T12:00:00Z');
+    expect(await shown()).toEqual(['01-15T19 Pub', '01-29T19 Pub', '02-05T19 Pub']);
+  });
+
+  test('it does not come back once its dates are all deleted, though a skip of its earlier day is left', async () => {
+    const {
+      mo,
+      shown,
+      changeAll,
+      passUntil,
+      dates: [first, , third],
+    } = await weekly();
+    await mo.call(pollsApi.cancel, { params: third });
+    await changeAll(first, { start: '2027-01-16T18:00:00Z' });
+    for (const { pollId: id } of await meetupsOf(mo)) await skipAndDelete(mo, { id });
+    await passUntil('2027-01-17T12:00:00Z');
+    expect(await shown()).toEqual(['01-29T18 off']);
+  });
+
   test('a date that the new rule lacks is called off, and one far ahead is not made twice', async () => {
     const {
       ana,
@@ -666,18 +705,4 @@ test('a date that is added after the deadline asks for votes only if voting open
   expect(await notices(ana, 'newDates')).toEqual([]);
   await edit(mo, poll, { addOptions: [optionIn(11)], deadline: null });
   expect(await notices(ana, 'newDates')).toHaveLength(1);
-});
-
-test('a repeat whose dates are all deleted does not come back', async () => {
-  const mo = await server.signUp('Mo');
-  const first = await setDate(mo, (await mo.gather('Alone')).id, optionIn(3));
-  await mo.call(pollsApi.repeat, { params: first, body: { repeat: { frequency: 'weekly' }, zone } });
-  for (const { pollId: id } of await meetupsOf(mo)) {
-    await mo.call(pollsApi.cancel, { params: { id } });
-    await server.catchUp();
-    await mo.call(pollsApi.remove, { params: { id } });
-  }
-  server.clock.advance(5 * DAY);
-  await server.catchUp();
-  expect(await meetupsOf(mo)).toEqual([]);
 });

@@ -35,7 +35,7 @@ export async function deletePoll(context: Context, viewer: Viewer, pollId: strin
       familyId &&
       !(await tx.$count(
         polls,
-        and(eq(polls.familyId, familyId), gt(polls.confirmedStart, context.clock.now())),
+        and(eq(polls.seriesId, familyId), gt(polls.confirmedStart, context.clock.now())),
       ))
     )
       await tx.delete(meetupSeries).where(eq(meetupSeries.id, familyId));

@@ -7,7 +7,7 @@ import type { Queries } from '../../database/connect';
 import { groups } from '../../models/groups';
 import { meetupSeries, polls } from '../../models/polls';
 import { seekSlots } from '../repeats/slots';
-import { dateOf, instantOf } from '../repeats/wallClock';
+import { dateOf, instantOf, midnightOf } from '../repeats/wallClock';
 import { confirmedOn, insertOptions, pollSearchWords, wholeDays, type Option } from './options';
 import { announcePoll } from './reading';
 
@@ -24,7 +24,12 @@ export function optionAt({ place, allDay, recurrence: { zone, length } }: Series
 }
 
 /** Call it with the series locked. A skipped or moved occurrence has had its slot, so none is made twice. */
-export async function makeOccurrences(tx: Queries, series: Series, now: Date): Promise<void> {
+export async function makeOccurrences(
+  tx: Queries,
+  series: Series,
+  now: Date,
+  skippedDays: number[] = [],
+): Promise<void> {
   const { id: seriesId, groupId, creatorProfileId, title, note, recurrence } = series;
   const { zone, first, last } = recurrence;
   const coming = seekSlots(recurrence, Math.max(first, now.getTime() - DAY), pollLimits.occurrencesAhead + 1)
@@ -34,7 +39,10 @@ export async function makeOccurrences(tx: Queries, series: Series, now: Date): P
     .select({ slot: polls.seriesSlot })
     .from(polls)
     .where(and(eq(polls.seriesId, seriesId), gt(polls.seriesSlot, series.lastSlot)));
-  const isNew = (slot: number): boolean => slot > series.lastSlot && !kept.some((each) => each.slot === slot);
+  const isNew = (slot: number): boolean =>
+    slot > series.lastSlot &&
+    !kept.some((each) => each.slot === slot) &&
+    !skippedDays.includes(midnightOf(slot));
   for (const seriesSlot of coming.filter(isNew)) {
     const option = optionAt(series, seriesSlot);
     const poll = { id: randomUUID(), groupId, creatorProfileId, title, note, zone, seriesId, seriesSlot };

@@ -154,6 +154,13 @@ async function carryOver(
   }
 }
 
+/** The days, after an occurrence, that a series made a date for and whose date was then deleted. */
+function deletedDays({ recurrence, lastSlot }: Series, { seriesSlot }: PollRow, later: PollRow[]): number[] {
+  return slotsBetween(recurrence, (seriesSlot ?? 0) + 1, lastSlot + 1)
+    .filter((slot) => !later.some((poll) => poll.seriesSlot === slot))
+    .map(midnightOf);
+}
+
 async function insertSeries(
   tx: Queries,
   { groupId, creatorProfileId }: PollRow,
@@ -196,7 +203,7 @@ async function replaceSeries(
   );
   const asFirst = series && { familyId, seriesId: familyId, seriesSlot: series.recurrence.first, fieldEdits };
   await revisePoll(tx, poll, asFirst ?? {});
-  if (series) await makeOccurrences(tx, series, now);
+  if (series) await makeOccurrences(tx, series, now, before && deletedDays(before, poll, later));
   await announceChange(tx, { groupId: poll.groupId }, 'polls', 'groups');
 }
 

@@ -54,6 +54,7 @@ export const strings = {
     action: 'Delete for everyone',
     title: 'Delete “{{title}}”?',
     message: "Its votes, chat and notifications go with it, and nobody is told. This can't be undone.",
+    endsRepeat: 'If it is the last coming date, the repeat ends too.',
   },
 };
 

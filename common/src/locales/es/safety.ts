@@ -54,6 +54,7 @@ export const strings = {
     title: '¿Eliminar «{{title}}»?',
     message:
       'Sus votos, su chat y sus notificaciones se eliminan también, sin avisar a nadie. No se puede deshacer.',
+    endsRepeat: 'Si es la última fecha que queda, también termina la repetición.',
   },
 };
 

@@ -53,6 +53,7 @@ export const strings = {
     action: '모두에게서 삭제',
     title: '‘{{title}}’ 항목을 삭제할까요?',
     message: '표, 채팅, 알림도 함께 삭제되며 아무에게도 알리지 않아요. 되돌릴 수 없어요.',
+    endsRepeat: '남은 마지막 날짜라면 반복도 끝나요.',
   },
 };
 

@@ -55,6 +55,7 @@ export const strings = {
     title: 'Usunąć „{{title}}”?',
     message:
       'Znikną też głosy, czat i powiadomienia, a nikt nie dostanie o tym informacji. Tego nie da się cofnąć.',
+    endsRepeat: 'Jeśli to ostatni nadchodzący termin, powtarzanie też się zakończy.',
   },
 };
 

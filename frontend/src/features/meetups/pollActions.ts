@@ -45,7 +45,7 @@ export function useSharePoll(poll: SharedPoll): () => void {
 }
 
 /** For the owner, in the menu of a poll that is open or cancelled. */
-export function useDeletePollItem({ id, groupId, title, state }: SharedPoll): MenuItem | false {
+export function useDeletePollItem({ id, groupId, title, state, repeat }: SharedPoll): MenuItem | false {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useGroup(groupId).data?.role === 'owner';
@@ -54,7 +54,7 @@ export function useDeletePollItem({ id, groupId, title, state }: SharedPoll): Me
   async function remove(): Promise<void> {
     const question = {
       title: t('safety.deletePoll.title', { title }),
-      message: t('safety.deletePoll.message'),
+      message: t('safety.deletePoll.message') + (repeat ? `\n\n${t('safety.deletePoll.endsRepeat')}` : ''),
     };
     if (!(await confirm({ ...question, action: t('general.delete'), danger: true }))) return;
     await deleting.mutateAsync(id);
