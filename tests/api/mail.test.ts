@@ -449,6 +449,12 @@ test('a repeat is named in its confirmation, and each later date is mailed once,
   ]);
   expect(subjects(yu)).toEqual([expect.stringMatching(/^It's on: Chess, .*29/)]);
   expect(mails(ben)[0].text).not.toContain('settled');
+  const isRead = async () =>
+    (await ben.call(notificationsApi.list, { query: {} })).items.find(({ path }) => path.endsWith(second.id))!
+      .read;
+  expect(await isRead()).toBe(false);
+  await ben.call(notificationsApi.markPollSeen, { params: second, body: { revision: 0 } });
+  expect(await isRead()).toBe(true);
 
   await ana.call(pollsApi.endRepeat, { params: first });
   await pass();

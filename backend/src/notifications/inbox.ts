@@ -102,7 +102,20 @@ export async function markPollSeen(
       set: { revision: sql`excluded.revision` },
       setWhere: sql`excluded.revision > ${pollViews.revision}`,
     });
-  if (rowCount) await announceChange(db, { userId: viewer.id }, 'notifications');
+  // A repeat's date is announced with no new revision, so only an opening after that shows it was seen.
+  const read = await db
+    .update(batches)
+    .set({ read: true })
+    .where(
+      and(
+        eq(batches.pollId, pollId),
+        eq(batches.recipientId, viewer.id),
+        eq(batches.kind, 'confirmed'),
+        not(batches.read),
+        lte(batches.revision, seen),
+      ),
+    );
+  if (rowCount || read.rowCount) await announceChange(db, { userId: viewer.id }, 'notifications');
 }
 
 export async function forgetOldNotifications({ db, clock }: Context): Promise<void> {
