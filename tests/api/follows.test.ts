@@ -313,8 +313,10 @@ test('following an address again corrects its name', async () => {
   const mo = await server.signUp('Mo');
   const body = { url: hosted(match('Home', 10)).url, zone: BERLIN };
   const { id } = await mo.call(followsApi.create, { body: { ...body, name: 'Wrok' } });
+  const otherDevice = await mo.socket();
   expect(await mo.call(followsApi.create, { body: { ...body, name: 'Work' } })).toMatchObject({
     id,
     name: 'Work',
   });
+  expect((await otherDevice.next('changed')).topics).toEqual(['follows', 'calendar']);
 });

@@ -104,8 +104,10 @@ export async function followCalendar(context: Context, viewer: Viewer, input: Ne
     async () =>
       (await findOrRequireRoom(context.db, viewer.id, url)) ?? addFollow(context, viewer, { ...input, url }),
   );
-  if (input.name)
+  if (input.name) {
     await context.db.update(calendarImports).set({ name: input.name }).where(eq(calendarImports.id, id));
+    await announceChange(context.db, { userId: viewer.id }, 'follows', 'calendar');
+  }
   return getFollow(context, viewer, id);
 }
 
