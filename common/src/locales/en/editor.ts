@@ -215,6 +215,7 @@ export const strings = {
     secondVersion: 'Second version',
     bothKept: 'A draft was changed on two devices. Both versions are in your drafts.',
     endedElsewhere: 'This draft was published or discarded on another device.',
+    discardStranded: "It goes from this device, and can't be brought back.",
     discardEdit: 'The published post stays as it is.',
     discard: 'Discard draft',
   },

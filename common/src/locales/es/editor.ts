@@ -223,6 +223,7 @@ export const strings = {
     secondVersion: 'Segunda versión',
     bothKept: 'Un borrador cambió en dos dispositivos. Las dos versiones están en tus borradores.',
     endedElsewhere: 'Este borrador se publicó o se descartó en otro dispositivo.',
+    discardStranded: 'Desaparece de este dispositivo y no se podrá recuperar.',
     discardEdit: 'La entrada se queda como está.',
     discard: 'Descartar borrador',
   },

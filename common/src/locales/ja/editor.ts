@@ -208,6 +208,7 @@ export const strings = {
     secondVersion: '別バージョン',
     bothKept: '下書きが2台の端末で変更されました。どちらも下書きに残っています。',
     endedElsewhere: 'この下書きは別の端末で公開または破棄されました。',
+    discardStranded: 'この端末から消え、元に戻せません。',
     discardEdit: '公開済みの投稿はそのまま残ります。',
     discard: '下書きを破棄',
   },

@@ -208,6 +208,7 @@ export const strings = {
     secondVersion: '다른 버전',
     bothKept: '임시 글이 두 기기에서 바뀌었어요. 두 버전 모두 임시 글에 있어요.',
     endedElsewhere: '이 임시 글은 다른 기기에서 게시되거나 삭제됐어요.',
+    discardStranded: '이 기기에서 사라지고 되돌릴 수 없어요.',
     discardEdit: '게시된 글은 그대로 남아요.',
     discard: '임시 글 버리기',
   },

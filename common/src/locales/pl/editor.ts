@@ -232,6 +232,7 @@ export const strings = {
     secondVersion: 'Druga wersja',
     bothKept: 'Szkic zmieniono na dwóch urządzeniach. Obie wersje są w Twoich szkicach.',
     endedElsewhere: 'Ten szkic opublikowano lub odrzucono na innym urządzeniu.',
+    discardStranded: 'Zniknie z tego urządzenia i nie da się go odzyskać.',
     discardEdit: 'Opublikowany wpis zostanie bez zmian.',
     discard: 'Odrzuć szkic',
   },

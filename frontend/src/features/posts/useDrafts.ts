@@ -65,7 +65,7 @@ export function confirmDiscardDraft({ version }: Draft, isStranded = false): Pro
   const { t } = i18n;
   return confirm({
     title: t('editor.drafts.discardTitle'),
-    message: t(`editor.drafts.${isStranded ? 'deviceOnly' : version ? 'discardEdit' : 'discardNew'}`),
+    message: t(`editor.drafts.${isStranded ? 'discardStranded' : version ? 'discardEdit' : 'discardNew'}`),
     action: t('editor.drafts.discard'),
     danger: true,
   });
