@@ -32,15 +32,19 @@ test("a killed import is the server's fault, and is logged with its signal", asy
 
 test('a small file is imported while four slow ones hold every turn, and a small slow one gets a long turn', async () => {
   const busy = await Promise.all(['Ana', 'Ben', 'Cy', 'Di'].map((name) => server.signUp(name)));
-  const stopped = signalReaders(3, 'SIGSTOP');
+  // On a busy machine a new reader can take a whole quick turn to start, so this one is started first.
+  const quick = signalReaders(1, 'SIGCONT');
+  await importFile(busy[0], calendarFile(vevent('SUMMARY:Market / DTSTART:20270313')));
+  const stopped = signalReaders(2, 'SIGSTOP');
   const slow = busy.map((person) => importFile(person, fair.padEnd(100_000)));
   await expect.poll(() => stopped.length).toBe(2);
-  slow.push(importFile(await server.signUp('Ed'), fair));
-  await expect.poll(() => stopped.length).toBe(3);
-
   expect(await importFile(mo, fair)).toMatchObject({ added: 1 });
-  expect(stopped.slice(0, 2).map((reader) => reader.kill('SIGCONT'))).toEqual([true, true]);
+
+  quick[0].kill('SIGSTOP');
+  slow.push(importFile(await server.signUp('Ed'), fair));
+  expect(stopped.map((reader) => reader.kill('SIGCONT'))).toEqual([true, true]);
   expect(await Promise.all(slow)).toMatchObject(Array(5).fill({ added: 1 }));
+  expect(quick[0].signalCode).toBe('SIGKILL');
 });
 
 test("one user's pile of the largest files leaves room for another's calendar", async () => {

@@ -185,8 +185,10 @@ describe('busy times', () => {
         'this',
       );
     }
-    // News of all that has been passed on by the time a socket is ready.
-    await members[0].socket();
+    // News of all that has been passed on by the time a socket is ready. An open one would add its heartbeat's query.
+    const socket = await members[0].socket();
+    socket.ws.close();
+    await socket.closed;
     async function queriesFor(group: { id: string }, sharing: number) {
       const query = vi.spyOn(server.db.$client, 'query');
       expect((await busyIn(members[0], group)).map(({ length }) => length)).toEqual(Array(sharing).fill(4));

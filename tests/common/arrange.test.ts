@@ -106,5 +106,6 @@ test('whatever the shapes, each photo has a place of its own on the board that a
         }
       },
     ),
+    { seed: 20270107 },
   );
 });

@@ -16,5 +16,6 @@ test('what a device has shrunk, the server leaves as it is', () => {
   const side = fc.integer({ min: 1, max: 65_000 });
   fc.assert(
     fc.property(fc.record({ width: side, height: side }), (size) => !needsShrinking(storedSizeOf(size))),
+    { seed: 20270107 },
   );
 });

@@ -86,9 +86,13 @@ export async function startSite({ isMigrated = true } = {}) {
       for (const server of running) tell(server, { clockOffset });
     },
 
-    /** Queues what the schedule queues at the start of each minute. */
+    /**
+     * Queues what the schedule queues at the start of each minute. Tests strike far more often than that, so these
+     * jobs keep their place and let all others go first, or a slow machine would never get to the last.
+     */
     async strikeMinute() {
-      await db.query(`select graphile_worker.add_job(identifier, job_key => identifier, max_attempts => 1)
+      await db.query(`select graphile_worker.add_job(identifier, job_key => identifier, max_attempts => 1,
+          job_key_mode => 'preserve_run_at', priority => 10000)
         from graphile_worker._private_known_crontabs`);
     },
 
