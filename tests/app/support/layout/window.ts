@@ -19,6 +19,8 @@ const forgetBoxes = () => void (boxOfTag = undefined);
 
 /** FlashList measures itself and its rows this way, while React commits. */
 function measureLayout(this: any, other: any, report: (...frame: number[]) => void) {
+  // After a test, the library forgets the screen some ticks before it unmounts the app, and a reply may land between.
+  if (screen.isDetached) return;
   boxOfTag ??= new Map(
     everyBox(layersOf(screen.toJSON()).map(boxOf)).map((box) => [box.node.props.viewTag, box]),
   );
