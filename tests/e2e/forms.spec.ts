@@ -1,13 +1,19 @@
 import type { Locator, Page } from '@playwright/test';
+import { reports } from '@porchlight/backend/models/safety';
+import { followsApi } from '@porchlight/common/contracts/follows';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { meApi } from '@porchlight/common/contracts/me';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { profilesApi } from '@porchlight/common/contracts/profiles';
+import { sharingApi } from '@porchlight/common/contracts/sharing';
 import { signInApi } from '@porchlight/common/contracts/signIn';
 import { themesApi } from '@porchlight/common/contracts/themes';
-import { addEvent, editEntry, entriesOf } from '../support/calendar';
+import { eq } from 'drizzle-orm';
+import { addEvent, calendarFile, editEntry, entriesOf, vevent } from '../support/calendar';
 import { signInMailTo } from '../support/mail';
 import type { Person } from '../support/person';
+import { optionIn, startPoll } from '../support/polls';
+import type { TestServer } from '../support/server';
 import { ownThemesOf } from '../support/themes';
 import { button, loseNextReply, tap } from './support/controls';
 import { editorOn } from './support/editor';
@@ -191,6 +197,109 @@ for (const [resource, { label, field, create, edit, list, update, elsewhere }] o
       ...link.bodies,
     );
     expect(Object.entries(sent).filter(([, value]) => String(value))).toEqual([[field, 'Renamed']]);
+  });
+}
+
+interface World {
+  server: TestServer;
+  mo: Person;
+  groupId: string;
+}
+
+/** A form that stands alone. `begin` makes what it needs, and gives its path. */
+interface SingleForm extends Omit<Way, 'path'> {
+  resource: string;
+  label: string;
+  /** What is typed first, and then in its place. */
+  typed: [string, string];
+  begin(world: World): Promise<string>;
+  fillRest?(page: Page, world: World): Promise<void>;
+  stored(world: World): Promise<unknown[]>;
+  /** Another device stores `typed[0]` again, which the form must then open on. */
+  elsewhere?(world: World): Promise<unknown>;
+}
+
+const singleForms: Record<string, SingleForm> = {
+  'a report': {
+    resource: 'reports',
+    label: 'What is wrong? (optional)',
+    typed: ['Rude', 'Spam'],
+    taps: ['Options for Bo', 'Report profile'],
+    submit: 'Send report',
+    begin: async ({ groupId }) => `groups/${groupId}/members`,
+    stored: async ({ server, groupId }) =>
+      (await server.db.select().from(reports).where(eq(reports.groupId, groupId))).map(
+        ({ reason }) => reason,
+      ),
+  },
+  'a followed calendar': {
+    resource: 'calendar/follows',
+    label: 'Name (optional)',
+    typed: ['Wrok', 'Work'],
+    taps: ['Add by address'],
+    submit: 'Follow',
+    begin: async () => 'calendar/other',
+    fillRest: (page, { server }) =>
+      textbox(page, 'Calendar address').fill(
+        server.calendars.publish('work', calendarFile(vevent('SUMMARY:Shift / DTSTART:20270310'))),
+      ),
+    stored: async ({ mo }) => (await mo.call(followsApi.list)).items.map(({ name }) => name),
+  },
+  'a birthday': {
+    resource: 'me/birthday',
+    label: 'Day',
+    typed: ['12', '21'],
+    taps: [/^My birthday/],
+    begin: async ({ groupId }) => `groups/${groupId}/members`,
+    fillRest: (page) => page.getByRole('checkbox', { name: 'Mar' }).click(),
+    stored: async ({ mo }) => [(await mo.call(sharingApi.mine)).birthday?.slice(3)],
+    elsewhere: ({ mo }) => mo.call(sharingApi.setBirthday, { body: { birthday: '03-12', groupIds: [] } }),
+  },
+  'a change to a meetup': {
+    resource: 'polls',
+    label: 'Title',
+    typed: ['Picinc', 'Picnic'],
+    taps: ['Change meetup'],
+    begin: async ({ mo, groupId }) =>
+      `groups/${groupId}/polls/${(await startPoll(mo, groupId, { options: [optionIn(8)], confirmed: true })).id}`,
+    stored: async ({ mo, groupId }) => (await pollsOf(mo, groupId)).map(({ title }) => title),
+    elsewhere: async ({ mo, groupId }) =>
+      mo.call(pollsApi.update, { params: (await pollsOf(mo, groupId))[0], body: { title: 'Picinc' } }),
+  },
+};
+
+for (const [name, form] of Object.entries(singleForms)) {
+  test(`the form for ${name} bears a lost reply and a second tap, and opens afresh`, async ({
+    server,
+    open,
+  }) => {
+    const { label, typed, taps = [], submit = 'Save' } = form;
+    const mo = await server.signUp('Mo');
+    const world = { server, mo, groupId: (await mo.gather('Lake crew', await server.signUp('Bo'))).id };
+    const page = await open(mo, await form.begin(world));
+    const link = await watchWrites(page, form.resource);
+    const input = textbox(page, label);
+
+    for (const step of taps) await tap(page, step);
+    await form.fillRest?.(page, world);
+    await input.fill(typed[0]);
+    link.losesReply = true;
+    await tap(page, submit);
+    await expect(failure(page)).toBeVisible();
+    expect(await form.stored(world)).toEqual([typed[0]]);
+
+    await input.fill(typed[1]);
+    link.hold();
+    await button(page, submit).last().hover();
+    await tapTwice(button(page, submit).last(), 0);
+    await expect.poll(() => link.bodies).toHaveLength(1);
+    link.release();
+    await expect(input).toBeHidden();
+    expect([link.bodies.length, await form.stored(world)]).toEqual([1, [typed[1]]]);
+
+    await form.elsewhere?.(world);
+    for (const step of taps) await tap(page, step);
+    await expect(input).toHaveValue(form.elsewhere ? typed[0] : '');
   });
 }
 
