@@ -6,6 +6,7 @@ import { eventsApi } from '@porchlight/common/contracts/events';
 import { groupsApi } from '@porchlight/common/contracts/groups';
 import { notificationsApi } from '@porchlight/common/contracts/notifications';
 import { pollsApi } from '@porchlight/common/contracts/polls';
+import { postsApi } from '@porchlight/common/contracts/posts';
 import { sharingApi } from '@porchlight/common/contracts/sharing';
 import { DAY, HOUR, MINUTE } from '@porchlight/common/durations';
 import { linking } from '@porchlight/frontend/src/navigation/linking';
@@ -51,6 +52,11 @@ beforeAll(async () => {
     games: demo.pollIds['Board game night'],
     ridge: demo.postIds['First light on the ridge'],
     dentistDay: items.find(({ title }) => title === 'Dentist')!.start.slice(0, 10),
+    dumplingsDay: (
+      await clientOf(demo.accounts.Mo).call(postsApi.get, {
+        params: { id: demo.postIds['Sixty-four dumplings'] },
+      })
+    ).date,
     swim: entry('Swim'),
     walk: entry('Walk round the lake'),
   };
@@ -142,6 +148,11 @@ const visits: Record<string, () => Promise<unknown>> = {
     await peek('Add event', 'Just me');
     await tap('Agenda');
     await see('Dentist');
+  },
+  async 'calendar?date=:dumplingsDay'() {
+    await see('Sixty-four dumplings');
+    await tap(/^Sixty-four dumplings · Blog/);
+    await see('Add a comment');
   },
   async 'calendar/search'() {
     await type('Title, place or note', 'sunrise');

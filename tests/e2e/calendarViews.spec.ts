@@ -2,8 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { membersApi } from '@porchlight/common/contracts/members';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { addEvent } from '../support/calendar';
+import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
-import { publish } from '../support/posts';
+import { bodyOf, photoNode, publish } from '../support/posts';
 import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 
@@ -241,4 +242,28 @@ test('the agenda passes over free months, and a free search finds what lies far 
   await page.context().setOffline(true);
   await page.getByRole('textbox').fill('swim');
   await expect(page.getByText("You're offline, and this isn't saved")).toBeVisible();
+});
+
+test("a friend's post shows its cover in Month, is no plan, and gives way to a full day", async ({
+  server,
+  open,
+}) => {
+  const [mo, ana] = [await server.signUp('Mo'), await server.signUp('Ana')];
+  const group = await mo.gather('Lake crew', ana);
+  const postOn = async (date: string, title: string) =>
+    publish(ana, group.id, { title, date, body: bodyOf(photoNode((await uploadPhoto(ana, group.id)).id)) });
+  await postOn('2025-03-20', 'First frost');
+  for (const hour of [10, 12]) await addEvent(mo, { start: `2025-03-20T${hour}:00:00Z` });
+  const page = await open(mo, 'calendar?date=2025-03-12');
+  const grid = page.getByRole('radiogroup');
+  await expect(day(page, /20 March/)).toHaveAccessibleName(/2 entries, has a story$/);
+  await expect(grid.getByText('Swim')).toHaveCount(2);
+  await expect(grid.locator('img')).toHaveCount(0);
+
+  const { id } = await postOn('2025-03-12', 'Strawberries');
+  await expect(grid.locator('img').first()).toBeVisible();
+  await expect(day(page, /12 March/)).toHaveAccessibleName(/2025, has a story$/);
+  await expect(page.getByText('Nothing planned')).toBeVisible();
+  await page.getByRole('link', { name: 'Strawberries · Blog · Lake crew' }).click();
+  await expect(page).toHaveURL(new RegExp(`/posts/${id}`));
 });

@@ -25,6 +25,7 @@ const lessonsAgain = calendarFile(
 export const calendar: Tour = {
   as: 'Mo',
   scenes: {
+    'month-post': (app, { stage }) => app.go(`calendar?date=${stage.date(-33)}`),
     month: (app, { stage }) => app.go(`calendar?date=${stage.date(9)}`),
     'month-jumper': (app) => app.tap('calendar.jump'),
     'year-jumper': (app) => app.tap('calendar.chooseYear'),
