@@ -542,6 +542,22 @@ describe('a repeat', () => {
     expect(await shown()).toEqual(['01-15T19 Pub', '01-29T19 Pub', '02-05T19 Pub']);
   });
 
+  test('so does one that lies beyond the first dates of a rule that is more frequent', async () => {
+    const {
+      mo,
+      all,
+      shown,
+      changeAll,
+      passUntil,
+      dates: [first],
+    } = await weekly();
+    await changeAll(first, {}, { interval: 2 });
+    await skipAndDelete(mo, (await all()).at(-1)!);
+    await changeAll(first, {});
+    await passUntil('2027-01-30T12:00:00Z');
+    expect((await shown()).slice(-2)).toEqual(['02-05T18 Club', '02-19T18 Club']);
+  });
+
   test('it does not come back once its dates are all deleted, though a skip of its earlier day is left', async () => {
     const {
       mo,

@@ -34,6 +34,8 @@ export const meetupSeries = pgTable(
     recurrence: json().$type<Recurrence>().notNull(),
     /** The latest slot that has been made. */
     lastSlot: bigint({ mode: 'number' }).notNull(),
+    /** The midnights of skipped dates that were then deleted, and so have no poll to say so. */
+    deletedDays: bigint({ mode: 'number' }).array().notNull().default([]),
     /** When another occurrence is needed. Null once the rule has run out. */
     dueAt: instant(),
   },

@@ -1,20 +1,31 @@
-import { and, eq, gt, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
 import { HttpError } from '../../lib/errors';
 import { notificationBatches as batches } from '../../models/notifications';
 import { meetupSeries, polls } from '../../models/polls';
 import { isCancellationQueued } from '../activities';
 import { announceChange } from '../announce';
 import { lockGroup } from '../groups/membership';
+import { midnightOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { lockPoll, requirePollAccess } from './reading';
+
+/** A repeat must not bring a deleted date back. It ends with its last coming one. */
+async function keepOutOfSeries(tx: Queries, seriesId: string, slot: number, now: Date): Promise<void> {
+  const isTheSeries = eq(meetupSeries.id, seriesId);
+  const deletedDays = sql`${meetupSeries.deletedDays} || ${midnightOf(slot)}::bigint`;
+  if (await tx.$count(polls, and(eq(polls.seriesId, seriesId), gt(polls.confirmedStart, now))))
+    await tx.update(meetupSeries).set({ deletedDays }).where(isTheSeries);
+  else await tx.delete(meetupSeries).where(isTheSeries);
+}
 
 /** A meetup is in people's calendars, so it goes only once they have been sent its cancellation. */
 export async function deletePoll(context: Context, viewer: Viewer, pollId: string): Promise<void> {
   const { groupId } = (await requirePollAccess(context, viewer, pollId, 'owner')).record;
   await context.db.transaction(async (tx) => {
     await lockGroup(tx, groupId);
-    const { state, confirmedOptionId, familyId } = await lockPoll(tx, pollId);
+    const { state, confirmedOptionId, familyId, seriesSlot } = await lockPoll(tx, pollId);
     if (state === 'confirmed') throw new HttpError(409, 'cancelFirst');
     const isUnmailed = and(
       eq(batches.pollId, pollId),
@@ -30,15 +41,7 @@ export async function deletePoll(context: Context, viewer: Viewer, pollId: strin
     )
       throw new HttpError(409, 'cancellationUnsent');
     await tx.delete(polls).where(eq(polls.id, pollId));
-    // A repeat ends with its last coming date, or it would bring the meetup back.
-    if (
-      familyId &&
-      !(await tx.$count(
-        polls,
-        and(eq(polls.seriesId, familyId), gt(polls.confirmedStart, context.clock.now())),
-      ))
-    )
-      await tx.delete(meetupSeries).where(eq(meetupSeries.id, familyId));
+    if (familyId) await keepOutOfSeries(tx, familyId, seriesSlot ?? 0, context.clock.now());
     await announceChange(
       tx,
       { groupId },

@@ -24,12 +24,7 @@ export function optionAt({ place, allDay, recurrence: { zone, length } }: Series
 }
 
 /** Call it with the series locked. A skipped or moved occurrence has had its slot, so none is made twice. */
-export async function makeOccurrences(
-  tx: Queries,
-  series: Series,
-  now: Date,
-  skippedDays: number[] = [],
-): Promise<void> {
+export async function makeOccurrences(tx: Queries, series: Series, now: Date): Promise<void> {
   const { id: seriesId, groupId, creatorProfileId, title, note, recurrence } = series;
   const { zone, first, last } = recurrence;
   const coming = seekSlots(recurrence, Math.max(first, now.getTime() - DAY), pollLimits.occurrencesAhead + 1)
@@ -42,7 +37,7 @@ export async function makeOccurrences(
   const isNew = (slot: number): boolean =>
     slot > series.lastSlot &&
     !kept.some((each) => each.slot === slot) &&
-    !skippedDays.includes(midnightOf(slot));
+    !series.deletedDays.includes(midnightOf(slot));
   for (const seriesSlot of coming.filter(isNew)) {
     const option = optionAt(series, seriesSlot);
     const poll = { id: randomUUID(), groupId, creatorProfileId, title, note, zone, seriesId, seriesSlot };

@@ -154,17 +154,10 @@ async function carryOver(
   }
 }
 
-/** The days, after an occurrence, that a series made a date for and whose date was then deleted. */
-function deletedDays({ recurrence, lastSlot }: Series, { seriesSlot }: PollRow, later: PollRow[]): number[] {
-  return slotsBetween(recurrence, (seriesSlot ?? 0) + 1, lastSlot + 1)
-    .filter((slot) => !later.some((poll) => poll.seriesSlot === slot))
-    .map(midnightOf);
-}
-
 async function insertSeries(
   tx: Queries,
   { groupId, creatorProfileId }: PollRow,
-  rules: Template & Pick<Series, 'id' | 'repeat'>,
+  rules: Template & Pick<Series, 'id' | 'repeat' | 'deletedDays'>,
   now: Date,
 ): Promise<Series> {
   const limit = pollLimits.repeatsPerGroup;
@@ -193,8 +186,10 @@ async function replaceSeries(
   const isLater = and(eq(polls.familyId, familyId), gt(polls.seriesSlot, poll.seriesSlot ?? 0));
   const later = await tx.select().from(polls).where(isLater).orderBy(polls.seriesSlot).for('update');
   await tx.delete(meetupSeries).where(isOwnSeries);
+  const deletedDays = before?.deletedDays ?? [];
   const series =
-    template && (await insertSeries(tx, poll, { ...template, id: familyId, repeat: input.repeat }, now));
+    template &&
+    (await insertSeries(tx, poll, { ...template, id: familyId, repeat: input.repeat, deletedDays }, now));
   await carryOver(tx, later, { before, series }, actor);
   await reportChanges(tx, poll, actor, [{ kind: series ? 'repeat' : 'repeatEnded' }]);
   // What was changed about this one is the series' from now on.
@@ -203,7 +198,7 @@ async function replaceSeries(
   );
   const asFirst = series && { familyId, seriesId: familyId, seriesSlot: series.recurrence.first, fieldEdits };
   await revisePoll(tx, poll, asFirst ?? {});
-  if (series) await makeOccurrences(tx, series, now, before && deletedDays(before, poll, later));
+  if (series) await makeOccurrences(tx, series, now);
   await announceChange(tx, { groupId: poll.groupId }, 'polls', 'groups');
 }
 

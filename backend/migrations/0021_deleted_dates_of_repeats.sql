@@ -1,0 +1,1 @@
+ALTER TABLE "meetup_series" ADD COLUMN "deleted_days" bigint[] DEFAULT '{}' NOT NULL;
