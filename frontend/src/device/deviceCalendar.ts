@@ -23,6 +23,8 @@ export interface DeviceEvent extends DeviceEventFields {
   calendarId: string;
   update(fields: DeviceEventFields): Promise<void>;
   remove(): Promise<void>;
+  /** Whether it is an invitation that the user turned down. Finding out takes a call for each event. */
+  isDeclined?(): Promise<boolean>;
 }
 
 /** The calendars of the device itself. */

@@ -70,7 +70,7 @@ function timesOf({ startDate, endDate, allDay }: ExpoCalendarEvent): Pick<Device
 const isBusy = ({ availability, allDay }: ExpoCalendarEvent): boolean =>
   availability === Availability.NOT_SUPPORTED ? !allDay : availability !== Availability.FREE;
 
-/** Android's query leaves these out itself. Only an invitation has an organizer, so few events are asked. */
+/** Android's query leaves these out itself. Only an invitation has an organizer. */
 async function isDeclined(event: ExpoCalendarEvent): Promise<boolean> {
   if (Platform.OS !== 'ios' || !event.organizer) return false;
   const attendees = await event.getAttendees();
@@ -110,6 +110,7 @@ const toDeviceEvent = (event: ExpoCalendarEvent): DeviceEvent => ({
     await event.update(toNative(fields));
   },
   remove: () => event.delete(),
+  isDeclined: () => isDeclined(event),
 });
 
 export const phoneCalendar: DeviceCalendar = {
@@ -136,10 +137,7 @@ export const phoneCalendar: DeviceCalendar = {
     const calendars = await getCalendars(EntityTypes.EVENT);
     // The library's search across calendars gives events that cannot be updated, nor found by their id on iOS.
     const events = (await Promise.all(calendars.map((calendar) => calendar.listEvents(from, to)))).flat();
-    const declined = await Promise.all(events.map(isDeclined));
-    return events
-      .filter(({ status }, at) => status !== EventStatus.CANCELED && !declined[at])
-      .map(toDeviceEvent);
+    return events.filter((event) => event.status !== EventStatus.CANCELED).map(toDeviceEvent);
   },
 
   async add(fields) {
