@@ -5,7 +5,7 @@ import { addEvent } from '../support/calendar';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, photoNode, publish } from '../support/posts';
-import { button } from './support/controls';
+import { button, tap } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true, level: 1 });
@@ -244,7 +244,7 @@ test('the agenda passes over free months, and a free search finds what lies far 
   await expect(page.getByText("You're offline, and this isn't saved")).toBeVisible();
 });
 
-test("a friend's post shows its cover in Month, is no plan, and gives way to a full day", async ({
+test("a friend's post shows its cover in Month, is no plan, gives way to a full day, and goes with a block", async ({
   server,
   open,
 }) => {
@@ -266,4 +266,13 @@ test("a friend's post shows its cover in Month, is no plan, and gives way to a f
   await expect(page.getByText('Nothing planned')).toBeVisible();
   await page.getByRole('link', { name: 'Strawberries · Blog · Lake crew' }).click();
   await expect(page).toHaveURL(new RegExp(`/posts/${id}`));
+
+  // The stored month must lose it by itself.
+  await page.route('**/calendar?from=*', (route) => route.abort());
+  await tap(page, 'More');
+  await tap(page, 'Report post');
+  await page.getByRole('switch', { name: 'Also block Ana' }).click();
+  await tap(page, 'Send report');
+  await expect(day(page, /20 March/)).toHaveAccessibleName(/2 entries$/);
+  await expect(grid.locator('img')).toHaveCount(0);
 });

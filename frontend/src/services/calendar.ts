@@ -66,6 +66,28 @@ export function useMonthsKeptAround(month: string): void {
   useQueries({ queries: months.map((one) => ({ ...monthQuery(one), notifyOnChangeProps: [] })) });
 }
 
+/** Reaches the months that are not on screen too, which may next be opened offline. */
+function changeMonths(client: QueryClient, change: (entry: Entry) => Entry | undefined): void {
+  for (const [queryKey, entries = []] of client.getQueriesData<Entry[]>({ queryKey: monthsKey })) {
+    if (entries.every((entry) => change(entry) === entry)) continue;
+    client.setQueryData(
+      queryKey,
+      entries.flatMap((entry) => change(entry) ?? []),
+    );
+    void client.invalidateQueries({ queryKey });
+  }
+}
+
+export const keepInMonths = (client: QueryClient, stays: (entry: Entry) => boolean): void =>
+  changeMonths(client, (entry) => (stays(entry) ? entry : undefined));
+
+/** Takes one post, or else all, out of the stored months. An entry that led to it stays. */
+export const dropPostsFromMonths = (client: QueryClient, postId?: string): void =>
+  changeMonths(client, (entry) => {
+    if (!entry.post || (postId && entry.post.id !== postId)) return entry;
+    return entry.kind === 'post' ? undefined : { ...entry, post: undefined, hasStory: false };
+  });
+
 export interface CalendarMonth {
   /** By start, with those of the weeks before and after. */
   entries: ShownEntry[];

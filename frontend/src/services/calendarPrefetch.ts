@@ -3,7 +3,7 @@ import type { SharedPoll } from '@porchlight/common/contracts/polls';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { monthOf, useToday } from '../utils/days';
-import { monthsKey, useMonthsKeptAround } from './calendar';
+import { keepInMonths, useMonthsKeptAround } from './calendar';
 import { useGroups } from './groups';
 import { onFrame } from './socket/LiveSocket';
 import { useCalendarChoice } from './stores/calendarChoices';
@@ -14,15 +14,6 @@ export const useGroupIds = (): string | undefined =>
     .data?.map(({ id }) => id)
     .sort()
     .join();
-
-/** Reaches the months that are not on screen too, which may next be opened offline. */
-function keepInMonths(client: QueryClient, stays: (entry: Entry) => boolean): void {
-  for (const [queryKey, entries = []] of client.getQueriesData<Entry[]>({ queryKey: monthsKey })) {
-    if (entries.every(stays)) continue;
-    client.setQueryData(queryKey, entries.filter(stays));
-    void client.invalidateQueries({ queryKey });
-  }
-}
 
 function dropSettled(client: QueryClient, { id, state }: SharedPoll): void {
   if (state === 'open') return;

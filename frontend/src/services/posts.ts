@@ -17,6 +17,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { EntryParams } from '../utils/routes';
+import { dropPostsFromMonths } from './calendar';
 import { call } from './client/api';
 import { allItems, byCursor, onEachPage, patchCache, refresh, type DataKey } from './client/queries';
 import { useWrite } from './client/useWrite';
@@ -99,6 +100,7 @@ export function useDeletePost(groupId: string): UseMutationResult<undefined, Err
     mutationFn: (id) => call(postsApi.remove, { params: { id } }),
     onSuccess(_, id) {
       changeLists(client, groupId, (items) => items.filter((item) => item.id !== id));
+      dropPostsFromMonths(client, id);
       void refresh(client, ['posts', 'comments', 'calendar', 'search'], groupId);
     },
   });

@@ -7,6 +7,7 @@ import {
   type NewReport,
 } from '@porchlight/common/contracts/safety';
 import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { dropPostsFromMonths, keepInMonths } from './calendar';
 import { call } from './client/api';
 import { refresh, type DataKey } from './client/queries';
 import { useWrite } from './client/useWrite';
@@ -25,8 +26,11 @@ export function useBlock(): UseMutationResult<void, Error, string> {
   const client = useQueryClient();
   return useWrite<void, string>({
     mutationFn: (userId) => call(blocksApi.block, { params: { userId } }),
-    onSuccess() {
+    onSuccess(_, userId) {
       for (const topic of writtenTopics) client.removeQueries({ queryKey: [topic], type: 'inactive' });
+      // A month does not say who wrote its posts. A birthday goes by its user's id.
+      dropPostsFromMonths(client);
+      keepInMonths(client, ({ id }) => id !== userId);
       void refresh(client, blockTopics);
     },
   });

@@ -29,7 +29,7 @@ export const grabIn =
       rowAt(point).week[clamp(Math.floor(point.x / dayWidth), 0, 6)] ?? '';
     const [row, day] = [rowAt(start), dayAt(start)];
     const [nearest] = row.bars
-      .filter(({ item }) => item.firstDay <= day && day <= item.lastDay)
+      .filter(({ item }) => item.entry.kind !== 'post' && item.firstDay <= day && day <= item.lastDay)
       .map((bar) => {
         const { top, height } = boxIn(row, bar, dayWidth);
         return { entry: bar.item.entry, distance: Math.max(top - start.y, start.y - top - height) };
