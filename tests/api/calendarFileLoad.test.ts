@@ -33,8 +33,11 @@ test("a killed import is the server's fault, and is logged with its signal", asy
 test('a small file is imported while four slow ones hold every turn, and a small slow one gets a long turn', async () => {
   const busy = await Promise.all(['Ana', 'Ben', 'Cy', 'Di'].map((name) => server.signUp(name)));
   // On a busy machine a new reader can take a whole quick turn to start, so this one is started first.
-  const quick = signalReaders(1, 'SIGCONT');
-  await importFile(busy[0], calendarFile(vevent('SUMMARY:Market / DTSTART:20270313')));
+  let quick: ChildProcess[];
+  do {
+    quick = signalReaders(1, 'SIGCONT');
+    await importFile(busy[0], calendarFile(vevent('SUMMARY:Market / DTSTART:20270313')));
+  } while (quick[0].signalCode);
   const stopped = signalReaders(2, 'SIGSTOP');
   const slow = busy.map((person) => importFile(person, fair.padEnd(100_000)));
   await expect.poll(() => stopped.length).toBe(2);

@@ -90,11 +90,12 @@ export async function see(...all: Words[]) {
 
 export async function tap(words: Words) {
   // Found anew each time, since a render may replace it.
-  await eventually(async () => {
+  const enabled = await eventually(async () => {
     const target = await findNow(words);
     expect(target).toBeEnabled();
-    fireEvent.press(target);
+    return target;
   });
+  fireEvent.press(enabled);
 }
 
 export async function type(label: Words, text: string) {

@@ -95,13 +95,16 @@ async function problemsWhileTyping({ props }: any) {
 export async function layoutProblems(others: Display[] = []) {
   const own = mockDisplay.current;
   const problems = [];
-  for (const display of [own, ...others]) {
-    if (display !== own) await act(async () => setDisplay(display));
-    const layer = await layOut();
-    const field = fieldsIn(layer).at(-1);
-    problems.push(...problemsOn(layer), ...(field ? await problemsWhileTyping(field) : []));
+  try {
+    for (const display of [own, ...others]) {
+      if (display !== own) await act(async () => setDisplay(display));
+      const layer = await layOut();
+      const field = fieldsIn(layer).at(-1);
+      problems.push(...problemsOn(layer), ...(field ? await problemsWhileTyping(field) : []));
+    }
+  } finally {
+    if (others.length) await act(async () => setDisplay(own));
   }
-  if (others.length) await act(async () => setDisplay(own));
   await layOut();
   return problems;
 }
