@@ -5,7 +5,7 @@ import { addEvent } from '../support/calendar';
 import { uploadPhoto } from '../support/photos';
 import { startPoll } from '../support/polls';
 import { bodyOf, photoNode, publish } from '../support/posts';
-import { button, tap } from './support/controls';
+import { button, tap, textsInOrder } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true, level: 1 });
@@ -212,18 +212,18 @@ test('the agenda passes over free months, and a free search finds what lies far 
   for (const date of ['2025-03-04', '2027-05-04', '2028-02-08'])
     await addEvent(mo, { title: 'Dentist', start: `${date}T10:00:00Z` });
   const page = await open(mo, 'calendar');
-  const captions = page.getByRole('heading', { level: 2 });
+  const captions = textsInOrder(page.getByRole('heading', { level: 2 }));
 
   await day(page, /^Today.* 7 January/).waitFor();
   await showView(page, 'Agenda');
   await expect(page.getByText("That's everything through 30 Nov.")).toBeVisible();
-  await expect(captions).toHaveText(['January 2027', 'May 2027']);
+  await expect.poll(captions).toEqual(['January 2027', 'May 2027']);
   await button(page, 'Look further').click();
   await expect(button(page, /^Dentist/)).toHaveCount(2);
 
   await button(page, 'Search calendar').click();
   await page.getByRole('textbox').fill('dent');
-  await expect(captions).toHaveText(['Coming up', 'Past']);
+  await expect.poll(captions).toEqual(['Coming up', 'Past']);
   await button(page, /^Dentist · Tue,? 4 Mar 2025/).click();
   await expect(page.getByRole('main').getByRole('button', { name: /^(Write|Edit)/ })).toHaveText([
     'Write blog post',

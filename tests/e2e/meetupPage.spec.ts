@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pollsApi } from '@porchlight/common/contracts/polls';
 import { optionIn, startPoll } from '../support/polls';
-import { button, tap } from './support/controls';
+import { button, tap, textsInOrder } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const dayIn = (days: number) => optionIn(days).start.slice(0, 10);
@@ -168,5 +168,5 @@ test('a meetup repeats, one date is skipped, and the repeat is ended', async ({ 
   await expect.poll(count).toBe(1);
   await tap(page, 'Back');
   await expect(button(page, /^Quiz night/)).toHaveCount(2);
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Coming up', 'Earlier']);
+  await expect.poll(textsInOrder(page.getByRole('heading', { level: 2 }))).toEqual(['Coming up', 'Earlier']);
 });

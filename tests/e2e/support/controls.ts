@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -15,3 +15,13 @@ export async function pickPhotos(page: Page, buttonName: string, ...pictures: Bu
 /** The server gets the next such request, and the app never hears back. */
 export const loseNextReply = (page: Page, url: string) =>
   page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+/** For `expect.poll`: the texts as the eye meets them. A list recycles its rows, so the document's order may differ. */
+export const textsInOrder = (items: Locator) => () =>
+  items.evaluateAll((elements) =>
+    elements
+      .map((element) => ({ text: element.textContent, box: element.getBoundingClientRect() }))
+      .filter(({ box }) => box.height)
+      .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
+      .map(({ text }) => text),
+  );
