@@ -37,9 +37,10 @@ test('a draft written offline reaches another device with its photo, and only th
   await editor.button('Close').click();
   await expect(editor.button(/^The cabin.*1 photo.*Only on this device/)).toBeVisible();
 
-  const upload = new Promise<() => Promise<void>>(
-    (resolve) => void phone.route(/\/media\?/, (route) => resolve(() => route.continue())),
-  );
+  // The app may try more than once, so all tries are held and let go together.
+  let letUploadGo = () => {};
+  const held = new Promise<void>((resolve) => (letUploadGo = resolve));
+  await phone.route(/\/media\?/, (route) => held.then(() => route.continue()));
   await loseNextReply(phone, '**/drafts/*');
   await phone.context().setOffline(false);
   await expectStored(ana, 'The cabin');
@@ -47,7 +48,7 @@ test('a draft written offline reaches another device with its photo, and only th
   await tap(phone, 'Sign out');
   await expect(phone.getByText('1 draft on this device will be lost.')).toBeVisible();
   await tap(phone, 'Cancel');
-  await Promise.all([phone.waitForResponse(/\/media\?/), (await upload)()]);
+  letUploadGo();
   await expect
     .poll(() => phone.evaluate(() => Object.values(localStorage).join()))
     .toContain('"isWhole":true');

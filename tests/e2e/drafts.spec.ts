@@ -257,6 +257,8 @@ test('an entry with a long title starts a post that fits and shows the draft, an
   const editor = editorOn(page);
   await editor.button('Write blog post').click();
   await page.getByRole('dialog').getByText('Lake crew').click();
+  // The sheet holds the focus until it has gone, which a click waits for.
+  await editor.text.click();
   await editor.text.pressSequentially('Steep.');
   await editor.button('Close').click();
   await editor.button(/^Up and.*Draft/).click();

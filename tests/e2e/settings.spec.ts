@@ -63,6 +63,7 @@ test('check 9: a second theme opens the paywall, saves on trial, and is kept aft
   await expect(button(page, /^Free plan/)).toBeVisible();
   await button(page, /^My themes/).click();
   await expect(button(page, /^Night swim/)).toHaveCount(2);
+  await page.getByText('The free plan has one custom theme.').waitFor();
   await newTheme.click();
   await expect(button(page, /^Subscribe for/)).toBeEnabled();
   await expect(paywall).not.toContainText('free trial');
