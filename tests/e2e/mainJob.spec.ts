@@ -114,6 +114,7 @@ test('two friends sign in, settle a date and write it up with a photo, and it al
     await saturday.click();
     await button(mo, 'Add event').click();
     await button(mo, 'Just me').click();
+    await expect(mo.getByRole('textbox', { name: 'Title' })).toBeFocused();
     await mo.getByRole('textbox', { name: 'Title' }).fill('Dinner with family');
     await mo.getByLabel('Start time').fill('18:00');
     await button(mo, 'Save').click();

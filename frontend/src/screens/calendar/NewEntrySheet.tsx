@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, useAfterSheet } from '../../components/Sheet';
 import { momentOfInput } from '../../device/Device';
 import { useGroups } from '../../services/groups';
 import { useMe } from '../../services/me';
@@ -40,18 +40,20 @@ export function NewEntrySheet({ open, slot, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const groups = useGroups().data ?? [];
   const myName = useMe().data?.displayName ?? '';
+  const { closeThen, onGone } = useAfterSheet(onClose);
   const { date, start, end } = slot;
   const hours = start && end && dates.hours(momentOfInput('time', start), momentOfInput('time', end));
 
   function choose(groupId?: string): void {
     if (!open) return;
+    // The event's title takes the focus, which a sheet holds until it has gone.
+    if (!groupId) return closeThen(() => navigation.navigate('EventEditor', slot));
     onClose();
-    if (groupId) navigation.navigate('PollEditor', { groupId, ...slot });
-    else navigation.navigate('EventEditor', slot);
+    navigation.navigate('PollEditor', { groupId, ...slot });
   }
 
   return (
-    <Sheet open={open} onClose={onClose} title={t('calendar.add.title')}>
+    <Sheet open={open} onClose={onClose} onGone={onGone} title={t('calendar.add.title')}>
       <SettingsCard caption={date && [dates.day(date), hours].filter(Boolean).join(', ')}>
         <SettingsRow
           leading={<Avatar name={myName} colour={personalColour} />}
