@@ -14,21 +14,12 @@ import { entryInks } from '../../theme/entryInks';
 import { radius, space, struckThrough, TOUCH_SIZE } from '../../theme/scales';
 import type { ShownEntry } from '../../utils/shownEntry';
 import { joinFacts } from '../../utils/text';
-import { Photo } from '../photos/Photo';
+import { Photo, pictureProps } from '../photos/Photo';
 
 const COVER_SIZE = 64;
 
 function Cover({ cover }: { cover: PostCover }): ReactNode {
-  return (
-    <Photo
-      mediaId={cover.mediaId}
-      placeholder={cover.placeholder}
-      shape={cover}
-      width={COVER_SIZE}
-      height={COVER_SIZE}
-      radius={radius.sm}
-    />
-  );
+  return <Photo {...pictureProps(cover)} width={COVER_SIZE} height={COVER_SIZE} radius={radius.sm} />;
 }
 
 /** A last line for its row, and the cover beside the row's words. */

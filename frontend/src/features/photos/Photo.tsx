@@ -1,4 +1,4 @@
-import { photoWidths } from '@porchlight/common/contracts/media';
+import { photoWidths, type Picture } from '@porchlight/common/contracts/media';
 import { widthToFetch } from '@porchlight/common/rules/photoSize';
 import { PHOTO_BACKGROUND } from '@porchlight/common/rules/postType';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -55,6 +55,13 @@ interface Props extends PhotoFrameProps {
   /** For flash photos, which are cached in memory only. */
   ephemeral?: boolean;
 }
+
+/** What `Photo` takes from a picture that the server described. Its crop and turn go along in `shape`. */
+export const pictureProps = (picture: Picture): Pick<Props, 'mediaId' | 'placeholder' | 'shape'> => ({
+  mediaId: picture.mediaId,
+  placeholder: picture.placeholder,
+  shape: picture,
+});
 
 /** A ThumbHash says so in the top bit of its third byte. */
 const isTransparent = (thumbhash = ''): boolean =>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePalette } from '../../contexts/palette';
 import { space } from '../../theme/scales';
-import { Photo } from './Photo';
+import { Photo, pictureProps } from './Photo';
 import { PhotoShade } from './PhotoShade';
 
 /** A shorter fade shows as a band across a pale photo. */
@@ -28,13 +28,7 @@ export function PhotoBanner({ photo, width, height, style, children }: Props): R
       onLayout={({ nativeEvent }) => setGrownHeight(nativeEvent.layout.height)}
     >
       <View style={StyleSheet.absoluteFill}>
-        <Photo
-          mediaId={photo.mediaId}
-          placeholder={photo.placeholder}
-          shape={photo}
-          width={width}
-          height={Math.max(height, grownHeight)}
-        />
+        <Photo {...pictureProps(photo)} width={width} height={Math.max(height, grownHeight)} />
       </View>
       <PhotoShade fade={Math.max(MIN_FADE, Math.round(height * 0.3))} style={style}>
         {children}

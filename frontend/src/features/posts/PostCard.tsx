@@ -23,7 +23,7 @@ import { useDates } from '../../utils/dates';
 import { useColumnWidth } from '../../utils/layout';
 import { namesOf } from '../../utils/text';
 import { Faces } from '../account/Faces';
-import { Photo } from '../photos/Photo';
+import { Photo, pictureProps } from '../photos/Photo';
 import { Paper } from '../themes/Ornaments';
 import { ThemeFrame } from '../themes/ThemeFrame';
 
@@ -88,9 +88,7 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
             frame={decor.frame}
             box={{ ...coverRect, radius: cover.cornerRadius, topRadius: cover.cornerRadius }}
           >
-            {({ left, top, ...picture }) => (
-              <Photo {...picture} mediaId={cover.mediaId} placeholder={cover.placeholder} shape={cover} />
-            )}
+            {({ left, top, ...picture }) => <Photo {...picture} {...pictureProps(cover)} />}
           </ThemeFrame>
         )}
         <View style={styles.words}>

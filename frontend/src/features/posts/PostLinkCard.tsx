@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../contexts/palette';
 import { radius } from '../../theme/scales';
-import { Photo } from '../photos/Photo';
+import { Photo, pictureProps } from '../photos/Photo';
 
 const thumbnail = { width: 68, height: 52 };
 
@@ -27,13 +27,7 @@ export function PostLinkCard({ post: { title, cover }, caption, icon, onPress, s
   return (
     <Card onPress={onPress} style={[styles.card, style]}>
       {cover ? (
-        <Photo
-          mediaId={cover.mediaId}
-          placeholder={cover.placeholder}
-          shape={cover}
-          {...thumbnail}
-          radius={radius.sm}
-        />
+        <Photo {...pictureProps(cover)} {...thumbnail} radius={radius.sm} />
       ) : (
         <View style={styles.noCover}>
           <Icon icon={icon} tone="accent" />

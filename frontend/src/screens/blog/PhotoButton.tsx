@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { Photo } from '../../features/photos/Photo';
+import { Photo, pictureProps } from '../../features/photos/Photo';
 import { PhotoRetry } from '../../features/photos/PhotoRetry';
 import { overPhoto } from '../../theme/palettes';
 import { radius as radii, space } from '../../theme/scales';
@@ -31,7 +31,7 @@ export const PhotoButton = memo(function PhotoButton({ photo, onOpen, ...box }: 
   return (
     <View>
       <Touchable label={`${name}, ${t('blog.comments', { count })}`} onPress={() => onOpen(photo.id)}>
-        <Photo mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} label={name} {...box} />
+        <Photo {...pictureProps(photo)} label={name} {...box} />
         {count > 0 && (
           <Row gap={space.xs} style={[styles.badge, { right: inset, bottom: inset }]}>
             <Icon icon={MessageCircle} size={14} colour={overPhoto.ink} />

@@ -1,7 +1,7 @@
 import type { GroupSummary } from '@porchlight/common/contracts/groups';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Photo } from '../../features/photos/Photo';
+import { Photo, pictureProps } from '../../features/photos/Photo';
 import { MemoryCard } from '../../features/posts/MemoryCard';
 import { radius, space } from '../../theme/scales';
 import { useColumnWidth } from '../../utils/layout';
@@ -21,9 +21,7 @@ export function PhotoStrip({ photos = [] }: Partial<Pick<GroupSummary, 'photos'>
       {photos.map((photo, index) => (
         <Photo
           key={index}
-          mediaId={photo.mediaId}
-          placeholder={photo.placeholder}
-          shape={photo}
+          {...pictureProps(photo)}
           width={room * (shares[photos.length - 1]?.[index] ?? 0)}
           height={Math.round(width / STRIP_SHAPE)}
         />

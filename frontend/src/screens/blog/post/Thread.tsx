@@ -10,7 +10,7 @@ import { themedStyles } from '../../../contexts/palette';
 import { CommentRow } from '../../../features/comments/CommentRow';
 import { ThreadStatus } from '../../../features/comments/ThreadStatus';
 import type { Outbound } from '../../../features/comments/useSending';
-import { Photo } from '../../../features/photos/Photo';
+import { Photo, pictureProps } from '../../../features/photos/Photo';
 import { radius, space, TOUCH_SIZE } from '../../../theme/scales';
 import { useOnline } from '../../../utils/appState';
 import { nameOf } from '../../../utils/text';
@@ -65,14 +65,7 @@ export function ThreadComment({ groupId, comment, highlighted, onOpenPhoto }: Co
       label={t('blog.thread.openPhoto', { name: nameOf(author, t) })}
       onPress={() => onOpenPhoto(postPhotoId)}
     >
-      <Photo
-        mediaId={photo.mediaId}
-        placeholder={photo.placeholder}
-        shape={photo}
-        width={TOUCH_SIZE}
-        height={TOUCH_SIZE}
-        radius={radius.sm}
-      />
+      <Photo {...pictureProps(photo)} width={TOUCH_SIZE} height={TOUCH_SIZE} radius={radius.sm} />
     </Touchable>
   );
   return (

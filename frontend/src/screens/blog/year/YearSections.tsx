@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../contexts/palette';
 import { ProfileAvatar } from '../../../features/account/ProfileAvatar';
-import { Photo } from '../../../features/photos/Photo';
+import { Photo, pictureProps } from '../../../features/photos/Photo';
 import { radius, space } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { inRows, useColumnWidth } from '../../../utils/layout';
@@ -69,7 +69,7 @@ export function YearPhotos({ groupId, photos }: SectionProps<'photos'>): ReactNo
               onPress={() => navigation.navigate('Post', { groupId, postId: photo.postId })}
               style={[styles.photo, { left, top }]}
             >
-              <Photo {...box} mediaId={photo.mediaId} placeholder={photo.placeholder} shape={photo} />
+              <Photo {...box} {...pictureProps(photo)} />
             </Touchable>
           ))}
         </View>
@@ -147,14 +147,7 @@ export function YearMeetup({
     >
       <View style={styles.thumbnail}>
         {post?.cover ? (
-          <Photo
-            mediaId={post.cover.mediaId}
-            placeholder={post.cover.placeholder}
-            shape={post.cover}
-            width={THUMBNAIL}
-            height={THUMBNAIL}
-            radius={radius.md}
-          />
+          <Photo {...pictureProps(post.cover)} width={THUMBNAIL} height={THUMBNAIL} radius={radius.md} />
         ) : (
           <Icon icon={CalendarCheck} tone="accent" />
         )}

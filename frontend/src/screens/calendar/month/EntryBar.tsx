@@ -1,7 +1,7 @@
 import type { PostCover } from '@porchlight/common/contracts/postBody';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
-import { Photo } from '../../../features/photos/Photo';
+import { Photo, pictureProps } from '../../../features/photos/Photo';
 import { faces, radius } from '../../../theme/scales';
 import type { Box } from '../drag/DragLabel';
 import { BAR_FONT_SIZE, LANE_HEIGHT } from './monthLayout';
@@ -45,13 +45,7 @@ const TITLED_FROM = 90;
 export function CoverTile({ title, paint, cover, top, left, width, height }: CoverTileProps): ReactNode {
   return (
     <View style={[styles.tile, { top, left }]}>
-      <Photo
-        mediaId={cover.mediaId}
-        placeholder={cover.placeholder}
-        shape={cover}
-        width={width}
-        height={height}
-      />
+      <Photo {...pictureProps(cover)} width={width} height={height} />
       {width < TITLED_FROM ? (
         <View style={[styles.strip, { height: 4, backgroundColor: paint.backgroundColor }]} />
       ) : (

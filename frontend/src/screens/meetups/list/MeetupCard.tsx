@@ -24,7 +24,7 @@ import { Faces } from '../../../features/account/Faces';
 import { describeInterval } from '../../../features/calendar/eventLabels';
 import { answerStyles } from '../../../features/meetups/answerStyles';
 import { describeOption } from '../../../features/meetups/optionLabels';
-import { Photo } from '../../../features/photos/Photo';
+import { Photo, pictureProps } from '../../../features/photos/Photo';
 import { radius, space, struckThrough } from '../../../theme/scales';
 import { useDates } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/text';
@@ -173,14 +173,7 @@ export function MeetupCard({ saved, colour, members, memberCount, clashes, now }
           {!isNarrow && standing}
         </View>
         {cover && (
-          <Photo
-            mediaId={cover.mediaId}
-            placeholder={cover.placeholder}
-            shape={cover}
-            width={COVER_SIDE}
-            height={COVER_SIDE}
-            radius={radius.sm}
-          />
+          <Photo {...pictureProps(cover)} width={COVER_SIDE} height={COVER_SIDE} radius={radius.sm} />
         )}
       </View>
       {isNarrow && standing}
