@@ -1,5 +1,4 @@
 import { calendarLimits, type Entry } from '@porchlight/common/contracts/calendar';
-import { DAY } from '@porchlight/common/durations';
 import { and, between, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
 import { prepared } from '../../database/sql';
@@ -10,6 +9,7 @@ import type { Window } from '../repeats/occurrences';
 import { dateOf } from '../repeats/wallClock';
 import type { Viewer } from '../sessions';
 import { isShown } from '../visibility';
+import { wholeDay } from './wholeDay';
 
 const postsOnDays = prepared('calendar_posts', (db) => {
   const dated = db
@@ -56,7 +56,7 @@ export async function postEntriesIn(db: Database, viewer: Viewer, window: Window
     .filter(({ post }) => post.cover)
     .map(({ post, day, groupName, colour }) => ({
       ...{ id: post.id, kind: 'post', title: post.title, post, groupId: post.groupId, groupName, colour },
-      ...{ occurrenceStart: day, start: day, end: dateOf(Date.parse(day) + DAY) },
-      ...{ allDay: true, busy: false, place: '', hasStory: true },
+      ...wholeDay(day),
+      hasStory: true,
     }));
 }

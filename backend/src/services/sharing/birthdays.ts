@@ -8,6 +8,7 @@ import { jsonOf, prepared } from '../../database/sql';
 import { groups, memberships, profiles } from '../../models/groups';
 import { users } from '../../models/users';
 import { profileInUse } from '../authors';
+import { wholeDay } from '../calendar/wholeDay';
 import type { Window } from '../repeats/occurrences';
 import { dateOf, midnightOf } from '../repeats/wallClock';
 import { isShown, profilesBlockedBy } from '../visibility';
@@ -76,8 +77,8 @@ export async function birthdayEntriesIn(
     if (entries.get(id)?.groupIds?.push(group.groupId)) continue;
     entries.set(id, {
       ...{ id, kind: 'birthday', title: name, ...group, groupIds: [group.groupId] },
-      ...{ occurrenceStart: day, start: day, end: dateOf(Date.parse(day) + DAY) },
-      ...{ allDay: true, busy: false, place: '', hasStory: false },
+      ...wholeDay(day),
+      hasStory: false,
     });
   }
   return [...entries.values()];
