@@ -69,11 +69,9 @@ export function useMonthsKeptAround(month: string): void {
 /** Reaches the months that are not on screen too, which may next be opened offline. */
 function changeMonths(client: QueryClient, change: (entry: Entry) => Entry | undefined): void {
   for (const [queryKey, entries = []] of client.getQueriesData<Entry[]>({ queryKey: monthsKey })) {
-    if (entries.every((entry) => change(entry) === entry)) continue;
-    client.setQueryData(
-      queryKey,
-      entries.flatMap((entry) => change(entry) ?? []),
-    );
+    const changed = entries.flatMap((entry) => change(entry) ?? []);
+    if (entries.every((entry, index) => entry === changed[index])) continue;
+    client.setQueryData(queryKey, changed);
     void client.invalidateQueries({ queryKey });
   }
 }
