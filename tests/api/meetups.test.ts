@@ -722,3 +722,17 @@ test('a date that is added after the deadline asks for votes only if voting open
   await edit(mo, poll, { addOptions: [optionIn(11)], deadline: null });
   expect(await notices(ana, 'newDates')).toHaveLength(1);
 });
+
+test('a repeat whose dates are all deleted does not come back', async () => {
+  const mo = await server.signUp('Mo');
+  const first = await setDate(mo, (await mo.gather('Alone')).id, optionIn(3));
+  await mo.call(pollsApi.repeat, { params: first, body: { repeat: { frequency: 'weekly' }, zone } });
+  for (const { pollId: id } of await meetupsOf(mo)) {
+    await mo.call(pollsApi.cancel, { params: { id } });
+    await server.catchUp();
+    await mo.call(pollsApi.remove, { params: { id } });
+  }
+  server.clock.advance(5 * DAY);
+  await server.catchUp();
+  expect(await meetupsOf(mo)).toEqual([]);
+});
